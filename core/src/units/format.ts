@@ -1,0 +1,36 @@
+import { fromBaseUnit, type Units } from './units';
+
+/** "12,500" or "1.86": thousands grouped, at most `decimals` places, no trailing zeros. */
+export function formatNumber(value: number, decimals = 0): string {
+  const rounded = Number(value.toFixed(decimals));
+  const [whole = '', fraction] = String(Math.abs(rounded)).split('.');
+  const grouped = whole.replace(/\B(?=(\d{3})+$)/g, ',');
+  return `${rounded < 0 ? '-' : ''}${grouped}${fraction ? `.${fraction}` : ''}`;
+}
+
+export const formatHeight = (feet: number, { height }: Units): string =>
+  `${formatNumber(fromBaseUnit(feet, height))} ${height}`;
+
+export const formatWindSpeed = (knots: number, { wind }: Units, decimals = 0): string =>
+  `${formatNumber(fromBaseUnit(knots, wind), decimals)} ${wind}`;
+
+export const formatTemperature = (celsius: number, { temperature }: Units, decimals = 0): string =>
+  `${formatNumber(fromBaseUnit(celsius, temperature), decimals)} ${temperature}`;
+
+export const formatPressure = (inHg: number, { pressure }: Units): string =>
+  pressure === 'hPa'
+    ? `${Math.round(fromBaseUnit(inHg, pressure))} hPa`
+    : `${inHg.toFixed(2)} inHg`;
+
+export function formatVisibility(statuteMiles: number, { visibility }: Units): string {
+  const value = fromBaseUnit(statuteMiles, visibility);
+  if (visibility === 'km' && value < 4.9995) return `${formatNumber(value * 1000)} m`;
+  return `${formatNumber(value, visibility === 'km' ? 1 : 2)} ${visibility}`;
+}
+
+export const formatDistance = (nauticalMiles: number): string =>
+  `${formatNumber(nauticalMiles, nauticalMiles < 10 ? 1 : 0)} nm`;
+
+/** "090°". North is 360, as pilots say it. */
+export const formatDegrees = (degrees: number): string =>
+  `${String((((Math.round(degrees) % 360) + 359) % 360) + 1).padStart(3, '0')}°`;

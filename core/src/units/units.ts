@@ -1,0 +1,56 @@
+import type { Instant } from '../time';
+
+export const METRES_PER_FOOT = 0.3048;
+export const METRES_PER_STATUTE_MILE = 1609.344;
+export const METRES_PER_NAUTICAL_MILE = 1852;
+export const HPA_PER_INHG = 33.8639;
+
+export const UNIT_CHOICES = {
+  height: ['ft', 'm'],
+  visibility: ['sm', 'km'],
+  wind: ['kt', 'mph', 'km/h'],
+  temperature: ['°C', '°F'],
+  pressure: ['inHg', 'hPa'],
+} as const;
+
+export type Quantity = keyof typeof UNIT_CHOICES;
+export type Units = { [Q in Quantity]: (typeof UNIT_CHOICES)[Q][number] };
+
+/** The units that every value is kept in. Others are for showing and typing only. */
+export const BASE_UNITS: Units = {
+  height: 'ft',
+  visibility: 'sm',
+  wind: 'kt',
+  temperature: '°C',
+  pressure: 'inHg',
+};
+
+/** What a sentence for the pilot depends on. */
+export interface Wording {
+  units: Units;
+  now: Instant;
+  /** The airport's IANA zone, for local times. */
+  timeZone?: string;
+}
+
+const PER_BASE_UNIT: Record<Units[Quantity], number> = {
+  ft: 1,
+  m: METRES_PER_FOOT,
+  sm: 1,
+  km: METRES_PER_STATUTE_MILE / 1000,
+  kt: 1,
+  mph: METRES_PER_NAUTICAL_MILE / METRES_PER_STATUTE_MILE,
+  'km/h': METRES_PER_NAUTICAL_MILE / 1000,
+  '°C': 1,
+  '°F': 1.8,
+  inHg: 1,
+  hPa: HPA_PER_INHG,
+};
+
+const zeroOf = (unit: Units[Quantity]) => (unit === '°F' ? 32 : 0);
+
+export const fromBaseUnit = (value: number, unit: Units[Quantity]): number =>
+  value * PER_BASE_UNIT[unit] + zeroOf(unit);
+
+export const toBaseUnit = (value: number, unit: Units[Quantity]): number =>
+  (value - zeroOf(unit)) / PER_BASE_UNIT[unit];
