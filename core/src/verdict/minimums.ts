@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import type { Quantity } from '../units';
+
+/** The pilot's limits, in base units. A value equal to its limit is no breach. */
+export interface PersonalMinimums {
+  minCeilingFt: number;
+  minVisibilitySm: number;
+  maxWindKt: number;
+  maxGustKt: number;
+  maxCrosswindKt: number;
+}
+
+/** These apply, labelled as defaults, until the pilot sets their own. */
+export const DEFAULT_MINIMUMS: PersonalMinimums = {
+  minCeilingFt: 3000,
+  minVisibilitySm: 5,
+  maxWindKt: 20,
+  maxGustKt: 25,
+  maxCrosswindKt: 10,
+};
+
+export const MINIMUM_RANGES: Record<
+  keyof PersonalMinimums,
+  { min: number; max: number; quantity: Quantity }
+> = {
+  minCeilingFt: { min: 0, max: 12000, quantity: 'height' },
+  // Reports stop at 10 sm, so a higher minimum could never be checked.
+  minVisibilitySm: { min: 0, max: 10, quantity: 'visibility' },
+  maxWindKt: { min: 0, max: 100, quantity: 'wind' },
+  maxGustKt: { min: 0, max: 100, quantity: 'wind' },
+  maxCrosswindKt: { min: 0, max: 100, quantity: 'wind' },
+};
+
+const inRange = (name: keyof PersonalMinimums) =>
+  z.number().min(MINIMUM_RANGES[name].min).max(MINIMUM_RANGES[name].max);
+
+export const minimumsSchema = z.object({
+  minCeilingFt: inRange('minCeilingFt'),
+  minVisibilitySm: inRange('minVisibilitySm'),
+  maxWindKt: inRange('maxWindKt'),
+  maxGustKt: inRange('maxGustKt'),
+  maxCrosswindKt: inRange('maxCrosswindKt'),
+}) satisfies z.ZodType<PersonalMinimums>;
