@@ -1,0 +1,263 @@
+import type { Instant, TimeSpan } from '../time';
+
+/** Where a group stands in its report: `raw.slice(start, end)`. Empty if no text carries it. */
+export interface Span {
+  start: number;
+  end: number;
+}
+
+export type KnownCategory = 'LIFR' | 'IFR' | 'MVFR' | 'VFR';
+export type FlightCategory = KnownCategory | 'UNKNOWN';
+
+export interface CategoryReading {
+  category: FlightCategory;
+  /** With UNKNOWN: the best that the known values allow. Absent when they rule nothing out. */
+  noBetterThan?: KnownCategory;
+}
+
+/** The true value is more, or less, than the one given. */
+export type Bound = 'more' | 'less';
+
+export interface Wind {
+  /** Degrees true. Absent when not measured; 0 when calm. */
+  directionDeg?: number | 'VRB';
+  speedKt: number;
+  /** Absent when there is no gust. */
+  gustKt?: number;
+  /** The highest speed given is the top of the instrument's range. */
+  bound?: Bound;
+  /** The direction swings clockwise between these. */
+  variesDeg?: [from: number, to: number];
+  span: Span;
+}
+
+export interface Visibility {
+  sm: number;
+  /** "more" for P6SM, 9999 and CAVOK; "less" for M1/4SM and 0000. */
+  bound?: Bound;
+  /** The figure as reported, when it was metric. */
+  metres?: number;
+  /** The compass point that the figure applies to, such as "NW". */
+  toward?: string;
+  span: Span;
+}
+
+export type Cover = 'FEW' | 'SCT' | 'BKN' | 'OVC' | 'VV';
+
+export interface CloudLayer {
+  /** VV is a hidden sky, with the vertical visibility as its base. Absent when not measured. */
+  cover?: Cover;
+  /** Above the field. Absent when not measured. */
+  baseFt?: number;
+  /** "CB", "TCU", or another cloud type's code. */
+  cloudType?: string;
+  span: Span;
+}
+
+/** A sky that is not reported at all is an absent `Sky`. */
+export interface Sky {
+  /** "unknown": a layer is, or may be, a ceiling, and its height is missing or unreadable. */
+  ceiling: 'none' | 'known' | 'unknown';
+  /** The lowest ceiling with a height. With an "unknown" ceiling, the real one is no higher. */
+  ceilingFt?: number;
+  layers: CloudLayer[];
+  /** The word that stood in place of layers. */
+  clear?: 'SKC' | 'CLR' | 'NSC' | 'NCD' | 'CAVOK';
+  span: Span;
+}
+
+export type WeatherDescriptor = 'MI' | 'PR' | 'BC' | 'DR' | 'BL' | 'SH' | 'TS' | 'FZ';
+export type Precipitation = 'DZ' | 'RA' | 'SN' | 'SG' | 'IC' | 'PL' | 'GR' | 'GS' | 'UP';
+export type Obscuration = 'BR' | 'FG' | 'FU' | 'VA' | 'DU' | 'SA' | 'HZ' | 'PY';
+export type WeatherCode =
+  WeatherDescriptor | Precipitation | Obscuration | 'PO' | 'SQ' | 'FC' | 'SS' | 'DS';
+
+export interface Weather {
+  /** Absent when moderate. A heavy FC is a tornado or waterspout. */
+  intensity?: 'light' | 'heavy';
+  /** Near the field, not at it. */
+  vicinity: boolean;
+  /** In the order written: -FZRA is ["FZ", "RA"]. */
+  codes: WeatherCode[];
+  span: Span;
+}
+
+export interface WindShear {
+  /** The runway it was reported on, or "ALL". */
+  runway?: string;
+  /** The top of a forecast shear layer, and the wind there. */
+  heightFt?: number;
+  directionDeg?: number;
+  speedKt?: number;
+  span: Span;
+}
+
+/** A group that is only put into words, such as a remark, a runway state or an icing layer. */
+export interface Note {
+  /** The name of the reader that knows it. */
+  kind: string;
+  span: Span;
+}
+
+/** The weather of an observation, a trend or a forecast period. What is absent is not known. */
+export interface Conditions {
+  wind?: Wind;
+  visibility?: Visibility;
+  sky?: Sky;
+  /** Empty when there is none. In a period's `stated`, absent means "as before". */
+  weather?: Weather[];
+  windShear?: WindShear[];
+}
+
+/** What an unread group looks like. "change" is a change group or its time. */
+export type Resemblance = 'wind' | 'visibility' | 'sky' | 'change';
+
+export interface UnreadGroup {
+  text: string;
+  span: Span;
+  inRemarks: boolean;
+  /** Absent when it looks like nothing that a minimum depends on. */
+  mayBe?: Resemblance;
+  /** In a TAF or a trend: the times that it may affect. Absent in an observation. */
+  during?: TimeSpan;
+}
+
+export interface RepairedGroup {
+  text: string;
+  readAs: string;
+  span: Span;
+}
+
+/** BASE opens a TAF. PROB30 TEMPO is a TEMPO with a `probability`. */
+export type ChangeType = 'BASE' | 'FM' | 'BECMG' | 'TEMPO' | 'INTER' | 'PROB';
+
+/** BASE, FM and BECMG periods run until the next of them has fully taken over. */
+export interface ForecastPeriod extends TimeSpan {
+  change: ChangeType;
+  /** Percent. */
+  probability?: number;
+  /** BECMG: the end of the window in which the change happens. */
+  settledAt?: Instant;
+  /** Only what the period itself says. `possibleConditions` adds what it inherits. */
+  stated: Conditions;
+  notes: Note[];
+  /** The whole period, from its change group on. */
+  span: Span;
+}
+
+/** One state of the weather that a forecast allows, and when. */
+export interface PossibleConditions extends TimeSpan {
+  period: ForecastPeriod;
+  conditions: Conditions;
+}
+
+export interface Refusal {
+  reason: 'tooLong' | 'notAReport';
+  message: string;
+}
+
+export interface Report {
+  /** The text in capitals with single spaces. Every span points into it. */
+  raw: string;
+  /** Set when nothing was decoded. */
+  refusal?: Refusal;
+  station?: string;
+  corrected: boolean;
+  /** The station sent NIL: there is no report. */
+  missing: boolean;
+  notes: Note[];
+  remarks: Note[];
+  unread: UnreadGroup[];
+  repaired: RepairedGroup[];
+}
+
+export interface RunwayVisualRange {
+  runway: string;
+  unit: 'ft' | 'm';
+  value: number;
+  bound?: Bound;
+  /** The top of a range that varies. */
+  upTo?: number;
+  upToBound?: Bound;
+  /** Up, down or no change. */
+  tendency?: 'U' | 'D' | 'N';
+  span: Span;
+}
+
+export interface Measurement {
+  value: number;
+  span: Span;
+}
+
+/** A hazard that only the remarks tell of. One that has ended is not listed. */
+export interface RemarkHazard {
+  kind: 'thunderstorm' | 'lightning' | 'funnelCloud' | 'volcanicAsh' | 'hail' | 'windShear';
+  /** "nearby" is within 10 miles, or in a direction with no distance given. */
+  place: 'atField' | 'nearby' | 'distant';
+  span: Span;
+}
+
+export interface Metar extends Report {
+  kind: 'metar';
+  observedAt?: Instant;
+  /** A SPECI: issued between routine reports because the weather changed. */
+  special: boolean;
+  automated: boolean;
+  conditions: Conditions;
+  /** The lowest visibility in any direction, where it is given beside the prevailing one. */
+  minimumVisibility?: Visibility;
+  runwayVisualRanges: RunwayVisualRange[];
+  /** To a tenth of a degree when the remarks give it. */
+  temperatureC?: Measurement;
+  dewpointC?: Measurement;
+  altimeterInHg?: Measurement;
+  recentWeather: Weather[];
+  /** The next two hours. Empty for NOSIG. */
+  trends: ForecastPeriod[];
+  remarkHazards: RemarkHazard[];
+  /** The lowest surface, tower or variable visibility in the remarks. */
+  remarkVisibility?: Visibility;
+  /** The lowest ceiling in the remarks, such as the bottom of a variable one. */
+  remarkCeilingFt?: Measurement;
+  peakWind?: Wind;
+}
+
+export interface Taf extends Report {
+  kind: 'taf';
+  issuedAt?: Instant;
+  /** Absent when it cannot be read; there are then no periods. */
+  validity?: TimeSpan;
+  amended: boolean;
+  cancelled: boolean;
+  /** In the order written. */
+  periods: ForecastPeriod[];
+}
+
+export interface HourlyCategory extends CategoryReading {
+  from: Instant;
+}
+
+export type Topic =
+  | 'report'
+  | 'wind'
+  | 'visibility'
+  | 'weather'
+  | 'sky'
+  | 'temperature'
+  | 'pressure'
+  | 'runway'
+  | 'hazard'
+  | 'trend'
+  | 'remark'
+  | 'unread';
+
+/** One decoded item in plain language. */
+export interface Line {
+  topic: Topic;
+  /** "Wind". */
+  label: string;
+  /** "From 180° at 10 kt, gusting to 18 kt". */
+  text: string;
+  /** Absent for a value that is worked out, or not reported. */
+  span?: Span;
+}
