@@ -1,0 +1,59 @@
+import { resolve } from 'node:path';
+import fastifyStatic from '@fastify/static';
+import { registerAccounts } from './accounts';
+import { registerBilling } from './billing';
+import type { Clock, Mode, ServerContext } from './context';
+import { openDatabase, type DatabaseAccess } from './db';
+import { registerHistory } from './history';
+import { createApp, type App } from './http/app';
+import { httpSettingsSchema } from './http/settings';
+import { registerNarration } from './narration';
+import { registerRoute } from './route';
+import { readSettings, type Env } from './settings';
+
+const FEATURES = [
+  registerAccounts,
+  registerBilling,
+  registerRoute,
+  registerHistory,
+  registerNarration,
+];
+
+export interface BackendOptions {
+  env: Env;
+  mode: Mode;
+  database: DatabaseAccess;
+  clock?: Clock;
+  /** The built browser preview, to serve at `/`. */
+  previewDir?: string;
+}
+
+export interface Backend {
+  url: string;
+  app: App;
+  context: ServerContext;
+  /** Finishes the requests under way, then closes the database. */
+  close(): Promise<void>;
+}
+
+export async function startBackend(options: BackendOptions): Promise<Backend> {
+  const { env, mode, clock = Date.now, previewDir } = options;
+  const settings = readSettings(httpSettingsSchema, env);
+  const app = await createApp(settings, mode);
+  const db = await openDatabase(env, options.database);
+  const context: ServerContext = { db, env, clock, mode, log: app.log };
+  const close = async () => {
+    await app.close();
+    await db.destroy();
+  };
+
+  try {
+    for (const feature of FEATURES) await app.register((scope: App) => feature(scope, context));
+    if (previewDir) await app.register(fastifyStatic, { root: resolve(previewDir) });
+    const url = await app.listen({ host: settings.HOST, port: settings.PORT });
+    return { url, app, context, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

@@ -1,0 +1,33 @@
+import {
+  PostgresAdapter,
+  PostgresDriver,
+  PostgresIntrospector,
+  PostgresQueryCompiler,
+  type Dialect,
+  type PostgresPool,
+} from 'kysely';
+
+export interface SessionResult {
+  command: string;
+  rowCount: number;
+  rows: unknown[];
+}
+
+/** Sole use of a database that has one connection, until it is released. */
+export interface Session {
+  query(sql: string, parameters: readonly unknown[]): Promise<SessionResult>;
+  release(): void;
+}
+
+/** The part of node-postgres's pool that Kysely uses. */
+export interface SessionPool {
+  connect(): Promise<Session>;
+  end(): Promise<void>;
+}
+
+export const sessionDialect = (pool: SessionPool): Dialect => ({
+  createAdapter: () => new PostgresAdapter(),
+  createDriver: () => new PostgresDriver({ pool: pool as unknown as PostgresPool }),
+  createIntrospector: (db) => new PostgresIntrospector(db),
+  createQueryCompiler: () => new PostgresQueryCompiler(),
+});

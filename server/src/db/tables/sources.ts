@@ -1,0 +1,1 @@
+export type SourcesTables = Record<never, never>;

@@ -1,0 +1,67 @@
+import type { IncomingMessage, Server, ServerResponse } from 'node:http';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import { MINUTE, SECOND } from '@preflight/core/time';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+import type { Mode } from '../context';
+import { Refusal, replyWithError } from './refusal';
+import type { HttpSettings } from './settings';
+
+export type App = FastifyInstance<
+  Server,
+  IncomingMessage,
+  ServerResponse,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+/** A route that takes more sets its own `bodyLimit`. */
+const BODY_LIMIT_BYTES = 64 * 1024;
+
+/** A Fastify app with the limits, error shape and OpenAPI description that every feature shares. */
+export async function createApp(settings: HttpSettings, mode: Mode): Promise<App> {
+  const app = Fastify({
+    logger: { level: settings.LOG_LEVEL ?? (mode === 'serve' ? 'info' : 'warn') },
+    // Addresses hold positions and routes, which are the pilot's own business.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: 30 * SECOND,
+    trustProxy: settings.TRUSTED_PROXIES ?? false,
+    frameworkErrors: replyWithError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(replyWithError);
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('x-content-type-options', 'nosniff');
+    if (mode === 'demo') reply.header('x-preflight-demo', '1');
+    done();
+  });
+
+  await app.register(rateLimit, {
+    max: settings.RATE_LIMIT_PER_MINUTE,
+    timeWindow: MINUTE,
+    errorResponseBuilder: (_request, { after }) =>
+      new Refusal(429, 'too_many_requests', `Too many requests. Try again in ${after}.`),
+  });
+  app.setNotFoundHandler({ preHandler: app.rateLimit() }, () => {
+    throw new Refusal(404, 'not_found', 'There is nothing at this address.');
+  });
+
+  await app.register(swagger, {
+    openapi: {
+      info: { title: 'Preflight', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+  return app;
+}

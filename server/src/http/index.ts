@@ -1,0 +1,2 @@
+export type { App } from './app';
+export { Refusal } from './refusal';

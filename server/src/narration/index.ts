@@ -1,0 +1,4 @@
+import type { ServerContext } from '../context';
+import type { App } from '../http';
+
+export async function registerNarration(_app: App, _context: ServerContext): Promise<void> {}

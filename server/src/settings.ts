@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import { describeIssues } from './errors';
+
+export type Env = Record<string, string | undefined>;
+
+/** Reads a feature's variables. A blank one counts as unset; a wrong one stops the start-up. */
+export function readSettings<Settings>(schema: z.ZodType<Settings>, env: Env): Settings {
+  const given = Object.entries(env).flatMap(([name, value]) =>
+    value?.trim() ? [[name, value.trim()]] : []
+  );
+  const settings = schema.safeParse(Object.fromEntries(given));
+  if (!settings.success) throw new Error(`Bad setting. ${describeIssues(settings.error.issues)}`);
+  return settings.data;
+}
+
+/** The address of a service, without its trailing slash. */
+export const baseUrlSchema = z
+  .url({ protocol: /^https?$/ })
+  .transform((url) => url.replace(/\/$/, ''));

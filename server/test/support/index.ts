@@ -1,0 +1,2 @@
+export { createPostgresDatabase, hasPostgres } from './postgres';
+export { startStack, type Stack } from './stack';
