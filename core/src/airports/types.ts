@@ -58,10 +58,20 @@ export interface AirportDirectory {
   /** The date of the data, which is also its content version. */
   version: string;
   size: number;
-  /** By id, ICAO, FAA or IATA code, in any case. */
+  /** By id, ICAO, FAA or IATA code, in that order and in any case. "K1V6" finds 1V6. */
   find(code: string): Airport | undefined;
   /** By code, name or city; best match first. */
   search(query: string, limit?: number): Airport[];
   /** Nearest first. */
   within(centre: { lat: number; lon: number }, radiusNm: number): AirportAtDistance[];
+}
+
+/** The content of `data/airports.json`. Its layout is described in `data/README.md`. */
+export interface AirportData {
+  format: number;
+  version: string;
+  attribution: string;
+  size: number;
+  pages: string[];
+  index: string;
 }

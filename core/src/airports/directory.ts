@@ -1,0 +1,64 @@
+import { bearingDeg, distanceNm } from '../geo';
+import { ROWS_PER_PAGE, readRow } from './rows';
+import { rowsMatching, rowsWithCode } from './search';
+import { rowsOf } from './termIndex';
+import { cellTerm } from './terms';
+import type { Airport, AirportData, AirportDirectory } from './types';
+
+/** A degree of latitude is never shorter than this. */
+const NM_PER_DEGREE = 59.5;
+
+/** Opening reads nothing: a row is parsed when first asked for, and then stays the same object. */
+export function openDirectory({ version, size, pages, index }: AirportData): AirportDirectory {
+  const parsed = new Map<number, Airport>();
+
+  function airportAt(row: number): Airport {
+    let airport = parsed.get(row);
+    if (!airport) {
+      const page = pages[Math.floor(row / ROWS_PER_PAGE)] ?? '';
+      airport = readRow(page.split('\n')[row % ROWS_PER_PAGE] ?? '');
+      parsed.set(row, airport);
+    }
+    return airport;
+  }
+  const withCode = (code: string) => rowsWithCode(index, code, (row) => airportAt(row).faa);
+
+  return {
+    version,
+    size,
+
+    find(code) {
+      const [row] = withCode(code);
+      return row === undefined ? undefined : airportAt(row);
+    },
+
+    search(query, limit = 20) {
+      const exact = withCode(query).sort((a, b) => a - b);
+      const rows = new Set([...exact, ...rowsMatching(index, query, limit)]);
+      return [...rows].slice(0, limit).map(airportAt);
+    },
+
+    within(centre, radiusNm) {
+      return cellsAround(centre, radiusNm)
+        .flatMap((cell) => rowsOf(index, cell))
+        .map(airportAt)
+        .map((airport) => ({ airport, distanceNm: distanceNm(centre, airport) }))
+        .filter((near) => near.distanceNm <= radiusNm)
+        .sort((a, b) => a.distanceNm - b.distanceNm)
+        .map((near) => ({ ...near, bearingDeg: bearingDeg(centre, near.airport) }));
+    },
+  };
+}
+
+function cellsAround({ lat, lon }: { lat: number; lon: number }, radiusNm: number): string[] {
+  const reach = radiusNm / NM_PER_DEGREE;
+  const south = Math.max(-90, lat - reach);
+  const north = Math.min(90, lat + reach);
+  const narrowest = Math.cos((Math.max(-south, north) * Math.PI) / 180);
+  const sideways = Math.min(180, reach / narrowest);
+  const cells = new Set<string>();
+  for (let y = Math.floor(south); y <= north; y++) {
+    for (let x = Math.floor(lon - sideways); x <= lon + sideways; x++) cells.add(cellTerm(y, x));
+  }
+  return [...cells];
+}

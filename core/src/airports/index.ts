@@ -1,0 +1,3 @@
+export { openDirectory } from './directory';
+export type * from './types';
+export { airportDataSchema } from './verify';

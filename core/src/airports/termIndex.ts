@@ -1,0 +1,51 @@
+/**
+ * A sorted text of `term row,row,…` lines, with row numbers in base 36. It is searched where it
+ * lies, so a phone builds nothing before its first look-up.
+ */
+export function writeIndex(rowsByTerm: Map<string, number[]>): string {
+  return [...rowsByTerm]
+    .map(([term, rows]) => `${term} ${rows.map((row) => row.toString(36)).join(',')}\n`)
+    .sort()
+    .join('');
+}
+
+/** Where the first line that sorts at or after `start` begins. */
+function seek(index: string, start: string): number {
+  let low = 0;
+  let high = index.length;
+  while (low < high) {
+    const line = index.lastIndexOf('\n', ((low + high) >> 1) - 1) + 1;
+    if (index.slice(line, line + start.length) < start) low = index.indexOf('\n', line) + 1;
+    else high = line;
+  }
+  return low;
+}
+
+const NEWLINE = 10;
+const COMMA = 44;
+
+/** Visits the rows of every term that begins with `start`. */
+export function visitRows(index: string, start: string, visit: (row: number) => void): void {
+  const end = seek(index, `${start}~`);
+  for (let at = seek(index, start); at < end;) {
+    at = index.indexOf(' ', at) + 1;
+    let row = 0;
+    let character;
+    do {
+      character = index.charCodeAt(at++);
+      if (character > COMMA) {
+        row = row * 36 + character - (character < 97 ? 48 : 87);
+      } else {
+        visit(row);
+        row = 0;
+      }
+    } while (character !== NEWLINE);
+  }
+}
+
+/** The rows of exactly this term, in the order they were written. */
+export function rowsOf(index: string, term: string): number[] {
+  const rows: number[] = [];
+  visitRows(index, `${term} `, (row) => rows.push(row));
+  return rows;
+}
