@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { typedText } from '../loading/typedText';
+import { phasesOf, type Checklist } from './checklist';
+
+const MAX_ITEMS = 300;
+
+const phase = z.object({
+  name: typedText(60, 'Name the phase.'),
+  items: z
+    .array(z.object({ id: z.string(), text: typedText(200) }))
+    .transform((items) => items.filter(({ text }) => text !== ''))
+    .refine((items) => items.length > 0, 'Add an item, or remove this phase.'),
+});
+
+export const checklistForm = z
+  .object({
+    name: typedText(60, 'Name the checklist.'),
+    phases: z
+      .array(phase)
+      .min(1, 'Add a phase.')
+      .refine(
+        (phases) => phases.flatMap(({ items }) => items).length <= MAX_ITEMS,
+        `A checklist holds up to ${MAX_ITEMS} items.`
+      ),
+  })
+  .transform(({ name, phases }): Omit<Checklist, 'id'> => ({
+    name,
+    items: phases
+      .flatMap(({ name: phase, items }) => items.map((item) => ({ ...item, phase })))
+      .map((item, order) => ({ ...item, order })),
+  }));
+
+export type ChecklistFields = z.input<typeof checklistForm>;
+
+export const checklistFields = (checklist: Checklist): ChecklistFields => ({
+  name: checklist.name,
+  phases: phasesOf(checklist).map(({ name, items }) => ({
+    name,
+    items: items.map(({ id, text }) => ({ id, text })),
+  })),
+});

@@ -1,0 +1,96 @@
+import { z } from 'zod';
+import { tailNumber } from '../loading';
+import { typedNumber } from '../typed';
+import { typedText } from '../loading/typedText';
+import { addTo, formatDate, type CalendarDate } from './calendar';
+import { toHundredths, type Flight } from './entry';
+import { meaningsOf, readDate } from './typedDate';
+
+const EARLIEST_DATE = '1930-01-01';
+const HOURS_AND_MINUTES = /^(\d{1,2})[:+]([0-5]\d)(?::00)?$/;
+
+const hours = (ifEmpty?: number) =>
+  z
+    .string()
+    .transform((text) => text.trim().replace(HOURS_AND_MINUTES, '$1 $2/60'))
+    .pipe(typedNumber({ min: 0, max: 24, ifEmpty }))
+    .transform(toHundredths);
+
+const count = typedNumber({ min: 0, max: 99, whole: true, ifEmpty: 0 });
+const place = typedText(40).toUpperCase();
+
+type DateReader = (text: string) => CalendarDate[];
+
+function flightDate(today: CalendarDate, read: DateReader) {
+  // A flight logged by its Zulu date can be a day ahead of the phone.
+  const latest = addTo(today, 1, 'days');
+  const problemWith = (text: string, meanings: CalendarDate[]) => {
+    const [date] = meanings;
+    if (text.trim() === '') return 'Enter the date.';
+    if (!date) return `"${text.slice(0, 30)}" cannot be read as a date. Write it like ${today}.`;
+    if (meanings.length > 1) {
+      return `This could be ${meanings.map(formatDate).join(' or ')}. Write it like ${today}.`;
+    }
+    if (date > latest) return `${formatDate(date)} is in the future.`;
+    return date < EARLIEST_DATE ? `${formatDate(date)} is too long ago.` : undefined;
+  };
+  return z.string().transform((text, context) => {
+    const meanings = read(text);
+    const message = problemWith(text, meanings);
+    if (message) context.addIssue({ code: 'custom', message });
+    return meanings[0] ?? z.NEVER;
+  });
+}
+
+/** The rules of a flight, for the form and for each row of a file. */
+export const flightForm = (
+  today: CalendarDate,
+  read: DateReader = (text) => meaningsOf(readDate(text))
+) =>
+  z
+    .object({
+      date: flightDate(today, read),
+      aircraftTail: tailNumber,
+      from: place,
+      to: place,
+      totalHr: hours(),
+      nightHr: hours(0),
+      dayLandings: count,
+      nightLandings: count,
+      nightTouchAndGoes: count,
+      instrumentHr: hours(0),
+      approaches: count,
+      holds: z.boolean('Write yes or no.'),
+      instrumentCheck: z.boolean('Write yes or no.'),
+      flightReview: z.boolean('Write yes or no.'),
+      remarks: typedText(1000),
+    })
+    .superRefine((flight, context) => {
+      for (const field of ['nightHr', 'instrumentHr'] as const) {
+        if (flight[field] <= flight.totalHr) continue;
+        const message = 'Must not be more than the total time.';
+        context.addIssue({ code: 'custom', path: [field], message });
+      }
+    });
+
+export type FlightFields = z.input<ReturnType<typeof flightForm>>;
+
+const blankIfZero = (value: number | undefined) => (value ? String(value) : '');
+
+export const flightFields = (flight: Partial<Flight>): FlightFields => ({
+  date: flight.date ?? '',
+  aircraftTail: flight.aircraftTail ?? '',
+  from: flight.from ?? '',
+  to: flight.to ?? '',
+  totalHr: String(flight.totalHr ?? ''),
+  nightHr: blankIfZero(flight.nightHr),
+  dayLandings: blankIfZero(flight.dayLandings),
+  nightLandings: blankIfZero(flight.nightLandings),
+  nightTouchAndGoes: blankIfZero(flight.nightTouchAndGoes),
+  instrumentHr: blankIfZero(flight.instrumentHr),
+  approaches: blankIfZero(flight.approaches),
+  holds: flight.holds ?? false,
+  instrumentCheck: flight.instrumentCheck ?? false,
+  flightReview: flight.flightReview ?? false,
+  remarks: flight.remarks ?? '',
+});

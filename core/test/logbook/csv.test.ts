@@ -1,0 +1,153 @@
+import { randomUUID } from 'node:crypto';
+import fc from 'fast-check';
+import Papa from 'papaparse';
+import { describe, expect, it } from 'vitest';
+import { exportLogbook, planImport, readLogbook } from '../../src/logbook';
+import { flown, TODAY } from './flights';
+
+const log = [
+  flown('2026-11-25', { dayLandings: 3, remarks: 'Gusty, "sporty" final\nCafé at Boulder' }),
+  flown('2026-12-05', { to: '3E0', nightHr: 0.5, holds: true, remarks: '=1+1' }),
+  flown('2026-12-06'),
+  flown('2026-12-06'),
+];
+const read = (text, order?) => readLogbook(text, TODAY, order);
+const plan = (logged, text) => planImport(logged, read(text).flights, randomUUID);
+const rowsOf = (text) => Papa.parse(text.trim()).data;
+const resaved = (change, options = {}) =>
+  Papa.unparse(rowsOf(exportLogbook(log)).map(change), options);
+const withoutIds = resaved((row) => row.slice(0, -1));
+const dated = (...dates) =>
+  ['Date,Aircraft,Total hours', ...dates.map((date) => `${date},N1,1`)].join('\n');
+const datesIn = (file) => file.flights.map(({ flight }) => flight.date);
+
+describe('an export', () => {
+  it('restores the whole logbook', () => {
+    expect(plan([], exportLogbook(log)).added).toEqual(log);
+  });
+
+  it('carries any remark there and back, and never as a formula', () => {
+    const unit = fc.constantFrom(...`=+-@'",;\t\n 0E1aé✈`);
+    const property = fc.property(fc.string({ unit }), (typed) => {
+      const entry = flown(TODAY, { remarks: typed.trim() });
+      const file = exportLogbook([entry]);
+      expect(rowsOf(file)[1].filter((cell) => /^\s*[=+\-@]/.test(cell))).toEqual([]);
+      expect(plan([], file).added).toEqual([entry]);
+    });
+    fc.assert(property, { seed: 7, numRuns: 300 });
+  });
+});
+
+describe('importing again', () => {
+  const european = (cell) =>
+    cell.replace(/^(\d{4})-(\d\d)-(\d\d)$/, '$3.$2.$1').replace(/^(\d+)\.(\d+)$/, '$1,$2');
+  const american = (cell) =>
+    cell.replace(/^20(\d\d)-0?(\d+)-0?(\d+)$/, '$2/$3/$1').replace(/^'/, '');
+
+  it.each([
+    ['as exported', exportLogbook(log)],
+    ['without IDs', withoutIds],
+    ['from a European spreadsheet', resaved((row) => row.map(european), { delimiter: ';' })],
+    ['from an American spreadsheet', resaved((row) => row.map(american))],
+    [
+      'with moved columns, tabs and capitals in the headings',
+      resaved((row, index) => row.map((cell) => (index ? cell : cell.toUpperCase())).reverse(), {
+        delimiter: '\t',
+      }),
+    ],
+    [
+      'with a column of notes beside the remarks',
+      resaved((row, index) => [...row, index ? 'paid' : 'Notes']),
+    ],
+    ['under a title, with blank rows', `My logbook\n\n${withoutIds}\n,,,\n\n`],
+  ])('adds nothing %s', (_, text) => {
+    expect(plan(log, text)).toEqual({ added: [], changed: [], alreadyLogged: 4 });
+  });
+
+  it('keeps both of two identical flights', () => {
+    expect(plan([], withoutIds).added).toHaveLength(4);
+    expect(plan(log.slice(0, 3), withoutIds).added).toMatchObject([{ date: '2026-12-06' }]);
+    expect(plan(log.slice(0, 3), exportLogbook(log)).added).toEqual([log[3]]);
+  });
+
+  it('knows a flight that was edited since', () => {
+    const edited = [{ ...log[0], totalHr: 2 }, ...log.slice(1)];
+    expect(plan(edited, exportLogbook(log))).toEqual({
+      added: [],
+      changed: [log[0]],
+      alreadyLogged: 3,
+    });
+  });
+
+  it('gives a row that was copied to make a new flight an ID of its own', () => {
+    const { added, changed } = plan(
+      log,
+      exportLogbook([{ ...log[0], date: '2026-01-01' }, ...log])
+    );
+    expect(changed).toEqual([]);
+    expect(added).toMatchObject([{ date: '2026-01-01', id: expect.not.stringMatching(log[0].id) }]);
+  });
+});
+
+describe('date order', () => {
+  it('is taken from a date that can only be read one way', () => {
+    expect(datesIn(read(dated('05/12/2026', '25/11/2026')))).toEqual(['2026-12-05', '2026-11-25']);
+    expect(datesIn(read(dated('05/12/2026', '11/25/2026')))).toEqual(['2026-05-12', '2026-11-25']);
+  });
+
+  it('is asked for when nothing settles it', () => {
+    const file = dated('2026-11-25', '03/03/2026', '05/12/2026');
+    expect(read(file)).toEqual({
+      kind: 'askDateOrder',
+      sample: '05/12/2026',
+      choices: [
+        { order: 'MDY', date: '2026-05-12' },
+        { order: 'DMY', date: '2026-12-05' },
+      ],
+    });
+    expect(datesIn(read(file, 'DMY'))).toEqual(['2026-11-25', '2026-03-03', '2026-12-05']);
+  });
+
+  it('is asked for when the file mixes orders, and the odd rows are named', () => {
+    const file = dated('25/11/2026', '11/25/2026', '05/12/2026');
+    expect(read(file).kind).toBe('askDateOrder');
+    expect(read(file, 'MDY').badRows).toMatchObject([{ row: 2 }]);
+  });
+});
+
+describe('bad input', () => {
+  it('names each bad row by its number and column', () => {
+    const file = read(
+      'Date,Tail,Total,Holds,Cost\n2026-12-05,N1,1\n\n2026-12-05,,x,maybe\n2026-12-05,N1,1,5,no,90'
+    );
+    expect(file.flights).toHaveLength(1);
+    expect(file.ignoredColumns).toEqual(['Cost']);
+    expect(file.badRows).toEqual([
+      {
+        row: 4,
+        problems: [
+          'Aircraft: Enter the tail number.',
+          expect.stringMatching(/^Total hours: "x"/),
+          'Holds: Write yes or no.',
+        ],
+      },
+      { row: 5, problems: ['It has more cells than there are headings.'] },
+    ]);
+  });
+
+  it.each([
+    ['', /empty/],
+    ['Date,Aircraft\n2026-12-05,N1', /no column headed Total hours/],
+    ['Date,Tail,Total,Total time', /Two columns/],
+    [dated('2026-12-05', '"2026-12-06', '2026-12-07'), /Row 3 has a quotation mark/],
+    [dated('Caf\uFFFD'), /UTF-8/],
+  ])('refuses %j', (text, reason) => expect(read(text).reason).toMatch(reason));
+
+  it('accounts for any text without throwing', () => {
+    const unit = fc.constantFrom(',', ';', '"', '\n', '\r', '1', '/', '2026-12-05', 'N1', ' ');
+    const property = fc.property(fc.string({ unit, maxLength: 40 }), (body) => {
+      expect(read(`${dated()}\n${body}`).kind).toMatch(/^(read|refused|askDateOrder)$/);
+    });
+    fc.assert(property, { seed: 7, numRuns: 300 });
+  });
+});
