@@ -1,1 +1,3 @@
 export * from './briefing';
+export * from './accounts';
+export * from './billing';

@@ -1,4 +1,2 @@
-import type { ServerContext } from '../context';
-import type { App } from '../http';
-
-export async function registerAccounts(_app: App, _context: ServerContext): Promise<void> {}
+export { registerAccounts } from './routes';
+export { requireAccount, type Caller } from './sessions';

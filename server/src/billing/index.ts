@@ -1,4 +1,2 @@
-import type { ServerContext } from '../context';
-import type { App } from '../http';
-
-export async function registerBilling(_app: App, _context: ServerContext): Promise<void> {}
+export { requirePro } from './guard';
+export { registerBilling } from './routes';

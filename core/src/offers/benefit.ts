@@ -1,0 +1,21 @@
+import moment from 'moment';
+import type { Benefit, PlanId } from '../api/billing';
+import type { Instant } from '../time';
+
+/** What each plan grants when no store is involved. */
+export const PLAN_BENEFITS: Record<PlanId, Benefit> = {
+  trial: { unit: 'days', count: 7 },
+  monthly: { unit: 'months', count: 1 },
+  annual: { unit: 'years', count: 1 },
+};
+
+export const planOf = ({ unit }: Benefit): PlanId =>
+  (({ days: 'trial', months: 'monthly', years: 'annual' }) as const)[unit];
+
+/** By the calendar: a month from 31 January ends on the last day of February. */
+export const benefitEnd = (start: Instant, { count, unit }: Benefit): Instant =>
+  moment.utc(start).add(count, unit).valueOf();
+
+/** "7 days" or "1 year". */
+export const describeBenefit = ({ count, unit }: Benefit): string =>
+  `${count} ${count === 1 ? unit.slice(0, -1) : unit}`;

@@ -1,0 +1,89 @@
+import type { Entitlement, PlanId, Store } from '../api/billing';
+import { fromIso, toIso, type Instant } from '../time';
+
+/**
+ * Pro time from codes and local purchases. It waits behind any store subscription, so the two
+ * never run at once and none of it is lost.
+ */
+export interface GrantedTime {
+  until: Instant;
+  plan: PlanId;
+  source: 'code' | 'local';
+}
+
+export interface Subscription {
+  until: Instant;
+  plan: PlanId;
+  store: Store;
+  renews: boolean;
+}
+
+/** All that gives one install or account Pro. */
+export interface Holdings {
+  granted?: GrantedTime;
+  subscriptions: Subscription[];
+}
+
+export const paidUntil = (subscriptions: Subscription[], now: Instant): Instant =>
+  Math.max(now, ...subscriptions.map(({ until }) => until));
+
+/** When time that is added now begins. */
+export const nextStart = ({ granted, subscriptions }: Holdings, now: Instant): Instant =>
+  Math.max(granted?.until ?? now, paidUntil(subscriptions, now));
+
+/** The granted time still unused at `at`, in milliseconds. */
+const unusedAt = (holdings: Holdings, at: Instant): number =>
+  nextStart(holdings, at) - paidUntil(holdings.subscriptions, at);
+
+/** Moves the time unused at `changedAt` behind subscriptions that were bought, renewed or refunded. */
+export function grantedBehind(
+  before: Holdings,
+  subscriptions: Subscription[],
+  changedAt: Instant
+): GrantedTime | undefined {
+  const unused = unusedAt(before, changedAt);
+  if (!before.granted || unused === 0) return before.granted;
+  return { ...before.granted, until: paidUntil(subscriptions, changedAt) + unused };
+}
+
+/**
+ * The granted time of two owners who turn out to be one person. It adds up, less `takenTwiceMs`
+ * for offers that both redeemed, and is never less than either had alone.
+ */
+export function joinGranted(
+  a: Holdings,
+  b: Holdings,
+  takenTwiceMs: number,
+  now: Instant
+): GrantedTime | undefined {
+  const latest = (a.granted?.until ?? 0) > (b.granted?.until ?? 0) ? a.granted : b.granted;
+  const [unusedA, unusedB] = [unusedAt(a, now), unusedAt(b, now)];
+  const unused = Math.max(unusedA, unusedB, unusedA + unusedB - takenTwiceMs);
+  if (!latest || unused === 0) return latest;
+  return { ...latest, until: paidUntil([...a.subscriptions, ...b.subscriptions], now) + unused };
+}
+
+export function entitlementOf(
+  { granted, subscriptions }: Holdings,
+  newSubscriber: boolean,
+  now: Instant
+): Entitlement {
+  const paid = [...subscriptions].sort((a, b) => b.until - a.until);
+  const lastPaid = paid[0] && { ...paid[0], source: paid[0].store };
+  const last = lastPaid && lastPaid.until >= (granted?.until ?? 0) ? lastPaid : granted;
+  if (!last) return { active: false, newSubscriber };
+  const running = lastPaid && lastPaid.until > now ? lastPaid : last;
+  const renewing = paid.find(({ renews, until }) => renews && until > now);
+  return {
+    active: last.until > now,
+    plan: running.plan,
+    source: running.source,
+    expiresAt: toIso(last.until),
+    ...(renewing && { renewal: { store: renewing.store, at: toIso(renewing.until) } }),
+    newSubscriber,
+  };
+}
+
+/** Whether a cached entitlement still holds. A phone's slow clock cannot revive a lapsed one. */
+export const isProAt = (entitlement: Entitlement | undefined, now: Instant): boolean =>
+  Boolean(entitlement?.active && entitlement.expiresAt && now < fromIso(entitlement.expiresAt));

@@ -1,0 +1,12 @@
+import type { PlanId } from '../api/billing';
+
+export type PaidPlanId = Exclude<PlanId, 'trial'>;
+
+/** The subscriptions' product ids, the same in both stores. */
+export const PRODUCT_IDS: Record<PaidPlanId, string> = {
+  monthly: 'app.preflight.briefing.pro.monthly',
+  annual: 'app.preflight.briefing.pro.annual',
+};
+
+export const planOfProduct = (productId: string | undefined): PaidPlanId | undefined =>
+  (['monthly', 'annual'] as const).find((plan) => PRODUCT_IDS[plan] === productId);

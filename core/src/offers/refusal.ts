@@ -1,0 +1,91 @@
+import type { RedeemReply, RefusalReason, Store } from '../api/billing';
+import { formatDuration, formatZulu, MINUTE, type Instant } from '../time';
+
+export type Refusal = Extract<RedeemReply, { outcome: 'refused' }>;
+
+/** One code, with the terms of its campaign. */
+export interface OfferTerms {
+  startsAt: Instant | null;
+  /** The first moment at which the code no longer works. */
+  endsAt: Instant | null;
+  withdrawn: boolean;
+  maxUses: number | null;
+  uses: number;
+  newSubscribersOnly: boolean;
+  /** The store that issued the code, and alone can redeem it. */
+  store: Store | null;
+}
+
+export interface Redeemer {
+  newSubscriber: boolean;
+  /** The store that a release build came from. */
+  store?: Store;
+}
+
+export const STORE_NAMES: Record<Store, string> = {
+  app_store: 'the App Store',
+  play: 'Google Play',
+};
+const PHONES: Record<Store, string> = { app_store: 'an iPhone', play: 'an Android phone' };
+const ASK_FOR_ANOTHER = 'Ask whoever gave it to you for a new one.';
+
+export const refusal = (reason: RefusalReason, message: string): Refusal => ({
+  outcome: 'refused',
+  reason,
+  message,
+});
+
+export const unknownCode = (store?: Store): Refusal =>
+  refusal(
+    'unknown',
+    store
+      ? `We don't recognize this code. Check it for typing mistakes, or try it in ${STORE_NAMES[store]}.`
+      : "We don't recognize this code. Check it for typing mistakes and try again."
+  );
+
+export const tooManyTries = (waitMs: number): Refusal =>
+  refusal('too_many_tries', `Too many codes were tried. ${tryAgainIn(waitMs)}`);
+
+export const tryAgainIn = (waitMs: number): string =>
+  `Try again in ${formatDuration(Math.ceil(waitMs / MINUTE) * MINUTE)}.`;
+
+/** Why this person cannot use this code now, if they cannot. Lasting reasons come first. */
+export function refusalOf(offer: OfferTerms, who: Redeemer, now: Instant): Refusal | undefined {
+  if (offer.withdrawn) return refusal('withdrawn', `This code was withdrawn. ${ASK_FOR_ANOTHER}`);
+  if (offer.endsAt !== null && now >= offer.endsAt) {
+    const lastMoment = formatZulu(offer.endsAt - 1, now);
+    return refusal('expired', `This code expired at ${lastMoment}. ${ASK_FOR_ANOTHER}`);
+  }
+  if (offer.maxUses !== null && offer.uses >= offer.maxUses) {
+    return refusal(
+      'used_up',
+      offer.maxUses === 1
+        ? 'This code has already been used. If that was you on another phone, sign in on both to share Pro.'
+        : `This code has been used up: it reached its limit. ${ASK_FOR_ANOTHER}`
+    );
+  }
+  if (offer.newSubscribersOnly && !who.newSubscriber) {
+    return refusal(
+      'not_eligible',
+      'This code is for new subscribers only, and you have had Pro before. Choose a plan or use another code.'
+    );
+  }
+  if (offer.store !== null && offer.store !== who.store) {
+    return refusal(
+      'wrong_store',
+      `This code is from ${STORE_NAMES[offer.store]}. Redeem it in Preflight on ${PHONES[offer.store]}.`
+    );
+  }
+  // App Review guideline 3.1.1 bars an app's own unlock codes.
+  if (offer.store === null && who.store === 'app_store') {
+    return refusal(
+      'wrong_store',
+      'On iPhone, only App Store codes can be redeemed. Ask whoever gave you this one for an App Store code.'
+    );
+  }
+  if (offer.startsAt !== null && now < offer.startsAt) {
+    const start = formatZulu(offer.startsAt, now);
+    return refusal('not_started', `This offer has not started yet. Try again from ${start}.`);
+  }
+  return undefined;
+}

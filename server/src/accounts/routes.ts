@@ -1,0 +1,100 @@
+import {
+  installReplySchema,
+  passwordCheckSchema,
+  recoveryCodeReplySchema,
+  recoverySchema,
+  signedInReplySchema,
+  signInSchema,
+  signUpSchema,
+} from '@preflight/core/api';
+import { tryAgainIn } from '@preflight/core/offers';
+import type { FastifyRequest } from 'fastify';
+import type { ServerContext } from '../context';
+import { Refusal, type App } from '../http';
+import { byPassword, byRecoveryCode, provenAccount } from './credentials';
+import { deleteAccount, replaceRecoveryCode, resetPassword, signIn, signUp } from './lifecycle';
+import {
+  callerOf,
+  closeSession,
+  createOwner,
+  findCaller,
+  openSession,
+  requireAccount,
+} from './sessions';
+import { addressOf, countTry, forgetOldTries, TRY_WINDOW_MS, tryLimit } from './tries';
+
+const MOST_SIGN_UPS_PER_ADDRESS = 100;
+const security = [{ bearer: [] }];
+const response = { 200: signedInReplySchema };
+
+export async function registerAccounts(app: App, context: ServerContext): Promise<void> {
+  const { db, clock, log } = context;
+
+  const sweep = () =>
+    forgetOldTries(db, clock()).catch(() => log.warn('Old tries were not swept.'));
+  const sweeper = setInterval(sweep, TRY_WINDOW_MS).unref();
+  app.addHook('onClose', async () => clearInterval(sweeper));
+
+  async function confirmedCaller(request: FastifyRequest, password: string) {
+    const caller = await requireAccount(context, request);
+    const { email } = await db
+      .selectFrom('accounts')
+      .select('email')
+      .where('id', '=', caller.accountId)
+      .executeTakeFirstOrThrow();
+    const proof = byPassword(password, 'That is not your password.');
+    await provenAccount(context, { email, address: addressOf(request) }, proof);
+    return caller;
+  }
+
+  app.post('/auth/anonymous', { schema: { response: { 200: installReplySchema } } }, async () => ({
+    token: await openSession(db, callerOf(await createOwner(db, clock()), null)),
+  }));
+
+  app.post('/auth/sign-up', { schema: { body: signUpSchema, response } }, async (request) => {
+    const limit = tryLimit('sign-up', addressOf(request), MOST_SIGN_UPS_PER_ADDRESS);
+    const wait = await countTry(db, [limit], clock());
+    if (wait > 0) {
+      throw new Refusal(429, 'too_many_tries', `Too many new accounts. ${tryAgainIn(wait)}`);
+    }
+    return signUp(context, request.body, await findCaller(db, request));
+  });
+
+  app.post('/auth/sign-in', { schema: { body: signInSchema, response } }, async (request) => {
+    const { email, password } = request.body;
+    const proof = byPassword(password, 'That email address and password do not match.');
+    const account = await provenAccount(context, { email, address: addressOf(request) }, proof);
+    return signIn(context, account, await findCaller(db, request));
+  });
+
+  app.post('/auth/recover', { schema: { body: recoverySchema, response } }, async (request) => {
+    const { email, recoveryCode, password } = request.body;
+    const proof = byRecoveryCode(recoveryCode);
+    const account = await provenAccount(context, { email, address: addressOf(request) }, proof);
+    return resetPassword(context, account, password, await findCaller(db, request));
+  });
+
+  app.post('/auth/sign-out', { schema: { security } }, async (request) => {
+    await closeSession(db, request);
+    return {};
+  });
+
+  app.post(
+    '/auth/recovery-code',
+    { schema: { security, body: passwordCheckSchema, response: { 200: recoveryCodeReplySchema } } },
+    async (request) => {
+      const { accountId } = await confirmedCaller(request, request.body.password);
+      return replaceRecoveryCode(context, accountId);
+    }
+  );
+
+  app.post(
+    '/auth/delete-account',
+    { schema: { security, body: passwordCheckSchema } },
+    async (request) => {
+      const { accountId, installId } = await confirmedCaller(request, request.body.password);
+      await deleteAccount(context, accountId, installId);
+      return {};
+    }
+  );
+}

@@ -1,0 +1,74 @@
+import type { Instant } from '@preflight/core/time';
+import type { FastifyRequest } from 'fastify';
+import type { ServerContext } from '../context';
+import type { Database } from '../db';
+import { Refusal } from '../http';
+import { fingerprint, newToken } from './secrets';
+
+export interface Caller {
+  installId: string;
+  accountId: string | null;
+  /** Who holds Pro: the account when signed in, otherwise the install. */
+  ownerId: string;
+}
+
+export const callerOf = (installId: string, accountId: string | null): Caller => ({
+  installId,
+  accountId,
+  ownerId: accountId ?? installId,
+});
+
+export async function createOwner(db: Database, now: Instant): Promise<string> {
+  const owner = await db
+    .insertInto('owners')
+    .values({ created_at: new Date(now) })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return owner.id;
+}
+
+export async function openSession(db: Database, caller: Caller): Promise<string> {
+  const token = newToken();
+  await db
+    .insertInto('sessions')
+    .values({
+      token_hash: fingerprint(token),
+      install_id: caller.installId,
+      account_id: caller.accountId,
+    })
+    .execute();
+  return token;
+}
+
+const presentedHash = (request: FastifyRequest): string =>
+  fingerprint(/^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '');
+
+export async function closeSession(db: Database, request: FastifyRequest): Promise<void> {
+  await db.deleteFrom('sessions').where('token_hash', '=', presentedHash(request)).execute();
+}
+
+export async function findCaller(db: Database, request: FastifyRequest) {
+  const session = await db
+    .selectFrom('sessions')
+    .select(['install_id', 'account_id'])
+    .where('token_hash', '=', presentedHash(request))
+    .executeTakeFirst();
+  return session && callerOf(session.install_id, session.account_id);
+}
+
+export const sessionEnded = () =>
+  new Refusal(401, 'no_session', 'This session is missing or has ended.');
+
+/** Any install, signed in or not. */
+export async function requireCaller({ db }: ServerContext, request: FastifyRequest) {
+  const caller = await findCaller(db, request);
+  if (!caller) throw sessionEnded();
+  return caller;
+}
+
+/** The guard for calls that need an account. */
+export async function requireAccount(context: ServerContext, request: FastifyRequest) {
+  const { accountId, ...caller } = await requireCaller(context, request);
+  if (!accountId) throw new Refusal(403, 'sign_in_required', 'Sign in to do this.');
+  return { ...caller, accountId };
+}

@@ -1,0 +1,91 @@
+import { codeLink, describeBenefit } from '@preflight/core/offers';
+import { toIso, type Instant } from '@preflight/core/time';
+import { sql, type Selectable } from 'kysely';
+import type { Database, Tables } from '../../db';
+import { findCampaign } from './campaigns';
+
+const PAGE_SIZE = 5000;
+
+function statusOf(campaign: Selectable<Tables['campaigns']>, left: number | null, now: Instant) {
+  if (campaign.withdrawn) return 'withdrawn';
+  if (campaign.ends_at && +campaign.ends_at <= now) return 'expired';
+  if (left === 0) return 'used up';
+  return campaign.starts_at && +campaign.starts_at > now ? 'not started' : 'open';
+}
+
+/** Every campaign, or the one with this exact name. `left` is null where there is no cap. */
+export async function listCampaigns(db: Database, now: Instant, only?: string) {
+  const rows = await db
+    .selectFrom('campaigns')
+    .leftJoin('offer_codes as code', 'code.campaign', 'campaigns.name')
+    .selectAll('campaigns')
+    .select([
+      sql<number>`count(key)::integer`.as('codes'),
+      sql<number>`coalesce(sum(uses), 0)::integer`.as('uses'),
+      sql<number | null>`
+        case when bool_or(key is not null and max_uses is null and not code.withdrawn) then null
+        else coalesce(sum(max_uses - uses) filter (where not code.withdrawn), 0)::float8 end`.as(
+        'left'
+      ),
+    ])
+    .where((is) => (only ? is('name', '=', only) : is('is_test', '=', false)))
+    .groupBy('name')
+    .orderBy('name')
+    .execute();
+  return rows.map((row) => ({
+    name: row.name,
+    status: statusOf(row, row.left, now),
+    grants: describeBenefit({ unit: row.benefit_unit, count: row.benefit_count }),
+    store: row.store,
+    newSubscribersOnly: row.new_subscribers_only,
+    startsAt: row.starts_at && toIso(+row.starts_at),
+    endsAt: row.ends_at && toIso(+row.ends_at),
+    codes: row.codes,
+    uses: row.uses,
+    left: row.left,
+  }));
+}
+
+export type CampaignSummary = Awaited<ReturnType<typeof listCampaigns>>[number];
+
+/** A campaign's totals, and its redemptions on each UTC day. */
+export async function reportUse(db: Database, typedName: string, now: Instant) {
+  const { name } = await findCampaign(db, typedName);
+  const days = await db
+    .selectFrom('redemptions')
+    .select([
+      sql<string>`to_char(redeemed_at at time zone 'UTC', 'YYYY-MM-DD')`.as('day'),
+      sql<number>`count(*)::integer`.as('uses'),
+    ])
+    .where('campaign', '=', name)
+    .groupBy('day')
+    .orderBy('day')
+    .execute();
+  const [summary] = await listCampaigns(db, now, name);
+  return { ...summary!, days };
+}
+
+/** A campaign's codes, a page at a time, so a running server is never kept waiting for long. */
+export async function* exportCodes(db: Database, typedName: string, unusedOnly = false) {
+  const campaign = await findCampaign(db, typedName);
+  for (let after: string | undefined = ''; after !== undefined;) {
+    const page: Selectable<Tables['offer_codes']>[] = await db
+      .selectFrom('offer_codes')
+      .selectAll()
+      .where('campaign', '=', campaign.name)
+      .where('key', '>', after)
+      .orderBy('key')
+      .limit(PAGE_SIZE)
+      .execute();
+    after = page[PAGE_SIZE - 1]?.key;
+    yield page
+      .map(({ code, uses, max_uses, withdrawn }) => ({
+        code,
+        link: codeLink(code),
+        uses,
+        cap: max_uses,
+        withdrawn: withdrawn || campaign.withdrawn,
+      }))
+      .filter(({ uses, withdrawn }) => !unusedOnly || (uses === 0 && !withdrawn));
+  }
+}

@@ -1,0 +1,76 @@
+import {
+  entitlementSchema,
+  localPurchaseSchema,
+  redeemReplySchema,
+  redeemRequestSchema,
+  storePurchaseSchema,
+  type PlanId,
+} from '@preflight/core/api';
+import { PLAN_BENEFITS } from '@preflight/core/offers';
+import { MINUTE } from '@preflight/core/time';
+import { requireCaller, type Caller } from '../accounts/sessions';
+import { addressOf } from '../accounts/tries';
+import type { ServerContext } from '../context';
+import { Refusal, type App } from '../http';
+import { currentEntitlement } from './guard';
+import { addTime, hasTestBilling, lockOwners, readEntitlement } from './holdings';
+import { redeem } from './offers/redeem';
+import { addTestCodes } from './offers/testCodes';
+import { connectStores } from './stores';
+import { claimPurchase } from './subscriptions';
+
+const security = [{ bearer: [] }];
+const response = { 200: entitlementSchema };
+
+async function purchaseLocally(context: ServerContext, caller: Caller, planId: PlanId) {
+  if (!hasTestBilling(context)) {
+    throw new Refusal(403, 'no_test_billing', 'This server does not take test purchases.');
+  }
+  return context.db.transaction().execute(async (db) => {
+    const { newSubscriber } = await lockOwners(db, [caller.installId, caller.ownerId]);
+    if (planId === 'trial' && !newSubscriber) {
+      throw new Refusal(409, 'not_eligible', 'The trial is for new subscribers only.');
+    }
+    const gift = { benefit: PLAN_BENEFITS[planId], source: 'local', isTest: true } as const;
+    return (await addTime({ ...context, db }, caller, gift, context.clock())).entitlement;
+  });
+}
+
+export async function registerBilling(app: App, context: ServerContext): Promise<void> {
+  await connectStores(context);
+  if (hasTestBilling(context)) await addTestCodes(context.db);
+
+  app.get('/billing/entitlement', { schema: { security, response } }, async (request) =>
+    currentEntitlement(context, await requireCaller(context, request))
+  );
+
+  app.post(
+    '/offers/redeem',
+    { schema: { security, body: redeemRequestSchema, response: { 200: redeemReplySchema } } },
+    async (request) => {
+      const caller = await requireCaller(context, request);
+      return redeem(context, { ...request.body, caller, address: addressOf(request) });
+    }
+  );
+
+  app.post(
+    '/billing/local-purchase',
+    { schema: { security, body: localPurchaseSchema, response } },
+    async (request) =>
+      purchaseLocally(context, await requireCaller(context, request), request.body.planId)
+  );
+
+  app.post(
+    '/billing/store-purchase',
+    {
+      schema: { security, body: storePurchaseSchema, response },
+      // Each call spends some of the stores' own quotas.
+      config: { rateLimit: { max: 120, timeWindow: MINUTE } },
+    },
+    async (request) => {
+      const caller = await requireCaller(context, request);
+      await claimPurchase(context, caller, request.body);
+      return readEntitlement(context, caller);
+    }
+  );
+}

@@ -1,0 +1,142 @@
+import type { StorePurchase } from '@preflight/core/api';
+import { grantedBehind, STORE_NAMES } from '@preflight/core/offers';
+import { DAY, HOUR, MINUTE, type Instant } from '@preflight/core/time';
+import type { Caller } from '../accounts/sessions';
+import type { ServerContext } from '../context';
+import { messageOf } from '../errors';
+import { Refusal } from '../http';
+import {
+  lockOwners,
+  markHadPro,
+  readLedgers,
+  toSubscription,
+  writeGranted,
+  type SubscriptionRow,
+} from './holdings';
+import { storeApi } from './stores';
+import { InvalidPurchase, type StoreStatus } from './stores/api';
+
+/** One purchase serves a person's devices, with or without an account, but not a crowd. */
+const MOST_OWNERS_PER_PURCHASE = 20;
+const RETRY_MS = 5 * MINUTE;
+
+/** Daily while it runs, to notice a refund; at its end; hourly while the store may yet collect. */
+function nextCheck({ until, renews }: StoreStatus, now: Instant): Date | null {
+  if (until > now) return new Date(Math.min(until, now + DAY));
+  return renews ? new Date(now + (now - until < HOUR ? MINUTE : HOUR)) : null;
+}
+
+/** When the paid time changed. A renewal may be noticed long after the store charged for it. */
+function changedAt(known: SubscriptionRow | undefined, status: StoreStatus, now: Instant) {
+  if (!known || status.until <= +known.until) return now;
+  const seenEnded = known.check_at === null || +known.check_at > +known.until + RETRY_MS;
+  return seenEnded ? now : Math.min(now, Math.max(+known.until, status.runningSince));
+}
+
+const record = ({ db, clock }: ServerContext, caller: Caller, status: StoreStatus) =>
+  db.transaction().execute(async (trx) => {
+    const now = clock();
+    const { store, purchaseId, plan, renews } = status;
+    await lockOwners(trx, [caller.installId, caller.ownerId]);
+    const ledgers = await readLedgers(trx, caller.ownerId);
+    const known = ledgers.rows.find((row) => row.store === store && row.purchase_id === purchaseId);
+    const state = { plan, renews, until: new Date(status.until), check_at: nextCheck(status, now) };
+    const row = { owner_id: caller.ownerId, store, purchase_id: purchaseId, ...state };
+    await trx
+      .insertInto('subscriptions')
+      .values(row)
+      .onConflict((conflict) =>
+        conflict.columns(['owner_id', 'store', 'purchase_id']).doUpdateSet(state)
+      )
+      .execute();
+    if (status.replaces) {
+      await trx
+        .deleteFrom('subscriptions')
+        .where('owner_id', '=', caller.ownerId)
+        .where('purchase_id', '=', status.replaces)
+        .execute();
+    }
+    const others = ledgers.rows.filter((it) => it !== known && it.purchase_id !== status.replaces);
+    const subscriptions = [...others, row].map(toSubscription);
+    await writeGranted(trx, caller.ownerId, (ledger) =>
+      grantedBehind(ledgers[ledger], subscriptions, changedAt(known, status, now))
+    );
+    await markHadPro(trx, [caller.installId, caller.ownerId]);
+  });
+
+/** The newest installs keep a purchase. One that lost it gets it back by presenting it again. */
+async function limitSharing({ db }: ServerContext, caller: Caller, purchaseId: string) {
+  const oldest = db
+    .selectFrom('subscriptions')
+    .innerJoin('owners', 'owners.id', 'owner_id')
+    .select('owner_id')
+    .where('purchase_id', '=', purchaseId)
+    .where('owner_id', '!=', caller.ownerId)
+    .orderBy('created_at', 'desc')
+    .offset(MOST_OWNERS_PER_PURCHASE - 1);
+  await db
+    .deleteFrom('subscriptions')
+    .where('purchase_id', '=', purchaseId)
+    .where('owner_id', 'in', oldest)
+    .execute();
+}
+
+async function retryLater(
+  { db, clock, log }: ServerContext,
+  { ownerId }: Caller,
+  purchaseId: string,
+  error: unknown
+) {
+  log.warn(`A store could not be asked about a subscription: ${messageOf(error)}`);
+  await db
+    .updateTable('subscriptions')
+    .set({ check_at: new Date(clock() + RETRY_MS) })
+    .where('owner_id', '=', ownerId)
+    .where('purchase_id', '=', purchaseId)
+    .execute();
+}
+
+/** Stores first and acknowledges after, so a purchase that Play keeps is never one we lost. */
+async function accept(context: ServerContext, caller: Caller, status: StoreStatus) {
+  await record(context, caller, status);
+  await status
+    .acknowledge?.()
+    .catch((error) => retryLater(context, caller, status.purchaseId, error));
+}
+
+/** Verifies a purchase that the app reports, and gives it to the caller. */
+export async function claimPurchase(
+  context: ServerContext,
+  caller: Caller,
+  { store, token }: StorePurchase
+): Promise<void> {
+  const name = STORE_NAMES[store];
+  const status = await storeApi(context, store)
+    .then((api) => api.verify(token))
+    .catch((error) => {
+      if (error instanceof InvalidPurchase) {
+        throw new Refusal(422, 'invalid_purchase', `This purchase was not confirmed by ${name}.`);
+      }
+      context.log.warn(`A purchase could not be verified: ${messageOf(error)}`);
+      const message = `The purchase could not be checked with ${name} just now. It will be checked again.`;
+      throw new Refusal(503, 'store_unavailable', message);
+    });
+  await accept(context, caller, status);
+  await limitSharing(context, caller, status.purchaseId);
+}
+
+/** While a store cannot be reached, its last answer stands. */
+export async function recheckSubscription(
+  context: ServerContext,
+  caller: Caller,
+  { store, purchase_id: purchaseId, plan, until }: SubscriptionRow
+): Promise<void> {
+  try {
+    await accept(context, caller, await (await storeApi(context, store)).status(purchaseId));
+  } catch (error) {
+    if (!(error instanceof InvalidPurchase)) return retryLater(context, caller, purchaseId, error);
+    const ended = Math.min(+until, context.clock());
+    const gone = { store, purchaseId, plan, until: ended, runningSince: ended, renews: false };
+    await record(context, caller, gone);
+  }
+}

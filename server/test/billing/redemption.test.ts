@@ -1,0 +1,193 @@
+import { DAY, MINUTE, toIso } from '@preflight/core/time';
+import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { requirePro } from '../../src/billing';
+import { createCampaign } from '../../src/billing/offers/campaigns';
+import { exportCodes } from '../../src/billing/offers/reports';
+import { withdrawCampaign } from '../../src/billing/offers/withdrawal';
+import { startStack } from '../support';
+import { installToken, signIn, signUp } from '../support/callers';
+
+let stack;
+let now = Date.UTC(2027, 2, 1);
+const month = { unit: 'months', count: 1 };
+const tenDays = { unit: 'days', count: 10 };
+
+beforeAll(async () => {
+  stack = await startStack({ clock: () => now, env: { TRUSTED_PROXIES: '127.0.0.1' } });
+});
+afterAll(() => stack.close());
+beforeEach(() => void (now += DAY));
+
+const install = () => installToken(stack);
+const redeem = async (token, code, { headers = {}, ...rest } = {}) =>
+  (await stack.call('POST', '/offers/redeem', { token, headers, body: { code, ...rest } })).body;
+const entitlement = async (token) =>
+  (await stack.call('GET', '/billing/entitlement', { token })).body;
+const guard = (token) =>
+  requirePro(stack.context, { headers: { authorization: `Bearer ${token}` } });
+const shared = (name, terms = {}) =>
+  createCampaign(stack.context.db, { name, benefit: tenDays, codes: { shared: name }, ...terms });
+
+describe('a good code', () => {
+  it('opens the Pro guard until the moment it lapses', async () => {
+    const token = await install();
+    await expect(guard(token)).rejects.toMatchObject({ statusCode: 402 });
+    await expect(guard('made-up')).rejects.toMatchObject({ statusCode: 401 });
+    expect(await redeem(token, ' test\u2013trial ')).toMatchObject({
+      outcome: 'granted',
+      message: 'You have been given 7 days of Pro.',
+      entitlement: { active: true, plan: 'trial', expiresAt: toIso(now + 7 * DAY) },
+    });
+    now += 7 * DAY - 1;
+    await expect(guard(token)).resolves.toMatchObject({ accountId: null });
+    now += 1;
+    await expect(guard(token)).rejects.toMatchObject({ code: 'pro_required' });
+    expect(await redeem(token, 'TEST-TRIAL')).toMatchObject({ reason: 'already_redeemed' });
+  });
+
+  it('gives its owner the same grant again, even once withdrawn', async () => {
+    await shared('AGAIN');
+    const token = await install();
+    const first = await redeem(token, 'again');
+    now += DAY;
+    await withdrawCampaign(stack.context.db, 'again');
+    const { grant, entitlement } = first;
+    expect(await redeem(token, 'again')).toMatchObject({ repeated: true, grant, entitlement });
+  });
+
+  it('adds a second code after the first, when both arrive at once', async () => {
+    await shared('SECOND');
+    const token = await install();
+    const codes = ['TEST-TRIAL', 'SECOND', 'TEST-TRIAL', 'SECOND'];
+    await Promise.all(codes.map((code) => redeem(token, code)));
+    expect((await entitlement(token)).expiresAt).toBe(toIso(now + 17 * DAY));
+  });
+
+  it('is one to a person within a batch, and the second stays unspent', async () => {
+    const { db } = stack.context;
+    await createCampaign(db, { name: 'class', benefit: month, codes: { batch: 2 } });
+    const { value: codes } = await exportCodes(db, 'class').next();
+    const token = await install();
+    expect(await redeem(token, codes[0].code)).toMatchObject({ outcome: 'granted' });
+    expect(await redeem(token, codes[1].code)).toMatchObject({ reason: 'already_redeemed' });
+    expect(await redeem(await install(), codes[0].code)).toMatchObject({ reason: 'used_up' });
+    expect(await redeem(await install(), codes[1].link)).toMatchObject({ outcome: 'granted' });
+  });
+
+  it('works from its start to just before its end', async () => {
+    await shared('WINDOW', { startsAt: now + 1, endsAt: now + 2 });
+    const outcomes = [];
+    for (let step = 0; step < 3; step++, now++) {
+      const { reason, outcome } = await redeem(await install(), 'WINDOW');
+      outcomes.push(reason ?? outcome);
+    }
+    expect(outcomes).toEqual(['not_started', 'granted', 'expired']);
+  });
+});
+
+describe('a refusal', () => {
+  it.each([
+    ['NO-SUCH-CODE', 'unknown', /don't recognize/],
+    ['', 'unknown', /Enter your offer code/],
+    ["'; drop table owners\0", 'unknown', /letters and digits/],
+    ['TEST-FUTURE', 'not_started', /from 1 Jan 2100/],
+    ['TEST-EXPIRED', 'expired', /expired at 31 Dec 2019 23:59Z/],
+    ['TEST-WITHDRAWN', 'withdrawn', /withdrawn/],
+  ])('of %j is %s, and Pro stays off', async (code, reason, message) => {
+    const token = await install();
+    const refused = { outcome: 'refused', reason, message: expect.stringMatching(message) };
+    expect(await redeem(token, code)).toEqual(refused);
+    expect(await entitlement(token)).toEqual({ active: false, newSubscriber: true });
+  });
+
+  it('keeps an offer for new subscribers from a past one', async () => {
+    const token = await install();
+    await redeem(token, 'TEST-TRIAL');
+    now += 30 * DAY;
+    expect(await redeem(token, 'TEST-NEW')).toMatchObject({ reason: 'not_eligible' });
+    expect(await redeem(await install(), 'TEST-NEW')).toMatchObject({ outcome: 'granted' });
+  });
+
+  it('stops an install after ten, however fast they come, for 15 minutes', async () => {
+    const token = await install();
+    await redeem(token, 'TEST-TRIAL');
+    const replies = await Promise.all(Array.from({ length: 30 }, () => redeem(token, 'GUESS')));
+    expect(replies.filter(({ reason }) => reason === 'unknown')).toHaveLength(10);
+    expect((await redeem(token, 'TEST-ANNUAL')).message).toMatch(/Too many.*15 min/);
+    expect(await redeem(token, 'TEST-TRIAL')).toMatchObject({ repeated: true });
+    now += 15 * MINUTE;
+    expect(await redeem(token, 'TEST-ANNUAL')).toMatchObject({ outcome: 'granted' });
+  });
+
+  it('stops a network that guesses from many installs, and no other', async () => {
+    const from = (address) => ({ headers: { 'x-forwarded-for': address } });
+    for (let host = 1; host <= 10; host++) {
+      const token = await install();
+      for (let guess = 0; guess < 10; guess++) await redeem(token, 'X', from(`2001:db8::${host}`));
+    }
+    const token = await install();
+    expect((await redeem(token, 'TEST-TRIAL', from('2001:db8::ff'))).reason).toBe('too_many_tries');
+    expect((await redeem(token, 'TEST-TRIAL', from('192.0.2.1'))).outcome).toBe('granted');
+  });
+});
+
+describe('a release build', () => {
+  it('takes no test code, and on iPhone none of our own', async () => {
+    await shared('OURS');
+    const token = await install();
+    expect((await redeem(token, 'TEST-ANNUAL', { store: 'play' })).reason).toBe('unknown');
+    expect((await redeem(token, 'OURS', { store: 'app_store' })).reason).toBe('wrong_store');
+    expect((await redeem(token, 'OURS', { store: 'play' })).outcome).toBe('granted');
+  });
+
+  it("checks a store's code before handing it over, and grants nothing", async () => {
+    await shared('APPLE', { store: 'app_store' });
+    await shared('APPLEOLD', { store: 'app_store', endsAt: now });
+    await shared('VANITY', { store: 'play' });
+    await shared('onetime', { store: 'play', codes: { listed: ['ONETIME1'] } });
+    const token = await install();
+    const on = (store, code) => redeem(token, code, { store });
+    expect(await on('app_store', 'apple')).toMatchObject({ outcome: 'store', via: 'link' });
+    expect(await on('play', 'onetime1')).toMatchObject({ outcome: 'store', via: 'link' });
+    expect(await on('play', 'vanity')).toMatchObject({ outcome: 'store', via: 'purchase_sheet' });
+    expect(await on('app_store', 'appleold')).toMatchObject({ reason: 'expired' });
+    expect(await on('play', 'apple')).toMatchObject({ reason: 'wrong_store' });
+    expect((await entitlement(token)).active).toBe(false);
+  });
+});
+
+describe('signing in', () => {
+  it("adds the install's time to the account's, and the install cannot redeem again", async () => {
+    await shared('CARRY');
+    const { account, token: signedIn } = await signUp(stack);
+    await redeem(signedIn, 'TEST-TRIAL');
+    const phone = await install();
+    await redeem(phone, 'CARRY');
+    const second = await signIn(stack, account.email, phone);
+    expect(second.entitlement.expiresAt).toBe(toIso(now + 17 * DAY));
+    expect(await redeem(second.token, 'CARRY')).toMatchObject({ repeated: true });
+    expect(await entitlement(phone)).toEqual({ active: false, newSubscriber: false });
+    expect(await redeem(phone, 'CARRY')).toMatchObject({ reason: 'already_redeemed' });
+  });
+
+  it('does not stack one code from several installs', async () => {
+    const { account } = await signUp(stack);
+    let last;
+    for (const phone of [await install(), await install(), await install()]) {
+      await redeem(phone, 'TEST-TRIAL');
+      last = await signIn(stack, account.email, phone);
+    }
+    expect(last.entitlement.expiresAt).toBe(toIso(now + 7 * DAY));
+  });
+});
+
+it('sells the trial once, then monthly and annual time, in local billing', async () => {
+  const token = await install();
+  const buy = (planId) =>
+    stack.call('POST', '/billing/local-purchase', { token, body: { planId } });
+  expect((await buy('trial')).body).toMatchObject({ active: true, plan: 'trial', source: 'local' });
+  expect((await buy('trial')).status).toBe(409);
+  expect((await buy('monthly')).body.plan).toBe('monthly');
+  const { expiresAt } = (await buy('annual')).body;
+  expect(Date.parse(expiresAt) - now).toBeGreaterThanOrEqual(400 * DAY);
+});
