@@ -1,0 +1,48 @@
+import { expect as browserExpect, type Browser } from '@playwright/test';
+import { test as base, inject } from 'vitest';
+import { startStack, type Stack } from '../../../server/test/support';
+import { launchBrowser, newPhone, type Phone, type PhoneOptions } from './phone';
+
+export const expect = browserExpect.configure({ timeout: 30_000 });
+
+interface Fixtures {
+  browser: Browser;
+  /** Options for this test's backend: `test.override({ stackOptions })` inside a `describe`. */
+  stackOptions: Parameters<typeof startStack>[0];
+  /** This test's own backend and stand-in. */
+  stack: Stack;
+  /** Installs the app on a new phone. It is set up at KDEN unless `settings` is null. */
+  install: (options?: PhoneOptions) => Promise<Phone>;
+}
+
+export const test = base.extend<Fixtures>({
+  browser: [
+    // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's needs from this pattern
+    async ({}, use) => {
+      const browser = await launchBrowser();
+      await use(browser);
+      await browser.close();
+    },
+    { scope: 'file' },
+  ],
+  stackOptions: {},
+  async stack({ stackOptions }, use) {
+    const stack = await startStack(stackOptions);
+    await use(stack);
+    await stack.close();
+  },
+  async install({ browser, stack }, use) {
+    const phones: Phone[] = [];
+    await use(async (options) => {
+      const phone = await newPhone(
+        browser,
+        { url: stack.url, previewDir: inject('previewDir') },
+        options
+      );
+      phones.push(phone);
+      return phone;
+    });
+    await Promise.all(phones.map((phone) => phone.close()));
+    expect(phones.flatMap((phone) => phone.errors)).toEqual([]);
+  },
+});

@@ -1,0 +1,47 @@
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import account from './en/account.json';
+import aircraft from './en/aircraft.json';
+import airports from './en/airports.json';
+import billing from './en/billing.json';
+import briefing from './en/briefing.json';
+import checklists from './en/checklists.json';
+import common from './en/common.json';
+import endorsements from './en/endorsements.json';
+import logbook from './en/logbook.json';
+import route from './en/route.json';
+import settings from './en/settings.json';
+import setup from './en/setup.json';
+
+const en = {
+  account,
+  aircraft,
+  airports,
+  billing,
+  briefing,
+  checklists,
+  common,
+  endorsements,
+  logbook,
+  route,
+  settings,
+  setup,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof en;
+  }
+}
+
+i18next.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en },
+  defaultNS: 'common',
+  initAsync: false,
+  // Strings end up in React text, never in markup.
+  interpolation: { escapeValue: false },
+});
+
+export const i18n = i18next;

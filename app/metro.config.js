@@ -1,0 +1,7 @@
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+// npm hoists packages to the repository's root, where core is too.
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  watchFolders: [path.join(__dirname, '..')],
+});

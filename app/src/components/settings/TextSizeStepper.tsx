@@ -1,0 +1,40 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { TEXT_SCALE } from '@assets/tokens';
+import { GlyphButton } from '@components/common/GlyphButton';
+import { Row } from '@components/common/Layout';
+import { ListRow } from '@components/common/ListRow';
+import { Txt } from '@components/common/Txt';
+import { useAppDispatch, useAppSelector } from '@store/hooks';
+import { selectSettings, settingsChanged } from '@store/settings';
+
+export const TextSizeStepper = () => {
+  const { t } = useTranslation('settings');
+  const dispatch = useAppDispatch();
+  const { textScale } = useAppSelector(selectSettings);
+  const percent = Math.round(textScale * 100);
+  const change = (by: number) => dispatch(settingsChanged({ textScale: (percent + by) / 100 }));
+  return (
+    <ListRow
+      title={t('textScale')}
+      aside={
+        <Row>
+          <GlyphButton
+            icon={Minus}
+            label={t('smaller')}
+            disabled={textScale <= TEXT_SCALE.min}
+            onPress={() => change(-10)}
+          />
+          <Txt weight="bold" aria-live="polite">{`${percent}%`}</Txt>
+          <GlyphButton
+            icon={Plus}
+            label={t('larger')}
+            disabled={textScale >= TEXT_SCALE.max}
+            onPress={() => change(10)}
+          />
+        </Row>
+      }
+    />
+  );
+};

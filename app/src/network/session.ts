@@ -1,0 +1,3 @@
+export async function sessionToken(): Promise<string | undefined> {
+  return undefined;
+}

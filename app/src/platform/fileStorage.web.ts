@@ -1,0 +1,4 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import type { TextStorage } from './textStorage';
+
+export const fileStorage: TextStorage = createAsyncStorage('preflight-files');
