@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { typedNumber } from '../typed';
-import { typedText } from './typedText';
+import { typedNumber, typedText } from '../typed';
 import { envelopeProblem } from './envelope';
 import type { Aircraft, EnvelopePoint, Load } from './types';
 

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { tailNumber } from '../loading';
-import { typedNumber } from '../typed';
-import { typedText } from '../loading/typedText';
+import { typedNumber, typedText } from '../typed';
 import { addTo, formatDate, type CalendarDate } from './calendar';
 import { toHundredths, type Flight } from './entry';
 import { meaningsOf, readDate } from './typedDate';
