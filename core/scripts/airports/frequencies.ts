@@ -25,6 +25,9 @@ const USES: [RegExp, string][] = [
 const inBand = (use: string, mhz: number) =>
   mhz >= (/^A(TIS|.OS)$/.test(use) ? 108 : 118) && mhz < 137;
 
+/** A longer sector description is a list of radials and altitudes that belongs on a chart. */
+const LONGEST_NOTE = 24;
+
 const sectorNote = (sector: string) =>
   sector.replace(/\b(NORTH|SOUTH|EAST|WEST|ARR|DEP)\b/g, (word) => word.toLowerCase());
 
@@ -37,7 +40,7 @@ export function pilotFrequencies(all: SourceFrequency[]): Frequency[] {
         matching.flatMap((entry) => (entry.mhz === mhz && entry.sector) || [])
       );
       const note = channels.length > 1 && [...sectors].map(sectorNote).join(', ');
-      return { use: note ? `${use} (${note})` : use, mhz };
+      return { use: note && note.length <= LONGEST_NOTE ? `${use} (${note})` : use, mhz };
     });
   });
 }

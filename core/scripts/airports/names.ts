@@ -30,7 +30,7 @@ export function properCase(name: string, known = ''): string {
   return name.replace(/\bMC /g, 'MC').replace(/[A-Z0-9]+(?:'[A-Z]+)?/g, (word, at: number) => {
     const spelling = SPELLED_OUT[word] ?? knownWords.find((other) => other.toUpperCase() === word);
     if (spelling) return spelling;
-    if (MINOR_WORDS.has(word) && at > 0) return word.toLowerCase();
+    if (MINOR_WORDS.has(word) && at > 0 && name[at - 1] !== '/') return word.toLowerCase();
     if (/^\d+(ST|ND|RD|TH)$/.test(word)) return word.toLowerCase();
     const initials = /^[^AEIOUY']{2,3}$/.test(word) && !SHORT_FORMS.has(word);
     if (initials || INITIALS.has(word) || /\d/.test(word)) return word;

@@ -87,9 +87,11 @@ export function fromOurAirports(record: WorldRecord, id: string): Airport {
     lon: roundDegrees(lon),
     elevationFt: Math.round(record.elevationFt),
     timeZone: timeZoneAt(lat, lon),
-    runways: record.runways.map((runway) =>
-      toRunway(runway.surface === 'unknown' ? { ...runway, ...afloat } : runway, variationDeg)
-    ),
+    runways: record.runways
+      .map((runway) =>
+        toRunway(runway.surface === 'unknown' ? { ...runway, ...afloat } : runway, variationDeg)
+      )
+      .sort((a, b) => Number(!a.ident) - Number(!b.ident) || a.ident.localeCompare(b.ident, 'en')),
     frequencies: pilotFrequencies(
       Object.entries(record.frequencies).map(([use, mhz]) => ({ use, mhz: Number(mhz) }))
     ),

@@ -1,4 +1,4 @@
-import { bearingDeg, distanceNm } from '../geo';
+import { bearingDeg, distanceNm, toRadians } from '../geo';
 import { ROWS_PER_PAGE, readRow } from './rows';
 import { rowsMatching, rowsWithCode } from './search';
 import { rowsOf } from './termIndex';
@@ -9,7 +9,8 @@ import type { Airport, AirportData, AirportDirectory } from './types';
 const NM_PER_DEGREE = 59.5;
 
 /** Opening reads nothing: a row is parsed when first asked for, and then stays the same object. */
-export function openDirectory({ version, size, pages, index }: AirportData): AirportDirectory {
+export function openDirectory(data: AirportData): AirportDirectory {
+  const { version, attribution, size, pages, index } = data;
   const parsed = new Map<number, Airport>();
 
   function airportAt(row: number): Airport {
@@ -25,7 +26,9 @@ export function openDirectory({ version, size, pages, index }: AirportData): Air
 
   return {
     version,
+    attribution,
     size,
+    all: () => pages.flatMap((page) => page.split('\n').map(readRow)),
 
     find(code) {
       const [row] = withCode(code);
@@ -54,7 +57,7 @@ function cellsAround({ lat, lon }: { lat: number; lon: number }, radiusNm: numbe
   const reach = radiusNm / NM_PER_DEGREE;
   const south = Math.max(-90, lat - reach);
   const north = Math.min(90, lat + reach);
-  const narrowest = Math.cos((Math.max(-south, north) * Math.PI) / 180);
+  const narrowest = Math.cos(toRadians(Math.max(-south, north)));
   const sideways = Math.min(180, reach / narrowest);
   const cells = new Set<string>();
   for (let y = Math.floor(south); y <= north; y++) {

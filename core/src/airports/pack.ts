@@ -1,6 +1,6 @@
 import { FORMAT, ROWS_PER_PAGE, writeRow } from './rows';
 import { writeIndex } from './termIndex';
-import { GENERIC_WORDS, cellTerm, codeTerm, inFull, regionTerm, wordsOf } from './terms';
+import { GENERIC_WORDS, cellTerm, codeTerm, inFull, regionTerm, townTerm, wordsOf } from './terms';
 import type { Airport, AirportData } from './types';
 
 export interface Listing {
@@ -42,11 +42,13 @@ export function packDirectory(
     });
   }
   listings.forEach((listing, row) => {
-    const { lat, lon, region } = listing.airport;
+    const { lat, lon, city, region } = listing.airport;
     for (const term of (listing.otherCodes ?? []).map(codeTerm)) {
       if (!rowsByTerm.has(term)) add(term, row);
     }
     for (const word of searchWords(listing)) add(word, row);
+    // Only where it can change the order: an unranked strip is found by its words all the same.
+    if (city && listing.airport.icao) add(townTerm(wordsOf(city.replace(/[(,].*/, ''))), row);
     if (region) add(regionTerm(region), row);
     add(cellTerm(lat, lon), row);
   });

@@ -1,5 +1,5 @@
 import { rowsOf, visitRows } from './termIndex';
-import { GENERIC_WORDS, codeTerm, inFull, regionTerm, wordsOf } from './terms';
+import { GENERIC_WORDS, codeTerm, inFull, regionTerm, townTerm, wordsOf } from './terms';
 
 /** Longer than any name with its town; what follows is ignored. */
 const MOST_CHARACTERS = 160;
@@ -7,8 +7,9 @@ const MOST_WORDS = 16;
 
 // Rows run from the most prominent airport down, so a row number is a rank. A looser match
 // multiplies it: "chi" puts Chicago before a strip named Chi, and "erie" puts Erie first.
+const WHOLE_TOWN = 0.2;
 const WHOLE_WORD = 1;
-const START_OF_WORD = 8;
+const START_OF_WORD = 4;
 const START_OF_CODE = 40;
 /** Keeps the very largest airports from outranking every closer match. */
 const RANK_OFFSET = 150;
@@ -25,12 +26,17 @@ export function rowsWithCode(index: string, code: string, faaOf: (row: number) =
 /** The best rows whose name, town, region or codes match every word of the query. */
 export function rowsMatching(index: string, query: string, limit: number): number[] {
   const words = requiredWords(wordsOf(query.slice(0, MOST_CHARACTERS)).slice(0, MOST_WORDS));
-  let looseness = matchAll(index, words);
+  const looseness = matchAll(index, words, limit);
   // "o hare", "la guardia": one word typed as two.
-  for (let at = 1; looseness.size === 0 && at < words.length; at++) {
-    const joined = words.slice(at - 1, at + 1).join('');
-    looseness = matchAll(index, [...words.slice(0, at - 1), joined, ...words.slice(at + 1)]);
-  }
+  words.forEach((word, at) => {
+    const next = words[at + 1];
+    if (!next || (word.length > 2 && looseness.size > 0)) return;
+    const joined = [...words.slice(0, at), word + next, ...words.slice(at + 2)];
+    matchAll(index, joined, limit).forEach((factor, row) => {
+      if (!looseness.has(row)) looseness.set(row, factor);
+    });
+  });
+  for (const row of rowsOf(index, townTerm(words))) looseness.set(row, WHOLE_TOWN);
   return best(looseness, limit);
 }
 
@@ -40,23 +46,28 @@ function requiredWords(words: string[]): string[] {
   return words.filter((word, at) => !GENERIC_WORDS.includes(word) && !stillTyping(word, at));
 }
 
-function matchAll(index: string, words: string[]): Map<number, number> {
+function matchAll(index: string, words: string[], limit: number): Map<number, number> {
+  const alone = words.length === 1;
   let matches: Map<number, number> | undefined;
   // The longest word usually has the fewest rows, and so leaves the least to keep.
-  for (const word of [...words].sort((a, b) => b.length - a.length)) {
+  for (const word of [...new Set(words)].sort((a, b) => b.length - a.length)) {
     const earlier = matches;
     const found = new Map<number, number>();
-    const note = (looseness: number) => (row: number) => {
-      const before = earlier ? earlier.get(row) : 1;
-      if (before) found.set(row, before * looseness);
+    const match = (start: string, looseness: number) => {
+      const keep = (row: number) => {
+        const before = earlier ? earlier.get(row) : 1;
+        if (before) found.set(row, before * looseness);
+      };
+      // With nothing to intersect, only a term's first rows can reach the result.
+      visitRows(index, start, keep, alone ? limit : Infinity);
     };
     // Loosest first, so that a closer match of the same row replaces it.
-    if (words.length === 1 && word.length > 1) visitRows(index, `=${word}`, note(START_OF_CODE));
-    visitRows(index, word, note(START_OF_WORD));
-    visitRows(index, `${inFull(word)} `, note(word.length > 1 ? WHOLE_WORD : START_OF_WORD));
-    if (words.length > 1) {
-      visitRows(index, `=${word} `, note(WHOLE_WORD));
-      visitRows(index, `${regionTerm(word)} `, note(WHOLE_WORD));
+    if (alone && word.length > 1) match(`=${word}`, START_OF_CODE);
+    match(word, START_OF_WORD);
+    if (word.length > 1) match(`${inFull(word)} `, WHOLE_WORD);
+    if (!alone) {
+      match(`=${word} `, WHOLE_WORD);
+      match(`${regionTerm(word)} `, WHOLE_WORD);
     }
     matches = found;
     if (found.size === 0) break;

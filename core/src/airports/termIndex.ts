@@ -21,25 +21,32 @@ function seek(index: string, start: string): number {
   return low;
 }
 
-const NEWLINE = 10;
 const COMMA = 44;
+const DIGIT_0 = 48;
+const LETTER_A = 97;
 
-/** Visits the rows of every term that begins with `start`. */
-export function visitRows(index: string, start: string, visit: (row: number) => void): void {
+/** Visits the rows, or the first few, of every term that begins with `start`. */
+export function visitRows(
+  index: string,
+  start: string,
+  visit: (row: number) => void,
+  mostPerTerm = Infinity
+): void {
   const end = seek(index, `${start}~`);
   for (let at = seek(index, start); at < end;) {
     at = index.indexOf(' ', at) + 1;
-    let row = 0;
-    let character;
-    do {
-      character = index.charCodeAt(at++);
+    const lineEnd = index.indexOf('\n', at);
+    for (let row = 0, left = mostPerTerm; at <= lineEnd && left > 0; at++) {
+      const character = index.charCodeAt(at);
       if (character > COMMA) {
-        row = row * 36 + character - (character < 97 ? 48 : 87);
+        row = row * 36 + character - (character < LETTER_A ? DIGIT_0 : LETTER_A - 10);
       } else {
         visit(row);
         row = 0;
+        left--;
       }
-    } while (character !== NEWLINE);
+    }
+    at = lineEnd + 1;
   }
 }
 

@@ -47,6 +47,7 @@ export const GENERIC_WORDS = ['airport', 'airfield', 'airstrip', 'aerodrome'];
 
 // One index holds every kind of term, told apart by the first character.
 export const codeTerm = (code: string): string => `=${wordsOf(code).join('')}`;
+export const townTerm = (words: string[]): string => `^${words.map(inFull).join('')}`;
 export const regionTerm = (region: string): string => `@${region.toLowerCase()}`;
 
 /** The one-degree square that holds a position. */

@@ -57,7 +57,11 @@ export interface AirportAtDistance {
 export interface AirportDirectory {
   /** The date of the data, which is also its content version. */
   version: string;
+  /** The credit that the data's licence asks to be shown. */
+  attribution: string;
   size: number;
+  /** Every airport, most prominent first. It parses the whole file, so it is not for the phone. */
+  all(): Airport[];
   /** By id, ICAO, FAA or IATA code, in that order and in any case. "K1V6" finds 1V6. */
   find(code: string): Airport | undefined;
   /** By code, name or city; best match first. */
