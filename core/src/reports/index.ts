@@ -1,1 +1,15 @@
 export type * from './types';
+export { flightCategory, worstCategory } from './category';
+export { densityAltitudeFt, relativeHumidity, temperatureSpreadC } from './derived';
+export { hourlyCategories, periodCategory, possibleConditions } from './forecast';
+export { decodeMetar } from './metar';
+export { weatherText } from './plain/elements';
+export { describeMetar } from './plain/metar';
+export { describePeriod, periodTitle, summarizeConditions } from './plain/period';
+export { speakMetar, speakTaf } from './plain/speech';
+export { spoken } from './plain/spoken';
+export { describeTaf } from './plain/taf';
+export { metarFromRecord, metarToRecord, tafFromRecords, tafToRecords } from './records';
+export { reportKind, splitReports } from './split';
+export { decodeTaf } from './taf';
+export { MAX_REPORT_CHARS } from './text';

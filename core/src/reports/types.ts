@@ -96,6 +96,8 @@ export interface WindShear {
 export interface Note {
   /** The name of the reader that knows it. */
   kind: string;
+  /** What its pattern captured. */
+  parts: readonly (string | undefined)[];
   span: Span;
 }
 
@@ -140,6 +142,8 @@ export interface ForecastPeriod extends TimeSpan {
   settledAt?: Instant;
   /** Only what the period itself says. `possibleConditions` adds what it inherits. */
   stated: Conditions;
+  /** Elements that it names unreadably. They are unknown, not inherited. */
+  unknown?: Resemblance[];
   notes: Note[];
   /** The whole period, from its change group on. */
   span: Span;

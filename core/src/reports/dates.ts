@@ -1,0 +1,36 @@
+import { DAY, HOUR, MINUTE, type Instant } from '../time';
+
+// Reports give the day of the month and no more. These patterns each capture their two digits.
+export const DD = '(0[1-9]|[12]\\d|3[01])';
+export const HH = '([01]\\d|2[0-4])';
+export const MM = '([0-5]\\d)';
+
+type Digits = string | undefined;
+
+const midnightBefore = (at: Instant) => Math.floor(at / DAY) * DAY;
+const sinceMidnight = (hour: Digits, minute: Digits) =>
+  Number(hour) * HOUR + (minute === undefined ? 0 : Number(minute) * MINUTE);
+
+/** Midnight on the latest date, up to `limit`, that has this day of the month. */
+function latestDate(dayOfMonth: number, limit: Instant): Instant {
+  let midnight = midnightBefore(limit);
+  for (;;) {
+    const daysPast = new Date(midnight).getUTCDate() - dayOfMonth;
+    if (!(daysPast < 0)) return midnight - daysPast * DAY;
+    midnight -= (daysPast + dayOfMonth) * DAY;
+  }
+}
+
+/** A time that has already come, give or take a day for a clock that is wrong. */
+export const pastTime = (now: Instant, day: Digits, hour: Digits, minute?: Digits): Instant =>
+  latestDate(Number(day), now + DAY) + sinceMidnight(hour, minute);
+
+/** A time within two weeks of `near`, either way. */
+export const timeNear = (near: Instant, day: Digits, hour: Digits, minute?: Digits): Instant =>
+  latestDate(Number(day), near + 14 * DAY) + sinceMidnight(hour, minute);
+
+/** A time of day within twelve hours of `near`, either way. */
+export function clockNear(near: Instant, hour: Digits, minute: Digits): Instant {
+  const sameDay = midnightBefore(near) + sinceMidnight(hour, minute);
+  return sameDay + Math.round((near - sameDay) / DAY) * DAY;
+}

@@ -1,0 +1,93 @@
+import { CLOUD_TYPE_CODES } from '../plain/vocabulary';
+import { group } from '../scan/reader';
+import type { CloudLayer, Conditions, Cover, Sky, Span } from '../types';
+import { inMetres, setVisibility } from './visibility';
+
+/** The sky that the group at `span` is a part of. */
+function skyWith(conditions: Conditions, span: Span): Sky {
+  const sky = (conditions.sky ??= {
+    ceiling: 'none',
+    ceilingFt: undefined,
+    layers: [],
+    clear: undefined,
+    span: { start: span.start, end: span.end },
+  });
+  sky.span.end = span.end;
+  return sky;
+}
+
+/** For an unreadable group that may be a broken or overcast layer. */
+export function doubtCeiling(conditions: Conditions, span: Span): void {
+  skyWith(conditions, span).ceiling = 'unknown';
+}
+
+export const formsCeiling = ({ cover }: CloudLayer): boolean =>
+  cover === 'BKN' || cover === 'OVC' || cover === 'VV';
+
+function addLayer(conditions: Conditions, layer: CloudLayer): void {
+  const sky = skyWith(conditions, layer.span);
+  const { cover, baseFt } = layer;
+  if (formsCeiling(layer) && baseFt !== undefined) {
+    sky.ceilingFt = Math.min(sky.ceilingFt ?? Infinity, baseFt);
+    if (sky.ceiling === 'none') sky.ceiling = 'known';
+  } else if (formsCeiling(layer) || cover === undefined) {
+    // Layers are listed upward, so one with no height lies above any ceiling before it.
+    const aboveCeiling = sky.ceiling === 'known' && (baseFt ?? Infinity) >= (sky.ceilingFt ?? 0);
+    // "///CB" after the measured layers is a radar's finding about them, not one more layer.
+    const typeOnly = !cover && baseFt === undefined && layer.cloudType && sky.layers.length > 0;
+    if (!aboveCeiling && !typeOnly) sky.ceiling = 'unknown';
+  }
+  sky.layers.push(layer);
+}
+
+/** BKN008, FEW030CB, VV002, and each with solidi for what was not measured. */
+const layer = group(
+  'FSBOV/',
+  `(?:(FEW|SCT|BKN|OVC|VV)|///)(?:(\\d{3})|///)(?:///|(${CLOUD_TYPE_CODES}))?`,
+  (parts, { conditions }, span) =>
+    addLayer(conditions, {
+      cover: parts[1] as Cover | undefined,
+      baseFt: parts[2] === undefined ? undefined : Number(parts[2]) * 100,
+      cloudType: parts[3],
+      span,
+    })
+);
+
+/** ///CB. */
+const convectiveCloud = group('/', /\/{2,5}(CB|TCU)/, (parts, { conditions }, span) =>
+  addLayer(conditions, { cover: undefined, baseFt: undefined, cloudType: parts[1], span })
+);
+
+/** The CB of "FEW030 CB". */
+const detachedCloudType = group('CT', /(CB|TCU)/, (parts, { conditions }, span) => {
+  const last = conditions.sky?.layers[conditions.sky.layers.length - 1];
+  if (!last || last.cloudType || last.span.end + 1 !== span.start) return false;
+  last.cloudType = parts[1];
+  last.span = { start: last.span.start, end: skyWith(conditions, span).span.end };
+  return true;
+});
+
+const obscuredSky = group('S', /SKY OBS(?:C|CURED)?/, (_, { conditions }, span) =>
+  addLayer(conditions, { cover: 'VV', baseFt: undefined, cloudType: undefined, span })
+);
+
+const clearSky = group('CSN', /(CLR|SKC|NSC|NCD)/, (parts, { conditions }, span) => {
+  skyWith(conditions, span).clear = parts[1] as Sky['clear'];
+});
+
+/** 10 km or more, no significant weather, and no cloud below 5,000 ft. */
+const cavok = group('C', /CAVOK/, (_, draft, span) => {
+  if (!setVisibility(draft, inMetres(9999, span))) return false;
+  skyWith(draft.conditions, span).clear = 'CAVOK';
+  draft.conditions.weather ??= [];
+  return true;
+});
+
+export const SKY_READERS = [
+  layer,
+  clearSky,
+  cavok,
+  convectiveCloud,
+  detachedCloudType,
+  obscuredSky,
+];

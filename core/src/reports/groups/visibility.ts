@@ -1,0 +1,94 @@
+import { METRES_PER_STATUTE_MILE } from '../../units';
+import { markUnknown } from '../scan/periods';
+import { DIGITS, group, type Draft, type MetarDraft } from '../scan/reader';
+import type { Bound, Span, Visibility } from '../types';
+
+const FRACTION = '(?:1/2|[1-3]/4|[1-7]/8|(?:1[0-5]|[1-9])/16)';
+
+/** "10", "3/4" or "1 3/4". */
+export const MILES = `(?:(?:\\d )?${FRACTION}|\\d{1,3})`;
+
+export function toMiles(text = ''): number {
+  const slash = text.indexOf('/');
+  if (slash < 0) return Number(text);
+  const space = text.indexOf(' ');
+  const whole = space < 0 ? 0 : Number(text.slice(0, space));
+  return whole + Number(text.slice(space + 1, slash)) / Number(text.slice(slash + 1));
+}
+
+export const boundOf = (prefix: string | undefined): Bound | undefined =>
+  prefix === 'P' ? 'more' : prefix === 'M' ? 'less' : undefined;
+
+export const inMiles = (sm: number, bound: Bound | undefined, span: Span): Visibility => ({
+  sm,
+  bound,
+  metres: undefined,
+  toward: undefined,
+  span,
+});
+
+/** 9999 is code for 10 km or more, and 0000 for less than 50 m. */
+export function inMetres(coded: number, span: Span, toward?: string, bound?: Bound): Visibility {
+  const metres = coded === 9999 ? 10_000 : coded === 0 ? 50 : coded;
+  return {
+    sm: metres / METRES_PER_STATUTE_MILE,
+    bound: coded === 9999 ? 'more' : coded === 0 ? 'less' : bound,
+    metres,
+    toward,
+    span,
+  };
+}
+
+const follows = (earlier: Span, span: Span) => earlier.end + 1 === span.start;
+
+/** Of two visibilities side by side the lower counts. One that stands apart is a stray. */
+export function setVisibility({ conditions }: Draft, visibility: Visibility): boolean {
+  const earlier = conditions.visibility;
+  if (earlier && !follows(earlier.span, visibility.span)) return false;
+  if (!earlier || visibility.sm < earlier.sm) conditions.visibility = visibility;
+  return true;
+}
+
+const TOWARD = '(?:([NS][EW]?|[EW])|NDV|M)?';
+
+/** 10SM, 1 3/4SM, M1/4SM, P6SM. */
+const statuteMiles = group(`${DIGITS}PM`, `([PM])?(${MILES})SM`, (parts, draft, span) =>
+  setVisibility(draft, inMiles(toMiles(parts[2]), boundOf(parts[1]), span))
+);
+
+/** 0800, 9999NDV, 3000NW, 7000/4000. Reported steps are 50 m at the finest. */
+const METRES = '(9999|\\d\\d[05]0|0[0-4][27]5)';
+
+const metres = group(`${DIGITS}PM`, `([PM])?${METRES}${TOWARD}`, (parts, draft, span) =>
+  setVisibility(draft, inMetres(Number(parts[2]), span, parts[3], boundOf(parts[1])))
+);
+
+const metresEitherOr = group(DIGITS, /(9999|\d[05]00)\/(\d[05]00)/, (parts, draft, span) =>
+  setVisibility(draft, inMetres(Math.min(Number(parts[1]), Number(parts[2])), span))
+);
+
+/** 25KM. */
+const kilometres = group(DIGITS, /(\d\d?)KM/, (parts, draft, span) =>
+  setVisibility(draft, inMetres(Number(parts[1]) * 1000, span))
+);
+
+const visibilityNotMeasured = group('/', /\/{4}(?:SM|NDV)?/, (_, draft) =>
+  markUnknown(draft, 'visibility')
+);
+
+/** The 1500N of "9999 1500N": the lowest in any direction, beside the prevailing visibility. */
+export const minimumVisibility = group<MetarDraft>(
+  DIGITS,
+  `${METRES}${TOWARD}`,
+  (parts, { conditions, report }, span) => {
+    const prevailing = conditions.visibility;
+    if (!prevailing || !follows(prevailing.span, span)) return false;
+    const visibility = inMetres(Number(parts[1]), span, parts[2]);
+    // The older form gives the lowest first and then the highest, which decides nothing.
+    if (visibility.sm < prevailing.sm) report.minimumVisibility = visibility;
+    return true;
+  }
+);
+
+export const COMMON_VISIBILITY_READERS = [statuteMiles, metres];
+export const RARE_VISIBILITY_READERS = [metresEitherOr, kilometres, visibilityNotMeasured];

@@ -1,0 +1,98 @@
+import { formatLocal, formatZulu, type Instant } from '../../time';
+import { formatHeight, type Wording } from '../../units';
+import { periodConditions } from '../forecast';
+import type { Conditions, ForecastPeriod, Line, Metar, Sky, Taf } from '../types';
+import { ceilingText, visibilityText, weatherText, windText } from './elements';
+import { conditionLines, line, noteLines } from './lines';
+import { capitalized, listed } from './sentences';
+
+/** "14:00Z to 18:00Z (07:00 to 11:00 local)". The end is dated only if its day differs. */
+export function timeRangeText(from: Instant, to: Instant, wording: Wording, link = 'to'): string {
+  const { now, timeZone } = wording;
+  const zulu = `${formatZulu(from, now)} ${link} ${formatZulu(to, from)}`;
+  const localFrom = formatLocal(from, timeZone, now)?.replace(' local', '');
+  return localFrom ? `${zulu} (${localFrom} ${link} ${formatLocal(to, timeZone, from)})` : zulu;
+}
+
+/** "Temporarily, 14:00Z to 18:00Z". */
+export function periodTitle(period: ForecastPeriod, wording: Wording): string {
+  const { change, probability, from, to, settledAt } = period;
+  if (change === 'BECMG' && settledAt !== undefined && settledAt > from) {
+    return `Becoming, between ${timeRangeText(from, settledAt, wording, 'and')}`;
+  }
+  const range = timeRangeText(from, to, wording);
+  const manner = listed([
+    probability !== undefined && `${probability}% chance`,
+    change === 'PROB' && probability === undefined && 'possibly',
+    change === 'TEMPO' && 'temporarily',
+    change === 'INTER' && 'in short spells',
+  ]);
+  return manner ? capitalized(`${manner}, ${range}`) : `From ${range}`;
+}
+
+function skySummary(sky: Sky, { units }: Wording): string {
+  const storm = sky.layers.find(({ cloudType }) => cloudType === 'CB');
+  const base = storm?.baseFt === undefined ? '' : ` at ${formatHeight(storm.baseFt, units)}`;
+  const ceiling = sky.ceiling === 'none' ? 'no ceiling' : `ceiling ${ceilingText(sky, units)}`;
+  return listed([ceiling, storm && `cumulonimbus${base}`]);
+}
+
+/** One line, of only the elements that are there. */
+export function summarizeConditions(conditions: Conditions, wording: Wording): string {
+  const { wind, visibility, weather = [], sky, windShear } = conditions;
+  const { units } = wording;
+  const summary = listed(
+    [
+      wind && `wind ${windText({ ...wind, variesDeg: undefined }, units)}`,
+      visibility && `visibility ${visibilityText({ ...visibility, metres: undefined }, units)}`,
+      listed(weather.map(weatherText)),
+      sky && skySummary(sky, wording),
+      windShear && 'wind shear',
+    ],
+    '; '
+  );
+  return capitalized(
+    summary || (conditions.weather ? 'no significant weather' : 'no details given')
+  );
+}
+
+/** What holds throughout a period: an element that it inherits from two others is left out. */
+function steadyConditions(report: Taf | Metar, period: ForecastPeriod): Conditions {
+  const states = periodConditions(report, period);
+  const steady = <K extends keyof Conditions>(key: K) => {
+    const first = states[0]?.[key];
+    return states.every((conditions) => conditions[key] === first) ? first : undefined;
+  };
+  return {
+    wind: steady('wind'),
+    visibility: steady('visibility'),
+    weather: steady('weather'),
+    sky: steady('sky'),
+    windShear: steady('windShear'),
+  };
+}
+
+/** A period's weather. What it does not state itself is marked as unchanged. */
+export function describePeriod(
+  report: Taf | Metar,
+  period: ForecastPeriod,
+  wording: Wording
+): Line[] {
+  const complete = period.change === 'BASE' || period.change === 'FM';
+  const lines = conditionLines(steadyConditions(report, period), wording.units, (element) =>
+    complete || period.unknown?.includes(element) ? 'not known' : undefined
+  ).map((each) => {
+    const { span } = each;
+    const inherited = span && (span.start < period.span.start || span.end > period.span.end);
+    return inherited ? { ...each, text: `${each.text} (unchanged)` } : each;
+  });
+  if (!complete && period.stated.weather?.length === 0) {
+    const sky = lines.findIndex(({ topic }) => topic === 'sky');
+    lines.splice(
+      sky < 0 ? lines.length : sky,
+      0,
+      line('weather', 'Weather', 'none of significance')
+    );
+  }
+  return [...lines, ...noteLines(period.notes, wording, period.from)];
+}

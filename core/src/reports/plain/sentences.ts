@@ -1,0 +1,32 @@
+import { formatZulu } from '../../time';
+import { formatVisibility, METRES_PER_STATUTE_MILE, type Units } from '../../units';
+import { timeNear } from '../dates';
+import type { NoteWording } from '../scan/reader';
+
+/** Joins the phrases that are there. */
+export const listed = (phrases: (string | false | undefined)[], separator = ', '): string =>
+  phrases.filter(Boolean).join(separator);
+
+/** "rain, snow and hail". */
+export const listedWithAnd = (phrases: string[]): string =>
+  listed([phrases.slice(0, -1).join(', '), phrases[phrases.length - 1]], ' and ');
+
+export const capitalized = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
+export const metresText = (metres: number, units: Units): string =>
+  formatVisibility(metres / METRES_PER_STATUTE_MILE, units);
+
+export const dayTimeText = (
+  { at, now }: NoteWording,
+  day: string | undefined,
+  hour: string | undefined,
+  minute?: string
+): string => formatZulu(timeNear(at, day, hour, minute), now);
+
+/** A remark's "1955", or "55" for that minute in the hour up to the observation. */
+export function remarkTimeText(digits: string, { at }: NoteWording): string {
+  if (digits.length === 4) return `${digits.slice(0, 2)}:${digits.slice(2)}Z`;
+  const observed = new Date(at);
+  const hour = observed.getUTCHours() - (Number(digits) > observed.getUTCMinutes() ? 1 : 0);
+  return `${String((hour + 24) % 24).padStart(2, '0')}:${digits}Z`;
+}

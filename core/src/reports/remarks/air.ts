@@ -1,0 +1,149 @@
+import {
+  formatHeight,
+  formatNumber,
+  formatPressure,
+  formatTemperature,
+  HPA_PER_INHG,
+  type Units,
+} from '../../units';
+import { signed } from '../groups/air';
+import { listed } from '../plain/sentences';
+import { note, phrases, type MetarDraft } from '../scan/reader';
+import type { Measurement, Span } from '../types';
+
+/** A sign digit and three of tenths. Captures both. */
+const TENTHS = '([01])(\\d{3})';
+
+const celsius = (sign: string | undefined, tenths: string | undefined) =>
+  signed(sign === '1', Number(tenths) / 10);
+
+const degreesText = (sign: string | undefined, tenths: string | undefined, units: Units) =>
+  formatTemperature(celsius(sign, tenths), units, 1);
+
+/** A remark sharpens the figure in the body. One that contradicts it is not trusted over it. */
+function sharpened(coarse: Measurement | undefined, value: number, span: Span): Measurement {
+  if (!coarse) return { value, span };
+  return Math.abs(coarse.value - value) < 1 ? { value, span: coarse.span } : coarse;
+}
+
+/** T00221056. */
+const exactTemperature = note<MetarDraft>({
+  kind: 'exactTemperature',
+  topic: 'temperature',
+  label: 'Exact temperature',
+  starts: 'T',
+  pattern: `T${TENTHS}(?:${TENTHS}|////)?`,
+  read: (parts, { report }, span) => {
+    report.temperatureC = sharpened(report.temperatureC, celsius(parts[1], parts[2]), span);
+    if (parts[3]) report.dewpointC = sharpened(report.dewpointC, celsius(parts[3], parts[4]), span);
+  },
+  say: ([, sign, tenths, dewSign, dewTenths], { units }) =>
+    listed([
+      degreesText(sign, tenths, units),
+      dewSign && `dew point ${degreesText(dewSign, dewTenths, units)}`,
+    ]),
+});
+
+/** 10142, 21001. */
+const sixHourExtreme = note({
+  kind: 'sixHourExtreme',
+  topic: 'temperature',
+  label: 'Last 6 hours',
+  starts: '12',
+  pattern: `([12])(?:${TENTHS}|////)`,
+  say: ([, which, sign, tenths], { units }) =>
+    `${which === '1' ? 'highest' : 'lowest'} temperature ${sign ? degreesText(sign, tenths, units) : 'not measured'}`,
+});
+
+/** 401001015. */
+const dailyExtremes = note({
+  kind: 'dailyExtremes',
+  topic: 'temperature',
+  label: 'Last 24 hours',
+  starts: '4',
+  pattern: `4${TENTHS}${TENTHS}`,
+  say: ([, highSign, high, lowSign, low], { units }) =>
+    `highest temperature ${degreesText(highSign, high, units)}, lowest ${degreesText(lowSign, low, units)}`,
+});
+
+/** SLP132: the last three digits, in tenths of a hectopascal. */
+const seaLevelPressure = note({
+  kind: 'seaLevelPressure',
+  topic: 'pressure',
+  label: 'Sea-level pressure',
+  starts: 'S',
+  pattern: /SLP(?:(\d{3})|\/{3})/,
+  say: ([, digits]) => {
+    if (!digits) return 'not available';
+    const tenths = Number(digits);
+    return `${((tenths < 600 ? 1000 : 900) + tenths / 10).toFixed(1)} hPa`;
+  },
+});
+
+const TENDENCIES = [
+  'rose, then fell',
+  'rose, then steadied',
+  'rose',
+  'was steady or fell, then rose',
+  'was steady',
+  'fell, then rose',
+  'fell, then steadied',
+  'fell',
+  'was steady or rose, then fell',
+];
+
+/** 52032. */
+const pressureTendency = note({
+  kind: 'pressureTendency',
+  topic: 'pressure',
+  label: 'Last 3 hours',
+  starts: '5',
+  pattern: /5(?:([0-8])(\d{3})|\/{4})/,
+  say: ([, code, tenths]) => {
+    if (!code) return 'pressure change not measured';
+    const change = `${formatNumber(Number(tenths) / 10, 1)} hPa ${Number(code) < 4 ? 'higher' : 'lower'}`;
+    return listed([
+      `pressure ${TENDENCIES[Number(code)]}`,
+      Number(tenths) > 0 && `ending ${change}`,
+    ]);
+  },
+});
+
+const rapidPressure = phrases(
+  { kind: 'rapidPressure', topic: 'pressure', label: 'Pressure' },
+  { PRESRR: 'Rising rapidly', PRESFR: 'Falling rapidly' }
+);
+
+/** The altimeter setting again, in the other unit. */
+const secondAltimeter = note({
+  kind: 'secondAltimeter',
+  topic: 'pressure',
+  label: 'Altimeter',
+  starts: 'AQ',
+  pattern: /(?:A|QNH)(2[5-9]|3[0-2])\.?(\d\d)(?:INS)?|Q(?:NH)?(10\d\d|09\d\d)/,
+  say: ([, inches, hundredths, hectopascals], { units }) =>
+    formatPressure(
+      hectopascals ? Number(hectopascals) / HPA_PER_INHG : Number(`${inches}.${hundredths}`),
+      units
+    ),
+});
+
+const densityAltitude = note({
+  kind: 'densityAltitude',
+  topic: 'pressure',
+  label: 'Reported density altitude',
+  starts: 'D',
+  pattern: /(?:DENSITY ALT |DA ?)([-+]?\d{1,5})(?: ?FT)?/,
+  say: ([, feet], { units }) => formatHeight(Number(feet), units),
+});
+
+export const AIR_NOTES = [
+  exactTemperature,
+  seaLevelPressure,
+  sixHourExtreme,
+  dailyExtremes,
+  pressureTendency,
+  rapidPressure,
+  secondAltimeter,
+  densityAltitude,
+];

@@ -1,0 +1,92 @@
+import { listed, remarkTimeText } from '../plain/sentences';
+import { compassText } from '../plain/vocabulary';
+import type { NoteWording } from '../scan/reader';
+import type { RemarkHazard } from '../types';
+
+export const POINT = '(?:NNE|ENE|ESE|SSE|SSW|WSW|WNW|NNW|[NS][EW]?|[EW])';
+
+const PLACE_WORDS: Record<string, string> = {
+  OHD: 'overhead',
+  OVHD: 'overhead',
+  'AT STA': 'at the field',
+  'AT AP': 'at the field',
+  VC: 'nearby',
+  VCY: 'nearby',
+  VCNTY: 'nearby',
+  DSNT: 'in the distance',
+  DIST: 'in the distance',
+  ALQDS: 'all around',
+  ALQS: 'all around',
+  'ALL QUADS': 'all around',
+  'OVR MTNS': 'over the mountains',
+  OMTNS: 'over the mountains',
+  ALF: 'aloft',
+  EMBD: 'embedded in other cloud',
+  STNR: 'not moving',
+  STNRY: 'not moving',
+  'MOV LTL': 'moving little',
+  'MOV UNKN': 'movement unknown',
+  DSIPTD: 'now dissipated',
+};
+
+const TERM = `${Object.keys(PLACE_WORDS).join('|')}|MOV[DG]? ${POINT}|[BE]\\d\\d(?:\\d\\d)?(?:E\\d\\d(?:\\d\\d)?)?|\\d\\d? ?(?:KM|NM|SM)?(?= ?${POINT}\\b)|${POINT}`;
+const LINK = ' AND | THRU | TO |, |[ /,-]';
+
+/** Where something is and how it moves: " DSNT NE-SE AND W MOV E". It may be empty. */
+export const WHEREABOUTS = `(?:(?:${LINK})(?:${TERM})(?![A-Z\\d])){0,12}`;
+
+const STEP = new RegExp(`(${LINK})(${TERM})(?![A-Z\\d])`, 'g');
+const IS_POINT = new RegExp(`^${POINT}$`);
+
+function termText(term: string, wording: NoteWording): string {
+  const known = PLACE_WORDS[term];
+  if (known) return known;
+  if (term.startsWith('MOV')) {
+    return `${term.startsWith('MOVD') ? 'moved' : 'moving'} ${compassText(term.split(' ')[1] ?? '')}`;
+  }
+  if (/^[BE]\d/.test(term)) return eventTimesText(term, wording);
+  const unit = /[KNS]M/.exec(term)?.[0].toLowerCase() ?? 'sm';
+  return `${parseInt(term, 10)} ${unit}`;
+}
+
+/** "B15E30" as "began 12:15Z, ended 12:30Z". */
+export const eventTimesText = (events: string, wording: NoteWording): string =>
+  listed(
+    (events.match(/[BE](?:\d+|MM)/g) ?? []).map((event) => {
+      const time = event.endsWith('M')
+        ? 'at an unknown time'
+        : remarkTimeText(event.slice(1), wording);
+      return `${event.startsWith('B') ? 'began' : 'ended'} ${time}`;
+    })
+  );
+
+export function whereaboutsText(coded: string, wording: NoteWording): string {
+  let afterPoint = false;
+  return coded.replace(STEP, (_, link: string, term: string) => {
+    const wasPoint = afterPoint;
+    afterPoint = IS_POINT.test(term);
+    if (!afterPoint) {
+      const aside = /^(?:MOV|STNR|DSIPTD|[BE]\d)/.test(term);
+      return (aside ? ', ' : link === ' AND ' ? ' and ' : ' ') + termText(term, wording);
+    }
+    if (!wasPoint) return `${link === ' AND ' ? ' and' : ''} to the ${compassText(term)}`;
+    return `${/-|THRU|TO/.test(link) ? ' through' : ' and'} ${compassText(term)}`;
+  });
+}
+
+const NEARBY_MILES = 10;
+
+/** Undefined for something that is over. `unplaced` is for one given no position. */
+export function placeOf(
+  coded: string,
+  unplaced: RemarkHazard['place']
+): RemarkHazard['place'] | undefined {
+  const position = coded.replace(/MOVG? \w+/g, '');
+  if (/DSIPTD|E\d\d/.test(position)) return undefined;
+  if (/OV?HD|AT (?:STA|AP)/.test(position)) return 'atField';
+  if (/VC/.test(position)) return 'nearby';
+  const [, distance, unit] = /[ /,-](\d\d?) ?(KM)?/.exec(position) ?? [];
+  const far = Number(distance) / (unit ? 1.6 : 1) > NEARBY_MILES;
+  if (far || /DSNT|DIST/.test(position)) return 'distant';
+  return /[ /,-](?:[NSEW]|ALQ|ALL|MOVD|OVR|OMT)/.test(position) ? 'nearby' : unplaced;
+}

@@ -1,0 +1,162 @@
+import { formatNumber } from '../../units';
+import { toMiles } from '../groups/visibility';
+import { codesOf, intensityOf, WEATHER_KIND, WEATHER_STARTS } from '../groups/weather';
+import { weatherText } from '../plain/elements';
+import { listed, listedWithAnd } from '../plain/sentences';
+import { CLOUD_TYPE_CODES, CLOUD_TYPE_WORDS } from '../plain/vocabulary';
+import { LETTERS, note, type MetarDraft } from '../scan/reader';
+import type { RemarkHazard, Span } from '../types';
+import { eventTimesText, placeOf, WHEREABOUTS, whereaboutsText } from './places';
+
+const MODIFIERS: Record<string, string> = {
+  OCNL: 'occasional',
+  ONCL: 'occasional',
+  FRQ: 'frequent',
+  CONS: 'continuous',
+  CONTUS: 'continuous',
+  ISOL: 'isolated',
+  INTMT: 'intermittent',
+  PTCHY: 'patchy',
+  WDSPRD: 'widespread',
+  'VRY LGT': 'very light',
+  LGT: 'light',
+  MDT: 'moderate',
+  HVY: 'heavy',
+  EMBD: 'embedded',
+  DSNT: 'distant',
+  DIST: 'distant',
+  VC: 'nearby',
+};
+
+const MODIFIER = `(?:(${Object.keys(MODIFIERS).join('|')}) )?`;
+const MODIFIER_STARTS = 'OFCIPWVLMHED';
+
+function addHazard(
+  { report }: MetarDraft,
+  kind: RemarkHazard['kind'],
+  place: RemarkHazard['place'] | undefined,
+  span: Span
+): void {
+  if (place) report.remarkHazards.push({ kind, place, span });
+}
+
+const LIGHTNING_PATHS: Record<string, string> = {
+  IC: 'within cloud',
+  CC: 'cloud to cloud',
+  CG: 'cloud to ground',
+  CA: 'cloud to air',
+};
+
+/** OCNL LTGICCG OHD, LTG DSNT NE-SE. */
+const lightning = note<MetarDraft>({
+  kind: 'lightning',
+  topic: 'hazard',
+  label: 'Lightning',
+  starts: MODIFIER_STARTS,
+  pattern: `${MODIFIER}LTN?G(?: ?((?:IC|C[CGA]){1,4}))?(${WHEREABOUTS})`,
+  read: (parts, draft, span) =>
+    addHazard(draft, 'lightning', placeOf(`${parts[1] ?? ''}${parts[3]}`, 'nearby'), span),
+  say: ([, modifier = '', paths, where = ''], wording) => {
+    const kinds = paths?.match(/../g)?.map((path) => LIGHTNING_PATHS[path] ?? path);
+    const what = listed(
+      [MODIFIERS[modifier], 'lightning', kinds && `(${listedWithAnd(kinds)})`],
+      ' '
+    );
+    return what + whereaboutsText(where, wording);
+  },
+});
+
+const SIGHTS: Record<string, [words: string, hazard?: RemarkHazard['kind']]> = {
+  TORNADO: ['tornado', 'funnelCloud'],
+  'FUNNEL CLOUD': ['funnel cloud', 'funnelCloud'],
+  'FUNNEL CLOUDS': ['funnel clouds', 'funnelCloud'],
+  WATERSPOUT: ['waterspout', 'funnelCloud'],
+  'VOLCANIC ASH': ['volcanic ash', 'volcanicAsh'],
+  LLWS: ['low-level wind shear', 'windShear'],
+  'WIND SHEAR': ['wind shear', 'windShear'],
+  WS: ['wind shear', 'windShear'],
+  MICROBURST: ['microburst', 'windShear'],
+  VIRGA: ['virga (precipitation that does not reach the ground)'],
+  'ROTOR CLD': ['rotor cloud'],
+  'WALL CLD': ['wall cloud'],
+  'FG BANK': ['fog bank'],
+  'FG BNK': ['fog bank'],
+  'CVCTV CLD': ['convective cloud'],
+  SMOKE: ['smoke'],
+  HZY: ['haze'],
+  PCPN: ['precipitation'],
+};
+
+const HAZARD_CODES: Record<string, RemarkHazard['kind']> = {
+  TS: 'thunderstorm',
+  FC: 'funnelCloud',
+  VA: 'volcanicAsh',
+  GR: 'hail',
+};
+
+/** TS SE MOV NE, CB DSNT W, FUNNEL CLOUD B13 6 NE, VCSH N-E. */
+const sighting = note<MetarDraft>({
+  kind: 'sighting',
+  topic: 'weather',
+  label: 'Seen',
+  starts: `-+${LETTERS}`,
+  pattern:
+    `${MODIFIER}(?:(${Object.keys(SIGHTS).join('|')})|(${CLOUD_TYPE_CODES})( TR)?|([-+])?(VC)?(${WEATHER_KIND}))` +
+    `(${WHEREABOUTS})`,
+  read: ([, modifier = '', sight = '', , , , vicinity = '', weather, where], draft, span) => {
+    const kinds = [SIGHTS[sight]?.[1], ...codesOf(weather).map((code) => HAZARD_CODES[code])];
+    for (const kind of kinds) {
+      // With no position, a bare word is too little to put the hazard at the field.
+      const unplaced = kind === 'funnelCloud' || kind === 'windShear' ? 'atField' : 'nearby';
+      if (kind) addHazard(draft, kind, placeOf(modifier + vicinity + where, unplaced), span);
+    }
+  },
+  say: (
+    [, modifier = '', sight = '', cloud = '', trace, sign, vicinity, weather, where],
+    wording
+  ) => {
+    const what = weather
+      ? weatherText({ intensity: intensityOf(sign), vicinity: !!vicinity, codes: codesOf(weather) })
+      : (SIGHTS[sight]?.[0] ?? CLOUD_TYPE_WORDS[cloud]);
+    const subject = listed([trace && 'a trace of', MODIFIERS[modifier], what], ' ');
+    return subject + whereaboutsText(where ?? '', wording);
+  },
+});
+
+const EVENTS = '(?:[BE](?:(?:[01]\\d|2[0-3])?[0-5]\\d|MM)){1,12}';
+const WEATHER_EVENTS = new RegExp(`(${WEATHER_KIND})(${EVENTS})(?!\\d)`, 'g');
+
+/** RAB05E30SNB20, TSB0159E30. */
+const beganAndEnded = note<MetarDraft>({
+  kind: 'beganAndEnded',
+  topic: 'weather',
+  label: 'Since the last report',
+  starts: WEATHER_STARTS,
+  pattern: `((?:${WEATHER_KIND}${EVENTS}){1,12})`,
+  read: ([, events = ''], draft, span) => {
+    const last = events.match(/TS[A-Z]*?(?:[BE]\d+)+/g)?.pop();
+    const reported = draft.report.conditions.weather?.some(({ codes }) => codes.includes('TS'));
+    if (last && /B\d+$/.test(last) && !reported) addHazard(draft, 'thunderstorm', 'nearby', span);
+  },
+  say: ([, events = ''], wording) =>
+    events
+      .replace(WEATHER_EVENTS, (_, codes: string, times: string) => {
+        const weather = weatherText({ vicinity: false, codes: codesOf(codes) });
+        return `; ${weather} ${eventTimesText(times, wording)}`;
+      })
+      .slice(2),
+});
+
+/** GR 1 3/4. */
+const hailSize = note<MetarDraft>({
+  kind: 'hailSize',
+  topic: 'hazard',
+  label: 'Hail',
+  starts: 'G',
+  pattern: /GR (M|LESS THAN )?((?:\d )?[13]\/[24]|\d)/,
+  read: (_, draft, span) => addHazard(draft, 'hail', 'atField', span),
+  say: ([, less, inches]) =>
+    `largest stones ${less ? 'less than ' : ''}${formatNumber(toMiles(inches), 2)} in across`,
+});
+
+export const STORM_NOTES = [beganAndEnded, lightning, hailSize, sighting];

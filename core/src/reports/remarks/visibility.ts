@@ -1,0 +1,67 @@
+import { boundOf, inMetres, inMiles, MILES, toMiles } from '../groups/visibility';
+import { visibilityText } from '../plain/elements';
+import { note, type MetarDraft } from '../scan/reader';
+import type { Span, Visibility } from '../types';
+import { WHEREABOUTS, whereaboutsText } from './places';
+import { SENSOR_SITE, siteText } from './station';
+
+/** Four digits are metres; otherwise miles, with M or P for less or more than. */
+const DISTANCE = `(\\d{4}M?|\\d\\d?KM|[MP]?${MILES}(?:SM)?)`;
+
+function distanceOf(text = '', span: Span = { start: 0, end: 0 }): Visibility {
+  if (/^\d{4}/.test(text)) return inMetres(parseInt(text, 10), span);
+  if (text.endsWith('KM')) return inMetres(parseInt(text, 10) * 1000, span);
+  return inMiles(toMiles(text.replace(/[A-Z]/g, '')), boundOf(text.charAt(0)), span);
+}
+
+function keepLowest({ report }: MetarDraft, text: string | undefined, span: Span): void {
+  const visibility = distanceOf(text, span);
+  if (visibility.sm < (report.remarkVisibility?.sm ?? Infinity))
+    report.remarkVisibility = visibility;
+}
+
+const heading = { topic: 'visibility', label: 'Visibility' } as const;
+
+/** SFC VIS 1 1/2, TWR VIS 2. */
+const surfaceOrTower = note<MetarDraft>({
+  ...heading,
+  kind: 'surfaceOrTowerVisibility',
+  starts: 'ST',
+  pattern: `(SFC|TWR) VIS ${DISTANCE}`,
+  read: (parts, draft, span) => keepLowest(draft, parts[2], span),
+  say: ([, where, distance], { units }) =>
+    `${visibilityText(distanceOf(distance), units)} ${where === 'SFC' ? 'at the surface' : 'from the tower'}`,
+});
+
+/** VIS 1/2V2, and Canada's VIS VRB 1-3. */
+const variable = note<MetarDraft>({
+  ...heading,
+  kind: 'variableVisibility',
+  starts: 'V',
+  pattern: `VIS (?:VRB )?${DISTANCE}[V-]${DISTANCE}(?: ${SENSOR_SITE})?`,
+  read: (parts, draft, span) => keepLowest(draft, parts[1], span),
+  say: ([, low, high, runway, point], { units }) =>
+    `varying between ${visibilityText(distanceOf(low), units)} and ${visibilityText(distanceOf(high), units)}${siteText(runway, point)}`,
+});
+
+/** VIS NE 2 1/2, VIS 3/4 RWY11, VIS MIN 2000, VIS LWR N. */
+const elsewhere = note({
+  ...heading,
+  kind: 'visibilityElsewhere',
+  starts: 'V',
+  pattern: `VIS( MIN| MAR)?(${WHEREABOUTS})(?: ${DISTANCE}(?: KM)?|( LWR| HYR))(?: RWY ?(\\d\\d?[LCR]?))?(${WHEREABOUTS})`,
+  say: ([whole = '', kind, before = '', distance, relative, runway, after = ''], wording) => {
+    const figure = whole.includes(' KM') ? `${distance}KM` : distance;
+    const size = figure
+      ? visibilityText(distanceOf(figure), wording.units)
+      : relative === ' LWR'
+        ? 'lower'
+        : 'higher';
+    const qualifier = kind === ' MIN' ? ' at the lowest' : kind ? ' out to sea' : '';
+    return (
+      size + qualifier + siteText(runway, undefined) + whereaboutsText(before + after, wording)
+    );
+  },
+});
+
+export const VISIBILITY_NOTES = [surfaceOrTower, variable, elsewhere];

@@ -1,0 +1,110 @@
+import type { Instant } from '../../time';
+import type {
+  ChangeType,
+  Conditions,
+  ForecastPeriod,
+  Resemblance,
+  Span,
+  UnreadGroup,
+} from '../types';
+import type { Draft } from './reader';
+
+/** A complete statement of the weather has none unless it names some. */
+export const blankConditions = (complete: boolean): Conditions => ({
+  wind: undefined,
+  visibility: undefined,
+  sky: undefined,
+  weather: complete ? [] : undefined,
+  windShear: undefined,
+});
+
+export const isPrevailing = ({ change }: ForecastPeriod): boolean =>
+  change === 'BASE' || change === 'FM' || change === 'BECMG';
+
+/** Ends the open period just before `next`, the position of whatever follows it. */
+export function closePeriod(draft: Draft, next: number): void {
+  if (draft.period) draft.period.span.end = Math.max(draft.period.span.end, next - 1);
+  draft.period = undefined;
+  draft.lostChange = undefined;
+}
+
+/** The groups that follow belong to the returned period. */
+export function openPeriod(
+  draft: Draft,
+  change: ChangeType,
+  from: Instant,
+  to: Instant,
+  heading: Span
+): ForecastPeriod {
+  closePeriod(draft, heading.start);
+  const period: ForecastPeriod = {
+    change,
+    from,
+    to,
+    probability: undefined,
+    settledAt: undefined,
+    stated: blankConditions(change === 'BASE' || change === 'FM'),
+    unknown: undefined,
+    notes: [],
+    span: { start: heading.start, end: heading.end },
+  };
+  draft.period = period;
+  draft.conditions = period.stated;
+  draft.notes = period.notes;
+  draft.inRemarks = false;
+  draft.readers = draft.sections.period;
+  return period;
+}
+
+export function markUnknown(draft: Draft, element: Resemblance): void {
+  if (draft.period) (draft.period.unknown ??= []).push(element);
+}
+
+/**
+ * Lists a change group whose kind or time is unreadable. The weather after it joins it as unread,
+ * since giving that to the period before would invent a forecast.
+ */
+export function loseChange(draft: Draft, span: Span, from = -Infinity, to = Infinity): void {
+  closePeriod(draft, span.start);
+  const text = draft.report.raw.slice(span.start, span.end);
+  draft.lostChange = { text, span, inRemarks: false, mayBe: 'change', during: { from, to } };
+  draft.report.unread.push(draft.lostChange);
+  draft.conditions = blankConditions(false);
+  draft.notes = draft.report.notes;
+  draft.readers = draft.sections.afterLostChange;
+}
+
+export function openRemarks(draft: Draft, span: Span): void {
+  closePeriod(draft, span.start);
+  draft.inRemarks = true;
+  draft.notes = draft.report.remarks;
+  draft.readers = draft.sections.remarks;
+}
+
+/** Ends each prevailing period when the next has taken over, or a later FM replaces both. */
+export function chainPrevailing(periods: ForecastPeriod[]): void {
+  const prevailing = inTimeOrder(periods.filter(isPrevailing));
+  let replacedAt = Infinity;
+  for (let i = prevailing.length - 1; i > 0; i--) {
+    const next = prevailing[i]!;
+    const period = prevailing[i - 1]!;
+    if (next.change === 'FM') replacedAt = next.from;
+    period.to = Math.min(period.to, next.settledAt ?? next.from, replacedAt);
+  }
+}
+
+/** A BECMG changes the FM that starts with it, whichever is written first. */
+export function inTimeOrder(periods: ForecastPeriod[]): ForecastPeriod[] {
+  const gradual = (period: ForecastPeriod) => (period.change === 'BECMG' ? 1 : 0);
+  return periods.sort(
+    (a, b) => a.from - b.from || gradual(a) - gradual(b) || a.span.start - b.span.start
+  );
+}
+
+/** Gives each unread group its final times, once the periods have theirs. */
+export function settleUnread(unread: UnreadGroup[], from: Instant, to: Instant): void {
+  for (const group of unread) {
+    const { during } = group;
+    if (during) group.during = { from: Math.max(during.from, from), to: Math.min(during.to, to) };
+  }
+}

@@ -1,0 +1,116 @@
+import type { Instant } from '../../time';
+import type { Wording } from '../../units';
+import type {
+  Conditions,
+  ForecastPeriod,
+  Metar,
+  Note,
+  Report,
+  Span,
+  Taf,
+  Topic,
+  UnreadGroup,
+} from '../types';
+
+/** A report that is being read, and the place in it where the next group belongs. */
+export interface Draft<R extends Report = Report> {
+  report: R;
+  /** The time that the report's own times are placed by. */
+  at: Instant;
+  /** The readers for this part of the report. A group such as RMK changes them. */
+  readers: ReaderIndex<never>;
+  sections: Record<'period' | 'afterLostChange' | 'remarks', ReaderIndex<never>>;
+  conditions: Conditions;
+  notes: Note[];
+  period: ForecastPeriod | undefined;
+  inRemarks: boolean;
+  /** A change group that could not be read. The weather after it belongs to no known time. */
+  lostChange: UnreadGroup | undefined;
+}
+
+export type MetarDraft = Draft<Metar>;
+export type TafDraft = Draft<Taf>;
+
+export type Parts = Note['parts'];
+
+export interface GroupReader<D = Draft> {
+  /** Every character that the group can start with. Only those readers are tried. */
+  starts: string;
+  pattern: RegExp;
+  /** Returns false, having changed nothing, when the group makes no sense where it stands. */
+  read: (parts: Parts, draft: D, span: Span) => boolean | void;
+}
+
+/** Readers by the code of a group's first character, in the order that they are tried. */
+export type ReaderIndex<D> = (GroupReader<D>[] | undefined)[];
+
+export const DIGITS = '0123456789';
+export const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
+
+const END_OF_GROUP = '[.,;]{0,3}(?= |$)';
+
+/** `pattern` must match whole words. It may span several. */
+export function group<D = Draft>(
+  starts: string,
+  pattern: RegExp | string,
+  read: GroupReader<D>['read']
+): GroupReader<D> {
+  const source = typeof pattern === 'string' ? pattern : pattern.source;
+  return { starts, pattern: new RegExp(`(?:${source})${END_OF_GROUP}`, 'y'), read };
+}
+
+export function indexReaders<D>(readers: GroupReader<D>[]): ReaderIndex<D> {
+  const index: ReaderIndex<D> = Array.from({ length: 128 }, () => undefined);
+  for (const reader of readers) {
+    for (const character of reader.starts) (index[character.charCodeAt(0)] ??= []).push(reader);
+  }
+  return index;
+}
+
+/** The pilot's wording, and the time of the report being worded. */
+export interface NoteWording extends Wording {
+  at: Instant;
+}
+
+export interface NoteDefinition<D> {
+  kind: string;
+  topic: Topic;
+  label: string;
+  starts: string;
+  pattern: RegExp | string;
+  /** Called only when the note is shown. */
+  say: (parts: Parts, wording: NoteWording) => string;
+  /** For a note that also carries a value that the verdict needs. */
+  read?: GroupReader<D>['read'];
+  /** It speaks of the whole report, even when it stands inside a forecast period. */
+  wholeReport?: boolean;
+}
+
+export type NoteReader<D = Draft> = GroupReader<D> &
+  Pick<NoteDefinition<D>, 'kind' | 'topic' | 'label' | 'say'>;
+
+/** A reader for a group that is kept as it is and put into words on demand. */
+export function note<D extends Draft = Draft>(definition: NoteDefinition<D>): NoteReader<D> {
+  const { kind, topic, label, starts, pattern, say, read, wholeReport } = definition;
+  const reader = group<D>(starts, pattern, (parts, draft, span) => {
+    if (read?.(parts, draft, span) === false) return false;
+    const notes = wholeReport && !draft.inRemarks ? draft.report.notes : draft.notes;
+    notes.push({ kind, parts, span });
+    return true;
+  });
+  return { ...reader, kind, topic, label, say };
+}
+
+/** A note for each of a set of fixed phrases. */
+export function phrases(
+  heading: Pick<NoteDefinition<Draft>, 'kind' | 'topic' | 'label' | 'wholeReport'>,
+  meanings: Record<string, string>
+): NoteReader {
+  const longestFirst = Object.keys(meanings).sort((a, b) => b.length - a.length);
+  return note({
+    ...heading,
+    starts: [...new Set(longestFirst.map((phrase) => phrase.charAt(0)))].join(''),
+    pattern: `(${longestFirst.map((phrase) => phrase.replace(/[$+.]/g, '\\$&')).join('|')})`,
+    say: ([, phrase = '']) => meanings[phrase] ?? phrase,
+  });
+}

@@ -1,0 +1,121 @@
+import { DAY, type Instant, type TimeSpan } from '../time';
+import { DD, HH, MM, pastTime, timeNear } from './dates';
+import { anotherReport, ellipsis, remarksStart } from './groups/boundaries';
+import { CHANGE_READERS, DAY_HOURS, secondWind } from './groups/changes';
+import { CONDITION_READERS } from './groups/conditions';
+import { CLOSING_NOTES, PERIOD_NOTES } from './groups/forecastNotes';
+import {
+  blankConditions,
+  chainPrevailing,
+  closePeriod,
+  loseChange,
+  openPeriod,
+  settleUnread,
+} from './scan/periods';
+import { group, indexReaders, type Parts, type TafDraft } from './scan/reader';
+import { scan } from './scan/scan';
+import { MAX_REPORT_CHARS, notAReport, tidy, TOO_LONG } from './text';
+import type { Taf } from './types';
+
+const LONGEST_VALIDITY = 2 * DAY;
+
+const LABELS = '((?:(?:TAF|AMD|COR|RTD|CC[A-Z]|AA[A-Z]) ){0,4})';
+
+/** The military put the station before the word TAF, and often leave out the issue time. */
+const HEADER = new RegExp(
+  `(?:\\d{4}/\\d\\d/\\d\\d \\d\\d:\\d\\d )?${LABELS}(?:([A-Z][A-Z\\d]{3}|[A-Z\\d]{3}(?= \\d{6}Z))(?: |$))?${LABELS}` +
+    `(?:${DD}${HH}${MM}(?:Z ?| |$)|\\S{3,7}Z )?${LABELS}(?:${DAY_HOURS}(?: |$))?`,
+  'y'
+);
+
+const withdrawn = group<TafDraft>('NC', /(NIL)|CNL|CANCELL?ED/, (parts, { report }) => {
+  const opening = report.periods[0]?.stated;
+  if (parts[1] && (opening?.wind || opening?.sky)) return false;
+  report[parts[1] ? 'missing' : 'cancelled'] = true;
+  return true;
+});
+
+const BETWEEN_PERIODS = [remarksStart, ...CLOSING_NOTES, withdrawn, ellipsis, anotherReport];
+
+const SECTIONS = {
+  period: indexReaders<TafDraft>([
+    ...CONDITION_READERS,
+    ...CHANGE_READERS,
+    ...PERIOD_NOTES,
+    secondWind,
+    ...BETWEEN_PERIODS,
+  ]),
+  afterLostChange: indexReaders<TafDraft>([...CHANGE_READERS, ...BETWEEN_PERIODS]),
+  remarks: indexReaders<TafDraft>([...CLOSING_NOTES, anotherReport]),
+};
+
+export const blankTaf = (raw: string): Taf => ({
+  kind: 'taf',
+  raw,
+  refusal: undefined,
+  station: undefined,
+  issuedAt: undefined,
+  validity: undefined,
+  amended: false,
+  corrected: false,
+  cancelled: false,
+  missing: false,
+  periods: [],
+  notes: [],
+  remarks: [],
+  unread: [],
+  repaired: [],
+});
+
+function validityOf(header: Parts, now: Instant, issuedAt?: Instant): TimeSpan | undefined {
+  if (header[8] === undefined) return undefined;
+  const from =
+    issuedAt === undefined
+      ? pastTime(now, header[8], header[9])
+      : timeNear(issuedAt, header[8], header[9]);
+  const to = timeNear(from, header[10], header[11]);
+  return to > from && to - from <= LONGEST_VALIDITY ? { from, to } : undefined;
+}
+
+function readBody(taf: Taf, now: Instant, start: number): void {
+  const { validity } = taf;
+  const draft: TafDraft = {
+    report: taf,
+    at: validity?.from ?? taf.issuedAt ?? now,
+    readers: SECTIONS.afterLostChange,
+    sections: SECTIONS,
+    conditions: blankConditions(false),
+    notes: taf.notes,
+    period: undefined,
+    inRemarks: false,
+    lostChange: undefined,
+  };
+  const opening = { start, end: start };
+  if (validity) taf.periods.push(openPeriod(draft, 'BASE', validity.from, validity.to, opening));
+  else if (start < taf.raw.length) loseChange(draft, opening);
+  scan(draft, start);
+  closePeriod(draft, taf.raw.length + 1);
+}
+
+/** Decodes one TAF. `now` gives the month and year. It never throws. */
+export function decodeTaf(text: string, now: Instant): Taf {
+  if (text.length > MAX_REPORT_CHARS) return { ...blankTaf(''), refusal: TOO_LONG };
+  const taf = blankTaf(tidy(text));
+  HEADER.lastIndex = 0;
+  const header = HEADER.exec(taf.raw)!;
+  const labels = `${header[1]}${header[3]}${header[7]}`;
+  taf.amended = /AMD|AA/.test(labels);
+  taf.corrected = /COR|CC/.test(labels);
+  taf.station = header[2];
+  if (header[4]) taf.issuedAt = pastTime(now, header[4], header[5], header[6]);
+  taf.validity = validityOf(header, now, taf.issuedAt);
+
+  readBody(taf, now, HEADER.lastIndex);
+  if (taf.missing || taf.cancelled) taf.periods = [];
+  chainPrevailing(taf.periods);
+  if (taf.validity) settleUnread(taf.unread, taf.validity.from, taf.validity.to);
+  else taf.unread = taf.unread.filter(({ text }) => text !== '');
+
+  const dated = taf.validity || (taf.station && (taf.issuedAt || taf.missing || taf.cancelled));
+  return dated ? taf : { ...blankTaf(taf.raw), refusal: notAReport('TAF') };
+}

@@ -1,0 +1,30 @@
+import { formatNumber } from '../units';
+import type { Refusal } from './types';
+
+/** The longest real TAFs are about a quarter of this. */
+export const MAX_REPORT_CHARS = 4000;
+
+export const TOO_LONG: Refusal = {
+  reason: 'tooLong',
+  message: `A report can be at most ${formatNumber(MAX_REPORT_CHARS)} characters long.`,
+};
+
+export const notAReport = (name: string): Refusal => ({
+  reason: 'notAReport',
+  message: `This does not look like a ${name}. One starts with a station and a time, such as KDEN 121653Z.`,
+});
+
+const ALREADY_TIDY = /^[#-<>-Z]+(?: [#-<>-Z]+)*$/;
+
+/** Capitals, plain dashes and single spaces, without the closing "=" or pasted quotation marks. */
+export function tidy(text: string): string {
+  if (ALREADY_TIDY.test(text)) return text;
+  return text
+    .toUpperCase()
+    .replace(/[\u00ad\u200b-\u200f\u2060\ufeff]/g, '')
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(/[\u2044\u2215]/g, '/')
+    .replace(/\u2026/g, '...')
+    .replace(/[\s="`\u201c\u201d]+/g, ' ')
+    .trim();
+}
