@@ -1,1 +1,13 @@
 export * from './types';
+export { decodeNotam, MAX_NOTAM_LENGTH } from './decode';
+export { digest, groupByType } from './digest';
+export { expandContractions } from './english/expand';
+export { closureText, headline, statusText } from './english/headline';
+export { plainText } from './english/plainText';
+export { readEnvelope, type Envelope } from './envelope';
+export { closesRunwayEnd, runwayEndKey } from './meaning/runways';
+export { notamFromRecord, notamToRecord } from './records';
+export { readSchedule } from './schedule/read';
+export { scheduleSpans } from './schedule/spans';
+export { looksLikeNotam, splitNotams } from './split';
+export { activeSpans, notamStatus } from './status';

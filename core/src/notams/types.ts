@@ -48,6 +48,8 @@ export interface Closure {
   to?: string;
   /** As written: "TAX", "24HR PPR". */
   except?: string;
+  /** Any other words that limit it, as written: "WHEN WET", "1430Z-1900Z". */
+  proviso?: string;
 }
 
 export interface RunwayCondition {
@@ -87,7 +89,7 @@ export interface TimeOfDay {
 
 /** From one day to another, both included. Weekdays count from Sunday, 0; dates are UTC midnights. */
 export interface DayRange {
-  by: 'weekday' | 'date';
+  by: 'weekday' | 'dayOfMonth' | 'date';
   first: number;
   last: number;
 }
@@ -96,7 +98,7 @@ export interface ScheduleRule {
   /** The days on which a window starts. Empty for every day. */
   days: DayRange[];
   except: DayRange[];
-  /** A window that would end before it starts ends on the next day; `daysLater` adds whole days. */
+  /** A window ends `daysLater`; without that, on the next day if it would end before it starts. */
   windows: { from: TimeOfDay; to: TimeOfDay; daysLater?: number }[];
 }
 

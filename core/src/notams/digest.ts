@@ -1,0 +1,86 @@
+import type { Instant } from '../time';
+import { decodeNotam } from './decode';
+import { hasExpired } from './status';
+import { NOTAM_TYPES, type Notam, type NotamGroup } from './types';
+
+/** "KDEN" and "DEN" are one place, as are "PHNL" and "HNL". */
+const placeKey = ({ location }: Notam) => location.replace(/^K(?=\w{3}$)|^P(?=[AH]\w\w$)/, '');
+const numberKey = (notam: Notam, id: string) => `${placeKey(notam)} ${id.replace(/^FDC /, '')}`;
+
+function joinParts(notams: Notam[], now: Instant): Notam[] {
+  const whole: Notam[] = [];
+  const pieces = new Map<string, Notam[]>();
+  for (const notam of notams) {
+    const key = notam.parts && numberKey(notam, notam.id);
+    if (!key) whole.push(notam);
+    else if (!pieces.get(key)?.push(notam)) pieces.set(key, [notam]);
+  }
+  for (const group of pieces.values()) {
+    const [first] = group.sort((a, b) => (a.parts?.held[0] ?? 0) - (b.parts?.held[0] ?? 0));
+    if (!first) continue;
+    const text = group.map((part) => part.text).join('\n');
+    whole.push(
+      decodeNotam(text, now, {
+        id: first.id,
+        location: first.location,
+        start: first.undated ? undefined : first.effectiveFrom,
+        end: first.effectiveTo ?? null,
+        estimated: first.estimatedEnd,
+        schedule: first.schedule?.text,
+      })
+    );
+  }
+  return whole;
+}
+
+/** The ICAO twin drops the domestic keyword, and differs in spacing and punctuation. */
+const messageKey = (notam: Notam) =>
+  `${placeKey(notam)} ${notam.body
+    .replace(/ CANCELL?ED$/, '')
+    .replace(/^(?:AD AP|AD|AP|OBST|NAV|COM|SVC|APRON|AIRSPACE|IAP|SID|STAR|ODP) /, '')
+    .replace(/[ .,]/g, '')}`;
+
+const twinKey = (notam: Notam) =>
+  [
+    messageKey(notam),
+    notam.effectiveFrom,
+    notam.effectiveTo,
+    notam.schedule?.text.replace('DAILY', 'DLY'),
+    notam.format === 'icao' && notam.limits ? Object.values(notam.limits) : '',
+    notam.format === 'bare' || notam.refused ? notam.id : '',
+  ].join('|');
+
+const inDigestOrder = (a: Notam, b: Notam) =>
+  NOTAM_TYPES.indexOf(a.type) - NOTAM_TYPES.indexOf(b.type) || b.effectiveFrom - a.effectiveFrom;
+
+/**
+ * The notices that a pilot should read: parts joined, replaced, cancelled and expired ones left
+ * out, twins once. Closures come first, then restrictions; the newest first within each type.
+ */
+export function digest(notams: Notam[], now: Instant): Notam[] {
+  const all = joinParts(notams, now);
+  const withdrawn = new Set<string>();
+  for (const notam of all) {
+    // A replacement that has yet to start leaves a notice that is in force now standing.
+    const isDue = notam.cancellation || notam.effectiveFrom <= now;
+    if (notam.supersedes && notam.supersedes !== notam.id && isDue) {
+      withdrawn.add(numberKey(notam, notam.supersedes));
+    } else if (notam.cancellation && notam.id) withdrawn.add(numberKey(notam, notam.id));
+  }
+  const isWithdrawn = (notam: Notam) => withdrawn.has(numberKey(notam, notam.id));
+
+  const kept = new Map<string, Notam>();
+  for (const notam of all) {
+    if (notam.cancellation || hasExpired(notam, now) || isWithdrawn(notam)) continue;
+    const key = twinKey(notam);
+    const twin = kept.get(key);
+    if (!twin || (twin.format === 'icao' && notam.format !== 'icao')) kept.set(key, notam);
+  }
+  return [...kept.values()].sort(inDigestOrder);
+}
+
+/** The types that have notices, in digest order. */
+export const groupByType = (notams: Notam[]): NotamGroup[] =>
+  NOTAM_TYPES.map((type) => ({ type, notams: notams.filter((one) => one.type === type) })).filter(
+    (group) => group.notams.length > 0
+  );

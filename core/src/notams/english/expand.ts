@@ -1,0 +1,45 @@
+import { oneLine, tidy } from '../tidy';
+import { CONTRACTIONS, PHRASES } from './contractions';
+import { spellFigures } from './figures';
+import { capitalised, keep, keepNames, release } from './names';
+import { LONG_ACRONYMS, PROPER_NAMES, SHORT_WORDS, US_STATES } from './words';
+
+const LONGEST_IDENTIFIER = 5;
+const phrases = [...PHRASES.keys()].sort((a, b) => b.length - a.length);
+const PHRASE_OR_WORD = new RegExp(
+  String.raw`\b(?:${phrases.join('|')}|H24|[A-Z]+(?:'[ST])?)\b`,
+  'g'
+);
+const STATE_PREFIX = new RegExp(`^(?:(?:${US_STATES}) ?\\.{2,3} ?)+|^\\.+`);
+
+function plainWord(word: string): string {
+  const meaning = PHRASES.get(word) ?? CONTRACTIONS.get(word);
+  if (meaning) return meaning;
+  if (PROPER_NAMES.has(word)) return capitalised(word);
+  if (word === 'NOTAMS') return 'NOTAMs';
+  if (word.length > LONGEST_IDENTIFIER) return LONG_ACRONYMS.has(word) ? word : word.toLowerCase();
+  return SHORT_WORDS.has(word) ? word.toLowerCase() : word;
+}
+
+/** Part of a sentence in plain words, with no capital added. `location` is never expanded. */
+export function expandPhrase(text: string, location?: string): string {
+  const words = spellFigures(keepNames(text, location))
+    .replace(/(?<=\d-)[A-Z]{1,5}\b(?=-|\d)|\b[A-Z]{1,4}(?=-[A-Z\d]\b)(?<!ORIG|AMDT)/g, keep)
+    .replace(PHRASE_OR_WORD, plainWord);
+  return release(words);
+}
+
+export const withCapital = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** NOTAM shorthand as sentence-case English. Identifiers keep their capitals. */
+export function expandContractions(text: string, location?: string): string {
+  const line = oneLine(tidy(text)).replace(STATE_PREFIX, '');
+  const plain = expandPhrase(line, location)
+    .replace(/ ?\.{2,} ?/g, '. ')
+    .replace(/([a-zA-Z)][,:])(?=[a-zA-Z])/g, '$1 ')
+    .replace(
+      /(?<!\b(?:U\.S|[NSEW]|[ei]\.[ge]))([.!?] )([a-z])(?!ttp|ww\.)/g,
+      (_, stop, letter) => stop + withCapital(letter)
+    );
+  return withCapital(plain.trim());
+}

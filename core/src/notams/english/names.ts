@@ -1,0 +1,124 @@
+import { CONTRACTIONS } from './contractions';
+import { SHORT_WORDS, US_STATES } from './words';
+
+// A word is kept from expansion by moving its capitals to their full-width forms until the end.
+const FULL_WIDTH = 0xfee0;
+const shifted = (by: number) => (letter: string) => String.fromCharCode(letter.charCodeAt(0) + by);
+export const keep = (text: string): string => text.replace(/[A-Z]/g, shifted(FULL_WIDTH));
+export const release = (text: string): string =>
+  text.replace(/[\uff21-\uff3a]/g, shifted(-FULL_WIDTH));
+
+export const capitalised = (word: string): string =>
+  word.charAt(0).toUpperCase() + word.slice(1).toLowerCase();
+
+const IN_NAMES: Record<string, string> = {
+  INTL: 'International',
+  RGNL: 'Regional',
+  MUNI: 'Municipal',
+  FLD: 'Field',
+  MEML: 'Memorial',
+  EXEC: 'Executive',
+  ARPT: 'Airport',
+  NTL: 'National',
+  OF: 'of',
+  AND: 'and',
+};
+const isAcronym = (word: string) => /^(?:AFB|AAF|NAS|JRB|MCAS|USCG|[IV]{2,3})$/.test(word);
+const asName = (words: string) =>
+  keep(words.replace(/[A-Z][A-Z']*/g, (w) => IN_NAMES[w] ?? (isAcronym(w) ? w : capitalised(w))));
+
+const isGrammar = (word: string) =>
+  /^(?:A|AN|AND|OR|THE|TO|OF|FM|FROM|AT|ON|IN|IS|BY|FOR|VIA|WITH|WHEN|THEN|NOT|NO|ALL|ANY|USE|SEE|ADD|CTC|BTN|EXC|NAV|SVC|COM|ILS|LOC|VOR|DME|NDB|GPS|RWY|NEW|OLD|DCT|REF|ARE|BE|AS|IF|NA|WI|DUE)$/.test(
+    word
+  );
+const isOrdinary = (word: string) =>
+  isGrammar(word) ||
+  /^(?:AIRSPACE|CONTACT|EXCEPT|DIRECT|WITHIN|BETWEEN|TRAINING|REQUIRED|AUTHORIZED|DEPARTURE|ARRIVAL|TRANSITION|CHANGE|SERVICE|ROUTE|NOTES?|ACFT|CLSD|ENTERING|TRANSITING|AVBL)$/.test(
+    word
+  );
+
+/** Capitalises the name that ends a run of words. A five-letter name alone is a fix. */
+function trailingName(run: string): string {
+  const words = run.trimEnd().split(' ');
+  const start = words.findLastIndex(isOrdinary) + 1;
+  const name = words.slice(start).join(' ');
+  const isIdentifier = /^[A-Z]{2,5}$/.test(name) && name.length !== 4;
+  return [...words.slice(0, start), isIdentifier ? keep(name) : asName(name), '']
+    .join(' ')
+    .replace('  ', ' ');
+}
+
+const RUN = String.raw`\b(?:[A-Z][A-Z'-]{0,20} ){1,3}`;
+const COUNT = '(?:ONE|TWO|THREE|FOUR|FIVE|SIX|SEVEN|EIGHT|NINE)';
+const PLACE = String.raw`[A-Z][A-Z'./, -]{2,100}?`;
+const COMPASS = '(?:[NSEW]|[NS][EW]|NN[EW]|SS[EW]|E[NS]E|W[NS]W)';
+const DESIGNATOR = String.raw`[A-Z]{1,2}\d{0,2}(?![A-Z\d/])`;
+
+type Rule = [RegExp, (...groups: string[]) => string];
+const rule = (pattern: string, replace: Rule[1]): Rule => [new RegExp(pattern, 'g'), replace];
+
+const RULES: Rule[] = [
+  rule(String.raw`\b(?:HTTPS?://|WWW\.)\S{1,200}|\b[\w.-]{1,64}@[\w.-]{1,64}`, (all) =>
+    all.toLowerCase()
+  ),
+  // The title of a procedure or a restriction: "IAP DENVER INTL, DENVER, CO."
+  rule(
+    String.raw`^((?:IAP|SID|STAR|ODP|CHART|SPECIAL(?: IAP)?|VFP|DVA|AIRSPACE) )(?!SEE|SECURITY|NOTICE)(${PLACE}),? (${US_STATES})(?=[.,]| COPTER| RNAV|(?<=, ..) )`,
+    (_, keyword, place, state) => `${keyword.trim()}: ${asName(place)}, ${keep(state)}`
+  ),
+  rule(
+    String.raw`(${RUN}|\b)([A-Z]{3,20}), ?(${US_STATES})(?=[.,;]|$| (?:TO|MEA|MOCA|MCA|MRA|R-\d|AND|NA)\b)`,
+    (all, run, town, state) =>
+      /^(?:TAC)?VOR|TACAN|DME|NDB|INT|FIX/.test(town)
+        ? `${run}${town}, ${keep(state)}`
+        : isOrdinary(town)
+          ? all
+          : `${trailingName(`${run}${town} `).trimEnd()}, ${keep(state)}`
+  ),
+  rule(
+    String.raw`${RUN}(?=\([A-Z]{3}\) (?:VOR|NDB|TACAN)|/[A-Z]{3}/|(?:MOA|ARTCC|TRACON|FIR|TMA|AFB|AAF|TRANSITION|REMOTE COM|${COUNT} (?:RNAV |\(RNAV\) )?(?:DEPARTURE|ARRIVAL))\b)`,
+    trailingName
+  ),
+  rule(String.raw`\b${COUNT}(?= (?:RNAV |\(RNAV\) )?(?:DEPARTURE|ARRIVAL))`, asName),
+  rule(String.raw`\([A-Z]{3}\)|/[A-Z]{3}/(?= |$)|\bI-[A-Z]{3}\b`, keep),
+  rule(String.raw`\b[A-Z]{2,3}(?= (?:D?VOR|VORTAC|TACAN|NDB|DME|R-\d{3})\b)`, (id) =>
+    isGrammar(id) ? id : keep(id)
+  ),
+  rule(
+    String.raw`(\d ?NM ${COMPASS} )([A-Z\d]{3,4})(?=\))`,
+    (_, way, id) => `${way}OF ${keep(id)}`
+  ),
+  rule(String.raw`(RADIUS OF |NMR OF )([A-Z]{3})\b`, (all, of, id) =>
+    id === 'THE' ? all : of + keep(id)
+  ),
+  rule(String.raw`\bSEE [A-Z]{3}(?= \d\d/\d{3})`, (all) => `SEE ${keep(all.slice(4))}`),
+  rule(
+    String.raw`\b((?:TWYS?|TAXIWAYS?|TXL|APRON|GATES?|SPOTS?|ROWS?|STANDS?|HANGAR|TERMINAL|CONCOURSE|CATS?|CATEGORY|CATEGORIES|CLASS|INDEX|CODE|MODE|PARAGRAPH|SECTION|AREA|JET|GROUP|POINT|TYPE|ITEM) )([A-Z]{1,2}\d{0,2}(?:(?:/|, ?| AND | OR )${DESIGNATOR}){0,12})\b`,
+    (all, noun, list) => {
+      const isWord = !/^(?:TWY|TXL)/.test(noun) && /^[A-Z]{2}\b/.test(list);
+      if (isWord && (SHORT_WORDS.has(list.slice(0, 2)) || CONTRACTIONS.has(list.slice(0, 2))))
+        return all;
+      return (
+        noun +
+        list.replace(/\b[A-Z]{1,2}\b/g, (id, at: number) =>
+          id === 'OR' || (at > 0 && id.length > 1 && isGrammar(id)) ? id : keep(id)
+        )
+      );
+    }
+  ),
+  // Airways, ICAO page numbers, and the letters that tell procedures apart.
+  rule(
+    String.raw`\b(?:AD|ENR|GEN)(?= ?\d\.\d| \d-| 2 )|(?<=\b(?:ILS|LOC|VOR|NDB|GPS|RNP)\)?[ -])[A-Z]\b|(?<=ORIG--?)[A-Z]\b`,
+    keep
+  ),
+];
+
+/** Marks identifiers and place names, so that "ACT VORTAC" and "Madison, WI" are not expanded. */
+export function keepNames(text: string, location = ''): string {
+  const kept = RULES.reduce((so, [pattern, replace]) => so.replace(pattern, replace), text);
+  const id = /^K\w{3}$/.test(location) ? location.slice(1) : location;
+  if (!/^[A-Z]{3}$/.test(id) || isGrammar(id)) return kept;
+  return kept.replace(/\b(OF|FM|FROM|TO|AT|SEE|NEAR|FOR) ([A-Z]{3})\b/g, (all, link, word) =>
+    word === id ? `${link} ${keep(id)}` : all
+  );
+}

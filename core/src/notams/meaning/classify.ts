@@ -1,0 +1,71 @@
+import type { Closure, NotamType } from '../types';
+import { OBSTACLE_KIND } from './obstacle';
+import { NAVAID } from './outage';
+
+const US_KEYWORD =
+  /^(?:[A-Z]{2} ?\.{2,3} ?){0,8}(RWY|TWY|APRON|AD|OBST|NAV|COM|SVC|AIRSPACE|ODP|SID|STAR|CHART|DATA|DVA|IAP|VFP|ROUTE|SPECIAL|SECURITY)\b/;
+const PROCEDURE_KEYWORD = /^(?:ODP|SID|STAR|CHART|DATA|DVA|IAP|VFP)$/;
+const PROCEDURE_TITLE =
+  /\b(?:AMDT \d+[A-Z]?|ORIG(?:-+[A-Z])?|DEPARTURE|ARRIVAL)(?: \(RNAV\))? ?\.\./;
+const BARS_FLIGHT =
+  /\b(?:FLIGHT RESTRICTIONS?|FLT RESTRICTIONS?|TFR|SECURITY (?:INSTRUCTIONS|NOTICE)|PROHIBITION|(?:TEMPO|TEMPORARY) (?:RESTRICTED|PROHIBITED|DANGER) AREA|(?:RESTRICTED|PROHIBITED) AREA [^.]{0,60}\b(?:ACT|ACTIVE|ACTIVATED|ESTABLISHED)|(?:FIR|AIRSPACE) (?:IS |REMAINS )?(?:CLSD|CLOSED))\b|^AIRSPACE [RP]-?\d{2,4}[A-Z]{0,2} ACT\b/;
+const LIMITS_USE =
+  /\b(?:PPR|PRIOR PERMISSION|RESTRICTED TO|RSTD TO|LTD TO|LIMITED TO|PROHIBITED|OFFICIAL BUSINESS ONLY)\b/;
+const AIRSPACE_ACTIVITY =
+  /\b(?:AIRSPACE|S?UAS|UAV|RPAS?|DRONES?|PJE|PARACHUTE|AEROBATICS?|FIRING|MOA|AWY|AIRWAY|FIREWORKS|LASER|AREA DEFINED AS)\b/;
+
+const TYPE_OF_KEYWORD: Record<string, NotamType> = {
+  RWY: 'RUNWAY',
+  OBST: 'OBSTACLE',
+  NAV: 'NAVAID',
+  AIRSPACE: 'AIRSPACE',
+  ROUTE: 'AIRSPACE',
+};
+const TYPE_OF_Q_CODE: [RegExp, NotamType][] = [
+  [/^QO[BL]/, 'OBSTACLE'],
+  [/^QR[PRTO](?!C[DN])/, 'RESTRICTION'],
+  [/^Q(?:[IN]|G[AW])/, 'NAVAID'],
+  [/^Q(?:M[BCDHORSTUW]|L[ACEFHIJKLMPRSTVZ])/, 'RUNWAY'],
+  [/^Q[ARW]/, 'AIRSPACE'],
+  [/^Q(?:[CKPS]|O[AER]|M[KNPXY]|L[WXY])/, 'OTHER'],
+];
+
+export const keywordOf = (body: string): string => US_KEYWORD.exec(body)?.[1] ?? '';
+
+/** An amendment to an instrument procedure, whose notes name closures and cranes only in passing. */
+export const isProcedure = (body: string): boolean =>
+  PROCEDURE_KEYWORD.test(keywordOf(body)) || PROCEDURE_TITLE.test(body.slice(0, 200));
+
+function typeOfFreeText(opening: string): NotamType {
+  const isTower = /\b(?:CONTROL|CTL|ATC) TOWER\b|\bTOWER\b(?!.*\b(?:AGL|MSL)\b)/.test(opening);
+  const isTall =
+    OBSTACLE_KIND.test(opening) && !isTower && /\b(?:AGL|A?MSL|ERECTED)\b/.test(opening);
+  if (isTall || /\b(?:OBST|OBSTACLES?|OBSTRUCTIONS?|CRANES?)\b/.test(opening)) return 'OBSTACLE';
+  if (/^(?:TWY|TAXIWAY|APRON)\b/.test(opening)) return 'OTHER';
+  if (NAVAID.test(opening)) return 'NAVAID';
+  if (AIRSPACE_ACTIVITY.test(opening)) return 'AIRSPACE';
+  return /\b(?:RWY|RUNWAY|RSC)/.test(opening) ? 'RUNWAY' : 'OTHER';
+}
+
+export function classify(
+  body: string,
+  closures: Closure[],
+  { usesKeywords, qCode = '' }: { usesKeywords: boolean; qCode?: string }
+): NotamType {
+  const keyword = keywordOf(body);
+  const opening = body.slice(0, 200);
+  const closesSurface = closures.some(({ subject }) => subject !== 'facility');
+  if (closesSurface) return 'CLOSURE';
+  if (keyword === 'OBST') return 'OBSTACLE';
+  if (keyword === 'SECURITY' || BARS_FLIGHT.test(opening)) return 'RESTRICTION';
+  const limitsField = keyword === 'AD' || keyword === 'RWY' || /^Q(?:FA|MR)/.test(qCode);
+  const limitsByCode = /^Q(?:FA|MR)(?:L[BHINPRTV]|A[PR])/.test(qCode);
+  if (limitsByCode || (limitsField && LIMITS_USE.test(opening) && !/\bFUEL\b/.test(opening))) {
+    return 'RESTRICTION';
+  }
+  if (usesKeywords && keyword) {
+    if (keyword === 'AD' && /\bAREA DEFINED AS\b/.test(opening)) return 'AIRSPACE';
+    return TYPE_OF_KEYWORD[keyword] ?? 'OTHER';
+  }
+  return TYPE_OF_Q_CODE.find(([code]) => code.test(qCode))?.[1] ?? typeOfFreeText(opening);
+}

@@ -1,0 +1,139 @@
+import type { Closure } from '../types';
+import { RUNWAY_LIST, runwayEndsIn } from './runways';
+
+/** One thing that a statement is about. `part` holds any words that narrow it. */
+export type Subject = Pick<Closure, 'subject' | 'runwayEnds' | 'allRunways' | 'what' | 'part'> & {
+  /** The words around it leave open whether it is the thing closed. */
+  doubtful?: boolean;
+};
+
+const NOUNS = {
+  runway: 'RWYS?|RUNWAYS?|RY',
+  taxiway: 'TWYS?|TAXIWAYS?|TXY|TXL|TAXI ?LANES?|EXIT|TURN ?OFF',
+  apron:
+    'APRONS?|APN|RAMPS?|STANDS?|GATES?|SPOTS?|PARKING|PRKG|PADS?|RUN-?UP|HOLDING (?:BAY|POINT)|HLDG (?:BAY|POINT)|TURN ?AROUND|TIE ?DOWNS?|COMPASS ROSE',
+  facility:
+    'TWR|TOWER|ATCT|ATC|AFIS|APP|APCH(?! END)|TRACON|RAPCON|FSS|FBO|FIXED BASE OP\\w+|BASE OP\\w+|HELIPADS?|HELIPORT|FATO|TLOF|LZ|DZ|TERMINAL|HANGARS?|OFFICE|STATION|CUSTOMS|RESTAURANT|LOUNGE|FUEL|ROAD|OVERRUN|STOPWAY|SWY|SAFETY AREA|AWYS?|AIRWAYS?|ROUTES?|RTE|FIR|AIRSPACE|SECTOR|RANGE|FREQ',
+  airport: 'AD|AP|AERODROMES?|AIRPORTS?|ARPT|AIRFIELD|AFLD|AIRSTRIP|FIELD',
+} as const;
+const KINDS = Object.keys(NOUNS) as (keyof typeof NOUNS)[];
+const NOUN = new RegExp(
+  `\\b(?:${KINDS.map((kind) => `(${NOUNS[kind]})`).join('|')})(?:\\b|(?=\\d\\d[LRC]?\\b))`,
+  'g'
+);
+const NUMBERS = new RegExp(`^:? ?(${RUNWAY_LIST})`);
+/** Before a noun, these make it a landmark: "TWY A AT RWY 09". */
+export const LANDMARK_LINK =
+  /\b(?:BTN|BTWN|BETWEEN|OF|FM|FROM|TO|AT|ADJ|ADJACENT|NEAR|ABM|ABEAM|FOR|ON|WITH|VIA|INT|INTERSECTION|END|THR|XNG|CROSSING|SERVING|BEHIND|BEYOND|TOWARDS?|ONTO|IN|INSIDE|WI)\b/;
+const FILLER =
+  /\b(?:IS|ARE|WILL|SHALL|BE|REMAINS?|NOW|THE|TEMPO|TEMPORARILY|TEMP|PERM|PERMANENTLY|COMPLETELY|ENTIRE|FULL (?:LEN|LENGTH)|ALL (?:SFC|SURFACES)|(?:ALL )?(?:MOV|MOVEMENT|MANOEUVRING|MANEUVERING) AREAS?|AD|AP|AERODROME|AIRPORT|ARPT|AIRFIELD|AFLD)\b|[-:,()]/g;
+/** Words ahead of a noun that narrow it, in place or in time. */
+const NARROWING =
+  /\d ?(?:FT|M)\b|\d{4}|\b(?:OF|PORTIONS?|PARTS?|FIRST|LAST|END|HALF|GRASS|TURF|GRAVEL|WATER|GLIDER|WHEN|IF|WHILE|DURING|AFTER|EXP|EXPECT|POSSIBLE|DLY|DAILY|NIGHT\w*|(?:MON|TUE|WED|THU|FRI|SAT|SUN)\w*)\b/;
+
+interface Noun {
+  kind: (typeof KINDS)[number];
+  from: number;
+  to: number;
+}
+
+export function nounsIn(text: string): Noun[] {
+  return [...text.matchAll(NOUN)].map((match) => ({
+    kind: KINDS.find((_, at) => match[at + 1] !== undefined) ?? 'facility',
+    from: match.index,
+    to: match.index + match[0].length,
+  }));
+}
+
+const significant = (text: string) =>
+  text.replace(FILLER, '').trim() === ''
+    ? undefined
+    : text.replace(/^[-:, ]+|(?: (?:IS|ARE|WILL|BE))*[-:, ]*$/g, '');
+
+/** Cuts "TWY A BTN TWY B AND RWY 09, RWY 18" into its items, keeping each "BTN … AND …" whole. */
+export function itemsOf(text: string): string[] {
+  const pieces = text.split(/(,? AND |, ?| & |(?<=AERODROME|AIRFIELD|AIRPORT)\/)/);
+  const items: string[] = [];
+  let awaitsAnd = false;
+  for (let at = 0; at < pieces.length; at += 2) {
+    const [link = '', piece = ''] = [pieces[at - 1], pieces[at]];
+    const completesBetween: boolean = awaitsAnd && /AND|&/.test(link);
+    if (items.length > 0 && (completesBetween || nounsIn(piece).length === 0)) {
+      items[items.length - 1] += link + piece;
+    } else items.push(piece);
+    awaitsAnd = /\b(?:BTN|BTWN|BETWEEN)\b/.test(piece) || (awaitsAnd && !completesBetween);
+  }
+  return items;
+}
+
+function runwayAt(item: string, noun: Noun): Subject {
+  const [before, after] = [item.slice(0, noun.from), item.slice(noun.to)];
+  const numbers = NUMBERS.exec(after);
+  const allRunways = !numbers && (/\b(?:ALL|BOTH) $/.test(before) || /^ ALL\b/.test(after));
+  const rest = after.slice(numbers?.[0].length ?? (/^ ALL\b/.test(after) ? 4 : 0));
+  const lead = NARROWING.test(before) ? before.replace(/^(?:AD AP|AERODROME) /, '') : '';
+  return {
+    subject: numbers || allRunways ? 'runway' : 'unknown',
+    runwayEnds: runwayEndsIn(numbers?.[1] ?? ''),
+    allRunways: allRunways || undefined,
+    what: allRunways ? 'ALL RWYS' : `RWY ${numbers?.[1] ?? ''}`.trim(),
+    part: significant(`${lead.replace(/\bOF (?:THE )?$/, '')}${rest}`.replace(/ {2}/, ' ')),
+  };
+}
+
+function subjectsOfItem(item: string): Subject[] {
+  const nouns = nounsIn(item);
+  const linked = (from: number, noun: Noun) => LANDMARK_LINK.test(item.slice(from, noun.from));
+  // "AD AP" also merely opens a notice, and "RWY 09 RUNUP PAD" is a pad: the later noun decides.
+  let head = nouns[0];
+  for (const noun of nouns.slice(1)) {
+    if (head?.kind !== 'airport' && head?.kind !== 'runway') break;
+    if (linked(head.to, noun) || noun.kind === 'airport') continue;
+    if (head.kind === 'runway' && noun.kind === 'runway') break;
+    // "RWY 09/27 TWY A CLSD" may be a list with its comma lost.
+    if (head.kind === 'runway' && noun.kind === 'taxiway') break;
+    head = noun;
+  }
+  if (!head) return [];
+  const { kind, to } = head;
+  const others = nouns
+    .filter((noun) => noun.kind === 'runway' && noun.from >= to && !linked(to, noun))
+    .map((noun) => ({ ...runwayAt(item, noun), doubtful: true }))
+    .filter(({ subject }) => subject === 'runway');
+  if (kind === 'runway') return [runwayAt(item, head), ...others];
+  if (kind === 'airport') {
+    const before = item.slice(0, head.from);
+    const isPlural = item[to - 1] === 'S' || /\bALL\b/.test(before);
+    const part = isPlural || NARROWING.test(before) ? item : item.slice(to);
+    const rest = significant(part.replace(/^ (?:AP|AERODROME)\b/, ''));
+    return [{ subject: kind, runwayEnds: [], what: 'AD', part: rest }];
+  }
+  const what = significant(item.replace(/^(?:AD AP|AERODROME|SVC|COM) /, '')) ?? item;
+  const lastNoun = nouns.at(-1);
+  // "DUE TO APRON WORKS AD CLSD" ends on its real subject.
+  const endsOnAirport =
+    lastNoun?.kind === 'airport' && lastNoun.from >= to && !significant(item.slice(lastNoun.to));
+  if (endsOnAirport && !linked(to, lastNoun)) {
+    others.push({ subject: 'airport', runwayEnds: [], what: 'AD', doubtful: true });
+  }
+  return [{ subject: kind, runwayEnds: [], what }, ...others];
+}
+
+/** What the words before "CLSD" name, landmarks aside. */
+export function subjectsOf(text: string): Subject[] {
+  const subjects: Subject[] = [];
+  let followsLandmark = false;
+  for (const item of itemsOf(text)) {
+    for (const found of subjectsOfItem(item)) {
+      const last = subjects.at(-1);
+      const isMinor = found.subject === 'taxiway' || found.subject === 'apron';
+      if (isMinor && last?.subject === found.subject) last.what += `, ${found.what}`;
+      else subjects.push({ ...found, doubtful: found.doubtful || (followsLandmark && !isMinor) });
+    }
+    // In "TWY A AT RWY 09 AND RWY 18" the second runway may be one more landmark.
+    followsLandmark =
+      /\b(?:AT|OF|FM|FROM|TO|FOR) (?:RWY|RUNWAY)/.test(item) &&
+      subjects.at(-1)?.subject !== 'runway';
+  }
+  return subjects;
+}

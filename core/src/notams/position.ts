@@ -1,0 +1,16 @@
+import type { Place } from './types';
+
+/** `3951N10440W` or `395100.20N1044000.50W`. */
+export const POSITION =
+  /\b(\d\d)(\d\d)(\d\d(?:\.\d{1,3})?)?([NS]) ?\/?(\d{3})(\d\d)(\d\d(?:\.\d{1,3})?)?([EW])/;
+
+export function readPosition(text: string): Place | undefined {
+  const match = POSITION.exec(text);
+  if (!match) return undefined;
+  const degrees = (at: number, negative: string) =>
+    (Number(match[at]) + Number(match[at + 1]) / 60 + Number(match[at + 2] ?? 0) / 3600) *
+    (match[at + 3] === negative ? -1 : 1);
+  const [lat, lon] = [degrees(1, 'S'), degrees(5, 'W')];
+  const isBlank = lat === 0 && lon === 0;
+  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && !isBlank ? { lat, lon } : undefined;
+}

@@ -1,0 +1,115 @@
+import type { TimeOfDay } from '../types';
+import { indexOfName, MONTHS, WEEKDAYS } from './calendar';
+
+export interface DateToken {
+  kind: 'date';
+  day: number;
+  /** Only where the schedule names them beside this day. */
+  month?: number;
+  year?: number;
+}
+
+export type Token =
+  | DateToken
+  | { kind: 'weekday'; day: number }
+  | { kind: 'time'; time: TimeOfDay }
+  | { kind: 'dash' | 'comma' | 'except' | 'daily' };
+
+/** Its message completes "The schedule could not be read: …". */
+export class UnreadSchedule extends Error {}
+
+const SPELLINGS: [RegExp, string][] = [
+  [/\b(\d\d):(\d\d)/g, '$1$2'],
+  [/\bH24\b/g, '0000-2400'],
+  [/\bHJ\b/g, 'SR-SS'],
+  [/\bHN\b/g, 'SS-SR'],
+  [/\bSUNRISE\b/g, 'SR'],
+  [/\bSUNSET\b/g, 'SS'],
+  [/\bWEEKDAYS\b/g, 'MON-FRI'],
+  [/\bWEEKENDS?\b/g, 'SAT-SUN'],
+  [/\b(S[RS]) ?\+ ?(?=\d)/g, '$1 PLUS'],
+  [/\b(S[RS])-(?=\d\d?(?:MIN)?(?:-| ?,|$))/g, '$1 MINUS'],
+  [/(\d{4})\/(?=\d{4})/g, '$1-'],
+];
+const WORD = /S[RS](?: ?(?:PLUS|MINUS|PS|MS) ?\d{1,3}(?: ?MIN\b)?|\b)|[A-Z]+|\d+|[^\s.:]/g;
+const FILLER = new Set('AND & EVERY EV FM FROM BTN ON UTC Z'.split(' '));
+const MARKS: Record<string, 'dash' | 'comma' | 'except' | 'daily' | undefined> = {
+  '-': 'dash',
+  TO: 'dash',
+  TIL: 'dash',
+  TILL: 'dash',
+  UNTIL: 'dash',
+  THRU: 'dash',
+  THROUGH: 'dash',
+  ',': 'comma',
+  ';': 'comma',
+  EXC: 'except',
+  EXCEPT: 'except',
+  DLY: 'daily',
+  DAILY: 'daily',
+};
+
+const isDayNumber = (word = '') => /^\d\d?$/.test(word);
+const monthOf = (word = '') => indexOfName(MONTHS, word);
+
+function timeOf(word: string): TimeOfDay | undefined {
+  const sun = /^S([RS])(?: ?([PM])[A-Z]+ ?(\d+)(?: ?MIN)?)?$/.exec(word);
+  if (sun) {
+    const offset = Number(sun[3] ?? 0);
+    return {
+      anchor: sun[1] === 'R' ? 'sunrise' : 'sunset',
+      minutes: sun[2] === 'M' ? -offset : offset,
+    };
+  }
+  if (!/^\d{4}$/.test(word)) return undefined;
+  const minutes = Number(word.slice(0, 2)) * 60 + Number(word.slice(2));
+  if (Number(word.slice(2)) > 59 || minutes > 24 * 60) {
+    throw new UnreadSchedule(`${word} is not a time of day`);
+  }
+  return { anchor: 'midnight', minutes };
+}
+
+/** "2026 JAN" is a year, unless the number ends a window, as in "0800-2026 JAN 09". */
+function isYear(words: string[], at: number): boolean {
+  if (!/^20[2-9]\d$/.test(words[at] ?? '') || monthOf(words[at + 1]) < 0) return false;
+  return words[at - 1] === '-' ? isDayNumber(words[at - 2]) : !isDayNumber(words[at - 1]);
+}
+
+function whyUnknown(word: string): string {
+  if (/^HOL/.test(word)) return 'it depends on public holidays';
+  if (/^(?:L|LT|LCL|LOCAL)$/.test(word)) return 'it is in local time';
+  return `"${word}" is not a day or a time`;
+}
+
+export function tokensOf(text: string): Token[] {
+  const spelt = SPELLINGS.reduce((so, [from, to]) => so.replace(from, to), text);
+  const words = (spelt.match(WORD) ?? []).filter((word) => !FILLER.has(word));
+  const dayComesFirst = words.some((word, at) => monthOf(word) >= 0 && !isDayNumber(words[at + 1]));
+  const tokens: Token[] = [];
+  let named: Pick<DateToken, 'month' | 'year'> = {};
+  let awaitingMonth: DateToken[] = [];
+
+  words.forEach((word, at) => {
+    const mark = MARKS[word];
+    if (mark) return void tokens.push({ kind: mark });
+    if (isYear(words, at)) return void (named = { year: Number(word) });
+    const time = timeOf(word);
+    if (time) return void tokens.push({ kind: 'time', time });
+    if (isDayNumber(word)) {
+      const day = Number(word);
+      if (day < 1 || day > 31) throw new UnreadSchedule(`${word} is not a day of the month`);
+      const date: DateToken = { kind: 'date', day, ...named };
+      named = {};
+      awaitingMonth.push(date);
+      return void tokens.push(date);
+    }
+    const [weekday, month] = [indexOfName(WEEKDAYS, word), monthOf(word)];
+    if (weekday >= 0) return void tokens.push({ kind: 'weekday', day: weekday });
+    if (month < 0) throw new UnreadSchedule(whyUnknown(word));
+    if (!dayComesFirst) return void (named = { ...named, month });
+    if (awaitingMonth.length === 0) throw new UnreadSchedule(`${word} comes with no day`);
+    for (const date of awaitingMonth) date.month = month;
+    awaitingMonth = [];
+  });
+  return tokens;
+}

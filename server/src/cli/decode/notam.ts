@@ -1,0 +1,41 @@
+import {
+  decodeNotam,
+  headline,
+  notamStatus,
+  notamToRecord,
+  plainText,
+  statusText,
+} from '@preflight/core/notams';
+import type { Instant } from '@preflight/core/time';
+import { BASE_UNITS, type Wording } from '@preflight/core/units';
+
+export function toJson(raw: string, now: Instant): object {
+  const notam = decodeNotam(raw, now);
+  if (notam.refused) throw new Error(notam.refused);
+  const record = notamToRecord(notam);
+  const wording = { units: BASE_UNITS, now };
+  return {
+    ...record,
+    effectiveFrom: notam.undated ? undefined : record.effectiveFrom,
+    headline: headline(notam, wording),
+    plainText: plainText(notam),
+    state: notamStatus(notam, now).state,
+    status: statusText(notam, wording),
+    supersedes: notam.supersedes,
+    closures: notam.closures,
+    runwayConditions: notam.runwayConditions,
+    outage: notam.outage,
+    obstacle: notam.obstacle,
+  };
+}
+
+export function toText(raw: string, wording: Wording): string {
+  const notam = decodeNotam(raw, wording.now);
+  const title = ['NOTAM', notam.location, notam.id, `(${notam.type.toLowerCase()})`];
+  return [
+    title.filter(Boolean).join(' '),
+    headline(notam, wording),
+    statusText(notam, wording),
+    plainText(notam),
+  ].join('\n');
+}
