@@ -1,17 +1,25 @@
 import { resolve } from 'node:path';
+import compress from '@fastify/compress';
 import fastifyStatic from '@fastify/static';
 import { registerAccounts } from './accounts';
 import { registerBilling } from './billing';
+import { registerBriefing } from './briefing/routes';
+import { registerContent } from './content';
 import type { Clock, Mode, ServerContext } from './context';
 import { openDatabase, type DatabaseAccess } from './db';
+import { registerHealth } from './health';
 import { registerHistory } from './history';
 import { createApp, type App } from './http/app';
 import { httpSettingsSchema } from './http/settings';
 import { registerNarration } from './narration';
 import { registerRoute } from './route';
 import { readSettings, type Env } from './settings';
+import { startSources, type Sources } from './sources';
 
 const FEATURES = [
+  registerBriefing,
+  registerContent,
+  registerHealth,
   registerAccounts,
   registerBilling,
   registerRoute,
@@ -32,6 +40,7 @@ export interface Backend {
   url: string;
   app: App;
   context: ServerContext;
+  sources: Sources;
   /** Finishes the requests under way, then closes the database. */
   close(): Promise<void>;
 }
@@ -42,16 +51,24 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   const app = await createApp(settings, mode);
   const db = await openDatabase(env, options.database);
   const context: ServerContext = { db, env, clock, mode, log: app.log };
+  let sources: Sources | undefined;
   const close = async () => {
-    await app.close();
+    await Promise.all([app.close(), sources?.stop()]);
     await db.destroy();
   };
 
   try {
-    for (const feature of FEATURES) await app.register((scope: App) => feature(scope, context));
+    const started = (sources = startSources(context));
+    await app.register(compress, {
+      encodings: ['gzip'],
+      threshold: 2048,
+      globalDecompression: false,
+    });
+    for (const feature of FEATURES)
+      await app.register((scope: App) => feature(scope, context, started));
     if (previewDir) await app.register(fastifyStatic, { root: resolve(previewDir) });
     const url = await app.listen({ host: settings.HOST, port: settings.PORT });
-    return { url, app, context, close };
+    return { url, app, context, sources, close };
   } catch (error) {
     await close();
     throw error;

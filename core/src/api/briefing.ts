@@ -1,11 +1,11 @@
 import { z } from 'zod';
+import { tfrRecordSchema } from './tfr';
 
 // Records are what travels and what is stored. Each carries its raw text, which the phone decodes
 // again, so a stored briefing outlives any change to the decoders.
 
 const isoTime = z.iso.datetime({ offset: true });
 const category = z.enum(['VFR', 'MVFR', 'IFR', 'LIFR', 'UNKNOWN']);
-const polygon = z.array(z.tuple([z.number(), z.number()]));
 
 export const sourceNameSchema = z.enum([
   'metar',
@@ -72,17 +72,6 @@ export const notamRecordSchema = z.object({
   schedule: z.string().nullish(),
 });
 
-export const tfrRecordSchema = z.object({
-  id: z.string(),
-  name: z.string(),
-  /** Of the first area, as [lat, lon]. Empty for a text-only notice. */
-  polygon,
-  floorFt: z.number().nullish(),
-  ceilingFt: z.number().nullish(),
-  activeFrom: isoTime.nullish(),
-  activeTo: isoTime.nullish(),
-});
-
 /** A nearby station's report, offered for an airport that has none of its own. */
 const substituteOf = <Report extends z.ZodType>(report: Report) =>
   z.object({
@@ -96,13 +85,19 @@ const substituteOf = <Report extends z.ZodType>(report: Report) =>
 export const replyOf = <Data extends z.ZodType>(data: Data) =>
   z.object({ data, status: sourceStatusSchema });
 
+/** The station of each airport that the weather service knows by another id: 1V6 is K1V6. */
+const stationIds = z.record(z.string(), z.string()).optional();
+
 /** `GET /metar?ids=KDEN,KAPA&hours=24`: newest first. Without `hours`, each station's latest. */
 export const metarReplySchema = replyOf(z.array(metarRecordSchema)).extend({
+  stationIds,
+  /** For an airport with no report, or only a stale one. */
   substitutes: z.array(substituteOf(metarRecordSchema)).optional(),
 });
 
 /** `GET /taf?ids=KDEN`: the periods of each station's current TAF, in order. */
 export const tafReplySchema = replyOf(z.array(tafPeriodRecordSchema)).extend({
+  stationIds,
   /** The airports asked for that, by the station list, issue no TAF. */
   notIssued: z.array(z.string()).optional(),
   substitutes: z.array(substituteOf(z.array(tafPeriodRecordSchema))).optional(),
@@ -112,7 +107,10 @@ export const tafReplySchema = replyOf(z.array(tafPeriodRecordSchema)).extend({
 export const notamReplySchema = replyOf(z.array(notamRecordSchema));
 
 /** `GET /tfrs?route=KDEN` or `?route=KDEN;39.1,-104.5;KCOS`. */
-export const tfrReplySchema = replyOf(z.array(tfrRecordSchema));
+export const tfrReplySchema = replyOf(z.array(tfrRecordSchema)).extend({
+  /** The airports asked for that are outside the U.S. If they all are, the status is not `ok`. */
+  notCovered: z.array(z.string()).optional(),
+});
 
 /** `GET /nearby?lat=39.86&lon=-104.67`: reporting stations within 50 nm, nearest first. */
 export const nearbyReplySchema = replyOf(
@@ -137,7 +135,6 @@ export type SourceStatus = z.infer<typeof sourceStatusSchema>;
 export type MetarRecord = z.infer<typeof metarRecordSchema>;
 export type TafPeriodRecord = z.infer<typeof tafPeriodRecordSchema>;
 export type NotamRecord = z.infer<typeof notamRecordSchema>;
-export type TfrRecord = z.infer<typeof tfrRecordSchema>;
 export type MetarReply = z.infer<typeof metarReplySchema>;
 export type TafReply = z.infer<typeof tafReplySchema>;
 export type NotamReply = z.infer<typeof notamReplySchema>;

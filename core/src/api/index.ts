@@ -1,3 +1,4 @@
 export * from './briefing';
 export * from './accounts';
 export * from './billing';
+export * from './tfr';

@@ -1,2 +1,3 @@
 export { createPostgresDatabase, hasPostgres } from './postgres';
 export { startStack, type Stack } from './stack';
+export { dayHour, dayTime, notamTime } from '../../src/standin/stamps';

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { startBackend, type BackendOptions } from '../../src/backend';
 import { startStandin, type Standin } from '../../src/standin';
 
@@ -5,6 +6,8 @@ interface StackOptions extends Partial<BackendOptions> {
   replay?: string[];
   /** Another stack's stand-in, for a second instance or a restart. It is left running. */
   standin?: Standin;
+  /** Return at once, without waiting for the sources' first load. */
+  cold?: boolean;
 }
 
 interface CallOptions {
@@ -35,6 +38,8 @@ export async function startStack(options: StackOptions = {}) {
     throw error;
   });
 
+  if (!options.cold) await backend.sources.tick();
+
   async function call(method: string, path: string, { body, token, headers }: CallOptions = {}) {
     const reply = await fetch(backend.url + path, {
       method,
@@ -49,8 +54,25 @@ export async function startStack(options: StackOptions = {}) {
     return { status: reply.status, headers: reply.headers, body: text && JSON.parse(text) };
   }
 
+  /** Polls every source now. A station whose METARs the test set loses its earlier ones. */
+  async function refresh() {
+    const { context, sources } = backend;
+    await sources.tick();
+    const stations = standin.weather.takeChangedStations();
+    await sql`
+      with states as (
+        update source_states set next_poll_at = 'epoch', revision = revision + 1
+        returning source, revision
+      )
+      update source_entries set items = '[]', revision = states.revision from states
+      where states.source = source_entries.source and states.source like 'metar%'
+        and key = any(${stations})`.execute(context.db);
+    await sources.tick();
+  }
+
   return {
     ...backend,
+    refresh,
     standin,
     call,
     /** The body of a GET. */

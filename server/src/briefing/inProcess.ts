@@ -1,0 +1,41 @@
+import type { Clock } from '../context';
+import { openDatabase } from '../db';
+import type { Env } from '../settings';
+import { startSources } from '../sources';
+import { createReplies, type Replies } from './replies';
+
+export interface InProcessOptions {
+  env: Env;
+  /** Use the stand-in's made-up data. */
+  demo?: boolean;
+  /** Use the captured replies in these folders. */
+  replay?: string[];
+  clock?: Clock;
+}
+
+/**
+ * Runs the sources in this process until `use` returns. On live data it shares the server's
+ * database, whether or not the server runs, and so keeps to the same upstream limits.
+ */
+export async function withReplies<Result>(
+  { env, demo, replay, clock = Date.now }: InProcessOptions,
+  use: (replies: Replies) => Result | Promise<Result>
+): Promise<Result> {
+  const closers: (() => Promise<unknown>)[] = [];
+  try {
+    const standin =
+      demo || replay?.length
+        ? await (await import('../standin')).startStandin({ replay, clock })
+        : undefined;
+    if (standin) closers.push(standin.close);
+    const db = await (standin ? openDatabase({}, 'memory') : openDatabase(env));
+    closers.push(() => db.destroy());
+    // Each failure is in the status of a reply, so nothing is logged.
+    const sources = startSources({ db, clock, env: standin?.env ?? env, log: { warn() {} } });
+    closers.push(sources.stop);
+    await sources.tick();
+    return await use(createReplies(sources, clock));
+  } finally {
+    for (const close of closers.reverse()) await close();
+  }
+}

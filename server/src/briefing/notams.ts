@@ -1,0 +1,48 @@
+import type { Airport } from '@preflight/core/airports';
+import type { NotamReply } from '@preflight/core/api';
+import { decodeNotam, digest, notamToRecord } from '@preflight/core/notams';
+import type { Clock } from '../context';
+import type { Sources } from '../sources';
+import { findAirport, isUnderFaa } from './places';
+import { statusOf } from './status';
+
+/** Another country's local identifier may be a U.S. airport's too. */
+function codesOf(airport: Airport): (string | undefined)[] {
+  const { id, icao, faa } = airport;
+  if (isUnderFaa(airport)) return [id, icao, faa, faa && !icao ? `K${faa}` : undefined];
+  return [icao, airport.country === 'CA' && /^C\w{3}$/.test(id) ? id : undefined];
+}
+
+export function notamReplies({ mirrors: { notam } }: Sources, clock: Clock) {
+  const keysByCode = notam.entries.derive(() => {
+    const keys = new Map<string | undefined, string[]>();
+    for (const key of notam.entries.keys()) {
+      for (const code of key.split(' ')) keys.set(code, [...(keys.get(code) ?? []), key]);
+    }
+    return keys;
+  });
+
+  return (id: string): NotamReply => {
+    const now = clock();
+    const airport = findAirport(id);
+    const keys = new Set(codesOf(airport).flatMap((code) => keysByCode().get(code) ?? []));
+    const notams = [...keys].flatMap((key) =>
+      notam.entries.get(key).map(({ nmsId: _, text, number, cancels, ...known }) => {
+        const decoded = decodeNotam(text, now, {
+          ...known,
+          id: number,
+          location: key.split(' ')[0],
+        });
+        return cancels ? { ...decoded, cancellation: true } : decoded;
+      })
+    );
+    const gap =
+      notams.length === 0 && !isUnderFaa(airport)
+        ? `The FAA holds no NOTAMs for ${airport.id}, but it does not receive all those from outside the U.S. Check with the country's own service.`
+        : undefined;
+    return {
+      data: digest(notams, now).map(notamToRecord),
+      status: statusOf('notam', notam.status(), gap),
+    };
+  };
+}

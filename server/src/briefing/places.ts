@@ -1,0 +1,108 @@
+import type { Airport } from '@preflight/core/airports';
+import { bearingDeg, distanceNm, type Point } from '@preflight/core/geo';
+import { directory } from '../directory';
+import { Refusal } from '../http';
+import type { Sources } from '../sources';
+import { ALL_STATIONS, type Station } from '../sources/weather/stations';
+
+/** The U.S. and its territories. */
+const FAA_COUNTRIES = new Set(['US', 'PR', 'VI', 'GU', 'MP', 'AS', 'UM']);
+/** Identifiers get reused, so a station with an airport's local one must also be at it. */
+const SAME_FIELD_NM = 5;
+const NM_PER_DEGREE = 60;
+
+export const isUnderFaa = ({ country }: Airport): boolean => FAA_COUNTRIES.has(country);
+
+const unknownAirport = (id: string) =>
+  new Refusal(404, 'unknown_airport', `No airport or station has the identifier ${id}.`);
+
+export function findAirport(id: string): Airport {
+  const airport = directory.find(id);
+  if (!airport) throw unknownAirport(id);
+  return airport;
+}
+
+/** An airport, or a weather station that is not at one. */
+export interface Place extends Point {
+  /** As asked for. */
+  id: string;
+  /** The weather service's identifier, if it may have one. */
+  stationId?: string;
+  /** Its entry in the station list. */
+  station?: Station;
+}
+
+export interface NearStation {
+  id: string;
+  name: string;
+  distanceNm: number;
+  bearingDeg: number;
+  airportId?: string;
+}
+
+/** Joins the airport directory to the weather service's stations. */
+export function createPlaces({ mirrors }: Sources) {
+  const stations = mirrors.stations.entries.derive(() => {
+    const all = mirrors.stations.entries.get(ALL_STATIONS);
+    const byId = new Map(all.map((station) => [station.id, station]));
+    const byFaa = new Map(all.filter(({ faa }) => faa).map((station) => [station.faa, station]));
+    return { all, byId, byFaa };
+  });
+  const reports = (id: string) => mirrors.metar.entries.has(id) || mirrors.taf.entries.has(id);
+
+  /** The list lags behind the reports: new stations are often missing from it. */
+  function stationIdOf(airport: Airport): string | undefined {
+    const { byId, byFaa } = stations();
+    const { icao, faa } = airport;
+    const local = faa && isUnderFaa(airport) ? [`K${faa}`, byFaa.get(faa)?.id] : [];
+    const isHere = (id: string) => {
+      const station = byId.get(id);
+      return station ? distanceNm(station, airport) <= SAME_FIELD_NM : id === `K${faa}` && !icao;
+    };
+    const ids = [icao, ...local.filter((id) => id && id !== icao && isHere(id))];
+    const known = ids.filter((id) => id !== undefined);
+    return known.find(reports) ?? known.find((id) => byId.has(id));
+  }
+
+  function find(id: string): Place {
+    const { byId } = stations();
+    const listed = byId.get(id);
+    if (listed && Math.abs(listed.lat) <= 90) {
+      const airport = directory.find(id);
+      if (airport?.id !== id) return { ...listed, stationId: id, station: listed };
+    }
+    const airport = findAirport(id);
+    const stationId = stationIdOf(airport);
+    const station = stationId ? byId.get(stationId) : undefined;
+    return { id, lat: airport.lat, lon: airport.lon, stationId, station };
+  }
+
+  /** Nearest first. */
+  function stationsWithin(centre: Point, radiusNm: number): NearStation[] {
+    const near = new Map<string, NearStation>();
+    for (const { airport, ...position } of directory.within(centre, radiusNm)) {
+      const id = stationIdOf(airport);
+      if (!id || (near.has(id) && airport.id !== id)) continue;
+      near.set(id, { id, name: airport.name, airportId: airport.id, ...position });
+    }
+    for (const station of stations().all) {
+      if (Math.abs(station.lat - centre.lat) * NM_PER_DEGREE > radiusNm) continue;
+      const lonGap = Math.abs(((station.lon - centre.lon + 540) % 360) - 180);
+      if (Math.abs(centre.lat) < 80 && lonGap > 6) continue;
+      const { id, name } = station;
+      const nm = near.has(id) ? Infinity : distanceNm(centre, station);
+      if (nm > radiusNm) continue;
+      near.set(id, { id, name, distanceNm: nm, bearingDeg: bearingDeg(centre, station) });
+    }
+    return [...near.values()].sort((a, b) => a.distanceNm - b.distanceNm);
+  }
+
+  return {
+    find,
+    stationsWithin,
+    hasStationList: () => stations().all.length > 0,
+    isListedForMetar: (id: string) => stations().byId.get(id)?.issuesMetar ?? false,
+  };
+}
+
+export type Places = ReturnType<typeof createPlaces>;

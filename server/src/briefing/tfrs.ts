@@ -1,0 +1,91 @@
+import type { TfrReply } from '@preflight/core/api';
+import {
+  distanceNm,
+  legsOf,
+  passesWithin,
+  pointsAlong,
+  type Leg,
+  type Point,
+} from '@preflight/core/geo';
+import { decodeTfr, tfrsNear, tfrToRecord, type Tfr } from '@preflight/core/tfrs';
+import type { Clock } from '../context';
+import { directory } from '../directory';
+import type { Sources } from '../sources';
+import type { ListedTfr } from '../sources/tfrs/tfrs';
+import { findAirport, isUnderFaa } from './places';
+import { statusOf } from './status';
+
+/** An airport's identifier, or a position. */
+export type RoutePoint = string | Point;
+
+const NEAR_NM = 20;
+const STATE_SAMPLE_NM = 25;
+const MAX_SAMPLED_NM = 1500;
+
+/** The states that a path may touch, going by the airports along it. Any, for a very long path. */
+function statesAlong(legs: Leg[]): Pick<Set<string>, 'has'> {
+  const lengthNm = legs.reduce((sum, { from, to }) => sum + distanceNm(from, to), 0);
+  if (lengthNm > MAX_SAMPLED_NM) return { has: () => true };
+  const airports = legs
+    .flatMap((leg) => pointsAlong(leg, STATE_SAMPLE_NM))
+    .flatMap((point) => directory.within(point, NEAR_NM + STATE_SAMPLE_NM / 2))
+    .map(({ airport }) => airport)
+    .filter(isUnderFaa);
+  return new Set(airports.flatMap(({ region, country }) => [region ?? country, country]));
+}
+
+/** The TFRs with no readable detail that may lie near the path. */
+function unreadNear(unread: ListedTfr[], path: Point[]): ListedTfr[] {
+  const legs = legsOf(path.length === 1 ? [...path, ...path] : path);
+  let states: ReturnType<typeof statesAlong> | undefined;
+  return unread.filter(({ outlines, state }) => {
+    if (outlines) {
+      return outlines.some((polygon) =>
+        legs.some((leg) => passesWithin({ polygon }, leg, NEAR_NM))
+      );
+    }
+    const named = state.match(/\b[A-Z]{2}\b/g);
+    return !named || named.some((code) => (states ??= statesAlong(legs)).has(code));
+  });
+}
+
+export function tfrReplies({ mirrors: { tfr: mirror } }: Sources, clock: Clock) {
+  let decodedByXml = new Map<string, ReturnType<typeof decodeTfr>>();
+  const current = mirror.entries.derive(() => {
+    const known = decodedByXml;
+    decodedByXml = new Map();
+    const tfrs: Tfr[] = [];
+    const unread: ListedTfr[] = [];
+    for (const listed of mirror.entries.keys().flatMap((id) => mirror.entries.get(id))) {
+      const { xml = '' } = listed.detail ?? {};
+      const decoded = known.get(xml) ?? decodeTfr(xml, clock());
+      decodedByXml.set(xml, decoded);
+      if ('refused' in decoded) unread.push(listed);
+      else tfrs.push(decoded);
+    }
+    return { tfrs, unread };
+  });
+
+  return (route: RoutePoint[]): TfrReply => {
+    const path = route.map((point) => (typeof point === 'string' ? findAirport(point) : point));
+    const notCovered = route
+      .filter((id) => typeof id === 'string')
+      .filter((id) => !isUnderFaa(findAirport(id)));
+    const abroad = notCovered.length === route.length;
+    const { tfrs, unread } = current();
+    const near = tfrsNear(tfrs, path, NEAR_NM).filter(
+      ({ activeTo = Infinity, extent }) => activeTo > clock() && (!abroad || extent === 'drawn')
+    );
+    const missing = unreadNear(unread, path).map(({ id }) => id);
+    const gap = abroad
+      ? 'The FAA publishes TFRs for the U.S. only. Airspace restrictions here were not checked.'
+      : missing.length > 0
+        ? `The details of TFR ${missing.slice(0, 5).join(', ')}${missing.length > 5 ? ' and others' : ''} could not be read, and may apply here.`
+        : undefined;
+    return {
+      data: near.map(tfrToRecord),
+      status: statusOf('tfr', mirror.status(), gap),
+      notCovered,
+    };
+  };
+}

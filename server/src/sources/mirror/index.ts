@@ -1,0 +1,3 @@
+export { type Changes, type Entries } from './entries';
+export { Mirror, type MirrorContext, type MirrorStatus } from './mirror';
+export type { Poll, Source } from './source';

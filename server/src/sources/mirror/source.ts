@@ -1,0 +1,34 @@
+import type { Instant } from '@preflight/core/time';
+import type { Changes, Entries } from './entries';
+
+/** One turn at an upstream. */
+export interface Poll<Item, Memo> {
+  now: Instant;
+  signal: AbortSignal;
+  entries: Entries<Item>;
+  /** As last saved. */
+  memo(): Partial<Memo>;
+  /**
+   * Stores changes and memo fields together. They stay even if the poll then fails. `holdMs` keeps
+   * other instances away for that long, or until this poll ends.
+   */
+  save(update: { changes?: Changes; memo?: Partial<Memo>; holdMs?: number }): Promise<void>;
+}
+
+/** How one upstream is copied. */
+export interface Source<Item, Memo = object> {
+  name: string;
+  /** The subject of status messages: "The weather service". */
+  service: string;
+  intervalMs: number;
+  /** The wait after a failure. */
+  retryMs: number;
+  /** A copy older than this has fallen behind. */
+  maxAgeMs: number;
+  /** Why this instance cannot poll. It still serves what another instance fetches. */
+  unavailable?: string;
+  /** False while there is nothing to ask for. */
+  wanted?(): boolean;
+  /** Throws when the upstream failed. */
+  poll(poll: Poll<Item, Memo>): Promise<void>;
+}

@@ -1,0 +1,93 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Ring } from '@preflight/core/geo';
+import { decodeTfr } from '@preflight/core/tfrs';
+import { HOUR, MINUTE, SECOND, type Instant } from '@preflight/core/time';
+import { z } from 'zod';
+import type { Source } from '../mirror';
+import type { SourceSettings } from '../settings';
+import { fetchUpstream, MEGABYTE, parseJson, UpstreamError } from '../upstream';
+import { readOutlines, TFR_SERVICE as service } from './outlines';
+
+/** A TFR in the FAA's list. */
+export interface ListedTfr {
+  id: string;
+  /** A state's code, or "USA". */
+  state: string;
+  description: string;
+  /** Absent when it could not be read. */
+  detail?: { xml: string; modified: string };
+  /** Where a TFR without a detail is, if the FAA's map shows it. */
+  outlines?: Ring[];
+}
+
+/** `getTfrList` gives the time of each TFR's last change, which `exportTfrList` lacks. */
+const listSchema = z
+  .array(
+    z.object({
+      notam_id: z.string().trim().min(1),
+      state: z.string().nullish(),
+      description: z.string().nullish(),
+      mod_abs_time: z.string().nullish(),
+    })
+  )
+  .max(2000);
+
+const INTERVAL = 5 * MINUTE;
+/** Details still unread after this long wait for the next poll. */
+const DETAILS_TIME = 2 * MINUTE;
+
+export function tfrSource({ TFR_URL, TFR_SPACING_MS }: SourceSettings): Source<ListedTfr> {
+  async function readDetail(id: string, now: Instant, signal: AbortSignal) {
+    await sleep(TFR_SPACING_MS, undefined, { signal });
+    const url = `${TFR_URL}/download/detail_${encodeURIComponent(id.replace('/', '_'))}.xml`;
+    const body = await fetchUpstream(url, {
+      service,
+      signal,
+      timeoutMs: 10 * SECOND,
+      maxBytes: 2 * MEGABYTE,
+    });
+    const xml = new TextDecoder().decode(body);
+    const tfr = decodeTfr(xml, now);
+    return 'refused' in tfr || tfr.id !== id ? undefined : xml;
+  }
+
+  return {
+    name: 'tfr',
+    service,
+    intervalMs: INTERVAL,
+    retryMs: MINUTE,
+    maxAgeMs: 20 * MINUTE,
+
+    async poll({ now, signal, entries, save }) {
+      const body = await fetchUpstream(`${TFR_URL}/tfrapi/getTfrList`, { service, signal });
+      const rows = parseJson(body, listSchema, service);
+      // Standing notices are always listed.
+      if (rows.length === 0) throw new UpstreamError(`${service} sent an empty list.`);
+
+      const listed: ListedTfr[] = [];
+      let giveUpAt = performance.now() + DETAILS_TIME;
+      for (const { notam_id: id, state, description, mod_abs_time } of rows) {
+        // With no time of change to go by, a detail is read again each hour.
+        const modified = mod_abs_time ?? String(Math.floor(now / HOUR));
+        let { detail } = entries.get(id)[0] ?? {};
+        if (detail?.modified !== modified) {
+          const reading = performance.now() < giveUpAt ? readDetail(id, now, signal) : undefined;
+          const xml = await reading?.catch((error) => {
+            signal.throwIfAborted();
+            if (error instanceof UpstreamError && error.detail.status === 429) giveUpAt = 0;
+          });
+          detail = xml ? { xml, modified } : undefined;
+        }
+        listed.push({ id, state: state?.trim() || 'USA', description: description ?? '', detail });
+      }
+
+      const unread = listed.filter(({ detail }) => !detail);
+      if (unread.length > 0) {
+        const outlines = await readOutlines(TFR_URL, signal).catch(() => undefined);
+        for (const tfr of unread) tfr.outlines = outlines?.get(tfr.id);
+      }
+      const lists = new Map(listed.map((tfr) => [tfr.id, JSON.stringify([tfr])]));
+      await save({ changes: entries.replacedBy(lists) });
+    },
+  };
+}

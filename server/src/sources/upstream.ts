@@ -1,0 +1,101 @@
+import { pipeline, Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { createGunzip } from 'node:zlib';
+import { HOUR, MINUTE, SECOND } from '@preflight/core/time';
+import type { z } from 'zod';
+import { readSettings, type Env } from '../settings';
+import { sourceSettingsSchema } from './settings';
+
+export const WEATHER_SERVICE = 'The weather service';
+export const MEGABYTE = 1024 * 1024;
+
+export const weatherUrl = (env: Env): string => readSettings(sourceSettingsSchema, env).WEATHER_URL;
+
+/** Its message is a sentence for the pilot, and holds nothing that the upstream sent. */
+export class UpstreamError extends Error {
+  constructor(
+    message: string,
+    readonly detail: { status?: number; retryAfterMs?: number; cause?: unknown } = {}
+  ) {
+    super(message);
+  }
+}
+
+export interface UpstreamRequest extends Pick<RequestInit, 'method' | 'body' | 'signal'> {
+  /** The subject of error messages. */
+  service?: string;
+  headers?: Record<string, string>;
+  /** For the whole exchange. */
+  timeoutMs?: number;
+  /** After unzipping. */
+  maxBytes?: number;
+  /** The body is a gzip file. */
+  gzipped?: boolean;
+}
+
+export const unreadable = (service: string, cause?: unknown) =>
+  new UpstreamError(`${service} sent a reply that could not be read.`, { cause });
+
+function refusalOf(service: string, { status, headers }: Response): UpstreamError {
+  if (status !== 429) {
+    return new UpstreamError(`${service} answered with an error (${status}).`, { status });
+  }
+  const retryAfterMs = Math.min(Number(headers.get('retry-after')) * SECOND || MINUTE, HOUR);
+  return new UpstreamError(`${service} is limiting our requests.`, { status, retryAfterMs });
+}
+
+/** The body of a successful reply, piece by piece. Every failure is an `UpstreamError`. */
+export async function* streamUpstream(
+  url: string,
+  request: UpstreamRequest = {}
+): AsyncGenerator<Uint8Array> {
+  const { service = WEATHER_SERVICE, timeoutMs = 20 * SECOND, maxBytes = 16 * MEGABYTE } = request;
+  const exchange = new AbortController();
+  const abort = () => exchange.abort();
+  const timer = setTimeout(abort, timeoutMs);
+  request.signal?.addEventListener('abort', abort);
+  let answered = false;
+  try {
+    request.signal?.throwIfAborted();
+    const reply = await fetch(url, {
+      method: request.method,
+      body: request.body,
+      headers: { 'user-agent': 'Preflight/1.0 (pilot weather briefings)', ...request.headers },
+      signal: exchange.signal,
+    });
+    answered = true;
+    if (!reply.ok) throw refusalOf(service, reply);
+    if (!reply.body) return;
+    const sent = Readable.fromWeb(reply.body);
+    const body = request.gzipped
+      ? pipeline(sent, createGunzip({ chunkSize: 64 * 1024 }), () => {})
+      : sent;
+    let bytes = 0;
+    for await (const piece of body) {
+      bytes += piece.length;
+      if (bytes > maxBytes) throw new UpstreamError(`${service} sent a reply that is too large.`);
+      yield piece;
+    }
+  } catch (cause) {
+    if (cause instanceof UpstreamError) throw cause;
+    if (exchange.signal.aborted) throw new UpstreamError(`${service} did not answer in time.`);
+    if (answered) throw unreadable(service, cause);
+    throw new UpstreamError(`${service} could not be reached.`, { cause });
+  } finally {
+    clearTimeout(timer);
+    request.signal?.removeEventListener('abort', abort);
+    abort();
+  }
+}
+
+export const fetchUpstream = (url: string, request?: UpstreamRequest): Promise<Buffer> =>
+  buffer(streamUpstream(url, request));
+
+export function parseJson<Reply>(body: Buffer, schema: z.ZodType<Reply>, service: string): Reply {
+  try {
+    return schema.parse(JSON.parse(new TextDecoder().decode(body)));
+  } catch {
+    // The parser's own message quotes the body, which may hold a token.
+    throw unreadable(service);
+  }
+}

@@ -1,0 +1,95 @@
+import { DAY, MINUTE, SECOND, type Instant } from '@preflight/core/time';
+import { z } from 'zod';
+import { Mirror, type Changes, type MirrorContext } from '../mirror';
+import type { SourceSettings } from '../settings';
+import { fetchUpstream, parseJson, WEATHER_SERVICE } from '../upstream';
+import type { RawReport } from './bulkFile';
+import { FUTURE_ALLOWANCE, HISTORY_HOURS, mergeReports, type MetarMemo } from './metars';
+
+/** The service cuts a reply at 400 rows, and a station may report 90 times a day. */
+const STATIONS_PER_CALL = 4;
+const MAX_WAITING_STATIONS = 500;
+
+const replySchema = z.array(
+  z.object({ icaoId: z.string(), obsTime: z.number(), rawOb: z.string() })
+);
+
+interface Backfill {
+  askedAt: Instant;
+  reports: RawReport[];
+}
+
+/**
+ * A station's past day. After a start or an outage the bulk polls have gaps, which are filled once
+ * for each station that someone asks about, at a fixed pace.
+ */
+export function createHistory(
+  metars: Mirror<RawReport, MetarMemo>,
+  settings: SourceSettings,
+  context: MirrorContext
+) {
+  const waiting = new Set<string>();
+
+  const mirror = new Mirror<Backfill>(
+    {
+      name: 'metar-history',
+      service: WEATHER_SERVICE,
+      intervalMs: settings.WEATHER_HISTORY_SPACING_MS,
+      retryMs: MINUTE,
+      maxAgeMs: Infinity,
+      wanted: () => waiting.size > 0,
+
+      async poll({ now, signal, save }) {
+        for (const station of waiting) if (!hasGaps(station)) waiting.delete(station);
+        const stations = [...waiting].slice(0, STATIONS_PER_CALL);
+        if (stations.length === 0) return;
+        for (const station of stations) waiting.delete(station);
+        await save({ holdMs: 30 * SECOND });
+        const query = new URLSearchParams({
+          ids: stations.join(),
+          hours: String(HISTORY_HOURS),
+          format: 'json',
+        });
+        const body = await fetchUpstream(`${settings.WEATHER_URL}/api/data/metar?${query}`, {
+          signal,
+        });
+        const rows = body.length > 0 ? parseJson(body, replySchema, WEATHER_SERVICE) : [];
+        const changes: Changes = new Map();
+        for (const station of stations) {
+          const reports = rows
+            .filter(({ icaoId }) => icaoId === station)
+            .map(({ obsTime, rawOb }): RawReport => [obsTime * SECOND, rawOb])
+            .filter(([at]) => at <= now + FUTURE_ALLOWANCE);
+          changes.set(station, JSON.stringify([{ askedAt: now, reports }]));
+        }
+        await save({ changes });
+      },
+    },
+    context
+  );
+
+  function hasGaps(station: string): boolean {
+    const { unbrokenSince } = metars.memo();
+    if (unbrokenSince !== undefined && context.clock() - unbrokenSince >= DAY) return false;
+    const [backfill] = mirror.entries.get(station);
+    return !backfill || backfill.askedAt < (unbrokenSince ?? 0);
+  }
+
+  let filling: Promise<void> | undefined;
+
+  return {
+    mirror,
+
+    /** Newest first. */
+    reportsOf: (station: string): RawReport[] =>
+      mergeReports(metars.entries.get(station), mirror.entries.get(station)[0]?.reports ?? []),
+
+    /** Asks for what these stations lack. Undefined when there is nothing to wait for. */
+    fillGaps(stations: string[]): Promise<void> | undefined {
+      const lacking = stations.filter(hasGaps);
+      if (lacking.length === 0) return undefined;
+      for (const station of lacking) if (waiting.size < MAX_WAITING_STATIONS) waiting.add(station);
+      return (filling ??= mirror.tick().finally(() => (filling = undefined)));
+    },
+  };
+}

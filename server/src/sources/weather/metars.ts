@@ -1,0 +1,56 @@
+import { HOUR, MINUTE, SECOND, type Instant } from '@preflight/core/time';
+import type { Changes, Source } from '../mirror';
+import type { SourceSettings } from '../settings';
+import { WEATHER_SERVICE } from '../upstream';
+import { readBulkFile, requireRecent, revises, type RawReport } from './bulkFile';
+
+export const HISTORY_HOURS = 24;
+/** A report dated later than this is misdated, and would hide every true one after it. */
+export const FUTURE_ALLOWANCE = 15 * MINUTE;
+const MAX_REPORTS_PER_STATION = 300;
+const MAX_AGE = 10 * MINUTE;
+
+export interface MetarMemo {
+  lastReadAt: Instant;
+  /** No report since then has been missed. */
+  unbrokenSince: Instant;
+}
+
+/** Newest first, one for each time, back to a day before the newest. The earlier argument wins a tie. */
+export function mergeReports(...lists: RawReport[][]): RawReport[] {
+  const byTime = new Map<Instant, RawReport>();
+  for (const report of lists.flat()) {
+    const held = byTime.get(report[0]);
+    if (!held || (revises(report) && !revises(held))) byTime.set(report[0], report);
+  }
+  const reports = [...byTime.values()].sort(([a], [b]) => b - a);
+  const oldest = (reports[0]?.[0] ?? 0) - HISTORY_HOURS * HOUR;
+  return reports.filter(([at]) => at >= oldest).slice(0, MAX_REPORTS_PER_STATION);
+}
+
+/** The bulk file has each station's latest report, so history builds up poll by poll. */
+export const metarSource = (settings: SourceSettings): Source<RawReport, MetarMemo> => ({
+  name: 'metar',
+  service: WEATHER_SERVICE,
+  intervalMs: MINUTE,
+  retryMs: 30 * SECOND,
+  maxAgeMs: MAX_AGE,
+
+  async poll({ now, signal, entries, memo, save }) {
+    const file = await readBulkFile(settings.WEATHER_URL, 'METAR', signal);
+    const reports = file.filter(({ report: [at] }) => at <= now + FUTURE_ALLOWANCE);
+    const changes: Changes = new Map();
+    for (const { station, report } of reports) {
+      if (entries.holds(station, report)) continue;
+      const changed = changes.get(station);
+      const held = changed ? JSON.parse(changed) : entries.get(station);
+      changes.set(station, JSON.stringify(mergeReports([report], held)));
+    }
+    await save({ changes });
+    requireRecent(file, now, 30 * MINUTE);
+    const { lastReadAt = 0, unbrokenSince } = memo();
+    await save({
+      memo: { lastReadAt: now, unbrokenSince: now - lastReadAt > MAX_AGE ? now : unbrokenSince },
+    });
+  },
+});
