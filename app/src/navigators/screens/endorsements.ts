@@ -1,4 +1,4 @@
-import { Credits } from '@screens/Credits';
+import { EndorsementDesk } from '@screens/EndorsementDesk';
 import type { ScreensOf } from '../routing';
 
 export type EndorsementsParams = {
@@ -6,5 +6,5 @@ export type EndorsementsParams = {
 };
 
 export const endorsementsScreens: ScreensOf<EndorsementsParams> = {
-  Endorsements: () => Credits,
+  Endorsements: () => EndorsementDesk,
 };

@@ -1,0 +1,1 @@
+export { default } from '@preflight/core/data/endorsements.json';

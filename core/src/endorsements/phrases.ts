@@ -1,0 +1,165 @@
+const STEP = '(?:xc|night|at night|to|into|through|over to|in (?:the )?class)';
+const A_RATING = '(?:cfi|cfii|(?:flight )?instructor)';
+
+/**
+ * What each topic sounds like after `plainWords`. Where two overlap the earlier one wins, so
+ * "night vision" is never night and "pre-solo written" is never the knowledge test.
+ */
+const PHRASES = [
+  [
+    'aside',
+    `(?:im|i am|as|another|other|his|her|their|my|with|by|from|different|previous|chief)(?: an?| the)? ${A_RATING}(?! (?:student|applicant|candidate|checkride|written|initial|rating|ride))|${A_RATING} here|private (?:strip|airport|field|owner)|commercial airport|delta (?:air ?lines|pilot)|(?:last|tomorrow|this|mon|tues|wednes|thurs|fri|satur|sun)(?:day)? night|stage check|mock checkride|fixed wing|medical (?:has |is )?expired`,
+  ],
+  [
+    'firstSolo',
+    `pre solo(?: written| test| quiz| exam)?|(?:first|initial)(?: ever| time| supervised)? solo(?! (?:flight |trip )?${STEP})|solo for the first time|never soloed`,
+  ],
+  ['nightVision', 'night vision(?: goggles?)?|nvgs?|goggles'],
+  ['enhancedVision', 'efvs|enhanced (?:flight )?vision'],
+  ['simplifiedControls', 'simplified(?: flight)? controls?'],
+  ['flightReview', 'flight review'],
+  [
+    'instrumentCheck',
+    'ipc|instrument (?:currency|current|proficiency)|out of instrument|current (?:on|for) instruments?',
+  ],
+  ['wings', 'wings'],
+  ['proficiencyCheck', '(?:proficiency|prof) check'],
+  ['fundamentals', '(?:foi|fundamentals(?: of instruct(?:ing|ion))?)(?: written| test)?'],
+  ['restrictedAtp', 'r ?atp|restricted atp'],
+  ['atpCourse', '(?:atp )?ctp|atp (?:certification )?training program'],
+  ['typeRating', 'type (?:rating|ride|checkride)'],
+  ['groundInstructor', 'ground instructor|agi|igi|bgi'],
+  ['basicInstruments', 'basic instruments?|(?:reference to|teach(?:ing)?) instruments?|hood'],
+  ['sportInstructor', `sport(?: pilot)? ${A_RATING}|cfi ?s(?:p|port)?|instructor with a sport`],
+  ['instrumentInstructor', 'cfii|instrument (?:flight )?instructor|cfi instrument'],
+  ['addedInstructor', 'mei|multi (?:instructor|cfi)'],
+  ['instructor', 'cfi[agh]?|(?:flight )?instructor'],
+  ['atp', 'atp|airline transport'],
+  ['commercial', 'commercial|csel|cmel'],
+  ['instrument', 'instruments?'],
+  ['private', 'private'],
+  ['recreational', 'recreational'],
+  ['sport', 'sport'],
+  ['student', 'student|pre solo|kid'],
+  [
+    'certificated',
+    'certificated|licen[sc]ed|rated|already a pilot|(?:airplane|airline|power|military) pilot',
+  ],
+  ['knowledge', 'written'],
+  ['practical', 'checkride|(?<!(?:a|first|intro|dual) )ride|dpe|examiner|oral'],
+  [
+    'homeStudy',
+    '(?:home|self) ?(?:stud(?:y|ied|ent)|taught)|stud(?:ied|ying|y) (?:at home|solo|online)|online (?:ground|course)|king (?:schools?|course)|sportys|gleim|sheppard',
+  ],
+  [
+    'perfectScore',
+    '100 ?(?:%|percent)|(?:scored|got|made)(?: a)? 100|100 on|perfect(?: score)?|aced|no (?:missed|wrong)|missed (?:none|nothing|no)|not miss',
+  ],
+  [
+    'missedQuestions',
+    'missed (?:\\w+ ){0,3}(?:questions?|items?|codes?|subjects?|areas?)|deficien(?:t|cy|cies)',
+  ],
+  ['discontinued', 'discontinu\\w+|lod|weathered out'],
+  [
+    'failed',
+    'fail(?:ed|s|ure)?|bust(?:ed)?|flunked|bombed|unsat(?:isfactory)?|disapprov\\w+|pink slip(?:ped)?|not pass|re ?test(?:ing)?|re ?tak(?:e|ing)|re ?check|resit',
+  ],
+  ['foreignStudent', '(?:non|not an?)(?: us)? citizen|foreign|visa|green card|alien'],
+  ['citizenship', 'citizen(?:ship)?|tsa|passport|birth certificate'],
+  ['soloed', 'soloed'],
+  ['solo', 'solo'],
+  ['crossCountry', 'xc'],
+  ['night', 'night'],
+  ['classB', 'class b'],
+  ['uncontrolled', '(?:non|un) ?(?:towered|controlled)'],
+  [
+    'towered',
+    'class [cd]|class (?:charlie|delta)|charlie|delta|tower(?:ed)?|controlled (?:airspace|airport|field)|atc',
+  ],
+  [
+    'repeated',
+    'repeat(?:ed|edly|ing|s)?|recurring|regular(?:ly)?|back and forth|same (?:route|trip)|commut\\w+|(?:every|each|(?:times|twice) an?) (?:week(?:end)?|day)|weekly|multiple (?:times|trips)|over and over',
+  ],
+  [
+    'otherAirport',
+    '(?:another|other|nearby|neighbou?ring|different|satellite|second|outlying)(?: \\w+)? (?:airport|field|strip)|(?:airport|field) (?:nearby|next door|close by)',
+  ],
+  [
+    'newModel',
+    '(?:new|different|another|second|other) (?:make|model|type|airplane|aircraft|plane)|(?:switch|chang|mov|transition)\\w*(?= (?:over |up )?(?:from|to|into|planes|aircraft|airplanes))',
+  ],
+  [
+    'addOn',
+    'add ?on|add(?:ing|ed|s)?|additional (?:category|class|rating)|(?:new|another|different) (?:category|class)(?! [bcd]\\b)',
+  ],
+  [
+    'towing',
+    'tow(?:ing)? (?:pilot|plane|endorsement|gliders?|a glider|ultralights?)|towpilot|glider towing|tug',
+  ],
+  [
+    'gliderLaunch',
+    'aero ?tows?|winch|(?:ground|self|auto|car) (?:launch\\w*|tows?)|launch (?:method|endorsement)|motor ?glider',
+  ],
+  ['glider', 'glider'],
+  ['rotorcraft', 'helicopter'],
+  [
+    'otherClass',
+    'multi|sea ?plane|[am]?ses|floats?(?: ?plane)?|balloon|airship|weight shift|trike|powered parachute',
+  ],
+  ['r22', 'r ?22'],
+  ['r44', 'r ?44'],
+  ['awareness', 'awareness(?= training| endorsement)|sfar(?: ?73)? (?:ground|awareness)'],
+  ['robinson', 'robinson|sfar(?: ?73)?'],
+  ['spins', 'spins?'],
+  ['autorotations', '(?:touch ?down|full down) auto\\w*|autorotations?|full downs?'],
+  ['ultralight', 'ultra ?lights?|part 103'],
+  ['fixedGear', 'fixed (?:landing |tricycle )?gear|gear (?:is )?fixed|down and welded'],
+  ['complex', 'complex'],
+  ['highPerformance', 'high performance|(?<!\\d )hp'],
+  ['power', '\\d+ hp'],
+  ['highAltitude', 'pressurized|high alt(?:itude)?'],
+  ['tailwheel', 'tailwheel'],
+  ['retractableGear', 'retract(?:able|s)?'],
+  [
+    'controllableProp',
+    '(?:constant speed|controllable|variable|adjustable)(?: pitch)?(?: prop\\w*)?|cs prop|blue knob',
+  ],
+] as const;
+
+/** Common types, with the endorsements that every version of them calls for. */
+const AIRCRAFT = [
+  [
+    'pressurizedType',
+    'malibu|mirage|meridian|tbm|pc ?12|king air|p ?210|(?:c|cessna )(?:340|414|421)',
+  ],
+  [
+    'complexPowerfulType',
+    'bonanza|baron|[afv] ?3[356]|(?:c|cessna )?(?:182 rg|210|310)|r182|centurion|lance|aztec|ovation|acclaim',
+  ],
+  [
+    'complexType',
+    'arrow|mooney|m ?20|(?:c|cessna )?17[27] rg|cutlass|seminole|duchess|seneca|comanche|pa ?(?:28 r|44)|da ?42',
+  ],
+  ['tailwheelPowerfulType', '(?:c ?|cessna )(?:180|185|195)|skywagon|stearman|t ?6'],
+  [
+    'tailwheelType',
+    '(?:super ?|carbon ?)?cub|j ?3|citabria|decathlon|champ|husky|luscombe|taylorcraft|pitts|(?:c ?|cessna )(?:120|140|170)',
+  ],
+  [
+    'powerfulType',
+    '(?:c|cessna )?(?:182|206)|skylane|stationair|sr ?22|cherokee (?:six|6)|dakota|saratoga',
+  ],
+] as const;
+
+export type Topic = (typeof PHRASES)[number][0] | (typeof AIRCRAFT)[number][0];
+
+const NOT_A_QUANTITY = '(?! (?:nm|km|hp|hours?|hrs?|day|knots|tt)\\b)';
+
+export const PATTERNS: (readonly [Topic, RegExp])[] = [
+  ...PHRASES.map(
+    ([topic, phrase]) => [topic, new RegExp(`\\b(?:${phrase})(?![a-z0-9])`, 'g')] as const
+  ),
+  ...AIRCRAFT.map(
+    ([topic, name]) => [topic, new RegExp(`\\b(?:${name})\\b${NOT_A_QUANTITY}`, 'g')] as const
+  ),
+];
