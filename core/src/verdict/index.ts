@@ -1,2 +1,23 @@
+export { decodeSnapshot, type AirportBriefing, type Borrowed, type LocatedTfr } from './briefing';
 export * from './disclaimer';
+export { snapshotFromTexts, type GivenTexts } from './given';
+export { judge, waypointReasons } from './judge';
+export { VERDICT_NAMES, weighReasons } from './levels';
 export * from './minimums';
+export { outlookOf, type Outlook, type OutlookHour } from './outlook';
+export { isOpen, runwayWinds, type RunwayWind } from './runways';
+export { isStale, originOf } from './samples';
+export * from './snapshot';
+export { briefingText, categoryText, NOTAM_TYPE_NAMES, STANDING_NAMES, verdictText } from './text';
+export { trendOf, unbrokenRuns, type Trend, type TrendName, type TrendPoint } from './trend';
+export type {
+  DataWarning,
+  Evidence,
+  GoNoGo,
+  JudgeOptions,
+  Level,
+  Margin,
+  Reason,
+  Standing,
+  Verdict,
+} from './types';

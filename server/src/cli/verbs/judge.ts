@@ -1,5 +1,75 @@
+import { text } from 'node:stream/consumers';
+import { fromIso } from '@preflight/core/time';
+import { BASE_UNITS } from '@preflight/core/units';
+import {
+  BRIEFING_SOURCES,
+  briefingText,
+  decodeSnapshot,
+  DEFAULT_MINIMUMS,
+  minimumsSchema,
+  snapshotFromTexts,
+} from '@preflight/core/verdict';
 import type { Command } from 'commander';
+import { z } from 'zod';
+import { describeIssues } from '../../errors';
+import { findAirport, verdictJson } from '../briefing';
+import { answerJsonLines } from '../jsonLines';
+
+const isoTime = z.iso.datetime({ offset: true }).transform(fromIso);
+
+const requestSchema = z.object({
+  now: isoTime.optional(),
+  at: isoTime.optional(),
+  airport: z.string(),
+  minimums: minimumsSchema.partial().nullish(),
+  metar: z.string().nullish(),
+  taf: z.string().nullish(),
+  notams: z.array(z.string()).max(5000).nullish(),
+  tfrs: z.array(z.string()).max(1000).nullish(),
+  failed: z.array(z.enum(BRIEFING_SOURCES)).nullish(),
+});
+
+function caseOf({
+  now = Date.now(),
+  at,
+  airport,
+  minimums,
+  ...texts
+}: z.infer<typeof requestSchema>) {
+  const briefing = decodeSnapshot(snapshotFromTexts(findAirport(airport), texts, now));
+  const options = {
+    at,
+    minimums: { ...DEFAULT_MINIMUMS, ...minimums },
+    defaults: !minimums,
+    wording: { units: BASE_UNITS, now },
+  };
+  return [briefing, options] as const;
+}
+
+async function readRequest() {
+  if (process.stdin.isTTY)
+    throw new Error('Pipe one JSON object to judge. Add --help for its fields.');
+  const request = requestSchema.safeParse(JSON.parse((await text(process.stdin)).trim()));
+  if (!request.success) throw new Error(describeIssues(request.error.issues));
+  return request.data;
+}
 
 export function register(program: Command): void {
-  program.command('judge');
+  program
+    .command('judge')
+    .description('work out the go/no-go verdict from raw texts, given as JSON on standard input')
+    .option('--json', 'answer in JSON')
+    .option('--jsonl', 'read one JSON object a line, and answer one a line')
+    .addHelpText(
+      'after',
+      `
+Fields: airport, and any of now, at, minimums, metar, taf, notams, tfrs, failed. For example:
+  echo '{"airport": "KPAO", "metar": "KPAO 061153Z 05016KT 10SM CLR 08/M02 A3001"}' | preflight judge`
+    )
+    .action(async ({ json, jsonl }: { json?: boolean; jsonl?: boolean }) => {
+      if (jsonl)
+        return answerJsonLines(requestSchema, (request) => verdictJson(...caseOf(request)));
+      const given = caseOf(await readRequest());
+      console.log(json ? JSON.stringify(verdictJson(...given), null, 2) : briefingText(...given));
+    });
 }

@@ -1,0 +1,47 @@
+import { decodeNotam, type Notam } from '../notams';
+import { decodeMetar, decodeTaf, type Metar, type Taf } from '../reports';
+import { decodeTfr, MAX_TFR_XML_LENGTH, type Tfr } from '../tfrs';
+import type { Instant } from '../time';
+import { formatNumber } from '../units';
+import { splitPasted, type Piece } from './split';
+
+export type PastedItem =
+  | { kind: 'metar'; metar: Metar }
+  | { kind: 'taf'; taf: Taf }
+  | { kind: 'notam'; notam: Notam }
+  | { kind: 'tfr'; tfr: Tfr }
+  | { kind: 'unread'; raw: string; message: string };
+
+const NOT_RECOGNISED = 'This is not a METAR, TAF, NOTAM or TFR.';
+
+function decodePiece({ kind, raw }: Piece, now: Instant): PastedItem {
+  const unread = (message: string): PastedItem => ({ kind: 'unread', raw, message });
+  switch (kind) {
+    case 'metar': {
+      const metar = decodeMetar(raw, now);
+      return metar.refusal ? unread(metar.refusal.message) : { kind, metar };
+    }
+    case 'taf': {
+      const taf = decodeTaf(raw, now);
+      return taf.refusal ? unread(taf.refusal.message) : { kind, taf };
+    }
+    case 'notam': {
+      const notam = decodeNotam(raw, now);
+      return notam.refused ? unread(notam.refused) : { kind, notam };
+    }
+    case 'tfr': {
+      const tfr = decodeTfr(raw, now);
+      return 'refused' in tfr ? unread(tfr.message) : { kind, tfr };
+    }
+    default:
+      return unread(NOT_RECOGNISED);
+  }
+}
+
+/** Decodes whatever was pasted. Text that is no report comes back as unread, never dropped. */
+export function decodePasted(text: string, now: Instant): PastedItem[] {
+  if (text.length <= MAX_TFR_XML_LENGTH)
+    return splitPasted(text).map((piece) => decodePiece(piece, now));
+  const message = `This is too long to decode: the limit is ${formatNumber(MAX_TFR_XML_LENGTH)} characters.`;
+  return [{ kind: 'unread', raw: text, message }];
+}

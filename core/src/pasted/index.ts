@@ -1,0 +1,2 @@
+export { decodePasted, type PastedItem } from './decode';
+export { splitPasted, type PastedKind } from './split';

@@ -1,0 +1,97 @@
+import type { Airport } from '../airports/types';
+import type { SourceStatus } from '../api/briefing';
+import { proximityTo, type Proximity } from '../geo';
+import { digest, notamFromRecord, type Notam } from '../notams';
+import { metarFromRecord, tafFromRecords, type Metar, type Taf } from '../reports';
+import { tfrFromRecord, type Tfr, type TfrArea } from '../tfrs';
+import { fromIso, type Instant } from '../time';
+import type { AirportSnapshot, BriefingSource } from './snapshot';
+
+/** Another station's report, for an airport that has none of its own. */
+export interface Borrowed<Report> {
+  stationIcao: string;
+  stationName: string;
+  distanceNm: number;
+  report: Report;
+}
+
+export interface LocatedTfr {
+  tfr: Tfr;
+  /** Nearest first. */
+  areas: { area: TfrArea; proximity: Proximity }[];
+}
+
+/** A snapshot, decoded. Nothing in it depends on the clock or on the pilot's minimums. */
+export interface AirportBriefing {
+  airport: Airport;
+  takenAt: Instant;
+  /** The sources that this airport needs. TFRs are published for the U.S. only. */
+  sources: Partial<Record<BriefingSource, SourceStatus>>;
+  metar?: Metar;
+  /** Newest first. */
+  observations: Metar[];
+  nearestMetar?: Borrowed<Metar>;
+  taf?: Taf;
+  issuesTaf: boolean;
+  nearestTaf?: Borrowed<Taf>;
+  /** In digest order. */
+  notams: Notam[];
+  /** Nearest first, after any whose outline is unknown. */
+  tfrs: LocatedTfr[];
+}
+
+function locate(tfr: Tfr, airport: Airport): LocatedTfr {
+  const areas = tfr.areas.map((area) => ({ area, proximity: proximityTo(area, airport) }));
+  return { tfr, areas: areas.sort((a, b) => a.proximity.distanceNm - b.proximity.distanceNm) };
+}
+
+const remoteness = ({ tfr, areas }: LocatedTfr) =>
+  tfr.extent === 'undrawn' ? -1 : (areas[0]?.proximity.distanceNm ?? Number.MAX_VALUE);
+
+function decode(snapshot: AirportSnapshot): AirportBriefing {
+  const { airport, metar, taf, notam, tfr } = snapshot;
+  const takenAt = fromIso(snapshot.takenAt);
+  const observations = metar.data
+    .map((record) => metarFromRecord(record, takenAt))
+    .sort((a, b) => (b.observedAt ?? takenAt) - (a.observedAt ?? takenAt));
+  const ownTaf = tafFromRecords(taf.data, takenAt);
+  const [otherMetar] = metar.substitutes ?? [];
+  const [otherTaf] = taf.substitutes ?? [];
+  const otherForecast = !ownTaf && otherTaf && tafFromRecords(otherTaf.report, takenAt);
+
+  return {
+    airport,
+    takenAt,
+    sources: {
+      metar: metar.status,
+      taf: taf.status,
+      notam: notam.status,
+      ...(airport.country === 'US' && { tfr: tfr.status }),
+    },
+    metar: observations[0],
+    observations,
+    nearestMetar: otherMetar && {
+      ...otherMetar,
+      report: metarFromRecord(otherMetar.report, takenAt),
+    },
+    taf: ownTaf,
+    issuesTaf: ownTaf !== undefined || !taf.notIssued?.length,
+    nearestTaf: otherForecast ? { ...otherTaf, report: otherForecast } : undefined,
+    notams: digest(
+      notam.data.map((record) => notamFromRecord(record, takenAt)),
+      takenAt
+    ),
+    tfrs: tfr.data
+      .map((record) => locate(tfrFromRecord(record), airport))
+      .sort((a, b) => remoteness(a) - remoteness(b)),
+  };
+}
+
+const decoded = new WeakMap<AirportSnapshot, AirportBriefing>();
+
+/** Each snapshot is decoded once, however often it is asked for. */
+export function decodeSnapshot(snapshot: AirportSnapshot): AirportBriefing {
+  const briefing = decoded.get(snapshot) ?? decode(snapshot);
+  decoded.set(snapshot, briefing);
+  return briefing;
+}

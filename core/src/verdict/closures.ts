@@ -1,0 +1,161 @@
+import type { Runway } from '../airports/types';
+import { closureText, notamStatus, runwayEndKey, type Closure, type Notam } from '../notams';
+import { formatZulu, spansOverlap } from '../time';
+import {
+  conditionCode,
+  isOpen,
+  landRunways,
+  rankOpenEnds,
+  WORST_USABLE_CODE,
+  type EndState,
+  type Phase,
+} from './runways';
+import type { Sample } from './samples';
+import type { Level, Reason, Situation } from './types';
+
+/** Runways whose crosswinds differ by no more than this are equally good. */
+const EQUAL_CROSSWIND_KT = 0.5;
+
+const shutsAirport = ({ subject, applies, allRunways }: Closure) =>
+  applies === 'closed' && (subject === 'airport' || allRunways === true);
+
+const mayMatter = ({ subject, applies }: Closure) =>
+  applies !== 'doesNotApply' && ['airport', 'runway', 'unknown'].includes(subject);
+
+function reasonOf(level: Level, text: string, notams: Notam[], phase?: Phase): Reason {
+  const ids = notams.map(({ id }) => id).filter(Boolean);
+  return {
+    key: `notam:${ids[0] ?? text}`,
+    level,
+    topic: 'closure',
+    source: 'notam',
+    text,
+    origin: `NOTAM ${ids.join(', ')}`.trim(),
+    from: phase?.from,
+    evidence: { kind: 'notams', notams },
+  };
+}
+
+/** " from 14:00Z" or " until 20:00Z". */
+function timingOf(notams: Notam[], phase: Phase, { briefing, window, wording }: Situation): string {
+  if (phase.from > window.from) return ` from ${formatZulu(phase.from, wording.now)}`;
+  const ends = notams.map((notam) => {
+    const status = notamStatus(notam, phase.from, briefing.airport);
+    return (status.state === 'inForce' && status.until) || Infinity;
+  });
+  const end = Math.min(...ends);
+  return end === Infinity ? '' : ` until ${formatZulu(end, wording.now)}`;
+}
+
+function shutdownIn(phase: Phase, situation: Situation): Reason | undefined {
+  const runways = landRunways(situation.briefing.airport);
+  const whole = phase.notams.filter(
+    (notam) => !notam.schedule?.problem && notam.closures.some(shutsAirport)
+  );
+  const noneOpen =
+    runways.length > 0 && runways.every(({ ends }) => ends.length > 0) && !phase.ends.some(isOpen);
+  if (whole.length === 0 && !noneOpen) return undefined;
+
+  const notams = whole[0] ? [whole[0]] : [...new Set(phase.ends.flatMap((end) => end.closedBy))];
+  const isAirport = whole[0]?.closures.some((one) => shutsAirport(one) && !one.allRunways);
+  const everyRunway =
+    runways.length === 1 ? `The only runway, ${runways[0]!.ident},` : 'Every runway';
+  const subject = isAirport ? 'The airport' : everyRunway;
+  const state = notams.every(({ closures }) => closures.length === 0)
+    ? 'unusable (nil braking)'
+    : 'closed';
+  const text = `${subject} is ${state}${timingOf(notams, phase, situation)}.`;
+  const level = phase.from > situation.window.from ? 'CAUTION' : 'NO_GO';
+  return { ...reasonOf(level, text, notams, phase), key: 'closed' };
+}
+
+/** For each wind in a phase, the runway ends that it favours. With no wind known, all open ones. */
+function favouredEnds(phase: Phase, samples: Sample[]): EndState[][] {
+  const favoured = samples
+    .filter((sample) => sample.decides && spansOverlap(sample, phase))
+    .map(({ conditions: { wind } }) => (wind ? rankOpenEnds(phase.ends, wind) : []))
+    .filter((ranked) => ranked.length > 0)
+    .map((ranked) => {
+      const most = ranked[0]!.components.crosswindKt + EQUAL_CROSSWIND_KT;
+      return ranked.filter(({ components }) => components.crosswindKt <= most);
+    });
+  return favoured.length > 0 ? favoured : [phase.ends.filter(isOpen)];
+}
+
+/** Whether a runway that the directory does not list may be a favoured one under a new number. */
+function mayBeFavoured(keys: string[], runways: Runway[], favoured: EndState[]): boolean {
+  const listed = runways.flatMap(({ ends }) => ends.map(({ ident }) => runwayEndKey(ident)));
+  if (keys.some((key) => listed.includes(key))) return false;
+  if (keys.length === 0 || runways.length === 0) return true;
+  if (runways.some(({ ends }) => ends.length === 0)) return true;
+  return keys.some((key) =>
+    favoured.some(({ end }) => {
+      const apart = Math.abs(parseInt(key, 10) - parseInt(end.ident, 10)) % 18;
+      return Number.isNaN(apart) || apart <= 1 || apart === 17;
+    })
+  );
+}
+
+const slipperyText = (runway: string, code: number) =>
+  `Runway ${runway} is slippery, with condition code ${code} of 6`;
+
+function limitsIn(phase: Phase, samples: Sample[], situation: Situation): Reason[] {
+  const { runways } = situation.briefing.airport;
+  const favoured = favouredEnds(phase, samples);
+  // A parallel runway with nothing against it is as good, so all that are favoured must be limited.
+  const limited = favoured.filter((ends) => ends.every((end) => end.limitedBy.length > 0)).flat();
+
+  return phase.notams.flatMap((notam): Reason[] => {
+    const caution = (text: string) => reasonOf('CAUTION', text, [notam], phase);
+    const timing = () => timingOf([notam], phase, situation);
+    const closures = notam.closures.filter(mayMatter);
+    if (closures[0] && notam.schedule?.problem) {
+      return [caution(`${closureText(closures[0])}, at times that could not be read.`)];
+    }
+
+    const hit = limited.find((end) => end.limitedBy.includes(notam));
+    const hitKeys = hit?.runway.ends.map(({ ident }) => runwayEndKey(ident)) ?? [];
+    const closure = closures.find(
+      ({ subject, allRunways, runwayEnds }) =>
+        subject !== 'runway' ||
+        allRunways ||
+        runwayEnds.some((key) => hitKeys.includes(key)) ||
+        mayBeFavoured(runwayEnds, runways, favoured.flat())
+    );
+    if (closure) return [caution(`${closureText(closure)}${timing() && `,${timing()}`}.`)];
+
+    const unlisted = notam.runwayConditions.find(
+      ({ runwayEnds, worstCode = Infinity }) =>
+        worstCode <= WORST_USABLE_CODE && mayBeFavoured(runwayEnds, runways, favoured.flat())
+    );
+    const slippery = hit
+      ? slipperyText(hit.runway.ident, conditionCode(notam, hit.runway))
+      : unlisted && slipperyText(unlisted.runwayEnds.join('/'), unlisted.worstCode ?? 0);
+    return slippery ? [{ ...caution(`${slippery}.`), topic: 'runwayCondition' }] : [];
+  });
+}
+
+function unreadNotices({ briefing, window }: Situation): Reason[] {
+  return briefing.notams
+    .filter(
+      (notam) =>
+        notam.refused &&
+        spansOverlap({ from: notam.effectiveFrom, to: notam.effectiveTo ?? Infinity }, window)
+    )
+    .map((notam) =>
+      reasonOf('CAUTION', 'A notice that may be a closure could not be read.', [notam])
+    );
+}
+
+/** Closures and runway conditions in the window, each told once, from when it first applies. */
+export function closureReasons(phases: Phase[], samples: Sample[], situation: Situation): Reason[] {
+  const first = new Map<string, Reason>();
+  const found = phases.flatMap(
+    (phase) => shutdownIn(phase, situation) ?? limitsIn(phase, samples, situation)
+  );
+  for (const reason of [...found, ...unreadNotices(situation)]) {
+    const from = reason.from === situation.window.from ? undefined : reason.from;
+    if (!first.has(reason.key)) first.set(reason.key, { ...reason, from });
+  }
+  return [...first.values()];
+}

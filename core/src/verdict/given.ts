@@ -1,0 +1,68 @@
+import type { Airport } from '../airports/types';
+import { decodeNotam, notamToRecord } from '../notams';
+import { isTfrNotice } from '../pasted/split';
+import { decodeMetar, decodeTaf, metarToRecord, tafToRecords } from '../reports';
+import { decodeTfr, tfrsNear, tfrToRecord } from '../tfrs';
+import { toIso, type Instant } from '../time';
+import { failedReply, type AirportSnapshot, type BriefingSource } from './snapshot';
+
+/** Raw texts in place of the sources. With no `taf`, the airport issues none. */
+export interface GivenTexts {
+  metar?: string | null;
+  taf?: string | null;
+  notams?: string[] | null;
+  tfrs?: string[] | null;
+  failed?: BriefingSource[] | null;
+}
+
+const TFR_RADIUS_NM = 30;
+
+/** Whether a report's station or a notice's location is this airport. No name means that it is. */
+function namesAirport(location: string | undefined, { id, icao, faa }: Airport): boolean {
+  const codes = [id, icao, faa, faa && `K${faa}`];
+  return !location || location.split(/\W+/).some((code) => codes.includes(code));
+}
+
+/** The snapshot that the backend would have given, had the sources held these texts at `now`. */
+export function snapshotFromTexts(
+  airport: Airport,
+  given: GivenTexts,
+  now: Instant
+): AirportSnapshot {
+  const takenAt = toIso(now);
+  function reply<Record>(source: BriefingSource, data: Record[], problem?: string) {
+    const failure = problem ?? (given.failed?.includes(source) ? 'The source failed.' : undefined);
+    if (failure) return { ...failedReply(source, failure), data };
+    return { data, status: { source, ok: true, fetchedAt: takenAt } };
+  }
+  const elsewhere = (station: string | undefined) =>
+    namesAirport(station, airport)
+      ? undefined
+      : `The report given is for ${station}, not ${airport.id}.`;
+
+  const metar = given.metar?.trim() ? decodeMetar(given.metar, now) : undefined;
+  const taf = given.taf?.trim() ? decodeTaf(given.taf, now) : undefined;
+  const [metarProblem, tafProblem] = [elsewhere(metar?.station), elsewhere(taf?.station)];
+  const notams = (given.notams ?? [])
+    .map((text) => decodeNotam(text, now))
+    .filter((notam) => namesAirport(notam.location, airport));
+  const tfrTexts = [...(given.tfrs ?? []), ...(given.notams ?? []).filter(isTfrNotice)];
+  const tfrResults = tfrTexts.map((text) => decodeTfr(text, now));
+  const tfrs = tfrResults.flatMap((result) => ('refused' in result ? [] : [result]));
+  const [tfrProblem] = tfrResults.flatMap((result) =>
+    'refused' in result ? [result.message] : []
+  );
+
+  return {
+    version: 1,
+    airport,
+    takenAt,
+    metar: reply('metar', metar && !metarProblem ? [metarToRecord(metar)] : [], metarProblem),
+    taf: {
+      ...reply('taf', taf && !tafProblem ? tafToRecords(taf) : [], tafProblem),
+      notIssued: taf || given.failed?.includes('taf') ? [] : [airport.id],
+    },
+    notam: reply('notam', notams.map(notamToRecord)),
+    tfr: reply('tfr', tfrsNear(tfrs, [airport], TFR_RADIUS_NM).map(tfrToRecord), tfrProblem),
+  };
+}

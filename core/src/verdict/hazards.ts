@@ -1,0 +1,97 @@
+import type { RemarkHazard, Span, Weather, WeatherCode } from '../reports';
+import { byLevel } from './levels';
+import { originOf, timingOf, type Sample } from './samples';
+import type { Reason, Situation } from './types';
+
+interface Hazard {
+  name: string;
+  /** Observed at the field, it is NO_GO. */
+  severe: boolean;
+  nearby: boolean;
+  span: Span;
+}
+
+const PRECIPITATION: WeatherCode[] = ['DZ', 'RA', 'SN', 'SG', 'IC', 'PL', 'GR', 'GS', 'UP'];
+
+const has =
+  (...wanted: WeatherCode[]) =>
+  ({ codes }: Weather) =>
+    wanted.every((code) => codes.includes(code));
+
+const isHeavyPrecipitation = ({ intensity, codes }: Weather) =>
+  intensity === 'heavy' && codes.some((code) => PRECIPITATION.includes(code));
+
+const WEATHER_HAZARDS: [name: string, severe: boolean, matches: (weather: Weather) => boolean][] = [
+  ['Tornado or waterspout', true, (weather) => has('FC')(weather) && weather.intensity === 'heavy'],
+  ['Funnel cloud', true, (weather) => has('FC')(weather) && weather.intensity !== 'heavy'],
+  ['Thunderstorm', true, has('TS')],
+  ['Freezing rain', true, has('FZ', 'RA')],
+  ['Freezing drizzle', true, has('FZ', 'DZ')],
+  ['Freezing precipitation', true, has('FZ', 'UP')],
+  ['Volcanic ash', true, has('VA')],
+  ['Hail', false, has('GR')],
+  ['Small hail or snow pellets', false, has('GS')],
+  ['Squalls', false, has('SQ')],
+  ['Ice pellets', false, has('PL')],
+  ['Heavy precipitation', false, isHeavyPrecipitation],
+];
+
+const REMARK_HAZARDS: Record<RemarkHazard['kind'], [name: string, severe: boolean]> = {
+  thunderstorm: ['Thunderstorm', true],
+  funnelCloud: ['Funnel cloud', true],
+  volcanicAsh: ['Volcanic ash', true],
+  lightning: ['Lightning', false],
+  hail: ['Hail', false],
+  windShear: ['Wind shear', false],
+};
+
+export function hazardsOf({ conditions, report, period }: Sample): Hazard[] {
+  const { weather = [], windShear = [] } = conditions;
+  const remarks = report.kind === 'metar' && !period ? report.remarkHazards : [];
+  return [
+    ...weather.flatMap((group) =>
+      WEATHER_HAZARDS.filter(([, , matches]) => matches(group)).map(([name, severe]) => ({
+        name,
+        severe,
+        nearby: group.vicinity,
+        span: group.span,
+      }))
+    ),
+    ...windShear.map(({ span }) => ({ name: 'Wind shear', severe: false, nearby: false, span })),
+    ...remarks
+      .filter(({ place }) => place !== 'distant')
+      .map(({ kind, place, span }) => {
+        const [name, severe] = REMARK_HAZARDS[kind];
+        return { name, severe, nearby: place === 'nearby', span };
+      }),
+  ];
+}
+
+function reasonOf(hazard: Hazard, sample: Sample, situation: Situation): Reason {
+  const { report, period, decides, borrowed, from } = sample;
+  const observedHere = !period && !hazard.nearby && !borrowed;
+  const place = hazard.nearby ? 'nearby' : observedHere ? 'at the field' : undefined;
+  const timing = timingOf(sample, situation);
+  const forecast = period && !timing.includes('forecast') ? 'forecast' : undefined;
+  return {
+    key: `hazard:${hazard.name.toLowerCase()}`,
+    level: hazard.severe && observedHere && decides ? 'NO_GO' : 'CAUTION',
+    topic: 'hazard',
+    source: report.kind,
+    text: `${[hazard.name, forecast, place, timing].filter(Boolean).join(' ')}.`,
+    origin: originOf(sample, situation.wording),
+    from: from > situation.window.from ? from : undefined,
+    evidence: { kind: 'report', report, span: hazard.span },
+  };
+}
+
+/** Each hazard once for each source: at its gravest, then its soonest. */
+export function hazardReasons(samples: Sample[], situation: Situation): Reason[] {
+  return samples
+    .flatMap((sample) => hazardsOf(sample).map((hazard) => reasonOf(hazard, sample, situation)))
+    .sort((a, b) => byLevel(a, b) || (a.from ?? 0) - (b.from ?? 0))
+    .filter(
+      (reason, index, all) =>
+        all.findIndex(({ key, source }) => key === reason.key && source === reason.source) === index
+    );
+}

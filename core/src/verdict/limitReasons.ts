@@ -1,0 +1,109 @@
+import { formatZulu } from '../time';
+import { figuresOf, LIMIT_NAMES, LIMITS, standingOf, worseFirst } from './limits';
+import { byLevel } from './levels';
+import type { Reading } from './readings';
+import { originOf, timingOf } from './samples';
+import type { Level, Reason, Situation } from './types';
+
+interface Finding {
+  level: Level;
+  reading: Reading;
+  /** Set when the steady crosswind is within the limit and this one is not. */
+  passing?: 'in gusts' | 'as the wind swings';
+}
+
+/** The observed wind on the runways that are left after a closure that has yet to start. */
+export const isProjected = ({ sample, from }: Reading): boolean =>
+  !sample.period && from > sample.from;
+
+function findingsOf(reading: Reading, { minimums }: Situation): Finding[] {
+  const { standing, sample } = reading;
+  const decides = sample.decides && !isProjected(reading);
+  if (standing === 'breach') return [{ level: decides ? 'NO_GO' : 'CAUTION', reading }];
+  if (!decides) return [];
+  if (standing === 'unknown') return [{ level: 'INCOMPLETE', reading }];
+
+  const peaks = [
+    ['in gusts', reading.gustCrosswindKt],
+    ['as the wind swings', reading.swingCrosswindKt],
+  ] as const;
+  for (const [passing, value = 0] of peaks) {
+    const peak = { ...reading, value };
+    if (value > 0 && standingOf(peak, minimums) === 'breach') {
+      return [{ level: 'CAUTION', reading: { ...peak, standing: 'breach' }, passing }];
+    }
+  }
+  return standing === 'near' ? [{ level: 'CAUTION', reading }] : [];
+}
+
+function sentenceOf({ reading, passing }: Finding, situation: Situation): string {
+  const { minimums, wording } = situation;
+  const { label, floor } = LIMITS[reading.name];
+  const timing = isProjected(reading)
+    ? `if this wind holds at ${formatZulu(reading.from, wording.now)}`
+    : timingOf(reading.sample, situation, reading.from);
+  if (reading.blank) {
+    const report = reading.sample.report.kind.toUpperCase();
+    const when = reading.sample.period && reading.from > situation.window.from ? ` ${timing}` : '';
+    return `The ${report} gives no usable ${label.toLowerCase()}${when}, so it could not be checked.`;
+  }
+
+  const { value, limit } = figuresOf(reading, minimums, wording.units);
+  const amount = `${reading.atMost ? 'up to ' : ''}${value}`;
+  const subject = [label, amount, passing, timing, reading.on].filter(Boolean).join(' ');
+  const closeness = value === limit ? 'at' : 'close to';
+  const beyond = floor ? 'below' : reading.atMost ? 'possibly over' : 'over';
+  const relation = reading.standing === 'near' ? closeness : beyond;
+  return `${subject}, ${relation} your ${limit} ${floor ? 'minimum' : 'limit'}.`;
+}
+
+/** One reason for all that a report says on a limit: its worst value, and when the trouble starts. */
+function merge(findings: Finding[], situation: Situation): Reason {
+  const { minimums, wording, window } = situation;
+  const [worst] = findings.sort(
+    (a, b) => byLevel(a, b) || worseFirst(a.reading, b.reading) || a.reading.from - b.reading.from
+  ) as [Finding];
+  const { level, reading } = worst;
+  const { name, sample, span } = reading;
+  const starts = findings.filter((one) => one.level === level).map((one) => one.reading.from);
+  const first = Math.max(window.from, Math.min(...starts));
+  const since = first > window.from ? `from ${formatZulu(first, wording.now)}` : 'already';
+  const earlier =
+    level === 'NO_GO' && first < reading.from ? ` It is outside your minimums ${since}.` : '';
+  return {
+    key: name,
+    level,
+    topic: name,
+    source: sample.report.kind,
+    text: sentenceOf(worst, situation) + earlier,
+    origin: originOf(sample, wording),
+    from: first > window.from ? first : undefined,
+    value: reading.blank ? undefined : reading.value,
+    limit: minimums[LIMITS[name].minimum],
+    evidence: { kind: 'report', report: sample.report, span },
+  };
+}
+
+export function limitReasons(readings: Reading[], situation: Situation): Reason[] {
+  const findings = readings
+    // A missing wind is told once, not for its gust and crosswind as well.
+    .filter(({ blank, name }) => !blank || (name !== 'gust' && name !== 'crosswind'))
+    .flatMap((reading) => findingsOf(reading, situation));
+  const breached = new Set(
+    findings.filter(({ level }) => level === 'NO_GO').map(({ reading }) => reading.name)
+  );
+  const reports = [...new Set(findings.map(({ reading }) => reading.sample.report))];
+
+  return reports.flatMap((report) =>
+    LIMIT_NAMES.flatMap((name) => {
+      const own = findings.filter(
+        ({ reading }) => reading.name === name && reading.sample.report === report
+      );
+      const gaps = own.filter(({ level }) => level === 'INCOMPLETE');
+      const values = own.filter(
+        ({ level }) => level === 'NO_GO' || (level === 'CAUTION' && !breached.has(name))
+      );
+      return [values, gaps].filter((all) => all.length > 0).map((all) => merge(all, situation));
+    })
+  );
+}

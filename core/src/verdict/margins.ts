@@ -1,0 +1,66 @@
+import { isProjected } from './limitReasons';
+import { figuresOf, LIMIT_NAMES, LIMITS, worseFirst } from './limits';
+import type { Reading } from './readings';
+import { timingOf } from './samples';
+import type { LimitName, Margin, Situation } from './types';
+
+const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+function usedShare({ name, value, bound }: Reading, limit: number): number {
+  if (!LIMITS[name].floor) return value === 0 ? 0 : value / limit;
+  return bound === 'more' || limit === 0 ? 0 : limit / value;
+}
+
+function marginOf(name: LimitName, readings: Reading[], situation: Situation): Margin {
+  const { minimums, wording } = situation;
+  const { label, floor, minimum, format } = LIMITS[name];
+  const limitText = (figure: string) => `${floor ? 'min' : 'max'} ${figure}`;
+  const blank = readings.find((reading) => reading.blank);
+  const [worst] = readings.filter((reading) => !reading.blank).sort(worseFirst);
+
+  // A value that is clear means nothing while another, in the same window, is missing.
+  if (!worst || (blank && worst.standing === 'clear')) {
+    return {
+      name,
+      label,
+      standing: 'unknown',
+      valueText: '—',
+      limitText: limitText(format(minimums[minimum], wording.units)),
+      note: blank ? `Not in the ${blank.sample.report.kind.toUpperCase()}` : 'No current METAR',
+      evidence: blank && { kind: 'report', report: blank.sample.report, span: blank.span },
+    };
+  }
+
+  const isNone = worst.value === Infinity || (name === 'gust' && worst.value === 0);
+  const figures = figuresOf({ ...worst, value: isNone ? 0 : worst.value }, minimums, wording.units);
+  const figure = worst.atMost ? `up to ${figures.value}` : figures.value;
+  const timing = timingOf(worst.sample, situation, worst.from);
+  return {
+    name,
+    label,
+    standing: worst.standing,
+    valueText: isNone ? 'None' : figure,
+    limitText: limitText(figures.limit),
+    note: capitalised([timing, worst.on].filter(Boolean).join(' ')),
+    used: usedShare(worst, minimums[minimum]),
+    evidence: { kind: 'report', report: worst.sample.report, span: worst.span },
+  };
+}
+
+/** Each minimum against the worst value in the window. The nearest METAR stands in for a missing one. */
+export function marginsOf(readings: Reading[], situation: Situation): Margin[] {
+  const counted = readings.filter((reading) => {
+    const { decides, borrowed, report } = reading.sample;
+    return !isProjected(reading) && (decides || (borrowed && report.kind === 'metar'));
+  });
+  return LIMIT_NAMES.map((name) => {
+    const own = counted.filter((reading) => reading.name === name);
+    const margin = marginOf(name, own, situation);
+    // A wind with no crosswind to go with it has no runway to blow across.
+    return own.length === 0 &&
+      counted.some((reading) => reading.name === 'wind') &&
+      name === 'crosswind'
+      ? { ...margin, note: 'No open runway' }
+      : margin;
+  });
+}

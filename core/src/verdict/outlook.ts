@@ -1,0 +1,82 @@
+import { hourlyCategories, type HourlyCategory, type Taf } from '../reports';
+import { formatZuluAndLocal, HOUR, spansOverlap, type TimeSpan } from '../time';
+import type { AirportBriefing } from './briefing';
+import { hazardsOf } from './hazards';
+import { situationOf } from './judge';
+import { readingsOf } from './readings';
+import { phasesOver } from './runways';
+import { forecastSamples, hasContent } from './samples';
+import type { JudgeOptions, Situation } from './types';
+
+export interface OutlookHour extends HourlyCategory {
+  /** Some of this hour breaches a minimum, is not known, or has a hazard that would be NO_GO. */
+  outside: boolean;
+}
+
+export interface Outlook {
+  /** What is left of the forecast, from the hour judged on. */
+  hours: OutlookHour[];
+  /** The first spell, of an hour or more, that meets the minimums. */
+  nextWithin?: TimeSpan;
+  text: string;
+}
+
+function spellsOutside(taf: Taf, ahead: TimeSpan, { briefing, minimums }: Situation): TimeSpan[] {
+  const samples = forecastSamples(taf, ahead);
+  const weather = phasesOver(briefing, ahead).flatMap((phase) =>
+    samples
+      .filter(
+        (sample) =>
+          spansOverlap(sample, phase) &&
+          (hazardsOf(sample).some(({ severe }) => severe) ||
+            readingsOf(sample, [phase], minimums).some(
+              ({ standing }) => standing === 'breach' || standing === 'unknown'
+            ))
+      )
+      .map(({ from, to }) => ({ from: Math.max(from, phase.from), to: Math.min(to, phase.to) }))
+  );
+  const unread = taf.unread
+    .filter(({ mayBe, inRemarks }) => mayBe && !inRemarks)
+    .map(({ during = ahead }) => during);
+  return [...weather, ...unread].sort((a, b) => a.from - b.from);
+}
+
+function firstGap(spells: TimeSpan[], ahead: TimeSpan): TimeSpan | undefined {
+  let from = ahead.from;
+  for (const spell of [...spells, { from: ahead.to, to: ahead.to }]) {
+    if (spell.from - from >= HOUR) return { from, to: spell.from };
+    from = Math.max(from, spell.to);
+  }
+  return undefined;
+}
+
+/** The rest of the airport's TAF, or the nearest one, against the minimums. Absent with no TAF in force. */
+export function outlookOf(briefing: AirportBriefing, options: JudgeOptions): Outlook | undefined {
+  const situation = situationOf(briefing, options);
+  const { window, wording } = situation;
+  const taf = briefing.taf ?? briefing.nearestTaf?.report;
+  if (!taf?.validity || !hasContent(taf) || taf.validity.to <= window.from) return undefined;
+
+  const ahead = { from: Math.max(window.from, taf.validity.from), to: taf.validity.to };
+  const outside = spellsOutside(taf, ahead, situation);
+  const nextWithin = firstGap(outside, ahead);
+  const hours = hourlyCategories(taf)
+    .filter(({ from }) => from + HOUR > window.from)
+    .map((hour) => {
+      const span = { from: hour.from, to: hour.from + HOUR };
+      return { ...hour, outside: outside.some((spell) => spansOverlap(spell, span)) };
+    });
+
+  const time = (at: number) => formatZuluAndLocal(at, wording.timeZone, wording.now);
+  const subject = briefing.taf
+    ? 'The forecast'
+    : `The ${briefing.nearestTaf?.stationIcao} forecast`;
+  let text = `${subject} does not meet your minimums before it ends at ${time(ahead.to)}.`;
+  if (nextWithin?.from === ahead.from) {
+    text = `${subject} alone meets your minimums until ${time(nextWithin.to)}.`;
+  } else if (nextWithin) {
+    const end = nextWithin.to < ahead.to ? `, until ${time(nextWithin.to)}` : '';
+    text = `${subject} next meets your minimums at ${time(nextWithin.from)}${end}.`;
+  }
+  return { hours, nextWithin, text };
+}

@@ -1,0 +1,99 @@
+import type { Span, Wind } from '../reports';
+import { spansOverlap, type Instant } from '../time';
+import { standingOf, type Amount } from './limits';
+import type { PersonalMinimums } from './minimums';
+import { isOpen, rankOpenEnds, type Phase } from './runways';
+import type { Sample } from './samples';
+import type { LimitName, Standing } from './types';
+
+/** What one sample says about one limit. No ceiling is Infinity, and no gust is 0. */
+export interface Reading extends Amount {
+  sample: Sample;
+  standing: Standing;
+  from: Instant;
+  span?: Span;
+  /** There is no figure at all, so `value` means nothing. */
+  blank?: boolean;
+  /** For a crosswind: the runway it is worked out on, or why it is not. */
+  on?: string;
+  /** A crosswind that is only the most it could be. */
+  atMost?: boolean;
+  gustCrosswindKt?: number;
+  swingCrosswindKt?: number;
+}
+
+type Found = Omit<Reading, 'sample' | 'standing' | 'from'>;
+
+function crosswindIn(phase: Phase, wind: Wind): Found | undefined {
+  if (phase.ends.length > 0 && !phase.ends.some(isOpen)) return undefined;
+  const { speedKt, gustKt, directionDeg, span } = wind;
+  const whole = { name: 'crosswind' as const, span, value: speedKt, gustCrosswindKt: gustKt };
+  if (speedKt === 0) return whole;
+  if (directionDeg === 'VRB') return { ...whole, on: 'from a variable wind' };
+
+  const [best] = rankOpenEnds(phase.ends, wind);
+  if (!best) {
+    const lacking = directionDeg === undefined ? 'wind direction' : 'runway heading';
+    return { ...whole, atMost: true, on: `with no ${lacking} known` };
+  }
+  const { crosswindKt, gustCrosswindKt, swingCrosswindKt } = best.components;
+  const estimate = best.end.headingEstimated ? ' (heading estimated)' : '';
+  const others = phase.ends.every(isOpen) ? '' : 'the best open ';
+  const on = `on ${others}runway ${best.end.ident}${estimate}`;
+  return { ...whole, value: crosswindKt, gustCrosswindKt, swingCrosswindKt, on };
+}
+
+/** Measures a sample against each limit. The crosswind is read once for each state of the runways. */
+export function readingsOf(sample: Sample, phases: Phase[], minimums: PersonalMinimums): Reading[] {
+  const { sky, visibility, wind } = sample.conditions;
+  const readings: Reading[] = [];
+  const add = (found: Found, from = sample.from) => {
+    const standing = standingOf(found, minimums);
+    const isUnknown = found.atMost && standing === 'breach';
+    readings.push({ ...found, sample, from, standing: isUnknown ? 'unknown' : standing });
+  };
+  const addBlank = (name: LimitName, span?: Span) =>
+    readings.push({
+      name,
+      span,
+      sample,
+      from: sample.from,
+      standing: 'unknown',
+      value: 0,
+      blank: true,
+    });
+  const isTrend = sample.report.kind === 'metar' && sample.period !== undefined;
+  const addAbsent = (...names: LimitName[]) => isTrend || names.forEach((name) => addBlank(name));
+
+  if (!sky) addAbsent('ceiling');
+  else {
+    const layer = sky.layers.find(
+      ({ baseFt, cover }) => baseFt === sky.ceilingFt && cover !== 'FEW' && cover !== 'SCT'
+    );
+    if (sky.ceiling === 'unknown') addBlank('ceiling', sky.span);
+    if (sky.ceiling === 'none') add({ name: 'ceiling', value: Infinity, span: sky.span });
+    else if (sky.ceilingFt !== undefined) {
+      add({ name: 'ceiling', value: sky.ceilingFt, span: layer?.span ?? sky.span });
+    }
+  }
+
+  if (!visibility) addAbsent('visibility');
+  else {
+    const { sm, bound, span } = visibility;
+    add({ name: 'visibility', value: sm, bound, span });
+  }
+
+  if (!wind) addAbsent('wind', 'gust', 'crosswind');
+  else {
+    const { speedKt, gustKt, bound, span } = wind;
+    add({ name: 'wind', value: speedKt, bound: gustKt ? undefined : bound, span });
+    if (gustKt) add({ name: 'gust', value: gustKt, bound, span });
+    else
+      readings.push({ name: 'gust', value: 0, span, sample, from: sample.from, standing: 'clear' });
+    for (const phase of phases.filter((one) => spansOverlap(one, sample))) {
+      const crosswind = crosswindIn(phase, wind);
+      if (crosswind) add(crosswind, Math.max(phase.from, sample.from));
+    }
+  }
+  return readings;
+}

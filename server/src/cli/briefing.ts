@@ -1,0 +1,45 @@
+import type { Airport } from '@preflight/core/airports';
+import { toIso } from '@preflight/core/time';
+import {
+  DISCLAIMER,
+  judge,
+  NOT_CHECKED,
+  outlookOf,
+  type AirportBriefing,
+  type Evidence,
+  type JudgeOptions,
+} from '@preflight/core/verdict';
+import { directory } from '../directory';
+
+export function findAirport(code: string): Airport {
+  const airport = directory.find(code.trim());
+  if (airport) return airport;
+  const close = directory.search(code, 3).map(({ id, name }) => `${id} (${name})`);
+  const hint = close.length > 0 ? ` Did you mean ${close.join(', ')}?` : '';
+  throw new Error(`No airport has the code "${code.slice(0, 40)}".${hint}`);
+}
+
+const groupOf = (evidence?: Evidence) =>
+  evidence?.kind === 'report' && evidence.span
+    ? evidence.report.raw.slice(evidence.span.start, evidence.span.end)
+    : undefined;
+
+/** The verdict as `brief` and `judge` print it. `group` is the raw text that a reason rests on. */
+export function verdictJson(briefing: AirportBriefing, options: JudgeOptions) {
+  const { category, window, reasons, margins, ...verdict } = judge(briefing, options);
+  return {
+    airport: briefing.airport.id,
+    ...category,
+    ...verdict,
+    window: { from: toIso(window.from), to: toIso(window.to) },
+    reasons: reasons.map(({ evidence, from = window.from, ...reason }) => ({
+      ...reason,
+      from: toIso(from),
+      group: groupOf(evidence),
+    })),
+    margins: margins.map(({ evidence, used, ...margin }) => margin),
+    outlook: verdict.goNoGo === 'GO' ? undefined : outlookOf(briefing, options)?.text,
+    notChecked: NOT_CHECKED,
+    disclaimer: DISCLAIMER,
+  };
+}
