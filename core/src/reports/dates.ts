@@ -1,4 +1,5 @@
 import { DAY, HOUR, MINUTE, type Instant } from '../time';
+import { valueOf } from './digits';
 
 // Reports give the day of the month and no more. These patterns each capture their two digits.
 export const DD = '(0[1-9]|[12]\\d|3[01])';
@@ -9,13 +10,23 @@ type Digits = string | undefined;
 
 const midnightBefore = (at: Instant) => Math.floor(at / DAY) * DAY;
 const sinceMidnight = (hour: Digits, minute: Digits) =>
-  Number(hour) * HOUR + (minute === undefined ? 0 : Number(minute) * MINUTE);
+  valueOf(hour) * HOUR + (minute === undefined ? 0 : valueOf(minute) * MINUTE);
+
+// Nearly every time in a batch of reports is placed from the same day, and a Date is slow to make.
+let lastAsked = { midnight: NaN, dayOfMonth: NaN };
+
+function dayOfMonthAt(midnight: Instant): number {
+  if (lastAsked.midnight !== midnight) {
+    lastAsked = { midnight, dayOfMonth: new Date(midnight).getUTCDate() };
+  }
+  return lastAsked.dayOfMonth;
+}
 
 /** Midnight on the latest date, up to `limit`, that has this day of the month. */
 function latestDate(dayOfMonth: number, limit: Instant): Instant {
   let midnight = midnightBefore(limit);
   for (;;) {
-    const daysPast = new Date(midnight).getUTCDate() - dayOfMonth;
+    const daysPast = dayOfMonthAt(midnight) - dayOfMonth;
     if (!(daysPast < 0)) return midnight - daysPast * DAY;
     midnight -= (daysPast + dayOfMonth) * DAY;
   }
@@ -23,11 +34,11 @@ function latestDate(dayOfMonth: number, limit: Instant): Instant {
 
 /** A time that has already come, give or take a day for a clock that is wrong. */
 export const pastTime = (now: Instant, day: Digits, hour: Digits, minute?: Digits): Instant =>
-  latestDate(Number(day), now + DAY) + sinceMidnight(hour, minute);
+  latestDate(valueOf(day), now + DAY) + sinceMidnight(hour, minute);
 
 /** A time within two weeks of `near`, either way. */
 export const timeNear = (near: Instant, day: Digits, hour: Digits, minute?: Digits): Instant =>
-  latestDate(Number(day), near + 14 * DAY) + sinceMidnight(hour, minute);
+  latestDate(valueOf(day), near + 14 * DAY) + sinceMidnight(hour, minute);
 
 /** A time of day within twelve hours of `near`, either way. */
 export function clockNear(near: Instant, hour: Digits, minute: Digits): Instant {

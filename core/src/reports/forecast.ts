@@ -1,6 +1,6 @@
 import { HOUR, spansOverlap, type Instant, type TimeSpan } from '../time';
 import { worstCategory } from './category';
-import { inTimeOrder, isPrevailing } from './scan/periods';
+import { isPrevailing, prevailingInOrder } from './scan/periods';
 import type {
   CategoryReading,
   Conditions,
@@ -12,9 +12,9 @@ import type {
   Taf,
 } from './types';
 
-function inherit(period: ForecastPeriod, before: Conditions): Conditions {
-  const { stated, unknown, change } = period;
-  if (change === 'BASE' || change === 'FM') return stated;
+type Statement = Pick<ForecastPeriod, 'stated' | 'unknown'>;
+
+function inherit({ stated, unknown }: Statement, before: Conditions): Conditions {
   const kept = (element: Resemblance) => (unknown?.includes(element) ? undefined : before);
   return {
     wind: stated.wind ?? kept('wind')?.wind,
@@ -29,8 +29,8 @@ function inherit(period: ForecastPeriod, before: Conditions): Conditions {
 function everyState(periods: ForecastPeriod[], observed?: Conditions): PossibleConditions[] {
   const states: PossibleConditions[] = [];
   let conditions = observed ?? {};
-  for (const period of inTimeOrder(periods.filter(isPrevailing))) {
-    conditions = inherit(period, conditions);
+  for (const period of prevailingInOrder(periods)) {
+    conditions = period.change === 'BECMG' ? inherit(period, conditions) : period.stated;
     states.push({ period, conditions, from: period.from, to: period.to });
   }
 
@@ -83,19 +83,30 @@ export function periodConditions(report: Taf | Metar, period: ForecastPeriod): C
 export const periodCategory = (report: Taf | Metar, period: ForecastPeriod): CategoryReading =>
   worstCategory(periodConditions(report, period));
 
-/** The worst category in each hour of validity. An unread change group leaves its hours in doubt. */
+/** An unread change may apply at any time, so it leaves in doubt an hour that it would worsen. */
+function categoryDespite(possible: Conditions[], unread: Statement[]): CategoryReading {
+  const reading = worstCategory(possible);
+  const inDoubt = unread.some((statement) => {
+    const changed = possible.map((conditions) => inherit(statement, conditions));
+    return worstCategory([...possible, ...changed]).category !== reading.category;
+  });
+  return inDoubt ? worstCategory(possible, true) : reading;
+}
+
+/** The worst category in each hour of validity. */
 export function hourlyCategories(taf: Taf): HourlyCategory[] {
   const { validity } = taf;
   if (!validity || taf.periods.length === 0) return [];
   const states = possibleConditions(taf, validity);
-  const lostChanges = taf.unread.filter(({ mayBe }) => mayBe === 'change');
   const hours: HourlyCategory[] = [];
   for (let from = validity.from; from < validity.to; from += HOUR) {
     const hour = { from, to: from + HOUR };
     const possible = states.filter((state) => spansOverlap(state, hour));
-    const inDoubt = lostChanges.some(({ during }) => during && spansOverlap(during, hour));
+    const unread = taf.unread.flatMap(({ says, during }) =>
+      says && during && spansOverlap(during, hour) ? [says] : []
+    );
     const conditions = possible.map((state) => state.conditions);
-    hours.push({ from, ...worstCategory(conditions, inDoubt) });
+    hours.push({ from, ...categoryDespite(conditions, unread) });
   }
   return hours;
 }

@@ -64,7 +64,6 @@ const OBSERVATION = indexReaders<MetarDraft>([
 
 const SECTIONS = {
   period: indexReaders<MetarDraft>([remarksStart, ...CONDITION_READERS, ...AFTER_WEATHER]),
-  afterLostChange: indexReaders<MetarDraft>([remarksStart, ...TREND_READERS]),
   remarks: indexReaders<MetarDraft>([
     ...REMARK_NOTES,
     ...SUPPLEMENTARY_NOTES,
@@ -105,7 +104,13 @@ const blankMetar = (raw: string): Metar => ({
 function looksLikeMetar(metar: Metar): boolean {
   if (metar.station && (metar.observedAt !== undefined || metar.missing)) return true;
   const { wind, visibility, sky } = metar.conditions;
-  const elements = [wind, visibility, sky?.layers[0] ?? sky?.clear, metar.altimeterInHg];
+  const elements = [
+    wind,
+    visibility,
+    sky?.layers[0] ?? sky?.clear,
+    metar.altimeterInHg,
+    metar.temperatureC,
+  ];
   return elements.filter(Boolean).length >= 2;
 }
 

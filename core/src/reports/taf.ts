@@ -1,9 +1,10 @@
 import { DAY, type Instant, type TimeSpan } from '../time';
 import { DD, HH, MM, pastTime, timeNear } from './dates';
 import { anotherReport, ellipsis, remarksStart } from './groups/boundaries';
-import { CHANGE_READERS, DAY_HOURS, secondWind } from './groups/changes';
+import { DAY_HOURS, FAULTY_CHANGE_READERS, TIMED_CHANGE_READERS } from './groups/changes';
 import { CONDITION_READERS } from './groups/conditions';
-import { CLOSING_NOTES, PERIOD_NOTES } from './groups/forecastNotes';
+import { CLOSING_NOTES } from './groups/closingNotes';
+import { PERIOD_NOTES } from './groups/periodNotes';
 import {
   blankConditions,
   chainPrevailing,
@@ -35,17 +36,18 @@ const withdrawn = group<TafDraft>('NC', /(NIL)|CNL|CANCELL?ED/, (parts, { report
   return true;
 });
 
-const BETWEEN_PERIODS = [remarksStart, ...CLOSING_NOTES, withdrawn, ellipsis, anotherReport];
-
 const SECTIONS = {
   period: indexReaders<TafDraft>([
-    ...CONDITION_READERS,
-    ...CHANGE_READERS,
+    ...TIMED_CHANGE_READERS,
     ...PERIOD_NOTES,
-    secondWind,
-    ...BETWEEN_PERIODS,
+    ...CONDITION_READERS,
+    ...FAULTY_CHANGE_READERS,
+    remarksStart,
+    ...CLOSING_NOTES,
+    withdrawn,
+    ellipsis,
+    anotherReport,
   ]),
-  afterLostChange: indexReaders<TafDraft>([...CHANGE_READERS, ...BETWEEN_PERIODS]),
   remarks: indexReaders<TafDraft>([...CLOSING_NOTES, anotherReport]),
 };
 
@@ -82,7 +84,7 @@ function readBody(taf: Taf, now: Instant, start: number): void {
   const draft: TafDraft = {
     report: taf,
     at: validity?.from ?? taf.issuedAt ?? now,
-    readers: SECTIONS.afterLostChange,
+    readers: SECTIONS.period,
     sections: SECTIONS,
     conditions: blankConditions(false),
     notes: taf.notes,
@@ -104,8 +106,10 @@ export function decodeTaf(text: string, now: Instant): Taf {
   HEADER.lastIndex = 0;
   const header = HEADER.exec(taf.raw)!;
   const labels = `${header[1]}${header[3]}${header[7]}`;
-  taf.amended = /AMD|AA/.test(labels);
-  taf.corrected = /COR|CC/.test(labels);
+  if (labels !== 'TAF ') {
+    taf.amended = /AMD|AA/.test(labels);
+    taf.corrected = /COR|CC/.test(labels);
+  }
   taf.station = header[2];
   if (header[4]) taf.issuedAt = pastTime(now, header[4], header[5], header[6]);
   taf.validity = validityOf(header, now, taf.issuedAt);
@@ -114,7 +118,7 @@ export function decodeTaf(text: string, now: Instant): Taf {
   if (taf.missing || taf.cancelled) taf.periods = [];
   chainPrevailing(taf.periods);
   if (taf.validity) settleUnread(taf.unread, taf.validity.from, taf.validity.to);
-  else taf.unread = taf.unread.filter(({ text }) => text !== '');
+  else if (taf.missing || taf.cancelled) taf.unread = [];
 
   const dated = taf.validity || (taf.station && (taf.issuedAt || taf.missing || taf.cancelled));
   return dated ? taf : { ...blankTaf(taf.raw), refusal: notAReport('TAF') };

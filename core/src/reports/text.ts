@@ -14,11 +14,11 @@ export const notAReport = (name: string): Refusal => ({
   message: `This does not look like a ${name}. One starts with a station and a time, such as KDEN 121653Z.`,
 });
 
-const ALREADY_TIDY = /^[#-<>-Z]+(?: [#-<>-Z]+)*$/;
+const TIDY_CHARACTERS = /^[#-<>-Z][ #-<>-Z]*$/;
 
 /** Capitals, plain dashes and single spaces, without the closing "=" or pasted quotation marks. */
 export function tidy(text: string): string {
-  if (ALREADY_TIDY.test(text)) return text;
+  if (TIDY_CHARACTERS.test(text) && !text.endsWith(' ') && !text.includes('  ')) return text;
   return text
     .toUpperCase()
     .replace(/[\u00ad\u200b-\u200f\u2060\ufeff]/g, '')

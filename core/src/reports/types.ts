@@ -122,6 +122,8 @@ export interface UnreadGroup {
   mayBe?: Resemblance;
   /** In a TAF or a trend: the times that it may affect. Absent in an observation. */
   during?: TimeSpan;
+  /** For a change group whose kind or time is unreadable: the weather that follows it. */
+  says?: Pick<ForecastPeriod, 'stated' | 'unknown'>;
 }
 
 export interface RepairedGroup {

@@ -1,5 +1,5 @@
 import { DD, HH, MM, timeNear } from '../dates';
-import { isPrevailing, loseChange, openPeriod } from '../scan/periods';
+import { loseChange, openPeriod } from '../scan/periods';
 import { group, type Parts, type TafDraft } from '../scan/reader';
 import type { ChangeType, Span } from '../types';
 import { PLAIN_WIND } from './wind';
@@ -31,6 +31,9 @@ function openChange(draft: TafDraft, { change, probability, from, until }: Chang
 const startOf = (draft: TafDraft, parts: Parts, first: number) =>
   timeNear(draft.at, parts[first], parts[first + 1]);
 
+const loseChangeFrom = (draft: TafDraft, span: Span, from: number) =>
+  loseChange(draft, span, from < (draft.report.validity?.to ?? 0) ? from : undefined);
+
 /** FM061430. */
 const from = group<TafDraft>('F', `FM${DD}${HH}${MM}`, (parts, draft, span) => {
   const time = timeNear(draft.at, parts[1], parts[2], parts[3]);
@@ -45,34 +48,54 @@ const timedChange = group<TafDraft>(
     const percent = parts[2] ?? parts[4];
     const change = parts[1] === '' ? 'BECMG' : ((parts[3] ?? 'PROB') as ChangeType);
     const probability = percent === undefined ? undefined : Number(percent);
-    const [from, until] = [startOf(draft, parts, 5), startOf(draft, parts, 7)];
+    const from = startOf(draft, parts, 5);
+    const until = startOf(draft, parts, 7);
     openChange(draft, { change, probability, from, until }, span);
   }
 );
 
-/** Hours with no word before them carry on a temporary group, and are otherwise of unknown kind. */
+/** TEMPO 0612/06155: the end is garbled, but nothing changes before the start. */
+const changeWithoutEnd = group<TafDraft>(
+  'TBIP',
+  `(?:BECMG|(?:PROB[34]0 )?(?:TEMPO|INTER)|PROB[34]0) ${DD}${HH}/\\d{1,6}`,
+  (parts, draft, span) => loseChangeFrom(draft, span, startOf(draft, parts, 1))
+);
+
+function listImplied({ report }: TafDraft, span: Span, readAs: string): void {
+  report.repaired.push({ text: report.raw.slice(span.start, span.end), readAs, span });
+}
+
+/** Hours with no word before them carry on a PROB group, and are otherwise of unknown kind. */
 const bareHours = group<TafDraft>('0123', DAY_HOURS, (parts, draft, span) => {
   const { period, report } = draft;
   const [from, until] = [startOf(draft, parts, 1), startOf(draft, parts, 3)];
-  if (draft.lostChange) return false;
   const afterUnreadWord = report.unread[report.unread.length - 1]?.span.end === span.start - 1;
-  if (!period || isPrevailing(period) || afterUnreadWord) {
-    const inValidity = report.validity && from < report.validity.to;
-    loseChange(draft, span, inValidity ? from : undefined);
-    return true;
-  }
-  const { change, probability } = period;
-  openChange(draft, { change, probability, from, until }, span);
-  const text = report.raw.slice(span.start, span.end);
-  const word = change === 'PROB' ? '' : `${change} `;
-  const readAs = `${probability ? `PROB${probability} ` : ''}${word}${text}`;
-  if (draft.period) report.repaired.push({ text, readAs, span });
-  return true;
+  if (period?.change !== 'PROB' || afterUnreadWord) return loseChangeFrom(draft, span, from);
+  const { probability } = period;
+  openChange(draft, { change: 'PROB', probability, from, until }, span);
+  if (!draft.lostChange) listImplied(draft, span, `PROB${probability} ${parts[0]}`);
 });
 
-/** A period has one wind, so a second shows that the change group between them is missing. */
-export const secondWind = group<TafDraft>('0123V', PLAIN_WIND, (_, draft, span) =>
-  loseChange(draft, span)
+/** A chance with no hours, straight after a TEMPO, is a worse case of that TEMPO. */
+const untimedChance = group<TafDraft>(
+  'P',
+  /PROB([34]0)(?: TEMPO)?(?= (?:\d{4} |\d{5}(?:G\d\d)?KT|[-+]?(?:TS|SH)|FEW|SCT|BKN|OVC))/,
+  (parts, draft, span) => {
+    const tempo = draft.period;
+    if (tempo?.change !== 'TEMPO' || draft.lostChange) return false;
+    const probability = Number(parts[1]);
+    openChange(draft, { change: 'TEMPO', probability, from: tempo.from, until: tempo.to }, span);
+    const hours = /\d{4}\/\d{4}/.exec(draft.report.raw.slice(tempo.span.start))?.[0];
+    listImplied(draft, span, `PROB${probability} TEMPO ${hours}`);
+    return true;
+  }
 );
 
-export const CHANGE_READERS = [from, timedChange, bareHours];
+/** A period has one wind, so a second, later on, shows that a change group is missing. */
+const secondWind = group<TafDraft>('0123V', PLAIN_WIND, (_, draft, span) => {
+  if (draft.conditions.wind?.span.end === span.start - 1) return false;
+  return loseChange(draft, span);
+});
+
+export const TIMED_CHANGE_READERS = [from, timedChange];
+export const FAULTY_CHANGE_READERS = [changeWithoutEnd, bareHours, untimedChance, secondWind];

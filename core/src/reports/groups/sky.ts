@@ -1,3 +1,4 @@
+import { valueOf } from '../digits';
 import { CLOUD_TYPE_CODES } from '../plain/vocabulary';
 import { group } from '../scan/reader';
 import type { CloudLayer, Conditions, Cover, Sky, Span } from '../types';
@@ -16,9 +17,13 @@ function skyWith(conditions: Conditions, span: Span): Sky {
   return sky;
 }
 
-/** For an unreadable group that may be a broken or overcast layer. */
-export function doubtCeiling(conditions: Conditions, span: Span): void {
-  skyWith(conditions, span).ceiling = 'unknown';
+/** A few or scattered clouds are no ceiling at any height. Any other layer may be one. */
+export function addUnreadLayer(conditions: Conditions, text: string, span: Span): void {
+  const sky = skyWith(conditions, span);
+  const cover = /^(FEW|SCT)\d{1,4}(?:CB|TCU)?$/.exec(text)?.[1] as Cover | undefined;
+  if (cover)
+    sky.layers.push({ cover, baseFt: undefined, cloudType: /CB|TCU/.exec(text)?.[0], span });
+  else sky.ceiling = 'unknown';
 }
 
 export const formsCeiling = ({ cover }: CloudLayer): boolean =>
@@ -47,7 +52,7 @@ const layer = group(
   (parts, { conditions }, span) =>
     addLayer(conditions, {
       cover: parts[1] as Cover | undefined,
-      baseFt: parts[2] === undefined ? undefined : Number(parts[2]) * 100,
+      baseFt: parts[2] === undefined ? undefined : valueOf(parts[2]) * 100,
       cloudType: parts[3],
       span,
     })

@@ -1,4 +1,5 @@
 import { METRES_PER_NAUTICAL_MILE } from '../../units';
+import { valueOf } from '../digits';
 import { markUnknown } from '../scan/periods';
 import { group, type Parts } from '../scan/reader';
 import type { Span, Wind } from '../types';
@@ -8,36 +9,38 @@ export const DEGREES = '(?:[0-2]\\d\\d|3[0-5]\\d|360)';
 const SPEED = '(?:[12]\\d\\d|0?\\d\\d)';
 
 const KNOTS_PER: Record<string, number> = {
-  KT: 1,
   MPS: 3600 / METRES_PER_NAUTICAL_MILE,
   KMH: 1000 / METRES_PER_NAUTICAL_MILE,
 };
 
-export const toKnots = (speed: string | undefined, unit = 'KT'): number =>
-  Number(speed) * (KNOTS_PER[unit] ?? 1);
+const toKnots = (speed: string | undefined, unit = 'KT'): number =>
+  unit === 'KT' ? valueOf(speed) : valueOf(speed) * (KNOTS_PER[unit] ?? NaN);
 
 /** Captures direction, speed, gust and unit. */
 export const PLAIN_WIND = `(${DEGREES}|VRB)(${SPEED})(?:G(${SPEED}))?(KT|MPS|KMH)`;
 
-const directionOf = (digits: string | undefined): number | 'VRB' | undefined =>
-  digits === 'VRB' ? 'VRB' : digits === undefined ? undefined : Number(digits);
+/** 000 is for calm. With a speed, the weather service reads it as no steady direction. */
+function directionOf(digits: string | undefined, speed: string | undefined): Wind['directionDeg'] {
+  if (digits === undefined || digits === 'VRB') return digits;
+  return valueOf(digits) || (valueOf(speed) > 0 ? 'VRB' : 0);
+}
 
 export const plainWind = ([direction, speed, gust, unit]: Parts, span: Span): Wind => ({
-  directionDeg: directionOf(direction),
+  directionDeg: directionOf(direction, speed),
   speedKt: toKnots(speed, unit),
   gustKt: gust === undefined ? undefined : toKnots(gust, unit),
   span,
 });
 
 /** 27015G25KT, VRB02MPS, ///05KT, 240P99KT, and E27010KT for an estimate. */
-const wind = group(
+export const wind = group(
   '0123VE/',
   `E?(?:(${DEGREES}|VRB)|///)(P)?(${SPEED})(?:G(P)?(${SPEED}))?(KT|MPS|KMH)`,
   (parts, { conditions }, span) => {
     if (conditions.wind) return false;
     const unit = parts[6];
     conditions.wind = {
-      directionDeg: directionOf(parts[1]),
+      directionDeg: directionOf(parts[1], parts[3]),
       speedKt: toKnots(parts[3], unit),
       gustKt: parts[5] === undefined ? undefined : toKnots(parts[5], unit),
       bound: parts[2] || parts[4] ? 'more' : undefined,
@@ -52,7 +55,7 @@ const wind = group(
 const windVariation = group('0123', `(${DEGREES})V(${DEGREES})`, (parts, draft, span) => {
   const { wind } = draft.conditions;
   if (!wind || wind.variesDeg) return false;
-  wind.variesDeg = [Number(parts[1]), Number(parts[2])];
+  wind.variesDeg = [valueOf(parts[1]), valueOf(parts[2])];
   wind.span = { start: wind.span.start, end: span.end };
   return true;
 });
@@ -70,8 +73,8 @@ const forecastShear = group(
   `WS(\\d{3})/(${DEGREES})(${SPEED})(KT|MPS)|WSCONDS`,
   (parts, { conditions }, span) => {
     const shear = parts[1] && {
-      heightFt: Number(parts[1]) * 100,
-      directionDeg: Number(parts[2]),
+      heightFt: valueOf(parts[1]) * 100,
+      directionDeg: valueOf(parts[2]),
       speedKt: toKnots(parts[3], parts[4]),
     };
     (conditions.windShear ??= []).push({ ...shear, span });
@@ -89,4 +92,4 @@ const runwayShear = group(
   }
 );
 
-export const WIND_READERS = [wind, windVariation, windNotMeasured, forecastShear, runwayShear];
+export const RARE_WIND_READERS = [windVariation, windNotMeasured, forecastShear, runwayShear];

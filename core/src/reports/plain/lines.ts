@@ -1,6 +1,7 @@
 import type { Instant } from '../../time';
 import type { Units, Wording } from '../../units';
-import { CLOSING_NOTES, PERIOD_NOTES } from '../groups/forecastNotes';
+import { CLOSING_NOTES } from '../groups/closingNotes';
+import { PERIOD_NOTES } from '../groups/periodNotes';
 import { RUNWAY_NOTES } from '../groups/runway';
 import { formsCeiling } from '../groups/sky';
 import { SUPPLEMENTARY_NOTES } from '../groups/supplementary';

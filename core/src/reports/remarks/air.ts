@@ -6,6 +6,7 @@ import {
   HPA_PER_INHG,
   type Units,
 } from '../../units';
+import { valueOf } from '../digits';
 import { signed } from '../groups/air';
 import { listed } from '../plain/sentences';
 import { note, phrases, type MetarDraft } from '../scan/reader';
@@ -15,7 +16,7 @@ import type { Measurement, Span } from '../types';
 const TENTHS = '([01])(\\d{3})';
 
 const celsius = (sign: string | undefined, tenths: string | undefined) =>
-  signed(sign === '1', Number(tenths) / 10);
+  signed(sign === '1', valueOf(tenths) / 10);
 
 const degreesText = (sign: string | undefined, tenths: string | undefined, units: Units) =>
   formatTemperature(celsius(sign, tenths), units, 1);
@@ -23,7 +24,7 @@ const degreesText = (sign: string | undefined, tenths: string | undefined, units
 /** A remark sharpens the figure in the body. One that contradicts it is not trusted over it. */
 function sharpened(coarse: Measurement | undefined, value: number, span: Span): Measurement {
   if (!coarse) return { value, span };
-  return Math.abs(coarse.value - value) < 1 ? { value, span: coarse.span } : coarse;
+  return Math.abs(coarse.value - value) <= 1 ? { value, span: coarse.span } : coarse;
 }
 
 /** T00221056. */

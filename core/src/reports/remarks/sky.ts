@@ -139,6 +139,12 @@ const baseInMetres = note({
 const skyPhrases = phrases(
   { ...heading, kind: 'skyPhrase' },
   {
+    // In Italy, the cover of all the layers together.
+    SKC: 'In all, the sky is clear',
+    FEW: 'In all, up to a quarter of the sky is covered',
+    SCT: 'In all, up to half of the sky is covered',
+    BKN: 'In all, most of the sky is covered',
+    OVC: 'In all, the whole sky is covered',
     BINOVC: 'Breaks in the overcast',
     'CIG RAG': 'The ceiling is ragged',
     'CIG RGD': 'The ceiling is ragged',

@@ -26,6 +26,7 @@ const outage = phrases(
     PWINO: 'The precipitation type sensor is not working',
     PNO: 'The rain gauge is not working',
     RVRNO: 'Runway visual range is not available',
+    FROIN: 'There is frost on the ice indicator',
     SLPNO: 'Sea-level pressure is not available',
     'TS/LTNG TEMPO UNAVBL': 'Thunderstorm and lightning data are not available for now',
   }
@@ -75,9 +76,9 @@ const estimatedOrMissing = note({
   topic: 'report',
   label: 'Sensors',
   starts: 'WASVCPILRTD',
-  pattern: `(${MEASURE}(?:/${MEASURE}){0,4}) (?:(ESTMD|ESTD|EST)/?|MISG)`,
+  pattern: `(${MEASURE}(?:(?:/| AND )${MEASURE}){0,4}) (?:(ESTMD|ESTD|EST)/?|MISG)`,
   say: ([, measures = '', estimated]) => {
-    const names = measures.replace(/ DATA/g, '').split('/');
+    const names = measures.replace(/ DATA/g, '').split(/\/| AND /);
     return `${listedWithAnd(names.map((name) => MEASURES[name] ?? name))} ${estimated ? 'estimated' : 'missing'}`;
   },
 });

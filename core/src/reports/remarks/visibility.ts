@@ -6,7 +6,7 @@ import { WHEREABOUTS, whereaboutsText } from './places';
 import { SENSOR_SITE, siteText } from './station';
 
 /** Four digits are metres; otherwise miles, with M or P for less or more than. */
-const DISTANCE = `(\\d{4}M?|\\d\\d?KM|[MP]?${MILES}(?:SM)?)`;
+const DISTANCE = `(\\d{4}M?|\\d\\d?KM|(?!\\d{3})[MP]?${MILES}(?:SM)?)`;
 
 function distanceOf(text = '', span: Span = { start: 0, end: 0 }): Visibility {
   if (/^\d{4}/.test(text)) return inMetres(parseInt(text, 10), span);

@@ -23,7 +23,9 @@ export const isPrevailing = ({ change }: ForecastPeriod): boolean =>
 
 /** Ends the open period just before `next`, the position of whatever follows it. */
 export function closePeriod(draft: Draft, next: number): void {
-  if (draft.period) draft.period.span.end = Math.max(draft.period.span.end, next - 1);
+  const { period, lostChange, report } = draft;
+  if (period) period.span.end = Math.max(period.span.end, next - 1);
+  if (lostChange) lostChange.text = report.raw.slice(lostChange.span.start, lostChange.span.end);
   draft.period = undefined;
   draft.lostChange = undefined;
 }
@@ -64,14 +66,22 @@ export function markUnknown(draft: Draft, element: Resemblance): void {
  * Lists a change group whose kind or time is unreadable. The weather after it joins it as unread,
  * since giving that to the period before would invent a forecast.
  */
-export function loseChange(draft: Draft, span: Span, from = -Infinity, to = Infinity): void {
-  closePeriod(draft, span.start);
-  const text = draft.report.raw.slice(span.start, span.end);
-  draft.lostChange = { text, span, inRemarks: false, mayBe: 'change', during: { from, to } };
+export function loseChange(draft: Draft, heading: Span, from = -Infinity): void {
+  const { stated } = draft.period ?? {};
+  if (draft.lostChange && !(stated?.wind ?? stated?.visibility ?? stated?.weather ?? stated?.sky)) {
+    return; // More of the same unreadable heading.
+  }
+  const period = openPeriod(draft, 'TEMPO', from, Infinity, heading);
+  const { span } = period;
+  draft.lostChange = {
+    text: '',
+    span,
+    inRemarks: false,
+    mayBe: 'change',
+    during: period,
+    says: period,
+  };
   draft.report.unread.push(draft.lostChange);
-  draft.conditions = blankConditions(false);
-  draft.notes = draft.report.notes;
-  draft.readers = draft.sections.afterLostChange;
 }
 
 export function openRemarks(draft: Draft, span: Span): void {
@@ -83,7 +93,7 @@ export function openRemarks(draft: Draft, span: Span): void {
 
 /** Ends each prevailing period when the next has taken over, or a later FM replaces both. */
 export function chainPrevailing(periods: ForecastPeriod[]): void {
-  const prevailing = inTimeOrder(periods.filter(isPrevailing));
+  const prevailing = prevailingInOrder(periods);
   let replacedAt = Infinity;
   for (let i = prevailing.length - 1; i > 0; i--) {
     const next = prevailing[i]!;
@@ -94,11 +104,17 @@ export function chainPrevailing(periods: ForecastPeriod[]): void {
 }
 
 /** A BECMG changes the FM that starts with it, whichever is written first. */
-export function inTimeOrder(periods: ForecastPeriod[]): ForecastPeriod[] {
-  const gradual = (period: ForecastPeriod) => (period.change === 'BECMG' ? 1 : 0);
-  return periods.sort(
-    (a, b) => a.from - b.from || gradual(a) - gradual(b) || a.span.start - b.span.start
+const timeOrder = (a: ForecastPeriod, b: ForecastPeriod) =>
+  a.from - b.from ||
+  Number(a.change === 'BECMG') - Number(b.change === 'BECMG') ||
+  a.span.start - b.span.start;
+
+export function prevailingInOrder(periods: ForecastPeriod[]): ForecastPeriod[] {
+  const prevailing = periods.filter(isPrevailing);
+  const asWritten = prevailing.every(
+    (period, i) => i === 0 || timeOrder(prevailing[i - 1]!, period) < 0
   );
+  return asWritten ? prevailing : prevailing.sort(timeOrder);
 }
 
 /** Gives each unread group its final times, once the periods have theirs. */

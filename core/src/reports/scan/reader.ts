@@ -19,7 +19,7 @@ export interface Draft<R extends Report = Report> {
   at: Instant;
   /** The readers for this part of the report. A group such as RMK changes them. */
   readers: ReaderIndex<never>;
-  sections: Record<'period' | 'afterLostChange' | 'remarks', ReaderIndex<never>>;
+  sections: Record<'period' | 'remarks', ReaderIndex<never>>;
   conditions: Conditions;
   notes: Note[];
   period: ForecastPeriod | undefined;

@@ -20,13 +20,19 @@ const SLIPS: [slip: string, rewrite: Rewrite][] = [
   [`(${COVER}\\d{3}(?:CB|TCU)?)((?:${COVER}|FM|BECMG|TEMPO|PROB|T[XN])\\S{0,12})`, '$1 $2'],
   [`(${WEATHER})(${COVER}\\d{3}(?:CB|TCU)?)`, '$1 $2'],
   [`(${CHANGE} ${DAY_HOURS})(${WEATHER}|${WIND}KT)`, '$1 $2'],
+  [`(${COVER}\\d{3})(M?\\d\\d/M?\\d\\d)`, '$1 $2'],
   ['(M?\\d\\d/M?\\d\\d)([QA]\\d{4})', '$1 $2'],
   ['([12])([13]/4SM|1/2SM|[1357]/8SM)', '$1 $2'],
+
+  ['RMKS?[-/:](\\S{1,40})', 'RMK $1'],
+
+  // Remarks that start without their word.
+  ['(AO[12]A?)', 'RMK $1'],
 
   // A group broken in two.
   [`${COVER} \\d{3}(?:CB|TCU)?|${WIND} (?:KT|MPS)|\\d{5} G\\d\\dKT|VRB \\d\\dKT`, unspaced],
   [`(?:VC|[-+]) (?:${WEATHER_CODES}){1,4}|P? ?(?:\\d/)?\\d\\d? SM|P 6SM`, unspaced],
-  ['FM \\d{6}|PROB [34]0|[QA] \\d{4}|T[XN] ?M?\\d\\d ?/ ?\\d{4}Z', unspaced],
+  ['FM \\d{6}|PROB [34]0|PROB[34] 0|[QA] \\d{4}|T[XN] ?M?\\d\\d ?/ ?\\d{4}Z', unspaced],
   ['B ?E ?C ?M ?G|T ?E ?M ?P ?O', unspaced],
   [`(${CHANGE}) ?(\\d) ?(\\d) ?(\\d) ?(\\d) ?[-/] ?(\\d{4})Z?`, '$1 $2$3$4$5/$6'],
 
@@ -42,11 +48,10 @@ const SLIPS: [slip: string, rewrite: Rewrite][] = [
   ['(?:OCV|0VC|OV)(\\d{3}(?:CB|TCU)?)', 'OVC$1'],
   ['(?:STC|SC|CT)(\\d{3}(?:CB|TCU)?)', 'SCT$1'],
   ['(?:FE|EW|FWE)(\\d{3}(?:CB|TCU)?)', 'FEW$1'],
-  ['C[A-Z]VOK|CAV[O0]{1,2}[CK]', 'CAVOK'],
   ['[A-Z]OSIG|N0SIG|NO SIG|NOSING', 'NOSIG'],
   ['TEMO|TEMP0?|TMPO|TEPO|TEMPOO|TEMOP', 'TEMPO'],
   ['BEC|BECM|BECG|BCMG|BEMG|BEMCG?|BECOMG|BECMGG|BECMNG', 'BECMG'],
-  ['(?:PRO|PRB|PR0B|PORB)([34]0)', 'PROB$1'],
+  ['(?:PRO|PRB|PR0B|PORB|PROB0)([34]0)', 'PROB$1'],
   ['(FM\\d{6})Z', '$1'],
   ['(\\S{1,5}SM)SM', '$1'],
   ['Q[NH]?(\\d{4})INS|QNH(\\d{4})[A-Z]NS', 'QNH$1$2INS'],

@@ -1,5 +1,5 @@
-import { doubtCeiling } from '../groups/sky';
-import type { Resemblance, Span, UnreadGroup } from '../types';
+import { addUnreadLayer } from '../groups/sky';
+import type { Resemblance, Span } from '../types';
 import { loseChange, markUnknown } from './periods';
 import type { Draft } from './reader';
 
@@ -12,7 +12,7 @@ const RESEMBLANCES: [Resemblance, RegExp][] = [
   ],
   [
     'sky',
-    /FEW|SCT|BKN|OVC|^VV|^(?![QART]\d)(?:\D{2,3}|\D\d\D|\d\D\D)\d{3}(?:CB|TCU)?$|^(?:SKY|CIG)/,
+    /FEW|SCT|BKN|OVC|^VV|^(?![QART]\d|SLP|QF|RWY)(?:\D{2,3}|\D\d\D|\d\D\D)\d{3}(?:CB|TCU)?$|^(?:SKY|CIG)/,
   ],
   ['wind', /KTS?$|MPS$|KMH$|^VRB|^\d{5}(?:\D{0,3}|G\d.*)$|^\d{3}V\d/],
   [
@@ -20,9 +20,6 @@ const RESEMBLANCES: [Resemblance, RegExp][] = [
     /SM$|^[PM]?\d(?:\/?\d)?S?.?$|^(?=(?:\D?\d){3})[^AQRT/][^/]{2,3}[NSEWM]{0,2}$|^CAV|VOK$/,
   ],
 ];
-
-/** A few or scattered clouds are no ceiling, whatever their height. */
-const THIN_LAYER = /^(?:FEW|SCT)(?!.*(?:BK|OV))/;
 
 /** No real group is longer, so the start of a word is all that is looked at. */
 const LONGEST_GROUP = 24;
@@ -32,24 +29,20 @@ function resemblanceOf(word: string): Resemblance | undefined {
   return RESEMBLANCES.find(([, shape]) => shape.test(start))?.[0];
 }
 
-function extend(unread: UnreadGroup, end: number, raw: string): void {
-  unread.span.end = end;
-  unread.text = raw.slice(unread.span.start, end);
-}
-
 /** Lists a word that no reader took, and withdraws the values that it puts in doubt. */
 export function listUnread(draft: Draft, span: Span): void {
   const { report, inRemarks, lostChange, period } = draft;
   const previous = report.unread[report.unread.length - 1];
   if (inRemarks && previous?.inRemarks && previous.span.end + 1 === span.start) {
-    return extend(previous, span.end, report.raw);
+    previous.span.end = span.end;
+    previous.text = report.raw.slice(previous.span.start, span.end);
+    return;
   }
-  if (lostChange) return extend(lostChange, span.end, report.raw);
 
   const text = report.raw.slice(span.start, span.end);
   const mayBe = inRemarks ? undefined : resemblanceOf(text);
   if (mayBe === 'change') return loseChange(draft, span);
-  report.unread.push({ text, span, inRemarks, mayBe, during: period });
+  if (!lostChange) report.unread.push({ text, span, inRemarks, mayBe, during: period });
   if (mayBe) markUnknown(draft, mayBe);
-  if (mayBe === 'sky' && !THIN_LAYER.test(text)) doubtCeiling(draft.conditions, span);
+  if (mayBe === 'sky') addUnreadLayer(draft.conditions, text, span);
 }

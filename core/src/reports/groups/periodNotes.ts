@@ -1,0 +1,114 @@
+import { formatDegrees, formatHeight, formatPressure, type Units } from '../../units';
+import { DD, HH, MM } from '../dates';
+import { windText } from '../plain/elements';
+import { dayTimeText } from '../plain/sentences';
+import { WHEREABOUTS, whereaboutsText } from '../remarks/places';
+import { note, type NoteWording, type Parts } from '../scan/reader';
+import { DAY_HOURS } from './changes';
+import { DEGREES, PLAIN_WIND, plainWind } from './wind';
+
+const ICING = [
+  'trace icing or none',
+  'light mixed icing',
+  'light rime icing in cloud',
+  'light clear icing in precipitation',
+  'moderate mixed icing',
+  'moderate rime icing in cloud',
+  'moderate clear icing in precipitation',
+  'severe mixed icing',
+  'severe rime icing in cloud',
+  'severe clear icing in precipitation',
+];
+
+const TURBULENCE = [
+  'no turbulence',
+  'light turbulence',
+  'occasional moderate turbulence in clear air',
+  'frequent moderate turbulence in clear air',
+  'occasional moderate turbulence in cloud',
+  'frequent moderate turbulence in cloud',
+  'occasional severe turbulence in clear air',
+  'frequent severe turbulence in clear air',
+  'occasional severe turbulence in cloud',
+  'frequent severe turbulence in cloud',
+];
+
+/** The base is in hundreds of feet and the depth in thousands; a depth of 0 runs to the tops. */
+function layerText([, code, base, depth]: Parts, what: string | undefined, units: Units): string {
+  if (code === '0' && Number(base) === 0 && depth === '0') return what ?? '';
+  const baseFt = Number(base) * 100;
+  const bottom = baseFt === 0 ? 'the surface' : formatHeight(baseFt, units);
+  const top = depth === '0' ? 'the cloud tops' : formatHeight(baseFt + Number(depth) * 1000, units);
+  return `${what} from ${bottom} to ${top}`;
+}
+
+const icing = note({
+  kind: 'icing',
+  topic: 'hazard',
+  label: 'Icing',
+  starts: '6',
+  pattern: /6(\d)(\d{3})(\d)/,
+  say: (parts, { units }) => layerText(parts, ICING[Number(parts[1])], units),
+});
+
+const turbulence = note({
+  kind: 'turbulence',
+  topic: 'hazard',
+  label: 'Turbulence',
+  starts: '5',
+  pattern: /5([\dX])(\d{3})(\d)/,
+  say: (parts, { units }) =>
+    layerText(parts, TURBULENCE[Number(parts[1])] ?? 'extreme turbulence', units),
+});
+
+const lowestAltimeter = note({
+  kind: 'lowestAltimeter',
+  topic: 'pressure',
+  label: 'Lowest altimeter',
+  starts: 'Q',
+  pattern: /QNH([23]\d{3})INS/,
+  say: ([, hundredths], { units }) => formatPressure(Number(hundredths) / 100, units),
+});
+
+/** The hours that a note applies to. It may be empty. */
+export const WHEN = `(?: ${DAY_HOURS}| (AFT|TIL) ${DD}${HH}${MM}?Z?)?`;
+
+export function whenText(parts: Parts, wording: NoteWording): string {
+  const [fromDay, fromHour, toDay, toHour, word, day, hour, minute] = parts;
+  if (word)
+    return ` ${word === 'AFT' ? 'after' : 'until'} ${dayTimeText(wording, day, hour, minute)}`;
+  if (!fromDay) return '';
+  return ` from ${dayTimeText(wording, fromDay, fromHour)} to ${dayTimeText(wording, toDay, toHour)}`;
+}
+
+/** The military's "WND 27010KT AFT 0614" and "WND 240V300". */
+const laterWind = note({
+  kind: 'laterWind',
+  topic: 'wind',
+  label: 'Wind note',
+  starts: 'W',
+  pattern: `WND ?(?:${PLAIN_WIND}|(${DEGREES})V(${DEGREES}))${WHEN}`,
+  say: (parts, wording) => {
+    const [, , speed, , , from, to, ...when] = parts;
+    const wind = speed
+      ? windText(plainWind(parts.slice(1), { start: 0, end: 0 }), wording.units)
+      : `varying between ${formatDegrees(Number(from))} and ${formatDegrees(Number(to))}`;
+    return wind + whenText(when, wording);
+  },
+});
+
+/** "TS OMTNS NE AFT 2119": storms over the mountains, which are near the field and not at it. */
+const mountainStorms = note({
+  kind: 'mountainStorms',
+  topic: 'hazard',
+  label: 'Thunderstorms',
+  starts: 'T',
+  pattern: `TS((?: DSNT)? OMTNS${WHEREABOUTS})${WHEN}`,
+  read: (_, { conditions }, span) => {
+    (conditions.weather ??= []).push({ intensity: undefined, vicinity: true, codes: ['TS'], span });
+  },
+  say: ([, where = '', ...when], wording) =>
+    whereaboutsText(where, wording).trim() + whenText(when, wording),
+});
+
+export const PERIOD_NOTES = [mountainStorms, lowestAltimeter, icing, turbulence, laterWind];
