@@ -19,3 +19,14 @@ export {
   type Shape,
   type Stretch,
 } from './shape';
+export {
+  boxAround,
+  MAX_TILE_ZOOM,
+  project,
+  tileBox,
+  tilesOver,
+  unproject,
+  wrapTile,
+  type MapBox,
+  type Tile,
+} from './mercator';

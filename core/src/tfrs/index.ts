@@ -1,1 +1,15 @@
-export * from './types';
+export { activeSpans, heightMsl, scheduleUnread, startsAtSurface, tfrSpan } from './activity';
+export { barredFrom } from './barred';
+export { decodeTfr, MAX_TFR_XML_LENGTH } from './decode';
+export {
+  describeBarred,
+  describeHeights,
+  describeProximity,
+  describeReason,
+  describeTimes,
+  describeValidity,
+  tfrTitle,
+} from './describe';
+export { tfrsNear } from './near';
+export { tfrFromRecord, tfrToRecord } from './record';
+export type { Barred, Height, Tfr, TfrArea, TfrRefusal } from './types';

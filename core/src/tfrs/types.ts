@@ -48,6 +48,8 @@ export interface TfrArea extends Shape {
   periods: TimeSpan[];
   /** The hours kept within those periods, in NOTAM form: "DLY 1300-0100". */
   schedule?: string;
+  /** Present only where it differs from the notice's: read it through `barredFrom`. */
+  barred?: Barred;
 }
 
 export interface Tfr {
@@ -60,6 +62,7 @@ export interface Tfr {
   kind: TfrKind;
   /** In the notice's own words. */
   reason?: string;
+  /** In its strictest area. */
   barred: Barred;
   extent: TfrExtent;
   areas: TfrArea[];

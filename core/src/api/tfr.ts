@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { BARRED, DATUMS, TFR_EXTENTS, TFR_KINDS } from '../tfrs/types';
+
+const isoTime = z.iso.datetime({ offset: true });
+const ring = z.array(z.tuple([z.number().min(-90).max(90), z.number().min(-360).max(360)]));
+const height = z.object({
+  /** Null when unlimited. */
+  ft: z.number().nullable(),
+  datum: z.enum(DATUMS),
+});
+
+const areaRecordSchema = z.object({
+  /** Absent on a circle, and on the first area, whose outline is the record's own `polygon`. */
+  polygon: ring.optional(),
+  holes: z.array(ring).optional(),
+  circle: z
+    .object({ lat: z.number(), lon: z.number(), radiusNm: z.number().positive().max(5000) })
+    .optional(),
+  floor: height.optional(),
+  ceiling: height.optional(),
+  /** An absent end is open. */
+  periods: z.array(z.object({ from: isoTime.optional(), to: isoTime.optional() })).min(1),
+  schedule: z.string().optional(),
+  barred: z.enum(BARRED).optional(),
+});
+
+/** The first seven fields are enough: they make one area, in feet MSL, that bars everyone. */
+export const tfrRecordSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  /** Of the first area, as [lat, lon]. Empty for a text-only notice. */
+  polygon: ring,
+  floorFt: z.number().nullish(),
+  ceilingFt: z.number().nullish(),
+  activeFrom: isoTime.nullish(),
+  activeTo: isoTime.nullish(),
+  region: z.string().optional(),
+  kind: z.enum(TFR_KINDS).optional(),
+  reason: z.string().optional(),
+  barred: z.enum(BARRED).optional(),
+  extent: z.enum(TFR_EXTENTS).optional(),
+  areas: z.array(areaRecordSchema).optional(),
+  text: z.string().optional(),
+});
+
+export type TfrAreaRecord = z.infer<typeof areaRecordSchema>;
+export type TfrRecord = z.infer<typeof tfrRecordSchema>;

@@ -1,0 +1,61 @@
+import { cornersOf, distanceNm, proximityTo } from '../geo';
+import type { Barred, Tfr, TfrArea } from './types';
+
+const DRONES =
+  /\b(?:UNMANNED|MODEL|REMOTE(?:LY)?[ -](?:CONTROLLED|PILOTED)) (?:ACFT|AIRCRAFT)\b|\bS?UAS\b|\bDRONES?\b/g;
+const OTHERS = /\b(?:ACFT|AIRCRAFT|MANNED|INCLUDING|ALL (?:FLT|FLIGHTS?|OPS|OPERATIONS|OTHER))\b/;
+const BAN = /\b(?:ARE|IS) PROHIBITED\b|\bMAY NOT (?:OPERATE|FLY|ENTER)\b/g;
+const RELIEF_ONLY = /\bONLY (?:RELIEF|PARTICIPATING) (?:ACFT|AIRCRAFT)\b/;
+const TITLED_FOR_DRONES = /^.{0,200}INSTRUCTIONS (?:\(SSI\) )?FOR (?:UNMANNED|UAS)\b/;
+const LONGEST_SUBJECT = 200;
+
+const CAPITAL_RULES = /\b93\.33[579]\b|\bRESTRICTED TO AN INDICATED AIRSPEED\b/;
+const CAPITAL_AREA =
+  /\b(FRZ|FLIGHT RESTRICTED ZONE)\b|\b(?:SFRA|LMA|SPECIAL FLIGHT RULES|AIRSPEED)\b/;
+/** The DCA VOR. The Flight Restricted Zone reaches 15 nm from it, and the SFRA 30. */
+const CAPITAL = { lat: 38.8594, lon: -77.0364 };
+const WIDER_THAN_FRZ_NM = 20;
+
+function namesOnlyDrones(subject: string): boolean {
+  const rest = subject.replace(DRONES, '');
+  return rest !== subject && !OTHERS.test(rest);
+}
+
+/** Only when every ban is addressed to drones alone. A notice that does not say bars everyone. */
+function barsOnlyDrones(body: string, drawn: boolean): boolean {
+  if (!drawn && TITLED_FOR_DRONES.test(body)) return true;
+  const subjects = [...body.matchAll(BAN)].map(({ index }) =>
+    body
+      .slice(Math.max(0, index - LONGEST_SUBJECT), index)
+      .split(/[.;:] /)
+      .pop()
+  );
+  return (
+    subjects.length > 0 &&
+    subjects.every((subject) => namesOnlyDrones(subject ?? '')) &&
+    !RELIEF_ONLY.test(body)
+  );
+}
+
+const isRestrictedZone = (area: TfrArea) =>
+  proximityTo(area, CAPITAL).inside &&
+  cornersOf(area.polygon).every((corner) => distanceNm(CAPITAL, corner) < WIDER_THAN_FRZ_NM);
+
+/** Whom a notice bars, with its areas marked where they differ. */
+export function readBarred(body: string, areas: TfrArea[]): Pick<Tfr, 'barred' | 'areas'> {
+  if (barsOnlyDrones(body, areas.length > 0)) return { barred: 'drones', areas };
+  const standing = CAPITAL_RULES.test(body) && !/PROHIBITED:? WI(?:THIN)? AN AREA/.test(body);
+  const firstNamed = standing ? CAPITAL_AREA.exec(body) : null;
+  if (!firstNamed) return { barred: 'everyone', areas };
+
+  // The capital's notices all mention each other, and one notice may draw both areas.
+  if (!areas.some(isRestrictedZone)) {
+    return { barred: firstNamed[1] ? 'everyone' : 'procedure', areas };
+  }
+  return {
+    barred: 'everyone',
+    areas: areas.map((area) => (isRestrictedZone(area) ? area : { ...area, barred: 'procedure' })),
+  };
+}
+
+export const barredFrom = (tfr: Tfr, area: TfrArea): Barred => area.barred ?? tfr.barred;

@@ -1,0 +1,100 @@
+import { MAX_NOTAM_LENGTH, readEnvelope } from '../notams';
+import type { Instant, TimeSpan } from '../time';
+import { formatNumber } from '../units';
+import { readBarred } from './barred';
+import { readTextAreas, type TextAreas } from './text/areas';
+import { inTitleCase, readPlace } from './text/place';
+import { readKind, readReason } from './text/purpose';
+import { positionsIn } from './text/tokens';
+import type { Tfr, TfrExtent, TfrRefusal } from './types';
+import { parseNotice, type XmlNotice } from './xml';
+import { readXmlAreas } from './xmlAreas';
+
+/** In characters. The largest file seen has 161,000. */
+export const MAX_TFR_XML_LENGTH = 2_000_000;
+
+const RESTRICTS =
+  /\bTFR\b|\b(?:FLIGHT|FLT) RESTRICTION|\bPROHIBITED\b|\bAREA DEFINED AS\b|\b(?:91\.1[34]\d|93\.33\d)\b/;
+const INSTRUCTS = /\bSECURITY (?:INSTRUCTIONS|NOTICE)\b/;
+const NATIONWIDE = /^K?(?:FDC|ZZZ)$/;
+
+const tooLarge = (limit: number): TfrRefusal => ({
+  refused: 'too-large',
+  message: `This is too long for a TFR: the limit is ${formatNumber(limit)} characters.`,
+});
+
+function extentOf({ areas, complete }: TextAreas, body: string, nationwide: boolean): TfrExtent {
+  if (areas.length > 0) return complete ? 'drawn' : 'undrawn';
+  if (positionsIn(body).length > 0) return 'undrawn';
+  return nationwide || (complete && !RESTRICTS.test(body) && body !== '') ? 'general' : 'undrawn';
+}
+
+/** The file's structured fields win over its text. */
+function assemble(text: string, file?: XmlNotice): Tfr {
+  const envelope = readEnvelope(text);
+  const body = envelope.body.toUpperCase();
+  const stated: TimeSpan = {
+    from: file?.dateEffective ?? envelope.start ?? -Infinity,
+    to: file?.dateExpire ?? envelope.end ?? Infinity,
+  };
+  // Times that run backwards are mistyped, and must not make a restriction vanish.
+  const validity = stated.from < stated.to ? stated : { from: -Infinity, to: Infinity };
+
+  const { areas, complete } = readTextAreas(body, validity, envelope.scheduleText);
+  // A missing part may hold more areas. A cancellation only repeats what it withdraws.
+  const withdrawn = envelope.cancellation && !file;
+  const inText = { areas: withdrawn ? [] : areas, complete: complete && !envelope.parts };
+  const found = file ? readXmlAreas(file.TfrNot?.TFRAreaGroup ?? [], validity, inText) : inText;
+  const location = file?.AffLocGroup[0];
+  const nationwide =
+    NATIONWIDE.test(envelope.location) || location?.txtNameUSState === 'UNITED STATES';
+  const extent = withdrawn ? 'general' : extentOf(found, body, nationwide);
+
+  const periods = found.areas.flatMap((area) => area.periods);
+  const spans = extent === 'drawn' ? periods : [validity, ...periods];
+  const from = spans.reduce((first, span) => Math.min(first, span.from), Infinity);
+  const to = spans.reduce((last, span) => Math.max(last, span.to), -Infinity);
+
+  const place = readPlace(body);
+  const town = location?.txtNameCity;
+  const townName = town && town.length > 2 ? inTitleCase(town) : undefined;
+  const name = place.region === 'DC' ? (townName ?? place.name) : (place.name ?? townName);
+  const uid = file?.NotUid;
+  return {
+    id: uid ? `${uid.dateIndexYear.slice(-1)}/${uid.noSeqNo.padStart(4, '0')}` : envelope.id,
+    name: name ?? (nationwide ? 'Nationwide' : 'Place not stated'),
+    region: place.region,
+    kind: readKind(`${file?.TfrNot?.codeType ?? ''} ${body}`),
+    reason: readReason(body),
+    ...readBarred(body, found.areas),
+    extent,
+    activeFrom: Number.isFinite(from) ? from : undefined,
+    activeTo: Number.isFinite(to) ? to : undefined,
+    text: body,
+  };
+}
+
+function decodeXml(xml: string): Tfr | TfrRefusal {
+  if (xml.length > MAX_TFR_XML_LENGTH) return tooLarge(MAX_TFR_XML_LENGTH);
+  if (/<!(?:DOCTYPE|ENTITY)/i.test(xml)) {
+    return { refused: 'entities', message: 'XML with a document type or entities is not read.' };
+  }
+  const file = parseNotice(xml);
+  if (!file) return { refused: 'unreadable', message: 'This is not a whole FAA TFR file.' };
+  const text = file.txtDescrUSNS ?? file.txtDescrTraditional ?? '';
+  return text.length > MAX_NOTAM_LENGTH ? tooLarge(MAX_NOTAM_LENGTH) : assemble(text, file);
+}
+
+function decodeText(text: string): Tfr | TfrRefusal {
+  if (text.length > MAX_NOTAM_LENGTH) return tooLarge(MAX_NOTAM_LENGTH);
+  const tfr = assemble(text);
+  return RESTRICTS.test(tfr.text) || INSTRUCTS.test(tfr.text)
+    ? tfr
+    : { refused: 'unreadable', message: 'This text does not describe a flight restriction.' };
+}
+
+/** Reads the FAA's XML file for a TFR, or its NOTAM text alone. */
+export function decodeTfr(raw: string, _now: Instant): Tfr | TfrRefusal {
+  const text = raw.trim();
+  return /^<(?!pre>)/i.test(text) ? decodeXml(text) : decodeText(text);
+}
