@@ -9,7 +9,6 @@ export interface Balance {
   weightLb: number;
   momentLbIn: number;
   cgIn: number;
-  fuelLb: number;
   /** At this weight. Undefined when the envelope does not reach it. */
   cgLimits?: CgLimits;
   withinLimits: boolean;
@@ -64,7 +63,6 @@ export function weighAndBalance(aircraft: Aircraft, { weights, fuelGal }: Load):
     weightLb: weight.toNumber(),
     momentLbIn: moment.toNumber(),
     cgIn: cg.toNumber(),
-    fuelLb: fuel.toNumber(),
     cgLimits,
     withinLimits: breaches.length === 0,
     breaches,

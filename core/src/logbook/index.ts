@@ -6,3 +6,4 @@ export * from './form';
 export * from './importCsv';
 export * from './merge';
 export type { DateOrder, DateOrderQuestion } from './typedDate';
+export { meaningsOf, readDate } from './typedDate';

@@ -73,3 +73,8 @@ export const selectWhatIfs = createSelector(
   (scenarios, id) =>
     scenarios.filter((scenario) => scenario.aircraftId === id && scenario.id !== id)
 );
+
+export const selectCurrentLoading = createSelector(
+  [selectScenario, (_state: RootState, id: string) => id],
+  (saved, id): LoadingScenario => saved ?? { id, aircraftId: id, name: '', weights: {}, fuelGal: 0 }
+);

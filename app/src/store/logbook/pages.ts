@@ -5,7 +5,7 @@ const ENTRIES_PER_PAGE = 100;
 const FORMAT_VERSION = 1;
 
 /** Entries in the order that they were logged, by page number. Each page is one storage row. */
-export type Pages = Record<number, readonly LogEntry[]>;
+export type Pages = Record<number, LogEntry[]>;
 
 const numbered = (pages: Pages) =>
   Object.entries(pages).map(([number, entries]) => ({ number: Number(number), entries }));
@@ -25,7 +25,9 @@ export function pagesAfterSaving(pages: Pages, saved: readonly LogEntry[]): Page
   for (let placed = 0; placed < added.length; last++) {
     const entries = changed[last] ?? pages[last] ?? [];
     const room = ENTRIES_PER_PAGE - entries.length;
-    if (room > 0) changed[last] = [...entries, ...added.slice(placed, (placed += room))];
+    if (room <= 0) continue;
+    changed[last] = [...entries, ...added.slice(placed, placed + room)];
+    placed += room;
   }
   return changed;
 }
@@ -43,8 +45,26 @@ export const toRows = (pages: Pages): Record<string, string> =>
     ])
   );
 
-export function fromRow(row: string): LogEntry[] {
-  const { version, entries } = JSON.parse(row) as { version: number; entries: LogEntry[] };
-  if (version !== FORMAT_VERSION) throw new Error(`Unknown logbook format ${version}`);
-  return entries;
+function entriesIn(row: string | null): LogEntry[] | undefined {
+  try {
+    const { version, entries } = JSON.parse(row ?? '');
+    return version === FORMAT_VERSION && Array.isArray(entries) ? entries : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+/** A row that cannot be read costs its own page only, and is never written over. */
+export function fromRows(rows: (readonly [key: string, row: string | null])[]) {
+  const pages: Pages = {};
+  let isWhole = true;
+  let lastNumber = 0;
+  for (const [key, row] of rows) {
+    const entries = entriesIn(row);
+    if (entries) pages[Number(key)] = entries;
+    else isWhole = false;
+    lastNumber = Math.max(lastNumber, Number(key) + (entries ? 0 : 1));
+  }
+  pages[lastNumber] ??= [];
+  return { pages, isWhole };
 }

@@ -1,0 +1,106 @@
+import {
+  MAX_CORNERS,
+  MAX_STATIONS,
+  type Aircraft,
+  type AircraftFields,
+} from '@preflight/core/loading';
+import Plus from 'lucide-react-native/icons/plus';
+import { useFieldArray, useFormState, type Control, type FieldPath } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import uuid from 'react-native-uuid';
+import { Button } from '@components/common/Button';
+import { FieldGroup, ListError } from '@components/common/FieldGroup';
+import { FormField } from '@components/common/FormField';
+import { Panel } from '@components/common/Panel';
+import { Txt } from '@components/common/Txt';
+
+interface Props {
+  control: Control<AircraftFields, unknown, Omit<Aircraft, 'id'>>;
+}
+
+interface FigureProps extends Props {
+  name: FieldPath<AircraftFields>;
+  label: string;
+  unit: string;
+}
+
+/** An arm ahead of the datum needs a minus sign. */
+const SIGNED_KEYPAD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+export const FigureField = (field: FigureProps) => (
+  <FormField half keyboardType={field.unit === 'in' ? SIGNED_KEYPAD : 'decimal-pad'} {...field} />
+);
+
+export const StationFields = ({ control }: Props) => {
+  const { t } = useTranslation('aircraft', { keyPrefix: 'form' });
+  const list = useFieldArray({ control, name: 'stations' });
+  return (
+    <Panel title={t('stations')}>
+      <Txt variant="small" ink="secondary">
+        {t('stationsHint')}
+      </Txt>
+      {list.fields.map(({ id }, index) => (
+        <FieldGroup key={id} name={t('station', { number: index + 1 })} index={index} list={list}>
+          <FormField half control={control} name={`stations.${index}.name`} label={t('name')} />
+          <FigureField
+            control={control}
+            name={`stations.${index}.armIn`}
+            label={t('arm')}
+            unit="in"
+          />
+          <FigureField
+            control={control}
+            name={`stations.${index}.maxLb`}
+            label={t('maxLb')}
+            unit="lb"
+          />
+        </FieldGroup>
+      ))}
+      <Button
+        kind="outlined"
+        icon={Plus}
+        label={t('addStation')}
+        disabled={list.fields.length >= MAX_STATIONS}
+        onPress={() => list.append({ id: uuid.v4(), name: '', armIn: '', maxLb: '' })}
+      />
+    </Panel>
+  );
+};
+
+export const EnvelopeFields = ({ control }: Props) => {
+  const { t } = useTranslation('aircraft', { keyPrefix: 'form' });
+  const list = useFieldArray({ control, name: 'envelope' });
+  const { errors } = useFormState({ control, name: 'envelope' });
+  return (
+    <Panel title={t('envelope')}>
+      <Txt variant="small" ink="secondary">
+        {t('envelopeHint')}
+      </Txt>
+      {list.fields.map(({ id }, index) => (
+        <FieldGroup key={id} name={t('corner', { number: index + 1 })} index={index} list={list}>
+          <FigureField
+            control={control}
+            name={`envelope.${index}.armIn`}
+            label={t('arm')}
+            unit="in"
+          />
+          <FigureField
+            control={control}
+            name={`envelope.${index}.weightLb`}
+            label={t('weight')}
+            unit="lb"
+          />
+        </FieldGroup>
+      ))}
+      <ListError error={errors.envelope} />
+      <Button
+        kind="outlined"
+        icon={Plus}
+        label={t('addCorner')}
+        disabled={list.fields.length >= MAX_CORNERS}
+        onPress={() => list.append({ armIn: '', weightLb: '' })}
+      />
+    </Panel>
+  );
+};

@@ -1,0 +1,51 @@
+import type { Balance } from '@preflight/core/loading';
+import { formatNumber } from '@preflight/core/units';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '@components/common/Badge';
+import { Row } from '@components/common/Layout';
+import { Strip } from '@components/common/Strip';
+import { Txt } from '@components/common/Txt';
+
+export function useBalanceWords() {
+  const { t } = useTranslation('aircraft');
+  return {
+    verdictOf: ({ withinLimits }: Balance) => t(withinLimits ? 'within' : 'out'),
+    pointOf: ({ weightLb, cgIn }: Balance) =>
+      t('point', { weight: formatNumber(weightLb, 2), cg: formatNumber(cgIn, 2) }),
+  };
+}
+
+export const toneOf = ({ withinLimits }: Balance) => (withinLimits ? 'green' : 'red');
+
+export const LimitsBadge = ({ balance }: { balance: Balance }) => (
+  <Badge label={useBalanceWords().verdictOf(balance)} tone={toneOf(balance)} />
+);
+
+export const Breaches = ({ balance, title }: { balance?: Balance; title?: string }) =>
+  balance?.withinLimits === false && (
+    <Strip tone="red" title={title} text={balance.breaches.join('\n')} />
+  );
+
+/** For a page's footer, where it stays in sight above the keyboard. */
+export const BalanceVerdict = ({ balance }: { balance: Balance | undefined }) => {
+  const { t } = useTranslation('aircraft');
+  const { verdictOf, pointOf } = useBalanceWords();
+  return (
+    <Row wrap spread gap="xs" role="status" aria-live="polite" testID="balance-verdict">
+      {balance ? (
+        <>
+          <Txt variant="title" ink={toneOf(balance)}>
+            {verdictOf(balance)}
+          </Txt>
+          <Txt variant="small" weight="medium">
+            {pointOf(balance)}
+          </Txt>
+        </>
+      ) : (
+        <Txt variant="small" weight="medium" ink="secondary">
+          {t('noResult')}
+        </Txt>
+      )}
+    </Row>
+  );
+};

@@ -1,0 +1,121 @@
+import type { Aircraft, Balance } from '@preflight/core/loading';
+import { formatNumber } from '@preflight/core/units';
+import { Canvas, Circle, DashPathEffect, Line, Path } from '@shopify/react-native-skia';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { themedStyles, useTheme } from '@assets/theme';
+import { space, textVariants } from '@assets/tokens';
+import { Column, Row } from '@components/common/Layout';
+import { Txt } from '@components/common/Txt';
+import { toneOf, useBalanceWords } from './BalanceVerdict';
+import { chartAxis } from './chartAxis';
+
+const HEIGHT = 230;
+const LABEL_WIDTH = 44;
+const LABEL_HEIGHT = textVariants.caption.size * textVariants.caption.leading;
+
+interface Props {
+  aircraft: Aircraft;
+  /** Drawn as a dot. */
+  balance?: Balance;
+  /** Drawn as a ring. */
+  whatIf?: Balance;
+}
+
+export const EnvelopeChart = ({ aircraft: { envelope, maxGrossLb }, balance, whatIf }: Props) => {
+  const { t } = useTranslation('aircraft');
+  const { colors, tones, scale } = useTheme();
+  const { verdictOf, pointOf } = useBalanceWords();
+  const styles = useStyles();
+  const [width, setWidth] = useState(0);
+
+  const plotted = [balance, whatIf].filter((point) => point !== undefined);
+  const arms = chartAxis(
+    [...envelope.map(([arm]) => arm), ...plotted.map(({ cgIn }) => cgIn)],
+    Math.max(4, Math.floor(8 / scale))
+  );
+  const weights = chartAxis(
+    [maxGrossLb, ...envelope.map(([, lb]) => lb), ...plotted.map(({ weightLb }) => weightLb)],
+    7
+  );
+  const x = (arm: number) => arms.shareOf(arm) * width;
+  const y = (weight: number) => (1 - weights.shareOf(weight)) * HEIGHT;
+  const across = (weight: number) => ({
+    p1: { x: 0, y: y(weight) },
+    p2: { x: width, y: y(weight) },
+  });
+  const upright = (arm: number) => ({ p1: { x: x(arm), y: 0 }, p2: { x: x(arm), y: HEIGHT } });
+  const mark = (point: Balance) => ({
+    cx: x(point.cgIn),
+    cy: y(point.weightLb),
+    color: tones[toneOf(point)].text,
+  });
+  const outline = `M${envelope.map(([arm, weight]) => `${x(arm)} ${y(weight)}`).join('L')}Z`;
+  const spoken = plotted.map((point) => `${pointOf(point)}: ${verdictOf(point)}.`);
+
+  return (
+    <Column gap="xs" accessible role="img" aria-label={[t('chart.name'), ...spoken].join(' ')}>
+      <Row top gap="xs">
+        <View style={styles.weights}>
+          {weights.ticks.map((tick) => (
+            <Txt
+              key={tick}
+              variant="caption"
+              ink="secondary"
+              numberOfLines={1}
+              style={[styles.weight, { top: y(tick) }]}>
+              {formatNumber(tick, 1)}
+            </Txt>
+          ))}
+        </View>
+        <View
+          style={styles.plot}
+          onLayout={({ nativeEvent }) => setWidth((known) => nativeEvent.layout.width || known)}>
+          <View testID="envelope-plot" style={styles.canvas}>
+            {width > 0 && (
+              <Canvas style={{ width, height: HEIGHT }}>
+                <Path path={outline} color={colors.selected} />
+                {[...weights.ticks.map(across), ...arms.ticks.map(upright)].map((ends, index) => (
+                  <Line key={index} {...ends} color={colors.chartGrid} strokeWidth={1} />
+                ))}
+                <Line {...across(maxGrossLb)} color={colors.secondary} strokeWidth={1}>
+                  <DashPathEffect intervals={[5, 4]} />
+                </Line>
+                <Path path={outline} color={colors.chartLine} style="stroke" strokeWidth={2} />
+                {balance && <Circle {...mark(balance)} r={6} />}
+                {whatIf && <Circle {...mark(whatIf)} r={9} style="stroke" strokeWidth={3} />}
+              </Canvas>
+            )}
+          </View>
+          {arms.ticks.map((tick) => (
+            <Txt
+              key={tick}
+              variant="caption"
+              ink="secondary"
+              centred
+              style={[styles.arm, { left: x(tick) }]}>
+              {formatNumber(tick, 2)}
+            </Txt>
+          ))}
+        </View>
+      </Row>
+      <Txt variant="caption" ink="secondary" centred>
+        {t('chart.axes')}
+      </Txt>
+    </Column>
+  );
+};
+
+const useStyles = themedStyles(({ scale }) => ({
+  weights: { width: LABEL_WIDTH * scale * 0.9 },
+  weight: { position: 'absolute', right: 0, marginTop: (-LABEL_HEIGHT * scale) / 2 },
+  plot: { flex: 1, paddingBottom: LABEL_HEIGHT * scale + space.xs },
+  canvas: { height: HEIGHT },
+  arm: {
+    position: 'absolute',
+    bottom: 0,
+    width: LABEL_WIDTH * scale,
+    marginLeft: (-LABEL_WIDTH * scale) / 2,
+  },
+}));

@@ -1,0 +1,71 @@
+import { weighAndBalance, type Aircraft, type Load } from '@preflight/core/loading';
+import Copy from 'lucide-react-native/icons/copy';
+import Lock from 'lucide-react-native/icons/lock';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import uuid from 'react-native-uuid';
+import { space } from '@assets/tokens';
+import { Button } from '@components/common/Button';
+import { Column } from '@components/common/Layout';
+import { ListRow } from '@components/common/ListRow';
+import { Panel } from '@components/common/Panel';
+import { Txt } from '@components/common/Txt';
+import { useScreens } from '@navigators/routing';
+import { scenarioSaved, selectWhatIfs } from '@store/aircraft';
+import { useIsPro } from '@store/billing/useIsPro';
+import { useAppDispatch, useAppSelector } from '@store/hooks';
+import { LimitsBadge, useBalanceWords } from './BalanceVerdict';
+
+export const WhatIfList = ({ aircraft, load }: { aircraft: Aircraft; load: Load | undefined }) => {
+  const { t } = useTranslation('aircraft', { keyPrefix: 'whatIf' });
+  const { pointOf } = useBalanceWords();
+  const { navigate } = useScreens();
+  const dispatch = useAppDispatch();
+  const isPro = useIsPro();
+  const whatIfs = useAppSelector((state) => selectWhatIfs(state, aircraft.id));
+
+  const unusedName = (number = 1): string => {
+    const name = t('defaultName', { number });
+    return whatIfs.some((whatIf) => whatIf.name === name) ? unusedName(number + 1) : name;
+  };
+  const duplicate = () => {
+    if (!isPro) return navigate('Subscribe');
+    if (!load) return;
+    const id = uuid.v4();
+    dispatch(scenarioSaved({ ...load, id, aircraftId: aircraft.id, name: unusedName() }));
+    navigate('WhatIf', { id });
+  };
+
+  return (
+    <Panel flush title={t('title')}>
+      {whatIfs.map((whatIf) => {
+        const balance = weighAndBalance(aircraft, whatIf);
+        return (
+          <ListRow
+            key={whatIf.id}
+            title={whatIf.name}
+            detail={pointOf(balance)}
+            aside={<LimitsBadge balance={balance} />}
+            onPress={() => navigate('WhatIf', { id: whatIf.id })}
+          />
+        );
+      })}
+      <Column style={styles.create}>
+        {whatIfs.length === 0 && (
+          <Txt variant="small" ink="secondary">
+            {t('hint')}
+          </Txt>
+        )}
+        <Button
+          kind="outlined"
+          icon={isPro ? Copy : Lock}
+          label={t('create')}
+          disabled={!load}
+          onPress={duplicate}
+        />
+      </Column>
+    </Panel>
+  );
+};
+
+const styles = StyleSheet.create({ create: { padding: space.l } });

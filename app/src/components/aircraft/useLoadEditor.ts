@@ -1,0 +1,42 @@
+import {
+  loadFields,
+  loadForm,
+  weighAndBalance,
+  type Aircraft,
+  type LoadFields,
+  type LoadingScenario,
+} from '@preflight/core/loading';
+import { useMemo, useState } from 'react';
+import { scenarioSaved } from '@store/aircraft';
+import { useAppDispatch } from '@store/hooks';
+
+export type LoadEditor = ReturnType<typeof useLoadEditor>;
+
+/** Weighs a loading as it is typed, and saves it whenever every field is valid. */
+export function useLoadEditor(aircraft: Aircraft, scenario: LoadingScenario) {
+  const dispatch = useAppDispatch();
+  const schema = useMemo(() => loadForm(aircraft), [aircraft]);
+  const [typed, setTyped] = useState<Partial<LoadFields>>({});
+
+  // The saved loading fills whatever has not been typed, such as a station added meanwhile.
+  const saved = loadFields(aircraft, scenario);
+  const fields = { ...saved, ...typed, weights: { ...saved.weights, ...typed.weights } };
+  const { data: load, error } = schema.safeParse(fields);
+
+  const change = (changed: Partial<LoadFields>) => {
+    const next = { ...fields, ...changed };
+    setTyped(next);
+    const { data } = schema.safeParse(next);
+    if (data) dispatch(scenarioSaved({ ...scenario, ...data }));
+  };
+
+  return {
+    fields,
+    load,
+    balance: load && weighAndBalance(aircraft, load),
+    /** By station id, or `fuelGal`. */
+    errorOf: (key: string) => error?.issues.find(({ path }) => path.includes(key))?.message,
+    setWeight: (id: string, text: string) => change({ weights: { ...fields.weights, [id]: text } }),
+    setFuel: (fuelGal: string) => change({ fuelGal }),
+  };
+}
