@@ -28,7 +28,7 @@ export const recoverySchema = z.object({
 export const passwordCheckSchema = z.object({ password: currentPassword });
 
 /** `POST /auth/anonymous` */
-export const installReplySchema = z.object({ token: z.string() });
+export const installReplySchema = z.object({ token: z.string(), demo: z.boolean().default(false) });
 
 export const accountSchema = z.object({ id: z.string(), email: z.string() });
 

@@ -1,5 +1,104 @@
+import { once } from 'node:events';
+import { formatNumber } from '@preflight/core/units';
 import type { Command } from 'commander';
+import Papa from 'papaparse';
+import { addCodes, campaignName, createCampaign } from '../../billing/offers/campaigns';
+import { exportCodes, listCampaigns, reportUse } from '../../billing/offers/reports';
+import { withdrawCampaign, withdrawCode } from '../../billing/offers/withdrawal';
+import { openDatabase, type Database } from '../../db';
+import {
+  addCodeOptions,
+  addTermOptions,
+  benefitOf,
+  newCodesOf,
+  type CodeOptions,
+  type TermOptions,
+} from '../codes/options';
+import { campaignTable, table } from '../codes/table';
+
+async function withDatabase<Result>(work: (db: Database) => Promise<Result>): Promise<Result> {
+  const db = await openDatabase(process.env);
+  return work(db).finally(() => db.destroy());
+}
+
+const printAdded = (count: number, name: string) =>
+  console.log(
+    `Added ${formatNumber(count, 0)} ${count === 1 ? 'code' : 'codes'} to "${campaignName(name)}".`
+  );
+
+async function create(name: string, options: CodeOptions & TermOptions): Promise<void> {
+  const { starts: startsAt, ends: endsAt, newOnly: newSubscribersOnly, store } = options;
+  if (endsAt !== undefined && endsAt <= Date.now()) throw new Error('--ends is in the past.');
+  const terms = { benefit: benefitOf(options), startsAt, endsAt, newSubscribersOnly, store };
+  const codes = await newCodesOf(options);
+  printAdded(await withDatabase((db) => createCampaign(db, { name, ...terms, codes })), name);
+}
+
+async function printCsv(db: Database, name: string, unusedOnly?: boolean): Promise<void> {
+  let heading = 'code,link,uses,cap,withdrawn\n';
+  for await (const codes of exportCodes(db, name, unusedOnly)) {
+    const rows =
+      codes.length > 0 ? `${Papa.unparse(codes, { header: false, newline: '\n' })}\n` : '';
+    if (!process.stdout.write(heading + rows)) await once(process.stdout, 'drain');
+    heading = '';
+  }
+}
 
 export function register(program: Command): void {
-  program.command('codes');
+  const codes = program.command('codes').description('run offer-code campaigns');
+
+  addCodeOptions(addTermOptions(codes.command('create <campaign>')))
+    .description('create a campaign and its codes')
+    .action(create);
+
+  addCodeOptions(codes.command('add <campaign>'))
+    .description('add codes to a campaign')
+    .action(async (name: string, options: CodeOptions) => {
+      const more = await newCodesOf(options);
+      printAdded(await withDatabase((db) => addCodes(db, name, more)), name);
+    });
+
+  codes
+    .command('list')
+    .description('list the campaigns')
+    .option('--json', 'print JSON')
+    .action(async ({ json }: { json?: boolean }) => {
+      const campaigns = await withDatabase((db) => listCampaigns(db, Date.now()));
+      if (json) console.log(JSON.stringify(campaigns));
+      else console.log(campaigns.length > 0 ? campaignTable(campaigns) : 'No campaigns yet.');
+    });
+
+  codes
+    .command('export <campaign>')
+    .description("print a campaign's codes and links as CSV")
+    .option('--unused', 'only codes that are neither used nor withdrawn')
+    .action((name: string, { unused }: { unused?: boolean }) =>
+      withDatabase((db) => printCsv(db, name, unused))
+    );
+
+  codes
+    .command('withdraw <campaign>')
+    .description('stop a campaign, or one of its codes; time already granted stays')
+    .option('--code <code>', 'only this code')
+    .action(async (name: string, { code }: { code?: string }) => {
+      await withDatabase((db) =>
+        code === undefined ? withdrawCampaign(db, name) : withdrawCode(db, name, code)
+      );
+      console.log(
+        `Withdrew ${code === undefined ? 'all' : 'one code'} of "${campaignName(name)}".`
+      );
+    });
+
+  codes
+    .command('report <campaign>')
+    .description("show a campaign's use, day by day")
+    .option('--json', 'print JSON')
+    .action(async (name: string, { json }: { json?: boolean }) => {
+      const report = await withDatabase((db) => reportUse(db, name, Date.now()));
+      const days = table([
+        ['Day (UTC)', 'Uses'],
+        ...report.days.map(({ day, uses }) => [day, uses]),
+      ]);
+      console.log(json ? JSON.stringify(report) : `${campaignTable([report])}\n\n${days}`);
+    });
 }

@@ -1,0 +1,109 @@
+import { readFile } from 'node:fs/promises';
+import type { Benefit, Store } from '@preflight/core/api';
+import { meaningsOf, readDate } from '@preflight/core/logbook';
+import { readCode } from '@preflight/core/offers';
+import { DAY, fromIso, type Instant } from '@preflight/core/time';
+import { typedNumber } from '@preflight/core/typed';
+import { InvalidArgumentError, Option, type Command } from 'commander';
+import Papa from 'papaparse';
+import { z } from 'zod';
+import { MOST_CODES_AT_ONCE, type NewCodes } from '../../billing/offers/campaigns';
+
+export interface CodeOptions {
+  code?: string;
+  cap?: number;
+  batch?: number;
+  file?: string;
+}
+
+export interface TermOptions {
+  trial?: number;
+  months?: number;
+  year?: boolean;
+  starts?: Instant;
+  ends?: Instant;
+  newOnly?: boolean;
+  store?: Store;
+}
+
+const countUpTo = (max: number) => (typed: string) => {
+  const count = typedNumber({ min: 1, max, whole: true }).safeParse(typed);
+  if (!count.success) throw new InvalidArgumentError(count.error.issues[0]?.message ?? '');
+  return count.data;
+};
+
+/** An ISO time with its offset, or a date, which stands for `intoDay` after its midnight UTC. */
+const instantAt = (intoDay: number) => (typed: string) => {
+  const text = typed.trim().toUpperCase();
+  const withSeconds = text.replace(/[T ](\d\d:\d\d)(?=[Z+-])/, 'T$1:00');
+  if (z.iso.datetime({ offset: true }).safeParse(withSeconds).success) return fromIso(withSeconds);
+  const [date, other] = text.includes(':') ? [] : meaningsOf(readDate(typed));
+  if (other) throw new InvalidArgumentError(`It could be ${date} or ${other}. Write one of those.`);
+  if (!date) throw new InvalidArgumentError('Write 2027-07-26, or 2027-07-26T18:00-05:00.');
+  return fromIso(date) + intoDay;
+};
+
+export const addCodeOptions = (command: Command) =>
+  command
+    .addOption(new Option('--code <code>', 'one shared code').conflicts(['batch', 'file']))
+    .addOption(
+      new Option('--cap <uses>', 'the most uses of the shared code (default: no cap)')
+        .argParser(countUpTo(1_000_000_000))
+        .conflicts(['batch', 'file'])
+    )
+    .addOption(
+      new Option('--batch <count>', 'generate this many single-use codes')
+        .argParser(countUpTo(MOST_CODES_AT_ONCE))
+        .conflicts('file')
+    )
+    .option('--file <path>', "a store's CSV file of one-time codes");
+
+export const addTermOptions = (command: Command) =>
+  command
+    .addOption(
+      new Option('--trial <days>', 'grant a trial')
+        .argParser(countUpTo(365))
+        .conflicts(['months', 'year'])
+    )
+    .addOption(
+      new Option('--months <count>', 'grant months').argParser(countUpTo(120)).conflicts('year')
+    )
+    .option('--year', 'grant a year')
+    .option('--starts <date>', 'the first day (UTC), or an ISO time', instantAt(0))
+    .option('--ends <date>', 'the last day (UTC), or an ISO time', instantAt(DAY))
+    .option('--new-only', 'only for people who have never had Pro')
+    .addOption(
+      new Option('--store <store>', 'register codes that this store issued').choices([
+        'app_store',
+        'play',
+      ])
+    );
+
+export function benefitOf({ trial, months, year }: TermOptions): Benefit {
+  if (trial) return { unit: 'days', count: trial };
+  if (months) return { unit: 'months', count: months };
+  if (year) return { unit: 'years', count: 1 };
+  throw new Error('Say what the codes grant: --trial DAYS, --months COUNT or --year.');
+}
+
+const isHeading = (cell: string) => /\bcodes?\b(?!=)/i.test(cell);
+
+/** The first column, or the one headed "code". Anything above that heading is a title. */
+async function codesInFile(path: string): Promise<string[]> {
+  const { data } = Papa.parse<string[]>(await readFile(path, 'utf8'), { skipEmptyLines: 'greedy' });
+  const headingRow = data.slice(0, 5).findLastIndex((row) => row.some(isHeading));
+  const column = data[headingRow]?.findIndex(isHeading) ?? 0;
+  const codes = data.slice(headingRow + 1).map((row) => row[column] ?? '');
+  if (codes.length === 0) throw new Error(`${path} has no codes in it.`);
+  if (codes.length > MOST_CODES_AT_ONCE) throw new Error(`${path} has over a million codes.`);
+  const bad = codes.findIndex((code) => 'problem' in readCode(code));
+  if (bad >= 0) throw new Error(`${path}: "${codes[bad]}", entry ${bad + 1}, is not a code.`);
+  return codes;
+}
+
+export async function newCodesOf({ code, cap, batch, file }: CodeOptions): Promise<NewCodes> {
+  if (code !== undefined) return { shared: code, cap };
+  if (batch) return { batch };
+  if (file) return { listed: await codesInFile(file) };
+  throw new Error('Say which codes: --code CODE, --batch COUNT or --file PATH.');
+}

@@ -1,0 +1,85 @@
+import { MINUTE } from '@preflight/core/time';
+import { afterAll, beforeAll, expect, it } from 'vitest';
+import { requireAccount } from '../../src/accounts';
+import { startStack } from '../support';
+import { installToken, PASSWORD, proToken, signIn, signUp } from '../support/callers';
+
+let stack;
+let now = Date.UTC(2027, 2, 1);
+
+beforeAll(async () => {
+  stack = await startStack({ clock: () => now });
+});
+afterAll(() => stack.close());
+
+const auth = (verb, body, token) => stack.call('POST', `/auth/${verb}`, { body, token });
+const entitlement = (token) => stack.call('GET', '/billing/entitlement', { token });
+const guard = (token) =>
+  requireAccount(stack.context, { headers: { authorization: `Bearer ${token}` } });
+
+it("carries an install's Pro to the account and its other phones, until sign-out", async () => {
+  const phone = await proToken(stack);
+  const { account, token } = await signUp(stack, phone);
+  const tablet = await signIn(stack, ` ${account.email.toUpperCase()} `);
+  expect(tablet).toMatchObject({ account, entitlement: { active: true } });
+  await expect(guard(token)).resolves.toMatchObject({ accountId: account.id });
+  await expect(guard(phone)).rejects.toMatchObject({ code: 'sign_in_required' });
+
+  await auth('sign-out', undefined, token);
+  expect((await entitlement(token)).status).toBe(401);
+  expect((await entitlement(phone)).body.active).toBe(false);
+  expect((await entitlement(tablet.token)).body.active).toBe(true);
+});
+
+it('stores no token, password or recovery code as given', async () => {
+  const { token, recoveryCode } = await signUp(stack);
+  const rows = (table) => stack.context.db.selectFrom(table).selectAll().execute();
+  const stored = JSON.stringify([await rows('accounts'), await rows('sessions')]);
+  expect(stored).toContain('scrypt$');
+  for (const secret of [token, PASSWORD, recoveryCode]) expect(stored).not.toContain(secret);
+});
+
+it('refuses a taken address, a bad address and a short password', async () => {
+  const { email } = (await signUp(stack)).account;
+  expect((await auth('sign-up', { email, password: PASSWORD })).body.code).toBe('email_taken');
+  const { message } = (await auth('sign-up', { email: 'pilot', password: 'short' })).body;
+  expect(message).toMatch(/Enter an email address.*at least 10 characters/);
+});
+
+it('answers a wrong password and an unknown address alike, ten times at most', async () => {
+  const { email } = (await signUp(stack)).account;
+  const stranger = await auth('sign-in', { email: 'nobody@example.com', password: 'wrong' });
+  const tries = await Promise.all(
+    Array.from({ length: 12 }, () => auth('sign-in', { email, password: 'wrong' }))
+  );
+  expect(tries.filter(({ body }) => body.message === stranger.body.message)).toHaveLength(10);
+  expect((await signIn(stack, email)).code).toBe('too_many_tries');
+  now += 15 * MINUTE;
+  expect((await signIn(stack, email)).account.email).toBe(email);
+});
+
+it('lets the newest recovery code set a password once, and signs other phones out', async () => {
+  const { account, token, recoveryCode: first } = await signUp(stack);
+  const { recoveryCode } = (await auth('recovery-code', { password: PASSWORD }, token)).body;
+  const next = { email: account.email, password: 'a new long password' };
+  const recover = (code) => auth('recover', { ...next, recoveryCode: code });
+
+  expect((await recover(first)).status).toBe(401);
+  const { body } = await recover(recoveryCode.toLowerCase().replaceAll('-', ' '));
+  expect(body).toMatchObject({ account, recoveryCode: expect.not.stringMatching(recoveryCode) });
+  expect((await recover(recoveryCode)).status).toBe(401);
+  expect((await entitlement(token)).status).toBe(401);
+  expect((await signIn(stack, account.email)).code).toBe('wrong_credentials');
+  expect((await auth('sign-in', next)).status).toBe(200);
+});
+
+it('deletes an account with its password, and leaves its Pro on that phone', async () => {
+  const { account } = await signUp(stack, await proToken(stack));
+  const phone = await installToken(stack);
+  const { token } = await signIn(stack, account.email, phone);
+  expect((await auth('delete-account', { password: 'wrong' }, token)).status).toBe(401);
+  expect((await auth('delete-account', { password: PASSWORD }, token)).status).toBe(200);
+  expect((await entitlement(token)).status).toBe(401);
+  expect((await signIn(stack, account.email)).code).toBe('wrong_credentials');
+  expect((await entitlement(phone)).body.active).toBe(true);
+});

@@ -1,0 +1,120 @@
+import { execFile } from 'node:child_process';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { Command } from 'commander';
+import { afterAll, beforeAll, expect, it, vi } from 'vitest';
+import { register } from '../../src/cli/verbs/codes';
+import { startStack } from '../support';
+import { installToken } from '../support/callers';
+
+let folder, stack;
+
+beforeAll(async () => {
+  folder = await mkdtemp(join(tmpdir(), 'preflight-'));
+  vi.stubEnv('DATA_DIR', folder).stubEnv('DATABASE_URL', '');
+  stack = await startStack({ database: 'exclusive', env: { DATA_DIR: folder } });
+});
+afterAll(async () => {
+  await stack.close();
+  await rm(folder, { recursive: true });
+});
+
+async function codes(line, ...more) {
+  const log = vi.spyOn(console, 'log').mockImplementation(() => {});
+  const program = new Command().exitOverride().configureOutput({ writeErr() {} });
+  register(program);
+  try {
+    await program.parseAsync(['codes', ...line.split(' '), ...more], { from: 'user' });
+    return log.mock.calls.join('\n');
+  } finally {
+    log.mockRestore();
+  }
+}
+
+async function exported(...args) {
+  const main = join(import.meta.dirname, '../../src/cli/main.ts');
+  const command = ['--import', 'tsx', main, 'codes', 'export', ...args];
+  const { stdout } = await promisify(execFile)(process.execPath, command);
+  return stdout.trimEnd().split('\n');
+}
+
+async function redeem(code, store) {
+  const token = await installToken(stack);
+  const { body } = await stack.call('POST', '/offers/redeem', { token, body: { code, store } });
+  return body.reason ?? body.outcome;
+}
+
+it('creates, exports, withdraws and reports a batch while the server runs', async () => {
+  expect(await codes('create School --months 3 --batch 5,002')).toMatch('5,002 codes');
+  const [heading, ...rows] = await exported('school');
+  const batch = rows.map((row) => row.split(',')[0]);
+  expect(heading).toBe('code,link,uses,cap,withdrawn');
+  expect(new Set(batch).size).toBe(5002);
+  expect(batch.join('')).toMatch(/^([^O0I1LS5Z2B8-]{4}-\w{4}-\w{4})+$/);
+
+  expect(await redeem(batch[0])).toBe('granted');
+  await codes('withdraw school --code', batch[1].toLowerCase());
+  expect([await redeem(batch[1]), await redeem(batch[2])]).toEqual(['withdrawn', 'granted']);
+  expect(await exported('school', '--unused')).toHaveLength(1 + 4999);
+  expect(JSON.parse(await codes('report school --json'))).toMatchObject({
+    grants: '3 months',
+    uses: 2,
+    left: 4999,
+    days: [{ uses: 2 }],
+  });
+
+  await codes('withdraw SCHOOL');
+  expect(await redeem(batch[3])).toBe('withdrawn');
+  expect(await codes('list')).toMatch(/school +withdrawn +3 months/);
+});
+
+it('takes dates as people write them, and the last day is included', async () => {
+  await codes(
+    'create show --year --code Fly-In --cap 2 --starts 2098-07-26T18:00-05:00 --ends',
+    '1 Aug 2098'
+  );
+  await codes('add show --code FLY-OUT');
+  expect(JSON.parse(await codes('report show --json'))).toMatchObject({
+    status: 'not started',
+    startsAt: '2098-07-26T23:00:00.000Z',
+    endsAt: '2098-08-02T00:00:00.000Z',
+    codes: 2,
+    left: null,
+  });
+});
+
+it.each([
+  [
+    'apple',
+    'AAAA1111,https://apps.apple.com/redeem?ctx=offercodes&id=1&code=AAAA1111\n',
+    'AAAA1111',
+  ],
+  [
+    'titled',
+    '\ufeffSpring codes;\r\nNo.;Promotion code\r\n\r\n1; bbbb2222 \r\n2;CCCC3333\r\n',
+    'BBBB2222',
+  ],
+])("registers a store's file: %s", async (name, text, code) => {
+  const path = join(folder, `${name}.csv`);
+  await writeFile(path, text);
+  await codes(`create ${name} --trial 30 --store play --file`, path);
+  expect(await redeem(code, 'play')).toBe('store');
+});
+
+it.each([
+  ['create x --code ABCD', /Say what the codes grant/],
+  ['create x --year', /Say which codes/],
+  ['create x --year --code AB', /at least 4/],
+  ['create x --year --code test-once', /exists already/],
+  ['create x --year --batch 2000000', /1,000,000 or less/],
+  ['create x --year --batch 2 --store play', /makes its own codes/],
+  ['create x --year --batch 2 --ends 03/04/2098', /could be 2098-0.-0. or 2098/],
+  ['create x --year --batch 2 --ends 2020-01-01', /in the past/],
+  ['create x --year --batch 2 --starts 2099-01-01 --ends 2098-01-01', /before it starts/],
+  ['withdraw x', /no campaign named "x"/],
+])('refuses "%s", and leaves nothing behind', async (line, message) => {
+  await expect(codes(line)).rejects.toThrow(message);
+  expect(await codes('list')).not.toMatch(/^x /m);
+});
