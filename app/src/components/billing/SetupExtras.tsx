@@ -1,1 +1,43 @@
-export const SetupExtras = () => null;
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
+import { Button } from '@components/common/Button';
+import { Divider } from '@components/common/Layout';
+import { useToast } from '@components/common/Toast';
+import { useScreens } from '@navigators/routing';
+import { selectAccount } from '@store/account';
+import { useAppSelector } from '@store/hooks';
+import type { RootState } from '@store/index';
+import { RedeemCode } from './RedeemCode';
+
+export const SetupExtras = () => {
+  const { t } = useTranslation(['billing', 'account']);
+  const { navigate } = useScreens();
+  const toast = useToast();
+  const store = useStore<RootState>();
+  const account = useAppSelector(selectAccount);
+
+  // A code that is still in the field when setup ends must not pass for redeemed.
+  useEffect(
+    () => () => {
+      const { settings, billing } = store.getState();
+      if (!settings.setupDone || !billing.draft.trim()) return;
+      toast(t(billing.pending.length > 0 ? 'code.pendingText' : 'code.leftInSetup'));
+    },
+    [store, t, toast]
+  );
+
+  return (
+    <>
+      <RedeemCode />
+      <Divider />
+      <Button
+        kind="link"
+        icon={UserRound}
+        label={account ? t('account:signedInAs', account) : t('account:open')}
+        onPress={() => navigate('Account')}
+      />
+    </>
+  );
+};

@@ -1,1 +1,4 @@
-export const useIsPro = (): boolean => false;
+import { useAppSelector } from '@store/hooks';
+import { selectIsPro } from '.';
+
+export const useIsPro = (): boolean => useAppSelector(selectIsPro);

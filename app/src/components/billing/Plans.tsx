@@ -1,0 +1,95 @@
+import type { PlanId } from '@preflight/core/api';
+import { STORE_NAMES } from '@preflight/core/offers';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@components/common/Button';
+import { Column } from '@components/common/Layout';
+import { LoadingBlock } from '@components/common/LoadingBlock';
+import { Strip } from '@components/common/Strip';
+import { useToast } from '@components/common/Toast';
+import { Txt } from '@components/common/Txt';
+import type { Plan } from '@network/billing/service';
+import { billingService } from '@platform/billing';
+import { entitlementReceived, selectEntitlement } from '@store/billing';
+import { selectOnline } from '@store/connection';
+import { useAppDispatch, useAppSelector } from '@store/hooks';
+import { PlanChoice } from './PlanChoice';
+import { useBillingTask } from './useBillingTask';
+import { whatFollows } from './wording';
+
+function usePlans() {
+  const online = useAppSelector(selectOnline);
+  const hadPro = useAppSelector((state) => selectEntitlement(state)?.newSubscriber === false);
+  const [loaded, setLoaded] = useState<{ plans?: Plan[]; failure?: string }>({});
+  const [tries, setTries] = useState(0);
+
+  useEffect(() => {
+    let current = true;
+    billingService()
+      .getPlans()
+      .then(
+        (plans) => current && setLoaded({ plans }),
+        ({ message }: Error) => current && setLoaded({ failure: message })
+      );
+    return () => void (current = false);
+  }, [online, hadPro, tries]);
+
+  const reload = () => {
+    setLoaded({});
+    setTries(tries + 1);
+  };
+  return { ...loaded, reload };
+}
+
+export const Plans = ({ filled }: { filled: boolean }) => {
+  const { t } = useTranslation(['billing', 'common']);
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const { plans, failure, reload } = usePlans();
+  const { busy, notice, run } = useBillingTask();
+  const [chosenId, setChosenId] = useState<PlanId>();
+  const chosen = plans?.find(({ id }) => id === chosenId) ?? plans?.[0];
+  const store = billingService().storefront?.store;
+
+  if (failure) {
+    return (
+      <Strip tone="grey" title={t('plans.unavailable')} text={failure}>
+        <Button kind="outlined" label={t('common:retry')} onPress={reload} />
+      </Strip>
+    );
+  }
+  if (!chosen) return <LoadingBlock height={320} />;
+
+  const buy = async () => {
+    const result = await billingService().purchase(chosen.id);
+    if (result.outcome === 'waiting') return t('plans.waiting');
+    if (result.outcome === 'cancelled') return;
+    dispatch(entitlementReceived(result.entitlement));
+    toast(whatFollows(result.entitlement));
+  };
+
+  return (
+    <>
+      <Column gap="s" role="radiogroup" aria-label={t('plans.title')}>
+        {plans?.map((plan) => (
+          <PlanChoice
+            key={plan.id}
+            plan={plan}
+            chosen={plan === chosen}
+            onPress={() => setChosenId(plan.id)}
+          />
+        ))}
+      </Column>
+      <Button
+        kind={filled ? 'filled' : 'outlined'}
+        label={t(chosen.trial ? 'plans.startTrial' : 'plans.subscribe')}
+        busy={busy}
+        onPress={() => run(buy)}
+      />
+      {notice && <Strip {...notice} />}
+      <Txt variant="small" ink="secondary">
+        {store ? t('plans.terms', { store: STORE_NAMES[store] }) : t('plans.localTerms')}
+      </Txt>
+    </>
+  );
+};

@@ -1,0 +1,13 @@
+import { useState, type ReactNode } from 'react';
+import { useIsPro } from '@store/billing/useIsPro';
+import type { ProFeature } from './proFeatures';
+import { SubscribePage } from './SubscribePage';
+
+/** Wraps a whole Pro screen. Without Pro it shows Subscribe in its place, and gives way after. */
+export const ProGate = ({ feature, children }: { feature: ProFeature; children: ReactNode }) => {
+  const isPro = useIsPro();
+  const [locked, setLocked] = useState(!isPro);
+  if (!isPro && !locked) setLocked(true);
+  if (isPro && !locked) return children;
+  return <SubscribePage feature={feature} onUnlocked={() => setLocked(false)} />;
+};

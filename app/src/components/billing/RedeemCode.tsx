@@ -1,0 +1,109 @@
+import { MAX_TYPED_CODE_LENGTH } from '@preflight/core/api';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Keyboard, Platform } from 'react-native';
+import { Button } from '@components/common/Button';
+import { Field } from '@components/common/Field';
+import { Column } from '@components/common/Layout';
+import type { RedeemResult, StoreRoute } from '@network/billing/service';
+import { billingService } from '@platform/billing';
+import { answersSeen, draftChanged, selectBilling } from '@store/billing';
+import { finishPending, redeemDraft } from '@store/billing/redeem';
+import { useIsPro } from '@store/billing/useIsPro';
+import { useAppDispatch, useAppSelector } from '@store/hooks';
+import { CodeAnswer } from './CodeAnswer';
+import { WaitingCode } from './WaitingCode';
+import { resultWording } from './wording';
+
+/** A quick answer can come between the two halves of a double tap. */
+const DOUBLE_TAP_MS = 600;
+
+// Android and browsers read out the strip itself, which is a live region. iOS has no such thing.
+function announce(result: RedeemResult) {
+  const { title, text } = resultWording(result);
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(`${title}. ${text}`);
+}
+
+/** The offer-code field with its answers, for Setup and Subscribe alike. */
+export const RedeemCode = ({ filled }: { filled?: boolean }) => {
+  const { t } = useTranslation('billing');
+  const dispatch = useAppDispatch();
+  const isPro = useIsPro();
+  const { draft, pending, sending, answers } = useAppSelector(selectBilling);
+  const [problem, setProblem] = useState<string>();
+  const [busy, setBusy] = useState(false);
+  const tappedAt = useRef(0);
+
+  useFocusEffect(useCallback(() => () => void dispatch(answersSeen()), [dispatch]));
+
+  function edit(text: string) {
+    tappedAt.current = 0;
+    setProblem(undefined);
+    dispatch(draftChanged(text));
+  }
+
+  const openStore = (code: string, via: StoreRoute) =>
+    billingService()
+      .storefront?.continueWithCode(code, via)
+      .catch(({ message }: Error) => setProblem(message));
+
+  async function submit() {
+    if (busy || Math.abs(Date.now() - tappedAt.current) < DOUBLE_TAP_MS) return;
+    tappedAt.current = Date.now();
+    setProblem(undefined);
+    setBusy(true);
+    const attempt = await dispatch(redeemDraft());
+    setBusy(false);
+    if (!attempt) return;
+    if ('problem' in attempt) return setProblem(attempt.problem);
+    const { code, result } = attempt;
+    Keyboard.dismiss();
+    announce(result);
+    // Play's purchase sheet waits for a tap, since the pilot must first read where the code goes.
+    if (result.outcome === 'store' && result.via === 'link') openStore(code, result.via);
+  }
+
+  const retry = async () =>
+    (await dispatch(finishPending())).forEach(({ reply }) => announce(reply));
+
+  return (
+    <Column>
+      <Field
+        label={t('code.label')}
+        hint={t('code.hint')}
+        error={problem}
+        value={draft}
+        onChangeText={edit}
+        onSubmitEditing={submit}
+        maxLength={MAX_TYPED_CODE_LENGTH}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        returnKeyType="go"
+      />
+      <Button
+        kind={filled ? 'filled' : 'outlined'}
+        label={t('code.redeem')}
+        busy={busy}
+        onPress={submit}
+      />
+      {answers
+        .filter(({ reply }) => isPro || reply.outcome !== 'granted')
+        .map((answer) => (
+          <CodeAnswer key={answer.code} answer={answer} onStore={openStore} />
+        ))}
+      {pending
+        .filter(({ code, trouble }) => trouble || !sending.includes(code))
+        .map((waiting) => (
+          <WaitingCode
+            key={waiting.code}
+            waiting={waiting}
+            sending={sending.includes(waiting.code)}
+            onRetry={retry}
+          />
+        ))}
+    </Column>
+  );
+};

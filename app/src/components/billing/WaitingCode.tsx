@@ -1,0 +1,41 @@
+import Clock from 'lucide-react-native/icons/clock';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@components/common/Button';
+import { Row } from '@components/common/Layout';
+import { Strip } from '@components/common/Strip';
+import { Txt } from '@components/common/Txt';
+import { codeDiscarded, type PendingCode } from '@store/billing';
+import { useAppDispatch } from '@store/hooks';
+import { resultWording } from './wording';
+
+interface Props {
+  waiting: PendingCode;
+  sending: boolean;
+  onRetry: () => void;
+}
+
+export const WaitingCode = ({
+  waiting: { code, shown, trouble = '' },
+  sending,
+  onRetry,
+}: Props) => {
+  const { t } = useTranslation(['billing', 'common']);
+  const dispatch = useAppDispatch();
+  const wording = resultWording({ outcome: 'unreachable', message: trouble });
+  return (
+    <Strip tone="amber" icon={Clock} testID="code-pending" {...wording}>
+      <Txt variant="raw" ink="amber">
+        {shown}
+      </Txt>
+      <Row wrap>
+        <Button kind="outlined" label={t('common:retry')} busy={sending} onPress={onRetry} />
+        <Button
+          kind="link"
+          label={t('code.discard')}
+          disabled={sending}
+          onPress={() => dispatch(codeDiscarded(code))}
+        />
+      </Row>
+    </Strip>
+  );
+};

@@ -1,0 +1,65 @@
+import { codeInLink, readCode } from '@preflight/core/offers';
+import { i18n } from '@i18n';
+import type { RedeemResult } from '@network/billing/service';
+import { billingService } from '@platform/billing';
+import type { AppThunk } from '@store/index';
+import {
+  answersSeen,
+  codeAnswered,
+  codeSent,
+  codeUnanswered,
+  selectBilling,
+  type Answer,
+  type EnteredCode,
+} from '.';
+
+const MOST_PENDING = 5;
+
+export type Attempt = EnteredCode & { result: RedeemResult };
+
+const send =
+  ({ code, shown }: EnteredCode): AppThunk<Promise<RedeemResult>> =>
+  async (dispatch) => {
+    dispatch(codeSent({ code, shown }));
+    const result = await billingService().redeemCode(code);
+    if (result.outcome === 'unreachable') {
+      dispatch(codeUnanswered({ code, shown, trouble: result.message }));
+    } else {
+      dispatch(codeAnswered({ code, shown, reply: result }));
+    }
+    return result;
+  };
+
+function shownAs(typed: string, code: string): string {
+  const written = (codeInLink(typed) ?? typed).trim().toUpperCase();
+  return /^[A-Z0-9]+(-[A-Z0-9]+)*$/.test(written) ? written : code;
+}
+
+/** Redeems the text in the field. Gives nothing for a second tap on a code that is on its way. */
+export const redeemDraft =
+  (): AppThunk<Promise<Attempt | { problem: string } | undefined>> =>
+  async (dispatch, getState) => {
+    const { draft, pending, sending } = selectBilling(getState());
+    const read = readCode(draft);
+    if ('problem' in read) return read;
+    if (sending.includes(read.code)) return undefined;
+    if (pending.filter(({ code }) => code !== read.code).length >= MOST_PENDING) {
+      return { problem: i18n.t('billing:code.tooManyWaiting') };
+    }
+    dispatch(answersSeen());
+    const entered = { code: read.code, shown: shownAs(draft, read.code) };
+    return { ...entered, result: await dispatch(send(entered)) };
+  };
+
+/** Sends the waiting codes in the order they were entered, and gives the answers that came. */
+export const finishPending = (): AppThunk<Promise<Answer[]>> => async (dispatch, getState) => {
+  const answers: Answer[] = [];
+  for (const { code, shown } of selectBilling(getState()).pending) {
+    const { pending, sending } = selectBilling(getState());
+    if (sending.includes(code) || !pending.some((item) => item.code === code)) continue;
+    const reply = await dispatch(send({ code, shown }));
+    if (reply.outcome === 'unreachable') break;
+    answers.push({ code, shown, reply });
+  }
+  return answers;
+};
