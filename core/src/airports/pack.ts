@@ -27,12 +27,9 @@ export function packDirectory(
   listings: Listing[],
   about: Pick<AirportData, 'version' | 'attribution'>
 ): AirportData {
-  const rowsByTerm = new Map<string, number[]>();
-  const add = (term: string, row: number) => {
-    const rows = rowsByTerm.get(term);
-    if (!rows) rowsByTerm.set(term, [row]);
-    else if (!rows.includes(row)) rows.push(row);
-  };
+  const rowsByTerm = new Map<string, Set<number>>();
+  const add = (term: string, row: number) =>
+    rowsByTerm.set(term, (rowsByTerm.get(term) ?? new Set<number>()).add(row));
 
   // A code's first row is the one that `find` answers with.
   for (const kind of ['id', 'icao', 'faa', 'iata'] as const) {

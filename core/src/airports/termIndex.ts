@@ -2,9 +2,9 @@
  * A sorted text of `term row,row,…` lines, with row numbers in base 36. It is searched where it
  * lies, so a phone builds nothing before its first look-up.
  */
-export function writeIndex(rowsByTerm: Map<string, number[]>): string {
+export function writeIndex(rowsByTerm: Map<string, Set<number>>): string {
   return [...rowsByTerm]
-    .map(([term, rows]) => `${term} ${rows.map((row) => row.toString(36)).join(',')}\n`)
+    .map(([term, rows]) => `${term} ${[...rows].map((row) => row.toString(36)).join(',')}\n`)
     .sort()
     .join('');
 }

@@ -23,6 +23,7 @@ const SHOWN = {
   recreational: 'Recreational pilot rules',
   sportInstructor: 'Sport instructor rules',
   solo: 'Solo',
+  preSoloTest: 'Pre-solo knowledge test',
   firstSolo: 'First solo',
   soloRenewal: 'Solo period running out',
   newModel: 'New make and model',

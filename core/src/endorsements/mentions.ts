@@ -77,7 +77,7 @@ const CONJUNCTION = /^(?: endorsement)?(?: ,)? (?:or|nor|and|\/)(?: (?:an?|the|a
 /** Whether a mention shares the stance of the one before: "no xc, night or Class B". */
 function continuesList(mention: Mention, previous: Mention, next?: Mention): boolean {
   if (previous.topic === 'soloed')
-    return /^ (?:\w+ ){0,1}$/.test(mention.before) && mention.topic === 'crossCountry';
+    return /^ (?:\w+ )?$/.test(mention.before) && ['crossCountry', 'night'].includes(mention.topic);
   if (mention.topic === 'firstSolo') return false;
   if (CONJUNCTION.test(mention.before))
     return (

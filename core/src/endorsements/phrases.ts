@@ -8,19 +8,20 @@ const A_RATING = '(?:cfi|cfii|(?:flight )?instructor)';
 const PHRASES = [
   [
     'aside',
-    `(?:im|i am|as|another|other|his|her|their|my|with|by|from|different|previous|chief)(?: an?| the)? ${A_RATING}(?! (?:student|applicant|candidate|checkride|written|initial|rating|ride))|${A_RATING} here|private (?:strip|airport|field|owner)|commercial airport|delta (?:air ?lines|pilot)|(?:last|tomorrow|this|mon|tues|wednes|thurs|fri|satur|sun)(?:day)? night|stage check|mock checkride|fixed wing|medical (?:has |is )?expired`,
+    `(?:im|i am|as|another|other|his|her|their|my|with|by|from|different|previous|chief)(?: an?| the)? ${A_RATING}(?! (?:student|applicant|candidate|checkride|written|initial|rating|ride))|${A_RATING} here|private (?:strip|airport|field|owner)|commercial airport|delta (?:air ?lines|pilot)|(?:last|tomorrow|this|mon|tues|wednes|thurs|fri|satur|sun)(?:day)? night|(?:engine|gear|radio|electrical|vacuum|system|gyro) fail\\w*|stage check|mock checkride|fixed wing|medical (?:has |is )?expired`,
   ],
+  ['preSoloTest', 'pre solo (?:written|test|quiz|exam)'],
   [
     'firstSolo',
-    `pre solo(?: written| test| quiz| exam)?|(?:first|initial)(?: ever| time| supervised)? solo(?! (?:flight |trip )?${STEP})|solo for the first time|never soloed`,
+    `pre solo|(?:first|initial)(?: ever| time| supervised)? solo(?! (?:flight |trip )?${STEP})|solo for the first time`,
   ],
   ['nightVision', 'night vision(?: goggles?)?|nvgs?|goggles'],
   ['enhancedVision', 'efvs|enhanced (?:flight )?vision'],
   ['simplifiedControls', 'simplified(?: flight)? controls?'],
-  ['flightReview', 'flight review'],
+  ['flightReview', 'flight review|(?:24 month|(?:2|two) year) (?:review|check)'],
   [
     'instrumentCheck',
-    'ipc|instrument (?:currency|current|proficiency)|out of instrument|current (?:on|for) instruments?',
+    'ipc|instrument (?:currency|current|proficiency)|out of instrument|(?:hasnt|not|no)(?: \\w+){0,2} approaches|current (?:on|for) instruments?',
   ],
   ['wings', 'wings'],
   ['proficiencyCheck', '(?:proficiency|prof) check'],
@@ -59,7 +60,10 @@ const PHRASES = [
     'missedQuestions',
     'missed (?:\\w+ ){0,3}(?:questions?|items?|codes?|subjects?|areas?)|deficien(?:t|cy|cies)',
   ],
-  ['discontinued', 'discontinu\\w+|lod|weathered out'],
+  [
+    'discontinued',
+    'discontinu\\w+|lod|weathered out|(?:stopped|called off|cut short|ended)(?= (?:the|his|her|it|for|due|because|early|half\\w*)\\b)',
+  ],
   [
     'failed',
     'fail(?:ed|s|ure)?|bust(?:ed)?|flunked|bombed|unsat(?:isfactory)?|disapprov\\w+|pink slip(?:ped)?|not pass|re ?test(?:ing)?|re ?tak(?:e|ing)|re ?check|resit',
@@ -78,7 +82,7 @@ const PHRASES = [
   ],
   [
     'repeated',
-    'repeat(?:ed|edly|ing|s)?|recurring|regular(?:ly)?|back and forth|same (?:route|trip)|commut\\w+|(?:every|each|(?:times|twice) an?) (?:week(?:end)?|day)|weekly|multiple (?:times|trips)|over and over',
+    'repeat(?:ed|edly|ing|s)?|recurring|regular(?:ly)?|back and forth|same(?: xc| solo)* (?:route|trip)|(?:each|every) time|again and again|commut\\w+|(?:every|each|(?:times|twice) an?) (?:week(?:end)?|day)|weekly|(?:multiple|several|many|few) (?:times|trips|flights)|over and over',
   ],
   [
     'otherAirport',
@@ -106,8 +110,8 @@ const PHRASES = [
     'otherClass',
     'multi|sea ?plane|[am]?ses|floats?(?: ?plane)?|balloon|airship|weight shift|trike|powered parachute',
   ],
-  ['r22', 'r ?22'],
-  ['r44', 'r ?44'],
+  ['r22', 'r22'],
+  ['r44', 'r44'],
   ['awareness', 'awareness(?= training| endorsement)|sfar(?: ?73)? (?:ground|awareness)'],
   ['robinson', 'robinson|sfar(?: ?73)?'],
   ['spins', 'spins?'],

@@ -84,7 +84,8 @@ function readPrivileges(scenario: Scenario): void {
         ({ before, after }) =>
           !/\bfrom (?:\w+ )?$/.test(before) && !/^ (?:pilot|driver|time)/.test(after)
       );
-    if (scenario.needs(privilege)) scenario.learn(privilege);
+    const onlyLacking = !scenario.wants(privilege) && scenario.names('practical');
+    if (scenario.needs(privilege)) scenario.learn(onlyLacking ? ifNotHeld : privilege);
     else if ((flown || described[privilege]) && !scenario.takes('done', privilege)) {
       scenario.learn(incidental ? ifNotHeld : privilege);
     }

@@ -6,9 +6,7 @@ export function isHeld(rating: Mention, { text }: Scenario): boolean {
   const rest = text.slice(rating.end);
   const sought =
     /^(?: pilot)?(?: \w+)? (?:student|applicant|candidate|checkride|written|ride)\b/.test(rest) &&
-    !/^(?: pilot)? (?:multi|glider|helicopter|seaplane|instrument|commercial|cfi|failed|passed|busted|needs|taking)\b(?<=pilot \w+)/.test(
-      rest
-    );
+    !/^ pilot (?:multi|glider|helicopter|seaplane|instrument|commercial|cfi)\b/.test(rest);
   if (
     sought ||
     /\b(?:for|towards?|on|getting)(?: (?:an?|the|his|her|their))? $/.test(rating.before)

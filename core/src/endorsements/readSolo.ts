@@ -5,6 +5,8 @@ const REPEATED_NM = 50;
 const SOLO_DAYS = 90;
 const KM_PER_NM = 1.852;
 
+const FURTHER_STEP = /\b(?:xc|night|class b)\b/;
+
 const COUNTS = ['one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine', 'ten'];
 const DAYS_IN: Record<string, number> = { day: 1, week: 7, month: 30, year: 365 };
 
@@ -49,6 +51,13 @@ function soloHasRunOut(scenario: Scenario): boolean {
   });
 }
 
+/** "Hasn't been on a solo XC yet" asks for one, unless it only describes a first solo's student. */
+const lacksOnly = (scenario: Scenario, step: 'night' | 'crossCountry'): boolean =>
+  scenario
+    .about(step)
+    .some((mention) => mention.stance === 'lacking' && /solo/.test(scenario.clauseOf(mention))) &&
+  !scenario.wants('firstSolo');
+
 function readAirspace(scenario: Scenario): void {
   const airspace = scenario.about('classB', 'towered').filter(({ stance }) => stance !== 'done');
   const through =
@@ -84,7 +93,7 @@ function readAirspace(scenario: Scenario): void {
 
 function readTrip(scenario: Scenario): void {
   const distance = distanceNm(scenario);
-  const called = scenario.wants('crossCountry');
+  const called = scenario.wants('crossCountry') || lacksOnly(scenario, 'crossCountry');
   const repeated = scenario.wants('repeated');
   const near =
     distance === undefined ? scenario.wants('otherAirport') && !repeated : distance <= NEARBY_NM;
@@ -118,7 +127,7 @@ function readTrip(scenario: Scenario): void {
     'laterCrossCountry',
     scenario.takes('done', 'crossCountry') ||
       scenario.says(
-        /\b(?:second|third|another|next|subsequent|last)(?: \w+){0,2} xc|\b(?:another|other) (?:cfi|instructor)s student/
+        /\b(?:second|third|fourth|another|next|subsequent|last)(?: (?:solo|long|short))* xc|\bnot(?: his| her| the| their)? first\b|\bplanning(?: \w+)? only|\b(?:another|other) (?:cfi|instructor)s student/
       )
   );
 }
@@ -127,14 +136,23 @@ function readTrip(scenario: Scenario): void {
 export function readSolo(scenario: Scenario): void {
   readAirspace(scenario);
   readTrip(scenario);
-  scenario.learn('night', scenario.wants('night'));
+  scenario.learn('night', scenario.wants('night') || lacksOnly(scenario, 'night'));
+  scenario.learn('preSoloTest', scenario.names('preSoloTest'));
 
   const dual = scenario.says(/\b(?:dual|with me)\b/) && !scenario.wants('solo', 'firstSolo');
   const testing = scenario.wants('practical', 'knowledge');
-  const neverSoloed = scenario.takes('lacking', 'solo', 'soloed') || scenario.needs('firstSolo');
+  // "Never soloed at night" is not "never soloed".
+  const neverSoloed =
+    scenario.needs('firstSolo') ||
+    scenario
+      .about('solo', 'soloed')
+      .some(
+        (mention) => mention.stance === 'lacking' && !FURTHER_STEP.test(scenario.clauseOf(mention))
+      );
   const hasSoloed = scenario.takes('done', 'solo', 'soloed', 'firstSolo');
   const goesFurther = scenario.knows('night', 'crossCountry', 'nearbyAirport', 'classB');
-  const asked = scenario.wants('solo') || neverSoloed;
+  const asked =
+    scenario.wants('solo') || scenario.takes('lacking', 'solo', 'soloed') || neverSoloed;
 
   if (scenario.knows('certificated')) {
     scenario.learn('solo', asked);
@@ -146,8 +164,11 @@ export function readSolo(scenario: Scenario): void {
     );
     return;
   }
+  // With nothing else asked, "his 90-day" means the renewal.
   const renewal =
-    (scenario.knows('student') || scenario.says(/\b90 day/)) && !testing && soloHasRunOut(scenario);
+    (scenario.knows('student') || scenario.says(/\b90 day/)) &&
+    !testing &&
+    (soloHasRunOut(scenario) || (scenario.says(/\b90 day/) && !goesFurther && !neverSoloed));
   const newModel =
     (scenario.wants('newModel') || modelsNamed(scenario) > 1) && (asked || hasSoloed);
   // A student's trip is only ever signed for when it is solo, so the word is often left out.

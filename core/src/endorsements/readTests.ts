@@ -53,13 +53,12 @@ function readFailures(scenario: Scenario): Set<string> {
   for (const failure of scenario.about('failed')) {
     if (failure.stance === 'lacking') continue;
     const topic = nearest(failure, events, scenario)?.topic;
-    if (!topic && scenario.says(/\bstage check|\bpre solo|\bmock\b|\b(?:engine|gear|radio) fail/))
-      continue;
+    if (!topic && scenario.says(/\bstage check|\bpre solo|\bmock\b/)) continue;
     const sincePassed =
       /(?<!not |hasnt )\bpassed\b(?! (?:the |his |her )?(?:oral|written|foi))/.test(
         scenario.text.slice(failure.end)
       );
-    if (sincePassed) continue;
+    if (sincePassed || /\bpassed (?:the |his |her |on )*$/.test(failure.before)) continue;
     failed.add(topic ?? 'practical');
     if (topic === 'flightReview' || topic === 'instrumentCheck') scenario.learn('failedReview');
     else
@@ -76,6 +75,10 @@ function testsAhead(scenario: Scenario): Mention[] {
   const ahead = tests.filter(
     (test) =>
       test.stance !== 'done' &&
+      !(
+        scenario.says(/\bpassed (?:\w+ )?re ?(?:test|take|check)/) &&
+        /fail|bust/.test(scenario.clauseOf(test))
+      ) &&
       !(
         test.topic === 'knowledge' &&
         scenario.takes('done', 'knowledge') &&

@@ -5,18 +5,17 @@ import { plainWords } from './shorthand';
 const compact = (text: string) => text.toLowerCase().replace(/[^a-z0-9]/g, '');
 const citation = (text: string) => text.toLowerCase().replace(/[^a-z0-9.]/g, '');
 
-/** Both as written, for a word half typed, and as shorthand is read, so that "BFR" finds its entry. */
-const searchable = (text: string) =>
-  ` ${text.toLowerCase().replace(/[^a-z0-9]+/g, ' ')} ${plainWords(text)}`;
+const spaced = (text: string) => ` ${text.toLowerCase().replace(/[^a-z0-9]+/g, ' ')}`;
 
 const prepared = new WeakMap<Endorsement, { title: string; whole: string }>();
 
 function textsOf(endorsement: Endorsement) {
-  const { code, title, regulation, plainText } = endorsement;
-  const texts = prepared.get(endorsement) ?? {
-    title: searchable(title),
-    whole: searchable(`${code} ${title} ${regulation} ${plainText}`),
-  };
+  const known = prepared.get(endorsement);
+  if (known) return known;
+  const { code, regulation, plainText } = endorsement;
+  // As written, for a word half typed, and as shorthand is read, for "PPL checkride".
+  const title = `${spaced(endorsement.title)} ${plainWords(endorsement.title)}`;
+  const texts = { title, whole: title + spaced(`${code} ${regulation} ${plainText}`) };
   prepared.set(endorsement, texts);
   return texts;
 }
@@ -30,6 +29,7 @@ export function searchLibrary(
   const own = library.endorsements.filter((entry) => entry.authority === authority);
   const exact = own.filter(({ code }) => compact(code) === compact(query));
   if (exact.length > 0) return exact;
+  if (compact(query) === '') return query.trim() === '' ? own : [];
   if (/\d\.\d/.test(query) && !/[a-z]{4}/i.test(query)) {
     const cited = citation(query.slice(query.search(/\d+\.\d/)));
     return own.filter(({ regulation }) => citation(regulation).includes(cited));
@@ -42,5 +42,7 @@ export function searchLibrary(
     own.filter((entry) =>
       readings.some((words) => words.every((word) => textsOf(entry)[part].includes(` ${word}`)))
     );
-  return [...new Set([...matching('title'), ...matching('whole')])];
+  // The shortest title says the least else: the flight review, before the one in an R-22.
+  const byTitle = matching('title').sort((a, b) => a.title.length - b.title.length);
+  return [...new Set([...byTitle, ...matching('whole')])];
 }

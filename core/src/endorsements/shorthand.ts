@@ -32,6 +32,8 @@ const SPELLINGS: [string, string][] = [
   ['multi ?engine|amel|mel|twin', 'multi'],
   ['heli|helo|chopper|rotorcraft|rotary|gyro(?:plane|copter)?', 'helicopter'],
   ['sailplanes?|gliders', 'glider'],
+  ['r 22', 'r22'],
+  ['r 44', 'r44'],
   ['1 st', 'first'],
   ['2 nd', 'second'],
   ['3 rd', 'third'],

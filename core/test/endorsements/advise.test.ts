@@ -1,0 +1,112 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import content from '../../data/endorsements.json';
+import { AUTHORITIES } from '../../src/authorities';
+import { advise, endorsementLibrarySchema, scenarioProblem } from '../../src/endorsements';
+import { COMMON, HURRIED } from './scenarios';
+
+const library = endorsementLibrarySchema.parse(content);
+const faa = (text) => advise(library, text, 'FAA');
+const itemsOf = (advice) => advice.groups.flatMap(({ items }) => items);
+const numbers = (advice, wanted) =>
+  itemsOf(advice)
+    .filter(({ need }) => need === wanted)
+    .map(({ endorsement }) => Number(endorsement.code.slice(2)))
+    .sort((a, b) => a - b)
+    .join(' ');
+
+describe('FAA scenarios', () => {
+  it.each([...COMMON, ...HURRIED])('%s', (text, sign, hold) => {
+    const advice = faa(text);
+    expect([numbers(advice, 'sign'), numbers(advice, 'hold')]).toEqual([sign, hold]);
+  });
+
+  it.each([
+    ["Private student's first solo", '14'],
+    ["Student's first solo cross-country", '12 13'],
+    ['First solo xc, no class B', ''],
+    ['Student solo to a Class B airport', '8 9 10'],
+    ['Private knowledge test', '86'],
+    ['Commercial checkride', '72'],
+    ['Flight review in his Bonanza', '72 73'],
+  ])('keeps what is conditional out of the codes: %s', (text, conditional) => {
+    const advice = faa(text);
+    expect(numbers(advice, 'onlyIf')).toBe(conditional);
+    for (const number of conditional.split(' ')) expect(advice.codes).not.toContain(`A.${number}`);
+  });
+
+  it('groups by stage and says what it understood', () => {
+    const advice = faa('1st solo xc, no night or bravo');
+    expect(advice.groups.map(({ stage }) => stage)).toEqual(['PRE_SOLO', 'SOLO', 'XC']);
+    expect(advice.understood).toEqual(['Student pilot', 'Cross-country', 'Solo']);
+    expect(advice.ruledOut).toEqual(['Night', 'Class B']);
+    expect(itemsOf(advice).find(({ alternative }) => alternative)).toMatchObject({
+      endorsement: { code: 'A.6' },
+      alternative: 'A.7',
+    });
+  });
+
+  it.each([
+    ['student solo into class D', /needs no endorsement for Class C or D/],
+    ['checkride was discontinued', /not a failure/],
+    ['checkout in a 200 hp airplane', /not high-performance/],
+    ['sport student night solo', /may not fly solo at night/],
+  ])('says why nothing is signed: %s', (text, note) => {
+    expect(faa(text).codes).not.toContain('A.73');
+    expect(faa(text).notes.join(' ')).toMatch(note);
+  });
+});
+
+describe('other authorities', () => {
+  it.each([
+    ['EASA', 'student first solo cross-country', ['FCL.020']],
+    ['EASA', 'PPL skill test next week', ['FCL.030']],
+    ['TC', 'first solo on Friday', ['CAR 401.19', 'CAR 401.69']],
+    ['TC', 'private flight test', ['Standard 421.14']],
+    ['TC', 'ready for the PPL written exam', ['CAR 401.13']],
+    ['CASA', 'first solo navex', ['CASR 61.112', 'CASR 61.115']],
+    ['CAANZ', 'first solo circuit', ['CAR 61.105']],
+    ['CAANZ', 'tailwheel checkout', []],
+  ])('%s: %s', (authority, text, codes) => {
+    expect(advise(library, text, authority).codes).toEqual(codes);
+  });
+
+  it('says when a sign-off is not confirmed', () => {
+    expect(advise(library, 'private flight test', 'CASA').notes[0]).toMatch(/not confirmed/);
+  });
+});
+
+describe('any text', () => {
+  it('takes 10 to 1,000 characters', () => {
+    expect(scenarioProblem('  solo xc    ')).toMatch(/at least 10/);
+    expect(scenarioProblem('first solo')).toBeUndefined();
+    expect(scenarioProblem('x'.repeat(1000))).toBeUndefined();
+    expect(() => faa('x'.repeat(1001))).toThrow(/1,000/);
+  });
+
+  it('gives the same answer in any case and spacing', () => {
+    for (const [text] of COMMON) {
+      expect(faa(` ${text.toUpperCase().replaceAll(' ', ' \t')}\r\n`)).toEqual(faa(text));
+    }
+  });
+
+  it('answers with the chosen authority alone, each code once', () => {
+    const words = HURRIED.flatMap(([text]) => text.split(' '));
+    const texts = fc
+      .array(fc.oneof(fc.constantFrom(...words), fc.string({ unit: 'binary', maxLength: 4 })), {
+        maxLength: 40,
+      })
+      .map((chosen) => `Scenario: ${chosen.join(' ')} ?`);
+    fc.assert(
+      fc.property(texts, fc.constantFrom(...AUTHORITIES), (text, authority) => {
+        const advice = advise(library, text, authority);
+        expect(
+          itemsOf(advice).every(({ endorsement }) => endorsement.authority === authority)
+        ).toBe(true);
+        expect(new Set(advice.codes).size).toBe(advice.codes.length);
+        if (authority !== 'FAA') expect(JSON.stringify(advice)).not.toMatch(/\bA\.\d|14 CFR/);
+      }),
+      { seed: 61, numRuns: 400 }
+    );
+  });
+});
