@@ -32,9 +32,11 @@ function latestDate(dayOfMonth: number, limit: Instant): Instant {
   }
 }
 
-/** A time that has already come, give or take a day for a clock that is wrong. */
-export const pastTime = (now: Instant, day: Digits, hour: Digits, minute?: Digits): Instant =>
-  latestDate(valueOf(day), now + DAY) + sinceMidnight(hour, minute);
+/** The latest such time that is no more than half a day ahead, which allows for a wrong clock. */
+export function pastTime(now: Instant, day: Digits, hour: Digits, minute?: Digits): Instant {
+  const clock = sinceMidnight(hour, minute);
+  return latestDate(valueOf(day), now + DAY / 2 - clock) + clock;
+}
 
 /** A time within two weeks of `near`, either way. */
 export const timeNear = (near: Instant, day: Digits, hour: Digits, minute?: Digits): Instant =>

@@ -14,12 +14,15 @@ export const notAReport = (name: string): Refusal => ({
   message: `This does not look like a ${name}. One starts with a station and a time, such as KDEN 121653Z.`,
 });
 
+const FRACTIONS: Record<string, string> = { '¼': '1/4', '½': '1/2', '¾': '3/4' };
+
 const TIDY_CHARACTERS = /^[#-<>-Z][ #-<>-Z]*$/;
 
 /** Capitals, plain dashes and single spaces, without the closing "=" or pasted quotation marks. */
 export function tidy(text: string): string {
   if (TIDY_CHARACTERS.test(text) && !text.endsWith(' ') && !text.includes('  ')) return text;
   return text
+    .replace(/(\d?)([¼½¾])/g, (_, whole, part) => `${whole && `${whole} `}${FRACTIONS[part]}`)
     .toUpperCase()
     .replace(/[\u00ad\u200b-\u200f\u2060\ufeff]/g, '')
     .replace(/[\u2010-\u2015\u2212]/g, '-')

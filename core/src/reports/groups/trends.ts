@@ -20,7 +20,7 @@ const trendStart = (starts: string, pattern: RegExp) =>
     if (parts[1]) trend.probability = Number(parts[1]);
   });
 
-const trend = trendStart('TBIP', /(?=\S)(?:PROB([34]0))?(?: ?(TEMPO|BECMG|INTER))?/);
+const trend = trendStart('TBIP', /(?:PROB([34]0))?(?: ?(TEMPO|BECMG|INTER))?/);
 
 /** Some military stations put the trend after RMK. There it must be followed by weather. */
 export const trendInRemarks = trendStart(

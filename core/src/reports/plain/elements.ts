@@ -62,7 +62,10 @@ export function weatherText({ intensity, vicinity, codes }: Omit<Weather, 'span'
       qualifier = '';
     }
   }
-  const what = listed([listedWithAnd(nouns), codes.includes('SH') && 'showers'], ' ');
+  let what = listedWithAnd(nouns);
+  if (codes.includes('SH')) {
+    what = what.includes(' ') ? `showers of ${what}` : listed([what, 'showers'], ' ');
+  }
   let text = listed([intensity, what], ' ');
   if (codes.includes('TS')) {
     text = what ? `thunderstorm with ${text}` : listed([intensity, 'thunderstorm'], ' ');

@@ -91,7 +91,7 @@ export function describePeriod(
     lines.splice(
       sky < 0 ? lines.length : sky,
       0,
-      line('weather', 'Weather', 'none of significance')
+      line('weather', 'Weather', 'no significant weather')
     );
   }
   return [...lines, ...noteLines(period.notes, wording, period.from)];

@@ -7,7 +7,7 @@ import { spelled, spoken } from './spoken';
 import { describeTaf } from './taf';
 
 /** These lines' words already say what they are about. */
-const SELF_EVIDENT = ['Clouds', 'Weather', 'Trend'];
+const SELF_EVIDENT = ['Clouds', 'Weather', 'Trend', 'Lightning', 'Seen'];
 
 /** A listener needs the weather, not its arithmetic. */
 const NOT_SAID = ['Spread', 'Humidity', 'Forecaster'];

@@ -29,7 +29,8 @@ const PLACE_WORDS: Record<string, string> = {
   DSIPTD: 'now dissipated',
 };
 
-const TERM = `${Object.keys(PLACE_WORDS).join('|')}|MOV[DG]? ${POINT}|[BE]\\d\\d(?:\\d\\d)?(?:E\\d\\d(?:\\d\\d)?)?|\\d\\d? ?(?:KM|NM|SM)?(?= ?${POINT}\\b)|${POINT}`;
+const DISTANCE = '\\d\\d?(?: ?[KNS]M)?';
+const TERM = `${Object.keys(PLACE_WORDS).join('|')}|MOV[DG]? ${POINT}|[BE]\\d\\d(?:\\d\\d)?(?:E\\d\\d(?:\\d\\d)?)?|${DISTANCE} ?${POINT}|${POINT}`;
 const LINK = ' AND | THRU | TO |, |[ /,-]';
 
 /** Where something is and how it moves: " DSNT NE-SE AND W MOV E". It may be empty. */
@@ -46,7 +47,8 @@ function termText(term: string, wording: NoteWording): string {
   }
   if (/^[BE]\d/.test(term)) return eventTimesText(term, wording);
   const unit = /[KNS]M/.exec(term)?.[0].toLowerCase() ?? 'sm';
-  return `${parseInt(term, 10)} ${unit}`;
+  const point = term.replace(/^[\d ]+(?:[KNS]M ?)?/, '');
+  return `${parseInt(term, 10)} ${unit} to the ${compassText(point)}`;
 }
 
 /** "B15E30" as "began 12:15Z, ended 12:30Z". */
@@ -64,8 +66,8 @@ export function whereaboutsText(coded: string, wording: NoteWording): string {
   let afterPoint = false;
   return coded.replace(STEP, (_, link: string, term: string) => {
     const wasPoint = afterPoint;
-    afterPoint = IS_POINT.test(term);
-    if (!afterPoint) {
+    afterPoint = IS_POINT.test(term) || /^\d/.test(term);
+    if (!IS_POINT.test(term)) {
       const aside = /^(?:MOV|STNR|DSIPTD|[BE]\d)/.test(term);
       return (aside ? ', ' : link === ' AND ' ? ' and ' : ' ') + termText(term, wording);
     }
@@ -84,9 +86,9 @@ export function placeOf(
   const position = coded.replace(/MOVG? \w+/g, '');
   if (/DSIPTD|E\d\d/.test(position)) return undefined;
   if (/OV?HD|AT (?:STA|AP)/.test(position)) return 'atField';
-  if (/VC/.test(position)) return 'nearby';
+  if (/VC|[NSEW] AND DSNT/.test(position)) return 'nearby';
   const [, distance, unit] = /[ /,-](\d\d?) ?(KM)?/.exec(position) ?? [];
   const far = Number(distance) / (unit ? 1.6 : 1) > NEARBY_MILES;
   if (far || /DSNT|DIST/.test(position)) return 'distant';
-  return /[ /,-](?:[NSEW]|ALQ|ALL|MOVD|OVR|OMT)/.test(position) ? 'nearby' : unplaced;
+  return /[ /,-](?:[\dNSEW]|ALQ|ALL|MOVD|OVR|OMT)/.test(position) ? 'nearby' : unplaced;
 }

@@ -9,9 +9,8 @@ function depthText(digits: string | undefined, perInch: number, { height }: Unit
   if (digits === undefined) return 'an unmeasured amount';
   const inches = Number(digits) / perInch;
   if (inches === 0) return 'a trace';
-  return height === 'm'
-    ? `${formatNumber(inches * MM_PER_INCH, 1)} mm`
-    : `${formatNumber(inches, 2)} in`;
+  if (height === 'm') return `${formatNumber(inches * MM_PER_INCH, 1)} mm`;
+  return `${formatNumber(inches, 2)} ${inches === 1 ? 'inch' : 'inches'}`;
 }
 
 /** The 6 group covers six hours in reports for 00, 06, 12 and 18Z, and three in those between. */

@@ -40,6 +40,10 @@ function addHazard(
   if (place) report.remarkHazards.push({ kind, place, span });
 }
 
+/** In free text such as "NO TS" or "CB NIL", the code is not a sighting. */
+const denied = ({ report: { raw } }: MetarDraft, { start, end }: Span) =>
+  raw.startsWith(' NO ', start - 4) || raw.startsWith(' NIL', end);
+
 const LIGHTNING_PATHS: Record<string, string> = {
   IC: 'within cloud',
   CC: 'cloud to cloud',
@@ -104,12 +108,14 @@ const sighting = note<MetarDraft>({
     `${MODIFIER}(?:(${Object.keys(SIGHTS).join('|')})|(${CLOUD_TYPE_CODES})( TR)?|([-+])?(VC)?(${WEATHER_KIND}))` +
     `(${WHEREABOUTS})`,
   read: ([, modifier = '', sight = '', , , , vicinity = '', weather, where], draft, span) => {
+    if (denied(draft, span)) return false;
     const kinds = [SIGHTS[sight]?.[1], ...codesOf(weather).map((code) => HAZARD_CODES[code])];
     for (const kind of kinds) {
       // With no position, a bare word is too little to put the hazard at the field.
       const unplaced = kind === 'funnelCloud' || kind === 'windShear' ? 'atField' : 'nearby';
       if (kind) addHazard(draft, kind, placeOf(modifier + vicinity + where, unplaced), span);
     }
+    return true;
   },
   say: (
     [, modifier = '', sight = '', cloud = '', trace, sign, vicinity, weather, where],
@@ -156,7 +162,7 @@ const hailSize = note<MetarDraft>({
   pattern: /GR (M|LESS THAN )?((?:\d )?[13]\/[24]|\d)/,
   read: (_, draft, span) => addHazard(draft, 'hail', 'atField', span),
   say: ([, less, inches]) =>
-    `largest stones ${less ? 'less than ' : ''}${formatNumber(toMiles(inches), 2)} in across`,
+    `largest stones ${less ? 'less than ' : ''}${formatNumber(toMiles(inches), 2)} inches across`,
 });
 
 export const STORM_NOTES = [beganAndEnded, lightning, hailSize, sighting];

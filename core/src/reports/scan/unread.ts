@@ -3,30 +3,29 @@ import type { Resemblance, Span } from '../types';
 import { loseChange, markUnknown } from './periods';
 import type { Draft } from './reader';
 
-/** The first that fits. Each allows for a wrong, missing or extra character. */
+/** Each allows for a wrong, missing or extra character, and for two groups run together. */
 const RESEMBLANCES: [Resemblance, RegExp][] = [
-  ['change', /^(?:FM.?\d|F.\d{6}|.?M\d{6}|FM$|INTER|PR.?B|.ROB\d|P.OB\d)|TEMP|EMPO|BECM|ECMG/],
-  [
-    'change',
-    /^(?:TE.PO|TEM.O|T.MPO|B.CMG|BE.MG|BEC.G)$|^[^A-Z/]{3,6}\/[^A-Z/]{3,6}$|^\d{4}\D\d{4}$/,
-  ],
-  [
-    'sky',
-    /FEW|SCT|BKN|OVC|^VV|^(?![QART]\d|SLP|QF|RWY)(?:\D{2,3}|\D\d\D|\d\D\D)\d{3}(?:CB|TCU)?$|^(?:SKY|CIG)/,
-  ],
-  ['wind', /KTS?$|MPS$|KMH$|^VRB|^\d{5}(?:\D{0,3}|G\d.*)$|^\d{3}V\d/],
+  ['change', /FM.?\d|^F\D?\d{6}|^\D?M\d{6}|^FM$|INTER|PR.?B|.?ROB\d|P.?OB\d/],
+  ['change', /TEMP|EMPO|T.?MPO|TE.?PO|TEM.?O|BECM|ECMG|B.?CMG|BE.?MG|BEC.?G/],
+  ['change', /^[^A-Z/]{3,6}\/[^A-Z/]{3,6}$|^\d{4}\D\d{4}$|\d{4}\/\d{4}/],
+  ['sky', /FEW|SCT|BKN|OVC|VV|^SKY|^CIG/],
+  ['sky', /^(?![QART]\d|SLP|QF|RWY)(?:\D{2,3}|\D\d\D|\d\D\D|V)\d{3}(?:CB|TCU)?$/],
+  ['wind', /KT|MPS|KMH|^VRB|^\d{5}(?:\D{0,3}|G\d.*)$|^\d{3}V\d/],
+  ['visibility', /SM|CAV|VOK|^[PM]?\d(?:\/?\d)?(?:S.?|.?M|.)?$/],
   [
     'visibility',
-    /SM$|^[PM]?\d(?:\/?\d)?S?.?$|^(?=(?:\D?\d){3})[^AQRT/][^/]{2,3}[NSEWM]{0,2}$|^CAV|VOK$/,
+    /^(?=(?:\D?\d){3})[^AQRT/][^/]{2,3}[NSEWM]{0,2}$|^\d{4}[^\d/KMGVZ]|(?:KT|MPS).?\d{4}/,
   ],
 ];
 
 /** No real group is longer, so the start of a word is all that is looked at. */
 const LONGEST_GROUP = 24;
 
-function resemblanceOf(word: string): Resemblance | undefined {
+const LONGEST_HEADING_WORD = 11;
+
+function resemblancesOf(word: string): Resemblance[] {
   const start = word.slice(0, LONGEST_GROUP);
-  return RESEMBLANCES.find(([, shape]) => shape.test(start))?.[0];
+  return RESEMBLANCES.filter(([, shape]) => shape.test(start)).map(([element]) => element);
 }
 
 /** Lists a word that no reader took, and withdraws the values that it puts in doubt. */
@@ -40,9 +39,15 @@ export function listUnread(draft: Draft, span: Span): void {
   }
 
   const text = report.raw.slice(span.start, span.end);
-  const mayBe = inRemarks ? undefined : resemblanceOf(text);
-  if (mayBe === 'change') return loseChange(draft, span);
-  if (!lostChange) report.unread.push({ text, span, inRemarks, mayBe, during: period });
-  if (mayBe) markUnknown(draft, mayBe);
-  if (mayBe === 'sky') addUnreadLayer(draft.conditions, text, span);
+  const resemblances = inRemarks ? [] : resemblancesOf(text);
+  const [mayBe] = resemblances;
+  if (resemblances.includes('sky')) addUnreadLayer(draft.conditions, text, span);
+  for (const element of resemblances) markUnknown(draft, element);
+  if (mayBe !== 'change') {
+    if (!lostChange) report.unread.push({ text, span, inRemarks, mayBe, during: period });
+    return;
+  }
+  loseChange(draft, span);
+  // A heading this long has swallowed the first group after it.
+  if (text.length > LONGEST_HEADING_WORD) markUnknown(draft, 'visibility');
 }
