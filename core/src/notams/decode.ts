@@ -17,7 +17,7 @@ type Meaning = Pick<Notam, 'type' | 'closures' | 'runwayConditions' | 'outage' |
 const noMeaning = (): Meaning => ({ type: 'OTHER', closures: [], runwayConditions: [] });
 
 function meaningOf(body: string, format: Notam['format'], qCode?: string): Meaning {
-  if (isProcedure(body)) return noMeaning();
+  if (isProcedure(body) && !qCode?.endsWith('LC')) return noMeaning();
   const closures = readClosures(body, qCode);
   const runwayConditions = readRunwayConditions(body);
   const classified = classify(body, closures, { usesKeywords: format !== 'icao', qCode });

@@ -61,8 +61,8 @@ export function digest(notams: Notam[], now: Instant): Notam[] {
   const all = joinParts(notams, now);
   const withdrawn = new Set<string>();
   for (const notam of all) {
-    // A replacement that has yet to start leaves a notice that is in force now standing.
-    const isDue = notam.cancellation || notam.effectiveFrom <= now;
+    // An FDC notice names the one that it replaces ahead of time; an ICAO one acts at once.
+    const isDue = notam.cancellation || notam.format !== 'fdc' || notam.effectiveFrom <= now;
     if (notam.supersedes && notam.supersedes !== notam.id && isDue) {
       withdrawn.add(numberKey(notam, notam.supersedes));
     } else if (notam.cancellation && notam.id) withdrawn.add(numberKey(notam, notam.id));

@@ -169,7 +169,10 @@ export function readEnvelope(raw: string): Envelope {
   const envelope = PART_END.test(text)
     ? joinParts(text.split(PART_END).filter((part) => /\w/.test(part)))
     : readOne(text);
-  if (/(?:\bCLSD|U\/S|[.\d]|\bTAX) CANCELL?ED$/.test(envelope.body) && envelope.format !== 'fdc') {
+  if (
+    /^[^.]{1,300}\b(?:CLSD|U\/S|TAX|XNG) CANCELL?ED$/.test(envelope.body) &&
+    envelope.format !== 'fdc'
+  ) {
     envelope.cancellation = true;
   }
   const refersToText = /^(?:SEE|REF) (?:TEXT|ITEM E|E\b)/.test(envelope.scheduleText ?? '');

@@ -94,14 +94,14 @@ SAR=search and rescue; SB=southbound; SER,SVC=service; SVCS=services; SFC=surfac
 SFL=sequenced flashing lights; SFRA=special flight rules area; SID=standard instrument departure
 SIMUL=simultaneous; SIWL=single-wheel-load; SKED=scheduled; SM=sm; SMR=surface movement radar; SN=snow
 SR=sunrise; SS=sunset; STAR=standard arrival; STD=standard; STN=station; STNR=stationary
-SUAS=small drone; SUP=supplement; SVFR=special VFR; SWY=stopway
+SUAS=small drones; SUP=supplement; SVFR=special VFR; SWY=stopway
 TAA=terminal arrival area; TAR=terminal radar; TAX=taxiing; TCH=threshold crossing height
 TDZ=touchdown zone; TDZE=touchdown zone elevation; TEL=telephone; TEMPO=temporarily; TFC=traffic
 TGL=touch-and-go landings; THR,THLD,THOLD=threshold; THRU=through; TIL=until; TKOF=takeoff
 TLOF=helicopter touchdown area; TMA=terminal control area; TODA=takeoff distance; TORA=takeoff run
 TOS=traffic orientation scheme; TRACON=approach control; TRG,TRNG=training; TWR=tower; TWY,TXY=taxiway
 TWYS=taxiways; TXL=taxilane
-UAS,UAV=drone; UFN=until further notice; UNAVBL=unavailable; UNL=unlimited; UNLGTD=unlighted
+UAS=drones; UAV=drone; UFN=until further notice; UNAVBL=unavailable; UNL=unlimited; UNLGTD=unlighted
 UNMON=unmonitored; UNREL=unreliable; UNSKED=unscheduled; USC=U.S. Code
 VCOA=visual climb over the airport; VCY,VCNTY=vicinity; VDF=direction finder; VDP=visual descent point
 VFP=visual flight procedure; VGSI=visual glide slope indicator; VIS=visibility; VMC=visual conditions
@@ -109,6 +109,12 @@ VNAV=VNAV (vertical guidance); VOT=VOR test signal
 WB=westbound; WDI=wind direction indicator; WEF=with effect from; WI=within; WID=wide
 WIE=with immediate effect; WIP=work in progress; WKDAYS=weekdays; WKEND=weekend; WO=without
 WS=wind shear; WX=weather; XNG=crossing
+EXT=extension; TEMP=temporary; POC=point of contact; CARF=central altitude reservation function
+ZAB=Albuquerque Center; ZAN=Anchorage Center; ZAU=Chicago Center; ZBW=Boston Center; ZDC=Washington Center
+ZDV=Denver Center; ZFW=Fort Worth Center; ZHU=Houston Center; ZID=Indianapolis Center; ZJX=Jacksonville Center
+ZKC=Kansas City Center; ZLA=Los Angeles Center; ZLC=Salt Lake Center; ZMA=Miami Center; ZME=Memphis Center
+ZMP=Minneapolis Center; ZNY=New York Center; ZOA=Oakland Center; ZOB=Cleveland Center; ZSE=Seattle Center
+ZTL=Atlanta Center
 NE=northeast; NW=northwest; SE=southeast; SW=southwest; NNE=north-northeast; ENE=east-northeast
 ESE=east-southeast; SSE=south-southeast; SSW=south-southwest; WSW=west-southwest; WNW=west-northwest
 NNW=north-northwest
@@ -142,6 +148,12 @@ AIP SUP=AIP supplement; AIP AMDT=AIP amendment; AIRAC AIP AMDT=scheduled AIP ame
 REF AIP=see the Aeronautical Information Publication; REF TO=refer to; FLT LVL=flight level; MNM FLT LVL=minimum flight level
 STNR ALT RESERVATION=stationary altitude reservation; IN FLT=in flight; US MILITARY=U.S. military
 CHANGE ALT=change altitude; ALT MINS,ALTN MINS=alternate minimums; UNITED STATES=United States
+ALL SFC=all surfaces; APRON ALL=all aprons; TWY ALL,ALL TWY=all taxiways; RWY ALL,ALL RWY=all runways
+MSSR RADAR,SSR RADAR=secondary radar; EN-ROUTE,EN ROUTE=en route; SA CAT=special-authorization category
+US DOD=U.S. Department of Defense; SUAS ACTIVITY=small drone activity; UAS FLT=drone flight
+UAS OPS=drone operations; UAS OPERATIONS=drone operations; UAS ACTIVITY=drone activity; PERSIAN GULF=Persian Gulf
+GLD WI=gliders within; GND CON=ground control; NA ALL CATS=not authorized for any aircraft category
+ ALL TOS=all traffic orientation schemes
 GULF OF MEXICO=Gulf of Mexico; FORT WORTH=Fort Worth; NEW YORK=New York; LAS VEGAS=Las Vegas
 LOS ANGELES=Los Angeles; SAN ANTONIO=San Antonio; SAN DIEGO=San Diego
 FEDERAL AVIATION ADMINISTRATION=Federal Aviation Administration

@@ -24,7 +24,7 @@ function plainWord(word: string): string {
 /** Part of a sentence in plain words, with no capital added. `location` is never expanded. */
 export function expandPhrase(text: string, location?: string): string {
   const words = spellFigures(keepNames(text, location))
-    .replace(/(?<=\d-)[A-Z]{1,5}\b(?=-|\d)|\b[A-Z]{1,4}(?=-[A-Z\d]\b)(?<!ORIG|AMDT)/g, keep)
+    .replace(/(?<=\d-)[A-Z]{1,5}\b(?=-|\d)|\b[A-Z]{1,4}(?=-[A-Z\d]\b)(?<!ORIG|AMDT|ALSF)/g, keep)
     .replace(PHRASE_OR_WORD, plainWord);
   return release(words);
 }
@@ -38,7 +38,7 @@ export function expandContractions(text: string, location?: string): string {
     .replace(/ ?\.{2,} ?/g, '. ')
     .replace(/([a-zA-Z)][,:])(?=[a-zA-Z])/g, '$1 ')
     .replace(
-      /(?<!\b(?:U\.S|[NSEW]|[ei]\.[ge]))([.!?] )([a-z])(?!ttp|ww\.)/g,
+      /(?<!U\.S|(?:^| )[NSEW]|[EI]\.[GE])([.!?] )([a-z])(?!ttp|ww\.)/g,
       (_, stop, letter) => stop + withCapital(letter)
     );
   return withCapital(plain.trim());

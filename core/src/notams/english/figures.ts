@@ -45,8 +45,11 @@ const RULES: [RegExp, string | Replacer][] = [
   [/\(ASN ([^()]{1,40})\)/g, (_, number) => `(${keep(`FAA study ${number}`)})`],
   [/\(ASR (\d+)\)/g, '(registration $1)'],
   [/\b\d{4}-[A-Z]{3}-\d[\w/-]{0,60}/g, keep],
-  [/(\) )(\d[\d.]{0,7}FT)(?= \((?:[\d.]{1,7}FT AGL|UNKNOWN))/g, '$1top $2 MSL'],
-  [/\) UNKNOWN(?= \([\d.]{1,7}FT AGL)/g, ') top elevation unknown'],
+  [/\) (\d[\d.]{0,7}FT)(?= \((?:[\d.]{1,7}FT AGL|UNKNOWN))/g, '), top $1 MSL'],
+  [/\) UNKNOWN(?= \([\d.]{1,7}FT AGL)/g, '), top elevation unknown'],
+  [/(?<=FT AGL\)) (?=[A-Z])/g, ', '],
+  [/(\d ?(?:NM|FT) [NSEW]{1,3}) (?=(?:APCH|DEP) END)/g, '$1 OF '],
+  [/\b(\d{6}[NS])(\d{6}W)\b/g, (_, lat, lon) => `${lat}0${lon}`],
   [
     new RegExp(`${POSITION.source}\\b`, 'g'),
     (_, d, m, s, ns, d2, m2, s2, ew) => `${angle(d, m, s, ns)} ${angle(d2, m2, s2, ew)}`,
@@ -56,6 +59,39 @@ const RULES: [RegExp, string | Replacer][] = [
     (_, id, radial, distance) => `${keep(id)} radial ${radial} at ${Number(distance)} nm`,
   ],
   [/\bR-(\d{3})\b/g, 'radial $1'],
+  [/\bR-?(\d{4}[A-Z]{0,2})\b(?<!RESTRICTED AREA \S{5,8})/g, 'restricted area R-$1'],
+  [/\bW-?(\d{2,3}[A-Z]{0,2})(?= ACT\b)/g, 'warning area W-$1'],
+  [
+    /\b(AR\d{1,3}[A-Z]{0,2}(?:\([A-Z]{1,2}\))?)(?= ACT\b)/g,
+    (_, id) => `air refueling track ${keep(id)}`,
+  ],
+  [/\b([IV]R\d{3,4})(?= ACT\b)/g, 'military training route $1'],
+  [
+    /\b(M?DA) (\d{2,5})\/ ?HA([AT]) (\d{2,4})\b/g,
+    (_, kind, altitude, datum, height) =>
+      `${kind} ${altitude}FT (${height}FT above ${datum === 'T' ? 'touchdown' : 'the airport'})`,
+  ],
+  [/\b(M?DA|HA[AT]|MEA|MOCA|MCA|MRA|MAA|RVR) (\d{3,5})\b(?![./-]\d| ?(?:FT|M)\b)/g, '$1 $2FT'],
+  [
+    /(?<![\d-])\b(\d{1,2}00)-(\d(?: [1357]\/[248])?|[13]\/[24])(?![\d/-]|\.\d)/g,
+    'ceiling $1FT and visibility $2 sm',
+  ],
+  [/(?<=\b(?:SIGNS?|WINDCONE) (?:FOR|BTN|AT|[NSEW]{1,2}) [^.]{1,80}) LGT(?= U\/S)/g, ': LGT'],
+  [/(?<![\d.,/])\b(\d{2,5})(?= (?:AGL|A?MSL)\b)/g, '$1FT'],
+  [
+    /\bMSA (?:RW(?:Y )?(\d\d[LRC]?)|([A-Z]{3,5})) (\d\d) ?NM (\d{4,5})\b/g,
+    (_, runway, fix, radius, altitude) =>
+      `MSA WI ${radius}NM OF ${runway ? `RWY ${runway}` : keep(fix)}: ${altitude}FT`,
+  ],
+  [/(?<=SUNSET) \(HJ\)|(?<=SUNRISE) \(HN\)/g, ''],
+  [/\bC\.R\.F\.I\./g, 'CRFI'],
+  [/\bS-(\d\d?[LRC]?)\b/g, 'straight-in $1'],
+  [/\b(TORA|TODA|ASDA) (\d{1,5} ?(?:FT|M)) (?=TORA|TODA|ASDA|LDA)/g, '$1 $2, '],
+  [
+    /(?<=^(?:RWY|TWY|APRON|ALL)\b[^.:,]{0,80}|ALL SFC)(?<! (?:TO|DUE|FOR|OF|AND|CLSD)) WIP\b/g,
+    ': WIP',
+  ],
+  [/\bWIP (?!ON|IN|AT|ADJ|BTN|AND|WI|OF|FOR|DUE|NEAR|WILL|IS|FM)(?=[A-Z]{3})/g, 'WIP, '],
   [
     /\b([0-3]\d{9})\b(?: ?(?:UTC|Z)\b)?(?<!(?:TEL|PHONE|CALL|CTC|FAX|\+):? ?\d{10})/g,
     (all, digits) => {
@@ -66,13 +102,20 @@ const RULES: [RegExp, string | Replacer][] = [
   [new RegExp(`\\b(${HEIGHT}) ?- ?(?=\\d|FL|UNL)`, 'g'), '$1 TO '],
   [/\bFL ?(\d{2,3})\b/g, 'flight level $1'],
   [/\b(RWY|TWY)(?=\d)/g, '$1 '],
+  [/\bRW(?=\d\d)/g, 'RWY '],
   [
     /\b(FICON|RWYCC|RSC \w{2,3}) ([0-6]\/[0-6]\/[0-6])\b/g,
     (_, kind, codes) =>
       `${kind === 'RWYCC' ? 'runway condition' : kind} codes ${codes} (6 is dry, 1 is poor, 0 is closed),`,
   ],
   [/\bNR\/NR\/NR\b/g, 'not reported'],
-  [/\bEXC (\d+ ?(?:MIN|HR) (?:PPR|PN))\b/g, 'EXC WITH $1'],
+  [/\b(EXC|TAX|XNG) (?=\d+ ?(?:MIN|HR) (?:PPR|PN)\b)/g, '$1 WITH '],
+  [
+    /\b(\d+) ?(MIN|HR) (PPR|PN)\b(?: (\d[\d./-]{3,40}\d))?/g,
+    (_, count, unit, kind, contact) =>
+      `${kind} ${count}${unit} AHEAD${contact ? ` (CTC ${contact})` : ''}`,
+  ],
+  [/(?<=\d)(?:ST|ND|RD|TH)\b/g, (ending) => ending.toLowerCase()],
   [
     /(?<![\w.])(\d{1,7}(?:\.\d{1,3})?|\.\d{1,3})(FT|NMR?|SM|M|KM|IN|LBS?|KG|KTS?|MHZ|KHZ|DEG|MIN|HRS?|PCT| FT| NM)\b/g,
     (_, digits, unit) => {

@@ -2,7 +2,7 @@ import { formatLocal, formatZulu, formatZuluAndLocal, type Instant } from '../..
 import { formatHeight, type Wording } from '../../units';
 import { isProcedure, keywordOf } from '../meaning/classify';
 import { notamStatus } from '../status';
-import type { Closure, Notam, NotamStatus, Obstacle, Place, RunwayCondition } from '../types';
+import type { Closure, Notam, Obstacle, Place, RunwayCondition } from '../types';
 import { expandContractions, expandPhrase, withCapital } from './expand';
 import { messageOf } from './plainText';
 
@@ -23,46 +23,60 @@ function shortened(text: string): string {
   return `${text.slice(0, cut > 0 ? cut : LONGEST_HEADLINE).replace(/[,:;(-]$/, '')}…`;
 }
 
-function closureWords({ subject, what, part, to, except, proviso }: Closure, when: string): string {
-  if (subject === 'unknown' && what === '') return `Possible closure${when}: read the notice`;
-  const thing =
-    subject === 'airport'
-      ? 'airport'
-      : expandPhrase(what.replace(/^APRON (?=.*(?:APN|RAMP|TXL|PAD))/, ''));
+/** Terms longer than this are prose, which a headline could only garble. */
+const LONGEST_TERM = 60;
+const CONTACT = / (?:\+?\d[\d-]{6,}\d|1[1-3]\d\.\d{1,3})(?:\/[\d.-]+)?$/;
+
+function closureWords(closure: Closure, when: string): string {
+  const { subject, applies, what, part, to, except, proviso } = closure;
+  if (subject === 'unknown') return 'Possible closure: read the notice';
   const isMinor = subject !== 'airport' && subject !== 'runway';
-  const words = [
+  const name = what.replace(/^APRON (?=.*(?:APN|RAMP|TXL|PAD))/, '');
+  const thing = withCapital(subject === 'airport' ? 'airport' : expandPhrase(name));
+  const terms = [part, to, except?.replace(CONTACT, ''), proviso].filter(
+    (term) => term !== undefined
+  );
+  const isUnsure = applies === 'mayApply' && terms.length === 0;
+  if (isUnsure || terms.some((term) => term.length > LONGEST_TERM && term !== to)) {
+    return `${thing} may be closed: read the notice`;
+  }
+  return [
     thing,
     part && isMinor && ` ${expandPhrase(part)}`,
     part && !isMinor ? ` partly closed (${expandPhrase(part)})` : ' closed',
     to && ` ${expandPhrase(`TO ${to}`)}`,
-    when,
-    except && `, ${expandPhrase(`EXC ${except}`)}`,
-    proviso && ` (${expandPhrase(proviso)})`,
-  ];
-  // A Q-code alone, or a runway that may be a landmark, must not read as a certainty.
-  return withCapital(words.filter(Boolean).join(''));
+    // A proviso often holds times of its own.
+    proviso ? `, ${expandPhrase(proviso)}` : when,
+    except && `, ${expandPhrase(`EXC ${except.replace(CONTACT, '')}`)}`,
+  ]
+    .filter(Boolean)
+    .join('');
 }
 
 /** "Runway 08/26 closed, except for taxiing". */
 export const closureText = (closure: Closure): string => closureWords(closure, '');
 
-function timing(status: NotamStatus, { timeZone, now }: Wording): string {
+function timing(notam: Notam, { timeZone, now }: Wording, place?: Place): string {
+  const status = notamStatus(notam, now, place);
   const time = (at: Instant) => formatLocal(at, timeZone, now) ?? formatZulu(at, now);
+  if (status.state === 'expired') return ' (no longer in force)';
   if (status.state === 'upcoming') return ` from ${time(status.from)}`;
-  if (status.state === 'possiblyInForce') return ' at times';
+  if (status.state === 'possiblyInForce') return notam.schedule ? ' at times' : '';
   return status.state === 'inForce' && status.until ? ` until ${time(status.until)}` : '';
 }
 
 function obstacleHeadline(obstacle: Obstacle, body: string, wording: Wording): string | undefined {
   const { kind, heightFtAgl, relativePosition, unlit } = obstacle;
   if (!kind || heightFtAgl === undefined) return undefined;
-  const light = / LGTS?\b.*\b(?:U\/S|OTS)\b/.test(body)
+  const light = / LGTS?\b.*\b(?:U\/S|OTS|OUT OF SERVICE)\b/.test(body)
     ? ' with its light out'
     : unlit
       ? ', not lighted'
       : '';
   const where = relativePosition ? `, ${expandPhrase(`(${relativePosition})`).slice(1, -1)}` : '';
-  return `${withCapital(expandPhrase(kind))}${light}, ${formatHeight(heightFtAgl, wording.units)} above ground${where}`;
+  const radius = /\b[\d.]{1,6}NM RADIUS\b/.exec(body)?.[0];
+  const spread = radius ? ` (${expandPhrase(radius)})` : '';
+  return `${withCapital(expandPhrase(kind))}${spread}${light}, ${formatHeight(heightFtAgl, wording.units)} above ground${where}`;
 }
 
 function conditionHeadline(conditions: RunwayCondition[]): string | undefined {
@@ -80,10 +94,12 @@ function conditionHeadline(conditions: RunwayCondition[]): string | undefined {
 function procedureHeadline({ body, location }: Notam): string {
   const kind = PROCEDURE_KINDS[keywordOf(body)] ?? 'Instrument procedure';
   const name =
-    /\b(?:HI-|COPTER )?(?:ILS|LOC|RNAV|VOR|NDB|TACAN|LDA|GLS)\b[^,.]{0,40}?RWY \d\d?[LRC]?|\b[A-Z]+ [A-Z]+ (?:RNAV )?(?:DEPARTURE|ARRIVAL)(?! PROC)/.exec(
+    /\b(?:HI-|COPTER )?(?:ILS|LOC|RNAV|VOR|NDB|TACAN|LDA|GLS)\b[^,.]{0,40}?RWY \d\d?[LRC]?|\b(?:[A-Z]+ ){1,3}(?:ONE|TWO|THREE|FOUR|FIVE|SIX|SEVEN|EIGHT|NINE) (?:RNAV )?(?:DEPARTURE|ARRIVAL)/.exec(
       body.slice(0, 250)
     );
-  return `${kind} changed${name ? `: ${expandPhrase(name[0], location)}` : ''}`;
+  const withdrawn = /\bPROCEDURE (?:NA|UNAVAILABLE|NOT AUTHORIZED)(\.|$)?/.exec(body);
+  const verb = !withdrawn ? 'changed' : withdrawn[1] === undefined ? 'restricted' : 'not available';
+  return `${kind} ${verb}${name ? `: ${expandPhrase(name[0], location)}` : ''}`;
 }
 
 /** The first sentence, without the figures that draw an area. */
@@ -98,12 +114,14 @@ function gistOf(notam: Notam): string {
   }
   const brief = message
     .replace(/^AIRSPACE: /, '')
+    .replace(/^ROUTE \([^)]*\):/, 'ROUTE')
     .replace(
       /WI AN AREA DEFINED AS ([\d.]+ ?NM) RADIUS OF \d\S+ \((\d[^()]*|\.\d[^()]*)\)/,
       'WI $1 OF A POINT ($2)'
     )
     .replace(/WI AN AREA DEFINED AS ([\d.]+ ?NM) RADIUS OF (?:\d{6}\S+ \((\w+)\))?/, 'WI $1 OF $2')
-    .replace(/WI AN AREA DEFINED AS .* TO POINT OF ORIGIN/, 'WI AN AREA,');
+    .replace(/WI AN AREA DEFINED AS .*? (?=(?:SFC|FL\d{3}|\d+FT(?: AGL| MSL)?)-)/, 'WI AN AREA, ')
+    .replace(/^REF (?:TO )?(?:AIP|NOTAM) [^,]{1,90}, ?/, '');
   const sentences = expandContractions(brief, notam.location).split(/\.(?: |$)/);
   const [first = '', second] = sentences;
   return first.length < 25 && second ? `${first}. ${second}` : first;
@@ -116,18 +134,21 @@ export function headline(notam: Notam, wording: Wording, place?: Place): string 
   if (notam.refused) return 'Notice too long to decode';
   if (notam.cancellation)
     return `Cancels ${notam.supersedes ? `notice ${notam.supersedes}` : 'an earlier notice'}`;
-  const when = () => timing(notamStatus(notam, wording.now, place), wording);
+  const when = () => timing(notam, wording, place);
   const [closure, ...more] = notam.closures
     .filter(({ subject }) => subject !== 'facility')
     .sort((a, b) => GRAVITY.indexOf(a.subject) - GRAVITY.indexOf(b.subject));
-  if (closure && closure.subject !== 'unknown') {
+  if (closure) {
+    const others = [...new Set(more.map(closureText))].filter(
+      (text) => text !== closureText(closure)
+    );
+    const [second = ''] = others;
     const rest =
-      more.length === 1 && more[0]
-        ? `; ${closureText(more[0]).replace(/^./, (c) => c.toLowerCase())}`
-        : more.length > 1
-          ? `; ${more.length} more closures`
-          : '';
-    return shortened(closureWords(closure, when()) + rest);
+      others.length > 1
+        ? `${others.length} more closures`
+        : second.replace(/^./, (c) => c.toLowerCase());
+    // Never shortened: the exception at its end may be what matters.
+    return [closureWords(closure, when()), rest].filter(Boolean).join('; ');
   }
   if (isProcedure(notam.body)) return procedureHeadline(notam);
   const gist =
@@ -156,7 +177,7 @@ export function statusText(notam: Notam, wording: Wording, place?: Place): strin
     case 'possiblyInForce':
       return `Possibly in force. ${status.reason}`;
     case 'expired':
-      return 'Expired';
+      return 'No longer in force';
     case 'cancellation':
       return 'Cancellation';
   }

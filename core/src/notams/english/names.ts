@@ -1,5 +1,5 @@
 import { CONTRACTIONS } from './contractions';
-import { SHORT_WORDS, US_STATES } from './words';
+import { PROPER_NAMES, SHORT_WORDS, US_STATES } from './words';
 
 // A word is kept from expansion by moving its capitals to their full-width forms until the end.
 const FULL_WIDTH = 0xfee0;
@@ -37,12 +37,12 @@ const isOrdinary = (word: string) =>
     word
   );
 
-/** Capitalises the name that ends a run of words. A five-letter name alone is a fix. */
+/** Capitalises the name that ends a run of words. A short name alone is an identifier. */
 function trailingName(run: string): string {
   const words = run.trimEnd().split(' ');
   const start = words.findLastIndex(isOrdinary) + 1;
   const name = words.slice(start).join(' ');
-  const isIdentifier = /^[A-Z]{2,5}$/.test(name) && name.length !== 4;
+  const isIdentifier = /^[A-Z]{2,5}$/.test(name) && !PROPER_NAMES.has(name);
   return [...words.slice(0, start), isIdentifier ? keep(name) : asName(name), '']
     .join(' ')
     .replace('  ', ' ');
@@ -50,7 +50,7 @@ function trailingName(run: string): string {
 
 const RUN = String.raw`\b(?:[A-Z][A-Z'-]{0,20} ){1,3}`;
 const COUNT = '(?:ONE|TWO|THREE|FOUR|FIVE|SIX|SEVEN|EIGHT|NINE)';
-const PLACE = String.raw`[A-Z][A-Z'./, -]{2,100}?`;
+const PLACE = String.raw`[A-Z][A-Z'./,&() -]{2,100}?`;
 const COMPASS = '(?:[NSEW]|[NS][EW]|NN[EW]|SS[EW]|E[NS]E|W[NS]W)';
 const DESIGNATOR = String.raw`[A-Z]{1,2}\d{0,2}(?![A-Z\d/])`;
 
@@ -64,8 +64,14 @@ const RULES: Rule[] = [
   // The title of a procedure or a restriction: "IAP DENVER INTL, DENVER, CO."
   rule(
     String.raw`^((?:IAP|SID|STAR|ODP|CHART|SPECIAL(?: IAP)?|VFP|DVA|AIRSPACE) )(?!SEE|SECURITY|NOTICE)(${PLACE}),? (${US_STATES})(?=[.,]| COPTER| RNAV|(?<=, ..) )`,
-    (_, keyword, place, state) => `${keyword.trim()}: ${asName(place)}, ${keep(state)}`
+    (_, keyword, place, state) =>
+      `${keyword.trim().replace(/^SPECIAL$/, 'SPECIAL PROC')}: ${asName(place)}, ${keep(state)}`
   ),
+  rule(
+    String.raw`^(${PLACE}), (${US_STATES})(?=\. [^.]{0,80}(?:AMDT|ORIG|DEPARTURE|ARRIVAL))`,
+    (_, place, state) => `${asName(place)}, ${keep(state)}`
+  ),
+  rule(String.raw`(?<=\bINCLUDES?:? )[A-Z\d]{3,4}(?:, [A-Z\d]{3,4}\b){1,200}`, keep),
   rule(
     String.raw`(${RUN}|\b)([A-Z]{3,20}), ?(${US_STATES})(?=[.,;]|$| (?:TO|MEA|MOCA|MCA|MRA|R-\d|AND|NA)\b)`,
     (all, run, town, state) =>
@@ -76,7 +82,7 @@ const RULES: Rule[] = [
           : `${trailingName(`${run}${town} `).trimEnd()}, ${keep(state)}`
   ),
   rule(
-    String.raw`${RUN}(?=\([A-Z]{3}\) (?:VOR|NDB|TACAN)|/[A-Z]{3}/|(?:MOA|ARTCC|TRACON|FIR|TMA|AFB|AAF|TRANSITION|REMOTE COM|${COUNT} (?:RNAV |\(RNAV\) )?(?:DEPARTURE|ARRIVAL))\b)`,
+    String.raw`${RUN}(?=\([A-Z]{3}\) (?:VOR|NDB|TACAN)|/[A-Z]{3}/|(?:MOA|APP (?:OPN|CLSD|FOR)|ARTCC|TRACON|FIR|TMA|AFB|AAF|TRANSITION|REMOTE COM|${COUNT} (?:RNAV |\(RNAV\) )?(?:DEPARTURE|ARRIVAL))\b)`,
     trailingName
   ),
   rule(String.raw`\b${COUNT}(?= (?:RNAV |\(RNAV\) )?(?:DEPARTURE|ARRIVAL))`, asName),
@@ -91,7 +97,7 @@ const RULES: Rule[] = [
   rule(String.raw`(RADIUS OF |NMR OF )([A-Z]{3})\b`, (all, of, id) =>
     id === 'THE' ? all : of + keep(id)
   ),
-  rule(String.raw`\bSEE [A-Z]{3}(?= \d\d/\d{3})`, (all) => `SEE ${keep(all.slice(4))}`),
+  rule(String.raw`\bSEE [A-Z]{3}(?= \d\d?/\d{3})`, (all) => `SEE NOTAM ${keep(all.slice(4))}`),
   rule(
     String.raw`\b((?:TWYS?|TAXIWAYS?|TXL|APRON|GATES?|SPOTS?|ROWS?|STANDS?|HANGAR|TERMINAL|CONCOURSE|CATS?|CATEGORY|CATEGORIES|CLASS|INDEX|CODE|MODE|PARAGRAPH|SECTION|AREA|JET|GROUP|POINT|TYPE|ITEM) )([A-Z]{1,2}\d{0,2}(?:(?:/|, ?| AND | OR )${DESIGNATOR}){0,12})\b`,
     (all, noun, list) => {
@@ -108,7 +114,7 @@ const RULES: Rule[] = [
   ),
   // Airways, ICAO page numbers, and the letters that tell procedures apart.
   rule(
-    String.raw`\b(?:AD|ENR|GEN)(?= ?\d\.\d| \d-| 2 )|(?<=\b(?:ILS|LOC|VOR|NDB|GPS|RNP)\)?[ -])[A-Z]\b|(?<=ORIG--?)[A-Z]\b`,
+    String.raw`\b(?:AD|ENR|GEN)(?= ?\d\.\d| \d-| 2 )|(?<=\b(?:ILS|LOC|VOR|NDB|GPS|RNP)\)?[ -])[A-Z]\b(?!-\d)|(?<=ORIG--?)[A-Z]\b`,
     keep
   ),
 ];

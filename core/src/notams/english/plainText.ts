@@ -1,20 +1,25 @@
-import { keywordOf } from '../meaning/classify';
 import type { Notam, Schedule } from '../types';
 import { expandContractions, expandPhrase } from './expand';
 
 const sentence = (text: string) => (/[.!?]$/.test(text) ? text : `${text}.`);
 
 /** The message without a U.S. keyword that only files it, such as the "NAV" of "NAV VOR U/S". */
-export function messageOf({ body, format }: Notam): string {
-  const keyword = format === 'icao' ? '' : keywordOf(body);
-  if (/^(?:NAV|SVC|COM)$/.test(keyword)) return body.slice(keyword.length + 1);
-  if (keyword === 'APRON' && /^APRON .{0,40}\b(?:APN|RAMP|TXL|APRON|HELIPAD|PAD)\b/.test(body)) {
+export function messageOf({ body }: Notam): string {
+  if (
+    /^APRON .{0,40}\b(?:APN|RAMP|TXL|APRON|HELIPAD|PAD)\b/.test(body) &&
+    !/^APRON \w{1,2}\b/.test(body)
+  ) {
     return body.slice('APRON '.length);
   }
   return body
-    .replace(/^(OBST|AIRSPACE|ROUTE) (?![^.]{3,60}\.\.)/, '$1: ')
-    .replace(/^AD(?: AP)? (?!CLSD|CLOSED|AP |NOT |UNSAFE)/, format === 'icao' ? '$&' : 'AIRPORT: ')
-    .replace(/^AIRPORT: ABN\b/, 'ABN');
+    .replace(
+      /^(?:[A-Z]{2}\.\.)*ROUTE ((?:Z[A-Z]{2}[ ,]*)+)\.+ ?/,
+      (_, centers: string) => `ROUTE (${centers.trim().split(/[ ,]+/).join(', ')}): `
+    )
+    .replace(/^(?:NAV|SVC|COM) (?!FREQ|FAILURE|WARNING|AID|U\/S|NOT )/, '')
+    .replace(/^(OBST|AIRSPACE) (?![^.]{3,60}\.\.|LGT|CLSD|CLOSED|SAFETY)/, '$1: ')
+    .replace(/^AD AP (?!CLSD|CLOSED|NOT |UNSAFE)/, 'AIRPORT: ')
+    .replace(/^(?:AIRPORT:|AD) ABN\b/, 'ABN');
 }
 
 /** "daily 04:00–10:00Z". A schedule that was not read is only spelt out. */

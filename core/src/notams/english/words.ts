@@ -38,7 +38,7 @@ reach read ready real rear red refer rest ridge rig right rigs rise risk risks r
 roof rose rotor rough round route row rows rule rules run runs ruts safe said same sand scale sea seal
 seas seat seats see seen self send sent serve set seven shall sharp shift ship ships shore short show
 shown shows shut side sides sight sign signs silo since site sites six size skid ski slope slot slots
-slow slush small smoke snow so soft soil solar solid solo some soon sound south space span speed spill
+slow slush small smoke snow so sod soft soil solar solid solo some soon sound south space span speed spill
 spot spots spray stack staff stage stand start state stay steel steep step still stop stops storm strip
 such sunny swept tab table tail take taken takes tall tank tanks taxi team tee ten term terms test
 tests text than that the their them then there these they thick thin third this those three tie tight

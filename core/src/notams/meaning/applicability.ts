@@ -9,13 +9,13 @@ const MORE =
   /\b(?:MORE THAN|GREATER THAN|OVER|ABV|ABOVE|EXCEEDING|IN EXCESS OF|(?:OR|AND) (?:GREATER|MORE|ABV|ABOVE|LARGER|HIGHER))\b/;
 const LESS = /\b(?:LESS THAN|UNDER|BLW|BELOW|UP TO|(?:OR|AND) (?:LESS|BLW|BELOW|SMALLER))\b/;
 const ALTERNATIVES =
-  /,(?!\d{3})| (?:AND|OR|&) (?!GREATER|MORE|ABV|ABOVE|LARGER|HIGHER|LESS|BLW|BELOW|SMALLER)|(?<=[A-Z]{3})\/(?=[A-Z]{3})/;
+  /,(?!\d{3})| (?:AND|OR|&) (?![C-F]\b|GREATER|MORE|ABV|ABOVE|LARGER|HIGHER|LESS|BLW|BELOW|SMALLER)|(?<=[A-Z]{3})\/(?=[A-Z]{3})/;
 const LARGE_BY_NAME =
   /^(?:ALL |(?:NON |UN)?SKED )*(?:AIR CARRIERS?|ACR|(?:FAR )?PART 121|LARGE|HEAVY|HVY|WIDE ?BODY|A-?3[0-8]\d|B-?7[0-8]7|C-?(?:5|17|130))\b(?: (?:ACFT|AIRCRAFT|OPS|OPERATIONS|FLT))*$/;
 const EVERYONE =
   /^(?:(?:ALL|ANY|FIXED[ -]WING|ACFT|AIRCRAFTS?|AIR|TFC|TRAFFIC|OPS|OPERATIONS|FLTS?|FLIGHTS?|USERS|MOVEMENTS?|VEHICLES?|AND)(?: |$))+$/;
 const BOTH_WAYS =
-  /^(?:ALL )?(?:(?:LDG|LANDINGS?|ARR)(?: AND | OR |\/)(?:TKOF|TAKE-?OFFS?|DEP)|(?:TKOF|TAKE-?OFFS?|DEP)(?: AND | OR |\/)(?:LDG|LANDINGS?|ARR))(?: OPS)?$/;
+  /^(?:ALL )?(?:(?:LDGS?|LANDINGS?|ARR)(?: AND | OR |\/)(?:TKOF|TAKE-?OFFS?|DEP)|(?:TKOF|TAKE-?OFFS?|DEP)(?: AND | OR |\/)(?:LDG|LANDINGS?|ARR))(?: OPS)?$/;
 /** Exceptions that do not let a visiting light aeroplane take off or land. */
 const NO_WAY_IN =
   /^(?:(?:FOR|TO|ACFT|AIRCRAFT|\d+ ?(?:MIN|HR) PPR FOR) )*(?:TAX|TAXI|TAXIING|XNG|CROSSINGS?|TOW|TOWING|AIR ?SHOW|PARTICIPATING|EMERG|EMERGENCY|EMERGENCIES|MEDEVAC|MEDIVAC|LIFEGUARD|AIR AMBULANCE|HOSP|HEMS|SAR|MIL|MILITARY|STATE|HEL|HELICOPTERS?|SKED|AIR CARRIER|FIRE ?FIGHTING|LAW ENFORCEMENT|RELIEF)\b/;
@@ -37,7 +37,10 @@ function isBeyondLight(text: string): boolean {
 
 const namesOnlyLarge = (who: string) =>
   LARGE_BY_NAME.test(who) ||
-  (!LESS.test(who) && (MORE.test(who) || /\b(?:CODE|ADG|GROUP)\b/.test(who)) && isBeyondLight(who));
+  (!LESS.test(who) &&
+    !/\bINCL/.test(who) &&
+    (MORE.test(who) || /\b(?:CODE|ADG|GROUP)\b/.test(who)) &&
+    isBeyondLight(who));
 
 const admitsLight = (who: string) =>
   LESS.test(who) &&
@@ -49,6 +52,7 @@ const admitsLight = (who: string) =>
 
 const alternativesIn = (text: string) =>
   text
+    .replace(/\b((?:BTN|BETWEEN) [^,]{1,40}?) AND /g, '$1 - ')
     .split(ALTERNATIVES)
     .map((one) => one.trim())
     .filter(Boolean);

@@ -34,7 +34,8 @@ export const keywordOf = (body: string): string => US_KEYWORD.exec(body)?.[1] ??
 
 /** An amendment to an instrument procedure, whose notes name closures and cranes only in passing. */
 export const isProcedure = (body: string): boolean =>
-  PROCEDURE_KEYWORD.test(keywordOf(body)) || PROCEDURE_TITLE.test(body.slice(0, 200));
+  PROCEDURE_KEYWORD.test(keywordOf(body)) ||
+  PROCEDURE_TITLE.test(body.slice(0, 200).split(/\bCL(?:SD|OSED)\b/, 1)[0] ?? '');
 
 function typeOfFreeText(opening: string): NotamType {
   const isTower = /\b(?:CONTROL|CTL|ATC) TOWER\b|\bTOWER\b(?!.*\b(?:AGL|MSL)\b)/.test(opening);

@@ -13,8 +13,8 @@ const NOUNS = {
   apron:
     'APRONS?|APN|RAMPS?|STANDS?|GATES?|SPOTS?|PARKING|PRKG|PADS?|RUN-?UP|HOLDING (?:BAY|POINT)|HLDG (?:BAY|POINT)|TURN ?AROUND|TIE ?DOWNS?|COMPASS ROSE',
   facility:
-    'TWR|TOWER|ATCT|ATC|AFIS|APP|APCH(?! END)|TRACON|RAPCON|FSS|FBO|FIXED BASE OP\\w+|BASE OP\\w+|HELIPADS?|HELIPORT|FATO|TLOF|LZ|DZ|TERMINAL|HANGARS?|OFFICE|STATION|CUSTOMS|RESTAURANT|LOUNGE|FUEL|ROAD|OVERRUN|STOPWAY|SWY|SAFETY AREA|AWYS?|AIRWAYS?|ROUTES?|RTE|FIR|AIRSPACE|SECTOR|RANGE|FREQ',
-  airport: 'AD|AP|AERODROMES?|AIRPORTS?|ARPT|AIRFIELD|AFLD|AIRSTRIP|FIELD',
+    'TWR|TOWER|ATCT|ATC|AFIS|APP|APCH(?! END)|TRACON|RAPCON|FSS|FBO|FIXED BASE OP\\w+|BASE OP\\w+|HELIPADS?|HELIPORT|FATO|TLOF|A?LZ|DZ|TERMINAL|HANGARS?|OFFICE|STATION|CUSTOMS|RESTAURANT|LOUNGE|FUEL|ROAD|OVERRUN|STOPWAY|SWY|SAFETY AREA|AWYS?|AIRWAYS?|ROUTES?|RTE|FIR|AIRSPACE|SECTOR|RANGE|FREQ',
+  airport: 'AD|AP|AERODROMES?|AIRPORTS?|ARPT|AIRFIELD|AFLD|AIRSTRIP|FIELD|AIR STATION',
 } as const;
 const KINDS = Object.keys(NOUNS) as (keyof typeof NOUNS)[];
 const NOUN = new RegExp(
@@ -24,12 +24,17 @@ const NOUN = new RegExp(
 const NUMBERS = new RegExp(`^:? ?(${RUNWAY_LIST})`);
 /** Before a noun, these make it a landmark: "TWY A AT RWY 09". */
 export const LANDMARK_LINK =
-  /\b(?:BTN|BTWN|BETWEEN|OF|FM|FROM|TO|AT|ADJ|ADJACENT|NEAR|ABM|ABEAM|FOR|ON|WITH|VIA|INT|INTERSECTION|END|THR|XNG|CROSSING|SERVING|BEHIND|BEYOND|TOWARDS?|ONTO|IN|INSIDE|WI)\b/;
+  /\b(?:BTN|BTWN|BETWEEN|OF|FM|FROM|TO|AT|ADJ|ADJACENT|NEAR|ABM|ABEAM|FOR|ON|WITH|VIA|INT|INTERSECTION|END|THR|XNG|CROSSING|SERVING|BEHIND|BEYOND|TOWARDS?|ONTO|IN|INSIDE|WI|DUE|INCL|INCLUDING|EXC|EXCEPT)\b|\(/;
 const FILLER =
   /\b(?:IS|ARE|WILL|SHALL|BE|REMAINS?|NOW|THE|TEMPO|TEMPORARILY|TEMP|PERM|PERMANENTLY|COMPLETELY|ENTIRE|FULL (?:LEN|LENGTH)|ALL (?:SFC|SURFACES)|(?:ALL )?(?:MOV|MOVEMENT|MANOEUVRING|MANEUVERING) AREAS?|AD|AP|AERODROME|AIRPORT|ARPT|AIRFIELD|AFLD)\b|[-:,()]/g;
 /** Words ahead of a noun that narrow it, in place or in time. */
 const NARROWING =
   /\d ?(?:FT|M)\b|\d{4}|\b(?:OF|PORTIONS?|PARTS?|FIRST|LAST|END|HALF|GRASS|TURF|GRAVEL|WATER|GLIDER|WHEN|IF|WHILE|DURING|AFTER|EXP|EXPECT|POSSIBLE|DLY|DAILY|NIGHT\w*|(?:MON|TUE|WED|THU|FRI|SAT|SUN)\w*)\b/;
+
+const BETWEEN = /\b(?:BTN|BTWN|BETWEEN)\b/;
+/** "RWY 09 OPN, TWY A CLSD": the first item is a statement of its own. */
+const HAS_OWN_VERB =
+  /(?<!NOT) (?:OPN|OPEN|AVBL|AVAILABLE|IN USE)$|\b(?:LGTS?|PAPI|VASI|ILS|ALS) U\/S$/;
 
 interface Noun {
   kind: (typeof KINDS)[number];
@@ -58,10 +63,11 @@ export function itemsOf(text: string): string[] {
   for (let at = 0; at < pieces.length; at += 2) {
     const [link = '', piece = ''] = [pieces[at - 1], pieces[at]];
     const completesBetween: boolean = awaitsAnd && /AND|&/.test(link);
-    if (items.length > 0 && (completesBetween || nounsIn(piece).length === 0)) {
+    const opening = piece.split(BETWEEN, 1)[0] ?? '';
+    if (items.length > 0 && (completesBetween || nounsIn(opening).length === 0)) {
       items[items.length - 1] += link + piece;
     } else items.push(piece);
-    awaitsAnd = /\b(?:BTN|BTWN|BETWEEN)\b/.test(piece) || (awaitsAnd && !completesBetween);
+    awaitsAnd = BETWEEN.test(piece) || (awaitsAnd && !completesBetween);
   }
   return items;
 }
@@ -87,7 +93,8 @@ function subjectsOfItem(item: string): Subject[] {
   // "AD AP" also merely opens a notice, and "RWY 09 RUNUP PAD" is a pad: the later noun decides.
   let head = nouns[0];
   for (const noun of nouns.slice(1)) {
-    if (head?.kind !== 'airport' && head?.kind !== 'runway') break;
+    if (!head || head.kind === 'taxiway' || head.kind === 'apron') break;
+    if (head.kind === 'facility' && noun.kind !== 'apron' && noun.kind !== 'taxiway') continue;
     if (linked(head.to, noun) || noun.kind === 'airport') continue;
     if (head.kind === 'runway' && noun.kind === 'runway') break;
     // "RWY 09/27 TWY A CLSD" may be a list with its comma lost.
@@ -123,7 +130,7 @@ function subjectsOfItem(item: string): Subject[] {
 export function subjectsOf(text: string): Subject[] {
   const subjects: Subject[] = [];
   let followsLandmark = false;
-  for (const item of itemsOf(text)) {
+  for (const item of itemsOf(text).filter((one) => !HAS_OWN_VERB.test(one))) {
     for (const found of subjectsOfItem(item)) {
       const last = subjects.at(-1);
       const isMinor = found.subject === 'taxiway' || found.subject === 'apron';
