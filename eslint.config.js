@@ -11,7 +11,7 @@ const workspace = (name) => ({
 });
 const phoneOnlyLibraries = {
   regex:
-    '^(@dr\\.pogodin|@iternio|@notifee|@react-native-documents|@react-native-firebase|@sayem314|react-native-(background-fetch|config|geolocation-service|html-to-pdf|iap|keychain|maps|share|view-shot))',
+    '^(@dr\\.pogodin|@iternio|@notifee|@react-native-community/datetimepicker|@react-native-documents|@react-native-firebase|@sayem314|react-native-(background-fetch|config|geolocation-service|html-to-pdf|iap|keychain|maps|share|view-shot))',
   message: 'Phone-only libraries belong in src/platform, beside a web twin.',
 };
 const noClock = 'core has no clock: take `now` as an argument.';

@@ -3,6 +3,6 @@ module.exports = {
   plugins: [
     // zod uses `export * as`, which the preset does not cover.
     '@babel/plugin-transform-export-namespace-from',
-    ['module-resolver', { alias: require('./aliases') }],
+    ['module-resolver', { alias: require('./aliases'), extensions: ['.ts', '.tsx', '.js'] }],
   ],
 };

@@ -23,7 +23,7 @@ const BLACK = '#000000';
 const light = {
   colors: {
     title: '#303193',
-    accent: '#2F5AD6',
+    accent: '#2B55CF',
     text: BLACK,
     secondary: '#434752',
     primary: '#303193',

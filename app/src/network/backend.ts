@@ -23,6 +23,8 @@ interface Call<Reply> {
   body?: unknown;
   reply: z.ZodType<Reply>;
   timeoutMs?: number;
+  /** For a reply that is not JSON. */
+  responseType?: 'blob';
 }
 
 let tellMode: ((demo: boolean) => void) | undefined;
@@ -40,13 +42,8 @@ function failureOf(error: unknown): BackendError {
   return new BackendError('refused', { status, ...errorReplySchema.safeParse(data).data });
 }
 
-async function send({
-  method,
-  path,
-  query,
-  body,
-  timeoutMs,
-}: Call<unknown>): Promise<AxiosResponse<unknown>> {
+async function send(call: Call<unknown>): Promise<AxiosResponse<unknown>> {
+  const { method, path, query, body, timeoutMs, responseType } = call;
   if (!config.backendUrl) throw new BackendError('unreachable');
   const token = await sessionToken();
   return axios.request({
@@ -55,6 +52,7 @@ async function send({
     method,
     params: query,
     data: body,
+    responseType,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
     timeout: timeoutMs ?? config.requestTimeoutMs,
     transitional: { clarifyTimeoutError: true },

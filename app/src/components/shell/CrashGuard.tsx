@@ -3,6 +3,7 @@ import { Component, type ReactNode } from 'react';
 import { i18n } from '@i18n';
 import { Button } from '@components/common/Button';
 import { EmptyState } from '@components/common/EmptyState';
+import { reportCrash } from '@platform/crashReports';
 
 interface Props {
   children: ReactNode;
@@ -14,6 +15,10 @@ export class CrashGuard extends Component<Props, { crashed: boolean }> {
 
   static getDerivedStateFromError() {
     return { crashed: true };
+  }
+
+  override componentDidCatch(error: unknown) {
+    reportCrash(error);
   }
 
   override render() {

@@ -1,0 +1,43 @@
+import type { NearbyReply } from '@preflight/core/api';
+import { flightCategory, metarFromRecord, summarizeConditions } from '@preflight/core/reports';
+import { formatAge } from '@preflight/core/time';
+import { formatDegrees, formatDistance, type Wording } from '@preflight/core/units';
+import { isStale } from '@preflight/core/verdict';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '@components/common/Badge';
+import { CategoryBadge } from '@components/common/CategoryBadge';
+import { ListRow } from '@components/common/ListRow';
+import { useOpenBriefing } from '@navigators/useOpenBriefing';
+
+interface Props {
+  station: NearbyReply['data'][number];
+  wording: Wording;
+}
+
+export const StationRow = ({ station, wording }: Props) => {
+  const { t } = useTranslation('airports');
+  const openBriefing = useOpenBriefing();
+  const { stationIcao, name, airportId, distanceNm, bearingDeg } = station;
+  const metar = station.metar && metarFromRecord(station.metar, wording.now);
+  const whereAndWhen = [
+    formatDistance(distanceNm),
+    distanceNm >= 0.5 && formatDegrees(bearingDeg),
+    metar?.observedAt !== undefined && formatAge(metar.observedAt, wording.now),
+  ];
+  const conditions = metar ? summarizeConditions(metar.conditions, wording) : t('nearby.noReport');
+  return (
+    <ListRow
+      testID={`station-${stationIcao}`}
+      title={`${stationIcao} · ${name}`}
+      detail={`${whereAndWhen.filter(Boolean).join(' · ')}\n${conditions}`}
+      aside={
+        metar && isStale(metar, wording.now) ? (
+          <Badge quiet tone="grey" label={t('nearby.stale')} />
+        ) : (
+          <CategoryBadge category={metar ? flightCategory(metar.conditions).category : 'UNKNOWN'} />
+        )
+      }
+      onPress={airportId === undefined ? undefined : () => openBriefing(airportId)}
+    />
+  );
+};
