@@ -40,19 +40,11 @@ const QUERY = `
   where type like '%airport' or type = 'seaplane_base'
   order by icao`;
 
-export interface WorldRecord {
+export interface WorldRecord extends Omit<Airport, 'id' | 'runways' | 'frequencies'> {
   ident: string;
   gpsCode?: string;
   localCode?: string;
-  iata?: string;
   type: string;
-  name: string;
-  city?: string;
-  region?: string;
-  country: string;
-  lat: number;
-  lon: number;
-  elevationFt: number;
   runways: SourceRunway[];
   frequencies: Record<string, string>;
 }

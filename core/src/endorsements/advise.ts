@@ -16,7 +16,7 @@ import { Scenario } from './scenario';
 const SCENARIO_LENGTH = { least: 10, most: 1000 };
 export const NO_MATCH = 'No endorsements matched; browse the library';
 
-export type Need = 'sign' | 'hold' | 'onlyIf';
+type Need = 'sign' | 'hold' | 'onlyIf';
 
 export const NEED_NAMES: Record<Need, string> = {
   sign: 'Sign now',

@@ -5,7 +5,6 @@ export {
   scenarioProblem,
   type Advice,
   type AdvisedEndorsement,
-  type Need,
 } from './advise';
 export {
   STAGE_NAMES,

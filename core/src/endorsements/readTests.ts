@@ -69,26 +69,28 @@ function readFailures(scenario: Scenario): Set<string> {
   return failed;
 }
 
+const RETEST_PASSED = /\bpassed (?:\w+ )?re ?(?:test|take|check)/;
+const STILL_TO_TAKE =
+  /\b(?:needs?|take|taking|ready for|still|both)\b(?:(?!checkride|ride).)*\bwritten|\bwritten (?:and|\/|, then|then|first|next|tomorrow)|\b(?:and|\/) written(?! (?:was|is|score))/;
+
+const hasScore = (scenario: Scenario): boolean =>
+  scenario.names('perfectScore', 'missedQuestions') ||
+  scenario.says(/\b[7-9]\d (?:%|percent|on)|\b(?:scored|got|was)(?: an?)? [7-9]\d\b/);
+
 /** "Private written and checkride", or "finishing her commercial", where no test is named. */
 function testsAhead(scenario: Scenario): Mention[] {
   const tests = scenario.about('knowledge', 'practical');
-  const ahead = tests.filter(
-    (test) =>
-      test.stance !== 'done' &&
-      !(
-        scenario.says(/\bpassed (?:\w+ )?re ?(?:test|take|check)/) &&
-        /fail|bust/.test(scenario.clauseOf(test))
-      ) &&
-      !(
-        test.topic === 'knowledge' &&
-        scenario.takes('done', 'knowledge') &&
-        !/\b(?:needs?|ready|take|taking|now)\b/.test(scenario.clauseOf(test))
-      )
-  );
-  const scored =
-    scenario.names('perfectScore', 'missedQuestions') ||
-    scenario.says(/\b[7-9]\d (?:%|percent|on)|\b(?:scored|got)(?: an?)? [7-9]\d\b/);
-  const named = ahead.filter(({ topic }) => topic === 'practical' || !scored);
+  const named = tests.filter((test) => {
+    if (test.stance === 'done') return false;
+    const clause = scenario.clauseOf(test);
+    if (/fail|bust/.test(clause) && scenario.says(RETEST_PASSED)) return false;
+    if (test.topic === 'practical' || test.stance === 'lacking' || STILL_TO_TAKE.test(clause))
+      return true;
+    // Beside a checkride or a score, a written test is taken to be behind the applicant.
+    return (
+      !scenario.wants('practical') && !hasScore(scenario) && !scenario.takes('done', 'knowledge')
+    );
+  });
   if (named.length > 0 || scenario.takes('done', 'practical')) return named;
 
   const otherBusiness =
