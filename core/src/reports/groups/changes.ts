@@ -61,10 +61,6 @@ const changeWithoutEnd = group<TafDraft>(
   (parts, draft, span) => loseChangeFrom(draft, span, startOf(draft, parts, 1))
 );
 
-function listImplied({ report }: TafDraft, span: Span, readAs: string): void {
-  report.repaired.push({ text: report.raw.slice(span.start, span.end), readAs, span });
-}
-
 /** Hours with no word before them carry on a PROB group, and are otherwise of unknown kind. */
 const bareHours = group<TafDraft>('0123', DAY_HOURS, (parts, draft, span) => {
   const { period, report } = draft;
@@ -73,23 +69,9 @@ const bareHours = group<TafDraft>('0123', DAY_HOURS, (parts, draft, span) => {
   if (period?.change !== 'PROB' || afterUnreadWord) return loseChangeFrom(draft, span, from);
   const { probability } = period;
   openChange(draft, { change: 'PROB', probability, from, until }, span);
-  if (!draft.lostChange) listImplied(draft, span, `PROB${probability} ${parts[0]}`);
+  const text = report.raw.slice(span.start, span.end);
+  if (!draft.lostChange) report.repaired.push({ text, readAs: `PROB${probability} ${text}`, span });
 });
-
-/** A chance with no hours, straight after a TEMPO, is a worse case of that TEMPO. */
-const untimedChance = group<TafDraft>(
-  'P',
-  /PROB([34]0)(?: TEMPO)?(?= (?:\d{4} |\d{5}(?:G\d\d)?KT|[-+]?(?:TS|SH)|FEW|SCT|BKN|OVC))/,
-  (parts, draft, span) => {
-    const tempo = draft.period;
-    if (tempo?.change !== 'TEMPO' || draft.lostChange) return false;
-    const probability = Number(parts[1]);
-    openChange(draft, { change: 'TEMPO', probability, from: tempo.from, until: tempo.to }, span);
-    const hours = /\d{4}\/\d{4}/.exec(draft.report.raw.slice(tempo.span.start))?.[0];
-    listImplied(draft, span, `PROB${probability} TEMPO ${hours}`);
-    return true;
-  }
-);
 
 /** A period has one wind, so a second, later on, shows that a change group is missing. */
 const secondWind = group<TafDraft>('0123V', PLAIN_WIND, (_, draft, span) => {
@@ -98,4 +80,4 @@ const secondWind = group<TafDraft>('0123V', PLAIN_WIND, (_, draft, span) => {
 });
 
 export const TIMED_CHANGE_READERS = [from, timedChange];
-export const FAULTY_CHANGE_READERS = [changeWithoutEnd, bareHours, untimedChance, secondWind];
+export const FAULTY_CHANGE_READERS = [changeWithoutEnd, bareHours, secondWind];

@@ -23,7 +23,7 @@ import { CLOUD_TYPE_WORDS, compassText, COVER_WORDS, WEATHER_WORDS } from './voc
 
 // Each returns a phrase in lower case, so that it can stand inside a sentence.
 
-export const bounded = (bound: Bound | undefined, value: string): string =>
+const bounded = (bound: Bound | undefined, value: string): string =>
   bound ? `${bound} than ${value}` : value;
 
 export function windText(wind: Wind, units: Units): string {
