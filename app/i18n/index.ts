@@ -1,13 +1,17 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import account from './en/account.json';
+import actions from './en/actions.json';
 import aircraft from './en/aircraft.json';
 import airports from './en/airports.json';
+import alerts from './en/alerts.json';
 import billing from './en/billing.json';
 import briefing from './en/briefing.json';
 import checklists from './en/checklists.json';
 import common from './en/common.json';
 import endorsements from './en/endorsements.json';
+import history from './en/history.json';
+import kneeboard from './en/kneeboard.json';
 import logbook from './en/logbook.json';
 import route from './en/route.json';
 import settings from './en/settings.json';
@@ -15,13 +19,17 @@ import setup from './en/setup.json';
 
 const en = {
   account,
+  actions,
   aircraft,
   airports,
+  alerts,
   billing,
   briefing,
   checklists,
   common,
   endorsements,
+  history,
+  kneeboard,
   logbook,
   route,
   settings,

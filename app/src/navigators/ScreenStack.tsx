@@ -5,6 +5,8 @@ import { billingScreens } from './screens/billing';
 import { briefingScreens } from './screens/briefing';
 import { endorsementsScreens } from './screens/endorsements';
 import { generalScreens } from './screens/general';
+import { historyScreens } from './screens/history';
+import { kneeboardScreens } from './screens/kneeboard';
 import { recordsScreens } from './screens/records';
 import { routeScreens } from './screens/route';
 
@@ -13,6 +15,8 @@ const screens: ScreensOf<ScreenParams> = {
   ...briefingScreens,
   ...endorsementsScreens,
   ...generalScreens,
+  ...historyScreens,
+  ...kneeboardScreens,
   ...recordsScreens,
   ...routeScreens,
 };

@@ -11,6 +11,8 @@ import type { BillingParams } from './screens/billing';
 import type { BriefingParams } from './screens/briefing';
 import type { EndorsementsParams } from './screens/endorsements';
 import type { GeneralParams } from './screens/general';
+import type { HistoryParams } from './screens/history';
+import type { KneeboardParams } from './screens/kneeboard';
 import type { RecordsParams } from './screens/records';
 import type { RouteParams } from './screens/route';
 
@@ -19,6 +21,8 @@ export type ScreenParams = BillingParams &
   BriefingParams &
   EndorsementsParams &
   GeneralParams &
+  HistoryParams &
+  KneeboardParams &
   RecordsParams &
   RouteParams;
 

@@ -1,14 +1,18 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Gauge from 'lucide-react-native/icons/gauge';
+import History from 'lucide-react-native/icons/history';
 import Info from 'lucide-react-native/icons/info';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import Settings from 'lucide-react-native/icons/settings';
+import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import TowerControl from 'lucide-react-native/icons/tower-control';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
+import { ProLock } from '@components/billing/ProLock';
+import { useProAction } from '@components/billing/useProAction';
 import { Badge } from '@components/common/Badge';
 import { ListRow } from '@components/common/ListRow';
 import { Page } from '@components/common/Page';
@@ -23,6 +27,7 @@ export const MoreMenu = () => {
   const { navigate } = useScreens();
   const isPro = useIsPro();
   const defaultMinimums = useAppSelector(selectMinimumsAreDefault);
+  const openKneeboard = useProAction('kneeboard', () => navigate('Kneeboard'));
   return (
     <Page title={t('more.title')}>
       <Panel flush title={t('more.flying')}>
@@ -37,6 +42,13 @@ export const MoreMenu = () => {
           title={t('more.checklists')}
           onPress={() => navigate('Checklists')}
         />
+        <ListRow
+          icon={TabletSmartphone}
+          title={t('more.kneeboard')}
+          aside={<ProLock />}
+          onPress={openKneeboard}
+        />
+        <ListRow icon={History} title={t('more.history')} onPress={() => navigate('History')} />
       </Panel>
       <Panel flush title={t('more.reference')}>
         <ListRow

@@ -2,6 +2,7 @@ import { UNIT_CHOICES, type Quantity } from '@preflight/core/units';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@assets/tokens';
+import { AlertSettings } from '@components/alerts/AlertSettings';
 import { Labelled } from '@components/common/Labelled';
 import { Page } from '@components/common/Page';
 import { Panel } from '@components/common/Panel';
@@ -43,6 +44,7 @@ export const Preferences = () => {
       <Panel title={t('flying')}>
         <FlyingBase />
       </Panel>
+      <AlertSettings />
       <Panel title={t('units')}>
         {QUANTITIES.map((quantity) => (
           <Labelled key={quantity} label={t(`quantities.${quantity}`)}>

@@ -7,10 +7,13 @@ import {
 import { persistStore } from 'redux-persist';
 import { reducer as account } from './account';
 import { reducer as aircraft } from './aircraft';
+import { reducer as alerts } from './alerts';
 import { reducer as billing } from './billing';
 import { reducer as briefing } from './briefing';
 import { reducer as checklists } from './checklists';
 import { reducer as connection } from './connection';
+import { reducer as content } from './content';
+import { reducer as history } from './history';
 import { reducer as logbook } from './logbook';
 import { reducer as places } from './places';
 import { reducer as routes } from './routes';
@@ -19,10 +22,13 @@ import { reducer as settings } from './settings';
 const reducer = combineReducers({
   account,
   aircraft,
+  alerts,
   billing,
   briefing,
   checklists,
   connection,
+  content,
+  history,
   logbook,
   places,
   routes,

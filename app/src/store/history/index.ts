@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const { reducer } = createSlice({ name: 'history', initialState: {}, reducers: {} });
