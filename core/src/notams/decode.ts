@@ -11,6 +11,7 @@ import type { KnownFields, Notam, Schedule } from './types';
 
 /** In characters. A ten-part security notice has about 14,000. */
 export const MAX_NOTAM_LENGTH = 100_000;
+const TOO_LONG = `The notice is longer than ${formatNumber(MAX_NOTAM_LENGTH)} characters, and was not decoded.`;
 const HEADING_LENGTH = 400;
 
 type Meaning = Pick<Notam, 'type' | 'closures' | 'runwayConditions' | 'outage' | 'obstacle'>;
@@ -18,6 +19,9 @@ const noMeaning = (): Meaning => ({ type: 'OTHER', closures: [], runwayCondition
 
 function meaningOf(body: string, format: Notam['format'], qCode?: string): Meaning {
   if (isProcedure(body) && !qCode?.endsWith('LC')) return noMeaning();
+  if (body.startsWith('OBST ') && !/CLSD|CLOSED/.test(body)) {
+    return { type: 'OBSTACLE', closures: [], runwayConditions: [], obstacle: readObstacle(body) };
+  }
   const closures = readClosures(body, qCode);
   const runwayConditions = readRunwayConditions(body);
   const classified = classify(body, closures, { usesKeywords: format !== 'icao', qCode });
@@ -34,7 +38,7 @@ function meaningOf(body: string, format: Notam['format'], qCode?: string): Meani
  */
 function scheduleOf(field = '', inText = '', validity: TimeSpan): Schedule | undefined {
   if (!field && !inText) return undefined;
-  const schedules = [...field.split('~', 2).reverse(), inText]
+  const schedules = [...new Set([...field.split('~', 2).reverse(), inText])]
     .map((text) => text.trim())
     .filter(Boolean)
     .map((text) => readSchedule(text, validity));
@@ -45,33 +49,40 @@ function scheduleOf(field = '', inText = '', validity: TimeSpan): Schedule | und
 /** Decodes one notice in any format. Never throws. */
 export function decodeNotam(raw: string, now: Instant, known: KnownFields = {}): Notam {
   const isTooLong = raw.length > MAX_NOTAM_LENGTH;
-  const { start, end, estimated, scheduleText, ...envelope } = readEnvelope(
-    isTooLong ? raw.slice(0, HEADING_LENGTH) : raw
-  );
-  const from = known.start ?? start;
-  const stated = known.end === undefined ? end : (known.end ?? undefined);
+  const envelope = readEnvelope(isTooLong ? raw.slice(0, HEADING_LENGTH) : raw);
+  const { body, format, qCode, cancellation } = envelope;
+  const meaning = cancellation || isTooLong ? noMeaning() : meaningOf(body, format, qCode);
+  const start = known.start ?? envelope.start;
+  const end = known.end === undefined ? envelope.end : (known.end ?? undefined);
   // An end before the start is a slip, and must not make the notice vanish.
-  const effectiveTo =
-    from !== undefined && stated !== undefined && stated < from ? undefined : stated;
-  const effectiveFrom = from ?? now;
-  const validity = { from: effectiveFrom, to: effectiveTo ?? Infinity };
-  const notam: Notam = {
-    ...envelope,
-    ...(envelope.cancellation || isTooLong
-      ? noMeaning()
-      : meaningOf(envelope.body, envelope.format, envelope.qCode)),
+  const effectiveTo = start !== undefined && end !== undefined && end < start ? undefined : end;
+  const effectiveFrom = start ?? now;
+  // Spelt out field by field: spreading the parts took a third of the time of decoding.
+  return {
     id: known.id ?? envelope.id,
     location: known.location ?? envelope.location,
+    type: meaning.type,
     text: raw,
+    body,
+    format,
     effectiveFrom,
     effectiveTo,
-    estimatedEnd: effectiveTo !== undefined && (known.estimated ?? estimated),
-    undated: from === undefined || undefined,
-    schedule: scheduleOf(known.schedule, scheduleText, validity),
+    estimatedEnd: effectiveTo !== undefined && (known.estimated ?? envelope.estimated),
+    undated: start === undefined || undefined,
+    schedule: scheduleOf(known.schedule, envelope.scheduleText, {
+      from: effectiveFrom,
+      to: effectiveTo ?? Infinity,
+    }),
+    cancellation,
+    supersedes: envelope.supersedes,
+    parts: envelope.parts,
+    qCode,
+    position: envelope.position,
+    limits: envelope.limits,
+    closures: isTooLong ? [unreadClosure()] : meaning.closures,
+    runwayConditions: meaning.runwayConditions,
+    outage: meaning.outage,
+    obstacle: meaning.obstacle,
+    refused: isTooLong ? TOO_LONG : undefined,
   };
-  if (isTooLong) {
-    notam.refused = `The notice is longer than ${formatNumber(MAX_NOTAM_LENGTH)} characters, and was not decoded.`;
-    notam.closures = [unreadClosure()];
-  }
-  return notam;
 }

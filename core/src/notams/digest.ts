@@ -33,22 +33,39 @@ function joinParts(notams: Notam[], now: Instant): Notam[] {
   return whole;
 }
 
-/** The ICAO twin drops the domestic keyword, and differs in spacing and punctuation. */
-const messageKey = (notam: Notam) =>
-  `${placeKey(notam)} ${notam.body
-    .replace(/ CANCELL?ED$/, '')
+/** The ICAO twin drops the domestic keyword, moves the heights to items F and G, and is spaced anew. */
+function messageKey({ body, limits }: Notam): string {
+  const heights = limits ? `${limits.lower}-${limits.upper}` : '';
+  return `${body}${body.includes(heights) ? '' : heights}`
     .replace(/^(?:AD AP|AD|AP|OBST|NAV|COM|SVC|APRON|AIRSPACE|IAP|SID|STAR|ODP) /, '')
-    .replace(/[ .,]/g, '')}`;
+    .split(/[ .,]+/)
+    .join('');
+}
 
-const twinKey = (notam: Notam) =>
-  [
-    messageKey(notam),
-    notam.effectiveFrom,
-    notam.effectiveTo,
-    notam.schedule?.text.replace('DAILY', 'DLY'),
-    notam.format === 'icao' && notam.limits ? Object.values(notam.limits) : '',
-    notam.format === 'bare' || notam.refused ? notam.id : '',
-  ].join('|');
+/** Twins share their place and times. Few other notices do, so few messages are compared. */
+function withoutTwins(notams: Notam[]): Notam[] {
+  const byPeriod = new Map<string, Notam[]>();
+  for (const notam of notams) {
+    const key = `${placeKey(notam)} ${notam.effectiveFrom} ${notam.effectiveTo}`;
+    if (!byPeriod.get(key)?.push(notam)) byPeriod.set(key, [notam]);
+  }
+  return [...byPeriod.values()].flatMap((group) => {
+    if (group.length === 1) return group;
+    const kept = new Map<string, Notam>();
+    for (const notam of group) {
+      const { format, schedule, refused } = notam;
+      const key = [
+        messageKey(notam),
+        schedule?.text.replace('DAILY', 'DLY'),
+
+        format === 'bare' || refused ? notam.id : '',
+      ].join('|');
+      const twin = kept.get(key);
+      if (!twin || (twin.format === 'icao' && format !== 'icao')) kept.set(key, notam);
+    }
+    return [...kept.values()];
+  });
+}
 
 const inDigestOrder = (a: Notam, b: Notam) =>
   NOTAM_TYPES.indexOf(a.type) - NOTAM_TYPES.indexOf(b.type) || b.effectiveFrom - a.effectiveFrom;
@@ -67,16 +84,11 @@ export function digest(notams: Notam[], now: Instant): Notam[] {
       withdrawn.add(numberKey(notam, notam.supersedes));
     } else if (notam.cancellation && notam.id) withdrawn.add(numberKey(notam, notam.id));
   }
-  const isWithdrawn = (notam: Notam) => withdrawn.has(numberKey(notam, notam.id));
-
-  const kept = new Map<string, Notam>();
-  for (const notam of all) {
-    if (notam.cancellation || hasExpired(notam, now) || isWithdrawn(notam)) continue;
-    const key = twinKey(notam);
-    const twin = kept.get(key);
-    if (!twin || (twin.format === 'icao' && notam.format !== 'icao')) kept.set(key, notam);
-  }
-  return [...kept.values()].sort(inDigestOrder);
+  const stands = (notam: Notam) =>
+    !notam.cancellation &&
+    !hasExpired(notam, now) &&
+    (withdrawn.size === 0 || !withdrawn.has(numberKey(notam, notam.id)));
+  return withoutTwins(all.filter(stands)).sort(inDigestOrder);
 }
 
 /** The types that have notices, in digest order. */

@@ -30,6 +30,7 @@ const US_HEADING =
 const US_TIMES = /(?:WEF )?\b(\d{10}|\d{12}|WIE) ?- ?(\d{12}|\d{10}|PERM|UFN) ?(EST)?\b/g;
 const US_CANCELLATION = /^(?:CANCEL(?:L?ED)?|CNL|NOTAMC) (?:FDC |NOTAM )?(\d\d?\/\d{3,5})\b/;
 const US_REPLACEMENT = /\bTHIS NOTAM REPLACES (?:FDC |NOTAM )+(\d\/\d{4})\b/;
+const REPEATED_AND_CANCELLED = /^[^.]{1,300}\b(?:CLSD|U\/S|TAX|XNG) CANCELL?ED$/;
 const ICAO_HEADING = /([A-Z]?\d{1,5}\/\d{2,4}) ?NOTAM([NRC])\b(?: ([A-Z]?\d{1,5}\/\d{2,4}))?/;
 const ICAO_ITEM = /(?:^|[ (])([QA-E])\)/g;
 const ICAO_LIMITS = / F\) ?((?:SFC|GND|FL|\d)[^)]{0,24}?) G\) ?((?:UNL|FL|\d)[^)]{0,24}?)\)?$/;
@@ -119,7 +120,7 @@ function readIcao(line: string): Envelope {
 }
 
 function readOne(text: string): Envelope {
-  const line = oneLine(text).replace(FEED_FOOTER, '');
+  const line = oneLine(text.includes('CREATED:') ? oneLine(text).replace(FEED_FOOTER, '') : text);
   const format = formatOf(line);
   return format === 'icao' ? readIcao(line) : readUs(line, format);
 }
@@ -166,13 +167,11 @@ function joinParts(texts: string[]): Envelope {
 /** Reads the heading, times and schedule of a notice in any format, and joins its parts. */
 export function readEnvelope(raw: string): Envelope {
   const text = tidy(raw);
-  const envelope = PART_END.test(text)
-    ? joinParts(text.split(PART_END).filter((part) => /\w/.test(part)))
-    : readOne(text);
-  if (
-    /^[^.]{1,300}\b(?:CLSD|U\/S|TAX|XNG) CANCELL?ED$/.test(envelope.body) &&
-    envelope.format !== 'fdc'
-  ) {
+  const envelope =
+    text.includes('PART') && PART_END.test(text)
+      ? joinParts(text.split(PART_END).filter((part) => /\w/.test(part)))
+      : readOne(text);
+  if (envelope.body.endsWith('ED') && REPEATED_AND_CANCELLED.test(envelope.body)) {
     envelope.cancellation = true;
   }
   const refersToText = /^(?:SEE|REF) (?:TEXT|ITEM E|E\b)/.test(envelope.scheduleText ?? '');

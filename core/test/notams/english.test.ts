@@ -8,6 +8,11 @@ test.each([
     'Runway 08/26 closed except for taxiing. Applies daily 04:00–10:00Z.',
   ],
   ['NAV ILS RWY 35L GP U/S', 'ILS runway 35L glide path out of service.'],
+  ['NAV VOR U/S', 'VOR out of service.'],
+  [
+    'AD AP TKOF MINS RAISED. CTC 30 MIN PRIOR AT ORLANDO FL',
+    'Airport: takeoff minimums raised. Contact 30 minutes prior at Orlando FL.',
+  ],
   ['NAV ACT VORTAC NOT MNT', 'ACT VORTAC not monitored.'],
   [
     'TWY SS BTN TWY NE AND TWY A NE SIDE CLSD',

@@ -44,7 +44,7 @@ DW=dual-wheel; DZ=drop zone
 EB=eastbound; EFF=effective; ELEV=elevation; EMAS=arresting bed; EMERG=emergency; ENG=engine
 ENR,ENRT=en route; EQPT,EQUIP=equipment; EST=estimated; EXC=except; EXER=exercise; EXP=expect
 FAC=facility; FAF=final approach fix; FATO=helicopter approach and takeoff area; FICON=field condition:
-FIR=flight information region; FL=flight level; FLD=field; FLG=flashing; FLT=flight; FLTS=flights
+FIR=flight information region;  FLD=field; FLG=flashing; FLT=flight; FLTS=flights
 FLTCK=flight check; FLW=following; FM=from; FNA=final approach; FOD=debris; FPL=flight plan
 FPM=feet per minute; FREQ=frequency; FRNG=firing; FRZ=flight restricted zone; FSS=Flight Service; FT=ft
 GA=general aviation; GBAS=ground-based GPS augmentation; GCA=ground-controlled approach; GEN=general
@@ -65,8 +65,8 @@ MAA=maximum authorized altitude; MAG=magnetic; MAINT=maintenance; MALS=medium-in
 MALSF=medium-intensity approach lights with sequenced flashers
 MALSR=medium-intensity approach lights with alignment lights; MAPT=missed approach point; MAX=maximum
 MBST=microburst; MCA=minimum crossing altitude; MCAS=Marine Corps Air Station; MDA=minimum descent altitude
-MDAS=minimum descent altitudes; MEA=minimum en route altitude; MEML=memorial; MET=meteorological
-MGMT=management; MHZ=MHz; MIL=military; MIN,MINS=minutes; MIRL=medium-intensity runway lights
+MDAS=minimum descent altitudes; MEA=minimum en route altitude; MEML=memorial
+MGMT=management; MHZ=MHz; MIL=military; MIN=minimum; MINS=minimums; MIRL=medium-intensity runway lights
 MM=middle marker; MNM=minimum; MNT=monitor; MOCA=minimum obstruction clearance altitude; MOV=movement
 MRA=minimum reception altitude; MSA=minimum safe altitude; MSG=message; MSL=above sea level
 MSSR,SSR=secondary radar; MTOW=maximum takeoff weight; MUNI=municipal
@@ -109,7 +109,7 @@ VNAV=VNAV (vertical guidance); VOT=VOR test signal
 WB=westbound; WDI=wind direction indicator; WEF=with effect from; WI=within; WID=wide
 WIE=with immediate effect; WIP=work in progress; WKDAYS=weekdays; WKEND=weekend; WO=without
 WS=wind shear; WX=weather; XNG=crossing
-EXT=extension; TEMP=temporary; POC=point of contact; CARF=central altitude reservation function
+EXT=extension;  POC=point of contact; CARF=central altitude reservation function
 ZAB=Albuquerque Center; ZAN=Anchorage Center; ZAU=Chicago Center; ZBW=Boston Center; ZDC=Washington Center
 ZDV=Denver Center; ZFW=Fort Worth Center; ZHU=Houston Center; ZID=Indianapolis Center; ZJX=Jacksonville Center
 ZKC=Kansas City Center; ZLA=Los Angeles Center; ZLC=Salt Lake Center; ZMA=Miami Center; ZME=Memphis Center
@@ -152,6 +152,13 @@ ALL SFC=all surfaces; APRON ALL=all aprons; TWY ALL,ALL TWY=all taxiways; RWY AL
 MSSR RADAR,SSR RADAR=secondary radar; EN-ROUTE,EN ROUTE=en route; SA CAT=special-authorization category
 US DOD=U.S. Department of Defense; SUAS ACTIVITY=small drone activity; UAS FLT=drone flight
 UAS OPS=drone operations; UAS OPERATIONS=drone operations; UAS ACTIVITY=drone activity; PERSIAN GULF=Persian Gulf
+MET SER,MET SVC=weather service; MET INFO=weather information; MET OFFICE=weather office
+TEMP CRANE,TEMPO CRANE=temporary crane; TEMPO OBST=temporary obstacle; TEMPO RESTRICTED AREA=temporary restricted area
+TEMPO DANGER AREA=temporary danger area; TEMPO SEGREGATED AREA=temporary segregated area
+PRIOR COORD=prior coordination; COORD WITH=coordinate with; WILL OPR=will operate; NOT OPR=not operating
+OPR HR,OPR HRS,HR OF OPS,HR OF OPR=operating hours; ACFT OPR=aircraft operating; TO OPR=to operate
+HR OF SER=hours of service; AD OPR=airport operator; SAT PHONE=satellite phone; ON REQ=on request
+FD OR AP=flight director or autopilot; OPR UNDER=operating under; OPR WI=operating within; OPR IN=operating in
 GLD WI=gliders within; GND CON=ground control; NA ALL CATS=not authorized for any aircraft category
  ALL TOS=all traffic orientation schemes
 GULF OF MEXICO=Gulf of Mexico; FORT WORTH=Fort Worth; NEW YORK=New York; LAS VEGAS=Las Vegas

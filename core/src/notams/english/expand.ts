@@ -33,12 +33,15 @@ export const withCapital = (text: string): string => text.charAt(0).toUpperCase(
 
 /** NOTAM shorthand as sentence-case English. Identifiers keep their capitals. */
 export function expandContractions(text: string, location?: string): string {
-  const line = oneLine(tidy(text)).replace(STATE_PREFIX, '');
+  const line = oneLine(tidy(text))
+    .replace(STATE_PREFIX, '')
+    .replace(/,{2,}/g, '.')
+    .replace(/(?<= [A-Z]{5,30})\.(?=[A-Z]{3,30} )(?!COM|GOV|NET|ORG|MIL )/g, '. ');
   const plain = expandPhrase(line, location)
     .replace(/ ?\.{2,} ?/g, '. ')
     .replace(/([a-zA-Z)][,:])(?=[a-zA-Z])/g, '$1 ')
     .replace(
-      /(?<!U\.S|(?:^| )[NSEW]|[EI]\.[GE])([.!?] )([a-z])(?!ttp|ww\.)/g,
+      /(?<!U\.S| [NSEW]|[EI]\.[GE])([.!?] )([a-z])(?!ttp|ww\.)/g,
       (_, stop, letter) => stop + withCapital(letter)
     );
   return withCapital(plain.trim());

@@ -88,9 +88,10 @@ const RULES: [RegExp, string | Replacer][] = [
   [/\bS-(\d\d?[LRC]?)\b/g, 'straight-in $1'],
   [/\b(TORA|TODA|ASDA) (\d{1,5} ?(?:FT|M)) (?=TORA|TODA|ASDA|LDA)/g, '$1 $2, '],
   [
-    /(?<=^(?:RWY|TWY|APRON|ALL)\b[^.:,]{0,80}|ALL SFC)(?<! (?:TO|DUE|FOR|OF|AND|CLSD)) WIP\b/g,
-    ': WIP',
+    /^((?:RWY|TWY|APRON|ALL|AIRPORT: ALL)\b[^.:,]{0,80}?)(?<! (?:TO|DUE|FOR|OF|AND|CLSD)) WIP\b/,
+    '$1: WIP',
   ],
+  [/\b(CLSD|U\/S) (?=(?:MNT|CTC) )/g, '$1, '],
   [/\bWIP (?!ON|IN|AT|ADJ|BTN|AND|WI|OF|FOR|DUE|NEAR|WILL|IS|FM)(?=[A-Z]{3})/g, 'WIP, '],
   [
     /\b([0-3]\d{9})\b(?: ?(?:UTC|Z)\b)?(?<!(?:TEL|PHONE|CALL|CTC|FAX|\+):? ?\d{10})/g,
@@ -100,7 +101,7 @@ const RULES: [RegExp, string | Replacer][] = [
     },
   ],
   [new RegExp(`\\b(${HEIGHT}) ?- ?(?=\\d|FL|UNL)`, 'g'), '$1 TO '],
-  [/\bFL ?(\d{2,3})\b/g, 'flight level $1'],
+  [/\bFL ?([0-6]?\d\d|999)\b/g, 'flight level $1'],
   [/\b(RWY|TWY)(?=\d)/g, '$1 '],
   [/\bRW(?=\d\d)/g, 'RWY '],
   [
@@ -123,11 +124,17 @@ const RULES: [RegExp, string | Replacer][] = [
       return `${isAmount ? quantity(digits) : digits} ${keep(UNITS[unit.trim()] ?? unit)}`;
     },
   ],
-  [/\bMIN(?= (?:ALT|CLIMB|FL|flight))/g, 'MINIMUM'],
+  [/(\d) (MIN|MINS)\b/g, '$1 minutes'],
+  [/(\d) (EST|MM)\b/g, (_, digit, unit) => `${digit} ${keep(unit === 'MM' ? 'mm' : unit)}`],
+  [/\bLDA(?=\/DME| (?:[XYZ] )?RWY| APCH|-[A-Z])/g, keep],
+  [/(\d)'(?=[ /,.]|$)/g, '$1 ft'],
+  [/\bAMDT(?=\d)/g, 'AMDT '],
+  [/(\d) in(?= [A-Z]{3})/g, '$1-inch'],
+  [/(?<=[A-Z]{3}) A(?= WI\b)/g, keep],
   [/\b(S[RS])-(?=S[RS]\b|\d{4})|(\d{4})-(?=S[RS]\b)/g, '$1$2 TO '],
   [/\b(MON|TUE|WED|THU|FRI|SAT|SUN) ?- ?(?=(?:MON|TUE|WED|THU|FRI|SAT|SUN)\b)/g, '$1 TO '],
   [
-    /(?<=^| )([NSEW])(?= (?:SIDE|END|EDGE|OF|RAMP|APN|APRON|APCH|DEP|HALF|PORTION|\d[\d,.]* (?:ft|m)\b))|(?<=\d (?:nm|ft|km|m) )([NSEW])(?= |$)/g,
+    /(?<![^ ])([NSEW])(?= (?:SIDE|END|EDGE|OF|RAMP|APN|APRON|APCH|DEP|HALF|PORTION|\d[\d,.]* (?:ft|m)\b))|(?<=\d (?:nm|ft|km|m) )([NSEW])(?= |$)/g,
     (side) => SIDES[side] ?? side,
   ],
   [/\bMAY(?= \d)|(?<=\d )MAY\b(?! (?:BE|NOT))/g, keep('May')],

@@ -97,9 +97,13 @@ function procedureHeadline({ body, location }: Notam): string {
     /\b(?:HI-|COPTER )?(?:ILS|LOC|RNAV|VOR|NDB|TACAN|LDA|GLS)\b[^,.]{0,40}?RWY \d\d?[LRC]?|\b(?:[A-Z]+ ){1,3}(?:ONE|TWO|THREE|FOUR|FIVE|SIX|SEVEN|EIGHT|NINE) (?:RNAV )?(?:DEPARTURE|ARRIVAL)/.exec(
       body.slice(0, 250)
     );
+  const others =
+    name && (body.slice(0, 1000).match(/(?:AMDT \w+|ORIG[\w-]*) ?\.\./g) ?? []).length > 1
+      ? ' and others'
+      : '';
   const withdrawn = /\bPROCEDURE (?:NA|UNAVAILABLE|NOT AUTHORIZED)(\.|$)?/.exec(body);
   const verb = !withdrawn ? 'changed' : withdrawn[1] === undefined ? 'restricted' : 'not available';
-  return `${kind} ${verb}${name ? `: ${expandPhrase(name[0], location)}` : ''}`;
+  return `${kind} ${verb}${name ? `: ${expandPhrase(name[0], location)}` : ''}${others}`;
 }
 
 /** The first sentence, without the figures that draw an area. */
@@ -114,6 +118,7 @@ function gistOf(notam: Notam): string {
   }
   const brief = message
     .replace(/^AIRSPACE: /, '')
+    .replace(/^ADS-B, AUTO DEPENDENT .{1,160}? (?:SERVICES|SER) /, 'ADS-B SERVICES ')
     .replace(/^ROUTE \([^)]*\):/, 'ROUTE')
     .replace(
       /WI AN AREA DEFINED AS ([\d.]+ ?NM) RADIUS OF \d\S+ \((\d[^()]*|\.\d[^()]*)\)/,
@@ -155,8 +160,11 @@ export function headline(notam: Notam, wording: Wording, place?: Place): string 
     (notam.obstacle && obstacleHeadline(notam.obstacle, notam.body, wording)) ??
     conditionHeadline(notam.runwayConditions) ??
     gistOf(notam);
-  const endsOnOutage = notam.outage && /(?:out of service|available|unusable|closed)$/.test(gist);
-  return shortened(endsOnOutage ? gist + when() : gist) || 'Notice with no text';
+  const endsOnOutage =
+    notam.outage &&
+    gist.length < 2 * LONGEST_HEADLINE &&
+    /(?:out of service|unserviceable|inoperative|available|unusable|closed)$/.test(gist);
+  return (endsOnOutage ? gist + when() : shortened(gist)) || 'Notice with no text';
 }
 
 /** "In force now, until 14:00Z (07:00 local)", "From …", or why it is possibly in force. */

@@ -33,7 +33,7 @@ const isGrammar = (word: string) =>
   );
 const isOrdinary = (word: string) =>
   isGrammar(word) ||
-  /^(?:AIRSPACE|CONTACT|EXCEPT|DIRECT|WITHIN|BETWEEN|TRAINING|REQUIRED|AUTHORIZED|DEPARTURE|ARRIVAL|TRANSITION|CHANGE|SERVICE|ROUTE|NOTES?|ACFT|CLSD|ENTERING|TRANSITING|AVBL)$/.test(
+  /^(?:AIRSPACE|CONTACT|EXCEPT|DIRECT|WITHIN|BETWEEN|TRAINING|REQUIRED|AUTHORIZED|DEPARTURE|ARRIVAL|TRANSITION|CHANGE|SERVICE|ROUTE|NOTES?|ACFT|CLSD|ENTERING|TRANSITING|AVBL|THAT|WHICH|THIS|EACH|MAY|MUST|WILL|SHALL|CAN|THEY|INTO|THRU|ONLY|EXPECT|DURING)$/.test(
     word
   );
 
@@ -99,7 +99,7 @@ const RULES: Rule[] = [
   ),
   rule(String.raw`\bSEE [A-Z]{3}(?= \d\d?/\d{3})`, (all) => `SEE NOTAM ${keep(all.slice(4))}`),
   rule(
-    String.raw`\b((?:TWYS?|TAXIWAYS?|TXL|APRON|GATES?|SPOTS?|ROWS?|STANDS?|HANGAR|TERMINAL|CONCOURSE|CATS?|CATEGORY|CATEGORIES|CLASS|INDEX|CODE|MODE|PARAGRAPH|SECTION|AREA|JET|GROUP|POINT|TYPE|ITEM) )([A-Z]{1,2}\d{0,2}(?:(?:/|, ?| AND | OR )${DESIGNATOR}){0,12})\b`,
+    String.raw`\b((?:TWYS?|TAXIWAYS?|TXL|APRON|GATES?|SPOTS?|ROWS?|STANDS?|HANGAR|TERMINAL|CONCOURSE|CATS?|CATEGORY|CATEGORIES|CLASS|INDEX|CODE|MODE|PARAGRAPH|SECTION|AREA|JET|GROUP|POINT|TYPE|ITEM) )([A-Z]{1,2}\d{0,2}(?:(?:/|, ?| AND | OR )${DESIGNATOR}){0,12})\b(?!/S\b)`,
     (all, noun, list) => {
       const isWord = !/^(?:TWY|TXL)/.test(noun) && /^[A-Z]{2}\b/.test(list);
       if (isWord && (SHORT_WORDS.has(list.slice(0, 2)) || CONTRACTIONS.has(list.slice(0, 2))))
@@ -112,9 +112,14 @@ const RULES: Rule[] = [
       );
     }
   ),
-  // Airways, ICAO page numbers, and the letters that tell procedures apart.
+  // A navaid on a route: "SAT J21 ACT".
   rule(
-    String.raw`\b(?:AD|ENR|GEN)(?= ?\d\.\d| \d-| 2 )|(?<=\b(?:ILS|LOC|VOR|NDB|GPS|RNP)\)?[ -])[A-Z]\b(?!-\d)|(?<=ORIG--?)[A-Z]\b`,
+    String.raw`\b[A-Z]{3}(?= [JQTVY]\d{2,3}\b)|(?<=\b[JQTVY]\d{2,3} )[A-Z]{3}(?= [JQTVY]\d|$)`,
+    (id) => (isGrammar(id) || /^(?:TWY|TXL|AWY|RTE|APN)$/.test(id) ? id : keep(id))
+  ),
+  // ICAO page numbers, and the letters that tell procedures apart.
+  rule(
+    String.raw`\b(?:AD|ENR|GEN)(?= ?\d\.\d| \d-| 2 )|(?<=\b(?:ILS|LOC|VOR|NDB|GPS|RNP)\)?[ -])[A-Z]\b(?!-\d|\/)|(?<=ORIG--?)[A-Z]\b`,
     keep
   ),
 ];

@@ -27,7 +27,7 @@ join joint jump just keep kept key kind kite kites knots know known lack lake la
 lanes large laser last late later law lawn laws lead least leave left leg legs less level lie lies
 lieu life lift light like limit line lines link list lit live load loads local lock long look loop
 loose loss lost lot low lower made mail main major make man many map maps mark marks mast masts may
-mean means meet meets men metal meter metre mid might mile miles minor minus mode model modes month
+mean means meet meets men met metal meter metre mid might mile miles minor minus mode model modes month
 more most mount move moved much mud must name named names near need needs net never new next night
 nil nine no noise non none noon nor north not note noted notes now occur ocean of off offer oil old
 on once one ones only onto open opens or order other our out outer over own pad pads page pages paint
@@ -41,7 +41,7 @@ shown shows shut side sides sight sign signs silo since site sites six size skid
 slow slush small smoke snow so sod soft soil solar solid solo some soon sound south space span speed spill
 spot spots spray stack staff stage stand start state stay steel steep step still stop stops storm strip
 such sunny swept tab table tail take taken takes tall tank tanks taxi team tee ten term terms test
-tests text than that the their them then there these they thick thin third this those three tie tight
+tests text than that the their them theme then there these they thick thin third this those three tie tight
 till time times tip title to today too top tops total touch tow towed tower town track train tree
 trees trial trim truck true try turf turn turns twice twin two type types ultra under unit units
 unlit until up upon upper urban use used user users uses using valid value very via view voice wait

@@ -42,6 +42,8 @@ function leavesSubjectAlone(ahead: string): boolean {
 
 /** Rewrites "RWY 08 NOT AVBL" and the like with "CLSD". A vague word stays on as a proviso. */
 export function inClosureWords(sentence: string): string {
+  if (!/\b(?:RWY|RUNWAY|AD|AP|AERODROME|AIRPORT|AIRFIELD|LDG|LANDING|TKOF|TAKE)/.test(sentence))
+    return sentence;
   const reworded = sentence
     .slice(0, REWORDED_LENGTH)
     .replace(CLOSURE_OF, '$1 CLSD IN PART OR WHOLE')
