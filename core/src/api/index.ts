@@ -2,3 +2,4 @@ export * from './briefing';
 export * from './accounts';
 export * from './billing';
 export * from './tfr';
+export * from './route';

@@ -1,5 +1,11 @@
 import type { Airport } from '@preflight/core/airports';
-import { bearingDeg, distanceNm, type Point } from '@preflight/core/geo';
+import {
+  bearingDeg,
+  distanceNm,
+  toRadians,
+  unwrapLongitude,
+  type Point,
+} from '@preflight/core/geo';
 import { directory } from '../directory';
 import { Refusal } from '../http';
 import type { Sources } from '../sources';
@@ -23,9 +29,10 @@ export function findAirport(id: string): Airport {
 }
 
 /** An airport, or a weather station that is not at one. */
-export interface Place extends Point {
+export interface Place {
   /** As asked for. */
   id: string;
+  position?: Point;
   /** The weather service's identifier, if it may have one. */
   stationId?: string;
   /** Its entry in the station list. */
@@ -38,6 +45,14 @@ export interface NearStation {
   distanceNm: number;
   bearingDeg: number;
   airportId?: string;
+}
+
+/** A quick test that passes everything within the radius, and a little more. */
+function isInBox(point: Point, centre: Point, radiusNm: number): boolean {
+  const reach = radiusNm / NM_PER_DEGREE;
+  if (Math.abs(point.lat - centre.lat) > reach) return false;
+  const narrowing = Math.cos(toRadians(Math.min(90, Math.abs(centre.lat) + reach)));
+  return Math.abs(unwrapLongitude(point.lon, centre.lon) - centre.lon) * narrowing <= reach;
 }
 
 /** Joins the airport directory to the weather service's stations. */
@@ -56,8 +71,8 @@ export function createPlaces({ mirrors }: Sources) {
     const { icao, faa } = airport;
     const local = faa && isUnderFaa(airport) ? [`K${faa}`, byFaa.get(faa)?.id] : [];
     const isHere = (id: string) => {
-      const station = byId.get(id);
-      return station ? distanceNm(station, airport) <= SAME_FIELD_NM : id === `K${faa}` && !icao;
+      const position = byId.get(id)?.position;
+      return position ? distanceNm(position, airport) <= SAME_FIELD_NM : id === `K${faa}` && !icao;
     };
     const ids = [icao, ...local.filter((id) => id && id !== icao && isHere(id))];
     const known = ids.filter((id) => id !== undefined);
@@ -66,33 +81,28 @@ export function createPlaces({ mirrors }: Sources) {
 
   function find(id: string): Place {
     const { byId } = stations();
-    const listed = byId.get(id);
-    if (listed && Math.abs(listed.lat) <= 90) {
-      const airport = directory.find(id);
-      if (airport?.id !== id) return { ...listed, stationId: id, station: listed };
-    }
-    const airport = findAirport(id);
-    const stationId = stationIdOf(airport);
+    const airport = directory.find(id);
+    const isStation = airport?.id !== id && (byId.has(id) || reports(id));
+    if (!airport && !isStation) throw unknownAirport(id);
+    const stationId = airport && !isStation ? stationIdOf(airport) : id;
     const station = stationId ? byId.get(stationId) : undefined;
-    return { id, lat: airport.lat, lon: airport.lon, stationId, station };
+    return { id, stationId, station, position: airport ?? station?.position };
   }
 
   /** Nearest first. */
-  function stationsWithin(centre: Point, radiusNm: number): NearStation[] {
+  function stationsWithin(centre: Point | undefined, radiusNm: number): NearStation[] {
+    if (!centre) return [];
     const near = new Map<string, NearStation>();
     for (const { airport, ...position } of directory.within(centre, radiusNm)) {
       const id = stationIdOf(airport);
       if (!id || (near.has(id) && airport.id !== id)) continue;
       near.set(id, { id, name: airport.name, airportId: airport.id, ...position });
     }
-    for (const station of stations().all) {
-      if (Math.abs(station.lat - centre.lat) * NM_PER_DEGREE > radiusNm) continue;
-      const lonGap = Math.abs(((station.lon - centre.lon + 540) % 360) - 180);
-      if (Math.abs(centre.lat) < 80 && lonGap > 6) continue;
-      const { id, name } = station;
-      const nm = near.has(id) ? Infinity : distanceNm(centre, station);
-      if (nm > radiusNm) continue;
-      near.set(id, { id, name, distanceNm: nm, bearingDeg: bearingDeg(centre, station) });
+    for (const { id, name, position } of stations().all) {
+      if (!position || !isInBox(position, centre, radiusNm) || near.has(id)) continue;
+      const nm = distanceNm(centre, position);
+      if (nm <= radiusNm)
+        near.set(id, { id, name, distanceNm: nm, bearingDeg: bearingDeg(centre, position) });
     }
     return [...near.values()].sort((a, b) => a.distanceNm - b.distanceNm);
   }

@@ -19,8 +19,15 @@ import { statusOf } from './status';
 export type RoutePoint = string | Point;
 
 const NEAR_NM = 20;
+/** A position is taken to be in the U.S. if a U.S. airport is this near. */
+const COVERED_NM = 50;
 const STATE_SAMPLE_NM = 25;
 const MAX_SAMPLED_NM = 1500;
+
+const isCovered = (point: RoutePoint): boolean =>
+  typeof point === 'string'
+    ? isUnderFaa(findAirport(point))
+    : directory.within(point, COVERED_NM).some(({ airport }) => isUnderFaa(airport));
 
 /** The states that a path may touch, going by the airports along it. Any, for a very long path. */
 function statesAlong(legs: Leg[]): Pick<Set<string>, 'has'> {
@@ -56,7 +63,10 @@ export function tfrReplies({ mirrors: { tfr: mirror } }: Sources, clock: Clock) 
     decodedByXml = new Map();
     const tfrs: Tfr[] = [];
     const unread: ListedTfr[] = [];
-    for (const listed of mirror.entries.keys().flatMap((id) => mirror.entries.get(id))) {
+    for (const listed of mirror.entries
+      .keys()
+      .sort()
+      .flatMap((id) => mirror.entries.get(id))) {
       const { xml = '' } = listed.detail ?? {};
       const decoded = known.get(xml) ?? decodeTfr(xml, clock());
       decodedByXml.set(xml, decoded);
@@ -68,10 +78,8 @@ export function tfrReplies({ mirrors: { tfr: mirror } }: Sources, clock: Clock) 
 
   return (route: RoutePoint[]): TfrReply => {
     const path = route.map((point) => (typeof point === 'string' ? findAirport(point) : point));
-    const notCovered = route
-      .filter((id) => typeof id === 'string')
-      .filter((id) => !isUnderFaa(findAirport(id)));
-    const abroad = notCovered.length === route.length;
+    const notCovered = route.filter((id) => typeof id === 'string').filter((id) => !isCovered(id));
+    const abroad = !route.some(isCovered);
     const { tfrs, unread } = current();
     const near = tfrsNear(tfrs, path, NEAR_NM).filter(
       ({ activeTo = Infinity, extent }) => activeTo > clock() && (!abroad || extent === 'drawn')

@@ -50,7 +50,7 @@ export function weatherReplies({ mirrors, history }: Sources, places: Places, cl
   }
 
   function nearestMetar(place: Place) {
-    for (const near of places.stationsWithin(place, NEARBY_NM)) {
+    for (const near of places.stationsWithin(place.position, NEARBY_NM)) {
       const report = latestMetar(near.id);
       if (report && isWithin(STALE_AFTER, report)) {
         return [substitute(place, near, metarRecord(near.id, report))];
@@ -60,7 +60,7 @@ export function weatherReplies({ mirrors, history }: Sources, places: Places, cl
   }
 
   function nearestTaf(place: Place) {
-    for (const near of places.stationsWithin(place, SUBSTITUTE_TAF_NM)) {
+    for (const near of places.stationsWithin(place.position, SUBSTITUTE_TAF_NM)) {
       const periods = tafOf(near.id);
       if (periods.some(({ to }) => fromIso(to) > clock()))
         return [substitute(place, near, periods)];

@@ -1,9 +1,10 @@
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
-import { chmod, rm } from 'node:fs/promises';
+import { chmod, mkdir, rm } from 'node:fs/promises';
 import { connect, createServer, type Server, type Socket } from 'node:net';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { deserialize, serialize } from 'node:v8';
 import { messageOf } from '../errors';
 import type { SessionPool } from './sessionDialect';
@@ -13,7 +14,9 @@ import type { SessionPool } from './sessionDialect';
 
 const MAX_SOCKET_PATH_BYTES = 100;
 /** A borrower holds the only connection, so one that falls silent is cut off. */
-const BORROWER_IDLE_MS = 5000;
+const BORROWER_IDLE_MS = 15_000;
+const TURN_TRIES = 40;
+const TURN_WAIT_MS = 50;
 
 function socketPath(folder: string): string {
   const name = `preflight-${createHash('sha256').update(folder).digest('hex').slice(0, 24)}`;
@@ -56,6 +59,19 @@ async function listenAlone(server: Server, path: string): Promise<boolean> {
   return true;
 }
 
+/** Two processes that both found a dead socket would otherwise each replace it. */
+async function inTurn<Result>(folder: string, work: () => Promise<Result>): Promise<Result> {
+  const marker = join(folder, 'claiming');
+  const mark = () =>
+    mkdir(marker).then(
+      () => true,
+      () => false
+    );
+  // A marker that outlasts the tries was left by a crash.
+  for (let tries = 0; tries < TURN_TRIES && !(await mark()); tries++) await sleep(TURN_WAIT_MS);
+  return work().finally(() => rm(marker, { recursive: true, force: true }));
+}
+
 async function lendSession(socket: Socket, pool: Promise<SessionPool>): Promise<void> {
   let session;
   try {
@@ -76,7 +92,7 @@ export async function claimFolder(
   open: () => Promise<SessionPool>
 ): Promise<SessionPool | undefined> {
   const server = createServer().unref();
-  const opening = listenAlone(server, socketPath(folder)).then((alone) =>
+  const opening = inTurn(folder, () => listenAlone(server, socketPath(folder))).then((alone) =>
     alone ? open() : undefined
   );
   server.on('connection', (socket) => {

@@ -66,7 +66,8 @@ export async function* streamUpstream(
     answered = true;
     if (!reply.ok) throw refusalOf(service, reply);
     if (!reply.body) return;
-    const sent = Readable.fromWeb(reply.body);
+    // Without its own signal, a body that has all arrived never ends after an abort.
+    const sent = Readable.fromWeb(reply.body, { signal: exchange.signal });
     const body = request.gzipped
       ? pipeline(sent, createGunzip({ chunkSize: 64 * 1024 }), () => {})
       : sent;

@@ -1,3 +1,5 @@
 export { createPostgresDatabase, hasPostgres } from './postgres';
 export { startStack, type Stack } from './stack';
 export { dayHour, dayTime, notamTime } from '../../src/standin/stamps';
+export { stoppedClock } from './clock';
+export { startCommand } from './command';

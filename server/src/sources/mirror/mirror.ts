@@ -14,6 +14,8 @@ export interface MirrorContext extends Pick<ServerContext, 'db' | 'clock'> {
 export type MirrorStatus = Omit<SourceStatus, 'source'>;
 
 const TICK_MS = SECOND;
+/** A poll under way renews its turn this often, which is well inside every source's `retryMs`. */
+const RENEW_MS = 10 * SECOND;
 
 /**
  * This instance's copy of one upstream. Requests read it from memory. Instances take turns to poll
@@ -96,9 +98,9 @@ export class Mirror<Item, Memo = object> {
     }
     const now = this.context.clock();
     const wait = state.next_poll_at.getTime() - now;
-    // A wait of over a day was set by a clock that has since been corrected.
-    const due = (wait <= 0 || wait > DAY) && !source.unavailable && (source.wanted?.() ?? true);
-    const turn = due && (await store.claimTurn(state, now + source.intervalMs));
+    // A wait of days was set by a clock that has since been corrected.
+    const due = (wait <= 0 || wait > 2 * DAY) && !source.unavailable && (source.wanted?.() ?? true);
+    const turn = due && (await store.claimTurn(state, now + source.retryMs));
     if (turn) await this.poll(turn, now);
     if (turn || source.unavailable || state.fetched_at || state.error) this.settle();
   }
@@ -116,10 +118,13 @@ export class Mirror<Item, Memo = object> {
       if (!saved) throw new Error('Another instance took over this poll.');
       this.adopt(saved, changes);
     };
-    const save: Poll<Item, Memo>['save'] = ({ changes, memo, holdMs }) => {
-      const hold = holdMs && { next_poll_at: new Date(context.clock() + holdMs) };
-      return write({ memo: JSON.stringify({ ...this.memo(), ...memo }), ...hold }, changes);
-    };
+    const save: Poll<Item, Memo>['save'] = ({ changes, memo }) =>
+      write({ memo: JSON.stringify({ ...this.memo(), ...memo }) }, changes);
+    const renewing = setInterval(() => {
+      this.store
+        .extendTurn(this.state ?? turn, context.clock() + source.retryMs)
+        .catch((error) => this.complain(error));
+    }, RENEW_MS);
     const nextPollIn = (ms: number) => ({ next_poll_at: new Date(context.clock() + ms) });
 
     try {
@@ -134,6 +139,8 @@ export class Mirror<Item, Memo = object> {
         error: known?.message ?? `${source.service} could not be copied to our server.`,
         ...nextPollIn(Math.max(source.retryMs, known?.detail.retryAfterMs ?? 0)),
       });
+    } finally {
+      clearInterval(renewing);
     }
   }
 

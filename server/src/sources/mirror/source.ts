@@ -8,11 +8,8 @@ export interface Poll<Item, Memo> {
   entries: Entries<Item>;
   /** As last saved. */
   memo(): Partial<Memo>;
-  /**
-   * Stores changes and memo fields together. They stay even if the poll then fails. `holdMs` keeps
-   * other instances away for that long, or until this poll ends.
-   */
-  save(update: { changes?: Changes; memo?: Partial<Memo>; holdMs?: number }): Promise<void>;
+  /** Stores changes and memo fields together. They stay even if the poll then fails. */
+  save(update: { changes?: Changes; memo?: Partial<Memo> }): Promise<void>;
 }
 
 /** How one upstream is copied. */
@@ -21,7 +18,7 @@ export interface Source<Item, Memo = object> {
   /** The subject of status messages: "The weather service". */
   service: string;
   intervalMs: number;
-  /** The wait after a failure. */
+  /** The wait after a failure, or after an instance stopped in the middle of a poll. */
   retryMs: number;
   /** A copy older than this has fallen behind. */
   maxAgeMs: number;

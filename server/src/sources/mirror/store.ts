@@ -67,6 +67,13 @@ export function sourceStore(db: Database, source: string) {
       .returningAll()
       .executeTakeFirst();
 
+  /** Does nothing if anything has been saved since `seen`. */
+  const extendTurn = (seen: SourceState, until: Instant) =>
+    stateRow()
+      .set({ next_poll_at: new Date(until) })
+      .where('revision', '=', seen.revision)
+      .execute();
+
   /** All or nothing. Undefined, with nothing written, if another instance saved since `seen`. */
   const save = (seen: SourceState, state: Updateable<SourceState>, changes: Changes = new Map()) =>
     db.transaction().execute(async (trx) => {
@@ -91,5 +98,5 @@ export function sourceStore(db: Database, source: string) {
       return saved;
     });
 
-  return { readState, readChangesAfter, claimTurn, save };
+  return { readState, readChangesAfter, claimTurn, extendTurn, save };
 }

@@ -2,7 +2,7 @@ import { HOUR, MINUTE, type Instant } from '@preflight/core/time';
 import type { Changes, Poll } from '../mirror';
 import { UpstreamError } from '../upstream';
 import { NOTAM_SERVICE, readAixm, type Notice } from './aixm';
-import { BULK_TIMEOUT, type NmsClient } from './client';
+import type { NmsClient } from './client';
 
 export interface NotamMemo {
   /** Every change up to then is in the mirror. */
@@ -30,7 +30,6 @@ export async function loadBulk(client: NmsClient, poll: Poll<Notice, NotamMemo>)
     link = await client.requestBulkLink(signal);
     await save({ memo: { bulkGrantedAt: now, bulkLink: link } });
   }
-  await save({ holdMs: BULK_TIMEOUT + 2 * MINUTE });
 
   // Each notice becomes JSON at once. Its fields are slices that would keep the whole file alive.
   const byKey = new Map<string, string[]>();

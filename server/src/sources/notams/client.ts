@@ -14,7 +14,7 @@ import {
 } from '../upstream';
 import { NOTAM_SERVICE as service } from './aixm';
 
-export const BULK_TIMEOUT = 10 * MINUTE;
+const BULK_TIMEOUT = 20 * MINUTE;
 
 const tokenSchema = z.object({ access_token: z.string(), expires_in: z.coerce.number() });
 

@@ -20,20 +20,20 @@ async function applyChanges(client: NmsClient, poll: Poll<Notice, NotamMemo>): P
   if (now - completeTo > LOOK_BACK) {
     throw new UpstreamError(`${NOTAM_SERVICE} sent a full list that is over a day old.`);
   }
-  await save({ holdMs: PULL_INTERVAL + MINUTE });
+
   const since = Math.max(completeTo - OVERLAP, now - LOOK_BACK);
   const messages = await client.changesSince(since, signal);
 
   const lists = new Map<string, Notice[]>();
   let events = 0;
-  for (const message of messages) {
+  for (const [index, message] of messages.entries()) {
     await readAixm([Buffer.from(message)], ({ key, notice, withdrawn }) => {
       const held = lists.get(key) ?? entries.get(key);
       const others = held.filter(({ nmsId }) => nmsId !== notice.nmsId);
       lists.set(key, withdrawn ? others : [...others, notice]);
       events++;
     });
-    if (events % 50 === 0) await letRequestsRun();
+    if (index % 50 === 0) await letRequestsRun();
   }
   if (messages.length > 0 && events === 0) throw unreadable(NOTAM_SERVICE);
   const changes = new Map([...lists].map(([key, notices]) => [key, JSON.stringify(notices)]));

@@ -44,7 +44,7 @@ export function createHistory(
         const stations = [...waiting].slice(0, STATIONS_PER_CALL);
         if (stations.length === 0) return;
         for (const station of stations) waiting.delete(station);
-        await save({ holdMs: 30 * SECOND });
+
         const query = new URLSearchParams({
           ids: stations.join(),
           hours: String(HISTORY_HOURS),

@@ -5,10 +5,12 @@ import type { Source } from '../mirror';
 import type { SourceSettings } from '../settings';
 import { fetchUpstream, parseJson, UpstreamError, WEATHER_SERVICE } from '../upstream';
 
-export interface Station extends Point {
+export interface Station {
   id: string;
   name: string;
   faa?: string;
+  /** Some rows have none, or an impossible one. */
+  position?: Point;
   issuesMetar: boolean;
   issuesTaf: boolean;
 }
@@ -31,10 +33,10 @@ function stationOf(row: z.infer<typeof rowSchema>): Station[] {
   const issuesMetar = row.siteType?.includes('METAR') ?? false;
   const issuesTaf = row.siteType?.includes('TAF') ?? false;
   if (!id || !(issuesMetar || issuesTaf)) return [];
-  // A station with no true position still says who issues a TAF. It is near nothing.
-  const [lat, lon] = [row.lat ?? 999, row.lon ?? 999];
+  const [lat, lon] = [row.lat ?? NaN, row.lon ?? NaN];
+  const position = Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? { lat, lon } : undefined;
   const name = row.site?.trim() || id;
-  return [{ id, name, faa: row.faaId ?? undefined, lat, lon, issuesMetar, issuesTaf }];
+  return [{ id, name, faa: row.faaId ?? undefined, position, issuesMetar, issuesTaf }];
 }
 
 export const stationSource = (settings: SourceSettings): Source<Station> => ({

@@ -1,0 +1,88 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { readAixm } from '../../src/sources/notams/aixm';
+import { UpstreamError } from '../../src/sources/upstream';
+import { deltaMessage } from '../../src/standin/notams/aixm';
+
+const CLOSURE = {
+  id: '1700000000000001',
+  classification: 'DOM',
+  location: 'LXV',
+  icaoLocation: 'KLXV',
+  text: 'RWY 16/34 CLSD',
+  effectiveStart: '202703101400',
+  effectiveEnd: '202703121800',
+  simpleText: '!DEN 03/044 LXV RWY 16/34 CLSD 2703101400-2703121800',
+  formattedText: 'A) KLXV B) 2703101400 C) 2703111800 E) RWY 16/34 CLSD',
+};
+
+async function read(...pieces) {
+  const events = [];
+  await readAixm(
+    pieces.map((piece) => Buffer.from(piece)),
+    (event) => events.push(event)
+  );
+  return events;
+}
+const noticeOf = async (fields) => (await read(deltaMessage({ ...CLOSURE, ...fields })))[0].notice;
+
+test('reads the published text, both locations and the structured times', async () => {
+  expect(await read(deltaMessage(CLOSURE))).toEqual([
+    {
+      key: 'LXV KLXV',
+      withdrawn: false,
+      notice: {
+        nmsId: CLOSURE.id,
+        text: CLOSURE.simpleText,
+        start: Date.parse('2027-03-10T14:00Z'),
+        end: Date.parse('2027-03-12T18:00Z'),
+      },
+    },
+  ]);
+});
+
+test("never falls back on a domestic notice's ICAO rendering", async () => {
+  expect((await noticeOf({ simpleText: 'NOT AVAILABLE' })).text).toBe('RWY 16/34 CLSD');
+  const foreign = await noticeOf({ simpleText: undefined, classification: 'INTL' });
+  expect(foreign.text).toBe(CLOSURE.formattedText);
+});
+
+test('reads permanent, estimated and unreadable ends, and cancellations', async () => {
+  expect((await noticeOf({ effectiveEnd: 'PERM' })).end).toBeNull();
+  expect((await noticeOf({ effectiveEnd: '202713991800' })).end).toBeUndefined();
+  expect(await noticeOf({ effectiveEnd: '202703121800EST' })).toMatchObject({
+    end: Date.parse('2027-03-12T18:00Z'),
+    estimated: true,
+  });
+  expect((await noticeOf({ type: 'C' })).cancels).toBe(true);
+  expect(await read(deltaMessage({ ...CLOSURE, canceled: '2027-03-11T00:00:00Z' }))).toMatchObject([
+    { withdrawn: true },
+  ]);
+});
+
+test.each([
+  ['entities', '<!DOCTYPE a [<!ENTITY b "c">]><a>&b;</a>'],
+  ['deep nesting', '<a>'.repeat(100) + '</a>'.repeat(100)],
+  ['nothing', ''],
+])('refuses %s', async (_, xml) => {
+  await expect(read(xml)).rejects.toBeInstanceOf(UpstreamError);
+});
+
+test('any text comes through whole, wherever the bytes are split, and no part passes for the whole', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.string({ unit: fc.constantFrom(...'AB <>&"]é°\n') }),
+      fc.nat(),
+      async (words, at) => {
+        const simpleText = `!${words}.`;
+        const bytes = Buffer.from(deltaMessage({ ...CLOSURE, simpleText }));
+        const [head, tail] = [
+          bytes.subarray(0, at % bytes.length),
+          bytes.subarray(at % bytes.length),
+        ];
+        expect((await read(head, tail))[0].notice.text).toBe(simpleText);
+        await expect(read(head)).rejects.toBeInstanceOf(UpstreamError);
+      }
+    ),
+    { seed: 7 }
+  ));

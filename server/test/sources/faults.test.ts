@@ -1,0 +1,161 @@
+import { HOUR, MINUTE } from '@preflight/core/time';
+import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
+import { startStandin } from '../../src/standin';
+import { fetchUpstream, streamUpstream } from '../../src/sources/upstream';
+import { startStack, stoppedClock, type Stack } from '../support';
+
+const PATHS = {
+  metar: '/metar?ids=KDEN',
+  taf: '/taf?ids=KDEN',
+  notam: '/notams?loc=KDEN',
+  tfr: '/tfrs?route=KEGE',
+};
+const clock = stoppedClock();
+let stack: Stack;
+beforeAll(async () => void (stack = await startStack({ clock, env: { LOG_LEVEL: 'silent' } })));
+afterEach(async () => {
+  stack.standin.recover();
+  await stack.refresh();
+});
+afterAll(() => stack.close());
+
+const readAll = (from = stack) => Promise.all(Object.values(PATHS).map(from.get));
+
+test.each([
+  ['down', /error \(503\)/],
+  ['rate-limited', /limiting/],
+  ['cut-short', /could not be (read|reached)/],
+  ['truncated', /could not be read/],
+  ['malformed', /could not be read/],
+  ['empty', /could not be read/],
+  ['error-in-200', /could not be read|reported an error/],
+])(
+  'a source that is %s fails with its reason, and keeps its last good data',
+  async (fault, reason) => {
+    const before = await readAll();
+    expect(before.map(({ status }) => status.ok)).toEqual([true, true, true, true]);
+    clock.advance(1000);
+    for (const source of Object.keys(PATHS)) stack.standin.fail(source, fault);
+    await stack.refresh();
+    for (const [index, { data, status }] of (await readAll()).entries()) {
+      expect(data).toEqual(before[index].data);
+      expect(status).toEqual({
+        ...before[index].status,
+        ok: false,
+        errorMessage: expect.stringMatching(reason),
+      });
+    }
+  }
+);
+
+test('one failed source leaves the others alone, and shows in the health check', async () => {
+  stack.standin.fail('notam');
+  clock.advance(2 * MINUTE);
+  await stack.refresh();
+  expect((await readAll()).map(({ status }) => status.ok)).toEqual([true, true, false, true]);
+  expect(await stack.call('GET', '/health')).toMatchObject({
+    status: 200,
+    body: {
+      ok: false,
+      database: true,
+      sources: { metar: { ok: true, ageSeconds: 0 }, notam: { ok: false, ageSeconds: 120 } },
+    },
+  });
+});
+
+test('old files served with a 200 are a failure', async () => {
+  stack.standin.weather.fallBehind(3 * HOUR);
+  await stack.refresh();
+  const [metar, taf] = await readAll();
+  stack.standin.weather.fallBehind(0);
+  expect(metar.status).toMatchObject({ ok: false, errorMessage: expect.stringContaining('old') });
+  expect(taf.status).toMatchObject({ ok: false, errorMessage: expect.stringContaining('old') });
+});
+
+test('a rate limit is waited out for as long as the upstream asks', async () => {
+  stack.standin.fail('metar', 'rate-limited');
+  await stack.refresh();
+  stack.standin.recover();
+  const before = stack.standin.requests('metar');
+  clock.advance(9 * MINUTE);
+  await stack.sources.tick();
+  expect(stack.standin.requests('metar')).toBe(before);
+  clock.advance(MINUTE);
+  await stack.sources.tick();
+  expect((await stack.get(PATHS.metar)).status.ok).toBe(true);
+});
+
+test('while an upstream hangs, requests are answered, and its copy is seen to fall behind', async () => {
+  const other = await startStack({ clock });
+  other.standin.fail('metar', 'hang');
+  clock.advance(11 * MINUTE);
+  const { data, status } = await other.get(PATHS.metar);
+  await other.close();
+  expect(data).toHaveLength(1);
+  expect(status).toMatchObject({
+    ok: false,
+    errorMessage: expect.stringContaining('fallen behind'),
+  });
+});
+
+test('a call is given up past its time or size', async () => {
+  const url = `${stack.standin.url}/data/cache/metars.cache.xml.gz`;
+  await expect(fetchUpstream(url, { gzipped: true, maxBytes: 200_000 })).rejects.toThrow(
+    'too large'
+  );
+  stack.standin.fail('metar', 'hang');
+  await expect(fetchUpstream(url, { timeoutMs: 50 })).rejects.toThrow('in time');
+});
+
+test('a download that is stopped halfway ends', async () => {
+  const stopping = new AbortController();
+  const url = `${stack.standin.url}/data/cache/metars.cache.xml.gz`;
+  const reading = async () => {
+    for await (const piece of streamUpstream(url, { gzipped: true, signal: stopping.signal }))
+      if (piece.length > 0) stopping.abort();
+  };
+  await expect(reading()).rejects.toThrow('in time');
+});
+
+test('a request just after start-up waits for a slow first load', async () => {
+  const standin = await startStandin({ clock });
+  standin.fail('metar', 'slow');
+  standin.fail('stations');
+  const cold = await startStack({
+    clock,
+    standin,
+    cold: true,
+    env: { LOG_LEVEL: 'silent', NMS_CLIENT_ID: '' },
+  });
+  const [metar, taf, notam] = await readAll(cold);
+  const withoutTaf = await cold.get('/taf?ids=KBDU');
+  await Promise.all([cold.close(), standin.close()]);
+
+  expect([metar.status.ok, taf.status.ok]).toEqual([true, true]);
+  expect(notam.status).toMatchObject({
+    ok: false,
+    errorMessage: expect.stringContaining('no FAA credentials'),
+  });
+  expect(withoutTaf).toMatchObject({
+    notIssued: [],
+    status: { ok: false, errorMessage: expect.stringContaining('station list') },
+  });
+});
+
+test('with no upstream reachable, every source says so and gives nothing', async () => {
+  const standin = await startStandin();
+  await standin.close();
+  const alone = await startStack({ standin, cold: true, env: { LOG_LEVEL: 'silent' } });
+  const replies = await readAll(alone);
+  await alone.close();
+  for (const reply of replies) {
+    expect(reply).toMatchObject({
+      data: [],
+      status: {
+        ok: false,
+        fetchedAt: null,
+        errorMessage: expect.stringContaining('could not be reached'),
+      },
+    });
+  }
+});

@@ -1,0 +1,32 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+
+const MAIN = fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url));
+
+/** `preflight serve` or `demo` in a process of its own. It sees no setting but those given. */
+export async function startCommand(args: string[], env: object, nodeOptions: string[] = []) {
+  const child = spawn(process.execPath, [...nodeOptions, '--import', 'tsx', MAIN, ...args], {
+    env: { PORT: '0', ...env },
+    stdio: ['ignore', 'pipe', 'pipe', 'ipc'],
+  });
+  let output = '';
+  const exited = once(child, 'close').then(([code]) => code);
+  const url = await new Promise<string>((resolve, reject) => {
+    for (const stream of [child.stdout!, child.stderr!]) {
+      stream.on('data', (text) => {
+        output += text;
+        const address = /running at (\S+)/.exec(output);
+        if (address) resolve(address[1]);
+      });
+    }
+    exited.then(() => reject(new Error(output)));
+  });
+  return {
+    url,
+    child,
+    output: () => output,
+    get: async (path: string) => (await fetch(url + path)).json(),
+    stop: (signal: NodeJS.Signals = 'SIGTERM') => (child.kill(signal), exited),
+  };
+}
