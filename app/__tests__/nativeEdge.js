@@ -18,6 +18,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => {
     CachesDirectoryPath: '/caches',
     exists: jest.fn(async (path) => files.has(path)),
     readFile: jest.fn(async (path) => contentOf(path)),
+    stat: jest.fn(async (path) => ({ size: contentOf(path).length })),
     writeFile: jest.fn(async (path, text) => void files.set(path, text)),
     unlink: jest.fn(async (path) => void (contentOf(path), files.delete(path))),
     moveFile: jest.fn(async (from, to) => {

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
 import { blankItem, PhaseFields } from '@components/checklists/PhaseFields';
 import { Button } from '@components/common/Button';
+import { useConfirm } from '@components/common/Confirm';
 import { ListError, PlaceButtons } from '@components/common/FieldGroup';
 import { FormField } from '@components/common/FormField';
 import { Panel } from '@components/common/Panel';
@@ -20,6 +21,7 @@ const blankPhase = () => ({ name: '', items: [blankItem()] });
 export const ChecklistForm = () => {
   const { t } = useTranslation('checklists');
   const dispatch = useAppDispatch();
+  const confirm = useConfirm();
   const params = useParams<'ChecklistForm'>();
   const [checklist] = useState(useAppSelector((state) => selectChecklist(state, params?.id)));
   const [id] = useState(() => checklist?.id ?? uuid.v4());
@@ -29,6 +31,12 @@ export const ChecklistForm = () => {
   const form = useForm({ defaultValues, resolver: zodResolver(checklistForm) });
   const { control } = form;
   const phases = useFieldArray({ control, name: 'phases' });
+
+  const removePhase = async (index: number) => {
+    const isBlank = form.getValues(`phases.${index}.items`).every(({ text }) => text === '');
+    const question = { title: t('form.removePhase'), action: t('form.remove') };
+    if (isBlank || (await confirm(question))) phases.remove(index);
+  };
 
   return (
     <RecordForm
@@ -48,7 +56,9 @@ export const ChecklistForm = () => {
       </Panel>
       {phases.fields.map((phase, index) => {
         const title = t('form.phase', { number: index + 1 });
-        const buttons = <PlaceButtons name={title} index={index} list={phases} />;
+        const buttons = (
+          <PlaceButtons name={title} index={index} list={{ ...phases, remove: removePhase }} />
+        );
         return (
           <PhaseFields
             key={phase.id}

@@ -1,7 +1,7 @@
 import { exportLogbook, MAX_CSV_BYTES } from '@preflight/core/logbook';
 import Download from 'lucide-react-native/icons/download';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@components/common/Button';
 import { Page } from '@components/common/Page';
@@ -21,6 +21,8 @@ export const LogbookFiles = () => {
   const today = useToday();
   const entries = useAppSelector(selectEntries);
   const [text, setText] = useState<string>();
+  // A long file takes a while to check, so the screen says so first.
+  const textRead = useDeferredValue(text);
   const [problem, setProblem] = useState<string>();
 
   const save = async () => {
@@ -40,7 +42,11 @@ export const LogbookFiles = () => {
   if (text !== undefined) {
     return (
       <Page key="review" title={t('csv.import')}>
-        <ImportReview text={text} />
+        {textRead === text ? (
+          <ImportReview text={text} />
+        ) : (
+          <Strip tone="notice" text={t('csv.reading')} />
+        )}
         <Button kind="link" label={t('common:cancel')} onPress={() => setText(undefined)} />
       </Page>
     );

@@ -32,10 +32,16 @@ const Comparison = ({ aircraft, whatIf }: { aircraft: Aircraft; whatIf: LoadingS
   const isPro = useIsPro();
   const editor = useLoadEditor(aircraft, whatIf);
   const [typedName, setTypedName] = useState(whatIf.name);
-  const load = useAppSelector((state) => selectCurrentLoading(state, aircraft.id));
+  const base = useAppSelector((state) => selectCurrentLoading(state, aircraft.id));
 
   const { name } = whatIf;
-  const current = { name: t('whatIf.current'), load, balance: weighAndBalance(aircraft, load) };
+  const current = {
+    name: t('whatIf.current'),
+    load: base,
+    balance: weighAndBalance(aircraft, base),
+  };
+  const load = isPro ? editor.load : whatIf;
+  const balance = load && weighAndBalance(aircraft, load);
 
   const rename = (text: string) => {
     setTypedName(text);
@@ -47,7 +53,7 @@ const Comparison = ({ aircraft, whatIf }: { aircraft: Aircraft; whatIf: LoadingS
   };
 
   return (
-    <Page title={name} footer={<BalanceVerdict balance={editor.balance} />}>
+    <Page title={name} footer={<BalanceVerdict balance={balance} />}>
       {isPro ? (
         <Panel>
           <Field label={t('whatIf.name')} maxLength={40} value={typedName} onChangeText={rename} />
@@ -58,17 +64,14 @@ const Comparison = ({ aircraft, whatIf }: { aircraft: Aircraft; whatIf: LoadingS
           kind="outlined"
           icon={Lock}
           label={t('whatIf.unlock')}
-          onPress={() => navigate('Subscribe')}
+          onPress={() => navigate('Subscribe', { feature: 'whatIf' })}
         />
       )}
       <Panel title={t('whatIf.comparison')}>
-        <SideBySide
-          aircraft={aircraft}
-          sides={[current, { name, load: editor.load, balance: editor.balance }]}
-        />
-        <EnvelopeChart aircraft={aircraft} balance={current.balance} whatIf={editor.balance} />
+        <SideBySide aircraft={aircraft} sides={[current, { name, load, balance }]} />
+        <EnvelopeChart aircraft={aircraft} balance={current.balance} whatIf={balance} />
         <Breaches title={current.name} balance={current.balance} />
-        <Breaches title={name} balance={editor.balance} />
+        <Breaches title={name} balance={balance} />
       </Panel>
       <Button kind="danger" label={t('whatIf.delete')} onPress={remove} />
     </Page>

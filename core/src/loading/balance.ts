@@ -52,9 +52,14 @@ export function weighAndBalance(aircraft: Aircraft, { weights, fuelGal }: Load):
   const cg = moment.div(weight);
   const cgLimits = cgLimitsAt(aircraft.envelope, weight);
 
+  const overGross = overLimit('Gross weight', weight, aircraft.maxGrossLb, 'lb');
+  // Above the top of the envelope, the excess weight is the whole story.
+  const isExplained = overGross.length > 0 && !cgLimits;
   const breaches = [
-    ...overLimit('Gross weight', weight, aircraft.maxGrossLb, 'lb'),
-    ...(isInEnvelope(aircraft.envelope, weight, moment) ? [] : [envelopeBreach(cg, cgLimits)]),
+    ...overGross,
+    ...(isExplained || isInEnvelope(aircraft.envelope, weight, moment)
+      ? []
+      : [envelopeBreach(cg, cgLimits)]),
     // A saved loading can outlive the limits that it was typed under.
     ...stations.flatMap(({ name, lb, maxLb }) => overLimit(name, lb, maxLb, 'lb')),
     ...overLimit('Fuel', new Exact(fuelGal), aircraft.fuelCapacityGal, 'gal'),

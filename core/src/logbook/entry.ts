@@ -1,4 +1,5 @@
 import Decimal from 'decimal.js';
+import { formatNumber } from '../units';
 import type { CalendarDate } from './calendar';
 
 export interface Flight {
@@ -38,6 +39,10 @@ export const newestFirst = <F extends Flight>(flights: readonly F[]): F[] =>
 
 export const toHundredths = (hours: number): number =>
   new Decimal(hours).toDecimalPlaces(2).toNumber();
+
+/** "2.0" or "1.25": always with tenths, as logbooks have it. */
+export const formatHours = (hours: number): string =>
+  `${formatNumber(hours, 2)}${Number.isInteger(hours) ? '.0' : ''}`;
 
 export function logTotals(flights: readonly Flight[]) {
   const sum = (pick: (flight: Flight) => number) =>

@@ -109,7 +109,7 @@ describe('limits', () => {
   ])('judges %d, %d, %d gal and %d', (front, rear, fuelGal, bags, weightLb, cg, breach) => {
     const balance = weighAndBalance(trainer, { weights: { front, rear, bags }, fuelGal });
     expect(balance).toMatchObject({ weightLb, cgIn: expect.closeTo(cg, 3), withinLimits: !breach });
-    expect(balance.breaches[0]).toBe(breach);
+    expect(balance.breaches).toEqual(breach ? [breach] : []);
   });
 
   it.each([...ENVELOPE, [47.3, 2200], [43, 2550], [35, 1800], [38, 2250], [40, 1500]])(
@@ -142,6 +142,10 @@ describe('limits', () => {
       true,
       false,
     ]);
+  });
+
+  it('is out of limits below the envelope', () => {
+    expect(emptyAt(40, 1499).breaches).toEqual(['The envelope does not cover this weight.']);
   });
 
   it('adds decimals exactly', () => {

@@ -7,11 +7,12 @@ import {
 import Plus from 'lucide-react-native/icons/plus';
 import { useFieldArray, useFormState, type Control, type FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import uuid from 'react-native-uuid';
 import { Button } from '@components/common/Button';
 import { FieldGroup, ListError } from '@components/common/FieldGroup';
 import { FormField } from '@components/common/FormField';
+import { Column } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
 import { Txt } from '@components/common/Txt';
 
@@ -42,7 +43,9 @@ export const StationFields = ({ control }: Props) => {
       </Txt>
       {list.fields.map(({ id }, index) => (
         <FieldGroup key={id} name={t('station', { number: index + 1 })} index={index} list={list}>
-          <FormField half control={control} name={`stations.${index}.name`} label={t('name')} />
+          <Column style={styles.wholeLine}>
+            <FormField control={control} name={`stations.${index}.name`} label={t('name')} />
+          </Column>
           <FigureField
             control={control}
             name={`stations.${index}.armIn`}
@@ -104,3 +107,5 @@ export const EnvelopeFields = ({ control }: Props) => {
     </Panel>
   );
 };
+
+const styles = StyleSheet.create({ wholeLine: { width: '100%' } });

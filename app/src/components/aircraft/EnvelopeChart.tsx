@@ -12,6 +12,7 @@ import { toneOf, useBalanceWords } from './BalanceVerdict';
 import { chartAxis } from './chartAxis';
 
 const HEIGHT = 230;
+const DIGIT_WIDTH = 7.5;
 const LABEL_WIDTH = 44;
 const LABEL_HEIGHT = textVariants.caption.size * textVariants.caption.leading;
 
@@ -57,7 +58,8 @@ export const EnvelopeChart = ({ aircraft: { envelope, maxGrossLb }, balance, wha
   return (
     <Column gap="xs" accessible role="img" aria-label={[t('chart.name'), ...spoken].join(' ')}>
       <Row top gap="xs">
-        <View style={styles.weights}>
+        <View
+          style={{ width: formatNumber(weights.ticks.at(-1) ?? 0).length * DIGIT_WIDTH * scale }}>
           {weights.ticks.map((tick) => (
             <Txt
               key={tick}
@@ -108,7 +110,6 @@ export const EnvelopeChart = ({ aircraft: { envelope, maxGrossLb }, balance, wha
 };
 
 const useStyles = themedStyles(({ scale }) => ({
-  weights: { width: LABEL_WIDTH * scale * 0.9 },
   weight: { position: 'absolute', right: 0, marginTop: (-LABEL_HEIGHT * scale) / 2 },
   plot: { flex: 1, paddingBottom: LABEL_HEIGHT * scale + space.xs },
   canvas: { height: HEIGHT },

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import uuid from 'react-native-uuid';
 import { space } from '@assets/tokens';
+import { useProAction } from '@components/billing/useProAction';
 import { Button } from '@components/common/Button';
 import { Column } from '@components/common/Layout';
 import { ListRow } from '@components/common/ListRow';
@@ -28,13 +29,12 @@ export const WhatIfList = ({ aircraft, load }: { aircraft: Aircraft; load: Load 
     const name = t('defaultName', { number });
     return whatIfs.some((whatIf) => whatIf.name === name) ? unusedName(number + 1) : name;
   };
-  const duplicate = () => {
-    if (!isPro) return navigate('Subscribe');
+  const duplicate = useProAction('whatIf', () => {
     if (!load) return;
     const id = uuid.v4();
     dispatch(scenarioSaved({ ...load, id, aircraftId: aircraft.id, name: unusedName() }));
     navigate('WhatIf', { id });
-  };
+  });
 
   return (
     <Panel flush title={t('title')}>

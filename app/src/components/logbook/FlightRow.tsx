@@ -1,5 +1,4 @@
-import { formatDate, landingsOf, type LogEntry } from '@preflight/core/logbook';
-import { formatNumber } from '@preflight/core/units';
+import { formatDate, formatHours, landingsOf, type LogEntry } from '@preflight/core/logbook';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@components/common/ListRow';
@@ -21,7 +20,7 @@ export const FlightRow = memo(({ entry }: { entry: LogEntry }) => {
       testID="flight"
       title={formatDate(date)}
       detail={details.filter(Boolean).join(' · ')}
-      aside={<Txt weight="medium">{t('hours', { hours: formatNumber(totalHr, 2) })}</Txt>}
+      aside={<Txt weight="medium">{t('hours', { hours: formatHours(totalHr) })}</Txt>}
       onPress={() => navigate('FlightForm', { id })}
     />
   );

@@ -1,9 +1,10 @@
+import { formatHours } from '@preflight/core/logbook';
 import { formatNumber } from '@preflight/core/units';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Column, Row } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
 import { Txt } from '@components/common/Txt';
-import { themedStyles } from '@assets/theme';
 import { useAppSelector } from '@store/hooks';
 import { selectLogTotals } from '@store/logbook';
 
@@ -11,14 +12,15 @@ const TOTALS = ['totalHr', 'nightHr', 'instrumentHr', 'landings', 'approaches'] 
 
 export const TotalsPanel = () => {
   const { t } = useTranslation('logbook');
-  const styles = useStyles();
   const totals = useAppSelector(selectLogTotals);
   return (
     <Panel title={t('flights', { count: totals.flights })}>
       <Row wrap top>
         {TOTALS.map((name) => (
           <Column key={name} gap="none" accessible testID={`total-${name}`} style={styles.total}>
-            <Txt variant="title">{formatNumber(totals[name], 2)}</Txt>
+            <Txt variant="title">
+              {(name.endsWith('Hr') ? formatHours : formatNumber)(totals[name])}
+            </Txt>
             <Txt variant="caption" ink="secondary">
               {t(`totals.${name}`)}
             </Txt>
@@ -29,4 +31,4 @@ export const TotalsPanel = () => {
   );
 };
 
-const useStyles = themedStyles(({ scale }) => ({ total: { minWidth: 96 * Math.sqrt(scale) } }));
+const styles = StyleSheet.create({ total: { minWidth: 96 } });

@@ -1,0 +1,73 @@
+import { readFile } from 'node:fs/promises';
+import { expect, test } from './support';
+import { chooseCsv, fillIn, logFlight } from './support/records';
+
+async function openLog(install) {
+  const phone = await install();
+  await phone.open();
+  await phone.tab('Log').click();
+  return phone;
+}
+
+test('an export restores on another phone, and adds nothing the second time', async ({
+  install,
+}) => {
+  const old = await openLog(install);
+  const flight = {
+    Date: '2025-03-04',
+    From: 'kapa',
+    To: 'kapa',
+    'Total time': '1,5',
+    Remarks: '=2+2',
+  };
+  await logFlight(old, flight);
+  await logFlight(old, flight);
+  await old.button('Import and export').click();
+  const download = old.page.waitForEvent('download');
+  await old.button('Save CSV file').click();
+  const csv = await readFile(await (await download).path(), 'utf8');
+  expect(csv).toContain("'=2+2");
+
+  const phone = await openLog(install);
+  await chooseCsv(phone, csv);
+  await phone.button('Import 2 flights').click();
+  await expect(phone.id('total-totalHr')).toHaveText('3.0Total hours');
+
+  await chooseCsv(phone, `${csv.replaceAll('2025-03-04', '04/03/2025')}04/03/2025,N1,,,soon\n`);
+  await phone.button('4 Mar 2025').click();
+  await expect(phone.id('import-contents')).toContainText('New flights0Already in your log2');
+  await expect(phone.text('Row 4. Total hours: "soon" is not a number.')).toBeVisible();
+  await expect(phone.text('There is nothing new to import.')).toBeVisible();
+});
+
+test('a flight is edited and deleted, and a failed save loses nothing', async ({ install }) => {
+  const phone = await openLog(install);
+  await logFlight(phone, { 'Night time': '2' });
+  await expect(phone.text('Must not be more than the total time.')).toBeVisible();
+  await fillIn(phone, { 'Total time': '2:30' });
+  await expect(phone.text('Must not be more than the total time.')).toBeHidden();
+
+  await phone.page.evaluate(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (...write) {
+      if (this.transaction.db.name !== 'preflight-logbook') return put.apply(this, write);
+      IDBObjectStore.prototype.put = put;
+      throw new DOMException('Full', 'QuotaExceededError');
+    };
+  });
+  await phone.button('Save').click();
+  await expect(phone.text('Not saved.')).toBeVisible();
+  await phone.button('Save').click();
+
+  await phone.button(/N100PF.*2\.5 h/).click();
+  await fillIn(phone, { 'Total time': '3' });
+  await phone.button('Save').click();
+  await expect(phone.id('flight')).toContainText(['3.0 h']);
+
+  await phone.id('flight').click();
+  await phone.button('Delete flight').click();
+  await phone.id('confirm').click();
+  await phone.restart();
+  await phone.tab('Log').click();
+  await expect(phone.text('No flights yet')).toBeVisible();
+});
