@@ -2,7 +2,7 @@ import type { Place } from './types';
 
 /** `3951N10440W` or `395100.20N1044000.50W`. */
 export const POSITION =
-  /\b(\d\d)(\d\d)(\d\d(?:\.\d{1,3})?)?([NS]) ?\/?(\d{3})(\d\d)(\d\d(?:\.\d{1,3})?)?([EW])/;
+  /\b([0-8]\d)([0-5]\d)([0-5]\d(?:\.\d{1,3})?)?([NS]) ?\/?([01]\d\d)([0-5]\d)([0-5]\d(?:\.\d{1,3})?)?([EW])/;
 
 export function readPosition(text: string): Place | undefined {
   const match = POSITION.exec(text);
@@ -12,5 +12,5 @@ export function readPosition(text: string): Place | undefined {
     (match[at + 3] === negative ? -1 : 1);
   const [lat, lon] = [degrees(1, 'S'), degrees(5, 'W')];
   const isBlank = lat === 0 && lon === 0;
-  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && !isBlank ? { lat, lon } : undefined;
+  return Math.abs(lon) <= 180 && !isBlank ? { lat, lon } : undefined;
 }

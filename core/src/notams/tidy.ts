@@ -1,5 +1,7 @@
 const ENTITIES: Record<string, string> = { APOS: "'", QUOT: '"', AMP: '&', LT: '<', GT: '>' };
 
+const FRACTIONS = ['1/4', '1/2', '3/4', '1/8', '3/8', '5/8', '7/8'];
+
 /** Upper case, with the escapes and stray characters of the FAA's feeds undone. Lines are kept. */
 export function tidy(raw: string): string {
   const text = raw.toUpperCase();
@@ -8,6 +10,7 @@ export function tidy(raw: string): string {
     .replace(/&(APOS|QUOT|AMP|LT|GT);/g, (_, name: string) => ENTITIES[name] ?? '')
     .replace(/&,150;|[\u0096\u2010-\u2015]/g, '-')
     .replace(/&#(\d{2,4});/g, (_, code: string) => String.fromCharCode(Number(code)))
+    .replace(/[\u00bc-\u00be\u215b-\u215e]/g, (sign) => ` ${FRACTIONS['¼½¾⅛⅜⅝⅞'.indexOf(sign)]}`)
     .replace(/[\u0092\u2018\u2019]/g, "'")
     .replace(/[\u200b-\u200d]|<\/?PRE>/g, ' ');
 }

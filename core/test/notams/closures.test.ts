@@ -108,7 +108,7 @@ describe('free text', () => {
     ['RWY 08/26 NOT AVBL', '08,26 closed'],
     ['RWY 08/26 NOT AVBL FOR LDG', '08,26 mayApply'],
     ['DUE WIP RWY 08/26 NOT AVBL', '08,26 closed'],
-    ['RWY 08/26 CLSD DUE TO WIP ON TWY A', '08,26 closed'],
+    ['RWY 08/26 CLSD DUE TO WIP ON HOLDING BAY A', '08,26 closed'],
     ['RWY 08/26 CLSD. AVBL FOR TAX WITH PPR', '08,26 closed'],
     ['RWY 08/26 CLSD FOR CODE E AND F ACFT', '08,26 doesNotApply'],
     ['FIRST 300M OF RWY 08 CLSD', '08 mayApply'],

@@ -13,6 +13,11 @@ test.each([
     'AD AP TKOF MINS RAISED. CTC 30 MIN PRIOR AT ORLANDO FL',
     'Airport: takeoff minimums raised. Contact 30 minutes prior at Orlando FL.',
   ],
+  ['AIRSPACE UAS AT 262405N089282W', 'Airspace: drones at 262405N089282W.'],
+  [
+    'AIRSPACE R2601A ACT DUE TO MIL ACT',
+    'Airspace: restricted area R-2601A active due to military activity.',
+  ],
   ['NAV ACT VORTAC NOT MNT', 'ACT VORTAC not monitored.'],
   [
     'TWY SS BTN TWY NE AND TWY A NE SIDE CLSD',

@@ -3,7 +3,7 @@ const tableOf = (rows: string): Map<string, string> =>
   new Map(
     rows
       .trim()
-      .split(/;\s*|\n/)
+      .split(/[;\n]\s*/)
       .flatMap((row) => {
         const [shorts = '', meaning = ''] = row.split('=');
         return shorts.split(',').map((short) => [short, meaning] as const);
@@ -16,7 +16,7 @@ const tableOf = (rows: string): Map<string, string> =>
  */
 export const CONTRACTIONS = tableOf(`
 AAF=Army airfield; AAL=above airport level; ABM=abeam; ABN=airport beacon; ABT=about; ABV=above
-ACC=area control center; ACAS=collision avoidance system; ACFT=aircraft; ACR=air carrier; ACT=active
+ACC=area control center; ACAS=collision avoidance system; ACFT=aircraft; ACR=air carrier; ACT=activity
 ACTV=active; ACTVT=activate; AD=airport; ADDN=additional; ADG=airplane design group; ADJ=adjacent
 ADZ=advised; ADZD=advised; AFB=Air Force Base; AFIS=airport flight information service; AFLD=airfield
 AFT=after; AGL=above ground; AIC=aeronautical information circular; AIP=Aeronautical Information Publication
@@ -103,7 +103,7 @@ TOS=traffic orientation scheme; TRACON=approach control; TRG,TRNG=training; TWR=
 TWYS=taxiways; TXL=taxilane
 UAS=drones; UAV=drone; UFN=until further notice; UNAVBL=unavailable; UNL=unlimited; UNLGTD=unlighted
 UNMON=unmonitored; UNREL=unreliable; UNSKED=unscheduled; USC=U.S. Code
-VCOA=visual climb over the airport; VCY,VCNTY=vicinity; VDF=direction finder; VDP=visual descent point
+VCOA=visual climb over the airport; VCY,VCNTY=vicinity; VDF=direction finder; VDA=vertical descent angle; VDP=visual descent point
 VFP=visual flight procedure; VGSI=visual glide slope indicator; VIS=visibility; VMC=visual conditions
 VNAV=VNAV (vertical guidance); VOT=VOR test signal
 WB=westbound; WDI=wind direction indicator; WEF=with effect from; WI=within; WID=wide
@@ -138,8 +138,8 @@ EXC HEL=except helicopters; ACFT WINGSPAN MORE THAN=aircraft with a wingspan ove
 ACFT WINGSPAN LESS THAN=aircraft with a wingspan under; TAIL HGT MORE THAN=tail height over
 WI AN AREA DEFINED AS=within an area defined as; AVOIDANCE ADZ=avoidance advised; WX REP=weather reporting
 AUTOMATED WX BCST SYSTEM=automated weather broadcast; OBS AT=observed at; OUT OF SER=out of service
-WILL ACT=will be active; BIRD ACT=bird activity; ACT INCREASED=activity increased; ACFT ACT=aircraft activity
-ACT MIGRATORY=activity, migratory; PJE ACT=parachute jumping; UAS ACT=drone activity; FIRING ACT=firing activity
+WILL ACT=will be active; OB LIGHTS,OBST LGT=obstacle lights; PRIVACY ACT=Privacy Act
+ACT MIGRATORY=activity, migratory; PJE ACT=parachute jumping; UAS ACT=drone activity
 LGT OUT=lights-out; ALL CATS=for all aircraft categories; DECLARED DIST=declared distances
 MBST/WS=microburst and wind shear; LOC TYPE DIRECTIONAL AID=localizer-type directional aid
 WID AREA=wide-area; LNAV/VNAV=LNAV/VNAV (lateral and vertical guidance); BARO-VNAV=barometric vertical guidance

@@ -36,7 +36,7 @@ export function expandContractions(text: string, location?: string): string {
   const line = oneLine(tidy(text))
     .replace(STATE_PREFIX, '')
     .replace(/,{2,}/g, '.')
-    .replace(/(?<= [A-Z]{5,30})\.(?=[A-Z]{3,30} )(?!COM|GOV|NET|ORG|MIL )/g, '. ');
+    .replace(/(?<= [A-Z]{5,30}|\dW)\.(?=[A-Z]{3,30} )(?!COM|GOV|NET|ORG|MIL )/g, '. ');
   const plain = expandPhrase(line, location)
     .replace(/ ?\.{2,} ?/g, '. ')
     .replace(/([a-zA-Z)][,:])(?=[a-zA-Z])/g, '$1 ')

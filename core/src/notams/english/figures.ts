@@ -49,7 +49,8 @@ const RULES: [RegExp, string | Replacer][] = [
   [/\) UNKNOWN(?= \([\d.]{1,7}FT AGL)/g, '), top elevation unknown'],
   [/(?<=FT AGL\)) (?=[A-Z])/g, ', '],
   [/(\d ?(?:NM|FT) [NSEW]{1,3}) (?=(?:APCH|DEP) END)/g, '$1 OF '],
-  [/\b(\d{6}[NS])(\d{6}W)\b/g, (_, lat, lon) => `${lat}0${lon}`],
+  // A U.S. longitude typed without its leading zero.
+  [/\b(\d{6}N)([6-9]\d[0-5]\d[0-5]\dW)\b/g, (_, lat, lon) => `${lat}0${lon}`],
   [
     new RegExp(`${POSITION.source}\\b`, 'g'),
     (_, d, m, s, ns, d2, m2, s2, ew) => `${angle(d, m, s, ns)} ${angle(d2, m2, s2, ew)}`,
@@ -73,11 +74,12 @@ const RULES: [RegExp, string | Replacer][] = [
   ],
   [/\b(M?DA|HA[AT]|MEA|MOCA|MCA|MRA|MAA|RVR) (\d{3,5})\b(?![./-]\d| ?(?:FT|M)\b)/g, '$1 $2FT'],
   [
-    /(?<![\d-])\b(\d{1,2}00)-(\d(?: [1357]\/[248])?|[13]\/[24])(?![\d/-]|\.\d)/g,
+    /(?<![\d-])\b(\d{1,2}00)-(\d(?: [1357]\/[248])?|[13]\/[24])(?![\d/-]|\.\d|(?: \d\/\d)? \d{3,4} \()/g,
     'ceiling $1FT and visibility $2 sm',
   ],
   [/(?<=\b(?:SIGNS?|WINDCONE) (?:FOR|BTN|AT|[NSEW]{1,2}) [^.]{1,80}) LGT(?= U\/S)/g, ': LGT'],
   [/(?<![\d.,/])\b(\d{2,5})(?= (?:AGL|A?MSL)\b)/g, '$1FT'],
+  [/\b(\d{2,5})(AGL|A?MSL)\b/g, '$1FT $2'],
   [
     /\bMSA (?:RW(?:Y )?(\d\d[LRC]?)|([A-Z]{3,5})) (\d\d) ?NM (\d{4,5})\b/g,
     (_, runway, fix, radius, altitude) =>
@@ -101,7 +103,7 @@ const RULES: [RegExp, string | Replacer][] = [
     },
   ],
   [new RegExp(`\\b(${HEIGHT}) ?- ?(?=\\d|FL|UNL)`, 'g'), '$1 TO '],
-  [/\bFL ?([0-6]?\d\d|999)\b/g, 'flight level $1'],
+  [/\bFL ?(\d{2,3})\b/g, 'flight level $1'],
   [/\b(RWY|TWY)(?=\d)/g, '$1 '],
   [/\bRW(?=\d\d)/g, 'RWY '],
   [
@@ -129,6 +131,17 @@ const RULES: [RegExp, string | Replacer][] = [
   [/\bLDA(?=\/DME| (?:[XYZ] )?RWY| APCH|-[A-Z])/g, keep],
   [/(\d)'(?=[ /,.]|$)/g, '$1 ft'],
   [/\bAMDT(?=\d)/g, 'AMDT '],
+  [
+    /(\b(?:MOA|AREAS?|ZONE|AIRSPACE|TRACK|ANCHOR|BE|IS|ARE|NOT|WHEN)|\d[A-Z\uff21-\uff3a]{0,2}|\)) ACT\b/g,
+    '$1 active',
+  ],
+  [/\bACT(?= (?:SFC|GND|flight level|\d[\d,]* ft))/g, 'active'],
+  [
+    /\bHOLD ([NSEW]{1,2}), ([RL])T\b/g,
+    (_, side, turn) => `HOLD ${SIDES[side] ?? side}, ${turn === 'R' ? 'right' : 'left'} turns`,
+  ],
+  [/ X (?=\d)/g, ' by '],
+  [/\)(?=[A-Z]{3})/g, ') '],
   [/(\d) in(?= [A-Z]{3})/g, '$1-inch'],
   [/(?<=[A-Z]{3}) A(?= WI\b)/g, keep],
   [/\b(S[RS])-(?=S[RS]\b|\d{4})|(\d{4})-(?=S[RS]\b)/g, '$1$2 TO '],

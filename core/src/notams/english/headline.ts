@@ -101,7 +101,7 @@ function procedureHeadline({ body, location }: Notam): string {
     name && (body.slice(0, 1000).match(/(?:AMDT \w+|ORIG[\w-]*) ?\.\./g) ?? []).length > 1
       ? ' and others'
       : '';
-  const withdrawn = /\bPROCEDURE (?:NA|UNAVAILABLE|NOT AUTHORIZED)(\.|$)?/.exec(body);
+  const withdrawn = /\.\. ?PROCEDURE (?:NA|UNAVAILABLE|NOT AUTHORIZED)(\.|$)?/.exec(body);
   const verb = !withdrawn ? 'changed' : withdrawn[1] === undefined ? 'restricted' : 'not available';
   return `${kind} ${verb}${name ? `: ${expandPhrase(name[0], location)}` : ''}${others}`;
 }
@@ -126,7 +126,7 @@ function gistOf(notam: Notam): string {
     )
     .replace(/WI AN AREA DEFINED AS ([\d.]+ ?NM) RADIUS OF (?:\d{6}\S+ \((\w+)\))?/, 'WI $1 OF $2')
     .replace(/WI AN AREA DEFINED AS .*? (?=(?:SFC|FL\d{3}|\d+FT(?: AGL| MSL)?)-)/, 'WI AN AREA, ')
-    .replace(/^REF (?:TO )?(?:AIP|NOTAM) [^,]{1,90}, ?/, '');
+    .replace(/^REF (?:TO )?(?:AIP|NOTAM) [^,]{1,90}, ?(?![A-Z]\d{4}\/)/, '');
   const sentences = expandContractions(brief, notam.location).split(/\.(?: |$)/);
   const [first = '', second] = sentences;
   return first.length < 25 && second ? `${first}. ${second}` : first;

@@ -86,7 +86,7 @@ const RULES: Rule[] = [
     trailingName
   ),
   rule(String.raw`\b${COUNT}(?= (?:RNAV |\(RNAV\) )?(?:DEPARTURE|ARRIVAL))`, asName),
-  rule(String.raw`\([A-Z]{3}\)|/[A-Z]{3}/(?= |$)|\bI-[A-Z]{3}\b`, keep),
+  rule(String.raw`(?<!ROUTE )\([A-Z]{3}\)|/[A-Z]{3}/(?= |$)|\bI-[A-Z]{3}\b`, keep),
   rule(String.raw`\b[A-Z]{2,3}(?= (?:D?VOR|VORTAC|TACAN|NDB|DME|R-\d{3})\b)`, (id) =>
     isGrammar(id) ? id : keep(id)
   ),

@@ -16,8 +16,8 @@ export function messageOf({ body }: Notam): string {
       /^(?:[A-Z]{2}\.\.)*ROUTE ((?:Z[A-Z]{2}[ ,]*)+)\.+ ?/,
       (_, centers: string) => `ROUTE (${centers.trim().split(/[ ,]+/).join(', ')}): `
     )
-    .replace(/^(?:NAV|SVC|COM) (?!FREQ|FAILURE|WARNING|AID|U\/S|NOT )/, '')
-    .replace(/^(OBST|AIRSPACE) (?![^.]{3,60}\.\.|LGT|CLSD|CLOSED|SAFETY)/, '$1: ')
+    .replace(/^(\/[A-Z]{3}\/ )?(?:NAV|SVC|COM) (?!FREQ|FAILURE|WARNING|AID|U\/S|NOT )/, '$1')
+    .replace(/^(OBST|AIRSPACE) (?![^.]{3,60}\.\.|LGTS? (?!OUT\/)|CLSD|CLOSED|SAFETY)/, '$1: ')
     .replace(/^AD AP (?!CLSD|CLOSED|NOT |UNSAFE)/, 'AIRPORT: ')
     .replace(/^(?:AIRPORT:|AD) ABN\b/, 'ABN');
 }

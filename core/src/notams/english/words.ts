@@ -47,7 +47,7 @@ trees trial trim truck true try turf turn turns twice twin two type types ultra 
 unlit until up upon upper urban use used user users uses using valid value very via view voice wait
 wake walk wall was wash watch water wave way ways we web week weeks well were west wet what wheel
 when where which while white who whole whose why wide width will wind winds wing wings wire wires
-with word words work works world worn would x yard year years yet you your zero zone zones
+with word words work works world worn would yard year years yet you your zero zone zones
 `);
 
 export const PROPER_NAMES = setOf(`

@@ -1,7 +1,7 @@
 import type { Closure } from '../types';
 
 export const TIME_WORDS =
-  /\d{4} ?(?:Z|L|UTC)\b|(?<![\d-])\d{4} ?- ?\d{4}\b|\b(?:DLY|DAILY|NIGHT\w*|NGT|WHEN|IF|DURING|DRG|WEEKENDS?|HOL\w*|S[RS]|H[JN]|INTERMITTENT\w*|AT TIMES|(?:MON|TUES?|WED|THU|FRI|SAT|SUN)(?:DAYS?)?)\b/;
+  /\d{4} ?(?:Z|L|UTC)\b|(?<![\d-])\d{4} ?- ?\d{4}\b|\b(?:DLY|DAILY|NIGHT\w*|NGT|WHEN|IF|DURING|DRG|WEEKENDS?|HOL|HOLIDAYS?|S[RS]|H[JN]|INTERMITTENT\w*|AT TIMES|(?:MON|TUES?|WED|THU|FRI|SAT|SUN)(?:DAYS?)?)\b/;
 /** What can follow "closed to" or "closed for", where "FOR" may also bring in a reason. */
 const USERS = String.raw`(?:ALL|LDG|LANDINGS?|TKOF|TAKE|ARR|ARRIVALS?|DEP|DEPARTURES?|IFR|VFR|TRANSIENT|NON|TRAINING|TRG|GA|GENERAL|CIV|CIVIL|CODE|HEL|HELICOPTERS?|JETS?|TGL|TOUCH|PRIVATE|FIXED|TAX|TAXI|GLD|GLIDERS?|(?:\S+ ){0,2}(?:ACFT|AIRCRAFT|TFC|TRAFFIC|FLTS?|FLIGHTS))\b`;
 const NAMES_USERS = new RegExp(`^ ${USERS}`);
