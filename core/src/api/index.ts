@@ -3,3 +3,4 @@ export * from './accounts';
 export * from './billing';
 export * from './tfr';
 export * from './route';
+export * from './history';

@@ -3,14 +3,12 @@ import type { Database } from './schema';
 import * as sources from './migrations/001-sources';
 import * as accounts from './migrations/002-accounts';
 import * as billing from './migrations/003-billing';
-import * as route from './migrations/004-route';
 import * as history from './migrations/005-history';
 
 const MIGRATIONS = {
   '001-sources': sources,
   '002-accounts': accounts,
   '003-billing': billing,
-  '004-route': route,
   '005-history': history,
 };
 

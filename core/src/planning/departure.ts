@@ -1,0 +1,66 @@
+import moment from 'moment-timezone';
+import { meaningsOf, readDate } from '../logbook';
+import { DAY, HOUR, type Instant } from '../time';
+
+const FURTHEST_DAYS = 30;
+/** A time that has only just passed means today, not tomorrow. */
+const GRACE = HOUR;
+const CLOCK = /^(\d{1,2})(?:[:.h ]?(\d\d))? ?(?:([ap])\.?m?\.?)? ?(z|zulu|utc|l|local)?$/;
+const NAMED_DAYS = ['today', 'tomorrow'];
+
+export type Departure = { at: Instant } | { field: 'date' | 'time'; message: string };
+
+function readClock(text: string) {
+  const [, hours, minutes = '00', half, zone] = CLOCK.exec(text) ?? [];
+  const hour = half ? (Number(hours) % 12) + (half === 'p' ? 12 : 0) : Number(hours);
+  if (!(Number(hours) <= (half ? 12 : 23)) || Number(minutes) > 59) return undefined;
+  return { time: `${String(hour).padStart(2, '0')}:${minutes}`, zulu: /^[zu]/.test(zone ?? '') };
+}
+
+/**
+ * A typed date and time, local to `timeZone` unless it ends in Z. No time means now, and no date
+ * the next time that the clock shows it.
+ */
+export function readDeparture(
+  typed: { date: string; time: string },
+  timeZone: string | undefined,
+  now: Instant
+): Departure {
+  const [date = '', time = ''] = [typed.date, typed.time].map((text) =>
+    text.trim().toLowerCase().replace(/\s+/g, ' ')
+  );
+  if (time === '' || time === 'now') {
+    return date === '' || date === 'today'
+      ? { at: now }
+      : { field: 'time', message: 'Enter a time for that date.' };
+  }
+  const clock = readClock(time);
+  if (!clock) return { field: 'time', message: 'Type a time like 14:30, 2:30 pm or 2130Z.' };
+  const zone = clock.zulu ? 'UTC' : timeZone;
+  if (!zone || !moment.tz.zone(zone)) {
+    return {
+      field: 'time',
+      message: "This airport's time zone is unknown. Type Zulu, like 2130Z.",
+    };
+  }
+
+  const dayAhead = (days: number) => moment.tz(now, zone).add(days, 'days').format('YYYY-MM-DD');
+  const named = NAMED_DAYS.indexOf(date);
+  const days =
+    date === ''
+      ? [-1, 0, 1].map(dayAhead)
+      : named >= 0
+        ? [dayAhead(named)]
+        : meaningsOf(readDate(date));
+  if (days.length === 0) return { field: 'date', message: `Type a date like ${dayAhead(1)}.` };
+
+  const [at, other] = days
+    .map((day) => moment.tz(`${day} ${clock.time}`, zone).valueOf())
+    .filter((instant) => instant > now - GRACE && instant <= now + FURTHEST_DAYS * DAY);
+  if (at === undefined) {
+    return { field: 'date', message: `Depart between now and ${FURTHEST_DAYS} days from now.` };
+  }
+  return other !== undefined && date !== ''
+    ? { field: 'date', message: `That could be either of two dates. Type it like ${dayAhead(1)}.` }
+    : { at };
+}

@@ -1,0 +1,20 @@
+export { briefRoute, type RouteBriefing, type RouteEnd } from './briefing';
+export { decodeBulletin, keepSites, type Wind } from './bulletin';
+export { readCoordinates } from './coordinates';
+export { closedDuringFlight } from './crossings';
+export { readDeparture } from './departure';
+export { describeLeg, describeTimeAndFuel } from './describe';
+export { routeFormSchema, type RouteAnswers, type RouteTexts } from './form';
+export type { NavLeg, NavLog } from './navLog';
+export type { AltitudeComparison, AltitudeOption } from './optimizer';
+export { MAX_ROUTE_NM, MAX_WAYPOINTS, namesToLookUp, resolvePoints, routeLengthNm } from './points';
+export { CORRIDOR_NM, type TerrainProfile } from './profile';
+export { isSamePlan, routeSchema, routeTitle, type Route } from './route';
+export {
+  collectRouteSnapshot,
+  routeSnapshotSchema,
+  withCachedRoute,
+  type RoutePlan,
+  type RouteSnapshot,
+} from './snapshot';
+export { WIND_SITE_REACH_NM } from './winds';

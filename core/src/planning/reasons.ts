@@ -1,0 +1,134 @@
+import { activeSpans, describeHeights, tfrSpan, tfrTitle, type Tfr } from '../tfrs';
+import { formatZulu, HOUR, spansOverlap } from '../time';
+import { formatDistance, formatHeight, type Wording } from '../units';
+import { weighReasons, type Level, type Reason } from '../verdict';
+import { activeOnPassing, blocks, NEAR_TFR_NM, passingTime, type Crossing } from './crossings';
+import type { NavLog } from './navLog';
+import { CLEARANCE_FT, CORRIDOR_NM, type TerrainProfile } from './profile';
+
+/** A restriction that starts this soon after the flight has passed would catch a late departure. */
+const DELAY_ALLOWED = 3 * HOUR;
+
+export interface PlannedFlight {
+  altitudeFt: number;
+  log: NavLog;
+  wording: Wording;
+}
+
+type Finding = Pick<Reason, 'level' | 'text'>;
+
+function crossingFinding(
+  crossing: Crossing,
+  { altitudeFt, log, wording }: PlannedFlight
+): Finding[] {
+  const { area, barred, beside, groundUnknown } = crossing;
+  const caution = (text: string): Finding[] => [{ level: 'CAUTION', text }];
+  const where = `${formatDistance(crossing.fromNm)} from departure`;
+  const heights = describeHeights(area, wording);
+  const altitude = formatHeight(altitudeFt, wording.units);
+
+  if (barred === 'drones') return [];
+  if (!activeOnPassing(crossing, log)) {
+    const { to } = passingTime(crossing, log);
+    const [later] = beside ? [] : activeSpans(area, { from: to, to: to + DELAY_ALLOWED });
+    if (!later) return [];
+    return caution(
+      `A TFR on the route starts at ${formatZulu(later.from, wording.now)}, after you pass.`
+    );
+  }
+  const what = barred === 'procedure' ? 'an area with special flight rules' : 'an active TFR';
+  if (beside) return caution(`The route passes within ${NEAR_TFR_NM} nm of ${what}.`);
+  if (barred === 'procedure') return caution(`The route enters ${what}, ${where}.`);
+  if (blocks(crossing, altitudeFt, log)) {
+    const enters = groundUnknown ? 'may enter' : 'enters';
+    return [
+      { level: 'NO_GO', text: `At ${altitude} the route ${enters} ${what}, ${where}: ${heights}.` },
+    ];
+  }
+  const side = altitudeFt > crossing.ceilingFt ? 'over' : 'under';
+  return caution(
+    `The route passes ${side} ${what}, ${where}: ${heights}. Stay clear of it in the climb and descent.`
+  );
+}
+
+/** Whether a notice that bars piloted flight has an area that could not be drawn. */
+export const isUnplaced = (tfr: Tfr, { legs }: NavLog): boolean =>
+  tfr.extent === 'undrawn' &&
+  tfr.barred !== 'drones' &&
+  spansOverlap(tfrSpan(tfr), {
+    from: legs[0]!.startAt,
+    to: legs[legs.length - 1]!.endAt + DELAY_ALLOWED,
+  });
+
+/** One reason for each TFR that concerns the flight, from its gravest area. */
+export const tfrReasons = (tfrs: Tfr[], crossings: Crossing[], flight: PlannedFlight): Reason[] =>
+  tfrs.flatMap((tfr) => {
+    const findings = crossings
+      .filter((crossing) => crossing.tfr === tfr)
+      .flatMap((crossing) => crossingFinding(crossing, flight));
+    if (isUnplaced(tfr, flight.log)) {
+      const text = 'The outline of a TFR could not be read, so it may lie on the route.';
+      findings.push({ level: 'INCOMPLETE', text });
+    }
+    const reasons = findings.map((finding): Reason => ({
+      ...finding,
+      key: `route:tfr:${tfr.id}`,
+      topic: 'tfr',
+      source: 'tfr',
+      origin: tfrTitle(tfr),
+      evidence: { kind: 'tfr', tfr },
+    }));
+    return weighReasons(reasons).reasons.slice(0, 1);
+  });
+
+export const routeReason = (name: string, level: Level, text: string, origin?: string): Reason => ({
+  key: `route:${name}`,
+  level,
+  topic: 'route',
+  text,
+  origin,
+});
+
+export function terrainReasons(
+  { peak }: TerrainProfile,
+  { altitudeFt, wording }: PlannedFlight
+): Reason[] {
+  if (!peak || altitudeFt >= peak.ft + CLEARANCE_FT) return [];
+  const height = (ft: number) => formatHeight(ft, wording.units);
+  const isBelow = altitudeFt <= peak.ft;
+  const clearance = isBelow ? 'does not clear' : `is less than ${height(CLEARANCE_FT)} above`;
+  const text = `${height(altitudeFt)} ${clearance} terrain of ${height(peak.ft)}, ${formatDistance(peak.atNm)} from departure.`;
+  return [
+    routeReason(
+      'clearance',
+      isBelow ? 'NO_GO' : 'CAUTION',
+      text,
+      `Terrain within ${CORRIDOR_NM} nm of the course`
+    ),
+  ];
+}
+
+export function windReasons({ altitudeFt, log, wording }: PlannedFlight): Reason[] {
+  const altitude = formatHeight(altitudeFt, wording.units);
+  const [tooStrong, missing] = (['wind-too-strong', 'no-wind'] as const).map((problem) =>
+    log.legs
+      .filter((leg) => leg.problem === problem)
+      .map(({ from, to }) => `${from.id} to ${to.id}`)
+      .join(', ')
+  );
+  const reason = (name: string, level: Level, text: string) => [
+    routeReason(name, level, text, 'Winds aloft'),
+  ];
+  return [
+    ...(tooStrong
+      ? reason('wind', 'NO_GO', `The wind at ${altitude} is too strong to fly ${tooStrong}.`)
+      : []),
+    ...(missing
+      ? reason(
+          'no-wind',
+          'NOTE',
+          `No wind is forecast at ${altitude} for ${missing}, so the arrival is judged as in still air.`
+        )
+      : []),
+  ];
+}

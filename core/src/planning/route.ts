@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+/** A planned flight, as it is saved. */
+export const routeSchema = z.object({
+  id: z.string(),
+  /** From departure to destination: airport ids, navaid and fix names, or "lat,lon". */
+  points: z.array(z.string()).min(2),
+  aircraftId: z.string(),
+  departAt: z.iso.datetime({ offset: true }),
+  altitudeFt: z.number(),
+  tasKt: z.number(),
+});
+
+export type Route = z.infer<typeof routeSchema>;
+
+/** "KDEN – HGO – KCOS". */
+export const routeTitle = ({ points }: Pick<Route, 'points'>): string => points.join(' – ');
+
+export const isSamePlan = (a: Route, b: Route): boolean =>
+  routeTitle(a) === routeTitle(b) &&
+  (['aircraftId', 'departAt', 'altitudeFt', 'tasKt'] as const).every(
+    (field) => a[field] === b[field]
+  );

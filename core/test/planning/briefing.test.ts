@@ -1,0 +1,189 @@
+import { describe, expect, it } from 'vitest';
+import {
+  briefRoute,
+  describeLeg,
+  resolvePoints,
+  routeSnapshotSchema,
+  withCachedRoute,
+} from '../../src/planning';
+import { decodeTfr, tfrToRecord } from '../../src/tfrs';
+import { HOUR, toIso } from '../../src/time';
+import { BASE_UNITS } from '../../src/units';
+import { DEFAULT_MINIMUMS, snapshotFromTexts } from '../../src/verdict';
+import { directory, NOW, windsRecord } from './fixtures';
+
+// Wichita to Salina: 69 nm, almost due north, with a tailwind that is best at 9,000 ft.
+const WINDS = 'AAA 1810 1820+04 1830-03 1820-09 3620-25';
+const FAIR = '35005KT P6SM SKC';
+const ok = (source, data) => ({ data, status: { source, ok: true, fetchedAt: toIso(NOW) } });
+const failed = (source) => ({ data: [], status: { source, ok: false, errorMessage: 'Down.' } });
+const ground = (step) => ok('terrain', [Array.from({ length: 69 }, (_, index) => step(index))]);
+
+const tfr = (
+  heights,
+  { at = '381300N0973200W', who = 'ACFT', times = '2701060000-2701070000' } = {}
+) =>
+  ok('tfr', [
+    tfrToRecord(
+      decodeTfr(
+        `!FDC 7/0300 ZKC KS..AIRSPACE MIDWAY, KS..${who} OPS ARE PROHIBITED WI AN AREA DEFINED AS 5NM RADIUS OF ${at} ${heights}. ${times}`,
+        NOW
+      )
+    ),
+  ]);
+
+function snapshotOf({
+  altitudeFt = 9000,
+  tasKt = 120,
+  departAt = NOW,
+  via = [],
+  forecasts = {},
+  ...sources
+} = {}) {
+  const ids = ['KICT', ...via, 'KSLN'];
+  const weather = (id) => ({
+    metar: `${id} 061453Z 35005KT 10SM CLR 05/M05 A3001`,
+    taf:
+      forecasts[id] === null ? undefined : `TAF ${id} 061120Z 0612/0712 ${forecasts[id] ?? FAIR}`,
+  });
+  return routeSnapshotSchema.parse({
+    version: 1,
+    takenAt: toIso(NOW),
+    route: { id: 'r', points: ids, aircraftId: 'a', departAt: toIso(departAt), altitudeFt, tasKt },
+    points: resolvePoints(ids, directory, []).points,
+    aircraft: { tail: 'N100PF', fuelBurnGph: 9 },
+    airports: ids.map((id) => snapshotFromTexts(directory.find(id), weather(id), NOW)),
+    tfr: ok('tfr', []),
+    winds: ok('winds', [windsRecord([WINDS])]),
+    terrain: ok(
+      'terrain',
+      ids.slice(1).map(() => [[1200, 1500]])
+    ),
+    ...sources,
+  });
+}
+
+const options = { minimums: DEFAULT_MINIMUMS, wording: { units: BASE_UNITS, now: NOW } };
+const brief = (changes?) => briefRoute(snapshotOf(changes), options);
+const skipped = ({ altitudes }) =>
+  Object.fromEntries(
+    altitudes.options
+      .filter(({ rank }) => !rank)
+      .map((option) => [option.altitudeFt, option.skipped.join()])
+  );
+
+describe('a route in fair weather', () => {
+  it('is GO, with the quickest altitude first', () => {
+    const { verdict, altitudes, navLog } = brief();
+    expect(verdict.goNoGo).toBe('GO');
+    expect(altitudes.bestFt).toBe(9000);
+    expect(altitudes.options.at(-1)).toMatchObject({ altitudeFt: 17_000, rank: 8 });
+    expect(describeLeg(navLog.legs[0], BASE_UNITS)).toMatchObject({
+      trueCourse: '351°',
+      magneticCourse: '348°',
+      groundSpeed: '150 kt',
+      time: '28 min',
+      fuel: '4.2 gal',
+    });
+  });
+
+  it('judges each end at its own time', () => {
+    const fog = (at) => `${FAIR} FM${at} 00000KT 1/2SM FG OVC001`;
+    expect(brief({ forecasts: { KICT: fog('061815') } }).verdict.goNoGo).toBe('GO');
+    expect(brief({ forecasts: { KSLN: fog('061815') } }).verdict).toMatchObject({
+      goNoGo: 'NO_GO',
+      summary: expect.stringMatching(/^KSLN: /),
+    });
+  });
+
+  it('is INCOMPLETE past the end of the TAF', () => {
+    expect(brief({ departAt: NOW + 22 * HOUR }).verdict.goNoGo).toBe('INCOMPLETE');
+  });
+
+  it('takes weather at a waypoint as a caution, and its absence as no gap', () => {
+    const via = (forecast) =>
+      brief({ via: ['KHUT'], forecasts: { KHUT: forecast } }).verdict.goNoGo;
+    expect([via('00000KT 1SM BR OVC004'), via(null)]).toEqual(['CAUTION', 'GO']);
+  });
+});
+
+describe('a TFR on the route', () => {
+  it('rules out the altitudes from its floor to its ceiling', () => {
+    const briefing = brief({ tfr: tfr('5000FT-9000FT MSL') });
+    expect(Object.keys(skipped(briefing))).toEqual(['5000', '7000', '9000']);
+    expect(skipped(briefing)[7000]).toBe('Inside TFR 7/0300');
+    expect([briefing.verdict.goNoGo, briefing.altitudes.bestFt]).toEqual(['NO_GO', 11_000]);
+  });
+
+  it('has its AGL limits raised by the terrain', () => {
+    expect(Object.keys(skipped(brief({ tfr: tfr('2000FT AGL-6000FT AGL') })))).toEqual([
+      '5000',
+      '7000',
+    ]);
+  });
+
+  it('may reach any altitude when its limit is AGL over unknown ground', () => {
+    const briefing = brief({ tfr: tfr('SFC-2000FT AGL'), terrain: failed('terrain') });
+    expect(skipped(briefing)[17_000]).toBe('May be inside TFR 7/0300');
+  });
+
+  it.each([
+    ['flown over', tfr('SFC-5000FT'), 'CAUTION'],
+    ['passed 3 nm off', tfr('SFC-FL180', { at: '381300N0972200W' }), 'CAUTION'],
+    ['starting two hours later', tfr('SFC-FL180', { times: '2701061715-2701070000' }), 'CAUTION'],
+    [
+      'starting just before it is reached',
+      tfr('SFC-FL180', { times: '2701061510-2701070000' }),
+      'NO_GO',
+    ],
+    ['starting tomorrow', tfr('SFC-FL180', { times: '2701071500-2701080000' }), 'GO'],
+    ['for drones', tfr('SFC-FL180', { who: 'UAS' }), 'GO'],
+    ['that cannot be drawn', tfr('SFC-FL180', { at: 'THE TOWN HALL' }), 'INCOMPLETE'],
+  ])('%s', (_case, reply, goNoGo) => {
+    expect(brief({ tfr: reply }).verdict.goNoGo).toBe(goNoGo);
+  });
+});
+
+describe('terrain', () => {
+  const ridge = ground((mile) => [1200, mile === 40 ? 8001 : 1500]);
+
+  it('rules out altitudes under its peak plus 1,000 ft', () => {
+    const briefing = brief({ terrain: ridge });
+    expect(skipped(briefing)[9000]).toBe('Below terrain plus 1,000 ft (9,001 ft)');
+    expect([briefing.verdict.goNoGo, briefing.altitudes.bestFt]).toEqual(['CAUTION', 11_000]);
+    expect(brief({ terrain: ridge, altitudeFt: 8000 }).verdict.goNoGo).toBe('NO_GO');
+  });
+
+  it('with a gap leaves the clearance unchecked', () => {
+    const { verdict, altitudes } = brief({
+      terrain: ground((mile) => (mile === 40 ? null : [1200, 1500])),
+    });
+    expect([verdict.goNoGo, altitudes.bestFt]).toEqual(['INCOMPLETE', undefined]);
+  });
+});
+
+it('says that a wind is too strong to fly', () => {
+  const { verdict, navLog } = brief({
+    tasKt: 40,
+    winds: ok('winds', [windsRecord(['AAA 3610 3620+04 3660-03'])]),
+  });
+  expect(verdict).toMatchObject({
+    goNoGo: 'NO_GO',
+    summary: expect.stringContaining('too strong'),
+  });
+  expect(describeLeg(navLog.legs[0], BASE_UNITS)).toMatchObject({ groundSpeed: '—', fuel: '—' });
+});
+
+it.each(['tfr', 'winds', 'terrain'])(
+  'with %s failed is INCOMPLETE, even on cached data',
+  (source) => {
+    const fresh = snapshotOf({ [source]: failed(source) });
+    const { verdict, altitudes } = briefRoute(fresh, options);
+    expect(verdict).toMatchObject({ goNoGo: 'INCOMPLETE', warnings: [{ about: source }] });
+    expect(altitudes.bestFt).toBeUndefined();
+
+    const cached = withCachedRoute(fresh, snapshotOf());
+    expect(cached[source].data).toEqual(snapshotOf()[source].data);
+    expect(briefRoute(cached, options).verdict.goNoGo).toBe('INCOMPLETE');
+  }
+);

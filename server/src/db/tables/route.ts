@@ -1,1 +1,0 @@
-export type RouteTables = Record<never, never>;

@@ -1,0 +1,21 @@
+import { SECOND } from '@preflight/core/time';
+import { Mirror, type MirrorContext, type Source } from '../sources/mirror';
+
+/** Under the app's own 10 seconds, so that the pilot gets the real cause. */
+export const UPSTREAM_TIMEOUT_MS = 8 * SECOND;
+
+/** A copy of an upstream that is polled only when someone asks and the copy is due. */
+export function mirrorOnDemand<Item>(source: Source<Item>, context: MirrorContext) {
+  let asking = 0;
+  const mirror = new Mirror({ ...source, wanted: () => asking > 0 }, context);
+  let ticking: Promise<void> | undefined;
+  return {
+    async read(): Promise<Mirror<Item>> {
+      asking++;
+      await (ticking ??= mirror.tick().finally(() => (ticking = undefined)));
+      asking--;
+      return mirror;
+    },
+    stop: () => mirror.stop(),
+  };
+}

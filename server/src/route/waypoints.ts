@@ -1,0 +1,76 @@
+import type { RoutePoint } from '@preflight/core/api';
+import { DAY, MINUTE } from '@preflight/core/time';
+import { z } from 'zod';
+import type { ServerContext } from '../context';
+import {
+  fetchUpstream,
+  parseJson,
+  UpstreamError,
+  WEATHER_SERVICE,
+  weatherUrl,
+} from '../sources/upstream';
+import { UPSTREAM_TIMEOUT_MS } from './onDemand';
+import { Recent } from './recent';
+
+/** Of the 100 a minute that the weather service allows for everything. */
+const CALLS_PER_MINUTE = 20;
+const NAMES_KEPT = 20_000;
+
+type Kind = 'navaid' | 'fix';
+
+const rowsSchema = z.array(
+  z.object({
+    id: z.string(),
+    type: z.string().nullish(),
+    name: z.string().nullish(),
+    lat: z.number().min(-90).max(90),
+    lon: z.number().min(-180).max(180),
+  })
+);
+
+/** Looks up navaids and fixes at the weather service, each at most once a day. */
+export function createWaypointFinder({ env, clock }: ServerContext) {
+  const baseUrl = weatherUrl(env);
+  const known = new Recent<RoutePoint[]>(NAMES_KEPT);
+  let calledAt: number[] = [];
+
+  async function ask(kind: Kind, ids: string[]): Promise<RoutePoint[]> {
+    calledAt = calledAt.filter((at) => clock() - at < MINUTE);
+    if (calledAt.length >= CALLS_PER_MINUTE) {
+      throw new UpstreamError('Too many waypoints are being looked up. Try again in a minute.');
+    }
+    calledAt.push(clock());
+    const query = new URLSearchParams({ ids: ids.join(), format: 'json' });
+    const body = await fetchUpstream(`${baseUrl}/api/data/${kind}?${query}`, {
+      timeoutMs: UPSTREAM_TIMEOUT_MS,
+    });
+    // No match is a 204 with no body.
+    const rows = body.length > 0 ? parseJson(body, rowsSchema, WEATHER_SERVICE) : [];
+    return rows.map(({ id, type, name, lat, lon }) => ({
+      id,
+      kind,
+      name: name ? `${name.trim()} ${type ?? ''}`.trim() : undefined,
+      lat,
+      lon,
+    }));
+  }
+
+  function findAll(kind: Kind, ids: string[]): Promise<RoutePoint[]>[] {
+    const today = Math.floor(clock() / DAY);
+    let asked: Promise<RoutePoint[]> | undefined;
+    return ids.map((id) =>
+      known.get(`${today}:${id}`, async () =>
+        (await (asked ??= ask(kind, ids))).filter((point) => point.id === id)
+      )
+    );
+  }
+
+  return async (ids: string[]): Promise<RoutePoint[]> => {
+    const isFix = (id: string) => id.length === 5;
+    const navaids = findAll(
+      'navaid',
+      ids.filter((id) => !isFix(id))
+    );
+    return (await Promise.all([...navaids, ...findAll('fix', ids.filter(isFix))])).flat();
+  };
+}

@@ -1,0 +1,135 @@
+import { rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { decodeBulletin } from '@preflight/core/planning';
+import { HOUR, MINUTE } from '@preflight/core/time';
+import { afterAll, afterEach, describe, expect, it } from 'vitest';
+import { startStack, stoppedClock } from '../support';
+import { installToken, proToken } from '../support/callers';
+import { geoTiff, hgt, newFolder } from './terrainFiles';
+
+const ROUTE = '39.86,-104.67;38.81,-104.7';
+const clock = stoppedClock();
+const folder = await newFolder();
+const stack = await startStack({ clock, env: { TERRAIN_DIR: folder } });
+const token = await proToken(stack);
+const call = (path) => stack.call('GET', path, { token });
+const get = async (path) => (await call(path)).body;
+
+afterEach(() => stack.standin.recover());
+afterAll(async () => {
+  await stack.close();
+  await rm(folder, { recursive: true });
+});
+
+it.each([
+  `/winds?route=${ROUTE}`,
+  `/terrain?route=${ROUTE}`,
+  '/waypoints?ids=DMO',
+  '/imagery/radar',
+  '/imagery/radar/2027-03-10T14:59:00.000Z/5/6/12',
+])('refuses %s without Pro, and asks no upstream', async (path) => {
+  expect((await stack.call('GET', path)).status).toBe(401);
+  expect((await stack.call('GET', path, { token: await installToken(stack) })).status).toBe(402);
+  expect(['winds', 'waypoints', 'imagery'].map(stack.standin.requests)).toEqual([0, 0, 0]);
+});
+
+it.each([
+  '/winds?route=39.86,-104.67',
+  '/terrain?route=KDEN;KCOS',
+  '/terrain?route=0,0;0,179',
+  '/waypoints?ids=A%26B',
+  '/imagery/radar/2027-03-10T14:59:00.000Z/2/4/0',
+])('refuses %s as a bad request', async (path) => {
+  expect((await call(path)).status).toBe(400);
+});
+
+describe('winds', () => {
+  it('gives the three bulletins, cut to the sites near the route, from one poll', async () => {
+    const [{ data, status }] = await Promise.all([1, 2, 3].map(() => get(`/winds?route=${ROUTE}`)));
+    const sites = data.map(({ raw }) => [...decodeBulletin(raw, clock()).sites.keys()]);
+    expect([status.ok, sites.length, stack.standin.requests('winds')]).toEqual([true, 3, 3]);
+    expect(sites[0]).toEqual(data[0].sites.map(({ id }) => id));
+    expect(sites[0]).toContain('DEN');
+    expect(sites[0]).not.toContain('JFK');
+  });
+
+  it.each(['down', 'malformed', 'empty', 'cut-short'])(
+    'fails when the service is %s',
+    async (fault) => {
+      stack.standin.fail('winds', fault);
+      clock.advance(HOUR);
+      const { status } = await get(`/winds?route=${ROUTE}`);
+      expect(status).toMatchObject({
+        ok: false,
+        errorMessage: expect.stringContaining('weather service'),
+      });
+    }
+  );
+});
+
+describe('waypoints', () => {
+  it('finds navaids and fixes, every namesake, and remembers them', async () => {
+    const ids = async () =>
+      (await get('/waypoints?ids=dmo,TWN,DEMOO,NOONE')).points.map(({ id }) => id);
+    expect(await ids()).toEqual(['DMO', 'TWN', 'TWN', 'DEMOO']);
+    stack.standin.fail('waypoints');
+    expect(await ids()).toHaveLength(4);
+    expect((await call('/waypoints?ids=NEW')).status).toBe(502);
+  });
+});
+
+describe('imagery', () => {
+  const tile = (layer, frameAt, x = 6) =>
+    fetch(`${stack.url}/imagery/${layer}/${frameAt}/5/${x}/12`, {
+      headers: { authorization: `Bearer ${token}` },
+    });
+
+  it.each(['radar', 'satellite'])(
+    "serves and keeps the tiles of %s's newest frame",
+    async (layer) => {
+      const { frameAt } = (await get(`/imagery/${layer}`)).data;
+      expect(clock() - Date.parse(frameAt)).toBe(MINUTE);
+      expect((await tile(layer, frameAt)).headers.get('content-type')).toBe('image/png');
+      stack.standin.fail('imagery', 'error-in-200');
+      expect((await tile(layer, frameAt)).status).toBe(200);
+      expect((await tile(layer, frameAt, 7)).status).toBe(502);
+      stack.standin.recover();
+      expect((await tile(layer, frameAt, 7)).status).toBe(200);
+      expect((await tile(layer, '2020-01-01T00:00:00.000Z')).status).toBe(404);
+    }
+  );
+});
+
+describe('terrain', () => {
+  const along = async (route) => (await get(`/terrain?route=${route}`)).data[0];
+  const highest = (steps) => Math.max(...steps.map((step) => step[1]));
+
+  it('says so when there are no files', async () => {
+    expect(await get(`/terrain?route=${ROUTE}`)).toMatchObject({ data: [], status: { ok: false } });
+  });
+
+  it('finds a single high cell within 4 nm of the course, and not beyond 5', async () => {
+    const spike = (north, east) => (north === 0.5 && east === 0.5 ? 3048 : 1000);
+    await writeFile(join(folder, 'N37W106.hgt'), hgt(spike));
+    expect(highest(await along('37.565,-105.8;37.565,-105.2'))).toBe(10_000);
+    expect(highest(await along('37.585,-105.8;37.585,-105.2'))).toBe(3281);
+  });
+
+  it('gives nothing for a void, or beyond the files', async () => {
+    await writeFile(
+      join(folder, 'N37W105.hgt'),
+      hgt((north, east) => (north === 0.5 && east === 0.5 ? -32768 : 0))
+    );
+    const known = (await along('37.5,-105.2;37.5,-103.8'))
+      .map((step) => (step ? 'x' : ' '))
+      .join('');
+    expect(known).toMatch(/^x+ +x+ +$/);
+  });
+
+  it('joins GeoTIFFs with no seam, across the 180th meridian', async () => {
+    await writeFile(join(folder, 'east.tif'), geoTiff(51, 178, 100));
+    await writeFile(join(folder, 'west.tif'), geoTiff(51, -180, 200));
+    const steps = await along('52,179;52,-179');
+    expect([...new Set(steps.map(String))]).toEqual(['328,329', '328,657', '656,657']);
+  });
+});
