@@ -266,4 +266,6 @@ export interface Line {
   text: string;
   /** Absent for a value that is worked out, or not reported. */
   span?: Span;
+  /** The report gives no value for this item. */
+  missing?: boolean;
 }

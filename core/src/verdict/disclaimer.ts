@@ -26,6 +26,6 @@ export function emptyText(
       ? `The weather service has no TAF for ${airport.id} just now.`
       : `${airport.id} issues no TAF.`,
     notam: `The FAA lists no NOTAMs for ${airport.id}.`,
-    tfr: `The FAA lists no TFRs near ${airport.id}. Stadium restrictions and special-use airspace are not checked.`,
+    tfr: `The FAA lists no TFRs for manned aircraft near ${airport.id}. Stadium restrictions and special-use airspace are not checked.`,
   }[source];
 }

@@ -1,5 +1,5 @@
 import { flightCategory, worstCategory, type CategoryReading } from '../reports';
-import { formatZulu } from '../time';
+import { formatZuluAndLocal } from '../time';
 import type { AirportBriefing } from './briefing';
 import { closureReasons } from './closures';
 import { coverageReasons } from './coverage';
@@ -38,7 +38,7 @@ function categoryOf(samples: Sample[], situation: Situation): CategoryReading {
 
 function goSummary({ briefing, window, wording }: Situation): string {
   return briefing.issuesTaf
-    ? `Within your minimums through ${formatZulu(window.to, wording.now)}.`
+    ? `Within your minimums through ${formatZuluAndLocal(window.to, wording.timeZone)}.`
     : `Within your minimums now. ${briefing.airport.id} issues no TAF.`;
 }
 

@@ -6,9 +6,9 @@ import type { LimitName, Margin, Situation } from './types';
 
 const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
-function usedShare({ name, value, bound }: Reading, limit: number): number {
-  if (!LIMITS[name].floor) return value === 0 ? 0 : value / limit;
-  return bound === 'more' || limit === 0 ? 0 : limit / value;
+function ratioOf({ value, bound }: Reading, limit: number): number {
+  if (bound === 'more') return Infinity;
+  return value === 0 ? 0 : value / limit;
 }
 
 function marginOf(name: LimitName, readings: Reading[], situation: Situation): Margin {
@@ -41,8 +41,8 @@ function marginOf(name: LimitName, readings: Reading[], situation: Situation): M
     standing: worst.standing,
     valueText: isNone ? 'None' : figure,
     limitText: limitText(figures.limit),
-    note: capitalised([timing, worst.on].filter(Boolean).join(' ')),
-    used: usedShare(worst, minimums[minimum]),
+    note: capitalised(timing),
+    ratio: ratioOf(worst, minimums[minimum]),
     evidence: { kind: 'report', report: worst.sample.report, span: worst.span },
   };
 }

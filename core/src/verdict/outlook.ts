@@ -1,5 +1,5 @@
 import { hourlyCategories, type HourlyCategory, type Taf } from '../reports';
-import { formatZuluAndLocal, HOUR, spansOverlap, type TimeSpan } from '../time';
+import { formatZuluAndLocal, HOUR, spansOverlap, type Instant, type TimeSpan } from '../time';
 import type { AirportBriefing } from './briefing';
 import { hazardsOf } from './hazards';
 import { situationOf } from './judge';
@@ -7,6 +7,9 @@ import { readingsOf } from './readings';
 import { phasesOver } from './runways';
 import { forecastSamples, hasContent } from './samples';
 import type { JudgeOptions, Situation } from './types';
+
+/** A time this close needs no date, even across midnight. */
+const UNDATED_WITHIN = 12 * HOUR;
 
 export interface OutlookHour extends HourlyCategory {
   /** Some of this hour breaches a minimum, is not known, or has a hazard that would be NO_GO. */
@@ -67,7 +70,8 @@ export function outlookOf(briefing: AirportBriefing, options: JudgeOptions): Out
       return { ...hour, outside: outside.some((spell) => spansOverlap(spell, span)) };
     });
 
-  const time = (at: number) => formatZuluAndLocal(at, wording.timeZone, wording.now);
+  const time = (at: Instant) =>
+    formatZuluAndLocal(at, wording.timeZone, at - wording.now < UNDATED_WITHIN ? at : wording.now);
   const subject = briefing.taf
     ? 'The forecast'
     : `The ${briefing.nearestTaf?.stationIcao} forecast`;

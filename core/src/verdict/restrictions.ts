@@ -6,8 +6,9 @@ import {
   startsAtSurface,
   tfrSpan,
   tfrTitle,
+  type Tfr,
 } from '../tfrs';
-import { formatZulu, spansOverlap } from '../time';
+import { formatZulu, spansOverlap, type Instant } from '../time';
 import { formatDistance } from '../units';
 import type { LocatedTfr } from './briefing';
 import { weighReasons } from './levels';
@@ -53,7 +54,7 @@ function areaFindings({ tfr, areas }: LocatedTfr, situation: Situation): Finding
 export function restrictionReasons(situation: Situation): Reason[] {
   return situation.briefing.tfrs.flatMap((located) => {
     const { tfr } = located;
-    if (tfr.barred === 'drones' || tfr.extent === 'general') return [];
+    if (!concernsPilots(tfr)) return [];
     const findings = areaFindings(located, situation);
     if (tfr.extent === 'undrawn' && spansOverlap(tfrSpan(tfr), situation.window)) {
       const text = 'The outline of a TFR could not be read, so it may cover the airport.';
@@ -69,4 +70,14 @@ export function restrictionReasons(situation: Situation): Reason[] {
     }));
     return weighReasons(reasons).reasons.slice(0, 1);
   });
+}
+
+/** Drone-only and nationwide notices change no verdict. */
+export const concernsPilots = ({ barred, extent }: Tfr): boolean =>
+  barred !== 'drones' && extent !== 'general';
+
+export function isTfrActive(tfr: Tfr, at: Instant): boolean {
+  const moment = { from: at, to: at + 1 };
+  if (tfr.extent !== 'drawn') return spansOverlap(tfrSpan(tfr), moment);
+  return tfr.areas.some((area) => activeSpans(area, moment).length > 0);
 }

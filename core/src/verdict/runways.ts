@@ -145,14 +145,20 @@ export function rankOpenEnds(ends: EndState[], wind: Wind): Measured[] {
   );
 }
 
-/** Every land runway end at one moment, with what the wind does on it. */
+/** Each land runway at one moment, by the end that a pilot would use. The best comes first. */
 export function runwayWinds(briefing: AirportBriefing, at: Instant, wind?: Wind): RunwayWind[] {
   const { ends } = phasesOver(briefing, { from: at, to: at + 1 })[0]!;
-  const [best] = wind ? rankOpenEnds(ends, wind) : [];
-  return ends.map((state) => ({
-    ...state,
-    components: wind && componentsOf(wind, state.end.headingDeg),
-    // A calm or variable wind favours no runway.
-    best: state.end === best?.end && best.components.headwindKt !== undefined,
-  }));
+  const ranked = wind ? rankOpenEnds(ends, wind) : [];
+  const others = ends
+    .map((state) => ({ ...state, components: wind && componentsOf(wind, state.end.headingDeg) }))
+    .sort(
+      (a, b) =>
+        Number(isOpen(b)) - Number(isOpen(a)) ||
+        (b.components?.headwindKt ?? 0) - (a.components?.headwindKt ?? 0)
+    );
+  // A calm or variable wind favours no runway.
+  const best = ranked[0]?.components.headwindKt === undefined ? undefined : ranked[0];
+  return [...ranked, ...others]
+    .filter(({ runway }, index, all) => all.findIndex((one) => one.runway === runway) === index)
+    .map((state) => ({ ...state, best: state === best }));
 }

@@ -71,7 +71,7 @@ export const failedReply = (source: BriefingSource, errorMessage: string) => ({
   status: { source, ok: false, errorMessage },
 });
 
-type Ask = <Reply>(
+export type Ask = <Reply>(
   path: string,
   query: Record<string, string>,
   schema: z.ZodType<Reply>

@@ -1,3 +1,4 @@
+import type { SourceName } from '../api/briefing';
 import type { Notam } from '../notams';
 import type { CategoryReading, Metar, Span, Taf } from '../reports';
 import type { Tfr } from '../tfrs';
@@ -23,6 +24,8 @@ export type ReasonTopic =
   /** A report is missing, old, or does not reach over the window. */
   | 'coverage'
   | 'unread'
+  /** Terrain or winds aloft along a route. */
+  | 'route'
   /** A source failed, or the data as a whole cannot be trusted. Each has a banner. */
   | 'source';
 
@@ -53,7 +56,7 @@ export interface Reason {
 
 /** A standing notice above the briefing. */
 export interface DataWarning {
-  about: BriefingSource | 'offline' | 'age' | 'clock';
+  about: SourceName | 'offline' | 'age' | 'clock';
   title: string;
   detail: string;
 }
@@ -71,8 +74,8 @@ export interface Margin {
   limitText: string;
   /** When the value holds, or which source lacks it. */
   note: string;
-  /** How much of the allowance is used: 0 is none, 1 is the limit. Absent with no value. */
-  used?: number;
+  /** The value over the limit; Infinity for no ceiling or a "more than". Absent with no value. */
+  ratio?: number;
   evidence?: Evidence;
 }
 

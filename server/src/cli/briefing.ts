@@ -37,7 +37,7 @@ export function verdictJson(briefing: AirportBriefing, options: JudgeOptions) {
       from: toIso(from),
       group: groupOf(evidence),
     })),
-    margins: margins.map(({ evidence, used, ...margin }) => margin),
+    margins: margins.map(({ evidence, ratio, ...margin }) => margin),
     outlook: verdict.goNoGo === 'GO' ? undefined : outlookOf(briefing, options)?.text,
     notChecked: NOT_CHECKED,
     disclaimer: DISCLAIMER,

@@ -1,4 +1,5 @@
-import { Credits } from '@screens/Credits';
+import { AirportBrief } from '@screens/AirportBrief';
+import { PasteDecoder } from '@screens/PasteDecoder';
 import type { ScreensOf } from '../routing';
 
 export type BriefingParams = {
@@ -7,6 +8,6 @@ export type BriefingParams = {
 };
 
 export const briefingScreens: ScreensOf<BriefingParams> = {
-  Brief: () => Credits,
-  DecodeText: () => Credits,
+  Brief: () => AirportBrief,
+  DecodeText: () => PasteDecoder,
 };

@@ -1,3 +1,2 @@
-import { createSlice } from '@reduxjs/toolkit';
-
-export const { reducer } = createSlice({ name: 'briefing', initialState: {}, reducers: {} });
+export { loadSnapshot, restoreSnapshot } from './load';
+export * from './slice';

@@ -19,11 +19,14 @@ import {
 } from './elements';
 import { capitalized } from './sentences';
 
+const NO_VALUE = ['not reported', 'not observed', 'not known'];
+
 export const line = (topic: Topic, label: string, text: string, span?: Span): Line => ({
   topic,
   label,
   text: capitalized(text),
   span: span && span.end > span.start ? span : undefined,
+  ...(NO_VALUE.includes(text) && { missing: true }),
 });
 
 function skyLines(sky: Sky, units: Units): Line[] {

@@ -1,5 +1,136 @@
-import type { Command } from 'commander';
+import type { Airport } from '@preflight/core/airports';
+import { errorReplySchema } from '@preflight/core/api';
+import { SECOND } from '@preflight/core/time';
+import { typedNumber } from '@preflight/core/typed';
+import { BASE_UNITS } from '@preflight/core/units';
+import {
+  briefingText,
+  collectSnapshot,
+  decodeSnapshot,
+  DEFAULT_MINIMUMS,
+  MINIMUM_RANGES,
+  type AirportSnapshot,
+  type PersonalMinimums,
+} from '@preflight/core/verdict';
+import { InvalidArgumentError, Option, type Command } from 'commander';
+import type { z } from 'zod';
+import { baseUrlSchema } from '../../settings';
+import { findAirport, verdictJson } from '../briefing';
+
+const TIMEOUT = 10 * SECOND;
+
+const MINIMUM_FLAGS = {
+  ceiling: 'minCeilingFt',
+  visibility: 'minVisibilitySm',
+  wind: 'maxWindKt',
+  gust: 'maxGustKt',
+  crosswind: 'maxCrosswindKt',
+} as const satisfies Record<string, keyof PersonalMinimums>;
+
+type Flag = keyof typeof MINIMUM_FLAGS;
+
+interface Options extends Partial<Record<Flag, number>> {
+  server?: string;
+  demo?: boolean;
+  replay?: string[];
+  json?: boolean;
+}
+
+interface Fetched {
+  snapshot: AirportSnapshot;
+  demo: boolean;
+}
+
+const parserOf =
+  <Value>(schema: z.ZodType<Value, string>) =>
+  (text: string) => {
+    const parsed = schema.safeParse(text);
+    if (parsed.success) return parsed.data;
+    throw new InvalidArgumentError(parsed.error.issues[0]?.message ?? '');
+  };
+
+async function fromServer(airport: Airport, server: string): Promise<Fetched> {
+  let demo = false;
+  const snapshot = await collectSnapshot(
+    airport,
+    async (path, query, schema) => {
+      const url = `${server}${path}?${new URLSearchParams(query)}`;
+      const reply = await fetch(url, { signal: AbortSignal.timeout(TIMEOUT) }).catch(() => {
+        throw new Error(`${server} did not answer.`);
+      });
+      demo ||= reply.headers.get('x-preflight-demo') === '1';
+      const body: unknown = await reply.json().catch(() => undefined);
+      const parsed = schema.safeParse(body);
+      if (reply.ok && parsed.success) return parsed.data;
+      const refusal = errorReplySchema.safeParse(body).data?.message;
+      throw new Error(refusal ?? `${server} gave no usable reply (HTTP ${reply.status}).`);
+    },
+    Date.now
+  );
+  return { snapshot, demo };
+}
+
+async function inProcess(airport: Airport, { demo = false, replay }: Options): Promise<Fetched> {
+  const { withReplies } = await import('../../briefing/inProcess');
+  const { id } = airport;
+  const snapshot = await withReplies({ env: process.env, demo, replay }, (replies) => {
+    const answers: Record<string, () => unknown> = {
+      '/metar': () => replies.metar([id], 0),
+      '/taf': () => replies.taf([id]),
+      '/notams': () => replies.notams(id),
+      '/tfrs': () => replies.tfrs([id]),
+    };
+    return collectSnapshot(
+      airport,
+      async (path, _, schema) => schema.parse(answers[path]?.()),
+      Date.now
+    );
+  });
+  return { snapshot, demo: demo || replay !== undefined };
+}
+
+async function brief(code: string, options: Options): Promise<void> {
+  const airport = findAirport(code);
+  const { snapshot, demo } = await (options.server
+    ? fromServer(airport, options.server)
+    : inProcess(airport, options));
+  const chosen = Object.entries(MINIMUM_FLAGS).flatMap(([flag, name]) => {
+    const value = options[flag as Flag];
+    return value === undefined ? [] : [[name, value] as const];
+  });
+  const briefing = decodeSnapshot(snapshot);
+  const judging = {
+    minimums: { ...DEFAULT_MINIMUMS, ...Object.fromEntries(chosen) },
+    defaults: chosen.length === 0,
+    wording: { units: BASE_UNITS, now: Date.now() },
+  };
+  if (options.json) {
+    console.log(JSON.stringify({ ...verdictJson(briefing, judging), demo, snapshot }, null, 2));
+  } else {
+    console.log(`${demo ? 'Demo data, not for flight\n\n' : ''}${briefingText(briefing, judging)}`);
+  }
+}
 
 export function register(program: Command): void {
-  program.command('brief');
+  const command = program
+    .command('brief')
+    .description("print an airport's briefing, with its go/no-go verdict")
+    .argument('<airport>', 'an ICAO, FAA or IATA code, such as KDEN')
+    .addOption(
+      new Option('--server <url>', 'ask a running backend instead of the sources')
+        .argParser(parserOf(baseUrlSchema))
+        .conflicts(['demo', 'replay'])
+    )
+    .option('--demo', 'use made-up data')
+    .option('--replay <dir...>', 'use the captured upstream replies in these folders')
+    .option('--json', 'answer in JSON')
+    .action(brief);
+  for (const [flag, name] of Object.entries(MINIMUM_FLAGS)) {
+    const range = MINIMUM_RANGES[name];
+    command.option(
+      `--${flag} <${BASE_UNITS[range.quantity]}>`,
+      `your limit (default: ${DEFAULT_MINIMUMS[name]})`,
+      parserOf(typedNumber(range))
+    );
+  }
 }

@@ -1,0 +1,50 @@
+import { VERDICT_NAMES } from '@preflight/core/verdict';
+import Info from 'lucide-react-native/icons/info';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { VERDICT_TONES } from '@assets/palettes';
+import { Badge } from '@components/common/Badge';
+import { CategoryBadge } from '@components/common/CategoryBadge';
+import { GlyphButton } from '@components/common/GlyphButton';
+import { Column, Row } from '@components/common/Layout';
+import { Sheet } from '@components/common/Sheet';
+import { Txt } from '@components/common/Txt';
+
+const VERDICTS = ['NO_GO', 'INCOMPLETE', 'CAUTION', 'GO'] as const;
+const CATEGORIES = ['VFR', 'MVFR', 'IFR', 'LIFR', 'UNKNOWN'] as const;
+
+const Meaning = ({ text, children }: { text: string; children: ReactNode }) => (
+  <Column gap="xs" accessible>
+    <Row>{children}</Row>
+    <Txt variant="small">{text}</Txt>
+  </Column>
+);
+
+/** Opens the meaning of each verdict and flight category. */
+export const LegendButton = () => {
+  const { t } = useTranslation('briefing');
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <GlyphButton icon={Info} label={t('legend.title')} onPress={() => setOpen(true)} />
+      {open && (
+        <Sheet title={t('legend.title')} onClose={() => setOpen(false)}>
+          <Txt>{t('legend.intro')}</Txt>
+          {VERDICTS.map((verdict) => (
+            <Meaning key={verdict} text={t(`legend.${verdict}`)}>
+              <Badge label={VERDICT_NAMES[verdict]} tone={VERDICT_TONES[verdict]} />
+            </Meaning>
+          ))}
+          <Txt variant="title" ink="title" role="heading">
+            {t('legend.categories')}
+          </Txt>
+          {CATEGORIES.map((category) => (
+            <Meaning key={category} text={t(`legend.${category}`)}>
+              <CategoryBadge category={category} />
+            </Meaning>
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+};

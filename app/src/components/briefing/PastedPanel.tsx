@@ -1,0 +1,55 @@
+import type { PastedItem } from '@preflight/core/pasted';
+import { flightCategory } from '@preflight/core/reports';
+import { tfrTitle } from '@preflight/core/tfrs';
+import type { Wording } from '@preflight/core/units';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '@components/common/Badge';
+import { CategoryBadge } from '@components/common/CategoryBadge';
+import { Row } from '@components/common/Layout';
+import { Panel } from '@components/common/Panel';
+import { Strip } from '@components/common/Strip';
+import { Txt } from '@components/common/Txt';
+import { NotamDetails } from './notices/NotamDetails';
+import { TfrDetails } from './notices/TfrDetails';
+import { RawText } from './reports/RawText';
+import { ReportDetails } from './reports/ReportDetails';
+
+const LONGEST_ECHO = 500;
+
+/** One pasted report or notice, decoded as a briefing would show it. */
+export const PastedPanel = memo(({ item, wording }: { item: PastedItem; wording: Wording }) => {
+  const { t } = useTranslation('briefing');
+  const report = item.kind === 'metar' ? item.metar : item.kind === 'taf' ? item.taf : undefined;
+  const title = item.kind === 'unread' ? t('decode.unread') : item.kind.toUpperCase();
+  return (
+    <Panel
+      testID={`pasted-${item.kind}`}
+      title={`${report?.station ?? ''} ${title}`.trim()}
+      aside={
+        <Row>
+          {item.kind === 'metar' && (
+            <CategoryBadge category={flightCategory(item.metar.conditions).category} />
+          )}
+          <Badge quiet tone="notice" label={t('decode.pasted')} />
+        </Row>
+      }>
+      {report && <ReportDetails report={report} wording={wording} />}
+      {item.kind === 'notam' && <NotamDetails notam={item.notam} wording={wording} />}
+      {item.kind === 'tfr' && (
+        <>
+          <Txt weight="medium">{tfrTitle(item.tfr)}</Txt>
+          <TfrDetails tfr={item.tfr} wording={wording} />
+        </>
+      )}
+      {item.kind === 'unread' && (
+        <>
+          <Strip tone="amber" text={item.message} />
+          <RawText
+            text={item.raw.length > LONGEST_ECHO ? `${item.raw.slice(0, LONGEST_ECHO)}…` : item.raw}
+          />
+        </>
+      )}
+    </Panel>
+  );
+});

@@ -1,0 +1,37 @@
+import { notamStatus, type Notam, type Place } from '@preflight/core/notams';
+import type { Instant } from '@preflight/core/time';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '@components/common/Badge';
+import { Row } from '@components/common/Layout';
+import { Txt } from '@components/common/Txt';
+
+const TONES = {
+  inForce: 'notice',
+  upcoming: 'grey',
+  possiblyInForce: 'amber',
+  expired: 'grey',
+  cancellation: 'grey',
+} as const;
+
+/** Whether a notice is in force, and its number. */
+export const NotamStanding = ({
+  notam,
+  now,
+  place,
+}: {
+  notam: Notam;
+  now: Instant;
+  place?: Place;
+}) => {
+  const { t } = useTranslation('briefing');
+  const { state } = notamStatus(notam, now, place);
+  const tone = state === 'inForce' && notam.type === 'CLOSURE' ? 'red' : TONES[state];
+  return (
+    <Row wrap>
+      <Badge quiet tone={tone} label={t(`notams.${state}`)} />
+      <Txt variant="small" ink="secondary">
+        {`${notam.location} ${notam.id}`.trim()}
+      </Txt>
+    </Row>
+  );
+};

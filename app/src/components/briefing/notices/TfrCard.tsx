@@ -1,0 +1,70 @@
+import type { Point, Proximity } from '@preflight/core/geo';
+import {
+  barredFrom,
+  describeBarred,
+  describeHeights,
+  describeProximity,
+  describeTimes,
+  describeValidity,
+  tfrTitle,
+  type Tfr,
+  type TfrArea,
+} from '@preflight/core/tfrs';
+import type { Wording } from '@preflight/core/units';
+import { concernsPilots, isTfrActive } from '@preflight/core/verdict';
+import { useTranslation } from 'react-i18next';
+import { useTheme } from '@assets/theme';
+import { Badge } from '@components/common/Badge';
+import { Row } from '@components/common/Layout';
+import { Txt } from '@components/common/Txt';
+import { Entry } from '../Entry';
+import { useEvidence } from '../useEvidence';
+import { TfrSketch } from './TfrSketch';
+
+/** From this text scale on, the words need the whole width. */
+const STACKED_FROM = 1.4;
+
+interface Props {
+  /** Along a route, the areas have no proximity. */
+  located: { tfr: Tfr; areas: { area: TfrArea; proximity?: Proximity }[] };
+  wording: Wording;
+  airport?: Point;
+}
+
+/** A row for a flush panel: a TFR by its nearest area. It opens the whole notice. */
+export const TfrCard = ({ located: { tfr, areas }, wording, airport }: Props) => {
+  const { t } = useTranslation('briefing');
+  const stacked = useTheme().scale >= STACKED_FROM;
+  const { open, sheet } = useEvidence(wording);
+  const [nearest] = areas;
+  const active = isTfrActive(tfr, wording.now);
+  const tone = active && concernsPilots(tfr) ? 'red' : 'grey';
+  const sketch = <TfrSketch tfr={tfr} airport={airport} tone={tone} />;
+  const facts = nearest
+    ? [
+        describeHeights(nearest.area, wording),
+        describeTimes(nearest.area, wording),
+        describeBarred({ ...tfr, barred: barredFrom(tfr, nearest.area) }),
+      ]
+    : [describeValidity(tfr, wording), describeBarred(tfr)];
+  if (areas.length > 1) facts.push(t('tfrs.moreAreas', { count: areas.length - 1 }));
+  if (tfr.extent === 'undrawn') facts.push(t('tfrs.undrawn'));
+  return (
+    <>
+      <Entry testID="tfr" leading={!stacked && sketch} onPress={() => open({ kind: 'tfr', tfr })}>
+        {stacked && sketch}
+        <Txt weight="medium">{tfrTitle(tfr)}</Txt>
+        <Row wrap>
+          <Badge quiet tone={tone} label={t(active ? 'tfrs.active' : 'tfrs.inactive')} />
+          {nearest?.proximity && (
+            <Txt variant="small" weight="bold" ink="title">
+              {describeProximity(nearest.proximity)}
+            </Txt>
+          )}
+        </Row>
+        <Txt variant="small" ink="secondary">{`${facts.join('. ')}.`}</Txt>
+      </Entry>
+      {sheet}
+    </>
+  );
+};

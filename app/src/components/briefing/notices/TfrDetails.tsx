@@ -1,0 +1,40 @@
+import {
+  barredFrom,
+  describeBarred,
+  describeHeights,
+  describeReason,
+  describeTimes,
+  describeValidity,
+  type Tfr,
+} from '@preflight/core/tfrs';
+import type { Wording } from '@preflight/core/units';
+import { useTranslation } from 'react-i18next';
+import { Column } from '@components/common/Layout';
+import { Strip } from '@components/common/Strip';
+import { Txt } from '@components/common/Txt';
+import { RawText } from '../reports/RawText';
+import { TfrSketch } from './TfrSketch';
+
+export const TfrDetails = ({ tfr, wording }: { tfr: Tfr; wording: Wording }) => {
+  const { t } = useTranslation('briefing');
+  const reason = describeReason(tfr);
+  return (
+    <Column>
+      <TfrSketch tfr={tfr} tone="red" />
+      {!!reason && <Txt>{reason}</Txt>}
+      {tfr.extent === 'undrawn' && <Strip tone="amber" text={t('tfrs.undrawn')} />}
+      {tfr.areas.length === 0 && (
+        <Txt>{`${describeBarred(tfr)}. ${describeValidity(tfr, wording)}.`}</Txt>
+      )}
+      {tfr.areas.map((area, index) => (
+        <Column key={index} gap="none" accessible>
+          <Txt weight="medium">{describeHeights(area, wording)}</Txt>
+          <Txt variant="small" ink="secondary">
+            {`${describeBarred({ ...tfr, barred: barredFrom(tfr, area) })}. ${describeTimes(area, wording)}.`}
+          </Txt>
+        </Column>
+      ))}
+      <RawText text={tfr.text} />
+    </Column>
+  );
+};

@@ -1,0 +1,75 @@
+import { spoken, type Line, type Metar, type Span, type Taf } from '@preflight/core/reports';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { themedStyles } from '@assets/theme';
+import { radius, space } from '@assets/tokens';
+import { Row } from '@components/common/Layout';
+import { Txt } from '@components/common/Txt';
+
+/** A longer group is a whole phrase, which the raw report already shows. */
+const LONGEST_GROUP = 24;
+
+interface Props {
+  report: Metar | Taf;
+  lines: Line[];
+  highlight?: Span;
+}
+
+/** Each item in plain language, beside the group that it was read from. */
+export const DecodedLines = ({ report, lines, highlight }: Props) => {
+  const { t } = useTranslation(['briefing', 'common']);
+  const styles = useStyles();
+  return (
+    <View>
+      {lines.map(({ topic, label, text, span, missing }, index) => {
+        const group = span && topic !== 'report' ? report.raw.slice(span.start, span.end) : '';
+        const marked = span && span.start === highlight?.start && span.end === highlight.end;
+        const note = t('report.notIn', { source: report.kind.toUpperCase() });
+        return (
+          <Row
+            key={index}
+            top
+            wrap
+            accessible
+            aria-label={spoken(`${label}: ${missing ? note : text}`)}
+            style={[styles.line, index > 0 && styles.ruled, marked && styles.marked]}>
+            <Txt
+              variant="small"
+              ink={topic === 'unread' ? 'amber' : 'secondary'}
+              style={styles.label}>
+              {label}
+            </Txt>
+            <Row wrap spread top style={styles.value}>
+              {missing ? (
+                <Txt variant="small" ink="secondary">{`${t('common:missing')} ${note}`}</Txt>
+              ) : (
+                <Txt variant="small" weight="medium">
+                  {text}
+                </Txt>
+              )}
+              {group !== '' && group.length <= LONGEST_GROUP && (
+                <Txt variant="raw" ink="accent" style={styles.group}>
+                  {group}
+                </Txt>
+              )}
+            </Row>
+          </Row>
+        );
+      })}
+    </View>
+  );
+};
+
+const useStyles = themedStyles(({ colors, tones, scale }) => ({
+  line: { rowGap: 0, paddingVertical: 7 },
+  ruled: { borderTopWidth: 1, borderTopColor: colors.divider },
+  marked: {
+    marginHorizontal: -space.s,
+    paddingHorizontal: space.s,
+    borderRadius: radius.field,
+    backgroundColor: tones.amber.tint,
+  },
+  label: { width: 88 * scale },
+  value: { flexGrow: 1, flexShrink: 1, flexBasis: 150 * scale, rowGap: 0 },
+  group: { marginLeft: 'auto', fontSize: 12 * scale, lineHeight: 20 * scale },
+}));

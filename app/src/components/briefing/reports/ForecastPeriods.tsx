@@ -1,0 +1,87 @@
+import { describeTaf, summarizeConditions } from '@preflight/core/reports';
+import { formatAge, spansOverlap } from '@preflight/core/time';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { themedStyles } from '@assets/theme';
+import { space } from '@assets/tokens';
+import { Column } from '@components/common/Layout';
+import { Panel } from '@components/common/Panel';
+import { Txt } from '@components/common/Txt';
+import { Entry } from '../Entry';
+import { NothingListed } from '../NothingListed';
+import type { BriefingView } from '../useBriefingView';
+import { BorrowedNote } from './BorrowedNote';
+import { DecodedLines } from './DecodedLines';
+import { HourStrip } from './HourStrip';
+import { PeriodHeading } from './PeriodHeading';
+import { RawText } from './RawText';
+import { periodStarts } from './ReportDetails';
+
+/** The TAF: its hours, its periods and its text. */
+export const ForecastPeriods = memo(({ view }: { view: BriefingView }) => {
+  const { briefing, verdict, outlook, wording, openEvidence } = view;
+  const { t } = useTranslation('briefing');
+  const styles = useStyles();
+  const { nearestTaf } = briefing;
+  const taf = briefing.taf ?? nearestTaf?.report;
+  if (!taf) {
+    return (
+      <Panel flush title={t('forecast.title')} testID="forecast">
+        <NothingListed briefing={briefing} source="taf" />
+      </Panel>
+    );
+  }
+
+  return (
+    <Panel
+      flush
+      testID="forecast"
+      title={
+        nearestTaf ? t('forecast.nearest', { id: nearestTaf.stationIcao }) : t('forecast.title')
+      }
+      aside={
+        taf.issuedAt !== undefined && (
+          <Txt variant="small" ink="secondary">
+            {t('forecast.issued', { age: formatAge(taf.issuedAt, wording.now) })}
+          </Txt>
+        )
+      }>
+      {nearestTaf && (
+        <Column style={styles.padded}>
+          <BorrowedNote from={nearestTaf} airportId={briefing.airport.id} />
+        </Column>
+      )}
+      {outlook && (
+        <HourStrip hours={outlook.hours} window={verdict.window} timeZone={wording.timeZone} />
+      )}
+      {outlook && verdict.goNoGo !== 'GO' && (
+        <Entry>
+          <Txt variant="small" weight="medium" ink="title">
+            {outlook.text}
+          </Txt>
+        </Entry>
+      )}
+      {taf.periods
+        .filter((period) => period.to > wording.now)
+        .map((period, index) => (
+          <Entry
+            key={index}
+            testID="forecast-period"
+            style={spansOverlap(period, verdict.window) && styles.inWindow}
+            onPress={() => openEvidence({ kind: 'report', report: taf, span: period.span })}>
+            <PeriodHeading taf={taf} period={period} wording={wording} />
+            <Txt variant="small">{summarizeConditions(period.stated, wording)}</Txt>
+          </Entry>
+        ))}
+      <Column gap="xs" style={styles.padded}>
+        <RawText text={taf.raw} breaks={periodStarts(taf)} testID="raw-taf" />
+        <DecodedLines report={taf} lines={describeTaf(taf, wording)} />
+      </Column>
+    </Panel>
+  );
+});
+
+const useStyles = themedStyles(({ colors }) => ({
+  padded: { padding: space.l },
+  inWindow: { paddingLeft: space.l - 3, borderLeftWidth: 3, borderLeftColor: colors.accent },
+}));

@@ -1,0 +1,44 @@
+import {
+  periodCategory,
+  periodTitle,
+  type ForecastPeriod,
+  type Taf,
+} from '@preflight/core/reports';
+import type { Wording } from '@preflight/core/units';
+import { themedStyles } from '@assets/theme';
+import { space } from '@assets/tokens';
+import { CategoryBadge } from '@components/common/CategoryBadge';
+import { Column, Row } from '@components/common/Layout';
+import { Txt } from '@components/common/Txt';
+
+interface Props {
+  taf: Taf;
+  period: ForecastPeriod;
+  wording: Wording;
+}
+
+/** A period's Zulu times over its local ones, and its category. */
+export const PeriodHeading = ({ taf, period, wording }: Props) => {
+  const styles = useStyles();
+  const [zulu, local] = periodTitle(period, wording).split(/ \(|\)$/);
+  return (
+    <Row wrap top style={styles.heading}>
+      <Column gap="none" style={styles.times}>
+        <Txt weight="bold" ink="title">
+          {zulu}
+        </Txt>
+        {!!local && (
+          <Txt variant="caption" weight="regular" ink="secondary">
+            {local}
+          </Txt>
+        )}
+      </Column>
+      <CategoryBadge category={periodCategory(taf, period).category} />
+    </Row>
+  );
+};
+
+const useStyles = themedStyles(({ scale }) => ({
+  heading: { rowGap: space.xs },
+  times: { flexGrow: 1, flexShrink: 1, flexBasis: 150 * scale },
+}));

@@ -1,0 +1,48 @@
+import type { Span } from '@preflight/core/reports';
+import { View } from 'react-native';
+import { themedStyles } from '@assets/theme';
+import { radius, space } from '@assets/tokens';
+import { Txt } from '@components/common/Txt';
+
+interface Props {
+  text: string;
+  highlight?: Span;
+  /** Where new lines start, as with the periods of a TAF. */
+  breaks?: number[];
+  testID?: string;
+}
+
+/** A report or a notice as published. */
+export const RawText = ({ text, highlight, breaks = [], testID }: Props) => {
+  const styles = useStyles();
+  if (text === '') return null;
+  // A break replaces the space before it, so every span still points at its group.
+  const shown = breaks
+    .filter((at) => text[at - 1] === ' ')
+    .reduce((broken, at) => `${broken.slice(0, at - 1)}\n${broken.slice(at)}`, text);
+  const { start, end } = highlight ?? { start: 0, end: 0 };
+  return (
+    <View style={styles.box} testID={testID}>
+      <Txt variant="raw" selectable>
+        {shown.slice(0, start)}
+        {end > start && (
+          <Txt variant="raw" weight="bold" style={styles.mark} testID="highlight">
+            {shown.slice(start, end)}
+          </Txt>
+        )}
+        {shown.slice(end)}
+      </Txt>
+    </View>
+  );
+};
+
+const useStyles = themedStyles(({ colors, tones, highContrast }) => ({
+  box: {
+    padding: space.m,
+    borderRadius: radius.field,
+    borderWidth: highContrast ? 1 : 0,
+    borderColor: colors.border,
+    backgroundColor: colors.ground,
+  },
+  mark: { color: tones.amber.onFill, backgroundColor: tones.amber.fill },
+}));

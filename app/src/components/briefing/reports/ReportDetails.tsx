@@ -1,0 +1,55 @@
+import {
+  describeMetar,
+  describePeriod,
+  describeTaf,
+  type Metar,
+  type Span,
+  type Taf,
+} from '@preflight/core/reports';
+import type { Wording } from '@preflight/core/units';
+import { Column } from '@components/common/Layout';
+import { DecodedLines } from './DecodedLines';
+import { PeriodHeading } from './PeriodHeading';
+import { RawText } from './RawText';
+
+/** The first period follows the header on its line. */
+export const periodStarts = ({ periods }: Taf) => periods.slice(1).map(({ span }) => span.start);
+
+interface Props {
+  report: Metar | Taf;
+  /** The group to highlight. A TAF then shows only the period that holds it. */
+  span?: Span;
+  wording: Wording;
+}
+
+/** A report, raw and decoded in full. */
+export const ReportDetails = ({ report, span, wording }: Props) => {
+  if (report.kind === 'metar') {
+    return (
+      <>
+        <RawText text={report.raw} highlight={span} />
+        <DecodedLines report={report} lines={describeMetar(report, wording)} highlight={span} />
+      </>
+    );
+  }
+
+  const holding = report.periods.filter(
+    (period) => span && period.span.start <= span.start && span.end <= period.span.end
+  );
+  return (
+    <>
+      <RawText text={report.raw} highlight={span} breaks={periodStarts(report)} />
+      {(holding.length > 0 ? holding : report.periods).map((period, index) => (
+        <Column key={index} gap="xs">
+          <PeriodHeading taf={report} period={period} wording={wording} />
+          <DecodedLines
+            report={report}
+            lines={describePeriod(report, period, wording)}
+            highlight={span}
+          />
+        </Column>
+      ))}
+      <DecodedLines report={report} lines={describeTaf(report, wording)} highlight={span} />
+    </>
+  );
+};

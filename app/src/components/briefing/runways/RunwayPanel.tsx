@@ -1,0 +1,144 @@
+import { summarizeConditions } from '@preflight/core/reports';
+import { formatHeight, formatWindSpeed } from '@preflight/core/units';
+import { isOpen, isStale, runwayWinds, type RunwayWind } from '@preflight/core/verdict';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { themedStyles } from '@assets/theme';
+import { space } from '@assets/tokens';
+import { Badge } from '@components/common/Badge';
+import { Column, Row } from '@components/common/Layout';
+import { Panel } from '@components/common/Panel';
+import { Tap } from '@components/common/Tap';
+import { Txt } from '@components/common/Txt';
+import type { BriefingView } from '../useBriefingView';
+import { RunwayRose } from './RunwayRose';
+
+const Figure = ({ label, value, note }: { label: string; value: string; note?: string }) => (
+  <View style={useStyles().figure}>
+    <Txt variant="caption" weight="regular" ink="secondary">
+      {label}
+    </Txt>
+    <Txt weight="medium">{value}</Txt>
+    {!!note && (
+      <Txt variant="caption" weight="regular" ink="secondary">
+        {note}
+      </Txt>
+    )}
+  </View>
+);
+
+const RunwayLine = ({ state, view }: { state: RunwayWind; view: BriefingView }) => {
+  const { t } = useTranslation(['briefing', 'common']);
+  const styles = useStyles();
+  const { runway, end, components, best, closedBy, limitedBy } = state;
+  const { units } = view.wording;
+  const speed = (knots?: number) =>
+    knots === undefined ? t('common:missing') : formatWindSpeed(Math.abs(knots), units);
+  const { headwindKt, crosswindKt, gustCrosswindKt, side } = components ?? {};
+  const sideNote =
+    side && crosswindKt !== undefined && crosswindKt >= 0.5 ? t(`runways.${side}`) : '';
+  const gustNote =
+    gustCrosswindKt && gustCrosswindKt >= 0.5
+      ? t('runways.gusts', { speed: speed(gustCrosswindKt) })
+      : '';
+  const facts = [
+    runway.lengthFt && formatHeight(runway.lengthFt, units),
+    end.headingEstimated && t('runways.estimated'),
+    end.headingDeg === undefined && t('runways.noHeading'),
+  ];
+  const notams = [...closedBy, ...limitedBy];
+  const Body = notams.length > 0 ? Tap : View;
+  return (
+    <Body
+      accessible
+      testID={`runway-${runway.ident}`}
+      style={styles.line}
+      {...(notams.length > 0 && { onPress: () => view.openEvidence({ kind: 'notams', notams }) })}>
+      <Column gap="none" style={styles.name}>
+        <Row wrap gap="xs">
+          <Txt weight="bold" ink="title">
+            {isOpen(state) && headwindKt !== undefined ? end.ident : runway.ident}
+          </Txt>
+          {best && <Badge quiet tone="green" label={t('runways.best')} />}
+          {!isOpen(state) && <Badge tone="red" label={t('runways.closed')} />}
+          {isOpen(state) && notams.length > 0 && (
+            <Badge quiet tone="amber" label={t('runways.limited')} />
+          )}
+        </Row>
+        <Txt variant="caption" weight="regular" ink="secondary">
+          {facts.filter(Boolean).join(' · ')}
+        </Txt>
+      </Column>
+      <Row top style={styles.figures}>
+        <Figure
+          label={t((headwindKt ?? 0) <= -0.5 ? 'runways.tailwind' : 'runways.headwind')}
+          value={speed(headwindKt ?? (crosswindKt === 0 ? 0 : undefined))}
+        />
+        <Figure
+          label={t('runways.crosswind')}
+          value={[speed(crosswindKt), sideNote].join(' ').trim()}
+          note={gustNote}
+        />
+      </Row>
+    </Body>
+  );
+};
+
+/** What the observed wind does on each runway. */
+export const RunwayPanel = memo(({ view }: { view: BriefingView }) => {
+  const { t } = useTranslation('briefing');
+  const styles = useStyles();
+  const { briefing, wording } = view;
+  const metar = briefing.metar ?? briefing.nearestMetar?.report;
+  const wind = metar?.conditions.wind;
+  const runways = runwayWinds(briefing, wording.now, wind);
+  const windText = wind ? summarizeConditions({ wind }, wording) : t('runways.noWind');
+  const source = briefing.metar ? undefined : briefing.nearestMetar?.stationIcao;
+  return (
+    <Panel
+      flush
+      testID="runways"
+      title={t('runways.title')}
+      aside={
+        metar &&
+        isStale(metar, wording.now) && (
+          <Txt variant="small" ink="red">
+            {t('stale')}
+          </Txt>
+        )
+      }>
+      <Column gap="none" style={styles.picture}>
+        <Txt weight="medium" centred>
+          {source && wind ? t('runways.windAt', { wind: windText, id: source }) : windText}
+        </Txt>
+        {runways.length > 0 && <RunwayRose runways={runways} wind={wind} />}
+        <Txt variant="caption" weight="regular" ink="secondary" centred>
+          {runways.length > 0
+            ? t('runways.schematic')
+            : t('runways.none', { id: briefing.airport.id })}
+        </Txt>
+      </Column>
+      {runways.map((state, index) => (
+        <RunwayLine key={index} state={state} view={view} />
+      ))}
+    </Panel>
+  );
+});
+
+const useStyles = themedStyles(({ colors, scale }) => ({
+  picture: { alignItems: 'center', padding: space.m },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.s,
+    paddingHorizontal: space.l,
+    paddingVertical: space.s,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 90 * scale },
+  figures: { flexShrink: 1, flexBasis: 164 * scale },
+  figure: { flex: 1 },
+}));

@@ -1,0 +1,64 @@
+import { LIMITS, trendOf, type TrendName } from '@preflight/core/verdict';
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@assets/tokens';
+import { Panel } from '@components/common/Panel';
+import { Pills } from '@components/common/Pills';
+import { Txt } from '@components/common/Txt';
+import { selectTrendView, TREND_VIEWS, trendViewChosen } from '@store/briefing';
+import { useAppDispatch, useAppSelector } from '@store/hooks';
+import type { BriefingView } from '../useBriefingView';
+import { TrendChart } from './TrendChart';
+import { TrendTable } from './TrendTable';
+
+const NAMES: TrendName[] = ['ceiling', 'visibility', 'wind'];
+
+export const TrendPanel = memo(({ view }: { view: BriefingView }) => {
+  const { t } = useTranslation(['briefing', 'common']);
+  const dispatch = useAppDispatch();
+  const shownAs = useAppSelector(selectTrendView);
+  const [name, setName] = useState<TrendName>('ceiling');
+  const { briefing, minimums, wording } = view;
+  const trend = trendOf(briefing, wording.now);
+  if (trend.points.length === 0) {
+    return (
+      <Panel title={t('trend.title')} testID="trend">
+        <Txt ink="secondary">{`${t('common:missing')} ${t('trend.empty')}`}</Txt>
+      </Panel>
+    );
+  }
+
+  const views = (
+    <View style={styles.views}>
+      <Pills
+        label={t('trend.view')}
+        choices={TREND_VIEWS}
+        value={shownAs}
+        onChange={(choice) => dispatch(trendViewChosen(choice))}
+        nameOf={(choice) => t(`trend.${choice}`)}
+      />
+    </View>
+  );
+  return (
+    <Panel title={t('trend.title')} aside={views} testID="trend">
+      <Pills
+        label={t('trend.measure')}
+        choices={NAMES}
+        value={name}
+        onChange={setName}
+        nameOf={(choice) => LIMITS[choice].label}
+      />
+      {shownAs === 'chart' ? (
+        <TrendChart trend={trend} name={name} minimums={minimums} units={wording.units} />
+      ) : (
+        <TrendTable trend={trend} name={name} view={view} />
+      )}
+      <Txt variant="caption" weight="regular" ink="secondary">
+        {t('trend.gaps')}
+      </Txt>
+    </Panel>
+  );
+});
+
+const styles = StyleSheet.create({ views: { maxWidth: '100%', paddingVertical: space.xs } });

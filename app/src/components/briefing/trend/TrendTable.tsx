@@ -1,0 +1,85 @@
+import { formatLocal, formatZulu } from '@preflight/core/time';
+import { LIMITS, type Trend, type TrendName, type TrendPoint } from '@preflight/core/verdict';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { themedStyles } from '@assets/theme';
+import { space } from '@assets/tokens';
+import { CategoryBadge } from '@components/common/CategoryBadge';
+import { Column } from '@components/common/Layout';
+import { Tap } from '@components/common/Tap';
+import { Txt } from '@components/common/Txt';
+import { Unfold } from '../Unfold';
+import type { BriefingView } from '../useBriefingView';
+
+const SHOWN_AT_FIRST = 8;
+
+/** The observations, newest first. Each opens its METAR. */
+export const TrendTable = ({
+  trend,
+  name,
+  view,
+}: {
+  trend: Trend;
+  name: TrendName;
+  view: BriefingView;
+}) => {
+  const { t } = useTranslation(['briefing', 'common']);
+  const styles = useStyles();
+  const { units, timeZone } = view.wording;
+
+  function textOf(point: TrendPoint): string {
+    const value = point[name];
+    if (value === undefined) return t('common:missing');
+    if (value === Infinity) return t('trend.noCeiling');
+    const { format } = LIMITS[name];
+    const gusts =
+      name === 'wind' && point.gust
+        ? `, ${t('runways.gusts', { speed: format(point.gust, units) })}`
+        : '';
+    return format(value, units) + gusts;
+  }
+
+  const rows = [...trend.points].reverse().map((point, index) => (
+    <Tap
+      key={index}
+      testID="trend-row"
+      style={styles.row}
+      onPress={() => view.openEvidence({ kind: 'report', report: point.metar })}>
+      <Column gap="none" style={styles.time}>
+        <Txt variant="small" weight="bold" ink="title">
+          {formatZulu(point.at)}
+        </Txt>
+        <Txt variant="caption" weight="regular" ink="secondary">
+          {formatLocal(point.at, timeZone)}
+        </Txt>
+      </Column>
+      <Txt weight="medium" style={styles.value}>
+        {textOf(point)}
+      </Txt>
+      <CategoryBadge category={point.category} />
+    </Tap>
+  ));
+  const folded = rows.splice(SHOWN_AT_FIRST);
+  return (
+    <View>
+      {rows}
+      {folded.length > 0 && (
+        <Unfold label={t('showMore', { count: folded.length })}>{folded}</Unfold>
+      )}
+    </View>
+  );
+};
+
+const useStyles = themedStyles(({ colors, scale }) => ({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.s,
+    paddingVertical: space.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  time: { width: 72 * scale },
+  value: { flexGrow: 1, flexBasis: 80 * scale },
+}));

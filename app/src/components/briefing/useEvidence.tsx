@@ -1,0 +1,49 @@
+import type { Place } from '@preflight/core/notams';
+import { tfrTitle } from '@preflight/core/tfrs';
+import type { Wording } from '@preflight/core/units';
+import type { Evidence } from '@preflight/core/verdict';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Sheet } from '@components/common/Sheet';
+import { Txt } from '@components/common/Txt';
+import { NotamDetails } from './notices/NotamDetails';
+import { TfrDetails } from './notices/TfrDetails';
+import { ReportDetails } from './reports/ReportDetails';
+
+interface Opened {
+  evidence: Evidence;
+  /** The sentence that the evidence backs. */
+  claim?: string;
+}
+
+export type OpenEvidence = (evidence: Evidence, claim?: string) => void;
+
+/** A sheet that traces a statement back to its raw text. Render `sheet`, and call `open`. */
+export function useEvidence(wording: Wording, place?: Place) {
+  const { t } = useTranslation('briefing');
+  const [opened, setOpened] = useState<Opened>();
+  const open: OpenEvidence = useCallback((evidence, claim) => setOpened({ evidence, claim }), []);
+  if (!opened) return { open, sheet: null };
+
+  const { evidence, claim } = opened;
+  const title =
+    evidence.kind === 'report'
+      ? `${evidence.report.station ?? ''} ${evidence.report.kind.toUpperCase()}`.trim()
+      : evidence.kind === 'tfr'
+        ? tfrTitle(evidence.tfr)
+        : t('notams.sheet');
+  const sheet = (
+    <Sheet title={title} onClose={() => setOpened(undefined)}>
+      {!!claim && <Txt weight="medium">{claim}</Txt>}
+      {evidence.kind === 'report' && (
+        <ReportDetails report={evidence.report} span={evidence.span} wording={wording} />
+      )}
+      {evidence.kind === 'tfr' && <TfrDetails tfr={evidence.tfr} wording={wording} />}
+      {evidence.kind === 'notams' &&
+        evidence.notams.map((notam, index) => (
+          <NotamDetails key={index} notam={notam} wording={wording} place={place} />
+        ))}
+    </Sheet>
+  );
+  return { open, sheet };
+}

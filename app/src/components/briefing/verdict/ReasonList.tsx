@@ -1,0 +1,53 @@
+import type { Place } from '@preflight/core/notams';
+import type { Wording } from '@preflight/core/units';
+import { VERDICT_NAMES, type Reason } from '@preflight/core/verdict';
+import { useTranslation } from 'react-i18next';
+import { Glyph } from '@components/common/Glyph';
+import { Txt } from '@components/common/Txt';
+import { Entry } from '../Entry';
+import { Unfold } from '../Unfold';
+import { useEvidence } from '../useEvidence';
+import { LEVEL_LOOKS } from './looks';
+
+const SHOWN_AT_FIRST = 4;
+
+interface Props {
+  reasons: Reason[];
+  wording: Wording;
+  /** The airport, for notices whose hours follow the sun. */
+  place?: Place;
+}
+
+/** Rows for a flush panel. Each opens its report with the group highlighted. */
+export const ReasonList = ({ reasons, wording, place }: Props) => {
+  const { t } = useTranslation('briefing');
+  const { open, sheet } = useEvidence(wording, place);
+  const rows = reasons.map(({ level, text, origin, evidence }, index) => {
+    const { icon, tone } = LEVEL_LOOKS[level];
+    return (
+      <Entry
+        key={index}
+        testID="reason"
+        leading={<Glyph icon={icon} ink={tone} size={22} />}
+        onPress={evidence && (() => open(evidence, text))}>
+        <Txt>{text}</Txt>
+        <Txt variant="small" ink="secondary">
+          <Txt variant="small" weight="bold" ink={tone}>
+            {level === 'NOTE' ? t('reasons.note') : VERDICT_NAMES[level]}
+          </Txt>
+          {origin ? ` · ${origin}` : ''}
+        </Txt>
+      </Entry>
+    );
+  });
+  const folded = rows.length > SHOWN_AT_FIRST + 1 ? rows.splice(SHOWN_AT_FIRST) : [];
+  return (
+    <>
+      {rows}
+      {folded.length > 0 && (
+        <Unfold label={t('showMore', { count: folded.length })}>{folded}</Unfold>
+      )}
+      {sheet}
+    </>
+  );
+};

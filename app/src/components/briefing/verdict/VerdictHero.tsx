@@ -1,0 +1,145 @@
+import type { CategoryReading } from '@preflight/core/reports';
+import { categoryText, VERDICT_NAMES, verdictText, type GoNoGo } from '@preflight/core/verdict';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
+import { themedStyles, useTheme, type Theme } from '@assets/theme';
+import { radius, space, textVariants } from '@assets/tokens';
+import { Badge } from '@components/common/Badge';
+import { CategoryBadge } from '@components/common/CategoryBadge';
+import { Glyph } from '@components/common/Glyph';
+import { Column, Row } from '@components/common/Layout';
+import { Panel } from '@components/common/Panel';
+import { Tap } from '@components/common/Tap';
+import { Txt } from '@components/common/Txt';
+import { useWide } from '@device/useWide';
+import { CompassRose } from './CompassRose';
+import { LEVEL_LOOKS } from './looks';
+
+/** The width of a bold capital, and of the icon with its gap, as shares of the font size. */
+const LETTER_WIDTH = 0.64;
+const ICON_WIDTH = 1.1;
+const SIDE_MARGINS = 2 * (space.m + space.l);
+
+interface Props {
+  goNoGo: GoNoGo;
+  incomplete: boolean;
+  summary: string;
+  category?: CategoryReading;
+  /** Above the verdict: the time that it covers. */
+  caption?: string;
+  /** Under the summary: where it was read. */
+  origin?: string;
+  /** Opens the report behind the summary. */
+  onOpen?: () => void;
+  /** In the same card, under the verdict. */
+  children?: ReactNode;
+}
+
+/** A bright field would dazzle in a dark cockpit, so the dark theme keeps the colour for the word. */
+function colorsOf({ tones, colors, dark }: Theme, goNoGo: GoNoGo) {
+  const { fill, onFill, tint } = tones[LEVEL_LOOKS[goNoGo].tone];
+  if (dark) return { ground: tint, word: fill, text: colors.text, rose: fill };
+  const rose = onFill === colors.text ? colors.panel : colors.text;
+  return { ground: fill, word: onFill, text: onFill, rose };
+}
+
+export const VerdictHero = (props: Props) => {
+  const { goNoGo, incomplete, summary, category, caption, origin, onOpen, children } = props;
+  const { t } = useTranslation('briefing');
+  const theme = useTheme();
+  const styles = useStyles();
+  const width = useWindowDimensions().width / (useWide() ? 2 : 1);
+  const colors = colorsOf(theme, goNoGo);
+  const ink = { color: colors.text };
+  const word = VERDICT_NAMES[goNoGo];
+  const fontSize = Math.min(
+    textVariants.hero.size,
+    (width - SIDE_MARGINS) / (word.length * LETTER_WIDTH + ICON_WIDTH)
+  );
+  const Icon = LEVEL_LOOKS[goNoGo].icon;
+
+  const spoken = [
+    t('hero.spoken', { verdict: verdictText({ goNoGo, incomplete }), summary }),
+    category && t('hero.spokenCategory', { category: categoryText(category) }),
+    caption,
+  ].join(' ');
+  const announce = useEffectEvent(() => AccessibilityInfo.announceForAccessibility(spoken));
+  useEffect(() => announce(), [goNoGo]);
+
+  const Body = onOpen ? Tap : View;
+  return (
+    <Panel flush>
+      <View style={[styles.field, { backgroundColor: colors.ground }]}>
+        {!theme.highContrast && <CompassRose color={colors.rose} />}
+        <Body
+          accessible
+          testID="verdict-hero"
+          aria-label={spoken}
+          style={styles.words}
+          {...(onOpen
+            ? { onPress: onOpen, accessibilityHint: t('hero.opensReport') }
+            : { role: 'summary' })}>
+          <Row wrap spread>
+            <Txt variant="small" weight="medium" style={ink}>
+              {caption}
+            </Txt>
+            {category && (
+              <View style={styles.ring}>
+                <CategoryBadge large category={category.category} testID="category" />
+              </View>
+            )}
+          </Row>
+          <Row>
+            <Icon aria-hidden size={fontSize * 0.85} color={colors.word} strokeWidth={2.25} />
+            <Txt
+              variant="hero"
+              testID="verdict"
+              numberOfLines={1}
+              style={{ color: colors.word, fontSize, lineHeight: fontSize * 1.15 }}>
+              {word}
+            </Txt>
+          </Row>
+          {goNoGo === 'NO_GO' && incomplete && (
+            <Row>
+              <Badge quiet tone="grey" label={t('hero.incomplete')} testID="also-incomplete" />
+            </Row>
+          )}
+          <Row>
+            <Column fill gap="xs">
+              <Txt variant="title" weight="medium" style={ink} testID="verdict-summary">
+                {summary}
+              </Txt>
+              {[
+                origin,
+                category?.noBetterThan &&
+                  t('hero.noBetterThan', { category: category.noBetterThan }),
+              ].map(
+                (line) =>
+                  !!line && (
+                    <Txt key={line} variant="small" style={ink}>
+                      {line}
+                    </Txt>
+                  )
+              )}
+            </Column>
+            {onOpen && <Glyph icon={ChevronRight} color={colors.text} />}
+          </Row>
+        </Body>
+      </View>
+      {children}
+    </Panel>
+  );
+};
+
+const useStyles = themedStyles(({ colors, dark }) => ({
+  field: { overflow: 'hidden' },
+  words: { gap: space.xs, padding: space.l, paddingTop: space.m },
+  ring: {
+    maxWidth: '100%',
+    padding: dark ? 0 : 2,
+    borderRadius: radius.panel,
+    backgroundColor: colors.panel,
+  },
+}));

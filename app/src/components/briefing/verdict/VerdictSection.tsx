@@ -1,0 +1,137 @@
+import { formatAge } from '@preflight/core/time';
+import { isStale } from '@preflight/core/verdict';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { themedStyles } from '@assets/theme';
+import { space, TOUCH_TARGET } from '@assets/tokens';
+import { GlyphButton } from '@components/common/GlyphButton';
+import { Column, Row } from '@components/common/Layout';
+import { Panel } from '@components/common/Panel';
+import { Tap } from '@components/common/Tap';
+import { Txt } from '@components/common/Txt';
+import { LegendButton } from '../LegendButton';
+import type { BriefingView } from '../useBriefingView';
+import { DataWarnings } from './DataWarnings';
+import { MarginTiles } from './MarginTiles';
+import { ReasonList } from './ReasonList';
+import { VerdictHero } from './VerdictHero';
+
+export interface VerdictControls {
+  /** The pilot has not set minimums of their own. */
+  defaults?: boolean;
+  onEditMinimums?: () => void;
+  /** Absent for a saved briefing. */
+  refresh?: { loading: boolean; reload: () => Promise<void> };
+  /** Under the verdict: what can be done with this briefing. */
+  actions?: ReactNode;
+}
+
+const Ages = ({ view, refresh }: { view: BriefingView } & Pick<VerdictControls, 'refresh'>) => {
+  const { t } = useTranslation('briefing');
+  const styles = useStyles();
+  const { metar, takenAt } = view.briefing;
+  const { now } = view.wording;
+  const stale = metar !== undefined && isStale(metar, now);
+  const observed =
+    metar?.observedAt === undefined
+      ? t('hero.notObserved')
+      : t(stale ? 'hero.observedStale' : 'hero.observed', {
+          age: formatAge(metar.observedAt, now),
+        });
+  return (
+    <Row gap="none" style={styles.ages}>
+      <Column fill gap="none" accessible>
+        <Txt variant="small" weight="medium" ink={stale ? 'red' : 'text'} testID="observation-age">
+          {observed}
+        </Txt>
+        {refresh && (
+          <Txt variant="caption" weight="regular" ink="secondary">
+            {refresh.loading ? t('updating') : t('updated', { age: formatAge(takenAt, now) })}
+          </Txt>
+        )}
+      </Column>
+      <LegendButton />
+      {refresh && (
+        <GlyphButton
+          icon={RefreshCw}
+          label={t('refresh')}
+          disabled={refresh.loading}
+          onPress={refresh.reload}
+        />
+      )}
+    </Row>
+  );
+};
+
+/** The top of a briefing: banners, the verdict with its margins, and the other reasons. */
+export const VerdictSection = (props: VerdictControls & { view: BriefingView }) => {
+  const { view, defaults, onEditMinimums, refresh, actions } = props;
+  const { briefing, verdict, outlook, wording, openEvidence } = view;
+  const { t } = useTranslation('briefing');
+  const styles = useStyles();
+  const { goNoGo, reasons, margins, summary } = verdict;
+  const deciding = goNoGo === 'GO' ? undefined : reasons[0];
+  const evidence = deciding?.evidence;
+  // A failed source has its banner.
+  const others = reasons.filter((reason) => reason !== deciding && reason.topic !== 'source');
+  const isWeatherOut = reasons.some(
+    ({ level, evidence }) => level === 'NO_GO' && evidence?.kind === 'report'
+  );
+
+  return (
+    <Column>
+      {/* Reversed, so that the banners are on top and a screen reader still meets the verdict first. */}
+      <Column style={styles.reversed}>
+        <VerdictHero
+          {...verdict}
+          caption={t('hero.window')}
+          origin={deciding?.origin}
+          onOpen={evidence && (() => openEvidence(evidence, summary))}>
+          {isWeatherOut && outlook && (
+            <Txt
+              variant="small"
+              weight="medium"
+              ink="title"
+              style={styles.outlook}
+              testID="outlook">
+              {outlook.text}
+            </Txt>
+          )}
+          <Row spread style={styles.heading}>
+            <Txt variant="small" weight="medium" ink="secondary" role="heading">
+              {t(defaults ? 'margins.defaults' : 'margins.yours')}
+            </Txt>
+            {onEditMinimums && (
+              <Tap aria-label={t('margins.editLabel')} onPress={onEditMinimums} style={styles.edit}>
+                <Txt variant="small" weight="bold" ink="accent">
+                  {t(defaults ? 'margins.set' : 'margins.edit')}
+                </Txt>
+              </Tap>
+            )}
+          </Row>
+          <Column style={styles.tiles}>
+            <MarginTiles margins={margins} onOpen={openEvidence} />
+          </Column>
+          <Ages view={view} refresh={refresh} />
+        </VerdictHero>
+        <DataWarnings warnings={verdict.warnings} />
+      </Column>
+      {others.length > 0 && (
+        <Panel flush title={t(others[0]?.level === 'NOTE' ? 'reasons.notes' : 'reasons.title')}>
+          <ReasonList reasons={others} wording={wording} place={briefing.airport} />
+        </Panel>
+      )}
+      {actions}
+    </Column>
+  );
+};
+
+const useStyles = themedStyles(({ colors }) => ({
+  reversed: { flexDirection: 'column-reverse' },
+  outlook: { paddingHorizontal: space.l, paddingVertical: 10, backgroundColor: colors.selected },
+  heading: { minHeight: TOUCH_TARGET, paddingLeft: space.l, paddingRight: space.s },
+  edit: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.s },
+  tiles: { paddingHorizontal: space.m },
+  ages: { paddingLeft: space.l, paddingRight: space.xs, paddingVertical: space.xs },
+}));
