@@ -4,6 +4,7 @@ import { splitTrailingSchedule } from './schedule/trailing';
 import { readStamp } from './stamp';
 import { oneLine, tidy } from './tidy';
 import type { Notam } from './types';
+import { fromWebListing, isWebListing } from './webListing';
 
 /** Everything about a notice except the meaning of its message. */
 export interface Envelope extends Pick<
@@ -26,7 +27,7 @@ export interface Envelope extends Pick<
 }
 
 const US_HEADING =
-  /^(?:! ?(\w{2,8})|([A-Z]\w{2,3})(?<!RWY|RSC|TWY)(?= \d\d?\/\d{3,4} )) (\d\d?\/\d{3,5}) (?:(?!RWY|TWY|OBST|NAV|COM|SVC)(\w{3,4})(?: |$))?(?:\([A-Z]{4} [A-Z]\d{4}\/\d\d\) )?/;
+  /^(?:! ?(\w{2,8})|([A-Z]\w{2,3})(?<!RWY|RSC|TWY)(?= \d\d?\/\d{3,4} )) (\d\d?\/\d{3,5}) (?:(?!(?:RWY|TWY|OBST) )(\w{3,4})(?: |$))?(?:\([A-Z]{4} [A-Z]\d{4}\/\d\d\) )?/;
 const US_TIMES = /(?:WEF )?\b(\d{10}|\d{12}|WIE) ?- ?(\d{12}|\d{10}|PERM|UFN) ?(EST)?\b/g;
 const US_CANCELLATION = /^(?:CANCEL(?:L?ED)?|CNL|NOTAMC) (?:FDC |NOTAM )?(\d\d?\/\d{3,5})\b/;
 const US_REPLACEMENT = /\bTHIS NOTAM REPLACES (?:FDC |NOTAM )+(\d\/\d{4})\b/;
@@ -34,7 +35,6 @@ const REPEATED_AND_CANCELLED = /^[^.]{1,300}\b(?:CLSD|U\/S|TAX|XNG) CANCELL?ED$/
 const ICAO_HEADING = /([A-Z]?\d{1,5}\/\d{2,4}) ?NOTAM([NRC])\b(?: ([A-Z]?\d{1,5}\/\d{2,4}))?/;
 const ICAO_ITEM = /(?:^|[ (])([QA-E])\)/g;
 const ICAO_LIMITS = / F\) ?((?:SFC|GND|FL|\d)[^)]{0,24}?) G\) ?((?:UNL|FL|\d)[^)]{0,24}?)\)?$/;
-const FEED_FOOTER = / CREATED: \d\d \w{3} \d{4}[ \d:]{0,12}(?:SOURCE: \w+)?$/;
 const PART_LABEL = /\bPART (\d\d?) OF (\d\d?)\b ?/;
 const PART_END = /\bEND\s+PART\s+\d\d?\s+OF\s+\d\d?\b/;
 /** A fault in the FAA's ICAO rendering: "CLSDTWY YRSTRCTN>0? TO|" stands for "CLSD" or "CLSD TO". */
@@ -90,7 +90,10 @@ function icaoItems(line: string): Record<string, string | undefined> {
 }
 
 function readIcao(line: string): Envelope {
-  const { heading = '', Q = '', A = '', B = '', C = '', D, E = '' } = icaoItems(line);
+  const items = icaoItems(line);
+  const { heading = '', Q = '', A = '', B = '', C = '', D } = items;
+  // With its "E)" lost, the message runs on from the end time.
+  const E = items.E ?? (D ? '' : C.replace(/^(?:\d+|PERM) ?(?:EST\b)? ?/, ''));
   const numbers = ICAO_HEADING.exec(heading);
   const limits = ICAO_LIMITS.exec(E);
   const location = /^\w+/.exec(A)?.[0] ?? '';
@@ -101,7 +104,7 @@ function readIcao(line: string): Envelope {
   body = body.replace(/^\w{3} (?=(?:RWY|TWY|APRON|AD AP|OBST) )/, (word) =>
     /^P/.test(location) && !/^(?:ALL|ILS|LOC|NAV|SVC|COM|THE|NEW)/.test(word) ? '' : word
   );
-  const stampIn = (item: string) => readStamp(/^\d+/.exec(item.replace(/ /g, ''))?.[0]);
+  const stampIn = (item: string) => readStamp(/^\d{10,12}/.exec(item)?.[0]);
   return {
     id: numbers?.[1] ?? /\b[A-Z]\d{4}\/\d\d\b/.exec(heading)?.[0] ?? '',
     location,
@@ -120,9 +123,13 @@ function readIcao(line: string): Envelope {
 }
 
 function readOne(text: string): Envelope {
-  const line = oneLine(text.includes('CREATED:') ? oneLine(text).replace(FEED_FOOTER, '') : text);
+  const whole = oneLine(text);
+  const isListed = whole.includes(':') || isWebListing(whole);
+  const { id, line } = isListed ? fromWebListing(whole) : { id: undefined, line: whole };
   const format = formatOf(line);
-  return format === 'icao' ? readIcao(line) : readUs(line, format);
+  const envelope = format === 'icao' ? readIcao(line) : readUs(line, format);
+  if (id) envelope.id = id;
+  return envelope;
 }
 
 /** Later parts of an FDC notice repeat the first lines of its opening, even mid-sentence. */

@@ -1,8 +1,8 @@
 import type { Place } from './types';
 
-/** `3951N10440W` or `395100.20N1044000.50W`. */
+/** `3951N10440W` or `395100.20N1044000.50W`. The FAA rounds seconds up to 60. */
 export const POSITION =
-  /\b([0-8]\d)([0-5]\d)([0-5]\d(?:\.\d{1,3})?)?([NS]) ?\/?([01]\d\d)([0-5]\d)([0-5]\d(?:\.\d{1,3})?)?([EW])/;
+  /\b([0-8]\d)([0-5]\d)((?:[0-5]\d|60)(?:\.\d{1,3})?)?([NS]) ?\/?([01]\d\d)([0-5]\d)((?:[0-5]\d|60)(?:\.\d{1,3})?)?([EW])/;
 
 export function readPosition(text: string): Place | undefined {
   const match = POSITION.exec(text);

@@ -1,14 +1,22 @@
 import { formatOf } from './envelope';
 import { oneLine, tidy } from './tidy';
+import { isWebListing, LISTING_HEADING } from './webListing';
 
-const HEADING =
-  /! ?\w{2,8}\s{1,4}(\d\d?\/\d{3,5})\s|\(?\b([A-Z]\d{1,5}\/\d\d|\d\d\/\d{3})\s{1,4}NOTAM[NRC]\b|^(?!RWY|RSC|TWY)[A-Z]\w{2,3} (\d\d\/\d{3}) \w{3,4} (?=[A-Z])/gim;
+const HEADING = new RegExp(
+  [
+    String.raw`! ?\w{2,8}\s{1,4}(\d\d?/\d{3,5})\s`,
+    String.raw`\(?\b([A-Z]\d{1,5}/\d\d|\d\d/\d{3})\s{1,4}NOTAM[NRC]\b`,
+    String.raw`^(?!RWY|RSC|TWY)[A-Z]\w{2,3} (\d\d/\d{3}) \w{3,4} (?=[A-Z])`,
+    `^${LISTING_HEADING}`,
+  ].join('|'),
+  'gim'
+);
 const BARE_MESSAGE = /^(?:\w{3,4} )?(?:RWY \d|TWY [A-Z]|APRON |AD AP |OBST |(?:AD|AP) CLSD\b)/;
 
 /** Whether the text opens as a notice does, with or without its heading. */
 export function looksLikeNotam(text: string): boolean {
   const opening = oneLine(tidy(text.slice(0, 400)));
-  return formatOf(opening) !== 'bare' || BARE_MESSAGE.test(opening);
+  return formatOf(opening) !== 'bare' || isWebListing(opening) || BARE_MESSAGE.test(opening);
 }
 
 /** Cuts pasted text into notices. The parts of one notice stay together, and no text is lost. */
@@ -16,7 +24,7 @@ export function splitNotams(text: string): string[] {
   const starts = [0];
   let previous: string | undefined;
   for (const heading of text.matchAll(HEADING)) {
-    const id = heading[1] ?? heading[2] ?? heading[3];
+    const id = heading[1] ?? heading[2] ?? heading[3] ?? heading[4];
     const opening = text.slice(heading.index, heading.index + 160);
     if (id !== previous || !/\bPART\s\d\d?\sOF\s\d/i.test(opening)) starts.push(heading.index);
     previous = id;

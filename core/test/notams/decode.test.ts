@@ -47,6 +47,25 @@ describe('formats', () => {
     });
   });
 
+  test("a notice copied from the FAA's web listing", () => {
+    const listed =
+      '01/010 (A0101/27) - RWY 08/26 CLSD. 06 JAN 00:00 2027 UNTIL 10 JAN 00:00 2027 ESTIMATED.\nCREATED: 05 JAN 12:00 2027';
+    expect(splitNotams(`${listed}\n${listed}`)).toEqual([listed, listed]);
+    expect(decodeNotam(listed, NOW)).toMatchObject({
+      id: '01/010',
+      body: 'RWY 08/26 CLSD',
+      effectiveTo: at('01-10T00:00'),
+      estimatedEnd: true,
+    });
+  });
+
+  test('an airport whose identifier is a keyword', () => {
+    expect(decodeNotam('!ABQ 01/001 SVC RWY 08/26 CLSD', NOW)).toMatchObject({
+      location: 'SVC',
+      body: 'RWY 08/26 CLSD',
+    });
+  });
+
   test('parts are joined without their repeated headings', () => {
     expect(decodeNotam(PARTS.join('\n'), NOW)).toMatchObject({ body: JOINED, parts: undefined });
     expect(decodeNotam(PARTS[1], NOW).parts).toEqual({ held: [2], of: 2 });

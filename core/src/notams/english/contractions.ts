@@ -19,7 +19,7 @@ AAF=Army airfield; AAL=above airport level; ABM=abeam; ABN=airport beacon; ABT=a
 ACC=area control center; ACAS=collision avoidance system; ACFT=aircraft; ACR=air carrier; ACT=activity
 ACTV=active; ACTVT=activate; AD=airport; ADDN=additional; ADG=airplane design group; ADJ=adjacent
 ADZ=advised; ADZD=advised; AFB=Air Force Base; AFIS=airport flight information service; AFLD=airfield
-AFT=after; AGL=above ground; AIC=aeronautical information circular; AIP=Aeronautical Information Publication
+AFT=after; AGL=above ground;  AIP=Aeronautical Information Publication
 AIRAC=scheduled; ALS=approach lights; ALSF=approach lights with sequenced flashers; ALT=altitude
 ALTM=altimeter; ALTN=alternate; ALTRV=altitude reservation; ALTRVS=altitude reservations
 ALZ=assault landing zone; AMD=amend; AMDT=amendment; AMSL=above sea level; ANG=Air National Guard
@@ -159,7 +159,8 @@ PRIOR COORD=prior coordination; COORD WITH=coordinate with; WILL OPR=will operat
 OPR HR,OPR HRS,HR OF OPS,HR OF OPR=operating hours; ACFT OPR=aircraft operating; TO OPR=to operate
 HR OF SER=hours of service; AD OPR=airport operator; SAT PHONE=satellite phone; ON REQ=on request
 FD OR AP=flight director or autopilot; OPR UNDER=operating under; OPR WI=operating within; OPR IN=operating in
-GLD WI=gliders within; GND CON=ground control; NA ALL CATS=not authorized for any aircraft category
+REF AIC,SEE AIC=see aeronautical information circular; UAS DRONE=drone; ROZ=restricted operations zone
+NOT REP=not reported; SNOCLO=closed by snow; HEMS=air ambulance helicopters; GLD WI=gliders within; GND CON=ground control; NA ALL CATS=not authorized for any aircraft category
  ALL TOS=all traffic orientation schemes
 GULF OF MEXICO=Gulf of Mexico; FORT WORTH=Fort Worth; NEW YORK=New York; LAS VEGAS=Las Vegas
 LOS ANGELES=Los Angeles; SAN ANTONIO=San Antonio; SAN DIEGO=San Diego

@@ -1,6 +1,7 @@
 import { formatLocal, formatZulu, formatZuluAndLocal, type Instant } from '../../time';
 import { formatHeight, type Wording } from '../../units';
 import { isProcedure, keywordOf } from '../meaning/classify';
+import { TIME_WORDS } from '../meaning/terms';
 import { notamStatus } from '../status';
 import type { Closure, Notam, Obstacle, Place, RunwayCondition } from '../types';
 import { expandContractions, expandPhrase, withCapital } from './expand';
@@ -36,17 +37,21 @@ function closureWords(closure: Closure, when: string): string {
   const terms = [part, to, except?.replace(CONTACT, ''), proviso].filter(
     (term) => term !== undefined
   );
-  const isUnsure = applies === 'mayApply' && terms.length === 0;
+  const isUnsure = applies === 'mayApply' && (terms.length === 0 || TIME_WORDS.test(except ?? ''));
   if (isUnsure || terms.some((term) => term.length > LONGEST_TERM && term !== to)) {
     return `${thing} may be closed: read the notice`;
   }
   return [
     thing,
     part && isMinor && ` ${expandPhrase(part)}`,
-    part && !isMinor ? ` partly closed (${expandPhrase(part)})` : ' closed',
+    part && !isMinor
+      ? ` partly closed (${expandPhrase(part)})`
+      : proviso && applies === 'mayApply'
+        ? ' may be closed'
+        : ' closed',
     to && ` ${expandPhrase(`TO ${to}`)}`,
     // A proviso often holds times of its own.
-    proviso ? `, ${expandPhrase(proviso)}` : when,
+    proviso ? ` (${expandPhrase(proviso)})` : when,
     except && `, ${expandPhrase(`EXC ${except.replace(CONTACT, '')}`)}`,
   ]
     .filter(Boolean)
@@ -94,14 +99,15 @@ function conditionHeadline(conditions: RunwayCondition[]): string | undefined {
 function procedureHeadline({ body, location }: Notam): string {
   const kind = PROCEDURE_KINDS[keywordOf(body)] ?? 'Instrument procedure';
   const name =
-    /\b(?:HI-|COPTER )?(?:ILS|LOC|RNAV|VOR|NDB|TACAN|LDA|GLS)\b[^,.]{0,40}?RWY \d\d?[LRC]?|\b(?:[A-Z]+ ){1,3}(?:ONE|TWO|THREE|FOUR|FIVE|SIX|SEVEN|EIGHT|NINE) (?:RNAV )?(?:DEPARTURE|ARRIVAL)/.exec(
+    /\b(?:HI-|COPTER )?(?:ILS|LOC|RNAV|PAR|VOR|NDB|TACAN|LDA|GLS)\b[^,.]{0,40}?RWY \d\d?[LRC]?|\b(?:[A-Z]+ ){1,3}(?:ONE|TWO|THREE|FOUR|FIVE|SIX|SEVEN|EIGHT|NINE) (?:RNAV )?(?:DEPARTURE|ARRIVAL)/.exec(
       body.slice(0, 250)
     );
   const others =
     name && (body.slice(0, 1000).match(/(?:AMDT \w+|ORIG[\w-]*) ?\.\./g) ?? []).length > 1
       ? ' and others'
       : '';
-  const withdrawn = /\.\. ?PROCEDURE (?:NA|UNAVAILABLE|NOT AUTHORIZED)(\.|$)?/.exec(body);
+  const withdrawn =
+    /(?:\.\. ?|NOTAM\] [A-Z ]{1,30} )PROCEDURE (?:NA|UNAVAILABLE|NOT AUTHORIZED)(\.|$)?/.exec(body);
   const verb = !withdrawn ? 'changed' : withdrawn[1] === undefined ? 'restricted' : 'not available';
   return `${kind} ${verb}${name ? `: ${expandPhrase(name[0], location)}` : ''}${others}`;
 }
@@ -143,6 +149,8 @@ export function headline(notam: Notam, wording: Wording, place?: Place): string 
   const [closure, ...more] = notam.closures
     .filter(({ subject }) => subject !== 'facility')
     .sort((a, b) => GRAVITY.indexOf(a.subject) - GRAVITY.indexOf(b.subject));
+  if (closure?.subject === 'unknown' && notam.body)
+    return shortened(`Possible closure: ${gistOf(notam)}`);
   if (closure) {
     const others = [...new Set(more.map(closureText))].filter(
       (text) => text !== closureText(closure)

@@ -48,7 +48,7 @@ function trailingName(run: string): string {
     .replace('  ', ' ');
 }
 
-const RUN = String.raw`\b(?:[A-Z][A-Z'-]{0,20} ){1,3}`;
+const RUN = String.raw`\b(?:[A-Z][A-Z'-]{0,20} |\d (?=[A-Z ]{0,12}MOA)){1,4}`;
 const COUNT = '(?:ONE|TWO|THREE|FOUR|FIVE|SIX|SEVEN|EIGHT|NINE)';
 const PLACE = String.raw`[A-Z][A-Z'./,&() -]{2,100}?`;
 const COMPASS = '(?:[NSEW]|[NS][EW]|NN[EW]|SS[EW]|E[NS]E|W[NS]W)';

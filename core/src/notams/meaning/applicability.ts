@@ -1,5 +1,6 @@
 import { METRES_PER_FOOT } from '../../units';
 import type { Applicability, Closure } from '../types';
+import { TIME_WORDS } from './terms';
 
 /** The largest that a light aircraft can be: design group I, and 12,500 lb (5,700 kg). */
 const LIGHT = { wingspanFt: 49, tailFt: 20, weightLb: 12_500, seats: 9 };
@@ -64,5 +65,7 @@ export function applicabilityOf({ to, except, part, proviso }: Partial<Closure>)
   if (excepted.length > 0 && excepted.every(admitsLight)) return 'doesNotApply';
   if (part || proviso) return 'mayApply';
   if (to && !EVERYONE.test(to) && !BOTH_WAYS.test(to)) return 'mayApply';
+  // Hours inside the exception may be those of the whole closure.
+  if (except && TIME_WORDS.test(except)) return 'mayApply';
   return excepted.every((who) => NO_WAY_IN.test(who)) ? 'closed' : 'mayApply';
 }

@@ -7,7 +7,7 @@ import { termsOf, TIME_WORDS, WAY_ROUND, type Terms } from './terms';
 const SENTENCE_END = /(?<!\b[NSEW])\.(?: |$)|\.{2,}|; ?/;
 /** A quick test that spares most notices the rest. */
 const MAY_CLOSE =
-  /CL[OS]?[SD]|UN[AUS]|NOT [AUOP]|U\/S|OTS|OUT OF|DECOM|ABAN|WITHD|SUSP|SHUT|PROHIB|FORBID/;
+  /CL[OS]?[SD]|UN[AUS]|NOT [AUOP]|U\/S|OTS|OUT OF|DECOM|ABAN|WITHD|SUSP|SHUT|PROHIB|FORBID|BLOCKED|OBSTRUCTED|ONLY|SNOCLO/;
 const ABOUT_EQUIPMENT = /^Q[ILNOP]/;
 const Q_SUBJECTS: Record<string, Closure['subject']> = { FA: 'airport', MR: 'runway' };
 

@@ -16,11 +16,14 @@ const MOVEMENT = '(?:LDGS?|LANDINGS?|TKOFS?|TAKE-?OFFS?)';
 /** Other words for closed. They count only straight after a runway or the airport. */
 const OUT_OF_USE = new RegExp(
   String.raw`\b((?:${RUNWAY}(?: (?:[NSEW]{1,2}|FIRST|LAST) \d+ ?(?:FT|M))?|${AIRPORT})(?: IS| ARE| WILL BE)?(?: TEMPO| TEMPORARILY)?)(?: OPS| OPERATIONS)? ` +
-    String.raw`(?:NOT (?:AVBL|AVAILABLE|USABLE|OPN|OPEN)|UNAVBL|UNAVAILABLE|UNUSABLE|U/S|UNSERVICEABLE|OUT OF SERVICE|OTS|DECOMMISSIONED|ABANDONED|WITHDRAWN|SUSPENDED|(UNSAFE|CLOSURE|CLOSE(?! TO| PROX| PARALLEL)|CLD|SHUT))\b`,
+    String.raw`(?:NOT (?:AVBL|AVAILABLE|USABLE|OPN|OPEN)|UNAVBL|UNAVAILABLE|UNUSABLE|U/S|UNSERVICEABLE|OUT OF (?:SERVICE|SER|USE)|OTS|DECOMMISSIONED|ABANDONED|WITHDRAWN|SUSPENDED|(UNSAFE|BLOCKED|OBSTRUCTED|CLOSURE|CLOSE(?! TO| PROX| PARALLEL)|CLD|SHUT))\b`,
   'g'
 );
 const CLOSURE_OF = new RegExp(
   String.raw`^(?:TEMPO |TEMPORARY )?CLOSURE OF (?:THE )?(${RUNWAY}|${AIRPORT})\b`
+);
+const TAXI_ONLY = new RegExp(
+  String.raw`^(${RUNWAY}) (?:AVBL|AVAILABLE|LTD|LIMITED|RESTRICTED|OPN) (?:(?:FOR|TO) TAX\w* ONLY|ONLY (?:FOR|AS) (?:TAX\w*|TWY))`
 );
 const BARRED = new RegExp(
   String.raw`^(?:${AIRPORT} )?(?:(${RUNWAY}) )?(?:ALL )?(${MOVEMENT}(?:(?: AND | OR |/)${MOVEMENT})?)(?: (?:ON |FM |FROM )?(${RUNWAY}))?(?: IS| ARE)? (?:PROHIBITED|SUSPENDED|FORBIDDEN|NOT (?:PERMITTED|ALLOWED|AUTH|AUTHORIZED))\b`
@@ -42,11 +45,21 @@ function leavesSubjectAlone(ahead: string): boolean {
 
 /** Rewrites "RWY 08 NOT AVBL" and the like with "CLSD". A vague word stays on as a proviso. */
 export function inClosureWords(sentence: string): string {
-  if (!/\b(?:RWY|RUNWAY|AD|AP|AERODROME|AIRPORT|AIRFIELD|LDG|LANDING|TKOF|TAKE)/.test(sentence))
+  if (
+    !/\b(?:RWY|RUNWAY|AD|AP|AERODROME|AIRPORT|AIRFIELD|LDG|LANDING|TKOF|TAKE|SNOCLO|ALL)/.test(
+      sentence
+    )
+  )
     return sentence;
   const reworded = sentence
     .slice(0, REWORDED_LENGTH)
     .replace(CLOSURE_OF, '$1 CLSD IN PART OR WHOLE')
+    .replace(TAXI_ONLY, '$1 CLSD EXC TAX')
+    .replace(/^(?:AD )?SNOCLO\b/, 'AD CLSD')
+    .replace(
+      /^ALL (?:FLT |FLIGHT |ACFT )?(?:OPS|OPERATIONS) (?:ARE )?(?=SUSPENDED|PROHIBITED)/,
+      'AD CLSD ALL OPS '
+    )
     .replace(
       BARRED,
       (_, ahead, movements, behind) => `${ahead ?? behind ?? 'AD'} CLSD TO ${movements}`

@@ -27,7 +27,7 @@ export function splitTrailingSchedule(
   isFreeText: boolean
 ): { body: string; scheduleText: string } | undefined {
   if (
-    !/(?:\d{4}Z?|S[RS]|S\d\d?|H24|UTC|HOL|DAY|MON|TUE|WED|THU|FRI|SAT|SUN)\.?$/.test(
+    !/(?:\d{4}Z?|S[RS]|S\d\d?|H24|UTC|HOL|DLY|DAILY|DAY|MON|TUE|WED|THU|FRI|SAT|SUN)\.?$/.test(
       message.slice(-8)
     )
   ) {
