@@ -1,29 +1,6 @@
 import type { Phone } from './phone';
 
-/** An invented four-seater, for `stored: { aircraft: { list: [TRAINER] } }`. */
-export const TRAINER = {
-  id: 'trainer',
-  tail: 'N100PF',
-  emptyWeightLb: 1700,
-  emptyArmIn: 40,
-  maxGrossLb: 2550,
-  fuelArmIn: 48,
-  fuelCapacityGal: 53,
-  fuelBurnGph: 9,
-  tasKt: 115,
-  stations: [
-    { id: 'front', name: 'Front seats', armIn: 37 },
-    { id: 'rear', name: 'Rear seats', armIn: 73 },
-    { id: 'bags', name: 'Baggage', armIn: 95, maxLb: 120 },
-  ],
-  envelope: [
-    [35, 1500],
-    [35, 1950],
-    [41, 2550],
-    [47.3, 2550],
-    [47.3, 1500],
-  ],
-};
+export { TRAINER } from '../../../core/test/loading/trainer';
 
 export const group = ({ page }: Phone, name: string) =>
   page.getByRole('group', { name, exact: true });

@@ -1,4 +1,3 @@
-import Decimal from 'decimal.js';
 import { formatNumber } from '../units';
 import type { CalendarDate } from './calendar';
 
@@ -37,8 +36,7 @@ export const landingsOf = (flight: Flight): number => flight.dayLandings + night
 export const newestFirst = <F extends Flight>(flights: readonly F[]): F[] =>
   [...flights].reverse().sort((a, b) => (a.date === b.date ? 0 : a.date < b.date ? 1 : -1));
 
-export const toHundredths = (hours: number): number =>
-  new Decimal(hours).toDecimalPlaces(2).toNumber();
+export const toHundredths = (hours: number): number => Math.round(hours * 100) / 100;
 
 /** "2.0" or "1.25": always with tenths, as logbooks have it. */
 export const formatHours = (hours: number): string =>

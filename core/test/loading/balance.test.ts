@@ -1,38 +1,17 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { aircraftFields, aircraftForm, loadForm, weighAndBalance } from '../../src/loading';
+import { TRAINER } from './trainer';
 
-const ENVELOPE = [
-  [35, 1500],
-  [35, 1950],
-  [41, 2550],
-  [47.3, 2550],
-  [47.3, 1500],
-];
+const ENVELOPE = TRAINER.envelope;
 const stationsAt = (arms) => Object.entries(arms).map(([id, armIn]) => ({ id, name: id, armIn }));
-const trainer = {
-  id: 'a',
-  tail: 'N100PF',
-  emptyWeightLb: 1700,
-  emptyArmIn: 40,
-  maxGrossLb: 2550,
-  fuelArmIn: 48,
-  fuelCapacityGal: 53,
-  fuelBurnGph: 9,
-  tasKt: 115,
-  stations: [
-    ...stationsAt({ front: 37, rear: 73 }),
-    { id: 'bags', name: 'Baggage', armIn: 95, maxLb: 120 },
-  ],
-  envelope: ENVELOPE,
-};
 const emptyAt = (emptyArmIn, emptyWeightLb, envelope = ENVELOPE) =>
-  weighAndBalance({ ...trainer, emptyArmIn, emptyWeightLb, envelope }, { weights: {}, fuelGal: 0 });
+  weighAndBalance({ ...TRAINER, emptyArmIn, emptyWeightLb, envelope }, { weights: {}, fuelGal: 0 });
 
 describe('published examples', () => {
   it('answers the private pilot test question', () => {
     const aircraft = {
-      ...trainer,
+      ...TRAINER,
       emptyWeightLb: 1495,
       emptyArmIn: 101.4,
       fuelArmIn: 96,
@@ -47,7 +26,7 @@ describe('published examples', () => {
 
   it("follows the handbook's computational method", () => {
     const aircraft = {
-      ...trainer,
+      ...TRAINER,
       emptyWeightLb: 2100,
       emptyArmIn: 78.3,
       maxGrossLb: 3400,
@@ -76,7 +55,7 @@ describe('published examples', () => {
   ])('shifts weight in %d lb at %d in', (total, cg, moved, from, to, expected) => {
     const emptyWeightLb = total - moved;
     const aircraft = {
-      ...trainer,
+      ...TRAINER,
       emptyWeightLb,
       emptyArmIn: (total * cg - moved * from) / emptyWeightLb,
       stations: stationsAt({ to }),
@@ -89,7 +68,7 @@ describe('published examples', () => {
 
   it("moves a glider's CG forward", () => {
     const glider = {
-      ...trainer,
+      ...TRAINER,
       emptyWeightLb: 945,
       emptyArmIn: 78_000.2 / 945,
       stations: stationsAt({ seat: 43.8 }),
@@ -107,7 +86,7 @@ describe('limits', () => {
     [520, 0, 53, 0, 2538, 40.388, 'CG is 0.5 in forward of the 40.88 in limit.'],
     [120, 400, 10, 120, 2400, 48.3, 'CG is 1 in aft of the 47.3 in limit.'],
   ])('judges %d, %d, %d gal and %d', (front, rear, fuelGal, bags, weightLb, cg, breach) => {
-    const balance = weighAndBalance(trainer, { weights: { front, rear, bags }, fuelGal });
+    const balance = weighAndBalance(TRAINER, { weights: { front, rear, bags }, fuelGal });
     expect(balance).toMatchObject({ weightLb, cgIn: expect.closeTo(cg, 3), withinLimits: !breach });
     expect(balance.breaches).toEqual(breach ? [breach] : []);
   });
@@ -149,7 +128,7 @@ describe('limits', () => {
   });
 
   it('adds decimals exactly', () => {
-    const aircraft = { ...trainer, emptyWeightLb: 1700.1, maxGrossLb: 1900.3 };
+    const aircraft = { ...TRAINER, emptyWeightLb: 1700.1, maxGrossLb: 1900.3 };
     expect(weighAndBalance(aircraft, { weights: { front: 200.2 }, fuelGal: 0 })).toMatchObject({
       weightLb: 1900.3,
       withinLimits: true,
@@ -158,7 +137,7 @@ describe('limits', () => {
 
   it('is out of limits over gross weight, even inside the envelope', () => {
     const balance = weighAndBalance(
-      { ...trainer, maxGrossLb: 2000 },
+      { ...TRAINER, maxGrossLb: 2000 },
       { weights: { front: 340 }, fuelGal: 0 }
     );
     expect(balance.breaches).toEqual(['Gross weight is 40 lb over the 2,000 lb maximum.']);
@@ -166,7 +145,7 @@ describe('limits', () => {
 
   it('names a station or tank that a saved loading overfills', () => {
     expect(
-      weighAndBalance(trainer, { weights: { front: 200, bags: 130 }, fuelGal: 54 }).breaches
+      weighAndBalance(TRAINER, { weights: { front: 200, bags: 130 }, fuelGal: 54 }).breaches
     ).toEqual([
       'Baggage is 10 lb over the 120 lb maximum.',
       'Fuel is 1 gal over the 53 gal maximum.',
@@ -178,15 +157,15 @@ describe('forms', () => {
   const problems = (result) =>
     result.error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
   const withEnvelope = (envelope) =>
-    aircraftForm.safeParse(aircraftFields({ ...trainer, envelope }));
+    aircraftForm.safeParse(aircraftFields({ ...TRAINER, envelope }));
 
   it('gives back the aircraft that it was filled from', () => {
-    expect({ id: 'a', ...aircraftForm.parse(aircraftFields(trainer)) }).toEqual(trainer);
+    expect({ id: TRAINER.id, ...aircraftForm.parse(aircraftFields(TRAINER)) }).toEqual(TRAINER);
   });
 
   it('reads numbers as people type them', () => {
     const typed = {
-      ...aircraftFields(trainer),
+      ...aircraftFields(TRAINER),
       tail: ' n1 ',
       emptyWeightLb: '1,250',
       fuelBurnGph: '8,5',
@@ -240,7 +219,7 @@ describe('forms', () => {
 
   it('keeps loads between 0 and the maximum', () => {
     const typed = { weights: { front: '-1', rear: '', bags: '121' }, fuelGal: '54' };
-    expect(problems(loadForm(trainer).safeParse(typed))).toEqual([
+    expect(problems(loadForm(TRAINER).safeParse(typed))).toEqual([
       'weights.front: Must be 0 or more.',
       'weights.bags: Must be 120 or less.',
       'fuelGal: Must be 53 or less.',

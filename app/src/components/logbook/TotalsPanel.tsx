@@ -2,6 +2,7 @@ import { formatHours } from '@preflight/core/logbook';
 import { formatNumber } from '@preflight/core/units';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { space } from '@assets/tokens';
 import { Column, Row } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
 import { Txt } from '@components/common/Txt';
@@ -31,4 +32,4 @@ export const TotalsPanel = () => {
   );
 };
 
-const styles = StyleSheet.create({ total: { minWidth: 96 } });
+const styles = StyleSheet.create({ total: { minWidth: 96, paddingRight: space.s } });
