@@ -4,3 +4,5 @@ export * from './billing';
 export * from './tfr';
 export * from './route';
 export * from './history';
+export * from './content';
+export * from './narration';

@@ -113,7 +113,8 @@ export function weatherReplies({ mirrors, history }: Sources, places: Places, cl
       const status = statusOf('metar', mirrors.metar.status());
       const data = places.stationsWithin(centre, NEARBY_NM).flatMap(({ id, ...near }) => {
         const report = latestMetar(id);
-        if (!report && !places.isListedForMetar(id)) return [];
+        // The list keeps retired stations, so it is relied on only when the reports are missing.
+        if (!report && (status.ok || !places.isListedForMetar(id))) return [];
         const shown = report && (!status.ok || isWithin(SILENT_AFTER, report));
         return {
           ...near,

@@ -5,10 +5,10 @@ import { fileURLToPath } from 'node:url';
 const MAIN = fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url));
 
 /** `preflight serve` or `demo` in a process of its own. It sees no setting but those given. */
-export async function startCommand(args: string[], env: object, nodeOptions: string[] = []) {
-  const child = spawn(process.execPath, [...nodeOptions, '--import', 'tsx', MAIN, ...args], {
+export async function startCommand(args: string[], env: object) {
+  const child = spawn(process.execPath, ['--import', 'tsx', MAIN, ...args], {
     env: { PORT: '0', ...env },
-    stdio: ['ignore', 'pipe', 'pipe', 'ipc'],
+    stdio: ['ignore', 'pipe', 'pipe'],
   });
   let output = '';
   const exited = once(child, 'close').then(([code]) => code);
@@ -24,7 +24,6 @@ export async function startCommand(args: string[], env: object, nodeOptions: str
   });
   return {
     url,
-    child,
     output: () => output,
     get: async (path: string) => (await fetch(url + path)).json(),
     stop: (signal: NodeJS.Signals = 'SIGTERM') => (child.kill(signal), exited),

@@ -1,3 +1,4 @@
+import { setImmediate as letRequestsRun } from 'node:timers/promises';
 import { HOUR, MINUTE, type Instant } from '@preflight/core/time';
 import type { Changes, Poll } from '../mirror';
 import { UpstreamError } from '../upstream';
@@ -50,6 +51,7 @@ export async function loadBulk(client: NmsClient, poll: Poll<Notice, NotamMemo>)
   for (const [key, notices] of byKey) {
     lists.set(key, `[${notices.join()}]`);
     byKey.delete(key);
+    if (lists.size % 200 === 0) await letRequestsRun();
   }
   await save({
     changes: entries.replacedBy(lists),

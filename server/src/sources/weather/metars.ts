@@ -1,3 +1,4 @@
+import { setImmediate as letRequestsRun } from 'node:timers/promises';
 import { HOUR, MINUTE, SECOND, type Instant } from '@preflight/core/time';
 import type { Changes, Source } from '../mirror';
 import type { SourceSettings } from '../settings';
@@ -45,6 +46,7 @@ export const metarSource = (settings: SourceSettings): Source<RawReport, MetarMe
       const changed = changes.get(station);
       const held = changed ? JSON.parse(changed) : entries.get(station);
       changes.set(station, JSON.stringify(mergeReports([report], held)));
+      if (changes.size % 200 === 0) await letRequestsRun();
     }
     await save({ changes });
     requireRecent(file, now, 30 * MINUTE);

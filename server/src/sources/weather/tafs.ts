@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from '@preflight/core/time';
+import { HOUR, MINUTE, SECOND } from '@preflight/core/time';
 import type { Source } from '../mirror';
 import type { SourceSettings } from '../settings';
 import { WEATHER_SERVICE } from '../upstream';
@@ -18,7 +18,8 @@ export const tafSource = (settings: SourceSettings): Source<RawReport> => ({
   async poll({ now, signal, entries, save }) {
     const reports = await readBulkFile(settings.WEATHER_URL, 'TAF', signal);
     const latest = new Map<string, RawReport>();
-    for (const { station, report } of reports) {
+    // One that is misdated into the future would hide the true one.
+    for (const { station, report } of reports.filter(({ report: [at] }) => at <= now + HOUR)) {
       const held = latest.get(station);
       if (!held || supersedes(report, held)) latest.set(station, report);
     }
