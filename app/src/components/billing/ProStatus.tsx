@@ -33,7 +33,9 @@ export const ProStatus = ({ feature }: { feature?: ProFeature }) => {
       ) : (
         <>
           {feature && <Txt weight="medium">{t(`features.${feature}.needed`)}</Txt>}
-          <Txt ink="secondary">{lapse ?? t('status.free')}</Txt>
+          <Txt ink="secondary">
+            {lapse ?? (feature ? `${t(`features.${feature}.detail`)}.` : t('status.free'))}
+          </Txt>
         </>
       )}
     </Panel>

@@ -1,6 +1,6 @@
 import { MAX_TYPED_CODE_LENGTH } from '@preflight/core/api';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard, Platform } from 'react-native';
 import { Button } from '@components/common/Button';
@@ -8,9 +8,8 @@ import { Field } from '@components/common/Field';
 import { Column } from '@components/common/Layout';
 import type { RedeemResult, StoreRoute } from '@network/billing/service';
 import { billingService } from '@platform/billing';
-import { answersSeen, draftChanged, selectBilling } from '@store/billing';
+import { answersSeen, draftChanged, fieldShownChanged, selectBilling } from '@store/billing';
 import { finishPending, redeemDraft } from '@store/billing/redeem';
-import { useIsPro } from '@store/billing/useIsPro';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { CodeAnswer } from './CodeAnswer';
 import { WaitingCode } from './WaitingCode';
@@ -29,13 +28,21 @@ function announce(result: RedeemResult) {
 export const RedeemCode = ({ filled }: { filled?: boolean }) => {
   const { t } = useTranslation('billing');
   const dispatch = useAppDispatch();
-  const isPro = useIsPro();
   const { draft, pending, sending, answers } = useAppSelector(selectBilling);
+  const focused = useIsFocused();
   const [problem, setProblem] = useState<string>();
   const [busy, setBusy] = useState(false);
   const tappedAt = useRef(0);
 
-  useFocusEffect(useCallback(() => () => void dispatch(answersSeen()), [dispatch]));
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(fieldShownChanged(true));
+      return () => {
+        dispatch(fieldShownChanged(false));
+        dispatch(answersSeen());
+      };
+    }, [dispatch])
+  );
 
   function edit(text: string) {
     tappedAt.current = 0;
@@ -59,13 +66,15 @@ export const RedeemCode = ({ filled }: { filled?: boolean }) => {
     if ('problem' in attempt) return setProblem(attempt.problem);
     const { code, result } = attempt;
     Keyboard.dismiss();
-    announce(result);
+    if (result.outcome === 'unreachable') announce(result);
     // Play's purchase sheet waits for a tap, since the pilot must first read where the code goes.
     if (result.outcome === 'store' && result.via === 'link') openStore(code, result.via);
   }
 
-  const retry = async () =>
-    (await dispatch(finishPending())).forEach(({ reply }) => announce(reply));
+  const latest = answers.at(-1);
+  useEffect(() => {
+    if (latest && focused) announce(latest.reply);
+  }, [latest, focused]);
 
   return (
     <Column>
@@ -83,17 +92,9 @@ export const RedeemCode = ({ filled }: { filled?: boolean }) => {
         spellCheck={false}
         returnKeyType="go"
       />
-      <Button
-        kind={filled ? 'filled' : 'outlined'}
-        label={t('code.redeem')}
-        busy={busy}
-        onPress={submit}
-      />
-      {answers
-        .filter(({ reply }) => isPro || reply.outcome !== 'granted')
-        .map((answer) => (
-          <CodeAnswer key={answer.code} answer={answer} onStore={openStore} />
-        ))}
+      {answers.map((answer) => (
+        <CodeAnswer key={answer.code} answer={answer} onStore={openStore} />
+      ))}
       {pending
         .filter(({ code, trouble }) => trouble || !sending.includes(code))
         .map((waiting) => (
@@ -101,9 +102,15 @@ export const RedeemCode = ({ filled }: { filled?: boolean }) => {
             key={waiting.code}
             waiting={waiting}
             sending={sending.includes(waiting.code)}
-            onRetry={retry}
+            onRetry={() => dispatch(finishPending())}
           />
         ))}
+      <Button
+        kind={filled ? 'filled' : 'outlined'}
+        label={t('code.redeem')}
+        busy={busy}
+        onPress={submit}
+      />
     </Column>
   );
 };

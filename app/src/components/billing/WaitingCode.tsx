@@ -1,5 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { space } from '@assets/tokens';
 import { Button } from '@components/common/Button';
 import { Row } from '@components/common/Layout';
 import { Strip } from '@components/common/Strip';
@@ -27,7 +29,7 @@ export const WaitingCode = ({
       <Txt variant="raw" ink="amber">
         {shown}
       </Txt>
-      <Row wrap>
+      <Row wrap style={styles.actions}>
         <Button kind="outlined" label={t('common:retry')} busy={sending} onPress={onRetry} />
         <Button
           kind="link"
@@ -39,3 +41,5 @@ export const WaitingCode = ({
     </Strip>
   );
 };
+
+const styles = StyleSheet.create({ actions: { marginTop: space.xs } });

@@ -36,6 +36,8 @@ interface BillingState {
   /** The text in the code field. */
   draft: string;
   sending: string[];
+  /** Whether a code field is on screen, to show an answer as it comes. */
+  fieldShown: boolean;
 }
 
 const initialState: BillingState = {
@@ -44,6 +46,7 @@ const initialState: BillingState = {
   answers: [],
   draft: '',
   sending: [],
+  fieldShown: false,
 };
 
 const without = <Item extends EnteredCode>(items: Item[], code: string) =>
@@ -54,15 +57,21 @@ function clearDraftOf(state: BillingState, code: string) {
   if ('code' in typed && typed.code === code) state.draft = '';
 }
 
+function forgetGrants(state: BillingState) {
+  state.answers = state.answers.filter(({ reply }) => reply.outcome !== 'granted');
+}
+
 const slice = createSlice({
   name: 'billing',
   initialState,
   reducers: {
     entitlementReceived(state, { payload }: PayloadAction<Entitlement>) {
       state.entitlement = payload;
+      if (!payload.active) forgetGrants(state);
     },
-    proLapsed({ entitlement }) {
-      if (entitlement) entitlement.active = false;
+    proLapsed(state) {
+      if (state.entitlement) state.entitlement.active = false;
+      forgetGrants(state);
     },
     draftChanged(state, { payload }: PayloadAction<string>) {
       state.draft = payload;
@@ -87,6 +96,9 @@ const slice = createSlice({
       state.pending = without(state.pending, code);
       clearDraftOf(state, code);
     },
+    fieldShownChanged(state, { payload }: PayloadAction<boolean>) {
+      state.fieldShown = payload;
+    },
     answersSeen(state) {
       if (state.answers.length > 0) state.answers = [];
     },
@@ -96,6 +108,7 @@ const slice = createSlice({
     for (const change of [accountChanged, demoChanged]) {
       builder.addCase(change, (state) => {
         state.entitlement = null;
+        forgetGrants(state);
       });
     }
   },
@@ -109,6 +122,7 @@ export const {
   codeUnanswered,
   codeAnswered,
   codeDiscarded,
+  fieldShownChanged,
   answersSeen,
 } = slice.actions;
 

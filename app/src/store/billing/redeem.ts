@@ -32,7 +32,7 @@ const send =
 
 function shownAs(typed: string, code: string): string {
   const written = (codeInLink(typed) ?? typed).trim().toUpperCase();
-  return /^[A-Z0-9]+(-[A-Z0-9]+)*$/.test(written) ? written : code;
+  return /^[A-Z0-9]+([ -][A-Z0-9]+)*$/.test(written) ? written : code;
 }
 
 /** Redeems the text in the field. Gives nothing for a second tap on a code that is on its way. */
@@ -51,7 +51,7 @@ export const redeemDraft =
     return { ...entered, result: await dispatch(send(entered)) };
   };
 
-/** Sends the waiting codes in the order they were entered, and gives the answers that came. */
+/** Sends the waiting codes in the order they were entered, and gives the answers not on screen. */
 export const finishPending = (): AppThunk<Promise<Answer[]>> => async (dispatch, getState) => {
   const answers: Answer[] = [];
   for (const { code, shown } of selectBilling(getState()).pending) {
@@ -59,7 +59,7 @@ export const finishPending = (): AppThunk<Promise<Answer[]>> => async (dispatch,
     if (sending.includes(code) || !pending.some((item) => item.code === code)) continue;
     const reply = await dispatch(send({ code, shown }));
     if (reply.outcome === 'unreachable') break;
-    answers.push({ code, shown, reply });
+    if (!selectBilling(getState()).fieldShown) answers.push({ code, shown, reply });
   }
   return answers;
 };

@@ -1,0 +1,81 @@
+import { startStack } from '../../server/test/support';
+import { expect, test } from './support';
+import { proInstall, redeem } from './support/billing';
+
+const EMAIL = 'pilot@example.com';
+
+async function fill(phone, fields, action) {
+  for (const [label, text] of Object.entries(fields)) {
+    await phone.page.getByLabel(label, { exact: true }).last().fill(text);
+  }
+  await phone.button(new RegExp(`^${action}$`)).click();
+}
+
+test('an account made at setup carries Pro to a second phone, and can be recovered and deleted', async ({
+  install,
+}) => {
+  const first = await install({ settings: null });
+  await first.open();
+  await first.beginSetup();
+  await redeem(first, 'TEST-ANNUAL');
+  await expect(first.id('code-granted')).toBeVisible();
+  await first.button('Sign in or create an account').click();
+  await first.choice('I am new').click();
+  await fill(first, { 'Email address': EMAIL, 'New password': 'short' }, 'Create account');
+  await expect(first.text('Use at least 10 characters.')).toBeVisible();
+  await fill(first, { 'New password': 'a long password' }, 'Create account');
+  const recoveryCode = await first.id('recovery-code').innerText();
+  await first.button('I have saved it').click();
+  await first.button(/^Back$/).click();
+  await expect(first.button(`Signed in as ${EMAIL}`)).toBeVisible();
+  await first.finishSetup();
+
+  const second = await install();
+  await second.open();
+  await second.openFromMore('Account');
+  await fill(second, { 'Email address': EMAIL, Password: 'forgotten' }, 'Sign in');
+  await expect(second.text('That email address and password do not match.')).toBeVisible();
+  await second.button('Forgot your password?').click();
+  await fill(
+    second,
+    { 'Recovery code': recoveryCode, 'New password': 'another long one' },
+    'Set new password'
+  );
+  await second.button('I have saved it').click();
+  await expect(second.id('tab-lock')).toBeHidden();
+
+  await first.restart();
+  await expect(first.id('tab-lock')).toBeVisible();
+  await first.openFromMore('Account');
+  await fill(first, { 'Email address': EMAIL, Password: 'another long one' }, 'Sign in');
+  await expect(first.id('tab-lock')).toBeHidden();
+  await first.setOffline(true);
+  await first.button('Sign out').click();
+  await expect(first.id('tab-lock')).toBeVisible();
+  await fill(first, { 'Email address': EMAIL, Password: 'another long one' }, 'Sign in');
+  await expect(first.text(/could not be reached.*your records work as before/)).toBeVisible();
+
+  await second.button('Delete account').click();
+  await fill(second, { Password: 'another long one' }, 'Delete for good');
+  await expect(second.button('Forgot your password?')).toBeVisible();
+  await expect(second.id('tab-lock')).toBeHidden();
+});
+
+test('a spell on the demo backend does not cost an install its Pro', async ({ stack, install }) => {
+  const demo = await startStack({ mode: 'demo', standin: stack.standin });
+  const phone = await install({ stored: await proInstall(stack) });
+  await phone.page.route(/\/(auth|billing|metar|taf|notams|tfrs|content)\b/, async (route) => {
+    const url = route.request().url().replace(stack.url, demo.url);
+    await route.fulfill({ response: await route.fetch({ url }) });
+  });
+  await phone.open();
+  await expect(phone.text('Demo data, not for flight').first()).toBeVisible();
+  await phone.openFromMore('Subscription');
+  await expect(phone.button('Start free trial')).toBeVisible();
+
+  await phone.page.unrouteAll({ behavior: 'wait' });
+  await demo.close();
+  await phone.restart();
+  await phone.openFromMore('Subscription');
+  await expect(phone.id('pro-status')).toContainText('Pro is on');
+});
