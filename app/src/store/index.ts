@@ -12,7 +12,6 @@ import { reducer as billing } from './billing';
 import { reducer as briefing } from './briefing';
 import { reducer as checklists } from './checklists';
 import { reducer as connection } from './connection';
-import { reducer as content } from './content';
 import { reducer as history } from './history';
 import { reducer as logbook } from './logbook';
 import { reducer as places } from './places';
@@ -27,7 +26,6 @@ const reducer = combineReducers({
   briefing,
   checklists,
   connection,
-  content,
   history,
   logbook,
   places,

@@ -1,3 +1,0 @@
-import { createSlice } from '@reduxjs/toolkit';
-
-export const { reducer } = createSlice({ name: 'content', initialState: {}, reducers: {} });
