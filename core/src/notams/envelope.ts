@@ -51,10 +51,21 @@ export function formatOf(line: string): Notam['format'] {
   return isIcao ? 'icao' : 'bare';
 }
 
+/** The times nearly always end the notice, so its end is searched first. */
+function lastTimesIn(body: string): RegExpExecArray | undefined {
+  for (const from of [Math.max(0, body.length - 40), 0]) {
+    let last: RegExpExecArray | undefined;
+    US_TIMES.lastIndex = from;
+    for (let match; (match = US_TIMES.exec(body));) last = match;
+    if (last) return last;
+  }
+  return undefined;
+}
+
 function readUs(line: string, format: Notam['format']): Envelope {
   const heading = format === 'bare' ? null : US_HEADING.exec(line);
   let body = line.slice(heading?.[0].length ?? 0);
-  const times = [...body.matchAll(US_TIMES)].pop();
+  const times = lastTimesIn(body);
   const after = times ? body.slice(times.index + times[0].length) : '';
   // An FDC notice may quote other periods in its text; its own comes last.
   if (times && (after.length < 3 || format !== 'fdc')) {
@@ -124,7 +135,7 @@ function readIcao(line: string): Envelope {
 
 function readOne(text: string): Envelope {
   const whole = oneLine(text);
-  const isListed = whole.includes(':') || isWebListing(whole);
+  const isListed = whole.includes(' UNTIL ') || whole.includes('CREATED:') || isWebListing(whole);
   const { id, line } = isListed ? fromWebListing(whole) : { id: undefined, line: whole };
   const format = formatOf(line);
   const envelope = format === 'icao' ? readIcao(line) : readUs(line, format);
@@ -134,13 +145,13 @@ function readOne(text: string): Envelope {
 
 /** Later parts of an FDC notice repeat the first lines of its opening, even mid-sentence. */
 function withoutRepeatedOpening(body: string, text: string, opening: string): string {
-  const [words, openingWords] = [body.split(' '), opening.split(' ', 30)];
+  const [words, openingWords] = [body.split(' ', 30), opening.split(' ', 30)];
   let shared = 0;
   while (shared < openingWords.length && words[shared] === openingWords[shared]) shared++;
   const lineEnds = text.split('\n', 6).map((line) => line.trim().split(/\s/).pop());
   let toLineEnd = shared;
   while (toLineEnd > 0 && !lineEnds.includes(words[toLineEnd - 1])) toLineEnd--;
-  return words.slice(toLineEnd || shared).join(' ');
+  return body.slice(words.slice(0, toLineEnd || shared).join(' ').length).trimStart();
 }
 
 function joinParts(texts: string[]): Envelope {

@@ -12,7 +12,13 @@ export function tidy(raw: string): string {
     .replace(/&#(\d{2,4});/g, (_, code: string) => String.fromCharCode(Number(code)))
     .replace(/[\u00bc-\u00be\u215b-\u215e]/g, (sign) => ` ${FRACTIONS['¼½¾⅛⅜⅝⅞'.indexOf(sign)]}`)
     .replace(/[\u0092\u2018\u2019]/g, "'")
-    .replace(/[\u200b-\u200d]|<\/?PRE>/g, ' ');
+    .replace(/[\u00a0\u2000-\u200d\u2028\u2029\u202f\ufeff]|<\/?PRE>/g, ' ');
 }
 
-export const oneLine = (text: string): string => text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
+/** Splitting on plain strings is several times as fast on Hermes as replacing by pattern. */
+export function oneLine(text: string): string {
+  let line = text;
+  for (const gap of ['\r', '\n', '\t']) if (line.includes(gap)) line = line.split(gap).join(' ');
+  while (line.includes('  ')) line = line.split('  ').join(' ');
+  return line.trim();
+}

@@ -6,8 +6,11 @@ import { termsOf, TIME_WORDS, WAY_ROUND, type Terms } from './terms';
 
 const SENTENCE_END = /(?<!\b[NSEW])\.(?: |$)|\.{2,}|; ?/;
 /** A quick test that spares most notices the rest. */
-const MAY_CLOSE =
-  /CL[OS]?[SD]|UN[AUS]|NOT [AUOP]|U\/S|OTS|OUT OF|DECOM|ABAN|WITHD|SUSP|SHUT|PROHIB|FORBID|BLOCKED|OBSTRUCTED|ONLY|SNOCLO/;
+const CLOSING_WORDS = (
+  'CLSD,CLOS,CLD,SNOCLO,UNAV,UNUS,UNSAFE,UNSERV,U/S, OTS,OUT OF,DECOM,ABANDON,WITHDRAWN,SUSPENDED,SHUT,' +
+  'PROHIBITED,FORBIDDEN,BLOCKED,OBSTRUCTED, ONLY,NOT AV,NOT USABLE,NOT OP,NOT PERMITTED,NOT ALLOWED,NOT AUTH'
+).split(',');
+const mayClose = (text: string) => CLOSING_WORDS.some((word) => text.includes(word));
 const ABOUT_EQUIPMENT = /^Q[ILNOP]/;
 const Q_SUBJECTS: Record<string, Closure['subject']> = { FA: 'airport', MR: 'runway' };
 
@@ -47,19 +50,21 @@ const MOST_CLOSURES = 60;
 
 export function readClosures(body: string, qCode = ''): Closure[] {
   const coded = qCode.endsWith('LC') ? Q_SUBJECTS[qCode.slice(1, 3)] : undefined;
-  if (!coded && !MAY_CLOSE.test(body)) return [];
+  if (!coded && !mayClose(body)) return [];
   const aboutEquipment = ABOUT_EQUIPMENT.test(qCode) || /^(?:OBST|NAV|COM|SVC) /.test(body);
   if (aboutEquipment && !CLOSED.test(body)) return [];
   const sentences = body.split(SENTENCE_END);
+  const statements = sentences.map((sentence) =>
+    mayClose(sentence) ? statementsIn(aboutEquipment ? sentence : inClosureWords(sentence)) : []
+  );
+  if (!coded && statements.every(({ length }) => length === 0)) return [];
   const opening = sentences[0]?.slice(0, LONGEST_CLAUSE) ?? '';
   const wayRoundAt = sentences.findLastIndex((sentence) => WAY_ROUND.test(sentence));
   const wayRound = sentences[wayRoundAt] ?? '';
   const opensAWay = !/\b(?:TAX\w*|XNG|CROSS\w*|CLSD|CLOSED)\b/.test(wayRound);
   const closures: Closure[] = [];
-  for (const [at, sentence] of sentences.entries()) {
-    for (const { before, after } of statementsIn(
-      aboutEquipment ? sentence : inClosureWords(sentence)
-    )) {
+  for (const [at, ofSentence] of statements.entries()) {
+    for (const { before, after } of ofSentence) {
       if (closures.length > MOST_CLOSURES) return [...closures, unreadClosure()];
       let subjects = subjectsOf(before);
       // "CLSD RWY 09/27" and "THE FLW ARE CLSD: TWY A, RWY 09/27" put the subject last.

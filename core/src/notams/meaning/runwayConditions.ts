@@ -22,7 +22,9 @@ const CODE_FOR_BRAKING: Record<string, number> = {
 const CODE_GROUP = new RegExp(`(?:^| )(${CODES})`);
 
 export function readRunwayConditions(body: string): RunwayCondition[] {
-  const mayHoldOne = /FICON|RSC |RWYCC|\bBA\b|BRAKING|\b[0-6]\/[0-6]\/[0-6]\b/.test(body);
+  const mayHoldOne =
+    ['FICON', 'RSC ', 'RWYCC', ' BA ', 'BRAKING'].some((word) => body.includes(word)) ||
+    /\/[0-6]\/[0-6]\b/.test(body);
   // A taxiway's report may name a runway as a landmark.
   if (!mayHoldOne || /^(?:TWY|APRON)\b/.test(body)) return [];
   const starts = [...body.matchAll(REPORT)];

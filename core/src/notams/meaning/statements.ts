@@ -96,6 +96,7 @@ function closesNothing({ before, after }: Statement): boolean {
 export const LONGEST_CLAUSE = 600;
 
 export function statementsIn(sentence: string): Statement[] {
+  if (!sentence.includes('CLSD') && !sentence.includes('CLOSED')) return [];
   const [first = '', ...pieces] = sentence.split(CLOSED);
   const statements: Statement[] = [];
   let before = first;
