@@ -1,20 +1,11 @@
-import { openDirectory, type AirportDirectory } from '@preflight/core/airports';
-import { useEffect, useState } from 'react';
+import { airportDataSchema, openDirectory } from '@preflight/core/airports';
+import { updatable } from './updatable';
 
-let opened: AirportDirectory | undefined;
+export const directoryContent = updatable({
+  name: 'airports',
+  schema: airportDataSchema,
+  bundled: async () => (await import('./bundledAirports')).default,
+  open: openDirectory,
+});
 
-/** The directory is several megabytes, so it is first read when something asks for it. */
-export async function loadDirectory(): Promise<AirportDirectory> {
-  if (opened) return opened;
-  const bundled = await import('./bundledAirports');
-  return (opened ??= openDirectory(bundled.default));
-}
-
-/** Undefined for the moment it takes to open. */
-export function useDirectory(): AirportDirectory | undefined {
-  const [directory, setDirectory] = useState(opened);
-  useEffect(() => {
-    loadDirectory().then(setDirectory);
-  }, []);
-  return directory;
-}
+export const { load: loadDirectory, useOpened: useDirectory } = directoryContent;

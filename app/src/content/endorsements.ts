@@ -1,19 +1,12 @@
-import { endorsementLibrarySchema, type EndorsementLibrary } from '@preflight/core/endorsements';
-import { useEffect, useState } from 'react';
+import { endorsementLibrarySchema } from '@preflight/core/endorsements';
+import { updatable } from './updatable';
 
-let opened: EndorsementLibrary | undefined;
+export const endorsementsContent = updatable({
+  name: 'endorsements',
+  schema: endorsementLibrarySchema,
+  bundled: async () =>
+    endorsementLibrarySchema.parse((await import('./bundledEndorsements')).default),
+  open: (library) => library,
+});
 
-async function loadEndorsements(): Promise<EndorsementLibrary> {
-  if (opened) return opened;
-  const bundled = await import('./bundledEndorsements');
-  return (opened ??= endorsementLibrarySchema.parse(bundled.default));
-}
-
-/** Undefined for the moment it takes to open. */
-export function useEndorsements(): EndorsementLibrary | undefined {
-  const [library, setLibrary] = useState(opened);
-  useEffect(() => {
-    loadEndorsements().then(setLibrary);
-  }, []);
-  return library;
-}
+export const { useOpened: useEndorsements } = endorsementsContent;

@@ -1,4 +1,97 @@
+import {
+  HISTORY_LIMITS,
+  historyChangesQuerySchema,
+  historyChangesReplySchema,
+  historyDeletionSchema,
+  historyDownloadReplySchema,
+  historyDownloadSchema,
+  historyUploadReplySchema,
+  historyUploadSchema,
+} from '@preflight/core/api';
+import type { FastifyRequest } from 'fastify';
+import { requireAccount } from '../accounts';
+import { requirePro } from '../billing';
 import type { ServerContext } from '../context';
-import type { App } from '../http';
+import { Refusal, type App } from '../http';
+import { changesAfter, deleteBriefings, readBodies, storeBriefings } from './briefings';
 
-export async function registerHistory(_app: App, _context: ServerContext): Promise<void> {}
+/** A character of JSON takes up to three bytes. */
+const UPLOAD_BYTES = 3 * (HISTORY_LIMITS.batchSize + HISTORY_LIMITS.briefingSize);
+
+const security = [{ bearer: [] }];
+
+export async function registerHistory(app: App, context: ServerContext): Promise<void> {
+  const { db, mode } = context;
+
+  // Before the body is read, so that a caller without Pro costs next to nothing.
+  app.decorateRequest('accountId', '');
+  app.addHook('onRequest', async (request) => {
+    await requirePro(context, request);
+    request.setDecorator('accountId', (await requireAccount(context, request)).accountId);
+  });
+
+  function accountOf(request: FastifyRequest, { userId }: { userId: string }): string {
+    if (userId === request.getDecorator('accountId')) return userId;
+    throw new Refusal(409, 'other_account', 'This phone is signed in to another account.');
+  }
+
+  app.post(
+    '/history/upload',
+    {
+      bodyLimit: UPLOAD_BYTES,
+      schema: {
+        summary: 'Adds briefings to the history of the account',
+        security,
+        body: historyUploadSchema,
+        response: { 200: historyUploadReplySchema },
+      },
+    },
+    async (request) => {
+      const { briefings } = request.body;
+      const accountId = accountOf(request, request.body);
+      if (briefings.some(({ demo }) => demo !== (mode === 'demo'))) {
+        throw new Refusal(409, 'demo_mismatch', 'Demo and live briefings are kept apart.');
+      }
+      return { refused: await storeBriefings(db, accountId, briefings) };
+    }
+  );
+
+  app.post(
+    '/history/delete',
+    { schema: { summary: 'Deletes briefings for good', security, body: historyDeletionSchema } },
+    async (request) => {
+      await deleteBriefings(db, accountOf(request, request.body), request.body.ids);
+      return {};
+    }
+  );
+
+  app.get(
+    '/history/changes',
+    {
+      schema: {
+        summary: 'What was saved and deleted after a revision',
+        security,
+        querystring: historyChangesQuerySchema,
+        response: { 200: historyChangesReplySchema },
+      },
+    },
+    (request) => changesAfter(db, accountOf(request, request.query), request.query.after)
+  );
+
+  app.post(
+    '/history/download',
+    {
+      schema: {
+        summary: 'The briefings with these ids, less any that are gone',
+        security,
+        body: historyDownloadSchema,
+        response: { 200: historyDownloadReplySchema },
+      },
+    },
+    async (request) => {
+      const bodies = await readBodies(db, accountOf(request, request.body), request.body.ids);
+      if (!bodies) throw new Refusal(413, 'too_large', 'Ask for fewer briefings at a time.');
+      return { briefings: bodies.map((body) => JSON.parse(body!)) };
+    }
+  );
+}

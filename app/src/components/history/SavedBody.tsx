@@ -1,0 +1,45 @@
+import type { AnyBriefing, SavedBriefing } from '@preflight/core/api';
+import { judgedAt, verdictOf } from '@preflight/core/history';
+import { VERDICT_NAMES } from '@preflight/core/verdict';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { BriefingBody } from '@components/briefing';
+import { pageStyles } from '@components/common/Page';
+import { Panel } from '@components/common/Panel';
+import { Strip } from '@components/common/Strip';
+import { Txt } from '@components/common/Txt';
+import { RouteBody } from '@components/route/RouteBody';
+import { useAppSelector } from '@store/hooks';
+import { selectUnits } from '@store/settings';
+
+/** A saved briefing of either kind, judged at its own time by its own minimums. */
+export const SavedBody = ({ saved, briefing }: { saved: SavedBriefing; briefing: AnyBriefing }) => {
+  const { t } = useTranslation('history');
+  const units = useAppSelector(selectUnits);
+  const now = judgedAt(saved.createdAt);
+  const { goNoGo } = useMemo(() => verdictOf(briefing, { units, now }), [briefing, units, now]);
+  const judged = { minimums: briefing.minimums, offline: briefing.offline, now };
+  const notes = (
+    <>
+      <Strip tone="notice" text={t('saved.asOf')} />
+      {goNoGo !== saved.goNoGo && (
+        <Strip tone="amber" text={t('saved.changed', { verdict: VERDICT_NAMES[saved.goNoGo] })} />
+      )}
+      {!!saved.aiText && (
+        <Panel title={t('saved.aiText')}>
+          <Txt>{saved.aiText}</Txt>
+        </Panel>
+      )}
+    </>
+  );
+  if (briefing.kind === 'AIRPORT')
+    return <BriefingBody snapshot={briefing.snapshot} {...judged} actions={notes} />;
+  return (
+    <ScrollView contentContainerStyle={[pageStyles.column, pageStyles.spaced]}>
+      <RouteBody snapshot={briefing.snapshot} {...judged}>
+        {notes}
+      </RouteBody>
+    </ScrollView>
+  );
+};

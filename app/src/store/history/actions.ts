@@ -1,0 +1,68 @@
+import type { AnyBriefing, SavedBriefing } from '@preflight/core/api';
+import { summarize } from '@preflight/core/history';
+import uuid from 'react-native-uuid';
+import { remoteHistory } from '@network/history';
+import { selectDemo } from '@store/connection';
+import type { AppThunk } from '@store/index';
+import { selectUnits } from '@store/settings';
+import { selectUserId } from '.';
+import { adding, deleting, releasing } from './catalog';
+import { changeCatalog, openCatalog, readBriefing, removeBriefing, writeBriefing } from './files';
+import { selectSyncingUser, syncHistory } from './sync';
+
+/** Saves it as it reads now, and resolves to whether it is stored. Sync follows by itself. */
+export const saveBriefing =
+  (briefing: AnyBriefing, aiText?: string): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState) => {
+    const state = getState();
+    const { snapshot, minimums, offline } = briefing;
+    const summary = {
+      id: uuid.v4(),
+      demo: selectDemo(state),
+      ...summarize(briefing, selectUnits(state), Date.now()),
+    };
+    try {
+      await writeBriefing({ ...summary, snapshot, minimums: { ...minimums }, offline, aiText });
+    } catch {
+      return false;
+    }
+    const entry = { ...summary, userId: selectUserId(state), synced: false };
+    const stored = await dispatch(changeCatalog(adding(entry)));
+    void dispatch(syncHistory());
+    return stored;
+  };
+
+/** A file that is lost or damaged is fetched again, where sync has a copy. */
+export const openBriefing =
+  (id: string): AppThunk<Promise<SavedBriefing | undefined>> =>
+  async (_dispatch, getState) => {
+    const file = await readBriefing(id);
+    const userId = selectSyncingUser(getState());
+    if (file || !userId) return file?.saved;
+    const reply = await remoteHistory(userId)
+      .download([id])
+      .catch(() => undefined);
+    const saved = reply?.briefings[0];
+    if (saved) await writeBriefing(saved).catch(() => undefined);
+    return saved;
+  };
+
+export const deleteBriefing =
+  (id: string): AppThunk<Promise<void>> =>
+  async (dispatch) => {
+    if (await dispatch(changeCatalog(deleting(id)))) await removeBriefing(id);
+    void dispatch(syncHistory());
+  };
+
+export const noteSignedIn =
+  (userId: string): AppThunk<Promise<void>> =>
+  async (dispatch) => {
+    if ((await dispatch(openCatalog())).lastUserId === userId) return;
+    await dispatch(changeCatalog((catalog) => ({ ...catalog, lastUserId: userId })));
+  };
+
+/** For when the account that is signed in has been deleted. */
+export const releaseHistory = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  const userId = selectUserId(getState());
+  if (userId) await dispatch(changeCatalog(releasing(userId)));
+};

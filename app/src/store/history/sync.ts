@@ -1,0 +1,67 @@
+import { i18n } from '@i18n';
+import { BackendError } from '@network/backend';
+import { remoteHistory } from '@network/history';
+import { selectIsPro } from '@store/billing';
+import { refreshEntitlement } from '@store/billing/refresh';
+import { selectDemo, selectOnline } from '@store/connection';
+import type { AppThunk, RootState } from '@store/index';
+import { selectCatalog, selectUserId, syncChanged, type SyncState } from '.';
+import { claiming, isUnclaimed } from './catalog';
+import { changeCatalog, openCatalog } from './files';
+import { receiveChanges, sendBriefings, sendDeletions, type Link } from './transfers';
+
+/** The account to sync, when there is one that can be. */
+export const selectSyncingUser = (state: RootState) =>
+  selectIsPro(state) && selectOnline(state) ? selectUserId(state) : undefined;
+
+const STANDING_REFUSALS = ['pro_required', 'sign_in_required', 'other_account'];
+
+const exchange =
+  (userId: string): AppThunk<Promise<SyncState>> =>
+  async (dispatch, getState) => {
+    await dispatch(openCatalog());
+    const link: Link = {
+      userId,
+      remote: remoteHistory(userId),
+      catalog: () => selectCatalog(getState())!,
+      async commit(change) {
+        if (!(await dispatch(changeCatalog(change))))
+          throw new Error(i18n.t('history:sync.noRoom'));
+      },
+    };
+    await sendDeletions(link);
+    while (await receiveChanges(link));
+    // Only now is it known that the backend takes this account, and whether it is a demo.
+    const demo = selectDemo(getState());
+    if (link.catalog().entries.some((entry) => isUnclaimed(entry, demo))) {
+      await link.commit(claiming(userId, demo));
+    }
+    return { is: (await sendBriefings(link, demo)) ? 'idle' : 'full' };
+  };
+
+const syncOnce = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  const userId = selectSyncingUser(getState());
+  if (!userId) return;
+  dispatch(syncChanged({ is: 'running' }));
+  const outcome = await dispatch(exchange(userId)).catch(
+    async (error: Error): Promise<SyncState> => {
+      const code = error instanceof BackendError ? error.refusal?.code : undefined;
+      if (code && STANDING_REFUSALS.includes(code)) await dispatch(refreshEntitlement());
+      return { is: 'failed', message: error.message };
+    }
+  );
+  if (userId === selectUserId(getState())) dispatch(syncChanged(outcome));
+};
+
+let last = Promise.resolve();
+let queued = false;
+
+/** One runs at a time, and all the requests made meanwhile share the next. */
+export const syncHistory = (): AppThunk<Promise<void>> => (dispatch) => {
+  if (queued) return last;
+  queued = true;
+  return (last = last.then(() => {
+    queued = false;
+    return dispatch(syncOnce());
+  }));
+};

@@ -1,0 +1,8 @@
+export {
+  airportsOf,
+  anyBriefingSchema,
+  judgedAt,
+  readSaved,
+  summarize,
+  verdictOf,
+} from './briefing';
