@@ -89,7 +89,9 @@ function sourceGaps(snapshot: RouteSnapshot, profile: TerrainProfile, now: Insta
 /** A failed source reads the same at every airport, so only the rest are named after theirs. */
 const atAirport = ({ airport }: AirportBriefing, reasons: Reason[]): Reason[] =>
   reasons.map((reason) =>
-    reason.topic === 'source' ? reason : { ...reason, text: `${airport.id}: ${reason.text}` }
+    reason.topic === 'source' || reason.text.includes(airport.id)
+      ? reason
+      : { ...reason, text: `${airport.id}: ${reason.text}` }
   );
 
 const firstOfEach = <Item>(items: Item[], keyOf: (item: Item) => string): Item[] =>

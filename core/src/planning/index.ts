@@ -6,7 +6,7 @@ export { readDeparture } from './departure';
 export { describeLeg, describeTimeAndFuel } from './describe';
 export { routeFormSchema, type RouteAnswers, type RouteTexts } from './form';
 export type { NavLeg, NavLog } from './navLog';
-export type { AltitudeComparison, AltitudeOption } from './optimizer';
+export type { AltitudeComparison } from './optimizer';
 export { MAX_ROUTE_NM, MAX_WAYPOINTS, namesToLookUp, resolvePoints, routeLengthNm } from './points';
 export { CORRIDOR_NM, type TerrainProfile } from './profile';
 export { isSamePlan, routeSchema, routeTitle, type Route } from './route';

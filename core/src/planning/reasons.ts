@@ -24,7 +24,9 @@ function crossingFinding(
   const { area, barred, beside, groundUnknown } = crossing;
   const caution = (text: string): Finding[] => [{ level: 'CAUTION', text }];
   const where = `${formatDistance(crossing.fromNm)} from departure`;
-  const heights = describeHeights(area, wording);
+  const heights = describeHeights(area, wording).replace(/^[A-Z](?=[a-z])/, (first) =>
+    first.toLowerCase()
+  );
   const altitude = formatHeight(altitudeFt, wording.units);
 
   if (barred === 'drones') return [];
@@ -42,12 +44,15 @@ function crossingFinding(
   if (blocks(crossing, altitudeFt, log)) {
     const enters = groundUnknown ? 'may enter' : 'enters';
     return [
-      { level: 'NO_GO', text: `At ${altitude} the route ${enters} ${what}, ${where}: ${heights}.` },
+      {
+        level: 'NO_GO',
+        text: `At ${altitude} the route ${enters} ${what}, ${where} (${heights}).`,
+      },
     ];
   }
   const side = altitudeFt > crossing.ceilingFt ? 'over' : 'under';
   return caution(
-    `The route passes ${side} ${what}, ${where}: ${heights}. Stay clear of it in the climb and descent.`
+    `The route passes ${side} ${what}, ${where} (${heights}). Stay clear of it in the climb and descent.`
   );
 }
 

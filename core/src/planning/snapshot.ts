@@ -9,7 +9,7 @@ import {
   type SourceStatus,
 } from '../api';
 import { toIso, type Instant } from '../time';
-import { airportSnapshotSchema, collectSnapshot, withCachedData } from '../verdict';
+import { airportSnapshotSchema, collectSnapshot, withCachedData, type Ask } from '../verdict';
 import { formatCoordinates } from './coordinates';
 import { routeSchema } from './route';
 
@@ -33,8 +33,6 @@ export const routeSnapshotSchema = routePlanSchema.extend({
 
 export type RoutePlan = z.infer<typeof routePlanSchema>;
 export type RouteSnapshot = z.infer<typeof routeSnapshotSchema>;
-
-type Ask = Parameters<typeof collectSnapshot>[1];
 
 const pathOf = ({ points }: RoutePlan) => points.map(formatCoordinates).join(';');
 

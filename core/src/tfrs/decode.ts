@@ -93,7 +93,10 @@ function decodeText(text: string): Tfr | TfrRefusal {
     : { refused: 'unreadable', message: 'This text does not describe a flight restriction.' };
 }
 
-/** Reads the FAA's XML file for a TFR, or its NOTAM text alone. */
+/**
+ * Reads the FAA's XML file for a TFR, or its NOTAM text alone. It is called like every other
+ * decoder, but a TFR's times carry their year, so the result is the same at any time.
+ */
 export function decodeTfr(raw: string, _now: Instant): Tfr | TfrRefusal {
   const text = raw.trim();
   return /^<(?!pre>)/i.test(text) ? decodeXml(text) : decodeText(text);

@@ -1,10 +1,14 @@
-import { Credits } from '@screens/Credits';
+import { RouteBrief } from '@screens/RouteBrief';
+import { RoutePlanner } from '@screens/RoutePlanner';
 import type { ScreensOf } from '../routing';
 
 export type RouteParams = {
   Route: undefined;
+  /** The last one built. */
+  RouteBriefing: undefined;
 };
 
 export const routeScreens: ScreensOf<RouteParams> = {
-  Route: () => Credits,
+  Route: () => RoutePlanner,
+  RouteBriefing: () => RouteBrief,
 };

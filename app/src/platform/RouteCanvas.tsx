@@ -1,0 +1,138 @@
+import {
+  cornersOf,
+  tileBox,
+  unproject,
+  unwrapLongitude,
+  type Point,
+  type Ring,
+} from '@preflight/core/geo';
+import Maximize from 'lucide-react-native/icons/maximize';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import MapView, { Marker, Overlay, Polygon, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
+import { themedStyles } from '@assets/theme';
+import { radius, space } from '@assets/tokens';
+import { palettes } from '@assets/palettes';
+import { GlyphButton } from '@components/common/GlyphButton';
+import { MAP_ASPECT, OVERLAY_OPACITY, SEE_THROUGH, type RouteScene } from './routeScene';
+
+// The base map is light in every theme.
+const { colors, tones } = palettes.light;
+
+const latLng = ({ lat, lon }: Point) => ({ latitude: lat, longitude: unwrapLongitude(lon, 0) });
+const outline = (ring: Ring) => cornersOf(ring).map(latLng);
+
+function regionOf({ left, top, right, bottom }: RouteScene['box']) {
+  const [northWest, southEast] = [
+    unproject({ x: left, y: top }),
+    unproject({ x: right, y: bottom }),
+  ];
+  return {
+    ...latLng({
+      lat: (northWest.lat + southEast.lat) / 2,
+      lon: (northWest.lon + southEast.lon) / 2,
+    }),
+    latitudeDelta: northWest.lat - southEast.lat,
+    longitudeDelta: southEast.lon - northWest.lon,
+  };
+}
+
+export const RouteCanvas = ({ label, box, path, stops, tfrs, frame }: RouteScene) => {
+  const { t } = useTranslation('route');
+  const styles = useStyles();
+  const map = useRef<MapView>(null);
+  const tiles = (frame?.tiles ?? []).map(({ tile, uri }) => {
+    const { left, top, right, bottom } = tileBox(tile);
+    return {
+      key: `${frame?.at}/${tile.x}/${tile.y}`,
+      uri,
+      northEast: unproject({ x: right, y: top }),
+      southWest: unproject({ x: left, y: bottom }),
+    };
+  });
+  const [first, last] = [tiles[0], tiles[tiles.length - 1]];
+
+  return (
+    <View style={styles.map}>
+      <MapView
+        ref={map}
+        aria-label={label}
+        provider={PROVIDER_GOOGLE}
+        style={StyleSheet.absoluteFill}
+        initialRegion={regionOf(box)}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        toolbarEnabled={false}>
+        {tiles.map(({ key, uri, northEast, southWest }) => (
+          <Overlay
+            key={key}
+            image={{ uri }}
+            opacity={OVERLAY_OPACITY}
+            bounds={[
+              [northEast.lat, northEast.lon],
+              [southWest.lat, southWest.lon],
+            ]}
+          />
+        ))}
+        {first && last && (
+          <Polygon
+            zIndex={1}
+            strokeColor={colors.border}
+            fillColor="transparent"
+            coordinates={outline([
+              [first.northEast.lat, first.southWest.lon],
+              [first.northEast.lat, last.northEast.lon],
+              [last.southWest.lat, last.northEast.lon],
+              [last.southWest.lat, first.southWest.lon],
+            ])}
+          />
+        )}
+        {tfrs.map(({ id, shape, closed }, index) => (
+          <Polygon
+            key={`${id}/${index}`}
+            zIndex={2}
+            coordinates={outline(shape.polygon)}
+            holes={shape.holes?.map(outline)}
+            strokeWidth={closed ? 3 : 1}
+            strokeColor={tones[closed ? 'red' : 'amber'].text}
+            fillColor={closed ? tones.red.fill + SEE_THROUGH : 'transparent'}
+          />
+        ))}
+        <Polyline
+          zIndex={3}
+          coordinates={path.map(latLng)}
+          strokeWidth={3}
+          strokeColor={colors.chartLine}
+        />
+        {stops.map((stop, index) => (
+          <Marker
+            key={index}
+            coordinate={latLng(stop)}
+            title={stop.id}
+            description={stop.name}
+            pinColor={colors.chartLine}
+          />
+        ))}
+      </MapView>
+      <View style={styles.control}>
+        <GlyphButton
+          icon={Maximize}
+          label={t('map.fit')}
+          onPress={() => map.current?.animateToRegion(regionOf(box))}
+        />
+      </View>
+    </View>
+  );
+};
+
+const useStyles = themedStyles((theme) => ({
+  map: { aspectRatio: MAP_ASPECT },
+  control: {
+    position: 'absolute',
+    top: space.s,
+    right: space.s,
+    borderRadius: radius.pill,
+    backgroundColor: theme.colors.panel,
+  },
+}));

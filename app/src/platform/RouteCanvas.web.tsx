@@ -1,0 +1,103 @@
+import { cornersOf, project, tileBox, unproject, type Point } from '@preflight/core/geo';
+import { View } from 'react-native';
+import Svg, { Circle, G, Image, Path, Text } from 'react-native-svg';
+import { themedStyles, useTheme } from '@assets/theme';
+import { MAP_ASPECT, OVERLAY_OPACITY, SEE_THROUGH, type RouteScene } from './routeScene';
+
+const WIDTH = 360;
+const LABEL_SIZE = 12;
+
+/** The same layers as on a phone, with no base map. */
+export const RouteCanvas = ({ label, box, path, stops, tfrs, frame }: RouteScene) => {
+  const { colors, tones, scale } = useTheme();
+  const zoom = WIDTH / (box.right - box.left);
+  const meridian = unproject({ x: (box.left + box.right) / 2, y: 0.5 }).lon;
+  const place = (point: Point) => {
+    const { x, y } = project(point, meridian);
+    return { x: (x - box.left) * zoom, y: (y - box.top) * zoom };
+  };
+  const line = (points: Point[]) =>
+    `M${points
+      .map(place)
+      .map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`)
+      .join('L')}`;
+
+  return (
+    <View role="img" aria-label={label} style={useStyles().map}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${WIDTH / MAP_ASPECT}`}>
+        <G opacity={OVERLAY_OPACITY}>
+          {frame?.tiles.map(({ tile, uri }) => {
+            const { left, top, right } = tileBox(tile);
+            // A hair over size, so that no seam shows.
+            const side = (right - left) * zoom + 0.3;
+            return (
+              <Image
+                key={`${tile.x}/${tile.y}`}
+                testID="map-tile"
+                href={uri}
+                x={(left - box.left) * zoom}
+                y={(top - box.top) * zoom}
+                width={side}
+                height={side}
+              />
+            );
+          })}
+        </G>
+        {tfrs.map(({ id, shape, closed }, index) => (
+          <Path
+            key={index}
+            testID={`map-tfr-${id}`}
+            d={[shape.polygon, ...(shape.holes ?? [])]
+              .map((ring) => `${line(cornersOf(ring))}Z`)
+              .join('')}
+            fillRule="evenodd"
+            fill={closed ? tones.red.fill + SEE_THROUGH : 'none'}
+            stroke={tones[closed ? 'red' : 'amber'].text}
+            strokeWidth={closed ? 2 : 1}
+          />
+        ))}
+        <Path
+          testID="map-route"
+          d={line(path)}
+          fill="none"
+          stroke={colors.chartLine}
+          strokeWidth={3}
+        />
+        {stops.map((stop, index) => {
+          const { x, y } = place(stop);
+          const side = x > WIDTH / 2 ? -1 : 1;
+          const words = {
+            x: x + 9 * side,
+            y: y - 7,
+            textAnchor: side < 0 ? 'end' : 'start',
+            fontFamily: 'Roboto',
+            fontSize: LABEL_SIZE * scale,
+            fontWeight: '700',
+          } as const;
+          return (
+            <G key={index}>
+              <Circle
+                cx={x}
+                cy={y}
+                r={5}
+                fill={colors.panel}
+                stroke={colors.chartLine}
+                strokeWidth={2}
+              />
+              <Text {...words} stroke={colors.panel} strokeWidth={3} strokeLinejoin="round">
+                {stop.id}
+              </Text>
+              <Text {...words} fill={colors.text}>
+                {stop.id}
+              </Text>
+            </G>
+          );
+        })}
+      </Svg>
+    </View>
+  );
+};
+
+const useStyles = themedStyles(({ colors }) => ({
+  map: { aspectRatio: MAP_ASPECT, backgroundColor: colors.selected },
+}));

@@ -1,0 +1,73 @@
+import { routeTitle } from '@preflight/core/planning';
+import { MINUTE } from '@preflight/core/time';
+import { formatHeight } from '@preflight/core/units';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import RouteIcon from 'lucide-react-native/icons/route';
+import { useTranslation } from 'react-i18next';
+import { BriefingActions } from '@components/actions/BriefingActions';
+import { ProGate } from '@components/billing/ProGate';
+import { EmptyState } from '@components/common/EmptyState';
+import { GlyphButton } from '@components/common/GlyphButton';
+import { Page } from '@components/common/Page';
+import { useToast } from '@components/common/Toast';
+import { RouteBody } from '@components/route/RouteBody';
+import { SaveRouteButton } from '@components/route/SaveRouteButton';
+import { useNow } from '@device/clock';
+import { useAppDispatch, useAppSelector } from '@store/hooks';
+import { planAtAltitude } from '@store/routes/lastRoute';
+import { useLiveRoute } from '@store/routes/useLastRoute';
+import { selectMinimums, selectUnits } from '@store/settings';
+
+const LastBriefing = () => {
+  const { t } = useTranslation('route');
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const minimums = useAppSelector(selectMinimums);
+  const units = useAppSelector(selectUnits);
+  const now = Math.floor(useNow() / MINUTE) * MINUTE;
+  const { snapshot, offline, loading, reload } = useLiveRoute(now);
+
+  if (!snapshot) {
+    return (
+      <Page title={t('briefing.title')}>
+        <EmptyState icon={RouteIcon} title={t('briefing.none')} text={t('briefing.noneHint')} />
+      </Page>
+    );
+  }
+
+  const planAt = (altitudeFt: number) => {
+    dispatch(planAtAltitude(altitudeFt));
+    toast(t('altitudes.changed', { altitude: formatHeight(altitudeFt, units) }));
+  };
+  const { points } = snapshot.route;
+  return (
+    <Page
+      title={routeTitle({ points: [...points.slice(0, 1), ...points.slice(-1)] })}
+      actions={
+        <>
+          <GlyphButton
+            icon={RefreshCw}
+            label={t('briefing.refresh')}
+            disabled={loading}
+            onPress={reload}
+          />
+          <SaveRouteButton route={snapshot.route} />
+        </>
+      }>
+      <RouteBody
+        snapshot={snapshot}
+        minimums={minimums}
+        now={now}
+        offline={offline}
+        onAltitude={planAt}>
+        <BriefingActions briefing={{ kind: 'ROUTE', snapshot, minimums, offline }} now={now} />
+      </RouteBody>
+    </Page>
+  );
+};
+
+export const RouteBrief = () => (
+  <ProGate feature="route">
+    <LastBriefing />
+  </ProGate>
+);
