@@ -5,6 +5,7 @@ import { reportUse } from '../../server/src/billing/offers/reports';
 import { installToken } from '../../server/test/support/callers';
 import { expect, test } from './support';
 import { redeem } from './support/billing';
+import { TRAINER } from './support/records';
 
 let daysAhead = 0;
 
@@ -149,4 +150,22 @@ test('a plan opens the screen that the pilot was going to', async ({ install }) 
   await phone.page.getByRole('radio', { name: 'Monthly plan' }).click();
   await phone.button(/^Subscribe$/).click();
   await expect(phone.id('pro-status')).toContainText('Monthly plan');
+});
+
+test('a locked button does its work after a code, and nothing if the pilot turns back', async ({
+  install,
+}) => {
+  const phone = await install({ stored: { aircraft: { list: [TRAINER] } } });
+  await phone.open();
+  await phone.tab('Aircraft').click();
+  await phone.button(TRAINER.tail).click();
+  await phone.button('Duplicate as what-if').click();
+  await expect(phone.id('pro-status')).toContainText('What-if loadings are part of Pro');
+  await phone.button(/^Back$/).click();
+  await expect(phone.id('side-by-side')).toBeHidden();
+
+  await phone.button('Duplicate as what-if').click();
+  await redeem(phone, 'TEST-TRIAL');
+  await phone.button('Continue').click();
+  await expect(phone.id('side-by-side')).toBeVisible();
 });

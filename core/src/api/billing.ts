@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 const isoTime = z.iso.datetime({ offset: true });
 
-export const planIdSchema = z.enum(['trial', 'monthly', 'annual']);
-export const storeSchema = z.enum(['app_store', 'play']);
+const planIdSchema = z.enum(['trial', 'monthly', 'annual']);
+const storeSchema = z.enum(['app_store', 'play']);
 
 /** `GET /billing/entitlement`, and the reply to a purchase. */
 export const entitlementSchema = z.object({
@@ -19,12 +19,12 @@ export const entitlementSchema = z.object({
   newSubscriber: z.boolean(),
 });
 
-export const benefitSchema = z.object({
+const benefitSchema = z.object({
   unit: z.enum(['days', 'months', 'years']),
   count: z.int().positive(),
 });
 
-export const refusalReasonSchema = z.enum([
+const refusalReasonSchema = z.enum([
   'unknown',
   'not_started',
   'expired',

@@ -1,4 +1,4 @@
-export const MAX_CODE_LENGTH = 64;
+const MAX_CODE_LENGTH = 64;
 
 // Spaces, every kind of dash, and the invisible marks that mail and chat apps leave in pasted text.
 const SEPARATORS =
@@ -6,7 +6,7 @@ const SEPARATORS =
 const QUOTES_AND_STOPS = /["'`*.,;!()<>[\]\u00ab\u00bb\u2018-\u201f]+/g;
 const CODE_IN_LINK = /(?:[?&#](?:amp;)?code=|\/redeem\/(?![?#]))([^&#?/\s]*)/i;
 
-export type ReadCode = { code: string } | { problem: string };
+type ReadCode = { code: string } | { problem: string };
 
 function unescaped(text: string): string {
   try {

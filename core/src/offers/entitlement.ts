@@ -24,7 +24,7 @@ export interface Holdings {
   subscriptions: Subscription[];
 }
 
-export const paidUntil = (subscriptions: Subscription[], now: Instant): Instant =>
+const paidUntil = (subscriptions: Subscription[], now: Instant): Instant =>
   Math.max(now, ...subscriptions.map(({ until }) => until));
 
 /** When time that is added now begins. */

@@ -1,6 +1,6 @@
 import type { PlanId } from '../api/billing';
 
-export type PaidPlanId = Exclude<PlanId, 'trial'>;
+type PaidPlanId = Exclude<PlanId, 'trial'>;
 
 /** The subscriptions' product ids, the same in both stores. */
 export const PRODUCT_IDS: Record<PaidPlanId, string> = {

@@ -4,7 +4,7 @@ import { formatDuration, formatZulu, MINUTE, type Instant } from '../time';
 export type Refusal = Extract<RedeemReply, { outcome: 'refused' }>;
 
 /** One code, with the terms of its campaign. */
-export interface OfferTerms {
+interface OfferTerms {
   startsAt: Instant | null;
   /** The first moment at which the code no longer works. */
   endsAt: Instant | null;
@@ -16,7 +16,7 @@ export interface OfferTerms {
   store: Store | null;
 }
 
-export interface Redeemer {
+interface Redeemer {
   newSubscriber: boolean;
   /** The store that a release build came from. */
   store?: Store;

@@ -12,7 +12,7 @@ const MOST_PER_ACCOUNT = 10;
 const MOST_PER_ADDRESS = 50;
 
 /** Something that only the account's holder knows. */
-export interface Proof {
+interface Proof {
   /** Each kind has its own limit, so wrong passwords do not block recovery. */
   kind: 'password' | 'recovery';
   fits(account?: AccountRow): boolean | Promise<boolean>;

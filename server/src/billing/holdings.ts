@@ -17,7 +17,7 @@ import type { Database, Tables } from '../db';
 export type SubscriptionRow = Selectable<Tables['subscriptions']>;
 
 /** An owner's holdings, counted with and without test grants. */
-export type Ledgers = Record<'withTests' | 'real', Holdings> & { rows: SubscriptionRow[] };
+type Ledgers = Record<'withTests' | 'real', Holdings> & { rows: SubscriptionRow[] };
 
 /** Test codes and local purchases work under `npm start` and the demo, never under `serve`. */
 export const hasTestBilling = ({ mode }: ServerContext): boolean => mode !== 'serve';

@@ -3,6 +3,7 @@ import { Badge } from '@components/common/Badge';
 import { Row } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
 import { Txt } from '@components/common/Txt';
+import { selectAccount } from '@store/account';
 import { selectEntitlement } from '@store/billing';
 import { useIsPro } from '@store/billing/useIsPro';
 import { useAppSelector } from '@store/hooks';
@@ -13,6 +14,7 @@ export const ProStatus = ({ feature }: { feature?: ProFeature }) => {
   const { t } = useTranslation('billing');
   const isPro = useIsPro();
   const entitlement = useAppSelector(selectEntitlement);
+  const account = useAppSelector(selectAccount);
   const { plan, source, expiresAt } = entitlement ?? {};
   const lapse = expiresAt && t('status.lapsed', { day: dayOf(expiresAt) });
   const held = source === 'code' ? t('status.fromCode') : plan && t(`plans.name.${plan}`);
@@ -37,6 +39,11 @@ export const ProStatus = ({ feature }: { feature?: ProFeature }) => {
             {lapse ?? (feature ? `${t(`features.${feature}.detail`)}.` : t('status.free'))}
           </Txt>
         </>
+      )}
+      {isPro && source === 'code' && !account && (
+        <Txt variant="small" ink="secondary">
+          {t('status.keepIt')}
+        </Txt>
       )}
     </Panel>
   );

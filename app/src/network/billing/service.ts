@@ -18,7 +18,7 @@ export type RedeemResult = RedeemReply | { outcome: 'unreachable'; message: stri
 export type StoreRoute = Extract<RedeemReply, { outcome: 'store' }>['via'];
 
 /** What only a build that sells through a store can do. */
-export interface Storefront {
+interface Storefront {
   store: Store;
   /** Hands a code to the store, which says nothing back: a grant arrives as a purchase. */
   continueWithCode(code: string, via: StoreRoute): Promise<void>;

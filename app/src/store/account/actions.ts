@@ -10,6 +10,7 @@ import { callAsInstall } from '@network/install';
 import { setSignedIn } from '@network/session';
 import { entitlementReceived } from '@store/billing';
 import { refreshEntitlement } from '@store/billing/refresh';
+import { releaseHistory } from '@store/history/actions';
 import type { AppThunk } from '@store/index';
 import { accountChanged } from '.';
 
@@ -49,6 +50,7 @@ export const deleteAccount =
   async (dispatch) => {
     const path = '/auth/delete-account';
     await callAsInstall({ method: 'POST', path, body: { password }, reply: z.unknown() });
+    await dispatch(releaseHistory());
     await dispatch(leaveAccount());
   };
 

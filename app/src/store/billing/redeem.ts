@@ -15,7 +15,7 @@ import {
 
 const MOST_PENDING = 5;
 
-export type Attempt = EnteredCode & { result: RedeemResult };
+type Attempt = EnteredCode & { result: RedeemResult };
 
 const send =
   ({ code, shown }: EnteredCode): AppThunk<Promise<RedeemResult>> =>

@@ -13,7 +13,7 @@ const CHUNK_SIZE = 2000;
 /** One code for many people, single-use codes to generate, or single-use codes that a store made. */
 export type NewCodes = { shared: string; cap?: number } | { batch: number } | { listed: string[] };
 
-export interface NewCampaign {
+interface NewCampaign {
   name: string;
   benefit: Benefit;
   startsAt?: Instant;

@@ -21,7 +21,7 @@ const MOST_REFUSALS_PER_INSTALL = 10;
 /** Only guesses count here, so a class that shares one network and a used-up code is not shut out. */
 const MOST_UNKNOWN_PER_ADDRESS = 100;
 
-export interface Attempt extends RedeemRequest {
+interface Attempt extends RedeemRequest {
   caller: Caller;
   address: string;
 }
