@@ -21,10 +21,7 @@ export const wrapDegrees = (degrees: number): number => ((degrees % 360) + 360) 
 export const unwrapLongitude = (lon: number, near: number): number =>
   lon - 360 * Math.round((lon - near) / 360);
 
-// geolib takes a number that prints with an exponent (1e-7) for text, and refuses it.
-const plain = (degrees: number) => (Math.abs(degrees) < 1e-6 ? 0 : degrees);
-
-export const forGeolib = ({ lat, lon }: Point) => ({ latitude: plain(lat), longitude: plain(lon) });
+export const forGeolib = ({ lat, lon }: Point) => ({ latitude: lat, longitude: lon });
 
 export const distanceNm = (from: Point, to: Point): number =>
   (getDistance(forGeolib(from), forGeolib(to), MILLIMETRE) / GEOLIB_RADIUS_METRES) *
