@@ -7,7 +7,7 @@ export { weatherText } from './plain/elements';
 export { describeMetar } from './plain/metar';
 export { describePeriod, periodTitle, summarizeConditions } from './plain/period';
 export { speakMetar, speakTaf } from './plain/speech';
-export { spoken } from './plain/spoken';
+export { spelled, spoken } from './plain/spoken';
 export { describeTaf } from './plain/taf';
 export { metarFromRecord, metarToRecord, tafFromRecords, tafToRecords } from './records';
 export { reportKind, splitReports } from './split';

@@ -24,6 +24,9 @@ const UNIT_WORDS: Record<string, [one: string, several: string]> = {
   '°C': ['degree Celsius', 'degrees Celsius'],
   '°F': ['degree Fahrenheit', 'degrees Fahrenheit'],
   hPa: ['hectopascal', 'hectopascals'],
+  gal: ['gallon', 'gallons'],
+  h: ['hour', 'hours'],
+  min: ['minute', 'minutes'],
   mmHg: ['millimetre of mercury', 'millimetres of mercury'],
 };
 

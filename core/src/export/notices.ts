@@ -1,0 +1,94 @@
+import type { Proximity } from '../geo';
+import { digest, groupByType, headline, plainText, statusText } from '../notams';
+import {
+  describeBarred,
+  describeHeights,
+  describeProximity,
+  describeTimes,
+  describeValidity,
+  tfrTitle,
+  type Tfr,
+  type TfrArea,
+} from '../tfrs';
+import type { Wording } from '../units';
+import { emptyText, NOTAM_TYPE_NAMES, type AirportBriefing } from '../verdict';
+import { counted, saying } from './parts';
+import type { DocumentLine, DocumentSection } from './types';
+
+const CLOSURES_IN_GIST = 3;
+
+interface ListedTfr {
+  tfr: Tfr;
+  areas: { area: TfrArea; proximity?: Proximity }[];
+}
+
+function tfrLines({ tfr, areas }: ListedTfr, wording: Wording): DocumentLine[] {
+  const details = areas.map(({ area, proximity }) =>
+    [
+      proximity && describeProximity(proximity),
+      describeHeights(area, wording),
+      describeTimes(area, wording),
+    ]
+      .filter(Boolean)
+      .join('. ')
+  );
+  return [
+    { style: 'heading', text: `${tfrTitle(tfr)}. ${describeBarred(tfr)}.` },
+    ...(details.length > 0 ? details : [describeValidity(tfr, wording)]).map((text) => ({
+      text: `${text}.`,
+    })),
+    ...(tfr.text ? [{ style: 'raw' as const, text: tfr.text }] : []),
+  ];
+}
+
+/** `none` is what to say when no TFR with an area of its own is listed. */
+export function tfrSection(
+  listed: ListedTfr[],
+  near: string,
+  none: string,
+  wording: Wording
+): DocumentSection {
+  const local = listed.filter(({ tfr }) => tfr.extent !== 'general').length;
+  const general = listed.length - local;
+  const lines = listed.flatMap((one) => tfrLines(one, wording));
+  return {
+    topic: 'tfrs',
+    title: 'TFRs',
+    lines: local > 0 ? lines : [{ text: none }, ...lines],
+    gist: [
+      local > 0 ? `The briefing lists ${counted(local, 'TFR')} near ${near}.` : none,
+      ...(general > 0 ? [`It also lists ${counted(general, 'general airspace notice')}.`] : []),
+    ],
+  };
+}
+
+export function notamSection(briefing: AirportBriefing, wording: Wording): DocumentSection {
+  const { airport } = briefing;
+  const notams = digest(briefing.notams, wording.now);
+  const section = { topic: 'notams', title: 'NOTAMs' } as const;
+  if (notams.length === 0) return { ...section, ...saying(emptyText(briefing, 'notam')) };
+
+  const closures = notams.filter(({ type }) => type === 'CLOSURE');
+  const among = closures.length > 0 ? `, with ${counted(closures.length, 'closure')}` : '';
+  return {
+    ...section,
+    lines: groupByType(notams).flatMap((group): DocumentLine[] => [
+      { style: 'heading', text: `${NOTAM_TYPE_NAMES[group.type]} (${group.notams.length})` },
+      ...group.notams.flatMap((notam): DocumentLine[] => [
+        {
+          text: `${notam.id} ${plainText(notam)}`.trim(),
+          aside: statusText(notam, wording, airport),
+        },
+        { style: 'raw', text: notam.text },
+      ]),
+    ]),
+    gist: [
+      `${airport.id} has ${counted(notams.length, 'NOTAM')}${among}.`,
+      // A few of many would read as all of them.
+      ...(closures.length <= CLOSURES_IN_GIST ? closures : []).map(
+        (notam) =>
+          `${headline(notam, { ...wording, timeZone: undefined }, airport).replace(/\.$/, '')}.`
+      ),
+    ],
+  };
+}

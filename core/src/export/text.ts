@@ -1,0 +1,95 @@
+import {
+  categoryText,
+  DISCLAIMER,
+  NOT_CHECKED,
+  VERDICT_NAMES,
+  verdictText,
+  type AirportBriefing,
+  type JudgeOptions,
+  type Level,
+} from '../verdict';
+import { airportDocument } from './airport';
+import type { BriefingDocument, DocumentLine, DocumentOptions, DocumentSection } from './types';
+
+export const levelName = (level: Level): string =>
+  level === 'NOTE' ? 'Note' : VERDICT_NAMES[level];
+
+/** "NO-GO, and incomplete · IFR". */
+export const verdictLine = ({ category, ...verdict }: BriefingDocument): string =>
+  verdictText(verdict) + (category ? ` · ${categoryText(category)}` : '');
+
+export const lineText = ({ level, text, aside }: DocumentLine): string =>
+  `${level ? `${levelName(level)}: ` : ''}${text}${aside ? ` [${aside}]` : ''}`;
+
+function documentText(document: BriefingDocument): string {
+  const sectionBlock = ({ title, lines }: DocumentSection) => [
+    title,
+    // Only the PDF has room for the notices in both forms.
+    ...lines
+      .filter(({ style, report }) => style !== 'raw' || report)
+      .map((line) => `  ${lineText(line)}`),
+  ];
+  return [
+    document.demoNotice ? [document.demoNotice] : [],
+    [`${document.title} ${document.subtitle}`, document.timing],
+    document.warnings.map((warning) => `! ${warning}`),
+    [verdictLine(document), document.summary],
+    ...document.sections.map(sectionBlock),
+    [NOT_CHECKED, DISCLAIMER],
+  ]
+    .filter((block) => block.length > 0)
+    .map((block) => block.join('\n'))
+    .join('\n\n');
+}
+
+/** A whole airport briefing as plain text, in the order of the Brief screen. */
+export const briefingText = (
+  briefing: AirportBriefing,
+  options: JudgeOptions & DocumentOptions
+): string => documentText(airportDocument(briefing, options));
+
+const REASONS_ON_CARD = 6;
+
+/** The short form for sharing: the other reasons, the raw reports, counts of notices, the sources. */
+export function cardOf(document: BriefingDocument): BriefingDocument {
+  const about = (...topics: DocumentSection['topic'][]) =>
+    document.sections.filter(({ topic }) => topics.includes(topic));
+  const linesOf = (...topics: DocumentSection['topic'][]) =>
+    about(...topics).flatMap(({ lines }) => lines);
+  const gistOf = (...topics: DocumentSection['topic'][]) =>
+    about(...topics).map(({ gist }) => ({ text: gist.join(' ') }));
+  const reasons = linesOf('reasons').filter(({ text }) => text !== document.summary);
+  const more = reasons.length - REASONS_ON_CARD;
+  const reports = about('conditions', 'forecast').flatMap(({ lines, gist }) => {
+    const published = lines.filter(({ style }) => style);
+    // With no report of its own, an airport's section opens with why.
+    return lines[0]?.style ? published : [{ text: gist[0]! }, ...published];
+  });
+  const sections: Omit<DocumentSection, 'gist'>[] = [
+    {
+      topic: 'reasons',
+      title: 'Also',
+      lines: [
+        ...reasons.slice(0, REASONS_ON_CARD).map(({ level, text }) => ({ level, text })),
+        ...(more > 0 ? [{ text: `And ${more} more in the full briefing.` }] : []),
+      ],
+    },
+    { topic: 'navLog', title: 'Flight', lines: gistOf('navLog') },
+    { topic: 'conditions', title: 'Reports', lines: reports },
+    { topic: 'notams', title: 'Notices', lines: gistOf('tfrs', 'notams') },
+    {
+      topic: 'sources',
+      title: 'Sources',
+      lines: [{ text: linesOf('sources').map(lineText).join(' · ') }],
+    },
+  ];
+  return {
+    ...document,
+    sections: sections
+      .filter(({ lines }) => lines.length > 0)
+      .map((section) => ({ ...section, gist: [] })),
+  };
+}
+
+/** The words that go with the card's picture. */
+export const shareText = (document: BriefingDocument): string => documentText(cardOf(document));

@@ -1,0 +1,64 @@
+import type { CategoryReading, Metar, Taf } from '../reports';
+import type { GoNoGo, JudgeOptions, Level } from '../verdict';
+
+export interface DocumentLine {
+  text: string;
+  /** A heading within the section, or a report or notice exactly as it was published. */
+  style?: 'heading' | 'raw';
+  /** Of a reason. */
+  level?: Level;
+  /** An origin, an age or a status. What changes with the clock alone goes here. */
+  aside?: string;
+  /** What a raw line decodes to. Absent for a notice. */
+  report?: Metar | Taf;
+  /** The same as `text`, under the section's `columns`. */
+  cells?: string[];
+}
+
+export type SectionTopic =
+  | 'reasons'
+  | 'minimums'
+  | 'conditions'
+  | 'forecast'
+  | 'tfrs'
+  | 'notams'
+  | 'navLog'
+  | 'terrain'
+  | 'altitudes'
+  | 'sources';
+
+export interface DocumentSection {
+  topic: SectionTopic;
+  title: string;
+  columns?: string[];
+  lines: DocumentLine[];
+  /** The section in a few sentences that need no title, for a summary. */
+  gist: string[];
+}
+
+/** A briefing put into words once. The text, card, PDF, speech and narrative all present this. */
+export interface BriefingDocument {
+  /** "KDEN", or "KDEN – KCOS". */
+  title: string;
+  /** The airport, or the route's points. */
+  places: string[];
+  subtitle: string;
+  /** When it was made, with the full date, and what it covers. */
+  timing: string;
+  /** Present when the data is made up. */
+  demoNotice?: string;
+  goNoGo: GoNoGo;
+  incomplete: boolean;
+  /** Absent for a route. */
+  category?: CategoryReading;
+  summary: string;
+  warnings: string[];
+  /** In reading order. None is empty. */
+  sections: DocumentSection[];
+}
+
+export interface DocumentOptions extends Pick<JudgeOptions, 'wording'> {
+  /** The pilot has not set minimums of their own. */
+  defaults?: boolean;
+  demo?: boolean;
+}

@@ -1,0 +1,112 @@
+import { describeMetar, periodTitle, summarizeConditions, type Metar, type Taf } from '../reports';
+import { formatAge, formatZulu, spansOverlap, type TimeSpan } from '../time';
+import { formatDistance, type Wording } from '../units';
+import { emptyText, isStale, originOf, type AirportBriefing, type Borrowed } from '../verdict';
+import { saying } from './parts';
+import type { DocumentSection } from './types';
+
+type Part = Pick<DocumentSection, 'lines' | 'gist'>;
+
+const joined = (own: Part, nearest?: Part): Part => ({
+  lines: [...own.lines, ...(nearest?.lines ?? [])],
+  gist: [...own.gist, ...(nearest?.gist ?? [])],
+});
+
+const stationText = ({ airport }: AirportBriefing, borrowed?: Borrowed<unknown>) =>
+  borrowed ? `${borrowed.stationIcao}, ${formatDistance(borrowed.distanceNm)} away,` : airport.id;
+
+const midSentence = (text: string) =>
+  text.replace(/^[A-Z](?=[a-z])/, (first) => first.toLowerCase());
+
+function metarPart(
+  metar: Metar,
+  briefing: AirportBriefing,
+  wording: Wording,
+  borrowed?: Borrowed<Metar>
+): Part {
+  const { observedAt } = metar;
+  const stale = isStale(metar, wording.now);
+  const when = observedAt === undefined ? '' : ` at ${formatZulu(observedAt, wording.now)}`;
+  const decoded = describeMetar(
+    metar,
+    wording,
+    borrowed ? undefined : briefing.airport.elevationFt
+  );
+  const weather = midSentence(summarizeConditions(metar.conditions, wording));
+  return {
+    lines: [
+      {
+        style: 'heading',
+        text: originOf({ report: metar, borrowed }, wording) + (stale ? ' (stale)' : ''),
+        aside: observedAt === undefined ? undefined : formatAge(observedAt, wording.now),
+      },
+      { style: 'raw', text: metar.raw, report: metar },
+      ...decoded
+        .filter(({ topic }) => topic !== 'report')
+        .map(({ label, text }) => ({ text: `${label}: ${text}` })),
+    ],
+    gist: [
+      `${stationText(briefing, borrowed)} reported${when}: ${weather}.`,
+      ...(stale ? ['That report is stale.'] : []),
+    ],
+  };
+}
+
+function tafPart(
+  taf: Taf,
+  briefing: AirportBriefing,
+  wording: Wording,
+  window: TimeSpan,
+  borrowed?: Borrowed<Taf>
+): Part {
+  const inZulu = { ...wording, timeZone: undefined };
+  const periods = taf.periods
+    .filter((period) => period.to > wording.now)
+    .map((period) => ({ period, weather: summarizeConditions(period.stated, wording) }));
+  const due = periods
+    .filter(({ period }) => spansOverlap(period, window))
+    .map(({ period, weather }) => `${periodTitle(period, inZulu)}: ${midSentence(weather)}.`);
+  const station = stationText(briefing, borrowed);
+  return {
+    lines: [
+      { style: 'heading', text: originOf({ report: taf, borrowed }, wording) },
+      { style: 'raw', text: taf.raw, report: taf },
+      ...periods.map(({ period, weather }) => ({
+        text: `${periodTitle(period, wording)}: ${weather}`,
+      })),
+    ],
+    gist:
+      due.length > 0
+        ? [`${station} is forecast as follows.`, ...due]
+        : [`The forecast for ${station} does not cover this time.`],
+  };
+}
+
+export function conditionsSection(briefing: AirportBriefing, wording: Wording): DocumentSection {
+  const { metar, nearestMetar: nearest } = briefing;
+  return {
+    topic: 'conditions',
+    title: 'Conditions',
+    ...joined(
+      metar ? metarPart(metar, briefing, wording) : saying(emptyText(briefing, 'metar')),
+      nearest && metarPart(nearest.report, briefing, wording, nearest)
+    ),
+  };
+}
+
+/** Its gist is of the periods that touch `window`. */
+export function forecastSection(
+  briefing: AirportBriefing,
+  wording: Wording,
+  window: TimeSpan
+): DocumentSection {
+  const { taf, nearestTaf: nearest } = briefing;
+  return {
+    topic: 'forecast',
+    title: 'Forecast',
+    ...joined(
+      taf ? tafPart(taf, briefing, wording, window) : saying(emptyText(briefing, 'taf')),
+      nearest && tafPart(nearest.report, briefing, wording, window, nearest)
+    ),
+  };
+}

@@ -1,0 +1,3 @@
+export { basisOf, DETAILS_HEADING, factsOf } from './facts';
+export { speechOf } from './speech';
+export { summaryOf } from './summary';

@@ -1,0 +1,52 @@
+import type { BriefingDocument, DocumentSection } from '../export';
+import { speakMetar, speakTaf, spelled, spoken } from '../reports';
+import type { Wording } from '../units';
+import { categoryText, DISCLAIMER, NOT_CHECKED, verdictText } from '../verdict';
+
+/**
+ * Up to 300 characters, ending with a sentence or at least a word. Android refuses an utterance
+ * of over 4,000, and browsers cut long ones off.
+ */
+const PASSAGE = /\S[^]{0,298}(?:\.(?=\s)|$)|\S[^]{0,299}(?=\s)|\S{1,300}/g;
+
+function sectionSpeech({ title, lines, gist }: DocumentSection, wording: Wording): string[] {
+  const reports = lines.flatMap(({ report }) => report ?? []);
+  if (reports.length === 0) return gist;
+  return [
+    `${title}.`,
+    // With no report of its own, an airport's section opens with why.
+    ...(lines[0]?.style ? [] : gist.slice(0, 1)),
+    ...reports.map((report) =>
+      report.kind === 'metar' ? speakMetar(report, wording) : speakTaf(report, wording)
+    ),
+  ];
+}
+
+/**
+ * What to read aloud, in short passages. It opens with our own verdict, whether the rest is a
+ * narrative or the decoded briefing.
+ */
+export function speechOf(
+  document: BriefingDocument,
+  wording: Wording,
+  narrative?: string
+): string[] {
+  const { demoNotice, places, category, summary, sections } = document;
+  const stations = sections.flatMap(({ lines }) =>
+    lines.flatMap(({ report }) => report?.station ?? [])
+  );
+  const codes = new Set([...places, ...stations]);
+  // A name of five letters is a fix, which is made to be pronounced.
+  const forVoice = (text: string) =>
+    spoken(text).replace(/\b[A-Z0-9]{3,4}\b/g, (word) => (codes.has(word) ? spelled(word) : word));
+  return [
+    demoNotice && `${demoNotice}.`,
+    `Briefing for ${places.join(' to ')}.`,
+    `The verdict is ${verdictText(document).toLowerCase()}.`,
+    summary,
+    category && `Flight category ${categoryText(category).replace('UNKNOWN', 'unknown')}.`,
+    ...(narrative ? [narrative] : sections.flatMap((section) => sectionSpeech(section, wording))),
+    NOT_CHECKED,
+    DISCLAIMER,
+  ].flatMap((text) => (text ? (forVoice(text).match(PASSAGE) ?? []) : []));
+}

@@ -1,0 +1,8 @@
+import type { BriefingDocument } from '../export';
+
+/** The briefing in a few paragraphs, written by rule. The verdict line is not among them. */
+export const summaryOf = ({ sections }: BriefingDocument): string =>
+  sections
+    .map(({ gist }) => gist.join(' '))
+    .filter(Boolean)
+    .join('\n\n');

@@ -1,0 +1,91 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { briefingHtml, fileNameOf, shareText } from '../../src/export';
+import { textWidth, wrap } from '../../src/export/wrap';
+import { DISCLAIMER, NOT_CHECKED } from '../../src/verdict';
+import { metar, notam, NOW, taf, verdictOf } from '../verdict/cases';
+import { airportDocument, routeDocument } from './briefings';
+
+const LOW = metar('27006KT 4SM BKN008');
+const pagesOf = (document) => briefingHtml(document, {}).split('<section>').slice(1);
+const wordsOf = (html) =>
+  html
+    .replace(/<[^>]*>/g, ' ')
+    .replace(/&#(\d+);/g, (_, code) => String.fromCharCode(code))
+    .replace(/\s+/g, ' ');
+
+test('a document holds the verdict that the screen shows', () => {
+  for (const given of [{}, { metar: LOW }, { failed: ['tfr'] }, { metar: LOW, failed: ['taf'] }]) {
+    const { goNoGo, incomplete, summary, category } = verdictOf(given);
+    expect(airportDocument(given)).toMatchObject({ goNoGo, incomplete, summary, category });
+  }
+});
+
+describe('the text of a card', () => {
+  test('has the time, verdict, raw reports, sources and disclaimer', () => {
+    const text = shareText(airportDocument({ metar: LOW, failed: ['notam'] }));
+    for (const part of [
+      '10 Mar 2027 15:00Z',
+      'NO-GO, and incomplete · IFR',
+      LOW,
+      taf().trim(),
+      'METAR: read 15:00Z',
+      'NOTAM: unavailable',
+      NOT_CHECKED,
+      DISCLAIMER,
+    ]) {
+      expect(text).toContain(part);
+    }
+    expect(text).not.toMatch(/no NOTAMs|Demo/);
+  });
+
+  test('covers both ends of a route, and makes up no time or fuel', () => {
+    const text = shareText(routeDocument({ demo: true }));
+    expect(text).toMatch(/^Demo data, not for flight\n/);
+    expect(text).toMatch(/KICT 101453Z[^]*KSLN 101453Z/);
+    expect(text).toContain('Its time and fuel could not be worked out.');
+    expect(text).toContain('Winds aloft: unavailable');
+  });
+});
+
+describe('the pages of a PDF', () => {
+  test('hold every NOTAM, and each ends with the disclaimer', () => {
+    const notams = Array.from({ length: 200 }, (_, index) => notam(`TWY A${index} CLSD`));
+    const pages = pagesOf(airportDocument({ notams }, { demo: true }));
+    expect(pages.length).toBeGreaterThan(5);
+    pages.forEach((page, index) => {
+      const footer = wordsOf(page.split('<footer>')[1]);
+      expect(footer).toContain(DISCLAIMER);
+      expect(footer).toContain(`Demo data, not for flight Page ${index + 1} of ${pages.length}`);
+    });
+    const bodies = wordsOf(pages.map((page) => page.split('<footer>')[0]).join(''));
+    expect(notams.filter((raw) => !bodies.includes(raw))).toEqual([]);
+  });
+
+  test('print markup as text', () => {
+    const markup = '<img src=x onerror="alert(1)"></section><script>';
+    const pages = pagesOf(
+      airportDocument({ metar: metar(`27006KT 10SM CLR RMK ${markup}`), notams: [notam(markup)] })
+    ).join('');
+    expect(pages).not.toMatch(/<img|<script/i);
+    expect(wordsOf(pages).toLowerCase()).toContain(markup);
+  });
+
+  test('wrap any text within the width, losing nothing', () => {
+    const face = { size: 13, bold: true };
+    const words = fc.array(fc.string({ unit: 'grapheme', maxLength: 60 }));
+    fc.assert(
+      fc.property(words, fc.integer({ min: 44, max: 700 }), (parts, width) => {
+        const rows = wrap(parts.join(' '), face, width);
+        expect(rows.join('').replace(/\s/g, '')).toBe(parts.join('').replace(/\s/g, ''));
+        for (const row of rows) expect(textWidth(row, face)).toBeLessThan(width + 0.01);
+      }),
+      { seed: 9 }
+    );
+  });
+});
+
+test('a file is named by its airports and time', () => {
+  expect(fileNameOf(airportDocument(), NOW)).toBe('Preflight-KTST-2027-03-10-1500Z');
+  expect(fileNameOf(routeDocument(), NOW)).toBe('Preflight-KICT-KSLN-2027-03-10-1500Z');
+});

@@ -1,0 +1,88 @@
+import { describe, expect, test } from 'vitest';
+import { NARRATION_LIMITS } from '../../src/api';
+import { basisOf, factsOf, speechOf, summaryOf } from '../../src/narration';
+import { MINUTE } from '../../src/time';
+import { DISCLAIMER } from '../../src/verdict';
+import { airportDocument, routeDocument } from '../export/briefings';
+import { metar, notam, NOW, optionsOf, taf } from '../verdict/cases';
+
+const LOW = metar('27012KT 4SM BKN008');
+const { wording } = optionsOf();
+
+test('the summary tells the weather in the window, and a failed source from an empty one', () => {
+  const forecast = taf('FM101700 27006KT 2SM BR OVC005 FM110300 27030KT P6SM SKC');
+  const summary = summaryOf(airportDocument({ metar: LOW, taf: forecast, failed: ['notam'] }));
+  expect(summary).toContain('KTST reported at 14:53Z: wind from 270° at 12 kt; visibility 4 sm');
+  expect(summary).toMatch(/From 17:00Z .*ceiling 500 ft/);
+  expect(summary).not.toContain('30 kt;');
+  expect(summary).toContain('The NOTAM source is unavailable');
+  expect(summary).not.toContain('no NOTAMs');
+});
+
+describe('the facts', () => {
+  test('leave out the verdict and the raw reports', () => {
+    const facts = factsOf(airportDocument({ metar: LOW }));
+    expect(facts).toContain('Ceiling 800 ft');
+    expect(facts).not.toMatch(/NO-GO|BKN008/);
+  });
+
+  test('keep to their limit, and say that they were cut', () => {
+    const notams = Array.from({ length: 300 }, (_, index) => notam(`TWY A${index} CLSD`));
+    const facts = factsOf(airportDocument({ notams }));
+    expect(facts.length).toBeLessThanOrEqual(NARRATION_LIMITS.factsLength);
+    expect(facts).toMatch(/KTST has 300 NOTAMs[^]*More is listed in the full briefing\.$/);
+  });
+});
+
+describe('the basis of a narrative', () => {
+  const later = (minutes) => ({ now: NOW + minutes * MINUTE });
+
+  test('outlasts a few minutes', () => {
+    for (const given of [{}, { metar: LOW }, { metar: metar('27006KT 10SM CLR', '101253Z') }]) {
+      expect(basisOf(airportDocument(given, later(4)))).toBe(basisOf(airportDocument(given)));
+    }
+    expect(basisOf(routeDocument(later(4)))).toBe(basisOf(routeDocument()));
+  });
+
+  test('changes with a report, a notice, a minimum, the units or the verdict', () => {
+    const bases = [
+      airportDocument(),
+      airportDocument({ metar: metar('27007KT 10SM CLR') }),
+      airportDocument({ notams: [notam('TWY A CLSD')] }),
+      airportDocument({}, { minimums: { maxWindKt: 24 } }),
+      airportDocument({}, { units: { wind: 'mph' } }),
+      airportDocument({}, later(30)),
+    ].map(basisOf);
+    expect(new Set(bases).size).toBe(bases.length);
+  });
+});
+
+describe('speech', () => {
+  test('opens with the verdict and speaks as pilots do', () => {
+    const document = airportDocument({ metar: LOW, notams: [notam('RWY 09/27 CLSD')] });
+    const passages = speechOf(document, wording);
+    expect(passages.slice(0, 2)).toEqual([
+      'Briefing for Kilo Tango Sierra Tango.',
+      'The verdict is no-go.',
+    ]);
+    const speech = passages.join(' ');
+    expect(speech).toContain('two seven zero degrees at one two knots');
+    expect(speech).toContain('Runway zero niner, two seven closed');
+    expect(speech).toContain('one four five three Zulu');
+    expect(passages.at(-1)).toBe(DISCLAIMER);
+  });
+
+  test('leaves no short unit in a route', () => {
+    expect(speechOf(routeDocument(), wording).join(' ')).not.toMatch(
+      /\d (ft|kt|nm|sm|gal|min)\b|\dZ/
+    );
+  });
+
+  test('reads a long narrative whole, in short passages, after our verdict', () => {
+    const narrative = `${'Clouds are low. '.repeat(50)}${'and lower '.repeat(80)}still`;
+    const passages = speechOf(airportDocument({ metar: LOW }), wording, narrative);
+    expect(passages[1]).toBe('The verdict is no-go.');
+    expect(passages.join(' ')).toContain(narrative);
+    expect(Math.max(...passages.map(({ length }) => length))).toBeLessThanOrEqual(300);
+  });
+});
