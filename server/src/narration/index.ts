@@ -1,4 +1,74 @@
+import {
+  errorReplySchema,
+  narrationReplySchema,
+  narrationRequestSchema,
+} from '@preflight/core/api';
+import { formatDuration, HOUR, MINUTE } from '@preflight/core/time';
+import { requirePro } from '../billing';
 import type { ServerContext } from '../context';
-import type { App } from '../http';
+import { Refusal, type App } from '../http';
+import { UpstreamError } from '../sources/upstream';
+import { objectionTo } from './guard';
+import { openModel } from './model';
 
-export async function registerNarration(_app: App, _context: ServerContext): Promise<void> {}
+const BRIEFS_PER_HOUR = 30;
+const MOST_AT_ONCE = 8;
+
+export async function registerNarration(app: App, context: ServerContext): Promise<void> {
+  const retell = openModel(context.env);
+  const owners = new WeakMap<object, string>();
+  const countBrief = app.createRateLimit({
+    max: BRIEFS_PER_HOUR,
+    timeWindow: HOUR,
+    keyGenerator: (request) => `narration:${owners.get(request)}`,
+  });
+  let underWay = 0;
+
+  app.post(
+    '/narration',
+    {
+      onRequest: async (request) =>
+        void owners.set(request, (await requirePro(context, request)).ownerId),
+      schema: {
+        summary: "A briefing's facts, retold by the operator's language model",
+        security: [{ bearer: [] }],
+        body: narrationRequestSchema,
+        response: { 200: narrationReplySchema, default: errorReplySchema },
+      },
+    },
+    async (request, reply) => {
+      if (!retell) return { text: null };
+      const count = await countBrief(request);
+      if (!count.isAllowed && count.isExceeded) {
+        const wait = formatDuration(Math.max(MINUTE, count.ttl));
+        throw new Refusal(
+          429,
+          'too_many_requests',
+          `The limit is ${BRIEFS_PER_HOUR} an hour. Try again in ${wait}.`
+        );
+      }
+      if (underWay >= MOST_AT_ONCE)
+        throw new Refusal(503, 'model_busy', 'The language model is busy. Try again shortly.');
+
+      const caller = new AbortController();
+      reply.raw.once('close', () => caller.abort());
+      underWay++;
+      const text = await retell(request.body.facts, caller.signal)
+        .catch((error: unknown) => {
+          throw error instanceof UpstreamError
+            ? new Refusal(502, 'model_failed', error.message)
+            : error;
+        })
+        .finally(() => underWay--);
+
+      const objection = objectionTo(text, request.body);
+      if (!objection) return { text };
+      request.log.warn({ objection }, 'A reply of the language model was rejected.');
+      throw new Refusal(
+        502,
+        'reply_rejected',
+        'The language model wrote something that is not in the briefing.'
+      );
+    }
+  );
+}

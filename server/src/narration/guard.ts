@@ -1,0 +1,69 @@
+import type { NarrationRequest } from '@preflight/core/api';
+import { quantitiesIn, type Quantity } from './quantities';
+
+export type Objection = 'number' | 'category' | 'verdict' | 'advice';
+
+/** "12 degrees" may stand for a temperature, and "runway 17" for 17L. The reverse is a new claim. */
+const sameUnit = (said: string, given: string) =>
+  said === given || (['°', 'runway'].includes(said) && given.startsWith(said));
+
+const supports = (given: Quantity, said: Quantity) =>
+  given.value === said.value &&
+  sameUnit(said.unit, given.unit) &&
+  (!given.datum || !said.datum || given.datum === said.datum);
+
+const categoriesIn = (text: string) =>
+  text
+    .replace(/marginal VFR/gi, 'MVFR')
+    .replace(/low IFR/gi, 'LIFR')
+    .toUpperCase()
+    .match(/\b(?:M?VFR|L?IFR)\b/g) ?? [];
+
+/** GO is whatever is left of the word once the other verdicts and plain uses of it are taken out. */
+const NO_GO = /\bno[ _-]?go\b/g;
+const VERDICT_WORDS = { NO_GO, CAUTION: /\bcaution\b/g, INCOMPLETE: /\bincomplete\b/g };
+const PLAIN_GO = /\bgo(?:[ -]arounds?| (?:up|down|below|above|from|into effect|out of service))\b/g;
+
+const FLYING =
+  'fly|flying|flight|flights|depart|departure|departing|take ?-?off|launch|proceed|continue|land|trip|going';
+const ADVICE = [
+  /\b(?:safe|safely|unsafe|safer|flyable|unflyable|recommend\w*|advis(?:e|ed|able)|inadvisable|suggest|green light|all clear|thumbs up|go ahead)\b/,
+  new RegExp(
+    `\\b(?:fine|ok|okay|good|great|clear|cleared|ready|free|suitable|unsuitable|acceptable|favou?rable|ideal|perfect|excellent|nice|beautiful|lovely)(?: (?:day|weather|conditions|enough|time))? (?:to|for)(?: [a-z]+){0,2} (?:${FLYING})\\b`
+  ),
+  new RegExp(
+    `\\b(?:you|we|pilots?|the flight)(?:'ll|'re| will| are)? (?:can|could|may|should|must|ought|be able)\\b|\\b(?:do not|don't|can|may|should) (?:${FLYING})\\b`
+  ),
+  /\b(?:you|we)(?:'re|'ll be| are| will be) (?:good|fine|ok|okay|all set)\b/,
+  /\b(?:nothing|no reason)\b[^.]{0,30}\b(?:stop|prevent|keep|worry|cancel|delay|not to)|\bno (?:concerns?|problems?|issues?)\b/,
+  /\b(?:enjoy|have an? \w+) (?:your |the )?(?:flight|trip)\b|\b(?:stay on the ground|cancel (?:the|your) flight)\b/,
+  /(?:^|[.!?:\n] *)(?:fly|depart|take off|launch|proceed)\b/,
+];
+
+function namesAnotherVerdict(text: string, own: NarrationRequest['goNoGo']): boolean {
+  const words = { ...VERDICT_WORDS, GO: /\bgo\b/g };
+  return Object.entries(words).some(([verdict, word]) => {
+    const searched = verdict === 'GO' ? text.replace(NO_GO, '').replace(PLAIN_GO, '') : text;
+    const denied = new RegExp(
+      `(?:\\b(?:not|no|never|hardly|without)\\b|n't)[^.]{0,30}${word.source}`
+    );
+    return searched.search(verdict === own ? denied : word) >= 0;
+  });
+}
+
+/** Why a model's reply must not reach the pilot, if there is a reason. When in doubt, it objects. */
+export function objectionTo(
+  reply: string,
+  { facts, goNoGo }: NarrationRequest
+): Objection | undefined {
+  const given = quantitiesIn(facts);
+  if (!quantitiesIn(reply).every((said) => given.some((fact) => supports(fact, said))))
+    return 'number';
+
+  const categories: string[] = categoriesIn(facts);
+  if (!categoriesIn(reply).every((category) => categories.includes(category))) return 'category';
+
+  const text = reply.normalize('NFKC').toLowerCase().replace(/[‐-―]/g, '-').replace(/’/g, "'");
+  if (namesAnotherVerdict(text, goNoGo)) return 'verdict';
+  return ADVICE.some((pattern) => pattern.test(text)) ? 'advice' : undefined;
+}
