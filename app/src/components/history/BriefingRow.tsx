@@ -1,7 +1,5 @@
 import { routeTitle } from '@preflight/core/planning';
 import { VERDICT_NAMES } from '@preflight/core/verdict';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import RouteIcon from 'lucide-react-native/icons/route';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { VERDICT_TONES } from '@assets/palettes';
@@ -14,7 +12,7 @@ import { savedTime } from './savedTime';
 export const BriefingRow = memo(function BriefingRow({ entry }: { entry: Entry }) {
   const { t } = useTranslation('history');
   const screens = useScreens();
-  const { id, kind, airports, goNoGo } = entry;
+  const { id, airports, goNoGo } = entry;
   const notes = [
     savedTime(entry),
     entry.incomplete && goNoGo !== 'INCOMPLETE' && t('row.incomplete'),
@@ -24,7 +22,6 @@ export const BriefingRow = memo(function BriefingRow({ entry }: { entry: Entry }
   return (
     <ListRow
       testID="saved-briefing"
-      icon={kind === 'ROUTE' ? RouteIcon : MapPin}
       title={routeTitle({ points: airports })}
       detail={notes.filter(Boolean).join(' · ')}
       aside={<Badge quiet label={VERDICT_NAMES[goNoGo]} tone={VERDICT_TONES[goNoGo]} />}

@@ -11,7 +11,7 @@ export const NotCurrent = ({ summary }: { summary: BriefingSummary }) => {
   const { t } = useTranslation('history');
   const age = formatAge(fromIso(summary.createdAt), useNow());
   const sentences = [
-    t('saved.notCurrent', { time: savedTime(summary), age }),
+    t('saved.savedAt', { time: savedTime(summary), age }),
     summary.demo && t('saved.demo'),
   ];
   return (
@@ -20,6 +20,7 @@ export const NotCurrent = ({ summary }: { summary: BriefingSummary }) => {
       tone="amber"
       icon={History}
       testID="not-current"
+      title={t('saved.notCurrent')}
       text={sentences.filter(Boolean).join(' ')}
     />
   );
