@@ -154,7 +154,7 @@ describe('/tfrs', () => {
   test('gives those near the airport or route, and the nationwide notices', async () => {
     expect(idsOf(await stack.get('/tfrs?route=KDEN'))).toEqual(['7/0001']);
     for (const route of ['KDEN;KCOS', 'kden,kcos', 'KDEN; 39.1, -104.7', '39.3,-104.7']) {
-      expect(idsOf(await stack.get(`/tfrs?route=${route}`))).toEqual(['7/4101', '7/0001']);
+      expect(idsOf(await stack.get(`/tfrs?route=${route}`))).toEqual(['7/0001', '7/4101']);
     }
   });
 
