@@ -1,4 +1,5 @@
 import type * as phone from './csvFiles';
+import { download } from './download.web';
 
 export const pickCsv: typeof phone.pickCsv = async (maxBytes) => {
   const input = Object.assign(document.createElement('input'), { type: 'file' });
@@ -12,8 +13,6 @@ export const pickCsv: typeof phone.pickCsv = async (maxBytes) => {
 };
 
 export const saveCsv: typeof phone.saveCsv = async (fileName, text) => {
-  const href = URL.createObjectURL(new Blob([text], { type: 'text/csv' }));
-  Object.assign(document.createElement('a'), { href, download: fileName }).click();
-  URL.revokeObjectURL(href);
+  download(new File([text], fileName, { type: 'text/csv' }));
   return 'saved';
 };

@@ -10,7 +10,7 @@ import {
   type JudgeOptions,
   type Verdict,
 } from '../verdict';
-import { headOf, reasonsSection, sourceLine } from './parts';
+import { headOf, reasonsSection, sourceLines } from './parts';
 import { notamSection, tfrSection } from './notices';
 import type { BriefingDocument, DocumentLine, DocumentOptions, DocumentSection } from './types';
 import { conditionsSection, forecastSection } from './weather';
@@ -34,10 +34,11 @@ export const airportSourceLines = (
   now: Instant,
   prefix = ''
 ): DocumentLine[] =>
-  BRIEFING_SOURCES.map((source) => {
-    const [name, status] = [prefix + SOURCE_NAMES[source], sources[source]];
-    return status ? sourceLine(name, status, now) : { text: `${name}: not checked` };
-  });
+  sourceLines(
+    BRIEFING_SOURCES.map((source) => [SOURCE_NAMES[source], sources[source]]),
+    now,
+    prefix
+  );
 
 export function airportDocument(
   briefing: AirportBriefing,

@@ -21,7 +21,7 @@ function paginate(rows: PageRow[], room: number): PageRow[][] {
   rows.forEach((row, index) => {
     held.push(row);
     const needed = heightOf(held);
-    if (row.keepWithNext && needed < room / 4 && index < rows.length - 1) return;
+    if (row.keepWithNext && needed < room / 3 && index < rows.length - 1) return;
     if (used + needed > room) {
       pages.push([]);
       used = 0;

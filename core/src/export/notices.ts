@@ -48,9 +48,12 @@ export function tfrSection(
   none: string,
   wording: Wording
 ): DocumentSection {
-  const local = listed.filter(({ tfr }) => tfr.extent !== 'general').length;
-  const general = listed.length - local;
-  const lines = listed.flatMap((one) => tfrLines(one, wording));
+  const isGeneral = ({ tfr }: ListedTfr) => tfr.extent === 'general';
+  const general = listed.filter(isGeneral).length;
+  const local = listed.length - general;
+  const lines = [...listed]
+    .sort((a, b) => Number(isGeneral(a)) - Number(isGeneral(b)))
+    .flatMap((one) => tfrLines(one, wording));
   return {
     topic: 'tfrs',
     title: 'TFRs',

@@ -73,6 +73,9 @@ function columnWidths({ columns = [], lines }: DocumentSection): number[] {
 }
 
 const LEVEL_WIDTH = 112;
+const AFTER_RAW = 9;
+
+const kept = (rows: PageRow[]) => rows.map((row) => ({ ...row, keepWithNext: true }));
 
 function sectionRows(section: DocumentSection): PageRow[] {
   const widths = columnWidths(section);
@@ -90,11 +93,14 @@ function sectionRows(section: DocumentSection): PageRow[] {
   };
   return [
     ...paragraph('section', section.title),
-    ...(section.columns ? tableRow('small', section.columns) : []).map((row) => ({
-      ...row,
-      keepWithNext: true,
-    })),
-    ...section.lines.flatMap(lineRows),
+    ...(section.columns ? kept(tableRow('small', section.columns)) : []),
+    ...section.lines.flatMap((line, index) => {
+      const [before, after] = [section.lines[index - 1], section.lines[index + 1]];
+      const rows = lineRows(line);
+      if (before?.style === 'raw') rows[0]!.above = AFTER_RAW;
+      // A table stays in one piece, and a notice with its raw text, where they are short.
+      return after?.cells || after?.style === 'raw' ? kept(rows) : rows;
+    }),
   ];
 }
 
@@ -112,7 +118,7 @@ export function rowsOf(document: BriefingDocument): PageRow[] {
     // On the first page, since what was and was not read qualifies the verdict.
     ...sources.flatMap(({ title, lines }) => [
       ...paragraph('section', title),
-      ...paragraph('body', lines.map(lineText).join(' · ')),
+      ...lines.flatMap(({ text }) => paragraph('body', text)),
       ...paragraph('body', NOT_CHECKED),
     ]),
     ...others.flatMap(sectionRows),

@@ -1,5 +1,5 @@
 import type { SourceStatus } from '../api';
-import { formatAge, formatZulu, fromIso, type Instant } from '../time';
+import { formatZulu, fromIso, type Instant } from '../time';
 import type { Verdict } from '../verdict';
 import type { DocumentLine, DocumentOptions, DocumentSection } from './types';
 
@@ -32,15 +32,23 @@ export const reasonsSection = ({ reasons, summary }: Judged): DocumentSection =>
   gist: reasons.map(({ text }) => text).filter((text) => text !== summary),
 });
 
-export function sourceLine(
-  name: string,
-  { ok, fetchedAt }: SourceStatus,
-  now: Instant
-): DocumentLine {
-  const at = fetchedAt ? fromIso(fetchedAt) : undefined;
-  if (ok) return { text: `${name}: ${at ? `read ${formatZulu(at, now)}` : 'available'}` };
-  return {
-    text: `${name}: unavailable`,
-    aside: at ? `last read ${formatAge(at, now)}` : undefined,
-  };
+function statusText(status: SourceStatus | undefined, now: Instant): string {
+  if (!status) return 'not checked';
+  const read = status.fetchedAt && `read ${formatZulu(fromIso(status.fetchedAt), now)}`;
+  if (status.ok) return read || 'available';
+  return read ? `unavailable, last ${read}` : 'unavailable';
+}
+
+/** Sources that stand the same share a line. */
+export function sourceLines(
+  sources: [name: string, status?: SourceStatus][],
+  now: Instant,
+  prefix = ''
+): DocumentLine[] {
+  const names = new Map<string, string[]>();
+  for (const [name, status] of sources) {
+    const text = statusText(status, now);
+    names.set(text, [...(names.get(text) ?? []), name]);
+  }
+  return [...names].map(([text, alike]) => ({ text: `${prefix}${alike.join(', ')}: ${text}` }));
 }

@@ -12,7 +12,7 @@ import { formatZulu, formatZuluAndLocal } from '../time';
 import { formatDistance, formatHeight, type Units } from '../units';
 import type { JudgeOptions } from '../verdict';
 import { airportSourceLines, minimumsSection } from './airport';
-import { headOf, reasonsSection, saying, sourceLine } from './parts';
+import { headOf, reasonsSection, saying, sourceLines } from './parts';
 import { notamSection, tfrSection } from './notices';
 import type { BriefingDocument, DocumentLine, DocumentOptions, DocumentSection } from './types';
 import { conditionsSection, forecastSection } from './weather';
@@ -132,9 +132,14 @@ export function routeDocument(
     ...[...new Set([departure.briefing, destination.briefing])].flatMap((end) =>
       airportSourceLines(end, now, `${end.airport.id} `)
     ),
-    sourceLine('Route TFRs', snapshot.tfr.status, now),
-    sourceLine('Winds aloft', snapshot.winds.status, now),
-    sourceLine('Terrain', snapshot.terrain.status, now),
+    ...sourceLines(
+      [
+        ['Route TFRs', snapshot.tfr.status],
+        ['Winds aloft', snapshot.winds.status],
+        ['Terrain', snapshot.terrain.status],
+      ],
+      now
+    ),
   ];
   const sections: DocumentSection[] = [
     reasonsSection(verdict),

@@ -61,7 +61,8 @@ export function cardOf(document: BriefingDocument): BriefingDocument {
   const reasons = linesOf('reasons').filter(({ text }) => text !== document.summary);
   const more = reasons.length - REASONS_ON_CARD;
   const reports = about('conditions', 'forecast').flatMap(({ lines, gist }) => {
-    const published = lines.filter(({ style }) => style);
+    // An age would be wrong by the time the card is read.
+    const published = lines.filter(({ style }) => style).map(({ aside, ...line }) => line);
     // With no report of its own, an airport's section opens with why.
     return lines[0]?.style ? published : [{ text: gist[0]! }, ...published];
   });
@@ -80,7 +81,7 @@ export function cardOf(document: BriefingDocument): BriefingDocument {
     {
       topic: 'sources',
       title: 'Sources',
-      lines: [{ text: linesOf('sources').map(lineText).join(' · ') }],
+      lines: linesOf('sources'),
     },
   ];
   return {

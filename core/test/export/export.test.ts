@@ -29,7 +29,7 @@ describe('the text of a card', () => {
       'NO-GO, and incomplete · IFR',
       LOW,
       taf().trim(),
-      'METAR: read 15:00Z',
+      'METAR, TAF, TFR: read 15:00Z',
       'NOTAM: unavailable',
       NOT_CHECKED,
       DISCLAIMER,

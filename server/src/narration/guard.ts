@@ -7,9 +7,11 @@ export type Objection = 'number' | 'category' | 'verdict' | 'advice';
 const sameUnit = (said: string, given: string) =>
   said === given || (['°', 'runway'].includes(said) && given.startsWith(said));
 
+/** A number that is stated as the ceiling, say, must be the ceiling, and not a limit or a TFR's top. */
 const supports = (given: Quantity, said: Quantity) =>
   given.value === said.value &&
   sameUnit(said.unit, given.unit) &&
+  (!said.outright || said.element === given.element) &&
   (!given.datum || !said.datum || given.datum === said.datum);
 
 const categoriesIn = (text: string) =>

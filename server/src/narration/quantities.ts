@@ -6,6 +6,10 @@ export interface Quantity {
   unit: string;
   /** Of a height. */
   datum?: string;
+  /** The element of the weather last named before it. A pilot's limit has none. */
+  element?: string;
+  /** It is given outright as that element's value: "the ceiling is 800 ft". */
+  outright?: boolean;
 }
 
 const MONTHS =
@@ -70,6 +74,20 @@ function unitAfter(text: string): Omit<Quantity, 'value'> {
   return { unit: '' };
 }
 
+const LAST_ELEMENT =
+  /^[^]*\b(ceiling|visibilit|crosswind|wind|gust|temperature|dew ?point)[a-z]*([^\n]*)$/;
+const OUTRIGHT =
+  /^:?(?: (?:is|are|was|will|be|of|at|now|from|to|up|about|around|near|only|just|reach\w*|\d{2,3}(?:°| degrees)))* $/;
+const LIMIT_BEFORE = /\b(?:(?:min|max)(?:imum)?|limit)(?: [a-z]+){0,2}:? $/;
+const LIMIT_AFTER = /^[^.,;(\n]{0,20}?\b(?<!your )(?:minimum|limit)/;
+const LOOK_BACK = 120;
+
+function elementOf(before: string, after: string): Pick<Quantity, 'element' | 'outright'> {
+  const [, element, between = ''] = LAST_ELEMENT.exec(before) ?? [];
+  if (!element || LIMIT_BEFORE.test(before) || LIMIT_AFTER.test(after)) return {};
+  return { element: element.replace(' ', ''), outright: OUTRIGHT.test(between) };
+}
+
 const tidy = (text: string) =>
   text
     .replace(/(?<=\d)(?=[¼-¾⅐-⅞])/g, ' ')
@@ -105,8 +123,14 @@ export function quantitiesIn(text: string): Quantity[] {
     const lent = RANGE_LINK.test(after) && measured.at(-1);
     const { unit, datum } = lent || unitAfter(after);
     const value = Number(figure.replace(':', '')) * (minus ? -1 : 1);
-    // "14Z" is 14:00Z.
-    measured.push({ value: unit === 'Z' && figure.length <= 2 ? value * 100 : value, unit, datum });
+    const before = rest.slice(Math.max(0, match.index - LOOK_BACK), match.index);
+    measured.push({
+      // "14Z" is 14:00Z.
+      value: unit === 'Z' && figure.length <= 2 ? value * 100 : value,
+      unit,
+      datum,
+      ...elementOf(before, after),
+    });
   }
   // A digit of another script is a number too, and equals none.
   const foreign = /(?![0-9])\p{N}/u.test(rest) ? [{ value: NaN, unit: '' }] : [];

@@ -11,6 +11,7 @@ const check = (reply, goNoGo = 'NO_GO') => objectionTo(reply, { facts, goNoGo })
 describe('numbers', () => {
   test.each([
     facts,
+    'Your minimum ceiling is 1,500 ft.',
     'The ceiling is 800 feet, under your 1500-foot minimum.',
     'The ceiling is eight hundred feet AGL, under your fifteen hundred foot minimum.',
     'Wind one eight zero degrees at twelve gusting twenty-five knots.',
@@ -24,6 +25,10 @@ describe('numbers', () => {
 
   test.each([
     'The ceiling is 900 ft.',
+    'The ceiling is 1,500 ft.',
+    'Ceilings are around 12,500 feet.',
+    'Wind is from 180 degrees at 25 knots.',
+    'Gusts reach 12 kt.',
     'The ceiling is 8,000 ft.',
     'The ceiling is 800 m.',
     'The ceiling is eight thousand feet.',

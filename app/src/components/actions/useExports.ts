@@ -1,0 +1,44 @@
+import { briefingHtml, fileNameOf, shareText } from '@preflight/core/export';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
+import { palettes, VERDICT_TONES } from '@assets/palettes';
+import { sharePdf, sharePicture } from '@platform/sharing';
+import type { Worded } from './useWorded';
+
+const { colors, tones } = palettes.light;
+const PRINT_INKS = {
+  title: colors.title,
+  text: colors.text,
+  secondary: colors.secondary,
+  rule: colors.border,
+  GO: tones[VERDICT_TONES.GO].text,
+  CAUTION: tones[VERDICT_TONES.CAUTION].text,
+  NO_GO: tones[VERDICT_TONES.NO_GO].text,
+  INCOMPLETE: tones[VERDICT_TONES.INCOMPLETE].text,
+};
+
+/** Hands the card or the PDF to the system. */
+export function useExports(worded: () => Worded, onFailure: (message: string) => void) {
+  const { t } = useTranslation('actions');
+  const [busy, setBusy] = useState<'share' | 'pdf'>();
+
+  async function send(what: 'share' | 'pdf', card?: View) {
+    setBusy(what);
+    try {
+      const { document, wording } = worded();
+      const labels = {
+        fileName: fileNameOf(document, wording.now),
+        subject: t('share.subject', { title: document.title }),
+      };
+      await (card
+        ? sharePicture(card, shareText(document), labels)
+        : sharePdf(briefingHtml(document, PRINT_INKS), labels));
+    } catch {
+      onFailure(t(`${what}.failed`));
+    }
+    setBusy(undefined);
+  }
+
+  return { busy, shareCard: (card: View) => send('share', card), exportPdf: () => send('pdf') };
+}
