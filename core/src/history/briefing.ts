@@ -7,7 +7,7 @@ import { airportSnapshotSchema, decodeSnapshot, judge, minimumsSchema } from '..
 
 const judgedBy = z.object({ minimums: minimumsSchema, offline: z.boolean().optional() });
 
-export const anyBriefingSchema = z.discriminatedUnion('kind', [
+const anyBriefingSchema = z.discriminatedUnion('kind', [
   judgedBy.extend({ kind: z.literal('AIRPORT'), snapshot: airportSnapshotSchema }),
   judgedBy.extend({ kind: z.literal('ROUTE'), snapshot: routeSnapshotSchema }),
 ]);
