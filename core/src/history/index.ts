@@ -1,8 +1,1 @@
-export {
-  airportsOf,
-  anyBriefingSchema,
-  judgedAt,
-  readSaved,
-  summarize,
-  verdictOf,
-} from './briefing';
+export { airportsOf, judgedAt, readSaved, summarize, verdictOf } from './briefing';
