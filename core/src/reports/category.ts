@@ -1,30 +1,37 @@
-import type { CategoryReading, Conditions, KnownCategory, Sky, Visibility } from './types';
+import type { CategoryReading, Conditions, KnownCategory, Visibility } from './types';
 
 const WORST_FIRST: KnownCategory[] = ['LIFR', 'IFR', 'MVFR', 'VFR'];
 const [LIFR, IFR, MVFR, VFR] = [0, 1, 2, 3];
 
-function ceilingRank(sky: Sky | undefined): number {
-  const feet = sky?.ceilingFt ?? Infinity;
-  return feet < 500 ? LIFR : feet < 1000 ? IFR : feet <= 3000 ? MVFR : VFR;
-}
+const ceilingRank = (feet = Infinity) =>
+  feet < 500 ? LIFR : feet < 1000 ? IFR : feet <= 3000 ? MVFR : VFR;
+
+const milesRank = (miles = Infinity) =>
+  miles < 1 ? LIFR : miles < 3 ? IFR : miles <= 5 ? MVFR : VFR;
 
 /** "Less than 1 mile" is below the limit that it names, and "more than 5" above it. */
 function visibilityRank(visibility: Visibility | undefined): number {
   if (!visibility) return VFR;
   const { sm, bound } = visibility;
-  const miles = bound === 'less' ? sm - 1e-6 : bound === 'more' ? sm + 1e-6 : sm;
-  return miles < 1 ? LIFR : miles < 3 ? IFR : miles <= 5 ? MVFR : VFR;
+  return milesRank(bound === 'less' ? sm - 1e-6 : bound === 'more' ? sm + 1e-6 : sm);
+}
+
+/** The worst that whatever is missing or unread could make it. */
+function doubtRank({ sky, visibility }: Conditions): number {
+  if (!sky || !visibility) return LIFR;
+  const ceiling = sky.ceiling === 'unknown' ? ceilingRank(sky.mayBeFt ?? 0) : VFR;
+  return Math.min(ceiling, milesRank(visibility.mayBeSm));
 }
 
 /** The worst of several states of the weather. With `inDoubt`, there may be one more, unknown. */
 export function worstCategory(states: readonly Conditions[], inDoubt = false): CategoryReading {
   let rank = VFR;
-  let known = states.length > 0 && !inDoubt;
-  for (const { sky, visibility } of states) {
-    rank = Math.min(rank, ceilingRank(sky), visibilityRank(visibility));
-    known &&= visibility !== undefined && sky !== undefined && sky.ceiling !== 'unknown';
+  let atWorst = states.length === 0 || inDoubt ? LIFR : VFR;
+  for (const state of states) {
+    rank = Math.min(rank, ceilingRank(state.sky?.ceilingFt), visibilityRank(state.visibility));
+    atWorst = Math.min(atWorst, doubtRank(state));
   }
-  if (known || rank === LIFR) return { category: WORST_FIRST[rank]! };
+  if (atWorst >= rank) return { category: WORST_FIRST[rank]! };
   return rank === VFR
     ? { category: 'UNKNOWN' }
     : { category: 'UNKNOWN', noBetterThan: WORST_FIRST[rank] };

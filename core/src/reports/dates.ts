@@ -6,20 +6,25 @@ export const DD = '(0[1-9]|[12]\\d|3[01])';
 export const HH = '([01]\\d|2[0-4])';
 export const MM = '([0-5]\\d)';
 
+const SHORTEST_MONTH = 28;
+
 type Digits = string | undefined;
 
 const midnightBefore = (at: Instant) => Math.floor(at / DAY) * DAY;
 const sinceMidnight = (hour: Digits, minute: Digits) =>
   valueOf(hour) * HOUR + (minute === undefined ? 0 : valueOf(minute) * MINUTE);
 
-// Nearly every time in a batch of reports is placed from the same day, and a Date is slow to make.
-let lastAsked = { midnight: NaN, dayOfMonth: NaN };
+// A Date is slow to make, and a batch of reports asks about the same few days again and again.
+const daysOfMonth = new Map<Instant, number>();
+const REMEMBERED_DAYS = 1000;
 
 function dayOfMonthAt(midnight: Instant): number {
-  if (lastAsked.midnight !== midnight) {
-    lastAsked = { midnight, dayOfMonth: new Date(midnight).getUTCDate() };
+  let dayOfMonth = daysOfMonth.get(midnight);
+  if (dayOfMonth === undefined) {
+    if (daysOfMonth.size >= REMEMBERED_DAYS) daysOfMonth.clear();
+    daysOfMonth.set(midnight, (dayOfMonth = new Date(midnight).getUTCDate()));
   }
-  return lastAsked.dayOfMonth;
+  return dayOfMonth;
 }
 
 /** Midnight on the latest date, up to `limit`, that has this day of the month. */
@@ -39,8 +44,14 @@ export function pastTime(now: Instant, day: Digits, hour: Digits, minute?: Digit
 }
 
 /** A time within two weeks of `near`, either way. */
-export const timeNear = (near: Instant, day: Digits, hour: Digits, minute?: Digits): Instant =>
-  latestDate(valueOf(day), near + 14 * DAY) + sinceMidnight(hour, minute);
+export function timeNear(near: Instant, day: Digits, hour: Digits, minute?: Digits): Instant {
+  const midnight = midnightBefore(near);
+  const dayOfMonth = valueOf(day);
+  const daysAhead = dayOfMonth - dayOfMonthAt(midnight);
+  const sameMonth = daysAhead <= 0 ? daysAhead > -7 : daysAhead < 7 && dayOfMonth <= SHORTEST_MONTH;
+  const date = sameMonth ? midnight + daysAhead * DAY : latestDate(dayOfMonth, near + 14 * DAY);
+  return date + sinceMidnight(hour, minute);
+}
 
 /** A time of day within twelve hours of `near`, either way. */
 export function clockNear(near: Instant, hour: Digits, minute: Digits): Instant {

@@ -1,5 +1,6 @@
 import { HOUR, spansOverlap, type Instant, type TimeSpan } from '../time';
 import { worstCategory } from './category';
+import { ALL_TIME } from './scan/lostChanges';
 import { isPrevailing, prevailingInOrder } from './scan/periods';
 import type {
   CategoryReading,
@@ -55,7 +56,17 @@ function everyState(periods: ForecastPeriod[], observed?: Conditions): PossibleC
   return states;
 }
 
-const ALL_TIME: TimeSpan = { from: -Infinity, to: Infinity };
+/** A state, and beside it the same again with each wind that its period's notes give. */
+function withLaterWinds(state: PossibleConditions): PossibleConditions[] {
+  const { period, conditions } = state;
+  const later = (period.laterWinds ?? []).map(({ wind, from, to }) => ({
+    period,
+    conditions: { ...conditions, wind },
+    from: Math.max(from, state.from),
+    to: Math.min(to, state.to),
+  }));
+  return [state, ...later];
+}
 
 /**
  * Every state of the weather that a TAF, or a METAR's trend, allows at a moment or during a span,
@@ -69,7 +80,7 @@ export function possibleConditions(
   const span = typeof when === 'number' ? { from: when, to: when + 1 } : when;
   const states =
     report.kind === 'taf'
-      ? everyState(report.periods)
+      ? everyState(report.periods).flatMap(withLaterWinds)
       : everyState(report.trends, report.conditions);
   return states.filter((state) => state.from < state.to && spansOverlap(state, span));
 }

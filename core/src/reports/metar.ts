@@ -15,7 +15,8 @@ import {
 import { minimumVisibility } from './groups/visibility';
 import { recentWeather } from './groups/weather';
 import { REMARK_NOTES } from './remarks';
-import { blankConditions, closePeriod, settleUnread } from './scan/periods';
+import { settleUnread } from './scan/lostChanges';
+import { blankConditions, closePeriod } from './scan/periods';
 import { group, indexReaders, type MetarDraft } from './scan/reader';
 import { scan } from './scan/scan';
 import { MAX_REPORT_CHARS, notAReport, tidy, TOO_LONG } from './text';
@@ -23,9 +24,9 @@ import type { Metar } from './types';
 
 /** Every part is optional, so that it always matches. A three-letter station needs its time. */
 const HEADER = new RegExp(
-  '(?:\\d{4}/\\d\\d/\\d\\d \\d\\d:\\d\\d )?(?:(?:METAR|(SPECI)) ){0,2}(COR )?' +
-    '(?:(?!AUTO)([A-Z][A-Z\\d]{3}|[A-Z\\d]{3}(?= \\d{6}Z))(?: |$))?(?:METAR |SPECI )?' +
-    `(?:${DD}${HH}${MM}(?:Z ?| |$))?`,
+  '(?:\\d{4}/\\d\\d/\\d\\d \\d\\d:\\d\\d )?(?:(?:METAR|(SPECI)|TTF|LWIS):? ){0,2}(COR )?' +
+    '(?:(?!AUTO)([A-Z][A-Z\\d]{3}|[A-Z\\d]{3}(?= \\d{6}Z))(?: |$))?(?:METAR |SPECI )?(COR )?' +
+    `(?:${DD}${HH}${MM}(?: ?Z ?| |$))?`,
   'y'
 );
 
@@ -121,10 +122,10 @@ export function decodeMetarAt(text: string, now: Instant, observedAt?: Instant):
   HEADER.lastIndex = 0;
   const header = HEADER.exec(metar.raw)!;
   metar.special = header[1] !== undefined;
-  metar.corrected = header[2] !== undefined;
+  metar.corrected = (header[2] ?? header[4]) !== undefined;
   metar.station = header[3];
   metar.observedAt =
-    observedAt ?? (header[4] ? pastTime(now, header[4], header[5], header[6]) : undefined);
+    observedAt ?? (header[5] ? pastTime(now, header[5], header[6], header[7]) : undefined);
 
   const draft: MetarDraft = {
     report: metar,
@@ -139,7 +140,7 @@ export function decodeMetarAt(text: string, now: Instant, observedAt?: Instant):
   };
   scan(draft, HEADER.lastIndex);
   closePeriod(draft, metar.raw.length + 1);
-  settleUnread(metar.unread, draft.at, draft.at + TREND_LENGTH);
+  settleUnread(metar.unread, metar.trends, { from: draft.at, to: draft.at + TREND_LENGTH });
   if (metar.missing) metar.conditions.weather = undefined;
   return looksLikeMetar(metar) ? metar : { ...blankMetar(metar.raw), refusal: notAReport('METAR') };
 }

@@ -1,6 +1,6 @@
 import { tidy } from './text';
 
-const LABEL = '(?:METAR|SPECI|TAF)(?: TAF)?(?: AMD| COR| RTD)?';
+const LABEL = '(?:(?:TTF )?(?:METAR|SPECI)|TAF|LWIS):?(?: TAF)?(?: AMD| COR| RTD)?';
 const STATION = '(?!NEXT|FCST|TILL|LAST|SKED|WIND|TEMP|BECM|BCMG|PROB|TEMO)[A-Z][A-Z\\d]{3}';
 
 /** A station counts as a start when a label, or an issue time, goes with it. */
@@ -33,11 +33,15 @@ const HEAD_CHARS = 200;
 /** Whether one report is a METAR or a TAF, by its start. Undefined when it is neither. */
 export function reportKind(text: string): 'metar' | 'taf' | undefined {
   const head = tidy(text.trimStart().slice(0, HEAD_CHARS).replace(HEADING, ''));
-  if (/^(?:METAR|SPECI) \S/.test(head)) return 'metar';
-  if (/^TAF \S|^[A-Z\d]{4} TAF /.test(head)) return 'taf';
-  if (/^(?:AMD |COR )?[A-Z\d]{3,4} (?:AMD |COR )?(?:\d{6}Z? )?\d{4}\/\d{4}(?: |$)/.test(head))
+  if (/^(?:TTF )?(?:METAR|SPECI|LWIS):? \S/.test(head)) return 'metar';
+  if (/^TAF:? \S|^[A-Z\d]{4} TAF /.test(head)) return 'taf';
+  if (
+    /^(?:AMD |COR )?[A-Z\d]{3,4} (?:AMD |COR )?(?:\d{6} ?Z? )?\d{4} ?[-/] ?\d{4}Z?(?: |$)/.test(
+      head
+    )
+  )
     return 'taf';
   const observation =
-    /^(?:COR )?[A-Z\d]{3,4} (?:\d{6}Z|(?:\d{6} )?(?:AUTO )?(?:\d{3}|VRB)\d\d(?:G\d\d)?(?:KT|MPS))/;
+    /^(?:COR )?[A-Z\d]{3,4} (?:COR )?(?:\d{6} ?Z|(?:\d{6} )?(?:AUTO )?(?:\d{3}|VRB)\d\d(?:G\d\d)?(?:KT|MPS))/;
   return observation.test(head) ? 'metar' : undefined;
 }

@@ -1,18 +1,13 @@
 import { DAY, type Instant, type TimeSpan } from '../time';
 import { DD, HH, MM, pastTime, timeNear } from './dates';
 import { anotherReport, ellipsis, remarksStart } from './groups/boundaries';
-import { DAY_HOURS, FAULTY_CHANGE_READERS, TIMED_CHANGE_READERS } from './groups/changes';
+import { CHANGE_READERS, CHANGES_AFTER_REMARKS } from './groups/changes';
 import { CONDITION_READERS } from './groups/conditions';
 import { CLOSING_NOTES } from './groups/closingNotes';
-import { PERIOD_NOTES } from './groups/periodNotes';
-import {
-  blankConditions,
-  chainPrevailing,
-  closePeriod,
-  loseChange,
-  openPeriod,
-  settleUnread,
-} from './scan/periods';
+import { FAULTY_CHANGE_READERS } from './groups/faultyChanges';
+import { PERIOD_NOTES, timedTurbulence } from './groups/periodNotes';
+import { loseChange, settleUnread } from './scan/lostChanges';
+import { blankConditions, chainPrevailing, closePeriod, openPeriod } from './scan/periods';
 import { group, indexReaders, type Parts, type TafDraft } from './scan/reader';
 import { scan } from './scan/scan';
 import { MAX_REPORT_CHARS, notAReport, tidy, TOO_LONG } from './text';
@@ -20,12 +15,13 @@ import type { Taf } from './types';
 
 const LONGEST_VALIDITY = 2 * DAY;
 
-const LABELS = '((?:(?:TAF|AMD|COR|RTD|CC[A-Z]|AA[A-Z]) ){0,4})';
+const LABELS = '((?:(?:TAF|AMD|COR|RTD|CC[A-Z]|AA[A-Z]):? ){0,4})';
 
 /** The military put the station before the word TAF, and often leave out the issue time. */
 const HEADER = new RegExp(
   `(?:\\d{4}/\\d\\d/\\d\\d \\d\\d:\\d\\d )?${LABELS}(?:([A-Z][A-Z\\d]{3}|[A-Z\\d]{3}(?= \\d{6}Z))(?: |$))?${LABELS}` +
-    `(?:${DD}${HH}${MM}(?:Z ?| |$)|\\S{3,7}Z )?${LABELS}(?:${DAY_HOURS}(?: |$))?`,
+    `(?:${DD}${HH}${MM}(?: ?Z ?| |$)|\\S{3,7}Z )?${LABELS}` +
+    `(?:${DD}${HH} ?[-/] ?${DD}${HH}Z?(?: |$))?`,
   'y'
 );
 
@@ -38,7 +34,7 @@ const withdrawn = group<TafDraft>('NC', /(NIL)|CNL|CANCELL?ED/, (parts, { report
 
 const SECTIONS = {
   period: indexReaders<TafDraft>([
-    ...TIMED_CHANGE_READERS,
+    ...CHANGE_READERS,
     ...PERIOD_NOTES,
     ...CONDITION_READERS,
     ...FAULTY_CHANGE_READERS,
@@ -48,7 +44,12 @@ const SECTIONS = {
     ellipsis,
     anotherReport,
   ]),
-  remarks: indexReaders<TafDraft>([...CLOSING_NOTES, anotherReport]),
+  remarks: indexReaders<TafDraft>([
+    ...CLOSING_NOTES,
+    timedTurbulence,
+    ...CHANGES_AFTER_REMARKS,
+    anotherReport,
+  ]),
 };
 
 export const blankTaf = (raw: string): Taf => ({
@@ -117,7 +118,7 @@ export function decodeTaf(text: string, now: Instant): Taf {
   readBody(taf, now, HEADER.lastIndex);
   if (taf.missing || taf.cancelled) taf.periods = [];
   chainPrevailing(taf.periods);
-  if (taf.validity) settleUnread(taf.unread, taf.validity.from, taf.validity.to);
+  if (taf.validity) settleUnread(taf.unread, taf.periods, taf.validity);
   else if (taf.missing || taf.cancelled) taf.unread = [];
 
   const dated = taf.validity || (taf.station && (taf.issuedAt || taf.missing || taf.cancelled));

@@ -39,6 +39,8 @@ export interface Visibility {
   metres?: number;
   /** The compass point that the figure applies to, such as "NW". */
   toward?: string;
+  /** A lower figure, out of place and listed as unread, that may be the true one. */
+  mayBeSm?: number;
   span: Span;
 }
 
@@ -60,6 +62,8 @@ export interface Sky {
   ceiling: 'none' | 'known' | 'unknown';
   /** The lowest ceiling with a height. With an "unknown" ceiling, the real one is no higher. */
   ceilingFt?: number;
+  /** With an "unknown" ceiling, the lowest that it can be: 2,000 ft for a garbled BKN20. */
+  mayBeFt?: number;
   layers: CloudLayer[];
   /** The word that stood in place of layers. */
   clear?: 'SKC' | 'CLR' | 'NSC' | 'NCD' | 'CAVOK';
@@ -123,7 +127,7 @@ export interface UnreadGroup {
   /** In a TAF or a trend: the times that it may affect. Absent in an observation. */
   during?: TimeSpan;
   /** For a change group whose kind or time is unreadable: the weather that follows it. */
-  says?: Pick<ForecastPeriod, 'stated' | 'unknown'>;
+  says?: Pick<ForecastPeriod, 'stated' | 'unknown' | 'settledAt'>;
 }
 
 export interface RepairedGroup {
@@ -146,6 +150,8 @@ export interface ForecastPeriod extends TimeSpan {
   stated: Conditions;
   /** Elements that it names unreadably. They are unknown, not inherited. */
   unknown?: Resemblance[];
+  /** Winds that its notes give for a part of it, as in "WND 27025KT AFT 0614". */
+  laterWinds?: (TimeSpan & { wind: Wind })[];
   notes: Note[];
   /** The whole period, from its change group on. */
   span: Span;

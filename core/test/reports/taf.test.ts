@@ -1,6 +1,13 @@
 import { describe, expect, it } from 'vitest';
-import { decodeTaf, hourlyCategories, periodCategory, possibleConditions } from '../../src/reports';
-import { at, hours, NOW, taf, textAt, unreadTexts } from './support';
+import {
+  decodeTaf,
+  describePeriod,
+  describeTaf,
+  hourlyCategories,
+  periodCategory,
+  possibleConditions,
+} from '../../src/reports';
+import { at, hours, NOW, taf, textAt, unreadTexts, WORDING } from './support';
 
 const FINE = '18005KT P6SM SKC';
 
@@ -9,11 +16,22 @@ describe('header', () => {
     ['TAF AMD KDEN 061120Z 0612/0712', { amended: true, issuedAt: at(6, 11, 20) }],
     ['KNIP TAF COR 0612/0712', { station: 'KNIP', corrected: true, issuedAt: undefined }],
     ['TAF FMNM 061100Z 0612/0712', { station: 'FMNM', amended: false }],
+    ['TAF: KDEN 061120 Z 0612 - 0712Z', { validity: { from: at(6, 12), to: at(7, 12) } }],
     ['KDEN 061120Z 0612/0624', { validity: { from: at(6, 12), to: at(7, 0) } }],
     ['TAF HKJK 052300Z 0524/0706', { validity: { from: at(6, 0), to: at(7, 6) } }],
   ])('%s', (header, expected) => {
     expect(decodeTaf(`${header} ${FINE}`, NOW)).toMatchObject({ ...expected, unread: [] });
   });
+
+  it.each([
+    ['2027-02-28T23:40Z', '282330Z 0100/0124', '2027-03-01T00:00Z'],
+    ['2028-02-28T23:40Z', '282330Z 2900/2924', '2028-02-29T00:00Z'],
+    ['2027-05-01T00:10Z', '010005Z 3024/0124', '2027-05-01T00:00Z'],
+  ])('crosses the end of a month at %s', (now, times, from) =>
+    expect(decodeTaf(`TAF KDEN ${times} ${FINE}`, Date.parse(now)).validity.from).toBe(
+      Date.parse(from)
+    )
+  );
 
   it('crosses the end of a year', () => {
     const report = decodeTaf(`TAF KDEN 311720Z 3118/0124 ${FINE} FM010300 ${FINE}`, NOW);
@@ -87,6 +105,27 @@ describe('change groups', () => {
     ]);
   });
 
+  it('counts the wind of a military note from its time', () => {
+    const report = taf(`${FINE} WND 27035G50KT AFT 0614 FM061600 ${FINE}`);
+    const winds = (hour) =>
+      possibleConditions(report, at(6, hour)).map(({ conditions }) => conditions.wind.speedKt);
+    expect([13, 14, 15, 16].map(winds)).toEqual([[5], [5, 35], [5, 35], [5]]);
+    expect(describePeriod(report, report.periods[0], WORDING)[0].text).toBe('From 180° at 5 kt');
+  });
+
+  it('reads the periods that follow a remark', () => {
+    const report = taf(`${FINE} RMK GUSTY FM061600 18005KT 1SM OVC008`);
+    expect(hours(report).join(' ')).toBe('VFR VFR VFR VFR IFR IFR');
+  });
+
+  it.each(['', 'RMK '])('starts no period at %sFM before turbulence', (word) => {
+    const report = taf(`${FINE} ${word}FM061400 MOD/SEV TURB BLW 5000FT TILL061700`);
+    expect(report).toMatchObject({ periods: [{ change: 'BASE' }], unread: [] });
+    expect(describeTaf(report, WORDING).pop().text).toBe(
+      'Moderate to severe turbulence below 5,000 ft, from 14:00Z, until 17:00Z'
+    );
+  });
+
   it('reads no weather from closing notes or remarks', () => {
     const report = taf(
       '18005KT 9999 SKC 620304 520002 QNH2992INS WND 24012KT AFT 0615 TX08/0620Z TNM02/0712Z ' +
@@ -110,7 +149,8 @@ describe('faulty text', () => {
 
   it.each([
     'TEMPO 06#3/0615',
-    'TEMPO 0513/0515',
+    'TEMPO 0503/0505',
+    'BECMG 0513/0515',
     'BECMG 0615/0613',
     'FM06140',
     'PROB30',

@@ -1,8 +1,8 @@
+import type { Instant } from '../../time';
 import { DD, HH, MM, timeNear } from '../dates';
-import { loseChange, openPeriod } from '../scan/periods';
-import { group, type Parts, type TafDraft } from '../scan/reader';
+import { openPeriod } from '../scan/periods';
+import { group, type GroupReader, type TafDraft } from '../scan/reader';
 import type { ChangeType, Span } from '../types';
-import { PLAIN_WIND } from './wind';
 
 /** 0612/0712. Captures both days and hours. */
 export const DAY_HOURS = `${DD}${HH}/${DD}${HH}`;
@@ -10,34 +10,34 @@ export const DAY_HOURS = `${DD}${HH}/${DD}${HH}`;
 interface Change {
   change: ChangeType;
   probability?: number;
-  from: number;
+  from: Instant;
   /** The end of a temporary period, or of a BECMG's window. */
-  until: number;
+  until: Instant;
 }
 
-function openChange(draft: TafDraft, { change, probability, from, until }: Change, span: Span) {
+/** Returns false, having changed nothing, when the times are impossible. */
+export function openChange(
+  draft: TafDraft,
+  { change, probability, from, until }: Change,
+  span: Span
+): boolean {
   const { validity, periods } = draft.report;
   const mistimed = !validity || until < from || until < validity.from || from > validity.to;
   const temporary = change !== 'FM' && change !== 'BECMG';
-  if (mistimed || (temporary && until === from)) return loseChange(draft, span);
+  if (mistimed || (temporary && until === from)) return false;
   const end = Math.min(until, validity.to);
   const start = Math.max(from, validity.from);
   const period = openPeriod(draft, change, start, temporary ? end : validity.to, span);
   period.probability = probability;
   if (change === 'BECMG') period.settledAt = end;
   periods.push(period);
+  return true;
 }
 
-const startOf = (draft: TafDraft, parts: Parts, first: number) =>
-  timeNear(draft.at, parts[first], parts[first + 1]);
-
-const loseChangeFrom = (draft: TafDraft, span: Span, from: number) =>
-  loseChange(draft, span, from < (draft.report.validity?.to ?? 0) ? from : undefined);
-
 /** FM061430. */
-const from = group<TafDraft>('F', `FM${DD}${HH}${MM}`, (parts, draft, span) => {
+const from = group<TafDraft>('F', `FM${DD}${HH}${MM}(?! \\S{3,7} TURB)`, (parts, draft, span) => {
   const time = timeNear(draft.at, parts[1], parts[2], parts[3]);
-  openChange(draft, { change: 'FM', from: time, until: time }, span);
+  return openChange(draft, { change: 'FM', from: time, until: time }, span);
 });
 
 /** TEMPO 0612/0615, BECMG 0612/0614, PROB30 0612/0615, PROB40 TEMPO 0612/0615. */
@@ -48,36 +48,20 @@ const timedChange = group<TafDraft>(
     const percent = parts[2] ?? parts[4];
     const change = parts[1] === '' ? 'BECMG' : ((parts[3] ?? 'PROB') as ChangeType);
     const probability = percent === undefined ? undefined : Number(percent);
-    const from = startOf(draft, parts, 5);
-    const until = startOf(draft, parts, 7);
-    openChange(draft, { change, probability, from, until }, span);
+    const from = timeNear(draft.at, parts[5], parts[6]);
+    const until = timeNear(draft.at, parts[7], parts[8]);
+    return openChange(draft, { change, probability, from, until }, span);
   }
 );
 
-/** TEMPO 0612/06155: the end is garbled, but nothing changes before the start. */
-const changeWithoutEnd = group<TafDraft>(
-  'TBIP',
-  `(?:BECMG|(?:PROB[34]0 )?(?:TEMPO|INTER)|PROB[34]0) ${DD}${HH}/\\d{1,6}`,
-  (parts, draft, span) => loseChangeFrom(draft, span, startOf(draft, parts, 1))
-);
+export const CHANGE_READERS = [from, timedChange];
 
-/** Hours with no word before them carry on a PROB group, and are otherwise of unknown kind. */
-const bareHours = group<TafDraft>('0123', DAY_HOURS, (parts, draft, span) => {
-  const { period, report } = draft;
-  const [from, until] = [startOf(draft, parts, 1), startOf(draft, parts, 3)];
-  const afterUnreadWord = report.unread[report.unread.length - 1]?.span.end === span.start - 1;
-  if (period?.change !== 'PROB' || afterUnreadWord) return loseChangeFrom(draft, span, from);
-  const { probability } = period;
-  openChange(draft, { change: 'PROB', probability, from, until }, span);
-  const text = report.raw.slice(span.start, span.end);
-  if (!draft.lostChange) report.repaired.push({ text, readAs: `PROB${probability} ${text}`, span });
-});
+const WEATHER_NEXT =
+  /^ (?:(?:VRB|\d{3})\d|[PM]?[\d /]{1,5}SM|(?:FEW|SCT|BKN|OVC|VV)\d|CAVOK|[-+]|TS|FZ)/;
 
-/** A period has one wind, so a second, later on, shows that a change group is missing. */
-const secondWind = group<TafDraft>('0123V', PLAIN_WIND, (_, draft, span) => {
-  if (draft.conditions.wind?.span.end === span.start - 1) return false;
-  return loseChange(draft, span);
-});
-
-export const TIMED_CHANGE_READERS = [from, timedChange];
-export const FAULTY_CHANGE_READERS = [changeWithoutEnd, bareHours, secondWind];
+/** A remark in mid-forecast must not hide the periods after it. There, weather must follow. */
+export const CHANGES_AFTER_REMARKS = CHANGE_READERS.map((reader): GroupReader<TafDraft> => ({
+  ...reader,
+  read: (parts, draft, span) =>
+    WEATHER_NEXT.test(draft.report.raw.slice(span.end)) && reader.read(parts, draft, span),
+}));

@@ -1,8 +1,10 @@
+import type { Instant, TimeSpan } from '../../time';
 import { formatDegrees, formatHeight, formatPressure, type Units } from '../../units';
-import { DD, HH, MM } from '../dates';
+import { DD, HH, MM, timeNear } from '../dates';
 import { windText } from '../plain/elements';
-import { dayTimeText } from '../plain/sentences';
+import { dayTimeText, listed } from '../plain/sentences';
 import { WHEREABOUTS, whereaboutsText } from '../remarks/places';
+import { ALL_TIME } from '../scan/lostChanges';
 import { note, type NoteWording, type Parts } from '../scan/reader';
 import { DAY_HOURS } from './changes';
 import { DEGREES, PLAIN_WIND, plainWind } from './wind';
@@ -81,6 +83,14 @@ export function whenText(parts: Parts, wording: NoteWording): string {
   return ` from ${dayTimeText(wording, fromDay, fromHour)} to ${dayTimeText(wording, toDay, toHour)}`;
 }
 
+function whenSpan(parts: Parts, at: Instant): TimeSpan {
+  const [fromDay, fromHour, toDay, toHour, word, day, hour, minute] = parts;
+  const limit = word ? timeNear(at, day, hour, minute) : NaN;
+  if (word) return word === 'AFT' ? { from: limit, to: Infinity } : { from: -Infinity, to: limit };
+  if (!fromDay) return ALL_TIME;
+  return { from: timeNear(at, fromDay, fromHour), to: timeNear(at, toDay, toHour) };
+}
+
 /** The military's "WND 27010KT AFT 0614" and "WND 240V300". */
 const laterWind = note({
   kind: 'laterWind',
@@ -88,6 +98,11 @@ const laterWind = note({
   label: 'Wind note',
   starts: 'W',
   pattern: `WND ?(?:${PLAIN_WIND}|(${DEGREES})V(${DEGREES}))${WHEN}`,
+  read: (parts, { period, at }, span) => {
+    if (!period || !parts[2]) return;
+    const wind = plainWind(parts.slice(1), span);
+    (period.laterWinds ??= []).push({ ...whenSpan(parts.slice(7), at), wind });
+  },
   say: (parts, wording) => {
     const [, , speed, , , from, to, ...when] = parts;
     const wind = speed
@@ -111,4 +126,33 @@ const mountainStorms = note({
     whereaboutsText(where, wording).trim() + whenText(when, wording),
 });
 
-export const PERIOD_NOTES = [mountainStorms, lowestAltimeter, icing, turbulence, laterWind];
+const STRENGTHS: Record<string, string> = {
+  MOD: 'moderate',
+  'MOD/SEV': 'moderate to severe',
+  SEV: 'severe',
+};
+
+/** Australia's "FM061400 MOD TURB BLW 5000FT TILL061800". Its FM starts no period. */
+export const timedTurbulence = note({
+  kind: 'timedTurbulence',
+  topic: 'hazard',
+  label: 'Turbulence',
+  starts: 'FMS',
+  pattern: `(?:FM ?${DD}${HH}${MM} )?(MOD/SEV|MOD|SEV) TURB (?:BLW|BLO) (\\d{3,5}) ?FT(?: (?:TILL|TL) ?${DD}${HH}${MM})?`,
+  wholeReport: true,
+  say: ([, day, hour, minute, strength = '', feet, endDay, endHour, endMinute], wording) =>
+    listed([
+      `${STRENGTHS[strength]} turbulence below ${formatHeight(Number(feet), wording.units)}`,
+      day && `from ${dayTimeText(wording, day, hour, minute)}`,
+      endDay && `until ${dayTimeText(wording, endDay, endHour, endMinute)}`,
+    ]),
+});
+
+export const PERIOD_NOTES = [
+  mountainStorms,
+  lowestAltimeter,
+  icing,
+  turbulence,
+  laterWind,
+  timedTurbulence,
+];

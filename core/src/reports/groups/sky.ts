@@ -9,6 +9,7 @@ function skyWith(conditions: Conditions, span: Span): Sky {
   const sky = (conditions.sky ??= {
     ceiling: 'none',
     ceilingFt: undefined,
+    mayBeFt: undefined,
     layers: [],
     clear: undefined,
     span: { start: span.start, end: span.end },
@@ -17,13 +18,22 @@ function skyWith(conditions: Conditions, span: Span): Sky {
   return sky;
 }
 
+function doubtCeiling(sky: Sky, lowestFt = 0): void {
+  sky.ceiling = 'unknown';
+  sky.mayBeFt = Math.min(sky.mayBeFt ?? Infinity, lowestFt);
+}
+
 /** A few or scattered clouds are no ceiling at any height. Any other layer may be one. */
 export function addUnreadLayer(conditions: Conditions, text: string, span: Span): void {
   const sky = skyWith(conditions, span);
   const cover = /^(FEW|SCT)\d{1,4}(?:CB|TCU)?$/.exec(text)?.[1] as Cover | undefined;
-  if (cover)
+  if (cover) {
     sky.layers.push({ cover, baseFt: undefined, cloudType: /CB|TCU/.exec(text)?.[0], span });
-  else sky.ceiling = 'unknown';
+    return;
+  }
+  // Wherever a lost digit stood, the height is no less than the two that are left.
+  const twoDigits = /^(?:BKN|OVC|VV)(\d\d)(?:CB|TCU)?$/.exec(text)?.[1];
+  doubtCeiling(sky, valueOf(twoDigits ?? '0') * 100);
 }
 
 export const formsCeiling = ({ cover }: CloudLayer): boolean =>
@@ -40,7 +50,7 @@ function addLayer(conditions: Conditions, layer: CloudLayer): void {
     const aboveCeiling = sky.ceiling === 'known' && (baseFt ?? Infinity) >= (sky.ceilingFt ?? 0);
     // "///CB" after the measured layers is a radar's finding about them, not one more layer.
     const typeOnly = !cover && baseFt === undefined && layer.cloudType && sky.layers.length > 0;
-    if (!aboveCeiling && !typeOnly) sky.ceiling = 'unknown';
+    if (!aboveCeiling && !typeOnly) doubtCeiling(sky);
   }
   sky.layers.push(layer);
 }

@@ -42,13 +42,17 @@ export function inMetres(coded: number, span: Span, toward?: string, bound?: Bou
 
 const follows = (earlier: Span, span: Span) => earlier.end + 1 === span.start;
 
-/** Of two visibilities side by side the lower counts. One that stands apart is a stray. */
+/** Of two visibilities side by side the lower counts. One that stands apart is unread. */
 export function setVisibility({ conditions, report }: Draft, visibility: Visibility): boolean {
   // After a stray figure it may be half of a broken group, as 12SM is in "1 12SM".
   const unread = report.unread.length > 0 ? report.unread[report.unread.length - 1] : undefined;
-  if (unread?.mayBe === 'visibility' && follows(unread.span, visibility.span)) return false;
+  const afterStray = unread?.mayBe === 'visibility' && follows(unread.span, visibility.span);
   const earlier = conditions.visibility;
-  if (earlier && !follows(earlier.span, visibility.span)) return false;
+  if (!earlier && afterStray) return false;
+  if (earlier && !follows(earlier.span, visibility.span)) {
+    if (visibility.sm < (earlier.mayBeSm ?? earlier.sm)) earlier.mayBeSm = visibility.sm;
+    return false;
+  }
   if (!earlier || visibility.sm < earlier.sm) conditions.visibility = visibility;
   return true;
 }

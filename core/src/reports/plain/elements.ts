@@ -53,6 +53,11 @@ const QUALIFIERS: WeatherCode[] = ['MI', 'PR', 'BC', 'DR', 'BL', 'FZ'];
 
 /** "light freezing rain", "thunderstorm with heavy rain and hail", "showers nearby". */
 export function weatherText({ intensity, vicinity, codes }: Omit<Weather, 'span'>): string {
+  if (intensity === 'heavy' && codes.includes('FC')) {
+    const others = codes.filter((code) => code !== 'FC');
+    const rest = others.length > 0 && weatherText({ vicinity: false, codes: others });
+    return listed([`tornado or waterspout${vicinity ? ' nearby' : ''}`, rest]);
+  }
   const nouns: string[] = [];
   let qualifier = '';
   for (const code of codes) {
@@ -70,7 +75,6 @@ export function weatherText({ intensity, vicinity, codes }: Omit<Weather, 'span'
   if (codes.includes('TS')) {
     text = what ? `thunderstorm with ${text}` : listed([intensity, 'thunderstorm'], ' ');
   }
-  if (codes.includes('FC') && intensity === 'heavy') text = 'tornado or waterspout';
   return vicinity ? `${text} nearby` : text;
 }
 

@@ -1,5 +1,11 @@
 import { formatZuluAndLocal } from '../../time';
-import { formatHeight, formatNumber, formatPressure, formatTemperature } from '../../units';
+import {
+  formatHeight,
+  formatNumber,
+  formatPressure,
+  formatTemperature,
+  METRES_PER_FOOT,
+} from '../../units';
 import type { Units, Wording } from '../../units';
 import { densityAltitudeFt, relativeHumidity, temperatureSpreadC } from '../derived';
 import type { Line, Metar } from '../types';
@@ -45,7 +51,8 @@ function airLines(metar: Metar, units: Units, elevationFt: number | undefined): 
   lines.push(line('pressure', 'Altimeter', altimeter, altimeterInHg?.span));
   const density = elevationFt === undefined ? undefined : densityAltitudeFt(metar, elevationFt);
   if (density !== undefined) {
-    const height = formatHeight(Math.round(density / 100) * 100, units);
+    const stepFt = units.height === 'm' ? 50 / METRES_PER_FOOT : 100;
+    const height = formatHeight(Math.round(density / stepFt) * stepFt, units);
     lines.push(line('pressure', 'Density altitude', `about ${height}`));
   }
   return lines;
@@ -53,7 +60,11 @@ function airLines(metar: Metar, units: Units, elevationFt: number | undefined): 
 
 function weatherLines(metar: Metar, units: Units): Line[] {
   const { conditions, minimumVisibility: lowest, runwayVisualRanges, recentWeather } = metar;
-  const lines = conditionLines(conditions, units, () => 'not reported');
+  const lines = conditionLines(conditions, units, (element) =>
+    metar.unread.some(({ mayBe, during }) => mayBe === element && !during)
+      ? 'not known'
+      : 'not reported'
+  );
   const afterVisibility = [
     ...(lowest
       ? [line('visibility', 'Lowest visibility', visibilityText(lowest, units), lowest.span)]

@@ -61,7 +61,8 @@ function steadyConditions(report: Taf | Metar, period: ForecastPeriod): Conditio
   const states = periodConditions(report, period);
   const steady = <K extends keyof Conditions>(key: K) => {
     const first = states[0]?.[key];
-    return states.every((conditions) => conditions[key] === first) ? first : undefined;
+    const same = states.every((conditions) => conditions[key] === first);
+    return same ? first : period.stated[key];
   };
   return {
     wind: steady('wind'),

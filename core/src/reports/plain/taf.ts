@@ -9,8 +9,8 @@ function validityLine({ validity, missing, cancelled, raw }: Taf, wording: Wordi
   if (missing) return line('report', 'Missing', 'no forecast was issued');
   if (cancelled) return line('report', 'Cancelled', 'this forecast has been withdrawn');
   if (!validity) return line('report', 'Valid', 'the times could not be read');
-  const start = raw.search(/\d{4}\/\d{4}/);
-  const span = start < 0 ? undefined : { start, end: start + 9 };
+  const found = /\d{4} ?[-/] ?\d{4}/.exec(raw);
+  const span = found ? { start: found.index, end: found.index + found[0].length } : undefined;
   return line('report', 'Valid', timeRangeText(validity.from, validity.to, wording), span);
 }
 

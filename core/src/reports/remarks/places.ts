@@ -38,6 +38,7 @@ export const WHEREABOUTS = `(?:(?:${LINK})(?:${TERM})(?![A-Z\\d])){0,12}`;
 
 const STEP = new RegExp(`(${LINK})(${TERM})(?![A-Z\\d])`, 'g');
 const IS_POINT = new RegExp(`^${POINT}$`);
+const ASIDE = /^(?:MOV|STNR|DSIPTD|[BE]\d)/;
 
 function termText(term: string, wording: NoteWording): string {
   const known = PLACE_WORDS[term];
@@ -63,15 +64,14 @@ export const eventTimesText = (events: string, wording: NoteWording): string =>
   );
 
 export function whereaboutsText(coded: string, wording: NoteWording): string {
-  let afterPoint = false;
+  let previous = '';
   return coded.replace(STEP, (_, link: string, term: string) => {
-    const wasPoint = afterPoint;
-    afterPoint = IS_POINT.test(term) || /^\d/.test(term);
-    if (!IS_POINT.test(term)) {
-      const aside = /^(?:MOV|STNR|DSIPTD|[BE]\d)/.test(term);
-      return (aside ? ', ' : link === ' AND ' ? ' and ' : ' ') + termText(term, wording);
-    }
-    if (!wasPoint) return `${link === ' AND ' ? ' and' : ''} to the ${compassText(term)}`;
+    const wasPoint = IS_POINT.test(previous) || /^\d/.test(previous);
+    const aside = ASIDE.test(term) || ASIDE.test(previous) || (wasPoint && term === 'DSNT');
+    const joint = link === ' AND ' ? ' and ' : aside ? ', ' : ' ';
+    previous = term;
+    if (!IS_POINT.test(term)) return joint + termText(term, wording);
+    if (!wasPoint) return `${joint}to the ${compassText(term)}`;
     return `${/-|THRU|TO/.test(link) ? ' through' : ' and'} ${compassText(term)}`;
   });
 }
@@ -84,11 +84,15 @@ export function placeOf(
   unplaced: RemarkHazard['place']
 ): RemarkHazard['place'] | undefined {
   const position = coded.replace(/MOVG? \w+/g, '');
-  if (/DSIPTD|E\d\d/.test(position)) return undefined;
+  if (/DSIPTD|E\d\d(?!.*B\d\d)/.test(position)) return undefined;
   if (/OV?HD|AT (?:STA|AP)/.test(position)) return 'atField';
-  if (/VC|[NSEW] AND DSNT/.test(position)) return 'nearby';
-  const [, distance, unit] = /[ /,-](\d\d?) ?(KM)?/.exec(position) ?? [];
-  const far = Number(distance) / (unit ? 1.6 : 1) > NEARBY_MILES;
-  if (far || /DSNT|DIST/.test(position)) return 'distant';
-  return /[ /,-](?:[\dNSEW]|ALQ|ALL|MOVD|OVR|OMT)/.test(position) ? 'nearby' : unplaced;
+  // In "N AND DSNT W", only the second is far off.
+  if (/VC|(?:[ /,-][NSEW]{1,3}|ALQD?S)(?: AND DSNT|,? DSNT [NSEWA])/.test(position))
+    return 'nearby';
+  const miles = (position.match(/[ /,-]\d\d? ?(?:KM)?/g) ?? []).map(
+    (distance) => parseInt(distance.slice(1), 10) / (distance.endsWith('KM') ? 1.6 : 1)
+  );
+  if (miles.length > 0) return Math.min(...miles) > NEARBY_MILES ? 'distant' : 'nearby';
+  if (/DSNT|DIST/.test(position)) return 'distant';
+  return /[ /,-](?:[NSEW]|ALQ|ALL|MOVD|OVR|OMT)/.test(position) ? 'nearby' : unplaced;
 }

@@ -162,7 +162,7 @@ const hailSize = note<MetarDraft>({
   pattern: /GR (M|LESS THAN )?((?:\d )?[13]\/[24]|\d)/,
   read: (_, draft, span) => addHazard(draft, 'hail', 'atField', span),
   say: ([, less, inches]) =>
-    `largest stones ${less ? 'less than ' : ''}${formatNumber(toMiles(inches), 2)} inches across`,
+    `largest stones ${less ? 'less than ' : ''}${formatNumber(toMiles(inches), 2)} ${toMiles(inches) > 1 ? 'inches' : 'inch'} across`,
 });
 
 export const STORM_NOTES = [beganAndEnded, lightning, hailSize, sighting];

@@ -1,12 +1,5 @@
 import type { Instant } from '../../time';
-import type {
-  ChangeType,
-  Conditions,
-  ForecastPeriod,
-  Resemblance,
-  Span,
-  UnreadGroup,
-} from '../types';
+import type { ChangeType, Conditions, ForecastPeriod, Resemblance, Span } from '../types';
 import type { Draft } from './reader';
 
 /** A complete statement of the weather has none unless it names some. */
@@ -47,6 +40,7 @@ export function openPeriod(
     settledAt: undefined,
     stated: blankConditions(change === 'BASE' || change === 'FM'),
     unknown: undefined,
+    laterWinds: undefined,
     notes: [],
     span: { start: heading.start, end: heading.end },
   };
@@ -60,28 +54,6 @@ export function openPeriod(
 
 export function markUnknown(draft: Draft, element: Resemblance): void {
   if (draft.period) (draft.period.unknown ??= []).push(element);
-}
-
-/**
- * Lists a change group whose kind or time is unreadable. The weather after it joins it as unread,
- * since giving that to the period before would invent a forecast.
- */
-export function loseChange(draft: Draft, heading: Span, from = -Infinity): void {
-  const { stated } = draft.period ?? {};
-  if (draft.lostChange && !(stated?.wind ?? stated?.visibility ?? stated?.weather ?? stated?.sky)) {
-    return; // More of the same unreadable heading.
-  }
-  const period = openPeriod(draft, 'TEMPO', from, Infinity, heading);
-  const { span } = period;
-  draft.lostChange = {
-    text: '',
-    span,
-    inRemarks: false,
-    mayBe: 'change',
-    during: period,
-    says: period,
-  };
-  draft.report.unread.push(draft.lostChange);
 }
 
 export function openRemarks(draft: Draft, span: Span): void {
@@ -115,12 +87,4 @@ export function prevailingInOrder(periods: ForecastPeriod[]): ForecastPeriod[] {
     (period, i) => i === 0 || timeOrder(prevailing[i - 1]!, period) < 0
   );
   return asWritten ? prevailing : prevailing.sort(timeOrder);
-}
-
-/** Gives each unread group its final times, once the periods have theirs. */
-export function settleUnread(unread: UnreadGroup[], from: Instant, to: Instant): void {
-  for (const group of unread) {
-    const { during } = group;
-    if (during) group.during = { from: Math.max(during.from, from), to: Math.min(during.to, to) };
-  }
 }

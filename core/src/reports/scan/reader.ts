@@ -37,7 +37,7 @@ export interface GroupReader<D = Draft> {
   /** Every character that the group can start with. Only those readers are tried. */
   starts: string;
   pattern: RegExp;
-  /** Returns false, having changed nothing, when the group makes no sense where it stands. */
+  /** Returns false, having set no value, when the group makes no sense where it stands. */
   read: (parts: Parts, draft: D, span: Span) => boolean | void;
 }
 
@@ -47,7 +47,7 @@ export type ReaderIndex<D> = (GroupReader<D>[] | undefined)[];
 export const DIGITS = '0123456789';
 export const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
-const END_OF_GROUP = '[.,;]{0,3}(?= |$)';
+const END_OF_GROUP = '[.,;]{0,3}(?![^ ])';
 
 /** `pattern` must match whole words. It may span several. */
 export function group<D = Draft>(

@@ -32,8 +32,10 @@ const SLIPS: [slip: string, rewrite: Rewrite][] = [
   // A group broken in two.
   [`${COVER} \\d{3}(?:CB|TCU)?|${WIND} (?:KT|MPS)|\\d{5} G\\d\\dKT|VRB \\d\\dKT`, unspaced],
   [`(?:VC|[-+]) (?:${WEATHER_CODES}){1,4}|P? ?(?:\\d/)?\\d\\d? SM|P 6SM`, unspaced],
+  [`[-+]?(?:FZ|BL|DR|MI|BC) (?:${WEATHER_CODES}){1,3}|\\d \\d00`, unspaced],
+  ['([PM]?(?:\\d )?\\d) ?/ ?(\\d\\d?) ?SM', '$1/$2SM'],
   ['FM \\d{6}|PROB [34]0|PROB[34] 0|[QA] \\d{4}|T[XN] ?M?\\d\\d ?/ ?\\d{4}Z', unspaced],
-  ['B ?E ?C ?M ?G|T ?E ?M ?P ?O', unspaced],
+  ['B ?E ?C ?M ?G|T ?E ?M ?P ?O|(?:B ?K ?N|O ?V ?C)\\d{3}(?:CB|TCU)?', unspaced],
   [`(${CHANGE}) ?(\\d) ?(\\d) ?(\\d) ?(\\d) ?[-/] ?(\\d{4})Z?`, '$1 $2$3$4$5/$6'],
 
   // Wrong letters.
@@ -56,6 +58,14 @@ const SLIPS: [slip: string, rewrite: Rewrite][] = [
   ['(\\S{1,5}SM)SM', '$1'],
   ['Q[NH]?(\\d{4})INS|QNH(\\d{4})[A-Z]NS', 'QNH$1$2INS'],
   ['HAZE', 'HZ'],
+  ['CC?AA?VV? ?OO?KK?', 'CAVOK'],
+
+  // Written another way.
+  ['(\\d)-(\\d/\\d) ?SM', '$1 $2SM'],
+  ['<(\\d/\\d ?SM)', (_, miles) => `M${unspaced(miles!)}`],
+  [`((?:${WEATHER_CODES}){1,4})([-+])`, '$2$1'],
+  ['TEMPO (PROB[34]0)', '$1 TEMPO'],
+  ['(TEMPO|BECMG) \\1', '$1'],
 
   // Alternatives. Both are read, so the worse counts.
   [`(${WEATHER})[/(](${WEATHER})\\)?`, '$1 $2'],

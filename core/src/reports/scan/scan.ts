@@ -1,7 +1,7 @@
 import type { Span } from '../types';
 import type { Draft, ReaderIndex } from './reader';
 import { mendingsAt } from './repairs';
-import { listUnread } from './unread';
+import { listUnread, unreadEnd } from './unread';
 
 const NOT_READ = -1;
 
@@ -49,10 +49,9 @@ export function scan(draft: Draft, start: number): void {
     let end = readGroup(raw, start, draft);
     if (end === NOT_READ && !draft.inRemarks) end = readMended(start, draft);
     if (end === NOT_READ) {
-      const space = raw.indexOf(' ', start);
-      end = space < 0 ? raw.length : space;
+      end = unreadEnd(draft, start);
       listUnread(draft, { start, end });
-    }
-    start = end + 1;
+      start = raw[end] === ' ' ? end + 1 : end;
+    } else start = end + 1;
   }
 }

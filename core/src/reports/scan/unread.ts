@@ -1,6 +1,7 @@
 import { addUnreadLayer } from '../groups/sky';
 import type { Resemblance, Span } from '../types';
-import { loseChange, markUnknown } from './periods';
+import { loseChange } from './lostChanges';
+import { markUnknown } from './periods';
 import type { Draft } from './reader';
 
 /** Each allows for a wrong, missing or extra character, and for two groups run together. */
@@ -8,14 +9,17 @@ const RESEMBLANCES: [Resemblance, RegExp][] = [
   ['change', /FM.?\d|^F\D?\d{6}|^\D?M\d{6}|^FM$|INTER|PR.?B|.?ROB\d|P.?OB\d/],
   ['change', /TEMP|EMPO|T.?MPO|TE.?PO|TEM.?O|BECM|ECMG|B.?CMG|BE.?MG|BEC.?G/],
   ['change', /^[^A-Z/]{3,6}\/[^A-Z/]{3,6}$|^\d{4}\D\d{4}$|\d{4}\/\d{4}/],
-  ['sky', /FEW|SCT|BKN|OVC|VV|^SKY|^CIG/],
-  ['sky', /^(?![QART]\d|SLP|QF|RWY)(?:\D{2,3}|\D\d\D|\d\D\D|V)\d{3}(?:CB|TCU)?$/],
-  ['wind', /KT|MPS|KMH|^VRB|^\d{5}(?:\D{0,3}|G\d.*)$|^\d{3}V\d/],
+  ['sky', /FEW|SCT|BKN|OVC|VV|^SKY|^CIG|^CEIL|^BROKEN|^OVERCAST|^OBSC/],
+  ['sky', /^(?![QART]\d|SLP|QF|RWY)(?:\D{2,3}|\D\d\D|\d\D\D|V)\d{3}(?:CB|TCU|\/{3})?$/],
+  ['sky', /^(?:B.?K.?N|O.?V.?C)\d/],
+  ['wind', /KT|MPS|KMH|^VRB|^\d{5}(?:\D{0,3}|G\d.*)$|^\d{3}V\d|^G(?:UST|\d\d)/],
   ['visibility', /SM|CAV|VOK|^[PM]?\d(?:\/?\d)?(?:S.?|.?M|.)?$/],
   [
     'visibility',
     /^(?=(?:\D?\d){3})[^AQRT/][^/]{2,3}[NSEWM]{0,2}$|^\d{4}[^\d/KMGVZ]|(?:KT|MPS).?\d{4}/,
   ],
+  ['visibility', /^(?:\d{3}00|99999|[AQRT]\d?\d00|S\dM|\dMS)$/],
+  ['visibility', /^\d\d[05]0(?!KT|KMH|MPS)[KMGVZ](?:[-+]|[A-Z]{2})/],
 ];
 
 /** No real group is longer, so the start of a word is all that is looked at. */
@@ -26,6 +30,18 @@ const LONGEST_HEADING_WORD = 11;
 function resemblancesOf(word: string): Resemblance[] {
   const start = word.slice(0, LONGEST_GROUP);
   return RESEMBLANCES.filter(([, shape]) => shape.test(start)).map(([element]) => element);
+}
+
+const GLUED_HEADING = /(?:BECMG|TEMPO) \d{4}\/\d{4}/y;
+
+/** The end of the word at `start`, or of its first part when a whole change group is glued on. */
+export function unreadEnd({ report: { raw }, inRemarks }: Draft, start: number): number {
+  const space = raw.indexOf(' ', start);
+  if (space < 0) return raw.length;
+  const heading = space - 'TEMPO'.length;
+  if (inRemarks || heading <= start) return space;
+  GLUED_HEADING.lastIndex = heading;
+  return GLUED_HEADING.test(raw) ? heading : space;
 }
 
 /** Lists a word that no reader took, and withdraws the values that it puts in doubt. */

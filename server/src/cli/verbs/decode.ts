@@ -23,7 +23,7 @@ const isoTime = z.iso.datetime({ offset: true });
 
 const requestSchema = z.object({
   kind: z.enum(Object.keys(DECODERS) as PastedKind[]),
-  raw: z.string(),
+  raw: z.string().regex(/\S/, 'There is no text to decode.'),
   now: isoTime.optional(),
 });
 
