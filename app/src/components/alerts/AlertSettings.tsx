@@ -1,1 +1,81 @@
-export const AlertSettings = () => null;
+import { formatAge, formatZulu, fromIso } from '@preflight/core/time';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { space } from '@assets/tokens';
+import { ProLock } from '@components/billing/ProLock';
+import { useProAction } from '@components/billing/useProAction';
+import { Button } from '@components/common/Button';
+import { Fact } from '@components/common/Fact';
+import { Column } from '@components/common/Layout';
+import { Panel } from '@components/common/Panel';
+import { Strip } from '@components/common/Strip';
+import { ToggleRow } from '@components/common/ToggleRow';
+import { Txt } from '@components/common/Txt';
+import { useNow } from '@device/clock';
+import { pushService } from '@platform/push';
+import { selectAlerts } from '@store/alerts';
+import { turnAlertsOff, turnAlertsOn } from '@store/alerts/check';
+import { useIsPro } from '@store/billing/useIsPro';
+import { useAppDispatch, useAppSelector } from '@store/hooks';
+import { selectHomeId } from '@store/settings';
+
+const AlertStatus = () => {
+  const { t } = useTranslation('alerts');
+  const { permission, lastCheck, runsInBackground } = useAppSelector(selectAlerts);
+  const isPro = useIsPro();
+  const now = useNow();
+
+  if (!isPro) return <Strip tone="amber" text={t('lapsed')} />;
+  if (permission === 'refused') {
+    const { openSettings } = pushService;
+    return (
+      <Strip tone="amber" title={t('refused')} text={t('refusedHelp')} testID="alerts-refused">
+        {openSettings && <Button kind="link" label={t('openSettings')} onPress={openSettings} />}
+      </Strip>
+    );
+  }
+  const at = lastCheck && fromIso(lastCheck.at);
+  const checked = at && t('checkedAt', { time: formatZulu(at, now), age: formatAge(at, now) });
+  return (
+    <>
+      <Fact name={t('lastCheck')} value={checked || t('checking')} />
+      {!!lastCheck?.troubles.length && (
+        <Strip
+          tone="red"
+          title={t('failed')}
+          text={`${lastCheck.troubles.join('. ')}.`}
+          testID="alerts-failed"
+        />
+      )}
+      {runsInBackground === false && <Strip tone="notice" text={t('noBackground')} />}
+      <Txt variant="small" ink="secondary">
+        {t('caveat')}
+      </Txt>
+    </>
+  );
+};
+
+export const AlertSettings = () => {
+  const { t } = useTranslation('alerts');
+  const dispatch = useAppDispatch();
+  const home = useAppSelector(selectHomeId);
+  const { alertsOn } = useAppSelector(selectAlerts);
+  const turnOn = useProAction('alerts', () => dispatch(turnAlertsOn()));
+  return (
+    <Panel flush title={t('title')} aside={<ProLock />} testID="alert-settings">
+      <ToggleRow
+        title={t('toggle')}
+        detail={t('about', { home })}
+        value={alertsOn}
+        onChange={(on) => (on ? turnOn() : dispatch(turnAlertsOff()))}
+      />
+      {alertsOn && (
+        <Column style={styles.padded}>
+          <AlertStatus />
+        </Column>
+      )}
+    </Panel>
+  );
+};
+
+const styles = StyleSheet.create({ padded: { padding: space.l } });

@@ -1,3 +1,61 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { EMPTY_LEDGER, ledgerSchema, type Ledger } from '@preflight/core/alerts';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
+import { demoChanged } from '@store/connection';
+import type { RootState } from '@store/index';
+import { persisted } from '@store/persistence/persisted';
 
-export const { reducer } = createSlice({ name: 'alerts', initialState: {}, reducers: {} });
+const lastCheckSchema = z.object({
+  at: z.iso.datetime(),
+  /** What it could not check or deliver. */
+  troubles: z.array(z.string()),
+});
+
+const keptSchema = z.object({
+  alertsOn: z.boolean(),
+  lastCheck: lastCheckSchema.nullable(),
+  ledger: ledgerSchema,
+});
+
+interface AlertsState extends z.infer<typeof keptSchema> {
+  /** Unknown until the system has been asked. */
+  permission?: 'granted' | 'refused';
+  runsInBackground?: boolean;
+}
+
+const initialState: AlertsState = { alertsOn: false, lastCheck: null, ledger: EMPTY_LEDGER };
+
+const slice = createSlice({
+  name: 'alerts',
+  initialState,
+  reducers: {
+    alertsSwitched(state, { payload }: PayloadAction<boolean>) {
+      state.alertsOn = payload;
+      state.lastCheck = null;
+    },
+    permissionRead(state, { payload }: PayloadAction<AlertsState['permission']>) {
+      state.permission = payload;
+    },
+    backgroundAnswered(state, { payload }: PayloadAction<boolean>) {
+      state.runsInBackground = payload;
+    },
+    ledgerChanged(state, { payload }: PayloadAction<Ledger>) {
+      state.ledger = payload;
+    },
+    checkFinished(state, { payload }: PayloadAction<z.infer<typeof lastCheckSchema>>) {
+      state.lastCheck = payload;
+    },
+  },
+  // A demo alert must not silence a real one.
+  extraReducers: (builder) =>
+    builder.addCase(demoChanged, (state) => {
+      state.ledger = EMPTY_LEDGER;
+      state.lastCheck = null;
+    }),
+});
+
+export const { alertsSwitched, permissionRead, backgroundAnswered, ledgerChanged, checkFinished } =
+  slice.actions;
+export const reducer = persisted(slice.reducer, { name: 'alerts', schema: keptSchema.partial() });
+
+export const selectAlerts = (state: RootState) => state.alerts;

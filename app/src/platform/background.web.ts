@@ -1,0 +1,2 @@
+/** A page does nothing once it is closed. */
+export const repeatInBackground = async (): Promise<boolean> => false;

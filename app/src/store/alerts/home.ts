@@ -1,0 +1,45 @@
+import { glanceOf } from '@preflight/core/alerts';
+import { fromIso } from '@preflight/core/time';
+import { decodeSnapshot, type AirportSnapshot } from '@preflight/core/verdict';
+import { config } from '@config';
+import { loadDirectory } from '@content/directory';
+import { i18n } from '@i18n';
+import { showOnWidget } from '@platform/homeWidget';
+import { loadSnapshot, restoreSnapshot, selectSnapshot } from '@store/briefing';
+import { selectDemo } from '@store/connection';
+import type { AppThunk, RootState } from '@store/index';
+import { selectHomeId, selectUnits } from '@store/settings';
+
+export const selectHomeSnapshot = (state: RootState) => selectSnapshot(state, selectHomeId(state));
+
+const restoreHome = (): AppThunk<Promise<unknown>> => async (dispatch, getState) => {
+  const id = selectHomeId(getState());
+  return id && dispatch(restoreSnapshot(id));
+};
+
+/** Undefined before Setup, and for an airport that the directory has dropped. */
+export const loadHome =
+  (): AppThunk<Promise<AirportSnapshot | undefined>> => async (dispatch, getState) => {
+    const id = selectHomeId(getState());
+    const airport = id ? (await loadDirectory()).find(id) : undefined;
+    return airport && dispatch(loadSnapshot(airport));
+  };
+
+/** Loads the home airport, unless its METAR was read in the last few minutes. */
+export const freshenHome = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  await dispatch(restoreHome());
+  const cached = selectHomeSnapshot(getState());
+  const age = cached?.metar.status.ok ? Date.now() - fromIso(cached.takenAt) : Infinity;
+  if (Math.abs(age) >= config.reloadAfterMs) await dispatch(loadHome());
+};
+
+/** Gives the widget the cached home METAR, or clears it. */
+export const feedWidget = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  await dispatch(restoreHome());
+  const state = getState();
+  const snapshot = selectHomeSnapshot(state);
+  const report = snapshot && glanceOf(decodeSnapshot(snapshot), selectUnits(state));
+  // In front, since the widget cuts a long summary short.
+  const label = selectDemo(state) ? `${i18n.t('demo')}. ` : '';
+  showOnWidget(report && { ...report, summary: label + report.summary });
+};

@@ -1,0 +1,24 @@
+import { navigationRef } from '@navigators/routing';
+import type { PushTarget } from '@platform/pushService';
+import { selectIsPro } from '@store/billing';
+import type { AppThunk } from '@store/index';
+import { airportBriefed } from '@store/places';
+import { selectSavedRoutes } from '@store/routes';
+import { buildRoute } from '@store/routes/lastRoute';
+import { planOf } from './savedRoute';
+
+/** Opens the briefing that an alert is about. A route that cannot be built gives way to its station. */
+export const openAlert =
+  ({ station, routeId }: PushTarget): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const state = getState();
+    const route = selectSavedRoutes(state).find(({ id }) => id === routeId);
+    const plan = route && selectIsPro(state) ? await planOf(route, state) : undefined;
+    if (plan) {
+      await dispatch(buildRoute(plan));
+      navigationRef.navigate('RouteTab', { screen: 'RouteBriefing', initial: false, pop: true });
+    } else {
+      dispatch(airportBriefed(station));
+      navigationRef.navigate('BriefTab', { screen: 'Brief', pop: true });
+    }
+  };

@@ -1,0 +1,22 @@
+import { flightCategory, summarizeConditions } from '../reports';
+import { formatZuluAndLocal } from '../time';
+import type { Units } from '../units';
+import type { AirportBriefing } from '../verdict';
+import { hasContent, MAX_OBSERVATION_AGE } from '../verdict/samples';
+
+/**
+ * An airport's own METAR in brief, in words that stay true as it ages. Undefined with none, or
+ * with one whose time is unknown.
+ */
+export function glanceOf({ airport, metar }: AirportBriefing, units: Units) {
+  if (metar?.observedAt === undefined || !hasContent(metar)) return undefined;
+  const { observedAt, conditions } = metar;
+  return {
+    station: metar.station ?? airport.id,
+    category: flightCategory(conditions).category,
+    summary: summarizeConditions(conditions, { units, now: observedAt }),
+    observedText: formatZuluAndLocal(observedAt, airport.timeZone),
+    observedAt,
+    staleAt: observedAt + MAX_OBSERVATION_AGE,
+  };
+}
