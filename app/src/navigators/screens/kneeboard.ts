@@ -1,4 +1,4 @@
-import { Credits } from '@screens/Credits';
+import { Kneeboard } from '@screens/Kneeboard';
 import type { ScreensOf } from '../routing';
 
 export type KneeboardParams = {
@@ -6,5 +6,5 @@ export type KneeboardParams = {
 };
 
 export const kneeboardScreens: ScreensOf<KneeboardParams> = {
-  Kneeboard: () => Credits,
+  Kneeboard: () => Kneeboard,
 };

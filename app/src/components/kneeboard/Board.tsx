@@ -1,0 +1,70 @@
+import { formatZulu, MINUTE } from '@preflight/core/time';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { themedStyles } from '@assets/theme';
+import { space } from '@assets/tokens';
+import { GlyphButton } from '@components/common/GlyphButton';
+import { Row } from '@components/common/Layout';
+import { Pills } from '@components/common/Pills';
+import { Txt } from '@components/common/Txt';
+import { DemoLabel } from '@components/shell/DemoLabel';
+import { StorageNotices } from '@components/shell/StorageNotices';
+import { useNow } from '@device/clock';
+import { useKeepAwake } from '@platform/keepAwake';
+import { BriefingPage } from './BriefingPage';
+import { ChecklistPage } from './ChecklistPage';
+import { Landscape } from './Landscape';
+import { LargePage } from './LargePage';
+import { NavLogPage } from './NavLogPage';
+
+const PAGES = { briefing: BriefingPage, navLog: NavLogPage, checklist: ChecklistPage };
+
+export type PageName = keyof typeof PAGES;
+
+interface Props {
+  page: PageName;
+  onPage: (page: PageName) => void;
+  onClose: () => void;
+}
+
+/** Holds the screen awake for as long as it is mounted. */
+export const Board = ({ page, onPage, onClose }: Props) => {
+  const { t } = useTranslation('kneeboard');
+  const styles = useStyles();
+  const now = Math.floor(useNow() / MINUTE) * MINUTE;
+  const Shown = PAGES[page];
+  useKeepAwake();
+  return (
+    <Landscape label={t('title')} onClose={onClose}>
+      <DemoLabel />
+      <StorageNotices />
+      <Row style={styles.bar}>
+        <GlyphButton icon={X} label={t('close')} onPress={onClose} />
+        <View style={styles.pages}>
+          <Pills
+            label={t('title')}
+            choices={Object.keys(PAGES) as PageName[]}
+            nameOf={(name) => t(`pages.${name}`)}
+            value={page}
+            onChange={onPage}
+          />
+        </View>
+        <Txt variant="title">{formatZulu(now)}</Txt>
+      </Row>
+      <LargePage key={page}>
+        <Shown now={now} />
+      </LargePage>
+    </Landscape>
+  );
+};
+
+const useStyles = themedStyles(({ colors }) => ({
+  bar: {
+    padding: space.xs,
+    paddingRight: space.l,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  pages: { flex: 1 },
+}));

@@ -1,0 +1,72 @@
+import type { RouteBriefing } from '@preflight/core/planning';
+import { formatAge, type Instant } from '@preflight/core/time';
+import type { Wording } from '@preflight/core/units';
+import { verdictText, type Reason } from '@preflight/core/verdict';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { space } from '@assets/tokens';
+import { DataWarnings, ReasonList } from '@components/briefing';
+import { LEVEL_LOOKS } from '@components/briefing/verdict/looks';
+import { Glyph } from '@components/common/Glyph';
+import { Column, Row } from '@components/common/Layout';
+import { Panel } from '@components/common/Panel';
+import { Txt } from '@components/common/Txt';
+
+interface Props {
+  verdict: RouteBriefing['verdict'];
+  subject: string;
+  takenAt: Instant;
+  now: Instant;
+  /** Beside the verdict. */
+  badge?: ReactNode;
+  summary?: string;
+}
+
+/** A verdict laid out for a wide, low screen, with its age and its failed sources. */
+export const VerdictBand = ({ verdict, subject, takenAt, now, badge, summary }: Props) => {
+  const { t } = useTranslation('kneeboard');
+  const { icon, tone } = LEVEL_LOOKS[verdict.goNoGo];
+  return (
+    <>
+      <Panel flush>
+        <Column gap="xs" style={styles.words}>
+          <Row wrap spread style={styles.line}>
+            <Row gap="m" style={styles.verdict}>
+              <Glyph icon={icon} ink={tone} size={32} />
+              <Txt variant="figure" weight="bold" ink={tone} testID="kneeboard-verdict">
+                {verdictText(verdict)}
+              </Txt>
+              {badge}
+            </Row>
+            <Txt weight="medium" testID="kneeboard-age">
+              {t('updated', { subject, age: formatAge(takenAt, now) })}
+            </Txt>
+          </Row>
+          {!!summary && <Txt>{summary}</Txt>}
+        </Column>
+      </Panel>
+      <DataWarnings warnings={verdict.warnings} />
+    </>
+  );
+};
+
+/** A failed source is left to its banner. */
+export const VerdictReasons = ({ reasons, wording }: { reasons: Reason[]; wording: Wording }) => {
+  const others = reasons
+    .filter(({ topic }) => topic !== 'source')
+    // A sheet would open upright over the turned screen.
+    .map((reason) => ({ ...reason, evidence: undefined }));
+  if (others.length === 0) return null;
+  return (
+    <Panel flush>
+      <ReasonList reasons={others} wording={wording} />
+    </Panel>
+  );
+};
+
+const styles = StyleSheet.create({
+  words: { paddingHorizontal: space.l, paddingVertical: space.m },
+  line: { rowGap: 0, columnGap: space.xl },
+  verdict: { flexShrink: 1 },
+});
