@@ -36,6 +36,9 @@ test('a pilot unlocks the AI brief, hears it, and never sees it outlive its brie
   await outputs.untilSpeaking(false);
   await closeSheet(phone);
 
+  await phone.button('Save to history').click();
+  await expect(phone.button('Saved to history')).toBeDisabled();
+
   // The weather changes while the briefing is being read.
   await phone.button('Read aloud').click();
   await outputs.untilSpeaking(true);
@@ -50,6 +53,11 @@ test('a pilot unlocks the AI brief, hears it, and never sees it outlive its brie
   await expect(phone.text('The briefing has changed since this was written.')).toBeVisible();
   await expect(phone.id('narrative')).toHaveCount(0);
   await expect(phone.id('verdict-band')).toContainText('NO-GO, and incomplete');
+
+  await closeSheet(phone);
+  await phone.openFromMore(/history/i);
+  await phone.id('saved-briefing').click();
+  await expect(phone.text(/Briefing for KDEN.*ceiling 800 ft/s)).toBeVisible();
 });
 
 test('a model that fails or invents gives a toast, and the decoded view remains', async ({

@@ -7,6 +7,8 @@ import type { DocumentSection } from './types';
 
 type Part = Pick<DocumentSection, 'lines' | 'gist'>;
 
+const ELEMENTS = ['wind', 'visibility', 'sky'] as const;
+
 const joined = (own: Part, nearest?: Part): Part => ({
   lines: [...own.lines, ...(nearest?.lines ?? [])],
   gist: [...own.gist, ...(nearest?.gist ?? [])],
@@ -32,7 +34,12 @@ function metarPart(
     wording,
     borrowed ? undefined : briefing.airport.elevationFt
   );
-  const weather = midSentence(summarizeConditions(metar.conditions, wording));
+  const { conditions } = metar;
+  const absent = ELEMENTS.filter((element) => !conditions[element]);
+  const isBlank = absent.length === ELEMENTS.length && !conditions.weather?.length;
+  const weather = isBlank
+    ? 'nothing usable'
+    : midSentence(summarizeConditions(conditions, wording));
   return {
     lines: [
       {
@@ -47,6 +54,7 @@ function metarPart(
     ],
     gist: [
       `${stationText(briefing, borrowed)} reported${when}: ${weather}.`,
+      ...(absent.length > 0 ? [`Not reported: ${absent.join(', ')}.`] : []),
       ...(stale ? ['That report is stale.'] : []),
     ],
   };

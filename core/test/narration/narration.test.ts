@@ -19,6 +19,15 @@ test('the summary tells the weather in the window, and a failed source from an e
   expect(summary).not.toContain('no NOTAMs');
 });
 
+test('the summary never passes off a missing value as fair weather', () => {
+  expect(summaryOf(airportDocument({ metar: metar('AUTO') }))).toContain(
+    'reported at 14:53Z: nothing usable. Not reported: wind, visibility, sky.'
+  );
+  expect(summaryOf(airportDocument({ metar: metar('27006KT 10SM') }))).toContain(
+    'Not reported: sky.'
+  );
+});
+
 describe('the facts', () => {
   test('leave out the verdict and the raw reports', () => {
     const facts = factsOf(airportDocument({ metar: LOW }));
