@@ -3,6 +3,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { BriefingActions } from '@components/actions/BriefingActions';
 import { BriefingBody } from '@components/briefing';
 import { BriefingSkeleton } from '@components/briefing/BriefingSkeleton';
 import { Button } from '@components/common/Button';
@@ -66,6 +67,12 @@ export const AirportBrief = () => {
           defaults={defaults}
           onEditMinimums={() => screens.navigate('Minimums')}
           refresh={{ loading, reload }}
+          actions={
+            <BriefingActions
+              briefing={{ kind: 'AIRPORT', snapshot, minimums, offline }}
+              now={now}
+            />
+          }
         />
       ) : (
         <View style={pageStyles.column}>

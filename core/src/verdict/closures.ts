@@ -3,14 +3,16 @@ import { closureText, notamStatus, runwayEndKey, type Closure, type Notam } from
 import { formatZulu, spansOverlap } from '../time';
 import {
   conditionCode,
+  hasNoOpenEnd,
   isOpen,
   landRunways,
+  mayMatter,
   rankOpenEnds,
   WORST_USABLE_CODE,
   type EndState,
   type Phase,
 } from './runways';
-import type { Sample } from './samples';
+import { originOf, type Sample } from './samples';
 import type { Level, Reason, Situation } from './types';
 
 /** Runways whose crosswinds differ by no more than this are equally good. */
@@ -18,9 +20,6 @@ const EQUAL_CROSSWIND_KT = 0.5;
 
 const shutsAirport = ({ subject, applies, allRunways }: Closure) =>
   applies === 'closed' && (subject === 'airport' || allRunways === true);
-
-const mayMatter = ({ subject, applies }: Closure) =>
-  applies !== 'doesNotApply' && ['airport', 'runway', 'unknown'].includes(subject);
 
 function reasonOf(level: Level, text: string, notams: Notam[], phase?: Phase): Reason {
   const ids = notams.map(({ id }) => id).filter(Boolean);
@@ -48,24 +47,22 @@ function timingOf(notams: Notam[], phase: Phase, { briefing, window, wording }: 
 }
 
 function shutdownIn(phase: Phase, situation: Situation): Reason | undefined {
-  const runways = landRunways(situation.briefing.airport);
-  const whole = phase.notams.filter(
-    (notam) => !notam.schedule?.problem && notam.closures.some(shutsAirport)
+  const whole = phase.notams.find(
+    (notam) => !phase.inDoubt.includes(notam) && notam.closures.some(shutsAirport)
   );
-  const noneOpen =
-    runways.length > 0 && runways.every(({ ends }) => ends.length > 0) && !phase.ends.some(isOpen);
-  if (whole.length === 0 && !noneOpen) return undefined;
+  if (!whole && !hasNoOpenEnd(phase)) return undefined;
 
-  const notams = whole[0] ? [whole[0]] : [...new Set(phase.ends.flatMap((end) => end.closedBy))];
-  const isAirport = whole[0]?.closures.some((one) => shutsAirport(one) && !one.allRunways);
-  const everyRunway =
-    runways.length === 1 ? `The only runway, ${runways[0]!.ident},` : 'Every runway';
-  const subject = isAirport ? 'The airport' : everyRunway;
-  const state = notams.every(({ closures }) => closures.length === 0)
-    ? 'unusable (nil braking)'
-    : 'closed';
+  const notams = whole ? [whole] : [...new Set(phase.ends.flatMap((end) => end.closedBy))];
+  const isCertain = whole !== undefined || !phase.hasUnnamed;
+  const [only, another] = landRunways(situation.briefing.airport);
+  let subject = isCertain ? 'Every runway' : 'Every numbered runway';
+  if (only && !another) subject = `The only runway, ${only.ident},`;
+  if (whole?.closures.some((one) => shutsAirport(one) && !one.allRunways)) subject = 'The airport';
+  const state = notams.some(({ closures }) => closures.length > 0)
+    ? 'closed'
+    : 'unusable (nil braking)';
   const text = `${subject} is ${state}${timingOf(notams, phase, situation)}.`;
-  const level = phase.from > situation.window.from ? 'CAUTION' : 'NO_GO';
+  const level = isCertain && phase.from === situation.window.from ? 'NO_GO' : 'CAUTION';
   return { ...reasonOf(level, text, notams, phase), key: 'closed' };
 }
 
@@ -107,7 +104,9 @@ function limitsIn(phase: Phase, samples: Sample[], situation: Situation): Reason
 
   return phase.notams.flatMap((notam): Reason[] => {
     const caution = (text: string) => reasonOf('CAUTION', text, [notam], phase);
-    const timing = () => timingOf([notam], phase, situation);
+    const timing = phase.inDoubt.includes(notam)
+      ? ' if the notice is still in force'
+      : timingOf([notam], phase, situation);
     const closures = notam.closures.filter(mayMatter);
     if (closures[0] && notam.schedule?.problem) {
       return [caution(`${closureText(closures[0])}, at times that could not be read.`)];
@@ -122,7 +121,7 @@ function limitsIn(phase: Phase, samples: Sample[], situation: Situation): Reason
         runwayEnds.some((key) => hitKeys.includes(key)) ||
         mayBeFavoured(runwayEnds, runways, favoured.flat())
     );
-    if (closure) return [caution(`${closureText(closure)}${timing() && `,${timing()}`}.`)];
+    if (closure) return [caution(`${closureText(closure)}${timing && `,${timing}`}.`)];
 
     const unlisted = notam.runwayConditions.find(
       ({ runwayEnds, worstCode = Infinity }) =>
@@ -147,13 +146,37 @@ function unreadNotices({ briefing, window }: Situation): Reason[] {
     );
 }
 
+/** SNOCLO, which only the METAR carries. */
+function snowClosures(samples: Sample[], situation: Situation): Reason[] {
+  return samples.flatMap((sample): Reason[] => {
+    const { report, period, borrowed, decides } = sample;
+    const note = [...report.notes, ...report.remarks].find(({ kind }) => kind === 'closedBySnow');
+    if (!note || period || borrowed) return [];
+    return [
+      {
+        key: 'closed:snow',
+        level: decides ? 'NO_GO' : 'CAUTION',
+        topic: 'closure',
+        source: 'metar',
+        text: `The airport is closed by snow${decides ? '' : ' in an old report'}.`,
+        origin: originOf(sample, situation.wording),
+        evidence: { kind: 'report', report, span: note.span },
+      },
+    ];
+  });
+}
+
 /** Closures and runway conditions in the window, each told once, from when it first applies. */
 export function closureReasons(phases: Phase[], samples: Sample[], situation: Situation): Reason[] {
   const first = new Map<string, Reason>();
   const found = phases.flatMap(
     (phase) => shutdownIn(phase, situation) ?? limitsIn(phase, samples, situation)
   );
-  for (const reason of [...found, ...unreadNotices(situation)]) {
+  for (const reason of [
+    ...found,
+    ...snowClosures(samples, situation),
+    ...unreadNotices(situation),
+  ]) {
     const from = reason.from === situation.window.from ? undefined : reason.from;
     if (!first.has(reason.key)) first.set(reason.key, { ...reason, from });
   }

@@ -8,7 +8,8 @@ export const DISCLAIMER =
 /** What no briefing looks at, in a sentence. It goes wherever a verdict goes. */
 export const NOT_CHECKED =
   'Not checked: SIGMETs, AIRMETs, pilot reports, special-use airspace, stadium restrictions, ' +
-  'and airspace restrictions outside the U.S.';
+  'NOTAMs filed for a whole centre or country (such as GPS outages), and airspace restrictions ' +
+  'outside the U.S.';
 
 /** What to say when a source has nothing to list. It never reads as "none" when the source failed. */
 export function emptyText(

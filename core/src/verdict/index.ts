@@ -2,7 +2,7 @@ export { decodeSnapshot, type AirportBriefing, type Borrowed, type LocatedTfr } 
 export * from './disclaimer';
 export { snapshotFromTexts, type GivenTexts } from './given';
 export { judge, waypointReasons } from './judge';
-export { VERDICT_NAMES, weighReasons } from './levels';
+export { weighReasons } from './levels';
 export { LIMITS } from './limits';
 export * from './minimums';
 export { outlookOf, type Outlook, type OutlookHour } from './outlook';
@@ -10,7 +10,7 @@ export { concernsPilots, isTfrActive } from './restrictions';
 export { isOpen, runwayWinds, type RunwayWind } from './runways';
 export { isStale, originOf } from './samples';
 export * from './snapshot';
-export { briefingText, categoryText, NOTAM_TYPE_NAMES, STANDING_NAMES, verdictText } from './text';
+export * from './text';
 export { trendOf, unbrokenRuns, type Trend, type TrendName, type TrendPoint } from './trend';
 export type {
   DataWarning,

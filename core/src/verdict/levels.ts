@@ -2,13 +2,6 @@ import type { GoNoGo, Level, Reason } from './types';
 
 const LEVELS: Level[] = ['NO_GO', 'INCOMPLETE', 'CAUTION', 'NOTE'];
 
-export const VERDICT_NAMES: Record<GoNoGo, string> = {
-  NO_GO: 'NO-GO',
-  INCOMPLETE: 'INCOMPLETE',
-  CAUTION: 'CAUTION',
-  GO: 'GO',
-};
-
 export const byLevel = (a: { level: Level }, b: { level: Level }): number =>
   LEVELS.indexOf(a.level) - LEVELS.indexOf(b.level);
 

@@ -1,7 +1,7 @@
 import { formatZulu } from '../time';
-import { figuresOf, LIMIT_NAMES, LIMITS, standingOf, worseFirst } from './limits';
+import { figuresOf, LIMIT_NAMES, LIMITS, worseFirst } from './limits';
 import { byLevel } from './levels';
-import type { Reading } from './readings';
+import { isProjected, passingPeak, type Reading } from './readings';
 import { originOf, timingOf } from './samples';
 import type { Level, Reason, Situation } from './types';
 
@@ -9,12 +9,8 @@ interface Finding {
   level: Level;
   reading: Reading;
   /** Set when the steady crosswind is within the limit and this one is not. */
-  passing?: 'in gusts' | 'as the wind swings';
+  passing?: string;
 }
-
-/** The observed wind on the runways that are left after a closure that has yet to start. */
-export const isProjected = ({ sample, from }: Reading): boolean =>
-  !sample.period && from > sample.from;
 
 function findingsOf(reading: Reading, { minimums }: Situation): Finding[] {
   const { standing, sample } = reading;
@@ -23,16 +19,8 @@ function findingsOf(reading: Reading, { minimums }: Situation): Finding[] {
   if (!decides) return [];
   if (standing === 'unknown') return [{ level: 'INCOMPLETE', reading }];
 
-  const peaks = [
-    ['in gusts', reading.gustCrosswindKt],
-    ['as the wind swings', reading.swingCrosswindKt],
-  ] as const;
-  for (const [passing, value = 0] of peaks) {
-    const peak = { ...reading, value };
-    if (value > 0 && standingOf(peak, minimums) === 'breach') {
-      return [{ level: 'CAUTION', reading: { ...peak, standing: 'breach' }, passing }];
-    }
-  }
+  const peak = passingPeak(reading, minimums);
+  if (peak) return [{ level: 'CAUTION', ...peak }];
   return standing === 'near' ? [{ level: 'CAUTION', reading }] : [];
 }
 
@@ -67,9 +55,8 @@ function merge(findings: Finding[], situation: Situation): Reason {
   const { name, sample, span } = reading;
   const starts = findings.filter((one) => one.level === level).map((one) => one.reading.from);
   const first = Math.max(window.from, Math.min(...starts));
-  const since = first > window.from ? `from ${formatZulu(first, wording.now)}` : 'already';
-  const earlier =
-    level === 'NO_GO' && first < reading.from ? ` It is outside your minimums ${since}.` : '';
+  const since = first > window.from ? `from ${formatZulu(first, wording.now)}` : 'before then';
+  const earlier = level === 'NO_GO' && first < reading.from ? ` Also outside it ${since}.` : '';
   return {
     key: name,
     level,

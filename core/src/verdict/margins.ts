@@ -1,6 +1,5 @@
-import { isProjected } from './limitReasons';
 import { figuresOf, LIMIT_NAMES, LIMITS, worseFirst } from './limits';
-import type { Reading } from './readings';
+import { isProjected, passingPeak, type Reading } from './readings';
 import { timingOf } from './samples';
 import type { LimitName, Margin, Situation } from './types';
 
@@ -34,16 +33,23 @@ function marginOf(name: LimitName, readings: Reading[], situation: Situation): M
   const isNone = worst.value === Infinity || (name === 'gust' && worst.value === 0);
   const figures = figuresOf({ ...worst, value: isNone ? 0 : worst.value }, minimums, wording.units);
   const figure = worst.atMost ? `up to ${figures.value}` : figures.value;
-  const timing = timingOf(worst.sample, situation, worst.from);
+  const isWithin = worst.standing === 'clear' || worst.standing === 'near';
+  const peak = isWithin
+    ? readings.map((one) => passingPeak(one, minimums)).find(Boolean)
+    : undefined;
+  const { sample, from, span } = peak?.reading ?? worst;
+  const peakText = peak
+    ? `${figuresOf(peak.reading, minimums, wording.units).value} ${peak.passing} `
+    : '';
   return {
     name,
     label,
-    standing: worst.standing,
+    standing: peak ? 'near' : worst.standing,
     valueText: isNone ? 'None' : figure,
     limitText: limitText(figures.limit),
-    note: capitalised(timing),
+    note: capitalised(peakText + timingOf(sample, situation, from)),
     ratio: ratioOf(worst, minimums[minimum]),
-    evidence: { kind: 'report', report: worst.sample.report, span: worst.span },
+    evidence: { kind: 'report', report: sample.report, span },
   };
 }
 

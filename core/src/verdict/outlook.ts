@@ -5,7 +5,7 @@ import { hazardsOf } from './hazards';
 import { situationOf } from './judge';
 import { readingsOf } from './readings';
 import { phasesOver } from './runways';
-import { forecastSamples, hasContent } from './samples';
+import { forecastSamples, hasContent, WINDOW_LENGTH } from './samples';
 import type { JudgeOptions, Situation } from './types';
 
 /** A time this close needs no date, even across midnight. */
@@ -19,7 +19,7 @@ export interface OutlookHour extends HourlyCategory {
 export interface Outlook {
   /** What is left of the forecast, from the hour judged on. */
   hours: OutlookHour[];
-  /** The first spell, of an hour or more, that meets the minimums. */
+  /** The first spell that meets the minimums for a whole window, or up to the forecast's end. */
   nextWithin?: TimeSpan;
   text: string;
 }
@@ -46,11 +46,11 @@ function spellsOutside(taf: Taf, ahead: TimeSpan, { briefing, minimums }: Situat
 
 function firstGap(spells: TimeSpan[], ahead: TimeSpan): TimeSpan | undefined {
   let from = ahead.from;
-  for (const spell of [...spells, { from: ahead.to, to: ahead.to }]) {
-    if (spell.from - from >= HOUR) return { from, to: spell.from };
+  for (const spell of spells) {
+    if (spell.from - from >= WINDOW_LENGTH) return { from, to: spell.from };
     from = Math.max(from, spell.to);
   }
-  return undefined;
+  return from < ahead.to ? { from, to: ahead.to } : undefined;
 }
 
 /** The rest of the airport's TAF, or the nearest one, against the minimums. Absent with no TAF in force. */
@@ -75,7 +75,7 @@ export function outlookOf(briefing: AirportBriefing, options: JudgeOptions): Out
   const subject = briefing.taf
     ? 'The forecast'
     : `The ${briefing.nearestTaf?.stationIcao} forecast`;
-  let text = `${subject} does not meet your minimums before it ends at ${time(ahead.to)}.`;
+  let text = `${subject} has no 3 hours within your minimums before it ends at ${time(ahead.to)}.`;
   if (nextWithin?.from === ahead.from) {
     text = `${subject} alone meets your minimums until ${time(nextWithin.to)}.`;
   } else if (nextWithin) {

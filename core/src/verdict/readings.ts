@@ -2,7 +2,7 @@ import type { Span, Wind } from '../reports';
 import { spansOverlap, type Instant } from '../time';
 import { standingOf, type Amount } from './limits';
 import type { PersonalMinimums } from './minimums';
-import { isOpen, rankOpenEnds, type Phase } from './runways';
+import { hasNoOpenEnd, isOpen, rankOpenEnds, type Phase } from './runways';
 import type { Sample } from './samples';
 import type { LimitName, Standing } from './types';
 
@@ -25,7 +25,7 @@ export interface Reading extends Amount {
 type Found = Omit<Reading, 'sample' | 'standing' | 'from'>;
 
 function crosswindIn(phase: Phase, wind: Wind): Found | undefined {
-  if (phase.ends.length > 0 && !phase.ends.some(isOpen)) return undefined;
+  if (hasNoOpenEnd(phase) && !phase.hasUnnamed) return undefined;
   const { speedKt, gustKt, directionDeg, span } = wind;
   const whole = { name: 'crosswind' as const, span, value: speedKt, gustCrosswindKt: gustKt };
   if (speedKt === 0) return whole;
@@ -96,4 +96,22 @@ export function readingsOf(sample: Sample, phases: Phase[], minimums: PersonalMi
     }
   }
   return readings;
+}
+
+/** The observed wind on the runways that are left after a closure that has yet to start. */
+export const isProjected = ({ sample, from }: Reading): boolean =>
+  !sample.period && from > sample.from;
+
+/** The crosswind in the gusts, or at the edge of the wind's swing, if that is over the limit. */
+export function passingPeak(steady: Reading, minimums: PersonalMinimums) {
+  const peaks = [
+    { passing: 'in gusts', value: steady.gustCrosswindKt ?? 0 },
+    { passing: 'as the wind swings', value: steady.swingCrosswindKt ?? 0 },
+  ];
+  const peak = peaks.find(
+    ({ value }) => standingOf({ name: 'crosswind', value }, minimums) === 'breach'
+  );
+  if (!peak) return undefined;
+  const reading: Reading = { ...steady, value: peak.value, standing: 'breach' };
+  return { passing: peak.passing, reading };
 }

@@ -1,6 +1,13 @@
 import type { Airport, Runway, RunwayEnd } from '../airports/types';
 import { toRadians, wrapDegrees } from '../geo';
-import { activeSpans, closesRunwayEnd, runwayEndKey, type Notam } from '../notams';
+import {
+  activeSpans,
+  closesRunwayEnd,
+  notamStatus,
+  runwayEndKey,
+  type Closure,
+  type Notam,
+} from '../notams';
 import type { Wind } from '../reports';
 import { spanContains, type Instant, type TimeSpan } from '../time';
 import type { AirportBriefing } from './briefing';
@@ -17,7 +24,11 @@ export interface EndState {
 export interface Phase extends TimeSpan {
   /** The notices in force that close something or report a runway's condition. */
   notams: Notam[];
+  /** Those of them that only may be in force. They close nothing for certain. */
+  inDoubt: Notam[];
   ends: EndState[];
+  /** The directory also lists a runway with no number, which no notice can be matched to. */
+  hasUnnamed: boolean;
 }
 
 export interface WindComponents {
@@ -43,6 +54,8 @@ export const landRunways = (airport: Airport): Runway[] =>
 
 export const isOpen = (state: EndState): boolean => state.closedBy.length === 0;
 
+export const hasNoOpenEnd = ({ ends }: Phase): boolean => ends.length > 0 && !ends.some(isOpen);
+
 /** The lowest condition code that a notice reports for a runway. */
 export function conditionCode(notam: Notam, runway: Runway): number {
   const keys = runway.ends.map((end) => runwayEndKey(end.ident));
@@ -51,7 +64,7 @@ export function conditionCode(notam: Notam, runway: Runway): number {
     .reduce((lowest, { worstCode = Infinity }) => Math.min(lowest, worstCode), Infinity);
 }
 
-function stateOf(runway: Runway, end: RunwayEnd, notams: Notam[]): EndState {
+function stateOf(runway: Runway, end: RunwayEnd, notams: Notam[], inDoubt: Notam[]): EndState {
   const closes = (notam: Notam) =>
     conditionCode(notam, runway) === 0 ||
     notam.closures.some(
@@ -64,19 +77,21 @@ function stateOf(runway: Runway, end: RunwayEnd, notams: Notam[]): EndState {
         closure.applies !== 'doesNotApply' &&
         runway.ends.some(({ ident }) => closesRunwayEnd(closure, ident))
     );
-  const closedBy = notams.filter((notam) => !notam.schedule?.problem && closes(notam));
+  const closedBy = notams.filter((notam) => !inDoubt.includes(notam) && closes(notam));
   const limitedBy = notams.filter((notam) => !closedBy.includes(notam) && touches(notam));
   return { runway, end, closedBy, limitedBy };
 }
 
+export const mayMatter = ({ subject, applies }: Closure): boolean =>
+  applies !== 'doesNotApply' && ['airport', 'runway', 'unknown'].includes(subject);
+
 const concernsLanding = (notam: Notam) =>
   notam.runwayConditions.some(({ worstCode = Infinity }) => worstCode <= WORST_USABLE_CODE) ||
-  notam.closures.some(
-    ({ subject, applies }) =>
-      applies !== 'doesNotApply' && ['airport', 'runway', 'unknown'].includes(subject)
-  );
+  notam.closures.some(mayMatter);
 
 export function phasesOver({ airport, notams }: AirportBriefing, span: TimeSpan): Phase[] {
+  const runways = landRunways(airport);
+  const hasUnnamed = runways.some(({ ends }) => ends.length === 0);
   const timed = notams
     .filter(concernsLanding)
     .map((notam) => ({ notam, spans: activeSpans(notam, span, airport) }));
@@ -88,10 +103,13 @@ export function phasesOver({ airport, notams }: AirportBriefing, span: TimeSpan)
     const inForce = timed
       .filter(({ spans }) => spans.some((active) => spanContains(active, from)))
       .map(({ notam }) => notam);
-    const ends = landRunways(airport).flatMap((runway) =>
-      runway.ends.map((end) => stateOf(runway, end, inForce))
+    const inDoubt = inForce.filter(
+      (notam) => notamStatus(notam, from, airport).state === 'possiblyInForce'
     );
-    return { from, to, notams: inForce, ends };
+    const ends = runways.flatMap((runway) =>
+      runway.ends.map((end) => stateOf(runway, end, inForce, inDoubt))
+    );
+    return { from, to, notams: inForce, inDoubt, ends, hasUnnamed };
   });
 }
 

@@ -183,11 +183,32 @@ const TABLE = {
       'GO',
     ],
     ['to large aircraft', notices('RWY 09/27 CLSD TO ACFT WINGSPAN MORE THAN 118FT'), 'GO'],
+    [
+      'by snow, in the METAR',
+      { metar: 'KTST 101453Z 27006KT 9999 FEW040 M02/M05 Q1012 R/SNOCLO' },
+      'NO_GO',
+    ],
     ['a taxiway', notices('TWY A CLSD'), 'GO'],
     ['a renumbered runway', notices('RWY 10/28 CLSD'), 'CAUTION'],
     [
       'a runway where none is listed',
       { ...noRunways('27006KT'), ...notices('RWY 09/27 CLSD') },
+      'CAUTION',
+    ],
+    [
+      'the only numbered runway, beside one with only a length',
+      {
+        airport: { ...STRIP, runways: [...STRIP.runways, { ident: '', ends: [] }] },
+        ...notices('RWY 09/27 CLSD'),
+      },
+      'CAUTION',
+    ],
+    [
+      'abroad, past its estimated end and not cancelled',
+      {
+        airport: { ...STRIP, faa: undefined, icao: 'EGXX', country: 'GB' },
+        notams: ['A0008/27 NOTAMN\nA) EGXX B) 2703080000 C) 2703091200EST\nE) AD CLSD'],
+      },
       'CAUTION',
     ],
     ['another airport', { notams: ['!XYZ 03/001 XYZ AD AP CLSD 2703100000-2703120000'] }, 'GO'],

@@ -41,17 +41,19 @@ export const BriefingBody = (props: BriefingInputs & VerdictControls) => {
     TfrPanel,
   ].map((Section, index) => whole && <Section key={index} view={view} />);
   const header = wide ? (
-    <Row top gap="m">
-      <Column fill>
-        {verdict}
-        {forecast}
-      </Column>
-      <Column fill>
-        {conditions}
-        {runways}
-        {tfrs}
-      </Column>
-    </Row>
+    <Column>
+      <Row top gap="m">
+        <Column fill>
+          {verdict}
+          {forecast}
+        </Column>
+        <Column fill>
+          {conditions}
+          {runways}
+        </Column>
+      </Row>
+      {tfrs}
+    </Column>
   ) : (
     <Column>
       {verdict}

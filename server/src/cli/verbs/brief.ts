@@ -2,9 +2,9 @@ import type { Airport } from '@preflight/core/airports';
 import { errorReplySchema } from '@preflight/core/api';
 import { SECOND } from '@preflight/core/time';
 import { typedNumber } from '@preflight/core/typed';
+import { briefingText } from '@preflight/core/export';
 import { BASE_UNITS } from '@preflight/core/units';
 import {
-  briefingText,
   collectSnapshot,
   decodeSnapshot,
   DEFAULT_MINIMUMS,
@@ -107,7 +107,7 @@ async function brief(code: string, options: Options): Promise<void> {
   if (options.json) {
     console.log(JSON.stringify({ ...verdictJson(briefing, judging), demo, snapshot }, null, 2));
   } else {
-    console.log(`${demo ? 'Demo data, not for flight\n\n' : ''}${briefingText(briefing, judging)}`);
+    console.log(briefingText(briefing, { ...judging, demo }));
   }
 }
 

@@ -1,9 +1,9 @@
-import { text } from 'node:stream/consumers';
+import { json } from 'node:stream/consumers';
 import { fromIso } from '@preflight/core/time';
+import { briefingText } from '@preflight/core/export';
 import { BASE_UNITS } from '@preflight/core/units';
 import {
   BRIEFING_SOURCES,
-  briefingText,
   decodeSnapshot,
   DEFAULT_MINIMUMS,
   minimumsSchema,
@@ -11,7 +11,7 @@ import {
 } from '@preflight/core/verdict';
 import type { Command } from 'commander';
 import { z } from 'zod';
-import { describeIssues } from '../../errors';
+import { describeIssues, messageOf } from '../../errors';
 import { findAirport, verdictJson } from '../briefing';
 import { answerJsonLines } from '../jsonLines';
 
@@ -46,10 +46,14 @@ function caseOf({
   return [briefing, options] as const;
 }
 
+const HOW_TO_ASK = 'Pipe one JSON object to judge. Add --help for its fields.';
+
 async function readRequest() {
-  if (process.stdin.isTTY)
-    throw new Error('Pipe one JSON object to judge. Add --help for its fields.');
-  const request = requestSchema.safeParse(JSON.parse((await text(process.stdin)).trim()));
+  if (process.stdin.isTTY) throw new Error(HOW_TO_ASK);
+  const given = await json(process.stdin).catch((error: unknown) => {
+    throw new Error(`${messageOf(error)}. ${HOW_TO_ASK}`);
+  });
+  const request = requestSchema.safeParse(given);
   if (!request.success) throw new Error(describeIssues(request.error.issues));
   return request.data;
 }
@@ -66,10 +70,12 @@ export function register(program: Command): void {
 Fields: airport, and any of now, at, minimums, metar, taf, notams, tfrs, failed. For example:
   echo '{"airport": "KPAO", "metar": "KPAO 061153Z 05016KT 10SM CLR 08/M02 A3001"}' | preflight judge`
     )
-    .action(async ({ json, jsonl }: { json?: boolean; jsonl?: boolean }) => {
-      if (jsonl)
+    .action(async (options: { json?: boolean; jsonl?: boolean }) => {
+      if (options.jsonl)
         return answerJsonLines(requestSchema, (request) => verdictJson(...caseOf(request)));
       const given = caseOf(await readRequest());
-      console.log(json ? JSON.stringify(verdictJson(...given), null, 2) : briefingText(...given));
+      console.log(
+        options.json ? JSON.stringify(verdictJson(...given), null, 2) : briefingText(...given)
+      );
     });
 }

@@ -58,7 +58,7 @@ export const HourStrip = ({ hours, window, timeZone }: Props) => {
             {t('forecast.inWindow')}
           </Txt>
         </Row>
-        <Row gap="xs">
+        <Row gap="xs" style={styles.keyItem}>
           <Glyph icon={X} ink="red" size={14} />
           <Txt variant="caption" weight="regular" ink="secondary">
             {t('forecast.outside')}
@@ -87,6 +87,7 @@ const useStyles = themedStyles(({ colors, scale }) => ({
     paddingVertical: space.s,
     borderRadius: 3,
   },
+  keyItem: { flexShrink: 1 },
   key: { columnGap: space.l, rowGap: 0, paddingHorizontal: space.l, paddingVertical: space.s },
   swatch: { width: 14, height: 12, borderTopWidth: 3 },
 }));

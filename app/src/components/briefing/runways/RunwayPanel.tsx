@@ -42,7 +42,9 @@ const RunwayLine = ({ state, view }: { state: RunwayWind; view: BriefingView }) 
     gustCrosswindKt && gustCrosswindKt >= 0.5
       ? t('runways.gusts', { speed: speed(gustCrosswindKt) })
       : '';
+  const directional = headwindKt !== undefined;
   const facts = [
+    directional && runway.ident,
     runway.lengthFt && formatHeight(runway.lengthFt, units),
     end.headingEstimated && t('runways.estimated'),
     end.headingDeg === undefined && t('runways.noHeading'),
@@ -58,7 +60,7 @@ const RunwayLine = ({ state, view }: { state: RunwayWind; view: BriefingView }) 
       <Column gap="none" style={styles.name}>
         <Row wrap gap="xs">
           <Txt weight="bold" ink="title">
-            {isOpen(state) && headwindKt !== undefined ? end.ident : runway.ident}
+            {directional ? end.ident : runway.ident}
           </Txt>
           {best && <Badge quiet tone="green" label={t('runways.best')} />}
           {!isOpen(state) && <Badge tone="red" label={t('runways.closed')} />}

@@ -55,20 +55,25 @@ export const TrendChart = ({ trend, name, minimums, units }: Props) => {
   const runs = unbrokenRuns(trend, name);
   const gusts = name === 'wind' ? points.filter(({ gust }) => gust !== undefined) : [];
   const clear = points.filter((point) => point[name] === Infinity);
+  const limitLines = [
+    { value: limit, color: tones.red.fill },
+    ...(gusts.length > 0 ? [{ value: minimums.maxGustKt, color: colors.chartSecondLine }] : []),
+  ];
   const values = [
-    limit * 1.1,
+    ...limitLines.map(({ value }) => value * 1.1),
     ...runs.flat().map((point) => point[name]!),
     ...gusts.map(({ gust }) => gust!),
   ];
   const axis = axisUpTo(fromBaseUnit(Math.max(...values), unit), name === 'ceiling' ? 2 : 1);
 
+  const plotHeight = PLOT_HEIGHT * Math.sqrt(scale);
   const lineHeight = 16 * scale;
   const left = (name === 'ceiling' ? 44 : 30) * scale;
   const right = width - DOT - 1;
   const top = (clear.length > 0 ? 2 : 0.5) * lineHeight;
-  const bottom = top + PLOT_HEIGHT;
+  const bottom = top + plotHeight;
   const xOf = (at: number) => left + ((at - span.from) / (span.to - span.from)) * (right - left);
-  const yOfShown = (shown: number) => bottom - axis.shareOf(shown) * PLOT_HEIGHT;
+  const yOfShown = (shown: number) => bottom - axis.shareOf(shown) * plotHeight;
   const yOf = (value: number) => yOfShown(fromBaseUnit(value, unit));
   const across = (y: number) => `M${left} ${y}H${right}`;
 
@@ -99,9 +104,9 @@ export const TrendChart = ({ trend, name, minimums, units }: Props) => {
     },
     { path: gusts.map(({ at, gust }) => peak(xOf(at), yOf(gust!))), color: colors.chartSecondLine },
   ];
-  const outside = floor
-    ? { y: yOf(limit), height: bottom - yOf(limit) }
-    : { y: top, height: yOf(limit) - top };
+  // The shade is over both wind limits, so that an allowed gust is never drawn in it.
+  const edge = yOf(Math.max(...limitLines.map(({ value }) => value)));
+  const outside = floor ? { y: edge, height: bottom - edge } : { y: top, height: edge - top };
   const sideLabels = [
     ...axis.ticks.map((tick) => ({ text: formatNumber(tick, 1), y: yOfShown(tick) })),
     ...(clear.length > 0 ? [{ text: t('trend.none'), y: lineHeight / 2 }] : []),
@@ -127,13 +132,6 @@ export const TrendChart = ({ trend, name, minimums, units }: Props) => {
                 color={tones.red.tint}
                 opacity={0.55}
               />
-              <Path
-                path={across(yOf(limit))}
-                style="stroke"
-                strokeWidth={1.5}
-                color={tones.red.fill}>
-                <DashPathEffect intervals={[6, 4]} />
-              </Path>
               {shapes.map(
                 ({ path, color, stroke }, index) =>
                   path.length > 0 && (
@@ -147,6 +145,16 @@ export const TrendChart = ({ trend, name, minimums, units }: Props) => {
                     />
                   )
               )}
+              {limitLines.map(({ value, color }, index) => (
+                <Path
+                  key={index}
+                  path={across(yOf(value))}
+                  style="stroke"
+                  strokeWidth={1.5}
+                  color={color}>
+                  <DashPathEffect intervals={[6, 4]} />
+                </Path>
+              ))}
             </Canvas>
             {sideLabels.map(({ text, y }) => (
               <Txt
@@ -176,7 +184,7 @@ export const TrendChart = ({ trend, name, minimums, units }: Props) => {
           <View style={styles.lineKey} />
         </Key>
         {gusts.length > 0 && (
-          <Key label={t('trend.gusts')}>
+          <Key label={t('trend.gusts', { limit: format(minimums.maxGustKt, units) })}>
             <View style={styles.gustKey} />
           </Key>
         )}

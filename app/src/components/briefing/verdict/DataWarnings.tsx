@@ -9,19 +9,24 @@ const QUIET_ICONS: Partial<Record<DataWarning['about'], typeof Clock>> = {
   age: Clock,
 };
 
+/** More banners than this are set small, so that the verdict stays in view. */
+const MOST_IN_FULL = 2;
+
 /** A standing banner for each failed source. A cause that the next one shares is told once. */
 export const DataWarnings = ({ warnings }: { warnings: DataWarning[] }) =>
   warnings.length > 0 && (
     <Column gap="xs">
-      {warnings.map(({ about, title, detail }, index) => (
-        <Strip
-          key={index}
-          testID={`warning-${about}`}
-          tone={QUIET_ICONS[about] ? 'amber' : 'red'}
-          icon={QUIET_ICONS[about]}
-          title={title}
-          text={warnings[index + 1]?.detail === detail ? undefined : detail}
-        />
-      ))}
+      {warnings.map(({ about, title, detail }, index) => {
+        const text = warnings[index + 1]?.detail === detail ? '' : detail;
+        return (
+          <Strip
+            key={index}
+            testID={`warning-${about}`}
+            tone={QUIET_ICONS[about] ? 'amber' : 'red'}
+            icon={QUIET_ICONS[about]}
+            {...(warnings.length > MOST_IN_FULL ? { text: `${title}. ${text}` } : { title, text })}
+          />
+        );
+      })}
     </Column>
   );

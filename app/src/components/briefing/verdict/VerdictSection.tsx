@@ -45,7 +45,7 @@ const Ages = ({ view, refresh }: { view: BriefingView } & Pick<VerdictControls, 
         <Txt variant="small" weight="medium" ink={stale ? 'red' : 'text'} testID="observation-age">
           {observed}
         </Txt>
-        {refresh && (
+        {refresh && (refresh.loading || view.verdict.warnings.length === 0) && (
           <Txt variant="caption" weight="regular" ink="secondary">
             {refresh.loading ? t('updating') : t('updated', { age: formatAge(takenAt, now) })}
           </Txt>
@@ -76,7 +76,7 @@ export const VerdictSection = (props: VerdictControls & { view: BriefingView }) 
   // A failed source has its banner.
   const others = reasons.filter((reason) => reason !== deciding && reason.topic !== 'source');
   const isWeatherOut = reasons.some(
-    ({ level, evidence }) => level === 'NO_GO' && evidence?.kind === 'report'
+    ({ level, topic }) => level === 'NO_GO' && topic !== 'closure' && topic !== 'tfr'
   );
 
   return (
@@ -85,7 +85,7 @@ export const VerdictSection = (props: VerdictControls & { view: BriefingView }) 
       <Column style={styles.reversed}>
         <VerdictHero
           {...verdict}
-          caption={t('hero.window')}
+          caption={t(refresh ? 'hero.window' : 'hero.savedWindow')}
           origin={deciding?.origin}
           onOpen={evidence && (() => openEvidence(evidence, summary))}>
           {isWeatherOut && outlook && (
@@ -98,8 +98,13 @@ export const VerdictSection = (props: VerdictControls & { view: BriefingView }) 
               {outlook.text}
             </Txt>
           )}
-          <Row spread style={styles.heading}>
-            <Txt variant="small" weight="medium" ink="secondary" role="heading">
+          <Row wrap spread gap="none" style={styles.heading}>
+            <Txt
+              variant="small"
+              weight="medium"
+              ink="secondary"
+              role="heading"
+              style={styles.words}>
               {t(defaults ? 'margins.defaults' : 'margins.yours')}
             </Txt>
             {onEditMinimums && (
@@ -130,7 +135,8 @@ export const VerdictSection = (props: VerdictControls & { view: BriefingView }) 
 const useStyles = themedStyles(({ colors }) => ({
   reversed: { flexDirection: 'column-reverse' },
   outlook: { paddingHorizontal: space.l, paddingVertical: 10, backgroundColor: colors.selected },
-  heading: { minHeight: TOUCH_TARGET, paddingLeft: space.l, paddingRight: space.s },
+  heading: { minHeight: TOUCH_TARGET, alignContent: 'center', paddingHorizontal: space.s },
+  words: { padding: space.s },
   edit: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.s },
   tiles: { paddingHorizontal: space.m },
   ages: { paddingLeft: space.l, paddingRight: space.xs, paddingVertical: space.xs },
