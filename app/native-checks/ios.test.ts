@@ -70,3 +70,12 @@ test('the app declares its name, icon, fonts, link scheme, background work and r
   );
   expect(filesIn('ios', /AppIcon\.png$/)).toHaveLength(1);
 });
+
+test('the app has a scene, without which it does not launch on iOS 27', () => {
+  const [scene] =
+    info.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  const name = scene.UISceneDelegateClassName.replace('$(PRODUCT_MODULE_NAME).', '');
+  expect(read(`ios/Preflight/${name}.swift`)).toContain(
+    `class ${name}: UIResponder, UIWindowSceneDelegate`
+  );
+});

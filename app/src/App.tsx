@@ -2,7 +2,7 @@ import '@i18n';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { ConfirmHost } from '@components/common/Confirm';
 import { ToastHost } from '@components/common/Toast';
@@ -13,6 +13,12 @@ import { RootStack } from '@navigators/RootStack';
 import type { AppStore } from '@store/index';
 import { launchStore } from '@store/launch';
 
+// The provider draws nothing until it has a size, and a launch in the background is never measured.
+const UNMEASURED = {
+  frame: { x: 0, y: 0, width: 0, height: 0 },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
+
 export const App = () => {
   const [store, setStore] = useState<AppStore>();
   useEffect(() => {
@@ -22,7 +28,7 @@ export const App = () => {
 
   return (
     <GestureHandlerRootView style={styles.root}>
-      <SafeAreaProvider>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics ?? UNMEASURED}>
         <Provider store={store}>
           <ThemeHost>
             <ToastHost>
