@@ -52,6 +52,7 @@ test.each([
   'vending.BILLING',
   'action.TTS_SERVICE',
   'geo.API_KEY',
+  'android:dataExtractionRules',
   'android:scheme="preflight"',
   'android.appwidget.provider',
 ])('the manifest declares %s', (entry) => {

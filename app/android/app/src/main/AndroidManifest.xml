@@ -19,6 +19,7 @@
         android:label="@string/app_name"
         android:icon="@mipmap/ic_launcher"
         android:allowBackup="true"
+        android:dataExtractionRules="@xml/transfer_rules"
         android:fullBackupContent="@xml/backup_rules"
         android:theme="@style/AppTheme"
         android:usesCleartextTraffic="${usesCleartextTraffic}"
