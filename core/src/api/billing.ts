@@ -9,6 +9,8 @@ const storeSchema = z.enum(['app_store', 'play']);
 export const entitlementSchema = z.object({
   /** When the backend answered. A cached copy is read with `isProAt`. */
   active: z.boolean(),
+  /** The backend's time, given with running Pro, for a phone whose own clock is wrong. */
+  asOf: isoTime.optional(),
   /** These three describe the latest Pro, running or lapsed. */
   plan: planIdSchema.optional(),
   source: z.enum(['code', 'local', ...storeSchema.options]).optional(),
@@ -61,6 +63,8 @@ export const redeemReplySchema = z.discriminatedUnion('outcome', [
     message: z.string(),
     /** Play takes a shared code only inside its purchase sheet. */
     via: z.enum(['link', 'purchase_sheet']),
+    /** As the store spells it: a store does not forgive look-alike characters. */
+    code: z.string(),
   }),
 ]);
 

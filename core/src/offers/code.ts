@@ -1,12 +1,27 @@
+import { possibleCodes } from './sentence';
+
 const MAX_CODE_LENGTH = 64;
 
-// Spaces, every kind of dash, and the invisible marks that mail and chat apps leave in pasted text.
-const SEPARATORS =
-  /[\s_\-\u00ad\u058a\u05be\u1806\u200b-\u200f\u2010-\u2015\u202a-\u202e\u2043\u2060\u2066-\u2069\u2212\u2e3a\u2e3b\u2e40\u301c\u30fc]+/g;
-const QUOTES_AND_STOPS = /["'`*.,;!()<>[\]\u00ab\u00bb\u2018-\u201f]+/g;
+const DASHES = /[_\u058a\u05be\u1806\u2010-\u2015\u2043\u2212\u2e3a\u2e3b\u2e40\u301c\u30fc]/g;
+/** Accents, and the invisible marks that mail and chat apps leave in pasted text. */
+const MARKS = /[\u0300-\u036f]|[\u00ad\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+const QUOTES = /["'`*()<>[\]\u00ab\u00bb\u2018-\u201f]/g;
+const STOPS = /[.,:;!?]/g;
+const LINKS = /\S*:\/\/\S*/g;
 const CODE_IN_LINK = /(?:[?&#](?:amp;)?code=|\/redeem\/(?![?#]))([^&#?/\s]*)/i;
 
-type ReadCode = { code: string } | { problem: string };
+/** Cyrillic and Greek capitals that are drawn as these Latin ones. */
+const FOREIGN_TWINS = 'АВСЕНІКМОРТХУΑΒΕΖΗΙΚΜΝΟΡΤΥΧ';
+const LATIN_TWINS = 'ABCEHIKMOPTXYABEZHIKMNOPTYX';
+
+type ReadCode =
+  | {
+      /** Its capitals and digits. */
+      code: string;
+      /** The same in the groups that it was written in, for people to read. */
+      shown: string;
+    }
+  | { problem: string };
 
 function unescaped(text: string): string {
   try {
@@ -22,17 +37,35 @@ export function codeInLink(text: string): string | undefined {
   return written ? unescaped(written) : undefined;
 }
 
-/** The capitals and digits of a typed or pasted code, or what is wrong with it. */
+const tidied = (text: string): string =>
+  text
+    .normalize('NFKD')
+    .replace(MARKS, '')
+    .replace(QUOTES, '')
+    .replace(DASHES, '-')
+    .replace(/\s+/g, ' ')
+    .trim();
+
+const inGroups = (written: string): string =>
+  written
+    .toUpperCase()
+    .replace(/[^ -~]/g, (letter) => LATIN_TWINS[FOREIGN_TWINS.indexOf(letter)] ?? letter)
+    .replace(STOPS, '')
+    .split(/[ -]+/)
+    .filter(Boolean)
+    .join('-');
+
+/** The code in what was typed or pasted, or what is wrong with it. */
 export function readCode(text: string): ReadCode {
   const linked = codeInLink(text);
-  if (linked === undefined && text.includes('://')) {
+  const words = tidied(linked ?? text.replace(LINKS, ' '));
+  const [written = '', other] = linked === undefined ? possibleCodes(words) : [words];
+  if (linked === undefined && written === words && text.includes('://')) {
     return { problem: 'That link has no offer code in it. Enter the code itself.' };
   }
-  const code = (linked ?? text)
-    .normalize('NFKC')
-    .replace(SEPARATORS, '')
-    .replace(QUOTES_AND_STOPS, '')
-    .toUpperCase();
+  if (other) return { problem: 'That text may hold more than one code. Enter only the code.' };
+  const shown = inGroups(written);
+  const code = shown.replace(/-/g, '');
   if (code === '') return { problem: 'Enter your offer code.' };
   if (/[^A-Z0-9]/.test(code)) {
     return { problem: 'A code has only letters and digits. Check it and try again.' };
@@ -40,7 +73,7 @@ export function readCode(text: string): ReadCode {
   if (code.length > MAX_CODE_LENGTH) {
     return { problem: 'That is too long for a code. Enter only the code or its link.' };
   }
-  return { code };
+  return { code, shown };
 }
 
 /** What a code from `readCode` is looked up by: O reads as 0, and I and L as 1. */

@@ -1,5 +1,5 @@
 import type { Entitlement, PlanId, Store } from '../api/billing';
-import { fromIso, toIso, type Instant } from '../time';
+import { DAY, fromIso, toIso, type Instant } from '../time';
 
 /**
  * Pro time from codes and local purchases. It waits behind any store subscription, so the two
@@ -76,6 +76,7 @@ export function entitlementOf(
   const renewing = paid.find(({ renews, until }) => renews && until > now);
   return {
     active: last.until > now,
+    ...(last.until > now && { asOf: toIso(now) }),
     plan: running.plan,
     source: running.source,
     expiresAt: toIso(last.until),
@@ -84,6 +85,15 @@ export function entitlementOf(
   };
 }
 
+/** A store renews whether or not the phone is there to hear of it. */
+const UNHEARD_RENEWAL_MS = 3 * DAY;
+
 /** Whether a cached entitlement still holds. A phone's slow clock cannot revive a lapsed one. */
-export const isProAt = (entitlement: Entitlement | undefined, now: Instant): boolean =>
-  Boolean(entitlement?.active && entitlement.expiresAt && now < fromIso(entitlement.expiresAt));
+export function isProAt(entitlement: Entitlement | undefined, now: Instant): boolean {
+  if (!entitlement?.active || !entitlement.expiresAt) return false;
+  return now < fromIso(entitlement.expiresAt) + (entitlement.renewal ? UNHEARD_RENEWAL_MS : 0);
+}
+
+/** The store whose subscription gives this Pro, if one does. */
+export const storeOf = ({ source }: Entitlement): Store | undefined =>
+  source === 'app_store' || source === 'play' ? source : undefined;

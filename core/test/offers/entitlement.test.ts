@@ -43,6 +43,7 @@ it('adds up two owners, counting an offer that both took once', () => {
 it('names the running subscription, and ends with the time behind it', () => {
   expect(entitlementOf(holding(40, paid(30)), false, now)).toEqual({
     active: true,
+    asOf: toIso(now),
     plan: 'annual',
     source: 'play',
     expiresAt: toIso(day(40)),
@@ -57,4 +58,10 @@ it('lapses a cached entitlement on time, and a slow clock does not revive it', (
   expect([isProAt(cached, day(1) - 1), isProAt(cached, day(1))]).toEqual([true, false]);
   expect(isProAt(entitlementOf(holding(1), false, day(2)), now)).toBe(false);
   expect(isProAt(undefined, now)).toBe(false);
+});
+
+it('allows three days to hear of a renewal, and none for a cancelled plan', () => {
+  const cached = (renews) => entitlementOf({ subscriptions: [paid(1, renews)] }, false, now);
+  expect([isProAt(cached(true), day(4) - 1), isProAt(cached(true), day(4))]).toEqual([true, false]);
+  expect(isProAt(cached(false), day(1))).toBe(false);
 });

@@ -1,6 +1,7 @@
 import type { Account, Credentials, SignedInReply } from '@preflight/core/api';
 import { carryPro } from '../billing/carryPro';
 import { lockOwners, readEntitlement } from '../billing/holdings';
+import { recheckDue } from '../billing/subscriptions';
 import type { ServerContext } from '../context';
 import type { Database } from '../db';
 import { Refusal } from '../http';
@@ -29,14 +30,24 @@ async function enter(
   };
 }
 
+/** A transaction that may move Pro between these owners, once their subscriptions are up to date. */
+async function movingPro<Result>(
+  context: ServerContext,
+  ownerIds: (string | undefined)[],
+  work: (trx: Database) => Promise<Result>
+): Promise<Result> {
+  await Promise.all(ownerIds.map((id) => id && recheckDue(context, id)));
+  return context.db.transaction().execute(work);
+}
+
 export const signIn = (context: ServerContext, account: Account, from?: Caller) =>
-  context.db.transaction().execute((trx) => enter(context, trx, account, from));
+  movingPro(context, [account.id, from?.installId], (trx) => enter(context, trx, account, from));
 
 export async function signUp(context: ServerContext, credentials: Credentials, from?: Caller) {
   const { email } = credentials;
   const password_hash = await hashPassword(credentials.password);
   const { recoveryCode, recovery_hash } = newRecoveryCode();
-  return context.db.transaction().execute(async (trx) => {
+  return movingPro(context, [from?.installId], async (trx) => {
     const id = await createOwner(trx, context.clock());
     const created = await trx
       .insertInto('accounts')
@@ -60,7 +71,7 @@ export async function resetPassword(
 ) {
   const password_hash = await hashPassword(password);
   const { recoveryCode, recovery_hash } = newRecoveryCode();
-  return context.db.transaction().execute(async (trx) => {
+  return movingPro(context, [account.id, from?.installId], async (trx) => {
     await lockOwners(trx, [account.id, from?.installId ?? account.id]);
     const changed = await trx
       .updateTable('accounts')
@@ -82,8 +93,8 @@ export async function replaceRecoveryCode({ db }: ServerContext, accountId: stri
 }
 
 /** Deletes the account and all that refers to it. Its Pro stays on the install that asked. */
-export const deleteAccount = ({ db, clock }: ServerContext, accountId: string, installId: string) =>
-  db.transaction().execute(async (trx) => {
-    await carryPro(trx, { from: accountId, to: installId }, clock());
+export const deleteAccount = (context: ServerContext, accountId: string, installId: string) =>
+  movingPro(context, [accountId, installId], async (trx) => {
+    await carryPro(trx, { from: accountId, to: installId }, context.clock());
     await trx.deleteFrom('owners').where('id', '=', accountId).execute();
   });

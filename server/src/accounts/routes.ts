@@ -35,6 +35,12 @@ export async function registerAccounts(app: App, context: ServerContext): Promis
   const sweeper = setInterval(sweep, TRY_WINDOW_MS).unref();
   app.addHook('onClose', async () => clearInterval(sweeper));
 
+  // Two of these calls take no body, and many clients label even an empty one as JSON.
+  app.addHook('onRequest', async ({ headers }) => {
+    const isEmpty = !headers['transfer-encoding'] && !Number(headers['content-length']);
+    if (isEmpty) delete headers['content-type'];
+  });
+
   async function confirmedCaller(request: FastifyRequest, password: string) {
     const caller = await requireAccount(context, request);
     const { email } = await db

@@ -3,18 +3,16 @@ import type { FastifyRequest } from 'fastify';
 import { requireCaller, type Caller } from '../accounts/sessions';
 import type { ServerContext } from '../context';
 import { Refusal } from '../http';
-import { readEntitlement, readLedgers } from './holdings';
-import { recheckSubscription } from './subscriptions';
+import { readEntitlement } from './holdings';
+import { recheckDue } from './subscriptions';
 
 /** The caller's entitlement, after asking the stores about any subscription that is due. */
 export async function currentEntitlement(
   context: ServerContext,
   caller: Caller
 ): Promise<Entitlement> {
-  const ledgers = await readLedgers(context.db, caller.ownerId);
-  const due = ledgers.rows.filter(({ check_at }) => check_at && +check_at <= context.clock());
-  await Promise.all(due.map((row) => recheckSubscription(context, caller, row)));
-  return readEntitlement(context, caller, due.length > 0 ? undefined : ledgers);
+  await recheckDue(context, caller.ownerId);
+  return readEntitlement(context, caller);
 }
 
 /** The guard for every Pro call. */

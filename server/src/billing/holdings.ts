@@ -92,10 +92,9 @@ const ledgerInUse = (context: ServerContext, ledgers: Ledgers): Holdings =>
 /** As the database has it, without asking a store. */
 export async function readEntitlement(
   context: ServerContext,
-  caller: Caller,
-  ledgers?: Ledgers
+  caller: Caller
 ): Promise<Entitlement> {
-  const holdings = ledgerInUse(context, ledgers ?? (await readLedgers(context.db, caller.ownerId)));
+  const holdings = ledgerInUse(context, await readLedgers(context.db, caller.ownerId));
   const newSubscriber =
     !holdings.granted &&
     allNew(await ownersNamed(context.db, [caller.installId, caller.ownerId]).execute());

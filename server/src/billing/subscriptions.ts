@@ -33,15 +33,15 @@ function changedAt(known: SubscriptionRow | undefined, status: StoreStatus, now:
   return seenEnded ? now : Math.min(now, Math.max(+known.until, status.runningSince));
 }
 
-const record = ({ db, clock }: ServerContext, caller: Caller, status: StoreStatus) =>
+const record = ({ db, clock }: ServerContext, ownerId: string, status: StoreStatus) =>
   db.transaction().execute(async (trx) => {
     const now = clock();
     const { store, purchaseId, plan, renews } = status;
-    await lockOwners(trx, [caller.installId, caller.ownerId]);
-    const ledgers = await readLedgers(trx, caller.ownerId);
+    await lockOwners(trx, [ownerId]);
+    const ledgers = await readLedgers(trx, ownerId);
     const known = ledgers.rows.find((row) => row.store === store && row.purchase_id === purchaseId);
     const state = { plan, renews, until: new Date(status.until), check_at: nextCheck(status, now) };
-    const row = { owner_id: caller.ownerId, store, purchase_id: purchaseId, ...state };
+    const row = { owner_id: ownerId, store, purchase_id: purchaseId, ...state };
     await trx
       .insertInto('subscriptions')
       .values(row)
@@ -52,38 +52,49 @@ const record = ({ db, clock }: ServerContext, caller: Caller, status: StoreStatu
     if (status.replaces) {
       await trx
         .deleteFrom('subscriptions')
-        .where('owner_id', '=', caller.ownerId)
+        .where('owner_id', '=', ownerId)
         .where('purchase_id', '=', status.replaces)
         .execute();
     }
     const others = ledgers.rows.filter((it) => it !== known && it.purchase_id !== status.replaces);
     const subscriptions = [...others, row].map(toSubscription);
-    await writeGranted(trx, caller.ownerId, (ledger) =>
+    await writeGranted(trx, ownerId, (ledger) =>
       grantedBehind(ledgers[ledger], subscriptions, changedAt(known, status, now))
     );
-    await markHadPro(trx, [caller.installId, caller.ownerId]);
+    await markHadPro(trx, [ownerId]);
+  });
+
+/** Takes a purchase from an owner, whose time from codes then no longer waits behind it. */
+const release = ({ db, clock }: ServerContext, ownerId: string, purchaseId: string) =>
+  db.transaction().execute(async (trx) => {
+    await lockOwners(trx, [ownerId]);
+    const ledgers = await readLedgers(trx, ownerId);
+    await trx
+      .deleteFrom('subscriptions')
+      .where('owner_id', '=', ownerId)
+      .where('purchase_id', '=', purchaseId)
+      .execute();
+    const others = ledgers.rows.filter((row) => row.purchase_id !== purchaseId).map(toSubscription);
+    await writeGranted(trx, ownerId, (ledger) => grantedBehind(ledgers[ledger], others, clock()));
   });
 
 /** The newest installs keep a purchase. One that lost it gets it back by presenting it again. */
-async function limitSharing({ db }: ServerContext, caller: Caller, purchaseId: string) {
-  const oldest = db
+async function limitSharing(context: ServerContext, caller: Caller, purchaseId: string) {
+  const oldest = await context.db
     .selectFrom('subscriptions')
     .innerJoin('owners', 'owners.id', 'owner_id')
     .select('owner_id')
     .where('purchase_id', '=', purchaseId)
     .where('owner_id', '!=', caller.ownerId)
     .orderBy('created_at', 'desc')
-    .offset(MOST_OWNERS_PER_PURCHASE - 1);
-  await db
-    .deleteFrom('subscriptions')
-    .where('purchase_id', '=', purchaseId)
-    .where('owner_id', 'in', oldest)
+    .offset(MOST_OWNERS_PER_PURCHASE - 1)
     .execute();
+  for (const { owner_id } of oldest) await release(context, owner_id, purchaseId);
 }
 
 async function retryLater(
   { db, clock, log }: ServerContext,
-  { ownerId }: Caller,
+  ownerId: string,
   purchaseId: string,
   error: unknown
 ) {
@@ -97,11 +108,11 @@ async function retryLater(
 }
 
 /** Stores first and acknowledges after, so a purchase that Play keeps is never one we lost. */
-async function accept(context: ServerContext, caller: Caller, status: StoreStatus) {
-  await record(context, caller, status);
+async function accept(context: ServerContext, ownerId: string, status: StoreStatus) {
+  await record(context, ownerId, status);
   await status
     .acknowledge?.()
-    .catch((error) => retryLater(context, caller, status.purchaseId, error));
+    .catch((error) => retryLater(context, ownerId, status.purchaseId, error));
 }
 
 /** Verifies a purchase that the app reports, and gives it to the caller. */
@@ -121,22 +132,33 @@ export async function claimPurchase(
       const message = `The purchase could not be checked with ${name} just now. It will be checked again.`;
       throw new Refusal(503, 'store_unavailable', message);
     });
-  await accept(context, caller, status);
+  await accept(context, caller.ownerId, status);
+  await markHadPro(context.db, [caller.installId]);
   await limitSharing(context, caller, status.purchaseId);
 }
 
 /** While a store cannot be reached, its last answer stands. */
-export async function recheckSubscription(
+async function recheck(
   context: ServerContext,
-  caller: Caller,
-  { store, purchase_id: purchaseId, plan, until }: SubscriptionRow
+  { owner_id: ownerId, store, purchase_id: purchaseId, plan, until }: SubscriptionRow
 ): Promise<void> {
   try {
-    await accept(context, caller, await (await storeApi(context, store)).status(purchaseId));
+    await accept(context, ownerId, await (await storeApi(context, store)).status(purchaseId));
   } catch (error) {
-    if (!(error instanceof InvalidPurchase)) return retryLater(context, caller, purchaseId, error);
+    if (!(error instanceof InvalidPurchase)) return retryLater(context, ownerId, purchaseId, error);
     const ended = Math.min(+until, context.clock());
     const gone = { store, purchaseId, plan, until: ended, runningSince: ended, renews: false };
-    await record(context, caller, gone);
+    await record(context, ownerId, gone);
   }
+}
+
+/** Comes before Pro is read, added to or moved: a renewal may have happened unseen. */
+export async function recheckDue(context: ServerContext, ownerId: string): Promise<void> {
+  const due = await context.db
+    .selectFrom('subscriptions')
+    .selectAll()
+    .where('owner_id', '=', ownerId)
+    .where('check_at', '<=', new Date(context.clock()))
+    .execute();
+  await Promise.all(due.map((row) => recheck(context, row)));
 }

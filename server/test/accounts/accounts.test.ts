@@ -83,3 +83,9 @@ it('deletes an account with its password, and leaves its Pro on that phone', asy
   expect((await signIn(stack, account.email)).code).toBe('wrong_credentials');
   expect((await entitlement(phone)).body.active).toBe(true);
 });
+
+it('gives a token to a call that is labelled JSON and has no body', async () => {
+  const headers = { 'content-type': 'application/json' };
+  const reply = await fetch(`${stack.url}/auth/anonymous`, { method: 'POST', headers });
+  expect((await entitlement((await reply.json()).token)).status).toBe(200);
+});

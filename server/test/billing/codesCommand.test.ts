@@ -96,6 +96,8 @@ it.each([
     '\ufeffSpring codes;\r\nNo.;Promotion code\r\n\r\n1; bbbb2222 \r\n2;CCCC3333\r\n',
     'BBBB2222',
   ],
+  ['lookalike', 'DDDD4444\nCODE-1234\nEEEE5555\n', 'DDDD4444'],
+  ['joined', 'id,promo_code\n1,FFFF6666\n', 'FFFF6666'],
 ])("registers a store's file: %s", async (name, text, code) => {
   const path = join(folder, `${name}.csv`);
   await writeFile(path, text);
@@ -103,14 +105,35 @@ it.each([
   expect(await redeem(code, 'play')).toBe('store');
 });
 
+it('finds a campaign however its name is spaced', async () => {
+  await codes('create --year --batch 1', ' Air  Show ');
+  expect(await codes('report', 'AIR SHOW')).toMatch(/^air show +open/m);
+});
+
+it('says which codes of a file it left out', async () => {
+  const path = join(folder, 'repeats.csv');
+  await writeFile(path, 'GGGG7777\ngggg-7777\nHHHH8888\n');
+  expect(await codes('create repeats --year --file', path, '--store', 'App Store')).toMatch(
+    /Added 2 codes.*\nLeft out 1/
+  );
+});
+
+it('exports no cell that a spreadsheet would run', async () => {
+  expect(await codes('create sheet --year --code=-a1-b2')).toMatch('the code A1-B2');
+  expect((await exported('sheet'))[1]).toBe('A1-B2,preflight://redeem?code=A1-B2,0,,false');
+});
+
 it.each([
   ['create x --code ABCD', /Say what the codes grant/],
   ['create x --year', /Say which codes/],
   ['create x --year --code AB', /at least 4/],
   ['create x --year --code test-once', /exists already/],
-  ['create x --year --batch 2000000', /1,000,000 or less/],
+  ['create x --year --batch 100001', /100,000 or less/],
+  ['create x --year --code =SUM(A1)', /only letters and digits/],
+  ['create x --year --code ABCD --store amazon', /app_store or play/],
   ['create x --year --batch 2 --store play', /makes its own codes/],
   ['create x --year --batch 2 --ends 03/04/2098', /could be 2098-0.-0. or 2098/],
+  ['create x --year --batch 2 --ends 2098-08-01T18:00', /time with its zone/],
   ['create x --year --batch 2 --ends 2020-01-01', /in the past/],
   ['create x --year --batch 2 --starts 2099-01-01 --ends 2098-01-01', /before it starts/],
   ['withdraw x', /no campaign named "x"/],

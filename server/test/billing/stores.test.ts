@@ -5,7 +5,7 @@ import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
 import { startStandin } from '../../src/standin';
 import { newSigningChain } from '../../src/standin/stores/signingChain';
 import { startStack } from '../support';
-import { installToken, signUp } from '../support/callers';
+import { installToken, signIn, signUp } from '../support/callers';
 
 let standin, stack, env;
 let now = Date.UTC(2027, 2, 1);
@@ -107,6 +107,35 @@ describe('the App Store', () => {
     await apple('8', { days: 10, renewal });
     expect((await entitlement(token)).expiresAt).toBe(toIso(start + 67 * DAY));
   });
+
+  /** An account that subscribed 50 days ago, and has renewed since without calling. */
+  async function renewedUnseen(id) {
+    const renewal = { recentSubscriptionStartDate: now };
+    const session = await signUp(stack);
+    await claim(session.token, 'app_store', await apple(id, { renewal }));
+    now += 50 * DAY;
+    await apple(id, { days: 10, renewal });
+    return session;
+  }
+
+  it('learns of a renewal before it signs a new phone in', async () => {
+    const { account } = await renewedUnseen('10');
+    const { entitlement } = await signIn(stack, account.email);
+    expect(entitlement).toMatchObject({ active: true, expiresAt: toIso(now + 10 * DAY) });
+  });
+
+  it("learns of a renewal before it adds a code's time", async () => {
+    const { token } = await renewedUnseen('11');
+    await stack.call('POST', '/offers/redeem', { token, body: { code: 'TEST-TRIAL' } });
+    expect((await entitlement(token)).expiresAt).toBe(toIso(now + 17 * DAY));
+  });
+
+  it('waits for a signed purchase that Apple does not list yet', async () => {
+    const signed = await apple('12');
+    standin.stores.appStore.forget('12');
+    const { body } = await claim(await installToken(stack), 'app_store', signed);
+    expect(body.code).toBe('store_unavailable');
+  });
 });
 
 describe('Google Play', () => {
@@ -151,12 +180,15 @@ describe('Google Play', () => {
   it('carries a purchase to the account, and serves 20 installs at most', async () => {
     const purchase = play();
     const tokens = [];
-    for (let count = 0; count < 21; count++, now++) {
+    for (let count = 0; count < 22; count++, now++) {
       tokens.push(await installToken(stack));
       await claim(tokens[count], 'play', purchase);
+      const body = { code: 'TEST-TRIAL' };
+      if (count === 1) await stack.call('POST', '/offers/redeem', { token: tokens[1], body });
     }
     expect((await entitlement(tokens[0])).active).toBe(false);
-    expect((await signUp(stack, tokens[1])).entitlement).toMatchObject({
+    expect((await entitlement(tokens[1])).expiresAt).toBe(toIso(now - 1 + 7 * DAY));
+    expect((await signUp(stack, tokens[2])).entitlement).toMatchObject({
       active: true,
       source: 'play',
     });

@@ -5,7 +5,8 @@ import { sql } from 'kysely';
 import { readableSecret } from '../../accounts/secrets';
 import type { Database } from '../../db';
 
-export const MOST_CODES_AT_ONCE = 1_000_000;
+/** Ten times a quarter's one-time codes on Play. A million at once would stall a running server. */
+export const MOST_CODES_AT_ONCE = 100_000;
 const SHORTEST_CODE = 4;
 /** Small enough that a running server's requests get their turn between two chunks. */
 const CHUNK_SIZE = 2000;
@@ -29,7 +30,8 @@ interface CodeRow {
 }
 
 /** Lower case, so that a campaign is found however it is typed and never clashes with a test one. */
-export const campaignName = (typed: string): string => typed.trim().toLowerCase();
+export const campaignName = (typed: string): string =>
+  typed.trim().replace(/\s+/g, ' ').toLowerCase();
 
 export async function findCampaign(db: Database, typed: string) {
   const campaign = await db
@@ -47,11 +49,7 @@ export function codeRow(typed: string): CodeRow {
   if (read.code.length < SHORTEST_CODE) {
     throw new Error(`"${typed}": a code has at least ${SHORTEST_CODE} letters or digits.`);
   }
-  const written = typed.trim().toUpperCase();
-  return {
-    key: codeKey(read.code),
-    code: /^[A-Z0-9][A-Z0-9-]*$/.test(written) ? written : read.code,
-  };
+  return { key: codeKey(read.code), code: read.shown };
 }
 
 /** 52 bits: with a million codes out, one guess in seven billion hits. */

@@ -16,6 +16,7 @@ import { countTry, tryLimit, waitBeforeTry } from '../../accounts/tries';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db';
 import { addTime, hasTestBilling, lockOwners, readEntitlement } from '../holdings';
+import { recheckDue } from '../subscriptions';
 
 const MOST_REFUSALS_PER_INSTALL = 10;
 /** Only guesses count here, so a class that shares one network and a used-up code is not shut out. */
@@ -34,13 +35,14 @@ async function lockOffer(trx: Database, key: string, takesTests: boolean) {
     .selectFrom('offer_codes as code')
     .innerJoin('campaigns as campaign', 'campaign.name', 'code.campaign')
     .selectAll('campaign')
-    .select(['code.max_uses', 'code.uses', 'code.withdrawn as code_withdrawn'])
+    .select(['code.code', 'code.max_uses', 'code.uses', 'code.withdrawn as code_withdrawn'])
     .where('code.key', '=', key)
     .forNoKeyUpdate('code')
     .executeTakeFirst();
   if (!row || (row.is_test && !takesTests)) return undefined;
   return {
     key,
+    code: row.code.replaceAll('-', ''),
     campaign: row.name,
     benefit: { unit: row.benefit_unit, count: row.benefit_count },
     isTest: row.is_test,
@@ -150,6 +152,7 @@ async function decide(context: ServerContext, attempt: Attempt, key: string): Pr
     outcome: 'store',
     message: `This code is for ${describeBenefit(offer.benefit)} of Pro. Finish in ${STORE_NAMES[offer.store]}.`,
     via: offer.store === 'play' && offer.maxUses !== 1 ? 'purchase_sheet' : 'link',
+    code: offer.code,
   };
 }
 
@@ -157,6 +160,7 @@ async function decide(context: ServerContext, attempt: Attempt, key: string): Pr
 export async function redeem(context: ServerContext, attempt: Attempt): Promise<RedeemReply> {
   const read = readCode(attempt.code);
   if ('problem' in read) return refusal('unknown', read.problem);
+  await recheckDue(context, attempt.caller.ownerId);
   return context.db
     .transaction()
     .execute((db) => decide({ ...context, db }, attempt, codeKey(read.code)));

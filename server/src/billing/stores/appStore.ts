@@ -91,8 +91,12 @@ function environmentApi(
         error.status === VerificationStatus.RETRYABLE_VERIFICATION_FAILURE;
       throw mayPass ? error : new InvalidPurchase();
     });
-    if (!transaction.originalTransactionId) throw new InvalidPurchase();
-    return status(transaction.originalTransactionId);
+    const { originalTransactionId, productId } = transaction;
+    if (!originalTransactionId || !planOfProduct(productId)) throw new InvalidPurchase();
+    // Apple signed it, so the buyer has paid, even if Apple's server does not list it yet.
+    return status(originalTransactionId).catch((error) => {
+      throw error instanceof InvalidPurchase ? new Error('The App Store does not list it.') : error;
+    });
   }
 
   return { verify, status };

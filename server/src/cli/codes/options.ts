@@ -4,6 +4,7 @@ import { meaningsOf, readDate } from '@preflight/core/logbook';
 import { readCode } from '@preflight/core/offers';
 import { DAY, fromIso, type Instant } from '@preflight/core/time';
 import { typedNumber } from '@preflight/core/typed';
+import { formatNumber } from '@preflight/core/units';
 import { InvalidArgumentError, Option, type Command } from 'commander';
 import Papa from 'papaparse';
 import { z } from 'zod';
@@ -39,9 +40,19 @@ const instantAt = (intoDay: number) => (typed: string) => {
   if (z.iso.datetime({ offset: true }).safeParse(withSeconds).success) return fromIso(withSeconds);
   const [date, other] = text.includes(':') ? [] : meaningsOf(readDate(typed));
   if (other) throw new InvalidArgumentError(`It could be ${date} or ${other}. Write one of those.`);
-  if (!date) throw new InvalidArgumentError('Write 2027-07-26, or 2027-07-26T18:00-05:00.');
+  if (!date)
+    throw new InvalidArgumentError(
+      'Write a real date, such as 2027-07-26, or a time with its zone, such as 2027-07-26T18:00Z.'
+    );
   return fromIso(date) + intoDay;
 };
+
+function storeNamed(typed: string): Store {
+  const name = typed.toLowerCase().replace(/[^a-z]/g, '');
+  if (/^((apple)?appstore|apple|ios)$/.test(name)) return 'app_store';
+  if (/^((google)?play(store)?|google|android)$/.test(name)) return 'play';
+  throw new InvalidArgumentError('Write app_store or play.');
+}
 
 export const addCodeOptions = (command: Command) =>
   command
@@ -73,10 +84,9 @@ export const addTermOptions = (command: Command) =>
     .option('--ends <date>', 'the last day (UTC), or an ISO time', instantAt(DAY))
     .option('--new-only', 'only for people who have never had Pro')
     .addOption(
-      new Option('--store <store>', 'register codes that this store issued').choices([
-        'app_store',
-        'play',
-      ])
+      new Option('--store <store>', 'register codes that app_store or play issued').argParser(
+        storeNamed
+      )
     );
 
 export function benefitOf({ trial, months, year }: TermOptions): Benefit {
@@ -86,7 +96,8 @@ export function benefitOf({ trial, months, year }: TermOptions): Benefit {
   throw new Error('Say what the codes grant: --trial DAYS, --months COUNT or --year.');
 }
 
-const isHeading = (cell: string) => /\bcodes?\b(?!=)/i.test(cell);
+/** "Promotion code", "promo_code" or "2027 codes", but not the code "CODE-1234" or a link. */
+const isHeading = (cell: string) => /^[^\d=]*codes?$|\scodes?\b|^codes?\s\D/i.test(cell.trim());
 
 /** The first column, or the one headed "code". Anything above that heading is a title. */
 async function codesInFile(path: string): Promise<string[]> {
@@ -95,7 +106,9 @@ async function codesInFile(path: string): Promise<string[]> {
   const column = data[headingRow]?.findIndex(isHeading) ?? 0;
   const codes = data.slice(headingRow + 1).map((row) => row[column] ?? '');
   if (codes.length === 0) throw new Error(`${path} has no codes in it.`);
-  if (codes.length > MOST_CODES_AT_ONCE) throw new Error(`${path} has over a million codes.`);
+  if (codes.length > MOST_CODES_AT_ONCE) {
+    throw new Error(`${path} has over ${formatNumber(MOST_CODES_AT_ONCE, 0)} codes. Split it.`);
+  }
   const bad = codes.findIndex((code) => 'problem' in readCode(code));
   if (bad >= 0) throw new Error(`${path}: "${codes[bad]}", entry ${bad + 1}, is not a code.`);
   return codes;

@@ -2,7 +2,13 @@ import { once } from 'node:events';
 import { formatNumber } from '@preflight/core/units';
 import type { Command } from 'commander';
 import Papa from 'papaparse';
-import { addCodes, campaignName, createCampaign } from '../../billing/offers/campaigns';
+import {
+  addCodes,
+  campaignName,
+  codeRow,
+  createCampaign,
+  type NewCodes,
+} from '../../billing/offers/campaigns';
 import { exportCodes, listCampaigns, reportUse } from '../../billing/offers/reports';
 import { withdrawCampaign, withdrawCode } from '../../billing/offers/withdrawal';
 import { openDatabase, type Database } from '../../db';
@@ -21,17 +27,26 @@ async function withDatabase<Result>(work: (db: Database) => Promise<Result>): Pr
   return work(db).finally(() => db.destroy());
 }
 
-const printAdded = (count: number, name: string) =>
-  console.log(
-    `Added ${formatNumber(count, 0)} ${count === 1 ? 'code' : 'codes'} to "${campaignName(name)}".`
-  );
+function printAdded(count: number, name: string, codes: NewCodes): void {
+  const counted = `${formatNumber(count, 0)} ${count === 1 ? 'code' : 'codes'}`;
+  const added = 'shared' in codes ? `the code ${codeRow(codes.shared).code}` : counted;
+  console.log(`Added ${added} to "${campaignName(name)}".`);
+  const skipped = 'listed' in codes ? codes.listed.length - count : 0;
+  if (skipped > 0) {
+    console.log(`Left out ${formatNumber(skipped, 0)}: repeated, or already in a campaign.`);
+  }
+}
 
 async function create(name: string, options: CodeOptions & TermOptions): Promise<void> {
   const { starts: startsAt, ends: endsAt, newOnly: newSubscribersOnly, store } = options;
   if (endsAt !== undefined && endsAt <= Date.now()) throw new Error('--ends is in the past.');
   const terms = { benefit: benefitOf(options), startsAt, endsAt, newSubscribersOnly, store };
   const codes = await newCodesOf(options);
-  printAdded(await withDatabase((db) => createCampaign(db, { name, ...terms, codes })), name);
+  printAdded(
+    await withDatabase((db) => createCampaign(db, { name, ...terms, codes })),
+    name,
+    codes
+  );
 }
 
 async function printCsv(db: Database, name: string, unusedOnly?: boolean): Promise<void> {
@@ -55,7 +70,7 @@ export function register(program: Command): void {
     .description('add codes to a campaign')
     .action(async (name: string, options: CodeOptions) => {
       const more = await newCodesOf(options);
-      printAdded(await withDatabase((db) => addCodes(db, name, more)), name);
+      printAdded(await withDatabase((db) => addCodes(db, name, more)), name, more);
     });
 
   codes
