@@ -24,6 +24,7 @@ jest.mock('react-native-iap', () => {
     getAvailablePurchases: jest.fn(async () => []),
     finishTransaction: jest.fn(async () => undefined),
     restorePurchases: jest.fn(async () => undefined),
+    deepLinkToSubscriptions: jest.fn(async () => undefined),
     openRedeemOfferCode: jest.fn(async () => null),
   };
 });
@@ -110,8 +111,8 @@ it("shows Apple's prices, and its trial only to a buyer who would get it", async
 it("shows Play's prices, and buys the offer that it showed", async () => {
   const { billing, iap } = launch('android');
   expect(await billing.getPlans()).toEqual([
-    { id: 'annual', price: '£69.99' },
-    { id: 'monthly', price: '£8.99', trial: { unit: 'days', count: 14 } },
+    { id: 'annual', price: '£69.99', amount: 69.99 },
+    { id: 'monthly', price: '£8.99', amount: 8.99, trial: { unit: 'days', count: 14 } },
   ]);
   iap.requestPurchase.mockImplementation(async () => iap.emitPurchase(bought));
   expect((await billing.purchase('monthly')).outcome).toBe('purchased');
@@ -146,10 +147,42 @@ it.each([
   ['billing-unavailable', [], expect.stringContaining('could not be done through Google Play')],
 ])('takes the store error %s', async (code, held, expected) => {
   const { billing, iap } = launch('android');
-  iap.getAvailablePurchases.mockResolvedValue(held);
+  iap.getAvailablePurchases.mockResolvedValue(held).mockResolvedValueOnce([]);
   iap.requestPurchase.mockImplementation(async () => iap.emitError(code));
   const result = await billing.purchase('monthly').catch((error) => ({ outcome: error.message }));
   expect(result.outcome).toEqual(expected);
+});
+
+it('sells a Play subscriber no second plan, and opens the one they have', async () => {
+  const { billing, iap } = launch('android');
+  iap.getAvailablePurchases.mockResolvedValue([{ ...bought, productId: ANNUAL }]);
+  expect((await billing.purchase('monthly')).outcome).toBe('purchased');
+  await expect(billing.storefront.continueWithCode('FLY', 'purchase_sheet')).rejects.toThrow(
+    'already subscribe'
+  );
+  expect(iap.requestPurchase).not.toHaveBeenCalled();
+  await billing.storefront.manageSubscription();
+  expect(iap.deepLinkToSubscriptions.mock.calls[0][0].skuAndroid).toBe(ANNUAL);
+});
+
+it.each([
+  [false, 1],
+  [true, 0],
+])('acknowledges on Play unless that is done (%s)', async (isAcknowledgedAndroid, times) => {
+  const { billing, iap } = launch('android');
+  iap.getAvailablePurchases.mockResolvedValue([{ ...bought, isAcknowledgedAndroid }]);
+  await billing.entitlement();
+  expect(iap.finishTransaction).toHaveBeenCalledTimes(times);
+});
+
+it('never overstates what the annual plan saves', () => {
+  const { annualSaving } = require('../src/components/billing/wording');
+  const saving = (year) =>
+    annualSaving([
+      { id: 'annual', amount: year },
+      { id: 'monthly', amount: 8.99 },
+    ]);
+  expect([saving(70.5), saving(120), saving(undefined)]).toEqual([34, 0, 0]);
 });
 
 it('finds the purchase when the store never reports it', async () => {
@@ -207,20 +240,40 @@ describe('the code field in a release build', () => {
     const press = (name) => act(async () => fireEvent.press(view.getByRole('button', { name })));
     fireEvent.changeText(view.getByLabelText('Offer code'), 'fly-2027');
     await press('Redeem');
-    return { ...launched, press, store };
+    const { refreshEntitlement } = require('../src/store/billing/refresh');
+    const refresh = () => act(() => store.dispatch(refreshEntitlement()));
+    return { ...launched, press, refresh, store, view };
   }
 
-  it('hands a registered code to the App Store, says so aloud, and leaves Pro off', async () => {
-    const answer = { outcome: 'store', via: 'link', message: 'Finish in the App Store.' };
-    const { backend, Linking, store } = await redeem('ios', answer);
+  it('hands a registered code to the App Store, says so aloud, and shows the Pro that follows', async () => {
+    const answer = {
+      outcome: 'store',
+      via: 'link',
+      code: 'FLY2O27',
+      message: 'Finish in the App Store.',
+    };
+    const { backend, Linking, store, refresh, view } = await redeem('ios', answer);
     expect(backend.calls.at(-1).data).toEqual({ code: 'FLY2027', store: 'app_store' });
     expect(Linking.openURL).toHaveBeenCalledWith(
-      'https://apps.apple.com/redeem?ctx=offercodes&id=42&code=FLY2027'
+      'https://apps.apple.com/redeem?ctx=offercodes&id=42&code=FLY2O27'
     );
     expect(require('react-native').AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
       expect.stringContaining('Finish in the App Store.')
     );
     expect(store.getState().billing).toMatchObject({ entitlement: null, pending: [] });
+
+    require('react-native-iap').getAvailablePurchases.mockResolvedValue([bought]);
+    await refresh();
+    expect(view.getByText('Pro is on')).toBeTruthy();
+    expect(view.queryByText('Continue in the store')).toBeNull();
+    expect(view.getByLabelText('Offer code').props.value).toBe('');
+  });
+
+  it("lets an iPhone try the App Store's twin of one of our codes", async () => {
+    const answer = { outcome: 'refused', reason: 'wrong_store', message: 'Not on iPhone.' };
+    const { Linking, press } = await redeem('ios', answer);
+    await press('Try it in the App Store');
+    expect(Linking.openURL).toHaveBeenCalledWith(expect.stringMatching(/code=FLY2027$/));
   });
 
   it('offers both of Play’s ways for a code that the backend does not know', async () => {
@@ -230,7 +283,7 @@ describe('the code field in a release build', () => {
     await press('Try it in Google Play');
     expect(Linking.openURL).toHaveBeenCalledWith('https://play.google.com/redeem?code=FLY2027');
     iap.requestPurchase.mockImplementation(async () => iap.emitError('user-cancelled'));
-    await press('Open the purchase sheet');
+    await press('Open Play checkout');
     expect(iap.requestPurchase).toHaveBeenCalled();
   });
 });

@@ -1,6 +1,7 @@
 import { startStack } from '../../server/test/support';
+import { PASSWORD } from '../../server/test/support/callers';
 import { expect, test } from './support';
-import { proInstall, redeem } from './support/billing';
+import { proAccount, proInstall, redeem } from './support/billing';
 
 const EMAIL = 'pilot@example.com';
 
@@ -28,6 +29,7 @@ test('an account made at setup carries Pro to a second phone, and can be recover
   await first.button('I have saved it').click();
   await first.button(/^Back$/).click();
   await expect(first.button(`Signed in as ${EMAIL}`)).toBeVisible();
+  await expect(first.text('Pro is on')).toBeVisible();
   await first.finishSetup();
 
   const second = await install();
@@ -78,4 +80,30 @@ test('a spell on the demo backend does not cost an install its Pro', async ({ st
   await phone.restart();
   await phone.openFromMore('Subscription');
   await expect(phone.id('pro-status')).toContainText('Pro is on');
+});
+
+test('signing in from Subscribe leads on, and a lost reply to deleting costs no Pro', async ({
+  stack,
+  install,
+}) => {
+  const { email } = (await proAccount(stack)).account.account;
+  const phone = await install();
+  await phone.open();
+  await phone.tab('Route').click();
+  await phone.button('Sign in').click();
+  await fill(phone, { 'Email address': email, Password: PASSWORD }, 'Sign in');
+  await expect(phone.text(`Signed in as ${email}`)).toBeVisible();
+  await phone.button(/^Back$/).click();
+  await expect(phone.page.getByRole('heading', { name: 'Route', exact: true })).toBeVisible();
+
+  const loseReply = (route) => route.fetch().then(() => route.abort());
+  await phone.page.route('**/auth/delete-account', loseReply, { times: 1 });
+  await phone.openFromMore('Account');
+  await phone.button('Delete account').click();
+  await fill(phone, { Password: PASSWORD }, 'Delete for good');
+  await expect(phone.text('could not be reached')).toBeVisible();
+  await phone.button('Delete for good').click();
+  await expect(phone.id('toast')).toContainText('had been signed out');
+  await expect(phone.button('Forgot your password?')).toBeVisible();
+  await expect(phone.id('tab-lock')).toBeHidden();
 });

@@ -4,7 +4,7 @@ import { createCampaign } from '../../server/src/billing/offers/campaigns';
 import { reportUse } from '../../server/src/billing/offers/reports';
 import { installToken } from '../../server/test/support/callers';
 import { expect, test } from './support';
-import { redeem } from './support/billing';
+import { proInstall, redeem } from './support/billing';
 import { TRAINER } from './support/records';
 
 let daysAhead = 0;
@@ -41,6 +41,7 @@ describe.each(Object.keys(PLACES))('from %s', (place) => {
     const expectRefusal = async (code, reason) => {
       await redeem(phone, code);
       await expect(phone.id('code-refused')).toContainText(reason);
+      await expect(phone.id('code-refused')).toBeInViewport({ ratio: 1 });
       await expect(phone.field('Offer code')).toHaveValue(code);
     };
     const token = await installToken(stack);
@@ -66,7 +67,7 @@ describe.each(Object.keys(PLACES))('from %s', (place) => {
     );
     await expect(phone.field('Offer code')).toHaveValue('');
     expect(sent).toBe(1);
-    await redeem(phone, 'preflight://redeem?code=pair');
+    await redeem(phone, 'Thanks for flying with us! Your code is “PAIR”. Enjoy.');
     await expect(phone.id('code-granted')).toContainText('added to the time you had');
 
     await expectRefusal('TEST-NEW', 'for new subscribers only');
@@ -168,4 +169,54 @@ test('a locked button does its work after a code, and nothing if the pilot turns
   await redeem(phone, 'TEST-TRIAL');
   await phone.button('Continue').click();
   await expect(phone.id('side-by-side')).toBeVisible();
+});
+
+test('Pro runs by the backend’s clock when the phone’s is a year ahead', async ({ install }) => {
+  const phone = await install();
+  await phone.page.clock.install({ time: Date.now() + 365 * DAY });
+  await phone.open();
+  await phone.openFromMore('Subscription');
+  await redeem(phone, 'TEST-TRIAL');
+  await expect(phone.id('pro-status')).toContainText('Pro is on');
+
+  await phone.setOffline(true);
+  await phone.restart();
+  await phone.openFromMore('Subscription');
+  await expect(phone.id('pro-status')).toContainText('Pro is on');
+  await phone.page.clock.fastForward(7 * DAY);
+  await expect(phone.id('pro-status')).toContainText('Pro is off');
+});
+
+test('a code outlasts a refusing backend and a restart with no connection', async ({ install }) => {
+  const phone = await install();
+  await phone.open();
+  await phone.page.route('**/offers/redeem', (route) => route.fulfill({ status: 503 }));
+  await phone.tab('Route').click();
+  await redeem(phone, 'TEST-MONTHLY');
+  await expect(phone.id('code-pending')).toContainText('will keep trying');
+  await phone.page.unroute('**/offers/redeem');
+
+  await phone.setOffline(true);
+  await phone.restart();
+  await phone.tab('Route').click();
+  await expect(phone.id('code-pending')).toBeInViewport();
+  await phone.setOffline(false);
+  await expect(phone.id('code-granted')).toContainText('1 month of Pro');
+});
+
+test('a lapse leaves an open kneeboard alone, and locks it afterwards', async ({
+  stack,
+  install,
+}) => {
+  const phone = await install({ stored: await proInstall(stack) });
+  await phone.page.clock.install();
+  await phone.open();
+  await phone.openFromMore('Kneeboard');
+  await expect(phone.button(/^Close/)).toBeVisible();
+  await phone.setOffline(true);
+  for (const days of [16, 16]) await phone.page.clock.fastForward(days * DAY);
+  await phone.page.waitForFunction(() => localStorage.billing.includes('"active":false'));
+  await phone.button(/^Close/).click();
+  await phone.openFromMore('Kneeboard');
+  await expect(phone.id('pro-status')).toContainText('Your Pro ended on');
 });

@@ -28,7 +28,9 @@ export const SignedIn = ({ email, onRecoveryCode }: Props) => {
   const confirmed = {
     renew: (password: string) => fetchNewRecoveryCode(password).then(onRecoveryCode),
     delete: (password: string) =>
-      dispatch(deleteAccount(password)).then(() => toast(t('delete.done'))),
+      dispatch(deleteAccount(password)).then((deleted) =>
+        toast(t(deleted ? 'delete.done' : 'delete.unsure'))
+      ),
   };
 
   return (

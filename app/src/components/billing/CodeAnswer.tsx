@@ -1,45 +1,66 @@
+import type { RefusalReason } from '@preflight/core/api';
 import { STORE_NAMES } from '@preflight/core/offers';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@components/common/Button';
+import { Column } from '@components/common/Layout';
 import { Strip } from '@components/common/Strip';
 import { Txt } from '@components/common/Txt';
 import type { StoreRoute } from '@network/billing/service';
 import { billingService } from '@platform/billing';
 import type { Answer } from '@store/billing';
-import { resultWording } from './wording';
+import { answerWording } from './wording';
 
 const TONES = { granted: 'green', refused: 'red', store: 'notice' } as const;
+
+/** A store may have a code of its own with the same letters. */
+const WORTH_TRYING_IN_STORE: RefusalReason[] = ['unknown', 'wrong_store'];
 
 interface Props {
   answer: Answer;
   onStore: (code: string, via: StoreRoute) => void;
 }
 
-export const CodeAnswer = ({ answer: { code, shown, reply }, onStore }: Props) => {
+export const CodeAnswer = ({ answer, onStore }: Props) => {
   const { t } = useTranslation('billing');
+  const { code, shown, reply, bought } = answer;
+  if (bought) return <Strip tone="green" testID="code-bought" {...answerWording(answer)} />;
+
   const tone = TONES[reply.outcome];
   const store = billingService().storefront?.store;
-  const unknown = reply.outcome === 'refused' && reply.reason === 'unknown';
-  const toStore = (label: string, via: StoreRoute) => (
-    <Button kind="outlined" label={label} onPress={() => onStore(code, via)} />
-  );
+  const worthTrying = reply.outcome === 'refused' && WORTH_TRYING_IN_STORE.includes(reply.reason);
   return (
-    <Strip tone={tone} testID={`code-${reply.outcome}`} {...resultWording(reply)}>
-      <Txt variant="raw" ink={tone}>
-        {shown}
-      </Txt>
-      {store &&
-        reply.outcome === 'store' &&
-        toStore(t('code.openStore', { store: STORE_NAMES[store] }), reply.via)}
-      {store && unknown && toStore(t('code.tryStore', { store: STORE_NAMES[store] }), 'link')}
-      {store === 'play' && unknown && (
-        <>
-          <Txt variant="small" ink={tone}>
-            {t('code.playShared')}
-          </Txt>
-          {toStore(t('code.trySheet'), 'purchase_sheet')}
-        </>
-      )}
+    <Strip tone={tone} testID={`code-${reply.outcome}`} {...answerWording(answer)}>
+      <Column gap="s">
+        <Txt variant="raw" ink={tone} selectable>
+          {reply.outcome === 'store' ? reply.code : shown}
+        </Txt>
+        {store && reply.outcome === 'store' && (
+          <Button
+            kind="outlined"
+            label={t('code.openStore', { store: STORE_NAMES[store] })}
+            onPress={() => onStore(reply.code, reply.via)}
+          />
+        )}
+        {store && worthTrying && (
+          <Button
+            kind="outlined"
+            label={t('code.tryStore', { store: STORE_NAMES[store] })}
+            onPress={() => onStore(code, 'link')}
+          />
+        )}
+        {store === 'play' && worthTrying && (
+          <Column gap="none">
+            <Txt variant="small" ink={tone}>
+              {t('code.playShared')}
+            </Txt>
+            <Button
+              kind="link"
+              label={t('code.trySheet')}
+              onPress={() => onStore(code, 'purchase_sheet')}
+            />
+          </Column>
+        )}
+      </Column>
     </Strip>
   );
 };

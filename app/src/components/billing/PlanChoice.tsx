@@ -3,8 +3,9 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { themedStyles } from '@assets/theme';
 import { radius, space } from '@assets/tokens';
+import { Badge } from '@components/common/Badge';
 import { Glyph } from '@components/common/Glyph';
-import { Column } from '@components/common/Layout';
+import { Column, Row } from '@components/common/Layout';
 import { Tap } from '@components/common/Tap';
 import { Txt } from '@components/common/Txt';
 import type { Plan } from '@network/billing/service';
@@ -12,11 +13,13 @@ import { planTerms } from './wording';
 
 interface Props {
   plan: Plan;
+  /** Percent, against the monthly plan. */
+  saving: number;
   chosen: boolean;
   onPress: () => void;
 }
 
-export const PlanChoice = ({ plan, chosen, onPress }: Props) => {
+export const PlanChoice = ({ plan, saving, chosen, onPress }: Props) => {
   const { t } = useTranslation('billing');
   const styles = useStyles();
   return (
@@ -27,7 +30,10 @@ export const PlanChoice = ({ plan, chosen, onPress }: Props) => {
       style={[styles.plan, chosen && styles.chosen]}>
       <Glyph icon={chosen ? CircleCheck : Circle} ink={chosen ? 'title' : 'secondary'} />
       <Column fill gap="none">
-        <Txt weight="bold">{t(`plans.name.${plan.id}`)}</Txt>
+        <Row wrap spread>
+          <Txt weight="bold">{t(`plans.name.${plan.id}`)}</Txt>
+          {saving > 0 && <Badge tone="green" label={t('plans.saving', { saving })} />}
+        </Row>
         <Txt variant="small">{planTerms(plan)}</Txt>
       </Column>
     </Tap>

@@ -15,7 +15,7 @@ import { selectOnline } from '@store/connection';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { PlanChoice } from './PlanChoice';
 import { useBillingTask } from './useBillingTask';
-import { whatFollows } from './wording';
+import { annualSaving, whatFollows } from './wording';
 
 function usePlans() {
   const online = useAppSelector(selectOnline);
@@ -29,7 +29,8 @@ function usePlans() {
       .getPlans()
       .then(
         (plans) => current && setLoaded({ plans }),
-        ({ message }: Error) => current && setLoaded({ failure: message })
+        // Plans that are on screen stay there, so that the page does not jump as a signal drops.
+        ({ message }: Error) => current && setLoaded(({ plans }) => ({ plans, failure: message }))
       );
     return () => void (current = false);
   }, [online, hadPro, tries]);
@@ -51,7 +52,7 @@ export const Plans = ({ filled }: { filled: boolean }) => {
   const chosen = plans?.find(({ id }) => id === chosenId) ?? plans?.[0];
   const store = billingService().storefront?.store;
 
-  if (failure) {
+  if (failure && !plans) {
     return (
       <Strip tone="grey" title={t('plans.unavailable')} text={failure}>
         <Button kind="outlined" label={t('common:retry')} onPress={reload} />
@@ -75,6 +76,7 @@ export const Plans = ({ filled }: { filled: boolean }) => {
           <PlanChoice
             key={plan.id}
             plan={plan}
+            saving={plan.id === 'annual' ? annualSaving(plans) : 0}
             chosen={plan === chosen}
             onPress={() => setChosenId(plan.id)}
           />

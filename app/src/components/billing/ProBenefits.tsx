@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@components/common/ListRow';
 import { Panel } from '@components/common/Panel';
-import { PRO_FEATURE_ICONS, type ProFeature } from './proFeatures';
+import { PRO_FEATURE_ICONS, PRO_FEATURES } from './proFeatures';
 
 export const ProBenefits = () => {
   const { t } = useTranslation('billing');
   return (
     <Panel flush title={t('adds')}>
-      {(Object.keys(PRO_FEATURE_ICONS) as ProFeature[]).map((feature) => (
+      {PRO_FEATURES.map((feature) => (
         <ListRow
           key={feature}
           icon={PRO_FEATURE_ICONS[feature]}

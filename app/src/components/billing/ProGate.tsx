@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useIsPro } from '@store/billing/useIsPro';
 import type { ProFeature } from './proFeatures';
@@ -6,8 +7,10 @@ import { SubscribePage } from './SubscribePage';
 /** Wraps a whole Pro screen. Without Pro it shows Subscribe in its place, and gives way after. */
 export const ProGate = ({ feature, children }: { feature: ProFeature; children: ReactNode }) => {
   const isPro = useIsPro();
+  // The kneeboard is read in flight, so a lapse waits until the pilot leaves it.
+  const inFlight = useIsFocused() && feature === 'kneeboard';
   const [locked, setLocked] = useState(!isPro);
-  if (!isPro && !locked) setLocked(true);
-  if (isPro && !locked) return children;
+  if (!isPro && !locked && !inFlight) setLocked(true);
+  if (!locked) return children;
   return <SubscribePage feature={feature} onUnlocked={() => setLocked(false)} />;
 };

@@ -1,5 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { themedStyles, useTheme } from '@assets/theme';
+import { space } from '@assets/tokens';
 import { Badge } from '@components/common/Badge';
+import { Glyph } from '@components/common/Glyph';
 import { Row } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
 import { Txt } from '@components/common/Txt';
@@ -7,44 +10,58 @@ import { selectAccount } from '@store/account';
 import { selectEntitlement } from '@store/billing';
 import { useIsPro } from '@store/billing/useIsPro';
 import { useAppSelector } from '@store/hooks';
-import type { ProFeature } from './proFeatures';
+import { PRO_FEATURE_ICONS, PRO_FEATURES, type ProFeature } from './proFeatures';
 import { dayOf, whatFollows } from './wording';
+
+/** All of Pro at a glance. In large text it would push the plans off the screen. */
+const FeatureTags = () => {
+  const { t } = useTranslation('billing');
+  const styles = useStyles();
+  if (useTheme().scale > 1.3) return null;
+  return (
+    <Row wrap aria-hidden style={styles.tags}>
+      {PRO_FEATURES.map((feature) => (
+        <Row key={feature} gap="xs">
+          <Glyph icon={PRO_FEATURE_ICONS[feature]} size={16} />
+          <Txt variant="small" weight="medium" ink="title">
+            {t(`features.${feature}.tag`)}
+          </Txt>
+        </Row>
+      ))}
+    </Row>
+  );
+};
 
 export const ProStatus = ({ feature }: { feature?: ProFeature }) => {
   const { t } = useTranslation('billing');
+  const styles = useStyles();
   const isPro = useIsPro();
   const entitlement = useAppSelector(selectEntitlement);
   const account = useAppSelector(selectAccount);
   const { plan, source, expiresAt } = entitlement ?? {};
-  const lapse = expiresAt && t('status.lapsed', { day: dayOf(expiresAt) });
   const held = source === 'code' ? t('status.fromCode') : plan && t(`plans.name.${plan}`);
   return (
-    <Panel testID="pro-status">
+    <Panel testID="pro-status" style={styles.hero}>
       <Row wrap spread>
         <Txt variant="headline" ink="title" role="heading">
           {t('name')}
         </Txt>
-        <Badge
-          tone={isPro ? 'green' : 'grey'}
-          quiet={!isPro}
-          label={t(isPro ? 'status.on' : 'status.off')}
-        />
+        <Badge tone={isPro ? 'green' : 'grey'} label={t(isPro ? 'status.on' : 'status.off')} />
       </Row>
       {isPro && entitlement ? (
         <Txt>{`${held}. ${whatFollows(entitlement)}`}</Txt>
       ) : (
         <>
-          {feature && <Txt weight="medium">{t(`features.${feature}.needed`)}</Txt>}
-          <Txt ink="secondary">
-            {lapse ?? (feature ? `${t(`features.${feature}.detail`)}.` : t('status.free'))}
-          </Txt>
+          <Txt weight="medium">{t(feature ? `features.${feature}.needed` : 'status.free')}</Txt>
+          {expiresAt ? <Txt>{t('status.lapsed', { day: dayOf(expiresAt) })}</Txt> : <FeatureTags />}
         </>
       )}
-      {isPro && source === 'code' && !account && (
-        <Txt variant="small" ink="secondary">
-          {t('status.keepIt')}
-        </Txt>
-      )}
+      {isPro && source === 'code' && !account && <Txt variant="small">{t('status.keepIt')}</Txt>}
     </Panel>
   );
 };
+
+const useStyles = themedStyles(({ colors }) => ({
+  hero: { backgroundColor: colors.selected },
+  tags: { columnGap: space.l },
+}));

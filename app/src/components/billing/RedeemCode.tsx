@@ -6,26 +6,31 @@ import { AccessibilityInfo, Keyboard, Platform } from 'react-native';
 import { Button } from '@components/common/Button';
 import { Field } from '@components/common/Field';
 import { Column } from '@components/common/Layout';
-import type { RedeemResult, StoreRoute } from '@network/billing/service';
+import type { StoreRoute } from '@network/billing/service';
 import { billingService } from '@platform/billing';
 import { answersSeen, draftChanged, fieldShownChanged, selectBilling } from '@store/billing';
 import { finishPending, redeemDraft } from '@store/billing/redeem';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { CodeAnswer } from './CodeAnswer';
 import { WaitingCode } from './WaitingCode';
-import { resultWording } from './wording';
+import { answerWording, pendingWording, type Wording } from './wording';
 
 /** A quick answer can come between the two halves of a double tap. */
 const DOUBLE_TAP_MS = 600;
 
 // Android and browsers read out the strip itself, which is a live region. iOS has no such thing.
-function announce(result: RedeemResult) {
-  const { title, text } = resultWording(result);
+function announce({ title, text }: Wording) {
   if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(`${title}. ${text}`);
 }
 
+interface Props {
+  filled?: boolean;
+  /** For a page that must scroll to show the answer. */
+  onAnswered?: () => void;
+}
+
 /** The offer-code field with its answers, for Setup and Subscribe alike. */
-export const RedeemCode = ({ filled }: { filled?: boolean }) => {
+export const RedeemCode = ({ filled, onAnswered }: Props) => {
   const { t } = useTranslation('billing');
   const dispatch = useAppDispatch();
   const { draft, pending, sending, answers } = useAppSelector(selectBilling);
@@ -60,20 +65,21 @@ export const RedeemCode = ({ filled }: { filled?: boolean }) => {
     tappedAt.current = Date.now();
     setProblem(undefined);
     setBusy(true);
-    const attempt = await dispatch(redeemDraft());
+    const result = await dispatch(redeemDraft());
     setBusy(false);
-    if (!attempt) return;
-    if ('problem' in attempt) return setProblem(attempt.problem);
-    const { code, result } = attempt;
+    if (!result) return;
+    if ('problem' in result) return setProblem(result.problem);
     Keyboard.dismiss();
-    if (result.outcome === 'unreachable') announce(result);
+    // The page must not move under the second half of a double tap.
+    if (onAnswered) setTimeout(onAnswered, tappedAt.current + DOUBLE_TAP_MS - Date.now());
+    if (result.outcome === 'unreachable') announce(pendingWording(result.message));
     // Play's purchase sheet waits for a tap, since the pilot must first read where the code goes.
-    if (result.outcome === 'store' && result.via === 'link') openStore(code, result.via);
+    if (result.outcome === 'store' && result.via === 'link') openStore(result.code, result.via);
   }
 
   const latest = answers.at(-1);
   useEffect(() => {
-    if (latest && focused) announce(latest.reply);
+    if (latest && focused) announce(answerWording(latest));
   }, [latest, focused]);
 
   return (

@@ -4,12 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { Button } from '@components/common/Button';
 import { Divider } from '@components/common/Layout';
+import { Strip } from '@components/common/Strip';
 import { useToast } from '@components/common/Toast';
 import { useScreens } from '@navigators/routing';
 import { selectAccount } from '@store/account';
+import { selectEntitlement, selectShowsPro } from '@store/billing';
+import { useIsPro } from '@store/billing/useIsPro';
 import { useAppSelector } from '@store/hooks';
 import type { RootState } from '@store/index';
 import { RedeemCode } from './RedeemCode';
+import { whatFollows } from './wording';
 
 export const SetupExtras = () => {
   const { t } = useTranslation(['billing', 'account']);
@@ -17,6 +21,9 @@ export const SetupExtras = () => {
   const toast = useToast();
   const store = useStore<RootState>();
   const account = useAppSelector(selectAccount);
+  const isPro = useIsPro();
+  const entitlement = useAppSelector(selectEntitlement);
+  const answerShowsPro = useAppSelector(selectShowsPro);
 
   // A code that is still in the field when setup ends must not pass for redeemed.
   useEffect(
@@ -30,6 +37,9 @@ export const SetupExtras = () => {
 
   return (
     <>
+      {isPro && entitlement && !answerShowsPro && (
+        <Strip tone="green" title={t('status.on')} text={whatFollows(entitlement)} />
+      )}
       <RedeemCode />
       <Divider />
       <Button

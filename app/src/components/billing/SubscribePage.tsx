@@ -1,10 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { space } from '@assets/tokens';
 import { Button } from '@components/common/Button';
-import { Page } from '@components/common/Page';
+import { Page, pageStyles } from '@components/common/Page';
 import { Panel } from '@components/common/Panel';
-import { answersSeen, selectBilling } from '@store/billing';
+import { answersSeen, selectShowsPro } from '@store/billing';
 import { useIsPro } from '@store/billing/useIsPro';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { ProBenefits } from './ProBenefits';
@@ -25,38 +27,57 @@ export const SubscribePage = ({ feature, codeFirst, onUnlocked }: Props) => {
   const dispatch = useAppDispatch();
   const isPro = useIsPro();
   const focused = useIsFocused();
-  const showsGrant = useAppSelector((state) =>
-    selectBilling(state).answers.some(({ reply }) => reply.outcome === 'granted')
-  );
+  const showsPro = useAppSelector(selectShowsPro);
   const hasCodeInHand = useAppSelector(({ billing: { draft, pending, answers } }) =>
     Boolean(draft || pending.length || answers.length)
   );
   // Decided on arrival, so that the field does not move while it is being typed in.
   const [cameWithCode] = useState(hasCodeInHand);
   const codeLeads = Boolean(codeFirst || cameWithCode);
+  const usingCode = codeLeads || hasCodeInHand;
 
   const unlock = useEffectEvent(() => onUnlocked?.());
   useEffect(() => {
-    if (isPro && focused && !showsGrant) unlock();
-  }, [isPro, focused, showsGrant]);
+    if (isPro && focused && !showsPro) unlock();
+  }, [isPro, focused, showsPro]);
+
+  const scroller = useRef<ScrollView>(null);
+  const column = useRef<View>(null);
+  const codePanel = useRef<View>(null);
+  const showCodePanel = () =>
+    column.current &&
+    codePanel.current?.measureLayout(column.current, (_x, y) =>
+      scroller.current?.scrollTo({ y: y - space.m })
+    );
 
   const panels = [
-    <SubscriptionPanel key="plans" filled={!isPro && !codeLeads} />,
-    <Panel key="code" title={t('code.title')}>
-      <RedeemCode filled={!isPro && codeLeads} />
-    </Panel>,
+    <SubscriptionPanel
+      key="plans"
+      filled={!isPro && !usingCode}
+      onUseCode={codeLeads ? undefined : showCodePanel}
+    />,
+    <View key="code" ref={codePanel} collapsable={false}>
+      <Panel title={t('code.title')}>
+        <RedeemCode filled={!isPro && usingCode} onAnswered={showCodePanel} />
+      </Panel>
+    </View>,
   ];
 
   return (
     <Page
+      list
       title={t('title')}
       footer={
         isPro &&
         onUnlocked && <Button label={t('continue')} onPress={() => dispatch(answersSeen())} />
       }>
-      <ProStatus feature={feature} />
-      {codeLeads ? panels.reverse() : panels}
-      <ProBenefits />
+      <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+        <View ref={column} collapsable={false} style={[pageStyles.column, pageStyles.spaced]}>
+          <ProStatus feature={feature} />
+          {codeLeads ? panels.reverse() : panels}
+          <ProBenefits />
+        </View>
+      </ScrollView>
     </Page>
   );
 };

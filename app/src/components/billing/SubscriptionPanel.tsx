@@ -1,4 +1,4 @@
-import { STORE_NAMES } from '@preflight/core/offers';
+import { STORE_NAMES, storeOf } from '@preflight/core/offers';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { Button } from '@components/common/Button';
@@ -7,8 +7,10 @@ import { Panel } from '@components/common/Panel';
 import { Strip } from '@components/common/Strip';
 import { useToast } from '@components/common/Toast';
 import { Txt } from '@components/common/Txt';
+import { useScreens } from '@navigators/routing';
 import { billingService } from '@platform/billing';
 import { buildSettings } from '@platform/buildSettings';
+import { selectAccount } from '@store/account';
 import { entitlementReceived, selectEntitlement } from '@store/billing';
 import { useIsPro } from '@store/billing/useIsPro';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
@@ -21,16 +23,24 @@ const LEGAL_PAGES = [
   ['plans.privacy', buildSettings.PRIVACY_URL],
 ] as const;
 
-export const SubscriptionPanel = ({ filled }: { filled: boolean }) => {
+interface Props {
+  filled: boolean;
+  /** Leads to the code field, where that is further down. */
+  onUseCode?: () => void;
+}
+
+export const SubscriptionPanel = ({ filled, onUseCode }: Props) => {
   const { t } = useTranslation('billing');
   const dispatch = useAppDispatch();
   const toast = useToast();
   const isPro = useIsPro();
-  const source = useAppSelector(selectEntitlement)?.source;
+  const held = useAppSelector(selectEntitlement);
+  const account = useAppSelector(selectAccount);
+  const { navigate } = useScreens();
   const { busy, notice, run } = useBillingTask();
   const { storefront } = billingService();
   // A second subscription would be charged beside the first, so plans are changed in the store.
-  const soldBy = isPro && (source === 'app_store' || source === 'play') ? source : undefined;
+  const soldBy = isPro && held && storeOf(held);
 
   const restore = async () => {
     const entitlement = await billingService().restore();
@@ -40,7 +50,9 @@ export const SubscriptionPanel = ({ filled }: { filled: boolean }) => {
   };
 
   return (
-    <Panel title={t('plans.title')}>
+    <Panel
+      title={t('plans.title')}
+      aside={onUseCode && <Button kind="link" label={t('code.use')} onPress={onUseCode} />}>
       {soldBy ? (
         <Txt>{t('plans.managedIn', { store: STORE_NAMES[soldBy] })}</Txt>
       ) : (
@@ -53,8 +65,11 @@ export const SubscriptionPanel = ({ filled }: { filled: boolean }) => {
           onPress={() => run(storefront.manageSubscription)}
         />
       )}
-      <Row wrap>
+      <Row wrap spread>
         <Button kind="link" label={t('plans.restore')} busy={busy} onPress={() => run(restore)} />
+        {!account && (
+          <Button kind="link" label={t('plans.signIn')} onPress={() => navigate('Account')} />
+        )}
         {LEGAL_PAGES.map(
           ([name, url]) =>
             !!url && (

@@ -7,8 +7,9 @@ import { Row } from '@components/common/Layout';
 import { Strip } from '@components/common/Strip';
 import { Txt } from '@components/common/Txt';
 import { codeDiscarded, type PendingCode } from '@store/billing';
+import { refreshEntitlement } from '@store/billing/refresh';
 import { useAppDispatch } from '@store/hooks';
-import { resultWording } from './wording';
+import { pendingWording } from './wording';
 
 interface Props {
   waiting: PendingCode;
@@ -23,20 +24,19 @@ export const WaitingCode = ({
 }: Props) => {
   const { t } = useTranslation(['billing', 'common']);
   const dispatch = useAppDispatch();
-  const wording = resultWording({ outcome: 'unreachable', message: trouble });
+  const discard = () => {
+    dispatch(codeDiscarded(code));
+    // It may have been granted after all, with only the reply lost.
+    dispatch(refreshEntitlement());
+  };
   return (
-    <Strip tone="amber" icon={Clock} testID="code-pending" {...wording}>
+    <Strip tone="amber" icon={Clock} testID="code-pending" {...pendingWording(trouble)}>
       <Txt variant="raw" ink="amber">
         {shown}
       </Txt>
       <Row wrap style={styles.actions}>
         <Button kind="outlined" label={t('common:retry')} busy={sending} onPress={onRetry} />
-        <Button
-          kind="link"
-          label={t('code.discard')}
-          disabled={sending}
-          onPress={() => dispatch(codeDiscarded(code))}
-        />
+        <Button kind="link" label={t('code.discard')} disabled={sending} onPress={discard} />
       </Row>
     </Strip>
   );

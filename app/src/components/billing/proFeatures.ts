@@ -17,3 +17,5 @@ export const PRO_FEATURE_ICONS = {
 };
 
 export type ProFeature = keyof typeof PRO_FEATURE_ICONS;
+
+export const PRO_FEATURES = Object.keys(PRO_FEATURE_ICONS) as ProFeature[];

@@ -1,9 +1,10 @@
 import type { Entitlement, RedeemReply } from '@preflight/core/api';
 import { calendarDateOf, formatDate } from '@preflight/core/logbook';
 import { describeBenefit, STORE_NAMES } from '@preflight/core/offers';
-import { fromIso, MINUTE } from '@preflight/core/time';
+import { fromIso } from '@preflight/core/time';
 import { i18n } from '@i18n';
-import type { Plan, RedeemResult } from '@network/billing/service';
+import type { Plan } from '@network/billing/service';
+import type { Answer } from '@store/billing';
 
 const t = i18n.getFixedT(null, 'billing');
 
@@ -23,33 +24,46 @@ function grantText({
   repeated,
   entitlement,
 }: Extract<RedeemReply, { outcome: 'granted' }>) {
-  const queued = !repeated && fromIso(grant.startsAt) > Date.now() + 10 * MINUTE;
+  const queued = !repeated && grant.startsAt !== entitlement.asOf;
   return [message, queued && t('code.added'), whatFollows(entitlement)].filter(Boolean).join(' ');
 }
 
-/** What is shown for an attempt, and what a screen reader says. */
-export function resultWording(result: RedeemResult): { title: string; text: string } {
-  switch (result.outcome) {
+/** What is shown for a code, and what a screen reader says. */
+export interface Wording {
+  title: string;
+  text: string;
+}
+
+export function answerWording({ reply, bought }: Answer): Wording {
+  if (bought) return { title: t('status.on'), text: whatFollows(bought) };
+  switch (reply.outcome) {
     case 'granted':
       return {
-        title: t(result.repeated ? 'code.repeated' : 'code.granted'),
-        text: grantText(result),
+        title: t(reply.repeated ? 'code.repeated' : 'code.granted'),
+        text: grantText(reply),
       };
     case 'refused':
-      return { title: t(`code.refused.${result.reason}`), text: result.message };
+      return { title: t(`code.refused.${reply.reason}`), text: reply.message };
     case 'store':
-      return { title: t('code.store'), text: `${result.message} ${t(`code.via.${result.via}`)}` };
-    case 'unreachable':
-      return {
-        title: t('code.pending'),
-        text: `${result.message} ${t('code.pendingText')}`.trim(),
-      };
+      return { title: t('code.store'), text: `${reply.message} ${t(`code.via.${reply.via}`)}` };
   }
 }
+
+export const pendingWording = (trouble: string): Wording => ({
+  title: t('code.pending'),
+  text: `${trouble} ${t('code.pendingText')}`.trim(),
+});
 
 export function planTerms({ id, price, trial }: Plan): string {
   const free = trial && describeBenefit(trial);
   if (!price || id === 'trial') return t(`plans.local.${id}`, { free });
   const charge = t(`plans.price.${id}`, { price });
   return free ? t('plans.afterTrial', { free, charge }) : charge;
+}
+
+/** Whole percent that the annual plan saves on twelve months, never rounded up. */
+export function annualSaving(plans: Plan[]): number {
+  const amountOf = (id: Plan['id']) => plans.find((plan) => plan.id === id)?.amount;
+  const [year, month] = [amountOf('annual'), amountOf('monthly')];
+  return year && month ? Math.max(0, Math.floor(100 - (100 * year) / (12 * month))) : 0;
 }

@@ -4,6 +4,8 @@ export interface Plan {
   id: PlanId;
   /** In the store's own words. A local plan is never charged for, and has none. */
   price?: string;
+  /** The same as a number, for comparing plans. */
+  amount?: number;
   /** The free time that this buyer would get first. */
   trial?: Benefit;
 }

@@ -34,12 +34,15 @@ function lengthOf(unit: string, count: number): Benefit | undefined {
 /** Apple lists the trial for everyone, and says apart whether this buyer gets it. */
 async function appleTerms(product: ProductSubscriptionIOS): Promise<Terms> {
   const { subscriptionOffers, subscriptionGroupIdIOS: group, displayPrice: price } = product;
+  const amount = product.price ?? undefined;
   const offer = subscriptionOffers?.find(
     ({ type, paymentMode }) => type === 'introductory' && paymentMode === 'free-trial'
   );
-  if (!offer?.period || !group || !(await isEligibleForIntroOfferIOS(group))) return { price };
+  if (!offer?.period || !group || !(await isEligibleForIntroOfferIOS(group)))
+    return { price, amount };
   return {
     price,
+    amount,
     trial: lengthOf(offer.period.unit, offer.period.value * (offer.periodCount ?? 1)),
   };
 }
@@ -56,6 +59,7 @@ function playTerms({ subscriptionOffers }: ProductSubscriptionAndroid): Terms | 
   const [, count, unit] = (second && /^P(\d+)([DWMY])$/.exec(first?.billingPeriod ?? '')) || [];
   return {
     price: (second ?? first)?.formattedPrice,
+    amount: Number((second ?? first)?.priceAmountMicros) / 1e6,
     trial: unit ? lengthOf(unit, Number(count) * (first?.billingCycleCount || 1)) : undefined,
     offerToken: offer.offerTokenAndroid ?? undefined,
   };

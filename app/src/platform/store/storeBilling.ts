@@ -1,5 +1,5 @@
 import type { Entitlement, PlanId, Store } from '@preflight/core/api';
-import { planOfProduct, STORE_NAMES } from '@preflight/core/offers';
+import { planOfProduct, PRODUCT_IDS, STORE_NAMES } from '@preflight/core/offers';
 import { MINUTE } from '@preflight/core/time';
 import { Linking, Platform } from 'react-native';
 import {
@@ -50,10 +50,14 @@ async function deliver(purchase: Purchase): Promise<Entitlement | undefined> {
   const { purchaseToken: token, purchaseState, productId } = purchase;
   if (!token || purchaseState !== 'purchased' || !planOfProduct(productId)) return undefined;
   const entitlement = await postStorePurchase({ store, token });
-  // On Play, finishing is acknowledging, which the backend has done and will retry.
-  if (store === 'app_store') await finishTransaction({ purchase }).catch(() => undefined);
+  // Play refunds what nobody acknowledges, so the app does too, in case the backend could not.
+  const acknowledged = 'isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid;
+  if (!acknowledged) await finishTransaction({ purchase }).catch(() => undefined);
   return entitlement;
 }
+
+const heldSubscription = async (): Promise<Purchase | undefined> =>
+  (await inStore(() => getAvailablePurchases())).find(({ productId }) => planOfProduct(productId));
 
 /** Gives the backend every purchase that the store holds, also those made outside the app. */
 async function reconcile(): Promise<void> {
@@ -86,7 +90,9 @@ function showPurchaseSheet({ sku, offerToken }: Listing) {
 async function purchase(planId: PlanId): Promise<PurchaseResult> {
   const listing = (await inStore(fetchListings)).find(({ plan }) => plan.id === planId);
   if (!listing) throw storeFailure();
-  const outcome = await showPurchaseSheet(listing);
+  // Play would sell the other plan as well, and charge for both.
+  const owned = store === 'play' && (await heldSubscription());
+  const outcome = owned ? ErrorCode.AlreadyOwned : await showPurchaseSheet(listing);
   if (outcome === ErrorCode.UserCancelled) return { outcome: 'cancelled' };
   if (typeof outcome === 'string' && ![...MAY_YET_COMPLETE, ...OWNED].includes(outcome)) {
     throw storeFailure();
@@ -104,7 +110,10 @@ async function purchase(planId: PlanId): Promise<PurchaseResult> {
 }
 
 async function continueWithCode(code: string, via: StoreRoute): Promise<void> {
-  if (via === 'purchase_sheet') return void (await purchase('monthly'));
+  if (via === 'purchase_sheet') {
+    if (await heldSubscription()) throw new Error(i18n.t('billing:code.notForSubscribers'));
+    return void (await purchase('monthly'));
+  }
   const appleId = buildSettings.APP_STORE_APPLE_ID;
   // Apple's own sheet cannot be given the code, so the pilot types it there again.
   if (store === 'app_store' && !appleId) return void (await inStore(() => openRedeemOfferCode()));
@@ -133,8 +142,12 @@ export const storeBilling: BillingService = {
   storefront: {
     store,
     continueWithCode,
-    manageSubscription: () =>
-      inStore(() => deepLinkToSubscriptions({ packageNameAndroid: 'app.preflight.briefing' })),
+    async manageSubscription() {
+      const skuAndroid = (await heldSubscription())?.productId ?? PRODUCT_IDS.monthly;
+      await inStore(() =>
+        deepLinkToSubscriptions({ skuAndroid, packageNameAndroid: 'app.preflight.briefing' })
+      );
+    },
     onPurchase(listener) {
       const updates = purchaseUpdatedListener(
         (update) => void deliver(update).then(listener, listener)

@@ -5,9 +5,9 @@ import {
   type Recovery,
 } from '@preflight/core/api';
 import { z } from 'zod';
-import { callBackend } from '@network/backend';
+import { BackendError, callBackend } from '@network/backend';
 import { callAsInstall } from '@network/install';
-import { setSignedIn } from '@network/session';
+import { currentSession, setSignedIn } from '@network/session';
 import { entitlementReceived } from '@store/billing';
 import { refreshEntitlement } from '@store/billing/refresh';
 import { releaseHistory } from '@store/history/actions';
@@ -41,17 +41,32 @@ const leaveAccount = (): AppThunk<Promise<void>> => async (dispatch) => {
 /** Works offline too: the phone forgets the token whether or not the backend hears of it. */
 export const signOut = (): AppThunk<Promise<void>> => async (dispatch) => {
   const call = { method: 'POST', path: '/auth/sign-out', body: {}, reply: z.unknown() } as const;
-  await callBackend(call).catch(() => undefined);
+  // With the account's session already gone, the call would end the install's, and lose its Pro.
+  if ((await currentSession())?.signedIn) await callBackend(call).catch(() => undefined);
   await dispatch(leaveAccount());
 };
 
+/** False if the session had ended: an earlier try may have done it, with only the reply lost. */
 export const deleteAccount =
-  (password: string): AppThunk<Promise<void>> =>
+  (password: string): AppThunk<Promise<boolean>> =>
   async (dispatch) => {
     const path = '/auth/delete-account';
-    await callAsInstall({ method: 'POST', path, body: { password }, reply: z.unknown() });
+    const deleted = await callAsInstall({
+      method: 'POST',
+      path,
+      body: { password },
+      reply: z.unknown(),
+    }).then(
+      () => true,
+      (error) => {
+        if (error instanceof BackendError && error.refusal?.code === 'sign_in_required')
+          return false;
+        throw error;
+      }
+    );
     await dispatch(releaseHistory());
     await dispatch(leaveAccount());
+    return deleted;
   };
 
 export const fetchNewRecoveryCode = (password: string): Promise<string> =>

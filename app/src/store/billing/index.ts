@@ -4,7 +4,8 @@ import {
   type Entitlement,
   type RedeemReply,
 } from '@preflight/core/api';
-import { isProAt, readCode } from '@preflight/core/offers';
+import { isProAt, readCode, storeOf } from '@preflight/core/offers';
+import { fromIso, type Instant } from '@preflight/core/time';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { accountChanged } from '@store/account';
@@ -25,10 +26,14 @@ export interface PendingCode extends EnteredCode {
 
 export interface Answer extends EnteredCode {
   reply: RedeemReply;
+  /** Pro that a store gave after this answer, which it replaces on screen. */
+  bought?: Entitlement;
 }
 
 interface BillingState {
   entitlement: Entitlement | null;
+  /** How far the backend's clock is ahead of the phone's. Pro runs by the backend's. */
+  clockOffsetMs: number;
   /** From before a code is sent until it is answered, so that no crash or outage loses it. */
   pending: PendingCode[];
   /** Until the pilot has seen them. */
@@ -42,6 +47,7 @@ interface BillingState {
 
 const initialState: BillingState = {
   entitlement: null,
+  clockOffsetMs: 0,
   pending: [],
   answers: [],
   draft: '',
@@ -57,17 +63,33 @@ function clearDraftOf(state: BillingState, code: string) {
   if ('code' in typed && typed.code === code) state.draft = '';
 }
 
+const tellsOfPro = ({ reply, bought }: Answer) => reply.outcome === 'granted' || Boolean(bought);
+
 function forgetGrants(state: BillingState) {
-  state.answers = state.answers.filter(({ reply }) => reply.outcome !== 'granted');
+  state.answers = state.answers.filter((answer) => !tellsOfPro(answer));
+}
+
+/** A store never says what became of a code, so its new subscription is the answer. */
+function noteStorePurchase(state: BillingState, next: Entitlement) {
+  const last = state.answers.at(-1);
+  const isNew = !state.entitlement?.active || state.entitlement.expiresAt !== next.expiresAt;
+  if (!last || last.reply.outcome === 'granted' || !isNew || !storeOf(next)) return;
+  last.bought = next;
+  clearDraftOf(state, last.code);
 }
 
 const slice = createSlice({
   name: 'billing',
   initialState,
   reducers: {
-    entitlementReceived(state, { payload }: PayloadAction<Entitlement>) {
-      state.entitlement = payload;
-      if (!payload.active) forgetGrants(state);
+    entitlementReceived: {
+      prepare: (payload: Entitlement) => ({ payload, meta: { at: Date.now() } }),
+      reducer(state, { payload, meta }: PayloadAction<Entitlement, string, { at: Instant }>) {
+        if (payload.active) noteStorePurchase(state, payload);
+        else forgetGrants(state);
+        state.entitlement = payload;
+        state.clockOffsetMs = payload.asOf ? fromIso(payload.asOf) - meta.at : 0;
+      },
     },
     proLapsed(state) {
       if (state.entitlement) state.entitlement.active = false;
@@ -88,9 +110,7 @@ const slice = createSlice({
       state.sending = state.sending.filter((code) => code !== payload.code);
       state.pending = without(state.pending, payload.code);
       state.answers = [...without(state.answers, payload.code), payload];
-      if (payload.reply.outcome !== 'granted') return;
-      state.entitlement = payload.reply.entitlement;
-      clearDraftOf(state, payload.code);
+      if (payload.reply.outcome === 'granted') clearDraftOf(state, payload.code);
     },
     codeDiscarded(state, { payload: code }: PayloadAction<string>) {
       state.pending = without(state.pending, code);
@@ -132,11 +152,24 @@ export const reducer = persisted(slice.reducer, {
   name: 'billing',
   schema: z.object({
     entitlement: entitlementSchema.nullable(),
+    clockOffsetMs: z.number().default(0),
     pending: z.array(enteredSchema.extend({ trouble: z.string().optional() })).default([]),
-    answers: z.array(enteredSchema.extend({ reply: redeemReplySchema })).default([]),
+    answers: z
+      .array(
+        enteredSchema.extend({ reply: redeemReplySchema, bought: entitlementSchema.optional() })
+      )
+      .default([]),
   }),
 });
 
 export const selectEntitlement = (state: RootState) => state.billing.entitlement ?? undefined;
-export const selectIsPro = (state: RootState) => isProAt(selectEntitlement(state), Date.now());
+export const selectIsPro = (state: RootState) =>
+  isProAt(selectEntitlement(state), Date.now() + state.billing.clockOffsetMs);
 export const selectBilling = (state: RootState) => state.billing;
+export const selectShowsPro = (state: RootState) => state.billing.answers.some(tellsOfPro);
+
+/** Pro was running when the backend last answered, and has since lapsed or been renewed. */
+export function selectEndIsPast({ billing }: RootState, now: Instant): boolean {
+  const { active, expiresAt } = billing.entitlement ?? {};
+  return Boolean(active && expiresAt && fromIso(expiresAt) <= now + billing.clockOffsetMs);
+}

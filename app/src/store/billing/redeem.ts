@@ -1,4 +1,4 @@
-import { codeInLink, readCode } from '@preflight/core/offers';
+import { readCode } from '@preflight/core/offers';
 import { i18n } from '@i18n';
 import type { RedeemResult } from '@network/billing/service';
 import { billingService } from '@platform/billing';
@@ -8,14 +8,13 @@ import {
   codeAnswered,
   codeSent,
   codeUnanswered,
+  entitlementReceived,
   selectBilling,
   type Answer,
   type EnteredCode,
 } from '.';
 
 const MOST_PENDING = 5;
-
-type Attempt = EnteredCode & { result: RedeemResult };
 
 const send =
   ({ code, shown }: EnteredCode): AppThunk<Promise<RedeemResult>> =>
@@ -27,17 +26,13 @@ const send =
     } else {
       dispatch(codeAnswered({ code, shown, reply: result }));
     }
+    if (result.outcome === 'granted') dispatch(entitlementReceived(result.entitlement));
     return result;
   };
 
-function shownAs(typed: string, code: string): string {
-  const written = (codeInLink(typed) ?? typed).trim().toUpperCase();
-  return /^[A-Z0-9]+([ -][A-Z0-9]+)*$/.test(written) ? written : code;
-}
-
 /** Redeems the text in the field. Gives nothing for a second tap on a code that is on its way. */
 export const redeemDraft =
-  (): AppThunk<Promise<Attempt | { problem: string } | undefined>> =>
+  (): AppThunk<Promise<RedeemResult | { problem: string } | undefined>> =>
   async (dispatch, getState) => {
     const { draft, pending, sending } = selectBilling(getState());
     const read = readCode(draft);
@@ -47,8 +42,7 @@ export const redeemDraft =
       return { problem: i18n.t('billing:code.tooManyWaiting') };
     }
     dispatch(answersSeen());
-    const entered = { code: read.code, shown: shownAs(draft, read.code) };
-    return { ...entered, result: await dispatch(send(entered)) };
+    return dispatch(send(read));
   };
 
 /** Sends the waiting codes in the order they were entered, and gives the answers not on screen. */

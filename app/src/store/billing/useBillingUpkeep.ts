@@ -1,4 +1,3 @@
-import { isProAt } from '@preflight/core/offers';
 import { SECOND } from '@preflight/core/time';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +7,7 @@ import { useOnForeground } from '@device/foreground';
 import { billingService } from '@platform/billing';
 import { selectOnline } from '@store/connection';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
-import { proLapsed, selectBilling, selectEntitlement } from '.';
+import { proLapsed, selectBilling, selectEndIsPast, selectEntitlement, selectIsPro } from '.';
 import { finishPending } from './redeem';
 import { refreshEntitlement } from './refresh';
 import { useCodeLinks } from './useCodeLinks';
@@ -21,12 +20,13 @@ export function useBillingUpkeep(): void {
   const { t } = useTranslation('billing');
   const dispatch = useAppDispatch();
   const toast = useToast();
-  const online = useAppSelector(selectOnline);
-  const entitlement = useAppSelector(selectEntitlement);
-  const unsettled =
-    useAppSelector((state) => selectBilling(state).pending.length > 0) || !entitlement;
   const now = useNow();
-  const overdue = Boolean(entitlement?.active) && !isProAt(entitlement, now);
+  const online = useAppSelector(selectOnline);
+  const endIsPast = useAppSelector((state) => selectEndIsPast(state, now));
+  const lapsed = useAppSelector((state) => endIsPast && !selectIsPro(state));
+  const unsettled = useAppSelector(
+    (state) => endIsPast || selectBilling(state).pending.length > 0 || !selectEntitlement(state)
+  );
 
   async function catchUp() {
     const answers = await dispatch(finishPending());
@@ -49,12 +49,10 @@ export function useBillingUpkeep(): void {
     () => billingService().storefront?.onPurchase(() => dispatch(refreshEntitlement())),
     [dispatch]
   );
-
-  // Once a tick at most: a phone whose clock runs ahead would otherwise ask without end.
-  const lapseIfDue = useEffectEvent(() => {
-    if (!overdue) return;
-    dispatch(proLapsed());
-    dispatch(refreshEntitlement());
-  });
-  useEffect(() => lapseIfDue(), [now]);
+  useEffect(() => {
+    if (endIsPast) dispatch(refreshEntitlement());
+  }, [endIsPast, dispatch]);
+  useEffect(() => {
+    if (lapsed) dispatch(proLapsed());
+  }, [lapsed, dispatch]);
 }
