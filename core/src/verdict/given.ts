@@ -7,7 +7,7 @@ import { toIso, type Instant } from '../time';
 import { failedReply, type AirportSnapshot, type BriefingSource } from './snapshot';
 
 /** Raw texts in place of the sources. With no `taf`, the airport issues none. */
-export interface GivenTexts {
+interface GivenTexts {
   metar?: string | null;
   taf?: string | null;
   notams?: string[] | null;

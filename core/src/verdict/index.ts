@@ -1,11 +1,11 @@
 export { decodeSnapshot, type AirportBriefing, type Borrowed, type LocatedTfr } from './briefing';
 export * from './disclaimer';
-export { snapshotFromTexts, type GivenTexts } from './given';
+export { snapshotFromTexts } from './given';
 export { judge, waypointReasons } from './judge';
 export { weighReasons } from './levels';
 export { LIMITS } from './limits';
 export * from './minimums';
-export { outlookOf, type Outlook, type OutlookHour } from './outlook';
+export { outlookOf, type OutlookHour } from './outlook';
 export { concernsPilots, isTfrActive } from './restrictions';
 export { isOpen, runwayWinds, type RunwayWind } from './runways';
 export { isStale, originOf } from './samples';

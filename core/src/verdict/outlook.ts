@@ -16,7 +16,7 @@ export interface OutlookHour extends HourlyCategory {
   outside: boolean;
 }
 
-export interface Outlook {
+interface Outlook {
   /** What is left of the forecast, from the hour judged on. */
   hours: OutlookHour[];
   /** The first spell that meets the minimums for a whole window, or up to the forecast's end. */

@@ -31,7 +31,7 @@ export interface Phase extends TimeSpan {
   hasUnnamed: boolean;
 }
 
-export interface WindComponents {
+interface WindComponents {
   crosswindKt: number;
   gustCrosswindKt?: number;
   /** The most that a wind with a reported range of directions can give. */

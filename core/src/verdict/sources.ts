@@ -4,7 +4,7 @@ import { BRIEFING_SOURCES, SOURCE_NAMES, type BriefingSource } from './snapshot'
 import type { DataWarning, Reason, Situation } from './types';
 
 /** A briefing that has not been refreshed for this long is never GO. */
-export const MAX_SNAPSHOT_AGE = 20 * MINUTE;
+const MAX_SNAPSHOT_AGE = 20 * MINUTE;
 
 // Some stations date a report a few minutes ahead, and no two clocks agree exactly.
 const MAX_LEAD = 15 * MINUTE;

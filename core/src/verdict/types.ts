@@ -15,7 +15,7 @@ export type Level = Exclude<GoNoGo, 'GO'> | 'NOTE';
 
 export type LimitName = 'ceiling' | 'visibility' | 'wind' | 'gust' | 'crosswind';
 
-export type ReasonTopic =
+type ReasonTopic =
   | LimitName
   | 'hazard'
   | 'closure'

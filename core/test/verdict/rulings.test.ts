@@ -249,7 +249,7 @@ const TABLE = {
     ['starting in the window', { tfrs: [tfr({ times: LATER })] }, 'CAUTION'],
     ['starting tomorrow', { tfrs: [tfr({ times: '2703111200-2703112000' })] }, 'GO'],
     ['expired', { tfrs: [tfr({ times: '2703090000-2703101400' })] }, 'GO'],
-    ['for drones', { tfrs: [tfr({ who: 'UAS FLT OPS' })] }, 'GO'],
+    ['for drones', { tfrs: [tfr({ who: 'UAS FLT OPS' }).replace('91.137(A)(2)', '99.7')] }, 'GO'],
     [
       'with an outline that cannot be read',
       { tfrs: [tfr().replace(/3NM RADIUS OF \w+/, 'THE FAIRGROUND')] },

@@ -20,7 +20,7 @@ import { NotamStanding } from './NotamStanding';
 const OPEN_AT_FIRST: NotamType[] = ['CLOSURE', 'RESTRICTION'];
 
 /** The digest is cut into rows, so that the briefing's list draws only those in view. */
-export type DigestRow = { key: string; last?: boolean } & (
+type DigestRow = { key: string; last?: boolean } & (
   | { kind: 'title'; count: number }
   | { kind: 'group'; type: NotamType; count: number; open: boolean }
   | { kind: 'notam'; notam: Notam }

@@ -8,6 +8,8 @@ import { useTheme } from '@assets/theme';
 const HALF = 130;
 const RING = 102;
 const PARALLEL_WITHIN_DEG = 12;
+/** With more runways than this the numbers would collide, so only the best has them. */
+const MOST_LABELLED = 6;
 const LABEL = {
   fontFamily: 'Roboto',
   fontSize: 11,
@@ -55,6 +57,7 @@ export const RunwayRose = ({ runways, wind }: { runways: RunwayWind[]; wind?: Wi
   const { t } = useTranslation('briefing');
   const { colors, tones } = useTheme();
   const strips = laidOut(runways).reverse();
+  const labelled = strips.filter(({ state }) => strips.length <= MOST_LABELLED || state.best);
   const from = wind && wind.speedKt > 0 ? wind.directionDeg : undefined;
   const width = strips.length > 3 ? 9 : 13;
   return (
@@ -96,7 +99,7 @@ export const RunwayRose = ({ runways, wind }: { runways: RunwayWind[]; wind?: Wi
             </G>
           );
         })}
-        {strips.flatMap(({ state, heading, aside, reach }, index) =>
+        {labelled.flatMap(({ state, heading, aside, reach }, index) =>
           state.runway.ends.map((end, side) => {
             // A runway's number is painted where a landing on it begins.
             const { x, y } = toward(heading, (side === 0 ? -1 : 1) * (reach + 12), aside);

@@ -39,7 +39,7 @@ const Tile = ({ margin, onOpen }: { margin: Margin; onOpen: OpenEvidence }) => {
       <Txt variant="title" ink={isClear ? 'title' : toneName}>
         {valueText}
       </Txt>
-      <View style={styles.track}>
+      <View style={[styles.track, !isClear && styles.onTint]}>
         <View
           style={[
             styles.bar,
@@ -90,6 +90,7 @@ const useStyles = themedStyles(({ colors, scale, highContrast }) => ({
     borderRadius: 2,
     backgroundColor: colors.chartGrid,
   },
+  onTint: { backgroundColor: colors.panel },
   bar: { height: 4, borderRadius: 2 },
   limit: {
     position: 'absolute',

@@ -20,6 +20,8 @@ import { LEVEL_LOOKS } from './looks';
 /** The width of a bold capital, and of the icon with its gap, as shares of the font size. */
 const LETTER_WIDTH = 0.64;
 const ICON_WIDTH = 1.1;
+/** Above this text scale, a title-sized sentence would dwarf the verdict. */
+const LARGE_TEXT = 1.4;
 const SIDE_MARGINS = 2 * (space.m + space.l);
 
 interface Props {
@@ -27,6 +29,8 @@ interface Props {
   incomplete: boolean;
   summary: string;
   category?: CategoryReading;
+  /** The category comes from an observation that is too old. */
+  stale?: boolean;
   /** Above the verdict: the time that it covers. */
   caption?: string;
   /** Under the summary: where it was read. */
@@ -38,15 +42,16 @@ interface Props {
 }
 
 /** A bright field would dazzle in a dark cockpit, so the dark theme keeps the colour for the word. */
-function colorsOf({ tones, colors, dark }: Theme, goNoGo: GoNoGo) {
-  const { fill, onFill, tint } = tones[LEVEL_LOOKS[goNoGo].tone];
-  if (dark) return { ground: tint, word: fill, text: colors.text, rose: fill };
+function colorsOf({ tones, colors, dark, highContrast }: Theme, goNoGo: GoNoGo) {
+  const { fill, onFill, tint, text } = tones[LEVEL_LOOKS[goNoGo].tone];
+  if (dark)
+    return { ground: tint, word: highContrast ? text : fill, text: colors.text, rose: fill };
   const rose = onFill === colors.text ? colors.panel : colors.text;
   return { ground: fill, word: onFill, text: onFill, rose };
 }
 
 export const VerdictHero = (props: Props) => {
-  const { goNoGo, incomplete, summary, category, caption, origin, onOpen, children } = props;
+  const { goNoGo, incomplete, summary, category, stale, caption, origin, onOpen, children } = props;
   const { t } = useTranslation('briefing');
   const theme = useTheme();
   const styles = useStyles();
@@ -63,8 +68,11 @@ export const VerdictHero = (props: Props) => {
   const spoken = [
     t('hero.spoken', { verdict: verdictText({ goNoGo, incomplete }), summary }),
     category && t('hero.spokenCategory', { category: categoryText(category) }),
+    stale && `${t('stale')}.`,
     caption,
-  ].join(' ');
+  ]
+    .filter(Boolean)
+    .join(' ');
   const announce = useEffectEvent(() => AccessibilityInfo.announceForAccessibility(spoken));
   useEffect(() => announce(), [goNoGo]);
 
@@ -86,9 +94,12 @@ export const VerdictHero = (props: Props) => {
               {caption}
             </Txt>
             {category && (
-              <View style={styles.ring}>
-                <CategoryBadge large category={category.category} testID="category" />
-              </View>
+              <Row wrap style={styles.category}>
+                {stale && <Badge quiet tone="red" label={t('stale')} />}
+                <View style={styles.ring}>
+                  <CategoryBadge large category={category.category} testID="category" />
+                </View>
+              </Row>
             )}
           </Row>
           <Row>
@@ -108,7 +119,11 @@ export const VerdictHero = (props: Props) => {
           )}
           <Row>
             <Column fill gap="xs">
-              <Txt variant="title" weight="medium" style={ink} testID="verdict-summary">
+              <Txt
+                variant={theme.scale > LARGE_TEXT ? 'body' : 'title'}
+                weight="medium"
+                style={ink}
+                testID="verdict-summary">
                 {summary}
               </Txt>
               {[
@@ -136,6 +151,7 @@ export const VerdictHero = (props: Props) => {
 const useStyles = themedStyles(({ colors, dark }) => ({
   field: { overflow: 'hidden' },
   words: { gap: space.xs, padding: space.l, paddingTop: space.m },
+  category: { flexShrink: 1 },
   ring: {
     maxWidth: '100%',
     padding: dark ? 0 : 2,

@@ -86,6 +86,7 @@ export const VerdictSection = (props: VerdictControls & { view: BriefingView }) 
         <VerdictHero
           {...verdict}
           caption={t(refresh ? 'hero.window' : 'hero.savedWindow')}
+          stale={briefing.metar && isStale(briefing.metar, wording.now)}
           origin={deciding?.origin}
           onOpen={evidence && (() => openEvidence(evidence, summary))}>
           {isWeatherOut && outlook && (
