@@ -46,21 +46,21 @@ export function readDeparture(
 
   const dayAhead = (days: number) => moment.tz(now, zone).add(days, 'days').format('YYYY-MM-DD');
   const named = NAMED_DAYS.indexOf(date);
-  const days =
-    date === ''
-      ? [-1, 0, 1].map(dayAhead)
-      : named >= 0
-        ? [dayAhead(named)]
-        : meaningsOf(readDate(date));
+  const days = date === '' || named >= 0 ? [-1, 0, 1, 2].map(dayAhead) : meaningsOf(readDate(date));
+  // "Tomorrow" is the pilot's tomorrow, even when the time is Zulu and Greenwich is there already.
+  const home = timeZone && moment.tz.zone(timeZone) ? timeZone : zone;
+  const isOnNamedDay = (instant: Instant) =>
+    named < 0 || moment.tz(now, home).add(named, 'days').isSame(instant, 'day');
   if (days.length === 0) return { field: 'date', message: `Type a date like ${dayAhead(1)}.` };
 
   const [at, other] = days
     .map((day) => moment.tz(`${day} ${clock.time}`, zone).valueOf())
+    .filter(isOnNamedDay)
     .filter((instant) => instant > now - GRACE && instant <= now + FURTHEST_DAYS * DAY);
   if (at === undefined) {
     return { field: 'date', message: `Depart between now and ${FURTHEST_DAYS} days from now.` };
   }
-  return other !== undefined && date !== ''
+  return other !== undefined && date !== '' && named < 0
     ? { field: 'date', message: `That could be either of two dates. Type it like ${dayAhead(1)}.` }
     : { at };
 }

@@ -12,16 +12,24 @@ describe('a position', () => {
     `N39°30' W104°15'`,
     `39° 30′ 00″ N, 104° 15′ 00″ W`,
     'N3930.0 W10415.0',
+    '39-30-00.00N 104-15-00.00W',
+    '39:30:00N; 104:15:00W',
+    '(39.5, -104.25)',
   ])('reads %s', (typed) => {
     expect(readCoordinates(typed)).toEqual({ lat: 39.5, lon: -104.25 });
   });
 
-  it.each(['95,-104', '39.5', '3970N10415W', '39,5 -104,25', '393N10415W', 'KDEN'])(
-    'refuses %s',
-    (typed) => {
-      expect(readCoordinates(typed)).toBeUndefined();
-    }
-  );
+  it.each([
+    '95,-104',
+    '39.5',
+    '3970N10415W',
+    '39,5 -104,25',
+    '393N10415W',
+    '39.5 30N 104W',
+    'KDEN',
+  ])('refuses %s', (typed) => {
+    expect(readCoordinates(typed)).toBeUndefined();
+  });
 });
 
 describe('the points of a route', () => {
@@ -72,6 +80,15 @@ describe('a departure, typed at 08:00 in Denver', () => {
     ['0100 Z', '1/9/27', '2027-01-09T01:00Z'],
   ])('reads "%s" "%s"', (time, date, iso) => {
     expect(read(time, date)).toEqual({ at: Date.parse(iso) });
+  });
+
+  it("takes today and tomorrow as the pilot's own days, also with a Zulu time", () => {
+    const evening = Date.parse('2027-01-07T01:00Z');
+    const typed = { time: '1400Z', date: 'tomorrow' };
+    expect(readDeparture(typed, 'America/Denver', evening)).toEqual({
+      at: Date.parse('2027-01-07T14:00Z'),
+    });
+    expect(read('0200Z', 'today')).toEqual({ at: Date.parse('2027-01-07T02:00Z') });
   });
 
   it.each([

@@ -1,10 +1,13 @@
 import type { Airport } from '@preflight/core/airports';
 import type { NotamReply } from '@preflight/core/api';
-import { decodeNotam, digest, notamToRecord } from '@preflight/core/notams';
+import { decodeNotam, digest, notamToRecord, type Notam } from '@preflight/core/notams';
+import { LRUCache } from 'lru-cache';
 import type { Clock } from '../context';
 import type { Sources } from '../sources';
 import { findAirport, isUnderFaa } from './places';
 import { statusOf } from './status';
+
+const DECODED_NOTICES_KEPT = 5000;
 
 /** Another country's local identifier may be a U.S. airport's too. */
 function codesOf(airport: Airport): (string | undefined)[] {
@@ -22,27 +25,35 @@ export function notamReplies({ mirrors: { notam } }: Sources, clock: Clock) {
     return keys;
   });
 
+  // A busy airport is asked for often, and decoding is most of the work of its digest.
+  const decoded = notam.entries.derive(
+    () =>
+      new LRUCache<string, Notam[]>({
+        maxSize: DECODED_NOTICES_KEPT,
+        sizeCalculation: (notams) => notams.length + 1,
+        memoMethod: (key) =>
+          notam.entries.get(key).map(({ nmsId: _, text, number, cancels, ...known }) => {
+            const one = decodeNotam(text, clock(), {
+              ...known,
+              id: number,
+              location: key.split(' ')[0],
+            });
+            return cancels ? { ...one, cancellation: true } : one;
+          }),
+      })
+  );
+
   return (id: string): NotamReply => {
-    const now = clock();
     const airport = findAirport(id);
     const keys = new Set(codesOf(airport).flatMap((code) => keysByCode().get(code) ?? []));
-    const notams = [...keys].flatMap((key) =>
-      notam.entries.get(key).map(({ nmsId: _, text, number, cancels, ...known }) => {
-        const decoded = decodeNotam(text, now, {
-          ...known,
-          id: number,
-          location: key.split(' ')[0],
-        });
-        return cancels ? { ...decoded, cancellation: true } : decoded;
-      })
+    const notams = digest(
+      [...keys].flatMap((key) => decoded().memo(key)),
+      clock()
     );
     const gap =
       notams.length === 0 && !isUnderFaa(airport)
         ? `The FAA holds no NOTAMs for ${airport.id}, but it does not receive all those from outside the U.S. Check with the country's own service.`
         : undefined;
-    return {
-      data: digest(notams, now).map(notamToRecord),
-      status: statusOf('notam', notam.status(), gap),
-    };
+    return { data: notams.map(notamToRecord), status: statusOf('notam', notam.status(), gap) };
   };
 }

@@ -5,6 +5,7 @@ import { fromIso, HOUR, MINUTE, toIso } from '@preflight/core/time';
 import type { Clock } from '../context';
 import type { Sources } from '../sources';
 import type { RawReport } from '../sources/weather/bulkFile';
+import { isInFile } from '../sources/weather/tafs';
 import type { NearStation, Place, Places } from './places';
 import { statusOf } from './status';
 
@@ -45,7 +46,7 @@ export function weatherReplies({ mirrors, history }: Sources, places: Places, cl
 
   function tafOf(stationIcao = '') {
     const [report] = mirrors.taf.entries.get(stationIcao);
-    const periods = report ? tafToRecords(decodeTaf(report[1], report[0])) : [];
+    const periods = isInFile(report) ? tafToRecords(decodeTaf(report[1], report[0])) : [];
     return periods.map((period) => ({ ...period, stationIcao }));
   }
 
@@ -92,7 +93,9 @@ export function weatherReplies({ mirrors, history }: Sources, places: Places, cl
 
     taf(ids: string[]): TafReply {
       const asked = ids.map(places.find);
-      const lacking = asked.filter(({ stationId = '' }) => !mirrors.taf.entries.has(stationId));
+      const lacking = asked.filter(
+        ({ stationId = '' }) => !isInFile(mirrors.taf.entries.get(stationId)[0])
+      );
       const listKnown = places.hasStationList();
       const gap =
         lacking.length > 0 && !listKnown
@@ -103,7 +106,10 @@ export function weatherReplies({ mirrors, history }: Sources, places: Places, cl
         status: statusOf('taf', mirrors.taf.status(), gap),
         stationIds: stationIdsOf(asked),
         notIssued: lacking
-          .filter(({ station }) => listKnown && !station?.issuesTaf)
+          .filter(
+            ({ station, stationId = '' }) =>
+              listKnown && !station?.issuesTaf && !mirrors.taf.entries.has(stationId)
+          )
           .map(({ id }) => id),
         substitutes: lacking.flatMap(nearestTaf),
       };

@@ -73,10 +73,10 @@ function refuseUpstream(error: unknown): never {
 const about = (summary: string) => ({ summary, tags: ['route'], security: [{ bearer: [] }] });
 
 export async function registerRoute(app: App, context: ServerContext): Promise<void> {
-  const winds = createWinds(context);
+  const findWaypoints = createWaypointFinder(context);
+  const winds = createWinds(context, findWaypoints);
   const imagery = createImagery(context);
   const terrainAlong = createTerrain(context);
-  const findWaypoints = createWaypointFinder(context);
   app.addHook('onClose', () => Promise.all([winds.stop(), imagery.stop()]));
   app.addHook('preValidation', async (request) => void (await requirePro(context, request)));
 

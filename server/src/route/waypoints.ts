@@ -1,19 +1,12 @@
 import type { RoutePoint } from '@preflight/core/api';
-import { DAY, MINUTE } from '@preflight/core/time';
+import { DAY } from '@preflight/core/time';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
-import {
-  fetchUpstream,
-  parseJson,
-  UpstreamError,
-  WEATHER_SERVICE,
-  weatherUrl,
-} from '../sources/upstream';
+import { fetchUpstream, parseJson, WEATHER_SERVICE, weatherUrl } from '../sources/upstream';
+import { withinAllowance } from './allowance';
 import { UPSTREAM_TIMEOUT_MS } from './onDemand';
 import { Recent } from './recent';
 
-/** Of the 100 a minute that the weather service allows for everything. */
-const CALLS_PER_MINUTE = 20;
 const NAMES_KEPT = 20_000;
 
 type Kind = 'navaid' | 'fix';
@@ -28,22 +21,19 @@ const rowsSchema = z.array(
   })
 );
 
+export type WaypointFinder = ReturnType<typeof createWaypointFinder>;
+
 /** Looks up navaids and fixes at the weather service, each at most once a day. */
-export function createWaypointFinder({ env, clock }: ServerContext) {
+export function createWaypointFinder(context: ServerContext) {
+  const { env, clock } = context;
   const baseUrl = weatherUrl(env);
   const known = new Recent<RoutePoint[]>(NAMES_KEPT);
-  let calledAt: number[] = [];
 
   async function ask(kind: Kind, ids: string[]): Promise<RoutePoint[]> {
-    calledAt = calledAt.filter((at) => clock() - at < MINUTE);
-    if (calledAt.length >= CALLS_PER_MINUTE) {
-      throw new UpstreamError('Too many waypoints are being looked up. Try again in a minute.');
-    }
-    calledAt.push(clock());
     const query = new URLSearchParams({ ids: ids.join(), format: 'json' });
-    const body = await fetchUpstream(`${baseUrl}/api/data/${kind}?${query}`, {
-      timeoutMs: UPSTREAM_TIMEOUT_MS,
-    });
+    const body = await withinAllowance(context, () =>
+      fetchUpstream(`${baseUrl}/api/data/${kind}?${query}`, { timeoutMs: UPSTREAM_TIMEOUT_MS })
+    );
     // No match is a 204 with no body.
     const rows = body.length > 0 ? parseJson(body, rowsSchema, WEATHER_SERVICE) : [];
     return rows.map(({ id, type, name, lat, lon }) => ({

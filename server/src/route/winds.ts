@@ -3,39 +3,39 @@ import { distanceToLegNm, legsOf, type Point } from '@preflight/core/geo';
 import { decodeBulletin, keepSites, WIND_SITE_REACH_NM } from '@preflight/core/planning';
 import { HOUR, MINUTE, toIso, type Instant } from '@preflight/core/time';
 import type { ServerContext } from '../context';
-import { directory } from '../directory';
 import type { Source } from '../sources/mirror';
 import {
   fetchUpstream,
   MEGABYTE,
   unreadable,
+  UpstreamError,
   WEATHER_SERVICE,
   weatherUrl,
 } from '../sources/upstream';
 import { mirrorOnDemand, UPSTREAM_TIMEOUT_MS } from './onDemand';
+import type { WaypointFinder } from './waypoints';
+import { placeSites, regionOf, REGIONS, type Region, type WindSite } from './windSites';
 
 interface StoredBulletin extends WindsRecord {
   usedUntil: Instant;
 }
 
-const REGIONS = ['us', 'alaska', 'hawaii'] as const;
-type Region = (typeof REGIONS)[number];
 const HOURS_AHEAD = ['06', '12', '24'];
 const ALL = 'all';
+/** A run comes out every six hours, about two hours after its time. This allows for one missed. */
+const RUN_STALE_AFTER = 15 * HOUR;
 
-function regionOf({ lat, lon }: Point): Region {
-  if (lon > -129 && lon < 0) return 'us';
-  return lat > 40 ? 'alaska' : 'hawaii';
+/** Every row is as wide as the heading, so a shorter last one means that the rest is missing. */
+function isWhole(raw: string): boolean {
+  const widthOf = (line = '') => line.trimEnd().length;
+  return widthOf(raw.trimEnd().split('\n').at(-1)) >= widthOf(/^FT .*/m.exec(raw)?.[0]);
 }
 
-/** Bulletins give no positions. Nearly every site is the airport of that code; the rest go unused. */
-function placeSite(id: string, region: Region): WindsRecord['sites'] {
-  const airport = directory.find(id);
-  const fits = airport?.country === 'US' && regionOf(airport) === region;
-  return fits ? [{ id, lat: airport.lat, lon: airport.lon }] : [];
-}
-
-const windsSource = (baseUrl: string, region: Region): Source<StoredBulletin> => ({
+const windsSource = (
+  baseUrl: string,
+  region: Region,
+  findWaypoints: WaypointFinder
+): Source<StoredBulletin> => ({
   name: `winds-${region}`,
   service: WEATHER_SERVICE,
   intervalMs: 15 * MINUTE,
@@ -43,17 +43,27 @@ const windsSource = (baseUrl: string, region: Region): Source<StoredBulletin> =>
   maxAgeMs: HOUR,
 
   async poll({ now, signal, entries, save }) {
-    const fetched = await Promise.all(
-      HOURS_AHEAD.map(async (fcst): Promise<StoredBulletin> => {
+    const bulletins = await Promise.all(
+      HOURS_AHEAD.map(async (fcst) => {
         const url = `${baseUrl}/api/data/windtemp?${new URLSearchParams({ region, level: 'low', fcst })}`;
         const limits = { signal, timeoutMs: UPSTREAM_TIMEOUT_MS, maxBytes: MEGABYTE };
         const raw = (await fetchUpstream(url, limits)).toString();
         const bulletin = decodeBulletin(raw, now);
-        if (!bulletin?.sites.size) throw unreadable(WEATHER_SERVICE);
-        const sites = [...bulletin.sites.keys()].flatMap((id) => placeSite(id, region));
-        return { raw, sites, basedOn: toIso(bulletin.basedOn), usedUntil: bulletin.use.to };
+        if (!bulletin?.sites.size || !isWhole(raw)) throw unreadable(WEATHER_SERVICE);
+        if (now - bulletin.basedOn > RUN_STALE_AFTER) {
+          throw new UpstreamError(`${WEATHER_SERVICE} is sending old forecasts.`);
+        }
+        return { raw, ...bulletin };
       })
     );
+    const ids = new Set(bulletins.flatMap(({ sites }) => [...sites.keys()]));
+    const placed = await placeSites([...ids], region, findWaypoints);
+    const fetched = bulletins.map(({ raw, sites, basedOn, use }): StoredBulletin => ({
+      raw,
+      sites: placed.filter(({ id }) => sites.has(id)),
+      basedOn: toIso(basedOn),
+      usedUntil: use.to,
+    }));
     // A new run comes out a little before its hours of use, which the last run still covers.
     const earlier = entries
       .get(ALL)
@@ -69,11 +79,11 @@ const windsSource = (baseUrl: string, region: Region): Source<StoredBulletin> =>
   },
 });
 
-export function createWinds(context: ServerContext) {
+export function createWinds(context: ServerContext, findWaypoints: WaypointFinder) {
   const baseUrl = weatherUrl(context.env);
   const copies = REGIONS.map((region) => ({
     region,
-    ...mirrorOnDemand(windsSource(baseUrl, region), context),
+    ...mirrorOnDemand(windsSource(baseUrl, region, findWaypoints), context),
   }));
 
   async function along(route: Point[]): Promise<WindsReply> {
@@ -81,7 +91,7 @@ export function createWinds(context: ServerContext) {
     const mirrors = await Promise.all(needed.map((copy) => copy.read()));
     const legs = legsOf(route);
     const nearness = new Map<string, boolean>();
-    const isNear = (site: WindsRecord['sites'][number]) => {
+    const isNear = (site: WindSite) => {
       const near =
         nearness.get(site.id) ??
         legs.some((leg) => distanceToLegNm(site, leg) <= WIND_SITE_REACH_NM);

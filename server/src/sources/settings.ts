@@ -5,8 +5,8 @@ const spacingMs = (fallback: number) => z.coerce.number().min(0).default(fallbac
 
 export const sourceSettingsSchema = z.object({
   WEATHER_URL: baseUrlSchema.default('https://aviationweather.gov'),
-  /** The service allows 100 calls a minute in all. */
-  WEATHER_HISTORY_SPACING_MS: spacingMs(1000),
+  /** History gets 40 of the 100 calls a minute that the service allows for everything. */
+  WEATHER_HISTORY_SPACING_MS: spacingMs(1500),
   NMS_URL: baseUrlSchema.default('https://api-nms.aim.faa.gov'),
   NMS_CLIENT_ID: z.string().optional(),
   NMS_CLIENT_SECRET: z.string().optional(),

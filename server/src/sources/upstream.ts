@@ -8,6 +8,8 @@ import { sourceSettingsSchema } from './settings';
 
 export const WEATHER_SERVICE = 'The weather service';
 export const MEGABYTE = 1024 * 1024;
+/** The most that a `Retry-After` is obeyed for. */
+export const LONGEST_PAUSE = HOUR;
 
 export const weatherUrl = (env: Env): string => readSettings(sourceSettingsSchema, env).WEATHER_URL;
 
@@ -36,11 +38,21 @@ export interface UpstreamRequest extends Pick<RequestInit, 'method' | 'body' | '
 export const unreadable = (service: string, cause?: unknown) =>
   new UpstreamError(`${service} sent a reply that could not be read.`, { cause });
 
+/** A list that has lost half of its entries is whole only in form, and would read as "none". */
+export function requireMost(count: number, heldCount: number, service: string): void {
+  if (count * 2 <= heldCount) {
+    throw new UpstreamError(`${service} sent a list with most of its entries missing.`);
+  }
+}
+
 function refusalOf(service: string, { status, headers }: Response): UpstreamError {
   if (status !== 429) {
     return new UpstreamError(`${service} answered with an error (${status}).`, { status });
   }
-  const retryAfterMs = Math.min(Number(headers.get('retry-after')) * SECOND || MINUTE, HOUR);
+  const retryAfterMs = Math.min(
+    Number(headers.get('retry-after')) * SECOND || MINUTE,
+    LONGEST_PAUSE
+  );
   return new UpstreamError(`${service} is limiting our requests.`, { status, retryAfterMs });
 }
 

@@ -24,7 +24,8 @@ export async function readXml(
     throw unreadable(service, cause);
   };
 
-  parser.on('error', refuse);
+  // Teleprinter control codes are not legal XML, but one of them must not cost the whole file.
+  parser.on('error', (error) => error.message === 'disallowed character.' || refuse(error));
   parser.on('doctype', () => refuse('It declares a document type.'));
   parser.on('text', (more) => (text += more));
   parser.on('cdata', (more) => (text += more));

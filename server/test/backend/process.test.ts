@@ -18,15 +18,27 @@ afterAll(async () => {
 });
 
 async function start(verb, settings = env) {
-  const command = await startCommand([verb], settings);
+  const command = await startCommand(verb.split(' '), settings);
   onTestFinished(() => command.stop('SIGKILL'));
   return command;
 }
 
 test('a server killed in the middle of a write comes back with all that it had', async () => {
-  const server = await start('serve');
+  const server = await start('serve --local');
   await expect.poll(async () => (await server.get('/health')).ok, { timeout: 30_000 }).toBe(true);
   const before = await server.get('/notams?loc=KGJT');
+
+  const post = async (to, path, body, token) => {
+    const headers = { 'content-type': 'application/json', authorization: `Bearer ${token}` };
+    return (
+      await fetch(to.url + path, { method: 'POST', headers, body: JSON.stringify(body) })
+    ).json();
+  };
+  const redeemOnce = async (to) => {
+    const { token } = await post(to, '/auth/anonymous', {});
+    return post(to, '/offers/redeem', { code: 'TEST-ONCE' }, token);
+  };
+  expect((await redeemOnce(server)).entitlement).toMatchObject({ active: true });
 
   const borrowed = await openDatabase(env);
   const writing = borrowed.transaction().execute(async (trx) => {
@@ -35,7 +47,8 @@ test('a server killed in the middle of a write comes back with all that it had',
   });
   await expect(writing).rejects.toThrow('stopped');
 
-  const restarted = await start('serve');
+  const restarted = await start('serve --local');
+  expect((await redeemOnce(restarted)).reason).toMatch(/used/);
   expect(await restarted.get('/notams?loc=KGJT')).toEqual(before);
   expect(standin.requests('notam-bulk')).toBe(1);
   expect(await restarted.stop()).toBe(0);

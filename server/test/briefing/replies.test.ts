@@ -7,7 +7,7 @@ import {
 } from '@preflight/core/api';
 import { MINUTE } from '@preflight/core/time';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { startStack, stoppedClock, type Stack } from '../support';
+import { dayTime, startStack, stoppedClock, type Stack } from '../support';
 
 const clock = stoppedClock('2027-03-10T15:00:00Z');
 let stack: Stack;
@@ -90,6 +90,21 @@ describe('/metar', () => {
     expect(stack.standin.requests('metar-history')).toBe(before + 1);
   });
 
+  test('asks again, a station at a time, when the history comes back cut', async () => {
+    const busy = ['KORD', 'KATL', 'KDFW', 'KLAX'];
+    for (const id of busy) {
+      const every10Minutes = (_, n) =>
+        `${id} ${dayTime(clock() - n * 10 * MINUTE)}Z 18005KT 10SM CLR`;
+      stack.standin.weather.setMetars(id, ...Array.from({ length: 120 }, every10Minutes));
+    }
+    await stack.refresh();
+    await stack.get(`/metar?ids=${busy}&hours=24`);
+    for (let call = 0; call < busy.length; call++) await stack.sources.tick();
+    expect(
+      busy.map((id) => stack.sources.history.mirror.entries.get(id)[0].reports.length)
+    ).toEqual([120, 120, 120, 120]);
+  });
+
   test('still gives the latest report when history cannot be had', async () => {
     stack.standin.fail('metar-history');
     const reply = await stack.get('/metar?ids=KSEA&hours=24');
@@ -107,6 +122,15 @@ describe('/taf', () => {
     expect(notIssued).toEqual(['KBDU']);
     expect(substitutes[0]).toMatchObject({ forAirport: 'KBDU', stationIcao: 'KBJC' });
     expect(substitutes[0].report[0].raw).toMatch(/^TAF KBJC/);
+  });
+
+  test('expects a TAF where there was one lately, whatever the station list says', async () => {
+    stack.standin.weather.setTaf('KLMO', 'TAF KLMO 101420Z 1015/1115 18005KT P6SM SKC');
+    await stack.refresh();
+    stack.standin.weather.setTaf('KLMO', 'not-issued');
+    stack.standin.weather.takeChangedStations('TAF');
+    await stack.refresh();
+    expect(await stack.get('/taf?ids=KLMO')).toMatchObject({ data: [], notIssued: [] });
   });
 
   test('offers no TAF from beyond 25 nm', async () => {
@@ -147,6 +171,12 @@ describe('/notams', () => {
       ok: false,
       errorMessage: expect.stringContaining('own service'),
     });
+    stack.standin.notams.set(
+      'EGLM',
+      'A0001/27 NOTAMN A) EGLM B) 2703010000 C) 2703020000 E) AD CLSD'
+    );
+    await stack.refresh();
+    expect(await stack.get('/notams?loc=EGLM')).toMatchObject({ data: [], status: { ok: false } });
   });
 });
 

@@ -10,7 +10,7 @@ import { geoTiff, hgt, newFolder } from './terrainFiles';
 const ROUTE = '39.86,-104.67;38.81,-104.7';
 const clock = stoppedClock();
 const folder = await newFolder();
-const stack = await startStack({ clock, env: { TERRAIN_DIR: folder } });
+const stack = await startStack({ clock, env: { TERRAIN_DIR: folder, LOG_LEVEL: 'silent' } });
 const token = await proToken(stack);
 const call = (path) => stack.call('GET', path, { token });
 const get = async (path) => (await call(path)).body;
@@ -53,7 +53,13 @@ describe('winds', () => {
     expect(sites[0]).not.toContain('JFK');
   });
 
-  it.each(['down', 'malformed', 'empty', 'cut-short'])(
+  it('places a site that is a navaid, and passes over its namesake abroad', async () => {
+    clock.advance(HOUR);
+    const { data } = await get('/winds?route=43.5,-106;44.5,-106');
+    expect(data[0].sites).toContainEqual({ id: 'QDR', lat: 43.9, lon: -106.4 });
+  });
+
+  it.each(['down', 'malformed', 'empty', 'cut-short', 'truncated'])(
     'fails when the service is %s',
     async (fault) => {
       stack.standin.fail('winds', fault);
@@ -67,6 +73,17 @@ describe('winds', () => {
   );
 });
 
+it('fails winds and imagery that have stopped being renewed', async () => {
+  clock.advance(HOUR);
+  stack.standin.planning.fallBehind(20 * HOUR);
+  const replies = await Promise.all([`/winds?route=${ROUTE}`, '/imagery/radar'].map(get));
+  stack.standin.planning.fallBehind(0);
+  clock.advance(HOUR);
+  for (const { status } of replies) {
+    expect(status).toMatchObject({ ok: false, errorMessage: expect.stringContaining('old') });
+  }
+});
+
 describe('waypoints', () => {
   it('finds navaids and fixes, every namesake, and remembers them', async () => {
     const ids = async () =>
@@ -75,6 +92,29 @@ describe('waypoints', () => {
     stack.standin.fail('waypoints');
     expect(await ids()).toHaveLength(4);
     expect((await call('/waypoints?ids=NEW')).status).toBe(502);
+  });
+
+  const callsFor = async (prefix) => {
+    const before = stack.standin.requests('waypoints');
+    await Promise.all(
+      [...'ABCDEFGHIJKLMNO'].map((last) => call(`/waypoints?ids=${prefix}${last}`))
+    );
+    return stack.standin.requests('waypoints') - before;
+  };
+
+  it("keeps within its share of the service's calls, and waits out a rate limit", async () => {
+    clock.advance(MINUTE);
+    expect(await callsFor('AA')).toBe(10);
+    clock.advance(6000);
+    expect(await callsFor('AB')).toBe(2);
+    clock.advance(MINUTE - 6000);
+    stack.standin.fail('waypoints', 'rate-limited');
+    await call('/waypoints?ids=ACA');
+    stack.standin.recover();
+    clock.advance(9 * MINUTE);
+    expect(await callsFor('AD')).toBe(0);
+    clock.advance(MINUTE);
+    expect(await callsFor('AE')).toBe(1);
   });
 });
 
@@ -106,6 +146,11 @@ describe('terrain', () => {
 
   it('says so when there are no files', async () => {
     expect(await get(`/terrain?route=${ROUTE}`)).toMatchObject({ data: [], status: { ok: false } });
+  });
+
+  it('does not use a file of average heights that was put in the folder by hand', async () => {
+    await writeFile(join(folder, '30N120W_gmted_mea300.tif'), geoTiff(38, -106, 1500));
+    expect((await get(`/terrain?route=${ROUTE}`)).status.ok).toBe(false);
   });
 
   it('finds a single high cell within 4 nm of the course, and not beyond 5', async () => {

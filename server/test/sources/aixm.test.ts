@@ -60,6 +60,12 @@ test('reads permanent, estimated and unreadable ends, and cancellations', async 
   ]);
 });
 
+test('a teleprinter code in one notice does not spoil the file', async () => {
+  expect((await noticeOf({ simpleText: '!DEN 03/044 LXV AD AP CLSD\u0003' })).text).toContain(
+    'CLSD'
+  );
+});
+
 test.each([
   ['entities', '<!DOCTYPE a [<!ENTITY b "c">]><a>&b;</a>'],
   ['deep nesting', '<a>'.repeat(100) + '</a>'.repeat(100)],

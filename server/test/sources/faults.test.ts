@@ -72,6 +72,53 @@ test('old files served with a 200 are a failure', async () => {
   expect(taf.status).toMatchObject({ ok: false, errorMessage: expect.stringContaining('old') });
 });
 
+test('files that have stopped being renewed fail within the hour', async () => {
+  const failing = async (minutes) => {
+    clock.advance(minutes * MINUTE);
+    stack.standin.weather.fallBehind((lagMs += minutes * MINUTE));
+    await stack.refresh();
+    return (await readAll()).filter(({ status }) => !status.ok).map(({ status }) => status.source);
+  };
+  let lagMs = 0;
+  const seen = [await failing(21), await failing(25)];
+  stack.standin.weather.fallBehind(0);
+  expect(seen).toEqual([['metar'], ['metar', 'taf']]);
+});
+
+test('an older copy of the TAF file takes nothing back', async () => {
+  const tafs = async () => (await stack.get('/taf?ids=KDEN,KCOS,KAPA,KASE,KPUB,KFNL,KBJC')).data;
+  clock.advance(HOUR - (clock() % HOUR));
+  await stack.refresh();
+  const before = await tafs();
+  stack.standin.weather.fallBehind(MINUTE);
+  await stack.refresh();
+  stack.standin.weather.fallBehind(0);
+  expect(await tafs()).toEqual(before);
+});
+
+test('a well-formed list with most stations missing is a failure, not "none"', async () => {
+  stack.standin.weather.keepOnly(1000);
+  await stack.refresh();
+  const { sources } = await stack.get('/health');
+  const [, taf] = await readAll();
+  stack.standin.weather.keepOnly(Infinity);
+  for (const name of ['metar', 'taf', 'stations']) {
+    expect(sources[name]).toMatchObject({
+      ok: false,
+      errorMessage: expect.stringContaining('missing'),
+    });
+  }
+  expect(taf.data).not.toEqual([]);
+});
+
+test('polls go on at once when a fast clock is put back', async () => {
+  clock.advance(5 * HOUR);
+  await stack.sources.tick();
+  clock.advance(-5 * HOUR);
+  await stack.sources.tick();
+  expect((await readAll()).map(({ status }) => status.ok)).toEqual([true, true, true, true]);
+});
+
 test('a rate limit is waited out for as long as the upstream asks', async () => {
   stack.standin.fail('metar', 'rate-limited');
   await stack.refresh();

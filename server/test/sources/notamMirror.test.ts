@@ -5,7 +5,9 @@ import { gzipSync } from 'node:zlib';
 import { DAY, HOUR, MINUTE } from '@preflight/core/time';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startStandin, type Standin } from '../../src/standin';
-import { bulkFile } from '../../src/standin/notams/aixm';
+import { reportingFields } from '../../src/standin/fields';
+import { bulkFile, bulkMessage } from '../../src/standin/notams/aixm';
+import { noticeAt } from '../../src/standin/notams/madeUp';
 import { startStack, stoppedClock, type Stack } from '../support';
 
 // One story, in order: the FAA's limits are about what came before.
@@ -80,6 +82,16 @@ test('changes made during an outage are caught up on', async () => {
   expect(pulls().bulk).toBe(1);
 });
 
+test('a feed that runs late is a failure, and none of its changes is missed', async () => {
+  standin.notams.fallBehind(40 * MINUTE);
+  standin.notams.set('KASE', 'AD AP CLSD');
+  for (let poll = 0; poll < 3; poll++) await after(12 * MINUTE);
+  expect((await notams()).status.errorMessage).toContain('stopped listing');
+  standin.notams.fallBehind(0);
+  await after(3 * MINUTE);
+  expect((await stack.get('/notams?loc=KASE')).data).toMatchObject([{ type: 'CLOSURE' }]);
+});
+
 test('a token that lapses early is replaced', async () => {
   standin.notams.revokeTokens();
   await after(3 * MINUTE);
@@ -105,4 +117,38 @@ test('past a day without changes the mirror fails, until the FAA allows a new lo
   standin.notams.setBulkFile(undefined);
   await after(23 * HOUR);
   expect((await notams()).status.ok).toBe(true);
+});
+
+function serveCranesAsOf(madeAt) {
+  const cranes = reportingFields()
+    .filter(({ station }) => station !== 'KASE' && station !== 'KTEX')
+    .map(({ airport }, serial) => bulkMessage(noticeAt(airport, 'OBST CRANE', serial, madeAt)));
+  standin.notams.setBulkFile(gzipSync([...bulkFile(cranes, madeAt)].join('')));
+}
+
+test.each([
+  ['is over a day old', 25 * HOUR, undefined],
+  ['cannot be brought up to date', 2 * HOUR, 'notam'],
+])('a daily load that %s never takes a closure back', async (_, ageMs, failing) => {
+  await after(12 * HOUR);
+  await after(12 * HOUR - HOUR);
+  standin.notams.set('KTEX', 'AD AP CLSD');
+  await after(3 * MINUTE);
+  serveCranesAsOf(clock() + HOUR - ageMs);
+  if (failing) standin.fail(failing);
+  const before = pulls().bulk;
+  await after(HOUR);
+  standin.recover();
+  expect(pulls().bulk).toBe(before + 1);
+  expect(await notams()).toMatchObject({ data: [{ type: 'CLOSURE' }], status: { ok: !failing } });
+});
+
+test('a daily load clears out what it lacks, and keeps the changes since it was made', async () => {
+  await after(12 * HOUR);
+  await after(11 * HOUR + 30 * MINUTE);
+  standin.notams.set('KASE', 'RWY 15/33 CLSD');
+  serveCranesAsOf(clock() - HOUR);
+  await after(HOUR);
+  expect(await notams()).toMatchObject({ data: [], status: { ok: true } });
+  expect((await stack.get('/notams?loc=KASE')).data).toMatchObject([{ type: 'CLOSURE' }]);
 });

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { startBackend, type BackendOptions } from '../../src/backend';
 import { startStandin, type Standin } from '../../src/standin';
+import { blankDatabase } from './blankDatabase';
 
 interface StackOptions extends Partial<BackendOptions> {
   replay?: string[];
@@ -24,7 +25,7 @@ export async function startStack(options: StackOptions = {}) {
   const closeStandin = () => (options.standin ? undefined : standin.close());
   const backend = await startBackend({
     mode: 'local',
-    database: 'memory',
+    database: options.database ?? (await blankDatabase()),
     ...options,
     env: {
       PORT: '0',
@@ -54,19 +55,20 @@ export async function startStack(options: StackOptions = {}) {
     return { status: reply.status, headers: reply.headers, body: text && JSON.parse(text) };
   }
 
-  /** Polls every source now. A station whose METARs the test set loses its earlier ones. */
+  /** Polls every source now. A station whose reports the test set loses its earlier ones. */
   async function refresh() {
     const { context, sources } = backend;
     await sources.tick();
-    const stations = standin.weather.takeChangedStations();
+    const [metars, tafs] = ['METAR', 'TAF'].map(standin.weather.takeChangedStations);
     await sql`
       with states as (
         update source_states set next_poll_at = 'epoch', revision = revision + 1
         returning source, revision
       )
       update source_entries set items = '[]', revision = states.revision from states
-      where states.source = source_entries.source and states.source like 'metar%'
-        and key = any(${stations})`.execute(context.db);
+      where states.source = source_entries.source
+        and (states.source like 'metar%' and key = any(${metars})
+          or states.source = 'taf' and key = any(${tafs}))`.execute(context.db);
     await sources.tick();
   }
 

@@ -1,7 +1,7 @@
 import type { ImageryLayer } from '@preflight/core/api';
 import { fromIso, MINUTE, toIso } from '@preflight/core/time';
 import type { Source } from '../../sources/mirror';
-import { streamUpstream, unreadable } from '../../sources/upstream';
+import { streamUpstream, unreadable, UpstreamError } from '../../sources/upstream';
 import { readXml } from '../../sources/xmlRecords';
 import { UPSTREAM_TIMEOUT_MS } from '../onDemand';
 
@@ -9,6 +9,8 @@ export const IMAGERY_SERVICE = "NOAA's map service";
 export const FRAMES = 'frames';
 /** The newest, and those that a map may still be showing. */
 const FRAMES_KEPT = 6;
+/** Frames come every 2 to 5 minutes. */
+const STALE_AFTER = 45 * MINUTE;
 
 export const WMS_LAYERS: Record<ImageryLayer, { path: string; name: string }> = {
   radar: { path: '/geoserver/weather_radar/wms', name: 'base_reflectivity_mosaic' },
@@ -23,7 +25,7 @@ export const frameSource = (baseUrl: string, layer: ImageryLayer): Source<string
   retryMs: MINUTE / 2,
   maxAgeMs: 15 * MINUTE,
 
-  async poll({ signal, entries, save }) {
+  async poll({ now, signal, entries, save }) {
     const { path, name } = WMS_LAYERS[layer];
     const url = `${baseUrl}${path}?SERVICE=WMS&VERSION=1.3.0&REQUEST=GetCapabilities`;
     let [inLayer, isTime, times] = [false, false, ''];
@@ -48,5 +50,8 @@ export const frameSource = (baseUrl: string, layer: ImageryLayer): Source<string
       .map(toIso);
     if (frames.length === 0) throw unreadable(IMAGERY_SERVICE);
     await save({ changes: entries.replacedBy(new Map([[FRAMES, JSON.stringify(frames)]])) });
+    if (now - fromIso(frames[0]!) > STALE_AFTER) {
+      throw new UpstreamError(`${IMAGERY_SERVICE} is sending old pictures.`);
+    }
   },
 });

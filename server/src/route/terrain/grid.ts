@@ -94,6 +94,7 @@ const openGeoTiff = (path: string): Promise<Grid> =>
 
 /** Throws, saying why, for a file that cannot be trusted to show peaks. */
 export async function openGrid(path: string): Promise<Grid> {
+  if (/gmted_(?!max)/i.test(basename(path))) throw new Error('only the "max" product shows peaks');
   const grid = await (/\.hgt$/i.test(path) ? openHgt(path) : openGeoTiff(path));
   if (grid.cellHeightDeg * CELLS_PER_DEGREE > 1.01) {
     throw new Error('its cells are wider than 30 arc seconds, which hides peaks');

@@ -45,7 +45,6 @@ export async function copiesFrom(folder: string): Promise<Incoming[]> {
 
 /** Puts a file in place only once it is whole and fit for use. */
 async function bringIn({ name, writeTo }: Incoming, folder: string): Promise<void> {
-  if (/gmted_(?!max)/i.test(name)) throw new Error('only the "max" product shows peaks');
   const scratch = await mkdtemp(join(folder, '.incoming-'));
   try {
     const path = join(scratch, name);

@@ -1,9 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { SourceStatus } from '@preflight/core/api';
-import { DAY, SECOND, type Instant } from '@preflight/core/time';
+import { SECOND, type Instant } from '@preflight/core/time';
 import type { ServerContext } from '../../context';
 import { messageOf } from '../../errors';
-import { UpstreamError } from '../upstream';
+import { LONGEST_PAUSE, UpstreamError } from '../upstream';
 import { Entries, type Changes } from './entries';
 import type { Poll, Source } from './source';
 import { sourceStore, type SourceState } from './store';
@@ -98,8 +98,9 @@ export class Mirror<Item, Memo = object> {
     }
     const now = this.context.clock();
     const wait = state.next_poll_at.getTime() - now;
-    // A wait of days was set by a clock that has since been corrected.
-    const due = (wait <= 0 || wait > 2 * DAY) && !source.unavailable && (source.wanted?.() ?? true);
+    // A longer wait than any poll sets came from a clock that has since been corrected.
+    const misdated = wait > source.intervalMs + LONGEST_PAUSE + source.retryMs;
+    const due = (wait <= 0 || misdated) && !source.unavailable && (source.wanted?.() ?? true);
     const turn = due && (await store.claimTurn(state, now + source.retryMs));
     if (turn) await this.poll(turn, now);
     if (turn || source.unavailable || state.fetched_at || state.error) this.settle();

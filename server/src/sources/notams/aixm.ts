@@ -24,6 +24,8 @@ export interface NoticeEvent {
   key: string;
   notice: Notice;
   withdrawn: boolean;
+  /** By the FAA's clock. */
+  changedAt?: Instant;
 }
 
 type Fields = Record<string, string | undefined>;
@@ -63,7 +65,7 @@ function eventOf(nmsId: string, fields: Fields): NoticeEvent | undefined {
     schedule: fields.schedule,
     cancels: fields.type === 'C' || undefined,
   };
-  return { key, notice, withdrawn };
+  return { key, notice, withdrawn, changedAt: fromIso(fields.lastUpdated ?? '') || undefined };
 }
 
 /** Reads the bulk file, or one message of a delta. Returns the time that the file states. */

@@ -6,7 +6,9 @@ import { fetchUpstream, parseJson, WEATHER_SERVICE } from '../upstream';
 import type { RawReport } from './bulkFile';
 import { FUTURE_ALLOWANCE, HISTORY_HOURS, mergeReports, type MetarMemo } from './metars';
 
-/** The service cuts a reply at 400 rows, and a station may report 90 times a day. */
+/** The service silently cuts a reply at about this many rows. */
+const ROW_CAP = 399;
+/** A station may report 90 times a day, and more in changing weather. */
 const STATIONS_PER_CALL = 4;
 const MAX_WAITING_STATIONS = 500;
 
@@ -29,6 +31,7 @@ export function createHistory(
   context: MirrorContext
 ) {
   const waiting = new Set<string>();
+  let callsToMakeSingly = 0;
 
   const mirror = new Mirror<Backfill>(
     {
@@ -41,8 +44,9 @@ export function createHistory(
 
       async poll({ now, signal, save }) {
         for (const station of waiting) if (!hasGaps(station)) waiting.delete(station);
-        const stations = [...waiting].slice(0, STATIONS_PER_CALL);
+        const stations = [...waiting].slice(0, callsToMakeSingly > 0 ? 1 : STATIONS_PER_CALL);
         if (stations.length === 0) return;
+        callsToMakeSingly--;
         for (const station of stations) waiting.delete(station);
 
         const query = new URLSearchParams({
@@ -54,6 +58,11 @@ export function createHistory(
           signal,
         });
         const rows = body.length > 0 ? parseJson(body, replySchema, WEATHER_SERVICE) : [];
+        if (rows.length >= ROW_CAP && stations.length > 1) {
+          for (const station of stations) waiting.add(station);
+          callsToMakeSingly = waiting.size;
+          return;
+        }
         const changes: Changes = new Map();
         for (const station of stations) {
           const reports = rows

@@ -2,7 +2,7 @@ import { setImmediate as letRequestsRun } from 'node:timers/promises';
 import { HOUR, MINUTE, SECOND, type Instant } from '@preflight/core/time';
 import type { Changes, Source } from '../mirror';
 import type { SourceSettings } from '../settings';
-import { WEATHER_SERVICE } from '../upstream';
+import { requireMost, WEATHER_SERVICE } from '../upstream';
 import { readBulkFile, requireRecent, revises, type RawReport } from './bulkFile';
 
 export const HISTORY_HOURS = 24;
@@ -10,9 +10,12 @@ export const HISTORY_HOURS = 24;
 export const FUTURE_ALLOWANCE = 15 * MINUTE;
 const MAX_REPORTS_PER_STATION = 300;
 const MAX_AGE = 10 * MINUTE;
+const FILE_STALE_AFTER = 20 * MINUTE;
 
 export interface MetarMemo {
   lastReadAt: Instant;
+  /** The reports in the last good file. */
+  lastCount: number;
   /** No report since then has been missed. */
   unbrokenSince: Instant;
 }
@@ -49,10 +52,15 @@ export const metarSource = (settings: SourceSettings): Source<RawReport, MetarMe
       if (changes.size % 200 === 0) await letRequestsRun();
     }
     await save({ changes });
-    requireRecent(file, now, 30 * MINUTE);
+    requireRecent(file, now, FILE_STALE_AFTER);
+    requireMost(file.length, memo().lastCount ?? 0, WEATHER_SERVICE);
     const { lastReadAt = 0, unbrokenSince } = memo();
     await save({
-      memo: { lastReadAt: now, unbrokenSince: now - lastReadAt > MAX_AGE ? now : unbrokenSince },
+      memo: {
+        lastReadAt: now,
+        lastCount: file.length,
+        unbrokenSince: now - lastReadAt > MAX_AGE ? now : unbrokenSince,
+      },
     });
   },
 });

@@ -3,7 +3,7 @@ import { DAY, MINUTE } from '@preflight/core/time';
 import { z } from 'zod';
 import type { Source } from '../mirror';
 import type { SourceSettings } from '../settings';
-import { fetchUpstream, parseJson, UpstreamError, WEATHER_SERVICE } from '../upstream';
+import { fetchUpstream, parseJson, requireMost, WEATHER_SERVICE } from '../upstream';
 
 export interface Station {
   id: string;
@@ -50,9 +50,8 @@ export const stationSource = (settings: SourceSettings): Source<Station> => ({
     const url = `${settings.WEATHER_URL}/data/cache/stations.cache.json.gz`;
     const body = await fetchUpstream(url, { signal, gzipped: true });
     const stations = parseJson(body, z.array(rowSchema), WEATHER_SERVICE).flatMap(stationOf);
-    if (!stations.some(({ issuesTaf }) => issuesTaf)) {
-      throw new UpstreamError(`${WEATHER_SERVICE} sent an empty station list.`);
-    }
+    const forecasting = (list: Station[]) => list.filter(({ issuesTaf }) => issuesTaf).length;
+    requireMost(forecasting(stations), forecasting(entries.get(ALL_STATIONS)), WEATHER_SERVICE);
     await save({
       changes: entries.replacedBy(new Map([[ALL_STATIONS, JSON.stringify(stations)]])),
     });

@@ -1,14 +1,29 @@
-import { HOUR, MINUTE, SECOND } from '@preflight/core/time';
+import { DAY, HOUR, MINUTE, SECOND, type Instant } from '@preflight/core/time';
 import type { Source } from '../mirror';
 import type { SourceSettings } from '../settings';
-import { WEATHER_SERVICE } from '../upstream';
+import { requireMost, WEATHER_SERVICE } from '../upstream';
 import { readBulkFile, requireRecent, revises, type RawReport } from './bulkFile';
+
+/**
+ * A station's last TAF. Once it has left the file only its time is kept, which shows that the
+ * station issues them even if the station list does not say so yet.
+ */
+export type LastTaf = RawReport | [issuedAt: Instant];
+
+const REMEMBERED = 7 * DAY;
+/** Somewhere in the world, forecasts are issued or amended every few minutes. */
+const FILE_STALE_AFTER = 45 * MINUTE;
+
+export const isInFile = (taf?: LastTaf): taf is RawReport => taf?.[1] !== undefined;
 
 const supersedes = (report: RawReport, held: RawReport) =>
   report[0] === held[0] ? revises(report) : report[0] > held[0];
 
+const newestOf = (reports: RawReport[], now: Instant) =>
+  reports.reduce((newest, [at]) => (at <= now ? Math.max(newest, at) : newest), 0);
+
 /** Each station's current TAF. One that leaves the file has been withdrawn or has run out. */
-export const tafSource = (settings: SourceSettings): Source<RawReport> => ({
+export const tafSource = (settings: SourceSettings): Source<LastTaf> => ({
   name: 'taf',
   service: WEATHER_SERVICE,
   intervalMs: 3 * MINUTE,
@@ -17,15 +32,30 @@ export const tafSource = (settings: SourceSettings): Source<RawReport> => ({
 
   async poll({ now, signal, entries, save }) {
     const reports = await readBulkFile(settings.WEATHER_URL, 'TAF', signal);
-    const latest = new Map<string, RawReport>();
+    const held = new Map(entries.keys().map((station) => [station, entries.get(station)[0]!]));
+    const current = [...held.values()].filter(isInFile);
+    requireMost(reports.length, current.length, WEATHER_SERVICE);
+    // An older copy of the file must not take back an amendment.
+    if (
+      newestOf(
+        reports.map(({ report }) => report),
+        now
+      ) < newestOf(current, now)
+    ) {
+      return requireRecent(reports, now, FILE_STALE_AFTER);
+    }
+
+    const latest = new Map<string, LastTaf>();
     // One that is misdated into the future would hide the true one.
     for (const { station, report } of reports.filter(({ report: [at] }) => at <= now + HOUR)) {
-      const held = latest.get(station);
-      if (!held || supersedes(report, held)) latest.set(station, report);
+      const rival = latest.get(station);
+      if (!isInFile(rival) || supersedes(report, rival)) latest.set(station, report);
     }
-    const lists = new Map([...latest].map(([id, report]) => [id, JSON.stringify([report])]));
+    for (const [station, [issuedAt]] of held) {
+      if (!latest.has(station) && now - issuedAt < REMEMBERED) latest.set(station, [issuedAt]);
+    }
+    const lists = new Map([...latest].map(([id, taf]) => [id, JSON.stringify([taf])]));
     await save({ changes: entries.replacedBy(lists) });
-    // Somewhere in the world, forecasts are issued or amended in every hour.
-    requireRecent(reports, now, 90 * MINUTE);
+    requireRecent(reports, now, FILE_STALE_AFTER);
   },
 });

@@ -1,0 +1,48 @@
+import { MINUTE, SECOND } from '@preflight/core/time';
+import { sql } from 'kysely';
+import type { ServerContext } from '../context';
+import { LONGEST_PAUSE, UpstreamError } from '../sources/upstream';
+
+const ROW = 'weather-look-ups';
+/** At most 30 in any minute, of the 100 that the weather service allows for everything. */
+const SPACING_MS = 3 * SECOND;
+const BURST = 10;
+
+/** Runs a call that a pilot's typing caused, within an allowance that all instances share. */
+export async function withinAllowance<Result>(
+  { db, clock }: Pick<ServerContext, 'db' | 'clock'>,
+  call: () => Promise<Result>
+): Promise<Result> {
+  // The row holds the time at which the calls made so far will have been paid for.
+  const now = clock();
+  // A later one than a pause can set came from a clock that has since been corrected.
+  const paidAt = sql<Date>`case
+    when source_states.next_poll_at between ${new Date(now)} and ${new Date(now + 2 * LONGEST_PAUSE)}
+    then source_states.next_poll_at else ${new Date(now)} end`;
+  const allowed = await db
+    .insertInto('source_states')
+    .values({ source: ROW, next_poll_at: new Date(now + SPACING_MS) })
+    .onConflict((conflict) =>
+      conflict
+        .column('source')
+        .doUpdateSet({ next_poll_at: sql`${paidAt} + ${SPACING_MS} * interval '1 millisecond'` })
+        .where(paidAt, '<=', new Date(now + (BURST - 1) * SPACING_MS))
+    )
+    .returning('source')
+    .executeTakeFirst();
+  if (!allowed) throw new UpstreamError('Too many waypoints are being looked up. Try again later.');
+  try {
+    return await call();
+  } catch (error) {
+    // Calling on after a 429 can get the server blocked, and its METARs with it.
+    if (error instanceof UpstreamError && error.detail.status === 429) {
+      const resumeAt = now + (error.detail.retryAfterMs ?? MINUTE) + (BURST - 1) * SPACING_MS;
+      await db
+        .updateTable('source_states')
+        .set({ next_poll_at: new Date(resumeAt) })
+        .where('source', '=', ROW)
+        .execute();
+    }
+    throw error;
+  }
+}

@@ -1,0 +1,20 @@
+import { HOUR, MINUTE, type Instant } from '@preflight/core/time';
+import type { Poll } from '../mirror';
+import type { Notice } from './aixm';
+
+/** The FAA lists the changes of the last day at most. */
+export const LOOK_BACK = 24 * HOUR - 5 * MINUTE;
+
+export interface NotamMemo {
+  /** Every change up to then is in the mirror. */
+  completeTo: Instant;
+  /** The time that the newest change bore. */
+  newestChangeAt: Instant;
+  /** When a bulk pull was last asked for, and when the FAA last granted one. */
+  bulkAskedAt: Instant;
+  bulkGrantedAt: Instant;
+  /** The link of a granted pull that has not been loaded yet. */
+  bulkLink: string | null;
+}
+
+export type NotamPoll = Poll<Notice, NotamMemo>;
