@@ -223,6 +223,14 @@ it("uses Apple's own sheet when the build has no app id for a link", async () =>
   expect(iap.openRedeemOfferCode).toHaveBeenCalled();
 });
 
+it("signs out without ending the install's session, once the account's has gone", async () => {
+  const { billing, backend } = launch('android');
+  await billing.entitlement();
+  const { store } = await require('../src/store').openStore();
+  await store.dispatch(require('../src/store/account/actions').signOut());
+  expect(backend.calls.map(({ url }) => url)).not.toContain('/auth/sign-out');
+});
+
 describe('the code field in a release build', () => {
   async function redeem(os, answer) {
     const launched = launch(os, { APP_STORE_APPLE_ID: '42' });

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { themedStyles, useTheme } from '@assets/theme';
-import { space } from '@assets/tokens';
 import { Badge } from '@components/common/Badge';
 import { Glyph } from '@components/common/Glyph';
 import { Row } from '@components/common/Layout';
@@ -16,10 +15,9 @@ import { dayOf, whatFollows } from './wording';
 /** All of Pro at a glance. In large text it would push the plans off the screen. */
 const FeatureTags = () => {
   const { t } = useTranslation('billing');
-  const styles = useStyles();
   if (useTheme().scale > 1.3) return null;
   return (
-    <Row wrap aria-hidden style={styles.tags}>
+    <Row wrap gap="m" aria-hidden>
       {PRO_FEATURES.map((feature) => (
         <Row key={feature} gap="xs">
           <Glyph icon={PRO_FEATURE_ICONS[feature]} size={16} />
@@ -63,5 +61,4 @@ export const ProStatus = ({ feature }: { feature?: ProFeature }) => {
 
 const useStyles = themedStyles(({ colors }) => ({
   hero: { backgroundColor: colors.selected },
-  tags: { columnGap: space.l },
 }));
