@@ -12,6 +12,7 @@ import { readPilot } from './readPilot';
 import { readSolo } from './readSolo';
 import { readTests } from './readTests';
 import { Scenario } from './scenario';
+import { searchLibrary } from './search';
 
 const SCENARIO_LENGTH = { least: 10, most: 1000 };
 export const NO_MATCH = 'No endorsements matched; browse the library';
@@ -53,7 +54,7 @@ export function scenarioProblem(text: string): string | undefined {
 }
 
 /** Each code once, with its strongest need: signing, then holding, then a condition. */
-function needsOf(rules: Rule[]): Map<string, Omit<AdvisedEndorsement, 'endorsement'>> {
+function needsOf(rules: Partial<Rule>[]): Map<string, Omit<AdvisedEndorsement, 'endorsement'>> {
   const needs = new Map<string, Omit<AdvisedEndorsement, 'endorsement'>>();
   const held = rules.flatMap((rule) => rule.hold ?? []);
   for (const code of rules.flatMap((rule) => rule.sign ?? [])) needs.set(code, { need: 'sign' });
@@ -70,6 +71,16 @@ function needsOf(rules: Rule[]): Map<string, Omit<AdvisedEndorsement, 'endorseme
   return needs;
 }
 
+const CITATION =
+  /(?<!\b(?:has|have|holds?|no|not|with)\s+(?:(?:an?|the|his|her)\s+)?)\b(?:61\.\d+(?:\(\w+\)|[a-z]\b)*|a\.\d\d?\b)/gi;
+
+/** Those asked for by number or by a paragraph that only one entry has: "A.9", "61.31(i)". */
+const citedIn = (text: string, library: EndorsementLibrary, authority: Authority): Endorsement[] =>
+  (text.match(CITATION) ?? []).flatMap((citation) => {
+    const found = searchLibrary(library, citation, authority);
+    return found.length === 1 ? found : [];
+  });
+
 /** Throws for a text that has a `scenarioProblem`. */
 export function advise(library: EndorsementLibrary, text: string, authority: Authority): Advice {
   const problem = scenarioProblem(text);
@@ -84,7 +95,8 @@ export function advise(library: EndorsementLibrary, text: string, authority: Aut
       rule.authority === authority && rule.when.every(isKnown) && !rule.unless?.some(isKnown)
   );
 
-  const needs = needsOf(rules);
+  const cited = citedIn(text, library, authority);
+  const needs = needsOf([...rules, { sign: cited.map(({ code }) => code) }]);
   const items = library.endorsements.flatMap((endorsement) => {
     const need = endorsement.authority === authority && needs.get(endorsement.code);
     return need ? { endorsement, ...need } : [];
@@ -94,7 +106,10 @@ export function advise(library: EndorsementLibrary, text: string, authority: Aut
     ({ stance, topic }) => stance === 'denied' && !isKnown(topic)
   );
   return {
-    understood: labelsOf([...facts].filter((fact) => fact !== 'solo' || !isKnown('firstSolo'))),
+    understood: [
+      ...labelsOf([...facts].filter((fact) => fact !== 'solo' || !isKnown('firstSolo'))),
+      ...new Set(cited.map(({ regulation }) => regulation)),
+    ],
     ruledOut: labelsOf(denied.map(({ topic }) => topic)),
     groups: groupByStage(
       [...required, ...items.filter(({ need }) => need === 'onlyIf')],

@@ -94,6 +94,7 @@ const UNSHOWN = [
   'controlledAirport',
   'passingThrough',
   'noClassB',
+  'distanceUnknown',
   'robinson',
   'teaching',
   'groundPartOnly',

@@ -25,7 +25,9 @@ const DENIES = cue(
   'no|not|non|nor|neither|without|except|skip(?:ping)?|avoid(?:s|ing)?|nothing|(?:stay\\w*|keep\\w*|remain\\w*) out|outside|clear|under(?:neath)?|below|beneath|instead|rather than'
 );
 const HAS = cue('has|have|holds?|holding|got|with');
-const ALREADY = cue('already(?: \\w+){0,2}|current|previously(?: \\w+)?');
+const ALREADY = cue(
+  'already(?: \\w+){0,2}|current|previously(?: \\w+)?|(?:was|been|is) (?:signed|endorsed)(?: off)? for'
+);
 const FINISHED = cue(
   'passed|did|done(?: with)?|flew|flown|took|finished|completed|after|since|\\d+(?: %| percent)? on'
 );
@@ -72,6 +74,7 @@ function ownStance(
   return undefined;
 }
 
+const BUT_NOT = /^(?: endorsement| already| ,)* but (?:not|no)(?: an?| the| his| her)? $/;
 const CONJUNCTION = /^(?: endorsement)?(?: ,)? (?:or|nor|and|\/)(?: (?:an?|the|any))? $/;
 
 /** Whether a mention shares the stance of the one before: "no xc, night or Class B". */
@@ -126,6 +129,15 @@ export function findMentions(text: string): Mention[] {
     const previous = mentions[at - 1];
     // In "passed her private written", the verb stands before the rating.
     const named = previous && isRating(previous) && /^ (?:pilot |rating )?$/.test(mention.before);
+    // "Has high performance but not complex" lacks it, and does not rule it out.
+    if (
+      previous?.stance === 'done' &&
+      HOLDABLE.test(mention.topic) &&
+      BUT_NOT.test(mention.before)
+    ) {
+      mention.stance = 'lacking';
+      return;
+    }
     const inherited = previous && continuesList(mention, previous, mentions[at + 1]);
     mention.stance =
       ownStance(mention, named ? previous.before : mention.before, listEnding(mentions, at)) ??
@@ -133,3 +145,11 @@ export function findMentions(text: string): Mention[] {
   });
   return mentions;
 }
+
+const FLOWN_SO_FAR =
+  /(?:\bfrom|(?<!(?:before|when|until) \w+ )\bflies|(?<!never |hasnt )\bflown|(?<!first )\b(?:time|hours|hrs|trained) in|\bused to fly)(?: (?:an?|the|his|her|their))?(?: (?!to )\w+)? $/;
+
+/** An aircraft that the pilot comes from, as against the one that the scenario is about. */
+export const isFlownSoFar = ({ before, after }: Mention): boolean =>
+  (FLOWN_SO_FAR.test(before) && !/\b(?:no|zero|needs?) (?:time|hours)/.test(before)) ||
+  /^ (?:pilot|driver|time)/.test(after);

@@ -1,5 +1,10 @@
 const STEP = '(?:xc|night|at night|to|into|through|over to|in (?:the )?class)';
 const A_RATING = '(?:cfi|cfii|(?:flight )?instructor)';
+const FELL_SHORT =
+  '(?:not|hasnt) (?:pass|make it|get through|go well|meet|(?:up )?to standards?|satisfactory|good enough)|went (?:badly|poorly)|below standards?|not sign(?:ing)?(?= (?:\\w+ ){0,2}(?:off|flight review|ipc))';
+/** The pass mark is 70. */
+const FAILING_SCORE =
+  '(?<=(?:scored|got|made)(?: an?)? )[3-6]\\d(?! (?:nm|km|hours?|hrs?|day|hp|landings|questions?|wrong|min\\w*|tt)\\b)|[3-6]\\d(?= (?:%|percent)(?! (?:power|done|complete|of)))';
 
 /**
  * What each topic sounds like after `plainWords`. Where two overlap the earlier one wins, so
@@ -44,7 +49,7 @@ const PHRASES = [
   ['student', 'student|pre solo|kid'],
   [
     'certificated',
-    'certificated|licen[sc]ed|rated|already a pilot|(?:airplane|airline|power|military) pilot',
+    'certificated|licen[sc]ed|rated|already a pilot|(?:airplane|power|military|corporate|charter) pilot|airline (?:pilot|guy|captain|fo)|captain|first officer',
   ],
   ['knowledge', 'written'],
   ['practical', 'checkride|(?<!(?:a|first|intro|dual) )ride|dpe|examiner|oral'],
@@ -66,7 +71,7 @@ const PHRASES = [
   ],
   [
     'failed',
-    'fail(?:ed|s|ure)?|bust(?:ed)?|flunked|bombed|unsat(?:isfactory)?|disapprov\\w+|pink slip(?:ped)?|not pass|re ?test(?:ing)?|re ?tak(?:e|ing)|re ?check|resit',
+    `fail(?:ed|s|ure)?|bust(?:ed)?|flunked|bombed|blew|washed out|unsat(?:isfactory)?|disapprov\\w+|pink slip(?:ped)?|pinked|${FELL_SHORT}|${FAILING_SCORE}|re ?test(?:ing)?|re ?tak(?:e|ing)|re ?check|re ?sit|(?:second|third|another) (?:attempt|try|shot)`,
   ],
   ['foreignStudent', '(?:non|not an?)(?: us)? citizen|foreign|visa|green card|alien'],
   ['citizenship', 'citizen(?:ship)?|tsa|passport|birth certificate'],
@@ -82,7 +87,7 @@ const PHRASES = [
   ],
   [
     'repeated',
-    'repeat(?:ed|edly|ing|s)?|recurring|regular(?:ly)?|back and forth|same(?: xc| solo)* (?:route|trip)|(?:each|every) time|again and again|commut\\w+|(?:every|each|(?:times|twice) an?) (?:week(?:end)?|day)|weekly|(?:multiple|several|many|few) (?:times|trips|flights)|over and over',
+    'repeat(?:ed|edly|ing|s)?|recurring|regular(?:ly)?|back and forth|same(?: xc| solo| \\d+ nm)* (?:route|trip)|as often as|whenever|at will|(?:each|every) time|again and again|commut\\w+|(?:every|each|(?:times|twice) an?) (?:week(?:end)?|day)|weekly|(?:multiple|several|many|few) (?:times|trips|flights)|over and over',
   ],
   [
     'otherAirport',
@@ -98,7 +103,7 @@ const PHRASES = [
   ],
   [
     'towing',
-    'tow(?:ing)? (?:pilot|plane|endorsement|gliders?|a glider|ultralights?)|towpilot|glider towing|tug',
+    'tow(?:ing)? (?:pilot|plane|endorsement|gliders?|a glider|ultralights?)|towpilot|glider towing|tug|(?:start|begin|learn\\w*|for) (?:to )?towing',
   ],
   [
     'gliderLaunch',
@@ -123,10 +128,10 @@ const PHRASES = [
   ['power', '\\d+ hp'],
   ['highAltitude', 'pressurized|high alt(?:itude)?'],
   ['tailwheel', 'tailwheel'],
-  ['retractableGear', 'retract(?:able|s)?'],
+  ['retractableGear', 'retract(?:able|s)?|rg|folding gear|gear (?:that )?(?:goes|comes|folds) up'],
   [
     'controllableProp',
-    '(?:constant speed|controllable|variable|adjustable)(?: pitch)?(?: prop\\w*)?|cs prop|blue knob',
+    '(?:constant speed|controllable|variable|adjustable)(?: pitch)?(?: prop\\w*)?|cs prop|blue (?:knob|lever)|prop (?:lever|control)',
   ],
 ] as const;
 
@@ -134,24 +139,27 @@ const PHRASES = [
 const AIRCRAFT = [
   [
     'pressurizedType',
-    'malibu|mirage|meridian|tbm|pc ?12|king air|p ?210|(?:c|cessna )(?:340|414|421)',
+    'malibu|mirage|meridian|m ?[3567][05]0|tbm|pc ?12|king air|cheyenne|conquest|aerostar|58 p|p ?210|(?:c|cessna )(?:340|414|421)',
   ],
   [
     'complexPowerfulType',
-    'bonanza|baron|[afv] ?3[356]|(?:c|cessna )?(?:182 rg|210|310)|r182|centurion|lance|aztec|ovation|acclaim',
+    'bonanza|debonair|baron|be ?(?:3[356]|5[58])|[afgv] ?3[356]|(?:[ct]|cessna )?(?:182 rg|210|310)|t?r182|centurion|lance|aztec|navajo|matrix|pa ?(?:31|32 rt?|46)|ovation|acclaim',
   ],
   [
     'complexType',
-    'arrow|mooney|m ?20|(?:c|cessna )?17[27] rg|cutlass|seminole|duchess|seneca|comanche|pa ?(?:28 r|44)|da ?42',
+    'arrow|mooney|m ?20|(?:c|cessna )?17[27] rg|cutlass|cardinal rg|seminole|duchess|be ?76|apache|seneca|comanche|pa ?(?:24|28 rt?|30|34|44)|da ?[46]2',
   ],
-  ['tailwheelPowerfulType', '(?:c ?|cessna )(?:180|185|195)|skywagon|stearman|t ?6'],
+  [
+    'tailwheelPowerfulType',
+    '(?:c ?|cessna )(?:180|185|195)|skywagon|stearman|waco|beaver|pawnee|extra 3[03]0|t ?6',
+  ],
   [
     'tailwheelType',
-    '(?:super ?|carbon ?)?cub|j ?3|citabria|decathlon|champ|husky|luscombe|taylorcraft|pitts|(?:c ?|cessna )(?:120|140|170)',
+    '(?:super ?|carbon ?)?cub|j ?3|citabria|decathlon|champ|aeronca|stinson|scout|pacer|maule|pa ?18|husky|luscombe|taylorcraft|pitts|(?:c ?|cessna )(?:120|140|170)',
   ],
   [
     'powerfulType',
-    '(?:c|cessna )?(?:182|206)|skylane|stationair|sr ?22|cherokee (?:six|6)|dakota|saratoga',
+    '(?:[ct]|cessna )?(?:182|20[5678])|skylane|stationair|caravan|kodiak|sr ?22|pa ?32|cherokee (?:six|6)|dakota|saratoga',
   ],
 ] as const;
 

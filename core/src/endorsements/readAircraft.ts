@@ -1,8 +1,10 @@
 import type { Fact } from './facts';
+import { isFlownSoFar } from './mentions';
 import type { Topic } from './phrases';
 import type { Scenario } from './scenario';
 
 const HIGH_PERFORMANCE_HP = 200;
+const HIGH_ALTITUDE_FT = 25_000;
 const SPORT_VH_KNOTS = 87;
 
 /** Each sign-off that an airplane can call for, and the types that call for it. */
@@ -39,16 +41,29 @@ const AS_NAMED: (Fact & Topic)[] = [
 const NEW_TO_IT =
   /\b(?:checkout|transition\w*|bought|buying|purchas\w+|new to|first time|(?:step|mov)\w* up|upgrad\w+|wants to (?:fly|rent)|never flown)\b/;
 
+/** The power of the aircraft to be flown. "Never flown over 180 hp" does not give it. */
+const horsepowers = (scenario: Scenario): number[] =>
+  scenario.about('power').flatMap((mention) => {
+    const hp = parseInt(mention.words, 10) + Number(/(?:over|than|above) $/.test(mention.before));
+    const neverFlown = /\b(?:never|hasnt|nothing)\b[^,;]*$/.test(mention.before);
+    return isFlownSoFar(mention) || (neverFlown && hp <= HIGH_PERFORMANCE_HP) ? [] : hp;
+  });
+
+const altitudesFt = ({ text }: Scenario): number[] =>
+  [...text.matchAll(/\bfl ?(\d{3})\b|\b(\d\d) k\b|\b(\d{5})\b/g)].map(
+    ([, level, thousands, feet]) => Number(level) * 100 || Number(thousands) * 1000 || Number(feet)
+  );
+
 function readPrivileges(scenario: Scenario): void {
-  const powers = scenario
-    .about('power')
-    .map(({ words, before }) => parseInt(words, 10) + Number(/(?:over|than|above) $/.test(before)));
+  const powers = horsepowers(scenario);
   const powerful = powers.some((hp) => hp > HIGH_PERFORMANCE_HP);
   scenario.learn('modestPower', powers.length > 0 && !powerful);
   scenario.learn('fixedGear', scenario.names('fixedGear'));
 
   const described: Partial<Record<Fact, boolean>> = {
     highPerformance: powerful,
+    highAltitude:
+      !scenario.names('glider') && altitudesFt(scenario).some((ft) => ft > HIGH_ALTITUDE_FT),
     complex:
       scenario.knows('retractableGear') &&
       !scenario.knows('sport') &&
@@ -78,12 +93,7 @@ function readPrivileges(scenario: Scenario): void {
 
   for (const [privilege, ifNotHeld, types] of PRIVILEGES) {
     if (excluded[privilege] || scenario.takes('denied', privilege)) continue;
-    const flown = scenario
-      .about(...types)
-      .some(
-        ({ before, after }) =>
-          !/\bfrom (?:\w+ )?$/.test(before) && !/^ (?:pilot|driver|time)/.test(after)
-      );
+    const flown = !scenario.about(...types).every(isFlownSoFar);
     const onlyLacking = !scenario.wants(privilege) && scenario.names('practical');
     if (scenario.needs(privilege)) scenario.learn(onlyLacking ? ifNotHeld : privilege);
     else if ((flown || described[privilege]) && !scenario.takes('done', privilege)) {
@@ -118,10 +128,7 @@ export function readAircraft(scenario: Scenario): void {
   readSportSpeed(scenario);
 
   const robinsons = scenario.about('r22', 'r44');
-  const ahead = robinsons.filter(
-    ({ before, after, stance }) =>
-      stance !== 'done' && !/\bfrom (?:\w+ )?$/.test(before) && !/^ (?:pilot|time)/.test(after)
-  );
+  const ahead = robinsons.filter((mention) => mention.stance !== 'done' && !isFlownSoFar(mention));
   for (const { topic } of ahead.length > 0 ? ahead : robinsons)
     scenario.learn(topic === 'r22' ? 'r22' : 'r44');
   scenario.learn('robinson', scenario.names('robinson', 'r22', 'r44', 'awareness'));

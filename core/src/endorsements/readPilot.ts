@@ -73,7 +73,7 @@ export function readPilot(scenario: Scenario): void {
   scenario.learn(
     'layoff',
     scenario.says(
-      /\b(?:rusty|180 day|(?:hasnt|not) (?:flown|flew|been pic|logged)\b.*\b(?:year|month)|year (?:off|away)|no (?:pic|flying)\b.*\b(?:year|month))/
+      /\b(?:rusty|180 day|last flew|(?:hasnt|not) (?:flown|flew|been pic|logged)\b.*\b(?:year|month)|year (?:off|away)|no (?:pic|flying)\b.*\b(?:year|month))/
     )
   );
 }

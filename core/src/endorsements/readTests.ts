@@ -37,6 +37,15 @@ function goalOf(test: Mention, scenario: Scenario): Goal {
   return goal ?? firstCertificate(scenario);
 }
 
+/** "Instrument and commercial writtens" are two tests. */
+function ratingsSharing(test: Mention, scenario: Scenario): Goal[] {
+  const at = scenario.mentions.indexOf(test);
+  const [first, second] = [scenario.mentions[at - 2], scenario.mentions[at - 1]];
+  if (!first || !second || !isRating(first) || !isRating(second)) return [];
+  const shared = test.before === ' ' && /^ (?:and|\/) $/.test(second.before);
+  return shared && !isHeld(first, scenario) ? [first.topic as Goal] : [];
+}
+
 const firstCertificate = (scenario: Scenario): Goal =>
   scenario.knows('student') ? 'private' : 'unnamed';
 
@@ -59,6 +68,9 @@ function readFailures(scenario: Scenario): Set<string> {
         scenario.text.slice(failure.end)
       );
     if (sincePassed || /\bpassed (?:the |his |her |on )*$/.test(failure.before)) continue;
+    // Only a word like "busted" stands for a checkride by itself.
+    if (!topic && /^(?:not|hasnt|went|below|blew|second|third|another|\d)/.test(failure.words))
+      continue;
     failed.add(topic ?? 'practical');
     if (topic === 'flightReview' || topic === 'instrumentCheck') scenario.learn('failedReview');
     else
@@ -69,6 +81,9 @@ function readFailures(scenario: Scenario): Set<string> {
   return failed;
 }
 
+/** Long enough without flying for any flight review to have run out. */
+const OVER_TWO_YEARS =
+  /\b(?:[2-9]|\d\d|two|three|four|five|six|seven|eight|nine|ten|twenty|several|many) year\b(?! old)|\b(?:since|flew|flew in) (?:19|20)\d\d\b|\bdecades?\b/;
 const RETEST_PASSED = /\bpassed (?:\w+ )?re ?(?:test|take|check)/;
 const STILL_TO_TAKE =
   /\b(?:needs?|take|taking|ready for|still|both)\b(?:(?!checkride|ride).)*\bwritten|\bwritten (?:and|\/|, then|then|first|next|tomorrow)|\b(?:and|\/) written(?! (?:was|is|score))/;
@@ -148,7 +163,8 @@ export function readTests(scenario: Scenario): void {
       scenario.learn('proficiencyCheck');
     } else {
       scenario.learn(kind);
-      scenario.learn(`${kind}:${goal}`);
+      for (const each of [goal, ...ratingsSharing(test, scenario)])
+        scenario.learn(`${kind}:${each}`);
     }
   }
   if (scenario.takes('done', 'practical') && !scenario.knows('controlled', 'night')) {
@@ -168,9 +184,16 @@ export function readTests(scenario: Scenario): void {
     (check !== undefined && !sportRules && scenario.names('instrument'));
   scenario.learn('instrumentCheck', instruments && !failed.has('instrumentCheck'));
   scenario.learn('wings', scenario.names('wings'));
+  const returning =
+    scenario.knows('layoff') &&
+    !scenario.knows('student', 'recreational', 'practical') &&
+    !scenario.names('flightReview', 'instrumentCheck') &&
+    scenario.says(OVER_TWO_YEARS);
   scenario.learn(
     'flightReview',
-    scenario.needs('flightReview') && !failed.has('flightReview') && !scenario.knows('wings')
+    (scenario.needs('flightReview') || returning) &&
+      !failed.has('flightReview') &&
+      !scenario.knows('wings')
   );
   scenario.learn('fundamentals', scenario.needs('fundamentals') && !failed.has('fundamentals'));
   scenario.learn('homeStudy', scenario.names('homeStudy'));
