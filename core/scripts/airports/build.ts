@@ -4,12 +4,14 @@ import { packDirectory, type Listing } from '../../src/airports/pack';
 import { codeTerm } from '../../src/airports/terms';
 import { distanceNm } from '../../src/geo';
 import { FAA_COUNTRIES, fromNasr, readNasr, type NasrRecord } from './nasr';
+import { NICKNAMES } from './nicknames';
 import {
   OURAIRPORTS_DATE,
   fromOurAirports,
   readOurAirports,
   type WorldRecord,
 } from './ourAirports';
+import { regionNamesOf } from './regions';
 
 type Ranked = Listing & { prominence: number };
 
@@ -85,7 +87,14 @@ const foreign = elsewhere(
 );
 
 const data = packDirectory(
-  [...domestic, ...foreign].sort((a, b) => b.prominence - a.prominence),
+  [...domestic, ...foreign]
+    .sort((a, b) => b.prominence - a.prominence)
+    .map(({ airport, otherCodes, otherNames = [] }) => ({
+      airport,
+      otherCodes,
+      otherNames: [...otherNames, NICKNAMES[airport.id] ?? ''],
+      regionNames: regionNamesOf(airport),
+    })),
   {
     version: cycle,
     attribution:

@@ -9,6 +9,8 @@ export interface Listing {
   otherCodes?: string[];
   /** Other names for the airport or its town, which are searched but not shown. */
   otherNames?: string[];
+  /** Its state and country, which narrow a search but are not one by themselves. */
+  regionNames?: string[];
 }
 
 /** Beginnings that people write both joined and apart: "De Kalb", "DeKalb". */
@@ -46,7 +48,8 @@ export function packDirectory(
     for (const word of searchWords(listing)) add(word, row);
     // Only where it can change the order: an unranked strip is found by its words all the same.
     if (city && listing.airport.icao) add(townTerm(wordsOf(city.replace(/[(,].*/, ''))), row);
-    if (region) add(regionTerm(region), row);
+    const regionWords = [region ?? '', ...(listing.regionNames ?? [])].flatMap(wordsOf);
+    for (const word of regionWords) add(regionTerm(word), row);
     add(cellTerm(lat, lon), row);
   });
 

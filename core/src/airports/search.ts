@@ -10,6 +10,7 @@ const MOST_WORDS = 16;
 const WHOLE_TOWN = 0.2;
 const WHOLE_WORD = 1;
 const START_OF_WORD = 4;
+const START_OF_REGION = 8;
 const START_OF_CODE = 40;
 /** Keeps the very largest airports from outranking every closer match. */
 const RANK_OFFSET = 150;
@@ -63,6 +64,9 @@ function matchAll(index: string, words: string[], limit: number): Map<number, nu
     };
     // Loosest first, so that a closer match of the same row replaces it.
     if (alone && word.length > 1) match(`=${word}`, START_OF_CODE);
+    // A region follows its town, and may be half typed: "portland ore".
+    const mayBeRegion = word !== words[0];
+    if (mayBeRegion && word.length > 2) match(regionTerm(word), START_OF_REGION);
     match(word, START_OF_WORD);
     if (word.length > 1) match(`${inFull(word)} `, WHOLE_WORD);
     if (!alone) {
