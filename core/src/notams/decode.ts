@@ -6,6 +6,7 @@ import { readClosures, unreadClosure } from './meaning/closures';
 import { readObstacle } from './meaning/obstacle';
 import { readOutage } from './meaning/outage';
 import { readRunwayConditions } from './meaning/runwayConditions';
+import { saysClosed } from './meaning/screening';
 import { readSchedule } from './schedule/read';
 import type { KnownFields, Notam, Schedule } from './types';
 
@@ -19,7 +20,7 @@ const noMeaning = (): Meaning => ({ type: 'OTHER', closures: [], runwayCondition
 
 function meaningOf(body: string, format: Notam['format'], qCode?: string): Meaning {
   if (isProcedure(body) && !qCode?.endsWith('LC')) return noMeaning();
-  if (body.startsWith('OBST ') && !/CLSD|CLOSED/.test(body)) {
+  if (body.startsWith('OBST ') && !saysClosed(body)) {
     return { type: 'OBSTACLE', closures: [], runwayConditions: [], obstacle: readObstacle(body) };
   }
   const closures = readClosures(body, qCode);
@@ -37,7 +38,7 @@ function meaningOf(body: string, format: Notam['format'], qCode?: string): Meani
  * the text has. The first that can be read and gives hours wins.
  */
 function scheduleOf(field = '', inText = '', validity: TimeSpan): Schedule | undefined {
-  if (!field && !inText) return undefined;
+  if (!field) return inText ? readSchedule(inText, validity) : undefined;
   const schedules = [...new Set([...field.split('~', 2).reverse(), inText])]
     .map((text) => text.trim())
     .filter(Boolean)

@@ -50,6 +50,8 @@ export interface Closure {
   except?: string;
   /** Any other words that limit it, as written: "WHEN WET", "1430Z-1900Z". */
   proviso?: string;
+  /** The sentence, where it limits use without the word closed: "AD AVBL PPR ONLY". */
+  limitation?: string;
 }
 
 export interface RunwayCondition {
@@ -57,7 +59,8 @@ export interface RunwayCondition {
   runwayEnds: string[];
   /** A code for each third, from 0 (closed) to 6 (dry). Empty when the report gives none. */
   codes: number[];
-  /** The lowest code, or the one that the reported braking action stands for if that is lower. */
+  /** The lowest code, or the one that the reported braking action stands for if that is lower.
+   * With neither, the one that the reported ice, slush or snow stands for. */
   worstCode?: number;
   /** "GOOD", "MEDIUM TO POOR", "NIL". */
   brakingAction?: string;
@@ -161,4 +164,24 @@ export type NotamStatus =
 export interface NotamGroup {
   type: NotamType;
   notams: Notam[];
+}
+
+/** Everything about a notice except the meaning of its message. */
+export interface Envelope extends Pick<
+  Notam,
+  | 'id'
+  | 'location'
+  | 'format'
+  | 'body'
+  | 'cancellation'
+  | 'supersedes'
+  | 'parts'
+  | 'qCode'
+  | 'position'
+  | 'limits'
+> {
+  start?: Instant;
+  end?: Instant;
+  estimated: boolean;
+  scheduleText?: string;
 }

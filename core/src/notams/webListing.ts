@@ -5,7 +5,12 @@ export const LISTING_HEADING = String.raw`(?:FDC )?(\d\d?/\d{3,4}|[A-Z]\d{4}/\d\
 const MOMENT = String.raw`(\d\d) ([A-Z]{3}) (\d\d):(\d\d) (\d{4})`;
 const HEADING = new RegExp(`^${LISTING_HEADING}`);
 const PERIOD = new RegExp(String.raw`\.? ${MOMENT} UNTIL (?:${MOMENT}|PERM|UFN)( ESTIMATED)?\.?$`);
-const FOOTER = / CREATED: \d\d \w{3} [\d :]{4,16}(?:SOURCE: \w+)?$/;
+const ITEM_MOMENT = String.raw`(\d\d) ([A-Z]{3}) (\d{4}) (\d\d):(\d\d)`;
+const ITEM_PERIOD = new RegExp(
+  String.raw` FROM: ${ITEM_MOMENT} TO: (?:${ITEM_MOMENT}|PERM)( EST\b)?( SCHEDULE:)?(?=.{0,300} E\))`
+);
+const FOOTER =
+  / (?:CREATED: \d\d \w{3} [\d :]{4,16}(?:SOURCE: \w+)?|ISSUE DATE UTC: [\d/ ]{10,15})$/;
 
 function stampOf([day, month, hour, minute, year]: (string | undefined)[]): string {
   const number = String(indexOfName(MONTHS, month ?? '') + 1).padStart(2, '0');
@@ -14,10 +19,24 @@ function stampOf([day, month, hour, minute, year]: (string | undefined)[]): stri
 
 export const isWebListing = (line: string): boolean => HEADING.test(line);
 
-/** A notice copied from the FAA's web pages, with its number apart and its times as published. */
-export function fromWebListing(line: string): { id?: string; line: string } {
+/** Briefing sites respell items B to D: "B) 27/01/06 00:00" or "FROM: 06 JAN 2027 00:00 TO: …". */
+const withIcaoItems = (line: string) =>
+  line
+    .replace(/\b([BC]\)) ?(\d\d)\/(\d\d)\/(\d\d) (\d\d):(\d\d)/g, '$1 $2$3$4$5$6')
+    .replace(ITEM_PERIOD, (_, ...fields: string[]) => {
+      const stamp = ([day, month, year, hour, minute]: string[]) =>
+        stampOf([day, month, hour, minute, year]);
+      return ` B) ${stamp(fields)} C) ${stamp(fields.slice(5))}${fields[10] ?? ''}${fields[11] ? ' D)' : ''}`;
+    });
+
+/** A copied notice, with its number apart, its times as published, and no quotes or footer. */
+export function fromWebListing(copied: string): { id?: string; line: string } {
+  const unwrapped = copied.startsWith('"') ? copied.replace(/^"|",?$/g, '') : copied;
+  const line = unwrapped.endsWith(' NNNN') ? unwrapped.slice(0, -' NNNN'.length) : unwrapped;
   const heading = HEADING.exec(line);
-  const rest = line.slice(heading?.[0].length ?? 0).replace(FOOTER, '');
+  // Every such site writes its times with a colon.
+  if (!heading && !line.includes(':')) return { line };
+  const rest = withIcaoItems(line.slice(heading?.[0].length ?? 0).replace(FOOTER, ''));
   const period = PERIOD.exec(rest);
   if (!period) return { id: heading?.[1], line: rest };
   const times = `${stampOf(period.slice(1, 6))}-${stampOf(period.slice(6, 11))}`;

@@ -1,4 +1,4 @@
-import { readSchedule, scheduleSpans, type Schedule } from '../notams';
+import { mergeSpans, readSchedule, scheduleSpans, type Schedule } from '../notams';
 import { DAY, HOUR, spansOverlap, type TimeSpan } from '../time';
 import type { Height, Tfr, TfrArea } from './types';
 
@@ -10,16 +10,6 @@ export const tfrSpan = (tfr: Tfr): TimeSpan => ({
 
 const overlapOf = (a: TimeSpan, b: TimeSpan): TimeSpan[] =>
   spansOverlap(a, b) ? [{ from: Math.max(a.from, b.from), to: Math.min(a.to, b.to) }] : [];
-
-function joined(spans: TimeSpan[]): TimeSpan[] {
-  const result: TimeSpan[] = [];
-  for (const span of spans.sort((a, b) => a.from - b.from)) {
-    const last = result[result.length - 1];
-    if (last && span.from <= last.to) last.to = Math.max(last.to, span.to);
-    else result.push({ ...span });
-  }
-  return result;
-}
 
 function scheduleOf(area: TfrArea, period: TimeSpan): Schedule | undefined {
   const schedule = area.schedule ? readSchedule(area.schedule, period) : undefined;
@@ -46,7 +36,7 @@ function windowsOf(schedule: Schedule, area: TfrArea, span: TimeSpan): TimeSpan[
 
 /** When an area is in effect within a finite span of time, in order. */
 export const activeSpans = (area: TfrArea, span: TimeSpan): TimeSpan[] =>
-  joined(
+  mergeSpans(
     area.periods.flatMap((period) =>
       overlapOf(period, span).flatMap((part) => {
         const schedule = scheduleOf(area, period);

@@ -3,9 +3,13 @@ import type { Barred, Tfr, TfrArea } from './types';
 
 const DRONES =
   /\b(?:UNMANNED|MODEL|REMOTE(?:LY)?[ -](?:CONTROLLED|PILOTED)) (?:ACFT|AIRCRAFT)\b|\bS?UAS\b|\bDRONES?\b/g;
-const OTHERS = /\b(?:ACFT|AIRCRAFT|MANNED|INCLUDING|ALL (?:FLT|FLIGHTS?|OPS|OPERATIONS|OTHER))\b/;
-const BAN = /\b(?:ARE|IS) PROHIBITED\b|\bMAY NOT (?:OPERATE|FLY|ENTER)\b/g;
-const RELIEF_ONLY = /\bONLY (?:RELIEF|PARTICIPATING) (?:ACFT|AIRCRAFT)\b/;
+const OTHERS =
+  /\b(?:ACFT|AIRCRAFT|MANNED|INCLUDING|HEL|HELICOPTERS?|VFR|IFR|PILOTS?|ALL (?:FLT|FLIGHTS?|OPS|OPERATIONS|OTHER))\b/;
+const BAN =
+  /\b(?:ARE|IS|(?<=OPS|OPERATIONS|FLT|FLIGHTS?)) PROHIBITED\b|\bARE NOT (?:AUTH|AUTHORIZED|PERMITTED)\b|\bMAY NOT (?:OPERATE|FLY|ENTER)\b/g;
+/** The rules for hazards, VIPs and launches bar piloted aircraft, whatever is added about drones. */
+const BARS_PILOTS =
+  /\bONLY (?:RELIEF|PARTICIPATING) (?:ACFT|AIRCRAFT)\b|\bNO (?:PILOTS?|PERSON) MAY OPERATE AN (?:ACFT|AIRCRAFT)\b|\b91\.1(?:3[78]|4[13])\b/;
 const TITLED_FOR_DRONES = /^.{0,200}INSTRUCTIONS (?:\(SSI\) )?FOR (?:UNMANNED|UAS)\b/;
 const LONGEST_SUBJECT = 200;
 
@@ -33,7 +37,7 @@ function barsOnlyDrones(body: string, drawn: boolean): boolean {
   return (
     subjects.length > 0 &&
     subjects.every((subject) => namesOnlyDrones(subject ?? '')) &&
-    !RELIEF_ONLY.test(body)
+    !BARS_PILOTS.test(body)
   );
 }
 

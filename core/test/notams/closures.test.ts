@@ -1,16 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { closesRunwayEnd } from '../../src/notams';
-import { domestic, icao } from './notices';
-
-/** What can change a verdict, as "08,26 closed" or "airport mayApply". */
-const effects = ({ closures }) =>
-  closures
-    .filter(({ subject }) => ['airport', 'runway', 'unknown'].includes(subject))
-    .map(
-      ({ subject, runwayEnds, allRunways, applies }) =>
-        `${allRunways ? 'all' : runwayEnds.join() || subject} ${applies}`
-    )
-    .join('; ');
+import { domestic, effects, icao } from './notices';
 
 describe('U.S. notices', () => {
   test.each([
@@ -164,7 +154,15 @@ describe('runway conditions', () => {
     ['RWY 16R FICON 5/3/4 100 PCT 1/4IN DRY SN OBS AT 2701061130.', ['16R,34L 3']],
     ['RWY 36 FICON 5/5/5 100 PCT WET BA POOR OBS AT 2701061130.', ['36,18 1']],
     ['RWY 08/26 FICON ICE BA NIL', ['08,26 0']],
-    ['RWY 08 FICON 1/2IN DRY SN', ['08,26 undefined']],
+    ['RWY 08 FICON 2 / 2 / 5 100 PCT SLUSH', ['08,26 2']],
+    ['RWY 08 FICON 1/2IN DRY SN', ['08,26 3']],
+    ['RWY 08 FICON 100 PCT WET ICE', ['08,26 1']],
+    ['RWY 08 FICON 5/5/5 30 PCT ICE', ['08,26 5']],
+    ['RWY 08/26 SLIPPERY WET', ['08,26 3']],
+    ['RWY 08 FICON 1/8IN DRY SN', ['08,26 undefined']],
+    ['RWY 08 FICON 10 PCT 1IN DRY SN OVER COMPACTED SN', ['08,26 undefined']],
+    ['RWY 08 FICON DRY PLOWED 50FT WID REMAINDER ICE', ['08,26 undefined']],
+    ['RWY 08 PAPI COVERED WITH SNOW', []],
     ['TWY A BTN RWY 08 AND TWY B FICON ICE BA POOR', []],
   ])('%s', (message, expected) => expect(worst(domestic(message))).toEqual(expected));
 

@@ -25,3 +25,13 @@ export const icao = (
     `${heading}\nQ) EGTT/${code}/IV/NBO/A/000/999/5044N00325W005\nA) ${place} B) ${from} C) ${to}\n${days && `D) ${days}\n`}E) ${message}`,
     NOW
   );
+
+/** What can change a verdict, as "08,26 closed" or "airport mayApply". */
+export const effects = ({ closures }) =>
+  closures
+    .filter(({ subject }) => ['airport', 'runway', 'unknown'].includes(subject))
+    .map(
+      ({ subject, runwayEnds, allRunways, applies }) =>
+        `${allRunways ? 'all' : runwayEnds.join() || subject} ${applies}`
+    )
+    .join('; ');

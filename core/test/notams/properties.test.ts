@@ -68,6 +68,10 @@ test.each([
   'RWY 1 BA ',
   'END PART 1 OF 2 ',
   'DLY ',
+  'RWY 08 NOT AVBL ',
+  'AD PPR. ',
+  'RWY 1 FICON 1',
+  'FROM: ',
 ])('the longest notice of repeated "%s" is survived', (unit) => {
   const notam = domestic(`${unit.repeat((notams.MAX_NOTAM_LENGTH - 100) / unit.length)} CLSD`);
   expect(notam.refused).toBeUndefined();

@@ -19,7 +19,8 @@ AAF=Army airfield; AAL=above airport level; ABM=abeam; ABN=airport beacon; ABT=a
 ACC=area control center; ACAS=collision avoidance system; ACFT=aircraft; ACR=air carrier; ACT=activity
 ACTV=active; ACTVT=activate; AD=airport; ADDN=additional; ADG=airplane design group; ADJ=adjacent
 ADZ=advised; ADZD=advised; AFB=Air Force Base; AFIS=airport flight information service; AFLD=airfield
-AFT=after; AGL=above ground;  AIP=Aeronautical Information Publication
+AFT=after; AG=agricultural; AGN=aircraft group; GTR=greater; MTOM=maximum takeoff mass; RD=road
+ AGL=above ground;  AIP=Aeronautical Information Publication
 AIRAC=scheduled; ALS=approach lights; ALSF=approach lights with sequenced flashers; ALT=altitude
 ALTM=altimeter; ALTN=alternate; ALTRV=altitude reservation; ALTRVS=altitude reservations
 ALZ=assault landing zone; AMD=amend; AMDT=amendment; AMSL=above sea level; ANG=Air National Guard
@@ -138,7 +139,8 @@ EXC HEL=except helicopters; ACFT WINGSPAN MORE THAN=aircraft with a wingspan ove
 ACFT WINGSPAN LESS THAN=aircraft with a wingspan under; TAIL HGT MORE THAN=tail height over
 WI AN AREA DEFINED AS=within an area defined as; AVOIDANCE ADZ=avoidance advised; WX REP=weather reporting
 AUTOMATED WX BCST SYSTEM=automated weather broadcast; OBS AT=observed at; OUT OF SER=out of service
-WILL ACT=will be active; OB LIGHTS,OBST LGT=obstacle lights; PRIVACY ACT=Privacy Act
+WILL ACT=will be active; OB LIGHTS,OBST LGT=obstacle lights; OB LIGHT=obstacle light; ALSF-1,ALSF-2=approach lights with sequenced flashers
+ PRIVACY ACT=Privacy Act
 ACT MIGRATORY=activity, migratory; PJE ACT=parachute jumping; UAS ACT=drone activity
 LGT OUT=lights-out; ALL CATS=for all aircraft categories; DECLARED DIST=declared distances
 MBST/WS=microburst and wind shear; LOC TYPE DIRECTIONAL AID=localizer-type directional aid
@@ -161,7 +163,7 @@ HR OF SER=hours of service; AD OPR=airport operator; SAT PHONE=satellite phone; 
 FD OR AP=flight director or autopilot; OPR UNDER=operating under; OPR WI=operating within; OPR IN=operating in
 REF AIC,SEE AIC=see aeronautical information circular; UAS DRONE=drone; ROZ=restricted operations zone
 NOT REP=not reported; SNOCLO=closed by snow; HEMS=air ambulance helicopters; GLD WI=gliders within; GND CON=ground control; NA ALL CATS=not authorized for any aircraft category
- ALL TOS=all traffic orientation schemes
+ALL TOS=all traffic orientation schemes
 GULF OF MEXICO=Gulf of Mexico; FORT WORTH=Fort Worth; NEW YORK=New York; LAS VEGAS=Las Vegas
 LOS ANGELES=Los Angeles; SAN ANTONIO=San Antonio; SAN DIEGO=San Diego
 FEDERAL AVIATION ADMINISTRATION=Federal Aviation Administration

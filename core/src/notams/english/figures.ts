@@ -44,6 +44,7 @@ const RULES: [RegExp, string | Replacer][] = [
   [/\((?:ASN|ASR) UNKNOWN\) ?/g, ''],
   [/\(ASN ([^()]{1,40})\)/g, (_, number) => `(${keep(`FAA study ${number}`)})`],
   [/\(ASR (\d+)\)/g, '(registration $1)'],
+  [/\((?=\d{4}-[A-Z]{3}-\d)/g, `(${keep('FAA study ')}`],
   [/\b\d{4}-[A-Z]{3}-\d[\w/-]{0,60}/g, keep],
   [/\) (\d[\d.]{0,7}FT)(?= \((?:[\d.]{1,7}FT AGL|UNKNOWN))/g, '), top $1 MSL'],
   [/\) UNKNOWN(?= \([\d.]{1,7}FT AGL)/g, '), top elevation unknown'],
@@ -56,7 +57,7 @@ const RULES: [RegExp, string | Replacer][] = [
     (_, d, m, s, ns, d2, m2, s2, ew) => `${angle(d, m, s, ns)} ${angle(d2, m2, s2, ew)}`,
   ],
   [
-    /\b([A-Z]{3})([0-3]\d\d)(\d{3}(?:\.\d)?)\b/g,
+    /\b([A-Z]{3})(?:(?<=\(...) )?([0-3]\d\d)(\d{3}(?:\.\d)?)\b/g,
     (_, id, radial, distance) => `${keep(id)} radial ${radial} at ${Number(distance)} nm`,
   ],
   [/\bR-(\d{3})\b/g, 'radial $1'],
@@ -86,6 +87,16 @@ const RULES: [RegExp, string | Replacer][] = [
       `MSA WI ${radius}NM OF ${runway ? `RWY ${runway}` : keep(fix)}: ${altitude}FT`,
   ],
   [/(?<=SUNSET) \(HJ\)|(?<=SUNRISE) \(HN\)/g, ''],
+  [
+    /\bBAK[- ]?\d\d[AB]?\b(?! \(?(?:ARST|ARREST|CABLE|BARRIER))/g,
+    (name) => `${keep(name)} arresting cable`,
+  ],
+  [/\bTEMP (?=GCA|OBST|LGT|LIGHT|TWY|RWY|TOWER|CLSD|CLOSED|FENC|STRUCT)/g, 'temporary '],
+  [/\(([A-Z_]{3,12})(?= GPS \d\d-\d)/g, (_, site) => `(test ${keep(site)}`],
+  [
+    /(\bVIS(?:IBILITY)? (?:ALL CATS|CATS? [\uff21-\uff25/]{1,9}) (?:\d(?: \d\/\d)?|\d\/\d))(?=[,.](?!\d))/g,
+    '$1 sm',
+  ],
   [/\bC\.R\.F\.I\./g, 'CRFI'],
   [/\bS-(\d\d?[LRC]?)\b/g, 'straight-in $1'],
   [/\b(TORA|TODA|ASDA) (\d{1,5} ?(?:FT|M)) (?=TORA|TODA|ASDA|LDA)/g, '$1 $2, '],

@@ -1,9 +1,9 @@
-import { formatLocal, formatZulu, formatZuluAndLocal, type Instant } from '../../time';
+import { formatLocal, formatZulu, type Instant } from '../../time';
 import { formatHeight, type Wording } from '../../units';
 import { isProcedure, keywordOf } from '../meaning/classify';
-import { TIME_WORDS } from '../meaning/terms';
 import { notamStatus } from '../status';
-import type { Closure, Notam, Obstacle, Place, RunwayCondition } from '../types';
+import type { Notam, Obstacle, Place, RunwayCondition } from '../types';
+import { closureText, closureWords } from './closureText';
 import { expandContractions, expandPhrase, withCapital } from './expand';
 import { messageOf } from './plainText';
 
@@ -23,43 +23,6 @@ function shortened(text: string): string {
   const cut = text.lastIndexOf(' ', LONGEST_HEADLINE - 1);
   return `${text.slice(0, cut > 0 ? cut : LONGEST_HEADLINE).replace(/[,:;(-]$/, '')}…`;
 }
-
-/** Terms longer than this are prose, which a headline could only garble. */
-const LONGEST_TERM = 60;
-const CONTACT = / (?:\+?\d[\d-]{6,}\d|1[1-3]\d\.\d{1,3})(?:\/[\d.-]+)?$/;
-
-function closureWords(closure: Closure, when: string): string {
-  const { subject, applies, what, part, to, except, proviso } = closure;
-  if (subject === 'unknown') return 'Possible closure: read the notice';
-  const isMinor = subject !== 'airport' && subject !== 'runway';
-  const name = what.replace(/^APRON (?=.*(?:APN|RAMP|TXL|PAD))/, '');
-  const thing = withCapital(subject === 'airport' ? 'airport' : expandPhrase(name));
-  const terms = [part, to, except?.replace(CONTACT, ''), proviso].filter(
-    (term) => term !== undefined
-  );
-  const isUnsure = applies === 'mayApply' && (terms.length === 0 || TIME_WORDS.test(except ?? ''));
-  if (isUnsure || terms.some((term) => term.length > LONGEST_TERM && term !== to)) {
-    return `${thing} may be closed: read the notice`;
-  }
-  return [
-    thing,
-    part && isMinor && ` ${expandPhrase(part)}`,
-    part && !isMinor
-      ? ` partly closed (${expandPhrase(part)})`
-      : proviso && applies === 'mayApply'
-        ? ' may be closed'
-        : ' closed',
-    to && ` ${expandPhrase(`TO ${to}`)}`,
-    // A proviso often holds times of its own.
-    proviso ? ` (${expandPhrase(proviso)})` : when,
-    except && `, ${expandPhrase(`EXC ${except.replace(CONTACT, '')}`)}`,
-  ]
-    .filter(Boolean)
-    .join('');
-}
-
-/** "Runway 08/26 closed, except for taxiing". */
-export const closureText = (closure: Closure): string => closureWords(closure, '');
 
 function timing(notam: Notam, { timeZone, now }: Wording, place?: Place): string {
   const status = notamStatus(notam, now, place);
@@ -86,9 +49,10 @@ function obstacleHeadline(obstacle: Obstacle, body: string, wording: Wording): s
 
 function conditionHeadline(conditions: RunwayCondition[]): string | undefined {
   const [worst] = conditions
-    .filter(({ worstCode }) => worstCode !== undefined)
+    .filter(({ codes, brakingAction }) => codes.length > 0 || brakingAction)
     .sort((a, b) => (a.worstCode ?? 0) - (b.worstCode ?? 0));
-  if (!worst) return undefined;
+  const lowest = Math.min(...conditions.map(({ worstCode = Infinity }) => worstCode));
+  if (worst?.worstCode !== lowest) return undefined;
   const facts = [
     worst.codes.length > 0 && `condition codes ${worst.codes.join('/')}`,
     worst.brakingAction && `braking action ${worst.brakingAction.toLowerCase()}`,
@@ -127,11 +91,14 @@ function gistOf(notam: Notam): string {
     .replace(/^ADS-B, AUTO DEPENDENT .{1,160}? (?:SERVICES|SER) /, 'ADS-B SERVICES ')
     .replace(/^ROUTE \([^)]*\):/, 'ROUTE')
     .replace(
-      /WI AN AREA DEFINED AS ([\d.]+ ?NM) RADIUS OF \d\S+ \((\d[^()]*|\.\d[^()]*)\)/,
+      /WI AN AREA DEFINED AS ([\d.]+ ?NM) RADIUS OF (?:[A-Z]{3})?\d\S+ \((\d[^()]*|\.\d[^()]*)\)/,
       'WI $1 OF A POINT ($2)'
     )
     .replace(/WI AN AREA DEFINED AS ([\d.]+ ?NM) RADIUS OF (?:\d{6}\S+ \((\w+)\))?/, 'WI $1 OF $2')
-    .replace(/WI AN AREA DEFINED AS .*? (?=(?:SFC|FL\d{3}|\d+FT(?: AGL| MSL)?)-)/, 'WI AN AREA, ')
+    .replace(
+      /WI(?: AN|THIN(?: AN)?) AREA DEFINED AS .*? (?=(?:SFC|FL\d{3}|\d+FT(?: AGL| MSL)?)-)/,
+      'WI AN AREA, '
+    )
     .replace(/^REF (?:TO )?(?:AIP|NOTAM) [^,]{1,90}, ?(?![A-Z]\d{4}\/)/, '');
   const sentences = expandContractions(brief, notam.location).split(/\.(?: |$)/);
   const [first = '', second] = sentences;
@@ -147,7 +114,7 @@ export function headline(notam: Notam, wording: Wording, place?: Place): string 
     return `Cancels ${notam.supersedes ? `notice ${notam.supersedes}` : 'an earlier notice'}`;
   const when = () => timing(notam, wording, place);
   const [closure, ...more] = notam.closures
-    .filter(({ subject }) => subject !== 'facility')
+    .filter(({ subject, limitation }) => subject !== 'facility' && !limitation)
     .sort((a, b) => GRAVITY.indexOf(a.subject) - GRAVITY.indexOf(b.subject));
   if (closure?.subject === 'unknown' && notam.body)
     return shortened(`Possible closure: ${gistOf(notam)}`);
@@ -173,28 +140,4 @@ export function headline(notam: Notam, wording: Wording, place?: Place): string 
     gist.length < 2 * LONGEST_HEADLINE &&
     /(?:out of service|unserviceable|inoperative|available|unusable|closed)$/.test(gist);
   return (endsOnOutage ? gist + when() : shortened(gist)) || 'Notice with no text';
-}
-
-/** "In force now, until 14:00Z (07:00 local)", "From …", or why it is possibly in force. */
-export function statusText(notam: Notam, wording: Wording, place?: Place): string {
-  const status = notamStatus(notam, wording.now, place);
-  const time = (at: Instant) => formatZuluAndLocal(at, wording.timeZone, wording.now);
-  const until = (at?: Instant) => {
-    if (at === undefined) return notam.undated ? 'with no times given' : 'until further notice';
-    return `until ${time(at)}${notam.estimatedEnd && at === notam.effectiveTo ? ', estimated' : ''}`;
-  };
-  switch (status.state) {
-    case 'inForce':
-      return `In force now, ${until(status.until)}`;
-    case 'upcoming':
-      return notam.schedule?.problem
-        ? `Possibly in force from ${time(status.from)}. ${notam.schedule.problem}`
-        : `From ${time(status.from)} ${until(status.until)}`;
-    case 'possiblyInForce':
-      return `Possibly in force. ${status.reason}`;
-    case 'expired':
-      return 'No longer in force';
-    case 'cancellation':
-      return 'Cancellation';
-  }
 }

@@ -1,6 +1,8 @@
+import { aheadOf } from '../scan';
 import type { Closure, NotamType } from '../types';
 import { OBSTACLE_KIND } from './obstacle';
 import { NAVAID } from './outage';
+import { CLOSED } from './statements';
 
 const US_KEYWORD =
   /^(?:[A-Z]{2} ?\.{2,3} ?){0,8}(RWY|TWY|APRON|AD|OBST|NAV|COM|SVC|AIRSPACE|ODP|SID|STAR|CHART|DATA|DVA|IAP|VFP|ROUTE|SPECIAL|SECURITY)\b/;
@@ -35,7 +37,8 @@ export const keywordOf = (body: string): string => US_KEYWORD.exec(body)?.[1] ??
 /** An amendment to an instrument procedure, whose notes name closures and cranes only in passing. */
 export const isProcedure = (body: string): boolean =>
   PROCEDURE_KEYWORD.test(keywordOf(body)) ||
-  PROCEDURE_TITLE.test(body.slice(0, 200).split(/\bCL(?:SD|OSED)\b/, 1)[0] ?? '');
+  ((body.includes('..') || body.startsWith('[')) &&
+    PROCEDURE_TITLE.test(aheadOf(body.slice(0, 200), CLOSED)));
 
 function typeOfFreeText(opening: string): NotamType {
   const isTower = /\b(?:CONTROL|CTL|ATC) TOWER\b|\bTOWER\b(?!.*\b(?:AGL|MSL)\b)/.test(opening);
@@ -55,8 +58,10 @@ export function classify(
 ): NotamType {
   const keyword = keywordOf(body);
   const opening = body.slice(0, 200);
-  const closesSurface = closures.some(({ subject }) => subject !== 'facility');
-  if (closesSurface) return 'CLOSURE';
+  const surfaces = closures.filter(({ subject }) => subject !== 'facility');
+  if (surfaces.length > 0) {
+    return surfaces.every(({ limitation }) => limitation) ? 'RESTRICTION' : 'CLOSURE';
+  }
   if (keyword === 'OBST') return 'OBSTACLE';
   if (keyword === 'SECURITY' || BARS_FLIGHT.test(opening)) return 'RESTRICTION';
   const limitsField = keyword === 'AD' || keyword === 'RWY' || /^Q(?:FA|MR)/.test(qCode);

@@ -1,3 +1,4 @@
+import { aheadOf, matchesIn, piecesOf } from '../scan';
 import type { Closure } from '../types';
 import { RUNWAY_LIST, runwayEndsIn } from './runways';
 
@@ -11,14 +12,14 @@ const NOUNS = {
   runway: 'RWYS?|RUNWAYS?|RY',
   taxiway: 'TWYS?|TAXIWAYS?|TXY|TXL|TAXI ?LANES?|EXIT|TURN ?OFF',
   apron:
-    'APRONS?|APN|RAMPS?|STANDS?|GATES?|SPOTS?|PARKING|PRKG|PADS?|RUN-?UP|HOLDING (?:BAY|POINT)|HLDG (?:BAY|POINT)|TURN ?AROUND|TIE ?DOWNS?|COMPASS ROSE',
+    'APRONS?|APN|RAMPS?|STANDS?|GATES?|SPOTS?|PARKING|PRKG|PADS?|RUN[- ]?UP|DE-?ICING (?:AREA|BAY)|WASH RACK|HOLDING (?:BAY|POINT)|HLDG (?:BAY|POINT)|TURN ?AROUND|TIE ?DOWNS?|COMPASS ROSE',
   facility:
-    'TWR|TOWER|ATCT|ATC|AFIS|APP|APCH(?! END)|TRACON|RAPCON|FSS|FBO|FIXED BASE OP\\w+|BASE OP\\w+|HELIPADS?|HELIPORT|FATO|TLOF|A?LZ|DZ|TERMINAL|HANGARS?|OFFICE|STATION|CUSTOMS|RESTAURANT|LOUNGE|FUEL|100LL|AVGAS|ROAD|OVERRUN|STOPWAY|SWY|SAFETY AREA|AWYS?|AIRWAYS?|ROUTES?|RTE|FIR|AIRSPACE|SECTOR|RANGE|FREQ',
+    'TWR|TOWER|ATCT|ATC|AFIS|APP|APCH(?! END)|TRACON|RAPCON|FSS|FBO|FIXED BASE OP\\w+|BASE OP\\w+|HELIPADS?|HELIPORT|FATO|TLOF|A?LZ|DZ|TERMINAL|HANGARS?|OFFICE|STATION|CUSTOMS|RESTAURANT|LOUNGE|FUEL|100LL|AVGAS|ROAD|RD|BLDG|BUILDING|RESTROOMS?|ATZ|OVERRUN|STOPWAY|SWY|SAFETY AREA|AWYS?|AIRWAYS?|ROUTES?|RTE|FIR|AIRSPACE|SECTOR|RANGE|FREQ',
   airport: 'AD|AP|AERODROMES?|AIRPORTS?|ARPT|AIRFIELD|AFLD|AIRSTRIP|FIELD|AIR STATION',
 } as const;
 const KINDS = Object.keys(NOUNS) as (keyof typeof NOUNS)[];
 const NOUN = new RegExp(
-  `\\b(?:${KINDS.map((kind) => `(${NOUNS[kind]})`).join('|')})(?:\\b|(?=\\d\\d[LRC]?\\b))`,
+  `\\b(?=[A-Z1]\\w)(?:${KINDS.map((kind) => `(${NOUNS[kind]})`).join('|')})(?:\\b|(?=\\d\\d[LRC]?\\b))`,
   'g'
 );
 const NUMBERS = new RegExp(`^:? ?(${RUNWAY_LIST})`);
@@ -26,11 +27,12 @@ const NUMBERS = new RegExp(`^:? ?(${RUNWAY_LIST})`);
 export const LANDMARK_LINK =
   /\b(?:BTN|BTWN|BETWEEN|OF|FM|FROM|TO|AT|ADJ|ADJACENT|NEAR|ABM|ABEAM|FOR|ON|WITH|VIA|INT|INTERSECTION|END|THR|XNG|CROSSING|SERVING|BEHIND|BEYOND|TOWARDS?|ONTO|IN|INSIDE|WI|DUE|INCL|INCLUDING|EXC|EXCEPT)\b|\(/;
 const FILLER =
-  /\b(?:IS|ARE|WILL|SHALL|BE|REMAINS?|NOW|THE|TEMPO|TEMPORARILY|TEMP|PERM|PERMANENTLY|COMPLETELY|ENTIRE|FULL (?:LEN|LENGTH)|ALL (?:SFC|SURFACES)|(?:ALL )?(?:MOV|MOVEMENT|MANOEUVRING|MANEUVERING) AREAS?|AD|AP|AERODROME|AIRPORT|ARPT|AIRFIELD|AFLD)\b|[-:,()]/g;
+  /\b(?:IS|ARE|WILL|SHALL|BE|REMAINS?|NOW|THE|TEMPO|TEMPORARILY|TEMP|PERM|PERMANENTLY|COMPLETELY|ENTIRE|FULL (?:LEN|LENGTH)|ALL (?:SFC|SURFACES)|(?:ALL )?(?:MOV|MOVEMENT|MANOEUVRING|MANEUVERING) AREAS?|ASPH|ASPHALT|CONC|WIP(?: CONST| MAINT)?|AD|AP|AERODROME|AIRPORT|ARPT|AIRFIELD|AFLD)\b|[-:,()]/g;
 /** Words ahead of a noun that narrow it, in place or in time. */
 const NARROWING =
   /\d ?(?:FT|M)\b|\d{4}|\b(?:OF|PORTIONS?|PARTS?|FIRST|LAST|END|HALF|GRASS|TURF|GRAVEL|WATER|GLIDER|WHEN|IF|WHILE|DURING|AFTER|EXP|EXPECT|POSSIBLE|DLY|DAILY|NIGHT\w*|MON|TUE|WED|THU|FRI|SAT|SUN|[A-Z]{3,6}DAYS?)\b/;
 
+const ITEM_LINK = /,? AND |, ?| & | - (?=RWY|TWY)|\/(?<=(?:AERODROME|AIRFIELD|AIRPORT|\bA[DP])\/)/g;
 const BETWEEN = /\b(?:BTN|BTWN|BETWEEN)\b/;
 /** "RWY 09 OPN, TWY A CLSD": the first item is a statement of its own. */
 const HAS_OWN_VERB =
@@ -43,7 +45,7 @@ interface Noun {
 }
 
 export function nounsIn(text: string): Noun[] {
-  return [...text.matchAll(NOUN)].map((match) => ({
+  return matchesIn(text, NOUN).map((match) => ({
     kind: KINDS.find((_, at) => match[at + 1] !== undefined) ?? 'facility',
     from: match.index,
     to: match.index + match[0].length,
@@ -57,18 +59,19 @@ const significant = (text: string) =>
 
 /** Cuts "TWY A BTN TWY B AND RWY 09, RWY 18" into its items, keeping each "BTN … AND …" whole. */
 export function itemsOf(text: string): string[] {
-  const pieces = text.split(/(,? AND |, ?| & |(?<=AERODROME|AIRFIELD|AIRPORT)\/)/);
+  const links = matchesIn(text, ITEM_LINK);
+  if (links.length === 0) return [text];
   const items: string[] = [];
   let awaitsAnd = false;
-  for (let at = 0; at < pieces.length; at += 2) {
-    const [link = '', piece = ''] = [pieces[at - 1], pieces[at]];
+  piecesOf(text, ITEM_LINK).forEach((piece, at) => {
+    const link = links[at - 1]?.[0] ?? '';
     const completesBetween: boolean = awaitsAnd && /AND|&/.test(link);
-    const opening = piece.split(BETWEEN, 1)[0] ?? '';
+    const opening = aheadOf(piece, BETWEEN);
     if (items.length > 0 && (completesBetween || nounsIn(opening).length === 0)) {
       items[items.length - 1] += link + piece;
     } else items.push(piece);
     awaitsAnd = BETWEEN.test(piece) || (awaitsAnd && !completesBetween);
-  }
+  });
   return items;
 }
 
@@ -76,7 +79,9 @@ function runwayAt(item: string, noun: Noun): Subject {
   const [before, after] = [item.slice(0, noun.from), item.slice(noun.to)];
   const numbers = NUMBERS.exec(after);
   const allRunways = !numbers && (/\b(?:ALL|BOTH) $/.test(before) || /^ ALL\b/.test(after));
-  const rest = after.slice(numbers?.[0].length ?? (/^ ALL\b/.test(after) ? 4 : 0));
+  const rest = after
+    .slice(numbers?.[0].length ?? (/^ ALL\b/.test(after) ? 4 : 0))
+    .replace(/^ INCL(?:UDING)? .*/, '');
   const lead = NARROWING.test(before) ? before.replace(/^(?:AD AP|AERODROME) /, '') : '';
   return {
     subject: numbers || allRunways ? 'runway' : 'unknown',
@@ -135,7 +140,7 @@ export function subjectsOf(text: string): Subject[] {
       const last = subjects.at(-1);
       const isMinor = found.subject === 'taxiway' || found.subject === 'apron';
       if (isMinor && last?.subject === found.subject) last.what += `, ${found.what}`;
-      else subjects.push({ ...found, doubtful: found.doubtful || (followsLandmark && !isMinor) });
+      else subjects.push(followsLandmark && !isMinor ? { ...found, doubtful: true } : found);
     }
     // In "TWY A AT RWY 09 AND RWY 18" the second runway may be one more landmark.
     followsLandmark =

@@ -1,36 +1,40 @@
+import { matchesIn } from '../scan';
 import type { Closure } from '../types';
 
 export const TIME_WORDS =
-  /\d{4} ?(?:Z|L|UTC)\b|(?<![\d-])\d{4} ?- ?\d{4}\b|\b(?:DLY|DAILY|NIGHT\w*|NGT|WHEN|IF|DURING|DRG|WEEKENDS?|HOL|HOLIDAYS?|S[RS]|H[JN]|INTERMITTENT\w*|AT TIMES|(?:MON|TUES?|WED|THU|FRI|SAT|SUN)(?:DAYS?)?)\b/;
+  /\d{4} ?(?:Z|L|UTC)\b|(?<![\d-])\d{4} ?- ?\d{4}\b|\b(?:DLY|DAILY|NIGHT\w*|NGT|WHEN|IF|DURING|DRG|WEEKENDS?|HOL|(?<!FOR |FOR THE )HOLIDAYS?|S[RS]|H[JN]|INTERMITTENT\w*|AT TIMES|(?:MON|TUES?|WED|THU|FRI|SAT|SUN)(?:DAYS?)?)\b/;
 /** What can follow "closed to" or "closed for", where "FOR" may also bring in a reason. */
-const USERS = String.raw`(?:ALL|LDG|LANDINGS?|TKOF|TAKE|ARR|ARRIVALS?|DEP|DEPARTURES?|IFR|VFR|TRANSIENT|NON|TRAINING|TRG|GA|GENERAL|CIV|CIVIL|CODE|HEL|HELICOPTERS?|JETS?|TGL|TOUCH|PRIVATE|FIXED|TAX|TAXI|GLD|GLIDERS?|(?:\S+ ){0,2}(?:ACFT|AIRCRAFT|TFC|TRAFFIC|FLTS?|FLIGHTS))\b`;
+const USERS = String.raw`(?:ALL|LDG|LANDINGS?|TKOF|TAKE|ARR|ARRIVALS?|DEP|DEPARTURES?|IFR|VFR|TRANSIENT|NON|TRAINING|TRG|GA|GENERAL|CIV|CIVIL|CODE|HEL|HELICOPTERS?|JETS?|TGL|TOUCH|PRIVATE|FIXED|TAX|TAXI|GLD|GLIDERS?|CIRCUITS?|PRACTICE|(?!DISABLED)(?:\S+ ){0,2}(?:ACFT|AIRCRAFT|TFC|TRAFFIC|FLTS?|FLIGHTS))\b`;
 const NAMES_USERS = new RegExp(`^ ${USERS}`);
 const CLAUSE_START = new RegExp(
-  String.raw`\b(?:(EXC|EXCEPT|EXCLUDING)|(DUE(?: TO)?|USE(?! ONLY)|SEE|REF|DECLARED DIST|FOR(?! ${USERS}))|(TO|FOR)|(BTN|BTWN|BETWEEN|(?:NORTH|SOUTH|EAST|WEST|[NSEW]{1,2}) OF))\b`,
+  String.raw`\b(?:(EXC|EXCEPT|EXCLUDING)|(DUE(?: TO)?|BECAUSE|OWING TO|IN OBSERVANCE|WIP|TO (?:ALLOW|ACCOMMODATE|FACILITATE|PERMIT)|USE(?! ONLY)|SEE|REF|DECLARED DIST|FOR(?! ${USERS}))|(TO|FOR)|(BTN|BTWN|BETWEEN|(?:NORTH|SOUTH|EAST|WEST|[NSEW]{1,2}) OF))\b`,
   'g'
 );
 const HARMLESS =
-  /\b(?:UFN|UNTILL? FURTHER NOTICE|PERM|PERMANENTLY|TEMPO|TEMPORARILY|INDEFINITELY|(?:LGTD|MARKED) AND BARRICADED|WIP|CONST|MAINT|SN REMOVAL|SNOCLO|AND)\b|[-,:()]/g;
+  /\b(?:UFN|UNTILL? FURTHER NOTICE|PERM|PERMANENTLY|TEMPO|TEMPORARILY|INDEFINITELY|(?:LGTD|MARKED) AND BARRICADED|(?:MARKED (?:WITH|BY) )?(?:LGTD|LIGHTED) X|CONST|CONSTRUCTION|MAINT|MAINTENANCE|(?:SN|SNOW|RUBBER) REMOVAL|MOWING|SWEEPING|PAINTING|REPAIRS?|(?:OPS )?IN PROGRESS|DISABLED (?:ACFT|AIRCRAFT)|NOT AVBL AS ALTN|SNOCLO|AND)\b|[-,:()"]/g;
 /** In a later sentence, a way to use what the first one closed. */
 export const WAY_ROUND =
-  /\b(?:PPR|PN|PRIOR (?:PERMISSION|NOTICE|APPROVAL)|O\/R|ON REQUEST)\b|(?:^|\/)EXC(?:EPT)?\b/;
+  /\b(?<!NO )(?:PPR|PN|PRIOR (?:PERMISSION|NOTICE|APPROVAL)|O\/R|ON REQUEST)\b|(?:^|\/)EXC(?:EPT)?\b/;
 
 export type Terms = Pick<Closure, 'to' | 'except' | 'part' | 'proviso'>;
 
 /** Sorts the words after "CLSD" into to whom, except whom, which part, and the rest. */
 export function termsOf(text: string): Terms {
   const terms: Terms = {};
+  if (text === '') return terms;
   let clause: keyof Terms | 'reason' = 'proviso';
   let from = 0;
   const finish = (to: number) => {
-    const words = text.slice(from, to).replace(/^[-, ]+|[-,. ]+$/g, '');
+    const words = text
+      .slice(from, to)
+      .replace(/^[-, ]+|[-,. ]+$| (?:UFN|UNTIL FURTHER NOTICE)$/g, '');
     const limitsTime = TIME_WORDS.test(words) || WAY_ROUND.test(words);
     if (clause === 'reason' && !limitsTime) return;
     if (clause === 'proviso' && words.replace(HARMLESS, '').trim() === '') return;
     const key = clause === 'reason' ? 'proviso' : clause;
     if (words) terms[key] = terms[key] ? `${terms[key]} AND ${words}` : words;
   };
-  for (const start of text.matchAll(CLAUSE_START)) {
+  for (const start of matchesIn(text, CLAUSE_START)) {
     const [word, except, reason, to] = start;
     const isFirst = text.slice(0, start.index).replace(HARMLESS, '').trim() === '';
     const opensTo =

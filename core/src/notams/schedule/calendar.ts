@@ -6,4 +6,6 @@ export const MONTHS =
 
 /** The place of "TUE", "TUES", "TUESDAY" or "TUESDAYS" among the names, or -1. */
 export const indexOfName = (names: string[], word: string): number =>
-  word.length < 3 ? -1 : names.findIndex((name) => `${name}S`.startsWith(word));
+  word.length < 3
+    ? -1
+    : names.findIndex((name) => name[0] === word[0] && `${name}S`.startsWith(word));

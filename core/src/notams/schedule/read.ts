@@ -151,13 +151,21 @@ function allowForRecurrence(rules: ScheduleRule[], tokens: Token[], validity: Ti
   }
 }
 
+/** "1100-1500 MON-FRI" as "MON-FRI 1100-1500". With more groups, the order would be a guess. */
+function withDaysFirst(tokens: Token[]): Token[] {
+  const daysAt = tokens.findIndex(({ kind }) => kind !== 'time' && kind !== 'dash');
+  if (daysAt < 1 || tokens[daysAt]?.kind !== 'weekday') return tokens;
+  const days = tokens.slice(daysAt);
+  return days.some(({ kind }) => kind === 'time') ? tokens : [...days, ...tokens.slice(0, daysAt)];
+}
+
 /** Reads ICAO item D or a U.S. schedule. `validity` gives its dates their month and year. */
 export function readSchedule(text: string, validity: TimeSpan): Schedule {
   try {
     if (text.length > LONGEST_SCHEDULE) throw new UnreadSchedule('it is too long');
     const line = oneLine(tidy(text));
     if (/^(?:SEE|REF)\b/.test(line)) throw new UnreadSchedule('its hours are given in the text');
-    const tokens = tokensOf(line);
+    const tokens = withDaysFirst(tokensOf(line));
     if (!Number.isFinite(validity.from) && tokens.some(({ kind }) => kind === 'date')) {
       throw new UnreadSchedule('the notice has no start to place its dates by');
     }

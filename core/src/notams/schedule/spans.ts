@@ -42,12 +42,13 @@ function spanOn(day: Instant, window: ScheduleRule['windows'][number], place?: P
   return { from, to: nextDay > from || from - nextDay < SEASONAL_SHIFT ? nextDay : endOn(2) };
 }
 
-function merged(spans: TimeSpan[]): TimeSpan[] {
+/** In order, with those that touch or overlap made one. */
+export function mergeSpans(spans: TimeSpan[]): TimeSpan[] {
   const result: TimeSpan[] = [];
   for (const span of spans.sort((a, b) => a.from - b.from)) {
     const last = result.at(-1);
     if (last && span.from <= last.to) last.to = Math.max(last.to, span.to);
-    else result.push(span);
+    else result.push({ ...span });
   }
   return result;
 }
@@ -73,5 +74,5 @@ export function scheduleSpans(schedule: Schedule, span: TimeSpan, place?: Place)
       }
     }
   }
-  return merged(spans);
+  return mergeSpans(spans);
 }

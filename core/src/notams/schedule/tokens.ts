@@ -18,6 +18,11 @@ export type Token =
 /** Its message completes "The schedule could not be read: …". */
 export class UnreadSchedule extends Error {}
 
+/** An Australian period, "2701061100 TO 2701061500". */
+const STAMPED_PERIOD = /\b(\d{10}) ?(?:-|TO|TIL) ?(\d{10})\b/g;
+const spelledStamp = (stamp: string) =>
+  `20${stamp.slice(0, 2)} ${MONTHS[Number(stamp.slice(2, 4)) - 1] ?? stamp} ${stamp.slice(4, 6)} ${stamp.slice(6)}`;
+
 const SPELLINGS: [RegExp, string][] = [
   [/\b(\d\d):(\d\d)/g, '$1$2'],
   [/\bH24\b/g, '0000-2400'],
@@ -82,7 +87,10 @@ function whyUnknown(word: string): string {
 }
 
 export function tokensOf(text: string): Token[] {
-  const spelt = SPELLINGS.reduce((so, [from, to]) => so.replace(from, to), text);
+  const spelt = SPELLINGS.reduce(
+    (so, [from, to]) => so.replace(from, to),
+    text.replace(STAMPED_PERIOD, (_, from, to) => `${spelledStamp(from)} TO ${spelledStamp(to)}`)
+  );
   const words = (spelt.match(WORD) ?? []).filter((word) => !FILLER.has(word));
   const dayComesFirst = words.some((word, at) => monthOf(word) >= 0 && !isDayNumber(words[at + 1]));
   const tokens: Token[] = [];

@@ -49,6 +49,8 @@ export function splitTrailingSchedule(
     return undefined;
   if (/\b(?:EXC|EXCEPT|AVBL|OPEN|HR|HRS|HOURS):?$/.test(body) && !CONDITION.test(body))
     return undefined;
+  // In "EXC TAX AND DLY 1800-2300" the hours are one more exception.
+  if (wordAt(start) === 'AND' || /\b(?:AND|OR)$/.test(body)) return undefined;
   if (isFreeText && (!CONDITION.test(body) || body.includes('. '))) return undefined;
   return { body, scheduleText };
 }

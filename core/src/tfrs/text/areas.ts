@@ -22,6 +22,13 @@ export interface TextAreas {
 const MOST_FIGURES = 50;
 const MOST_SCHEDULES = 10;
 
+/** "DEN090012.5" or "THE DEN VOR": a centre that cannot be placed. */
+const RADIAL_FIX = /^ (?:THE )?[A-Z]{3}(?: ?\d{6}| VOR)/;
+
+/** "ACFT AT 3000FT-5000FT MUST CALL" is an instruction, and must not lift an area off the ground. */
+const isInstruction = ({ floor, gap }: Extract<Token, { is: 'heights' }>) =>
+  Boolean(floor?.ft) && /\b(?:ACFT|AIRCRAFT|PILOTS?)\b[^.]*$/.test(gap.slice(-80));
+
 /** Whether the figure that starts at `at` is introduced by "excluding (an area defined as)". */
 function isCutOut(tokens: Token[], at: number): boolean {
   const start = tokens[at - 1]?.is === 'opening' && followsOn(tokens[at]) ? at - 1 : at;
@@ -33,6 +40,7 @@ function readDrafts(tokens: Token[]): { drafts: Draft[]; complete: boolean } {
   const drafts: Draft[] = [];
   let figures = 0;
   let complete = true;
+  let timesLead = false;
   let wantingHeights: Draft[] = [];
   let wantingTimes: Draft[] = [];
 
@@ -53,7 +61,11 @@ function readDrafts(tokens: Token[]): { drafts: Draft[]; complete: boolean } {
         drafts.push(draft);
         wantingHeights.push(draft);
         wantingTimes = [...wantingHeights];
-      } else if (token.is === 'position' || tokens[at - 1]?.is === 'opening') {
+      } else if (
+        token.is === 'position' ||
+        tokens[at - 1]?.is === 'opening' ||
+        RADIAL_FIX.test(tokens[at + 1]?.gap ?? '')
+      ) {
         complete = false;
         wantingHeights = [];
         wantingTimes = [];
@@ -69,13 +81,18 @@ function readDrafts(tokens: Token[]): { drafts: Draft[]; complete: boolean } {
         wantingHeights = [];
         wantingTimes = [];
       }
-    } else if (token.is === 'heights') {
+    } else if (token.is === 'heights' && !isInstruction(token)) {
       for (const draft of wantingHeights) draft.heights = token;
       wantingHeights = [];
     } else if (token.is === 'period') {
+      timesLead ||= figures === 0;
       for (const draft of wantingTimes) draft.periods.push(token);
     }
     at++;
+  }
+  // Times that stand before their areas would each go to the wrong one, so the notice's own count.
+  if (timesLead && drafts.at(-1)?.periods.length === 0) {
+    for (const draft of drafts) draft.periods = [];
   }
   return { drafts, complete };
 }

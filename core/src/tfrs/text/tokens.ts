@@ -1,5 +1,6 @@
 import type { Point } from '../../geo';
-import type { Instant, TimeSpan } from '../../time';
+import { readStamp } from '../../notams';
+import type { TimeSpan } from '../../time';
 import { METRES_PER_NAUTICAL_MILE, METRES_PER_STATUTE_MILE } from '../../units';
 import type { Height } from '../types';
 
@@ -18,10 +19,10 @@ type Groups = (string | undefined)[];
 
 const LARGEST_RADIUS_NM = 1000;
 
-const MILES = String.raw`(\d{1,4}(?:\.\d{1,3})?|\.\d{1,3})[ -]?`;
+const MILES = String.raw`(?<!\d/)(\d{1,4}(?:\.\d{1,3})?|\.\d{1,3})[ -]?`;
 const MILE = '(NM|SM|NAUTICAL MILES?|STATUTE MILES?)';
 const AROUND = '(?:OF|AROUND|FM|FROM|CENT(?:E?RED|ER) (?:ON|AT))';
-const FEET = String.raw`(?:\d{1,2},\d{3}|\d{1,6}) ?(?:FT|FEET)(?: ?(?:AGL|A?MSL))?`;
+const FEET = String.raw`(?:\d{1,2},\d{3}|\d{1,6}) ?(?:FT|FEET)(?: ?(?:AGL|A?MSL|\(AGL\)|ABOVE GROUND))?`;
 const LEVEL = String.raw`FL ?\d{2,3}`;
 const FLOOR = String.raw`(?:SFC|SURFACE|GND|${LEVEL}|${FEET}|\d{3,5})`;
 const CEILING = `(?:UNL(?:IMITED|TD)?|${LEVEL}|${FEET})`;
@@ -29,7 +30,9 @@ const UP_TO = '(?:UP )?TO,? (?:AND|BUT NOT) INCLUDING';
 const LOCAL_TIME = String.raw`(?: ?UTC| ?Z)?(?: ?\([^()]{0,40}\))?`;
 const DAY = '(?:DLY|DAILY|(?:MON|TUE|WED|THU|FRI|SAT|SUN)[A-Z]{0,6})';
 const HOURS = String.raw`(?:\d{4}|SR|SS)-(?:\d{4}|SR|SS)`;
-const SCHEDULE = `${DAY}(?:(?:,? AND |[ ,-]{1,2})(?:${DAY}|${HOURS})){1,30}`;
+/** Hours that are said to be local keep that word, so that they are not taken for UTC. */
+const HOURS_AND_ZONE = `${HOURS}(?: ?(?:LOCAL|LCL|L|[ECMP][SD]T)\\b|${LOCAL_TIME})`;
+const SCHEDULE = `${DAY}(?:(?:,? AND |[ ,-]{1,2})(?:${DAY}|${HOURS_AND_ZONE})){1,30}`;
 
 function readAngle(digits: string, degreeDigits: number, limit: number): number | undefined {
   const minutes = Number(digits.slice(degreeDigits, degreeDigits + 2));
@@ -64,7 +67,7 @@ function readHeight(text: string): Height {
   if (text.startsWith('UNL')) return { ft: Infinity, datum: 'MSL' };
   const amount = Number(text.replace(/\D/g, ''));
   if (text.startsWith('FL')) return { ft: amount * 100, datum: 'FL' };
-  return { ft: amount, datum: amount === 0 || text.endsWith('AGL') ? 'AGL' : 'MSL' };
+  return { ft: amount, datum: amount === 0 || /AGL|GROUND/.test(text) ? 'AGL' : 'MSL' };
 }
 
 function readHeights([floorText, ceilingText = '']: Groups): Meaning {
@@ -75,11 +78,9 @@ function readHeights([floorText, ceilingText = '']: Groups): Meaning {
   return { is: 'heights', floor, ceiling };
 }
 
-const readTime = (digits: string): Instant =>
-  Date.parse(digits.replace(/(..)(..)(..)(..)(..)/, '20$1-$2-$3T$4:$5:00Z'));
-
-function readPeriod([from, to, schedule]: Groups): Meaning | undefined {
-  const span = { from: from ? readTime(from) : -Infinity, to: to ? readTime(to) : Infinity };
+function readPeriod([from, to, hours]: Groups): Meaning | undefined {
+  const span = { from: readStamp(from) ?? -Infinity, to: readStamp(to) ?? Infinity };
+  const schedule = hours?.replace(/ ?\([^()]*\)/g, '');
   return span.from < span.to ? { is: 'period', span, schedule } : undefined;
 }
 
@@ -103,7 +104,10 @@ const PHRASES: [pattern: string, read: (groups: Groups) => Meaning | undefined][
   ['POINT OF (?:ORIGIN|BEGINNING)', () => ({ is: 'closing' })],
   [String.raw`(?:EXCLUDING|EXCEPT|EXC)\b`, () => ({ is: 'excluding' })],
   [`(${FLOOR})(?: ?- ?| ${UP_TO} | (?:UP )?TO )(${CEILING})`, readHeights],
-  [`UP TO AND INCLUDING (${CEILING})`, ([ceiling]) => readHeights([undefined, ceiling])],
+  [
+    `(?:${UP_TO}|AT (?:AND|OR) (?:BLW|BELOW)) (${CEILING})`,
+    ([ceiling]) => readHeights([undefined, ceiling]),
+  ],
   [`(${CEILING}) AND (?:BLW|BELOW)`, ([ceiling]) => readHeights([undefined, ceiling])],
   [
     String.raw`(?:(\d{10})|IMMEDIATELY)${LOCAL_TIME} UNTIL (?:(\d{10})|FURTHER NOTICE)${LOCAL_TIME}(?:,? (${SCHEDULE}))?`,

@@ -1,0 +1,43 @@
+import { TIME_WORDS } from '../meaning/terms';
+import type { Closure } from '../types';
+import { expandContractions, expandPhrase, withCapital } from './expand';
+
+/** Terms longer than this are prose, which a headline could only garble. */
+const LONGEST_TERM = 60;
+const CONTACT = / (?:\+?\d[\d-]{6,}\d|1[1-3]\d\.\d{1,3})(?:\/[\d.-]+)?$/;
+
+/** `when` follows the word closed: " until 14:00 local". */
+export function closureWords(closure: Closure, when: string): string {
+  const { subject, applies, what, part, to, except, proviso, limitation } = closure;
+  if (limitation)
+    return expandContractions(limitation.replace(/^AD AP (?=PPR|NOW|OFF|ALL)/, 'AIRPORT: '));
+  if (subject === 'unknown') return 'Possible closure: read the notice';
+  const isMinor = subject !== 'airport' && subject !== 'runway';
+  const name = what.replace(/^APRON (?=.*(?:APN|RAMP|TXL|PAD))/, '');
+  const thing = withCapital(subject === 'airport' ? 'airport' : expandPhrase(name));
+  const terms = [part, to, except?.replace(CONTACT, ''), proviso].filter(
+    (term) => term !== undefined
+  );
+  const isUnsure = applies === 'mayApply' && (terms.length === 0 || TIME_WORDS.test(except ?? ''));
+  if (isUnsure || terms.some((term) => term.length > LONGEST_TERM && term !== to)) {
+    return `${thing} may be closed: read the notice`;
+  }
+  return [
+    thing,
+    part && isMinor && ` ${expandPhrase(part)}`,
+    part && !isMinor
+      ? ` partly closed (${expandPhrase(part)})`
+      : proviso && applies === 'mayApply'
+        ? ' may be closed'
+        : ' closed',
+    to && ` ${expandPhrase(`TO ${to}`)}`,
+    // A proviso often holds times of its own.
+    proviso ? ` (${expandPhrase(proviso)})` : when,
+    except && `, ${expandPhrase(`EXC ${except.replace(CONTACT, '')}`)}`,
+  ]
+    .filter(Boolean)
+    .join('');
+}
+
+/** "Runway 08/26 closed, except for taxiing". */
+export const closureText = (closure: Closure): string => closureWords(closure, '');

@@ -1,0 +1,25 @@
+// `matchAll` and `split` copy their pattern on every call, which is most of their cost on Hermes.
+
+/** Every match of a global pattern that cannot match nothing. */
+export function matchesIn(text: string, pattern: RegExp, from = 0): RegExpExecArray[] {
+  const matches: RegExpExecArray[] = [];
+  pattern.lastIndex = Math.max(0, from);
+  for (let match; (match = pattern.exec(text));) matches.push(match);
+  return matches;
+}
+
+/** The text between the matches of a global pattern. */
+export function piecesOf(text: string, separator: RegExp): string[] {
+  let from = 0;
+  const pieces = matchesIn(text, separator).map((match) => {
+    const piece = text.slice(from, match.index);
+    from = match.index + match[0].length;
+    return piece;
+  });
+  pieces.push(text.slice(from));
+  return pieces;
+}
+
+/** The text ahead of the first match, or all of it. */
+export const aheadOf = (text: string, pattern: RegExp): string =>
+  text.slice(0, pattern.exec(text)?.index);
