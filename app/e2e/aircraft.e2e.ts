@@ -54,6 +54,24 @@ test('an aircraft is added, loaded, edited and deleted', async ({ install }) => 
   await expect(phone.text('No aircraft yet')).toBeVisible();
 });
 
+test('a load that is refused comes back as typed, not as its first digits', async ({ install }) => {
+  const phone = await install({ stored: { aircraft: { list: [TRAINER] } } });
+  await phone.open();
+  await phone.tab('Aircraft').click();
+  await phone.button('N100PF').click();
+  await phone.field('Baggage').pressSequentially('150');
+  await fillIn(phone, { 'Front seats': '340' });
+
+  await phone.restart();
+  await phone.tab('Aircraft').click();
+  await phone.button('N100PF').click();
+  await expect(phone.field('Baggage')).toHaveValue('150');
+  await expect(phone.field('Front seats')).toHaveValue('340');
+  await expect(phone.id('balance-verdict')).not.toContainText('Within limits');
+  await fillIn(phone, { Baggage: '100' });
+  await expect(phone.id('balance-verdict')).toContainText('Within limits2,140 lb');
+});
+
 test('a what-if is a copy of the loading, shown beside it', async ({ install, stack }) => {
   const phone = await install({
     stored: { aircraft: { list: [TRAINER] }, ...(await proInstall(stack)) },

@@ -1,4 +1,9 @@
-import { weighAndBalance, type Aircraft, type LoadingScenario } from '@preflight/core/loading';
+import {
+  loadOf,
+  weighAndBalance,
+  type Aircraft,
+  type LoadingScenario,
+} from '@preflight/core/loading';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,12 +40,13 @@ const Comparison = ({ aircraft, whatIf }: { aircraft: Aircraft; whatIf: LoadingS
   const base = useAppSelector((state) => selectCurrentLoading(state, aircraft.id));
 
   const { name } = whatIf;
+  const baseLoad = loadOf(aircraft, base);
   const current = {
     name: t('whatIf.current'),
-    load: base,
-    balance: weighAndBalance(aircraft, base),
+    load: baseLoad,
+    balance: baseLoad && weighAndBalance(aircraft, baseLoad),
   };
-  const load = isPro ? editor.load : whatIf;
+  const load = isPro ? editor.load : loadOf(aircraft, whatIf);
   const balance = load && weighAndBalance(aircraft, load);
 
   const rename = (text: string) => {

@@ -1,14 +1,27 @@
 import { z } from 'zod';
 import { typedNumber, typedText } from '../typed';
 import { envelopeProblem } from './envelope';
-import type { Aircraft, EnvelopePoint, Load } from './types';
+import type { Aircraft, EnvelopePoint, Load, LoadFields, LoadingScenario } from './types';
 
 export const MAX_STATIONS = 30;
 export const MAX_CORNERS = 30;
 const MAX_WEIGHT_LB = 1_000_000;
 
-const weight = typedNumber({ min: 1, max: MAX_WEIGHT_LB });
-const arm = typedNumber({ min: -2000, max: 2000 });
+/** A field's own unit may follow the number, as when pasted from a weighing report. No other may. */
+const inUnit = (unit: RegExp) => (rules: Parameters<typeof typedNumber>[0]) =>
+  z
+    .string()
+    .transform((text) => text.trim().replace(unit, '$1'))
+    .pipe(typedNumber(rules));
+
+const pounds = inUnit(/(\d) ?(?:lbs?\.?|pounds?|#)$/i);
+const inches = inUnit(/(\d) ?(?:in\.?|inch(?:es)?|["”])$/i);
+const gallons = inUnit(/(\d) ?(?:gals?\.?|gallons?|usg)$/i);
+const gallonsAnHour = inUnit(/(\d) ?(?:gph|gal\/hr?)$/i);
+const knots = inUnit(/(\d) ?(?:kts?|knots?|ktas)$/i);
+
+const weight = pounds({ min: 1, max: MAX_WEIGHT_LB });
+const arm = inches({ min: -2000, max: 2000 });
 
 export const tailNumber = typedText(20, 'Enter the tail number.').toUpperCase();
 
@@ -17,7 +30,7 @@ const station = z
     id: z.string(),
     name: typedText(40, 'Name the station.'),
     armIn: arm,
-    maxLb: typedNumber({ min: 0, max: MAX_WEIGHT_LB, ifEmpty: Infinity }),
+    maxLb: pounds({ min: 0, max: MAX_WEIGHT_LB, ifEmpty: Infinity }),
   })
   .transform(({ maxLb, ...rest }) => (maxLb === Infinity ? rest : { ...rest, maxLb }));
 
@@ -32,9 +45,9 @@ export const aircraftForm = z
     emptyArmIn: arm,
     maxGrossLb: weight,
     fuelArmIn: arm,
-    fuelCapacityGal: typedNumber({ min: 0, max: 100_000 }),
-    fuelBurnGph: typedNumber({ min: 0, max: 5000 }),
-    tasKt: typedNumber({ min: 20, max: 700, whole: true }),
+    fuelCapacityGal: gallons({ min: 0, max: 100_000 }),
+    fuelBurnGph: gallonsAnHour({ min: 0, max: 5000 }),
+    tasKt: knots({ min: 20, max: 700, whole: true }),
     stations: z.array(station).max(MAX_STATIONS),
     envelope: z.array(corner).max(MAX_CORNERS),
   })
@@ -72,21 +85,39 @@ export const aircraftFields = (aircraft?: Aircraft): AircraftFields => ({
   })),
 });
 
-const amountUpTo = (max: number) => typedNumber({ min: 0, max, ifEmpty: 0 });
+const upTo = (max: number) => ({ min: 0, max, ifEmpty: 0 });
 
 export const loadForm = ({ stations, fuelCapacityGal }: Aircraft) =>
   z.object({
     weights: z.object(
-      Object.fromEntries(stations.map(({ id, maxLb }) => [id, amountUpTo(maxLb ?? MAX_WEIGHT_LB)]))
+      Object.fromEntries(
+        stations.map(({ id, maxLb }) => [id, pounds(upTo(maxLb ?? MAX_WEIGHT_LB))])
+      )
     ),
-    fuelGal: amountUpTo(fuelCapacityGal),
+    fuelGal: gallons(upTo(fuelCapacityGal)),
   });
 
-export type LoadFields = z.input<ReturnType<typeof loadForm>>;
-
-export const loadFields = ({ stations }: Aircraft, load?: Load): LoadFields => ({
+/** What the sheet shows. A station that was added since the loading was saved is empty. */
+export const loadFields = ({ stations }: Aircraft, saved: LoadingScenario): LoadFields => ({
   weights: Object.fromEntries(
-    stations.map(({ id }) => [id, asText(load?.weights[id] || undefined)])
+    stations.map(({ id }) => [
+      id,
+      saved.unfinished?.weights[id] ?? asText(saved.weights[id] || undefined),
+    ])
   ),
-  fuelGal: asText(load?.fuelGal || undefined),
+  fuelGal: saved.unfinished?.fuelGal ?? asText(saved.fuelGal || undefined),
 });
+
+/** Keeps a wrong entry as typed: "150" in a 120 lb locker must not be remembered as its "15". */
+export function withTypedLoad(
+  aircraft: Aircraft,
+  saved: LoadingScenario,
+  typed: LoadFields
+): LoadingScenario {
+  const { data } = loadForm(aircraft).safeParse(typed);
+  return { ...saved, ...data, unfinished: data ? undefined : typed };
+}
+
+/** Undefined while a field is wrong. */
+export const loadOf = (aircraft: Aircraft, saved: LoadingScenario): Load | undefined =>
+  saved.unfinished ? loadForm(aircraft).safeParse(loadFields(aircraft, saved)).data : saved;

@@ -29,8 +29,16 @@ export interface Load {
   fuelGal: number;
 }
 
+/** A load as it is typed. */
+export interface LoadFields {
+  weights: Record<string, string>;
+  fuelGal: string;
+}
+
 export interface LoadingScenario extends Load {
   id: string;
   aircraftId: string;
   name: string;
+  /** What is typed, while a field is wrong. The figures above are then out of date. */
+  unfinished?: LoadFields;
 }

@@ -1,4 +1,4 @@
-import { weighAndBalance, type Aircraft, type Load } from '@preflight/core/loading';
+import { loadOf, weighAndBalance, type Aircraft, type Load } from '@preflight/core/loading';
 import Copy from 'lucide-react-native/icons/copy';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
@@ -39,13 +39,14 @@ export const WhatIfList = ({ aircraft, load }: { aircraft: Aircraft; load: Load 
   return (
     <Panel flush title={t('title')}>
       {whatIfs.map((whatIf) => {
-        const balance = weighAndBalance(aircraft, whatIf);
+        const saved = loadOf(aircraft, whatIf);
+        const balance = saved && weighAndBalance(aircraft, saved);
         return (
           <ListRow
             key={whatIf.id}
             title={whatIf.name}
-            detail={pointOf(balance)}
-            aside={<LimitsBadge balance={balance} />}
+            detail={balance ? pointOf(balance) : t('unfinished')}
+            aside={balance && <LimitsBadge balance={balance} />}
             onPress={() => navigate('WhatIf', { id: whatIf.id })}
           />
         );

@@ -2,6 +2,7 @@ import {
   loadFields,
   loadForm,
   weighAndBalance,
+  withTypedLoad,
   type Aircraft,
   type LoadFields,
   type LoadingScenario,
@@ -12,7 +13,7 @@ import { useAppDispatch } from '@store/hooks';
 
 export type LoadEditor = ReturnType<typeof useLoadEditor>;
 
-/** Weighs a loading as it is typed, and saves it whenever every field is valid. */
+/** Weighs a loading and saves it as it is typed. */
 export function useLoadEditor(aircraft: Aircraft, scenario: LoadingScenario) {
   const dispatch = useAppDispatch();
   const schema = useMemo(() => loadForm(aircraft), [aircraft]);
@@ -26,8 +27,7 @@ export function useLoadEditor(aircraft: Aircraft, scenario: LoadingScenario) {
   const change = (changed: Partial<LoadFields>) => {
     const next = { ...fields, ...changed };
     setTyped(next);
-    const { data } = schema.safeParse(next);
-    if (data) dispatch(scenarioSaved({ ...scenario, ...data }));
+    dispatch(scenarioSaved(withTypedLoad(aircraft, scenario, next)));
   };
 
   return {

@@ -27,6 +27,9 @@ const scenarioSchema = z.object({
   name: z.string(),
   weights: z.record(z.string(), z.number()),
   fuelGal: z.number(),
+  unfinished: z
+    .object({ weights: z.record(z.string(), z.string()), fuelGal: z.string() })
+    .optional(),
 });
 
 const schema = z.object({
