@@ -6,12 +6,15 @@ import { toHundredths, type Flight } from './entry';
 import { meaningsOf, readDate } from './typedDate';
 
 const EARLIEST_DATE = '1930-01-01';
+const WITH_UNIT = /(\d) ?(?:h|hrs?|hours?)$/i;
 const HOURS_AND_MINUTES = /^(\d{1,2})[:+]([0-5]\d)(?::00)?$/;
 
 const hours = (ifEmpty?: number) =>
   z
     .string()
-    .transform((text) => text.trim().replace(HOURS_AND_MINUTES, '$1 $2/60'))
+    .transform((text) =>
+      text.trim().replace(WITH_UNIT, '$1').replace(HOURS_AND_MINUTES, '$1 $2/60')
+    )
     .pipe(typedNumber({ min: 0, max: 24, ifEmpty }))
     .transform(toHundredths);
 

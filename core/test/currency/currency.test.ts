@@ -90,6 +90,17 @@ describe('FAA instrument', () => {
   ])('judges %s', (_, log, expected) => expect(judged('FAA', ...log).ifr).toMatchObject(expected));
 });
 
+it('runs each FAA rule through a leap day and no further', () => {
+  const log = [
+    flown('2027-12-01', { nightLandings: 3 }),
+    flown('2027-08-31', { approaches: 6, holds: true }),
+    flown('2026-02-28', { flightReview: true }),
+  ];
+  const statesOn = (day) => currencyOf(log, 'FAA', day).statuses.map(({ state }) => state);
+  expect(statesOn('2028-02-29')).toEqual(Array(4).fill('current'));
+  expect(statesOn('2028-03-01')).toEqual(Array(4).fill('notCurrent'));
+});
+
 it('keeps an FAA flight review for 24 calendar months', () => {
   expect(judged('FAA', flown('2025-01-15', { flightReview: true })).review).toMatchObject(
     current('2027-01-31')

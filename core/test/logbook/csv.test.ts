@@ -22,6 +22,19 @@ const dated = (...dates) =>
 const datesIn = (file) => file.flights.map(({ flight }) => flight.date);
 
 describe('an export', () => {
+  it.each(['1/2', '10:30', '5 PM', 'Jan 5', '1.50', '50%', '$5', '(5)', '1e5', 'true', "'007"])(
+    'keeps a spreadsheet from converting the remark %s',
+    (remarks) => {
+      const text = exportLogbook([flown('2026-12-05', { remarks })]);
+      expect(rowsOf(text)[1]).toEqual(expect.arrayContaining(['2026-12-05', `'${remarks}`]));
+      expect(read(text).flights[0].flight.remarks).toBe(remarks);
+    }
+  );
+
+  it('is read with the unit typed after the hours', () => {
+    expect(read('Date,Aircraft,Total\n2026-12-05,N1,1.3 hrs').flights[0].flight.totalHr).toBe(1.3);
+  });
+
   it('restores the whole logbook', () => {
     expect(plan([], exportLogbook(log)).added).toEqual(log);
   });
