@@ -7,7 +7,7 @@ import { space, textVariants } from '@assets/tokens';
 import { Glyph } from '@components/common/Glyph';
 import { Tap } from '@components/common/Tap';
 import { Txt } from '@components/common/Txt';
-import { useKeyboardShown } from '@device/useKeyboardShown';
+import { useKeyboardHeight } from '@device/useKeyboardHeight';
 import { useIsPro } from '@store/billing/useIsPro';
 import { TABS } from './tabs';
 
@@ -20,7 +20,7 @@ export const TabStrip = ({ state, navigation }: BottomTabBarProps) => {
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const isPro = useIsPro();
-  if (useKeyboardShown()) return null;
+  if (useKeyboardHeight() > 0) return null;
 
   // Labels grow with the text scale for as long as five of them fit.
   const fontSize = Math.min(textVariants.small.size * scale, width / TABS.length / LABEL_EMS);

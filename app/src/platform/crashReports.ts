@@ -17,12 +17,9 @@ function withoutMessage(thrown: unknown): Error {
 export function startCrashReports(): void {
   if (!TurboModuleRegistry.get('NativeRNFBTurboCrashlytics')) return;
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- it throws on import when not linked
-  const {
-    getCrashlytics,
-    recordError,
-  }: typeof Crashlytics = require('@react-native-firebase/crashlytics');
-  const crashlytics = getCrashlytics();
-  record = (error) => recordError(crashlytics, error);
+  const firebase: typeof Crashlytics = require('@react-native-firebase/crashlytics');
+  const crashlytics = firebase.getCrashlytics();
+  record = (error) => firebase.recordError(crashlytics, error);
 
   // Crashlytics has just put its own handler in place; this one goes in front of it.
   const handle = ErrorUtils.getGlobalHandler();

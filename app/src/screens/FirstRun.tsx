@@ -18,6 +18,7 @@ import { FlyingBase } from '@components/settings/FlyingBase';
 import { SkyBackdrop } from '@components/setup/SkyBackdrop';
 import { StepCard } from '@components/setup/StepCard';
 import { useContentTop } from '@components/shell/AppFrame';
+import { useSystemBack } from '@device/useSystemBack';
 import { askForLocation } from '@platform/position';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { selectHomeId, settingsChanged } from '@store/settings';
@@ -30,6 +31,8 @@ export const FirstRun = () => {
   const [step, setStep] = useState(0);
   const [homeWanted, setHomeWanted] = useState(false);
   const advance = () => setStep(step + 1);
+  const retreat = step > 0 ? () => setStep(step - 1) : undefined;
+  useSystemBack(retreat);
 
   const cards = [
     <StepCard
@@ -87,13 +90,8 @@ export const FirstRun = () => {
               <View key={key} style={[styles.dot, index === step && styles.currentDot]} />
             ))}
           </Row>
-          {step > 0 && (
-            <Button
-              kind="link"
-              label={t('common:back')}
-              style={styles.back}
-              onPress={() => setStep(step - 1)}
-            />
+          {retreat && (
+            <Button kind="link" label={t('common:back')} style={styles.back} onPress={retreat} />
           )}
         </View>
       </ScrollView>

@@ -1,5 +1,6 @@
 import { createContext, useCallback, useContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Txt } from './Txt';
@@ -20,10 +21,11 @@ export const useConfirm = () => useContext(ConfirmContext);
 export const ConfirmHost = ({ children }: { children: ReactNode }) => {
   const { t } = useTranslation();
   const [asked, setAsked] = useState<Question & { resolve: (yes: boolean) => void }>();
-  const ask = useCallback(
-    (question: Question) => new Promise<boolean>((resolve) => setAsked({ ...question, resolve })),
-    []
-  );
+  const ask = useCallback((question: Question) => {
+    // A sheet makes room only for a keyboard that opens after it.
+    Keyboard.dismiss();
+    return new Promise<boolean>((resolve) => setAsked({ ...question, resolve }));
+  }, []);
   const answer = (yes: boolean) => {
     setAsked(undefined);
     asked?.resolve(yes);

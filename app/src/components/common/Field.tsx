@@ -76,7 +76,7 @@ const useStyles = themedStyles((theme) => {
   // A line height shifts the text of a one-line input off centre on iOS.
   const { lineHeight: _lineHeight, ...font } = textStyle(theme, 'body');
   return {
-    half: { flexGrow: 1, flexShrink: 1, flexBasis: 130 * scale, alignSelf: 'flex-start' },
+    half: { flexGrow: 1, flexBasis: 130 * scale, maxWidth: '100%', alignSelf: 'flex-start' },
     box: {
       paddingHorizontal: space.m,
       backgroundColor: colors.input,

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useAnnouncement } from '@device/useAnnouncement';
 import { Column } from './Layout';
 import { Txt } from './Txt';
 
@@ -10,18 +11,24 @@ interface Props {
 }
 
 /** The label over a control and the note under it. The control names itself to screen readers. */
-export const Labelled = ({ label, hint, error, children }: Props) => (
-  <Column gap="xs">
-    {label !== '' && (
-      <Txt variant="small" weight="medium" ink="secondary" aria-hidden>
-        {label}
-      </Txt>
-    )}
-    {children}
-    {!!(error ?? hint) && (
-      <Txt variant="small" ink={error ? 'red' : 'secondary'} role={error ? 'alert' : undefined}>
-        {error ?? hint}
-      </Txt>
-    )}
-  </Column>
-);
+export const Labelled = ({ label, hint, error, children }: Props) => {
+  useAnnouncement(error && `${label} ${error}`);
+  return (
+    <Column gap="xs">
+      {label !== '' && (
+        <Txt variant="small" weight="medium" ink="secondary" aria-hidden>
+          {label}
+        </Txt>
+      )}
+      {children}
+      {!!(error ?? hint) && (
+        <Txt
+          variant="small"
+          ink={error ? 'red' : 'secondary'}
+          {...(error && { role: 'alert', 'aria-live': 'polite' })}>
+          {error ?? hint}
+        </Txt>
+      )}
+    </Column>
+  );
+};

@@ -63,7 +63,7 @@ const useStyles = themedStyles(({ colors, scale }) => ({
     paddingHorizontal: space.l,
     paddingVertical: space.m,
   },
-  // Large text pushes the aside onto a line of its own.
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 * scale },
+  // Large text pushes the aside onto a line of its own. With `flexShrink`, Yoga never would.
+  words: { flexGrow: 1, flexBasis: 120 * scale, maxWidth: '100%' },
   action: { paddingRight: space.s },
 }));

@@ -37,7 +37,8 @@ export const Sheet = ({ title, onClose, flush, tall, children }: Props) => {
   const drag = useMemo(
     () =>
       PanResponder.create({
-        onMoveShouldSetPanResponder: (_event, { dy }) => dy > space.s,
+        // A modal takes any touch that is not claimed as it starts, and then nothing inside is asked.
+        onStartShouldSetPanResponder: () => true,
         onPanResponderRelease: (_event, { dy }) => dy > DRAG_TO_CLOSE && onClose(),
       }),
     [onClose]

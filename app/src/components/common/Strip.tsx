@@ -5,6 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { themedStyles, useTheme } from '@assets/theme';
 import { radius, space } from '@assets/tokens';
+import { useAnnouncement } from '@device/useAnnouncement';
 import { Glyph } from './Glyph';
 import { Column, Row } from './Layout';
 import { Txt } from './Txt';
@@ -41,6 +42,8 @@ export const Strip = ({
 }: Props) => {
   const styles = useStyles();
   const ground = { backgroundColor: useTheme().tones[tone].tint };
+  const isOutcome = tone === 'red' || tone === 'green';
+  useAnnouncement(isOutcome ? [title, text].filter(Boolean).join('. ') : undefined);
   return (
     <Row
       top

@@ -3,9 +3,12 @@ import { createContext, useContext, useEffect, useState, type ReactNode } from '
 import { AccessibilityInfo, View } from 'react-native';
 import { themedStyles } from '@assets/theme';
 import { COLUMN_WIDTH, radius, space } from '@assets/tokens';
+import { useKeyboardHeight } from '@device/useKeyboardHeight';
 import { Txt } from './Txt';
 
 const SHOWN_FOR = 5 * SECOND;
+/** Clears the tab strip, or a form's footer. */
+const LIFT = 110;
 
 const ToastContext = createContext<(toast: { text: string }) => void>(() => undefined);
 
@@ -17,6 +20,7 @@ export function useToast(): (text: string) => void {
 
 export const ToastHost = ({ children }: { children: ReactNode }) => {
   const styles = useStyles();
+  const bottom = useKeyboardHeight() + LIFT;
   const [toast, setToast] = useState<{ text: string }>();
 
   useEffect(() => {
@@ -30,7 +34,7 @@ export const ToastHost = ({ children }: { children: ReactNode }) => {
     <ToastContext value={setToast}>
       {children}
       {toast && (
-        <View style={styles.place}>
+        <View style={[styles.place, { bottom }]}>
           <View role="status" testID="toast" style={styles.toast}>
             <Txt ink="onPrimary" weight="medium">
               {toast.text}
@@ -47,7 +51,6 @@ const useStyles = themedStyles(({ colors }) => ({
     position: 'absolute',
     left: space.m,
     right: space.m,
-    bottom: 110,
     alignItems: 'center',
     pointerEvents: 'none',
   },

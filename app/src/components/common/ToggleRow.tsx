@@ -17,7 +17,8 @@ export const ToggleRow = ({ title, detail, value, onChange }: Props) => {
       detail={detail}
       action={
         <Switch
-          aria-label={title}
+          // On a phone, only View, Text and TextInput read `aria-label`.
+          accessibilityLabel={title}
           value={value}
           onValueChange={onChange}
           hitSlop={12}

@@ -1,11 +1,8 @@
 import { createContext, useContext, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StatusBar, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { themedStyles, useTheme } from '@assets/theme';
-import { Txt } from '@components/common/Txt';
-import { selectDemo } from '@store/connection';
-import { useAppSelector } from '@store/hooks';
+import { DemoLabel } from './DemoLabel';
 import { StorageNotices } from './StorageNotices';
 
 const ContentTopContext = createContext(0);
@@ -15,19 +12,13 @@ export const useContentTop = () => useContext(ContentTopContext);
 
 /** Keeps every screen clear of the system's bars, under the notices that concern them all. */
 export const AppFrame = ({ children }: { children: ReactNode }) => {
-  const { t } = useTranslation();
   const { dark } = useTheme();
   const styles = useStyles();
-  const demo = useAppSelector(selectDemo);
   const [contentTop, setContentTop] = useState(0);
   return (
     <SafeAreaView style={styles.frame}>
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-      {demo && (
-        <Txt variant="caption" weight="bold" centred style={styles.demo}>
-          {t('demo')}
-        </Txt>
-      )}
+      <DemoLabel />
       <StorageNotices />
       <View
         style={styles.frame}
@@ -38,12 +29,6 @@ export const AppFrame = ({ children }: { children: ReactNode }) => {
   );
 };
 
-const useStyles = themedStyles(({ colors, tones }) => ({
+const useStyles = themedStyles(({ colors }) => ({
   frame: { flex: 1, backgroundColor: colors.bar },
-  demo: {
-    flexShrink: 0,
-    paddingVertical: 2,
-    color: tones.amber.onFill,
-    backgroundColor: tones.amber.fill,
-  },
 }));
