@@ -93,8 +93,11 @@ function mayBeFavoured(keys: string[], runways: Runway[], favoured: EndState[]):
   );
 }
 
-const slipperyText = (runway: string, code: number) =>
-  `Runway ${runway} is slippery, with condition code ${code} of 6`;
+/** A code may stand for a braking action or for bare ice, and is named only when it was reported. */
+function slipperyText({ runwayConditions }: Notam, runway: string, code: number): string {
+  const isReported = runwayConditions.some(({ codes }) => codes.includes(code));
+  return `Runway ${runway} is reported slippery${isReported ? `, with condition code ${code} of 6` : ''}`;
+}
 
 function limitsIn(phase: Phase, samples: Sample[], situation: Situation): Reason[] {
   const { runways } = situation.briefing.airport;
@@ -128,8 +131,8 @@ function limitsIn(phase: Phase, samples: Sample[], situation: Situation): Reason
         worstCode <= WORST_USABLE_CODE && mayBeFavoured(runwayEnds, runways, favoured.flat())
     );
     const slippery = hit
-      ? slipperyText(hit.runway.ident, conditionCode(notam, hit.runway))
-      : unlisted && slipperyText(unlisted.runwayEnds.join('/'), unlisted.worstCode ?? 0);
+      ? slipperyText(notam, hit.runway.ident, conditionCode(notam, hit.runway))
+      : unlisted && slipperyText(notam, unlisted.runwayEnds.join('/'), unlisted.worstCode ?? 0);
     return slippery ? [{ ...caution(`${slippery}.`), topic: 'runwayCondition' }] : [];
   });
 }

@@ -1,5 +1,5 @@
 import type { Airport } from '../airports/types';
-import { decodeNotam, notamToRecord } from '../notams';
+import { decodeNotam, notamToRecord, splitNotams } from '../notams';
 import { isTfrNotice } from '../pasted/split';
 import { decodeMetar, decodeTaf, metarToRecord, tafToRecords } from '../reports';
 import { decodeTfr, tfrsNear, tfrToRecord } from '../tfrs';
@@ -43,10 +43,16 @@ export function snapshotFromTexts(
   const metar = given.metar?.trim() ? decodeMetar(given.metar, now) : undefined;
   const taf = given.taf?.trim() ? decodeTaf(given.taf, now) : undefined;
   const [metarProblem, tafProblem] = [elsewhere(metar?.station), elsewhere(taf?.station)];
-  const notams = (given.notams ?? [])
+  const noticeTexts = (given.notams ?? []).flatMap(splitNotams);
+  const notams = noticeTexts
     .map((text) => decodeNotam(text, now))
     .filter((notam) => namesAirport(notam.location, airport));
-  const tfrTexts = [...(given.tfrs ?? []), ...(given.notams ?? []).filter(isTfrNotice)];
+  const tfrTexts = [
+    ...(given.tfrs ?? []).flatMap((text) =>
+      text.trimStart().startsWith('<') ? text : splitNotams(text)
+    ),
+    ...noticeTexts.filter(isTfrNotice),
+  ];
   const tfrResults = tfrTexts.map((text) => decodeTfr(text, now));
   const tfrs = tfrResults.flatMap((result) => ('refused' in result ? [] : [result]));
   const [tfrProblem] = tfrResults.flatMap((result) =>

@@ -92,6 +92,14 @@ describe('reasons', () => {
     expect(keyOf({ taf: taf('FM101700 27006KT P6SM OVC012') })).toBe(keyOf({ metar: FOG }));
   });
 
+  test('name a condition code only when one was reported', () => {
+    const summaryOf = (report) => verdictOf({ notams: [notam(`RWY 27 FICON ${report}`)] }).summary;
+    expect(summaryOf('3/3/3 100 PCT DRY SN')).toBe(
+      'Runway 09/27 is reported slippery, with condition code 3 of 6.'
+    );
+    expect(summaryOf('ICE BA POOR')).toBe('Runway 09/27 is reported slippery.');
+  });
+
   test('mark an estimated heading', () => {
     const ends = STRIP.runways[0].ends.map((end) => ({ ...end, headingEstimated: true }));
     const airport = { ...STRIP, runways: [{ ...STRIP.runways[0], ends }] };

@@ -188,6 +188,11 @@ const TABLE = {
       { metar: 'KTST 101453Z 27006KT 9999 FEW040 M02/M05 Q1012 R/SNOCLO' },
       'NO_GO',
     ],
+    [
+      'given in one text with another notice',
+      { notams: [`${notam('AD AP CLSD')}\n${notam('TWY A CLSD', '2703010000-2703020000')}`] },
+      'NO_GO',
+    ],
     ['a taxiway', notices('TWY A CLSD'), 'GO'],
     ['a renumbered runway', notices('RWY 10/28 CLSD'), 'CAUTION'],
     [
@@ -244,6 +249,11 @@ const TABLE = {
       'NO_GO',
     ],
     ['overhead', { tfrs: [tfr({ heights: '5000FT MSL-8000FT MSL' })] }, 'CAUTION'],
+    [
+      'inside, given in one text with another',
+      { tfrs: [`${tfr()}\n${tfr({ times: '2703010000-2703020000' }).replace('4321', '4322')}`] },
+      'NO_GO',
+    ],
     ['4 nm away', { tfrs: [tfr({ northNm: 7 })] }, 'CAUTION'],
     ['6 nm away', { tfrs: [tfr({ northNm: 9 })] }, 'GO'],
     ['starting in the window', { tfrs: [tfr({ times: LATER })] }, 'CAUTION'],

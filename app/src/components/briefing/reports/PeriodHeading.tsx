@@ -40,5 +40,5 @@ export const PeriodHeading = ({ taf, period, wording }: Props) => {
 
 const useStyles = themedStyles(({ scale }) => ({
   heading: { rowGap: space.xs },
-  times: { flexGrow: 1, flexShrink: 1, flexBasis: 150 * scale },
+  times: { flexGrow: 1, maxWidth: '100%', flexBasis: 150 * scale },
 }));
