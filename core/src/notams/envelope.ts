@@ -14,7 +14,7 @@ const US_TIMES = /(?:WEF )?\b(\d{10}|\d{12}|WIE)Z? ?- ?(\d{12}|\d{10}|PERM|UFN)Z
 const OPEN_ENDED = /(?= [WT])(?: WEF (\d{10}))?(?: TIL (\d{10}))?$/;
 const US_CANCELLATION = /^(?:CANCEL(?:L?ED)?|CNL|NOTAMC) (?:FDC |NOTAM )?(\d\d?\/\d{3,5})\b/;
 const US_REPLACEMENT = /\bTHIS NOTAM REPLACES (?:FDC |NOTAM )+(\d\/\d{4})\b/;
-const REPEATED_AND_CANCELLED = /^[^.]{1,300}\b(?:CLSD|U\/S|TAX|XNG) CANCELL?ED$/;
+const REPEATED_AND_CANCELLED = /^[^.]{1,300}\b(?:CLSD|U\/S|(?<!, )(?:TAX|XNG)) CANCELL?ED$/;
 const ICAO_HEADING = /([A-Z]?\d{1,5}\/\d{2,4}) ?NOTAM([NRC])\b(?: ([A-Z]?\d{1,5}\/\d{2,4}))?/;
 const ICAO_ITEM = /(?:^|[ (])([QA-E])\)/g;
 const ICAO_LIMITS = / F\) ?((?:SFC|GND|FL|\d)[^)]{0,24}?) G\) ?((?:UNL|FL|\d)[^)]{0,24}?)\)?$/;

@@ -8,6 +8,7 @@ describe('sizes', () => {
     'TO ACFT MORE THAN 5 700 KG',
     'TO ACFT WITH MTOM ABOVE 5,7T',
     'TO DW ACFT MORE THAN 50,000LB',
+    'TO ACFT WITH A MAX GROSS WEIGHT OVER 60000LB',
     'TO CODE D, E AND F ACFT',
     'TO ACFT ADG II AND LARGER',
     'TO ACFT WINGSPAN > 118FT',
@@ -68,6 +69,8 @@ test.each([
   ['AD NOT AVBL AS ALTN', 'QFAAU'],
   ['AD NOT AVBL FOR DIVERSIONS', 'QFALT'],
   ['FIREFIGHTING U/S', 'QFAAS'],
+  ['ATIS EXETER AIRPORT U/S', 'QXXXX'],
+  ['TKOF NOT PERMITTED FM TWY A', 'QFAXX'],
   ['AD WASH RACK CLSD', 'QFAXX'],
   ['AD PPR FOR FUEL', 'QFAXX'],
   ['LDG AND TKOF PERMITTED', 'QFAXX'],
@@ -83,6 +86,7 @@ test.each([
   ['AD CLSD. CLOSURE TIMES: DAILY 1800-2000', 'QXXXX', 'airport mayApply'],
   ['RWY LGT U/S. AD NOT AVBL AT NIGHT', 'QLRAS', 'airport mayApply'],
   ['TWY A CLSD AS WELL AS RWY 08/26', 'QXXXX', '08,26 mayApply'],
+  ['RWY 08/26 CLSD, TAX CANCELLED', 'QXXXX', '08,26 mayApply'],
   ['RWY 08/26 OUT OF ACTION', 'QMRAU', 'unknown mayApply'],
 ])('"%s" may close something', (message, code, expected) =>
   expect(effects(icao(message, { code }))).toBe(expected)
@@ -143,6 +147,17 @@ test.each([
   ['RWY 06 BAK-12 U/S', 'Runway 06 BAK-12 arresting cable out of service.'],
   ['RWY 06 ALSF-2 U/S', 'Runway 06 approach lights with sequenced flashers out of service.'],
   ['VISIBILITY CATS C/D 1 1/2.', 'Visibility categories C/D 1 1/2 sm.'],
+  [
+    'LOC BC. FAF TO MAP 4.7 NM',
+    'Localizer back course. Final approach fix to missed approach point 4.7 nm.',
+  ],
+  ['TWY ALL LGT U/S', 'All taxiway lights out of service.'],
+  ['VIS 1SM FOR ALL CATS', 'Visibility 1 sm for all aircraft categories.'],
+  ['EGD125 ACTIVATED', 'Danger area EGD125 activated.'],
+  ['KITE (5NM NEN 44M)', 'Kite (5 nm NEN of 44M).'],
+  ['ACFT SHALL FLW PROC', 'Aircraft shall follow procedure.'],
+  ['CLIMB TO 1300', 'Climb to 1,300 ft.'],
+  ['RPA (REMOTELY PILOTED AIRCRAFT) FLT', 'Remotely piloted aircraft flight.'],
   ['CRANE (2026-ANM-12-NRA)', 'Crane (FAA study 2026-ANM-12-NRA).'],
   ['CENTERED (DEN 261031)', 'Centered (DEN radial 261 at 31 nm).'],
 ])('%s is put in plain words', (message, plain) => expect(plainText(icao(message))).toBe(plain));

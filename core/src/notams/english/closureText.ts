@@ -6,6 +6,8 @@ import { expandContractions, expandPhrase, withCapital } from './expand';
 const LONGEST_TERM = 60;
 const CONTACT = / (?:\+?\d[\d-]{6,}\d|1[1-3]\d\.\d{1,3})(?:\/[\d.-]+)?$/;
 
+const bracketed = (text: string) => `(${expandPhrase(text).replace(/^\(([^()]*)\)$/, '$1')})`;
+
 /** `when` follows the word closed: " until 14:00 local". */
 export function closureWords(closure: Closure, when: string): string {
   const { subject, applies, what, part, to, except, proviso, limitation } = closure;
@@ -26,13 +28,13 @@ export function closureWords(closure: Closure, when: string): string {
     thing,
     part && isMinor && ` ${expandPhrase(part)}`,
     part && !isMinor
-      ? ` partly closed (${expandPhrase(part)})`
-      : proviso && applies === 'mayApply'
+      ? ` partly closed ${bracketed(part)}`
+      : proviso && applies === 'mayApply' && !isMinor
         ? ' may be closed'
         : ' closed',
     to && ` ${expandPhrase(`TO ${to}`)}`,
     // A proviso often holds times of its own.
-    proviso ? ` (${expandPhrase(proviso)})` : when,
+    proviso ? ` ${bracketed(proviso)}` : when,
     except && `, ${expandPhrase(`EXC ${except.replace(CONTACT, '')}`)}`,
   ]
     .filter(Boolean)

@@ -36,7 +36,7 @@ CL=centerline; CLBR=calibration; CLNC=clearance; CLR=clear; CLSD=closed; CMPL=co
 CNL=cancelled; COM,COMM=communications; CONC=concrete; COND=condition; CONS=continuously
 CONST=construction; COORD=coordinates; COP=changeover point; COPTER=helicopter
 CPDLC=controller-pilot data link; CRFI=runway friction index; CTA=control area; CTC=contact
-CTL=control; CTN=caution; CTR=control zone; CWY=clearway
+CTL=control; CTN=caution; CTR=control zone; CW=clockwise; CWY=clearway; IFPS=flight plan processing
 DA=decision altitude; DAIP=the military aeronautical information portal; DCT=direct; DEG=degrees
 DEP=departure; DER=the departure end of the runway; DEST=destination; DH=decision height; DIST=distance
 DLA=delay; DLY=daily; DOD=Department of Defense; DOM=domestic; DP=departure procedure; DRG=during
@@ -142,7 +142,10 @@ AUTOMATED WX BCST SYSTEM=automated weather broadcast; OBS AT=observed at; OUT OF
 WILL ACT=will be active; OB LIGHTS,OBST LGT=obstacle lights; OB LIGHT=obstacle light; ALSF-1,ALSF-2=approach lights with sequenced flashers
  PRIVACY ACT=Privacy Act
 ACT MIGRATORY=activity, migratory; PJE ACT=parachute jumping; UAS ACT=drone activity
-LGT OUT=lights-out; ALL CATS=for all aircraft categories; DECLARED DIST=declared distances
+SHALL FLW=shall follow; MUST FLW=must follow; LOM NDB=outer compass locator NDB
+LOC BC=localizer back course; TRAVERSE WAY=road or railway; FT LAUDERDALE,FORT LAUDERDALE=Fort Lauderdale
+TWY ALL LGT,ALL TWY LGT=all taxiway lights; RWY ALL LGT,ALL RWY LGT=all runway lights
+LGT OUT=lights-out; ALL CATS,FOR ALL CATS=for all aircraft categories; DECLARED DIST=declared distances
 MBST/WS=microburst and wind shear; LOC TYPE DIRECTIONAL AID=localizer-type directional aid
 WID AREA=wide-area; LNAV/VNAV=LNAV/VNAV (lateral and vertical guidance); BARO-VNAV=barometric vertical guidance
 LPV=LPV (vertical guidance); S-ILS=straight-in ILS; S-LOC=straight-in localizer; ILS OR LOC=ILS or localizer

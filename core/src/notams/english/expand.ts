@@ -38,6 +38,9 @@ export function expandContractions(text: string, location?: string): string {
     .replace(/,{2,}/g, '.')
     .replace(/(?<= [A-Z]{5,30}|\dW)\.(?=[A-Z]{3,30} )(?!COM|GOV|NET|ORG|MIL )/g, '. ');
   const plain = expandPhrase(line, location)
+    .replace(/ \(([a-z ]{6,40})\)/g, (all, words: string, at: number, so: string) =>
+      so.endsWith(words, at) ? '' : all
+    )
     .replace(/ ?\.{2,} ?/g, '. ')
     .replace(/([a-zA-Z)][,:])(?=[a-zA-Z])/g, '$1 ')
     .replace(

@@ -26,6 +26,7 @@ const UNITS: Record<string, string> = {
   PCT: 'percent',
 };
 const SIDES: Record<string, string> = { N: 'north', S: 'south', E: 'east', W: 'west' };
+const AREA_KINDS: Record<string, string> = { D: 'danger', R: 'restricted', P: 'prohibited' };
 const HEIGHT = String.raw`(?:SFC|GND|FL ?\d{2,3}|\d{1,5} ?(?:FT|M)(?: (?:AGL|A?MSL))?)`;
 
 const quantity = (digits: string) =>
@@ -51,7 +52,10 @@ const RULES: [RegExp, string | Replacer][] = [
   [/(?<=FT AGL\)) (?=[A-Z])/g, ', '],
   [/(\d ?(?:NM|FT) [NSEW]{1,3}) (?=(?:APCH|DEP) END)/g, '$1 OF '],
   // A U.S. longitude typed without its leading zero.
-  [/\b(\d{6}N)([6-9]\d[0-5]\d[0-5]\dW)\b/g, (_, lat, lon) => `${lat}0${lon}`],
+  [
+    /\b(\d{6}(?:\.\d\d?)?N)([6-9]\d[0-5]\d[0-5]\d(?:\.\d\d?)?W)\b/g,
+    (_, lat, lon) => `${lat}0${lon}`,
+  ],
   [
     new RegExp(`${POSITION.source}\\b`, 'g'),
     (_, d, m, s, ns, d2, m2, s2, ew) => `${angle(d, m, s, ns)} ${angle(d2, m2, s2, ew)}`,
@@ -69,7 +73,7 @@ const RULES: [RegExp, string | Replacer][] = [
   ],
   [/\b([IV]R\d{3,4})(?= ACT\b)/g, 'military training route $1'],
   [
-    /\b(M?DA) (\d{2,5})\/ ?HA([AT]) (\d{2,4})\b/g,
+    /\b(M?DA(?: CATS? [A-E\uff21-\uff25/]{1,9})?) (\d{2,5})\/ ?HA([AT]) (\d{2,4})\b/g,
     (_, kind, altitude, datum, height) =>
       `${kind} ${altitude}FT (${height}FT above ${datum === 'T' ? 'touchdown' : 'the airport'})`,
   ],
@@ -94,9 +98,23 @@ const RULES: [RegExp, string | Replacer][] = [
   [/\bTEMP (?=GCA|OBST|LGT|LIGHT|TWY|RWY|TOWER|CLSD|CLOSED|FENC|STRUCT)/g, 'temporary '],
   [/\(([A-Z_]{3,12})(?= GPS \d\d-\d)/g, (_, site) => `(test ${keep(site)}`],
   [
-    /(\bVIS(?:IBILITY)? (?:ALL CATS|CATS? [\uff21-\uff25/]{1,9}) (?:\d(?: \d\/\d)?|\d\/\d))(?=[,.](?!\d))/g,
+    /(\bVIS(?:IBILITY)? (?:ALL CATS|CATS? [A-E\uff21-\uff25/]{1,9}) (?:\d(?: \d\/\d)?|\d\/\d))(?=[,.](?!\d))/g,
     '$1 sm',
   ],
+  [
+    /(?<=\b(?:FAF TO|FIX TO|PRIOR TO|DISTANCE TO|NM TO|AT THE) )MAP\b|\bMAP(?= (?:AT|TO) )/g,
+    'MAPT',
+  ],
+  [
+    /\b(?:CLIMB(?:ING)?(?: (?:LEFT|RIGHT) TURN)?|PER NM) TO \d{3,5}\b(?![./-]\d| ?(?:FT|FEET|M)\b)/g,
+    '$&FT',
+  ],
+  [
+    /(?<!AREA )\b[A-Z]{2}([DRP])\d{1,3}[A-Z]?(?= ACT)/g,
+    (id, kind) => `${AREA_KINDS[kind]} area ${keep(id)}`,
+  ],
+  // Each part of a long notice ends with this, even mid-sentence.
+  [/ ALL OTHER DATA REMAINS AS PUBLISHED\.(?<!\. ALL OTHER DATA REMAINS AS PUBLISHED\.)(?= )/g, ''],
   [/\bC\.R\.F\.I\./g, 'CRFI'],
   [/\bS-(\d\d?[LRC]?)\b/g, 'straight-in $1'],
   [/\b(TORA|TODA|ASDA) (\d{1,5} ?(?:FT|M)) (?=TORA|TODA|ASDA|LDA)/g, '$1 $2, '],

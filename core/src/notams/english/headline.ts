@@ -19,7 +19,8 @@ const PROCEDURE_KINDS: Record<string, string> = {
 };
 
 function shortened(text: string): string {
-  if (text.length <= LONGEST_HEADLINE) return text;
+  // The verb of a notice comes last, so a sentence that only just overruns is kept whole.
+  if (text.length <= LONGEST_HEADLINE * 1.5) return text;
   const cut = text.lastIndexOf(' ', LONGEST_HEADLINE - 1);
   return `${text.slice(0, cut > 0 ? cut : LONGEST_HEADLINE).replace(/[,:;(-]$/, '')}…`;
 }
@@ -63,7 +64,7 @@ function conditionHeadline(conditions: RunwayCondition[]): string | undefined {
 function procedureHeadline({ body, location }: Notam): string {
   const kind = PROCEDURE_KINDS[keywordOf(body)] ?? 'Instrument procedure';
   const name =
-    /\b(?:HI-|COPTER )?(?:ILS|LOC|RNAV|PAR|VOR|NDB|TACAN|LDA|GLS)\b[^,.]{0,40}?RWY \d\d?[LRC]?|\b(?:[A-Z]+ ){1,3}(?:ONE|TWO|THREE|FOUR|FIVE|SIX|SEVEN|EIGHT|NINE) (?:RNAV )?(?:DEPARTURE|ARRIVAL)/.exec(
+    /\b(?:HI-|COPTER )?(?:ILS|LOC|RNAV|PAR|VOR|NDB|TACAN|LDA|GLS)\b[^,.]{0,40}?(?:RWY \d\d?[LRC]?|-[A-F](?=,))|\b(?:[A-Z]+ ){1,3}(?:ONE|TWO|THREE|FOUR|FIVE|SIX|SEVEN|EIGHT|NINE) (?:RNAV )?(?:DEPARTURE|ARRIVAL)/.exec(
       body.slice(0, 250)
     );
   const others =
@@ -71,7 +72,7 @@ function procedureHeadline({ body, location }: Notam): string {
       ? ' and others'
       : '';
   const withdrawn =
-    /(?:\.\. ?|NOTAM\] [A-Z ]{1,30} )PROCEDURE (?:NA|UNAVAILABLE|NOT AUTHORIZED)(\.|$)?/.exec(body);
+    /(?:\. ?|NOTAM\] [A-Z ]{1,30} )PROCEDURE (?:NA|UNAVAILABLE|NOT AUTHORIZED)(\.|$)?/.exec(body);
   const verb = !withdrawn ? 'changed' : withdrawn[1] === undefined ? 'restricted' : 'not available';
   return `${kind} ${verb}${name ? `: ${expandPhrase(name[0], location)}` : ''}${others}`;
 }

@@ -9,7 +9,7 @@ export const release = (text: string): string =>
   text.replace(/[\uff21-\uff3a]/g, shifted(-FULL_WIDTH));
 
 export const capitalised = (word: string): string =>
-  word.charAt(0).toUpperCase() + word.slice(1).toLowerCase();
+  word.toLowerCase().replace(/^(?:o')?./, (opening) => opening.toUpperCase());
 
 const IN_NAMES: Record<string, string> = {
   INTL: 'International',
@@ -51,7 +51,7 @@ function trailingName(run: string): string {
 const RUN = String.raw`\b(?:[A-Z][A-Z'-]{0,20} |\d (?=[A-Z ]{0,12}MOA)){1,4}`;
 const COUNT = '(?:ONE|TWO|THREE|FOUR|FIVE|SIX|SEVEN|EIGHT|NINE)';
 const PLACE = String.raw`[A-Z][A-Z'./,&() -]{2,100}?`;
-const COMPASS = '(?:[NSEW]|[NS][EW]|NN[EW]|SS[EW]|E[NS]E|W[NS]W)';
+const COMPASS = '[NSEW]{1,3}';
 const DESIGNATOR = String.raw`[A-Z]{1,2}\d{0,2}(?![A-Z\d/])`;
 
 type Rule = [RegExp, (...groups: string[]) => string];

@@ -12,7 +12,9 @@ import { termsOf, TIME_WORDS, WAY_ROUND, type Terms } from './terms';
 /** The stop in "N. SIDE" ends nothing; the one in "U/S." or "TWY E." does. */
 const SENTENCE_END =
   /\.(?!(?<=[ .][NSEW]\.) (?:SIDE|END|OF|RAMP|APRON|APN|HALF|\d))(?: |$)|\.{2,}|; ?/g;
-const ABOUT_EQUIPMENT = /^Q[ILNOP]/;
+const ABOUT_EQUIPMENT = /^Q[INOP]/;
+/** Such an outage may be followed by its effect: "RWY LGT U/S. AD NOT AVBL AT NIGHT". */
+const ABOUT_LIGHTS_OR_SERVICES = /^Q(?:[CLS]|F[^A])/;
 const Q_SUBJECTS: Record<string, Closure['subject']> = {
   FA: 'airport',
   MR: 'runway',
@@ -117,9 +119,7 @@ const lastProvisoIn = (sentences: string[]) =>
 
 function readSentences(body: string, qCode: string): Closure[] {
   const aboutEquipment = ABOUT_EQUIPMENT.test(qCode) || /^(?:OBST|NAV|COM|SVC) /.test(body);
-  // After a lighting outage may come its effect: "AD NOT AVBL AT NIGHT".
-  const firstReworded = !aboutEquipment ? 0 : qCode.startsWith('QL') ? 1 : Infinity;
-  if (firstReworded === Infinity ? !saysClosed(body) : !mayCloseOrLimit(body)) return [];
+  if (!(aboutEquipment ? saysClosed(body) : mayCloseOrLimit(body))) return [];
   const sentences =
     body.includes('.') || body.includes(';') ? piecesOf(body, SENTENCE_END) : [body];
   const opening = sentences[0]?.slice(0, LONGEST_CLAUSE) ?? '';
@@ -127,7 +127,7 @@ function readSentences(body: string, qCode: string): Closure[] {
   const closures: Closure[] = [];
   for (const [at, sentence] of sentences.entries()) {
     if (sentences.length > 1 && !mayCloseOrLimit(sentence)) continue;
-    const isReworded = at >= firstReworded;
+    const isReworded = !aboutEquipment && (at > 0 || !ABOUT_LIGHTS_OR_SERVICES.test(qCode));
     const statements = statementsIn(isReworded ? inClosureWords(sentence) : sentence);
     if (isReworded && statements.length === 0) closures.push(...readLimitations(sentence));
     for (const statement of statements.slice(0, MOST_CLOSURES + 1)) {

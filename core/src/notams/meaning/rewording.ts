@@ -35,7 +35,7 @@ const TAXI_ONLY = new RegExp(
 const STILL_A_TAXIWAY =
   /(?<!EXC|EXCEPT|NOT|NO),? (?:BUT |AND )?(?:(?:AVBL|AVAILABLE|USABLE|OPN|OPEN) (?:FOR|AS) (?:A )?(?:TAX\w*|TWY|XNG)(?: ONLY)?|TAX\w* (?:PERMITTED|ALLOWED)|NOW TWY \w{1,3})$/;
 const BARRED = new RegExp(
-  String.raw`^(?:${AIRPORT} )?(?:(${RUNWAY}) )?(?:ALL |(NO ))?(${MOVEMENTS})(?: (?:ON |FM |FROM )?(${RUNWAY}))?(?: IS| ARE)? (?:(${FORBIDDEN})|PERMITTED|ALLOWED|POSSIBLE)\b`
+  String.raw`^(?:${AIRPORT} )?(?:(${RUNWAY}) )?(?:ALL |(NO ))?(${MOVEMENTS})(?: (?:ON |FM |FROM )?(${RUNWAY}))?(?: IS| ARE)? (?:(${FORBIDDEN})|PERMITTED|ALLOWED|POSSIBLE)\b(?! (?:FM|FROM|AT|ON) (?:TWY|TAXIWAY|INT))`
 );
 const ALL_FLYING_BARRED = new RegExp(
   `^ALL (?:(?:FLT |FLIGHT |ACFT )?(?:OPS|OPERATIONS)|FLTS?|FLIGHTS) (?:ARE )?(?=${FORBIDDEN}(?! WI| IN | OVER))`
@@ -47,6 +47,8 @@ const LEAD_IN = new RegExp(
   String.raw`\b(?:${RUNWAY}|${TAXIWAY}|${AIRPORT}|${SURFACE}|THE|AND|NOT AVBL|WIP|WORKS?|STAGE|CAUTION|CTN|NOTE|\d\d?)\b|[-,:) ]`,
   'g'
 );
+const SERVICE =
+  /^(?!DUE).*\b(?:ATIS|AWOS|ASOS|METAR|TAF|WX|FREQ|RADAR|FUEL|AVGAS|JET|RFFS|CUSTOMS)\b/;
 const IS_AIRPORT = new RegExp(`^${AIRPORT}`);
 const SUBJECT_WORDS = 'WY,WAY,AD ,AP ,AERODROME,AIRPORT,AIRFIELD'.split(',');
 /** Only the opening of a sentence is searched for other words for closed. */
@@ -56,10 +58,10 @@ const REWORDED_LENGTH = 300;
 function leavesSubjectAlone(ahead: string, subject: string): boolean {
   const clause = piecesOf(ahead, EVERY_CLOSED).pop() ?? '';
   if (clause.replace(LEAD_IN, '') === '') return true;
-  // Equipment follows the word airport, or is linked to it, so other words are its name.
-  if (IS_AIRPORT.test(subject)) return !LANDMARK_LINK.test(clause) || /^DUE\b/.test(clause);
-  const isReason = /^(?:DUE|OWING|BECAUSE)\b/.test(clause) && !/\b(?:FOR|ON|OF|AT) $/.test(clause);
-  return isReason && !LIGHTING.test(clause) && !NAVAID.test(clause);
+  if (LIGHTING.test(clause) || NAVAID.test(clause) || SERVICE.test(clause)) return false;
+  // Any other words ahead of "AD" are its name.
+  if (IS_AIRPORT.test(subject) && !LANDMARK_LINK.test(clause)) return true;
+  return /^(?:DUE|OWING|BECAUSE)\b/.test(clause) && !/\b(?:FOR|ON|OF|AT) $/.test(clause);
 }
 
 /** The forms that open a sentence. */
