@@ -3,13 +3,13 @@ import type { Database } from './schema';
 import * as sources from './migrations/001-sources';
 import * as accounts from './migrations/002-accounts';
 import * as billing from './migrations/003-billing';
-import * as history from './migrations/005-history';
+import * as history from './migrations/004-history';
 
 const MIGRATIONS = {
   '001-sources': sources,
   '002-accounts': accounts,
   '003-billing': billing,
-  '005-history': history,
+  '004-history': history,
 };
 
 /** Runs in one transaction under an advisory lock, so instances may start together. */

@@ -4,19 +4,24 @@ import {
   type HistoryRefusal,
   type SavedBriefing,
 } from '@preflight/core/api';
+import { SECOND } from '@preflight/core/time';
 import type { Selectable } from 'kysely';
+import type { ServerContext } from '../context';
 import type { Database, Tables } from '../db';
 
 type Row = Tables['briefings'];
 type Totals = Selectable<Tables['histories']>;
 type Known = Pick<Row, 'id' | 'size'>;
+type Store = Pick<ServerContext, 'db' | 'clock'>;
+
+const REVISION_EPOCH = Date.UTC(2026, 0);
 
 /**
  * Writes the rows that `plan` makes of what is already stored under `ids`. It holds the account's
  * row meanwhile, so revisions commit in order and a reader can never skip one.
  */
 const revise = (
-  db: Database,
+  { db, clock }: Store,
   account_id: string,
   ids: string[],
   plan: (known: Known[], totals: Totals) => Omit<Row, 'account_id' | 'revision'>[]
@@ -36,6 +41,8 @@ const revise = (
       .execute();
     const rows = plan(known, totals);
     if (rows.length === 0) return;
+    // Revisions keep up with the clock, so a database restored from a backup never reuses one.
+    totals.revision = Math.max(totals.revision, Math.floor((clock() - REVISION_EPOCH) / SECOND));
     await trx
       .insertInto('briefings')
       .values(rows.map((row) => ({ ...row, account_id, revision: ++totals.revision })))
@@ -51,10 +58,10 @@ const revise = (
   });
 
 /** One that is already stored, or was deleted, is accepted and changes nothing. */
-export async function storeBriefings(db: Database, accountId: string, briefings: SavedBriefing[]) {
+export async function storeBriefings(store: Store, accountId: string, briefings: SavedBriefing[]) {
   const bodies = new Map(briefings.map((briefing) => [briefing.id, JSON.stringify(briefing)]));
   const refused: HistoryRefusal[] = [];
-  await revise(db, accountId, [...bodies.keys()], (known, totals) => {
+  await revise(store, accountId, [...bodies.keys()], (known, totals) => {
     for (const { id } of known) bodies.delete(id);
     return [...bodies].flatMap(([id, body]) => {
       const size = body.length;
@@ -77,8 +84,8 @@ function refusalOf(size: number, totals: Totals): HistoryRefusal['reason'] | und
   if (totals.count >= accountBriefings || totals.size + size > accountSize) return 'full';
 }
 
-export const deleteBriefings = (db: Database, accountId: string, ids: string[]) =>
-  revise(db, accountId, ids, (known, totals) =>
+export const deleteBriefings = (store: Store, accountId: string, ids: string[]) =>
+  revise(store, accountId, ids, (known, totals) =>
     known
       .filter(({ size }) => size > 0)
       .map(({ id, size }) => {

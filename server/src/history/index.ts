@@ -52,7 +52,7 @@ export async function registerHistory(app: App, context: ServerContext): Promise
       if (briefings.some(({ demo }) => demo !== (mode === 'demo'))) {
         throw new Refusal(409, 'demo_mismatch', 'Demo and live briefings are kept apart.');
       }
-      return { refused: await storeBriefings(db, accountId, briefings) };
+      return { refused: await storeBriefings(context, accountId, briefings) };
     }
   );
 
@@ -60,7 +60,7 @@ export async function registerHistory(app: App, context: ServerContext): Promise
     '/history/delete',
     { schema: { summary: 'Deletes briefings for good', security, body: historyDeletionSchema } },
     async (request) => {
-      await deleteBriefings(db, accountOf(request, request.body), request.body.ids);
+      await deleteBriefings(context, accountOf(request, request.body), request.body.ids);
       return {};
     }
   );

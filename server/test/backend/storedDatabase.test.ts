@@ -28,7 +28,11 @@ test('the database of release 1.0 opens whole', async () => {
   expect(stack.standin.requests()).toBe(0);
 
   const session = await signIn(stack, 'pilot@example.com');
-  expect(session.entitlement).toMatchObject({ active: true });
+  expect(session.entitlement).toMatchObject({
+    active: true,
+    renewal: { store: 'play' },
+    expiresAt: '2028-09-10T15:00:00.000Z',
+  });
   const history = historyOf(stack, session);
   const ids = (await history.changes()).body.saved.map(({ id }) => id);
   expect((await history.download(ids)).body.briefings).toMatchObject([{ airports: ['KDEN'] }]);

@@ -8,7 +8,7 @@ import { readBulkFile, requireRecent, revises, type RawReport } from './bulkFile
  * A station's last TAF. Once it has left the file only its time is kept, which shows that the
  * station issues them even if the station list does not say so yet.
  */
-export type LastTaf = RawReport | [issuedAt: Instant];
+type LastTaf = RawReport | [issuedAt: Instant];
 
 const REMEMBERED = 7 * DAY;
 /** Somewhere in the world, forecasts are issued or amended every few minutes. */
