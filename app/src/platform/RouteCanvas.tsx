@@ -7,7 +7,7 @@ import {
   type Ring,
 } from '@preflight/core/geo';
 import Maximize from 'lucide-react-native/icons/maximize';
-import { useRef } from 'react';
+import { Fragment, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import MapView, { Marker, Overlay, Polygon, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
@@ -22,6 +22,16 @@ const { colors, tones } = palettes.light;
 
 const latLng = ({ lat, lon }: Point) => ({ latitude: lat, longitude: unwrapLongitude(lon, 0) });
 const outline = (ring: Ring) => cornersOf(ring).map(latLng);
+
+/** A line, since on Android imagery is opaque and a polygon cannot be raised above it. */
+const Edge = ({ ring, color, bold }: { ring: Ring; color: string; bold?: boolean }) => (
+  <Polyline
+    zIndex={2}
+    coordinates={outline([...ring, ...ring.slice(0, 1)])}
+    strokeWidth={bold ? 3 : 1}
+    strokeColor={color}
+  />
+);
 
 function regionOf({ left, top, right, bottom }: RouteScene['box']) {
   const [northWest, southEast] = [
@@ -57,7 +67,7 @@ export const RouteCanvas = ({ label, box, path, stops, tfrs, frame }: RouteScene
     <View style={styles.map}>
       <MapView
         ref={map}
-        aria-label={label}
+        accessibilityLabel={label}
         provider={PROVIDER_GOOGLE}
         style={StyleSheet.absoluteFill}
         initialRegion={regionOf(box)}
@@ -76,28 +86,36 @@ export const RouteCanvas = ({ label, box, path, stops, tfrs, frame }: RouteScene
           />
         ))}
         {first && last && (
-          <Polygon
-            zIndex={1}
-            strokeColor={colors.border}
-            fillColor="transparent"
-            coordinates={outline([
+          <Edge
+            color={colors.border}
+            ring={[
               [first.northEast.lat, first.southWest.lon],
               [first.northEast.lat, last.northEast.lon],
               [last.southWest.lat, last.northEast.lon],
               [last.southWest.lat, first.southWest.lon],
-            ])}
+            ]}
           />
         )}
         {tfrs.map(({ id, shape, closed }, index) => (
-          <Polygon
-            key={`${id}/${index}`}
-            zIndex={2}
-            coordinates={outline(shape.polygon)}
-            holes={shape.holes?.map(outline)}
-            strokeWidth={closed ? 3 : 1}
-            strokeColor={tones[closed ? 'red' : 'amber'].text}
-            fillColor={closed ? tones.red.fill + SEE_THROUGH : 'transparent'}
-          />
+          <Fragment key={`${id}/${index}`}>
+            {closed && (
+              <Polygon
+                zIndex={1}
+                coordinates={outline(shape.polygon)}
+                holes={shape.holes?.map(outline)}
+                strokeColor="transparent"
+                fillColor={tones.red.fill + SEE_THROUGH}
+              />
+            )}
+            {[shape.polygon, ...(shape.holes ?? [])].map((ring, number) => (
+              <Edge
+                key={number}
+                ring={ring}
+                bold={closed}
+                color={tones[closed ? 'red' : 'amber'].text}
+              />
+            ))}
+          </Fragment>
         ))}
         <Polyline
           zIndex={3}
