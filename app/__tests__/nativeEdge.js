@@ -16,6 +16,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => {
     files,
     DocumentDirectoryPath: '/documents',
     CachesDirectoryPath: '/caches',
+    mkdir: jest.fn(async () => undefined),
     exists: jest.fn(async (path) => files.has(path)),
     readFile: jest.fn(async (path) => contentOf(path)),
     stat: jest.fn(async (path) => ({ size: contentOf(path).length })),

@@ -1,0 +1,49 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+
+// Each sample is all that one release kept on a phone. Mend the app to open it, never the sample.
+const SAMPLES = readdirSync(join(__dirname, 'samples'));
+
+const fieldsOf = ({ _persist, ...fields }) => fields;
+
+test.each(SAMPLES)('%s opens whole', async (name) => {
+  jest.resetModules();
+  const sample = require(`./samples/${name}`);
+  const { everythingStored, putOnPhone } = require('./storedState');
+  await putOnPhone(sample);
+  const fileNamed = (file) => sample.files[`/documents/${file}.json`];
+
+  const { store, flush } = await require('@store/index').openStore();
+  const { dispatch, getState } = store;
+  for (const [feature, row] of Object.entries(sample.databases.preflight))
+    expect(getState()[feature]).toMatchObject(fieldsOf(row));
+
+  const { readStoredLogbook, selectEntries, selectLogStatus } = require('@store/logbook');
+  await dispatch(readStoredLogbook());
+  expect(selectLogStatus(getState())).toBe('whole');
+  expect(selectEntries(getState())).toMatchObject(
+    Object.values(sample.databases['preflight-logbook']).flatMap(({ entries }) => entries)
+  );
+
+  const { restoreSnapshot } = require('@store/briefing/load');
+  const { cachedIds } = getState().briefing;
+  for (const id of cachedIds)
+    expect(await dispatch(restoreSnapshot(id))).toMatchObject(fileNamed(`briefing-${id}`).snapshot);
+
+  const { restoreLastRoute } = require('@store/routes/lastRoute');
+  expect(await dispatch(restoreLastRoute())).toMatchObject(fileNamed('last-route').snapshot);
+
+  const { openCatalog, readBriefing } = require('@store/history/files');
+  const catalog = await dispatch(openCatalog());
+  expect(catalog).toMatchObject(fileNamed('history'));
+  for (const { id } of catalog.entries)
+    expect((await readBriefing(id)).saved).toMatchObject(fileNamed(`briefing-${id}`));
+
+  const [sessions] = Object.values(sample.keychain);
+  expect(await require('@network/session').currentSession()).toEqual(sessions[sessions.using]);
+
+  await flush();
+  expect(require('@store/persistence/trouble').currentTroubles()).toEqual({});
+  expect(Object.keys(sample.files)).toHaveLength(cachedIds.length + catalog.entries.length + 2);
+  expect((await everythingStored()).files).toEqual(sample.files);
+});
