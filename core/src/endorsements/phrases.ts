@@ -26,7 +26,7 @@ const PHRASES = [
   ['flightReview', 'flight review|(?:24 month|(?:2|two) year) (?:review|check)'],
   [
     'instrumentCheck',
-    'ipc|instrument (?:currency|current|proficiency)|out of instrument|(?:hasnt|not|no)(?: \\w+){0,2} approaches|current (?:on|for) instruments?',
+    'ipc|instrument (?:currency|current|proficiency)|out of instrument|(?:hasnt|not|no)(?: \\w+){0,2} approach(?:es|(?= (?:in|since|for) ))|current (?:on|for) instruments?',
   ],
   ['wings', 'wings'],
   ['proficiencyCheck', '(?:proficiency|prof) check'],
@@ -55,7 +55,7 @@ const PHRASES = [
   ['practical', 'checkride|(?<!(?:a|first|intro|dual) )ride|dpe|examiner|oral'],
   [
     'homeStudy',
-    '(?:home|self) ?(?:stud(?:y|ied|ent)|taught)|stud(?:ied|ying|y) (?:at home|solo|online)|online (?:ground|course)|king (?:schools?|course)|sportys|gleim|sheppard',
+    '(?:home|self) ?(?:stud(?:y|ied|ent)|taught)|stud(?:ied|ying|y) (?:at home|solo|online)|online (?:ground|course)|king (?:schools?|course|videos?)|(?:course|videos?|ground school) (?:at home|online)|sportys|gleim|sheppard',
   ],
   [
     'perfectScore',

@@ -41,7 +41,7 @@ const SPELLINGS: [string, string][] = [
   ['3 rd', 'third'],
   ['nite|nights|nighttime|(?:after|in the) dark|after (?:sunset|sundown|civil twilight)', 'night'],
   [
-    'solos|soloing|alone|by (?:him|her|them)sel(?:f|ves)|on (?:his|her|their) own|sole occupant|unaccompanied',
+    'solos|soloing|alone|by (?:him|her|them)sel(?:f|ves)|on (?:his|her|their) own|without (?:me|an? (?:cfi|instructor))(?! \\w+ing)|sole occupant|unaccompanied',
     'solo',
   ],
   ['(?:cut|turn|let)\\w*(?: \\w+){1,2} loose', 'solo'],

@@ -11,6 +11,9 @@ const marked = (text, wanted) =>
 
 // Model-labelled: the scenario, the A numbers that must be signed, and those that may be.
 it.each([
+  ['today he goes up without me', '3 4 6', ''],
+  ['private written, watched the videos at home', '86', ''],
+  ["hasn't shot an approach in 14 months", '71', ''],
   ['stu solo signoff was back in sept, its dead now. wants to keep soloing', '7', ''],
   [
     "I'm not his CFI, just covering and reviewing his flight planning for todays solo cross country",
