@@ -71,5 +71,5 @@ export const PhaseFields = ({ control, index, title, buttons }: Props) => {
 
 const useStyles = themedStyles(({ scale }) => ({
   item: { justifyContent: 'flex-end' },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 180 * scale },
+  text: { flexGrow: 1, maxWidth: '100%', flexBasis: 180 * scale },
 }));
