@@ -72,7 +72,7 @@ function isClearOf(shape: Shape, leg: Leg, marginNm: number): boolean {
   return distanceToLegNm(centre, leg) > reachNm + marginNm + ON_EDGE_NM;
 }
 
-export function contains(shape: Shape, point: Point): boolean {
+function contains(shape: Shape, point: Point): boolean {
   if (isClearOf(shape, { from: point, to: point }, 0)) return false;
   const within = (ring: Ring) => isPointInPolygon(forGeolib(point), cornersOf(ring).map(forGeolib));
   return within(shape.polygon) && !shape.holes?.some(within);

@@ -36,11 +36,12 @@ function snapshotOf({
   altitudeFt = 9000,
   tasKt = 120,
   departAt = NOW,
+  ends = ['KICT', 'KSLN'],
   via = [],
   forecasts = {},
   ...sources
 } = {}) {
-  const ids = ['KICT', ...via, 'KSLN'];
+  const ids = [ends[0], ...via, ends[1]];
   const weather = (id) => ({
     metar: `${id} 061453Z 35005KT 10SM CLR 05/M05 A3001`,
     taf:
@@ -160,6 +161,16 @@ describe('terrain', () => {
     });
     expect([verdict.goNoGo, altitudes.bestFt]).toEqual(['INCOMPLETE', undefined]);
   });
+});
+
+it('flies across the 180th meridian the short way, and finds a TFR that lies on it', () => {
+  const { navLog, crossings } = brief({
+    ends: ['PADK', 'PASY'],
+    tfr: tfr('SFC-FL180', { at: '521300N1795900E' }),
+  });
+  expect(navLog.distanceNm).toBeCloseTo(343, -1);
+  expect(navLog.legs[0].trueCourseDeg).toBeCloseTo(278, -1);
+  expect(crossings).toMatchObject([{ beside: false, fromNm: expect.closeTo(120, -1) }]);
 });
 
 it('says that a wind is too strong to fly', () => {

@@ -45,6 +45,14 @@ export async function createApp(settings: HttpSettings, mode: Mode): Promise<App
     done();
   });
 
+  // A connection that was busy when the shutdown began would otherwise be kept alive, and delay it.
+  let closing = false;
+  app.addHook('preClose', async () => void (closing = true));
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    if (closing) reply.header('connection', 'close');
+    done();
+  });
+
   await app.register(rateLimit, {
     max: settings.RATE_LIMIT_PER_MINUTE,
     timeWindow: MINUTE,

@@ -1,7 +1,11 @@
+import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { Agent, get } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { createApp } from '../../src/http/app';
 import { startStack, type Stack } from '../support';
 
 let previewDir: string;
@@ -61,6 +65,20 @@ test('limits each address, and no other', async () => {
   expect(refused).toMatchObject([{ status: 429, body: { code: 'too_many_requests' } }]);
   expect(refused[0].headers.get('retry-after')).toMatch(/^\d+$/);
   expect((await from('192.0.2.2')).status).toBe(200);
+});
+
+test('a shutdown is not held up by a connection that a proxy keeps alive', async () => {
+  const app = await createApp({ RATE_LIMIT_PER_MINUTE: 10 }, 'local');
+  let closed;
+  app.get('/', async () => {
+    closed = app.close();
+    await expect.poll(() => app.server.listening).toBe(false);
+    return 'finished';
+  });
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+  const [reply] = await once(get(url, { agent: new Agent({ keepAlive: true }) }), 'response');
+  expect([await text(reply), reply.headers.connection]).toEqual(['finished', 'close']);
+  await closed;
 });
 
 test('a wrong setting stops the start-up and is named', async () => {

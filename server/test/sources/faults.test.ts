@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { HOUR, MINUTE } from '@preflight/core/time';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { startStandin } from '../../src/standin';
@@ -187,6 +188,18 @@ test('a request just after start-up waits for a slow first load', async () => {
     notIssued: [],
     status: { ok: false, errorMessage: expect.stringContaining('station list') },
   });
+});
+
+test('a shutdown answers the request under way, and does not wait for a hung upstream', async () => {
+  const standin = await startStandin({ clock });
+  standin.fail('metar', 'hang');
+  const stopping = await startStack({ clock, standin, cold: true });
+  const arrived = once(stopping.app.server, 'request');
+  const asked = stopping.get(PATHS.metar);
+  await arrived;
+  await stopping.close();
+  await standin.close();
+  expect(await asked).toMatchObject({ data: [], status: { ok: false } });
 });
 
 test('with no upstream reachable, every source says so and gives nothing', async () => {

@@ -1,5 +1,6 @@
 import { setImmediate as letRequestsRun } from 'node:timers/promises';
 import { MINUTE } from '@preflight/core/time';
+import { NO_ITEMS } from '../mirror';
 import { unreadable, UpstreamError } from '../upstream';
 import { NOTAM_SERVICE, readAixm, type Notice, type NoticeEvent } from './aixm';
 import type { FullList } from './bulkLoad';
@@ -34,7 +35,7 @@ export async function applyChanges(client: NmsClient, poll: NotamPoll, full?: Fu
   const events = await readEvents(await client.changesSince(since, signal));
 
   const held = (key: string): Notice[] =>
-    full ? JSON.parse(full.lists.get(key) ?? '[]') : entries.get(key);
+    full ? JSON.parse(full.lists.get(key) ?? NO_ITEMS) : entries.get(key);
   const lists = new Map<string, Notice[]>();
   // The order of a reply is not promised, and a withdrawal is final.
   const inOrder = events.sort((a, b) => Number(a.withdrawn) - Number(b.withdrawn));
