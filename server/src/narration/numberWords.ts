@@ -60,11 +60,16 @@ function spelledValue(phrase: string): string {
   return wholeValue(whole) + fraction;
 }
 
+/** "One" and "two" where they point at things and measure nothing. */
+const POINTING =
+  /\bone(?= (?:of|is|has|closes|concerns|covers|for|about|notam|notice)\b)|(?<=\b(?:no|only|other|this|that) )one(?=[.,;]| [a-z]+s\b)|(?<=\bthe )two(?= (?:airports|ends|fields|stations)\b)/g;
+
 /** Lower-case text with its number words and fractions written as digits. */
 export const inDigits = (text: string): string =>
   text
-    .replace(/\bno one\b/g, 'nobody')
+    .replace(POINTING, 'some')
     .replace(/\b(?:a )?couple(?: of)?\b/g, '2')
+    .replace(/\bwithin the hour\b/g, 'within 1 hour')
     .replace(/\bnoon\b|\bmidday\b/g, '12 pm')
     .replace(/\bmidnight\b/g, '12 am')
     .replace(/\b(?:three[ -]quarters|three[ -]fourths)\b/g, '3/4')

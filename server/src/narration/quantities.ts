@@ -1,4 +1,5 @@
 import { inDigits } from './numberWords';
+import { roleOf, type Role } from './roles';
 
 export interface Quantity {
   value: number;
@@ -6,10 +7,7 @@ export interface Quantity {
   unit: string;
   /** Of a height. */
   datum?: string;
-  /** The element of the weather last named before it. A pilot's limit has none. */
-  element?: string;
-  /** It is given outright as that element's value: "the ceiling is 800 ft". */
-  outright?: boolean;
+  role?: Role;
 }
 
 const MONTHS =
@@ -45,6 +43,9 @@ const UNITS = Object.entries({
   h: 'h|hrs?|hours?',
   min: 'mins?|minutes?',
   days: 'days?',
+  NOTAMs: '(?:active )?notams?',
+  TFRs: '(?:active )?tfrs?',
+  closures: 'closures?',
   thousand: 'k',
   other: 'yards?|yd|cm|mm|lit(?:er|re)s?|lbs?|pounds?|kg|seconds?|weeks?',
 }).map(([unit, spellings]) => ({ unit, pattern: new RegExp(`^[ -]?(?:${spellings})(?![a-z])`) }));
@@ -62,31 +63,20 @@ const NUMBER = /((?<![\w°])-|\b(?:minus|negative) )?(\d+:\d\d|\d*\.\d+|\d+)/g;
 /** Between a number and the one that lends it a unit: "10 to 15 kt", "12 gusting 20 kt". */
 const RANGE_LINK = /^(?: ?- ?| to | and | or |,? (?:gusting|with gusts)(?: up)?(?: to| of)? |g)$/;
 
-function unitAfter(text: string): Omit<Quantity, 'value'> {
+function unitAfter(text: string): { unit: string; datum?: string; length: number } {
   for (const { unit, pattern } of UNITS) {
-    const spelling = pattern.exec(text)?.[0];
-    if (!spelling) continue;
+    const length = pattern.exec(text)?.[0].length;
+    if (!length) continue;
     const datum = /^ (?:(agl|above (?:the )?ground)|msl|above (?:mean )?sea)/.exec(
-      text.slice(spelling.length)
+      text.slice(length)
     );
-    return { unit, datum: datum ? (datum[1] ? 'agl' : 'msl') : undefined };
+    return { unit, length, datum: datum ? (datum[1] ? 'agl' : 'msl') : undefined };
   }
-  return { unit: '' };
+  return { unit: '', length: 0 };
 }
 
-const LAST_ELEMENT =
-  /^[^]*\b(ceiling|visibilit|crosswind|wind|gust|temperature|dew ?point)[a-z]*([^\n]*)$/;
-const OUTRIGHT =
-  /^:?(?: (?:is|are|was|will|be|of|at|now|from|to|up|about|around|near|only|just|reach\w*|\d{2,3}(?:°| degrees)))* $/;
-const LIMIT_BEFORE = /\b(?:(?:min|max)(?:imum)?|limit)(?: [a-z]+){0,2}:? $/;
-const LIMIT_AFTER = /^[^.,;(\n]{0,20}?\b(?<!your )(?:minimum|limit)/;
-const LOOK_BACK = 120;
-
-function elementOf(before: string, after: string): Pick<Quantity, 'element' | 'outright'> {
-  const [, element, between = ''] = LAST_ELEMENT.exec(before) ?? [];
-  if (!element || LIMIT_BEFORE.test(before) || LIMIT_AFTER.test(after)) return {};
-  return { element: element.replace(' ', ''), outright: OUTRIGHT.test(between) };
-}
+const LOOK_BACK = 160;
+const EARLIER_SENTENCES = /^[^]*(?:[.;!?] |\n)/;
 
 const tidy = (text: string) =>
   text
@@ -121,7 +111,8 @@ export function quantitiesIn(text: string): Quantity[] {
     const [whole, minus, figure = ''] = match;
     const after = rest.slice(match.index + whole.length, numbers[index + 1]?.index);
     const lent = RANGE_LINK.test(after) && measured.at(-1);
-    const { unit, datum } = lent || unitAfter(after);
+    const own = unitAfter(after);
+    const { unit, datum } = lent || own;
     const value = Number(figure.replace(':', '')) * (minus ? -1 : 1);
     const before = rest.slice(Math.max(0, match.index - LOOK_BACK), match.index);
     measured.push({
@@ -129,10 +120,10 @@ export function quantitiesIn(text: string): Quantity[] {
       value: unit === 'Z' && figure.length <= 2 ? value * 100 : value,
       unit,
       datum,
-      ...elementOf(before, after),
+      role: roleOf(before.replace(EARLIER_SENTENCES, ''), unit, after.slice(own.length)),
     });
   }
-  // A digit of another script is a number too, and equals none.
-  const foreign = /(?![0-9])\p{N}/u.test(rest) ? [{ value: NaN, unit: '' }] : [];
-  return [...named, ...measured.reverse(), ...foreign];
+  // A digit of another script, or a vague amount, is a number too, and equals none.
+  const isUnread = /(?![0-9])\p{N}|\b(?:dozens|hundreds|thousands)\b/u.test(rest);
+  return [...named, ...measured.reverse(), ...(isUnread ? [{ value: NaN, unit: '' }] : [])];
 }
