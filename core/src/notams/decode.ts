@@ -62,6 +62,7 @@ export function decodeNotam(raw: string, now: Instant, known: KnownFields = {}):
   return {
     id: known.id ?? envelope.id,
     location: known.location ?? envelope.location,
+    alsoAt: envelope.alsoAt,
     type: meaning.type,
     text: raw,
     body,

@@ -57,7 +57,6 @@ function withoutTwins(notams: Notam[]): Notam[] {
       const key = [
         messageKey(notam),
         schedule?.text.replace('DAILY', 'DLY'),
-
         format === 'bare' || refused ? notam.id : '',
       ].join('|');
       const twin = kept.get(key);
@@ -78,8 +77,8 @@ export function digest(notams: Notam[], now: Instant): Notam[] {
   const all = joinParts(notams, now);
   const withdrawn = new Set<string>();
   for (const notam of all) {
-    // An FDC notice names the one that it replaces ahead of time; an ICAO one acts at once.
-    const isDue = notam.cancellation || notam.format !== 'fdc' || notam.effectiveFrom <= now;
+    // A replacement may come out ahead of its start, and the old notice holds until then.
+    const isDue = notam.cancellation || notam.effectiveFrom <= now;
     if (notam.supersedes && notam.supersedes !== notam.id && isDue) {
       withdrawn.add(numberKey(notam, notam.supersedes));
     } else if (notam.cancellation && notam.id) withdrawn.add(numberKey(notam, notam.id));

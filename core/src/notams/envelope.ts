@@ -101,6 +101,7 @@ function readIcao(line: string): Envelope {
   return {
     id: numbers?.[1] ?? /\b[A-Z]\d{4}\/\d\d\b/.exec(heading)?.[0] ?? '',
     location,
+    alsoAt: A.slice(location.length).match(/\b[A-Z]{4}\b/g) ?? undefined,
     format: 'icao',
     body: body.includes('|')
       ? body.replace(TEMPLATE_DEBRIS, (_, more?: string) => (more ? 'CLSD TO ' : 'CLSD'))

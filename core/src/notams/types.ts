@@ -119,6 +119,8 @@ export interface Notam {
   id: string;
   /** "DEN", "KDEN", "ZDV". Empty when the text has none. */
   location: string;
+  /** The further places in an ICAO item A that names several. */
+  alsoAt?: string[];
   type: NotamType;
   /** As published. */
   text: string;
@@ -171,6 +173,7 @@ export interface Envelope extends Pick<
   Notam,
   | 'id'
   | 'location'
+  | 'alsoAt'
   | 'format'
   | 'body'
   | 'cancellation'

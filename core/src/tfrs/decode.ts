@@ -3,6 +3,7 @@ import type { Instant, TimeSpan } from '../time';
 import { formatNumber } from '../units';
 import { readBarred } from './barred';
 import { readTextAreas, type TextAreas } from './text/areas';
+import { capitalAreaText } from './text/capital';
 import { inTitleCase, readPlace } from './text/place';
 import { readKind, readReason } from './text/purpose';
 import { positionsIn } from './text/tokens';
@@ -29,6 +30,12 @@ function extentOf({ areas, complete }: TextAreas, body: string, nationwide: bool
   return nationwide || (complete && !RESTRICTS.test(body) && body !== '') ? 'general' : 'undrawn';
 }
 
+function areasInText(body: string, validity: TimeSpan, schedule?: string): TextAreas {
+  const own = readTextAreas(body, validity, schedule);
+  const standing = own.areas.length === 0 ? capitalAreaText(body) : undefined;
+  return standing ? readTextAreas(standing, validity, schedule) : own;
+}
+
 /** The file's structured fields win over its text. */
 function assemble(text: string, file?: XmlNotice): Tfr {
   const envelope = readEnvelope(text);
@@ -40,7 +47,7 @@ function assemble(text: string, file?: XmlNotice): Tfr {
   // Times that run backwards are mistyped, and must not make a restriction vanish.
   const validity = stated.from < stated.to ? stated : { from: -Infinity, to: Infinity };
 
-  const { areas, complete } = readTextAreas(body, validity, envelope.scheduleText);
+  const { areas, complete } = areasInText(body, validity, envelope.scheduleText);
   // A missing part may hold more areas. A cancellation only repeats what it withdraws.
   const withdrawn = envelope.cancellation && !file;
   const inText = { areas: withdrawn ? [] : areas, complete: complete && !envelope.parts };

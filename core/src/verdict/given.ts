@@ -8,6 +8,8 @@ import { failedReply, type AirportSnapshot, type BriefingSource } from './snapsh
 
 /** Raw texts in place of the sources. With no `taf`, the airport issues none. */
 interface GivenTexts {
+  /** The code that the airport was found by, which older texts may use: KPBI is now KDJT. */
+  code?: string;
   metar?: string | null;
   taf?: string | null;
   notams?: string[] | null;
@@ -18,9 +20,10 @@ interface GivenTexts {
 const TFR_RADIUS_NM = 30;
 
 /** Whether a report's station or a notice's location is this airport. No name means that it is. */
-function namesAirport(location: string | undefined, { id, icao, faa }: Airport): boolean {
-  const codes = [id, icao, faa, faa && `K${faa}`];
-  return !location || location.split(/\W+/).some((code) => codes.includes(code));
+function namesAirport(location: string | undefined, airport: Airport, asked?: string): boolean {
+  const { id, icao, faa } = airport;
+  const codes = [id, icao, faa, faa && `K${faa}`, asked, asked?.replace(/^K(?=\w{3}$)/, '')];
+  return !location || codes.includes(location);
 }
 
 /** The snapshot that the backend would have given, had the sources held these texts at `now`. */
@@ -35,10 +38,9 @@ export function snapshotFromTexts(
     if (failure) return { ...failedReply(source, failure), data };
     return { data, status: { source, ok: true, fetchedAt: takenAt } };
   }
+  const isHere = (place?: string) => namesAirport(place, airport, given.code?.trim().toUpperCase());
   const elsewhere = (station: string | undefined) =>
-    namesAirport(station, airport)
-      ? undefined
-      : `The report given is for ${station}, not ${airport.id}.`;
+    isHere(station) ? undefined : `The report given is for ${station}, not ${airport.id}.`;
 
   const metar = given.metar?.trim() ? decodeMetar(given.metar, now) : undefined;
   const taf = given.taf?.trim() ? decodeTaf(given.taf, now) : undefined;
@@ -46,7 +48,7 @@ export function snapshotFromTexts(
   const noticeTexts = (given.notams ?? []).flatMap(splitNotams);
   const notams = noticeTexts
     .map((text) => decodeNotam(text, now))
-    .filter((notam) => namesAirport(notam.location, airport));
+    .filter(({ location, alsoAt = [] }) => [location, ...alsoAt].some(isHere));
   const tfrTexts = [
     ...(given.tfrs ?? []).flatMap((text) =>
       text.trimStart().startsWith('<') ? text : splitNotams(text)

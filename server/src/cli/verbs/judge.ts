@@ -17,6 +17,12 @@ import { answerJsonLines } from '../jsonLines';
 
 const isoTime = z.iso.datetime({ offset: true }).transform(fromIso);
 
+/** In any case, and also as the fields are named: "NOTAMs" is `notam`. */
+const sourceName = z
+  .string()
+  .transform((name) => name.trim().toLowerCase().replace(/s$/, ''))
+  .pipe(z.enum(BRIEFING_SOURCES));
+
 const requestSchema = z.object({
   now: isoTime.optional(),
   at: isoTime.optional(),
@@ -26,7 +32,7 @@ const requestSchema = z.object({
   taf: z.string().nullish(),
   notams: z.array(z.string()).max(5000).nullish(),
   tfrs: z.array(z.string()).max(1000).nullish(),
-  failed: z.array(z.enum(BRIEFING_SOURCES)).nullish(),
+  failed: z.array(sourceName).nullish(),
 });
 
 function caseOf({
@@ -36,7 +42,9 @@ function caseOf({
   minimums,
   ...texts
 }: z.infer<typeof requestSchema>) {
-  const briefing = decodeSnapshot(snapshotFromTexts(findAirport(airport), texts, now));
+  const briefing = decodeSnapshot(
+    snapshotFromTexts(findAirport(airport), { ...texts, code: airport }, now)
+  );
   const options = {
     at,
     minimums: { ...DEFAULT_MINIMUMS, ...minimums },
