@@ -46,6 +46,9 @@ function timingOf(notams: Notam[], phase: Phase, { briefing, window, wording }: 
   return end === Infinity ? '' : ` until ${formatZulu(end, wording.now)}`;
 }
 
+const stateOf = (notams: Notam[]) =>
+  notams.some(({ closures }) => closures.length > 0) ? 'closed' : 'unusable (nil braking)';
+
 function shutdownIn(phase: Phase, situation: Situation): Reason | undefined {
   const whole = phase.notams.find(
     (notam) => !phase.inDoubt.includes(notam) && notam.closures.some(shutsAirport)
@@ -58,10 +61,7 @@ function shutdownIn(phase: Phase, situation: Situation): Reason | undefined {
   let subject = isCertain ? 'Every runway' : 'Every numbered runway';
   if (only && !another) subject = `The only runway, ${only.ident},`;
   if (whole?.closures.some((one) => shutsAirport(one) && !one.allRunways)) subject = 'The airport';
-  const state = notams.some(({ closures }) => closures.length > 0)
-    ? 'closed'
-    : 'unusable (nil braking)';
-  const text = `${subject} is ${state}${timingOf(notams, phase, situation)}.`;
+  const text = `${subject} is ${stateOf(notams)}${timingOf(notams, phase, situation)}.`;
   const level = isCertain && phase.from === situation.window.from ? 'NO_GO' : 'CAUTION';
   return { ...reasonOf(level, text, notams, phase), key: 'closed' };
 }
@@ -137,6 +137,22 @@ function limitsIn(phase: Phase, samples: Sample[], situation: Situation): Reason
   });
 }
 
+/** Runways that are closed now while others are left. They change no verdict by themselves. */
+function closedRunways([phase]: Phase[], situation: Situation): Reason[] {
+  if (!phase || shutdownIn(phase, situation)) return [];
+  const closed = landRunways(situation.briefing.airport).flatMap((runway) => {
+    const ends = phase.ends.filter((end) => end.runway === runway);
+    return ends.length > 0 && !ends.some(isOpen) ? ends : [];
+  });
+  const names = [...new Set(closed.map(({ runway }) => runway.ident))];
+  if (names.length === 0) return [];
+  const notams = [...new Set(closed.flatMap(({ closedBy }) => closedBy))];
+  const until = names.length > 1 ? '' : timingOf(notams, phase, situation);
+  const subject = names.length > 1 ? `Runways ${names.join(', ')} are` : `Runway ${names[0]} is`;
+  const text = `${subject} ${stateOf(notams)}${until}.`;
+  return [{ ...reasonOf('NOTE', text, notams, phase), key: 'closed:runways' }];
+}
+
 function unreadNotices({ briefing, window }: Situation): Reason[] {
   return briefing.notams
     .filter(
@@ -177,6 +193,7 @@ export function closureReasons(phases: Phase[], samples: Sample[], situation: Si
   );
   for (const reason of [
     ...found,
+    ...closedRunways(phases, situation),
     ...snowClosures(samples, situation),
     ...unreadNotices(situation),
   ]) {

@@ -1,17 +1,10 @@
-import type { Metar, Resemblance, Taf, UnreadGroup } from '../reports';
+import { RESEMBLANCE_WORDS, type Metar, type Taf, type UnreadGroup } from '../reports';
 import { formatDuration, formatZulu, spansOverlap } from '../time';
 import { formatDistance } from '../units';
 import type { Borrowed } from './briefing';
 import { LIMITS, standingOf, type Amount } from './limits';
 import { hasContent, isStale, MAX_OBSERVATION_AGE, observationApplies, originOf } from './samples';
 import type { Level, Reason, Situation } from './types';
-
-const RESEMBLES: Record<Resemblance, string> = {
-  wind: 'the wind',
-  visibility: 'the visibility',
-  sky: 'a cloud layer',
-  change: 'a change in the forecast',
-};
 
 const nearest = (kind: string, borrowed?: Borrowed<unknown>) =>
   borrowed
@@ -66,7 +59,7 @@ function unreadReasons(report: Metar | Taf, situation: Situation): Reason[] {
     if (!group) return [];
     const subject = `"${group.text}"${more.length > 0 ? ` and ${more.length} more` : ''}`;
     const doubt =
-      level === 'INCOMPLETE' && group.mayBe ? `, and may be ${RESEMBLES[group.mayBe]}` : '';
+      level === 'INCOMPLETE' && group.mayBe ? `, and may be ${RESEMBLANCE_WORDS[group.mayBe]}` : '';
     return [
       {
         key: `unread:${report.kind}`,

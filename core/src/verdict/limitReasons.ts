@@ -19,9 +19,12 @@ function findingsOf(reading: Reading, { minimums }: Situation): Finding[] {
   if (!decides) return [];
   if (standing === 'unknown') return [{ level: 'INCOMPLETE', reading }];
 
-  const peak = passingPeak(reading, minimums);
-  if (peak) return [{ level: 'CAUTION', ...peak }];
-  return standing === 'near' ? [{ level: 'CAUTION', reading }] : [];
+  const gusts = passingPeak(reading, 'gustCrosswindKt', minimums);
+  if (gusts) return [{ level: 'CAUTION', ...gusts }];
+  if (standing === 'near') return [{ level: 'CAUTION', reading }];
+  // The limit is held against the mean direction, so the edge of a range is only pointed out.
+  const swing = passingPeak(reading, 'swingCrosswindKt', minimums);
+  return swing ? [{ level: 'NOTE', ...swing }] : [];
 }
 
 function sentenceOf({ reading, passing }: Finding, situation: Situation): string {
@@ -88,7 +91,7 @@ export function limitReasons(readings: Reading[], situation: Situation): Reason[
       );
       const gaps = own.filter(({ level }) => level === 'INCOMPLETE');
       const values = own.filter(
-        ({ level }) => level === 'NO_GO' || (level === 'CAUTION' && !breached.has(name))
+        ({ level }) => level === 'NO_GO' || (level !== 'INCOMPLETE' && !breached.has(name))
       );
       return [values, gaps].filter((all) => all.length > 0).map((all) => merge(all, situation));
     })

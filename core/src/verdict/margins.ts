@@ -35,7 +35,7 @@ function marginOf(name: LimitName, readings: Reading[], situation: Situation): M
   const figure = worst.atMost ? `up to ${figures.value}` : figures.value;
   const isWithin = worst.standing === 'clear' || worst.standing === 'near';
   const peak = isWithin
-    ? readings.map((one) => passingPeak(one, minimums)).find(Boolean)
+    ? readings.map((one) => passingPeak(one, 'gustCrosswindKt', minimums)).find(Boolean)
     : undefined;
   const { sample, from, span } = peak?.reading ?? worst;
   const peakText = peak

@@ -75,7 +75,7 @@ export function outlookOf(briefing: AirportBriefing, options: JudgeOptions): Out
   const subject = briefing.taf
     ? 'The forecast'
     : `The ${briefing.nearestTaf?.stationIcao} forecast`;
-  let text = `${subject} has no 3 hours within your minimums before it ends at ${time(ahead.to)}.`;
+  let text = `${subject} never meets your minimums for 3 hours. It ends at ${time(ahead.to)}.`;
   if (nextWithin?.from === ahead.from) {
     text = `${subject} alone meets your minimums until ${time(nextWithin.to)}.`;
   } else if (nextWithin) {

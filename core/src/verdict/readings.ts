@@ -102,16 +102,14 @@ export function readingsOf(sample: Sample, phases: Phase[], minimums: PersonalMi
 export const isProjected = ({ sample, from }: Reading): boolean =>
   !sample.period && from > sample.from;
 
+const PEAKS = {
+  gustCrosswindKt: 'in gusts',
+  swingCrosswindKt: 'as the wind swings',
+};
+
 /** The crosswind in the gusts, or at the edge of the wind's swing, if that is over the limit. */
-export function passingPeak(steady: Reading, minimums: PersonalMinimums) {
-  const peaks = [
-    { passing: 'in gusts', value: steady.gustCrosswindKt ?? 0 },
-    { passing: 'as the wind swings', value: steady.swingCrosswindKt ?? 0 },
-  ];
-  const peak = peaks.find(
-    ({ value }) => standingOf({ name: 'crosswind', value }, minimums) === 'breach'
-  );
-  if (!peak) return undefined;
-  const reading: Reading = { ...steady, value: peak.value, standing: 'breach' };
-  return { passing: peak.passing, reading };
+export function passingPeak(steady: Reading, peak: keyof typeof PEAKS, minimums: PersonalMinimums) {
+  const reading: Reading = { ...steady, value: steady[peak] ?? 0, standing: 'breach' };
+  const isOver = standingOf({ name: 'crosswind', value: reading.value }, minimums) === 'breach';
+  return isOver ? { passing: PEAKS[peak], reading } : undefined;
 }

@@ -77,22 +77,40 @@ export type Ask = <Reply>(
   schema: z.ZodType<Reply>
 ) => Promise<Reply>;
 
+const plainReplySchema = z.looseObject({
+  data: z.union([z.array(z.unknown()), z.looseObject({}).transform((one) => [one])]),
+  status: z.looseObject({}),
+});
+
+/** The path says which source answered, and a lone record need not come in a list. */
+const inFullForm = (source: BriefingSource) => (reply: unknown) => {
+  const plain = plainReplySchema.safeParse(reply).data;
+  return plain && { ...plain, status: { ...plain.status, source } };
+};
+
 /** Asks the backend for all four sources. A call that throws becomes that source's failure. */
 export async function collectSnapshot(
   airport: Airport,
   ask: Ask,
   clock: () => Instant
 ): Promise<AirportSnapshot> {
-  const failure = (source: BriefingSource) => (error: unknown) =>
-    failedReply(source, error instanceof Error ? error.message : String(error));
+  const from = <Reply>(
+    source: BriefingSource,
+    path: string,
+    query: Record<string, string>,
+    schema: z.ZodType<Reply>
+  ) =>
+    ask(path, query, z.preprocess(inFullForm(source), schema)).catch((error: unknown) =>
+      failedReply(source, error instanceof Error ? error.message : String(error))
+    );
   const { id } = airport;
   // Read first: a phone may sleep with the calls under way, and the replies are then that old.
   const takenAt = toIso(clock());
   const [metar, taf, notam, tfr] = await Promise.all([
-    ask('/metar', { ids: id, hours: '24' }, metarReplySchema).catch(failure('metar')),
-    ask('/taf', { ids: id }, tafReplySchema).catch(failure('taf')),
-    ask('/notams', { loc: id }, notamReplySchema).catch(failure('notam')),
-    ask('/tfrs', { route: id }, tfrReplySchema).catch(failure('tfr')),
+    from('metar', '/metar', { ids: id, hours: '24' }, metarReplySchema),
+    from('taf', '/taf', { ids: id }, tafReplySchema),
+    from('notam', '/notams', { loc: id }, notamReplySchema),
+    from('tfr', '/tfrs', { route: id }, tfrReplySchema),
   ]);
   return { version: 1, airport, takenAt, metar, taf, notam, tfr };
 }

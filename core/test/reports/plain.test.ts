@@ -126,6 +126,24 @@ describe('a TAF in plain language', () => {
     );
   });
 
+  it.each([
+    ['2027-01-06T22:00Z', '2027-01-07T02:00Z', '22:00Z to 02:00Z (15:00 to 19:00 local)'],
+    [
+      '2027-01-06T14:00Z',
+      '2027-01-07T04:00Z',
+      '6 Jan 14:00Z to 7 Jan 04:00Z (07:00 to 21:00 local)',
+    ],
+    ['2027-01-07T04:00Z', '2027-01-07T09:00Z', '7 Jan 04:00Z to 09:00Z (21:00 to 02:00 local)'],
+  ])('dates %s to %s only where a reader needs it', (from, to, expected) => {
+    const period = { change: 'FM', from: Date.parse(from), to: Date.parse(to) };
+    const wording = {
+      ...WORDING,
+      now: Date.parse('2027-01-06T14:00Z'),
+      timeZone: 'America/Denver',
+    };
+    expect(periodTitle(period, wording)).toBe(`From ${expected}`);
+  });
+
   it('marks what a period inherits', () => {
     expect(describePeriod(report, report.periods[1], WORDING).map(({ text }) => text)).toEqual([
       'From 180° at 5 kt (unchanged)',

@@ -100,6 +100,19 @@ describe('reasons', () => {
     expect(summaryOf('ICE BA POOR')).toBe('Runway 09/27 is reported slippery.');
   });
 
+  test('note a crosswind that is over the limit only as the wind swings', () => {
+    const { reasons } = verdictOf({ metar: metar('28018KT 250V340 10SM CLR') });
+    expect(reasons).toMatchObject([{ level: 'NOTE', text: expect.stringContaining('swings') }]);
+  });
+
+  test('note a closed runway under a GO', () => {
+    const verdict = verdictOf({ airport: HUB, notams: [notam('RWY 09L/27R CLSD')] });
+    expect(verdict.goNoGo).toBe('GO');
+    expect(verdict.reasons).toMatchObject([
+      { level: 'NOTE', text: 'Runway 09L/27R is closed until 12 Mar 00:00Z.' },
+    ]);
+  });
+
   test('mark an estimated heading', () => {
     const ends = STRIP.runways[0].ends.map((end) => ({ ...end, headingEstimated: true }));
     const airport = { ...STRIP, runways: [{ ...STRIP.runways[0], ends }] };
@@ -218,7 +231,7 @@ describe('the outlook', () => {
 
   test('passes over a lull too short for a GO', () => {
     expect(outlook('FM101700 27006KT P6SM SKC FM101900 27006KT P6SM OVC005').text).toContain(
-      'has no 3 hours within your minimums'
+      'never meets your minimums for 3 hours'
     );
   });
 });

@@ -38,7 +38,7 @@ const TABLE = {
     ['over in the gusts only', seen('36008G16KT 10SM CLR'), 'CAUTION'],
     ['close in the gusts only', seen('36005G15KT 10SM CLR'), 'GO'],
     ['variable', seen('VRB16KT 10SM CLR'), 'NO_GO'],
-    ['over only as the wind swings', seen('28018KT 250V340 10SM CLR'), 'CAUTION'],
+    ['over only as the wind swings', seen('28018KT 250V340 10SM CLR'), 'GO'],
     ['light and swinging', seen('28008KT 250V340 10SM CLR'), 'GO'],
     ['a runway into the wind', atHub('36018KT'), 'GO'],
     ['that runway closed', atHub('36018KT', 'RWY 18/36 CLSD'), 'NO_GO'],

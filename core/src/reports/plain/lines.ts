@@ -76,7 +76,7 @@ export function noteLines(notes: Note[], wording: Wording, at: Instant, topic?: 
   });
 }
 
-const RESEMBLANCE_WORDS: Record<Resemblance, string> = {
+export const RESEMBLANCE_WORDS: Record<Resemblance, string> = {
   wind: 'the wind',
   visibility: 'the visibility',
   sky: 'a cloud layer',

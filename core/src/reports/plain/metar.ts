@@ -18,7 +18,7 @@ import { listed } from './sentences';
 const NARROW_SPREAD_C = 2;
 
 function headerLine(metar: Metar, { timeZone, now }: Wording): Line {
-  const { station, observedAt, special, automated, corrected } = metar;
+  const { observedAt, special, automated, corrected } = metar;
   const text = listed([
     observedAt === undefined ? 'time not given' : formatZuluAndLocal(observedAt, timeZone, now),
     special && 'a special report',
@@ -27,7 +27,7 @@ function headerLine(metar: Metar, { timeZone, now }: Wording): Line {
   ]);
   const time = metar.raw.search(/\d{6}Z/);
   const span = time < 0 ? undefined : { start: 0, end: time + 7 };
-  return line('report', station ? `Observed at ${station}` : 'Observed', text, span);
+  return line('report', 'Observed', text, span);
 }
 
 function spreadText(spreadC: number, { temperature }: Units): string {

@@ -1,4 +1,4 @@
-import { formatLocal, formatZulu, type Instant } from '../../time';
+import { formatLocal, formatZulu, HOUR, type Instant } from '../../time';
 import { formatHeight, type Wording } from '../../units';
 import { periodConditions } from '../forecast';
 import type { Conditions, ForecastPeriod, Line, Metar, Sky, Taf } from '../types';
@@ -6,12 +6,19 @@ import { ceilingText, visibilityText, weatherText, windText } from './elements';
 import { conditionLines, line, noteLines } from './lines';
 import { capitalized, listed } from './sentences';
 
-/** "14:00Z to 18:00Z (07:00 to 11:00 local)". The end is dated only if its day differs. */
+/** A shorter range that passes midnight is clear without dates, as in "22:00Z to 02:00Z". */
+const DATED_FROM = 12 * HOUR;
+
+/** "14:00Z to 18:00Z (07:00 to 11:00 local)". A long range over two days dates both of its ends. */
 export function timeRangeText(from: Instant, to: Instant, wording: Wording, link = 'to'): string {
   const { now, timeZone } = wording;
-  const zulu = `${formatZulu(from, now)} ${link} ${formatZulu(to, from)}`;
-  const localFrom = formatLocal(from, timeZone, now)?.replace(' local', '');
-  return localFrom ? `${zulu} (${localFrom} ${link} ${formatLocal(to, timeZone, from)})` : zulu;
+  function range(clock: (at: Instant, today: Instant) => string | undefined) {
+    const isDated = to - from >= DATED_FROM && clock(to, from) !== clock(to, to);
+    const start = clock(from, isDated ? to : now)?.replace(' local', '');
+    return start && `${start} ${link} ${clock(to, isDated ? from : to)}`;
+  }
+  const local = range((at, today) => formatLocal(at, timeZone, today));
+  return `${range(formatZulu)}${local ? ` (${local})` : ''}`;
 }
 
 /** "Temporarily, 14:00Z to 18:00Z". */

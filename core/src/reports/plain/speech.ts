@@ -12,11 +12,15 @@ const SELF_EVIDENT = ['Clouds', 'Weather', 'Trend', 'Lightning', 'Seen'];
 /** A listener needs the weather, not its arithmetic. */
 const NOT_SAID = ['Spread', 'Humidity', 'Forecaster'];
 
+/** A listener has no heading to tell whose report this is. */
+const LINKS_TO_STATION: Partial<Record<string, string>> = { Observed: 'at', Issued: 'for' };
+
 function sentence({ label, text }: Line, { station }: Report): string {
   // Second units and "unchanged" help the eye and clutter the ear.
   const words = text.replace(/ \((?:[\d,.]+ \w+|unchanged)\)/g, '');
   if (SELF_EVIDENT.includes(label)) return `${words}.`;
-  const name = station ? label.replace(station, spelled(station)) : label;
+  const link = LINKS_TO_STATION[label];
+  const name = station && link ? `${label} ${link} ${spelled(station)}` : label;
   return `${name}: ${words.replace(/^[A-Z](?=[a-z ])/, (first) => first.toLowerCase())}.`;
 }
 

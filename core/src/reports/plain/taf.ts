@@ -17,7 +17,7 @@ function validityLine({ validity, missing, cancelled, raw }: Taf, wording: Wordi
 /** What a TAF says outside its periods: header, closing notes, and what could not be read. */
 export function describeTaf(taf: Taf, wording: Wording): Line[] {
   if (taf.refusal) return [line('unread', 'Not decoded', taf.refusal.message)];
-  const { station, issuedAt, amended, corrected } = taf;
+  const { issuedAt, amended, corrected } = taf;
   const { timeZone, now } = wording;
   const issued = listed([
     issuedAt === undefined ? 'time not given' : formatZuluAndLocal(issuedAt, timeZone, now),
@@ -26,7 +26,7 @@ export function describeTaf(taf: Taf, wording: Wording): Line[] {
   ]);
   const at = taf.validity?.from ?? issuedAt ?? now;
   return [
-    line('report', station ? `Issued for ${station}` : 'Issued', issued),
+    line('report', 'Issued', issued),
     validityLine(taf, wording),
     ...noteLines(taf.notes, wording, at),
     ...noteLines(taf.remarks, wording, at, 'remark'),
