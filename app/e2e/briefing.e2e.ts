@@ -27,6 +27,20 @@ test('a new report arrives without a touch', async ({ stack, install }) => {
   await expect(phone.id('verdict-summary')).toHaveText('Thunderstorm at the field now.');
 });
 
+test('a restart does not bring back the GO from before a failure', async ({ install }) => {
+  const phone = await install();
+  const sources = /\/(metar|taf|notams|tfrs)\?/;
+  await phone.open();
+  await expect(phone.id('verdict')).toHaveText('GO');
+  await phone.page.route(sources, (route) => route.fulfill({ status: 503 }));
+  await phone.button('Refresh').click();
+  await expect(phone.id('verdict')).toHaveText('INCOMPLETE');
+
+  await phone.page.route(sources, () => undefined);
+  await phone.restart();
+  expect(await phone.id('verdict').textContent()).toBe('INCOMPLETE');
+});
+
 test('a late reply never lands under another airport', async ({ install }) => {
   const phone = await install();
   let release;

@@ -1,4 +1,3 @@
-import { MINUTE } from '@preflight/core/time';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +11,7 @@ import { GlyphButton } from '@components/common/GlyphButton';
 import { Page, pageStyles } from '@components/common/Page';
 import { Tap } from '@components/common/Tap';
 import { Txt } from '@components/common/Txt';
-import { useNow } from '@device/clock';
+import { useMinute } from '@device/clock';
 import { useScreens } from '@navigators/routing';
 import { useLiveSnapshot } from '@store/briefing/useLiveSnapshot';
 import { useAppSelector } from '@store/hooks';
@@ -26,8 +25,7 @@ export const AirportBrief = () => {
   const minimums = useAppSelector(selectMinimums);
   const defaults = useAppSelector(selectMinimumsAreDefault);
   const { snapshot, loading, offline, unknown, reload } = useLiveSnapshot(id);
-  // Reports and notices are timed to the minute, so the verdict is worked out once in each.
-  const now = Math.floor(useNow() / MINUTE) * MINUTE;
+  const now = useMinute();
   const name = snapshot?.airport.name ?? '';
   const search = () => screens.navigate('Search', { opens: 'briefing' });
 

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 import { useTheme } from '@assets/theme';
 import { COLUMN_WIDTH, space } from '@assets/tokens';
@@ -6,54 +6,57 @@ import { Column, Row } from '@components/common/Layout';
 import { pageStyles } from '@components/common/Page';
 import { useWide } from '@device/useWide';
 import { BriefingFooter } from './BriefingFooter';
-import { DigestRowView, useDigestRows } from './notices/NotamRows';
+import { DigestRowView, useDigestRows, type DigestRow } from './notices/NotamRows';
 import { TfrPanel } from './notices/TfrPanel';
 import { ConditionsPanel } from './reports/ConditionsPanel';
 import { ForecastPeriods } from './reports/ForecastPeriods';
 import { RunwayPanel } from './runways/RunwayPanel';
 import { TrendPanel } from './trend/TrendPanel';
 import { useBriefingView, type BriefingInputs } from './useBriefingView';
+import { useStagedDrawing } from './useStagedDrawing';
 import { VerdictSection, type VerdictControls } from './verdict/VerdictSection';
 
 /** A whole airport briefing, live or saved, for a `Page` that is a list. */
 export const BriefingBody = (props: BriefingInputs & VerdictControls) => {
   const { snapshot, minimums, now, offline, ...controls } = props;
-  const { view, sheet } = useBriefingView({ snapshot, minimums, now, offline });
+  const { refresh } = controls;
+  const { view, sheet } = useBriefingView({ snapshot, minimums, now, offline }, !refresh);
   const { rows, toggle } = useDigestRows(view);
   const { colors } = useTheme();
   const wide = useWide();
   const [pulled, setPulled] = useState(false);
-  // The verdict is drawn first, and what is below the fold straight after.
-  const whole = useDeferredValue(true, false);
+  // The verdict, then the conditions that fill the screen, then all that is below the fold.
+  const stage = useStagedDrawing(2);
+  const whole = stage === 2;
 
-  const { refresh } = controls;
   const pull = async () => {
     setPulled(true);
     await refresh?.reload();
     setPulled(false);
   };
 
+  const renderRow = useCallback(
+    ({ item }: { item: DigestRow }) => <DigestRowView row={item} view={view} onToggle={toggle} />,
+    [view, toggle]
+  );
+
   const verdict = <VerdictSection view={view} {...controls} />;
-  const [conditions, runways, forecast, tfrs] = [
-    ConditionsPanel,
-    RunwayPanel,
-    ForecastPeriods,
-    TfrPanel,
-  ].map((Section, index) => whole && <Section key={index} view={view} />);
+  const conditions = stage > 0 && <ConditionsPanel view={view} />;
+  const runways = whole && <RunwayPanel view={view} />;
+  const forecast = whole && <ForecastPeriods view={view} />;
+  const tfrs = whole && <TfrPanel view={view} />;
   const header = wide ? (
-    <Column>
-      <Row top gap="m">
-        <Column fill>
-          {verdict}
-          {forecast}
-        </Column>
-        <Column fill>
-          {conditions}
-          {runways}
-        </Column>
-      </Row>
-      {tfrs}
-    </Column>
+    <Row top gap="m">
+      <Column fill>
+        {verdict}
+        {forecast}
+      </Column>
+      <Column fill>
+        {conditions}
+        {runways}
+        {tfrs}
+      </Column>
+    </Row>
   ) : (
     <Column>
       {verdict}
@@ -69,7 +72,7 @@ export const BriefingBody = (props: BriefingInputs & VerdictControls) => {
       <FlatList
         testID="briefing"
         data={whole ? rows : []}
-        renderItem={({ item }) => <DigestRowView row={item} view={view} onToggle={toggle} />}
+        renderItem={renderRow}
         initialNumToRender={20}
         windowSize={7}
         ListHeaderComponent={header}

@@ -1,4 +1,4 @@
-import type { Instant } from '@preflight/core/time';
+import { formatAge, formatDuration, type Instant } from '@preflight/core/time';
 import {
   decodeSnapshot,
   judge,
@@ -7,6 +7,7 @@ import {
   type PersonalMinimums,
 } from '@preflight/core/verdict';
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '@store/hooks';
 import { selectUnits } from '@store/settings';
 import { useEvidence } from './useEvidence';
@@ -22,7 +23,11 @@ export interface BriefingInputs {
 export type BriefingView = ReturnType<typeof useBriefingView>['view'];
 
 /** The one result that every part of a briefing presents, and the sheet that they all open. */
-export function useBriefingView({ snapshot, minimums, now, offline }: BriefingInputs) {
+export function useBriefingView(
+  { snapshot, minimums, now, offline }: BriefingInputs,
+  saved: boolean
+) {
+  const { t } = useTranslation('briefing');
   const units = useAppSelector(selectUnits);
   const { airport } = snapshot;
   const wording = useMemo(
@@ -41,7 +46,12 @@ export function useBriefingView({ snapshot, minimums, now, offline }: BriefingIn
       verdict,
       outlook: outlookOf(briefing, options),
       openEvidence,
+      /** "Ago" would pass a saved briefing's reports off as current. */
+      ageOf: (at: Instant) =>
+        saved
+          ? t('beforeSaving', { duration: formatDuration(Math.max(0, wording.now - at)) })
+          : formatAge(at, wording.now),
     };
-  }, [snapshot, minimums, wording, offline, openEvidence]);
+  }, [snapshot, minimums, wording, offline, openEvidence, saved, t]);
   return { view, sheet };
 }

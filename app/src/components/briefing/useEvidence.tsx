@@ -5,10 +5,10 @@ import type { Evidence } from '@preflight/core/verdict';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '@components/common/Sheet';
-import { Txt } from '@components/common/Txt';
 import { NotamDetails } from './notices/NotamDetails';
 import { TfrDetails } from './notices/TfrDetails';
 import { ReportDetails } from './reports/ReportDetails';
+import { Sentence } from './Sentence';
 
 interface Opened {
   evidence: Evidence;
@@ -34,7 +34,7 @@ export function useEvidence(wording: Wording, place?: Place) {
         : t('notams.sheet');
   const sheet = (
     <Sheet title={title} onClose={() => setOpened(undefined)}>
-      {!!claim && <Txt weight="medium">{claim}</Txt>}
+      {!!claim && <Sentence weight="medium">{claim}</Sentence>}
       {evidence.kind === 'report' && (
         <ReportDetails report={evidence.report} span={evidence.span} wording={wording} />
       )}

@@ -62,10 +62,11 @@ const fetchSnapshot =
     );
     const snapshot = withCachedData(fresh, await dispatch(restoreSnapshot(airport.id)));
     dispatch(snapshotReceived(snapshot));
-    const hasNews = BRIEFING_SOURCES.some(
-      (source) => fresh[source].status.fetchedAt ?? fresh[source].status.ok
+    // A failure is cached too, or the next launch would open on the GO from before it.
+    const hasData = BRIEFING_SOURCES.some(
+      (source) => snapshot[source].status.fetchedAt ?? snapshot[source].status.ok
     );
-    if (hasNews) await dispatch(cacheSnapshot(snapshot));
+    if (hasData) await dispatch(cacheSnapshot(snapshot));
     return snapshot;
   };
 

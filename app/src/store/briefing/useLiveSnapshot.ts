@@ -12,6 +12,7 @@ import { loadSnapshot, restoreSnapshot } from './load';
 import { selectIsLoading, selectSnapshot } from './slice';
 
 const RETRY_AFTER = 30 * SECOND;
+const LEAST_PAUSE = SECOND;
 
 /**
  * An airport's snapshot: the cached one at once, then a fresh one. While the screen is in view it
@@ -44,8 +45,11 @@ export function useLiveSnapshot(id: string) {
 
   useEffect(() => {
     if (!snapshot || !focused || !online || loading) return undefined;
-    const failed = Object.values(decodeSnapshot(snapshot).sources).some(({ ok }) => !ok);
-    const timer = setTimeout(reload, failed ? RETRY_AFTER : config.reloadAfterMs);
+    const { sources, takenAt } = decodeSnapshot(snapshot);
+    const failed = Object.values(sources).some(({ ok }) => !ok);
+    // Counted from the asking: replies that waited while the phone slept are already due.
+    const dueIn = Math.min(takenAt - Date.now(), 0) + (failed ? RETRY_AFTER : config.reloadAfterMs);
+    const timer = setTimeout(reload, Math.max(dueIn, LEAST_PAUSE));
     return () => clearTimeout(timer);
   }, [snapshot, focused, online, loading, reload]);
 

@@ -3,6 +3,7 @@ import type { Wording } from '@preflight/core/units';
 import { Column } from '@components/common/Layout';
 import { Txt } from '@components/common/Txt';
 import { RawText } from '../reports/RawText';
+import { Sentence } from '../Sentence';
 import { NotamStanding } from './NotamStanding';
 
 interface Props {
@@ -15,9 +16,9 @@ export const NotamDetails = ({ notam, wording, place }: Props) => (
   <Column gap="s">
     <NotamStanding notam={notam} now={wording.now} place={place} />
     <Txt selectable>{plainText(notam)}</Txt>
-    <Txt variant="small" ink="secondary">
+    <Sentence variant="small" ink="secondary">
       {statusText(notam, wording, place)}
-    </Txt>
+    </Sentence>
     <RawText text={notam.text} />
   </Column>
 );

@@ -14,13 +14,14 @@ import { Tap } from '@components/common/Tap';
 import { Txt } from '@components/common/Txt';
 import { Entry } from '../Entry';
 import { NothingListed } from '../NothingListed';
+import { Sentence } from '../Sentence';
 import type { BriefingView } from '../useBriefingView';
 import { NotamStanding } from './NotamStanding';
 
 const OPEN_AT_FIRST: NotamType[] = ['CLOSURE', 'RESTRICTION'];
 
 /** The digest is cut into rows, so that the briefing's list draws only those in view. */
-type DigestRow = { key: string; last?: boolean } & (
+export type DigestRow = { key: string; last?: boolean } & (
   | { kind: 'title'; count: number }
   | { kind: 'group'; type: NotamType; count: number; open: boolean }
   | { kind: 'notam'; notam: Notam }
@@ -99,7 +100,7 @@ export const DigestRowView = memo(({ row, view, onToggle }: Props) => {
         </Tap>
       ) : (
         <Entry testID="notam" onPress={() => openEvidence({ kind: 'notams', notams: [row.notam] })}>
-          <Txt>{headline(row.notam, wording, briefing.airport)}</Txt>
+          <Sentence>{headline(row.notam, wording, briefing.airport)}</Sentence>
           <NotamStanding notam={row.notam} now={wording.now} place={briefing.airport} />
         </Entry>
       )}

@@ -18,11 +18,10 @@ import { Badge } from '@components/common/Badge';
 import { Row } from '@components/common/Layout';
 import { Txt } from '@components/common/Txt';
 import { Entry } from '../Entry';
+import { LARGE_TEXT } from '../largeText';
+import { Sentence } from '../Sentence';
 import { useEvidence } from '../useEvidence';
 import { TfrSketch } from './TfrSketch';
-
-/** From this text scale on, the words need the whole width. */
-const STACKED_FROM = 1.4;
 
 interface Props {
   /** Along a route, the areas have no proximity. */
@@ -34,7 +33,7 @@ interface Props {
 /** A row for a flush panel: a TFR by its nearest area. It opens the whole notice. */
 export const TfrCard = ({ located: { tfr, areas }, wording, airport }: Props) => {
   const { t } = useTranslation('briefing');
-  const stacked = useTheme().scale >= STACKED_FROM;
+  const stacked = useTheme().scale >= LARGE_TEXT;
   const { open, sheet } = useEvidence(wording);
   const [nearest] = areas;
   const active = isTfrActive(tfr, wording.now);
@@ -62,7 +61,7 @@ export const TfrCard = ({ located: { tfr, areas }, wording, airport }: Props) =>
             </Txt>
           )}
         </Row>
-        <Txt variant="small" ink="secondary">{`${facts.join('. ')}.`}</Txt>
+        <Sentence variant="small" ink="secondary">{`${facts.join('. ')}.`}</Sentence>
       </Entry>
       {sheet}
     </>

@@ -13,6 +13,7 @@ import { Column } from '@components/common/Layout';
 import { Strip } from '@components/common/Strip';
 import { Txt } from '@components/common/Txt';
 import { RawText } from '../reports/RawText';
+import { Sentence } from '../Sentence';
 import { TfrSketch } from './TfrSketch';
 
 export const TfrDetails = ({ tfr, wording }: { tfr: Tfr; wording: Wording }) => {
@@ -29,9 +30,9 @@ export const TfrDetails = ({ tfr, wording }: { tfr: Tfr; wording: Wording }) => 
       {tfr.areas.map((area, index) => (
         <Column key={index} gap="none" accessible>
           <Txt weight="medium">{describeHeights(area, wording)}</Txt>
-          <Txt variant="small" ink="secondary">
+          <Sentence variant="small" ink="secondary">
             {`${describeBarred({ ...tfr, barred: barredFrom(tfr, area) })}. ${describeTimes(area, wording)}.`}
-          </Txt>
+          </Sentence>
         </Column>
       ))}
       <RawText text={tfr.text} />

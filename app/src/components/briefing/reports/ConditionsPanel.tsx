@@ -1,5 +1,4 @@
 import { describeMetar, flightCategory, type Metar } from '@preflight/core/reports';
-import { formatAge } from '@preflight/core/time';
 import { isStale, type Borrowed } from '@preflight/core/verdict';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,13 +19,13 @@ interface Props {
   borrowed?: Borrowed<Metar>;
 }
 
-const Observation = ({ view: { briefing, wording }, metar, borrowed }: Props) => {
+const Observation = ({ view: { briefing, wording, ageOf }, metar, borrowed }: Props) => {
   const { t } = useTranslation('briefing');
   const { id, elevationFt } = briefing.airport;
   const lines = describeMetar(metar, wording, borrowed ? undefined : elevationFt);
   const remarks = lines.filter(({ topic }) => topic === 'remark');
   const stale = isStale(metar, wording.now);
-  const age = metar.observedAt === undefined ? [] : [formatAge(metar.observedAt, wording.now)];
+  const age = metar.observedAt === undefined ? [] : [ageOf(metar.observedAt)];
   return (
     <Panel
       testID={borrowed ? 'nearest-conditions' : 'conditions'}

@@ -5,6 +5,7 @@ import { themedStyles } from '@assets/theme';
 import { radius, space } from '@assets/tokens';
 import { Row } from '@components/common/Layout';
 import { Txt } from '@components/common/Txt';
+import { Sentence } from '../Sentence';
 
 /** A longer group is a whole phrase, which the raw report already shows. */
 const LONGEST_GROUP = 24;
@@ -30,6 +31,7 @@ export const DecodedLines = ({ report, lines, highlight }: Props) => {
             key={index}
             top
             wrap
+            gap="none"
             accessible
             aria-label={spoken(`${label}: ${missing ? note : text}`)}
             style={[styles.line, index > 0 && styles.ruled, marked && styles.marked]}>
@@ -39,13 +41,13 @@ export const DecodedLines = ({ report, lines, highlight }: Props) => {
               style={styles.label}>
               {label}
             </Txt>
-            <Row wrap spread top style={styles.value}>
+            <Row wrap spread top gap="none" style={styles.value}>
               {missing ? (
                 <Txt variant="small" ink="secondary">{`${t('common:missing')} ${note}`}</Txt>
               ) : (
-                <Txt variant="small" weight="medium">
+                <Sentence variant="small" weight="medium">
                   {text}
-                </Txt>
+                </Sentence>
               )}
               {group !== '' && group.length <= LONGEST_GROUP && (
                 <Txt variant="raw" ink="accent" style={styles.group}>
@@ -61,7 +63,7 @@ export const DecodedLines = ({ report, lines, highlight }: Props) => {
 };
 
 const useStyles = themedStyles(({ colors, tones, scale }) => ({
-  line: { rowGap: 0, paddingVertical: 7 },
+  line: { columnGap: space.s, paddingVertical: 7 },
   ruled: { borderTopWidth: 1, borderTopColor: colors.divider },
   marked: {
     marginHorizontal: -space.s,
@@ -70,6 +72,6 @@ const useStyles = themedStyles(({ colors, tones, scale }) => ({
     backgroundColor: tones.amber.tint,
   },
   label: { width: 88 * scale },
-  value: { flexGrow: 1, flexShrink: 1, flexBasis: 150 * scale, rowGap: 0 },
+  value: { flexGrow: 1, flexShrink: 1, flexBasis: 150 * scale, columnGap: space.s },
   group: { marginLeft: 'auto', fontSize: 12 * scale, lineHeight: 20 * scale },
 }));

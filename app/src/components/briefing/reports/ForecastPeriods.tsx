@@ -1,5 +1,5 @@
 import { describeTaf, summarizeConditions } from '@preflight/core/reports';
-import { formatAge, spansOverlap } from '@preflight/core/time';
+import { spansOverlap } from '@preflight/core/time';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { themedStyles } from '@assets/theme';
@@ -9,6 +9,7 @@ import { Panel } from '@components/common/Panel';
 import { Txt } from '@components/common/Txt';
 import { Entry } from '../Entry';
 import { NothingListed } from '../NothingListed';
+import { Sentence } from '../Sentence';
 import type { BriefingView } from '../useBriefingView';
 import { BorrowedNote } from './BorrowedNote';
 import { DecodedLines } from './DecodedLines';
@@ -42,7 +43,7 @@ export const ForecastPeriods = memo(({ view }: { view: BriefingView }) => {
       aside={
         taf.issuedAt !== undefined && (
           <Txt variant="small" ink="secondary">
-            {t('forecast.issued', { age: formatAge(taf.issuedAt, wording.now) })}
+            {t('forecast.issued', { age: view.ageOf(taf.issuedAt) })}
           </Txt>
         )
       }>
@@ -56,9 +57,9 @@ export const ForecastPeriods = memo(({ view }: { view: BriefingView }) => {
       )}
       {outlook && verdict.goNoGo !== 'GO' && (
         <Entry>
-          <Txt variant="small" weight="medium" ink="title">
+          <Sentence variant="small" weight="medium" ink="title">
             {outlook.text}
-          </Txt>
+          </Sentence>
         </Entry>
       )}
       {taf.periods
@@ -70,7 +71,7 @@ export const ForecastPeriods = memo(({ view }: { view: BriefingView }) => {
             style={spansOverlap(period, verdict.window) && styles.inWindow}
             onPress={() => openEvidence({ kind: 'report', report: taf, span: period.span })}>
             <PeriodHeading taf={taf} period={period} wording={wording} />
-            <Txt variant="small">{summarizeConditions(period.stated, wording)}</Txt>
+            <Sentence variant="small">{summarizeConditions(period.stated, wording)}</Sentence>
           </Entry>
         ))}
       <Column gap="xs" style={styles.padded}>

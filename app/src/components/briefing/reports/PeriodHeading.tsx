@@ -9,7 +9,7 @@ import { themedStyles } from '@assets/theme';
 import { space } from '@assets/tokens';
 import { CategoryBadge } from '@components/common/CategoryBadge';
 import { Column, Row } from '@components/common/Layout';
-import { Txt } from '@components/common/Txt';
+import { Sentence } from '../Sentence';
 
 interface Props {
   taf: Taf;
@@ -20,17 +20,17 @@ interface Props {
 /** A period's Zulu times over its local ones, and its category. */
 export const PeriodHeading = ({ taf, period, wording }: Props) => {
   const styles = useStyles();
-  const [zulu, local] = periodTitle(period, wording).split(/ \(|\)$/);
+  const [zulu = '', local] = periodTitle(period, wording).split(/ \(|\)$/);
   return (
     <Row wrap top style={styles.heading}>
       <Column gap="none" style={styles.times}>
-        <Txt weight="bold" ink="title">
+        <Sentence weight="bold" ink="title">
           {zulu}
-        </Txt>
+        </Sentence>
         {!!local && (
-          <Txt variant="caption" weight="regular" ink="secondary">
+          <Sentence variant="caption" weight="regular" ink="secondary">
             {local}
-          </Txt>
+          </Sentence>
         )}
       </Column>
       <CategoryBadge category={periodCategory(taf, period).category} />

@@ -2,9 +2,12 @@ import type { Place } from '@preflight/core/notams';
 import type { Wording } from '@preflight/core/units';
 import { VERDICT_NAMES, type Reason } from '@preflight/core/verdict';
 import { useTranslation } from 'react-i18next';
+import { useTheme } from '@assets/theme';
 import { Glyph } from '@components/common/Glyph';
 import { Txt } from '@components/common/Txt';
 import { Entry } from '../Entry';
+import { LARGE_TEXT } from '../largeText';
+import { Sentence } from '../Sentence';
 import { Unfold } from '../Unfold';
 import { useEvidence } from '../useEvidence';
 import { LEVEL_LOOKS } from './looks';
@@ -22,20 +25,21 @@ interface Props {
 export const ReasonList = ({ reasons, wording, place }: Props) => {
   const { t } = useTranslation('briefing');
   const { open, sheet } = useEvidence(wording, place);
+  const roomForIcon = useTheme().scale < LARGE_TEXT;
   const rows = reasons.map(({ level, text, origin, evidence }, index) => {
     const { icon, tone } = LEVEL_LOOKS[level];
     return (
       <Entry
         key={index}
         testID="reason"
-        leading={<Glyph icon={icon} ink={tone} size={22} />}
+        leading={roomForIcon && <Glyph icon={icon} ink={tone} size={22} />}
         onPress={evidence && (() => open(evidence, text))}>
-        <Txt>{text}</Txt>
+        <Sentence>{text}</Sentence>
         <Txt variant="small" ink="secondary">
           <Txt variant="small" weight="bold" ink={tone}>
             {level === 'NOTE' ? t('reasons.note') : VERDICT_NAMES[level]}
           </Txt>
-          {origin ? ` · ${origin}` : ''}
+          {!!origin && <Sentence variant="small" ink="secondary">{` · ${origin}`}</Sentence>}
         </Txt>
       </Entry>
     );

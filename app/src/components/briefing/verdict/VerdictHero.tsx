@@ -14,14 +14,14 @@ import { Panel } from '@components/common/Panel';
 import { Tap } from '@components/common/Tap';
 import { Txt } from '@components/common/Txt';
 import { useWide } from '@device/useWide';
+import { LARGE_TEXT } from '../largeText';
+import { Sentence } from '../Sentence';
 import { CompassRose } from './CompassRose';
 import { LEVEL_LOOKS } from './looks';
 
 /** The width of a bold capital, and of the icon with its gap, as shares of the font size. */
 const LETTER_WIDTH = 0.64;
 const ICON_WIDTH = 1.1;
-/** Above this text scale, a title-sized sentence would dwarf the verdict. */
-const LARGE_TEXT = 1.4;
 const SIDE_MARGINS = 2 * (space.m + space.l);
 
 interface Props {
@@ -119,13 +119,13 @@ export const VerdictHero = (props: Props) => {
           )}
           <Row>
             <Column fill gap="xs">
-              <Txt
-                variant={theme.scale > LARGE_TEXT ? 'body' : 'title'}
+              <Sentence
+                variant={theme.scale >= LARGE_TEXT ? 'body' : 'title'}
                 weight="medium"
                 style={ink}
                 testID="verdict-summary">
                 {summary}
-              </Txt>
+              </Sentence>
               {[
                 origin,
                 category?.noBetterThan &&
@@ -133,9 +133,9 @@ export const VerdictHero = (props: Props) => {
               ].map(
                 (line) =>
                   !!line && (
-                    <Txt key={line} variant="small" style={ink}>
+                    <Sentence key={line} variant="small" style={ink}>
                       {line}
-                    </Txt>
+                    </Sentence>
                   )
               )}
             </Column>

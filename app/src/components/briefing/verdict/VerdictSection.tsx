@@ -1,7 +1,6 @@
-import { formatAge } from '@preflight/core/time';
 import { isStale } from '@preflight/core/verdict';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { themedStyles } from '@assets/theme';
 import { space, TOUCH_TARGET } from '@assets/tokens';
@@ -11,6 +10,7 @@ import { Panel } from '@components/common/Panel';
 import { Tap } from '@components/common/Tap';
 import { Txt } from '@components/common/Txt';
 import { LegendButton } from '../LegendButton';
+import { Sentence } from '../Sentence';
 import type { BriefingView } from '../useBriefingView';
 import { DataWarnings } from './DataWarnings';
 import { MarginTiles } from './MarginTiles';
@@ -37,17 +37,21 @@ const Ages = ({ view, refresh }: { view: BriefingView } & Pick<VerdictControls, 
     metar?.observedAt === undefined
       ? t('hero.notObserved')
       : t(stale ? 'hero.observedStale' : 'hero.observed', {
-          age: formatAge(metar.observedAt, now),
+          age: view.ageOf(metar.observedAt),
         });
   return (
     <Row gap="none" style={styles.ages}>
       <Column fill gap="none" accessible>
-        <Txt variant="small" weight="medium" ink={stale ? 'red' : 'text'} testID="observation-age">
+        <Sentence
+          variant="small"
+          weight="medium"
+          ink={stale ? 'red' : 'text'}
+          testID="observation-age">
           {observed}
-        </Txt>
+        </Sentence>
         {refresh && (refresh.loading || view.verdict.warnings.length === 0) && (
           <Txt variant="caption" weight="regular" ink="secondary">
-            {refresh.loading ? t('updating') : t('updated', { age: formatAge(takenAt, now) })}
+            {refresh.loading ? t('updating') : t('updated', { age: view.ageOf(takenAt) })}
           </Txt>
         )}
       </Column>
@@ -65,7 +69,7 @@ const Ages = ({ view, refresh }: { view: BriefingView } & Pick<VerdictControls, 
 };
 
 /** The top of a briefing: banners, the verdict with its margins, and the other reasons. */
-export const VerdictSection = (props: VerdictControls & { view: BriefingView }) => {
+export const VerdictSection = memo((props: VerdictControls & { view: BriefingView }) => {
   const { view, defaults, onEditMinimums, refresh, actions } = props;
   const { briefing, verdict, outlook, wording, openEvidence } = view;
   const { t } = useTranslation('briefing');
@@ -90,14 +94,14 @@ export const VerdictSection = (props: VerdictControls & { view: BriefingView }) 
           origin={deciding?.origin}
           onOpen={evidence && (() => openEvidence(evidence, summary))}>
           {isWeatherOut && outlook && (
-            <Txt
+            <Sentence
               variant="small"
               weight="medium"
               ink="title"
               style={styles.outlook}
               testID="outlook">
               {outlook.text}
-            </Txt>
+            </Sentence>
           )}
           <Row wrap spread gap="none" style={styles.heading}>
             <Txt
@@ -131,7 +135,7 @@ export const VerdictSection = (props: VerdictControls & { view: BriefingView }) 
       {actions}
     </Column>
   );
-};
+});
 
 const useStyles = themedStyles(({ colors }) => ({
   reversed: { flexDirection: 'column-reverse' },
