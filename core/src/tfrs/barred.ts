@@ -7,6 +7,9 @@ const OTHERS =
   /\b(?:ACFT|AIRCRAFT|MANNED|INCLUDING|HEL|HELICOPTERS?|VFR|IFR|PILOTS?|ALL (?:FLT|FLIGHTS?|OPS|OPERATIONS|OTHER))\b/;
 const BAN =
   /\b(?:ARE|IS|(?<=OPS|OPERATIONS|FLT|FLIGHTS?)) PROHIBITED\b|\bARE NOT (?:AUTH|AUTHORIZED|PERMITTED)\b|\bMAY NOT (?:OPERATE|FLY|ENTER)\b/g;
+/** A ban that names what it bans after its verb. */
+const BAN_OF =
+  /\bNO (?:PILOTS?|PERSONS?) MAY (?:OPERATE|FLY) ([^.;:]{1,80}?)(?: WI| WITHIN| IN|[.;:])\b/g;
 /** The rules for hazards, VIPs and launches bar piloted aircraft, whatever is added about drones. */
 const BARS_PILOTS =
   /\bONLY (?:RELIEF|PARTICIPATING) (?:ACFT|AIRCRAFT)\b|\bNO (?:PILOTS?|PERSON) MAY OPERATE AN (?:ACFT|AIRCRAFT)\b|\b91\.1(?:3[78]|4[13])\b/;
@@ -14,6 +17,7 @@ const TITLED_FOR_DRONES = /^.{0,200}INSTRUCTIONS (?:\(SSI\) )?FOR (?:UNMANNED|UA
 const LONGEST_SUBJECT = 200;
 
 const CAPITAL_RULES = /\b93\.33[579]\b|\bRESTRICTED TO AN INDICATED AIRSPEED\b/;
+const TITLED_SFRA = /^(?!.{0,200}\bTEMPORARY\b).{0,120}\b(?:SFRA|SPECIAL FLIGHT RULES)\b/;
 const CAPITAL_AREA =
   /\b(FRZ|FLIGHT RESTRICTED ZONE)\b|\b(?:SFRA|LMA|SPECIAL FLIGHT RULES|AIRSPEED)\b/;
 /** The DCA VOR. The Flight Restricted Zone reaches 15 nm from it, and the SFRA 30. */
@@ -28,12 +32,15 @@ function namesOnlyDrones(subject: string): boolean {
 /** Only when every ban is addressed to drones alone. A notice that does not say bars everyone. */
 function barsOnlyDrones(body: string, drawn: boolean): boolean {
   if (!drawn && TITLED_FOR_DRONES.test(body)) return true;
-  const subjects = [...body.matchAll(BAN)].map(({ index }) =>
-    body
-      .slice(Math.max(0, index - LONGEST_SUBJECT), index)
-      .split(/[.;:] /)
-      .pop()
-  );
+  const before = (index: number) => body.slice(Math.max(0, index - LONGEST_SUBJECT), index);
+  const subjects = [
+    ...[...body.matchAll(BAN)].map(({ index }) =>
+      before(index)
+        .split(/[.;:] /)
+        .pop()
+    ),
+    ...[...body.matchAll(BAN_OF)].map(([, banned]) => banned),
+  ];
   return (
     subjects.length > 0 &&
     subjects.every((subject) => namesOnlyDrones(subject ?? '')) &&
@@ -45,11 +52,17 @@ const isRestrictedZone = (area: TfrArea) =>
   proximityTo(area, CAPITAL).inside &&
   cornersOf(area.polygon).every((corner) => distanceNm(CAPITAL, corner) < WIDER_THAN_FRZ_NM);
 
+const neverEnds = ({ periods }: TfrArea) => periods.some(({ to }) => to === Infinity);
+
+/** One of the capital's permanent rules, and not a passing TFR that mentions them. */
+const isStandingRule = (body: string, areas: TfrArea[]) =>
+  (CAPITAL_RULES.test(body) && !/PROHIBITED:? WI(?:THIN)? AN AREA/.test(body)) ||
+  (TITLED_SFRA.test(body) && areas.length > 0 && areas.every(neverEnds));
+
 /** Whom a notice bars, with its areas marked where they differ. */
 export function readBarred(body: string, areas: TfrArea[]): Pick<Tfr, 'barred' | 'areas'> {
   if (barsOnlyDrones(body, areas.length > 0)) return { barred: 'drones', areas };
-  const standing = CAPITAL_RULES.test(body) && !/PROHIBITED:? WI(?:THIN)? AN AREA/.test(body);
-  const firstNamed = standing ? CAPITAL_AREA.exec(body) : null;
+  const firstNamed = isStandingRule(body, areas) ? CAPITAL_AREA.exec(body) : null;
   if (!firstNamed) return { barred: 'everyone', areas };
 
   // The capital's notices all mention each other, and one notice may draw both areas.

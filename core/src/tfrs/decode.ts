@@ -16,7 +16,7 @@ export const MAX_TFR_XML_LENGTH = 2_000_000;
 
 const RESTRICTS =
   /\bTFR\b|\b(?:FLIGHT|FLT) RESTRICTION|\bPROHIBITED\b|\bAREA DEFINED AS\b|\b(?:91\.1[34]\d|93\.33\d)\b/;
-const INSTRUCTS = /\bSECURITY (?:INSTRUCTIONS|NOTICE)\b/;
+const INSTRUCTS = /\bSECURITY (?:INSTRUCTIONS|NOTICE)\b|\bSPECIAL NOTICE\b/;
 const NATIONWIDE = /^K?(?:FDC|ZZZ)$/;
 
 const tooLarge = (limit: number): TfrRefusal => ({

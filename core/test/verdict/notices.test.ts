@@ -60,3 +60,18 @@ describe("the capital's notices, which give no outline in their text", () => {
     expect(decodeTfr(text, NOW)).toMatchObject({ extent: 'undrawn', areas: [] });
   });
 });
+
+describe('whom a TFR bars', () => {
+  const area = 'WI AN AREA DEFINED AS 30NM RADIUS OF 380000N0980000W SFC-17999FT MSL';
+  const sfra = `SPECIAL FLIGHT RULES AREA (SFRA). FLT IS PROHIBITED ${area} WITHOUT A FLIGHT PLAN`;
+
+  test.each([
+    [`ZKC ${sfra}`, 'PERM', 'CAUTION'],
+    [`ZKC ${sfra}`, '2703120000', 'NO_GO'],
+    [`ZKC NO PERSON MAY OPERATE A UAS ${area}`, 'PERM', 'GO'],
+    [`ZKC NO PERSON MAY OPERATE A UAS OR OTHER ACFT ${area}`, 'PERM', 'NO_GO'],
+    ['FDC SPECIAL NOTICE...PILOTS ARE ADVISED TO AVOID POWER PLANTS', 'PERM', 'GO'],
+  ])('%s, until %s, is %s', (text, end, expected) => {
+    expect(verdictOf({ tfrs: [`!FDC 7/1001 ${text}. 2703100000-${end}`] }).goNoGo).toBe(expected);
+  });
+});

@@ -63,7 +63,7 @@ export const DecodedLines = ({ report, lines, highlight }: Props) => {
 };
 
 const useStyles = themedStyles(({ colors, tones, scale }) => ({
-  line: { columnGap: space.s, paddingVertical: 7 },
+  line: { paddingVertical: 7 },
   ruled: { borderTopWidth: 1, borderTopColor: colors.divider },
   marked: {
     marginHorizontal: -space.s,
@@ -71,7 +71,7 @@ const useStyles = themedStyles(({ colors, tones, scale }) => ({
     borderRadius: radius.field,
     backgroundColor: tones.amber.tint,
   },
-  label: { width: 88 * scale },
-  value: { flexGrow: 1, flexShrink: 1, flexBasis: 150 * scale, columnGap: space.s },
-  group: { marginLeft: 'auto', fontSize: 12 * scale, lineHeight: 20 * scale },
+  label: { width: 88 * scale, marginRight: space.s },
+  value: { flexGrow: 1, flexShrink: 1, flexBasis: 150 * scale },
+  group: { marginLeft: 'auto', paddingLeft: space.s, fontSize: 12 * scale, lineHeight: 20 * scale },
 }));
