@@ -78,9 +78,14 @@ export function notamSection(briefing: AirportBriefing, wording: Wording): Docum
     lines: groupByType(notams).flatMap((group): DocumentLine[] => [
       { style: 'heading', text: `${NOTAM_TYPE_NAMES[group.type]} (${group.notams.length})` },
       ...group.notams.flatMap((notam): DocumentLine[] => [
+        // Worded only when read: the card and the voice need none of what may be hundreds.
         {
-          text: `${notam.id} ${plainText(notam)}`.trim(),
-          aside: statusText(notam, wording, airport),
+          get text() {
+            return `${notam.id} ${plainText(notam)}`.trim();
+          },
+          get aside() {
+            return statusText(notam, wording, airport);
+          },
         },
         { style: 'raw', text: notam.text },
       ]),

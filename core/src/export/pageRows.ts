@@ -86,7 +86,8 @@ function sectionRows(section: DocumentSection): PageRow[] {
     );
   const lineRows = ({ level, ...line }: DocumentLine) => {
     if (line.cells) return tableRow('body', line.cells);
-    const text = lineText(line);
+    // A heading's aside is an age, which would be wrong by the time the page is read.
+    const text = line.style === 'heading' ? line.text : lineText(line);
     return level
       ? block('body', [{ text: levelName(level), level, width: LEVEL_WIDTH }, { text }])
       : paragraph(line.style ?? 'body', text);

@@ -1,98 +1,13 @@
-import {
-  briefRoute,
-  CORRIDOR_NM,
-  describeLeg,
-  describeTimeAndFuel,
-  routeTitle,
-  type RouteBriefing,
-  type RouteEnd,
-  type RouteSnapshot,
-} from '../planning';
+import { briefRoute, noTfrsText, routeTitle, type RouteEnd, type RouteSnapshot } from '../planning';
 import { formatZulu, formatZuluAndLocal } from '../time';
-import { formatDistance, formatHeight, type Units } from '../units';
+import { formatDistance, formatHeight } from '../units';
 import type { JudgeOptions } from '../verdict';
 import { airportSourceLines, minimumsSection } from './airport';
-import { headOf, reasonsSection, saying, sourceLines } from './parts';
+import { altitudesSection, navLogSection, terrainSection } from './flight';
 import { notamSection, tfrSection } from './notices';
-import type { BriefingDocument, DocumentLine, DocumentOptions, DocumentSection } from './types';
+import { headOf, reasonsSection, sourceLines } from './parts';
+import type { BriefingDocument, DocumentOptions, DocumentSection } from './types';
 import { conditionsSection, forecastSection } from './weather';
-
-function navLogSection(
-  { route, aircraft }: RouteSnapshot,
-  { navLog }: RouteBriefing,
-  units: Units
-): DocumentSection {
-  const legs = navLog.legs.flatMap((leg): DocumentLine[] => {
-    const { trueCourse, heading, wind, groundSpeed, time, fuel, problem } = describeLeg(leg, units);
-    const [name, distance] = [`${leg.from.id} to ${leg.to.id}`, formatDistance(leg.distanceNm)];
-    const text =
-      `${name}: true course ${trueCourse}, magnetic heading ${heading}, wind ${wind}, ` +
-      `ground speed ${groundSpeed}, ${distance}, ${time}, ${fuel}.`;
-    const cells = [name, trueCourse, heading, wind, groundSpeed, distance, time, fuel];
-    return [{ text, cells }, ...(problem ? [{ text: problem }] : [])];
-  });
-  const { time, fuel } = describeTimeAndFuel(navLog.total);
-  const distance = formatDistance(navLog.distanceNm);
-  const flight = `The route is ${distance} at ${formatHeight(route.altitudeFt, units)}`;
-  return {
-    topic: 'navLog',
-    title: 'Nav log',
-    columns: [
-      'Leg',
-      'True course',
-      'Mag heading',
-      'Wind (true)',
-      'Ground speed',
-      'Distance',
-      'Time',
-      'Fuel',
-    ],
-    lines: [
-      ...legs,
-      {
-        text: `Total: ${distance}, ${time}, ${fuel}.`,
-        cells: ['Total', '', '', '', '', distance, time, fuel],
-      },
-      {
-        text: `Cruise only, at ${route.tasKt} kt and ${aircraft.fuelBurnGph} gal an hour. Add taxi, climb and reserve fuel.`,
-      },
-    ],
-    gist: [
-      navLog.total
-        ? `${flight}, and takes ${time} and ${fuel} in cruise, without taxi, climb or reserve.`
-        : `${flight}. Its time and fuel could not be worked out.`,
-    ],
-  };
-}
-
-function terrainSection(
-  { profile: { peak, complete } }: RouteBriefing,
-  units: Units
-): DocumentSection {
-  const text = peak
-    ? `The highest ${complete ? '' : 'known '}ground within ${CORRIDOR_NM} nm of the course is ` +
-      `${formatHeight(peak.ft, units)}, ${formatDistance(peak.atNm)} from departure. Obstacles are not included.`
-    : 'There is no terrain data for this route.';
-  return { topic: 'terrain', title: 'Terrain', ...saying(text) };
-}
-
-function altitudesSection({ altitudes }: RouteBriefing, units: Units): DocumentSection {
-  const options = altitudes.options.map(({ altitudeFt, rank, total, skipped }) => {
-    const { time, fuel } = describeTimeAndFuel(total);
-    const altitude = formatHeight(altitudeFt, units);
-    const ranking = altitudeFt === altitudes.bestFt ? 'Best' : `No. ${rank}`;
-    const standing = rank ? ranking : `Skipped: ${skipped.join('; ')}`;
-    const text = `${altitude}: ${rank ? `${time}, ${fuel}. ` : ''}${standing}.`;
-    return { text, cells: [altitude, time, fuel, standing] };
-  });
-  return {
-    topic: 'altitudes',
-    title: 'Altitudes',
-    columns: ['Altitude', 'Time', 'Fuel', 'Rank'],
-    lines: [...options, ...altitudes.caveats.map((text) => ({ text }))],
-    gist: [],
-  };
-}
 
 function endSections(
   { briefing, at, verdict }: RouteEnd,
@@ -125,9 +40,6 @@ export function routeDocument(
   const briefing = briefRoute(snapshot, options);
   const { verdict, departure, destination, navLog } = briefing;
   const tfrs = briefing.tfrs.map((tfr) => ({ tfr, areas: tfr.areas.map((area) => ({ area })) }));
-  const noTfrs = snapshot.tfr.status.ok
-    ? 'The FAA lists no TFRs near this route. Stadium restrictions and special-use airspace are not checked.'
-    : 'The TFR source is unavailable, so nothing can be shown.';
   const sources = [
     ...[...new Set([departure.briefing, destination.briefing])].flatMap((end) =>
       airportSourceLines(end, now, `${end.airport.id} `)
@@ -143,10 +55,10 @@ export function routeDocument(
   ];
   const sections: DocumentSection[] = [
     reasonsSection(verdict),
-    navLogSection(snapshot, briefing, units),
-    terrainSection(briefing, units),
+    navLogSection(snapshot, briefing, wording),
+    terrainSection(briefing, snapshot.route.altitudeFt, units),
     altitudesSection(briefing, units),
-    tfrSection(tfrs, 'the route', noTfrs, wording),
+    tfrSection(tfrs, 'the route', noTfrsText(snapshot), wording),
     ...endSections(departure, 'Departure', options),
     ...endSections(destination, 'Destination', options),
     { topic: 'sources', title: 'Sources', lines: sources, gist: [] },

@@ -75,7 +75,7 @@ export function cardOf(document: BriefingDocument): BriefingDocument {
         ...(more > 0 ? [{ text: `And ${more} more in the full briefing.` }] : []),
       ],
     },
-    { topic: 'navLog', title: 'Flight', lines: gistOf('navLog') },
+    { topic: 'navLog', title: 'Flight', lines: gistOf('navLog', 'terrain') },
     { topic: 'conditions', title: 'Reports', lines: reports },
     { topic: 'notams', title: 'Notices', lines: gistOf('tfrs', 'notams') },
     {

@@ -69,7 +69,7 @@ function tafPart(
 ): Part {
   const inZulu = { ...wording, timeZone: undefined };
   const periods = taf.periods
-    .filter((period) => period.to > wording.now)
+    .filter((period) => !taf.cancelled && period.to > wording.now)
     .map((period) => ({ period, weather: summarizeConditions(period.stated, wording) }));
   const due = periods
     .filter(({ period }) => spansOverlap(period, window))

@@ -10,33 +10,36 @@ const CUT_SHORT = 'More is listed in the full briefing.';
 /** In the order that they are given room. */
 const DETAILED: DocumentSection['topic'][] = ['minimums', 'conditions', 'navLog', 'tfrs', 'notams'];
 
+function* factLines(document: BriefingDocument): Generator<string> {
+  const { title, category, goNoGo, summary, sections } = document;
+  yield `Briefing for ${title}.${category ? ` The flight category is ${categoryText(category)}.` : ''}`;
+  // The summary of a GO names the end of the window, which moves with the clock.
+  yield goNoGo === 'GO' ? "The weather is within the pilot's minimums." : summary;
+  yield* summaryOf(document).split('\n');
+  yield DETAILS_HEADING;
+  for (const section of DETAILED.flatMap((name) =>
+    sections.filter(({ topic }) => topic === name)
+  )) {
+    yield `${section.title}:`;
+    for (const { text, aside } of section.lines.filter(({ style }) => style !== 'raw')) {
+      yield `- ${text}${section.topic === 'notams' && aside ? ` (${aside})` : ''}`;
+    }
+  }
+}
+
 /**
  * All that a model is told. It has no verdict to restate, and no raw reports, whose groups would
  * be numbers without units.
  */
 export function factsOf(document: BriefingDocument): string {
-  const { title, category, goNoGo, summary, sections } = document;
-  const lines = [
-    `Briefing for ${title}.${category ? ` The flight category is ${categoryText(category)}.` : ''}`,
-    // The summary of a GO names the end of the window, which moves with the clock.
-    goNoGo === 'GO' ? "The weather is within the pilot's minimums." : summary,
-    ...summaryOf(document).split('\n'),
-    DETAILS_HEADING,
-    ...DETAILED.flatMap((topic) => sections.filter((section) => section.topic === topic)).flatMap(
-      (section) => [
-        `${section.title}:`,
-        ...section.lines
-          .filter(({ style }) => style !== 'raw')
-          .map(
-            ({ text, aside }) =>
-              `- ${text}${section.topic === 'notams' && aside ? ` (${aside})` : ''}`
-          ),
-      ]
-    ),
-  ];
+  const kept: string[] = [];
   let room = NARRATION_LIMITS.factsLength - CUT_SHORT.length;
-  const kept = lines.filter((line) => (room -= line.length + 1) >= 0);
-  return [...kept, ...(kept.length < lines.length ? [CUT_SHORT] : [])].join('\n');
+  for (const line of factLines(document)) {
+    room -= line.length + 1;
+    if (room < 0) return [...kept, CUT_SHORT].join('\n');
+    kept.push(line);
+  }
+  return kept.join('\n');
 }
 
 /** A narrative holds for as long as this stays the same. A report growing older does not change it. */

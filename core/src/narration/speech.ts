@@ -1,3 +1,4 @@
+import { endsOf } from '../planning';
 import type { BriefingDocument, DocumentSection } from '../export';
 import { speakMetar, speakTaf, spelled, spoken } from '../reports';
 import type { Wording } from '../units';
@@ -23,15 +24,15 @@ function sectionSpeech({ title, lines, gist }: DocumentSection, wording: Wording
 }
 
 /**
- * What to read aloud, in short passages. It opens with our own verdict, whether the rest is a
- * narrative or the decoded briefing.
+ * What to read aloud, in short passages. It opens with our own verdict and warnings, whether the
+ * rest is a narrative or the decoded briefing.
  */
 export function speechOf(
   document: BriefingDocument,
   wording: Wording,
   narrative?: string
 ): string[] {
-  const { demoNotice, places, category, summary, sections } = document;
+  const { demoNotice, places, category, summary, warnings, sections } = document;
   const stations = sections.flatMap(({ lines }) =>
     lines.flatMap(({ report }) => report?.station ?? [])
   );
@@ -41,9 +42,10 @@ export function speechOf(
     spoken(text).replace(/\b[A-Z0-9]{3,4}\b/g, (word) => (codes.has(word) ? spelled(word) : word));
   return [
     demoNotice && `${demoNotice}.`,
-    `Briefing for ${places.join(' to ')}.`,
+    `Briefing for ${endsOf(places).join(' to ')}.`,
     `The verdict is ${verdictText(document).toLowerCase()}.`,
     summary,
+    ...warnings,
     category && `Flight category ${categoryText(category).replace('UNKNOWN', 'unknown')}.`,
     ...(narrative ? [narrative] : sections.flatMap((section) => sectionSpeech(section, wording))),
     NOT_CHECKED,

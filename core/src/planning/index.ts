@@ -6,10 +6,19 @@ export { readDeparture } from './departure';
 export { describeLeg, describeTimeAndFuel } from './describe';
 export { routeFormSchema, type RouteAnswers, type RouteTexts } from './form';
 export type { NavLeg, NavLog } from './navLog';
+export {
+  clearanceText,
+  cruiseText,
+  departureText,
+  heightOver,
+  leavesNow,
+  noTfrsText,
+  RANKING_NOTE,
+} from './notes';
 export type { AltitudeComparison } from './optimizer';
 export { MAX_ROUTE_NM, MAX_WAYPOINTS, namesToLookUp, resolvePoints, routeLengthNm } from './points';
-export { CORRIDOR_NM, type TerrainProfile } from './profile';
-export { isSamePlan, routeSchema, routeTitle, type Route } from './route';
+export { CORRIDOR_NM, groundUnder, type TerrainProfile } from './profile';
+export { endsOf, isSamePlan, routeSchema, routeTitle, type Route } from './route';
 export {
   collectRouteSnapshot,
   routeSnapshotSchema,

@@ -16,6 +16,10 @@ export type Route = z.infer<typeof routeSchema>;
 /** "KDEN – HGO – KCOS". */
 export const routeTitle = ({ points }: Pick<Route, 'points'>): string => points.join(' – ');
 
+/** The first and the last, or the only one. */
+export const endsOf = (points: string[]): string[] =>
+  points.filter((_, index) => index === 0 || index === points.length - 1);
+
 export const isSamePlan = (a: Route, b: Route): boolean =>
   routeTitle(a) === routeTitle(b) &&
   (['aircraftId', 'departAt', 'altitudeFt', 'tasKt'] as const).every(

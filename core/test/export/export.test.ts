@@ -62,6 +62,19 @@ describe('the pages of a PDF', () => {
     expect(notams.filter((raw) => !bodies.includes(raw))).toEqual([]);
   });
 
+  test('give a route its courses, and its clearance on each leg', () => {
+    const words = wordsOf(pagesOf(routeDocument()).join(''));
+    expect(words).toMatch(/TC MC MH .* ETA KICT to KSLN 351° 34\d° — — — 69 nm — — —/);
+    expect(words).toContain('KICT to KSLN 1,500 ft 4,000 ft above');
+    expect(words).toContain('cruising-level rules are not considered');
+  });
+
+  test('give times, and no age that paper would outlive', () => {
+    const words = wordsOf(pagesOf(airportDocument()).join(''));
+    expect(words).toContain('14:53Z');
+    expect(words).not.toContain(' ago');
+  });
+
   test('print markup as text', () => {
     const markup = '<img src=x onerror="alert(1)"></section><script>';
     const pages = pagesOf(

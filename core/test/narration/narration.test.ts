@@ -81,6 +81,19 @@ describe('speech', () => {
     expect(passages.at(-1)).toBe(DISCLAIMER);
   });
 
+  test('names a failed source and old data, whatever the narrative leaves out', () => {
+    const document = airportDocument({ metar: LOW, failed: ['notam'] }, { now: NOW + 25 * MINUTE });
+    const speech = speechOf(document, wording, 'Clouds are low.').join(' ');
+    expect(speech).toMatch(
+      /NOTAM unavailable.*cached data from two five minutes ago.*Clouds are low/
+    );
+  });
+
+  test('says when a route leaves', () => {
+    expect(speechOf(routeDocument(), wording)).toContain('Leaving now.');
+    expect(summaryOf(routeDocument({ now: NOW - 10 * MINUTE }))).toContain('Leaving 15:00Z.');
+  });
+
   test('leaves no short unit in a route', () => {
     expect(speechOf(routeDocument(), wording).join(' ')).not.toMatch(
       /\d (ft|kt|nm|sm|gal|min)\b|\dZ/

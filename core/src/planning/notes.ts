@@ -1,0 +1,38 @@
+import { formatZuluAndLocal, MINUTE, type Instant } from '../time';
+import { formatHeight, type Units } from '../units';
+import type { TerrainProfile } from './profile';
+import type { RouteSnapshot } from './snapshot';
+
+// What the route screen and the printed briefing both say.
+
+/** Screens keep time to the minute, so a flight planned for "now" is up to one ahead of them. */
+export const leavesNow = (at: Instant, now: Instant): boolean => at - now < MINUTE;
+
+export const departureText = (at: Instant, timeZone: string | undefined, now: Instant): string =>
+  leavesNow(at, now) ? 'Leaving now' : `Leaving ${formatZuluAndLocal(at, timeZone, now)}`;
+
+export const cruiseText = ({ route, aircraft }: RouteSnapshot): string =>
+  `Cruise only, at ${route.tasKt} kt and ${aircraft.fuelBurnGph} gal an hour. Add taxi, climb and reserve fuel.`;
+
+export const RANKING_NOTE =
+  "Ranked by time, then fuel. Cloud, icing, oxygen, the aircraft's ceiling and cruising-level rules are not considered.";
+
+export const noTfrsText = ({ tfr }: RouteSnapshot): string =>
+  tfr.status.ok
+    ? 'The FAA lists no TFRs for manned aircraft near this route. Stadium restrictions and special-use airspace are not checked.'
+    : 'The TFR source is unavailable, so nothing can be shown.';
+
+/** "2,089 ft above", or "500 ft below". */
+export const heightOver = (groundFt: number, altitudeFt: number, units: Units): string =>
+  `${formatHeight(Math.abs(altitudeFt - groundFt), units)} ${altitudeFt > groundFt ? 'above' : 'below'}`;
+
+/** Follows a sentence about the highest ground. */
+export function clearanceText(
+  { peak, complete }: TerrainProfile,
+  altitudeFt: number,
+  units: Units
+): string {
+  return peak && complete
+    ? `Cruise at ${formatHeight(altitudeFt, units)} is ${heightOver(peak.ft, altitudeFt, units)} it.`
+    : 'Clearance cannot be checked for the whole route.';
+}
