@@ -66,7 +66,7 @@ test('two phones share briefings and deletions, through a failure and a lapse', 
   await tablet.open();
   await tablet.openFromMore('History');
   await rows(tablet).last().click();
-  await expect(tablet.id('not-current')).toContainText('3 days ago');
+  await expect(tablet.id('not-current')).toContainText('Not current. Saved 3 days ago');
   await expect(tablet.id('verdict')).toContainText('NO-GO');
   await expect(tablet.id('verdict-summary')).toContainText('3,000 ft');
   await expect(tablet.id('raw-metar')).toContainText(raw);

@@ -45,7 +45,7 @@ test('the kneeboard shows the briefing, the nav log and the checklist, and stays
   await phone.open();
   await phone.openFromMore('Kneeboard');
   await expect(phone.id('kneeboard-verdict')).toHaveText('NO-GO');
-  await expect(phone.id('kneeboard-age')).toHaveText('KDEN · updated just now');
+  await expect(phone.id('kneeboard-age')).toHaveText('KDEN · checked just now');
   await expect(board.getByTestId('raw-metar')).toContainText('OVC008');
   expect(await styleOf(phone.id('kneeboard-age'), 'fontSize')).toBe('24px');
   expect(await styleOf(phone.id('kneeboard-age'), 'color')).toBe('rgb(255, 255, 255)');
@@ -107,6 +107,16 @@ test('it names a failed source, reloads by itself, and ages when offline', async
 
   await phone.choice('Checklist').click();
   await expect(board).toContainText('No checklist yet');
+});
+
+test("a field with no TAF shows the nearest, under that station's name", async ({
+  stack,
+  install,
+}) => {
+  const phone = await install({ settings: { homeIcao: 'KBDU' }, stored: await proInstall(stack) });
+  await phone.open();
+  await phone.openFromMore('Kneeboard');
+  await expect(phone.id('kneeboard-forecast')).toContainText(/KBJC[^]*Wind/);
 });
 
 test('a free pilot is shown Subscribe', async ({ install }) => {

@@ -1,6 +1,6 @@
 import type { AnyBriefing, SavedBriefing } from '@preflight/core/api';
 import { readSaved } from '@preflight/core/history';
-import { routeTitle } from '@preflight/core/planning';
+import { endsOf, routeTitle } from '@preflight/core/planning';
 import FileX from 'lucide-react-native/icons/file-x';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState } from 'react';
@@ -43,14 +43,11 @@ export const PastBriefing = () => {
     if (await confirm({ title: t('delete.title'), message, action: t('common:delete') }))
       await dispatch(deleteBriefing(id));
   };
-  const { airports } = entry;
   const { saved, briefing } = opened ?? {};
   return (
     <Page
       list={!!briefing}
-      title={routeTitle({
-        points: airports.filter((_, at) => at === 0 || at === airports.length - 1),
-      })}
+      title={routeTitle({ points: endsOf(entry.airports) })}
       actions={<GlyphButton icon={Trash} label={t('delete.label')} onPress={remove} />}>
       {!opened && <LoadingBlock height={200} />}
       {opened && !briefing && (

@@ -1,5 +1,4 @@
-import { routeTitle } from '@preflight/core/planning';
-import { MINUTE } from '@preflight/core/time';
+import { endsOf, routeTitle } from '@preflight/core/planning';
 import { formatHeight } from '@preflight/core/units';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import RouteIcon from 'lucide-react-native/icons/route';
@@ -12,7 +11,7 @@ import { Page } from '@components/common/Page';
 import { useToast } from '@components/common/Toast';
 import { RouteBody } from '@components/route/RouteBody';
 import { SaveRouteButton } from '@components/route/SaveRouteButton';
-import { useNow } from '@device/clock';
+import { useMinute } from '@device/clock';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { planAtAltitude } from '@store/routes/lastRoute';
 import { useLiveRoute } from '@store/routes/useLastRoute';
@@ -24,7 +23,7 @@ const LastBriefing = () => {
   const toast = useToast();
   const minimums = useAppSelector(selectMinimums);
   const units = useAppSelector(selectUnits);
-  const now = Math.floor(useNow() / MINUTE) * MINUTE;
+  const now = useMinute();
   const { snapshot, offline, loading, reload } = useLiveRoute(now);
 
   if (!snapshot) {
@@ -39,10 +38,9 @@ const LastBriefing = () => {
     dispatch(planAtAltitude(altitudeFt));
     toast(t('altitudes.changed', { altitude: formatHeight(altitudeFt, units) }));
   };
-  const { points } = snapshot.route;
   return (
     <Page
-      title={routeTitle({ points: [...points.slice(0, 1), ...points.slice(-1)] })}
+      title={routeTitle({ points: endsOf(snapshot.route.points) })}
       actions={
         <>
           <GlyphButton
@@ -51,7 +49,7 @@ const LastBriefing = () => {
             disabled={loading}
             onPress={reload}
           />
-          <SaveRouteButton route={snapshot.route} />
+          <SaveRouteButton route={snapshot.route} now={now} />
         </>
       }>
       <RouteBody

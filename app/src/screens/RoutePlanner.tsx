@@ -6,6 +6,7 @@ import { Button } from '@components/common/Button';
 import { Page } from '@components/common/Page';
 import { Panel } from '@components/common/Panel';
 import { Strip } from '@components/common/Strip';
+import { DepartureFields } from '@components/route/DepartureFields';
 import { FlightFields } from '@components/route/FlightFields';
 import { PointFields } from '@components/route/PointFields';
 import { RouteRow } from '@components/route/RouteRow';
@@ -17,10 +18,25 @@ import { useAppSelector } from '@store/hooks';
 import { selectSavedRoutes } from '@store/routes';
 import { useLastRoute } from '@store/routes/useLastRoute';
 
-const Planner = () => {
+/** On its own, so that each change to the briefing does not redraw the form behind it. */
+const LastRoute = () => {
   const { t } = useTranslation('route');
   const screens = useScreens();
   const last = useLastRoute();
+  if (!last) return null;
+  return (
+    <Panel flush title={t('last')}>
+      <RouteRow
+        testID="last-route"
+        route={last.route}
+        onPress={() => screens.navigate('RouteBriefing')}
+      />
+    </Panel>
+  );
+};
+
+const Planner = () => {
+  const { t } = useTranslation('route');
   const { form, build, open } = useRouteForm();
   return (
     <Page
@@ -28,18 +44,11 @@ const Planner = () => {
       footer={
         <Button label={t('form.build')} busy={form.formState.isSubmitting} onPress={build} />
       }>
-      {last && (
-        <Panel flush title={t('last')}>
-          <RouteRow
-            testID="last-route"
-            route={last.route}
-            onPress={() => screens.navigate('RouteBriefing')}
-          />
-        </Panel>
-      )}
+      <LastRoute />
       <Panel title={t('form.title')}>
         <PointFields control={form.control} />
         <FlightFields control={form.control} setValue={form.setValue} />
+        <DepartureFields control={form.control} />
       </Panel>
       <SavedRoutes onOpen={open} />
     </Page>

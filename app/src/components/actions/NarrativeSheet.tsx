@@ -1,4 +1,5 @@
 import type { BriefingDocument } from '@preflight/core/export';
+import { endsOf, routeTitle } from '@preflight/core/planning';
 import { DISCLAIMER, NOT_CHECKED } from '@preflight/core/verdict';
 import Square from 'lucide-react-native/icons/square';
 import Volume2 from 'lucide-react-native/icons/volume-2';
@@ -34,7 +35,9 @@ export const NarrativeSheet = ({
   const { t } = useTranslation('actions');
   const kind = narrative?.byModel === false ? 'summary' : 'ai';
   return (
-    <Sheet title={`${t(`narrative.${kind}Title`)} · ${document.title}`} onClose={onClose}>
+    <Sheet
+      title={`${t(`narrative.${kind}Title`)} · ${routeTitle({ points: endsOf(document.places) })}`}
+      onClose={onClose}>
       {!!document.demoNotice && <Strip tone="amber" text={document.demoNotice} />}
       <VerdictBand document={document} />
       {document.warnings.map((warning) => (

@@ -25,6 +25,8 @@ export function useExports(worded: () => Worded, onFailure: (message: string) =>
 
   async function send(what: 'share' | 'pdf', card?: View) {
     setBusy(what);
+    // The spinner is drawn before the pages are laid out.
+    await new Promise<void>((resolve) => setTimeout(resolve, 0));
     try {
       const { document, wording } = worded();
       const labels = {

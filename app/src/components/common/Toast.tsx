@@ -1,14 +1,14 @@
 import { SECOND } from '@preflight/core/time';
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { themedStyles } from '@assets/theme';
+import { themedStyles, useTheme } from '@assets/theme';
 import { COLUMN_WIDTH, radius, space } from '@assets/tokens';
 import { useKeyboardHeight } from '@device/useKeyboardHeight';
 import { Txt } from './Txt';
 
 const SHOWN_FOR = 5 * SECOND;
-/** Clears the tab strip, or a form's footer. */
-const LIFT = 110;
+/** Clears the tab strip and a form's footer, which grow with the text. */
+const LIFT = 124;
 
 const ToastContext = createContext<(toast: { text: string }) => void>(() => undefined);
 
@@ -20,7 +20,7 @@ export function useToast(): (text: string) => void {
 
 export const ToastHost = ({ children }: { children: ReactNode }) => {
   const styles = useStyles();
-  const bottom = useKeyboardHeight() + LIFT;
+  const bottom = useKeyboardHeight() + LIFT * Math.sqrt(useTheme().scale);
   const [toast, setToast] = useState<{ text: string }>();
 
   useEffect(() => {

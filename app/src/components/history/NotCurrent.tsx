@@ -4,23 +4,22 @@ import History from 'lucide-react-native/icons/history';
 import { useTranslation } from 'react-i18next';
 import { Strip } from '@components/common/Strip';
 import { useNow } from '@device/clock';
-import { savedTime } from './savedTime';
+import { selectDemo } from '@store/connection';
+import { useAppSelector } from '@store/hooks';
 
-/** Stays above a saved briefing however far it is scrolled. */
+/** Stays above a saved briefing however far it is scrolled, so it is kept short. */
 export const NotCurrent = ({ summary }: { summary: BriefingSummary }) => {
   const { t } = useTranslation('history');
   const age = formatAge(fromIso(summary.createdAt), useNow());
-  const sentences = [
-    t('saved.savedAt', { time: savedTime(summary), age }),
-    summary.demo && t('saved.demo'),
-  ];
+  // A demo already has its label on every screen.
+  const labelled = useAppSelector(selectDemo);
+  const sentences = [t('saved.notCurrent', { age }), summary.demo && !labelled && t('saved.demo')];
   return (
     <Strip
       edgeToEdge
       tone="amber"
       icon={History}
       testID="not-current"
-      title={t('saved.notCurrent')}
       text={sentences.filter(Boolean).join(' ')}
     />
   );

@@ -12,23 +12,27 @@ import { Txt } from '@components/common/Txt';
 import { RouteBody } from '@components/route/RouteBody';
 import { useAppSelector } from '@store/hooks';
 import { selectUnits } from '@store/settings';
+import { savedTime } from './savedTime';
 
 /** A saved briefing of either kind, judged at its own time by its own minimums. */
 export const SavedBody = ({ saved, briefing }: { saved: SavedBriefing; briefing: AnyBriefing }) => {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation(['history', 'actions']);
   const units = useAppSelector(selectUnits);
   const now = judgedAt(saved.createdAt);
   const { goNoGo } = useMemo(() => verdictOf(briefing, { units, now }), [briefing, units, now]);
   const judged = { minimums: briefing.minimums, offline: briefing.offline, now };
   const notes = (
     <>
-      <Strip tone="notice" text={t('saved.asOf')} />
+      <Strip tone="notice" text={t('saved.asOf', { time: savedTime(saved) })} />
       {goNoGo !== saved.goNoGo && (
         <Strip tone="amber" text={t('saved.changed', { verdict: VERDICT_NAMES[saved.goNoGo] })} />
       )}
       {!!saved.aiText && (
-        <Panel title={t('saved.aiText')}>
+        <Panel title={t('actions:narrative.aiTitle')}>
           <Txt>{saved.aiText}</Txt>
+          <Txt variant="small" ink="secondary">
+            {t(saved.demo ? 'actions:narrative.demoNote' : 'actions:narrative.aiNote')}
+          </Txt>
         </Panel>
       )}
     </>

@@ -1,4 +1,4 @@
-import { formatZulu, MINUTE } from '@preflight/core/time';
+import { formatZulu } from '@preflight/core/time';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +10,7 @@ import { Pills } from '@components/common/Pills';
 import { Txt } from '@components/common/Txt';
 import { DemoLabel } from '@components/shell/DemoLabel';
 import { StorageNotices } from '@components/shell/StorageNotices';
-import { useNow } from '@device/clock';
+import { useMinute } from '@device/clock';
 import { useKeepAwake } from '@platform/keepAwake';
 import { BriefingPage } from './BriefingPage';
 import { ChecklistPage } from './ChecklistPage';
@@ -32,7 +32,7 @@ interface Props {
 export const Board = ({ page, onPage, onClose }: Props) => {
   const { t } = useTranslation('kneeboard');
   const styles = useStyles();
-  const now = Math.floor(useNow() / MINUTE) * MINUTE;
+  const now = useMinute();
   const Shown = PAGES[page];
   useKeepAwake();
   return (

@@ -1,9 +1,11 @@
 import type { Instant } from '@preflight/core/time';
+import { isStale } from '@preflight/core/verdict';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { BriefingFooter } from '@components/briefing';
 import { ConditionsPanel } from '@components/briefing/reports/ConditionsPanel';
 import { useBriefingView, type BriefingInputs } from '@components/briefing/useBriefingView';
+import { Badge } from '@components/common/Badge';
 import { CategoryBadge } from '@components/common/CategoryBadge';
 import { EmptyState } from '@components/common/EmptyState';
 import { Txt } from '@components/common/Txt';
@@ -11,28 +13,35 @@ import { useLiveSnapshot } from '@store/briefing/useLiveSnapshot';
 import { useAppSelector } from '@store/hooks';
 import { selectBriefedId } from '@store/places';
 import { selectMinimums } from '@store/settings';
+import { BoardReasons, BoardVerdict } from './BoardVerdict';
 import { Forecast } from './Forecast';
-import { VerdictBand, VerdictReasons } from './VerdictBand';
 
 const Briefing = (inputs: BriefingInputs) => {
-  const { view } = useBriefingView(inputs);
+  const { t } = useTranslation('briefing');
+  const { view } = useBriefingView(inputs, false);
   const { briefing, verdict, wording } = view;
+  const stale = briefing.metar && isStale(briefing.metar, wording.now);
   return (
     <>
-      <VerdictBand
+      <BoardVerdict
         verdict={verdict}
         subject={briefing.airport.id}
         takenAt={briefing.takenAt}
         now={wording.now}
         summary={verdict.summary}
-        badge={<CategoryBadge large category={verdict.category.category} />}
+        badge={
+          <>
+            <CategoryBadge large category={verdict.category.category} />
+            {stale && <Badge quiet tone="red" label={t('stale')} />}
+          </>
+        }
       />
-      <VerdictReasons
+      <BoardReasons
         reasons={verdict.reasons.slice(verdict.goNoGo === 'GO' ? 0 : 1)}
         wording={wording}
       />
       <ConditionsPanel view={view} />
-      {briefing.taf && <Forecast taf={briefing.taf} wording={wording} />}
+      <Forecast view={view} />
       <BriefingFooter />
     </>
   );

@@ -1,24 +1,38 @@
-import { summarizeConditions, type Taf } from '@preflight/core/reports';
-import type { Wording } from '@preflight/core/units';
+import { summarizeConditions } from '@preflight/core/reports';
 import { useTranslation } from 'react-i18next';
 import { Entry } from '@components/briefing/Entry';
+import { NothingListed } from '@components/briefing/NothingListed';
+import { BorrowedNote } from '@components/briefing/reports/BorrowedNote';
 import { PeriodHeading } from '@components/briefing/reports/PeriodHeading';
+import type { BriefingView } from '@components/briefing/useBriefingView';
 import { Panel } from '@components/common/Panel';
 import { Txt } from '@components/common/Txt';
 
-/** The periods of a TAF that are not over. */
-export const Forecast = ({ taf, wording }: { taf: Taf; wording: Wording }) => {
+/** The periods that are not over, of the airport's TAF or else the nearest. */
+export const Forecast = ({ view: { briefing, wording } }: { view: BriefingView }) => {
   const { t } = useTranslation('briefing');
-  const periods = taf.cancelled ? [] : taf.periods.filter(({ to }) => to > wording.now);
-  if (periods.length === 0) return null;
+  const { nearestTaf } = briefing;
+  const taf = briefing.taf ?? nearestTaf?.report;
+  const periods = taf?.cancelled ? [] : taf?.periods.filter(({ to }) => to > wording.now);
+  // A cancelled or expired TAF is among the reasons.
+  if (periods?.length === 0) return null;
   return (
-    <Panel flush title={t('forecast.title')}>
-      {periods.map((period, index) => (
-        <Entry key={index}>
-          <PeriodHeading taf={taf} period={period} wording={wording} />
-          <Txt>{summarizeConditions(period.stated, wording)}</Txt>
+    <Panel flush title={t('forecast.title')} testID="kneeboard-forecast">
+      {nearestTaf && (
+        <Entry>
+          <BorrowedNote from={nearestTaf} airportId={briefing.airport.id} />
         </Entry>
-      ))}
+      )}
+      {taf ? (
+        periods?.map((period, index) => (
+          <Entry key={index}>
+            <PeriodHeading taf={taf} period={period} wording={wording} />
+            <Txt>{summarizeConditions(period.stated, wording)}</Txt>
+          </Entry>
+        ))
+      ) : (
+        <NothingListed briefing={briefing} source="taf" />
+      )}
     </Panel>
   );
 };

@@ -1,52 +1,55 @@
-import { briefRoute, routeTitle } from '@preflight/core/planning';
+import { departureText, endsOf, routeTitle } from '@preflight/core/planning';
 import { fromIso, type Instant } from '@preflight/core/time';
 import { formatHeight } from '@preflight/core/units';
 import RouteIcon from 'lucide-react-native/icons/route';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BriefingFooter } from '@components/briefing';
 import { Button } from '@components/common/Button';
 import { EmptyState } from '@components/common/EmptyState';
 import { NavLogPanel } from '@components/route/NavLogPanel';
+import { useRouteBriefing, type RouteInputs } from '@components/route/useRouteBriefing';
 import { useScreens } from '@navigators/routing';
 import { useAppSelector } from '@store/hooks';
 import { useLiveRoute } from '@store/routes/useLastRoute';
-import { selectMinimums, selectUnits } from '@store/settings';
-import { VerdictBand, VerdictReasons } from './VerdictBand';
+import { selectMinimums } from '@store/settings';
+import { BoardReasons, BoardVerdict } from './BoardVerdict';
+
+const NavLog = (inputs: RouteInputs) => {
+  const { t } = useTranslation('kneeboard');
+  const { snapshot, briefing, wording } = useRouteBriefing(inputs);
+  const { now } = wording;
+  const { verdict, departure } = briefing;
+  const subject = t('navLog.subject', {
+    route: routeTitle({ points: endsOf(snapshot.route.points) }),
+    altitude: formatHeight(snapshot.route.altitudeFt, wording.units),
+    leaving: departureText(departure.at, undefined, now),
+  });
+  return (
+    <>
+      <BoardVerdict
+        verdict={verdict}
+        subject={subject}
+        takenAt={fromIso(snapshot.takenAt)}
+        now={now}
+      />
+      <NavLogPanel snapshot={snapshot} navLog={briefing.navLog} units={wording.units} />
+      <BoardReasons reasons={verdict.reasons} wording={wording} />
+      <BriefingFooter />
+    </>
+  );
+};
 
 /** The last route built. */
 export const NavLogPage = ({ now }: { now: Instant }) => {
   const { t } = useTranslation('kneeboard');
   const screens = useScreens();
   const minimums = useAppSelector(selectMinimums);
-  const units = useAppSelector(selectUnits);
   const { snapshot, offline } = useLiveRoute(now);
-  const wording = useMemo(() => ({ units, now }), [units, now]);
-  const briefed = useMemo(
-    () => snapshot && briefRoute(snapshot, { minimums, wording, offline }),
-    [snapshot, minimums, wording, offline]
-  );
-
-  if (!snapshot || !briefed) {
-    return (
-      <EmptyState icon={RouteIcon} title={t('navLog.none')} text={t('navLog.noneHelp')}>
-        <Button label={t('navLog.plan')} onPress={() => screens.navigate('Route')} />
-      </EmptyState>
-    );
-  }
-  const { route, takenAt } = snapshot;
-  const altitude = formatHeight(route.altitudeFt, units);
-  return (
-    <>
-      <VerdictBand
-        verdict={briefed.verdict}
-        subject={t('navLog.subject', { route: routeTitle(route), altitude })}
-        takenAt={fromIso(takenAt)}
-        now={now}
-      />
-      <NavLogPanel snapshot={snapshot} navLog={briefed.navLog} units={units} />
-      <VerdictReasons reasons={briefed.verdict.reasons} wording={wording} />
-      <BriefingFooter />
-    </>
+  return snapshot ? (
+    <NavLog snapshot={snapshot} minimums={minimums} now={now} offline={offline} />
+  ) : (
+    <EmptyState icon={RouteIcon} title={t('navLog.none')} text={t('navLog.noneHelp')}>
+      <Button label={t('navLog.plan')} onPress={() => screens.navigate('Route')} />
+    </EmptyState>
   );
 };

@@ -1,4 +1,8 @@
-import { describeTimeAndFuel, type AltitudeComparison } from '@preflight/core/planning';
+import {
+  describeTimeAndFuel,
+  RANKING_NOTE,
+  type AltitudeComparison,
+} from '@preflight/core/planning';
 import { formatHeight, type Units } from '@preflight/core/units';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -31,7 +35,7 @@ export const AltitudesPanel = ({
           <Strip key={caveat} tone="amber" text={caveat} />
         ))}
         <Txt variant="small" ink="secondary">
-          {t('altitudes.about')}
+          {RANKING_NOTE}
           {onChoose && ` ${t('altitudes.tap')}`}
         </Txt>
       </Column>

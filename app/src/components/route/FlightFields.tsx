@@ -17,6 +17,7 @@ export const FlightFields = ({ control, setValue }: Pick<RouteForm, 'control' | 
   const fleet = useAppSelector(selectAircraftList);
   const { height } = useAppSelector(selectUnits);
   const { field, fieldState } = useController({ control, name: 'aircraftId' });
+  const lacking = fleet.length === 0 ? t('form.noAircraft') : undefined;
   const aircraftOf = (id: string) => fleet.find((aircraft) => aircraft.id === id);
 
   const choose = (id: string) => {
@@ -28,9 +29,9 @@ export const FlightFields = ({ control, setValue }: Pick<RouteForm, 'control' | 
     <>
       <Labelled
         label={t('form.aircraft')}
-        hint={fleet.length === 0 ? t('form.noAircraft') : undefined}
-        error={fieldState.error?.message}>
-        {fleet.length === 0 ? (
+        hint={lacking}
+        error={fieldState.error && (lacking ?? fieldState.error.message)}>
+        {lacking ? (
           <Button
             kind="outlined"
             label={t('form.addAircraft')}
@@ -61,28 +62,8 @@ export const FlightFields = ({ control, setValue }: Pick<RouteForm, 'control' | 
           name="altitudeFt"
           label={t('form.altitude')}
           unit={height}
+          hint={t('form.altitudeHint')}
           keyboardType="number-pad"
-        />
-      </Row>
-      <Row wrap top gap="m">
-        <FormField
-          half
-          control={control}
-          name="time"
-          label={t('form.time')}
-          placeholder={t('form.now')}
-          hint={t('form.timeHint')}
-          autoCorrect={false}
-          keyboardType="numbers-and-punctuation"
-        />
-        <FormField
-          half
-          control={control}
-          name="date"
-          label={t('form.date')}
-          hint={t('form.dateHint')}
-          autoCorrect={false}
-          keyboardType="numbers-and-punctuation"
         />
       </Row>
     </>

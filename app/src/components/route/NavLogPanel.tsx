@@ -1,4 +1,5 @@
 import {
+  cruiseText,
   describeLeg,
   describeTimeAndFuel,
   type NavLeg,
@@ -78,7 +79,7 @@ interface Props {
   units: Units;
 }
 
-export const NavLogPanel = ({ snapshot: { route, aircraft }, navLog, units }: Props) => {
+export const NavLogPanel = ({ snapshot, navLog, units }: Props) => {
   const { t } = useTranslation('route');
   return (
     <Panel title={t('log.title')}>
@@ -100,7 +101,7 @@ export const NavLogPanel = ({ snapshot: { route, aircraft }, navLog, units }: Pr
         />
       </Column>
       <Txt variant="small" ink="secondary">
-        {t('log.about', { tas: route.tasKt, burn: aircraft.fuelBurnGph })}
+        {cruiseText(snapshot)}
       </Txt>
     </Panel>
   );

@@ -1,9 +1,10 @@
-import { routeTitle, type Route } from '@preflight/core/planning';
-import { formatZulu, fromIso } from '@preflight/core/time';
+import { departureText, routeTitle, type Route } from '@preflight/core/planning';
+import { fromIso } from '@preflight/core/time';
 import { formatHeight } from '@preflight/core/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@components/common/ListRow';
+import { useDirectory } from '@content/directory';
 import { useNow } from '@device/clock';
 import { useAppSelector } from '@store/hooks';
 import { selectUnits } from '@store/settings';
@@ -17,7 +18,8 @@ interface Props {
 
 export const RouteRow = ({ route, ...row }: Props) => {
   const { t } = useTranslation('route');
-  const time = formatZulu(fromIso(route.departAt), useNow());
+  const timeZone = useDirectory()?.find(route.points[0] ?? '')?.timeZone;
+  const leaving = departureText(fromIso(route.departAt), timeZone, useNow());
   const altitude = formatHeight(route.altitudeFt, useAppSelector(selectUnits));
-  return <ListRow title={routeTitle(route)} detail={t('plan', { time, altitude })} {...row} />;
+  return <ListRow title={routeTitle(route)} detail={t('plan', { leaving, altitude })} {...row} />;
 };

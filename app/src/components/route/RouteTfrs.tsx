@@ -1,3 +1,4 @@
+import { noTfrsText, type RouteSnapshot } from '@preflight/core/planning';
 import type { Tfr } from '@preflight/core/tfrs';
 import type { Wording } from '@preflight/core/units';
 import { concernsPilots } from '@preflight/core/verdict';
@@ -9,12 +10,12 @@ import { Panel } from '@components/common/Panel';
 import { Txt } from '@components/common/Txt';
 
 interface Props {
+  snapshot: RouteSnapshot;
   tfrs: Tfr[];
-  sourceOk: boolean;
   wording: Wording;
 }
 
-export const RouteTfrs = ({ tfrs, sourceOk, wording }: Props) => {
+export const RouteTfrs = ({ snapshot, tfrs, wording }: Props) => {
   const { t } = useTranslation('route');
   const main = tfrs.filter(concernsPilots);
   const others = tfrs.filter((tfr) => !concernsPilots(tfr));
@@ -29,7 +30,7 @@ export const RouteTfrs = ({ tfrs, sourceOk, wording }: Props) => {
     <Panel flush title={t('tfrs.title')}>
       {main.length === 0 && (
         <Entry>
-          <Txt ink="secondary">{t(sourceOk ? 'tfrs.none' : 'tfrs.failed')}</Txt>
+          <Txt ink="secondary">{noTfrsText(snapshot)}</Txt>
         </Entry>
       )}
       {main.map(card)}

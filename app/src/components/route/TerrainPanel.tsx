@@ -1,4 +1,5 @@
 import {
+  clearanceText,
   closedDuringFlight,
   CORRIDOR_NM,
   type RouteBriefing,
@@ -108,11 +109,9 @@ export const TerrainPanel = ({ briefing, altitudeFt, units }: Props) => {
               height: formatHeight(peak.ft, units),
               distance: formatDistance(peak.atNm),
             })}
+            {` ${clearanceText(briefing.profile, altitudeFt, units)}`}
           </Txt>
           <Column gap="xs">
-            <Txt variant="caption" ink="accent">
-              {t('terrain.cruise', { altitude: formatHeight(altitudeFt, units) })}
-            </Txt>
             <ProfileChart briefing={briefing} altitudeFt={altitudeFt} />
             <Row spread>
               {[briefing.departure, briefing.destination].map((end, index) => (

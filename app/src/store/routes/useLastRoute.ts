@@ -1,4 +1,4 @@
-import type { RouteSnapshot } from '@preflight/core/planning';
+import { endsOf, type RouteSnapshot } from '@preflight/core/planning';
 import { fromIso, MINUTE, type Instant } from '@preflight/core/time';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
@@ -15,11 +15,13 @@ export function useLastRoute(): RouteSnapshot | undefined {
   return useAppSelector(selectLastRoute);
 }
 
-/** Terrain is left out: a server without it stays without it. */
-const hasFailure = ({ tfr, winds, airports }: RouteSnapshot) =>
-  [tfr, winds, ...airports.flatMap(({ metar, taf }) => [metar, taf])].some(
-    ({ status }) => !status.ok
+/** Terrain is left out, as a server without it stays so. A waypoint's notices are never asked for. */
+function hasFailure({ route, tfr, winds, airports }: RouteSnapshot): boolean {
+  const replies = airports.flatMap(({ airport, metar, taf, notam }) =>
+    endsOf(route.points).includes(airport.id) ? [metar, taf, notam] : [metar, taf]
   );
+  return [tfr, winds, ...replies].some(({ status }) => !status.ok);
+}
 
 /** The same, renewed at intervals while the screen is in view. */
 export function useLiveRoute(now: Instant) {

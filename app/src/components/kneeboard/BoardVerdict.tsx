@@ -1,7 +1,7 @@
 import type { RouteBriefing } from '@preflight/core/planning';
 import { formatAge, type Instant } from '@preflight/core/time';
 import type { Wording } from '@preflight/core/units';
-import { verdictText, type Reason } from '@preflight/core/verdict';
+import { verdictText, type DataWarning, type Reason } from '@preflight/core/verdict';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -23,8 +23,16 @@ interface Props {
   summary?: string;
 }
 
+/** In the air every source fails at once, and a banner for each would fill the screen. */
+const byCause = (warnings: DataWarning[]): DataWarning[] =>
+  warnings.flatMap((warning) => {
+    const alike = warnings.filter(({ detail }) => detail === warning.detail);
+    const titles = alike.map(({ title }) => title).join(', ');
+    return warning === alike[0] ? { ...warning, title: titles.replace(/ unavailable,/g, ',') } : [];
+  });
+
 /** A verdict laid out for a wide, low screen, with its age and its failed sources. */
-export const VerdictBand = ({ verdict, subject, takenAt, now, badge, summary }: Props) => {
+export const BoardVerdict = ({ verdict, subject, takenAt, now, badge, summary }: Props) => {
   const { t } = useTranslation('kneeboard');
   const { icon, tone } = LEVEL_LOOKS[verdict.goNoGo];
   return (
@@ -32,7 +40,7 @@ export const VerdictBand = ({ verdict, subject, takenAt, now, badge, summary }: 
       <Panel flush>
         <Column gap="xs" style={styles.words}>
           <Row wrap spread style={styles.line}>
-            <Row gap="m" style={styles.verdict}>
+            <Row wrap gap="m" style={styles.verdict}>
               <Glyph icon={icon} ink={tone} size={32} />
               <Txt variant="figure" weight="bold" ink={tone} testID="kneeboard-verdict">
                 {verdictText(verdict)}
@@ -40,19 +48,22 @@ export const VerdictBand = ({ verdict, subject, takenAt, now, badge, summary }: 
               {badge}
             </Row>
             <Txt weight="medium" testID="kneeboard-age">
-              {t('updated', { subject, age: formatAge(takenAt, now) })}
+              {/* After a failure the data is older than the attempt, and the banners give its age. */}
+              {verdict.warnings.length > 0
+                ? subject
+                : t('updated', { subject, age: formatAge(takenAt, now) })}
             </Txt>
           </Row>
           {!!summary && <Txt>{summary}</Txt>}
         </Column>
       </Panel>
-      <DataWarnings warnings={verdict.warnings} />
+      <DataWarnings warnings={byCause(verdict.warnings)} />
     </>
   );
 };
 
 /** A failed source is left to its banner. */
-export const VerdictReasons = ({ reasons, wording }: { reasons: Reason[]; wording: Wording }) => {
+export const BoardReasons = ({ reasons, wording }: { reasons: Reason[]; wording: Wording }) => {
   const others = reasons
     .filter(({ topic }) => topic !== 'source')
     // A sheet would open upright over the turned screen.
