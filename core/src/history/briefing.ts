@@ -25,7 +25,7 @@ export function verdictOf(briefing: AnyBriefing, wording: Wording): RouteBriefin
 }
 
 /** In the order flown. */
-export const airportsOf = ({ kind, snapshot }: AnyBriefing): string[] =>
+const airportsOf = ({ kind, snapshot }: AnyBriefing): string[] =>
   kind === 'AIRPORT'
     ? [snapshot.airport.id]
     : snapshot.points.filter((point) => point.kind === 'airport').map(({ id }) => id);

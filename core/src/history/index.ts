@@ -1,1 +1,1 @@
-export { airportsOf, judgedAt, readSaved, summarize, verdictOf } from './briefing';
+export { judgedAt, readSaved, summarize, verdictOf } from './briefing';
