@@ -17,7 +17,14 @@ import { measureLegs } from './legs';
 import { flyRoute, type NavLog } from './navLog';
 import { compareAltitudes, type AltitudeComparison } from './optimizer';
 import { readProfile, type TerrainProfile } from './profile';
-import { isUnplaced, routeReason, terrainReasons, tfrReasons, windReasons } from './reasons';
+import {
+  isUnplaced,
+  fuelReasons,
+  routeReason,
+  terrainReasons,
+  tfrReasons,
+  windReasons,
+} from './reasons';
 import type { RouteSnapshot } from './snapshot';
 import { readWinds } from './winds';
 
@@ -142,6 +149,7 @@ export function briefRoute(
         ...tfrReasons(tfrs, crossings, flight),
         ...terrainReasons(profile, flight),
         ...windReasons(flight),
+        ...fuelReasons(navLog, aircraft.fuelCapacityGal),
         ...[departure, destination].flatMap(({ briefing, verdict }) =>
           atAirport(briefing, verdict.reasons)
         ),

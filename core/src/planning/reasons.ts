@@ -1,6 +1,6 @@
 import { activeSpans, describeHeights, tfrSpan, tfrTitle, type Tfr } from '../tfrs';
 import { formatZulu, HOUR, spansOverlap } from '../time';
-import { formatDistance, formatHeight, type Wording } from '../units';
+import { formatDistance, formatHeight, formatNumber, type Wording } from '../units';
 import { weighReasons, type Level, type Reason } from '../verdict';
 import { activeOnPassing, blocks, NEAR_TFR_NM, passingTime, type Crossing } from './crossings';
 import type { NavLog } from './navLog';
@@ -111,6 +111,13 @@ export function terrainReasons(
       `Terrain within ${CORRIDOR_NM} nm of the course`
     ),
   ];
+}
+
+/** A caution and no more, since a stop for fuel may be planned at a waypoint. */
+export function fuelReasons({ total }: NavLog, capacityGal: number | undefined): Reason[] {
+  if (!total || !capacityGal || total.fuelGal < capacityGal) return [];
+  const text = `Cruise alone burns ${formatNumber(total.fuelGal, 1)} gal, and the tanks hold ${formatNumber(capacityGal, 1)} gal. Plan a fuel stop.`;
+  return [routeReason('fuel', 'CAUTION', text, 'Nav log')];
 }
 
 export function windReasons({ altitudeFt, log, wording }: PlannedFlight): Reason[] {

@@ -17,7 +17,11 @@ const routePlanSchema = z.object({
   route: routeSchema,
   /** Where each of the route's points is. The first and last are airports. */
   points: z.array(routePointSchema).min(2),
-  aircraft: z.object({ tail: z.string(), fuelBurnGph: z.number() }),
+  aircraft: z.object({
+    tail: z.string(),
+    fuelBurnGph: z.number(),
+    fuelCapacityGal: z.number().optional(),
+  }),
 });
 
 /** All that a route briefing is worked out from, as plain JSON. */

@@ -88,6 +88,16 @@ describe('a route in fair weather', () => {
     });
   });
 
+  it('is CAUTION when the tanks do not hold the fuel that it needs', () => {
+    const withTanks = (fuelCapacityGal) =>
+      brief({ aircraft: { tail: 'N100PF', fuelBurnGph: 9, fuelCapacityGal } }).verdict;
+    expect(withTanks(40).goNoGo).toBe('GO');
+    expect(withTanks(4)).toMatchObject({
+      goNoGo: 'CAUTION',
+      summary: 'Cruise alone burns 4.2 gal, and the tanks hold 4 gal. Plan a fuel stop.',
+    });
+  });
+
   it('judges each end at its own time', () => {
     const fog = (at) => `${FAIR} FM${at} 00000KT 1/2SM FG OVC001`;
     expect(brief({ forecasts: { KICT: fog('061815') } }).verdict.goNoGo).toBe('GO');

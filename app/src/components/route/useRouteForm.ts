@@ -123,7 +123,11 @@ export function useRouteForm() {
       buildRoute({
         route,
         points,
-        aircraft: { tail: aircraft.tail, fuelBurnGph: aircraft.fuelBurnGph },
+        aircraft: {
+          tail: aircraft.tail,
+          fuelBurnGph: aircraft.fuelBurnGph,
+          fuelCapacityGal: aircraft.fuelCapacityGal,
+        },
       })
     );
     screens.navigate('RouteBriefing');

@@ -11,6 +11,6 @@ export async function planOf(route: Route, state: RootState): Promise<RoutePlan 
   if (!aircraft || !lookedUp) return undefined;
   const resolved = resolvePoints(route.points, await loadDirectory(), lookedUp);
   if ('problems' in resolved) return undefined;
-  const { tail, fuelBurnGph } = aircraft;
-  return { route, points: resolved.points, aircraft: { tail, fuelBurnGph } };
+  const { tail, fuelBurnGph, fuelCapacityGal } = aircraft;
+  return { route, points: resolved.points, aircraft: { tail, fuelBurnGph, fuelCapacityGal } };
 }
