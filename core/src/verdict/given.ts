@@ -26,6 +26,21 @@ function namesAirport(location: string | undefined, airport: Airport, asked?: st
   return !location || codes.includes(location);
 }
 
+/** The FAA's list leaves out a cancelled TFR. Given texts may hold both it and its cancellation. */
+function standingTfrs(given: string[], noticeTexts: string[], now: Instant) {
+  const isXml = (text: string) => text.trimStart().startsWith('<');
+  const texts = given.flatMap((text) => (isXml(text) ? text : splitNotams(text)));
+  const cancelledBy = (text: string) => {
+    const notice = isXml(text) ? undefined : decodeNotam(text, now);
+    return notice?.cancellation ? notice.supersedes : undefined;
+  };
+  const cancelled = new Set([...texts, ...noticeTexts].map(cancelledBy));
+  return [...texts, ...noticeTexts.filter(isTfrNotice)]
+    .filter((text) => !cancelledBy(text))
+    .map((text) => decodeTfr(text, now))
+    .filter((result) => 'refused' in result || !cancelled.has(result.id));
+}
+
 /** The snapshot that the backend would have given, had the sources held these texts at `now`. */
 export function snapshotFromTexts(
   airport: Airport,
@@ -49,13 +64,7 @@ export function snapshotFromTexts(
   const notams = noticeTexts
     .map((text) => decodeNotam(text, now))
     .filter(({ location, alsoAt = [] }) => [location, ...alsoAt].some(isHere));
-  const tfrTexts = [
-    ...(given.tfrs ?? []).flatMap((text) =>
-      text.trimStart().startsWith('<') ? text : splitNotams(text)
-    ),
-    ...noticeTexts.filter(isTfrNotice),
-  ];
-  const tfrResults = tfrTexts.map((text) => decodeTfr(text, now));
+  const tfrResults = standingTfrs(given.tfrs ?? [], noticeTexts, now);
   const tfrs = tfrResults.flatMap((result) => ('refused' in result ? [] : [result]));
   const [tfrProblem] = tfrResults.flatMap((result) =>
     'refused' in result ? [result.message] : []

@@ -254,6 +254,17 @@ const TABLE = {
       { tfrs: [`${tfr()}\n${tfr({ times: '2703010000-2703020000' }).replace('4321', '4322')}`] },
       'NO_GO',
     ],
+    ['cancelled', { tfrs: [tfr(), '!FDC 7/4400 FDC CANCEL 7/4321 ZDV'] }, 'GO'],
+    [
+      'cancelled among the NOTAMs',
+      { tfrs: [tfr()], notams: ['!FDC 7/4400 ZDV CANCEL FDC 7/4321'] },
+      'GO',
+    ],
+    [
+      'beside the cancellation of another',
+      { tfrs: [tfr(), '!FDC 7/4400 FDC CANCEL 7/4320 ZDV'] },
+      'NO_GO',
+    ],
     ['4 nm away', { tfrs: [tfr({ northNm: 7 })] }, 'CAUTION'],
     ['6 nm away', { tfrs: [tfr({ northNm: 9 })] }, 'GO'],
     ['starting in the window', { tfrs: [tfr({ times: LATER })] }, 'CAUTION'],
