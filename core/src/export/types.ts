@@ -1,5 +1,5 @@
-import type { CategoryReading, Metar, Taf } from '../reports';
-import type { GoNoGo, JudgeOptions, Level } from '../verdict';
+import type { Metar, Taf } from '../reports';
+import type { GoNoGo, JudgeOptions, Level, VerdictCategory } from '../verdict';
 
 export interface DocumentLine {
   text: string;
@@ -50,7 +50,7 @@ export interface BriefingDocument {
   goNoGo: GoNoGo;
   incomplete: boolean;
   /** Absent for a route. */
-  category?: CategoryReading;
+  category?: VerdictCategory;
   summary: string;
   warnings: string[];
   /** In reading order. None is empty. */

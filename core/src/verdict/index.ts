@@ -22,4 +22,5 @@ export type {
   Reason,
   Standing,
   Verdict,
+  VerdictCategory,
 } from './types';

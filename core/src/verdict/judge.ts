@@ -1,4 +1,4 @@
-import { flightCategory, worstCategory, type CategoryReading } from '../reports';
+import { flightCategory, worstCategory } from '../reports';
 import { formatZuluAndLocal } from '../time';
 import type { AirportBriefing } from './briefing';
 import { closureReasons } from './closures';
@@ -10,9 +10,9 @@ import { marginsOf } from './margins';
 import { readingsOf } from './readings';
 import { restrictionReasons } from './restrictions';
 import { phasesOver } from './runways';
-import { observationApplies, samplesOf, WINDOW_LENGTH, type Sample } from './samples';
+import { isStale, observationApplies, samplesOf, WINDOW_LENGTH, type Sample } from './samples';
 import { checkSources } from './sources';
-import type { JudgeOptions, Reason, Situation, Verdict } from './types';
+import type { JudgeOptions, Reason, Situation, Verdict, VerdictCategory } from './types';
 
 export function situationOf(briefing: AirportBriefing, options: JudgeOptions): Situation {
   const { minimums, wording, at = wording.now } = options;
@@ -25,9 +25,11 @@ export function situationOf(briefing: AirportBriefing, options: JudgeOptions): S
   };
 }
 
-function categoryOf(samples: Sample[], situation: Situation): CategoryReading {
+function categoryOf(samples: Sample[], situation: Situation): VerdictCategory {
   const { metar } = situation.briefing;
-  if (metar && observationApplies(situation)) return flightCategory(metar.conditions);
+  if (metar && observationApplies(situation)) {
+    return { ...flightCategory(metar.conditions), stale: isStale(metar, situation.wording.now) };
+  }
   const forecast = samples.filter(
     ({ report, decides, from }) => decides && report.kind === 'taf' && from <= situation.window.from
   );

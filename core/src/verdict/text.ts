@@ -1,6 +1,5 @@
 import type { NotamType } from '../notams';
-import type { CategoryReading } from '../reports';
-import type { GoNoGo, Standing, Verdict } from './types';
+import type { GoNoGo, Standing, Verdict, VerdictCategory } from './types';
 
 export const VERDICT_NAMES: Record<GoNoGo, string> = {
   NO_GO: 'NO-GO',
@@ -26,9 +25,10 @@ export const NOTAM_TYPE_NAMES: Record<NotamType, string> = {
   OTHER: 'Other',
 };
 
-/** "IFR", or "UNKNOWN, no better than MVFR". */
-export const categoryText = ({ category, noBetterThan }: CategoryReading): string =>
-  noBetterThan ? `${category}, no better than ${noBetterThan}` : category;
+/** "IFR", "VFR (stale)" or "UNKNOWN, no better than MVFR". */
+export const categoryText = ({ category, noBetterThan, stale }: VerdictCategory): string =>
+  (noBetterThan ? `${category}, no better than ${noBetterThan}` : category) +
+  (stale ? ' (stale)' : '');
 
 /** "NO-GO, and incomplete" when a breach is known while something else is not. */
 export const verdictText = ({

@@ -79,11 +79,16 @@ export interface Margin {
   evidence?: Evidence;
 }
 
+export interface VerdictCategory extends CategoryReading {
+  /** It comes from an observation that is too old, and must be shown as such. */
+  stale?: boolean;
+}
+
 export interface Verdict {
   goNoGo: GoNoGo;
   /** Something could not be checked. True beside NO_GO too. */
   incomplete: boolean;
-  category: CategoryReading;
+  category: VerdictCategory;
   window: TimeSpan;
   /** The deciding reason in a sentence, or why the answer is GO. */
   summary: string;

@@ -1,5 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { HUB, metar, notam, STRIP, taf, tfr, verdictOf } from './cases';
+import { HOUR } from '../../src/time';
+import { categoryText } from '../../src/verdict';
+import { HUB, metar, notam, NOW, STRIP, taf, tfr, verdictOf } from './cases';
 
 const seen = (groups) => ({ metar: metar(groups) });
 const forecast = (...parts) => ({ taf: taf(...parts) });
@@ -307,4 +309,9 @@ describe('bounded values', () => {
   test('no gust group is no gust, whatever the wind', () => {
     expect(verdictOf(seen('27015KT 10SM CLR'), { minimums: { maxGustKt: 0 } }).goNoGo).toBe('GO');
   });
+});
+
+test('a category from an old observation is worded as stale', () => {
+  const categoryAt = (now) => categoryText(verdictOf({}, { now }).category);
+  expect([categoryAt(NOW), categoryAt(NOW + 2 * HOUR)]).toEqual(['VFR', 'VFR (stale)']);
 });

@@ -1,5 +1,4 @@
 import type { Instant } from '@preflight/core/time';
-import { isStale } from '@preflight/core/verdict';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { BriefingFooter } from '@components/briefing';
@@ -20,7 +19,6 @@ const Briefing = (inputs: BriefingInputs) => {
   const { t } = useTranslation('briefing');
   const { view } = useBriefingView(inputs, false);
   const { briefing, verdict, wording } = view;
-  const stale = briefing.metar && isStale(briefing.metar, wording.now);
   return (
     <>
       <BoardVerdict
@@ -32,7 +30,7 @@ const Briefing = (inputs: BriefingInputs) => {
         badge={
           <>
             <CategoryBadge large category={verdict.category.category} />
-            {stale && <Badge quiet tone="red" label={t('stale')} />}
+            {verdict.category.stale && <Badge quiet tone="red" label={t('stale')} />}
           </>
         }
       />

@@ -24,7 +24,7 @@ interface Props {
 }
 
 export const EndsPanel = ({ briefing, now, live }: Props) => {
-  const { t } = useTranslation('route');
+  const { t } = useTranslation(['route', 'briefing']);
   const screens = useScreens();
   const openBriefing = useOpenBriefing();
   const defaults = useAppSelector(selectMinimumsAreDefault);
@@ -39,6 +39,7 @@ export const EndsPanel = ({ briefing, now, live }: Props) => {
       aside={
         <Row wrap>
           <CategoryBadge category={verdict.category.category} />
+          {verdict.category.stale && <Badge quiet tone="red" label={t('briefing:stale')} />}
           <Badge quiet label={VERDICT_NAMES[verdict.goNoGo]} tone={VERDICT_TONES[verdict.goNoGo]} />
         </Row>
       }

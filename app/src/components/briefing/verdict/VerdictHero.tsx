@@ -1,5 +1,10 @@
-import type { CategoryReading } from '@preflight/core/reports';
-import { categoryText, VERDICT_NAMES, verdictText, type GoNoGo } from '@preflight/core/verdict';
+import {
+  categoryText,
+  VERDICT_NAMES,
+  verdictText,
+  type GoNoGo,
+  type VerdictCategory,
+} from '@preflight/core/verdict';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,9 +33,7 @@ interface Props {
   goNoGo: GoNoGo;
   incomplete: boolean;
   summary: string;
-  category?: CategoryReading;
-  /** The category comes from an observation that is too old. */
-  stale?: boolean;
+  category?: VerdictCategory;
   /** Above the verdict: the time that it covers. */
   caption?: string;
   /** Under the summary: where it was read. */
@@ -51,7 +54,7 @@ function colorsOf({ tones, colors, dark, highContrast }: Theme, goNoGo: GoNoGo) 
 }
 
 export const VerdictHero = (props: Props) => {
-  const { goNoGo, incomplete, summary, category, stale, caption, origin, onOpen, children } = props;
+  const { goNoGo, incomplete, summary, category, caption, origin, onOpen, children } = props;
   const { t } = useTranslation('briefing');
   const theme = useTheme();
   const styles = useStyles();
@@ -68,7 +71,6 @@ export const VerdictHero = (props: Props) => {
   const spoken = [
     t('hero.spoken', { verdict: verdictText({ goNoGo, incomplete }), summary }),
     category && t('hero.spokenCategory', { category: categoryText(category) }),
-    stale && `${t('stale')}.`,
     caption,
   ]
     .filter(Boolean)
@@ -95,7 +97,7 @@ export const VerdictHero = (props: Props) => {
             </Txt>
             {category && (
               <Row wrap style={styles.category}>
-                {stale && <Badge quiet tone="red" label={t('stale')} />}
+                {category.stale && <Badge quiet tone="red" label={t('stale')} />}
                 <View style={styles.ring}>
                   <CategoryBadge large category={category.category} testID="category" />
                 </View>

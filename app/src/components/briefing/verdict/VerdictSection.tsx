@@ -90,7 +90,6 @@ export const VerdictSection = memo((props: VerdictControls & { view: BriefingVie
         <VerdictHero
           {...verdict}
           caption={t(refresh ? 'hero.window' : 'hero.savedWindow')}
-          stale={briefing.metar && isStale(briefing.metar, wording.now)}
           origin={deciding?.origin}
           onOpen={evidence && (() => openEvidence(evidence, summary))}>
           {isWeatherOut && outlook && (
