@@ -1,19 +1,8 @@
-import { execFile } from 'node:child_process';
-import { fileURLToPath } from 'node:url';
 import { expect, onTestFinished, test } from 'vitest';
 import { startStack } from './support';
+import { askJsonLines, runCommand } from './support/command';
 
-const MAIN = fileURLToPath(new URL('../src/cli/main.ts', import.meta.url));
-
-const preflight = (args, input = '') =>
-  new Promise((resolve) => {
-    const child = execFile(
-      process.execPath,
-      ['--import', 'tsx', MAIN, ...args],
-      (error, stdout, stderr) => resolve({ code: error?.code ?? 0, stdout, stderr })
-    );
-    child.stdin.end(input);
-  });
+const preflight = (args, input = '') => runCommand(args, { input });
 
 const WINDY = {
   now: '2027-03-10T15:00:00Z',
@@ -28,16 +17,7 @@ test('judge --jsonl answers each line in order, and a bad line with an error', a
     { ...WINDY, minimums: { maxWindKt: -1 } },
     { ...WINDY, minimums: { maxWindKt: 30, maxCrosswindKt: 25 } },
   ];
-  const { stdout } = await preflight(
-    ['judge', '--jsonl'],
-    lines.map((line) => JSON.stringify(line)).join('\n')
-  );
-  expect(
-    stdout
-      .trim()
-      .split('\n')
-      .map((line) => JSON.parse(line))
-  ).toMatchObject([
+  expect(await askJsonLines(['judge'], lines)).toMatchObject([
     {
       goNoGo: 'NO_GO',
       category: 'VFR',

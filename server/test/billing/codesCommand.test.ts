@@ -1,13 +1,12 @@
-import { execFile } from 'node:child_process';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { promisify } from 'node:util';
 import { Command } from 'commander';
 import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 import { register } from '../../src/cli/verbs/codes';
 import { startStack } from '../support';
 import { installToken } from '../support/callers';
+import { runCommand } from '../support/command';
 
 let folder, stack;
 
@@ -34,9 +33,8 @@ async function codes(line, ...more) {
 }
 
 async function exported(...args) {
-  const main = join(import.meta.dirname, '../../src/cli/main.ts');
-  const command = ['--import', 'tsx', main, 'codes', 'export', ...args];
-  const { stdout } = await promisify(execFile)(process.execPath, command);
+  const { code, stdout } = await runCommand(['codes', 'export', ...args]);
+  expect(code).toBe(0);
   return stdout.trimEnd().split('\n');
 }
 

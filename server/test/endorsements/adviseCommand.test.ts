@@ -1,29 +1,23 @@
-import { spawnSync } from 'node:child_process';
-import { fileURLToPath } from 'node:url';
 import { expect, it } from 'vitest';
+import { askJsonLines, runCommand } from '../support/command';
 
-const MAIN = fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url));
-const advise = (words, input = '') =>
-  spawnSync(process.execPath, ['--import', 'tsx', MAIN, 'advise', ...words], {
-    input,
-    encoding: 'utf8',
-  });
+const advise = (words) => runCommand(['advise', ...words]);
 
-it('prints the endorsements by stage', () => {
-  const { stdout, status } = advise(['first', 'solo', 'xc,', 'no', 'night']);
-  expect(status).toBe(0);
+it('prints the endorsements by stage', async () => {
+  const { stdout, code } = await advise(['first', 'solo', 'xc,', 'no', 'night']);
+  expect(code).toBe(0);
   expect(stdout).toContain('Ruled out: Night');
   expect(stdout).toMatch(/Cross-country \(XC\)\n {2}\[Sign now\] A\.9 /);
 });
 
-it('refuses a scenario that is too short', () => {
-  expect(advise(['solo'])).toMatchObject({
-    status: 1,
+it('refuses a scenario that is too short', async () => {
+  expect(await advise(['solo'])).toMatchObject({
+    code: 1,
     stderr: expect.stringMatching(/at least 10/),
   });
 });
 
-it('answers JSON lines in order, bad ones too', () => {
+it('answers JSON lines in order, bad ones too', async () => {
   const requests = [
     { text: 'private checkride', authority: 'faa' },
     { text: 'first solo today', authority: 'Transport Canada' },
@@ -32,16 +26,7 @@ it('answers JSON lines in order, bad ones too', () => {
     { text: 'first solo today', authority: 'DGAC' },
     { text: 'solo' },
   ];
-  const { stdout } = advise(
-    ['--jsonl'],
-    requests.map((request) => JSON.stringify(request)).join('\n')
-  );
-  expect(
-    stdout
-      .trim()
-      .split('\n')
-      .map((line) => JSON.parse(line))
-  ).toMatchObject([
+  expect(await askJsonLines(['advise'], requests)).toMatchObject([
     { codes: ['A.1', 'A.2', 'A.36', 'A.37'] },
     { codes: ['CAR 401.19', 'CAR 401.69'] },
     { codes: ['CAR 61.105'] },

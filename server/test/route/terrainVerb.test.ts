@@ -1,13 +1,10 @@
-import { execFile } from 'node:child_process';
 import { readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
 import Fastify from 'fastify';
 import { afterAll, expect, it } from 'vitest';
+import { runCommand } from '../support/command';
 import { geoTiff, hgt, newFolder } from './terrainFiles';
 
-const MAIN = fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url));
 const scratch = await newFolder();
 const tile = geoTiff(37, -106, 2000);
 const archive = Fastify()
@@ -18,9 +15,7 @@ const archive = Fastify()
 const TERRAIN_URL = await archive.listen({ host: '127.0.0.1', port: 0 });
 
 const terrain = (TERRAIN_DIR, ...args) =>
-  promisify(execFile)(process.execPath, ['--import', 'tsx', MAIN, 'terrain', ...args], {
-    env: { TERRAIN_URL, TERRAIN_DIR },
-  }).catch((failure) => failure);
+  runCommand(['terrain', ...args], { env: { TERRAIN_URL, TERRAIN_DIR } });
 
 afterAll(async () => {
   await archive.close();

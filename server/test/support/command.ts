@@ -1,8 +1,30 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
 const MAIN = fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url));
+
+/** Runs `preflight` to its end. */
+export const runCommand = (args: string[], { input = '', env = process.env } = {}) =>
+  new Promise((resolve) => {
+    const child = execFile(
+      process.execPath,
+      ['--import', 'tsx', MAIN, ...args],
+      { env },
+      (error, stdout, stderr) => resolve({ code: error?.code ?? 0, stdout, stderr })
+    );
+    child.stdin.end(input);
+  });
+
+/** The answers of a verb's `--jsonl` to these requests. */
+export async function askJsonLines(args: string[], requests: object[]) {
+  const input = requests.map((request) => JSON.stringify(request)).join('\n');
+  const { stdout } = await runCommand([...args, '--jsonl'], { input });
+  return stdout
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));
+}
 
 /** `preflight serve` or `demo` in a process of its own. It sees no setting but those given. */
 export async function startCommand(args: string[], env: object) {
