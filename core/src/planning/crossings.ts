@@ -1,11 +1,11 @@
 import { passesWithin, stretchesInside, type Stretch } from '../geo';
 import { activeSpans, barredFrom, heightMsl, type Barred, type Tfr, type TfrArea } from '../tfrs';
 import { MINUTE, type TimeSpan } from '../time';
+import { NEAR_TFR_NM } from '../verdict';
 import type { RouteLeg } from './legs';
 import { timeAt, type NavLog } from './navLog';
 import { groundUnder, type TerrainProfile } from './profile';
 
-export const NEAR_TFR_NM = 5;
 /** No flight keeps its plan to the minute. */
 const TIMING_MARGIN = 30 * MINUTE;
 /** The highest ground in the United States, for a ceiling above ground that is not known. */

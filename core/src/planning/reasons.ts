@@ -1,8 +1,8 @@
 import { activeSpans, describeHeights, tfrSpan, tfrTitle, type Tfr } from '../tfrs';
 import { formatZulu, HOUR, spansOverlap } from '../time';
 import { formatDistance, formatHeight, formatNumber, type Wording } from '../units';
-import { weighReasons, type Level, type Reason } from '../verdict';
-import { activeOnPassing, blocks, NEAR_TFR_NM, passingTime, type Crossing } from './crossings';
+import { NEAR_TFR_NM, weighReasons, type Level, type Reason } from '../verdict';
+import { activeOnPassing, blocks, passingTime, type Crossing } from './crossings';
 import type { NavLog } from './navLog';
 import { CLEARANCE_FT, CORRIDOR_NM, type TerrainProfile } from './profile';
 

@@ -34,3 +34,6 @@ export const formatDistance = (nauticalMiles: number): string =>
 /** "090°". North is 360, as pilots say it. */
 export const formatDegrees = (degrees: number): string =>
   `${String((((Math.round(degrees) % 360) + 359) % 360) + 1).padStart(3, '0')}°`;
+
+/** With its first letter in upper case. */
+export const withCapital = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);

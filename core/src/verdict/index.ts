@@ -6,7 +6,7 @@ export { weighReasons } from './levels';
 export { LIMITS } from './limits';
 export * from './minimums';
 export { outlookOf, type OutlookHour } from './outlook';
-export { concernsPilots, isTfrActive } from './restrictions';
+export { concernsPilots, isTfrActive, NEAR_TFR_NM } from './restrictions';
 export { isOpen, runwayWinds, type RunwayWind } from './runways';
 export { isStale, originOf } from './samples';
 export * from './snapshot';

@@ -1,9 +1,8 @@
+import { withCapital } from '../units';
 import { figuresOf, LIMIT_NAMES, LIMITS, worseFirst } from './limits';
 import { isProjected, passingPeak, type Reading } from './readings';
 import { timingOf } from './samples';
 import type { LimitName, Margin, Situation } from './types';
-
-const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
 function ratioOf({ value, bound }: Reading, limit: number): number {
   if (bound === 'more') return Infinity;
@@ -47,7 +46,7 @@ function marginOf(name: LimitName, readings: Reading[], situation: Situation): M
     standing: peak ? 'near' : worst.standing,
     valueText: isNone ? 'None' : figure,
     limitText: limitText(figures.limit),
-    note: capitalised(peakText + timingOf(sample, situation, from)),
+    note: withCapital(peakText + timingOf(sample, situation, from)),
     ratio: ratioOf(worst, minimums[minimum]),
     evidence: { kind: 'report', report: sample.report, span },
   };

@@ -14,7 +14,7 @@ import type { LocatedTfr } from './briefing';
 import { weighReasons } from './levels';
 import type { Level, Reason, Situation } from './types';
 
-const NEAR_NM = 5;
+export const NEAR_TFR_NM = 5;
 
 interface Finding {
   level: Level;
@@ -25,7 +25,7 @@ interface Finding {
 function areaFindings({ tfr, areas }: LocatedTfr, situation: Situation): Finding[] {
   const { briefing, window, wording } = situation;
   return areas.flatMap(({ area, proximity }): Finding[] => {
-    const [active] = proximity.distanceNm <= NEAR_NM ? activeSpans(area, window) : [];
+    const [active] = proximity.distanceNm <= NEAR_TFR_NM ? activeSpans(area, window) : [];
     if (!active) return [];
     const from = active.from > window.from ? active.from : undefined;
     const unsure = scheduleUnread(area);

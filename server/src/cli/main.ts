@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { messageOf } from '../errors';
 
 type Verb = () => Promise<{ register(program: Command): void }>;
 
@@ -32,6 +33,6 @@ process.stdout.on('error', (error: NodeJS.ErrnoException) => {
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(`preflight: ${error instanceof Error ? error.message : String(error)}`);
+  console.error(`preflight: ${messageOf(error)}`);
   process.exitCode = 1;
 }

@@ -1,6 +1,7 @@
 import { TIME_WORDS } from '../meaning/terms';
 import type { Closure } from '../types';
-import { expandContractions, expandPhrase, withCapital } from './expand';
+import { withCapital } from '../../units';
+import { expandContractions, expandPhrase } from './expand';
 
 /** Terms longer than this are prose, which a headline could only garble. */
 const LONGEST_TERM = 60;

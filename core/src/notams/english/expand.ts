@@ -1,4 +1,5 @@
 import { oneLine, tidy } from '../tidy';
+import { withCapital } from '../../units';
 import { CONTRACTIONS, PHRASES } from './contractions';
 import { spellFigures } from './figures';
 import { capitalised, keep, keepNames, release } from './names';
@@ -28,8 +29,6 @@ export function expandPhrase(text: string, location?: string): string {
     .replace(PHRASE_OR_WORD, plainWord);
   return release(words);
 }
-
-export const withCapital = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** NOTAM shorthand as sentence-case English. Identifiers keep their capitals. */
 export function expandContractions(text: string, location?: string): string {

@@ -1,10 +1,10 @@
 import { formatLocal, formatZulu, type Instant } from '../../time';
-import { formatHeight, type Wording } from '../../units';
+import { withCapital, formatHeight, type Wording } from '../../units';
 import { isProcedure, keywordOf } from '../meaning/classify';
 import { notamStatus } from '../status';
 import type { Notam, Obstacle, Place, RunwayCondition } from '../types';
 import { closureText, closureWords } from './closureText';
-import { expandContractions, expandPhrase, withCapital } from './expand';
+import { expandContractions, expandPhrase } from './expand';
 import { messageOf } from './plainText';
 
 const LONGEST_HEADLINE = 110;

@@ -1,5 +1,5 @@
 import type { Instant } from '../../time';
-import type { Units, Wording } from '../../units';
+import { withCapital, type Units, type Wording } from '../../units';
 import { CLOSING_NOTES } from '../groups/closingNotes';
 import { PERIOD_NOTES } from '../groups/periodNotes';
 import { RUNWAY_NOTES } from '../groups/runway';
@@ -17,14 +17,13 @@ import {
   windShearText,
   windText,
 } from './elements';
-import { capitalized } from './sentences';
 
 const NO_VALUE = ['not reported', 'not observed', 'not known'];
 
 export const line = (topic: Topic, label: string, text: string, span?: Span): Line => ({
   topic,
   label,
-  text: capitalized(text),
+  text: withCapital(text),
   span: span && span.end > span.start ? span : undefined,
   ...(NO_VALUE.includes(text) && { missing: true }),
 });
@@ -48,7 +47,7 @@ export function conditionLines(
 ): Line[] {
   const gap = (element: 'wind' | 'visibility' | 'sky') => {
     const text = absent(element);
-    return text ? [line(element, capitalized(element), text)] : [];
+    return text ? [line(element, withCapital(element), text)] : [];
   };
   return [
     ...(wind ? [line('wind', 'Wind', windText(wind, units), wind.span)] : gap('wind')),

@@ -1,10 +1,10 @@
 import { formatLocal, formatZulu, HOUR, type Instant } from '../../time';
-import { formatHeight, type Wording } from '../../units';
+import { withCapital, formatHeight, type Wording } from '../../units';
 import { periodConditions } from '../forecast';
 import type { Conditions, ForecastPeriod, Line, Metar, Sky, Taf } from '../types';
 import { ceilingText, visibilityText, weatherText, windText } from './elements';
 import { conditionLines, line, noteLines } from './lines';
-import { capitalized, listed } from './sentences';
+import { listed } from './sentences';
 
 /** A shorter range that passes midnight is clear without dates, as in "22:00Z to 02:00Z". */
 const DATED_FROM = 12 * HOUR;
@@ -34,7 +34,7 @@ export function periodTitle(period: ForecastPeriod, wording: Wording): string {
     change === 'TEMPO' && 'temporarily',
     change === 'INTER' && 'in short spells',
   ]);
-  return manner ? capitalized(`${manner}, ${range}`) : `From ${range}`;
+  return manner ? withCapital(`${manner}, ${range}`) : `From ${range}`;
 }
 
 function skySummary(sky: Sky, { units }: Wording): string {
@@ -58,7 +58,7 @@ export function summarizeConditions(conditions: Conditions, wording: Wording): s
     ],
     '; '
   );
-  return capitalized(
+  return withCapital(
     summary || (conditions.weather ? 'no significant weather' : 'no details given')
   );
 }

@@ -11,8 +11,6 @@ export const listed = (phrases: (string | false | undefined)[], separator = ', '
 export const listedWithAnd = (phrases: string[]): string =>
   listed([phrases.slice(0, -1).join(', '), phrases[phrases.length - 1]], ' and ');
 
-export const capitalized = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
-
 export const metresText = (metres: number, units: Units): string =>
   formatVisibility(metres / METRES_PER_STATUTE_MILE, units);
 

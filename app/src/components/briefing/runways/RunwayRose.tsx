@@ -1,3 +1,4 @@
+import { toRadians } from '@preflight/core/geo';
 import type { Wind } from '@preflight/core/reports';
 import { isOpen, type RunwayWind } from '@preflight/core/verdict';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +26,7 @@ const TICKS = Array.from({ length: 36 }, (_, index) => {
 
 /** The point `along` a true direction from the centre, and `aside` to the right of it. */
 function toward(degrees: number, along: number, aside = 0) {
-  const [sin, cos] = [Math.sin((degrees * Math.PI) / 180), Math.cos((degrees * Math.PI) / 180)];
+  const [sin, cos] = [Math.sin(toRadians(degrees)), Math.cos(toRadians(degrees))];
   return { x: sin * along + cos * aside, y: -cos * along + sin * aside };
 }
 
