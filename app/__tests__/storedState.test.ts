@@ -30,7 +30,7 @@ test.each(SAMPLES)('%s opens whole', async (name) => {
   for (const id of cachedIds)
     expect(await dispatch(restoreSnapshot(id))).toMatchObject(fileNamed(`briefing-${id}`).snapshot);
 
-  const { restoreLastRoute } = require('@store/routes/lastRoute');
+  const { restoreLastRoute } = require('@store/planning/lastRoute');
   expect(await dispatch(restoreLastRoute())).toMatchObject(fileNamed('last-route').snapshot);
 
   const { openCatalog, readBriefing } = require('@store/history/files');

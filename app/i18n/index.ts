@@ -13,7 +13,7 @@ import endorsements from './en/endorsements.json';
 import history from './en/history.json';
 import kneeboard from './en/kneeboard.json';
 import logbook from './en/logbook.json';
-import route from './en/route.json';
+import planning from './en/planning.json';
 import settings from './en/settings.json';
 import setup from './en/setup.json';
 
@@ -31,7 +31,7 @@ const en = {
   history,
   kneeboard,
   logbook,
-  route,
+  planning,
   settings,
   setup,
 };

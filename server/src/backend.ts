@@ -12,7 +12,7 @@ import { registerHistory } from './history';
 import { createApp, type App } from './http/app';
 import { httpSettingsSchema } from './http/settings';
 import { registerNarration } from './narration';
-import { registerRoute } from './route';
+import { registerPlanning } from './planning';
 import { readSettings, type Env } from './settings';
 import { startSources, type Sources } from './sources';
 
@@ -22,7 +22,7 @@ const FEATURES = [
   registerHealth,
   registerAccounts,
   registerBilling,
-  registerRoute,
+  registerPlanning,
   registerHistory,
   registerNarration,
 ];

@@ -49,7 +49,7 @@ function regionOf({ left, top, right, bottom }: RouteScene['box']) {
 }
 
 export const RouteCanvas = ({ label, box, path, stops, tfrs, frame }: RouteScene) => {
-  const { t } = useTranslation('route');
+  const { t } = useTranslation('planning');
   const styles = useStyles();
   const map = useRef<MapView>(null);
   const tiles = (frame?.tiles ?? []).map(({ tile, uri }) => {

@@ -1,6 +1,6 @@
 import type { RoutePoint } from '@preflight/core/api';
 import type { MapBox, Point, Shape } from '@preflight/core/geo';
-import type { Frame } from '@network/route';
+import type { Frame } from '@network/planning';
 
 /** Width ÷ height. */
 export const MAP_ASPECT = 1.15;

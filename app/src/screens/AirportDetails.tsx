@@ -66,7 +66,7 @@ const Overview = ({ airport }: { airport: Airport }) => {
 
 export const AirportDetails = () => {
   const { t } = useTranslation('airports');
-  const { id } = useParams<'Airport'>();
+  const { id } = useParams<'AirportDetails'>();
   const directory = useDirectory();
   const airport = directory?.find(id);
   if (!directory || !airport) {

@@ -17,7 +17,7 @@ const ChecklistRow = ({ checklist }: { checklist: Checklist }) => {
   const dispatch = useAppDispatch();
   const open = () => {
     dispatch(checklistOpened(checklist.id));
-    navigate('Checklist', { id: checklist.id });
+    navigate('RunningChecklist', { id: checklist.id });
   };
   return <ListRow title={checklist.name} detail={useRunProgress(checklist).text} onPress={open} />;
 };

@@ -9,16 +9,16 @@ import { EmptyState } from '@components/common/EmptyState';
 import { GlyphButton } from '@components/common/GlyphButton';
 import { Page } from '@components/common/Page';
 import { useToast } from '@components/common/Toast';
-import { RouteBody } from '@components/route/RouteBody';
-import { SaveRouteButton } from '@components/route/SaveRouteButton';
+import { RouteBody } from '@components/planning/RouteBody';
+import { SaveRouteButton } from '@components/planning/SaveRouteButton';
 import { useMinute } from '@device/clock';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
-import { planAtAltitude } from '@store/routes/lastRoute';
-import { useLiveRoute } from '@store/routes/useLastRoute';
+import { planAtAltitude } from '@store/planning/lastRoute';
+import { useLiveRoute } from '@store/planning/useLastRoute';
 import { selectMinimums, selectUnits } from '@store/settings';
 
 const LastBriefing = () => {
-  const { t } = useTranslation('route');
+  const { t } = useTranslation('planning');
   const dispatch = useAppDispatch();
   const toast = useToast();
   const minimums = useAppSelector(selectMinimums);

@@ -6,21 +6,21 @@ import { Button } from '@components/common/Button';
 import { Page } from '@components/common/Page';
 import { Panel } from '@components/common/Panel';
 import { Strip } from '@components/common/Strip';
-import { DepartureFields } from '@components/route/DepartureFields';
-import { FlightFields } from '@components/route/FlightFields';
-import { PointFields } from '@components/route/PointFields';
-import { RouteRow } from '@components/route/RouteRow';
-import { SavedRoutes } from '@components/route/SavedRoutes';
-import { useRouteForm } from '@components/route/useRouteForm';
+import { DepartureFields } from '@components/planning/DepartureFields';
+import { FlightFields } from '@components/planning/FlightFields';
+import { PointFields } from '@components/planning/PointFields';
+import { RouteRow } from '@components/planning/RouteRow';
+import { SavedRoutes } from '@components/planning/SavedRoutes';
+import { useRouteForm } from '@components/planning/useRouteForm';
 import { useScreens } from '@navigators/routing';
 import { useIsPro } from '@store/billing/useIsPro';
 import { useAppSelector } from '@store/hooks';
-import { selectSavedRoutes } from '@store/routes';
-import { useLastRoute } from '@store/routes/useLastRoute';
+import { selectSavedRoutes } from '@store/planning';
+import { useLastRoute } from '@store/planning/useLastRoute';
 
 /** On its own, so that each change to the briefing does not redraw the form behind it. */
 const LastRoute = () => {
-  const { t } = useTranslation('route');
+  const { t } = useTranslation('planning');
   const screens = useScreens();
   const last = useLastRoute();
   if (!last) return null;
@@ -29,14 +29,14 @@ const LastRoute = () => {
       <RouteRow
         testID="last-route"
         route={last.route}
-        onPress={() => screens.navigate('RouteBriefing')}
+        onPress={() => screens.navigate('RouteBrief')}
       />
     </Panel>
   );
 };
 
 const Planner = () => {
-  const { t } = useTranslation('route');
+  const { t } = useTranslation('planning');
   const { form, build, open } = useRouteForm();
   return (
     <Page
@@ -57,7 +57,7 @@ const Planner = () => {
 
 /** Saved routes stay readable when Pro has lapsed. */
 const Lapsed = () => {
-  const { t } = useTranslation('route');
+  const { t } = useTranslation('planning');
   const subscribe = useProAction('route', () => undefined);
   return (
     <Page

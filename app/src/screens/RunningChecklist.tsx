@@ -11,7 +11,7 @@ import { useAppSelector } from '@store/hooks';
 export const RunningChecklist = () => {
   const { t } = useTranslation('checklists');
   const { navigate } = useScreens();
-  const { id } = useParams<'Checklist'>();
+  const { id } = useParams<'RunningChecklist'>();
   const checklist = useAppSelector((state) => selectChecklist(state, id));
   useBackWhenGone(checklist);
   if (!checklist) return null;

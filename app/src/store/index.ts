@@ -15,7 +15,7 @@ import { reducer as connection } from './connection';
 import { reducer as history } from './history';
 import { reducer as logbook } from './logbook';
 import { reducer as places } from './places';
-import { reducer as routes } from './routes';
+import { reducer as planning } from './planning';
 import { reducer as settings } from './settings';
 
 const reducer = combineReducers({
@@ -29,7 +29,7 @@ const reducer = combineReducers({
   history,
   logbook,
   places,
-  routes,
+  planning,
   settings,
 });
 

@@ -2,7 +2,7 @@ export * from './briefing';
 export * from './accounts';
 export * from './billing';
 export * from './tfr';
-export * from './route';
+export * from './planning';
 export * from './history';
 export * from './content';
 export * from './narration';

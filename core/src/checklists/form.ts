@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { typedText } from '../typed';
+import { typedText } from '../input';
 import { phasesOf, type Checklist } from './checklist';
 
 const MAX_ITEMS = 300;

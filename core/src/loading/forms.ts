@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { typedNumber, typedText } from '../typed';
+import { typedNumber, typedText } from '../input';
 import { envelopeProblem } from './envelope';
 import type { Aircraft, EnvelopePoint, Load, LoadFields, LoadingScenario } from './types';
 

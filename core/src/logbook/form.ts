@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { tailNumber } from '../loading';
-import { typedNumber, typedText } from '../typed';
+import { typedNumber, typedText } from '../input';
 import { addTo, formatDate, type CalendarDate } from './calendar';
 import { toHundredths, type Flight } from './entry';
 import { meaningsOf, readDate } from './typedDate';

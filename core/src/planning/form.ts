@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { typedNumber, typedText } from '../typed';
+import { typedNumber, typedText } from '../input';
 import { fromBaseUnit, toBaseUnit, type Units } from '../units';
 import { MAX_WAYPOINTS } from './points';
 

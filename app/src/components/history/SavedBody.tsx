@@ -9,7 +9,7 @@ import { pageStyles } from '@components/common/Page';
 import { Panel } from '@components/common/Panel';
 import { Strip } from '@components/common/Strip';
 import { Txt } from '@components/common/Txt';
-import { RouteBody } from '@components/route/RouteBody';
+import { RouteBody } from '@components/planning/RouteBody';
 import { useAppSelector } from '@store/hooks';
 import { selectUnits } from '@store/settings';
 import { savedTime } from './savedTime';

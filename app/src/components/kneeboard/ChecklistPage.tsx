@@ -73,7 +73,7 @@ export const ChecklistPage = () => {
   if (checklists.length === 0) {
     return (
       <EmptyState icon={ListChecks} title={t('checklist.none')} text={t('checklist.noneHelp')}>
-        <Button label={t('checklist.write')} onPress={() => screens.navigate('Checklists')} />
+        <Button label={t('checklist.write')} onPress={() => screens.navigate('ChecklistList')} />
       </EmptyState>
     );
   }

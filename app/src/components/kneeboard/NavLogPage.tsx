@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { BriefingFooter } from '@components/briefing';
 import { Button } from '@components/common/Button';
 import { EmptyState } from '@components/common/EmptyState';
-import { NavLogPanel } from '@components/route/NavLogPanel';
-import { useRouteBriefing, type RouteInputs } from '@components/route/useRouteBriefing';
+import { NavLogPanel } from '@components/planning/NavLogPanel';
+import { useRouteBriefing, type RouteInputs } from '@components/planning/useRouteBriefing';
 import { useScreens } from '@navigators/routing';
 import { useAppSelector } from '@store/hooks';
-import { useLiveRoute } from '@store/routes/useLastRoute';
+import { useLiveRoute } from '@store/planning/useLastRoute';
 import { selectMinimums } from '@store/settings';
 import { BoardReasons, BoardVerdict } from './BoardVerdict';
 
@@ -49,7 +49,7 @@ export const NavLogPage = ({ now }: { now: Instant }) => {
     <NavLog snapshot={snapshot} minimums={minimums} now={now} offline={offline} />
   ) : (
     <EmptyState icon={RouteIcon} title={t('navLog.none')} text={t('navLog.noneHelp')}>
-      <Button label={t('navLog.plan')} onPress={() => screens.navigate('Route')} />
+      <Button label={t('navLog.plan')} onPress={() => screens.navigate('RoutePlanner')} />
     </EmptyState>
   );
 };

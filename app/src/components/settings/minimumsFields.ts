@@ -1,4 +1,4 @@
-import { typedNumber } from '@preflight/core/typed';
+import { typedNumber } from '@preflight/core/input';
 import { formatNumber, fromBaseUnit, toBaseUnit, type Units } from '@preflight/core/units';
 import { MINIMUM_RANGES, type PersonalMinimums } from '@preflight/core/verdict';
 import { z } from 'zod';

@@ -3,8 +3,8 @@ import type { PushTarget } from '@platform/pushService';
 import { selectIsPro } from '@store/billing';
 import type { AppThunk } from '@store/index';
 import { airportBriefed } from '@store/places';
-import { selectSavedRoutes } from '@store/routes';
-import { buildRoute } from '@store/routes/lastRoute';
+import { selectSavedRoutes } from '@store/planning';
+import { buildRoute } from '@store/planning/lastRoute';
 import { planOf } from './savedRoute';
 
 /** Opens the briefing that an alert is about. A route that cannot be built gives way to its station. */
@@ -16,7 +16,7 @@ export const openAlert =
     const plan = route && selectIsPro(state) ? await planOf(route, state) : undefined;
     if (plan) {
       await dispatch(buildRoute(plan));
-      navigationRef.navigate('RouteTab', { screen: 'RouteBriefing', initial: false, pop: true });
+      navigationRef.navigate('RouteTab', { screen: 'RouteBrief', initial: false, pop: true });
     } else {
       dispatch(airportBriefed(station));
       navigationRef.navigate('BriefTab', { screen: 'Brief', pop: true });

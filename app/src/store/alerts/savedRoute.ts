@@ -1,6 +1,6 @@
 import { namesToLookUp, resolvePoints, type Route, type RoutePlan } from '@preflight/core/planning';
 import { loadDirectory } from '@content/directory';
-import { lookUpWaypoints } from '@network/route';
+import { lookUpWaypoints } from '@network/planning';
 import { selectAircraft } from '@store/aircraft';
 import type { RootState } from '@store/index';
 

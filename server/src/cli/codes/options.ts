@@ -3,7 +3,7 @@ import type { Benefit, Store } from '@preflight/core/api';
 import { meaningsOf, readDate } from '@preflight/core/logbook';
 import { readCode } from '@preflight/core/offers';
 import { DAY, fromIso, type Instant } from '@preflight/core/time';
-import { typedNumber } from '@preflight/core/typed';
+import { typedNumber } from '@preflight/core/input';
 import { formatNumber } from '@preflight/core/units';
 import { InvalidArgumentError, Option, type Command } from 'commander';
 import Papa from 'papaparse';

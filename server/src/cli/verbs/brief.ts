@@ -1,7 +1,7 @@
 import type { Airport } from '@preflight/core/airports';
 import { errorReplySchema } from '@preflight/core/api';
 import { SECOND } from '@preflight/core/time';
-import { typedNumber } from '@preflight/core/typed';
+import { typedNumber } from '@preflight/core/input';
 import { briefingText } from '@preflight/core/export';
 import { BASE_UNITS } from '@preflight/core/units';
 import {

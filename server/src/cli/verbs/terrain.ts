@@ -8,9 +8,9 @@ export function register(program: Command): void {
     .option('--from <folder>', 'copy GeoTIFF and .hgt files from a folder instead')
     .action(async (tiles: string[], { from }: { from?: string }) => {
       if (from && tiles.length > 0) throw new Error('Give tiles to download or --from, not both.');
-      const { routeSettings, terrainFolder } = await import('../../route/settings');
+      const { routeSettings, terrainFolder } = await import('../../planning/settings');
       const { copiesFrom, downloadOf, installTerrain, US_TILES } =
-        await import('../../route/terrain/install');
+        await import('../../planning/terrain/install');
 
       const { TERRAIN_URL } = routeSettings(process.env);
       const files = from

@@ -1,0 +1,72 @@
+import type { RouteBriefing, RouteEnd } from '@preflight/core/planning';
+import { formatZuluAndLocal, type Instant } from '@preflight/core/time';
+import { VERDICT_NAMES } from '@preflight/core/verdict';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { VERDICT_TONES } from '@assets/palettes';
+import { space } from '@assets/tokens';
+import { Badge } from '@components/common/Badge';
+import { Button } from '@components/common/Button';
+import { CategoryBadge } from '@components/common/CategoryBadge';
+import { Row } from '@components/common/Layout';
+import { ListRow } from '@components/common/ListRow';
+import { Panel } from '@components/common/Panel';
+import { Txt } from '@components/common/Txt';
+import { useScreens } from '@navigators/routing';
+import { useOpenBriefing } from '@navigators/useOpenBriefing';
+import { useAppSelector } from '@store/hooks';
+import { selectMinimumsAreDefault } from '@store/settings';
+
+interface Props {
+  briefing: RouteBriefing;
+  now: Instant;
+  live: boolean;
+}
+
+export const EndsPanel = ({ briefing, now, live }: Props) => {
+  const { t } = useTranslation(['planning', 'briefing']);
+  const screens = useScreens();
+  const openBriefing = useOpenBriefing();
+  const defaults = useAppSelector(selectMinimumsAreDefault);
+
+  const row = (
+    { briefing: { airport }, at, verdict }: RouteEnd,
+    verb: 'departs' | 'arrives' | 'arrivesStillAir'
+  ) => (
+    <ListRow
+      title={`${airport.id} · ${airport.name}`}
+      detail={t(`briefing.${verb}`, { time: formatZuluAndLocal(at, airport.timeZone, now) })}
+      aside={
+        <Row wrap>
+          <CategoryBadge category={verdict.category.category} />
+          {verdict.category.stale && <Badge quiet tone="red" label={t('briefing:stale')} />}
+          <Badge quiet label={VERDICT_NAMES[verdict.goNoGo]} tone={VERDICT_TONES[verdict.goNoGo]} />
+        </Row>
+      }
+      onPress={live ? () => openBriefing(airport.id) : undefined}
+    />
+  );
+
+  return (
+    <Panel flush title={t('briefing.airports')}>
+      {row(briefing.departure, 'departs')}
+      {row(briefing.destination, briefing.navLog.total ? 'arrives' : 'arrivesStillAir')}
+      {live && defaults && (
+        <Row wrap spread gap="none" style={styles.defaults}>
+          <Txt variant="small" ink="secondary">
+            {t('briefing.defaults')}
+          </Txt>
+          <Button
+            kind="link"
+            label={t('briefing.setMinimums')}
+            onPress={() => screens.navigate('Minimums')}
+          />
+        </Row>
+      )}
+    </Panel>
+  );
+};
+
+const styles = StyleSheet.create({
+  defaults: { paddingLeft: space.l, paddingRight: space.s, paddingVertical: space.xs },
+});

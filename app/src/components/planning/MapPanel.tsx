@@ -1,0 +1,124 @@
+import { boxAround, legsOf, pointsAlong, project } from '@preflight/core/geo';
+import {
+  closedDuringFlight,
+  routeTitle,
+  type RouteBriefing,
+  type RouteSnapshot,
+} from '@preflight/core/planning';
+import { formatAge, formatZulu, type Instant } from '@preflight/core/time';
+import Layers from 'lucide-react-native/icons/layers';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@assets/tokens';
+import { Button } from '@components/common/Button';
+import { Panel } from '@components/common/Panel';
+import { Pills } from '@components/common/Pills';
+import { Sheet } from '@components/common/Sheet';
+import { Strip } from '@components/common/Strip';
+import { Txt } from '@components/common/Txt';
+import { RouteCanvas } from '@platform/RouteCanvas';
+import { MAP_ASPECT } from '@platform/routeScene';
+import { useFrame } from './useFrame';
+
+const LAYERS = ['none', 'radar', 'satellite'] as const;
+const PATH_STEP_NM = 25;
+
+interface Props {
+  snapshot: RouteSnapshot;
+  briefing: RouteBriefing;
+  now: Instant;
+  /** Today's imagery would mislead over a saved briefing. */
+  live: boolean;
+}
+
+export const MapPanel = ({ snapshot: { route, points, takenAt }, briefing, now, live }: Props) => {
+  const { t } = useTranslation('planning');
+  const [layer, setLayer] = useState<(typeof LAYERS)[number]>('none');
+  const [choosing, setChoosing] = useState(false);
+  const { path, box } = useMemo(() => {
+    const steps = legsOf(points).flatMap((leg) => pointsAlong(leg, PATH_STEP_NM));
+    const meridian = steps[steps.length >> 1]?.lon ?? 0;
+    return {
+      path: steps,
+      box: boxAround(
+        steps.map((step) => project(step, meridian)),
+        MAP_ASPECT
+      ),
+    };
+  }, [points]);
+  const imagery = useFrame(layer === 'none' ? undefined : layer, box, takenAt);
+  const frame = imagery?.frame;
+  const name = t(`map.layer.${layer}`);
+  const tfrs = briefing.tfrs.flatMap((tfr) =>
+    tfr.areas.map((area) => ({
+      id: tfr.id,
+      shape: area,
+      closed: closedDuringFlight(tfr, area, briefing.navLog),
+    }))
+  );
+
+  return (
+    <Panel
+      flush
+      title={t('map.title')}
+      aside={
+        live && (
+          <Button
+            kind="link"
+            icon={Layers}
+            label={name}
+            aria-label={`${t('map.layers')}: ${name}`}
+            onPress={() => setChoosing(true)}
+          />
+        )
+      }>
+      <RouteCanvas
+        label={t('map.label', { name: routeTitle(route) })}
+        box={box}
+        path={path}
+        stops={points}
+        tfrs={tfrs}
+        frame={frame}
+      />
+      {layer !== 'none' && (
+        <View style={styles.note}>
+          {imagery && !frame ? (
+            <Strip
+              tone="amber"
+              title={t('map.failed', { layer: name })}
+              text={t('map.failedDetail', { cause: imagery.failure })}
+            />
+          ) : (
+            <Txt variant="small" ink="secondary">
+              {frame
+                ? t('map.frame', {
+                    layer: name,
+                    time: formatZulu(frame.at, now),
+                    age: formatAge(frame.at, now),
+                  })
+                : t('map.loading', { layer: name })}
+            </Txt>
+          )}
+        </View>
+      )}
+      {choosing && (
+        <Sheet title={t('map.layers')} onClose={() => setChoosing(false)}>
+          <Pills
+            label={t('map.layers')}
+            choices={LAYERS}
+            value={layer}
+            onChange={setLayer}
+            nameOf={(choice) => t(`map.layer.${choice}`)}
+          />
+          <Txt>{t(`map.about.${layer}`)}</Txt>
+          <Txt variant="small" ink="secondary">
+            {t('map.key')}
+          </Txt>
+        </Sheet>
+      )}
+    </Panel>
+  );
+};
+
+const styles = StyleSheet.create({ note: { padding: space.m } });

@@ -1,0 +1,110 @@
+import {
+  cruiseText,
+  describeLeg,
+  describeTimeAndFuel,
+  type NavLeg,
+  type NavLog,
+  type RouteSnapshot,
+} from '@preflight/core/planning';
+import { formatDistance, type Units } from '@preflight/core/units';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { themedStyles } from '@assets/theme';
+import { Column, Divider, Row } from '@components/common/Layout';
+import { Panel } from '@components/common/Panel';
+import { Txt } from '@components/common/Txt';
+
+const LEG_FIGURES = [
+  'trueCourse',
+  'magneticCourse',
+  'heading',
+  'wind',
+  'groundSpeed',
+  'distance',
+  'time',
+  'fuel',
+] as const;
+type Figure = (typeof LEG_FIGURES)[number];
+
+const Figures = ({ values }: { values: Partial<Record<Figure, string>> }) => {
+  const { t } = useTranslation('planning');
+  const styles = useStyles();
+  return (
+    <Row wrap top>
+      {LEG_FIGURES.filter((name) => name in values).map((name) => (
+        <Column key={name} accessible gap="none" style={styles.figure}>
+          <Txt variant="caption" ink="secondary">
+            {t(`log.${name}`)}
+          </Txt>
+          <Txt weight="bold">{values[name]}</Txt>
+        </Column>
+      ))}
+    </Row>
+  );
+};
+
+const LegLine = ({ leg, units }: { leg: NavLeg; units: Units }) => {
+  const { t } = useTranslation('planning');
+  const { problem, windSource, ...figures } = describeLeg(leg, units);
+  return (
+    <Column gap="s" testID="nav-leg">
+      <Column gap="none">
+        <Txt weight="bold" ink="title">
+          {t('log.leg', { from: leg.from.id, to: leg.to.id })}
+        </Txt>
+        {!!leg.to.name && (
+          <Txt variant="small" ink="secondary">
+            {leg.to.name}
+          </Txt>
+        )}
+      </Column>
+      <Figures values={{ ...figures, distance: formatDistance(leg.distanceNm) }} />
+      {!!problem && (
+        <Txt variant="small" weight="medium" ink="amber">
+          {problem}
+        </Txt>
+      )}
+      {!!windSource && (
+        <Txt variant="small" ink="secondary">
+          {windSource}
+        </Txt>
+      )}
+    </Column>
+  );
+};
+
+interface Props {
+  snapshot: RouteSnapshot;
+  navLog: NavLog;
+  units: Units;
+}
+
+export const NavLogPanel = ({ snapshot, navLog, units }: Props) => {
+  const { t } = useTranslation('planning');
+  return (
+    <Panel title={t('log.title')}>
+      {navLog.legs.map((leg, index) => (
+        <Fragment key={index}>
+          <LegLine leg={leg} units={units} />
+          <Divider />
+        </Fragment>
+      ))}
+      <Column gap="s" testID="nav-total">
+        <Txt weight="bold" ink="title">
+          {t('log.total')}
+        </Txt>
+        <Figures
+          values={{
+            distance: formatDistance(navLog.distanceNm),
+            ...describeTimeAndFuel(navLog.total),
+          }}
+        />
+      </Column>
+      <Txt variant="small" ink="secondary">
+        {cruiseText(snapshot)}
+      </Txt>
+    </Panel>
+  );
+};
+
+const useStyles = themedStyles(({ scale }) => ({ figure: { minWidth: 100 * scale } }));

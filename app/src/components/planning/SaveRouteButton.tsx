@@ -1,0 +1,65 @@
+import { endsOf, isSamePlan, leavesNow, type Route } from '@preflight/core/planning';
+import { fromIso, type Instant } from '@preflight/core/time';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import uuid from 'react-native-uuid';
+import { Button } from '@components/common/Button';
+import { GlyphButton } from '@components/common/GlyphButton';
+import { Panel } from '@components/common/Panel';
+import { Sheet } from '@components/common/Sheet';
+import { useToast } from '@components/common/Toast';
+import { useAppDispatch, useAppSelector } from '@store/hooks';
+import { routeDeleted, routeSaved, selectSavedRoutes } from '@store/planning';
+import { RouteRow } from './RouteRow';
+
+/** A plan that is close to a saved one may be an edit of it, so the pilot is asked which. */
+export const SaveRouteButton = ({ route, now }: { route: Route; now: Instant }) => {
+  const { t } = useTranslation('planning');
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const [asking, setAsking] = useState(false);
+  const ends = ({ points }: Route) => endsOf(points).join();
+  // Any departure that has passed is flown now.
+  const asFlown = (one: Route) =>
+    leavesNow(fromIso(one.departAt), now) ? { ...one, departAt: '' } : one;
+  const alike = useAppSelector(selectSavedRoutes).filter((one) => ends(one) === ends(route));
+  const saved = alike.find((one) => isSamePlan(asFlown(one), asFlown(route)));
+
+  const saveAs = (id: string = uuid.v4()) => {
+    dispatch(routeSaved({ ...route, id }));
+    setAsking(false);
+    toast(t('saved.done'));
+  };
+  const press = () => {
+    if (saved) dispatch(routeDeleted(saved.id));
+    else if (alike.length > 0) setAsking(true);
+    else saveAs();
+  };
+
+  return (
+    <>
+      <GlyphButton
+        icon={Bookmark}
+        filled={!!saved}
+        label={t(saved ? 'saved.unsave' : 'saved.save')}
+        onPress={press}
+      />
+      {asking && (
+        <Sheet title={t('saved.save')} onClose={() => setAsking(false)}>
+          <Button label={t('saved.asNew')} onPress={() => saveAs()} />
+          <Panel flush title={t('saved.replace')}>
+            {alike.map((one) => (
+              <RouteRow
+                key={one.id}
+                testID="replace-route"
+                route={one}
+                onPress={() => saveAs(one.id)}
+              />
+            ))}
+          </Panel>
+        </Sheet>
+      )}
+    </>
+  );
+};

@@ -1,0 +1,43 @@
+import { routeTitle, type Route } from '@preflight/core/planning';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { useConfirm } from '@components/common/Confirm';
+import { GlyphButton } from '@components/common/GlyphButton';
+import { Panel } from '@components/common/Panel';
+import { Txt } from '@components/common/Txt';
+import { useAppDispatch, useAppSelector } from '@store/hooks';
+import { routeDeleted, selectSavedRoutes } from '@store/planning';
+import { RouteRow } from './RouteRow';
+
+export const SavedRoutes = ({ onOpen }: { onOpen: (route: Route) => void }) => {
+  const { t } = useTranslation(['planning', 'common']);
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const routes = useAppSelector(selectSavedRoutes);
+
+  const remove = async (route: Route) => {
+    const title = t('saved.question', { name: routeTitle(route) });
+    if (await confirm({ title, action: t('common:delete') })) dispatch(routeDeleted(route.id));
+  };
+
+  return (
+    <Panel title={t('saved.title')} flush={routes.length > 0}>
+      {routes.length === 0 && <Txt ink="secondary">{t('saved.empty')}</Txt>}
+      {routes.map((route) => (
+        <RouteRow
+          key={route.id}
+          testID="saved-route"
+          route={route}
+          onPress={() => onOpen(route)}
+          action={
+            <GlyphButton
+              icon={Trash}
+              label={t('saved.remove', { name: routeTitle(route) })}
+              onPress={() => remove(route)}
+            />
+          }
+        />
+      ))}
+    </Panel>
+  );
+};

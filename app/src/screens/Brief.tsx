@@ -1,0 +1,95 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Search from 'lucide-react-native/icons/search';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BriefingActions } from '@components/actions/BriefingActions';
+import { BriefingBody } from '@components/briefing';
+import { BriefingSkeleton } from '@components/briefing/BriefingSkeleton';
+import { Button } from '@components/common/Button';
+import { EmptyState } from '@components/common/EmptyState';
+import { GlyphButton } from '@components/common/GlyphButton';
+import { Page, pageStyles } from '@components/common/Page';
+import { Tap } from '@components/common/Tap';
+import { Txt } from '@components/common/Txt';
+import { useMinute } from '@device/clock';
+import { useScreens } from '@navigators/routing';
+import { useLiveSnapshot } from '@store/briefing/useLiveSnapshot';
+import { useAppSelector } from '@store/hooks';
+import { selectBriefedId } from '@store/places';
+import { selectMinimums, selectMinimumsAreDefault } from '@store/settings';
+
+export const Brief = () => {
+  const { t } = useTranslation('briefing');
+  const screens = useScreens();
+  const id = useAppSelector(selectBriefedId);
+  const minimums = useAppSelector(selectMinimums);
+  const defaults = useAppSelector(selectMinimumsAreDefault);
+  const { snapshot, loading, offline, unknown, reload } = useLiveSnapshot(id);
+  const now = useMinute();
+  const name = snapshot?.airport.name ?? '';
+  const search = () => screens.navigate('Search', { opens: 'briefing' });
+
+  return (
+    <Page
+      list
+      title={
+        <Tap
+          aria-label={t('airportDetails', { id, name })}
+          onPress={() => screens.navigate('AirportDetails', { id })}
+          style={styles.title}>
+          <Txt variant="title" ink="title" testID="briefed-airport">
+            {id}
+          </Txt>
+          {!!name && (
+            <Txt variant="caption" weight="regular" ink="secondary" numberOfLines={1}>
+              {name}
+            </Txt>
+          )}
+        </Tap>
+      }
+      leading={
+        <GlyphButton
+          icon={LocateFixed}
+          label={t('nearby')}
+          onPress={() => screens.navigate('Nearby')}
+        />
+      }
+      actions={<GlyphButton icon={Search} label={t('search')} onPress={search} />}>
+      {snapshot ? (
+        <BriefingBody
+          key={id}
+          snapshot={snapshot}
+          minimums={minimums}
+          now={now}
+          offline={offline}
+          defaults={defaults}
+          onEditMinimums={() => screens.navigate('Minimums')}
+          refresh={{ loading, reload }}
+          actions={
+            <BriefingActions
+              briefing={{ kind: 'AIRPORT', snapshot, minimums, offline }}
+              now={now}
+            />
+          }
+        />
+      ) : (
+        <View style={pageStyles.column}>
+          {unknown ? (
+            <EmptyState
+              icon={Search}
+              title={t('unknownAirport', { id })}
+              text={t('unknownAirportHelp')}>
+              <Button label={t('search')} onPress={search} />
+            </EmptyState>
+          ) : (
+            <BriefingSkeleton airportId={id} />
+          )}
+        </View>
+      )}
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({
+  title: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,50 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { readTypedNumber, typedNumber } from '../../src/input';
+import { formatNumber } from '../../src/units';
+
+test.each([
+  ['1250', 1250],
+  [' 1,250 ', 1250],
+  ['1 250', 1250],
+  ["1'250", 1250],
+  ['1,250.5', 1250.5],
+  ['1.250,5', 1250.5],
+  ['1,5', 1.5],
+  ['0,250', 0.25],
+  ['.5', 0.5],
+  ['1 1/2', 1.5],
+  ['3/4', 0.75],
+  ['−12.5', -12.5],
+  ['-0', 0],
+])('"%s" is %d', (typed, value) => {
+  expect(readTypedNumber(typed)).toEqual({ value });
+});
+
+test.each(['', 'abc', '1e3', '1..2', '1,2,3', '12 34', '1/0', '--1'])(
+  '"%s" gets a message',
+  (typed) => {
+    expect(readTypedNumber(typed)).toHaveProperty('problem');
+  }
+);
+
+test('a field names the rule that was broken', () => {
+  const field = typedNumber({ min: 0, max: 1000, whole: true });
+  const messageFor = (typed) => field.safeParse(typed).error.issues[0].message;
+  expect(['-1', '1,001', '1.5'].map(messageFor)).toEqual([
+    'Must be 0 or more.',
+    'Must be 1,000 or less.',
+    'Enter a whole number.',
+  ]);
+});
+
+test('a number that the app shows reads back the same', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: -1e9, max: 1e9 }), (hundredths) => {
+      expect(readTypedNumber(formatNumber(hundredths / 100, 2))).toEqual({
+        value: hundredths / 100,
+      });
+    }),
+    { seed: 1 }
+  );
+});

@@ -1,0 +1,142 @@
+import {
+  imageryLayerSchema,
+  imageryReplySchema,
+  terrainReplySchema,
+  waypointsReplySchema,
+  windsReplySchema,
+} from '@preflight/core/api';
+import { MAX_TILE_ZOOM } from '@preflight/core/geo';
+import {
+  MAX_ROUTE_NM,
+  MAX_WAYPOINTS,
+  readCoordinates,
+  routeLengthNm,
+} from '@preflight/core/planning';
+import { z } from 'zod';
+import { requirePro } from '../billing';
+import type { ServerContext } from '../context';
+import { Refusal, type App } from '../http';
+import { UpstreamError } from '../sources/upstream';
+import { createImagery } from './imagery';
+import { createTerrain } from './terrain';
+import { createWaypointFinder } from './waypoints';
+import { createWinds } from './winds';
+
+const position = z.object({ lat: z.number(), lon: z.number() }, 'Give each point as lat,lon');
+
+const routeQuery = z.object({
+  route: z
+    .string()
+    .max(1000)
+    .describe('Two to ten points: 39.86,-104.67;38.81,-104.7')
+    .transform((text): unknown => text.split(';').map(readCoordinates))
+    .pipe(
+      z
+        .array(position)
+        .min(2)
+        .max(MAX_WAYPOINTS + 2)
+    )
+    // The points travel rounded, hence the extra mile.
+    .refine(
+      (points) => routeLengthNm(points) <= MAX_ROUTE_NM + 1,
+      `The limit is ${MAX_ROUTE_NM} nm`
+    ),
+});
+
+const waypointsQuery = z.object({
+  ids: z
+    .string()
+    .max(100)
+    .transform((text) => text.toUpperCase().split(','))
+    .pipe(
+      z
+        .array(
+          z
+            .string()
+            .trim()
+            .regex(/^[A-Z]{2,5}$/, 'Give 2 to 5 letters')
+        )
+        .max(MAX_WAYPOINTS)
+    ),
+});
+
+const layerParams = z.object({ layer: imageryLayerSchema });
+const index = z.coerce.number().int().min(0);
+const tileParams = layerParams
+  .extend({ frameAt: z.iso.datetime(), z: index.max(MAX_TILE_ZOOM), x: index, y: index })
+  .refine(({ z: zoom, x, y }) => Math.max(x, y) < 2 ** zoom, 'There is no such tile');
+
+function refuseUpstream(error: unknown): never {
+  throw error instanceof UpstreamError ? new Refusal(502, 'upstream_failed', error.message) : error;
+}
+
+const about = (summary: string) => ({ summary, tags: ['route'], security: [{ bearer: [] }] });
+
+export async function registerPlanning(app: App, context: ServerContext): Promise<void> {
+  const findWaypoints = createWaypointFinder(context);
+  const winds = createWinds(context, findWaypoints);
+  const imagery = createImagery(context);
+  const terrainAlong = createTerrain(context);
+  app.addHook('onClose', () => Promise.all([winds.stop(), imagery.stop()]));
+  app.addHook('preValidation', async (request) => void (await requirePro(context, request)));
+
+  app.get(
+    '/winds',
+    {
+      schema: {
+        ...about('Winds aloft along a route'),
+        querystring: routeQuery,
+        response: { 200: windsReplySchema },
+      },
+    },
+    ({ query }) => winds.along(query.route)
+  );
+
+  app.get(
+    '/terrain',
+    {
+      schema: {
+        ...about('The ground along a route'),
+        querystring: routeQuery,
+        response: { 200: terrainReplySchema },
+      },
+    },
+    ({ query }) => terrainAlong(query.route)
+  );
+
+  app.get(
+    '/waypoints',
+    {
+      schema: {
+        ...about('Navaids and fixes by name'),
+        querystring: waypointsQuery,
+        response: { 200: waypointsReplySchema },
+      },
+    },
+    async ({ query }) => ({
+      points: await findWaypoints([...new Set(query.ids)]).catch(refuseUpstream),
+    })
+  );
+
+  app.get(
+    '/imagery/:layer',
+    {
+      schema: {
+        ...about('The newest radar or satellite frame'),
+        params: layerParams,
+        response: { 200: imageryReplySchema },
+      },
+    },
+    ({ params }) => imagery.newestFrame(params.layer)
+  );
+
+  app.get(
+    '/imagery/:layer/:frameAt/:z/:x/:y',
+    { schema: { ...about('One tile of a frame, as a PNG'), params: tileParams } },
+    async ({ params: { layer, frameAt, ...tile } }, reply) => {
+      const image = await imagery.tile(layer, frameAt, tile).catch(refuseUpstream);
+      if (!image) throw new Refusal(404, 'not_found', 'That frame is no longer kept.');
+      return reply.type('image/png').header('cache-control', 'private, max-age=600').send(image);
+    }
+  );
+}
