@@ -2,7 +2,7 @@ import { readCode, tryAgainIn } from '@preflight/core/offers';
 import type { Selectable } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Tables } from '../db';
-import { Refusal } from '../http';
+import { HttpError } from '../http';
 import { fingerprint, passwordMatches, readableSecret } from './secrets';
 import { countTry, tryLimit, uncountTry } from './tries';
 
@@ -52,14 +52,14 @@ export async function provenAccount(
     tryLimit('sign-in address', address, MOST_PER_ADDRESS),
   ];
   const wait = await countTry(db, limits, clock());
-  if (wait > 0) throw new Refusal(429, 'too_many_tries', `Too many tries. ${tryAgainIn(wait)}`);
+  if (wait > 0) throw new HttpError(429, 'too_many_tries', `Too many tries. ${tryAgainIn(wait)}`);
   const account = await db
     .selectFrom('accounts')
     .selectAll()
     .where('email', '=', email)
     .executeTakeFirst();
   if (!(await proof.fits(account)) || !account) {
-    throw new Refusal(401, 'wrong_credentials', proof.ifWrong);
+    throw new HttpError(401, 'wrong_credentials', proof.ifWrong);
   }
   await uncountTry(db, limits);
   return account;

@@ -1,10 +1,10 @@
 import type { Account, Credentials, SignedInReply } from '@preflight/core/api';
-import { carryPro } from '../billing/carryPro';
-import { lockOwners, readEntitlement } from '../billing/holdings';
+import { transferPro } from '../billing/transferPro';
+import { lockOwners, readEntitlement } from '../billing/entitlements';
 import { recheckDue } from '../billing/subscriptions';
 import type { ServerContext } from '../context';
 import type { Database } from '../db';
-import { Refusal } from '../http';
+import { HttpError } from '../http';
 import { newRecoveryCode, type AccountRow } from './credentials';
 import { hashPassword } from './secrets';
 import { callerOf, createOwner, openSession, type Caller } from './sessions';
@@ -17,7 +17,7 @@ async function enter(
   from: Caller | undefined
 ): Promise<SignedInReply> {
   const caller = callerOf(from?.installId ?? (await createOwner(trx, context.clock())), id);
-  await carryPro(trx, { from: caller.installId, to: id }, context.clock());
+  await transferPro(trx, { from: caller.installId, to: id }, context.clock());
   await trx
     .deleteFrom('sessions')
     .where('install_id', '=', caller.installId)
@@ -56,7 +56,11 @@ export async function signUp(context: ServerContext, credentials: Credentials, f
       .returning('id')
       .executeTakeFirst();
     if (!created) {
-      throw new Refusal(409, 'email_taken', 'That email address has an account. Sign in instead.');
+      throw new HttpError(
+        409,
+        'email_taken',
+        'That email address has an account. Sign in instead.'
+      );
     }
     return { ...(await enter(context, trx, { id, email }, from)), recoveryCode };
   });
@@ -80,7 +84,8 @@ export async function resetPassword(
       .where('recovery_hash', '=', account.recovery_hash)
       .returning('id')
       .executeTakeFirst();
-    if (!changed) throw new Refusal(401, 'wrong_credentials', 'That recovery code was just used.');
+    if (!changed)
+      throw new HttpError(401, 'wrong_credentials', 'That recovery code was just used.');
     await trx.deleteFrom('sessions').where('account_id', '=', account.id).execute();
     return { ...(await enter(context, trx, account, from)), recoveryCode };
   });
@@ -95,6 +100,6 @@ export async function replaceRecoveryCode({ db }: ServerContext, accountId: stri
 /** Deletes the account and all that refers to it. Its Pro stays on the install that asked. */
 export const deleteAccount = (context: ServerContext, accountId: string, installId: string) =>
   movingPro(context, [accountId, installId], async (trx) => {
-    await carryPro(trx, { from: accountId, to: installId }, context.clock());
+    await transferPro(trx, { from: accountId, to: installId }, context.clock());
     await trx.deleteFrom('owners').where('id', '=', accountId).execute();
   });

@@ -10,7 +10,7 @@ import {
 import { tryAgainIn } from '@preflight/core/offers';
 import type { FastifyRequest } from 'fastify';
 import type { ServerContext } from '../context';
-import { Refusal, type App } from '../http';
+import { HttpError, type App } from '../http';
 import { byPassword, byRecoveryCode, provenAccount } from './credentials';
 import { deleteAccount, replaceRecoveryCode, resetPassword, signIn, signUp } from './lifecycle';
 import {
@@ -62,7 +62,7 @@ export async function registerAccounts(app: App, context: ServerContext): Promis
     const limit = tryLimit('sign-up', addressOf(request), MOST_SIGN_UPS_PER_ADDRESS);
     const wait = await countTry(db, [limit], clock());
     if (wait > 0) {
-      throw new Refusal(429, 'too_many_tries', `Too many new accounts. ${tryAgainIn(wait)}`);
+      throw new HttpError(429, 'too_many_tries', `Too many new accounts. ${tryAgainIn(wait)}`);
     }
     return signUp(context, request.body, await findCaller(db, request));
   });

@@ -2,7 +2,7 @@ import type { Instant } from '@preflight/core/time';
 import type { FastifyRequest } from 'fastify';
 import type { ServerContext } from '../context';
 import type { Database } from '../db';
-import { Refusal } from '../http';
+import { HttpError } from '../http';
 import { fingerprint, newToken } from './secrets';
 
 export interface Caller {
@@ -57,7 +57,7 @@ export async function findCaller(db: Database, request: FastifyRequest) {
 }
 
 export const sessionEnded = () =>
-  new Refusal(401, 'no_session', 'This session is missing or has ended.');
+  new HttpError(401, 'no_session', 'This session is missing or has ended.');
 
 /** Any install, signed in or not. */
 export async function requireCaller({ db }: ServerContext, request: FastifyRequest) {
@@ -69,6 +69,6 @@ export async function requireCaller({ db }: ServerContext, request: FastifyReque
 /** The guard for calls that need an account. */
 export async function requireAccount(context: ServerContext, request: FastifyRequest) {
   const { accountId, ...caller } = await requireCaller(context, request);
-  if (!accountId) throw new Refusal(403, 'sign_in_required', 'Sign in to do this.');
+  if (!accountId) throw new HttpError(403, 'sign_in_required', 'Sign in to do this.');
   return { ...caller, accountId };
 }

@@ -11,9 +11,9 @@ import { MINUTE } from '@preflight/core/time';
 import { requireCaller, type Caller } from '../accounts/sessions';
 import { addressOf } from '../accounts/tries';
 import type { ServerContext } from '../context';
-import { Refusal, type App } from '../http';
+import { HttpError, type App } from '../http';
 import { currentEntitlement } from './guard';
-import { addTime, hasTestBilling, lockOwners, readEntitlement } from './holdings';
+import { addTime, hasTestBilling, lockOwners, readEntitlement } from './entitlements';
 import { redeem } from './offers/redeem';
 import { addTestCodes } from './offers/testCodes';
 import { connectStores } from './stores';
@@ -24,12 +24,12 @@ const response = { 200: entitlementSchema };
 
 async function purchaseLocally(context: ServerContext, caller: Caller, planId: PlanId) {
   if (!hasTestBilling(context)) {
-    throw new Refusal(403, 'no_test_billing', 'This server does not take test purchases.');
+    throw new HttpError(403, 'no_test_billing', 'This server does not take test purchases.');
   }
   return context.db.transaction().execute(async (db) => {
     const { newSubscriber } = await lockOwners(db, [caller.installId, caller.ownerId]);
     if (planId === 'trial' && !newSubscriber) {
-      throw new Refusal(409, 'not_eligible', 'The trial is for new subscribers only.');
+      throw new HttpError(409, 'not_eligible', 'The trial is for new subscribers only.');
     }
     const gift = { benefit: PLAN_BENEFITS[planId], source: 'local', isTest: true } as const;
     return (await addTime({ ...context, db }, caller, gift, context.clock())).entitlement;

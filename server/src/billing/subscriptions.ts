@@ -4,7 +4,7 @@ import { DAY, HOUR, MINUTE, type Instant } from '@preflight/core/time';
 import type { Caller } from '../accounts/sessions';
 import type { ServerContext } from '../context';
 import { messageOf } from '../errors';
-import { Refusal } from '../http';
+import { HttpError } from '../http';
 import {
   lockOwners,
   markHadPro,
@@ -12,7 +12,7 @@ import {
   toSubscription,
   writeGranted,
   type SubscriptionRow,
-} from './holdings';
+} from './entitlements';
 import { storeApi } from './stores';
 import { InvalidPurchase, type StoreStatus } from './stores/api';
 
@@ -126,11 +126,11 @@ export async function claimPurchase(
     .then((api) => api.verify(token))
     .catch((error) => {
       if (error instanceof InvalidPurchase) {
-        throw new Refusal(422, 'invalid_purchase', `This purchase was not confirmed by ${name}.`);
+        throw new HttpError(422, 'invalid_purchase', `This purchase was not confirmed by ${name}.`);
       }
       context.log.warn(`A purchase could not be verified: ${messageOf(error)}`);
       const message = `The purchase could not be checked with ${name} just now. It will be checked again.`;
-      throw new Refusal(503, 'store_unavailable', message);
+      throw new HttpError(503, 'store_unavailable', message);
     });
   await accept(context, caller.ownerId, status);
   await markHadPro(context.db, [caller.installId]);

@@ -7,7 +7,7 @@ import {
   type Point,
 } from '@preflight/core/geo';
 import { directory } from '../directory';
-import { Refusal } from '../http';
+import { HttpError } from '../http';
 import type { Sources } from '../sources';
 import { ALL_STATIONS, type Station } from '../sources/weather/stations';
 
@@ -20,7 +20,7 @@ const NM_PER_DEGREE = 60;
 export const isUnderFaa = ({ country }: Airport): boolean => FAA_COUNTRIES.has(country);
 
 const unknownAirport = (id: string) =>
-  new Refusal(404, 'unknown_airport', `No airport or station has the identifier ${id}.`);
+  new HttpError(404, 'unknown_airport', `No airport or station has the identifier ${id}.`);
 
 export function findAirport(id: string): Airport {
   const airport = directory.find(id);

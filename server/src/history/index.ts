@@ -12,7 +12,7 @@ import type { FastifyRequest } from 'fastify';
 import { requireAccount } from '../accounts';
 import { requirePro } from '../billing';
 import type { ServerContext } from '../context';
-import { Refusal, type App } from '../http';
+import { HttpError, type App } from '../http';
 import { changesAfter, deleteBriefings, readBodies, storeBriefings } from './briefings';
 
 /** A character of JSON takes up to three bytes. */
@@ -32,7 +32,7 @@ export async function registerHistory(app: App, context: ServerContext): Promise
 
   function accountOf(request: FastifyRequest, { userId }: { userId: string }): string {
     if (userId === request.getDecorator('accountId')) return userId;
-    throw new Refusal(409, 'other_account', 'This phone is signed in to another account.');
+    throw new HttpError(409, 'other_account', 'This phone is signed in to another account.');
   }
 
   app.post(
@@ -50,7 +50,7 @@ export async function registerHistory(app: App, context: ServerContext): Promise
       const { briefings } = request.body;
       const accountId = accountOf(request, request.body);
       if (briefings.some(({ demo }) => demo !== (mode === 'demo'))) {
-        throw new Refusal(409, 'demo_mismatch', 'Demo and live briefings are kept apart.');
+        throw new HttpError(409, 'demo_mismatch', 'Demo and live briefings are kept apart.');
       }
       return { refused: await storeBriefings(context, accountId, briefings) };
     }
@@ -90,7 +90,7 @@ export async function registerHistory(app: App, context: ServerContext): Promise
     },
     async (request) => {
       const bodies = await readBodies(db, accountOf(request, request.body), request.body.ids);
-      if (!bodies) throw new Refusal(413, 'too_large', 'Ask for fewer briefings at a time.');
+      if (!bodies) throw new HttpError(413, 'too_large', 'Ask for fewer briefings at a time.');
       return { briefings: bodies.map((body) => JSON.parse(body!)) };
     }
   );

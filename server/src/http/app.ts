@@ -10,7 +10,7 @@ import {
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 import type { Mode } from '../context';
-import { Refusal, replyWithError } from './refusal';
+import { HttpError, replyWithError } from './httpError';
 import type { HttpSettings } from './settings';
 
 export type App = FastifyInstance<
@@ -57,10 +57,10 @@ export async function createApp(settings: HttpSettings, mode: Mode): Promise<App
     max: settings.RATE_LIMIT_PER_MINUTE,
     timeWindow: MINUTE,
     errorResponseBuilder: (_request, { after }) =>
-      new Refusal(429, 'too_many_requests', `Too many requests. Try again in ${after}.`),
+      new HttpError(429, 'too_many_requests', `Too many requests. Try again in ${after}.`),
   });
   app.setNotFoundHandler({ preHandler: app.rateLimit() }, () => {
-    throw new Refusal(404, 'not_found', 'There is nothing at this address.');
+    throw new HttpError(404, 'not_found', 'There is nothing at this address.');
   });
 
   await app.register(swagger, {

@@ -1,2 +1,2 @@
 export type { App } from './app';
-export { Refusal } from './refusal';
+export { HttpError } from './httpError';

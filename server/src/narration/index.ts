@@ -6,7 +6,7 @@ import {
 import { formatDuration, HOUR, MINUTE } from '@preflight/core/time';
 import { requirePro } from '../billing';
 import type { ServerContext } from '../context';
-import { Refusal, type App } from '../http';
+import { HttpError, type App } from '../http';
 import { UpstreamError } from '../sources/upstream';
 import { objectionTo } from './guard';
 import { openModel } from './model';
@@ -41,14 +41,14 @@ export async function registerNarration(app: App, context: ServerContext): Promi
       const count = await countBrief(request);
       if (!count.isAllowed && count.isExceeded) {
         const wait = formatDuration(Math.max(MINUTE, count.ttl));
-        throw new Refusal(
+        throw new HttpError(
           429,
           'too_many_requests',
           `The limit is ${BRIEFS_PER_HOUR} an hour. Try again in ${wait}.`
         );
       }
       if (underWay >= MOST_AT_ONCE)
-        throw new Refusal(503, 'model_busy', 'The language model is busy. Try again shortly.');
+        throw new HttpError(503, 'model_busy', 'The language model is busy. Try again shortly.');
 
       const caller = new AbortController();
       reply.raw.once('close', () => caller.abort());
@@ -56,7 +56,7 @@ export async function registerNarration(app: App, context: ServerContext): Promi
       const text = await retell(request.body.facts, caller.signal)
         .catch((error: unknown) => {
           throw error instanceof UpstreamError
-            ? new Refusal(502, 'model_failed', error.message)
+            ? new HttpError(502, 'model_failed', error.message)
             : error;
         })
         .finally(() => underWay--);
@@ -64,7 +64,7 @@ export async function registerNarration(app: App, context: ServerContext): Promi
       const objection = objectionTo(text, request.body);
       if (!objection) return { text };
       request.log.warn({ objection }, 'A reply of the language model was rejected.');
-      throw new Refusal(
+      throw new HttpError(
         502,
         'reply_rejected',
         'The language model wrote something that is not in the briefing.'

@@ -15,7 +15,7 @@ import {
 import { z } from 'zod';
 import { requirePro } from '../billing';
 import type { ServerContext } from '../context';
-import { Refusal, type App } from '../http';
+import { HttpError, type App } from '../http';
 import { UpstreamError } from '../sources/upstream';
 import { createImagery } from './imagery';
 import { createTerrain } from './terrain';
@@ -67,7 +67,9 @@ const tileParams = layerParams
   .refine(({ z: zoom, x, y }) => Math.max(x, y) < 2 ** zoom, 'There is no such tile');
 
 function refuseUpstream(error: unknown): never {
-  throw error instanceof UpstreamError ? new Refusal(502, 'upstream_failed', error.message) : error;
+  throw error instanceof UpstreamError
+    ? new HttpError(502, 'upstream_failed', error.message)
+    : error;
 }
 
 const about = (summary: string) => ({ summary, tags: ['route'], security: [{ bearer: [] }] });
@@ -135,7 +137,7 @@ export async function registerPlanning(app: App, context: ServerContext): Promis
     { schema: { ...about('One tile of a frame, as a PNG'), params: tileParams } },
     async ({ params: { layer, frameAt, ...tile } }, reply) => {
       const image = await imagery.tile(layer, frameAt, tile).catch(refuseUpstream);
-      if (!image) throw new Refusal(404, 'not_found', 'That frame is no longer kept.');
+      if (!image) throw new HttpError(404, 'not_found', 'That frame is no longer kept.');
       return reply.type('image/png').header('cache-control', 'private, max-age=600').send(image);
     }
   );

@@ -3,9 +3,9 @@ import { DAY } from '@preflight/core/time';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
 import { fetchUpstream, parseJson, WEATHER_SERVICE, weatherUrl } from '../sources/upstream';
-import { withinAllowance } from './allowance';
+import { withinLookupLimit } from './lookupRateLimit';
 import { UPSTREAM_TIMEOUT_MS } from './onDemand';
-import { Recent } from './recent';
+import { PromiseCache } from './promiseCache';
 
 const NAMES_KEPT = 20_000;
 
@@ -27,11 +27,11 @@ export type WaypointFinder = ReturnType<typeof createWaypointFinder>;
 export function createWaypointFinder(context: ServerContext) {
   const { env, clock } = context;
   const baseUrl = weatherUrl(env);
-  const known = new Recent<RoutePoint[]>(NAMES_KEPT);
+  const known = new PromiseCache<RoutePoint[]>(NAMES_KEPT);
 
   async function ask(kind: Kind, ids: string[]): Promise<RoutePoint[]> {
     const query = new URLSearchParams({ ids: ids.join(), format: 'json' });
-    const body = await withinAllowance(context, () =>
+    const body = await withinLookupLimit(context, () =>
       fetchUpstream(`${baseUrl}/api/data/${kind}?${query}`, { timeoutMs: UPSTREAM_TIMEOUT_MS })
     );
     // No match is a 204 with no body.

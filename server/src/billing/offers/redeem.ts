@@ -15,7 +15,7 @@ import type { Caller } from '../../accounts/sessions';
 import { countTry, tryLimit, waitBeforeTry } from '../../accounts/tries';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db';
-import { addTime, hasTestBilling, lockOwners, readEntitlement } from '../holdings';
+import { addTime, hasTestBilling, lockOwners, readEntitlement } from '../entitlements';
 import { recheckDue } from '../subscriptions';
 
 const MOST_REFUSALS_PER_INSTALL = 10;

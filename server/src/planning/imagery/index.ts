@@ -3,7 +3,7 @@ import { tileBox, type Tile } from '@preflight/core/geo';
 import type { ServerContext } from '../../context';
 import { fetchUpstream, MEGABYTE, unreadable } from '../../sources/upstream';
 import { mirrorOnDemand, UPSTREAM_TIMEOUT_MS } from '../onDemand';
-import { Recent } from '../recent';
+import { PromiseCache } from '../promiseCache';
 import { routeSettings } from '../settings';
 import { FRAMES, frameSource, IMAGERY_SERVICE, WMS_LAYERS } from './frames';
 
@@ -45,7 +45,7 @@ export function createImagery(context: ServerContext) {
   const { IMAGERY_URL } = routeSettings(context.env);
   const copyOf = (layer: ImageryLayer) => mirrorOnDemand(frameSource(IMAGERY_URL, layer), context);
   const copies = { radar: copyOf('radar'), satellite: copyOf('satellite') };
-  const tiles = new Recent<Buffer>(TILES_KEPT);
+  const tiles = new PromiseCache<Buffer>(TILES_KEPT);
 
   return {
     async newestFrame(layer: ImageryLayer): Promise<ImageryReply> {

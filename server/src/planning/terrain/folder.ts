@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import type { ServerContext } from '../../context';
 import { messageOf } from '../../errors';
 import { isTerrainFile, openGrid, type Grid } from './grid';
-import { poolInto } from './pooling';
+import { poolInto } from './downsample';
 import { emptySquare, type SquareReader } from './square';
 
 export interface TerrainData {

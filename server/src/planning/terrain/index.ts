@@ -4,7 +4,7 @@ import { routeLengthNm } from '@preflight/core/planning';
 import { toIso } from '@preflight/core/time';
 import type { ServerContext } from '../../context';
 import { messageOf } from '../../errors';
-import { Recent } from '../recent';
+import { PromiseCache } from '../promiseCache';
 import { routeSettings, terrainFolder } from '../settings';
 import { groundAlong } from './corridor';
 import { watchFolder } from './folder';
@@ -24,7 +24,7 @@ const failure = (errorMessage: string): TerrainReply => ({
 export function createTerrain({ env, mode, clock, log }: ServerContext) {
   const invented = mode === 'demo' && !routeSettings(env).TERRAIN_DIR;
   const currentData = invented ? async () => madeUpTerrain : watchFolder(terrainFolder(env), log);
-  const squares = new Recent<Square>(SQUARES_KEPT);
+  const squares = new PromiseCache<Square>(SQUARES_KEPT);
 
   return async (route: Point[]): Promise<TerrainReply> => {
     const terrain = await currentData();

@@ -44,7 +44,7 @@ export async function copiesFrom(folder: string): Promise<Incoming[]> {
 }
 
 /** Puts a file in place only once it is whole and fit for use. */
-async function bringIn({ name, writeTo }: Incoming, folder: string): Promise<void> {
+async function installFile({ name, writeTo }: Incoming, folder: string): Promise<void> {
   const scratch = await mkdtemp(join(folder, '.incoming-'));
   try {
     const path = join(scratch, name);
@@ -69,7 +69,7 @@ export async function installTerrain(
   for (const [index, file] of files.entries()) {
     const outcome = present.has(file.name)
       ? 'already there'
-      : await bringIn(file, folder).then(
+      : await installFile(file, folder).then(
           () => 'added',
           (error: unknown) => {
             failed++;

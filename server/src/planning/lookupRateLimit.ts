@@ -9,7 +9,7 @@ const SPACING_MS = 3 * SECOND;
 const BURST = 10;
 
 /** Runs a call that a pilot's typing caused, within an allowance that all instances share. */
-export async function withinAllowance<Result>(
+export async function withinLookupLimit<Result>(
   { db, clock }: Pick<ServerContext, 'db' | 'clock'>,
   call: () => Promise<Result>
 ): Promise<Result> {

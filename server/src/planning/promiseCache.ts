@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 
 /** The most recently used results of slow work. Callers share work under way; failures are not kept. */
-export class Recent<Value> {
+export class PromiseCache<Value> {
   private readonly values: LRUCache<string, Promise<Value>>;
 
   constructor(max: number) {

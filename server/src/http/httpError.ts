@@ -3,7 +3,7 @@ import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { describeIssues } from '../errors';
 
 /** Thrown in a handler or hook, it becomes the reply `{code, message}`. */
-export class Refusal extends Error {
+export class HttpError extends Error {
   constructor(
     readonly statusCode: number,
     readonly code: string,
@@ -19,25 +19,25 @@ const CODE_BY_STATUS: Record<number, string> = {
   415: 'unsupported_type',
 };
 
-function asRefusal(error: FastifyError): Refusal | undefined {
-  if (error instanceof Refusal) return error;
+function asHttpError(error: FastifyError): HttpError | undefined {
+  if (error instanceof HttpError) return error;
   if (hasZodFastifySchemaValidationErrors(error)) {
     const issues = error.validation.map(({ instancePath, message = 'Invalid' }) => ({
       path: instancePath.split('/').filter(Boolean),
       message,
     }));
-    return new Refusal(400, 'bad_request', describeIssues(issues));
+    return new HttpError(400, 'bad_request', describeIssues(issues));
   }
   const { statusCode = 500 } = error;
   if (statusCode >= 500) return undefined;
-  return new Refusal(statusCode, CODE_BY_STATUS[statusCode] ?? 'bad_request', error.message);
+  return new HttpError(statusCode, CODE_BY_STATUS[statusCode] ?? 'bad_request', error.message);
 }
 
 export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
-  const refusal = asRefusal(error);
+  const known = asHttpError(error);
   // Only the stack is logged: database and HTTP errors carry row values and headers in their fields.
-  if (!refusal) request.log.error({ route: request.routeOptions.url }, error.stack);
+  if (!known) request.log.error({ route: request.routeOptions.url }, error.stack);
   const { statusCode, code, message } =
-    refusal ?? new Refusal(500, 'server_error', 'The server could not finish this. Try again.');
+    known ?? new HttpError(500, 'server_error', 'The server could not finish this. Try again.');
   return reply.code(statusCode).send({ code, message });
 }

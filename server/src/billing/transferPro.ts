@@ -1,7 +1,7 @@
 import { joinGranted } from '@preflight/core/offers';
 import type { Instant } from '@preflight/core/time';
 import type { Database } from '../db';
-import { lockOwners, markHadPro, readLedgers, writeGranted } from './holdings';
+import { lockOwners, markHadPro, readLedgers, writeGranted } from './entitlements';
 
 interface Move {
   from: string;
@@ -28,7 +28,7 @@ async function takenTwiceMs(trx: Database, { from, to }: Move, now: Instant): Pr
 }
 
 /** Moves granted time, subscriptions and redemptions between an install and an account. */
-export async function carryPro(trx: Database, move: Move, now: Instant): Promise<void> {
+export async function transferPro(trx: Database, move: Move, now: Instant): Promise<void> {
   const { from, to } = move;
   const { newSubscriber } = await lockOwners(trx, [from, to]);
   if (newSubscriber) return;
