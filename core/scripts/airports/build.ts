@@ -32,32 +32,32 @@ function unitedStates(records: NasrRecord[], cycle: string, world: WorldRecord[]
   for (const kind of ['gpsCode', 'ident', 'localCode'] as const) {
     for (const record of world) if (record[kind]) byCode.set(record[kind], record);
   }
-  const served = world.filter(({ iata }) => iata);
+  const withIata = world.filter(({ iata }) => iata);
   const current = new Set(records.map(({ faaId }) => faaId));
 
   return records.map((record) => {
-    const twin =
+    const match =
       [byCode.get(record.faaId), byCode.get(record.icao)].find(
         (other) => other && distanceNm(record, other) < 3
       ) ??
       // An airport whose identifier changed between the two sources' dates.
-      served.find(
+      withIata.find(
         (other) =>
           record.icao && !current.has(other.localCode ?? '') && distanceNm(record, other) < 0.5
       );
-    const airport = fromNasr(record, cycle, twin);
-    const renamed = twin && twin.localCode !== record.faaId;
+    const airport = fromNasr(record, cycle, match);
+    const renamed = match && match.localCode !== record.faaId;
     return {
       airport,
-      otherCodes: renamed ? [twin.ident] : [],
-      otherNames: twin?.iata ? [twin.name, twin.city ?? ''] : [],
-      prominence: prominenceOf(airport, record.useType === 'PUBLIC', twin),
+      otherCodes: renamed ? [match.ident] : [],
+      otherNames: match?.iata ? [match.name, match.city ?? ''] : [],
+      prominence: prominenceOf(airport, record.useType === 'PUBLIC', match),
     };
   });
 }
 
 /** Where two airports claim one code, the FAA's or else the larger keeps it. */
-function elsewhere(records: WorldRecord[], takenCodes: string[]): Ranked[] {
+function otherCountries(records: WorldRecord[], takenCodes: string[]): Ranked[] {
   const taken = new Set(takenCodes.map(codeTerm));
   const ownsCode = ({ ident, gpsCode }: WorldRecord) => Number(ident === gpsCode);
   return records
@@ -81,7 +81,7 @@ const { cycle, records } = readNasr();
 const world = await readOurAirports();
 const isFaa = ({ country }: WorldRecord) => FAA_COUNTRIES.includes(country);
 const domestic = unitedStates(records, cycle, world.filter(isFaa));
-const foreign = elsewhere(
+const foreign = otherCountries(
   world.filter((record) => !isFaa(record)),
   domestic.flatMap(({ airport }) => [airport.id, airport.faa ?? airport.id])
 );

@@ -50,16 +50,16 @@ export function readNasr(): { cycle: string; records: NasrRecord[] } {
   return { cycle: meta.nasrCycleDate, records: records.filter(isWanted) };
 }
 
-/** `twin` is the same airport in OurAirports, which has the IATA code. */
-export function fromNasr(record: NasrRecord, cycle: string, twin?: WorldRecord): Airport {
+/** `match` is the same airport in OurAirports, which has the IATA code. */
+export function fromNasr(record: NasrRecord, cycle: string, match?: WorldRecord): Airport {
   const variationDeg = variationAt(record.lat, record.lon, cycle);
   return {
     id: record.icao ?? record.faaId,
     icao: record.icao,
-    iata: twin?.iata,
+    iata: match?.iata,
     faa: record.faaId,
-    name: properCase(record.name, twin?.name),
-    city: properCase(record.city, twin?.city),
+    name: properCase(record.name, match?.name),
+    city: properCase(record.city, match?.city),
     region: record.state ?? record.country,
     country: 'US',
     lat: roundDegrees(record.lat),

@@ -40,7 +40,7 @@ const EVERYDAY_COUNTRY_NAMES: Record<string, string> = {
 /** What people write after a town: "Portland Maine", "Auckland NZ". */
 export function regionNamesOf({ country, region, icao, iata }: Airport): string[] {
   const regionName = regionNames.get(`${country}-${region}`) ?? '';
-  // A country's every strip would add a tenth to the file.
+  // Country names for every small strip would make the file a tenth larger.
   if (!icao && !iata) return [regionName];
   return [
     regionName,

@@ -17,8 +17,8 @@ export interface SourceRunway {
 
 const FEET_PER_NM = 6076;
 const AGREEMENT_DEG = 5;
-/** Numbers are rounded, shifted for parallel runways, and outlive decades of magnetic drift. */
-const NUMBER_SLACK_DEG = 30;
+/** A runway number is rounded, shifted for parallels, and lags magnetic drift. */
+const NUMBER_TOLERANCE_DEG = 30;
 /** Anything shorter is a pad. */
 const SHORTEST_RUNWAY_FT = 200;
 
@@ -43,7 +43,7 @@ function surfaceName(surface = ''): string | undefined {
   return names.map((name, at) => (at ? name.toLowerCase() : name)).join(' and ') || undefined;
 }
 
-const apart = (a: number, b: number) => Math.abs(((a - b + 900) % 360) - 180);
+const angleBetween = (a: number, b: number) => Math.abs(((a - b + 900) % 360) - 180);
 
 /** The direction that an end's number names: "09L" is 90, and a military strip's "162" is 162. */
 function numberedDeg(ident: string): number | undefined {
@@ -57,7 +57,7 @@ function statedHeading([first, second]: SourceEnd[]): number | undefined {
   const back = second?.trueHeadingDeg;
   if (back === undefined) return forward;
   if (forward === undefined) return back + 180;
-  return apart(forward, back + 180) <= AGREEMENT_DEG ? forward : undefined;
+  return angleBetween(forward, back + 180) <= AGREEMENT_DEG ? forward : undefined;
 }
 
 /** From the positions of both ends, if they lie about a runway's length apart. */
@@ -75,10 +75,13 @@ function headingOf(runway: SourceRunway, variationDeg: number) {
   const stated = statedHeading(runway.ends);
   const measured = measuredHeading(runway);
   const disagree =
-    stated !== undefined && measured !== undefined && apart(stated, measured) > AGREEMENT_DEG;
+    stated !== undefined &&
+    measured !== undefined &&
+    angleBetween(stated, measured) > AGREEMENT_DEG;
   // Near the poles runways are numbered from true north, not always with a T.
   const fitsNumber = (deg: number) =>
-    !numbered || [numbered, fromNumber].some((named = 0) => apart(deg, named) <= NUMBER_SLACK_DEG);
+    !numbered ||
+    [numbered, fromNumber].some((named = 0) => angleBetween(deg, named) <= NUMBER_TOLERANCE_DEG);
   const known = (disagree ? [measured, stated] : [stated, measured]).find(
     (deg) => deg !== undefined && fitsNumber(deg)
   );

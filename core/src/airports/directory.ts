@@ -8,7 +8,7 @@ import type { Airport, AirportData, AirportDirectory } from './types';
 /** A degree of latitude is never shorter than this. */
 const NM_PER_DEGREE = 59.5;
 
-/** Opening reads nothing: a row is parsed when first asked for, and then stays the same object. */
+/** Rows are parsed on first use and cached, so each airport is always the same object. */
 export function openDirectory(data: AirportData): AirportDirectory {
   const { version, attribution, size, pages, index } = data;
   const parsed = new Map<number, Airport>();
@@ -54,14 +54,14 @@ export function openDirectory(data: AirportData): AirportDirectory {
 }
 
 function cellsAround({ lat, lon }: { lat: number; lon: number }, radiusNm: number): string[] {
-  const reach = radiusNm / NM_PER_DEGREE;
-  const south = Math.max(-90, lat - reach);
-  const north = Math.min(90, lat + reach);
+  const latRadius = radiusNm / NM_PER_DEGREE;
+  const south = Math.max(-90, lat - latRadius);
+  const north = Math.min(90, lat + latRadius);
   const narrowest = Math.cos(toRadians(Math.max(-south, north)));
-  const sideways = Math.min(180, reach / narrowest);
+  const lonRadius = Math.min(180, latRadius / narrowest);
   const cells = new Set<string>();
   for (let y = Math.floor(south); y <= north; y++) {
-    for (let x = Math.floor(lon - sideways); x <= lon + sideways; x++) cells.add(cellTerm(y, x));
+    for (let x = Math.floor(lon - lonRadius); x <= lon + lonRadius; x++) cells.add(cellTerm(y, x));
   }
   return [...cells];
 }

@@ -1,6 +1,14 @@
 import { FORMAT, ROWS_PER_PAGE, writeRow } from './rows';
 import { writeIndex } from './termIndex';
-import { GENERIC_WORDS, cellTerm, codeTerm, inFull, regionTerm, townTerm, wordsOf } from './terms';
+import {
+  GENERIC_WORDS,
+  cellTerm,
+  codeTerm,
+  expandAbbreviation,
+  regionTerm,
+  townTerm,
+  wordsOf,
+} from './terms';
 import type { Airport, AirportData } from './types';
 
 export interface Listing {
@@ -13,7 +21,7 @@ export interface Listing {
   regionNames?: string[];
 }
 
-/** Beginnings that people write both joined and apart: "De Kalb", "DeKalb". */
+/** Name prefixes written both joined and apart: "De Kalb", "DeKalb". */
 const PARTICLES = new Set(['de', 'du', 'el', 'la', 'le', 'mc', 'van']);
 
 function searchWords({ airport, otherNames = [] }: Listing): string[] {
@@ -21,7 +29,9 @@ function searchWords({ airport, otherNames = [] }: Listing): string[] {
   const joined = words.flatMap((word, at) =>
     PARTICLES.has(word) ? word + (words[at + 1] ?? '') : []
   );
-  return [...words.map(inFull), ...joined].filter((word) => !GENERIC_WORDS.includes(word));
+  return [...words.map(expandAbbreviation), ...joined].filter(
+    (word) => !GENERIC_WORDS.includes(word)
+  );
 }
 
 /** Packs airports, given most prominent first, into what `openDirectory` reads. */
@@ -46,7 +56,7 @@ export function packDirectory(
       if (!rowsByTerm.has(term)) add(term, row);
     }
     for (const word of searchWords(listing)) add(word, row);
-    // Only where it can change the order: an unranked strip is found by its words all the same.
+    // Town terms only affect ranking, so small strips do without them.
     if (city && listing.airport.icao) add(townTerm(wordsOf(city.replace(/[(,].*/, ''))), row);
     const regionWords = [region ?? '', ...(listing.regionNames ?? [])].flatMap(wordsOf);
     for (const word of regionWords) add(regionTerm(word), row);

@@ -1,9 +1,16 @@
 import { rowsOf, visitRows } from './termIndex';
-import { GENERIC_WORDS, codeTerm, inFull, regionTerm, townTerm, wordsOf } from './terms';
+import {
+  GENERIC_WORDS,
+  codeTerm,
+  expandAbbreviation,
+  regionTerm,
+  townTerm,
+  wordsOf,
+} from './terms';
 
 /** Longer than any name with its town; what follows is ignored. */
-const MOST_CHARACTERS = 160;
-const MOST_WORDS = 16;
+const MAX_QUERY_LENGTH = 160;
+const MAX_QUERY_WORDS = 16;
 
 // Rows run from the most prominent airport down, so a row number is a rank. A looser match
 // multiplies it: "chi" puts Chicago before a strip named Chi, and "erie" puts Erie first.
@@ -26,19 +33,19 @@ export function rowsWithCode(index: string, code: string, faaOf: (row: number) =
 
 /** The best rows whose name, town, region or codes match every word of the query. */
 export function rowsMatching(index: string, query: string, limit: number): number[] {
-  const words = requiredWords(wordsOf(query.slice(0, MOST_CHARACTERS)).slice(0, MOST_WORDS));
-  const looseness = matchAll(index, words, limit);
+  const words = requiredWords(wordsOf(query.slice(0, MAX_QUERY_LENGTH)).slice(0, MAX_QUERY_WORDS));
+  const penalty = matchAll(index, words, limit);
   // "o hare", "la guardia": one word typed as two.
   words.forEach((word, at) => {
     const next = words[at + 1];
-    if (!next || (word.length > 2 && looseness.size > 0)) return;
+    if (!next || (word.length > 2 && penalty.size > 0)) return;
     const joined = [...words.slice(0, at), word + next, ...words.slice(at + 2)];
     matchAll(index, joined, limit).forEach((factor, row) => {
-      if (!looseness.has(row)) looseness.set(row, factor);
+      if (!penalty.has(row)) penalty.set(row, factor);
     });
   });
-  for (const row of rowsOf(index, townTerm(words))) looseness.set(row, WHOLE_TOWN);
-  return best(looseness, limit);
+  for (const row of rowsOf(index, townTerm(words))) penalty.set(row, WHOLE_TOWN);
+  return topRows(penalty, limit);
 }
 
 function requiredWords(words: string[]): string[] {
@@ -48,28 +55,28 @@ function requiredWords(words: string[]): string[] {
 }
 
 function matchAll(index: string, words: string[], limit: number): Map<number, number> {
-  const alone = words.length === 1;
+  const isSingleWord = words.length === 1;
   let matches: Map<number, number> | undefined;
-  // The longest word usually has the fewest rows, and so leaves the least to keep.
+  // Longest word first: it usually matches the fewest rows.
   for (const word of [...new Set(words)].sort((a, b) => b.length - a.length)) {
     const earlier = matches;
     const found = new Map<number, number>();
-    const match = (start: string, looseness: number) => {
+    const match = (start: string, penalty: number) => {
       const keep = (row: number) => {
         const before = earlier ? earlier.get(row) : 1;
-        if (before) found.set(row, before * looseness);
+        if (before) found.set(row, before * penalty);
       };
-      // With nothing to intersect, only a term's first rows can reach the result.
-      visitRows(index, start, keep, alone ? limit : Infinity);
+      // For a one-word query, only a term's first rows can reach the result.
+      visitRows(index, start, keep, isSingleWord ? limit : Infinity);
     };
     // Loosest first, so that a closer match of the same row replaces it.
-    if (alone && word.length > 1) match(`=${word}`, START_OF_CODE);
+    if (isSingleWord && word.length > 1) match(`=${word}`, START_OF_CODE);
     // A region follows its town, and may be half typed: "portland ore".
     const mayBeRegion = word !== words[0];
     if (mayBeRegion && word.length > 2) match(regionTerm(word), START_OF_REGION);
     match(word, START_OF_WORD);
-    if (word.length > 1) match(`${inFull(word)} `, WHOLE_WORD);
-    if (!alone) {
+    if (word.length > 1) match(`${expandAbbreviation(word)} `, WHOLE_WORD);
+    if (!isSingleWord) {
       match(`=${word} `, WHOLE_WORD);
       match(`${regionTerm(word)} `, WHOLE_WORD);
     }
@@ -79,10 +86,10 @@ function matchAll(index: string, words: string[], limit: number): Map<number, nu
   return matches ?? new Map();
 }
 
-function best(looseness: Map<number, number>, limit: number): number[] {
+function topRows(penalty: Map<number, number>, limit: number): number[] {
   const kept: { row: number; rank: number }[] = [];
   let worstKept = Infinity;
-  looseness.forEach((factor, row) => {
+  penalty.forEach((factor, row) => {
     const rank = (row + RANK_OFFSET) * factor;
     if (rank >= worstKept) return;
     const at = kept.findIndex((other) => other.rank > rank);

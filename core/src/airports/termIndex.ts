@@ -1,6 +1,6 @@
 /**
- * A sorted text of `term row,row,…` lines, with row numbers in base 36. It is searched where it
- * lies, so a phone builds nothing before its first look-up.
+ * Sorted `term row,row,…` lines, with row numbers in base 36. The text is binary-searched in place,
+ * so the phone builds no index at start-up.
  */
 export function writeIndex(rowsByTerm: Map<string, Set<number>>): string {
   return [...rowsByTerm]
@@ -30,13 +30,13 @@ export function visitRows(
   index: string,
   start: string,
   visit: (row: number) => void,
-  mostPerTerm = Infinity
+  maxPerTerm = Infinity
 ): void {
   const end = seek(index, `${start}~`);
   for (let at = seek(index, start); at < end;) {
     at = index.indexOf(' ', at) + 1;
     const lineEnd = index.indexOf('\n', at);
-    for (let row = 0, left = mostPerTerm; at <= lineEnd && left > 0; at++) {
+    for (let row = 0, left = maxPerTerm; at <= lineEnd && left > 0; at++) {
       const character = index.charCodeAt(at);
       if (character > COMMA) {
         row = row * 36 + character - (character < LETTER_A ? DIGIT_0 : LETTER_A - 10);

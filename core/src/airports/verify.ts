@@ -9,7 +9,7 @@ const ROW = new RegExp(
 );
 const INDEX_LINE = /^[!-}]+ [0-9a-z][0-9a-z,]*$/;
 
-function rowsAreWhole({ pages, size }: AirportData): boolean {
+function rowsAreValid({ pages, size }: AirportData): boolean {
   return (
     pages.length === Math.ceil(size / ROWS_PER_PAGE) &&
     pages.every((page, at) => {
@@ -20,7 +20,7 @@ function rowsAreWhole({ pages, size }: AirportData): boolean {
   );
 }
 
-function indexIsWhole({ index, size }: AirportData): boolean {
+function indexIsValid({ index, size }: AirportData): boolean {
   const lines = index.split('\n');
   if (lines.pop() !== '') return false;
   if (!lines.every((line, at) => INDEX_LINE.test(line) && line > (lines[at - 1] ?? ''))) {
@@ -45,5 +45,5 @@ export const airportDataSchema: z.ZodType<AirportData> = z
     pages: z.array(z.string()),
     index: z.string(),
   })
-  .refine(rowsAreWhole, 'The airport directory has missing or damaged rows')
-  .refine(indexIsWhole, 'The airport directory has a damaged index');
+  .refine(rowsAreValid, 'The airport directory has missing or damaged rows')
+  .refine(indexIsValid, 'The airport directory has a damaged index');

@@ -16,7 +16,7 @@ export interface Phase {
   items: ChecklistItem[];
 }
 
-/** Items in their order, under each phase that they pass through. */
+/** The items in order, grouped by phase. */
 export function phasesOf({ items }: Checklist): Phase[] {
   const phases: Phase[] = [];
   for (const item of [...items].sort((a, b) => a.order - b.order)) {
@@ -27,7 +27,7 @@ export function phasesOf({ items }: Checklist): Phase[] {
   return phases;
 }
 
-/** The checks that outlast an edit. A reworded item has not been done yet. */
+/** The items that stay checked after an edit. A reworded item is unchecked. */
 export function checksAfterEdit(before: Checklist, after: Checklist, checked: string[]): string[] {
   const textOf = ({ items }: Checklist, id: string) => items.find((item) => item.id === id)?.text;
   return checked.filter((id) => textOf(after, id) === textOf(before, id));

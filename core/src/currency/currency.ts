@@ -1,9 +1,9 @@
 import type { Authority } from '../authorities';
 import { newestFirst, type CalendarDate, type Flight } from '../logbook';
 import { CURRENCY_KINDS, RULEBOOKS, type CurrencyKind } from './rules';
-import type { Standing } from './standing';
+import type { CurrencyResult } from './checks';
 
-export interface CurrencyStatus extends Standing {
+export interface CurrencyStatus extends CurrencyResult {
   kind: CurrencyKind;
   state: 'current' | 'notCurrent' | 'notTracked';
   /** The regulation, and what it asks. */
@@ -25,9 +25,9 @@ export function currencyOf(
   const statuses = CURRENCY_KINDS.map((kind): CurrencyStatus => {
     const rule = rules[kind];
     if (!rule) return { kind, state: 'notTracked' };
-    const standing = rule.judge(flights, today);
-    const state = standing.through && standing.through >= today ? 'current' : 'notCurrent';
-    return { kind, state, rule: `${rule.citation}: ${rule.requirement}`, ...standing };
+    const result = rule.check(flights, today);
+    const state = result.through && result.through >= today ? 'current' : 'notCurrent';
+    return { kind, state, rule: `${rule.citation}: ${rule.requirement}`, ...result };
   });
   return { statuses, assumptions };
 }

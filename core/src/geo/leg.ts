@@ -1,5 +1,5 @@
 import { EARTH_RADIUS_NM, type Point } from './point';
-import { angleBetween, blend, fromVector, nearestOnArc, toVector } from './vector';
+import { angleBetween, weightedSum, fromVector, nearestOnArc, toVector } from './vector';
 
 /** The shorter great-circle way between two points. */
 export interface Leg {
@@ -15,7 +15,9 @@ export function pointAlong({ from, to }: Leg, fraction: number): Point {
   const [a, b] = [toVector(from), toVector(to)];
   const angle = angleBetween(a, b);
   if (angle < 1e-12) return { lat: from.lat, lon: from.lon };
-  return fromVector(blend(a, Math.sin((1 - fraction) * angle), b, Math.sin(fraction * angle)));
+  return fromVector(
+    weightedSum(a, Math.sin((1 - fraction) * angle), b, Math.sin(fraction * angle))
+  );
 }
 
 /** Evenly spaced points from one end of a leg to the other, at most `stepNm` apart. */

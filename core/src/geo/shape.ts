@@ -3,7 +3,7 @@ import { distanceToLegNm, pointAlong, type Leg } from './leg';
 import { bearingDeg, EARTH_RADIUS_NM, forGeolib, type Point } from './point';
 import {
   angleBetween,
-  blend,
+  weightedSum,
   cross,
   dot,
   fromVector,
@@ -35,41 +35,41 @@ export interface Stretch {
   toNm: number;
 }
 
-interface Measured {
+interface ShapeGeometry {
   edges: [Vector, Vector][];
   centre: Point;
-  reachNm: number;
+  radiusNm: number;
 }
 
 const ON_EDGE_NM = 0.001;
-const measured = new WeakMap<Shape, Measured>();
+const geometryCache = new WeakMap<Shape, ShapeGeometry>();
 
 export const cornersOf = (ring: Ring): Point[] => ring.map(([lat, lon]) => ({ lat, lon }));
 
-function measure(shape: Shape): Measured {
-  const known = measured.get(shape);
+function geometryOf(shape: Shape): ShapeGeometry {
+  const known = geometryCache.get(shape);
   if (known) return known;
   const rings = [shape.polygon, ...(shape.holes ?? [])].map((ring) =>
     cornersOf(ring).map(toVector)
   );
   const corners = rings.flat();
-  const middle = corners.reduce((sum, corner) => blend(sum, 1, corner, 1), [0, 0, 0]);
-  const reach = corners.reduce((most, corner) => Math.max(most, angleBetween(middle, corner)), 0);
-  const result: Measured = {
+  const middle = corners.reduce((sum, corner) => weightedSum(sum, 1, corner, 1), [0, 0, 0]);
+  const radius = corners.reduce((most, corner) => Math.max(most, angleBetween(middle, corner)), 0);
+  const result: ShapeGeometry = {
     edges: rings.flatMap((ring) =>
       ring.map((corner, index): [Vector, Vector] => [corner, ring[(index + 1) % ring.length]!])
     ),
     centre: fromVector(middle),
-    reachNm: reach * EARTH_RADIUS_NM,
+    radiusNm: radius * EARTH_RADIUS_NM,
   };
-  measured.set(shape, result);
+  geometryCache.set(shape, result);
   return result;
 }
 
 /** Whether a leg stays outside a circle drawn around the whole shape: a quick way to rule it out. */
 function isClearOf(shape: Shape, leg: Leg, marginNm: number): boolean {
-  const { centre, reachNm } = measure(shape);
-  return distanceToLegNm(centre, leg) > reachNm + marginNm + ON_EDGE_NM;
+  const { centre, radiusNm } = geometryOf(shape);
+  return distanceToLegNm(centre, leg) > radiusNm + marginNm + ON_EDGE_NM;
 }
 
 function contains(shape: Shape, point: Point): boolean {
@@ -81,7 +81,7 @@ function contains(shape: Shape, point: Point): boolean {
 export function proximityTo(shape: Shape, point: Point): Proximity {
   const place = toVector(point);
   let nearest = { angle: Infinity, spot: place };
-  for (const [a, b] of measure(shape).edges) {
+  for (const [a, b] of geometryOf(shape).edges) {
     const spot = nearestOnArc(place, a, b);
     const angle = angleBetween(place, spot);
     if (angle < nearest.angle) nearest = { angle, spot };
@@ -104,10 +104,10 @@ export function stretchesInside(shape: Shape, leg: Leg): Stretch[] {
 
   const length = angleBetween(start, end);
   const cuts = [0, length];
-  for (const [a, b] of measure(shape).edges) {
+  for (const [a, b] of geometryOf(shape).edges) {
     const [sideA, sideB] = [dot(a, pole), dot(b, pole)];
     if (sideA > 0 === sideB > 0) continue;
-    const spot = blend(a, Math.abs(sideB), b, Math.abs(sideA));
+    const spot = weightedSum(a, Math.abs(sideB), b, Math.abs(sideA));
     const along = Math.atan2(dot(cross(start, spot), pole), dot(start, spot));
     if (along > 0 && along < length) cuts.push(along);
   }

@@ -1,6 +1,6 @@
 import { toDegrees, toRadians, type Point } from './point';
 
-// Places as vectors from the earth's centre, where the 180th meridian is nothing special.
+// Points as vectors from the earth's centre, so the 180th meridian needs no special case.
 
 export type Vector = readonly [x: number, y: number, z: number];
 
@@ -26,10 +26,10 @@ export const cross = (a: Vector, b: Vector): Vector => [
   a[0] * b[1] - a[1] * b[0],
 ];
 
-export const blend = (a: Vector, ofA: number, b: Vector, ofB: number): Vector => [
-  a[0] * ofA + b[0] * ofB,
-  a[1] * ofA + b[1] * ofB,
-  a[2] * ofA + b[2] * ofB,
+export const weightedSum = (a: Vector, weightA: number, b: Vector, weightB: number): Vector => [
+  a[0] * weightA + b[0] * weightB,
+  a[1] * weightA + b[1] * weightB,
+  a[2] * weightA + b[2] * weightB,
 ];
 
 const length = (a: Vector) => Math.sqrt(dot(a, a));
@@ -47,7 +47,7 @@ export function poleOf(a: Vector, b: Vector): Vector | undefined {
 export function nearestOnArc(place: Vector, a: Vector, b: Vector): Vector {
   const pole = poleOf(a, b);
   if (pole) {
-    const foot = blend(place, 1, pole, -dot(place, pole));
+    const foot = weightedSum(place, 1, pole, -dot(place, pole));
     if (dot(cross(a, foot), pole) > 0 && dot(cross(foot, b), pole) > 0) return foot;
   }
   return dot(place, a) >= dot(place, b) ? a : b;

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { formatNumber } from '../units';
 
-export type TypedNumber = { value: number } | { problem: string };
+export type ParsedNumber = { value: number } | { problem: string };
 
-const SPELLINGS: [shape: RegExp, clean: (text: string) => string][] = [
+const NUMBER_FORMATS: [shape: RegExp, clean: (text: string) => string][] = [
   [/^(\d+\.?\d*|\.\d+)$/, (text) => text],
   [/^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/, (text) => text.replace(/,/g, '')],
   [/^\d*,\d+$/, (text) => text.replace(',', '.')],
@@ -11,7 +11,7 @@ const SPELLINGS: [shape: RegExp, clean: (text: string) => string][] = [
 ];
 
 /** Reads "1,250", "1 250", "1,5", "1.250,5" and "1 1/2" as people mean them. */
-export function readTypedNumber(typed: string): TypedNumber {
+export function parseNumber(typed: string): ParsedNumber {
   const text = typed.trim().replace(/[−–]/, '-');
   if (text === '') return { problem: 'Enter a number.' };
   const sign = text.startsWith('-') ? -1 : 1;
@@ -19,14 +19,14 @@ export function readTypedNumber(typed: string): TypedNumber {
 
   const fraction = /^(?:(\d+)\s+)?(\d+)\/([1-9]\d*)$/.exec(digits);
   if (fraction) {
-    const [, whole = 0, above, below] = fraction;
-    return { value: sign * (Number(whole) + Number(above) / Number(below)) };
+    const [, whole = 0, numerator, denominator] = fraction;
+    return { value: sign * (Number(whole) + Number(numerator) / Number(denominator)) };
   }
 
   const ungrouped = digits.replace(/(\d)[\s'’](?=\d{3}(?!\d))/g, '$1');
-  const spelling = SPELLINGS.find(([shape]) => shape.test(ungrouped));
-  if (!spelling) return { problem: `"${text}" is not a number. Type it like 1250 or 1.5.` };
-  return { value: sign * Number(spelling[1](ungrouped)) + 0 };
+  const format = NUMBER_FORMATS.find(([shape]) => shape.test(ungrouped));
+  if (!format) return { problem: `"${text}" is not a number. Type it like 1250 or 1.5.` };
+  return { value: sign * Number(format[1](ungrouped)) + 0 };
 }
 
 export interface NumberRules {
@@ -37,10 +37,10 @@ export interface NumberRules {
   ifEmpty?: number;
 }
 
-function checkTypedNumber(typed: string, rules: NumberRules): TypedNumber {
+function validateNumber(typed: string, rules: NumberRules): ParsedNumber {
   const { min, max, whole, ifEmpty } = rules;
   if (ifEmpty !== undefined && typed.trim() === '') return { value: ifEmpty };
-  const read = readTypedNumber(typed);
+  const read = parseNumber(typed);
   if ('problem' in read) return read;
   if (whole && !Number.isInteger(read.value)) return { problem: 'Enter a whole number.' };
   if (read.value < min) return { problem: `Must be ${formatNumber(min, 2)} or more.` };
@@ -51,7 +51,7 @@ function checkTypedNumber(typed: string, rules: NumberRules): TypedNumber {
 /** The schema of a form field or file cell: text in, a checked number out. */
 export const typedNumber = (rules: NumberRules) =>
   z.string().transform((typed, context) => {
-    const checked = checkTypedNumber(typed, rules);
+    const checked = validateNumber(typed, rules);
     if ('value' in checked) return checked.value;
     context.addIssue({ code: 'custom', message: checked.problem });
     return z.NEVER;

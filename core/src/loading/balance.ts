@@ -53,14 +53,14 @@ export function weighAndBalance(aircraft: Aircraft, { weights, fuelGal }: Load):
   const cgLimits = cgLimitsAt(aircraft.envelope, weight);
 
   const overGross = overLimit('Gross weight', weight, aircraft.maxGrossLb, 'lb');
-  // Above the top of the envelope, the excess weight is the whole story.
+  // Above the top of the envelope, only the excess weight is reported.
   const isExplained = overGross.length > 0 && !cgLimits;
   const breaches = [
     ...overGross,
     ...(isExplained || isInEnvelope(aircraft.envelope, weight, moment)
       ? []
       : [envelopeBreach(cg, cgLimits)]),
-    // A saved loading can outlive the limits that it was typed under.
+    // The aircraft's limits may have been lowered since the loading was saved.
     ...stations.flatMap(({ name, lb, maxLb }) => overLimit(name, lb, maxLb, 'lb')),
     ...overLimit('Fuel', new Exact(fuelGal), aircraft.fuelCapacityGal, 'gal'),
   ];

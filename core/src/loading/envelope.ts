@@ -27,7 +27,7 @@ function isOnEdge(edge: Edge, weight: Exact, moment: Exact): boolean {
 
 const asCoordinate = ([arm, weight]: EnvelopePoint) => ({ longitude: arm, latitude: weight });
 
-/** The edge itself is within limits, and geolib alone rejects part of it. */
+/** A point on the edge is within limits. geolib misses some, so edges are checked here. */
 export function isInEnvelope(envelope: EnvelopePoint[], weight: Exact, moment: Exact): boolean {
   const point = asCoordinate([moment.div(weight).toNumber(), weight.toNumber()]);
   return (
@@ -60,18 +60,20 @@ const sideOfCorner = (edge: Edge, [arm, weight]: EnvelopePoint) =>
 const straddles = (edge: Edge, [from, to]: Edge) =>
   sideOfCorner(edge, from) * sideOfCorner(edge, to) < 0;
 
-const foldsBack = (edge: Edge, [arm, weight]: EnvelopePoint) =>
+const touchesEdge = (edge: Edge, [arm, weight]: EnvelopePoint) =>
   !edge.some((end) => end[0] === arm && end[1] === weight) &&
   isOnEdge(edge, new Exact(weight), Exact.mul(arm, weight));
 
-/** Corners typed out of order make another shape than the handbook's, and so another answer. */
+/** Rejects corners entered out of order, which would draw the wrong envelope. */
 export function envelopeProblem(corners: EnvelopePoint[]): string | undefined {
   const edges = edgesOf(corners);
   if (edges.every((edge) => corners.every((corner) => sideOfCorner(edge, corner) === 0))) {
     return 'Enter at least 3 corners that enclose an area.';
   }
-  const isTangled = edges.some((a) =>
-    edges.some((b) => (straddles(a, b) && straddles(b, a)) || foldsBack(a, b[0]))
+  const crossesItself = edges.some((a) =>
+    edges.some((b) => (straddles(a, b) && straddles(b, a)) || touchesEdge(a, b[0]))
   );
-  return isTangled ? 'The outline crosses itself. List the corners in order around it.' : undefined;
+  return crossesItself
+    ? 'The outline crosses itself. List the corners in order around it.'
+    : undefined;
 }

@@ -52,11 +52,11 @@ export const aircraftForm = z
     envelope: z.array(corner).max(MAX_CORNERS),
   })
   .superRefine(({ emptyWeightLb, maxGrossLb, envelope }, context) => {
-    const refuse = (field: string, message: string) =>
+    const addError = (field: string, message: string) =>
       context.addIssue({ code: 'custom', path: [field], message });
-    if (maxGrossLb <= emptyWeightLb) refuse('maxGrossLb', 'Must be more than the empty weight.');
+    if (maxGrossLb <= emptyWeightLb) addError('maxGrossLb', 'Must be more than the empty weight.');
     const problem = envelopeProblem(envelope);
-    if (problem) refuse('envelope', problem);
+    if (problem) addError('envelope', problem);
   });
 
 export type AircraftFields = z.input<typeof aircraftForm>;

@@ -46,7 +46,7 @@ export function columnsOf(headings: string[]): (Field | undefined)[] {
 
 const FORMULA = '[=+\\-@\\t\\r]';
 const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}(?![a-z])';
-/** Bar the Date column's own form, which import reads however it comes back. */
+/** Excludes ISO dates, which import can read however a spreadsheet reformats them. */
 const NUMBER_OR_DATE = `(?!\\d{4}-\\d\\d-\\d\\d$)(?=.*\\d)(?:[\\d .,:/()%$€£e+-]|[ap]m|${MONTH})+$`;
 
 /**

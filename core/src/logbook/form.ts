@@ -3,7 +3,7 @@ import { tailNumber } from '../loading';
 import { typedNumber, typedText } from '../input';
 import { addTo, formatDate, type CalendarDate } from './calendar';
 import { toHundredths, type Flight } from './entry';
-import { meaningsOf, readDate } from './typedDate';
+import { meaningsOf, readDate } from './parseDate';
 
 const EARLIEST_DATE = '1930-01-01';
 const WITH_UNIT = /(\d) ?(?:h|hrs?|hours?)$/i;
@@ -26,21 +26,21 @@ type DateReader = (text: string) => CalendarDate[];
 function flightDate(today: CalendarDate, read: DateReader) {
   // A flight logged by its Zulu date can be a day ahead of the phone.
   const latest = addTo(today, 1, 'days');
-  const problemWith = (text: string, meanings: CalendarDate[]) => {
-    const [date] = meanings;
+  const problemWith = (text: string, candidates: CalendarDate[]) => {
+    const [date] = candidates;
     if (text.trim() === '') return 'Enter the date.';
     if (!date) return `"${text.slice(0, 30)}" cannot be read as a date. Write it like ${today}.`;
-    if (meanings.length > 1) {
-      return `This could be ${meanings.map(formatDate).join(' or ')}. Write it like ${today}.`;
+    if (candidates.length > 1) {
+      return `This could be ${candidates.map(formatDate).join(' or ')}. Write it like ${today}.`;
     }
     if (date > latest) return `${formatDate(date)} is in the future.`;
     return date < EARLIEST_DATE ? `${formatDate(date)} is too long ago.` : undefined;
   };
   return z.string().transform((text, context) => {
-    const meanings = read(text);
-    const message = problemWith(text, meanings);
+    const candidates = read(text);
+    const message = problemWith(text, candidates);
     if (message) context.addIssue({ code: 'custom', message });
-    return meanings[0] ?? z.NEVER;
+    return candidates[0] ?? z.NEVER;
   });
 }
 

@@ -9,8 +9,8 @@ import {
   readDate,
   type DateOrder,
   type DateOrderQuestion,
-  type DateReadings,
-} from './typedDate';
+  type DatesByOrder,
+} from './parseDate';
 
 export const MAX_CSV_BYTES = 30_000_000;
 
@@ -35,7 +35,7 @@ const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 const YES = /^(y|yes|t|true|x|✓|[1-9]\d?([.,]0+)?)$/i;
 const NO = /^(n|no|f|false|0([.,]0+)?|)$/i;
 
-/** Anything else stays text, for the form's rules to refuse. */
+/** Anything else stays text, and so fails the form's validation. */
 const yesOrNo = (cell = '') => (YES.test(cell) ? true : NO.test(cell) ? false : cell);
 
 const fieldsOf = ({ cells }: TableRow) => ({
@@ -46,7 +46,7 @@ const fieldsOf = ({ cells }: TableRow) => ({
   flightReview: yesOrNo(cells.flightReview),
 });
 
-function readDates(rows: TableRow[]): Map<string, DateReadings> {
+function readDates(rows: TableRow[]): Map<string, DatesByOrder> {
   const texts = new Set(rows.map(({ cells }) => cells.date ?? ''));
   return new Map([...texts].map((text) => [text, readDate(text)]));
 }
@@ -54,7 +54,7 @@ function readDates(rows: TableRow[]): Map<string, DateReadings> {
 /** Reads a CSV file, and stores nothing. After `askDateOrder`, call again with the answer. */
 export function readLogbook(text: string, today: CalendarDate, answer?: DateOrder): LogbookFile {
   const table = readTable(text);
-  if ('refusal' in table) return { kind: 'refused', reason: table.refusal };
+  if ('error' in table) return { kind: 'refused', reason: table.error };
 
   const dates = readDates(table.rows);
   const order = answer ?? findDateOrder(dates);

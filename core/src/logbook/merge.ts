@@ -38,13 +38,17 @@ export function planImport(
     if (ids) ids.push(id);
     else idsByContent.set(content, [id]);
   }
-  const unseen = inexact.filter(({ content }) => {
-    const twin = idsByContent.get(content)?.pop();
-    return !(twin && unpaired.delete(twin));
+  const unmatched = inexact.filter(({ content }) => {
+    const matchId = idsByContent.get(content)?.pop();
+    return !(matchId && unpaired.delete(matchId));
   });
 
-  const plan: ImportPlan = { added: [], changed: [], alreadyLogged: rows.length - unseen.length };
-  for (const { id, flight } of unseen) {
+  const plan: ImportPlan = {
+    added: [],
+    changed: [],
+    alreadyLogged: rows.length - unmatched.length,
+  };
+  for (const { id, flight } of unmatched) {
     if (id && unpaired.delete(id)) {
       plan.changed.push({ ...flight, id });
     } else {

@@ -11,7 +11,7 @@ export interface TableRow {
   overflows: boolean;
 }
 
-export type Table = { rows: TableRow[]; ignoredColumns: string[] } | { refusal: string };
+export type Table = { rows: TableRow[]; ignoredColumns: string[] } | { error: string };
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const ROWS_ABOVE_HEADINGS = 30;
@@ -40,18 +40,18 @@ function headingProblem(fields: Field[]): string | undefined {
 
 export function readTable(file: string): Table {
   if (file.includes('\0') || file.includes('\uFFFD')) {
-    return { refusal: 'The file is not UTF-8 text. Save it as "CSV UTF-8" and try again.' };
+    return { error: 'The file is not UTF-8 text. Save it as "CSV UTF-8" and try again.' };
   }
   const text = file.replace(/\r\n?/g, '\n');
   const found = findHeadings(text);
-  if (!found) return { refusal: 'The file is empty.' };
-  const refusal = headingProblem(found.fields);
-  if (refusal) return { refusal };
+  if (!found) return { error: 'The file is empty.' };
+  const error = headingProblem(found.fields);
+  if (error) return { error };
 
   const { delimiter, headings } = found;
   const { data, errors } = Papa.parse<string[]>(text, { delimiter });
   if (errors[0]) {
-    return { refusal: `Row ${(errors[0].row ?? 0) + 1} has a quotation mark that is not closed.` };
+    return { error: `Row ${(errors[0].row ?? 0) + 1} has a quotation mark that is not closed.` };
   }
 
   const columns = columnsOf(headings);
@@ -67,7 +67,7 @@ export function readTable(file: string): Table {
     });
     rows.push({ row: index + 1, cells, overflows: line.slice(width).some((cell) => cell.trim()) });
     if (rows.length > MAX_LOG_ENTRIES) {
-      return { refusal: `The file has more than ${formatNumber(MAX_LOG_ENTRIES)} flights.` };
+      return { error: `The file has more than ${formatNumber(MAX_LOG_ENTRIES)} flights.` };
     }
   }
   const ignoredColumns = headings.filter((name, column) => name.trim() && !columns[column]);

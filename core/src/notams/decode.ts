@@ -1,6 +1,6 @@
 import type { Instant, TimeSpan } from '../time';
 import { formatNumber } from '../units';
-import { readEnvelope } from './envelope';
+import { readNotamFields } from './fields';
 import { classify, isProcedure } from './meaning/classify';
 import { readClosures, unreadClosure } from './meaning/closures';
 import { readObstacle } from './meaning/obstacle';
@@ -50,37 +50,37 @@ function scheduleOf(field = '', inText = '', validity: TimeSpan): Schedule | und
 /** Decodes one notice in any format. Never throws. */
 export function decodeNotam(raw: string, now: Instant, known: KnownFields = {}): Notam {
   const isTooLong = raw.length > MAX_NOTAM_LENGTH;
-  const envelope = readEnvelope(isTooLong ? raw.slice(0, HEADING_LENGTH) : raw);
-  const { body, format, qCode, cancellation } = envelope;
+  const fields = readNotamFields(isTooLong ? raw.slice(0, HEADING_LENGTH) : raw);
+  const { body, format, qCode, cancellation } = fields;
   const meaning = cancellation || isTooLong ? noMeaning() : meaningOf(body, format, qCode);
-  const start = known.start ?? envelope.start;
-  const end = known.end === undefined ? envelope.end : (known.end ?? undefined);
-  // An end before the start is a slip, and must not make the notice vanish.
+  const start = known.start ?? fields.start;
+  const end = known.end === undefined ? fields.end : (known.end ?? undefined);
+  // An end before the start is a typo, and must not hide the notice.
   const effectiveTo = start !== undefined && end !== undefined && end < start ? undefined : end;
   const effectiveFrom = start ?? now;
   // Spelt out field by field: spreading the parts took a third of the time of decoding.
   return {
-    id: known.id ?? envelope.id,
-    location: known.location ?? envelope.location,
-    alsoAt: envelope.alsoAt,
+    id: known.id ?? fields.id,
+    location: known.location ?? fields.location,
+    alsoAt: fields.alsoAt,
     type: meaning.type,
     text: raw,
     body,
     format,
     effectiveFrom,
     effectiveTo,
-    estimatedEnd: effectiveTo !== undefined && (known.estimated ?? envelope.estimated),
+    estimatedEnd: effectiveTo !== undefined && (known.estimated ?? fields.estimated),
     undated: start === undefined || undefined,
-    schedule: scheduleOf(known.schedule, envelope.scheduleText, {
+    schedule: scheduleOf(known.schedule, fields.scheduleText, {
       from: effectiveFrom,
       to: effectiveTo ?? Infinity,
     }),
     cancellation,
-    supersedes: envelope.supersedes,
-    parts: envelope.parts,
+    supersedes: fields.supersedes,
+    parts: fields.parts,
     qCode,
-    position: envelope.position,
-    limits: envelope.limits,
+    position: fields.position,
+    limits: fields.limits,
     closures: isTooLong ? [unreadClosure()] : meaning.closures,
     runwayConditions: meaning.runwayConditions,
     outage: meaning.outage,

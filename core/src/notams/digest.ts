@@ -33,7 +33,7 @@ function joinParts(notams: Notam[], now: Instant): Notam[] {
   return whole;
 }
 
-/** The ICAO twin drops the domestic keyword, moves the heights to items F and G, and is spaced anew. */
+/** Same for both formats: the ICAO copy has no keyword, other spacing, and heights in F and G. */
 function messageKey({ body, limits }: Notam): string {
   const heights = limits ? `${limits.lower}-${limits.upper}` : '';
   return `${body}${body.includes(heights) ? '' : heights}`
@@ -42,8 +42,8 @@ function messageKey({ body, limits }: Notam): string {
     .join('');
 }
 
-/** Twins share their place and times. Few other notices do, so few messages are compared. */
-function withoutTwins(notams: Notam[]): Notam[] {
+/** Drops the ICAO copy of a domestic notice. Grouping by place and time keeps it fast. */
+function withoutDuplicates(notams: Notam[]): Notam[] {
   const byPeriod = new Map<string, Notam[]>();
   for (const notam of notams) {
     const key = `${placeKey(notam)} ${notam.effectiveFrom} ${notam.effectiveTo}`;
@@ -59,8 +59,8 @@ function withoutTwins(notams: Notam[]): Notam[] {
         schedule?.text.replace('DAILY', 'DLY'),
         format === 'bare' || refused ? notam.id : '',
       ].join('|');
-      const twin = kept.get(key);
-      if (!twin || (twin.format === 'icao' && format !== 'icao')) kept.set(key, notam);
+      const duplicate = kept.get(key);
+      if (!duplicate || (duplicate.format === 'icao' && format !== 'icao')) kept.set(key, notam);
     }
     return [...kept.values()];
   });
@@ -70,8 +70,8 @@ const inDigestOrder = (a: Notam, b: Notam) =>
   NOTAM_TYPES.indexOf(a.type) - NOTAM_TYPES.indexOf(b.type) || b.effectiveFrom - a.effectiveFrom;
 
 /**
- * The notices that a pilot should read: parts joined, replaced, cancelled and expired ones left
- * out, twins once. Closures come first, then restrictions; the newest first within each type.
+ * The notices that a pilot should read: parts joined; duplicate, replaced, cancelled and expired
+ * ones left out. Closures come first, then restrictions; the newest first within each type.
  */
 export function digest(notams: Notam[], now: Instant): Notam[] {
   const all = joinParts(notams, now);
@@ -83,11 +83,11 @@ export function digest(notams: Notam[], now: Instant): Notam[] {
       withdrawn.add(numberKey(notam, notam.supersedes));
     } else if (notam.cancellation && notam.id) withdrawn.add(numberKey(notam, notam.id));
   }
-  const stands = (notam: Notam) =>
+  const isCurrent = (notam: Notam) =>
     !notam.cancellation &&
     !hasExpired(notam, now) &&
     (withdrawn.size === 0 || !withdrawn.has(numberKey(notam, notam.id)));
-  return withoutTwins(all.filter(stands)).sort(inDigestOrder);
+  return withoutDuplicates(all.filter(isCurrent)).sort(inDigestOrder);
 }
 
 /** The types that have notices, in digest order. */

@@ -1,5 +1,5 @@
-import { oneLine } from './tidy';
-import type { Envelope } from './types';
+import { oneLine } from './normalize';
+import type { NotamFields } from './types';
 
 const PART_LABEL = /\bPART (\d\d?) OF (\d\d?)\b ?/;
 const PART_END = /\bEND\s+PART\s+\d\d?\s+OF\s+\d\d?\b/;
@@ -17,32 +17,32 @@ function withoutRepeatedOpening(body: string, text: string, opening: string): st
 
 export const hasParts = (text: string): boolean => text.includes('PART') && PART_END.test(text);
 
-/** One envelope from the parts of a notice, in any order. `readOne` reads a part. */
-export function joinParts(whole: string, readOne: (text: string) => Envelope): Envelope {
+/** One set of fields from the parts of a notice, in any order. `readOne` reads a part. */
+export function joinParts(whole: string, readOne: (text: string) => NotamFields): NotamFields {
   const texts = whole.split(PART_END).filter((part) => /\w/.test(part));
-  const byNumber = new Map<number, { text: string; envelope: Envelope }>();
+  const byNumber = new Map<number, { text: string; fields: NotamFields }>();
   let total = 0;
   for (const text of texts) {
     const line = oneLine(text);
     const label = PART_LABEL.exec(line.slice(0, 200));
     total = Math.max(total, Number(label?.[2] ?? 0));
-    const envelope = readOne(label ? line.replace(PART_LABEL, '') : line);
-    byNumber.set(Number(label?.[1] ?? 100 + byNumber.size), { text: text.trim(), envelope });
+    const fields = readOne(label ? line.replace(PART_LABEL, '') : line);
+    byNumber.set(Number(label?.[1] ?? 100 + byNumber.size), { text: text.trim(), fields });
   }
   const held = [...byNumber.keys()].sort((a, b) => a - b);
-  const [first = { envelope: readOne('') }, ...later] = held.flatMap((n) => byNumber.get(n) ?? []);
-  const opening = first.envelope.body;
-  const bodies = later.map(({ text, envelope: { body, format } }) =>
+  const [first = { fields: readOne('') }, ...later] = held.flatMap((n) => byNumber.get(n) ?? []);
+  const opening = first.fields.body;
+  const bodies = later.map(({ text, fields: { body, format } }) =>
     format === 'icao' ? body : withoutRepeatedOpening(body, text, opening)
   );
-  const last = later.at(-1)?.envelope;
+  const last = later.at(-1)?.fields;
   const numbered = held.filter((number) => number <= total);
   return {
-    ...first.envelope,
+    ...first.fields,
     body: [opening, ...bodies].join(' ').trim(),
-    start: first.envelope.start ?? last?.start,
-    end: first.envelope.end ?? last?.end,
-    limits: last?.limits ?? first.envelope.limits,
+    start: first.fields.start ?? last?.start,
+    end: first.fields.end ?? last?.end,
+    limits: last?.limits ?? first.fields.limits,
     parts: numbered.length < total ? { held: numbered, of: total } : undefined,
   };
 }

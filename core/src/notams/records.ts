@@ -26,10 +26,10 @@ export function notamFromRecord(record: NotamRecord, now: Instant): Notam {
     schedule: record.schedule ?? undefined,
   });
   const isUnread = record.type === 'CLOSURE' && notam.closures.length === 0 && !notam.cancellation;
-  const hidesClosure = notam.type === 'CLOSURE' && notam.format !== 'bare';
+  const keepsClosureType = notam.type === 'CLOSURE' && notam.format !== 'bare';
   return {
     ...notam,
-    type: hidesClosure ? notam.type : record.type,
+    type: keepsClosureType ? notam.type : record.type,
     closures: isUnread ? [unreadClosure()] : notam.closures,
   };
 }

@@ -1,5 +1,5 @@
-import { formatOf } from './envelope';
-import { oneLine, tidy } from './tidy';
+import { formatOf } from './fields';
+import { oneLine, normalizeNotam } from './normalize';
 import { isWebListing, LISTING_HEADING } from './webListing';
 
 const HEADING = new RegExp(
@@ -15,7 +15,7 @@ const BARE_MESSAGE = /^(?:\w{3,4} )?(?:RWY \d|TWY [A-Z]|APRON |AD AP |OBST |(?:A
 
 /** Whether the text opens as a notice does, with or without its heading. */
 export function looksLikeNotam(text: string): boolean {
-  const opening = oneLine(tidy(text.slice(0, 400)));
+  const opening = oneLine(normalizeNotam(text.slice(0, 400)));
   return formatOf(opening) !== 'bare' || isWebListing(opening) || BARE_MESSAGE.test(opening);
 }
 
@@ -31,12 +31,12 @@ export function splitNotams(text: string): string[] {
   }
   return starts
     .map((start, at) => text.slice(start, starts[at + 1]).trim())
-    .flatMap(splitHeadless)
+    .flatMap(splitUnnumbered)
     .filter(Boolean);
 }
 
 /** Notices with no number open with their Q-line, or are bare messages, one to a line. */
-function splitHeadless(text: string): string[] {
+function splitUnnumbered(text: string): string[] {
   const lines = text.split('\n');
   const isBare = (line: string) => BARE_MESSAGE.test(line.trim().toUpperCase());
   if (lines.every((line) => line.trim() === '' || isBare(line))) return lines.map((l) => l.trim());

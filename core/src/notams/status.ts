@@ -1,15 +1,15 @@
 import { DAY, type Instant, type TimeSpan } from '../time';
-import { followsTheSun, SCHEDULE_HORIZON, scheduleSpans } from './schedule/spans';
+import { usesSunTimes, SCHEDULE_HORIZON, scheduleSpans } from './schedule/spans';
 import type { Notam, NotamStatus, Place } from './types';
 
 const US_LOCATION = /^(?:K[A-Z0-9]{3}|P[AFGHMOPW][A-Z]{2}|T[IJ][A-Z]{2}|[A-Z0-9]{3})$/;
 
 /** Outside the U.S., a notice with an estimated end stands until it is cancelled or replaced. */
-const outlivesItsEnd = ({ estimatedEnd, format, location }: Notam) =>
+const staysActiveAfterEnd = ({ estimatedEnd, format, location }: Notam) =>
   estimatedEnd && format === 'icao' && !US_LOCATION.test(location);
 
 const endOf = (notam: Notam): Instant =>
-  outlivesItsEnd(notam) ? Infinity : (notam.effectiveTo ?? Infinity);
+  staysActiveAfterEnd(notam) ? Infinity : (notam.effectiveTo ?? Infinity);
 
 export const hasExpired = (notam: Notam, now: Instant): boolean => endOf(notam) <= now;
 
@@ -24,21 +24,22 @@ export function activeSpans(notam: Notam, span: TimeSpan, place?: Place): TimeSp
   return notam.schedule ? scheduleSpans(notam.schedule, valid, placeOf(notam, place)) : [valid];
 }
 
-function doubtAbout(notam: Notam, at: Instant, place?: Place): string | undefined {
+function uncertaintyOf(notam: Notam, at: Instant, place?: Place): string | undefined {
   const { schedule, effectiveTo = Infinity, refused } = notam;
   if (refused ?? schedule?.problem) return refused ?? schedule?.problem;
-  if (schedule && followsTheSun(schedule) && !placeOf(notam, place)) {
+  if (schedule && usesSunTimes(schedule) && !placeOf(notam, place)) {
     return 'Its hours follow sunrise and sunset, and the place is not known.';
   }
   if (effectiveTo <= at) return 'Its estimated end has passed, and it has not been cancelled.';
   return undefined;
 }
 
-/** The spell that holds `at` or comes next. Most are near, so the whole horizon is a second try. */
-function nextSpell(notam: Notam, at: Instant, place?: Place): TimeSpan | undefined {
+/** The current or next active period. Searches 3 days first, since that is usually enough. */
+function nextActiveSpan(notam: Notam, at: Instant, place?: Place): TimeSpan | undefined {
   if (!notam.schedule) return activeSpans(notam, { from: at, to: Infinity })[0];
   const from = notam.undated ? at : Math.max(at, notam.effectiveFrom);
-  const firstWithin = (reach: number) => activeSpans(notam, { from, to: from + reach }, place)[0];
+  const firstWithin = (duration: number) =>
+    activeSpans(notam, { from, to: from + duration }, place)[0];
   const near = firstWithin(3 * DAY);
   if (near && near.to < from + 3 * DAY) return near;
   const far = firstWithin(SCHEDULE_HORIZON);
@@ -47,12 +48,12 @@ function nextSpell(notam: Notam, at: Instant, place?: Place): TimeSpan | undefin
 
 export function notamStatus(notam: Notam, at: Instant, place?: Place): NotamStatus {
   if (notam.cancellation) return { state: 'cancellation' };
-  const spell = nextSpell(notam, at, place);
-  if (!spell) return { state: 'expired' };
-  const reason = doubtAbout(notam, at, place);
+  const active = nextActiveSpan(notam, at, place);
+  if (!active) return { state: 'expired' };
+  const reason = uncertaintyOf(notam, at, place);
   const { effectiveTo = Infinity } = notam;
-  const end = effectiveTo > spell.from ? Math.min(spell.to, effectiveTo) : spell.to;
+  const end = effectiveTo > active.from ? Math.min(active.to, effectiveTo) : active.to;
   const until = Number.isFinite(end) ? end : undefined;
-  if (spell.from > at) return { state: 'upcoming', from: spell.from, until };
+  if (active.from > at) return { state: 'upcoming', from: active.from, until };
   return reason ? { state: 'possiblyInForce', reason } : { state: 'inForce', until };
 }

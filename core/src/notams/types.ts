@@ -156,7 +156,7 @@ export interface Notam {
 }
 
 export type NotamStatus =
-  /** `until` is the end of this spell, absent when there is none. */
+  /** `until` is the end of this active period, absent when there is none. */
   | { state: 'inForce'; until?: Instant }
   | { state: 'upcoming'; from: Instant; until?: Instant }
   | { state: 'possiblyInForce'; reason: string }
@@ -169,7 +169,7 @@ export interface NotamGroup {
 }
 
 /** Everything about a notice except the meaning of its message. */
-export interface Envelope extends Pick<
+export interface NotamFields extends Pick<
   Notam,
   | 'id'
   | 'location'

@@ -2,17 +2,19 @@ import { indexOfName, MONTHS } from './schedule/calendar';
 
 /** "01/010 (A0101/27) - " or "M0203/27 - ". */
 export const LISTING_HEADING = String.raw`(?:FDC )?(\d\d?/\d{3,4}|[A-Z]\d{4}/\d\d)(?: \([A-Z]\d{4}/\d\d\))? - `;
-const MOMENT = String.raw`(\d\d) ([A-Z]{3}) (\d\d):(\d\d) (\d{4})`;
+const DATE_TIME = String.raw`(\d\d) ([A-Z]{3}) (\d\d):(\d\d) (\d{4})`;
 const HEADING = new RegExp(`^${LISTING_HEADING}`);
-const PERIOD = new RegExp(String.raw`\.? ${MOMENT} UNTIL (?:${MOMENT}|PERM|UFN)( ESTIMATED)?\.?$`);
-const ITEM_MOMENT = String.raw`(\d\d) ([A-Z]{3}) (\d{4}) (\d\d):(\d\d)`;
+const PERIOD = new RegExp(
+  String.raw`\.? ${DATE_TIME} UNTIL (?:${DATE_TIME}|PERM|UFN)( ESTIMATED)?\.?$`
+);
+const ITEM_DATE_TIME = String.raw`(\d\d) ([A-Z]{3}) (\d{4}) (\d\d):(\d\d)`;
 const ITEM_PERIOD = new RegExp(
-  String.raw` FROM: ${ITEM_MOMENT} TO: (?:${ITEM_MOMENT}|PERM)( EST\b)?( SCHEDULE:)?(?=.{0,300} E\))`
+  String.raw` FROM: ${ITEM_DATE_TIME} TO: (?:${ITEM_DATE_TIME}|PERM)( EST\b)?( SCHEDULE:)?(?=.{0,300} E\))`
 );
 const FOOTER =
   / (?:CREATED: \d\d \w{3} [\d :]{4,16}(?:SOURCE: \w+)?|ISSUE DATE UTC: [\d/ ]{10,15})$/;
 
-function stampOf([day, month, hour, minute, year]: (string | undefined)[]): string {
+function timestampOf([day, month, hour, minute, year]: (string | undefined)[]): string {
   const number = String(indexOfName(MONTHS, month ?? '') + 1).padStart(2, '0');
   return day ? `${year}${number}${day}${hour}${minute}` : 'PERM';
 }
@@ -25,7 +27,7 @@ const withIcaoItems = (line: string) =>
     .replace(/\b([BC]\)) ?(\d\d)\/(\d\d)\/(\d\d) (\d\d):(\d\d)/g, '$1 $2$3$4$5$6')
     .replace(ITEM_PERIOD, (_, ...fields: string[]) => {
       const stamp = ([day, month, year, hour, minute]: string[]) =>
-        stampOf([day, month, hour, minute, year]);
+        timestampOf([day, month, hour, minute, year]);
       return ` B) ${stamp(fields)} C) ${stamp(fields.slice(5))}${fields[10] ?? ''}${fields[11] ? ' D)' : ''}`;
     });
 
@@ -39,7 +41,7 @@ export function fromWebListing(copied: string): { id?: string; line: string } {
   const rest = withIcaoItems(line.slice(heading?.[0].length ?? 0).replace(FOOTER, ''));
   const period = PERIOD.exec(rest);
   if (!period) return { id: heading?.[1], line: rest };
-  const times = `${stampOf(period.slice(1, 6))}-${stampOf(period.slice(6, 11))}`;
+  const times = `${timestampOf(period.slice(1, 6))}-${timestampOf(period.slice(6, 11))}`;
   return {
     id: heading?.[1],
     line: `${rest.slice(0, period.index)} ${times}${period[11] ? 'EST' : ''}`,

@@ -1,4 +1,4 @@
-import { possibleCodes } from './sentence';
+import { possibleCodes } from './pastedMessage';
 
 const MAX_CODE_LENGTH = 64;
 
@@ -6,13 +6,13 @@ const DASHES = /[_\u058a\u05be\u1806\u2010-\u2015\u2043\u2212\u2e3a\u2e3b\u2e40\
 /** Accents, and the invisible marks that mail and chat apps leave in pasted text. */
 const MARKS = /[\u0300-\u036f]|[\u00ad\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 const QUOTES = /["'`*()<>[\]\u00ab\u00bb\u2018-\u201f]/g;
-const STOPS = /[.,:;!?]/g;
+const PUNCTUATION = /[.,:;!?]/g;
 const LINKS = /\S*:\/\/\S*/g;
 const CODE_IN_LINK = /(?:[?&#](?:amp;)?code=|\/redeem\/(?![?#]))([^&#?/\s]*)/i;
 
 /** Cyrillic and Greek capitals that are drawn as these Latin ones. */
-const FOREIGN_TWINS = 'АВСЕНІКМОРТХУΑΒΕΖΗΙΚΜΝΟΡΤΥΧ';
-const LATIN_TWINS = 'ABCEHIKMOPTXYABEZHIKMNOPTYX';
+const FOREIGN_LOOKALIKES = 'АВСЕНІКМОРТХУΑΒΕΖΗΙΚΜΝΟΡΤΥΧ';
+const LATIN_LOOKALIKES = 'ABCEHIKMOPTXYABEZHIKMNOPTYX';
 
 type ReadCode =
   | {
@@ -37,7 +37,7 @@ export function codeInLink(text: string): string | undefined {
   return written ? unescaped(written) : undefined;
 }
 
-const tidied = (text: string): string =>
+const normalize = (text: string): string =>
   text
     .normalize('NFKD')
     .replace(MARKS, '')
@@ -46,11 +46,11 @@ const tidied = (text: string): string =>
     .replace(/\s+/g, ' ')
     .trim();
 
-const inGroups = (written: string): string =>
+const hyphenate = (written: string): string =>
   written
     .toUpperCase()
-    .replace(/[^ -~]/g, (letter) => LATIN_TWINS[FOREIGN_TWINS.indexOf(letter)] ?? letter)
-    .replace(STOPS, '')
+    .replace(/[^ -~]/g, (letter) => LATIN_LOOKALIKES[FOREIGN_LOOKALIKES.indexOf(letter)] ?? letter)
+    .replace(PUNCTUATION, '')
     .split(/[ -]+/)
     .filter(Boolean)
     .join('-');
@@ -58,13 +58,13 @@ const inGroups = (written: string): string =>
 /** The code in what was typed or pasted, or what is wrong with it. */
 export function readCode(text: string): ReadCode {
   const linked = codeInLink(text);
-  const words = tidied(linked ?? text.replace(LINKS, ' '));
+  const words = normalize(linked ?? text.replace(LINKS, ' '));
   const [written = '', other] = linked === undefined ? possibleCodes(words) : [words];
   if (linked === undefined && written === words && text.includes('://')) {
     return { problem: 'That link has no offer code in it. Enter the code itself.' };
   }
   if (other) return { problem: 'That text may hold more than one code. Enter only the code.' };
-  const shown = inGroups(written);
+  const shown = hyphenate(written);
   const code = shown.replace(/-/g, '');
   if (code === '') return { problem: 'Enter your offer code.' };
   if (/[^A-Z0-9]/.test(code)) {

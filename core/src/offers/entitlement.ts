@@ -18,7 +18,7 @@ export interface Subscription {
   renews: boolean;
 }
 
-/** All that gives one install or account Pro. */
+/** Everything that gives Pro to one install or account. */
 export interface Holdings {
   granted?: GrantedTime;
   subscriptions: Subscription[];
@@ -53,12 +53,12 @@ export function grantedBehind(
 export function joinGranted(
   a: Holdings,
   b: Holdings,
-  takenTwiceMs: number,
+  duplicateMs: number,
   now: Instant
 ): GrantedTime | undefined {
   const latest = (a.granted?.until ?? 0) > (b.granted?.until ?? 0) ? a.granted : b.granted;
   const [unusedA, unusedB] = [unusedAt(a, now), unusedAt(b, now)];
-  const unused = Math.max(unusedA, unusedB, unusedA + unusedB - takenTwiceMs);
+  const unused = Math.max(unusedA, unusedB, unusedA + unusedB - duplicateMs);
   if (!latest || unused === 0) return latest;
   return { ...latest, until: paidUntil([...a.subscriptions, ...b.subscriptions], now) + unused };
 }
@@ -85,13 +85,13 @@ export function entitlementOf(
   };
 }
 
-/** A store renews whether or not the phone is there to hear of it. */
-const UNHEARD_RENEWAL_MS = 3 * DAY;
+/** A subscription renews even while the phone is offline, so allow time to learn of it. */
+const RENEWAL_GRACE_MS = 3 * DAY;
 
 /** Whether a cached entitlement still holds. A phone's slow clock cannot revive a lapsed one. */
 export function isProAt(entitlement: Entitlement | undefined, now: Instant): boolean {
   if (!entitlement?.active || !entitlement.expiresAt) return false;
-  return now < fromIso(entitlement.expiresAt) + (entitlement.renewal ? UNHEARD_RENEWAL_MS : 0);
+  return now < fromIso(entitlement.expiresAt) + (entitlement.renewal ? RENEWAL_GRACE_MS : 0);
 }
 
 /** The store whose subscription gives this Pro, if one does. */

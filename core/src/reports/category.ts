@@ -16,20 +16,23 @@ function visibilityRank(visibility: Visibility | undefined): number {
   return milesRank(bound === 'less' ? sm - 1e-6 : bound === 'more' ? sm + 1e-6 : sm);
 }
 
-/** The worst that whatever is missing or unread could make it. */
-function doubtRank({ sky, visibility }: Conditions): number {
+/** The worst category possible, given the values that are missing or unread. */
+function worstCaseRank({ sky, visibility }: Conditions): number {
   if (!sky || !visibility) return LIFR;
   const ceiling = sky.ceiling === 'unknown' ? ceilingRank(sky.mayBeFt ?? 0) : VFR;
   return Math.min(ceiling, milesRank(visibility.mayBeSm));
 }
 
-/** The worst of several states of the weather. With `inDoubt`, there may be one more, unknown. */
-export function worstCategory(states: readonly Conditions[], inDoubt = false): CategoryReading {
+/** The worst category of several sets of conditions, and optionally of an unknown one. */
+export function worstCategory(
+  states: readonly Conditions[],
+  includesUnknown = false
+): CategoryReading {
   let rank = VFR;
-  let atWorst = states.length === 0 || inDoubt ? LIFR : VFR;
+  let atWorst = states.length === 0 || includesUnknown ? LIFR : VFR;
   for (const state of states) {
     rank = Math.min(rank, ceilingRank(state.sky?.ceilingFt), visibilityRank(state.visibility));
-    atWorst = Math.min(atWorst, doubtRank(state));
+    atWorst = Math.min(atWorst, worstCaseRank(state));
   }
   if (atWorst >= rank) return { category: WORST_FIRST[rank]! };
   return rank === VFR

@@ -1,5 +1,5 @@
 import { DAY, HOUR, MINUTE, type Instant } from '../time';
-import { valueOf } from './digits';
+import { parseDigits } from './digits';
 
 // Reports give the day of the month and no more. These patterns each capture their two digits.
 export const DD = '(0[1-9]|[12]\\d|3[01])';
@@ -12,7 +12,7 @@ type Digits = string | undefined;
 
 const midnightBefore = (at: Instant) => Math.floor(at / DAY) * DAY;
 const sinceMidnight = (hour: Digits, minute: Digits) =>
-  valueOf(hour) * HOUR + (minute === undefined ? 0 : valueOf(minute) * MINUTE);
+  parseDigits(hour) * HOUR + (minute === undefined ? 0 : parseDigits(minute) * MINUTE);
 
 // A Date is slow to make, and a batch of reports asks about the same few days again and again.
 const daysOfMonth = new Map<Instant, number>();
@@ -40,13 +40,13 @@ function latestDate(dayOfMonth: number, limit: Instant): Instant {
 /** The latest such time that is no more than half a day ahead, which allows for a wrong clock. */
 export function pastTime(now: Instant, day: Digits, hour: Digits, minute?: Digits): Instant {
   const clock = sinceMidnight(hour, minute);
-  return latestDate(valueOf(day), now + DAY / 2 - clock) + clock;
+  return latestDate(parseDigits(day), now + DAY / 2 - clock) + clock;
 }
 
 /** A time within two weeks of `near`, either way. */
 export function timeNear(near: Instant, day: Digits, hour: Digits, minute?: Digits): Instant {
   const midnight = midnightBefore(near);
-  const dayOfMonth = valueOf(day);
+  const dayOfMonth = parseDigits(day);
   const daysAhead = dayOfMonth - dayOfMonthAt(midnight);
   const sameMonth = daysAhead <= 0 ? daysAhead > -7 : daysAhead < 7 && dayOfMonth <= SHORTEST_MONTH;
   const date = sameMonth ? midnight + daysAhead * DAY : latestDate(dayOfMonth, near + 14 * DAY);

@@ -1,6 +1,6 @@
 import { HOUR, spansOverlap, type Instant, type TimeSpan } from '../time';
 import { worstCategory } from './category';
-import { ALL_TIME } from './scan/lostChanges';
+import { ALL_TIME } from './scan/unreadChanges';
 import { isPrevailing, prevailingInOrder } from './scan/periods';
 import type {
   CategoryReading,
@@ -13,9 +13,9 @@ import type {
   Taf,
 } from './types';
 
-type Statement = Pick<ForecastPeriod, 'stated' | 'unknown'>;
+type StatedWeather = Pick<ForecastPeriod, 'stated' | 'unknown'>;
 
-function inherit({ stated, unknown }: Statement, before: Conditions): Conditions {
+function inherit({ stated, unknown }: StatedWeather, before: Conditions): Conditions {
   const kept = (element: Resemblance) => (unknown?.includes(element) ? undefined : before);
   return {
     wind: stated.wind ?? kept('wind')?.wind,
@@ -27,7 +27,7 @@ function inherit({ stated, unknown }: Statement, before: Conditions): Conditions
 }
 
 /** Each prevailing period, and each temporary one over each prevailing state that it overlaps. */
-function everyState(periods: ForecastPeriod[], observed?: Conditions): PossibleConditions[] {
+function allStates(periods: ForecastPeriod[], observed?: Conditions): PossibleConditions[] {
   const states: PossibleConditions[] = [];
   let conditions = observed ?? {};
   for (const period of prevailingInOrder(periods)) {
@@ -35,28 +35,29 @@ function everyState(periods: ForecastPeriod[], observed?: Conditions): PossibleC
     states.push({ period, conditions, from: period.from, to: period.to });
   }
 
-  const backgrounds: (TimeSpan & { conditions: Conditions })[] = [...states];
+  const baseStates: (TimeSpan & { conditions: Conditions })[] = [...states];
   if (observed) {
     const to = states[0]?.period.settledAt ?? Infinity;
-    backgrounds.unshift({ conditions: observed, from: -Infinity, to });
+    baseStates.unshift({ conditions: observed, from: -Infinity, to });
   }
   for (const period of periods) {
     if (isPrevailing(period)) continue;
-    const beneath = backgrounds.filter((background) => spansOverlap(background, period));
-    if (beneath.length === 0) beneath.push({ conditions: {}, from: period.from, to: period.to });
-    for (const background of beneath) {
+    const overlapped = baseStates.filter((baseState) => spansOverlap(baseState, period));
+    if (overlapped.length === 0)
+      overlapped.push({ conditions: {}, from: period.from, to: period.to });
+    for (const baseState of overlapped) {
       states.push({
         period,
-        conditions: inherit(period, background.conditions),
-        from: Math.max(period.from, background.from),
-        to: Math.min(period.to, background.to),
+        conditions: inherit(period, baseState.conditions),
+        from: Math.max(period.from, baseState.from),
+        to: Math.min(period.to, baseState.to),
       });
     }
   }
   return states;
 }
 
-/** A state, and beside it the same again with each wind that its period's notes give. */
+/** The state, plus a copy for each later wind in its period's notes. */
 function withLaterWinds(state: PossibleConditions): PossibleConditions[] {
   const { period, conditions } = state;
   const later = (period.laterWinds ?? []).map(({ wind, from, to }) => ({
@@ -80,8 +81,8 @@ export function possibleConditions(
   const span = typeof when === 'number' ? { from: when, to: when + 1 } : when;
   const states =
     report.kind === 'taf'
-      ? everyState(report.periods).flatMap(withLaterWinds)
-      : everyState(report.trends, report.conditions);
+      ? allStates(report.periods).flatMap(withLaterWinds)
+      : allStates(report.trends, report.conditions);
   return states.filter((state) => state.from < state.to && spansOverlap(state, span));
 }
 
@@ -94,14 +95,14 @@ export function periodConditions(report: Taf | Metar, period: ForecastPeriod): C
 export const periodCategory = (report: Taf | Metar, period: ForecastPeriod): CategoryReading =>
   worstCategory(periodConditions(report, period));
 
-/** An unread change may apply at any time, so it leaves in doubt an hour that it would worsen. */
-function categoryDespite(possible: Conditions[], unread: Statement[]): CategoryReading {
+/** The category is UNKNOWN where an unread change group would make it worse. */
+function categoryWithUnread(possible: Conditions[], unread: StatedWeather[]): CategoryReading {
   const reading = worstCategory(possible);
-  const inDoubt = unread.some((statement) => {
+  const mayWorsen = unread.some((statement) => {
     const changed = possible.map((conditions) => inherit(statement, conditions));
     return worstCategory([...possible, ...changed]).category !== reading.category;
   });
-  return inDoubt ? worstCategory(possible, true) : reading;
+  return mayWorsen ? worstCategory(possible, true) : reading;
 }
 
 /** The worst category in each hour of validity. */
@@ -113,11 +114,11 @@ export function hourlyCategories(taf: Taf): HourlyCategory[] {
   for (let from = validity.from; from < validity.to; from += HOUR) {
     const hour = { from, to: from + HOUR };
     const possible = states.filter((state) => spansOverlap(state, hour));
-    const unread = taf.unread.flatMap(({ says, during }) =>
-      says && during && spansOverlap(during, hour) ? [says] : []
+    const unread = taf.unread.flatMap(({ forecast, during }) =>
+      forecast && during && spansOverlap(during, hour) ? [forecast] : []
     );
     const conditions = possible.map((state) => state.conditions);
-    hours.push({ from, ...categoryDespite(conditions, unread) });
+    hours.push({ from, ...categoryWithUnread(conditions, unread) });
   }
   return hours;
 }

@@ -15,11 +15,11 @@ import {
 import { minimumVisibility } from './groups/visibility';
 import { recentWeather } from './groups/weather';
 import { REMARK_NOTES } from './remarks';
-import { settleUnread } from './scan/lostChanges';
+import { resolveUnreadTimes } from './scan/unreadChanges';
 import { blankConditions, closePeriod } from './scan/periods';
 import { group, indexReaders, type MetarDraft } from './scan/reader';
 import { scan } from './scan/scan';
-import { MAX_REPORT_CHARS, notAReport, tidy, TOO_LONG } from './text';
+import { MAX_REPORT_CHARS, notAReport, normalizeReport, TOO_LONG } from './text';
 import type { Metar } from './types';
 
 /** Every part is optional, so that it always matches. A three-letter station needs its time. */
@@ -30,7 +30,7 @@ const HEADER = new RegExp(
   'y'
 );
 
-/** A lone M or a row of solidi stands for a group that the station could not measure. */
+/** A lone M or a row of slashes stands for a group that the station could not measure. */
 const status = group<MetarDraft>(
   'ACNRM/',
   /(AUTO)|(COR|CC[A-Z])|(NIL)|RTD|M|\/{1,12}/,
@@ -118,7 +118,7 @@ function looksLikeMetar(metar: Metar): boolean {
 /** `observedAt`, when a feed supplies it, wins over the time in the text. */
 export function decodeMetarAt(text: string, now: Instant, observedAt?: Instant): Metar {
   if (text.length > MAX_REPORT_CHARS) return { ...blankMetar(''), refusal: TOO_LONG };
-  const metar = blankMetar(tidy(text));
+  const metar = blankMetar(normalizeReport(text));
   HEADER.lastIndex = 0;
   const header = HEADER.exec(metar.raw)!;
   metar.special = header[1] !== undefined;
@@ -136,11 +136,11 @@ export function decodeMetarAt(text: string, now: Instant, observedAt?: Instant):
     notes: metar.notes,
     period: undefined,
     inRemarks: false,
-    lostChange: undefined,
+    unreadChange: undefined,
   };
   scan(draft, HEADER.lastIndex);
   closePeriod(draft, metar.raw.length + 1);
-  settleUnread(metar.unread, metar.trends, { from: draft.at, to: draft.at + TREND_LENGTH });
+  resolveUnreadTimes(metar.unread, metar.trends, { from: draft.at, to: draft.at + TREND_LENGTH });
   if (metar.missing) metar.conditions.weather = undefined;
   return looksLikeMetar(metar) ? metar : { ...blankMetar(metar.raw), refusal: notAReport('METAR') };
 }

@@ -1,4 +1,4 @@
-import { tidy } from './text';
+import { normalizeReport } from './text';
 
 const LABEL = '(?:(?:TTF )?(?:METAR|SPECI)|TAF|LWIS):?(?: TAF)?(?: AMD| COR| RTD)?';
 const STATION = '(?!NEXT|FCST|TILL|LAST|SKED|WIND|TEMP|BECM|BCMG|PROB|TEMO)[A-Z][A-Z\\d]{3}';
@@ -19,11 +19,11 @@ export function splitReports(text: string): string[] {
     .replace(HEADING, '')
     .split('=')
     .flatMap((piece) => {
-      const tidied = tidy(piece);
+      const normalized = normalizeReport(piece);
       const starts = [0];
       REPORT_START.lastIndex = 0;
-      for (let found; (found = REPORT_START.exec(tidied));) starts.push(found.index);
-      return starts.map((start, i) => tidied.slice(start, starts[i + 1]).trim());
+      for (let found; (found = REPORT_START.exec(normalized));) starts.push(found.index);
+      return starts.map((start, i) => normalized.slice(start, starts[i + 1]).trim());
     })
     .filter((report) => report !== '');
 }
@@ -32,7 +32,7 @@ const HEAD_CHARS = 200;
 
 /** Whether one report is a METAR or a TAF, by its start. Undefined when it is neither. */
 export function reportKind(text: string): 'metar' | 'taf' | undefined {
-  const head = tidy(text.trimStart().slice(0, HEAD_CHARS).replace(HEADING, ''));
+  const head = normalizeReport(text.trimStart().slice(0, HEAD_CHARS).replace(HEADING, ''));
   if (/^(?:TTF )?(?:METAR|SPECI|LWIS):? \S/.test(head)) return 'metar';
   if (/^TAF:? \S|^[A-Z\d]{4} TAF /.test(head)) return 'taf';
   if (

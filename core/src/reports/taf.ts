@@ -6,11 +6,11 @@ import { CONDITION_READERS } from './groups/conditions';
 import { CLOSING_NOTES } from './groups/closingNotes';
 import { FAULTY_CHANGE_READERS } from './groups/faultyChanges';
 import { PERIOD_NOTES, timedTurbulence } from './groups/periodNotes';
-import { loseChange, settleUnread } from './scan/lostChanges';
-import { blankConditions, chainPrevailing, closePeriod, openPeriod } from './scan/periods';
+import { addUnreadChange, resolveUnreadTimes } from './scan/unreadChanges';
+import { blankConditions, setPrevailingEnds, closePeriod, openPeriod } from './scan/periods';
 import { group, indexReaders, type Parts, type TafDraft } from './scan/reader';
 import { scan } from './scan/scan';
-import { MAX_REPORT_CHARS, notAReport, tidy, TOO_LONG } from './text';
+import { MAX_REPORT_CHARS, notAReport, normalizeReport, TOO_LONG } from './text';
 import type { Taf } from './types';
 
 const LONGEST_VALIDITY = 2 * DAY;
@@ -91,11 +91,11 @@ function readBody(taf: Taf, now: Instant, start: number): void {
     notes: taf.notes,
     period: undefined,
     inRemarks: false,
-    lostChange: undefined,
+    unreadChange: undefined,
   };
   const opening = { start, end: start };
   if (validity) taf.periods.push(openPeriod(draft, 'BASE', validity.from, validity.to, opening));
-  else if (start < taf.raw.length) loseChange(draft, opening);
+  else if (start < taf.raw.length) addUnreadChange(draft, opening);
   scan(draft, start);
   closePeriod(draft, taf.raw.length + 1);
 }
@@ -103,7 +103,7 @@ function readBody(taf: Taf, now: Instant, start: number): void {
 /** Decodes one TAF. `now` gives the month and year. It never throws. */
 export function decodeTaf(text: string, now: Instant): Taf {
   if (text.length > MAX_REPORT_CHARS) return { ...blankTaf(''), refusal: TOO_LONG };
-  const taf = blankTaf(tidy(text));
+  const taf = blankTaf(normalizeReport(text));
   HEADER.lastIndex = 0;
   const header = HEADER.exec(taf.raw)!;
   const labels = `${header[1]}${header[3]}${header[7]}`;
@@ -117,8 +117,8 @@ export function decodeTaf(text: string, now: Instant): Taf {
 
   readBody(taf, now, HEADER.lastIndex);
   if (taf.missing || taf.cancelled) taf.periods = [];
-  chainPrevailing(taf.periods);
-  if (taf.validity) settleUnread(taf.unread, taf.periods, taf.validity);
+  setPrevailingEnds(taf.periods);
+  if (taf.validity) resolveUnreadTimes(taf.unread, taf.periods, taf.validity);
   else if (taf.missing || taf.cancelled) taf.unread = [];
 
   const dated = taf.validity || (taf.station && (taf.issuedAt || taf.missing || taf.cancelled));

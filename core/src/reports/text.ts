@@ -16,11 +16,11 @@ export const notAReport = (name: string): Refusal => ({
 
 const FRACTIONS: Record<string, string> = { '¼': '1/4', '½': '1/2', '¾': '3/4' };
 
-const TIDY_CHARACTERS = /^[#-<>-Z][ #-<>-Z]*$/;
+const NORMAL_CHARACTERS = /^[#-<>-Z][ #-<>-Z]*$/;
 
 /** Capitals, plain dashes and single spaces, without the closing "=" or pasted quotation marks. */
-export function tidy(text: string): string {
-  if (TIDY_CHARACTERS.test(text) && !text.endsWith(' ') && !text.includes('  ')) return text;
+export function normalizeReport(text: string): string {
+  if (NORMAL_CHARACTERS.test(text) && !text.endsWith(' ') && !text.includes('  ')) return text;
   return text
     .replace(/(\d?)([¼½¾])/g, (_, whole, part) => `${whole && `${whole} `}${FRACTIONS[part]}`)
     .toUpperCase()

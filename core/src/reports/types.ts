@@ -127,7 +127,7 @@ export interface UnreadGroup {
   /** In a TAF or a trend: the times that it may affect. Absent in an observation. */
   during?: TimeSpan;
   /** For a change group whose kind or time is unreadable: the weather that follows it. */
-  says?: Pick<ForecastPeriod, 'stated' | 'unknown' | 'settledAt'>;
+  forecast?: Pick<ForecastPeriod, 'stated' | 'unknown' | 'settledAt'>;
 }
 
 export interface RepairedGroup {
@@ -148,7 +148,7 @@ export interface ForecastPeriod extends TimeSpan {
   settledAt?: Instant;
   /** Only what the period itself says. `possibleConditions` adds what it inherits. */
   stated: Conditions;
-  /** Elements that it names unreadably. They are unknown, not inherited. */
+  /** Elements that are present but unreadable. They are unknown, not inherited. */
   unknown?: Resemblance[];
   /** Winds that its notes give for a part of it, as in "WND 27025KT AFT 0614". */
   laterWinds?: (TimeSpan & { wind: Wind })[];

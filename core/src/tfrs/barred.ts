@@ -14,14 +14,13 @@ const BAN_OF =
 const BARS_PILOTS =
   /\bONLY (?:RELIEF|PARTICIPATING) (?:ACFT|AIRCRAFT)\b|\bNO (?:PILOTS?|PERSON) MAY OPERATE AN (?:ACFT|AIRCRAFT)\b|\b91\.1(?:3[78]|4[13])\b/;
 const TITLED_FOR_DRONES = /^.{0,200}INSTRUCTIONS (?:\(SSI\) )?FOR (?:UNMANNED|UAS)\b/;
-const LONGEST_SUBJECT = 200;
+const MAX_SUBJECT_LENGTH = 200;
 
-const CAPITAL_RULES = /\b93\.33[579]\b|\bRESTRICTED TO AN INDICATED AIRSPEED\b/;
+const DC_RULES = /\b93\.33[579]\b|\bRESTRICTED TO AN INDICATED AIRSPEED\b/;
 const TITLED_SFRA = /^(?!.{0,200}\bTEMPORARY\b).{0,120}\b(?:SFRA|SPECIAL FLIGHT RULES)\b/;
-const CAPITAL_AREA =
-  /\b(FRZ|FLIGHT RESTRICTED ZONE)\b|\b(?:SFRA|LMA|SPECIAL FLIGHT RULES|AIRSPEED)\b/;
+const DC_AREA = /\b(FRZ|FLIGHT RESTRICTED ZONE)\b|\b(?:SFRA|LMA|SPECIAL FLIGHT RULES|AIRSPEED)\b/;
 /** The DCA VOR. The Flight Restricted Zone reaches 15 nm from it, and the SFRA 30. */
-const CAPITAL = { lat: 38.8594, lon: -77.0364 };
+const DCA_VOR = { lat: 38.8594, lon: -77.0364 };
 const WIDER_THAN_FRZ_NM = 20;
 
 function namesOnlyDrones(subject: string): boolean {
@@ -32,7 +31,7 @@ function namesOnlyDrones(subject: string): boolean {
 /** Only when every ban is addressed to drones alone. A notice that does not say bars everyone. */
 function barsOnlyDrones(body: string, drawn: boolean): boolean {
   if (!drawn && TITLED_FOR_DRONES.test(body)) return true;
-  const before = (index: number) => body.slice(Math.max(0, index - LONGEST_SUBJECT), index);
+  const before = (index: number) => body.slice(Math.max(0, index - MAX_SUBJECT_LENGTH), index);
   const subjects = [
     ...[...body.matchAll(BAN)].map(({ index }) =>
       before(index)
@@ -48,30 +47,30 @@ function barsOnlyDrones(body: string, drawn: boolean): boolean {
   );
 }
 
-const isRestrictedZone = (area: TfrArea) =>
-  proximityTo(area, CAPITAL).inside &&
-  cornersOf(area.polygon).every((corner) => distanceNm(CAPITAL, corner) < WIDER_THAN_FRZ_NM);
+const isFrz = (area: TfrArea) =>
+  proximityTo(area, DCA_VOR).inside &&
+  cornersOf(area.polygon).every((corner) => distanceNm(DCA_VOR, corner) < WIDER_THAN_FRZ_NM);
 
 const neverEnds = ({ periods }: TfrArea) => periods.some(({ to }) => to === Infinity);
 
-/** One of the capital's permanent rules, and not a passing TFR that mentions them. */
-const isStandingRule = (body: string, areas: TfrArea[]) =>
-  (CAPITAL_RULES.test(body) && !/PROHIBITED:? WI(?:THIN)? AN AREA/.test(body)) ||
+/** A permanent DC rule, as opposed to a temporary restriction that mentions one. */
+const isPermanentDcRule = (body: string, areas: TfrArea[]) =>
+  (DC_RULES.test(body) && !/PROHIBITED:? WI(?:THIN)? AN AREA/.test(body)) ||
   (TITLED_SFRA.test(body) && areas.length > 0 && areas.every(neverEnds));
 
 /** Whom a notice bars, with its areas marked where they differ. */
 export function readBarred(body: string, areas: TfrArea[]): Pick<Tfr, 'barred' | 'areas'> {
   if (barsOnlyDrones(body, areas.length > 0)) return { barred: 'drones', areas };
-  const firstNamed = isStandingRule(body, areas) ? CAPITAL_AREA.exec(body) : null;
+  const firstNamed = isPermanentDcRule(body, areas) ? DC_AREA.exec(body) : null;
   if (!firstNamed) return { barred: 'everyone', areas };
 
-  // The capital's notices all mention each other, and one notice may draw both areas.
-  if (!areas.some(isRestrictedZone)) {
+  // The DC notices all mention each other, and one notice may define both areas.
+  if (!areas.some(isFrz)) {
     return { barred: firstNamed[1] ? 'everyone' : 'procedure', areas };
   }
   return {
     barred: 'everyone',
-    areas: areas.map((area) => (isRestrictedZone(area) ? area : { ...area, barred: 'procedure' })),
+    areas: areas.map((area) => (isFrz(area) ? area : { ...area, barred: 'procedure' })),
   };
 }
 

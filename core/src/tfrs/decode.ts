@@ -1,9 +1,9 @@
-import { MAX_NOTAM_LENGTH, readEnvelope } from '../notams';
+import { MAX_NOTAM_LENGTH, readNotamFields } from '../notams';
 import type { Instant, TimeSpan } from '../time';
 import { formatNumber } from '../units';
 import { readBarred } from './barred';
 import { readTextAreas, type TextAreas } from './text/areas';
-import { capitalAreaText } from './text/capital';
+import { dcAreaText } from './text/dcAreas';
 import { inTitleCase, readPlace } from './text/place';
 import { readKind, readReason } from './text/purpose';
 import { positionsIn } from './text/tokens';
@@ -32,29 +32,29 @@ function extentOf({ areas, complete }: TextAreas, body: string, nationwide: bool
 
 function areasInText(body: string, validity: TimeSpan, schedule?: string): TextAreas {
   const own = readTextAreas(body, validity, schedule);
-  const standing = own.areas.length === 0 ? capitalAreaText(body) : undefined;
-  return standing ? readTextAreas(standing, validity, schedule) : own;
+  const dcArea = own.areas.length === 0 ? dcAreaText(body) : undefined;
+  return dcArea ? readTextAreas(dcArea, validity, schedule) : own;
 }
 
 /** The file's structured fields win over its text. */
 function assemble(text: string, file?: XmlNotice): Tfr {
-  const envelope = readEnvelope(text);
-  const body = envelope.body.toUpperCase();
+  const fields = readNotamFields(text);
+  const body = fields.body.toUpperCase();
   const stated: TimeSpan = {
-    from: file?.dateEffective ?? envelope.start ?? -Infinity,
-    to: file?.dateExpire ?? envelope.end ?? Infinity,
+    from: file?.dateEffective ?? fields.start ?? -Infinity,
+    to: file?.dateExpire ?? fields.end ?? Infinity,
   };
-  // Times that run backwards are mistyped, and must not make a restriction vanish.
+  // Times that run backwards are a typo, and must not hide the restriction.
   const validity = stated.from < stated.to ? stated : { from: -Infinity, to: Infinity };
 
-  const { areas, complete } = areasInText(body, validity, envelope.scheduleText);
+  const { areas, complete } = areasInText(body, validity, fields.scheduleText);
   // A missing part may hold more areas. A cancellation only repeats what it withdraws.
-  const withdrawn = envelope.cancellation && !file;
-  const inText = { areas: withdrawn ? [] : areas, complete: complete && !envelope.parts };
+  const withdrawn = fields.cancellation && !file;
+  const inText = { areas: withdrawn ? [] : areas, complete: complete && !fields.parts };
   const found = file ? readXmlAreas(file.TfrNot?.TFRAreaGroup ?? [], validity, inText) : inText;
   const location = file?.AffLocGroup[0];
   const nationwide =
-    NATIONWIDE.test(envelope.location) || location?.txtNameUSState === 'UNITED STATES';
+    NATIONWIDE.test(fields.location) || location?.txtNameUSState === 'UNITED STATES';
   const extent = withdrawn ? 'general' : extentOf(found, body, nationwide);
 
   const periods = found.areas.flatMap((area) => area.periods);
@@ -68,7 +68,7 @@ function assemble(text: string, file?: XmlNotice): Tfr {
   const name = place.region === 'DC' ? (townName ?? place.name) : (place.name ?? townName);
   const uid = file?.NotUid;
   return {
-    id: uid ? `${uid.dateIndexYear.slice(-1)}/${uid.noSeqNo.padStart(4, '0')}` : envelope.id,
+    id: uid ? `${uid.dateIndexYear.slice(-1)}/${uid.noSeqNo.padStart(4, '0')}` : fields.id,
     name: name ?? (nationwide ? 'Nationwide' : 'Place not stated'),
     region: place.region,
     kind: readKind(`${file?.TfrNot?.codeType ?? ''} ${body}`),

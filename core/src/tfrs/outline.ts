@@ -14,9 +14,9 @@ import {
 import type { Circle } from './types';
 
 /** How far a polygon may stand outside the curve that it draws. It never stands inside. */
-const BULGE_NM = 0.02;
-const LONGEST_EDGE_NM = 20;
-const MOST_SPLITS = 500;
+const TOLERANCE_NM = 0.02;
+const MAX_EDGE_NM = 20;
+const MAX_SPLITS = 500;
 
 /** To about a metre. */
 const rounded = (degrees: number) => Math.round(degrees * 1e5) / 1e5;
@@ -24,7 +24,7 @@ const toRing = (corners: Point[]): Ring =>
   corners.map(({ lat, lon }) => [rounded(lat), rounded(lon)]);
 
 const sidesFor = (radiusNm: number) =>
-  Math.max(36, 4 * Math.ceil(Math.PI / Math.acos(radiusNm / (radiusNm + BULGE_NM)) / 4));
+  Math.max(36, 4 * Math.ceil(Math.PI / Math.acos(radiusNm / (radiusNm + TOLERANCE_NM)) / 4));
 
 export function circleOutline(circle: Circle): Ring {
   const sides = sidesFor(circle.radiusNm);
@@ -53,7 +53,7 @@ export function cornerOutline(corners: Point[]): Ring {
     ({ from, to }) => from.lat !== to.lat || from.lon !== to.lon
   );
   const perimeterNm = edges.reduce((sum, { from, to }) => sum + distanceNm(from, to), 0);
-  const stepNm = Math.max(LONGEST_EDGE_NM, perimeterNm / MOST_SPLITS);
+  const stepNm = Math.max(MAX_EDGE_NM, perimeterNm / MAX_SPLITS);
   return toRing(edges.flatMap((edge) => pointsAlong(edge, stepNm).slice(0, -1)));
 }
 

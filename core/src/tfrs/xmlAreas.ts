@@ -73,15 +73,15 @@ function readGroup(group: XmlAreaGroup, validity: TimeSpan, fromText: TfrArea[])
 
   return readFigures(group).flatMap((figure) => {
     // A ceiling of 0 is a blank. What the file leaves blank, its text may still say.
-    const twins =
+    const matches =
       ceiling?.ft && timings.length > 0
         ? []
         : fromText.filter((other) => liesWithin(figure, other) && liesWithin(other, figure));
-    const twin = twins.length === 1 ? twins[0] : undefined;
+    const match = matches.length === 1 ? matches[0] : undefined;
     const heights = ceiling?.ft
       ? { floor, ceiling }
-      : { floor: twin?.floor, ceiling: twin?.ceiling };
-    const stated = [{ periods: twin?.periods ?? [validity], schedule: twin?.schedule }];
+      : { floor: match?.floor, ceiling: match?.ceiling };
+    const stated = [{ periods: match?.periods ?? [validity], schedule: match?.schedule }];
     return (timings.length > 0 ? timings : stated).map((timing) => ({
       ...figure,
       ...heights,

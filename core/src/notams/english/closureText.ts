@@ -3,14 +3,14 @@ import type { Closure } from '../types';
 import { withCapital } from '../../units';
 import { expandContractions, expandPhrase } from './expand';
 
-/** Terms longer than this are prose, which a headline could only garble. */
+/** Longer terms are free text, which does not fit in a headline. */
 const LONGEST_TERM = 60;
 const CONTACT = / (?:\+?\d[\d-]{6,}\d|1[1-3]\d\.\d{1,3})(?:\/[\d.-]+)?$/;
 
 const bracketed = (text: string) => `(${expandPhrase(text).replace(/^\(([^()]*)\)$/, '$1')})`;
 
 /** `when` follows the word closed: " until 14:00 local". */
-export function closureWords(closure: Closure, when: string): string {
+export function closureTextWithTime(closure: Closure, when: string): string {
   const { subject, applies, what, part, to, except, proviso, limitation } = closure;
   if (limitation)
     return expandContractions(limitation.replace(/^AD AP (?=PPR|NOW|OFF|ALL)/, 'AIRPORT: '));
@@ -21,8 +21,9 @@ export function closureWords(closure: Closure, when: string): string {
   const terms = [part, to, except?.replace(CONTACT, ''), proviso].filter(
     (term) => term !== undefined
   );
-  const isUnsure = applies === 'mayApply' && (terms.length === 0 || TIME_WORDS.test(except ?? ''));
-  if (isUnsure || terms.some((term) => term.length > LONGEST_TERM && term !== to)) {
+  const isUncertain =
+    applies === 'mayApply' && (terms.length === 0 || TIME_WORDS.test(except ?? ''));
+  if (isUncertain || terms.some((term) => term.length > LONGEST_TERM && term !== to)) {
     return `${thing} may be closed: read the notice`;
   }
   return [
@@ -43,4 +44,4 @@ export function closureWords(closure: Closure, when: string): string {
 }
 
 /** "Runway 08/26 closed, except for taxiing". */
-export const closureText = (closure: Closure): string => closureWords(closure, '');
+export const closureText = (closure: Closure): string => closureTextWithTime(closure, '');

@@ -1,8 +1,8 @@
-import { oneLine, tidy } from '../tidy';
+import { oneLine, normalizeNotam } from '../normalize';
 import { withCapital } from '../../units';
 import { CONTRACTIONS, PHRASES } from './contractions';
-import { spellFigures } from './figures';
-import { capitalised, keep, keepNames, release } from './names';
+import { expandFigures } from './figures';
+import { capitalised, protect, protectNames, unprotect } from './names';
 import { LONG_ACRONYMS, PROPER_NAMES, SHORT_WORDS, US_STATES } from './words';
 
 const LONGEST_IDENTIFIER = 5;
@@ -24,21 +24,21 @@ function plainWord(word: string): string {
 
 /** Part of a sentence in plain words, with no capital added. `location` is never expanded. */
 export function expandPhrase(text: string, location?: string): string {
-  const words = spellFigures(keepNames(text, location))
-    .replace(/(?<=\d-)[A-Z]{1,5}\b(?=-|\d)|\b[A-Z]{1,4}(?=-[A-Z\d]\b)(?<!ORIG|AMDT|ALSF)/g, keep)
+  const words = expandFigures(protectNames(text, location))
+    .replace(/(?<=\d-)[A-Z]{1,5}\b(?=-|\d)|\b[A-Z]{1,4}(?=-[A-Z\d]\b)(?<!ORIG|AMDT|ALSF)/g, protect)
     .replace(PHRASE_OR_WORD, plainWord);
-  return release(words);
+  return unprotect(words);
 }
 
 /** NOTAM shorthand as sentence-case English. Identifiers keep their capitals. */
 export function expandContractions(text: string, location?: string): string {
-  const line = oneLine(tidy(text))
+  const line = oneLine(normalizeNotam(text))
     .replace(STATE_PREFIX, '')
     .replace(/,{2,}/g, '.')
     .replace(/(?<= [A-Z]{5,30}|\dW)\.(?=[A-Z]{3,30} )(?!COM|GOV|NET|ORG|MIL )/g, '. ');
   const plain = expandPhrase(line, location)
-    .replace(/ \(([a-z ]{6,40})\)/g, (all, words: string, at: number, so: string) =>
-      so.endsWith(words, at) ? '' : all
+    .replace(/ \(([a-z ]{6,40})\)/g, (all, words: string, at: number, whole: string) =>
+      whole.endsWith(words, at) ? '' : all
     )
     .replace(/ ?\.{2,} ?/g, '. ')
     .replace(/([a-zA-Z)][,:])(?=[a-zA-Z])/g, '$1 ')

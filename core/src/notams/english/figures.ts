@@ -1,8 +1,8 @@
 import { formatZulu } from '../../time';
 import { formatNumber } from '../../units';
 import { POSITION } from '../position';
-import { readStamp } from '../stamp';
-import { keep } from './names';
+import { readTimestamp } from '../timestamp';
+import { protect } from './names';
 
 const UNITS: Record<string, string> = {
   FT: 'ft',
@@ -35,18 +35,18 @@ const quantity = (digits: string) =>
     : digits.replace(/^\./, '0.');
 
 const angle = (degrees: string, minutes: string, seconds: string | undefined, side: string) =>
-  `${Number(degrees)}°${minutes}′${seconds ? `${seconds.replace(/\.0+$/, '')}″` : ''}${keep(side)}`;
+  `${Number(degrees)}°${minutes}′${seconds ? `${seconds.replace(/\.0+$/, '')}″` : ''}${protect(side)}`;
 
-/** A moment in another year than any, so that the year is always written. */
+/** A reference time in 1970, so that `formatZulu` always writes the year. */
 const NO_YEAR = 0;
 
 type Replacer = (...groups: string[]) => string;
 const RULES: [RegExp, string | Replacer][] = [
   [/\((?:ASN|ASR) UNKNOWN\) ?/g, ''],
-  [/\(ASN ([^()]{1,40})\)/g, (_, number) => `(${keep(`FAA study ${number}`)})`],
+  [/\(ASN ([^()]{1,40})\)/g, (_, number) => `(${protect(`FAA study ${number}`)})`],
   [/\(ASR (\d+)\)/g, '(registration $1)'],
-  [/\((?=\d{4}-[A-Z]{3}-\d)/g, `(${keep('FAA study ')}`],
-  [/\b\d{4}-[A-Z]{3}-\d[\w/-]{0,60}/g, keep],
+  [/\((?=\d{4}-[A-Z]{3}-\d)/g, `(${protect('FAA study ')}`],
+  [/\b\d{4}-[A-Z]{3}-\d[\w/-]{0,60}/g, protect],
   [/\) (\d[\d.]{0,7}FT)(?= \((?:[\d.]{1,7}FT AGL|UNKNOWN))/g, '), top $1 MSL'],
   [/\) UNKNOWN(?= \([\d.]{1,7}FT AGL)/g, '), top elevation unknown'],
   [/(?<=FT AGL\)) (?=[A-Z])/g, ', '],
@@ -62,14 +62,14 @@ const RULES: [RegExp, string | Replacer][] = [
   ],
   [
     /\b([A-Z]{3})(?:(?<=\(...) )?([0-3]\d\d)(\d{3}(?:\.\d)?)\b/g,
-    (_, id, radial, distance) => `${keep(id)} radial ${radial} at ${Number(distance)} nm`,
+    (_, id, radial, distance) => `${protect(id)} radial ${radial} at ${Number(distance)} nm`,
   ],
   [/\bR-(\d{3})\b/g, 'radial $1'],
   [/\bR-?(\d{4}[A-Z]{0,2})\b(?<!RESTRICTED AREA \S{5,8})/g, 'restricted area R-$1'],
   [/\bW-?(\d{2,3}[A-Z]{0,2})(?= ACT\b)/g, 'warning area W-$1'],
   [
     /\b(AR\d{1,3}[A-Z]{0,2}(?:\([A-Z]{1,2}\))?)(?= ACT\b)/g,
-    (_, id) => `air refueling track ${keep(id)}`,
+    (_, id) => `air refueling track ${protect(id)}`,
   ],
   [/\b([IV]R\d{3,4})(?= ACT\b)/g, 'military training route $1'],
   [
@@ -88,15 +88,15 @@ const RULES: [RegExp, string | Replacer][] = [
   [
     /\bMSA (?:RW(?:Y )?(\d\d[LRC]?)|([A-Z]{3,5})) (\d\d) ?NM (\d{4,5})\b/g,
     (_, runway, fix, radius, altitude) =>
-      `MSA WI ${radius}NM OF ${runway ? `RWY ${runway}` : keep(fix)}: ${altitude}FT`,
+      `MSA WI ${radius}NM OF ${runway ? `RWY ${runway}` : protect(fix)}: ${altitude}FT`,
   ],
   [/(?<=SUNSET) \(HJ\)|(?<=SUNRISE) \(HN\)/g, ''],
   [
     /\bBAK[- ]?\d\d[AB]?\b(?! \(?(?:ARST|ARREST|CABLE|BARRIER))/g,
-    (name) => `${keep(name)} arresting cable`,
+    (name) => `${protect(name)} arresting cable`,
   ],
   [/\bTEMP (?=GCA|OBST|LGT|LIGHT|TWY|RWY|TOWER|CLSD|CLOSED|FENC|STRUCT)/g, 'temporary '],
-  [/\(([A-Z_]{3,12})(?= GPS \d\d-\d)/g, (_, site) => `(test ${keep(site)}`],
+  [/\(([A-Z_]{3,12})(?= GPS \d\d-\d)/g, (_, site) => `(test ${protect(site)}`],
   [
     /(\bVIS(?:IBILITY)? (?:ALL CATS|CATS? [A-E\uff21-\uff25/]{1,9}) (?:\d(?: \d\/\d)?|\d\/\d))(?=[,.](?!\d))/g,
     '$1 sm',
@@ -111,7 +111,7 @@ const RULES: [RegExp, string | Replacer][] = [
   ],
   [
     /(?<!AREA )\b[A-Z]{2}([DRP])\d{1,3}[A-Z]?(?= ACT)/g,
-    (id, kind) => `${AREA_KINDS[kind]} area ${keep(id)}`,
+    (id, kind) => `${AREA_KINDS[kind]} area ${protect(id)}`,
   ],
   // Each part of a long notice ends with this, even mid-sentence.
   [/ ALL OTHER DATA REMAINS AS PUBLISHED\.(?<!\. ALL OTHER DATA REMAINS AS PUBLISHED\.)(?= )/g, ''],
@@ -127,8 +127,8 @@ const RULES: [RegExp, string | Replacer][] = [
   [
     /\b([0-3]\d{9})\b(?: ?(?:UTC|Z)\b)?(?<!(?:TEL|PHONE|CALL|CTC|FAX|\+):? ?\d{10})/g,
     (all, digits) => {
-      const at = digits < '1' ? undefined : readStamp(digits);
-      return at === undefined ? all : keep(formatZulu(at, NO_YEAR));
+      const at = digits < '1' ? undefined : readTimestamp(digits);
+      return at === undefined ? all : protect(formatZulu(at, NO_YEAR));
     },
   ],
   [new RegExp(`\\b(${HEIGHT}) ?- ?(?=\\d|FL|UNL)`, 'g'), '$1 TO '],
@@ -152,12 +152,12 @@ const RULES: [RegExp, string | Replacer][] = [
     /(?<![\w.])(\d{1,7}(?:\.\d{1,3})?|\.\d{1,3})(FT|NMR?|SM|M|KM|IN|LBS?|KG|KTS?|MHZ|KHZ|DEG|MIN|HRS?|PCT| FT| NM)\b/g,
     (_, digits, unit) => {
       const isAmount = /FT|M$|LB|KG/.test(unit);
-      return `${isAmount ? quantity(digits) : digits} ${keep(UNITS[unit.trim()] ?? unit)}`;
+      return `${isAmount ? quantity(digits) : digits} ${protect(UNITS[unit.trim()] ?? unit)}`;
     },
   ],
   [/(\d) (MIN|MINS)\b/g, '$1 minutes'],
-  [/(\d) (EST|MM)\b/g, (_, digit, unit) => `${digit} ${keep(unit === 'MM' ? 'mm' : unit)}`],
-  [/\bLDA(?=\/DME| (?:[XYZ] )?RWY| APCH|-[A-Z])/g, keep],
+  [/(\d) (EST|MM)\b/g, (_, digit, unit) => `${digit} ${protect(unit === 'MM' ? 'mm' : unit)}`],
+  [/\bLDA(?=\/DME| (?:[XYZ] )?RWY| APCH|-[A-Z])/g, protect],
   [/(\d)'(?=[ /,.]|$)/g, '$1 ft'],
   [/\bAMDT(?=\d)/g, 'AMDT '],
   [
@@ -172,23 +172,25 @@ const RULES: [RegExp, string | Replacer][] = [
   [/ X (?=\d)/g, ' by '],
   [/\)(?=[A-Z]{3})/g, ') '],
   [/(\d) in(?= [A-Z]{3})/g, '$1-inch'],
-  [/(?<=[A-Z]{3}) A(?= WI\b)/g, keep],
+  [/(?<=[A-Z]{3}) A(?= WI\b)/g, protect],
   [/\b(S[RS])-(?=S[RS]\b|\d{4})|(\d{4})-(?=S[RS]\b)/g, '$1$2 TO '],
   [/\b(MON|TUE|WED|THU|FRI|SAT|SUN) ?- ?(?=(?:MON|TUE|WED|THU|FRI|SAT|SUN)\b)/g, '$1 TO '],
   [
     /(?<![^ ])([NSEW])(?= (?:SIDE|END|EDGE|OF|RAMP|APN|APRON|APCH|DEP|HALF|PORTION|\d[\d,.]* (?:ft|m)\b))|(?<=\d (?:nm|ft|km|m) )([NSEW])(?= |$)/g,
     (side) => SIDES[side] ?? side,
   ],
-  [/\bMAY(?= \d)|(?<=\d )MAY\b(?! (?:BE|NOT))/g, keep('May')],
+  [/\bMAY(?= \d)|(?<=\d )MAY\b(?! (?:BE|NOT))/g, protect('May')],
   [/\bTO TRANSIENT(?=$| EXC|\.)/g, 'TO TRANSIENT ACFT'],
   [/\bTO HEL(?= (?:SKID|OPS))/g, 'TO helicopter'],
-  [/(?<=\b(?:and|AND|OR|CAT) )A(?=\/|\b[.,]|$)|\bA(?=[/)-]|\. )|(?<=[/-])A\b/g, keep],
+  [/(?<=\b(?:and|AND|OR|CAT) )A(?=\/|\b[.,]|$)|\bA(?=[/)-]|\. )|(?<=[/-])A\b/g, protect],
 ];
 
 /** Rewrites positions, heights, times and other figures as a person would write them. */
-export const spellFigures = (text: string): string =>
+export const expandFigures = (text: string): string =>
   RULES.reduce(
-    (so, [pattern, replace]) =>
-      typeof replace === 'string' ? so.replace(pattern, replace) : so.replace(pattern, replace),
+    (result, [pattern, replace]) =>
+      typeof replace === 'string'
+        ? result.replace(pattern, replace)
+        : result.replace(pattern, replace),
     text
   );

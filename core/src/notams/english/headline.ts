@@ -3,7 +3,7 @@ import { withCapital, formatHeight, type Wording } from '../../units';
 import { isProcedure, keywordOf } from '../meaning/classify';
 import { notamStatus } from '../status';
 import type { Notam, Obstacle, Place, RunwayCondition } from '../types';
-import { closureText, closureWords } from './closureText';
+import { closureText, closureTextWithTime } from './closureText';
 import { expandContractions, expandPhrase } from './expand';
 import { messageOf } from './plainText';
 
@@ -129,7 +129,7 @@ export function headline(notam: Notam, wording: Wording, place?: Place): string 
         ? `${others.length} more closures`
         : second.replace(/^./, (c) => c.toLowerCase());
     // Never shortened: the exception at its end may be what matters.
-    return [closureWords(closure, when()), rest].filter(Boolean).join('; ');
+    return [closureTextWithTime(closure, when()), rest].filter(Boolean).join('; ');
   }
   if (isProcedure(notam.body)) return procedureHeadline(notam);
   const gist =

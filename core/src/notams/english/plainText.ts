@@ -3,7 +3,7 @@ import { expandContractions, expandPhrase } from './expand';
 
 const sentence = (text: string) => (/[.!?]$/.test(text) ? text : `${text}.`);
 
-/** The message without a U.S. keyword that only files it, such as the "NAV" of "NAV VOR U/S". */
+/** The message without its U.S. category keyword, such as the "NAV" of "NAV VOR U/S". */
 export function messageOf({ body }: Notam): string {
   if (
     /^APRON .{0,40}\b(?:APN|RAMP|TXL|APRON|HELIPAD|PAD)\b/.test(body) &&

@@ -1,6 +1,6 @@
-import { piecesOf } from '../scan';
+import { splitOn } from '../regex';
 import type { Applicability, Closure } from '../types';
-import { namesEveryLight, namesOnlyLarge } from './sizes';
+import { namesAllLight, namesOnlyLarge } from './sizes';
 import { TIME_WORDS } from './terms';
 
 const ALTERNATIVES =
@@ -11,11 +11,11 @@ const LANDING = '(?:LDGS?|LANDINGS?|ARR|ARRIVALS?)';
 const TAKEOFF = '(?:TKOFS?|TAKE[- ]?OFFS?|DEP|DEPARTURES?)';
 const AND = '(?: AND | OR | & | ?/ ?|, )';
 export const MOVEMENTS = `(?:${LANDING}|${TAKEOFF})(?:${AND}(?:${LANDING}|${TAKEOFF}))?`;
-const BOTH_WAYS = new RegExp(
+const TAKEOFF_AND_LANDING = new RegExp(
   `^(?:ALL |FIXED[ -]WING )?(?:${LANDING}${AND}${TAKEOFF}|${TAKEOFF}${AND}${LANDING})(?: OPS)?$`
 );
 /** Exceptions that do not let a visiting light aeroplane take off or land. */
-const NO_WAY_IN = new RegExp(
+const UNUSABLE_EXCEPTION = new RegExp(
   String.raw`^(?:(?:FOR|TO|ACFT|AIRCRAFT|\d+ ?(?:MIN|HR) PPR FOR) )*(?:${[
     'TAX|TAXI|TAXIING|XNG|CROSSINGS?|TOW|TOWING',
     'AIR ?SHOW|PARTICIPATING|SKED|AIR CARRIERS?|ACR|AG|AGRICULTURAL',
@@ -26,21 +26,24 @@ const NO_WAY_IN = new RegExp(
 );
 
 const alternativesIn = (text: string) =>
-  piecesOf(text.replace(/\b((?:BTN|BETWEEN) [^,]{1,40}?) AND /g, '$1 - '), ALTERNATIVES)
+  splitOn(text.replace(/\b((?:BTN|BETWEEN) [^,]{1,40}?) AND /g, '$1 - '), ALTERNATIVES)
     .map((one) => one.trim())
     .filter(Boolean);
 
-/** Anything that is not plainly for everyone, or plainly for large aircraft alone, may apply. */
+/** A closure may apply unless it is clearly for everyone, or for large aircraft only. */
 export function applicabilityOf({ to, except, part, proviso }: Partial<Closure>): Applicability {
-  const waysIn = except ? alternativesIn(except).filter((who) => !NO_WAY_IN.test(who)) : [];
+  const usableExceptions = except
+    ? alternativesIn(except).filter((who) => !UNUSABLE_EXCEPTION.test(who))
+    : [];
   if (to && alternativesIn(to).every(namesOnlyLarge)) return 'doesNotApply';
-  if (waysIn.length > 0) {
+  if (usableExceptions.length > 0) {
     // After "EXC TAX", a size may be that of the aircraft that may taxi.
-    const isOpenToLight = waysIn.every(namesEveryLight) && !/\b(?:TAX|XNG)/.test(except ?? '');
+    const isOpenToLight =
+      usableExceptions.every(namesAllLight) && !/\b(?:TAX|XNG)/.test(except ?? '');
     return isOpenToLight ? 'doesNotApply' : 'mayApply';
   }
   if (part || proviso) return 'mayApply';
-  if (to && !EVERYONE.test(to) && !BOTH_WAYS.test(to)) return 'mayApply';
+  if (to && !EVERYONE.test(to) && !TAKEOFF_AND_LANDING.test(to)) return 'mayApply';
   // Hours inside the exception may be those of the whole closure.
   return except && TIME_WORDS.test(except) ? 'mayApply' : 'closed';
 }

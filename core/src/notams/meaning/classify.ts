@@ -1,4 +1,4 @@
-import { aheadOf } from '../scan';
+import { textBefore } from '../regex';
 import type { Closure, NotamType } from '../types';
 import { OBSTACLE_KIND } from './obstacle';
 import { NAVAID } from './outage';
@@ -9,7 +9,7 @@ const US_KEYWORD =
 const PROCEDURE_KEYWORD = /^(?:ODP|SID|STAR|CHART|DATA|DVA|IAP|VFP)$/;
 const PROCEDURE_TITLE =
   /^\[US DOD PROCEDURAL|\b(?:AMDT ?\d+[A-Z]?|ORIG(?:-+[A-Z])?|DEPARTURE|ARRIVAL)(?: \(RNAV\))? ?\.\./;
-const BARS_FLIGHT =
+const RESTRICTS_FLIGHT =
   /\b(?:FLIGHT RESTRICTIONS?|FLT RESTRICTIONS?|TFR|SECURITY (?:INSTRUCTIONS|NOTICE)|PROHIBITION|(?:TEMPO|TEMPORARY) (?:RESTRICTED|PROHIBITED|DANGER) AREA|(?:RESTRICTED|PROHIBITED) AREA [^.]{0,60}\b(?:ACT|ACTIVE|ACTIVATED|ESTABLISHED)|(?:FIR|AIRSPACE) (?:IS |REMAINS )?(?:CLSD|CLOSED))\b|^AIRSPACE [RP]-?\d{2,4}[A-Z]{0,2} ACT\b/;
 const LIMITS_USE =
   /\b(?:PPR|PRIOR PERMISSION|RESTRICTED TO|RSTD TO|LTD TO|LIMITED TO|PROHIBITED|OFFICIAL BUSINESS ONLY|NOW PRIVATE)\b/;
@@ -38,7 +38,7 @@ export const keywordOf = (body: string): string => US_KEYWORD.exec(body)?.[1] ??
 export const isProcedure = (body: string): boolean =>
   PROCEDURE_KEYWORD.test(keywordOf(body)) ||
   ((body.includes('..') || body.startsWith('[')) &&
-    PROCEDURE_TITLE.test(aheadOf(body.slice(0, 200), CLOSED)));
+    PROCEDURE_TITLE.test(textBefore(body.slice(0, 200), CLOSED)));
 
 function typeOfFreeText(opening: string): NotamType {
   const isTower = /\b(?:CONTROL|CTL|ATC) TOWER\b|\bTOWER\b(?!.*\b(?:AGL|MSL)\b)/.test(opening);
@@ -63,7 +63,7 @@ export function classify(
     return surfaces.every(({ limitation }) => limitation) ? 'RESTRICTION' : 'CLOSURE';
   }
   if (keyword === 'OBST') return 'OBSTACLE';
-  if (keyword === 'SECURITY' || BARS_FLIGHT.test(opening)) return 'RESTRICTION';
+  if (keyword === 'SECURITY' || RESTRICTS_FLIGHT.test(opening)) return 'RESTRICTION';
   const limitsField = keyword === 'AD' || keyword === 'RWY' || /^Q(?:FA|MR)/.test(qCode);
   const limitsByCode = /^Q(?:FA|MR)(?:L[BHINPRTV]|A[PR])/.test(qCode);
   if (limitsByCode || (limitsField && LIMITS_USE.test(opening) && !/\bFUEL\b/.test(opening))) {

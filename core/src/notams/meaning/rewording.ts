@@ -1,10 +1,10 @@
-import { piecesOf } from '../scan';
+import { splitOn } from '../regex';
 import { MOVEMENTS } from './applicability';
 import { LIGHTING, NAVAID } from './outage';
 import { RUNWAY_LIST } from './runways';
 import { saysClosed } from './screening';
-import { EVERY_CLOSED } from './statements';
-import { LANDMARK_LINK } from './subjects';
+import { CLOSED_GLOBAL } from './statements';
+import { LOCATION_WORD } from './subjects';
 
 export const RUNWAY = String.raw`(?:ALL )?(?:RWYS?|RUNWAYS?)(?: ?${RUNWAY_LIST}| ALL)?`;
 export const AIRPORT = '(?:AD AP|AD|AP|AERODROME|AIRPORT|AIRFIELD)';
@@ -42,7 +42,7 @@ const ALL_FLYING_BARRED = new RegExp(
 );
 const WHOLE_FIELD =
   /^(?:(?:AD )?SNOCLO\b|(?:ALL |THE )?(?:MOVEMENT|MANOEUVRING|MANEUVERING) AREAS? (?:IS |ARE )?(?:CLSD|CLOSED)\b)/;
-/** What may stand before a subject without making it the place of something else. */
+/** Words that can come before a subject without changing what is out of use. */
 const LEAD_IN = new RegExp(
   String.raw`\b(?:${RUNWAY}|${TAXIWAY}|${AIRPORT}|${SURFACE}|THE|AND|NOT AVBL|WIP|WORKS?|STAGE|CAUTION|CTN|NOTE|\d\d?)\b|[-,:) ]`,
   'g'
@@ -55,12 +55,12 @@ const SUBJECT_WORDS = 'WY,WAY,AD ,AP ,AERODROME,AIRPORT,AIRFIELD'.split(',');
 const REWORDED_LENGTH = 300;
 
 /** In "ILS RWY 08 U/S" it is the ILS that is out, and in "DUE WIP RWY 08 U/S" the runway. */
-function leavesSubjectAlone(ahead: string, subject: string): boolean {
-  const clause = piecesOf(ahead, EVERY_CLOSED).pop() ?? '';
+function isRealSubject(ahead: string, subject: string): boolean {
+  const clause = splitOn(ahead, CLOSED_GLOBAL).pop() ?? '';
   if (clause.replace(LEAD_IN, '') === '') return true;
   if (LIGHTING.test(clause) || NAVAID.test(clause) || SERVICE.test(clause)) return false;
   // Any other words ahead of "AD" are its name.
-  if (IS_AIRPORT.test(subject) && !LANDMARK_LINK.test(clause)) return true;
+  if (IS_AIRPORT.test(subject) && !LOCATION_WORD.test(clause)) return true;
   return /^(?:DUE|OWING|BECAUSE)\b/.test(clause) && !/\b(?:FOR|ON|OF|AT) $/.test(clause);
 }
 
@@ -76,14 +76,14 @@ const withOpeningReworded = (text: string) =>
       no || forbidden ? `${ahead ?? behind ?? 'AD'} CLSD TO ${movements}` : all
     );
 
-/** Rewrites "RWY 08 NOT AVBL" and the like with "CLSD". A vague word stays on as a proviso. */
-export function inClosureWords(sentence: string): string {
+/** Rewrites "RWY 08 NOT AVBL" and the like with "CLSD". A vague word is kept as a proviso. */
+export function rewriteAsClosure(sentence: string): string {
   let opening = withOpeningReworded(sentence.slice(0, REWORDED_LENGTH));
   if (SUBJECT_WORDS.some((word) => opening.includes(word))) {
     opening = opening.replace(
       OUT_OF_USE,
       (all, subject, forWhom, vague = '', at: number, text: string) =>
-        leavesSubjectAlone(text.slice(0, at), subject)
+        isRealSubject(text.slice(0, at), subject)
           ? `${subject} CLSD ${forWhom ? 'TO' : vague}`.trim()
           : all
     );

@@ -1,4 +1,4 @@
-import { aheadOf, matchesIn } from '../scan';
+import { textBefore, matchesIn } from '../regex';
 import type { RunwayCondition } from '../types';
 import { oppositeEnd, RUNWAY_LIST, runwayEndsIn } from './runways';
 
@@ -23,7 +23,7 @@ const CODE_FOR_BRAKING: Record<string, number> = {
   POOR: 1,
   NIL: 0,
 };
-/** The matrix again. Only a published code or braking action closes a runway, so wet ice is 1. */
+/** The same matrix, by contaminant. Wet ice is 1: only a reported code or NIL braking closes. */
 const CODE_FOR_SURFACE: Record<string, number> = {
   ICE: 1,
   SLUSH: 2,
@@ -41,7 +41,7 @@ const SPARSE_PERCENT = 25;
 
 /** Unpaved runways and small fields report what lies on the runway, and no code. */
 function codeForSurface(report: string): number {
-  const cleared = aheadOf(report, OFF_THE_CLEARED_WIDTH);
+  const cleared = textBefore(report, OFF_THE_CLEARED_WIDTH);
   let worst = Infinity;
   for (const [, percent = 100, patchy, thin, top = '', beneath] of matchesIn(
     cleared,
@@ -64,7 +64,7 @@ export function readRunwayConditions(body: string): RunwayCondition[] {
   const starts = matchesIn(body, REPORT);
   return starts.map((start, at) => {
     const rest = body.slice(start.index + start[0].length, starts[at + 1]?.index);
-    const report = aheadOf(rest, /\b(?:RMK|ADDN)\b|\. (?:TWY|APRON|APN)\b/);
+    const report = textBefore(rest, /\b(?:RMK|ADDN)\b|\. (?:TWY|APRON|APN)\b/);
     const codes = (CODE_GROUP.exec(report)?.[1]?.match(/\d/g) ?? []).map(Number);
     const brakingAction = BRAKING.exec(report)?.[1];
     const reported = Math.min(...codes, CODE_FOR_BRAKING[brakingAction ?? ''] ?? Infinity);

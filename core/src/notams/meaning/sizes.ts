@@ -14,14 +14,14 @@ const AIRLINER = String.raw`(?:A-?3[0-8]\d|B-?7[0-8]7|C-?(?:5|17|130))`;
 const LARGE_BY_NAME = new RegExp(
   String.raw`^(?:ALL |(?:NON |UN)?SKED |ACFT LARGER THAN )*(?:AIR CARRIERS?|ACR|(?:FAR )?PART 121|LARGE|HEAVY|HVY|WIDE ?BODY|${AIRLINER})\b(?: (?:ACFT|AIRCRAFT|OPS|OPERATIONS|FLT))*$`
 );
-/** Thousands are parted by a comma, a space or a stop; a decimal comma has fewer digits after it. */
+/** Thousands are separated by a comma, space or period; a decimal comma has under 3 digits. */
 const SIZE =
   /(\d{1,3}(?:[, .]\d{3})+|\d{1,7})(?:[.,](\d\d?))? ?(FT|FEET|M|LBS?|POUNDS|KGS?|T|TONNES|PAX|SEATS)\b/;
 /**
- * Words that leave a size meaning what it says. Any other may turn it round ("NOT EXCEEDING",
- * "ALL BUT") or make it the reason for the closure ("TO ALLOW", "PARKING").
+ * Words that do not change what a size limit means. Any other may invert it ("NOT EXCEEDING", "ALL
+ * BUT") or make it the reason for the closure ("TO ALLOW", "PARKING").
  */
-const PLAIN_WORD = [
+const NEUTRAL_WORD = [
   'ALL|ANY|FOR|TO|OF|OR|AND|WITH(?: AN?)?|HAVING|THAN|UP|IN EXCESS|[<>]',
   'ACFT|AIRCRAFT|TFC|FLTS?|OPS|OPERATIONS|AIR CARRIERS?|(?:NON[ -]|UN)?SKED',
   'WING ?SPANS?|TAIL|HGT|HEIGHT|CERTIFIED|GROSS|TAKE-?OFF|WEIGHT|WEIGHING|WT|MTO[MW]|PAX|PASSENGERS?|SEATS',
@@ -30,14 +30,14 @@ const PLAIN_WORD = [
   'CODE|LETTER|CAT|[C-F](?:/[C-F])*|(?:ADG|AGN|(?:DESIGN )?GROUP) (?:II|III|IV|V|VI|[2-6])',
   String.raw`\d[\d,.]* ?(?:FT|FEET|M|LBS?|POUNDS|KGS?|T|TONNES)?`,
 ].join('|');
-/** Aircraft of a size are still only those, whoever else they must be. */
-const NARROWER =
+/** Qualifiers that only narrow the aircraft affected, so the size limit still holds. */
+const QUALIFIERS =
   /\b(?:TRANSIENT|MIL|JET|DW|DTW|SIWL|LDG|ARR|DEP|TKOF|TAX) | (?:CTC )?\d{3}-\d{3}-\d{4}| [A-Z]{4,5}BOUND(?: ONLY)?/g;
-const PLAIN_WORDS = new RegExp(`(?:^| )(?:${PLAIN_WORD}),?(?= |$)`, 'g');
-const isPlain = (who: string) => who.replace(PLAIN_WORDS, '') === '';
+const NEUTRAL_WORDS = new RegExp(`(?:^| )(?:${NEUTRAL_WORD}),?(?= |$)`, 'g');
+const isNeutral = (who: string) => who.replace(NEUTRAL_WORDS, '') === '';
 
 /** Whether the size named is at least that of the largest light aircraft. */
-function isBeyondLight(text: string): boolean {
+function coversLightAircraft(text: string): boolean {
   if (LARGE_CLASS.test(text)) return true;
   const [, whole, fraction = '0', unit] = SIZE.exec(text) ?? [];
   if (!whole || !unit) return false;
@@ -57,11 +57,11 @@ function isBeyondLight(text: string): boolean {
 export const namesOnlyLarge = (who: string): boolean =>
   LARGE_BY_NAME.test(who) ||
   (!LESS.test(who) &&
-    isPlain(who.replace(NARROWER, '')) &&
+    isNeutral(who.replace(QUALIFIERS, '')) &&
     (MORE.test(who) || LARGE_CLASS.test(who)) &&
-    isBeyondLight(who));
+    coversLightAircraft(who));
 
 /** "ACFT WINGSPAN LESS THAN 118FT", with no further condition. */
-export const namesEveryLight = (who: string): boolean =>
+export const namesAllLight = (who: string): boolean =>
   /^(?:SMALL|LIGHT) (?:ACFT|AIRCRAFT)$/.test(who) ||
-  (LESS.test(who) && !MORE.test(who) && isBeyondLight(who) && isPlain(who));
+  (LESS.test(who) && !MORE.test(who) && coversLightAircraft(who) && isNeutral(who));

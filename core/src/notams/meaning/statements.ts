@@ -1,6 +1,6 @@
-import { piecesOf } from '../scan';
+import { splitOn } from '../regex';
 import { saysClosed } from './screening';
-import { itemsOf, LANDMARK_LINK, nounsIn } from './subjects';
+import { itemsOf, LOCATION_WORD, nounsIn } from './subjects';
 
 /** The words on each side of one "CLSD". */
 export interface Statement {
@@ -9,7 +9,7 @@ export interface Statement {
 }
 
 export const CLOSED = /\b(?:CLSD|CLOSED)\b/;
-export const EVERY_CLOSED = new RegExp(CLOSED, 'g');
+export const CLOSED_GLOBAL = new RegExp(CLOSED, 'g');
 const CONDITION_WORD = /\b(?:WHEN|WHENEVER|WHILE|IF|UNLESS|AFTER|DURING(?: HOURS)?|DRG)/;
 const CONDITION = new RegExp(`${CONDITION_WORD.source}(?: THE)?(?: CONTROL| CTL)? $`);
 const USED_AS_ADJECTIVE = /^ (?:TRAFFIC|TFC|PATTERNS?|CIRCUITS?|FIELD|AIRSPACE|LOOP)\b/;
@@ -20,7 +20,7 @@ function nextSubjectAt(between: string): number {
   for (const item of itemsOf(between)) {
     const start = between.indexOf(item, from);
     const noun = nounsIn(item)[0];
-    if (noun && !LANDMARK_LINK.test(item.slice(0, noun.from))) {
+    if (noun && !LOCATION_WORD.test(item.slice(0, noun.from))) {
       return from === 0 ? start + item.slice(0, noun.from).replace(/ALL $/, '').length : start;
     }
     from = start + Math.max(1, item.length);
@@ -37,12 +37,12 @@ function closesNothing({ before, after }: Statement): boolean {
   return last !== undefined && CONDITION.test(before.slice(0, last.from));
 }
 
-/** No real notice takes longer over one closure. */
-export const LONGEST_CLAUSE = 600;
+/** In characters; longer than any real closure's wording. */
+export const MAX_CLAUSE_LENGTH = 600;
 
 export function statementsIn(sentence: string): Statement[] {
   if (!saysClosed(sentence)) return [];
-  const [first = '', ...pieces] = piecesOf(sentence, EVERY_CLOSED);
+  const [first = '', ...pieces] = splitOn(sentence, CLOSED_GLOBAL);
   const statements: Statement[] = [];
   let before = first;
   pieces.forEach((piece, at) => {
@@ -50,8 +50,8 @@ export function statementsIn(sentence: string): Statement[] {
     const isCondition = cut < piece.length && CONDITION.test(piece.slice(0, cut));
     const after = isCondition ? `${piece}CLSD` : piece.slice(0, cut);
     statements.push({
-      before: before.slice(-LONGEST_CLAUSE),
-      after: after.slice(0, LONGEST_CLAUSE),
+      before: before.slice(-MAX_CLAUSE_LENGTH),
+      after: after.slice(0, MAX_CLAUSE_LENGTH),
     });
     before = isCondition ? `WHEN ${piece.slice(cut)}` : piece.slice(cut);
   });

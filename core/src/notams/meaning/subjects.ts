@@ -1,11 +1,11 @@
-import { aheadOf, matchesIn, piecesOf } from '../scan';
+import { textBefore, matchesIn, splitOn } from '../regex';
 import type { Closure } from '../types';
 import { RUNWAY_LIST, runwayEndsIn } from './runways';
 
 /** One thing that a statement is about. `part` holds any words that narrow it. */
 export type Subject = Pick<Closure, 'subject' | 'runwayEnds' | 'allRunways' | 'what' | 'part'> & {
-  /** The words around it leave open whether it is the thing closed. */
-  doubtful?: boolean;
+  /** It is not clear that this is the thing closed. */
+  uncertain?: boolean;
 };
 
 const NOUNS = {
@@ -24,7 +24,7 @@ const NOUN = new RegExp(
 );
 const NUMBERS = new RegExp(`^:? ?(${RUNWAY_LIST})`);
 /** Before a noun, these make it a landmark: "TWY A AT RWY 09". */
-export const LANDMARK_LINK =
+export const LOCATION_WORD =
   /\b(?:BTN|BTWN|BETWEEN|OF|FM|FROM|TO|AT|ADJ|ADJACENT|NEAR|ABM|ABEAM|FOR|ON|WITH|VIA|INT|INTERSECTION|END|THR|XNG|CROSSING|SERVING|BEHIND|BEYOND|TOWARDS?|ONTO|IN|INSIDE|WI|DUE|INCL|INCLUDING|EXC|EXCEPT)\b|\(/;
 const FILLER =
   /\b(?:IS|ARE|WILL|SHALL|BE|REMAINS?|NOW|THE|TEMPO|TEMPORARILY|TEMP|PERM|PERMANENTLY|COMPLETELY|ENTIRE|FULL (?:LEN|LENGTH)|ALL (?:SFC|SURFACES)|(?:ALL )?(?:MOV|MOVEMENT|MANOEUVRING|MANEUVERING) AREAS?|ASPH|ASPHALT|CONC|WIP(?: CONST| MAINT)?|AD|AP|AERODROME|AIRPORT|ARPT|AIRFIELD|AFLD)\b|[-:,()]/g;
@@ -52,7 +52,7 @@ export function nounsIn(text: string): Noun[] {
   }));
 }
 
-const significant = (text: string) =>
+const unlessFiller = (text: string) =>
   text.replace(FILLER, '').trim() === ''
     ? undefined
     : text.replace(/^[-:, ]+|(?: (?:IS|ARE|WILL|BE))*[-:, ]*$/g, '');
@@ -63,10 +63,10 @@ export function itemsOf(text: string): string[] {
   if (links.length === 0) return [text];
   const items: string[] = [];
   let awaitsAnd = false;
-  piecesOf(text, ITEM_LINK).forEach((piece, at) => {
+  splitOn(text, ITEM_LINK).forEach((piece, at) => {
     const link = links[at - 1]?.[0] ?? '';
     const completesBetween: boolean = awaitsAnd && /AND|&/.test(link);
-    const opening = aheadOf(piece, BETWEEN);
+    const opening = textBefore(piece, BETWEEN);
     if (items.length > 0 && (completesBetween || nounsIn(opening).length === 0)) {
       items[items.length - 1] += link + piece;
     } else items.push(piece);
@@ -88,13 +88,13 @@ function runwayAt(item: string, noun: Noun): Subject {
     runwayEnds: runwayEndsIn(numbers?.[1] ?? ''),
     allRunways: allRunways || undefined,
     what: allRunways ? 'ALL RWYS' : `RWY ${numbers?.[1] ?? ''}`.trim(),
-    part: significant(`${lead.replace(/\bOF (?:THE )?$/, '')}${rest}`.replace(/ {2}/, ' ')),
+    part: unlessFiller(`${lead.replace(/\bOF (?:THE )?$/, '')}${rest}`.replace(/ {2}/, ' ')),
   };
 }
 
 function subjectsOfItem(item: string): Subject[] {
   const nouns = nounsIn(item);
-  const linked = (from: number, noun: Noun) => LANDMARK_LINK.test(item.slice(from, noun.from));
+  const linked = (from: number, noun: Noun) => LOCATION_WORD.test(item.slice(from, noun.from));
   // "AD AP" also merely opens a notice, and "RWY 09 RUNUP PAD" is a pad: the later noun decides.
   let head = nouns[0];
   for (const noun of nouns.slice(1)) {
@@ -110,23 +110,23 @@ function subjectsOfItem(item: string): Subject[] {
   const { kind, to } = head;
   const others = nouns
     .filter((noun) => noun.kind === 'runway' && noun.from >= to && !linked(to, noun))
-    .map((noun) => ({ ...runwayAt(item, noun), doubtful: true }))
+    .map((noun) => ({ ...runwayAt(item, noun), uncertain: true }))
     .filter(({ subject }) => subject === 'runway');
   if (kind === 'runway') return [runwayAt(item, head), ...others];
   if (kind === 'airport') {
     const before = item.slice(0, head.from);
     const isPlural = item[to - 1] === 'S' || /\bALL\b/.test(before);
     const part = isPlural || NARROWING.test(before) ? item : item.slice(to);
-    const rest = significant(part.replace(/^ (?:AP|AERODROME)\b/, ''));
+    const rest = unlessFiller(part.replace(/^ (?:AP|AERODROME)\b/, ''));
     return [{ subject: kind, runwayEnds: [], what: 'AD', part: rest }];
   }
-  const what = significant(item.replace(/^(?:AD AP|AERODROME|SVC|COM) /, '')) ?? item;
+  const what = unlessFiller(item.replace(/^(?:AD AP|AERODROME|SVC|COM) /, '')) ?? item;
   const lastNoun = nouns.at(-1);
   // "DUE TO APRON WORKS AD CLSD" ends on its real subject.
   const endsOnAirport =
-    lastNoun?.kind === 'airport' && lastNoun.from >= to && !significant(item.slice(lastNoun.to));
+    lastNoun?.kind === 'airport' && lastNoun.from >= to && !unlessFiller(item.slice(lastNoun.to));
   if (endsOnAirport && !linked(to, lastNoun)) {
-    others.push({ subject: 'airport', runwayEnds: [], what: 'AD', doubtful: true });
+    others.push({ subject: 'airport', runwayEnds: [], what: 'AD', uncertain: true });
   }
   return [{ subject: kind, runwayEnds: [], what }, ...others];
 }
@@ -140,7 +140,7 @@ export function subjectsOf(text: string): Subject[] {
       const last = subjects.at(-1);
       const isMinor = found.subject === 'taxiway' || found.subject === 'apron';
       if (isMinor && last?.subject === found.subject) last.what += `, ${found.what}`;
-      else subjects.push(followsLandmark && !isMinor ? { ...found, doubtful: true } : found);
+      else subjects.push(followsLandmark && !isMinor ? { ...found, uncertain: true } : found);
     }
     // In "TWY A AT RWY 09 AND RWY 18" the second runway may be one more landmark.
     followsLandmark =

@@ -1,4 +1,4 @@
-import { matchesIn } from '../scan';
+import { matchesIn } from '../regex';
 import type { Closure } from '../types';
 
 export const TIME_WORDS =
@@ -10,10 +10,10 @@ const CLAUSE_START = new RegExp(
   String.raw`\b(?:(EXC|EXCEPT|EXCLUDING)|(DUE(?: TO)?|BECAUSE|OWING TO|IN OBSERVANCE|WIP|TO (?:ALLOW|ACCOMMODATE|FACILITATE|PERMIT)|USE(?! ONLY)|SEE|REF|DECLARED DIST|FOR(?! ${USERS}))|(TO|FOR)|(BTN|BTWN|BETWEEN|(?:NORTH|SOUTH|EAST|WEST|[NSEW]{1,2}) OF))\b`,
   'g'
 );
-const HARMLESS =
+const IGNORED_WORDS =
   /\b(?:UFN|UNTILL? FURTHER NOTICE|PERM|PERMANENTLY|TEMPO|TEMPORARILY|INDEFINITELY|(?:LGTD|MARKED) AND BARRICADED|(?:MARKED (?:WITH|BY) )?(?:LGTD|LIGHTED) X|CONST|CONSTRUCTION|MAINT|MAINTENANCE|(?:SN|SNOW|RUBBER) REMOVAL|MOWING|SWEEPING|PAINTING|REPAIRS?|(?:OPS )?IN PROGRESS|DISABLED (?:ACFT|AIRCRAFT)|NOT AVBL AS ALTN|SNOCLO|AND)\b|[-,:()"]/g;
-/** In a later sentence, a way to use what the first one closed. */
-export const WAY_ROUND =
+/** In a later sentence, an exception to the closure, such as prior permission. */
+export const EXCEPTION_WORDS =
   /\b(?<!NO )(?:PPR|PN|PRIOR (?:PERMISSION|NOTICE|APPROVAL)|O\/R|ON REQUEST)\b|(?:^|\/)EXC(?:EPT)?\b/;
 
 export type Terms = Pick<Closure, 'to' | 'except' | 'part' | 'proviso'>;
@@ -28,15 +28,15 @@ export function termsOf(text: string): Terms {
     const words = text
       .slice(from, to)
       .replace(/^[-, ]+|[-,. ]+$| (?:UFN|UNTIL FURTHER NOTICE)$/g, '');
-    const limitsTime = TIME_WORDS.test(words) || WAY_ROUND.test(words);
+    const limitsTime = TIME_WORDS.test(words) || EXCEPTION_WORDS.test(words);
     if (clause === 'reason' && !limitsTime) return;
-    if (clause === 'proviso' && words.replace(HARMLESS, '').trim() === '') return;
+    if (clause === 'proviso' && words.replace(IGNORED_WORDS, '').trim() === '') return;
     const key = clause === 'reason' ? 'proviso' : clause;
     if (words) terms[key] = terms[key] ? `${terms[key]} AND ${words}` : words;
   };
   for (const start of matchesIn(text, CLAUSE_START)) {
     const [word, except, reason, to] = start;
-    const isFirst = text.slice(0, start.index).replace(HARMLESS, '').trim() === '';
+    const isFirst = text.slice(0, start.index).replace(IGNORED_WORDS, '').trim() === '';
     const opensTo =
       isFirst || (clause === 'reason' && NAMES_USERS.test(text.slice(start.index + word.length)));
     const continues = clause === 'except' ? !word.startsWith('DUE') : to !== undefined && !opensTo;

@@ -1,10 +1,10 @@
 import { DAY, type Instant, type TimeSpan } from '../../time';
-import { UnreadSchedule, type DateToken } from './tokens';
+import { ScheduleError, type DateToken } from './tokens';
 
 const HALF_A_YEAR = 183 * DAY;
 
-/** Places the days of one schedule, in the order written, within the notice's validity. */
-export class DatePlacer {
+/** Turns a schedule's days, in the order written, into dates within the notice's validity. */
+export class DateResolver {
   private readonly firstDay: Instant;
   /** Months since January of year 0, carried on to days that name none. */
   private month: number;
@@ -17,7 +17,7 @@ export class DatePlacer {
   }
 
   /** `previous` is the day before this one in the same list or range. */
-  place({ day, month, year }: DateToken, previous?: Instant, endsRange = false): Instant {
+  resolve({ day, month, year }: DateToken, previous?: Instant, endsRange = false): Instant {
     const dayIn = (months: number) => Date.UTC(Math.floor(months / 12), months % 12, day);
     if (month !== undefined) {
       this.monthIsNamed = true;
@@ -44,7 +44,7 @@ export class DatePlacer {
 
   private existing(date: Instant, day: number): Instant {
     if (new Date(date).getUTCDate() !== day)
-      throw new UnreadSchedule(`that month has no day ${day}`);
+      throw new ScheduleError(`that month has no day ${day}`);
     return date;
   }
 }

@@ -1,11 +1,11 @@
 import { DAY, type TimeSpan } from '../../time';
-import { oneLine, tidy } from '../tidy';
+import { oneLine, normalizeNotam } from '../normalize';
 import type { DayRange, Schedule, ScheduleRule, TimeOfDay } from '../types';
-import { DatePlacer } from './dates';
+import { DateResolver } from './dates';
 import { coversDay } from './spans';
-import { tokensOf, UnreadSchedule, type Token } from './tokens';
+import { tokensOf, ScheduleError, type Token } from './tokens';
 
-const LONGEST_SCHEDULE = 2000;
+const MAX_SCHEDULE_LENGTH = 2000;
 const END_OF_DAY: TimeOfDay = { anchor: 'midnight', minutes: 24 * 60 };
 const WHOLE_DAY = { from: { anchor: 'midnight', minutes: 0 } as const, to: END_OF_DAY };
 
@@ -15,7 +15,7 @@ class RuleReader {
 
   constructor(
     private readonly tokens: Token[],
-    private readonly dates: DatePlacer
+    private readonly dates: DateResolver
   ) {}
 
   rules(): ScheduleRule[] {
@@ -31,10 +31,10 @@ class RuleReader {
         if (rule.windows.length > 0) rules.push(rule);
         else if (previous?.except.length) previous.except.push(...rule.days);
         else if (!previous && rule.days.length > 0) rules.push({ ...rule, windows: [WHOLE_DAY] });
-        else throw new UnreadSchedule('some of its hours are missing');
+        else throw new ScheduleError('some of its hours are missing');
       }
       this.take('comma');
-      if (this.at === start) throw new UnreadSchedule('its days and hours are out of order');
+      if (this.at === start) throw new ScheduleError('its days and hours are out of order');
     }
     return rules;
   }
@@ -43,24 +43,24 @@ class RuleReader {
     this.take('daily');
     const days = this.days(true);
     if (days.some(({ by }) => by !== days[0]?.by)) {
-      throw new UnreadSchedule('it mixes weekdays and dates');
+      throw new ScheduleError('it mixes weekdays and dates');
     }
     this.take('daily');
     const except = this.take('except') ? this.days(true) : [];
     const windows: ScheduleRule['windows'] = [];
-    while (this.sees('time') || (this.sees('comma') && this.sees('time', 1))) {
+    while (this.peek('time') || (this.peek('comma') && this.peek('time', 1))) {
       this.take('comma');
       windows.push(this.window(days));
     }
-    if (this.sees('daily') && this.at === this.tokens.length - 1) this.at++;
+    if (this.peek('daily') && this.at === this.tokens.length - 1) this.at++;
     if (this.take('except')) except.push(...this.exceptions());
     return { days, except, windows };
   }
 
   private exceptions(): DayRange[] {
     const days = this.days(false);
-    if (days.length === 0 || this.sees('time')) {
-      throw new UnreadSchedule('its exception has hours of its own');
+    if (days.length === 0 || this.peek('time')) {
+      throw new ScheduleError('its exception has hours of its own');
     }
     return days;
   }
@@ -68,7 +68,7 @@ class RuleReader {
   private days(acrossCommas: boolean): DayRange[] {
     const ranges: DayRange[] = [];
     for (let range = this.day(); range; range = this.day(range)) {
-      if (this.sees('dash') && this.sees(range.by === 'date' ? 'date' : 'weekday', 1)) {
+      if (this.peek('dash') && this.peek(range.by === 'date' ? 'date' : 'weekday', 1)) {
         this.at++;
         range.last = this.day(range, true)?.last ?? range.last;
       }
@@ -83,20 +83,20 @@ class RuleReader {
     if (token?.kind !== 'weekday' && token?.kind !== 'date') return undefined;
     this.at++;
     const after = previous?.by === 'date' ? previous.last : undefined;
-    const day = token.kind === 'date' ? this.dates.place(token, after, endsRange) : token.day;
+    const day = token.kind === 'date' ? this.dates.resolve(token, after, endsRange) : token.day;
     return { by: token.kind, first: day, last: day };
   }
 
   private window(days: DayRange[]): ScheduleRule['windows'][number] {
     const from = this.time();
-    if (!this.take('dash')) throw new UnreadSchedule('one of its periods has no end');
+    if (!this.take('dash')) throw new ScheduleError('one of its periods has no end');
     const startDay = days.at(-1);
     const endDay = this.day(startDay, true);
     const end = this.time();
     const to = end.anchor === 'midnight' && end.minutes === 24 * 60 - 1 ? END_OF_DAY : end;
     if (!endDay) return { from, to };
     if (days.length !== 1 || startDay?.by !== endDay.by || startDay.first !== startDay.last) {
-      throw new UnreadSchedule('a period over several days has no single first day');
+      throw new ScheduleError('a period over several days has no single first day');
     }
     const gap = endDay.first - startDay.first;
     if (endDay.by === 'date') return { from, to, daysLater: gap / DAY };
@@ -105,16 +105,16 @@ class RuleReader {
 
   private time(): TimeOfDay {
     const token = this.tokens[this.at++];
-    if (token?.kind !== 'time') throw new UnreadSchedule('one of its periods has no end');
+    if (token?.kind !== 'time') throw new ScheduleError('one of its periods has no end');
     return token.time;
   }
 
-  private sees(kind: Token['kind'], ahead = 0): boolean {
+  private peek(kind: Token['kind'], ahead = 0): boolean {
     return this.tokens[this.at + ahead]?.kind === kind;
   }
 
   private take(kind: Token['kind']): boolean {
-    const seen = this.sees(kind);
+    const seen = this.peek(kind);
     if (seen) this.at++;
     return seen;
   }
@@ -138,7 +138,7 @@ function allowForRecurrence(rules: ScheduleRule[], tokens: Token[], validity: Ti
   const dates = tokens.filter((token) => token.kind === 'date');
   if (dated.length === 0 || dates.some(({ year }) => year !== undefined)) return;
   if (dates.some(({ month }) => month !== undefined)) {
-    if (validity.to - validity.from > 366 * DAY) throw new UnreadSchedule('its dates have no year');
+    if (validity.to - validity.from > 366 * DAY) throw new ScheduleError('its dates have no year');
     return;
   }
   const latest = Math.max(...dated.map(({ last }) => last));
@@ -162,20 +162,20 @@ function withDaysFirst(tokens: Token[]): Token[] {
 /** Reads ICAO item D or a U.S. schedule. `validity` gives its dates their month and year. */
 export function readSchedule(text: string, validity: TimeSpan): Schedule {
   try {
-    if (text.length > LONGEST_SCHEDULE) throw new UnreadSchedule('it is too long');
-    const line = oneLine(tidy(text));
-    if (/^(?:SEE|REF)\b/.test(line)) throw new UnreadSchedule('its hours are given in the text');
+    if (text.length > MAX_SCHEDULE_LENGTH) throw new ScheduleError('it is too long');
+    const line = oneLine(normalizeNotam(text));
+    if (/^(?:SEE|REF)\b/.test(line)) throw new ScheduleError('its hours are given in the text');
     const tokens = withDaysFirst(tokensOf(line));
     if (!Number.isFinite(validity.from) && tokens.some(({ kind }) => kind === 'date')) {
-      throw new UnreadSchedule('the notice has no start to place its dates by');
+      throw new ScheduleError('the notice has no start to place its dates by');
     }
-    const rules = new RuleReader(tokens, new DatePlacer(validity)).rules();
-    if (rules.length === 0) throw new UnreadSchedule('it gives no hours');
+    const rules = new RuleReader(tokens, new DateResolver(validity)).rules();
+    if (rules.length === 0) throw new ScheduleError('it gives no hours');
     shareClosingException(rules);
     allowForRecurrence(rules, tokens, validity);
     return { text, rules };
   } catch (error) {
-    if (!(error instanceof UnreadSchedule)) throw error;
+    if (!(error instanceof ScheduleError)) throw error;
     return { text, rules: [], problem: `The schedule could not be read: ${error.message}.` };
   }
 }

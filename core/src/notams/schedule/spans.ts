@@ -15,7 +15,7 @@ export function coversDay(ranges: DayRange[], day: Instant): boolean {
   });
 }
 
-export const followsTheSun = ({ rules }: Schedule): boolean =>
+export const usesSunTimes = ({ rules }: Schedule): boolean =>
   rules.some(({ windows }) =>
     windows.some(({ from, to }) => from.anchor !== 'midnight' || to.anchor !== 'midnight')
   );
@@ -59,13 +59,17 @@ export function mergeSpans(spans: TimeSpan[]): TimeSpan[] {
  */
 export function scheduleSpans(schedule: Schedule, span: TimeSpan, place?: Place): TimeSpan[] {
   if (!(span.from < span.to)) return [];
-  const cannotTell = schedule.problem || (!place && followsTheSun(schedule));
+  const cannotTell = schedule.problem || (!place && usesSunTimes(schedule));
   if (cannotTell || !Number.isFinite(span.from)) return [{ ...span }];
   const end = Math.min(span.to, span.from + SCHEDULE_HORIZON);
   const spans: TimeSpan[] = [];
   for (const { days, except, windows } of schedule.rules) {
-    const reach = Math.max(...windows.map(({ daysLater = 0 }) => daysLater)) + 2;
-    for (let day = (Math.floor(span.from / DAY) - reach) * DAY; day < end + DAY; day += DAY) {
+    const lookBackDays = Math.max(...windows.map(({ daysLater = 0 }) => daysLater)) + 2;
+    for (
+      let day = (Math.floor(span.from / DAY) - lookBackDays) * DAY;
+      day < end + DAY;
+      day += DAY
+    ) {
       if ((days.length > 0 && !coversDay(days, day)) || coversDay(except, day)) continue;
       for (const window of windows) {
         const { from, to } = spanOn(day, window, place);

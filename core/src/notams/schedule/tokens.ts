@@ -16,14 +16,14 @@ export type Token =
   | { kind: 'dash' | 'comma' | 'except' | 'daily' };
 
 /** Its message completes "The schedule could not be read: …". */
-export class UnreadSchedule extends Error {}
+export class ScheduleError extends Error {}
 
 /** An Australian period, "2701061100 TO 2701061500". */
-const STAMPED_PERIOD = /\b(\d{10}) ?(?:-|TO|TIL) ?(\d{10})\b/g;
-const spelledStamp = (stamp: string) =>
+const TIMESTAMP_RANGE = /\b(\d{10}) ?(?:-|TO|TIL) ?(\d{10})\b/g;
+const expandTimestamp = (stamp: string) =>
   `20${stamp.slice(0, 2)} ${MONTHS[Number(stamp.slice(2, 4)) - 1] ?? stamp} ${stamp.slice(4, 6)} ${stamp.slice(6)}`;
 
-const SPELLINGS: [RegExp, string][] = [
+const SYNONYMS: [RegExp, string][] = [
   [/\b(\d\d):(\d\d)/g, '$1$2'],
   [/\bH24\b/g, '0000-2400'],
   [/\bHJ\b/g, 'SR-SS'],
@@ -69,7 +69,7 @@ function timeOf(word: string): TimeOfDay | undefined {
   if (!/^\d{4}$/.test(word)) return undefined;
   const minutes = Number(word.slice(0, 2)) * 60 + Number(word.slice(2));
   if (Number(word.slice(2)) > 59 || minutes > 24 * 60) {
-    throw new UnreadSchedule(`${word} is not a time of day`);
+    throw new ScheduleError(`${word} is not a time of day`);
   }
   return { anchor: 'midnight', minutes };
 }
@@ -87,11 +87,14 @@ function whyUnknown(word: string): string {
 }
 
 export function tokensOf(text: string): Token[] {
-  const spelt = SPELLINGS.reduce(
-    (so, [from, to]) => so.replace(from, to),
-    text.replace(STAMPED_PERIOD, (_, from, to) => `${spelledStamp(from)} TO ${spelledStamp(to)}`)
+  const normalized = SYNONYMS.reduce(
+    (result, [from, to]) => result.replace(from, to),
+    text.replace(
+      TIMESTAMP_RANGE,
+      (_, from, to) => `${expandTimestamp(from)} TO ${expandTimestamp(to)}`
+    )
   );
-  const words = (spelt.match(WORD) ?? []).filter((word) => !FILLER.has(word));
+  const words = (normalized.match(WORD) ?? []).filter((word) => !FILLER.has(word));
   const dayComesFirst = words.some((word, at) => monthOf(word) >= 0 && !isDayNumber(words[at + 1]));
   const tokens: Token[] = [];
   let named: Pick<DateToken, 'month' | 'year'> = {};
@@ -105,7 +108,7 @@ export function tokensOf(text: string): Token[] {
     if (time) return void tokens.push({ kind: 'time', time });
     if (isDayNumber(word)) {
       const day = Number(word);
-      if (day < 1 || day > 31) throw new UnreadSchedule(`${word} is not a day of the month`);
+      if (day < 1 || day > 31) throw new ScheduleError(`${word} is not a day of the month`);
       const date: DateToken = { kind: 'date', day, ...named };
       named = {};
       awaitingMonth.push(date);
@@ -113,9 +116,9 @@ export function tokensOf(text: string): Token[] {
     }
     const [weekday, month] = [indexOfName(WEEKDAYS, word), monthOf(word)];
     if (weekday >= 0) return void tokens.push({ kind: 'weekday', day: weekday });
-    if (month < 0) throw new UnreadSchedule(whyUnknown(word));
+    if (month < 0) throw new ScheduleError(whyUnknown(word));
     if (!dayComesFirst) return void (named = { ...named, month });
-    if (awaitingMonth.length === 0) throw new UnreadSchedule(`${word} comes with no day`);
+    if (awaitingMonth.length === 0) throw new ScheduleError(`${word} comes with no day`);
     for (const date of awaitingMonth) date.month = month;
     awaitingMonth = [];
   });

@@ -5,14 +5,14 @@ const HOURS = new RegExp(`^(?:${TIME}(?:-${TIME})?|-|H24|UTC)$`);
 const COMPLETE_HOURS = /(?:\d{4}Z?|S[RS]|S\d\d?) ?- ?(?:\d{4}|S[RS]|[A-Z]{3} \d{4})|H24/;
 /** The last word of a statement that a schedule can follow in free text. */
 const CONDITION = /\b(?:CLSD|CLOSED|U\/S|NOT AVBL|LGTD|FLAGGED|AGL|TAX|XNG)$/;
-const LONGEST_WORDS = 60;
+const MAX_WORDS = 60;
 
 const isDay = (word: string) =>
   /^(?:DLY|DAILY|EVERY|HOL)$/.test(word) ||
   word.split('-').every((half) => indexOfName(WEEKDAYS, half) >= 0);
 
 /** "MON 0400-FRI 1000" has a time and a day in one word. */
-const belongs = (word: string) =>
+const isScheduleWord = (word: string) =>
   word.split('-').every((half) => half === '' || isDay(half) || HOURS.test(half)) ||
   HOURS.test(word) ||
   word === 'AND' ||
@@ -36,7 +36,8 @@ export function splitTrailingSchedule(
   const words = message.replace(/\.$/, '').split(' ');
   const wordAt = (at: number) => (words[at] ?? '').replace(/,$/, '');
   let start = words.length;
-  while (start > 1 && words.length - start < LONGEST_WORDS && belongs(wordAt(start - 1))) start--;
+  while (start > 1 && words.length - start < MAX_WORDS && isScheduleWord(wordAt(start - 1)))
+    start--;
   // "CLSD EXC MON-FRI 1300-2100" gives the hours at which it is open.
   if (wordAt(start) === 'EXC') return undefined;
   const opens = (at: number) =>

@@ -1,5 +1,5 @@
 import { HPA_PER_INHG } from '../../units';
-import { valueOf } from '../digits';
+import { parseDigits } from '../digits';
 import { group, type MetarDraft } from '../scan/reader';
 
 /** M00 is just below zero, and is kept as 0 rather than -0. */
@@ -11,8 +11,8 @@ export const temperatures = group<MetarDraft>(
   /(?:([M-])?([0-5]\d|[67]\d)|\/\/)\/(?:([M-])?([0-7]\d)|\/\/|XX|MM?)?/,
   (parts, { report }, span) => {
     if (report.temperatureC) return false;
-    if (parts[2]) report.temperatureC = { value: signed(parts[1], valueOf(parts[2])), span };
-    if (parts[4]) report.dewpointC = { value: signed(parts[3], valueOf(parts[4])), span };
+    if (parts[2]) report.temperatureC = { value: signed(parts[1], parseDigits(parts[2])), span };
+    if (parts[4]) report.dewpointC = { value: signed(parts[3], parseDigits(parts[4])), span };
     return true;
   }
 );
@@ -23,7 +23,10 @@ const inchesOfMercury = group<MetarDraft>(
   /A(?:(2[5-9]|3[0-2])\.?(\d\d)|\/{4})/,
   (parts, { report }, span) => {
     if (parts[1] === undefined) return;
-    report.altimeterInHg ??= { value: (valueOf(parts[1]) * 100 + valueOf(parts[2])) / 100, span };
+    report.altimeterInHg ??= {
+      value: (parseDigits(parts[1]) * 100 + parseDigits(parts[2])) / 100,
+      span,
+    };
   }
 );
 

@@ -3,8 +3,8 @@ import { formatDegrees, formatHeight, formatPressure, type Units } from '../../u
 import { DD, HH, MM, timeNear } from '../dates';
 import { windText } from '../plain/elements';
 import { dayTimeText, listed } from '../plain/sentences';
-import { WHEREABOUTS, whereaboutsText } from '../remarks/places';
-import { ALL_TIME } from '../scan/lostChanges';
+import { LOCATION, locationText } from '../remarks/places';
+import { ALL_TIME } from '../scan/unreadChanges';
 import { note, type NoteWording, type Parts } from '../scan/reader';
 import { DAY_HOURS } from './changes';
 import { DEGREES, PLAIN_WIND, plainWind } from './wind';
@@ -118,12 +118,12 @@ const mountainStorms = note({
   topic: 'hazard',
   label: 'Thunderstorms',
   starts: 'T',
-  pattern: `TS((?: DSNT)? OMTNS${WHEREABOUTS})${WHEN}`,
+  pattern: `TS((?: DSNT)? OMTNS${LOCATION})${WHEN}`,
   read: (_, { conditions }, span) => {
     (conditions.weather ??= []).push({ intensity: undefined, vicinity: true, codes: ['TS'], span });
   },
   say: ([, where = '', ...when], wording) =>
-    whereaboutsText(where, wording).trim() + whenText(when, wording),
+    locationText(where, wording).trim() + whenText(when, wording),
 });
 
 const STRENGTHS: Record<string, string> = {

@@ -1,11 +1,11 @@
-import { valueOf } from '../digits';
+import { parseDigits } from '../digits';
 import { CLOUD_TYPE_CODES } from '../plain/vocabulary';
 import { group } from '../scan/reader';
 import type { CloudLayer, Conditions, Cover, Sky, Span } from '../types';
 import { inMetres, setVisibility } from './visibility';
 
-/** The sky that the group at `span` is a part of. */
-function skyWith(conditions: Conditions, span: Span): Sky {
+/** The conditions' sky, created if need be, with its span extended over this group. */
+function extendSky(conditions: Conditions, span: Span): Sky {
   const sky = (conditions.sky ??= {
     ceiling: 'none',
     ceilingFt: undefined,
@@ -18,29 +18,29 @@ function skyWith(conditions: Conditions, span: Span): Sky {
   return sky;
 }
 
-function doubtCeiling(sky: Sky, lowestFt = 0): void {
+function markCeilingUnknown(sky: Sky, lowestFt = 0): void {
   sky.ceiling = 'unknown';
   sky.mayBeFt = Math.min(sky.mayBeFt ?? Infinity, lowestFt);
 }
 
 /** A few or scattered clouds are no ceiling at any height. Any other layer may be one. */
 export function addUnreadLayer(conditions: Conditions, text: string, span: Span): void {
-  const sky = skyWith(conditions, span);
+  const sky = extendSky(conditions, span);
   const cover = /^(FEW|SCT)\d{1,4}(?:CB|TCU)?$/.exec(text)?.[1] as Cover | undefined;
   if (cover) {
     sky.layers.push({ cover, baseFt: undefined, cloudType: /CB|TCU/.exec(text)?.[0], span });
     return;
   }
-  // Wherever a lost digit stood, the height is no less than the two that are left.
+  // Whichever digit is missing, the height is at least what the other two give.
   const twoDigits = /^(?:BKN|OVC|VV)(\d\d)(?:CB|TCU)?$/.exec(text)?.[1];
-  doubtCeiling(sky, valueOf(twoDigits ?? '0') * 100);
+  markCeilingUnknown(sky, parseDigits(twoDigits ?? '0') * 100);
 }
 
 export const formsCeiling = ({ cover }: CloudLayer): boolean =>
   cover === 'BKN' || cover === 'OVC' || cover === 'VV';
 
 function addLayer(conditions: Conditions, layer: CloudLayer): void {
-  const sky = skyWith(conditions, layer.span);
+  const sky = extendSky(conditions, layer.span);
   const { cover, baseFt } = layer;
   if (formsCeiling(layer) && baseFt !== undefined) {
     sky.ceilingFt = Math.min(sky.ceilingFt ?? Infinity, baseFt);
@@ -48,21 +48,21 @@ function addLayer(conditions: Conditions, layer: CloudLayer): void {
   } else if (formsCeiling(layer) || cover === undefined) {
     // Layers are listed upward, so one with no height lies above any ceiling before it.
     const aboveCeiling = sky.ceiling === 'known' && (baseFt ?? Infinity) >= (sky.ceilingFt ?? 0);
-    // "///CB" after the measured layers is a radar's finding about them, not one more layer.
+    // "///CB" after measured layers is convective cloud detected by radar, not another layer.
     const typeOnly = !cover && baseFt === undefined && layer.cloudType && sky.layers.length > 0;
-    if (!aboveCeiling && !typeOnly) doubtCeiling(sky);
+    if (!aboveCeiling && !typeOnly) markCeilingUnknown(sky);
   }
   sky.layers.push(layer);
 }
 
-/** BKN008, FEW030CB, VV002, and each with solidi for what was not measured. */
+/** BKN008, FEW030CB, VV002, and each with slashes for what was not measured. */
 const layer = group(
   'FSBOV/',
   `(?:(FEW|SCT|BKN|OVC|VV)|///)(?:(\\d{3})|///)(?:///|(${CLOUD_TYPE_CODES}))?`,
   (parts, { conditions }, span) =>
     addLayer(conditions, {
       cover: parts[1] as Cover | undefined,
-      baseFt: parts[2] === undefined ? undefined : valueOf(parts[2]) * 100,
+      baseFt: parts[2] === undefined ? undefined : parseDigits(parts[2]) * 100,
       cloudType: parts[3],
       span,
     })
@@ -78,7 +78,7 @@ const detachedCloudType = group('CT', /(CB|TCU)/, (parts, { conditions }, span) 
   const last = conditions.sky?.layers[conditions.sky.layers.length - 1];
   if (!last || last.cloudType || last.span.end + 1 !== span.start) return false;
   last.cloudType = parts[1];
-  last.span = { start: last.span.start, end: skyWith(conditions, span).span.end };
+  last.span = { start: last.span.start, end: extendSky(conditions, span).span.end };
   return true;
 });
 
@@ -87,13 +87,13 @@ const obscuredSky = group('S', /SKY OBS(?:C|CURED)?/, (_, { conditions }, span) 
 );
 
 const clearSky = group('CSN', /(CLR|SKC|NSC|NCD)/, (parts, { conditions }, span) => {
-  skyWith(conditions, span).clear = parts[1] as Sky['clear'];
+  extendSky(conditions, span).clear = parts[1] as Sky['clear'];
 });
 
 /** 10 km or more, no significant weather, and no cloud below 5,000 ft. */
 const cavok = group('C', /CAVOK/, (_, draft, span) => {
   if (!setVisibility(draft, inMetres(9999, span))) return false;
-  skyWith(draft.conditions, span).clear = 'CAVOK';
+  extendSky(draft.conditions, span).clear = 'CAVOK';
   draft.conditions.weather ??= [];
   return true;
 });

@@ -1,5 +1,5 @@
 import { METRES_PER_STATUTE_MILE } from '../../units';
-import { valueOf } from '../digits';
+import { parseDigits } from '../digits';
 import { markUnknown } from '../scan/periods';
 import { DIGITS, group, type Draft, type MetarDraft } from '../scan/reader';
 import type { Bound, Span, Visibility } from '../types';
@@ -11,10 +11,10 @@ export const MILES = `(?:(?:\\d )?${FRACTION}|\\d{1,3})`;
 
 export function toMiles(text = ''): number {
   const slash = text.indexOf('/');
-  if (slash < 0) return valueOf(text);
+  if (slash < 0) return parseDigits(text);
   const space = text.indexOf(' ');
-  const whole = space < 0 ? 0 : valueOf(text.slice(0, space));
-  return whole + valueOf(text.slice(space + 1, slash)) / valueOf(text.slice(slash + 1));
+  const whole = space < 0 ? 0 : parseDigits(text.slice(0, space));
+  return whole + parseDigits(text.slice(space + 1, slash)) / parseDigits(text.slice(slash + 1));
 }
 
 export const boundOf = (prefix: string | undefined): Bound | undefined =>
@@ -68,16 +68,16 @@ const statuteMiles = group(`${DIGITS}PM`, `([PM])?(${MILES})SM`, (parts, draft, 
 const METRES = '(9999|\\d\\d[05]0|0[0-4][27]5)';
 
 const metres = group(`${DIGITS}PM`, `([PM])?${METRES}${TOWARD}`, (parts, draft, span) =>
-  setVisibility(draft, inMetres(valueOf(parts[2]), span, parts[3], boundOf(parts[1])))
+  setVisibility(draft, inMetres(parseDigits(parts[2]), span, parts[3], boundOf(parts[1])))
 );
 
 const metresEitherOr = group(DIGITS, /(9999|\d[05]00)\/(\d[05]00)/, (parts, draft, span) =>
-  setVisibility(draft, inMetres(Math.min(valueOf(parts[1]), valueOf(parts[2])), span))
+  setVisibility(draft, inMetres(Math.min(parseDigits(parts[1]), parseDigits(parts[2])), span))
 );
 
 /** 25KM. */
 const kilometres = group(DIGITS, /(\d\d?)KM/, (parts, draft, span) =>
-  setVisibility(draft, inMetres(valueOf(parts[1]) * 1000, span))
+  setVisibility(draft, inMetres(parseDigits(parts[1]) * 1000, span))
 );
 
 const visibilityNotMeasured = group('/', /\/{4}(?:SM|NDV)?/, (_, draft) =>
@@ -91,7 +91,7 @@ export const minimumVisibility = group<MetarDraft>(
   (parts, { conditions, report }, span) => {
     const prevailing = conditions.visibility;
     if (!prevailing || !follows(prevailing.span, span)) return false;
-    const visibility = inMetres(valueOf(parts[1]), span, parts[2]);
+    const visibility = inMetres(parseDigits(parts[1]), span, parts[2]);
     // The older form gives the lowest first and then the highest, which decides nothing.
     if (visibility.sm < prevailing.sm) report.minimumVisibility = visibility;
     return true;

@@ -1,5 +1,5 @@
 import { METRES_PER_NAUTICAL_MILE } from '../../units';
-import { valueOf } from '../digits';
+import { parseDigits } from '../digits';
 import { markUnknown } from '../scan/periods';
 import { group, type Parts } from '../scan/reader';
 import type { Span, Wind } from '../types';
@@ -14,7 +14,7 @@ const KNOTS_PER: Record<string, number> = {
 };
 
 const toKnots = (speed: string | undefined, unit = 'KT'): number =>
-  unit === 'KT' ? valueOf(speed) : valueOf(speed) * (KNOTS_PER[unit] ?? NaN);
+  unit === 'KT' ? parseDigits(speed) : parseDigits(speed) * (KNOTS_PER[unit] ?? NaN);
 
 /** Captures direction, speed, gust and unit. */
 export const PLAIN_WIND = `(${DEGREES}|VRB)(${SPEED})(?:G(${SPEED}))?(KT|MPS|KMH)`;
@@ -22,7 +22,7 @@ export const PLAIN_WIND = `(${DEGREES}|VRB)(${SPEED})(?:G(${SPEED}))?(KT|MPS|KMH
 /** 000 is for calm. With a speed, the weather service reads it as no steady direction. */
 function directionOf(digits: string | undefined, speed: string | undefined): Wind['directionDeg'] {
   if (digits === undefined || digits === 'VRB') return digits;
-  return valueOf(digits) || (valueOf(speed) > 0 ? 'VRB' : 0);
+  return parseDigits(digits) || (parseDigits(speed) > 0 ? 'VRB' : 0);
 }
 
 export const plainWind = ([direction, speed, gust, unit]: Parts, span: Span): Wind => ({
@@ -55,7 +55,7 @@ export const wind = group(
 const windVariation = group('0123', `(${DEGREES})V(${DEGREES})`, (parts, draft, span) => {
   const { wind } = draft.conditions;
   if (!wind || wind.variesDeg) return false;
-  wind.variesDeg = [valueOf(parts[1]), valueOf(parts[2])];
+  wind.variesDeg = [parseDigits(parts[1]), parseDigits(parts[2])];
   wind.span = { start: wind.span.start, end: span.end };
   return true;
 });
@@ -73,8 +73,8 @@ const forecastShear = group(
   `WS(\\d{3})/(${DEGREES})(${SPEED})(KT|MPS)|WSCONDS`,
   (parts, { conditions }, span) => {
     const shear = parts[1] && {
-      heightFt: valueOf(parts[1]) * 100,
-      directionDeg: valueOf(parts[2]),
+      heightFt: parseDigits(parts[1]) * 100,
+      directionDeg: parseDigits(parts[2]),
       speedKt: toKnots(parts[3], parts[4]),
     };
     (conditions.windShear ??= []).push({ ...shear, span });

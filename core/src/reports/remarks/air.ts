@@ -6,7 +6,7 @@ import {
   HPA_PER_INHG,
   type Units,
 } from '../../units';
-import { valueOf } from '../digits';
+import { parseDigits } from '../digits';
 import { signed } from '../groups/air';
 import { listed } from '../plain/sentences';
 import { note, phrases, type MetarDraft } from '../scan/reader';
@@ -16,13 +16,13 @@ import type { Measurement, Span } from '../types';
 const TENTHS = '([01])(\\d{3})';
 
 const celsius = (sign: string | undefined, tenths: string | undefined) =>
-  signed(sign === '1', valueOf(tenths) / 10);
+  signed(sign === '1', parseDigits(tenths) / 10);
 
 const degreesText = (sign: string | undefined, tenths: string | undefined, units: Units) =>
   formatTemperature(celsius(sign, tenths), units, 1);
 
-/** A remark sharpens the figure in the body. One that contradicts it is not trusted over it. */
-function sharpened(coarse: Measurement | undefined, value: number, span: Span): Measurement {
+/** Uses the remark's more precise value, unless it differs from the body's by over 1°. */
+function refine(coarse: Measurement | undefined, value: number, span: Span): Measurement {
   if (!coarse) return { value, span };
   return Math.abs(coarse.value - value) <= 1 ? { value, span: coarse.span } : coarse;
 }
@@ -35,8 +35,8 @@ const exactTemperature = note<MetarDraft>({
   starts: 'T',
   pattern: `T${TENTHS}(?:${TENTHS}|////)?`,
   read: (parts, { report }, span) => {
-    report.temperatureC = sharpened(report.temperatureC, celsius(parts[1], parts[2]), span);
-    if (parts[3]) report.dewpointC = sharpened(report.dewpointC, celsius(parts[3], parts[4]), span);
+    report.temperatureC = refine(report.temperatureC, celsius(parts[1], parts[2]), span);
+    if (parts[3]) report.dewpointC = refine(report.dewpointC, celsius(parts[3], parts[4]), span);
   },
   say: ([, sign, tenths, dewSign, dewTenths], { units }) =>
     listed([

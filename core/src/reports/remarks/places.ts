@@ -3,7 +3,7 @@ import { compassText } from '../plain/vocabulary';
 import type { NoteWording } from '../scan/reader';
 import type { RemarkHazard } from '../types';
 
-export const POINT = '(?:NNE|ENE|ESE|SSE|SSW|WSW|WNW|NNW|[NS][EW]?|[EW])';
+export const COMPASS_POINT = '(?:NNE|ENE|ESE|SSE|SSW|WSW|WNW|NNW|[NS][EW]?|[EW])';
 
 const PLACE_WORDS: Record<string, string> = {
   OHD: 'overhead',
@@ -30,15 +30,15 @@ const PLACE_WORDS: Record<string, string> = {
 };
 
 const DISTANCE = '\\d\\d?(?: ?[KNS]M)?';
-const TERM = `${Object.keys(PLACE_WORDS).join('|')}|MOV[DG]? ${POINT}|[BE]\\d\\d(?:\\d\\d)?(?:E\\d\\d(?:\\d\\d)?)?|${DISTANCE} ?${POINT}|${POINT}`;
+const TERM = `${Object.keys(PLACE_WORDS).join('|')}|MOV[DG]? ${COMPASS_POINT}|[BE]\\d\\d(?:\\d\\d)?(?:E\\d\\d(?:\\d\\d)?)?|${DISTANCE} ?${COMPASS_POINT}|${COMPASS_POINT}`;
 const LINK = ' AND | THRU | TO |, |[ /,-]';
 
 /** Where something is and how it moves: " DSNT NE-SE AND W MOV E". It may be empty. */
-export const WHEREABOUTS = `(?:(?:${LINK})(?:${TERM})(?![A-Z\\d])){0,12}`;
+export const LOCATION = `(?:(?:${LINK})(?:${TERM})(?![A-Z\\d])){0,12}`;
 
 const STEP = new RegExp(`(${LINK})(${TERM})(?![A-Z\\d])`, 'g');
-const IS_POINT = new RegExp(`^${POINT}$`);
-const ASIDE = /^(?:MOV|STNR|DSIPTD|[BE]\d)/;
+const IS_POINT = new RegExp(`^${COMPASS_POINT}$`);
+const MOVEMENT_OR_TIME = /^(?:MOV|STNR|DSIPTD|[BE]\d)/;
 
 function termText(term: string, wording: NoteWording): string {
   const known = PLACE_WORDS[term];
@@ -63,25 +63,28 @@ export const eventTimesText = (events: string, wording: NoteWording): string =>
     })
   );
 
-export function whereaboutsText(coded: string, wording: NoteWording): string {
+export function locationText(coded: string, wording: NoteWording): string {
   let previous = '';
   return coded.replace(STEP, (_, link: string, term: string) => {
     const wasPoint = IS_POINT.test(previous) || /^\d/.test(previous);
-    const aside = ASIDE.test(term) || ASIDE.test(previous) || (wasPoint && term === 'DSNT');
-    const joint = link === ' AND ' ? ' and ' : aside ? ', ' : ' ';
+    const needsComma =
+      MOVEMENT_OR_TIME.test(term) ||
+      MOVEMENT_OR_TIME.test(previous) ||
+      (wasPoint && term === 'DSNT');
+    const separator = link === ' AND ' ? ' and ' : needsComma ? ', ' : ' ';
     previous = term;
-    if (!IS_POINT.test(term)) return joint + termText(term, wording);
-    if (!wasPoint) return `${joint}to the ${compassText(term)}`;
+    if (!IS_POINT.test(term)) return separator + termText(term, wording);
+    if (!wasPoint) return `${separator}to the ${compassText(term)}`;
     return `${/-|THRU|TO/.test(link) ? ' through' : ' and'} ${compassText(term)}`;
   });
 }
 
 const NEARBY_MILES = 10;
 
-/** Undefined for something that is over. `unplaced` is for one given no position. */
-export function placeOf(
+/** Undefined if the hazard has ended; `defaultPlace` if no position is given. */
+export function hazardPlace(
   coded: string,
-  unplaced: RemarkHazard['place']
+  defaultPlace: RemarkHazard['place']
 ): RemarkHazard['place'] | undefined {
   const position = coded.replace(/MOVG? \w+/g, '');
   if (/DSIPTD|E\d\d(?!.*B\d\d)/.test(position)) return undefined;
@@ -94,5 +97,5 @@ export function placeOf(
   );
   if (miles.length > 0) return Math.min(...miles) > NEARBY_MILES ? 'distant' : 'nearby';
   if (/DSNT|DIST/.test(position)) return 'distant';
-  return /[ /,-](?:[NSEW]|ALQ|ALL|MOVD|OVR|OMT)/.test(position) ? 'nearby' : unplaced;
+  return /[ /,-](?:[NSEW]|ALQ|ALL|MOVD|OVR|OMT)/.test(position) ? 'nearby' : defaultPlace;
 }

@@ -1,10 +1,10 @@
 import { listedWithAnd } from '../plain/sentences';
 import { compassText } from '../plain/vocabulary';
 import { note, phrases } from '../scan/reader';
-import { POINT } from './places';
+import { COMPASS_POINT } from './places';
 
-const TELLS_APART = 'automatic, and can tell rain from snow';
-const CANNOT_TELL = 'automatic, and cannot tell rain from snow';
+const AO2_TEXT = 'automatic, and can tell rain from snow';
+const AO1_TEXT = 'automatic, and cannot tell rain from snow';
 
 /** Many stations send a zero for the letter O. */
 const stationType = note({
@@ -14,7 +14,7 @@ const stationType = note({
   starts: 'A',
   pattern: /A[O0]([12])(A)?/,
   say: ([, type, observer]) =>
-    (type === '2' ? TELLS_APART : CANNOT_TELL) + (observer ? ', with an observer on duty' : ''),
+    (type === '2' ? AO2_TEXT : AO1_TEXT) + (observer ? ', with an observer on duty' : ''),
 });
 
 const outage = phrases(
@@ -33,7 +33,7 @@ const outage = phrases(
 );
 
 /** A runway or a compass point where a second sensor stands. Captures one or the other. */
-export const SENSOR_SITE = `(?:(?:RWY ?|RY ?|R)(\\d\\d?[LCR]?)|(${POINT}))`;
+export const SENSOR_SITE = `(?:(?:RWY ?|RY ?|R)(\\d\\d?[LCR]?)|(${COMPASS_POINT}))`;
 
 export const siteText = (runway: string | undefined, point: string | undefined): string =>
   runway ? ` at runway ${runway}` : point ? ` to the ${compassText(point)}` : '';

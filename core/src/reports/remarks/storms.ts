@@ -6,7 +6,7 @@ import { listed, listedWithAnd } from '../plain/sentences';
 import { CLOUD_TYPE_CODES, CLOUD_TYPE_WORDS } from '../plain/vocabulary';
 import { LETTERS, note, type MetarDraft } from '../scan/reader';
 import type { RemarkHazard, Span } from '../types';
-import { eventTimesText, placeOf, WHEREABOUTS, whereaboutsText } from './places';
+import { eventTimesText, hazardPlace, LOCATION, locationText } from './places';
 
 const MODIFIERS: Record<string, string> = {
   OCNL: 'occasional',
@@ -41,7 +41,7 @@ function addHazard(
 }
 
 /** In free text such as "NO TS" or "CB NIL", the code is not a sighting. */
-const denied = ({ report: { raw } }: MetarDraft, { start, end }: Span) =>
+const isNegated = ({ report: { raw } }: MetarDraft, { start, end }: Span) =>
   raw.startsWith(' NO ', start - 4) || raw.startsWith(' NIL', end);
 
 const LIGHTNING_PATHS: Record<string, string> = {
@@ -57,20 +57,20 @@ const lightning = note<MetarDraft>({
   topic: 'hazard',
   label: 'Lightning',
   starts: MODIFIER_STARTS,
-  pattern: `${MODIFIER}LTN?G(?: ?((?:IC|C[CGA]){1,4}))?(${WHEREABOUTS})`,
+  pattern: `${MODIFIER}LTN?G(?: ?((?:IC|C[CGA]){1,4}))?(${LOCATION})`,
   read: (parts, draft, span) =>
-    addHazard(draft, 'lightning', placeOf(`${parts[1] ?? ''}${parts[3]}`, 'nearby'), span),
+    addHazard(draft, 'lightning', hazardPlace(`${parts[1] ?? ''}${parts[3]}`, 'nearby'), span),
   say: ([, modifier = '', paths, where = ''], wording) => {
     const kinds = paths?.match(/../g)?.map((path) => LIGHTNING_PATHS[path] ?? path);
     const what = listed(
       [MODIFIERS[modifier], 'lightning', kinds && `(${listedWithAnd(kinds)})`],
       ' '
     );
-    return what + whereaboutsText(where, wording);
+    return what + locationText(where, wording);
   },
 });
 
-const SIGHTS: Record<string, [words: string, hazard?: RemarkHazard['kind']]> = {
+const SIGHTINGS: Record<string, [words: string, hazard?: RemarkHazard['kind']]> = {
   TORNADO: ['tornado', 'funnelCloud'],
   'FUNNEL CLOUD': ['funnel cloud', 'funnelCloud'],
   'FUNNEL CLOUDS': ['funnel clouds', 'funnelCloud'],
@@ -105,15 +105,16 @@ const sighting = note<MetarDraft>({
   label: 'Seen',
   starts: `-+${LETTERS}`,
   pattern:
-    `${MODIFIER}(?:(${Object.keys(SIGHTS).join('|')})|(${CLOUD_TYPE_CODES})( TR)?|([-+])?(VC)?(${WEATHER_KIND}))` +
-    `(${WHEREABOUTS})`,
+    `${MODIFIER}(?:(${Object.keys(SIGHTINGS).join('|')})|(${CLOUD_TYPE_CODES})( TR)?|([-+])?(VC)?(${WEATHER_KIND}))` +
+    `(${LOCATION})`,
   read: ([, modifier = '', sight = '', , , , vicinity = '', weather, where], draft, span) => {
-    if (denied(draft, span)) return false;
-    const kinds = [SIGHTS[sight]?.[1], ...codesOf(weather).map((code) => HAZARD_CODES[code])];
+    if (isNegated(draft, span)) return false;
+    const kinds = [SIGHTINGS[sight]?.[1], ...codesOf(weather).map((code) => HAZARD_CODES[code])];
     for (const kind of kinds) {
-      // With no position, a bare word is too little to put the hazard at the field.
-      const unplaced = kind === 'funnelCloud' || kind === 'windShear' ? 'atField' : 'nearby';
-      if (kind) addHazard(draft, kind, placeOf(modifier + vicinity + where, unplaced), span);
+      // With no position, only funnel cloud and wind shear are taken to be at the field.
+      const defaultPlace = kind === 'funnelCloud' || kind === 'windShear' ? 'atField' : 'nearby';
+      if (kind)
+        addHazard(draft, kind, hazardPlace(modifier + vicinity + where, defaultPlace), span);
     }
     return true;
   },
@@ -123,9 +124,9 @@ const sighting = note<MetarDraft>({
   ) => {
     const what = weather
       ? weatherText({ intensity: intensityOf(sign), vicinity: !!vicinity, codes: codesOf(weather) })
-      : (SIGHTS[sight]?.[0] ?? CLOUD_TYPE_WORDS[cloud]);
+      : (SIGHTINGS[sight]?.[0] ?? CLOUD_TYPE_WORDS[cloud]);
     const subject = listed([trace && 'a trace of', MODIFIERS[modifier], what], ' ');
-    return subject + whereaboutsText(where ?? '', wording);
+    return subject + locationText(where ?? '', wording);
   },
 });
 

@@ -2,7 +2,7 @@ import { boundOf, inMetres, inMiles, MILES, toMiles } from '../groups/visibility
 import { visibilityText } from '../plain/elements';
 import { note, type MetarDraft } from '../scan/reader';
 import type { Span, Visibility } from '../types';
-import { WHEREABOUTS, whereaboutsText } from './places';
+import { LOCATION, locationText } from './places';
 import { SENSOR_SITE, siteText } from './station';
 
 /** Four digits are metres; otherwise miles, with M or P for less or more than. */
@@ -49,7 +49,7 @@ const elsewhere = note({
   ...heading,
   kind: 'visibilityElsewhere',
   starts: 'V',
-  pattern: `VIS( MIN| MAR)?(${WHEREABOUTS})(?: ${DISTANCE}(?: KM)?|( LWR| HYR))(?: RWY ?(\\d\\d?[LCR]?))?(${WHEREABOUTS})`,
+  pattern: `VIS( MIN| MAR)?(${LOCATION})(?: ${DISTANCE}(?: KM)?|( LWR| HYR))(?: RWY ?(\\d\\d?[LCR]?))?(${LOCATION})`,
   say: ([whole = '', kind, before = '', distance, relative, runway, after = ''], wording) => {
     const figure = whole.includes(' KM') ? `${distance}KM` : distance;
     const size = figure
@@ -58,9 +58,7 @@ const elsewhere = note({
         ? 'lower'
         : 'higher';
     const qualifier = kind === ' MIN' ? ' at the lowest' : kind ? ' out to sea' : '';
-    return (
-      size + qualifier + siteText(runway, undefined) + whereaboutsText(before + after, wording)
-    );
+    return size + qualifier + siteText(runway, undefined) + locationText(before + after, wording);
   },
 });
 

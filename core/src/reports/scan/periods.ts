@@ -2,7 +2,7 @@ import type { Instant } from '../../time';
 import type { ChangeType, Conditions, ForecastPeriod, Resemblance, Span } from '../types';
 import type { Draft } from './reader';
 
-/** A complete statement of the weather has none unless it names some. */
+/** In a complete period (BASE, FM or an observation), no weather group means no weather. */
 export const blankConditions = (complete: boolean): Conditions => ({
   wind: undefined,
   visibility: undefined,
@@ -16,11 +16,12 @@ export const isPrevailing = ({ change }: ForecastPeriod): boolean =>
 
 /** Ends the open period just before `next`, the position of whatever follows it. */
 export function closePeriod(draft: Draft, next: number): void {
-  const { period, lostChange, report } = draft;
+  const { period, unreadChange, report } = draft;
   if (period) period.span.end = Math.max(period.span.end, next - 1);
-  if (lostChange) lostChange.text = report.raw.slice(lostChange.span.start, lostChange.span.end);
+  if (unreadChange)
+    unreadChange.text = report.raw.slice(unreadChange.span.start, unreadChange.span.end);
   draft.period = undefined;
-  draft.lostChange = undefined;
+  draft.unreadChange = undefined;
 }
 
 /** The groups that follow belong to the returned period. */
@@ -64,7 +65,7 @@ export function openRemarks(draft: Draft, span: Span): void {
 }
 
 /** Ends each prevailing period when the next has taken over, or a later FM replaces both. */
-export function chainPrevailing(periods: ForecastPeriod[]): void {
+export function setPrevailingEnds(periods: ForecastPeriod[]): void {
   const prevailing = prevailingInOrder(periods);
   let replacedAt = Infinity;
   for (let i = prevailing.length - 1; i > 0; i--) {

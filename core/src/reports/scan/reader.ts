@@ -12,10 +12,10 @@ import type {
   UnreadGroup,
 } from '../types';
 
-/** A report that is being read, and the place in it where the next group belongs. */
+/** Parser state: the report so far, and where the next group belongs. */
 export interface Draft<R extends Report = Report> {
   report: R;
-  /** The time that the report's own times are placed by. */
+  /** The reference time that gives the report's day-and-hour groups their month and year. */
   at: Instant;
   /** The readers for this part of the report. A group such as RMK changes them. */
   readers: ReaderIndex<never>;
@@ -25,7 +25,7 @@ export interface Draft<R extends Report = Report> {
   period: ForecastPeriod | undefined;
   inRemarks: boolean;
   /** A change group that could not be read. The weather after it belongs to no known time. */
-  lostChange: UnreadGroup | undefined;
+  unreadChange: UnreadGroup | undefined;
 }
 
 export type MetarDraft = Draft<Metar>;
@@ -67,7 +67,7 @@ export function indexReaders<D>(readers: GroupReader<D>[]): ReaderIndex<D> {
   return index;
 }
 
-/** The pilot's wording, and the time of the report being worded. */
+/** The pilot's display settings, and the report's time. */
 export interface NoteWording extends Wording {
   at: Instant;
 }

@@ -1,6 +1,6 @@
 import { WEATHER_CODES } from '../groups/weather';
 
-type Rewrite = string | ((slip: string, ...parts: string[]) => string);
+type Rewrite = string | ((typo: string, ...parts: string[]) => string);
 
 const COVER = '(?:FEW|SCT|BKN|OVC|VV)';
 const WIND = '(?:\\d{3}|VRB)\\d\\d(?:G\\d\\d)?';
@@ -8,11 +8,11 @@ const WEATHER = `[-+]?(?:VC)?(?:${WEATHER_CODES}){1,4}`;
 const CHANGE = '(?:TEMPO|BECMG|INTER|PROB[34]0(?: TEMPO| INTER)?)';
 const DAY_HOURS = '\\d{4}/\\d{4}';
 
-const unspaced = (slip: string) => slip.replace(/ /g, '');
+const withoutSpaces = (typo: string) => typo.replace(/ /g, '');
 const withZeros = (digits: string) => digits.replace(/O/g, '0');
 
-/** Slips that have one possible meaning. A missing or extra digit never has, so none is here. */
-const SLIPS: [slip: string, rewrite: Rewrite][] = [
+/** Typos with only one possible meaning. A missing or extra digit is ambiguous, so is not here. */
+const TYPOS: [slip: string, rewrite: Rewrite][] = [
   // Groups run together.
   [`(${CHANGE}|\\d{6}Z|FM\\d{6})((?:\\d{4}|VRB|TEMPO)\\S{0,12})`, '$1 $2'],
   [`(${WIND}(?:KT|MPS))(\\d{4}|CAVOK|P?\\d\\d?SM|\\d{3}V\\d{3})`, '$1 $2'],
@@ -30,12 +30,12 @@ const SLIPS: [slip: string, rewrite: Rewrite][] = [
   ['(AO[12]A?)', 'RMK $1'],
 
   // A group broken in two.
-  [`${COVER} \\d{3}(?:CB|TCU)?|${WIND} (?:KT|MPS)|\\d{5} G\\d\\dKT|VRB \\d\\dKT`, unspaced],
-  [`(?:VC|[-+]) (?:${WEATHER_CODES}){1,4}|P? ?(?:\\d/)?\\d\\d? SM|P 6SM`, unspaced],
-  [`[-+]?(?:FZ|BL|DR|MI|BC) (?:${WEATHER_CODES}){1,3}|\\d \\d00`, unspaced],
+  [`${COVER} \\d{3}(?:CB|TCU)?|${WIND} (?:KT|MPS)|\\d{5} G\\d\\dKT|VRB \\d\\dKT`, withoutSpaces],
+  [`(?:VC|[-+]) (?:${WEATHER_CODES}){1,4}|P? ?(?:\\d/)?\\d\\d? SM|P 6SM`, withoutSpaces],
+  [`[-+]?(?:FZ|BL|DR|MI|BC) (?:${WEATHER_CODES}){1,3}|\\d \\d00`, withoutSpaces],
   ['([PM]?(?:\\d )?\\d) ?/ ?(\\d\\d?) ?SM', '$1/$2SM'],
-  ['FM \\d{6}|PROB [34]0|PROB[34] 0|[QA] \\d{4}|T[XN] ?M?\\d\\d ?/ ?\\d{4}Z', unspaced],
-  ['B ?E ?C ?M ?G|T ?E ?M ?P ?O|(?:B ?K ?N|O ?V ?C)\\d{3}(?:CB|TCU)?', unspaced],
+  ['FM \\d{6}|PROB [34]0|PROB[34] 0|[QA] \\d{4}|T[XN] ?M?\\d\\d ?/ ?\\d{4}Z', withoutSpaces],
+  ['B ?E ?C ?M ?G|T ?E ?M ?P ?O|(?:B ?K ?N|O ?V ?C)\\d{3}(?:CB|TCU)?', withoutSpaces],
   [`(${CHANGE}) ?(\\d) ?(\\d) ?(\\d) ?(\\d) ?[-/] ?(\\d{4})Z?`, '$1 $2$3$4$5/$6'],
 
   // Wrong letters.
@@ -62,7 +62,7 @@ const SLIPS: [slip: string, rewrite: Rewrite][] = [
 
   // Written another way.
   ['(\\d)-(\\d/\\d) ?SM', '$1 $2SM'],
-  ['<(\\d/\\d ?SM)', (_, miles) => `M${unspaced(miles!)}`],
+  ['<(\\d/\\d ?SM)', (_, miles) => `M${withoutSpaces(miles!)}`],
   [`((?:${WEATHER_CODES}){1,4})([-+])`, '$2$1'],
   ['TEMPO (PROB[34]0)', '$1 TEMPO'],
   ['(TEMPO|BECMG) \\1', '$1'],
@@ -74,20 +74,20 @@ const SLIPS: [slip: string, rewrite: Rewrite][] = [
   [`(${COVER}\\d{3})\\((CB|TCU)\\)`, '$1$2'],
 ];
 
-const REPAIRS = SLIPS.map(([slip, rewrite]) => ({
-  atWord: new RegExp(`(?:${slip})(?= |$)`, 'y'),
-  whole: new RegExp(`^(?:${slip})$`),
+const REPAIRS = TYPOS.map(([typo, rewrite]) => ({
+  atWord: new RegExp(`(?:${typo})(?= |$)`, 'y'),
+  whole: new RegExp(`^(?:${typo})$`),
   rewrite,
 }));
 
-/** The ways to mend the text at `start`, each with the end of the text that it replaces. */
-export function mendingsAt(raw: string, start: number): { readAs: string; end: number }[] {
-  const mendings = [];
+/** The possible repairs of the text at `start`, each with the end of the text it replaces. */
+export function repairsAt(raw: string, start: number): { readAs: string; end: number }[] {
+  const repairs = [];
   for (const { atWord, whole, rewrite } of REPAIRS) {
     atWord.lastIndex = start;
     if (!atWord.test(raw)) continue;
     const end = atWord.lastIndex;
-    mendings.push({ readAs: raw.slice(start, end).replace(whole, rewrite as string), end });
+    repairs.push({ readAs: raw.slice(start, end).replace(whole, rewrite as string), end });
   }
-  return mendings;
+  return repairs;
 }

@@ -1,14 +1,14 @@
 import type { Span } from '../types';
 import type { Draft, ReaderIndex } from './reader';
-import { mendingsAt } from './repairs';
-import { listUnread, unreadEnd } from './unread';
+import { repairsAt } from './repairs';
+import { addUnread, unreadEnd } from './unread';
 
 const NOT_READ = -1;
 
-/** Enough of what follows a mended word for the longest group that it can start. */
+/** Enough text after a repaired word for the longest group that it can start. */
 const LOOK_AHEAD_CHARS = 40;
 
-/** Reads the group at `start` and returns its end. A mended group keeps the `written` span. */
+/** Reads the group at `start` and returns its end. A repaired group keeps the `written` span. */
 function readGroup(text: string, start: number, draft: Draft, written?: Span): number {
   const readers = (draft.readers as ReaderIndex<Draft>)[text.charCodeAt(start)];
   if (readers === undefined) return NOT_READ;
@@ -23,9 +23,9 @@ function readGroup(text: string, start: number, draft: Draft, written?: Span): n
   return NOT_READ;
 }
 
-function readMended(start: number, draft: Draft): number {
+function readRepaired(start: number, draft: Draft): number {
   const { raw, repaired } = draft.report;
-  for (const { readAs, end } of mendingsAt(raw, start)) {
+  for (const { readAs, end } of repairsAt(raw, start)) {
     const text = readAs + raw.slice(end, end + LOOK_AHEAD_CHARS);
     const span = { start, end };
     let reached = readGroup(text, 0, draft, span);
@@ -47,10 +47,10 @@ export function scan(draft: Draft, start: number): void {
   const { raw } = draft.report;
   while (start < raw.length) {
     let end = readGroup(raw, start, draft);
-    if (end === NOT_READ && !draft.inRemarks) end = readMended(start, draft);
+    if (end === NOT_READ && !draft.inRemarks) end = readRepaired(start, draft);
     if (end === NOT_READ) {
       end = unreadEnd(draft, start);
-      listUnread(draft, { start, end });
+      addUnread(draft, { start, end });
       start = raw[end] === ' ' ? end + 1 : end;
     } else start = end + 1;
   }

@@ -1,11 +1,11 @@
 import { addUnreadLayer } from '../groups/sky';
 import type { Resemblance, Span } from '../types';
-import { loseChange } from './lostChanges';
+import { addUnreadChange } from './unreadChanges';
 import { markUnknown } from './periods';
 import type { Draft } from './reader';
 
 /** Each allows for a wrong, missing or extra character, and for two groups run together. */
-const RESEMBLANCES: [Resemblance, RegExp][] = [
+const GROUP_SHAPES: [Resemblance, RegExp][] = [
   ['change', /FM.?\d|^F\D?\d{6}|^\D?M\d{6}|^FM$|INTER|PR.?B|.?ROB\d|P.?OB\d/],
   ['change', /TEMP|EMPO|T.?MPO|TE.?PO|TEM.?O|BECM|ECMG|B.?CMG|BE.?MG|BEC.?G/],
   ['change', /^[^A-Z/]{3,6}\/[^A-Z/]{3,6}$|^\d{4}\D\d{4}$|\d{4}\/\d{4}/],
@@ -23,16 +23,16 @@ const RESEMBLANCES: [Resemblance, RegExp][] = [
 ];
 
 /** No real group is longer, so the start of a word is all that is looked at. */
-const LONGEST_GROUP = 24;
+const MAX_GROUP_LENGTH = 24;
 
-const LONGEST_HEADING_WORD = 11;
+const MAX_HEADING_LENGTH = 11;
 
-function resemblancesOf(word: string): Resemblance[] {
-  const start = word.slice(0, LONGEST_GROUP);
-  return RESEMBLANCES.filter(([, shape]) => shape.test(start)).map(([element]) => element);
+function likelyKindsOf(word: string): Resemblance[] {
+  const start = word.slice(0, MAX_GROUP_LENGTH);
+  return GROUP_SHAPES.filter(([, shape]) => shape.test(start)).map(([element]) => element);
 }
 
-const GLUED_HEADING = /(?:BECMG|TEMPO) \d{4}\/\d{4}/y;
+const JOINED_HEADING = /(?:BECMG|TEMPO) \d{4}\/\d{4}/y;
 
 /** The end of the word at `start`, or of its first part when a whole change group is glued on. */
 export function unreadEnd({ report: { raw }, inRemarks }: Draft, start: number): number {
@@ -40,13 +40,13 @@ export function unreadEnd({ report: { raw }, inRemarks }: Draft, start: number):
   if (space < 0) return raw.length;
   const heading = space - 'TEMPO'.length;
   if (inRemarks || heading <= start) return space;
-  GLUED_HEADING.lastIndex = heading;
-  return GLUED_HEADING.test(raw) ? heading : space;
+  JOINED_HEADING.lastIndex = heading;
+  return JOINED_HEADING.test(raw) ? heading : space;
 }
 
-/** Lists a word that no reader took, and withdraws the values that it puts in doubt. */
-export function listUnread(draft: Draft, span: Span): void {
-  const { report, inRemarks, lostChange, period } = draft;
+/** Records a word that no reader matched, and marks the values it may affect as unknown. */
+export function addUnread(draft: Draft, span: Span): void {
+  const { report, inRemarks, unreadChange, period } = draft;
   const previous = report.unread[report.unread.length - 1];
   if (inRemarks && previous?.inRemarks && previous.span.end + 1 === span.start) {
     previous.span.end = span.end;
@@ -55,15 +55,15 @@ export function listUnread(draft: Draft, span: Span): void {
   }
 
   const text = report.raw.slice(span.start, span.end);
-  const resemblances = inRemarks ? [] : resemblancesOf(text);
-  const [mayBe] = resemblances;
-  if (resemblances.includes('sky')) addUnreadLayer(draft.conditions, text, span);
-  for (const element of resemblances) markUnknown(draft, element);
+  const likelyKinds = inRemarks ? [] : likelyKindsOf(text);
+  const [mayBe] = likelyKinds;
+  if (likelyKinds.includes('sky')) addUnreadLayer(draft.conditions, text, span);
+  for (const element of likelyKinds) markUnknown(draft, element);
   if (mayBe !== 'change') {
-    if (!lostChange) report.unread.push({ text, span, inRemarks, mayBe, during: period });
+    if (!unreadChange) report.unread.push({ text, span, inRemarks, mayBe, during: period });
     return;
   }
-  loseChange(draft, span);
-  // A heading this long has swallowed the first group after it.
-  if (text.length > LONGEST_HEADING_WORD) markUnknown(draft, 'visibility');
+  addUnreadChange(draft, span);
+  // A change indicator this long has the next group run into it.
+  if (text.length > MAX_HEADING_LENGTH) markUnknown(draft, 'visibility');
 }

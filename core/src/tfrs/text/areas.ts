@@ -1,13 +1,13 @@
 import type { TimeSpan } from '../../time';
 import { subtract } from '../outline';
 import type { Height, TfrArea } from '../types';
-import { followsOn, readBoundary, readCircle, type Figure } from './figure';
+import { followsDirectly, readBoundary, readCircle, type Figure } from './figure';
 import { tokensOf, type Token } from './tokens';
 
 interface Draft {
   figure: Figure;
   heights?: { floor?: Height; ceiling: Height };
-  periods: Extract<Token, { is: 'period' }>[];
+  periods: Extract<Token, { kind: 'period' }>[];
   cutOuts: Draft[];
 }
 
@@ -19,20 +19,20 @@ export interface TextAreas {
 
 // Far above any real notice. Figures past the limit are left undrawn; too many different hours
 // count as all hours.
-const MOST_FIGURES = 50;
-const MOST_SCHEDULES = 10;
+const MAX_FIGURES = 50;
+const MAX_SCHEDULES = 10;
 
 /** "DEN090012.5" or "THE DEN VOR": a centre that cannot be placed. */
 const RADIAL_FIX = /^ (?:THE )?[A-Z]{3}(?: ?\d{6}| VOR)/;
 
 /** "ACFT AT 3000FT-5000FT MUST CALL" is an instruction, and must not lift an area off the ground. */
-const isInstruction = ({ floor, gap }: Extract<Token, { is: 'heights' }>) =>
+const isInstruction = ({ floor, gap }: Extract<Token, { kind: 'heights' }>) =>
   Boolean(floor?.ft) && /\b(?:ACFT|AIRCRAFT|PILOTS?)\b[^.]*$/.test(gap.slice(-80));
 
 /** Whether the figure that starts at `at` is introduced by "excluding (an area defined as)". */
 function isCutOut(tokens: Token[], at: number): boolean {
-  const start = tokens[at - 1]?.is === 'opening' && followsOn(tokens[at]) ? at - 1 : at;
-  return tokens[start - 1]?.is === 'excluding' && followsOn(tokens[start]);
+  const start = tokens[at - 1]?.kind === 'opening' && followsDirectly(tokens[at]) ? at - 1 : at;
+  return tokens[start - 1]?.kind === 'excluding' && followsDirectly(tokens[start]);
 }
 
 /** Heights and times follow the figures that they belong to. */
@@ -40,58 +40,58 @@ function readDrafts(tokens: Token[]): { drafts: Draft[]; complete: boolean } {
   const drafts: Draft[] = [];
   let figures = 0;
   let complete = true;
-  let timesLead = false;
-  let wantingHeights: Draft[] = [];
-  let wantingTimes: Draft[] = [];
+  let timesComeFirst = false;
+  let awaitingHeights: Draft[] = [];
+  let awaitingTimes: Draft[] = [];
 
   for (let at = 0; at < tokens.length;) {
     const token = tokens[at]!;
-    if (token.is === 'radius' || token.is === 'position') {
-      if (++figures > MOST_FIGURES) return { drafts, complete: false };
+    if (token.kind === 'radius' || token.kind === 'position') {
+      if (++figures > MAX_FIGURES) return { drafts, complete: false };
       const { figure, next } =
-        token.is === 'radius'
+        token.kind === 'radius'
           ? readCircle(tokens, at, token.nm)
           : readBoundary(tokens, at, token.point);
       const draft = figure && { figure, periods: [], cutOuts: [] };
       if (isCutOut(tokens, at) && drafts.length > 0) {
         if (draft) drafts[drafts.length - 1]!.cutOuts.push(draft);
         // What follows a cut-out describes it, unless the area itself is still without heights.
-        if (draft && wantingHeights.length === 0) wantingHeights = [draft];
+        if (draft && awaitingHeights.length === 0) awaitingHeights = [draft];
       } else if (draft) {
         drafts.push(draft);
-        wantingHeights.push(draft);
-        wantingTimes = [...wantingHeights];
+        awaitingHeights.push(draft);
+        awaitingTimes = [...awaitingHeights];
       } else if (
-        token.is === 'position' ||
-        tokens[at - 1]?.is === 'opening' ||
+        token.kind === 'position' ||
+        tokens[at - 1]?.kind === 'opening' ||
         RADIAL_FIX.test(tokens[at + 1]?.gap ?? '')
       ) {
         complete = false;
-        wantingHeights = [];
-        wantingTimes = [];
+        awaitingHeights = [];
+        awaitingTimes = [];
       }
       at = next;
       continue;
     }
 
-    if (token.is === 'opening' && !isCutOut(tokens, at + 1)) {
+    if (token.kind === 'opening' && !isCutOut(tokens, at + 1)) {
       const first = tokens[at + 1];
-      if (!followsOn(first) || (first.is !== 'radius' && first.is !== 'position')) {
+      if (!followsDirectly(first) || (first.kind !== 'radius' && first.kind !== 'position')) {
         complete = false;
-        wantingHeights = [];
-        wantingTimes = [];
+        awaitingHeights = [];
+        awaitingTimes = [];
       }
-    } else if (token.is === 'heights' && !isInstruction(token)) {
-      for (const draft of wantingHeights) draft.heights = token;
-      wantingHeights = [];
-    } else if (token.is === 'period') {
-      timesLead ||= figures === 0;
-      for (const draft of wantingTimes) draft.periods.push(token);
+    } else if (token.kind === 'heights' && !isInstruction(token)) {
+      for (const draft of awaitingHeights) draft.heights = token;
+      awaitingHeights = [];
+    } else if (token.kind === 'period') {
+      timesComeFirst ||= figures === 0;
+      for (const draft of awaitingTimes) draft.periods.push(token);
     }
     at++;
   }
-  // Times that stand before their areas would each go to the wrong one, so the notice's own count.
-  if (timesLead && drafts.at(-1)?.periods.length === 0) {
+  // Times written before their areas would be mismatched, so use the notice's validity.
+  if (timesComeFirst && drafts.at(-1)?.periods.length === 0) {
     for (const draft of drafts) draft.periods = [];
   }
   return { drafts, complete };
@@ -99,12 +99,12 @@ function readDrafts(tokens: Token[]): { drafts: Draft[]; complete: boolean } {
 
 const sameHeight = (a?: Height, b?: Height) => a?.ft === b?.ft && a?.datum === b?.datum;
 
-/** A cut-out that frees only some heights stays in the area: the text says what it allows. */
-const freesAllHeights = ({ heights: cut }: Draft, { heights: whole }: Draft) =>
+/** An exclusion that covers only some heights is not cut out of the area. */
+const excludesAllHeights = ({ heights: cut }: Draft, { heights: whole }: Draft) =>
   !cut || (sameHeight(cut.floor, whole?.floor) && sameHeight(cut.ceiling, whole?.ceiling));
 
 function areasOf(draft: Draft, validity: TimeSpan, schedule?: string): TfrArea[] {
-  const cutOuts = draft.cutOuts.filter((cutOut) => freesAllHeights(cutOut, draft));
+  const cutOuts = draft.cutOuts.filter((cutOut) => excludesAllHeights(cutOut, draft));
   const shapes =
     cutOuts.length > 0
       ? subtract(
@@ -135,7 +135,7 @@ export function groupBySchedule(
   for (const { span, schedule } of timings) {
     if (!groups.get(schedule)?.push(span)) groups.set(schedule, [span]);
   }
-  if (groups.size > MOST_SCHEDULES) return [{ periods: timings.map(({ span }) => span) }];
+  if (groups.size > MAX_SCHEDULES) return [{ periods: timings.map(({ span }) => span) }];
   return [...groups].map(([schedule, periods]) => ({ periods, schedule }));
 }
 

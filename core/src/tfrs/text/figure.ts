@@ -14,7 +14,7 @@ interface Reading {
   next: number;
 }
 
-const MOST_CORNERS = 2000;
+const MAX_CORNERS = 2000;
 const JOINING_WORDS = new Set(
   'A AN AND AIRSPACE AREA AT BACK BEGINNING DCT DIRECT FM FOR FROM LINE OF PORTION PSN THAT THE THEN THENCE TO WI WITHIN'.split(
     ' '
@@ -24,7 +24,7 @@ const JOINING_WORDS = new Set(
 const RESTATEMENT = /\([^()]{0,40}\)/g;
 
 /** Whether only joining words stand before a token. "Along the border to" is more than that. */
-export const followsOn = (token: Token | undefined): token is Token =>
+export const followsDirectly = (token: Token | undefined): token is Token =>
   token !== undefined &&
   (token.gap.replace(RESTATEMENT, ' ').match(/[A-Z0-9]+/g) ?? []).every((word) =>
     JOINING_WORDS.has(word)
@@ -32,7 +32,7 @@ export const followsOn = (token: Token | undefined): token is Token =>
 
 const positionAt = (tokens: Token[], at: number): Point | undefined => {
   const token = tokens[at];
-  return followsOn(token) && token.is === 'position' ? token.point : undefined;
+  return followsDirectly(token) && token.kind === 'position' ? token.point : undefined;
 };
 
 export function readCircle(tokens: Token[], at: number, radiusNm: number): Reading {
@@ -53,18 +53,18 @@ export function readBoundary(tokens: Token[], at: number, origin: Point): Readin
   let next = at + 1;
   let closed = false;
 
-  for (let token = tokens[next]; followsOn(token); token = tokens[++next]) {
-    if (token.is === 'arc') {
+  for (let token = tokens[next]; followsDirectly(token); token = tokens[++next]) {
+    if (token.kind === 'arc') {
       const centre = positionAt(tokens, ++next);
       if (!centre || arc) return { next };
       arc = { circle: { ...centre, radiusNm: token.nm }, clockwise: token.clockwise };
       continue;
     }
-    if (token.is === 'heights') {
+    if (token.kind === 'heights') {
       // An outline that just stops is whole only if it was announced as an area.
-      closed ||= tokens[at - 1]?.is === 'opening' && followsOn(tokens[at]);
+      closed ||= tokens[at - 1]?.kind === 'opening' && followsDirectly(tokens[at]);
     }
-    if (token.is !== 'position' && token.is !== 'closing') break;
+    if (token.kind !== 'position' && token.kind !== 'closing') break;
 
     const [last, corner] = [corners[corners.length - 1]!, 'point' in token ? token.point : origin];
     if (arc) {
@@ -72,7 +72,7 @@ export function readBoundary(tokens: Token[], at: number, origin: Point): Readin
       corners.push(...arcCorners(last, corner, arc.circle, arc.clockwise));
       arc = undefined;
     }
-    if (corners.push(corner) > MOST_CORNERS) return { next };
+    if (corners.push(corner) > MAX_CORNERS) return { next };
     closed = corner.lat === origin.lat && corner.lon === origin.lon;
   }
 

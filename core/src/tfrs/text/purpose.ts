@@ -23,10 +23,10 @@ const REASONS = [
   String.raw`^.{0,80}SECURITY INSTRUCTIONS (?:\(SSI\) )?FOR ${CLAUSE}`,
 ].map((pattern) => new RegExp(pattern));
 /** "This NOTAM replaces 5/3680 due to adjusted boundary" is about the notice, not the airspace. */
-const HOUSEKEEPING = /THIS NOTAM (?:REPLACES|CANCELS)[^.]{0,300}/g;
+const REPLACEMENT_NOTE = /THIS NOTAM (?:REPLACES|CANCELS)[^.]{0,300}/g;
 
 export function readReason(body: string): string | undefined {
-  const text = body.replace(HOUSEKEEPING, '');
+  const text = body.replace(REPLACEMENT_NOTE, '');
   for (const pattern of REASONS) {
     const reason = pattern.exec(text)?.[1];
     if (reason) return reason.trim();

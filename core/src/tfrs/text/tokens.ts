@@ -1,16 +1,16 @@
 import type { Point } from '../../geo';
-import { readStamp } from '../../notams';
+import { readTimestamp } from '../../notams';
 import type { TimeSpan } from '../../time';
 import { METRES_PER_NAUTICAL_MILE, METRES_PER_STATUTE_MILE } from '../../units';
 import type { Height } from '../types';
 
 type Meaning =
-  | { is: 'position'; point: Point }
-  | { is: 'radius'; nm: number }
-  | { is: 'arc'; nm: number; clockwise: boolean }
-  | { is: 'opening' | 'closing' | 'excluding' }
-  | { is: 'heights'; floor?: Height; ceiling: Height }
-  | { is: 'period'; span: TimeSpan; schedule?: string };
+  | { kind: 'position'; point: Point }
+  | { kind: 'radius'; nm: number }
+  | { kind: 'arc'; nm: number; clockwise: boolean }
+  | { kind: 'opening' | 'closing' | 'excluding' }
+  | { kind: 'heights'; floor?: Height; ceiling: Height }
+  | { kind: 'period'; span: TimeSpan; schedule?: string };
 
 /** A phrase that defines an area, with the other words that stood before it. */
 export type Token = Meaning & { gap: string };
@@ -45,10 +45,10 @@ function readPosition([latText = '', northSouth, lonText = '', eastWest]: Groups
   const lat = readAngle(latText, 2, 90);
   const lon = readAngle(lonText, lonText.split('.')[0]!.length % 2 === 0 ? 2 : 3, 180);
   if (lat === undefined || lon === undefined) return undefined;
-  // A dropped "W" is no riddle north of the Marianas, short of the far Aleutians.
+  // A missing "W" is unambiguous north of the Marianas, except in the far Aleutians.
   if (!eastWest && !(northSouth === 'N' && lat > 21 && lon < 170)) return undefined;
   const point = { lat: northSouth === 'S' ? -lat : lat, lon: eastWest === 'E' ? lon : -lon };
-  return { is: 'position', point } as const;
+  return { kind: 'position', point } as const;
 }
 
 function readMiles(amount?: string, unit = 'NM'): number | undefined {
@@ -59,7 +59,7 @@ function readMiles(amount?: string, unit = 'NM'): number | undefined {
 
 function readRadius([amount, unit]: Groups) {
   const nm = readMiles(amount, unit);
-  return nm === undefined ? undefined : ({ is: 'radius', nm } as const);
+  return nm === undefined ? undefined : ({ kind: 'radius', nm } as const);
 }
 
 /** A height with no datum is above sea level, as in every NOTAM. */
@@ -75,13 +75,13 @@ function readHeights([floorText, ceilingText = '']: Groups): Meaning {
   const floor = readHeight(floorText ?? 'SFC');
   // In "500-2000FT AGL" the datum covers both.
   if (/^\d+$/.test(floorText ?? '') && ceiling.datum === 'AGL') floor.datum = 'AGL';
-  return { is: 'heights', floor, ceiling };
+  return { kind: 'heights', floor, ceiling };
 }
 
 function readPeriod([from, to, hours]: Groups): Meaning | undefined {
-  const span = { from: readStamp(from) ?? -Infinity, to: readStamp(to) ?? Infinity };
+  const span = { from: readTimestamp(from) ?? -Infinity, to: readTimestamp(to) ?? Infinity };
   const schedule = hours?.replace(/ ?\([^()]*\)/g, '');
-  return span.from < span.to ? { is: 'period', span, schedule } : undefined;
+  return span.from < span.to ? { kind: 'period', span, schedule } : undefined;
 }
 
 const PHRASES: [pattern: string, read: (groups: Groups) => Meaning | undefined][] = [
@@ -97,12 +97,12 @@ const PHRASES: [pattern: string, read: (groups: Groups) => Meaning | undefined][
     `(COUNTER[ -]?|ANTI[ -]?)?CLOCKWISE (?:ON|VIA|ALONG|BY) (?:AN? |THE )?${MILES}${MILE}(?: RADIUS)? ARC ${AROUND}`,
     ([counter, amount, unit]) => {
       const nm = readMiles(amount, unit);
-      return nm === undefined ? undefined : { is: 'arc', nm, clockwise: !counter };
+      return nm === undefined ? undefined : { kind: 'arc', nm, clockwise: !counter };
     },
   ],
-  ['AREA (?:DEFINED AS|BOUNDED BY)', () => ({ is: 'opening' })],
-  ['POINT OF (?:ORIGIN|BEGINNING)', () => ({ is: 'closing' })],
-  [String.raw`(?:EXCLUDING|EXCEPT|EXC)\b`, () => ({ is: 'excluding' })],
+  ['AREA (?:DEFINED AS|BOUNDED BY)', () => ({ kind: 'opening' })],
+  ['POINT OF (?:ORIGIN|BEGINNING)', () => ({ kind: 'closing' })],
+  [String.raw`(?:EXCLUDING|EXCEPT|EXC)\b`, () => ({ kind: 'excluding' })],
   [`(${FLOOR})(?: ?- ?| ${UP_TO} | (?:UP )?TO )(${CEILING})`, readHeights],
   [
     `(?:${UP_TO}|AT (?:AND|OR) (?:BLW|BELOW)) (${CEILING})`,
@@ -145,4 +145,4 @@ export function tokensOf(body: string): Token[] {
 }
 
 export const positionsIn = (body: string): Point[] =>
-  tokensOf(body).flatMap((token) => (token.is === 'position' ? [token.point] : []));
+  tokensOf(body).flatMap((token) => (token.kind === 'position' ? [token.point] : []));

@@ -1,10 +1,10 @@
 import { hasParts, joinParts } from './parts';
 import { readPosition } from './position';
-import { matchesIn } from './scan';
+import { matchesIn } from './regex';
 import { splitTrailingSchedule } from './schedule/trailing';
-import { readStamp } from './stamp';
-import { oneLine, tidy } from './tidy';
-import type { Envelope, Notam } from './types';
+import { readTimestamp } from './timestamp';
+import { oneLine, normalizeNotam } from './normalize';
+import type { NotamFields, Notam } from './types';
 import { fromWebListing } from './webListing';
 
 const US_HEADING =
@@ -22,7 +22,7 @@ const ICAO_LIMITS = / F\) ?((?:SFC|GND|FL|\d)[^)]{0,24}?) G\) ?((?:UNL|FL|\d)[^)
 const PACIFIC_IDENTIFIER =
   /^(?!ALL|ILS|LOC|NAV|SVC|COM|THE|NEW)\w{3} (?=(?:RWY|TWY|APRON|AD AP|OBST) )/;
 /** A fault in the FAA's ICAO rendering: "CLSDTWY YRSTRCTN>0? TO|" stands for "CLSD" or "CLSD TO". */
-const TEMPLATE_DEBRIS = /\bCLSD[^|]{0,60}?RSTRCTN>0\? TO\|( (?!EXC))?/g;
+const FAA_TEMPLATE_BUG = /\bCLSD[^|]{0,60}?RSTRCTN>0\? TO\|( (?!EXC))?/g;
 
 /** Whether the text opens as a U.S. notice or holds the items of an ICAO one. */
 export function formatOf(line: string): Notam['format'] {
@@ -40,7 +40,7 @@ function lastTimesIn(body: string): RegExpExecArray | undefined {
   return matchesIn(body, US_TIMES, body.length - 40).pop() ?? matchesIn(body, US_TIMES).pop();
 }
 
-function readUs(line: string, format: Notam['format']): Envelope {
+function readUs(line: string, format: Notam['format']): NotamFields {
   const heading = format === 'bare' ? null : US_HEADING.exec(line);
   let body = line.slice(heading?.[0].length ?? 0);
   const times = lastTimesIn(body);
@@ -57,10 +57,10 @@ function readUs(line: string, format: Notam['format']): Envelope {
     location: heading?.[4] ?? heading?.[1] ?? '',
     format,
     body,
-    start: readStamp(
+    start: readTimestamp(
       times?.[1] ?? openEnded?.[1] ?? /\b(?:WEF|EFFECTIVE) (\d{10})\b/.exec(body)?.[1]
     ),
-    end: readStamp(times ? times[2] : openEnded?.[2]),
+    end: readTimestamp(times ? times[2] : openEnded?.[2]),
     estimated: times?.[3] !== undefined,
     cancellation: cancels !== null,
     supersedes: (cancels ??
@@ -83,10 +83,10 @@ function icaoItems(line: string): Record<string, string | undefined> {
   return items;
 }
 
-function readIcao(line: string): Envelope {
+function readIcao(line: string): NotamFields {
   const items = icaoItems(line);
   const { heading = '', Q = '', A = '', B = '', C = '', D } = items;
-  // With its "E)" lost, the message runs on from the end time.
+  // If "E)" is missing, the message follows the end time.
   const E = items.E ?? (D ? '' : C.replace(/^(?:\d+|PERM) ?(?:EST\b)? ?/, ''));
   const numbers = ICAO_HEADING.exec(heading);
   const limits = E.includes(' F)') ? ICAO_LIMITS.exec(E) : null;
@@ -97,14 +97,14 @@ function readIcao(line: string): Envelope {
   // The FAA opens its ICAO rendering with the domestic identifier.
   if (/^[KP]/.test(location) && body.startsWith(`${location.slice(1)} `)) body = body.slice(4);
   if (location.startsWith('P')) body = body.replace(PACIFIC_IDENTIFIER, '');
-  const stampIn = (item: string) => readStamp(/^\d{10,12}/.exec(item)?.[0]);
+  const stampIn = (item: string) => readTimestamp(/^\d{10,12}/.exec(item)?.[0]);
   return {
     id: numbers?.[1] ?? /\b[A-Z]\d{4}\/\d\d\b/.exec(heading)?.[0] ?? '',
     location,
     alsoAt: A.slice(location.length).match(/\b[A-Z]{4}\b/g) ?? undefined,
     format: 'icao',
     body: body.includes('|')
-      ? body.replace(TEMPLATE_DEBRIS, (_, more?: string) => (more ? 'CLSD TO ' : 'CLSD'))
+      ? body.replace(FAA_TEMPLATE_BUG, (_, more?: string) => (more ? 'CLSD TO ' : 'CLSD'))
       : body,
     start: stampIn(B),
     end: stampIn(C),
@@ -118,24 +118,24 @@ function readIcao(line: string): Envelope {
   };
 }
 
-function readOne(text: string): Envelope {
+function readOne(text: string): NotamFields {
   const { id, line } = fromWebListing(oneLine(text));
   const format = formatOf(line);
-  const envelope = format === 'icao' ? readIcao(line) : readUs(line, format);
-  if (id) envelope.id = id;
-  return envelope;
+  const fields = format === 'icao' ? readIcao(line) : readUs(line, format);
+  if (id) fields.id = id;
+  return fields;
 }
 
 /** Reads the heading, times and schedule of a notice in any format, and joins its parts. */
-export function readEnvelope(raw: string): Envelope {
-  const text = tidy(raw);
-  const envelope = hasParts(text) ? joinParts(text, readOne) : readOne(text);
-  if (envelope.body.endsWith('ED') && REPEATED_AND_CANCELLED.test(envelope.body)) {
-    envelope.cancellation = true;
+export function readNotamFields(raw: string): NotamFields {
+  const text = normalizeNotam(raw);
+  const fields = hasParts(text) ? joinParts(text, readOne) : readOne(text);
+  if (fields.body.endsWith('ED') && REPEATED_AND_CANCELLED.test(fields.body)) {
+    fields.cancellation = true;
   }
-  const refersToText = /^(?:SEE|REF) (?:TEXT|ITEM E|E\b)/.test(envelope.scheduleText ?? '');
-  const isFreeText = envelope.format === 'icao' && !refersToText;
-  if (isFreeText && envelope.scheduleText) return envelope;
-  const trailing = splitTrailingSchedule(envelope.body, isFreeText);
-  return trailing ? Object.assign(envelope, trailing) : envelope;
+  const refersToText = /^(?:SEE|REF) (?:TEXT|ITEM E|E\b)/.test(fields.scheduleText ?? '');
+  const isFreeText = fields.format === 'icao' && !refersToText;
+  if (isFreeText && fields.scheduleText) return fields;
+  const trailing = splitTrailingSchedule(fields.body, isFreeText);
+  return trailing ? Object.assign(fields, trailing) : fields;
 }

@@ -1,15 +1,15 @@
 import { addTo, formatDate, lastDayOf, monthOf, type CalendarDate } from '../logbook/calendar';
 import type { Flight } from '../logbook/entry';
 
-export interface Standing {
+export interface CurrencyResult {
   /** The last valid day, past or future. Undefined when the log never met the rule. */
   through?: CalendarDate;
   /** What the pilot has to do next, where the date alone does not say. */
   advice?: string;
 }
 
-/** Judges flights up to today, newest first. */
-export type Judge = (flights: Flight[], today: CalendarDate) => Standing;
+/** Takes the flights up to today, newest first. */
+export type CurrencyCheck = (flights: Flight[], today: CalendarDate) => CurrencyResult;
 
 function dateOfNthLatest(flights: Flight[], nth: number, countIn: (flight: Flight) => number) {
   let total = 0;
@@ -24,12 +24,12 @@ interface Recency {
   within: [amount: number, unit: 'days' | 'months'];
 }
 
-const more = (count: number, noun: string) =>
+const countMore = (count: number, noun: string) =>
   `${count} more ${noun}${count === 1 ? '' : noun.endsWith('ch') ? 'es' : 's'}`;
 
-/** So many of something in a window that ends today. Its first day counts. */
-export const recent =
-  ({ needed, noun, countIn, within: [amount, unit] }: Recency): Judge =>
+/** A rule such as "3 landings in 90 days". The window's first day counts. */
+export const recencyCheck =
+  ({ needed, noun, countIn, within: [amount, unit] }: Recency): CurrencyCheck =>
   (flights, today) => {
     const lastValidDay = (nth: number) => {
       const date = dateOfNthLatest(flights, nth, countIn);
@@ -37,13 +37,13 @@ export const recent =
     };
     let held = 0;
     while (held < needed && (lastValidDay(held + 1) ?? '') >= today) held++;
-    const advice = held < needed ? `Needs ${more(needed - held, noun)}.` : undefined;
+    const advice = held < needed ? `Needs ${countMore(needed - held, noun)}.` : undefined;
     return { through: lastValidDay(needed), advice };
   };
 
 /** Both rules must be met. */
-export const both =
-  (first: Judge, second: Judge): Judge =>
+export const bothChecks =
+  (first: CurrencyCheck, second: CurrencyCheck): CurrencyCheck =>
   (flights, today) => {
     const [a, b] = [first(flights, today), second(flights, today)];
     return {
@@ -52,7 +52,7 @@ export const both =
     };
   };
 
-export const faaFlightReview: Judge = (flights) => {
+export const faaFlightReview: CurrencyCheck = (flights) => {
   const review = flights.find((flight) => flight.flightReview);
   return review
     ? { through: lastDayOf(monthOf(review.date) + 24) }
@@ -83,38 +83,38 @@ function faaLastInstrumentMonth(flights: Flight[]): number | undefined {
   return lastMonth;
 }
 
-function faaTasksOwed(flights: Flight[], today: CalendarDate): string {
+function faaTasksNeeded(flights: Flight[], today: CalendarDate): string {
   const windowOpensAfter = lastDayOf(monthOf(today) - FAA_MONTHS - 1);
   const inWindow = flights.filter(({ date }) => date > windowOpensAfter);
-  const owed = FAA_APPROACHES - inWindow.reduce((sum, { approaches }) => sum + approaches, 0);
+  const missing = FAA_APPROACHES - inWindow.reduce((sum, { approaches }) => sum + approaches, 0);
   const tasks = [
-    owed > 0 && more(owed, 'approach'),
+    missing > 0 && countMore(missing, 'approach'),
     !inWindow.some(({ holds }) => holds) && 'a hold',
   ];
   return tasks.filter(Boolean).join(' and ');
 }
 
-export const faaInstrument: Judge = (flights, today) => {
+export const faaInstrument: CurrencyCheck = (flights, today) => {
   const lastMonth = faaLastInstrumentMonth(flights);
-  if (lastMonth === undefined) return { advice: `Needs ${faaTasksOwed(flights, today)}.` };
+  if (lastMonth === undefined) return { advice: `Needs ${faaTasksNeeded(flights, today)}.` };
   const through = lastDayOf(lastMonth);
   if (through >= today) return { through };
   const graceEnd = lastDayOf(lastMonth + FAA_MONTHS);
   const advice =
     graceEnd >= today
-      ? `Needs ${faaTasksOwed(flights, today)}. The grace period runs through ${formatDate(graceEnd)}.`
+      ? `Needs ${faaTasksNeeded(flights, today)}. The grace period runs through ${formatDate(graceEnd)}.`
       : `The grace period ended ${formatDate(graceEnd)}. Needs an instrument proficiency check.`;
   return { through, advice };
 };
 
-const canadianApproaches = recent({
+const canadianApproaches = recencyCheck({
   needed: 6,
   noun: 'approach',
   countIn: ({ approaches }) => approaches,
   within: [6, 'months'],
 });
 
-export const canadianInstrument: Judge = (flights, today) => {
+export const canadianInstrument: CurrencyCheck = (flights, today) => {
   const check = flights.find((flight) => flight.instrumentCheck);
   const needsCheck = 'Needs an instrument flight test or proficiency check.';
   if (!check) return { advice: needsCheck };

@@ -1,4 +1,4 @@
-// The capital's notices name their area and leave its outline to 14 CFR 93.335, or give it in radials.
+// DC notices name their area and leave its outline to 14 CFR 93.335, or give it in radials.
 
 const DCA = '385134N0770211W';
 const ARMEL = '385605N0772800W';
@@ -17,15 +17,15 @@ const LEESBURG =
   'TO 390139N0773326W TO POINT OF ORIGIN SFC-17999FT MSL';
 
 const CITES_THE_RULE = /\b93\.33[579]\b/;
-/** A notice for drones, or a passing TFR that only mentions the standing areas. */
+/** A notice for drones, or a temporary restriction that only mentions the permanent areas. */
 const HAS_ANOTHER_SUBJECT = /^.{0,300}\b(?:UAS|UNMANNED|TEMPORARY)\b|\bAN AREA DEFINED AS\b/;
 const AREA_NAME =
   /\b(?:(FRZ|FLIGHT RESTRICTED ZONE)|(LMA|LEESBURG MANEUVERING)|SFRA|SPECIAL FLIGHT RULES)\b/;
 
-/** The standing area that a notice names first, in the words that any other TFR would use. */
-export function capitalAreaText(body: string): string | undefined {
-  const isStanding = CITES_THE_RULE.test(body) && !HAS_ANOTHER_SUBJECT.test(body);
-  const named = isStanding ? AREA_NAME.exec(body) : null;
+/** The first permanent DC area that a notice names, written as an ordinary TFR area. */
+export function dcAreaText(body: string): string | undefined {
+  const isPermanent = CITES_THE_RULE.test(body) && !HAS_ANOTHER_SUBJECT.test(body);
+  const named = isPermanent ? AREA_NAME.exec(body) : null;
   if (!named) return undefined;
   return `AN AREA DEFINED AS ${named[1] ? FRZ : named[2] ? LEESBURG : SFRA}`;
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { readTypedNumber, typedNumber } from '../../src/input';
+import { parseNumber, typedNumber } from '../../src/input';
 import { formatNumber } from '../../src/units';
 
 test.each([
@@ -18,13 +18,13 @@ test.each([
   ['−12.5', -12.5],
   ['-0', 0],
 ])('"%s" is %d', (typed, value) => {
-  expect(readTypedNumber(typed)).toEqual({ value });
+  expect(parseNumber(typed)).toEqual({ value });
 });
 
 test.each(['', 'abc', '1e3', '1..2', '1,2,3', '12 34', '1/0', '--1'])(
   '"%s" gets a message',
   (typed) => {
-    expect(readTypedNumber(typed)).toHaveProperty('problem');
+    expect(parseNumber(typed)).toHaveProperty('problem');
   }
 );
 
@@ -41,7 +41,7 @@ test('a field names the rule that was broken', () => {
 test('a number that the app shows reads back the same', () => {
   fc.assert(
     fc.property(fc.integer({ min: -1e9, max: 1e9 }), (hundredths) => {
-      expect(readTypedNumber(formatNumber(hundredths / 100, 2))).toEqual({
+      expect(parseNumber(formatNumber(hundredths / 100, 2))).toEqual({
         value: hundredths / 100,
       });
     }),

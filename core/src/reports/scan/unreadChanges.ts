@@ -8,39 +8,39 @@ export const ALL_TIME: TimeSpan = { from: -Infinity, to: Infinity };
 const ELEMENTS: (keyof Conditions)[] = ['wind', 'visibility', 'weather', 'sky', 'windShear'];
 
 /**
- * Lists a change group whose kind or time is unreadable, and which may apply within `reach`. The
- * weather after it joins it as unread, since giving that to the period before would invent a
- * forecast. `settledAt` is a time by which it has surely begun.
+ * Records a change group whose kind or time is unreadable, and which may apply during `affected`.
+ * The weather after it is unread too: adding it to the previous period would invent a forecast.
+ * `settledAt` is a time by which the change has certainly begun.
  */
-export function loseChange(
+export function addUnreadChange(
   draft: Draft,
   heading: Span,
-  reach = ALL_TIME,
+  affected = ALL_TIME,
   settledAt?: Instant
 ): void {
   const open = draft.period;
-  if (open && draft.lostChange && !ELEMENTS.some((element) => open.stated[element])) {
+  if (open && draft.unreadChange && !ELEMENTS.some((element) => open.stated[element])) {
     // More of the same unreadable heading.
-    open.from = Math.min(open.from, reach.from);
-    open.to = Math.max(open.to, reach.to);
+    open.from = Math.min(open.from, affected.from);
+    open.to = Math.max(open.to, affected.to);
     open.settledAt = undefined;
     return;
   }
-  const period = openPeriod(draft, 'TEMPO', reach.from, reach.to, heading);
+  const period = openPeriod(draft, 'TEMPO', affected.from, affected.to, heading);
   period.settledAt = settledAt;
-  draft.lostChange = {
+  draft.unreadChange = {
     text: '',
     span: period.span,
     inRemarks: false,
     mayBe: 'change',
     during: period,
-    says: period,
+    forecast: period,
   };
-  draft.report.unread.push(draft.lostChange);
+  draft.report.unread.push(draft.unreadChange);
 }
 
-/** When later periods have replaced every element that a lost change names. */
-function replacedAt(says: UnreadGroup['says'], periods: ForecastPeriod[]): Instant {
+/** When later periods have replaced every element of an unread change. */
+function replacedAt(says: UnreadGroup['forecast'], periods: ForecastPeriod[]): Instant {
   if (says?.settledAt === undefined || says.unknown) return Infinity;
   let named = ELEMENTS.filter((element) => says.stated[element]);
   let latest = -Infinity;
@@ -55,15 +55,15 @@ function replacedAt(says: UnreadGroup['says'], periods: ForecastPeriod[]): Insta
 }
 
 /** Gives each unread group its final times, once the periods have theirs. */
-export function settleUnread(
+export function resolveUnreadTimes(
   unread: UnreadGroup[],
   periods: ForecastPeriod[],
   within: TimeSpan
 ): void {
   for (const group of unread) {
-    const { during, says } = group;
+    const { during, forecast } = group;
     if (!during) continue;
-    const to = Math.min(during.to, within.to, replacedAt(says, periods));
+    const to = Math.min(during.to, within.to, replacedAt(forecast, periods));
     group.during = { from: Math.max(during.from, within.from), to };
   }
 }

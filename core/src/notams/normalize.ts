@@ -3,7 +3,7 @@ const ENTITIES: Record<string, string> = { APOS: "'", QUOT: '"', AMP: '&', LT: '
 const FRACTIONS = ['1/4', '1/2', '3/4', '1/8', '3/8', '5/8', '7/8'];
 
 /** Upper case, with the escapes and stray characters of the FAA's feeds undone. Lines are kept. */
-export function tidy(raw: string): string {
+export function normalizeNotam(raw: string): string {
   const text = raw.toUpperCase();
   if (!/[&<\u0080-\uffff]/.test(text)) return text;
   return text

@@ -1,6 +1,6 @@
 // `matchAll` and `split` copy their pattern on every call, which is most of their cost on Hermes.
 
-/** Every match of a global pattern that cannot match nothing. */
+/** Every match of a global pattern, which must not match the empty string. */
 export function matchesIn(text: string, pattern: RegExp, from = 0): RegExpExecArray[] {
   const matches: RegExpExecArray[] = [];
   pattern.lastIndex = Math.max(0, from);
@@ -9,7 +9,7 @@ export function matchesIn(text: string, pattern: RegExp, from = 0): RegExpExecAr
 }
 
 /** The text between the matches of a global pattern. */
-export function piecesOf(text: string, separator: RegExp): string[] {
+export function splitOn(text: string, separator: RegExp): string[] {
   let from = 0;
   const pieces = matchesIn(text, separator).map((match) => {
     const piece = text.slice(from, match.index);
@@ -21,5 +21,5 @@ export function piecesOf(text: string, separator: RegExp): string[] {
 }
 
 /** The text ahead of the first match, or all of it. */
-export const aheadOf = (text: string, pattern: RegExp): string =>
+export const textBefore = (text: string, pattern: RegExp): string =>
   text.slice(0, pattern.exec(text)?.index);

@@ -5,7 +5,7 @@ const DATE_ORDERS = ['MDY', 'DMY', 'YMD'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** What a text means in each order that can read it. */
-export type DateReadings = Partial<Record<DateOrder, CalendarDate>>;
+export type DatesByOrder = Partial<Record<DateOrder, CalendarDate>>;
 
 const MONTH_NAMES = moment.months().map((name) => name.toLowerCase());
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
@@ -39,10 +39,10 @@ function readInOrder(parts: string[], order: DateOrder): CalendarDate | undefine
   return calendarDate(fullYear(part('Y')), monthNumber(part('M')), Number(part('D')));
 }
 
-export function readDate(text: string): DateReadings {
+export function readDate(text: string): DatesByOrder {
   const parts = text.length > LONGEST_DATE ? [] : partsOf(text);
   if (parts.length !== 3) return {};
-  const readings: DateReadings = {};
+  const readings: DatesByOrder = {};
   const orders = DATE_ORDERS.filter((order) => fullYear(parts[order.indexOf('Y')] ?? '') > 0);
   for (const order of orders) readings[order] = readInOrder(parts, order);
 
@@ -53,7 +53,7 @@ export function readDate(text: string): DateReadings {
   return { MDY: date, DMY: date, YMD: date };
 }
 
-export const meaningsOf = (readings: DateReadings): CalendarDate[] => [
+export const meaningsOf = (readings: DatesByOrder): CalendarDate[] => [
   ...new Set(DATE_ORDERS.flatMap((order) => readings[order] ?? [])),
 ];
 
@@ -64,11 +64,11 @@ export interface DateOrderQuestion {
 }
 
 /** The one order in which a file's dates make sense, or else what to ask the pilot. */
-export function findDateOrder(dates: Map<string, DateReadings>): DateOrder | DateOrderQuestion {
+export function findDateOrder(dates: Map<string, DatesByOrder>): DateOrder | DateOrderQuestion {
   const readable = [...dates].filter(([, readings]) => meaningsOf(readings).length > 0);
   const readCount = (order: DateOrder) => readable.filter(([, readings]) => readings[order]).length;
   const fitting = DATE_ORDERS.filter((order) => readCount(order) === readable.length);
-  // In a file that mixes orders none fits, and the rows against the pilot's answer get named.
+  // If the file mixes orders, ask the pilot. Rows that do not fit the answer are reported.
   const candidates = fitting.length > 0 ? fitting : DATE_ORDERS;
 
   let question: DateOrderQuestion | undefined;

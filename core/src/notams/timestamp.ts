@@ -1,7 +1,7 @@
 import type { Instant } from '../time';
 
 /** Reads `YYMMDDHHMM` or `YYYYMMDDHHMM`. Undefined for a date that does not exist. */
-export function readStamp(digits: string | undefined): Instant | undefined {
+export function readTimestamp(digits: string | undefined): Instant | undefined {
   if (digits?.length !== 10 && digits?.length !== 12) return undefined;
   const stamp = Number(digits);
   const year = Math.floor(stamp / 1e8) + (digits.length === 10 ? 2000 : 0);
