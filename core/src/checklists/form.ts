@@ -1,20 +1,20 @@
 import { z } from 'zod';
-import { typedText } from '../input';
+import { textField } from '../input';
 import { phasesOf, type Checklist } from './checklist';
 
 const MAX_ITEMS = 300;
 
 const phase = z.object({
-  name: typedText(60, 'Name the phase.'),
+  name: textField(60, 'Name the phase.'),
   items: z
-    .array(z.object({ id: z.string(), text: typedText(200) }))
+    .array(z.object({ id: z.string(), text: textField(200) }))
     .transform((items) => items.filter(({ text }) => text !== ''))
     .refine((items) => items.length > 0, 'Add an item, or remove this phase.'),
 });
 
 export const checklistForm = z
   .object({
-    name: typedText(60, 'Name the checklist.'),
+    name: textField(60, 'Name the checklist.'),
     phases: z
       .array(phase)
       .min(1, 'Add a phase.')

@@ -49,7 +49,7 @@ function validateNumber(typed: string, rules: NumberRules): ParsedNumber {
 }
 
 /** The schema of a form field or file cell: text in, a checked number out. */
-export const typedNumber = (rules: NumberRules) =>
+export const numberField = (rules: NumberRules) =>
   z.string().transform((typed, context) => {
     const checked = validateNumber(typed, rules);
     if ('value' in checked) return checked.value;

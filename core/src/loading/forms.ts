@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { typedNumber, typedText } from '../input';
+import { numberField, textField } from '../input';
 import { envelopeProblem } from './envelope';
 import type { Aircraft, EnvelopePoint, Load, LoadFields, LoadingScenario } from './types';
 
@@ -8,11 +8,11 @@ export const MAX_CORNERS = 30;
 const MAX_WEIGHT_LB = 1_000_000;
 
 /** A field's own unit may follow the number, as when pasted from a weighing report. No other may. */
-const inUnit = (unit: RegExp) => (rules: Parameters<typeof typedNumber>[0]) =>
+const inUnit = (unit: RegExp) => (rules: Parameters<typeof numberField>[0]) =>
   z
     .string()
     .transform((text) => text.trim().replace(unit, '$1'))
-    .pipe(typedNumber(rules));
+    .pipe(numberField(rules));
 
 const pounds = inUnit(/(\d) ?(?:lbs?\.?|pounds?|#)$/i);
 const inches = inUnit(/(\d) ?(?:in\.?|inch(?:es)?|["”])$/i);
@@ -23,12 +23,12 @@ const knots = inUnit(/(\d) ?(?:kts?|knots?|ktas)$/i);
 const weight = pounds({ min: 1, max: MAX_WEIGHT_LB });
 const arm = inches({ min: -2000, max: 2000 });
 
-export const tailNumber = typedText(20, 'Enter the tail number.').toUpperCase();
+export const tailNumber = textField(20, 'Enter the tail number.').toUpperCase();
 
 const station = z
   .object({
     id: z.string(),
-    name: typedText(40, 'Name the station.'),
+    name: textField(40, 'Name the station.'),
     armIn: arm,
     maxLb: pounds({ min: 0, max: MAX_WEIGHT_LB, ifEmpty: Infinity }),
   })
@@ -109,7 +109,7 @@ export const loadFields = ({ stations }: Aircraft, saved: LoadingScenario): Load
 });
 
 /** Keeps a wrong entry as typed: "150" in a 120 lb locker must not be remembered as its "15". */
-export function withTypedLoad(
+export function applyLoadFields(
   aircraft: Aircraft,
   saved: LoadingScenario,
   typed: LoadFields

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { tailNumber } from '../loading';
-import { typedNumber, typedText } from '../input';
+import { numberField, textField } from '../input';
 import { addTo, formatDate, type CalendarDate } from './calendar';
 import { toHundredths, type Flight } from './entry';
 import { meaningsOf, readDate } from './parseDate';
@@ -15,11 +15,11 @@ const hours = (ifEmpty?: number) =>
     .transform((text) =>
       text.trim().replace(WITH_UNIT, '$1').replace(HOURS_AND_MINUTES, '$1 $2/60')
     )
-    .pipe(typedNumber({ min: 0, max: 24, ifEmpty }))
+    .pipe(numberField({ min: 0, max: 24, ifEmpty }))
     .transform(toHundredths);
 
-const count = typedNumber({ min: 0, max: 99, whole: true, ifEmpty: 0 });
-const place = typedText(40).toUpperCase();
+const count = numberField({ min: 0, max: 99, whole: true, ifEmpty: 0 });
+const place = textField(40).toUpperCase();
 
 type DateReader = (text: string) => CalendarDate[];
 
@@ -65,7 +65,7 @@ export const flightForm = (
       holds: z.boolean('Write yes or no.'),
       instrumentCheck: z.boolean('Write yes or no.'),
       flightReview: z.boolean('Write yes or no.'),
-      remarks: typedText(1000),
+      remarks: textField(1000),
     })
     .superRefine((flight, context) => {
       for (const field of ['nightHr', 'instrumentHr'] as const) {

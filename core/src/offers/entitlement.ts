@@ -32,8 +32,8 @@ export const nextStart = ({ granted, subscriptions }: Holdings, now: Instant): I
   Math.max(granted?.until ?? now, paidUntil(subscriptions, now));
 
 /** The granted time still unused at `at`, in milliseconds. */
-const unusedAt = (holdings: Holdings, at: Instant): number =>
-  nextStart(holdings, at) - paidUntil(holdings.subscriptions, at);
+const unusedAt = (sources: Holdings, at: Instant): number =>
+  nextStart(sources, at) - paidUntil(sources.subscriptions, at);
 
 /** Moves the time unused at `changedAt` behind subscriptions that were bought, renewed or refunded. */
 export function grantedBehind(
@@ -50,7 +50,7 @@ export function grantedBehind(
  * The granted time of two owners who turn out to be one person. It adds up, less `takenTwiceMs`
  * for offers that both redeemed, and is never less than either had alone.
  */
-export function joinGranted(
+export function mergeGrantedTime(
   a: Holdings,
   b: Holdings,
   duplicateMs: number,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { parseNumber, typedNumber } from '../../src/input';
+import { parseNumber, numberField } from '../../src/input';
 import { formatNumber } from '../../src/units';
 
 test.each([
@@ -29,7 +29,7 @@ test.each(['', 'abc', '1e3', '1..2', '1,2,3', '12 34', '1/0', '--1'])(
 );
 
 test('a field names the rule that was broken', () => {
-  const field = typedNumber({ min: 0, max: 1000, whole: true });
+  const field = numberField({ min: 0, max: 1000, whole: true });
   const messageFor = (typed) => field.safeParse(typed).error.issues[0].message;
   expect(['-1', '1,001', '1.5'].map(messageFor)).toEqual([
     'Must be 0 or more.',

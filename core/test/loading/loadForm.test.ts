@@ -1,11 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { loadFields, loadForm, loadOf, withTypedLoad } from '../../src/loading';
+import { loadFields, loadForm, loadOf, applyLoadFields } from '../../src/loading';
 import { TRAINER } from './trainer';
 
 const empty = { id: 'a', aircraftId: TRAINER.id, name: '', weights: {}, fuelGal: 0 };
 const typed = (bags, fuelGal = '') => ({ weights: { front: '340', rear: '', bags }, fuelGal });
 const afterTyping = (...steps) =>
-  steps.reduce((saved, bags) => withTypedLoad(TRAINER, saved, typed(bags)), empty);
+  steps.reduce((saved, bags) => applyLoadFields(TRAINER, saved, typed(bags)), empty);
 
 describe('a load being typed', () => {
   it.each(['150', '15o'])('keeps "%s" as typed, with no result', (wrong) => {

@@ -3,7 +3,7 @@ import {
   entitlementOf,
   grantedBehind,
   isProAt,
-  joinGranted,
+  mergeGrantedTime,
   nextStart,
 } from '@preflight/core/offers';
 import { DAY, toIso } from '@preflight/core/time';
@@ -34,10 +34,10 @@ it('keeps unused time through a purchase, a renewal and a refund', () => {
 });
 
 it('adds up two owners, counting an offer that both took once', () => {
-  expect(joinGranted(holding(10), holding(30), 0, now).until).toBe(day(40));
-  expect(joinGranted(holding(10), holding(35, paid(30)), 0, now).until).toBe(day(45));
-  expect(joinGranted(holding(30), holding(20), 30 * DAY, now).until).toBe(day(30));
-  expect(joinGranted(holding(-9), holding(-2), 0, now).until).toBe(day(-2));
+  expect(mergeGrantedTime(holding(10), holding(30), 0, now).until).toBe(day(40));
+  expect(mergeGrantedTime(holding(10), holding(35, paid(30)), 0, now).until).toBe(day(45));
+  expect(mergeGrantedTime(holding(30), holding(20), 30 * DAY, now).until).toBe(day(30));
+  expect(mergeGrantedTime(holding(-9), holding(-2), 0, now).until).toBe(day(-2));
 });
 
 it('names the running subscription, and ends with the time behind it', () => {

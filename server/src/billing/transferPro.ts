@@ -1,4 +1,4 @@
-import { joinGranted } from '@preflight/core/offers';
+import { mergeGrantedTime } from '@preflight/core/offers';
 import type { Instant } from '@preflight/core/time';
 import type { Database } from '../db';
 import { lockOwners, markHadPro, readLedgers, writeGranted } from './entitlements';
@@ -37,7 +37,7 @@ export async function transferPro(trx: Database, move: Move, now: Instant): Prom
 
   const twice = await takenTwiceMs(trx, move, now);
   await writeGranted(trx, to, (ledger) =>
-    joinGranted(leaving[ledger], staying[ledger], twice, now)
+    mergeGrantedTime(leaving[ledger], staying[ledger], twice, now)
   );
   if (leaving.rows.length > 0) {
     await trx

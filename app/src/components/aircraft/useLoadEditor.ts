@@ -2,7 +2,7 @@ import {
   loadFields,
   loadForm,
   weighAndBalance,
-  withTypedLoad,
+  applyLoadFields,
   type Aircraft,
   type LoadFields,
   type LoadingScenario,
@@ -27,7 +27,7 @@ export function useLoadEditor(aircraft: Aircraft, scenario: LoadingScenario) {
   const change = (changed: Partial<LoadFields>) => {
     const next = { ...fields, ...changed };
     setTyped(next);
-    dispatch(scenarioSaved(withTypedLoad(aircraft, scenario, next)));
+    dispatch(scenarioSaved(applyLoadFields(aircraft, scenario, next)));
   };
 
   return {

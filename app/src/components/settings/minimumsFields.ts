@@ -1,4 +1,4 @@
-import { typedNumber } from '@preflight/core/input';
+import { numberField } from '@preflight/core/input';
 import { formatNumber, fromBaseUnit, toBaseUnit, type Units } from '@preflight/core/units';
 import { MINIMUM_RANGES, type PersonalMinimums } from '@preflight/core/verdict';
 import { z } from 'zod';
@@ -21,7 +21,7 @@ export function minimumsFields(saved: PersonalMinimums, units: Units) {
 
   const ruleOf = (name: Name) => {
     const { min, max } = MINIMUM_RANGES[name];
-    return typedNumber({ min: shown(name, min), max: shown(name, max) }).transform((typed) =>
+    return numberField({ min: shown(name, min), max: shown(name, max) }).transform((typed) =>
       // A limit left as it was must not drift through the rounding of another unit.
       typed === shown(name, saved[name])
         ? saved[name]

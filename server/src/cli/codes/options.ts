@@ -3,7 +3,7 @@ import type { Benefit, Store } from '@preflight/core/api';
 import { meaningsOf, readDate } from '@preflight/core/logbook';
 import { readCode } from '@preflight/core/offers';
 import { DAY, fromIso, type Instant } from '@preflight/core/time';
-import { typedNumber } from '@preflight/core/input';
+import { numberField } from '@preflight/core/input';
 import { formatNumber } from '@preflight/core/units';
 import { InvalidArgumentError, Option, type Command } from 'commander';
 import Papa from 'papaparse';
@@ -28,7 +28,7 @@ export interface TermOptions {
 }
 
 const countUpTo = (max: number) => (typed: string) => {
-  const count = typedNumber({ min: 1, max, whole: true }).safeParse(typed);
+  const count = numberField({ min: 1, max, whole: true }).safeParse(typed);
   if (!count.success) throw new InvalidArgumentError(count.error.issues[0]?.message ?? '');
   return count.data;
 };

@@ -1,7 +1,7 @@
 import type { Airport } from '@preflight/core/airports';
 import { errorReplySchema } from '@preflight/core/api';
 import { SECOND } from '@preflight/core/time';
-import { typedNumber } from '@preflight/core/input';
+import { numberField } from '@preflight/core/input';
 import { briefingText } from '@preflight/core/export';
 import { BASE_UNITS } from '@preflight/core/units';
 import {
@@ -130,7 +130,7 @@ export function register(program: Command): void {
     command.option(
       `--${flag} <${BASE_UNITS[range.quantity]}>`,
       `your limit (default: ${DEFAULT_MINIMUMS[name]})`,
-      parserOf(typedNumber(range))
+      parserOf(numberField(range))
     );
   }
 }
