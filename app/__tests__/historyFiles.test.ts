@@ -11,7 +11,7 @@ import {
 } from '@store/history/actions';
 import { openCatalog } from '@store/history/files';
 import { openStore } from '@store/index';
-import { retryFailedSaves } from '@store/persistence/shelves';
+import { retryFailedSaves } from '@store/storage';
 
 const airport = {
   id: 'KDEN',

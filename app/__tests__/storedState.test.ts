@@ -18,19 +18,20 @@ test.each(SAMPLES)('%s opens whole', async (name) => {
   for (const [feature, row] of Object.entries(sample.databases.preflight))
     expect(getState()[feature]).toMatchObject(fieldsOf(row));
 
-  const { readStoredLogbook, selectEntries, selectLogStatus } = require('@store/logbook');
+  const { selectEntries, selectLogStatus } = require('@store/logbook');
+  const { readStoredLogbook } = require('@store/logbook/actions');
   await dispatch(readStoredLogbook());
   expect(selectLogStatus(getState())).toBe('whole');
   expect(selectEntries(getState())).toMatchObject(
     Object.values(sample.databases['preflight-logbook']).flatMap(({ entries }) => entries)
   );
 
-  const { restoreSnapshot } = require('@store/briefing/load');
+  const { restoreSnapshot } = require('@store/briefing/actions');
   const { cachedIds } = getState().briefing;
   for (const id of cachedIds)
     expect(await dispatch(restoreSnapshot(id))).toMatchObject(fileNamed(`briefing-${id}`).snapshot);
 
-  const { restoreLastRoute } = require('@store/planning/lastRoute');
+  const { restoreLastRoute } = require('@store/planning/actions');
   expect(await dispatch(restoreLastRoute())).toMatchObject(fileNamed('last-route').snapshot);
 
   const { openCatalog, readBriefing } = require('@store/history/files');
@@ -43,7 +44,7 @@ test.each(SAMPLES)('%s opens whole', async (name) => {
   expect(await require('@network/session').currentSession()).toEqual(sessions[sessions.using]);
 
   await flush();
-  expect(require('@store/persistence/trouble').currentTroubles()).toEqual({});
+  expect(require('@store/storage/problems').storageProblems()).toEqual({});
   expect(Object.keys(sample.files)).toHaveLength(cachedIds.length + catalog.entries.length + 2);
   expect((await everythingStored()).files).toEqual(sample.files);
 });

@@ -6,7 +6,7 @@ import {
 } from '@preflight/core/api';
 import { useEffect, useSyncExternalStore } from 'react';
 import type { z } from 'zod';
-import { fileStorage } from '@platform/fileStorage';
+import { files } from '@store/storage';
 
 interface Options<Data, Opened> {
   name: ContentName;
@@ -27,33 +27,22 @@ export function updatable<Data extends ContentEdition, Opened>(options: Options<
   });
   type Copy = ReturnType<typeof copyOf>;
 
-  /** A demo backend's copy is only ever in memory, over the one that lasts. */
-  let copies: { lasting?: Copy; demo?: Copy } = {};
+  /** A temporary copy is only ever in memory, and hides the stored one. */
+  let copies: { stored?: Copy; temporary?: Copy } = {};
   let reading: Promise<void> | undefined;
-  const inUse = () => copies.demo ?? copies.lasting;
+  const inUse = () => copies.temporary ?? copies.stored;
 
   function swap(changed: typeof copies): void {
     copies = { ...copies, ...changed };
     listeners.forEach((listener) => listener());
   }
 
-  /** A download that is damaged, or that an upgrade of the app has overtaken, is removed. */
-  async function readDownload(shipped: Data): Promise<Data | undefined> {
-    const text = await fileStorage.getItem(file);
-    if (text === null) return undefined;
-    try {
-      const data = schema.parse(JSON.parse(text));
-      if (data.version > shipped.version) return data;
-    } catch {
-      // The launch check fetches it again.
-    }
-    await fileStorage.removeItem(file);
-  }
-
   async function current(): Promise<Copy> {
     await (reading ??= bundled().then(async (shipped) => {
-      const downloaded = await readDownload(shipped).catch(() => undefined);
-      swap({ lasting: copyOf(downloaded ?? shipped) });
+      const downloaded = await files.tryLoad(file, schema.parse);
+      const isNewer = downloaded && downloaded.version > shipped.version;
+      swap({ stored: copyOf(isNewer ? downloaded : shipped) });
+      if (downloaded && !isNewer) await files.trySave(file, undefined);
     }));
     return inUse()!;
   }
@@ -76,14 +65,13 @@ export function updatable<Data extends ContentEdition, Opened>(options: Options<
     );
   }
 
-  /** Rejects, having changed nothing, when the download is unsound or cannot be stored. */
-  async function install(download: unknown, fromDemo: boolean): Promise<void> {
+  /** Changes nothing if the download cannot be stored, or if it is damaged, which rejects. */
+  async function install(download: unknown, temporary: boolean): Promise<void> {
     const data = schema.parse(download);
-    const text = JSON.stringify(data);
-    if (!(await wants({ format: data.format, version: data.version, bytes: text.length }))) return;
-    if (fromDemo) return swap({ demo: copyOf(data) });
-    await fileStorage.setItem(file, text);
-    swap({ lasting: copyOf(data) });
+    const bytes = JSON.stringify(data).length;
+    if (!(await wants({ format: data.format, version: data.version, bytes }))) return;
+    if (temporary) swap({ temporary: copyOf(data) });
+    else if (await files.trySave(file, data)) swap({ stored: copyOf(data) });
   }
 
   return {
@@ -92,6 +80,6 @@ export function updatable<Data extends ContentEdition, Opened>(options: Options<
     useOpened,
     wants,
     install,
-    dropDemo: () => swap({ demo: undefined }),
+    dropTemporary: () => swap({ temporary: undefined }),
   };
 }

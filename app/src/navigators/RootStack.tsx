@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTheme } from '@assets/theme';
-import { Upkeep } from '@components/shell/Upkeep';
+import { BackgroundTasks } from '@components/shell/BackgroundTasks';
 import { useAppSelector } from '@store/hooks';
 import { navigationRef, type TabParams } from './routing';
 import { ScreenStack } from './ScreenStack';
@@ -36,7 +36,7 @@ export const RootStack = () => {
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}>
       {setupDone ? <Tabs /> : <ScreenStack first="Setup" />}
-      {ready && <Upkeep />}
+      {ready && <BackgroundTasks />}
     </NavigationContainer>
   );
 };

@@ -8,7 +8,7 @@ import { Glyph } from '@components/common/Glyph';
 import { Tap } from '@components/common/Tap';
 import { Txt } from '@components/common/Txt';
 import { useKeyboardHeight } from '@device/useKeyboardHeight';
-import { useIsPro } from '@store/billing/useIsPro';
+import { useIsPro } from '@store/billing/hooks';
 import { TABS } from './tabs';
 
 /** The width of the longest label, in multiples of its font size. */

@@ -27,11 +27,11 @@ interface Call<Reply> {
   responseType?: 'blob';
 }
 
-let tellMode: ((demo: boolean) => void) | undefined;
+let modeListener: ((demo: boolean) => void) | undefined;
 
 /** Tells, before each reply is used, whether it came from a demo backend. */
 export function onBackendMode(listener: (demo: boolean) => void): void {
-  tellMode = listener;
+  modeListener = listener;
 }
 
 function failureOf(error: unknown): BackendError {
@@ -64,6 +64,6 @@ export async function callBackend<Reply>(call: Call<Reply>): Promise<Reply> {
   const response = await send(call).catch((error: unknown) => Promise.reject(failureOf(error)));
   const reply = call.reply.safeParse(response.data);
   if (!reply.success) throw new BackendError('malformed');
-  tellMode?.(response.headers['x-preflight-demo'] === '1');
+  modeListener?.(response.headers['x-preflight-demo'] === '1');
   return reply.data;
 }

@@ -3,7 +3,7 @@ import { BackendError, callBackend } from './backend';
 import { currentSession, replaceToken, tokenOf } from './session';
 
 /** The other kind of backend's token, then the account's, then the install's may each be refused. */
-const MOST_RENEWALS = 3;
+const MAX_RENEWALS = 3;
 
 async function renew(refused?: string): Promise<void> {
   const path = '/auth/anonymous';
@@ -20,7 +20,7 @@ export const callAsInstall: typeof callBackend = async (call) => {
       return await callBackend(call);
     } catch (error) {
       const ended = error instanceof BackendError && error.refusal?.code === 'no_session';
-      if (!ended || renewals === MOST_RENEWALS) throw error;
+      if (!ended || renewals === MAX_RENEWALS) throw error;
       await renew(token);
     }
   }

@@ -1,4 +1,5 @@
 import { accountSchema } from '@preflight/core/api';
+import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import { i18n } from '@i18n';
 import { readSecret, writeSecret } from '@platform/secrets';
@@ -10,43 +11,35 @@ const sessionSchema = z.object({
 });
 
 // A demo backend does not know the live session, which is therefore kept apart and not replaced.
-const keptSchema = z.object({
+const sessionsSchema = z.object({
   using: z.enum(['live', 'demo']).default('live'),
   live: sessionSchema.optional(),
   demo: sessionSchema.optional(),
 });
 
 export type Session = z.infer<typeof sessionSchema>;
-type Kept = z.infer<typeof keptSchema>;
+type Sessions = z.infer<typeof sessionsSchema>;
 
-let kept: Promise<Kept> | undefined;
-
-const keychainFailure = () => new Error(i18n.t('account:keychain'));
-
-function load(): Promise<Kept> {
-  kept ??= readSecret()
-    .then((text) => keptSchema.parse(JSON.parse(text ?? '{}')))
-    .catch(() => {
-      kept = undefined;
-      throw keychainFailure();
-    });
-  return kept;
-}
+const keychain = new Mutex();
+let cached: Sessions | undefined;
 
 /** A token is used only once it is safely stored: Pro given to a lost token would be lost too. */
-async function change(next: (before: Kept) => Kept): Promise<void> {
-  kept = load()
-    .then(next)
-    .then((after) => writeSecret(JSON.stringify(after)).then(() => after))
-    .catch(() => {
-      kept = undefined;
-      throw keychainFailure();
-    });
-  await kept;
-}
+const withKeychain = (change?: (before: Sessions) => Sessions): Promise<Sessions> =>
+  keychain.runExclusive(async () => {
+    try {
+      cached ??= sessionsSchema.parse(JSON.parse((await readSecret()) ?? '{}'));
+      if (!change) return cached;
+      cached = change(cached);
+      await writeSecret(JSON.stringify(cached));
+      return cached;
+    } catch {
+      cached = undefined;
+      throw new Error(i18n.t('account:keychain'));
+    }
+  });
 
 export const currentSession = (): Promise<Session | undefined> =>
-  load().then((sessions) => sessions[sessions.using]);
+  withKeychain().then((sessions) => sessions[sessions.using]);
 
 export const tokenOf = (session?: Session) => session?.signedIn?.token ?? session?.installToken;
 
@@ -55,7 +48,7 @@ export const sessionToken = (): Promise<string | undefined> =>
   currentSession().then(tokenOf, () => undefined);
 
 export const setSignedIn = (signedIn: Session['signedIn']) =>
-  change((sessions) => ({
+  withKeychain((sessions) => ({
     ...sessions,
     [sessions.using]: { ...sessions[sessions.using], signedIn },
   }));
@@ -65,7 +58,7 @@ export const replaceToken = (
   refused: string | undefined,
   fresh: { token: string; demo: boolean }
 ) =>
-  change((sessions) => {
+  withKeychain((sessions) => {
     const using = fresh.demo ? 'demo' : 'live';
     const known = sessions[using];
     if (known && tokenOf(known) !== refused) return { ...sessions, using };

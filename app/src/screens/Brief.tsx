@@ -13,7 +13,7 @@ import { Tap } from '@components/common/Tap';
 import { Txt } from '@components/common/Txt';
 import { useMinute } from '@device/clock';
 import { useScreens } from '@navigators/routing';
-import { useLiveSnapshot } from '@store/briefing/useLiveSnapshot';
+import { useLiveSnapshot } from '@store/briefing/hooks';
 import { useAppSelector } from '@store/hooks';
 import { selectBriefedId } from '@store/places';
 import { selectMinimums, selectMinimumsAreDefault } from '@store/settings';

@@ -23,7 +23,8 @@ import { useParams } from '@navigators/routing';
 import { DayButton } from '@platform/DayButton';
 import { selectAircraftList } from '@store/aircraft';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
-import { deleteEntry, saveEntries, selectEntriesNewestFirst } from '@store/logbook';
+import { selectEntriesNewestFirst } from '@store/logbook';
+import { deleteEntry, saveEntries } from '@store/logbook/actions';
 
 const CODE = { half: true, autoCapitalize: 'characters', autoCorrect: false } as const;
 const HOURS = { half: true, keyboardType: 'decimal-pad', unit: 'h' } as const;

@@ -18,12 +18,8 @@ import { FlightRow } from '@components/logbook/FlightRow';
 import { TotalsPanel } from '@components/logbook/TotalsPanel';
 import { useScreens } from '@navigators/routing';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
-import {
-  readStoredLogbook,
-  selectEntriesNewestFirst,
-  selectLogIsOpen,
-  selectLogStatus,
-} from '@store/logbook';
+import { selectEntriesNewestFirst, selectLogIsOpen, selectLogStatus } from '@store/logbook';
+import { readStoredLogbook } from '@store/logbook/actions';
 
 const renderFlight = ({ item }: { item: LogEntry }) => <FlightRow entry={item} />;
 

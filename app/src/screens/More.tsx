@@ -18,7 +18,7 @@ import { ListRow } from '@components/common/ListRow';
 import { Page } from '@components/common/Page';
 import { Panel } from '@components/common/Panel';
 import { useScreens } from '@navigators/routing';
-import { useIsPro } from '@store/billing/useIsPro';
+import { useIsPro } from '@store/billing/hooks';
 import { useAppSelector } from '@store/hooks';
 import { selectMinimumsAreDefault } from '@store/settings';
 

@@ -13,8 +13,8 @@ import { RouteBody } from '@components/planning/RouteBody';
 import { SaveRouteButton } from '@components/planning/SaveRouteButton';
 import { useMinute } from '@device/clock';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
-import { planAtAltitude } from '@store/planning/lastRoute';
-import { useLiveRoute } from '@store/planning/useLastRoute';
+import { planAtAltitude } from '@store/planning/actions';
+import { useLiveRoute } from '@store/planning/hooks';
 import { selectMinimums, selectUnits } from '@store/settings';
 
 const LastBriefing = () => {
@@ -24,7 +24,7 @@ const LastBriefing = () => {
   const minimums = useAppSelector(selectMinimums);
   const units = useAppSelector(selectUnits);
   const now = useMinute();
-  const { snapshot, offline, loading, reload } = useLiveRoute(now);
+  const { snapshot, offline, loading, reload } = useLiveRoute();
 
   if (!snapshot) {
     return (

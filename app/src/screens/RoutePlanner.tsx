@@ -13,10 +13,10 @@ import { RouteRow } from '@components/planning/RouteRow';
 import { SavedRoutes } from '@components/planning/SavedRoutes';
 import { useRouteForm } from '@components/planning/useRouteForm';
 import { useScreens } from '@navigators/routing';
-import { useIsPro } from '@store/billing/useIsPro';
+import { useIsPro } from '@store/billing/hooks';
 import { useAppSelector } from '@store/hooks';
 import { selectSavedRoutes } from '@store/planning';
-import { useLastRoute } from '@store/planning/useLastRoute';
+import { useLastRoute } from '@store/planning/hooks';
 
 /** On its own, so that each change to the briefing does not redraw the form behind it. */
 const LastRoute = () => {

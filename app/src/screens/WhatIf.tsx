@@ -26,7 +26,7 @@ import {
   selectCurrentLoading,
   selectScenario,
 } from '@store/aircraft';
-import { useIsPro } from '@store/billing/useIsPro';
+import { useIsPro } from '@store/billing/hooks';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 
 const Comparison = ({ aircraft, whatIf }: { aircraft: Aircraft; whatIf: LoadingScenario }) => {

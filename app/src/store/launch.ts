@@ -1,5 +1,5 @@
 import { openStore } from '.';
-import { watchConnection } from './connection/watch';
+import { watchConnection } from './connection/actions';
 
 let opening: ReturnType<typeof openStore> | undefined;
 

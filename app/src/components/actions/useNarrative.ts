@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BackendError } from '@network/backend';
 import { requestNarration } from '@network/narration';
-import { refreshEntitlement } from '@store/billing/refresh';
+import { refreshEntitlement } from '@store/billing/actions';
 import { useAppDispatch } from '@store/hooks';
 import type { Worded } from './useWorded';
 

@@ -13,7 +13,7 @@ import { Panel } from '@components/common/Panel';
 import { Txt } from '@components/common/Txt';
 import { useScreens } from '@navigators/routing';
 import { scenarioSaved, selectWhatIfs } from '@store/aircraft';
-import { useIsPro } from '@store/billing/useIsPro';
+import { useIsPro } from '@store/billing/hooks';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { LimitsBadge, useBalanceWords } from './BalanceVerdict';
 

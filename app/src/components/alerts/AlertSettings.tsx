@@ -14,8 +14,8 @@ import { Txt } from '@components/common/Txt';
 import { useNow } from '@device/clock';
 import { pushService } from '@platform/push';
 import { selectAlerts } from '@store/alerts';
-import { turnAlertsOff, turnAlertsOn } from '@store/alerts/check';
-import { useIsPro } from '@store/billing/useIsPro';
+import { turnAlertsOff, turnAlertsOn } from '@store/alerts/actions';
+import { useIsPro } from '@store/billing/hooks';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { selectHomeId } from '@store/settings';
 

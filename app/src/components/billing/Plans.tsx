@@ -1,6 +1,6 @@
 import type { PlanId } from '@preflight/core/api';
 import { STORE_NAMES } from '@preflight/core/offers';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@components/common/Button';
 import { Column } from '@components/common/Layout';
@@ -8,54 +8,34 @@ import { LoadingBlock } from '@components/common/LoadingBlock';
 import { Strip } from '@components/common/Strip';
 import { useToast } from '@components/common/Toast';
 import { Txt } from '@components/common/Txt';
-import type { Plan } from '@network/billing/service';
 import { billingService } from '@platform/billing';
 import { entitlementReceived, selectEntitlement } from '@store/billing';
-import { selectOnline } from '@store/connection';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
+import { useFetch } from '@store/useRefresh';
 import { PlanChoice } from './PlanChoice';
 import { useBillingTask } from './useBillingTask';
 import { annualSaving, whatFollows } from './wording';
-
-function usePlans() {
-  const online = useAppSelector(selectOnline);
-  const hadPro = useAppSelector((state) => selectEntitlement(state)?.newSubscriber === false);
-  const [loaded, setLoaded] = useState<{ plans?: Plan[]; failure?: string }>({});
-  const [tries, setTries] = useState(0);
-
-  useEffect(() => {
-    let current = true;
-    billingService()
-      .getPlans()
-      .then(
-        (plans) => current && setLoaded({ plans }),
-        // Plans that are on screen stay there, so that the page does not jump as a signal drops.
-        ({ message }: Error) => current && setLoaded(({ plans }) => ({ plans, failure: message }))
-      );
-    return () => void (current = false);
-  }, [online, hadPro, tries]);
-
-  const reload = () => {
-    setLoaded({});
-    setTries(tries + 1);
-  };
-  return { ...loaded, reload };
-}
 
 export const Plans = ({ filled }: { filled: boolean }) => {
   const { t } = useTranslation(['billing', 'common']);
   const dispatch = useAppDispatch();
   const toast = useToast();
-  const { plans, failure, reload } = usePlans();
+  const hadPro = useAppSelector((state) => selectEntitlement(state)?.newSubscriber === false);
+  const {
+    data: plans,
+    error,
+    refresh,
+    refreshing,
+  } = useFetch(() => billingService().getPlans(), { key: hadPro });
   const { busy, notice, run } = useBillingTask();
   const [chosenId, setChosenId] = useState<PlanId>();
   const chosen = plans?.find(({ id }) => id === chosenId) ?? plans?.[0];
   const store = billingService().storefront?.store;
 
-  if (failure && !plans) {
+  if (error && !plans && !refreshing) {
     return (
-      <Strip tone="grey" title={t('plans.unavailable')} text={failure}>
-        <Button kind="outlined" label={t('common:retry')} onPress={reload} />
+      <Strip tone="grey" title={t('plans.unavailable')} text={error}>
+        <Button kind="outlined" label={t('common:retry')} onPress={refresh} />
       </Strip>
     );
   }

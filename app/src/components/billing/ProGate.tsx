@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useIsPro } from '@store/billing/useIsPro';
+import { useIsPro } from '@store/billing/hooks';
 import type { ProFeature } from './proFeatures';
 import { SubscribePage } from './SubscribePage';
 

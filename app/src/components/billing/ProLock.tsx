@@ -2,7 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Glyph } from '@components/common/Glyph';
-import { useIsPro } from '@store/billing/useIsPro';
+import { useIsPro } from '@store/billing/hooks';
 
 /** Marks a control that needs Pro, for as long as the pilot has none. */
 export const ProLock = () => {

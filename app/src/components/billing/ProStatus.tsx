@@ -7,7 +7,7 @@ import { Panel } from '@components/common/Panel';
 import { Txt } from '@components/common/Txt';
 import { selectAccount } from '@store/account';
 import { selectEntitlement } from '@store/billing';
-import { useIsPro } from '@store/billing/useIsPro';
+import { useIsPro } from '@store/billing/hooks';
 import { useAppSelector } from '@store/hooks';
 import { PRO_FEATURE_ICONS, PRO_FEATURES, type ProFeature } from './proFeatures';
 import { dayOf, whatFollows } from './wording';

@@ -9,7 +9,7 @@ import { useToast } from '@components/common/Toast';
 import { useScreens } from '@navigators/routing';
 import { selectAccount } from '@store/account';
 import { selectEntitlement, selectShowsPro } from '@store/billing';
-import { useIsPro } from '@store/billing/useIsPro';
+import { useIsPro } from '@store/billing/hooks';
 import { useAppSelector } from '@store/hooks';
 import type { RootState } from '@store/index';
 import { RedeemCode } from './RedeemCode';

@@ -7,7 +7,7 @@ import { Button } from '@components/common/Button';
 import { Page, pageStyles } from '@components/common/Page';
 import { Panel } from '@components/common/Panel';
 import { answersSeen, selectShowsPro } from '@store/billing';
-import { useIsPro } from '@store/billing/useIsPro';
+import { useIsPro } from '@store/billing/hooks';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { ProBenefits } from './ProBenefits';
 import type { ProFeature } from './proFeatures';

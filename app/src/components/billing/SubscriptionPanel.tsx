@@ -12,7 +12,7 @@ import { billingService } from '@platform/billing';
 import { buildSettings } from '@platform/buildSettings';
 import { selectAccount } from '@store/account';
 import { entitlementReceived, selectEntitlement } from '@store/billing';
-import { useIsPro } from '@store/billing/useIsPro';
+import { useIsPro } from '@store/billing/hooks';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { Plans } from './Plans';
 import { useBillingTask } from './useBillingTask';

@@ -7,7 +7,7 @@ import { Row } from '@components/common/Layout';
 import { Strip } from '@components/common/Strip';
 import { Txt } from '@components/common/Txt';
 import { codeDiscarded, type PendingCode } from '@store/billing';
-import { refreshEntitlement } from '@store/billing/refresh';
+import { refreshEntitlement } from '@store/billing/actions';
 import { useAppDispatch } from '@store/hooks';
 import { pendingWording } from './wording';
 

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useScreens } from '@navigators/routing';
-import { useIsPro } from '@store/billing/useIsPro';
+import { useIsPro } from '@store/billing/hooks';
 import type { ProFeature } from './proFeatures';
 
 /** Runs `action` with Pro. Without, it opens Subscribe, and runs it if the pilot returns with Pro. */

@@ -7,7 +7,7 @@ import { Button } from '@components/common/Button';
 import { Strip } from '@components/common/Strip';
 import { useScreens } from '@navigators/routing';
 import { selectAccount } from '@store/account';
-import { useIsPro } from '@store/billing/useIsPro';
+import { useIsPro } from '@store/billing/hooks';
 import { selectOnline } from '@store/connection';
 import { selectEntries, selectSync } from '@store/history';
 import { syncHistory } from '@store/history/sync';

@@ -8,7 +8,7 @@ import { Badge } from '@components/common/Badge';
 import { CategoryBadge } from '@components/common/CategoryBadge';
 import { EmptyState } from '@components/common/EmptyState';
 import { Txt } from '@components/common/Txt';
-import { useLiveSnapshot } from '@store/briefing/useLiveSnapshot';
+import { useLiveSnapshot } from '@store/briefing/hooks';
 import { useAppSelector } from '@store/hooks';
 import { selectBriefedId } from '@store/places';
 import { selectMinimums } from '@store/settings';

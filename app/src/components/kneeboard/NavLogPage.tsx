@@ -10,7 +10,7 @@ import { NavLogPanel } from '@components/planning/NavLogPanel';
 import { useRouteBriefing, type RouteInputs } from '@components/planning/useRouteBriefing';
 import { useScreens } from '@navigators/routing';
 import { useAppSelector } from '@store/hooks';
-import { useLiveRoute } from '@store/planning/useLastRoute';
+import { useLiveRoute } from '@store/planning/hooks';
 import { selectMinimums } from '@store/settings';
 import { BoardReasons, BoardVerdict } from './BoardVerdict';
 
@@ -44,7 +44,7 @@ export const NavLogPage = ({ now }: { now: Instant }) => {
   const { t } = useTranslation('kneeboard');
   const screens = useScreens();
   const minimums = useAppSelector(selectMinimums);
-  const { snapshot, offline } = useLiveRoute(now);
+  const { snapshot, offline } = useLiveRoute();
   return snapshot ? (
     <NavLog snapshot={snapshot} minimums={minimums} now={now} offline={offline} />
   ) : (

@@ -20,7 +20,8 @@ import { ToggleRow } from '@components/common/ToggleRow';
 import { Txt } from '@components/common/Txt';
 import { useScreens } from '@navigators/routing';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
-import { saveEntries, selectEntries } from '@store/logbook';
+import { selectEntries } from '@store/logbook';
+import { saveEntries } from '@store/logbook/actions';
 import { useToday } from './useToday';
 
 const BAD_ROWS_SHOWN = 50;

@@ -20,7 +20,7 @@ import { useScreens } from '@navigators/routing';
 import { lookUpWaypoints } from '@network/planning';
 import { selectAircraftList } from '@store/aircraft';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
-import { buildRoute } from '@store/planning/lastRoute';
+import { buildRoute } from '@store/planning/actions';
 import { selectHomeId, selectUnits } from '@store/settings';
 
 function textsOf(

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '@components/common/Button';
 import { Strip } from '@components/common/Strip';
-import { retryFailedSaves } from '@store/persistence/shelves';
-import { noteTrouble, useStorageTroubles, type StorageTrouble } from '@store/persistence/trouble';
+import { retryFailedSaves } from '@store/storage';
+import { setProblem, useStorageProblems, type StorageProblem } from '@store/storage/problems';
 
 export const StorageNotices = () => {
   const { t } = useTranslation();
-  const troubles = useStorageTroubles();
-  const namesWith = (trouble: StorageTrouble) =>
-    Object.keys(troubles).filter((name) => troubles[name] === trouble);
+  const problems = useStorageProblems();
+  const namesWith = (problem: StorageProblem) =>
+    Object.keys(problems).filter((name) => problems[name] === problem);
   const [unsaved, locked, setAside] = [
     namesWith('unsaved'),
     namesWith('locked'),
@@ -29,7 +29,7 @@ export const StorageNotices = () => {
           <Button
             kind="outlined"
             label={t('close')}
-            onPress={() => setAside.forEach((name) => noteTrouble(name, undefined))}
+            onPress={() => setAside.forEach((name) => setProblem(name, undefined))}
           />
         </Strip>
       )}

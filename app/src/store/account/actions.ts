@@ -9,7 +9,7 @@ import { BackendError, callBackend } from '@network/backend';
 import { callAsInstall } from '@network/install';
 import { currentSession, setSignedIn } from '@network/session';
 import { entitlementReceived } from '@store/billing';
-import { refreshEntitlement } from '@store/billing/refresh';
+import { refreshEntitlement } from '@store/billing/actions';
 import { releaseHistory } from '@store/history/actions';
 import type { AppThunk } from '@store/index';
 import { accountChanged } from '.';

@@ -2,7 +2,7 @@ import { accountSchema, type Account } from '@preflight/core/api';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import type { RootState } from '@store/index';
-import { persisted } from '@store/persistence/persisted';
+import { persisted } from '@store/storage/persisted';
 
 // A copy, for screens, of who the session in the keychain is signed in as.
 const initialState: { account: Account | null } = { account: null };

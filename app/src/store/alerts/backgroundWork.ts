@@ -1,9 +1,9 @@
 import { MINUTE } from '@preflight/core/time';
-import { refreshEntitlement } from '@store/billing/refresh';
+import { refreshEntitlement } from '@store/billing/actions';
 import { launchStore } from '@store/launch';
 import { selectAlerts } from '.';
-import { checkIfDue } from './check';
-import { feedWidget, freshenHome } from './home';
+import { checkIfDue } from './actions';
+import { updateWidget, refreshHome } from './home';
 
 /** The system's timing is loose, and a wake that is skipped costs another half hour. */
 const EARLY_WAKE = 10 * MINUTE;
@@ -19,7 +19,7 @@ export async function workInBackground(): Promise<void> {
   } finally {
     await flush();
   }
-  await dispatch(freshenHome());
-  await dispatch(feedWidget());
+  await dispatch(refreshHome());
+  await dispatch(updateWidget());
   await flush();
 }

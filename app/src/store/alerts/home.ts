@@ -3,10 +3,10 @@ import { fromIso } from '@preflight/core/time';
 import { decodeSnapshot, type AirportSnapshot } from '@preflight/core/verdict';
 import { config } from '@config';
 import { loadDirectory } from '@content/directory';
-import { i18n } from '@i18n';
 import { showOnWidget } from '@platform/homeWidget';
-import { loadSnapshot, restoreSnapshot, selectSnapshot } from '@store/briefing';
-import { selectDemo } from '@store/connection';
+import { selectSnapshot } from '@store/briefing';
+import { loadSnapshot, restoreSnapshot } from '@store/briefing/actions';
+import { withDemoLabel } from '@store/connection/actions';
 import type { AppThunk, RootState } from '@store/index';
 import { selectHomeId, selectUnits } from '@store/settings';
 
@@ -26,7 +26,7 @@ export const loadHome =
   };
 
 /** Loads the home airport, unless its METAR was read in the last few minutes. */
-export const freshenHome = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+export const refreshHome = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   await dispatch(restoreHome());
   const cached = selectHomeSnapshot(getState());
   const age = cached?.metar.status.ok ? Date.now() - fromIso(cached.takenAt) : Infinity;
@@ -34,12 +34,10 @@ export const freshenHome = (): AppThunk<Promise<void>> => async (dispatch, getSt
 };
 
 /** Gives the widget the cached home METAR, or clears it. */
-export const feedWidget = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+export const updateWidget = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   await dispatch(restoreHome());
   const state = getState();
   const snapshot = selectHomeSnapshot(state);
   const report = snapshot && glanceOf(decodeSnapshot(snapshot), selectUnits(state));
-  // In front, since the widget cuts a long summary short.
-  const label = selectDemo(state) ? `${i18n.t('demo')}. ` : '';
-  showOnWidget(report && { ...report, summary: label + report.summary });
+  showOnWidget(report && { ...report, summary: withDemoLabel(state, report.summary) });
 };

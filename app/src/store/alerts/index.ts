@@ -1,9 +1,9 @@
 import { EMPTY_LEDGER, ledgerSchema, type Ledger } from '@preflight/core/alerts';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
-import { demoChanged } from '@store/connection';
+import { backendChanged } from '@store/connection';
 import type { RootState } from '@store/index';
-import { persisted } from '@store/persistence/persisted';
+import { persisted } from '@store/storage/persisted';
 
 const lastCheckSchema = z.object({
   at: z.iso.datetime(),
@@ -48,7 +48,7 @@ const slice = createSlice({
   },
   // A demo alert must not silence a real one.
   extraReducers: (builder) =>
-    builder.addCase(demoChanged, (state) => {
+    builder.addCase(backendChanged, (state) => {
       state.ledger = EMPTY_LEDGER;
       state.lastCheck = null;
     }),

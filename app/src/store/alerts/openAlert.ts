@@ -4,7 +4,7 @@ import { selectIsPro } from '@store/billing';
 import type { AppThunk } from '@store/index';
 import { airportBriefed } from '@store/places';
 import { selectSavedRoutes } from '@store/planning';
-import { buildRoute } from '@store/planning/lastRoute';
+import { buildRoute } from '@store/planning/actions';
 import { planOf } from './savedRoute';
 
 /** Opens the briefing that an alert is about. A route that cannot be built gives way to its station. */

@@ -9,9 +9,9 @@ import { fromIso, type Instant } from '@preflight/core/time';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { accountChanged } from '@store/account';
-import { demoChanged } from '@store/connection';
+import { backendChanged } from '@store/connection';
 import type { RootState } from '@store/index';
-import { persisted } from '@store/persistence/persisted';
+import { persisted } from '@store/storage/persisted';
 
 /** A code as `readCode` gives it, and as the pilot would recognize it. */
 export interface EnteredCode {
@@ -63,10 +63,10 @@ function clearDraftOf(state: BillingState, code: string) {
   if ('code' in typed && typed.code === code) state.draft = '';
 }
 
-const tellsOfPro = ({ reply, bought }: Answer) => reply.outcome === 'granted' || Boolean(bought);
+const grantsPro = ({ reply, bought }: Answer) => reply.outcome === 'granted' || Boolean(bought);
 
 function forgetGrants(state: BillingState) {
-  state.answers = state.answers.filter((answer) => !tellsOfPro(answer));
+  state.answers = state.answers.filter((answer) => !grantsPro(answer));
 }
 
 /** A store never says what became of a code, so its new subscription is the answer. */
@@ -125,7 +125,7 @@ const slice = createSlice({
   },
   extraReducers(builder) {
     // Pro belongs to whoever the backend knew this phone as.
-    for (const change of [accountChanged, demoChanged]) {
+    for (const change of [accountChanged, backendChanged]) {
       builder.addCase(change, (state) => {
         state.entitlement = null;
         forgetGrants(state);
@@ -166,7 +166,7 @@ export const selectEntitlement = (state: RootState) => state.billing.entitlement
 export const selectIsPro = (state: RootState) =>
   isProAt(selectEntitlement(state), Date.now() + state.billing.clockOffsetMs);
 export const selectBilling = (state: RootState) => state.billing;
-export const selectShowsPro = (state: RootState) => state.billing.answers.some(tellsOfPro);
+export const selectShowsPro = (state: RootState) => state.billing.answers.some(grantsPro);
 
 /** Pro was running when the backend last answered, and has since lapsed or been renewed. */
 export function selectEndIsPast({ billing }: RootState, now: Instant): boolean {

@@ -2,7 +2,7 @@ import { checksAfterEdit, type Checklist } from '@preflight/core/checklists';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import type { RootState } from '@store/index';
-import { persisted } from '@store/persistence/persisted';
+import { persisted } from '@store/storage/persisted';
 import { putById } from '@store/putById';
 
 const itemSchema = z.object({

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import type { RootState } from '@store/index';
-import { persisted } from '@store/persistence/persisted';
+import { persisted } from '@store/storage/persisted';
 
 const slice = createSlice({
   name: 'connection',
@@ -10,14 +10,14 @@ const slice = createSlice({
     onlineChanged(state, { payload }: PayloadAction<boolean>) {
       state.online = payload;
     },
-    /** The backend turned from demo to live or back. Whatever was cached from it must go. */
-    demoChanged(state, { payload }: PayloadAction<boolean>) {
+    /** From demo to live or back. Each slice drops what the other backend gave it. */
+    backendChanged(state, { payload }: PayloadAction<boolean>) {
       state.demo = payload;
     },
   },
 });
 
-export const { onlineChanged, demoChanged } = slice.actions;
+export const { onlineChanged, backendChanged } = slice.actions;
 
 // `demo` is kept, so that cached demo data is still labelled on an offline start.
 export const reducer = persisted(slice.reducer, {
@@ -25,5 +25,6 @@ export const reducer = persisted(slice.reducer, {
   schema: z.object({ demo: z.boolean() }),
 });
 
+export const selectConnection = (state: RootState) => state.connection;
 export const selectOnline = (state: RootState) => state.connection.online;
 export const selectDemo = (state: RootState) => state.connection.demo;

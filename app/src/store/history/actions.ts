@@ -21,11 +21,8 @@ export const saveBriefing =
       demo: selectDemo(state),
       ...summarize(briefing, selectUnits(state), Date.now()),
     };
-    try {
-      await writeBriefing({ ...summary, snapshot, minimums: { ...minimums }, offline, aiText });
-    } catch {
-      return false;
-    }
+    const saved = { ...summary, snapshot, minimums: { ...minimums }, offline, aiText };
+    if (!(await writeBriefing(saved))) return false;
     const entry = { ...summary, userId: selectUserId(state), synced: false };
     const stored = await dispatch(changeCatalog(adding(entry)));
     void dispatch(syncHistory());
@@ -43,7 +40,7 @@ export const openBriefing =
       .download([id])
       .catch(() => undefined);
     const saved = reply?.briefings[0];
-    if (saved) await writeBriefing(saved).catch(() => undefined);
+    if (saved) await writeBriefing(saved);
     return saved;
   };
 

@@ -1,8 +1,6 @@
 import { savedBriefingSchema, type SavedBriefing } from '@preflight/core/api';
-import { z } from 'zod';
-import { fileStorage } from '@platform/fileStorage';
 import type { AppThunk } from '@store/index';
-import { fileShelf, NewerFormatError } from '@store/persistence/shelves';
+import { checkVersion, files } from '@store/storage';
 import { catalogChanged, selectCatalog } from '.';
 import {
   CATALOG_VERSION,
@@ -15,15 +13,12 @@ import {
 const CATALOG_FILE = 'history';
 const fileOf = (id: string) => `briefing-${id}`;
 
-function parseCatalog(stored: unknown): Catalog {
-  const { version } = z.object({ version: z.number() }).parse(stored);
-  if (version > CATALOG_VERSION) throw new NewerFormatError();
-  return catalogSchema.parse(stored);
-}
+const parseCatalog = (stored: unknown) =>
+  catalogSchema.parse(checkVersion(stored, CATALOG_VERSION));
 
 export const openCatalog = (): AppThunk<Promise<Catalog>> => async (dispatch, getState) => {
   if (!selectCatalog(getState())) {
-    const stored = await fileShelf.load(CATALOG_FILE, parseCatalog);
+    const stored = await files.load(CATALOG_FILE, parseCatalog);
     if (!selectCatalog(getState())) dispatch(catalogChanged(stored ?? EMPTY_CATALOG));
   }
   return selectCatalog(getState())!;
@@ -36,18 +31,18 @@ export const changeCatalog =
     await dispatch(openCatalog());
     const changed = change(selectCatalog(getState())!);
     dispatch(catalogChanged(changed));
-    return fileShelf.save(CATALOG_FILE, changed);
+    return files.save(CATALOG_FILE, changed);
   };
 
-export const writeBriefing = (briefing: SavedBriefing): Promise<void> =>
-  fileStorage.setItem(fileOf(briefing.id), JSON.stringify(briefing));
+/** Resolves to whether it is stored. */
+export const writeBriefing = (briefing: SavedBriefing) =>
+  files.trySave(fileOf(briefing.id), briefing);
 
 /** Undefined when the file is missing or damaged. */
 export const readBriefing = (id: string) =>
-  fileStorage
-    .getItem(fileOf(id))
-    .then((text) => ({ saved: savedBriefingSchema.parse(JSON.parse(text!)), size: text!.length }))
-    .catch(() => undefined);
+  files.tryLoad(fileOf(id), (stored) => ({
+    saved: savedBriefingSchema.parse(stored),
+    size: JSON.stringify(stored).length,
+  }));
 
-export const removeBriefing = (id: string): Promise<void> =>
-  fileStorage.removeItem(fileOf(id)).catch(() => undefined);
+export const removeBriefing = (id: string) => files.trySave(fileOf(id), undefined);

@@ -1,26 +1,27 @@
+import { Mutex } from 'async-mutex';
 import { i18n } from '@i18n';
 import { BackendError } from '@network/backend';
 import { remoteHistory } from '@network/history';
 import { selectIsPro } from '@store/billing';
-import { refreshEntitlement } from '@store/billing/refresh';
+import { refreshEntitlement } from '@store/billing/actions';
 import { selectDemo, selectOnline } from '@store/connection';
 import type { AppThunk, RootState } from '@store/index';
 import { selectCatalog, selectUserId, syncChanged, type SyncState } from '.';
 import { claiming, isUnclaimed } from './catalog';
 import { changeCatalog, openCatalog } from './files';
-import { receiveChanges, sendBriefings, sendDeletions, type Link } from './transfers';
+import { receiveChanges, sendBriefings, sendDeletions, type SyncContext } from './transfers';
 
 /** The account to sync, when there is one that can be. */
 export const selectSyncingUser = (state: RootState) =>
   selectIsPro(state) && selectOnline(state) ? selectUserId(state) : undefined;
 
-const STANDING_REFUSALS = ['pro_required', 'sign_in_required', 'other_account'];
+const ACCESS_ERRORS = ['pro_required', 'sign_in_required', 'other_account'];
 
 const exchange =
   (userId: string): AppThunk<Promise<SyncState>> =>
   async (dispatch, getState) => {
     await dispatch(openCatalog());
-    const link: Link = {
+    const context: SyncContext = {
       userId,
       remote: remoteHistory(userId),
       catalog: () => selectCatalog(getState())!,
@@ -29,14 +30,14 @@ const exchange =
           throw new Error(i18n.t('history:sync.noRoom'));
       },
     };
-    await sendDeletions(link);
-    while (await receiveChanges(link));
+    await sendDeletions(context);
+    while (await receiveChanges(context));
     // Only now is it known that the backend takes this account, and whether it is a demo.
     const demo = selectDemo(getState());
-    if (link.catalog().entries.some((entry) => isUnclaimed(entry, demo))) {
-      await link.commit(claiming(userId, demo));
+    if (context.catalog().entries.some((entry) => isUnclaimed(entry, demo))) {
+      await context.commit(claiming(userId, demo));
     }
-    return { is: (await sendBriefings(link, demo)) ? 'idle' : 'full' };
+    return { is: (await sendBriefings(context, demo)) ? 'idle' : 'full' };
   };
 
 const syncOnce = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
@@ -46,22 +47,22 @@ const syncOnce = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   const outcome = await dispatch(exchange(userId)).catch(
     async (error: Error): Promise<SyncState> => {
       const code = error instanceof BackendError ? error.refusal?.code : undefined;
-      if (code && STANDING_REFUSALS.includes(code)) await dispatch(refreshEntitlement());
+      if (code && ACCESS_ERRORS.includes(code)) await dispatch(refreshEntitlement());
       return { is: 'failed', message: error.message };
     }
   );
   if (userId === selectUserId(getState())) dispatch(syncChanged(outcome));
 };
 
-let last = Promise.resolve();
-let queued = false;
+const syncing = new Mutex();
+let requested = false;
 
 /** One runs at a time, and all the requests made meanwhile share the next. */
 export const syncHistory = (): AppThunk<Promise<void>> => (dispatch) => {
-  if (queued) return last;
-  queued = true;
-  return (last = last.then(() => {
-    queued = false;
-    return dispatch(syncOnce());
-  }));
+  requested = true;
+  return syncing.runExclusive(async () => {
+    if (!requested) return;
+    requested = false;
+    await dispatch(syncOnce());
+  });
 };

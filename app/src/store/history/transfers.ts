@@ -13,7 +13,7 @@ import {
 import { readBriefing, removeBriefing, writeBriefing } from './files';
 
 /** One sync of one account. Each step can be cut off anywhere and simply be run again. */
-export interface Link {
+export interface SyncContext {
   userId: string;
   remote: ReturnType<typeof remoteHistory>;
   catalog(): Catalog;
@@ -40,7 +40,12 @@ function batcher<Item>(send: (batch: Item[]) => Promise<void>) {
   return { add, flush };
 }
 
-export async function sendDeletions({ userId, remote, catalog, commit }: Link): Promise<void> {
+export async function sendDeletions({
+  userId,
+  remote,
+  catalog,
+  commit,
+}: SyncContext): Promise<void> {
   const ids = catalog().deletions.flatMap((one) => (one.userId === userId ? one.id : []));
   for (let start = 0; start < ids.length; start += changes) {
     const part = ids.slice(start, start + changes);
@@ -51,7 +56,7 @@ export async function sendDeletions({ userId, remote, catalog, commit }: Link): 
 
 /** Resolves to whether the account had room for them all. */
 export async function sendBriefings(
-  { userId, remote, catalog, commit }: Link,
+  { userId, remote, catalog, commit }: SyncContext,
   demo: boolean
 ): Promise<boolean> {
   const waiting = catalog().entries.filter(
@@ -81,7 +86,12 @@ export async function sendBriefings(
 }
 
 /** Takes one page of the account's changes, and resolves to whether there are more. */
-export async function receiveChanges({ userId, remote, catalog, commit }: Link): Promise<boolean> {
+export async function receiveChanges({
+  userId,
+  remote,
+  catalog,
+  commit,
+}: SyncContext): Promise<boolean> {
   const after = catalog().revisions[userId] ?? 0;
   const { saved, deleted, revision, more } = await remote.changes(after);
   if (revision === after) return false;
@@ -93,9 +103,7 @@ export async function receiveChanges({ userId, remote, catalog, commit }: Link):
   const added: Entry[] = [];
   const downloads = batcher<string>(async (ids) => {
     for (const briefing of (await remote.download(ids)).briefings) {
-      await writeBriefing(briefing).catch(() =>
-        Promise.reject(new Error(i18n.t('history:sync.noRoom')))
-      );
+      if (!(await writeBriefing(briefing))) throw new Error(i18n.t('history:sync.noRoom'));
       added.push({ ...briefingSummarySchema.parse(briefing), userId, synced: true });
     }
   });

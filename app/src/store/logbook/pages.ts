@@ -1,4 +1,6 @@
 import type { LogEntry } from '@preflight/core/logbook';
+import { z } from 'zod';
+import { checkVersion } from '@store/storage';
 
 /** Android cannot read a storage row over about 2 MB. A page of the longest entries is 0.7 MB. */
 const ENTRIES_PER_PAGE = 100;
@@ -37,34 +39,28 @@ export function pagesAfterDeleting(pages: Pages, id: string): Pages {
   return page ? { [page.number]: page.entries.filter((entry) => entry.id !== id) } : {};
 }
 
-export const toRows = (pages: Pages): Record<string, string> =>
-  Object.fromEntries(
-    numbered(pages).map(({ number, entries }) => [
-      number,
-      JSON.stringify({ version: FORMAT_VERSION, entries }),
-    ])
-  );
+const entrySchema = z.object({
+  id: z.string(),
+  date: z.string(),
+  aircraftTail: z.string(),
+  from: z.string(),
+  to: z.string(),
+  totalHr: z.number(),
+  nightHr: z.number(),
+  dayLandings: z.number(),
+  nightLandings: z.number(),
+  nightTouchAndGoes: z.number(),
+  instrumentHr: z.number(),
+  approaches: z.number(),
+  holds: z.boolean(),
+  instrumentCheck: z.boolean(),
+  flightReview: z.boolean(),
+  remarks: z.string(),
+});
 
-function entriesIn(row: string | null): LogEntry[] | undefined {
-  try {
-    const { version, entries } = JSON.parse(row ?? '');
-    return version === FORMAT_VERSION && Array.isArray(entries) ? entries : undefined;
-  } catch {
-    return undefined;
-  }
-}
+const rowSchema = z.object({ entries: z.array(entrySchema) });
 
-/** A row that cannot be read costs its own page only, and is never written over. */
-export function fromRows(rows: (readonly [key: string, row: string | null])[]) {
-  const pages: Pages = {};
-  let isWhole = true;
-  let lastNumber = 0;
-  for (const [key, row] of rows) {
-    const entries = entriesIn(row);
-    if (entries) pages[Number(key)] = entries;
-    else isWhole = false;
-    lastNumber = Math.max(lastNumber, Number(key) + (entries ? 0 : 1));
-  }
-  pages[lastNumber] ??= [];
-  return { pages, isWhole };
-}
+export const parsePage = (row: unknown): LogEntry[] =>
+  rowSchema.parse(checkVersion(row, FORMAT_VERSION)).entries;
+
+export const toRow = (entries: LogEntry[]) => ({ version: FORMAT_VERSION, entries });

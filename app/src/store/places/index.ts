@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { config } from '@config';
 import type { RootState } from '@store/index';
-import { persisted } from '@store/persistence/persisted';
+import { persisted } from '@store/storage/persisted';
 
 const placesSchema = z.object({
   /** The airport on Brief. Null means the home airport. */

@@ -1,14 +1,14 @@
 import { routeSchema, type Route, type RouteSnapshot } from '@preflight/core/planning';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
-import { demoChanged } from '@store/connection';
+import { backendChanged } from '@store/connection';
 import type { RootState } from '@store/index';
-import { persisted } from '@store/persistence/persisted';
+import { persisted } from '@store/storage/persisted';
 import { putById } from '@store/putById';
 
 const schema = z.object({ saved: z.array(routeSchema) });
 
-/** `last` is large, so it has a file of its own: see `lastRoute.ts`. */
+/** `last` is large, so it has a file of its own: see `actions.ts`. */
 const initialState: z.infer<typeof schema> & { last?: RouteSnapshot } = { saved: [] };
 
 const slice = createSlice({
@@ -25,7 +25,7 @@ const slice = createSlice({
       state.last = payload;
     },
   },
-  extraReducers: (builder) => builder.addCase(demoChanged, (state) => void delete state.last),
+  extraReducers: (builder) => builder.addCase(backendChanged, (state) => void delete state.last),
 });
 
 export const { routeSaved, routeDeleted, lastRouteChanged } = slice.actions;

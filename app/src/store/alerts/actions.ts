@@ -1,13 +1,15 @@
 import { isCheckDue, noteSent, review, type Alert } from '@preflight/core/alerts';
 import { fromIso, toIso } from '@preflight/core/time';
+import { Mutex } from 'async-mutex';
 import { i18n } from '@i18n';
 import { pushService } from '@platform/push';
 import type { Push } from '@platform/pushService';
 import { selectIsPro } from '@store/billing';
 import { selectDemo } from '@store/connection';
+import { withDemoLabel } from '@store/connection/actions';
 import type { AppThunk, RootState } from '@store/index';
 import { alertsSwitched, checkFinished, ledgerChanged, permissionRead, selectAlerts } from '.';
-import { survey } from './survey';
+import { briefWatched } from './briefWatched';
 
 export const selectWatching = (state: RootState) =>
   selectAlerts(state).alertsOn && selectIsPro(state);
@@ -20,12 +22,12 @@ export const readPermission =
     return permission === 'granted';
   };
 
-function pushOf({ station, routeId, title, body }: Alert, demo: boolean): Push {
-  const words = demo
-    ? { title: i18n.t('alerts:demoTitle', { title }), body: `${i18n.t('demo')}. ${body}` }
-    : { title, body };
-  return { id: station, target: { station, routeId }, ...words };
-}
+const pushOf = ({ station, routeId, title, body }: Alert, state: RootState): Push => ({
+  id: station,
+  target: { station, routeId },
+  title: selectDemo(state) ? i18n.t('alerts:demoTitle', { title }) : title,
+  body: withDemoLabel(state, body),
+});
 
 const withdraw = (stations: string[]) =>
   Promise.allSettled(stations.map((station) => pushService.cancel(station)));
@@ -34,7 +36,7 @@ const check = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   const startedAt = Date.now();
   const demo = selectDemo(getState());
   if (!(await dispatch(readPermission()))) return;
-  const { troubles, ...found } = await dispatch(survey());
+  const { failures, ...found } = await dispatch(briefWatched());
   // While the replies were on their way, Pro may have ended or the pilot switched off.
   if (!selectWatching(getState()) || demo !== selectDemo(getState())) return;
 
@@ -43,28 +45,26 @@ const check = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   await withdraw(over);
   for (const alert of alerts) {
     try {
-      await pushService.schedule(pushOf(alert, demo));
+      await pushService.schedule(pushOf(alert, getState()));
       dispatch(ledgerChanged(noteSent(selectAlerts(getState()).ledger, alert, Date.now())));
     } catch {
-      troubles.push(i18n.t('alerts:undelivered', { station: alert.station }));
+      failures.push(i18n.t('alerts:undelivered', { station: alert.station }));
     }
   }
-  dispatch(checkFinished({ at: toIso(startedAt), troubles }));
+  dispatch(checkFinished({ at: toIso(startedAt), troubles: failures }));
 };
 
-let underWay: Promise<void> | undefined;
+const checking = new Mutex();
 
 /** Runs the check if it is due, or will be within `early`. Two never run at once. */
 export const checkIfDue =
   (early = 0): AppThunk<Promise<void>> =>
-  async (dispatch, getState) => {
-    const { lastCheck } = selectAlerts(getState());
-    const due = isCheckDue(lastCheck ? fromIso(lastCheck.at) : undefined, Date.now(), early);
-    if (due && selectWatching(getState())) {
-      underWay ??= dispatch(check()).finally(() => (underWay = undefined));
-    }
-    await underWay;
-  };
+  (dispatch, getState) =>
+    checking.runExclusive(async () => {
+      const { lastCheck } = selectAlerts(getState());
+      const due = isCheckDue(lastCheck ? fromIso(lastCheck.at) : undefined, Date.now(), early);
+      if (due && selectWatching(getState())) await dispatch(check());
+    });
 
 export const turnAlertsOn = (): AppThunk<Promise<void>> => async (dispatch) => {
   await dispatch(readPermission({ ask: true }));

@@ -1,7 +1,7 @@
 import type { Reducer } from '@reduxjs/toolkit';
 import { persistReducer, type PersistedState } from 'redux-persist';
 import { z } from 'zod';
-import { NewerFormatError, rowShelf, type Shelf } from './shelves';
+import { NewerFormatError, rows } from '.';
 
 type Stored = Record<string, unknown>;
 
@@ -11,7 +11,7 @@ interface Persistence<State> {
   schema: z.ZodObject & z.ZodType<Partial<State>>;
   /** The first turns version 1 into 2, and so on. Only ever add to the end. */
   migrations?: ((stored: Stored) => Stored)[];
-  shelf?: Shelf;
+  storage?: typeof rows;
 }
 
 const envelope = z.looseObject({ _persist: z.object({ version: z.number().int().positive() }) });
@@ -19,7 +19,7 @@ const envelope = z.looseObject({ _persist: z.object({ version: z.number().int().
 /** Keeps a feature's state under its own name, with a version. */
 export function persisted<State extends object>(
   reducer: Reducer<State>,
-  { name, schema, migrations = [], shelf = rowShelf }: Persistence<State>
+  { name, schema, migrations = [], storage = rows }: Persistence<State>
 ): Reducer<State> {
   const version = migrations.length + 1;
 
@@ -32,7 +32,7 @@ export function persisted<State extends object>(
     return { ...schema.parse(migrated), _persist: { version, rehydrated: true } };
   }
 
-  const load = () => shelf.load(name, read);
+  const load = () => storage.load(name, read);
   // redux-persist's types predate Redux 5's preloaded-state parameter.
   return persistReducer(
     {
@@ -46,8 +46,8 @@ export function persisted<State extends object>(
       getStoredState: load,
       storage: {
         getItem: load,
-        setItem: (_name: string, state: Stored) => shelf.save(name, state),
-        removeItem: () => shelf.save(name, undefined),
+        setItem: (_name: string, state: Stored) => storage.save(name, state),
+        removeItem: () => storage.save(name, undefined),
       },
     },
     reducer

@@ -5,33 +5,28 @@ import {
   type RoutePlan,
   type RouteSnapshot,
 } from '@preflight/core/planning';
-import { z } from 'zod';
 import { loadDirectory } from '@content/directory';
 import { callAsInstall } from '@network/install';
-import { refreshEntitlement } from '@store/billing/refresh';
-import { selectDemo } from '@store/connection';
+import { refreshEntitlement } from '@store/billing/actions';
+import { readCache, writeCache } from '@store/connection/actions';
 import type { AppThunk } from '@store/index';
-import { fileShelf } from '@store/persistence/shelves';
-import { lastRouteChanged, selectLastRoute } from './index';
+import { lastRouteChanged, selectLastRoute } from '.';
 
 const FILE = 'last-route';
-const fileSchema = z.object({ demo: z.boolean(), snapshot: routeSnapshotSchema });
 
-const keep =
+const setLastRoute =
   (snapshot: RouteSnapshot): AppThunk =>
-  (dispatch, getState) => {
+  (dispatch) => {
     dispatch(lastRouteChanged(snapshot));
-    void fileShelf.save(FILE, { demo: selectDemo(getState()), snapshot });
+    void dispatch(writeCache(FILE, snapshot));
   };
 
 /** The last route briefing built, read back from its file if need be. */
 export const restoreLastRoute =
   (): AppThunk<Promise<RouteSnapshot | undefined>> => async (dispatch, getState) => {
-    const stored = selectLastRoute(getState())
-      ? undefined
-      : await fileShelf.load(FILE, fileSchema.parse);
-    if (stored?.demo === selectDemo(getState()) && !selectLastRoute(getState())) {
-      dispatch(lastRouteChanged(stored.snapshot));
+    if (!selectLastRoute(getState())) {
+      const cached = await dispatch(readCache(FILE, routeSnapshotSchema));
+      if (cached && !selectLastRoute(getState())) dispatch(lastRouteChanged(cached));
     }
     return selectLastRoute(getState());
   };
@@ -51,7 +46,7 @@ export const buildRoute =
     const fresh = await fetchRouteSnapshot(plan);
     // Both Pro sources failing is how a lapsed subscription shows.
     if (!fresh.winds.status.ok && !fresh.terrain.status.ok) void dispatch(refreshEntitlement());
-    dispatch(keep(withCachedRoute(fresh, await dispatch(restoreLastRoute()))));
+    dispatch(setLastRoute(withCachedRoute(fresh, await dispatch(restoreLastRoute()))));
   };
 
 export const refreshLastRoute = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
@@ -61,12 +56,12 @@ export const refreshLastRoute = (): AppThunk<Promise<void>> => async (dispatch, 
   // Meanwhile the pilot may have chosen another altitude, or built another route.
   const current = selectLastRoute(getState());
   if (current && current.route.id !== before.route.id) return;
-  dispatch(keep(withCachedRoute({ ...fresh, route: (current ?? before).route }, current)));
+  dispatch(setLastRoute(withCachedRoute({ ...fresh, route: (current ?? before).route }, current)));
 };
 
 export const planAtAltitude =
   (altitudeFt: number): AppThunk =>
   (dispatch, getState) => {
     const last = selectLastRoute(getState());
-    if (last) dispatch(keep({ ...last, route: { ...last.route, altitudeFt } }));
+    if (last) dispatch(setLastRoute({ ...last, route: { ...last.route, altitudeFt } }));
   };

@@ -12,7 +12,7 @@ import { i18n } from '@i18n';
 import { selectOnline } from '@store/connection';
 import type { AppThunk, RootState } from '@store/index';
 import { selectSavedRoutes } from '@store/planning';
-import { fetchRouteSnapshot } from '@store/planning/lastRoute';
+import { fetchRouteSnapshot } from '@store/planning/actions';
 import { selectHomeId, selectMinimums, selectUnits } from '@store/settings';
 import { loadHome } from './home';
 import { planOf } from './savedRoute';
@@ -26,7 +26,7 @@ const judgeOptions = (state: RootState) => ({
   offline: !selectOnline(state),
 });
 
-const surveyHome =
+const briefHome =
   (home: string): AppThunk<Promise<Outcome>> =>
   async (dispatch, getState) => {
     const snapshot = await dispatch(loadHome());
@@ -34,7 +34,7 @@ const surveyHome =
     return [homeFinding(home, judge(decodeSnapshot(snapshot), judgeOptions(getState())))];
   };
 
-const surveyRoute =
+const briefSavedRoute =
   (route: Route): AppThunk<Promise<Outcome>> =>
   async (_dispatch, getState) => {
     const plan = await planOf(route, getState());
@@ -43,22 +43,22 @@ const surveyRoute =
     return routeFindings(route, briefed, Date.now());
   };
 
-interface Survey {
+interface WatchResults {
   watched: string[];
   findings: Finding[];
-  troubles: string[];
+  failures: string[];
 }
 
 /** Briefs the home airport and each saved upcoming route. */
-export const survey = (): AppThunk<Promise<Survey>> => async (dispatch, getState) => {
+export const briefWatched = (): AppThunk<Promise<WatchResults>> => async (dispatch, getState) => {
   const home = selectHomeId(getState());
   const routes = selectSavedRoutes(getState()).filter((route) => isUpcoming(route, Date.now()));
   const outcomes = await Promise.all([
-    dispatch(surveyHome(home)),
-    ...routes.map((route) => dispatch(surveyRoute(route))),
+    dispatch(briefHome(home)),
+    ...routes.map((route) => dispatch(briefSavedRoute(route))),
   ]);
   const findings = outcomes.flatMap((outcome) => (typeof outcome === 'string' ? [] : outcome));
-  const troubles = [
+  const failures = [
     ...findings.flatMap(({ verdict }) =>
       // Alerts do not watch the terrain, which stays where it was.
       verdict.warnings.filter(({ about }) => about !== 'terrain').map(({ title }) => title)
@@ -66,5 +66,5 @@ export const survey = (): AppThunk<Promise<Survey>> => async (dispatch, getState
     ...outcomes.filter((outcome) => typeof outcome === 'string'),
   ];
   const watched = [homeWatch(home), ...routes.map(routeWatch)];
-  return { watched, findings, troubles: [...new Set(troubles)] };
+  return { watched, findings, failures: [...new Set(failures)] };
 };

@@ -6,23 +6,21 @@ import {
   withCachedData,
   type AirportSnapshot,
 } from '@preflight/core/verdict';
-import { z } from 'zod';
 import { callBackend } from '@network/backend';
-import { selectDemo } from '@store/connection';
+import { readCache, writeCache } from '@store/connection/actions';
 import type { AppThunk } from '@store/index';
-import { fileShelf } from '@store/persistence/shelves';
 import { selectHomeId } from '@store/settings';
+import { files } from '@store/storage';
 import {
   cacheChanged,
   selectSnapshot,
   snapshotReceived,
   snapshotRequested,
   snapshotRestored,
-} from './slice';
+} from '.';
 
 const MAX_CACHED_AIRPORTS = 30;
 
-const fileSchema = z.object({ demo: z.boolean(), snapshot: airportSnapshotSchema });
 const fileOf = (id: string) => `briefing-${id}`;
 
 /** Brings an airport's cached snapshot into the store, if there is one. */
@@ -30,9 +28,8 @@ export const restoreSnapshot =
   (id: string): AppThunk<Promise<AirportSnapshot | undefined>> =>
   async (dispatch, getState) => {
     if (!selectSnapshot(getState(), id)) {
-      const file = await fileShelf.load(fileOf(id), (stored) => fileSchema.safeParse(stored).data);
-      // Demo data must never stand in for live data.
-      if (file?.demo === selectDemo(getState())) dispatch(snapshotRestored(file.snapshot));
+      const cached = await dispatch(readCache(fileOf(id), airportSnapshotSchema));
+      if (cached) dispatch(snapshotRestored(cached));
     }
     return selectSnapshot(getState(), id);
   };
@@ -46,8 +43,8 @@ const cacheSnapshot =
     const dropped = ids.slice(MAX_CACHED_AIRPORTS).filter((other) => other !== selectHomeId(state));
     dispatch(cacheChanged(ids.filter((other) => !dropped.includes(other))));
     return Promise.all([
-      fileShelf.save(fileOf(id), { demo: selectDemo(state), snapshot }),
-      ...dropped.map((other) => fileShelf.save(fileOf(other), undefined)),
+      dispatch(writeCache(fileOf(id), snapshot)),
+      ...dropped.map((other) => files.save(fileOf(other), undefined)),
     ]);
   };
 
@@ -70,7 +67,7 @@ const fetchSnapshot =
     return snapshot;
   };
 
-const underWay = new Map<string, Promise<AirportSnapshot>>();
+const inFlight = new Map<string, Promise<AirportSnapshot>>();
 
 /**
  * Asks the backend for an airport's reports and notices, and caches them. It never rejects: a
@@ -81,7 +78,7 @@ export const loadSnapshot =
   (dispatch) => {
     const { id } = airport;
     const loading =
-      underWay.get(id) ?? dispatch(fetchSnapshot(airport)).finally(() => underWay.delete(id));
-    underWay.set(id, loading);
+      inFlight.get(id) ?? dispatch(fetchSnapshot(airport)).finally(() => inFlight.delete(id));
+    inFlight.set(id, loading);
     return loading;
   };

@@ -1,12 +1,13 @@
 import { endsOf, type RouteSnapshot } from '@preflight/core/planning';
-import { fromIso, MINUTE, type Instant } from '@preflight/core/time';
+import { fromIso, MINUTE } from '@preflight/core/time';
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { config } from '@config';
 import { selectOnline } from '@store/connection';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
-import { selectLastRoute } from './index';
-import { refreshLastRoute, restoreLastRoute } from './lastRoute';
+import { useRefresh } from '@store/useRefresh';
+import { selectLastRoute } from '.';
+import { refreshLastRoute, restoreLastRoute } from './actions';
 
 /** The last route briefing built, as it was last fetched. */
 export function useLastRoute(): RouteSnapshot | undefined {
@@ -24,25 +25,16 @@ function hasFailure({ route, tfr, winds, airports }: RouteSnapshot): boolean {
 }
 
 /** The same, renewed at intervals while the screen is in view. */
-export function useLiveRoute(now: Instant) {
+export function useLiveRoute() {
   const dispatch = useAppDispatch();
   const snapshot = useLastRoute();
   const online = useAppSelector(selectOnline);
   const focused = useIsFocused();
-  const [loading, setLoading] = useState(false);
-
-  const reload = useCallback(async () => {
-    setLoading(true);
-    await dispatch(refreshLastRoute());
-    setLoading(false);
-  }, [dispatch]);
-
-  const due =
-    snapshot &&
-    now - fromIso(snapshot.takenAt) >= (hasFailure(snapshot) ? MINUTE : config.reloadAfterMs);
-  useEffect(() => {
-    if (due && focused && online) void reload();
-  }, [due, focused, online, reload]);
-
-  return { snapshot, offline: !online, loading, reload };
+  const { refresh, refreshing } = useRefresh(() => dispatch(refreshLastRoute()), {
+    enabled: !!snapshot && focused && online,
+    everyMs: snapshot && hasFailure(snapshot) ? MINUTE : config.reloadAfterMs,
+    askedAt: snapshot && fromIso(snapshot.takenAt),
+    onlyWhenDue: true,
+  });
+  return { snapshot, offline: !online, loading: refreshing, reload: refresh };
 }

@@ -2,9 +2,9 @@ import { files, readFile, writeFile } from '@dr.pogodin/react-native-fs';
 import { configureStore, createSlice } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
 import { z } from 'zod';
-import { persisted } from '@store/persistence/persisted';
-import { fileShelf, retryFailedSaves } from '@store/persistence/shelves';
-import { currentTroubles } from '@store/persistence/trouble';
+import { persisted } from '@store/storage/persisted';
+import { files as storage, retryFailedSaves } from '@store/storage';
+import { storageProblems } from '@store/storage/problems';
 
 const notes = createSlice({
   name: 'notes',
@@ -18,7 +18,7 @@ const stored = (version, fields) => JSON.stringify({ ...fields, _persist: { vers
 async function open(name, migrations = []) {
   const schema = z.object({ list: z.array(z.string()) });
   const store = configureStore({
-    reducer: persisted(notes.reducer, { name, schema, migrations, shelf: fileShelf }),
+    reducer: persisted(notes.reducer, { name, schema, migrations, storage }),
     middleware: () => [],
   });
   let persistor;
@@ -49,7 +49,7 @@ test.each([
   files.set(pathOf(name), text);
   await (await open(name)).add('new');
   expect([...files].find(([path]) => path.includes(`${name}.unreadable`))[1]).toBe(text);
-  expect(currentTroubles()[name]).toBe('setAside');
+  expect(storageProblems()[name]).toBe('setAside');
 });
 
 test('data from a later release is left alone', async () => {
@@ -57,7 +57,7 @@ test('data from a later release is left alone', async () => {
   files.set(pathOf('later'), text);
   await (await open('later')).add('new');
   expect(files.get(pathOf('later'))).toBe(text);
-  expect(currentTroubles().later).toBe('locked');
+  expect(storageProblems().later).toBe('locked');
 });
 
 test('data that the phone fails to read is left alone', async () => {
@@ -73,11 +73,11 @@ test('a save on a full phone is reported, keeps the old data, and can be tried a
   await add('first');
   writeFile.mockRejectedValueOnce(new Error('ENOSPC'));
   await add('second');
-  expect(currentTroubles().full).toBe('unsaved');
+  expect(storageProblems().full).toBe('unsaved');
   expect(JSON.parse(files.get(pathOf('full'))).list).toEqual(['first']);
 
   await retryFailedSaves();
-  expect(currentTroubles().full).toBeUndefined();
+  expect(storageProblems().full).toBeUndefined();
   expect((await open('full')).list()).toEqual(['first', 'second']);
 });
 

@@ -1,7 +1,9 @@
 import { readCode } from '@preflight/core/offers';
 import { i18n } from '@i18n';
 import type { RedeemResult } from '@network/billing/service';
+import { currentSession } from '@network/session';
 import { billingService } from '@platform/billing';
+import { accountChanged, selectAccount } from '@store/account';
 import type { AppThunk } from '@store/index';
 import {
   answersSeen,
@@ -10,11 +12,12 @@ import {
   codeUnanswered,
   entitlementReceived,
   selectBilling,
+  selectEntitlement,
   type Answer,
   type EnteredCode,
 } from '.';
 
-const MOST_PENDING = 5;
+const MAX_PENDING = 5;
 
 const send =
   ({ code, shown }: EnteredCode): AppThunk<Promise<RedeemResult>> =>
@@ -38,7 +41,7 @@ export const redeemDraft =
     const read = readCode(draft);
     if ('problem' in read) return read;
     if (sending.includes(read.code)) return undefined;
-    if (pending.filter(({ code }) => code !== read.code).length >= MOST_PENDING) {
+    if (pending.filter(({ code }) => code !== read.code).length >= MAX_PENDING) {
       return { problem: i18n.t('billing:code.tooManyWaiting') };
     }
     dispatch(answersSeen());
@@ -57,3 +60,23 @@ export const finishPending = (): AppThunk<Promise<Answer[]>> => async (dispatch,
   }
   return answers;
 };
+
+/** The backend may have ended the session, and a keychain can outlive or lose the app's data. */
+const followSession = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  const account = (await currentSession())?.signedIn?.account ?? null;
+  if (account?.id !== selectAccount(getState())?.id) dispatch(accountChanged(account));
+};
+
+const loadEntitlement = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  const known = () => [selectEntitlement(getState()), selectAccount(getState())];
+  const before = known();
+  const entitlement = await billingService().entitlement();
+  // A slow reply must not undo a grant or a sign-in that overtook it.
+  if (known().some((value, index) => value !== before[index])) return dispatch(loadEntitlement());
+  await dispatch(followSession());
+  dispatch(entitlementReceived(entitlement));
+};
+
+/** Asks the backend who has Pro. Without an answer, the cached entitlement stands until it lapses. */
+export const refreshEntitlement = (): AppThunk<Promise<void>> => (dispatch) =>
+  dispatch(loadEntitlement()).catch(() => undefined);

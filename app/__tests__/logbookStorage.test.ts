@@ -1,0 +1,106 @@
+const flight = Object.values(require('./samples/phone-1.0.json').databases['preflight-logbook'])[0]
+  .entries[0];
+const flights = (count, from = 0, remarks = '') =>
+  Array.from({ length: count }, (_, index) => ({ ...flight, id: String(from + index), remarks }));
+const row = (entries, version = 1) => JSON.stringify({ version, entries });
+
+let mockRows;
+let mockDatabase;
+jest.mock('@react-native-async-storage/async-storage', () => ({
+  createAsyncStorage: (name) =>
+    name === 'preflight-logbook' ? mockDatabase : { getItem: async () => null, setItem() {} },
+}));
+
+beforeEach(() => {
+  mockRows = new Map();
+  mockDatabase = {
+    getAllKeys: async () => [...mockRows.keys()].reverse(),
+    getItem: jest.fn(async (key) => mockRows.get(key) ?? null),
+    setItem: jest.fn(async (key, text) => void mockRows.set(key, text)),
+    removeItem: async (key) => void mockRows.delete(key),
+  };
+});
+
+async function launch() {
+  jest.resetModules();
+  const { store } = await require('@store/index').openStore();
+  const { selectEntries, selectLogStatus } = require('@store/logbook');
+  const { deleteEntry, readStoredLogbook, saveEntries } = require('@store/logbook/actions');
+  const read = () => store.dispatch(readStoredLogbook());
+  await read();
+  return {
+    read,
+    save: (entries) => store.dispatch(saveEntries(entries)),
+    remove: (id) => store.dispatch(deleteEntry(id)),
+    entries: () => selectEntries(store.getState()),
+    status: () => selectLogStatus(store.getState()),
+    problems: require('@store/storage/problems').storageProblems,
+    retry: require('@store/storage').retryFailedSaves,
+  };
+}
+
+test('a long logbook is read back whole and in order, from rows far below 2 MB', async () => {
+  const log = flights(1250, 0, '\u0001'.repeat(1000));
+  await (await launch()).save(log);
+  expect(Math.max(...[...mockRows.values()].map((text) => text.length))).toBeLessThan(1_000_000);
+  const { status, entries } = await launch();
+  expect(status()).toBe('whole');
+  expect(entries()).toEqual(log);
+});
+
+test('adding, editing or deleting a flight writes one page', async () => {
+  const { save, remove } = await launch();
+  await save(flights(300));
+  mockDatabase.setItem.mockClear();
+  await save(flights(1, 300));
+  await save(flights(1, 100, 'edited'));
+  await remove('0');
+  expect(mockDatabase.setItem.mock.calls).toEqual([
+    ['3', row(flights(1, 300))],
+    ['1', row([...flights(1, 100, 'edited'), ...flights(99, 101)])],
+    ['0', row(flights(99, 1))],
+  ]);
+});
+
+test.each([
+  ['cut short', '{"version":1,"entr', 'setAside', /^1\.unreadable-/],
+  ['misshapen', row([{ ...flight, totalHr: 'two' }]), 'setAside', /^1\.unreadable-/],
+  ['from a later release', row([], 2), 'locked', /^1$/],
+])(
+  'a row that is %s is kept and reported, and new flights go past it',
+  async (_name, text, problem, keptAs) => {
+    mockRows.set('0', row(flights(5))).set('1', text);
+    const log = await launch();
+    expect(log.status()).toBe('partial');
+    expect(log.entries()).toEqual(flights(5));
+    expect(log.problems()).toEqual({ 'logbook page 1': problem });
+
+    await log.save(flights(150, 5));
+    expect([...mockRows].find(([, stored]) => stored === text)[0]).toMatch(keptAs);
+    expect([...mockRows.keys()].slice(-2)).toEqual(['2', '3']);
+    const restarted = await launch();
+    expect(restarted.status()).toBe('partial');
+    expect(restarted.entries()).toEqual(flights(155));
+  }
+);
+
+test('a row that the phone failed to read can be read again, and then written', async () => {
+  mockRows.set('0', row(flights(5)));
+  mockDatabase.getItem.mockRejectedValueOnce(new Error('EIO'));
+  const log = await launch();
+  expect(log.status()).toBe('partial');
+  await log.read();
+  expect([log.status(), log.problems()]).toEqual(['whole', {}]);
+  await log.remove('0');
+  expect((await launch()).entries()).toEqual(flights(4, 1));
+});
+
+test('a failed save is reported until it succeeds', async () => {
+  const log = await launch();
+  mockDatabase.setItem.mockRejectedValueOnce(new Error('ENOSPC'));
+  await expect(log.save(flights(1))).rejects.toThrow();
+  expect(log.problems()).toEqual({ 'logbook page 0': 'unsaved' });
+  await log.retry();
+  expect(log.problems()).toEqual({});
+  expect((await launch()).entries()).toEqual(flights(1));
+});

@@ -1,4 +1,0 @@
-import { useAppSelector } from '@store/hooks';
-import { selectIsPro } from '.';
-
-export const useIsPro = (): boolean => useAppSelector(selectIsPro);

@@ -1,0 +1,46 @@
+import type { LogEntry } from '@preflight/core/logbook';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import type { AppThunk } from '@store/index';
+import { jsonStorage } from '@store/storage';
+import { logbookRead, pagesChanged, selectLogIsOpen, selectLogStatus } from '.';
+import { pagesAfterDeleting, pagesAfterSaving, parsePage, toRow, type Pages } from './pages';
+
+// redux-persist would rewrite the whole logbook for each flight, and read it before the first screen.
+const database = createAsyncStorage('preflight-logbook');
+const storage = jsonStorage(database, 'logbook page ');
+
+/** A row that cannot be read costs its own page only, and new flights go past it. */
+export const readStoredLogbook = (): AppThunk<Promise<unknown>> => async (dispatch, getState) => {
+  if (selectLogStatus(getState()) === 'whole') return;
+  const keys = await database.getAllKeys().catch(() => undefined);
+  if (!keys)
+    return selectLogIsOpen(getState()) || dispatch(logbookRead({ status: 'failed', pages: {} }));
+
+  const pages: Pages = {};
+  const missing: number[] = [];
+  const read = async (key: string) => {
+    // A row that was set aside has a longer name, and its flights are still missing.
+    const entries = /^\d+$/.test(key) && (await storage.load(key, parsePage));
+    if (entries) pages[Number(key)] = entries;
+    else missing.push(parseInt(key, 10));
+  };
+  await Promise.all(keys.map(read));
+  pages[Math.max(-1, ...missing) + 1] ??= [];
+  return dispatch(logbookRead({ status: missing.length > 0 ? 'partial' : 'whole', pages }));
+};
+
+/** Rejects if a page is not stored. The change stays in memory, and the banner can save it later. */
+const changePages =
+  (change: (pages: Pages) => Pages): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    if (!selectLogIsOpen(getState())) throw new Error('The logbook has not been read');
+    const changed = change(getState().logbook.pages);
+    dispatch(pagesChanged(changed));
+    const saves = Object.entries(changed).map(([key, page]) => storage.save(key, toRow(page)));
+    if ((await Promise.all(saves)).includes(false)) throw new Error('The logbook was not saved');
+  };
+
+export const saveEntries = (entries: LogEntry[]) =>
+  changePages((pages) => pagesAfterSaving(pages, entries));
+
+export const deleteEntry = (id: string) => changePages((pages) => pagesAfterDeleting(pages, id));
