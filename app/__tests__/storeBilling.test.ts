@@ -248,7 +248,7 @@ describe('the code field in a release build', () => {
     const press = (name) => act(async () => fireEvent.press(view.getByRole('button', { name })));
     fireEvent.changeText(view.getByLabelText('Offer code'), 'fly-2027');
     await press('Redeem');
-    const { refreshEntitlement } = require('../src/store/billing/refresh');
+    const { refreshEntitlement } = require('../src/store/billing/actions');
     const refresh = () => act(() => store.dispatch(refreshEntitlement()));
     return { ...launched, press, refresh, store, view };
   }

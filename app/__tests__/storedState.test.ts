@@ -15,8 +15,9 @@ test.each(SAMPLES)('%s opens whole', async (name) => {
 
   const { store, flush } = await require('@store/index').openStore();
   const { dispatch, getState } = store;
-  for (const [feature, row] of Object.entries(sample.databases.preflight))
-    expect(getState()[feature]).toMatchObject(fieldsOf(row));
+  const stateByRow = { ...getState(), routes: getState().planning };
+  for (const [rowName, row] of Object.entries(sample.databases.preflight))
+    expect(stateByRow[rowName]).toMatchObject(fieldsOf(row));
 
   const { selectEntries, selectLogStatus } = require('@store/logbook');
   const { readStoredLogbook } = require('@store/logbook/actions');
