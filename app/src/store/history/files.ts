@@ -1,6 +1,7 @@
 import { savedBriefingSchema, type SavedBriefing } from '@preflight/core/api';
 import type { AppThunk } from '@store/index';
-import { checkVersion, files } from '@store/storage';
+import { files } from '@store/storage';
+import { checkVersion } from '@store/storage/versions';
 import { catalogChanged, selectCatalog } from '.';
 import {
   CATALOG_VERSION,

@@ -1,6 +1,6 @@
 import type { LogEntry } from '@preflight/core/logbook';
 import { z } from 'zod';
-import { checkVersion } from '@store/storage';
+import { checkVersion } from '../storage/versions';
 
 /** Android cannot read a storage row over about 2 MB. A page of the longest entries is 0.7 MB. */
 const ENTRIES_PER_PAGE = 100;

@@ -1,19 +1,9 @@
 import { Mutex } from 'async-mutex';
-import { z } from 'zod';
 import { fileStorage } from '@platform/fileStorage';
 import { rowStorage } from '@platform/rowStorage';
 import type { TextStorage } from '@platform/textStorage';
 import { setProblem, storageProblems } from './problems';
-
-/** Thrown by a parser for data that a later release wrote, which must stay where it is. */
-export class NewerFormatError extends Error {}
-
-const versioned = z.looseObject({ version: z.number() });
-
-export function checkVersion(stored: unknown, newestKnown: number): unknown {
-  if (versioned.parse(stored).version > newestKnown) throw new NewerFormatError();
-  return stored;
-}
+import { NewerFormatError } from './versions';
 
 /** Checks stored JSON, and throws if it is damaged. */
 export type Parse<Value> = (stored: unknown) => Value;

@@ -1,7 +1,8 @@
 import type { Reducer } from '@reduxjs/toolkit';
 import { persistReducer, type PersistedState } from 'redux-persist';
 import { z } from 'zod';
-import { NewerFormatError, rows } from '.';
+import { rows } from '.';
+import { NewerFormatError } from './versions';
 
 type Stored = Record<string, unknown>;
 
