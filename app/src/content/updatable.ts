@@ -15,7 +15,7 @@ interface Options<Data, Opened> {
   open: (data: Data) => Opened;
 }
 
-/** Content that ships with the app, is read when first asked for, and gives way to a newer copy. */
+/** Content that ships with the app, is read on first use, and is replaced by a newer download. */
 export function updatable<Data extends ContentEdition, Opened>(options: Options<Data, Opened>) {
   const { name, schema, bundled, open } = options;
   const file = `content-${name}`;

@@ -53,7 +53,7 @@ export const setSignedIn = (signedIn: Session['signedIn']) =>
     [sessions.using]: { ...sessions[sessions.using], signedIn },
   }));
 
-/** Steps back from a token that the backend refused: to the install's own, or else to a new one. */
+/** Replaces a token that the backend refused: with the install's own, or else with a new one. */
 export const replaceToken = (
   refused: string | undefined,
   fresh: { token: string; demo: boolean }

@@ -8,7 +8,7 @@ import uuid from 'react-native-uuid';
 import { blankItem, PhaseFields } from '@components/checklists/PhaseFields';
 import { Button } from '@components/common/Button';
 import { useConfirm } from '@components/common/Confirm';
-import { ListError, PlaceButtons } from '@components/common/FieldGroup';
+import { ListError, ReorderButtons } from '@components/common/FieldGroup';
 import { FormField } from '@components/common/FormField';
 import { Panel } from '@components/common/Panel';
 import { RecordForm } from '@components/common/RecordForm';
@@ -57,7 +57,7 @@ export const ChecklistForm = () => {
       {phases.fields.map((phase, index) => {
         const title = t('form.phase', { number: index + 1 });
         const buttons = (
-          <PlaceButtons name={title} index={index} list={{ ...phases, remove: removePhase }} />
+          <ReorderButtons name={title} index={index} list={{ ...phases, remove: removePhase }} />
         );
         return (
           <PhaseFields

@@ -7,7 +7,7 @@ import { useScreens } from '@navigators/routing';
 
 export const Kneeboard = () => {
   const screens = useScreens();
-  // The board covers the whole window, so it must give way to any screen opened over this one.
+  // The board covers the whole window, so it is hidden while another screen is open.
   const focused = useIsFocused();
   const [page, setPage] = useState<PageName>('briefing');
   return (

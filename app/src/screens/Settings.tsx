@@ -8,7 +8,7 @@ import { Page } from '@components/common/Page';
 import { Panel } from '@components/common/Panel';
 import { Pills } from '@components/common/Pills';
 import { ToggleRow } from '@components/common/ToggleRow';
-import { FlyingBase } from '@components/settings/FlyingBase';
+import { HomeAndAuthority } from '@components/settings/HomeAndAuthority';
 import { TextSizeStepper } from '@components/settings/TextSizeStepper';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import {
@@ -47,7 +47,7 @@ export const Settings = () => {
         </View>
       </Panel>
       <Panel title={t('flying')}>
-        <FlyingBase />
+        <HomeAndAuthority />
       </Panel>
       <AlertSettings />
       <Panel title={t('units')}>

@@ -14,7 +14,7 @@ import { Column, Row } from '@components/common/Layout';
 import { pageStyles } from '@components/common/Page';
 import { Strip } from '@components/common/Strip';
 import { Txt } from '@components/common/Txt';
-import { FlyingBase } from '@components/settings/FlyingBase';
+import { HomeAndAuthority } from '@components/settings/HomeAndAuthority';
 import { SkyBackdrop } from '@components/setup/SkyBackdrop';
 import { StepCard } from '@components/setup/StepCard';
 import { useContentTop } from '@components/shell/AppFrame';
@@ -44,7 +44,7 @@ export const Setup = () => {
       <Button label={t('disclaimer.action')} onPress={advance} />
     </StepCard>,
     <StepCard key="home" icon={TowerControl} title={t('home.title')}>
-      <FlyingBase homeError={homeWanted && !homeId ? t('home.missing') : undefined} />
+      <HomeAndAuthority homeError={homeWanted && !homeId ? t('home.missing') : undefined} />
       <Button label={t('next')} onPress={homeId ? advance : () => setHomeWanted(true)} />
     </StepCard>,
     <StepCard

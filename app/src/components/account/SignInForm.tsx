@@ -10,7 +10,7 @@ import { Pills } from '@components/common/Pills';
 import { Strip } from '@components/common/Strip';
 import { Txt } from '@components/common/Txt';
 import { BackendError } from '@network/backend';
-import { enterAccount, type WayIn } from '@store/account/actions';
+import { authenticate, type AuthMethod } from '@store/account/actions';
 import { useAppDispatch } from '@store/hooks';
 import { PasswordField } from './PasswordField';
 
@@ -19,18 +19,18 @@ const SCHEMAS = { 'sign-in': signInSchema, 'sign-up': signUpSchema, recover: rec
 export const SignInForm = ({ onEntered }: { onEntered: (recoveryCode?: string) => void }) => {
   const { t } = useTranslation('account');
   const dispatch = useAppDispatch();
-  const [way, setWay] = useState<WayIn>('sign-in');
+  const [way, setWay] = useState<AuthMethod>('sign-in');
   const { control, handleSubmit, formState, setError, clearErrors } = useForm<Recovery>({
     defaultValues: { email: '', password: '', recoveryCode: '' },
     resolver: zodResolver(SCHEMAS[way]) as Resolver<Recovery>,
   });
 
-  const choose = (next: WayIn) => {
+  const choose = (next: AuthMethod) => {
     clearErrors();
     setWay(next);
   };
   const submit = handleSubmit((fields) =>
-    dispatch(enterAccount(way, fields)).then(onEntered, (error: Error) => {
+    dispatch(authenticate(way, fields)).then(onEntered, (error: Error) => {
       const aboutFields = error instanceof BackendError && (error.refusal?.status ?? 500) < 500;
       setError('root', {
         message: aboutFields ? error.message : `${error.message} ${t('localMode')}`,

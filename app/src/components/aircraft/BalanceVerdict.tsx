@@ -6,7 +6,7 @@ import { Row } from '@components/common/Layout';
 import { Strip } from '@components/common/Strip';
 import { Txt } from '@components/common/Txt';
 
-export function useBalanceWords() {
+export function useBalanceText() {
   const { t } = useTranslation('aircraft');
   return {
     verdictOf: ({ withinLimits }: Balance) => t(withinLimits ? 'within' : 'out'),
@@ -18,7 +18,7 @@ export function useBalanceWords() {
 export const toneOf = ({ withinLimits }: Balance) => (withinLimits ? 'green' : 'red');
 
 export const LimitsBadge = ({ balance }: { balance: Balance }) => (
-  <Badge label={useBalanceWords().verdictOf(balance)} tone={toneOf(balance)} />
+  <Badge label={useBalanceText().verdictOf(balance)} tone={toneOf(balance)} />
 );
 
 export const Breaches = ({ balance, title }: { balance?: Balance; title?: string }) =>
@@ -29,7 +29,7 @@ export const Breaches = ({ balance, title }: { balance?: Balance; title?: string
 /** For a page's footer, where it stays in sight above the keyboard. */
 export const BalanceVerdict = ({ balance }: { balance: Balance | undefined }) => {
   const { t } = useTranslation('aircraft');
-  const { verdictOf, pointOf } = useBalanceWords();
+  const { verdictOf, pointOf } = useBalanceText();
   return (
     <Row wrap spread gap="xs" role="status" aria-live="polite" testID="balance-verdict">
       {balance ? (

@@ -8,7 +8,7 @@ import { themedStyles, useTheme } from '@assets/theme';
 import { space, textVariants } from '@assets/tokens';
 import { Column, Row } from '@components/common/Layout';
 import { Txt } from '@components/common/Txt';
-import { toneOf, useBalanceWords } from './BalanceVerdict';
+import { toneOf, useBalanceText } from './BalanceVerdict';
 import { chartAxis } from './chartAxis';
 
 const HEIGHT = 230;
@@ -27,7 +27,7 @@ interface Props {
 export const EnvelopeChart = ({ aircraft: { envelope, maxGrossLb }, balance, whatIf }: Props) => {
   const { t } = useTranslation('aircraft');
   const { colors, tones, scale } = useTheme();
-  const { verdictOf, pointOf } = useBalanceWords();
+  const { verdictOf, pointOf } = useBalanceText();
   const styles = useStyles();
   const [width, setWidth] = useState(0);
 

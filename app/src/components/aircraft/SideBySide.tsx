@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { themedStyles, type Ink } from '@assets/theme';
 import { Column, Divider, Row } from '@components/common/Layout';
 import { Txt } from '@components/common/Txt';
-import { toneOf, useBalanceWords } from './BalanceVerdict';
+import { toneOf, useBalanceText } from './BalanceVerdict';
 
 interface Side {
   name: string;
@@ -46,7 +46,7 @@ const Line = ({ name, cells }: { name: string; cells: Cell[] }) => {
 /** Two loadings in two columns. What differs in the second is bold. */
 export const SideBySide = ({ aircraft, sides }: { aircraft: Aircraft; sides: [Side, Side] }) => {
   const { t } = useTranslation(['aircraft', 'common']);
-  const { verdictOf } = useBalanceWords();
+  const { verdictOf } = useBalanceText();
 
   const amounts = (unit: string, amountOf: (side: Side) => number | undefined): Cell[] =>
     sides.map(amountOf).map((amount, _index, [first]) => ({

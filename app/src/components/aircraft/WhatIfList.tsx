@@ -15,11 +15,11 @@ import { useScreens } from '@navigators/routing';
 import { scenarioSaved, selectWhatIfs } from '@store/aircraft';
 import { useIsPro } from '@store/billing/hooks';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
-import { LimitsBadge, useBalanceWords } from './BalanceVerdict';
+import { LimitsBadge, useBalanceText } from './BalanceVerdict';
 
 export const WhatIfList = ({ aircraft, load }: { aircraft: Aircraft; load: Load | undefined }) => {
   const { t } = useTranslation('aircraft', { keyPrefix: 'whatIf' });
-  const { pointOf } = useBalanceWords();
+  const { pointOf } = useBalanceText();
   const { navigate } = useScreens();
   const dispatch = useAppDispatch();
   const isPro = useIsPro();

@@ -12,7 +12,7 @@ import { answerWording } from './wording';
 
 const TONES = { granted: 'green', refused: 'red', store: 'notice' } as const;
 
-/** A store may have a code of its own with the same letters. */
+/** The app store may have an offer code with the same text as ours. */
 const WORTH_TRYING_IN_STORE: RefusalReason[] = ['unknown', 'wrong_store'];
 
 interface Props {

@@ -14,7 +14,7 @@ import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { useFetch } from '@store/useRefresh';
 import { PlanChoice } from './PlanChoice';
 import { useBillingTask } from './useBillingTask';
-import { annualSaving, whatFollows } from './wording';
+import { annualSaving, renewalText } from './wording';
 
 export const Plans = ({ filled }: { filled: boolean }) => {
   const { t } = useTranslation(['billing', 'common']);
@@ -46,7 +46,7 @@ export const Plans = ({ filled }: { filled: boolean }) => {
     if (result.outcome === 'waiting') return t('plans.waiting');
     if (result.outcome === 'cancelled') return;
     dispatch(entitlementReceived(result.entitlement));
-    toast(whatFollows(result.entitlement));
+    toast(renewalText(result.entitlement));
   };
 
   return (

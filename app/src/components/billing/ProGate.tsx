@@ -4,7 +4,7 @@ import { useIsPro } from '@store/billing/hooks';
 import type { ProFeature } from './proFeatures';
 import { SubscribePage } from './SubscribePage';
 
-/** Wraps a whole Pro screen. Without Pro it shows Subscribe in its place, and gives way after. */
+/** Wraps a whole Pro screen. It shows Subscribe in its place until the pilot has Pro. */
 export const ProGate = ({ feature, children }: { feature: ProFeature; children: ReactNode }) => {
   const isPro = useIsPro();
   // The kneeboard is read in flight, so a lapse waits until the pilot leaves it.

@@ -10,7 +10,7 @@ import { selectEntitlement } from '@store/billing';
 import { useIsPro } from '@store/billing/hooks';
 import { useAppSelector } from '@store/hooks';
 import { PRO_FEATURE_ICONS, PRO_FEATURES, type ProFeature } from './proFeatures';
-import { dayOf, whatFollows } from './wording';
+import { dayOf, renewalText } from './wording';
 
 /** All of Pro at a glance. In large text it would push the plans off the screen. */
 const FeatureTags = () => {
@@ -47,7 +47,7 @@ export const ProStatus = ({ feature }: { feature?: ProFeature }) => {
         <Badge tone={isPro ? 'green' : 'grey'} label={t(isPro ? 'status.on' : 'status.off')} />
       </Row>
       {isPro && entitlement ? (
-        <Txt>{`${held}. ${whatFollows(entitlement)}`}</Txt>
+        <Txt>{`${held}. ${renewalText(entitlement)}`}</Txt>
       ) : (
         <>
           <Txt weight="medium">{t(feature ? `features.${feature}.needed` : 'status.free')}</Txt>

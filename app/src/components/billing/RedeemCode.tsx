@@ -9,7 +9,7 @@ import { Column } from '@components/common/Layout';
 import type { StoreRoute } from '@network/billing/service';
 import { billingService } from '@platform/billing';
 import { answersSeen, draftChanged, fieldShownChanged, selectBilling } from '@store/billing';
-import { finishPending, redeemDraft } from '@store/billing/actions';
+import { sendPendingCodes, redeemDraft } from '@store/billing/actions';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { CodeAnswer } from './CodeAnswer';
 import { WaitingCode } from './WaitingCode';
@@ -108,7 +108,7 @@ export const RedeemCode = ({ filled, onAnswered }: Props) => {
             key={waiting.code}
             waiting={waiting}
             sending={sending.includes(waiting.code)}
-            onRetry={() => dispatch(finishPending())}
+            onRetry={() => dispatch(sendPendingCodes())}
           />
         ))}
       <Button

@@ -13,7 +13,7 @@ import { useIsPro } from '@store/billing/hooks';
 import { useAppSelector } from '@store/hooks';
 import type { RootState } from '@store/index';
 import { RedeemCode } from './RedeemCode';
-import { whatFollows } from './wording';
+import { renewalText } from './wording';
 
 export const SetupExtras = () => {
   const { t } = useTranslation(['billing', 'account']);
@@ -38,7 +38,7 @@ export const SetupExtras = () => {
   return (
     <>
       {isPro && entitlement && !answerShowsPro && (
-        <Strip tone="green" title={t('status.on')} text={whatFollows(entitlement)} />
+        <Strip tone="green" title={t('status.on')} text={renewalText(entitlement)} />
       )}
       <RedeemCode />
       <Divider />

@@ -16,7 +16,7 @@ import { useIsPro } from '@store/billing/hooks';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { Plans } from './Plans';
 import { useBillingTask } from './useBillingTask';
-import { whatFollows } from './wording';
+import { renewalText } from './wording';
 
 const LEGAL_PAGES = [
   ['plans.termsOfUse', buildSettings.TERMS_URL],
@@ -46,7 +46,7 @@ export const SubscriptionPanel = ({ filled, onUseCode }: Props) => {
     const entitlement = await billingService().restore();
     dispatch(entitlementReceived(entitlement));
     if (!entitlement.active) return t('plans.nothingToRestore');
-    toast(whatFollows(entitlement));
+    toast(renewalText(entitlement));
   };
 
   return (

@@ -12,7 +12,7 @@ const t = i18n.getFixedT(null, 'billing');
 export const dayOf = (iso: string): string => formatDate(calendarDateOf(fromIso(iso)));
 
 /** Until when Pro runs, and what happens then. */
-export function whatFollows({ expiresAt = '', renewal }: Entitlement): string {
+export function renewalText({ expiresAt = '', renewal }: Entitlement): string {
   if (!renewal) return t('status.ends', { day: dayOf(expiresAt) });
   const renews = t('status.renews', { day: dayOf(renewal.at), store: STORE_NAMES[renewal.store] });
   return renewal.at === expiresAt ? renews : `${renews} ${t('status.timeKept')}`;
@@ -25,7 +25,7 @@ function grantText({
   entitlement,
 }: Extract<RedeemReply, { outcome: 'granted' }>) {
   const queued = !repeated && grant.startsAt !== entitlement.asOf;
-  return [message, queued && t('code.added'), whatFollows(entitlement)].filter(Boolean).join(' ');
+  return [message, queued && t('code.added'), renewalText(entitlement)].filter(Boolean).join(' ');
 }
 
 /** What is shown for a code, and what a screen reader says. */
@@ -35,7 +35,7 @@ export interface Wording {
 }
 
 export function answerWording({ reply, bought }: Answer): Wording {
-  if (bought) return { title: t('status.on'), text: whatFollows(bought) };
+  if (bought) return { title: t('status.on'), text: renewalText(bought) };
   switch (reply.outcome) {
     case 'granted':
       return {

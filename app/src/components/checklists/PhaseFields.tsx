@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
 import { themedStyles } from '@assets/theme';
 import { Button } from '@components/common/Button';
-import { ListError, PlaceButtons } from '@components/common/FieldGroup';
+import { ListError, ReorderButtons } from '@components/common/FieldGroup';
 import { FormField } from '@components/common/FormField';
 import { Column, Row } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
@@ -54,7 +54,7 @@ export const PhaseFields = ({ control, index, title, buttons }: Props) => {
                 onSubmitEditing={() => addItemAt(place + 1)}
               />
             </Column>
-            <PlaceButtons name={label} index={place} list={list} />
+            <ReorderButtons name={label} index={place} list={list} />
           </Row>
         );
       })}

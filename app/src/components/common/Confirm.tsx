@@ -22,7 +22,7 @@ export const ConfirmHost = ({ children }: { children: ReactNode }) => {
   const { t } = useTranslation();
   const [asked, setAsked] = useState<Question & { resolve: (yes: boolean) => void }>();
   const ask = useCallback((question: Question) => {
-    // A sheet makes room only for a keyboard that opens after it.
+    // A sheet does not move clear of a keyboard that is already open.
     Keyboard.dismiss();
     return new Promise<boolean>((resolve) => setAsked({ ...question, resolve }));
   }, []);

@@ -16,7 +16,7 @@ interface PlaceProps {
 }
 
 /** Moves or removes one entry of a list in a form. */
-export const PlaceButtons = ({ name, index, list }: PlaceProps) => {
+export const ReorderButtons = ({ name, index, list }: PlaceProps) => {
   const { t } = useTranslation();
   return (
     <Row gap="none">
@@ -48,7 +48,7 @@ export const FieldGroup = ({ children, ...place }: PlaceProps & { children: Reac
       <Txt weight="bold" ink="title">
         {place.name}
       </Txt>
-      <PlaceButtons {...place} />
+      <ReorderButtons {...place} />
     </Row>
     <Row wrap gap="m">
       {children}

@@ -31,7 +31,7 @@ export const RecordForm = <Typed extends FieldValues, Checked>({
   const leave = useDiscardGuard(isDirty);
   const [failed, setFailed] = useState(false);
 
-  // Mending one field can settle another's error, and the form rechecks only the one that changed.
+  // Fixing one field can clear another's error, and the form rechecks only the one that changed.
   const hasErrors = Object.keys(errors).length > 0;
   useEffect(() => {
     if (hasErrors) return watch(() => void trigger()).unsubscribe;

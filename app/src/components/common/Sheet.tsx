@@ -37,7 +37,7 @@ export const Sheet = ({ title, onClose, flush, tall, children }: Props) => {
   const drag = useMemo(
     () =>
       PanResponder.create({
-        // A modal takes any touch that is not claimed as it starts, and then nothing inside is asked.
+        // Claim the touch as it starts, or the modal takes it and no view inside sees the drag.
         onStartShouldSetPanResponder: () => true,
         onPanResponderRelease: (_event, { dy }) => dy > DRAG_TO_CLOSE && onClose(),
       }),

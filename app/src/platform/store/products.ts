@@ -31,7 +31,7 @@ function lengthOf(unit: string, count: number): Benefit | undefined {
   return period && { unit: period.unit, count: period.count * count };
 }
 
-/** Apple lists the trial for everyone, and says apart whether this buyer gets it. */
+/** Apple lists the trial for everyone; a separate call says whether this buyer gets it. */
 async function appleTerms(product: ProductSubscriptionIOS): Promise<Terms> {
   const { subscriptionOffers, subscriptionGroupIdIOS: group, displayPrice: price } = product;
   const amount = product.price ?? undefined;

@@ -14,15 +14,15 @@ import { releaseHistory } from '@store/history/actions';
 import type { AppThunk } from '@store/index';
 import { accountChanged } from '.';
 
-export type WayIn = 'sign-in' | 'sign-up' | 'recover';
+export type AuthMethod = 'sign-in' | 'sign-up' | 'recover';
 
-/** Gives the new recovery code, where the way in makes one. */
-export const enterAccount =
-  (way: WayIn, body: Credentials | Recovery): AppThunk<Promise<string | undefined>> =>
+/** Gives the new recovery code, where the method makes one. */
+export const authenticate =
+  (method: AuthMethod, body: Credentials | Recovery): AppThunk<Promise<string | undefined>> =>
   async (dispatch) => {
     const { token, account, entitlement, recoveryCode } = await callAsInstall({
       method: 'POST',
-      path: `/auth/${way}`,
+      path: `/auth/${method}`,
       body,
       reply: signedInReplySchema,
     });

@@ -71,7 +71,7 @@ export const turnAlertsOn = (): AppThunk<Promise<void>> => async (dispatch) => {
   dispatch(alertsSwitched(true));
 };
 
-/** Takes back what is on show. The three hours still count if alerts are turned on again. */
+/** Cancels the notifications on show. The three-hour pause between alerts is not reset. */
 export const turnAlertsOff = (): AppThunk<Promise<unknown>> => (dispatch, getState) => {
   const { ledger } = selectAlerts(getState());
   dispatch(alertsSwitched(false));

@@ -7,7 +7,7 @@ import { selectSavedRoutes } from '@store/planning';
 import { buildRoute } from '@store/planning/actions';
 import { planOf } from './savedRoute';
 
-/** Opens the briefing that an alert is about. A route that cannot be built gives way to its station. */
+/** Opens the briefing that an alert is about. For a route that cannot be built, its station. */
 export const openAlert =
   ({ station, routeId }: PushTarget): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {

@@ -49,7 +49,7 @@ export const redeemDraft =
   };
 
 /** Sends the waiting codes in the order they were entered, and gives the answers not on screen. */
-export const finishPending = (): AppThunk<Promise<Answer[]>> => async (dispatch, getState) => {
+export const sendPendingCodes = (): AppThunk<Promise<Answer[]>> => async (dispatch, getState) => {
   const answers: Answer[] = [];
   for (const { code, shown } of selectBilling(getState()).pending) {
     const { pending, sending } = selectBilling(getState());
@@ -62,7 +62,7 @@ export const finishPending = (): AppThunk<Promise<Answer[]>> => async (dispatch,
 };
 
 /** The backend may have ended the session, and a keychain can outlive or lose the app's data. */
-const followSession = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+const syncAccountWithSession = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   const account = (await currentSession())?.signedIn?.account ?? null;
   if (account?.id !== selectAccount(getState())?.id) dispatch(accountChanged(account));
 };
@@ -73,7 +73,7 @@ const loadEntitlement = (): AppThunk<Promise<void>> => async (dispatch, getState
   const entitlement = await billingService().entitlement();
   // A slow reply must not undo a grant or a sign-in that overtook it.
   if (known().some((value, index) => value !== before[index])) return dispatch(loadEntitlement());
-  await dispatch(followSession());
+  await dispatch(syncAccountWithSession());
   dispatch(entitlementReceived(entitlement));
 };
 

@@ -15,11 +15,11 @@ import {
   draftChanged,
   proLapsed,
   selectBilling,
-  selectEndIsPast,
+  selectExpiryPassed,
   selectEntitlement,
   selectIsPro,
 } from '.';
-import { finishPending, refreshEntitlement } from './actions';
+import { sendPendingCodes, refreshEntitlement } from './actions';
 
 /** For a backend that is down while the phone's own connection stays up. */
 const RETRY_MS = 30 * SECOND;
@@ -33,14 +33,14 @@ export function useBillingRefresh(): void {
   const toast = useToast();
   const now = useNow();
   const online = useAppSelector(selectOnline);
-  const endIsPast = useAppSelector((state) => selectEndIsPast(state, now));
-  const lapsed = useAppSelector((state) => endIsPast && !selectIsPro(state));
+  const expiryPassed = useAppSelector((state) => selectExpiryPassed(state, now));
+  const lapsed = useAppSelector((state) => expiryPassed && !selectIsPro(state));
   const unsettled = useAppSelector(
-    (state) => endIsPast || selectBilling(state).pending.length > 0 || !selectEntitlement(state)
+    (state) => expiryPassed || selectBilling(state).pending.length > 0 || !selectEntitlement(state)
   );
 
   async function catchUp() {
-    const answers = await dispatch(finishPending());
+    const answers = await dispatch(sendPendingCodes());
     const messages = answers.map(({ shown, reply }) => t('code.answered', { shown, ...reply }));
     if (messages.length > 0) toast(messages.join('\n'));
     await dispatch(refreshEntitlement());
@@ -48,7 +48,7 @@ export function useBillingRefresh(): void {
 
   useRefresh(catchUp, {
     enabled: online,
-    key: endIsPast,
+    key: expiryPassed,
     everyMs: unsettled ? RETRY_MS : undefined,
   });
   useEffect(

@@ -69,7 +69,7 @@ function forgetGrants(state: BillingState) {
   state.answers = state.answers.filter((answer) => !grantsPro(answer));
 }
 
-/** A store never says what became of a code, so its new subscription is the answer. */
+/** An app store never reports a code's outcome, so a new subscription counts as its success. */
 function noteStorePurchase(state: BillingState, next: Entitlement) {
   const last = state.answers.at(-1);
   const isNew = !state.entitlement?.active || state.entitlement.expiresAt !== next.expiresAt;
@@ -169,7 +169,7 @@ export const selectBilling = (state: RootState) => state.billing;
 export const selectShowsPro = (state: RootState) => state.billing.answers.some(grantsPro);
 
 /** Pro was running when the backend last answered, and has since lapsed or been renewed. */
-export function selectEndIsPast({ billing }: RootState, now: Instant): boolean {
+export function selectExpiryPassed({ billing }: RootState, now: Instant): boolean {
   const { active, expiresAt } = billing.entitlement ?? {};
   return Boolean(active && expiresAt && fromIso(expiresAt) <= now + billing.clockOffsetMs);
 }

@@ -38,11 +38,12 @@ export const selectCatalog = (state: RootState) => state.history.catalog;
 export const selectSync = (state: RootState) => state.history.sync;
 export const selectUserId = (state: RootState) => selectAccount(state)?.id;
 
-const selectReader = (state: RootState) => selectUserId(state) ?? selectCatalog(state)?.lastUserId;
+const selectVisibleUserId = (state: RootState) =>
+  selectUserId(state) ?? selectCatalog(state)?.lastUserId;
 
 /** Newest first: the account's own, and those of no account. A demo's accounts end with it. */
 export const selectEntries = createSelector(
-  [(state: RootState) => selectCatalog(state)?.entries, selectReader, selectDemo],
+  [(state: RootState) => selectCatalog(state)?.entries, selectVisibleUserId, selectDemo],
   (entries, userId, demo) =>
     entries
       ?.filter((entry) => !entry.userId || entry.userId === userId || (entry.demo && !demo))

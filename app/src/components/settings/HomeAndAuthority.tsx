@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { selectAuthority, selectHomeId, settingsChanged } from '@store/settings';
 
 /** The pilot's authority and home airport, at setup and in Settings. */
-export const FlyingBase = ({ homeError }: { homeError?: string }) => {
+export const HomeAndAuthority = ({ homeError }: { homeError?: string }) => {
   const { t } = useTranslation('settings');
   const dispatch = useAppDispatch();
   return (
