@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { extract } from 'tar';
 
-export interface PinnedFile {
+interface PinnedFile {
   /** An exact `name@version`. */
   release: string;
   sha512: string;

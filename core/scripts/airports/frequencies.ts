@@ -1,6 +1,6 @@
 import type { Frequency } from '../../src/airports/types';
 
-export interface SourceFrequency {
+interface SourceFrequency {
   use: string;
   mhz: number;
   sector?: string;

@@ -1,5 +1,6 @@
 import type { Runway } from '../../src/airports/types';
 import { bearingDeg, distanceNm } from '../../src/geo';
+import { oppositeEnd } from '../../src/notams/meaning/runways';
 
 export interface SourceEnd {
   ident: string;
@@ -90,8 +91,6 @@ function headingOf(runway: SourceRunway, variationDeg: number) {
   return { headingDeg: Math.round(deg + 360) % 360 || 360, estimated: known === undefined };
 }
 
-const OTHER_SIDE: Record<string, string> = { L: 'R', R: 'L' };
-
 /** "9" as "09". A source that lists only "09L" still describes runway 09L/27R. */
 function endIdents(ends: SourceEnd[]): string[] {
   const idents = ends.map(({ ident }) =>
@@ -100,10 +99,8 @@ function endIdents(ends: SourceEnd[]): string[] {
       .replace(/[^A-Z0-9]/g, '')
       .replace(/^\d(?!\d)/, '0$&')
   );
-  const [, number, side = ''] = /^(0[1-9]|[12]\d|3[0-6])([LRCT]?)$/.exec(idents.join('/')) ?? [];
-  if (!number) return idents;
-  const opposite = String(((Number(number) + 17) % 36) + 1).padStart(2, '0');
-  return [...idents, opposite + (OTHER_SIDE[side] ?? side)];
+  const only = idents.join('/');
+  return /^(0[1-9]|[12]\d|3[0-6])[LRCT]?$/.test(only) ? [only, oppositeEnd(only)] : idents;
 }
 
 /** `variationDeg` is east positive. */

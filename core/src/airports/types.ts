@@ -48,7 +48,7 @@ export interface Airport {
   frequencies: Frequency[];
 }
 
-export interface AirportAtDistance {
+interface AirportAtDistance {
   airport: Airport;
   distanceNm: number;
   bearingDeg: number;

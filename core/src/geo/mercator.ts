@@ -2,7 +2,7 @@ import { toDegrees, toRadians, unwrapLongitude, type Point } from './point';
 
 // Web Mercator, with the world one unit wide and high from its north-west corner.
 
-export interface MapPoint {
+interface MapPoint {
   x: number;
   y: number;
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { formatNumber } from '../units';
 
-export type ParsedNumber = { value: number } | { problem: string };
+type ParsedNumber = { value: number } | { problem: string };
 
 const NUMBER_FORMATS: [shape: RegExp, clean: (text: string) => string][] = [
   [/^(\d+\.?\d*|\.\d+)$/, (text) => text],
@@ -29,7 +29,7 @@ export function parseNumber(typed: string): ParsedNumber {
   return { value: sign * Number(format[1](ungrouped)) + 0 };
 }
 
-export interface NumberRules {
+interface NumberRules {
   min: number;
   max: number;
   whole?: boolean;

@@ -2,7 +2,7 @@ import { FIELDS } from './columns';
 import type { Flight, LogEntry } from './entry';
 import type { FileFlight } from './importCsv';
 
-export interface ImportPlan {
+interface ImportPlan {
   added: LogEntry[];
   /** The file's version of flights that were edited, here or there, since the export. */
   changed: LogEntry[];

@@ -11,7 +11,7 @@ export interface TableRow {
   overflows: boolean;
 }
 
-export type Table = { rows: TableRow[]; ignoredColumns: string[] } | { error: string };
+type Table = { rows: TableRow[]; ignoredColumns: string[] } | { error: string };
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const ROWS_ABOVE_HEADINGS = 30;

@@ -3,10 +3,9 @@ import { fromIso, spansOverlap, toIso, type Instant } from '../time';
 import { flightCategory, worstCategory } from './category';
 import { periodConditions } from './forecast';
 import { decodeMetarAt } from './metar';
+import { NO_TEXT } from './span';
 import { blankTaf, decodeTaf } from './taf';
-import type { Conditions, ForecastPeriod, Metar, Sky, Span, Taf } from './types';
-
-const NO_TEXT: Span = { start: 0, end: 0 };
+import type { Conditions, ForecastPeriod, Metar, Sky, Taf } from './types';
 
 const rounded = (value: number | undefined, scale = 1) =>
   value === undefined ? undefined : Math.round(value * scale) / scale;

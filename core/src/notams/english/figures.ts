@@ -187,10 +187,4 @@ const RULES: [RegExp, string | Replacer][] = [
 
 /** Rewrites positions, heights, times and other figures as a person would write them. */
 export const expandFigures = (text: string): string =>
-  RULES.reduce(
-    (result, [pattern, replace]) =>
-      typeof replace === 'string'
-        ? result.replace(pattern, replace)
-        : result.replace(pattern, replace),
-    text
-  );
+  RULES.reduce((result, [pattern, replace]) => result.replace(pattern, replace as string), text);

@@ -6,7 +6,7 @@ import { readOutage } from './outage';
 import { AS_ALTERNATE, rewriteAsClosure } from './rewording';
 import { mayCloseOrLimit, saysClosed } from './screening';
 import { CLOSED, MAX_CLAUSE_LENGTH, statementsIn, type Statement } from './statements';
-import { nounsIn, subjectsOf, type Subject } from './subjects';
+import { isTaxiwayOrApron, nounsIn, subjectsOf, type Subject } from './subjects';
 import { termsOf, TIME_WORDS, EXCEPTION_WORDS, type Terms } from './terms';
 
 /** The period in "N. SIDE" does not end a sentence; the one in "U/S." or "TWY E." does. */
@@ -32,7 +32,6 @@ const HOURS_ONLY =
 const CODED_CLOSED = /^Q(?:FA|MR)(?:A[CSUW]|L[BCINPV])$/;
 const NO_ALTERNATE = new RegExp(`(?:AVBL|AVAILABLE)${AS_ALTERNATE}`);
 
-const isTaxiwayOrApron = (kind?: Closure['subject']) => kind === 'taxiway' || kind === 'apron';
 const codedSubject = (qCode: string) => Q_SUBJECTS[qCode.slice(1, 3)];
 
 /** For a statement with no known subject: infers one from the notice's first sentence. */

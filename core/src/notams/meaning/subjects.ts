@@ -38,6 +38,9 @@ const BETWEEN = /\b(?:BTN|BTWN|BETWEEN)\b/;
 const HAS_OWN_VERB =
   /(?<!NOT) (?:OPN|OPEN|AVBL|AVAILABLE|IN USE)$|\b(?:LGTS?|PAPI|VASI|ILS|ALS) U\/S$/;
 
+export const isTaxiwayOrApron = (kind?: Closure['subject']): boolean =>
+  kind === 'taxiway' || kind === 'apron';
+
 interface Noun {
   kind: (typeof KINDS)[number];
   from: number;
@@ -98,8 +101,8 @@ function subjectsOfItem(item: string): Subject[] {
   // "AD AP" also merely opens a notice, and "RWY 09 RUNUP PAD" is a pad: the later noun decides.
   let head = nouns[0];
   for (const noun of nouns.slice(1)) {
-    if (!head || head.kind === 'taxiway' || head.kind === 'apron') break;
-    if (head.kind === 'facility' && noun.kind !== 'apron' && noun.kind !== 'taxiway') continue;
+    if (!head || isTaxiwayOrApron(head.kind)) break;
+    if (head.kind === 'facility' && !isTaxiwayOrApron(noun.kind)) continue;
     if (linked(head.to, noun) || noun.kind === 'airport') continue;
     if (head.kind === 'runway' && noun.kind === 'runway') break;
     // "RWY 09/27 TWY A CLSD" may be a list with its comma lost.
@@ -138,7 +141,7 @@ export function subjectsOf(text: string): Subject[] {
   for (const item of itemsOf(text).filter((one) => !HAS_OWN_VERB.test(one))) {
     for (const found of subjectsOfItem(item)) {
       const last = subjects.at(-1);
-      const isMinor = found.subject === 'taxiway' || found.subject === 'apron';
+      const isMinor = isTaxiwayOrApron(found.subject);
       if (isMinor && last?.subject === found.subject) last.what += `, ${found.what}`;
       else subjects.push(followsLandmark && !isMinor ? { ...found, uncertain: true } : found);
     }

@@ -2,6 +2,7 @@ import { DAY, spansOverlap, type Instant, type TimeSpan } from '../../time';
 import { DD, HH, MM, timeNear } from '../dates';
 import { ALL_TIME, addUnreadChange } from '../scan/unreadChanges';
 import { group, type TafDraft } from '../scan/reader';
+import { follows } from '../span';
 import type { Span } from '../types';
 import { DAY_HOURS, openChange } from './changes';
 import { WEATHER_KIND } from './weather';
@@ -71,15 +72,12 @@ function addRepair({ report }: TafDraft, span: Span, readAs: (text: string) => s
   report.repaired.push({ text, readAs: readAs(text), span });
 }
 
-const followsUnread = ({ report: { unread } }: TafDraft, span: Span) =>
-  unread[unread.length - 1]?.span.end === span.start - 1;
-
 /** Hours with no change indicator continue a PROB group; otherwise the change is unread. */
 const bareHours = group<TafDraft>('0123', /(\d{4})\/(\d{4})/, ([, start, end], draft, span) => {
   const { change, probability } = draft.period ?? {};
   const [from, until] = [timeOf(start, draft), timeOf(end, draft)];
   if (!from || !until) return false;
-  const continuesProb = change === 'PROB' && !followsUnread(draft, span);
+  const continuesProb = change === 'PROB' && !follows(draft.report.unread.at(-1)?.span, span);
   if (continuesProb && openChange(draft, { change, probability, from, until }, span)) {
     return addRepair(draft, span, (text) => `PROB${probability} ${text}`);
   }
@@ -108,7 +106,7 @@ const probabilityInTempo = group<TafDraft>(
 
 /** A period has one wind, so a second, later on, shows that a change group is missing. */
 const secondWind = group<TafDraft>('0123V', PLAIN_WIND, (_, draft, span) => {
-  if (draft.conditions.wind?.span.end === span.start - 1) return false;
+  if (follows(draft.conditions.wind?.span, span)) return false;
   return addUnreadChange(draft, span);
 });
 

@@ -6,6 +6,7 @@ import { dayTimeText, listed } from '../plain/sentences';
 import { LOCATION, locationText } from '../remarks/places';
 import { ALL_TIME } from '../scan/unreadChanges';
 import { note, type NoteWording, type Parts } from '../scan/reader';
+import { NO_TEXT } from '../span';
 import { DAY_HOURS } from './changes';
 import { DEGREES, PLAIN_WIND, plainWind } from './wind';
 
@@ -106,7 +107,7 @@ const laterWind = note({
   say: (parts, wording) => {
     const [, , speed, , , from, to, ...when] = parts;
     const wind = speed
-      ? windText(plainWind(parts.slice(1), { start: 0, end: 0 }), wording.units)
+      ? windText(plainWind(parts.slice(1), NO_TEXT), wording.units)
       : `varying between ${formatDegrees(Number(from))} and ${formatDegrees(Number(to))}`;
     return wind + whenText(when, wording);
   },

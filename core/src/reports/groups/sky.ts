@@ -1,6 +1,7 @@
 import { parseDigits } from '../digits';
 import { CLOUD_TYPE_CODES } from '../plain/vocabulary';
 import { group } from '../scan/reader';
+import { follows } from '../span';
 import type { CloudLayer, Conditions, Cover, Sky, Span } from '../types';
 import { inMetres, setVisibility } from './visibility';
 
@@ -76,7 +77,7 @@ const convectiveCloud = group('/', /\/{2,5}(CB|TCU)/, (parts, { conditions }, sp
 /** The CB of "FEW030 CB". */
 const detachedCloudType = group('CT', /(CB|TCU)/, (parts, { conditions }, span) => {
   const last = conditions.sky?.layers[conditions.sky.layers.length - 1];
-  if (!last || last.cloudType || last.span.end + 1 !== span.start) return false;
+  if (!last || last.cloudType || !follows(last.span, span)) return false;
   last.cloudType = parts[1];
   last.span = { start: last.span.start, end: extendSky(conditions, span).span.end };
   return true;

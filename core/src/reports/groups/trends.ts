@@ -2,6 +2,7 @@ import { HOUR } from '../../time';
 import { clockNear, HH, MM } from '../dates';
 import { openPeriod } from '../scan/periods';
 import { group, phrases, type MetarDraft } from '../scan/reader';
+import { follows } from '../span';
 import type { ChangeType, ForecastPeriod, Span } from '../types';
 import { PLAIN_WIND, plainWind } from './wind';
 
@@ -39,7 +40,7 @@ const trendLimit = group<MetarDraft>('FTA', `(FM|TL|AT) ?${HH}${MM}Z?`, (parts, 
   const time = trendTime(draft, parts[2], parts[3]);
   const limit = parts[1];
   if (time === undefined) return false;
-  const heading = draft.period?.span.end === span.start - 1;
+  const heading = follows(draft.period?.span, span);
   const trend = !heading && limit === 'FM' ? openTrend(draft, 'BECMG', span) : draft.period;
   if (!trend || (limit === 'TL' && time <= trend.from)) return false;
   trend.span.end = span.end;
@@ -55,7 +56,7 @@ const trendHours = group<MetarDraft>('012', `${HH}${MM}/${HH}${MM}`, (parts, dra
   const { period } = draft;
   const from = trendTime(draft, parts[1], parts[2]);
   const to = trendTime(draft, parts[3], parts[4]);
-  if (period?.span.end !== span.start - 1 || !from || !to || to <= from) return false;
+  if (!period || !follows(period.span, span) || !from || !to || to <= from) return false;
   period.from = from;
   if (period.change === 'BECMG') period.settledAt = to;
   else period.to = to;
@@ -65,7 +66,7 @@ const trendHours = group<MetarDraft>('012', `${HH}${MM}/${HH}${MM}`, (parts, dra
 /** Military stations follow the colour state with a forecast that has no word to start it. */
 export const unmarkedTrend = group<MetarDraft>('0123V', PLAIN_WIND, (parts, draft, span) => {
   const last = draft.notes[draft.notes.length - 1];
-  if (last?.kind !== 'colourState' || last.span.end + 1 !== span.start) return false;
+  if (last?.kind !== 'colourState' || !follows(last.span, span)) return false;
   openTrend(draft, 'BECMG', span).stated.wind = plainWind(parts.slice(1), span);
   return true;
 });

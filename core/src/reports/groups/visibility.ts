@@ -2,6 +2,7 @@ import { METRES_PER_STATUTE_MILE } from '../../units';
 import { parseDigits } from '../digits';
 import { markUnknown } from '../scan/periods';
 import { DIGITS, group, type Draft, type MetarDraft } from '../scan/reader';
+import { follows } from '../span';
 import type { Bound, Span, Visibility } from '../types';
 
 const FRACTION = '(?:1/2|[1-3]/4|[1-7]/8|(?:1[0-5]|[1-9])/16)';
@@ -39,8 +40,6 @@ export function inMetres(coded: number, span: Span, toward?: string, bound?: Bou
     span,
   };
 }
-
-const follows = (earlier: Span, span: Span) => earlier.end + 1 === span.start;
 
 /** Of two visibilities side by side the lower counts. One that stands apart is unread. */
 export function setVisibility({ conditions, report }: Draft, visibility: Visibility): boolean {

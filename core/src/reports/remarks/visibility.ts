@@ -1,6 +1,7 @@
 import { boundOf, inMetres, inMiles, MILES, toMiles } from '../groups/visibility';
 import { visibilityText } from '../plain/elements';
 import { note, type MetarDraft } from '../scan/reader';
+import { NO_TEXT } from '../span';
 import type { Span, Visibility } from '../types';
 import { LOCATION, locationText } from './places';
 import { SENSOR_SITE, siteText } from './station';
@@ -8,7 +9,7 @@ import { SENSOR_SITE, siteText } from './station';
 /** Four digits are metres; otherwise miles, with M or P for less or more than. */
 const DISTANCE = `(\\d{4}M?|\\d\\d?KM|(?!\\d{3})[MP]?${MILES}(?:SM)?)`;
 
-function distanceOf(text = '', span: Span = { start: 0, end: 0 }): Visibility {
+function distanceOf(text = '', span = NO_TEXT): Visibility {
   if (/^\d{4}/.test(text)) return inMetres(parseInt(text, 10), span);
   if (text.endsWith('KM')) return inMetres(parseInt(text, 10) * 1000, span);
   return inMiles(toMiles(text.replace(/[A-Z]/g, '')), boundOf(text.charAt(0)), span);

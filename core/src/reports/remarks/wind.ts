@@ -3,6 +3,7 @@ import { DEGREES, PLAIN_WIND, plainWind } from '../groups/wind';
 import { windText } from '../plain/elements';
 import { listed, remarkTimeText } from '../plain/sentences';
 import { note, type MetarDraft } from '../scan/reader';
+import { NO_TEXT } from '../span';
 
 const TIME = '((?:[01]\\d|2[0-3])?[0-5]\\d)';
 
@@ -45,7 +46,7 @@ const windElsewhere = note({
     const [, speed, , , from, to] = measured;
     const where = feet ? formatHeight(Number(feet), units) : `runway ${runway}`;
     if (!speed) return `at ${where}: not measured`;
-    const wind = plainWind(measured, { start: 0, end: 0 });
+    const wind = plainWind(measured, NO_TEXT);
     if (from) wind.variesDeg = [Number(from), Number(to)];
     return `at ${where}: ${windText(wind, units)}`;
   },

@@ -1,4 +1,5 @@
 import { addUnreadLayer } from '../groups/sky';
+import { follows } from '../span';
 import type { Resemblance, Span } from '../types';
 import { addUnreadChange } from './unreadChanges';
 import { markUnknown } from './periods';
@@ -48,7 +49,7 @@ export function unreadEnd({ report: { raw }, inRemarks }: Draft, start: number):
 export function addUnread(draft: Draft, span: Span): void {
   const { report, inRemarks, unreadChange, period } = draft;
   const previous = report.unread[report.unread.length - 1];
-  if (inRemarks && previous?.inRemarks && previous.span.end + 1 === span.start) {
+  if (inRemarks && previous?.inRemarks && follows(previous.span, span)) {
     previous.span.end = span.end;
     previous.text = report.raw.slice(previous.span.start, span.end);
     return;

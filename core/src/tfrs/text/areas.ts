@@ -43,6 +43,11 @@ function readDrafts(tokens: Token[]): { drafts: Draft[]; complete: boolean } {
   let timesComeFirst = false;
   let awaitingHeights: Draft[] = [];
   let awaitingTimes: Draft[] = [];
+  const skipUndrawnArea = () => {
+    complete = false;
+    awaitingHeights = [];
+    awaitingTimes = [];
+  };
 
   for (let at = 0; at < tokens.length;) {
     const token = tokens[at]!;
@@ -66,9 +71,7 @@ function readDrafts(tokens: Token[]): { drafts: Draft[]; complete: boolean } {
         tokens[at - 1]?.kind === 'opening' ||
         RADIAL_FIX.test(tokens[at + 1]?.gap ?? '')
       ) {
-        complete = false;
-        awaitingHeights = [];
-        awaitingTimes = [];
+        skipUndrawnArea();
       }
       at = next;
       continue;
@@ -77,9 +80,7 @@ function readDrafts(tokens: Token[]): { drafts: Draft[]; complete: boolean } {
     if (token.kind === 'opening' && !isCutOut(tokens, at + 1)) {
       const first = tokens[at + 1];
       if (!followsDirectly(first) || (first.kind !== 'radius' && first.kind !== 'position')) {
-        complete = false;
-        awaitingHeights = [];
-        awaitingTimes = [];
+        skipUndrawnArea();
       }
     } else if (token.kind === 'heights' && !isInstruction(token)) {
       for (const draft of awaitingHeights) draft.heights = token;
