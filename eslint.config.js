@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import reactNative from 'eslint-plugin-react-native';
@@ -14,6 +15,54 @@ const phoneOnlyLibraries = {
     '^(@dr\\.pogodin|@iternio|@notifee|@react-native-community/datetimepicker|@react-native-documents|@react-native-firebase|@sayem314|react-native-(background-fetch|config|geolocation-service|html-to-pdf|iap|keychain|maps|share|view-shot))',
   message: 'Phone-only libraries belong in src/platform, beside a web twin.',
 };
+const pureCore = {
+  regex: '^(node:|react)',
+  message: 'core is pure, and runs on both Hermes and Node.',
+};
+
+/** The folders of core/src. Each imports only those above it. */
+const CORE_LAYERS = [
+  'time',
+  'geo',
+  'units',
+  'input',
+  'authorities',
+  'airports',
+  'api',
+  'offers',
+  'checklists',
+  'endorsements',
+  'loading',
+  'logbook',
+  'currency',
+  'reports',
+  'notams',
+  'tfrs',
+  'pasted',
+  'sources',
+  'verdict',
+  'planning',
+  'briefing',
+  'export',
+  'narration',
+  'history',
+  'alerts',
+];
+const unlisted = readdirSync(new URL('core/src', import.meta.url)).filter(
+  (name) => !name.startsWith('.') && !CORE_LAYERS.includes(name)
+);
+if (unlisted.length > 0) throw new Error(`Add to CORE_LAYERS in eslint.config.js: ${unlisted}`);
+
+const coreLayers = CORE_LAYERS.flatMap((layer, index) =>
+  // A folder may have the name of another's file, so each depth has its own way up.
+  ['*', '*/*', '*/*/*'].map((files, depth) => ({
+    files: [`core/src/${layer}/${files}.ts`],
+    rules: forbidImports(workspace('server'), workspace('app'), pureCore, {
+      regex: `^(\\.\\./){${depth + 1}}(${CORE_LAYERS.slice(index).join('|')})(/|$)`,
+      message: `${layer} imports only the folders above it in CORE_LAYERS.`,
+    }),
+  }))
+);
 const noClock = 'core has no clock: take `now` as an argument.';
 
 export default typescript.config(
@@ -34,10 +83,7 @@ export default typescript.config(
   {
     files: ['core/src/**'],
     rules: {
-      ...forbidImports(workspace('server'), workspace('app'), {
-        regex: '^(node:|react)',
-        message: 'core is pure, and runs on both Hermes and Node.',
-      }),
+      ...forbidImports(workspace('server'), workspace('app'), pureCore),
       'no-restricted-properties': ['error', { object: 'Date', property: 'now', message: noClock }],
       'no-restricted-syntax': [
         'error',
@@ -45,6 +91,7 @@ export default typescript.config(
       ],
     },
   },
+  coreLayers,
   { files: ['server/src/**'], rules: forbidImports(workspace('app')) },
   {
     files: ['app/src/**/*.{ts,tsx}'],

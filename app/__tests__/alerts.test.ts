@@ -1,5 +1,5 @@
+import { snapshotFromTexts } from '@preflight/core/sources';
 import { MINUTE, toIso } from '@preflight/core/time';
-import { snapshotFromTexts } from '@preflight/core/verdict';
 import { STRIP } from '../../core/test/verdict/cases';
 
 // Notifee and background-fetch run their own JavaScript, over mocked native modules.

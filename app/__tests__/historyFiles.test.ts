@@ -1,5 +1,8 @@
+import { brief } from '@preflight/core/briefing';
+import { snapshotFromTexts } from '@preflight/core/sources';
+import { BASE_UNITS } from '@preflight/core/units';
+import { DEFAULT_MINIMUMS } from '@preflight/core/verdict';
 import * as disk from '@dr.pogodin/react-native-fs';
-import { DEFAULT_MINIMUMS, snapshotFromTexts } from '@preflight/core/verdict';
 import { accountChanged } from '@store/account';
 import { selectEntries } from '@store/history';
 import {
@@ -24,7 +27,11 @@ const airport = {
   frequencies: [],
 };
 const snapshot = snapshotFromTexts(airport, { failed: ['metar'] }, Date.now());
-const briefing = { kind: 'AIRPORT', snapshot, minimums: DEFAULT_MINIMUMS };
+const briefing = brief(snapshot, {
+  now: Date.now(),
+  minimums: DEFAULT_MINIMUMS,
+  units: BASE_UNITS,
+});
 
 async function launch() {
   const { store } = await openStore();

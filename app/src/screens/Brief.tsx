@@ -3,7 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BriefingActions } from '@components/actions/BriefingActions';
-import { BriefingBody } from '@components/briefing';
+import { BriefingBody, useBriefingResult } from '@components/briefing';
 import { BriefingSkeleton } from '@components/briefing/BriefingSkeleton';
 import { Button } from '@components/common/Button';
 import { EmptyState } from '@components/common/EmptyState';
@@ -16,16 +16,13 @@ import { useScreens } from '@navigators/routing';
 import { useLiveSnapshot } from '@store/briefing/hooks';
 import { useAppSelector } from '@store/hooks';
 import { selectBriefedId } from '@store/places';
-import { selectMinimums, selectMinimumsAreDefault } from '@store/settings';
 
 export const Brief = () => {
   const { t } = useTranslation('briefing');
   const screens = useScreens();
   const id = useAppSelector(selectBriefedId);
-  const minimums = useAppSelector(selectMinimums);
-  const defaults = useAppSelector(selectMinimumsAreDefault);
-  const { snapshot, loading, offline, unknown, reload } = useLiveSnapshot(id);
-  const now = useMinute();
+  const { snapshot, loading, unknown, reload } = useLiveSnapshot(id);
+  const result = useBriefingResult(snapshot, useMinute());
   const name = snapshot?.airport.name ?? '';
   const search = () => screens.navigate('Search', { opens: 'briefing' });
 
@@ -55,22 +52,13 @@ export const Brief = () => {
         />
       }
       actions={<GlyphButton icon={Search} label={t('search')} onPress={search} />}>
-      {snapshot ? (
+      {result ? (
         <BriefingBody
           key={id}
-          snapshot={snapshot}
-          minimums={minimums}
-          now={now}
-          offline={offline}
-          defaults={defaults}
+          result={result}
           onEditMinimums={() => screens.navigate('Minimums')}
           refresh={{ loading, reload }}
-          actions={
-            <BriefingActions
-              briefing={{ kind: 'AIRPORT', snapshot, minimums, offline }}
-              now={now}
-            />
-          }
+          actions={<BriefingActions result={result} />}
         />
       ) : (
         <View style={pageStyles.column}>

@@ -20,9 +20,9 @@ export const DecodeText = () => {
   const units = useAppSelector(selectUnits);
   const [text, setText] = useState('');
   const settled = useDeferredValue(text);
-  const { items, wording } = useMemo(() => {
+  const { items, wording, now } = useMemo(() => {
     const now = Date.now();
-    return { items: decodePasted(settled, now), wording: { units, now } };
+    return { items: decodePasted(settled, now), wording: { units }, now };
   }, [settled, units]);
 
   const form = (
@@ -52,7 +52,7 @@ export const DecodeText = () => {
       }>
       <FlatList
         data={items}
-        renderItem={({ item }) => <PastedPanel item={item} wording={wording} />}
+        renderItem={({ item }) => <PastedPanel item={item} wording={wording} now={now} />}
         initialNumToRender={5}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

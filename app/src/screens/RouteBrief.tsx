@@ -1,5 +1,6 @@
 import { endsOf, routeTitle } from '@preflight/core/planning';
 import { formatHeight } from '@preflight/core/units';
+import { useBriefingResult } from '@components/briefing';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import RouteIcon from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
@@ -12,21 +13,19 @@ import { useToast } from '@components/common/Toast';
 import { RouteBody } from '@components/planning/RouteBody';
 import { SaveRouteButton } from '@components/planning/SaveRouteButton';
 import { useMinute } from '@device/clock';
-import { useAppDispatch, useAppSelector } from '@store/hooks';
+import { useAppDispatch } from '@store/hooks';
 import { planAtAltitude } from '@store/planning/actions';
 import { useLiveRoute } from '@store/planning/hooks';
-import { selectMinimums, selectUnits } from '@store/settings';
 
 const LastBriefing = () => {
   const { t } = useTranslation('planning');
   const dispatch = useAppDispatch();
   const toast = useToast();
-  const minimums = useAppSelector(selectMinimums);
-  const units = useAppSelector(selectUnits);
   const now = useMinute();
-  const { snapshot, offline, loading, reload } = useLiveRoute();
+  const { snapshot, loading, reload } = useLiveRoute();
+  const result = useBriefingResult(snapshot, now);
 
-  if (!snapshot) {
+  if (!result) {
     return (
       <Page title={t('briefing.title')}>
         <EmptyState icon={RouteIcon} title={t('briefing.none')} text={t('briefing.noneHint')} />
@@ -36,11 +35,11 @@ const LastBriefing = () => {
 
   const planAt = (altitudeFt: number) => {
     dispatch(planAtAltitude(altitudeFt));
-    toast(t('altitudes.changed', { altitude: formatHeight(altitudeFt, units) }));
+    toast(t('altitudes.changed', { altitude: formatHeight(altitudeFt, result.wording.units) }));
   };
   return (
     <Page
-      title={routeTitle({ points: endsOf(snapshot.route.points) })}
+      title={routeTitle({ points: endsOf(result.snapshot.route.points) })}
       actions={
         <>
           <GlyphButton
@@ -49,16 +48,11 @@ const LastBriefing = () => {
             disabled={loading}
             onPress={reload}
           />
-          <SaveRouteButton route={snapshot.route} now={now} />
+          <SaveRouteButton route={result.snapshot.route} now={now} />
         </>
       }>
-      <RouteBody
-        snapshot={snapshot}
-        minimums={minimums}
-        now={now}
-        offline={offline}
-        onAltitude={planAt}>
-        <BriefingActions briefing={{ kind: 'ROUTE', snapshot, minimums, offline }} now={now} />
+      <RouteBody result={result} onAltitude={planAt}>
+        <BriefingActions result={result} />
       </RouteBody>
     </Page>
   );

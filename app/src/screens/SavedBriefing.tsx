@@ -1,5 +1,5 @@
-import type { AnyBriefing, SavedBriefing as Saved } from '@preflight/core/api';
-import { readSaved } from '@preflight/core/history';
+import type { SavedBriefing as Saved } from '@preflight/core/api';
+import { readSaved, type ReopenedBriefing } from '@preflight/core/history';
 import { endsOf, routeTitle } from '@preflight/core/planning';
 import FileX from 'lucide-react-native/icons/file-x';
 import Trash from 'lucide-react-native/icons/trash';
@@ -20,7 +20,7 @@ import { useAppDispatch, useAppSelector } from '@store/hooks';
 
 interface Opened {
   saved?: Saved;
-  briefing?: AnyBriefing;
+  briefing?: ReopenedBriefing;
 }
 
 export const SavedBriefing = () => {

@@ -1,31 +1,31 @@
 import { z } from 'zod';
 import { fromIso, HOUR, toIso, type Instant } from '../time';
 import { verdictText, type Reason } from '../verdict';
-import type { Finding } from './watches';
+import type { StationCheck } from './watches';
 
 const QUIET_FOR = 3 * HOUR;
 
 /** After this long with no check at all, the same trouble is taken for a new spell of it. */
 const FORGET_AFTER = 12 * HOUR;
 
-const toldSchema = z.object({
+const sentBreachSchema = z.object({
   watch: z.string(),
   station: z.string(),
   key: z.string(),
-  /** The one that must answer before this is over. */
+  /** Only a good reply from this source can show that the breach is over. */
   source: z.string(),
 });
 
 /** What the pilot has been told, and when. It is stored, so the rule holds across restarts. */
 export const ledgerSchema = z.object({
   reviewedAt: z.iso.datetime().optional(),
-  told: z.array(toldSchema),
+  told: z.array(sentBreachSchema),
   /** By station. */
   pushedAt: z.record(z.string(), z.iso.datetime()),
 });
 
 export type Ledger = z.infer<typeof ledgerSchema>;
-type Told = z.infer<typeof toldSchema>;
+type SentBreach = z.infer<typeof sentBreachSchema>;
 
 export const EMPTY_LEDGER: Ledger = { told: [], pushedAt: {} };
 
@@ -35,69 +35,72 @@ export interface Alert {
   body: string;
   /** The saved route that it is about. Absent for the home airport. */
   routeId?: string;
-  tells: Told[];
+  breaches: SentBreach[];
 }
 
-function entriesOf({ watch, station, doubted }: Finding, reason: Reason): Told[] {
+function entriesOf(
+  { watch, station, uncertainSources }: StationCheck,
+  reason: Reason
+): SentBreach[] {
   // A crosswind is worked out on the runways that the NOTAMs leave open.
-  const onClosures = reason.topic === 'crosswind' && !doubted.includes('notam');
+  const onClosures = reason.topic === 'crosswind' && !uncertainSources.includes('notam');
   const sources = [reason.source ?? 'metar', ...(onClosures ? ['notam'] : [])];
   return sources.map((source) => ({ watch, station, key: reason.key, source }));
 }
 
-const isOf = (finding: Finding) => (entry: Told) =>
-  entry.watch === finding.watch && entry.station === finding.station;
+const isOf = (check: StationCheck) => (entry: SentBreach) =>
+  entry.watch === check.watch && entry.station === check.station;
 
-const isTold = (told: Told[], finding: Finding, { key }: Reason) =>
-  told.some((entry) => isOf(finding)(entry) && entry.key === key);
+const wasSent = (told: SentBreach[], check: StationCheck, { key }: Reason) =>
+  told.some((entry) => isOf(check)(entry) && entry.key === key);
 
-const distinct = (told: Told[]): Told[] => [
+const distinct = (told: SentBreach[]): SentBreach[] => [
   ...new Map(told.map((entry) => [JSON.stringify(Object.values(entry)), entry])).values(),
 ];
 
 /** The breaches already told that are still there, or that this check could not rule out. */
-function stillStanding(told: Told[], findings: Finding[]): Told[] {
+function stillStanding(told: SentBreach[], checks: StationCheck[]): SentBreach[] {
   const unsettled = told.filter((entry) => {
-    const finding = findings.find((one) => isOf(one)(entry));
-    return !finding || finding.doubted.some((source) => source === entry.source);
+    const check = checks.find((one) => isOf(one)(entry));
+    return !check || check.uncertainSources.some((source) => source === entry.source);
   });
-  const seen = findings.flatMap((finding) =>
-    finding.breaches
-      .filter((reason) => isTold(told, finding, reason))
-      .flatMap((reason) => entriesOf(finding, reason))
+  const seen = checks.flatMap((check) =>
+    check.breaches
+      .filter((reason) => wasSent(told, check, reason))
+      .flatMap((reason) => entriesOf(check, reason))
   );
   return distinct([...unsettled, ...seen]);
 }
 
 /** One alert for all that is new at a station. It is named after, and opens, the first of them. */
-function alertFor(first: Finding, news: Finding[]): Alert {
-  const lines = news.map((finding) => {
-    const texts = [...new Set(finding.breaches.map(({ text }) => text))].join(' ');
-    return finding === first ? texts : `${finding.subject}. ${texts}`;
+function alertFor(first: StationCheck, news: StationCheck[]): Alert {
+  const lines = news.map((check) => {
+    const texts = [...new Set(check.breaches.map(({ text }) => text))].join(' ');
+    return check === first ? texts : `${check.subject}. ${texts}`;
   });
   return {
     station: first.station,
     title: `${first.subject}: ${verdictText(first.verdict)}`,
     body: lines.join('\n'),
     routeId: first.routeId,
-    tells: news.flatMap((finding) => finding.breaches.flatMap((one) => entriesOf(finding, one))),
+    breaches: news.flatMap((check) => check.breaches.flatMap((one) => entriesOf(check, one))),
   };
 }
 
 /**
  * The rule: a push only for a new breach, and at most one per station in three hours. A breach is
  * new until `noteSent` records it, so one that is held back, or not delivered, comes up again.
- * `watched` names every watch, also those that gave no finding this time. `over` are the stations
+ * `watched` names every watch, also those that could not be checked this time. `over` are the stations
  * whose last alert no longer holds.
  */
 export function review(
   before: Ledger,
-  { watched, findings }: { watched: string[]; findings: Finding[] },
+  { watched, checks }: { watched: string[]; checks: StationCheck[] },
   now: Instant
 ): { ledger: Ledger; alerts: Alert[]; over: string[] } {
   const lapsed = before.reviewedAt && now - fromIso(before.reviewedAt) > FORGET_AFTER;
   const known = lapsed ? [] : before.told.filter(({ watch }) => watched.includes(watch));
-  const told = stillStanding(known, findings);
+  const told = stillStanding(known, checks);
   const pushedAt = Object.fromEntries(
     Object.entries(before.pushedAt)
       // A clock that was set back would otherwise keep a station quiet for longer.
@@ -106,15 +109,15 @@ export function review(
       .map(([station, at]) => [station, toIso(at)])
   );
 
-  const news = findings
-    .map((finding) => ({
-      ...finding,
-      breaches: finding.breaches.filter((reason) => !isTold(told, finding, reason)),
+  const news = checks
+    .map((check) => ({
+      ...check,
+      breaches: check.breaches.filter((reason) => !wasSent(told, check, reason)),
     }))
     .filter(({ station, breaches }) => breaches.length > 0 && !pushedAt[station]);
-  const alerts = news.flatMap((finding) => {
-    const atStation = news.filter(({ station }) => station === finding.station);
-    return finding === atStation[0] ? [alertFor(finding, atStation)] : [];
+  const alerts = news.flatMap((check) => {
+    const atStation = news.filter(({ station }) => station === check.station);
+    return check === atStation[0] ? [alertFor(check, atStation)] : [];
   });
   const over = [...new Set(before.told.map(({ station }) => station))].filter(
     (station) => !told.some((entry) => entry.station === station)
@@ -122,8 +125,8 @@ export function review(
   return { ledger: { reviewedAt: toIso(now), told, pushedAt }, alerts, over };
 }
 
-export const noteSent = (ledger: Ledger, { station, tells }: Alert, now: Instant): Ledger => ({
+export const noteSent = (ledger: Ledger, { station, breaches }: Alert, now: Instant): Ledger => ({
   ...ledger,
-  told: distinct([...ledger.told, ...tells]),
+  told: distinct([...ledger.told, ...breaches]),
   pushedAt: { ...ledger.pushedAt, [station]: toIso(now) },
 });

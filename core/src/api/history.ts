@@ -1,11 +1,4 @@
 import { z } from 'zod';
-import type { RouteSnapshot } from '../planning';
-import type { AirportSnapshot, PersonalMinimums } from '../verdict';
-
-/** A briefing of either kind, with all that its verdict depends on but the time. */
-export type AnyBriefing = { minimums: PersonalMinimums; offline?: boolean } & (
-  { kind: 'AIRPORT'; snapshot: AirportSnapshot } | { kind: 'ROUTE'; snapshot: RouteSnapshot }
-);
 
 /** Sizes are in characters of JSON. */
 export const HISTORY_LIMITS = {
@@ -36,6 +29,8 @@ export const savedBriefingSchema = briefingSummarySchema
     snapshot: z.record(z.string(), z.unknown()),
     minimums: z.record(z.string(), z.unknown()),
     offline: z.boolean().optional(),
+    /** The time that the pilot chose, if it was not the time of saving. */
+    at: z.iso.datetime().optional(),
     aiText: z.string().optional(),
   })
   .loose();

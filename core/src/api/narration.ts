@@ -12,8 +12,12 @@ export const NARRATION_LIMITS = {
 
 export const narrationRequestSchema = z.object({
   facts: z.string().min(1).max(NARRATION_LIMITS.factsLength),
-  /** For checking the reply. The model is not told it. */
+  // The rest is for checking the reply. The model is not told it.
   goNoGo: z.enum(['GO', 'CAUTION', 'NO_GO', 'INCOMPLETE']),
+  /** Something could not be checked. True beside NO_GO too. */
+  incomplete: z.boolean().optional(),
+  /** The reassurances that are true of this briefing: see `AllClear`. */
+  allClear: z.array(z.string().max(40)).max(40).optional(),
 });
 
 export const narrationReplySchema = z.object({
@@ -21,4 +25,5 @@ export const narrationReplySchema = z.object({
   text: z.string().max(NARRATION_LIMITS.textLength).nullable(),
 });
 
+export type AllClear = 'noTfrs' | 'noNotams' | 'noClosures' | 'withinMinimums';
 export type NarrationRequest = z.infer<typeof narrationRequestSchema>;

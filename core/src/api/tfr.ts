@@ -1,5 +1,27 @@
 import { z } from 'zod';
-import { BARRED, DATUMS, TFR_EXTENTS, TFR_KINDS } from '../tfrs/types';
+
+export const TFR_KINDS = [
+  'security',
+  'vip',
+  'hazard',
+  'space',
+  'air-show',
+  'gathering',
+  'other',
+] as const;
+
+/** `procedure` is a standing area that pilots may enter by following its rules: the DC SFRA. */
+export const BARRED = ['everyone', 'drones', 'procedure'] as const;
+
+/**
+ * - `drawn`: `areas` is all of it.
+ * - `undrawn`: it describes an area that could not be drawn, so `areas` is empty or incomplete.
+ * - `general`: a text-only notice with no area of its own, such as the nationwide stadium rule.
+ */
+export const TFR_EXTENTS = ['drawn', 'undrawn', 'general'] as const;
+
+/** Above ground, above sea level, or a flight level. */
+export const DATUMS = ['AGL', 'MSL', 'FL'] as const;
 
 const isoTime = z.iso.datetime({ offset: true });
 const ring = z.array(z.tuple([z.number().min(-90).max(90), z.number().min(-360).max(360)]));

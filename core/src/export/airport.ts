@@ -1,23 +1,20 @@
-import { formatZulu, formatZuluAndLocal, type Instant } from '../time';
+import type { AirportResult } from '../briefing';
+import { formatZulu, formatZuluAndLocal } from '../time';
 import {
-  BRIEFING_SOURCES,
   emptyText,
-  judge,
   outlookOf,
-  SOURCE_NAMES,
   STANDING_NAMES,
-  type AirportBriefing,
-  type JudgeOptions,
-  type Verdict,
+  type AirportVerdict,
+  type BriefingRequest,
 } from '../verdict';
-import { headOf, reasonsSection, sourceLines } from './parts';
+import { reasonsSection, sourceLines } from './parts';
 import { notamSection, tfrSection } from './notices';
-import type { BriefingDocument, DocumentLine, DocumentOptions, DocumentSection } from './types';
+import type { DocumentBody, DocumentSection } from './types';
 import { conditionsSection, forecastSection } from './weather';
 
 export const minimumsSection = (
-  { margins }: Verdict,
-  { defaults }: DocumentOptions
+  { margins }: AirportVerdict,
+  { defaults }: BriefingRequest
 ): DocumentSection => ({
   topic: 'minimums',
   title: defaults ? 'Default minimums' : 'Your minimums',
@@ -26,51 +23,34 @@ export const minimumsSection = (
     text: `${label}: ${valueText} (${limitText}). ${STANDING_NAMES[standing]}. ${note}.`,
     cells: [label, valueText, limitText, STANDING_NAMES[standing], note],
   })),
-  gist: [],
+  overview: [],
 });
 
-export const airportSourceLines = (
-  { sources }: AirportBriefing,
-  now: Instant,
-  prefix = ''
-): DocumentLine[] =>
-  sourceLines(
-    BRIEFING_SOURCES.map((source) => [SOURCE_NAMES[source], sources[source]]),
-    now,
-    prefix
-  );
-
-export function airportDocument(
-  briefing: AirportBriefing,
-  options: JudgeOptions & DocumentOptions
-): BriefingDocument {
+export function airportBody({ briefing, verdict, request, wording }: AirportResult): DocumentBody {
   const { airport } = briefing;
-  const wording = { ...options.wording, timeZone: options.wording.timeZone ?? airport.timeZone };
-  const verdict = judge(briefing, options);
+  const { now } = request;
   const { from, to } = verdict.window;
-  const forecast = forecastSection(briefing, wording, verdict.window);
-  const outlook = verdict.goNoGo === 'GO' ? undefined : outlookOf(briefing, options);
-  const sections: DocumentSection[] = [
-    reasonsSection(verdict),
-    minimumsSection(verdict, options),
-    conditionsSection(briefing, wording),
-    { ...forecast, lines: [...forecast.lines, ...(outlook ? [{ text: outlook.text }] : [])] },
-    tfrSection(briefing.tfrs, airport.id, emptyText(briefing, 'tfr'), wording),
-    notamSection(briefing, wording),
-    {
-      topic: 'sources',
-      title: 'Sources',
-      lines: airportSourceLines(briefing, wording.now),
-      gist: [],
-    },
-  ];
+  const forecast = forecastSection(briefing, wording, now, verdict.window);
+  const outlook = verdict.goNoGo === 'GO' ? undefined : outlookOf(briefing, request);
   return {
-    ...headOf(verdict, options),
     title: airport.id,
     places: [airport.id],
     subtitle: airport.name,
     timing: `${formatZuluAndLocal(from, wording.timeZone, 0)} to ${formatZulu(to, from)}`,
     category: verdict.category,
-    sections: sections.filter(({ lines }) => lines.length > 0),
+    sections: [
+      reasonsSection(verdict),
+      minimumsSection(verdict, request),
+      conditionsSection(briefing, wording, now),
+      { ...forecast, lines: [...forecast.lines, ...(outlook ? [{ text: outlook.text }] : [])] },
+      tfrSection(briefing.tfrs, airport.id, emptyText(briefing, 'tfr'), wording, now),
+      notamSection(briefing, wording, now),
+      {
+        topic: 'sources',
+        title: 'Sources',
+        lines: sourceLines(briefing.sources, now),
+        overview: [],
+      },
+    ],
   };
 }

@@ -1,12 +1,21 @@
-import type { AnyBriefing } from '../api';
-import { decodeSnapshot } from '../verdict';
-import { airportDocument } from './airport';
-import { routeDocument } from './route';
-import type { BriefingDocument, DocumentOptions } from './types';
+import type { BriefingResult } from '../briefing';
+import { notCheckedText } from '../verdict';
+import { airportBody } from './airport';
+import { routeBody } from './route';
+import type { BriefingDocument } from './types';
 
-export function documentOf(briefing: AnyBriefing, options: DocumentOptions): BriefingDocument {
-  const judging = { ...options, minimums: briefing.minimums, offline: briefing.offline };
-  return briefing.kind === 'ROUTE'
-    ? routeDocument(briefing.snapshot, judging)
-    : airportDocument(decodeSnapshot(briefing.snapshot), judging);
+export function documentOf(result: BriefingResult, { demo = false } = {}): BriefingDocument {
+  const { goNoGo, incomplete, summary, warnings, coverage } = result.verdict;
+  const body = result.kind === 'ROUTE' ? routeBody(result) : airportBody(result);
+  return {
+    ...body,
+    result,
+    goNoGo,
+    incomplete,
+    summary,
+    warnings: warnings.map(({ title, detail }) => `${title}. ${detail}`),
+    notChecked: notCheckedText(coverage),
+    demoNotice: demo ? 'Demo data, not for flight' : undefined,
+    sections: body.sections.filter(({ lines }) => lines.length > 0),
+  };
 }

@@ -13,7 +13,8 @@ import {
   type RouteSnapshot,
 } from '../planning';
 import { formatZulu } from '../time';
-import { formatDistance, formatHeight, type Units, type Wording } from '../units';
+import { formatDistance, formatHeight, type Units } from '../units';
+import type { BriefingRequest } from '../verdict';
 import { saying } from './parts';
 import type { DocumentLine, DocumentSection } from './types';
 
@@ -23,7 +24,7 @@ const legName = ({ from, to }: NavLeg) => `${from.id} to ${to.id}`;
 export function navLogSection(
   snapshot: RouteSnapshot,
   { navLog, departure }: RouteBriefing,
-  { units, now }: Wording
+  { units, now }: BriefingRequest
 ): DocumentSection {
   const legs = navLog.legs.flatMap((leg): DocumentLine[] => {
     const { trueCourse, magneticCourse, heading, wind, groundSpeed, time, fuel, problem } =
@@ -52,7 +53,7 @@ export function navLogSection(
       },
       { text: cruiseText(snapshot) },
     ],
-    gist: [
+    overview: [
       `${departureText(departure.at, undefined, now)}.`,
       navLog.total
         ? `${flight}, and takes ${time} and ${fuel} in cruise, without taxi, climb or reserve.`
@@ -87,7 +88,7 @@ export function terrainSection(
     ...section,
     columns: ['Leg', 'Highest ground', `Cruise at ${formatHeight(altitudeFt, units)}`],
     lines: [...legs, { text: overall }],
-    gist: [overall],
+    overview: [overall],
   };
 }
 
@@ -105,6 +106,6 @@ export function altitudesSection({ altitudes }: RouteBriefing, units: Units): Do
     title: 'Altitudes',
     columns: ['Altitude', 'Time', 'Fuel', 'Rank'],
     lines: [...options, ...[...altitudes.caveats, RANKING_NOTE].map((text) => ({ text }))],
-    gist: [],
+    overview: [],
   };
 }

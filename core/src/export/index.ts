@@ -1,5 +1,5 @@
 export { documentOf } from './document';
 export { fileNameOf } from './fileName';
 export { briefingHtml } from './html';
-export { briefingText, cardOf, levelName, shareText, verdictLine } from './text';
+export { cardOf, documentText, levelName, shareText, verdictLine } from './text';
 export type { BriefingDocument, DocumentLine, DocumentSection } from './types';

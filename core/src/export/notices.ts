@@ -10,31 +10,32 @@ import {
   type Tfr,
   type TfrArea,
 } from '../tfrs';
+import type { Instant } from '../time';
 import type { Wording } from '../units';
 import { emptyText, NOTAM_TYPE_NAMES, type AirportBriefing } from '../verdict';
 import { counted, saying } from './parts';
 import type { DocumentLine, DocumentSection } from './types';
 
-const CLOSURES_IN_GIST = 3;
+const CLOSURES_IN_OVERVIEW = 3;
 
 interface ListedTfr {
   tfr: Tfr;
   areas: { area: TfrArea; proximity?: Proximity }[];
 }
 
-function tfrLines({ tfr, areas }: ListedTfr, wording: Wording): DocumentLine[] {
+function tfrLines({ tfr, areas }: ListedTfr, wording: Wording, now: Instant): DocumentLine[] {
   const details = areas.map(({ area, proximity }) =>
     [
       proximity && describeProximity(proximity),
       describeHeights(area, wording),
-      describeTimes(area, wording),
+      describeTimes(area, wording, now),
     ]
       .filter(Boolean)
       .join('. ')
   );
   return [
     { style: 'heading', text: `${tfrTitle(tfr)}. ${describeBarred(tfr)}.` },
-    ...(details.length > 0 ? details : [describeValidity(tfr, wording)]).map((text) => ({
+    ...(details.length > 0 ? details : [describeValidity(tfr, wording, now)]).map((text) => ({
       text: `${text}.`,
     })),
     ...(tfr.text ? [{ style: 'raw' as const, text: tfr.text }] : []),
@@ -46,28 +47,33 @@ export function tfrSection(
   listed: ListedTfr[],
   near: string,
   none: string,
-  wording: Wording
+  wording: Wording,
+  now: Instant
 ): DocumentSection {
   const isGeneral = ({ tfr }: ListedTfr) => tfr.extent === 'general';
   const general = listed.filter(isGeneral).length;
   const local = listed.length - general;
   const lines = [...listed]
     .sort((a, b) => Number(isGeneral(a)) - Number(isGeneral(b)))
-    .flatMap((one) => tfrLines(one, wording));
+    .flatMap((one) => tfrLines(one, wording, now));
   return {
     topic: 'tfrs',
     title: 'TFRs',
     lines: local > 0 ? lines : [{ text: none }, ...lines],
-    gist: [
+    overview: [
       local > 0 ? `The briefing lists ${counted(local, 'TFR')} near ${near}.` : none,
       ...(general > 0 ? [`It also lists ${counted(general, 'general airspace notice')}.`] : []),
     ],
   };
 }
 
-export function notamSection(briefing: AirportBriefing, wording: Wording): DocumentSection {
+export function notamSection(
+  briefing: AirportBriefing,
+  wording: Wording,
+  now: Instant
+): DocumentSection {
   const { airport } = briefing;
-  const notams = digest(briefing.notams, wording.now);
+  const notams = digest(briefing.notams, now);
   const section = { topic: 'notams', title: 'NOTAMs' } as const;
   if (notams.length === 0) return { ...section, ...saying(emptyText(briefing, 'notam')) };
 
@@ -84,18 +90,18 @@ export function notamSection(briefing: AirportBriefing, wording: Wording): Docum
             return `${notam.id} ${plainText(notam)}`.trim();
           },
           get aside() {
-            return statusText(notam, wording, airport);
+            return statusText(notam, wording, now, airport);
           },
         },
         { style: 'raw', text: notam.text },
       ]),
     ]),
-    gist: [
+    overview: [
       `${airport.id} has ${counted(notams.length, 'NOTAM')}${among}.`,
       // A few of many would read as all of them.
-      ...(closures.length <= CLOSURES_IN_GIST ? closures : []).map(
+      ...(closures.length <= CLOSURES_IN_OVERVIEW ? closures : []).map(
         (notam) =>
-          `${headline(notam, { ...wording, timeZone: undefined }, airport).replace(/\.$/, '')}.`
+          `${headline(notam, { ...wording, timeZone: undefined }, now, airport).replace(/\.$/, '')}.`
       ),
     ],
   };

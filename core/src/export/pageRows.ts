@@ -1,4 +1,4 @@
-import { NOT_CHECKED, type Level } from '../verdict';
+import type { Level } from '../verdict';
 import { levelName, lineText, verdictLine } from './text';
 import type { BriefingDocument, DocumentLine, DocumentSection } from './types';
 import { textWidth, wrap, type Face } from './wrap';
@@ -120,7 +120,7 @@ export function rowsOf(document: BriefingDocument): PageRow[] {
     ...sources.flatMap(({ title, lines }) => [
       ...paragraph('section', title),
       ...lines.flatMap(({ text }) => paragraph('body', text)),
-      ...paragraph('body', NOT_CHECKED),
+      ...paragraph('body', document.notChecked),
     ]),
     ...others.flatMap(sectionRows),
   ];

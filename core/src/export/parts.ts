@@ -1,35 +1,28 @@
 import type { SourceStatus } from '../api';
+import type { SourceState } from '../sources';
 import { formatZulu, fromIso, type Instant } from '../time';
 import type { Verdict } from '../verdict';
-import type { DocumentLine, DocumentOptions, DocumentSection } from './types';
-
-type Judged = Pick<Verdict, 'goNoGo' | 'incomplete' | 'summary' | 'reasons' | 'warnings'>;
+import type { DocumentLine, DocumentSection } from './types';
 
 export const counted = (count: number, noun: string): string =>
   `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 /** A section that has one thing to say. */
-export const saying = (text: string): Pick<DocumentSection, 'lines' | 'gist'> => ({
+export const saying = (text: string): Pick<DocumentSection, 'lines' | 'overview'> => ({
   lines: [{ text }],
-  gist: [text],
+  overview: [text],
 });
 
-export const headOf = (
-  { goNoGo, incomplete, summary, warnings }: Judged,
-  { demo }: DocumentOptions
-) => ({
-  goNoGo,
-  incomplete,
-  summary,
-  warnings: warnings.map(({ title, detail }) => `${title}. ${detail}`),
-  demoNotice: demo ? 'Demo data, not for flight' : undefined,
-});
-
-export const reasonsSection = ({ reasons, summary }: Judged): DocumentSection => ({
+export const reasonsSection = ({ reasons, deciding }: Verdict): DocumentSection => ({
   topic: 'reasons',
   title: 'Reasons',
-  lines: reasons.map(({ level, text, origin }) => ({ level, text, aside: origin })),
-  gist: reasons.map(({ text }) => text).filter((text) => text !== summary),
+  lines: reasons.map((reason) => ({
+    level: reason.level,
+    text: reason.text,
+    aside: reason.origin,
+    deciding: reason === deciding,
+  })),
+  overview: reasons.filter((reason) => reason !== deciding).map(({ text }) => text),
 });
 
 function statusText(status: SourceStatus | undefined, now: Instant): string {
@@ -40,15 +33,11 @@ function statusText(status: SourceStatus | undefined, now: Instant): string {
 }
 
 /** Sources that stand the same share a line. */
-export function sourceLines(
-  sources: [name: string, status?: SourceStatus][],
-  now: Instant,
-  prefix = ''
-): DocumentLine[] {
+export function sourceLines(sources: SourceState[], now: Instant, prefix = ''): DocumentLine[] {
   const names = new Map<string, string[]>();
-  for (const [name, status] of sources) {
+  for (const { title, status } of sources) {
     const text = statusText(status, now);
-    names.set(text, [...(names.get(text) ?? []), name]);
+    names.set(text, [...(names.get(text) ?? []), title]);
   }
   return [...names].map(([text, alike]) => ({ text: `${prefix}${alike.join(', ')}: ${text}` }));
 }

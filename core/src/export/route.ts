@@ -1,71 +1,60 @@
-import { briefRoute, noTfrsText, routeTitle, type RouteEnd, type RouteSnapshot } from '../planning';
+import type { RouteResult } from '../briefing';
+import { noTfrsText, routeTitle, type RouteEnd } from '../planning';
 import { formatZulu, formatZuluAndLocal } from '../time';
 import { formatDistance, formatHeight } from '../units';
-import type { JudgeOptions } from '../verdict';
-import { airportSourceLines, minimumsSection } from './airport';
+import type { BriefingRequest } from '../verdict';
+import { minimumsSection } from './airport';
 import { altitudesSection, navLogSection, terrainSection } from './flight';
 import { notamSection, tfrSection } from './notices';
-import { headOf, reasonsSection, sourceLines } from './parts';
-import type { BriefingDocument, DocumentOptions, DocumentSection } from './types';
+import { reasonsSection, sourceLines } from './parts';
+import type { DocumentBody, DocumentSection } from './types';
 import { conditionsSection, forecastSection } from './weather';
 
 function endSections(
   { briefing, at, verdict }: RouteEnd,
   role: string,
-  options: DocumentOptions
+  request: BriefingRequest
 ): DocumentSection[] {
   const { id, timeZone } = briefing.airport;
-  const wording = { ...options.wording, timeZone };
-  const minimums = minimumsSection(verdict, options);
+  const { units, now } = request;
+  const wording = { units, timeZone };
+  const minimums = minimumsSection(verdict, request);
   return [
     {
       ...minimums,
       lines: [
         ...minimums.lines,
-        { text: 'Judged for the time there', aside: formatZuluAndLocal(at, timeZone, wording.now) },
+        { text: 'Judged for the time there', aside: formatZuluAndLocal(at, timeZone, now) },
       ],
     },
-    conditionsSection(briefing, wording),
-    forecastSection(briefing, wording, verdict.window),
-    notamSection(briefing, wording),
+    conditionsSection(briefing, wording, now),
+    forecastSection(briefing, wording, now, verdict.window),
+    notamSection(briefing, wording, now),
   ].map((section) => ({ ...section, title: `${role} ${id}: ${section.title}` }));
 }
 
-export function routeDocument(
-  snapshot: RouteSnapshot,
-  options: Omit<JudgeOptions, 'at'> & DocumentOptions
-): BriefingDocument {
-  const { wording } = options;
-  const { units, now } = wording;
-  const briefing = briefRoute(snapshot, options);
+export function routeBody({ snapshot, briefing, request, wording }: RouteResult): DocumentBody {
+  const { units, now } = request;
   const { verdict, departure, destination, navLog } = briefing;
   const tfrs = briefing.tfrs.map((tfr) => ({ tfr, areas: tfr.areas.map((area) => ({ area })) }));
   const sources = [
     ...[...new Set([departure.briefing, destination.briefing])].flatMap((end) =>
-      airportSourceLines(end, now, `${end.airport.id} `)
+      sourceLines(end.sources, now, `${end.airport.id} `)
     ),
-    ...sourceLines(
-      [
-        ['Route TFRs', snapshot.tfr.status],
-        ['Winds aloft', snapshot.winds.status],
-        ['Terrain', snapshot.terrain.status],
-      ],
-      now
-    ),
+    ...sourceLines(briefing.sources, now),
   ];
   const sections: DocumentSection[] = [
     reasonsSection(verdict),
-    navLogSection(snapshot, briefing, wording),
+    navLogSection(snapshot, briefing, request),
     terrainSection(briefing, snapshot.route.altitudeFt, units),
     altitudesSection(briefing, units),
-    tfrSection(tfrs, 'the route', noTfrsText(snapshot), wording),
-    ...endSections(departure, 'Departure', options),
-    ...endSections(destination, 'Destination', options),
-    { topic: 'sources', title: 'Sources', lines: sources, gist: [] },
+    tfrSection(tfrs, 'the route', noTfrsText(snapshot), wording, now),
+    ...endSections(departure, 'Departure', request),
+    ...endSections(destination, 'Destination', request),
+    { topic: 'sources', title: 'Sources', lines: sources, overview: [] },
   ];
   const leaving = formatZuluAndLocal(departure.at, departure.briefing.airport.timeZone, now);
   return {
-    ...headOf(verdict, options),
     title: routeTitle(snapshot.route),
     places: snapshot.route.points,
     subtitle: [
@@ -74,6 +63,6 @@ export function routeDocument(
       formatDistance(navLog.distanceNm),
     ].join(' · '),
     timing: `${formatZulu(now, 0)}, for a departure at ${leaving}`,
-    sections: sections.filter(({ lines }) => lines.length > 0),
+    sections,
   };
 }

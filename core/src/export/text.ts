@@ -1,15 +1,5 @@
-import {
-  categoryText,
-  DISCLAIMER,
-  NOT_CHECKED,
-  VERDICT_NAMES,
-  verdictText,
-  type AirportBriefing,
-  type JudgeOptions,
-  type Level,
-} from '../verdict';
-import { airportDocument } from './airport';
-import type { BriefingDocument, DocumentLine, DocumentOptions, DocumentSection } from './types';
+import { categoryText, DISCLAIMER, VERDICT_NAMES, verdictText, type Level } from '../verdict';
+import type { BriefingDocument, DocumentLine, DocumentSection } from './types';
 
 export const levelName = (level: Level): string =>
   level === 'NOTE' ? 'Note' : VERDICT_NAMES[level];
@@ -21,7 +11,8 @@ export const verdictLine = ({ category, ...verdict }: BriefingDocument): string 
 export const lineText = ({ level, text, aside }: DocumentLine): string =>
   `${level ? `${levelName(level)}: ` : ''}${text}${aside ? ` [${aside}]` : ''}`;
 
-function documentText(document: BriefingDocument): string {
+/** A whole briefing as plain text, in the order of its screen. */
+export function documentText(document: BriefingDocument): string {
   const sectionBlock = ({ title, lines }: DocumentSection) => [
     title,
     // Only the PDF has room for the notices in both forms.
@@ -35,18 +26,12 @@ function documentText(document: BriefingDocument): string {
     document.warnings.map((warning) => `! ${warning}`),
     [verdictLine(document), document.summary],
     ...document.sections.map(sectionBlock),
-    [NOT_CHECKED, DISCLAIMER],
+    [document.notChecked, DISCLAIMER],
   ]
     .filter((block) => block.length > 0)
     .map((block) => block.join('\n'))
     .join('\n\n');
 }
-
-/** A whole airport briefing as plain text, in the order of the Brief screen. */
-export const briefingText = (
-  briefing: AirportBriefing,
-  options: JudgeOptions & DocumentOptions
-): string => documentText(airportDocument(briefing, options));
 
 const REASONS_ON_CARD = 6;
 
@@ -56,17 +41,17 @@ export function cardOf(document: BriefingDocument): BriefingDocument {
     document.sections.filter(({ topic }) => topics.includes(topic));
   const linesOf = (...topics: DocumentSection['topic'][]) =>
     about(...topics).flatMap(({ lines }) => lines);
-  const gistOf = (...topics: DocumentSection['topic'][]) =>
-    about(...topics).map(({ gist }) => ({ text: gist.join(' ') }));
-  const reasons = linesOf('reasons').filter(({ text }) => text !== document.summary);
+  const overviewOf = (...topics: DocumentSection['topic'][]) =>
+    about(...topics).map(({ overview }) => ({ text: overview.join(' ') }));
+  const reasons = linesOf('reasons').filter(({ deciding }) => !deciding);
   const more = reasons.length - REASONS_ON_CARD;
-  const reports = about('conditions', 'forecast').flatMap(({ lines, gist }) => {
+  const reports = about('conditions', 'forecast').flatMap(({ lines, overview }) => {
     // An age would be wrong by the time the card is read.
     const published = lines.filter(({ style }) => style).map(({ aside, ...line }) => line);
     // With no report of its own, an airport's section opens with why.
-    return lines[0]?.style ? published : [{ text: gist[0]! }, ...published];
+    return lines[0]?.style ? published : [{ text: overview[0]! }, ...published];
   });
-  const sections: Omit<DocumentSection, 'gist'>[] = [
+  const sections: Omit<DocumentSection, 'overview'>[] = [
     {
       topic: 'reasons',
       title: 'Also',
@@ -75,9 +60,9 @@ export function cardOf(document: BriefingDocument): BriefingDocument {
         ...(more > 0 ? [{ text: `And ${more} more in the full briefing.` }] : []),
       ],
     },
-    { topic: 'navLog', title: 'Flight', lines: gistOf('navLog', 'terrain') },
+    { topic: 'navLog', title: 'Flight', lines: overviewOf('navLog', 'terrain') },
     { topic: 'conditions', title: 'Reports', lines: reports },
-    { topic: 'notams', title: 'Notices', lines: gistOf('tfrs', 'notams') },
+    { topic: 'notams', title: 'Notices', lines: overviewOf('tfrs', 'notams') },
     {
       topic: 'sources',
       title: 'Sources',
@@ -88,7 +73,7 @@ export function cardOf(document: BriefingDocument): BriefingDocument {
     ...document,
     sections: sections
       .filter(({ lines }) => lines.length > 0)
-      .map((section) => ({ ...section, gist: [] })),
+      .map((section) => ({ ...section, overview: [] })),
   };
 }
 

@@ -1,5 +1,6 @@
+import type { BriefingResult } from '../briefing';
 import type { Metar, Taf } from '../reports';
-import type { GoNoGo, JudgeOptions, Level, VerdictCategory } from '../verdict';
+import type { GoNoGo, Level, VerdictCategory } from '../verdict';
 
 export interface DocumentLine {
   text: string;
@@ -7,6 +8,8 @@ export interface DocumentLine {
   style?: 'heading' | 'raw';
   /** Of a reason. */
   level?: Level;
+  /** Of the reason that decides the verdict. */
+  deciding?: boolean;
   /** An origin, an age or a status. What changes with the clock alone goes here. */
   aside?: string;
   /** What a raw line decodes to. Absent for a notice. */
@@ -33,11 +36,12 @@ export interface DocumentSection {
   columns?: string[];
   lines: DocumentLine[];
   /** The section in a few sentences that need no title, for a summary. */
-  gist: string[];
+  overview: string[];
 }
 
 /** A briefing put into words once. The text, card, PDF, speech and narrative all present this. */
 export interface BriefingDocument {
+  result: BriefingResult;
   /** "KDEN", or "KDEN – KCOS". */
   title: string;
   /** The airport, or the route's points. */
@@ -53,12 +57,13 @@ export interface BriefingDocument {
   category?: VerdictCategory;
   summary: string;
   warnings: string[];
+  notChecked: string;
   /** In reading order. None is empty. */
   sections: DocumentSection[];
 }
 
-export interface DocumentOptions extends Pick<JudgeOptions, 'wording'> {
-  /** The pilot has not set minimums of their own. */
-  defaults?: boolean;
-  demo?: boolean;
-}
+/** The part that depends on the kind of briefing. */
+export type DocumentBody = Pick<
+  BriefingDocument,
+  'title' | 'places' | 'subtitle' | 'timing' | 'category' | 'sections'
+>;

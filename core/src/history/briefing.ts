@@ -1,46 +1,59 @@
 import { z } from 'zod';
-import type { AnyBriefing, BriefingSummary, SavedBriefing } from '../api';
-import { briefRoute, routeSnapshotSchema, type RouteBriefing } from '../planning';
+import type { BriefingSummary, SavedBriefing } from '../api';
+import { brief, type BriefingResult, type Snapshot } from '../briefing';
+import { routeSnapshotSchema } from '../planning';
+import { airportSnapshotSchema } from '../sources';
 import { fromIso, MINUTE, toIso, type Instant } from '../time';
-import type { Units, Wording } from '../units';
-import { airportSnapshotSchema, decodeSnapshot, judge, minimumsSchema } from '../verdict';
+import { minimumsSchema, type BriefingRequest } from '../verdict';
 
-const judgedBy = z.object({ minimums: minimumsSchema, offline: z.boolean().optional() });
+/** The part of a request that is saved. `toSaved` writes it. */
+const savedRequestSchema = z.object({
+  minimums: minimumsSchema,
+  offline: z.boolean().optional(),
+  at: z.iso.datetime().transform(fromIso).optional(),
+});
 
-const anyBriefingSchema = z.discriminatedUnion('kind', [
-  judgedBy.extend({ kind: z.literal('AIRPORT'), snapshot: airportSnapshotSchema }),
-  judgedBy.extend({ kind: z.literal('ROUTE'), snapshot: routeSnapshotSchema }),
-]);
+/** It is shown in the units of the day. */
+export interface ReopenedBriefing {
+  snapshot: Snapshot;
+  request: Omit<BriefingRequest, 'units'>;
+}
+
+/** Screens work a verdict out once a minute, so this is the time of the one that was showing. */
+const startOfMinute = (at: Instant): Instant => Math.floor(at / MINUTE) * MINUTE;
 
 /** Undefined when it is damaged, or in the format of a later release. */
-export const readSaved = (saved: SavedBriefing): AnyBriefing | undefined =>
-  anyBriefingSchema.safeParse(saved).data;
-
-/** At the time `wording.now`. */
-export function verdictOf(briefing: AnyBriefing, wording: Wording): RouteBriefing['verdict'] {
-  const options = { minimums: briefing.minimums, offline: briefing.offline, wording };
-  return briefing.kind === 'AIRPORT'
-    ? judge(decodeSnapshot(briefing.snapshot), options)
-    : briefRoute(briefing.snapshot, options).verdict;
+export function readSaved(saved: SavedBriefing): ReopenedBriefing | undefined {
+  const schema = saved.kind === 'ROUTE' ? routeSnapshotSchema : airportSnapshotSchema;
+  const snapshot = schema.safeParse(saved.snapshot).data;
+  const request = savedRequestSchema.safeParse(saved).data;
+  const now = startOfMinute(fromIso(saved.createdAt));
+  return snapshot && request && { snapshot, request: { ...request, now } };
 }
 
 /** In the order flown. */
-const airportsOf = ({ kind, snapshot }: AnyBriefing): string[] =>
+const airportsOf = ({ kind, snapshot }: BriefingResult): string[] =>
   kind === 'AIRPORT'
     ? [snapshot.airport.id]
     : snapshot.points.filter((point) => point.kind === 'airport').map(({ id }) => id);
 
-/** Screens work a verdict out once a minute, so this is the time of the one that was showing. */
-export const judgedAt = (createdAt: string): Instant =>
-  Math.floor(fromIso(createdAt) / MINUTE) * MINUTE;
-
-/** What the history lists of a briefing saved now. */
-export function summarize(
-  briefing: AnyBriefing,
-  units: Units,
-  now: Instant
-): Omit<BriefingSummary, 'id' | 'demo'> {
-  const createdAt = toIso(now);
-  const { goNoGo, incomplete } = verdictOf(briefing, { units, now: judgedAt(createdAt) });
-  return { createdAt, kind: briefing.kind, airports: airportsOf(briefing), goNoGo, incomplete };
+/** A briefing saved now: what the history lists of it, and what it is worked out from again. */
+export function toSaved(result: BriefingResult, now: Instant) {
+  const { kind, snapshot, request } = result;
+  const { minimums, offline, at } = request;
+  const { goNoGo, incomplete } = brief(snapshot, { ...request, now: startOfMinute(now) }).verdict;
+  const summary: Omit<BriefingSummary, 'id' | 'demo'> = {
+    createdAt: toIso(now),
+    kind,
+    airports: airportsOf(result),
+    goNoGo,
+    incomplete,
+  };
+  const content = {
+    snapshot,
+    minimums: { ...minimums },
+    offline,
+    at: at === undefined ? undefined : toIso(at),
+  };
+  return { summary, content };
 }

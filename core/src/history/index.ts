@@ -1,1 +1,1 @@
-export { judgedAt, readSaved, summarize, verdictOf } from './briefing';
+export * from './briefing';

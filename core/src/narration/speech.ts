@@ -1,8 +1,8 @@
+import type { BriefingResult } from '../briefing';
 import { endsOf } from '../planning';
 import type { BriefingDocument, DocumentSection } from '../export';
 import { speakMetar, speakTaf, spelled, spoken } from '../reports';
-import type { Wording } from '../units';
-import { categoryText, DISCLAIMER, NOT_CHECKED, verdictText } from '../verdict';
+import { categoryText, DISCLAIMER, verdictText } from '../verdict';
 
 /**
  * Up to 300 characters, ending with a sentence or at least a word. Android refuses an utterance
@@ -10,15 +10,18 @@ import { categoryText, DISCLAIMER, NOT_CHECKED, verdictText } from '../verdict';
  */
 const PASSAGE = /\S[^]{0,298}(?:\.(?=\s)|$)|\S[^]{0,299}(?=\s)|\S{1,300}/g;
 
-function sectionSpeech({ title, lines, gist }: DocumentSection, wording: Wording): string[] {
+function sectionSpeech(
+  { title, lines, overview }: DocumentSection,
+  { wording, request: { now } }: BriefingResult
+): string[] {
   const reports = lines.flatMap(({ report }) => report ?? []);
-  if (reports.length === 0) return gist;
+  if (reports.length === 0) return overview;
   return [
     `${title}.`,
     // With no report of its own, an airport's section opens with why.
-    ...(lines[0]?.style ? [] : gist.slice(0, 1)),
+    ...(lines[0]?.style ? [] : overview.slice(0, 1)),
     ...reports.map((report) =>
-      report.kind === 'metar' ? speakMetar(report, wording) : speakTaf(report, wording)
+      report.kind === 'metar' ? speakMetar(report, wording, now) : speakTaf(report, wording, now)
     ),
   ];
 }
@@ -27,11 +30,7 @@ function sectionSpeech({ title, lines, gist }: DocumentSection, wording: Wording
  * What to read aloud, in short passages. It opens with our own verdict and warnings, whether the
  * rest is a narrative or the decoded briefing.
  */
-export function speechOf(
-  document: BriefingDocument,
-  wording: Wording,
-  narrative?: string
-): string[] {
+export function speechOf(document: BriefingDocument, narrative?: string): string[] {
   const { demoNotice, places, category, summary, warnings, sections } = document;
   const stations = sections.flatMap(({ lines }) =>
     lines.flatMap(({ report }) => report?.station ?? [])
@@ -47,8 +46,10 @@ export function speechOf(
     summary,
     ...warnings,
     category && `Flight category ${categoryText(category).replace('UNKNOWN', 'unknown')}.`,
-    ...(narrative ? [narrative] : sections.flatMap((section) => sectionSpeech(section, wording))),
-    NOT_CHECKED,
+    ...(narrative
+      ? [narrative]
+      : sections.flatMap((section) => sectionSpeech(section, document.result))),
+    document.notChecked,
     DISCLAIMER,
   ].flatMap((text) => (text ? (forVoice(text).match(PASSAGE) ?? []) : []));
 }

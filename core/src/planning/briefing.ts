@@ -1,14 +1,17 @@
-import type { SourceStatus } from '../api';
+import { coverageOf, sourceStates, type SourceState } from '../sources';
 import { tfrFromRecord, type Tfr } from '../tfrs';
-import { formatAge, formatZulu, fromIso, MINUTE, type Instant } from '../time';
+import { formatZulu, fromIso, MINUTE, type Instant } from '../time';
 import {
   decodeSnapshot,
+  failedSources,
   judge,
+  problemReason,
+  warningOf,
   waypointReasons,
   weighReasons,
   type AirportBriefing,
-  type DataWarning,
-  type JudgeOptions,
+  type AirportVerdict,
+  type BriefingRequest,
   type Reason,
   type Verdict,
 } from '../verdict';
@@ -18,9 +21,10 @@ import { flyRoute, type NavLog } from './navLog';
 import { compareAltitudes, type AltitudeComparison } from './optimizer';
 import { readProfile, type TerrainProfile } from './profile';
 import {
-  isUnplaced,
   fuelReasons,
+  isUnplaced,
   routeReason,
+  terrainGaps,
   terrainReasons,
   tfrReasons,
   windReasons,
@@ -32,11 +36,13 @@ import { readWinds } from './winds';
 export interface RouteEnd {
   briefing: AirportBriefing;
   at: Instant;
-  verdict: Verdict;
+  verdict: AirportVerdict;
 }
 
 export interface RouteBriefing {
-  verdict: Pick<Verdict, 'goNoGo' | 'incomplete' | 'summary' | 'reasons' | 'warnings'>;
+  verdict: Verdict;
+  /** The route's own. Each end has its airport's. */
+  sources: SourceState[];
   departure: RouteEnd;
   destination: RouteEnd;
   navLog: NavLog;
@@ -49,13 +55,7 @@ export interface RouteBriefing {
 
 const LATE = 15 * MINUTE;
 
-const SOURCES = [
-  { name: 'tfr', title: 'TFRs on the route', unchecked: 'flight restrictions along the route' },
-  { name: 'winds', title: 'Winds aloft', unchecked: 'times and fuel' },
-  { name: 'terrain', title: 'Terrain', unchecked: 'terrain clearance' },
-] as const;
-
-function survey(snapshot: RouteSnapshot) {
+function measure(snapshot: RouteSnapshot) {
   const winds = readWinds(snapshot.winds.data);
   const legs = measureLegs(snapshot.points, winds, fromIso(snapshot.takenAt));
   const profile = readProfile(legs, snapshot.terrain.data);
@@ -64,39 +64,12 @@ function survey(snapshot: RouteSnapshot) {
 }
 
 /** Keyed on a part of the snapshot that a change of altitude leaves alone. */
-const surveys = new WeakMap<RouteSnapshot['airports'], ReturnType<typeof survey>>();
+const measured = new WeakMap<RouteSnapshot['airports'], ReturnType<typeof measure>>();
 
-function failureDetail({ errorMessage, fetchedAt }: SourceStatus, now: Instant): string {
-  const age = fetchedAt ? ` Last read ${formatAge(fromIso(fetchedAt), now)}.` : '';
-  return (errorMessage ?? 'The source did not answer.') + age;
-}
-
-function sourceGaps(snapshot: RouteSnapshot, profile: TerrainProfile, now: Instant) {
-  const failed = SOURCES.filter(({ name }) => !snapshot[name].status.ok);
-  const reasons = failed.map(({ name, title, unchecked }): Reason => ({
-    ...routeReason(
-      `source:${name}`,
-      'INCOMPLETE',
-      `${title} unavailable, so ${unchecked} could not be checked.`
-    ),
-    topic: 'source',
-  }));
-  if (snapshot.terrain.status.ok && !profile.complete) {
-    const text = 'Part of the route has no terrain data, so clearance could not be checked there.';
-    reasons.push(routeReason('terrain', 'INCOMPLETE', text));
-  }
-  const warnings = failed.map(({ name, title }): DataWarning => ({
-    about: name,
-    title: `${title} unavailable`,
-    detail: failureDetail(snapshot[name].status, now),
-  }));
-  return { reasons, warnings };
-}
-
-/** A failed source reads the same at every airport, so only the rest are named after theirs. */
+/** Puts the airport's code before each reason, except a failed source, which is the same at all. */
 const atAirport = ({ airport }: AirportBriefing, reasons: Reason[]): Reason[] =>
   reasons.map((reason) =>
-    reason.topic === 'source' || reason.text.includes(airport.id)
+    reason.topic === 'source' || reason.namesPlace
       ? reason
       : { ...reason, text: `${airport.id}: ${reason.text}` }
   );
@@ -105,17 +78,14 @@ const firstOfEach = <Item>(items: Item[], keyOf: (item: Item) => string): Item[]
   items.filter((item, index) => items.findIndex((other) => keyOf(other) === keyOf(item)) === index);
 
 /** The whole route briefing. A departure time that has passed is taken as now. */
-export function briefRoute(
-  snapshot: RouteSnapshot,
-  options: Omit<JudgeOptions, 'at'>
-): RouteBriefing {
+export function briefRoute(snapshot: RouteSnapshot, request: BriefingRequest): RouteBriefing {
   const { route, aircraft, airports } = snapshot;
-  const { wording } = options;
-  if (!surveys.has(airports)) surveys.set(airports, survey(snapshot));
-  const { winds, legs, profile, tfrs, crossings } = surveys.get(airports)!;
+  const { units, now, offline } = request;
+  if (!measured.has(airports)) measured.set(airports, measure(snapshot));
+  const { winds, legs, profile, tfrs, crossings } = measured.get(airports)!;
 
   const plannedAt = fromIso(route.departAt);
-  const departAt = Math.max(plannedAt, wording.now);
+  const departAt = Math.max(plannedAt, now);
   const flyAt = (altitudeFt: number) =>
     flyRoute(legs, winds, {
       departAt,
@@ -124,12 +94,12 @@ export function briefRoute(
       fuelBurnGph: aircraft.fuelBurnGph,
     });
   const navLog = flyAt(route.altitudeFt);
-  const flight = { altitudeFt: route.altitudeFt, log: navLog, wording };
+  const flight = { altitudeFt: route.altitudeFt, log: navLog, wording: { units }, now };
 
   const briefings = new Map(airports.map((one) => [one.airport.id, decodeSnapshot(one)]));
   const judgeEnd = (id: string, at: Instant): RouteEnd => {
     const briefing = briefings.get(id)!;
-    return { briefing, at, verdict: judge(briefing, { ...options, at }) };
+    return { briefing, at, verdict: judge(briefing, { ...request, at }) };
   };
   const lastLeg = navLog.legs[legs.length - 1]!;
   const departure = judgeEnd(legs[0]!.from.id, departAt);
@@ -137,12 +107,13 @@ export function briefRoute(
   const overflown = navLog.legs.slice(0, -1).flatMap(({ to, endAt }) => {
     const briefing = to.kind === 'airport' && briefings.get(to.id);
     return briefing
-      ? atAirport(briefing, waypointReasons(briefing, { ...options, at: endAt }))
+      ? atAirport(briefing, waypointReasons(briefing, { ...request, at: endAt }))
       : [];
   });
 
-  const gaps = sourceGaps(snapshot, profile, wording.now);
-  const late = `The departure time of ${formatZulu(plannedAt, wording.now)} has passed, so this is for leaving now.`;
+  const sources = sourceStates(snapshot);
+  const failures = failedSources(sources, now);
+  const late = `The departure time of ${formatZulu(plannedAt, now)} has passed, so this is for leaving now.`;
   const weighed = weighReasons(
     firstOfEach(
       [
@@ -153,35 +124,39 @@ export function briefRoute(
         ...[departure, destination].flatMap(({ briefing, verdict }) =>
           atAirport(briefing, verdict.reasons)
         ),
-        ...gaps.reasons,
+        ...failures.map(problemReason).map((reason) => ({ ...reason, key: `route:${reason.key}` })),
+        ...(snapshot.terrain.status.ok ? terrainGaps(profile) : []),
         ...overflown,
         ...(departAt - plannedAt > LATE ? [routeReason('late', 'NOTE', late)] : []),
       ],
       ({ level, text, origin }) => `${level} ${text} ${origin}`
-    )
+    ),
+    'Within your minimums at both ends, and clear of terrain and of the TFRs listed.'
   );
   const warnings = [
     ...departure.verdict.warnings,
     ...destination.verdict.warnings,
-    ...(options.offline ? [] : gaps.warnings),
+    ...(offline ? [] : failures.map(warningOf)),
   ];
   const tfrsKnown = snapshot.tfr.status.ok && !tfrs.some((tfr) => isUnplaced(tfr, navLog));
 
   return {
     verdict: {
       ...weighed,
-      summary:
-        weighed.goNoGo === 'GO'
-          ? 'Within your minimums at both ends, and clear of terrain and of the TFRs listed.'
-          : weighed.reasons[0]!.text,
       warnings: firstOfEach(warnings, ({ about }) => about),
+      coverage: coverageOf([
+        ...departure.briefing.sources,
+        ...destination.briefing.sources,
+        ...sources,
+      ]),
     },
+    sources,
     departure,
     destination,
     navLog,
     profile,
     tfrs,
     crossings,
-    altitudes: compareAltitudes(flyAt, { profile, crossings, tfrsKnown }, wording.units),
+    altitudes: compareAltitudes(flyAt, { profile, crossings, tfrsKnown }, units),
   };
 }

@@ -1,7 +1,7 @@
-import { activeSpans, describeHeights, tfrSpan, tfrTitle, type Tfr } from '../tfrs';
-import { formatZulu, HOUR, spansOverlap } from '../time';
+import { activeSpans, describeHeights, tfrSpan, type Tfr } from '../tfrs';
+import { formatZulu, HOUR, spansOverlap, type Instant } from '../time';
 import { formatDistance, formatHeight, formatNumber, type Wording } from '../units';
-import { NEAR_TFR_NM, weighReasons, type Level, type Reason } from '../verdict';
+import { gravestOf, NEAR_TFR_NM, type Level, type Reason, type ReasonDraft } from '../verdict';
 import { activeOnPassing, blocks, passingTime, type Crossing } from './crossings';
 import type { NavLog } from './navLog';
 import { CLEARANCE_FT, CORRIDOR_NM, type TerrainProfile } from './profile';
@@ -13,16 +13,15 @@ export interface PlannedFlight {
   altitudeFt: number;
   log: NavLog;
   wording: Wording;
+  now: Instant;
 }
 
-type Finding = Pick<Reason, 'level' | 'text'>;
-
-function crossingFinding(
+function crossingReasons(
   crossing: Crossing,
-  { altitudeFt, log, wording }: PlannedFlight
-): Finding[] {
+  { altitudeFt, log, wording, now }: PlannedFlight
+): ReasonDraft[] {
   const { area, barred, beside, groundUnknown } = crossing;
-  const caution = (text: string): Finding[] => [{ level: 'CAUTION', text }];
+  const caution = (text: string): ReasonDraft[] => [{ level: 'CAUTION', text }];
   const where = `${formatDistance(crossing.fromNm)} from departure`;
   const heights = describeHeights(area, wording).replace(/^[A-Z](?=[a-z])/, (first) =>
     first.toLowerCase()
@@ -34,9 +33,7 @@ function crossingFinding(
     const { to } = passingTime(crossing, log);
     const [later] = beside ? [] : activeSpans(area, { from: to, to: to + DELAY_ALLOWED });
     if (!later) return [];
-    return caution(
-      `A TFR on the route starts at ${formatZulu(later.from, wording.now)}, after you pass.`
-    );
+    return caution(`A TFR on the route starts at ${formatZulu(later.from, now)}, after you pass.`);
   }
   const what = barred === 'procedure' ? 'an area with special flight rules' : 'an active TFR';
   if (beside) return caution(`The route passes within ${NEAR_TFR_NM} nm of ${what}.`);
@@ -68,31 +65,33 @@ export const isUnplaced = (tfr: Tfr, { legs }: NavLog): boolean =>
 /** One reason for each TFR that concerns the flight, from its gravest area. */
 export const tfrReasons = (tfrs: Tfr[], crossings: Crossing[], flight: PlannedFlight): Reason[] =>
   tfrs.flatMap((tfr) => {
-    const findings = crossings
+    const drafts = crossings
       .filter((crossing) => crossing.tfr === tfr)
-      .flatMap((crossing) => crossingFinding(crossing, flight));
+      .flatMap((crossing) => crossingReasons(crossing, flight));
     if (isUnplaced(tfr, flight.log)) {
       const text = 'The outline of a TFR could not be read, so it may lie on the route.';
-      findings.push({ level: 'INCOMPLETE', text });
+      drafts.push({ level: 'INCOMPLETE', text });
     }
-    const reasons = findings.map((finding): Reason => ({
-      ...finding,
-      key: `route:tfr:${tfr.id}`,
-      topic: 'tfr',
-      source: 'tfr',
-      origin: tfrTitle(tfr),
-      evidence: { kind: 'tfr', tfr },
-    }));
-    return weighReasons(reasons).reasons.slice(0, 1);
+    return gravestOf(tfr, drafts).map((reason) => ({ ...reason, key: `route:${reason.key}` }));
   });
 
-export const routeReason = (name: string, level: Level, text: string, origin?: string): Reason => ({
+export const routeReason = (
+  name: string,
+  level: Level,
+  text: string,
+  readFrom?: Pick<Reason, 'source' | 'origin'>
+): Reason => ({
   key: `route:${name}`,
   level,
   topic: 'route',
   text,
-  origin,
+  ...readFrom,
 });
+
+export function terrainGaps({ complete }: TerrainProfile): Reason[] {
+  const text = 'Part of the route has no terrain data, so clearance could not be checked there.';
+  return complete ? [] : [routeReason('terrain', 'INCOMPLETE', text, { source: 'terrain' })];
+}
 
 export function terrainReasons(
   { peak }: TerrainProfile,
@@ -104,12 +103,10 @@ export function terrainReasons(
   const clearance = isBelow ? 'does not clear' : `is less than ${height(CLEARANCE_FT)} above`;
   const text = `${height(altitudeFt)} ${clearance} terrain of ${height(peak.ft)}, ${formatDistance(peak.atNm)} from departure.`;
   return [
-    routeReason(
-      'clearance',
-      isBelow ? 'NO_GO' : 'CAUTION',
-      text,
-      `Terrain within ${CORRIDOR_NM} nm of the course`
-    ),
+    routeReason('clearance', isBelow ? 'NO_GO' : 'CAUTION', text, {
+      source: 'terrain',
+      origin: `Terrain within ${CORRIDOR_NM} nm of the course`,
+    }),
   ];
 }
 
@@ -117,7 +114,7 @@ export function terrainReasons(
 export function fuelReasons({ total }: NavLog, capacityGal: number | undefined): Reason[] {
   if (!total || !capacityGal || total.fuelGal < capacityGal) return [];
   const text = `Cruise alone burns ${formatNumber(total.fuelGal, 1)} gal, and the tanks hold ${formatNumber(capacityGal, 1)} gal. Plan a fuel stop.`;
-  return [routeReason('fuel', 'CAUTION', text, 'Nav log')];
+  return [routeReason('fuel', 'CAUTION', text, { source: 'winds', origin: 'Nav log' })];
 }
 
 export function windReasons({ altitudeFt, log, wording }: PlannedFlight): Reason[] {
@@ -129,7 +126,7 @@ export function windReasons({ altitudeFt, log, wording }: PlannedFlight): Reason
       .join(', ')
   );
   const reason = (name: string, level: Level, text: string) => [
-    routeReason(name, level, text, 'Winds aloft'),
+    routeReason(name, level, text, { source: 'winds', origin: 'Winds aloft' }),
   ];
   return [
     ...(tooStrong

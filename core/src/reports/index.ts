@@ -6,7 +6,7 @@ export { decodeMetar } from './metar';
 export { weatherText } from './plain/elements';
 export { describeMetar } from './plain/metar';
 export { RESEMBLANCE_WORDS } from './plain/lines';
-export { describePeriod, periodTitle, summarizeConditions } from './plain/period';
+export { describePeriod, periodHeading, periodTitle, summarizeConditions } from './plain/period';
 export { speakMetar, speakTaf } from './plain/speech';
 export { spelled, spoken } from './plain/spoken';
 export { describeTaf } from './plain/taf';

@@ -274,4 +274,8 @@ export interface Line {
   span?: Span;
   /** The report gives no value for this item. */
   missing?: boolean;
+  /** A forecast period does not state it, and takes it over from the one before. */
+  inherited?: boolean;
+  /** Read aloud not at all, without its label, or with the station after this word. */
+  speech?: 'omit' | 'textOnly' | { stationAfter: 'at' | 'for' };
 }

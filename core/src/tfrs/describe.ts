@@ -57,7 +57,7 @@ export function describeHeights({ floor, ceiling }: TfrArea, wording: Wording): 
   return `${bottom} to ${heightText(ceiling, wording)}`;
 }
 
-function spanText({ from, to }: TimeSpan, { now, timeZone }: Wording): string {
+function spanText({ from, to }: TimeSpan, { timeZone }: Wording, now: Instant): string {
   const at = (instant: Instant) => formatZuluAndLocal(instant, timeZone, now);
   if (to <= now) return `Ended ${at(to)}`;
   const end = Number.isFinite(to) ? at(to) : 'further notice';
@@ -78,17 +78,17 @@ function comingSpans(area: TfrArea, now: Instant): TimeSpan[] {
 }
 
 /** "In effect until 21:00Z (14:00 local), and again later". */
-export function describeTimes(area: TfrArea, wording: Wording): string {
-  const [next, later] = comingSpans(area, wording.now);
+export function describeTimes(area: TfrArea, wording: Wording, now: Instant): string {
+  const [next, later] = comingSpans(area, now);
   if (!next) return 'No longer in effect';
-  const text = spanText(next, wording);
+  const text = spanText(next, wording, now);
   if (scheduleUnread(area)) return `${text}, at hours that could not be read (${area.schedule})`;
   return later ? `${text}, and again later` : text;
 }
 
 /** The times of a notice as a whole, for one with no area. */
-export const describeValidity = (tfr: Tfr, wording: Wording): string =>
-  spanText(tfrSpan(tfr), wording);
+export const describeValidity = (tfr: Tfr, wording: Wording, now: Instant): string =>
+  spanText(tfrSpan(tfr), wording, now);
 
 /** "Overhead" or "3 nm north". */
 export const describeProximity = ({ inside, distanceNm, bearingDeg }: Proximity): string =>

@@ -1,31 +1,12 @@
+import type { BARRED, DATUMS, TFR_EXTENTS, TFR_KINDS } from '../api';
 import type { Point, Shape } from '../geo';
 import type { Instant, TimeSpan } from '../time';
 
-export const TFR_KINDS = [
-  'security',
-  'vip',
-  'hazard',
-  'space',
-  'air-show',
-  'gathering',
-  'other',
-] as const;
 export type TfrKind = (typeof TFR_KINDS)[number];
 
-/** `procedure` is a standing area that pilots may enter by following its rules: the DC SFRA. */
-export const BARRED = ['everyone', 'drones', 'procedure'] as const;
 export type Barred = (typeof BARRED)[number];
 
-/**
- * - `drawn`: `areas` is all of it.
- * - `undrawn`: it describes an area that could not be drawn, so `areas` is empty or incomplete.
- * - `general`: a text-only notice with no area of its own, such as the nationwide stadium rule.
- */
-export const TFR_EXTENTS = ['drawn', 'undrawn', 'general'] as const;
 export type TfrExtent = (typeof TFR_EXTENTS)[number];
-
-/** Above ground, above sea level, or a flight level. */
-export const DATUMS = ['AGL', 'MSL', 'FL'] as const;
 
 export interface Height {
   /** As published; FL180 is 18,000. Infinity when unlimited. */

@@ -1,5 +1,3 @@
-import type { Instant } from '../time';
-
 export const METRES_PER_FOOT = 0.3048;
 export const METRES_PER_STATUTE_MILE = 1609.344;
 export const METRES_PER_NAUTICAL_MILE = 1852;
@@ -25,10 +23,9 @@ export const BASE_UNITS: Units = {
   pressure: 'inHg',
 };
 
-/** What a sentence for the pilot depends on. */
+/** How values are written for the pilot. */
 export interface Wording {
   units: Units;
-  now: Instant;
   /** The airport's IANA zone, for local times. */
   timeZone?: string;
 }

@@ -1,11 +1,15 @@
 import type { Airport } from '../airports/types';
-import type { SourceStatus } from '../api/briefing';
 import { proximityTo, type Proximity } from '../geo';
 import { digest, notamFromRecord, type Notam } from '../notams';
 import { metarFromRecord, tafFromRecords, type Metar, type Taf } from '../reports';
+import {
+  sourceStates,
+  type AirportSnapshot,
+  type AirportSourceName,
+  type SourceState,
+} from '../sources';
 import { tfrFromRecord, type Tfr, type TfrArea } from '../tfrs';
 import { fromIso, type Instant } from '../time';
-import type { AirportSnapshot, BriefingSource } from './snapshot';
 
 /** Another station's report, for an airport that has none of its own. */
 export interface Borrowed<Report> {
@@ -25,8 +29,7 @@ export interface LocatedTfr {
 export interface AirportBriefing {
   airport: Airport;
   takenAt: Instant;
-  /** The sources that this airport needs. TFRs are published for the U.S. only. */
-  sources: Partial<Record<BriefingSource, SourceStatus>>;
+  sources: SourceState[];
   metar?: Metar;
   /** Newest first. */
   observations: Metar[];
@@ -62,12 +65,7 @@ function decode(snapshot: AirportSnapshot): AirportBriefing {
   return {
     airport,
     takenAt,
-    sources: {
-      metar: metar.status,
-      taf: taf.status,
-      notam: notam.status,
-      ...(airport.country === 'US' && { tfr: tfr.status }),
-    },
+    sources: sourceStates(snapshot),
     metar: observations[0],
     observations,
     nearestMetar: otherMetar && {
@@ -95,3 +93,6 @@ export function decodeSnapshot(snapshot: AirportSnapshot): AirportBriefing {
   decoded.set(snapshot, briefing);
   return briefing;
 }
+
+export const sourceIn = ({ sources }: AirportBriefing, name: AirportSourceName): SourceState =>
+  sources.find((source) => source.name === name)!;

@@ -1,26 +1,26 @@
-import type { AirportBriefing } from './briefing';
-import { SOURCE_NAMES, type BriefingSource } from './snapshot';
+import type { Coverage } from '../sources';
+import { sourceIn, type AirportBriefing } from './briefing';
 
 export const DISCLAIMER =
   'Preflight supports your decision. It does not replace an official briefing. ' +
   'As pilot in command, you are responsible for checking all available information before flight.';
 
-/** What no briefing looks at, in a sentence. It goes wherever a verdict goes. */
-export const NOT_CHECKED =
-  'Not checked: SIGMETs, AIRMETs, pilot reports, special-use airspace, stadium restrictions, ' +
-  'NOTAMs filed for a whole centre or country (such as GPS outages), and airspace restrictions ' +
-  'outside the U.S.';
+/** It goes wherever a verdict goes. */
+export function notCheckedText({ notChecked }: Coverage): string {
+  const list = [...notChecked.slice(0, -1), `and ${notChecked[notChecked.length - 1]}`].join(', ');
+  return `Not checked: ${list}${list.endsWith('.') ? '' : '.'}`;
+}
 
 /** What to say when a source has nothing to list. It never reads as "none" when the source failed. */
 export function emptyText(
-  { airport, sources, issuesTaf }: AirportBriefing,
-  source: BriefingSource
+  briefing: AirportBriefing,
+  source: 'metar' | 'taf' | 'notam' | 'tfr'
 ): string {
-  const status = sources[source];
+  const { airport, issuesTaf } = briefing;
+  const { status, title } = sourceIn(briefing, source);
   if (!status)
     return 'Airspace restrictions outside the U.S. are not checked. Ask the local authority.';
-  if (!status.ok)
-    return `The ${SOURCE_NAMES[source]} source is unavailable, so nothing can be shown.`;
+  if (!status.ok) return `The ${title} source is unavailable, so nothing can be shown.`;
   return {
     metar: `The weather service has no METAR for ${airport.id}.`,
     taf: issuesTaf

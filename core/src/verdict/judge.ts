@@ -1,36 +1,44 @@
 import { flightCategory, worstCategory } from '../reports';
+import { coverageOf } from '../sources';
 import { formatZuluAndLocal } from '../time';
 import type { AirportBriefing } from './briefing';
-import { closureReasons } from './closures';
-import { coverageReasons } from './coverage';
-import { hazardReasons } from './hazards';
 import { weighReasons } from './levels';
-import { limitReasons } from './limitReasons';
 import { marginsOf } from './margins';
+import { dataProblems, warningOf } from './problems';
 import { readingsOf } from './readings';
-import { restrictionReasons } from './restrictions';
+import { RULES } from './rules';
 import { phasesOver } from './runways';
-import { isStale, observationApplies, samplesOf, WINDOW_LENGTH, type Sample } from './samples';
-import { checkSources } from './sources';
-import type { JudgeOptions, Reason, Situation, Verdict, VerdictCategory } from './types';
+import { isStale, observationApplies, samplesOf, WINDOW_LENGTH } from './samples';
+import type {
+  AirportRequest,
+  AirportVerdict,
+  BriefingRequest,
+  Reason,
+  Situation,
+  VerdictCategory,
+} from './types';
 
-export function situationOf(briefing: AirportBriefing, options: JudgeOptions): Situation {
-  const { minimums, wording, at = wording.now } = options;
-  const from = Math.max(at, wording.now);
-  return {
-    briefing,
-    minimums,
-    wording: { ...wording, timeZone: wording.timeZone ?? briefing.airport.timeZone },
-    window: { from, to: from + WINDOW_LENGTH },
-  };
+export function requestAt(briefing: AirportBriefing, request: BriefingRequest): AirportRequest {
+  const { units, now, at = now } = request;
+  const from = Math.max(at, now);
+  const wording = { units, timeZone: briefing.airport.timeZone };
+  return { ...request, briefing, wording, window: { from, to: from + WINDOW_LENGTH } };
 }
 
-function categoryOf(samples: Sample[], situation: Situation): VerdictCategory {
+function situationOf(request: AirportRequest): Situation {
+  const { briefing, window, minimums, now, offline } = request;
+  const samples = samplesOf(request);
+  const phases = phasesOver(briefing, window);
+  const readings = samples.flatMap((sample) => readingsOf(sample, phases, minimums));
+  return { ...request, samples, phases, readings, problems: dataProblems(briefing, now, offline) };
+}
+
+function categoryOf(situation: Situation): VerdictCategory {
   const { metar } = situation.briefing;
   if (metar && observationApplies(situation)) {
-    return { ...flightCategory(metar.conditions), stale: isStale(metar, situation.wording.now) };
+    return { ...flightCategory(metar.conditions), stale: isStale(metar, situation.now) };
   }
-  const forecast = samples.filter(
+  const forecast = situation.samples.filter(
     ({ report, decides, from }) => decides && report.kind === 'taf' && from <= situation.window.from
   );
   return forecast.length === 0 || observationApplies(situation)
@@ -44,35 +52,22 @@ function goSummary({ briefing, window, wording }: Situation): string {
     : `Within your minimums now. ${briefing.airport.id} issues no TAF.`;
 }
 
-const keyedTo = ({ airport }: AirportBriefing, reasons: Reason[]): Reason[] =>
-  reasons.map((reason) => ({ ...reason, key: `${airport.id}:${reason.key}` }));
-
-/** The go/no-go picture of one airport for three hours, from now or from `options.at`. */
-export function judge(briefing: AirportBriefing, options: JudgeOptions): Verdict {
-  const situation = situationOf(briefing, options);
-  const samples = samplesOf(situation);
-  const phases = phasesOver(briefing, situation.window);
-  const readings = samples.flatMap((sample) => readingsOf(sample, phases, situation.minimums));
-  const sources = checkSources(situation, options.offline ?? false);
-  const coverage = coverageReasons(situation);
-  const weighed = weighReasons(
-    keyedTo(briefing, [
-      ...sources.reasons,
-      ...coverage.filter(({ level }) => level === 'INCOMPLETE'),
-      ...restrictionReasons(situation),
-      ...closureReasons(phases, samples, situation),
-      ...hazardReasons(samples, situation),
-      ...limitReasons(readings, situation),
-      ...coverage.filter(({ level }) => level !== 'INCOMPLETE'),
-    ])
-  );
+/** The go/no-go picture of one airport for three hours, from now or from `request.at`. */
+export function judge(briefing: AirportBriefing, request: BriefingRequest): AirportVerdict {
+  const situation = situationOf(requestAt(briefing, request));
+  const place = briefing.airport.id;
+  const reasons = RULES.flatMap((rule) => rule(situation)).map((reason) => ({
+    ...reason,
+    place,
+    key: `${place}:${reason.key}`,
+  }));
   return {
-    ...weighed,
-    category: categoryOf(samples, situation),
+    ...weighReasons(reasons, goSummary(situation)),
+    category: categoryOf(situation),
     window: situation.window,
-    summary: weighed.goNoGo === 'GO' ? goSummary(situation) : weighed.reasons[0]!.text,
-    warnings: sources.warnings,
-    margins: marginsOf(readings, situation),
+    warnings: situation.problems.map(warningOf),
+    margins: marginsOf(situation.readings, situation),
+    coverage: coverageOf(briefing.sources),
   };
 }
 
@@ -80,8 +75,8 @@ export function judge(briefing: AirportBriefing, options: JudgeOptions): Verdict
  * What the weather at an airport that is only flown over adds to a route: cloud, visibility and
  * hazards, as cautions. Nothing missing there is a gap.
  */
-export function waypointReasons(briefing: AirportBriefing, options: JudgeOptions): Reason[] {
-  return judge(briefing, options)
+export function waypointReasons(briefing: AirportBriefing, request: BriefingRequest): Reason[] {
+  return judge(briefing, request)
     .reasons.filter(
       ({ topic, level }) =>
         ['ceiling', 'visibility', 'hazard'].includes(topic) &&

@@ -1,21 +1,28 @@
-import type { GoNoGo, Level, Reason } from './types';
+import type { Level, Reason, Verdict } from './types';
 
 const LEVELS: Level[] = ['NO_GO', 'INCOMPLETE', 'CAUTION', 'NOTE'];
 
 export const byLevel = (a: { level: Level }, b: { level: Level }): number =>
   LEVELS.indexOf(a.level) - LEVELS.indexOf(b.level);
 
-/** The verdict that some reasons add up to, with the deciding one first: the gravest, then the soonest. */
-export function weighReasons(found: Reason[]): {
-  goNoGo: GoNoGo;
-  incomplete: boolean;
-  reasons: Reason[];
-} {
-  const reasons = [...found].sort((a, b) => byLevel(a, b) || (a.from ?? 0) - (b.from ?? 0));
+/** The gravest first, and of those the soonest. */
+export const byGravity = (a: Pick<Reason, 'level' | 'from'>, b: typeof a): number =>
+  byLevel(a, b) || (a.from ?? 0) - (b.from ?? 0);
+
+/** The verdict that some reasons add up to. */
+export function weighReasons(
+  found: Reason[],
+  goSummary: string
+): Omit<Verdict, 'warnings' | 'coverage'> {
+  const reasons = [...found].sort(byGravity);
   const level = reasons[0]?.level ?? 'NOTE';
+  const deciding = level === 'NOTE' ? undefined : reasons[0];
   return {
     goNoGo: level === 'NOTE' ? 'GO' : level,
     incomplete: reasons.some((reason) => reason.level === 'INCOMPLETE'),
+    summary: deciding?.text ?? goSummary,
+    deciding,
+    otherReasons: reasons.filter((reason) => reason !== deciding && reason.topic !== 'source'),
     reasons,
   };
 }

@@ -1,12 +1,12 @@
 import { hourlyCategories, type HourlyCategory, type Taf } from '../reports';
 import { formatZuluAndLocal, HOUR, spansOverlap, type Instant, type TimeSpan } from '../time';
 import type { AirportBriefing } from './briefing';
-import { hazardsOf } from './hazards';
-import { situationOf } from './judge';
+import { hazardsOf } from './rules/hazards';
+import { requestAt } from './judge';
 import { readingsOf } from './readings';
 import { phasesOver } from './runways';
 import { forecastSamples, hasContent, WINDOW_LENGTH } from './samples';
-import type { JudgeOptions, Situation } from './types';
+import type { AirportRequest, BriefingRequest } from './types';
 
 /** A time this close needs no date, even across midnight. */
 const UNDATED_WITHIN = 12 * HOUR;
@@ -24,7 +24,11 @@ interface Outlook {
   text: string;
 }
 
-function spellsOutside(taf: Taf, ahead: TimeSpan, { briefing, minimums }: Situation): TimeSpan[] {
+function spellsOutside(
+  taf: Taf,
+  ahead: TimeSpan,
+  { briefing, minimums }: AirportRequest
+): TimeSpan[] {
   const samples = forecastSamples(taf, ahead);
   const weather = phasesOver(briefing, ahead).flatMap((phase) =>
     samples
@@ -54,14 +58,17 @@ function firstGap(spells: TimeSpan[], ahead: TimeSpan): TimeSpan | undefined {
 }
 
 /** The rest of the airport's TAF, or the nearest one, against the minimums. Absent with no TAF in force. */
-export function outlookOf(briefing: AirportBriefing, options: JudgeOptions): Outlook | undefined {
-  const situation = situationOf(briefing, options);
-  const { window, wording } = situation;
+export function outlookOf(
+  briefing: AirportBriefing,
+  request: BriefingRequest
+): Outlook | undefined {
+  const here = requestAt(briefing, request);
+  const { window, wording, now } = here;
   const taf = briefing.taf ?? briefing.nearestTaf?.report;
   if (!taf?.validity || !hasContent(taf) || taf.validity.to <= window.from) return undefined;
 
   const ahead = { from: Math.max(window.from, taf.validity.from), to: taf.validity.to };
-  const outside = spellsOutside(taf, ahead, situation);
+  const outside = spellsOutside(taf, ahead, here);
   const nextWithin = firstGap(outside, ahead);
   const hours = hourlyCategories(taf)
     .filter(({ from }) => from + HOUR > window.from)
@@ -71,7 +78,7 @@ export function outlookOf(briefing: AirportBriefing, options: JudgeOptions): Out
     });
 
   const time = (at: Instant) =>
-    formatZuluAndLocal(at, wording.timeZone, at - wording.now < UNDATED_WITHIN ? at : wording.now);
+    formatZuluAndLocal(at, wording.timeZone, at - now < UNDATED_WITHIN ? at : now);
   const subject = briefing.taf
     ? 'The forecast'
     : `The ${briefing.nearestTaf?.stationIcao} forecast`;

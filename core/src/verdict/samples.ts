@@ -17,7 +17,7 @@ import {
 } from '../time';
 import { formatDistance, type Wording } from '../units';
 import type { Borrowed } from './briefing';
-import type { Situation } from './types';
+import type { AirportRequest } from './types';
 
 export const WINDOW_LENGTH = 3 * HOUR;
 export const MAX_OBSERVATION_AGE = 90 * MINUTE;
@@ -40,8 +40,8 @@ export const hasContent = (report: Metar | Taf): boolean =>
   !report.missing && !report.refusal && !(report.kind === 'taf' && report.cancelled);
 
 /** An observation says little about a later flight, unless there is no forecast to say more. */
-export function observationApplies({ briefing, window, wording }: Situation): boolean {
-  return window.from - wording.now <= (briefing.issuesTaf ? MAX_OBSERVATION_AGE : WINDOW_LENGTH);
+export function observationApplies({ briefing, window, now }: AirportRequest): boolean {
+  return window.from - now <= (briefing.issuesTaf ? MAX_OBSERVATION_AGE : WINDOW_LENGTH);
 }
 
 export function forecastSamples(taf: Taf, span: TimeSpan, borrowed?: Borrowed<Taf>): Sample[] {
@@ -54,8 +54,8 @@ export function forecastSamples(taf: Taf, span: TimeSpan, borrowed?: Borrowed<Ta
   }));
 }
 
-function metarSamples(situation: Situation, metar: Metar, borrowed?: Borrowed<Metar>): Sample[] {
-  const { window, wording } = situation;
+function metarSamples(request: AirportRequest, metar: Metar, borrowed?: Borrowed<Metar>): Sample[] {
+  const { window, now } = request;
   const common = { report: metar, borrowed };
   // What a trend leaves out is the observation's, which has its own sample.
   const trends = metar.trends
@@ -64,27 +64,27 @@ function metarSamples(situation: Situation, metar: Metar, borrowed?: Borrowed<Me
       const { from, to, stated } = period;
       return { ...common, from, to, period, conditions: stated, decides: !borrowed };
     });
-  if (!observationApplies(situation)) return trends;
-  const decides = !borrowed && !isStale(metar, wording.now);
+  if (!observationApplies(request)) return trends;
+  const decides = !borrowed && !isStale(metar, now);
   return [{ ...common, ...window, conditions: metar.conditions, decides }, ...trends];
 }
 
 /** All the weather that falls in the window, observed first. */
-export function samplesOf(situation: Situation): Sample[] {
-  const { briefing, window, wording } = situation;
+export function samplesOf(request: AirportRequest): Sample[] {
+  const { briefing, window, now } = request;
   const { metar, nearestMetar, taf, nearestTaf } = briefing;
   const own = metar && hasContent(metar) ? metar : undefined;
-  const borrows = nearestMetar && (!own || isStale(own, wording.now));
+  const borrows = nearestMetar && (!own || isStale(own, now));
   return [
-    ...(own ? metarSamples(situation, own) : []),
-    ...(borrows ? metarSamples(situation, nearestMetar.report, nearestMetar) : []),
+    ...(own ? metarSamples(request, own) : []),
+    ...(borrows ? metarSamples(request, nearestMetar.report, nearestMetar) : []),
     ...(taf ? forecastSamples(taf, window) : []),
     ...(nearestTaf ? forecastSamples(nearestTaf.report, window, nearestTaf) : []),
   ];
 }
 
-function periodTiming(period: ForecastPeriod, from: Instant, { window, wording }: Situation) {
-  const zulu = (at: Instant) => formatZulu(at, wording.now);
+function periodTiming(period: ForecastPeriod, from: Instant, { window, now }: AirportRequest) {
+  const zulu = (at: Instant) => formatZulu(at, now);
   const start = from > window.from ? `from ${zulu(from)}` : undefined;
   if (['BASE', 'FM', 'BECMG'].includes(period.change)) return start ?? 'in the forecast';
   const during = start ? `${start} to ${zulu(period.to)}` : `until ${zulu(period.to)}`;
@@ -92,24 +92,25 @@ function periodTiming(period: ForecastPeriod, from: Instant, { window, wording }
 }
 
 /** "now", "from 14:00Z" or "at times until 16:00Z at KAPA": how a sentence says when and where. */
-export function timingOf(sample: Sample, situation: Situation, from = sample.from): string {
+export function timingOf(sample: Sample, request: AirportRequest, from = sample.from): string {
   const { report, period, borrowed, decides } = sample;
   const place = borrowed ? `at ${borrowed.stationIcao}` : undefined;
-  if (period) return [place, periodTiming(period, from, situation)].filter(Boolean).join(' ');
+  if (period) return [place, periodTiming(period, from, request)].filter(Boolean).join(' ');
   return place ?? (decides && report.kind === 'metar' ? 'now' : 'in an old report');
 }
 
 /** "METAR 11:53Z (04:53 local)" or "TAF, From 14:00Z…": the report, and the period in it. */
 export function originOf(
   { report, period, borrowed }: Pick<Sample, 'report' | 'period' | 'borrowed'>,
-  wording: Wording
+  wording: Wording,
+  now: Instant
 ): string {
   const kind = report.kind === 'taf' ? 'TAF' : period ? 'METAR trend' : 'METAR';
   const name = borrowed
     ? `${borrowed.stationIcao} ${kind}, ${formatDistance(borrowed.distanceNm)} away`
     : kind;
-  if (period) return `${name} · ${periodTitle(period, wording)}`;
+  if (period) return `${name} · ${periodTitle(period, wording, now)}`;
   const time = report.kind === 'taf' ? report.issuedAt : report.observedAt;
   if (time === undefined) return name;
-  return `${name} · ${formatZuluAndLocal(time, wording.timeZone, wording.now)}`;
+  return `${name} · ${formatZuluAndLocal(time, wording.timeZone, now)}`;
 }

@@ -1,12 +1,16 @@
 import type { SourceName } from '../api/briefing';
 import type { Notam } from '../notams';
 import type { CategoryReading, Metar, Span, Taf } from '../reports';
+import type { Coverage } from '../sources';
 import type { Tfr } from '../tfrs';
 import type { Instant, TimeSpan } from '../time';
-import type { Wording } from '../units';
+import type { Units, Wording } from '../units';
 import type { AirportBriefing } from './briefing';
 import type { PersonalMinimums } from './minimums';
-import type { BriefingSource } from './snapshot';
+import type { DataProblem } from './problems';
+import type { Reading } from './readings';
+import type { Phase } from './runways';
+import type { Sample } from './samples';
 
 export type GoNoGo = 'NO_GO' | 'INCOMPLETE' | 'CAUTION' | 'GO';
 
@@ -40,8 +44,12 @@ export interface Reason {
   key: string;
   level: Level;
   topic: ReasonTopic;
-  /** Absent when it concerns all the data. */
-  source?: BriefingSource;
+  /** Where it was read. Absent when it concerns all the data. */
+  source?: SourceName;
+  /** The airport that it is about. Absent for the way between airports. */
+  place?: string;
+  /** Its text has that airport's code in it already. */
+  namesPlace?: boolean;
   /** "Ceiling 1,200 ft from 14:00Z, below your 1,500 ft minimum." */
   text: string;
   /** The report, and the period in it: "METAR 11:53Z (04:53 local)". */
@@ -54,10 +62,14 @@ export interface Reason {
   evidence?: Evidence;
 }
 
+export type ReasonDraft = Pick<Reason, 'level' | 'text' | 'from'>;
+
 /** A standing notice above the briefing. */
 export interface DataWarning {
   about: SourceName | 'offline' | 'age' | 'clock';
   title: string;
+  /** Of a source that failed: "METAR". */
+  sourceTitle?: string;
   detail: string;
 }
 
@@ -84,33 +96,58 @@ export interface VerdictCategory extends CategoryReading {
   stale?: boolean;
 }
 
+/** The answer, for an airport or a route. */
 export interface Verdict {
   goNoGo: GoNoGo;
   /** Something could not be checked. True beside NO_GO too. */
   incomplete: boolean;
-  category: VerdictCategory;
-  window: TimeSpan;
   /** The deciding reason in a sentence, or why the answer is GO. */
   summary: string;
-  /** The deciding one first. */
+  /** The gravest reason, and of those the soonest. Absent for GO. */
+  deciding?: Reason;
+  /** The rest, less those that a warning already tells. */
+  otherReasons: Reason[];
+  /** All of them, the deciding one first. */
   reasons: Reason[];
   warnings: DataWarning[];
+  coverage: Coverage;
+}
+
+export interface AirportVerdict extends Verdict {
+  category: VerdictCategory;
+  window: TimeSpan;
   margins: Margin[];
 }
 
-export interface JudgeOptions {
-  minimums: PersonalMinimums;
-  /** Its `now` is the clock. Local times follow the airport unless it names a zone. */
-  wording: Wording;
-  /** A later time to judge, such as a departure or an arrival. */
+/** What a briefing depends on besides its snapshot, which holds the places. */
+export interface BriefingRequest {
+  /** The clock, or the time at which a saved briefing was made. */
+  now: Instant;
+  /** A later time to judge an airport for. A route has its own departure time. */
   at?: Instant;
+  minimums: PersonalMinimums;
+  /** The pilot has not set minimums of their own. */
+  defaults?: boolean;
+  units: Units;
   offline?: boolean;
 }
 
-/** One judgement under way. */
-export interface Situation {
+/** A request, applied to one airport. */
+export interface AirportRequest extends BriefingRequest {
   briefing: AirportBriefing;
-  minimums: PersonalMinimums;
   wording: Wording;
   window: TimeSpan;
 }
+
+/** What every rule is given. */
+export interface Situation extends AirportRequest {
+  /** The weather in the window. */
+  samples: Sample[];
+  /** The states of the runways in the window. */
+  phases: Phase[];
+  /** Each sample against each limit. */
+  readings: Reading[];
+  problems: DataProblem[];
+}
+
+export type Rule = (situation: Situation) => Reason[];

@@ -1,17 +1,15 @@
+import { brief } from '../../src/briefing';
 import { documentOf } from '../../src/export';
 import { resolvePoints } from '../../src/planning';
+import { snapshotFromTexts } from '../../src/sources';
 import { toIso } from '../../src/time';
-import { snapshotFromTexts } from '../../src/verdict';
 import { directory } from '../planning/fixtures';
-import { MINIMUMS, NOW, optionsOf, snapshotOf } from '../verdict/cases';
+import { NOW, requestOf, snapshotOf } from '../verdict/cases';
 
-const worded = (kind, snapshot, { demo, minimums, ...options } = {}) =>
-  documentOf(
-    { kind, snapshot, minimums: { ...MINIMUMS, ...minimums } },
-    { wording: optionsOf(options).wording, demo }
-  );
+const documentFor = (snapshot, { demo, ...request } = {}) =>
+  documentOf(brief(snapshot, requestOf(request)), { demo });
 
-export const airportDocument = (given?, options?) => worded('AIRPORT', snapshotOf(given), options);
+export const airportDocument = (given?, options?) => documentFor(snapshotOf(given), options);
 
 const reply = (source, data) => ({ data, status: { source, ok: true, fetchedAt: toIso(NOW) } });
 
@@ -33,5 +31,5 @@ export function routeDocument(options?) {
     winds: { data: [], status: { source: 'winds', ok: false, errorMessage: 'Down.' } },
     terrain: reply('terrain', [[[1200, 1500]]]),
   };
-  return worded('ROUTE', snapshot, options);
+  return documentFor(snapshot, options);
 }

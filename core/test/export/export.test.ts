@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { briefingHtml, fileNameOf, shareText } from '../../src/export';
 import { textWidth, wrap } from '../../src/export/wrap';
-import { DISCLAIMER, NOT_CHECKED } from '../../src/verdict';
-import { metar, notam, NOW, taf, verdictOf } from '../verdict/cases';
+import { DISCLAIMER } from '../../src/verdict';
+import { metar, notam, taf, verdictOf } from '../verdict/cases';
 import { airportDocument, routeDocument } from './briefings';
 
 const LOW = metar('27006KT 4SM BKN008');
@@ -31,7 +31,7 @@ describe('the text of a card', () => {
       taf().trim(),
       'METAR, TAF, TFR: read 15:00Z',
       'NOTAM: unavailable',
-      NOT_CHECKED,
+      'Not checked: SIGMETs, AIRMETs, pilot reports',
       DISCLAIMER,
     ]) {
       expect(text).toContain(part);
@@ -99,6 +99,6 @@ describe('the pages of a PDF', () => {
 });
 
 test('a file is named by its airports and time', () => {
-  expect(fileNameOf(airportDocument(), NOW)).toBe('Preflight-KTST-2027-03-10-1500Z');
-  expect(fileNameOf(routeDocument(), NOW)).toBe('Preflight-KICT-KSLN-2027-03-10-1500Z');
+  expect(fileNameOf(airportDocument())).toBe('Preflight-KTST-2027-03-10-1500Z');
+  expect(fileNameOf(routeDocument())).toBe('Preflight-KICT-KSLN-2027-03-10-1500Z');
 });

@@ -4,10 +4,9 @@ import { basisOf, factsOf, speechOf, summaryOf } from '../../src/narration';
 import { MINUTE } from '../../src/time';
 import { DISCLAIMER } from '../../src/verdict';
 import { airportDocument, routeDocument } from '../export/briefings';
-import { metar, notam, NOW, optionsOf, taf } from '../verdict/cases';
+import { metar, notam, NOW, taf } from '../verdict/cases';
 
 const LOW = metar('27012KT 4SM BKN008');
-const { wording } = optionsOf();
 
 test('the summary tells the weather in the window, and a failed source from an empty one', () => {
   const forecast = taf('FM101700 27006KT 2SM BR OVC005 FM110300 27030KT P6SM SKC');
@@ -69,7 +68,7 @@ describe('the basis of a narrative', () => {
 describe('speech', () => {
   test('opens with the verdict and speaks as pilots do', () => {
     const document = airportDocument({ metar: LOW, notams: [notam('RWY 09/27 CLSD')] });
-    const passages = speechOf(document, wording);
+    const passages = speechOf(document);
     expect(passages.slice(0, 2)).toEqual([
       'Briefing for Kilo Tango Sierra Tango.',
       'The verdict is no-go.',
@@ -83,26 +82,24 @@ describe('speech', () => {
 
   test('names a failed source and old data, whatever the narrative leaves out', () => {
     const document = airportDocument({ metar: LOW, failed: ['notam'] }, { now: NOW + 25 * MINUTE });
-    const speech = speechOf(document, wording, 'Clouds are low.').join(' ');
+    const speech = speechOf(document, 'Clouds are low.').join(' ');
     expect(speech).toMatch(
       /NOTAM unavailable.*cached data from two five minutes ago.*Clouds are low/
     );
   });
 
   test('says when a route leaves', () => {
-    expect(speechOf(routeDocument(), wording)).toContain('Leaving now.');
+    expect(speechOf(routeDocument())).toContain('Leaving now.');
     expect(summaryOf(routeDocument({ now: NOW - 10 * MINUTE }))).toContain('Leaving 15:00Z.');
   });
 
   test('leaves no short unit in a route', () => {
-    expect(speechOf(routeDocument(), wording).join(' ')).not.toMatch(
-      /\d (ft|kt|nm|sm|gal|min)\b|\dZ/
-    );
+    expect(speechOf(routeDocument()).join(' ')).not.toMatch(/\d (ft|kt|nm|sm|gal|min)\b|\dZ/);
   });
 
   test('reads a long narrative whole, in short passages, after our verdict', () => {
     const narrative = `${'Clouds are low. '.repeat(50)}${'and lower '.repeat(80)}still`;
-    const passages = speechOf(airportDocument({ metar: LOW }), wording, narrative);
+    const passages = speechOf(airportDocument({ metar: LOW }), narrative);
     expect(passages[1]).toBe('The verdict is no-go.');
     expect(passages.join(' ')).toContain(narrative);
     expect(Math.max(...passages.map(({ length }) => length))).toBeLessThanOrEqual(300);

@@ -111,7 +111,7 @@ describe('limits on use', () => {
   test('are told in their own words, and not as closures', () => {
     const notam = icao('AD RESERVED FOR BASED ACFT');
     const told = 'Airport reserved for based aircraft';
-    expect([headline(notam, wording), closureText(notam.closures[0])]).toEqual([told, told]);
+    expect([headline(notam, wording, NOW), closureText(notam.closures[0])]).toEqual([told, told]);
   });
 });
 

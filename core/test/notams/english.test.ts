@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { headline, plainText, statusText } from '../../src/notams';
-import { domestic, icao, wording } from './notices';
+import { domestic, icao, NOW, wording } from './notices';
 
 test.each([
   [
@@ -51,17 +51,17 @@ test.each([
     'Tower with its light out, 180 ft above ground, 2 nm north of DEN',
   ],
 ])('the headline of %s', (message, expected) =>
-  expect(headline(domestic(message), wording)).toBe(expected)
+  expect(headline(domestic(message), wording, NOW)).toBe(expected)
 );
 
 test('a headline does not state a doubtful closure as a fact', () => {
-  expect(headline(icao('FERME', { code: 'QFALC' }), wording)).toBe(
+  expect(headline(icao('FERME', { code: 'QFALC' }), wording, NOW)).toBe(
     'Airport may be closed: read the notice'
   );
 });
 
 test('the status gives both clocks, and marks an estimate', () => {
-  const status = (times) => statusText(domestic('TWY A CLSD', { times }), wording);
+  const status = (times) => statusText(domestic('TWY A CLSD', { times }), wording, NOW);
   expect(status('2701060000-2701062100EST')).toBe(
     'In force now, until 21:00Z (14:00 local), estimated'
   );

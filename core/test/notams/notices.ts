@@ -4,7 +4,7 @@ import { BASE_UNITS } from '../../src/units';
 /** A Wednesday. */
 export const NOW = Date.parse('2027-01-06T12:00Z');
 export const DENVER = { lat: 39.86, lon: -104.67 };
-export const wording = { units: BASE_UNITS, now: NOW, timeZone: 'America/Denver' };
+export const wording = { units: BASE_UNITS, timeZone: 'America/Denver' };
 export const at = (time) => Date.parse(`2027-${time}Z`);
 
 export const domestic = (message, { id = '01/010', times = '2701060000-2701080000' } = {}) =>

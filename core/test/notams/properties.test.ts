@@ -17,7 +17,7 @@ test('any text is decoded, worded and stored', () => {
     fc.property(fc.oneof(fc.string({ unit: 'binary' }), wordsOf(SHORTHAND)), (text) => {
       const notam = notams.decodeNotam(text, NOW);
       expect(notams.plainText(notam)).not.toBe('');
-      expect(notams.headline(notam, wording, DENVER)).not.toBe('');
+      expect(notams.headline(notam, wording, NOW, DENVER)).not.toBe('');
       expect(notams.notamToRecord(notam).text).toBe(text);
       expect(notams.splitNotams(text).join('').replace(/\s/g, '')).toBe(text.replace(/\s/g, ''));
     }),
@@ -75,5 +75,5 @@ test.each([
 ])('the longest notice of repeated "%s" is survived', (unit) => {
   const notam = domestic(`${unit.repeat((notams.MAX_NOTAM_LENGTH - 100) / unit.length)} CLSD`);
   expect(notam.refused).toBeUndefined();
-  expect(notams.plainText(notam) + notams.headline(notam, wording)).not.toBe('');
+  expect(notams.plainText(notam) + notams.headline(notam, wording, NOW)).not.toBe('');
 });

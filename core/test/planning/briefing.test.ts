@@ -6,10 +6,11 @@ import {
   routeSnapshotSchema,
   withCachedRoute,
 } from '../../src/planning';
+import { snapshotFromTexts } from '../../src/sources';
 import { decodeTfr, tfrToRecord } from '../../src/tfrs';
 import { HOUR, toIso } from '../../src/time';
 import { BASE_UNITS } from '../../src/units';
-import { DEFAULT_MINIMUMS, snapshotFromTexts } from '../../src/verdict';
+import { DEFAULT_MINIMUMS } from '../../src/verdict';
 import { directory, NOW, windsRecord } from './fixtures';
 
 // Wichita to Salina: 69 nm, almost due north, with a tailwind that is best at 9,000 ft.
@@ -64,7 +65,7 @@ function snapshotOf({
   });
 }
 
-const options = { minimums: DEFAULT_MINIMUMS, wording: { units: BASE_UNITS, now: NOW } };
+const options = { minimums: DEFAULT_MINIMUMS, units: BASE_UNITS, now: NOW };
 const brief = (changes?) => briefRoute(snapshotOf(changes), options);
 const skipped = ({ altitudes }) =>
   Object.fromEntries(

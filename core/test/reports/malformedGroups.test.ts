@@ -110,7 +110,7 @@ describe('an unread element', () => {
   );
 
   it('is not worded as unreported', () =>
-    expect(describeMetar(metar('18005KT #SM CLR'), WORDING)).toContainEqual(
+    expect(describeMetar(metar('18005KT #SM CLR'), WORDING, NOW)).toContainEqual(
       expect.objectContaining({ label: 'Visibility', text: 'Not known', missing: true })
     ));
 });

@@ -9,7 +9,7 @@ import {
   spoken,
   summarizeConditions,
 } from '../../src/reports';
-import { metar, taf, textAt, WORDING } from './support';
+import { metar, NOW, taf, textAt, WORDING } from './support';
 
 const METRIC = {
   ...WORDING,
@@ -43,7 +43,7 @@ describe('a METAR in plain language', () => {
     ['TEMPO 3000 RA', 'Temporarily, 11:53Z to 13:53Z: Visibility 1.86 sm; rain'],
   ])('%s', (group, text) => {
     const report = metar(group);
-    expect(saidOf(report, describeMetar(report, WORDING), group)).toContain(text);
+    expect(saidOf(report, describeMetar(report, WORDING, NOW), group)).toContain(text);
   });
 
   it.each([
@@ -83,13 +83,15 @@ describe('a METAR in plain language', () => {
     ['QFE747/0997', '747 mmHg (997 hPa)'],
   ])('the remark %s', (group, text) => {
     const report = metar(`RMK ${group}`);
-    expect(saidOf(report, describeMetar(report, WORDING), group)).toEqual([text]);
+    expect(saidOf(report, describeMetar(report, WORDING, NOW), group)).toEqual([text]);
   });
 
   const byLabel = (lines) => Object.fromEntries(lines.map(({ label, text }) => [label, text]));
 
   it("uses the pilot's units", () => {
-    expect(byLabel(describeMetar(metar('18010KT 2SM OVC010 10/05 A2992'), METRIC))).toMatchObject({
+    expect(
+      byLabel(describeMetar(metar('18010KT 2SM OVC010 10/05 A2992'), METRIC, NOW))
+    ).toMatchObject({
       Wind: 'From 180° at 19 km/h',
       Visibility: '3,219 m',
       Ceiling: '305 m',
@@ -100,7 +102,7 @@ describe('a METAR in plain language', () => {
   });
 
   it('says what is missing or unread, and works nothing out from it', () => {
-    const lines = byLabel(describeMetar(metar('AUTO 10SM BKN0#8 12/'), WORDING, 5000));
+    const lines = byLabel(describeMetar(metar('AUTO 10SM BKN0#8 12/'), WORDING, NOW, 5000));
     expect(lines).toMatchObject({
       Wind: 'Not reported',
       Ceiling: 'Unknown',
@@ -116,12 +118,12 @@ describe('a TAF in plain language', () => {
   );
 
   it('titles each period', () => {
-    expect(report.periods.map((period) => periodTitle(period, WORDING))).toEqual([
+    expect(report.periods.map((period) => periodTitle(period, WORDING, NOW))).toEqual([
       'From 12:00Z to 17:00Z',
       '30% chance, temporarily, 13:00Z to 15:00Z',
       'Becoming, between 15:00Z and 17:00Z',
     ]);
-    expect(periodTitle(report.periods[0], { ...WORDING, timeZone: 'America/Denver' })).toBe(
+    expect(periodTitle(report.periods[0], { ...WORDING, timeZone: 'America/Denver' }, NOW)).toBe(
       'From 12:00Z to 17:00Z (05:00 to 10:00 local)'
     );
   });
@@ -136,28 +138,21 @@ describe('a TAF in plain language', () => {
     ['2027-01-07T04:00Z', '2027-01-07T09:00Z', '7 Jan 04:00Z to 09:00Z (21:00 to 02:00 local)'],
   ])('dates %s to %s only where a reader needs it', (from, to, expected) => {
     const period = { change: 'FM', from: Date.parse(from), to: Date.parse(to) };
-    const wording = {
-      ...WORDING,
-      now: Date.parse('2027-01-06T14:00Z'),
-      timeZone: 'America/Denver',
-    };
-    expect(periodTitle(period, wording)).toBe(`From ${expected}`);
+    const wording = { ...WORDING, timeZone: 'America/Denver' };
+    expect(periodTitle(period, wording, Date.parse('2027-01-06T14:00Z'))).toBe(`From ${expected}`);
   });
 
   it('marks what a period inherits', () => {
-    expect(describePeriod(report, report.periods[1], WORDING).map(({ text }) => text)).toEqual([
-      'From 180° at 5 kt (unchanged)',
-      '2 sm',
-      'Light snow',
-      'Clear (unchanged)',
-    ]);
+    expect(describePeriod(report, report.periods[1], WORDING, NOW).map(({ text }) => text)).toEqual(
+      ['From 180° at 5 kt (unchanged)', '2 sm', 'Light snow', 'Clear (unchanged)']
+    );
   });
 
   it('words layers and closing notes', () => {
-    expect(describePeriod(report, report.periods[0], WORDING).pop().text).toBe(
+    expect(describePeriod(report, report.periods[0], WORDING, NOW).pop().text).toBe(
       'Occasional moderate turbulence in cloud from 1,000 ft to 5,000 ft'
     );
-    expect(describeTaf(report, WORDING).map(({ text }) => text)).toEqual([
+    expect(describeTaf(report, WORDING, NOW).map(({ text }) => text)).toEqual([
       '11:20Z',
       '12:00Z to 18:00Z',
       'Low of -2 °C at 12:00Z',
@@ -172,7 +167,7 @@ describe('a TAF in plain language', () => {
   });
 
   it('is read out without symbols', () => {
-    const speech = speakTaf(report, WORDING);
+    const speech = speakTaf(report, WORDING, NOW);
     expect(speech).toContain('30 percent chance, temporarily, one three zero zero Zulu');
     expect(speech).not.toMatch(/[°%]|\b(?:kt|ft|sm)\b|unchanged/);
   });
@@ -192,7 +187,7 @@ describe('speech', () => {
   ])('%s', (text, expected) => expect(spoken(text)).toBe(expected));
 
   it('reads hazards from the remarks, and warns of what it could not read', () => {
-    const speech = speakMetar(metar('18005KT 10SM CLR XYZZY RMK SLP132 LTG DSNT W'), WORDING);
+    const speech = speakMetar(metar('18005KT 10SM CLR XYZZY RMK SLP132 LTG DSNT W'), WORDING, NOW);
     expect(speech).toMatch(/^Observed at Kilo Delta Echo November/);
     expect(speech).toContain('Lightning in the distance to the west.');
     expect(speech).toContain('Part of this report could not be read.');

@@ -124,11 +124,11 @@ describe('any text', () => {
           }
         }
         const lines = [
-          ...describeMetar(observation, WORDING, 0),
-          ...describeTaf(forecast, WORDING),
-          ...forecast.periods.flatMap((period) => describePeriod(forecast, period, WORDING)),
+          ...describeMetar(observation, WORDING, NOW, 0),
+          ...describeTaf(forecast, WORDING, NOW),
+          ...forecast.periods.flatMap((period) => describePeriod(forecast, period, WORDING, NOW)),
         ];
-        const speech = speakMetar(observation, WORDING) + speakTaf(forecast, WORDING);
+        const speech = speakMetar(observation, WORDING, NOW) + speakTaf(forecast, WORDING, NOW);
         expect(JSON.stringify(lines) + speech).not.toMatch(/undefined|NaN|Infinity/);
       })
     ));

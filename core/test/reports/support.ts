@@ -2,7 +2,7 @@ import { decodeMetar, decodeTaf, hourlyCategories } from '../../src/reports';
 import { BASE_UNITS } from '../../src/units';
 
 export const NOW = Date.parse('2027-01-06T12:00:00Z');
-export const WORDING = { units: BASE_UNITS, now: NOW };
+export const WORDING = { units: BASE_UNITS };
 
 /** A time in January 2027. */
 export const at = (day, hour, minute = 0) => Date.UTC(2027, 0, day, hour, minute);

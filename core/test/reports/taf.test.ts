@@ -110,7 +110,9 @@ describe('change groups', () => {
     const winds = (hour) =>
       possibleConditions(report, at(6, hour)).map(({ conditions }) => conditions.wind.speedKt);
     expect([13, 14, 15, 16].map(winds)).toEqual([[5], [5, 35], [5, 35], [5]]);
-    expect(describePeriod(report, report.periods[0], WORDING)[0].text).toBe('From 180° at 5 kt');
+    expect(describePeriod(report, report.periods[0], WORDING, NOW)[0].text).toBe(
+      'From 180° at 5 kt'
+    );
   });
 
   it('reads the periods that follow a remark', () => {
@@ -121,7 +123,7 @@ describe('change groups', () => {
   it.each(['', 'RMK '])('starts no period at %sFM before turbulence', (word) => {
     const report = taf(`${FINE} ${word}FM061400 MOD/SEV TURB BLW 5000FT TILL061700`);
     expect(report).toMatchObject({ periods: [{ change: 'BASE' }], unread: [] });
-    expect(describeTaf(report, WORDING).pop().text).toBe(
+    expect(describeTaf(report, WORDING, NOW).pop().text).toBe(
       'Moderate to severe turbulence below 5,000 ft, from 14:00Z, until 17:00Z'
     );
   });

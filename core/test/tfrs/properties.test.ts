@@ -13,7 +13,7 @@ import { BASE_UNITS } from '../../src/units';
 import { CENTRE, notice, NOW, read, xmlArea, xmlFile } from './notices';
 
 const seeded = { seed: 91137, numRuns: 300 };
-const wording = { units: BASE_UNITS, now: NOW };
+const wording = { units: BASE_UNITS };
 const phrase = fc.constantFrom(
   ...[CENTRE, '401000N1050000W', '400500N1051000W', '520000N1795959E', '900000N0000000E'],
   ...['5NM RADIUS OF', '999NM RADIUS OF', '0NM RADIUS OF', 'TO', 'TO THE POINT OF ORIGIN'],
@@ -32,7 +32,7 @@ function expectSound(raw) {
   expect(tfrsNear([tfr], [{ lat: 40, lon: -105 }], 5).length).toBeLessThan(2);
   for (const area of tfr.areas) {
     expect(area.polygon.length).toBeGreaterThan(2);
-    const text = `${describeHeights(area, wording)} ${describeTimes(area, wording)}`;
+    const text = `${describeHeights(area, wording)} ${describeTimes(area, wording, NOW)}`;
     expect(text).not.toMatch(/NaN|undefined|Infinity/);
   }
 }

@@ -14,7 +14,7 @@ import { BASE_UNITS } from '../../src/units';
 import { CENTRE, notice, NOW, read } from './notices';
 
 const centre = { lat: 40, lon: -105 };
-const wording = { units: BASE_UNITS, now: NOW, timeZone: 'America/Denver' };
+const wording = { units: BASE_UNITS, timeZone: 'America/Denver' };
 const circle = `5NM RADIUS OF ${CENTRE} (DEN300018.2)`;
 const holds = (tfr, course, nm) =>
   tfr.areas.some((area) => proximityTo(area, destination(centre, course, nm)).inside);
@@ -61,7 +61,7 @@ describe('outlines', () => {
       );
     expect([0.5, 2].map((nm) => holds(excluding('SFC-9000FT'), 0, nm))).toEqual([false, true]);
     expect(holds(excluding('SFC-6000FT'), 0, 0.5)).toBe(true);
-    expect(describeTimes(excluding('SFC-9000FT').areas[0], wording)).toMatch(/^From 15:00Z/);
+    expect(describeTimes(excluding('SFC-9000FT').areas[0], wording, NOW)).toMatch(/^From 15:00Z/);
   });
 
   it('gives joined figures the heights that follow them', () => {
@@ -135,7 +135,7 @@ describe('times', () => {
       ['06T11:00/06T14:00', '07T10:00/07T11:00'],
       ['08T00:00/08T01:00'],
     ]);
-    expect(describeTimes(areas[0], wording)).toBe(
+    expect(describeTimes(areas[0], wording, NOW)).toBe(
       'In effect until 14:00Z (07:00 local), and again later'
     );
   });
@@ -163,7 +163,7 @@ describe('times', () => {
   it('takes hours that it cannot read as all hours', () => {
     const area = { ...read(notice(circle)).areas[0], schedule: 'WHEN THE FLAG FLIES' };
     expect(activeOn(area, '2027-01-06', '2027-01-07')).toEqual(['06T00:00/07T00:00']);
-    expect(describeTimes(area, wording)).toContain('could not be read');
+    expect(describeTimes(area, wording, NOW)).toContain('could not be read');
   });
 });
 

@@ -1,7 +1,8 @@
 import data from '../../data/airports.json';
 import { openDirectory } from '../../src/airports';
+import { snapshotFromTexts } from '../../src/sources';
 import { BASE_UNITS } from '../../src/units';
-import { decodeSnapshot, judge, snapshotFromTexts } from '../../src/verdict';
+import { decodeSnapshot, judge } from '../../src/verdict';
 
 const directory = openDirectory(data);
 
@@ -73,14 +74,15 @@ export const tfr = ({
 export const snapshotOf = ({ airport = STRIP, ...given } = {}) =>
   snapshotFromTexts(airport, { metar: metar('27006KT 10SM CLR'), taf: taf(), ...given }, NOW);
 
-export const optionsOf = ({ minimums, units, now = NOW, at, offline } = {}) => ({
+export const requestOf = ({ minimums, units, now = NOW, at, offline } = {}) => ({
   minimums: { ...MINIMUMS, ...minimums },
-  wording: { units: { ...BASE_UNITS, ...units }, now },
+  units: { ...BASE_UNITS, ...units },
+  now,
   at,
   offline,
 });
 
 export const judgeSnapshot = (snapshot, options) =>
-  judge(decodeSnapshot(snapshot), optionsOf(options));
+  judge(decodeSnapshot(snapshot), requestOf(options));
 
 export const verdictOf = (given, options) => judgeSnapshot(snapshotOf(given), options);

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { TEXT_SOURCES } from '../../src/sources';
 import { MINUTE } from '../../src/time';
 import { UNIT_CHOICES } from '../../src/units';
-import { BRIEFING_SOURCES } from '../../src/verdict';
 import { HUB, metar, notam, NOW, STRIP, taf, verdictOf } from './cases';
 
 const RUN = { seed: 20270310, numRuns: 200 };
@@ -65,7 +65,7 @@ test('the scenes reach every verdict', () => {
 test('never GO with a failed, stale or unknown input', () => {
   const without = (one, index) => groupsOf(one).toSpliced(index, 1).join(' ');
   const faults = [
-    ...BRIEFING_SOURCES.map((source) => (one) => judgeScene(one, { failed: [source] })),
+    ...TEXT_SOURCES.map((source) => (one) => judgeScene(one, { failed: [source] })),
     (one) => judgeScene(one, {}, { offline: true }),
     (one) => judgeScene(one, {}, { now: NOW + 21 * MINUTE }),
     (one) => judgeScene(one, { metar: metar(groupsOf(one.observed).join(' '), '101329Z') }),

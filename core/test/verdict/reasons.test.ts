@@ -1,19 +1,21 @@
 import { describe, expect, test } from 'vitest';
-import { briefingText } from '../../src/export';
-import { HOUR, MINUTE, toIso } from '../../src/time';
+import { brief } from '../../src/briefing';
+import { documentOf, documentText } from '../../src/export';
 import {
   airportSnapshotSchema,
   collectSnapshot,
+  failedReply,
+  withCachedData,
+} from '../../src/sources';
+import { HOUR, MINUTE, toIso } from '../../src/time';
+import {
   decodeSnapshot,
   DISCLAIMER,
-  failedReply,
-  NOT_CHECKED,
   outlookOf,
   runwayWinds,
   trendOf,
   unbrokenRuns,
   waypointReasons,
-  withCachedData,
 } from '../../src/verdict';
 import {
   HUB,
@@ -21,7 +23,7 @@ import {
   metar,
   notam,
   NOW,
-  optionsOf,
+  requestOf,
   realAirport,
   snapshotOf,
   STRIP,
@@ -204,7 +206,7 @@ describe('time', () => {
   });
 
   test('a waypoint adds cautions, and no gaps', () => {
-    const reasonsAt = (given) => waypointReasons(decodeSnapshot(snapshotOf(given)), optionsOf());
+    const reasonsAt = (given) => waypointReasons(decodeSnapshot(snapshotOf(given)), requestOf());
     expect(reasonsAt({ metar: undefined, taf: undefined, failed: ['notam'] })).toEqual([]);
     expect(reasonsAt({ metar: metar('36030KT 10SM OVC004') })).toMatchObject([
       { level: 'CAUTION', topic: 'ceiling' },
@@ -216,7 +218,7 @@ describe('the outlook', () => {
   const outlook = (changes) =>
     outlookOf(
       decodeSnapshot(snapshotOf({ taf: taf(changes, '27006KT 1SM BR OVC004') })),
-      optionsOf()
+      requestOf()
     );
 
   test('waits out a TEMPO and a thunderstorm', () => {
@@ -351,16 +353,15 @@ test('gaps in the trend stay gaps', () => {
 });
 
 test('the text of a briefing tells a failed source from an empty one, and what was not checked', () => {
-  const text = briefingText(
-    decodeSnapshot(snapshotOf({ metar: FOG, failed: ['notam'] })),
-    optionsOf()
+  const text = documentText(
+    documentOf(brief(snapshotOf({ metar: FOG, failed: ['notam'] }), requestOf()))
   );
   for (const part of [
     'NO-GO, and incomplete · LIFR',
     FOG,
     'NOTAM source is unavailable',
     'lists no TFRs',
-    NOT_CHECKED,
+    'Not checked: SIGMETs, AIRMETs, pilot reports, special-use airspace, stadium restrictions, NOTAMs filed for a whole centre or country (such as GPS outages), and airspace restrictions outside the U.S.',
     DISCLAIMER,
   ]) {
     expect(text).toContain(part);

@@ -1,8 +1,9 @@
+import type { Fetcher } from '@preflight/core/sources';
 import type { Clock } from '../context';
 import { openDatabase } from '../db';
 import type { Env } from '../settings';
 import { startSources } from '../sources';
-import { createReplies, type Replies } from './replies';
+import { briefingCalls } from './calls';
 
 export interface InProcessOptions {
   env: Env;
@@ -17,9 +18,9 @@ export interface InProcessOptions {
  * Runs the sources in this process until `use` returns. On live data it shares the server's
  * database, whether or not the server runs, and so keeps to the same upstream limits.
  */
-export async function withReplies<Result>(
+export async function withFetcher<Result>(
   { env, demo, replay, clock = Date.now }: InProcessOptions,
-  use: (replies: Replies) => Result | Promise<Result>
+  use: (fetcher: Fetcher) => Result | Promise<Result>
 ): Promise<Result> {
   const closers: (() => Promise<unknown>)[] = [];
   try {
@@ -34,7 +35,12 @@ export async function withReplies<Result>(
     const sources = startSources({ db, clock, env: standin?.env ?? env, log: { warn() {} } });
     closers.push(sources.stop);
     await sources.tick();
-    return await use(createReplies(sources, clock));
+    const calls = briefingCalls(sources, clock);
+    return await use(async (path, query, schema) => {
+      const call = calls[path];
+      if (!call) throw new Error(`The backend has no call ${path}.`);
+      return schema.parse(await call.answer(call.query.parse(query)));
+    });
   } finally {
     for (const close of closers.reverse()) await close();
   }

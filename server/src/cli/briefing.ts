@@ -1,14 +1,7 @@
 import type { Airport } from '@preflight/core/airports';
+import type { AirportResult } from '@preflight/core/briefing';
 import { toIso } from '@preflight/core/time';
-import {
-  DISCLAIMER,
-  judge,
-  NOT_CHECKED,
-  outlookOf,
-  type AirportBriefing,
-  type Evidence,
-  type JudgeOptions,
-} from '@preflight/core/verdict';
+import { DISCLAIMER, notCheckedText, outlookOf, type Evidence } from '@preflight/core/verdict';
 import { directory } from '../directory';
 
 export function findAirport(code: string): Airport {
@@ -25,21 +18,23 @@ const groupOf = (evidence?: Evidence) =>
     : undefined;
 
 /** The verdict as `brief` and `judge` print it. `group` is the raw text that a reason rests on. */
-export function verdictJson(briefing: AirportBriefing, options: JudgeOptions) {
-  const { category, window, reasons, margins, ...verdict } = judge(briefing, options);
+export function verdictJson({ briefing, request, verdict: whole }: AirportResult) {
+  const { category, window, reasons, margins, deciding, otherReasons, coverage, ...verdict } =
+    whole;
   return {
     airport: briefing.airport.id,
     ...category,
     ...verdict,
     window: { from: toIso(window.from), to: toIso(window.to) },
-    reasons: reasons.map(({ evidence, from = window.from, ...reason }) => ({
+    reasons: reasons.map(({ evidence, namesPlace, from = window.from, ...reason }) => ({
       ...reason,
       from: toIso(from),
       group: groupOf(evidence),
     })),
     margins: margins.map(({ evidence, ratio, ...margin }) => margin),
-    outlook: verdict.goNoGo === 'GO' ? undefined : outlookOf(briefing, options)?.text,
-    notChecked: NOT_CHECKED,
+    outlook: verdict.goNoGo === 'GO' ? undefined : outlookOf(briefing, request)?.text,
+    checked: coverage.checked,
+    notChecked: notCheckedText(coverage),
     disclaimer: DISCLAIMER,
   };
 }

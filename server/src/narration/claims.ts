@@ -1,20 +1,14 @@
+import type { AllClear, NarrationRequest } from '@preflight/core/api';
+
 const NOT_A_COUNT = '(?! (?:data|information|source|could|can)\\b)';
-/** Reassurances with no number in them. Each stands only where the facts give it too. */
-const ALL_CLEARS: [said: RegExp, given: RegExp][] = [
-  [
-    new RegExp(`\\bno (?:[a-z]+ )?(?:tfrs?|flight restrictions?)\\b${NOT_A_COUNT}`),
-    /lists no (?:other )?TFRs/,
-  ],
-  [new RegExp(`\\bno (?:[a-z]+ )?notams?\\b${NOT_A_COUNT}`), /lists no NOTAMs/],
-  [
-    /\bno (?:runway )?closures\b|\b(?:runways are|airport is|field is)(?: all)? open\b/,
-    /^(?![^]*(?:NOTAM source|\b(?:runway|airport)[^.\n]{0,40}\bclosed\b))/i,
-  ],
-  [
+/** How a model words each reassurance that has no number in it. */
+const ALL_CLEARS: Record<AllClear, RegExp> = {
+  noTfrs: new RegExp(`\\bno (?:[a-z]+ )?(?:tfrs?|flight restrictions?)\\b${NOT_A_COUNT}`),
+  noNotams: new RegExp(`\\bno (?:[a-z]+ )?notams?\\b${NOT_A_COUNT}`),
+  noClosures: /\bno (?:runway )?closures\b|\b(?:runways are|airport is|field is)(?: all)? open\b/,
+  withinMinimums:
     /(?<!(?:wind|other|current|present) )\b(?:weather|conditions|everything)(?: (?:is|are|all|well|stays?|remains?))* (?:within|above|meets?)\b[^.]{0,25}(?:minimums|limits)|\bnothing\b[^.]{0,20}\b(?:limits|restricts)\b/,
-    /^(?![^]*\. (?:Outside|Unknown)\.)/,
-  ],
-];
+};
 
 const HAZARDS = ['thunder', 'snow', 'fog', 'hail', 'freezing', 'icing', 'turbulen', 'shear'];
 
@@ -24,7 +18,12 @@ function misstatesHazard(text: string, facts: string, hazard: string): boolean {
   return named.test(facts) ? denial.test(text) : named.test(text.replace(denial, ''));
 }
 
-/** Whether a lower-case text says something with no number in it that the facts do not. */
-export const hasUnfoundedClaim = (text: string, facts: string): boolean =>
-  ALL_CLEARS.some(([said, given]) => said.test(text) && !given.test(facts)) ||
-  HAZARDS.some((hazard) => misstatesHazard(text, facts, hazard));
+/**
+ * Whether a lower-case text says something with no number in it that the briefing does not. With
+ * no `allClear`, it may only repeat a reassurance that the facts give.
+ */
+export const hasUnfoundedClaim = (text: string, { facts, allClear }: NarrationRequest): boolean =>
+  Object.entries(ALL_CLEARS).some(
+    ([name, words]) =>
+      words.test(text) && !(allClear?.includes(name) ?? words.test(facts.toLowerCase()))
+  ) || HAZARDS.some((hazard) => misstatesHazard(text, facts, hazard));

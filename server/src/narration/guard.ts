@@ -63,10 +63,8 @@ function namesAnotherVerdict(text: string, own: NarrationRequest['goNoGo']): boo
 }
 
 /** Why a model's reply must not reach the pilot, if there is a reason. When in doubt, it objects. */
-export function objectionTo(
-  reply: string,
-  { facts, goNoGo }: NarrationRequest
-): Objection | undefined {
+export function objectionTo(reply: string, request: NarrationRequest): Objection | undefined {
+  const { facts, goNoGo, incomplete } = request;
   const given = quantitiesIn(facts);
   if (!quantitiesIn(reply).every((said) => given.some((fact) => supports(fact, said))))
     return 'number';
@@ -79,9 +77,9 @@ export function objectionTo(
 
   const text = reply.normalize('NFKC').toLowerCase().replace(/[‐-―]/g, '-').replace(/’/g, "'");
   // A NO-GO with a failed source is incomplete too.
-  const isBoth = goNoGo === 'NO_GO' && facts.includes('unavailable');
+  const isBoth = goNoGo === 'NO_GO' && incomplete;
   if (namesAnotherVerdict(isBoth ? text.replace(/incomplete/g, '') : text, goNoGo))
     return 'verdict';
-  if (hasUnfoundedClaim(text, facts)) return 'claim';
+  if (hasUnfoundedClaim(text, request)) return 'claim';
   return ADVICE.some((pattern) => pattern.test(text)) ? 'advice' : undefined;
 }

@@ -1,4 +1,4 @@
-import { factsOf } from '@preflight/core/narration';
+import { narrationRequestOf } from '@preflight/core/narration';
 import { describe, expect, test } from 'vitest';
 import { airportDocument, routeDocument } from '../../../core/test/export/briefings';
 import { metar, notam } from '../../../core/test/verdict/cases';
@@ -108,7 +108,7 @@ const CASES = {
 };
 
 describe.each(Object.entries(CASES))('%s', (_name, replies) => {
-  const request = { facts: factsOf(replies.document), goNoGo: replies.document.goNoGo };
+  const request = narrationRequestOf(replies.document);
   test.each(replies.faithful)('passes: %s', (reply) =>
     expect(objectionTo(reply, request)).toBeUndefined()
   );

@@ -1,8 +1,10 @@
 import { NARRATION_LIMITS } from '@preflight/core/api';
+import { brief } from '@preflight/core/briefing';
 import { documentOf } from '@preflight/core/export';
-import { factsOf } from '@preflight/core/narration';
+import { narrationRequestOf } from '@preflight/core/narration';
+import { collectSnapshot } from '@preflight/core/sources';
 import { BASE_UNITS } from '@preflight/core/units';
-import { collectSnapshot, DEFAULT_MINIMUMS } from '@preflight/core/verdict';
+import { DEFAULT_MINIMUMS } from '@preflight/core/verdict';
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import { directory } from '../../src/directory';
 import { startStack } from '../support';
@@ -46,11 +48,14 @@ test('passes a faithful retelling of every kind of briefing', async () => {
   for (const id of ['KDEN', 'KGXY', 'KASE', 'KPUB', 'KTEX', 'KAPA', 'KEGE', '18V', 'KGJT']) {
     const snapshot = await collectSnapshot(directory.find(id), get, Date.now);
     const document = documentOf(
-      { kind: 'AIRPORT', snapshot, minimums: DEFAULT_MINIMUMS },
-      { wording: { units: BASE_UNITS, now: Date.now() } }
+      brief(snapshot, { now: Date.now(), minimums: DEFAULT_MINIMUMS, units: BASE_UNITS })
     );
-    const { body } = await ask({ facts: factsOf(document), goNoGo: document.goNoGo });
-    expect(body).toEqual({ text: expect.stringContaining(`Briefing for ${id}.`) });
+    const request = narrationRequestOf(document);
+    for (const sent of [request, { facts: request.facts, goNoGo: request.goNoGo }]) {
+      expect((await ask(sent)).body).toEqual({
+        text: expect.stringContaining(`Briefing for ${id}.`),
+      });
+    }
   }
 });
 

@@ -3,7 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { expect, onTestFinished, test } from 'vitest';
-import { withReplies } from '../../src/briefing/inProcess';
+import { z } from 'zod';
+import { withFetcher } from '../../src/briefing/inProcess';
 import { stoppedClock } from '../support';
 
 const notam = {
@@ -36,18 +37,22 @@ test('captured replies keep their true dates, and are not passed off as current'
   onTestFinished(() => rm(folder, { recursive: true }));
   for (const [name, content] of Object.entries(FILES)) await writeFile(join(folder, name), content);
 
-  await withReplies({ env: {}, replay: [folder], clock: stoppedClock() }, (replies) => {
-    expect(replies.metar(['KLXV'])).toMatchObject({
+  await withFetcher({ env: {}, replay: [folder], clock: stoppedClock() }, async (fetcher) => {
+    const get = (path, query) => fetcher(path, query, z.any());
+    expect(await get('/metar', { ids: 'KLXV' })).toMatchObject({
       data: [{ observedAt: '2026-05-02T09:53:00.000Z' }],
       status: { ok: false },
     });
-    expect(replies.taf(['KLXV'])).toMatchObject({
+    expect(await get('/taf', { ids: 'KLXV' })).toMatchObject({
       data: [{ from: '2026-05-02T06:00:00.000Z' }],
       status: { ok: false },
     });
-    expect(replies.notams('KLXV').data).toMatchObject([
+    expect((await get('/notams', { loc: 'KLXV' })).data).toMatchObject([
       { type: 'CLOSURE', effectiveFrom: notam.effectiveStart },
     ]);
-    expect(replies.tfrs(['KLXV'])).toMatchObject({ data: [], status: { ok: false } });
+    expect(await get('/tfrs', { route: 'KLXV' })).toMatchObject({
+      data: [],
+      status: { ok: false },
+    });
   });
 });

@@ -1,18 +1,23 @@
+import { brief } from '@preflight/core/briefing';
+import { collectSnapshot } from '@preflight/core/sources';
+import { DEFAULT_MINIMUMS } from '@preflight/core/verdict';
 import { randomUUID } from 'node:crypto';
 import { openDirectory } from '@preflight/core/airports';
 import data from '@preflight/core/data/airports.json' with { type: 'json' };
-import { summarize } from '@preflight/core/history';
+import { toSaved } from '@preflight/core/history';
 import { BASE_UNITS } from '@preflight/core/units';
-import { collectSnapshot, DEFAULT_MINIMUMS } from '@preflight/core/verdict';
 import type { Stack } from './stack';
 
 /** What the app would save of this airport now. */
 export async function savedBriefing(stack: Stack, airportId = 'KDEN') {
   const ask = (path, query) => stack.get(`${path}?${new URLSearchParams(query)}`);
   const snapshot = await collectSnapshot(openDirectory(data).find(airportId)!, ask, Date.now);
-  const briefing = { kind: 'AIRPORT', snapshot, minimums: DEFAULT_MINIMUMS } as const;
-  const summary = summarize(briefing, BASE_UNITS, Date.now());
-  return { ...briefing, ...summary, id: randomUUID(), demo: false };
+  const now = Date.now();
+  const { summary, content } = toSaved(
+    brief(snapshot, { now, minimums: DEFAULT_MINIMUMS, units: BASE_UNITS }),
+    now
+  );
+  return { ...summary, ...content, id: randomUUID(), demo: false };
 }
 
 export const copiesOf = (briefing, count: number) =>

@@ -1,5 +1,4 @@
-import type { AnyBriefing } from '@preflight/core/api';
-import type { Instant } from '@preflight/core/time';
+import type { BriefingResult } from '@preflight/core/briefing';
 import Archive from 'lucide-react-native/icons/archive';
 import Check from 'lucide-react-native/icons/check';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -20,16 +19,10 @@ import { useExports } from './useExports';
 import { useNarrative } from './useNarrative';
 import { useReadAloud } from './useReadAloud';
 import { useSaveToHistory } from './useSaveToHistory';
-import { useWorded } from './useWorded';
-
-interface Props {
-  briefing: AnyBriefing;
-  /** The time that the screen's own verdict is for. */
-  now: Instant;
-}
+import { useDocument } from './useDocument';
 
 /** What can be done with a briefing of either kind. */
-export const BriefingActions = ({ briefing, now }: Props) => {
+export const BriefingActions = ({ result }: { result: BriefingResult }) => {
   const { t } = useTranslation('actions');
   const toast = useToast();
   const [sheet, setSheet] = useState<'share' | 'narrative'>();
@@ -40,13 +33,13 @@ export const BriefingActions = ({ briefing, now }: Props) => {
     toast(message);
   };
 
-  const worded = useWorded(briefing, now);
-  const { current, writing, write } = useNarrative(worded, fail);
+  const getDocument = useDocument(result);
+  const { current, writing, write } = useNarrative(getDocument, fail);
   const narrative = current();
-  const voice = useReadAloud(worded, fail);
-  const { busy, shareCard, exportPdf } = useExports(worded, fail);
+  const voice = useReadAloud(getDocument, fail);
+  const { busy, shareCard, exportPdf } = useExports(getDocument, fail);
   const { saving, saved, save } = useSaveToHistory(
-    briefing,
+    result,
     narrative?.byModel ? narrative.text : undefined
   );
 
@@ -86,7 +79,7 @@ export const BriefingActions = ({ briefing, now }: Props) => {
       </Row>
       {sheet === 'share' && (
         <ShareSheet
-          document={worded().document}
+          document={getDocument().document}
           busy={busy === 'share'}
           onShare={shareCard}
           onClose={close}
@@ -94,7 +87,7 @@ export const BriefingActions = ({ briefing, now }: Props) => {
       )}
       {sheet === 'narrative' && (
         <NarrativeSheet
-          document={worded().document}
+          document={getDocument().document}
           narrative={narrative}
           writing={writing}
           voice={voice}

@@ -1,6 +1,6 @@
 import type { BriefingDocument } from '@preflight/core/export';
 import { endsOf, routeTitle } from '@preflight/core/planning';
-import { DISCLAIMER, NOT_CHECKED } from '@preflight/core/verdict';
+import { DISCLAIMER } from '@preflight/core/verdict';
 import Square from 'lucide-react-native/icons/square';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
@@ -79,7 +79,7 @@ export const NarrativeSheet = ({
         </>
       )}
       <Divider />
-      <Txt variant="small" ink="secondary">{`${NOT_CHECKED} ${DISCLAIMER}`}</Txt>
+      <Txt variant="small" ink="secondary">{`${document.notChecked} ${DISCLAIMER}`}</Txt>
     </Sheet>
   );
 };

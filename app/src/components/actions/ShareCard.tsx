@@ -4,7 +4,7 @@ import {
   type BriefingDocument,
   type DocumentLine,
 } from '@preflight/core/export';
-import { DISCLAIMER, NOT_CHECKED } from '@preflight/core/verdict';
+import { DISCLAIMER } from '@preflight/core/verdict';
 import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { VERDICT_TONES } from '@assets/palettes';
@@ -85,7 +85,10 @@ export const ShareCard = ({ document, ref }: Props) => (
         </Column>
       ))}
       <Divider />
-      <Txt variant="caption" weight="regular" ink="secondary">{`${NOT_CHECKED} ${DISCLAIMER}`}</Txt>
+      <Txt
+        variant="caption"
+        weight="regular"
+        ink="secondary">{`${document.notChecked} ${DISCLAIMER}`}</Txt>
     </View>
   </ThemeContext>
 );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import { palettes, VERDICT_TONES } from '@assets/palettes';
 import { sharePdf, sharePicture } from '@platform/sharing';
-import type { Worded } from './useWorded';
+import type { GetDocument } from './useDocument';
 
 const { colors, tones } = palettes.light;
 const PRINT_INKS = {
@@ -19,7 +19,7 @@ const PRINT_INKS = {
 };
 
 /** Hands the card or the PDF to the system. */
-export function useExports(worded: () => Worded, onFailure: (message: string) => void) {
+export function useExports(getDocument: GetDocument, onFailure: (message: string) => void) {
   const { t } = useTranslation('actions');
   const [busy, setBusy] = useState<'share' | 'pdf'>();
 
@@ -28,9 +28,9 @@ export function useExports(worded: () => Worded, onFailure: (message: string) =>
     // The spinner is drawn before the pages are laid out.
     await new Promise<void>((resolve) => setTimeout(resolve, 0));
     try {
-      const { document, wording } = worded();
+      const { document } = getDocument();
       const labels = {
-        fileName: fileNameOf(document, wording.now),
+        fileName: fileNameOf(document),
         subject: t('share.subject', { title: document.title }),
       };
       await (card

@@ -1,11 +1,11 @@
-import { factsOf, summaryOf } from '@preflight/core/narration';
+import { narrationRequestOf, summaryOf } from '@preflight/core/narration';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BackendError } from '@network/backend';
 import { requestNarration } from '@network/narration';
 import { refreshEntitlement } from '@store/billing/actions';
 import { useAppDispatch } from '@store/hooks';
-import type { Worded } from './useWorded';
+import type { GetDocument } from './useDocument';
 
 export interface Narrative {
   text: string;
@@ -13,7 +13,7 @@ export interface Narrative {
 }
 
 /** The AI brief, or the summary in its place. It is given out only while its briefing stays the same. */
-export function useNarrative(worded: () => Worded, onFailure: (message: string) => void) {
+export function useNarrative(getDocument: GetDocument, onFailure: (message: string) => void) {
   const { t } = useTranslation('actions');
   const dispatch = useAppDispatch();
   const [written, setWritten] = useState<{ text: string | null; basis: string }>();
@@ -22,20 +22,17 @@ export function useNarrative(worded: () => Worded, onFailure: (message: string) 
 
   function current(): Narrative | undefined {
     if (!written) return undefined;
-    const { document, basis } = worded();
+    const { document, basis } = getDocument();
     if (written.text === null) return { text: summaryOf(document), byModel: false };
     return written.basis === basis ? { text: written.text, byModel: true } : undefined;
   }
 
   async function write() {
-    const { document, basis } = worded();
+    const { document, basis } = getDocument();
     if (written?.basis === basis || asked.current === basis) return;
     asked.current = basis;
     setWriting(true);
-    const outcome = await requestNarration({
-      facts: factsOf(document),
-      goNoGo: document.goNoGo,
-    }).then(
+    const outcome = await requestNarration(narrationRequestOf(document)).then(
       (text) => ({ text }),
       (error: BackendError) => ({ error })
     );

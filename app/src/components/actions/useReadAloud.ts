@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '@components/common/Toast';
 import { useScreens } from '@navigators/routing';
 import { speak } from '@platform/speech';
-import type { Worded } from './useWorded';
+import type { GetDocument } from './useDocument';
 
 /** Reading ends when the pilot leaves the screen, or when the briefing no longer says what is being read. */
-export function useReadAloud(worded: () => Worded, onFailure: (message: string) => void) {
+export function useReadAloud(getDocument: GetDocument, onFailure: (message: string) => void) {
   const { t } = useTranslation('actions');
   const toast = useToast();
   const navigation = useScreens();
@@ -26,7 +26,7 @@ export function useReadAloud(worded: () => Worded, onFailure: (message: string) 
 
   useEffect(() => navigation.addListener('blur', () => setReading(undefined)), [navigation]);
 
-  const outdated = reading !== undefined && reading.basis !== worded().basis;
+  const outdated = reading !== undefined && reading.basis !== getDocument().basis;
   const interrupt = useEffectEvent(() => {
     stop();
     toast(t('speech.changed'));
@@ -35,8 +35,8 @@ export function useReadAloud(worded: () => Worded, onFailure: (message: string) 
 
   /** Reads a narrative, or without one the decoded briefing. */
   function start(narrative?: string) {
-    const { document, wording, basis } = worded();
-    setReading({ passages: speechOf(document, wording, narrative), basis });
+    const { document, basis } = getDocument();
+    setReading({ passages: speechOf(document, narrative), basis });
   }
 
   return { reading: reading !== undefined, start, stop };

@@ -1,6 +1,6 @@
 import type { NearbyReply } from '@preflight/core/api';
 import { flightCategory, metarFromRecord, summarizeConditions } from '@preflight/core/reports';
-import { formatAge } from '@preflight/core/time';
+import { formatAge, type Instant } from '@preflight/core/time';
 import { formatDegrees, formatDistance, type Wording } from '@preflight/core/units';
 import { isStale } from '@preflight/core/verdict';
 import { useTranslation } from 'react-i18next';
@@ -12,17 +12,18 @@ import { useOpenBriefing } from '@navigators/useOpenBriefing';
 interface Props {
   station: NearbyReply['data'][number];
   wording: Wording;
+  now: Instant;
 }
 
-export const StationRow = ({ station, wording }: Props) => {
+export const StationRow = ({ station, wording, now }: Props) => {
   const { t } = useTranslation('airports');
   const openBriefing = useOpenBriefing();
   const { stationIcao, name, airportId, distanceNm, bearingDeg } = station;
-  const metar = station.metar && metarFromRecord(station.metar, wording.now);
+  const metar = station.metar && metarFromRecord(station.metar, now);
   const whereAndWhen = [
     formatDistance(distanceNm),
     distanceNm >= 0.5 && formatDegrees(bearingDeg),
-    metar?.observedAt !== undefined && formatAge(metar.observedAt, wording.now),
+    metar?.observedAt !== undefined && formatAge(metar.observedAt, now),
   ];
   const conditions = metar ? summarizeConditions(metar.conditions, wording) : t('nearby.noReport');
   return (
@@ -31,7 +32,7 @@ export const StationRow = ({ station, wording }: Props) => {
       title={`${stationIcao} · ${name}`}
       detail={`${whereAndWhen.filter(Boolean).join(' · ')}\n${conditions}`}
       aside={
-        metar && isStale(metar, wording.now) ? (
+        metar && isStale(metar, now) ? (
           <Badge quiet tone="grey" label={t('nearby.stale')} />
         ) : (
           <CategoryBadge category={metar ? flightCategory(metar.conditions).category : 'UNKNOWN'} />

@@ -24,7 +24,8 @@ export const StationsAround = ({
   centre: Point;
 }) => {
   const { t } = useTranslation(['airports', 'common']);
-  const wording = { units: useAppSelector(selectUnits), now: useNow() };
+  const wording = { units: useAppSelector(selectUnits) };
+  const now = useNow();
   const {
     data: reply,
     error,
@@ -51,7 +52,7 @@ export const StationsAround = ({
       {!!stations?.length && (
         <Panel flush title={title}>
           {stations.map((station) => (
-            <StationRow key={station.stationIcao} station={station} wording={wording} />
+            <StationRow key={station.stationIcao} station={station} wording={wording} now={now} />
           ))}
         </Panel>
       )}

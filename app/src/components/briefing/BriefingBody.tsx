@@ -1,3 +1,4 @@
+import type { AirportResult } from '@preflight/core/briefing';
 import { useCallback, useState } from 'react';
 import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 import { useTheme } from '@assets/theme';
@@ -12,15 +13,17 @@ import { ConditionsPanel } from './reports/ConditionsPanel';
 import { ForecastPeriods } from './reports/ForecastPeriods';
 import { RunwayPanel } from './runways/RunwayPanel';
 import { TrendPanel } from './trend/TrendPanel';
-import { useBriefingView, type BriefingInputs } from './useBriefingView';
+import { useBriefingView } from './useBriefingView';
 import { useStagedDrawing } from './useStagedDrawing';
 import { VerdictSection, type VerdictControls } from './verdict/VerdictSection';
 
 /** A whole airport briefing, live or saved, for a `Page` that is a list. */
-export const BriefingBody = (props: BriefingInputs & VerdictControls) => {
-  const { snapshot, minimums, now, offline, ...controls } = props;
+export const BriefingBody = ({
+  result,
+  ...controls
+}: { result: AirportResult } & VerdictControls) => {
   const { refresh } = controls;
-  const { view, sheet } = useBriefingView({ snapshot, minimums, now, offline }, !refresh);
+  const { view, sheet } = useBriefingView(result, !refresh);
   const { rows, toggle } = useDigestRows(view);
   const { colors } = useTheme();
   const wide = useWide();
@@ -81,7 +84,7 @@ export const BriefingBody = (props: BriefingInputs & VerdictControls) => {
           whole ? (
             <Column>
               <TrendPanel view={view} />
-              <BriefingFooter />
+              <BriefingFooter verdict={result.verdict} />
             </Column>
           ) : null
         }

@@ -1,4 +1,4 @@
-import { DISCLAIMER, NOT_CHECKED } from '@preflight/core/verdict';
+import { DISCLAIMER, notCheckedText, type Verdict } from '@preflight/core/verdict';
 import { StyleSheet } from 'react-native';
 import { space } from '@assets/tokens';
 import { Column } from '@components/common/Layout';
@@ -6,9 +6,9 @@ import { Strip } from '@components/common/Strip';
 import { Txt } from '@components/common/Txt';
 
 /** Ends every briefing: what it did not check, and the disclaimer. */
-export const BriefingFooter = () => (
+export const BriefingFooter = ({ verdict }: { verdict: Verdict }) => (
   <Column>
-    <Strip tone="notice" text={NOT_CHECKED} />
+    <Strip tone="notice" text={notCheckedText(verdict.coverage)} />
     <Txt variant="small" ink="secondary" centred testID="disclaimer" style={styles.disclaimer}>
       {DISCLAIMER}
     </Txt>

@@ -1,4 +1,4 @@
-import { emptyText, type AirportBriefing, type BriefingSource } from '@preflight/core/verdict';
+import { emptyText, sourceIn, type AirportBriefing } from '@preflight/core/verdict';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '@assets/tokens';
@@ -10,10 +10,10 @@ export const NothingListed = ({
   source,
 }: {
   briefing: AirportBriefing;
-  source: BriefingSource;
+  source: Parameters<typeof emptyText>[1];
 }) => {
   const { t } = useTranslation();
-  const isNone = briefing.sources[source]?.ok && (source === 'notam' || source === 'tfr');
+  const isNone = sourceIn(briefing, source).status?.ok && (source === 'notam' || source === 'tfr');
   return (
     <Txt ink="secondary" style={styles.text}>
       {isNone ? '' : `${t('missing')} `}

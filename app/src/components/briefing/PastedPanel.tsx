@@ -1,6 +1,7 @@
 import type { PastedItem } from '@preflight/core/pasted';
 import { flightCategory } from '@preflight/core/reports';
 import { tfrTitle } from '@preflight/core/tfrs';
+import type { Instant } from '@preflight/core/time';
 import type { Wording } from '@preflight/core/units';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,10 +16,16 @@ import { TfrDetails } from './notices/TfrDetails';
 import { RawText } from './reports/RawText';
 import { ReportDetails } from './reports/ReportDetails';
 
+interface Props {
+  item: PastedItem;
+  wording: Wording;
+  now: Instant;
+}
+
 const LONGEST_ECHO = 500;
 
 /** One pasted report or notice, decoded as a briefing would show it. */
-export const PastedPanel = memo(({ item, wording }: { item: PastedItem; wording: Wording }) => {
+export const PastedPanel = memo(({ item, wording, now }: Props) => {
   const { t } = useTranslation('briefing');
   const report = item.kind === 'metar' ? item.metar : item.kind === 'taf' ? item.taf : undefined;
   const title = item.kind === 'unread' ? t('decode.unread') : item.kind.toUpperCase();
@@ -34,12 +41,12 @@ export const PastedPanel = memo(({ item, wording }: { item: PastedItem; wording:
           <Badge quiet tone="notice" label={t('decode.pasted')} />
         </Row>
       }>
-      {report && <ReportDetails report={report} wording={wording} />}
-      {item.kind === 'notam' && <NotamDetails notam={item.notam} wording={wording} />}
+      {report && <ReportDetails report={report} wording={wording} now={now} />}
+      {item.kind === 'notam' && <NotamDetails notam={item.notam} wording={wording} now={now} />}
       {item.kind === 'tfr' && (
         <>
           <Txt weight="medium">{tfrTitle(item.tfr)}</Txt>
-          <TfrDetails tfr={item.tfr} wording={wording} />
+          <TfrDetails tfr={item.tfr} wording={wording} now={now} />
         </>
       )}
       {item.kind === 'unread' && (

@@ -1,5 +1,6 @@
 import type { Place } from '@preflight/core/notams';
 import { tfrTitle } from '@preflight/core/tfrs';
+import type { Instant } from '@preflight/core/time';
 import type { Wording } from '@preflight/core/units';
 import type { Evidence } from '@preflight/core/verdict';
 import { useCallback, useState } from 'react';
@@ -19,7 +20,7 @@ interface Opened {
 export type OpenEvidence = (evidence: Evidence, claim?: string) => void;
 
 /** A sheet that traces a statement back to its raw text. Render `sheet`, and call `open`. */
-export function useEvidence(wording: Wording, place?: Place) {
+export function useEvidence(wording: Wording, now: Instant, place?: Place) {
   const { t } = useTranslation('briefing');
   const [opened, setOpened] = useState<Opened>();
   const open: OpenEvidence = useCallback((evidence, claim) => setOpened({ evidence, claim }), []);
@@ -36,12 +37,12 @@ export function useEvidence(wording: Wording, place?: Place) {
     <Sheet title={title} onClose={() => setOpened(undefined)}>
       {!!claim && <Sentence weight="medium">{claim}</Sentence>}
       {evidence.kind === 'report' && (
-        <ReportDetails report={evidence.report} span={evidence.span} wording={wording} />
+        <ReportDetails report={evidence.report} span={evidence.span} wording={wording} now={now} />
       )}
-      {evidence.kind === 'tfr' && <TfrDetails tfr={evidence.tfr} wording={wording} />}
+      {evidence.kind === 'tfr' && <TfrDetails tfr={evidence.tfr} wording={wording} now={now} />}
       {evidence.kind === 'notams' &&
         evidence.notams.map((notam, index) => (
-          <NotamDetails key={index} notam={notam} wording={wording} place={place} />
+          <NotamDetails key={index} notam={notam} wording={wording} now={now} place={place} />
         ))}
     </Sheet>
   );

@@ -1,5 +1,6 @@
-import type { AnyBriefing, SavedBriefing } from '@preflight/core/api';
-import { judgedAt, verdictOf } from '@preflight/core/history';
+import type { SavedBriefing } from '@preflight/core/api';
+import { brief } from '@preflight/core/briefing';
+import type { ReopenedBriefing } from '@preflight/core/history';
 import { VERDICT_NAMES } from '@preflight/core/verdict';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,16 +16,23 @@ import { selectUnits } from '@store/settings';
 import { savedTime } from './savedTime';
 
 /** A saved briefing of either kind, judged at its own time by its own minimums. */
-export const SavedBody = ({ saved, briefing }: { saved: SavedBriefing; briefing: AnyBriefing }) => {
+export const SavedBody = ({
+  saved,
+  briefing,
+}: {
+  saved: SavedBriefing;
+  briefing: ReopenedBriefing;
+}) => {
   const { t } = useTranslation(['history', 'actions']);
   const units = useAppSelector(selectUnits);
-  const now = judgedAt(saved.createdAt);
-  const { goNoGo } = useMemo(() => verdictOf(briefing, { units, now }), [briefing, units, now]);
-  const judged = { minimums: briefing.minimums, offline: briefing.offline, now };
+  const result = useMemo(
+    () => brief(briefing.snapshot, { ...briefing.request, units }),
+    [briefing, units]
+  );
   const notes = (
     <>
       <Strip tone="notice" text={t('saved.asOf', { time: savedTime(saved) })} />
-      {goNoGo !== saved.goNoGo && (
+      {result.verdict.goNoGo !== saved.goNoGo && (
         <Strip tone="amber" text={t('saved.changed', { verdict: VERDICT_NAMES[saved.goNoGo] })} />
       )}
       {!!saved.aiText && (
@@ -37,13 +45,10 @@ export const SavedBody = ({ saved, briefing }: { saved: SavedBriefing; briefing:
       )}
     </>
   );
-  if (briefing.kind === 'AIRPORT')
-    return <BriefingBody snapshot={briefing.snapshot} {...judged} actions={notes} />;
+  if (result.kind === 'AIRPORT') return <BriefingBody result={result} actions={notes} />;
   return (
     <ScrollView contentContainerStyle={[pageStyles.column, pageStyles.spaced]}>
-      <RouteBody snapshot={briefing.snapshot} {...judged}>
-        {notes}
-      </RouteBody>
+      <RouteBody result={result}>{notes}</RouteBody>
     </ScrollView>
   );
 };

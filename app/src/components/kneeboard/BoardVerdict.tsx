@@ -1,7 +1,6 @@
-import type { RouteBriefing } from '@preflight/core/planning';
+import type { BriefingResult } from '@preflight/core/briefing';
 import { formatAge, type Instant } from '@preflight/core/time';
-import type { Wording } from '@preflight/core/units';
-import { verdictText, type DataWarning, type Reason } from '@preflight/core/verdict';
+import { verdictText, warningsByCause, type Verdict } from '@preflight/core/verdict';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,7 +13,7 @@ import { Panel } from '@components/common/Panel';
 import { Txt } from '@components/common/Txt';
 
 interface Props {
-  verdict: RouteBriefing['verdict'];
+  verdict: Verdict;
   subject: string;
   takenAt: Instant;
   now: Instant;
@@ -22,14 +21,6 @@ interface Props {
   badge?: ReactNode;
   summary?: string;
 }
-
-/** In the air every source fails at once, and a banner for each would fill the screen. */
-const byCause = (warnings: DataWarning[]): DataWarning[] =>
-  warnings.flatMap((warning) => {
-    const alike = warnings.filter(({ detail }) => detail === warning.detail);
-    const titles = alike.map(({ title }) => title).join(', ');
-    return warning === alike[0] ? { ...warning, title: titles.replace(/ unavailable,/g, ',') } : [];
-  });
 
 /** A verdict laid out for a wide, low screen, with its age and its failed sources. */
 export const BoardVerdict = ({ verdict, subject, takenAt, now, badge, summary }: Props) => {
@@ -57,21 +48,31 @@ export const BoardVerdict = ({ verdict, subject, takenAt, now, badge, summary }:
           {!!summary && <Txt>{summary}</Txt>}
         </Column>
       </Panel>
-      <DataWarnings warnings={byCause(verdict.warnings)} />
+      {/* In the air every source fails at once, and a banner for each would fill the screen. */}
+      <DataWarnings warnings={warningsByCause(verdict.warnings)} />
     </>
   );
 };
 
-/** A failed source is left to its banner. */
-export const BoardReasons = ({ reasons, wording }: { reasons: Reason[]; wording: Wording }) => {
-  const others = reasons
-    .filter(({ topic }) => topic !== 'source')
-    // A sheet would open upright over the turned screen.
-    .map((reason) => ({ ...reason, evidence: undefined }));
+/** `summarized`: the deciding reason is beside the verdict already. */
+export const BoardReasons = ({
+  result,
+  summarized,
+}: {
+  result: BriefingResult;
+  summarized?: boolean;
+}) => {
+  const { deciding, otherReasons } = result.verdict;
+  const isListed = deciding && !summarized && deciding.topic !== 'source';
+  // A sheet would open upright over the turned screen.
+  const others = [...(isListed ? [deciding] : []), ...otherReasons].map((reason) => ({
+    ...reason,
+    evidence: undefined,
+  }));
   if (others.length === 0) return null;
   return (
     <Panel flush>
-      <ReasonList reasons={others} wording={wording} />
+      <ReasonList reasons={others} wording={result.wording} now={result.request.now} />
     </Panel>
   );
 };

@@ -1,9 +1,10 @@
+import type { AirportResult } from '@preflight/core/briefing';
 import type { Instant } from '@preflight/core/time';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
-import { BriefingFooter } from '@components/briefing';
+import { BriefingFooter, useBriefingResult } from '@components/briefing';
 import { ConditionsPanel } from '@components/briefing/reports/ConditionsPanel';
-import { useBriefingView, type BriefingInputs } from '@components/briefing/useBriefingView';
+import { useBriefingView } from '@components/briefing/useBriefingView';
 import { Badge } from '@components/common/Badge';
 import { CategoryBadge } from '@components/common/CategoryBadge';
 import { EmptyState } from '@components/common/EmptyState';
@@ -11,21 +12,20 @@ import { Txt } from '@components/common/Txt';
 import { useLiveSnapshot } from '@store/briefing/hooks';
 import { useAppSelector } from '@store/hooks';
 import { selectBriefedId } from '@store/places';
-import { selectMinimums } from '@store/settings';
 import { BoardReasons, BoardVerdict } from './BoardVerdict';
 import { Forecast } from './Forecast';
 
-const Briefing = (inputs: BriefingInputs) => {
+const Briefing = ({ result }: { result: AirportResult }) => {
   const { t } = useTranslation('briefing');
-  const { view } = useBriefingView(inputs, false);
-  const { briefing, verdict, wording } = view;
+  const { view } = useBriefingView(result, false);
+  const { briefing, verdict, now } = view;
   return (
     <>
       <BoardVerdict
         verdict={verdict}
         subject={briefing.airport.id}
         takenAt={briefing.takenAt}
-        now={wording.now}
+        now={now}
         summary={verdict.summary}
         badge={
           <>
@@ -34,13 +34,10 @@ const Briefing = (inputs: BriefingInputs) => {
           </>
         }
       />
-      <BoardReasons
-        reasons={verdict.reasons.slice(verdict.goNoGo === 'GO' ? 0 : 1)}
-        wording={wording}
-      />
+      <BoardReasons summarized result={result} />
       <ConditionsPanel view={view} />
       <Forecast view={view} />
-      <BriefingFooter />
+      <BriefingFooter verdict={verdict} />
     </>
   );
 };
@@ -49,11 +46,9 @@ const Briefing = (inputs: BriefingInputs) => {
 export const BriefingPage = ({ now }: { now: Instant }) => {
   const { t } = useTranslation('kneeboard');
   const id = useAppSelector(selectBriefedId);
-  const minimums = useAppSelector(selectMinimums);
-  const { snapshot, offline, unknown } = useLiveSnapshot(id);
-  if (snapshot) {
-    return <Briefing snapshot={snapshot} minimums={minimums} now={now} offline={offline} />;
-  }
+  const { snapshot, unknown } = useLiveSnapshot(id);
+  const result = useBriefingResult(snapshot, now);
+  if (result) return <Briefing result={result} />;
   return unknown ? (
     <EmptyState
       icon={Search}

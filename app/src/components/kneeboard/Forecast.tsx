@@ -9,11 +9,11 @@ import { Panel } from '@components/common/Panel';
 import { Txt } from '@components/common/Txt';
 
 /** The periods that are not over, of the airport's TAF or else the nearest. */
-export const Forecast = ({ view: { briefing, wording } }: { view: BriefingView }) => {
+export const Forecast = ({ view: { briefing, wording, now } }: { view: BriefingView }) => {
   const { t } = useTranslation('briefing');
   const { nearestTaf } = briefing;
   const taf = briefing.taf ?? nearestTaf?.report;
-  const periods = taf?.cancelled ? [] : taf?.periods.filter(({ to }) => to > wording.now);
+  const periods = taf?.cancelled ? [] : taf?.periods.filter(({ to }) => to > now);
   // A cancelled or expired TAF is among the reasons.
   if (periods?.length === 0) return null;
   return (
@@ -26,7 +26,7 @@ export const Forecast = ({ view: { briefing, wording } }: { view: BriefingView }
       {taf ? (
         periods?.map((period, index) => (
           <Entry key={index}>
-            <PeriodHeading taf={taf} period={period} wording={wording} />
+            <PeriodHeading taf={taf} period={period} wording={wording} now={now} />
             <Txt>{summarizeConditions(period.stated, wording)}</Txt>
           </Entry>
         ))

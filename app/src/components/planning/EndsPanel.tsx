@@ -1,5 +1,6 @@
-import type { RouteBriefing, RouteEnd } from '@preflight/core/planning';
-import { formatZuluAndLocal, type Instant } from '@preflight/core/time';
+import type { RouteResult } from '@preflight/core/briefing';
+import type { RouteEnd } from '@preflight/core/planning';
+import { formatZuluAndLocal } from '@preflight/core/time';
 import { VERDICT_NAMES } from '@preflight/core/verdict';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,20 +15,13 @@ import { Panel } from '@components/common/Panel';
 import { Txt } from '@components/common/Txt';
 import { useScreens } from '@navigators/routing';
 import { useOpenBriefing } from '@navigators/useOpenBriefing';
-import { useAppSelector } from '@store/hooks';
-import { selectMinimumsAreDefault } from '@store/settings';
 
-interface Props {
-  briefing: RouteBriefing;
-  now: Instant;
-  live: boolean;
-}
-
-export const EndsPanel = ({ briefing, now, live }: Props) => {
+export const EndsPanel = ({ result, live }: { result: RouteResult; live: boolean }) => {
+  const { briefing } = result;
+  const { now, defaults } = result.request;
   const { t } = useTranslation(['planning', 'briefing']);
   const screens = useScreens();
   const openBriefing = useOpenBriefing();
-  const defaults = useAppSelector(selectMinimumsAreDefault);
 
   const row = (
     { briefing: { airport }, at, verdict }: RouteEnd,

@@ -1,3 +1,4 @@
+import type { RouteResult } from '@preflight/core/briefing';
 import { memo, useDeferredValue, type ReactNode } from 'react';
 import { BriefingFooter } from '@components/briefing';
 import { AltitudesPanel } from './AltitudesPanel';
@@ -7,57 +8,58 @@ import { NavLogPanel } from './NavLogPanel';
 import { RouteTfrs } from './RouteTfrs';
 import { RouteVerdict } from './RouteVerdict';
 import { TerrainPanel } from './TerrainPanel';
-import { useRouteBriefing, type RouteInputs, type RouteView } from './useRouteBriefing';
 
-interface Props extends RouteInputs {
+interface Props {
+  result: RouteResult;
   /** Absent on a saved briefing, which is read-only and has no live imagery. */
   onAltitude?: (altitudeFt: number) => void;
   /** Under the verdict and its reasons. */
   children?: ReactNode;
 }
 
-const Ground = memo(({ view, live }: { view: RouteView; live: boolean }) => {
-  const { snapshot, briefing, wording } = view;
+const Ground = memo(({ result, live }: { result: RouteResult; live: boolean }) => {
+  const { snapshot, briefing, wording, request } = result;
   const { id, altitudeFt } = snapshot.route;
   return (
     <>
-      <MapPanel key={id} snapshot={snapshot} briefing={briefing} now={wording.now} live={live} />
+      <MapPanel key={id} snapshot={snapshot} briefing={briefing} now={request.now} live={live} />
       <TerrainPanel briefing={briefing} altitudeFt={altitudeFt} units={wording.units} />
     </>
   );
 });
 
-const LegsAndNotices = memo(({ view: { snapshot, briefing, wording } }: { view: RouteView }) => (
-  <>
-    <NavLogPanel snapshot={snapshot} navLog={briefing.navLog} units={wording.units} />
-    <RouteTfrs snapshot={snapshot} tfrs={briefing.tfrs} wording={wording} />
-    <BriefingFooter />
-  </>
-));
+const LegsAndNotices = memo(
+  ({ result: { snapshot, briefing, wording, request } }: { result: RouteResult }) => (
+    <>
+      <NavLogPanel snapshot={snapshot} navLog={briefing.navLog} units={wording.units} />
+      <RouteTfrs snapshot={snapshot} tfrs={briefing.tfrs} wording={wording} now={request.now} />
+      <BriefingFooter verdict={briefing.verdict} />
+    </>
+  )
+);
 
 /** A whole route briefing, as the children of a `Page`. */
-export const RouteBody = ({ onAltitude, children, ...inputs }: Props) => {
-  const view = useRouteBriefing(inputs);
+export const RouteBody = ({ onAltitude, children, result }: Props) => {
   // The verdict is drawn first, and the long parts straight after.
-  const deferred = useDeferredValue<RouteView | null>(view, null);
-  const { snapshot, briefing, wording } = view;
+  const deferred = useDeferredValue<RouteResult | null>(result, null);
+  const { snapshot, briefing, wording } = result;
   const live = onAltitude !== undefined;
 
   return (
     <>
-      <RouteVerdict view={view} live={live} />
+      <RouteVerdict result={result} live={live} />
       {children}
-      <EndsPanel briefing={briefing} now={wording.now} live={live} />
+      <EndsPanel result={result} live={live} />
       {deferred && (
         <>
-          <Ground view={deferred} live={live} />
+          <Ground result={deferred} live={live} />
           <AltitudesPanel
             altitudes={briefing.altitudes}
             plannedFt={snapshot.route.altitudeFt}
             units={wording.units}
             onChoose={onAltitude}
           />
-          <LegsAndNotices view={deferred} />
+          <LegsAndNotices result={deferred} />
         </>
       )}
     </>

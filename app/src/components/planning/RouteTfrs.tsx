@@ -1,5 +1,6 @@
 import { noTfrsText, type RouteSnapshot } from '@preflight/core/planning';
 import type { Tfr } from '@preflight/core/tfrs';
+import type { Instant } from '@preflight/core/time';
 import type { Wording } from '@preflight/core/units';
 import { concernsPilots } from '@preflight/core/verdict';
 import { useTranslation } from 'react-i18next';
@@ -13,9 +14,10 @@ interface Props {
   snapshot: RouteSnapshot;
   tfrs: Tfr[];
   wording: Wording;
+  now: Instant;
 }
 
-export const RouteTfrs = ({ snapshot, tfrs, wording }: Props) => {
+export const RouteTfrs = ({ snapshot, tfrs, wording, now }: Props) => {
   const { t } = useTranslation('planning');
   const main = tfrs.filter(concernsPilots);
   const others = tfrs.filter((tfr) => !concernsPilots(tfr));
@@ -24,6 +26,7 @@ export const RouteTfrs = ({ snapshot, tfrs, wording }: Props) => {
       key={tfr.id}
       located={{ tfr, areas: tfr.areas.map((area) => ({ area })) }}
       wording={wording}
+      now={now}
     />
   );
   return (

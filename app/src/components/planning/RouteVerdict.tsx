@@ -1,3 +1,4 @@
+import type { RouteResult } from '@preflight/core/briefing';
 import { departureText, describeTimeAndFuel } from '@preflight/core/planning';
 import { formatAge, fromIso } from '@preflight/core/time';
 import { formatDistance, formatHeight } from '@preflight/core/units';
@@ -8,27 +9,19 @@ import { DataWarnings, ReasonList, VerdictHero } from '@components/briefing';
 import { useEvidence } from '@components/briefing/useEvidence';
 import { Column } from '@components/common/Layout';
 import { Txt } from '@components/common/Txt';
-import type { RouteView } from './useRouteBriefing';
 
 /** The top of a route briefing: banners, the verdict with its reasons, and the flight it is for. */
-export const RouteVerdict = ({ view, live }: { view: RouteView; live: boolean }) => {
-  const { snapshot, briefing, wording } = view;
+export const RouteVerdict = ({ result, live }: { result: RouteResult; live: boolean }) => {
+  const { snapshot, briefing, wording } = result;
+  const { now } = result.request;
   const { t } = useTranslation(['planning', 'briefing']);
-  const { open, sheet } = useEvidence(wording);
+  const { open, sheet } = useEvidence(wording, now);
   const { verdict, navLog, departure } = briefing;
-  const deciding = verdict.goNoGo === 'GO' ? undefined : verdict.reasons[0];
+  const { deciding, otherReasons } = verdict;
   const evidence = deciding?.evidence;
-  // A failed source has its banner.
-  const others = verdict.reasons.filter(
-    (reason) => reason !== deciding && reason.topic !== 'source'
-  );
   const caption = t('plan', {
     // A saved briefing names its time, as "now" would mislead there.
-    leaving: departureText(
-      departure.at,
-      departure.briefing.airport.timeZone,
-      live ? wording.now : 0
-    ),
+    leaving: departureText(departure.at, departure.briefing.airport.timeZone, live ? now : 0),
     altitude: formatHeight(snapshot.route.altitudeFt, wording.units),
   });
   const flight = [
@@ -45,7 +38,7 @@ export const RouteVerdict = ({ view, live }: { view: RouteView; live: boolean })
         caption={caption}
         origin={deciding?.origin}
         onOpen={evidence && (() => open(evidence, verdict.summary))}>
-        <ReasonList reasons={others} wording={wording} />
+        <ReasonList reasons={otherReasons} wording={wording} now={now} />
         <Column accessible gap="none" testID="route-flight" style={styles.flight}>
           <Txt variant="small" weight="medium">
             {flight.join(' · ')}
@@ -53,7 +46,7 @@ export const RouteVerdict = ({ view, live }: { view: RouteView; live: boolean })
           {/* After a failure the data is older than the attempt, and the banners give its age. */}
           {live && verdict.warnings.length === 0 && (
             <Txt variant="caption" weight="regular" ink="secondary">
-              {t('briefing:updated', { age: formatAge(fromIso(snapshot.takenAt), wording.now) })}
+              {t('briefing:updated', { age: formatAge(fromIso(snapshot.takenAt), now) })}
             </Txt>
           )}
         </Column>

@@ -1,6 +1,7 @@
-import { glanceOf } from '@preflight/core/alerts';
+import { widgetReportOf } from '@preflight/core/alerts';
+import type { AirportSnapshot } from '@preflight/core/sources';
 import { fromIso } from '@preflight/core/time';
-import { decodeSnapshot, type AirportSnapshot } from '@preflight/core/verdict';
+import { decodeSnapshot } from '@preflight/core/verdict';
 import { config } from '@config';
 import { loadDirectory } from '@content/directory';
 import { showOnWidget } from '@platform/homeWidget';
@@ -38,6 +39,6 @@ export const updateWidget = (): AppThunk<Promise<void>> => async (dispatch, getS
   await dispatch(restoreHome());
   const state = getState();
   const snapshot = selectHomeSnapshot(state);
-  const report = snapshot && glanceOf(decodeSnapshot(snapshot), selectUnits(state));
+  const report = snapshot && widgetReportOf(decodeSnapshot(snapshot), selectUnits(state));
   showOnWidget(report && { ...report, summary: withDemoLabel(state, report.summary) });
 };

@@ -1,11 +1,11 @@
 import type { Airport } from '@preflight/core/airports';
 import {
   airportSnapshotSchema,
-  BRIEFING_SOURCES,
   collectSnapshot,
+  sourceStates,
   withCachedData,
   type AirportSnapshot,
-} from '@preflight/core/verdict';
+} from '@preflight/core/sources';
 import { callBackend } from '@network/backend';
 import { readCache, writeCache } from '@store/connection/actions';
 import type { AppThunk } from '@store/index';
@@ -60,9 +60,7 @@ const fetchSnapshot =
     const snapshot = withCachedData(fresh, await dispatch(restoreSnapshot(airport.id)));
     dispatch(snapshotReceived(snapshot));
     // A failure is cached too, or the next launch would open on the GO from before it.
-    const hasData = BRIEFING_SOURCES.some(
-      (source) => snapshot[source].status.fetchedAt ?? snapshot[source].status.ok
-    );
+    const hasData = sourceStates(snapshot).some(({ status }) => status?.fetchedAt ?? status?.ok);
     if (hasData) await dispatch(cacheSnapshot(snapshot));
     return snapshot;
   };

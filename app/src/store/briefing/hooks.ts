@@ -33,7 +33,7 @@ export function useLiveSnapshot(id: string) {
   }
 
   const decoded = snapshot && decodeSnapshot(snapshot);
-  const failed = Object.values(decoded?.sources ?? {}).some(({ ok }) => !ok);
+  const failed = decoded?.sources.some(({ status }) => status?.ok === false);
   const wait = failed ? RETRY_AFTER : config.reloadAfterMs;
   const { refresh } = useRefresh(load, {
     enabled: focused,
@@ -42,5 +42,5 @@ export function useLiveSnapshot(id: string) {
     askedAt: decoded?.takenAt,
   });
 
-  return { snapshot, loading, offline: !online, unknown: unknownId === id, reload: refresh };
+  return { snapshot, loading, unknown: unknownId === id, reload: refresh };
 }

@@ -1,8 +1,11 @@
-import type { AirportSnapshot } from '@preflight/core/verdict';
+import type { AirportSnapshot } from '@preflight/core/sources';
+import type { Instant } from '@preflight/core/time';
+import type { BriefingRequest } from '@preflight/core/verdict';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
-import { backendChanged } from '@store/connection';
+import { backendChanged, selectOnline } from '@store/connection';
 import type { RootState } from '@store/index';
+import { selectMinimums, selectMinimumsAreDefault, selectUnits } from '@store/settings';
 import { persisted } from '@store/storage/persisted';
 
 export const TREND_VIEWS = ['chart', 'list'] as const;
@@ -67,3 +70,12 @@ export const selectSnapshot = (state: RootState, id: string) => state.briefing.s
 export const selectIsLoading = (state: RootState, id: string) =>
   state.briefing.loading[id] ?? false;
 export const selectTrendView = (state: RootState) => state.briefing.trendView;
+
+/** What the pilot asks of every live briefing: on a screen, in an export or for an alert. */
+export const selectBriefingRequest = (state: RootState, now: Instant): BriefingRequest => ({
+  now,
+  minimums: selectMinimums(state),
+  defaults: selectMinimumsAreDefault(state),
+  units: selectUnits(state),
+  offline: !selectOnline(state),
+});

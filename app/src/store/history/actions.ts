@@ -1,10 +1,10 @@
-import type { AnyBriefing, SavedBriefing } from '@preflight/core/api';
-import { summarize } from '@preflight/core/history';
+import type { SavedBriefing } from '@preflight/core/api';
+import type { BriefingResult } from '@preflight/core/briefing';
+import { toSaved } from '@preflight/core/history';
 import uuid from 'react-native-uuid';
 import { remoteHistory } from '@network/history';
 import { selectDemo } from '@store/connection';
 import type { AppThunk } from '@store/index';
-import { selectUnits } from '@store/settings';
 import { selectUserId } from '.';
 import { adding, deleting, releasing } from './catalog';
 import { changeCatalog, openCatalog, readBriefing, removeBriefing, writeBriefing } from './files';
@@ -12,17 +12,12 @@ import { selectSyncingUser, syncHistory } from './sync';
 
 /** Saves it as it reads now, and resolves to whether it is stored. Sync follows by itself. */
 export const saveBriefing =
-  (briefing: AnyBriefing, aiText?: string): AppThunk<Promise<boolean>> =>
+  (result: BriefingResult, aiText?: string): AppThunk<Promise<boolean>> =>
   async (dispatch, getState) => {
     const state = getState();
-    const { snapshot, minimums, offline } = briefing;
-    const summary = {
-      id: uuid.v4(),
-      demo: selectDemo(state),
-      ...summarize(briefing, selectUnits(state), Date.now()),
-    };
-    const saved = { ...summary, snapshot, minimums: { ...minimums }, offline, aiText };
-    if (!(await writeBriefing(saved))) return false;
+    const saved = toSaved(result, Date.now());
+    const summary = { id: uuid.v4(), demo: selectDemo(state), ...saved.summary };
+    if (!(await writeBriefing({ ...summary, ...saved.content, aiText }))) return false;
     const entry = { ...summary, userId: selectUserId(state), synced: false };
     const stored = await dispatch(changeCatalog(adding(entry)));
     void dispatch(syncHistory());

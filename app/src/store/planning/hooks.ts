@@ -1,4 +1,5 @@
 import { endsOf, type RouteSnapshot } from '@preflight/core/planning';
+import { sourceStates } from '@preflight/core/sources';
 import { fromIso, MINUTE } from '@preflight/core/time';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
@@ -16,12 +17,15 @@ export function useLastRoute(): RouteSnapshot | undefined {
   return useAppSelector(selectLastRoute);
 }
 
-/** Terrain is left out, as a server without it stays so. A waypoint's notices are never asked for. */
-function hasFailure({ route, tfr, winds, airports }: RouteSnapshot): boolean {
-  const replies = airports.flatMap(({ airport, metar, taf, notam }) =>
-    endsOf(route.points).includes(airport.id) ? [metar, taf, notam] : [metar, taf]
+/** Terrain is left out, as a server without it stays so, and so is what a waypoint is never asked. */
+function hasFailure(snapshot: RouteSnapshot): boolean {
+  const ends = endsOf(snapshot.route.points);
+  const atAirports = snapshot.airports.flatMap((one) =>
+    sourceStates(one).filter(({ whenOverflown }) => whenOverflown || ends.includes(one.airport.id))
   );
-  return [tfr, winds, ...replies].some(({ status }) => !status.ok);
+  return [...sourceStates(snapshot), ...atAirports].some(
+    ({ name, status }) => name !== 'terrain' && status?.ok === false
+  );
 }
 
 /** The same, renewed at intervals while the screen is in view. */
@@ -36,5 +40,5 @@ export function useLiveRoute() {
     askedAt: snapshot && fromIso(snapshot.takenAt),
     onlyWhenDue: true,
   });
-  return { snapshot, offline: !online, loading: refreshing, reload: refresh };
+  return { snapshot, loading: refreshing, reload: refresh };
 }

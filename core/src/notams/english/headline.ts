@@ -25,7 +25,7 @@ function shortened(text: string): string {
   return `${text.slice(0, cut > 0 ? cut : LONGEST_HEADLINE).replace(/[,:;(-]$/, '')}…`;
 }
 
-function timing(notam: Notam, { timeZone, now }: Wording, place?: Place): string {
+function timing(notam: Notam, { timeZone }: Wording, now: Instant, place?: Place): string {
   const status = notamStatus(notam, now, place);
   const time = (at: Instant) => formatLocal(at, timeZone, now) ?? formatZulu(at, now);
   if (status.state === 'expired') return ' (no longer in force)';
@@ -109,11 +109,11 @@ function gistOf(notam: Notam): string {
 const GRAVITY = ['airport', 'runway', 'unknown', 'taxiway', 'apron', 'facility'];
 
 /** One line for the digest: "Runway 08/26 closed until 14:00 local, except for taxiing". */
-export function headline(notam: Notam, wording: Wording, place?: Place): string {
+export function headline(notam: Notam, wording: Wording, now: Instant, place?: Place): string {
   if (notam.refused) return 'Notice too long to decode';
   if (notam.cancellation)
     return `Cancels ${notam.supersedes ? `notice ${notam.supersedes}` : 'an earlier notice'}`;
-  const when = () => timing(notam, wording, place);
+  const when = () => timing(notam, wording, now, place);
   const [closure, ...more] = notam.closures
     .filter(({ subject, limitation }) => subject !== 'facility' && !limitation)
     .sort((a, b) => GRAVITY.indexOf(a.subject) - GRAVITY.indexOf(b.subject));

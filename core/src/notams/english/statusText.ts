@@ -4,9 +4,9 @@ import { notamStatus } from '../status';
 import type { Notam, Place } from '../types';
 
 /** "In force now, until 14:00Z (07:00 local)", "From …", or why it is possibly in force. */
-export function statusText(notam: Notam, wording: Wording, place?: Place): string {
-  const status = notamStatus(notam, wording.now, place);
-  const time = (at: Instant) => formatZuluAndLocal(at, wording.timeZone, wording.now);
+export function statusText(notam: Notam, wording: Wording, now: Instant, place?: Place): string {
+  const status = notamStatus(notam, now, place);
+  const time = (at: Instant) => formatZuluAndLocal(at, wording.timeZone, now);
   const until = (at?: Instant) => {
     if (at === undefined) return notam.undated ? 'with no times given' : 'until further notice';
     return `until ${time(at)}${notam.estimatedEnd && at === notam.effectiveTo ? ', estimated' : ''}`;

@@ -18,19 +18,24 @@ import {
   windText,
 } from './elements';
 
-const NO_VALUE = ['not reported', 'not observed', 'not known'];
-
 export const line = (topic: Topic, label: string, text: string, span?: Span): Line => ({
   topic,
   label,
   text: withCapital(text),
   span: span && span.end > span.start ? span : undefined,
-  ...(NO_VALUE.includes(text) && { missing: true }),
 });
+
+export const missingLine = (topic: Topic, label: string, text = 'not reported'): Line => ({
+  ...line(topic, label, text),
+  missing: true,
+});
+
+/** A line whose words already say what it is about. */
+export const selfEvident = (each: Line): Line => ({ ...each, speech: 'textOnly' });
 
 function skyLines(sky: Sky, units: Units): Line[] {
   const lines = sky.layers.map((layer) =>
-    line('sky', 'Clouds', layerText(layer, units), layer.span)
+    selfEvident(line('sky', 'Clouds', layerText(layer, units), layer.span))
   );
   if (sky.clear && lines.length === 0) {
     return [line('sky', 'Sky', clearSkyText(sky.clear, units), sky.span)];
@@ -47,14 +52,14 @@ export function conditionLines(
 ): Line[] {
   const gap = (element: 'wind' | 'visibility' | 'sky') => {
     const text = absent(element);
-    return text ? [line(element, withCapital(element), text)] : [];
+    return text ? [missingLine(element, withCapital(element), text)] : [];
   };
   return [
     ...(wind ? [line('wind', 'Wind', windText(wind, units), wind.span)] : gap('wind')),
     ...(visibility
       ? [line('visibility', 'Visibility', visibilityText(visibility, units), visibility.span)]
       : gap('visibility')),
-    ...weather.map((each) => line('weather', 'Weather', weatherText(each), each.span)),
+    ...weather.map((each) => selfEvident(line('weather', 'Weather', weatherText(each), each.span))),
     ...(sky ? skyLines(sky, units) : gap('sky')),
     ...windShear.map((each) => line('hazard', 'Wind shear', windShearText(each, units), each.span)),
   ];
@@ -67,11 +72,18 @@ const NOTE_READERS = new Map(
 );
 
 /** With `topic`, every line takes that one instead of its own. */
-export function noteLines(notes: Note[], wording: Wording, at: Instant, topic?: Topic): Line[] {
+export function noteLines(
+  notes: Note[],
+  wording: Wording,
+  today: Instant,
+  at: Instant,
+  topic?: Topic
+): Line[] {
   return notes.flatMap(({ kind, parts, span }) => {
     const reader = NOTE_READERS.get(kind);
     if (!reader) return [];
-    return line(topic ?? reader.topic, reader.label, reader.say(parts, { ...wording, at }), span);
+    const text = reader.say(parts, { ...wording, at, today });
+    return { ...line(topic ?? reader.topic, reader.label, text, span), speech: reader.speech };
   });
 }
 

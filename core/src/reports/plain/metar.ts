@@ -1,4 +1,4 @@
-import { formatZuluAndLocal } from '../../time';
+import { formatZuluAndLocal, type Instant } from '../../time';
 import {
   formatHeight,
   formatNumber,
@@ -10,14 +10,14 @@ import type { Units, Wording } from '../../units';
 import { densityAltitudeFt, relativeHumidity, temperatureSpreadC } from '../derived';
 import type { Line, Metar } from '../types';
 import { visibilityText, visualRangeText, weatherText } from './elements';
-import { conditionLines, doubtLines, line, noteLines } from './lines';
+import { conditionLines, doubtLines, line, missingLine, noteLines, selfEvident } from './lines';
 import { periodTitle, summarizeConditions } from './period';
 import { listed } from './sentences';
 
 /** Fog and low cloud form readily when the spread is this small. */
 const NARROW_SPREAD_C = 2;
 
-function headerLine(metar: Metar, { timeZone, now }: Wording): Line {
+function headerLine(metar: Metar, { timeZone }: Wording, now: Instant): Line {
   const { observedAt, special, automated, corrected } = metar;
   const text = listed([
     observedAt === undefined ? 'time not given' : formatZuluAndLocal(observedAt, timeZone, now),
@@ -27,7 +27,7 @@ function headerLine(metar: Metar, { timeZone, now }: Wording): Line {
   ]);
   const time = metar.raw.search(/\d{6}Z/);
   const span = time < 0 ? undefined : { start: 0, end: time + 7 };
-  return line('report', 'Observed', text, span);
+  return { ...line('report', 'Observed', text, span), speech: { stationAfter: 'at' } };
 }
 
 function spreadText(spreadC: number, { temperature }: Units): string {
@@ -37,18 +37,27 @@ function spreadText(spreadC: number, { temperature }: Units): string {
 
 function airLines(metar: Metar, units: Units, elevationFt: number | undefined): Line[] {
   const { temperatureC, dewpointC, altimeterInHg } = metar;
-  const degrees = (label: string, reading: Metar['temperatureC']) => {
-    const text = reading ? formatTemperature(reading.value, units, 1) : 'not reported';
-    return line('temperature', label, text, reading?.span);
-  };
+  const degrees = (label: string, reading: Metar['temperatureC']) =>
+    reading
+      ? line('temperature', label, formatTemperature(reading.value, units, 1), reading.span)
+      : missingLine('temperature', label);
   const lines = [degrees('Temperature', temperatureC), degrees('Dew point', dewpointC)];
   const [spread, humidity] = [temperatureSpreadC(metar), relativeHumidity(metar)];
   if (spread !== undefined && humidity !== undefined) {
-    lines.push(line('temperature', 'Spread', spreadText(spread, units)));
-    lines.push(line('temperature', 'Humidity', `${Math.round(humidity)}%`));
+    // A listener needs the weather, not its arithmetic.
+    lines.push({ ...line('temperature', 'Spread', spreadText(spread, units)), speech: 'omit' });
+    lines.push({ ...line('temperature', 'Humidity', `${Math.round(humidity)}%`), speech: 'omit' });
   }
-  const altimeter = altimeterInHg ? formatPressure(altimeterInHg.value, units) : 'not reported';
-  lines.push(line('pressure', 'Altimeter', altimeter, altimeterInHg?.span));
+  lines.push(
+    altimeterInHg
+      ? line(
+          'pressure',
+          'Altimeter',
+          formatPressure(altimeterInHg.value, units),
+          altimeterInHg.span
+        )
+      : missingLine('pressure', 'Altimeter')
+  );
   const density = elevationFt === undefined ? undefined : densityAltitudeFt(metar, elevationFt);
   if (density !== undefined) {
     const stepFt = units.height === 'm' ? 50 / METRES_PER_FOOT : 100;
@@ -72,7 +81,7 @@ function weatherLines(metar: Metar, units: Units): Line[] {
     ...runwayVisualRanges.map((range) =>
       line('runway', 'Runway visual range', visualRangeText(range, units), range.span)
     ),
-    ...(conditions.weather ? [] : [line('weather', 'Weather', 'not observed')]),
+    ...(conditions.weather ? [] : [selfEvident(missingLine('weather', 'Weather', 'not observed'))]),
   ];
   lines.splice(lines.findIndex(({ topic }) => topic === 'visibility') + 1, 0, ...afterVisibility);
   return lines.concat(
@@ -81,24 +90,29 @@ function weatherLines(metar: Metar, units: Units): Line[] {
 }
 
 /** Every item of a METAR in plain language. The field's elevation adds the density altitude. */
-export function describeMetar(metar: Metar, wording: Wording, elevationFt?: number): Line[] {
+export function describeMetar(
+  metar: Metar,
+  wording: Wording,
+  now: Instant,
+  elevationFt?: number
+): Line[] {
   if (metar.refusal) return [line('unread', 'Not decoded', metar.refusal.message)];
-  const header = headerLine(metar, wording);
+  const header = headerLine(metar, wording, now);
   if (metar.missing) return [header, line('report', 'Missing', 'the station sent no observation')];
-  const at = metar.observedAt ?? wording.now;
+  const at = metar.observedAt ?? now;
   return [
     header,
     ...weatherLines(metar, wording.units),
     ...airLines(metar, wording.units, elevationFt),
-    ...noteLines(metar.notes, wording, at),
+    ...noteLines(metar.notes, wording, now, at),
     ...metar.trends.flatMap((trend) => {
-      const text = `${periodTitle(trend, wording)}: ${summarizeConditions(trend.stated, wording)}`;
+      const text = `${periodTitle(trend, wording, now)}: ${summarizeConditions(trend.stated, wording)}`;
       return [
-        line('trend', 'Trend', text, trend.span),
-        ...noteLines(trend.notes, wording, at, 'trend'),
+        selfEvident(line('trend', 'Trend', text, trend.span)),
+        ...noteLines(trend.notes, wording, now, at, 'trend'),
       ];
     }),
-    ...noteLines(metar.remarks, wording, at, 'remark'),
+    ...noteLines(metar.remarks, wording, now, at, 'remark'),
     ...doubtLines(metar),
   ];
 }

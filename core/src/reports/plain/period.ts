@@ -1,41 +1,57 @@
-import { formatLocal, formatZulu, HOUR, type Instant } from '../../time';
+import { formatLocal, formatZulu, HOUR, type Instant, type TimeSpan } from '../../time';
 import { withCapital, formatHeight, type Wording } from '../../units';
 import { periodConditions } from '../forecast';
 import type { Conditions, ForecastPeriod, Line, Metar, Sky, Taf } from '../types';
 import { ceilingText, visibilityText, weatherText, windText } from './elements';
-import { conditionLines, line, noteLines } from './lines';
+import { conditionLines, line, noteLines, selfEvident } from './lines';
 import { listed } from './sentences';
 
 /** A shorter range that passes midnight is clear without dates, as in "22:00Z to 02:00Z". */
 const DATED_FROM = 12 * HOUR;
 
-/** "14:00Z to 18:00Z (07:00 to 11:00 local)". A long range over two days dates both of its ends. */
-export function timeRangeText(from: Instant, to: Instant, wording: Wording, link = 'to'): string {
-  const { now, timeZone } = wording;
-  function range(clock: (at: Instant, today: Instant) => string | undefined) {
-    const isDated = to - from >= DATED_FROM && clock(to, from) !== clock(to, to);
-    const start = clock(from, isDated ? to : now)?.replace(' local', '');
-    return start && `${start} ${link} ${clock(to, isDated ? from : to)}`;
-  }
-  const local = range((at, today) => formatLocal(at, timeZone, today));
-  return `${range(formatZulu)}${local ? ` (${local})` : ''}`;
+/** A long range over two days dates both of its ends. */
+function rangeText(
+  { from, to }: TimeSpan,
+  now: Instant,
+  link: string,
+  clock: (at: Instant, today: Instant) => string | undefined
+) {
+  const isDated = to - from >= DATED_FROM && clock(to, from) !== clock(to, to);
+  const start = clock(from, isDated ? to : now)?.replace(' local', '');
+  return start && `${start} ${link} ${clock(to, isDated ? from : to)}`;
 }
 
-/** "Temporarily, 14:00Z to 18:00Z". */
-export function periodTitle(period: ForecastPeriod, wording: Wording): string {
-  const { change, probability, from, to, settledAt } = period;
+const rangeTexts = (span: TimeSpan, { timeZone }: Wording, now: Instant, link = 'to') => ({
+  zulu: rangeText(span, now, link, formatZulu)!,
+  local: rangeText(span, now, link, (at, today) => formatLocal(at, timeZone, today)),
+});
+
+const withLocal = ({ zulu, local }: ReturnType<typeof rangeTexts>) =>
+  local ? `${zulu} (${local})` : zulu;
+
+/** "14:00Z to 18:00Z (07:00 to 11:00 local)". */
+export const timeRangeText = (span: TimeSpan, wording: Wording, now: Instant): string =>
+  withLocal(rangeTexts(span, wording, now));
+
+/** "Temporarily, 14:00Z to 18:00Z", and the same times by the local clock. */
+export function periodHeading(period: ForecastPeriod, wording: Wording, now: Instant) {
+  const { change, probability, from, settledAt } = period;
   if (change === 'BECMG' && settledAt !== undefined && settledAt > from) {
-    return `Becoming, between ${timeRangeText(from, settledAt, wording, 'and')}`;
+    const { zulu, local } = rangeTexts({ from, to: settledAt }, wording, now, 'and');
+    return { zulu: `Becoming, between ${zulu}`, local };
   }
-  const range = timeRangeText(from, to, wording);
+  const { zulu, local } = rangeTexts(period, wording, now);
   const manner = listed([
     probability !== undefined && `${probability}% chance`,
     change === 'PROB' && probability === undefined && 'possibly',
     change === 'TEMPO' && 'temporarily',
     change === 'INTER' && 'in short spells',
   ]);
-  return manner ? withCapital(`${manner}, ${range}`) : `From ${range}`;
+  return { zulu: manner ? withCapital(`${manner}, ${zulu}`) : `From ${zulu}`, local };
 }
+
+export const periodTitle = (period: ForecastPeriod, wording: Wording, now: Instant): string =>
+  withLocal(periodHeading(period, wording, now));
 
 function skySummary(sky: Sky, { units }: Wording): string {
   const storm = sky.layers.find(({ cloudType }) => cloudType === 'CB');
@@ -84,7 +100,8 @@ function steadyConditions(report: Taf | Metar, period: ForecastPeriod): Conditio
 export function describePeriod(
   report: Taf | Metar,
   period: ForecastPeriod,
-  wording: Wording
+  wording: Wording,
+  now: Instant
 ): Line[] {
   const complete = period.change === 'BASE' || period.change === 'FM';
   const lines = conditionLines(steadyConditions(report, period), wording.units, (element) =>
@@ -92,15 +109,15 @@ export function describePeriod(
   ).map((each) => {
     const { span } = each;
     const inherited = span && (span.start < period.span.start || span.end > period.span.end);
-    return inherited ? { ...each, text: `${each.text} (unchanged)` } : each;
+    return inherited ? { ...each, text: `${each.text} (unchanged)`, inherited } : each;
   });
   if (!complete && period.stated.weather?.length === 0) {
     const sky = lines.findIndex(({ topic }) => topic === 'sky');
     lines.splice(
       sky < 0 ? lines.length : sky,
       0,
-      line('weather', 'Weather', 'no significant weather')
+      selfEvident(line('weather', 'Weather', 'no significant weather'))
     );
   }
-  return [...lines, ...noteLines(period.notes, wording, period.from)];
+  return [...lines, ...noteLines(period.notes, wording, now, period.from)];
 }

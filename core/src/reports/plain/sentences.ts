@@ -15,11 +15,11 @@ export const metresText = (metres: number, units: Units): string =>
   formatVisibility(metres / METRES_PER_STATUTE_MILE, units);
 
 export const dayTimeText = (
-  { at, now }: NoteWording,
+  { at, today }: NoteWording,
   day: string | undefined,
   hour: string | undefined,
   minute?: string
-): string => formatZulu(timeNear(at, day, hour, minute), now);
+): string => formatZulu(timeNear(at, day, hour, minute), today);
 
 /** A remark's "1955", or "55" for that minute in the hour up to the observation. */
 export function remarkTimeText(digits: string, { at }: NoteWording): string {

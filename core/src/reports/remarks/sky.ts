@@ -35,7 +35,7 @@ const ceiling = note<MetarDraft>({
   },
 });
 
-const heading = { topic: 'sky', label: 'Clouds' } as const;
+const heading = { topic: 'sky', label: 'Clouds', speech: 'textOnly' } as const;
 
 /** BKN014 V OVC. */
 const variableCover = note({

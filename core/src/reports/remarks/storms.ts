@@ -56,6 +56,7 @@ const lightning = note<MetarDraft>({
   kind: 'lightning',
   topic: 'hazard',
   label: 'Lightning',
+  speech: 'textOnly',
   starts: MODIFIER_STARTS,
   pattern: `${MODIFIER}LTN?G(?: ?((?:IC|C[CGA]){1,4}))?(${LOCATION})`,
   read: (parts, draft, span) =>
@@ -103,6 +104,7 @@ const sighting = note<MetarDraft>({
   kind: 'sighting',
   topic: 'weather',
   label: 'Seen',
+  speech: 'textOnly',
   starts: `-+${LETTERS}`,
   pattern:
     `${MODIFIER}(?:(${Object.keys(SIGHTINGS).join('|')})|(${CLOUD_TYPE_CODES})( TR)?|([-+])?(VC)?(${WEATHER_KIND}))` +

@@ -3,6 +3,7 @@ import type { Wording } from '../../units';
 import type {
   Conditions,
   ForecastPeriod,
+  Line,
   Metar,
   Note,
   Report,
@@ -67,9 +68,10 @@ export function indexReaders<D>(readers: GroupReader<D>[]): ReaderIndex<D> {
   return index;
 }
 
-/** The pilot's display settings, and the report's time. */
+/** The pilot's display settings, the report's time, and the day whose times need no date. */
 export interface NoteWording extends Wording {
   at: Instant;
+  today: Instant;
 }
 
 export interface NoteDefinition<D> {
@@ -78,6 +80,7 @@ export interface NoteDefinition<D> {
   label: string;
   starts: string;
   pattern: RegExp | string;
+  speech?: Line['speech'];
   /** Called only when the note is shown. */
   say: (parts: Parts, wording: NoteWording) => string;
   /** For a note that also carries a value that the verdict needs. */
@@ -87,18 +90,18 @@ export interface NoteDefinition<D> {
 }
 
 export type NoteReader<D = Draft> = GroupReader<D> &
-  Pick<NoteDefinition<D>, 'kind' | 'topic' | 'label' | 'say'>;
+  Pick<NoteDefinition<D>, 'kind' | 'topic' | 'label' | 'speech' | 'say'>;
 
 /** A reader for a group that is kept as it is and put into words on demand. */
 export function note<D extends Draft = Draft>(definition: NoteDefinition<D>): NoteReader<D> {
-  const { kind, topic, label, starts, pattern, say, read, wholeReport } = definition;
+  const { kind, topic, label, speech, starts, pattern, say, read, wholeReport } = definition;
   const reader = group<D>(starts, pattern, (parts, draft, span) => {
     if (read?.(parts, draft, span) === false) return false;
     const notes = wholeReport && !draft.inRemarks ? draft.report.notes : draft.notes;
     notes.push({ kind, parts, span });
     return true;
   });
-  return { ...reader, kind, topic, label, say };
+  return { ...reader, kind, topic, label, speech, say };
 }
 
 /** A note for each of a set of fixed phrases. */

@@ -18,8 +18,11 @@ export function toJson(raw: string, now: Instant): object {
   };
 }
 
-export function toText(raw: string, wording: Wording): string {
-  const metar = accepted(decodeMetar(raw, wording.now));
-  const lines = [categoryLine(flightCategory(metar.conditions)), ...describeMetar(metar, wording)];
+export function toText(raw: string, wording: Wording, now: Instant): string {
+  const metar = accepted(decodeMetar(raw, now));
+  const lines = [
+    categoryLine(flightCategory(metar.conditions)),
+    ...describeMetar(metar, wording, now),
+  ];
   return `${metar.raw}\n\n${linesText(lines)}`;
 }

@@ -13,14 +13,14 @@ export function toJson(raw: string, now: Instant): object {
   const notam = decodeNotam(raw, now);
   if (notam.refused) throw new Error(notam.refused);
   const record = notamToRecord(notam);
-  const wording = { units: BASE_UNITS, now };
+  const wording = { units: BASE_UNITS };
   return {
     ...record,
     effectiveFrom: notam.undated ? undefined : record.effectiveFrom,
-    headline: headline(notam, wording),
+    headline: headline(notam, wording, now),
     plainText: plainText(notam),
     state: notamStatus(notam, now).state,
-    status: statusText(notam, wording),
+    status: statusText(notam, wording, now),
     supersedes: notam.supersedes,
     closures: notam.closures,
     runwayConditions: notam.runwayConditions,
@@ -29,13 +29,13 @@ export function toJson(raw: string, now: Instant): object {
   };
 }
 
-export function toText(raw: string, wording: Wording): string {
-  const notam = decodeNotam(raw, wording.now);
+export function toText(raw: string, wording: Wording, now: Instant): string {
+  const notam = decodeNotam(raw, now);
   const title = ['NOTAM', notam.location, notam.id, `(${notam.type.toLowerCase()})`];
   return [
     title.filter(Boolean).join(' '),
-    headline(notam, wording),
-    statusText(notam, wording),
+    headline(notam, wording, now),
+    statusText(notam, wording, now),
     plainText(notam),
   ].join('\n');
 }

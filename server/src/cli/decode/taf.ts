@@ -31,14 +31,14 @@ export function toJson(raw: string, now: Instant): object {
   };
 }
 
-export function toText(raw: string, wording: Wording): string {
-  const taf = accepted(decodeTaf(raw, wording.now));
+export function toText(raw: string, wording: Wording, now: Instant): string {
+  const taf = accepted(decodeTaf(raw, now));
   const periods = taf.periods.map((period) => {
     const lines = [
       categoryLine(periodCategory(taf, period)),
-      ...describePeriod(taf, period, wording),
+      ...describePeriod(taf, period, wording, now),
     ];
-    return `${periodTitle(period, wording)}\n${linesText(lines, '  ')}`;
+    return `${periodTitle(period, wording, now)}\n${linesText(lines, '  ')}`;
   });
-  return [taf.raw, linesText(describeTaf(taf, wording)), ...periods].join('\n\n');
+  return [taf.raw, linesText(describeTaf(taf, wording, now)), ...periods].join('\n\n');
 }

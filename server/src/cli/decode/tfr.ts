@@ -44,17 +44,17 @@ function outlineText({ circle, polygon }: TfrArea): string {
     : `An outline starting at ${position}`;
 }
 
-export function toText(raw: string, wording: Wording): string {
-  const tfr = decode(raw, wording.now);
+export function toText(raw: string, wording: Wording, now: Instant): string {
+  const tfr = decode(raw, now);
   return [
     tfrTitle(tfr),
     describeReason(tfr),
     describeBarred(tfr),
     ...tfr.areas.map(
       (area) =>
-        `  ${outlineText(area)}. ${describeHeights(area, wording)}. ${describeTimes(area, wording)}.`
+        `  ${outlineText(area)}. ${describeHeights(area, wording)}. ${describeTimes(area, wording, now)}.`
     ),
-    tfr.areas.length === 0 && describeValidity(tfr, wording),
+    tfr.areas.length === 0 && describeValidity(tfr, wording, now),
     tfr.extent === 'undrawn' && 'It covers an area that could not be drawn: read the notice.',
   ]
     .filter(Boolean)

@@ -1,17 +1,12 @@
 import type { Airport } from '@preflight/core/airports';
 import { errorReplySchema } from '@preflight/core/api';
+import { brief } from '@preflight/core/briefing';
+import { collectSnapshot, type AirportSnapshot } from '@preflight/core/sources';
 import { SECOND } from '@preflight/core/time';
 import { numberField } from '@preflight/core/input';
-import { briefingText } from '@preflight/core/export';
+import { documentOf, documentText } from '@preflight/core/export';
 import { BASE_UNITS } from '@preflight/core/units';
-import {
-  collectSnapshot,
-  decodeSnapshot,
-  DEFAULT_MINIMUMS,
-  MINIMUM_RANGES,
-  type AirportSnapshot,
-  type PersonalMinimums,
-} from '@preflight/core/verdict';
+import { DEFAULT_MINIMUMS, MINIMUM_RANGES, type PersonalMinimums } from '@preflight/core/verdict';
 import { InvalidArgumentError, Option, type Command } from 'commander';
 import type { z } from 'zod';
 import { baseUrlSchema } from '../../settings';
@@ -71,25 +66,14 @@ async function fromServer(airport: Airport, server: string): Promise<Fetched> {
 }
 
 async function inProcess(airport: Airport, { demo = false, replay }: Options): Promise<Fetched> {
-  const { withReplies } = await import('../../briefing/inProcess');
-  const { id } = airport;
-  const snapshot = await withReplies({ env: process.env, demo, replay }, (replies) => {
-    const answers: Record<string, () => unknown> = {
-      '/metar': () => replies.metar([id], 0),
-      '/taf': () => replies.taf([id]),
-      '/notams': () => replies.notams(id),
-      '/tfrs': () => replies.tfrs([id]),
-    };
-    return collectSnapshot(
-      airport,
-      async (path, _, schema) => schema.parse(answers[path]?.()),
-      Date.now
-    );
-  });
+  const { withFetcher } = await import('../../briefing/inProcess');
+  const snapshot = await withFetcher({ env: process.env, demo, replay }, (fetcher) =>
+    collectSnapshot(airport, fetcher, Date.now)
+  );
   return { snapshot, demo: demo || replay !== undefined };
 }
 
-async function brief(code: string, options: Options): Promise<void> {
+async function printBriefing(code: string, options: Options): Promise<void> {
   const airport = findAirport(code);
   const { snapshot, demo } = await (options.server
     ? fromServer(airport, options.server)
@@ -98,17 +82,17 @@ async function brief(code: string, options: Options): Promise<void> {
     const value = options[flag as Flag];
     return value === undefined ? [] : [[name, value] as const];
   });
-  const briefing = decodeSnapshot(snapshot);
-  const judging = {
+  const result = brief(snapshot, {
+    now: Date.now(),
     minimums: { ...DEFAULT_MINIMUMS, ...Object.fromEntries(chosen) },
     defaults: chosen.length === 0,
-    wording: { units: BASE_UNITS, now: Date.now() },
-  };
-  if (options.json) {
-    console.log(JSON.stringify({ ...verdictJson(briefing, judging), demo, snapshot }, null, 2));
-  } else {
-    console.log(briefingText(briefing, { ...judging, demo }));
-  }
+    units: BASE_UNITS,
+  });
+  console.log(
+    options.json
+      ? JSON.stringify({ ...verdictJson(result), demo, snapshot }, null, 2)
+      : documentText(documentOf(result, { demo }))
+  );
 }
 
 export function register(program: Command): void {
@@ -124,7 +108,7 @@ export function register(program: Command): void {
     .option('--demo', 'use made-up data')
     .option('--replay <dir...>', 'use the captured upstream replies in these folders')
     .option('--json', 'answer in JSON')
-    .action(brief);
+    .action(printBriefing);
   for (const [flag, name] of Object.entries(MINIMUM_FLAGS)) {
     const range = MINIMUM_RANGES[name];
     command.option(

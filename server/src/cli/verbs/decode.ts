@@ -14,7 +14,7 @@ import { answerJsonLines } from '../jsonLines';
 
 interface Decoder {
   toJson(raw: string, now: Instant): object;
-  toText(raw: string, wording: Wording): string;
+  toText(raw: string, wording: Wording, now: Instant): string;
 }
 
 const DECODERS: Record<PastedKind, Decoder> = { metar, taf, notam, tfr };
@@ -49,7 +49,7 @@ function printDecoded(text: string, now: Instant, asJson: boolean): void {
     try {
       if (!kind) throw new Error('This is not a METAR, TAF, NOTAM or TFR.');
       const { toJson, toText } = DECODERS[kind];
-      return asJson ? { kind, ...toJson(raw, now) } : toText(raw, { units: BASE_UNITS, now });
+      return asJson ? { kind, ...toJson(raw, now) } : toText(raw, { units: BASE_UNITS }, now);
     } catch (error) {
       process.exitCode = 1;
       return asJson ? { raw, error: messageOf(error) } : `${raw}\n\n${messageOf(error)}`;

@@ -1,14 +1,10 @@
+import { brief } from '@preflight/core/briefing';
+import { snapshotFromTexts, TEXT_SOURCES } from '@preflight/core/sources';
+import { DEFAULT_MINIMUMS, minimumsSchema } from '@preflight/core/verdict';
 import { json } from 'node:stream/consumers';
 import { fromIso } from '@preflight/core/time';
-import { briefingText } from '@preflight/core/export';
+import { documentOf, documentText } from '@preflight/core/export';
 import { BASE_UNITS } from '@preflight/core/units';
-import {
-  BRIEFING_SOURCES,
-  decodeSnapshot,
-  DEFAULT_MINIMUMS,
-  minimumsSchema,
-  snapshotFromTexts,
-} from '@preflight/core/verdict';
 import type { Command } from 'commander';
 import { z } from 'zod';
 import { describeIssues, messageOf } from '../../errors';
@@ -21,7 +17,7 @@ const isoTime = z.iso.datetime({ offset: true }).transform(fromIso);
 const sourceName = z
   .string()
   .transform((name) => name.trim().toLowerCase().replace(/s$/, ''))
-  .pipe(z.enum(BRIEFING_SOURCES));
+  .pipe(z.enum(TEXT_SOURCES));
 
 const requestSchema = z.object({
   now: isoTime.optional(),
@@ -35,23 +31,21 @@ const requestSchema = z.object({
   failed: z.array(sourceName).nullish(),
 });
 
-function caseOf({
+function resultOf({
   now = Date.now(),
   at,
   airport,
   minimums,
   ...texts
 }: z.infer<typeof requestSchema>) {
-  const briefing = decodeSnapshot(
-    snapshotFromTexts(findAirport(airport), { ...texts, code: airport }, now)
-  );
-  const options = {
+  const snapshot = snapshotFromTexts(findAirport(airport), { ...texts, code: airport }, now);
+  return brief(snapshot, {
+    now,
     at,
     minimums: { ...DEFAULT_MINIMUMS, ...minimums },
     defaults: !minimums,
-    wording: { units: BASE_UNITS, now },
-  };
-  return [briefing, options] as const;
+    units: BASE_UNITS,
+  });
 }
 
 const HOW_TO_ASK = 'Pipe one JSON object to judge. Add --help for its fields.';
@@ -80,10 +74,12 @@ Fields: airport, and any of now, at, minimums, metar, taf, notams, tfrs, failed.
     )
     .action(async (options: { json?: boolean; jsonl?: boolean }) => {
       if (options.jsonl)
-        return answerJsonLines(requestSchema, (request) => verdictJson(...caseOf(request)));
-      const given = caseOf(await readRequest());
+        return answerJsonLines(requestSchema, (request) => verdictJson(resultOf(request)));
+      const result = resultOf(await readRequest());
       console.log(
-        options.json ? JSON.stringify(verdictJson(...given), null, 2) : briefingText(...given)
+        options.json
+          ? JSON.stringify(verdictJson(result), null, 2)
+          : documentText(documentOf(result))
       );
     });
 }

@@ -1,4 +1,5 @@
 import { plainText, statusText, type Notam, type Place } from '@preflight/core/notams';
+import type { Instant } from '@preflight/core/time';
 import type { Wording } from '@preflight/core/units';
 import { Column } from '@components/common/Layout';
 import { Txt } from '@components/common/Txt';
@@ -9,15 +10,16 @@ import { NotamStanding } from './NotamStanding';
 interface Props {
   notam: Notam;
   wording: Wording;
+  now: Instant;
   place?: Place;
 }
 
-export const NotamDetails = ({ notam, wording, place }: Props) => (
+export const NotamDetails = ({ notam, wording, now, place }: Props) => (
   <Column gap="s">
-    <NotamStanding notam={notam} now={wording.now} place={place} />
+    <NotamStanding notam={notam} now={now} place={place} />
     <Txt selectable>{plainText(notam)}</Txt>
     <Sentence variant="small" ink="secondary">
-      {statusText(notam, wording, place)}
+      {statusText(notam, wording, now, place)}
     </Sentence>
     <RawText text={notam.text} />
   </Column>

@@ -27,7 +27,7 @@ export type DigestRow = { key: string; last?: boolean } & (
   | { kind: 'notam'; notam: Notam }
 );
 
-export function useDigestRows({ briefing, wording }: BriefingView) {
+export function useDigestRows({ briefing, now }: BriefingView) {
   const [openTypes, setOpenTypes] = useState(OPEN_AT_FIRST);
   const toggle = useCallback(
     (type: NotamType) =>
@@ -36,7 +36,7 @@ export function useDigestRows({ briefing, wording }: BriefingView) {
       ),
     []
   );
-  const notams = useMemo(() => digest(briefing.notams, wording.now), [briefing, wording.now]);
+  const notams = useMemo(() => digest(briefing.notams, now), [briefing, now]);
   const rows = useMemo(() => {
     const all: DigestRow[] = [{ key: 'title', kind: 'title', count: notams.length }];
     for (const { type, notams: members } of groupByType(notams)) {
@@ -60,7 +60,7 @@ interface Props {
 export const DigestRowView = memo(({ row, view, onToggle }: Props) => {
   const { t } = useTranslation('briefing');
   const styles = useStyles();
-  const { briefing, wording, openEvidence } = view;
+  const { briefing, wording, now, openEvidence } = view;
 
   if (row.kind === 'title') {
     const count = row.count > 0 && (
@@ -100,8 +100,8 @@ export const DigestRowView = memo(({ row, view, onToggle }: Props) => {
         </Tap>
       ) : (
         <Entry testID="notam" onPress={() => openEvidence({ kind: 'notams', notams: [row.notam] })}>
-          <Sentence>{headline(row.notam, wording, briefing.airport)}</Sentence>
-          <NotamStanding notam={row.notam} now={wording.now} place={briefing.airport} />
+          <Sentence>{headline(row.notam, wording, now, briefing.airport)}</Sentence>
+          <NotamStanding notam={row.notam} now={now} place={briefing.airport} />
         </Entry>
       )}
     </View>

@@ -10,6 +10,7 @@ import {
   type Tfr,
   type TfrArea,
 } from '@preflight/core/tfrs';
+import type { Instant } from '@preflight/core/time';
 import type { Wording } from '@preflight/core/units';
 import { concernsPilots, isTfrActive } from '@preflight/core/verdict';
 import { useTranslation } from 'react-i18next';
@@ -27,25 +28,26 @@ interface Props {
   /** Along a route, the areas have no proximity. */
   located: { tfr: Tfr; areas: { area: TfrArea; proximity?: Proximity }[] };
   wording: Wording;
+  now: Instant;
   airport?: Point;
 }
 
 /** A row for a flush panel: a TFR by its nearest area. It opens the whole notice. */
-export const TfrCard = ({ located: { tfr, areas }, wording, airport }: Props) => {
+export const TfrCard = ({ located: { tfr, areas }, wording, now, airport }: Props) => {
   const { t } = useTranslation('briefing');
   const stacked = useTheme().scale >= LARGE_TEXT;
-  const { open, sheet } = useEvidence(wording);
+  const { open, sheet } = useEvidence(wording, now);
   const [nearest] = areas;
-  const active = isTfrActive(tfr, wording.now);
+  const active = isTfrActive(tfr, now);
   const tone = active && concernsPilots(tfr) ? 'red' : 'grey';
   const sketch = <TfrSketch tfr={tfr} airport={airport} tone={tone} />;
   const facts = nearest
     ? [
         describeHeights(nearest.area, wording),
-        describeTimes(nearest.area, wording),
+        describeTimes(nearest.area, wording, now),
         describeBarred({ ...tfr, barred: barredFrom(tfr, nearest.area) }),
       ]
-    : [describeValidity(tfr, wording), describeBarred(tfr)];
+    : [describeValidity(tfr, wording, now), describeBarred(tfr)];
   if (areas.length > 1) facts.push(t('tfrs.moreAreas', { count: areas.length - 1 }));
   if (tfr.extent === 'undrawn') facts.push(t('tfrs.undrawn'));
   return (

@@ -7,6 +7,7 @@ import {
   describeValidity,
   type Tfr,
 } from '@preflight/core/tfrs';
+import type { Instant } from '@preflight/core/time';
 import type { Wording } from '@preflight/core/units';
 import { useTranslation } from 'react-i18next';
 import { Column } from '@components/common/Layout';
@@ -16,7 +17,13 @@ import { RawText } from '../reports/RawText';
 import { Sentence } from '../Sentence';
 import { TfrSketch } from './TfrSketch';
 
-export const TfrDetails = ({ tfr, wording }: { tfr: Tfr; wording: Wording }) => {
+interface Props {
+  tfr: Tfr;
+  wording: Wording;
+  now: Instant;
+}
+
+export const TfrDetails = ({ tfr, wording, now }: Props) => {
   const { t } = useTranslation('briefing');
   const reason = describeReason(tfr);
   return (
@@ -25,13 +32,13 @@ export const TfrDetails = ({ tfr, wording }: { tfr: Tfr; wording: Wording }) => 
       {!!reason && <Txt>{reason}</Txt>}
       {tfr.extent === 'undrawn' && <Strip tone="amber" text={t('tfrs.undrawn')} />}
       {tfr.areas.length === 0 && (
-        <Txt>{`${describeBarred(tfr)}. ${describeValidity(tfr, wording)}.`}</Txt>
+        <Txt>{`${describeBarred(tfr)}. ${describeValidity(tfr, wording, now)}.`}</Txt>
       )}
       {tfr.areas.map((area, index) => (
         <Column key={index} gap="none" accessible>
           <Txt weight="medium">{describeHeights(area, wording)}</Txt>
           <Sentence variant="small" ink="secondary">
-            {`${describeBarred({ ...tfr, barred: barredFrom(tfr, area) })}. ${describeTimes(area, wording)}.`}
+            {`${describeBarred({ ...tfr, barred: barredFrom(tfr, area) })}. ${describeTimes(area, wording, now)}.`}
           </Sentence>
         </Column>
       ))}

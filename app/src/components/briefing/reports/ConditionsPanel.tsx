@@ -19,12 +19,12 @@ interface Props {
   borrowed?: Borrowed<Metar>;
 }
 
-const Observation = ({ view: { briefing, wording, ageOf }, metar, borrowed }: Props) => {
+const Observation = ({ view: { briefing, wording, now, ageOf }, metar, borrowed }: Props) => {
   const { t } = useTranslation('briefing');
   const { id, elevationFt } = briefing.airport;
-  const lines = describeMetar(metar, wording, borrowed ? undefined : elevationFt);
+  const lines = describeMetar(metar, wording, now, borrowed ? undefined : elevationFt);
   const remarks = lines.filter(({ topic }) => topic === 'remark');
-  const stale = isStale(metar, wording.now);
+  const stale = isStale(metar, now);
   const age = metar.observedAt === undefined ? [] : [ageOf(metar.observedAt)];
   return (
     <Panel

@@ -20,7 +20,7 @@ import { periodStarts } from './ReportDetails';
 
 /** The TAF: its hours, its periods and its text. */
 export const ForecastPeriods = memo(({ view }: { view: BriefingView }) => {
-  const { briefing, verdict, outlook, wording, openEvidence } = view;
+  const { briefing, verdict, outlook, wording, now, openEvidence } = view;
   const { t } = useTranslation('briefing');
   const styles = useStyles();
   const { nearestTaf } = briefing;
@@ -63,20 +63,20 @@ export const ForecastPeriods = memo(({ view }: { view: BriefingView }) => {
         </Entry>
       )}
       {taf.periods
-        .filter((period) => period.to > wording.now)
+        .filter((period) => period.to > now)
         .map((period, index) => (
           <Entry
             key={index}
             testID="forecast-period"
             style={spansOverlap(period, verdict.window) && styles.inWindow}
             onPress={() => openEvidence({ kind: 'report', report: taf, span: period.span })}>
-            <PeriodHeading taf={taf} period={period} wording={wording} />
+            <PeriodHeading taf={taf} period={period} wording={wording} now={now} />
             <Sentence variant="small">{summarizeConditions(period.stated, wording)}</Sentence>
           </Entry>
         ))}
       <Column gap="xs" style={styles.padded}>
         <RawText text={taf.raw} breaks={periodStarts(taf)} testID="raw-taf" />
-        <DecodedLines report={taf} lines={describeTaf(taf, wording)} />
+        <DecodedLines report={taf} lines={describeTaf(taf, wording, now)} />
       </Column>
     </Panel>
   );

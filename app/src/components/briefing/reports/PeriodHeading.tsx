@@ -1,9 +1,10 @@
 import {
   periodCategory,
-  periodTitle,
+  periodHeading,
   type ForecastPeriod,
   type Taf,
 } from '@preflight/core/reports';
+import type { Instant } from '@preflight/core/time';
 import type { Wording } from '@preflight/core/units';
 import { themedStyles } from '@assets/theme';
 import { space } from '@assets/tokens';
@@ -15,12 +16,13 @@ interface Props {
   taf: Taf;
   period: ForecastPeriod;
   wording: Wording;
+  now: Instant;
 }
 
 /** A period's Zulu times over its local ones, and its category. */
-export const PeriodHeading = ({ taf, period, wording }: Props) => {
+export const PeriodHeading = ({ taf, period, wording, now }: Props) => {
   const styles = useStyles();
-  const [zulu = '', local] = periodTitle(period, wording).split(/ \(|\)$/);
+  const { zulu, local } = periodHeading(period, wording, now);
   return (
     <Row wrap top style={styles.heading}>
       <Column gap="none" style={styles.times}>

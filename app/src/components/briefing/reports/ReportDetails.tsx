@@ -6,6 +6,7 @@ import {
   type Span,
   type Taf,
 } from '@preflight/core/reports';
+import type { Instant } from '@preflight/core/time';
 import type { Wording } from '@preflight/core/units';
 import { Column } from '@components/common/Layout';
 import { DecodedLines } from './DecodedLines';
@@ -20,15 +21,20 @@ interface Props {
   /** The group to highlight. A TAF then shows only the period that holds it. */
   span?: Span;
   wording: Wording;
+  now: Instant;
 }
 
 /** A report, raw and decoded in full. */
-export const ReportDetails = ({ report, span, wording }: Props) => {
+export const ReportDetails = ({ report, span, wording, now }: Props) => {
   if (report.kind === 'metar') {
     return (
       <>
         <RawText text={report.raw} highlight={span} />
-        <DecodedLines report={report} lines={describeMetar(report, wording)} highlight={span} />
+        <DecodedLines
+          report={report}
+          lines={describeMetar(report, wording, now)}
+          highlight={span}
+        />
       </>
     );
   }
@@ -41,15 +47,15 @@ export const ReportDetails = ({ report, span, wording }: Props) => {
       <RawText text={report.raw} highlight={span} breaks={periodStarts(report)} />
       {(holding.length > 0 ? holding : report.periods).map((period, index) => (
         <Column key={index} gap="xs">
-          <PeriodHeading taf={report} period={period} wording={wording} />
+          <PeriodHeading taf={report} period={period} wording={wording} now={now} />
           <DecodedLines
             report={report}
-            lines={describePeriod(report, period, wording)}
+            lines={describePeriod(report, period, wording, now)}
             highlight={span}
           />
         </Column>
       ))}
-      <DecodedLines report={report} lines={describeTaf(report, wording)} highlight={span} />
+      <DecodedLines report={report} lines={describeTaf(report, wording, now)} highlight={span} />
     </>
   );
 };

@@ -91,10 +91,10 @@ const RunwayLine = ({ state, view }: { state: RunwayWind; view: BriefingView }) 
 export const RunwayPanel = memo(({ view }: { view: BriefingView }) => {
   const { t } = useTranslation('briefing');
   const styles = useStyles();
-  const { briefing, wording } = view;
+  const { briefing, wording, now } = view;
   const metar = briefing.metar ?? briefing.nearestMetar?.report;
   const wind = metar?.conditions.wind;
-  const runways = runwayWinds(briefing, wording.now, wind);
+  const runways = runwayWinds(briefing, now, wind);
   const windText = wind ? summarizeConditions({ wind }, wording) : t('runways.noWind');
   const source = briefing.metar ? undefined : briefing.nearestMetar?.stationIcao;
   return (
@@ -104,7 +104,7 @@ export const RunwayPanel = memo(({ view }: { view: BriefingView }) => {
       title={t('runways.title')}
       aside={
         metar &&
-        isStale(metar, wording.now) && (
+        isStale(metar, now) && (
           <Txt variant="small" ink="red">
             {t('stale')}
           </Txt>

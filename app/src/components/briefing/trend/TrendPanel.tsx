@@ -19,8 +19,9 @@ export const TrendPanel = memo(({ view }: { view: BriefingView }) => {
   const dispatch = useAppDispatch();
   const shownAs = useAppSelector(selectTrendView);
   const [name, setName] = useState<TrendName>('ceiling');
-  const { briefing, minimums, wording } = view;
-  const trend = trendOf(briefing, wording.now);
+  const { briefing, wording, now } = view;
+  const { minimums } = view.request;
+  const trend = trendOf(briefing, now);
   if (trend.points.length === 0) {
     return (
       <Panel title={t('trend.title')} testID="trend">

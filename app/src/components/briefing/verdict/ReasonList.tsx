@@ -1,4 +1,5 @@
 import type { Place } from '@preflight/core/notams';
+import type { Instant } from '@preflight/core/time';
 import type { Wording } from '@preflight/core/units';
 import { VERDICT_NAMES, type Reason } from '@preflight/core/verdict';
 import { useTranslation } from 'react-i18next';
@@ -17,14 +18,15 @@ const SHOWN_AT_FIRST = 4;
 interface Props {
   reasons: Reason[];
   wording: Wording;
+  now: Instant;
   /** The airport, for notices whose hours follow the sun. */
   place?: Place;
 }
 
 /** Rows for a flush panel. Each opens its report with the group highlighted. */
-export const ReasonList = ({ reasons, wording, place }: Props) => {
+export const ReasonList = ({ reasons, wording, now, place }: Props) => {
   const { t } = useTranslation('briefing');
-  const { open, sheet } = useEvidence(wording, place);
+  const { open, sheet } = useEvidence(wording, now, place);
   const roomForIcon = useTheme().scale < LARGE_TEXT;
   const rows = reasons.map(({ level, text, origin, evidence }, index) => {
     const { icon, tone } = LEVEL_LOOKS[level];

@@ -18,8 +18,6 @@ import { ReasonList } from './ReasonList';
 import { VerdictHero } from './VerdictHero';
 
 export interface VerdictControls {
-  /** The pilot has not set minimums of their own. */
-  defaults?: boolean;
   onEditMinimums?: () => void;
   /** Absent for a saved briefing. */
   refresh?: { loading: boolean; reload: () => Promise<void> };
@@ -31,7 +29,7 @@ const Ages = ({ view, refresh }: { view: BriefingView } & Pick<VerdictControls, 
   const { t } = useTranslation('briefing');
   const styles = useStyles();
   const { metar, takenAt } = view.briefing;
-  const { now } = view.wording;
+  const { now } = view;
   const stale = metar !== undefined && isStale(metar, now);
   const observed =
     metar?.observedAt === undefined
@@ -70,15 +68,13 @@ const Ages = ({ view, refresh }: { view: BriefingView } & Pick<VerdictControls, 
 
 /** The top of a briefing: banners, the verdict with its margins, and the other reasons. */
 export const VerdictSection = memo((props: VerdictControls & { view: BriefingView }) => {
-  const { view, defaults, onEditMinimums, refresh, actions } = props;
-  const { briefing, verdict, outlook, wording, openEvidence } = view;
+  const { view, onEditMinimums, refresh, actions } = props;
+  const { briefing, verdict, outlook, wording, now, openEvidence } = view;
+  const { defaults } = view.request;
   const { t } = useTranslation('briefing');
   const styles = useStyles();
-  const { goNoGo, reasons, margins, summary } = verdict;
-  const deciding = goNoGo === 'GO' ? undefined : reasons[0];
+  const { reasons, deciding, otherReasons: others, margins, summary } = verdict;
   const evidence = deciding?.evidence;
-  // A failed source has its banner.
-  const others = reasons.filter((reason) => reason !== deciding && reason.topic !== 'source');
   const isWeatherOut = reasons.some(
     ({ level, topic }) => level === 'NO_GO' && topic !== 'closure' && topic !== 'tfr'
   );
@@ -128,7 +124,7 @@ export const VerdictSection = memo((props: VerdictControls & { view: BriefingVie
       </Column>
       {others.length > 0 && (
         <Panel flush title={t(others[0]?.level === 'NOTE' ? 'reasons.notes' : 'reasons.title')}>
-          <ReasonList reasons={others} wording={wording} place={briefing.airport} />
+          <ReasonList reasons={others} wording={wording} now={now} place={briefing.airport} />
         </Panel>
       )}
       {actions}

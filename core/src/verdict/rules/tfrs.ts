@@ -7,33 +7,27 @@ import {
   tfrSpan,
   tfrTitle,
   type Tfr,
-} from '../tfrs';
-import { formatZulu, spansOverlap, type Instant } from '../time';
-import { formatDistance } from '../units';
-import type { LocatedTfr } from './briefing';
-import { weighReasons } from './levels';
-import type { Level, Reason, Situation } from './types';
+} from '../../tfrs';
+import { formatZulu, spansOverlap, type Instant } from '../../time';
+import { formatDistance } from '../../units';
+import type { LocatedTfr } from '../briefing';
+import { byGravity } from '../levels';
+import type { Reason, ReasonDraft, Situation } from '../types';
 
 export const NEAR_TFR_NM = 5;
 
-interface Finding {
-  level: Level;
-  text: string;
-  from?: number;
-}
-
-function areaFindings({ tfr, areas }: LocatedTfr, situation: Situation): Finding[] {
-  const { briefing, window, wording } = situation;
-  return areas.flatMap(({ area, proximity }): Finding[] => {
+function areaReasons({ tfr, areas }: LocatedTfr, situation: Situation): ReasonDraft[] {
+  const { briefing, window, wording, now } = situation;
+  return areas.flatMap(({ area, proximity }): ReasonDraft[] => {
     const [active] = proximity.distanceNm <= NEAR_TFR_NM ? activeSpans(area, window) : [];
     if (!active) return [];
     const from = active.from > window.from ? active.from : undefined;
     const unsure = scheduleUnread(area);
-    const start = from ? ` from ${formatZulu(from, wording.now)}` : '';
+    const start = from ? ` from ${formatZulu(from, now)}` : '';
     const timing = unsure ? ', at times that could not be read' : start;
     const isProcedure = barredFrom(tfr, area) === 'procedure';
     const what = isProcedure ? 'an area with special flight rules' : 'a TFR';
-    const caution = (text: string): Finding[] => [{ level: 'CAUTION', text, from }];
+    const caution = (text: string): ReasonDraft[] => [{ level: 'CAUTION', text, from }];
 
     if (!proximity.inside) {
       return caution(
@@ -51,26 +45,31 @@ function areaFindings({ tfr, areas }: LocatedTfr, situation: Situation): Finding
 }
 
 /** One reason for each TFR that concerns a manned aircraft here, from its gravest area. */
-export function restrictionReasons(situation: Situation): Reason[] {
+export function tfrReasons(situation: Situation): Reason[] {
   return situation.briefing.tfrs.flatMap((located) => {
     const { tfr } = located;
     if (!concernsPilots(tfr)) return [];
-    const findings = areaFindings(located, situation);
+    const drafts = areaReasons(located, situation);
     if (tfr.extent === 'undrawn' && spansOverlap(tfrSpan(tfr), situation.window)) {
       const text = 'The outline of a TFR could not be read, so it may cover the airport.';
-      findings.push({ level: 'INCOMPLETE', text });
+      drafts.push({ level: 'INCOMPLETE', text });
     }
-    const reasons = findings.map((finding): Reason => ({
-      ...finding,
+    return gravestOf(tfr, drafts);
+  });
+}
+
+export const gravestOf = (tfr: Tfr, drafts: ReasonDraft[]): Reason[] =>
+  [...drafts]
+    .sort(byGravity)
+    .slice(0, 1)
+    .map((draft) => ({
+      ...draft,
       key: `tfr:${tfr.id}`,
       topic: 'tfr',
       source: 'tfr',
       origin: tfrTitle(tfr),
       evidence: { kind: 'tfr', tfr },
     }));
-    return weighReasons(reasons).reasons.slice(0, 1);
-  });
-}
 
 /** Drone-only and nationwide notices change no verdict. */
 export const concernsPilots = ({ barred, extent }: Tfr): boolean =>

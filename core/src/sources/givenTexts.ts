@@ -4,7 +4,12 @@ import { isTfrNotice } from '../pasted/split';
 import { decodeMetar, decodeTaf, metarToRecord, tafToRecords } from '../reports';
 import { decodeTfr, tfrsNear, tfrToRecord } from '../tfrs';
 import { toIso, type Instant } from '../time';
-import { failedReply, type AirportSnapshot, type BriefingSource } from './snapshot';
+import { AIRPORT_SNAPSHOT_VERSION, type AirportSnapshot } from './airportSnapshot';
+import { failedReply } from './collect';
+
+/** The sources that a text can be given for. The others are not checked. */
+export const TEXT_SOURCES = ['metar', 'taf', 'notam', 'tfr'] as const;
+type TextSource = (typeof TEXT_SOURCES)[number];
 
 /** Raw texts in place of the sources. With no `taf`, the airport issues none. */
 interface GivenTexts {
@@ -14,7 +19,7 @@ interface GivenTexts {
   taf?: string | null;
   notams?: string[] | null;
   tfrs?: string[] | null;
-  failed?: BriefingSource[] | null;
+  failed?: TextSource[] | null;
 }
 
 const TFR_RADIUS_NM = 30;
@@ -48,7 +53,7 @@ export function snapshotFromTexts(
   now: Instant
 ): AirportSnapshot {
   const takenAt = toIso(now);
-  function reply<Record>(source: BriefingSource, data: Record[], problem?: string) {
+  function reply<Record>(source: TextSource, data: Record[], problem?: string) {
     const failure = problem ?? (given.failed?.includes(source) ? 'The source failed.' : undefined);
     if (failure) return { ...failedReply(source, failure), data };
     return { data, status: { source, ok: true, fetchedAt: takenAt } };
@@ -71,7 +76,7 @@ export function snapshotFromTexts(
   );
 
   return {
-    version: 1,
+    version: AIRPORT_SNAPSHOT_VERSION,
     airport,
     takenAt,
     metar: reply('metar', metar && !metarProblem ? [metarToRecord(metar)] : [], metarProblem),

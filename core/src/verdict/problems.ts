@@ -1,7 +1,8 @@
+import type { SourceName } from '../api';
+import type { SourceState } from '../sources';
 import { formatAge, formatDuration, fromIso, MINUTE, type Instant } from '../time';
 import type { AirportBriefing } from './briefing';
-import { BRIEFING_SOURCES, SOURCE_NAMES, type BriefingSource } from './snapshot';
-import type { DataWarning, Reason, Situation } from './types';
+import type { DataWarning, Reason } from './types';
 
 /** A briefing that has not been refreshed for this long is never GO. */
 const MAX_SNAPSHOT_AGE = 20 * MINUTE;
@@ -11,16 +12,9 @@ const MAX_LEAD = 15 * MINUTE;
 // The backend calls a copy that has fallen this far behind failed, so only the clock can be wrong.
 const MAX_LAG = 60 * MINUTE;
 
-const UNCHECKED: Record<BriefingSource, string> = {
-  metar: 'The METAR source is unavailable, so the current weather is not confirmed.',
-  taf: 'The TAF source is unavailable, so the forecast is not confirmed.',
-  notam: 'The NOTAM source is unavailable, so closures could not be checked.',
-  tfr: 'The TFR source is unavailable, so flight restrictions could not be checked.',
-};
-
 const readTimes = ({ sources }: AirportBriefing, onlyGood: boolean): Instant[] =>
-  Object.values(sources).flatMap(({ ok, fetchedAt }) =>
-    fetchedAt && (ok || !onlyGood) ? [fromIso(fetchedAt)] : []
+  sources.flatMap(({ status }) =>
+    status?.fetchedAt && (status.ok || !onlyGood) ? [fromIso(status.fetchedAt)] : []
   );
 
 function clockDisagrees(briefing: AirportBriefing, now: Instant): boolean {
@@ -34,25 +28,34 @@ function clockDisagrees(briefing: AirportBriefing, now: Instant): boolean {
 
 const asSentence = (text: string) => (/[.!?]$/.test(text) ? text : `${text}.`);
 
-interface Trouble extends DataWarning {
+/** Each is shown as a banner, and makes the verdict INCOMPLETE. */
+export interface DataProblem extends DataWarning {
+  source?: SourceName;
+  /** Of its reason. */
   text: string;
 }
 
-function failures({ sources }: AirportBriefing, now: Instant): Trouble[] {
-  return BRIEFING_SOURCES.flatMap((source) => {
-    const status = sources[source];
+export const failedSources = (sources: SourceState[], now: Instant): DataProblem[] =>
+  sources.flatMap(({ name, title, whenFailed, status }) => {
     if (!status || status.ok) return [];
     const { errorMessage, fetchedAt } = status;
     const cause = errorMessage ? asSentence(errorMessage) : 'The source did not answer.';
     const age = fetchedAt ? ` Last read ${formatAge(fromIso(fetchedAt), now)}.` : '';
-    const title = `${SOURCE_NAMES[source]} unavailable`;
-    return [{ about: source, title, detail: cause + age, text: UNCHECKED[source] }];
+    return {
+      about: name,
+      source: name,
+      title: `${title} unavailable`,
+      sourceTitle: title,
+      detail: cause + age,
+      text: whenFailed,
+    };
   });
-}
 
-function offlineTrouble(briefing: AirportBriefing, now: Instant): Trouble {
+const allFailed = ({ sources }: AirportBriefing) => sources.every(({ status }) => !status?.ok);
+
+function offlineProblem(briefing: AirportBriefing, now: Instant): DataProblem {
   const reads = readTimes(briefing, false);
-  const isEmpty = reads.length === 0 && Object.values(briefing.sources).every(({ ok }) => !ok);
+  const isEmpty = reads.length === 0 && allFailed(briefing);
   return {
     about: 'offline',
     title: 'Offline',
@@ -63,14 +66,18 @@ function offlineTrouble(briefing: AirportBriefing, now: Instant): Trouble {
   };
 }
 
-function troubles(briefing: AirportBriefing, now: Instant, offline: boolean): Trouble[] {
-  const found = failures(briefing, now);
+/** Whether the data can be trusted at all: failed sources, its age, and the clock. */
+export function dataProblems(
+  briefing: AirportBriefing,
+  now: Instant,
+  offline?: boolean
+): DataProblem[] {
+  const found = failedSources(briefing.sources, now);
   const age = now - briefing.takenAt;
   if (offline) {
-    const offlineNow = offlineTrouble(briefing, now);
+    const offlineNow = offlineProblem(briefing, now);
     // Being offline is the whole story when nothing answered.
-    const allFailed = found.length === Object.keys(briefing.sources).length;
-    return allFailed ? [offlineNow] : [offlineNow, ...found];
+    return allFailed(briefing) ? [offlineNow] : [offlineNow, ...found];
   }
   if (age > MAX_SNAPSHOT_AGE) {
     found.push({
@@ -92,20 +99,23 @@ function troubles(briefing: AirportBriefing, now: Instant, offline: boolean): Tr
   return found;
 }
 
-/** Whether the data can be trusted at all: failed sources, its age, and the clock. */
-export function checkSources(
-  { briefing, wording }: Situation,
-  offline: boolean
-): { warnings: DataWarning[]; reasons: Reason[] } {
-  const found = troubles(briefing, wording.now, offline);
-  return {
-    warnings: found.map(({ text, ...warning }) => warning),
-    reasons: found.map(({ about, text }) => ({
-      key: `source:${about}`,
-      level: 'INCOMPLETE',
-      topic: 'source',
-      source: BRIEFING_SOURCES.find((source) => source === about),
-      text,
-    })),
-  };
-}
+export const warningOf = ({ source, text, ...warning }: DataProblem): DataWarning => warning;
+
+export const problemReason = ({ about, source, text }: DataProblem): Reason => ({
+  key: `source:${about}`,
+  level: 'INCOMPLETE',
+  topic: 'source',
+  source,
+  text,
+});
+
+/** One warning for all the sources that failed for the same cause. */
+export const warningsByCause = (warnings: DataWarning[]): DataWarning[] =>
+  warnings.flatMap((warning) => {
+    if (!warning.sourceTitle) return warning;
+    const alike = warnings.filter(
+      ({ sourceTitle, detail }) => sourceTitle && detail === warning.detail
+    );
+    const titles = alike.map(({ sourceTitle }) => sourceTitle).join(', ');
+    return warning === alike[0] ? { ...warning, title: `${titles} unavailable` } : [];
+  });

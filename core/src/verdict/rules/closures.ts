@@ -1,6 +1,6 @@
-import type { Runway } from '../airports/types';
-import { closureText, notamStatus, runwayEndKey, type Closure, type Notam } from '../notams';
-import { formatZulu, spansOverlap } from '../time';
+import type { Runway } from '../../airports/types';
+import { closureText, notamStatus, runwayEndKey, type Closure, type Notam } from '../../notams';
+import { formatZulu, spansOverlap } from '../../time';
 import {
   conditionCode,
   hasNoOpenEnd,
@@ -11,9 +11,9 @@ import {
   WORST_USABLE_CODE,
   type EndState,
   type Phase,
-} from './runways';
-import { originOf, type Sample } from './samples';
-import type { Level, Reason, Situation } from './types';
+} from '../runways';
+import { originOf, type Sample } from '../samples';
+import type { Level, Reason, Situation } from '../types';
 
 /** Runways whose crosswinds differ by no more than this are equally good. */
 const EQUAL_CROSSWIND_KT = 0.5;
@@ -36,14 +36,14 @@ function reasonOf(level: Level, text: string, notams: Notam[], phase?: Phase): R
 }
 
 /** " from 14:00Z" or " until 20:00Z". */
-function timingOf(notams: Notam[], phase: Phase, { briefing, window, wording }: Situation): string {
-  if (phase.from > window.from) return ` from ${formatZulu(phase.from, wording.now)}`;
+function timingOf(notams: Notam[], phase: Phase, { briefing, window, now }: Situation): string {
+  if (phase.from > window.from) return ` from ${formatZulu(phase.from, now)}`;
   const ends = notams.map((notam) => {
     const status = notamStatus(notam, phase.from, briefing.airport);
     return (status.state === 'inForce' && status.until) || Infinity;
   });
   const end = Math.min(...ends);
-  return end === Infinity ? '' : ` until ${formatZulu(end, wording.now)}`;
+  return end === Infinity ? '' : ` until ${formatZulu(end, now)}`;
 }
 
 const stateOf = (notams: Notam[]) =>
@@ -178,7 +178,7 @@ function snowClosures(samples: Sample[], situation: Situation): Reason[] {
         topic: 'closure',
         source: 'metar',
         text: `The airport is closed by snow${decides ? '' : ' in an old report'}.`,
-        origin: originOf(sample, situation.wording),
+        origin: originOf(sample, situation.wording, situation.now),
         evidence: { kind: 'report', report, span: note.span },
       },
     ];
@@ -186,7 +186,8 @@ function snowClosures(samples: Sample[], situation: Situation): Reason[] {
 }
 
 /** Closures and runway conditions in the window, each told once, from when it first applies. */
-export function closureReasons(phases: Phase[], samples: Sample[], situation: Situation): Reason[] {
+export function closureReasons(situation: Situation): Reason[] {
+  const { phases, samples } = situation;
   const first = new Map<string, Reason>();
   const found = phases.flatMap(
     (phase) => shutdownIn(phase, situation) ?? limitsIn(phase, samples, situation)

@@ -1,18 +1,19 @@
-import { formatZulu } from '../time';
-import { figuresOf, LIMIT_NAMES, LIMITS, worseFirst } from './limits';
-import { byLevel } from './levels';
-import { isProjected, passingPeak, type Reading } from './readings';
-import { originOf, timingOf } from './samples';
-import type { Level, Reason, Situation } from './types';
+import { formatZulu } from '../../time';
+import { figuresOf, LIMIT_NAMES, LIMITS, worseFirst } from '../limits';
+import { byLevel } from '../levels';
+import { isProjected, passingPeak, type Reading } from '../readings';
+import { originOf, timingOf } from '../samples';
+import type { Level, Reason, Situation } from '../types';
 
-interface Finding {
+/** A reading that is worth a reason. */
+interface Concern {
   level: Level;
   reading: Reading;
   /** Set when the steady crosswind is within the limit and this one is not. */
   passing?: string;
 }
 
-function findingsOf(reading: Reading, { minimums }: Situation): Finding[] {
+function concernsOf(reading: Reading, { minimums }: Situation): Concern[] {
   const { standing, sample } = reading;
   const decides = sample.decides && !isProjected(reading);
   if (standing === 'breach') return [{ level: decides ? 'NO_GO' : 'CAUTION', reading }];
@@ -27,11 +28,11 @@ function findingsOf(reading: Reading, { minimums }: Situation): Finding[] {
   return swing ? [{ level: 'NOTE', ...swing }] : [];
 }
 
-function sentenceOf({ reading, passing }: Finding, situation: Situation): string {
-  const { minimums, wording } = situation;
+function sentenceOf({ reading, passing }: Concern, situation: Situation): string {
+  const { minimums, wording, now } = situation;
   const { label, floor } = LIMITS[reading.name];
   const timing = isProjected(reading)
-    ? `if this wind holds at ${formatZulu(reading.from, wording.now)}`
+    ? `if this wind holds at ${formatZulu(reading.from, now)}`
     : timingOf(reading.sample, situation, reading.from);
   if (reading.blank) {
     const report = reading.sample.report.kind.toUpperCase();
@@ -49,16 +50,16 @@ function sentenceOf({ reading, passing }: Finding, situation: Situation): string
 }
 
 /** One reason for all that a report says on a limit: its worst value, and when the trouble starts. */
-function merge(findings: Finding[], situation: Situation): Reason {
-  const { minimums, wording, window } = situation;
-  const [worst] = findings.sort(
+function merge(concerns: Concern[], situation: Situation): Reason {
+  const { minimums, wording, window, now } = situation;
+  const [worst] = concerns.sort(
     (a, b) => byLevel(a, b) || worseFirst(a.reading, b.reading) || a.reading.from - b.reading.from
-  ) as [Finding];
+  ) as [Concern];
   const { level, reading } = worst;
   const { name, sample, span } = reading;
-  const starts = findings.filter((one) => one.level === level).map((one) => one.reading.from);
+  const starts = concerns.filter((one) => one.level === level).map((one) => one.reading.from);
   const first = Math.max(window.from, Math.min(...starts));
-  const since = first > window.from ? `from ${formatZulu(first, wording.now)}` : 'before then';
+  const since = first > window.from ? `from ${formatZulu(first, now)}` : 'before then';
   const earlier = level === 'NO_GO' && first < reading.from ? ` Also outside it ${since}.` : '';
   return {
     key: name,
@@ -66,7 +67,7 @@ function merge(findings: Finding[], situation: Situation): Reason {
     topic: name,
     source: sample.report.kind,
     text: sentenceOf(worst, situation) + earlier,
-    origin: originOf(sample, wording),
+    origin: originOf(sample, wording, now),
     from: first > window.from ? first : undefined,
     value: reading.blank ? undefined : reading.value,
     limit: minimums[LIMITS[name].minimum],
@@ -74,19 +75,19 @@ function merge(findings: Finding[], situation: Situation): Reason {
   };
 }
 
-export function limitReasons(readings: Reading[], situation: Situation): Reason[] {
-  const findings = readings
+export function limitReasons(situation: Situation): Reason[] {
+  const concerns = situation.readings
     // A missing wind is told once, not for its gust and crosswind as well.
     .filter(({ blank, name }) => !blank || (name !== 'gust' && name !== 'crosswind'))
-    .flatMap((reading) => findingsOf(reading, situation));
+    .flatMap((reading) => concernsOf(reading, situation));
   const breached = new Set(
-    findings.filter(({ level }) => level === 'NO_GO').map(({ reading }) => reading.name)
+    concerns.filter(({ level }) => level === 'NO_GO').map(({ reading }) => reading.name)
   );
-  const reports = [...new Set(findings.map(({ reading }) => reading.sample.report))];
+  const reports = [...new Set(concerns.map(({ reading }) => reading.sample.report))];
 
   return reports.flatMap((report) =>
     LIMIT_NAMES.flatMap((name) => {
-      const own = findings.filter(
+      const own = concerns.filter(
         ({ reading }) => reading.name === name && reading.sample.report === report
       );
       const gaps = own.filter(({ level }) => level === 'INCOMPLETE');

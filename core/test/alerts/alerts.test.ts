@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import {
   EMPTY_LEDGER,
-  glanceOf,
-  homeFinding,
+  widgetReportOf,
+  homeCheck,
   homeWatch,
   isCheckDue,
   isUpcoming,
@@ -11,10 +11,12 @@ import {
   noteSent,
   review,
 } from '../../src/alerts';
+import { brief } from '../../src/briefing';
+import { snapshotFromTexts } from '../../src/sources';
 import { HOUR, MINUTE, toIso } from '../../src/time';
 import { BASE_UNITS } from '../../src/units';
-import { decodeSnapshot, snapshotFromTexts } from '../../src/verdict';
-import { judgeSnapshot, metar, NOW, notam, snapshotOf, STRIP, taf } from '../verdict/cases';
+import { decodeSnapshot } from '../../src/verdict';
+import { metar, notam, NOW, requestOf, snapshotOf, STRIP, taf } from '../verdict/cases';
 
 const FINE = '27006KT 10SM CLR';
 const LOW = '27006KT 10SM OVC008';
@@ -29,8 +31,8 @@ function watcher() {
     const now = NOW + minutes * MINUTE;
     const time = `${toIso(now).slice(8, 16).replace(/\D/g, '')}Z`;
     const texts = { metar: metar(groups, time), taf: taf(), ...given };
-    const verdict = judgeSnapshot(snapshotFromTexts(STRIP, texts, now), { now, offline });
-    const found = { watched: [homeWatch('KTST')], findings: [homeFinding('KTST', verdict)] };
+    const result = brief(snapshotFromTexts(STRIP, texts, now), requestOf({ now, offline }));
+    const found = { watched: [homeWatch('KTST')], checks: [homeCheck(result)] };
     const { ledger, alerts, over } = review(ledgerSchema.parse(JSON.parse(stored)), found, now);
     const sent = delivered ? alerts : [];
     stored = JSON.stringify(sent.reduce((after, one) => noteSent(after, one, now), ledger));
@@ -124,10 +126,10 @@ describe('the alert rule', () => {
   });
 
   test('two watches at one station share a push, and another station has its own', () => {
-    const home = homeFinding('KTST', judgeSnapshot(snapshotOf({ metar: metar(LOW) })));
+    const home = homeCheck(brief(snapshotOf({ metar: metar(LOW) }), requestOf()));
     const route = { ...home, watch: 'route', routeId: 'r1', subject: 'KTST – KFAR' };
-    const findings = [home, route, { ...route, station: 'KFAR' }];
-    const { alerts } = review(EMPTY_LEDGER, { watched: [], findings }, NOW);
+    const checks = [home, route, { ...route, station: 'KFAR' }];
+    const { alerts } = review(EMPTY_LEDGER, { watched: [], checks }, NOW);
     expect(alerts).toMatchObject([
       { station: 'KTST', routeId: undefined, body: expect.stringContaining('\nKTST – KFAR. ') },
       { station: 'KFAR', routeId: 'r1' },
@@ -161,11 +163,11 @@ test('a route is watched from 30 hours ahead until it departs', () => {
   expect([-0.1, 0, 30, 31].map(watched)).toEqual([false, true, true, false]);
 });
 
-describe('the glance for the widget', () => {
-  const glance = (snapshot) => glanceOf(decodeSnapshot(snapshot), BASE_UNITS);
+describe('the report for the widget', () => {
+  const widgetReport = (snapshot) => widgetReportOf(decodeSnapshot(snapshot), BASE_UNITS);
 
   test('is stale 90 minutes after the observation', () => {
-    expect(glance(snapshotOf({ metar: metar(LOW) }))).toMatchObject({
+    expect(widgetReport(snapshotOf({ metar: metar(LOW) }))).toMatchObject({
       station: 'KTST',
       category: 'IFR',
       observedText: '14:53Z (08:53 local)',
@@ -177,9 +179,9 @@ describe('the glance for the widget', () => {
     const snapshot = snapshotOf();
     const [report] = snapshot.metar.data;
     const substitutes = [{ stationIcao: 'KFAR', stationName: 'Far', distanceNm: 9, report }];
-    expect(glance({ ...snapshot, metar: { ...snapshot.metar, data: [], substitutes } })).toBe(
+    expect(widgetReport({ ...snapshot, metar: { ...snapshot.metar, data: [], substitutes } })).toBe(
       undefined
     );
-    expect(glance(snapshotOf({ metar: 'KTST 101453Z NIL' }))).toBe(undefined);
+    expect(widgetReport(snapshotOf({ metar: 'KTST 101453Z NIL' }))).toBe(undefined);
   });
 });

@@ -1,7 +1,7 @@
-import type { RemarkHazard, Span, Weather, WeatherCode } from '../reports';
-import { byLevel } from './levels';
-import { originOf, timingOf, type Sample } from './samples';
-import type { Reason, Situation } from './types';
+import type { RemarkHazard, Span, Weather, WeatherCode } from '../../reports';
+import { byGravity } from '../levels';
+import { originOf, timingOf, type Sample } from '../samples';
+import type { Reason, Situation } from '../types';
 
 interface Hazard {
   name: string;
@@ -79,17 +79,17 @@ function reasonOf(hazard: Hazard, sample: Sample, situation: Situation): Reason 
     topic: 'hazard',
     source: report.kind,
     text: `${[hazard.name, forecast, place, timing].filter(Boolean).join(' ')}.`,
-    origin: originOf(sample, situation.wording),
+    origin: originOf(sample, situation.wording, situation.now),
     from: from > situation.window.from ? from : undefined,
     evidence: { kind: 'report', report, span: hazard.span },
   };
 }
 
 /** Each hazard once for each source: at its gravest, then its soonest. */
-export function hazardReasons(samples: Sample[], situation: Situation): Reason[] {
-  return samples
+export function hazardReasons(situation: Situation): Reason[] {
+  return situation.samples
     .flatMap((sample) => hazardsOf(sample).map((hazard) => reasonOf(hazard, sample, situation)))
-    .sort((a, b) => byLevel(a, b) || (a.from ?? 0) - (b.from ?? 0))
+    .sort(byGravity)
     .filter(
       (reason, index, all) =>
         all.findIndex(({ key, source }) => key === reason.key && source === reason.source) === index

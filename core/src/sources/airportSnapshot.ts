@@ -1,0 +1,96 @@
+import { z } from 'zod';
+import type { Airport } from '../airports';
+import { toIso, type Instant } from '../time';
+import {
+  collectReplies,
+  failedReply,
+  sourceReader,
+  withCachedReplies,
+  type Fetcher,
+} from './collect';
+import { replyFields } from './list';
+import { versioned, type Upgrade } from './versioned';
+
+const maybeText = z.string().optional();
+const maybeNumber = z.number().optional();
+const maybeFlag = z.boolean().optional();
+
+const airportSchema: z.ZodType<Airport> = z.object({
+  id: z.string(),
+  icao: maybeText,
+  iata: maybeText,
+  faa: maybeText,
+  name: z.string(),
+  city: maybeText,
+  region: maybeText,
+  country: z.string(),
+  lat: z.number(),
+  lon: z.number(),
+  elevationFt: z.number(),
+  timeZone: maybeText,
+  runways: z.array(
+    z.object({
+      ident: z.string(),
+      lengthFt: maybeNumber,
+      widthFt: maybeNumber,
+      surface: maybeText,
+      headingDeg: maybeNumber,
+      ends: z.array(
+        z.object({ ident: z.string(), headingDeg: maybeNumber, headingEstimated: maybeFlag })
+      ),
+      notForLandplanes: maybeFlag,
+    })
+  ),
+  frequencies: z.array(z.object({ use: z.string(), mhz: z.number() })),
+});
+
+const UPGRADES: Upgrade[] = [];
+
+/** All that a briefing is worked out from, as plain JSON. The cache and the history store this. */
+export const { version: AIRPORT_SNAPSHOT_VERSION, schema: airportSnapshotSchema } = versioned(
+  UPGRADES,
+  z
+    .object({
+      version: z.number(),
+      airport: airportSchema,
+      /** When the sources were last asked, by the clock of the device that asked. */
+      takenAt: z.iso.datetime({ offset: true }),
+      ...replyFields('airport'),
+    })
+    // Every release has stored these, so a snapshot without one is damaged.
+    .required({ metar: true, taf: true, notam: true, tfr: true })
+);
+
+export type AirportSnapshot = z.infer<typeof airportSnapshotSchema>;
+
+/** Reads every source for each airport, and never rejects. A route only flies over the `overflown`. */
+export function collectSnapshots(
+  group: Airport[],
+  fetcher: Fetcher,
+  clock: () => Instant,
+  overflown: Airport[] = []
+): Promise<AirportSnapshot[]> {
+  // Read first: a phone may sleep with the calls under way, and the replies are then that old.
+  const takenAt = toIso(clock());
+  const read = sourceReader(fetcher);
+  return Promise.all(
+    group.map(async (airport) => {
+      const query = { airport, group, overflown: overflown.includes(airport) };
+      const replies = await collectReplies('airport', (source) =>
+        query.overflown && !source.airport.whenOverflown
+          ? failedReply(source.name, 'Not checked at a waypoint.')
+          : read(source, source.airport, query)
+      );
+      return { version: AIRPORT_SNAPSHOT_VERSION, airport, takenAt, ...replies } as AirportSnapshot;
+    })
+  );
+}
+
+export const collectSnapshot = async (airport: Airport, fetcher: Fetcher, clock: () => Instant) =>
+  (await collectSnapshots([airport], fetcher, clock))[0]!;
+
+export const withCachedData = (
+  fresh: AirportSnapshot,
+  cached?: AirportSnapshot
+): AirportSnapshot =>
+  cached?.airport.id === fresh.airport.id ? withCachedReplies('airport', fresh, cached) : fresh;

@@ -1,0 +1,6 @@
+export * from './airportSnapshot';
+export * from './collect';
+export * from './givenTexts';
+export * from './list';
+export * from './states';
+export * from './versioned';

@@ -1,0 +1,68 @@
+import type { Airport } from '../airports';
+import type { SourceName, SourceStatus } from '../api';
+import { sourcesFor, type Replies } from './list';
+
+/** How one source stands in a snapshot. */
+export interface SourceState {
+  name: SourceName;
+  title: string;
+  whenFailed: string;
+  unchecked: string;
+  whenOverflown?: boolean;
+  /** The snapshot has no reply of it. */
+  lacking: boolean;
+  /** Absent when it is lacking, or does not cover the place. */
+  status?: SourceStatus;
+}
+
+export function sourceStates(snapshot: Replies & { airport?: Airport }): SourceState[] {
+  const { airport } = snapshot;
+  const scope = airport ? 'airport' : 'route';
+  return sourcesFor(scope).map((source) => {
+    const { name, unchecked } = source;
+    const { title, whenFailed } = source[scope];
+    const isOutside = airport && source.airport.covers?.(airport) === false;
+    const reply = snapshot[name];
+    return {
+      name,
+      title,
+      whenFailed,
+      unchecked,
+      whenOverflown: source.airport?.whenOverflown,
+      lacking: !reply,
+      status: isOutside ? undefined : reply?.status,
+    };
+  });
+}
+
+/** Each is named unless the briefing has a source whose `unchecked` is the same. */
+const KNOWN_GAPS = [
+  'SIGMETs',
+  'AIRMETs',
+  'pilot reports',
+  'special-use airspace',
+  'stadium restrictions',
+  'NOTAMs filed for a whole centre or country (such as GPS outages)',
+  'airspace restrictions outside the U.S.',
+];
+
+export interface Coverage {
+  /** The sources that were read whole. One that failed is in neither list: it has a banner. */
+  checked: SourceName[];
+  notChecked: string[];
+}
+
+export function coverageOf(states: SourceState[]): Coverage {
+  const asked = states.filter(({ status }) => status);
+  const isWhole = (name: SourceName) =>
+    states.every((one) => one.name !== name || (!one.lacking && one.status?.ok !== false));
+  return {
+    checked: [...new Set(asked.map(({ name }) => name))].filter(isWhole),
+    notChecked: [
+      ...new Set([
+        ...states.filter(({ lacking }) => lacking).map(({ unchecked }) => unchecked),
+        ...KNOWN_GAPS.filter((gap) => !asked.some(({ unchecked }) => unchecked === gap)),
+      ]),
+    ],
+  };
+}

@@ -1,0 +1,75 @@
+import {
+  metarReplySchema,
+  nearbyReplySchema,
+  notamReplySchema,
+  tafReplySchema,
+  tfrReplySchema,
+} from '@preflight/core/api';
+import type { z } from 'zod';
+import type { Clock } from '../context';
+import type { Sources } from '../sources';
+import {
+  metarQuerySchema,
+  notamQuerySchema,
+  positionSchema,
+  tafQuerySchema,
+  tfrQuerySchema,
+} from './queries';
+import { createReplies } from './replies';
+
+type MirrorName = keyof Sources['mirrors'];
+
+export interface Call<Query = unknown> {
+  summary: string;
+  query: z.ZodType<Query>;
+  reply: z.ZodType;
+  needs: MirrorName[];
+  /** Upstream work that is worth a short wait. */
+  prepare?(query: Query): Promise<unknown> | undefined;
+  answer(query: Query): unknown;
+}
+
+const call = <Query>(definition: Call<Query>): Call => definition;
+
+/** Every briefing call by its path, for HTTP and for callers in this process alike. */
+export function briefingCalls(sources: Sources, clock: Clock): Record<string, Call> {
+  const replies = createReplies(sources, clock);
+  return {
+    '/metar': call({
+      summary: 'The latest METAR of each airport, or those of the last hours',
+      query: metarQuerySchema,
+      reply: metarReplySchema,
+      needs: ['metar', 'stations'],
+      prepare: ({ ids, hours }) => (hours > 0 ? replies.fillHistory(ids) : undefined),
+      answer: ({ ids, hours }) => replies.metar(ids, hours),
+    }),
+    '/taf': call({
+      summary: "The periods of each airport's TAF",
+      query: tafQuerySchema,
+      reply: tafReplySchema,
+      needs: ['taf', 'stations'],
+      answer: ({ ids }) => replies.taf(ids),
+    }),
+    '/notams': call({
+      summary: "An airport's current and upcoming NOTAMs, closures first",
+      query: notamQuerySchema,
+      reply: notamReplySchema,
+      needs: ['notam'],
+      answer: ({ loc }) => replies.notams(loc),
+    }),
+    '/tfrs': call({
+      summary: 'The TFRs near an airport or a route',
+      query: tfrQuerySchema,
+      reply: tfrReplySchema,
+      needs: ['tfr'],
+      answer: ({ route }) => replies.tfrs(route),
+    }),
+    '/nearby': call({
+      summary: 'The reporting stations within 50 nm',
+      query: positionSchema,
+      reply: nearbyReplySchema,
+      needs: ['metar', 'stations'],
+      answer: replies.nearby,
+    }),
+  };
+}
