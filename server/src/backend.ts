@@ -5,7 +5,7 @@ import { registerAccounts } from './accounts';
 import { registerBilling } from './billing';
 import { registerBriefing } from './briefing/routes';
 import { registerContent } from './content';
-import type { Clock, Mode, ServerContext } from './context';
+import { MODES, type Clock, type Mode, type ServerContext } from './context';
 import { openDatabase, type DatabaseAccess } from './db';
 import { registerHealth } from './health';
 import { registerHistory } from './history';
@@ -48,9 +48,10 @@ export interface Backend {
 export async function startBackend(options: BackendOptions): Promise<Backend> {
   const { env, mode, clock = Date.now, previewDir } = options;
   const settings = readSettings(httpSettingsSchema, env);
-  const app = await createApp(settings, mode);
+  const { demo, testBilling, defaultLogLevel } = MODES[mode];
+  const app = await createApp({ LOG_LEVEL: defaultLogLevel, ...settings }, demo);
   const db = await openDatabase(env, options.database);
-  const context: ServerContext = { db, env, clock, mode, log: app.log };
+  const context: ServerContext = { db, env, clock, demo, testBilling, log: app.log };
   let sources: Sources | undefined;
   const close = async () => {
     await Promise.all([app.close(), sources?.stop()]);

@@ -6,13 +6,22 @@ import type { Env } from './settings';
 export type Clock = () => Instant;
 
 /** `serve` has production defaults, `local` is `npm start`, and `demo` runs on the stand-in. */
-export type Mode = 'serve' | 'local' | 'demo';
+export const MODES = {
+  serve: { demo: false, testBilling: false, defaultLogLevel: 'info' },
+  local: { demo: false, testBilling: true, defaultLogLevel: 'warn' },
+  demo: { demo: true, testBilling: true, defaultLogLevel: 'warn' },
+} as const;
+
+export type Mode = keyof typeof MODES;
 
 /** What every feature of the backend is given. */
 export interface ServerContext {
   db: Database;
   env: Env;
   clock: Clock;
-  mode: Mode;
+  /** The data is made up: every reply is labelled so, and none is stored with live data. */
+  demo: boolean;
+  /** Test codes and local purchases work. */
+  testBilling: boolean;
   log: FastifyBaseLogger;
 }

@@ -20,7 +20,7 @@ const healthSchema = z.object({
   ),
 });
 
-/** Only a lost database is a 503: a restart cannot mend an upstream. */
+/** Only a lost database is a 503: a restart cannot fix an upstream. */
 export async function registerHealth(app: App, { db, clock }: ServerContext, { mirrors }: Sources) {
   const schema = {
     summary: 'The state of the database and the age of each source',

@@ -13,6 +13,9 @@ export function readSettings<Settings>(schema: z.ZodType<Settings>, env: Env): S
   return settings.data;
 }
 
+/** The pause between calls to a service. */
+export const spacingMsSchema = z.coerce.number().min(0);
+
 /** The address of a service, without its trailing slash. */
 export const baseUrlSchema = z
   .url({ protocol: /^https?$/ })

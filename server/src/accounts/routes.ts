@@ -55,7 +55,7 @@ export async function registerAccounts(app: App, context: ServerContext): Promis
 
   app.post('/auth/anonymous', { schema: { response: { 200: installReplySchema } } }, async () => ({
     token: await openSession(db, callerOf(await createOwner(db, clock()), null)),
-    demo: context.mode === 'demo',
+    demo: context.demo,
   }));
 
   app.post('/auth/sign-up', { schema: { body: signUpSchema, response } }, async (request) => {

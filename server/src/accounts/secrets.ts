@@ -6,7 +6,7 @@ export const fingerprint = (secret: string): string =>
 
 export const newToken = (): string => randomBytes(32).toString('base64url');
 
-/** No character here is taken for another, or for one that is left out (O, I, S, Z, B, G, U). */
+/** Leaves out characters that are easily misread, such as O and 0, I and 1, or S and 5. */
 const CLEAR_CHARACTERS = 'ACDEFHJKMNPRTVWXY3479';
 
 /** Groups of four characters, such as "K7MD-XF3A-9RWC". Each group holds 17.5 bits. */

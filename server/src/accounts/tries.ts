@@ -44,7 +44,7 @@ export async function waitBeforeTry(db: Database, limits: TryLimit[], now: Insta
   return waitFor(tallies, limits, now);
 }
 
-/** Counts one try. Gives the wait that applied before it, so tries sent at once cannot slip by. */
+/** Counts a try and returns the wait that applied, in one step, so parallel tries all count. */
 export async function countTry(db: Database, limits: TryLimit[], now: Instant) {
   const resets_at = new Date(now + TRY_WINDOW_MS);
   const open = sql`failed_tries.resets_at > ${new Date(now)}`;
@@ -62,7 +62,7 @@ export async function countTry(db: Database, limits: TryLimit[], now: Instant) {
   return waitFor(tallies, limits, now);
 }
 
-/** Takes back a try that was counted before it proved good. */
+/** Uncounts a try that succeeded. */
 export async function uncountTry(db: Database, limits: TryLimit[]): Promise<void> {
   for (const key of keysOf(limits)) {
     await db

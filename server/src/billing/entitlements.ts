@@ -16,11 +16,8 @@ import type { Database, Tables } from '../db';
 
 export type SubscriptionRow = Selectable<Tables['subscriptions']>;
 
-/** An owner's holdings, counted with and without test grants. */
+/** An owner's Pro time, counted with and without test grants. */
 type Ledgers = Record<'withTests' | 'real', Holdings> & { rows: SubscriptionRow[] };
-
-/** Test codes and local purchases work under `npm start` and the demo, never under `serve`. */
-export const hasTestBilling = ({ mode }: ServerContext): boolean => mode !== 'serve';
 
 export const toSubscription = ({ store, plan, until, renews }: SubscriptionRow): Subscription => ({
   store,
@@ -34,7 +31,7 @@ const ownersNamed = (db: Database, ids: string[]) =>
 
 const allNew = (owners: { had_pro: boolean }[]) => owners.every(({ had_pro }) => !had_pro);
 
-/** Every change to Pro starts here, so one owner's changes take turns. The order avoids deadlock. */
+/** Every change to Pro starts here, so an owner's run one at a time. Sorted against deadlock. */
 export async function lockOwners(trx: Database, ids: string[]) {
   const owners = await ownersNamed(trx, ids).orderBy('id').forNoKeyUpdate().execute();
   if (owners.length < new Set(ids).size) throw sessionEnded();
@@ -87,7 +84,7 @@ export async function writeGranted(
 }
 
 const ledgerInUse = (context: ServerContext, ledgers: Ledgers): Holdings =>
-  hasTestBilling(context) ? ledgers.withTests : ledgers.real;
+  context.testBilling ? ledgers.withTests : ledgers.real;
 
 /** As the database has it, without asking a store. */
 export async function readEntitlement(

@@ -13,7 +13,7 @@ import { addressOf } from '../accounts/tries';
 import type { ServerContext } from '../context';
 import { HttpError, type App } from '../http';
 import { currentEntitlement } from './guard';
-import { addTime, hasTestBilling, lockOwners, readEntitlement } from './entitlements';
+import { addTime, lockOwners, readEntitlement } from './entitlements';
 import { redeem } from './offers/redeem';
 import { addTestCodes } from './offers/testCodes';
 import { connectStores } from './stores';
@@ -23,7 +23,7 @@ const security = [{ bearer: [] }];
 const response = { 200: entitlementSchema };
 
 async function purchaseLocally(context: ServerContext, caller: Caller, planId: PlanId) {
-  if (!hasTestBilling(context)) {
+  if (!context.testBilling) {
     throw new HttpError(403, 'no_test_billing', 'This server does not take test purchases.');
   }
   return context.db.transaction().execute(async (db) => {
@@ -38,7 +38,7 @@ async function purchaseLocally(context: ServerContext, caller: Caller, planId: P
 
 export async function registerBilling(app: App, context: ServerContext): Promise<void> {
   await connectStores(context);
-  if (hasTestBilling(context)) await addTestCodes(context.db);
+  if (context.testBilling) await addTestCodes(context.db);
 
   app.get('/billing/entitlement', { schema: { security, response } }, async (request) =>
     currentEntitlement(context, await requireCaller(context, request))

@@ -16,11 +16,11 @@ import {
 import { storeApi } from './stores';
 import { InvalidPurchase, type StoreStatus } from './stores/api';
 
-/** One purchase serves a person's devices, with or without an account, but not a crowd. */
+/** Enough for one person's devices, and too few for a purchase to be passed around. */
 const MOST_OWNERS_PER_PURCHASE = 20;
 const RETRY_MS = 5 * MINUTE;
 
-/** Daily while it runs, to notice a refund; at its end; hourly while the store may yet collect. */
+/** Daily to notice a refund, at the end of the period, then hourly while a charge is retried. */
 function nextCheck({ until, renews }: StoreStatus, now: Instant): Date | null {
   if (until > now) return new Date(Math.min(until, now + DAY));
   return renews ? new Date(now + (now - until < HOUR ? MINUTE : HOUR)) : null;
@@ -64,7 +64,7 @@ const record = ({ db, clock }: ServerContext, ownerId: string, status: StoreStat
     await markHadPro(trx, [ownerId]);
   });
 
-/** Takes a purchase from an owner, whose time from codes then no longer waits behind it. */
+/** Removes an owner's purchase, and moves up the code time that was queued after it. */
 const release = ({ db, clock }: ServerContext, ownerId: string, purchaseId: string) =>
   db.transaction().execute(async (trx) => {
     await lockOwners(trx, [ownerId]);
@@ -107,7 +107,7 @@ async function retryLater(
     .execute();
 }
 
-/** Stores first and acknowledges after, so a purchase that Play keeps is never one we lost. */
+/** Saves before acknowledging: Play refunds an unacknowledged purchase, so none is paid and lost. */
 async function accept(context: ServerContext, ownerId: string, status: StoreStatus) {
   await record(context, ownerId, status);
   await status

@@ -20,7 +20,7 @@ import { openPublication } from './publication';
 const settingsSchema = z.object({ CONTENT_DIR: z.string().optional() });
 
 export async function registerContent(app: App, context: ServerContext): Promise<void> {
-  const { env, mode } = context;
+  const { env, demo } = context;
   const folder = readSettings(settingsSchema, env).CONTENT_DIR ?? join(dataFolder(env), 'content');
   const fileOf = (name: ContentName) => ({
     path: join(folder, `${name}.json`),
@@ -53,7 +53,7 @@ export async function registerContent(app: App, context: ServerContext): Promise
   app.get('/content/version', { schema }, async () => {
     await refresh();
     return {
-      demo: mode === 'demo',
+      demo,
       airports: published.airports.current().offer,
       endorsements: published.endorsements.current().offer,
     };

@@ -3,6 +3,7 @@ import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { contentEditionSchema, type ContentEdition, type ContentOffer } from '@preflight/core/api';
 import { DAY } from '@preflight/core/time';
+import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
 import { describeIssues, messageOf } from '../errors';
@@ -25,7 +26,7 @@ function editionOf(data: ContentEdition) {
   return { offer, json, gzipped: () => (gzipped ??= promisify(gzip)(json)) };
 }
 
-/** One kind of content: the bundled copy, until the operator's file is both sound and newer. */
+/** One kind of content: the bundled copy, until the operator's file is valid and newer. */
 export function openPublication<Data extends ContentEdition>(
   { clock, log }: ServerContext,
   { path, maxBytes, schema, bundled, onReplaced }: Options<Data>
@@ -33,9 +34,9 @@ export function openPublication<Data extends ContentEdition>(
   let version = bundled.version;
   let edition: ReturnType<typeof editionOf> | undefined;
   let lastSeen: string | undefined;
-  let looking: Promise<void> | undefined;
+  const loading = new Mutex();
 
-  async function adopt(size: number): Promise<void> {
+  async function load(size: number): Promise<void> {
     if (size > maxBytes) throw new Error(`It is over ${maxBytes} bytes.`);
     const data = schema.parse(JSON.parse(new TextDecoder().decode(await readFile(path))));
     contentEditionSchema.parse(data);
@@ -49,12 +50,12 @@ export function openPublication<Data extends ContentEdition>(
     log.info(`Serving ${path}, version ${version}.`);
   }
 
-  async function look(): Promise<void> {
+  async function loadIfChanged(): Promise<void> {
     const file = await stat(path).catch(() => undefined);
     const seen = file && `${file.ctimeMs} ${file.size}`;
     if (!file || seen === lastSeen) return;
     lastSeen = seen;
-    await adopt(file.size).catch((error: unknown) => {
+    await load(file.size).catch((error: unknown) => {
       const cause = error instanceof z.ZodError ? describeIssues(error.issues) : messageOf(error);
       log.warn(`${path} is not served. ${cause}`);
     });
@@ -63,6 +64,6 @@ export function openPublication<Data extends ContentEdition>(
   return {
     current: () => (edition ??= editionOf(bundled)),
     /** Costs one `stat` while the file is unchanged. Never rejects. */
-    refresh: () => (looking ??= look().finally(() => (looking = undefined))),
+    refresh: () => loading.runExclusive(loadIfChanged),
   };
 }

@@ -21,7 +21,7 @@ const UPLOAD_BYTES = 3 * (HISTORY_LIMITS.batchSize + HISTORY_LIMITS.briefingSize
 const security = [{ bearer: [] }];
 
 export async function registerHistory(app: App, context: ServerContext): Promise<void> {
-  const { db, mode } = context;
+  const { db, demo } = context;
 
   // Before the body is read, so that a caller without Pro costs next to nothing.
   app.decorateRequest('accountId', '');
@@ -49,7 +49,7 @@ export async function registerHistory(app: App, context: ServerContext): Promise
     async (request) => {
       const { briefings } = request.body;
       const accountId = accountOf(request, request.body);
-      if (briefings.some(({ demo }) => demo !== (mode === 'demo'))) {
+      if (briefings.some((briefing) => briefing.demo !== demo)) {
         throw new HttpError(409, 'demo_mismatch', 'Demo and live briefings are kept apart.');
       }
       return { refused: await storeBriefings(context, accountId, briefings) };

@@ -9,7 +9,6 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
-import type { Mode } from '../context';
 import { HttpError, replyWithError } from './httpError';
 import type { HttpSettings } from './settings';
 
@@ -25,9 +24,9 @@ export type App = FastifyInstance<
 const BODY_LIMIT_BYTES = 64 * 1024;
 
 /** A Fastify app with the limits, error shape and OpenAPI description that every feature shares. */
-export async function createApp(settings: HttpSettings, mode: Mode): Promise<App> {
+export async function createApp(settings: HttpSettings, demo: boolean): Promise<App> {
   const app = Fastify({
-    logger: { level: settings.LOG_LEVEL ?? (mode === 'serve' ? 'info' : 'warn') },
+    logger: { level: settings.LOG_LEVEL },
     // Addresses hold positions and routes, which are the pilot's own business.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: BODY_LIMIT_BYTES,
@@ -41,7 +40,7 @@ export async function createApp(settings: HttpSettings, mode: Mode): Promise<App
   app.setErrorHandler(replyWithError);
   app.addHook('onRequest', (_request, reply, done) => {
     reply.header('x-content-type-options', 'nosniff');
-    if (mode === 'demo') reply.header('x-preflight-demo', '1');
+    if (demo) reply.header('x-preflight-demo', '1');
     done();
   });
 

@@ -8,15 +8,15 @@ const ROW = 'weather-look-ups';
 const SPACING_MS = 3 * SECOND;
 const BURST = 10;
 
-/** Runs a call that a pilot's typing caused, within an allowance that all instances share. */
+/** Runs a call that a pilot's typing caused, within a rate limit that all instances share. */
 export async function withinLookupLimit<Result>(
   { db, clock }: Pick<ServerContext, 'db' | 'clock'>,
   call: () => Promise<Result>
 ): Promise<Result> {
-  // The row holds the time at which the calls made so far will have been paid for.
+  // A leaky bucket: each call moves the row's time on, and too far ahead of now means full.
   const now = clock();
-  // A later one than a pause can set came from a clock that has since been corrected.
-  const paidAt = sql<Date>`case
+  // A later time than any pause sets came from a clock that has since been corrected.
+  const emptyAt = sql<Date>`case
     when source_states.next_poll_at between ${new Date(now)} and ${new Date(now + 2 * LONGEST_PAUSE)}
     then source_states.next_poll_at else ${new Date(now)} end`;
   const allowed = await db
@@ -25,8 +25,8 @@ export async function withinLookupLimit<Result>(
     .onConflict((conflict) =>
       conflict
         .column('source')
-        .doUpdateSet({ next_poll_at: sql`${paidAt} + ${SPACING_MS} * interval '1 millisecond'` })
-        .where(paidAt, '<=', new Date(now + (BURST - 1) * SPACING_MS))
+        .doUpdateSet({ next_poll_at: sql`${emptyAt} + ${SPACING_MS} * interval '1 millisecond'` })
+        .where(emptyAt, '<=', new Date(now + (BURST - 1) * SPACING_MS))
     )
     .returning('source')
     .executeTakeFirst();

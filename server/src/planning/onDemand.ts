@@ -8,11 +8,11 @@ export const UPSTREAM_TIMEOUT_MS = 8 * SECOND;
 export function mirrorOnDemand<Item>(source: Source<Item>, context: MirrorContext) {
   let asking = 0;
   const mirror = new Mirror({ ...source, wanted: () => asking > 0 }, context);
-  let ticking: Promise<void> | undefined;
+  void mirror.run();
   return {
     async read(): Promise<Mirror<Item>> {
       asking++;
-      await (ticking ??= mirror.tick().finally(() => (ticking = undefined)));
+      await mirror.sharedTick();
       asking--;
       return mirror;
     },

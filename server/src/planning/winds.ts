@@ -42,7 +42,7 @@ const windsSource = (
   retryMs: MINUTE,
   maxAgeMs: HOUR,
 
-  async poll({ now, signal, entries, save }) {
+  async poll({ now, signal, entries, saveAll }) {
     const bulletins = await Promise.all(
       HOURS_AHEAD.map(async (fcst) => {
         const url = `${baseUrl}/api/data/windtemp?${new URLSearchParams({ region, level: 'low', fcst })}`;
@@ -73,9 +73,7 @@ const windsSource = (
           usedUntil < now + 2 * HOUR &&
           fetched.every((one) => one.basedOn > basedOn)
       );
-    await save({
-      changes: entries.replacedBy(new Map([[ALL, JSON.stringify([...fetched, ...earlier])]])),
-    });
+    await saveAll([[ALL, [...fetched, ...earlier]]]);
   },
 });
 

@@ -1,7 +1,5 @@
-import { readSettings, type Env } from '../settings';
 import { Mirror, type MirrorContext } from './mirror';
 import { notamSource } from './notams/notams';
-import { sourceSettingsSchema } from './settings';
 import { tfrSource } from './tfrs/tfrs';
 import { createHistory } from './weather/history';
 import { metarSource } from './weather/metars';
@@ -11,17 +9,18 @@ import { tafSource } from './weather/tafs';
 export type Sources = ReturnType<typeof startSources>;
 
 /** Starts keeping a copy of each upstream. */
-export function startSources(context: MirrorContext & { env: Env }) {
-  const settings = readSettings(sourceSettingsSchema, context.env);
+export function startSources(context: MirrorContext) {
   const mirrors = {
-    metar: new Mirror(metarSource(settings), context),
-    taf: new Mirror(tafSource(settings), context),
-    stations: new Mirror(stationSource(settings), context),
-    notam: new Mirror(notamSource(settings, context), context),
-    tfr: new Mirror(tfrSource(settings), context),
+    metar: new Mirror(metarSource(context), context),
+    taf: new Mirror(tafSource(context), context),
+    stations: new Mirror(stationSource(context), context),
+    notam: new Mirror(notamSource(context), context),
+    tfr: new Mirror(tfrSource(context), context),
   };
-  const history = createHistory(mirrors.metar, settings, context);
+  const history = createHistory(mirrors.metar, context);
   const all = [...Object.values(mirrors), history.mirror];
+  // Only now, so that a wrong setting of a later source leaves none running.
+  for (const mirror of all) void mirror.run();
   return {
     mirrors,
     history,

@@ -2,16 +2,19 @@ import { pipeline, Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { createGunzip } from 'node:zlib';
 import { HOUR, MINUTE, SECOND } from '@preflight/core/time';
-import type { z } from 'zod';
-import { readSettings, type Env } from '../settings';
-import { sourceSettingsSchema } from './settings';
+import { z } from 'zod';
+import { baseUrlSchema, readSettings, type Env } from '../settings';
 
 export const WEATHER_SERVICE = 'The weather service';
 export const MEGABYTE = 1024 * 1024;
 /** The most that a `Retry-After` is obeyed for. */
 export const LONGEST_PAUSE = HOUR;
 
-export const weatherUrl = (env: Env): string => readSettings(sourceSettingsSchema, env).WEATHER_URL;
+const settingsSchema = z.object({
+  WEATHER_URL: baseUrlSchema.default('https://aviationweather.gov'),
+});
+
+export const weatherUrl = (env: Env): string => readSettings(settingsSchema, env).WEATHER_URL;
 
 /** Its message is a sentence for the pilot, and holds nothing that the upstream sent. */
 export class UpstreamError extends Error {
@@ -22,6 +25,10 @@ export class UpstreamError extends Error {
     super(message);
   }
 }
+
+/** The HTTP status that a call failed with, if it got one. */
+export const statusOf = (error: unknown) =>
+  error instanceof UpstreamError ? error.detail.status : undefined;
 
 export interface UpstreamRequest extends Pick<RequestInit, 'method' | 'body' | 'signal'> {
   /** The subject of error messages. */
@@ -38,14 +45,14 @@ export interface UpstreamRequest extends Pick<RequestInit, 'method' | 'body' | '
 export const unreadable = (service: string, cause?: unknown) =>
   new UpstreamError(`${service} sent a reply that could not be read.`, { cause });
 
-/** A list that has lost half of its entries is whole only in form, and would read as "none". */
+/** A well-formed list that has lost half of its entries is a failure: it would read as "none". */
 export function requireMost(count: number, heldCount: number, service: string): void {
   if (count * 2 <= heldCount) {
     throw new UpstreamError(`${service} sent a list with most of its entries missing.`);
   }
 }
 
-function refusalOf(service: string, { status, headers }: Response): UpstreamError {
+function statusError(service: string, { status, headers }: Response): UpstreamError {
   if (status !== 429) {
     return new UpstreamError(`${service} answered with an error (${status}).`, { status });
   }
@@ -76,7 +83,7 @@ export async function* streamUpstream(
       signal: exchange.signal,
     });
     answered = true;
-    if (!reply.ok) throw refusalOf(service, reply);
+    if (!reply.ok) throw statusError(service, reply);
     if (!reply.body) return;
     // Without its own signal, a body that has all arrived never ends after an abort.
     const sent = Readable.fromWeb(reply.body, { signal: exchange.signal });

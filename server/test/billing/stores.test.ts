@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import { PRODUCT_IDS } from '@preflight/core/offers';
 import { DAY, MINUTE, toIso } from '@preflight/core/time';
 import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
@@ -168,6 +168,15 @@ describe('Google Play', () => {
     for (const purchase of ['unknown', '..', 'a/b', unpaid, play({ testPurchase: {} })]) {
       expect((await claim(token, 'play', purchase)).status).toBe(422);
     }
+  });
+
+  it('calls no purchase invalid when Google refuses our own key', async () => {
+    const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
+    const PLAY_PRIVATE_KEY = privateKey.export({ type: 'pkcs8', format: 'pem' });
+    const other = await startStack({ standin, clock, env: { ...env, PLAY_PRIVATE_KEY } });
+    const { body } = await claim(await installToken(other), 'play', play(), other);
+    await other.close();
+    expect(body.code).toBe('store_unavailable');
   });
 
   it('drops the purchase that a new one replaces', async () => {

@@ -49,6 +49,22 @@ test.each([
   }
 );
 
+test.each(['down', 'truncated', 'malformed', 'error-in-200'])(
+  'every listed source that is %s shows as failed in the health check, and recovers',
+  async (fault) => {
+    const names = Object.keys(stack.sources.mirrors);
+    const failed = async () => {
+      await stack.refresh();
+      const { sources } = await stack.get('/health');
+      return names.filter((name) => !sources[name].ok);
+    };
+    for (const name of names) stack.standin.fail(name, fault);
+    expect(await failed()).toEqual(names);
+    stack.standin.recover();
+    expect(await failed()).toEqual([]);
+  }
+);
+
 test('one failed source leaves the others alone, and shows in the health check', async () => {
   stack.standin.fail('notam');
   clock.advance(2 * MINUTE);

@@ -3,8 +3,7 @@ import { createServer } from 'node:http';
 import { gzipSync } from 'node:zlib';
 import { expect, onTestFinished, test } from 'vitest';
 import { readSettings } from '../../src/settings';
-import { createNmsClient } from '../../src/sources/notams/client';
-import { sourceSettingsSchema } from '../../src/sources/settings';
+import { createNmsClient, nmsSettingsSchema } from '../../src/sources/notams/client';
 import { buffer } from 'node:stream/consumers';
 
 async function serve(answer) {
@@ -31,7 +30,7 @@ test.each([
     reply.end(JSON.stringify(path === '/v1/auth/token' ? token : link));
   });
   const env = { NMS_URL: api.url, NMS_CLIENT_ID: 'a', NMS_CLIENT_SECRET: 'b', NMS_SPACING_MS: '0' };
-  const client = createNmsClient(readSettings(sourceSettingsSchema, env), Date.now);
+  const client = createNmsClient(readSettings(nmsSettingsSchema, env), Date.now);
   const { signal } = new AbortController();
 
   const file = await buffer(client.streamBulkFile(await client.requestBulkLink(signal), signal));

@@ -15,11 +15,11 @@ import type { Caller } from '../../accounts/sessions';
 import { countTry, tryLimit, waitBeforeTry } from '../../accounts/tries';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db';
-import { addTime, hasTestBilling, lockOwners, readEntitlement } from '../entitlements';
+import { addTime, lockOwners, readEntitlement } from '../entitlements';
 import { recheckDue } from '../subscriptions';
 
 const MOST_REFUSALS_PER_INSTALL = 10;
-/** Only guesses count here, so a class that shares one network and a used-up code is not shut out. */
+/** Counts only unknown codes, so many people on one network can all try a used-up one. */
 const MOST_UNKNOWN_PER_ADDRESS = 100;
 
 interface Attempt extends RedeemRequest {
@@ -29,7 +29,7 @@ interface Attempt extends RedeemRequest {
 
 type Offer = NonNullable<Awaited<ReturnType<typeof lockOffer>>>;
 
-/** The lock makes all who race for a code take turns, and each sees the count so far. */
+/** Locks the code, so simultaneous redemptions each see the true count of uses. */
 async function lockOffer(trx: Database, key: string, takesTests: boolean) {
   const row = await trx
     .selectFrom('offer_codes as code')
@@ -132,7 +132,7 @@ async function decide(context: ServerContext, attempt: Attempt, key: string): Pr
   const perAddress = tryLimit('code address', attempt.address, MOST_UNKNOWN_PER_ADDRESS);
 
   const { newSubscriber } = await lockOwners(trx, [caller.installId, caller.ownerId]);
-  const offer = await lockOffer(trx, key, hasTestBilling(context) && !store);
+  const offer = await lockOffer(trx, key, context.testBilling && !store);
   const now = context.clock();
   const refuse = async (reply: Refusal) => {
     await countTry(trx, reply.reason === 'unknown' ? [perInstall, perAddress] : [perInstall], now);

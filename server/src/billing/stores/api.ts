@@ -26,5 +26,5 @@ export interface StoreApi {
   status(purchaseId: string): Promise<StoreStatus>;
 }
 
-/** The store answered, and this is no subscription of ours. Any other error may pass. */
+/** The store answered, and this is no subscription of ours. Any other error may be temporary. */
 export class InvalidPurchase extends Error {}

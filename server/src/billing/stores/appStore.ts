@@ -86,10 +86,10 @@ function environmentApi(
   // The phone's copy only names the subscription: its state is always Apple's latest.
   async function verify(token: string): Promise<StoreStatus> {
     const transaction = await verifier.verifyAndDecodeTransaction(token).catch((error) => {
-      const mayPass =
+      const temporary =
         !(error instanceof VerificationException) ||
         error.status === VerificationStatus.RETRYABLE_VERIFICATION_FAILURE;
-      throw mayPass ? error : new InvalidPurchase();
+      throw temporary ? error : new InvalidPurchase();
     });
     const { originalTransactionId, productId } = transaction;
     if (!originalTransactionId || !planOfProduct(productId)) throw new InvalidPurchase();

@@ -3,21 +3,21 @@ import { STORE_NAMES } from '@preflight/core/offers';
 import type { ServerContext } from '../../context';
 import { readSettings } from '../../settings';
 import type { StoreApi } from './api';
-import { playApi } from './play';
 import { appStoreSettingsSchema, playSettingsSchema } from './settings';
 
 type Connections = Partial<Record<Store, StoreApi>>;
 
 const connections = new WeakMap<ServerContext, Promise<Connections>>();
 
+/** The stores' libraries are slow to load, so each is loaded only when its key is set. */
 async function connect({ env, clock }: ServerContext): Promise<Connections> {
   const stores: Connections = {};
   if (env.APP_STORE_PRIVATE_KEY?.trim()) {
-    // Apple's library is slow to load, so a server without the App Store never does.
     const { appStoreApi } = await import('./appStore');
     stores.app_store = appStoreApi(readSettings(appStoreSettingsSchema, env), clock);
   }
   if (env.PLAY_PRIVATE_KEY?.trim()) {
+    const { playApi } = await import('./play');
     stores.play = playApi(readSettings(playSettingsSchema, env), clock);
   }
   return stores;

@@ -1,13 +1,20 @@
-import { createPrivateKey, sign } from 'node:crypto';
+import { createPrivateKey } from 'node:crypto';
 import { planOfProduct } from '@preflight/core/offers';
-import { fromIso, MINUTE, SECOND } from '@preflight/core/time';
-import axios from 'axios';
+import { fromIso } from '@preflight/core/time';
+import { JWT } from 'google-auth-library';
 import { z } from 'zod';
 import type { Clock } from '../../context';
+import {
+  fetchUpstream,
+  MEGABYTE,
+  parseJson,
+  statusOf,
+  type UpstreamRequest,
+} from '../../sources/upstream';
 import { InvalidPurchase, STORE_TIMEOUT_MS, type StoreApi, type StoreStatus } from './api';
 import type { PlaySettings } from './settings';
 
-const accessSchema = z.object({ access_token: z.string(), expires_in: z.number() });
+const service = 'Google Play';
 
 /** The part of SubscriptionPurchaseV2 that is read. */
 const purchaseSchema = z.object({
@@ -30,50 +37,38 @@ const states = (...names: string[]) => names.map((name) => `SUBSCRIPTION_STATE_$
 /** A cancelled subscription runs to the end of what was paid for. */
 const RUNNING = states('ACTIVE', 'IN_GRACE_PERIOD', 'CANCELED');
 const MAY_RESUME = states('ON_HOLD', 'PAUSED');
-const UNKNOWN_TOKEN_STATUSES = [400, 404, 410];
+const UNKNOWN_TOKEN_STATUSES: unknown[] = [400, 404, 410];
 
-const http = axios.create({ timeout: STORE_TIMEOUT_MS, maxContentLength: 1_000_000 });
-
-/** OAuth 2.0 for a service account: a signed assertion buys an access token, good for an hour. */
-function authorizer(settings: PlaySettings, clock: Clock) {
-  const key = createPrivateKey(settings.PLAY_PRIVATE_KEY);
-  const encoded = (part: object) => Buffer.from(JSON.stringify(part)).toString('base64url');
-  let access = { token: '', renewAt: 0 };
-
-  return async () => {
-    if (clock() >= access.renewAt) {
-      const iat = Math.floor(clock() / SECOND);
-      const claims = `${encoded({ alg: 'RS256', typ: 'JWT' })}.${encoded({
-        iss: settings.PLAY_CLIENT_EMAIL,
-        scope: 'https://www.googleapis.com/auth/androidpublisher',
-        aud: settings.PLAY_TOKEN_URL,
-        iat,
-        exp: iat + 3600,
-      })}`;
-      const form = new URLSearchParams({
-        grant_type: 'urn:ietf:params:oauth:grant-type:jwt-bearer',
-        assertion: `${claims}.${sign('sha256', Buffer.from(claims), key).toString('base64url')}`,
-      });
-      const reply = accessSchema.parse((await http.post(settings.PLAY_TOKEN_URL, form)).data);
-      access = { token: reply.access_token, renewAt: clock() + reply.expires_in * SECOND - MINUTE };
-    }
-    return { headers: { authorization: `Bearer ${access.token}` } };
-  };
-}
+const send = (url: string, request: UpstreamRequest) =>
+  fetchUpstream(url, { ...request, service, timeoutMs: STORE_TIMEOUT_MS, maxBytes: MEGABYTE });
 
 export function playApi(settings: PlaySettings, clock: Clock): StoreApi {
-  const authorized = authorizer(settings, clock);
+  // The library would find a bad key only at the first purchase.
+  createPrivateKey(settings.PLAY_PRIVATE_KEY);
+  const account = new JWT({
+    email: settings.PLAY_CLIENT_EMAIL,
+    key: settings.PLAY_PRIVATE_KEY,
+    scopes: 'https://www.googleapis.com/auth/androidpublisher',
+    transporterOptions: {
+      // The library has a fixed token address, and its retries would outlast the app's wait.
+      retryConfig: { retry: 0 },
+      fetchImplementation: async (_url, request) =>
+        new Response(await send(settings.PLAY_TOKEN_URL, { method: 'POST', body: request?.body })),
+    },
+  });
+  const authorized = async () => Object.fromEntries(await account.getRequestHeaders());
   const purchases = `${settings.PLAY_URL}/androidpublisher/v3/applications/${settings.STORE_APP_ID}/purchases`;
 
   async function status(token: string): Promise<StoreStatus> {
     // The token becomes part of a path.
     if (!/^[\w-][\w.-]{0,1999}$/.test(token)) throw new InvalidPurchase();
-    const reply = await http.get(`${purchases}/subscriptionsv2/tokens/${token}`, {
-      ...(await authorized()),
-      validateStatus: (code) => code === 200 || UNKNOWN_TOKEN_STATUSES.includes(code),
-    });
-    if (reply.status !== 200) throw new InvalidPurchase();
-    const purchase = purchaseSchema.parse(reply.data);
+    const headers = await authorized();
+    const body = await send(`${purchases}/subscriptionsv2/tokens/${token}`, { headers }).catch(
+      (error) => {
+        throw UNKNOWN_TOKEN_STATUSES.includes(statusOf(error)) ? new InvalidPurchase() : error;
+      }
+    );
+    const purchase = parseJson(body, purchaseSchema, service);
     // A purchase that is still waiting for payment has no expiry time.
     const item = purchase.lineItems.find((it) => planOfProduct(it.productId) && it.expiryTime);
     const plan = planOfProduct(item?.productId);
@@ -84,7 +79,8 @@ export function playApi(settings: PlaySettings, clock: Clock): StoreApi {
     const running = RUNNING.includes(purchase.subscriptionState);
     const acknowledge = async () => {
       const address = `${purchases}/subscriptions/${item.productId}/tokens/${token}:acknowledge`;
-      await http.post(address, {}, await authorized());
+      const headers = { ...(await authorized()), 'content-type': 'application/json' };
+      await send(address, { method: 'POST', headers, body: '{}' });
     };
     return {
       store: 'play',

@@ -25,7 +25,7 @@ export const frameSource = (baseUrl: string, layer: ImageryLayer): Source<string
   retryMs: MINUTE / 2,
   maxAgeMs: 15 * MINUTE,
 
-  async poll({ now, signal, entries, save }) {
+  async poll({ now, signal, saveAll }) {
     const { path, name } = WMS_LAYERS[layer];
     const url = `${baseUrl}${path}?SERVICE=WMS&VERSION=1.3.0&REQUEST=GetCapabilities`;
     let [inLayer, isTime, times] = [false, false, ''];
@@ -49,7 +49,7 @@ export const frameSource = (baseUrl: string, layer: ImageryLayer): Source<string
       .slice(0, FRAMES_KEPT)
       .map(toIso);
     if (frames.length === 0) throw unreadable(IMAGERY_SERVICE);
-    await save({ changes: entries.replacedBy(new Map([[FRAMES, JSON.stringify(frames)]])) });
+    await saveAll([[FRAMES, frames]]);
     if (now - fromIso(frames[0]!) > STALE_AFTER) {
       throw new UpstreamError(`${IMAGERY_SERVICE} is sending old pictures.`);
     }

@@ -21,8 +21,8 @@ const failure = (errorMessage: string): TerrainReply => ({
   status: { source: 'terrain', ok: false, errorMessage },
 });
 
-export function createTerrain({ env, mode, clock, log }: ServerContext) {
-  const invented = mode === 'demo' && !routeSettings(env).TERRAIN_DIR;
+export function createTerrain({ env, demo, clock, log }: ServerContext) {
+  const invented = demo && !routeSettings(env).TERRAIN_DIR;
   const currentData = invented ? async () => madeUpTerrain : watchFolder(terrainFolder(env), log);
   const squares = new PromiseCache<Square>(SQUARES_KEPT);
 

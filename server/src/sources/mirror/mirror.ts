@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { SourceStatus } from '@preflight/core/api';
 import { SECOND, type Instant } from '@preflight/core/time';
+import { Mutex } from 'async-mutex';
 import type { ServerContext } from '../../context';
 import { messageOf } from '../../errors';
 import { LONGEST_PAUSE, UpstreamError } from '../upstream';
@@ -8,7 +9,7 @@ import { Entries, type Changes } from './entries';
 import type { Poll, Source } from './source';
 import { sourceStore, type SourceState } from './store';
 
-export interface MirrorContext extends Pick<ServerContext, 'db' | 'clock'> {
+export interface MirrorContext extends Pick<ServerContext, 'db' | 'env' | 'clock'> {
   log: { warn(fields: object, message: string): void };
 }
 export type MirrorStatus = Omit<SourceStatus, 'source'>;
@@ -28,8 +29,9 @@ export class Mirror<Item, Memo = object> {
   readonly settled: Promise<void>;
   private settle = () => {};
   private state?: SourceState;
-  private lastTick: Promise<void> = Promise.resolve();
-  private lastComplaint?: string;
+  private readonly ticks = new Mutex();
+  private requestedTick?: Promise<void>;
+  private lastLogged?: string;
   private readonly stopping = new AbortController();
   private readonly store;
 
@@ -39,7 +41,6 @@ export class Mirror<Item, Memo = object> {
   ) {
     this.store = sourceStore(context.db, source.name);
     this.settled = new Promise((resolve) => (this.settle = resolve));
-    void this.run();
   }
 
   /** Changes whenever the entries or the outcome of the last poll do. */
@@ -66,22 +67,26 @@ export class Mirror<Item, Memo = object> {
 
   /** Catches up with the database, and polls if a poll is due. */
   tick(): Promise<void> {
-    this.lastTick = this.lastTick.then(() =>
+    return this.ticks.runExclusive(() =>
       this.catchUpAndPoll().catch((error) => {
-        this.complain(error);
+        this.logFailure(error);
         this.settle();
       })
     );
-    return this.lastTick;
+  }
+
+  /** A tick for requests that wait on it. They share one, so a busy server queues none. */
+  sharedTick(): Promise<void> {
+    return (this.requestedTick ??= this.tick().finally(() => (this.requestedTick = undefined)));
   }
 
   async stop(): Promise<void> {
     this.stopping.abort();
-    await this.lastTick;
-    this.settle();
+    await this.ticks.runExclusive(this.settle);
   }
 
-  private async run(): Promise<void> {
+  /** Ticks every second until it is stopped. */
+  async run(): Promise<void> {
     const { signal } = this.stopping;
     while (!signal.aborted) {
       await this.tick();
@@ -94,7 +99,7 @@ export class Mirror<Item, Memo = object> {
     const { source, store } = this;
     const state = await store.readState();
     if (state.revision !== this.revision) {
-      this.adopt(state, await store.readChangesAfter(this.revision));
+      this.apply(state, await store.readChangesAfter(this.revision));
     }
     const now = this.context.clock();
     const wait = state.next_poll_at.getTime() - now;
@@ -106,7 +111,7 @@ export class Mirror<Item, Memo = object> {
     if (turn || source.unavailable || state.fetched_at || state.error) this.settle();
   }
 
-  private adopt(state: SourceState, changes: Changes = new Map()): void {
+  private apply(state: SourceState, changes: Changes = new Map()): void {
     this.entries.apply(changes);
     this.state = state;
   }
@@ -117,24 +122,28 @@ export class Mirror<Item, Memo = object> {
     const write = async (fields: Partial<SourceState>, changes?: Changes) => {
       const saved = await this.store.save(this.state ?? turn, fields, changes);
       if (!saved) throw new Error('Another instance took over this poll.');
-      this.adopt(saved, changes);
+      this.apply(saved, changes);
     };
     const save: Poll<Item, Memo>['save'] = ({ changes, memo }) =>
       write({ memo: JSON.stringify({ ...this.memo(), ...memo }) }, changes);
+    const saveAll: Poll<Item, Memo>['saveAll'] = (lists) => {
+      const asJson = new Map(lists.map(([key, items]) => [key, JSON.stringify(items)]));
+      return save({ changes: entries.replacedBy(asJson) });
+    };
     const renewing = setInterval(() => {
       this.store
         .extendTurn(this.state ?? turn, context.clock() + source.retryMs)
-        .catch((error) => this.complain(error));
+        .catch((error) => this.logFailure(error));
     }, RENEW_MS);
     const nextPollIn = (ms: number) => ({ next_poll_at: new Date(context.clock() + ms) });
 
     try {
-      await source.poll({ now, signal, entries, memo: () => this.memo(), save });
+      await source.poll({ now, signal, entries, memo: () => this.memo(), save, saveAll });
       await write({ fetched_at: new Date(now), error: null, ...nextPollIn(source.intervalMs) });
-      this.lastComplaint = undefined;
+      this.lastLogged = undefined;
     } catch (error) {
       if (signal.aborted) return write(nextPollIn(source.retryMs));
-      this.complain(error);
+      this.logFailure(error);
       const known = error instanceof UpstreamError ? error : undefined;
       await write({
         error: known?.message ?? `${source.service} could not be copied to our server.`,
@@ -146,10 +155,10 @@ export class Mirror<Item, Memo = object> {
   }
 
   /** Logs a failure once, however long it lasts. */
-  private complain(error: unknown): void {
+  private logFailure(error: unknown): void {
     const message = messageOf(error);
-    if (message === this.lastComplaint) return;
-    this.lastComplaint = message;
+    if (message === this.lastLogged) return;
+    this.lastLogged = message;
     const cause = error instanceof UpstreamError && error.detail.cause;
     this.context.log.warn(
       { source: this.source.name, ...(cause ? { cause: messageOf(cause) } : {}) },

@@ -1,19 +1,22 @@
 import type { Instant } from '@preflight/core/time';
 import type { Changes, Entries } from './entries';
 
-/** One turn at an upstream. */
+/** What a source is given for one poll. */
 export interface Poll<Item, Memo> {
   now: Instant;
   signal: AbortSignal;
   entries: Entries<Item>;
-  /** As last saved. */
+  /** What the source keeps between polls besides its entries, as last saved. */
   memo(): Partial<Memo>;
   /** Stores changes and memo fields together. They stay even if the poll then fails. */
   save(update: { changes?: Changes; memo?: Partial<Memo> }): Promise<void>;
+  /** Replaces the whole copy: a key that is not given is removed. */
+  saveAll(lists: [key: string, items: Item[]][]): Promise<void>;
 }
 
 /** How one upstream is copied. */
 export interface Source<Item, Memo = object> {
+  /** Its key in the database and the logs. */
   name: string;
   /** The subject of status messages: "The weather service". */
   service: string;

@@ -2,11 +2,12 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE, SECOND, toIso, type Instant } from '@preflight/core/time';
 import { z } from 'zod';
 import type { Clock } from '../../context';
-import type { SourceSettings } from '../settings';
+import { baseUrlSchema, spacingMsSchema } from '../../settings';
 import {
   fetchUpstream,
   MEGABYTE,
   parseJson,
+  statusOf,
   streamUpstream,
   unreadable,
   UpstreamError,
@@ -15,6 +16,14 @@ import {
 import { NOTAM_SERVICE as service } from './aixm';
 
 const BULK_TIMEOUT = 20 * MINUTE;
+
+export const nmsSettingsSchema = z.object({
+  NMS_URL: baseUrlSchema.default('https://api-nms.aim.faa.gov'),
+  NMS_CLIENT_ID: z.string().optional(),
+  NMS_CLIENT_SECRET: z.string().optional(),
+  NMS_SPACING_MS: spacingMsSchema.default(1100),
+  NMS_BULK_INTERVAL_HOURS: z.coerce.number().positive().default(24),
+});
 
 const tokenSchema = z.object({ access_token: z.string(), expires_in: z.coerce.number() });
 
@@ -30,11 +39,8 @@ const envelopeSchema = z.object({
     .nullish(),
 });
 
-const statusOf = (error: unknown) =>
-  error instanceof UpstreamError ? error.detail.status : undefined;
-
 /** The FAA's NOTAM Management Service. */
-export function createNmsClient(settings: SourceSettings, clock: Clock) {
+export function createNmsClient(settings: z.infer<typeof nmsSettingsSchema>, clock: Clock) {
   const { NMS_URL, NMS_CLIENT_ID, NMS_CLIENT_SECRET, NMS_SPACING_MS } = settings;
   let token: { header: string; renewAt: Instant } | undefined;
 
@@ -83,7 +89,7 @@ export function createNmsClient(settings: SourceSettings, clock: Clock) {
   }
 
   return {
-    /** Spends the day's bulk pull. The link lasts five minutes. */
+    /** Uses up the one bulk download that the FAA allows a day. The link lasts five minutes. */
     async requestBulkLink(signal: AbortSignal): Promise<string> {
       const { url } = await getData('/notams/il?allowRedirect=false', {
         signal,
@@ -111,14 +117,9 @@ export function createNmsClient(settings: SourceSettings, clock: Clock) {
     async changesSince(since: Instant, signal: AbortSignal): Promise<string[]> {
       await pause(signal);
       const lastUpdatedDate = toIso(since).replace(/\.\d+/, '');
-      const { aixm = [], url } = await getData(
-        `/notams?${new URLSearchParams({ lastUpdatedDate })}`,
-        {
-          signal,
-          timeoutMs: MINUTE,
-          maxBytes: 256 * MEGABYTE,
-        }
-      );
+      const path = `/notams?${new URLSearchParams({ lastUpdatedDate })}`;
+      const limits = { signal, timeoutMs: MINUTE, maxBytes: 256 * MEGABYTE };
+      const { aixm = [], url } = await getData(path, limits);
       if (url) throw unreadable(service);
       return aixm;
     },

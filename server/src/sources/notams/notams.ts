@@ -1,22 +1,20 @@
 import { HOUR, MINUTE, toIso } from '@preflight/core/time';
 import { messageOf } from '../../errors';
+import { readSettings } from '../../settings';
 import type { MirrorContext, Source } from '../mirror';
-import type { SourceSettings } from '../settings';
 import { UpstreamError } from '../upstream';
 import { NOTAM_SERVICE, type Notice } from './aixm';
 import { liveLink, readFullList, type FullList } from './bulkLoad';
 import { applyChanges } from './changes';
-import { createNmsClient } from './client';
+import { createNmsClient, nmsSettingsSchema } from './client';
 import { LOOK_BACK, type NotamMemo } from './memo';
 
 /** The FAA allows one data pull in three minutes. */
 const PULL_INTERVAL = 3 * MINUTE;
 
 /** Every NOTAM that the FAA holds: a bulk load each day, and the changes in between. */
-export function notamSource(
-  settings: SourceSettings,
-  { clock, log }: MirrorContext
-): Source<Notice, NotamMemo> {
+export function notamSource({ env, clock, log }: MirrorContext): Source<Notice, NotamMemo> {
+  const settings = readSettings(nmsSettingsSchema, env);
   const client = createNmsClient(settings, clock);
   const hasCredentials = settings.NMS_CLIENT_ID && settings.NMS_CLIENT_SECRET;
 
@@ -43,7 +41,7 @@ export function notamSource(
             `The full NOTAM list did not load, and the FAA allows the next try at ${when}Z.`
           );
         }
-        // The mirror is failing anyway, and the day's one pull must not be lost to the next call.
+        // Saved at once, so the day's one download is kept even if reading the changes fails.
         const { lists, madeAt } = await readFullList(client, poll);
         await save({
           changes: entries.replacedBy(lists),

@@ -3,9 +3,9 @@ import type { Ring } from '@preflight/core/geo';
 import { decodeTfr } from '@preflight/core/tfrs';
 import { HOUR, MINUTE, SECOND, type Instant } from '@preflight/core/time';
 import { z } from 'zod';
-import type { Source } from '../mirror';
-import type { SourceSettings } from '../settings';
-import { fetchUpstream, MEGABYTE, parseJson, UpstreamError } from '../upstream';
+import { baseUrlSchema, readSettings, spacingMsSchema } from '../../settings';
+import type { MirrorContext, Source } from '../mirror';
+import { fetchUpstream, MEGABYTE, parseJson, statusOf, UpstreamError } from '../upstream';
 import { readOutlines, TFR_SERVICE as service } from './outlines';
 
 /** A TFR in the FAA's list. */
@@ -32,11 +32,18 @@ const listSchema = z
   )
   .max(2000);
 
+const settingsSchema = z.object({
+  TFR_URL: baseUrlSchema.default('https://tfr.faa.gov'),
+  TFR_SPACING_MS: spacingMsSchema.default(250),
+});
+
 const INTERVAL = 5 * MINUTE;
 /** Details still unread after this long wait for the next poll. */
 const DETAILS_TIME = 2 * MINUTE;
 
-export function tfrSource({ TFR_URL, TFR_SPACING_MS }: SourceSettings): Source<ListedTfr> {
+export function tfrSource({ env }: MirrorContext): Source<ListedTfr> {
+  const { TFR_URL, TFR_SPACING_MS } = readSettings(settingsSchema, env);
+
   async function readDetail(id: string, now: Instant, signal: AbortSignal) {
     await sleep(TFR_SPACING_MS, undefined, { signal });
     const url = `${TFR_URL}/download/detail_${encodeURIComponent(id.replace('/', '_'))}.xml`;
@@ -58,7 +65,7 @@ export function tfrSource({ TFR_URL, TFR_SPACING_MS }: SourceSettings): Source<L
     retryMs: MINUTE,
     maxAgeMs: 20 * MINUTE,
 
-    async poll({ now, signal, entries, save }) {
+    async poll({ now, signal, entries, saveAll }) {
       const body = await fetchUpstream(`${TFR_URL}/tfrapi/getTfrList`, { service, signal });
       const rows = parseJson(body, listSchema, service);
       // Standing notices are always listed.
@@ -74,7 +81,7 @@ export function tfrSource({ TFR_URL, TFR_SPACING_MS }: SourceSettings): Source<L
           const reading = performance.now() < giveUpAt ? readDetail(id, now, signal) : undefined;
           const xml = await reading?.catch((error) => {
             signal.throwIfAborted();
-            if (error instanceof UpstreamError && error.detail.status === 429) giveUpAt = 0;
+            if (statusOf(error) === 429) giveUpAt = 0;
           });
           detail = xml ? { xml, modified } : undefined;
         }
@@ -86,8 +93,7 @@ export function tfrSource({ TFR_URL, TFR_SPACING_MS }: SourceSettings): Source<L
         const outlines = await readOutlines(TFR_URL, signal).catch(() => undefined);
         for (const tfr of unread) tfr.outlines = outlines?.get(tfr.id);
       }
-      const lists = new Map(listed.map((tfr) => [tfr.id, JSON.stringify([tfr])]));
-      await save({ changes: entries.replacedBy(lists) });
+      await saveAll(listed.map((tfr) => [tfr.id, [tfr]]));
     },
   };
 }

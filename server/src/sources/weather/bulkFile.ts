@@ -1,5 +1,5 @@
 import { fromIso, type Instant } from '@preflight/core/time';
-import { MEGABYTE, streamUpstream, UpstreamError, WEATHER_SERVICE } from '../upstream';
+import { MEGABYTE, statusOf, streamUpstream, UpstreamError, WEATHER_SERVICE } from '../upstream';
 import { readXml } from '../xmlRecords';
 
 /** A METAR with its observation time, or a TAF with its issue time. */
@@ -42,7 +42,7 @@ async function readOnce(baseUrl: string, kind: keyof typeof FILES, signal: Abort
 /** Every report in a bulk file. The service's gateway drops about one call in sixty. */
 export const readBulkFile: typeof readOnce = (...call) =>
   readOnce(...call).catch((error) => {
-    const status = error instanceof UpstreamError && error.detail.status;
+    const status = statusOf(error);
     if (status === 502 || status === 504) return readOnce(...call);
     throw error;
   });

@@ -1,8 +1,8 @@
 import { DAY, MINUTE, SECOND, type Instant } from '@preflight/core/time';
 import { z } from 'zod';
+import { readSettings, spacingMsSchema } from '../../settings';
 import { Mirror, type Changes, type MirrorContext } from '../mirror';
-import type { SourceSettings } from '../settings';
-import { fetchUpstream, parseJson, WEATHER_SERVICE } from '../upstream';
+import { fetchUpstream, parseJson, WEATHER_SERVICE, weatherUrl } from '../upstream';
 import type { RawReport } from './bulkFile';
 import { FUTURE_ALLOWANCE, HISTORY_HOURS, mergeReports, type MetarMemo } from './metars';
 
@@ -11,6 +11,9 @@ const ROW_CAP = 399;
 /** A station may report 90 times a day, and more in changing weather. */
 const STATIONS_PER_CALL = 4;
 const MAX_WAITING_STATIONS = 500;
+
+/** History gets 40 of the 100 calls a minute that the service allows for everything. */
+const settingsSchema = z.object({ WEATHER_HISTORY_SPACING_MS: spacingMsSchema.default(1500) });
 
 const replySchema = z.array(
   z.object({ icaoId: z.string(), obsTime: z.number(), rawOb: z.string() })
@@ -25,11 +28,8 @@ interface Backfill {
  * A station's past day. After a start or an outage the bulk polls have gaps, which are filled once
  * for each station that someone asks about, at a fixed pace.
  */
-export function createHistory(
-  metars: Mirror<RawReport, MetarMemo>,
-  settings: SourceSettings,
-  context: MirrorContext
-) {
+export function createHistory(metars: Mirror<RawReport, MetarMemo>, context: MirrorContext) {
+  const baseUrl = weatherUrl(context.env);
   const waiting = new Set<string>();
   let callsToMakeSingly = 0;
 
@@ -37,7 +37,7 @@ export function createHistory(
     {
       name: 'metar-history',
       service: WEATHER_SERVICE,
-      intervalMs: settings.WEATHER_HISTORY_SPACING_MS,
+      intervalMs: readSettings(settingsSchema, context.env).WEATHER_HISTORY_SPACING_MS,
       retryMs: MINUTE,
       maxAgeMs: Infinity,
       wanted: () => waiting.size > 0,
@@ -54,9 +54,7 @@ export function createHistory(
           hours: String(HISTORY_HOURS),
           format: 'json',
         });
-        const body = await fetchUpstream(`${settings.WEATHER_URL}/api/data/metar?${query}`, {
-          signal,
-        });
+        const body = await fetchUpstream(`${baseUrl}/api/data/metar?${query}`, { signal });
         const rows = body.length > 0 ? parseJson(body, replySchema, WEATHER_SERVICE) : [];
         if (rows.length >= ROW_CAP && stations.length > 1) {
           for (const station of stations) waiting.add(station);
@@ -84,8 +82,6 @@ export function createHistory(
     return !backfill || backfill.askedAt < (unbrokenSince ?? 0);
   }
 
-  let filling: Promise<void> | undefined;
-
   return {
     mirror,
 
@@ -98,7 +94,7 @@ export function createHistory(
       const lacking = stations.filter(hasGaps);
       if (lacking.length === 0) return undefined;
       for (const station of lacking) if (waiting.size < MAX_WAITING_STATIONS) waiting.add(station);
-      return (filling ??= mirror.tick().finally(() => (filling = undefined)));
+      return mirror.sharedTick();
     },
   };
 }

@@ -1,8 +1,7 @@
 import { setImmediate as letRequestsRun } from 'node:timers/promises';
 import { HOUR, MINUTE, SECOND, type Instant } from '@preflight/core/time';
-import type { Changes, Source } from '../mirror';
-import type { SourceSettings } from '../settings';
-import { requireMost, WEATHER_SERVICE } from '../upstream';
+import type { Changes, MirrorContext, Source } from '../mirror';
+import { requireMost, WEATHER_SERVICE, weatherUrl } from '../upstream';
 import { readBulkFile, requireRecent, revises, type RawReport } from './bulkFile';
 
 export const HISTORY_HOURS = 24;
@@ -16,7 +15,7 @@ export interface MetarMemo {
   lastReadAt: Instant;
   /** The reports in the last good file. */
   lastCount: number;
-  /** No report since then has been missed. */
+  /** Every bulk file since then was read, so history has no gap. */
   unbrokenSince: Instant;
 }
 
@@ -33,7 +32,7 @@ export function mergeReports(...lists: RawReport[][]): RawReport[] {
 }
 
 /** The bulk file has each station's latest report, so history builds up poll by poll. */
-export const metarSource = (settings: SourceSettings): Source<RawReport, MetarMemo> => ({
+export const metarSource = ({ env }: MirrorContext): Source<RawReport, MetarMemo> => ({
   name: 'metar',
   service: WEATHER_SERVICE,
   intervalMs: MINUTE,
@@ -41,7 +40,7 @@ export const metarSource = (settings: SourceSettings): Source<RawReport, MetarMe
   maxAgeMs: MAX_AGE,
 
   async poll({ now, signal, entries, memo, save }) {
-    const file = await readBulkFile(settings.WEATHER_URL, 'METAR', signal);
+    const file = await readBulkFile(weatherUrl(env), 'METAR', signal);
     const reports = file.filter(({ report: [at] }) => at <= now + FUTURE_ALLOWANCE);
     const changes: Changes = new Map();
     for (const { station, report } of reports) {

@@ -1,9 +1,8 @@
 import type { Point } from '@preflight/core/geo';
 import { DAY, MINUTE } from '@preflight/core/time';
 import { z } from 'zod';
-import type { Source } from '../mirror';
-import type { SourceSettings } from '../settings';
-import { fetchUpstream, parseJson, requireMost, WEATHER_SERVICE } from '../upstream';
+import type { MirrorContext, Source } from '../mirror';
+import { fetchUpstream, parseJson, requireMost, WEATHER_SERVICE, weatherUrl } from '../upstream';
 
 export interface Station {
   id: string;
@@ -39,21 +38,19 @@ function stationOf(row: z.infer<typeof rowSchema>): Station[] {
   return [{ id, name, faa: row.faaId ?? undefined, position, issuesMetar, issuesTaf }];
 }
 
-export const stationSource = (settings: SourceSettings): Source<Station> => ({
+export const stationSource = ({ env }: MirrorContext): Source<Station> => ({
   name: 'stations',
   service: WEATHER_SERVICE,
   intervalMs: DAY,
   retryMs: MINUTE,
   maxAgeMs: 30 * DAY,
 
-  async poll({ signal, entries, save }) {
-    const url = `${settings.WEATHER_URL}/data/cache/stations.cache.json.gz`;
+  async poll({ signal, entries, saveAll }) {
+    const url = `${weatherUrl(env)}/data/cache/stations.cache.json.gz`;
     const body = await fetchUpstream(url, { signal, gzipped: true });
     const stations = parseJson(body, z.array(rowSchema), WEATHER_SERVICE).flatMap(stationOf);
     const forecasting = (list: Station[]) => list.filter(({ issuesTaf }) => issuesTaf).length;
     requireMost(forecasting(stations), forecasting(entries.get(ALL_STATIONS)), WEATHER_SERVICE);
-    await save({
-      changes: entries.replacedBy(new Map([[ALL_STATIONS, JSON.stringify(stations)]])),
-    });
+    await saveAll([[ALL_STATIONS, stations]]);
   },
 });

@@ -1,7 +1,6 @@
 import { DAY, HOUR, MINUTE, SECOND, type Instant } from '@preflight/core/time';
-import type { Source } from '../mirror';
-import type { SourceSettings } from '../settings';
-import { requireMost, WEATHER_SERVICE } from '../upstream';
+import type { MirrorContext, Source } from '../mirror';
+import { requireMost, WEATHER_SERVICE, weatherUrl } from '../upstream';
 import { readBulkFile, requireRecent, revises, type RawReport } from './bulkFile';
 
 /**
@@ -23,39 +22,35 @@ const newestOf = (reports: RawReport[], now: Instant) =>
   reports.reduce((newest, [at]) => (at <= now ? Math.max(newest, at) : newest), 0);
 
 /** Each station's current TAF. One that leaves the file has been withdrawn or has run out. */
-export const tafSource = (settings: SourceSettings): Source<LastTaf> => ({
+export const tafSource = ({ env }: MirrorContext): Source<LastTaf> => ({
   name: 'taf',
   service: WEATHER_SERVICE,
   intervalMs: 3 * MINUTE,
   retryMs: 30 * SECOND,
   maxAgeMs: 20 * MINUTE,
 
-  async poll({ now, signal, entries, save }) {
-    const reports = await readBulkFile(settings.WEATHER_URL, 'TAF', signal);
+  async poll({ now, signal, entries, saveAll }) {
+    const reports = await readBulkFile(weatherUrl(env), 'TAF', signal);
     const held = new Map(entries.keys().map((station) => [station, entries.get(station)[0]!]));
     const current = [...held.values()].filter(isInFile);
     requireMost(reports.length, current.length, WEATHER_SERVICE);
     // An older copy of the file must not take back an amendment.
-    if (
-      newestOf(
-        reports.map(({ report }) => report),
-        now
-      ) < newestOf(current, now)
-    ) {
-      return requireRecent(reports, now, FILE_STALE_AFTER);
-    }
+    const newest = newestOf(
+      reports.map(({ report }) => report),
+      now
+    );
+    if (newest < newestOf(current, now)) return requireRecent(reports, now, FILE_STALE_AFTER);
 
     const latest = new Map<string, LastTaf>();
     // One that is misdated into the future would hide the true one.
     for (const { station, report } of reports.filter(({ report: [at] }) => at <= now + HOUR)) {
-      const rival = latest.get(station);
-      if (!isInFile(rival) || supersedes(report, rival)) latest.set(station, report);
+      const other = latest.get(station);
+      if (!isInFile(other) || supersedes(report, other)) latest.set(station, report);
     }
     for (const [station, [issuedAt]] of held) {
       if (!latest.has(station) && now - issuedAt < REMEMBERED) latest.set(station, [issuedAt]);
     }
-    const lists = new Map([...latest].map(([id, taf]) => [id, JSON.stringify([taf])]));
-    await save({ changes: entries.replacedBy(lists) });
+    await saveAll([...latest].map(([station, taf]) => [station, [taf]]));
     requireRecent(reports, now, FILE_STALE_AFTER);
   },
 });
