@@ -19,7 +19,7 @@ export interface Subscription {
 }
 
 /** Everything that gives Pro to one install or account. */
-export interface Holdings {
+export interface ProTime {
   granted?: GrantedTime;
   subscriptions: Subscription[];
 }
@@ -28,16 +28,16 @@ const paidUntil = (subscriptions: Subscription[], now: Instant): Instant =>
   Math.max(now, ...subscriptions.map(({ until }) => until));
 
 /** When time that is added now begins. */
-export const nextStart = ({ granted, subscriptions }: Holdings, now: Instant): Instant =>
+export const nextStart = ({ granted, subscriptions }: ProTime, now: Instant): Instant =>
   Math.max(granted?.until ?? now, paidUntil(subscriptions, now));
 
 /** The granted time still unused at `at`, in milliseconds. */
-const unusedAt = (sources: Holdings, at: Instant): number =>
+const unusedAt = (sources: ProTime, at: Instant): number =>
   nextStart(sources, at) - paidUntil(sources.subscriptions, at);
 
 /** Moves the time unused at `changedAt` behind subscriptions that were bought, renewed or refunded. */
 export function grantedBehind(
-  before: Holdings,
+  before: ProTime,
   subscriptions: Subscription[],
   changedAt: Instant
 ): GrantedTime | undefined {
@@ -51,8 +51,8 @@ export function grantedBehind(
  * for offers that both redeemed, and is never less than either had alone.
  */
 export function mergeGrantedTime(
-  a: Holdings,
-  b: Holdings,
+  a: ProTime,
+  b: ProTime,
   duplicateMs: number,
   now: Instant
 ): GrantedTime | undefined {
@@ -64,7 +64,7 @@ export function mergeGrantedTime(
 }
 
 export function entitlementOf(
-  { granted, subscriptions }: Holdings,
+  { granted, subscriptions }: ProTime,
   newSubscriber: boolean,
   now: Instant
 ): Entitlement {

@@ -1,7 +1,7 @@
 import type { RedeemReply, RefusalReason, Store } from '../api/billing';
 import { formatDuration, formatZulu, MINUTE, type Instant } from '../time';
 
-export type Refusal = Extract<RedeemReply, { outcome: 'refused' }>;
+export type RefusedRedemption = Extract<RedeemReply, { outcome: 'refused' }>;
 
 /** One code, with the terms of its campaign. */
 interface OfferTerms {
@@ -29,13 +29,13 @@ export const STORE_NAMES: Record<Store, string> = {
 const PHONES: Record<Store, string> = { app_store: 'an iPhone', play: 'an Android phone' };
 const ASK_FOR_ANOTHER = 'Ask whoever gave it to you for a new one.';
 
-export const refusal = (reason: RefusalReason, message: string): Refusal => ({
+export const refusal = (reason: RefusalReason, message: string): RefusedRedemption => ({
   outcome: 'refused',
   reason,
   message,
 });
 
-export const unknownCode = (store?: Store): Refusal =>
+export const unknownCode = (store?: Store): RefusedRedemption =>
   refusal(
     'unknown',
     store
@@ -43,14 +43,18 @@ export const unknownCode = (store?: Store): Refusal =>
       : "We don't recognize this code. Check it for typing mistakes and try again."
   );
 
-export const tooManyTries = (waitMs: number): Refusal =>
+export const tooManyTries = (waitMs: number): RefusedRedemption =>
   refusal('too_many_tries', `Too many codes were tried. ${tryAgainIn(waitMs)}`);
 
 export const tryAgainIn = (waitMs: number): string =>
   `Try again in ${formatDuration(Math.ceil(waitMs / MINUTE) * MINUTE)}.`;
 
 /** Why this person cannot use this code now, if they cannot. Lasting reasons come first. */
-export function refusalOf(offer: OfferTerms, who: Redeemer, now: Instant): Refusal | undefined {
+export function refusalOf(
+  offer: OfferTerms,
+  who: Redeemer,
+  now: Instant
+): RefusedRedemption | undefined {
   if (offer.withdrawn) return refusal('withdrawn', `This code was withdrawn. ${ASK_FOR_ANOTHER}`);
   if (offer.endsAt !== null && now >= offer.endsAt) {
     const lastMoment = formatZulu(offer.endsAt - 1, now);

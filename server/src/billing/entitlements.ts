@@ -5,7 +5,7 @@ import {
   nextStart,
   planOf,
   type GrantedTime,
-  type Holdings,
+  type ProTime,
   type Subscription,
 } from '@preflight/core/offers';
 import type { Instant, TimeSpan } from '@preflight/core/time';
@@ -17,7 +17,7 @@ import type { Database, Tables } from '../db';
 export type SubscriptionRow = Selectable<Tables['subscriptions']>;
 
 /** An owner's Pro time, counted with and without test grants. */
-type Ledgers = Record<'withTests' | 'real', Holdings> & { rows: SubscriptionRow[] };
+type Ledgers = Record<'withTests' | 'real', ProTime> & { rows: SubscriptionRow[] };
 
 export const toSubscription = ({ store, plan, until, renews }: SubscriptionRow): Subscription => ({
   store,
@@ -48,7 +48,7 @@ export async function readLedgers(db: Database, ownerId: string): Promise<Ledger
     await db.selectFrom('subscriptions').selectAll().where('owner_id', '=', ownerId).execute(),
   ];
   const subscriptions = rows.map(toSubscription);
-  const ledger = (withTests: boolean): Holdings => {
+  const ledger = (withTests: boolean): ProTime => {
     const row = granted.find(({ with_tests }) => with_tests === withTests);
     return {
       granted: row && { until: row.until.getTime(), plan: row.plan, source: row.source },
@@ -83,7 +83,7 @@ export async function writeGranted(
     .execute();
 }
 
-const ledgerInUse = (context: ServerContext, ledgers: Ledgers): Holdings =>
+const ledgerInUse = (context: ServerContext, ledgers: Ledgers): ProTime =>
   context.testBilling ? ledgers.withTests : ledgers.real;
 
 /** As the database has it, without asking a store. */
@@ -91,11 +91,11 @@ export async function readEntitlement(
   context: ServerContext,
   caller: Caller
 ): Promise<Entitlement> {
-  const holdings = ledgerInUse(context, await readLedgers(context.db, caller.ownerId));
+  const proTime = ledgerInUse(context, await readLedgers(context.db, caller.ownerId));
   const newSubscriber =
-    !holdings.granted &&
+    !proTime.granted &&
     allNew(await ownersNamed(context.db, [caller.installId, caller.ownerId]).execute());
-  return entitlementOf(holdings, newSubscriber, context.clock());
+  return entitlementOf(proTime, newSubscriber, context.clock());
 }
 
 interface Gift {
@@ -112,8 +112,8 @@ export async function addTime(
   now: Instant
 ): Promise<{ span: TimeSpan; entitlement: Entitlement }> {
   const ledgers = await readLedgers(context.db, caller.ownerId);
-  const extended = (holdings: Holdings): GrantedTime => ({
-    until: benefitEnd(nextStart(holdings, now), benefit),
+  const extended = (proTime: ProTime): GrantedTime => ({
+    until: benefitEnd(nextStart(proTime, now), benefit),
     plan: planOf(benefit),
     source,
   });

@@ -8,7 +8,7 @@ import {
   STORE_NAMES,
   tooManyTries,
   unknownCode,
-  type Refusal,
+  type RefusedRedemption,
 } from '@preflight/core/offers';
 import { formatZulu, toIso, type Instant, type TimeSpan } from '@preflight/core/time';
 import type { Caller } from '../../accounts/sessions';
@@ -134,7 +134,7 @@ async function decide(context: ServerContext, attempt: Attempt, key: string): Pr
   const { newSubscriber } = await lockOwners(trx, [caller.installId, caller.ownerId]);
   const offer = await lockOffer(trx, key, context.testBilling && !store);
   const now = context.clock();
-  const refuse = async (reply: Refusal) => {
+  const refuse = async (reply: RefusedRedemption) => {
     await countTry(trx, reply.reason === 'unknown' ? [perInstall, perAddress] : [perInstall], now);
     return reply;
   };
