@@ -4,8 +4,7 @@ import { join } from 'node:path';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { openDatabase } from '../../src/db';
-import { startStandin } from '../../src/standin';
-import { startCommand } from '../support';
+import { startStandin, startCommand } from '../support';
 
 let standin, env;
 beforeAll(async () => {

@@ -16,6 +16,7 @@ beforeAll(async () => {
   stack = await startStack({ database: 'exclusive', env: { DATA_DIR: folder } });
 });
 afterAll(async () => {
+  vi.unstubAllEnvs();
   await stack.close();
   await rm(folder, { recursive: true });
 });

@@ -18,7 +18,7 @@ const redeem = (url, token, code) => post(url, '/offers/redeem', token, { code }
 
 async function startInstance(env) {
   const child = fork(join(import.meta.dirname, 'instance.ts'), {
-    execArgv: ['--import', 'tsx'],
+    execArgv: ['--liftoff-only', '--import', 'tsx'],
     env: { PATH: process.env.PATH, ...env },
   });
   const exited = once(child, 'exit');

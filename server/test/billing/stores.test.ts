@@ -2,9 +2,8 @@ import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import { PRODUCT_IDS } from '@preflight/core/offers';
 import { DAY, MINUTE, toIso } from '@preflight/core/time';
 import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
-import { startStandin } from '../../src/standin';
 import { newSigningChain } from '../../src/standin/stores/signingChain';
-import { startStack } from '../support';
+import { startStandin, startStack } from '../support';
 import { installToken, signIn, signUp } from '../support/callers';
 
 let standin, stack, env;

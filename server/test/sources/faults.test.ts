@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import { HOUR, MINUTE } from '@preflight/core/time';
-import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
-import { startStandin } from '../../src/standin';
+import { afterAll, afterEach, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { reportingFields } from '../../src/standin/fields';
 import { fetchUpstream, streamUpstream } from '../../src/sources/upstream';
-import { startStack, stoppedClock, type Stack } from '../support';
+import { sampleFields, startStandin, startStack, stoppedClock, type Stack } from '../support';
 
 const PATHS = {
   metar: '/metar?ids=KDEN',
@@ -114,7 +114,7 @@ test('an older copy of the TAF file takes nothing back', async () => {
 });
 
 test('a well-formed list with most stations missing is a failure, not "none"', async () => {
-  stack.standin.weather.keepOnly(1000);
+  stack.standin.weather.keepOnly(sampleFields().length / 4);
   await stack.refresh();
   const { sources } = await stack.get('/health');
   const [, taf] = await readAll();
@@ -162,18 +162,24 @@ test('while an upstream hangs, requests are answered, and its copy is seen to fa
   });
 });
 
+async function serveLargeFile() {
+  const standin = await startStandin({ fields: reportingFields });
+  onTestFinished(() => standin.close());
+  return { standin, url: `${standin.url}/data/cache/metars.cache.xml.gz` };
+}
+
 test('a call is given up past its time or size', async () => {
-  const url = `${stack.standin.url}/data/cache/metars.cache.xml.gz`;
+  const { standin, url } = await serveLargeFile();
   await expect(fetchUpstream(url, { gzipped: true, maxBytes: 200_000 })).rejects.toThrow(
     'too large'
   );
-  stack.standin.fail('metar', 'hang');
+  standin.fail('metar', 'hang');
   await expect(fetchUpstream(url, { timeoutMs: 50 })).rejects.toThrow('in time');
 });
 
 test('a download that is stopped halfway ends', async () => {
   const stopping = new AbortController();
-  const url = `${stack.standin.url}/data/cache/metars.cache.xml.gz`;
+  const { url } = await serveLargeFile();
   const reading = async () => {
     for await (const piece of streamUpstream(url, { gzipped: true, signal: stopping.signal }))
       if (piece.length > 0) stopping.abort();

@@ -1,8 +1,13 @@
 import { MINUTE } from '@preflight/core/time';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { startStandin } from '../../src/standin';
-import { createPostgresDatabase, hasPostgres, startStack, stoppedClock } from '../support';
+import {
+  startStandin,
+  createPostgresDatabase,
+  hasPostgres,
+  startStack,
+  stoppedClock,
+} from '../support';
 
 describe.runIf(hasPostgres())('two instances on one PostgreSQL server', () => {
   const clock = stoppedClock();

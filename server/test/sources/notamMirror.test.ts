@@ -4,11 +4,10 @@ import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { DAY, HOUR, MINUTE } from '@preflight/core/time';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { startStandin, type Standin } from '../../src/standin';
-import { reportingFields } from '../../src/standin/fields';
+import type { Standin } from '../../src/standin';
 import { bulkFile, bulkMessage } from '../../src/standin/notams/aixm';
 import { noticeAt } from '../../src/standin/notams/madeUp';
-import { startStack, stoppedClock, type Stack } from '../support';
+import { sampleFields, startStandin, startStack, stoppedClock, type Stack } from '../support';
 
 // One story, in order: the FAA's limits are about what came before.
 
@@ -120,7 +119,7 @@ test('past a day without changes the mirror fails, until the FAA allows a new lo
 });
 
 function serveCranesAsOf(madeAt) {
-  const cranes = reportingFields()
+  const cranes = sampleFields()
     .filter(({ station }) => station !== 'KASE' && station !== 'KTEX')
     .map(({ airport }, serial) => bulkMessage(noticeAt(airport, 'OBST CRANE', serial, madeAt)));
   standin.notams.setBulkFile(gzipSync([...bulkFile(cranes, madeAt)].join('')));

@@ -1,20 +1,27 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
+import { buildCommandLine } from '../../../scripts/build.js';
 
-const MAIN = fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url));
+/** The bundle that users run, which starts several times as fast as the source. */
+async function builtCommand() {
+  await buildCommandLine();
+  return ['--liftoff-only', fileURLToPath(new URL('../../../dist/cli/main.js', import.meta.url))];
+}
 
 /** Runs `preflight` to its end. */
-export const runCommand = (args: string[], { input = '', env = process.env } = {}) =>
-  new Promise((resolve) => {
+export async function runCommand(args: string[], { input = '', env = process.env } = {}) {
+  const command = await builtCommand();
+  return new Promise((resolve) => {
     const child = execFile(
       process.execPath,
-      ['--import', 'tsx', MAIN, ...args],
+      [...command, ...args],
       { env },
       (error, stdout, stderr) => resolve({ code: error?.code ?? 0, stdout, stderr })
     );
     child.stdin.end(input);
   });
+}
 
 /** The answers of a verb's `--jsonl` to these requests. */
 export async function askJsonLines(args: string[], requests: object[]) {
@@ -28,7 +35,7 @@ export async function askJsonLines(args: string[], requests: object[]) {
 
 /** `preflight serve` or `demo` in a process of its own. It sees no setting but those given. */
 export async function startCommand(args: string[], env: object) {
-  const child = spawn(process.execPath, ['--import', 'tsx', MAIN, ...args], {
+  const child = spawn(process.execPath, [...(await builtCommand()), ...args], {
     env: { PORT: '0', ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   });

@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
 import { startBackend, type BackendOptions } from '../../src/backend';
-import { startStandin, type Standin } from '../../src/standin';
-import { blankDatabase } from './blankDatabase';
+import { airportData, replaceDirectory } from '../../src/directory';
+import type { Standin, StandinOptions } from '../../src/standin';
+import { blankDatabase, seedDataFolder } from './blankDatabase';
+import { startStandin } from './standin';
 
-interface StackOptions extends Partial<BackendOptions> {
-  replay?: string[];
+interface StackOptions extends Partial<BackendOptions>, StandinOptions {
   /** Another stack's stand-in, for a second instance or a restart. It is left running. */
   standin?: Standin;
   /** Return at once, without waiting for the sources' first load. */
@@ -21,6 +22,8 @@ export type Stack = Awaited<ReturnType<typeof startStack>>;
 
 /** The real backend on the stand-in, on free loopback ports, with a database in memory. */
 export async function startStack(options: StackOptions = {}) {
+  if (options.database === 'exclusive' && options.env?.DATA_DIR)
+    await seedDataFolder(options.env.DATA_DIR);
   const standin = options.standin ?? (await startStandin(options));
   const closeStandin = () => (options.standin ? undefined : standin.close());
   const backend = await startBackend({
@@ -81,6 +84,8 @@ export async function startStack(options: StackOptions = {}) {
     get: async (path: string) => (await call('GET', path)).body,
     async close() {
       await backend.close();
+      // Test files share their modules, and a published directory is kept in one.
+      if (options.env?.CONTENT_DIR) replaceDirectory(airportData);
       await closeStandin();
     },
   };
