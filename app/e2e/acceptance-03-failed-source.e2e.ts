@@ -1,6 +1,5 @@
 import { describe } from 'vitest';
-import { startStandin } from '../../server/src/standin';
-import { startStack } from '../../server/test/support';
+import { startStack, startStandin } from '../../server/test/support';
 import { expect, test } from './support';
 
 function startWithFailed(...upstreams: string[]) {

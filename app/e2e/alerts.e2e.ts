@@ -29,9 +29,9 @@ test('a pilot turns alerts on, is told once, and taps through to the briefing', 
 
   await toggle(phone).click();
   await checked(phone);
-  expect(tray.posted).toEqual([
-    { title: 'KDEN: NO-GO', body: 'Ceiling 800 ft now, below your 3,000 ft minimum.' },
-  ]);
+  await expect
+    .poll(() => tray.posted)
+    .toEqual([{ title: 'KDEN: NO-GO', body: 'Ceiling 800 ft now, below your 3,000 ft minimum.' }]);
   await tray.tap('KDEN');
   await expect(phone.id('briefed-airport')).toHaveText('KDEN');
   await expect(phone.id('verdict')).toHaveText('NO-GO');
@@ -74,12 +74,14 @@ test('a saved route is judged at its own time, and its alert opens it', async ({
   await checked(phone);
 
   const departing = toIso(now + 8 * HOUR).slice(11, 16);
-  expect(tray.posted).toEqual([
-    {
-      title: expect.stringMatching(`^KDEN – KCOS, departing .*${departing}Z: NO-GO`),
-      body: expect.stringMatching(/^KCOS: Ceiling 600 ft[^\n]*$/),
-    },
-  ]);
+  await expect
+    .poll(() => tray.posted)
+    .toEqual([
+      {
+        title: expect.stringMatching(`^KDEN – KCOS, departing .*${departing}Z: NO-GO`),
+        body: expect.stringMatching(/^KCOS: Ceiling 600 ft[^\n]*$/),
+      },
+    ]);
   await tray.tap('KCOS');
   await expect(phone.id('verdict-summary')).toContainText('KCOS: Ceiling 600 ft');
   await expect(phone.id('nav-total')).toBeVisible();
@@ -121,7 +123,7 @@ test('the widget follows the home airport and the units, for a free pilot', asyn
   await phone.field('Search airports').fill('18V');
   await phone.field('Search airports').press('Enter');
   await expect.poll(() => phone.page.evaluate(() => localStorage.briefing)).toContain('18V');
-  expect(await widget(phone)).toBe(null);
+  await expect.poll(() => widget(phone)).toBe(null);
 });
 
 describe('on a demo backend', () => {
@@ -137,7 +139,7 @@ describe('on a demo backend', () => {
     await phone.button('Continue').click();
     await checked(phone);
     const labelled = expect.stringMatching(/^Demo data, not for flight\. \w/);
-    expect(tray.posted).toEqual([{ title: 'DEMO · KGXY: NO-GO', body: labelled }]);
-    expect(await widget(phone)).toMatchObject({ station: 'KGXY', summary: labelled });
+    await expect.poll(() => tray.posted).toEqual([{ title: 'DEMO · KGXY: NO-GO', body: labelled }]);
+    await expect.poll(() => widget(phone)).toMatchObject({ station: 'KGXY', summary: labelled });
   });
 });

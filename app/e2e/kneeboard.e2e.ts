@@ -49,7 +49,7 @@ test('the kneeboard shows the briefing, the nav log and the checklist, and stays
   await expect(board.getByTestId('raw-metar')).toContainText('OVC008');
   expect(await styleOf(phone.id('kneeboard-age'), 'fontSize')).toBe('24px');
   expect(await styleOf(phone.id('kneeboard-age'), 'color')).toBe('rgb(255, 255, 255)');
-  expect(await locks()).toBe(1);
+  await expect.poll(locks).toBe(1);
 
   // Upright, it lies on its side over the whole window, tab bar and all.
   expect(await board.boundingBox()).toEqual({ x: 0, y: 0, width: 390, height: 844 });

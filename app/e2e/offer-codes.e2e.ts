@@ -128,7 +128,7 @@ describe.each(Object.keys(PLACES))('from %s', (place) => {
     if (place === 'Setup') await phone.finishSetup();
     await expect(phone.id('tab-lock')).toBeVisible();
 
-    await phone.page.waitForTimeout(400);
+    await phone.untilSaved();
     await phone.page.unroute('**/offers/redeem');
     await phone.open();
     await expect(phone.id('toast')).toContainText(/LINKED.*10 days of Pro/);

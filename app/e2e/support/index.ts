@@ -1,12 +1,14 @@
 import { expect as browserExpect, type Browser } from '@playwright/test';
 import { test as base, inject } from 'vitest';
 import { startStack, type Stack } from '../../../server/test/support';
+import { pinTimeOfDay } from './clock';
 import { launchBrowser, newPhone, type Phone, type PhoneOptions } from './phone';
 
 export const expect = browserExpect.configure({ timeout: 30_000 });
 
 interface Fixtures {
   browser: Browser;
+  timeOfDay: void;
   /** Options for this test's backend: `test.override({ stackOptions })` inside a `describe`. */
   stackOptions: Parameters<typeof startStack>[0];
   /** This test's own backend and stand-in. */
@@ -23,7 +25,16 @@ export const test = base.extend<Fixtures>({
       await use(browser);
       await browser.close();
     },
-    { scope: 'file' },
+    { scope: 'worker' },
+  ],
+  timeOfDay: [
+    // eslint-disable-next-line no-empty-pattern -- as above
+    async ({}, use) => {
+      const undo = pinTimeOfDay();
+      await use();
+      undo();
+    },
+    { auto: true },
   ],
   stackOptions: {},
   async stack({ stackOptions }, use) {

@@ -1,20 +1,27 @@
-import { chromium, type Browser } from '@playwright/test';
+import fastifyStatic from '@fastify/static';
+import { chromium, expect, type Browser, type Request } from '@playwright/test';
+import Fastify from 'fastify';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { findChromium, NO_CHROMIUM } from '../../../scripts/chromium.js';
+import { clockShift, shiftClock } from './clock';
+import { untilSaved, watchSaving } from './saving';
 
 export function launchBrowser() {
   const executablePath = findChromium();
   if (!executablePath) throw new Error(NO_CHROMIUM);
   return chromium.launch({
     executablePath,
-    args: ['--disable-quic', '--enable-unsafe-swiftshader'],
+    // Only Skia's canvas needs the emulated GPU, which is a slow way to draw everything else.
+    args: ['--disable-quic', '--enable-unsafe-swiftshader', '--disable-gpu-compositing'],
   });
 }
 
 export interface PhoneOptions {
   width?: number;
   height?: number;
+  /** Pixels for each point. Use 2 for a screenshot. */
+  scale?: number;
   /** Settings already stored at first launch. `null` starts the app empty, at Setup. */
   settings?: object | null;
   /** Other stored rows, by name. */
@@ -30,7 +37,7 @@ export async function newPhone(
   { url, previewDir }: { url: string; previewDir: string },
   options: PhoneOptions = {}
 ) {
-  const { width = 390, height = 844, settings = {}, stored = {}, position } = options;
+  const { width = 390, height = 844, scale = 1, settings = {}, stored = {}, position } = options;
   const rows = {
     ...(settings && { settings: { setupDone: true, homeIcao: 'KDEN', ...settings } }),
     ...stored,
@@ -41,24 +48,38 @@ export async function newPhone(
   }));
   const context = await browser.newContext({
     viewport: { width, height },
-    deviceScaleFactor: 2,
+    deviceScaleFactor: scale,
     reducedMotion: 'reduce',
     geolocation: position,
     permissions: position ? ['geolocation'] : [],
     storageState: { cookies: [], origins: [{ origin: url, localStorage }] },
   });
   context.setDefaultTimeout(30_000);
+  await context.addInitScript(shiftClock, clockShift);
+  await context.addInitScript(watchSaving);
 
-  // A phone carries the app with it, so the app's own files load offline too.
+  // A phone carries the app with it, so the app's own files load offline too. Handing them over
+  // through Playwright is slow, so online they come from a server.
+  const files = Fastify({ forceCloseConnections: true }).register(fastifyStatic, {
+    root: previewDir,
+  });
+  const filesUrl = await files.listen({ host: '127.0.0.1', port: 0 });
   const fileOf = ({ pathname }: URL) =>
     join(previewDir, pathname === '/' ? 'index.html' : pathname);
   let offline = false;
+  const loading = new Set<Request>();
+  for (const end of ['requestfinished', 'requestfailed'] as const)
+    context.on(end, (request) => loading.delete(request));
   await context.route(
     (address) => address.origin === url,
     (route) => {
-      const path = fileOf(new URL(route.request().url()));
-      if (existsSync(path)) return route.fulfill({ path });
-      return offline ? route.abort('internetdisconnected') : route.fallback();
+      const address = new URL(route.request().url());
+      const path = fileOf(address);
+      if (!existsSync(path))
+        return offline ? route.abort('internetdisconnected') : route.fallback();
+      if (offline) return route.fulfill({ path });
+      loading.add(route.request());
+      return route.continue({ url: filesUrl + address.pathname });
     }
   );
 
@@ -84,18 +105,23 @@ export async function newPhone(
     field: (label: string) => page.getByRole('textbox', { name: label, exact: true }),
     choice: (name: string) => page.getByRole('radio', { name, exact: true }),
     open: (path = '/') => page.goto(url + path),
+    untilSaved: () => untilSaved(page),
     async restart() {
-      // Saving takes a few turns of the event loop after a change.
-      await page.waitForTimeout(400);
+      await untilSaved(page);
       await page.reload();
     },
     async setOffline(now: boolean) {
       offline = now;
+      await expect.poll(() => loading.size, { timeout: 30_000 }).toBe(0);
       await context.setOffline(now);
     },
     async openFromMore(name: string | RegExp) {
-      await tab('More').click();
-      if (await button('Back').isVisible()) await tab('More').click();
+      const selected = page.getByRole('tab', { name: 'More', selected: true });
+      if (!(await selected.isVisible())) await tab('More').click();
+      await selected.waitFor();
+      // A second press goes back to the tab's first screen.
+      if (await button(/^Back$/).isVisible()) await selected.click();
+      await button(/^Back$/).waitFor({ state: 'hidden' });
       await button(name).click();
     },
     /** Goes through Setup as far as its last card, which has the offer code and sign-in. */
@@ -108,6 +134,11 @@ export async function newPhone(
       await button('Not now').click();
     },
     finishSetup: () => button('Open my briefing').click(),
-    close: () => context.close(),
+    async close() {
+      // A route's handler that is still at work would otherwise fail the run.
+      await page.unrouteAll({ behavior: 'ignoreErrors' });
+      await context.close();
+      await files.close();
+    },
   };
 }
