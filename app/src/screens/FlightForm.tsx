@@ -3,7 +3,7 @@ import {
   flightFields,
   flightForm,
   formatDate,
-  meaningsOf,
+  possibleDates,
   readDate,
   type Flight,
 } from '@preflight/core/logbook';
@@ -49,7 +49,7 @@ export const FlightForm = () => {
     resolver: zodResolver(flightForm(today)),
   });
   const { control, setValue } = form;
-  const [day = today] = meaningsOf(readDate(useWatch({ control, name: 'date' })));
+  const [day = today] = possibleDates(readDate(useWatch({ control, name: 'date' })));
 
   const field = (name: keyof Flight, props: Partial<FieldProps>) => (
     <FormField control={control} name={name} label={t(`form.${name}`)} {...props} />

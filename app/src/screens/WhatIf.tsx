@@ -1,6 +1,6 @@
 import {
   loadOf,
-  weighAndBalance,
+  weightAndBalance,
   type Aircraft,
   type LoadingScenario,
 } from '@preflight/core/loading';
@@ -44,10 +44,10 @@ const Comparison = ({ aircraft, whatIf }: { aircraft: Aircraft; whatIf: LoadingS
   const current = {
     name: t('whatIf.current'),
     load: baseLoad,
-    balance: baseLoad && weighAndBalance(aircraft, baseLoad),
+    balance: baseLoad && weightAndBalance(aircraft, baseLoad),
   };
   const load = isPro ? editor.load : loadOf(aircraft, whatIf);
-  const balance = load && weighAndBalance(aircraft, load);
+  const balance = load && weightAndBalance(aircraft, load);
 
   const rename = (text: string) => {
     setTypedName(text);

@@ -36,7 +36,7 @@ function envelopeBreach(cg: Exact, limits: CgLimits | undefined): string {
   return 'CG is outside the envelope.';
 }
 
-export function weighAndBalance(aircraft: Aircraft, { weights, fuelGal }: Load): Balance {
+export function weightAndBalance(aircraft: Aircraft, { weights, fuelGal }: Load): Balance {
   const fuel = Exact.mul(fuelGal, FUEL_LB_PER_GAL);
   const stations = aircraft.stations.map((station) => ({
     ...station,

@@ -3,7 +3,7 @@ import { tailNumber } from '../loading';
 import { numberField, textField } from '../input';
 import { addTo, formatDate, type CalendarDate } from './calendar';
 import { toHundredths, type Flight } from './entry';
-import { meaningsOf, readDate } from './parseDate';
+import { possibleDates, readDate } from './parseDate';
 
 const EARLIEST_DATE = '1930-01-01';
 const WITH_UNIT = /(\d) ?(?:h|hrs?|hours?)$/i;
@@ -47,7 +47,7 @@ function flightDate(today: CalendarDate, read: DateReader) {
 /** The rules of a flight, for the form and for each row of a file. */
 export const flightForm = (
   today: CalendarDate,
-  read: DateReader = (text) => meaningsOf(readDate(text))
+  read: DateReader = (text) => possibleDates(readDate(text))
 ) =>
   z
     .object({

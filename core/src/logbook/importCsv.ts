@@ -5,7 +5,7 @@ import { flightFields, flightForm } from './form';
 import { readTable, type TableRow } from './table';
 import {
   findDateOrder,
-  meaningsOf,
+  possibleDates,
   readDate,
   type DateOrder,
   type DateOrderQuestion,
@@ -59,7 +59,7 @@ export function readLogbook(text: string, today: CalendarDate, answer?: DateOrde
   const dates = readDates(table.rows);
   const order = answer ?? findDateOrder(dates);
   if (typeof order !== 'string') return { kind: 'askDateOrder', ...order };
-  const form = flightForm(today, (date) => meaningsOf({ [order]: dates.get(date)?.[order] }));
+  const form = flightForm(today, (date) => possibleDates({ [order]: dates.get(date)?.[order] }));
 
   const flights: FileFlight[] = [];
   const badRows: BadRow[] = [];

@@ -5,4 +5,4 @@ export * from './exportCsv';
 export * from './form';
 export * from './importCsv';
 export * from './merge';
-export { meaningsOf, readDate, type DateOrder } from './parseDate';
+export { possibleDates, readDate, type DateOrder } from './parseDate';

@@ -53,7 +53,7 @@ export function readDate(text: string): DatesByOrder {
   return { MDY: date, DMY: date, YMD: date };
 }
 
-export const meaningsOf = (readings: DatesByOrder): CalendarDate[] => [
+export const possibleDates = (readings: DatesByOrder): CalendarDate[] => [
   ...new Set(DATE_ORDERS.flatMap((order) => readings[order] ?? [])),
 ];
 
@@ -65,7 +65,7 @@ export interface DateOrderQuestion {
 
 /** The one order in which a file's dates make sense, or else what to ask the pilot. */
 export function findDateOrder(dates: Map<string, DatesByOrder>): DateOrder | DateOrderQuestion {
-  const readable = [...dates].filter(([, readings]) => meaningsOf(readings).length > 0);
+  const readable = [...dates].filter(([, readings]) => possibleDates(readings).length > 0);
   const readCount = (order: DateOrder) => readable.filter(([, readings]) => readings[order]).length;
   const fitting = DATE_ORDERS.filter((order) => readCount(order) === readable.length);
   // If the file mixes orders, ask the pilot. Rows that do not fit the answer are reported.

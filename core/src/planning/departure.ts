@@ -1,5 +1,5 @@
 import moment from 'moment-timezone';
-import { meaningsOf, readDate } from '../logbook';
+import { possibleDates, readDate } from '../logbook';
 import { DAY, HOUR, type Instant } from '../time';
 
 const FURTHEST_DAYS = 30;
@@ -46,7 +46,8 @@ export function readDeparture(
 
   const dayAhead = (days: number) => moment.tz(now, zone).add(days, 'days').format('YYYY-MM-DD');
   const named = NAMED_DAYS.indexOf(date);
-  const days = date === '' || named >= 0 ? [-1, 0, 1, 2].map(dayAhead) : meaningsOf(readDate(date));
+  const days =
+    date === '' || named >= 0 ? [-1, 0, 1, 2].map(dayAhead) : possibleDates(readDate(date));
   // "Tomorrow" is the pilot's tomorrow, even when the time is Zulu and Greenwich is there already.
   const home = timeZone && moment.tz.zone(timeZone) ? timeZone : zone;
   const isOnNamedDay = (instant: Instant) =>

@@ -9,14 +9,14 @@ import type {
   HourlyCategory,
   Metar,
   PossibleConditions,
-  Resemblance,
+  GroupKind,
   Taf,
 } from './types';
 
 type StatedWeather = Pick<ForecastPeriod, 'stated' | 'unknown'>;
 
 function inherit({ stated, unknown }: StatedWeather, before: Conditions): Conditions {
-  const kept = (element: Resemblance) => (unknown?.includes(element) ? undefined : before);
+  const kept = (element: GroupKind) => (unknown?.includes(element) ? undefined : before);
   return {
     wind: stated.wind ?? kept('wind')?.wind,
     visibility: stated.visibility ?? kept('visibility')?.visibility,

@@ -5,7 +5,7 @@ export { hourlyCategories, periodCategory, possibleConditions } from './forecast
 export { decodeMetar } from './metar';
 export { weatherText } from './plain/elements';
 export { describeMetar } from './plain/metar';
-export { RESEMBLANCE_WORDS } from './plain/lines';
+export { GROUP_KIND_WORDS } from './plain/lines';
 export { describePeriod, periodHeading, periodTitle, summarizeConditions } from './plain/period';
 export { speakMetar, speakTaf } from './plain/speech';
 export { spelled, spoken } from './plain/spoken';

@@ -1,15 +1,15 @@
 import { formatNumber } from '../units';
-import type { Refusal } from './types';
+import type { DecodeError } from './types';
 
 /** The longest real TAFs are about a quarter of this. */
 export const MAX_REPORT_CHARS = 4000;
 
-export const TOO_LONG: Refusal = {
+export const TOO_LONG: DecodeError = {
   reason: 'tooLong',
   message: `A report can be at most ${formatNumber(MAX_REPORT_CHARS)} characters long.`,
 };
 
-export const notAReport = (name: string): Refusal => ({
+export const notAReport = (name: string): DecodeError => ({
   reason: 'notAReport',
   message: `This does not look like a ${name}. One starts with a station and a time, such as KDEN 121653Z.`,
 });

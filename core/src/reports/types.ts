@@ -116,14 +116,14 @@ export interface Conditions {
 }
 
 /** What an unread group looks like. "change" is a change group or its time. */
-export type Resemblance = 'wind' | 'visibility' | 'sky' | 'change';
+export type GroupKind = 'wind' | 'visibility' | 'sky' | 'change';
 
 export interface UnreadGroup {
   text: string;
   span: Span;
   inRemarks: boolean;
   /** Absent when it looks like nothing that a minimum depends on. */
-  mayBe?: Resemblance;
+  mayBe?: GroupKind;
   /** In a TAF or a trend: the times that it may affect. Absent in an observation. */
   during?: TimeSpan;
   /** For a change group whose kind or time is unreadable: the weather that follows it. */
@@ -149,7 +149,7 @@ export interface ForecastPeriod extends TimeSpan {
   /** Only what the period itself says. `possibleConditions` adds what it inherits. */
   stated: Conditions;
   /** Elements that are present but unreadable. They are unknown, not inherited. */
-  unknown?: Resemblance[];
+  unknown?: GroupKind[];
   /** Winds that its notes give for a part of it, as in "WND 27025KT AFT 0614". */
   laterWinds?: (TimeSpan & { wind: Wind })[];
   notes: Note[];
@@ -163,7 +163,7 @@ export interface PossibleConditions extends TimeSpan {
   conditions: Conditions;
 }
 
-export interface Refusal {
+export interface DecodeError {
   reason: 'tooLong' | 'notAReport';
   message: string;
 }
@@ -172,7 +172,7 @@ export interface Report {
   /** The text in capitals with single spaces. Every span points into it. */
   raw: string;
   /** Set when nothing was decoded. */
-  refusal?: Refusal;
+  refusal?: DecodeError;
   station?: string;
   corrected: boolean;
   /** The station sent NIL: there is no report. */

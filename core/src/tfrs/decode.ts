@@ -7,7 +7,7 @@ import { dcAreaText } from './text/dcAreas';
 import { inTitleCase, readPlace } from './text/place';
 import { readKind, readReason } from './text/purpose';
 import { positionsIn } from './text/tokens';
-import type { Tfr, TfrExtent, TfrRefusal } from './types';
+import type { Tfr, TfrExtent, TfrDecodeError } from './types';
 import { parseNotice, type XmlNotice } from './xml';
 import { readXmlAreas } from './xmlAreas';
 
@@ -19,7 +19,7 @@ const RESTRICTS =
 const INSTRUCTS = /\bSECURITY (?:INSTRUCTIONS|NOTICE)\b|\bSPECIAL NOTICE\b/;
 const NATIONWIDE = /^K?(?:FDC|ZZZ)$/;
 
-const tooLarge = (limit: number): TfrRefusal => ({
+const tooLarge = (limit: number): TfrDecodeError => ({
   refused: 'too-large',
   message: `This is too long for a TFR: the limit is ${formatNumber(limit)} characters.`,
 });
@@ -81,7 +81,7 @@ function assemble(text: string, file?: XmlNotice): Tfr {
   };
 }
 
-function decodeXml(xml: string): Tfr | TfrRefusal {
+function decodeXml(xml: string): Tfr | TfrDecodeError {
   if (xml.length > MAX_TFR_XML_LENGTH) return tooLarge(MAX_TFR_XML_LENGTH);
   if (/<!(?:DOCTYPE|ENTITY)/i.test(xml)) {
     return { refused: 'entities', message: 'XML with a document type or entities is not read.' };
@@ -92,7 +92,7 @@ function decodeXml(xml: string): Tfr | TfrRefusal {
   return text.length > MAX_NOTAM_LENGTH ? tooLarge(MAX_NOTAM_LENGTH) : assemble(text, file);
 }
 
-function decodeText(text: string): Tfr | TfrRefusal {
+function decodeText(text: string): Tfr | TfrDecodeError {
   if (text.length > MAX_NOTAM_LENGTH) return tooLarge(MAX_NOTAM_LENGTH);
   const tfr = assemble(text);
   return RESTRICTS.test(tfr.text) || INSTRUCTS.test(tfr.text)
@@ -104,7 +104,7 @@ function decodeText(text: string): Tfr | TfrRefusal {
  * Reads the FAA's XML file for a TFR, or its NOTAM text alone. It is called like every other
  * decoder, but a TFR's times carry their year, so the result is the same at any time.
  */
-export function decodeTfr(raw: string, _now: Instant): Tfr | TfrRefusal {
+export function decodeTfr(raw: string, _now: Instant): Tfr | TfrDecodeError {
   const text = raw.trim();
   return /^<(?!pre>)/i.test(text) ? decodeXml(text) : decodeText(text);
 }

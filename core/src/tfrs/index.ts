@@ -12,4 +12,4 @@ export {
 } from './describe';
 export { tfrsNear } from './near';
 export { tfrFromRecord, tfrToRecord } from './record';
-export type { Barred, Tfr, TfrArea, TfrRefusal } from './types';
+export type { Barred, Tfr, TfrArea, TfrDecodeError } from './types';

@@ -55,7 +55,7 @@ export interface Tfr {
   text: string;
 }
 
-export interface TfrRefusal {
+export interface TfrDecodeError {
   refused: 'too-large' | 'entities' | 'unreadable';
   message: string;
 }

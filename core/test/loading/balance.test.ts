@@ -1,12 +1,15 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { aircraftFields, aircraftForm, loadForm, weighAndBalance } from '../../src/loading';
+import { aircraftFields, aircraftForm, loadForm, weightAndBalance } from '../../src/loading';
 import { TRAINER } from './trainer';
 
 const ENVELOPE = TRAINER.envelope;
 const stationsAt = (arms) => Object.entries(arms).map(([id, armIn]) => ({ id, name: id, armIn }));
 const emptyAt = (emptyArmIn, emptyWeightLb, envelope = ENVELOPE) =>
-  weighAndBalance({ ...TRAINER, emptyArmIn, emptyWeightLb, envelope }, { weights: {}, fuelGal: 0 });
+  weightAndBalance(
+    { ...TRAINER, emptyArmIn, emptyWeightLb, envelope },
+    { weights: {}, fuelGal: 0 }
+  );
 
 describe('published examples', () => {
   it('answers the private pilot test question', () => {
@@ -17,7 +20,7 @@ describe('published examples', () => {
       fuelArmIn: 96,
       stations: stationsAt({ seats: 64 }),
     };
-    expect(weighAndBalance(aircraft, { weights: { seats: 380 }, fuelGal: 30 })).toMatchObject({
+    expect(weightAndBalance(aircraft, { weights: { seats: 380 }, fuelGal: 30 })).toMatchObject({
       weightLb: 2055,
       momentLbIn: 193_193,
       cgIn: expect.closeTo(94.011, 3),
@@ -41,7 +44,7 @@ describe('published examples', () => {
       ],
     };
     const load = { weights: { front: 340, rear: 350, bags: 80 }, fuelGal: 75 };
-    expect(weighAndBalance(aircraft, load)).toMatchObject({
+    expect(weightAndBalance(aircraft, load)).toMatchObject({
       weightLb: 3320,
       momentLbIn: 281_430,
       cgIn: expect.closeTo(84.768, 3),
@@ -60,7 +63,7 @@ describe('published examples', () => {
       emptyArmIn: (total * cg - moved * from) / emptyWeightLb,
       stations: stationsAt({ to }),
     };
-    expect(weighAndBalance(aircraft, { weights: { to: moved }, fuelGal: 0 }).cgIn).toBeCloseTo(
+    expect(weightAndBalance(aircraft, { weights: { to: moved }, fuelGal: 0 }).cgIn).toBeCloseTo(
       expected,
       9
     );
@@ -73,7 +76,7 @@ describe('published examples', () => {
       emptyArmIn: 78_000.2 / 945,
       stations: stationsAt({ seat: 43.8 }),
     };
-    const { cgIn } = weighAndBalance(glider, { weights: { seat: 35 }, fuelGal: 0 });
+    const { cgIn } = weightAndBalance(glider, { weights: { seat: 35 }, fuelGal: 0 });
     expect(glider.emptyArmIn - cgIn).toBeCloseTo(1.384, 3);
   });
 });
@@ -86,7 +89,7 @@ describe('limits', () => {
     [520, 0, 53, 0, 2538, 40.388, 'CG is 0.5 in forward of the 40.88 in limit.'],
     [120, 400, 10, 120, 2400, 48.3, 'CG is 1 in aft of the 47.3 in limit.'],
   ])('judges %d, %d, %d gal and %d', (front, rear, fuelGal, bags, weightLb, cg, breach) => {
-    const balance = weighAndBalance(TRAINER, { weights: { front, rear, bags }, fuelGal });
+    const balance = weightAndBalance(TRAINER, { weights: { front, rear, bags }, fuelGal });
     expect(balance).toMatchObject({ weightLb, cgIn: expect.closeTo(cg, 3), withinLimits: !breach });
     expect(balance.breaches).toEqual(breach ? [breach] : []);
   });
@@ -129,14 +132,14 @@ describe('limits', () => {
 
   it('adds decimals exactly', () => {
     const aircraft = { ...TRAINER, emptyWeightLb: 1700.1, maxGrossLb: 1900.3 };
-    expect(weighAndBalance(aircraft, { weights: { front: 200.2 }, fuelGal: 0 })).toMatchObject({
+    expect(weightAndBalance(aircraft, { weights: { front: 200.2 }, fuelGal: 0 })).toMatchObject({
       weightLb: 1900.3,
       withinLimits: true,
     });
   });
 
   it('is out of limits over gross weight, even inside the envelope', () => {
-    const balance = weighAndBalance(
+    const balance = weightAndBalance(
       { ...TRAINER, maxGrossLb: 2000 },
       { weights: { front: 340 }, fuelGal: 0 }
     );
@@ -145,7 +148,7 @@ describe('limits', () => {
 
   it('names a station or tank that a saved loading overfills', () => {
     expect(
-      weighAndBalance(TRAINER, { weights: { front: 200, bags: 130 }, fuelGal: 54 }).breaches
+      weightAndBalance(TRAINER, { weights: { front: 200, bags: 130 }, fuelGal: 54 }).breaches
     ).toEqual([
       'Baggage is 10 lb over the 120 lb maximum.',
       'Fuel is 1 gal over the 53 gal maximum.',

@@ -1,4 +1,4 @@
-import { loadOf, weighAndBalance, type Aircraft, type Load } from '@preflight/core/loading';
+import { loadOf, weightAndBalance, type Aircraft, type Load } from '@preflight/core/loading';
 import Copy from 'lucide-react-native/icons/copy';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
@@ -40,7 +40,7 @@ export const WhatIfList = ({ aircraft, load }: { aircraft: Aircraft; load: Load 
     <Panel flush title={t('title')}>
       {whatIfs.map((whatIf) => {
         const saved = loadOf(aircraft, whatIf);
-        const balance = saved && weighAndBalance(aircraft, saved);
+        const balance = saved && weightAndBalance(aircraft, saved);
         return (
           <ListRow
             key={whatIf.id}

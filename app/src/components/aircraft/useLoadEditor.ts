@@ -1,7 +1,7 @@
 import {
   loadFields,
   loadForm,
-  weighAndBalance,
+  weightAndBalance,
   applyLoadFields,
   type Aircraft,
   type LoadFields,
@@ -33,7 +33,7 @@ export function useLoadEditor(aircraft: Aircraft, scenario: LoadingScenario) {
   return {
     fields,
     load,
-    balance: load && weighAndBalance(aircraft, load),
+    balance: load && weightAndBalance(aircraft, load),
     /** By station id, or `fuelGal`. */
     errorOf: (key: string) => error?.issues.find(({ path }) => path.includes(key))?.message,
     setWeight: (id: string, text: string) => change({ weights: { ...fields.weights, [id]: text } }),

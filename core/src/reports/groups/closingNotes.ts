@@ -14,7 +14,7 @@ const temperature = note({
   starts: 'T',
   pattern: `T([XN])?(M)?(\\d\\d)/${DD}${HH}Z?`,
   wholeReport: true,
-  say: ([, extreme = '', minus, degrees, day, hour], wording) =>
+  describe: ([, extreme = '', minus, degrees, day, hour], wording) =>
     `${EXTREMES[extreme] ?? ''}${formatTemperature(signed(minus, Number(degrees)), wording.units)} at ${dayTimeText(wording, day, hour)}`,
 });
 
@@ -26,7 +26,7 @@ const threeHourly = note({
   starts: 'TQ',
   pattern: /T((?: M?\d\d){2,8})|Q((?: (?:10|0?9)\d\d){2,8})/,
   wholeReport: true,
-  say: ([, temperatures, pressures = ''], { units }) => {
+  describe: ([, temperatures, pressures = ''], { units }) => {
     const values = (temperatures ?? pressures).trim().replace(/M/g, '-').split(' ').map(Number);
     return temperatures
       ? `temperature ${listed(values.map((value) => formatTemperature(value, units)))}`
@@ -49,7 +49,7 @@ const amendmentLimits = note({
   kind: 'amendmentLimits',
   starts: 'A',
   pattern: `AMD (?:NOT SKED|LTD TO ((?:(?:CLD|VIS|WIND|WX|AND) ){0,5}(?:CLD|VIS|WIND|WX)))${WHEN}`,
-  say: ([, elements, ...when], wording) => {
+  describe: ([, elements, ...when], wording) => {
     const words = elements?.split(' ').map((element) => ELEMENTS[element]);
     const limit = words && listed(words).replace(', and,', ' and');
     const rule = limit ? `only ${limit} will be amended` : 'this forecast will not be amended';
@@ -62,7 +62,7 @@ const lastForecast = note({
   kind: 'lastForecast',
   starts: 'L',
   pattern: `LAST NO AMN?DS?(?: (?:AFT )?${DD}/?${HH}Z?)?(?: NEXT ${DD}/?${HH}Z?)?`,
-  say: ([, day, hour, nextDay, nextHour], wording) =>
+  describe: ([, day, hour, nextDay, nextHour], wording) =>
     listed(
       [
         `no amendments${day ? ` after ${dayTimeText(wording, day, hour)}` : ''}`,
@@ -77,7 +77,7 @@ const sensorWatch = note({
   kind: 'sensorWatch',
   starts: 'AL',
   pattern: `(AUTOMATED SENSOR|LIMITED) METWATCH ${DD}${HH}Z? TIL ${DD}${HH}Z?`,
-  say: ([, how, ...hours], wording) =>
+  describe: ([, how, ...hours], wording) =>
     (how === 'LIMITED' ? 'only a limited watch is kept' : 'only automatic sensors keep watch') +
     whenText(hours, wording),
 });
@@ -87,7 +87,7 @@ const revisedAt = note({
   kind: 'revisedAt',
   starts: 'AC',
   pattern: `(AMD|COR) (?:\\d\\d)?${HH}${MM}Z?`,
-  say: ([, how, hour, minute]) =>
+  describe: ([, how, hour, minute]) =>
     `${how === 'AMD' ? 'amended' : 'corrected'} at ${hour}:${minute}Z`,
 });
 
@@ -97,7 +97,7 @@ const nextForecast = note({
   label: 'Next forecast',
   starts: 'N',
   pattern: `NE?XT FCST (?:BY|WILL BE ISSUED AT) ${DD}${HH}${MM} ?Z`,
-  say: ([, day, hour, minute], wording) => `by ${dayTimeText(wording, day, hour, minute)}`,
+  describe: ([, day, hour, minute], wording) => `by ${dayTimeText(wording, day, hour, minute)}`,
 });
 
 const forecasterNumber = note({
@@ -107,7 +107,7 @@ const forecasterNumber = note({
   speech: 'omit',
   starts: 'F',
   pattern: /(F[NS]\d{5})/,
-  say: ([, number]) => `identifier ${number}`,
+  describe: ([, number]) => `identifier ${number}`,
 });
 
 const issuingOffice = note({
@@ -117,7 +117,7 @@ const issuingOffice = note({
   speech: 'omit',
   starts: 'B',
   pattern: /BY ([A-Z]{4})$/,
-  say: ([, office]) => `the office at ${office}`,
+  describe: ([, office]) => `the office at ${office}`,
 });
 
 const conditionsOfUse = phrases(

@@ -51,7 +51,7 @@ const icing = note({
   label: 'Icing',
   starts: '6',
   pattern: /6(\d)(\d{3})(\d)/,
-  say: (parts, { units }) => layerText(parts, ICING[Number(parts[1])], units),
+  describe: (parts, { units }) => layerText(parts, ICING[Number(parts[1])], units),
 });
 
 const turbulence = note({
@@ -60,7 +60,7 @@ const turbulence = note({
   label: 'Turbulence',
   starts: '5',
   pattern: /5([\dX])(\d{3})(\d)/,
-  say: (parts, { units }) =>
+  describe: (parts, { units }) =>
     layerText(parts, TURBULENCE[Number(parts[1])] ?? 'extreme turbulence', units),
 });
 
@@ -70,7 +70,7 @@ const lowestAltimeter = note({
   label: 'Lowest altimeter',
   starts: 'Q',
   pattern: /QNH([23]\d{3})INS/,
-  say: ([, hundredths], { units }) => formatPressure(Number(hundredths) / 100, units),
+  describe: ([, hundredths], { units }) => formatPressure(Number(hundredths) / 100, units),
 });
 
 /** The hours that a note applies to. It may be empty. */
@@ -104,7 +104,7 @@ const laterWind = note({
     const wind = plainWind(parts.slice(1), span);
     (period.laterWinds ??= []).push({ ...whenSpan(parts.slice(7), at), wind });
   },
-  say: (parts, wording) => {
+  describe: (parts, wording) => {
     const [, , speed, , , from, to, ...when] = parts;
     const wind = speed
       ? windText(plainWind(parts.slice(1), NO_TEXT), wording.units)
@@ -123,7 +123,7 @@ const mountainStorms = note({
   read: (_, { conditions }, span) => {
     (conditions.weather ??= []).push({ intensity: undefined, vicinity: true, codes: ['TS'], span });
   },
-  say: ([, where = '', ...when], wording) =>
+  describe: ([, where = '', ...when], wording) =>
     locationText(where, wording).trim() + whenText(when, wording),
 });
 
@@ -141,7 +141,7 @@ export const timedTurbulence = note({
   starts: 'FMS',
   pattern: `(?:FM ?${DD}${HH}${MM} )?(MOD/SEV|MOD|SEV) TURB (?:BLW|BLO) (\\d{3,5}) ?FT(?: (?:TILL|TL) ?${DD}${HH}${MM})?`,
   wholeReport: true,
-  say: ([, day, hour, minute, strength = '', feet, endDay, endHour, endMinute], wording) =>
+  describe: ([, day, hour, minute, strength = '', feet, endDay, endHour, endMinute], wording) =>
     listed([
       `${STRENGTHS[strength]} turbulence below ${formatHeight(Number(feet), wording.units)}`,
       day && `from ${dayTimeText(wording, day, hour, minute)}`,

@@ -80,7 +80,7 @@ const runwayState = note({
   starts: `R${DIGITS}`,
   pattern: `(?:R(\\d\\d[LCR]?|//)/|([0-35-8]\\d|99))${STATE}|R(\\d\\d[LCR]?)/(\\d\\d)?D`,
   wholeReport: true,
-  say: ([, named, numbered, cleared, deposit, extent = '', depth, friction, ...cleaned]) => {
+  describe: ([, named, numbered, cleared, deposit, extent = '', depth, friction, ...cleaned]) => {
     const [cleanedRunway, cleanedFriction] = cleaned;
     const dry = deposit === '0';
     const state = listed([

@@ -24,7 +24,7 @@ const seaState = note({
   starts: 'W',
   pattern: /W(?:(M)?(\d\d)|\/\/)\/(?:S(\d)|H(\d{1,3})|[SH]?\/{1,3})/,
   wholeReport: true,
-  say: ([, minus, water, state, waves], { units }) =>
+  describe: ([, minus, water, state, waves], { units }) =>
     listed([
       water && `water ${formatTemperature(signed(minus, Number(water)), units)}`,
       state && `sea ${SEA_STATES[Number(state)]}`,
@@ -70,7 +70,7 @@ const colourState = note({
   label: 'Military colour state',
   starts: 'ABGRWY',
   pattern: COLOUR_STATE,
-  say: ([, black, colour = '', forecast], { units }) =>
+  describe: ([, black, colour = '', forecast], { units }) =>
     listed(
       [
         black && 'black: the airfield is unusable for a reason other than weather',
@@ -89,7 +89,7 @@ const rainfall = note({
   starts: 'R',
   pattern: /RF(?:(\d\d\.\d)|\/\/\.\/)\/(?:(\d{3}\.\d)|\/{3}\.\/)/,
   wholeReport: true,
-  say: ([, recent, sinceMorning]) =>
+  describe: ([, recent, sinceMorning]) =>
     listed([
       recent && `${Number(recent)} mm in the last 10 minutes`,
       sinceMorning && `${Number(sinceMorning)} mm since 09:00 local`,
@@ -104,7 +104,7 @@ const fieldPressure = note({
   starts: 'Q',
   pattern: /QFE ?(\d{3,4}(?:\.\d)?)(?:\/(\d{3,4}(?:\.\d)?))?/,
   wholeReport: true,
-  say: ([, first, hectopascals]) => {
+  describe: ([, first, hectopascals]) => {
     if (hectopascals) return `${Number(first)} mmHg (${Number(hectopascals)} hPa)`;
     // A figure under 800 is millimetres in Russia, and hectopascals at a high field elsewhere.
     return Number(first) >= 800 ? `${Number(first)} hPa` : `${Number(first)}, unit not given`;
@@ -118,7 +118,7 @@ const humidity = note({
   starts: 'R',
   pattern: /RH[/ ]?(100|\d\d)[%?]?/,
   wholeReport: true,
-  say: ([, percent]) => `${Number(percent)}%`,
+  describe: ([, percent]) => `${Number(percent)}%`,
 });
 
 /** Groups that some countries put before the remarks and others in them. */

@@ -7,7 +7,7 @@ import { formsCeiling } from '../groups/sky';
 import { SUPPLEMENTARY_NOTES } from '../groups/supplementary';
 import { noChange } from '../groups/trends';
 import { REMARK_NOTES } from '../remarks';
-import type { Conditions, Line, Note, Report, Resemblance, Sky, Span, Topic } from '../types';
+import type { Conditions, Line, Note, Report, GroupKind, Sky, Span, Topic } from '../types';
 import {
   ceilingText,
   clearSkyText,
@@ -48,7 +48,7 @@ function skyLines(sky: Sky, units: Units): Line[] {
 export function conditionLines(
   { wind, visibility, weather = [], sky, windShear = [] }: Conditions,
   units: Units,
-  absent: (element: Resemblance) => string | undefined
+  absent: (element: GroupKind) => string | undefined
 ): Line[] {
   const gap = (element: 'wind' | 'visibility' | 'sky') => {
     const text = absent(element);
@@ -82,26 +82,26 @@ export function noteLines(
   return notes.flatMap(({ kind, parts, span }) => {
     const reader = NOTE_READERS.get(kind);
     if (!reader) return [];
-    const text = reader.say(parts, { ...wording, at, today });
+    const text = reader.describe(parts, { ...wording, at, today });
     return { ...line(topic ?? reader.topic, reader.label, text, span), speech: reader.speech };
   });
 }
 
-export const RESEMBLANCE_WORDS: Record<Resemblance, string> = {
+export const GROUP_KIND_WORDS: Record<GroupKind, string> = {
   wind: 'the wind',
   visibility: 'the visibility',
   sky: 'a cloud layer',
   change: 'a change in the forecast',
 };
 
-/** What was mended, and what could not be read at all. */
+/** What was repaired, and what could not be read at all. */
 export function doubtLines({ repaired, unread }: Report): Line[] {
   return [
     ...repaired.map(({ text, readAs, span }) =>
       line('unread', 'Repaired', `"${text}" was read as "${readAs}"`, span)
     ),
     ...unread.map(({ text, span, inRemarks, mayBe }) => {
-      const guess = mayBe ? `, which may be ${RESEMBLANCE_WORDS[mayBe]}` : '';
+      const guess = mayBe ? `, which may be ${GROUP_KIND_WORDS[mayBe]}` : '';
       return line(
         'unread',
         inRemarks ? 'Remark not decoded' : 'Not decoded',

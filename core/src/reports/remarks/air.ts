@@ -38,7 +38,7 @@ const exactTemperature = note<MetarDraft>({
     report.temperatureC = refine(report.temperatureC, celsius(parts[1], parts[2]), span);
     if (parts[3]) report.dewpointC = refine(report.dewpointC, celsius(parts[3], parts[4]), span);
   },
-  say: ([, sign, tenths, dewSign, dewTenths], { units }) =>
+  describe: ([, sign, tenths, dewSign, dewTenths], { units }) =>
     listed([
       degreesText(sign, tenths, units),
       dewSign && `dew point ${degreesText(dewSign, dewTenths, units)}`,
@@ -52,7 +52,7 @@ const sixHourExtreme = note({
   label: 'Last 6 hours',
   starts: '12',
   pattern: `([12])(?:${TENTHS}|////)`,
-  say: ([, which, sign, tenths], { units }) =>
+  describe: ([, which, sign, tenths], { units }) =>
     `${which === '1' ? 'highest' : 'lowest'} temperature ${sign ? degreesText(sign, tenths, units) : 'not measured'}`,
 });
 
@@ -63,7 +63,7 @@ const dailyExtremes = note({
   label: 'Last 24 hours',
   starts: '4',
   pattern: `4${TENTHS}${TENTHS}`,
-  say: ([, highSign, high, lowSign, low], { units }) =>
+  describe: ([, highSign, high, lowSign, low], { units }) =>
     `highest temperature ${degreesText(highSign, high, units)}, lowest ${degreesText(lowSign, low, units)}`,
 });
 
@@ -74,7 +74,7 @@ const seaLevelPressure = note({
   label: 'Sea-level pressure',
   starts: 'S',
   pattern: /SLP(?:(\d{3})|\/{3})/,
-  say: ([, digits]) => {
+  describe: ([, digits]) => {
     if (!digits) return 'not available';
     const tenths = Number(digits);
     return `${((tenths < 600 ? 1000 : 900) + tenths / 10).toFixed(1)} hPa`;
@@ -100,7 +100,7 @@ const pressureTendency = note({
   label: 'Last 3 hours',
   starts: '5',
   pattern: /5(?:([0-8])(\d{3})|\/{4})/,
-  say: ([, code, tenths]) => {
+  describe: ([, code, tenths]) => {
     if (!code) return 'pressure change not measured';
     const change = `${formatNumber(Number(tenths) / 10, 1)} hPa ${Number(code) < 4 ? 'higher' : 'lower'}`;
     return listed([
@@ -122,7 +122,7 @@ const secondAltimeter = note({
   label: 'Altimeter',
   starts: 'AQ',
   pattern: /(?:A|QNH)(2[5-9]|3[0-2])\.?(\d\d)(?:INS)?|Q(?:NH)?(10\d\d|09\d\d)/,
-  say: ([, inches, hundredths, hectopascals], { units }) =>
+  describe: ([, inches, hundredths, hectopascals], { units }) =>
     formatPressure(
       hectopascals ? Number(hectopascals) / HPA_PER_INHG : Number(`${inches}.${hundredths}`),
       units
@@ -135,7 +135,7 @@ const densityAltitude = note({
   label: 'Reported density altitude',
   starts: 'D',
   pattern: /(?:DENSITY ALT |DA ?)([-+]?\d{1,5})(?: ?FT)?/,
-  say: ([, feet], { units }) => formatHeight(Number(feet), units),
+  describe: ([, feet], { units }) => formatHeight(Number(feet), units),
 });
 
 export const AIR_NOTES = [

@@ -26,7 +26,7 @@ const amount = note({
   label: 'Precipitation',
   starts: 'P67',
   pattern: /([P67])(?:(\d{4})|\/{4})/,
-  say: ([, code, hundredths], { units, at }) => {
+  describe: ([, code, hundredths], { units, at }) => {
     const during = code === 'P' ? 'hour' : `${code === '7' ? '24' : hoursOfSixGroup(at)} hours`;
     return `${depthText(hundredths, 100, units)} in the last ${during}`;
   },
@@ -39,7 +39,7 @@ const metricAmount = note({
   label: 'Precipitation',
   starts: 'P',
   pattern: /PCPN (\d{1,3}(?:\.\d)?)MM PAST HR/,
-  say: ([, millimetres]) => `${Number(millimetres)} mm in the last hour`,
+  describe: ([, millimetres]) => `${Number(millimetres)} mm in the last hour`,
 });
 
 /** I1004. */
@@ -49,7 +49,7 @@ const iceAccretion = note({
   label: 'Ice',
   starts: 'I',
   pattern: /I([136])(?:(\d{3})|\/{3})/,
-  say: ([, hours, hundredths], { units }) =>
+  describe: ([, hours, hundredths], { units }) =>
     `${depthText(hundredths, 100, units)} built up in the last ${hours === '1' ? 'hour' : `${hours} hours`}`,
 });
 
@@ -60,7 +60,7 @@ const snow = note({
   label: 'Snow',
   starts: '49S',
   pattern: /4\/(\d{3})|931(\d{3})|933(\d{3})|SOG (\d{1,3})/,
-  say: ([, depth, fallen, water, centimetres], { units }) => {
+  describe: ([, depth, fallen, water, centimetres], { units }) => {
     if (centimetres) return `${Number(centimetres)} cm on the ground`;
     if (depth) return `${depthText(depth, 1, units)} on the ground`;
     if (fallen) return `${depthText(fallen, 10, units)} fell in the last 6 hours`;
@@ -75,7 +75,7 @@ const snowIncreasing = note({
   label: 'Snow',
   starts: 'S',
   pattern: /SNINCR (\d\d?)\/(\d{1,3})/,
-  say: ([, added, depth], { units }) =>
+  describe: ([, added, depth], { units }) =>
     `deepening fast: ${depthText(added, 1, units)} in the last hour, ${depthText(depth, 1, units)} on the ground`,
 });
 
@@ -86,7 +86,7 @@ const sunshine = note({
   label: 'Sunshine',
   starts: '9',
   pattern: /98(\d{3})/,
-  say: ([, minutes]) => `${Number(minutes)} minutes on the day before`,
+  describe: ([, minutes]) => `${Number(minutes)} minutes on the day before`,
 });
 
 export const PRECIPITATION_NOTES = [

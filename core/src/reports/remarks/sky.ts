@@ -28,7 +28,7 @@ const ceiling = note<MetarDraft>({
   starts: 'C',
   pattern: `CIG ?(?:(\\d{3})(?:V(\\d{3}))?|VRB (\\d\\d?)-(\\d\\d?))(?: ${SENSOR_SITE})?`,
   read: (parts, draft, span) => keepLowest(draft, parts[1] ?? parts[3], span),
-  say: ([, first, second, from = first, to = second, runway, point], { units }) => {
+  describe: ([, first, second, from = first, to = second, runway, point], { units }) => {
     const low = hundredsText(from, units);
     const height = to ? `varying between ${low} and ${hundredsText(to, units)}` : low;
     return height + siteText(runway, point);
@@ -43,7 +43,7 @@ const variableCover = note({
   kind: 'variableCover',
   starts: 'FSBO',
   pattern: `${COVER}(\\d{3})? V ${COVER}`,
-  say: ([, first, base, second], { units }) =>
+  describe: ([, first, base, second], { units }) =>
     `${base ? `the layer at ${hundredsText(base, units)}` : 'a layer'} varies between ${COVER_WORDS[first as Cover]} and ${COVER_WORDS[second as Cover]}`,
 });
 
@@ -60,7 +60,7 @@ const obscuringLayer = note({
   kind: 'obscuringLayer',
   starts: WEATHER_STARTS,
   pattern: `(${WEATHER_KIND}) ${COVER}(\\d{3})`,
-  say: ([, code, cover = '', base], { units }) =>
+  describe: ([, code, cover = '', base], { units }) =>
     `${substanceText(code)} at ${Number(base) ? hundredsText(base, units) : 'the surface'} hides ${SHARES[cover]} of the sky`,
 });
 
@@ -69,7 +69,7 @@ const furtherLayer = note({
   kind: 'furtherLayer',
   starts: 'FSBO',
   pattern: `${COVER}(\\d{3})(?:///|(CB|TCU))?`,
-  say: ([, cover, base, cloudType], { units }) => {
+  describe: ([, cover, base, cloudType], { units }) => {
     const span = { start: 0, end: 0 };
     return layerText({ cover: cover as Cover, baseFt: Number(base) * 100, cloudType, span }, units);
   },
@@ -83,7 +83,7 @@ const typesAndEighths = note({
   kind: 'typesAndEighths',
   starts: LETTERS,
   pattern: `((?:(?:${SUBSTANCE})[0-8]){1,8})`,
-  say: ([, layers = '']) =>
+  describe: ([, layers = '']) =>
     listed(
       (layers.match(/\D+\d/g) ?? []).map(
         (layer) => `${substanceText(layer.slice(0, -1))} over ${layer.slice(-1)} eighths of the sky`
@@ -99,7 +99,7 @@ const eighthsAndBase = note({
   kind: 'eighthsAndBase',
   starts: '12345678',
   pattern: `([1-8])(${CLOUD_TYPE_CODES})(\\d{3})`,
-  say: ([, eighths, type, base], { units }) =>
+  describe: ([, eighths, type, base], { units }) =>
     `${substanceText(type)} at ${hundredsText(base, units)} over ${eighths} eighth${eighths === '1' ? '' : 's'} of the sky`,
 });
 
@@ -116,7 +116,7 @@ const typesByLevel = note({
   kind: 'typesByLevel',
   starts: '8',
   pattern: /8\/([\d/])([\d/])([\d/])/,
-  say: ([, ...figures]) =>
+  describe: ([, ...figures]) =>
     listed(
       TYPES_BY_LEVEL.map(([level, types], i) => {
         const type = types.split(' ')[Number(figures[i]) - 1];
@@ -132,7 +132,7 @@ const baseInMetres = note({
   kind: 'baseInMetres',
   starts: 'Q',
   pattern: /QBB(\d{3})/,
-  say: ([, metres], { units }) =>
+  describe: ([, metres], { units }) =>
     `base at ${formatHeight(Number(metres) / METRES_PER_FOOT, units)}`,
 });
 

@@ -13,7 +13,7 @@ const stationType = note({
   label: 'Station',
   starts: 'A',
   pattern: /A[O0]([12])(A)?/,
-  say: ([, type, observer]) =>
+  describe: ([, type, observer]) =>
     (type === '2' ? AO2_TEXT : AO1_TEXT) + (observer ? ', with an observer on duty' : ''),
 });
 
@@ -44,7 +44,7 @@ const secondSensorOut = note({
   label: 'Sensors',
   starts: 'VC',
   pattern: `(VIS|CHI)NO(?: ${SENSOR_SITE})?`,
-  say: ([, sensor, runway, point]) =>
+  describe: ([, sensor, runway, point]) =>
     `the second ${sensor === 'VIS' ? 'visibility' : 'cloud height'} sensor${siteText(runway, point)} is not working`,
 });
 
@@ -77,7 +77,7 @@ const estimatedOrMissing = note({
   label: 'Sensors',
   starts: 'WASVCPILRTD',
   pattern: `(${MEASURE}(?:(?:/| AND )${MEASURE}){0,4}) (?:(ESTMD|ESTD|EST)/?|MISG)`,
-  say: ([, measures = '', estimated]) => {
+  describe: ([, measures = '', estimated]) => {
     const names = measures.replace(/ DATA/g, '').split(/\/| AND /);
     return `${listedWithAnd(names.map((name) => MEASURES[name] ?? name))} ${estimated ? 'estimated' : 'missing'}`;
   },
@@ -102,7 +102,7 @@ const nextObservation = note({
   label: 'Station',
   starts: 'L',
   pattern: /LA?ST( STFD)?(?: OBS)? ?\/? ?NE?XT (?:\d\d)?(\d\d)(\d\d) ?(?:Z|UTC)/,
-  say: ([, staffed, hour, minute]) =>
+  describe: ([, staffed, hour, minute]) =>
     `the last ${staffed ? 'staffed ' : ''}report until ${hour}:${minute}Z`,
 });
 
@@ -112,7 +112,7 @@ const correctedAt = note({
   label: 'Station',
   starts: 'C',
   pattern: /COR ([01]\d|2[0-3])([0-5]\d)Z?/,
-  say: ([, hour, minute]) => `corrected at ${hour}:${minute}Z`,
+  describe: ([, hour, minute]) => `corrected at ${hour}:${minute}Z`,
 });
 
 const birds = note({
@@ -121,7 +121,7 @@ const birds = note({
   label: 'Birds',
   starts: 'B',
   pattern: /BIRD HAZARD(?: RWY ?(\d\d[LCR]?(?:\/\d\d[LCR]?)?))?/,
-  say: ([, runway]) => `a bird hazard${siteText(runway, undefined)}`,
+  describe: ([, runway]) => `a bird hazard${siteText(runway, undefined)}`,
 });
 
 export const STATION_NOTES = [

@@ -61,7 +61,7 @@ const lightning = note<MetarDraft>({
   pattern: `${MODIFIER}LTN?G(?: ?((?:IC|C[CGA]){1,4}))?(${LOCATION})`,
   read: (parts, draft, span) =>
     addHazard(draft, 'lightning', hazardPlace(`${parts[1] ?? ''}${parts[3]}`, 'nearby'), span),
-  say: ([, modifier = '', paths, where = ''], wording) => {
+  describe: ([, modifier = '', paths, where = ''], wording) => {
     const kinds = paths?.match(/../g)?.map((path) => LIGHTNING_PATHS[path] ?? path);
     const what = listed(
       [MODIFIERS[modifier], 'lightning', kinds && `(${listedWithAnd(kinds)})`],
@@ -120,7 +120,7 @@ const sighting = note<MetarDraft>({
     }
     return true;
   },
-  say: (
+  describe: (
     [, modifier = '', sight = '', cloud = '', trace, sign, vicinity, weather, where],
     wording
   ) => {
@@ -147,7 +147,7 @@ const beganAndEnded = note<MetarDraft>({
     const reported = draft.report.conditions.weather?.some(({ codes }) => codes.includes('TS'));
     if (last && /B\d+$/.test(last) && !reported) addHazard(draft, 'thunderstorm', 'nearby', span);
   },
-  say: ([, events = ''], wording) =>
+  describe: ([, events = ''], wording) =>
     events
       .replace(WEATHER_EVENTS, (_, codes: string, times: string) => {
         const weather = weatherText({ vicinity: false, codes: codesOf(codes) });
@@ -164,7 +164,7 @@ const hailSize = note<MetarDraft>({
   starts: 'G',
   pattern: /GR (M|LESS THAN )?((?:\d )?[13]\/[24]|\d)/,
   read: (_, draft, span) => addHazard(draft, 'hail', 'atField', span),
-  say: ([, less, inches]) =>
+  describe: ([, less, inches]) =>
     `largest stones ${less ? 'less than ' : ''}${formatNumber(toMiles(inches), 2)} ${toMiles(inches) > 1 ? 'inches' : 'inch'} across`,
 });
 

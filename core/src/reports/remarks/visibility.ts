@@ -30,7 +30,7 @@ const surfaceOrTower = note<MetarDraft>({
   starts: 'ST',
   pattern: `(SFC|TWR) VIS ${DISTANCE}`,
   read: (parts, draft, span) => keepLowest(draft, parts[2], span),
-  say: ([, where, distance], { units }) =>
+  describe: ([, where, distance], { units }) =>
     `${visibilityText(distanceOf(distance), units)} ${where === 'SFC' ? 'at the surface' : 'from the tower'}`,
 });
 
@@ -41,7 +41,7 @@ const variable = note<MetarDraft>({
   starts: 'V',
   pattern: `VIS (?:VRB )?${DISTANCE}[V-]${DISTANCE}(?: ${SENSOR_SITE})?`,
   read: (parts, draft, span) => keepLowest(draft, parts[1], span),
-  say: ([, low, high, runway, point], { units }) =>
+  describe: ([, low, high, runway, point], { units }) =>
     `varying between ${visibilityText(distanceOf(low), units)} and ${visibilityText(distanceOf(high), units)}${siteText(runway, point)}`,
 });
 
@@ -51,7 +51,7 @@ const elsewhere = note({
   kind: 'visibilityElsewhere',
   starts: 'V',
   pattern: `VIS( MIN| MAR)?(${LOCATION})(?: ${DISTANCE}(?: KM)?|( LWR| HYR))(?: RWY ?(\\d\\d?[LCR]?))?(${LOCATION})`,
-  say: ([whole = '', kind, before = '', distance, relative, runway, after = ''], wording) => {
+  describe: ([whole = '', kind, before = '', distance, relative, runway, after = ''], wording) => {
     const figure = whole.includes(' KM') ? `${distance}KM` : distance;
     const size = figure
       ? visibilityText(distanceOf(figure), wording.units)

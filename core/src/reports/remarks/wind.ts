@@ -17,7 +17,7 @@ const peakWind = note<MetarDraft>({
   read: (parts, { report }, span) => {
     report.peakWind = { directionDeg: Number(parts[1]), speedKt: Number(parts[2]), span };
   },
-  say: ([, direction, speed, time], wording) =>
+  describe: ([, direction, speed, time], wording) =>
     `${formatWindSpeed(Number(speed), wording.units)} from ${formatDegrees(Number(direction))}` +
     (time ? ` at ${remarkTimeText(time, wording)}` : ''),
 });
@@ -29,7 +29,7 @@ const windShift = note({
   label: 'Wind shift',
   starts: 'W',
   pattern: `WSHFT ${TIME}( FROPA)?`,
-  say: ([, time = '', front], wording) =>
+  describe: ([, time = '', front], wording) =>
     listed([`at ${remarkTimeText(time, wording)}`, front && 'as a front passed']),
 });
 
@@ -42,7 +42,7 @@ const windElsewhere = note({
   pattern:
     '(?:WI?ND )?(?:(\\d{3,4})FT|(?:THR|RWY|R) ?(\\d\\d[LCR]?))[ /]' +
     `(?:${PLAIN_WIND}|/{5}KT)(?: (${DEGREES})V(${DEGREES}))?`,
-  say: ([, feet, runway, ...measured], { units }) => {
+  describe: ([, feet, runway, ...measured], { units }) => {
     const [, speed, , , from, to] = measured;
     const where = feet ? formatHeight(Number(feet), units) : `runway ${runway}`;
     if (!speed) return `at ${where}: not measured`;

@@ -1,5 +1,5 @@
 import type { Instant } from '../../time';
-import type { ChangeType, Conditions, ForecastPeriod, Resemblance, Span } from '../types';
+import type { ChangeType, Conditions, ForecastPeriod, GroupKind, Span } from '../types';
 import type { Draft } from './reader';
 
 /** In a complete period (BASE, FM or an observation), no weather group means no weather. */
@@ -53,7 +53,7 @@ export function openPeriod(
   return period;
 }
 
-export function markUnknown(draft: Draft, element: Resemblance): void {
+export function markUnknown(draft: Draft, element: GroupKind): void {
   if (draft.period) (draft.period.unknown ??= []).push(element);
 }
 

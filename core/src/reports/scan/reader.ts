@@ -82,7 +82,7 @@ export interface NoteDefinition<D> {
   pattern: RegExp | string;
   speech?: Line['speech'];
   /** Called only when the note is shown. */
-  say: (parts: Parts, wording: NoteWording) => string;
+  describe: (parts: Parts, wording: NoteWording) => string;
   /** For a note that also carries a value that the verdict needs. */
   read?: GroupReader<D>['read'];
   /** It speaks of the whole report, even when it stands inside a forecast period. */
@@ -90,18 +90,18 @@ export interface NoteDefinition<D> {
 }
 
 export type NoteReader<D = Draft> = GroupReader<D> &
-  Pick<NoteDefinition<D>, 'kind' | 'topic' | 'label' | 'speech' | 'say'>;
+  Pick<NoteDefinition<D>, 'kind' | 'topic' | 'label' | 'speech' | 'describe'>;
 
 /** A reader for a group that is kept as it is and put into words on demand. */
 export function note<D extends Draft = Draft>(definition: NoteDefinition<D>): NoteReader<D> {
-  const { kind, topic, label, speech, starts, pattern, say, read, wholeReport } = definition;
+  const { kind, topic, label, speech, starts, pattern, describe, read, wholeReport } = definition;
   const reader = group<D>(starts, pattern, (parts, draft, span) => {
     if (read?.(parts, draft, span) === false) return false;
     const notes = wholeReport && !draft.inRemarks ? draft.report.notes : draft.notes;
     notes.push({ kind, parts, span });
     return true;
   });
-  return { ...reader, kind, topic, label, speech, say };
+  return { ...reader, kind, topic, label, speech, describe };
 }
 
 /** A note for each of a set of fixed phrases. */
@@ -114,6 +114,6 @@ export function phrases(
     ...heading,
     starts: [...new Set(longestFirst.map((phrase) => phrase.charAt(0)))].join(''),
     pattern: `(${longestFirst.map((phrase) => phrase.replace(/[$+.]/g, '\\$&')).join('|')})`,
-    say: ([, phrase = '']) => meanings[phrase] ?? phrase,
+    describe: ([, phrase = '']) => meanings[phrase] ?? phrase,
   });
 }

@@ -1,12 +1,12 @@
 import { addUnreadLayer } from '../groups/sky';
 import { follows } from '../span';
-import type { Resemblance, Span } from '../types';
+import type { GroupKind, Span } from '../types';
 import { addUnreadChange } from './unreadChanges';
 import { markUnknown } from './periods';
 import type { Draft } from './reader';
 
 /** Each allows for a wrong, missing or extra character, and for two groups run together. */
-const GROUP_SHAPES: [Resemblance, RegExp][] = [
+const GROUP_SHAPES: [GroupKind, RegExp][] = [
   ['change', /FM.?\d|^F\D?\d{6}|^\D?M\d{6}|^FM$|INTER|PR.?B|.?ROB\d|P.?OB\d/],
   ['change', /TEMP|EMPO|T.?MPO|TE.?PO|TEM.?O|BECM|ECMG|B.?CMG|BE.?MG|BEC.?G/],
   ['change', /^[^A-Z/]{3,6}\/[^A-Z/]{3,6}$|^\d{4}\D\d{4}$|\d{4}\/\d{4}/],
@@ -28,7 +28,7 @@ const MAX_GROUP_LENGTH = 24;
 
 const MAX_HEADING_LENGTH = 11;
 
-function likelyKindsOf(word: string): Resemblance[] {
+function likelyKindsOf(word: string): GroupKind[] {
   const start = word.slice(0, MAX_GROUP_LENGTH);
   return GROUP_SHAPES.filter(([, shape]) => shape.test(start)).map(([element]) => element);
 }

@@ -1,4 +1,4 @@
-import { RESEMBLANCE_WORDS, type Metar, type Taf, type UnreadGroup } from '../../reports';
+import { GROUP_KIND_WORDS, type Metar, type Taf, type UnreadGroup } from '../../reports';
 import { spansOverlap } from '../../time';
 import { hasContent, observationApplies, originOf } from '../samples';
 import type { Reason, Rule, Situation } from '../types';
@@ -19,7 +19,7 @@ function unreadReasons(
   if (!group) return [];
   const subject = `"${group.text}"${more.length > 0 ? ` and ${more.length} more` : ''}`;
   const doubt =
-    level === 'INCOMPLETE' && group.mayBe ? `, and may be ${RESEMBLANCE_WORDS[group.mayBe]}` : '';
+    level === 'INCOMPLETE' && group.mayBe ? `, and may be ${GROUP_KIND_WORDS[group.mayBe]}` : '';
   return [
     {
       key: `unread:${report.kind}`,

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Benefit, Store } from '@preflight/core/api';
-import { meaningsOf, readDate } from '@preflight/core/logbook';
+import { possibleDates, readDate } from '@preflight/core/logbook';
 import { readCode } from '@preflight/core/offers';
 import { DAY, fromIso, type Instant } from '@preflight/core/time';
 import { numberField } from '@preflight/core/input';
@@ -38,7 +38,7 @@ const instantAt = (intoDay: number) => (typed: string) => {
   const text = typed.trim().toUpperCase();
   const withSeconds = text.replace(/[T ](\d\d:\d\d)(?=[Z+-])/, 'T$1:00');
   if (z.iso.datetime({ offset: true }).safeParse(withSeconds).success) return fromIso(withSeconds);
-  const [date, other] = text.includes(':') ? [] : meaningsOf(readDate(typed));
+  const [date, other] = text.includes(':') ? [] : possibleDates(readDate(typed));
   if (other) throw new InvalidArgumentError(`It could be ${date} or ${other}. Write one of those.`);
   if (!date)
     throw new InvalidArgumentError(
