@@ -28,15 +28,15 @@ const paidUntil = (subscriptions: Subscription[], now: Instant): Instant =>
   Math.max(now, ...subscriptions.map(({ until }) => until));
 
 /** When time that is added now begins. */
-export const nextStart = ({ granted, subscriptions }: ProTime, now: Instant): Instant =>
+export const nextGrantStart = ({ granted, subscriptions }: ProTime, now: Instant): Instant =>
   Math.max(granted?.until ?? now, paidUntil(subscriptions, now));
 
 /** The granted time still unused at `at`, in milliseconds. */
 const unusedAt = (sources: ProTime, at: Instant): number =>
-  nextStart(sources, at) - paidUntil(sources.subscriptions, at);
+  nextGrantStart(sources, at) - paidUntil(sources.subscriptions, at);
 
 /** Moves the time unused at `changedAt` behind subscriptions that were bought, renewed or refunded. */
-export function grantedBehind(
+export function deferGrantedTime(
   before: ProTime,
   subscriptions: Subscription[],
   changedAt: Instant

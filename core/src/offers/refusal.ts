@@ -50,7 +50,7 @@ export const tryAgainIn = (waitMs: number): string =>
   `Try again in ${formatDuration(Math.ceil(waitMs / MINUTE) * MINUTE)}.`;
 
 /** Why this person cannot use this code now, if they cannot. Lasting reasons come first. */
-export function refusalOf(
+export function checkRedemption(
   offer: OfferTerms,
   who: Redeemer,
   now: Instant

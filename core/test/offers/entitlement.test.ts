@@ -1,10 +1,10 @@
 import {
   benefitEnd,
   entitlementOf,
-  grantedBehind,
+  deferGrantedTime,
   isProAt,
   mergeGrantedTime,
-  nextStart,
+  nextGrantStart,
 } from '@preflight/core/offers';
 import { DAY, toIso } from '@preflight/core/time';
 import { expect, it } from 'vitest';
@@ -21,16 +21,16 @@ it('counts months and years by the calendar', () => {
 });
 
 it('starts new time after all that is held, or now after a lapse', () => {
-  expect(nextStart(holding(10, paid(4)), now)).toBe(day(10));
-  expect(nextStart(holding(-3, paid(4)), now)).toBe(day(4));
-  expect(nextStart(holding(-3), now)).toBe(now);
+  expect(nextGrantStart(holding(10, paid(4)), now)).toBe(day(10));
+  expect(nextGrantStart(holding(-3, paid(4)), now)).toBe(day(4));
+  expect(nextGrantStart(holding(-3), now)).toBe(now);
 });
 
 it('keeps unused time through a purchase, a renewal and a refund', () => {
-  expect(grantedBehind(holding(10), [paid(30)], now).until).toBe(day(40));
-  expect(grantedBehind(holding(40, paid(30)), [paid(60)], day(30)).until).toBe(day(70));
-  expect(grantedBehind(holding(40, paid(30)), [paid(5)], day(5)).until).toBe(day(15));
-  expect(grantedBehind(holding(-1), [paid(30)], now).until).toBe(day(-1));
+  expect(deferGrantedTime(holding(10), [paid(30)], now).until).toBe(day(40));
+  expect(deferGrantedTime(holding(40, paid(30)), [paid(60)], day(30)).until).toBe(day(70));
+  expect(deferGrantedTime(holding(40, paid(30)), [paid(5)], day(5)).until).toBe(day(15));
+  expect(deferGrantedTime(holding(-1), [paid(30)], now).until).toBe(day(-1));
 });
 
 it('adds up two owners, counting an offer that both took once', () => {

@@ -2,7 +2,7 @@ import type { Benefit, Entitlement } from '@preflight/core/api';
 import {
   benefitEnd,
   entitlementOf,
-  nextStart,
+  nextGrantStart,
   planOf,
   type GrantedTime,
   type ProTime,
@@ -113,7 +113,7 @@ export async function addTime(
 ): Promise<{ span: TimeSpan; entitlement: Entitlement }> {
   const ledgers = await readLedgers(context.db, caller.ownerId);
   const extended = (proTime: ProTime): GrantedTime => ({
-    until: benefitEnd(nextStart(proTime, now), benefit),
+    until: benefitEnd(nextGrantStart(proTime, now), benefit),
     plan: planOf(benefit),
     source,
   });
@@ -124,7 +124,7 @@ export async function addTime(
   const before = ledgerInUse(context, ledgers);
   const granted = extended(before);
   return {
-    span: { from: nextStart(before, now), to: granted.until },
+    span: { from: nextGrantStart(before, now), to: granted.until },
     entitlement: entitlementOf({ ...before, granted }, false, now),
   };
 }

@@ -1,5 +1,5 @@
 import type { StorePurchase } from '@preflight/core/api';
-import { grantedBehind, STORE_NAMES } from '@preflight/core/offers';
+import { deferGrantedTime, STORE_NAMES } from '@preflight/core/offers';
 import { DAY, HOUR, MINUTE, type Instant } from '@preflight/core/time';
 import type { Caller } from '../accounts/sessions';
 import type { ServerContext } from '../context';
@@ -59,7 +59,7 @@ const record = ({ db, clock }: ServerContext, ownerId: string, status: StoreStat
     const others = ledgers.rows.filter((it) => it !== known && it.purchase_id !== status.replaces);
     const subscriptions = [...others, row].map(toSubscription);
     await writeGranted(trx, ownerId, (ledger) =>
-      grantedBehind(ledgers[ledger], subscriptions, changedAt(known, status, now))
+      deferGrantedTime(ledgers[ledger], subscriptions, changedAt(known, status, now))
     );
     await markHadPro(trx, [ownerId]);
   });
@@ -75,7 +75,9 @@ const release = ({ db, clock }: ServerContext, ownerId: string, purchaseId: stri
       .where('purchase_id', '=', purchaseId)
       .execute();
     const others = ledgers.rows.filter((row) => row.purchase_id !== purchaseId).map(toSubscription);
-    await writeGranted(trx, ownerId, (ledger) => grantedBehind(ledgers[ledger], others, clock()));
+    await writeGranted(trx, ownerId, (ledger) =>
+      deferGrantedTime(ledgers[ledger], others, clock())
+    );
   });
 
 /** The newest installs keep a purchase. One that lost it gets it back by presenting it again. */

@@ -4,7 +4,7 @@ import {
   describeBenefit,
   readCode,
   refusal,
-  refusalOf,
+  checkRedemption,
   STORE_NAMES,
   tooManyTries,
   unknownCode,
@@ -145,7 +145,7 @@ async function decide(context: ServerContext, attempt: Attempt, key: string): Pr
   const wait = await waitBeforeTry(trx, [perInstall, perAddress], now);
   if (wait > 0) return tooManyTries(wait);
   if (!offer) return refuse(unknownCode(store));
-  const refused = earlier ?? refusalOf(offer, { newSubscriber, store }, now);
+  const refused = earlier ?? checkRedemption(offer, { newSubscriber, store }, now);
   if (refused) return refused.outcome === 'refused' ? refuse(refused) : refused;
   if (!offer.store) return grant(context, caller, offer, now);
   return {
