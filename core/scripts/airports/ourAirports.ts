@@ -64,7 +64,7 @@ export async function readOurAirports(): Promise<WorldRecord[]> {
 export function fromOurAirports(record: WorldRecord, id: string): Airport {
   const { lat, lon, country } = record;
   const variationDeg = variationAt(lat, lon, OURAIRPORTS_DATE);
-  const waterSurface = record.type === 'seaplane_base' ? { surface: 'water' } : {};
+  const water = record.type === 'seaplane_base' ? { surface: 'water' } : {};
   return {
     id,
     icao: /^[A-Z]{4}$/.test(id) ? id : undefined,
@@ -81,10 +81,7 @@ export function fromOurAirports(record: WorldRecord, id: string): Airport {
     timeZone: timeZoneAt(lat, lon),
     runways: record.runways
       .map((runway) =>
-        toRunway(
-          runway.surface === 'unknown' ? { ...runway, ...waterSurface } : runway,
-          variationDeg
-        )
+        toRunway(runway.surface === 'unknown' ? { ...runway, ...water } : runway, variationDeg)
       )
       .sort((a, b) => Number(!a.ident) - Number(!b.ident) || a.ident.localeCompare(b.ident, 'en')),
     frequencies: pilotFrequencies(

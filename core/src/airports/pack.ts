@@ -4,7 +4,7 @@ import {
   GENERIC_WORDS,
   cellTerm,
   codeTerm,
-  expandAbbreviation,
+  spellOut,
   regionTerm,
   townTerm,
   wordsOf,
@@ -29,9 +29,7 @@ function searchWords({ airport, otherNames = [] }: Listing): string[] {
   const joined = words.flatMap((word, at) =>
     PARTICLES.has(word) ? word + (words[at + 1] ?? '') : []
   );
-  return [...words.map(expandAbbreviation), ...joined].filter(
-    (word) => !GENERIC_WORDS.includes(word)
-  );
+  return [...words.map(spellOut), ...joined].filter((word) => !GENERIC_WORDS.includes(word));
 }
 
 /** Packs airports, given most prominent first, into what `openDirectory` reads. */

@@ -1,12 +1,5 @@
 import { rowsOf, visitRows } from './termIndex';
-import {
-  GENERIC_WORDS,
-  codeTerm,
-  expandAbbreviation,
-  regionTerm,
-  townTerm,
-  wordsOf,
-} from './terms';
+import { GENERIC_WORDS, codeTerm, spellOut, regionTerm, townTerm, wordsOf } from './terms';
 
 /** Longer than any name with its town; what follows is ignored. */
 const MAX_QUERY_LENGTH = 160;
@@ -75,7 +68,7 @@ function matchAll(index: string, words: string[], limit: number): Map<number, nu
     const mayBeRegion = word !== words[0];
     if (mayBeRegion && word.length > 2) match(regionTerm(word), START_OF_REGION);
     match(word, START_OF_WORD);
-    if (word.length > 1) match(`${expandAbbreviation(word)} `, WHOLE_WORD);
+    if (word.length > 1) match(`${spellOut(word)} `, WHOLE_WORD);
     if (!isSingleWord) {
       match(`=${word} `, WHOLE_WORD);
       match(`${regionTerm(word)} `, WHOLE_WORD);

@@ -40,14 +40,14 @@ export function wordsOf(text: string): string[] {
   return plain.replace(/['`‘’ʻʼ]/g, '').match(/[a-z0-9]+/g) ?? [];
 }
 
-export const expandAbbreviation = (word: string): string => FULL_WORDS.get(word) ?? word;
+export const spellOut = (word: string): string => FULL_WORDS.get(word) ?? word;
 
 /** Some sources put these in a name and others do not, so they are neither indexed nor required. */
 export const GENERIC_WORDS = ['airport', 'airfield', 'airstrip', 'aerodrome'];
 
 // One index holds every kind of term, told apart by the first character.
 export const codeTerm = (code: string): string => `=${wordsOf(code).join('')}`;
-export const townTerm = (words: string[]): string => `^${words.map(expandAbbreviation).join('')}`;
+export const townTerm = (words: string[]): string => `^${words.map(spellOut).join('')}`;
 export const regionTerm = (region: string): string => `@${region.toLowerCase()}`;
 
 /** The one-degree square that holds a position. */

@@ -1,10 +1,10 @@
-import type { Place } from './types';
+import type { Point } from '../geo';
 
 /** `3951N10440W` or `395100.20N1044000.50W`. The FAA rounds seconds up to 60. */
 export const POSITION =
   /\b([0-8]\d)([0-5]\d)((?:[0-5]\d|60)(?:\.\d{1,3})?)?([NS]) ?\/?([01]\d\d)([0-5]\d)((?:[0-5]\d|60)(?:\.\d{1,3})?)?([EW])/;
 
-export function readPosition(text: string): Place | undefined {
+export function readPosition(text: string): Point | undefined {
   const match = POSITION.exec(text);
   if (!match) return undefined;
   const degrees = (at: number, negative: string) =>

@@ -1,6 +1,7 @@
+import type { Point } from '../geo';
 import { DAY, type Instant, type TimeSpan } from '../time';
 import { usesSunTimes, SCHEDULE_HORIZON, scheduleSpans } from './schedule/spans';
-import type { Notam, NotamStatus, Place } from './types';
+import type { Notam, NotamStatus } from './types';
 
 const US_LOCATION = /^(?:K[A-Z0-9]{3}|P[AFGHMOPW][A-Z]{2}|T[IJ][A-Z]{2}|[A-Z0-9]{3})$/;
 
@@ -13,18 +14,18 @@ const endOf = (notam: Notam): Instant =>
 
 export const hasExpired = (notam: Notam, now: Instant): boolean => endOf(notam) <= now;
 
-const placeOf = (notam: Notam, place?: Place) =>
+const placeOf = (notam: Notam, place?: Point) =>
   place ?? notam.position ?? notam.obstacle?.position;
 
 /** The parts of `span` in which the notice is, or may be, in force. */
-export function activeSpans(notam: Notam, span: TimeSpan, place?: Place): TimeSpan[] {
+export function activeSpans(notam: Notam, span: TimeSpan, place?: Point): TimeSpan[] {
   const from = notam.undated ? span.from : Math.max(span.from, notam.effectiveFrom);
   const valid = { from, to: Math.min(span.to, endOf(notam)) };
   if (notam.cancellation || valid.from >= valid.to) return [];
   return notam.schedule ? scheduleSpans(notam.schedule, valid, placeOf(notam, place)) : [valid];
 }
 
-function uncertaintyOf(notam: Notam, at: Instant, place?: Place): string | undefined {
+function uncertaintyOf(notam: Notam, at: Instant, place?: Point): string | undefined {
   const { schedule, effectiveTo = Infinity, refused } = notam;
   if (refused ?? schedule?.problem) return refused ?? schedule?.problem;
   if (schedule && usesSunTimes(schedule) && !placeOf(notam, place)) {
@@ -35,7 +36,7 @@ function uncertaintyOf(notam: Notam, at: Instant, place?: Place): string | undef
 }
 
 /** The current or next active period. Searches 3 days first, since that is usually enough. */
-function nextActiveSpan(notam: Notam, at: Instant, place?: Place): TimeSpan | undefined {
+function nextActiveSpan(notam: Notam, at: Instant, place?: Point): TimeSpan | undefined {
   if (!notam.schedule) return activeSpans(notam, { from: at, to: Infinity })[0];
   const from = notam.undated ? at : Math.max(at, notam.effectiveFrom);
   const firstWithin = (duration: number) =>
@@ -46,7 +47,7 @@ function nextActiveSpan(notam: Notam, at: Instant, place?: Place): TimeSpan | un
   return far?.to === from + SCHEDULE_HORIZON ? { from: far.from, to: Infinity } : far;
 }
 
-export function notamStatus(notam: Notam, at: Instant, place?: Place): NotamStatus {
+export function notamStatus(notam: Notam, at: Instant, place?: Point): NotamStatus {
   if (notam.cancellation) return { state: 'cancellation' };
   const active = nextActiveSpan(notam, at, place);
   if (!active) return { state: 'expired' };

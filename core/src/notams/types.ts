@@ -1,3 +1,4 @@
+import type { Point } from '../geo';
 import type { Instant } from '../time';
 
 /** In digest order. */
@@ -11,12 +12,6 @@ export const NOTAM_TYPES = [
   'OTHER',
 ] as const;
 export type NotamType = (typeof NOTAM_TYPES)[number];
-
-/** Where sunrise and sunset are worked out. An `Airport` will do. */
-export interface Place {
-  lat: number;
-  lon: number;
-}
 
 /** The FAA's structured fields, which win over the text. */
 export interface KnownFields {
@@ -76,7 +71,7 @@ export interface Outage {
 export interface Obstacle {
   /** As written: "CRANE", "TOWER". */
   kind?: string;
-  position?: Place;
+  position?: Point;
   /** As written: "1.1NM SE DEN". */
   relativePosition?: string;
   topFtMsl?: number;
@@ -144,7 +139,7 @@ export interface Notam {
   /** ICAO's subject and condition, such as "QMRLC". */
   qCode?: string;
   /** The centre given in an ICAO Q-line. */
-  position?: Place;
+  position?: Point;
   /** ICAO items F and G, as written. */
   limits?: { lower: string; upper: string };
   closures: Closure[];

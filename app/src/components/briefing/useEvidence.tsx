@@ -1,4 +1,4 @@
-import type { Place } from '@preflight/core/notams';
+import type { Point } from '@preflight/core/geo';
 import { tfrTitle } from '@preflight/core/tfrs';
 import type { Instant } from '@preflight/core/time';
 import type { Wording } from '@preflight/core/units';
@@ -20,7 +20,7 @@ interface Opened {
 export type OpenEvidence = (evidence: Evidence, claim?: string) => void;
 
 /** A sheet that traces a statement back to its raw text. Render `sheet`, and call `open`. */
-export function useEvidence(wording: Wording, now: Instant, place?: Place) {
+export function useEvidence(wording: Wording, now: Instant, place?: Point) {
   const { t } = useTranslation('briefing');
   const [opened, setOpened] = useState<Opened>();
   const open: OpenEvidence = useCallback((evidence, claim) => setOpened({ evidence, claim }), []);

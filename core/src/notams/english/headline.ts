@@ -1,8 +1,9 @@
+import type { Point } from '../../geo';
 import { formatLocal, formatZulu, type Instant } from '../../time';
 import { withCapital, formatHeight, type Wording } from '../../units';
 import { isProcedure, keywordOf } from '../meaning/classify';
 import { notamStatus } from '../status';
-import type { Notam, Obstacle, Place, RunwayCondition } from '../types';
+import type { Notam, Obstacle, RunwayCondition } from '../types';
 import { closureText, closureTextWithTime } from './closureText';
 import { expandContractions, expandPhrase } from './expand';
 import { messageOf } from './plainText';
@@ -25,7 +26,7 @@ function shortened(text: string): string {
   return `${text.slice(0, cut > 0 ? cut : LONGEST_HEADLINE).replace(/[,:;(-]$/, '')}…`;
 }
 
-function timing(notam: Notam, { timeZone }: Wording, now: Instant, place?: Place): string {
+function timing(notam: Notam, { timeZone }: Wording, now: Instant, place?: Point): string {
   const status = notamStatus(notam, now, place);
   const time = (at: Instant) => formatLocal(at, timeZone, now) ?? formatZulu(at, now);
   if (status.state === 'expired') return ' (no longer in force)';
@@ -109,7 +110,7 @@ function gistOf(notam: Notam): string {
 const GRAVITY = ['airport', 'runway', 'unknown', 'taxiway', 'apron', 'facility'];
 
 /** One line for the digest: "Runway 08/26 closed until 14:00 local, except for taxiing". */
-export function headline(notam: Notam, wording: Wording, now: Instant, place?: Place): string {
+export function headline(notam: Notam, wording: Wording, now: Instant, place?: Point): string {
   if (notam.refused) return 'Notice too long to decode';
   if (notam.cancellation)
     return `Cancels ${notam.supersedes ? `notice ${notam.supersedes}` : 'an earlier notice'}`;

@@ -1,10 +1,11 @@
+import type { Point } from '../../geo';
 import { formatZuluAndLocal, type Instant } from '../../time';
 import type { Wording } from '../../units';
 import { notamStatus } from '../status';
-import type { Notam, Place } from '../types';
+import type { Notam } from '../types';
 
 /** "In force now, until 14:00Z (07:00 local)", "From …", or why it is possibly in force. */
-export function statusText(notam: Notam, wording: Wording, now: Instant, place?: Place): string {
+export function statusText(notam: Notam, wording: Wording, now: Instant, place?: Point): string {
   const status = notamStatus(notam, now, place);
   const time = (at: Instant) => formatZuluAndLocal(at, wording.timeZone, now);
   const until = (at?: Instant) => {

@@ -1,6 +1,7 @@
 import { getTimes } from 'suncalc';
+import type { Point } from '../../geo';
 import { DAY, HOUR, MINUTE, type Instant, type TimeSpan } from '../../time';
-import type { DayRange, Place, Schedule, ScheduleRule, TimeOfDay } from '../types';
+import type { DayRange, Schedule, ScheduleRule, TimeOfDay } from '../types';
 
 /** How far an open-ended span is followed. */
 export const SCHEDULE_HORIZON = 400 * DAY;
@@ -20,7 +21,7 @@ export const usesSunTimes = ({ rules }: Schedule): boolean =>
     windows.some(({ from, to }) => from.anchor !== 'midnight' || to.anchor !== 'midnight')
   );
 
-function instantOf({ anchor, minutes }: TimeOfDay, day: Instant, place?: Place): Instant {
+function instantOf({ anchor, minutes }: TimeOfDay, day: Instant, place?: Point): Instant {
   if (anchor === 'midnight' || !place) return day + minutes * MINUTE;
   const localNoon = day + (12 - place.lon / 15) * HOUR;
   const sun = getTimes(new Date(localNoon), place.lat, place.lon);
@@ -29,7 +30,7 @@ function instantOf({ anchor, minutes }: TimeOfDay, day: Instant, place?: Place):
   return (Math.round(event / MINUTE) + minutes) * MINUTE;
 }
 
-function spanOn(day: Instant, window: ScheduleRule['windows'][number], place?: Place): TimeSpan {
+function spanOn(day: Instant, window: ScheduleRule['windows'][number], place?: Point): TimeSpan {
   const from = instantOf(window.from, day, place);
   const endOn = (daysLater: number) => instantOf(window.to, day + daysLater * DAY, place);
   if (window.daysLater !== undefined) return { from, to: endOn(window.daysLater) };
@@ -57,7 +58,7 @@ export function mergeSpans(spans: TimeSpan[]): TimeSpan[] {
  * The parts of `span` that the schedule covers, in order. A schedule that was not read, or that
  * follows the sun at an unknown place, covers all of it.
  */
-export function scheduleSpans(schedule: Schedule, span: TimeSpan, place?: Place): TimeSpan[] {
+export function scheduleSpans(schedule: Schedule, span: TimeSpan, place?: Point): TimeSpan[] {
   if (!(span.from < span.to)) return [];
   const cannotTell = schedule.problem || (!place && usesSunTimes(schedule));
   if (cannotTell || !Number.isFinite(span.from)) return [{ ...span }];

@@ -1,4 +1,5 @@
-import { plainText, statusText, type Notam, type Place } from '@preflight/core/notams';
+import type { Point } from '@preflight/core/geo';
+import { plainText, statusText, type Notam } from '@preflight/core/notams';
 import type { Instant } from '@preflight/core/time';
 import type { Wording } from '@preflight/core/units';
 import { Column } from '@components/common/Layout';
@@ -11,7 +12,7 @@ interface Props {
   notam: Notam;
   wording: Wording;
   now: Instant;
-  place?: Place;
+  place?: Point;
 }
 
 export const NotamDetails = ({ notam, wording, now, place }: Props) => (

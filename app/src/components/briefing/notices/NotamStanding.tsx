@@ -1,4 +1,5 @@
-import { notamStatus, type Notam, type Place } from '@preflight/core/notams';
+import type { Point } from '@preflight/core/geo';
+import { notamStatus, type Notam } from '@preflight/core/notams';
 import type { Instant } from '@preflight/core/time';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@components/common/Badge';
@@ -21,7 +22,7 @@ export const NotamStanding = ({
 }: {
   notam: Notam;
   now: Instant;
-  place?: Place;
+  place?: Point;
 }) => {
   const { t } = useTranslation('briefing');
   const { state } = notamStatus(notam, now, place);

@@ -1,4 +1,4 @@
-import type { Place } from '@preflight/core/notams';
+import type { Point } from '@preflight/core/geo';
 import type { Instant } from '@preflight/core/time';
 import type { Wording } from '@preflight/core/units';
 import { VERDICT_NAMES, type Reason } from '@preflight/core/verdict';
@@ -20,7 +20,7 @@ interface Props {
   wording: Wording;
   now: Instant;
   /** The airport, for notices whose hours follow the sun. */
-  place?: Place;
+  place?: Point;
 }
 
 /** Rows for a flush panel. Each opens its report with the group highlighted. */
