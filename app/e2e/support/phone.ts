@@ -1,5 +1,5 @@
 import fastifyStatic from '@fastify/static';
-import { chromium, expect, type Browser, type Request } from '@playwright/test';
+import { chromium, type Browser } from '@playwright/test';
 import Fastify from 'fastify';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
@@ -15,6 +15,12 @@ export function launchBrowser() {
     // Only Skia's canvas needs the emulated GPU, which is a slow way to draw everything else.
     args: ['--disable-quic', '--enable-unsafe-swiftshader', '--disable-gpu-compositing'],
   });
+}
+
+/** The browser's own offline mode would also cut off an app file that is on its way. */
+function reportOnline(value: boolean) {
+  Object.defineProperty(navigator, 'onLine', { value, configurable: true });
+  dispatchEvent(new Event(value ? 'online' : 'offline'));
 }
 
 export interface PhoneOptions {
@@ -58,28 +64,19 @@ export async function newPhone(
   await context.addInitScript(shiftClock, clockShift);
   await context.addInitScript(watchSaving);
 
-  // A phone carries the app with it, so the app's own files load offline too. Handing them over
-  // through Playwright is slow, so online they come from a server.
+  // A phone carries the app with it, so the app's own files load offline too.
   const files = Fastify({ forceCloseConnections: true }).register(fastifyStatic, {
     root: previewDir,
   });
   const filesUrl = await files.listen({ host: '127.0.0.1', port: 0 });
-  const fileOf = ({ pathname }: URL) =>
-    join(previewDir, pathname === '/' ? 'index.html' : pathname);
   let offline = false;
-  const loading = new Set<Request>();
-  for (const end of ['requestfinished', 'requestfailed'] as const)
-    context.on(end, (request) => loading.delete(request));
   await context.route(
     (address) => address.origin === url,
     (route) => {
-      const address = new URL(route.request().url());
-      const path = fileOf(address);
-      if (!existsSync(path))
-        return offline ? route.abort('internetdisconnected') : route.fallback();
-      if (offline) return route.fulfill({ path });
-      loading.add(route.request());
-      return route.continue({ url: filesUrl + address.pathname });
+      const { pathname } = new URL(route.request().url());
+      if (existsSync(join(previewDir, pathname)))
+        return route.continue({ url: filesUrl + pathname });
+      return offline ? route.abort('internetdisconnected') : route.fallback();
     }
   );
 
@@ -112,8 +109,8 @@ export async function newPhone(
     },
     async setOffline(now: boolean) {
       offline = now;
-      await expect.poll(() => loading.size, { timeout: 30_000 }).toBe(0);
-      await context.setOffline(now);
+      await context.addInitScript(reportOnline, !now);
+      await page.evaluate(reportOnline, !now);
     },
     async openFromMore(name: string | RegExp) {
       const selected = page.getByRole('tab', { name: 'More', selected: true });
