@@ -17,12 +17,9 @@ export function shiftClock(ms: number) {
   });
 }
 
-/** Starts the clock at 16:10Z today, so that no flow depends on when it runs. Returns the undo. */
+/** Starts the clock at 16:10Z today, so that no flow depends on when it runs. */
 export function pinTimeOfDay() {
-  clockShift = TIME_OF_DAY - (RealDate.now() % DAY);
+  globalThis.Date = RealDate;
+  clockShift = TIME_OF_DAY - (Date.now() % DAY);
   shiftClock(clockShift);
-  return () => {
-    clockShift = 0;
-    globalThis.Date = RealDate;
-  };
 }

@@ -30,9 +30,8 @@ export const test = base.extend<Fixtures>({
   timeOfDay: [
     // eslint-disable-next-line no-empty-pattern -- as above
     async ({}, use) => {
-      const undo = pinTimeOfDay();
+      pinTimeOfDay();
       await use();
-      undo();
     },
     { auto: true },
   ],
