@@ -1,5 +1,5 @@
 import type { BriefingSummary } from '@preflight/core/api';
 import { formatZulu, fromIso } from '@preflight/core/time';
 
-/** "6 Jan 2027 14:00Z": seen from the epoch, every time needs its whole date. */
+/** "6 Jan 2027 14:00Z": with 1970 as today, the full date is always written. */
 export const savedTime = ({ createdAt }: BriefingSummary) => formatZulu(fromIso(createdAt), 0);

@@ -20,7 +20,7 @@ export const SaveRouteButton = ({ route, now }: { route: Route; now: Instant }) 
   const toast = useToast();
   const [asking, setAsking] = useState(false);
   const ends = ({ points }: Route) => endsOf(points).join();
-  // Any departure that has passed is flown now.
+  // A departure time in the past is taken as now.
   const asFlown = (one: Route) =>
     leavesNow(fromIso(one.departAt), now) ? { ...one, departAt: '' } : one;
   const alike = useAppSelector(selectSavedRoutes).filter((one) => ends(one) === ends(route));

@@ -40,7 +40,7 @@ function textsOf(
   };
 }
 
-/** Each point typed, with its field. An empty waypoint is passed over. */
+/** Each point typed, with its field. Empty waypoints are skipped. */
 const stopsOf = ({ departure, waypoints, destination }: RouteAnswers) =>
   [
     { field: 'departure', text: departure },
@@ -48,7 +48,7 @@ const stopsOf = ({ departure, waypoints, destination }: RouteAnswers) =>
     { field: 'destination', text: destination },
   ].filter(({ text }) => text !== '') as { field: FieldPath<RouteTexts>; text: string }[];
 
-/** The route form's state, and the way from it to a briefing. */
+/** The route form's state, and its submit action. */
 export function useRouteForm() {
   const { t } = useTranslation(['planning', 'common']);
   const dispatch = useAppDispatch();

@@ -79,7 +79,7 @@ function procedureHeadline({ body, location }: Notam): string {
 }
 
 /** The first sentence, without the figures that draw an area. */
-function gistOf(notam: Notam): string {
+function summaryOf(notam: Notam): string {
   const message = messageOf(notam).slice(0, 1500);
   const restricted = /^(?:[A-Z]{2}\.\.)*(AIRSPACE .{3,60}?)\.\. ?TEMPORARY FLIGHT RESTRICTION/.exec(
     message
@@ -119,7 +119,7 @@ export function headline(notam: Notam, wording: Wording, now: Instant, place?: P
     .filter(({ subject, limitation }) => subject !== 'facility' && !limitation)
     .sort((a, b) => GRAVITY.indexOf(a.subject) - GRAVITY.indexOf(b.subject));
   if (closure?.subject === 'unknown' && notam.body)
-    return shortened(`Possible closure: ${gistOf(notam)}`);
+    return shortened(`Possible closure: ${summaryOf(notam)}`);
   if (closure) {
     const others = [...new Set(more.map(closureText))].filter(
       (text) => text !== closureText(closure)
@@ -133,13 +133,13 @@ export function headline(notam: Notam, wording: Wording, now: Instant, place?: P
     return [closureTextWithTime(closure, when()), rest].filter(Boolean).join('; ');
   }
   if (isProcedure(notam.body)) return procedureHeadline(notam);
-  const gist =
+  const summary =
     (notam.obstacle && obstacleHeadline(notam.obstacle, notam.body, wording)) ??
     conditionHeadline(notam.runwayConditions) ??
-    gistOf(notam);
+    summaryOf(notam);
   const endsOnOutage =
     notam.outage &&
-    gist.length < 2 * LONGEST_HEADLINE &&
-    /(?:out of service|unserviceable|inoperative|available|unusable|closed)$/.test(gist);
-  return (endsOnOutage ? gist + when() : shortened(gist)) || 'Notice with no text';
+    summary.length < 2 * LONGEST_HEADLINE &&
+    /(?:out of service|unserviceable|inoperative|available|unusable|closed)$/.test(summary);
+  return (endsOnOutage ? summary + when() : shortened(summary)) || 'Notice with no text';
 }

@@ -7,7 +7,7 @@ import { Row } from '@components/common/Layout';
 import { Txt } from '@components/common/Txt';
 import { Sentence } from '../Sentence';
 
-/** A longer group is a whole phrase, which the raw report already shows. */
+/** A longer group is not repeated beside its meaning: the raw report already shows it. */
 const LONGEST_GROUP = 24;
 
 interface Props {

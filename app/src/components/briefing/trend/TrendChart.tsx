@@ -104,7 +104,7 @@ export const TrendChart = ({ trend, name, minimums, units }: Props) => {
     },
     { path: gusts.map(({ at, gust }) => peak(xOf(at), yOf(gust!))), color: colors.chartSecondLine },
   ];
-  // The shade is over both wind limits, so that an allowed gust is never drawn in it.
+  // Shading starts above the higher wind limit, so that an allowed gust is not shaded.
   const edge = yOf(Math.max(...limitLines.map(({ value }) => value)));
   const outside = floor ? { y: edge, height: bottom - edge } : { y: top, height: edge - top };
   const sideLabels = [
