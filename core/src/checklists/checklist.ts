@@ -1,15 +1,15 @@
-export interface ChecklistItem {
-  id: string;
-  phase: string;
-  text: string;
-  order: number;
-}
+import { z } from 'zod';
 
-export interface Checklist {
-  id: string;
-  name: string;
-  items: ChecklistItem[];
-}
+export const checklistSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  items: z.array(
+    z.object({ id: z.string(), phase: z.string(), text: z.string(), order: z.number() })
+  ),
+});
+
+export type Checklist = z.infer<typeof checklistSchema>;
+export type ChecklistItem = Checklist['items'][number];
 
 export interface Phase {
   name: string;

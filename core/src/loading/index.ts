@@ -1,3 +1,3 @@
 export * from './balance';
 export * from './forms';
-export type * from './types';
+export * from './types';

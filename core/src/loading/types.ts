@@ -1,44 +1,40 @@
-export interface Station {
-  /** Loadings refer to a station by this, so that renaming it keeps its weight. */
-  id: string;
-  name: string;
-  armIn: number;
-  maxLb?: number;
-}
+import { z } from 'zod';
 
-export type EnvelopePoint = [armIn: number, weightLb: number];
+export const aircraftSchema = z.object({
+  id: z.string(),
+  tail: z.string(),
+  emptyWeightLb: z.number(),
+  emptyArmIn: z.number(),
+  maxGrossLb: z.number(),
+  fuelArmIn: z.number(),
+  fuelCapacityGal: z.number(),
+  fuelBurnGph: z.number(),
+  tasKt: z.number(),
+  /** Loadings refer to a station by its id, so that renaming it keeps its weight. */
+  stations: z.array(
+    z.object({ id: z.string(), name: z.string(), armIn: z.number(), maxLb: z.number().optional() })
+  ),
+  /** The corners as arm and weight, in order around the edge. */
+  envelope: z.array(z.tuple([z.number(), z.number()])),
+});
 
-export interface Aircraft {
-  id: string;
-  tail: string;
-  emptyWeightLb: number;
-  emptyArmIn: number;
-  maxGrossLb: number;
-  fuelArmIn: number;
-  fuelCapacityGal: number;
-  fuelBurnGph: number;
-  tasKt: number;
-  stations: Station[];
-  /** The corners, in order around the edge. */
-  envelope: EnvelopePoint[];
-}
-
-export interface Load {
+export const scenarioSchema = z.object({
+  id: z.string(),
+  aircraftId: z.string(),
+  name: z.string(),
   /** Pounds by station id. A station that is left out is empty. */
-  weights: Record<string, number>;
-  fuelGal: number;
-}
-
-/** A load as it is typed. */
-export interface LoadFields {
-  weights: Record<string, string>;
-  fuelGal: string;
-}
-
-export interface LoadingScenario extends Load {
-  id: string;
-  aircraftId: string;
-  name: string;
+  weights: z.record(z.string(), z.number()),
+  fuelGal: z.number(),
   /** What is typed, while a field is wrong. The figures above are then out of date. */
-  unfinished?: LoadFields;
-}
+  unfinished: z
+    .object({ weights: z.record(z.string(), z.string()), fuelGal: z.string() })
+    .optional(),
+});
+
+export type Aircraft = z.infer<typeof aircraftSchema>;
+export type Station = Aircraft['stations'][number];
+export type EnvelopePoint = Aircraft['envelope'][number];
+export type LoadingScenario = z.infer<typeof scenarioSchema>;
+export type Load = Pick<LoadingScenario, 'weights' | 'fuelGal'>;
+/** A load as it is typed. */
+export type LoadFields = NonNullable<LoadingScenario['unfinished']>;

@@ -1,29 +1,29 @@
+import { z } from 'zod';
 import { formatNumber } from '../units';
-import type { CalendarDate } from './calendar';
 
-export interface Flight {
-  date: CalendarDate;
-  aircraftTail: string;
-  from: string;
-  to: string;
-  totalHr: number;
-  nightHr: number;
-  dayLandings: number;
+export const logEntrySchema = z.object({
+  id: z.string(),
+  date: z.string(),
+  aircraftTail: z.string(),
+  from: z.string(),
+  to: z.string(),
+  totalHr: z.number(),
+  nightHr: z.number(),
+  dayLandings: z.number(),
   /** To a full stop. The FAA counts no others for night currency. */
-  nightLandings: number;
-  nightTouchAndGoes: number;
-  instrumentHr: number;
-  approaches: number;
-  holds: boolean;
+  nightLandings: z.number(),
+  nightTouchAndGoes: z.number(),
+  instrumentHr: z.number(),
+  approaches: z.number(),
+  holds: z.boolean(),
   /** An instrument proficiency check or instrument flight test was passed. */
-  instrumentCheck: boolean;
-  flightReview: boolean;
-  remarks: string;
-}
+  instrumentCheck: z.boolean(),
+  flightReview: z.boolean(),
+  remarks: z.string(),
+});
 
-export interface LogEntry extends Flight {
-  id: string;
-}
+export type LogEntry = z.infer<typeof logEntrySchema>;
+export type Flight = Omit<LogEntry, 'id'>;
 
 export const MAX_LOG_ENTRIES = 100_000;
 

@@ -1,6 +1,6 @@
 export { calendarDateOf, formatDate, type CalendarDate } from './calendar';
 export { formatHours, landingsOf, logTotals, MAX_LOG_ENTRIES, newestFirst } from './entry';
-export type { Flight, LogEntry } from './entry';
+export { logEntrySchema, type Flight, type LogEntry } from './entry';
 export * from './exportCsv';
 export * from './form';
 export * from './importCsv';

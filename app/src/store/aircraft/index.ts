@@ -1,36 +1,14 @@
-import type { Aircraft, LoadingScenario } from '@preflight/core/loading';
+import {
+  aircraftSchema,
+  scenarioSchema,
+  type Aircraft,
+  type LoadingScenario,
+} from '@preflight/core/loading';
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { putById } from '@store/putById';
 import type { RootState } from '@store/index';
 import { persisted } from '@store/storage/persisted';
-
-const aircraftSchema = z.object({
-  id: z.string(),
-  tail: z.string(),
-  emptyWeightLb: z.number(),
-  emptyArmIn: z.number(),
-  maxGrossLb: z.number(),
-  fuelArmIn: z.number(),
-  fuelCapacityGal: z.number(),
-  fuelBurnGph: z.number(),
-  tasKt: z.number(),
-  stations: z.array(
-    z.object({ id: z.string(), name: z.string(), armIn: z.number(), maxLb: z.number().optional() })
-  ),
-  envelope: z.array(z.tuple([z.number(), z.number()])),
-});
-
-const scenarioSchema = z.object({
-  id: z.string(),
-  aircraftId: z.string(),
-  name: z.string(),
-  weights: z.record(z.string(), z.number()),
-  fuelGal: z.number(),
-  unfinished: z
-    .object({ weights: z.record(z.string(), z.string()), fuelGal: z.string() })
-    .optional(),
-});
 
 const schema = z.object({
   list: z.array(aircraftSchema),

@@ -1,9 +1,4 @@
-import {
-  entitlementSchema,
-  redeemReplySchema,
-  type Entitlement,
-  type RedeemReply,
-} from '@preflight/core/api';
+import { entitlementSchema, redeemReplySchema, type Entitlement } from '@preflight/core/api';
 import { isProAt, readCode, storeOf } from '@preflight/core/offers';
 import { fromIso, type Instant } from '@preflight/core/time';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
@@ -14,30 +9,30 @@ import type { RootState } from '@store/index';
 import { persisted } from '@store/storage/persisted';
 
 /** A code as `readCode` gives it, and as the pilot would recognize it. */
-export interface EnteredCode {
-  code: string;
-  shown: string;
-}
+const enteredSchema = z.object({ code: z.string(), shown: z.string() });
+/** `trouble` is why the last try got no answer. */
+const pendingSchema = enteredSchema.extend({ trouble: z.string().optional() });
+/** `bought` is Pro that a store gave after this answer, which it replaces on screen. */
+const answerSchema = enteredSchema.extend({
+  reply: redeemReplySchema,
+  bought: entitlementSchema.optional(),
+});
 
-export interface PendingCode extends EnteredCode {
-  /** Why the last try got no answer. */
-  trouble?: string;
-}
-
-export interface Answer extends EnteredCode {
-  reply: RedeemReply;
-  /** Pro that a store gave after this answer, which it replaces on screen. */
-  bought?: Entitlement;
-}
-
-interface BillingState {
-  entitlement: Entitlement | null;
+const schema = z.object({
+  entitlement: entitlementSchema.nullable(),
   /** How far the backend's clock is ahead of the phone's. Pro runs by the backend's. */
-  clockOffsetMs: number;
+  clockOffsetMs: z.number().default(0),
   /** From before a code is sent until it is answered, so that no crash or outage loses it. */
-  pending: PendingCode[];
+  pending: z.array(pendingSchema).default([]),
   /** Until the pilot has seen them. */
-  answers: Answer[];
+  answers: z.array(answerSchema).default([]),
+});
+
+export type EnteredCode = z.infer<typeof enteredSchema>;
+export type PendingCode = z.infer<typeof pendingSchema>;
+export type Answer = z.infer<typeof answerSchema>;
+
+interface BillingState extends z.infer<typeof schema> {
   /** The text in the code field. */
   draft: string;
   sending: string[];
@@ -146,21 +141,7 @@ export const {
   answersSeen,
 } = slice.actions;
 
-const enteredSchema = z.object({ code: z.string(), shown: z.string() });
-
-export const reducer = persisted(slice.reducer, {
-  name: 'billing',
-  schema: z.object({
-    entitlement: entitlementSchema.nullable(),
-    clockOffsetMs: z.number().default(0),
-    pending: z.array(enteredSchema.extend({ trouble: z.string().optional() })).default([]),
-    answers: z
-      .array(
-        enteredSchema.extend({ reply: redeemReplySchema, bought: entitlementSchema.optional() })
-      )
-      .default([]),
-  }),
-});
+export const reducer = persisted(slice.reducer, { name: 'billing', schema });
 
 export const selectEntitlement = (state: RootState) => state.billing.entitlement ?? undefined;
 export const selectIsPro = (state: RootState) =>

@@ -1,19 +1,12 @@
-import { checksAfterEdit, type Checklist } from '@preflight/core/checklists';
+import { checklistSchema, checksAfterEdit, type Checklist } from '@preflight/core/checklists';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import type { RootState } from '@store/index';
 import { persisted } from '@store/storage/persisted';
 import { putById } from '@store/putById';
 
-const itemSchema = z.object({
-  id: z.string(),
-  phase: z.string(),
-  text: z.string(),
-  order: z.number(),
-});
-
 const schema = z.object({
-  list: z.array(z.object({ id: z.string(), name: z.string(), items: z.array(itemSchema) })),
+  list: z.array(checklistSchema),
   /** The ids of the checked items, by checklist. */
   runs: z.record(z.string(), z.array(z.string())).default({}),
   /** The checklist opened last, which the kneeboard shows. */

@@ -1,4 +1,4 @@
-import type { LogEntry } from '@preflight/core/logbook';
+import { logEntrySchema, type LogEntry } from '@preflight/core/logbook';
 import { z } from 'zod';
 import { checkVersion } from '../storage/versions';
 
@@ -39,26 +39,7 @@ export function pagesAfterDeleting(pages: Pages, id: string): Pages {
   return page ? { [page.number]: page.entries.filter((entry) => entry.id !== id) } : {};
 }
 
-const entrySchema = z.object({
-  id: z.string(),
-  date: z.string(),
-  aircraftTail: z.string(),
-  from: z.string(),
-  to: z.string(),
-  totalHr: z.number(),
-  nightHr: z.number(),
-  dayLandings: z.number(),
-  nightLandings: z.number(),
-  nightTouchAndGoes: z.number(),
-  instrumentHr: z.number(),
-  approaches: z.number(),
-  holds: z.boolean(),
-  instrumentCheck: z.boolean(),
-  flightReview: z.boolean(),
-  remarks: z.string(),
-});
-
-const rowSchema = z.object({ entries: z.array(entrySchema) });
+const rowSchema = z.object({ entries: z.array(logEntrySchema) });
 
 export const parsePage = (row: unknown): LogEntry[] =>
   rowSchema.parse(checkVersion(row, FORMAT_VERSION)).entries;
