@@ -12,20 +12,16 @@ const untranspiled = [
   'magvar',
 ];
 
-const babel = {
-  configFile: `${__dirname}/babel.config.js`,
-  // Metro handles `import()` itself.
-  plugins: [require.resolve('@babel/plugin-transform-dynamic-import')],
-};
-
 const project = (platform, tests) => ({
+  // With one id, the two projects share a cache.
+  id: 'preflight',
   displayName: platform,
   preset: '@react-native/jest-preset',
   rootDir: __dirname,
   haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
   testMatch: [`<rootDir>/__tests__/${tests}.test.ts?(x)`],
   setupFiles: ['<rootDir>/__tests__/nativeEdge.js'],
-  transform: { '\\.(m?js|tsx?)$': ['babel-jest', babel] },
+  transform: { '\\.(m?js|tsx?)$': '<rootDir>/jest.transform.js' },
   transformIgnorePatterns: [`node_modules/(?!${untranspiled.join('|')})`],
 });
 

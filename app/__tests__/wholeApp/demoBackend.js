@@ -1,21 +1,18 @@
-import { spawn } from 'node:child_process';
+import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 
-/** `preflight demo` on a free loopback port. */
+/** The backend in demo mode on a free loopback port, in a process of its own. */
 export async function startDemo() {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/cli/main.ts', 'demo'], {
+  const child = fork(join(__dirname, 'demoServer.mts'), {
     cwd: join(__dirname, '../../..'),
-    env: { PORT: '0', LOG_LEVEL: 'error' },
-    stdio: ['ignore', 'pipe', 'inherit'],
+    execArgv: ['--liftoff-only', '--import', 'tsx'],
+    env: {},
   });
-  const closed = once(child, 'close');
+  const exited = once(child, 'exit');
   const url = await new Promise((resolve, reject) => {
-    child.stdout.on('data', (text) => {
-      const address = /running at (\S+)/.exec(text);
-      if (address) resolve(address[1]);
-    });
-    closed.then(() => reject(new Error('The demo backend did not start.')));
+    child.once('message', resolve);
+    exited.then(() => reject(new Error('The demo backend did not start.')));
   });
-  return { url, stop: () => (child.kill(), closed) };
+  return { url, stop: () => (child.kill(), exited) };
 }

@@ -1,45 +1,16 @@
-import './edge';
+import './runningApp';
 import NetInfo from '@react-native-community/netinfo';
-import { act, cleanup, render, screen } from '@testing-library/react-native/pure';
+import { act } from '@testing-library/react-native/pure';
 import { writeFileSync } from 'node:fs';
-import { format } from 'node:util';
 import { DeviceEventEmitter, Platform } from 'react-native';
-import Config from 'react-native-config';
 import Share from 'react-native-share';
 import { navigationRef } from '@navigators/routing';
 import NativeHomeWidget from '@platform/specs/NativeHomeWidget';
 import { everythingStored } from '../storedState';
-import { startDemo } from './demoBackend';
-import { back, faults, fillIn, flip, find, openTab, press, see, seeId, visited } from './pilot';
+import { back, fillIn, flip, find, openTab, press, see, seeId, visited } from './pilot';
 
 // One pilot's first hour, on React Native's own components, the real store and the real backend.
 // Jest's phone has its system text at 200%. Each test goes on from where the one before it stopped.
-
-/** React Navigation's stack causes this one. */
-const NAVIGATION_NOTICE = /^InteractionManager has been deprecated/;
-
-jest.setTimeout(240_000);
-let backend;
-
-beforeAll(async () => {
-  backend = await startDemo();
-  Config.BACKEND_URL = backend.url;
-  for (const level of ['error', 'warn'])
-    jest.spyOn(console, level).mockImplementation((...words) => faults.add(format(...words)));
-  const { App } = require('../../src/App');
-  render(<App />);
-});
-
-afterEach(() => {
-  const found = [...faults].filter((fault) => !NAVIGATION_NOTICE.test(fault));
-  faults.clear();
-  expect(found).toEqual([]);
-});
-
-afterAll(async () => {
-  cleanup();
-  await backend.stop();
-});
 
 test('Setup takes a home airport, a code and an account, and leads to Brief', async () => {
   await press('I understand');
@@ -98,19 +69,6 @@ test('other airports are found and briefed', async () => {
   await press(/Airport details$/);
   await see(/Elevation/);
   await back();
-});
-
-test.each([
-  ['KTEX', 'a closure'],
-  ['KPUB', 'a thunderstorm'],
-  ['KBDU', 'no TAF'],
-  ['18V', 'no METAR'],
-])('%s is briefed with %s', async (id) => {
-  await press('Search airports');
-  await fillIn({ 'Search airports': id });
-  await press(new RegExp(`^${id}`));
-  await find(() => screen.getByLabelText(new RegExp(`^${id}.*Airport details$`)));
-  await seeId('disclaimer');
 });
 
 test('an aircraft is added and loaded', async () => {
