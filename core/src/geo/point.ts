@@ -21,17 +21,13 @@ export const wrapDegrees = (degrees: number): number => ((degrees % 360) + 360) 
 export const unwrapLongitude = (lon: number, near: number): number =>
   lon - 360 * Math.round((lon - near) / 360);
 
-export const forGeolib = ({ lat, lon }: Point) => ({ latitude: lat, longitude: lon });
-
 export const distanceNm = (from: Point, to: Point): number =>
-  (getDistance(forGeolib(from), forGeolib(to), MILLIMETRE) / GEOLIB_RADIUS_METRES) *
-  EARTH_RADIUS_NM;
+  (getDistance(from, to, MILLIMETRE) / GEOLIB_RADIUS_METRES) * EARTH_RADIUS_NM;
 
 /** The true course at `from` of the great circle to `to`. */
-export const bearingDeg = (from: Point, to: Point): number =>
-  getGreatCircleBearing(forGeolib(from), forGeolib(to));
+export const bearingDeg = (from: Point, to: Point): number => getGreatCircleBearing(from, to);
 
 export function destination(from: Point, courseDeg: number, nm: number): Point {
-  const reached = computeDestinationPoint(forGeolib(from), nm, courseDeg, EARTH_RADIUS_NM);
+  const reached = computeDestinationPoint(from, nm, courseDeg, EARTH_RADIUS_NM);
   return { lat: reached.latitude, lon: reached.longitude };
 }

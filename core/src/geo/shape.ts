@@ -1,6 +1,6 @@
 import { isPointInPolygon } from 'geolib';
 import { distanceToLegNm, pointAlong, type Leg } from './leg';
-import { bearingDeg, EARTH_RADIUS_NM, forGeolib, type Point } from './point';
+import { bearingDeg, EARTH_RADIUS_NM, type Point } from './point';
 import {
   angleBetween,
   weightedSum,
@@ -74,7 +74,7 @@ function isClearOf(shape: Shape, leg: Leg, marginNm: number): boolean {
 
 function contains(shape: Shape, point: Point): boolean {
   if (isClearOf(shape, { from: point, to: point }, 0)) return false;
-  const within = (ring: Ring) => isPointInPolygon(forGeolib(point), cornersOf(ring).map(forGeolib));
+  const within = (ring: Ring) => isPointInPolygon(point, cornersOf(ring));
   return within(shape.polygon) && !shape.holes?.some(within);
 }
 

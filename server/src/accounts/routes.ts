@@ -10,7 +10,7 @@ import {
 import { tryAgainIn } from '@preflight/core/offers';
 import type { FastifyRequest } from 'fastify';
 import type { ServerContext } from '../context';
-import { HttpError, type App } from '../http';
+import { HttpError, security, type App } from '../http';
 import { byPassword, byRecoveryCode, provenAccount } from './credentials';
 import { deleteAccount, replaceRecoveryCode, resetPassword, signIn, signUp } from './lifecycle';
 import {
@@ -24,7 +24,6 @@ import {
 import { addressOf, countTry, forgetOldTries, TRY_WINDOW_MS, tryLimit } from './tries';
 
 const MOST_SIGN_UPS_PER_ADDRESS = 100;
-const security = [{ bearer: [] }];
 const response = { 200: signedInReplySchema };
 
 export async function registerAccounts(app: App, context: ServerContext): Promise<void> {

@@ -11,7 +11,7 @@ import { MINUTE } from '@preflight/core/time';
 import { requireCaller, type Caller } from '../accounts/sessions';
 import { addressOf } from '../accounts/tries';
 import type { ServerContext } from '../context';
-import { HttpError, type App } from '../http';
+import { HttpError, security, type App } from '../http';
 import { currentEntitlement } from './guard';
 import { addTime, lockOwners, readEntitlement } from './entitlements';
 import { redeem } from './offers/redeem';
@@ -19,7 +19,6 @@ import { addTestCodes } from './offers/testCodes';
 import { connectStores } from './stores';
 import { claimPurchase } from './subscriptions';
 
-const security = [{ bearer: [] }];
 const response = { 200: entitlementSchema };
 
 async function purchaseLocally(context: ServerContext, caller: Caller, planId: PlanId) {

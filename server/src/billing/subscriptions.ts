@@ -3,6 +3,7 @@ import { deferGrantedTime, STORE_NAMES } from '@preflight/core/offers';
 import { DAY, HOUR, MINUTE, type Instant } from '@preflight/core/time';
 import type { Caller } from '../accounts/sessions';
 import type { ServerContext } from '../context';
+import type { Database } from '../db';
 import { messageOf } from '../errors';
 import { HttpError } from '../http';
 import {
@@ -33,6 +34,12 @@ function changedAt(known: SubscriptionRow | undefined, status: StoreStatus, now:
   return seenEnded ? now : Math.min(now, Math.max(+known.until, status.runningSince));
 }
 
+const forget = (trx: Database, owner_id: string, purchase_id: string) =>
+  trx
+    .deleteFrom('subscriptions')
+    .where((is) => is.and({ owner_id, purchase_id }))
+    .execute();
+
 const record = ({ db, clock }: ServerContext, ownerId: string, status: StoreStatus) =>
   db.transaction().execute(async (trx) => {
     const now = clock();
@@ -49,13 +56,7 @@ const record = ({ db, clock }: ServerContext, ownerId: string, status: StoreStat
         conflict.columns(['owner_id', 'store', 'purchase_id']).doUpdateSet(state)
       )
       .execute();
-    if (status.replaces) {
-      await trx
-        .deleteFrom('subscriptions')
-        .where('owner_id', '=', ownerId)
-        .where('purchase_id', '=', status.replaces)
-        .execute();
-    }
+    if (status.replaces) await forget(trx, ownerId, status.replaces);
     const others = ledgers.rows.filter((it) => it !== known && it.purchase_id !== status.replaces);
     const subscriptions = [...others, row].map(toSubscription);
     await writeGranted(trx, ownerId, (ledger) =>
@@ -69,11 +70,7 @@ const release = ({ db, clock }: ServerContext, ownerId: string, purchaseId: stri
   db.transaction().execute(async (trx) => {
     await lockOwners(trx, [ownerId]);
     const ledgers = await readLedgers(trx, ownerId);
-    await trx
-      .deleteFrom('subscriptions')
-      .where('owner_id', '=', ownerId)
-      .where('purchase_id', '=', purchaseId)
-      .execute();
+    await forget(trx, ownerId, purchaseId);
     const others = ledgers.rows.filter((row) => row.purchase_id !== purchaseId).map(toSubscription);
     await writeGranted(trx, ownerId, (ledger) =>
       deferGrantedTime(ledgers[ledger], others, clock())

@@ -3,12 +3,15 @@ import {
   nearbyReplySchema,
   notamReplySchema,
   tafReplySchema,
+  terrainReplySchema,
   tfrReplySchema,
+  windsReplySchema,
 } from '@preflight/core/api';
 import type { z } from 'zod';
 import type { Clock } from '../context';
 import type { Sources } from '../sources';
 import {
+  courseQuerySchema,
   metarQuerySchema,
   notamQuerySchema,
   positionSchema,
@@ -23,7 +26,10 @@ export interface Call<Query = unknown> {
   summary: string;
   query: z.ZodType<Query>;
   reply: z.ZodType;
+  /** The mirrors that it is answered from. With none, it reads on demand and no reply is reused. */
   needs: MirrorName[];
+  /** Over HTTP, only for a caller with Pro. */
+  pro?: boolean;
   /** Upstream work that is worth a short wait. */
   prepare?(query: Query): Promise<unknown> | undefined;
   answer(query: Query): unknown;
@@ -70,6 +76,22 @@ export function briefingCalls(sources: Sources, clock: Clock): Record<string, Ca
       reply: nearbyReplySchema,
       needs: ['metar', 'stations'],
       answer: replies.nearby,
+    }),
+    '/winds': call({
+      summary: 'Winds aloft along a route',
+      query: courseQuerySchema,
+      reply: windsReplySchema,
+      needs: [],
+      pro: true,
+      answer: ({ route }) => sources.winds.along(route),
+    }),
+    '/terrain': call({
+      summary: 'The ground along a route',
+      query: courseQuerySchema,
+      reply: terrainReplySchema,
+      needs: [],
+      pro: true,
+      answer: ({ route }) => sources.terrainAlong(route),
     }),
   };
 }

@@ -19,7 +19,7 @@ export interface InProcessOptions {
  * database, whether or not the server runs, and so keeps to the same upstream limits.
  */
 export async function withFetcher<Result>(
-  { env, demo, replay, clock = Date.now }: InProcessOptions,
+  { env, demo = false, replay, clock = Date.now }: InProcessOptions,
   use: (fetcher: Fetcher) => Result | Promise<Result>
 ): Promise<Result> {
   const closers: (() => Promise<unknown>)[] = [];
@@ -32,7 +32,8 @@ export async function withFetcher<Result>(
     const db = await (standin ? openDatabase({}, 'memory') : openDatabase(env));
     closers.push(() => db.destroy());
     // Each failure is in the status of a reply, so nothing is logged.
-    const sources = startSources({ db, clock, env: standin?.env ?? env, log: { warn() {} } });
+    const log = { warn() {} };
+    const sources = startSources({ db, clock, demo, log, env: standin?.env ?? env });
     closers.push(sources.stop);
     await sources.tick();
     const calls = briefingCalls(sources, clock);

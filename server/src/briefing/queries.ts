@@ -1,3 +1,9 @@
+import {
+  MAX_ROUTE_NM,
+  MAX_WAYPOINTS,
+  readCoordinates,
+  routeLengthNm,
+} from '@preflight/core/planning';
 import { z } from 'zod';
 import { HISTORY_HOURS } from '../sources/weather/metars';
 import type { RoutePoint } from './tfrs';
@@ -44,3 +50,24 @@ export const metarQuerySchema = z.object({
 export const tafQuerySchema = z.object({ ids });
 export const notamQuerySchema = z.object({ loc: id });
 export const tfrQuerySchema = z.object({ route });
+
+const point = z.object({ lat: z.number(), lon: z.number() }, 'Give each point as lat,lon');
+
+export const courseQuerySchema = z.object({
+  route: z
+    .string()
+    .max(1000)
+    .describe('Two to ten points: 39.86,-104.67;38.81,-104.7')
+    .transform((text): unknown => text.split(';').map(readCoordinates))
+    .pipe(
+      z
+        .array(point)
+        .min(2)
+        .max(MAX_WAYPOINTS + 2)
+    )
+    // The points travel rounded, hence the extra mile.
+    .refine(
+      (points) => routeLengthNm(points) <= MAX_ROUTE_NM + 1,
+      `The limit is ${MAX_ROUTE_NM} nm`
+    ),
+});

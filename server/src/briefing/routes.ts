@@ -1,8 +1,10 @@
 import { errorReplySchema } from '@preflight/core/api';
 import { SECOND } from '@preflight/core/time';
+import type { FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
+import { requirePro } from '../billing';
 import type { ServerContext } from '../context';
-import type { App } from '../http';
+import { security, type App } from '../http';
 import type { Sources } from '../sources';
 import { briefingCalls, type Call } from './calls';
 
@@ -19,7 +21,9 @@ const atMost = (ms: number, work: Promise<unknown>) =>
     void work.then(resolve).finally(() => clearTimeout(timer));
   });
 
-export async function registerBriefing(app: App, { clock }: ServerContext, sources: Sources) {
+export async function registerBriefing(app: App, context: ServerContext, sources: Sources) {
+  const { clock } = context;
+  const proOnly = async (request: FastifyRequest) => void (await requirePro(context, request));
   const calls = briefingCalls(sources, clock);
   const cache = new LRUCache<string, { stamp: string; json: string }>({
     maxSize: CACHE_CHARACTERS,
@@ -34,12 +38,15 @@ export async function registerBriefing(app: App, { clock }: ServerContext, sourc
     const schema = {
       summary: call.summary,
       tags: ['briefing'],
+      ...(call.pro && { security }),
       querystring: call.query,
       response: { 200: call.reply, '4xx': errorReplySchema },
     };
+    const preValidation = call.pro ? proOnly : [];
 
-    app.get(path, { schema }, async (request, reply) => {
+    app.get(path, { schema, preValidation }, async (request, reply) => {
       const { query } = request;
+      if (mirrors.length === 0) return call.answer(query);
       if (loading && !mirrors.every((mirror) => mirror.status().ok)) {
         await atMost(FIRST_LOAD_WAIT, loading);
       }

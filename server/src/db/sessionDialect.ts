@@ -1,13 +1,6 @@
-import {
-  PostgresAdapter,
-  PostgresDriver,
-  PostgresIntrospector,
-  PostgresQueryCompiler,
-  type Dialect,
-  type PostgresPool,
-} from 'kysely';
+import { PostgresDialect, type PostgresPool } from 'kysely';
 
-export interface SessionResult {
+interface SessionResult {
   command: string;
   rowCount: number;
   rows: unknown[];
@@ -25,9 +18,5 @@ export interface SessionPool {
   end(): Promise<void>;
 }
 
-export const sessionDialect = (pool: SessionPool): Dialect => ({
-  createAdapter: () => new PostgresAdapter(),
-  createDriver: () => new PostgresDriver({ pool: pool as unknown as PostgresPool }),
-  createIntrospector: (db) => new PostgresIntrospector(db),
-  createQueryCompiler: () => new PostgresQueryCompiler(),
-});
+export const sessionDialect = (pool: SessionPool) =>
+  new PostgresDialect({ pool: pool as unknown as PostgresPool });

@@ -12,13 +12,11 @@ import type { FastifyRequest } from 'fastify';
 import { requireAccount } from '../accounts';
 import { requirePro } from '../billing';
 import type { ServerContext } from '../context';
-import { HttpError, type App } from '../http';
+import { HttpError, security, type App } from '../http';
 import { changesAfter, deleteBriefings, readBodies, storeBriefings } from './briefings';
 
 /** A character of JSON takes up to three bytes. */
 const UPLOAD_BYTES = 3 * (HISTORY_LIMITS.batchSize + HISTORY_LIMITS.briefingSize);
-
-const security = [{ bearer: [] }];
 
 export async function registerHistory(app: App, context: ServerContext): Promise<void> {
   const { db, demo } = context;

@@ -1,47 +1,12 @@
-import {
-  imageryLayerSchema,
-  imageryReplySchema,
-  terrainReplySchema,
-  waypointsReplySchema,
-  windsReplySchema,
-} from '@preflight/core/api';
+import { imageryLayerSchema, imageryReplySchema, waypointsReplySchema } from '@preflight/core/api';
 import { MAX_TILE_ZOOM } from '@preflight/core/geo';
-import {
-  MAX_ROUTE_NM,
-  MAX_WAYPOINTS,
-  readCoordinates,
-  routeLengthNm,
-} from '@preflight/core/planning';
+import { MAX_WAYPOINTS } from '@preflight/core/planning';
 import { z } from 'zod';
 import { requirePro } from '../billing';
 import type { ServerContext } from '../context';
-import { HttpError, type App } from '../http';
+import { HttpError, security, type App } from '../http';
+import type { Sources } from '../sources';
 import { UpstreamError } from '../sources/upstream';
-import { createImagery } from './imagery';
-import { createTerrain } from './terrain';
-import { createWaypointFinder } from './waypoints';
-import { createWinds } from './winds';
-
-const position = z.object({ lat: z.number(), lon: z.number() }, 'Give each point as lat,lon');
-
-const routeQuery = z.object({
-  route: z
-    .string()
-    .max(1000)
-    .describe('Two to ten points: 39.86,-104.67;38.81,-104.7')
-    .transform((text): unknown => text.split(';').map(readCoordinates))
-    .pipe(
-      z
-        .array(position)
-        .min(2)
-        .max(MAX_WAYPOINTS + 2)
-    )
-    // The points travel rounded, hence the extra mile.
-    .refine(
-      (points) => routeLengthNm(points) <= MAX_ROUTE_NM + 1,
-      `The limit is ${MAX_ROUTE_NM} nm`
-    ),
-});
 
 const waypointsQuery = z.object({
   ids: z
@@ -72,39 +37,11 @@ function refuseUpstream(error: unknown): never {
     : error;
 }
 
-const about = (summary: string) => ({ summary, tags: ['route'], security: [{ bearer: [] }] });
+const about = (summary: string) => ({ summary, tags: ['route'], security });
 
-export async function registerPlanning(app: App, context: ServerContext): Promise<void> {
-  const findWaypoints = createWaypointFinder(context);
-  const winds = createWinds(context, findWaypoints);
-  const imagery = createImagery(context);
-  const terrainAlong = createTerrain(context);
-  app.addHook('onClose', () => Promise.all([winds.stop(), imagery.stop()]));
+export async function registerPlanning(app: App, context: ServerContext, sources: Sources) {
+  const { findWaypoints, imagery } = sources;
   app.addHook('preValidation', async (request) => void (await requirePro(context, request)));
-
-  app.get(
-    '/winds',
-    {
-      schema: {
-        ...about('Winds aloft along a route'),
-        querystring: routeQuery,
-        response: { 200: windsReplySchema },
-      },
-    },
-    ({ query }) => winds.along(query.route)
-  );
-
-  app.get(
-    '/terrain',
-    {
-      schema: {
-        ...about('The ground along a route'),
-        querystring: routeQuery,
-        response: { 200: terrainReplySchema },
-      },
-    },
-    ({ query }) => terrainAlong(query.route)
-  );
 
   app.get(
     '/waypoints',

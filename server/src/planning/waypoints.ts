@@ -1,15 +1,22 @@
 import type { RoutePoint } from '@preflight/core/api';
 import { DAY } from '@preflight/core/time';
 import { z } from 'zod';
-import type { ServerContext } from '../context';
-import { fetchUpstream, parseJson, WEATHER_SERVICE, weatherUrl } from '../sources/upstream';
+import type { MirrorContext } from '../sources/mirror';
+import {
+  fetchUpstream,
+  parseJson,
+  UPSTREAM_TIMEOUT_MS,
+  WEATHER_SERVICE,
+  weatherUrl,
+} from '../sources/upstream';
 import { withinLookupLimit } from './lookupRateLimit';
-import { UPSTREAM_TIMEOUT_MS } from './onDemand';
-import { PromiseCache } from './promiseCache';
+import { promiseCache } from './promiseCache';
 
 const NAMES_KEPT = 20_000;
 
 type Kind = 'navaid' | 'fix';
+
+const kindOf = (id: string): Kind => (id.length === 5 ? 'fix' : 'navaid');
 
 const rowsSchema = z.array(
   z.object({
@@ -24,10 +31,10 @@ const rowsSchema = z.array(
 export type WaypointFinder = ReturnType<typeof createWaypointFinder>;
 
 /** Looks up navaids and fixes at the weather service, each at most once a day. */
-export function createWaypointFinder(context: ServerContext) {
+export function createWaypointFinder(context: MirrorContext) {
   const { env, clock } = context;
   const baseUrl = weatherUrl(env);
-  const known = new PromiseCache<RoutePoint[]>(NAMES_KEPT);
+  const known = promiseCache<RoutePoint[]>(NAMES_KEPT);
 
   async function ask(kind: Kind, ids: string[]): Promise<RoutePoint[]> {
     const query = new URLSearchParams({ ids: ids.join(), format: 'json' });
@@ -45,22 +52,17 @@ export function createWaypointFinder(context: ServerContext) {
     }));
   }
 
-  function findAll(kind: Kind, ids: string[]): Promise<RoutePoint[]>[] {
+  function findAll(kind: Kind, names: string[]): Promise<RoutePoint[]>[] {
+    const ids = names.filter((id) => kindOf(id) === kind);
     const today = Math.floor(clock() / DAY);
     let asked: Promise<RoutePoint[]> | undefined;
     return ids.map((id) =>
-      known.get(`${today}:${id}`, async () =>
+      known(`${today}:${id}`, async () =>
         (await (asked ??= ask(kind, ids))).filter((point) => point.id === id)
       )
     );
   }
 
-  return async (ids: string[]): Promise<RoutePoint[]> => {
-    const isFix = (id: string) => id.length === 5;
-    const navaids = findAll(
-      'navaid',
-      ids.filter((id) => !isFix(id))
-    );
-    return (await Promise.all([...navaids, ...findAll('fix', ids.filter(isFix))])).flat();
-  };
+  return async (ids: string[]): Promise<RoutePoint[]> =>
+    (await Promise.all([...findAll('navaid', ids), ...findAll('fix', ids)])).flat();
 }

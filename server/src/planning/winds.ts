@@ -2,17 +2,16 @@ import type { WindsRecord, WindsReply } from '@preflight/core/api';
 import { distanceToLegNm, legsOf, type Point } from '@preflight/core/geo';
 import { decodeBulletin, keepSites, WIND_SITE_REACH_NM } from '@preflight/core/planning';
 import { HOUR, MINUTE, toIso, type Instant } from '@preflight/core/time';
-import type { ServerContext } from '../context';
-import type { Source } from '../sources/mirror';
+import { Mirror, type MirrorContext, type Source } from '../sources/mirror';
 import {
   fetchUpstream,
   MEGABYTE,
   unreadable,
+  UPSTREAM_TIMEOUT_MS,
   UpstreamError,
   WEATHER_SERVICE,
   weatherUrl,
 } from '../sources/upstream';
-import { mirrorOnDemand, UPSTREAM_TIMEOUT_MS } from './onDemand';
 import type { WaypointFinder } from './waypoints';
 import { placeSites, regionOf, REGIONS, type Region, type WindSite } from './windSites';
 
@@ -41,6 +40,7 @@ const windsSource = (
   intervalMs: 15 * MINUTE,
   retryMs: MINUTE,
   maxAgeMs: HOUR,
+  wanted: (asked) => asked,
 
   async poll({ now, signal, entries, saveAll }) {
     const bulletins = await Promise.all(
@@ -77,31 +77,33 @@ const windsSource = (
   },
 });
 
-export function createWinds(context: ServerContext, findWaypoints: WaypointFinder) {
+export function createWinds(context: MirrorContext, findWaypoints: WaypointFinder) {
   const baseUrl = weatherUrl(context.env);
-  const copies = REGIONS.map((region) => ({
-    region,
-    ...mirrorOnDemand(windsSource(baseUrl, region, findWaypoints), context),
-  }));
+  const copies = new Map(
+    REGIONS.map((region) => [
+      region,
+      new Mirror(windsSource(baseUrl, region, findWaypoints), context),
+    ])
+  );
 
   async function along(route: Point[]): Promise<WindsReply> {
-    const needed = copies.filter(({ region }) => route.some((point) => regionOf(point) === region));
-    const mirrors = await Promise.all(needed.map((copy) => copy.read()));
+    const regions = REGIONS.filter((region) => route.some((point) => regionOf(point) === region));
+    const mirrors = regions.map((region) => copies.get(region)!);
+    await Promise.all(mirrors.map((mirror) => mirror.sharedTick()));
     const legs = legsOf(route);
-    const nearness = new Map<string, boolean>();
-    const isNear = (site: WindSite) => {
-      const near =
-        nearness.get(site.id) ??
-        legs.some((leg) => distanceToLegNm(site, leg) <= WIND_SITE_REACH_NM);
-      nearness.set(site.id, near);
-      return near;
-    };
-    const data = mirrors
-      .flatMap(({ entries }) => entries.get(ALL))
-      .map(({ raw, basedOn, sites: all }) => {
-        const sites = all.filter(isNear);
-        return { raw: keepSites(raw, new Set(sites.map(({ id }) => id))), basedOn, sites };
-      });
+    const isNear = (site: WindSite) =>
+      legs.some((leg) => distanceToLegNm(site, leg) <= WIND_SITE_REACH_NM);
+    // Every bulletin lists much the same sites, so each is measured once.
+    const bulletins = mirrors.flatMap(({ entries }) => entries.get(ALL));
+    const byId = new Map(
+      bulletins.flatMap(({ sites }) => sites.map((site) => [site.id, site] as const))
+    );
+    const near = new Set([...byId.values()].filter(isNear).map(({ id }) => id));
+    const data = bulletins.map(({ raw, basedOn, sites }) => ({
+      raw: keepSites(raw, near),
+      basedOn,
+      sites: sites.filter(({ id }) => near.has(id)),
+    }));
     const statuses = mirrors.map((mirror) => mirror.status());
     return {
       data,
@@ -109,5 +111,5 @@ export function createWinds(context: ServerContext, findWaypoints: WaypointFinde
     };
   }
 
-  return { along, stop: () => Promise.all(copies.map((copy) => copy.stop())) };
+  return { along, mirrors: [...copies.values()] };
 }

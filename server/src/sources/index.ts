@@ -1,3 +1,7 @@
+import { createImagery } from '../planning/imagery';
+import { createTerrain } from '../planning/terrain';
+import { createWaypointFinder } from '../planning/waypoints';
+import { createWinds } from '../planning/winds';
 import { Mirror, type MirrorContext } from './mirror';
 import { notamSource } from './notams/notams';
 import { tfrSource } from './tfrs/tfrs';
@@ -18,12 +22,20 @@ export function startSources(context: MirrorContext) {
     tfr: new Mirror(tfrSource(context), context),
   };
   const history = createHistory(mirrors.metar, context);
-  const all = [...Object.values(mirrors), history.mirror];
+  const findWaypoints = createWaypointFinder(context);
+  const winds = createWinds(context, findWaypoints);
+  const imagery = createImagery(context);
+  const terrainAlong = createTerrain(context);
+  const all = [...Object.values(mirrors), history.mirror, ...winds.mirrors, ...imagery.mirrors];
   // Only now, so that a wrong setting of a later source leaves none running.
   for (const mirror of all) void mirror.run();
   return {
     mirrors,
     history,
+    findWaypoints,
+    winds,
+    imagery,
+    terrainAlong,
     /** Changes whenever any copy does. */
     revision: () => all.reduce((sum, mirror) => sum + mirror.revision, 0),
     tick: () => Promise.all(all.map((mirror) => mirror.tick())),

@@ -7,6 +7,8 @@ import { baseUrlSchema, readSettings, type Env } from '../settings';
 
 export const WEATHER_SERVICE = 'The weather service';
 export const MEGABYTE = 1024 * 1024;
+/** For a call that a pilot waits on: under the app's own 10 seconds, so the real cause is shown. */
+export const UPSTREAM_TIMEOUT_MS = 8 * SECOND;
 /** The most that a `Retry-After` is obeyed for. */
 export const LONGEST_PAUSE = HOUR;
 

@@ -1,9 +1,13 @@
 import type { ImageryLayer } from '@preflight/core/api';
 import { fromIso, MINUTE, toIso } from '@preflight/core/time';
 import type { Source } from '../../sources/mirror';
-import { streamUpstream, unreadable, UpstreamError } from '../../sources/upstream';
+import {
+  streamUpstream,
+  unreadable,
+  UPSTREAM_TIMEOUT_MS,
+  UpstreamError,
+} from '../../sources/upstream';
 import { readXml } from '../../sources/xmlRecords';
-import { UPSTREAM_TIMEOUT_MS } from '../onDemand';
 
 export const IMAGERY_SERVICE = "NOAA's map service";
 export const FRAMES = 'frames';
@@ -24,6 +28,7 @@ export const frameSource = (baseUrl: string, layer: ImageryLayer): Source<string
   intervalMs: 2 * MINUTE,
   retryMs: MINUTE / 2,
   maxAgeMs: 15 * MINUTE,
+  wanted: (asked) => asked,
 
   async poll({ now, signal, saveAll }) {
     const { path, name } = WMS_LAYERS[layer];

@@ -1,9 +1,8 @@
 import type { ImageryLayer, ImageryReply } from '@preflight/core/api';
 import { tileBox, type Tile } from '@preflight/core/geo';
-import type { ServerContext } from '../../context';
-import { fetchUpstream, MEGABYTE, unreadable } from '../../sources/upstream';
-import { mirrorOnDemand, UPSTREAM_TIMEOUT_MS } from '../onDemand';
-import { PromiseCache } from '../promiseCache';
+import { Mirror, type MirrorContext } from '../../sources/mirror';
+import { fetchUpstream, MEGABYTE, unreadable, UPSTREAM_TIMEOUT_MS } from '../../sources/upstream';
+import { promiseCache } from '../promiseCache';
 import { routeSettings } from '../settings';
 import { FRAMES, frameSource, IMAGERY_SERVICE, WMS_LAYERS } from './frames';
 
@@ -41,15 +40,16 @@ async function fetchTile(baseUrl: string, layer: ImageryLayer, frameAt: string, 
   return image;
 }
 
-export function createImagery(context: ServerContext) {
+export function createImagery(context: MirrorContext) {
   const { IMAGERY_URL } = routeSettings(context.env);
-  const copyOf = (layer: ImageryLayer) => mirrorOnDemand(frameSource(IMAGERY_URL, layer), context);
+  const copyOf = (layer: ImageryLayer) => new Mirror(frameSource(IMAGERY_URL, layer), context);
   const copies = { radar: copyOf('radar'), satellite: copyOf('satellite') };
-  const tiles = new PromiseCache<Buffer>(TILES_KEPT);
+  const tiles = promiseCache<Buffer>(TILES_KEPT);
 
   return {
     async newestFrame(layer: ImageryLayer): Promise<ImageryReply> {
-      const mirror = await copies[layer].read();
+      const mirror = copies[layer];
+      await mirror.sharedTick();
       const [frameAt] = mirror.entries.get(FRAMES);
       return {
         data: frameAt ? { frameAt } : null,
@@ -59,12 +59,12 @@ export function createImagery(context: ServerContext) {
 
     /** Undefined for a frame that is not listed. */
     async tile(layer: ImageryLayer, frameAt: string, tile: Tile): Promise<Buffer | undefined> {
-      const { entries } = await copies[layer].read();
-      if (!entries.holds(FRAMES, frameAt)) return undefined;
+      await copies[layer].sharedTick();
+      if (!copies[layer].entries.holds(FRAMES, frameAt)) return undefined;
       const key = [layer, frameAt, tile.z, tile.x, tile.y].join('/');
-      return tiles.get(key, () => fetchTile(IMAGERY_URL, layer, frameAt, tile));
+      return tiles(key, () => fetchTile(IMAGERY_URL, layer, frameAt, tile));
     },
 
-    stop: () => Promise.all(Object.values(copies).map((copy) => copy.stop())),
+    mirrors: Object.values(copies),
   };
 }

@@ -1,7 +1,7 @@
 import { readdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { ServerContext } from '../../context';
 import { messageOf } from '../../errors';
+import type { MirrorContext } from '../../sources/mirror';
 import { isTerrainFile, openGrid, type Grid } from './grid';
 import { poolInto } from './downsample';
 import { emptySquare, type SquareReader } from './square';
@@ -13,9 +13,9 @@ export interface TerrainData {
 }
 
 /** The files in a folder, opened again whenever one is added or removed. Undefined with none. */
-export function watchFolder(folder: string, log: ServerContext['log']) {
+export function watchFolder(folder: string, log: MirrorContext['log']) {
   const leaveOut = (name: string) => (error: unknown) => {
-    log.warn(`The terrain file ${name} is not used: ${messageOf(error)}`);
+    log.warn({ source: 'terrain' }, `The terrain file ${name} is not used: ${messageOf(error)}`);
     return [];
   };
 

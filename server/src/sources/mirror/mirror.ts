@@ -9,7 +9,7 @@ import { Entries, type Changes } from './entries';
 import type { Poll, Source } from './source';
 import { sourceStore, type SourceState } from './store';
 
-export interface MirrorContext extends Pick<ServerContext, 'db' | 'env' | 'clock'> {
+export interface MirrorContext extends Pick<ServerContext, 'db' | 'env' | 'clock' | 'demo'> {
   log: { warn(fields: object, message: string): void };
 }
 export type MirrorStatus = Omit<SourceStatus, 'source'>;
@@ -105,7 +105,8 @@ export class Mirror<Item, Memo = object> {
     const wait = state.next_poll_at.getTime() - now;
     // A longer wait than any poll sets came from a clock that has since been corrected.
     const misdated = wait > source.intervalMs + LONGEST_PAUSE + source.retryMs;
-    const due = (wait <= 0 || misdated) && !source.unavailable && (source.wanted?.() ?? true);
+    const wanted = source.wanted?.(this.requestedTick !== undefined) ?? true;
+    const due = (wait <= 0 || misdated) && !source.unavailable && wanted;
     const turn = due && (await store.claimTurn(state, now + source.retryMs));
     if (turn) await this.poll(turn, now);
     if (turn || source.unavailable || state.fetched_at || state.error) this.settle();

@@ -27,8 +27,8 @@ export interface Source<Item, Memo = object> {
   maxAgeMs: number;
   /** Why this instance cannot poll. It still serves what another instance fetches. */
   unavailable?: string;
-  /** False while there is nothing to ask for. */
-  wanted?(): boolean;
+  /** False while there is nothing to ask for. `asked` is true while a request waits on the copy. */
+  wanted?(asked: boolean): boolean;
   /** Throws when the upstream failed. */
   poll(poll: Poll<Item, Memo>): Promise<void>;
 }
