@@ -3,9 +3,10 @@ import { formatZulu, formatZuluAndLocal } from '../time';
 import {
   emptyText,
   outlookOf,
+  requestAt,
   STANDING_NAMES,
-  type AirportVerdict,
-  type BriefingRequest,
+  type AirportRequest,
+  type Margin,
 } from '../verdict';
 import { reasonsSection, sourceLines } from './parts';
 import { notamSection, tfrSection } from './notices';
@@ -13,8 +14,8 @@ import type { DocumentBody, DocumentSection } from './types';
 import { conditionsSection, forecastSection } from './weather';
 
 export const minimumsSection = (
-  { margins }: AirportVerdict,
-  { defaults }: BriefingRequest
+  margins: Margin[],
+  { defaults }: AirportRequest
 ): DocumentSection => ({
   topic: 'minimums',
   title: defaults ? 'Default minimums' : 'Your minimums',
@@ -30,21 +31,21 @@ export function airportBody({ briefing, verdict, request, wording }: AirportResu
   const { airport } = briefing;
   const { now } = request;
   const { from, to } = verdict.window;
-  const forecast = forecastSection(briefing, wording, now, verdict.window);
+  const here = requestAt(briefing, request);
+  const forecast = forecastSection(here);
   const outlook = verdict.goNoGo === 'GO' ? undefined : outlookOf(briefing, request);
   return {
-    title: airport.id,
     places: [airport.id],
     subtitle: airport.name,
     timing: `${formatZuluAndLocal(from, wording.timeZone, 0)} to ${formatZulu(to, from)}`,
     category: verdict.category,
     sections: [
       reasonsSection(verdict),
-      minimumsSection(verdict, request),
-      conditionsSection(briefing, wording, now),
+      minimumsSection(verdict.margins, here),
+      conditionsSection(here),
       { ...forecast, lines: [...forecast.lines, ...(outlook ? [{ text: outlook.text }] : [])] },
       tfrSection(briefing.tfrs, airport.id, emptyText(briefing, 'tfr'), wording, now),
-      notamSection(briefing, wording, now),
+      notamSection(here),
       {
         topic: 'sources',
         title: 'Sources',

@@ -1,4 +1,6 @@
 import type { BriefingResult } from '../briefing';
+import { endsOf, routeTitle } from '../planning';
+import { toIso } from '../time';
 import { notCheckedText } from '../verdict';
 import { airportBody } from './airport';
 import { routeBody } from './route';
@@ -10,6 +12,7 @@ export function documentOf(result: BriefingResult, { demo = false } = {}): Brief
   return {
     ...body,
     result,
+    title: routeTitle({ points: body.places }),
     goNoGo,
     incomplete,
     summary,
@@ -18,4 +21,11 @@ export function documentOf(result: BriefingResult, { demo = false } = {}): Brief
     demoNotice: demo ? 'Demo data, not for flight' : undefined,
     sections: body.sections.filter(({ lines }) => lines.length > 0),
   };
+}
+
+/** "Preflight-KDEN-KCOS-2027-03-10-1500Z", with no extension. A route is named by its ends. */
+export function fileNameOf({ places, result }: BriefingDocument): string {
+  const ends = endsOf(places).map((id) => id.replace(/\W/g, ''));
+  const stamp = toIso(result.request.now).slice(0, 16).replace('T', '-').replace(':', '');
+  return ['Preflight', ...ends, `${stamp}Z`].join('-');
 }

@@ -7,6 +7,7 @@ import {
   describeTimeAndFuel,
   groundUnder,
   heightOver,
+  MISSING,
   RANKING_NOTE,
   type NavLeg,
   type RouteBriefing,
@@ -18,7 +19,6 @@ import type { BriefingRequest } from '../verdict';
 import { saying } from './parts';
 import type { DocumentLine, DocumentSection } from './types';
 
-const MISSING = '—';
 const legName = ({ from, to }: NavLeg) => `${from.id} to ${to.id}`;
 
 export function navLogSection(

@@ -1,5 +1,4 @@
-export { documentOf } from './document';
-export { fileNameOf } from './fileName';
+export { documentOf, fileNameOf } from './document';
 export { briefingHtml } from './html';
 export { cardOf, documentText, levelName, shareText, verdictLine } from './text';
 export type { BriefingDocument, DocumentLine, DocumentSection } from './types';

@@ -12,7 +12,7 @@ import {
 } from '../tfrs';
 import type { Instant } from '../time';
 import type { Wording } from '../units';
-import { emptyText, NOTAM_TYPE_NAMES, type AirportBriefing } from '../verdict';
+import { emptyText, NOTAM_TYPE_NAMES, type AirportRequest } from '../verdict';
 import { counted, saying } from './parts';
 import type { DocumentLine, DocumentSection } from './types';
 
@@ -67,11 +67,7 @@ export function tfrSection(
   };
 }
 
-export function notamSection(
-  briefing: AirportBriefing,
-  wording: Wording,
-  now: Instant
-): DocumentSection {
+export function notamSection({ briefing, wording, now }: AirportRequest): DocumentSection {
   const { airport } = briefing;
   const notams = digest(briefing.notams, now);
   const section = { topic: 'notams', title: 'NOTAMs' } as const;

@@ -16,12 +16,7 @@ export const saying = (text: string): Pick<DocumentSection, 'lines' | 'overview'
 export const reasonsSection = ({ reasons, deciding }: Verdict): DocumentSection => ({
   topic: 'reasons',
   title: 'Reasons',
-  lines: reasons.map((reason) => ({
-    level: reason.level,
-    text: reason.text,
-    aside: reason.origin,
-    deciding: reason === deciding,
-  })),
+  lines: reasons.map(({ level, text, origin }) => ({ level, text, aside: origin })),
   overview: reasons.filter((reason) => reason !== deciding).map(({ text }) => text),
 });
 

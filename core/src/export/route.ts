@@ -1,8 +1,8 @@
 import type { RouteResult } from '../briefing';
-import { noTfrsText, routeTitle, type RouteEnd } from '../planning';
+import { noTfrsText, type RouteEnd } from '../planning';
 import { formatZulu, formatZuluAndLocal } from '../time';
 import { formatDistance, formatHeight } from '../units';
-import type { BriefingRequest } from '../verdict';
+import { requestAt, type BriefingRequest } from '../verdict';
 import { minimumsSection } from './airport';
 import { altitudesSection, navLogSection, terrainSection } from './flight';
 import { notamSection, tfrSection } from './notices';
@@ -16,20 +16,17 @@ function endSections(
   request: BriefingRequest
 ): DocumentSection[] {
   const { id, timeZone } = briefing.airport;
-  const { units, now } = request;
-  const wording = { units, timeZone };
-  const minimums = minimumsSection(verdict, request);
+  const here = requestAt(briefing, { ...request, at });
+  const minimums = minimumsSection(verdict.margins, here);
+  const judged = {
+    text: 'Judged for the time there',
+    aside: formatZuluAndLocal(at, timeZone, here.now),
+  };
   return [
-    {
-      ...minimums,
-      lines: [
-        ...minimums.lines,
-        { text: 'Judged for the time there', aside: formatZuluAndLocal(at, timeZone, now) },
-      ],
-    },
-    conditionsSection(briefing, wording, now),
-    forecastSection(briefing, wording, now, verdict.window),
-    notamSection(briefing, wording, now),
+    { ...minimums, lines: [...minimums.lines, judged] },
+    conditionsSection(here),
+    forecastSection(here),
+    notamSection(here),
   ].map((section) => ({ ...section, title: `${role} ${id}: ${section.title}` }));
 }
 
@@ -55,7 +52,6 @@ export function routeBody({ snapshot, briefing, request, wording }: RouteResult)
   ];
   const leaving = formatZuluAndLocal(departure.at, departure.briefing.airport.timeZone, now);
   return {
-    title: routeTitle(snapshot.route),
     places: snapshot.route.points,
     subtitle: [
       snapshot.aircraft.tail,

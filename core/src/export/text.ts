@@ -39,11 +39,11 @@ const REASONS_ON_CARD = 6;
 export function cardOf(document: BriefingDocument): BriefingDocument {
   const about = (...topics: DocumentSection['topic'][]) =>
     document.sections.filter(({ topic }) => topics.includes(topic));
-  const linesOf = (...topics: DocumentSection['topic'][]) =>
-    about(...topics).flatMap(({ lines }) => lines);
+
   const overviewOf = (...topics: DocumentSection['topic'][]) =>
     about(...topics).map(({ overview }) => ({ text: overview.join(' ') }));
-  const reasons = linesOf('reasons').filter(({ deciding }) => !deciding);
+  const { verdict } = document.result;
+  const reasons = verdict.reasons.filter((reason) => reason !== verdict.deciding);
   const more = reasons.length - REASONS_ON_CARD;
   const reports = about('conditions', 'forecast').flatMap(({ lines, overview }) => {
     // An age would be wrong by the time the card is read.
@@ -63,11 +63,7 @@ export function cardOf(document: BriefingDocument): BriefingDocument {
     { topic: 'navLog', title: 'Flight', lines: overviewOf('navLog', 'terrain') },
     { topic: 'conditions', title: 'Reports', lines: reports },
     { topic: 'notams', title: 'Notices', lines: overviewOf('tfrs', 'notams') },
-    {
-      topic: 'sources',
-      title: 'Sources',
-      lines: linesOf('sources'),
-    },
+    ...about('sources'),
   ];
   return {
     ...document,

@@ -1,6 +1,6 @@
 import type { BriefingResult } from '../briefing';
 import type { Metar, Taf } from '../reports';
-import type { GoNoGo, Level, VerdictCategory } from '../verdict';
+import type { Level, Verdict, VerdictCategory } from '../verdict';
 
 export interface DocumentLine {
   text: string;
@@ -8,8 +8,6 @@ export interface DocumentLine {
   style?: 'heading' | 'raw';
   /** Of a reason. */
   level?: Level;
-  /** Of the reason that decides the verdict. */
-  deciding?: boolean;
   /** An origin, an age or a status. What changes with the clock alone goes here. */
   aside?: string;
   /** What a raw line decodes to. Absent for a notice. */
@@ -39,31 +37,27 @@ export interface DocumentSection {
   overview: string[];
 }
 
-/** A briefing put into words once. The text, card, PDF, speech and narrative all present this. */
-export interface BriefingDocument {
-  result: BriefingResult;
-  /** "KDEN", or "KDEN – KCOS". */
-  title: string;
+/** The part that depends on the kind of briefing. */
+export interface DocumentBody {
   /** The airport, or the route's points. */
   places: string[];
   subtitle: string;
   /** When it was made, with the full date, and what it covers. */
   timing: string;
-  /** Present when the data is made up. */
-  demoNotice?: string;
-  goNoGo: GoNoGo;
-  incomplete: boolean;
   /** Absent for a route. */
   category?: VerdictCategory;
-  summary: string;
-  warnings: string[];
-  notChecked: string;
-  /** In reading order. None is empty. */
+  /** In reading order. */
   sections: DocumentSection[];
 }
 
-/** The part that depends on the kind of briefing. */
-export type DocumentBody = Pick<
-  BriefingDocument,
-  'title' | 'places' | 'subtitle' | 'timing' | 'category' | 'sections'
->;
+/** A briefing put into words once. The text, card, PDF, speech and narrative all present this. */
+export interface BriefingDocument
+  extends DocumentBody, Pick<Verdict, 'goNoGo' | 'incomplete' | 'summary'> {
+  result: BriefingResult;
+  /** "KDEN", or "KDEN – KCOS". */
+  title: string;
+  /** Present when the data is made up. */
+  demoNotice?: string;
+  warnings: string[];
+  notChecked: string;
+}

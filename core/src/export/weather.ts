@@ -1,7 +1,7 @@
 import { describeMetar, periodTitle, summarizeConditions, type Metar, type Taf } from '../reports';
-import { formatAge, formatZulu, spansOverlap, type Instant, type TimeSpan } from '../time';
-import { formatDistance, type Wording } from '../units';
-import { emptyText, isStale, originOf, type AirportBriefing, type Borrowed } from '../verdict';
+import { formatAge, formatZulu, spansOverlap } from '../time';
+import { formatDistance, midSentence } from '../units';
+import { emptyText, isStale, originOf, type AirportRequest, type Borrowed } from '../verdict';
 import { saying } from './parts';
 import type { DocumentSection } from './types';
 
@@ -14,28 +14,15 @@ const joined = (own: Part, nearest?: Part): Part => ({
   overview: [...own.overview, ...(nearest?.overview ?? [])],
 });
 
-const stationText = ({ airport }: AirportBriefing, borrowed?: Borrowed<unknown>) =>
+const stationText = ({ briefing: { airport } }: AirportRequest, borrowed?: Borrowed<unknown>) =>
   borrowed ? `${borrowed.stationIcao}, ${formatDistance(borrowed.distanceNm)} away,` : airport.id;
 
-const midSentence = (text: string) =>
-  text.replace(/^[A-Z](?=[a-z])/, (first) => first.toLowerCase());
-
-function metarPart(
-  metar: Metar,
-  briefing: AirportBriefing,
-  wording: Wording,
-  now: Instant,
-  borrowed?: Borrowed<Metar>
-): Part {
+function metarPart(metar: Metar, here: AirportRequest, borrowed?: Borrowed<Metar>): Part {
+  const { briefing, wording, now } = here;
   const { observedAt } = metar;
   const stale = isStale(metar, now);
   const when = observedAt === undefined ? '' : ` at ${formatZulu(observedAt, now)}`;
-  const decoded = describeMetar(
-    metar,
-    wording,
-    now,
-    borrowed ? undefined : briefing.airport.elevationFt
-  );
+  const elevationFt = borrowed ? undefined : briefing.airport.elevationFt;
   const { conditions } = metar;
   const absent = ELEMENTS.filter((element) => !conditions[element]);
   const isBlank = absent.length === ELEMENTS.length && !conditions.weather?.length;
@@ -50,26 +37,20 @@ function metarPart(
         aside: observedAt === undefined ? undefined : formatAge(observedAt, now),
       },
       { style: 'raw', text: metar.raw, report: metar },
-      ...decoded
+      ...describeMetar(metar, wording, now, elevationFt)
         .filter(({ topic }) => topic !== 'report')
         .map(({ label, text }) => ({ text: `${label}: ${text}` })),
     ],
     overview: [
-      `${stationText(briefing, borrowed)} reported${when}: ${weather}.`,
+      `${stationText(here, borrowed)} reported${when}: ${weather}.`,
       ...(absent.length > 0 ? [`Not reported: ${absent.join(', ')}.`] : []),
       ...(stale ? ['That report is stale.'] : []),
     ],
   };
 }
 
-function tafPart(
-  taf: Taf,
-  briefing: AirportBriefing,
-  wording: Wording,
-  now: Instant,
-  window: TimeSpan,
-  borrowed?: Borrowed<Taf>
-): Part {
+function tafPart(taf: Taf, here: AirportRequest, borrowed?: Borrowed<Taf>): Part {
+  const { wording, now, window } = here;
   const inZulu = { ...wording, timeZone: undefined };
   const periods = taf.periods
     .filter((period) => !taf.cancelled && period.to > now)
@@ -77,7 +58,7 @@ function tafPart(
   const due = periods
     .filter(({ period }) => spansOverlap(period, window))
     .map(({ period, weather }) => `${periodTitle(period, inZulu, now)}: ${midSentence(weather)}.`);
-  const station = stationText(briefing, borrowed);
+  const station = stationText(here, borrowed);
   return {
     lines: [
       { style: 'heading', text: originOf({ report: taf, borrowed }, wording, now) },
@@ -93,36 +74,27 @@ function tafPart(
   };
 }
 
-export function conditionsSection(
-  briefing: AirportBriefing,
-  wording: Wording,
-  now: Instant
-): DocumentSection {
-  const { metar, nearestMetar: nearest } = briefing;
+export function conditionsSection(here: AirportRequest): DocumentSection {
+  const { metar, nearestMetar: nearest } = here.briefing;
   return {
     topic: 'conditions',
     title: 'Conditions',
     ...joined(
-      metar ? metarPart(metar, briefing, wording, now) : saying(emptyText(briefing, 'metar')),
-      nearest && metarPart(nearest.report, briefing, wording, now, nearest)
+      metar ? metarPart(metar, here) : saying(emptyText(here.briefing, 'metar')),
+      nearest && metarPart(nearest.report, here, nearest)
     ),
   };
 }
 
-/** Its overview is of the periods that touch `window`. */
-export function forecastSection(
-  briefing: AirportBriefing,
-  wording: Wording,
-  now: Instant,
-  window: TimeSpan
-): DocumentSection {
-  const { taf, nearestTaf: nearest } = briefing;
+/** Its overview is of the periods that touch the window. */
+export function forecastSection(here: AirportRequest): DocumentSection {
+  const { taf, nearestTaf: nearest } = here.briefing;
   return {
     topic: 'forecast',
     title: 'Forecast',
     ...joined(
-      taf ? tafPart(taf, briefing, wording, now, window) : saying(emptyText(briefing, 'taf')),
-      nearest && tafPart(nearest.report, briefing, wording, now, window, nearest)
+      taf ? tafPart(taf, here) : saying(emptyText(here.briefing, 'taf')),
+      nearest && tafPart(nearest.report, here, nearest)
     ),
   };
 }

@@ -1,1 +1,59 @@
-export * from './briefing';
+import { z } from 'zod';
+import type { BriefingSummary, SavedBriefing } from '../api';
+import { brief, type BriefingResult, type Snapshot } from '../briefing';
+import { routeSnapshotSchema } from '../planning';
+import { airportSnapshotSchema } from '../sources';
+import { fromIso, MINUTE, toIso, type Instant } from '../time';
+import { minimumsSchema, type BriefingRequest } from '../verdict';
+
+/** The part of a request that is saved. `toSaved` writes it. */
+const savedRequestSchema = z.object({
+  minimums: minimumsSchema,
+  offline: z.boolean().optional(),
+  at: z.iso.datetime().transform(fromIso).optional(),
+});
+
+/** It is shown in the units of the day. */
+export interface ReopenedBriefing {
+  snapshot: Snapshot;
+  request: Omit<BriefingRequest, 'units'>;
+}
+
+/** Screens work a verdict out once a minute, so this is the time of the one that was showing. */
+const startOfMinute = (at: Instant): Instant => Math.floor(at / MINUTE) * MINUTE;
+
+/** Undefined when it is damaged, or in the format of a later release. */
+export function readSaved(saved: SavedBriefing): ReopenedBriefing | undefined {
+  const schema = saved.kind === 'ROUTE' ? routeSnapshotSchema : airportSnapshotSchema;
+  const snapshot = schema.safeParse(saved.snapshot).data;
+  const request = savedRequestSchema.safeParse(saved).data;
+  const now = startOfMinute(fromIso(saved.createdAt));
+  return snapshot && request && { snapshot, request: { ...request, now } };
+}
+
+/** In the order flown. */
+const airportsOf = ({ kind, snapshot }: BriefingResult): string[] =>
+  kind === 'AIRPORT'
+    ? [snapshot.airport.id]
+    : snapshot.points.filter((point) => point.kind === 'airport').map(({ id }) => id);
+
+/** A briefing saved now: what the history lists of it, and what it is worked out from again. */
+export function toSaved(result: BriefingResult, now: Instant) {
+  const { kind, snapshot, request } = result;
+  const { minimums, offline, at } = request;
+  const { goNoGo, incomplete } = brief(snapshot, { ...request, now: startOfMinute(now) }).verdict;
+  const summary: Omit<BriefingSummary, 'id' | 'demo'> = {
+    createdAt: toIso(now),
+    kind,
+    airports: airportsOf(result),
+    goNoGo,
+    incomplete,
+  };
+  const content = {
+    snapshot,
+    minimums: { ...minimums },
+    offline,
+    at: at === undefined ? undefined : toIso(at),
+  };
+  return { summary, content };
+}

@@ -1,7 +1,6 @@
 import { NARRATION_LIMITS } from '../api';
 import type { BriefingDocument, DocumentSection } from '../export';
 import { categoryText } from '../verdict';
-import { summaryOf } from './summary';
 
 /** In the facts, what follows this line is detail behind the overview above it. */
 export const DETAILS_HEADING = 'DETAILS';
@@ -9,6 +8,13 @@ const CUT_SHORT = 'More is listed in the full briefing.';
 
 /** In the order that they are given room. */
 const DETAILED: DocumentSection['topic'][] = ['minimums', 'conditions', 'navLog', 'tfrs', 'notams'];
+
+/** The briefing in a few paragraphs, written by rule. The verdict line is not among them. */
+export const summaryOf = ({ sections }: BriefingDocument): string =>
+  sections
+    .map(({ overview }) => overview.join(' '))
+    .filter(Boolean)
+    .join('\n\n');
 
 function* factLines(document: BriefingDocument): Generator<string> {
   const { title, category, goNoGo, summary, sections } = document;
@@ -43,5 +49,14 @@ export function factsOf(document: BriefingDocument): string {
 }
 
 /** A narrative holds for as long as this stays the same. A report growing older does not change it. */
-export const basisOf = (document: BriefingDocument): string =>
-  `${document.goNoGo} ${document.incomplete} ${factsOf(document).replace(/\d+ (?:h(?: \d+ min)?|min|days)\b/g, '')}`;
+export function basisOf(document: BriefingDocument): string {
+  // A reason's words may hold an age, so it counts by its data.
+  const reasons = document.result.verdict.reasons.map((one) => [
+    one.key,
+    one.level,
+    one.from,
+    one.value,
+  ]);
+  const sections = document.sections.filter(({ topic }) => topic !== 'reasons');
+  return JSON.stringify([reasons, factsOf({ ...document, summary: '', sections })]);
+}

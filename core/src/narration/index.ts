@@ -1,4 +1,3 @@
-export { basisOf, DETAILS_HEADING, factsOf } from './facts';
+export { basisOf, DETAILS_HEADING, factsOf, summaryOf } from './facts';
 export { narrationRequestOf } from './request';
 export { speechOf } from './speech';
-export { summaryOf } from './summary';

@@ -4,6 +4,7 @@ import { formatZulu, fromIso, MINUTE, type Instant } from '../time';
 import {
   decodeSnapshot,
   failedSources,
+  firstOfEach,
   judge,
   problemReason,
   warningOf,
@@ -73,9 +74,6 @@ const atAirport = ({ airport }: AirportBriefing, reasons: Reason[]): Reason[] =>
       ? reason
       : { ...reason, text: `${airport.id}: ${reason.text}` }
   );
-
-const firstOfEach = <Item>(items: Item[], keyOf: (item: Item) => string): Item[] =>
-  items.filter((item, index) => items.findIndex((other) => keyOf(other) === keyOf(item)) === index);
 
 /** The whole route briefing. A departure time that has passed is taken as now. */
 export function briefRoute(snapshot: RouteSnapshot, request: BriefingRequest): RouteBriefing {

@@ -4,7 +4,7 @@ import type { Wind } from './bulletin';
 import type { NavLeg, TimeAndFuel } from './navLog';
 import type { ForecastWind } from './winds';
 
-const MISSING = '—';
+export const MISSING = '—';
 const PROBLEM_NOTES = {
   'no-wind': 'Winds aloft: no forecast for this leg at this altitude and time.',
   'wind-too-strong': 'The wind is too strong to fly this leg at this airspeed.',

@@ -1,6 +1,6 @@
 import { activeSpans, describeHeights, tfrSpan, type Tfr } from '../tfrs';
 import { formatZulu, HOUR, spansOverlap, type Instant } from '../time';
-import { formatDistance, formatHeight, formatNumber, type Wording } from '../units';
+import { formatDistance, formatHeight, formatNumber, midSentence, type Wording } from '../units';
 import { gravestOf, NEAR_TFR_NM, type Level, type Reason, type ReasonDraft } from '../verdict';
 import { activeOnPassing, blocks, passingTime, type Crossing } from './crossings';
 import type { NavLog } from './navLog';
@@ -23,9 +23,7 @@ function crossingReasons(
   const { area, barred, beside, groundUnknown } = crossing;
   const caution = (text: string): ReasonDraft[] => [{ level: 'CAUTION', text }];
   const where = `${formatDistance(crossing.fromNm)} from departure`;
-  const heights = describeHeights(area, wording).replace(/^[A-Z](?=[a-z])/, (first) =>
-    first.toLowerCase()
-  );
+  const heights = midSentence(describeHeights(area, wording));
   const altitude = formatHeight(altitudeFt, wording.units);
 
   if (barred === 'drones') return [];
@@ -40,12 +38,8 @@ function crossingReasons(
   if (barred === 'procedure') return caution(`The route enters ${what}, ${where}.`);
   if (blocks(crossing, altitudeFt, log)) {
     const enters = groundUnknown ? 'may enter' : 'enters';
-    return [
-      {
-        level: 'NO_GO',
-        text: `At ${altitude} the route ${enters} ${what}, ${where} (${heights}).`,
-      },
-    ];
+    const text = `At ${altitude} the route ${enters} ${what}, ${where} (${heights}).`;
+    return [{ level: 'NO_GO', text }];
   }
   const side = altitudeFt > crossing.ceilingFt ? 'over' : 'under';
   return caution(
@@ -125,19 +119,11 @@ export function windReasons({ altitudeFt, log, wording }: PlannedFlight): Reason
       .map(({ from, to }) => `${from.id} to ${to.id}`)
       .join(', ')
   );
-  const reason = (name: string, level: Level, text: string) => [
-    routeReason(name, level, text, { source: 'winds', origin: 'Winds aloft' }),
-  ];
+  const readFrom = { source: 'winds', origin: 'Winds aloft' } as const;
+  const unflyable = `The wind at ${altitude} is too strong to fly ${tooStrong}.`;
+  const stillAir = `No wind is forecast at ${altitude} for ${missing}, so the arrival is judged as in still air.`;
   return [
-    ...(tooStrong
-      ? reason('wind', 'NO_GO', `The wind at ${altitude} is too strong to fly ${tooStrong}.`)
-      : []),
-    ...(missing
-      ? reason(
-          'no-wind',
-          'NOTE',
-          `No wind is forecast at ${altitude} for ${missing}, so the arrival is judged as in still air.`
-        )
-      : []),
+    ...(tooStrong ? [routeReason('wind', 'NO_GO', unflyable, readFrom)] : []),
+    ...(missing ? [routeReason('no-wind', 'NOTE', stillAir, readFrom)] : []),
   ];
 }

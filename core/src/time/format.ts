@@ -1,7 +1,7 @@
 import moment from 'moment-timezone';
 import { DAY, HOUR, MINUTE, type Instant } from './instant';
 
-const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+export const MONTH_NAMES = moment.localeData('en').months();
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 
 /** "14:00", with the date in front unless it is the same day as `today`. */
@@ -9,7 +9,7 @@ function clockText(at: Instant, today: Instant): string {
   const date = new Date(at);
   const clock = `${twoDigits(date.getUTCHours())}:${twoDigits(date.getUTCMinutes())}`;
   if (Math.floor(at / DAY) === Math.floor(today / DAY)) return clock;
-  const day = `${date.getUTCDate()} ${MONTHS[date.getUTCMonth()]}`;
+  const day = `${date.getUTCDate()} ${MONTH_NAMES[date.getUTCMonth()]!.slice(0, 3)}`;
   const year = date.getUTCFullYear();
   return year === new Date(today).getUTCFullYear() ? `${day} ${clock}` : `${day} ${year} ${clock}`;
 }
@@ -17,24 +17,22 @@ function clockText(at: Instant, today: Instant): string {
 /** "14:00Z"; given `now`, a time on another day reads "7 Jan 14:00Z". */
 export const formatZulu = (at: Instant, now: Instant = at): string => `${clockText(at, now)}Z`;
 
-/** "07:00 local" in an IANA zone, dated like `formatZulu`. Undefined when the zone is unknown. */
-export function formatLocal(
-  at: Instant,
-  timeZone: string | undefined,
-  now: Instant = at
-): string | undefined {
+/** "07:00" in an IANA zone, dated like `formatZulu`. Undefined when the zone is unknown. */
+export function localClock(at: Instant, timeZone?: string, now = at): string | undefined {
   const zone = timeZone ? moment.tz.zone(timeZone) : null;
   if (!zone) return undefined;
   const shifted = (instant: Instant) => instant - zone.utcOffset(instant) * MINUTE;
-  return `${clockText(shifted(at), shifted(now))} local`;
+  return clockText(shifted(at), shifted(now));
+}
+
+/** "07:00 local". */
+export function formatLocal(at: Instant, timeZone?: string, now = at): string | undefined {
+  const clock = localClock(at, timeZone, now);
+  return clock && `${clock} local`;
 }
 
 /** "14:00Z (07:00 local)", or Zulu alone when the zone is unknown. */
-export function formatZuluAndLocal(
-  at: Instant,
-  timeZone: string | undefined,
-  now: Instant = at
-): string {
+export function formatZuluAndLocal(at: Instant, timeZone?: string, now = at): string {
   const local = formatLocal(at, timeZone, now);
   return local ? `${formatZulu(at, now)} (${local})` : formatZulu(at, now);
 }

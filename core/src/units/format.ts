@@ -37,3 +37,7 @@ export const formatDegrees = (degrees: number): string =>
 
 /** With its first letter in upper case. */
 export const withCapital = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** The reverse, to put a phrase inside a sentence. A code such as "VFR" stays as it is. */
+export const midSentence = (text: string): string =>
+  text.replace(/^[A-Z](?=[a-z ])/, (first) => first.toLowerCase());

@@ -28,6 +28,8 @@ export interface Wording {
   units: Units;
   /** The airport's IANA zone, for local times. */
   timeZone?: string;
+  /** No figure is repeated in a second unit, which helps the eye and clutters the ear. */
+  oneUnit?: boolean;
 }
 
 const PER_BASE_UNIT: Record<Units[Quantity], number> = {

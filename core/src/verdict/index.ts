@@ -1,20 +1,14 @@
-export {
-  decodeSnapshot,
-  sourceIn,
-  type AirportBriefing,
-  type Borrowed,
-  type LocatedTfr,
-} from './briefing';
+export * from './briefing';
 export * from './disclaimer';
-export { judge, waypointReasons } from './judge';
-export { weighReasons } from './levels';
-export { LIMITS } from './limits';
+export * from './judge';
+export * from './levels';
+export * from './limits';
 export * from './minimums';
-export { outlookOf, type OutlookHour } from './outlook';
-export { failedSources, problemReason, warningOf, warningsByCause } from './problems';
-export { concernsPilots, gravestOf, isTfrActive, NEAR_TFR_NM } from './rules/tfrs';
-export { isOpen, runwayWinds, type RunwayWind } from './runways';
-export { isStale, originOf } from './samples';
+export * from './outlook';
+export * from './problems';
+export * from './rules/tfrs';
+export * from './runways';
+export * from './samples';
 export * from './text';
-export { trendOf, unbrokenRuns, type Trend, type TrendName, type TrendPoint } from './trend';
+export * from './trend';
 export type * from './types';

@@ -26,3 +26,6 @@ export function weighReasons(
     reasons,
   };
 }
+
+export const firstOfEach = <Item>(items: Item[], keyOf: (item: Item) => unknown): Item[] =>
+  items.filter((item, index) => items.findIndex((other) => keyOf(other) === keyOf(item)) === index);

@@ -58,14 +58,12 @@ export function marginsOf(readings: Reading[], situation: Situation): Margin[] {
     const { decides, borrowed, report } = reading.sample;
     return !isProjected(reading) && (decides || (borrowed && report.kind === 'metar'));
   });
+  const hasWind = counted.some(({ name }) => name === 'wind');
   return LIMIT_NAMES.map((name) => {
     const own = counted.filter((reading) => reading.name === name);
     const margin = marginOf(name, own, situation);
     // A wind with no crosswind to go with it has no runway to blow across.
-    return own.length === 0 &&
-      counted.some((reading) => reading.name === 'wind') &&
-      name === 'crosswind'
-      ? { ...margin, note: 'No open runway' }
-      : margin;
+    const noRunway = name === 'crosswind' && hasWind && own.length === 0;
+    return noRunway ? { ...margin, note: 'No open runway' } : margin;
   });
 }

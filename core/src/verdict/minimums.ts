@@ -1,15 +1,6 @@
 import { z } from 'zod';
 import type { Quantity } from '../units';
 
-/** The pilot's limits, in base units. A value equal to its limit is no breach. */
-export interface PersonalMinimums {
-  minCeilingFt: number;
-  minVisibilitySm: number;
-  maxWindKt: number;
-  maxGustKt: number;
-  maxCrosswindKt: number;
-}
-
 /** These apply, labelled as defaults, until the pilot sets their own. */
 export const DEFAULT_MINIMUMS: PersonalMinimums = {
   minCeilingFt: 3000,
@@ -19,19 +10,16 @@ export const DEFAULT_MINIMUMS: PersonalMinimums = {
   maxCrosswindKt: 10,
 };
 
-export const MINIMUM_RANGES: Record<
-  keyof PersonalMinimums,
-  { min: number; max: number; quantity: Quantity }
-> = {
+export const MINIMUM_RANGES = {
   minCeilingFt: { min: 0, max: 12000, quantity: 'height' },
   // Reports stop at 10 sm, so a higher minimum could never be checked.
   minVisibilitySm: { min: 0, max: 10, quantity: 'visibility' },
   maxWindKt: { min: 0, max: 100, quantity: 'wind' },
   maxGustKt: { min: 0, max: 100, quantity: 'wind' },
   maxCrosswindKt: { min: 0, max: 100, quantity: 'wind' },
-};
+} satisfies Record<string, { min: number; max: number; quantity: Quantity }>;
 
-const inRange = (name: keyof PersonalMinimums) =>
+const inRange = (name: keyof typeof MINIMUM_RANGES) =>
   z.number().min(MINIMUM_RANGES[name].min).max(MINIMUM_RANGES[name].max);
 
 export const minimumsSchema = z.object({
@@ -40,4 +28,7 @@ export const minimumsSchema = z.object({
   maxWindKt: inRange('maxWindKt'),
   maxGustKt: inRange('maxGustKt'),
   maxCrosswindKt: inRange('maxCrosswindKt'),
-}) satisfies z.ZodType<PersonalMinimums>;
+});
+
+/** The pilot's limits, in base units. A value equal to its limit is no breach. */
+export type PersonalMinimums = z.infer<typeof minimumsSchema>;

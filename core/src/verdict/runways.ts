@@ -11,6 +11,7 @@ import {
 import type { Wind } from '../reports';
 import { spanContains, type Instant, type TimeSpan } from '../time';
 import type { AirportBriefing } from './briefing';
+import { firstOfEach } from './levels';
 
 export interface EndState {
   runway: Runway;
@@ -176,7 +177,6 @@ export function runwayWinds(briefing: AirportBriefing, at: Instant, wind?: Wind)
     );
   // A calm or variable wind favours no runway.
   const best = ranked[0]?.components.headwindKt === undefined ? undefined : ranked[0];
-  return [...ranked, ...others]
-    .filter(({ runway }, index, all) => all.findIndex((one) => one.runway === runway) === index)
-    .map((state) => ({ ...state, best: state === best }));
+  const each = firstOfEach([...ranked, ...others], ({ runway }) => runway);
+  return each.map((state) => ({ ...state, best: state === best }));
 }

@@ -4,6 +4,7 @@ import {
   type Conditions,
   type ForecastPeriod,
   type Metar,
+  type Span,
   type Taf,
 } from '../reports';
 import {
@@ -83,10 +84,13 @@ export function samplesOf(request: AirportRequest): Sample[] {
   ];
 }
 
+/** It holds throughout its time, unlike a TEMPO, INTER or PROB. */
+export const prevails = ({ change }: ForecastPeriod) => ['BASE', 'FM', 'BECMG'].includes(change);
+
 function periodTiming(period: ForecastPeriod, from: Instant, { window, now }: AirportRequest) {
   const zulu = (at: Instant) => formatZulu(at, now);
   const start = from > window.from ? `from ${zulu(from)}` : undefined;
-  if (['BASE', 'FM', 'BECMG'].includes(period.change)) return start ?? 'in the forecast';
+  if (prevails(period)) return start ?? 'in the forecast';
   const during = start ? `${start} to ${zulu(period.to)}` : `until ${zulu(period.to)}`;
   return period.probability ? `(${period.probability}% chance) ${during}` : `at times ${during}`;
 }
@@ -114,3 +118,14 @@ export function originOf(
   if (time === undefined) return name;
   return `${name} · ${formatZuluAndLocal(time, wording.timeZone, now)}`;
 }
+
+/** Where a reason was read: the report, the period in it, and the group. */
+export const citing = (
+  read: Parameters<typeof originOf>[0],
+  { wording, now }: AirportRequest,
+  span?: Span
+) => ({
+  source: read.report.kind,
+  origin: originOf(read, wording, now),
+  evidence: { kind: 'report' as const, report: read.report, span },
+});

@@ -88,6 +88,15 @@ describe('speech', () => {
     );
   });
 
+  test('gives each figure in one unit', () => {
+    const document = airportDocument({ metar: metar('27006KT 0800 R27/0600 FG OVC002') });
+    const shown = document.sections.flatMap(({ lines }) => lines.map(({ text }) => text));
+    expect(shown.join(' ')).toMatch(/0.5 sm \(800 m\).*600 m \(1,969 ft\)/);
+    expect(speechOf(document).join(' ')).toContain(
+      'Visibility: one half of a statute mile. Runway visual range: runway two seven: six hundred metres.'
+    );
+  });
+
   test('says when a route leaves', () => {
     expect(speechOf(routeDocument())).toContain('Leaving now.');
     expect(summaryOf(routeDocument({ now: NOW - 10 * MINUTE }))).toContain('Leaving 15:00Z.');

@@ -1,3 +1,4 @@
+import { MONTH_NAMES } from '@preflight/core/time';
 import { inDigits } from './numberWords';
 import { roleOf, type Role } from './roles';
 
@@ -10,11 +11,9 @@ export interface Quantity {
   role?: Role;
 }
 
-const MONTHS =
-  'january february march april may june july august september october november december'
-    .split(' ')
-    .map((month) => `${month}|${month.slice(0, 3)}`)
-    .join('|');
+const MONTHS = MONTH_NAMES.map((month) => `${month}|${month.slice(0, 3)}`)
+  .join('|')
+  .toLowerCase();
 
 /** Each unit's spellings. One that begins like another comes before it. */
 const UNITS = Object.entries({

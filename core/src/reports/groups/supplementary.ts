@@ -104,8 +104,9 @@ const fieldPressure = note({
   starts: 'Q',
   pattern: /QFE ?(\d{3,4}(?:\.\d)?)(?:\/(\d{3,4}(?:\.\d)?))?/,
   wholeReport: true,
-  describe: ([, first, hectopascals]) => {
-    if (hectopascals) return `${Number(first)} mmHg (${Number(hectopascals)} hPa)`;
+  describe: ([, first, hectopascals], { oneUnit }) => {
+    if (hectopascals)
+      return `${Number(first)} mmHg${oneUnit ? '' : ` (${Number(hectopascals)} hPa)`}`;
     // A figure under 800 is millimetres in Russia, and hectopascals at a high field elsewhere.
     return Number(first) >= 800 ? `${Number(first)} hPa` : `${Number(first)}, unit not given`;
   },

@@ -6,6 +6,7 @@ import {
   formatWindSpeed,
   METRES_PER_FOOT,
   type Units,
+  type Wording,
 } from '../../units';
 import type {
   Bound,
@@ -41,8 +42,12 @@ export function windText(wind: Wind, units: Units): string {
   ]);
 }
 
-export function visibilityText({ sm, bound, metres, toward }: Visibility, units: Units): string {
-  const converted = metres !== undefined && units.visibility === 'sm';
+export function visibilityText(
+  { sm, bound, metres, toward }: Visibility,
+  units: Units,
+  oneUnit = false
+): string {
+  const converted = !oneUnit && metres !== undefined && units.visibility === 'sm';
   const asReported = converted ? ` (${formatVisibility(sm, { ...units, visibility: 'km' })})` : '';
   const distance = formatVisibility(sm, units) + asReported;
   const text = metres && bound === 'more' ? `${distance} or more` : bounded(bound, distance);
@@ -118,12 +123,14 @@ export function windShearText(shear: WindShear, units: Units): string {
 const TENDENCIES = { U: 'improving', D: 'worsening', N: 'steady' };
 
 /** In the unit that it was reported in, which is the unit of that airport's approach charts. */
-export function visualRangeText(range: RunwayVisualRange, units: Units): string {
+export function visualRangeText(range: RunwayVisualRange, { units, oneUnit }: Wording): string {
   const { runway, unit, value, bound, upTo, upToBound, tendency } = range;
   const length = (figure: number) => {
     const reported = `${formatNumber(figure)} ${unit}`;
     const feet = unit === 'ft' ? figure : figure / METRES_PER_FOOT;
-    return unit === units.height ? reported : `${reported} (${formatHeight(feet, units)})`;
+    return oneUnit || unit === units.height
+      ? reported
+      : `${reported} (${formatHeight(feet, units)})`;
   };
   const lowest = bounded(bound, length(value));
   const extent =

@@ -47,7 +47,7 @@ function skyLines(sky: Sky, units: Units): Line[] {
 /** `absent` gives the words for an element that is not there, or nothing to leave it out. */
 export function conditionLines(
   { wind, visibility, weather = [], sky, windShear = [] }: Conditions,
-  units: Units,
+  { units, oneUnit }: Wording,
   absent: (element: GroupKind) => string | undefined
 ): Line[] {
   const gap = (element: 'wind' | 'visibility' | 'sky') => {
@@ -57,7 +57,14 @@ export function conditionLines(
   return [
     ...(wind ? [line('wind', 'Wind', windText(wind, units), wind.span)] : gap('wind')),
     ...(visibility
-      ? [line('visibility', 'Visibility', visibilityText(visibility, units), visibility.span)]
+      ? [
+          line(
+            'visibility',
+            'Visibility',
+            visibilityText(visibility, units, oneUnit),
+            visibility.span
+          ),
+        ]
       : gap('visibility')),
     ...weather.map((each) => selfEvident(line('weather', 'Weather', weatherText(each), each.span))),
     ...(sky ? skyLines(sky, units) : gap('sky')),

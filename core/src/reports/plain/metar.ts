@@ -67,19 +67,27 @@ function airLines(metar: Metar, units: Units, elevationFt: number | undefined): 
   return lines;
 }
 
-function weatherLines(metar: Metar, units: Units): Line[] {
+function weatherLines(metar: Metar, wording: Wording): Line[] {
+  const { units, oneUnit } = wording;
   const { conditions, minimumVisibility: lowest, runwayVisualRanges, recentWeather } = metar;
-  const lines = conditionLines(conditions, units, (element) =>
+  const lines = conditionLines(conditions, wording, (element) =>
     metar.unread.some(({ mayBe, during }) => mayBe === element && !during)
       ? 'not known'
       : 'not reported'
   );
   const afterVisibility = [
     ...(lowest
-      ? [line('visibility', 'Lowest visibility', visibilityText(lowest, units), lowest.span)]
+      ? [
+          line(
+            'visibility',
+            'Lowest visibility',
+            visibilityText(lowest, units, oneUnit),
+            lowest.span
+          ),
+        ]
       : []),
     ...runwayVisualRanges.map((range) =>
-      line('runway', 'Runway visual range', visualRangeText(range, units), range.span)
+      line('runway', 'Runway visual range', visualRangeText(range, wording), range.span)
     ),
     ...(conditions.weather ? [] : [selfEvident(missingLine('weather', 'Weather', 'not observed'))]),
   ];
@@ -102,7 +110,7 @@ export function describeMetar(
   const at = metar.observedAt ?? now;
   return [
     header,
-    ...weatherLines(metar, wording.units),
+    ...weatherLines(metar, wording),
     ...airLines(metar, wording.units, elevationFt),
     ...noteLines(metar.notes, wording, now, at),
     ...metar.trends.flatMap((trend) => {

@@ -1,4 +1,4 @@
-import { formatLocal, formatZulu, HOUR, type Instant, type TimeSpan } from '../../time';
+import { formatZulu, HOUR, localClock, type Instant, type TimeSpan } from '../../time';
 import { withCapital, formatHeight, type Wording } from '../../units';
 import { periodConditions } from '../forecast';
 import type { Conditions, ForecastPeriod, Line, Metar, Sky, Taf } from '../types';
@@ -17,14 +17,14 @@ function rangeText(
   clock: (at: Instant, today: Instant) => string | undefined
 ) {
   const isDated = to - from >= DATED_FROM && clock(to, from) !== clock(to, to);
-  const start = clock(from, isDated ? to : now)?.replace(' local', '');
+  const start = clock(from, isDated ? to : now);
   return start && `${start} ${link} ${clock(to, isDated ? from : to)}`;
 }
 
-const rangeTexts = (span: TimeSpan, { timeZone }: Wording, now: Instant, link = 'to') => ({
-  zulu: rangeText(span, now, link, formatZulu)!,
-  local: rangeText(span, now, link, (at, today) => formatLocal(at, timeZone, today)),
-});
+function rangeTexts(span: TimeSpan, { timeZone }: Wording, now: Instant, link = 'to') {
+  const local = rangeText(span, now, link, (at, today) => localClock(at, timeZone, today));
+  return { zulu: rangeText(span, now, link, formatZulu)!, local: local && `${local} local` };
+}
 
 const withLocal = ({ zulu, local }: ReturnType<typeof rangeTexts>) =>
   local ? `${zulu} (${local})` : zulu;
@@ -104,7 +104,7 @@ export function describePeriod(
   now: Instant
 ): Line[] {
   const complete = period.change === 'BASE' || period.change === 'FM';
-  const lines = conditionLines(steadyConditions(report, period), wording.units, (element) =>
+  const lines = conditionLines(steadyConditions(report, period), wording, (element) =>
     complete || period.unknown?.includes(element) ? 'not known' : undefined
   ).map((each) => {
     const { span } = each;

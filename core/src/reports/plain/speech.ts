@@ -1,5 +1,5 @@
 import type { Instant } from '../../time';
-import type { Wording } from '../../units';
+import { midSentence, type Wording } from '../../units';
 import type { Line, Metar, Report, Taf } from '../types';
 import { describeMetar } from './metar';
 import { describePeriod, periodTitle } from './period';
@@ -7,15 +7,15 @@ import { listed } from './sentences';
 import { spelled, spoken } from './spoken';
 import { describeTaf } from './taf';
 
+const forVoice = ({ units }: Wording): Wording => ({ units, oneUnit: true });
+
 function sentence({ label, text, speech }: Line, { station }: Report): string {
-  // A figure repeated in a second unit helps the eye and clutters the ear.
-  const words = text.replace(/ \([\d,.]+ \w+\)/g, '');
-  if (speech === 'textOnly') return `${words}.`;
+  if (speech === 'textOnly') return `${text}.`;
   const name =
     station && typeof speech === 'object'
       ? `${label} ${speech.stationAfter} ${spelled(station)}`
       : label;
-  return `${name}: ${words.replace(/^[A-Z](?=[a-z ])/, (first) => first.toLowerCase())}.`;
+  return `${name}: ${midSentence(text)}.`;
 }
 
 const sentences = (lines: Line[], report: Report): string[] =>
@@ -32,7 +32,7 @@ function said(report: Report, parts: string[]): string {
 /** The observation as it would be read out, in Zulu time. Of the remarks, only hazards are said. */
 export function speakMetar(metar: Metar, wording: Wording, now: Instant): string {
   const hazards = new Set(metar.remarkHazards.map(({ span }) => span.start));
-  const lines = describeMetar(metar, { ...wording, timeZone: undefined }, now).map((each): Line =>
+  const lines = describeMetar(metar, forVoice(wording), now).map((each): Line =>
     each.span && hazards.has(each.span.start) ? { ...each, topic: 'hazard' } : each
   );
   return said(metar, sentences(lines, metar));
@@ -40,7 +40,7 @@ export function speakMetar(metar: Metar, wording: Wording, now: Instant): string
 
 /** The forecast as it would be read out, leaving out the periods that are over. */
 export function speakTaf(taf: Taf, wording: Wording, now: Instant): string {
-  const inZulu = { ...wording, timeZone: undefined };
+  const inZulu = forVoice(wording);
   const periods = taf.periods
     .filter(({ to }) => to > now)
     .flatMap((period) => {

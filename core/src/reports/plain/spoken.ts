@@ -1,14 +1,11 @@
+import { MONTH_NAMES } from '../../time';
+
 const DIGIT_WORDS = 'zero one two three four five six seven eight niner'.split(' ');
 
 const ALPHABET = (
   'Alfa Bravo Charlie Delta Echo Foxtrot Golf Hotel India Juliett Kilo Lima Mike November ' +
   'Oscar Papa Quebec Romeo Sierra Tango Uniform Victor Whiskey X-ray Yankee Zulu'
 ).split(' ');
-
-const MONTHS =
-  'January February March April May June July August September October November December'.split(
-    ' '
-  );
 
 const UNIT_WORDS: Record<string, [one: string, several: string]> = {
   kt: ['knot', 'knots'],
@@ -84,7 +81,7 @@ export function spoken(text: string): string {
     )
     .replace(
       /\b(\d\d?) (Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)\b/g,
-      (_, day, month) => `${MONTHS.find((name) => name.startsWith(month))} ${day},`
+      (_, day, month) => `${MONTH_NAMES.find((name) => name.startsWith(month))} ${day},`
     )
     .replace(
       /\b(\d\d)\.(\d\d) inHg/g,

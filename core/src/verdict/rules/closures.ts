@@ -12,7 +12,8 @@ import {
   type EndState,
   type Phase,
 } from '../runways';
-import { originOf, type Sample } from '../samples';
+import { firstOfEach } from '../levels';
+import { citing, type Sample } from '../samples';
 import type { Level, Reason, Situation } from '../types';
 
 /** Runways whose crosswinds differ by no more than this are equally good. */
@@ -99,9 +100,9 @@ function slipperyText({ runwayConditions }: Notam, runway: string, code: number)
   return `Runway ${runway} is reported slippery${isReported ? `, with condition code ${code} of 6` : ''}`;
 }
 
-function limitsIn(phase: Phase, samples: Sample[], situation: Situation): Reason[] {
+function limitsIn(phase: Phase, situation: Situation): Reason[] {
   const { runways } = situation.briefing.airport;
-  const favoured = favouredEnds(phase, samples);
+  const favoured = favouredEnds(phase, situation.samples);
   // A parallel runway with nothing against it is as good, so all that are favoured must be limited.
   const limited = favoured.filter((ends) => ends.every((end) => end.limitedBy.length > 0)).flat();
 
@@ -166,40 +167,31 @@ function unreadNotices({ briefing, window }: Situation): Reason[] {
 }
 
 /** SNOCLO, which only the METAR carries. */
-function snowClosures(samples: Sample[], situation: Situation): Reason[] {
-  return samples.flatMap((sample): Reason[] => {
+function snowClosures(situation: Situation): Reason[] {
+  return situation.samples.flatMap((sample) => {
     const { report, period, borrowed, decides } = sample;
     const note = [...report.notes, ...report.remarks].find(({ kind }) => kind === 'closedBySnow');
     if (!note || period || borrowed) return [];
-    return [
-      {
-        key: 'closed:snow',
-        level: decides ? 'NO_GO' : 'CAUTION',
-        topic: 'closure',
-        source: 'metar',
-        text: `The airport is closed by snow${decides ? '' : ' in an old report'}.`,
-        origin: originOf(sample, situation.wording, situation.now),
-        evidence: { kind: 'report', report, span: note.span },
-      },
-    ];
+    return {
+      key: 'closed:snow',
+      level: decides ? 'NO_GO' : 'CAUTION',
+      topic: 'closure',
+      text: `The airport is closed by snow${decides ? '' : ' in an old report'}.`,
+      ...citing(sample, situation, note.span),
+    };
   });
 }
 
 /** Closures and runway conditions in the window, each told once, from when it first applies. */
 export function closureReasons(situation: Situation): Reason[] {
-  const { phases, samples } = situation;
-  const first = new Map<string, Reason>();
-  const found = phases.flatMap(
-    (phase) => shutdownIn(phase, situation) ?? limitsIn(phase, samples, situation)
-  );
-  for (const reason of [
-    ...found,
+  const { phases, window } = situation;
+  const found = [
+    ...phases.flatMap((phase) => shutdownIn(phase, situation) ?? limitsIn(phase, situation)),
     ...closedRunways(phases, situation),
-    ...snowClosures(samples, situation),
+    ...snowClosures(situation),
     ...unreadNotices(situation),
-  ]) {
-    const from = reason.from === situation.window.from ? undefined : reason.from;
-    if (!first.has(reason.key)) first.set(reason.key, { ...reason, from });
-  }
-  return [...first.values()];
+  ];
+  return firstOfEach(found, ({ key }) => key).map((reason) =>
+    reason.from === window.from ? { ...reason, from: undefined } : reason
+  );
 }

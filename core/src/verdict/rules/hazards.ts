@@ -1,6 +1,6 @@
 import type { RemarkHazard, Span, Weather, WeatherCode } from '../../reports';
-import { byGravity } from '../levels';
-import { originOf, timingOf, type Sample } from '../samples';
+import { byGravity, firstOfEach } from '../levels';
+import { citing, prevails, timingOf, type Sample } from '../samples';
 import type { Reason, Situation } from '../types';
 
 interface Hazard {
@@ -68,30 +68,27 @@ export function hazardsOf({ conditions, report, period }: Sample): Hazard[] {
 }
 
 function reasonOf(hazard: Hazard, sample: Sample, situation: Situation): Reason {
-  const { report, period, decides, borrowed, from } = sample;
+  const { period, decides, borrowed, from } = sample;
   const observedHere = !period && !hazard.nearby && !borrowed;
   const place = hazard.nearby ? 'nearby' : observedHere ? 'at the field' : undefined;
   const timing = timingOf(sample, situation);
-  const forecast = period && !timing.includes('forecast') ? 'forecast' : undefined;
+  const isLater = from > situation.window.from;
+  // For prevailing weather that has begun, the timing is "in the forecast" already.
+  const forecast = period && (isLater || !prevails(period)) ? 'forecast' : undefined;
   return {
     key: `hazard:${hazard.name.toLowerCase()}`,
     level: hazard.severe && observedHere && decides ? 'NO_GO' : 'CAUTION',
     topic: 'hazard',
-    source: report.kind,
+    ...citing(sample, situation, hazard.span),
     text: `${[hazard.name, forecast, place, timing].filter(Boolean).join(' ')}.`,
-    origin: originOf(sample, situation.wording, situation.now),
-    from: from > situation.window.from ? from : undefined,
-    evidence: { kind: 'report', report, span: hazard.span },
+    from: isLater ? from : undefined,
   };
 }
 
 /** Each hazard once for each source: at its gravest, then its soonest. */
 export function hazardReasons(situation: Situation): Reason[] {
-  return situation.samples
-    .flatMap((sample) => hazardsOf(sample).map((hazard) => reasonOf(hazard, sample, situation)))
-    .sort(byGravity)
-    .filter(
-      (reason, index, all) =>
-        all.findIndex(({ key, source }) => key === reason.key && source === reason.source) === index
-    );
+  const all = situation.samples.flatMap((sample) =>
+    hazardsOf(sample).map((hazard) => reasonOf(hazard, sample, situation))
+  );
+  return firstOfEach(all.sort(byGravity), ({ key, source }) => `${key} ${source}`);
 }

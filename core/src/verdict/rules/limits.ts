@@ -2,7 +2,7 @@ import { formatZulu } from '../../time';
 import { figuresOf, LIMIT_NAMES, LIMITS, worseFirst } from '../limits';
 import { byLevel } from '../levels';
 import { isProjected, passingPeak, type Reading } from '../readings';
-import { originOf, timingOf } from '../samples';
+import { citing, timingOf } from '../samples';
 import type { Level, Reason, Situation } from '../types';
 
 /** A reading that is worth a reason. */
@@ -51,7 +51,7 @@ function sentenceOf({ reading, passing }: Concern, situation: Situation): string
 
 /** One reason for all that a report says on a limit: its worst value, and when the trouble starts. */
 function merge(concerns: Concern[], situation: Situation): Reason {
-  const { minimums, wording, window, now } = situation;
+  const { minimums, window, now } = situation;
   const [worst] = concerns.sort(
     (a, b) => byLevel(a, b) || worseFirst(a.reading, b.reading) || a.reading.from - b.reading.from
   ) as [Concern];
@@ -65,13 +65,11 @@ function merge(concerns: Concern[], situation: Situation): Reason {
     key: name,
     level,
     topic: name,
-    source: sample.report.kind,
+    ...citing(sample, situation, span),
     text: sentenceOf(worst, situation) + earlier,
-    origin: originOf(sample, wording, now),
     from: first > window.from ? first : undefined,
     value: reading.blank ? undefined : reading.value,
     limit: minimums[LIMITS[name].minimum],
-    evidence: { kind: 'report', report: sample.report, span },
   };
 }
 

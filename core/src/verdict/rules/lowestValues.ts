@@ -1,5 +1,5 @@
 import { LIMITS, standingOf, type Amount } from '../limits';
-import { hasContent, isStale, observationApplies, originOf } from '../samples';
+import { citing, hasContent, isStale, observationApplies } from '../samples';
 import type { Reason, Situation } from '../types';
 
 /** A lower figure that the METAR gives beside its main one, where only that one is a breach. */
@@ -20,19 +20,15 @@ export function lowestValues(situation: Situation): Reason[] {
   ] as const;
   const breaches = (amount: Amount) => standingOf(amount, minimums) === 'breach';
 
-  return pairs.flatMap(({ name, low, main = Infinity }): Reason[] => {
+  return pairs.flatMap(({ name, low, main = Infinity }): Reason | [] => {
     if (!low || !breaches({ name, value: low.value }) || breaches({ name, value: main })) return [];
     const { label, format } = LIMITS[name];
-    return [
-      {
-        key: `lowest:${name}`,
-        level: 'NOTE',
-        topic: name,
-        source: 'metar',
-        text: `${label} is as low as ${format(low.value, wording.units)} in places or at times.`,
-        origin: originOf({ report: metar }, wording, now),
-        evidence: { kind: 'report', report: metar, span: low.span },
-      },
-    ];
+    return {
+      key: `lowest:${name}`,
+      level: 'NOTE',
+      topic: name,
+      text: `${label} is as low as ${format(low.value, wording.units)} in places or at times.`,
+      ...citing({ report: metar }, situation, low.span),
+    };
   });
 }

@@ -1,7 +1,7 @@
 import { formatDuration, formatZulu } from '../../time';
 import { formatDistance } from '../../units';
 import { sourceIn, type Borrowed } from '../briefing';
-import { isStale, MAX_OBSERVATION_AGE, observationApplies, originOf } from '../samples';
+import { citing, isStale, MAX_OBSERVATION_AGE, observationApplies } from '../samples';
 import type { Level, Reason, Rule, Situation } from '../types';
 
 const nearest = (borrowed?: Borrowed<unknown>) =>
@@ -60,8 +60,7 @@ function reasonOf(source: 'metar' | 'taf', level: Level, gap: Gap, situation: Si
     level,
     topic: 'coverage',
     source,
-    origin: report && originOf({ report }, situation.wording, situation.now),
-    evidence: report && { kind: 'report', report },
+    ...(report && citing({ report }, situation)),
   };
 }
 

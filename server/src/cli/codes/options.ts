@@ -9,6 +9,7 @@ import { InvalidArgumentError, Option, type Command } from 'commander';
 import Papa from 'papaparse';
 import { z } from 'zod';
 import { MOST_CODES_AT_ONCE, type NewCodes } from '../../billing/offers/campaigns';
+import { parserOf } from '../parserOf';
 
 export interface CodeOptions {
   code?: string;
@@ -27,11 +28,7 @@ export interface TermOptions {
   store?: Store;
 }
 
-const countUpTo = (max: number) => (typed: string) => {
-  const count = numberField({ min: 1, max, whole: true }).safeParse(typed);
-  if (!count.success) throw new InvalidArgumentError(count.error.issues[0]?.message ?? '');
-  return count.data;
-};
+const countUpTo = (max: number) => parserOf(numberField({ min: 1, max, whole: true }));
 
 /** An ISO time with its offset, or a date, which stands for `intoDay` after its midnight UTC. */
 const instantAt = (intoDay: number) => (typed: string) => {

@@ -6,25 +6,15 @@ import { SECOND } from '@preflight/core/time';
 import { numberField } from '@preflight/core/input';
 import { documentOf, documentText } from '@preflight/core/export';
 import { BASE_UNITS } from '@preflight/core/units';
-import { DEFAULT_MINIMUMS, MINIMUM_RANGES, type PersonalMinimums } from '@preflight/core/verdict';
-import { InvalidArgumentError, Option, type Command } from 'commander';
-import type { z } from 'zod';
+import { DEFAULT_MINIMUMS, LIMITS, MINIMUM_RANGES, type LimitName } from '@preflight/core/verdict';
+import { Option, type Command } from 'commander';
 import { baseUrlSchema } from '../../settings';
 import { findAirport, verdictJson } from '../briefing';
+import { parserOf } from '../parserOf';
 
 const TIMEOUT = 10 * SECOND;
 
-const MINIMUM_FLAGS = {
-  ceiling: 'minCeilingFt',
-  visibility: 'minVisibilitySm',
-  wind: 'maxWindKt',
-  gust: 'maxGustKt',
-  crosswind: 'maxCrosswindKt',
-} as const satisfies Record<string, keyof PersonalMinimums>;
-
-type Flag = keyof typeof MINIMUM_FLAGS;
-
-interface Options extends Partial<Record<Flag, number>> {
+interface Options extends Partial<Record<LimitName, number>> {
   server?: string;
   demo?: boolean;
   replay?: string[];
@@ -35,14 +25,6 @@ interface Fetched {
   snapshot: AirportSnapshot;
   demo: boolean;
 }
-
-const parserOf =
-  <Value>(schema: z.ZodType<Value, string>) =>
-  (text: string) => {
-    const parsed = schema.safeParse(text);
-    if (parsed.success) return parsed.data;
-    throw new InvalidArgumentError(parsed.error.issues[0]?.message ?? '');
-  };
 
 async function fromServer(airport: Airport, server: string): Promise<Fetched> {
   let demo = false;
@@ -78,8 +60,8 @@ async function printBriefing(code: string, options: Options): Promise<void> {
   const { snapshot, demo } = await (options.server
     ? fromServer(airport, options.server)
     : inProcess(airport, options));
-  const chosen = Object.entries(MINIMUM_FLAGS).flatMap(([flag, name]) => {
-    const value = options[flag as Flag];
+  const chosen = Object.entries(LIMITS).flatMap(([flag, { minimum: name }]) => {
+    const value = options[flag as LimitName];
     return value === undefined ? [] : [[name, value] as const];
   });
   const result = brief(snapshot, {
@@ -109,7 +91,7 @@ export function register(program: Command): void {
     .option('--replay <dir...>', 'use the captured upstream replies in these folders')
     .option('--json', 'answer in JSON')
     .action(printBriefing);
-  for (const [flag, name] of Object.entries(MINIMUM_FLAGS)) {
+  for (const [flag, { minimum: name }] of Object.entries(LIMITS)) {
     const range = MINIMUM_RANGES[name];
     command.option(
       `--${flag} <${BASE_UNITS[range.quantity]}>`,
