@@ -16,7 +16,7 @@ function dateOfNthLatest(flights: Flight[], nth: number, countIn: (flight: Fligh
   return flights.find((flight) => (total += countIn(flight)) >= nth)?.date;
 }
 
-interface Recency {
+export interface Recency {
   needed: number;
   /** In the singular. */
   noun: string;

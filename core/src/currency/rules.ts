@@ -7,6 +7,7 @@ import {
   faaInstrument,
   recencyCheck,
   type CurrencyCheck,
+  type Recency,
 } from './checks';
 
 export const CURRENCY_KINDS = ['day', 'night', 'ifr', 'review'] as const;
@@ -24,25 +25,25 @@ interface Rulebook {
   assumptions: string;
 }
 
-const ANY = { noun: 'landing', countIn: landingsOf };
-const BY_NIGHT = { noun: 'night landing', countIn: nightLandingsOf };
-const threeLandings = recencyCheck({ ...ANY, needed: 3, within: [90, 'days'] });
+type Landing = Pick<Recency, 'noun' | 'countIn'>;
 
-const threeByDay = (citation: string): Rule => ({
-  citation,
-  requirement: '3 day landings in 90 days',
-  check: recencyCheck({
-    noun: 'day landing',
-    countIn: ({ dayLandings }) => dayLandings,
-    needed: 3,
-    within: [90, 'days'],
-  }),
-});
+const ANY: Landing = { noun: 'landing', countIn: landingsOf };
+const BY_DAY: Landing = { noun: 'day landing', countIn: ({ dayLandings }) => dayLandings };
+const BY_NIGHT: Landing = { noun: 'night landing', countIn: nightLandingsOf };
+const FULL_STOP_BY_NIGHT: Landing = {
+  noun: 'full-stop night landing',
+  countIn: ({ nightLandings }) => nightLandings,
+};
 
-const threeByNight = (citation: string): Rule => ({
+const landings = (
+  citation: string,
+  needed: number,
+  kind: Landing,
+  ...within: Recency['within']
+): Rule => ({
   citation,
-  requirement: '3 night landings in 90 days',
-  check: recencyCheck({ ...BY_NIGHT, needed: 3, within: [90, 'days'] }),
+  requirement: `${needed} ${kind.noun}s in ${within.join(' ')}`,
+  check: recencyCheck({ ...kind, needed, within }),
 });
 
 const assumptionsText = (aircraft: string, more: string) =>
@@ -51,21 +52,8 @@ const assumptionsText = (aircraft: string, more: string) =>
 export const RULEBOOKS: Record<Authority, Rulebook> = {
   FAA: {
     rules: {
-      day: {
-        citation: '14 CFR 61.57(a)',
-        requirement: '3 landings in 90 days',
-        check: threeLandings,
-      },
-      night: {
-        citation: '14 CFR 61.57(b)',
-        requirement: '3 full-stop night landings in 90 days',
-        check: recencyCheck({
-          noun: 'full-stop night landing',
-          countIn: ({ nightLandings }) => nightLandings,
-          needed: 3,
-          within: [90, 'days'],
-        }),
-      },
+      day: landings('14 CFR 61.57(a)', 3, ANY, 90, 'days'),
+      night: landings('14 CFR 61.57(b)', 3, FULL_STOP_BY_NIGHT, 90, 'days'),
       ifr: {
         citation: '14 CFR 61.57(c)',
         requirement: '6 approaches and a hold, or a check, in 6 calendar months',
@@ -84,16 +72,12 @@ export const RULEBOOKS: Record<Authority, Rulebook> = {
   },
   EASA: {
     rules: {
-      day: {
-        citation: 'FCL.060(b)(1)',
-        requirement: '3 landings in 90 days',
-        check: threeLandings,
-      },
+      day: landings('FCL.060(b)(1)', 3, ANY, 90, 'days'),
       night: {
         citation: 'FCL.060(b)(2)',
         requirement: '3 landings in 90 days, 1 of them at night',
         check: bothChecks(
-          threeLandings,
+          recencyCheck({ ...ANY, needed: 3, within: [90, 'days'] }),
           recencyCheck({ ...BY_NIGHT, needed: 1, within: [90, 'days'] })
         ),
       },
@@ -105,16 +89,8 @@ export const RULEBOOKS: Record<Authority, Rulebook> = {
   },
   TC: {
     rules: {
-      day: {
-        citation: 'CAR 401.05(2)(b)',
-        requirement: '5 landings in 6 months',
-        check: recencyCheck({ ...ANY, needed: 5, within: [6, 'months'] }),
-      },
-      night: {
-        citation: 'CAR 401.05(2)(b)',
-        requirement: '5 night landings in 6 months',
-        check: recencyCheck({ ...BY_NIGHT, needed: 5, within: [6, 'months'] }),
-      },
+      day: landings('CAR 401.05(2)(b)', 5, ANY, 6, 'months'),
+      night: landings('CAR 401.05(2)(b)', 5, BY_NIGHT, 6, 'months'),
       ifr: {
         citation: 'CAR 401.05(3) and (3.1)',
         requirement:
@@ -125,14 +101,20 @@ export const RULEBOOKS: Record<Authority, Rulebook> = {
     assumptions: assumptionsText('category and class', 'Months are counted from date to date.'),
   },
   CASA: {
-    rules: { day: threeByDay('CASR 61.395'), night: threeByNight('CASR 61.395') },
+    rules: {
+      day: landings('CASR 61.395', 3, BY_DAY, 90, 'days'),
+      night: landings('CASR 61.395', 3, BY_NIGHT, 90, 'days'),
+    },
     assumptions: assumptionsText(
       'category',
       'Night landings are not counted for day, and a check does not stand in for landings.'
     ),
   },
   CAANZ: {
-    rules: { day: threeByDay('CAR 61.37(b)'), night: threeByNight('CAR 61.37(c)') },
+    rules: {
+      day: landings('CAR 61.37(b)', 3, BY_DAY, 90, 'days'),
+      night: landings('CAR 61.37(c)', 3, BY_NIGHT, 90, 'days'),
+    },
     assumptions: assumptionsText(
       'type, as pilot in command',
       'Competence shown to an instructor does not stand in for landings.'

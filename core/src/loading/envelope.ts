@@ -25,14 +25,12 @@ function isOnEdge(edge: Edge, weight: Exact, moment: Exact): boolean {
   );
 }
 
-const asCoordinate = ([arm, weight]: EnvelopePoint) => ({ longitude: arm, latitude: weight });
-
 /** A point on the edge is within limits. geolib misses some, so edges are checked here. */
 export function isInEnvelope(envelope: EnvelopePoint[], weight: Exact, moment: Exact): boolean {
-  const point = asCoordinate([moment.div(weight).toNumber(), weight.toNumber()]);
+  const point: EnvelopePoint = [moment.div(weight).toNumber(), weight.toNumber()];
   return (
     edgesOf(envelope).some((edge) => isOnEdge(edge, weight, moment)) ||
-    isPointInPolygon(point, envelope.map(asCoordinate))
+    isPointInPolygon(point, envelope)
   );
 }
 

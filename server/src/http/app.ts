@@ -9,8 +9,17 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import { HttpError, replyWithError } from './httpError';
-import type { HttpSettings } from './settings';
+
+export const httpSettingsSchema = z.object({
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65535).default(8080),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).optional(),
+  RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(1200),
+  /** Addresses or ranges, with commas, whose `X-Forwarded-For` is believed. */
+  TRUSTED_PROXIES: z.string().optional(),
+});
 
 export type App = FastifyInstance<
   Server,
@@ -24,7 +33,10 @@ export type App = FastifyInstance<
 const BODY_LIMIT_BYTES = 64 * 1024;
 
 /** A Fastify app with the limits, error shape and OpenAPI description that every feature shares. */
-export async function createApp(settings: HttpSettings, demo: boolean): Promise<App> {
+export async function createApp(
+  settings: z.infer<typeof httpSettingsSchema>,
+  demo: boolean
+): Promise<App> {
   const app = Fastify({
     logger: { level: settings.LOG_LEVEL },
     // Addresses hold positions and routes, which are the pilot's own business.
