@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
-import { EnvelopeFields, FigureField, StationFields } from '@components/aircraft/AircraftFields';
+import { EnvelopeFields, figureFields, StationFields } from '@components/aircraft/AircraftFields';
 import { FormField } from '@components/common/FormField';
 import { Row } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
@@ -37,15 +37,7 @@ export const AircraftForm = () => {
 
   const figures = (...names: (keyof typeof UNITS)[]) => (
     <Row wrap gap="m">
-      {names.map((name) => (
-        <FigureField
-          key={name}
-          control={control}
-          name={name}
-          label={t(`form.${name}`)}
-          unit={UNITS[name]}
-        />
-      ))}
+      {names.map((name) => figureFields(control)(name, t(`form.${name}`), UNITS[name]))}
     </Row>
   );
 

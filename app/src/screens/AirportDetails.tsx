@@ -12,7 +12,7 @@ import { LoadingBlock } from '@components/common/LoadingBlock';
 import { Page } from '@components/common/Page';
 import { Panel } from '@components/common/Panel';
 import { Strip } from '@components/common/Strip';
-import { Txt } from '@components/common/Txt';
+import { Note, Txt } from '@components/common/Txt';
 import { useDirectory } from '@content/directory';
 import { useNow } from '@device/clock';
 import { useParams } from '@navigators/routing';
@@ -50,9 +50,7 @@ const Overview = ({ airport }: { airport: Airport }) => {
       </Column>
       <Button label={t('details.brief')} onPress={() => openBriefing(airport.id)} />
       {homeIcao === airport.id ? (
-        <Txt variant="small" ink="secondary" centred>
-          {t('details.home')}
-        </Txt>
+        <Note centred>{t('details.home')}</Note>
       ) : (
         <Button
           kind="link"
@@ -101,9 +99,7 @@ export const AirportDetails = () => {
           <Fact key={index} name={use} value={mhz.toFixed(3).replace(/0{1,2}$/, '')} />
         ))}
       </Panel>
-      <Txt variant="small" ink="secondary">
-        {t('details.source', { version: directory.version })}
-      </Txt>
+      <Note>{t('details.source', { version: directory.version })}</Note>
     </Page>
   );
 };

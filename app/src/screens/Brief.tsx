@@ -1,7 +1,7 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { BriefingActions } from '@components/actions/BriefingActions';
 import { BriefingBody, useBriefingResult } from '@components/briefing';
 import { BriefingSkeleton } from '@components/briefing/BriefingSkeleton';
@@ -10,7 +10,7 @@ import { EmptyState } from '@components/common/EmptyState';
 import { GlyphButton } from '@components/common/GlyphButton';
 import { Page, pageStyles } from '@components/common/Page';
 import { Tap } from '@components/common/Tap';
-import { Txt } from '@components/common/Txt';
+import { Caption, Txt } from '@components/common/Txt';
 import { useMinute } from '@device/clock';
 import { useScreens } from '@navigators/routing';
 import { useLiveSnapshot } from '@store/briefing/hooks';
@@ -33,15 +33,11 @@ export const Brief = () => {
         <Tap
           aria-label={t('airportDetails', { id, name })}
           onPress={() => screens.navigate('AirportDetails', { id })}
-          style={styles.title}>
+          centred>
           <Txt variant="title" ink="title" testID="briefed-airport">
             {id}
           </Txt>
-          {!!name && (
-            <Txt variant="caption" weight="regular" ink="secondary" numberOfLines={1}>
-              {name}
-            </Txt>
-          )}
+          {!!name && <Caption numberOfLines={1}>{name}</Caption>}
         </Tap>
       }
       leading={
@@ -77,7 +73,3 @@ export const Brief = () => {
     </Page>
   );
 };
-
-const styles = StyleSheet.create({
-  title: { alignItems: 'center', justifyContent: 'center' },
-});

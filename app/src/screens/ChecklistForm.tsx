@@ -8,7 +8,7 @@ import uuid from 'react-native-uuid';
 import { blankItem, PhaseFields } from '@components/checklists/PhaseFields';
 import { Button } from '@components/common/Button';
 import { useConfirm } from '@components/common/Confirm';
-import { ListError, ReorderButtons } from '@components/common/FieldGroup';
+import { ListError } from '@components/common/FieldGroup';
 import { FormField } from '@components/common/FormField';
 import { Panel } from '@components/common/Panel';
 import { RecordForm } from '@components/common/RecordForm';
@@ -54,21 +54,14 @@ export const ChecklistForm = () => {
       <Panel>
         <FormField control={control} name="name" label={t('form.name')} />
       </Panel>
-      {phases.fields.map((phase, index) => {
-        const title = t('form.phase', { number: index + 1 });
-        const buttons = (
-          <ReorderButtons name={title} index={index} list={{ ...phases, remove: removePhase }} />
-        );
-        return (
-          <PhaseFields
-            key={phase.id}
-            control={control}
-            index={index}
-            title={title}
-            buttons={buttons}
-          />
-        );
-      })}
+      {phases.fields.map(({ id }, index) => (
+        <PhaseFields
+          key={id}
+          control={control}
+          index={index}
+          phases={{ ...phases, remove: removePhase }}
+        />
+      ))}
       <ListError error={form.formState.errors.phases} />
       <Button
         kind="outlined"

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { LoadingBlock } from '@components/common/LoadingBlock';
 import { Page } from '@components/common/Page';
 import { Pills } from '@components/common/Pills';
-import { Txt } from '@components/common/Txt';
+import { Note } from '@components/common/Txt';
 import { Advisor, type Question } from '@components/endorsements/Advisor';
 import { LibraryList } from '@components/endorsements/LibraryList';
 import { useEndorsements } from '@content/endorsements';
@@ -42,9 +42,7 @@ export const Endorsements = () => {
           ) : (
             <LibraryList library={library} authority={authority} />
           )}
-          <Txt variant="small" ink="secondary">
-            {library.sources[authority]}
-          </Txt>
+          <Note>{library.sources[authority]}</Note>
         </>
       ) : (
         <LoadingBlock height={240} />

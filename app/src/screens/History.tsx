@@ -9,7 +9,7 @@ import { GlyphButton } from '@components/common/GlyphButton';
 import { Column } from '@components/common/Layout';
 import { LoadingBlock } from '@components/common/LoadingBlock';
 import { Page, pageStyles } from '@components/common/Page';
-import { Txt } from '@components/common/Txt';
+import { Note } from '@components/common/Txt';
 import { BriefingRow } from '@components/history/BriefingRow';
 import { SyncStatus } from '@components/history/SyncStatus';
 import { selectEntries } from '@store/history';
@@ -48,11 +48,7 @@ export const History = () => {
         ListHeaderComponent={
           <Column style={styles.header}>
             <SyncStatus />
-            {!!entries?.length && (
-              <Txt variant="small" ink="secondary">
-                {t('count', { count: entries.length })}
-              </Txt>
-            )}
+            {!!entries?.length && <Note>{t('count', { count: entries.length })}</Note>}
           </Column>
         }
         ListEmptyComponent={

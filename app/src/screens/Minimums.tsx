@@ -9,7 +9,7 @@ import { Page } from '@components/common/Page';
 import { Panel } from '@components/common/Panel';
 import { Strip } from '@components/common/Strip';
 import { useToast } from '@components/common/Toast';
-import { Txt } from '@components/common/Txt';
+import { Note } from '@components/common/Txt';
 import { useDiscardGuard } from '@components/common/useDiscardGuard';
 import { MINIMUM_NAMES, minimumsFields } from '@components/settings/minimumsFields';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
@@ -63,9 +63,7 @@ export const Minimums = () => {
             keyboardType="decimal-pad"
           />
         ))}
-        <Txt variant="small" ink="secondary">
-          {t('minimums.rule')}
-        </Txt>
+        <Note>{t('minimums.rule')}</Note>
       </Panel>
       {!areDefaults && <Button kind="link" label={t('minimums.reset')} onPress={reset} />}
     </Page>

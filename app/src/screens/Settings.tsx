@@ -1,9 +1,8 @@
 import { UNIT_CHOICES, type Quantity } from '@preflight/core/units';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { space } from '@assets/tokens';
 import { AlertSettings } from '@components/alerts/AlertSettings';
 import { Labelled } from '@components/common/Labelled';
+import { Column } from '@components/common/Layout';
 import { Page } from '@components/common/Page';
 import { Panel } from '@components/common/Panel';
 import { Pills } from '@components/common/Pills';
@@ -34,7 +33,7 @@ export const Settings = () => {
           value={settings.highContrast}
           onChange={(highContrast) => change({ highContrast })}
         />
-        <View style={styles.padded}>
+        <Column padded>
           <Labelled label={t('theme')}>
             <Pills
               label={t('theme')}
@@ -44,7 +43,7 @@ export const Settings = () => {
               onChange={(theme) => change({ theme })}
             />
           </Labelled>
-        </View>
+        </Column>
       </Panel>
       <Panel title={t('flying')}>
         <HomeAndAuthority />
@@ -65,5 +64,3 @@ export const Settings = () => {
     </Page>
   );
 };
-
-const styles = StyleSheet.create({ padded: { padding: space.l } });

@@ -9,7 +9,7 @@ import { Column, Divider } from '@components/common/Layout';
 import { LoadingBlock } from '@components/common/LoadingBlock';
 import { Sheet } from '@components/common/Sheet';
 import { Strip } from '@components/common/Strip';
-import { Txt } from '@components/common/Txt';
+import { Note, Txt } from '@components/common/Txt';
 import type { Narrative } from './useNarrative';
 import type { useReadAloud } from './useReadAloud';
 import { VerdictBand } from './VerdictBand';
@@ -79,7 +79,7 @@ export const NarrativeSheet = ({
         </>
       )}
       <Divider />
-      <Txt variant="small" ink="secondary">{`${document.notChecked} ${DISCLAIMER}`}</Txt>
+      <Note>{`${document.notChecked} ${DISCLAIMER}`}</Note>
     </Sheet>
   );
 };

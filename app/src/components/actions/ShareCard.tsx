@@ -11,7 +11,7 @@ import { VERDICT_TONES } from '@assets/palettes';
 import { buildTheme, textStyle, ThemeContext } from '@assets/theme';
 import { space } from '@assets/tokens';
 import { Column, Divider, Row } from '@components/common/Layout';
-import { Txt } from '@components/common/Txt';
+import { Caption, Note, Txt } from '@components/common/Txt';
 
 import { displayName } from '../../../app.json';
 import { VerdictBand } from './VerdictBand';
@@ -64,9 +64,7 @@ export const ShareCard = ({ document, ref }: Props) => (
           </Txt>
         </Row>
         <Txt variant="small">{document.subtitle}</Txt>
-        <Txt variant="small" ink="secondary">
-          {document.timing}
-        </Txt>
+        <Note>{document.timing}</Note>
       </Column>
       <VerdictBand document={document} />
       {document.warnings.map((warning) => (
@@ -85,10 +83,7 @@ export const ShareCard = ({ document, ref }: Props) => (
         </Column>
       ))}
       <Divider />
-      <Txt
-        variant="caption"
-        weight="regular"
-        ink="secondary">{`${document.notChecked} ${DISCLAIMER}`}</Txt>
+      <Caption>{`${document.notChecked} ${DISCLAIMER}`}</Caption>
     </View>
   </ThemeContext>
 );

@@ -14,50 +14,40 @@ import { FieldGroup, ListError } from '@components/common/FieldGroup';
 import { FormField } from '@components/common/FormField';
 import { Column } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
-import { Txt } from '@components/common/Txt';
+import { Note } from '@components/common/Txt';
 
 interface Props {
   control: Control<AircraftFields, unknown, Omit<Aircraft, 'id'>>;
 }
 
-interface FigureProps extends Props {
-  name: FieldPath<AircraftFields>;
-  label: string;
-  unit: string;
-}
-
 /** An arm ahead of the datum needs a minus sign. */
 const SIGNED_KEYPAD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
-export const FigureField = (field: FigureProps) => (
-  <FormField half keyboardType={field.unit === 'in' ? SIGNED_KEYPAD : 'decimal-pad'} {...field} />
-);
+/** Makes the form's fields that hold a figure. */
+export const figureFields =
+  (control: Props['control']) => (name: FieldPath<AircraftFields>, label: string, unit: string) => (
+    <FormField
+      key={name}
+      half
+      keyboardType={unit === 'in' ? SIGNED_KEYPAD : 'decimal-pad'}
+      {...{ control, name, label, unit }}
+    />
+  );
 
 export const StationFields = ({ control }: Props) => {
   const { t } = useTranslation('aircraft', { keyPrefix: 'form' });
+  const figure = figureFields(control);
   const list = useFieldArray({ control, name: 'stations' });
   return (
     <Panel title={t('stations')}>
-      <Txt variant="small" ink="secondary">
-        {t('stationsHint')}
-      </Txt>
+      <Note>{t('stationsHint')}</Note>
       {list.fields.map(({ id }, index) => (
         <FieldGroup key={id} name={t('station', { number: index + 1 })} index={index} list={list}>
           <Column style={styles.wholeLine}>
             <FormField control={control} name={`stations.${index}.name`} label={t('name')} />
           </Column>
-          <FigureField
-            control={control}
-            name={`stations.${index}.armIn`}
-            label={t('arm')}
-            unit="in"
-          />
-          <FigureField
-            control={control}
-            name={`stations.${index}.maxLb`}
-            label={t('maxLb')}
-            unit="lb"
-          />
+          {figure(`stations.${index}.armIn`, t('arm'), 'in')}
+          {figure(`stations.${index}.maxLb`, t('maxLb'), 'lb')}
         </FieldGroup>
       ))}
       <Button
@@ -73,27 +63,16 @@ export const StationFields = ({ control }: Props) => {
 
 export const EnvelopeFields = ({ control }: Props) => {
   const { t } = useTranslation('aircraft', { keyPrefix: 'form' });
+  const figure = figureFields(control);
   const list = useFieldArray({ control, name: 'envelope' });
   const { errors } = useFormState({ control, name: 'envelope' });
   return (
     <Panel title={t('envelope')}>
-      <Txt variant="small" ink="secondary">
-        {t('envelopeHint')}
-      </Txt>
+      <Note>{t('envelopeHint')}</Note>
       {list.fields.map(({ id }, index) => (
         <FieldGroup key={id} name={t('corner', { number: index + 1 })} index={index} list={list}>
-          <FigureField
-            control={control}
-            name={`envelope.${index}.armIn`}
-            label={t('arm')}
-            unit="in"
-          />
-          <FigureField
-            control={control}
-            name={`envelope.${index}.weightLb`}
-            label={t('weight')}
-            unit="lb"
-          />
+          {figure(`envelope.${index}.armIn`, t('arm'), 'in')}
+          {figure(`envelope.${index}.weightLb`, t('weight'), 'lb')}
         </FieldGroup>
       ))}
       <ListError error={errors.envelope} />

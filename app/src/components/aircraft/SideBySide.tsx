@@ -3,7 +3,7 @@ import { formatNumber } from '@preflight/core/units';
 import { useTranslation } from 'react-i18next';
 import { themedStyles, type Ink } from '@assets/theme';
 import { Column, Divider, Row } from '@components/common/Layout';
-import { Txt } from '@components/common/Txt';
+import { Note, Txt } from '@components/common/Txt';
 import { toneOf, useBalanceText } from './BalanceVerdict';
 
 interface Side {
@@ -23,9 +23,7 @@ const Line = ({ name, cells }: { name: string; cells: Cell[] }) => {
   const styles = useStyles();
   return (
     <Row wrap accessible style={styles.line}>
-      <Txt variant="small" ink="secondary" style={styles.name}>
-        {name}
-      </Txt>
+      <Note style={styles.name}>{name}</Note>
       <Row top style={styles.cells}>
         {cells.map(({ text, ink, bold }, index) => (
           <Txt

@@ -2,15 +2,13 @@ import { loadOf, weightAndBalance, type Aircraft, type Load } from '@preflight/c
 import Copy from 'lucide-react-native/icons/copy';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import uuid from 'react-native-uuid';
-import { space } from '@assets/tokens';
 import { useProAction } from '@components/billing/useProAction';
 import { Button } from '@components/common/Button';
 import { Column } from '@components/common/Layout';
 import { ListRow } from '@components/common/ListRow';
 import { Panel } from '@components/common/Panel';
-import { Txt } from '@components/common/Txt';
+import { Note } from '@components/common/Txt';
 import { useScreens } from '@navigators/routing';
 import { scenarioSaved, selectWhatIfs } from '@store/aircraft';
 import { useIsPro } from '@store/billing/hooks';
@@ -51,12 +49,8 @@ export const WhatIfList = ({ aircraft, load }: { aircraft: Aircraft; load: Load 
           />
         );
       })}
-      <Column style={styles.create}>
-        {whatIfs.length === 0 && (
-          <Txt variant="small" ink="secondary">
-            {t('hint')}
-          </Txt>
-        )}
+      <Column padded>
+        {whatIfs.length === 0 && <Note>{t('hint')}</Note>}
         <Button
           kind="outlined"
           icon={isPro ? Copy : Lock}
@@ -68,5 +62,3 @@ export const WhatIfList = ({ aircraft, load }: { aircraft: Aircraft; load: Load 
     </Panel>
   );
 };
-
-const styles = StyleSheet.create({ create: { padding: space.l } });

@@ -30,7 +30,11 @@ export const AirportPicker = ({ label, airportId, error, onChange }: Props) => {
     : t('picker.choose');
   return (
     <Labelled label={label} error={error}>
-      <Tap aria-label={`${label}: ${shown}`} style={styles.box} onPress={() => setSearching(true)}>
+      <Tap
+        row
+        aria-label={`${label}: ${shown}`}
+        style={styles.box}
+        onPress={() => setSearching(true)}>
         <Glyph icon={Search} ink="secondary" size={20} />
         <Txt fill ink={airportId ? 'text' : 'secondary'}>
           {shown}
@@ -52,8 +56,6 @@ export const AirportPicker = ({ label, airportId, error, onChange }: Props) => {
 
 const useStyles = themedStyles(({ colors }) => ({
   box: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: space.s,
     padding: space.m,
     backgroundColor: colors.input,

@@ -8,7 +8,7 @@ import { EmptyState } from '@components/common/EmptyState';
 import { LoadingBlock } from '@components/common/LoadingBlock';
 import { Panel } from '@components/common/Panel';
 import { SearchBox } from '@components/common/SearchBox';
-import { Txt } from '@components/common/Txt';
+import { Note } from '@components/common/Txt';
 import { useDirectory } from '@content/directory';
 import { useAppSelector } from '@store/hooks';
 import { selectFavourites, selectRecents } from '@store/places';
@@ -45,9 +45,7 @@ export const AirportSearch = ({ onChoose }: { onChoose: (airport: Airport) => vo
     if (query === '') {
       return (
         <>
-          <Txt variant="small" ink="secondary">
-            {t('search.hint', { size: formatNumber(directory.size) })}
-          </Txt>
+          <Note>{t('search.hint', { size: formatNumber(directory.size) })}</Note>
           {(['home', 'favourites', 'recents'] as const).map((group) => {
             const airports = known[group].flatMap((id) => directory.find(id) ?? []);
             return (

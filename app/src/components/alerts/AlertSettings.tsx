@@ -1,7 +1,5 @@
 import { formatAge, formatZulu, fromIso } from '@preflight/core/time';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { space } from '@assets/tokens';
 import { ProLock } from '@components/billing/ProLock';
 import { useProAction } from '@components/billing/useProAction';
 import { Button } from '@components/common/Button';
@@ -10,7 +8,7 @@ import { Column } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
 import { Strip } from '@components/common/Strip';
 import { ToggleRow } from '@components/common/ToggleRow';
-import { Txt } from '@components/common/Txt';
+import { Note } from '@components/common/Txt';
 import { useNow } from '@device/clock';
 import { pushService } from '@platform/push';
 import { selectAlerts } from '@store/alerts';
@@ -48,9 +46,7 @@ const AlertStatus = () => {
         />
       )}
       {runsInBackground === false && <Strip tone="notice" text={t('noBackground')} />}
-      <Txt variant="small" ink="secondary">
-        {t('caveat')}
-      </Txt>
+      <Note>{t('caveat')}</Note>
     </>
   );
 };
@@ -70,12 +66,10 @@ export const AlertSettings = () => {
         onChange={(on) => (on ? turnOn() : dispatch(turnAlertsOff()))}
       />
       {alertsOn && (
-        <Column style={styles.padded}>
+        <Column padded>
           <AlertStatus />
         </Column>
       )}
     </Panel>
   );
 };
-
-const styles = StyleSheet.create({ padded: { padding: space.l } });

@@ -24,6 +24,7 @@ export const PlanChoice = ({ plan, saving, chosen, onPress }: Props) => {
   const styles = useStyles();
   return (
     <Tap
+      row
       role="radio"
       aria-checked={chosen}
       onPress={onPress}
@@ -42,8 +43,6 @@ export const PlanChoice = ({ plan, saving, chosen, onPress }: Props) => {
 
 const useStyles = themedStyles(({ colors }) => ({
   plan: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: space.m,
     paddingHorizontal: space.m,
     paddingVertical: space.s,

@@ -7,7 +7,7 @@ import { Column } from '@components/common/Layout';
 import { LoadingBlock } from '@components/common/LoadingBlock';
 import { Strip } from '@components/common/Strip';
 import { useToast } from '@components/common/Toast';
-import { Txt } from '@components/common/Txt';
+import { Note } from '@components/common/Txt';
 import { billingService } from '@platform/billing';
 import { entitlementReceived, selectEntitlement } from '@store/billing';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
@@ -69,9 +69,7 @@ export const Plans = ({ filled }: { filled: boolean }) => {
         onPress={() => run(buy)}
       />
       {notice && <Strip {...notice} />}
-      <Txt variant="small" ink="secondary">
-        {store ? t('plans.terms', { store: STORE_NAMES[store] }) : t('plans.localTerms')}
-      </Txt>
+      <Note>{store ? t('plans.terms', { store: STORE_NAMES[store] }) : t('plans.localTerms')}</Note>
     </>
   );
 };

@@ -3,15 +3,15 @@ import { StyleSheet } from 'react-native';
 import { space } from '@assets/tokens';
 import { Column } from '@components/common/Layout';
 import { Strip } from '@components/common/Strip';
-import { Txt } from '@components/common/Txt';
+import { Note } from '@components/common/Txt';
 
 /** Ends every briefing: what it did not check, and the disclaimer. */
 export const BriefingFooter = ({ verdict }: { verdict: Verdict }) => (
   <Column>
     <Strip tone="notice" text={notCheckedText(verdict.coverage)} />
-    <Txt variant="small" ink="secondary" centred testID="disclaimer" style={styles.disclaimer}>
+    <Note centred testID="disclaimer" style={styles.disclaimer}>
       {DISCLAIMER}
-    </Txt>
+    </Note>
   </Column>
 );
 

@@ -15,7 +15,7 @@ export const Unfold = ({ label, children }: { label: string; children: ReactNode
   return (
     <>
       {open && children}
-      <Tap aria-expanded={open} onPress={() => setOpen(!open)} style={styles.toggle}>
+      <Tap row centred aria-expanded={open} onPress={() => setOpen(!open)} style={styles.toggle}>
         <Txt variant="small" weight="medium" ink="accent" centred>
           {open ? t('showFewer') : label}
         </Txt>
@@ -25,12 +25,4 @@ export const Unfold = ({ label, children }: { label: string; children: ReactNode
   );
 };
 
-const styles = StyleSheet.create({
-  toggle: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.l,
-  },
-});
+const styles = StyleSheet.create({ toggle: { gap: space.xs, paddingHorizontal: space.l } });

@@ -26,6 +26,7 @@ const Item = memo(({ checklistId, item, checked }: ItemProps) => {
   const dispatch = useAppDispatch();
   return (
     <Tap
+      row
       role="checkbox"
       aria-checked={checked}
       style={styles.item}
@@ -101,8 +102,6 @@ export const RunStatus = ({ checklist }: { checklist: Checklist }) => {
 
 const useStyles = themedStyles(({ colors }) => ({
   item: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: space.m,
     padding: space.l,
     borderBottomWidth: 1,

@@ -1,6 +1,6 @@
 import type { Checklist, ChecklistFields } from '@preflight/core/checklists';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import type { ComponentProps } from 'react';
 import { useFieldArray, useFormState, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
@@ -14,19 +14,20 @@ import { Panel } from '@components/common/Panel';
 interface Props {
   control: Control<ChecklistFields, unknown, Omit<Checklist, 'id'>>;
   index: number;
-  title: string;
-  buttons: ReactNode;
+  phases: ComponentProps<typeof ReorderButtons>['list'];
 }
 
 export const blankItem = () => ({ id: uuid.v4(), text: '' });
 
-export const PhaseFields = ({ control, index, title, buttons }: Props) => {
+export const PhaseFields = ({ control, index, phases }: Props) => {
   const { t } = useTranslation('checklists', { keyPrefix: 'form' });
   const styles = useStyles();
   const name = `phases.${index}.items` as const;
   const list = useFieldArray({ control, name });
   const { errors } = useFormState({ control, name });
 
+  const title = t('phase', { number: index + 1 });
+  const buttons = <ReorderButtons name={title} index={index} list={phases} />;
   const addItemAt = (place: number) =>
     list.insert(place, blankItem(), { focusName: `${name}.${place}.text` });
 

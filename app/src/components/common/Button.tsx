@@ -27,6 +27,8 @@ export const Button = ({ label, kind = 'filled', icon, busy, disabled, style, ..
   const ink = INKS[kind];
   return (
     <Tap
+      row
+      centred
       aria-busy={busy}
       disabled={disabled || busy}
       style={[styles.button, styles[kind], style]}
@@ -45,9 +47,6 @@ export const Button = ({ label, kind = 'filled', icon, busy, disabled, style, ..
 
 const useStyles = themedStyles(({ colors, tones }) => ({
   button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
     gap: space.s,
     maxWidth: '100%',
     paddingHorizontal: space.xl,

@@ -5,7 +5,6 @@ import { Badge } from './Badge';
 interface Props {
   category: keyof typeof CATEGORY_TONES;
   large?: boolean;
-  quiet?: boolean;
   testID?: string;
 }
 

@@ -1,5 +1,4 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet } from 'react-native';
 import type { Ink } from '@assets/theme';
 import { Glyph } from './Glyph';
 import { Tap, type TapProps } from './Tap';
@@ -13,11 +12,7 @@ interface Props extends Omit<TapProps, 'children' | 'style'> {
 }
 
 export const GlyphButton = ({ icon, label, ink, filled, ...tap }: Props) => (
-  <Tap aria-label={label} style={styles.button} {...tap}>
+  <Tap aria-label={label} centred {...tap}>
     <Glyph icon={icon} ink={ink} filled={filled} />
   </Tap>
 );
-
-const styles = StyleSheet.create({
-  button: { alignItems: 'center', justifyContent: 'center' },
-});

@@ -7,7 +7,7 @@ import { space, TOUCH_TARGET } from '@assets/tokens';
 import { Glyph } from './Glyph';
 import { Column, Row } from './Layout';
 import { Tap } from './Tap';
-import { Txt } from './Txt';
+import { Note, Txt } from './Txt';
 
 interface Props {
   title: string;
@@ -25,31 +25,25 @@ export const ListRow = ({ title, detail, icon, aside, action, onPress, testID }:
   const styles = useStyles();
   const Body = onPress ? Tap : View;
   return (
-    <View style={styles.row} testID={testID}>
+    <Row gap="none" style={styles.row} testID={testID}>
       <Body style={styles.body} {...(onPress && { onPress })}>
         {icon && <Glyph icon={icon} />}
         <Row fill wrap spread>
           <Column gap="none" style={styles.words}>
             <Txt weight="medium">{title}</Txt>
-            {!!detail && (
-              <Txt variant="small" ink="secondary">
-                {detail}
-              </Txt>
-            )}
+            {!!detail && <Note>{detail}</Note>}
           </Column>
           {aside}
         </Row>
         {onPress && !action && <Glyph icon={ChevronRight} ink="secondary" size={20} />}
       </Body>
       {action && <View style={styles.action}>{action}</View>}
-    </View>
+    </Row>
   );
 };
 
 const useStyles = themedStyles(({ colors, scale }) => ({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
     backgroundColor: colors.panel,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,

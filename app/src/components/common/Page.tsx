@@ -1,17 +1,11 @@
 import type { ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-  type ScrollViewProps,
-} from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { themedStyles } from '@assets/theme';
 import { COLUMN_WIDTH, space } from '@assets/tokens';
 import { useContentTop } from '@components/shell/AppFrame';
 import { TopBar, type TopBarProps } from './TopBar';
 
-interface Props extends TopBarProps, Pick<ScrollViewProps, 'refreshControl'> {
+interface Props extends TopBarProps {
   /** The children scroll by themselves, as a `FlatList` does. */
   list?: boolean;
   /** Stays at the bottom, above the keyboard: a form's Save. */
@@ -20,28 +14,20 @@ interface Props extends TopBarProps, Pick<ScrollViewProps, 'refreshControl'> {
 }
 
 /** A screen: the top bar over one scrolling column that keeps clear of the keyboard. */
-export const Page = ({
-  title,
-  leading,
-  actions,
-  list,
-  footer,
-  refreshControl,
-  children,
-}: Props) => {
+export const Page = ({ list, footer, children, ...bar }: Props) => {
   const styles = useStyles();
   return (
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={useContentTop()}
       style={styles.page}>
-      <TopBar title={title} leading={leading} actions={actions} />
+      <TopBar {...bar} />
       {list ? (
         <View style={styles.page}>{children}</View>
       ) : (
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          refreshControl={refreshControl}
+
           contentContainerStyle={[pageStyles.column, pageStyles.spaced]}>
           {children}
         </ScrollView>

@@ -35,6 +35,14 @@ export const Txt = ({
   );
 };
 
+/** A hint, a source or a count, beside what matters more. */
+export const Note = (text: TxtProps) => <Txt variant="small" ink="secondary" {...text} />;
+
+/** The smallest print: a key, a local time or a rule's number. */
+export const Caption = (text: TxtProps) => (
+  <Txt variant="caption" weight="regular" ink="secondary" {...text} />
+);
+
 const useStyles = themedStyles((theme) => ({
   ...(Object.fromEntries(
     (Object.keys(textVariants) as TextVariant[]).map((variant) => [

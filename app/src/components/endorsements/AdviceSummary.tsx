@@ -4,7 +4,7 @@ import { Badge } from '@components/common/Badge';
 import { Fact } from '@components/common/Fact';
 import { Column, Divider, Row } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
-import { Txt } from '@components/common/Txt';
+import { Note } from '@components/common/Txt';
 
 /** What the advisor read, so that a misreading shows, and its answer in a line or two. */
 export const AdviceSummary = ({ advice }: { advice: Advice }) => {
@@ -29,11 +29,7 @@ export const AdviceSummary = ({ advice }: { advice: Advice }) => {
           <Badge key={label} quiet tone="notice" label={label} />
         ))}
       </Row>
-      {ruledOut.length > 0 && (
-        <Txt variant="small" ink="secondary">
-          {t('ruledOut', { topics: ruledOut.join(', ') })}
-        </Txt>
-      )}
+      {ruledOut.length > 0 && <Note>{t('ruledOut', { topics: ruledOut.join(', ') })}</Note>}
       {codes.length > 0 && (
         <>
           <Divider />

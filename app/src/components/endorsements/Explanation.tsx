@@ -1,7 +1,7 @@
 import type { Endorsement } from '@preflight/core/endorsements';
 import { useTranslation } from 'react-i18next';
 import { Column } from '@components/common/Layout';
-import { Txt } from '@components/common/Txt';
+import { Note, Txt } from '@components/common/Txt';
 
 /** An endorsement's library text, time limit and regulation. */
 export const Explanation = ({ endorsement }: { endorsement: Endorsement }) => {
@@ -15,9 +15,7 @@ export const Explanation = ({ endorsement }: { endorsement: Endorsement }) => {
           {t('timeLimit', { limit: timeLimit })}
         </Txt>
       )}
-      <Txt variant="small" ink="secondary">
-        {regulation}
-      </Txt>
+      <Note>{regulation}</Note>
     </Column>
   );
 };

@@ -9,7 +9,7 @@ import { BriefingBody } from '@components/briefing';
 import { pageStyles } from '@components/common/Page';
 import { Panel } from '@components/common/Panel';
 import { Strip } from '@components/common/Strip';
-import { Txt } from '@components/common/Txt';
+import { Note, Txt } from '@components/common/Txt';
 import { RouteBody } from '@components/planning/RouteBody';
 import { useAppSelector } from '@store/hooks';
 import { selectUnits } from '@store/settings';
@@ -38,9 +38,7 @@ export const SavedBody = ({
       {!!saved.aiText && (
         <Panel title={t('actions:narrative.aiTitle')}>
           <Txt>{saved.aiText}</Txt>
-          <Txt variant="small" ink="secondary">
-            {t(saved.demo ? 'actions:narrative.demoNote' : 'actions:narrative.aiNote')}
-          </Txt>
+          <Note>{t(saved.demo ? 'actions:narrative.demoNote' : 'actions:narrative.aiNote')}</Note>
         </Panel>
       )}
     </>

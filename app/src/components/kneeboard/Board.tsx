@@ -1,11 +1,10 @@
 import { formatZulu } from '@preflight/core/time';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { themedStyles } from '@assets/theme';
 import { space } from '@assets/tokens';
 import { GlyphButton } from '@components/common/GlyphButton';
-import { Row } from '@components/common/Layout';
+import { Column, Row } from '@components/common/Layout';
 import { Pills } from '@components/common/Pills';
 import { Txt } from '@components/common/Txt';
 import { DemoLabel } from '@components/shell/DemoLabel';
@@ -41,7 +40,7 @@ export const Board = ({ page, onPage, onClose }: Props) => {
       <StorageNotices />
       <Row style={styles.bar}>
         <GlyphButton icon={X} label={t('close')} onPress={onClose} />
-        <View style={styles.pages}>
+        <Column fill>
           <Pills
             label={t('title')}
             choices={Object.keys(PAGES) as PageName[]}
@@ -49,7 +48,7 @@ export const Board = ({ page, onPage, onClose }: Props) => {
             value={page}
             onChange={onPage}
           />
-        </View>
+        </Column>
         <Txt variant="title">{formatZulu(now)}</Txt>
       </Row>
       <LargePage key={page}>
@@ -66,5 +65,4 @@ const useStyles = themedStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  pages: { flex: 1 },
 }));

@@ -1,6 +1,6 @@
 import type { BriefingResult } from '@preflight/core/briefing';
-import { formatAge, type Instant } from '@preflight/core/time';
-import { verdictText, warningsByCause, type Verdict } from '@preflight/core/verdict';
+import { fromIso, formatAge } from '@preflight/core/time';
+import { verdictText, warningsByCause } from '@preflight/core/verdict';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,17 +13,15 @@ import { Panel } from '@components/common/Panel';
 import { Txt } from '@components/common/Txt';
 
 interface Props {
-  verdict: Verdict;
+  result: BriefingResult;
   subject: string;
-  takenAt: Instant;
-  now: Instant;
   /** Beside the verdict. */
   badge?: ReactNode;
-  summary?: string;
 }
 
 /** A verdict laid out for a wide, low screen, with its age and its failed sources. */
-export const BoardVerdict = ({ verdict, subject, takenAt, now, badge, summary }: Props) => {
+export const BoardVerdict = ({ result, subject, badge }: Props) => {
+  const { verdict, snapshot, request } = result;
   const { t } = useTranslation('kneeboard');
   const { icon, tone } = LEVEL_LOOKS[verdict.goNoGo];
   return (
@@ -42,10 +40,10 @@ export const BoardVerdict = ({ verdict, subject, takenAt, now, badge, summary }:
               {/* After a failure the data is older than the attempt, and the banners give its age. */}
               {verdict.warnings.length > 0
                 ? subject
-                : t('updated', { subject, age: formatAge(takenAt, now) })}
+                : t('updated', { subject, age: formatAge(fromIso(snapshot.takenAt), request.now) })}
             </Txt>
           </Row>
-          {!!summary && <Txt>{summary}</Txt>}
+          {result.kind === 'AIRPORT' && <Txt>{verdict.summary}</Txt>}
         </Column>
       </Panel>
       {/* In the air every source fails at once, and a banner for each would fill the screen. */}
@@ -54,16 +52,10 @@ export const BoardVerdict = ({ verdict, subject, takenAt, now, badge, summary }:
   );
 };
 
-/** `summarized`: the deciding reason is beside the verdict already. */
-export const BoardReasons = ({
-  result,
-  summarized,
-}: {
-  result: BriefingResult;
-  summarized?: boolean;
-}) => {
+/** An airport's deciding reason is beside its verdict already. */
+export const BoardReasons = ({ result }: { result: BriefingResult }) => {
   const { deciding, otherReasons } = result.verdict;
-  const isListed = deciding && !summarized && deciding.topic !== 'source';
+  const isListed = deciding && result.kind !== 'AIRPORT' && deciding.topic !== 'source';
   // A sheet would open upright over the turned screen.
   const others = [...(isListed ? [deciding] : []), ...otherReasons].map((reason) => ({
     ...reason,
@@ -72,7 +64,7 @@ export const BoardReasons = ({
   if (others.length === 0) return null;
   return (
     <Panel flush>
-      <ReasonList reasons={others} wording={result.wording} now={result.request.now} />
+      <ReasonList reasons={others} result={result} />
     </Panel>
   );
 };

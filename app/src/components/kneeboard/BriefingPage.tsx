@@ -18,15 +18,12 @@ import { Forecast } from './Forecast';
 const Briefing = ({ result }: { result: AirportResult }) => {
   const { t } = useTranslation('briefing');
   const { view } = useBriefingView(result, false);
-  const { briefing, verdict, now } = view;
+  const { briefing, verdict } = view;
   return (
     <>
       <BoardVerdict
-        verdict={verdict}
+        result={result}
         subject={briefing.airport.id}
-        takenAt={briefing.takenAt}
-        now={now}
-        summary={verdict.summary}
         badge={
           <>
             <CategoryBadge large category={verdict.category.category} />
@@ -34,7 +31,7 @@ const Briefing = ({ result }: { result: AirportResult }) => {
           </>
         }
       />
-      <BoardReasons summarized result={result} />
+      <BoardReasons result={result} />
       <ConditionsPanel view={view} />
       <Forecast view={view} />
       <BriefingFooter verdict={verdict} />

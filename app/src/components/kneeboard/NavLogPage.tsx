@@ -1,6 +1,6 @@
 import type { RouteResult } from '@preflight/core/briefing';
 import { departureText, endsOf, routeTitle } from '@preflight/core/planning';
-import { fromIso, type Instant } from '@preflight/core/time';
+import type { Instant } from '@preflight/core/time';
 import { formatHeight } from '@preflight/core/units';
 import RouteIcon from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
@@ -24,13 +24,8 @@ const NavLog = ({ result }: { result: RouteResult }) => {
   });
   return (
     <>
-      <BoardVerdict
-        verdict={verdict}
-        subject={subject}
-        takenAt={fromIso(snapshot.takenAt)}
-        now={now}
-      />
-      <NavLogPanel snapshot={snapshot} navLog={briefing.navLog} units={wording.units} />
+      <BoardVerdict result={result} subject={subject} />
+      <NavLogPanel result={result} />
       <BoardReasons result={result} />
       <BriefingFooter verdict={verdict} />
     </>

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@components/common/Badge';
 import { Column, Divider, Row } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
-import { Txt } from '@components/common/Txt';
+import { Caption, Note, Txt } from '@components/common/Txt';
 import { useAppSelector } from '@store/hooks';
 import { selectEntries } from '@store/logbook';
 import { selectAuthority } from '@store/settings';
@@ -21,9 +21,7 @@ const Status = ({ kind, state, through, advice, rule }: CurrencyStatus) => {
       <Row wrap spread gap="xs">
         <Txt weight="bold">{t(kind)}</Txt>
         {state === 'notTracked' ? (
-          <Txt variant="small" ink="secondary">
-            {t(state)}
-          </Txt>
+          <Note>{t(state)}</Note>
         ) : (
           <Badge quiet label={t(state)} tone={isCurrent ? 'green' : 'red'} />
         )}
@@ -31,9 +29,7 @@ const Status = ({ kind, state, through, advice, rule }: CurrencyStatus) => {
       {!!rule && (
         <>
           <Txt variant="small">{[due, advice].filter(Boolean).join(' ')}</Txt>
-          <Txt variant="caption" weight="regular" ink="secondary">
-            {rule}
-          </Txt>
+          <Caption>{rule}</Caption>
         </>
       )}
     </Column>
@@ -49,20 +45,14 @@ export const CurrencyPanel = () => {
     () => currencyOf(entries, authority, today),
     [entries, authority, today]
   );
-  const aside = (
-    <Txt variant="small" ink="secondary">
-      {AUTHORITY_NAMES[authority]}
-    </Txt>
-  );
+  const aside = <Note>{AUTHORITY_NAMES[authority]}</Note>;
   return (
     <Panel title={t('currency.title')} aside={aside}>
       {statuses.map((status) => (
         <Status key={status.kind} {...status} />
       ))}
       <Divider />
-      <Txt variant="caption" weight="regular" ink="secondary">
-        {assumptions}
-      </Txt>
+      <Caption>{assumptions}</Caption>
     </Panel>
   );
 };

@@ -17,7 +17,7 @@ import { Panel } from '@components/common/Panel';
 import { Strip } from '@components/common/Strip';
 import { useToast } from '@components/common/Toast';
 import { ToggleRow } from '@components/common/ToggleRow';
-import { Txt } from '@components/common/Txt';
+import { Note } from '@components/common/Txt';
 import { useScreens } from '@navigators/routing';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { selectEntries } from '@store/logbook';
@@ -109,9 +109,7 @@ export const ImportReview = ({ text }: { text: string }) => {
   if (file.kind === 'read') return <Contents {...file} />;
   return (
     <Panel title={t('orderTitle', { sample: file.sample })}>
-      <Txt variant="small" ink="secondary">
-        {t('orderHint')}
-      </Txt>
+      <Note>{t('orderHint')}</Note>
       {file.choices.map((choice) => (
         <Button
           key={choice.order}

@@ -1,43 +1,32 @@
-import {
-  describeTimeAndFuel,
-  RANKING_NOTE,
-  type AltitudeComparison,
-} from '@preflight/core/planning';
-import { formatHeight, type Units } from '@preflight/core/units';
+import type { RouteResult } from '@preflight/core/briefing';
+import { describeTimeAndFuel, RANKING_NOTE } from '@preflight/core/planning';
+import { formatHeight } from '@preflight/core/units';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { space } from '@assets/tokens';
 import { Badge } from '@components/common/Badge';
 import { Column } from '@components/common/Layout';
 import { ListRow } from '@components/common/ListRow';
 import { Panel } from '@components/common/Panel';
 import { Strip } from '@components/common/Strip';
-import { Txt } from '@components/common/Txt';
+import { Note } from '@components/common/Txt';
 
 interface Props {
-  altitudes: AltitudeComparison;
-  plannedFt: number;
-  units: Units;
+  result: RouteResult;
   onChoose?: (altitudeFt: number) => void;
 }
 
-export const AltitudesPanel = ({
-  altitudes: { options, bestFt, caveats },
-  plannedFt,
-  units,
-  onChoose,
-}: Props) => {
+export const AltitudesPanel = ({ result: { snapshot, briefing, wording }, onChoose }: Props) => {
+  const { options, bestFt, caveats } = briefing.altitudes;
   const { t } = useTranslation('planning');
   return (
     <Panel flush title={t('altitudes.title')}>
-      <Column style={styles.notes}>
+      <Column padded>
         {caveats.map((caveat) => (
           <Strip key={caveat} tone="amber" text={caveat} />
         ))}
-        <Txt variant="small" ink="secondary">
+        <Note>
           {RANKING_NOTE}
           {onChoose && ` ${t('altitudes.tap')}`}
-        </Txt>
+        </Note>
       </Column>
       {options.map(({ altitudeFt, rank, total, skipped }) => {
         const { time, fuel } = describeTimeAndFuel(total);
@@ -47,12 +36,13 @@ export const AltitudesPanel = ({
           : rank
             ? t('altitudes.rank', { rank })
             : t('altitudes.skipped');
-        const planned = altitudeFt === plannedFt ? ` · ${t('altitudes.planned')}` : '';
+        const planned =
+          altitudeFt === snapshot.route.altitudeFt ? ` · ${t('altitudes.planned')}` : '';
         return (
           <ListRow
             key={altitudeFt}
             testID={`altitude-${altitudeFt}`}
-            title={formatHeight(altitudeFt, units) + planned}
+            title={formatHeight(altitudeFt, wording.units) + planned}
             detail={rank ? `${time} · ${fuel}` : `${skipped.join('. ')}.`}
             aside={
               <Badge
@@ -68,5 +58,3 @@ export const AltitudesPanel = ({
     </Panel>
   );
 };
-
-const styles = StyleSheet.create({ notes: { padding: space.l } });

@@ -12,7 +12,7 @@ import { CategoryBadge } from '@components/common/CategoryBadge';
 import { Row } from '@components/common/Layout';
 import { ListRow } from '@components/common/ListRow';
 import { Panel } from '@components/common/Panel';
-import { Txt } from '@components/common/Txt';
+import { Note } from '@components/common/Txt';
 import { useScreens } from '@navigators/routing';
 import { useOpenBriefing } from '@navigators/useOpenBriefing';
 
@@ -47,9 +47,7 @@ export const EndsPanel = ({ result, live }: { result: RouteResult; live: boolean
       {row(briefing.destination, briefing.navLog.total ? 'arrives' : 'arrivesStillAir')}
       {live && defaults && (
         <Row wrap spread gap="none" style={styles.defaults}>
-          <Txt variant="small" ink="secondary">
-            {t('briefing.defaults')}
-          </Txt>
+          <Note>{t('briefing.defaults')}</Note>
           <Button
             kind="link"
             label={t('briefing.setMinimums')}

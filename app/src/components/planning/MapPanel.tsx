@@ -1,22 +1,19 @@
+import type { RouteResult } from '@preflight/core/briefing';
 import { boxAround, legsOf, pointsAlong, project } from '@preflight/core/geo';
-import {
-  closedDuringFlight,
-  routeTitle,
-  type RouteBriefing,
-  type RouteSnapshot,
-} from '@preflight/core/planning';
-import { formatAge, formatZulu, type Instant } from '@preflight/core/time';
+import { closedDuringFlight, routeTitle } from '@preflight/core/planning';
+import { formatAge, formatZulu } from '@preflight/core/time';
 import Layers from 'lucide-react-native/icons/layers';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { space } from '@assets/tokens';
 import { Button } from '@components/common/Button';
 import { Panel } from '@components/common/Panel';
 import { Pills } from '@components/common/Pills';
 import { Sheet } from '@components/common/Sheet';
 import { Strip } from '@components/common/Strip';
-import { Txt } from '@components/common/Txt';
+import { Note, Txt } from '@components/common/Txt';
 import { RouteCanvas } from '@platform/RouteCanvas';
 import { MAP_ASPECT } from '@platform/routeScene';
 import { useFrame } from './useFrame';
@@ -25,14 +22,14 @@ const LAYERS = ['none', 'radar', 'satellite'] as const;
 const PATH_STEP_NM = 25;
 
 interface Props {
-  snapshot: RouteSnapshot;
-  briefing: RouteBriefing;
-  now: Instant;
+  result: RouteResult;
   /** Today's imagery would mislead over a saved briefing. */
   live: boolean;
 }
 
-export const MapPanel = ({ snapshot: { route, points, takenAt }, briefing, now, live }: Props) => {
+// Under a `memo` with no comparison, React 19.2 never updates the effect events of `useFetch`.
+export const MapPanel = memo(({ result: { snapshot, briefing, request }, live }: Props) => {
+  const { route, points, takenAt } = snapshot;
   const { t } = useTranslation('planning');
   const [layer, setLayer] = useState<(typeof LAYERS)[number]>('none');
   const [choosing, setChoosing] = useState(false);
@@ -90,15 +87,15 @@ export const MapPanel = ({ snapshot: { route, points, takenAt }, briefing, now, 
               text={t('map.failedDetail', { cause: imagery.failure })}
             />
           ) : (
-            <Txt variant="small" ink="secondary">
+            <Note>
               {frame
                 ? t('map.frame', {
                     layer: name,
-                    time: formatZulu(frame.at, now),
-                    age: formatAge(frame.at, now),
+                    time: formatZulu(frame.at, request.now),
+                    age: formatAge(frame.at, request.now),
                   })
                 : t('map.loading', { layer: name })}
-            </Txt>
+            </Note>
           )}
         </View>
       )}
@@ -112,13 +109,11 @@ export const MapPanel = ({ snapshot: { route, points, takenAt }, briefing, now, 
             nameOf={(choice) => t(`map.layer.${choice}`)}
           />
           <Txt>{t(`map.about.${layer}`)}</Txt>
-          <Txt variant="small" ink="secondary">
-            {t('map.key')}
-          </Txt>
+          <Note>{t('map.key')}</Note>
         </Sheet>
       )}
     </Panel>
   );
-};
+}, shallowEqual);
 
 const styles = StyleSheet.create({ note: { padding: space.m } });

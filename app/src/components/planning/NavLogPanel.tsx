@@ -1,18 +1,17 @@
+import type { RouteResult } from '@preflight/core/briefing';
 import {
   cruiseText,
   describeLeg,
   describeTimeAndFuel,
   type NavLeg,
-  type NavLog,
-  type RouteSnapshot,
 } from '@preflight/core/planning';
 import { formatDistance, type Units } from '@preflight/core/units';
-import { Fragment } from 'react';
+import { memo, Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { themedStyles } from '@assets/theme';
 import { Column, Divider, Row } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
-import { Txt } from '@components/common/Txt';
+import { Note, Txt } from '@components/common/Txt';
 
 const LEG_FIGURES = [
   'trueCourse',
@@ -52,11 +51,7 @@ const LegLine = ({ leg, units }: { leg: NavLeg; units: Units }) => {
         <Txt weight="bold" ink="title">
           {t('log.leg', { from: leg.from.id, to: leg.to.id })}
         </Txt>
-        {!!leg.to.name && (
-          <Txt variant="small" ink="secondary">
-            {leg.to.name}
-          </Txt>
-        )}
+        {!!leg.to.name && <Note>{leg.to.name}</Note>}
       </Column>
       <Figures values={{ ...figures, distance: formatDistance(leg.distanceNm) }} />
       {!!problem && (
@@ -64,28 +59,19 @@ const LegLine = ({ leg, units }: { leg: NavLeg; units: Units }) => {
           {problem}
         </Txt>
       )}
-      {!!windSource && (
-        <Txt variant="small" ink="secondary">
-          {windSource}
-        </Txt>
-      )}
+      {!!windSource && <Note>{windSource}</Note>}
     </Column>
   );
 };
 
-interface Props {
-  snapshot: RouteSnapshot;
-  navLog: NavLog;
-  units: Units;
-}
-
-export const NavLogPanel = ({ snapshot, navLog, units }: Props) => {
+export const NavLogPanel = memo(({ result }: { result: RouteResult }) => {
+  const { navLog } = result.briefing;
   const { t } = useTranslation('planning');
   return (
     <Panel title={t('log.title')}>
       {navLog.legs.map((leg, index) => (
         <Fragment key={index}>
-          <LegLine leg={leg} units={units} />
+          <LegLine leg={leg} units={result.wording.units} />
           <Divider />
         </Fragment>
       ))}
@@ -100,11 +86,9 @@ export const NavLogPanel = ({ snapshot, navLog, units }: Props) => {
           }}
         />
       </Column>
-      <Txt variant="small" ink="secondary">
-        {cruiseText(snapshot)}
-      </Txt>
+      <Note>{cruiseText(result.snapshot)}</Note>
     </Panel>
   );
-};
+});
 
 const useStyles = themedStyles(({ scale }) => ({ figure: { minWidth: 100 * scale } }));

@@ -1,5 +1,5 @@
 import type { RouteResult } from '@preflight/core/briefing';
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { BriefingFooter } from '@components/briefing';
 import { AltitudesPanel } from './AltitudesPanel';
 import { EndsPanel } from './EndsPanel';
@@ -17,32 +17,10 @@ interface Props {
   children?: ReactNode;
 }
 
-const Ground = memo(({ result, live }: { result: RouteResult; live: boolean }) => {
-  const { snapshot, briefing, wording, request } = result;
-  const { id, altitudeFt } = snapshot.route;
-  return (
-    <>
-      <MapPanel key={id} snapshot={snapshot} briefing={briefing} now={request.now} live={live} />
-      <TerrainPanel briefing={briefing} altitudeFt={altitudeFt} units={wording.units} />
-    </>
-  );
-});
-
-const LegsAndNotices = memo(
-  ({ result: { snapshot, briefing, wording, request } }: { result: RouteResult }) => (
-    <>
-      <NavLogPanel snapshot={snapshot} navLog={briefing.navLog} units={wording.units} />
-      <RouteTfrs snapshot={snapshot} tfrs={briefing.tfrs} wording={wording} now={request.now} />
-      <BriefingFooter verdict={briefing.verdict} />
-    </>
-  )
-);
-
 /** A whole route briefing, as the children of a `Page`. */
 export const RouteBody = ({ onAltitude, children, result }: Props) => {
   // The verdict is drawn first, and the long parts straight after.
   const deferred = useDeferredValue<RouteResult | null>(result, null);
-  const { snapshot, briefing, wording } = result;
   const live = onAltitude !== undefined;
 
   return (
@@ -52,14 +30,12 @@ export const RouteBody = ({ onAltitude, children, result }: Props) => {
       <EndsPanel result={result} live={live} />
       {deferred && (
         <>
-          <Ground result={deferred} live={live} />
-          <AltitudesPanel
-            altitudes={briefing.altitudes}
-            plannedFt={snapshot.route.altitudeFt}
-            units={wording.units}
-            onChoose={onAltitude}
-          />
-          <LegsAndNotices result={deferred} />
+          <MapPanel key={deferred.snapshot.route.id} result={deferred} live={live} />
+          <TerrainPanel result={deferred} />
+          <AltitudesPanel result={result} onChoose={onAltitude} />
+          <NavLogPanel result={deferred} />
+          <RouteTfrs result={deferred} />
+          <BriefingFooter verdict={deferred.verdict} />
         </>
       )}
     </>

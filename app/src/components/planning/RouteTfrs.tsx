@@ -1,8 +1,8 @@
-import { noTfrsText, type RouteSnapshot } from '@preflight/core/planning';
+import type { RouteResult } from '@preflight/core/briefing';
+import { noTfrsText } from '@preflight/core/planning';
 import type { Tfr } from '@preflight/core/tfrs';
-import type { Instant } from '@preflight/core/time';
-import type { Wording } from '@preflight/core/units';
 import { concernsPilots } from '@preflight/core/verdict';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TfrCard } from '@components/briefing';
 import { Entry } from '@components/briefing/Entry';
@@ -10,14 +10,8 @@ import { Unfold } from '@components/briefing/Unfold';
 import { Panel } from '@components/common/Panel';
 import { Txt } from '@components/common/Txt';
 
-interface Props {
-  snapshot: RouteSnapshot;
-  tfrs: Tfr[];
-  wording: Wording;
-  now: Instant;
-}
-
-export const RouteTfrs = ({ snapshot, tfrs, wording, now }: Props) => {
+export const RouteTfrs = memo(({ result }: { result: RouteResult }) => {
+  const { tfrs } = result.briefing;
   const { t } = useTranslation('planning');
   const main = tfrs.filter(concernsPilots);
   const others = tfrs.filter((tfr) => !concernsPilots(tfr));
@@ -25,15 +19,15 @@ export const RouteTfrs = ({ snapshot, tfrs, wording, now }: Props) => {
     <TfrCard
       key={tfr.id}
       located={{ tfr, areas: tfr.areas.map((area) => ({ area })) }}
-      wording={wording}
-      now={now}
+      wording={result.wording}
+      now={result.request.now}
     />
   );
   return (
     <Panel flush title={t('tfrs.title')}>
       {main.length === 0 && (
         <Entry>
-          <Txt ink="secondary">{noTfrsText(snapshot)}</Txt>
+          <Txt ink="secondary">{noTfrsText(result.snapshot)}</Txt>
         </Entry>
       )}
       {main.map(card)}
@@ -42,4 +36,4 @@ export const RouteTfrs = ({ snapshot, tfrs, wording, now }: Props) => {
       )}
     </Panel>
   );
-};
+});

@@ -8,7 +8,7 @@ import { space } from '@assets/tokens';
 import { DataWarnings, ReasonList, VerdictHero } from '@components/briefing';
 import { useEvidence } from '@components/briefing/useEvidence';
 import { Column } from '@components/common/Layout';
-import { Txt } from '@components/common/Txt';
+import { Caption, Txt } from '@components/common/Txt';
 
 /** The top of a route briefing: banners, the verdict with its reasons, and the flight it is for. */
 export const RouteVerdict = ({ result, live }: { result: RouteResult; live: boolean }) => {
@@ -17,8 +17,6 @@ export const RouteVerdict = ({ result, live }: { result: RouteResult; live: bool
   const { t } = useTranslation(['planning', 'briefing']);
   const { open, sheet } = useEvidence(wording, now);
   const { verdict, navLog, departure } = briefing;
-  const { deciding, otherReasons } = verdict;
-  const evidence = deciding?.evidence;
   const caption = t('plan', {
     // A saved briefing names its time, as "now" would mislead there.
     leaving: departureText(departure.at, departure.briefing.airport.timeZone, live ? now : 0),
@@ -33,21 +31,17 @@ export const RouteVerdict = ({ result, live }: { result: RouteResult; live: bool
   return (
     <>
       <DataWarnings warnings={verdict.warnings} />
-      <VerdictHero
-        {...verdict}
-        caption={caption}
-        origin={deciding?.origin}
-        onOpen={evidence && (() => open(evidence, verdict.summary))}>
-        <ReasonList reasons={otherReasons} wording={wording} now={now} />
+      <VerdictHero verdict={verdict} caption={caption} onEvidence={open}>
+        <ReasonList reasons={verdict.otherReasons} result={result} />
         <Column accessible gap="none" testID="route-flight" style={styles.flight}>
           <Txt variant="small" weight="medium">
             {flight.join(' · ')}
           </Txt>
           {/* After a failure the data is older than the attempt, and the banners give its age. */}
           {live && verdict.warnings.length === 0 && (
-            <Txt variant="caption" weight="regular" ink="secondary">
+            <Caption>
               {t('briefing:updated', { age: formatAge(fromIso(snapshot.takenAt), now) })}
-            </Txt>
+            </Caption>
           )}
         </Column>
       </VerdictHero>

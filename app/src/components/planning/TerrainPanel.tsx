@@ -1,19 +1,19 @@
+import type { RouteResult } from '@preflight/core/briefing';
 import {
   clearanceText,
   closedDuringFlight,
   CORRIDOR_NM,
-  type RouteBriefing,
   type TerrainProfile,
 } from '@preflight/core/planning';
-import { formatDistance, formatHeight, type Units } from '@preflight/core/units';
-import { useMemo } from 'react';
+import { formatDistance, formatHeight } from '@preflight/core/units';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Svg, { Line, Path, Rect } from 'react-native-svg';
 import { useTheme } from '@assets/theme';
 import { Column, Row } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
 import { Strip } from '@components/common/Strip';
-import { Txt } from '@components/common/Txt';
+import { Note, Txt } from '@components/common/Txt';
 
 const [WIDTH, HEIGHT] = [1000, 150];
 const HEADROOM = 1.15;
@@ -33,16 +33,9 @@ const groundPath = (
     })
     .join('');
 
-interface Props {
-  briefing: RouteBriefing;
-  altitudeFt: number;
-  units: Units;
-}
-
-const ProfileChart = ({
-  briefing: { profile, navLog, crossings },
-  altitudeFt,
-}: Omit<Props, 'units'>) => {
+const ProfileChart = ({ result }: { result: RouteResult }) => {
+  const { profile, navLog, crossings } = result.briefing;
+  const { altitudeFt } = result.snapshot.route;
   const { colors, tones } = useTheme();
   const topFt = HEADROOM * Math.max(altitudeFt, profile.peak?.ft ?? 0);
   const { distanceNm } = navLog;
@@ -96,7 +89,8 @@ const ProfileChart = ({
   );
 };
 
-export const TerrainPanel = ({ briefing, altitudeFt, units }: Props) => {
+export const TerrainPanel = memo(({ result }: { result: RouteResult }) => {
+  const { snapshot, briefing, wording } = result;
   const { t } = useTranslation('planning');
   const { peak, complete } = briefing.profile;
   return (
@@ -106,13 +100,13 @@ export const TerrainPanel = ({ briefing, altitudeFt, units }: Props) => {
         <>
           <Txt weight="medium">
             {t(complete ? 'terrain.peak' : 'terrain.peakKnown', {
-              height: formatHeight(peak.ft, units),
+              height: formatHeight(peak.ft, wording.units),
               distance: formatDistance(peak.atNm),
             })}
-            {` ${clearanceText(briefing.profile, altitudeFt, units)}`}
+            {` ${clearanceText(briefing.profile, snapshot.route.altitudeFt, wording.units)}`}
           </Txt>
           <Column gap="xs">
-            <ProfileChart briefing={briefing} altitudeFt={altitudeFt} />
+            <ProfileChart result={result} />
             <Row spread>
               {[briefing.departure, briefing.destination].map((end, index) => (
                 <Txt key={index} variant="caption" ink="secondary">
@@ -121,11 +115,9 @@ export const TerrainPanel = ({ briefing, altitudeFt, units }: Props) => {
               ))}
             </Row>
           </Column>
-          <Txt variant="small" ink="secondary">
-            {t('terrain.about', { corridor: CORRIDOR_NM })}
-          </Txt>
+          <Note>{t('terrain.about', { corridor: CORRIDOR_NM })}</Note>
         </>
       )}
     </Panel>
   );
-};
+});

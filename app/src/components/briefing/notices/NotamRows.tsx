@@ -11,7 +11,7 @@ import { Badge } from '@components/common/Badge';
 import { Glyph } from '@components/common/Glyph';
 import { Panel } from '@components/common/Panel';
 import { Tap } from '@components/common/Tap';
-import { Txt } from '@components/common/Txt';
+import { Note, Txt } from '@components/common/Txt';
 import { Entry } from '../Entry';
 import { NothingListed } from '../NothingListed';
 import { Sentence } from '../Sentence';
@@ -63,11 +63,7 @@ export const DigestRowView = memo(({ row, view, onToggle }: Props) => {
   const { briefing, wording, now, openEvidence } = view;
 
   if (row.kind === 'title') {
-    const count = row.count > 0 && (
-      <Txt variant="small" ink="secondary">
-        {row.count}
-      </Txt>
-    );
+    const count = row.count > 0 && <Note>{row.count}</Note>;
     return (
       <Panel
         flush
@@ -84,6 +80,7 @@ export const DigestRowView = memo(({ row, view, onToggle }: Props) => {
     <View style={[styles.row, row.last && styles.last]}>
       {row.kind === 'group' ? (
         <Tap
+          row
           testID={`notam-group-${row.type}`}
           aria-expanded={row.open}
           onPress={() => onToggle(row.type)}
@@ -122,8 +119,6 @@ const useStyles = themedStyles(({ colors, highContrast }) => ({
     borderBottomRightRadius: radius.panel,
   },
   group: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: space.s,
     paddingLeft: space.l,
     paddingRight: space.m,

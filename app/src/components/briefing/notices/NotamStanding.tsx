@@ -4,7 +4,7 @@ import type { Instant } from '@preflight/core/time';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@components/common/Badge';
 import { Row } from '@components/common/Layout';
-import { Txt } from '@components/common/Txt';
+import { Note } from '@components/common/Txt';
 
 const TONES = {
   inForce: 'notice',
@@ -30,9 +30,7 @@ export const NotamStanding = ({
   return (
     <Row wrap>
       <Badge quiet tone={tone} label={t(`notams.${state}`)} />
-      <Txt variant="small" ink="secondary">
-        {`${notam.location} ${notam.id}`.trim()}
-      </Txt>
+      <Note>{`${notam.location} ${notam.id}`.trim()}</Note>
     </Row>
   );
 };

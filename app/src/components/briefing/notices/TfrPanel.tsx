@@ -2,7 +2,7 @@ import { concernsPilots, type LocatedTfr } from '@preflight/core/verdict';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel } from '@components/common/Panel';
-import { Txt } from '@components/common/Txt';
+import { Note } from '@components/common/Txt';
 import { NothingListed } from '../NothingListed';
 import { Unfold } from '../Unfold';
 import type { BriefingView } from '../useBriefingView';
@@ -15,11 +15,7 @@ export const TfrPanel = memo(({ view: { briefing, wording, now } }: { view: Brie
   const card = (located: LocatedTfr, index: number) => (
     <TfrCard key={index} located={located} wording={wording} now={now} airport={briefing.airport} />
   );
-  const count = main.length > 0 && (
-    <Txt variant="small" ink="secondary">
-      {main.length}
-    </Txt>
-  );
+  const count = main.length > 0 && <Note>{main.length}</Note>;
   return (
     <Panel flush title={t('tfrs.title')} aside={count} testID="tfrs">
       {main.length === 0 && <NothingListed briefing={briefing} source="tfr" />}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { themedStyles } from '@assets/theme';
 import { radius, space } from '@assets/tokens';
 import { Row } from '@components/common/Layout';
-import { Txt } from '@components/common/Txt';
+import { Note, Txt } from '@components/common/Txt';
 import { Sentence } from '../Sentence';
 
 /** A longer group is not repeated beside its meaning: the raw report already shows it. */
@@ -43,7 +43,7 @@ export const DecodedLines = ({ report, lines, highlight }: Props) => {
             </Txt>
             <Row wrap spread top gap="none" style={styles.value}>
               {missing ? (
-                <Txt variant="small" ink="secondary">{`${t('common:missing')} ${note}`}</Txt>
+                <Note>{`${t('common:missing')} ${note}`}</Note>
               ) : (
                 <Sentence variant="small" weight="medium">
                   {text}

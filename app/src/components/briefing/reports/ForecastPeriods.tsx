@@ -6,7 +6,7 @@ import { themedStyles } from '@assets/theme';
 import { space } from '@assets/tokens';
 import { Column } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
-import { Txt } from '@components/common/Txt';
+import { Note } from '@components/common/Txt';
 import { Entry } from '../Entry';
 import { NothingListed } from '../NothingListed';
 import { Sentence } from '../Sentence';
@@ -42,13 +42,11 @@ export const ForecastPeriods = memo(({ view }: { view: BriefingView }) => {
       }
       aside={
         taf.issuedAt !== undefined && (
-          <Txt variant="small" ink="secondary">
-            {t('forecast.issued', { age: view.ageOf(taf.issuedAt) })}
-          </Txt>
+          <Note>{t('forecast.issued', { age: view.ageOf(taf.issuedAt) })}</Note>
         )
       }>
       {nearestTaf && (
-        <Column style={styles.padded}>
+        <Column padded>
           <BorrowedNote from={nearestTaf} airportId={briefing.airport.id} />
         </Column>
       )}
@@ -74,7 +72,7 @@ export const ForecastPeriods = memo(({ view }: { view: BriefingView }) => {
             <Sentence variant="small">{summarizeConditions(period.stated, wording)}</Sentence>
           </Entry>
         ))}
-      <Column gap="xs" style={styles.padded}>
+      <Column gap="xs" padded>
         <RawText text={taf.raw} breaks={periodStarts(taf)} testID="raw-taf" />
         <DecodedLines report={taf} lines={describeTaf(taf, wording, now)} />
       </Column>
@@ -83,6 +81,5 @@ export const ForecastPeriods = memo(({ view }: { view: BriefingView }) => {
 });
 
 const useStyles = themedStyles(({ colors }) => ({
-  padded: { padding: space.l },
   inWindow: { paddingLeft: space.l - 3, borderLeftWidth: 3, borderLeftColor: colors.accent },
 }));

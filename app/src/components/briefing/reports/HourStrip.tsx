@@ -9,7 +9,7 @@ import { themedStyles, useTheme } from '@assets/theme';
 import { space } from '@assets/tokens';
 import { Glyph } from '@components/common/Glyph';
 import { Row } from '@components/common/Layout';
-import { Txt } from '@components/common/Txt';
+import { Caption, Txt } from '@components/common/Txt';
 
 interface Props {
   hours: OutlookHour[];
@@ -38,9 +38,7 @@ export const HourStrip = ({ hours, window, timeZone }: Props) => {
               <Txt variant="small" weight="bold" ink="title">
                 {formatZulu(from).replace(':00', '')}
               </Txt>
-              <Txt variant="caption" weight="regular" ink="secondary">
-                {formatLocal(from, timeZone)?.slice(0, 5)}
-              </Txt>
+              <Caption>{formatLocal(from, timeZone)?.slice(0, 5)}</Caption>
               <View style={[styles.category, { backgroundColor: fill }]}>
                 <Txt variant="caption" weight="bold" style={{ color: onFill }}>
                   {category === 'UNKNOWN' ? t('forecast.unknownShort') : category}
@@ -54,15 +52,11 @@ export const HourStrip = ({ hours, window, timeZone }: Props) => {
       <Row wrap aria-hidden style={styles.key}>
         <Row gap="xs">
           <View style={[styles.swatch, styles.inWindow]} />
-          <Txt variant="caption" weight="regular" ink="secondary">
-            {t('forecast.inWindow')}
-          </Txt>
+          <Caption>{t('forecast.inWindow')}</Caption>
         </Row>
         <Row gap="xs" style={styles.keyItem}>
           <Glyph icon={X} ink="red" size={14} />
-          <Txt variant="caption" weight="regular" ink="secondary">
-            {t('forecast.outside')}
-          </Txt>
+          <Caption>{t('forecast.outside')}</Caption>
         </Row>
       </Row>
     </View>

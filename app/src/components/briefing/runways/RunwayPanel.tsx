@@ -10,22 +10,16 @@ import { Badge } from '@components/common/Badge';
 import { Column, Row } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
 import { Tap } from '@components/common/Tap';
-import { Txt } from '@components/common/Txt';
+import { Caption, Txt } from '@components/common/Txt';
 import type { BriefingView } from '../useBriefingView';
 import { RunwayRose } from './RunwayRose';
 
 const Figure = ({ label, value, note }: { label: string; value: string; note?: string }) => (
-  <View style={useStyles().figure}>
-    <Txt variant="caption" weight="regular" ink="secondary">
-      {label}
-    </Txt>
+  <Column fill gap="none">
+    <Caption>{label}</Caption>
     <Txt weight="medium">{value}</Txt>
-    {!!note && (
-      <Txt variant="caption" weight="regular" ink="secondary">
-        {note}
-      </Txt>
-    )}
-  </View>
+    {!!note && <Caption>{note}</Caption>}
+  </Column>
 );
 
 const RunwayLine = ({ state, view }: { state: RunwayWind; view: BriefingView }) => {
@@ -68,9 +62,7 @@ const RunwayLine = ({ state, view }: { state: RunwayWind; view: BriefingView }) 
             <Badge quiet tone="amber" label={t('runways.limited')} />
           )}
         </Row>
-        <Txt variant="caption" weight="regular" ink="secondary">
-          {facts.filter(Boolean).join(' · ')}
-        </Txt>
+        <Caption>{facts.filter(Boolean).join(' · ')}</Caption>
       </Column>
       <Row top style={styles.figures}>
         <Figure
@@ -115,11 +107,11 @@ export const RunwayPanel = memo(({ view }: { view: BriefingView }) => {
           {source && wind ? t('runways.windAt', { wind: windText, id: source }) : windText}
         </Txt>
         {runways.length > 0 && <RunwayRose runways={runways} wind={wind} />}
-        <Txt variant="caption" weight="regular" ink="secondary" centred>
+        <Caption centred>
           {runways.length > 0
             ? t('runways.schematic')
             : t('runways.none', { id: briefing.airport.id })}
-        </Txt>
+        </Caption>
       </Column>
       {runways.map((state, index) => (
         <RunwayLine key={index} state={state} view={view} />
@@ -142,5 +134,4 @@ const useStyles = themedStyles(({ colors, scale }) => ({
   },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 90 * scale },
   figures: { flexShrink: 1, flexBasis: 164 * scale },
-  figure: { flex: 1 },
 }));

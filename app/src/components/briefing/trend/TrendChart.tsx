@@ -15,7 +15,7 @@ import { StyleSheet, View } from 'react-native';
 import { themedStyles, useTheme } from '@assets/theme';
 import { space } from '@assets/tokens';
 import { Column, Row } from '@components/common/Layout';
-import { Txt } from '@components/common/Txt';
+import { Caption } from '@components/common/Txt';
 import { axisUpTo } from './axis';
 
 const PLOT_HEIGHT = 170;
@@ -35,9 +35,7 @@ const peak = (x: number, y: number) => `M${x} ${y - 4}l4 7h-8z`;
 const Key = ({ label, children }: { label: string; children: ReactNode }) => (
   <Row gap="xs">
     {children}
-    <Txt variant="caption" weight="regular" ink="secondary">
-      {label}
-    </Txt>
+    <Caption>{label}</Caption>
   </Row>
 );
 
@@ -157,24 +155,18 @@ export const TrendChart = ({ trend, name, minimums, units }: Props) => {
               ))}
             </Canvas>
             {sideLabels.map(({ text, y }) => (
-              <Txt
+              <Caption
                 key={text}
-                variant="caption"
-                weight="regular"
-                ink="secondary"
                 style={[styles.side, { top: y - lineHeight / 2, width: left - 6 }]}>
                 {text}
-              </Txt>
+              </Caption>
             ))}
             {times.map((at) => (
-              <Txt
+              <Caption
                 key={at}
-                variant="caption"
-                weight="regular"
-                ink="secondary"
                 style={[styles.time, { left: Math.min(xOf(at) - 14 * scale, width - 28 * scale) }]}>
                 {formatZulu(at).replace(':00', '')}
-              </Txt>
+              </Caption>
             ))}
           </>
         )}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@assets/tokens';
 import { Panel } from '@components/common/Panel';
 import { Pills } from '@components/common/Pills';
-import { Txt } from '@components/common/Txt';
+import { Caption, Txt } from '@components/common/Txt';
 import { selectTrendView, TREND_VIEWS, trendViewChosen } from '@store/briefing';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import type { BriefingView } from '../useBriefingView';
@@ -55,9 +55,7 @@ export const TrendPanel = memo(({ view }: { view: BriefingView }) => {
       ) : (
         <TrendTable trend={trend} name={name} view={view} />
       )}
-      <Txt variant="caption" weight="regular" ink="secondary">
-        {t('trend.gaps')}
-      </Txt>
+      <Caption>{t('trend.gaps')}</Caption>
     </Panel>
   );
 });

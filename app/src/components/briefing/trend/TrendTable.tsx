@@ -7,7 +7,7 @@ import { space } from '@assets/tokens';
 import { CategoryBadge } from '@components/common/CategoryBadge';
 import { Column } from '@components/common/Layout';
 import { Tap } from '@components/common/Tap';
-import { Txt } from '@components/common/Txt';
+import { Caption, Txt } from '@components/common/Txt';
 import { Unfold } from '../Unfold';
 import type { BriefingView } from '../useBriefingView';
 
@@ -49,9 +49,7 @@ export const TrendTable = ({
         <Txt variant="small" weight="bold" ink="title">
           {formatZulu(point.at)}
         </Txt>
-        <Txt variant="caption" weight="regular" ink="secondary">
-          {formatLocal(point.at, timeZone)}
-        </Txt>
+        <Caption>{formatLocal(point.at, timeZone)}</Caption>
       </Column>
       <Txt weight="medium" style={styles.value}>
         {textOf(point)}

@@ -1,6 +1,4 @@
-import type { Point } from '@preflight/core/geo';
-import type { Instant } from '@preflight/core/time';
-import type { Wording } from '@preflight/core/units';
+import type { BriefingResult } from '@preflight/core/briefing';
 import { VERDICT_NAMES, type Reason } from '@preflight/core/verdict';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from '@assets/theme';
@@ -15,18 +13,12 @@ import { LEVEL_LOOKS } from './looks';
 
 const SHOWN_AT_FIRST = 4;
 
-interface Props {
-  reasons: Reason[];
-  wording: Wording;
-  now: Instant;
-  /** The airport, for notices whose hours follow the sun. */
-  place?: Point;
-}
-
 /** Rows for a flush panel. Each opens its report with the group highlighted. */
-export const ReasonList = ({ reasons, wording, now, place }: Props) => {
+export const ReasonList = ({ reasons, result }: { reasons: Reason[]; result: BriefingResult }) => {
   const { t } = useTranslation('briefing');
-  const { open, sheet } = useEvidence(wording, now, place);
+  // The airport is for notices whose hours follow the sun.
+  const place = result.kind === 'AIRPORT' ? result.briefing.airport : undefined;
+  const { open, sheet } = useEvidence(result.wording, result.request.now, place);
   const roomForIcon = useTheme().scale < LARGE_TEXT;
   const rows = reasons.map(({ level, text, origin, evidence }, index) => {
     const { icon, tone } = LEVEL_LOOKS[level];

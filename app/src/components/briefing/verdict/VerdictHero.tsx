@@ -2,6 +2,7 @@ import {
   categoryText,
   VERDICT_NAMES,
   verdictText,
+  type Verdict,
   type GoNoGo,
   type VerdictCategory,
 } from '@preflight/core/verdict';
@@ -21,6 +22,7 @@ import { Txt } from '@components/common/Txt';
 import { useWide } from '@device/useWide';
 import { LARGE_TEXT } from '../largeText';
 import { Sentence } from '../Sentence';
+import type { OpenEvidence } from '../useEvidence';
 import { CompassRose } from './CompassRose';
 import { LEVEL_LOOKS } from './looks';
 
@@ -30,16 +32,10 @@ const ICON_WIDTH = 1.1;
 const SIDE_MARGINS = 2 * (space.m + space.l);
 
 interface Props {
-  goNoGo: GoNoGo;
-  incomplete: boolean;
-  summary: string;
-  category?: VerdictCategory;
+  verdict: Verdict & { category?: VerdictCategory };
   /** Above the verdict: the time that it covers. */
   caption?: string;
-  /** Under the summary: where it was read. */
-  origin?: string;
-  /** Opens the report behind the summary. */
-  onOpen?: () => void;
+  onEvidence: OpenEvidence;
   /** In the same card, under the verdict. */
   children?: ReactNode;
 }
@@ -53,8 +49,10 @@ function colorsOf({ tones, colors, dark, highContrast }: Theme, goNoGo: GoNoGo) 
   return { ground: fill, word: onFill, text: onFill, rose };
 }
 
-export const VerdictHero = (props: Props) => {
-  const { goNoGo, incomplete, summary, category, caption, origin, onOpen, children } = props;
+export const VerdictHero = ({ verdict, caption, onEvidence, children }: Props) => {
+  const { goNoGo, incomplete, summary, category, deciding } = verdict;
+  const { origin, evidence } = deciding ?? {};
+  const onOpen = evidence && (() => onEvidence(evidence, summary));
   const { t } = useTranslation('briefing');
   const theme = useTheme();
   const styles = useStyles();
@@ -69,7 +67,7 @@ export const VerdictHero = (props: Props) => {
   const Icon = LEVEL_LOOKS[goNoGo].icon;
 
   const spoken = [
-    t('hero.spoken', { verdict: verdictText({ goNoGo, incomplete }), summary }),
+    t('hero.spoken', { verdict: verdictText(verdict), summary }),
     category && t('hero.spokenCategory', { category: categoryText(category) }),
     caption,
   ]

@@ -8,7 +8,7 @@ import { GlyphButton } from '@components/common/GlyphButton';
 import { Column, Row } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
 import { Tap } from '@components/common/Tap';
-import { Txt } from '@components/common/Txt';
+import { Caption, Txt } from '@components/common/Txt';
 import { LegendButton } from '../LegendButton';
 import { Sentence } from '../Sentence';
 import type { BriefingView } from '../useBriefingView';
@@ -48,9 +48,9 @@ const Ages = ({ view, refresh }: { view: BriefingView } & Pick<VerdictControls, 
           {observed}
         </Sentence>
         {refresh && (refresh.loading || view.verdict.warnings.length === 0) && (
-          <Txt variant="caption" weight="regular" ink="secondary">
+          <Caption>
             {refresh.loading ? t('updating') : t('updated', { age: view.ageOf(takenAt) })}
-          </Txt>
+          </Caption>
         )}
       </Column>
       <LegendButton />
@@ -69,12 +69,11 @@ const Ages = ({ view, refresh }: { view: BriefingView } & Pick<VerdictControls, 
 /** The top of a briefing: banners, the verdict with its margins, and the other reasons. */
 export const VerdictSection = memo((props: VerdictControls & { view: BriefingView }) => {
   const { view, onEditMinimums, refresh, actions } = props;
-  const { briefing, verdict, outlook, wording, now, openEvidence } = view;
+  const { verdict, outlook, openEvidence } = view;
   const { defaults } = view.request;
   const { t } = useTranslation('briefing');
   const styles = useStyles();
-  const { reasons, deciding, otherReasons: others, margins, summary } = verdict;
-  const evidence = deciding?.evidence;
+  const { reasons, otherReasons: others, margins } = verdict;
   const isWeatherOut = reasons.some(
     ({ level, topic }) => level === 'NO_GO' && topic !== 'closure' && topic !== 'tfr'
   );
@@ -84,10 +83,9 @@ export const VerdictSection = memo((props: VerdictControls & { view: BriefingVie
       {/* Reversed, so that the banners are on top and a screen reader still meets the verdict first. */}
       <Column style={styles.reversed}>
         <VerdictHero
-          {...verdict}
+          verdict={verdict}
           caption={t(refresh ? 'hero.window' : 'hero.savedWindow')}
-          origin={deciding?.origin}
-          onOpen={evidence && (() => openEvidence(evidence, summary))}>
+          onEvidence={openEvidence}>
           {isWeatherOut && outlook && (
             <Sentence
               variant="small"
@@ -108,7 +106,11 @@ export const VerdictSection = memo((props: VerdictControls & { view: BriefingVie
               {t(defaults ? 'margins.defaults' : 'margins.yours')}
             </Txt>
             {onEditMinimums && (
-              <Tap aria-label={t('margins.editLabel')} onPress={onEditMinimums} style={styles.edit}>
+              <Tap
+                centred
+                aria-label={t('margins.editLabel')}
+                onPress={onEditMinimums}
+                style={styles.edit}>
                 <Txt variant="small" weight="bold" ink="accent">
                   {t(defaults ? 'margins.set' : 'margins.edit')}
                 </Txt>
@@ -124,7 +126,7 @@ export const VerdictSection = memo((props: VerdictControls & { view: BriefingVie
       </Column>
       {others.length > 0 && (
         <Panel flush title={t(others[0]?.level === 'NOTE' ? 'reasons.notes' : 'reasons.title')}>
-          <ReasonList reasons={others} wording={wording} now={now} place={briefing.airport} />
+          <ReasonList reasons={others} result={view} />
         </Panel>
       )}
       {actions}
@@ -137,7 +139,7 @@ const useStyles = themedStyles(({ colors }) => ({
   outlook: { paddingHorizontal: space.l, paddingVertical: 10, backgroundColor: colors.selected },
   heading: { minHeight: TOUCH_TARGET, alignContent: 'center', paddingHorizontal: space.s },
   words: { padding: space.s },
-  edit: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.s },
+  edit: { paddingHorizontal: space.s },
   tiles: { paddingHorizontal: space.m },
   ages: { paddingLeft: space.l, paddingRight: space.xs, paddingVertical: space.xs },
 }));
