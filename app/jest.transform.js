@@ -20,6 +20,6 @@ const settings = hashOf(
 module.exports = {
   canInstrument: true,
   process: babel.process,
-  getCacheKey: (source, file, { instrument }) =>
-    hashOf(settings, instrument, path.relative(__dirname, file), source),
+  // Compiled code holds absolute paths, so two checkouts must not share it.
+  getCacheKey: (source, file, { instrument }) => hashOf(settings, instrument, file, source),
 };
