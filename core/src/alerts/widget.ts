@@ -1,8 +1,7 @@
 import { flightCategory, summarizeConditions } from '../reports';
 import { formatZuluAndLocal } from '../time';
 import type { Units } from '../units';
-import type { AirportBriefing } from '../verdict';
-import { hasContent, MAX_OBSERVATION_AGE } from '../verdict/samples';
+import { hasContent, MAX_OBSERVATION_AGE, type AirportBriefing } from '../verdict';
 
 /**
  * An airport's own METAR in brief, in words that stay true as it ages. Undefined with none, or

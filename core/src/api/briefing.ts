@@ -25,15 +25,19 @@ export const sourceStatusSchema = z.object({
   errorMessage: z.string().nullish(),
 });
 
-export const metarRecordSchema = z.object({
-  stationIcao: z.string(),
-  raw: z.string(),
-  observedAt: isoTime.nullish(),
+const conditions = {
   windDirDeg: z.union([z.number(), z.literal('VRB')]).nullish(),
   windKt: z.number().nullish(),
   gustKt: z.number().nullish(),
   visibilitySm: z.number().nullish(),
   ceilingFt: z.number().nullish(),
+};
+
+export const metarRecordSchema = z.object({
+  stationIcao: z.string(),
+  raw: z.string(),
+  observedAt: isoTime.nullish(),
+  ...conditions,
   tempC: z.number().nullish(),
   dewpointC: z.number().nullish(),
   altimeterInHg: z.number().nullish(),
@@ -47,11 +51,7 @@ export const tafPeriodRecordSchema = z.object({
   /** Absent on the opening period. */
   changeType: z.enum(['FM', 'TEMPO', 'BECMG', 'PROB', 'INTER']).nullish(),
   probability: z.number().nullish(),
-  windDirDeg: z.union([z.number(), z.literal('VRB')]).nullish(),
-  windKt: z.number().nullish(),
-  gustKt: z.number().nullish(),
-  visibilitySm: z.number().nullish(),
-  ceilingFt: z.number().nullish(),
+  ...conditions,
   category,
   /** The whole TAF and its issue time, on the opening period. */
   raw: z.string().nullish(),

@@ -25,9 +25,7 @@ export type AirportResult = Result<'AIRPORT', AirportSnapshot, AirportBriefing, 
 export type RouteResult = Result<'ROUTE', RouteSnapshot, RouteBriefing, Verdict>;
 export type BriefingResult = AirportResult | RouteResult;
 export type Snapshot = BriefingResult['snapshot'];
-export type ResultOf<Given extends Snapshot> = Given extends RouteSnapshot
-  ? RouteResult
-  : AirportResult;
+type ResultOf<Given extends Snapshot> = Given extends RouteSnapshot ? RouteResult : AirportResult;
 
 /** The one result that every screen, export and alert presents. */
 export function brief<Given extends Snapshot>(

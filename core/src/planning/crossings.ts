@@ -34,18 +34,17 @@ function limitsOver({ floor, ceiling }: TfrArea, stretch: Stretch, profile: Terr
 }
 
 function stretchesOf(area: TfrArea, legs: RouteLeg[]): (Stretch & { beside: boolean })[] {
-  const near = legs.filter((leg) => passesWithin(area, leg, NEAR_TFR_NM));
-  const inside = near.flatMap((leg) =>
-    stretchesInside(area, leg).map(({ fromNm, toNm }) => ({
-      fromNm: leg.startNm + fromNm,
-      toNm: leg.startNm + toNm,
-      beside: false,
-    }))
-  );
-  const beside = near
-    .filter((leg) => stretchesInside(area, leg).length === 0)
-    .map((leg) => ({ fromNm: leg.startNm, toNm: leg.startNm + leg.distanceNm, beside: true }));
-  return [...inside, ...beside];
+  return legs
+    .filter((leg) => passesWithin(area, leg, NEAR_TFR_NM))
+    .flatMap((leg) => {
+      const inside = stretchesInside(area, leg);
+      const beside = inside.length === 0;
+      return (beside ? [{ fromNm: 0, toNm: leg.distanceNm }] : inside).map(({ fromNm, toNm }) => ({
+        fromNm: leg.startNm + fromNm,
+        toNm: leg.startNm + toNm,
+        beside,
+      }));
+    });
 }
 
 /** In the order that they are reached. */

@@ -54,17 +54,14 @@ export function compareAltitudes(
 ): AltitudeComparison {
   const tried = ALTITUDES_FT.map((altitudeFt) => {
     const log = flyAt(altitudeFt);
-    return { altitudeFt, total: log.total, skipped: reasonsToSkip(altitudeFt, log, around, units) };
+    const skipped = reasonsToSkip(altitudeFt, log, around, units);
+    return { altitudeFt, total: skipped.length > 0 ? undefined : log.total, skipped };
   });
+  // One airspeed and one burn: the quickest also uses the least fuel.
   const ranked = tried
-    .flatMap(({ total, ...option }) =>
-      total && option.skipped.length === 0 ? [{ ...option, total }] : []
-    )
-    .sort((a, b) => a.total.hours - b.total.hours || a.total.fuelGal - b.total.fuelGal)
+    .flatMap(({ total, ...option }) => (total ? { ...option, total } : []))
+    .sort((a, b) => a.total.hours - b.total.hours)
     .map((option, index) => ({ ...option, rank: index + 1 }));
-  const skipped = tried
-    .filter((option) => option.skipped.length > 0)
-    .map((option) => ({ ...option, total: undefined }));
 
   const caveats = [
     !around.profile.complete &&
@@ -73,7 +70,7 @@ export function compareAltitudes(
     ranked.length === 0 && 'None of these altitudes can be ranked.',
   ].filter((caveat) => caveat !== false);
   return {
-    options: [...ranked, ...skipped],
+    options: [...ranked, ...tried.filter(({ total }) => !total)],
     bestFt: caveats.length === 0 ? ranked[0]?.altitudeFt : undefined,
     caveats,
   };

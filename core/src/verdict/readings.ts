@@ -49,19 +49,10 @@ export function readingsOf(sample: Sample, phases: Phase[], minimums: PersonalMi
   const readings: Reading[] = [];
   const add = (found: Found, from = sample.from) => {
     const standing = standingOf(found, minimums);
-    const isUnknown = found.atMost && standing === 'breach';
+    const isUnknown = found.blank || (found.atMost && standing === 'breach');
     readings.push({ ...found, sample, from, standing: isUnknown ? 'unknown' : standing });
   };
-  const addBlank = (name: LimitName, span?: Span) =>
-    readings.push({
-      name,
-      span,
-      sample,
-      from: sample.from,
-      standing: 'unknown',
-      value: 0,
-      blank: true,
-    });
+  const addBlank = (name: LimitName, span?: Span) => add({ name, span, value: 0, blank: true });
   const isTrend = sample.report.kind === 'metar' && sample.period !== undefined;
   const addAbsent = (...names: LimitName[]) => isTrend || names.forEach((name) => addBlank(name));
 

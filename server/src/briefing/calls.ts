@@ -10,6 +10,8 @@ import {
 import type { z } from 'zod';
 import type { Clock } from '../context';
 import type { Sources } from '../sources';
+import { notamReplies } from './notams';
+import { createPlaces } from './places';
 import {
   courseQuerySchema,
   metarQuerySchema,
@@ -18,7 +20,8 @@ import {
   tafQuerySchema,
   tfrQuerySchema,
 } from './queries';
-import { createReplies } from './replies';
+import { tfrReplies } from './tfrs';
+import { weatherReplies } from './weather';
 
 type MirrorName = keyof Sources['mirrors'];
 
@@ -39,43 +42,53 @@ const call = <Query>(definition: Call<Query>): Call => definition;
 
 /** Every briefing call by its path, for HTTP and for callers in this process alike. */
 export function briefingCalls(sources: Sources, clock: Clock): Record<string, Call> {
-  const replies = createReplies(sources, clock);
+  const places = createPlaces(sources);
+  const weather = weatherReplies(sources, places, clock);
+  const notams = notamReplies(sources, clock);
+  const tfrs = tfrReplies(sources, clock);
+
+  /** Asks upstream for any history that these airports lack. */
+  function fillHistory(ids: string[]) {
+    const stations = ids.flatMap((id) => places.find(id).stationId ?? []);
+    return sources.history.fillGaps(stations.filter((id) => sources.mirrors.metar.entries.has(id)));
+  }
+
   return {
     '/metar': call({
       summary: 'The latest METAR of each airport, or those of the last hours',
       query: metarQuerySchema,
       reply: metarReplySchema,
       needs: ['metar', 'stations'],
-      prepare: ({ ids, hours }) => (hours > 0 ? replies.fillHistory(ids) : undefined),
-      answer: ({ ids, hours }) => replies.metar(ids, hours),
+      prepare: ({ ids, hours }) => (hours > 0 ? fillHistory(ids) : undefined),
+      answer: ({ ids, hours }) => weather.metar(ids, hours),
     }),
     '/taf': call({
       summary: "The periods of each airport's TAF",
       query: tafQuerySchema,
       reply: tafReplySchema,
       needs: ['taf', 'stations'],
-      answer: ({ ids }) => replies.taf(ids),
+      answer: ({ ids }) => weather.taf(ids),
     }),
     '/notams': call({
       summary: "An airport's current and upcoming NOTAMs, closures first",
       query: notamQuerySchema,
       reply: notamReplySchema,
       needs: ['notam'],
-      answer: ({ loc }) => replies.notams(loc),
+      answer: ({ loc }) => notams(loc),
     }),
     '/tfrs': call({
       summary: 'The TFRs near an airport or a route',
       query: tfrQuerySchema,
       reply: tfrReplySchema,
       needs: ['tfr'],
-      answer: ({ route }) => replies.tfrs(route),
+      answer: ({ route }) => tfrs(route),
     }),
     '/nearby': call({
       summary: 'The reporting stations within 50 nm',
       query: positionSchema,
       reply: nearbyReplySchema,
       needs: ['metar', 'stations'],
-      answer: replies.nearby,
+      answer: weather.nearby,
     }),
     '/winds': call({
       summary: 'Winds aloft along a route',

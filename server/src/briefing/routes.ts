@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { errorReplySchema } from '@preflight/core/api';
 import { SECOND } from '@preflight/core/time';
 import type { FastifyRequest } from 'fastify';
@@ -16,10 +17,7 @@ const REUSE_MS = 5 * SECOND;
 const CACHE_CHARACTERS = 16_000_000;
 
 const atMost = (ms: number, work: Promise<unknown>) =>
-  new Promise((resolve) => {
-    const timer = setTimeout(resolve, ms);
-    void work.then(resolve).finally(() => clearTimeout(timer));
-  });
+  Promise.race([work, sleep(ms, undefined, { ref: false })]);
 
 export async function registerBriefing(app: App, context: ServerContext, sources: Sources) {
   const { clock } = context;

@@ -1,7 +1,8 @@
 import type { MetarRecord, MetarReply, NearbyReply, TafReply } from '@preflight/core/api';
 import type { Point } from '@preflight/core/geo';
 import { decodeMetar, decodeTaf, metarToRecord, tafToRecords } from '@preflight/core/reports';
-import { fromIso, HOUR, MINUTE, toIso } from '@preflight/core/time';
+import { fromIso, HOUR, toIso } from '@preflight/core/time';
+import { MAX_OBSERVATION_AGE } from '@preflight/core/verdict';
 import type { Clock } from '../context';
 import type { Sources } from '../sources';
 import type { RawReport } from '../sources/weather/bulkFile';
@@ -9,7 +10,6 @@ import { isInFile } from '../sources/weather/tafs';
 import type { NearStation, Place, Places } from './places';
 import { statusOf } from './status';
 
-const STALE_AFTER = 90 * MINUTE;
 /** A station that has been quiet for longer has no conditions to show in a list. */
 const SILENT_AFTER = 3 * HOUR;
 const NEARBY_NM = 50;
@@ -53,7 +53,7 @@ export function weatherReplies({ mirrors, history }: Sources, places: Places, cl
   function nearestMetar(place: Place) {
     for (const near of places.stationsWithin(place.position, NEARBY_NM)) {
       const report = latestMetar(near.id);
-      if (report && isWithin(STALE_AFTER, report)) {
+      if (report && isWithin(MAX_OBSERVATION_AGE, report)) {
         return [substitute(place, near, metarRecord(near.id, report))];
       }
     }
@@ -81,7 +81,7 @@ export function weatherReplies({ mirrors, history }: Sources, places: Places, cl
           .map((report) => metarRecord(stationId, report))
       );
       const lacking = asked.filter(
-        ({ stationId }) => !isWithin(STALE_AFTER, latestMetar(stationId))
+        ({ stationId }) => !isWithin(MAX_OBSERVATION_AGE, latestMetar(stationId))
       );
       return {
         data,
