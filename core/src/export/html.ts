@@ -3,7 +3,7 @@ import { paragraph, ROW_STYLES, rowsOf, TEXT_WIDTH, type PageRow } from './pageR
 import type { BriefingDocument } from './types';
 
 /** CSS colours. All are for text and rules, since a phone may print no backgrounds. */
-export type PrintInks = Record<'title' | 'text' | 'secondary' | 'rule' | GoNoGo, string>;
+type PrintInks = Record<'title' | 'text' | 'secondary' | 'rule' | GoNoGo, string>;
 
 /** U.S. Letter at 96 pixels an inch, a little short so that rounding never spills a page. */
 const PAGE = { width: 816, height: 1030, top: 52, bottom: 22 };

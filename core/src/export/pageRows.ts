@@ -20,7 +20,7 @@ export const ROW_STYLES = {
   small: { size: 11, height: 15, above: 3 },
 } satisfies Record<string, Face & { height: number; above: number }>;
 
-export type RowStyle = keyof typeof ROW_STYLES;
+type RowStyle = keyof typeof ROW_STYLES;
 
 /** One printed row. It never wraps, so its height is known without a browser. */
 export interface PageRow {

@@ -16,7 +16,7 @@ export interface DocumentLine {
   cells?: string[];
 }
 
-export type SectionTopic =
+type SectionTopic =
   | 'reasons'
   | 'minimums'
   | 'conditions'

@@ -16,7 +16,7 @@ export interface TimeAndFuel {
   fuelGal: number;
 }
 
-export type LegProblem = 'no-wind' | 'wind-too-strong';
+type LegProblem = 'no-wind' | 'wind-too-strong';
 
 export interface NavLeg extends RouteLeg {
   wind?: ForecastWind;

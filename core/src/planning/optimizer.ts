@@ -5,7 +5,7 @@ import { CLEARANCE_FT, type TerrainProfile } from './profile';
 
 const ALTITUDES_FT = [3000, 5000, 7000, 9000, 11_000, 13_000, 15_000, 17_000];
 
-export interface AltitudeOption {
+interface AltitudeOption {
   altitudeFt: number;
   /** 1 is the quickest. Absent when skipped. */
   rank?: number;
@@ -22,7 +22,7 @@ export interface AltitudeComparison {
   caveats: string[];
 }
 
-export interface Surroundings {
+interface Surroundings {
   profile: TerrainProfile;
   crossings: Crossing[];
   /** Every TFR near the route is known and drawn. */

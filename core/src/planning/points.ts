@@ -11,7 +11,7 @@ const OFF_ROUTE_NM = 400;
 const SAME_PLACE_NM = 0.1;
 
 /** About the typed point at `index`. */
-export interface PointProblem {
+interface PointProblem {
   index: number;
   message: string;
 }

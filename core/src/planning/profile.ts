@@ -12,7 +12,7 @@ export interface Ground {
 }
 
 /** `ground` is absent where there is no data. */
-export interface ProfileStep extends Stretch {
+interface ProfileStep extends Stretch {
   ground?: Ground;
 }
 

@@ -9,7 +9,7 @@ import { CLEARANCE_FT, CORRIDOR_NM, type TerrainProfile } from './profile';
 /** A restriction that starts this soon after the flight has passed would catch a late departure. */
 const DELAY_ALLOWED = 3 * HOUR;
 
-export interface PlannedFlight {
+interface PlannedFlight {
   altitudeFt: number;
   log: NavLog;
   wording: Wording;

@@ -7,7 +7,7 @@ import { decodeBulletin, type Bulletin, type Wind } from './bulletin';
 export const WIND_SITE_REACH_NM = 150;
 
 /** A wind exactly as published. */
-export interface PublishedWind extends Wind {
+interface PublishedWind extends Wind {
   site: string;
   levelFt: number;
 }
