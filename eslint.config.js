@@ -24,6 +24,7 @@ const pureCore = {
 const CORE_LAYERS = [
   'time',
   'geo',
+  'sun',
   'units',
   'input',
   'authorities',

@@ -1,5 +1,6 @@
 import { flightCategory, worstCategory } from '../reports';
 import { coverageOf } from '../sources';
+import { nightSpans } from '../sun';
 import { formatZuluAndLocal } from '../time';
 import type { AirportBriefing } from './briefing';
 import { weighReasons } from './levels';
@@ -30,7 +31,9 @@ function situationOf(request: AirportRequest): Situation {
   const samples = samplesOf(request);
   const phases = phasesOver(briefing, window);
   const readings = samples.flatMap((sample) => readingsOf(sample, phases, minimums));
-  return { ...request, samples, phases, readings, problems: dataProblems(briefing, now, offline) };
+  const problems = dataProblems(briefing, now, offline);
+  const night = nightSpans(briefing.airport, window);
+  return { ...request, samples, phases, readings, problems, night };
 }
 
 function categoryOf(situation: Situation): VerdictCategory {

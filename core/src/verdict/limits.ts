@@ -7,12 +7,12 @@ import {
   fromBaseUnit,
   type Units,
 } from '../units';
-import { MINIMUM_RANGES, type PersonalMinimums } from './minimums';
+import { MINIMUM_RANGES, type BasicMinimum, type PersonalMinimums } from './minimums';
 import type { LimitName, Standing } from './types';
 
 interface Limit {
   label: string;
-  minimum: keyof PersonalMinimums;
+  minimum: BasicMinimum;
   /** The value must stay above a floor, and below any other limit. */
   floor: boolean;
   format(value: number, units: Units): string;

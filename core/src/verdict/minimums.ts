@@ -17,6 +17,8 @@ export const MINIMUM_RANGES = {
   maxWindKt: { min: 0, max: 100, quantity: 'wind' },
   maxGustKt: { min: 0, max: 100, quantity: 'wind' },
   maxCrosswindKt: { min: 0, max: 100, quantity: 'wind' },
+  maxDensityAltitudeFt: { min: 0, max: 20000, quantity: 'height' },
+  minRunwayFt: { min: 0, max: 20000, quantity: 'height' },
 } satisfies Record<string, { min: number; max: number; quantity: Quantity }>;
 
 const inRange = (name: keyof typeof MINIMUM_RANGES) =>
@@ -28,7 +30,20 @@ export const minimumsSchema = z.object({
   maxWindKt: inRange('maxWindKt'),
   maxGustKt: inRange('maxGustKt'),
   maxCrosswindKt: inRange('maxCrosswindKt'),
+  maxDensityAltitudeFt: inRange('maxDensityAltitudeFt').optional(),
+  minRunwayFt: inRange('minRunwayFt').optional(),
+  /** The set is for instrument flight. */
+  instrument: z.boolean().optional(),
+  /** What is left out is the same as by day. */
+  night: z
+    .object({ minCeilingFt: inRange('minCeilingFt'), minVisibilitySm: inRange('minVisibilitySm') })
+    .partial()
+    .optional(),
 });
 
 /** The pilot's limits, in base units. A value equal to its limit is no breach. */
 export type PersonalMinimums = z.infer<typeof minimumsSchema>;
+
+/** The five that every set has. */
+export type BasicMinimum =
+  `min${'CeilingFt' | 'VisibilitySm'}` | `max${'Wind' | 'Gust' | 'Crosswind'}Kt`;

@@ -22,6 +22,9 @@ export type LimitName = 'ceiling' | 'visibility' | 'wind' | 'gust' | 'crosswind'
 type ReasonTopic =
   | LimitName
   | 'hazard'
+  | 'night'
+  /** The pilot's set of minimums itself, or a rule that it switches on. */
+  | 'minimums'
   | 'closure'
   | 'runwayCondition'
   | 'tfr'
@@ -126,6 +129,10 @@ export interface BriefingRequest {
   /** A later time to judge an airport for. A route has its own departure time. */
   at?: Instant;
   minimums: PersonalMinimums;
+  /** The name of their set, such as "Student solo". */
+  minimumsName?: string;
+  /** The logbook is in use, and shows that the pilot may not carry passengers at night. */
+  nightCurrencyLapsed?: boolean;
   /** The pilot has not set minimums of their own. */
   defaults?: boolean;
   units: Units;
@@ -148,6 +155,8 @@ export interface Situation extends AirportRequest {
   /** Each sample against each limit. */
   readings: Reading[];
   problems: DataProblem[];
+  /** The parts of the window that are night. Empty by day. */
+  night: TimeSpan[];
 }
 
 export type Rule = (situation: Situation) => Reason[];

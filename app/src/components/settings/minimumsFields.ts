@@ -1,12 +1,17 @@
 import { numberField } from '@preflight/core/input';
 import { formatNumber, fromBaseUnit, toBaseUnit, type Units } from '@preflight/core/units';
-import { MINIMUM_RANGES, type PersonalMinimums } from '@preflight/core/verdict';
+import {
+  DEFAULT_MINIMUMS,
+  MINIMUM_RANGES,
+  type BasicMinimum,
+  type PersonalMinimums,
+} from '@preflight/core/verdict';
 import { z } from 'zod';
 import { i18n } from '@i18n';
 
-type Name = keyof PersonalMinimums;
+type Name = BasicMinimum;
 
-export const MINIMUM_NAMES = Object.keys(MINIMUM_RANGES) as Name[];
+export const MINIMUM_NAMES = Object.keys(DEFAULT_MINIMUMS) as Name[];
 
 const forEachMinimum = <Value>(valueOf: (name: Name) => Value) =>
   Object.fromEntries(MINIMUM_NAMES.map((name) => [name, valueOf(name)])) as Record<Name, Value>;
