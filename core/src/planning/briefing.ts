@@ -1,5 +1,5 @@
 import { coverageOf, sourceStates, type SourceState } from '../sources';
-import { tfrFromRecord, type Tfr } from '../tfrs';
+import type { Tfr } from '../tfrs';
 import { formatZulu, fromIso, MINUTE, type Instant } from '../time';
 import {
   decodeSnapshot,
@@ -16,22 +16,14 @@ import {
   type Reason,
   type Verdict,
 } from '../verdict';
-import { findCrossings, type Crossing } from './crossings';
-import { measureLegs } from './legs';
-import { flyRoute, type NavLog } from './navLog';
+import type { Crossing } from './crossings';
+import { planFlight } from './flight';
+import type { NavLog } from './navLog';
 import { compareAltitudes, type AltitudeComparison } from './optimizer';
-import { readProfile, type TerrainProfile } from './profile';
-import {
-  fuelReasons,
-  isUnplaced,
-  routeReason,
-  terrainGaps,
-  terrainReasons,
-  tfrReasons,
-  windReasons,
-} from './reasons';
+import type { TerrainProfile } from './profile';
+import { ROUTE_RULES } from './rules';
+import { routeReason } from './rules/reason';
 import type { RouteSnapshot } from './snapshot';
-import { readWinds } from './winds';
 
 /** The departure or the destination, judged for the time that the flight is there. */
 export interface RouteEnd {
@@ -56,17 +48,6 @@ export interface RouteBriefing {
 
 const LATE = 15 * MINUTE;
 
-function measure(snapshot: RouteSnapshot) {
-  const winds = readWinds(snapshot.winds.data);
-  const legs = measureLegs(snapshot.points, winds, fromIso(snapshot.takenAt));
-  const profile = readProfile(legs, snapshot.terrain.data);
-  const tfrs = snapshot.tfr.data.map(tfrFromRecord);
-  return { winds, legs, profile, tfrs, crossings: findCrossings(tfrs, legs, profile) };
-}
-
-/** Keyed on a part of the snapshot that a change of altitude leaves alone. */
-const measured = new WeakMap<RouteSnapshot['airports'], ReturnType<typeof measure>>();
-
 /** Puts the airport's code before each reason, except a failed source, which is the same at all. */
 const atAirport = ({ airport }: AirportBriefing, reasons: Reason[]): Reason[] =>
   reasons.map((reason) =>
@@ -77,22 +58,13 @@ const atAirport = ({ airport }: AirportBriefing, reasons: Reason[]): Reason[] =>
 
 /** The whole route briefing. A departure time that has passed is taken as now. */
 export function briefRoute(snapshot: RouteSnapshot, request: BriefingRequest): RouteBriefing {
-  const { route, aircraft, airports } = snapshot;
-  const { units, now, offline } = request;
-  if (!measured.has(airports)) measured.set(airports, measure(snapshot));
-  const { winds, legs, profile, tfrs, crossings } = measured.get(airports)!;
-
+  const { route, airports } = snapshot;
+  const { now, offline } = request;
+  const flight = planFlight(snapshot, request);
+  const { legs, profile, tfrs, crossings } = flight.course;
+  const navLog = flight.log;
   const plannedAt = fromIso(route.departAt);
-  const departAt = Math.max(plannedAt, now);
-  const flyAt = (altitudeFt: number) =>
-    flyRoute(legs, winds, {
-      departAt,
-      altitudeFt,
-      tasKt: route.tasKt,
-      fuelBurnGph: aircraft.fuelBurnGph,
-    });
-  const navLog = flyAt(route.altitudeFt);
-  const flight = { altitudeFt: route.altitudeFt, log: navLog, wording: { units }, now };
+  const departAt = navLog.legs[0]!.startAt;
 
   const briefings = new Map(airports.map((one) => [one.airport.id, decodeSnapshot(one)]));
   const judgeEnd = (id: string, at: Instant): RouteEnd => {
@@ -115,15 +87,11 @@ export function briefRoute(snapshot: RouteSnapshot, request: BriefingRequest): R
   const weighed = weighReasons(
     firstOfEach(
       [
-        ...tfrReasons(tfrs, crossings, flight),
-        ...terrainReasons(profile, flight),
-        ...windReasons(flight),
-        ...fuelReasons(navLog, aircraft.fuelCapacityGal),
+        ...ROUTE_RULES.flatMap((rule) => rule(flight)),
         ...[departure, destination].flatMap(({ briefing, verdict }) =>
           atAirport(briefing, verdict.reasons)
         ),
         ...failures.map(problemReason).map((reason) => ({ ...reason, key: `route:${reason.key}` })),
-        ...(snapshot.terrain.status.ok ? terrainGaps(profile) : []),
         ...overflown,
         ...(departAt - plannedAt > LATE ? [routeReason('late', 'NOTE', late)] : []),
       ],
@@ -136,7 +104,6 @@ export function briefRoute(snapshot: RouteSnapshot, request: BriefingRequest): R
     ...destination.verdict.warnings,
     ...(offline ? [] : failures.map(warningOf)),
   ];
-  const tfrsKnown = snapshot.tfr.status.ok && !tfrs.some((tfr) => isUnplaced(tfr, navLog));
 
   return {
     verdict: {
@@ -155,6 +122,6 @@ export function briefRoute(snapshot: RouteSnapshot, request: BriefingRequest): R
     profile,
     tfrs,
     crossings,
-    altitudes: compareAltitudes(flyAt, { profile, crossings, tfrsKnown }, units),
+    altitudes: compareAltitudes(flight),
   };
 }

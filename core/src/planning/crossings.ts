@@ -1,9 +1,10 @@
-import { passesWithin, stretchesInside, type Stretch } from '../geo';
+import type { Stretch } from '../geo';
 import { activeSpans, barredFrom, heightMsl, type Barred, type Tfr, type TfrArea } from '../tfrs';
 import { MINUTE, type TimeSpan } from '../time';
 import { NEAR_TFR_NM } from '../verdict';
+import { stretchesOf } from './course';
 import type { RouteLeg } from './legs';
-import { timeAt, type NavLog } from './navLog';
+import type { NavLog } from './navLog';
 import { groundUnder, type TerrainProfile } from './profile';
 
 /** No flight keeps its plan to the minute. */
@@ -33,26 +34,12 @@ function limitsOver({ floor, ceiling }: TfrArea, stretch: Stretch, profile: Terr
   };
 }
 
-function stretchesOf(area: TfrArea, legs: RouteLeg[]): (Stretch & { beside: boolean })[] {
-  return legs
-    .filter((leg) => passesWithin(area, leg, NEAR_TFR_NM))
-    .flatMap((leg) => {
-      const inside = stretchesInside(area, leg);
-      const beside = inside.length === 0;
-      return (beside ? [{ fromNm: 0, toNm: leg.distanceNm }] : inside).map(({ fromNm, toNm }) => ({
-        fromNm: leg.startNm + fromNm,
-        toNm: leg.startNm + toNm,
-        beside,
-      }));
-    });
-}
-
 /** In the order that they are reached. */
 export const findCrossings = (tfrs: Tfr[], legs: RouteLeg[], profile: TerrainProfile): Crossing[] =>
   tfrs
     .flatMap((tfr) =>
       tfr.areas.flatMap((area) =>
-        stretchesOf(area, legs).map((stretch) => ({
+        stretchesOf(area, legs, NEAR_TFR_NM).map((stretch) => ({
           tfr,
           area,
           barred: barredFrom(tfr, area),
@@ -63,23 +50,15 @@ export const findCrossings = (tfrs: Tfr[], legs: RouteLeg[], profile: TerrainPro
     )
     .sort((a, b) => a.fromNm - b.fromNm);
 
-export const passingTime = ({ fromNm, toNm }: Stretch, log: NavLog): TimeSpan => ({
-  from: timeAt(log, fromNm) - TIMING_MARGIN,
-  to: timeAt(log, toNm) + TIMING_MARGIN,
+export const withTimingMargin = ({ from, to }: TimeSpan): TimeSpan => ({
+  from: from - TIMING_MARGIN,
+  to: to + TIMING_MARGIN,
 });
-
-export const activeOnPassing = (crossing: Crossing, log: NavLog): boolean =>
-  activeSpans(crossing.area, passingTime(crossing, log)).length > 0;
-
-/** Whether a flight would be inside an area that is closed to it. The limits themselves are inside. */
-export const blocks = (crossing: Crossing, altitudeFt: number, log: NavLog): boolean =>
-  !crossing.beside &&
-  crossing.barred === 'everyone' &&
-  crossing.floorFt <= altitudeFt &&
-  altitudeFt <= crossing.ceilingFt &&
-  activeOnPassing(crossing, log);
 
 /** Whether an area bars all aircraft at any time in the flight, wherever the flight then is. */
 export const closedDuringFlight = (tfr: Tfr, area: TfrArea, log: NavLog): boolean =>
   barredFrom(tfr, area) === 'everyone' &&
-  activeSpans(area, passingTime({ fromNm: 0, toNm: log.distanceNm }, log)).length > 0;
+  activeSpans(
+    area,
+    withTimingMargin({ from: log.legs[0]!.startAt, to: log.legs[log.legs.length - 1]!.endAt })
+  ).length > 0;

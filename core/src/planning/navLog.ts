@@ -1,5 +1,6 @@
 import { wrapDegrees } from '../geo';
 import { HOUR, type Instant } from '../time';
+import { legAt } from './course';
 import type { RouteLeg } from './legs';
 import { solveTriangle, type WindTriangle } from './triangle';
 import { blendWinds, windAt, type ForecastWind, type WindForecast } from './winds';
@@ -84,8 +85,6 @@ export function flyRoute(routeLegs: RouteLeg[], winds: WindForecast, flight: Fli
 
 /** When the flight is so many miles from its departure. */
 export function timeAt({ legs }: NavLog, nm: number): Instant {
-  const leg =
-    legs.find(({ startNm, distanceNm }) => nm <= startNm + distanceNm) ?? legs[legs.length - 1]!;
-  const share = leg.distanceNm > 0 ? (nm - leg.startNm) / leg.distanceNm : 0;
+  const { leg, share } = legAt(legs, nm);
   return Math.round(leg.startAt + share * (leg.endAt - leg.startAt));
 }

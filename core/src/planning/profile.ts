@@ -34,6 +34,14 @@ export function readProfile(legs: RouteLeg[], terrain: TerrainReply['data']): Te
       ground: sample ? { lowestFt: sample[0], highestFt: sample[1] } : undefined,
     }));
   });
+  return profileOf(steps);
+}
+
+/** The part that is beyond a distance from the departure. */
+export const profileFrom = (profile: TerrainProfile, nm: number): TerrainProfile =>
+  nm > 0 ? profileOf(profile.steps.filter(({ toNm }) => toNm >= nm)) : profile;
+
+function profileOf(steps: ProfileStep[]): TerrainProfile {
   let peak: TerrainProfile['peak'];
   for (const { ground, fromNm, toNm } of steps) {
     if (ground && (!peak || ground.highestFt > peak.ft)) {

@@ -1,0 +1,77 @@
+import { activeSpans, describeHeights, tfrSpan, type Tfr } from '../../tfrs';
+import { formatZulu, HOUR, spansOverlap } from '../../time';
+import { formatDistance, formatHeight, midSentence } from '../../units';
+import { gravestOf, NEAR_TFR_NM, type Reason, type ReasonDraft } from '../../verdict';
+import { withTimingMargin, type Crossing } from '../crossings';
+import { meetsHeights, type Passage, type RouteFlight } from '../flight';
+
+/** A restriction that starts this soon after the flight has passed would catch a late departure. */
+const DELAY_ALLOWED = 3 * HOUR;
+
+const isActive = ({ area }: Crossing, passage: Passage) =>
+  activeSpans(area, withTimingMargin(passage)).length > 0;
+
+/** Whether the flight would be inside an area that is closed to it, in the climb and descent too. */
+function blocks(crossing: Crossing, flight: RouteFlight): boolean {
+  const passage = !crossing.beside && crossing.barred === 'everyone' && flight.over(crossing);
+  return !!passage && meetsHeights(passage, crossing) && isActive(crossing, passage);
+}
+
+function crossingReasons(crossing: Crossing, flight: RouteFlight): ReasonDraft[] {
+  const { altitudeFt, wording, request } = flight;
+  const { area, barred, beside, groundUnknown } = crossing;
+  const passage = flight.over(crossing);
+  const caution = (text: string): ReasonDraft[] => [{ level: 'CAUTION', text }];
+  const where = `${formatDistance(crossing.fromNm)} from departure`;
+  const heights = midSentence(describeHeights(area, wording));
+  const altitude = formatHeight(altitudeFt, wording.units);
+
+  if (!passage || barred === 'drones') return [];
+  if (!isActive(crossing, passage)) {
+    const { to } = withTimingMargin(passage);
+    const [later] = beside ? [] : activeSpans(area, { from: to, to: to + DELAY_ALLOWED });
+    if (!later) return [];
+    return caution(
+      `A TFR on the route starts at ${formatZulu(later.from, request.now)}, after you pass.`
+    );
+  }
+  const what = barred === 'procedure' ? 'an area with special flight rules' : 'an active TFR';
+  if (beside) return caution(`The route passes within ${NEAR_TFR_NM} nm of ${what}.`);
+  if (barred === 'procedure') return caution(`The route enters ${what}, ${where}.`);
+  if (blocks(crossing, flight)) {
+    const enters = groundUnknown ? 'may enter' : 'enters';
+    const part =
+      altitudeFt > crossing.ceilingFt ? 'The climb or descent' : `At ${altitude} the route`;
+    const text = `${part} ${enters} ${what}, ${where} (${heights}).`;
+    return [{ level: 'NO_GO', text }];
+  }
+  const side = altitudeFt > crossing.ceilingFt ? 'over' : 'under';
+  return caution(
+    `The route passes ${side} ${what}, ${where} (${heights}). Stay clear of it in the climb and descent.`
+  );
+}
+
+/** Whether a notice that bars piloted flight has an area that could not be drawn. */
+export const isUnplaced = (tfr: Tfr, { over, ahead }: RouteFlight): boolean => {
+  if (tfr.extent !== 'undrawn' || tfr.barred === 'drones') return false;
+  const { from, to } = over(ahead)!;
+  return spansOverlap(tfrSpan(tfr), { from, to: to + DELAY_ALLOWED });
+};
+
+/** One reason for each TFR that concerns the flight, from its gravest area. */
+export const tfrReasons = (flight: RouteFlight): Reason[] =>
+  flight.course.tfrs.flatMap((tfr) => {
+    const drafts = flight.course.crossings
+      .filter((crossing) => crossing.tfr === tfr)
+      .flatMap((crossing) => crossingReasons(crossing, flight));
+    if (isUnplaced(tfr, flight)) {
+      const text = 'The outline of a TFR could not be read, so it may lie on the route.';
+      drafts.push({ level: 'INCOMPLETE', text });
+    }
+    return gravestOf(tfr, drafts).map((reason) => ({ ...reason, key: `route:${reason.key}` }));
+  });
+
+export const tfrSkips = (flight: RouteFlight): string[] =>
+  flight.course.crossings
+    .filter((crossing) => blocks(crossing, flight))
+    .map(({ groundUnknown, tfr }) => `${groundUnknown ? 'May be inside' : 'Inside'} TFR ${tfr.id}`);
