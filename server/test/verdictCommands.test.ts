@@ -1,3 +1,6 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { startStack } from './support';
 import { askJsonLines, runCommand } from './support/command';
@@ -30,6 +33,76 @@ test('judge --jsonl answers each line in order, and a bad line with an error', a
     { goNoGo: 'GO' },
   ]);
 }, 60_000);
+
+test.each([
+  ['judge', { ...WINDY, notam: [] }, 'notam'],
+  ['judge', { ...WINDY, TAF: '' }, 'TAF'],
+  ['judge', { ...WINDY, minimums: { ceiling: 500 } }, 'ceiling'],
+  ['decode', { kind: 'metar', raw: WINDY.metar, time: WINDY.now }, 'time'],
+  ['advise', { text: 'A student is ready for a first solo.', country: 'NZ' }, 'country'],
+])(
+  '%s --jsonl refuses a field that it does not know: %#',
+  async (verb, line, field) => {
+    expect(await askJsonLines([verb], [line])).toEqual([
+      { error: expect.stringContaining(`"${field}"`) },
+    ]);
+  },
+  60_000
+);
+
+test('judge takes the newer of two METARs, in either order', async () => {
+  const reports = ['KPAO 101347Z 31004KT 10SM CLR 12/03 A3002', WINDY.metar];
+  const lines = [reports, reports.toReversed()].map((both) => ({
+    ...WINDY,
+    metar: both.join('\n'),
+  }));
+  expect(await askJsonLines(['judge'], lines)).toMatchObject([
+    { goNoGo: 'NO_GO' },
+    { goNoGo: 'NO_GO' },
+  ]);
+}, 60_000);
+
+test('brief --jsonl replays airports and routes at a past moment, and makes nothing up', async () => {
+  const folder = await mkdtemp(join(tmpdir(), 'preflight-'));
+  onTestFinished(() => rm(folder, { recursive: true }));
+  const obsTime = Date.parse('2026-05-02T09:53Z') / 1000;
+  const rawOb = 'KAPA 020953Z 17004KT 2SM BR OVC006 08/07 A3020';
+  await writeFile(join(folder, 'metar.json'), JSON.stringify([{ icaoId: 'KAPA', obsTime, rawOb }]));
+  const flight = { route: ['KAPA', 'KPUB'], altitudeFt: 9500, tasKt: 120 };
+
+  const [airport, lenient, route, ...refused] = await askJsonLines(
+    ['brief', '--now', '2026-05-02T10:00:00Z', '--replay', folder],
+    [
+      { airport: 'APA' },
+      { airport: 'APA', minimums: { minCeilingFt: 300, minVisibilitySm: 1 } },
+      flight,
+      { ...flight, altitude: 5500 },
+      { ...flight, airport: 'KAPA' },
+      { route: flight.route },
+    ]
+  );
+  const failed = ({ reasons }) =>
+    reasons.filter(({ topic }) => topic === 'source').map(({ source }) => source);
+  expect(airport).toMatchObject({ airport: 'KAPA', goNoGo: 'NO_GO', category: 'IFR' });
+  expect(lenient.goNoGo).toBe('INCOMPLETE');
+  expect(route).toMatchObject({ route: flight.route, goNoGo: 'NO_GO' });
+  expect(failed(route)).toEqual(
+    expect.arrayContaining(['taf', 'notam', 'tfr', 'winds', 'terrain'])
+  );
+  expect(failed(route)).not.toContain('metar');
+  expect(route.reasons.filter(({ source }) => !source)).toEqual([]);
+  expect(refused).toEqual([
+    { error: expect.stringContaining('"altitude"') },
+    { error: expect.stringContaining('either an airport, or a route') },
+    { error: expect.stringContaining('altitude and true airspeed') },
+  ]);
+}, 120_000);
+
+test('brief prints a route', async () => {
+  const flight = ['--altitude', '9,500', '--tas', '120', '--burn', '9'];
+  const { stdout } = await preflight(['brief', 'KAPA', 'KPUB', '--demo', ...flight]);
+  expect(stdout).toMatch(/KAPA – KPUB[^]*KAPA to KPUB: true course 1\d\d/);
+}, 120_000);
 
 test('judge prints a briefing for one object, and refuses other input', async () => {
   expect((await preflight(['judge'], JSON.stringify(WINDY, null, 2))).stdout).toContain('NO-GO');

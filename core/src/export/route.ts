@@ -57,7 +57,9 @@ export function routeBody({ snapshot, briefing, request, wording }: RouteResult)
       snapshot.aircraft.tail,
       formatHeight(snapshot.route.altitudeFt, units),
       formatDistance(navLog.distanceNm),
-    ].join(' · '),
+    ]
+      .filter(Boolean)
+      .join(' · '),
     timing: `${formatZulu(now, 0)}, for a departure at ${leaving}`,
     sections,
   };

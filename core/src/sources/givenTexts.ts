@@ -1,7 +1,15 @@
 import type { Airport } from '../airports/types';
 import { decodeNotam, notamToRecord, splitNotams } from '../notams';
 import { isTfrNotice } from '../pasted/split';
-import { decodeMetar, decodeTaf, metarToRecord, tafToRecords } from '../reports';
+import {
+  decodeMetar,
+  decodeTaf,
+  metarToRecord,
+  splitReports,
+  tafToRecords,
+  type Metar,
+  type Taf,
+} from '../reports';
 import { decodeTfr, tfrsNear, tfrToRecord } from '../tfrs';
 import { toIso, type Instant } from '../time';
 import { AIRPORT_SNAPSHOT_VERSION, type AirportSnapshot } from './airportSnapshot';
@@ -29,6 +37,25 @@ function namesAirport(location: string | undefined, airport: Airport, asked?: st
   const { id, icao, faa } = airport;
   const codes = [id, icao, faa, faa && `K${faa}`, asked, asked?.replace(/^K(?=\w{3}$)/, '')];
   return !location || codes.includes(location);
+}
+
+const timeOf = (report: Metar | Taf) =>
+  (report.kind === 'metar' ? report.observedAt : report.issuedAt) ?? 0;
+
+/** The airport's own reports in a text, newest first. With none, whatever else it holds. */
+function reportsIn<Report extends Metar | Taf>(
+  text: string | null | undefined,
+  decode: (raw: string) => Report,
+  isHere: (station?: string) => boolean
+): Report[] {
+  if (!text?.trim()) return [];
+  const reports = splitReports(text).map(decode);
+  // A piece that is no report may be a part of one, so the text is then read as a whole.
+  if (reports.some((report) => !timeOf(report))) return [decode(text)];
+  const own = reports.filter(({ station }) => isHere(station));
+  return (own.length > 0 ? own : reports).sort(
+    (a, b) => timeOf(b) - timeOf(a) || Number(b.corrected) - Number(a.corrected)
+  );
 }
 
 /** The FAA's list leaves out a cancelled TFR. Given texts may hold both it and its cancellation. */
@@ -62,9 +89,9 @@ export function snapshotFromTexts(
   const elsewhere = (station: string | undefined) =>
     isHere(station) ? undefined : `The report given is for ${station}, not ${airport.id}.`;
 
-  const metar = given.metar?.trim() ? decodeMetar(given.metar, now) : undefined;
-  const taf = given.taf?.trim() ? decodeTaf(given.taf, now) : undefined;
-  const [metarProblem, tafProblem] = [elsewhere(metar?.station), elsewhere(taf?.station)];
+  const metars = reportsIn(given.metar, (raw) => decodeMetar(raw, now), isHere);
+  const [taf] = reportsIn(given.taf, (raw) => decodeTaf(raw, now), isHere);
+  const [metarProblem, tafProblem] = [elsewhere(metars[0]?.station), elsewhere(taf?.station)];
   const noticeTexts = (given.notams ?? []).flatMap(splitNotams);
   const notams = noticeTexts
     .map((text) => decodeNotam(text, now))
@@ -79,7 +106,7 @@ export function snapshotFromTexts(
     version: AIRPORT_SNAPSHOT_VERSION,
     airport,
     takenAt,
-    metar: reply('metar', metar && !metarProblem ? [metarToRecord(metar)] : [], metarProblem),
+    metar: reply('metar', metarProblem ? [] : metars.map(metarToRecord), metarProblem),
     taf: {
       ...reply('taf', taf && !tafProblem ? tafToRecords(taf) : [], tafProblem),
       notIssued: taf || given.failed?.includes('taf') ? [] : [airport.id],

@@ -1,6 +1,7 @@
 import type { Fetcher } from '@preflight/core/sources';
 import type { Clock } from '../context';
 import { openDatabase } from '../db';
+import { terrainFolder } from '../planning/settings';
 import type { Env } from '../settings';
 import { startSources } from '../sources';
 import { briefingCalls } from './calls';
@@ -33,7 +34,9 @@ export async function withFetcher<Result>(
     closers.push(() => db.destroy());
     // Each failure is in the status of a reply, so nothing is logged.
     const log = { warn() {} };
-    const sources = startSources({ db, clock, demo, log, env: standin?.env ?? env });
+    const terrain = replay && { TERRAIN_DIR: terrainFolder(env) };
+    const settings = standin ? { ...standin.env, ...terrain } : env;
+    const sources = startSources({ db, clock, demo, log, env: settings });
     closers.push(sources.stop);
     await sources.tick();
     const calls = briefingCalls(sources, clock);

@@ -1,7 +1,13 @@
 import type { Airport } from '@preflight/core/airports';
-import type { AirportResult } from '@preflight/core/briefing';
-import { toIso } from '@preflight/core/time';
-import { DISCLAIMER, notCheckedText, outlookOf, type Evidence } from '@preflight/core/verdict';
+import type { AirportResult, BriefingResult } from '@preflight/core/briefing';
+import { toIso, type Instant } from '@preflight/core/time';
+import {
+  DISCLAIMER,
+  notCheckedText,
+  outlookOf,
+  type Evidence,
+  type Reason,
+} from '@preflight/core/verdict';
 import { directory } from '../directory';
 
 export function findAirport(code: string): Airport {
@@ -17,22 +23,32 @@ const groupOf = (evidence?: Evidence) =>
     ? evidence.report.raw.slice(evidence.span.start, evidence.span.end)
     : undefined;
 
-/** The verdict as `brief` and `judge` print it. `group` is the raw text that a reason rests on. */
-export function verdictJson({ briefing, request, verdict: whole }: AirportResult) {
-  const { category, window, reasons, margins, deciding, otherReasons, coverage, ...verdict } =
-    whole;
+/** `group` is the raw text that it rests on. */
+const reasonJson = ({ evidence, namesPlace, from, ...reason }: Reason, start: Instant) => ({
+  ...reason,
+  from: toIso(from ?? start),
+  group: groupOf(evidence),
+});
+
+const airportJson = ({ briefing, request, verdict }: AirportResult) => ({
+  airport: briefing.airport.id,
+  ...verdict.category,
+  window: { from: toIso(verdict.window.from), to: toIso(verdict.window.to) },
+  margins: verdict.margins.map(({ evidence, ratio, ...margin }) => margin),
+  outlook: verdict.goNoGo === 'GO' ? undefined : outlookOf(briefing, request)?.text,
+});
+
+/** The verdict as `brief` and `judge` print it. */
+export function verdictJson(result: BriefingResult) {
+  const { goNoGo, incomplete, summary, reasons, warnings, coverage } = result.verdict;
+  const start = result.kind === 'ROUTE' ? result.briefing.departure.at : result.verdict.window.from;
   return {
-    airport: briefing.airport.id,
-    ...category,
-    ...verdict,
-    window: { from: toIso(window.from), to: toIso(window.to) },
-    reasons: reasons.map(({ evidence, namesPlace, from = window.from, ...reason }) => ({
-      ...reason,
-      from: toIso(from),
-      group: groupOf(evidence),
-    })),
-    margins: margins.map(({ evidence, ratio, ...margin }) => margin),
-    outlook: verdict.goNoGo === 'GO' ? undefined : outlookOf(briefing, request)?.text,
+    ...(result.kind === 'ROUTE' ? { route: result.snapshot.route.points } : airportJson(result)),
+    goNoGo,
+    incomplete,
+    summary,
+    reasons: reasons.map((reason) => reasonJson(reason, start)),
+    warnings,
     checked: coverage.checked,
     notChecked: notCheckedText(coverage),
     disclaimer: DISCLAIMER,

@@ -70,7 +70,7 @@ export function register(program: Command): void {
         );
         return;
       }
-      const request = z.object({ text: z.string(), authority: z.string().nullish() });
+      const request = z.strictObject({ text: z.string(), authority: z.string().nullish() });
       await answerJsonLines(request, (line) => {
         const advice = advise(library, line.text, authorityNamed(line.authority ?? authority));
         return advice.groups.length > 0 ? advice : { ...advice, message: NO_MATCH };

@@ -21,7 +21,7 @@ const DECODERS: Record<PastedKind, Decoder> = { metar, taf, notam, tfr };
 
 const isoTime = z.iso.datetime({ offset: true });
 
-const requestSchema = z.object({
+const requestSchema = z.strictObject({
   kind: z.enum(Object.keys(DECODERS) as PastedKind[]),
   raw: z.string().regex(/\S/, 'There is no text to decode.'),
   now: isoTime.optional(),

@@ -1,17 +1,14 @@
 import { brief } from '@preflight/core/briefing';
 import { snapshotFromTexts, TEXT_SOURCES } from '@preflight/core/sources';
-import { DEFAULT_MINIMUMS, minimumsSchema } from '@preflight/core/verdict';
 import { json } from 'node:stream/consumers';
-import { fromIso } from '@preflight/core/time';
 import { documentOf, documentText } from '@preflight/core/export';
 import { BASE_UNITS } from '@preflight/core/units';
 import type { Command } from 'commander';
 import { z } from 'zod';
 import { describeIssues, messageOf } from '../../errors';
 import { findAirport, verdictJson } from '../briefing';
+import { givenMinimums, isoTime, minimumsOf } from '../fields';
 import { answerJsonLines } from '../jsonLines';
-
-const isoTime = z.iso.datetime({ offset: true }).transform(fromIso);
 
 /** In any case, and also as the fields are named: "NOTAMs" is `notam`. */
 const sourceName = z
@@ -19,11 +16,11 @@ const sourceName = z
   .transform((name) => name.trim().toLowerCase().replace(/s$/, ''))
   .pipe(z.enum(TEXT_SOURCES));
 
-const requestSchema = z.object({
+const requestSchema = z.strictObject({
   now: isoTime.optional(),
   at: isoTime.optional(),
   airport: z.string(),
-  minimums: minimumsSchema.partial().nullish(),
+  minimums: givenMinimums.nullish(),
   metar: z.string().nullish(),
   taf: z.string().nullish(),
   notams: z.array(z.string()).max(5000).nullish(),
@@ -42,8 +39,7 @@ function resultOf({
   return brief(snapshot, {
     now,
     at,
-    minimums: { ...DEFAULT_MINIMUMS, ...minimums },
-    defaults: !minimums,
+    ...minimumsOf(minimums),
     units: BASE_UNITS,
   });
 }
