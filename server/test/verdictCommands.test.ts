@@ -38,6 +38,7 @@ test.each([
   ['judge', { ...WINDY, notam: [] }, 'notam'],
   ['judge', { ...WINDY, TAF: '' }, 'TAF'],
   ['judge', { ...WINDY, minimums: { ceiling: 500 } }, 'ceiling'],
+  ['judge', { ...WINDY, minimums: { night: { maxWindKt: 5 } } }, 'maxWindKt'],
   ['decode', { kind: 'metar', raw: WINDY.metar, time: WINDY.now }, 'time'],
   ['advise', { text: 'A student is ready for a first solo.', country: 'NZ' }, 'country'],
 ])(

@@ -8,7 +8,10 @@ export const isoTime = z.iso
   .datetime({ offset: true, error: 'Write a time like 2027-01-06T12:00:00Z.' })
   .transform(fromIso);
 
-export const givenMinimums = z.strictObject(minimumsSchema.partial().shape);
+export const givenMinimums = z.strictObject({
+  ...minimumsSchema.partial().shape,
+  night: z.strictObject(minimumsSchema.shape.night.unwrap().shape).optional(),
+});
 
 export type GivenMinimums = z.infer<typeof givenMinimums>;
 
