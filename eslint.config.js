@@ -39,6 +39,7 @@ const CORE_LAYERS = [
   'reports',
   'notams',
   'tfrs',
+  'airspace',
   'pasted',
   'sources',
   'verdict',

@@ -48,7 +48,7 @@ function regionOf({ left, top, right, bottom }: RouteScene['box']) {
   };
 }
 
-export const RouteCanvas = ({ label, box, path, stops, tfrs, frame }: RouteScene) => {
+export const RouteCanvas = ({ label, box, path, stops, areas, dots, frame }: RouteScene) => {
   const { t } = useTranslation('planning');
   const styles = useStyles();
   const map = useRef<MapView>(null);
@@ -96,24 +96,19 @@ export const RouteCanvas = ({ label, box, path, stops, tfrs, frame }: RouteScene
             ]}
           />
         )}
-        {tfrs.map(({ id, shape, closed }, index) => (
-          <Fragment key={`${id}/${index}`}>
-            {closed && (
+        {areas.map(({ key, shape, tone, solid }, index) => (
+          <Fragment key={`${key}/${index}`}>
+            {solid && (
               <Polygon
                 zIndex={1}
                 coordinates={outline(shape.polygon)}
                 holes={shape.holes?.map(outline)}
                 strokeColor="transparent"
-                fillColor={tones.red.fill + SEE_THROUGH}
+                fillColor={tones[tone].fill + SEE_THROUGH}
               />
             )}
             {[shape.polygon, ...(shape.holes ?? [])].map((ring, number) => (
-              <Edge
-                key={number}
-                ring={ring}
-                bold={closed}
-                color={tones[closed ? 'red' : 'amber'].text}
-              />
+              <Edge key={number} ring={ring} bold={solid} color={tones[tone].text} />
             ))}
           </Fragment>
         ))}
@@ -123,6 +118,15 @@ export const RouteCanvas = ({ label, box, path, stops, tfrs, frame }: RouteScene
           strokeWidth={3}
           strokeColor={colors.chartLine}
         />
+        {dots.map((dot) => (
+          <Marker
+            key={`${dot.key}/${dot.atNm}/${dot.tone}`}
+            coordinate={latLng(dot)}
+            anchor={{ x: 0.5, y: 0.5 }}
+            tappable={false}>
+            <View style={[styles.dot, { backgroundColor: tones[dot.tone].fill }]} />
+          </Marker>
+        ))}
         {stops.map((stop, index) => (
           <Marker
             key={index}
@@ -146,6 +150,13 @@ export const RouteCanvas = ({ label, box, path, stops, tfrs, frame }: RouteScene
 
 const useStyles = themedStyles((theme) => ({
   map: { aspectRatio: MAP_ASPECT },
+  dot: {
+    width: 12,
+    height: 12,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.panel,
+  },
   control: {
     position: 'absolute',
     top: space.s,

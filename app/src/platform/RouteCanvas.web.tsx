@@ -8,7 +8,7 @@ const WIDTH = 360;
 const LABEL_SIZE = 12;
 
 /** The same layers as on a phone, with no base map. */
-export const RouteCanvas = ({ label, box, path, stops, tfrs, frame }: RouteScene) => {
+export const RouteCanvas = ({ label, box, path, stops, areas, dots, frame }: RouteScene) => {
   const { colors, tones, scale } = useTheme();
   const zoom = WIDTH / (box.right - box.left);
   const meridian = unproject({ x: (box.left + box.right) / 2, y: 0.5 }).lon;
@@ -43,17 +43,17 @@ export const RouteCanvas = ({ label, box, path, stops, tfrs, frame }: RouteScene
             );
           })}
         </G>
-        {tfrs.map(({ id, shape, closed }, index) => (
+        {areas.map(({ key, shape, tone, solid }, index) => (
           <Path
             key={index}
-            testID={`map-tfr-${id}`}
+            testID={`map-${key}`}
             d={[shape.polygon, ...(shape.holes ?? [])]
               .map((ring) => `${line(cornersOf(ring))}Z`)
               .join('')}
             fillRule="evenodd"
-            fill={closed ? tones.red.fill + SEE_THROUGH : 'none'}
-            stroke={tones[closed ? 'red' : 'amber'].text}
-            strokeWidth={closed ? 2 : 1}
+            fill={solid ? tones[tone].fill + SEE_THROUGH : 'none'}
+            stroke={tones[tone].text}
+            strokeWidth={solid ? 2 : 1}
           />
         ))}
         <Path
@@ -63,6 +63,17 @@ export const RouteCanvas = ({ label, box, path, stops, tfrs, frame }: RouteScene
           stroke={colors.chartLine}
           strokeWidth={3}
         />
+        {dots.map((dot, index) => (
+          <Circle
+            key={index}
+            testID={`map-${dot.key}`}
+            cx={place(dot).x}
+            cy={place(dot).y}
+            r={4}
+            fill={tones[dot.tone].fill}
+            stroke={colors.panel}
+          />
+        ))}
         {stops.map((stop, index) => {
           const { x, y } = place(stop);
           const side = x > WIDTH / 2 ? -1 : 1;

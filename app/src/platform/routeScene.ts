@@ -1,5 +1,6 @@
 import type { RoutePoint } from '@preflight/core/api';
-import type { MapBox, Point, Shape } from '@preflight/core/geo';
+import type { MapBox, Point } from '@preflight/core/geo';
+import type { AreaMark, DotMark } from '@preflight/core/planning';
 import type { Frame } from '@network/planning';
 
 /** Width ÷ height. */
@@ -15,6 +16,7 @@ export interface RouteScene {
   /** The great circles, in short steps. */
   path: Point[];
   stops: RoutePoint[];
-  tfrs: { id: string; shape: Shape; closed: boolean }[];
+  areas: AreaMark[];
+  dots: DotMark[];
   frame?: Frame;
 }

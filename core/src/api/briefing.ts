@@ -12,6 +12,7 @@ export const sourceNameSchema = z.enum([
   'taf',
   'notam',
   'tfr',
+  'airspace',
   'winds',
   'terrain',
   'imagery',

@@ -2,6 +2,7 @@ export * from './briefing';
 export * from './accounts';
 export * from './billing';
 export * from './tfr';
+export * from './airspace';
 export * from './planning';
 export * from './history';
 export * from './content';

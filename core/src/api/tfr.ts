@@ -24,8 +24,10 @@ export const TFR_EXTENTS = ['drawn', 'undrawn', 'general'] as const;
 export const DATUMS = ['AGL', 'MSL', 'FL'] as const;
 
 const isoTime = z.iso.datetime({ offset: true });
-const ring = z.array(z.tuple([z.number().min(-90).max(90), z.number().min(-360).max(360)]));
-const height = z.object({
+export const ringSchema = z.array(
+  z.tuple([z.number().min(-90).max(90), z.number().min(-360).max(360)])
+);
+export const heightRecordSchema = z.object({
   /** Null when unlimited. */
   ft: z.number().nullable(),
   datum: z.enum(DATUMS),
@@ -33,13 +35,13 @@ const height = z.object({
 
 const areaRecordSchema = z.object({
   /** Absent on a circle, and on the first area, whose outline is the record's own `polygon`. */
-  polygon: ring.optional(),
-  holes: z.array(ring).optional(),
+  polygon: ringSchema.optional(),
+  holes: z.array(ringSchema).optional(),
   circle: z
     .object({ lat: z.number(), lon: z.number(), radiusNm: z.number().positive().max(5000) })
     .optional(),
-  floor: height.optional(),
-  ceiling: height.optional(),
+  floor: heightRecordSchema.optional(),
+  ceiling: heightRecordSchema.optional(),
   /** An absent end is open. */
   periods: z.array(z.object({ from: isoTime.optional(), to: isoTime.optional() })).min(1),
   schedule: z.string().optional(),
@@ -51,7 +53,7 @@ export const tfrRecordSchema = z.object({
   id: z.string(),
   name: z.string(),
   /** Of the first area, as [lat, lon]. Empty for a text-only notice. */
-  polygon: ring,
+  polygon: ringSchema,
   floorFt: z.number().nullish(),
   ceilingFt: z.number().nullish(),
   activeFrom: isoTime.nullish(),

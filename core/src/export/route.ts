@@ -4,6 +4,7 @@ import { formatZulu, formatZuluAndLocal } from '../time';
 import { formatDistance, formatHeight } from '../units';
 import { requestAt, type BriefingRequest } from '../verdict';
 import { minimumsSection } from './airport';
+import { airspaceSection } from './airspace';
 import { altitudesSection, navLogSection, terrainSection } from './flight';
 import { notamSection, tfrSection } from './notices';
 import { reasonsSection, sourceLines } from './parts';
@@ -46,6 +47,7 @@ export function routeBody({ snapshot, briefing, request, wording }: RouteResult)
     terrainSection(briefing, snapshot.route.altitudeFt, units),
     altitudesSection(briefing, units),
     tfrSection(tfrs, 'the route', noTfrsText(snapshot), wording, now),
+    airspaceSection({ snapshot, briefing, wording }),
     ...endSections(departure, 'Departure', request),
     ...endSections(destination, 'Destination', request),
     { topic: 'sources', title: 'Sources', lines: sources, overview: [] },

@@ -62,7 +62,7 @@ export function cardOf(document: BriefingDocument): BriefingDocument {
     },
     { topic: 'navLog', title: 'Flight', lines: overviewOf('navLog', 'terrain') },
     { topic: 'conditions', title: 'Reports', lines: reports },
-    { topic: 'notams', title: 'Notices', lines: overviewOf('tfrs', 'notams') },
+    { topic: 'notams', title: 'Notices', lines: overviewOf('tfrs', 'airspace', 'notams') },
     ...about('sources'),
   ];
   return {

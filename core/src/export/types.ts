@@ -22,6 +22,7 @@ type SectionTopic =
   | 'conditions'
   | 'forecast'
   | 'tfrs'
+  | 'airspace'
   | 'notams'
   | 'navLog'
   | 'terrain'

@@ -16,6 +16,7 @@ import {
   type Reason,
   type Verdict,
 } from '../verdict';
+import { listAirspace, type ListedAirspace } from './airspace';
 import type { Crossing } from './crossings';
 import { planFlight } from './flight';
 import type { NavLog } from './navLog';
@@ -43,6 +44,7 @@ export interface RouteBriefing {
   /** Those near the route, and the general notices. */
   tfrs: Tfr[];
   crossings: Crossing[];
+  airspace: ListedAirspace[];
   altitudes: AltitudeComparison;
 }
 
@@ -122,6 +124,7 @@ export function briefRoute(snapshot: RouteSnapshot, request: BriefingRequest): R
     profile,
     tfrs,
     crossings,
+    airspace: listAirspace(flight),
     altitudes: compareAltitudes(flight),
   };
 }

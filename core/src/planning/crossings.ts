@@ -1,5 +1,14 @@
+import { barsFlight, type Activity, type Airspace, type AirspaceLayer } from '../airspace';
 import type { Stretch } from '../geo';
-import { activeSpans, barredFrom, heightMsl, type Barred, type Tfr, type TfrArea } from '../tfrs';
+import {
+  activeSpans,
+  barredFrom,
+  heightMsl,
+  type Barred,
+  type Tfr,
+  type TfrArea,
+  type Volume,
+} from '../tfrs';
 import { MINUTE, type TimeSpan } from '../time';
 import { NEAR_TFR_NM } from '../verdict';
 import { stretchesOf } from './course';
@@ -12,11 +21,13 @@ const TIMING_MARGIN = 30 * MINUTE;
 /** The highest ground in the United States, for a ceiling above ground that is not known. */
 const HIGHEST_GROUND_FT = 20_310;
 
-/** Where the route goes through a TFR area, or (`beside`) along a leg that passes close to it. */
-export interface Crossing extends Stretch {
-  tfr: Tfr;
-  area: TfrArea;
-  barred: Barred;
+/** Where the route goes through a piece of airspace, or (`beside`) along a leg that passes close to it. */
+export interface VolumeCrossing extends Stretch {
+  /** "TFR 7/4101", "R-2601A". */
+  name: string;
+  /** It is closed to an ordinary flight while it is active. */
+  barsFlight: boolean;
+  activityDuring(span: TimeSpan): Activity;
   beside: boolean;
   /** Above sea level, at their widest over the ground crossed. */
   floorFt: number;
@@ -25,7 +36,13 @@ export interface Crossing extends Stretch {
   groundUnknown: boolean;
 }
 
-function limitsOver({ floor, ceiling }: TfrArea, stretch: Stretch, profile: TerrainProfile) {
+export interface Crossing extends VolumeCrossing {
+  tfr: Tfr;
+  area: TfrArea;
+  barred: Barred;
+}
+
+function limitsOver({ floor, ceiling }: Volume, stretch: Stretch, profile: TerrainProfile) {
   const ground = groundUnder(profile, stretch);
   return {
     floorFt: floor?.ft ? heightMsl(floor, ground?.lowestFt ?? 0) : 0,
@@ -34,17 +51,30 @@ function limitsOver({ floor, ceiling }: TfrArea, stretch: Stretch, profile: Terr
   };
 }
 
+export const crossingsOf = (
+  volume: Volume,
+  legs: RouteLeg[],
+  profile: TerrainProfile,
+  marginNm = 0
+) =>
+  stretchesOf(volume, legs, marginNm).map((stretch) => ({
+    ...stretch,
+    ...limitsOver(volume, stretch, profile),
+  }));
+
 /** In the order that they are reached. */
 export const findCrossings = (tfrs: Tfr[], legs: RouteLeg[], profile: TerrainProfile): Crossing[] =>
   tfrs
     .flatMap((tfr) =>
       tfr.areas.flatMap((area) =>
-        stretchesOf(area, legs, NEAR_TFR_NM).map((stretch) => ({
+        crossingsOf(area, legs, profile, NEAR_TFR_NM).map((crossing): Crossing => ({
+          ...crossing,
           tfr,
           area,
           barred: barredFrom(tfr, area),
-          ...stretch,
-          ...limitsOver(area, stretch, profile),
+          name: `TFR ${tfr.id}`,
+          barsFlight: barredFrom(tfr, area) === 'everyone',
+          activityDuring: (span) => (activeSpans(area, span).length > 0 ? 'active' : 'inactive'),
         }))
       )
     )
@@ -62,3 +92,32 @@ export const closedDuringFlight = (tfr: Tfr, area: TfrArea, log: NavLog): boolea
     area,
     withTimingMargin({ from: log.legs[0]!.startAt, to: log.legs[log.legs.length - 1]!.endAt })
   ).length > 0;
+
+export interface AirspaceCrossing extends VolumeCrossing {
+  layer: AirspaceLayer;
+}
+
+/** An area near the route, and where the route goes through each of its layers. */
+export interface CrossedAirspace {
+  area: Airspace;
+  crossings: AirspaceCrossing[];
+}
+
+/** In the order that they are reached, and then those beside the route. */
+export function crossAirspace(areas: Airspace[], legs: RouteLeg[], profile: TerrainProfile) {
+  const reachedNm = ({ crossings }: CrossedAirspace) => crossings[0]?.fromNm ?? Number.MAX_VALUE;
+  return areas
+    .map((area): CrossedAirspace => ({
+      area,
+      crossings: area.layers.flatMap((layer) =>
+        crossingsOf(layer, legs, profile).map((crossing) => ({
+          ...crossing,
+          layer,
+          name: area.name,
+          barsFlight: barsFlight(area),
+          activityDuring: (span) => layer.statusDuring(span).activity,
+        }))
+      ),
+    }))
+    .sort((a, b) => reachedNm(a) - reachedNm(b) || a.area.name.localeCompare(b.area.name));
+}

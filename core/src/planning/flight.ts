@@ -1,9 +1,10 @@
+import { readAirspace } from '../airspace';
 import type { Stretch } from '../geo';
 import { tfrFromRecord, type Tfr } from '../tfrs';
 import { fromIso, type Instant, type TimeSpan } from '../time';
 import type { Wording } from '../units';
 import type { BriefingRequest } from '../verdict';
-import { findCrossings, type Crossing } from './crossings';
+import { crossAirspace, findCrossings, type CrossedAirspace, type Crossing } from './crossings';
 import { measureLegs, type RouteLeg } from './legs';
 import { flyRoute, timeAt, type NavLog } from './navLog';
 import { readProfile, type TerrainProfile } from './profile';
@@ -21,6 +22,7 @@ export interface Course {
   /** Those near the route, and the general notices. */
   tfrs: Tfr[];
   crossings: Crossing[];
+  airspace: CrossedAirspace[];
 }
 
 /** The flight over a stretch of its route. */
@@ -55,7 +57,9 @@ function measure(snapshot: RouteSnapshot): Course {
   const legs = measureLegs(snapshot.points, winds, fromIso(snapshot.takenAt));
   const profile = readProfile(legs, snapshot.terrain.data);
   const tfrs = snapshot.tfr.data.map(tfrFromRecord);
-  return { winds, legs, profile, tfrs, crossings: findCrossings(tfrs, legs, profile) };
+  const areas = readAirspace(snapshot.airspace, fromIso(snapshot.takenAt));
+  const airspace = crossAirspace(areas, legs, profile);
+  return { winds, legs, profile, airspace, tfrs, crossings: findCrossings(tfrs, legs, profile) };
 }
 
 /** Keyed on a part of the snapshot that a change of altitude leaves alone. */

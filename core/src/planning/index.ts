@@ -1,3 +1,4 @@
+export * from './airspace';
 export * from './briefing';
 export * from './bulletin';
 export * from './coordinates';
@@ -7,6 +8,7 @@ export * from './departure';
 export * from './describe';
 export * from './flight';
 export * from './form';
+export * from './marks';
 export * from './navLog';
 export * from './notes';
 export * from './optimizer';

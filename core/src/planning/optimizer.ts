@@ -40,6 +40,8 @@ export function compareAltitudes(planned: RouteFlight): AltitudeComparison {
     !course.profile.complete &&
       'Terrain clearance cannot be checked, so no best altitude is named.',
     !tfrsKnown && 'TFRs cannot all be checked, so no best altitude is named.',
+    snapshot.airspace?.status.ok === false &&
+      'Special-use airspace cannot be checked, so no best altitude is named.',
     ranked.length === 0 && 'None of these altitudes can be ranked.',
   ].filter((caveat) => caveat !== false);
   return {

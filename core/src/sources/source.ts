@@ -48,7 +48,10 @@ export interface Source {
     /** It is also read for an airport that a route only flies over. */
     whenOverflown?: boolean;
   };
-  route?: Use<RouteQuery>;
+  route?: Use<RouteQuery> & {
+    /** As for an airport, going by the route's airports. */
+    covers?(airports: Airport[]): boolean;
+  };
 }
 
 export type Scope = 'airport' | 'route';

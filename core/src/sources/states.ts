@@ -15,13 +15,17 @@ export interface SourceState {
   status?: SourceStatus;
 }
 
-export function sourceStates(snapshot: Replies & { airport?: Airport }): SourceState[] {
+export function sourceStates(
+  snapshot: Replies & { airport?: Airport; airports?: { airport: Airport }[] }
+): SourceState[] {
   const { airport } = snapshot;
   const scope = airport ? 'airport' : 'route';
   return sourcesFor(scope).map((source) => {
     const { name, unchecked } = source;
     const { title, whenFailed } = source[scope];
-    const isOutside = airport && source.airport.covers?.(airport) === false;
+    const covered = airport
+      ? source.airport.covers?.(airport)
+      : source.route.covers?.(snapshot.airports?.map((one) => one.airport) ?? []);
     const reply = snapshot[name];
     return {
       name,
@@ -30,7 +34,7 @@ export function sourceStates(snapshot: Replies & { airport?: Airport }): SourceS
       unchecked,
       whenOverflown: source.airport?.whenOverflown,
       lacking: !reply,
-      status: isOutside ? undefined : reply?.status,
+      status: covered === false ? undefined : reply?.status,
     };
   });
 }

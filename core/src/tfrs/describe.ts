@@ -4,7 +4,7 @@ import { DAY, formatZuluAndLocal, type Instant, type TimeSpan } from '../time';
 import { formatDistance, formatHeight, type Wording } from '../units';
 import { activeSpans, scheduleUnread, tfrSpan } from './activity';
 import { inTitleCase } from './text/place';
-import type { Barred, Height, Tfr, TfrArea, TfrKind } from './types';
+import type { Barred, Height, Tfr, TfrArea, TfrKind, Volume } from './types';
 
 const KIND_NAMES: Record<TfrKind, string> = {
   security: 'Security',
@@ -49,7 +49,7 @@ function heightText({ ft, datum }: Height, { units }: Wording): string {
 }
 
 /** "Surface to 3,000 ft AGL". */
-export function describeHeights({ floor, ceiling }: TfrArea, wording: Wording): string {
+export function describeHeights({ floor, ceiling }: Volume, wording: Wording): string {
   if (!floor && !ceiling) return 'Heights not stated';
   const bottom = floor?.ft ? heightText(floor, wording) : 'Surface';
   if (!ceiling) return `${bottom} and up, top not stated`;

@@ -11,5 +11,5 @@ export {
   tfrTitle,
 } from './describe';
 export { tfrsNear } from './near';
-export { tfrFromRecord, tfrToRecord } from './record';
-export type { Barred, Tfr, TfrArea, TfrDecodeError } from './types';
+export { heightFromRecord, tfrFromRecord, tfrToRecord } from './record';
+export type { Barred, Height, Tfr, TfrArea, TfrDecodeError, Volume } from './types';

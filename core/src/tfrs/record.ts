@@ -12,7 +12,7 @@ const instantOf = (iso?: string | null) => (iso ? fromIso(iso) : undefined);
 
 const heightToRecord = (height?: Height): HeightRecord =>
   height && { ...height, ft: finite(height.ft) ?? null };
-const heightFromRecord = (height: HeightRecord): Height | undefined =>
+export const heightFromRecord = (height: HeightRecord): Height | undefined =>
   height && { ...height, ft: height.ft ?? Infinity };
 
 export function tfrToRecord({ areas, activeFrom, activeTo, ...notice }: Tfr): TfrRecord {

@@ -18,13 +18,17 @@ export interface Circle extends Point {
   radiusNm: number;
 }
 
-export interface TfrArea extends Shape {
-  /** Present when the polygon is one whole circle. */
-  circle?: Circle;
+/** A piece of airspace. */
+export interface Volume extends Shape {
   /** Absent when not stated, which counts as the surface. */
   floor?: Height;
   /** Absent when not stated, which counts as unlimited. */
   ceiling?: Height;
+}
+
+export interface TfrArea extends Volume {
+  /** Present when the polygon is one whole circle. */
+  circle?: Circle;
   /** When it is in effect. Never empty. */
   periods: TimeSpan[];
   /** The hours kept within those periods, in NOTAM form: "DLY 1300-0100". */

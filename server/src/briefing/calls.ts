@@ -1,4 +1,5 @@
 import {
+  airspaceReplySchema,
   metarReplySchema,
   nearbyReplySchema,
   notamReplySchema,
@@ -10,6 +11,7 @@ import {
 import type { z } from 'zod';
 import type { Clock } from '../context';
 import type { Sources } from '../sources';
+import { airspaceReplies } from './airspace';
 import { notamReplies } from './notams';
 import { createPlaces } from './places';
 import {
@@ -46,6 +48,7 @@ export function briefingCalls(sources: Sources, clock: Clock): Record<string, Ca
   const weather = weatherReplies(sources, places, clock);
   const notams = notamReplies(sources, clock);
   const tfrs = tfrReplies(sources, clock);
+  const airspace = airspaceReplies(sources, clock);
 
   /** Asks upstream for any history that these airports lack. */
   function fillHistory(ids: string[]) {
@@ -89,6 +92,14 @@ export function briefingCalls(sources: Sources, clock: Clock): Record<string, Ca
       reply: nearbyReplySchema,
       needs: ['metar', 'stations'],
       answer: weather.nearby,
+    }),
+    '/airspace': call({
+      summary: 'Special-use airspace near a route, with its activations',
+      query: courseQuerySchema,
+      reply: airspaceReplySchema,
+      needs: ['airspace', 'notam'],
+      pro: true,
+      answer: ({ route }) => airspace(route),
     }),
     '/winds': call({
       summary: 'Winds aloft along a route',

@@ -1,10 +1,12 @@
-import type { Airport } from '@preflight/core/airports';
+import { isUnderFaa, type Airport } from '@preflight/core/airports';
 import type { NotamReply } from '@preflight/core/api';
 import { decodeNotam, digest, notamToRecord, type Notam } from '@preflight/core/notams';
+import type { Instant } from '@preflight/core/time';
 import { LRUCache } from 'lru-cache';
 import type { Clock } from '../context';
 import type { Sources } from '../sources';
-import { findAirport, isUnderFaa } from './places';
+import type { Notice } from '../sources/notams/aixm';
+import { findAirport } from './places';
 import { statusOf } from './status';
 
 const DECODED_NOTICES_KEPT = 5000;
@@ -14,6 +16,12 @@ function codesOf(airport: Airport): (string | undefined)[] {
   const { id, icao, faa } = airport;
   if (isUnderFaa(airport)) return [id, icao, faa, faa && !icao ? `K${faa}` : undefined];
   return [icao, airport.country === 'CA' && /^C\w{3}$/.test(id) ? id : undefined];
+}
+
+export function decodeNotice(key: string, notice: Notice, now: Instant): Notam {
+  const { nmsId: _, text, number, cancels, ...known } = notice;
+  const one = decodeNotam(text, now, { ...known, id: number, location: key.split(' ')[0] });
+  return cancels ? { ...one, cancellation: true } : one;
 }
 
 export function notamReplies({ mirrors: { notam } }: Sources, clock: Clock) {
@@ -32,14 +40,7 @@ export function notamReplies({ mirrors: { notam } }: Sources, clock: Clock) {
         maxSize: DECODED_NOTICES_KEPT,
         sizeCalculation: (notams) => notams.length + 1,
         memoMethod: (key) =>
-          notam.entries.get(key).map(({ nmsId: _, text, number, cancels, ...known }) => {
-            const one = decodeNotam(text, clock(), {
-              ...known,
-              id: number,
-              location: key.split(' ')[0],
-            });
-            return cancels ? { ...one, cancellation: true } : one;
-          }),
+          notam.entries.get(key).map((notice) => decodeNotice(key, notice, clock())),
       })
   );
 

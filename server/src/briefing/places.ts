@@ -1,4 +1,4 @@
-import type { Airport } from '@preflight/core/airports';
+import { isUnderFaa, type Airport } from '@preflight/core/airports';
 import {
   bearingDeg,
   distanceNm,
@@ -11,13 +11,9 @@ import { HttpError } from '../http';
 import type { Sources } from '../sources';
 import { ALL_STATIONS, type Station } from '../sources/weather/stations';
 
-/** The U.S. and its territories. */
-const FAA_COUNTRIES = new Set(['US', 'PR', 'VI', 'GU', 'MP', 'AS', 'UM']);
 /** Identifiers get reused, so a station with an airport's local one must also be at it. */
 const SAME_FIELD_NM = 5;
 const NM_PER_DEGREE = 60;
-
-export const isUnderFaa = ({ country }: Airport): boolean => FAA_COUNTRIES.has(country);
 
 const unknownAirport = (id: string) =>
   new HttpError(404, 'unknown_airport', `No airport or station has the identifier ${id}.`);

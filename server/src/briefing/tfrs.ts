@@ -1,3 +1,4 @@
+import { isUnderFaa } from '@preflight/core/airports';
 import type { TfrReply } from '@preflight/core/api';
 import {
   distanceNm,
@@ -12,7 +13,7 @@ import type { Clock } from '../context';
 import { directory } from '../directory';
 import type { Sources } from '../sources';
 import type { ListedTfr } from '../sources/tfrs/tfrs';
-import { findAirport, isUnderFaa } from './places';
+import { findAirport } from './places';
 import { statusOf } from './status';
 
 /** An airport's identifier, or a position. */
@@ -30,7 +31,7 @@ const isCovered = (point: RoutePoint): boolean =>
     : directory.within(point, COVERED_NM).some(({ airport }) => isUnderFaa(airport));
 
 /** The states that a path may touch, going by the airports along it. Any, for a very long path. */
-function statesAlong(legs: Leg[]): Pick<Set<string>, 'has'> {
+export function statesAlong(legs: Leg[]): Pick<Set<string>, 'has'> {
   const lengthNm = legs.reduce((sum, { from, to }) => sum + distanceNm(from, to), 0);
   if (lengthNm > MAX_SAMPLED_NM) return { has: () => true };
   const airports = legs

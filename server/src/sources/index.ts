@@ -2,6 +2,7 @@ import { createImagery } from '../planning/imagery';
 import { createTerrain } from '../planning/terrain';
 import { createWaypointFinder } from '../planning/waypoints';
 import { createWinds } from '../planning/winds';
+import { airspaceSource } from './airspace/airspace';
 import { Mirror, type MirrorContext } from './mirror';
 import { notamSource } from './notams/notams';
 import { tfrSource } from './tfrs/tfrs';
@@ -20,6 +21,7 @@ export function startSources(context: MirrorContext) {
     stations: new Mirror(stationSource(context), context),
     notam: new Mirror(notamSource(context), context),
     tfr: new Mirror(tfrSource(context), context),
+    airspace: new Mirror(airspaceSource(context), context),
   };
   const history = createHistory(mirrors.metar, context);
   const findWaypoints = createWaypointFinder(context);

@@ -1,6 +1,6 @@
 import type { RouteResult } from '@preflight/core/briefing';
 import { boxAround, legsOf, pointsAlong, project } from '@preflight/core/geo';
-import { closedDuringFlight, routeTitle } from '@preflight/core/planning';
+import { routeMarks, routeTitle } from '@preflight/core/planning';
 import { formatAge, formatZulu } from '@preflight/core/time';
 import Layers from 'lucide-react-native/icons/layers';
 import { memo, useMemo, useState } from 'react';
@@ -47,13 +47,6 @@ export const MapPanel = memo(({ result: { snapshot, briefing, request }, live }:
   const imagery = useFrame(layer === 'none' ? undefined : layer, box, takenAt);
   const frame = imagery?.frame;
   const name = t(`map.layer.${layer}`);
-  const tfrs = briefing.tfrs.flatMap((tfr) =>
-    tfr.areas.map((area) => ({
-      id: tfr.id,
-      shape: area,
-      closed: closedDuringFlight(tfr, area, briefing.navLog),
-    }))
-  );
 
   return (
     <Panel
@@ -75,7 +68,7 @@ export const MapPanel = memo(({ result: { snapshot, briefing, request }, live }:
         box={box}
         path={path}
         stops={points}
-        tfrs={tfrs}
+        {...routeMarks(briefing)}
         frame={frame}
       />
       {layer !== 'none' && (

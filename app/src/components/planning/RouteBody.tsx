@@ -5,6 +5,7 @@ import { AltitudesPanel } from './AltitudesPanel';
 import { EndsPanel } from './EndsPanel';
 import { MapPanel } from './MapPanel';
 import { NavLogPanel } from './NavLogPanel';
+import { RouteAirspace } from './RouteAirspace';
 import { RouteTfrs } from './RouteTfrs';
 import { RouteVerdict } from './RouteVerdict';
 import { TerrainPanel } from './TerrainPanel';
@@ -35,6 +36,7 @@ export const RouteBody = ({ onAltitude, children, result }: Props) => {
           <AltitudesPanel result={result} onChoose={onAltitude} />
           <NavLogPanel result={deferred} />
           <RouteTfrs result={deferred} />
+          <RouteAirspace result={deferred} />
           <BriefingFooter verdict={deferred.verdict} />
         </>
       )}

@@ -1,19 +1,15 @@
 import type { RouteResult } from '@preflight/core/briefing';
-import {
-  clearanceText,
-  closedDuringFlight,
-  CORRIDOR_NM,
-  type TerrainProfile,
-} from '@preflight/core/planning';
+import { clearanceText, CORRIDOR_NM, type TerrainProfile } from '@preflight/core/planning';
 import { formatDistance, formatHeight } from '@preflight/core/units';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import Svg, { Line, Path, Rect } from 'react-native-svg';
+import Svg, { Line, Path } from 'react-native-svg';
 import { useTheme } from '@assets/theme';
 import { Column, Row } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
 import { Strip } from '@components/common/Strip';
 import { Note, Txt } from '@components/common/Txt';
+import { ProfileAreas, ProfileDots } from './ProfileMarks';
 
 const [WIDTH, HEIGHT] = [1000, 150];
 const HEADROOM = 1.15;
@@ -34,9 +30,9 @@ const groundPath = (
     .join('');
 
 const ProfileChart = ({ result }: { result: RouteResult }) => {
-  const { profile, navLog, crossings } = result.briefing;
+  const { profile, navLog } = result.briefing;
   const { altitudeFt } = result.snapshot.route;
-  const { colors, tones } = useTheme();
+  const { colors } = useTheme();
   const topFt = HEADROOM * Math.max(altitudeFt, profile.peak?.ft ?? 0);
   const { distanceNm } = navLog;
   const { x, y, ground } = useMemo(() => {
@@ -44,9 +40,6 @@ const ProfileChart = ({ result }: { result: RouteResult }) => {
     const down = (ft: number) => Math.round(HEIGHT * Math.max(0, 1 - ft / topFt));
     return { x: across, y: down, ground: groundPath(profile, across, down) };
   }, [profile, distanceNm, topFt]);
-  const closed = crossings.filter(
-    ({ tfr, area, beside }) => !beside && closedDuringFlight(tfr, area, navLog)
-  );
 
   return (
     <Svg
@@ -65,17 +58,7 @@ const ProfileChart = ({ result }: { result: RouteResult }) => {
           strokeWidth={2}
         />
       ))}
-      {closed.map(({ fromNm, toNm, floorFt, ceilingFt }, index) => (
-        <Rect
-          key={index}
-          x={x(fromNm)}
-          y={y(ceilingFt)}
-          width={Math.max(4, x(toNm) - x(fromNm))}
-          height={y(floorFt) - y(ceilingFt)}
-          fill={tones.red.fill}
-          opacity={0.35}
-        />
-      ))}
+      <ProfileAreas briefing={result.briefing} x={x} y={y} />
       <Path d={ground} fill={colors.border} />
       <Line
         x2={WIDTH}
@@ -85,6 +68,7 @@ const ProfileChart = ({ result }: { result: RouteResult }) => {
         strokeWidth={2}
         strokeDasharray="24 12"
       />
+      <ProfileDots briefing={result.briefing} x={x} y={y} />
     </Svg>
   );
 };

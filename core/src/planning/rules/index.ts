@@ -1,13 +1,16 @@
 import type { Reason } from '../../verdict';
 import type { RouteFlight } from '../flight';
+import { airspaceReasons } from './airspace';
+import { barrierSkips } from './barriers';
 import { fuelReasons } from './fuel';
 import { terrainGaps, terrainReasons, terrainSkips } from './terrain';
-import { tfrReasons, tfrSkips } from './tfrs';
+import { tfrReasons } from './tfrs';
 import { windReasons, windSkips } from './winds';
 
 /** Every rule for the way between airports. Of two equal reasons, the earlier rule's leads. */
 export const ROUTE_RULES: ((flight: RouteFlight) => Reason[])[] = [
   tfrReasons,
+  airspaceReasons,
   terrainReasons,
   windReasons,
   fuelReasons,
@@ -17,6 +20,6 @@ export const ROUTE_RULES: ((flight: RouteFlight) => Reason[])[] = [
 /** Why the altitude table does not rank the flight's altitude, in a few words each. */
 export const ALTITUDE_RULES: ((flight: RouteFlight) => string[])[] = [
   terrainSkips,
-  tfrSkips,
+  barrierSkips,
   windSkips,
 ];

@@ -1,33 +1,24 @@
 import { activeSpans, describeHeights, tfrSpan, type Tfr } from '../../tfrs';
 import { formatZulu, HOUR, spansOverlap } from '../../time';
-import { formatDistance, formatHeight, midSentence } from '../../units';
+import { formatDistance, midSentence } from '../../units';
 import { gravestOf, NEAR_TFR_NM, type Reason, type ReasonDraft } from '../../verdict';
 import { withTimingMargin, type Crossing } from '../crossings';
-import { meetsHeights, type Passage, type RouteFlight } from '../flight';
+import type { RouteFlight } from '../flight';
+import { activityOnPassing, blocks, enteringText } from './barriers';
 
 /** A restriction that starts this soon after the flight has passed would catch a late departure. */
 const DELAY_ALLOWED = 3 * HOUR;
 
-const isActive = ({ area }: Crossing, passage: Passage) =>
-  activeSpans(area, withTimingMargin(passage)).length > 0;
-
-/** Whether the flight would be inside an area that is closed to it, in the climb and descent too. */
-function blocks(crossing: Crossing, flight: RouteFlight): boolean {
-  const passage = !crossing.beside && crossing.barred === 'everyone' && flight.over(crossing);
-  return !!passage && meetsHeights(passage, crossing) && isActive(crossing, passage);
-}
-
 function crossingReasons(crossing: Crossing, flight: RouteFlight): ReasonDraft[] {
   const { altitudeFt, wording, request } = flight;
-  const { area, barred, beside, groundUnknown } = crossing;
+  const { area, barred, beside } = crossing;
   const passage = flight.over(crossing);
   const caution = (text: string): ReasonDraft[] => [{ level: 'CAUTION', text }];
   const where = `${formatDistance(crossing.fromNm)} from departure`;
   const heights = midSentence(describeHeights(area, wording));
-  const altitude = formatHeight(altitudeFt, wording.units);
 
   if (!passage || barred === 'drones') return [];
-  if (!isActive(crossing, passage)) {
+  if (activityOnPassing(crossing, flight) === 'inactive') {
     const { to } = withTimingMargin(passage);
     const [later] = beside ? [] : activeSpans(area, { from: to, to: to + DELAY_ALLOWED });
     if (!later) return [];
@@ -39,10 +30,7 @@ function crossingReasons(crossing: Crossing, flight: RouteFlight): ReasonDraft[]
   if (beside) return caution(`The route passes within ${NEAR_TFR_NM} nm of ${what}.`);
   if (barred === 'procedure') return caution(`The route enters ${what}, ${where}.`);
   if (blocks(crossing, flight)) {
-    const enters = groundUnknown ? 'may enter' : 'enters';
-    const part =
-      altitudeFt > crossing.ceilingFt ? 'The climb or descent' : `At ${altitude} the route`;
-    const text = `${part} ${enters} ${what}, ${where} (${heights}).`;
+    const text = `${enteringText(crossing, flight)} ${what}, ${where} (${heights}).`;
     return [{ level: 'NO_GO', text }];
   }
   const side = altitudeFt > crossing.ceilingFt ? 'over' : 'under';
@@ -70,8 +58,3 @@ export const tfrReasons = (flight: RouteFlight): Reason[] =>
     }
     return gravestOf(tfr, drafts).map((reason) => ({ ...reason, key: `route:${reason.key}` }));
   });
-
-export const tfrSkips = (flight: RouteFlight): string[] =>
-  flight.course.crossings
-    .filter((crossing) => blocks(crossing, flight))
-    .map(({ groundUnknown, tfr }) => `${groundUnknown ? 'May be inside' : 'Inside'} TFR ${tfr.id}`);

@@ -1,5 +1,6 @@
 import type { Ring } from '@preflight/core/geo';
 import { z } from 'zod';
+import { polygonsSchema } from '../geoJson';
 import { fetchUpstream, parseJson } from '../upstream';
 
 export const TFR_SERVICE = "The FAA's TFR service";
@@ -7,19 +8,12 @@ export const TFR_SERVICE = "The FAA's TFR service";
 const MAX_FEATURES = 1000;
 const QUERY = `service=WFS&version=1.1.0&request=GetFeature&typeName=TFR:V_TFR_LOC&maxFeatures=${MAX_FEATURES}&outputFormat=application/json`;
 
-const ringsSchema = z.array(
-  z.array(z.tuple([z.number().min(-180).max(180), z.number().min(-90).max(90)], z.number())).min(3)
-);
-
 const replySchema = z.object({
   numberMatched: z.number().optional().catch(undefined),
   features: z.array(
     z.object({
       properties: z.object({ NOTAM_KEY: z.string() }),
-      geometry: z.discriminatedUnion('type', [
-        z.object({ type: z.literal('Polygon'), coordinates: ringsSchema }),
-        z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(ringsSchema) }),
-      ]),
+      geometry: polygonsSchema,
     })
   ),
 });
@@ -34,8 +28,7 @@ export async function readOutlines(baseUrl: string, signal: AbortSignal) {
   if (numberMatched > features.length || features.length >= MAX_FEATURES) return outlines;
   for (const { properties, geometry } of features) {
     const [id = ''] = properties.NOTAM_KEY.split('-');
-    const polygons = geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
-    const rings = polygons.map(([outer = []]): Ring => outer.map(([lon, lat]) => [lat, lon]));
+    const rings = geometry.map(({ polygon }) => polygon);
     outlines.set(id, [...(outlines.get(id) ?? []), ...rings]);
   }
   return outlines;

@@ -1,0 +1,61 @@
+import { barsFlight } from '../airspace';
+import type { Point, Shape, Stretch } from '../geo';
+import type { ListedAirspace } from './airspace';
+import type { RouteBriefing } from './briefing';
+import { closedDuringFlight } from './crossings';
+
+// What the map and the profile draw, besides the route and the ground.
+
+export type MarkTone = 'red' | 'amber' | 'magenta' | 'blue' | 'green' | 'grey';
+
+export interface AreaMark {
+  /** Its kind and name: "tfr-7/4101". */
+  key: string;
+  shape: Shape;
+  tone: MarkTone;
+  /** It is filled, since it is or may be in effect. The others are outlines. */
+  solid: boolean;
+  /** Where the route is in, over or under it, with its heights above sea level. */
+  bands: (Stretch & { floorFt: number; ceilingFt: number })[];
+}
+
+export interface DotMark extends Point {
+  key: string;
+  tone: MarkTone;
+  atNm: number;
+  /** Above sea level. Without it the dot is on the map only. */
+  ft?: number;
+}
+
+const tfrMarks = ({ tfrs, crossings, navLog }: RouteBriefing): AreaMark[] =>
+  tfrs.flatMap((tfr) =>
+    tfr.areas.map((area) => {
+      const solid = closedDuringFlight(tfr, area, navLog);
+      return {
+        key: `tfr-${tfr.id}`,
+        shape: area,
+        tone: solid ? 'red' : 'amber',
+        solid,
+        bands: crossings.filter((one) => solid && one.area === area && !one.beside),
+      };
+    })
+  );
+
+/** Blue and magenta, as on a sectional chart. */
+export const airspaceTone = ({ area, status }: ListedAirspace): MarkTone =>
+  status.activity === 'inactive' ? 'grey' : barsFlight(area) ? 'blue' : 'magenta';
+
+const airspaceMarks = ({ airspace }: RouteBriefing): AreaMark[] =>
+  airspace.map((listed) => ({
+    key: `airspace-${listed.area.name}`,
+    shape: listed.area,
+    tone: airspaceTone(listed),
+    solid: listed.status.activity === 'active' || airspaceTone(listed) === 'blue',
+    bands: listed.crossings.filter(({ layer }) => layer === listed.area.layers[0]),
+  }));
+
+/** Later ones are drawn on top. */
+export const routeMarks = (briefing: RouteBriefing): { areas: AreaMark[]; dots: DotMark[] } => ({
+  areas: [...airspaceMarks(briefing), ...tfrMarks(briefing)],
+  dots: [],
+});
