@@ -12,12 +12,15 @@ import { RecordForm } from '@components/common/RecordForm';
 import { useParams } from '@navigators/routing';
 import { aircraftDeleted, aircraftSaved, selectAircraft } from '@store/aircraft';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
+import { selectSavedRoutes } from '@store/planning';
 
 const UNITS = {
   emptyWeightLb: 'lb',
   emptyArmIn: 'in',
   maxGrossLb: 'lb',
   tasKt: 'kt',
+  serviceCeilingFt: 'ft',
+  climbFpm: 'ft/min',
   fuelCapacityGal: 'gal',
   fuelArmIn: 'in',
   fuelBurnGph: 'gal/h',
@@ -29,6 +32,7 @@ export const AircraftForm = () => {
   const params = useParams<'AircraftForm'>();
   const [aircraft] = useState(useAppSelector((state) => selectAircraft(state, params?.id)));
   const [id] = useState(() => aircraft?.id ?? uuid.v4());
+  const routes = useAppSelector(selectSavedRoutes).filter((one) => one.aircraftId === id).length;
   const form = useForm({
     defaultValues: aircraftFields(aircraft),
     resolver: zodResolver(aircraftForm),
@@ -50,7 +54,10 @@ export const AircraftForm = () => {
         aircraft && {
           label: t('delete.label'),
           question: t('delete.question', { tail: aircraft.tail }),
-          consequence: t('delete.consequence'),
+          consequence: [
+            ...(routes > 0 ? [t('delete.routes', { count: routes })] : []),
+            t('delete.consequence'),
+          ].join(' '),
           onDelete: () => dispatch(aircraftDeleted(id)),
         }
       }>
@@ -62,7 +69,10 @@ export const AircraftForm = () => {
           autoCapitalize="characters"
           autoCorrect={false}
         />
-        {figures('emptyWeightLb', 'emptyArmIn', 'maxGrossLb', 'tasKt')}
+        {figures('emptyWeightLb', 'emptyArmIn', 'maxGrossLb')}
+      </Panel>
+      <Panel title={t('form.performance')}>
+        {figures('tasKt', 'serviceCeilingFt', 'climbFpm')}
       </Panel>
       <Panel title={t('form.fuel')}>{figures('fuelCapacityGal', 'fuelArmIn', 'fuelBurnGph')}</Panel>
       <StationFields control={control} />

@@ -18,7 +18,12 @@ const pounds = inUnit(/(\d) ?(?:lbs?\.?|pounds?|#)$/i);
 const inches = inUnit(/(\d) ?(?:in\.?|inch(?:es)?|["”])$/i);
 const gallons = inUnit(/(\d) ?(?:gals?\.?|gallons?|usg)$/i);
 const gallonsAnHour = inUnit(/(\d) ?(?:gph|gal\/hr?)$/i);
+const feet = inUnit(/(\d) ?(?:ft\.?|feet|['’])$/i);
+const feetAMinute = inUnit(/(\d) ?(?:fpm|ft\/min)$/i);
 const knots = inUnit(/(\d) ?(?:kts?|knots?|ktas)$/i);
+
+/** For a figure that is at least 1, and may be left out. */
+const unlessEmpty = (value: number) => value || undefined;
 
 const weight = pounds({ min: 1, max: MAX_WEIGHT_LB });
 const arm = inches({ min: -2000, max: 2000 });
@@ -48,6 +53,8 @@ export const aircraftForm = z
     fuelCapacityGal: gallons({ min: 0, max: 100_000 }),
     fuelBurnGph: gallonsAnHour({ min: 0, max: 5000 }),
     tasKt: knots({ min: 20, max: 700, whole: true }),
+    serviceCeilingFt: feet({ min: 1000, max: 60_000, ifEmpty: 0 }).transform(unlessEmpty),
+    climbFpm: feetAMinute({ min: 100, max: 10_000, ifEmpty: 0 }).transform(unlessEmpty),
     stations: z.array(station).max(MAX_STATIONS),
     envelope: z.array(corner).max(MAX_CORNERS),
   })
@@ -73,6 +80,8 @@ export const aircraftFields = (aircraft?: Aircraft): AircraftFields => ({
   fuelCapacityGal: asText(aircraft?.fuelCapacityGal),
   fuelBurnGph: asText(aircraft?.fuelBurnGph),
   tasKt: asText(aircraft?.tasKt),
+  serviceCeilingFt: asText(aircraft?.serviceCeilingFt),
+  climbFpm: asText(aircraft?.climbFpm),
   stations: (aircraft?.stations ?? []).map(({ id, name, armIn, maxLb }) => ({
     id,
     name,

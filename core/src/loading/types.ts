@@ -10,6 +10,8 @@ export const aircraftSchema = z.object({
   fuelCapacityGal: z.number(),
   fuelBurnGph: z.number(),
   tasKt: z.number(),
+  serviceCeilingFt: z.number().optional(),
+  climbFpm: z.number().optional(),
   /** Loadings refer to a station by its id, so that renaming it keeps its weight. */
   stations: z.array(
     z.object({ id: z.string(), name: z.string(), armIn: z.number(), maxLb: z.number().optional() })

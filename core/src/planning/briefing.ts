@@ -1,37 +1,26 @@
 import { coverageOf, sourceStates, type SourceState } from '../sources';
 import type { Tfr } from '../tfrs';
-import { formatZulu, fromIso, MINUTE, type Instant } from '../time';
 import {
   decodeSnapshot,
   failedSources,
   firstOfEach,
-  judge,
   problemReason,
   warningOf,
   waypointReasons,
   weighReasons,
-  type AirportBriefing,
-  type AirportVerdict,
   type BriefingRequest,
-  type Reason,
   type Verdict,
 } from '../verdict';
 import { listAirspace, type ListedAirspace } from './airspace';
 import type { Crossing } from './crossings';
 import { planFlight } from './flight';
+import { planFuel, type FuelPlan } from './fuel';
 import type { NavLog } from './navLog';
 import { compareAltitudes, type AltitudeComparison } from './optimizer';
 import type { TerrainProfile } from './profile';
 import { ROUTE_RULES } from './rules';
-import { routeReason } from './rules/reason';
 import type { RouteSnapshot } from './snapshot';
-
-/** The departure or the destination, judged for the time that the flight is there. */
-export interface RouteEnd {
-  briefing: AirportBriefing;
-  at: Instant;
-  verdict: AirportVerdict;
-}
+import { judgeVisits, reasonsAt, type RouteEnd } from './visits';
 
 export interface RouteBriefing {
   verdict: Verdict;
@@ -39,7 +28,13 @@ export interface RouteBriefing {
   sources: SourceState[];
   departure: RouteEnd;
   destination: RouteEnd;
+  /** Those two with the stops and the alternate, in order. */
+  visits: RouteEnd[];
+  /** It has left, and keeps its planned times. */
+  underWay: boolean;
   navLog: NavLog;
+  /** Absent when fuel cannot be checked. */
+  fuel?: FuelPlan;
   profile: TerrainProfile;
   /** Those near the route, and the general notices. */
   tfrs: Tfr[];
@@ -48,62 +43,38 @@ export interface RouteBriefing {
   altitudes: AltitudeComparison;
 }
 
-const LATE = 15 * MINUTE;
-
-/** Puts the airport's code before each reason, except a failed source, which is the same at all. */
-const atAirport = ({ airport }: AirportBriefing, reasons: Reason[]): Reason[] =>
-  reasons.map((reason) =>
-    reason.topic === 'source' || reason.namesPlace
-      ? reason
-      : { ...reason, text: `${airport.id}: ${reason.text}` }
-  );
-
-/** The whole route briefing. A departure time that has passed is taken as now. */
+/** The whole route briefing. */
 export function briefRoute(snapshot: RouteSnapshot, request: BriefingRequest): RouteBriefing {
-  const { route, airports } = snapshot;
   const { now, offline } = request;
   const flight = planFlight(snapshot, request);
-  const { legs, profile, tfrs, crossings } = flight.course;
+  const { profile, tfrs, crossings } = flight.course;
   const navLog = flight.log;
-  const plannedAt = fromIso(route.departAt);
-  const departAt = navLog.legs[0]!.startAt;
-
-  const briefings = new Map(airports.map((one) => [one.airport.id, decodeSnapshot(one)]));
-  const judgeEnd = (id: string, at: Instant): RouteEnd => {
-    const briefing = briefings.get(id)!;
-    return { briefing, at, verdict: judge(briefing, { ...request, at }) };
-  };
-  const lastLeg = navLog.legs[legs.length - 1]!;
-  const departure = judgeEnd(legs[0]!.from.id, departAt);
-  const destination = judgeEnd(lastLeg.to.id, lastLeg.endAt);
-  const overflown = navLog.legs.slice(0, -1).flatMap(({ to, endAt }) => {
-    const briefing = to.kind === 'airport' && briefings.get(to.id);
-    return briefing
-      ? atAirport(briefing, waypointReasons(briefing, { ...request, at: endAt }))
-      : [];
+  const visits = judgeVisits(flight);
+  const ahead = visits.filter(({ behind }) => !behind);
+  const overflown = navLog.legs.slice(0, -1).flatMap(({ to, endAt, stop, startNm, distanceNm }) => {
+    const airport = snapshot.airports.find((one) => one.airport.id === to.id);
+    if (stop || to.kind !== 'airport' || !airport || !flight.over(startNm + distanceNm)) return [];
+    return waypointReasons(decodeSnapshot(airport), { ...request, at: endAt }).map((reason) =>
+      reason.namesPlace ? reason : { ...reason, text: `${to.id}: ${reason.text}` }
+    );
   });
 
   const sources = sourceStates(snapshot);
   const failures = failedSources(sources, now);
-  const late = `The departure time of ${formatZulu(plannedAt, now)} has passed, so this is for leaving now.`;
   const weighed = weighReasons(
     firstOfEach(
       [
         ...ROUTE_RULES.flatMap((rule) => rule(flight)),
-        ...[departure, destination].flatMap(({ briefing, verdict }) =>
-          atAirport(briefing, verdict.reasons)
-        ),
+        ...ahead.flatMap(reasonsAt),
         ...failures.map(problemReason).map((reason) => ({ ...reason, key: `route:${reason.key}` })),
         ...overflown,
-        ...(departAt - plannedAt > LATE ? [routeReason('late', 'NOTE', late)] : []),
       ],
       ({ level, text, origin }) => `${level} ${text} ${origin}`
     ),
-    'Within your minimums at both ends, and clear of terrain and of the TFRs listed.'
+    'Within your minimums at each airport, and clear of terrain and of the TFRs listed.'
   );
   const warnings = [
-    ...departure.verdict.warnings,
-    ...destination.verdict.warnings,
+    ...ahead.flatMap(({ verdict }) => verdict.warnings),
     ...(offline ? [] : failures.map(warningOf)),
   ];
 
@@ -111,16 +82,15 @@ export function briefRoute(snapshot: RouteSnapshot, request: BriefingRequest): R
     verdict: {
       ...weighed,
       warnings: firstOfEach(warnings, ({ about }) => about),
-      coverage: coverageOf([
-        ...departure.briefing.sources,
-        ...destination.briefing.sources,
-        ...sources,
-      ]),
+      coverage: coverageOf([...ahead.flatMap(({ briefing }) => briefing.sources), ...sources]),
     },
     sources,
-    departure,
-    destination,
+    departure: visits[0]!,
+    destination: visits.find(({ role }) => role === 'destination')!,
+    visits,
+    underWay: flight.underWay,
     navLog,
+    fuel: planFuel(flight),
     profile,
     tfrs,
     crossings,

@@ -46,8 +46,12 @@ export function readDeparture(
 
   const dayAhead = (days: number) => moment.tz(now, zone).add(days, 'days').format('YYYY-MM-DD');
   const named = NAMED_DAYS.indexOf(date);
+  const year = moment.tz(now, zone).year();
+  const withYear = (one: number) => possibleDates(readDate(`${date} ${one}`));
   const days =
-    date === '' || named >= 0 ? [-1, 0, 1, 2].map(dayAhead) : possibleDates(readDate(date));
+    date === '' || named >= 0
+      ? [-1, 0, 1, 2].map(dayAhead)
+      : [...possibleDates(readDate(date)), ...withYear(year), ...withYear(year + 1)];
   // "Tomorrow" is the pilot's tomorrow, even when the time is Zulu and Greenwich is there already.
   const home = timeZone && moment.tz.zone(timeZone) ? timeZone : zone;
   const isOnNamedDay = (instant: Instant) =>

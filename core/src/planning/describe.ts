@@ -1,7 +1,9 @@
-import { formatDuration, MINUTE } from '../time';
+import { formatDuration, formatZulu, MINUTE } from '../time';
 import { formatDegrees, formatHeight, formatNumber, formatWindSpeed, type Units } from '../units';
 import type { Wind } from './bulletin';
-import type { NavLeg, TimeAndFuel } from './navLog';
+import type { Landing } from './fuel';
+import { addUp, wholeMinutes, type NavLeg, type NavLog, type TimeAndFuel } from './navLog';
+import type { AltitudeOption } from './optimizer';
 import type { ForecastWind } from './winds';
 
 export const MISSING = '—';
@@ -23,21 +25,64 @@ function publishedText({ published }: ForecastWind, units: Units): string {
   return sites.map((site) => `${site}: ${levelsAt(site).join(', ')}`).join('. ');
 }
 
-export const describeTimeAndFuel = (amounts?: TimeAndFuel) => ({
-  time: amounts ? formatDuration(Math.round(amounts.hours * 60) * MINUTE) : MISSING,
-  fuel: amounts ? `${amounts.fuelGal.toFixed(1)} gal` : MISSING,
+export const gallonsText = (gallons: number): string => `${gallons.toFixed(1)} gal`;
+
+/** Each figure is the step between two rounded totals, so that the legs add up on the page. */
+export function describeTimeAndFuel(amounts?: TimeAndFuel, before = addUp()) {
+  if (!amounts) return { time: MISSING, fuel: MISSING };
+  const after = addUp(before, amounts);
+  const tenths = Math.round(after.fuelGal * 10) - Math.round(before.fuelGal * 10);
+  return {
+    time: formatDuration((wholeMinutes(after) - wholeMinutes(before)) * MINUTE),
+    fuel: amounts.fuelGal > 0 ? gallonsText(tenths / 10) : MISSING,
+  };
+}
+
+const milesText = (fromNm: number, toNm: number) =>
+  `${formatNumber(Math.round(toNm) - Math.round(fromNm))} nm`;
+
+export const describeTotal = ({ distanceNm, total }: NavLog) => ({
+  distance: milesText(0, distanceNm),
+  ...describeTimeAndFuel(total),
 });
+
+/** "63 nm · 31 min · 4.7 gal". Without a wind for every leg, it says that they are for still air. */
+export function flightText(log: NavLog): string {
+  const { time, fuel } = describeTimeAndFuel(addUp(...log.legs.map(({ used }) => used)));
+  const figures = [describeTotal(log).distance, time, fuel].filter((text) => text !== MISSING);
+  return figures.join(' · ') + (log.total ? '' : ' in still air');
+}
+
+/** "52 min (7.8 gal)" or "3.0 gal short". What is left is rounded down. */
+export function fuelLeftText({ leftGal, leftMinutes, stillAir }: Landing): string {
+  const down = (value: number) => Math.floor(value + 1e-9);
+  const gallons = gallonsText(Math.abs(down(leftGal * 10)) / 10);
+  const left =
+    leftGal < 0 ? `${gallons} short` : `${formatDuration(down(leftMinutes) * MINUTE)} (${gallons})`;
+  return left + (stillAir ? ' in still air' : '');
+}
+
+/** "VFR 8,500 ft", or "VFR 8,500 ft westbound". */
+export const vfrText = (
+  { altitudeFt, only }: AltitudeOption['vfr'][number],
+  units: Units
+): string => `VFR ${formatHeight(altitudeFt, units)}${only ? ` ${only}bound` : ''}`;
 
 /** A line of the nav log, as it reads on any screen or page. */
 export function describeLeg(leg: NavLeg, units: Units) {
-  const { wind, flown, problem } = leg;
+  const { wind, flown, problem, stop } = leg;
   return {
     trueCourse: formatDegrees(leg.trueCourseDeg),
     magneticCourse: formatDegrees(leg.magneticCourseDeg),
     wind: wind ? windText(wind, units) : MISSING,
     heading: flown ? formatDegrees(flown.magneticHeadingDeg) : MISSING,
     groundSpeed: flown ? `${formatNumber(flown.groundSpeedKt)} kt` : MISSING,
-    ...describeTimeAndFuel(flown),
+    distance: milesText(leg.startNm, leg.startNm + leg.distanceNm),
+    ...describeTimeAndFuel(flown, leg.usedBefore),
+    eta: flown ? formatZulu(leg.endAt) : MISSING,
+    stop:
+      stop &&
+      `Stop at ${leg.to.id} for ${formatDuration(stop.groundMinutes * MINUTE)}${stop.refuel ? ', and refuel' : ''}.`,
     problem: problem && PROBLEM_NOTES[problem],
     windSource: wind && `Wind from ${publishedText(wind, units)}.`,
   };

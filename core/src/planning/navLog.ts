@@ -1,15 +1,17 @@
 import { wrapDegrees } from '../geo';
-import { HOUR, type Instant } from '../time';
+import { HOUR, MINUTE, type Instant } from '../time';
 import { legAt } from './course';
 import type { RouteLeg } from './legs';
+import type { Stop } from './route';
 import { solveTriangle, type WindTriangle } from './triangle';
 import { blendWinds, windAt, type ForecastWind, type WindForecast } from './winds';
 
-export interface Flight {
+interface Flight {
   departAt: Instant;
   altitudeFt: number;
   tasKt: number;
   fuelBurnGph: number;
+  stops?: Stop[];
 }
 
 export interface TimeAndFuel {
@@ -24,9 +26,15 @@ export interface NavLeg extends RouteLeg {
   /** Absent when there is a `problem`. */
   flown?: WindTriangle & TimeAndFuel & { magneticHeadingDeg: number };
   problem?: LegProblem;
-  /** For choosing forecasts and restrictions. A leg with a problem is timed as in still air. */
+  /** In still air when there is a `problem`. */
+  used: TimeAndFuel;
+  /** By the legs before this one. */
+  usedBefore: TimeAndFuel;
+  /** Whole minutes, rounded so that the legs add up to the total. */
   startAt: Instant;
   endAt: Instant;
+  /** The flight lands at the end of this leg, and goes on. */
+  stop?: Stop;
 }
 
 export interface NavLog {
@@ -56,34 +64,74 @@ function legWind(leg: RouteLeg, winds: WindForecast, flight: Flight, startAt: In
   };
 }
 
-function flyLeg(leg: RouteLeg, winds: WindForecast, flight: Flight, startAt: Instant): NavLeg {
+export const addUp = (...parts: TimeAndFuel[]): TimeAndFuel => ({
+  hours: parts.reduce((sum, { hours }) => sum + hours, 0),
+  fuelGal: parts.reduce((sum, { fuelGal }) => sum + fuelGal, 0),
+});
+
+export const wholeMinutes = ({ hours }: TimeAndFuel): number => Math.round(hours * 60);
+
+/** The leg that follows `before`, or the first. */
+export function flyLeg(
+  leg: RouteLeg,
+  winds: WindForecast,
+  flight: Flight,
+  before?: NavLeg
+): NavLeg {
+  const startAt = before
+    ? before.endAt + (before.stop?.groundMinutes ?? 0) * MINUTE
+    : Math.floor(flight.departAt / MINUTE) * MINUTE;
   const wind = legWind(leg, winds, flight, startAt);
   const triangle = wind && solveTriangle(leg.trueCourseDeg, flight.tasKt, wind);
   const hours = leg.distanceNm / (triangle?.groundSpeedKt ?? flight.tasKt);
-  const timed = { ...leg, wind, startAt, endAt: Math.round(startAt + hours * HOUR) };
+  const used = { hours, fuelGal: hours * flight.fuelBurnGph };
+  const usedBefore = before ? addUp(before.usedBefore, before.used) : addUp();
+  const minutes = wholeMinutes(addUp(usedBefore, used)) - wholeMinutes(usedBefore);
+  const timed = { ...leg, wind, used, usedBefore, startAt, endAt: startAt + minutes * MINUTE };
   if (!triangle) return { ...timed, problem: wind ? 'wind-too-strong' : 'no-wind' };
   const magneticHeadingDeg = wrapDegrees(triangle.trueHeadingDeg - leg.variationDeg);
-  const fuelGal = hours * flight.fuelBurnGph;
-  return { ...timed, flown: { ...triangle, magneticHeadingDeg, hours, fuelGal } };
+  return { ...timed, flown: { ...triangle, magneticHeadingDeg, ...used } };
 }
 
 /** Cruise from end to end: no taxi, climb or reserve. */
 export function flyRoute(routeLegs: RouteLeg[], winds: WindForecast, flight: Flight): NavLog {
   const legs: NavLeg[] = [];
   for (const leg of routeLegs) {
-    legs.push(flyLeg(leg, winds, flight, legs[legs.length - 1]?.endAt ?? flight.departAt));
+    const stop = flight.stops?.find(({ index }) => index === legs.length + 1);
+    legs.push({ ...flyLeg(leg, winds, flight, legs[legs.length - 1]), stop });
   }
-  const hours = legs.reduce((sum, leg) => sum + (leg.flown?.hours ?? 0), 0);
   return {
     legs,
     distanceNm: legs.reduce((sum, leg) => sum + leg.distanceNm, 0),
-    total: legs.every((leg) => leg.flown)
-      ? { hours, fuelGal: hours * flight.fuelBurnGph }
-      : undefined,
+    total: legs.every((leg) => leg.flown) ? addUp(...legs.map(({ used }) => used)) : undefined,
   };
 }
 
-/** When the flight is so many miles from its departure. */
+/** The legs from each take-off to its landing. */
+export function hopsOf({ legs }: NavLog): NavLeg[][] {
+  const hops: NavLeg[][] = [[]];
+  for (const leg of legs) {
+    hops[hops.length - 1]!.push(leg);
+    if (leg.stop) hops.push([]);
+  }
+  return hops;
+}
+
+/** How far the flight has come at a time. */
+export function distanceAt({ legs, distanceNm }: NavLog, at: Instant): number {
+  const leg = legs.find(({ endAt }) => at < endAt);
+  if (!leg) return distanceNm;
+  const share = at > leg.startAt ? (at - leg.startAt) / (leg.endAt - leg.startAt) : 0;
+  return leg.startNm + share * leg.distanceNm;
+}
+
+/** The hours in the air before the flight is so many miles from its departure. */
+export function hoursTo({ legs }: NavLog, nm: number): number {
+  const { leg, share } = legAt(legs, nm);
+  return leg.usedBefore.hours + share * leg.used.hours;
+}
+
+/** When the flight is so many miles from its departure. At a stop, when it lands. */
 export function timeAt({ legs }: NavLog, nm: number): Instant {
   const { leg, share } = legAt(legs, nm);
   return Math.round(leg.startAt + share * (leg.endAt - leg.startAt));

@@ -1,5 +1,7 @@
 import { formatZuluAndLocal, MINUTE, type Instant } from '../time';
 import { formatHeight, type Units } from '../units';
+import { gallonsText } from './describe';
+import type { FuelPlan, Landing } from './fuel';
 import type { TerrainProfile } from './profile';
 import type { RouteSnapshot } from './snapshot';
 
@@ -12,10 +14,21 @@ export const departureText = (at: Instant, timeZone: string | undefined, now: In
   leavesNow(at, now) ? 'Leaving now' : `Leaving ${formatZuluAndLocal(at, timeZone, now)}`;
 
 export const cruiseText = ({ route, aircraft }: RouteSnapshot): string =>
-  `Cruise only, at ${route.tasKt} kt and ${aircraft.fuelBurnGph} gal an hour. Add taxi, climb and reserve fuel.`;
+  `Cruise only, at ${route.tasKt} kt${aircraft.fuelBurnGph ? ` and ${aircraft.fuelBurnGph} gal an hour` : ''}.`;
+
+export const fuelPlanText = ({ allowanceGal, reserveMinutes }: FuelPlan): string =>
+  `Left after cruise and ${gallonsText(allowanceGal)} for each taxi and climb. The reserve is ${reserveMinutes} min.`;
+
+/** What a landing's fuel starts from. */
+export function fuelFromText({ filledGal, isAlternate }: Landing, { aircraft }: RouteSnapshot) {
+  if (isAlternate) return 'Alternate, from over the destination';
+  if (filledGal === undefined) return 'With no refuelling before it';
+  const full = filledGal === aircraft.fuelCapacityGal ? 'full tanks, ' : '';
+  return `From ${full}${gallonsText(filledGal)}`;
+}
 
 export const RANKING_NOTE =
-  "Ranked by time, then fuel. Cloud, icing, oxygen, the aircraft's ceiling and cruising-level rules are not considered.";
+  'Ranked by time, then fuel, in cruise. Cloud and icing are not considered. VFR cruising altitudes apply above 3,000 ft over the ground.';
 
 export const noTfrsText = ({ tfr }: RouteSnapshot): string =>
   tfr.status.ok

@@ -1,4 +1,19 @@
 import { z } from 'zod';
+import type { RoutePoint } from '../api';
+import { distanceNm } from '../geo';
+
+export const DEFAULT_STOP_MINUTES = 30;
+/** An altitude that was typed in whole metres comes back up to this far off. */
+const SAME_ALTITUDE_FT = 2;
+
+const stopSchema = z.object({
+  /** Of an airport among the route's waypoints, in `points`. */
+  index: z.number().int(),
+  groundMinutes: z.number(),
+  refuel: z.boolean(),
+  /** On board after refuelling. Full tanks when absent. */
+  fuelGal: z.number().optional(),
+});
 
 /** A planned flight, as it is saved. */
 export const routeSchema = z.object({
@@ -9,9 +24,18 @@ export const routeSchema = z.object({
   departAt: z.iso.datetime({ offset: true }),
   altitudeFt: z.number(),
   tasKt: z.number(),
+  stops: z.array(stopSchema).optional(),
+  /** An airport id. */
+  alternate: z.string().optional(),
+  /** On board at the departure. Full tanks when absent. */
+  fuelGal: z.number().optional(),
+  /** For each taxi and climb. */
+  allowanceGal: z.number().optional(),
+  reserveMinutes: z.number().optional(),
 });
 
 export type Route = z.infer<typeof routeSchema>;
+export type Stop = z.infer<typeof stopSchema>;
 
 /** "KDEN – HGO – KCOS". */
 export const routeTitle = ({ points }: Pick<Route, 'points'>): string => points.join(' – ');
@@ -20,8 +44,32 @@ export const routeTitle = ({ points }: Pick<Route, 'points'>): string => points.
 export const endsOf = (points: string[]): string[] =>
   points.filter((_, index) => index === 0 || index === points.length - 1);
 
+/** The landings on the way. A round trip with none marked lands at its farthest airport. */
+export function stopsOf({ route, points }: { route: Route; points: RoutePoint[] }): Stop[] {
+  const [home, last] = [points[0]!, points[points.length - 1]!];
+  const airports = points
+    .map((point, index) => ({ ...point, index }))
+    .slice(1, -1)
+    .filter(({ kind }) => kind === 'airport');
+  const marked = route.stops?.filter((stop) => airports.some(({ index }) => index === stop.index));
+  if (marked?.length || home.id !== last.id) return marked ?? [];
+  return airports
+    .sort((a, b) => distanceNm(home, b) - distanceNm(home, a))
+    .slice(0, 1)
+    .map(({ index }) => ({ index, groundMinutes: DEFAULT_STOP_MINUTES, refuel: false }));
+}
+
+const planText = ({ stops = [], ...route }: Route) =>
+  JSON.stringify([
+    [route.points, route.alternate, route.aircraftId, route.departAt, route.tasKt],
+    [route.fuelGal, route.allowanceGal, route.reserveMinutes],
+    stops.map(({ index, groundMinutes, refuel, fuelGal }) => [
+      index,
+      groundMinutes,
+      refuel,
+      fuelGal,
+    ]),
+  ]);
+
 export const isSamePlan = (a: Route, b: Route): boolean =>
-  routeTitle(a) === routeTitle(b) &&
-  (['aircraftId', 'departAt', 'altitudeFt', 'tasKt'] as const).every(
-    (field) => a[field] === b[field]
-  );
+  planText(a) === planText(b) && Math.abs(a.altitudeFt - b.altitudeFt) <= SAME_ALTITUDE_FT;

@@ -15,16 +15,20 @@ import {
 } from '../sources';
 import { toIso, type Instant } from '../time';
 import { formatCoordinates } from './coordinates';
-import { endsOf, routeSchema } from './route';
+import { endsOf, routeSchema, stopsOf } from './route';
 
 const routePlanSchema = z.object({
   route: routeSchema,
   /** Where each of the route's points is. The first and last are airports. */
   points: z.array(routePointSchema).min(2),
+  alternate: routePointSchema.optional(),
   aircraft: z.object({
     tail: z.string(),
+    /** 0 when it is not known. */
     fuelBurnGph: z.number(),
     fuelCapacityGal: z.number().optional(),
+    serviceCeilingFt: z.number().optional(),
+    climbFpm: z.number().optional(),
   }),
 });
 
@@ -37,7 +41,7 @@ export const { version: ROUTE_SNAPSHOT_VERSION, schema: routeSnapshotSchema } = 
     .extend({
       version: z.number(),
       takenAt: z.iso.datetime({ offset: true }),
-      /** Of each airport among the points, once. */
+      /** Of each airport among the points, and the alternate, once. */
       airports: z.array(airportSnapshotSchema),
       ...replyFields('route'),
     })
@@ -50,6 +54,17 @@ export type RouteSnapshot = z.infer<typeof routeSnapshotSchema>;
 
 const pathOf = ({ points }: RoutePlan) => points.map(formatCoordinates).join(';');
 
+/** Only what a route needs of an aircraft, since a briefing is synced and shared. */
+export const routeAircraftOf = (aircraft: RoutePlan['aircraft']): RoutePlan['aircraft'] =>
+  routePlanSchema.shape.aircraft.parse(aircraft);
+
+/** The ids of the airports that the flight leaves from or may land at. */
+export const airportsUsed = (plan: RoutePlan): string[] => [
+  ...endsOf(plan.points.map(({ id }) => id)),
+  ...stopsOf(plan).map(({ index }) => plan.points[index]!.id),
+  ...(plan.alternate ? [plan.alternate.id] : []),
+];
+
 /** Reads every source for the route and its airports, and never rejects. */
 export async function collectRouteSnapshot(
   plan: RoutePlan,
@@ -57,19 +72,28 @@ export async function collectRouteSnapshot(
   fetcher: Fetcher,
   clock: () => Instant
 ): Promise<RouteSnapshot> {
-  const { route, points, aircraft } = plan;
+  const { route, points, alternate, aircraft } = plan;
   const takenAt = toIso(clock());
-  const ends = endsOf(points.map(({ id }) => id));
-  const ids = new Set(points.filter(({ kind }) => kind === 'airport').map(({ id }) => id));
-  const group = [...ids].flatMap((id) => directory.find(id) ?? []);
-  const overflown = group.filter(({ id }) => !ends.includes(id));
+  const used = airportsUsed(plan);
+  const ids = points.filter(({ kind }) => kind === 'airport').map(({ id }) => id);
+  const group = [...new Set([...ids, ...used])].flatMap((id) => directory.find(id) ?? []);
+  const overflown = group.filter(({ id }) => !used.includes(id));
   const read = sourceReader(fetcher);
   const [replies, airports] = await Promise.all([
     collectReplies('route', (source) => read(source, source.route, { path: pathOf(plan) })),
     collectSnapshots(group, fetcher, clock, overflown),
   ]);
   const version = ROUTE_SNAPSHOT_VERSION;
-  return { version, route, points, aircraft, takenAt, airports, ...replies } as RouteSnapshot;
+  return {
+    version,
+    route,
+    points,
+    alternate,
+    aircraft,
+    takenAt,
+    airports,
+    ...replies,
+  } as RouteSnapshot;
 }
 
 /** The cached copy counts only for the same path. */
@@ -77,6 +101,11 @@ export function withCachedRoute(fresh: RouteSnapshot, cached?: RouteSnapshot): R
   if (!cached || pathOf(cached) !== pathOf(fresh)) return fresh;
   return {
     ...withCachedReplies('route', fresh, cached),
-    airports: fresh.airports.map((one, index) => withCachedData(one, cached.airports[index])),
+    airports: fresh.airports.map((one) =>
+      withCachedData(
+        one,
+        cached.airports.find(({ airport }) => airport.id === one.airport.id)
+      )
+    ),
   };
 }

@@ -137,6 +137,8 @@ export interface BriefingRequest {
   defaults?: boolean;
   units: Units;
   offline?: boolean;
+  /** A route whose departure time has passed left on time. Otherwise it leaves now. */
+  underWay?: boolean;
 }
 
 /** A request, applied to one airport. */

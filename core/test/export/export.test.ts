@@ -66,7 +66,7 @@ describe('the pages of a PDF', () => {
     const words = wordsOf(pagesOf(routeDocument()).join(''));
     expect(words).toMatch(/TC MC MH .* ETA KICT to KSLN 351° 34\d° — — — 69 nm — — —/);
     expect(words).toContain('KICT to KSLN 1,500 ft 4,000 ft above');
-    expect(words).toContain('cruising-level rules are not considered');
+    expect(words).toContain('Cloud and icing are not considered');
   });
 
   test('give times, and no age that paper would outlive', () => {

@@ -2,6 +2,8 @@ import type { Reason } from '../../verdict';
 import type { RouteFlight } from '../flight';
 import { airspaceReasons } from './airspace';
 import { barrierSkips } from './barriers';
+import { ceilingReasons, climbSkips } from './climb';
+import { alternateNotes, timingNotes } from './extent';
 import { fuelReasons } from './fuel';
 import { terrainGaps, terrainReasons, terrainSkips } from './terrain';
 import { tfrReasons } from './tfrs';
@@ -12,14 +14,18 @@ export const ROUTE_RULES: ((flight: RouteFlight) => Reason[])[] = [
   tfrReasons,
   airspaceReasons,
   terrainReasons,
+  ceilingReasons,
   windReasons,
   fuelReasons,
   terrainGaps,
+  timingNotes,
+  alternateNotes,
 ];
 
 /** Why the altitude table does not rank the flight's altitude, in a few words each. */
 export const ALTITUDE_RULES: ((flight: RouteFlight) => string[])[] = [
   terrainSkips,
   barrierSkips,
+  climbSkips,
   windSkips,
 ];

@@ -3,17 +3,17 @@ import type { Reason } from '../../verdict';
 import type { RouteFlight } from '../flight';
 import { routeReason } from './reason';
 
-export function windReasons({ altitudeFt, log, wording }: RouteFlight): Reason[] {
+export function windReasons({ altitudeFt, log, wording, over }: RouteFlight): Reason[] {
   const altitude = formatHeight(altitudeFt, wording.units);
   const [tooStrong, missing] = (['wind-too-strong', 'no-wind'] as const).map((problem) =>
     log.legs
-      .filter((leg) => leg.problem === problem)
+      .filter((leg) => leg.problem === problem && over(leg.startNm + leg.distanceNm))
       .map(({ from, to }) => `${from.id} to ${to.id}`)
       .join(', ')
   );
   const readFrom = { source: 'winds', origin: 'Winds aloft' } as const;
   const unflyable = `The wind at ${altitude} is too strong to fly ${tooStrong}.`;
-  const stillAir = `No wind is forecast at ${altitude} for ${missing}, so the arrival is judged as in still air.`;
+  const stillAir = `No wind is forecast at ${altitude} for ${missing}, so time and fuel are worked out in still air.`;
   return [
     ...(tooStrong ? [routeReason('wind', 'NO_GO', unflyable, readFrom)] : []),
     ...(missing ? [routeReason('no-wind', 'NOTE', stillAir, readFrom)] : []),

@@ -1,0 +1,61 @@
+import type { RoutePoint } from '../api';
+import { HOUR, type Instant } from '../time';
+import {
+  decodeSnapshot,
+  judge,
+  type AirportBriefing,
+  type AirportVerdict,
+  type Reason,
+} from '../verdict';
+import type { RouteFlight } from './flight';
+
+/** After a longer stop, the weather on leaving is judged by itself. */
+const SHORT_STOP = HOUR;
+
+/** An airport that the flight uses, judged for the time that the flight is there. */
+export interface RouteEnd {
+  role: 'departure' | 'stop' | 'destination' | 'alternate';
+  briefing: AirportBriefing;
+  at: Instant;
+  verdict: AirportVerdict;
+  /** A flight under way has left it, so it no longer counts. */
+  behind: boolean;
+}
+
+/** In the order of the flight, with the alternate last. */
+export function judgeVisits(flight: RouteFlight): RouteEnd[] {
+  const { snapshot, request, log, toAlternate } = flight;
+  const visit = (role: RouteEnd['role'], { id }: RoutePoint, at: Instant, nm: number): RouteEnd => {
+    const briefing = decodeSnapshot(snapshot.airports.find(({ airport }) => airport.id === id)!);
+    const verdict = judge(briefing, { ...request, at });
+    return { role, briefing, at, verdict, behind: !flight.over(nm) };
+  };
+  const onTheWay = log.legs.flatMap((leg, index) => {
+    const before = log.legs[index - 1];
+    const leaves = !before || leg.startAt - before.endAt > SHORT_STOP;
+    const lands = index === log.legs.length - 1 ? 'destination' : leg.stop && 'stop';
+    return [
+      ...(leaves ? [visit('departure', leg.from, leg.startAt, leg.startNm)] : []),
+      ...(lands ? [visit(lands, leg.to, leg.endAt, leg.startNm + leg.distanceNm)] : []),
+    ];
+  });
+  if (!toAlternate) return onTheWay;
+  return [...onTheWay, visit('alternate', toAlternate.to, toAlternate.endAt, log.distanceNm)];
+}
+
+/**
+ * With the airport's code before each, except a failed source, which is the same at all. What rules
+ * out the alternate does not rule out the flight.
+ */
+export function reasonsAt({ role, briefing, verdict }: RouteEnd): Reason[] {
+  const isAlternate = role === 'alternate';
+  const name = `${isAlternate ? 'Alternate ' : ''}${briefing.airport.id}`;
+  return verdict.reasons.map((reason) => ({
+    ...reason,
+    level: isAlternate && reason.level === 'NO_GO' ? 'CAUTION' : reason.level,
+    text:
+      reason.topic === 'source' || (reason.namesPlace && !isAlternate)
+        ? reason.text
+        : `${name}: ${reason.text}`,
+  }));
+}
