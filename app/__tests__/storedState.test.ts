@@ -4,7 +4,11 @@ import { join } from 'node:path';
 // Each sample is all that one release kept on a phone. Mend the app to open it, never the sample.
 const SAMPLES = readdirSync(join(__dirname, 'samples'));
 
-const fieldsOf = ({ _persist, ...fields }) => fields;
+/** The first release's minimums become the first set. */
+const fieldsOf = ({ _persist, minimums, ...fields }) => ({
+  ...fields,
+  ...(minimums && { minimumSets: [{ name: 'Personal', minimums }] }),
+});
 
 test.each(SAMPLES)('%s opens whole', async (name) => {
   jest.resetModules();
@@ -18,6 +22,12 @@ test.each(SAMPLES)('%s opens whole', async (name) => {
   const stateByRow = { ...getState(), routes: getState().planning };
   for (const [rowName, row] of Object.entries(sample.databases.preflight))
     expect(stateByRow[rowName]).toMatchObject(fieldsOf(row));
+
+  const { settings } = sample.databases.preflight;
+  expect(require('@store/briefing').selectBriefingRequest(getState(), 0)).toMatchObject({
+    ...(settings.minimums && { minimums: settings.minimums, defaults: false }),
+    units: { length: settings.units.height, ...settings.units },
+  });
 
   const { selectEntries, selectLogStatus } = require('@store/logbook');
   const { readStoredLogbook } = require('@store/logbook/actions');

@@ -31,7 +31,12 @@ test('a pilot turns alerts on, is told once, and taps through to the briefing', 
   await checked(phone);
   await expect
     .poll(() => tray.posted)
-    .toEqual([{ title: 'KDEN: NO-GO', body: 'Ceiling 800 ft now, below your 3,000 ft minimum.' }]);
+    .toEqual([
+      {
+        title: 'KDEN: NO-GO',
+        body: 'Ceiling 800 ft now, below your 3,000 ft minimum.\nDefault minimums apply.',
+      },
+    ]);
   await tray.tap('KDEN');
   await expect(phone.id('briefed-airport')).toHaveText('KDEN');
   await expect(phone.id('verdict')).toHaveText('NO-GO');
@@ -79,7 +84,7 @@ test('a saved route is judged at its own time, and its alert opens it', async ({
     .toEqual([
       {
         title: expect.stringMatching(`^KDEN – KCOS, departing .*${departing}Z: NO-GO`),
-        body: expect.stringMatching(/^KCOS: Ceiling 600 ft[^\n]*$/),
+        body: expect.stringMatching(/^KCOS: Ceiling 600 ft[^\n]*\nDefault minimums apply\.$/),
       },
     ]);
   await tray.tap('KCOS');

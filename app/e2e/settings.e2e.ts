@@ -39,13 +39,15 @@ test("minimums are checked, typed in the pilot's units, and never lost without a
   await phone.button('Save').click();
 
   await phone.openFromMore('Settings');
-  await phone.choice('m').click();
+  await phone.choice('m').first().click();
   await phone.openFromMore('Personal minimums');
   await expect(phone.field('Lowest ceiling')).toHaveValue('457');
   await phone.button('Save').click();
 
   await phone.restart();
-  const stored = await phone.page.evaluate(() => JSON.parse(localStorage.settings).minimums);
+  const stored = await phone.page.evaluate(
+    () => JSON.parse(localStorage.settings).minimumSets[0].minimums
+  );
   expect(stored).toMatchObject({ minCeilingFt: 1500, minVisibilitySm: 2.5, maxGustKt: 28 });
 });
 

@@ -77,7 +77,6 @@ export type ScreenParams = {
   Kneeboard: undefined;
   Logbook: undefined;
   LogbookFiles: undefined;
-  Minimums: undefined;
   More: undefined;
   Nearby: undefined;
   RouteBrief: undefined;
@@ -90,6 +89,7 @@ export type ScreenParams = {
   ChecklistForm: FormParams;
   FlightForm: FormParams;
   LoadSheet: { id: string };
+  Minimums: { id: string } | undefined;
   RunningChecklist: { id: string };
   SavedBriefing: { id: string };
   /** Choosing a match opens its briefing or, for the directory, its details. */

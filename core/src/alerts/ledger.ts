@@ -81,7 +81,7 @@ function alertFor(first: StationCheck, news: StationCheck[]): Alert {
   return {
     station: first.station,
     title: `${first.subject}: ${verdictText(first.verdict)}`,
-    body: lines.join('\n'),
+    body: [...lines, `${first.judgedBy} apply.`].join('\n'),
     routeId: first.routeId,
     breaches: news.flatMap((check) => check.breaches.flatMap((one) => entriesOf(check, one))),
   };

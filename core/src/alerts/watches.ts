@@ -3,7 +3,7 @@ import type { AirportResult, RouteResult } from '../briefing';
 import { routeTitle, type Route } from '../planning';
 import { sourcesFor } from '../sources';
 import { formatZulu, fromIso } from '../time';
-import type { Reason, Verdict } from '../verdict';
+import { minimumsTitle, type Reason, type Verdict } from '../verdict';
 
 /** What one check found at one station, for the home airport or for one saved route. */
 export interface StationCheck {
@@ -14,6 +14,8 @@ export interface StationCheck {
   subject: string;
   /** That of the briefing which a tap opens. */
   verdict: Verdict;
+  /** "Student solo minimums". */
+  judgedBy: string;
   breaches: Reason[];
   /** The sources that failed or left a gap, and so cannot show that a breach is over. */
   uncertainSources: SourceName[];
@@ -25,7 +27,7 @@ export const homeWatch = (airportId: string): string => `home ${airportId}`;
 export const routeWatch = ({ id, departAt }: Route): string => `route ${id} ${departAt}`;
 
 function breachesIn(reasons: Reason[]): Pick<StationCheck, 'breaches' | 'uncertainSources'> {
-  const gaps = reasons.filter(({ level }) => level === 'INCOMPLETE');
+  const gaps = reasons.filter(({ level, topic }) => level === 'INCOMPLETE' && topic !== 'minimums');
   const everySource = [...sourcesFor('airport'), ...sourcesFor('route')].map(({ name }) => name);
   return {
     breaches: reasons.filter(({ level }) => level === 'NO_GO'),
@@ -33,10 +35,15 @@ function breachesIn(reasons: Reason[]): Pick<StationCheck, 'breaches' | 'uncerta
   };
 }
 
-export const homeCheck = ({ briefing: { airport }, verdict }: AirportResult): StationCheck => ({
+export const homeCheck = ({
+  briefing: { airport },
+  verdict,
+  request,
+}: AirportResult): StationCheck => ({
   watch: homeWatch(airport.id),
   station: airport.id,
   subject: airport.id,
+  judgedBy: minimumsTitle(request),
   verdict,
   ...breachesIn(verdict.reasons),
 });
@@ -59,6 +66,14 @@ export function routeChecks({
       .map((reason) => ({ ...reason, text: `${station}: ${reason.text}` }));
     const reasons = index === 0 ? [...atStation, ...enRoute] : atStation;
     const watch = routeWatch(route);
-    return { watch, station, routeId: route.id, subject, verdict, ...breachesIn(reasons) };
+    return {
+      watch,
+      station,
+      routeId: route.id,
+      subject,
+      judgedBy: minimumsTitle(request),
+      verdict,
+      ...breachesIn(reasons),
+    };
   });
 }

@@ -2,6 +2,7 @@ import type { AirportResult } from '../briefing';
 import { formatZulu, formatZuluAndLocal } from '../time';
 import {
   emptyText,
+  isLater,
   outlookOf,
   requestAt,
   STANDING_NAMES,
@@ -34,10 +35,11 @@ export function airportBody({ briefing, verdict, request, wording }: AirportResu
   const here = requestAt(briefing, request);
   const forecast = forecastSection(here);
   const outlook = verdict.goNoGo === 'GO' ? undefined : outlookOf(briefing, request);
+  const covered = `${formatZuluAndLocal(from, wording.timeZone, 0)} to ${formatZulu(to, from)}`;
   return {
     places: [airport.id],
     subtitle: airport.name,
-    timing: `${formatZuluAndLocal(from, wording.timeZone, 0)} to ${formatZulu(to, from)}`,
+    timing: isLater(request) ? `Planned for ${covered}, briefed ${formatZulu(now, from)}` : covered,
     category: verdict.category,
     sections: [
       reasonsSection(verdict),

@@ -1,7 +1,7 @@
 import type { BriefingResult } from '../briefing';
 import { endsOf, routeTitle } from '../planning';
 import { toIso } from '../time';
-import { notCheckedText } from '../verdict';
+import { minimumsTitle, notCheckedText } from '../verdict';
 import { airportBody } from './airport';
 import { routeBody } from './route';
 import type { BriefingDocument } from './types';
@@ -13,6 +13,7 @@ export function documentOf(result: BriefingResult, { demo = false } = {}): Brief
     ...body,
     result,
     title: routeTitle({ points: body.places }),
+    subtitle: `${body.subtitle} · ${minimumsTitle(result.request)}`,
     goNoGo,
     incomplete,
     summary,

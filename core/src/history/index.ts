@@ -9,6 +9,9 @@ import { minimumsSchema, type BriefingRequest } from '../verdict';
 /** The part of a request that is saved. `toSaved` writes it. */
 const savedRequestSchema = z.object({
   minimums: minimumsSchema,
+  minimumsName: z.string().optional(),
+  defaults: z.boolean().optional(),
+  nightCurrencyEnds: z.number().optional(),
   offline: z.boolean().optional(),
   at: z.iso.datetime().transform(fromIso).optional(),
 });
@@ -40,7 +43,7 @@ const airportsOf = ({ kind, snapshot }: BriefingResult): string[] =>
 /** A briefing saved now: what the history lists of it, and what it is worked out from again. */
 export function toSaved(result: BriefingResult, now: Instant) {
   const { kind, snapshot, request } = result;
-  const { minimums, offline, at } = request;
+  const { minimums, minimumsName, defaults, nightCurrencyEnds, offline, at } = request;
   const { goNoGo, incomplete } = brief(snapshot, { ...request, now: startOfMinute(now) }).verdict;
   const summary: Omit<BriefingSummary, 'id' | 'demo'> = {
     createdAt: toIso(now),
@@ -52,6 +55,9 @@ export function toSaved(result: BriefingResult, now: Instant) {
   const content = {
     snapshot,
     minimums: { ...minimums },
+    minimumsName,
+    defaults,
+    nightCurrencyEnds,
     offline,
     at: at === undefined ? undefined : toIso(at),
   };

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { numberField, textField } from '../input';
+import { numberField, numberText, textField } from '../input';
 import { envelopeProblem } from './envelope';
 import type { Aircraft, EnvelopePoint, Load, LoadFields, LoadingScenario } from './types';
 
@@ -68,7 +68,7 @@ export const aircraftForm = z
 
 export type AircraftFields = z.input<typeof aircraftForm>;
 
-const asText = (value: number | undefined) => (value === undefined ? '' : String(value));
+const asText = (value: number | undefined) => (value === undefined ? '' : numberText(value));
 
 /** What the form starts with. Without an aircraft: blanks, and the four corners of a box. */
 export const aircraftFields = (aircraft?: Aircraft): AircraftFields => ({

@@ -1,4 +1,4 @@
-export { calendarDateOf, formatDate, type CalendarDate } from './calendar';
+export { addTo, calendarDateOf, formatDate, type CalendarDate } from './calendar';
 export { formatHours, landingsOf, logTotals, MAX_LOG_ENTRIES, newestFirst } from './entry';
 export { logEntrySchema, type Flight, type LogEntry } from './entry';
 export * from './exportCsv';

@@ -1,6 +1,6 @@
 import { NARRATION_LIMITS } from '../api';
 import type { BriefingDocument, DocumentSection } from '../export';
-import { categoryText } from '../verdict';
+import { categoryText, plannedTime } from '../verdict';
 
 /** In the facts, what follows this line is detail behind the overview above it. */
 export const DETAILS_HEADING = 'DETAILS';
@@ -19,6 +19,8 @@ export const summaryOf = ({ sections }: BriefingDocument): string =>
 function* factLines(document: BriefingDocument): Generator<string> {
   const { title, category, goNoGo, summary, sections } = document;
   yield `Briefing for ${title}.${category ? ` The flight category is ${categoryText(category)}.` : ''}`;
+  const planned = plannedTime(document.result.request, document.result.wording);
+  if (planned) yield `It is for a flight planned for ${planned}, not for now.`;
   // The summary of a GO names the end of the window, which moves with the clock.
   yield goNoGo === 'GO' ? "The weather is within the pilot's minimums." : summary;
   yield* summaryOf(document).split('\n');

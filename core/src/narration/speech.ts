@@ -2,7 +2,7 @@ import type { BriefingResult } from '../briefing';
 import { endsOf } from '../planning';
 import type { BriefingDocument, DocumentSection } from '../export';
 import { speakMetar, speakTaf, spelled, spoken } from '../reports';
-import { categoryText, DISCLAIMER, verdictText } from '../verdict';
+import { categoryText, DISCLAIMER, minimumsTitle, plannedTime, verdictText } from '../verdict';
 
 /**
  * Up to 300 characters, ending with a sentence or at least a word. Android refuses an utterance
@@ -32,6 +32,8 @@ function sectionSpeech(
  */
 export function speechOf(document: BriefingDocument, narrative?: string): string[] {
   const { demoNotice, places, category, summary, warnings, sections } = document;
+  const { result } = document;
+  const planned = plannedTime(result.request, result.wording);
   const stations = sections.flatMap(({ lines }) =>
     lines.flatMap(({ report }) => report?.station ?? [])
   );
@@ -41,10 +43,11 @@ export function speechOf(document: BriefingDocument, narrative?: string): string
     spoken(text).replace(/\b[A-Z0-9]{3,4}\b/g, (word) => (codes.has(word) ? spelled(word) : word));
   return [
     demoNotice && `${demoNotice}.`,
-    `Briefing for ${endsOf(places).join(' to ')}.`,
+    `Briefing for ${endsOf(places).join(' to ')}${planned ? `, planned for ${planned}` : ''}.`,
     `The verdict is ${verdictText(document).toLowerCase()}.`,
     summary,
     ...warnings,
+    `${minimumsTitle(result.request)} apply.`,
     category && `Flight category ${categoryText(category).replace('UNKNOWN', 'unknown')}.`,
     ...(narrative
       ? [narrative]

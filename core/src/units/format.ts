@@ -11,6 +11,24 @@ export function formatNumber(value: number, decimals = 0): string {
 export const formatHeight = (feet: number, { height }: Units): string =>
   `${formatNumber(fromBaseUnit(feet, height))} ${height}`;
 
+export const formatLength = (feet: number, { length }: Units): string =>
+  `${formatNumber(fromBaseUnit(feet, length))} ${length}`;
+
+const FEET = /(\d[\d,]*(?:\.\d+)?) ft\b(?! per)( AGL| A?MSL| above ground| above sea level)?/g;
+const ABOUT_HEIGHTS =
+  /\b(?:surface to|altitude|ceiling|climb|height|elevation|obstacle|airspace|above)\b/i;
+
+/** A notice keeps the feet that it was published in, and gains the pilot's metres beside them. */
+export function withPilotUnits(text: string, units: Units): string {
+  if (units.height !== 'm' && units.length !== 'm') return text;
+  const isAboutHeights = ABOUT_HEIGHTS.test(text);
+  return text.replace(FEET, (published, figure: string, datum?: string) => {
+    const unit = datum || isAboutHeights ? units.height : units.length;
+    const converted = fromBaseUnit(Number(figure.replace(/,/g, '')), unit);
+    return unit === 'ft' ? published : `${published} (${formatNumber(converted)} ${unit})`;
+  });
+}
+
 export const formatWindSpeed = (knots: number, { wind }: Units, decimals = 0): string =>
   `${formatNumber(fromBaseUnit(knots, wind), decimals)} ${wind}`;
 

@@ -4,7 +4,10 @@ export const METRES_PER_NAUTICAL_MILE = 1852;
 export const HPA_PER_INHG = 33.8639;
 
 export const UNIT_CHOICES = {
+  /** Up and down: cloud, altitudes, elevations. */
   height: ['ft', 'm'],
+  /** Along the ground: runways. */
+  length: ['ft', 'm'],
   visibility: ['sm', 'km'],
   wind: ['kt', 'mph', 'km/h'],
   temperature: ['°C', '°F'],
@@ -17,6 +20,7 @@ export type Units = { [Q in Quantity]: (typeof UNIT_CHOICES)[Q][number] };
 /** The units that every value is kept in. Others are for showing and typing only. */
 export const BASE_UNITS: Units = {
   height: 'ft',
+  length: 'ft',
   visibility: 'sm',
   wind: 'kt',
   temperature: '°C',

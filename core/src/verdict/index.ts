@@ -1,4 +1,5 @@
 export * from './briefing';
+export * from './daylight';
 export * from './disclaimer';
 export * from './judge';
 export * from './levels';
@@ -8,6 +9,7 @@ export * from './outlook';
 export * from './problems';
 export * from './rules/tfrs';
 export * from './runways';
+export * from './runwaysThen';
 export * from './samples';
 export * from './text';
 export * from './trend';

@@ -26,13 +26,13 @@ export function requestAt(briefing: AirportBriefing, request: BriefingRequest): 
   return { ...request, briefing, wording, window: { from, to: from + WINDOW_LENGTH } };
 }
 
-function situationOf(request: AirportRequest): Situation {
+export function situationOf(request: AirportRequest): Situation {
   const { briefing, window, minimums, now, offline } = request;
   const samples = samplesOf(request);
   const phases = phasesOver(briefing, window);
-  const readings = samples.flatMap((sample) => readingsOf(sample, phases, minimums));
-  const problems = dataProblems(briefing, now, offline);
   const night = nightSpans(briefing.airport, window);
+  const readings = samples.flatMap((sample) => readingsOf(sample, phases, minimums, night));
+  const problems = dataProblems(briefing, now, offline);
   return { ...request, samples, phases, readings, problems, night };
 }
 

@@ -54,6 +54,8 @@ export function standingOf(
 ): Exclude<Standing, 'unknown'> {
   const { floor, minimum } = LIMITS[name];
   if (floor && bound === 'more') return 'clear';
+  // Automatic stations report no more than this, so it means "or more".
+  if (name === 'visibility' && value >= MINIMUM_RANGES.minVisibilitySm.max) return 'clear';
   const limit = minimums[minimum];
   const room = floor ? value - limit : limit - value;
   const beyondItsFigure = bound === (floor ? 'less' : 'more') && limit > 0;

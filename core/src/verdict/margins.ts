@@ -1,8 +1,16 @@
 import { withCapital } from '../units';
 import { figuresOf, LIMIT_NAMES, LIMITS, worseFirst } from './limits';
-import { isProjected, passingPeak, type Reading } from './readings';
+import { isProjected, minimumsFor, passingPeak, type Reading } from './readings';
 import { timingOf } from './samples';
 import type { LimitName, Margin, Situation } from './types';
+
+const TROUBLE = { breach: 0, unknown: 0, near: 1, clear: 2 };
+
+/** Day and night have different limits, so the lowest value is not always the worst. */
+const worstFirst = (a: Reading, b: Reading) =>
+  TROUBLE[a.standing] - TROUBLE[b.standing] ||
+  worseFirst(a, b) ||
+  Number(b.atNight ?? 0) - Number(a.atNight ?? 0);
 
 function ratioOf({ value, bound }: Reading, limit: number): number {
   if (bound === 'more') return Infinity;
@@ -14,7 +22,7 @@ function marginOf(name: LimitName, readings: Reading[], situation: Situation): M
   const { label, floor, minimum, format } = LIMITS[name];
   const limitText = (figure: string) => `${floor ? 'min' : 'max'} ${figure}`;
   const blank = readings.find((reading) => reading.blank);
-  const [worst] = readings.filter((reading) => !reading.blank).sort(worseFirst);
+  const [worst] = readings.filter((reading) => !reading.blank).sort(worstFirst);
 
   // A value that is clear means nothing while another, in the same window, is missing.
   if (!worst || (blank && worst.standing === 'clear')) {
@@ -30,7 +38,8 @@ function marginOf(name: LimitName, readings: Reading[], situation: Situation): M
   }
 
   const isNone = worst.value === Infinity || (name === 'gust' && worst.value === 0);
-  const figures = figuresOf({ ...worst, value: isNone ? 0 : worst.value }, minimums, wording.units);
+  const limits = minimumsFor(worst, minimums);
+  const figures = figuresOf({ ...worst, value: isNone ? 0 : worst.value }, limits, wording.units);
   const figure = worst.atMost ? `up to ${figures.value}` : figures.value;
   const isWithin = worst.standing === 'clear' || worst.standing === 'near';
   const peak = isWithin
@@ -45,9 +54,9 @@ function marginOf(name: LimitName, readings: Reading[], situation: Situation): M
     label,
     standing: peak ? 'near' : worst.standing,
     valueText: isNone ? 'None' : figure,
-    limitText: limitText(figures.limit),
+    limitText: limitText(figures.limit) + (worst.atNight ? ' at night' : ''),
     note: withCapital(peakText + timingOf(sample, situation, from)),
-    ratio: ratioOf(worst, minimums[minimum]),
+    ratio: ratioOf(worst, limits[minimum]),
     evidence: { kind: 'report', report: sample.report, span },
   };
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Quantity } from '../units';
+import { formatNumber, fromBaseUnit, toBaseUnit, type Quantity, type Units } from '../units';
 
 /** These apply, labelled as defaults, until the pilot sets their own. */
 export const DEFAULT_MINIMUMS: PersonalMinimums = {
@@ -10,18 +10,26 @@ export const DEFAULT_MINIMUMS: PersonalMinimums = {
   maxCrosswindKt: 10,
 };
 
-export const MINIMUM_RANGES = {
-  minCeilingFt: { min: 0, max: 12000, quantity: 'height' },
+interface Range {
+  min: number;
+  max: number;
+  /** No pilot means a limit between 0 and this. It is a slip, such as "3.000" read as 3. */
+  least?: number;
+  quantity: Quantity;
+}
+
+export const MINIMUM_RANGES: Record<MinimumName, Range> = {
+  minCeilingFt: { min: 0, least: 100, max: 12000, quantity: 'height' },
   // Reports stop at 10 sm, so a higher minimum could never be checked.
-  minVisibilitySm: { min: 0, max: 10, quantity: 'visibility' },
+  minVisibilitySm: { min: 0, least: 0.1, max: 10, quantity: 'visibility' },
   maxWindKt: { min: 0, max: 100, quantity: 'wind' },
   maxGustKt: { min: 0, max: 100, quantity: 'wind' },
   maxCrosswindKt: { min: 0, max: 100, quantity: 'wind' },
-  maxDensityAltitudeFt: { min: 0, max: 20000, quantity: 'height' },
-  minRunwayFt: { min: 0, max: 20000, quantity: 'height' },
-} satisfies Record<string, { min: number; max: number; quantity: Quantity }>;
+  maxDensityAltitudeFt: { min: 0, least: 100, max: 20000, quantity: 'height' },
+  minRunwayFt: { min: 0, least: 100, max: 20000, quantity: 'length' },
+};
 
-const inRange = (name: keyof typeof MINIMUM_RANGES) =>
+const inRange = (name: MinimumName) =>
   z.number().min(MINIMUM_RANGES[name].min).max(MINIMUM_RANGES[name].max);
 
 export const minimumsSchema = z.object({
@@ -46,4 +54,45 @@ export type PersonalMinimums = z.infer<typeof minimumsSchema>;
 
 /** The five that every set has. */
 export type BasicMinimum =
-  `min${'CeilingFt' | 'VisibilitySm'}` | `max${'Wind' | 'Gust' | 'Crosswind'}Kt`;
+  'minCeilingFt' | 'minVisibilitySm' | 'maxWindKt' | 'maxGustKt' | 'maxCrosswindKt';
+export type MinimumName = BasicMinimum | 'maxDensityAltitudeFt' | 'minRunwayFt';
+
+/** The defaults, moved to the nearest round figure in the pilot's units: 900 m and 8 km. */
+export function defaultMinimumsIn(units: Units): PersonalMinimums {
+  const rounded = { ...DEFAULT_MINIMUMS };
+  for (const name of Object.keys(DEFAULT_MINIMUMS) as BasicMinimum[]) {
+    const { quantity } = MINIMUM_RANGES[name];
+    const step = quantity === 'height' ? 100 : 1;
+    const shown = fromBaseUnit(DEFAULT_MINIMUMS[name], units[quantity]);
+    rounded[name] = toBaseUnit(Math.round(shown / step) * step, units[quantity]);
+  }
+  return rounded;
+}
+
+/** The limits that hold by day or at night. Night never eases one. */
+export function minimumsAt(minimums: PersonalMinimums, isNight: boolean): PersonalMinimums {
+  const { night, minCeilingFt, minVisibilitySm } = minimums;
+  if (!isNight || !night) return minimums;
+  return {
+    ...minimums,
+    minCeilingFt: Math.max(minCeilingFt, night.minCeilingFt ?? 0),
+    minVisibilitySm: Math.max(minVisibilitySm, night.minVisibilitySm ?? 0),
+  };
+}
+
+/** The limits that cannot have been meant, as phrases: "ceiling minimum of 3 ft". */
+export function implausibleLimits(minimums: PersonalMinimums, units: Units): string[] {
+  const floors = [
+    ['ceiling', 'minCeilingFt', minimums.minCeilingFt],
+    ['visibility', 'minVisibilitySm', minimums.minVisibilitySm],
+    ['night ceiling', 'minCeilingFt', minimums.night?.minCeilingFt],
+    ['night visibility', 'minVisibilitySm', minimums.night?.minVisibilitySm],
+    ['runway', 'minRunwayFt', minimums.minRunwayFt],
+  ] as const;
+  return floors.flatMap(([label, name, value]) => {
+    const { least = 0, quantity } = MINIMUM_RANGES[name];
+    if (!value || value >= least) return [];
+    const unit = units[quantity];
+    return `${label} minimum of ${formatNumber(fromBaseUnit(value, unit), 3)} ${unit}`;
+  });
+}

@@ -1,7 +1,8 @@
 import type { Span, Wind } from '../reports';
-import { spansOverlap, type Instant } from '../time';
-import { standingOf, type Amount } from './limits';
-import type { PersonalMinimums } from './minimums';
+import { spansOverlap, type Instant, type TimeSpan } from '../time';
+import { LIMITS, standingOf, type Amount } from './limits';
+import { minimumsAt, type PersonalMinimums } from './minimums';
+import { longEnoughIn } from './runwayLength';
 import { hasNoOpenEnd, isOpen, rankOpenEnds, type Phase } from './runways';
 import type { Sample } from './samples';
 import type { LimitName, Standing } from './types';
@@ -11,6 +12,8 @@ export interface Reading extends Amount {
   sample: Sample;
   standing: Standing;
   from: Instant;
+  /** It is held against a night minimum. */
+  atNight?: boolean;
   span?: Span;
   /** There is no figure at all, so `value` means nothing. */
   blank?: boolean;
@@ -43,14 +46,31 @@ function crosswindIn(phase: Phase, wind: Wind): Found | undefined {
   return { ...whole, value: crosswindKt, gustCrosswindKt, swingCrosswindKt, on };
 }
 
-/** Measures a sample against each limit. The crosswind is read once for each state of the runways. */
-export function readingsOf(sample: Sample, phases: Phase[], minimums: PersonalMinimums): Reading[] {
+/**
+ * Measures a sample against each limit. The crosswind is read once for each state of the runways.
+ * A sample that reaches into `night` must meet the night minimums too.
+ */
+export function readingsOf(
+  sample: Sample,
+  phases: Phase[],
+  minimums: PersonalMinimums,
+  night: TimeSpan[] = []
+): Reading[] {
   const { sky, visibility, wind } = sample.conditions;
+  const dark = night.find((span) => spansOverlap(span, sample));
+  const nightMinimums = minimumsAt(minimums, dark !== undefined);
   const readings: Reading[] = [];
   const add = (found: Found, from = sample.from) => {
     const standing = standingOf(found, minimums);
     const isUnknown = found.blank || (found.atMost && standing === 'breach');
-    readings.push({ ...found, sample, from, standing: isUnknown ? 'unknown' : standing });
+    const reading: Reading = { ...found, sample, from, standing: isUnknown ? 'unknown' : standing };
+    const { minimum } = LIMITS[found.name];
+    if (dark && nightMinimums[minimum] > minimums[minimum] && !isUnknown && standing !== 'breach') {
+      reading.atNight = true;
+      reading.standing = standingOf(found, nightMinimums);
+      if (sample.period) reading.from = Math.max(from, dark.from);
+    }
+    readings.push(reading);
   };
   const addBlank = (name: LimitName, span?: Span) => add({ name, span, value: 0, blank: true });
   const isTrend = sample.report.kind === 'metar' && sample.period !== undefined;
@@ -82,12 +102,16 @@ export function readingsOf(sample: Sample, phases: Phase[], minimums: PersonalMi
     else
       readings.push({ name: 'gust', value: 0, span, sample, from: sample.from, standing: 'clear' });
     for (const phase of phases.filter((one) => spansOverlap(one, sample))) {
-      const crosswind = crosswindIn(phase, wind);
+      const crosswind = crosswindIn(longEnoughIn(phase, minimums), wind);
       if (crosswind) add(crosswind, Math.max(phase.from, sample.from));
     }
   }
   return readings;
 }
+
+/** The limits that a reading was held against. */
+export const minimumsFor = ({ atNight = false }: Reading, minimums: PersonalMinimums) =>
+  minimumsAt(minimums, atNight);
 
 /** The observed wind on the runways that are left after a closure that has yet to start. */
 export const isProjected = ({ sample, from }: Reading): boolean =>

@@ -18,7 +18,7 @@ import {
 } from '../time';
 import { formatDistance, type Wording } from '../units';
 import type { Borrowed } from './briefing';
-import type { AirportRequest } from './types';
+import type { AirportRequest, BriefingRequest } from './types';
 
 export const WINDOW_LENGTH = 3 * HOUR;
 export const MAX_OBSERVATION_AGE = 90 * MINUTE;
@@ -29,7 +29,7 @@ export interface Sample extends TimeSpan {
   conditions: Conditions;
   /** Absent for an observation. */
   period?: ForecastPeriod;
-  /** A stale report, or another station's, can warn but not decide. */
+  /** A stale report can warn but not decide, and so can another station's, but see `standInTaf`. */
   decides: boolean;
   borrowed?: Borrowed<Metar | Taf>;
 }
@@ -45,12 +45,24 @@ export function observationApplies({ briefing, window, now }: AirportRequest): b
   return window.from - now <= (briefing.issuesTaf ? MAX_OBSERVATION_AGE : WINDOW_LENGTH);
 }
 
-export function forecastSamples(taf: Taf, span: TimeSpan, borrowed?: Borrowed<Taf>): Sample[] {
+/** The time judged is a chosen one, and not now. */
+export const isLater = ({ at, now }: BriefingRequest): boolean => at !== undefined && at > now;
+
+/** Once its METAR would be stale, a field that issues no TAF is judged by the nearest one. */
+export const standInTaf = ({ briefing, window, now }: AirportRequest): Borrowed<Taf> | undefined =>
+  !briefing.issuesTaf && window.from - now > MAX_OBSERVATION_AGE ? briefing.nearestTaf : undefined;
+
+export function forecastSamples(
+  taf: Taf,
+  span: TimeSpan,
+  borrowed?: Borrowed<Taf>,
+  decides = !borrowed
+): Sample[] {
   if (!hasContent(taf)) return [];
   return possibleConditions(taf, span).map((possible) => ({
     ...possible,
     report: taf,
-    decides: !borrowed,
+    decides,
     borrowed,
   }));
 }
@@ -80,7 +92,9 @@ export function samplesOf(request: AirportRequest): Sample[] {
     ...(own ? metarSamples(request, own) : []),
     ...(borrows ? metarSamples(request, nearestMetar.report, nearestMetar) : []),
     ...(taf ? forecastSamples(taf, window) : []),
-    ...(nearestTaf ? forecastSamples(nearestTaf.report, window, nearestTaf) : []),
+    ...(nearestTaf
+      ? forecastSamples(nearestTaf.report, window, nearestTaf, !!standInTaf(request))
+      : []),
   ];
 }
 

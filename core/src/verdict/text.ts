@@ -1,5 +1,8 @@
 import type { NotamType } from '../notams';
-import type { GoNoGo, Standing, Verdict, VerdictCategory } from './types';
+import { formatZuluAndLocal } from '../time';
+import type { Wording } from '../units';
+import { isLater } from './samples';
+import type { BriefingRequest, GoNoGo, Standing, Verdict, VerdictCategory } from './types';
 
 export const VERDICT_NAMES: Record<GoNoGo, string> = {
   NO_GO: 'NO-GO',
@@ -36,3 +39,18 @@ export const verdictText = ({
   incomplete,
 }: Pick<Verdict, 'goNoGo' | 'incomplete'>): string =>
   VERDICT_NAMES[goNoGo] + (goNoGo === 'NO_GO' && incomplete ? ', and incomplete' : '');
+
+/** "Student solo minimums": how every output names the set that it was judged by. */
+export function minimumsTitle({
+  defaults,
+  minimumsName = 'Your',
+}: Pick<BriefingRequest, 'defaults' | 'minimumsName'>): string {
+  if (defaults) return 'Default minimums';
+  return /\b(?:minim(?:ums?|a)|mins|limits)$/i.test(minimumsName)
+    ? minimumsName
+    : `${minimumsName} minimums`;
+}
+
+/** "7 Jan 16:00Z (7 Jan 09:00 local)". Absent for a briefing of now. */
+export const plannedTime = (request: BriefingRequest, { timeZone }: Wording): string | undefined =>
+  isLater(request) ? formatZuluAndLocal(request.at!, timeZone, request.now) : undefined;

@@ -131,8 +131,8 @@ export interface BriefingRequest {
   minimums: PersonalMinimums;
   /** The name of their set, such as "Student solo". */
   minimumsName?: string;
-  /** The logbook is in use, and shows that the pilot may not carry passengers at night. */
-  nightCurrencyLapsed?: boolean;
+  /** When night currency ends or ended; 0 if it was never held. Absent with no logbook in use. */
+  nightCurrencyEnds?: Instant;
   /** The pilot has not set minimums of their own. */
   defaults?: boolean;
   units: Units;

@@ -48,7 +48,7 @@ describe('the alert rule', () => {
     const check = watcher();
     expect(check(0, FINE)).toEqual([]);
     expect(check(30, LOW)).toEqual([
-      'KTST: NO-GO. Ceiling 800 ft now, below your 2,000 ft minimum.',
+      'KTST: NO-GO. Ceiling 800 ft now, below your 2,000 ft minimum.\nYour minimums apply.',
     ]);
     for (let at = 60; at <= 14 * 60; at += 30) expect(check(at, '27006KT 10SM OVC005')).toEqual([]);
   });
@@ -65,7 +65,7 @@ describe('the alert rule', () => {
     expect(check(30, LOW_AND_WINDY)).toEqual([]);
     expect(check(179, LOW_AND_WINDY)).toEqual([]);
     expect(check(180, LOW_AND_WINDY)).toEqual([
-      'KTST: NO-GO. Wind 35 kt now, over your 25 kt limit.',
+      'KTST: NO-GO. Wind 35 kt now, over your 25 kt limit.\nYour minimums apply.',
     ]);
   });
 

@@ -13,7 +13,14 @@ import { metar, NOW, taf, textAt, WORDING } from './support';
 
 const METRIC = {
   ...WORDING,
-  units: { height: 'm', visibility: 'km', wind: 'km/h', temperature: '°F', pressure: 'hPa' },
+  units: {
+    height: 'm',
+    length: 'm',
+    visibility: 'km',
+    wind: 'km/h',
+    temperature: '°F',
+    pressure: 'hPa',
+  },
 };
 
 const saidOf = (report, lines, group) =>

@@ -233,7 +233,7 @@ describe('the outlook', () => {
 
   test('passes over a lull too short for a GO', () => {
     expect(outlook('FM101700 27006KT P6SM SKC FM101900 27006KT P6SM OVC005').text).toContain(
-      'never meets your minimums for 3 hours'
+      'no 3-hour stretch within your minimums before it ends'
     );
   });
 });

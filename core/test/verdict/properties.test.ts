@@ -18,7 +18,7 @@ const weather = fc.record({
 });
 const worsening = fc.record({ wind: upTo(8), metres: upTo(30), hundreds: upTo(9) });
 const minimums = fc.record({
-  minCeilingFt: upTo(3000),
+  minCeilingFt: upTo(3000, 100),
   minVisibilitySm: upTo(4),
   maxWindKt: upTo(40, 12),
   maxGustKt: upTo(45, 15),

@@ -10,8 +10,8 @@ export function useSaveToHistory(result: BriefingResult, aiText: string | undefi
   const { t } = useTranslation('actions');
   const toast = useToast();
   const dispatch = useAppDispatch();
-  const { minimums, offline, at } = result.request;
-  const parts = [result.snapshot, minimums, offline, at, aiText];
+  const { minimums, minimumsName, offline, at } = result.request;
+  const parts = [result.snapshot, minimums, minimumsName, offline, at, aiText];
   const [last, setLast] = useState<{ parts: unknown[]; stored: boolean }>();
   const same = last?.parts.every((part, index) => part === parts[index]) ? last : undefined;
 

@@ -1,5 +1,5 @@
 import type { Runway, RunwayEnd } from '@preflight/core/airports';
-import { formatDegrees, formatHeight } from '@preflight/core/units';
+import { formatDegrees, formatLength } from '@preflight/core/units';
 import { useTranslation } from 'react-i18next';
 import { Fact } from '@components/common/Fact';
 import { Column } from '@components/common/Layout';
@@ -12,7 +12,7 @@ export const RunwayFacts = ({ runway }: { runway: Runway }) => {
   const units = useAppSelector(selectUnits);
   const { ident, lengthFt, widthFt, surface, ends } = runway;
   const missing = t('common:missing');
-  const lengthOf = (feet?: number) => (feet === undefined ? missing : formatHeight(feet, units));
+  const lengthOf = (feet?: number) => (feet === undefined ? missing : formatLength(feet, units));
   const headingOf = ({ headingDeg, headingEstimated }: RunwayEnd) => {
     if (headingDeg === undefined) return missing;
     const heading = formatDegrees(headingDeg);

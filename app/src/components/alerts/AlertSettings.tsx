@@ -1,4 +1,5 @@
 import { formatAge, formatZulu, fromIso } from '@preflight/core/time';
+import { minimumsTitle } from '@preflight/core/verdict';
 import { useTranslation } from 'react-i18next';
 import { ProLock } from '@components/billing/ProLock';
 import { useProAction } from '@components/billing/useProAction';
@@ -15,7 +16,7 @@ import { selectAlerts } from '@store/alerts';
 import { turnAlertsOff, turnAlertsOn } from '@store/alerts/actions';
 import { useIsPro } from '@store/billing/hooks';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
-import { selectHomeId } from '@store/settings';
+import { selectChosenSet, selectHomeId } from '@store/settings';
 
 const AlertStatus = () => {
   const { t } = useTranslation('alerts');
@@ -56,12 +57,14 @@ export const AlertSettings = () => {
   const dispatch = useAppDispatch();
   const home = useAppSelector(selectHomeId);
   const { alertsOn } = useAppSelector(selectAlerts);
+  const set = useAppSelector(selectChosenSet);
+  const title = minimumsTitle({ defaults: !set, minimumsName: set?.name });
   const turnOn = useProAction('alerts', () => dispatch(turnAlertsOn()));
   return (
     <Panel flush title={t('title')} aside={<ProLock />} testID="alert-settings">
       <ToggleRow
         title={t('toggle')}
-        detail={t('about', { home })}
+        detail={`${t('about', { home })} ${t('judgedBy', { title })}`}
         value={alertsOn}
         onChange={(on) => (on ? turnOn() : dispatch(turnAlertsOff()))}
       />

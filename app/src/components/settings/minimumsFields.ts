@@ -1,47 +1,101 @@
-import { numberField } from '@preflight/core/input';
+import { numberField, textField } from '@preflight/core/input';
 import { formatNumber, fromBaseUnit, toBaseUnit, type Units } from '@preflight/core/units';
-import {
-  DEFAULT_MINIMUMS,
-  MINIMUM_RANGES,
-  type BasicMinimum,
-  type PersonalMinimums,
-} from '@preflight/core/verdict';
+import { MINIMUM_RANGES, type MinimumName } from '@preflight/core/verdict';
 import { z } from 'zod';
 import { i18n } from '@i18n';
+import type { MinimumSet } from '@store/settings';
 
-type Name = BasicMinimum;
+const LONGEST_NAME = 24;
 
-export const MINIMUM_NAMES = Object.keys(DEFAULT_MINIMUMS) as Name[];
+/** Each number field, by the limit whose range and unit it has. */
+const FIELDS = {
+  minCeilingFt: 'minCeilingFt',
+  minVisibilitySm: 'minVisibilitySm',
+  maxWindKt: 'maxWindKt',
+  maxGustKt: 'maxGustKt',
+  maxCrosswindKt: 'maxCrosswindKt',
+  nightCeilingFt: 'minCeilingFt',
+  nightVisibilitySm: 'minVisibilitySm',
+  maxDensityAltitudeFt: 'maxDensityAltitudeFt',
+  minRunwayFt: 'minRunwayFt',
+} satisfies Record<string, MinimumName>;
 
-const forEachMinimum = <Value>(valueOf: (name: Name) => Value) =>
-  Object.fromEntries(MINIMUM_NAMES.map((name) => [name, valueOf(name)])) as Record<Name, Value>;
+export type LimitField = keyof typeof FIELDS;
+type NamedMinimums = Omit<MinimumSet, 'id'>;
 
-/** The minimums as text in the pilot's units, and the rules that turn that text back. */
-export function minimumsFields(saved: PersonalMinimums, units: Units) {
-  const unitOf = (name: Name) => units[MINIMUM_RANGES[name].quantity];
-  const shown = (name: Name, value: number) => {
-    const decimals = MINIMUM_RANGES[name].quantity === 'visibility' ? 2 : 0;
-    return Number(fromBaseUnit(value, unitOf(name)).toFixed(decimals));
+/** A set as text in the pilot's units, and the rules that turn that text back. */
+export function minimumsFields({ name, minimums }: NamedMinimums, units: Units, taken: string[]) {
+  const saved = {
+    ...minimums,
+    nightCeilingFt: minimums.night?.minCeilingFt,
+    nightVisibilitySm: minimums.night?.minVisibilitySm,
   };
+  const rangeOf = (field: LimitField) => MINIMUM_RANGES[FIELDS[field]];
+  const unitOf = (field: LimitField) => units[rangeOf(field).quantity];
+  const shown = (field: LimitField, value: number) => {
+    const decimals = rangeOf(field).quantity === 'visibility' ? 2 : 0;
+    return Number(fromBaseUnit(value, unitOf(field)).toFixed(decimals));
+  };
+  const textOf = (field: LimitField) =>
+    saved[field] === undefined ? '' : formatNumber(shown(field, saved[field]), 2);
 
-  const ruleOf = (name: Name) => {
-    const { min, max } = MINIMUM_RANGES[name];
-    return numberField({ min: shown(name, min), max: shown(name, max) }).transform((typed) =>
+  const required = (field: LimitField) => {
+    const { min, max, least = 0 } = rangeOf(field);
+    const range = { min: shown(field, min), max: shown(field, max), least: shown(field, least) };
+    return numberField(range).transform((typed) => {
+      const before = saved[field] ?? 0;
       // A limit left as it was must not drift through the rounding of another unit.
-      typed === shown(name, saved[name])
-        ? saved[name]
-        : Math.min(max, toBaseUnit(typed, unitOf(name)))
-    );
+      const value = typed === shown(field, before) ? before : toBaseUnit(typed, unitOf(field));
+      return typed === 0 ? 0 : Math.min(max, Math.max(least, value));
+    });
   };
+  const optional = (field: LimitField) =>
+    z
+      .string()
+      .transform((text) => text.trim() || undefined)
+      .pipe(required(field).optional());
 
-  return {
-    unitOf,
-    texts: forEachMinimum((name) => formatNumber(shown(name, saved[name]), 2)),
-    schema: z
-      .object(forEachMinimum(ruleOf))
-      .refine(({ maxGustKt, maxWindKt }) => maxGustKt >= maxWindKt, {
-        path: ['maxGustKt'],
-        message: i18n.t('settings:minimums.gustBelowWind'),
-      }),
-  };
+  const schema = z
+    .object({
+      name: textField(LONGEST_NAME, i18n.t('settings:minimums.nameMissing')).refine(
+        (typed) => !taken.some((other) => other.toLowerCase() === typed.toLowerCase()),
+        i18n.t('settings:minimums.nameTaken')
+      ),
+      instrument: z.boolean(),
+      minCeilingFt: required('minCeilingFt'),
+      minVisibilitySm: required('minVisibilitySm'),
+      maxWindKt: required('maxWindKt'),
+      maxGustKt: required('maxGustKt'),
+      maxCrosswindKt: required('maxCrosswindKt'),
+      nightCeilingFt: optional('nightCeilingFt'),
+      nightVisibilitySm: optional('nightVisibilitySm'),
+      maxDensityAltitudeFt: optional('maxDensityAltitudeFt'),
+      minRunwayFt: optional('minRunwayFt'),
+    })
+    .superRefine((typed, context) => {
+      const pairs = [
+        ['maxGustKt', 'maxWindKt', 'gustBelowWind'],
+        ['nightCeilingFt', 'minCeilingFt', 'nightBelowDay'],
+        ['nightVisibilitySm', 'minVisibilitySm', 'nightBelowDay'],
+      ] as const;
+      for (const [field, floor, problem] of pairs) {
+        if (shown(field, typed[field] ?? typed[floor]) >= shown(floor, typed[floor])) continue;
+        const message = i18n.t(`settings:minimums.${problem}`);
+        context.addIssue({ code: 'custom', path: [field], message });
+      }
+    })
+    .transform((typed): NamedMinimums => {
+      const { name: newName, instrument, nightCeilingFt, nightVisibilitySm, ...limits } = typed;
+      const night = { minCeilingFt: nightCeilingFt, minVisibilitySm: nightVisibilitySm };
+      const hasNight = (nightCeilingFt ?? nightVisibilitySm) !== undefined;
+      return {
+        name: newName,
+        minimums: { ...limits, ...(instrument && { instrument }), ...(hasNight && { night }) },
+      };
+    });
+
+  const numbers = Object.fromEntries(
+    (Object.keys(FIELDS) as LimitField[]).map((field) => [field, textOf(field)])
+  ) as Record<LimitField, string>;
+  return { unitOf, schema, texts: { ...numbers, name, instrument: minimums.instrument ?? false } };
 }

@@ -5,7 +5,13 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { backendChanged, selectOnline } from '@store/connection';
 import type { RootState } from '@store/index';
-import { selectMinimums, selectMinimumsAreDefault, selectUnits } from '@store/settings';
+import { selectNightCurrencyEnds } from '@store/logbook/nightCurrency';
+import {
+  selectChosenSet,
+  selectMinimums,
+  selectMinimumsAreDefault,
+  selectUnits,
+} from '@store/settings';
 import { persisted } from '@store/storage/persisted';
 
 export const TREND_VIEWS = ['chart', 'list'] as const;
@@ -75,6 +81,8 @@ export const selectTrendView = (state: RootState) => state.briefing.trendView;
 export const selectBriefingRequest = (state: RootState, now: Instant): BriefingRequest => ({
   now,
   minimums: selectMinimums(state),
+  minimumsName: selectChosenSet(state)?.name,
+  nightCurrencyEnds: selectNightCurrencyEnds(state, now),
   defaults: selectMinimumsAreDefault(state),
   units: selectUnits(state),
   offline: !selectOnline(state),

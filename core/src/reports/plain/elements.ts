@@ -1,6 +1,7 @@
 import {
   formatDegrees,
   formatHeight,
+  formatLength,
   formatNumber,
   formatVisibility,
   formatWindSpeed,
@@ -128,9 +129,9 @@ export function visualRangeText(range: RunwayVisualRange, { units, oneUnit }: Wo
   const length = (figure: number) => {
     const reported = `${formatNumber(figure)} ${unit}`;
     const feet = unit === 'ft' ? figure : figure / METRES_PER_FOOT;
-    return oneUnit || unit === units.height
+    return oneUnit || unit === units.length
       ? reported
-      : `${reported} (${formatHeight(feet, units)})`;
+      : `${reported} (${formatLength(feet, units)})`;
   };
   const lowest = bounded(bound, length(value));
   const extent =

@@ -1,23 +1,31 @@
 import { problemReason } from '../problems';
 import type { Rule } from '../types';
+import { alternateNeeded } from './alternate';
 import { closureReasons } from './closures';
 import { hazardReasons } from './hazards';
+import { implausibleMinimums } from './implausibleMinimums';
 import { limitReasons } from './limits';
 import { lowestValues } from './lowestValues';
 import { missingReports, noTafIssued } from './missingReports';
+import { nightNotes } from './night';
+import { runwayLength } from './runwayLength';
 import { tfrReasons } from './tfrs';
 import { otherUnreadGroups, unreadWeather } from './unreadGroups';
 
 /** Every rule for an airport. Of two reasons with the same level and time, the earlier rule's leads. */
 export const RULES: Rule[] = [
   ({ problems }) => problems.map(problemReason),
+  implausibleMinimums,
   missingReports,
   unreadWeather,
   tfrReasons,
   closureReasons,
   hazardReasons,
   limitReasons,
+  runwayLength,
   otherUnreadGroups,
+  nightNotes,
   noTafIssued,
+  alternateNeeded,
   lowestValues,
 ];

@@ -1,7 +1,7 @@
 import { formatZulu } from '../../time';
 import { figuresOf, LIMIT_NAMES, LIMITS, worseFirst } from '../limits';
 import { byLevel } from '../levels';
-import { isProjected, passingPeak, type Reading } from '../readings';
+import { isProjected, minimumsFor, passingPeak, type Reading } from '../readings';
 import { citing, timingOf } from '../samples';
 import type { Level, Reason, Situation } from '../types';
 
@@ -40,13 +40,14 @@ function sentenceOf({ reading, passing }: Concern, situation: Situation): string
     return `The ${report} gives no usable ${label.toLowerCase()}${when}, so it could not be checked.`;
   }
 
-  const { value, limit } = figuresOf(reading, minimums, wording.units);
+  const { value, limit } = figuresOf(reading, minimumsFor(reading, minimums), wording.units);
   const amount = `${reading.atMost ? 'up to ' : ''}${value}`;
   const subject = [label, amount, passing, timing, reading.on].filter(Boolean).join(' ');
   const closeness = value === limit ? 'at' : 'close to';
   const beyond = floor ? 'below' : reading.atMost ? 'possibly over' : 'over';
   const relation = reading.standing === 'near' ? closeness : beyond;
-  return `${subject}, ${relation} your ${limit} ${floor ? 'minimum' : 'limit'}.`;
+  const kind = reading.atNight ? 'night minimum' : floor ? 'minimum' : 'limit';
+  return `${subject}, ${relation} your ${limit} ${kind}.`;
 }
 
 /** One reason for all that a report says on a limit: its worst value, and when the trouble starts. */
@@ -69,7 +70,7 @@ function merge(concerns: Concern[], situation: Situation): Reason {
     text: sentenceOf(worst, situation) + earlier,
     from: first > window.from ? first : undefined,
     value: reading.blank ? undefined : reading.value,
-    limit: minimums[LIMITS[name].minimum],
+    limit: minimumsFor(reading, minimums)[LIMITS[name].minimum],
   };
 }
 

@@ -1,7 +1,8 @@
+import type { Taf } from '../../reports';
 import { formatDuration, formatZulu } from '../../time';
 import { formatDistance } from '../../units';
 import { sourceIn, type Borrowed } from '../briefing';
-import { citing, isStale, MAX_OBSERVATION_AGE, observationApplies } from '../samples';
+import { citing, isStale, MAX_OBSERVATION_AGE, observationApplies, standInTaf } from '../samples';
 import type { Level, Reason, Rule, Situation } from '../types';
 
 const nearest = (borrowed?: Borrowed<unknown>) =>
@@ -28,28 +29,34 @@ function metarGap({ briefing, now }: Situation): Gap | undefined {
   };
 }
 
+/** Why a TAF does not cover the window. `name` is how a sentence starts with it. */
+function shortfall(taf: Taf, name: string, { window, now }: Situation): Gap | undefined {
+  const zulu = (at: number) => formatZulu(at, now);
+  if (taf.missing) return { text: 'The station sent no forecast (NIL).' };
+  if (taf.cancelled) return { text: `${name} has been cancelled.` };
+  if (!taf.validity) return { text: `${name} could not be read.` };
+  const { from, to } = taf.validity;
+  if (to <= now) return { text: `${name} expired at ${zulu(to)}.` };
+  if (to < window.to)
+    return { text: `${name} ends at ${zulu(to)}, so it does not reach ${zulu(window.to)}.` };
+  // A TAF comes out before it starts; the observation bridges that wait.
+  const startsLate = from > Math.max(window.from, now + MAX_OBSERVATION_AGE);
+  return startsLate ? { text: `${name} does not start until ${zulu(from)}.` } : undefined;
+}
+
 function tafGap(situation: Situation): Gap | undefined {
   const { briefing, window, now } = situation;
   const { airport, taf, issuesTaf } = briefing;
-  const zulu = (at: number) => formatZulu(at, now);
-  if (!issuesTaf) {
-    const text = `${airport.id} issues no TAF, so its weather at ${zulu(window.from)} is unknown.`;
-    return observationApplies(situation) ? undefined : { text, namesPlace: true };
-  }
-  if (!taf) {
+  if (taf) return shortfall(taf, 'The TAF', situation);
+  if (issuesTaf) {
     const text = `The TAF for ${airport.id} is missing.`;
     return sourceIn(briefing, 'taf').status?.ok ? { text, namesPlace: true } : undefined;
   }
-  if (taf.missing) return { text: 'The station sent no forecast (NIL).' };
-  if (taf.cancelled) return { text: 'The TAF has been cancelled.' };
-  if (!taf.validity) return { text: 'The TAF could not be read.' };
-  const { from, to } = taf.validity;
-  if (to <= now) return { text: `The TAF expired at ${zulu(to)}.` };
-  if (to < window.to)
-    return { text: `The TAF ends at ${zulu(to)}, so it does not reach ${zulu(window.to)}.` };
-  // A TAF comes out before it starts; the observation bridges that wait.
-  const startsLate = from > Math.max(window.from, now + MAX_OBSERVATION_AGE);
-  return startsLate ? { text: `The TAF does not start until ${zulu(from)}.` } : undefined;
+  if (observationApplies(situation)) return undefined;
+  const standIn = standInTaf(situation);
+  if (standIn) return shortfall(standIn.report, `The ${standIn.stationIcao} TAF`, situation);
+  const text = `${airport.id} issues no TAF, so its weather at ${formatZulu(window.from, now)} is unknown.`;
+  return { text, namesPlace: true };
 }
 
 function reasonOf(source: 'metar' | 'taf', level: Level, gap: Gap, situation: Situation): Reason {
@@ -73,6 +80,13 @@ export const missingReports: Rule = (situation) =>
 
 export const noTafIssued: Rule = (situation) => {
   const { airport, issuesTaf, nearestTaf } = situation.briefing;
+  const standIn = standInTaf(situation);
+  if (standIn) {
+    const { stationIcao, distanceNm, report } = standIn;
+    const text = `${airport.id} issues no TAF, so this time is judged by ${stationIcao}'s, ${formatDistance(distanceNm)} away.`;
+    const reason = reasonOf('taf', 'CAUTION', { text, namesPlace: true }, situation);
+    return [{ ...reason, key: 'standIn', ...citing({ report, borrowed: standIn }, situation) }];
+  }
   if (issuesTaf || !observationApplies(situation)) return [];
   const text = `${airport.id} issues no TAF.${nearest(nearestTaf)}`;
   return [reasonOf('taf', 'NOTE', { text, namesPlace: true }, situation)];

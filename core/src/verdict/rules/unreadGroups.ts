@@ -1,11 +1,11 @@
 import { GROUP_KIND_WORDS, type UnreadGroup } from '../../reports';
 import { spansOverlap } from '../../time';
-import { citing, hasContent, observationApplies } from '../samples';
+import { citing, hasContent, observationApplies, standInTaf } from '../samples';
 import type { Reason, Situation } from '../types';
 
 function unreadReasons(level: 'INCOMPLETE' | 'CAUTION', situation: Situation): Reason[] {
   const { briefing, window } = situation;
-  return [briefing.metar, briefing.taf].flatMap((report) => {
+  return [briefing.metar, briefing.taf ?? standInTaf(situation)?.report].flatMap((report) => {
     if (!report || !hasContent(report)) return [];
     const applies = report.kind === 'taf' || observationApplies(situation);
     const mayHideWeather = ({ mayBe, during }: UnreadGroup) =>

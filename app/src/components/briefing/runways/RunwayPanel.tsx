@@ -1,5 +1,5 @@
 import { summarizeConditions } from '@preflight/core/reports';
-import { formatHeight, formatWindSpeed } from '@preflight/core/units';
+import { formatLength, formatWindSpeed } from '@preflight/core/units';
 import { isOpen, isStale, runwayWinds, type RunwayWind } from '@preflight/core/verdict';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +39,7 @@ const RunwayLine = ({ state, view }: { state: RunwayWind; view: BriefingView }) 
   const directional = headwindKt !== undefined;
   const facts = [
     directional && runway.ident,
-    runway.lengthFt && formatHeight(runway.lengthFt, units),
+    runway.lengthFt && formatLength(runway.lengthFt, units),
     end.headingEstimated && t('runways.estimated'),
     end.headingDeg === undefined && t('runways.noHeading'),
   ];
