@@ -35,7 +35,8 @@ export function airportBody({ briefing, verdict, request, wording }: AirportResu
   const here = requestAt(briefing, request);
   const forecast = forecastSection(here);
   const outlook = verdict.goNoGo === 'GO' ? undefined : outlookOf(briefing, request);
-  const covered = `${formatZuluAndLocal(from, wording.timeZone, 0)} to ${formatZulu(to, from)}`;
+  const until = verdict.coverage.nowOnly ? ', now only' : ` to ${formatZulu(to, from)}`;
+  const covered = `${formatZuluAndLocal(from, wording.timeZone, 0)}${until}`;
   return {
     places: [airport.id],
     subtitle: airport.name,

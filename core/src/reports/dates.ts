@@ -58,3 +58,11 @@ export function clockNear(near: Instant, hour: Digits, minute: Digits): Instant 
   const sameDay = midnightBefore(near) + sinceMidnight(hour, minute);
   return sameDay + Math.round((near - sameDay) / DAY) * DAY;
 }
+
+/** A remark's HHMM, or its minutes within the hour before the report. With neither, the report's time. */
+export function remarkTime(reportAt: Instant, digits: Digits): Instant {
+  if (digits?.length === 4) return clockNear(reportAt, digits.slice(0, 2), digits.slice(2));
+  if (digits?.length !== 2) return reportAt;
+  const sameHour = Math.floor(reportAt / HOUR) * HOUR + parseDigits(digits) * MINUTE;
+  return sameHour > reportAt ? sameHour - HOUR : sameHour;
+}

@@ -203,7 +203,17 @@ export interface Measurement {
 
 /** A hazard that only the remarks tell of. One that has ended is not listed. */
 export interface RemarkHazard {
-  kind: 'thunderstorm' | 'lightning' | 'funnelCloud' | 'volcanicAsh' | 'hail' | 'windShear';
+  kind:
+    | 'thunderstorm'
+    | 'lightning'
+    | 'funnelCloud'
+    | 'volcanicAsh'
+    | 'hail'
+    | 'windShear'
+    | 'cumulonimbus'
+    | 'rotor'
+    | 'lenticular'
+    | 'mountainsObscured';
   /** "nearby" is within 10 miles, or in a direction with no distance given. */
   place: 'atField' | 'nearby' | 'distant';
   span: Span;
@@ -231,7 +241,9 @@ export interface Metar extends Report {
   remarkVisibility?: Visibility;
   /** The lowest ceiling in the remarks, such as the bottom of a variable one. */
   remarkCeilingFt?: Measurement;
-  peakWind?: Wind;
+  peakWind?: Wind & { at: Instant };
+  /** The latest end of freezing precipitation that the remarks give. */
+  freezingEnded?: { at: Instant; span: Span };
 }
 
 export interface Taf extends Report {

@@ -46,14 +46,16 @@ const KNOWN_GAPS = [
   'pilot reports',
   'special-use airspace',
   'stadium restrictions',
-  'NOTAMs filed for a whole centre or country (such as GPS outages)',
-  'airspace restrictions outside the U.S.',
+  'area-wide NOTAMs',
+  'airspace outside the U.S.',
 ];
 
 export interface Coverage {
   /** The sources that were read whole. One that failed is in neither list: it has a banner. */
   checked: SourceName[];
   notChecked: string[];
+  /** The field has no forecast of its own for the window. */
+  nowOnly?: boolean;
 }
 
 export function coverageOf(states: SourceState[]): Coverage {

@@ -6,9 +6,10 @@ export const DISCLAIMER =
   'As pilot in command, you are responsible for checking all available information before flight.';
 
 /** It goes wherever a verdict goes. */
-export function notCheckedText({ notChecked }: Coverage): string {
+export function notCheckedText({ notChecked, nowOnly }: Coverage): string {
   const list = [...notChecked.slice(0, -1), `and ${notChecked[notChecked.length - 1]}`].join(', ');
-  return `Not checked: ${list}${list.endsWith('.') ? '' : '.'}`;
+  const reach = nowOnly ? 'Now only: there is no forecast for this field. ' : '';
+  return `${reach}Not checked: ${list}${list.endsWith('.') ? '' : '.'}`;
 }
 
 /** What to say when a source has nothing to list. It never reads as "none" when the source failed. */

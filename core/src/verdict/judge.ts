@@ -5,6 +5,7 @@ import { formatZuluAndLocal } from '../time';
 import type { AirportBriefing } from './briefing';
 import { weighReasons } from './levels';
 import { marginsOf } from './margins';
+import { mergeSigns } from './merge';
 import { dataProblems, warningOf } from './problems';
 import { readingsOf } from './readings';
 import { RULES } from './rules';
@@ -49,6 +50,9 @@ function categoryOf(situation: Situation): VerdictCategory {
     : worstCategory(forecast.map(({ conditions }) => conditions));
 }
 
+const isNowOnly = ({ samples, window, now }: Situation) =>
+  window.from === now && !samples.some(({ report, decides }) => decides && report.kind === 'taf');
+
 function goSummary({ briefing, window, wording }: Situation): string {
   return briefing.issuesTaf
     ? `Within your minimums through ${formatZuluAndLocal(window.to, wording.timeZone)}.`
@@ -59,7 +63,7 @@ function goSummary({ briefing, window, wording }: Situation): string {
 export function judge(briefing: AirportBriefing, request: BriefingRequest): AirportVerdict {
   const situation = situationOf(requestAt(briefing, request));
   const place = briefing.airport.id;
-  const reasons = RULES.flatMap((rule) => rule(situation)).map((reason) => ({
+  const reasons = mergeSigns(RULES.flatMap((rule) => rule(situation))).map((reason) => ({
     ...reason,
     place,
     key: `${place}:${reason.key}`,
@@ -70,7 +74,7 @@ export function judge(briefing: AirportBriefing, request: BriefingRequest): Airp
     window: situation.window,
     warnings: situation.problems.map(warningOf),
     margins: marginsOf(situation.readings, situation),
-    coverage: coverageOf(briefing.sources),
+    coverage: { ...coverageOf(briefing.sources), nowOnly: isNowOnly(situation) },
   };
 }
 

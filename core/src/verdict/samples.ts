@@ -45,6 +45,13 @@ export function observationApplies({ briefing, window, now }: AirportRequest): b
   return window.from - now <= (briefing.issuesTaf ? MAX_OBSERVATION_AGE : WINDOW_LENGTH);
 }
 
+/** The field's own METAR, while it is fresh and bears on the time judged. */
+export function currentObservation(request: AirportRequest): Metar | undefined {
+  const { metar } = request.briefing;
+  const isCurrent = metar && hasContent(metar) && !isStale(metar, request.now);
+  return isCurrent && observationApplies(request) ? metar : undefined;
+}
+
 /** The time judged is a chosen one, and not now. */
 export const isLater = ({ at, now }: BriefingRequest): boolean => at !== undefined && at > now;
 

@@ -22,6 +22,7 @@ export type LimitName = 'ceiling' | 'visibility' | 'wind' | 'gust' | 'crosswind'
 type ReasonTopic =
   | LimitName
   | 'hazard'
+  | 'densityAltitude'
   | 'night'
   /** The pilot's set of minimums itself, or a rule that it switches on. */
   | 'minimums'
@@ -63,6 +64,8 @@ export interface Reason {
   value?: number;
   limit?: number;
   evidence?: Evidence;
+  /** The gravest sign of the same hazard in each other source. */
+  also?: Reason[];
 }
 
 export type ReasonDraft = Pick<Reason, 'level' | 'text' | 'from'>;

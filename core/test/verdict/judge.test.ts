@@ -361,7 +361,7 @@ test('the text of a briefing tells a failed source from an empty one, and what w
     FOG,
     'NOTAM source is unavailable',
     'lists no TFRs',
-    'Not checked: SIGMETs, AIRMETs, pilot reports, special-use airspace, stadium restrictions, NOTAMs filed for a whole centre or country (such as GPS outages), and airspace restrictions outside the U.S.',
+    'Not checked: SIGMETs, AIRMETs, pilot reports, special-use airspace, stadium restrictions, area-wide NOTAMs, and airspace outside the U.S.',
     DISCLAIMER,
   ]) {
     expect(text).toContain(part);

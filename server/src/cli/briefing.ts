@@ -24,7 +24,7 @@ const groupOf = (evidence?: Evidence) =>
     : undefined;
 
 /** `group` is the raw text that it rests on. */
-const reasonJson = ({ evidence, namesPlace, from, ...reason }: Reason, start: Instant) => ({
+const reasonJson = ({ evidence, namesPlace, also, from, ...reason }: Reason, start: Instant) => ({
   ...reason,
   from: toIso(from ?? start),
   group: groupOf(evidence),
@@ -47,7 +47,14 @@ export function verdictJson(result: BriefingResult) {
     goNoGo,
     incomplete,
     summary,
-    reasons: reasons.map((reason) => reasonJson(reason, start)),
+    // A sign that was merged into another source's reason is listed too, for a program to find.
+    reasons: reasons
+      .flatMap((one) => [
+        one,
+        ...(one.also ?? []).map((sign) => ({ ...sign, key: one.key, place: one.place })),
+      ])
+      .map((reason) => reasonJson(reason, start)),
+    nowOnly: coverage.nowOnly,
     warnings,
     checked: coverage.checked,
     notChecked: notCheckedText(coverage),

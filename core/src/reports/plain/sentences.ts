@@ -1,3 +1,4 @@
+import { remarkTime } from '../dates';
 import { formatZulu } from '../../time';
 import { formatVisibility, METRES_PER_STATUTE_MILE, type Units } from '../../units';
 import { timeNear } from '../dates';
@@ -22,9 +23,5 @@ export const dayTimeText = (
 ): string => formatZulu(timeNear(at, day, hour, minute), today);
 
 /** A remark's "1955", or "55" for that minute in the hour up to the observation. */
-export function remarkTimeText(digits: string, { at }: NoteWording): string {
-  if (digits.length === 4) return `${digits.slice(0, 2)}:${digits.slice(2)}Z`;
-  const observed = new Date(at);
-  const hour = observed.getUTCHours() - (Number(digits) > observed.getUTCMinutes() ? 1 : 0);
-  return `${String((hour + 24) % 24).padStart(2, '0')}:${digits}Z`;
-}
+export const remarkTimeText = (digits: string, { at }: NoteWording): string =>
+  formatZulu(remarkTime(at, digits));

@@ -148,8 +148,6 @@ const skyPhrases = phrases(
     BINOVC: 'Breaks in the overcast',
     'CIG RAG': 'The ceiling is ragged',
     'CIG RGD': 'The ceiling is ragged',
-    'MT OBSC': 'Mountains are hidden by cloud',
-    'MTNS OBSC': 'Mountains are hidden by cloud',
     'OBST OBSC': 'Obstacles are hidden by cloud',
     CONTRAILS: 'Condensation trails',
   }

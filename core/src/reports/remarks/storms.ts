@@ -1,4 +1,5 @@
 import { formatNumber } from '../../units';
+import { remarkTime } from '../dates';
 import { toMiles } from '../groups/visibility';
 import { codesOf, intensityOf, WEATHER_KIND, WEATHER_STARTS } from '../groups/weather';
 import { weatherText } from '../plain/elements';
@@ -82,7 +83,9 @@ const SIGHTINGS: Record<string, [words: string, hazard?: RemarkHazard['kind']]> 
   WS: ['wind shear', 'windShear'],
   MICROBURST: ['microburst', 'windShear'],
   VIRGA: ['virga (precipitation that does not reach the ground)'],
-  'ROTOR CLD': ['rotor cloud'],
+  'ROTOR CLD': ['rotor cloud', 'rotor'],
+  'ROTOR CLDS': ['rotor clouds', 'rotor'],
+  'ROTOR CLOUD': ['rotor cloud', 'rotor'],
   'WALL CLD': ['wall cloud'],
   'FG BANK': ['fog bank'],
   'FG BNK': ['fog bank'],
@@ -97,6 +100,11 @@ const HAZARD_CODES: Record<string, RemarkHazard['kind']> = {
   FC: 'funnelCloud',
   VA: 'volcanicAsh',
   GR: 'hail',
+  CB: 'cumulonimbus',
+  CBMAM: 'cumulonimbus',
+  ACSL: 'lenticular',
+  CCSL: 'lenticular',
+  SCSL: 'lenticular',
 };
 
 /** TS SE MOV NE, CB DSNT W, FUNNEL CLOUD B13 6 NE, VCSH N-E. */
@@ -109,9 +117,16 @@ const sighting = note<MetarDraft>({
   pattern:
     `${MODIFIER}(?:(${Object.keys(SIGHTINGS).join('|')})|(${CLOUD_TYPE_CODES})( TR)?|([-+])?(VC)?(${WEATHER_KIND}))` +
     `(${LOCATION})`,
-  read: ([, modifier = '', sight = '', , , , vicinity = '', weather, where], draft, span) => {
+  read: (
+    [, modifier = '', sight = '', cloud = '', , , vicinity = '', weather, where],
+    draft,
+    span
+  ) => {
     if (isNegated(draft, span)) return false;
-    const kinds = [SIGHTINGS[sight]?.[1], ...codesOf(weather).map((code) => HAZARD_CODES[code])];
+    const kinds = [
+      SIGHTINGS[sight]?.[1],
+      ...[cloud, ...codesOf(weather)].map((code) => HAZARD_CODES[code]),
+    ];
     for (const kind of kinds) {
       // With no position, only funnel cloud and wind shear are taken to be at the field.
       const defaultPlace = kind === 'funnelCloud' || kind === 'windShear' ? 'atField' : 'nearby';
@@ -146,6 +161,13 @@ const beganAndEnded = note<MetarDraft>({
     const last = events.match(/TS[A-Z]*?(?:[BE]\d+)+/g)?.pop();
     const reported = draft.report.conditions.weather?.some(({ codes }) => codes.includes('TS'));
     if (last && /B\d+$/.test(last) && !reported) addHazard(draft, 'thunderstorm', 'nearby', span);
+    const freezing = events.match(/FZ(?:RA|DZ|UP)[A-Z]*?(?:[BE](?:\d+|MM))+/g) ?? [];
+    const ends = freezing.flatMap((times) => /E(\d+|MM)$/.exec(times)?.[1] ?? []);
+    if (ends.length === 0) return;
+    const at = Math.max(
+      ...ends.map((end) => (end === 'MM' ? draft.at : remarkTime(draft.at, end)))
+    );
+    draft.report.freezingEnded = { at, span };
   },
   describe: ([, events = ''], wording) =>
     events
@@ -168,4 +190,17 @@ const hailSize = note<MetarDraft>({
     `largest stones ${less ? 'less than ' : ''}${formatNumber(toMiles(inches), 2)} ${toMiles(inches) > 1 ? 'inches' : 'inch'} across`,
 });
 
-export const STORM_NOTES = [beganAndEnded, lightning, hailSize, sighting];
+/** MTNS OBSC ALQDS, MT TOPS OBSCD W. */
+const mountainsObscured = note<MetarDraft>({
+  kind: 'mountainsObscured',
+  topic: 'sky',
+  label: 'Clouds',
+  speech: 'textOnly',
+  starts: 'M',
+  pattern: `MTN?S?( TOPS?)? OBSC(?:D|URED)?(${LOCATION})`,
+  read: (_, draft, span) => addHazard(draft, 'mountainsObscured', 'nearby', span),
+  describe: ([, tops, where = ''], wording) =>
+    `${tops ? 'Mountain tops' : 'Mountains'} are hidden by cloud${locationText(where, wording)}`,
+});
+
+export const STORM_NOTES = [beganAndEnded, lightning, hailSize, mountainsObscured, sighting];

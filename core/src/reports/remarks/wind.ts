@@ -1,4 +1,5 @@
 import { formatDegrees, formatHeight, formatWindSpeed } from '../../units';
+import { remarkTime } from '../dates';
 import { DEGREES, PLAIN_WIND, plainWind } from '../groups/wind';
 import { windText } from '../plain/elements';
 import { listed, remarkTimeText } from '../plain/sentences';
@@ -14,8 +15,9 @@ const peakWind = note<MetarDraft>({
   label: 'Peak wind',
   starts: 'P',
   pattern: `PK ?WND (${DEGREES})(\\d{2,3})(?:/${TIME})?`,
-  read: (parts, { report }, span) => {
-    report.peakWind = { directionDeg: Number(parts[1]), speedKt: Number(parts[2]), span };
+  read: ([, direction, speed, time], draft, span) => {
+    const at = remarkTime(draft.at, time);
+    draft.report.peakWind = { directionDeg: Number(direction), speedKt: Number(speed), at, span };
   },
   describe: ([, direction, speed, time], wording) =>
     `${formatWindSpeed(Number(speed), wording.units)} from ${formatDegrees(Number(direction))}` +

@@ -1,7 +1,6 @@
 import type { RemarkHazard, Span, Weather, WeatherCode } from '../../reports';
-import { byGravity, firstOfEach } from '../levels';
 import { citing, prevails, timingOf, type Sample } from '../samples';
-import type { Reason, Situation } from '../types';
+import type { Reason, Rule, Situation } from '../types';
 
 interface Hazard {
   name: string;
@@ -36,7 +35,7 @@ const WEATHER_HAZARDS: [name: string, severe: boolean, matches: (weather: Weathe
   ['Heavy precipitation', false, isHeavyPrecipitation],
 ];
 
-const REMARK_HAZARDS: Record<RemarkHazard['kind'], [name: string, severe: boolean]> = {
+const REMARK_HAZARDS: Partial<Record<RemarkHazard['kind'], [name: string, severe: boolean]>> = {
   thunderstorm: ['Thunderstorm', true],
   funnelCloud: ['Funnel cloud', true],
   volcanicAsh: ['Volcanic ash', true],
@@ -60,9 +59,9 @@ export function hazardsOf({ conditions, report, period }: Sample): Hazard[] {
     ...windShear.map(({ span }) => ({ name: 'Wind shear', severe: false, nearby: false, span })),
     ...remarks
       .filter(({ place }) => place !== 'distant')
-      .map(({ kind, place, span }) => {
-        const [name, severe] = REMARK_HAZARDS[kind];
-        return { name, severe, nearby: place === 'nearby', span };
+      .flatMap(({ kind, place, span }) => {
+        const [name, severe = false] = REMARK_HAZARDS[kind] ?? [];
+        return name ? { name, severe, nearby: place === 'nearby', span } : [];
       }),
   ];
 }
@@ -76,7 +75,7 @@ function reasonOf(hazard: Hazard, sample: Sample, situation: Situation): Reason 
   // For prevailing weather that has begun, the timing is "in the forecast" already.
   const forecast = period && (isLater || !prevails(period)) ? 'forecast' : undefined;
   return {
-    key: `hazard:${hazard.name.toLowerCase()}`,
+    key: `hazard:${hazard.name === 'Lightning' ? 'thunderstorm' : hazard.name.toLowerCase()}`,
     level: hazard.severe && observedHere && decides ? 'NO_GO' : 'CAUTION',
     topic: 'hazard',
     ...citing(sample, situation, hazard.span),
@@ -85,10 +84,7 @@ function reasonOf(hazard: Hazard, sample: Sample, situation: Situation): Reason 
   };
 }
 
-/** Each hazard once for each source: at its gravest, then its soonest. */
-export function hazardReasons(situation: Situation): Reason[] {
-  const all = situation.samples.flatMap((sample) =>
+export const hazardReasons: Rule = (situation) =>
+  situation.samples.flatMap((sample) =>
     hazardsOf(sample).map((hazard) => reasonOf(hazard, sample, situation))
   );
-  return firstOfEach(all.sort(byGravity), ({ key, source }) => `${key} ${source}`);
-}

@@ -2,6 +2,7 @@ import { problemReason } from '../problems';
 import type { Rule } from '../types';
 import { alternateNeeded } from './alternate';
 import { closureReasons } from './closures';
+import { densityAltitude } from './densityAltitude';
 import { hazardReasons } from './hazards';
 import { implausibleMinimums } from './implausibleMinimums';
 import { limitReasons } from './limits';
@@ -11,6 +12,7 @@ import { nightNotes } from './night';
 import { runwayLength } from './runwayLength';
 import { tfrReasons } from './tfrs';
 import { otherUnreadGroups, unreadWeather } from './unreadGroups';
+import { warningSigns } from './warningSigns';
 
 /** Every rule for an airport. Of two reasons with the same level and time, the earlier rule's leads. */
 export const RULES: Rule[] = [
@@ -23,6 +25,8 @@ export const RULES: Rule[] = [
   hazardReasons,
   limitReasons,
   runwayLength,
+  densityAltitude,
+  warningSigns,
   otherUnreadGroups,
   nightNotes,
   noTafIssued,

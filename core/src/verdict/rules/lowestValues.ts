@@ -1,13 +1,12 @@
 import { LIMITS, standingOf, type Amount } from '../limits';
-import { citing, hasContent, isStale, observationApplies } from '../samples';
+import { citing, currentObservation } from '../samples';
 import type { Reason, Situation } from '../types';
 
 /** A lower figure that the METAR gives beside its main one, where only that one is a breach. */
 export function lowestValues(situation: Situation): Reason[] {
-  const { minimums, wording, now } = situation;
-  const { metar } = situation.briefing;
-  if (!metar || !hasContent(metar) || isStale(metar, now) || !observationApplies(situation))
-    return [];
+  const { minimums, wording } = situation;
+  const metar = currentObservation(situation);
+  if (!metar) return [];
   const { conditions, minimumVisibility, remarkVisibility, remarkCeilingFt } = metar;
   const visibility = minimumVisibility ?? remarkVisibility;
   const pairs = [

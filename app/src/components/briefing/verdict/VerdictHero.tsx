@@ -1,5 +1,6 @@
 import {
   categoryText,
+  notCheckedText,
   VERDICT_NAMES,
   verdictText,
   type Verdict,
@@ -18,7 +19,7 @@ import { Glyph } from '@components/common/Glyph';
 import { Column, Row } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
 import { Tap } from '@components/common/Tap';
-import { Txt } from '@components/common/Txt';
+import { Caption, Txt } from '@components/common/Txt';
 import { useWide } from '@device/useWide';
 import { LARGE_TEXT } from '../largeText';
 import { Sentence } from '../Sentence';
@@ -144,6 +145,9 @@ export const VerdictHero = ({ verdict, caption, onEvidence, children }: Props) =
         </Body>
       </View>
       {children}
+      <Caption testID="not-checked" style={styles.gaps}>
+        {notCheckedText(verdict.coverage)}
+      </Caption>
     </Panel>
   );
 };
@@ -151,6 +155,7 @@ export const VerdictHero = ({ verdict, caption, onEvidence, children }: Props) =
 const useStyles = themedStyles(({ colors, dark }) => ({
   field: { overflow: 'hidden' },
   words: { gap: space.xs, padding: space.l, paddingTop: space.m },
+  gaps: { paddingHorizontal: space.l, paddingBottom: space.m },
   category: { flexShrink: 1 },
   ring: {
     maxWidth: '100%',

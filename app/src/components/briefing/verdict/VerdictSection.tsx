@@ -84,7 +84,9 @@ export const VerdictSection = memo((props: VerdictControls & { view: BriefingVie
       <Column style={styles.reversed}>
         <VerdictHero
           verdict={verdict}
-          caption={t(refresh ? 'hero.window' : 'hero.savedWindow')}
+          caption={t(
+            `hero.${refresh ? 'live' : 'saved'}.${verdict.coverage.nowOnly ? 'now' : 'window'}`
+          )}
           onEvidence={openEvidence}>
           {isWeatherOut && outlook && (
             <Sentence

@@ -1,0 +1,39 @@
+import { densityAltitudeFt } from '../../reports';
+import { formatHeight } from '../../units';
+import { citing, currentObservation, isLater } from '../samples';
+import type { Reason, Rule } from '../types';
+
+/** With no limit set. An engine with no turbocharger has lost a quarter of its power here. */
+const HIGH_FT = 8000;
+
+export const densityAltitude: Rule = (situation) => {
+  const { briefing, minimums, units } = situation;
+  const metar = currentObservation(situation);
+  const limit = minimums.maxDensityAltitudeFt;
+  const about = { key: 'densityAltitude', topic: 'densityAltitude', source: 'metar', limit } as const;
+  if (!metar) {
+    const text = 'Density altitude is checked only from a current METAR, so not for this time.';
+    return limit !== undefined && isLater(situation) ? [{ ...about, level: 'NOTE', text }] : [];
+  }
+  const value = densityAltitudeFt(metar, briefing.airport.elevationFt);
+  const reason = (level: Reason['level'], text: string): Reason[] => [
+    {
+      ...about,
+      level,
+      text,
+      value,
+      ...citing({ report: metar }, situation, metar.temperatureC?.span),
+    },
+  ];
+
+  if (value === undefined) {
+    const text = 'The METAR lacks a temperature or pressure, so density altitude is unknown.';
+    return limit === undefined ? [] : reason('INCOMPLETE', text);
+  }
+  if (value <= (limit ?? HIGH_FT)) return [];
+  // Rounded up, so that a breach never looks equal to its limit.
+  const subject = `Density altitude ${formatHeight(Math.ceil(value / 100) * 100, units)}`;
+  return limit === undefined
+    ? reason('CAUTION', `${subject}: expect a long takeoff and a weak climb.`)
+    : reason('NO_GO', `${subject}, over your ${formatHeight(limit, units)} limit.`);
+};

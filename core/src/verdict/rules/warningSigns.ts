@@ -1,0 +1,140 @@
+import { temperatureSpreadC, type Metar, type RemarkHazard, type Span } from '../../reports';
+import { formatZulu, HOUR } from '../../time';
+import { formatHeight, formatTemperature, formatVisibility, formatWindSpeed } from '../../units';
+import { citing, currentObservation } from '../samples';
+import type { Reason, Situation } from '../types';
+
+// What the field's own METAR reports beside its five figures. Nothing here is a forecast.
+
+interface Sign extends Pick<Reason, 'text' | 'value' | 'limit'> {
+  /** Signs of one hazard are told as one reason. */
+  hazard: string;
+  span: Span;
+  isNote?: boolean;
+}
+
+type Finder = (metar: Metar, situation: Situation) => Sign[];
+
+/** Within this of its dew point, air needs little cooling to turn to fog or low cloud. */
+export const SMALL_SPREAD_C = 2;
+/** The most that a U.S. station reports. Anything less is haze or mist that has formed already. */
+const FULL_VISIBILITY_SM = 10;
+const LOW_CLOUD_FT = 1000;
+/** Air cools about 2 °C in 1,000 ft, so from here the circuit is at or near freezing. */
+const ICING_C = 3;
+
+const REMARK_SIGNS: Partial<Record<RemarkHazard['kind'], Omit<Sign, 'span'>>> = {
+  thunderstorm: { hazard: 'thunderstorm', text: 'Thunderstorm in the distance.' },
+  lightning: { hazard: 'thunderstorm', text: 'Lightning in the distance, from a thunderstorm.' },
+  funnelCloud: { hazard: 'funnel cloud', text: 'Funnel cloud in the distance.' },
+  cumulonimbus: { hazard: 'thunderstorm', text: 'Cumulonimbus in sight: thunderstorm cloud.' },
+  rotor: { hazard: 'turbulence', text: 'Rotor cloud in sight: severe turbulence near the ground.' },
+  mountainsObscured: { hazard: 'mountains obscured', text: 'Mountains are hidden by cloud.' },
+  lenticular: {
+    hazard: 'turbulence',
+    text: 'Lenticular cloud in sight: a sign of mountain waves.',
+    isNote: true,
+  },
+};
+
+const sightings: Finder = ({ remarkHazards, conditions }) => [
+  ...(conditions.sky?.layers ?? [])
+    .filter(({ cloudType }) => cloudType === 'CB')
+    .map(({ span }) => ({ ...REMARK_SIGNS.cumulonimbus!, span })),
+  ...remarkHazards.flatMap(({ kind, span }) => {
+    const sign = REMARK_SIGNS[kind];
+    return sign ? { ...sign, span } : [];
+  }),
+];
+
+export const hasSmallSpread = (metar: Metar): boolean =>
+  (temperatureSpreadC(metar) ?? Infinity) <= SMALL_SPREAD_C;
+
+const mist: Finder = (metar, { briefing, units }) => {
+  const { visibility } = metar.conditions;
+  if (!visibility || visibility.bound === 'more' || !hasSmallSpread(metar)) return [];
+  const before = briefing.observations[1]?.conditions.visibility?.sm ?? Infinity;
+  if (visibility.sm >= FULL_VISIBILITY_SM || visibility.sm > before) return [];
+  const text = `Visibility is down to ${formatVisibility(visibility.sm, units)} in nearly saturated air, where fog forms.`;
+  return [{ hazard: 'ifr', text, span: visibility.span, value: visibility.sm }];
+};
+
+const lowCloud: Finder = ({ conditions }, { minimums, units }) =>
+  (conditions.sky?.layers ?? []).flatMap(({ cover, baseFt = Infinity, span }) => {
+    const limit = minimums.minCeilingFt;
+    if ((cover !== 'FEW' && cover !== 'SCT') || baseFt > LOW_CLOUD_FT || baseFt >= limit) return [];
+    const where = baseFt > 0 ? formatHeight(baseFt, units) : 'the surface';
+    const text = `${cover === 'FEW' ? 'A few clouds' : 'Scattered cloud'} at ${where}. A little more would be a ceiling below your ${formatHeight(limit, units)} minimum.`;
+    return { hazard: 'ifr', text, span, value: baseFt, limit };
+  });
+
+const peakWind: Finder = ({ peakWind: peak }, { minimums: { maxGustKt }, units, now }) => {
+  if (!peak || peak.speedKt <= maxGustKt || now - peak.at > HOUR) return [];
+  const [value, limit] = [peak.speedKt, maxGustKt];
+  const text = `Peak wind ${formatWindSpeed(value, units)} at ${formatZulu(peak.at, now)}, over your ${formatWindSpeed(limit, units)} gust limit.`;
+  return [{ hazard: 'peak wind', text, span: peak.span, value, limit }];
+};
+
+const recentIce: Finder = ({ freezingEnded, recentWeather }, { now }) => {
+  const sign = (when: string, span: Span) => ({
+    hazard: 'icing',
+    text: `Freezing precipitation ended ${when}. Expect ice on the ground and aloft.`,
+    span,
+  });
+  return [
+    ...(freezingEnded && now - freezingEnded.at <= HOUR
+      ? [sign(`at ${formatZulu(freezingEnded.at, now)}`, freezingEnded.span)]
+      : []),
+    ...recentWeather
+      .filter(({ codes }) => codes.includes('FZ') && !codes.includes('FG'))
+      .map(({ span }) => sign('since the last report', span)),
+  ];
+};
+
+const icingWeather: Finder = ({ temperatureC, conditions: { weather = [], sky } }, { units }) => {
+  if (!temperatureC || Math.round(temperatureC.value) > ICING_C) return [];
+  const sign = (what: string, span: Span) => ({
+    hazard: 'icing',
+    text: `${what} at ${formatTemperature(temperatureC.value, units)}: airframe icing weather.`,
+    span,
+    value: temperatureC.value,
+  });
+  const { ceilingFt = Infinity } = sky ?? {};
+  return [
+    ...weather
+      .filter(({ codes }) => (codes.includes('RA') || codes.includes('DZ')) && codes[0] !== 'FZ')
+      .map(({ codes, span }) => sign(codes.includes('RA') ? 'Rain' : 'Drizzle', span)),
+    ...(sky && ceilingFt <= LOW_CLOUD_FT
+      ? [sign(`A ${formatHeight(ceilingFt, units)} ceiling`, sky.span)]
+      : []),
+  ];
+};
+
+/** A sign of what is a breach already would only repeat it. */
+const FINDERS: [Finder, toldBy: string[]][] = [
+  [sightings, []],
+  [recentIce, []],
+  [icingWeather, []],
+  [mist, ['ceiling', 'visibility']],
+  [lowCloud, ['ceiling', 'visibility']],
+  [peakWind, ['gust']],
+];
+
+export function warningSigns(situation: Situation): Reason[] {
+  const metar = currentObservation(situation);
+  if (!metar) return [];
+  const breached = situation.readings
+    .filter(
+      ({ sample, standing }) => standing === 'breach' && sample.conditions === metar.conditions
+    )
+    .map(({ name }): string => name);
+  return FINDERS.filter(([, toldBy]) => !toldBy.some((name) => breached.includes(name)))
+    .flatMap(([find]) => find(metar, situation))
+    .map(({ hazard, span, isNote, ...sign }) => ({
+      ...sign,
+      key: `hazard:${hazard}`,
+      level: isNote ? 'NOTE' : 'CAUTION',
+      topic: 'hazard',
+      ...citing({ report: metar }, situation, span),
+    }));
+}
