@@ -10,7 +10,12 @@ export const densityAltitude: Rule = (situation) => {
   const { briefing, minimums, units } = situation;
   const metar = currentObservation(situation);
   const limit = minimums.maxDensityAltitudeFt;
-  const about = { key: 'densityAltitude', topic: 'densityAltitude', source: 'metar', limit } as const;
+  const about = {
+    key: 'densityAltitude',
+    topic: 'densityAltitude',
+    source: 'metar',
+    limit,
+  } as const;
   if (!metar) {
     const text = 'Density altitude is checked only from a current METAR, so not for this time.';
     return limit !== undefined && isLater(situation) ? [{ ...about, level: 'NOTE', text }] : [];
