@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { ConfirmHost } from '@components/common/Confirm';
+import { TapShield } from '@components/common/TapShield';
 import { ToastHost } from '@components/common/Toast';
 import { AppFrame } from '@components/shell/AppFrame';
 import { CrashGuard } from '@components/shell/CrashGuard';
@@ -43,6 +44,7 @@ export const App = () => {
           </ThemeHost>
         </Provider>
       </SafeAreaProvider>
+      <TapShield />
     </GestureHandlerRootView>
   );
 };

@@ -33,6 +33,7 @@ export const PasswordField = <Typed extends { password: string }, Checked>({
       onSubmitEditing={onSubmit}
       after={
         <GlyphButton
+          repeatable
           icon={shown ? EyeOff : Eye}
           label={t(shown ? 'hide' : 'show')}
           onPress={() => setShown(!shown)}

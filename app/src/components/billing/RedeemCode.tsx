@@ -1,6 +1,6 @@
 import { MAX_TYPED_CODE_LENGTH } from '@preflight/core/api';
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard, Platform } from 'react-native';
 import { Button } from '@components/common/Button';
@@ -14,9 +14,6 @@ import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { CodeAnswer } from './CodeAnswer';
 import { WaitingCode } from './WaitingCode';
 import { answerWording, pendingWording, type Wording } from './wording';
-
-/** A quick answer can come between the two halves of a double tap. */
-const DOUBLE_TAP_MS = 600;
 
 // Android and browsers read out the strip itself, which is a live region. iOS has no such thing.
 function announce({ title, text }: Wording) {
@@ -37,7 +34,6 @@ export const RedeemCode = ({ filled, onAnswered }: Props) => {
   const focused = useIsFocused();
   const [problem, setProblem] = useState<string>();
   const [busy, setBusy] = useState(false);
-  const tappedAt = useRef(0);
 
   useFocusEffect(
     useCallback(() => {
@@ -50,7 +46,6 @@ export const RedeemCode = ({ filled, onAnswered }: Props) => {
   );
 
   function edit(text: string) {
-    tappedAt.current = 0;
     setProblem(undefined);
     dispatch(draftChanged(text));
   }
@@ -61,8 +56,7 @@ export const RedeemCode = ({ filled, onAnswered }: Props) => {
       .catch(({ message }: Error) => setProblem(message));
 
   async function submit() {
-    if (busy || Math.abs(Date.now() - tappedAt.current) < DOUBLE_TAP_MS) return;
-    tappedAt.current = Date.now();
+    if (busy) return;
     setProblem(undefined);
     setBusy(true);
     const result = await dispatch(redeemDraft());
@@ -70,8 +64,8 @@ export const RedeemCode = ({ filled, onAnswered }: Props) => {
     if (!result) return;
     if ('problem' in result) return setProblem(result.problem);
     Keyboard.dismiss();
-    // The page must not move under the second half of a double tap.
-    if (onAnswered) setTimeout(onAnswered, tappedAt.current + DOUBLE_TAP_MS - Date.now());
+    // Once the answer is drawn.
+    if (onAnswered) requestAnimationFrame(onAnswered);
     if (result.outcome === 'unreachable') announce(pendingWording(result.message));
     // Play's purchase sheet waits for a tap, since the pilot must first read where the code goes.
     if (result.outcome === 'store' && result.via === 'link') openStore(result.code, result.via);

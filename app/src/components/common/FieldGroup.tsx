@@ -22,12 +22,14 @@ export const ReorderButtons = ({ name, index, list }: PlaceProps) => {
     <Row gap="none">
       <GlyphButton
         icon={ArrowUp}
+        repeatable
         label={t('record.moveUp', { name })}
         disabled={index === 0}
         onPress={() => list.move(index, index - 1)}
       />
       <GlyphButton
         icon={ArrowDown}
+        repeatable
         label={t('record.moveDown', { name })}
         disabled={index === list.fields.length - 1}
         onPress={() => list.move(index, index + 1)}

@@ -15,6 +15,7 @@ import { themedStyles } from '@assets/theme';
 import { COLUMN_WIDTH, radius, space } from '@assets/tokens';
 import { GlyphButton } from './GlyphButton';
 import { Row } from './Layout';
+import { TapShield } from './TapShield';
 import { Txt } from './Txt';
 
 const DRAG_TO_CLOSE = 40;
@@ -71,6 +72,7 @@ export const Sheet = ({ title, onClose, flush, tall, children }: Props) => {
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 };

@@ -29,7 +29,7 @@ export const TopBar = ({ title, leading, actions }: TopBarProps) => {
         {isFirst ? (
           leading
         ) : (
-          <GlyphButton icon={ArrowLeft} label={t('back')} onPress={navigation.goBack} />
+          <GlyphButton icon={ArrowLeft} label={t('back')} repeatable onPress={navigation.goBack} />
         )}
       </View>
       <View style={styles.middle}>

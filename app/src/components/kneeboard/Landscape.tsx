@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Modal, StatusBar, View, type LayoutRectangle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '@assets/theme';
+import { TapShield } from '@components/common/TapShield';
 
 /** A quarter turn clockwise about the centre, with the two sides swapped. */
 const turned = ({ width, height }: LayoutRectangle) => ({
@@ -47,6 +48,7 @@ export const Landscape = ({ label, onClose, children }: Props) => {
           )}
         </View>
       </View>
+      <TapShield />
     </Modal>
   );
 };

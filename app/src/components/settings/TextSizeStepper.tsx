@@ -22,6 +22,7 @@ export const TextSizeStepper = () => {
         <Row>
           <GlyphButton
             icon={Minus}
+            repeatable
             label={t('smaller')}
             disabled={textScale <= TEXT_SCALE.min}
             onPress={() => change(-10)}
@@ -29,6 +30,7 @@ export const TextSizeStepper = () => {
           <Txt weight="bold" aria-live="polite">{`${percent}%`}</Txt>
           <GlyphButton
             icon={Plus}
+            repeatable
             label={t('larger')}
             disabled={textScale >= TEXT_SCALE.max}
             onPress={() => change(10)}
