@@ -1,5 +1,5 @@
 import type { Authority } from '../authorities';
-import { labelsOf } from './facts';
+import { isFact, labelled, QUESTIONS, withImplied, type LabelledFact } from './facts';
 import {
   groupByStage,
   type Endorsement,
@@ -7,11 +7,12 @@ import {
   type Rule,
   type Stage,
 } from './library';
+import { PLAIN_REQUESTS } from './phrases';
 import { readAircraft } from './readAircraft';
 import { readPilot } from './readPilot';
 import { readSolo } from './readSolo';
-import { readTests } from './readTests';
-import { Scenario } from './scenario';
+import { readFailures, readReviews, readTests } from './readTests';
+import { openScenario } from './scenario';
 import { searchLibrary } from './search';
 
 const SCENARIO_LENGTH = { least: 10, most: 1000 };
@@ -34,9 +35,18 @@ export interface AdvisedEndorsement {
   alternative?: string;
 }
 
+export type { LabelledFact };
+
+/** The instructor's corrections to what was read: each fact's id, and whether it holds. */
+export type Corrections = Record<string, boolean>;
+
 export interface Advice {
-  /** What was read in the scenario, so that the instructor can see a misreading. */
+  /** What the answer is worked out from. */
+  facts: LabelledFact[];
+  /** Their labels. */
   understood: string[];
+  /** Each answer is a fact to add. Until then, what depends on it is marked "Only if". */
+  questions: { text: string; answers: LabelledFact[] }[];
   /** What the scenario ruled out, as in "no night". */
   ruledOut: string[];
   groups: { stage: Stage; items: AdvisedEndorsement[] }[];
@@ -81,36 +91,73 @@ const citedIn = (text: string, library: EndorsementLibrary, authority: Authority
     return found.length === 1 ? found : [];
   });
 
+const rulesOf = (library: EndorsementLibrary, authority: Authority) =>
+  library.rules.filter((rule) => rule.authority === authority);
+
+/** The facts that some rule of this authority looks at, for the instructor to add. */
+export function factsFor(library: EndorsementLibrary, authority: Authority): LabelledFact[] {
+  const used = rulesOf(library, authority).flatMap(({ when, unless = [] }) => [...when, ...unless]);
+  const isUsed = (id: string) => used.some((fact) => withImplied([id]).has(fact));
+  return labelled().filter(({ id }) => !QUESTIONS.some(([open]) => open === id) && isUsed(id));
+}
+
+function correct(read: Iterable<string>, corrections: Corrections): Set<string> {
+  const facts = new Set(read);
+  for (const [id, holds] of Object.entries(corrections)) facts[holds ? 'add' : 'delete'](id);
+  // A pilot is one or the other, and a solo that is added is a student's unless it is said not to be.
+  if (corrections.student) facts.delete('certificated');
+  else if (facts.has('certificated')) facts.delete('student');
+  else if (!('student' in corrections) && withImplied(facts).has('solo')) facts.add('student');
+  for (const [open, , answers] of QUESTIONS)
+    if (answers.some((id) => corrections[id])) facts.delete(open);
+  return facts;
+}
+
 /** Throws for a text that has a `scenarioProblem`. */
-export function advise(library: EndorsementLibrary, text: string, authority: Authority): Advice {
+export function advise(
+  library: EndorsementLibrary,
+  text: string,
+  authority: Authority,
+  corrections: Corrections = {}
+): Advice {
   const problem = scenarioProblem(text);
   if (problem) throw new RangeError(problem);
 
-  const scenario = new Scenario(text);
-  for (const read of [readPilot, readSolo, readTests, readAircraft]) read(scenario);
-  const facts: ReadonlySet<string> = scenario.facts;
+  const scenario = openScenario(text);
+  for (const topic of PLAIN_REQUESTS)
+    if (isFact(topic)) scenario.learn(topic, scenario.needs(topic));
+  for (const read of [readPilot, readFailures, readSolo, readTests, readReviews, readAircraft])
+    read(scenario);
+  const stated = correct(scenario.facts, corrections);
+  const facts = withImplied(stated);
   const isKnown = (fact: string) => facts.has(fact);
-  const rules = library.rules.filter(
-    (rule) =>
-      rule.authority === authority && rule.when.every(isKnown) && !rule.unless?.some(isKnown)
+  const rules = rulesOf(library, authority).filter(
+    ({ when, unless }) => when.every(isKnown) && !unless?.some(isKnown)
   );
 
-  const cited = citedIn(text, library, authority);
+  const cited = citedIn(text, library, authority).filter(({ code }) => corrections[code] !== false);
   const needs = needsOf([...rules, { sign: cited.map(({ code }) => code) }]);
   const items = library.endorsements.flatMap((endorsement) => {
     const need = endorsement.authority === authority && needs.get(endorsement.code);
     return need ? { endorsement, ...need } : [];
   });
   const required = items.filter(({ need }) => need !== 'onlyIf');
-  const denied = scenario.mentions.filter(
-    ({ stance, topic }) => stance === 'denied' && !isKnown(topic)
+  const denied = scenario.mentions.flatMap(({ stance, topic }) =>
+    stance === 'denied' && !isKnown(topic) ? topic : []
   );
+  const citations = [...new Set(cited)].map(({ code, regulation }) => ({
+    id: code,
+    label: regulation,
+  }));
+  const shown = [...labelled(stated), ...citations];
+  const canDecide = (id: string) =>
+    rulesOf(library, authority).some(({ when }) => when.some((fact) => fact === id));
+  const open = QUESTIONS.filter(([fact, , [first = '']]) => isKnown(fact) && canDecide(first));
   return {
-    understood: [
-      ...labelsOf([...facts].filter((fact) => fact !== 'solo' || !isKnown('firstSolo'))),
-      ...new Set(cited.map(({ regulation }) => regulation)),
-    ],
-    ruledOut: labelsOf(denied.map(({ topic }) => topic)),
+    facts: shown,
+    understood: shown.map(({ label }) => label),
+    questions: open.map(([, question, ids]) => ({ text: question, answers: labelled(ids) })),
+    ruledOut: labelled(new Set(denied)).map(({ label }) => label),
     groups: groupByStage(
       [...required, ...items.filter(({ need }) => need === 'onlyIf')],
       ({ endorsement }) => endorsement.stage

@@ -24,6 +24,7 @@ const SHOWN = {
   sportInstructor: 'Sport instructor rules',
   solo: 'Solo',
   preSoloTest: 'Pre-solo knowledge test',
+  failedPreSolo: 'Failed pre-solo test',
   firstSolo: 'First solo',
   soloRenewal: 'Solo period running out',
   newModel: 'New make and model',
@@ -33,8 +34,13 @@ const SHOWN = {
   crossCountry: 'Cross-country',
   laterCrossCountry: 'Not the first cross-country',
   repeatedRoute: 'Repeated route within 50 nm',
+  distanceUnknown: 'Another airport, distance not given',
   classB: 'Class B',
   towered: 'Class C, D or towered',
+  noClassB: 'No Class B',
+  controlledAirport: 'Lands in that airspace',
+  passingThrough: 'Only passes through',
+  landingUnknown: 'Landing there or not, not given',
   citizenship: 'Citizenship check',
   foreignStudent: 'Not a U.S. citizen',
   slowAircraft: 'VH of 87 kt or less',
@@ -47,8 +53,8 @@ const SHOWN = {
   fundamentals: 'Fundamentals of instructing test',
   perfectScore: 'No questions missed',
   missedQuestions: 'Questions missed',
-  'passed:sport': 'Practical test passed',
-  'passed:sportInstructor': 'Practical test passed',
+  'passed:sport': 'Sport pilot practical test passed',
+  'passed:sportInstructor': 'Sport instructor practical test passed',
   proficiencyCheck: 'Proficiency check',
   passedProficiencyCheck: 'Proficiency check passed',
   failedKnowledge: 'Failed knowledge test',
@@ -62,16 +68,24 @@ const SHOWN = {
   atpCourse: 'ATP training program',
   groundInstructor: 'Ground instructor',
   typeRating: 'Type rating',
+  atp: 'ATP level',
+  addOn: 'With an added category or class',
+  robinson: 'Robinson helicopter',
   r22: 'Robinson R-22',
   r44: 'Robinson R-44',
   awareness: 'SFAR 73 ground training',
   flightReview: 'Flight review',
   wings: 'WINGS phase',
   instrumentCheck: 'Instrument proficiency check',
+  instrumentGrace: 'Instrument currency lapsed under 6 months ago',
   complex: 'Complex airplane',
   highPerformance: 'High-performance airplane',
   highAltitude: 'Pressurized, high altitude',
   tailwheel: 'Tailwheel',
+  maybeComplex: 'May need complex',
+  maybeHighPerformance: 'May need high-performance',
+  maybeHighAltitude: 'May need high altitude',
+  maybeTailwheel: 'May need tailwheel',
   modestPower: '200 hp or less',
   fixedGear: 'Fixed gear',
   glider: 'Glider',
@@ -82,44 +96,63 @@ const SHOWN = {
   nightVision: 'Night vision goggles',
   enhancedVision: 'Enhanced flight vision',
   simplifiedControls: 'Simplified flight controls',
+  teaching: 'To teach it',
+  groundPartOnly: 'Ground training only',
+  flightPartOnly: 'Flight training only',
+  supplementary: 'Supplementary training',
 };
 
-/** Facts that only qualify one that is shown. */
-const UNSHOWN = [
-  'knowledge',
-  'practical',
-  'atp',
-  'addOn',
-  'controlled',
-  'controlledAirport',
-  'passingThrough',
-  'noClassB',
-  'distanceUnknown',
-  'robinson',
-  'teaching',
-  'groundPartOnly',
-  'flightPartOnly',
-  'supplementary',
-  'maybeComplex',
-  'maybeHighPerformance',
-  'maybeHighAltitude',
-  'maybeTailwheel',
-] as const;
+type GoalFact = `${'knowledge' | 'practical'}:${Goal}`;
+type ShownFact = keyof typeof SHOWN | GoalFact;
+export type Fact = ShownFact | 'knowledge' | 'practical' | 'controlled';
 
-export type Fact =
-  keyof typeof SHOWN | (typeof UNSHOWN)[number] | `${'knowledge' | 'practical'}:${Goal}`;
+const testsFor = (kind: 'knowledge' | 'practical') =>
+  Object.entries(GOALS).map(
+    ([goal, name]) => [`${kind}:${goal}` as GoalFact, `${name} ${kind} test`] as const
+  );
 
-const LABELS = new Map<string, string | undefined>([
+const LABELS: ReadonlyMap<string, string> = new Map([
   ...Object.entries(SHOWN),
-  ...UNSHOWN.map((fact) => [fact, undefined] as const),
-  ...Object.entries(GOALS).flatMap(([goal, name]) => [
-    [`knowledge:${goal}`, `${name} knowledge test`] as const,
-    [`practical:${goal}`, `${name} practical test`] as const,
-  ]),
+  ...testsFor('knowledge'),
+  ...testsFor('practical'),
 ]);
 
-export const isFact = (name: string): name is Fact => LABELS.has(name);
+/** A fact that follows from any of the others. Later lines may build on earlier ones. */
+const IMPLIED: [Fact, Fact[]][] = [
+  ['crossCountry', ['laterCrossCountry', 'repeatedRoute']],
+  ['solo', ['firstSolo', 'soloRenewal', 'newModel', 'newCategory']],
+  ['controlled', ['classB', 'towered']],
+  ['robinson', ['r22', 'r44', 'awareness']],
+  ['rotorcraft', ['robinson']],
+  ['knowledge', testsFor('knowledge').map(([fact]) => fact)],
+  ['practical', testsFor('practical').map(([fact]) => fact)],
+];
 
-export const labelsOf = (names: Iterable<string>): string[] => [
-  ...new Set([...names].flatMap((name) => LABELS.get(name) ?? [])),
+export const isFact = (name: string): name is Fact =>
+  LABELS.has(name) || IMPLIED.some(([fact]) => fact === name);
+
+export const labelled = (ids: Iterable<string> = LABELS.keys()) =>
+  [...ids].flatMap((id) => (LABELS.has(id) ? { id, label: LABELS.get(id)! } : []));
+
+export type LabelledFact = ReturnType<typeof labelled>[number];
+
+export function withImplied(stated: Iterable<string>): Set<string> {
+  const facts = new Set(stated);
+  for (const [fact, from] of IMPLIED) if (from.some((one) => facts.has(one))) facts.add(fact);
+  return facts;
+}
+
+const testsOf = (kind: string) =>
+  ['private', 'instrument', 'commercial', 'instructor', 'sport'].map((goal) => `${kind}:${goal}`);
+
+/** Where two readings remain: the fact that leaves them open, the question, and its answers. */
+export const QUESTIONS: [open: Fact, text: string, answers: string[]][] = [
+  ['distanceUnknown', 'How far away is the other airport?', ['nearbyAirport', 'crossCountry']],
+  [
+    'landingUnknown',
+    'Will the student land in the Class B?',
+    ['controlledAirport', 'passingThrough'],
+  ],
+  ['knowledge:unnamed', 'Which knowledge test is it?', testsOf('knowledge')],
+  ['practical:unnamed', 'Which practical test is it?', testsOf('practical')],
 ];

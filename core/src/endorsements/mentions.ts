@@ -1,4 +1,5 @@
-import { PATTERNS, type Topic } from './phrases';
+import { daysIn, splitClauses, type Clause } from './clauses';
+import { PATTERNS, REQUESTS, type Topic } from './phrases';
 
 /** How the scenario speaks of a topic. `lacking` is "has never flown a tailwheel". */
 type Stance = 'wanted' | 'denied' | 'done' | 'lacking';
@@ -8,148 +9,183 @@ export interface Mention {
   words: string;
   start: number;
   end: number;
+  clause: Clause;
+  /** The text of its clause up to it, and from it on. */
+  lead: string;
+  rest: string;
   /** The text back to the mention before, and on to the next. */
   before: string;
   after: string;
   stance: Stance;
+  /** A `side` remark counts only if nothing else is asked for. An `unrelated` one never does. */
+  aside?: 'side' | 'unrelated';
 }
 
 const FILLER =
-  '(?: (?:an?|the|any|his|her|their|its|of|for|to|be|in|into|at|on|as|yet|ready|need|needs|want|going|go|doing|do|fly|flying|enter|entering|taking|real|current|valid|both|been))*';
+  '(?: (?:an?|the|any|his|her|their|its|of|for|to|be|in|into|at|on|as|yet|quite|ready|need|needs|want|going|go|doing|do|fly|flying|enter|entering|taking|real|current|valid|both|been))*';
 const cue = (words: string) => new RegExp(`\\b(?:${words})${FILLER} $`);
 
 const LACKS = cue(
   '(?:hasnt|never)(?: (?:had|done|flown|flew|taken|took|got|gotten|passed|held))?|not (?:have|hold)|(?:has|with) no|lacks?|missing'
 );
 const DENIES = cue(
-  'no|not|non|nor|neither|without|except|skip(?:ping)?|avoid(?:s|ing)?|nothing|(?:stay\\w*|keep\\w*|remain\\w*) out|outside|clear|under(?:neath)?|below|beneath|instead|rather than'
+  'no|not|non|nor|neither|without|except|skip(?:ping)?|avoid(?:s|ing)?|nothing|(?:stay\\w*|keep\\w*|remain\\w*) out|outside|clear|under(?:neath)?|below|beneath|near|next to|close to|away from|instead|rather than'
 );
-const HAS = cue('has|have|holds?|holding|got|with');
+const HOLDS = cue('has|have|holds?|holding|got|earned|with');
 const ALREADY = cue(
-  'already(?: \\w+){0,2}|current|previously(?: \\w+)?|(?:was|been|is) (?:signed|endorsed)(?: off)? for'
-);
-const FINISHED = cue(
-  'passed|did|done(?: with)?|flew|flown|took|finished|completed|after|since|\\d+(?: %| percent)? on'
+  'already(?: \\w+){0,2}|current|previously(?: \\w+)?|used to|(?:was|been|is) (?:signed|endorsed)(?: off)? for'
 );
 
-const NOUN = '(?: (?:endorsement|training|rating|time|test|flight|stuff))*';
+const NOUN = '(?: (?:endorsement|training|rating|time|test|flight|work|stuff))*';
 const follows = (words: string) =>
-  new RegExp(`^${NOUN}(?: (?:is|are|was|all|still))* (?:${words})\\b`);
+  new RegExp(`^${NOUN}(?: (?:is|are|was|all|still|has been))* (?:${words})\\b`);
 const THEN_DENIED = follows(
-  'not (?:needed|required|necessary|planned|involved)|not yet *(?=[,;]|$)|(?:comes? )?later'
+  'not (?:needed|required|necessary|planned|involved|due)|not yet *(?=[,;]|$)|(?:comes? )?later|can wait|shelf|veil|nearby'
 );
 const THEN_HELD = follows(
   '(?:already )?(?:current|valid|good|ok|fine|held|signed|in hand|up to date)(?! to go)|already'
 );
-const THEN_FINISHED = follows('done|passed|complete|completed|finished|out of the way|score');
+const THEN_FINISHED = follows('done|passed|complete|completed|finished|met|out of the way|score');
 const THEN_ABSENT =
   /^ (?:time|experience|hours|endorsement(?! (?:needed|required))|in (?:\w+ ){1,3}year|since|for \w+ year)\b/;
+
+/** The nearest of these before a topic, in its clause, says how the topic stands. */
+const VERBS = {
+  wanted:
+    'wants?|needs?|needing|ready|due|like to|going|about to|s?hell|will|planning|next|send\\w*|let|take|taking',
+  past: '(?<!hasnt |not |never )(?:finished|completed|logged|passed|did|done|flew|flown|took|met)|built|practi[cs]ed|went|after|dual|\\d+(?: %| percent)? on',
+  side: 'hop(?:es?|ing)|(?:start|begin)\\w*|work\\w* (?:on|towards?)|towards?|(?:study|prep|train)\\w* for|(?:requirements?|hours) for|ahead of|prior to|before|until|once|when',
+  unrelated:
+    'liv(?:es?|ing)|works?(?! \\w*(?:on|towards?)\\b)|driv(?:es?|ing)|grew|become|be an?|(?:think|dream)\\w* of|(?<!is |its |at )about(?! to| \\d)|considering|interested in|forward to|afraid|lov(?:es?|ed)|enjoys',
+};
+const ANY_VERB = new RegExp(`\\b(?:(${Object.values(VERBS).join(')|(')}))\\b`, 'g');
+
+function verbBefore(lead: string) {
+  const last = [...lead.matchAll(ANY_VERB)].pop();
+  return last && (Object.keys(VERBS).find((_, at) => last[at + 1]) as keyof typeof VERBS);
+}
+
+const MONTH =
+  '(?:jan(?:uary)?|feb(?:ruary)?|march|april|may|june|july|aug(?:ust)?|(?:sept?|nov|dec)(?:ember)?|oct(?:ober)?|spring|summer|fall|autumn|winter)\\b';
+const SOON = /\b(?:tomorrow|tmrw|this week\w*|next week|coming up)\b/;
+const HOURS = /\b(?:hours?|hrs?)(?: of| at)? _|_(?: \w+)? (?:time|hours|experience|requirements)\b/;
+const LATELY = /\b(?:yesterday|last (?:night|week\w*|\w+day)|day ago)\b/;
+const LONG_AGO = new RegExp(
+  `\\b(?:(?:last|back in) (?:month|year|${MONTH})|(?:week|month|year) ago|in (?:19|20)\\d\\d|(?:was|had|did|got|\\w+ed) .*\\bin (?:${MONTH}))`
+);
+const FAR_OFF = new RegExp(
+  `\\b(?:(?:next|in|for|until|this) (?:the )?(?:${MONTH})|next (?:month|year)|in (?:\\w+ ){1,2}month|month (?:away|out|off)\\b|after .*\\b(?:will|well|s?hell)\\b)`
+);
+const SOME_DAY =
+  /\b(?:eventually|some ?day|one day|later|after that|afterwards?|future|down the (?:road|line)|long term|dream|career|goal)\b/;
 
 /** Things that a pilot holds, as against flights and tests, which one can "have" tomorrow. */
 const HOLDABLE =
   /^(complex|high|tailwheel|gliderLaunch|spins|private|commercial|instrument$|instructor|atp$|sport$|recreational)/;
-/** Steps that are behind the pilot once flown or passed. Any other training is signed for then. */
-const STEPS = /^(solo|firstSolo|crossCountry|knowledge|practical|fundamentals|proficiencyCheck)$/;
+/** What is behind the pilot once flown or passed. Any other training is signed for then. */
+const STEPS =
+  /^(solo|firstSolo|crossCountry|knowledge|practical|fundamentals|night|classB|towered|distance|otherAirport|repeated)$/;
 const RATINGS = /^(sport|recreational|private|commercial|instrument|atp)$|nstructor$/;
+const FLIGHT_REVIEW_DAYS = 2 * 365;
 
 export const isRating = ({ topic }: Mention): boolean => RATINGS.test(topic);
 
-function ownStance(
-  { topic, words, before, after }: Mention,
-  lead: string,
-  tail: string
-): Stance | undefined {
+/** From the words right beside a mention. `tail` follows the list that it is in. */
+function adjacentStance({ topic, words, before, after }: Mention, tail: string) {
   if (topic === 'soloed') return LACKS.test(before) || DENIES.test(before) ? 'lacking' : 'done';
   if (LACKS.test(before)) return 'lacking';
   if (DENIES.test(before))
     return THEN_ABSENT.test(after) || /current/.test(words + before) ? 'lacking' : 'denied';
   if (THEN_DENIED.test(after)) return 'denied';
   // The pre-solo test is signed for once it is passed.
-  if (words.startsWith('pre solo')) return undefined;
+  if (words.startsWith('pre solo')) return 'wanted';
   if (ALREADY.test(before) || THEN_HELD.test(tail) || words === 'instrument current') return 'done';
   const holdable =
     HOLDABLE.test(topic) && !/^ (?:airplane|plane|aircraft|lesson|training|checkout)/.test(after);
-  if (HAS.test(before) && (holdable || after.startsWith(' endorsement'))) return 'done';
-  if (STEPS.test(topic) && (FINISHED.test(lead) || THEN_FINISHED.test(tail))) return 'done';
-  return undefined;
+  if (HOLDS.test(before) && (holdable || after.startsWith(' endorsement'))) return 'done';
+  return STEPS.test(topic) && THEN_FINISHED.test(tail) ? 'done' : undefined;
+}
+
+/** From the verb and the time that its clause gives. */
+function clauseStance({ topic, clause, lead, rest, after }: Mention): Partial<Mention> {
+  const { text, subject } = clause;
+  const verb = verbBefore(lead);
+  const isRequest = REQUESTS.includes(topic);
+  if (verb === 'unrelated' || SOME_DAY.test(text)) return { aside: 'unrelated' };
+  if (subject === 'other' || verb === 'side' || (isRequest && /\bmy (?:own )?$/.test(lead)))
+    return { aside: 'side' };
+
+  const isLogged = STEPS.test(topic) && topic !== 'firstSolo' && HOURS.test(`${lead}_${rest}`);
+  const isPast = verb === 'past' || LONG_AGO.test(text) || LATELY.test(text) || isLogged;
+  if (!isPast || verb === 'wanted' || SOON.test(after))
+    return isRequest && FAR_OFF.test(text) ? { aside: 'side' } : {};
+  if (STEPS.test(topic) || (HOLDABLE.test(topic) && LONG_AGO.test(text))) return { stance: 'done' };
+  if (!isRequest || topic === 'failed' || /\b(?:today|morning|just)\b/.test(text)) return {};
+  const days = topic === 'flightReview' && LONG_AGO.test(text) && daysIn(text);
+  return days ? { stance: days < FLIGHT_REVIEW_DAYS ? 'done' : 'lacking' } : { aside: 'side' };
 }
 
 const BUT_NOT = /^(?: endorsement| already| ,)* but (?:not|no)(?: an?| the| his| her)? $/;
 const CONJUNCTION = /^(?: endorsement)?(?: ,)? (?:or|nor|and|\/)(?: (?:an?|the|any))? $/;
 
-/** Whether a mention shares the stance of the one before: "no xc, night or Class B". */
-function continuesList(mention: Mention, previous: Mention, next?: Mention): boolean {
-  if (previous.topic === 'soloed')
-    return /^ (?:\w+ )?$/.test(mention.before) && ['crossCountry', 'night'].includes(mention.topic);
-  if (mention.topic === 'firstSolo') return false;
-  if (CONJUNCTION.test(mention.before))
-    return (
-      previous.stance === 'denied' || HOLDABLE.test(previous.topic) === HOLDABLE.test(mention.topic)
-    );
+/** The stance that a mention takes from the one before: "no xc, night or Class B". */
+function listStance(
+  { topic, before }: Mention,
+  previous: Mention,
+  next?: Mention
+): Stance | undefined {
+  // "Has high performance but not complex" lacks it, and does not rule it out.
+  if (previous.stance === 'done' && HOLDABLE.test(topic) && BUT_NOT.test(before)) return 'lacking';
   const listGoesOn = next !== undefined && /^(?: ,)? (?:or|nor) $/.test(next.before);
-  if (mention.before === ' , ') return listGoesOn;
-  const onePhrase =
-    [previous.topic, mention.topic].includes('solo') ||
-    (isRating(previous) && previous.stance !== 'done' && STEPS.test(mention.topic));
-  return /^ (?:at )?$/.test(mention.before) && (onePhrase || listGoesOn);
+  const isOnePhrase =
+    /^solo/.test(previous.topic) ||
+    topic === 'solo' ||
+    (isRating(previous) && previous.stance !== 'done');
+  const isAlike =
+    previous.stance === 'denied' || (HOLDABLE.test(previous.topic) && HOLDABLE.test(topic));
+  const continues = CONJUNCTION.test(before)
+    ? isAlike
+    : (/^ (?:at |, )?$/.test(before) && listGoesOn) || (/^ (?:at )?$/.test(before) && isOnePhrase);
+  return continues && topic !== 'firstSolo' ? previous.stance : undefined;
 }
 
 /** The words after the list that a mention is in: "done" in "FOI and CFI written done". */
 function listEnding(mentions: Mention[], at: number): string {
   const [mention, next] = [mentions[at], mentions[at + 1]];
-  if (!mention || !next) return mention?.after ?? '';
+  if (!mention || next?.clause !== mention.clause) return mention?.after ?? '';
   const listed =
     CONJUNCTION.test(mention.after) && !/\b(?:needs?|wants?|for)\b/.test(mention.before);
-  if (!listed && !(isRating(mention) && mention.after === ' ')) return mention.after;
-  const ending = listEnding(mentions, at + 1);
-  return /^ (?:endorsement )?is\b/.test(ending) ? mention.after : ending;
+  return listed || mention.after === ' ' ? listEnding(mentions, at + 1) : mention.after;
 }
 
-/** The topics that a scenario names, in order. `text` comes from `plainWords`. */
-export function findMentions(text: string): Mention[] {
+/** The topics that a scenario names, in order, and its clauses. `text` comes from `plainWords`. */
+export function findMentions(text: string): { found: Mention[]; clauses: Clause[] } {
   const spans: Pick<Mention, 'topic' | 'words' | 'start' | 'end'>[] = [];
-  for (const [topic, pattern] of PATTERNS) {
+  for (const { topic, pattern } of PATTERNS) {
     for (const { 0: words, index: start } of text.matchAll(pattern)) {
       const end = start + words.length;
-      if (spans.every((span) => end <= span.start || start >= span.end)) {
+      if (spans.every((span) => end <= span.start || start >= span.end))
         spans.push({ topic, words, start, end });
-      }
     }
   }
-  const mentions = spans
-    .sort((a, b) => a.start - b.start)
-    .map((span, at): Mention => ({
-      ...span,
-      before: text.slice(spans[at - 1]?.end ?? 0, span.start),
-      after: text.slice(span.end, spans[at + 1]?.start),
-      stance: 'wanted',
-    }));
-
-  mentions.forEach((mention, at) => {
-    const previous = mentions[at - 1];
-    // In "passed her private written", the verb stands before the rating.
-    const named = previous && isRating(previous) && /^ (?:pilot |rating )?$/.test(mention.before);
-    // "Has high performance but not complex" lacks it, and does not rule it out.
-    if (
-      previous?.stance === 'done' &&
-      HOLDABLE.test(mention.topic) &&
-      BUT_NOT.test(mention.before)
-    ) {
-      mention.stance = 'lacking';
-      return;
-    }
-    const inherited = previous && continuesList(mention, previous, mentions[at + 1]);
-    mention.stance =
-      ownStance(mention, named ? previous.before : mention.before, listEnding(mentions, at)) ??
-      (inherited ? previous.stance : 'wanted');
+  spans.sort((a, b) => a.start - b.start);
+  const termEnds = spans.flatMap(({ topic, end }) =>
+    /^(unrelated|paperwork)/.test(topic) ? [] : end
+  );
+  const clauses = splitClauses(text, termEnds);
+  const found = spans.map((span, at): Mention => {
+    const clause = clauses.find(({ end }) => span.start < end)!;
+    const [lead, rest] = [text.slice(clause.start, span.start), text.slice(span.end, clause.end)];
+    const before = text.slice(spans[at - 1]?.end ?? 0, span.start);
+    const after = text.slice(span.end, spans[at + 1]?.start);
+    return { ...span, clause, lead, rest, before, after, stance: 'wanted' };
   });
-  return mentions;
+  found.forEach((mention, at) => {
+    const previous = found[at - 1];
+    const listed = previous && listStance(mention, previous, found[at + 1]);
+    const { stance = listed ?? 'wanted', aside } = clauseStance(mention);
+    const own = listed === 'lacking' ? listed : adjacentStance(mention, listEnding(found, at));
+    Object.assign(mention, { stance: own ?? stance, aside });
+  });
+  return { found, clauses };
 }
-
-const FLOWN_SO_FAR =
-  /(?:\bfrom|(?<!(?:before|when|until) \w+ )\bflies|(?<!never |hasnt )\bflown|(?<!first )\b(?:time|hours|hrs|trained) in|\bused to fly)(?: (?:an?|the|his|her|their))?(?: (?!to )\w+)? $/;
-
-/** An aircraft that the pilot comes from, as against the one that the scenario is about. */
-export const isFlownSoFar = ({ before, after }: Mention): boolean =>
-  (FLOWN_SO_FAR.test(before) && !/\b(?:no|zero|needs?) (?:time|hours)/.test(before)) ||
-  /^ (?:pilot|driver|time)/.test(after);

@@ -1,4 +1,4 @@
-const STEP = '(?:xc|night|at night|to|into|through|over to|in (?:the )?class)';
+const STEP = '(?:xc|night|at night|to|into|through|over to|in (?:the )?class)\\b';
 const A_RATING = '(?:cfi|cfii|(?:flight )?instructor)';
 const FELL_SHORT =
   '(?:not|hasnt) (?:pass|make it|get through|go well|meet|(?:up )?to standards?|satisfactory|good enough)|went (?:badly|poorly)|below standards?|not sign(?:ing)?(?= (?:\\w+ ){0,2}(?:off|flight review|ipc))';
@@ -10,168 +10,143 @@ const FAILING_SCORE =
  * What each topic sounds like after `plainWords`. Where two overlap the earlier one wins, so
  * "night vision" is never night and "pre-solo written" is never the knowledge test.
  */
-const PHRASES = [
-  [
-    'aside',
-    `(?:im|i am|as|another|other|his|her|their|my|with|by|from|different|previous|chief)(?: an?| the)? ${A_RATING}(?! (?:student|applicant|candidate|checkride|written|initial|rating|ride))|${A_RATING} here|private (?:strip|airport|field|owner)|commercial airport|delta (?:air ?lines|pilot)|(?:last|tomorrow|this|mon|tues|wednes|thurs|fri|satur|sun)(?:day)? night|(?:engine|gear|radio|electrical|vacuum|system|gyro) fail\\w*|stage check|mock checkride|fixed wing|medical (?:has |is )?expired`,
-  ],
-  ['preSoloTest', 'pre solo (?:written|test|quiz|exam)'],
-  [
-    'firstSolo',
-    `pre solo|(?:first|initial)(?: ever| time| supervised)? solo(?! (?:flight |trip )?${STEP})|solo for the first time`,
-  ],
-  ['nightVision', 'night vision(?: goggles?)?|nvgs?|goggles'],
-  ['enhancedVision', 'efvs|enhanced (?:flight )?vision'],
-  ['simplifiedControls', 'simplified(?: flight)? controls?'],
-  ['flightReview', 'flight review|(?:24 month|(?:2|two) year) (?:review|check)'],
-  [
-    'instrumentCheck',
-    'ipc|instrument (?:currency|current|proficiency)|out of instrument|(?:hasnt|not|no)(?: \\w+){0,2} approach(?:es|(?= (?:in|since|for) ))|current (?:on|for) instruments?',
-  ],
-  ['wings', 'wings'],
-  ['proficiencyCheck', '(?:proficiency|prof) check'],
-  ['fundamentals', '(?:foi|fundamentals(?: of instruct(?:ing|ion))?)(?: written| test)?'],
-  ['restrictedAtp', 'r ?atp|restricted atp'],
-  ['atpCourse', '(?:atp )?ctp|atp (?:certification )?training program'],
-  ['typeRating', 'type (?:rating|ride|checkride)'],
-  ['groundInstructor', 'ground instructor|agi|igi|bgi'],
-  ['basicInstruments', 'basic instruments?|(?:reference to|teach(?:ing)?) instruments?|hood'],
-  ['sportInstructor', `sport(?: pilot)? ${A_RATING}|cfi ?s(?:p|port)?|instructor with a sport`],
-  ['instrumentInstructor', 'cfii|instrument (?:flight )?instructor|cfi instrument'],
-  ['addedInstructor', 'mei|multi (?:instructor|cfi)'],
-  ['instructor', 'cfi[agh]?|(?:flight )?instructor'],
-  ['atp', 'atp|airline transport'],
-  ['commercial', 'commercial|csel|cmel'],
-  ['instrument', 'instruments?'],
-  ['private', 'private'],
-  ['recreational', 'recreational'],
-  ['sport', 'sport'],
-  ['student', 'student|pre solo|kid'],
-  [
-    'certificated',
-    'certificated|licen[sc]ed|rated|already a pilot|(?:airplane|power|military|corporate|charter) pilot|airline (?:pilot|guy|captain|fo)|captain|first officer',
-  ],
-  ['knowledge', 'written'],
-  ['practical', 'checkride|(?<!(?:a|first|intro|dual) )ride|dpe|examiner|oral'],
-  [
-    'homeStudy',
+const PHRASES = {
+  unrelated: `(?:im|i am|as|another|other|his|her|their|my|with|by|from|different|previous|chief)(?: an?| the)? ${A_RATING}(?! (?:student|applicant|candidate|checkride|written|initial|rating|ride))|${A_RATING} here|private (?:strip|airport|field|owner)|commercial airport|delta (?:air ?lines|pilot)|last night|night (?:shifts?|school|class\\w*)|vis(?:ibility)? (?:\\w+ ){0,3}nm|\\d+ nm (?:of )?vis\\w*|(?:engine|gear|radio|electrical|vacuum|system|gyro) fail\\w*|fixed wing|(?<=nm (?:\\w+ )?(?:from|of) (?:\\w+ ){0,2})class [bcd]`,
+  paperwork:
+    'medical|basic ?med|insurance|annual|membership|badge|(?:stage|progress) check|(?:mock|practice|driving|drug|colou?r vision) (?:checkride|oral|written|test|exam)s?',
+  preSoloTest: 'pre solo (?:aeronautical )?(?:written|test|quiz|exam)',
+  firstSolo: `pre solo|(?:first|initial)(?: ever| time| supervised)? solo(?! (?:flight |trip )?${STEP})|solo for the first time`,
+  nightVision: 'night vision(?: goggles?)?|nvgs?|goggles',
+  enhancedVision: 'efvs|enhanced (?:flight )?vision',
+  simplifiedControls: 'simplified(?: flight)? controls?',
+  flightReview: 'flight review|(?:24 month|(?:2|two) year) (?:review|check)',
+  instrumentCheck: 'ipc|instrument proficiency',
+  instrumentCurrency:
+    'instrument (?:currency|current)|out of instrument|(?:hasnt|not|no)(?: \\w+){0,2} (?:approaches|(?:approach|instruments?)(?= (?:in|since|for) ))|current (?:on|for) instruments?',
+  wings: 'wings',
+  proficiencyCheck: '(?:proficiency|prof) check',
+  fundamentals: '(?:foi|fundamentals(?: of instruct(?:ing|ion))?)(?: written| test)?',
+  restrictedAtp: 'r ?atp|restricted atp',
+  atpCourse: '(?:atp )?ctp|atp (?:certification )?training program',
+  typeRating: 'type (?:rating|ride|checkride)',
+  groundInstructor: 'ground instructor|agi|igi|bgi',
+  basicInstruments: 'basic instruments?|(?:reference to|teach(?:ing)?) instruments?|hood',
+  sportInstructor: `sport(?: pilot)? ${A_RATING}|cfi ?s(?:p|port)?|instructor with a sport`,
+  instrumentInstructor: 'cfii|instrument (?:flight )?instructor|cfi instrument',
+  addedInstructor: 'mei|multi (?:instructor|cfi)',
+  instructor: 'cfi[agh]?|(?:flight )?instructor',
+  atp: 'atp|airline transport',
+  commercial: 'commercial|csel|cmel',
+  instrument: 'instruments?',
+  private: 'private',
+  recreational: 'recreational',
+  sport: 'sport',
+  student: 'student|pre solo|kid',
+  certificated:
+    'certificated|licen[sc]ed(?= (?:\\w+ )?pilot| in| [,;]|$)|rated|already a pilot|(?:airplane|power|military|corporate|charter) pilot|airline (?:pilot|guy|captain|fo)|first officer',
+  knowledge: 'written',
+  practical: 'checkride|(?<!(?:a|first|intro|dual) )ride|dpe|examiner|oral',
+  homeStudy:
     '(?:home|self) ?(?:stud(?:y|ied|ent)|taught)|stud(?:ied|ying|y) (?:at home|solo|online)|online (?:ground|course)|king (?:schools?|course|videos?)|(?:course|videos?|ground school) (?:at home|online)|sportys|gleim|sheppard',
-  ],
-  [
-    'perfectScore',
+  perfectScore:
     '100 ?(?:%|percent)|(?:scored|got|made)(?: a)? 100|100 on|perfect(?: score)?|aced|no (?:missed|wrong)|missed (?:none|nothing|no)|not miss',
-  ],
-  [
-    'missedQuestions',
+  missedQuestions:
     'missed (?:\\w+ ){0,3}(?:questions?|items?|codes?|subjects?|areas?)|deficien(?:t|cy|cies)',
-  ],
-  [
-    'discontinued',
+  discontinued:
     'discontinu\\w+|lod|weathered out|(?:stopped|called off|cut short|ended)(?= (?:the|his|her|it|for|due|because|early|half\\w*)\\b)',
-  ],
-  [
-    'failed',
-    `fail(?:ed|s|ure)?|bust(?:ed)?|flunked|bombed|blew|washed out|unsat(?:isfactory)?|disapprov\\w+|pink slip(?:ped)?|pinked|${FELL_SHORT}|${FAILING_SCORE}|re ?test(?:ing)?|re ?tak(?:e|ing)|re ?check|re ?sit|(?:second|third|another) (?:attempt|try|shot)`,
-  ],
-  ['foreignStudent', '(?:non|not an?)(?: us)? citizen|foreign|visa|green card|alien'],
-  ['citizenship', 'citizen(?:ship)?|tsa|passport|birth certificate'],
-  ['soloed', 'soloed'],
-  ['solo', 'solo'],
-  ['crossCountry', 'xc'],
-  ['night', 'night'],
-  ['classB', 'class b'],
-  ['uncontrolled', '(?:non|un) ?(?:towered|controlled)'],
-  [
-    'towered',
+  failed: `fail(?:ed|s|ure)?|bust(?:ed)?|flunked|bombed|washed out|unsat(?:isfactory)?|disapprov\\w+|pink slip(?:ped)?|pinked|${FELL_SHORT}|${FAILING_SCORE}`,
+  retest:
+    're ?(?:test(?:ing)?|tak(?:e|ing)|check|sit)|(?:second|third|another) (?:attempt|try|shot)',
+  layoff:
+    'rusty|180 day|last flew|(?:(?:hasnt|not) (?:flown|been pic)|no (?:pic|flying)(?: time)?)(?= (?:in|for|since) )|year (?:off|away)|(?:out of|away from) (?:flying|aviation|the cockpit)',
+  lapsed:
+    'expir\\w+|lapsed?|r[au]n\\w* out|renew(?:s|al|ing)?|(?<!(?:was|been|just|i|we) )renewed|(?:is|are|almost|about) up(?! to| for)|out of (?:date|currency)|overdue|(?:no longer|not) (?:valid|good|current)|exten(?:d|sion)|re ?(?:endorse|sign|up)\\w*',
+  soloPeriod: '(?<!(?:in|last|past|within) )90 day(?! ago| since)|(?<=(?:another|his|her) )90',
+  distance: '\\d+(?:\\.\\d+)? (?:nm|km)',
+  checkout: 'checkout',
+  foreignStudent: '(?:non|not an?)(?: us)? citizen|foreign|visa|green card|alien',
+  citizenship: 'citizen(?:ship)?|tsa|passport|birth certificate',
+  soloed: 'soloed',
+  solo: 'solo',
+  crossCountry: 'xc',
+  night: 'night',
+  classB: 'class b',
+  uncontrolled: '(?:non|un) ?(?:towered|controlled)',
+  towered:
     'class [cd]|class (?:charlie|delta)|charlie|delta|tower(?:ed)?|controlled (?:airspace|airport|field)|atc',
-  ],
-  [
-    'repeated',
-    'repeat(?:ed|edly|ing|s)?|recurring|regular(?:ly)?|back and forth|same(?: xc| solo| \\d+ nm)* (?:route|trip)|as often as|whenever|at will|(?:each|every) time|again and again|commut\\w+|(?:every|each|(?:times|twice) an?) (?:week(?:end)?|day)|weekly|(?:multiple|several|many|few) (?:times|trips|flights)|over and over',
-  ],
-  [
-    'otherAirport',
+  repeated:
+    'repeat(?:ed|edly|ing|s)?|recurring|regular(?:ly)?|back and forth|same(?=(?: xc| solo| \\d+ nm)* (?:route|trip))|as often as|whenever|at will|(?:each|every) time|again and again|commut\\w+|(?:every|each|(?:times|twice) an?) (?:week(?:end)?|day)|weekly|(?:multiple|several|many|few) (?:times|trips|flights)|over and over',
+  otherAirport:
     '(?:another|other|nearby|neighbou?ring|different|satellite|second|outlying)(?: \\w+)? (?:airport|field|strip)|(?:airport|field) (?:nearby|next door|close by)',
-  ],
-  [
-    'newModel',
+  newModel:
     '(?:new|different|another|second|other) (?:make|model|type|airplane|aircraft|plane)|(?:switch|chang|mov|transition)\\w*(?= (?:over |up )?(?:from|to|into|planes|aircraft|airplanes))',
-  ],
-  [
-    'addOn',
+  addOn:
     'add ?on|add(?:ing|ed|s)?|additional (?:category|class|rating)|(?:new|another|different) (?:category|class)(?! [bcd]\\b)',
-  ],
-  [
-    'towing',
+  towing:
     'tow(?:ing)? (?:pilot|plane|endorsement|gliders?|a glider|ultralights?)|towpilot|glider towing|tug|(?:start|begin|learn\\w*|for) (?:to )?towing',
-  ],
-  [
-    'gliderLaunch',
+  gliderLaunch:
     'aero ?tows?|winch|(?:ground|self|auto|car) (?:launch\\w*|tows?)|launch (?:method|endorsement)|motor ?glider',
-  ],
-  ['glider', 'glider'],
-  ['rotorcraft', 'helicopter'],
-  [
-    'otherClass',
+  glider: 'glider',
+  rotorcraft: 'helicopter',
+  otherClass:
     'multi|sea ?plane|[am]?ses|floats?(?: ?plane)?|balloon|airship|weight shift|trike|powered parachute',
-  ],
-  ['r22', 'r22'],
-  ['r44', 'r44'],
-  ['awareness', 'awareness(?= training| endorsement)|sfar(?: ?73)? (?:ground|awareness)'],
-  ['robinson', 'robinson|sfar(?: ?73)?'],
-  ['spins', 'spins?'],
-  ['autorotations', '(?:touch ?down|full down) auto\\w*|autorotations?|full downs?'],
-  ['ultralight', 'ultra ?lights?|part 103'],
-  ['fixedGear', 'fixed (?:landing |tricycle )?gear|gear (?:is )?fixed|down and welded'],
-  ['complex', 'complex'],
-  ['highPerformance', 'high performance|(?<!\\d )hp'],
-  ['power', '\\d+ hp'],
-  ['highAltitude', 'pressurized|high alt(?:itude)?'],
-  ['tailwheel', 'tailwheel'],
-  ['retractableGear', 'retract(?:able|s)?|rg|folding gear|gear (?:that )?(?:goes|comes|folds) up'],
-  [
-    'controllableProp',
+  r22: 'r22',
+  r44: 'r44',
+  awareness: 'awareness(?= training| endorsement)|sfar(?: ?73)? (?:ground|awareness)',
+  robinson: 'robinson|sfar(?: ?73)?',
+  spins: 'spins?',
+  autorotations: '(?:touch ?down|full down) auto\\w*|autorotations?|full downs?',
+  ultralight: 'ultra ?lights?|part 103',
+  fixedGear: 'fixed (?:landing |tricycle )?gear|gear (?:is )?fixed|down and welded',
+  complex: 'complex',
+  highPerformance: 'high performance|(?<!\\d )hp',
+  power: '\\d+ hp',
+  highAltitude: 'pressurized|high alt(?:itude)?',
+  tailwheel: 'tailwheel',
+  retractableGear: 'retract(?:able|s)?|rg|folding gear|gear (?:that )?(?:goes|comes|folds) up',
+  controllableProp:
     '(?:constant speed|controllable|variable|adjustable)(?: pitch)?(?: prop\\w*)?|cs prop|blue (?:knob|lever)|prop (?:lever|control)',
-  ],
-] as const;
+};
 
 /** Common types, with the endorsements that every version of them calls for. */
-const AIRCRAFT = [
-  [
-    'pressurizedType',
+const AIRCRAFT = {
+  pressurizedType:
     'malibu|mirage|meridian|m ?[3567][05]0|tbm|pc ?12|king air|cheyenne|conquest|aerostar|58 p|p ?210|(?:c|cessna )(?:340|414|421)',
-  ],
-  [
-    'complexPowerfulType',
+  complexPowerfulType:
     'bonanza|debonair|baron|be ?(?:3[356]|5[58])|[afgv] ?3[356]|(?:[ct]|cessna )?(?:182 rg|210|310)|t?r182|centurion|lance|aztec|navajo|matrix|pa ?(?:31|32 rt?|46)|ovation|acclaim',
-  ],
-  [
-    'complexType',
+  complexType:
     'arrow|mooney|m ?20|(?:c|cessna )?17[27] rg|cutlass|cardinal rg|seminole|duchess|be ?76|apache|seneca|comanche|pa ?(?:24|28 rt?|30|34|44)|da ?[46]2',
-  ],
-  [
-    'tailwheelPowerfulType',
+  tailwheelPowerfulType:
     '(?:c ?|cessna )(?:180|185|195)|skywagon|stearman|waco|beaver|pawnee|extra 3[03]0|t ?6',
-  ],
-  [
-    'tailwheelType',
+  tailwheelType:
     '(?:super ?|carbon ?)?cub|j ?3|citabria|decathlon|champ|aeronca|stinson|scout|pacer|maule|pa ?18|husky|luscombe|taylorcraft|pitts|(?:c ?|cessna )(?:120|140|170)',
-  ],
-  [
-    'powerfulType',
+  powerfulType:
     '(?:[ct]|cessna )?(?:182|20[5678])|skylane|stationair|caravan|kodiak|sr ?22|pa ?32|cherokee (?:six|6)|dakota|saratoga',
-  ],
-] as const;
+};
 
-export type Topic = (typeof PHRASES)[number][0] | (typeof AIRCRAFT)[number][0];
+export type Topic = keyof typeof PHRASES | keyof typeof AIRCRAFT;
 
-const NOT_A_QUANTITY = '(?! (?:nm|km|hp|hours?|hrs?|day|knots|tt)\\b)';
+const topics = (names: string) => names.split(/\s+/) as Topic[];
 
-export const PATTERNS: (readonly [Topic, RegExp])[] = [
-  ...PHRASES.map(
-    ([topic, phrase]) => [topic, new RegExp(`\\b(?:${phrase})(?![a-z0-9])`, 'g')] as const
-  ),
-  ...AIRCRAFT.map(
-    ([topic, name]) => [topic, new RegExp(`\\b(?:${name})\\b${NOT_A_QUANTITY}`, 'g')] as const
-  ),
+/** Sign-offs that need no more than being asked for. Each is the fact of the same name. */
+export const PLAIN_REQUESTS = topics(`fundamentals typeRating wings spins autorotations
+  basicInstruments restrictedAtp groundInstructor awareness gliderLaunch towing ultralight
+  nightVision enhancedVision simplifiedControls`);
+
+/** What can be asked for. Every other topic only qualifies one of these. */
+export const REQUESTS = topics(`preSoloTest firstSolo solo soloPeriod newModel crossCountry
+  citizenship knowledge practical failed retest discontinued proficiencyCheck flightReview
+  instrumentCheck instrumentCurrency checkout complex highPerformance highAltitude
+  tailwheel`).concat(PLAIN_REQUESTS);
+
+const compile = (phrases: Record<string, string>, ending: string) =>
+  Object.entries(phrases).map(([topic, phrase]) => ({
+    topic: topic as Topic,
+    pattern: new RegExp(`\\b(?:${phrase})${ending}`, 'g'),
+  }));
+
+export const PATTERNS = [
+  ...compile(PHRASES, '(?![a-z0-9])'),
+  // "182 hours" is no Cessna.
+  ...compile(AIRCRAFT, '\\b(?! (?:nm|km|hp|hours?|hrs?|day|knots|tt)\\b)'),
 ];

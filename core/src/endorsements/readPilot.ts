@@ -1,79 +1,40 @@
-import { isRating, type Mention } from './mentions';
+import type { Mention } from './mentions';
 import type { Scenario } from './scenario';
 
+const IN_TRAINING =
+  /^(?: pilot)?(?: (?!multi|glider|helicopter|seaplane|instrument|commercial|cfi)\w+)? (?:student|applicant|candidate|checkride|written|ride)\b/;
+const SOUGHT = /\b(?:for|towards?|on|getting)(?: (?:an?|the|his|her|their))? $/;
+const A_HOLDER =
+  /^(?: \w+)? (?:pilot|holder|rated|guy|gal|friend|customer|client|owner)\b|^(?: asel| airplane)? (?:wants|with|(?!rating|training)\w+ing)\b/;
+const STARTING =
+  /\b(?:new student|first lesson|start(?:s|ing)? (?:flight )?(?:training|lessons))\b/;
+
 /** "A private pilot", "has her commercial", as against "private student" or "private checkride". */
-export function isHeld(rating: Mention, { text }: Scenario): boolean {
-  const rest = text.slice(rating.end);
-  const sought =
-    /^(?: pilot)?(?: \w+)? (?:student|applicant|candidate|checkride|written|ride)\b/.test(rest) &&
-    !/^ pilot (?:multi|glider|helicopter|seaplane|instrument|commercial|cfi)\b/.test(rest);
-  if (
-    sought ||
-    /\b(?:for|towards?|on|getting)(?: (?:an?|the|his|her|their))? $/.test(rating.before)
-  )
-    return false;
-  return (
-    rating.stance === 'done' ||
-    /^(?: \w+)? (?:pilot|holder|rated|guy|gal|lady|friend|customer|client|owner)\b/.test(rest) ||
-    /^(?: (?:asel|airplane|sel))?(?: ,)? (?:wants|adding|with|who|working|going|doing|getting|transitioning)\b/.test(
-      rest
-    )
-  );
-}
+export const isHeld = (rating: Mention): boolean =>
+  !IN_TRAINING.test(rating.rest) &&
+  !SOUGHT.test(rating.before) &&
+  (rating.stance === 'done' || A_HOLDER.test(rating.rest));
 
 /** Who the scenario is about: a student or a certificated pilot, and under which rules. */
 export function readPilot(scenario: Scenario): void {
-  const ratings = scenario.mentions.filter(
-    (mention) => isRating(mention) && mention.stance !== 'denied'
-  );
-  const entryLevel = ({ topic }: Mention) => ['sport', 'recreational', 'private'].includes(topic);
-  const held = ratings.filter((rating) => isHeld(rating, scenario));
-  const calledStudent = scenario.names('student');
+  const { ratings, about, names, wants, has, needs, wantsBesides, says, knows, learn } = scenario;
+  const isStudent = names('student', 'solo', 'firstSolo', 'soloed');
+  const isTested = names('practical', 'knowledge');
+  const isCertificated =
+    wants('certificated', 'flightReview') ||
+    // Training for one of these takes a certificate.
+    about('commercial', 'atp', 'instrument', 'instructor').some((one) =>
+      IN_TRAINING.test(one.rest)
+    ) ||
+    ratings.some((rating) => rating.topic !== 'instructor' && isHeld(rating)) ||
+    says(/\bmulti student|\badd ?on\b|\bnot a student/) ||
+    (!isStudent && !isTested && says(/\b(?:pilot|pic|owner|checkout|sport|recreational)\b/));
+  if (isCertificated || isStudent) learn(isCertificated ? 'certificated' : 'student');
+  learn('sport', names('sport') && !says(/\bsport\b.* (?:to|for|towards?)(?: \w+)? private\b/));
+  for (const fact of ['recreational', 'sportInstructor', 'foreignStudent', 'layoff'] as const)
+    learn(fact, names(fact));
 
-  const certificated =
-    scenario.wants('certificated') ||
-    held.some((rating) => entryLevel(rating) || rating.topic !== 'instructor') ||
-    ratings.some(({ topic }) => ['commercial', 'atp'].includes(topic)) ||
-    scenario.says(/\b(?:instrument|cfi|multi) student|\badd ?on\b|\bnot a student/) ||
-    scenario.wants('flightReview') ||
-    (!calledStudent &&
-      scenario.says(/\b(?:pilot|pic|owner|checkout)\b/) &&
-      !scenario.names('solo', 'firstSolo', 'practical', 'knowledge'));
-  const alone = scenario.names('solo', 'firstSolo', 'soloed');
-
-  scenario.learn('certificated', certificated);
-  scenario.learn('student', !certificated && (calledStudent || alone));
-  scenario.learn(
-    'sport',
-    scenario.names('sport') && !scenario.says(/\bsport\b.* (?:to|for|towards?)(?: \w+)? private\b/)
-  );
-  scenario.learn('recreational', scenario.names('recreational'));
-  scenario.learn('sportInstructor', scenario.names('sportInstructor'));
-  scenario.learn('atp', scenario.names('atp'));
-
-  // Outside solo and tests, sport and recreational sign-offs are for those who hold the certificate.
-  if (
-    scenario.knows('sport', 'recreational') &&
-    !scenario.knows('student') &&
-    !scenario.names('practical', 'knowledge')
-  ) {
-    scenario.learn('certificated');
-  }
-  const foreign = scenario.names('foreignStudent');
-  const starting = scenario.says(
-    /\b(?:new student|first lesson|start(?:s|ing)? (?:flight )?(?:training|lessons))\b/
-  );
-  scenario.learn('foreignStudent', foreign);
-  scenario.learn(
-    'citizenship',
-    !foreign &&
-      (scenario.needs('citizenship') ||
-        (starting && !alone && !certificated && !scenario.takes('done', 'citizenship')))
-  );
-  scenario.learn(
-    'layoff',
-    scenario.says(
-      /\b(?:rusty|180 day|last flew|(?:hasnt|not) (?:flown|flew|been pic|logged)\b.*\b(?:year|month)|year (?:off|away)|no (?:pic|flying)\b.*\b(?:year|month))/
-    )
-  );
+  const isStarting = says(STARTING) && !isCertificated && !wantsBesides() && !has('citizenship');
+  const isAsked = needs('citizenship') && (!wantsBesides('citizenship') || says(/tsa|citizenship/));
+  learn('citizenship', !knows('foreignStudent') && (isAsked || isStarting));
 }

@@ -1,205 +1,156 @@
-import type { Goal } from './facts';
-import { isRating, type Mention } from './mentions';
+import { daysIn } from './clauses';
+import type { Fact, Goal } from './facts';
+import type { Mention } from './mentions';
+import type { Topic } from './phrases';
 import { isHeld } from './readPilot';
-import type { Scenario } from './scenario';
+import { saidOf, type Scenario } from './scenario';
 
-const gap = (a: Mention, b: Mention) => Math.max(a.start - b.end, b.start - a.end);
+const YEAR = 365;
+const OTHER_CLASSES: Topic[] = ['otherClass', 'glider', 'rotorcraft'];
+const FAILURES: Partial<Record<Topic, Fact>> = {
+  preSoloTest: 'failedPreSolo',
+  knowledge: 'failedKnowledge',
+  fundamentals: 'failedKnowledge',
+  practical: 'failedPractical',
+  flightReview: 'failedReview',
+  instrumentCheck: 'failedReview',
+};
+const PASSED_SINCE =
+  /(?<!not |hasnt )\b(?:passed|aced)\b(?! (?:the |his |her )?(?:oral|written|foi))/;
+const STILL_TO_TAKE =
+  /\b(?:needs?|take|taking|ready for|still|both)\b(?:(?!checkride|ride).)*\bwritten|\bwritten (?:and|\/|first|next|tomorrow)|\b(?:and|\/) written(?! (?:was|is|score))/;
+// "Instrument and commercial writtens" are two tests.
+const SHARES_A_TEST = /^ (?:and|\/) \w+ (?:written|checkride)/;
+const A_SCORE = /\b[7-9]\d (?:%|percent|on)|\b(?:scored|got|was)(?: an?)? [7-9]\d\b/;
 
-/** The closest in the same clause, or else the closest of all. */
-function nearest(to: Mention, candidates: Mention[], { text }: Scenario): Mention | undefined {
-  const cost = (other: Mention) => {
-    const between = text.slice(Math.min(to.end, other.end), Math.max(to.start, other.start));
-    return gap(to, other) + (/[,;]/.test(between) ? text.length : 0);
-  };
-  return [...candidates].sort((a, b) => cost(a) - cost(b))[0];
+/** Learns of failures that still stand. Those tests, and ones passed since, are no longer ahead. */
+export function readFailures({
+  text,
+  facts,
+  about,
+  having,
+  wantsBesides,
+  says,
+  learn,
+}: Scenario): void {
+  const tests = about(...(Object.keys(FAILURES) as Topic[]), 'paperwork');
+  const isRetest = about('retest').length > 0 || says(/\bagain\b/);
+  for (const word of having('wanted', 'failed', 'retest')) {
+    const test = saidOf(word, tests);
+    const { topic } = test ?? tests[0] ?? { topic: 'practical' };
+    if (test && !/ready/.test(test.clause.text)) test.stance = 'done';
+    const isBehind =
+      PASSED_SINCE.test(text.slice(text.indexOf(word.clause.text))) ||
+      (daysIn(word.clause.text) ?? 0) >= YEAR ||
+      (!isRetest && topic !== 'preSoloTest' && wantsBesides(topic, 'failed'));
+    // Only a word like "busted" stands for a checkride by itself.
+    const isVague = !test && /^(?:not|hasnt|went|below|second|third|another|\d)/.test(word.words);
+    const failure = FAILURES[topic];
+    if (!failure || isBehind || isVague) continue;
+    learn(failure);
+    for (const same of about(topic)) same.stance = 'done';
+    facts.delete(topic as Fact);
+  }
 }
 
 /** The certificate or rating that a test is for. */
-function goalOf(test: Mention, scenario: Scenario): Goal {
-  const ratings = scenario.mentions.filter(
-    (mention) => isRating(mention) && mention.stance !== 'denied'
-  );
-  const sought = ratings.filter((rating) => !isHeld(rating, scenario));
-  const goal = (nearest(test, sought, scenario) ?? nearest(test, ratings, scenario))?.topic as
-    Goal | undefined;
-  if (test.topic === 'knowledge')
-    return goal === 'addedInstructor' ? 'instructor' : (goal ?? firstCertificate(scenario));
+function goalOf(test: Mention, { ratings, names, wants, says, knows }: Scenario): Goal {
+  const sought = ratings.filter((rating) => !isHeld(rating));
+  const named = (saidOf(test, sought) ?? sought[0] ?? ratings[0])?.topic as Goal | undefined;
+  const goal = named ?? (knows('student') ? 'private' : 'unnamed');
+  if (test.topic === 'knowledge') return goal === 'addedInstructor' ? 'instructor' : goal;
 
-  const added = scenario.wants('addOn');
-  const otherClass = scenario.names('otherClass', 'glider', 'rotorcraft');
-  if (goal === 'instructor' && added && sought.length > 0 && !scenario.says(/\binitial\b/))
+  const isOtherClass = !sought[0] && names(...OTHER_CLASSES);
+  if (goal === 'instructor' && wants('addOn') && sought[0] && !says(/initial/))
     return 'addedInstructor';
-  if (goal && /nstructor$|^instrument$|^atp$/.test(goal) && (sought.length > 0 || !otherClass))
-    return goal;
-  const rated =
-    scenario.knows('certificated') || (!scenario.knows('student') && scenario.names('otherClass'));
-  if (added || (sought.length === 0 && otherClass && rated)) return 'addOn';
-  return goal ?? firstCertificate(scenario);
+  if (/nstructor$|^instrument$|^atp$/.test(goal) && !isOtherClass) return goal;
+  const isRated = knows('certificated') || (!knows('student') && names('otherClass'));
+  return wants('addOn') || (isOtherClass && isRated) ? 'addOn' : goal;
 }
-
-/** "Instrument and commercial writtens" are two tests. */
-function ratingsSharing(test: Mention, scenario: Scenario): Goal[] {
-  const at = scenario.mentions.indexOf(test);
-  const [first, second] = [scenario.mentions[at - 2], scenario.mentions[at - 1]];
-  if (!first || !second || !isRating(first) || !isRating(second)) return [];
-  const shared = test.before === ' ' && /^ (?:and|\/) $/.test(second.before);
-  return shared && !isHeld(first, scenario) ? [first.topic as Goal] : [];
-}
-
-const firstCertificate = (scenario: Scenario): Goal =>
-  scenario.knows('student') ? 'private' : 'unnamed';
-
-/** Learns of failures, and gives the tests and checks that they belong to. */
-function readFailures(scenario: Scenario): Set<string> {
-  const events = scenario.about(
-    'knowledge',
-    'fundamentals',
-    'practical',
-    'flightReview',
-    'instrumentCheck'
-  );
-  const failed = new Set<string>();
-  for (const failure of scenario.about('failed')) {
-    if (failure.stance === 'lacking') continue;
-    const topic = nearest(failure, events, scenario)?.topic;
-    if (!topic && scenario.says(/\bstage check|\bpre solo|\bmock\b/)) continue;
-    const sincePassed =
-      /(?<!not |hasnt )\bpassed\b(?! (?:the |his |her )?(?:oral|written|foi))/.test(
-        scenario.text.slice(failure.end)
-      );
-    if (sincePassed || /\bpassed (?:the |his |her |on )*$/.test(failure.before)) continue;
-    // Only a word like "busted" stands for a checkride by itself.
-    if (!topic && /^(?:not|hasnt|went|below|blew|second|third|another|\d)/.test(failure.words))
-      continue;
-    failed.add(topic ?? 'practical');
-    if (topic === 'flightReview' || topic === 'instrumentCheck') scenario.learn('failedReview');
-    else
-      scenario.learn(
-        topic === 'knowledge' || topic === 'fundamentals' ? 'failedKnowledge' : 'failedPractical'
-      );
-  }
-  return failed;
-}
-
-/** Long enough without flying for any flight review to have run out. */
-const OVER_TWO_YEARS =
-  /\b(?:[2-9]|\d\d|two|three|four|five|six|seven|eight|nine|ten|twenty|several|many) year\b(?! old)|\b(?:since|flew|flew in) (?:19|20)\d\d\b|\bdecades?\b/;
-const RETEST_PASSED = /\bpassed (?:\w+ )?re ?(?:test|take|check)/;
-const STILL_TO_TAKE =
-  /\b(?:needs?|take|taking|ready for|still|both)\b(?:(?!checkride|ride).)*\bwritten|\bwritten (?:and|\/|, then|then|first|next|tomorrow)|\b(?:and|\/) written(?! (?:was|is|score))/;
-
-const hasScore = (scenario: Scenario): boolean =>
-  scenario.names('perfectScore', 'missedQuestions') ||
-  scenario.says(/\b[7-9]\d (?:%|percent|on)|\b(?:scored|got|was)(?: an?)? [7-9]\d\b/);
 
 /** "Private written and checkride", or "finishing her commercial", where no test is named. */
 function testsAhead(scenario: Scenario): Mention[] {
-  const tests = scenario.about('knowledge', 'practical');
-  const named = tests.filter((test) => {
-    if (test.stance === 'done') return false;
-    const clause = scenario.clauseOf(test);
-    if (/fail|bust/.test(clause) && scenario.says(RETEST_PASSED)) return false;
-    if (test.topic === 'practical' || test.stance === 'lacking' || STILL_TO_TAKE.test(clause))
-      return true;
-    // Beside a checkride or a score, a written test is taken to be behind the applicant.
-    return (
-      !scenario.wants('practical') && !hasScore(scenario) && !scenario.takes('done', 'knowledge')
-    );
-  });
-  if (named.length > 0 || scenario.takes('done', 'practical')) return named;
-
-  const otherBusiness =
-    scenario.knows('solo') ||
-    scenario.wants('typeRating', 'proficiencyCheck', 'fundamentals', 'atpCourse', 'failed') ||
-    (scenario.wants('spins', 'autorotations') && tests.length === 0);
-  const finishing = scenario.says(
-    /\b(?:ready|finish\w*|initial|test|exam|recommend\w*|whats next)\b/
-  );
-  const rating = scenario.mentions.find(
-    (mention) => isRating(mention) && mention.stance === 'wanted' && !isHeld(mention, scenario)
-  );
-  const adding =
-    scenario.names('otherClass', 'glider', 'rotorcraft') &&
-    (scenario.wants('addOn') || scenario.says(/\brating\b/));
-  const subject = adding
-    ? scenario.about('otherClass', 'glider', 'rotorcraft')[0]
-    : (finishing || scenario.wants('addOn')) && rating;
-  if (!subject || otherBusiness) return [];
-  return [
-    {
-      ...subject,
-      topic: scenario.names('homeStudy') && tests.length === 0 ? 'knowledge' : 'practical',
-    },
+  const { ratings, about, having, names, wants, has, wantsBesides, says } = scenario;
+  // Beside a checkride or a score, a written test is taken to be behind the applicant.
+  const isWrittenBehind =
+    wants('practical') ||
+    has('knowledge') ||
+    names('perfectScore', 'missedQuestions') ||
+    says(A_SCORE);
+  const named = [
+    ...having('wanted', 'practical'),
+    ...having('wanted', 'knowledge').filter(
+      ({ clause }) => !isWrittenBehind || STILL_TO_TAKE.test(clause.text)
+    ),
+    ...(wantsBesides('knowledge', 'practical') ? [] : having('lacking', 'knowledge', 'practical')),
   ];
+  // Spins and autorotations are on the way to an instructor's test once the written is behind.
+  const onTheWay: Topic[] = names('knowledge') ? ['knowledge', 'spins', 'autorotations'] : [];
+  if (named[0] || has('practical') || wantsBesides(...onTheWay) || names('atpCourse')) return named;
+
+  const isFinishing =
+    wants('addOn') || says(/\b(?:ready|finish\w*|initial|test|exam|recommend\w*)\b/);
+  const subject =
+    ((wants('addOn') || says(/\brating\b/)) && about(...OTHER_CLASSES)[0]) ||
+    (isFinishing && ratings.find((rating) => rating.stance === 'wanted' && !isHeld(rating)));
+  const topic = names('homeStudy') && !names('knowledge') ? 'knowledge' : 'practical';
+  return subject ? [{ ...subject, topic }] : [];
 }
 
-/** Knowledge tests, checkrides and reviews: which are ahead, and how earlier ones ended. */
+/** Knowledge tests and checkrides that are ahead, and how earlier ones ended. */
 export function readTests(scenario: Scenario): void {
-  const discontinued = scenario.wants('discontinued');
-  const failed = readFailures(scenario);
-  scenario.learn('discontinued', discontinued && failed.size === 0);
-  scenario.learn('typeRating', scenario.needs('typeRating'));
-  scenario.learn(
-    'addOn',
-    scenario.says(
-      /\b(?:add\w*|new|with|plus|and)(?: \w+){0,2} (?:multi|class|category|helicopter|seaplane)\b|\b(?:multi|class|category) add ?on/
-    )
-  );
-
+  const { ratings, names, wants, has, wantsBesides, says, knows, learn } = scenario;
+  learn('discontinued', wants('discontinued') && !knows('failedPractical'));
+  learn('atp', knows('typeRating') && names('atp'));
+  learn('addOn', knows('typeRating') && names('addOn', ...OTHER_CLASSES));
+  const sportRules = knows('sport', 'sportInstructor');
   for (const test of testsAhead(scenario)) {
     const kind = test.topic === 'knowledge' ? 'knowledge' : 'practical';
-    if (
-      failed.has(kind) ||
-      (kind === 'practical' && (discontinued || scenario.knows('typeRating')))
-    )
-      continue;
+    if (kind === 'practical' && knows('discontinued', 'typeRating')) continue;
     const goal = goalOf(test, scenario);
     // A sport pilot adds anything but an airplane or helicopter by a check with a second instructor.
-    if (
-      /^add/.test(goal) &&
-      scenario.knows('sport', 'sportInstructor') &&
-      scenario.says(/glider|balloon|trike|weight shift|parachute/)
-    ) {
-      scenario.learn('proficiencyCheck');
-    } else {
-      scenario.learn(kind);
-      for (const each of [goal, ...ratingsSharing(test, scenario)])
-        scenario.learn(`${kind}:${each}`);
-    }
+    const isByCheck =
+      /^add/.test(goal) && sportRules && says(/glider|balloon|trike|weight shift|parachute/);
+    learn(isByCheck ? 'proficiencyCheck' : `${kind}:${goal}`);
+    for (const rating of ratings.filter(({ rest }) => SHARES_A_TEST.test(rest)))
+      learn(`${kind}:${rating.topic as Goal}`, rating.clause === test.clause);
+    for (const fact of ['homeStudy', 'perfectScore'] as const) learn(fact, names(fact));
   }
-  if (scenario.takes('done', 'practical') && !scenario.knows('controlled', 'night')) {
-    scenario.learn('passed:sport', scenario.knows('sport'));
-    scenario.learn('passed:sportInstructor', scenario.knows('sportInstructor'));
+  const isPassed = sportRules && says(/\bpassed\b/);
+  if (
+    isPassed &&
+    has('practical') &&
+    !knows('towered', 'classB', 'night') &&
+    !wantsBesides('simplifiedControls')
+  )
+    learn(knows('sportInstructor') ? 'passed:sportInstructor' : 'passed:sport');
+  learn(
+    isPassed ? 'passedProficiencyCheck' : 'proficiencyCheck',
+    sportRules && names('proficiencyCheck')
+  );
+  const isOnlyTest = !knows('failedKnowledge') && !wantsBesides('knowledge', 'practical');
+  learn('missedQuestions', wants('missedQuestions') && isOnlyTest);
+}
+
+/** Flight reviews and instrument checks, asked for or made necessary by time gone by. */
+export function readReviews({ lapses, about, names, needs, denies, knows, learn }: Scenario): void {
+  const lapse =
+    about('instrumentCurrency').find(({ stance }) => stance !== 'done') ??
+    lapses.find(
+      ({ topic, clause }) => /^(instrument|lapsed)$/.test(topic) && /curren/.test(clause.text)
+    );
+  const isRated = names('instrument', 'instrumentCurrency') && !knows('sport', 'sportInstructor');
+  if (needs('instrumentCheck') || (isRated && names('proficiencyCheck'))) learn('instrumentCheck');
+  else if (lapse && isRated && !denies('instrumentCheck')) {
+    // Currency lasts six months from the last approach, and for six more it returns without a check.
+    const grace = /^(?:hasnt|not?) /.test(lapse.words) ? YEAR : YEAR / 2;
+    learn((daysIn(lapse.clause.text) ?? YEAR) < grace ? 'instrumentGrace' : 'instrumentCheck');
   }
 
-  const sportRules = scenario.knows('sport', 'sportInstructor');
-  const check = scenario.about('proficiencyCheck')[0];
-  if (check && sportRules) {
-    scenario.learn(
-      /\bpassed\b/.test(scenario.clauseOf(check)) ? 'passedProficiencyCheck' : 'proficiencyCheck'
-    );
-  }
-  const instruments =
-    scenario.needs('instrumentCheck') ||
-    (check !== undefined && !sportRules && scenario.names('instrument'));
-  scenario.learn('instrumentCheck', instruments && !failed.has('instrumentCheck'));
-  scenario.learn('wings', scenario.names('wings'));
-  const returning =
-    scenario.knows('layoff') &&
-    !scenario.knows('student', 'recreational', 'practical') &&
-    !scenario.names('flightReview', 'instrumentCheck') &&
-    scenario.says(OVER_TWO_YEARS);
-  scenario.learn(
-    'flightReview',
-    (scenario.needs('flightReview') || returning) &&
-      !failed.has('flightReview') &&
-      !scenario.knows('wings')
-  );
-  scenario.learn('fundamentals', scenario.needs('fundamentals') && !failed.has('fundamentals'));
-  scenario.learn('homeStudy', scenario.names('homeStudy'));
-  scenario.learn('perfectScore', scenario.names('perfectScore'));
-  scenario.learn(
-    'missedQuestions',
-    scenario.wants('missedQuestions') && failed.size === 0 && !scenario.knows('firstSolo')
-  );
+  const away = about('layoff')[0]?.clause.text ?? '';
+  const isReturning =
+    ((daysIn(away) ?? 0) >= 2 * YEAR || /\b(?:19|20)\d\d\b/.test(away)) &&
+    !knows('student', 'recreational') &&
+    !names('flightReview', 'instrumentCheck', 'practical');
+  learn('flightReview', (needs('flightReview') || isReturning) && !knows('wings'));
 }

@@ -1,77 +1,86 @@
+import type { Mention } from './mentions';
 import type { Scenario } from './scenario';
 
 const NEARBY_NM = 25;
 const REPEATED_NM = 50;
 const KM_PER_NM = 1.852;
 
-const AIRPORT_CODE = '(?!keep|kick|kid|kin|know|knew)k[a-z]{3}';
+const CODE = '(?!keep|kick|kid|kin|know|knew)k[a-z]{3}';
+const THERE_AND_BACK = new RegExp(`\\b(?:${CODE} (?:to )?${CODE}|round (?:trip|robin))\\b`);
 const NOT_A_PLACE =
   'an?|the|his|her|their|my|our|class|be|do|get|go|keep|make|build|practi[cs]e|work|finish|stay|see|solo|fly|start|meet|prep\\w*|night|\\d+';
-/** A trip that is named by where it goes, with no distance. */
 const TO_A_PLACE = new RegExp(
-  `\\b(?:(?:to|${AIRPORT_CODE}) ${AIRPORT_CODE}|(?:solo|fly|flying|trip|hop) (?:(?:over|up|down|out) )?to (?!(?:${NOT_A_PLACE})\\b)\\w+|round (?:trip|robin))\\b`
+  `\\b(?:to ${CODE}|(?:solo|fly|flying|trip|hop) (?:(?:over|up|down|out) )?to (?!(?:${NOT_A_PLACE})\\b)\\w+)\\b`
 );
+const STAYS_HOME = /\b(?:practice area|stay\w* (?:within|in the pattern))\b/;
+const NOT_THE_FIRST =
+  /\b(?:second|third|fourth|another|next|subsequent)(?: (?:solo|long|short))* xc|\bnot(?: his| her| the| their)? first\b|\b(?:covering|filling in)\b/;
+const PASSING = /\b(?:through|transit\w*|cross(?:es|ing)?|overfl\w+|corridor|airspace only)\b/;
+const LANDS_THERE =
+  /\b(?:airport|field|land\w*|based|tower\w*|primary|pattern|(?:to|at|into|from|out of)(?: (?:an?|the|our))?(?: \w+)? (?:class \w+|charlie|delta)(?! airspace))\b/;
+const LANDS_AFTER =
+  /\b(?:and|then) land\w* (?:there|at (?:the )?(?:primary|class))|class b airport/;
 
-/** The longest distance named. "Over 50 nm" is a little more than 50. */
-function distanceNm({ text }: Scenario): number | undefined {
-  const distances = [
-    ...text.matchAll(/\b(over |beyond |than |past |outside )?(\d+(?:\.\d+)?) (nm|km)\b/g),
-  ].map(
-    ({ 1: more, 2: amount, 3: unit, index }) =>
-      Number(amount) / (unit === 'km' ? KM_PER_NM : 1) +
-      (more && !/(?:less|no more|not more) $/.test(text.slice(0, index)) ? 1 : 0)
-  );
-  return distances.length > 0 ? Math.max(...distances) : undefined;
+/** "Over 50 nm" is a little more than 50. */
+const nauticalMiles = ({ words, before }: Mention): number =>
+  parseFloat(words) / (words.endsWith('km') ? KM_PER_NM : 1) +
+  Number(/\b(?:over|beyond|past|(?<!no |not )(?:more|farther|further) than) $/.test(before));
+
+/** How far from home the flight goes, how often, and whether by night. */
+export function readTrip({
+  flightText,
+  having,
+  wants,
+  denies,
+  says,
+  knows,
+  learn,
+}: Scenario): void {
+  // "Hasn't been on a solo XC yet" asks for one, unless something else is asked for.
+  const isAskedFor = (step: 'night' | 'crossCountry') =>
+    wants(step) ||
+    (having('lacking', step).some(({ clause }) => /solo/.test(clause.text)) &&
+      !wants('firstSolo', 'night', 'crossCountry'));
+  learn('night', isAskedFor('night'));
+
+  // A first solo stays at the field, so a trip beside it has to be called solo too.
+  const called = isAskedFor('crossCountry') && (!wants('firstSolo') || wants('solo'));
+  const nm = Math.max(0, ...having('wanted', 'distance').map(nauticalMiles));
+  if (knows('recreational') && knows('certificated')) {
+    const isLocal = nm ? nm <= REPEATED_NM : /\blocal/.test(flightText);
+    return learn(isLocal ? 'localArea' : 'crossCountry', isLocal || called || nm > 0);
+  }
+  const elsewhere = wants('otherAirport');
+  if (!called && !elsewhere && (wants('firstSolo') || STAYS_HOME.test(flightText))) return;
+
+  const toAPlace = TO_A_PLACE.test(flightText) && wants('solo');
+  const repeated = wants('repeated') && (called || elsewhere || toAPlace || nm > 0);
+  const forLandings = elsewhere || (toAPlace && /\b(?:landings|pattern)\b/.test(flightText));
+  if (!called && (nm ? nm <= NEARBY_NM : forLandings && !repeated)) return learn('nearbyAirport');
+  if (!called && denies('crossCountry')) return;
+  if (!called && !nm && !repeated && !THERE_AND_BACK.test(flightText))
+    return learn('distanceUnknown', toAPlace);
+
+  // A dual cross-country comes before the first solo one.
+  const wasAlone = ({ clause, before }: Mention) =>
+    /solo|endorse|signed/.test(clause.text) && !/dual/.test(before);
+  learn('crossCountry');
+  learn('repeatedRoute', repeated && nm <= REPEATED_NM);
+  learn('laterCrossCountry', having('done', 'crossCountry').some(wasAlone) || says(NOT_THE_FIRST));
 }
 
-/** "Hasn't been on a solo XC yet" asks for one, unless it only describes a first solo's student. */
-export const lacksOnly = (scenario: Scenario, step: 'night' | 'crossCountry'): boolean =>
-  scenario
-    .about(step)
-    .some((mention) => mention.stance === 'lacking' && /solo/.test(scenario.clauseOf(mention))) &&
-  !scenario.wants('firstSolo');
-
-/** How far from home the flight goes, and how often. */
-export function readTrip(scenario: Scenario): void {
-  const distance = distanceNm(scenario);
-  const called = scenario.wants('crossCountry') || lacksOnly(scenario, 'crossCountry');
-  const repeated = scenario.wants('repeated');
-  const toAPlace = scenario.says(TO_A_PLACE) && scenario.wants('solo');
-  const forLandings =
-    scenario.wants('otherAirport') || (toAPlace && scenario.says(/\b(?:landings|pattern)\b/));
-  const near = distance === undefined ? forLandings && !repeated : distance <= NEARBY_NM;
-  const ruledOut = scenario.takes('denied', 'crossCountry') && !called;
-
-  if (scenario.knows('recreational') && scenario.knows('certificated')) {
-    scenario.learn(
-      'localArea',
-      distance === undefined ? scenario.says(/\blocal/) : distance <= REPEATED_NM
-    );
-    scenario.learn(
-      'crossCountry',
-      !scenario.knows('localArea') && (called || distance !== undefined)
-    );
-    return;
-  }
-  const staysHome =
-    scenario.says(/\b(?:practice area|stay\w* (?:within|in the pattern)|vis(?:ibility)?)\b/) &&
-    !scenario.wants('otherAirport');
-  const goesSomewhere = (distance !== undefined || toAPlace) && !staysHome;
-  const shuttle =
-    repeated &&
-    (called || scenario.wants('otherAirport') || goesSomewhere || scenario.says(/\broute\b/));
-
-  if (near && !called && !staysHome) scenario.learn('nearbyAirport');
-  else scenario.learn('crossCountry', called || (!ruledOut && (goesSomewhere || shuttle)));
-  if (!scenario.knows('crossCountry')) return;
-
-  scenario.learn('distanceUnknown', distance === undefined && !called);
-  scenario.learn('repeatedRoute', shuttle && (distance ?? 0) <= REPEATED_NM);
-  scenario.learn(
-    'laterCrossCountry',
-    scenario.takes('done', 'crossCountry') ||
-      scenario.says(
-        /\b(?:second|third|fourth|another|next|subsequent|last)(?: (?:solo|long|short))* xc|\bnot(?: his| her| the| their)? first\b|\bplanning(?: \w+)? only|\b(?:another|other) (?:cfi|instructor)s student|\bnot (?:my student|(?:his|her|their) (?:cfi|instructor))|\b(?:covering|filling in|subbing)\b/
-      )
-  );
+/** Controlled airspace, and whether the pilot lands in it or only passes through. */
+export function readAirspace({ flightText, having, wants, denies, knows, learn }: Scenario): void {
+  learn('classB', wants('classB'));
+  learn('towered', wants('towered'));
+  learn('noClassB', denies('classB') || wants('uncontrolled'));
+  const airspace = having('wanted', wants('classB') ? 'classB' : 'towered');
+  if (airspace.length === 0) return;
+  const passing =
+    /\b(?:no|not|without) land/.test(flightText) ||
+    airspace.every(({ clause }) => PASSING.test(clause.text)) ||
+    (wants('classB') && /\bclass [cd] (?:airport|field)/.test(flightText));
+  if ((passing ? LANDS_AFTER : LANDS_THERE).test(flightText)) learn('controlledAirport');
+  else if (passing) learn('passingThrough');
+  else learn('landingUnknown', wants('classB') && knows('student'));
 }

@@ -1,60 +1,95 @@
+import type { Clause } from './clauses';
 import type { Fact } from './facts';
-import { findMentions, type Mention } from './mentions';
-import type { Topic } from './phrases';
+import { findMentions, isRating, type Mention } from './mentions';
+import { REQUESTS, type Topic } from './phrases';
 import { plainWords } from './shorthand';
 
-/** A scenario being read: its words, and the facts learned from them so far. */
-export class Scenario {
-  readonly text: string;
-  readonly mentions: Mention[];
-  readonly facts = new Set<Fact>();
+const FLYING =
+  /\b(?:wants?|needs?|fly|flying|land\w*|go|going|depart\w*|return\w*|stop\w*|stay\w*|based|operate|out of|it (?:is|will))\b/;
+const OF_THE_PILOT =
+  /^(student|certificated|foreignStudent|homeStudy|perfectScore|lapsed|paperwork)$/;
 
-  constructor(typed: string) {
-    this.text = plainWords(typed);
-    this.mentions = findMentions(this.text);
-  }
+/**
+ * Finds what is asked for. Only the clauses about that flight or test may then qualify it; the
+ * others tell at most who the pilot is and what is behind them.
+ */
+function withoutAsides(all: Mention[]) {
+  const requests = all.filter(
+    ({ topic, stance, aside }) =>
+      REQUESTS.includes(topic) && /wanted|lacking/.test(stance) && aside !== 'unrelated'
+  );
+  const isDirect = requests.some(({ aside, stance }) => !aside && stance === 'wanted');
+  const asking = requests.filter(({ aside }) => !isDirect || !aside).map(({ clause }) => clause);
+  const isAside = ({ aside, clause }: Mention) =>
+    aside === 'unrelated' || (aside === 'side' && (isDirect || !asking.includes(clause)));
+  const isOnTopic = (clause: Clause) =>
+    asking.includes(clause) ||
+    (clause.subject !== 'other' && !all.some((one) => one.clause === clause && isAside(one)));
+  const isOfFlight = (clause: Clause) =>
+    asking.includes(clause) ||
+    (isOnTopic(clause) && (clause.subject !== 'pilot' || !asking[0] || FLYING.test(clause.text)));
+  const counts = (one: Mention) =>
+    isOfFlight(one.clause) ||
+    one.stance !== 'wanted' ||
+    isRating(one) ||
+    OF_THE_PILOT.test(one.topic);
+  return { mentions: all.filter((one) => !isAside(one) && counts(one)), isOnTopic, isOfFlight };
+}
 
-  /** The mentions of these topics that are not denied. */
-  about(...topics: Topic[]): Mention[] {
-    return this.mentions.filter(
-      ({ topic, stance }) => topics.includes(topic) && stance !== 'denied'
-    );
-  }
+/** What a word such as "expired" or "failed" is said of: the nearest candidate in its statement. */
+export function saidOf(
+  word: Mention,
+  candidates: Mention[],
+  clause = word.clause
+): Mention | undefined {
+  const gap = ({ start, end }: Mention) => Math.max(start - word.end, word.start - end);
+  const [nearest] = candidates
+    .filter((one) => one.clause === clause)
+    .sort((a, b) => gap(a) - gap(b));
+  return nearest ?? (clause.continues && saidOf(word, candidates, clause.continues));
+}
 
-  names(...topics: Topic[]): boolean {
-    return this.about(...topics).length > 0;
-  }
+const EXPIRES = /^solo|Solo$|^paperwork|^night$|^instrument(Currency)?$|^flightReview|^knowledge/;
 
-  takes(stance: Mention['stance'], ...topics: Topic[]): boolean {
-    return this.mentions.some(
-      (mention) => mention.stance === stance && topics.includes(mention.topic)
-    );
-  }
+export type Scenario = ReturnType<typeof openScenario>;
 
-  wants(...topics: Topic[]): boolean {
-    return this.takes('wanted', ...topics);
-  }
-
-  /** Asked for, or said to be missing, and nowhere said to be held. */
-  needs(topic: Topic): boolean {
-    return this.takes('lacking', topic) || (this.wants(topic) && !this.takes('done', topic));
-  }
-
-  says(pattern: RegExp): boolean {
-    return pattern.test(this.text);
-  }
-
-  /** The clause that holds a mention. */
-  clauseOf({ start, end }: Mention): string {
-    const opening = /[^,;]*$/.exec(this.text.slice(0, start))?.[0] ?? '';
-    return opening + this.text.slice(start, end) + this.text.slice(end).replace(/[,;].*/, '');
-  }
-
-  knows(...facts: Fact[]): boolean {
-    return facts.some((fact) => this.facts.has(fact));
-  }
-
-  learn(fact: Fact, when = true): void {
-    if (when) this.facts.add(fact);
-  }
+/** A scenario being read: questions to put to its words, and the facts learned from them so far. */
+export function openScenario(typed: string) {
+  const { found, clauses } = findMentions(plainWords(typed));
+  const { mentions, isOnTopic, isOfFlight } = withoutAsides(found);
+  const textOf = (some: Clause[]) => some.map((clause) => clause.text).join('');
+  const text = textOf(clauses.filter(isOnTopic));
+  const facts = new Set<Fact>();
+  const having = (stance: Mention['stance'], ...topics: Topic[]) =>
+    mentions.filter((one) => one.stance === stance && topics.includes(one.topic));
+  const any =
+    (stance: Mention['stance']) =>
+    (...topics: Topic[]) =>
+      having(stance, ...topics).length > 0;
+  const [wants, lacks, has, denies] = [any('wanted'), any('lacking'), any('done'), any('denied')];
+  const stated = mentions.filter(({ stance }) => stance !== 'denied');
+  const about = (...topics: Topic[]) => stated.filter(({ topic }) => topics.includes(topic));
+  const expiring = stated.filter(({ topic }) => EXPIRES.test(topic));
+  return {
+    mentions,
+    facts,
+    text,
+    having,
+    wants,
+    lacks,
+    has,
+    denies,
+    about,
+    flightText: textOf(clauses.filter(isOfFlight)),
+    ratings: stated.filter(isRating),
+    /** What is said to have run out. A lapse of nothing named stands for itself. */
+    lapses: having('wanted', 'lapsed').map((word) => saidOf(word, expiring) ?? word),
+    names: (...topics: Topic[]) => about(...topics).length > 0,
+    /** Asked for, or said to be missing, and nowhere said to be held. */
+    needs: (topic: Topic) => lacks(topic) || (wants(topic) && !has(topic)),
+    wantsBesides: (...topics: Topic[]) => wants(...REQUESTS.filter((one) => !topics.includes(one))),
+    says: (pattern: RegExp) => pattern.test(text),
+    knows: (...some: Fact[]) => some.some((fact) => facts.has(fact)),
+    learn: (fact: Fact, when = true) => void (when && facts.add(fact)),
+  };
 }

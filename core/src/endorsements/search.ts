@@ -7,6 +7,9 @@ const citation = (text: string) => text.toLowerCase().replace(/[^a-z0-9.]/g, '')
 
 const spaced = (text: string) => ` ${text.toLowerCase().replace(/[^a-z0-9]+/g, ' ')}`;
 
+/** The titles spell out what instructors shorten. */
+const SPELLED_OUT: Record<string, string> = { cfi: 'instructor', cfii: 'instrument instructor' };
+
 const prepared = new WeakMap<Endorsement, { title: string; whole: string }>();
 
 function textsOf(endorsement: Endorsement) {
@@ -30,14 +33,19 @@ export function searchLibrary(
   const exact = own.filter(({ code }) => compact(code) === compact(query));
   if (exact.length > 0) return exact;
   if (compact(query) === '') return query.trim() === '' ? own : [];
-  if (/\d\.\d/.test(query) && !/[a-z]{4}/i.test(query)) {
-    const cited = citation(query.slice(query.search(/\d+\.\d/)));
-    return own.filter(({ regulation }) => citation(regulation).includes(cited));
-  }
+  // Whatever stands before a section's number, as "Part", "FAR" or "14 CFR §", only introduces it.
+  const [section] = /\d+\.\d+(?: ?\(\w*\)?|[a-z]\d?\b| [a-z]\b)*/i.exec(query) ?? [];
+  if (section)
+    return own.filter(({ regulation }) => citation(regulation).includes(citation(section)));
 
-  const readings = [query.toLowerCase(), plainWords(query)].map(
-    (reading) => reading.match(/[a-z0-9]+/g)?.filter((word) => word !== 'endorsement') ?? []
-  );
+  const wordsOf = (text: string) =>
+    text.match(/[a-z0-9]+/g)?.filter((word) => word !== 'endorsement') ?? [];
+  const plain = wordsOf(plainWords(query));
+  const readings = [
+    wordsOf(query.toLowerCase()),
+    plain,
+    plain.map((word) => SPELLED_OUT[word] ?? word),
+  ];
   const matching = (part: 'title' | 'whole') =>
     own.filter((entry) =>
       readings.some((words) => words.every((word) => textsOf(entry)[part].includes(` ${word}`)))

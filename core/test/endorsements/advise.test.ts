@@ -2,11 +2,17 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import content from '../../data/endorsements.json';
 import { AUTHORITIES } from '../../src/authorities';
-import { advise, endorsementLibrarySchema, scenarioProblem } from '../../src/endorsements';
+import {
+  advise,
+  endorsementLibrarySchema,
+  factsFor,
+  scenarioProblem,
+} from '../../src/endorsements';
+import { WITH_ASIDES } from './asides';
 import { COMMON, HURRIED } from './scenarios';
 
 const library = endorsementLibrarySchema.parse(content);
-const faa = (text) => advise(library, text, 'FAA');
+const faa = (text, corrections) => advise(library, text, 'FAA', corrections);
 const itemsOf = (advice) => advice.groups.flatMap(({ items }) => items);
 const numbers = (advice, wanted) =>
   itemsOf(advice)
@@ -38,7 +44,7 @@ describe('FAA scenarios', () => {
   it('groups by stage and says what it understood', () => {
     const advice = faa('1st solo xc, no night or bravo');
     expect(advice.groups.map(({ stage }) => stage)).toEqual(['PRE_SOLO', 'SOLO', 'XC']);
-    expect(advice.understood).toEqual(['Student pilot', 'Cross-country', 'Solo']);
+    expect(advice.understood).toEqual(['Student pilot', 'No Class B', 'Cross-country', 'Solo']);
     expect(advice.ruledOut).toEqual(['Night', 'Class B']);
     expect(itemsOf(advice).find(({ alternative }) => alternative)).toMatchObject({
       endorsement: { code: 'A.6' },
@@ -54,6 +60,61 @@ describe('FAA scenarios', () => {
   ])('says why nothing is signed: %s', (text, note) => {
     expect(faa(text).codes).not.toContain('A.73');
     expect(faa(text).notes.join(' ')).toMatch(note);
+  });
+});
+
+describe('a remark beside what is asked for', () => {
+  it.each(WITH_ASIDES)('%s', (text, sign) => expect(numbers(faa(text), 'sign')).toBe(sign));
+});
+
+describe('corrections', () => {
+  it.each([
+    ['Solo cross-country tomorrow night', { night: false }, '9 10'],
+    ['Student ready for first solo', { classB: true, controlledAirport: true }, '3 4 6 12 13'],
+    ['Student ready for first solo', { firstSolo: false, soloRenewal: true }, '7'],
+    ['Wants to solo our glider', { certificated: true, newCategory: true }, '76'],
+    ['Something it cannot read', { firstSolo: true }, '3 4 6'],
+    ['needs the 61.31(i)', { 'A.75': false }, ''],
+  ])('%s, %o', (text, corrections, sign) => {
+    expect(numbers(faa(text, corrections), 'sign')).toBe(sign);
+  });
+
+  it('works the answer out from the facts shown, and from nothing else', () => {
+    for (const [text] of [...HURRIED, ...WITH_ASIDES]) {
+      const { facts, groups } = faa(text);
+      const all = (holds) => Object.fromEntries(facts.map(({ id }) => [id, holds]));
+      expect(faa(text, all(false)).groups, text).toEqual([]);
+      expect(faa('Nothing to read here', all(true)).groups, text).toEqual(groups);
+    }
+  });
+
+  it("offers only facts that the authority's rules use", () => {
+    const offered = (authority) => factsFor(library, authority).map(({ id }) => id);
+    expect(offered('FAA')).toEqual(expect.arrayContaining(['tailwheel', 'practical:private']));
+    expect(offered('TC')).toContain('firstSolo');
+    expect(offered('TC')).not.toContain('tailwheel');
+  });
+});
+
+describe('where two readings remain', () => {
+  it.each([
+    ['student solo to Boulder', '', { nearbyAirport: '8', crossCountry: '9 10' }],
+    ['student solo, class B airspace', '12', { controlledAirport: '12 13', passingThrough: '12' }],
+    ['needs the knowledge test signoff', '', { 'knowledge:instrument': '42' }],
+    ['checkride on Friday', '1 2', { 'practical:commercial': '1 2 39' }],
+  ])('asks, and signs only what every reading needs: %s', (text, sign, answered) => {
+    const advice = faa(text);
+    expect(numbers(advice, 'sign')).toBe(sign);
+    expect(advice.questions).toHaveLength(1);
+    for (const [id, signed] of Object.entries(answered)) {
+      expect(advice.questions[0].answers.map((answer) => answer.id)).toContain(id);
+      const after = faa(text, { [id]: true });
+      expect([numbers(after, 'sign'), after.questions]).toEqual([signed, []]);
+    }
+  });
+
+  it('offers both kinds of endorsement for a trip with no distance', () => {
+    expect(numbers(faa('student solo to Boulder'), 'onlyIf')).toBe('8 9 10');
   });
 });
 

@@ -53,6 +53,10 @@ describe('searching', () => {
 
   it('finds a whole section, nothing for nonsense, and only the chosen authority', () => {
     expect(search('61.93')).toEqual(['A.8', 'A.9', 'A.10', 'A.11']);
+    for (const query of ['Part 61.87', '14 CFR § 61.87', 'FAR 61.87', 'section 61.87'])
+      expect(search(query)).toEqual(search('61.87'));
+    expect(search('CFI')).toEqual(expect.arrayContaining(['A.45', 'A.46', 'A.47', 'A.49']));
+    expect(search('cfii')[0]).toBe('A.48');
     expect(search('zeppelin')).toEqual([]);
     expect(search('(*')).toEqual([]);
     expect(search('solo', 'CAANZ')).toEqual(['CAR 61.105']);

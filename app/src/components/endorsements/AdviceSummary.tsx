@@ -1,17 +1,22 @@
-import { NEED_NAMES, type Advice } from '@preflight/core/endorsements';
+import { NEED_NAMES, type Advice, type LabelledFact } from '@preflight/core/endorsements';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '@components/common/Badge';
+import { Button } from '@components/common/Button';
 import { Fact } from '@components/common/Fact';
 import { Column, Divider, Row } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
-import { Note } from '@components/common/Txt';
+import { Note, Txt } from '@components/common/Txt';
+import { FactChips } from './FactChips';
+
+interface Props {
+  advice: Advice;
+  choices: LabelledFact[];
+  onCorrect: (id: string, holds: boolean) => void;
+}
 
 /** What the advisor read, so that a misreading shows, and its answer in a line or two. */
-export const AdviceSummary = ({ advice }: { advice: Advice }) => {
+export const AdviceSummary = ({ advice, choices, onCorrect }: Props) => {
   const { t } = useTranslation('endorsements');
-  const { understood, ruledOut, groups, codes } = advice;
-  if (understood.length + ruledOut.length === 0) return null;
-
+  const { facts, questions, ruledOut, groups, codes } = advice;
   const items = groups.flatMap((group) => group.items);
   const lineFor = (need: 'sign' | 'hold') => {
     const named = items
@@ -24,12 +29,19 @@ export const AdviceSummary = ({ advice }: { advice: Advice }) => {
 
   return (
     <Panel title={t('understood')} testID="understood">
-      <Row wrap>
-        {understood.map((label) => (
-          <Badge key={label} quiet tone="notice" label={label} />
-        ))}
-      </Row>
+      <FactChips facts={facts} choices={choices} onCorrect={onCorrect} />
       {ruledOut.length > 0 && <Note>{t('ruledOut', { topics: ruledOut.join(', ') })}</Note>}
+      {questions.map(({ text, answers }) => (
+        <Column key={text}>
+          <Divider />
+          <Txt weight="bold">{text}</Txt>
+          <Row wrap>
+            {answers.map(({ id, label }) => (
+              <Button key={id} kind="outlined" label={label} onPress={() => onCorrect(id, true)} />
+            ))}
+          </Row>
+        </Column>
+      ))}
       {codes.length > 0 && (
         <>
           <Divider />

@@ -2,7 +2,9 @@ import { AUTHORITY_NAMES, type Authority } from '@preflight/core/authorities';
 import {
   NO_MATCH,
   advise,
+  factsFor,
   scenarioProblem,
+  type Corrections,
   type EndorsementLibrary,
 } from '@preflight/core/endorsements';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -21,6 +23,8 @@ export interface Question {
   text: string;
   /** Once asked, the answer follows each edit, so that it never stands under another scenario. */
   asked: boolean;
+  /** They belong to this text, and go when it changes. */
+  corrections?: Corrections;
 }
 
 interface Props {
@@ -33,12 +37,15 @@ interface Props {
 
 export const Advisor = ({ library, authority, question, onChange, onBrowse }: Props) => {
   const { t } = useTranslation('endorsements');
-  const { text, asked } = useDeferredValue(question);
+  const { text, asked, corrections } = useDeferredValue(question);
   const problem = asked ? scenarioProblem(text) : undefined;
   const advice = useMemo(
-    () => (asked && !problem ? advise(library, text, authority) : undefined),
-    [asked, problem, library, text, authority]
+    () => (asked && !problem ? advise(library, text, authority, corrections) : undefined),
+    [asked, problem, library, text, authority, corrections]
   );
+  const choices = useMemo(() => factsFor(library, authority), [library, authority]);
+  const correct = (id: string, holds: boolean) =>
+    onChange({ ...question, corrections: { ...question.corrections, [id]: holds } });
 
   const ask = () => {
     if (!scenarioProblem(question.text)) Keyboard.dismiss();
@@ -62,7 +69,7 @@ export const Advisor = ({ library, authority, question, onChange, onBrowse }: Pr
       </Panel>
       {advice && (
         <>
-          <AdviceSummary advice={advice} />
+          <AdviceSummary advice={advice} choices={choices} onCorrect={correct} />
           {advice.notes.map((note) => (
             <Strip key={note} tone="notice" text={note} />
           ))}

@@ -42,11 +42,15 @@ function itemLines({ endorsement, need, condition, alternative }: AdvisedEndorse
   ];
 }
 
-function toText({ understood, ruledOut, groups, notes }: Advice, source: string): string {
+function toText(
+  { understood, ruledOut, questions, groups, notes }: Advice,
+  source: string
+): string {
   const listed = (name: string, labels: string[]) =>
     labels.length > 0 ? [`${name}: ${labels.join('; ')}`] : [];
   const paragraphs = [
     [...listed('Understood', understood), ...listed('Ruled out', ruledOut)],
+    questions.map(({ text }) => `${text} Say so in the scenario for an exact answer.`),
     ...groups.map(({ stage, items }) => [STAGE_NAMES[stage], ...items.flatMap(itemLines)]),
     groups.length === 0 ? [NO_MATCH] : [],
     [...notes, source],
