@@ -16,6 +16,7 @@ import logbook from './en/logbook.json';
 import planning from './en/planning.json';
 import settings from './en/settings.json';
 import setup from './en/setup.json';
+import timeline from './en/timeline.json';
 
 const en = {
   account,
@@ -34,6 +35,7 @@ const en = {
   planning,
   settings,
   setup,
+  timeline,
 };
 
 declare module 'i18next' {

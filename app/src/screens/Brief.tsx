@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { BriefingActions } from '@components/actions/BriefingActions';
 import { BriefingBody, useBriefingResult } from '@components/briefing';
 import { BriefingSkeleton } from '@components/briefing/BriefingSkeleton';
+import { useChosenTime } from '@components/briefing/time/useChosenTime';
 import { Button } from '@components/common/Button';
 import { EmptyState } from '@components/common/EmptyState';
 import { GlyphButton } from '@components/common/GlyphButton';
@@ -22,7 +23,9 @@ export const Brief = () => {
   const screens = useScreens();
   const id = useAppSelector(selectBriefedId);
   const { snapshot, loading, unknown, reload } = useLiveSnapshot(id);
-  const result = useBriefingResult(snapshot, useMinute());
+  const now = useMinute();
+  const { at, choose } = useChosenTime(id, now);
+  const result = useBriefingResult(snapshot, now, at);
   const name = snapshot?.airport.name ?? '';
   const search = () => screens.navigate('Search', { opens: 'briefing' });
 
@@ -53,6 +56,7 @@ export const Brief = () => {
           key={id}
           result={result}
           onEditMinimums={() => screens.navigate('Minimums')}
+          onChooseTime={choose}
           refresh={{ loading, reload }}
           actions={<BriefingActions result={result} />}
         />

@@ -7,15 +7,15 @@ import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
 import { Button } from '@components/common/Button';
 import { FormField } from '@components/common/FormField';
-import { Row } from '@components/common/Layout';
+import { Column } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
-import { Pills } from '@components/common/Pills';
 import { RecordForm } from '@components/common/RecordForm';
 import { Strip } from '@components/common/Strip';
 import { useToast } from '@components/common/Toast';
 import { ToggleRow } from '@components/common/ToggleRow';
 import { Note } from '@components/common/Txt';
 import { minimumsFields, type LimitField } from '@components/settings/minimumsFields';
+import { SetPills } from '@components/settings/SetPills';
 import { useParams, useScreens } from '@navigators/routing';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import {
@@ -87,12 +87,10 @@ export const Minimums = () => {
       }>
       {sets.length === 0 && <Strip tone="amber" text={t('minimums.defaultsNote')} />}
       {stored && (
-        <Row wrap spread>
+        <Column gap="xs">
           {!isLast && (
-            <Pills
+            <SetPills
               label={t('minimums.editWhich')}
-              choices={sets.map((set) => set.id)}
-              nameOf={(choice) => sets.find((set) => set.id === choice)!.name}
               value={id}
               onChange={(other) => other !== id && edit(other)}
             />
@@ -105,7 +103,7 @@ export const Minimums = () => {
               onPress={() => edit(uuid.v4())}
             />
           )}
-        </Row>
+        </Column>
       )}
       {implausibleLimits(edited.minimums, units).map((limit) => (
         <Strip key={limit} tone="red" text={t('minimums.implausible', { limit })} />

@@ -11,7 +11,7 @@ import {
   type TfrArea,
 } from '../tfrs';
 import type { Instant } from '../time';
-import type { Wording } from '../units';
+import { withPilotUnits, type Wording } from '../units';
 import { emptyText, NOTAM_TYPE_NAMES, type AirportRequest } from '../verdict';
 import { counted, saying } from './parts';
 import type { DocumentLine, DocumentSection } from './types';
@@ -67,9 +67,9 @@ export function tfrSection(
   };
 }
 
-export function notamSection({ briefing, wording, now }: AirportRequest): DocumentSection {
+export function notamSection({ briefing, wording, now, window }: AirportRequest): DocumentSection {
   const { airport } = briefing;
-  const notams = digest(briefing.notams, now);
+  const notams = digest(briefing.notams, window.from);
   const section = { topic: 'notams', title: 'NOTAMs' } as const;
   if (notams.length === 0) return { ...section, ...saying(emptyText(briefing, 'notam')) };
 
@@ -83,10 +83,10 @@ export function notamSection({ briefing, wording, now }: AirportRequest): Docume
         // Worded only when read: the card and the voice need none of what may be hundreds.
         {
           get text() {
-            return `${notam.id} ${plainText(notam)}`.trim();
+            return `${notam.id} ${withPilotUnits(plainText(notam), wording.units)}`.trim();
           },
           get aside() {
-            return statusText(notam, wording, now, airport);
+            return statusText(notam, wording, now, airport, window.from);
           },
         },
         { style: 'raw', text: notam.text },
@@ -97,7 +97,7 @@ export function notamSection({ briefing, wording, now }: AirportRequest): Docume
       // A few of many would read as all of them.
       ...(closures.length <= CLOSURES_IN_OVERVIEW ? closures : []).map(
         (notam) =>
-          `${headline(notam, { ...wording, timeZone: undefined }, now, airport).replace(/\.$/, '')}.`
+          `${headline(notam, { ...wording, timeZone: undefined }, window.from, airport).replace(/\.$/, '')}.`
       ),
     ],
   };

@@ -1,5 +1,5 @@
 import type { AirportResult } from '@preflight/core/briefing';
-import { useCallback, useState } from 'react';
+import { useCallback, useDeferredValue, useRef, useState } from 'react';
 import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 import { useTheme } from '@assets/theme';
 import { COLUMN_WIDTH, space } from '@assets/tokens';
@@ -12,6 +12,8 @@ import { TfrPanel } from './notices/TfrPanel';
 import { ConditionsPanel } from './reports/ConditionsPanel';
 import { ForecastPeriods } from './reports/ForecastPeriods';
 import { RunwayPanel } from './runways/RunwayPanel';
+import { ChosenTimeBar } from './time/ChosenTimeBar';
+import type { ChooseTime } from './time/useChosenTime';
 import { TrendPanel } from './trend/TrendPanel';
 import { useBriefingView } from './useBriefingView';
 import { useStagedDrawing } from './useStagedDrawing';
@@ -22,8 +24,11 @@ export const BriefingBody = ({
   result,
   ...controls
 }: { result: AirportResult } & VerdictControls) => {
-  const { refresh } = controls;
-  const { view, sheet } = useBriefingView(result, !refresh);
+  const { refresh, onChooseTime } = controls;
+  const { view: latest, sheet } = useBriefingView(result, !refresh);
+  // The verdict answers a tap at once, and the panels under it follow.
+  const view = useDeferredValue(latest);
+  const list = useRef<FlatList<DigestRow>>(null);
   const { rows, toggle } = useDigestRows(view);
   const { colors } = useTheme();
   const wide = useWide();
@@ -38,15 +43,25 @@ export const BriefingBody = ({
     setPulled(false);
   };
 
+  const chooseAndShow: ChooseTime = useCallback(
+    (at) => {
+      onChooseTime?.(at);
+      list.current?.scrollToOffset({ offset: 0, animated: false });
+    },
+    [onChooseTime]
+  );
+
   const renderRow = useCallback(
     ({ item }: { item: DigestRow }) => <DigestRowView row={item} view={view} onToggle={toggle} />,
     [view, toggle]
   );
 
-  const verdict = <VerdictSection view={view} {...controls} />;
+  const verdict = <VerdictSection view={latest} {...controls} />;
   const conditions = stage > 0 && <ConditionsPanel view={view} />;
   const runways = whole && <RunwayPanel view={view} />;
-  const forecast = whole && <ForecastPeriods view={view} />;
+  const forecast = whole && (
+    <ForecastPeriods view={view} onChooseTime={onChooseTime && chooseAndShow} />
+  );
   const tfrs = whole && <TfrPanel view={view} />;
   const header = wide ? (
     <Row top gap="m">
@@ -72,7 +87,11 @@ export const BriefingBody = ({
 
   return (
     <>
+      {!!latest.planned && onChooseTime && (
+        <ChosenTimeBar time={latest.planned} onNow={() => onChooseTime(undefined)} />
+      )}
       <FlatList
+        ref={list}
         testID="briefing"
         data={whole ? rows : []}
         renderItem={renderRow}

@@ -1,3 +1,4 @@
+import { formatHeight, formatVisibility } from '@preflight/core/units';
 import { VERDICT_NAMES } from '@preflight/core/verdict';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactNode } from 'react';
@@ -9,6 +10,8 @@ import { GlyphButton } from '@components/common/GlyphButton';
 import { Column, Row } from '@components/common/Layout';
 import { Sheet } from '@components/common/Sheet';
 import { Txt } from '@components/common/Txt';
+import { useAppSelector } from '@store/hooks';
+import { selectUnits } from '@store/settings';
 
 const VERDICTS = ['NO_GO', 'INCOMPLETE', 'CAUTION', 'GO'] as const;
 const CATEGORIES = ['VFR', 'MVFR', 'IFR', 'LIFR', 'UNKNOWN'] as const;
@@ -24,6 +27,11 @@ const Meaning = ({ text, children }: { text: string; children: ReactNode }) => (
 export const LegendButton = () => {
   const { t } = useTranslation('briefing');
   const [open, setOpen] = useState(false);
+  const units = useAppSelector(selectUnits);
+  const limits = {
+    ...Object.fromEntries([500, 1000, 3000].map((ft) => [`ft${ft}`, formatHeight(ft, units)])),
+    ...Object.fromEntries([1, 3, 5].map((sm) => [`sm${sm}`, formatVisibility(sm, units)])),
+  };
   return (
     <>
       <GlyphButton icon={Info} label={t('legend.title')} onPress={() => setOpen(true)} />
@@ -39,7 +47,7 @@ export const LegendButton = () => {
             {t('legend.categories')}
           </Txt>
           {CATEGORIES.map((category) => (
-            <Meaning key={category} text={t(`legend.${category}`)}>
+            <Meaning key={category} text={t(`legend.${category}`, { replace: limits })}>
               <CategoryBadge category={category} />
             </Meaning>
           ))}

@@ -1,6 +1,6 @@
 import type { AirportResult } from '@preflight/core/briefing';
 import { formatAge, formatDuration, type Instant } from '@preflight/core/time';
-import { outlookOf } from '@preflight/core/verdict';
+import { outlookOf, plannedTime } from '@preflight/core/verdict';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEvidence } from './useEvidence';
@@ -11,20 +11,29 @@ export type BriefingView = ReturnType<typeof useBriefingView>['view'];
 export function useBriefingView(result: AirportResult, saved: boolean) {
   const { t } = useTranslation('briefing');
   const { now } = result.request;
-  const { open: openEvidence, sheet } = useEvidence(result.wording, now, result.briefing.airport);
+  const at = result.verdict.window.from;
+  const { open: openEvidence, sheet } = useEvidence(
+    result.wording,
+    now,
+    result.briefing.airport,
+    at
+  );
   const view = useMemo(
     () => ({
       ...result,
       now,
+      /** The time judged: now, or the one that the pilot chose. */
+      at,
+      planned: plannedTime(result.request, result.wording),
       outlook: outlookOf(result.briefing, result.request),
       openEvidence,
       /** "Ago" would pass a saved briefing's reports off as current. */
-      ageOf: (at: Instant) =>
+      ageOf: (time: Instant) =>
         saved
-          ? t('beforeSaving', { duration: formatDuration(Math.max(0, now - at)) })
-          : formatAge(at, now),
+          ? t('beforeSaving', { duration: formatDuration(Math.max(0, now - time)) })
+          : formatAge(time, now),
     }),
-    [result, now, openEvidence, saved, t]
+    [result, now, at, openEvidence, saved, t]
   );
   return { view, sheet };
 }

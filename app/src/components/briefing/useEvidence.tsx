@@ -20,7 +20,7 @@ interface Opened {
 export type OpenEvidence = (evidence: Evidence, claim?: string) => void;
 
 /** A sheet that traces a statement back to its raw text. Render `sheet`, and call `open`. */
-export function useEvidence(wording: Wording, now: Instant, place?: Point) {
+export function useEvidence(wording: Wording, now: Instant, place?: Point, at = now) {
   const { t } = useTranslation('briefing');
   const [opened, setOpened] = useState<Opened>();
   const open: OpenEvidence = useCallback((evidence, claim) => setOpened({ evidence, claim }), []);
@@ -42,7 +42,14 @@ export function useEvidence(wording: Wording, now: Instant, place?: Point) {
       {evidence.kind === 'tfr' && <TfrDetails tfr={evidence.tfr} wording={wording} now={now} />}
       {evidence.kind === 'notams' &&
         evidence.notams.map((notam, index) => (
-          <NotamDetails key={index} notam={notam} wording={wording} now={now} place={place} />
+          <NotamDetails
+            key={index}
+            notam={notam}
+            wording={wording}
+            now={now}
+            at={at}
+            place={place}
+          />
         ))}
     </Sheet>
   );

@@ -5,8 +5,14 @@ import { notamStatus } from '../status';
 import type { Notam } from '../types';
 
 /** "In force now, until 14:00Z (07:00 local)", "From …", or why it is possibly in force. */
-export function statusText(notam: Notam, wording: Wording, now: Instant, place?: Point): string {
-  const status = notamStatus(notam, now, place);
+export function statusText(
+  notam: Notam,
+  wording: Wording,
+  now: Instant,
+  place?: Point,
+  judgedAt = now
+): string {
+  const status = notamStatus(notam, judgedAt, place);
   const time = (at: Instant) => formatZuluAndLocal(at, wording.timeZone, now);
   const until = (at?: Instant) => {
     if (at === undefined) return notam.undated ? 'with no times given' : 'until further notice';
@@ -14,7 +20,7 @@ export function statusText(notam: Notam, wording: Wording, now: Instant, place?:
   };
   switch (status.state) {
     case 'inForce':
-      return `In force now, ${until(status.until)}`;
+      return `In force ${judgedAt > now ? 'then' : 'now'}, ${until(status.until)}`;
     case 'upcoming':
       return notam.schedule?.problem
         ? `Possibly in force from ${time(status.from)}. ${notam.schedule.problem}`

@@ -1,7 +1,7 @@
 import type { Point } from '@preflight/core/geo';
 import { plainText, statusText, type Notam } from '@preflight/core/notams';
 import type { Instant } from '@preflight/core/time';
-import type { Wording } from '@preflight/core/units';
+import { withPilotUnits, type Wording } from '@preflight/core/units';
 import { Column } from '@components/common/Layout';
 import { Txt } from '@components/common/Txt';
 import { RawText } from '../reports/RawText';
@@ -12,15 +12,17 @@ interface Props {
   notam: Notam;
   wording: Wording;
   now: Instant;
+  /** The time judged, if it is not now. */
+  at?: Instant;
   place?: Point;
 }
 
-export const NotamDetails = ({ notam, wording, now, place }: Props) => (
+export const NotamDetails = ({ notam, wording, now, at = now, place }: Props) => (
   <Column gap="s">
-    <NotamStanding notam={notam} now={now} place={place} />
-    <Txt selectable>{plainText(notam)}</Txt>
+    <NotamStanding notam={notam} now={at} place={place} />
+    <Txt selectable>{withPilotUnits(plainText(notam), wording.units)}</Txt>
     <Sentence variant="small" ink="secondary">
-      {statusText(notam, wording, now, place)}
+      {statusText(notam, wording, now, place, at)}
     </Sentence>
     <RawText text={notam.text} />
   </Column>

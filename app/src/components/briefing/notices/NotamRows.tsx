@@ -1,4 +1,5 @@
 import { digest, groupByType, headline, type Notam, type NotamType } from '@preflight/core/notams';
+import { withPilotUnits } from '@preflight/core/units';
 import { NOTAM_TYPE_NAMES } from '@preflight/core/verdict';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
@@ -27,7 +28,7 @@ export type DigestRow = { key: string; last?: boolean } & (
   | { kind: 'notam'; notam: Notam }
 );
 
-export function useDigestRows({ briefing, now }: BriefingView) {
+export function useDigestRows({ briefing, at }: BriefingView) {
   const [openTypes, setOpenTypes] = useState(OPEN_AT_FIRST);
   const toggle = useCallback(
     (type: NotamType) =>
@@ -36,14 +37,16 @@ export function useDigestRows({ briefing, now }: BriefingView) {
       ),
     []
   );
-  const notams = useMemo(() => digest(briefing.notams, now), [briefing, now]);
+  const notams = useMemo(() => digest(briefing.notams, at), [briefing, at]);
   const rows = useMemo(() => {
     const all: DigestRow[] = [{ key: 'title', kind: 'title', count: notams.length }];
     for (const { type, notams: members } of groupByType(notams)) {
       const open = openTypes.includes(type);
       all.push({ key: type, kind: 'group', type, count: members.length, open });
       if (open)
-        members.forEach((notam, at) => all.push({ key: `${type} ${at}`, kind: 'notam', notam }));
+        members.forEach((notam, index) =>
+          all.push({ key: `${type} ${index}`, kind: 'notam', notam })
+        );
     }
     all[all.length - 1]!.last = true;
     return all;
@@ -60,7 +63,7 @@ interface Props {
 export const DigestRowView = memo(({ row, view, onToggle }: Props) => {
   const { t } = useTranslation('briefing');
   const styles = useStyles();
-  const { briefing, wording, now, openEvidence } = view;
+  const { briefing, wording, at, openEvidence } = view;
 
   if (row.kind === 'title') {
     const count = row.count > 0 && <Note>{row.count}</Note>;
@@ -97,8 +100,10 @@ export const DigestRowView = memo(({ row, view, onToggle }: Props) => {
         </Tap>
       ) : (
         <Entry testID="notam" onPress={() => openEvidence({ kind: 'notams', notams: [row.notam] })}>
-          <Sentence>{headline(row.notam, wording, now, briefing.airport)}</Sentence>
-          <NotamStanding notam={row.notam} now={now} place={briefing.airport} />
+          <Sentence>
+            {withPilotUnits(headline(row.notam, wording, at, briefing.airport), wording.units)}
+          </Sentence>
+          <NotamStanding notam={row.notam} now={at} place={briefing.airport} />
         </Entry>
       )}
     </View>

@@ -29,16 +29,18 @@ interface Props {
   located: { tfr: Tfr; areas: { area: TfrArea; proximity?: Proximity }[] };
   wording: Wording;
   now: Instant;
+  /** The time judged, if it is not now. */
+  at?: Instant;
   airport?: Point;
 }
 
 /** A row for a flush panel: a TFR by its nearest area. It opens the whole notice. */
-export const TfrCard = ({ located: { tfr, areas }, wording, now, airport }: Props) => {
-  const { t } = useTranslation('briefing');
+export const TfrCard = ({ located: { tfr, areas }, wording, now, at = now, airport }: Props) => {
+  const { t } = useTranslation(['briefing', 'timeline']);
   const stacked = useTheme().scale >= LARGE_TEXT;
   const { open, sheet } = useEvidence(wording, now);
   const [nearest] = areas;
-  const active = isTfrActive(tfr, now);
+  const active = isTfrActive(tfr, at);
   const tone = active && concernsPilots(tfr) ? 'red' : 'grey';
   const sketch = <TfrSketch tfr={tfr} airport={airport} tone={tone} />;
   const facts = nearest
@@ -56,7 +58,11 @@ export const TfrCard = ({ located: { tfr, areas }, wording, now, airport }: Prop
         {stacked && sketch}
         <Txt weight="medium">{tfrTitle(tfr)}</Txt>
         <Row wrap>
-          <Badge quiet tone={tone} label={t(active ? 'tfrs.active' : 'tfrs.inactive')} />
+          <Badge
+            quiet
+            tone={tone}
+            label={t(active ? 'tfrs.active' : at > now ? 'timeline:tfrInactive' : 'tfrs.inactive')}
+          />
           {nearest?.proximity && (
             <Txt variant="small" weight="bold" ink="title">
               {describeProximity(nearest.proximity)}

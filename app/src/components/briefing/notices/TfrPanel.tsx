@@ -8,12 +8,19 @@ import { Unfold } from '../Unfold';
 import type { BriefingView } from '../useBriefingView';
 import { TfrCard } from './TfrCard';
 
-export const TfrPanel = memo(({ view: { briefing, wording, now } }: { view: BriefingView }) => {
+export const TfrPanel = memo(({ view: { briefing, wording, now, at } }: { view: BriefingView }) => {
   const { t } = useTranslation('briefing');
   const main = briefing.tfrs.filter(({ tfr }) => concernsPilots(tfr));
   const others = briefing.tfrs.filter(({ tfr }) => !concernsPilots(tfr));
   const card = (located: LocatedTfr, index: number) => (
-    <TfrCard key={index} located={located} wording={wording} now={now} airport={briefing.airport} />
+    <TfrCard
+      key={index}
+      located={located}
+      wording={wording}
+      now={now}
+      at={at}
+      airport={briefing.airport}
+    />
   );
   const count = main.length > 0 && <Note>{main.length}</Note>;
   return (

@@ -10,7 +10,9 @@ import { Note } from '@components/common/Txt';
 import { Entry } from '../Entry';
 import { NothingListed } from '../NothingListed';
 import { Sentence } from '../Sentence';
+import type { ChooseTime } from '../time/useChosenTime';
 import type { BriefingView } from '../useBriefingView';
+import { OutlookLine } from '../verdict/OutlookLine';
 import { BorrowedNote } from './BorrowedNote';
 import { DecodedLines } from './DecodedLines';
 import { HourStrip } from './HourStrip';
@@ -18,8 +20,13 @@ import { PeriodHeading } from './PeriodHeading';
 import { RawText } from './RawText';
 import { periodStarts } from './ReportDetails';
 
+interface Props {
+  view: BriefingView;
+  onChooseTime?: ChooseTime;
+}
+
 /** The TAF: its hours, its periods and its text. */
-export const ForecastPeriods = memo(({ view }: { view: BriefingView }) => {
+export const ForecastPeriods = memo(({ view, onChooseTime }: Props) => {
   const { briefing, verdict, outlook, wording, now, openEvidence } = view;
   const { t } = useTranslation('briefing');
   const styles = useStyles();
@@ -51,15 +58,14 @@ export const ForecastPeriods = memo(({ view }: { view: BriefingView }) => {
         </Column>
       )}
       {outlook && (
-        <HourStrip hours={outlook.hours} window={verdict.window} timeZone={wording.timeZone} />
+        <HourStrip
+          hours={outlook.hours}
+          window={verdict.window}
+          timeZone={wording.timeZone}
+          onChoose={onChooseTime}
+        />
       )}
-      {outlook && verdict.goNoGo !== 'GO' && (
-        <Entry>
-          <Sentence variant="small" weight="medium" ink="title">
-            {outlook.text}
-          </Sentence>
-        </Entry>
-      )}
+      {verdict.goNoGo !== 'GO' && <OutlookLine view={view} onChoose={onChooseTime} />}
       {taf.periods
         .filter((period) => period.to > now)
         .map((period, index) => (

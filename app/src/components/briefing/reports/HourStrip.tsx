@@ -1,6 +1,17 @@
-import { formatLocal, formatZulu, formatZuluAndLocal, type TimeSpan } from '@preflight/core/time';
-import { categoryText, type OutlookHour } from '@preflight/core/verdict';
+import {
+  formatZulu,
+  formatZuluAndLocal,
+  HOUR,
+  localClock,
+  spansOverlap,
+  type TimeSpan,
+} from '@preflight/core/time';
+import { categoryText, SUN_EVENT_NAMES, type OutlookHour } from '@preflight/core/verdict';
+import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
+import Moon from 'lucide-react-native/icons/moon';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import Sunset from 'lucide-react-native/icons/sunset';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -9,55 +20,112 @@ import { themedStyles, useTheme } from '@assets/theme';
 import { space } from '@assets/tokens';
 import { Glyph } from '@components/common/Glyph';
 import { Row } from '@components/common/Layout';
+import { Tap } from '@components/common/Tap';
 import { Caption, Txt } from '@components/common/Txt';
+import type { ChooseTime } from '../time/useChosenTime';
+
+const MARKS = { minimums: X, closure: Ban, tfr: Ban };
+const SUN_ICONS = { dawn: Moon, sunrise: Sunrise, sunset: Sunset, dusk: Moon };
 
 interface Props {
   hours: OutlookHour[];
   window: TimeSpan;
   timeZone?: string;
+  /** Absent for a saved briefing. */
+  onChoose?: ChooseTime;
 }
 
-/** The forecast's category hour by hour, with the hours that the verdict covers marked. */
-export const HourStrip = ({ hours, window, timeZone }: Props) => {
-  const { t } = useTranslation('briefing');
-  const { tones } = useTheme();
+const Hour = ({
+  hour,
+  window,
+  timeZone,
+  onChoose,
+}: Omit<Props, 'hours'> & { hour: OutlookHour }) => {
+  const { t } = useTranslation(['briefing', 'timeline']);
   const styles = useStyles();
+  const { from, category, obstacle, night, sun } = hour;
+  const { fill, onFill } = useTheme().tones[CATEGORY_TONES[category]];
+  const inWindow = spansOverlap({ from, to: from + HOUR }, window);
+  const spoken = [
+    `${formatZuluAndLocal(from, timeZone)}: ${categoryText(hour)}`,
+    obstacle ? t(`timeline:obstacles.${obstacle}`) : t('forecast.within'),
+    night && t('timeline:night'),
+    ...sun.map(({ kind, at }) => `${SUN_EVENT_NAMES[kind]} ${formatZuluAndLocal(at, timeZone)}`),
+  ];
+  const Body = onChoose ? Tap : View;
+  return (
+    <Body
+      accessible
+      testID={`hour-${formatZulu(from)}`}
+      aria-label={spoken.filter(Boolean).join('. ')}
+      style={[styles.hour, inWindow && styles.inWindow]}
+      {...(onChoose && {
+        onPress: () => onChoose(from),
+        accessibilityHint: t('timeline:chooseHint'),
+      })}>
+      <Txt variant="small" weight="bold" ink="title">
+        {formatZulu(from).replace(':00', '')}
+      </Txt>
+      <Caption>{localClock(from, timeZone)}</Caption>
+      <View style={[styles.category, { backgroundColor: fill }]}>
+        <Txt variant="caption" weight="bold" style={{ color: onFill }}>
+          {category === 'UNKNOWN' ? t('forecast.unknownShort') : category}
+        </Txt>
+      </View>
+      <Glyph icon={obstacle ? MARKS[obstacle] : Check} ink={obstacle ? 'red' : 'green'} size={16} />
+      <View style={styles.light}>
+        {sun.map(({ kind, at }) => (
+          <Row key={kind} gap="none">
+            <Glyph icon={SUN_ICONS[kind]} ink="secondary" size={12} />
+            <Caption>{localClock(at, timeZone) ?? formatZulu(at)}</Caption>
+          </Row>
+        ))}
+        {night && sun.length === 0 && <Glyph icon={Moon} ink="secondary" size={12} />}
+      </View>
+    </Body>
+  );
+};
+
+/** The forecast hour by hour, with the hours that the verdict covers marked. A tap briefs one. */
+export const HourStrip = ({ hours, ...shared }: Props) => {
+  const { t } = useTranslation(['briefing', 'timeline']);
+  const styles = useStyles();
+  const isBarred = hours.some(({ obstacle }) => obstacle && obstacle !== 'minimums');
+  const keys = [
+    { icon: X, ink: 'red', label: t('timeline:obstacles.minimums'), shown: true },
+    { icon: Ban, ink: 'red', label: t('timeline:barred'), shown: isBarred },
+    {
+      icon: Moon,
+      ink: 'secondary',
+      label: t('timeline:night'),
+      shown: hours.some(({ night }) => night),
+    },
+  ] as const;
   return (
     <View style={styles.strip} testID="forecast-hours">
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        {hours.map((hour) => {
-          const { from, category, outside } = hour;
-          const { fill, onFill } = tones[CATEGORY_TONES[category]];
-          const standing = t(outside ? 'forecast.outside' : 'forecast.within');
-          return (
-            <View
-              key={from}
-              accessible
-              aria-label={`${formatZuluAndLocal(from, timeZone)}: ${categoryText(hour)}. ${standing}`}
-              style={[styles.hour, from < window.to && styles.inWindow]}>
-              <Txt variant="small" weight="bold" ink="title">
-                {formatZulu(from).replace(':00', '')}
-              </Txt>
-              <Caption>{formatLocal(from, timeZone)?.slice(0, 5)}</Caption>
-              <View style={[styles.category, { backgroundColor: fill }]}>
-                <Txt variant="caption" weight="bold" style={{ color: onFill }}>
-                  {category === 'UNKNOWN' ? t('forecast.unknownShort') : category}
-                </Txt>
-              </View>
-              <Glyph icon={outside ? X : Check} ink={outside ? 'red' : 'green'} size={16} />
-            </View>
-          );
-        })}
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled">
+        {hours.map((hour) => (
+          <Hour key={hour.from} hour={hour} {...shared} />
+        ))}
       </ScrollView>
       <Row wrap aria-hidden style={styles.key}>
         <Row gap="xs">
           <View style={[styles.swatch, styles.inWindow]} />
           <Caption>{t('forecast.inWindow')}</Caption>
         </Row>
-        <Row gap="xs" style={styles.keyItem}>
-          <Glyph icon={X} ink="red" size={14} />
-          <Caption>{t('forecast.outside')}</Caption>
-        </Row>
+        {keys.map(
+          ({ icon, ink, label, shown }) =>
+            shown && (
+              <Row key={label} gap="xs" style={styles.keyItem}>
+                <Glyph icon={icon} ink={ink} size={14} />
+                <Caption>{label}</Caption>
+              </Row>
+            )
+        )}
+        {shared.onChoose && <Caption>{t('timeline:tapAnHour')}</Caption>}
       </Row>
     </View>
   );
@@ -81,6 +149,7 @@ const useStyles = themedStyles(({ colors, scale }) => ({
     paddingVertical: space.s,
     borderRadius: 3,
   },
+  light: { alignItems: 'center', paddingTop: space.xs },
   keyItem: { flexShrink: 1 },
   key: { columnGap: space.l, rowGap: 0, paddingHorizontal: space.l, paddingVertical: space.s },
   swatch: { width: 14, height: 12, borderTopWidth: 3 },

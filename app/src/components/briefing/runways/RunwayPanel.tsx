@@ -1,6 +1,7 @@
 import { summarizeConditions } from '@preflight/core/reports';
+import { formatZulu } from '@preflight/core/time';
 import { formatLength, formatWindSpeed } from '@preflight/core/units';
-import { isOpen, isStale, runwayWinds, type RunwayWind } from '@preflight/core/verdict';
+import { isOpen, isStale, requestAt, runwaysThen } from '@preflight/core/verdict';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +11,7 @@ import { Badge } from '@components/common/Badge';
 import { Column, Row } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
 import { Tap } from '@components/common/Tap';
-import { Caption, Txt } from '@components/common/Txt';
+import { Caption, Note, Txt } from '@components/common/Txt';
 import type { BriefingView } from '../useBriefingView';
 import { RunwayRose } from './RunwayRose';
 
@@ -22,8 +23,10 @@ const Figure = ({ label, value, note }: { label: string; value: string; note?: s
   </Column>
 );
 
-const RunwayLine = ({ state, view }: { state: RunwayWind; view: BriefingView }) => {
-  const { t } = useTranslation(['briefing', 'common']);
+type RunwayState = ReturnType<typeof runwaysThen>['runways'][number];
+
+const RunwayLine = ({ state, view }: { state: RunwayState; view: BriefingView }) => {
+  const { t } = useTranslation(['briefing', 'common', 'timeline']);
   const styles = useStyles();
   const { runway, end, components, best, closedBy, limitedBy } = state;
   const { units } = view.wording;
@@ -57,6 +60,7 @@ const RunwayLine = ({ state, view }: { state: RunwayWind; view: BriefingView }) 
             {directional ? end.ident : runway.ident}
           </Txt>
           {best && <Badge quiet tone="green" label={t('runways.best')} />}
+          {state.tooShort && <Badge quiet tone="grey" label={t('timeline:tooShort')} />}
           {!isOpen(state) && <Badge tone="red" label={t('runways.closed')} />}
           {isOpen(state) && notams.length > 0 && (
             <Badge quiet tone="amber" label={t('runways.limited')} />
@@ -79,27 +83,36 @@ const RunwayLine = ({ state, view }: { state: RunwayWind; view: BriefingView }) 
   );
 };
 
-/** What the observed wind does on each runway. */
+/** What the wind does on each runway: the observed one, or the forecast for a chosen time. */
 export const RunwayPanel = memo(({ view }: { view: BriefingView }) => {
-  const { t } = useTranslation('briefing');
+  const { t } = useTranslation(['briefing', 'timeline']);
   const styles = useStyles();
-  const { briefing, wording, now } = view;
+  const { briefing, request, wording, now, at } = view;
   const metar = briefing.metar ?? briefing.nearestMetar?.report;
-  const wind = metar?.conditions.wind;
-  const runways = runwayWinds(briefing, now, wind);
-  const windText = wind ? summarizeConditions({ wind }, wording) : t('runways.noWind');
-  const source = briefing.metar ? undefined : briefing.nearestMetar?.stationIcao;
+  const {
+    wind,
+    forecast,
+    stationIcao: source,
+    runways,
+  } = runwaysThen(requestAt(briefing, request));
+  const windText = wind
+    ? summarizeConditions({ wind }, wording)
+    : t(forecast ? 'timeline:noForecastWind' : 'runways.noWind');
   return (
     <Panel
       flush
       testID="runways"
       title={t('runways.title')}
       aside={
-        metar &&
-        isStale(metar, now) && (
-          <Txt variant="small" ink="red">
-            {t('stale')}
-          </Txt>
+        forecast ? (
+          <Note>{t('timeline:forecastWind', { time: formatZulu(at, now) })}</Note>
+        ) : (
+          metar &&
+          isStale(metar, now) && (
+            <Txt variant="small" ink="red">
+              {t('stale')}
+            </Txt>
+          )
         )
       }>
       <Column gap="none" style={styles.picture}>

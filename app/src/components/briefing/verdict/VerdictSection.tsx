@@ -2,23 +2,27 @@ import { isStale } from '@preflight/core/verdict';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { themedStyles } from '@assets/theme';
-import { space, TOUCH_TARGET } from '@assets/tokens';
+import { StyleSheet } from 'react-native';
+import { space } from '@assets/tokens';
 import { GlyphButton } from '@components/common/GlyphButton';
 import { Column, Row } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
-import { Tap } from '@components/common/Tap';
-import { Caption, Txt } from '@components/common/Txt';
+import { Caption } from '@components/common/Txt';
 import { LegendButton } from '../LegendButton';
 import { Sentence } from '../Sentence';
+import { TimeRow } from '../time/TimeRow';
+import type { ChooseTime } from '../time/useChosenTime';
 import type { BriefingView } from '../useBriefingView';
 import { DataWarnings } from './DataWarnings';
 import { MarginTiles } from './MarginTiles';
+import { MinimumsHeading } from './MinimumsHeading';
+import { OutlookLine } from './OutlookLine';
 import { ReasonList } from './ReasonList';
 import { VerdictHero } from './VerdictHero';
 
 export interface VerdictControls {
   onEditMinimums?: () => void;
+  onChooseTime?: ChooseTime;
   /** Absent for a saved briefing. */
   refresh?: { loading: boolean; reload: () => Promise<void> };
   /** Under the verdict: what can be done with this briefing. */
@@ -27,7 +31,6 @@ export interface VerdictControls {
 
 const Ages = ({ view, refresh }: { view: BriefingView } & Pick<VerdictControls, 'refresh'>) => {
   const { t } = useTranslation('briefing');
-  const styles = useStyles();
   const { metar, takenAt } = view.briefing;
   const { now } = view;
   const stale = metar !== undefined && isStale(metar, now);
@@ -68,57 +71,25 @@ const Ages = ({ view, refresh }: { view: BriefingView } & Pick<VerdictControls, 
 
 /** The top of a briefing: banners, the verdict with its margins, and the other reasons. */
 export const VerdictSection = memo((props: VerdictControls & { view: BriefingView }) => {
-  const { view, onEditMinimums, refresh, actions } = props;
-  const { verdict, outlook, openEvidence } = view;
-  const { defaults } = view.request;
-  const { t } = useTranslation('briefing');
-  const styles = useStyles();
-  const { reasons, otherReasons: others, margins } = verdict;
-  const isWeatherOut = reasons.some(
-    ({ level, topic }) => level === 'NO_GO' && topic !== 'closure' && topic !== 'tfr'
-  );
+  const { view, onEditMinimums, onChooseTime, refresh, actions } = props;
+  const { verdict, planned, openEvidence } = view;
+  const { t } = useTranslation(['briefing', 'timeline']);
+  const { otherReasons: others, margins } = verdict;
+  const reach = verdict.coverage.nowOnly ? 'now' : 'window';
+  const caption = planned
+    ? t(`timeline:caption.${reach}`, { time: planned })
+    : t(`hero.${refresh ? 'live' : 'saved'}.${reach}`);
 
   return (
     <Column>
       {/* Reversed, so that the banners are on top and a screen reader still meets the verdict first. */}
       <Column style={styles.reversed}>
-        <VerdictHero
-          verdict={verdict}
-          caption={t(
-            `hero.${refresh ? 'live' : 'saved'}.${verdict.coverage.nowOnly ? 'now' : 'window'}`
+        <VerdictHero verdict={verdict} caption={caption} onEvidence={openEvidence}>
+          {verdict.goNoGo === 'NO_GO' && (
+            <OutlookLine view={view} onChoose={onChooseTime} testID="outlook" />
           )}
-          onEvidence={openEvidence}>
-          {isWeatherOut && outlook && (
-            <Sentence
-              variant="small"
-              weight="medium"
-              ink="title"
-              style={styles.outlook}
-              testID="outlook">
-              {outlook.text}
-            </Sentence>
-          )}
-          <Row wrap spread gap="none" style={styles.heading}>
-            <Txt
-              variant="small"
-              weight="medium"
-              ink="secondary"
-              role="heading"
-              style={styles.words}>
-              {t(defaults ? 'margins.defaults' : 'margins.yours')}
-            </Txt>
-            {onEditMinimums && (
-              <Tap
-                centred
-                aria-label={t('margins.editLabel')}
-                onPress={onEditMinimums}
-                style={styles.edit}>
-                <Txt variant="small" weight="bold" ink="accent">
-                  {t(defaults ? 'margins.set' : 'margins.edit')}
-                </Txt>
-              </Tap>
-            )}
-          </Row>
+          <TimeRow view={view} onChoose={onChooseTime} />
+          <MinimumsHeading request={view.request} onEdit={onEditMinimums} />
           <Column style={styles.tiles}>
             <MarginTiles margins={margins} onOpen={openEvidence} />
           </Column>
@@ -136,12 +107,8 @@ export const VerdictSection = memo((props: VerdictControls & { view: BriefingVie
   );
 });
 
-const useStyles = themedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   reversed: { flexDirection: 'column-reverse' },
-  outlook: { paddingHorizontal: space.l, paddingVertical: 10, backgroundColor: colors.selected },
-  heading: { minHeight: TOUCH_TARGET, alignContent: 'center', paddingHorizontal: space.s },
-  words: { padding: space.s },
-  edit: { paddingHorizontal: space.s },
   tiles: { paddingHorizontal: space.m },
   ages: { paddingLeft: space.l, paddingRight: space.xs, paddingVertical: space.xs },
-}));
+});

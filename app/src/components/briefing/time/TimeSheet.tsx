@@ -1,0 +1,69 @@
+import { readDeparture } from '@preflight/core/planning';
+import { formatZuluAndLocal } from '@preflight/core/time';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@components/common/Button';
+import { Field } from '@components/common/Field';
+import { Column } from '@components/common/Layout';
+import { Sheet } from '@components/common/Sheet';
+import { Note } from '@components/common/Txt';
+import { HourStrip } from '../reports/HourStrip';
+import type { BriefingView } from '../useBriefingView';
+import type { ChooseTime } from './useChosenTime';
+
+interface Props {
+  view: BriefingView;
+  onChoose: ChooseTime;
+  onClose: () => void;
+}
+
+/** Picks an hour of the forecast, or takes a typed time. */
+export const TimeSheet = ({ view, onChoose, onClose }: Props) => {
+  const { outlook, verdict, wording, now } = view;
+  const { t } = useTranslation('timeline');
+  const [time, setTime] = useState('');
+  const [error, setError] = useState<string>();
+  const read = readDeparture({ date: '', time }, wording.timeZone, now);
+  const textOf = (at: number) => formatZuluAndLocal(at, wording.timeZone, now);
+
+  const choose: ChooseTime = (at) => {
+    onChoose(at);
+    onClose();
+  };
+  const submit = () => {
+    if ('message' in read) setError(read.message);
+    else if (outlook && read.at >= outlook.endsAt)
+      setError(t('pastForecast', { time: textOf(outlook.endsAt) }));
+    else choose(read.at);
+  };
+
+  return (
+    <Sheet flush title={t('sheet')} onClose={onClose}>
+      {outlook && (
+        <HourStrip
+          hours={outlook.hours}
+          window={verdict.window}
+          timeZone={wording.timeZone}
+          onChoose={choose}
+        />
+      )}
+      <Column padded>
+        {!outlook && <Note>{t('noForecast')}</Note>}
+        <Field
+          label={t('time')}
+          value={time}
+          onChangeText={(text) => {
+            setTime(text);
+            setError(undefined);
+          }}
+          onSubmitEditing={submit}
+          hint={'at' in read && read.at > now ? textOf(read.at) : t('timeHint')}
+          error={error}
+          autoCorrect={false}
+          keyboardType="numbers-and-punctuation"
+        />
+        <Button label={t('judge')} disabled={time.trim() === ''} onPress={submit} />
+      </Column>
+    </Sheet>
+  );
+};
