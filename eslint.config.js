@@ -37,6 +37,7 @@ const CORE_LAYERS = [
   'logbook',
   'currency',
   'reports',
+  'advisories',
   'notams',
   'tfrs',
   'airspace',

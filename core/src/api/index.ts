@@ -7,3 +7,4 @@ export * from './planning';
 export * from './history';
 export * from './content';
 export * from './narration';
+export * from './area';

@@ -1,6 +1,6 @@
 import { isPointInPolygon } from 'geolib';
 import { distanceToLegNm, pointAlong, type Leg } from './leg';
-import { bearingDeg, EARTH_RADIUS_NM, type Point } from './point';
+import { bearingDeg, EARTH_RADIUS_NM, unwrapLongitude, type Point } from './point';
 import {
   angleBetween,
   weightedSum,
@@ -74,7 +74,10 @@ function isClearOf(shape: Shape, leg: Leg, marginNm: number): boolean {
 
 function contains(shape: Shape, point: Point): boolean {
   if (isClearOf(shape, { from: point, to: point }, 0)) return false;
-  const within = (ring: Ring) => isPointInPolygon(point, cornersOf(ring));
+  // On one side of the 180th meridian, for a shape that lies across it.
+  const { lon: middle } = geometryOf(shape).centre;
+  const beside = ({ lat, lon }: Point) => ({ lat, lon: unwrapLongitude(lon, middle) });
+  const within = (ring: Ring) => isPointInPolygon(beside(point), cornersOf(ring).map(beside));
   return within(shape.polygon) && !shape.holes?.some(within);
 }
 

@@ -1,5 +1,6 @@
 export type * from './types';
 export { flightCategory, worstCategory } from './category';
+export { clockNear, timeNear } from './dates';
 export { densityAltitudeFt, relativeHumidity, temperatureSpreadC } from './derived';
 export { hourlyCategories, periodCategory, possibleConditions } from './forecast';
 export { decodeMetar } from './metar';
@@ -10,6 +11,7 @@ export { describePeriod, periodHeading, periodTitle, summarizeConditions } from 
 export { speakMetar, speakTaf } from './plain/speech';
 export { spelled, spoken } from './plain/spoken';
 export { describeTaf } from './plain/taf';
+export { compassText } from './plain/vocabulary';
 export { metarFromRecord, metarToRecord, tafFromRecords, tafToRecords } from './records';
 export { reportKind, splitReports } from './split';
 export { decodeTaf } from './taf';

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { cwa, gairmet, pirep, sigmet } from './advisories';
 import { airspace } from './airspace';
 import { metar } from './metar';
 import { notam } from './notam';
@@ -9,7 +10,19 @@ import { tfr } from './tfr';
 import { winds } from './winds';
 
 /** Every source of a briefing, in the order of their banners. */
-const SOURCES = [metar, taf, notam, tfr, airspace, winds, terrain] as const;
+const SOURCES = [
+  metar,
+  taf,
+  notam,
+  tfr,
+  sigmet,
+  cwa,
+  gairmet,
+  pirep,
+  airspace,
+  winds,
+  terrain,
+] as const;
 
 type Listed<S extends Scope> = Extract<(typeof SOURCES)[number], Record<S, unknown>>;
 export type AirportSourceName = Listed<'airport'>['name'];

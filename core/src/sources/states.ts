@@ -39,7 +39,7 @@ export function sourceStates(
   });
 }
 
-/** Each is named unless the briefing has a source whose `unchecked` is the same. */
+/** Each is named unless the briefing has a source whose `unchecked` is the same, and it covers every place. */
 const KNOWN_GAPS = [
   'SIGMETs',
   'AIRMETs',
@@ -62,12 +62,16 @@ export function coverageOf(states: SourceState[]): Coverage {
   const asked = states.filter(({ status }) => status);
   const isWhole = (name: SourceName) =>
     states.every((one) => one.name !== name || (!one.lacking && one.status?.ok !== false));
+  const isAskedThroughout = (gap: string) => {
+    const own = states.filter(({ unchecked }) => unchecked === gap);
+    return own.length > 0 && own.every(({ status }) => status);
+  };
   return {
     checked: [...new Set(asked.map(({ name }) => name))].filter(isWhole),
     notChecked: [
       ...new Set([
         ...states.filter(({ lacking }) => lacking).map(({ unchecked }) => unchecked),
-        ...KNOWN_GAPS.filter((gap) => !asked.some(({ unchecked }) => unchecked === gap)),
+        ...KNOWN_GAPS.filter((gap) => !isAskedThroughout(gap)),
       ]),
     ],
   };

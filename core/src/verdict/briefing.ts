@@ -1,3 +1,4 @@
+import { advisoriesIn, type Advisories } from '../advisories';
 import type { Airport } from '../airports/types';
 import { proximityTo, type Proximity } from '../geo';
 import { digest, notamFromRecord, type Notam } from '../notams';
@@ -41,6 +42,7 @@ export interface AirportBriefing {
   notams: Notam[];
   /** Nearest first, after any whose outline is unknown. */
   tfrs: LocatedTfr[];
+  advisories: Advisories;
 }
 
 function locate(tfr: Tfr, airport: Airport): LocatedTfr {
@@ -66,6 +68,7 @@ function decode(snapshot: AirportSnapshot): AirportBriefing {
     airport,
     takenAt,
     sources: sourceStates(snapshot),
+    advisories: advisoriesIn(snapshot),
     metar: observations[0],
     observations,
     nearestMetar: otherMetar && {

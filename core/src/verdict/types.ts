@@ -1,3 +1,4 @@
+import type { Advisory, Pirep } from '../advisories';
 import type { SourceName } from '../api/briefing';
 import type { Notam } from '../notams';
 import type { CategoryReading, Metar, Span, Taf } from '../reports';
@@ -29,6 +30,8 @@ type ReasonTopic =
   | 'closure'
   | 'runwayCondition'
   | 'tfr'
+  /** A SIGMET, a CWA, a G-AIRMET or a pilot report. */
+  | 'advisory'
   /** A report is missing, old, or does not reach over the window. */
   | 'coverage'
   | 'unread'
@@ -40,6 +43,7 @@ type ReasonTopic =
 /** What a reason was read from. */
 export type Evidence =
   | { kind: 'report'; report: Metar | Taf; span?: Span }
+  | { kind: 'advisory'; report: Advisory | Pirep }
   | { kind: 'notams'; notams: Notam[] }
   | { kind: 'tfr'; tfr: Tfr };
 

@@ -31,7 +31,7 @@ describe('the text of a card', () => {
       taf().trim(),
       'METAR, TAF, TFR: read 15:00Z',
       'NOTAM: unavailable',
-      'Not checked: SIGMETs, AIRMETs, pilot reports',
+      'Not checked: SIGMETs, CWAs, AIRMETs, pilot reports',
       DISCLAIMER,
     ]) {
       expect(text).toContain(part);

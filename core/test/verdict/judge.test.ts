@@ -279,8 +279,15 @@ describe('snapshots', () => {
   });
 
   test('a call that throws becomes a failed source, and the others stand', async () => {
-    const good = snapshotOf();
+    const area = Object.fromEntries(
+      ['sigmet', 'cwa', 'gairmet', 'pirep'].map((source) => [
+        source,
+        { data: [], status: { source, ok: true } },
+      ])
+    );
+    const good = { ...snapshotOf(), ...area };
     const ask = async (path) => {
+      if (path === '/area') return area;
       if (path === '/notams') throw new Error('No answer.');
       return good[{ '/metar': 'metar', '/taf': 'taf', '/tfrs': 'tfr' }[path]];
     };
@@ -361,7 +368,7 @@ test('the text of a briefing tells a failed source from an empty one, and what w
     FOG,
     'NOTAM source is unavailable',
     'lists no TFRs',
-    'Not checked: SIGMETs, AIRMETs, pilot reports, special-use airspace, stadium restrictions, area-wide NOTAMs, and airspace outside the U.S.',
+    'Not checked: SIGMETs, CWAs, AIRMETs, pilot reports, special-use airspace, stadium restrictions, area-wide NOTAMs, and airspace outside the U.S.',
     DISCLAIMER,
   ]) {
     expect(text).toContain(part);

@@ -1,5 +1,6 @@
 import {
   airspaceReplySchema,
+  areaReplySchema,
   metarReplySchema,
   nearbyReplySchema,
   notamReplySchema,
@@ -11,10 +12,13 @@ import {
 import type { z } from 'zod';
 import type { Clock } from '../context';
 import type { Sources } from '../sources';
+import { advisoryParts } from './advisories';
 import { airspaceReplies } from './airspace';
+import { areaReplies } from './area';
 import { notamReplies } from './notams';
 import { createPlaces } from './places';
 import {
+  areaQuerySchema,
   courseQuerySchema,
   metarQuerySchema,
   notamQuerySchema,
@@ -48,6 +52,7 @@ export function briefingCalls(sources: Sources, clock: Clock): Record<string, Ca
   const weather = weatherReplies(sources, places, clock);
   const notams = notamReplies(sources, clock);
   const tfrs = tfrReplies(sources, clock);
+  const area = areaReplies(advisoryParts(sources, clock), places);
   const airspace = airspaceReplies(sources, clock);
 
   /** Asks upstream for any history that these airports lack. */
@@ -85,6 +90,13 @@ export function briefingCalls(sources: Sources, clock: Clock): Record<string, Ca
       reply: tfrReplySchema,
       needs: ['tfr'],
       answer: ({ route }) => tfrs(route),
+    }),
+    '/area': call({
+      summary: 'Advisories and pilot reports around airports, or along a route',
+      query: areaQuerySchema,
+      reply: areaReplySchema,
+      needs: ['sigmet', 'cwa', 'gairmet', 'pirep', 'stations'],
+      answer: area,
     }),
     '/nearby': call({
       summary: 'The reporting stations within 50 nm',

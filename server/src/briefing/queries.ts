@@ -1,3 +1,4 @@
+import { MAX_IDS } from '@preflight/core/api';
 import {
   MAX_ROUTE_NM,
   MAX_WAYPOINTS,
@@ -8,7 +9,6 @@ import { z } from 'zod';
 import { HISTORY_HOURS } from '../sources/weather/metars';
 import type { RoutePoint } from './tfrs';
 
-const MAX_IDS = 20;
 const MAX_ROUTE_POINTS = 50;
 const ID = /^[A-Z0-9][A-Z0-9_-]{1,11}$/;
 const NOT_AN_ID = 'Expected an airport identifier such as KDEN';
@@ -71,3 +71,7 @@ export const courseQuerySchema = z.object({
       `The limit is ${MAX_ROUTE_NM} nm`
     ),
 });
+
+export const areaQuerySchema = z
+  .object({ ids: ids.optional(), route: courseQuerySchema.shape.route.optional() })
+  .refine((query) => !query.ids !== !query.route, 'Give either ids or route');

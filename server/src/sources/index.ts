@@ -2,6 +2,10 @@ import { createImagery } from '../planning/imagery';
 import { createTerrain } from '../planning/terrain';
 import { createWaypointFinder } from '../planning/waypoints';
 import { createWinds } from '../planning/winds';
+import { cwaSource } from './advisories/cwas';
+import { gairmetSource } from './advisories/gairmets';
+import { pirepSource } from './advisories/pireps';
+import { sigmetSource } from './advisories/sigmets';
 import { airspaceSource } from './airspace/airspace';
 import { Mirror, type MirrorContext } from './mirror';
 import { notamSource } from './notams/notams';
@@ -21,6 +25,10 @@ export function startSources(context: MirrorContext) {
     stations: new Mirror(stationSource(context), context),
     notam: new Mirror(notamSource(context), context),
     tfr: new Mirror(tfrSource(context), context),
+    sigmet: new Mirror(sigmetSource(context), context),
+    cwa: new Mirror(cwaSource(context), context),
+    gairmet: new Mirror(gairmetSource(context), context),
+    pirep: new Mirror(pirepSource(context), context),
     airspace: new Mirror(airspaceSource(context), context),
   };
   const history = createHistory(mirrors.metar, context);

@@ -42,6 +42,8 @@ export interface UpstreamRequest extends Pick<RequestInit, 'method' | 'body' | '
   maxBytes?: number;
   /** The body is a gzip file. */
   gzipped?: boolean;
+  /** The body that a 204 stands for. An empty body with a 200 is still a fault. */
+  whenNone?: string;
 }
 
 export const unreadable = (service: string, cause?: unknown) =>
@@ -86,6 +88,7 @@ export async function* streamUpstream(
     });
     answered = true;
     if (!reply.ok) throw statusError(service, reply);
+    if (reply.status === 204 && request.whenNone) yield Buffer.from(request.whenNone);
     if (!reply.body) return;
     // Without its own signal, a body that has all arrived never ends after an abort.
     const sent = Readable.fromWeb(reply.body, { signal: exchange.signal });

@@ -1,3 +1,4 @@
+import { advisoryTitle } from '@preflight/core/advisories';
 import type { Point } from '@preflight/core/geo';
 import { tfrTitle } from '@preflight/core/tfrs';
 import type { Instant } from '@preflight/core/time';
@@ -8,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Sheet } from '@components/common/Sheet';
 import { NotamDetails } from './notices/NotamDetails';
 import { TfrDetails } from './notices/TfrDetails';
+import { AdvisoryDetails } from './reports/AdvisoryDetails';
 import { ReportDetails } from './reports/ReportDetails';
 import { Sentence } from './Sentence';
 
@@ -32,12 +34,17 @@ export function useEvidence(wording: Wording, now: Instant, place?: Point, at = 
       ? `${evidence.report.station ?? ''} ${evidence.report.kind.toUpperCase()}`.trim()
       : evidence.kind === 'tfr'
         ? tfrTitle(evidence.tfr)
-        : t('notams.sheet');
+        : evidence.kind === 'advisory'
+          ? advisoryTitle(evidence.report)
+          : t('notams.sheet');
   const sheet = (
     <Sheet title={title} onClose={() => setOpened(undefined)}>
       {!!claim && <Sentence weight="medium">{claim}</Sentence>}
       {evidence.kind === 'report' && (
         <ReportDetails report={evidence.report} span={evidence.span} wording={wording} now={now} />
+      )}
+      {evidence.kind === 'advisory' && (
+        <AdvisoryDetails report={evidence.report} wording={wording} now={now} />
       )}
       {evidence.kind === 'tfr' && <TfrDetails tfr={evidence.tfr} wording={wording} now={now} />}
       {evidence.kind === 'notams' &&

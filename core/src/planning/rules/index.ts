@@ -1,5 +1,6 @@
 import type { Reason } from '../../verdict';
 import type { RouteFlight } from '../flight';
+import { advisoryReasons } from './advisories';
 import { airspaceReasons } from './airspace';
 import { barrierSkips } from './barriers';
 import { ceilingReasons, climbSkips } from './climb';
@@ -13,6 +14,7 @@ import { windReasons, windSkips } from './winds';
 export const ROUTE_RULES: ((flight: RouteFlight) => Reason[])[] = [
   tfrReasons,
   airspaceReasons,
+  advisoryReasons,
   terrainReasons,
   ceilingReasons,
   windReasons,

@@ -1,3 +1,4 @@
+import { advisoryReasons } from '../advisories';
 import { problemReason } from '../problems';
 import type { Rule } from '../types';
 import { alternateNeeded } from './alternate';
@@ -24,6 +25,7 @@ export const RULES: Rule[] = [
   closureReasons,
   hazardReasons,
   limitReasons,
+  advisoryReasons,
   runwayLength,
   densityAltitude,
   warningSigns,

@@ -1,4 +1,4 @@
-import { spoken, type Line, type Metar, type Span, type Taf } from '@preflight/core/reports';
+import { spoken, type Line, type Span } from '@preflight/core/reports';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { themedStyles } from '@assets/theme';
@@ -11,8 +11,8 @@ import { Sentence } from '../Sentence';
 const LONGEST_GROUP = 24;
 
 interface Props {
-  report: Metar | Taf;
-  lines: Line[];
+  report: { kind: string; raw: string };
+  lines: (Pick<Line, 'label' | 'text'> & Partial<Line>)[];
   highlight?: Span;
 }
 

@@ -1,0 +1,25 @@
+import { HOUR, MINUTE } from '../time';
+import { isConvective } from './hazards';
+import type { Advisory } from './types';
+
+// The backend sends what lies within these, and the rules judge within them.
+
+/** Hail and gust fronts reach beyond a storm area's edge. */
+export const NEAR_STORM_NM = 10;
+/** Storms outlast their advisory, which is renewed each hour. */
+export const STORM_LINGERS = HOUR;
+export const PIREP_RADIUS_NM = 25;
+export const MAX_PIREP_AGE = 90 * MINUTE;
+/** The freezing level is drawn as lines, 4,000 ft apart. */
+export const FREEZING_LINE_NM = 100;
+
+/** Until when an advisory bears on a flight. */
+export const bearsUntil = ({ hazard, valid }: Advisory) =>
+  valid.to + (isConvective(hazard) ? STORM_LINGERS : 0);
+
+/** How far a storm area has moved by a time, at its stated speed. */
+export function driftNm(advisory: Advisory, by: number): number {
+  const { hazard, movement, valid } = advisory;
+  const hours = Math.max(0, Math.min(by, bearsUntil(advisory)) - valid.from) / HOUR;
+  return isConvective(hazard) ? (movement?.speedKt ?? 0) * hours : 0;
+}

@@ -1,0 +1,87 @@
+import type { Point, Shape } from '../geo';
+import type { Instant, TimeSpan } from '../time';
+
+export type AdvisoryHazard =
+  | 'thunderstorm'
+  | 'cyclone'
+  | 'ash'
+  | 'dust'
+  | 'radioactive'
+  | 'icing'
+  | 'turbulence'
+  | 'mountainWave'
+  | 'windShear'
+  | 'surfaceWind'
+  | 'ifr'
+  | 'mountains'
+  | 'precipitation'
+  | 'freezingLevel'
+  | 'unknown';
+
+/** Above sea level. A base of 0 is the surface, and an absent limit is not known. */
+export interface Heights {
+  baseFt?: number;
+  topFt?: number;
+  /** The top is higher than `topFt`, by an amount that is not given. */
+  topAbove?: boolean;
+  /** The base is the freezing level, which is no lower than `baseFt`. */
+  fromFreezingLevel?: boolean;
+}
+
+export interface Movement {
+  /** True. Absent when it is stationary. */
+  towardDeg?: number;
+  speedKt?: number;
+}
+
+/** A SIGMET, a Center Weather Advisory, or one snapshot of a G-AIRMET. */
+export interface Advisory extends Heights {
+  kind: 'sigmet' | 'cwa' | 'gairmet';
+  raw: string;
+  /** "Convective SIGMET 88C". */
+  name: string;
+  /** The region or centre that it is for: "ZDV", "WAAF". */
+  issuer?: string;
+  /** "88C", "NOVEMBER 2", "101". */
+  series?: string;
+  hazard: AdvisoryHazard;
+  /** "embedded thunderstorms". */
+  phenomenon: string;
+  /** Its text from the validity on, on one line, without any outlook. */
+  body: string;
+  /** An end that is not known is an infinity. */
+  valid: TimeSpan;
+  movement?: Movement;
+  /** It is a cancellation, of this series if it names one. */
+  cancels?: { series?: string };
+  /** Empty when the outline is not known. */
+  shapes: Shape[];
+  /** How far it reaches to each side of an outline that is a line or a point. */
+  reachNm: number;
+}
+
+export type Intensity = 'none' | 'light' | 'moderate' | 'severe';
+
+/** Icing or turbulence that a pilot met. With no heights, it was at the report's own. */
+export interface Encountered extends Heights {
+  /** The worst named. Absent when none is. */
+  intensity?: Intensity;
+}
+
+export type PirepField = 'OV' | 'TM' | 'FL' | 'TP' | 'SK' | 'WX' | 'TA' | 'WV' | 'TB' | 'IC' | 'RM';
+
+export interface Pirep {
+  kind: 'pirep';
+  raw: string;
+  /** The text of each field. An airliner's position report is put into the same fields. */
+  fields: Partial<Record<PirepField, string>>;
+  urgent: boolean;
+  observedAt?: Instant;
+  /** From the feed. Pasted text has none. */
+  position?: Point;
+  altitudeFt?: number;
+  turbulence: Encountered[];
+  icing: Encountered[];
+  windShear: boolean;
+  thunderstorm: boolean;
+}

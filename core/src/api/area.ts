@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { replyOf } from './briefing';
+
+/** The most airports that one call may ask about. */
+export const MAX_IDS = 20;
+
+const isoTime = z.iso.datetime({ offset: true });
+
+/** A SIGMET, a CWA or one snapshot of a G-AIRMET. Where its text speaks, the text counts. */
+const advisoryRecordSchema = z.object({
+  /** A G-AIRMET has no text, so this lists the feed's values. */
+  raw: z.string(),
+  /** The feed's code: CONV, TURB, MT_OBSC. */
+  hazard: z.string().optional(),
+  validFrom: isoTime,
+  validTo: isoTime,
+  /** Above sea level. A base of 0 is the surface. */
+  baseFt: z.number().optional(),
+  topFt: z.number().optional(),
+  /** Lists of [lat, lon]. Empty when the feed gives no outline. */
+  outlines: z.array(z.array(z.tuple([z.number(), z.number()])).min(1)),
+  /** The outlines are lines, and enclose nothing. */
+  line: z.boolean().optional(),
+});
+
+const pirepRecordSchema = z.object({
+  raw: z.string(),
+  observedAt: isoTime,
+  lat: z.number(),
+  lon: z.number(),
+  urgent: z.boolean().optional(),
+});
+
+export const advisoryReplySchema = replyOf(z.array(advisoryRecordSchema));
+export const pirepReplySchema = replyOf(z.array(pirepRecordSchema));
+
+/** A record travels once, and `near` lists the airports asked for that it concerns. */
+const areaPartOf = <Shape extends z.ZodRawShape>(record: z.ZodObject<Shape>) =>
+  replyOf(z.array(record.extend({ near: z.array(z.string()).optional() })));
+
+/** `GET /area?ids=KDEN,KAPA` or `?route=39.86,-104.67;38.81,-104.7`: a part for each source. */
+export const areaReplySchema = z.object({
+  sigmet: areaPartOf(advisoryRecordSchema),
+  cwa: areaPartOf(advisoryRecordSchema),
+  gairmet: areaPartOf(advisoryRecordSchema),
+  pirep: areaPartOf(pirepRecordSchema),
+});
+
+export type AdvisoryRecord = z.infer<typeof advisoryRecordSchema>;
+export type PirepRecord = z.infer<typeof pirepRecordSchema>;
+export type AreaReply = z.infer<typeof areaReplySchema>;

@@ -1,0 +1,78 @@
+import { advisoriesIn, type Advisories } from '../../advisories';
+import {
+  decodeSnapshot,
+  encounterReasons,
+  encountersAt,
+  encountersOn,
+  gravityOf,
+  isCloudy,
+  mergeSigns,
+  requestAt,
+  samplesOf,
+  type Encounter,
+  type Reason,
+  type Way,
+} from '../../verdict';
+import type { Course, RouteFlight } from '../flight';
+import { groundUnder } from '../profile';
+
+const decoded = new WeakMap<Course, Advisories>();
+const judged = new WeakMap<RouteFlight, Encounter[]>();
+
+/** Each airport on the route, at the time that the flight is there. */
+const airportsOf = ({ snapshot, request, log }: RouteFlight) =>
+  [{ to: log.legs[0]!.from, endAt: log.legs[0]!.startAt }, ...log.legs].flatMap(({ to, endAt }) => {
+    const one = snapshot.airports.find(({ airport }) => airport.id === to.id);
+    return one ? requestAt(decodeSnapshot(one), { ...request, at: endAt }) : [];
+  });
+
+function wayOf(flight: RouteFlight): Way {
+  const { course, request, wording, altitudeFt } = flight;
+  return {
+    isRoute: true,
+    legs: course.legs,
+    over(stretch) {
+      const passage = flight.over(stretch);
+      if (!passage) return undefined;
+      // With no terrain data, only the climb and the descent are known to be near the ground.
+      const known = groundUnder(course.profile, passage)?.highestFt;
+      return {
+        ...passage,
+        groundFt: known ?? (passage.lowestFt < altitudeFt ? passage.lowestFt : 0),
+      };
+    },
+    mayBeInCloud: () =>
+      airportsOf(flight).some((here) =>
+        samplesOf(here).some(({ conditions }) =>
+          isCloudy(conditions, altitudeFt - here.briefing.airport.elevationFt)
+        )
+      ),
+    minimums: request.minimums,
+    wording,
+    now: request.now,
+  };
+}
+
+/** The advisories and pilot reports on a route, by place, time of passing and height. */
+export function routeEncounters(flight: RouteFlight): Encounter[] {
+  const { course, snapshot } = flight;
+  if (!decoded.has(course)) decoded.set(course, advisoriesIn(snapshot));
+  if (!judged.has(flight)) judged.set(flight, encountersOn(decoded.get(course)!, wayOf(flight)));
+  return judged.get(flight)!;
+}
+
+/** Leaves out what an airport that the flight lands at already tells as gravely. */
+export function advisoryReasons(flight: RouteFlight): Reason[] {
+  const found = routeEncounters(flight);
+  const told = found.length > 0 ? airportsOf(flight).flatMap(encountersAt) : [];
+  const fresh = found.filter(
+    (one) =>
+      !told.some(
+        (other) => other.report.raw === one.report.raw && gravityOf(other) <= gravityOf(one)
+      )
+  );
+  return mergeSigns(encounterReasons(fresh)).map((reason) => ({
+    ...reason,
+    key: `route:${reason.key}`,
+  }));
+}

@@ -1,0 +1,91 @@
+import { advisoryTitle, MAX_PIREP_AGE, type Advisories } from '../../advisories';
+import { proximityTo } from '../../geo';
+import { firstOfEach } from '../levels';
+import type { AirportRequest, Level, Reason } from '../types';
+import { areaEncounter } from './areas';
+import { pirepEncounter } from './pireps';
+import { airportWay, startOf, type Encounter, type Way } from './way';
+
+export { airportWay, isCloudy, type Encounter, type Way } from './way';
+
+const ORDER: (Level | undefined)[] = ['NO_GO', 'INCOMPLETE', 'CAUTION', 'NOTE', undefined];
+export const gravityOf = ({ level }: Pick<Encounter, 'level'>): number => ORDER.indexOf(level);
+
+/** The names under which the signs of one hazard merge, whatever their source. */
+const HAZARDS: Partial<Record<string, string>> = {
+  thunderstorm: 'thunderstorm',
+  cyclone: 'thunderstorm',
+  ash: 'volcanic ash',
+  ifr: 'ifr',
+  icing: 'icing',
+  turbulence: 'turbulence',
+  mountainWave: 'turbulence',
+  windShear: 'wind shear',
+  mountains: 'mountains obscured',
+};
+
+function remoteness({ report, stretches }: Encounter, way: Way): number {
+  if (report.kind === 'pirep') return -(report.observedAt ?? 0);
+  const distances = report.shapes.map((shape) => proximityTo(shape, startOf(way)).distanceNm);
+  return stretches[0]?.fromNm ?? Math.min(...distances, Number.MAX_VALUE);
+}
+
+/** A G-AIRMET comes as a snapshot for every third hour, and is one thing to a pilot. */
+const identityOf = ({ report, subject }: Encounter) => {
+  if (report.kind !== 'gairmet') return report;
+  return subject === 'freezingLevel' ? subject : report.body.replace(/ VALID \S+/, '');
+};
+
+/** Each advisory and pilot report that bears on a flight: the gravest first, then the nearest. */
+export function encountersOn({ areas, pireps }: Advisories, way: Way): Encounter[] {
+  const ranked = (found: (Encounter | undefined)[]) =>
+    found
+      .flatMap((one) => (one ? { one, away: remoteness(one, way) } : []))
+      .sort((a, b) => (a.one.from ?? 0) - (b.one.from ?? 0) || a.away - b.away)
+      .map(({ one }) => one);
+  const all = [
+    ...ranked(areas.map((area) => areaEncounter(area, way))),
+    ...ranked(pireps.map((pirep) => pirepEncounter(pirep, way))),
+  ];
+  return firstOfEach(
+    all.sort((a, b) => gravityOf(a) - gravityOf(b)),
+    identityOf
+  );
+}
+
+function reasonOf({ report, level, subject, text, from }: Encounter): Reason[] {
+  if (!level) return [];
+  const isWarning = level === 'NO_GO' || level === 'CAUTION';
+  return [
+    {
+      key: isWarning ? `hazard:${HAZARDS[subject] ?? subject}` : `${report.kind}:${subject}`,
+      level,
+      topic: isWarning ? 'hazard' : 'advisory',
+      source: report.kind,
+      text,
+      origin: advisoryTitle(report),
+      from,
+      evidence: { kind: 'advisory', report },
+    },
+  ];
+}
+
+/** One reason for each subject in each source. */
+export const encounterReasons = (encounters: Encounter[]): Reason[] =>
+  firstOfEach(encounters, ({ report, subject }) => `${report.kind} ${subject}`).flatMap(reasonOf);
+
+export const encountersAt = (request: AirportRequest): Encounter[] =>
+  encountersOn(request.briefing.advisories, airportWay(request));
+
+export function advisoryReasons(request: AirportRequest): Reason[] {
+  const { window, now, briefing } = request;
+  const reasons = encounterReasons(encountersAt(request));
+  const wasRead = briefing.sources.some(({ name, status }) => name === 'sigmet' && status?.ok);
+  if (!wasRead || window.from - now <= MAX_PIREP_AGE) return reasons;
+  const text =
+    'Storm advisories and pilot reports do not reach this far ahead. Check again nearer the time.';
+  return [
+    ...reasons,
+    { key: 'sigmet:later', level: 'NOTE', topic: 'advisory', source: 'sigmet', text },
+  ];
+}

@@ -1,0 +1,101 @@
+import {
+  advisoryFromRecord,
+  bearsUntil,
+  driftNm,
+  FREEZING_LINE_NM,
+  isConvective,
+  PIREP_RADIUS_NM,
+  type Advisory,
+} from '@preflight/core/advisories';
+import {
+  distanceToLegNm,
+  legsOf,
+  passesWithin,
+  pointsAlong,
+  type Leg,
+  type Point,
+} from '@preflight/core/geo';
+import type { Clock } from '../context';
+import { directory } from '../directory';
+import type { Sources } from '../sources';
+import { ALL } from '../sources/advisories/rows';
+import { statusOf } from './status';
+
+/** Storm areas this near are sent, to be drawn even where they change no verdict. */
+const STORMS_SHOWN_NM = 40;
+/** An advisory with no outline may lie this far from a place that its text names. */
+const UNDRAWN_NM = 200;
+const REGION_SAMPLE_NM = 50;
+const NM_PER_DEGREE = 60;
+
+const legsAlong = (path: Point[]): Leg[] => legsOf(path.length === 1 ? [...path, ...path] : path);
+
+function marginOf(advisory: Advisory): number {
+  const { hazard, reachNm } = advisory;
+  if (isConvective(hazard)) return reachNm + Math.max(STORMS_SHOWN_NM, driftNm(advisory, Infinity));
+  return hazard === 'freezingLevel' && reachNm > 0 ? FREEZING_LINE_NM : reachNm;
+}
+
+/** Goes by the U.S. navaids in its outline's text, or else by the country that issued it. */
+function mayConcern({ kind, body, issuer = '', raw }: Advisory, legs: Leg[]): boolean {
+  const isDomestic = kind !== 'sigmet' || /\bKKCI\b|\bVALID UNTIL\b/.test(raw);
+  const outline = /\bFROM (.*?) (?:AREA|LINE|OCNL|ISOL|SEV)\b/.exec(body)?.[1];
+  const named = (isDomestic ? (outline?.match(/\b[A-Z]{3}\b(?! [A-Z])/g) ?? []) : [])
+    .flatMap((code) => directory.find(code) ?? [])
+    .filter(({ country }) => country === 'US');
+  if (named.length > 0) {
+    return named.some((place) => legs.some((leg) => distanceToLegNm(place, leg) <= UNDRAWN_NM));
+  }
+  const prefix = isDomestic ? (issuer === 'ZAN' ? 'PA' : 'K') : /^[CKY]|^../.exec(issuer)?.[0];
+  return legs
+    .flatMap((leg) => pointsAlong(leg, REGION_SAMPLE_NM))
+    .flatMap((point) => directory.within(point, REGION_SAMPLE_NM))
+    .some(({ airport }) => airport.icao?.startsWith(prefix ?? ''));
+}
+
+/** The parts of `/area` for the advisories and the pilot reports. */
+export function advisoryParts({ mirrors }: Sources, clock: Clock) {
+  function areasOf(kind: Advisory['kind']) {
+    const mirror = mirrors[kind];
+    const listed = mirror.entries.derive(() =>
+      mirror.entries.get(ALL).map((record) => {
+        const advisory = advisoryFromRecord(kind, record);
+        return { record, advisory, marginNm: marginOf(advisory), until: bearsUntil(advisory) };
+      })
+    );
+    return {
+      status: () => statusOf(kind, mirror.status()),
+      near(path: Point[]) {
+        const [legs, now] = [legsAlong(path), clock()];
+        const concerns = (advisory: Advisory, marginNm: number) =>
+          advisory.shapes.length === 0
+            ? mayConcern(advisory, legs)
+            : advisory.shapes.some((shape) =>
+                legs.some((leg) => passesWithin(shape, leg, marginNm))
+              );
+        return listed()
+          .filter(({ advisory, marginNm, until }) => until > now && concerns(advisory, marginNm))
+          .map(({ record }) => record);
+      },
+    };
+  }
+
+  const pireps = mirrors.pirep.entries.derive(() => mirrors.pirep.entries.get(ALL));
+  const isNear = (report: Point, leg: Leg) =>
+    (leg.from !== leg.to ||
+      Math.abs(report.lat - leg.from.lat) * NM_PER_DEGREE <= PIREP_RADIUS_NM) &&
+    distanceToLegNm(report, leg) <= PIREP_RADIUS_NM;
+
+  return {
+    sigmet: areasOf('sigmet'),
+    cwa: areasOf('cwa'),
+    gairmet: areasOf('gairmet'),
+    pirep: {
+      status: () => statusOf('pirep', mirrors.pirep.status()),
+      near(path: Point[]) {
+        const legs = legsAlong(path);
+        return pireps().filter((report) => legs.some((leg) => isNear(report, leg)));
+      },
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import type { AreaReply, SourceStatus } from '@preflight/core/api';
+import type { Point } from '@preflight/core/geo';
+import type { Places } from './places';
+
+/** One source's share of `/area`. */
+export interface AreaPart<Item = object> {
+  status(): SourceStatus;
+  /** An airport is a path of one point. A record that is the same object each time is sent once. */
+  near(path: Point[], id?: string): Item[];
+}
+
+export type AreaParts = {
+  [Name in keyof AreaReply]: AreaPart<AreaReply[Name]['data'][number]>;
+};
+
+export function areaReplies(parts: AreaParts, places: Places) {
+  function atAirports(part: AreaPart, ids: string[]) {
+    const nearOf = new Map<object, string[]>();
+    for (const id of ids) {
+      const { position } = places.find(id);
+      for (const record of position ? part.near([position], id) : []) {
+        nearOf.set(record, [...(nearOf.get(record) ?? []), id]);
+      }
+    }
+    return [...nearOf].map(([record, near]) => ({ ...record, near }));
+  }
+
+  return ({ ids = [], route }: { ids?: string[]; route?: Point[] }) =>
+    Object.fromEntries(
+      Object.entries<AreaPart>(parts).map(([name, part]) => [
+        name,
+        { data: route ? part.near(route) : atAirports(part, ids), status: part.status() },
+      ])
+    );
+}

@@ -1,0 +1,86 @@
+import { decodeAdvisory } from '@preflight/core/advisories';
+import type { AdvisoryRecord } from '@preflight/core/api';
+import { unwrapLongitude, type Ring } from '@preflight/core/geo';
+import { fromIso, HOUR, SECOND, toIso, type Instant } from '@preflight/core/time';
+import { z } from 'zod';
+import { unreadable, WEATHER_SERVICE } from '../upstream';
+
+/** The one key that each source's list is kept under. */
+export const ALL = 'all';
+const LONGEST_VALIDITY = 6 * HOUR;
+
+/** A field that is of the wrong type counts as absent, so that it does not cost the row. */
+export const maybe = <Type extends z.ZodType>(type: Type) => type.optional().catch(undefined);
+
+export const figure = z
+  .union([z.number(), z.string().trim().min(1).transform(Number)])
+  .pipe(z.number());
+
+/** Epoch seconds, or an ISO time. */
+export const time = z
+  .union([z.number().transform((seconds) => seconds * SECOND), z.string().transform(fromIso)])
+  .pipe(z.number().min(1).max(1e13));
+
+const ring = z
+  .array(z.object({ lat: figure.pipe(z.number().min(-90).max(90)), lon: figure }))
+  .min(1)
+  .transform((points): Ring =>
+    points.map(({ lat, lon }) => [lat, Number(unwrapLongitude(lon, 0).toFixed(3))])
+  );
+
+/** `coords` is one ring, a list of rings, or absent. */
+export const outlines = z.union([ring.transform((one) => [one]), z.array(ring)]).catch([]);
+
+export const textRowSchema = z.object({
+  hazard: maybe(z.string()),
+  validTimeFrom: maybe(time),
+  validTimeTo: maybe(time),
+  base: maybe(figure),
+  top: maybe(figure),
+  geom: maybe(z.string()),
+  coords: outlines,
+});
+
+/** A SIGMET or a CWA. A row that says neither what nor until when could be about any place. */
+export function recordOf(
+  row: z.infer<typeof textRowSchema>,
+  raw: string,
+  now: Instant
+): AdvisoryRecord {
+  const { valid } = decodeAdvisory(raw, row.validTimeFrom ?? now);
+  const [from, to] = [row.validTimeFrom ?? valid.from, row.validTimeTo ?? valid.to];
+  if (to === Infinity && row.coords.length === 0 && !raw) throw unreadable(WEATHER_SERVICE);
+  return {
+    raw: raw.trim(),
+    hazard: row.hazard,
+    validFrom: toIso(Number.isFinite(from) ? from : now),
+    // With no end, it holds for as long as the service lists it.
+    validTo: toIso(Number.isFinite(to) ? to : now + LONGEST_VALIDITY),
+    baseFt: row.base,
+    topFt: row.top,
+    outlines: row.coords,
+    line: row.geom === 'LINE' || undefined,
+  };
+}
+
+/** Drops each cancellation, and the earlier advisory that it names. */
+export function standing(records: AdvisoryRecord[]): AdvisoryRecord[] {
+  const read = records.map((record) => ({
+    record,
+    ...decodeAdvisory(record.raw, fromIso(record.validFrom)),
+  }));
+  const cancellations = read.filter(({ cancels }) => cancels);
+  return read
+    .filter(
+      ({ cancels, issuer, series, record }) =>
+        !cancels &&
+        !cancellations.some(
+          (later) =>
+            series !== undefined &&
+            later.cancels?.series === series &&
+            later.issuer === issuer &&
+            later.record.validFrom >= record.validFrom
+        )
+    )
+    .map(({ record }) => record);
+}

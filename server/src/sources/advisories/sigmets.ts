@@ -1,0 +1,59 @@
+import type { AdvisoryRecord } from '@preflight/core/api';
+import { fromIso, MINUTE, SECOND, type Instant } from '@preflight/core/time';
+import { z } from 'zod';
+import type { MirrorContext, Source } from '../mirror';
+import {
+  fetchUpstream,
+  parseJson,
+  requireMost,
+  UpstreamError,
+  WEATHER_SERVICE,
+  weatherUrl,
+} from '../upstream';
+import { ALL, maybe, recordOf, standing, textRowSchema } from './rows';
+
+/** Convective SIGMETs are issued together, once an hour. */
+const SUPERSEDED_AFTER = 55 * MINUTE;
+
+const rowSchema = textRowSchema.extend({ rawSigmet: maybe(z.string()) });
+
+const convectiveOf = (list: AdvisoryRecord[]) =>
+  list.filter(({ hazard }) => hazard?.startsWith('CONV'));
+const inForce = (list: AdvisoryRecord[], now: Instant) =>
+  list.filter(({ validTo }) => fromIso(validTo) > now);
+
+/** The service sometimes sends an earlier hour's list, which would read as "no SIGMETs". */
+function isOld(sent: AdvisoryRecord[], held: AdvisoryRecord[], now: Instant): boolean {
+  const lastIssue = (list: AdvisoryRecord[]) =>
+    Math.max(0, ...list.map(({ validFrom }) => fromIso(validFrom)).filter((at) => at <= now));
+  const convective = convectiveOf(sent);
+  const heldIssue = lastIssue(inForce(convectiveOf(held), now));
+  if (inForce(sent, now).length === 0) return true;
+  if (convective.length === 0) return now - heldIssue < SUPERSEDED_AFTER;
+  return (
+    inForce(convective, now).length === 0 || heldIssue - lastIssue(convective) >= SUPERSEDED_AFTER
+  );
+}
+
+/** The bulk file, since the API's own reply stops at 400 rows. */
+export const sigmetSource = ({ env }: MirrorContext): Source<AdvisoryRecord> => ({
+  name: 'sigmet',
+  service: WEATHER_SERVICE,
+  intervalMs: MINUTE,
+  retryMs: 30 * SECOND,
+  maxAgeMs: 10 * MINUTE,
+
+  async poll({ now, signal, entries, saveAll }) {
+    const url = `${weatherUrl(env)}/data/cache/sigmets.cache.json.gz`;
+    const body = await fetchUpstream(url, { signal, gzipped: true });
+    const sent = parseJson(body, z.array(rowSchema), WEATHER_SERVICE).map((row) =>
+      recordOf(row, row.rawSigmet ?? '', now)
+    );
+    const held = entries.get(ALL);
+    if (isOld(sent, held, now)) {
+      throw new UpstreamError(`${WEATHER_SERVICE} is sending an old or empty list of SIGMETs.`);
+    }
+    requireMost(sent.length, inForce(held, now).length, WEATHER_SERVICE);
+    await saveAll([[ALL, standing(sent)]]);
+  },
+});
