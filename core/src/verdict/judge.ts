@@ -10,7 +10,7 @@ import { dataProblems, warningOf } from './problems';
 import { readingsOf } from './readings';
 import { RULES } from './rules';
 import { phasesOver } from './runways';
-import { isStale, observationApplies, samplesOf, WINDOW_LENGTH } from './samples';
+import { isLater, isStale, observationApplies, samplesOf, WINDOW_LENGTH } from './samples';
 import type {
   AirportRequest,
   AirportVerdict,
@@ -53,10 +53,14 @@ function categoryOf(situation: Situation): VerdictCategory {
 const isNowOnly = ({ samples, window, now }: Situation) =>
   window.from === now && !samples.some(({ report, decides }) => decides && report.kind === 'taf');
 
-function goSummary({ briefing, window, wording }: Situation): string {
-  return briefing.issuesTaf
-    ? `Within your minimums through ${formatZuluAndLocal(window.to, wording.timeZone)}.`
-    : `Within your minimums now. ${briefing.airport.id} issues no TAF.`;
+function goSummary(situation: Situation): string {
+  const { briefing, window, wording, night } = situation;
+  const allNight = night[0]?.from === window.from && night[0].to === window.to;
+  const dark = night.length === 0 ? '' : `, ${allNight ? '' : 'partly '}at night`;
+  if (briefing.issuesTaf)
+    return `Within your minimums through ${formatZuluAndLocal(window.to, wording.timeZone)}${dark}.`;
+  const basis = isLater(situation) ? 'if the present weather holds' : 'now';
+  return `Within your minimums ${basis}${dark}. ${briefing.airport.id} issues no TAF.`;
 }
 
 /** The go/no-go picture of one airport for three hours, from now or from `request.at`. */

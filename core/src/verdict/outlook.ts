@@ -115,7 +115,11 @@ function sentenceOf(spells: Spell[], ahead: TimeSpan, here: AirportRequest, next
     return `The ${forecast} has no 3-hour stretch within your minimums${clear} before it ends at ${time(ahead.to)}.`;
   if (next.from === ahead.from)
     return `The ${forecast} alone meets your minimums until ${time(next.to)}.`;
-  const end = next.to < ahead.to ? `, until ${time(next.to)}` : '';
+  const isCutShort = next.to - next.from < WINDOW_LENGTH;
+  const end =
+    isCutShort || next.to < ahead.to
+      ? `, until ${isCutShort ? 'it ends at ' : ''}${time(next.to)}`
+      : '';
   return `The ${forecast} next meets your minimums${clear} at ${time(next.from)}${end}.`;
 }
 

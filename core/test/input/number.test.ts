@@ -48,3 +48,19 @@ test('a number that the app shows reads back the same', () => {
     { seed: 1 }
   );
 });
+
+test.each([
+  ['3.000', { min: 0, least: 100, max: 12000 }, 3000],
+  ['9.500', { min: 500, max: 39000 }, 9500],
+  ['1.250.000', { min: 0, max: 2e6 }, 1250000],
+  ['39.125', { min: -2000, max: 2000 }, 39.125],
+  ['1.250', { min: 0, max: 24 }, 1.25],
+  ['0', { min: 0, least: 100, max: 12000 }, 0],
+  ['3,50', { min: 0, least: 100, max: 12000 }, 'This reads as 3.5. Must be 100 or more.'],
+  ['1.650', { min: 1, max: 1e6 }, 'Is that 1650 or 1.65? Type 1650 or 1.65.'],
+  ['1.125', { min: 0, max: 2000 }, 'Is that 1125 or 1.125? Type 1125 or 1.1250.'],
+  ['1.1250', { min: 0, max: 2000 }, 1.125],
+])('"%s" is the one number that the field can hold, or a question', (typed, rules, expected) => {
+  const { data, error } = numberField(rules).safeParse(typed);
+  expect(data ?? error.issues[0].message).toBe(expected);
+});

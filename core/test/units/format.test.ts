@@ -7,6 +7,7 @@ import {
   formatPressure,
   formatTemperature,
   formatVisibility,
+  withPilotUnits,
 } from '../../src/units';
 
 const now = fromIso('2027-01-06T05:00:00Z');
@@ -43,4 +44,13 @@ test("values show in the pilot's units", () => {
   expect(shown(BASE_UNITS)).toEqual(['12,500 ft', '0.5 sm', '10 sm', '-5 °C', '29.90 inHg']);
   expect(shown(other)).toEqual(['3,810 m', '805 m', '16.1 km', '23 °F', '1013 hPa']);
   expect([0, 9.6, 359.7, -10].map(formatDegrees)).toEqual(['360°', '010°', '360°', '350°']);
+});
+
+test('a notice keeps its feet, and gains metres for heights and lengths by their own units', () => {
+  const [length, height] = ['Runway 08 first 1,000 ft closed', 'Crane, 200 ft AGL'];
+  const texts = (units) =>
+    [length, height].map((text) => withPilotUnits(text, { ...BASE_UNITS, ...units }));
+  expect(texts({})).toEqual([length, height]);
+  expect(texts({ length: 'm' })).toEqual(['Runway 08 first 1,000 ft (305 m) closed', height]);
+  expect(texts({ height: 'm' })).toEqual([length, 'Crane, 200 ft AGL (61 m)']);
 });

@@ -13,6 +13,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
 import X from 'lucide-react-native/icons/x';
+import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { CATEGORY_TONES } from '@assets/palettes';
@@ -24,6 +25,7 @@ import { Tap } from '@components/common/Tap';
 import { Caption, Txt } from '@components/common/Txt';
 import type { ChooseTime } from '../time/useChosenTime';
 
+const HOUR_WIDTH = 49;
 const MARKS = { minimums: X, closure: Ban, tfr: Ban };
 const SUN_ICONS = { dawn: Moon, sunrise: Sunrise, sunset: Sunset, dusk: Moon };
 
@@ -90,6 +92,14 @@ const Hour = ({
 export const HourStrip = ({ hours, ...shared }: Props) => {
   const { t } = useTranslation(['briefing', 'timeline']);
   const styles = useStyles();
+  const scroller = useRef<ScrollView>(null);
+  const first = hours.findIndex(({ from }) => from + HOUR > shared.window.from);
+  const x = Math.max(0, first - 1) * HOUR_WIDTH * useTheme().scale;
+  const showWindow = useCallback(
+    () => void scroller.current?.scrollTo({ x, animated: false }),
+    [x]
+  );
+  useEffect(showWindow, [showWindow]);
   const isBarred = hours.some(({ obstacle }) => obstacle && obstacle !== 'minimums');
   const keys = [
     { icon: X, ink: 'red', label: t('timeline:obstacles.minimums'), shown: true },
@@ -104,7 +114,9 @@ export const HourStrip = ({ hours, ...shared }: Props) => {
   return (
     <View style={styles.strip} testID="forecast-hours">
       <ScrollView
+        ref={scroller}
         horizontal
+        onContentSizeChange={showWindow}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled">
         {hours.map((hour) => (
@@ -125,7 +137,7 @@ export const HourStrip = ({ hours, ...shared }: Props) => {
               </Row>
             )
         )}
-        {shared.onChoose && <Caption>{t('timeline:tapAnHour')}</Caption>}
+        {shared.onChoose && <Caption ink="accent">{t('timeline:tapAnHour')}</Caption>}
       </Row>
     </View>
   );
@@ -135,7 +147,7 @@ const useStyles = themedStyles(({ colors, scale }) => ({
   strip: { borderBottomWidth: 1, borderBottomColor: colors.divider },
   hour: {
     alignItems: 'center',
-    width: 49 * scale,
+    width: HOUR_WIDTH * scale,
     paddingVertical: space.s,
     borderTopWidth: 3,
     borderTopColor: colors.panel,

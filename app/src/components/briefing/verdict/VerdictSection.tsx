@@ -77,7 +77,7 @@ export const VerdictSection = memo((props: VerdictControls & { view: BriefingVie
   const { otherReasons: others, margins } = verdict;
   const reach = verdict.coverage.nowOnly ? 'now' : 'window';
   const caption = planned
-    ? t(`timeline:caption.${reach}`, { time: planned })
+    ? t('timeline:caption', { time: planned })
     : t(`hero.${refresh ? 'live' : 'saved'}.${reach}`);
 
   return (
