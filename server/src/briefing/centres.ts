@@ -1,7 +1,7 @@
 import type { Notam } from '@preflight/core/notams';
 import type { Instant } from '@preflight/core/time';
 import type { Entries } from '../sources/mirror';
-import type { Notice } from '../sources/notams/aixm';
+import { noticesAt, type Notice } from '../sources/notams/notices';
 import { decodeNotice } from './notams';
 
 /** A U.S. centre's key, by either of its codes: "ZDV KZDV", "ZAN PAZA". */
@@ -13,8 +13,7 @@ export const centreNotams = (entries: Entries<Notice>, wording: RegExp, now: Ins
     .keys()
     .filter((key) => CENTRE.test(key))
     .flatMap((key) =>
-      entries
-        .get(key)
+      noticesAt(entries, key)
         .filter(({ text }) => wording.test(text))
         .map((notice) => decodeNotice(key, notice, now))
     );

@@ -5,7 +5,7 @@ import type { Instant } from '@preflight/core/time';
 import { LRUCache } from 'lru-cache';
 import type { Clock } from '../context';
 import type { Sources } from '../sources';
-import type { Notice } from '../sources/notams/aixm';
+import { isOver, noticesAt, type Notice } from '../sources/notams/notices';
 import { findAirport } from './places';
 import { statusOf } from './status';
 
@@ -19,7 +19,8 @@ function codesOf(airport: Airport): (string | undefined)[] {
 }
 
 export function decodeNotice(key: string, notice: Notice, now: Instant): Notam {
-  const { nmsId: _, text, number, cancels, ...known } = notice;
+  const { text, number, cancels, start, end, estimated, schedule } = notice;
+  const known = { start, end, estimated, schedule };
   const one = decodeNotam(text, now, { ...known, id: number, location: key.split(' ')[0] });
   return cancels ? { ...one, cancellation: true } : one;
 }
@@ -40,9 +41,14 @@ export function notamReplies({ mirrors: { notam } }: Sources, clock: Clock) {
         maxSize: DECODED_NOTICES_KEPT,
         sizeCalculation: (notams) => notams.length + 1,
         memoMethod: (key) =>
-          notam.entries.get(key).map((notice) => decodeNotice(key, notice, clock())),
+          noticesAt(notam.entries, key).map((notice) => decodeNotice(key, notice, clock())),
       })
   );
+
+  const unreadAt = (key: string) =>
+    notam.entries.json(key).includes('"unread":true')
+      ? notam.entries.get(key).filter(({ unread }) => unread)
+      : [];
 
   return (id: string): NotamReply => {
     const airport = findAirport(id);
@@ -51,8 +57,10 @@ export function notamReplies({ mirrors: { notam } }: Sources, clock: Clock) {
       [...keys].flatMap((key) => decoded().memo(key)),
       clock()
     );
-    const gap =
-      notams.length === 0 && !isUnderFaa(airport)
+    const hasUnread = [...keys].some((key) => unreadAt(key).some((one) => !isOver(one, clock())));
+    const gap = hasUnread
+      ? `A NOTAM for ${airport.id} could not be read. Look it up with the FAA.`
+      : notams.length === 0 && !isUnderFaa(airport)
         ? `The FAA holds no NOTAMs for ${airport.id}, but it does not receive all those from outside the U.S. Check with the country's own service.`
         : undefined;
     return { data: notams.map(notamToRecord), status: statusOf('notam', notam.status(), gap) };

@@ -85,7 +85,7 @@ export function weatherReplies({ mirrors, history }: Sources, places: Places, cl
       );
       return {
         data,
-        status: statusOf('metar', mirrors.metar.status()),
+        status: statusOf('metar', mirrors.metar.status([...stationIds])),
         stationIds: stationIdsOf(asked),
         substitutes: lacking.flatMap(nearestMetar),
       };
@@ -103,7 +103,7 @@ export function weatherReplies({ mirrors, history }: Sources, places: Places, cl
           : undefined;
       return {
         data: [...new Set(asked.map(({ stationId }) => stationId))].flatMap((id) => tafOf(id)),
-        status: statusOf('taf', mirrors.taf.status(), gap),
+        status: statusOf('taf', mirrors.taf.status(asked.map(({ stationId }) => stationId)), gap),
         stationIds: stationIdsOf(asked),
         notIssued: lacking
           .filter(

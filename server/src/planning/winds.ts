@@ -1,7 +1,7 @@
 import type { WindsRecord, WindsReply } from '@preflight/core/api';
 import { distanceToLegNm, legsOf, type Point } from '@preflight/core/geo';
 import { decodeBulletin, keepSites, WIND_SITE_REACH_NM } from '@preflight/core/planning';
-import { HOUR, MINUTE, toIso, type Instant } from '@preflight/core/time';
+import { fromIso, HOUR, MINUTE, toIso, type Instant } from '@preflight/core/time';
 import { Mirror, type MirrorContext, type Source } from '../sources/mirror';
 import {
   fetchUpstream,
@@ -41,6 +41,7 @@ const windsSource = (
   retryMs: MINUTE,
   maxAgeMs: HOUR,
   wanted: (asked) => asked,
+  issuedAt: ({ basedOn }) => fromIso(basedOn),
 
   async poll({ now, signal, entries, saveAll }) {
     const bulletins = await Promise.all(

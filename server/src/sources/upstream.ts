@@ -49,22 +49,18 @@ export interface UpstreamRequest extends Pick<RequestInit, 'method' | 'body' | '
 export const unreadable = (service: string, cause?: unknown) =>
   new UpstreamError(`${service} sent a reply that could not be read.`, { cause });
 
-/** A well-formed list that has lost half of its entries is a failure: it would read as "none". */
-export function requireMost(count: number, heldCount: number, service: string): void {
-  if (count * 2 <= heldCount) {
-    throw new UpstreamError(`${service} sent a list with most of its entries missing.`);
-  }
+/** `Retry-After` is a number of seconds, or a date by the service's own clock. */
+function pauseAsked(headers: Headers): number {
+  const asked = headers.get('retry-after') ?? '';
+  const sentAt = Date.parse(headers.get('date') ?? '') || Date.now();
+  const ms = /^\d+$/.test(asked) ? Number(asked) * SECOND : Date.parse(asked) - sentAt;
+  return ms > 0 ? Math.min(ms, LONGEST_PAUSE) : 0;
 }
 
 function statusError(service: string, { status, headers }: Response): UpstreamError {
-  if (status !== 429) {
-    return new UpstreamError(`${service} answered with an error (${status}).`, { status });
-  }
-  const retryAfterMs = Math.min(
-    Number(headers.get('retry-after')) * SECOND || MINUTE,
-    LONGEST_PAUSE
-  );
-  return new UpstreamError(`${service} is limiting our requests.`, { status, retryAfterMs });
+  const retryAfterMs = pauseAsked(headers) || (status === 429 ? MINUTE : 0);
+  const what = status === 429 ? 'is limiting our requests' : `answered with an error (${status})`;
+  return new UpstreamError(`${service} ${what}.`, { status, retryAfterMs });
 }
 
 /** The body of a successful reply, piece by piece. Every failure is an `UpstreamError`. */
@@ -123,4 +119,17 @@ export function parseJson<Reply>(body: Buffer, schema: z.ZodType<Reply>, service
     // The parser's own message quotes the body, which may hold a token.
     throw unreadable(service);
   }
+}
+
+/** A JSON list, read row by row. `unread` has the rows that do not fit, as they were sent. */
+export function parseRows<Row>(body: Buffer, schema: z.ZodType<Row>, service: string) {
+  const rows: Row[] = [];
+  const unread: unknown[] = [];
+  for (const sent of parseJson(body, z.array(z.unknown()), service)) {
+    const row = schema.safeParse(sent);
+    if (row.success) rows.push(row.data);
+    else unread.push(sent);
+  }
+  if (rows.length === 0 && unread.length > 0) throw unreadable(service);
+  return { rows, unread };
 }

@@ -30,7 +30,6 @@ test('reads the published text, both locations and the structured times', async 
   expect(await read(deltaMessage(CLOSURE))).toEqual([
     {
       key: 'LXV KLXV',
-      withdrawn: false,
       notice: {
         nmsId: CLOSURE.id,
         text: CLOSURE.simpleText,
@@ -56,7 +55,7 @@ test('reads permanent, estimated and unreadable ends, and cancellations', async 
   });
   expect((await noticeOf({ type: 'C' })).cancels).toBe(true);
   expect(await read(deltaMessage({ ...CLOSURE, canceled: '2027-03-11T00:00:00Z' }))).toMatchObject([
-    { withdrawn: true },
+    { notice: { withdrawn: true } },
   ]);
 });
 

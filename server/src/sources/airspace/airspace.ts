@@ -2,7 +2,7 @@ import { DAY, MINUTE } from '@preflight/core/time';
 import { z } from 'zod';
 import { baseUrlSchema, readSettings } from '../../settings';
 import type { MirrorContext, Source } from '../mirror';
-import { fetchUpstream, MEGABYTE, parseJson, requireMost, UpstreamError } from '../upstream';
+import { fetchUpstream, MEGABYTE, parseJson, UpstreamError } from '../upstream';
 import { areasOf, type PublishedArea } from './features';
 
 const SERVICE = "The FAA's airspace service";
@@ -48,14 +48,15 @@ export function airspaceSource({ env }: MirrorContext): Source<PublishedArea> {
     intervalMs: DAY,
     retryMs: 5 * MINUTE,
     maxAgeMs: CHART_CYCLE,
+    size: { floor: 800, keeps: 0.9 },
 
-    async poll({ signal, entries, saveAll }) {
+    async poll({ signal, requireWhole, saveAll }) {
       const byName = new Map<string, PublishedArea[]>();
       for (const area of (await readFeatures(AIRSPACE_URL, signal)).flatMap(areasOf)) {
         byName.set(area.name, [...(byName.get(area.name) ?? []), area]);
       }
       const drawn = [...byName.values()].filter((areas) => areas.some((one) => 'polygon' in one));
-      requireMost(drawn.length, entries.size, SERVICE);
+      requireWhole(new Set(drawn));
       await saveAll([...byName]);
     },
   };

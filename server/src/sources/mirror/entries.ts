@@ -24,8 +24,12 @@ export class Entries<Item> {
     return this.lists.has(key);
   }
 
+  json(key: string): string {
+    return this.lists.get(key) ?? NO_ITEMS;
+  }
+
   get(key: string): Item[] {
-    return JSON.parse(this.lists.get(key) ?? NO_ITEMS);
+    return JSON.parse(this.json(key));
   }
 
   holds(key: string, item: Item): boolean {

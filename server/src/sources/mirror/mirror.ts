@@ -1,22 +1,32 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { SourceStatus } from '@preflight/core/api';
-import { SECOND, type Instant } from '@preflight/core/time';
+import { HOUR, MINUTE, SECOND, type Instant } from '@preflight/core/time';
 import { Mutex } from 'async-mutex';
 import type { ServerContext } from '../../context';
 import { messageOf } from '../../errors';
 import { LONGEST_PAUSE, UpstreamError } from '../upstream';
-import { Entries, type Changes } from './entries';
+import { Copy } from './copy';
+import type { Changes, Entries } from './entries';
+import { floorSetting, judgeSize, sizeFor, type SeenSize } from './listSize';
 import type { Poll, Source } from './source';
-import { sourceStore, type SourceState } from './store';
+import { sourceStore } from './store';
 
 export interface MirrorContext extends Pick<ServerContext, 'db' | 'env' | 'clock' | 'demo'> {
   log: { warn(fields: object, message: string): void };
 }
 export type MirrorStatus = Omit<SourceStatus, 'source'>;
 
+/** What the mirror keeps beside a source's own memo fields. */
+interface Marks {
+  seenSize?: SeenSize;
+  unread?: string[];
+}
+
 const TICK_MS = SECOND;
 /** A poll under way renews its turn this often, which is well inside every source's `retryMs`. */
 const RENEW_MS = 10 * SECOND;
+/** A clock that steps back further than this has been reset, and the times it gave are void. */
+const CLOCK_SLACK = MINUTE;
 
 /**
  * This instance's copy of one upstream. Requests read it from memory. Instances take turns to poll
@@ -24,44 +34,58 @@ const RENEW_MS = 10 * SECOND;
  * instance nor a restart adds calls.
  */
 export class Mirror<Item, Memo = object> {
-  readonly entries = new Entries<Item>();
+  readonly entries: Entries<Item>;
   /** Resolves once the first poll since start-up has ended, or proved needless. */
   readonly settled: Promise<void>;
   private settle = () => {};
-  private state?: SourceState;
+  private readonly copy: Copy<Item>;
+  private readonly size;
   private readonly ticks = new Mutex();
   private requestedTick?: Promise<void>;
-  private lastLogged?: string;
+  private lastTickAt?: Instant;
+  private parsed = { json: '{}', memo: {} };
+  private readonly logged = new Map<'upstream' | 'database', string>();
   private readonly stopping = new AbortController();
-  private readonly store;
 
   constructor(
     readonly source: Source<Item, Memo>,
     private readonly context: MirrorContext
   ) {
-    this.store = sourceStore(context.db, source.name);
+    this.size = sizeFor(source.name, source.size, context.env);
+    this.copy = new Copy(sourceStore(context.db, source.name), (error) =>
+      this.logFailure('database', error)
+    );
+    this.entries = this.copy.entries;
     this.settled = new Promise((resolve) => (this.settle = resolve));
   }
 
   /** Changes whenever the entries or the outcome of the last poll do. */
   get revision(): number {
-    return this.state?.revision ?? -1;
+    return this.copy.version;
   }
 
-  memo(): Partial<Memo> {
-    return JSON.parse(this.state?.memo ?? '{}');
+  /** False while this copy holds what the database would not take. */
+  get isSaved(): boolean {
+    return this.copy.isSaved;
   }
 
-  status(): MirrorStatus {
+  memo(): Partial<Memo> & Marks {
+    const json = this.copy.state.memo;
+    if (json !== this.parsed.json) this.parsed = { json, memo: JSON.parse(json) };
+    return this.parsed.memo;
+  }
+
+  /** It also fails if a record that could not be read may concern one of `subjects`. */
+  status(subjects: (string | undefined)[] = []): MirrorStatus {
     const { service, maxAgeMs, unavailable } = this.source;
-    const fetched = this.state?.fetched_at;
+    const { fetched_at: fetched, error } = this.copy.state;
     const current = fetched && Math.abs(this.context.clock() - fetched.getTime()) <= maxAgeMs;
     const notCurrent = fetched
       ? `${service} has not been read lately, so this copy has fallen behind.`
       : `${service} is still being read for the first time. Try again shortly.`;
-    const errorMessage = current
-      ? this.state?.error
-      : (unavailable ?? this.state?.error ?? notCurrent);
+    const unread = this.memo().unread?.find((subject) => subjects.includes(subject));
+    const partly = unread ? `${service} sent a record for ${unread} that could not be read.` : null;
+    const errorMessage = current ? (error ?? partly) : (unavailable ?? error ?? notCurrent);
     return { ok: !errorMessage, fetchedAt: fetched?.toISOString() ?? null, errorMessage };
   }
 
@@ -69,7 +93,7 @@ export class Mirror<Item, Memo = object> {
   tick(): Promise<void> {
     return this.ticks.runExclusive(() =>
       this.catchUpAndPoll().catch((error) => {
-        this.logFailure(error);
+        this.logFailure('database', error);
         this.settle();
       })
     );
@@ -94,61 +118,97 @@ export class Mirror<Item, Memo = object> {
     }
   }
 
+  private retryMs(): number {
+    const { retryMs } = this.source;
+    return typeof retryMs === 'number' ? retryMs : retryMs(this.memo(), this.context.clock());
+  }
+
+  private isDue(now: Instant): boolean {
+    const { next_poll_at, fetched_at } = this.copy.state;
+    const wait = next_poll_at.getTime() - now;
+    const setBack = (this.lastTickAt ?? Number(fetched_at)) - now > CLOCK_SLACK;
+    const longerThanAnyPollSets = wait > this.source.intervalMs + LONGEST_PAUSE + this.retryMs();
+    return wait <= 0 || setBack || longerThanAnyPollSets;
+  }
+
   private async catchUpAndPoll(): Promise<void> {
     if (this.stopping.signal.aborted) return;
-    const { source, store } = this;
-    const state = await store.readState();
-    if (state.revision !== this.revision) {
-      this.apply(state, await store.readChangesAfter(this.revision));
-    }
+    const { source, copy } = this;
+    await copy.catchUp();
     const now = this.context.clock();
-    const wait = state.next_poll_at.getTime() - now;
-    // A longer wait than any poll sets came from a clock that has since been corrected.
-    const misdated = wait > source.intervalMs + LONGEST_PAUSE + source.retryMs;
-    const wanted = source.wanted?.(this.requestedTick !== undefined) ?? true;
-    const due = (wait <= 0 || misdated) && !source.unavailable && wanted;
-    const turn = due && (await store.claimTurn(state, now + source.retryMs));
-    if (turn) await this.poll(turn, now);
-    if (turn || source.unavailable || state.fetched_at || state.error) this.settle();
+    const wanted =
+      !source.unavailable && (source.wanted?.(this.requestedTick !== undefined) ?? true);
+    const turn = wanted && this.isDue(now) && (await copy.claimTurn(now + this.retryMs()));
+    if (wanted) this.lastTickAt = now;
+    if (turn) await this.poll(now);
+    if (turn || source.unavailable || copy.state.fetched_at || copy.state.error) this.settle();
   }
 
-  private apply(state: SourceState, changes: Changes = new Map()): void {
-    this.entries.apply(changes);
-    this.state = state;
+  /** Each key's list as JSON, with no item twice and none older than what is held. */
+  private newest(lists: [string, Item[]][], now: Instant): Changes {
+    const { source, entries } = this;
+    const byKey = new Map<string, Item[]>();
+    for (const [key, items] of lists) byKey.set(key, [...(byKey.get(key) ?? []), ...items]);
+    const dateOf = (items: Item[]) =>
+      Math.max(...items.map((item) => source.issuedAt?.(item) ?? 0));
+    const changes: Changes = new Map();
+    for (const [key, items] of byKey) {
+      const heldAt = source.issuedAt && items.length > 0 ? dateOf(entries.get(key)) : -Infinity;
+      // One that was misdated into the future would hide every true one after it.
+      const older = heldAt > dateOf(items) && heldAt <= now + HOUR;
+      const distinct = new Set(items.map((item) => JSON.stringify(item)));
+      changes.set(key, older ? entries.json(key) : `[${[...distinct].join()}]`);
+    }
+    return changes;
   }
 
-  private async poll(turn: SourceState, now: Instant): Promise<void> {
-    const { source, entries, context } = this;
+  private async poll(now: Instant): Promise<void> {
+    const { source, entries, context, copy } = this;
     const { signal } = this.stopping;
-    const write = async (fields: Partial<SourceState>, changes?: Changes) => {
-      const saved = await this.store.save(this.state ?? turn, fields, changes);
-      if (!saved) throw new Error('Another instance took over this poll.');
-      this.apply(saved, changes);
-    };
-    const save: Poll<Item, Memo>['save'] = ({ changes, memo }) =>
-      write({ memo: JSON.stringify({ ...this.memo(), ...memo }) }, changes);
-    const saveAll: Poll<Item, Memo>['saveAll'] = (lists) => {
-      const asJson = new Map(lists.map(([key, items]) => [key, JSON.stringify(items)]));
-      return save({ changes: entries.replacedBy(asJson) });
-    };
-    const renewing = setInterval(() => {
-      this.store
-        .extendTurn(this.state ?? turn, context.clock() + source.retryMs)
-        .catch((error) => this.logFailure(error));
-    }, RENEW_MS);
-    const nextPollIn = (ms: number) => ({ next_poll_at: new Date(context.clock() + ms) });
+    const marks: Marks = {};
+    const memoWith = (fields?: object) => JSON.stringify({ ...this.memo(), ...fields, ...marks });
+    const finish = (waitMs: number, outcome?: { fetched_at?: Date; error: string | null }) =>
+      copy.write({
+        ...outcome,
+        memo: memoWith(),
+        next_poll_at: new Date(context.clock() + waitMs),
+      });
+    const renew = () => copy.extendTurn(context.clock() + this.retryMs());
 
+    const save: Poll<Item, Memo>['save'] = async ({ changes, memo, unread }) => {
+      const retryMs = this.retryMs();
+      await copy.write({ memo: memoWith({ ...memo, ...(unread && { unread }) }) }, changes);
+      if (this.retryMs() !== retryMs) await renew();
+    };
+    const poll: Poll<Item, Memo> = {
+      now,
+      signal,
+      entries,
+      memo: () => this.memo(),
+      save,
+      saveAll: (lists, unread = []) =>
+        save({ changes: entries.replacedBy(this.newest(lists, now)), unread }),
+      requireWhole: ({ size: count }) => {
+        const { whole, seen } = judgeSize(this.size, this.memo().seenSize, count, now);
+        marks.seenSize = seen;
+        if (whole) return;
+        const cause = `It had ${count} records. The last whole one had ${seen?.count ?? 'not been read'}, and ${floorSetting(source.name)} is ${this.size.floor}.`;
+        throw new UpstreamError(`${source.service} sent a list with entries missing.`, { cause });
+      },
+    };
+
+    const renewing = setInterval(() => void renew(), RENEW_MS);
     try {
-      await source.poll({ now, signal, entries, memo: () => this.memo(), save, saveAll });
-      await write({ fetched_at: new Date(now), error: null, ...nextPollIn(source.intervalMs) });
-      this.lastLogged = undefined;
+      const goodTo = (await source.poll(poll)) ?? now;
+      await finish(source.intervalMs, { fetched_at: new Date(goodTo), error: null });
+      this.logged.delete('upstream');
+      if (copy.isSaved) this.logged.delete('database');
     } catch (error) {
-      if (signal.aborted) return write(nextPollIn(source.retryMs));
-      this.logFailure(error);
+      if (signal.aborted) return finish(this.retryMs());
+      this.logFailure('upstream', error);
       const known = error instanceof UpstreamError ? error : undefined;
-      await write({
+      await finish(Math.max(this.retryMs(), known?.detail.retryAfterMs ?? 0), {
         error: known?.message ?? `${source.service} could not be copied to our server.`,
-        ...nextPollIn(Math.max(source.retryMs, known?.detail.retryAfterMs ?? 0)),
       });
     } finally {
       clearInterval(renewing);
@@ -156,13 +216,13 @@ export class Mirror<Item, Memo = object> {
   }
 
   /** Logs a failure once, however long it lasts. */
-  private logFailure(error: unknown): void {
+  private logFailure(of: 'upstream' | 'database', error: unknown): void {
     const message = messageOf(error);
-    if (message === this.lastLogged) return;
-    this.lastLogged = message;
+    if (message === this.logged.get(of)) return;
+    this.logged.set(of, message);
     const cause = error instanceof UpstreamError && error.detail.cause;
     this.context.log.warn(
-      { source: this.source.name, ...(cause ? { cause: messageOf(cause) } : {}) },
+      { source: this.source.name, failed: of, ...(cause ? { cause: messageOf(cause) } : {}) },
       message
     );
   }

@@ -1,31 +1,14 @@
 import { fromIso, type Instant } from '@preflight/core/time';
-import { readXml } from '../xmlRecords';
+import { readXmlRecords, recordParser, salvage, type RecordReader } from '../xmlRecords';
+import type { Notice } from './notices';
 
 export const NOTAM_SERVICE = "The FAA's NOTAM service";
 
-/** A notice as the mirror keeps it: the published text, and the FAA's own fields. */
-export interface Notice {
-  /** The FAA's key. Printed numbers are not unique. */
-  nmsId: string;
-  text: string;
-  /** Only where the text has no heading to give it. */
-  number?: string;
-  start?: Instant;
-  /** `null` when permanent. */
-  end?: Instant | null;
-  estimated?: true;
-  schedule?: string;
-  /** It only cancels another notice. */
-  cancels?: true;
-}
-
 export interface NoticeEvent {
-  /** The FAA's location, then the ICAO one if it differs: "DEN KDEN". */
+  /** The FAA's location, then the ICAO one if it differs: "DEN KDEN". Empty if it names none. */
   key: string;
   notice: Notice;
-  withdrawn: boolean;
-  /** By the FAA's clock. */
-  changedAt?: Instant;
+  isDamaged?: true;
 }
 
 type Fields = Record<string, string | undefined>;
@@ -44,15 +27,18 @@ function publishedText({ simpleText, div, formattedText, classification }: Field
   return (div ?? formattedText)?.replace(/<\/?pre>/g, '').trim() || undefined;
 }
 
-function eventOf(nmsId: string, fields: Fields): NoticeEvent | undefined {
+function eventOf(id: string, fields: Fields): NoticeEvent {
   const { location, icaoLocation, effectiveEnd = '', series = '', number = '', year = '' } = fields;
   const key = [...new Set([location, icaoLocation])].filter(Boolean).join(' ');
   const published = publishedText(fields);
   const text = published ?? fields.text ?? '';
-  const withdrawn = fields.canceled !== undefined && fields.canceled !== 'false';
-  if (!key || !(text || withdrawn)) return undefined;
+  const nmsId = id.replace('NMS_ID_', '') || text;
+  const changedAt = fromIso(fields.lastUpdated ?? '') || undefined;
+  if (fields.canceled !== undefined && fields.canceled !== 'false') {
+    return { key, notice: { nmsId, text: '', changedAt, withdrawn: true } };
+  }
   const notice: Notice = {
-    nmsId: nmsId.replace('NMS_ID_', '') || text,
+    nmsId,
     text,
     number: published
       ? undefined
@@ -64,29 +50,49 @@ function eventOf(nmsId: string, fields: Fields): NoticeEvent | undefined {
     estimated: effectiveEnd.endsWith('EST') || undefined,
     schedule: fields.schedule,
     cancels: fields.type === 'C' || undefined,
+    changedAt,
+    unread: text ? undefined : true,
   };
-  return { key, notice, withdrawn, changedAt: fromIso(fields.lastUpdated ?? '') || undefined };
+  return { key, notice };
 }
 
-/** Reads the bulk file, or one message of a delta. Returns the time that the file states. */
-export async function readAixm(
-  pieces: Parameters<typeof readXml>[0],
-  onEvent: (event: NoticeEvent) => void
-): Promise<Instant | undefined> {
-  let madeAt: Instant | undefined;
-  let nmsId = '';
+/** Enough of a damaged message to tell where and until when it may apply. */
+function damagedEvent(xml: string): NoticeEvent {
+  const names = ['location', 'icaoLocation', 'effectiveEnd', 'lastUpdated'];
+  const fields = Object.fromEntries(names.map((name) => [name, salvage(xml, name)]));
+  return { ...eventOf(/gml:id="([^"]*)"/.exec(xml)?.[1] ?? '', fields), isDamaged: true };
+}
+
+function noticeReader(onEvent: (event: NoticeEvent) => void) {
+  let id = '';
   let fields: Fields = {};
-  await readXml(pieces, NOTAM_SERVICE, {
+  const reader: RecordReader & { madeAt?: Instant } = {
+    record: 'AIXMBasicMessage',
     open(name, attributes) {
-      if (name === 'FeatureCollection') madeAt = fromIso(attributes.timeStamp ?? '') || undefined;
-      if (name === 'AIXMBasicMessage') [nmsId, fields] = [attributes['gml:id'] ?? '', {}];
+      if (name === 'FeatureCollection')
+        reader.madeAt = fromIso(attributes.timeStamp ?? '') || undefined;
+      if (name === reader.record) [id, fields] = [attributes['gml:id'] ?? '', {}];
     },
     close(name, text, parent = '') {
       const isText = name === 'simpleText' || name === 'formattedText' || name === 'div';
       if (isText || FIELD_PARENTS.has(parent)) fields[name] ||= text.trim() || undefined;
-      const event = name === 'AIXMBasicMessage' && eventOf(nmsId, fields);
-      if (event) onEvent(event);
+      if (name === reader.record) onEvent(eventOf(id, fields));
     },
-  });
-  return madeAt;
+    unread: (xml) => onEvent(damagedEvent(xml)),
+  };
+  return reader;
 }
+
+/** Reads the bulk file. Returns the time that it states. */
+export async function readAixm(
+  pieces: Parameters<typeof readXmlRecords>[0],
+  onEvent: (event: NoticeEvent) => void
+): Promise<Instant | undefined> {
+  const reader = noticeReader(onEvent);
+  await readXmlRecords(pieces, NOTAM_SERVICE, reader);
+  return reader.madeAt;
+}
+
+/** Reads the messages of the change feed, one at a time. */
+export const messageReader = (onEvent: (event: NoticeEvent) => void) =>
+  recordParser(NOTAM_SERVICE, noticeReader(onEvent));

@@ -1,25 +1,31 @@
 import { setImmediate as letRequestsRun } from 'node:timers/promises';
-import { HOUR, MINUTE, type Instant } from '@preflight/core/time';
+import { DAY, HOUR, MINUTE, type Instant } from '@preflight/core/time';
 import type { Changes } from '../mirror';
-import { requireMost, UpstreamError } from '../upstream';
+import { UpstreamError } from '../upstream';
 import { NOTAM_SERVICE, readAixm } from './aixm';
 import type { NmsClient } from './client';
 import { LOOK_BACK, type NotamMemo, type NotamPoll } from './memo';
-
-/** Every location's notices, as they stood at `madeAt`. */
-export interface FullList {
-  lists: Changes;
-  madeAt: Instant;
-}
+import { isOver, mergeNotices, type Notice } from './notices';
 
 const LINK_LIFE = 5 * MINUTE;
 /** How old a bulk file is taken to be if it does not say. */
 const ASSUMED_AGE = 6 * HOUR;
 
 export const liveLink = ({ bulkLink, bulkGrantedAt = 0 }: Partial<NotamMemo>, now: Instant) =>
-  now - bulkGrantedAt < LINK_LIFE ? bulkLink : undefined;
+  Math.abs(now - bulkGrantedAt) < LINK_LIFE ? bulkLink : undefined;
 
-export async function readFullList(client: NmsClient, poll: NotamPoll): Promise<FullList> {
+/** What stays of the notices that a file lacks. One file may lack some in error, so it takes two. */
+function outlasting(lacked: Notice[], madeAt: Instant): Notice[] {
+  return lacked.flatMap((notice) => {
+    const age = madeAt - (notice.changedAt ?? 0);
+    if (notice.withdrawn) return age < DAY ? notice : [];
+    if (age < 0) return notice;
+    return notice.missed || isOver(notice, madeAt) ? [] : { ...notice, missed: true };
+  });
+}
+
+/** Reads every notice that the FAA holds, and merges them with the mirror's. */
+export async function loadBulkFile(client: NmsClient, poll: NotamPoll): Promise<void> {
   const { now, signal, entries, save } = poll;
   await save({ memo: { bulkAskedAt: now } });
   let link = liveLink(poll.memo(), now);
@@ -30,23 +36,43 @@ export async function readFullList(client: NmsClient, poll: NotamPoll): Promise<
 
   // Each notice becomes JSON at once. Its fields are slices that would keep the whole file alive.
   const byKey = new Map<string, string[]>();
+  const distinct = new Set<string>();
   const madeAt =
-    (await readAixm(client.streamBulkFile(link, signal), ({ key, notice, withdrawn }) => {
-      if (withdrawn) return;
+    (await readAixm(client.streamBulkFile(link, signal), ({ key, notice }) => {
+      if (!key) return;
+      const json = JSON.stringify(notice);
+      if (notice.text) distinct.add(json);
       const notices = byKey.get(key);
-      if (notices) notices.push(JSON.stringify(notice));
-      else byKey.set(Buffer.from(key).toString(), [JSON.stringify(notice)]);
+      if (notices) notices.push(json);
+      else byKey.set(Buffer.from(key).toString(), [json]);
     })) ?? now - ASSUMED_AGE;
-  requireMost(byKey.size, entries.size, NOTAM_SERVICE);
-  if (now - madeAt > LOOK_BACK) {
-    throw new UpstreamError(`${NOTAM_SERVICE} sent a full list that is over a day old.`);
+  poll.requireWhole(distinct);
+  distinct.clear();
+  const { completeTo = 0, newestChangeAt = madeAt, fileMadeAt = 0 } = poll.memo();
+  if (madeAt < Math.max(completeTo - LOOK_BACK, fileMadeAt <= now ? fileMadeAt : 0)) {
+    throw new UpstreamError(`${NOTAM_SERVICE} sent an old copy of the full list.`);
   }
 
+  // After a longer gap, what was withdrawn in it is known only by its absence from the file.
+  const hasGap = madeAt - completeTo > LOOK_BACK;
   const lists: Changes = new Map();
-  for (const [key, notices] of byKey) {
-    lists.set(key, `[${notices.join()}]`);
+  for (const key of new Set([...byKey.keys(), ...entries.keys()])) {
+    const sent: Notice[] = JSON.parse(`[${byKey.get(key)?.join() ?? ''}]`);
+    const ids = new Set(sent.map(({ nmsId }) => nmsId));
+    const held = hasGap ? [] : entries.get(key);
+    const listed = held.filter(({ nmsId }) => ids.has(nmsId));
+    const lacked = held.filter(({ nmsId }) => !ids.has(nmsId));
+    lists.set(key, JSON.stringify([...mergeNotices(listed, sent), ...outlasting(lacked, madeAt)]));
     byKey.delete(key);
     if (lists.size % 200 === 0) await letRequestsRun();
   }
-  return { lists, madeAt: Math.min(madeAt, now) };
+  await save({
+    changes: entries.replacedBy(lists),
+    memo: {
+      bulkLink: null,
+      fileMadeAt: madeAt,
+      completeTo: Math.max(completeTo, madeAt),
+      newestChangeAt: hasGap ? madeAt : Math.min(newestChangeAt, madeAt),
+    },
+  });
 }

@@ -1,60 +1,52 @@
 import { setImmediate as letRequestsRun } from 'node:timers/promises';
 import { MINUTE } from '@preflight/core/time';
-import { NO_ITEMS } from '../mirror';
+import type { Changes } from '../mirror';
 import { unreadable, UpstreamError } from '../upstream';
-import { NOTAM_SERVICE, readAixm, type Notice, type NoticeEvent } from './aixm';
-import type { FullList } from './bulkLoad';
+import { messageReader, NOTAM_SERVICE, type NoticeEvent } from './aixm';
 import type { NmsClient } from './client';
 import { LOOK_BACK, type NotamPoll } from './memo';
+import { mergeNotices, type Notice } from './notices';
 
 /** A change can be listed some minutes after the time that it bears. */
 const OVERLAP = 10 * MINUTE;
 /** Somewhere in the world, a notice changes in every minute. */
 const FEED_STALE_AFTER = 30 * MINUTE;
 
-async function readEvents(messages: string[]): Promise<NoticeEvent[]> {
+export async function readEvents(messages: string[]): Promise<NoticeEvent[]> {
   const events: NoticeEvent[] = [];
+  const read = messageReader((event) => events.push(event));
   for (const [index, message] of messages.entries()) {
-    await readAixm([Buffer.from(message)], (event) => events.push(event));
+    read(message);
     if (index % 50 === 0) await letRequestsRun();
   }
-  if (messages.length > 0 && events.length === 0) throw unreadable(NOTAM_SERVICE);
   return events;
 }
 
-/**
- * Brings the mirror up to date. A full list is older than the mirror that it replaces, so it is
- * stored only together with the changes made since.
- */
-export async function applyChanges(client: NmsClient, poll: NotamPoll, full?: FullList) {
+/** Brings the mirror up to date. */
+export async function applyChanges(client: NmsClient, poll: NotamPoll): Promise<void> {
   const { now, signal, entries, save } = poll;
-  const { completeTo = 0, newestChangeAt } = poll.memo();
+  const { completeTo = 0, newestChangeAt = now } = poll.memo();
   // Going by the FAA's own times loses nothing when its feed runs late or our clock runs fast.
-  const from = Math.min(full?.madeAt ?? completeTo, newestChangeAt ?? now);
-  const since = Math.max(from - OVERLAP, now - LOOK_BACK);
+  const since = Math.max(Math.min(completeTo, newestChangeAt, now) - OVERLAP, now - LOOK_BACK);
   const events = await readEvents(await client.changesSince(since, signal));
 
-  const held = (key: string): Notice[] =>
-    full ? JSON.parse(full.lists.get(key) ?? NO_ITEMS) : entries.get(key);
-  const lists = new Map<string, Notice[]>();
-  // The order of a reply is not promised, and a withdrawal is final.
-  const inOrder = events.sort((a, b) => Number(a.withdrawn) - Number(b.withdrawn));
-  for (const { key, notice, withdrawn } of inOrder) {
-    const others = (lists.get(key) ?? held(key)).filter(({ nmsId }) => nmsId !== notice.nmsId);
-    lists.set(key, withdrawn ? others : [...others, notice]);
+  const byKey = new Map<string, Notice[]>();
+  for (const { key, notice } of events) {
+    if (key) byKey.set(key, [...(byKey.get(key) ?? []), notice]);
   }
-  const changes = full?.lists ?? new Map<string, string>();
-  for (const [key, notices] of lists) changes.set(key, JSON.stringify(notices));
+  const changes: Changes = new Map();
+  for (const [key, sent] of byKey) {
+    const list = JSON.stringify(mergeNotices(entries.get(key), sent));
+    if (list !== entries.json(key)) changes.set(key, list);
+  }
 
-  const newest = events.reduce(
-    (latest, { changedAt = 0 }) => (changedAt <= now ? Math.max(latest, changedAt) : latest),
-    newestChangeAt ?? 0
-  );
-  await save({
-    changes: full ? entries.replacedBy(changes) : changes,
-    memo: { completeTo: now, newestChangeAt: newest || undefined },
-  });
-  if (newest > 0 && now - newest > FEED_STALE_AFTER) {
-    throw new UpstreamError(`${NOTAM_SERVICE} has stopped listing new notices.`);
-  }
+  // The pulls overlap, so a reply with no change in it is never true.
+  const dated = events.flatMap(({ notice }) => notice.changedAt ?? []);
+  const times = dated.length > 0 ? dated : events.map(() => now);
+  const newest = times.reduce((latest, at) => (at <= now ? Math.max(latest, at) : latest), 0);
+  const isFresh = now - newest <= FEED_STALE_AFTER;
+  await save({ changes, memo: isFresh ? { completeTo: now, newestChangeAt: newest } : {} });
+  if (!isFresh) throw new UpstreamError(`${NOTAM_SERVICE} has stopped listing new notices.`);
+  // One that is damaged beyond placing may concern any airport, for as long as it is listed.
+  if (events.some(({ key, isDamaged }) => isDamaged && !key)) throw unreadable(NOTAM_SERVICE);
 }

@@ -28,12 +28,12 @@ export const nmsSettingsSchema = z.object({
 const tokenSchema = z.object({ access_token: z.string(), expires_in: z.coerce.number() });
 
 const envelopeSchema = z.object({
-  status: z.string(),
+  status: z.string().nullish(),
   errors: z.array(z.unknown()).nullish(),
   data: z
     .object({
       url: z.string().optional(),
-      aixm: z.array(z.string()).optional(),
+      aixm: z.array(z.string().catch('')).optional(),
       geojson: z.array(z.never()).optional(),
     })
     .nullish(),
@@ -82,7 +82,7 @@ export function createNmsClient(settings: z.infer<typeof nmsSettingsSchema>, clo
       return get();
     });
     const { status, errors, data } = parseJson(body, envelopeSchema, service);
-    if (status !== 'Success' || errors?.length)
+    if ((status ?? 'Success') !== 'Success' || errors?.length)
       throw new UpstreamError(`${service} reported an error.`);
     if (!data) throw unreadable(service);
     return data;

@@ -1,16 +1,20 @@
-import { HOUR, MINUTE, toIso } from '@preflight/core/time';
+import { HOUR, MINUTE, SECOND, toIso } from '@preflight/core/time';
 import { messageOf } from '../../errors';
 import { readSettings } from '../../settings';
 import type { MirrorContext, Source } from '../mirror';
 import { UpstreamError } from '../upstream';
-import { NOTAM_SERVICE, type Notice } from './aixm';
-import { liveLink, readFullList, type FullList } from './bulkLoad';
+import { NOTAM_SERVICE } from './aixm';
+import { liveLink, loadBulkFile } from './bulkLoad';
 import { applyChanges } from './changes';
 import { createNmsClient, nmsSettingsSchema } from './client';
 import { LOOK_BACK, type NotamMemo } from './memo';
+import type { Notice } from './notices';
 
-/** The FAA allows one data pull in three minutes. */
+/** The FAA allows one pull in three minutes, so a poll makes one: the bulk file or the changes. */
 const PULL_INTERVAL = 3 * MINUTE;
+/** Fetching a granted file again is no new pull, and its link soon lapses. */
+const DOWNLOAD_RETRY = 30 * SECOND;
+const MAX_AGE = 15 * MINUTE;
 
 /** Every NOTAM that the FAA holds: a bulk load each day, and the changes in between. */
 export function notamSource({ env, clock, log }: MirrorContext): Source<Notice, NotamMemo> {
@@ -22,38 +26,39 @@ export function notamSource({ env, clock, log }: MirrorContext): Source<Notice, 
     name: 'notam',
     service: NOTAM_SERVICE,
     intervalMs: PULL_INTERVAL,
-    retryMs: PULL_INTERVAL,
-    maxAgeMs: 15 * MINUTE,
+    retryMs: (memo, now) => (liveLink(memo, now + DOWNLOAD_RETRY) ? DOWNLOAD_RETRY : PULL_INTERVAL),
+    maxAgeMs: MAX_AGE,
+    size: { floor: 15_000, keeps: 0.8 },
     unavailable: hasCredentials
       ? undefined
       : 'This server has no FAA credentials (NMS_CLIENT_ID and NMS_CLIENT_SECRET), so it cannot read NOTAMs.',
 
     async poll(poll) {
-      const { now, entries, save } = poll;
-      const { completeTo = 0, bulkAskedAt = 0, bulkGrantedAt = 0 } = poll.memo();
-      const nextBulkAt = bulkGrantedAt + settings.NMS_BULK_INTERVAL_HOURS * HOUR;
+      const { now } = poll;
+      const { completeTo = 0, fileMadeAt = 0, bulkAskedAt = 0, bulkGrantedAt = 0 } = poll.memo();
+      // A grant that a fast clock dated is dated again by the FAA's own.
+      const grantedAt = bulkGrantedAt <= now + HOUR ? bulkGrantedAt : fileMadeAt;
+      const nextBulkAt = grantedAt + settings.NMS_BULK_INTERVAL_HOURS * HOUR;
+      const needsBulk = now - completeTo > LOOK_BACK;
+      const mayAsk = now >= nextBulkAt && (needsBulk || Math.abs(now - bulkAskedAt) >= HOUR);
 
-      let full: FullList | undefined;
-      if (now - completeTo > LOOK_BACK) {
-        if (now < nextBulkAt && !liveLink(poll.memo(), now)) {
-          const when = toIso(nextBulkAt).slice(0, 16).replace('T', ' ');
-          throw new UpstreamError(
-            `The full NOTAM list did not load, and the FAA allows the next try at ${when}Z.`
-          );
-        }
-        // Saved at once, so the day's one download is kept even if reading the changes fails.
-        const { lists, madeAt } = await readFullList(client, poll);
-        await save({
-          changes: entries.replacedBy(lists),
-          memo: { completeTo: madeAt, bulkLink: null },
-        });
-      } else if (now >= nextBulkAt && now - bulkAskedAt >= HOUR) {
-        // This load only clears out ended notices, so the changes go on without it.
-        full = await readFullList(client, poll).catch(
-          (error) => void log.warn({ source: 'notam' }, messageOf(error))
+      if (!mayAsk && !liveLink(poll.memo(), now)) {
+        if (!needsBulk) return applyChanges(client, poll);
+        const when = toIso(nextBulkAt).slice(0, 16).replace('T', ' ');
+        throw new UpstreamError(
+          `The full NOTAM list did not load, and the FAA allows the next try at ${when}Z.`
         );
       }
-      await applyChanges(client, poll, full);
+      await loadBulkFile(client, poll).catch((error) => {
+        if (needsBulk || poll.signal.aborted) throw error;
+        // The mirror is whole without this load, and the changes go on.
+        log.warn({ source: 'notam' }, messageOf(error));
+      });
+      const goodTo = Math.min(poll.memo().completeTo ?? 0, now);
+      if (now - goodTo <= MAX_AGE) return goodTo;
+      throw new UpstreamError(
+        'The latest changes to the NOTAMs have not been read yet. Try again shortly.'
+      );
     },
   };
 }

@@ -5,7 +5,14 @@ import { HOUR, MINUTE, SECOND, type Instant } from '@preflight/core/time';
 import { z } from 'zod';
 import { baseUrlSchema, readSettings, spacingMsSchema } from '../../settings';
 import type { MirrorContext, Source } from '../mirror';
-import { fetchUpstream, MEGABYTE, parseJson, statusOf, UpstreamError } from '../upstream';
+import {
+  fetchUpstream,
+  MEGABYTE,
+  parseRows,
+  statusOf,
+  unreadable,
+  UpstreamError,
+} from '../upstream';
 import { readOutlines, TFR_SERVICE as service } from './outlines';
 
 /** A TFR in the FAA's list. */
@@ -18,19 +25,20 @@ export interface ListedTfr {
   detail?: { xml: string; modified: string };
   /** Where a TFR without a detail is, if the FAA's map shows it. */
   outlines?: Ring[];
+  /** When it left the list. */
+  unlistedAt?: Instant;
 }
 
 /** `getTfrList` gives the time of each TFR's last change, which `exportTfrList` lacks. */
-const listSchema = z
-  .array(
-    z.object({
-      notam_id: z.string().trim().min(1),
-      state: z.string().nullish(),
-      description: z.string().nullish(),
-      mod_abs_time: z.string().nullish(),
-    })
-  )
-  .max(2000);
+const rowSchema = z.object({
+  notam_id: z.string().trim().min(1),
+  state: z.string().trim().min(1).catch('USA'),
+  description: z.string().catch(''),
+  mod_abs_time: z.string().nullish().catch(undefined),
+});
+/** What is left to go by in a row that names no TFR. */
+const unnamedSchema = rowSchema.pick({ state: true }).catch({ state: 'USA' });
+const MAX_LISTED = 2000;
 
 const settingsSchema = z.object({
   TFR_URL: baseUrlSchema.default('https://tfr.faa.gov'),
@@ -40,6 +48,8 @@ const settingsSchema = z.object({
 const INTERVAL = 5 * MINUTE;
 /** Details still unread after this long wait for the next poll. */
 const DETAILS_TIME = 2 * MINUTE;
+/** A list may lack a TFR in error, so one whose detail is still published stays for this long. */
+const UNLISTED_STAY = 30 * MINUTE;
 
 export function tfrSource({ env }: MirrorContext): Source<ListedTfr> {
   const { TFR_URL, TFR_SPACING_MS } = readSettings(settingsSchema, env);
@@ -64,16 +74,20 @@ export function tfrSource({ env }: MirrorContext): Source<ListedTfr> {
     intervalMs: INTERVAL,
     retryMs: MINUTE,
     maxAgeMs: 20 * MINUTE,
+    // Standing notices alone come to more than the floor.
+    size: { floor: 15, keeps: 0.7 },
 
-    async poll({ now, signal, entries, saveAll }) {
+    async poll({ now, signal, entries, requireWhole, saveAll }) {
       const body = await fetchUpstream(`${TFR_URL}/tfrapi/getTfrList`, { service, signal });
-      const rows = parseJson(body, listSchema, service);
-      // Standing notices are always listed.
-      if (rows.length === 0) throw new UpstreamError(`${service} sent an empty list.`);
+      const list = parseRows(body, rowSchema, service);
+      const rows = new Map(list.rows.map((row) => [row.notam_id, row]));
+      if (rows.size === 0) throw new UpstreamError(`${service} sent an empty list.`);
+      if (rows.size + list.unread.length > MAX_LISTED) throw unreadable(service);
+      requireWhole(rows);
 
       const listed: ListedTfr[] = [];
       let giveUpAt = performance.now() + DETAILS_TIME;
-      for (const { notam_id: id, state, description, mod_abs_time } of rows) {
+      for (const { notam_id: id, state, description, mod_abs_time } of rows.values()) {
         // With no time of change to go by, a detail is read again each hour.
         const modified = mod_abs_time ?? String(Math.floor(now / HOUR));
         let { detail } = entries.get(id)[0] ?? {};
@@ -85,13 +99,26 @@ export function tfrSource({ env }: MirrorContext): Source<ListedTfr> {
           });
           detail = xml ? { xml, modified } : undefined;
         }
-        listed.push({ id, state: state?.trim() || 'USA', description: description ?? '', detail });
+        listed.push({ id, state, description, detail });
+      }
+
+      for (const id of entries.keys().filter((key) => !rows.has(key))) {
+        const { unlistedAt = now, ...held } = entries.get(id)[0]!;
+        if (!held.detail || Math.abs(now - unlistedAt) >= UNLISTED_STAY) continue;
+        const isGone = await readDetail(id, now, signal).then(
+          (xml) => !xml,
+          (error) => statusOf(error) === 404
+        );
+        if (!isGone) listed.push({ ...held, unlistedAt });
       }
 
       const unread = listed.filter(({ detail }) => !detail);
       if (unread.length > 0) {
         const outlines = await readOutlines(TFR_URL, signal).catch(() => undefined);
         for (const tfr of unread) tfr.outlines = outlines?.get(tfr.id);
+      }
+      for (const [index, row] of list.unread.entries()) {
+        listed.push({ id: `(unnamed ${index + 1})`, ...unnamedSchema.parse(row), description: '' });
       }
       await saveAll(listed.map((tfr) => [tfr.id, [tfr]]));
     },

@@ -1,6 +1,7 @@
-import { fromIso, type Instant } from '@preflight/core/time';
+import { decodeMetar, decodeTaf } from '@preflight/core/reports';
+import { fromIso, HOUR, MINUTE, type Instant } from '@preflight/core/time';
 import { MEGABYTE, statusOf, streamUpstream, UpstreamError, WEATHER_SERVICE } from '../upstream';
-import { readXml } from '../xmlRecords';
+import { readXmlRecords, salvage } from '../xmlRecords';
 
 /** A METAR with its observation time, or a TAF with its issue time. */
 export type RawReport = [at: Instant, raw: string];
@@ -10,52 +11,118 @@ export interface StationReport {
   report: RawReport;
 }
 
+/** A report dated later than this is misdated, and would hide every true one after it. */
+export const FUTURE_ALLOWANCE = { METAR: 15 * MINUTE, TAF: HOUR };
+
 const FILES = {
-  METAR: { path: 'metars.cache.xml.gz', timeField: 'observation_time' },
-  TAF: { path: 'tafs.cache.xml.gz', timeField: 'issue_time' },
+  METAR: {
+    path: 'metars.cache.xml.gz',
+    timeField: 'observation_time',
+    ownTime: (raw: string, now: Instant) => decodeMetar(raw, now).observedAt,
+    currentFor: 2 * HOUR,
+    staleAfter: 20 * MINUTE,
+  },
+  TAF: {
+    path: 'tafs.cache.xml.gz',
+    timeField: 'issue_time',
+    ownTime: (raw: string, now: Instant) => decodeTaf(raw, now).issuedAt,
+    currentFor: 12 * HOUR,
+    // Somewhere in the world, forecasts are issued or amended every few minutes.
+    staleAfter: 45 * MINUTE,
+  },
 };
 
-async function readOnce(baseUrl: string, kind: keyof typeof FILES, signal: AbortSignal) {
+type Kind = keyof typeof FILES;
+
+/** A record as the file has it. One that is damaged has no text. */
+interface Sent {
+  station?: string;
+  raw?: string;
+  at: Instant;
+}
+
+const stationIn = (raw = '') => /\b([A-Z][A-Z\d]{3}) \d{6}Z/.exec(raw)?.[1];
+
+async function readOnce(baseUrl: string, kind: Kind, signal: AbortSignal) {
   const { path, timeField } = FILES[kind];
-  const reports: StationReport[] = [];
-  let fields: Record<string, string> = {};
+  const records: Sent[] = [];
+  let fields: Record<string, string | undefined> = {};
   const body = streamUpstream(`${baseUrl}/data/cache/${path}`, {
     signal,
     gzipped: true,
     maxBytes: 64 * MEGABYTE,
   });
-  await readXml(body, WEATHER_SERVICE, {
+  await readXmlRecords(body, WEATHER_SERVICE, {
+    record: kind,
+    open: (name) => void (name === kind && (fields = {})),
     close(name, text, parent) {
       if (parent === 'errors') throw new UpstreamError(`${WEATHER_SERVICE} reported an error.`);
-      if (parent === kind) fields[name] = text;
+      if (parent === kind) fields[name] = text.trim() || undefined;
       if (name !== kind) return;
-      const { station_id: station, raw_text: raw = '', [timeField]: time = '' } = fields;
-      const at = fromIso(time);
-      if (station && raw.trim() && at) reports.push({ station, report: [at, raw.trim()] });
-      fields = {};
+      const { station_id, raw_text: raw, [timeField]: time = '' } = fields;
+      records.push({ station: station_id ?? stationIn(raw), raw, at: fromIso(time) });
     },
+    unread: (xml) =>
+      records.push({ station: salvage(xml, 'station_id') ?? stationIn(xml), at: NaN }),
   });
-  if (reports.length === 0) throw new UpstreamError(`${WEATHER_SERVICE} sent no ${kind}s at all.`);
-  return reports;
+  if (records.length === 0) throw new UpstreamError(`${WEATHER_SERVICE} sent no ${kind}s at all.`);
+  return records;
 }
 
-/** Every report in a bulk file. The service's gateway drops about one call in sixty. */
-export const readBulkFile: typeof readOnce = (...call) =>
-  readOnce(...call).catch((error) => {
+/** Whether the report's own day and time are those of `at`. It saves decoding nearly all of them. */
+function bearsTime(raw: string, at: Instant): boolean {
+  const date = new Date(at);
+  const stamp = date.getUTCDate() * 10_000 + date.getUTCHours() * 100 + date.getUTCMinutes();
+  return Number(/\b(\d{6})Z/.exec(raw)?.[1]) === stamp;
+}
+
+/** Every report in a bulk file. `held` names the stations that earlier files had. */
+export async function readBulkFile(
+  baseUrl: string,
+  kind: Kind,
+  { now, signal, held }: { now: Instant; signal: AbortSignal; held: string[] }
+) {
+  const { ownTime, currentFor, staleAfter } = FILES[kind];
+  // The service's gateway drops about one call in sixty.
+  const records = await readOnce(baseUrl, kind, signal).catch((error) => {
     const status = statusOf(error);
-    if (status === 502 || status === 504) return readOnce(...call);
+    if (status === 502 || status === 504) return readOnce(baseUrl, kind, signal);
     throw error;
   });
+  // A file that has stopped being renewed is still served with a 200. Several reports must be
+  // recent, so that a misdated one cannot pass an old file off as new.
+  const recent = records.filter(({ at }) => at <= now && now - at <= staleAfter);
+  const isFresh = recent.length >= Math.min(5, records.length);
+  const isPast = (at: Instant) => at <= now + FUTURE_ALLOWANCE[kind];
+  const isCurrent = (at: Instant) => isPast(at) && now - at <= currentFor;
 
-/** A file that has stopped being renewed is still served with a 200. */
-export function requireRecent(reports: StationReport[], now: Instant, withinMs: number): void {
-  // Several, so that one misdated report cannot pass an old file off as new.
-  const recent = reports.filter(({ report: [at] }) => at <= now && now - at <= withinMs);
-  if (recent.length < Math.min(5, reports.length)) {
-    throw new UpstreamError(`${WEATHER_SERVICE} is sending old reports.`);
+  /** A report names no month, so its own time outranks the file's only where it is a current one. */
+  function timeOf(raw: string, given: Instant): Instant | undefined {
+    if (isCurrent(given) && bearsTime(raw, given)) return given;
+    const own = ownTime(raw, now) ?? NaN;
+    return isFresh && isCurrent(own) ? own : [given, own].find(isPast);
   }
+
+  const reports: StationReport[] = [];
+  const unread: (string | undefined)[] = [];
+  for (const { station, raw, at: given } of records) {
+    const at = raw && timeOf(raw, given);
+    if (station && raw && at) reports.push({ station, report: [at, raw] });
+    else unread.push(station);
+  }
+  const stations = new Set(reports.map(({ station }) => station));
+  const absent = () => held.filter((station) => !stations.has(station));
+  return {
+    reports,
+    stations,
+    /** The stations that a record which could not be read may be from. */
+    unread: [...new Set(unread)].flatMap((station) => station ?? absent()),
+    requireFresh() {
+      if (!isFresh) throw new UpstreamError(`${WEATHER_SERVICE} is sending old reports.`);
+    },
+  };
 }
 
 /** Of two reports with one time, the correction or amendment. */
-export const revises = ([, raw]: RawReport): boolean =>
+export const revises = ([, raw = '']: [Instant, string?]): boolean =>
   /\b(COR|CC[A-Z]|AMD)\b/.test(raw.slice(0, 40));

@@ -2,9 +2,9 @@ import { DAY, MINUTE, SECOND, type Instant } from '@preflight/core/time';
 import { z } from 'zod';
 import { readSettings, spacingMsSchema } from '../../settings';
 import { Mirror, type Changes, type MirrorContext } from '../mirror';
-import { fetchUpstream, parseJson, WEATHER_SERVICE, weatherUrl } from '../upstream';
-import type { RawReport } from './bulkFile';
-import { FUTURE_ALLOWANCE, HISTORY_HOURS, mergeReports, type MetarMemo } from './metars';
+import { fetchUpstream, parseRows, WEATHER_SERVICE, weatherUrl } from '../upstream';
+import { FUTURE_ALLOWANCE, type RawReport } from './bulkFile';
+import { HISTORY_HOURS, mergeReports, type MetarMemo } from './metars';
 
 /** The service silently cuts a reply at about this many rows. */
 const ROW_CAP = 399;
@@ -15,9 +15,7 @@ const MAX_WAITING_STATIONS = 500;
 /** History gets 40 of the 100 calls a minute that the service allows for everything. */
 const settingsSchema = z.object({ WEATHER_HISTORY_SPACING_MS: spacingMsSchema.default(1500) });
 
-const replySchema = z.array(
-  z.object({ icaoId: z.string(), obsTime: z.number(), rawOb: z.string() })
-);
+const rowSchema = z.object({ icaoId: z.string(), obsTime: z.number(), rawOb: z.string() });
 
 interface Backfill {
   askedAt: Instant;
@@ -55,7 +53,7 @@ export function createHistory(metars: Mirror<RawReport, MetarMemo>, context: Mir
           format: 'json',
         });
         const body = await fetchUpstream(`${baseUrl}/api/data/metar?${query}`, { signal });
-        const rows = body.length > 0 ? parseJson(body, replySchema, WEATHER_SERVICE) : [];
+        const rows = body.length > 0 ? parseRows(body, rowSchema, WEATHER_SERVICE).rows : [];
         if (rows.length >= ROW_CAP && stations.length > 1) {
           for (const station of stations) waiting.add(station);
           callsToMakeSingly = waiting.size;
@@ -66,7 +64,7 @@ export function createHistory(metars: Mirror<RawReport, MetarMemo>, context: Mir
           const reports = rows
             .filter(({ icaoId }) => icaoId === station)
             .map(({ obsTime, rawOb }): RawReport => [obsTime * SECOND, rawOb])
-            .filter(([at]) => at <= now + FUTURE_ALLOWANCE);
+            .filter(([at]) => at <= now + FUTURE_ALLOWANCE.METAR);
           changes.set(station, JSON.stringify([{ askedAt: now, reports }]));
         }
         await save({ changes });

@@ -1,20 +1,15 @@
 import { setImmediate as letRequestsRun } from 'node:timers/promises';
 import { HOUR, MINUTE, SECOND, type Instant } from '@preflight/core/time';
 import type { Changes, MirrorContext, Source } from '../mirror';
-import { requireMost, WEATHER_SERVICE, weatherUrl } from '../upstream';
-import { readBulkFile, requireRecent, revises, type RawReport } from './bulkFile';
+import { WEATHER_SERVICE, weatherUrl } from '../upstream';
+import { readBulkFile, revises, type RawReport } from './bulkFile';
 
 export const HISTORY_HOURS = 24;
-/** A report dated later than this is misdated, and would hide every true one after it. */
-export const FUTURE_ALLOWANCE = 15 * MINUTE;
 const MAX_REPORTS_PER_STATION = 300;
 const MAX_AGE = 10 * MINUTE;
-const FILE_STALE_AFTER = 20 * MINUTE;
 
 export interface MetarMemo {
   lastReadAt: Instant;
-  /** The reports in the last good file. */
-  lastCount: number;
   /** Every bulk file since then was read, so history has no gap. */
   unbrokenSince: Instant;
 }
@@ -38,26 +33,29 @@ export const metarSource = ({ env }: MirrorContext): Source<RawReport, MetarMemo
   intervalMs: MINUTE,
   retryMs: 30 * SECOND,
   maxAgeMs: MAX_AGE,
+  size: { floor: 2500, keeps: 0.8 },
 
-  async poll({ now, signal, entries, memo, save }) {
-    const file = await readBulkFile(weatherUrl(env), 'METAR', signal);
-    const reports = file.filter(({ report: [at] }) => at <= now + FUTURE_ALLOWANCE);
+  async poll({ now, signal, entries, memo, requireWhole, save }) {
+    const file = await readBulkFile(weatherUrl(env), 'METAR', {
+      now,
+      signal,
+      held: entries.keys(),
+    });
     const changes: Changes = new Map();
-    for (const { station, report } of reports) {
+    for (const { station, report } of file.reports) {
       if (entries.holds(station, report)) continue;
       const changed = changes.get(station);
       const held = changed ? JSON.parse(changed) : entries.get(station);
       changes.set(station, JSON.stringify(mergeReports([report], held)));
       if (changes.size % 200 === 0) await letRequestsRun();
     }
-    await save({ changes });
-    requireRecent(file, now, FILE_STALE_AFTER);
-    requireMost(file.length, memo().lastCount ?? 0, WEATHER_SERVICE);
+    await save({ changes, unread: file.unread });
+    file.requireFresh();
+    requireWhole(file.stations);
     const { lastReadAt = 0, unbrokenSince } = memo();
     await save({
       memo: {
         lastReadAt: now,
-        lastCount: file.length,
         unbrokenSince: now - lastReadAt > MAX_AGE ? now : unbrokenSince,
       },
     });

@@ -2,7 +2,7 @@ import type { Point } from '@preflight/core/geo';
 import { DAY, MINUTE } from '@preflight/core/time';
 import { z } from 'zod';
 import type { MirrorContext, Source } from '../mirror';
-import { fetchUpstream, parseJson, requireMost, WEATHER_SERVICE, weatherUrl } from '../upstream';
+import { fetchUpstream, parseRows, WEATHER_SERVICE, weatherUrl } from '../upstream';
 
 export interface Station {
   id: string;
@@ -44,13 +44,18 @@ export const stationSource = ({ env }: MirrorContext): Source<Station> => ({
   intervalMs: DAY,
   retryMs: MINUTE,
   maxAgeMs: 30 * DAY,
+  // Counted by the stations that issue TAFs: a missing one would read as "issues none".
+  size: { floor: 1500, keeps: 0.8 },
 
-  async poll({ signal, entries, saveAll }) {
+  async poll({ signal, entries, requireWhole, saveAll }) {
     const url = `${weatherUrl(env)}/data/cache/stations.cache.json.gz`;
     const body = await fetchUpstream(url, { signal, gzipped: true });
-    const stations = parseJson(body, z.array(rowSchema), WEATHER_SERVICE).flatMap(stationOf);
-    const forecasting = (list: Station[]) => list.filter(({ issuesTaf }) => issuesTaf).length;
-    requireMost(forecasting(stations), forecasting(entries.get(ALL_STATIONS)), WEATHER_SERVICE);
-    await saveAll([[ALL_STATIONS, stations]]);
+    const { rows, unread } = parseRows(body, rowSchema, WEATHER_SERVICE);
+    const listed = rows.flatMap(stationOf);
+    requireWhole(new Set(listed.filter(({ issuesTaf }) => issuesTaf).map(({ id }) => id)));
+    const damaged = JSON.stringify(unread);
+    const kept = entries.get(ALL_STATIONS).filter(({ id }) => damaged.includes(`"${id}"`));
+    const byId = new Map([...kept, ...listed].map((station) => [station.id, station]));
+    await saveAll([[ALL_STATIONS, [...byId.values()]]]);
   },
 });

@@ -1,7 +1,7 @@
-import { DAY, HOUR, MINUTE, SECOND, type Instant } from '@preflight/core/time';
+import { DAY, MINUTE, SECOND, type Instant } from '@preflight/core/time';
 import type { MirrorContext, Source } from '../mirror';
-import { requireMost, WEATHER_SERVICE, weatherUrl } from '../upstream';
-import { readBulkFile, requireRecent, revises, type RawReport } from './bulkFile';
+import { WEATHER_SERVICE, weatherUrl } from '../upstream';
+import { readBulkFile, revises, type RawReport } from './bulkFile';
 
 /**
  * A station's last TAF. Once it has left the file only its time is kept, which shows that the
@@ -10,16 +10,14 @@ import { readBulkFile, requireRecent, revises, type RawReport } from './bulkFile
 type LastTaf = RawReport | [issuedAt: Instant];
 
 const REMEMBERED = 7 * DAY;
-/** Somewhere in the world, forecasts are issued or amended every few minutes. */
-const FILE_STALE_AFTER = 45 * MINUTE;
 
 export const isInFile = (taf?: LastTaf): taf is RawReport => taf?.[1] !== undefined;
 
-const supersedes = (report: RawReport, held: RawReport) =>
-  report[0] === held[0] ? revises(report) : report[0] > held[0];
+/** An amendment comes just after the forecast whose time it bears. */
+const issuedAt = (taf: LastTaf): Instant => taf[0] + Number(revises(taf));
 
-const newestOf = (reports: RawReport[], now: Instant) =>
-  reports.reduce((newest, [at]) => (at <= now ? Math.max(newest, at) : newest), 0);
+const newestOf = (tafs: LastTaf[], now: Instant) =>
+  tafs.reduce((newest, [at]) => (at <= now ? Math.max(newest, at) : newest), 0);
 
 /** Each station's current TAF. One that leaves the file has been withdrawn or has run out. */
 export const tafSource = ({ env }: MirrorContext): Source<LastTaf> => ({
@@ -28,29 +26,30 @@ export const tafSource = ({ env }: MirrorContext): Source<LastTaf> => ({
   intervalMs: 3 * MINUTE,
   retryMs: 30 * SECOND,
   maxAgeMs: 20 * MINUTE,
+  size: { floor: 1200, keeps: 0.7 },
+  issuedAt,
 
-  async poll({ now, signal, entries, saveAll }) {
-    const reports = await readBulkFile(weatherUrl(env), 'TAF', signal);
+  async poll({ now, signal, entries, requireWhole, saveAll }) {
+    const file = await readBulkFile(weatherUrl(env), 'TAF', { now, signal, held: entries.keys() });
     const held = new Map(entries.keys().map((station) => [station, entries.get(station)[0]!]));
-    const current = [...held.values()].filter(isInFile);
-    requireMost(reports.length, current.length, WEATHER_SERVICE);
-    // An older copy of the file must not take back an amendment.
-    const newest = newestOf(
-      reports.map(({ report }) => report),
-      now
-    );
-    if (newest < newestOf(current, now)) return requireRecent(reports, now, FILE_STALE_AFTER);
+    requireWhole(file.stations);
 
     const latest = new Map<string, LastTaf>();
-    // One that is misdated into the future would hide the true one.
-    for (const { station, report } of reports.filter(({ report: [at] }) => at <= now + HOUR)) {
+    for (const { station, report } of file.reports) {
       const other = latest.get(station);
-      if (!isInFile(other) || supersedes(report, other)) latest.set(station, report);
+      if (!other || issuedAt(report) > issuedAt(other)) latest.set(station, report);
     }
-    for (const [station, [issuedAt]] of held) {
-      if (!latest.has(station) && now - issuedAt < REMEMBERED) latest.set(station, [issuedAt]);
+    // An older copy of the file knows nothing of what was issued since.
+    const madeAt = newestOf([...latest.values()], now);
+    const isOlderCopy = madeAt < newestOf([...held.values()], now);
+    for (const [station, taf] of held) {
+      if (latest.has(station) || now - taf[0] >= REMEMBERED) continue;
+      latest.set(station, isOlderCopy && taf[0] > madeAt ? taf : [issuedAt(taf)]);
     }
-    await saveAll([...latest].map(([station, taf]) => [station, [taf]]));
-    requireRecent(reports, now, FILE_STALE_AFTER);
+    await saveAll(
+      [...latest].map(([station, taf]) => [station, [taf]]),
+      file.unread
+    );
+    file.requireFresh();
   },
 });
