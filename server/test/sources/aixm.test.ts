@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { readAixm } from '../../src/sources/notams/aixm';
 import { UpstreamError } from '../../src/sources/upstream';
-import { deltaMessage } from '../../src/standin/notams/aixm';
+import { bulkFile, deltaMessage } from '../../src/standin/notams/aixm';
 
 const CLOSURE = {
   id: '1700000000000001',
@@ -16,6 +16,8 @@ const CLOSURE = {
   formattedText: 'A) KLXV B) 2703101400 C) 2703111800 E) RWY 16/34 CLSD',
 };
 
+const fileOf = (...notices) => [...bulkFile(notices.map(deltaMessage), 0)].join('');
+
 async function read(...pieces) {
   const events = [];
   await readAixm(
@@ -24,10 +26,10 @@ async function read(...pieces) {
   );
   return events;
 }
-const noticeOf = async (fields) => (await read(deltaMessage({ ...CLOSURE, ...fields })))[0].notice;
+const noticeOf = async (fields) => (await read(fileOf({ ...CLOSURE, ...fields })))[0].notice;
 
 test('reads the published text, both locations and the structured times', async () => {
-  expect(await read(deltaMessage(CLOSURE))).toEqual([
+  expect(await read(fileOf(CLOSURE))).toEqual([
     {
       key: 'LXV KLXV',
       notice: {
@@ -54,7 +56,7 @@ test('reads permanent, estimated and unreadable ends, and cancellations', async 
     estimated: true,
   });
   expect((await noticeOf({ type: 'C' })).cancels).toBe(true);
-  expect(await read(deltaMessage({ ...CLOSURE, canceled: '2027-03-11T00:00:00Z' }))).toMatchObject([
+  expect(await read(fileOf({ ...CLOSURE, canceled: '2027-03-11T00:00:00Z' }))).toMatchObject([
     { notice: { withdrawn: true } },
   ]);
 });
@@ -80,7 +82,7 @@ test('any text comes through whole, wherever the bytes are split, and no part pa
       fc.nat(),
       async (words, at) => {
         const simpleText = `!${words}.`;
-        const bytes = Buffer.from(deltaMessage({ ...CLOSURE, simpleText }));
+        const bytes = Buffer.from(fileOf({ ...CLOSURE, simpleText }));
         const [head, tail] = [
           bytes.subarray(0, at % bytes.length),
           bytes.subarray(at % bytes.length),
@@ -91,3 +93,16 @@ test('any text comes through whole, wherever the bytes are split, and no part pa
     ),
     { seed: 7 }
   ));
+
+test.each([
+  ['a bare ampersand', 'A & B', { text: '!A & B' }],
+  ['a bare angle bracket', 'WT < 12500', { text: '', unread: true }],
+  ['a stray end tag', '</event:oops>', { text: '', unread: true }],
+])('a notice with %s does not cost its neighbours', async (_, words, notice) => {
+  const file = fileOf(CLOSURE, { ...CLOSURE, id: '2', simpleText: '!WORDS' }, CLOSURE);
+  expect(await read(file.replace('WORDS', words))).toMatchObject([
+    { notice: { text: CLOSURE.simpleText } },
+    { key: 'LXV KLXV', notice: { nmsId: '2', ...notice } },
+    { notice: { text: CLOSURE.simpleText } },
+  ]);
+});

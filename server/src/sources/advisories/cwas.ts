@@ -3,7 +3,7 @@ import { MINUTE, SECOND } from '@preflight/core/time';
 import { z } from 'zod';
 import type { MirrorContext, Source } from '../mirror';
 import { fetchUpstream, parseJson, WEATHER_SERVICE, weatherUrl } from '../upstream';
-import { ALL, maybe, recordOf, standing, textRowSchema } from './rows';
+import { ALL, inForce, maybe, recordOf, standing, textRowSchema } from './rows';
 
 const rowSchema = textRowSchema.extend({ rawText: maybe(z.string()) });
 
@@ -14,12 +14,14 @@ export const cwaSource = ({ env }: MirrorContext): Source<AdvisoryRecord> => ({
   retryMs: 30 * SECOND,
   maxAgeMs: 10 * MINUTE,
 
-  async poll({ now, signal, saveAll }) {
+  async poll({ now, signal, entries, saveAll }) {
     const url = `${weatherUrl(env)}/api/data/cwa?format=json`;
     const body = await fetchUpstream(url, { signal, whenNone: '[]' });
     const sent = parseJson(body, z.array(rowSchema), WEATHER_SERVICE).map((row) =>
       recordOf(row, row.rawText ?? '', now)
     );
-    await saveAll([[ALL, standing(sent)]]);
+    // The list may truly be empty, so a short one is no failure. But it ends no advisory early.
+    const held = inForce(entries.get(ALL), now);
+    await saveAll([[ALL, standing(sent.length * 2 < held.length ? [...held, ...sent] : sent)]]);
   },
 });

@@ -12,7 +12,7 @@ const SNAPSHOT_STEP = 3 * HOUR;
 const word = maybe(z.union([z.string(), z.number().transform(String)]));
 
 const rowSchema = z.object({
-  validTime: time,
+  validTime: maybe(time),
   product: word,
   tag: word,
   hazard: word,
@@ -30,8 +30,8 @@ const rowSchema = z.object({
 const feetOf = (level = '') =>
   level === 'SFC' ? 0 : /^\d+$/.test(level) ? Number(level) * 100 : undefined;
 
-function recordOf(row: z.infer<typeof rowSchema>): AdvisoryRecord {
-  const { validTime, product, tag, hazard, severity, base, top, level, fzlbase } = row;
+function recordOf(row: z.infer<typeof rowSchema>, validTime: Instant): AdvisoryRecord {
+  const { product, tag, hazard, severity, base, top, level, fzlbase } = row;
   const heights = level ?? [base, top].filter(Boolean).join('/');
   // The feed drops the first letter of "SUSTAINED".
   const cause = row.due_to?.replace(/^USTAINED/, 'SUSTAINED');
@@ -55,13 +55,18 @@ export const gairmetSource = ({ env }: MirrorContext): Source<AdvisoryRecord> =>
   intervalMs: 5 * MINUTE,
   retryMs: 30 * SECOND,
   maxAgeMs: 30 * MINUTE,
+  size: { floor: 10, keeps: 0.4 },
+  issuedAt: ({ validFrom }) => fromIso(validFrom),
 
-  async poll({ now, signal, saveAll }) {
+  async poll({ now, signal, requireWhole, saveAll }) {
     const sent: AdvisoryRecord[] = [];
     for (const hour of FORECAST_HOURS) {
       const url = `${weatherUrl(env)}/api/data/gairmet?format=json&fore=${hour}`;
       const body = await fetchUpstream(url, { signal, whenNone: '[]' });
-      sent.push(...parseJson(body, z.array(rowSchema), WEATHER_SERVICE).map(recordOf));
+      const rows = parseJson(body, z.array(rowSchema), WEATHER_SERVICE);
+      // The rows of a snapshot share its time.
+      const snapshotAt = rows.find(({ validTime }) => validTime)?.validTime ?? 0;
+      sent.push(...rows.map((row) => recordOf(row, row.validTime ?? snapshotAt)));
     }
     // Some part of the country always has one, if only for the freezing level.
     const covers = (at: Instant) =>
@@ -69,6 +74,7 @@ export const gairmetSource = ({ env }: MirrorContext): Source<AdvisoryRecord> =>
     if (!covers(now) || !covers(now + SNAPSHOT_STEP)) {
       throw new UpstreamError(`${WEATHER_SERVICE} has no current G-AIRMETs.`);
     }
+    requireWhole(new Set(sent.map((record) => JSON.stringify(record))));
     await saveAll([[ALL, sent]]);
   },
 });

@@ -5,12 +5,13 @@ import { fromIso, MINUTE, SECOND, toIso, type Instant } from '@preflight/core/ti
 import { directory } from '../../directory';
 import type { MirrorContext, Source } from '../mirror';
 import { MEGABYTE, streamUpstream, UpstreamError, WEATHER_SERVICE, weatherUrl } from '../upstream';
-import { readXml } from '../xmlRecords';
+import { readXmlRecords, salvage } from '../xmlRecords';
 import { ALL } from './rows';
 
 /** Airliners report around the clock, so a file with nothing this new has stopped. */
 const FILE_STALE_AFTER = 30 * MINUTE;
 const FUTURE_ALLOWANCE = 15 * MINUTE;
+const FIELDS = ['raw_text', 'report_type', 'observation_time', 'latitude', 'longitude'];
 
 type Fields = Partial<Record<string, string>>;
 
@@ -49,18 +50,22 @@ export const pirepSource = ({ env }: MirrorContext): Source<PirepRecord> => ({
     const sent: PirepRecord[] = [];
     let fields: Fields = {};
     let isRecent = false;
-    await readXml(body, WEATHER_SERVICE, {
+    function take(report: Fields) {
+      const age = now - fromIso(report.observation_time ?? '');
+      isRecent ||= age >= 0 && age <= FILE_STALE_AFTER;
+      // Most rows are airliners' routine position reports, from cruising levels.
+      const isRoutine = report.report_type === 'AIREP' && !report.raw_text?.startsWith('ARS');
+      if (!isRoutine) sent.push(...recordOf(report, now));
+    }
+    await readXmlRecords(body, WEATHER_SERVICE, {
+      record: 'AircraftReport',
+      open: (name) => void (name === 'AircraftReport' && (fields = {})),
       close(name, text, parent) {
         if (parent === 'errors') throw new UpstreamError(`${WEATHER_SERVICE} reported an error.`);
         fields[name] = text;
-        if (name !== 'AircraftReport') return;
-        const age = now - fromIso(fields.observation_time ?? '');
-        isRecent ||= age >= 0 && age <= FILE_STALE_AFTER;
-        // Most rows are airliners' routine position reports, from cruising levels.
-        const isRoutine = fields.report_type === 'AIREP' && !fields.raw_text?.startsWith('ARS');
-        if (!isRoutine) sent.push(...recordOf(fields, now));
-        fields = {};
+        if (name === 'AircraftReport') take(fields);
       },
+      unread: (xml) => take(Object.fromEntries(FIELDS.map((name) => [name, salvage(xml, name)]))),
     });
     // A report stays until it is too old, so a short file loses none.
     const held = entries

@@ -63,6 +63,9 @@ export function recordOf(
   };
 }
 
+export const inForce = (list: AdvisoryRecord[], now: Instant) =>
+  list.filter(({ validTo }) => fromIso(validTo) > now);
+
 /** Drops each cancellation, and the earlier advisory that it names. */
 export function standing(records: AdvisoryRecord[]): AdvisoryRecord[] {
   const read = records.map((record) => ({

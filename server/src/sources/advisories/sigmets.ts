@@ -2,15 +2,8 @@ import type { AdvisoryRecord } from '@preflight/core/api';
 import { fromIso, MINUTE, SECOND, type Instant } from '@preflight/core/time';
 import { z } from 'zod';
 import type { MirrorContext, Source } from '../mirror';
-import {
-  fetchUpstream,
-  parseJson,
-  requireMost,
-  UpstreamError,
-  WEATHER_SERVICE,
-  weatherUrl,
-} from '../upstream';
-import { ALL, maybe, recordOf, standing, textRowSchema } from './rows';
+import { fetchUpstream, parseJson, UpstreamError, WEATHER_SERVICE, weatherUrl } from '../upstream';
+import { ALL, inForce, maybe, recordOf, standing, textRowSchema } from './rows';
 
 /** Convective SIGMETs are issued together, once an hour. */
 const SUPERSEDED_AFTER = 55 * MINUTE;
@@ -19,8 +12,6 @@ const rowSchema = textRowSchema.extend({ rawSigmet: maybe(z.string()) });
 
 const convectiveOf = (list: AdvisoryRecord[]) =>
   list.filter(({ hazard }) => hazard?.startsWith('CONV'));
-const inForce = (list: AdvisoryRecord[], now: Instant) =>
-  list.filter(({ validTo }) => fromIso(validTo) > now);
 
 /** The service sometimes sends an earlier hour's list, which would read as "no SIGMETs". */
 function isOld(sent: AdvisoryRecord[], held: AdvisoryRecord[], now: Instant): boolean {
@@ -42,8 +33,9 @@ export const sigmetSource = ({ env }: MirrorContext): Source<AdvisoryRecord> => 
   intervalMs: MINUTE,
   retryMs: 30 * SECOND,
   maxAgeMs: 10 * MINUTE,
+  size: { floor: 15, keeps: 0.5 },
 
-  async poll({ now, signal, entries, saveAll }) {
+  async poll({ now, signal, entries, requireWhole, saveAll }) {
     const url = `${weatherUrl(env)}/data/cache/sigmets.cache.json.gz`;
     const body = await fetchUpstream(url, { signal, gzipped: true });
     const sent = parseJson(body, z.array(rowSchema), WEATHER_SERVICE).map((row) =>
@@ -53,7 +45,7 @@ export const sigmetSource = ({ env }: MirrorContext): Source<AdvisoryRecord> => 
     if (isOld(sent, held, now)) {
       throw new UpstreamError(`${WEATHER_SERVICE} is sending an old or empty list of SIGMETs.`);
     }
-    requireMost(sent.length, inForce(held, now).length, WEATHER_SERVICE);
+    requireWhole(new Set(sent.map((record) => JSON.stringify(record))));
     await saveAll([[ALL, standing(sent)]]);
   },
 });
