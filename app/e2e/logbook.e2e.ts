@@ -40,6 +40,29 @@ test('an export restores on another phone, and adds nothing the second time', as
   await expect(phone.text('There is nothing new to import.')).toBeVisible();
 });
 
+test("another app's export shows its totals, asks about night landings, and lists what a corrected file changes", async ({
+  install,
+}) => {
+  const phone = await openLog(install);
+  const date = new Date(Date.now() - 3 * 86_400_000).toISOString().slice(0, 10);
+  const garmin = (destination) =>
+    `Date,Aircraft ID,Total Duration,PIC Duration,Night Duration,Departure,Destination,Night Landings\n${date},N7ZZ,1.2,1.2,1.0,KBJC,${destination},3`;
+
+  await chooseCsv(phone, garmin('KGXY'));
+  await expect(phone.id('total-landings').last()).toHaveText('3Landings');
+  await expect(phone.text('Columns that are not kept: PIC Duration')).toBeVisible();
+  await phone.button('Import 1 flight').click();
+  await expect(phone.id('currency-night')).toContainText('Not current');
+
+  await chooseCsv(phone, garmin('KFNL'));
+  await phone.page.getByRole('switch', { name: /All 3 night landings/ }).click();
+  await expect(phone.id('import-changes')).toContainText('To: KGXY in your log, KFNL in the file');
+  await phone.choice("Use the file's version").click();
+  await phone.button('Import 1 flight').click();
+  await expect(phone.id('flight')).toContainText(['KBJC – KFNL']);
+  await expect(phone.id('currency-night')).not.toContainText('Not current');
+});
+
 test('a flight is edited and deleted, and a failed save loses nothing', async ({ install }) => {
   const phone = await openLog(install);
   await logFlight(phone, { 'Night time': '2' });

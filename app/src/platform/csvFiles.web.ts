@@ -9,7 +9,9 @@ export const pickCsv: typeof phone.pickCsv = async (maxBytes) => {
   });
   const file = input.files?.[0];
   if (!file) return 'cancelled';
-  return file.size > maxBytes ? 'tooLarge' : { text: await file.text() };
+  if (file.size > maxBytes) return 'tooLarge';
+  // The byte-order mark stays in the text, as it does on a phone.
+  return { text: new TextDecoder('utf-8', { ignoreBOM: true }).decode(await file.arrayBuffer()) };
 };
 
 export const saveCsv: typeof phone.saveCsv = async (fileName, text) => {

@@ -18,7 +18,12 @@ import { FlightRow } from '@components/logbook/FlightRow';
 import { TotalsPanel } from '@components/logbook/TotalsPanel';
 import { useScreens } from '@navigators/routing';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
-import { selectEntriesNewestFirst, selectLogIsOpen, selectLogStatus } from '@store/logbook';
+import {
+  selectEntriesNewestFirst,
+  selectLogIsOpen,
+  selectLogStatus,
+  selectLogTotals,
+} from '@store/logbook';
 import { readStoredLogbook } from '@store/logbook/actions';
 
 const renderFlight = ({ item }: { item: LogEntry }) => <FlightRow entry={item} />;
@@ -30,6 +35,7 @@ export const Logbook = () => {
   const status = useAppSelector(selectLogStatus);
   const isOpen = useAppSelector(selectLogIsOpen);
   const entries = useAppSelector(selectEntriesNewestFirst);
+  const totals = useAppSelector(selectLogTotals);
 
   useEffect(() => void dispatch(readStoredLogbook()), [dispatch]);
 
@@ -49,7 +55,7 @@ export const Logbook = () => {
         <EmptyState icon={BookOpen} title={t('empty.title')} text={t('empty.text')} />
       )}
       {isOpen && <CurrencyPanel />}
-      {entries.length > 0 && <TotalsPanel />}
+      {entries.length > 0 && <TotalsPanel totals={totals} />}
     </Column>
   );
 

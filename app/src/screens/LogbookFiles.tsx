@@ -13,13 +13,14 @@ import { ImportReview } from '@components/logbook/ImportReview';
 import { useToday } from '@components/logbook/useToday';
 import { pickCsv, saveCsv } from '@platform/csvFiles';
 import { useAppSelector } from '@store/hooks';
-import { selectEntries } from '@store/logbook';
+import { selectEntries, selectLogStatus } from '@store/logbook';
 
 export const LogbookFiles = () => {
   const { t } = useTranslation(['logbook', 'common']);
   const toast = useToast();
   const today = useToday();
   const entries = useAppSelector(selectEntries);
+  const isWhole = useAppSelector(selectLogStatus) === 'whole';
   const [text, setText] = useState<string>();
   // A long file takes a while to check, so the screen says so first.
   const textRead = useDeferredValue(text);
@@ -30,7 +31,7 @@ export const LogbookFiles = () => {
     const outcome = await saveCsv(`logbook-${today}.csv`, exportLogbook(entries)).catch(() =>
       setProblem(t('csv.notSaved'))
     );
-    if (outcome === 'saved') toast(t('csv.saved'));
+    if (outcome === 'saved') toast(t(isWhole ? 'csv.saved' : 'csv.savedPartial'));
   };
   const choose = async () => {
     setProblem(undefined);
@@ -55,7 +56,11 @@ export const LogbookFiles = () => {
     <Page title={t('csv.title')}>
       {!!problem && <Strip tone="red" text={problem} />}
       <Panel title={t('csv.export')}>
-        <Txt ink="secondary">{t('csv.exportHint')}</Txt>
+        {isWhole ? (
+          <Txt ink="secondary">{t('csv.exportHint')}</Txt>
+        ) : (
+          <Strip tone="red" text={t('csv.exportPartial', { count: entries.length })} />
+        )}
         <Button kind="outlined" icon={Download} label={t('csv.save')} onPress={save} />
       </Panel>
       <Panel title={t('csv.import')}>

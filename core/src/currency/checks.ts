@@ -100,10 +100,13 @@ export const faaInstrument: CurrencyCheck = (flights, today) => {
   const through = lastDayOf(lastMonth);
   if (through >= today) return { through };
   const graceEnd = lastDayOf(lastMonth + FAA_MONTHS);
+  const why = flights.some(({ date, approaches }) => date > graceEnd && approaches > 0)
+    ? ' Approaches flown since then do not count: the log shows currency lapsing and not restored in time. If a check or flights are missing from it, add them.'
+    : '';
   const advice =
     graceEnd >= today
       ? `Needs ${faaTasksNeeded(flights, today)}. The grace period runs through ${formatDate(graceEnd)}.`
-      : `The grace period ended ${formatDate(graceEnd)}. Needs an instrument proficiency check.`;
+      : `The grace period ended ${formatDate(graceEnd)}. Needs an instrument proficiency check.${why}`;
   return { through, advice };
 };
 

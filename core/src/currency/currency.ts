@@ -13,6 +13,8 @@ export interface CurrencyStatus extends CurrencyResult {
 export interface Currency {
   statuses: CurrencyStatus[];
   assumptions: string;
+  /** Flights dated after today, which count from their date. */
+  notYetCounted: number;
 }
 
 export function currencyOf(
@@ -29,5 +31,5 @@ export function currencyOf(
     const state = result.through && result.through >= today ? 'current' : 'notCurrent';
     return { kind, state, rule: `${rule.citation}: ${rule.requirement}`, ...result };
   });
-  return { statuses, assumptions };
+  return { statuses, assumptions, notYetCounted: log.length - flights.length };
 }

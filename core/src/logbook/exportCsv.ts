@@ -1,9 +1,10 @@
 import Papa from 'papaparse';
-import { FIELDS, headingOf, NEEDS_ESCAPE } from './columns';
+import { FIELDS, headingOf } from './columns';
 import { newestFirst, type LogEntry } from './entry';
+import { NEEDS_ESCAPE } from './escape';
 
 /** Without it, Excel reads UTF-8 as the local code page. */
-const BYTE_ORDER_MARK = '\uFEFF';
+export const BYTE_ORDER_MARK = '\uFEFF';
 
 // Spreadsheets translate TRUE and FALSE, and leave these alone.
 const cellOf = (value: string | number | boolean) =>

@@ -9,7 +9,7 @@ const EARLIEST_DATE = '1930-01-01';
 const WITH_UNIT = /(\d) ?(?:h|hrs?|hours?)$/i;
 const HOURS_AND_MINUTES = /^(\d{1,2})[:+]([0-5]\d)(?::00)?$/;
 
-const hours = (ifEmpty?: number) =>
+export const hours = (ifEmpty?: number) =>
   z
     .string()
     .transform((text) =>
@@ -18,7 +18,7 @@ const hours = (ifEmpty?: number) =>
     .pipe(numberField({ min: 0, max: 24, ifEmpty }))
     .transform(toHundredths);
 
-const count = numberField({ min: 0, max: 99, whole: true, ifEmpty: 0 });
+export const count = numberField({ min: 0, max: 99, whole: true, ifEmpty: 0 });
 const place = textField(40).toUpperCase();
 
 type DateReader = (text: string) => CalendarDate[];

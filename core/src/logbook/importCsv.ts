@@ -2,6 +2,7 @@ import type { CalendarDate } from './calendar';
 import { headingOf, type Field } from './columns';
 import type { Flight } from './entry';
 import { flightFields, flightForm } from './form';
+import { fieldsOf } from './rowFields';
 import { readTable, type TableRow } from './table';
 import {
   findDateOrder,
@@ -18,6 +19,10 @@ export interface FileFlight {
   /** From the ID column, if it holds one. */
   id?: string;
   flight: Flight;
+  /** Those that the file has columns for. */
+  fields: Field[];
+  /** Night landings that may have been full stops. `flight` has them as touch-and-goes. */
+  unsortedNightLandings: number;
 }
 
 export interface BadRow {
@@ -28,26 +33,21 @@ export interface BadRow {
 export type LogbookFile =
   | { kind: 'refused'; reason: string }
   | ({ kind: 'askDateOrder' } & DateOrderQuestion)
-  | { kind: 'read'; flights: FileFlight[]; badRows: BadRow[]; ignoredColumns: string[] };
+  | {
+      kind: 'read';
+      flights: FileFlight[];
+      badRows: BadRow[];
+      /** Ground lessons, and simulator sessions with no instrument task. */
+      notFlights: number;
+      /** Those that hold something. */
+      ignoredColumns: string[];
+    };
 
 const BLANK_FLIGHT = flightFields({});
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
-const YES = /^(y|yes|t|true|x|✓|[1-9]\d?([.,]0+)?)$/i;
-const NO = /^(n|no|f|false|0([.,]0+)?|)$/i;
-
-/** Anything else stays text, and so fails the form's validation. */
-const yesOrNo = (cell = '') => (YES.test(cell) ? true : NO.test(cell) ? false : cell);
-
-const fieldsOf = ({ cells }: TableRow) => ({
-  ...BLANK_FLIGHT,
-  ...cells,
-  holds: yesOrNo(cells.holds),
-  instrumentCheck: yesOrNo(cells.instrumentCheck),
-  flightReview: yesOrNo(cells.flightReview),
-});
 
 function readDates(rows: TableRow[]): Map<string, DatesByOrder> {
-  const texts = new Set(rows.map(({ cells }) => cells.date ?? ''));
+  const texts = new Set(rows.map(({ cells }) => cells.date?.[0] ?? ''));
   return new Map([...texts].map((text) => [text, readDate(text)]));
 }
 
@@ -63,19 +63,43 @@ export function readLogbook(text: string, today: CalendarDate, answer?: DateOrde
 
   const flights: FileFlight[] = [];
   const badRows: BadRow[] = [];
-  for (const tableRow of table.rows) {
-    const { row, cells, overflows } = tableRow;
-    const { data: flight, error } = form.safeParse(fieldsOf(tableRow));
-    if (overflows) {
-      badRows.push({ row, problems: ['It has more cells than there are headings.'] });
-    } else if (flight) {
-      flights.push({ id: UUID.exec(cells.id ?? '')?.[0].toLowerCase(), flight });
-    } else {
-      const problems = error.issues.map(
-        ({ path, message }) => `${headingOf(path[0] as Field)}: ${message}`
-      );
-      badRows.push({ row, problems });
+  let notFlights = 0;
+  for (const { row, cells, problem } of table.rows) {
+    const read = fieldsOf(cells);
+    if (problem) badRows.push({ row, problems: [problem] });
+    else if (!read) notFlights++;
+    else {
+      const given = Object.entries(read.fields).filter(([, value]) => value !== undefined);
+      const { data: flight, error } = form.safeParse({
+        ...BLANK_FLIGHT,
+        ...Object.fromEntries(given),
+      });
+      if (flight) {
+        const id = UUID.exec(cells.id?.[0] ?? '')?.[0].toLowerCase();
+        const fields = given.map(([field]) => field as Field);
+        flights.push({ id, flight, fields, unsortedNightLandings: read.unsorted });
+      } else {
+        const problems = error.issues.map(
+          ({ path, message }) => `${headingOf(path[0] as Field)}: ${message}`
+        );
+        badRows.push({ row, problems });
+      }
     }
   }
-  return { kind: 'read', flights, badRows, ignoredColumns: table.ignoredColumns };
+  return { kind: 'read', flights, badRows, notFlights, ignoredColumns: table.ignoredColumns };
 }
+
+/** The row, once the pilot has said that its unsorted night landings were full stops. */
+export const withFullStops = ({
+  flight,
+  unsortedNightLandings: stops,
+  ...row
+}: FileFlight): FileFlight => ({
+  ...row,
+  flight: {
+    ...flight,
+    nightLandings: flight.nightLandings + stops,
+    nightTouchAndGoes: flight.nightTouchAndGoes - stops,
+  },
+  unsortedNightLandings: 0,
+});

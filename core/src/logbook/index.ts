@@ -1,7 +1,8 @@
 export { addTo, calendarDateOf, formatDate, type CalendarDate } from './calendar';
 export { formatHours, landingsOf, logTotals, MAX_LOG_ENTRIES, newestFirst } from './entry';
 export { logEntrySchema, type Flight, type LogEntry } from './entry';
-export * from './exportCsv';
+export { headingOf } from './columns';
+export { exportLogbook } from './exportCsv';
 export * from './form';
 export * from './importCsv';
 export * from './merge';

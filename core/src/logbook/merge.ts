@@ -1,60 +1,100 @@
-import { FIELDS } from './columns';
-import type { Flight, LogEntry } from './entry';
+import { FIELDS, type Field } from './columns';
+import { nightLandingsOf, type Flight, type LogEntry } from './entry';
 import type { FileFlight } from './importCsv';
+
+export interface ChangedFlight {
+  logged: LogEntry;
+  /** The logged flight with the file's values, in the fields that the file has. */
+  entry: LogEntry;
+  fields: Field[];
+  /** For a match by date, aircraft and hours alone: the row as a new flight, should it be another. */
+  asNew?: LogEntry;
+}
 
 interface ImportPlan {
   added: LogEntry[];
-  /** The file's version of flights that were edited, here or there, since the export. */
-  changed: LogEntry[];
+  changed: ChangedFlight[];
   alreadyLogged: number;
 }
 
 const FLIGHT_FIELDS = FIELDS.filter((field) => field !== 'id');
+/** Of the logged flights that a row may be, this many are compared with it. */
+const MOST_COMPARED = 20;
 
-const contentOf = (flight: Flight) =>
-  FLIGHT_FIELDS.map((field) => flight[field])
-    .join('\0')
-    .replace(/\s+/g, ' ');
+const plain = (value: Flight[keyof Flight]) => String(value).replace(/\s+/g, ' ');
+const keyOf = (flight: Flight, fields: (keyof Flight)[]) =>
+  plain(fields.map((field) => flight[field]).join('\0'));
+
+function changesTo(logged: LogEntry, { flight, fields, unsortedNightLandings }: FileFlight) {
+  // A file that cannot tell full stops from touch-and-goes does not overrule a log that can.
+  const keepsSorting =
+    unsortedNightLandings > 0 && nightLandingsOf(logged) === nightLandingsOf(flight);
+  return FLIGHT_FIELDS.filter(
+    (field) =>
+      fields.includes(field) &&
+      !(keepsSorting && (field === 'nightLandings' || field === 'nightTouchAndGoes')) &&
+      logged[field] !== flight[field] &&
+      plain(logged[field]) !== plain(flight[field])
+  );
+}
 
 /**
  * Pairs each row with at most one logged flight, so that nothing is added twice and yet two
- * identical flights stay two. The surest pairs go first: ID and content, content, then ID.
+ * identical flights stay two. The surest pairs go first.
  */
 export function planImport(
   logged: readonly LogEntry[],
   rows: FileFlight[],
   newId: () => string
 ): ImportPlan {
-  const unpaired = new Map(logged.map((entry) => [entry.id, contentOf(entry)]));
-  const usedIds = new Set(unpaired.keys());
+  const unpaired = new Set(logged);
+  const pairs = new Map<FileFlight, LogEntry>();
+  const inFile = FLIGHT_FIELDS.filter((field) => rows.some(({ fields }) => fields.includes(field)));
 
-  const inexact = rows
-    .map((row) => ({ ...row, content: contentOf(row.flight) }))
-    .filter(({ id, content }) => !(id && unpaired.get(id) === content && unpaired.delete(id)));
-
-  const idsByContent = new Map<string, string[]>();
-  for (const [id, content] of unpaired) {
-    const ids = idsByContent.get(content);
-    if (ids) ids.push(id);
-    else idsByContent.set(content, [id]);
+  function pairBy(key: (flight: Flight, id?: string) => string | undefined) {
+    const waiting = rows.filter((row) => !pairs.has(row));
+    const groups = new Map<string | undefined, LogEntry[]>();
+    for (const entry of waiting.length > 0 ? unpaired : []) {
+      const name = key(entry, entry.id);
+      if (!groups.get(name)?.push(entry)) groups.set(name, [entry]);
+    }
+    for (const row of groups.size > 0 ? waiting : []) {
+      const group = groups.get(key(row.flight, row.id)) ?? [];
+      const costs = group
+        .slice(-MOST_COMPARED)
+        .map((entry) => (group[1] ? changesTo(entry, row).length : 0));
+      const [entry] = group.splice(costs.indexOf(Math.min(...costs)) - costs.length, 1);
+      if (entry && unpaired.delete(entry)) pairs.set(row, entry);
+    }
   }
-  const unmatched = inexact.filter(({ content }) => {
-    const matchId = idsByContent.get(content)?.pop();
-    return !(matchId && unpaired.delete(matchId));
-  });
+  pairBy((flight, id) => id && id + keyOf(flight, inFile));
+  pairBy((flight) => keyOf(flight, inFile));
+  pairBy((_, id) => id);
+  pairBy((flight) => keyOf(flight, ['date', 'aircraftTail', 'totalHr']));
 
-  const plan: ImportPlan = {
-    added: [],
-    changed: [],
-    alreadyLogged: rows.length - unmatched.length,
-  };
-  for (const { id, flight } of unmatched) {
-    if (id && unpaired.delete(id)) {
-      plan.changed.push({ ...flight, id });
-    } else {
-      const freeId = id && !usedIds.has(id) ? id : newId();
-      usedIds.add(freeId);
-      plan.added.push({ ...flight, id: freeId });
+  const usedIds = new Set(logged.map(({ id }) => id));
+  function asNew({ id, flight }: FileFlight): LogEntry {
+    const freeId = id && !usedIds.has(id) ? id : newId();
+    usedIds.add(freeId);
+    return { ...flight, id: freeId };
+  }
+  const plan: ImportPlan = { added: [], changed: [], alreadyLogged: 0 };
+  for (const row of rows) {
+    const match = pairs.get(row);
+    const fields = match ? changesTo(match, row) : [];
+    if (!match) plan.added.push(asNew(row));
+    else if (fields.length === 0) plan.alreadyLogged++;
+    else {
+      const entry = {
+        ...match,
+        ...Object.fromEntries(fields.map((field) => [field, row.flight[field]])),
+      };
+      plan.changed.push({
+        logged: match,
+        entry,
+        fields,
+        asNew: row.id === match.id ? undefined : asNew(row),
+      });
     }
   }
   return plan;

@@ -159,3 +159,16 @@ it.each(['CAANZ', 'CASA'])('does not count night landings for day under %s', (au
 it.each(['EASA', 'CASA', 'CAANZ'])('does not track instrument currency under %s', (authority) => {
   expect(judged(authority, tasks('2026-12-05')).ifr).toEqual({ kind: 'ifr', state: 'notTracked' });
 });
+
+it('says why an older flight turns instrument currency into a need for a check', () => {
+  expect(judged('FAA', tasks('2026-12-05')).ifr).toMatchObject(current('2027-06-30'));
+  const withOlder = judged('FAA', tasks('2024-03-01'), tasks('2026-12-05')).ifr;
+  expect(withOlder).toMatchObject(lapsed('2024-09-30', 'Approaches flown since then do not count'));
+});
+
+it('counts a flight dated tomorrow from its date, and says so', () => {
+  const log = [nightStop('2027-01-07', 3)];
+  expect(currencyOf(log, 'FAA', TODAY).notYetCounted).toBe(1);
+  expect(judged('FAA', ...log).night.state).toBe('notCurrent');
+  expect(currencyOf(log, 'FAA', '2027-01-07').notYetCounted).toBe(0);
+});

@@ -40,14 +40,14 @@ describe('an export', () => {
   });
 
   it('carries any remark there and back, and never as a formula', () => {
-    const unit = fc.constantFrom(...`=+-@'",;\t\n 0E1aé✈`);
+    const unit = fc.constantFrom(...`=+-@'",;\t\n 0E1aé✈\uFFFD`);
     const property = fc.property(fc.string({ unit }), (typed) => {
       const entry = flown(TODAY, { remarks: typed.trim() });
       const file = exportLogbook([entry]);
       expect(rowsOf(file)[1].filter((cell) => /^\s*[=+\-@]/.test(cell))).toEqual([]);
       expect(plan([], file).added).toEqual([entry]);
     });
-    fc.assert(property, { seed: 7, numRuns: 300 });
+    fc.assert(property, { seed: 7, numRuns: 1000 });
   });
 });
 
@@ -87,9 +87,30 @@ describe('importing again', () => {
     const edited = [{ ...log[0], totalHr: 2 }, ...log.slice(1)];
     expect(plan(edited, exportLogbook(log))).toEqual({
       added: [],
-      changed: [log[0]],
+      changed: [{ logged: edited[0], entry: log[0], fields: ['totalHr'] }],
       alreadyLogged: 3,
     });
+  });
+
+  it('changes only the fields that the file has', () => {
+    const file = `Date,Aircraft,Total hours,ID\n${log[0].date},${log[0].aircraftTail},2,${log[0].id}`;
+    expect(plan(log, file).changed).toEqual([
+      { logged: log[0], entry: { ...log[0], totalHr: 2 }, fields: ['totalHr'] },
+    ]);
+  });
+
+  it('takes the same date, aircraft and hours as a possible match, the most alike first', () => {
+    const [out, back] = [
+      flown(TODAY, { from: 'KAPA', to: 'KCOS' }),
+      flown(TODAY, { from: 'KCOS', to: 'KAPA' }),
+    ];
+    const edited = [back, out].map((entry) => ({ ...entry, remarks: 'Edited here' }));
+    const file = Papa.unparse(rowsOf(exportLogbook([out, back])).map((row) => row.slice(0, -1)));
+    const { added, changed } = plan(edited, file);
+    expect(added).toEqual([]);
+    expect(changed).toMatchObject(
+      [out, back].map(({ id, to }) => ({ entry: { id }, fields: ['remarks'], asNew: { to } }))
+    );
   });
 
   it('gives a row that was copied to make a new flight an ID of its own', () => {
@@ -128,10 +149,67 @@ describe('date order', () => {
   });
 });
 
+describe('quotation marks', () => {
+  const table = (delimiter, ...rows) =>
+    [['Date', 'Aircraft', 'Total', 'Remarks'], ...rows]
+      .map((row) => row.join(delimiter))
+      .join('\n');
+
+  it.each(['\t', ',', ';'])('reads a ditto mark as the cell above, with %j', (delimiter) => {
+    const file = read(
+      table(
+        delimiter,
+        ['2026-12-01', 'N1', 1, 'a'],
+        ['2026-12-02', '"', 1, 'b'],
+        ['2026-12-03', '"', '"', '"'],
+        ['2026-12-04', 'N2', 2, '"c"']
+      )
+    );
+    expect(file.badRows).toEqual([]);
+    expect(
+      file.flights.map(({ flight }) => [flight.aircraftTail, flight.totalHr, flight.remarks])
+    ).toEqual([
+      ['N1', 1, 'a'],
+      ['N1', 1, 'b'],
+      ['N1', 1, '"'],
+      ['N2', 2, 'c'],
+    ]);
+  });
+
+  it.each(['"Bumpy" ride', '"Unclosed', 'A 6" puddle', '"a" and "b"'])(
+    'keeps %s as typed',
+    (remarks) => {
+      const file = read(
+        table(',', ['2026-12-01', 'N1', 1, remarks], ['2026-12-02', 'N1', 1, '"x, y"'])
+      );
+      expect(file.flights.map(({ flight }) => flight.remarks)).toEqual([remarks, 'x, y']);
+    }
+  );
+
+  it('names a row whose stray mark takes in the next', () => {
+    const file = read(
+      table(',', ['2026-12-01', 'N1', 1, '"Open'], ['2026-12-02', 'N1', 1, 'snow 6"'])
+    );
+    expect(file.badRows).toEqual([{ row: 2, problems: [expect.stringMatching(/quotation mark/)] }]);
+  });
+});
+
+describe('two columns of remarks', () => {
+  it('keeps the first of two with one heading', () => {
+    const file = read('Date,Aircraft,Total,Remarks,Remarks\n2026-12-01,N1,1,smooth,paid');
+    expect([file.flights[0].flight.remarks, file.ignoredColumns]).toEqual(['smooth', ['Remarks']]);
+  });
+
+  it.each(['Notes,Remarks', 'Notes,Comments'])('keeps one of %s and names the other', (names) => {
+    const file = read(`Date,Aircraft,Total,${names}\n2026-12-01,N1,1,paid,smooth`);
+    expect([file.flights[0].flight.remarks, file.ignoredColumns]).toEqual(['smooth', ['Notes']]);
+  });
+});
+
 describe('bad input', () => {
   it('names each bad row by its number and column', () => {
     const file = read(
-      'Date,Tail,Total,Holds,Cost\n2026-12-05,N1,1\n\n2026-12-05,,x,maybe\n2026-12-05,N1,1,5,no,90'
+      'Date,Tail,Total,Holds,Cost\n2026-12-05,N1,1,,90\n\n2026-12-05,,x,maybe\n2026-12-05,N1,1,5,no,90'
     );
     expect(file.flights).toHaveLength(1);
     expect(file.ignoredColumns).toEqual(['Cost']);
@@ -151,8 +229,7 @@ describe('bad input', () => {
   it.each([
     ['', /empty/],
     ['Date,Aircraft\n2026-12-05,N1', /no column headed Total hours/],
-    ['Date,Tail,Total,Total time', /Two columns/],
-    [dated('2026-12-05', '"2026-12-06', '2026-12-07'), /Row 3 has a quotation mark/],
+    ['Date,Tail,Total,total', /Two columns/],
     [dated('Caf\uFFFD'), /UTF-8/],
   ])('refuses %j', (text, reason) => expect(read(text).reason).toMatch(reason));
 

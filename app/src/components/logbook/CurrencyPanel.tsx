@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@components/common/Badge';
 import { Column, Divider, Row } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
+import { Strip } from '@components/common/Strip';
 import { Caption, Note, Txt } from '@components/common/Txt';
 import { useAppSelector } from '@store/hooks';
 import { selectEntries } from '@store/logbook';
@@ -41,7 +42,7 @@ export const CurrencyPanel = () => {
   const entries = useAppSelector(selectEntries);
   const authority = useAppSelector(selectAuthority);
   const today = useToday();
-  const { statuses, assumptions } = useMemo(
+  const { statuses, assumptions, notYetCounted } = useMemo(
     () => currencyOf(entries, authority, today),
     [entries, authority, today]
   );
@@ -51,6 +52,9 @@ export const CurrencyPanel = () => {
       {statuses.map((status) => (
         <Status key={status.kind} {...status} />
       ))}
+      {notYetCounted > 0 && (
+        <Strip tone="notice" text={t('currency.notYetCounted', { count: notYetCounted })} />
+      )}
       <Divider />
       <Caption>{assumptions}</Caption>
     </Panel>

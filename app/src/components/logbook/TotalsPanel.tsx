@@ -1,4 +1,4 @@
-import { formatHours } from '@preflight/core/logbook';
+import { formatHours, type logTotals } from '@preflight/core/logbook';
 import { formatNumber } from '@preflight/core/units';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,14 +6,11 @@ import { space } from '@assets/tokens';
 import { Column, Row } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
 import { Txt } from '@components/common/Txt';
-import { useAppSelector } from '@store/hooks';
-import { selectLogTotals } from '@store/logbook';
 
 const TOTALS = ['totalHr', 'nightHr', 'instrumentHr', 'landings', 'approaches'] as const;
 
-export const TotalsPanel = () => {
+export const TotalsPanel = ({ totals }: { totals: ReturnType<typeof logTotals> }) => {
   const { t } = useTranslation('logbook');
-  const totals = useAppSelector(selectLogTotals);
   return (
     <Panel title={t('flights', { count: totals.flights })}>
       <Row wrap top>

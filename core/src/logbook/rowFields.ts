@@ -1,0 +1,113 @@
+import type { z } from 'zod';
+import type { Field, Meaning } from './columns';
+import { toHundredths } from './entry';
+import { count, hours } from './form';
+import type { TableRow } from './table';
+
+type Cells = TableRow['cells'];
+
+const YES = /^(y|yes|t|true|x|✓|[1-9]\d?([.,]0+)?)$/i;
+const NO = /^(n|no|f|false|0([.,]0+)?|)$/i;
+const anyHours = hours(0);
+
+/** Anything else stays text, and so fails the form's validation. */
+const yesOrNo = ([cell = '']: string[]) => (YES.test(cell) ? true : NO.test(cell) ? false : cell);
+
+/** A cell that is no number is passed on whole, for the form to name. */
+function sum(cells: string[], schema: z.ZodType<number, string> = count): string {
+  if (cells.length < 2) return cells[0] ?? '';
+  const values = cells.map((cell) => schema.safeParse(cell).data);
+  const total = values.reduce<number>((all, value = 0) => all + value, 0);
+  return cells[values.indexOf(undefined)] ?? String(toHundredths(total));
+}
+
+/** "2;ILS;32;KSTS", or "'KSTS' 'ILS' '32' (2); …". A visual approach does not count for currency. */
+function approachCounts(cell: string): string[] {
+  const isList = /\(\d+\)$/.test(cell) && !/^\d*;/.test(cell);
+  if (!isList && !cell.includes(';')) return [cell];
+  return (isList ? cell.split(';') : [cell]).map((approach) => {
+    const [, before, after] = /^(\d+)\s*;|\((\d+)\)\s*$/.exec(approach) ?? [];
+    const name = isList ? approach : approach.split(';', 2).join();
+    return /\bvis(ual)?\b/i.test(name) || !/\w/.test(approach) ? '0' : (before ?? after ?? '1');
+  });
+}
+
+/** Sorts a row's landings into ours. `unsorted` of the touch-and-goes may have been full stops. */
+function landingsOf(cells: Cells) {
+  let unread: Partial<Record<Field, string>> | undefined;
+  function read(field: Field, meaning: Meaning = field): number {
+    const [cell] = cells[meaning] ?? [];
+    const value = cell ? count.safeParse(cell).data : 0;
+    if (value === undefined) unread = { ...unread, [field]: cell };
+    return value ?? 0;
+  }
+  const [stops, goes] = [read('nightLandings'), read('nightTouchAndGoes')];
+  const anyNight = read('nightLandings', 'anyNightLandings');
+  const allStops = read('dayLandings', 'fullStops');
+  const allSorted = allStops + read('dayLandings', 'touchAndGoes');
+  const daySorted = read('dayLandings', 'dayFullStops') + read('dayLandings', 'dayTouchAndGoes');
+
+  // Beside a column of night touch-and-goes, "Night landings" are the other kind.
+  const areStops = cells.nightTouchAndGoes && !cells.nightLandings;
+  const night = areStops ? anyNight + goes : Math.max(anyNight, stops + goes);
+  const byDay = Math.max(
+    read('dayLandings'),
+    daySorted,
+    read('dayLandings', 'allLandings') - night
+  );
+  // Full stops that the day's landings cannot account for were made at night.
+  const nightStops = Math.min(night, areStops ? anyNight : Math.max(stops, allStops - byDay));
+  const isSorted = cells.nightLandings || areStops || (byDay === 0 && allSorted >= night);
+  const has = (...meanings: Meaning[]) => meanings.some((meaning) => cells[meaning]);
+  return {
+    fields: {
+      ...(has('dayLandings', 'dayFullStops', 'allLandings') && { dayLandings: String(byDay) }),
+      ...(has('nightLandings', 'anyNightLandings') && { nightLandings: String(nightStops) }),
+      ...(has('nightTouchAndGoes', 'anyNightLandings') && {
+        nightTouchAndGoes: String(night - nightStops),
+      }),
+      ...unread,
+    },
+    unsorted: isSorted ? 0 : night - nightStops,
+  };
+}
+
+const isFilled = (cells: string[] = []) => cells.some((cell) => !/^[0.,:]*$/.test(cell));
+
+/** A row as the text of the flight form's fields, with only those that the file has columns for. */
+export function fieldsOf(cells: Cells) {
+  const airports = cells.route && (cells.route[0]?.split(/[\s,>–-]+/).filter(Boolean) ?? []);
+  const text = (meaning: Meaning) => cells[meaning] && sum(cells[meaning]);
+  const landings = landingsOf(cells);
+  const fields = {
+    date: text('date'),
+    aircraftTail: text('aircraftTail'),
+    from: airports ? (airports[0] ?? '') : text('from'),
+    to: airports ? (airports[airports.length - 1] ?? '') : text('to'),
+    totalHr: text('totalHr'),
+    nightHr: text('nightHr'),
+    instrumentHr: cells.instrumentHr && sum(cells.instrumentHr, anyHours),
+    approaches: cells.approaches && sum(cells.approaches.flatMap(approachCounts)),
+    holds: cells.holds && yesOrNo(cells.holds),
+    instrumentCheck: cells.instrumentCheck && yesOrNo(cells.instrumentCheck),
+    flightReview: cells.flightReview && yesOrNo(cells.flightReview),
+    remarks: text('remarks') ?? text('quotedRemarks')?.replace(/^"([^]*)"$/, '$1'),
+    ...landings.fields,
+  };
+
+  const hasSessions = cells.simulatorHr ?? cells.groundHr;
+  const isOnGround =
+    hasSessions && !isFilled(cells.totalHr)
+      ? isFilled(cells.simulatorHr) || isFilled(cells.groundHr) || !fields.aircraftTail
+      : isFilled(cells.simulatorHr) && fields.totalHr === text('simulatorHr');
+  if (!isOnGround) return { fields, unsorted: landings.unsorted };
+  // Of a simulator session, only the instrument tasks count, and it is no flight time.
+  const { date, aircraftTail, approaches, holds, instrumentCheck, remarks } = fields;
+  const tasks = { approaches, holds, instrumentCheck, remarks };
+  return isFilled([approaches ?? '']) || holds || instrumentCheck
+    ? {
+        fields: { date, aircraftTail: aircraftTail || 'Simulator', totalHr: '0', ...tasks },
+        unsorted: 0,
+      }
+    : undefined;
+}

@@ -1,0 +1,156 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+import { currencyOf } from '../../src/currency';
+import { logTotals, planImport, readLogbook, withFullStops } from '../../src/logbook';
+
+const TODAY = '2027-01-06';
+const lines = (...rows) => rows.join('\r\n');
+
+// The same three flights in each layout: 4.2 hours, 1.5 at night, 1.1 on instruments, 6 approaches,
+// 4 day landings, 3 night full stops and 1 night touch-and-go.
+const FILES = {
+  ForeFlight: lines(
+    '\uFEFFForeFlight Logbook Import,,',
+    'Aircraft Table,,',
+    'AircraftID,TypeCode',
+    ...Array.from({ length: 80 }, (_, n) => `N${n}ZZ,P28A`),
+    ',,',
+    'Flights Table , ,',
+    'Date,Text,Text,Text,Decimal',
+    'Date,AircraftID,From,To,TotalTime,PIC,Night,ActualInstrument,SimulatedInstrument,Holds,Approach1,Approach2,GroundTraining,SimulatedFlight,Person1,PilotComments,IPC (FAA),Landing Full-Stop Night,Landing Touch-and-Go Night,DayLandingsFullStop,NightLandingsFullStop,AllLandings',
+    '2026-12-20,,,,,,,,,,,,2.0,,A;Instructor;;,"""Charts""",,,,,,',
+    '2026-12-10,N7ZZ,KBJC,KBJC,0:42,0.7,0.7,,,,,,,,,,,1,1,,1,2',
+    '2026-11-15,N7ZZ,KBJC,KGXY,1.3,1.3,0.8,,,,,,,,,,,,,1,2,3',
+    '2026-10-02,N7ZZ,KBJC,KFNL,2.2,2.2,,0.3,0.8,2,4;ILS RWY 33;33;KFNL;;,2;;;;,,,,"""Cloud, then ""clear""""",,,,1,0,3'
+  ),
+  MyFlightbook: [
+    [
+      'Date',
+      'Aircraft ID',
+      'Tail Number',
+      'Approaches',
+      'Hold',
+      'Landings',
+      'FS Night Landings',
+      'FS Day Landings',
+      'Night',
+      'IMC',
+      'Simulated Instrument',
+      'PIC',
+      'Total Flight Time',
+      'Route',
+      'Comments',
+      'Landings - Touch and Go (Night)',
+    ],
+    [
+      '2026-10-02',
+      77,
+      'N7ZZ',
+      6,
+      'Yes',
+      3,
+      0,
+      1,
+      '',
+      '0,3',
+      '0,8',
+      '2,2',
+      '2,2',
+      'KBJC KLMO KFNL',
+      'Cloud, then ""clear""',
+      '',
+    ],
+    ['2026-11-15', 77, 'N7ZZ', 0, '', 3, 2, 1, '0,8', '', '', '1,3', '1,3', 'KBJC-KGXY', '', ''],
+    ['2026-12-10', 77, 'N7ZZ', 0, '', 2, 1, 0, '0,7', '', '', '0,7', '0,7', 'KBJC', '', 1],
+  ]
+    .map((row) => row.map((cell) => `"${cell}"`).join(';'))
+    .join('\n'),
+  LogTen: lines(
+    'flight_flightDate| flight_from| flight_to| flight_totalTime| flight_pic| flight_night| flight_actualInstrument| flight_simulatedInstrument| flight_dayLandings| flight_nightLandings| flight_touchAndGoes| flight_fullStops| flight_selectedApproach1|flight_selectedApproach2|flight_selectedApproach3| flight_holds| flight_remarks| aircraft_aircraftID',
+    '2026-10-02|KBJC|KFNL|2:12|2:12||0:18|0:48|3||2|1|5;ILS;33;KFNL|;VOR;A;KFNL|1;Visual;15;KFNL|2|Cloud, then "clear"|N7ZZ',
+    '2026-11-15|KBJC|KGXY|1:18|1:18|0:48|||1|2||3||||||N7ZZ',
+    '2026-12-10|KBJC|KBJC|0:42|0:42|0:42||||2|1|1||||||N7ZZ'
+  ).replaceAll('|', '\t'),
+  'Garmin Pilot': lines(
+    'Date,Aircraft ID,Total Duration,PIC Duration,Night Duration,Actual Instrument Duration,Simulated Instrument Duration,Simulator Duration,Departure,Destination,Day Landings,Night Landings,Approaches,Holding Patterns,Remarks',
+    `2026-10-02,N7ZZ,2.2,2.2,,0.3,0.8,,KBJC,KFNL,3,,'KFNL' 'ILS' '33' (4); 'KFNL' 'RNAV (GPS)' '15' (2); 'KBJC' 'Visual' '30R' (1),2,"Cloud, then ""clear"""`,
+    '2026-11-15,N7ZZ,1.3,1.3,0.8,,,,KBJC,KGXY,1,2,,,',
+    '2026-12-10,N7ZZ,0.7,0.7,0.7,,,,KBJC,KBJC,,2,,,'
+  ),
+};
+const read = (text) => readLogbook(text, TODAY);
+const flightsOf = (rows) => rows.map(({ flight }) => flight);
+const dueDates = (rows) =>
+  Object.fromEntries(
+    currencyOf(flightsOf(rows), 'FAA', TODAY).statuses.map(({ kind, through }) => [kind, through])
+  );
+
+describe.each(Object.entries(FILES))("%s's export", (app, text) => {
+  const file = read(text);
+
+  it('gives the totals and due dates', () => {
+    expect(file.badRows).toEqual([]);
+    expect(logTotals(flightsOf(file.flights))).toEqual({
+      flights: 3,
+      totalHr: 4.2,
+      nightHr: 1.5,
+      instrumentHr: 1.1,
+      landings: 8,
+      approaches: 6,
+    });
+    const night = app === 'Garmin Pilot' ? undefined : '2027-02-13';
+    expect(dueDates(file.flights)).toEqual({ day: '2027-02-13', night, ifr: '2027-04-30' });
+  });
+
+  it('keeps places and remarks, and names what it leaves out', () => {
+    expect(flightsOf(file.flights)).toContainEqual(
+      expect.objectContaining({
+        aircraftTail: 'N7ZZ',
+        from: 'KBJC',
+        to: 'KFNL',
+        holds: true,
+        remarks: 'Cloud, then "clear"',
+      })
+    );
+    expect(file.ignoredColumns).toContainEqual(expect.stringMatching(/pic/i));
+    expect(file.notFlights).toBe(app === 'ForeFlight' ? 1 : 0);
+  });
+
+  it('adds nothing the second time', () => {
+    const { added } = planImport([], file.flights, randomUUID);
+    expect(planImport(added, file.flights, randomUUID)).toEqual({
+      added: [],
+      changed: [],
+      alreadyLogged: 3,
+    });
+  });
+});
+
+describe('night landings that a file does not sort', () => {
+  const { flights } = read(FILES['Garmin Pilot']);
+
+  it('count as full stops once the pilot says so', () => {
+    expect(flights.map((row) => row.unsortedNightLandings)).toEqual([0, 2, 2]);
+    expect(dueDates(flights.map(withFullStops)).night).toBe('2027-02-13');
+  });
+
+  it("do not undo the pilot's corrections", () => {
+    const corrected = planImport([], flights.map(withFullStops), randomUUID).added;
+    expect(planImport(corrected, flights, randomUUID)).toMatchObject({ added: [], changed: [] });
+  });
+});
+
+it('keeps the approaches of a simulator session, and none of its time or landings', () => {
+  const [headings] = FILES['Garmin Pilot'].split('\r\n');
+  const file = read(
+    lines(
+      headings,
+      `2026-12-01,,,,,,1.5,1.5,,,3,,'KDEN' 'ILS' '35L' (3),1,`,
+      '2026-12-02,FRASCA,,,,,,1.0,,,3,,,,'
+    )
+  );
+  expect(flightsOf(file.flights)).toMatchObject([
+    { aircraftTail: 'SIMULATOR', totalHr: 0, dayLandings: 0, approaches: 3, holds: true },
+  ]);
+  expect([file.notFlights, file.badRows]).toEqual([1, []]);
+});
