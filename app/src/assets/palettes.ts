@@ -131,13 +131,7 @@ const darkHighContrast: Palette = {
 
 export const palettes = { light, dark, lightHighContrast, darkHighContrast };
 
-export const CATEGORY_TONES = {
-  VFR: 'green',
-  MVFR: 'blue',
-  IFR: 'red',
-  LIFR: 'magenta',
-  UNKNOWN: 'grey',
-} as const satisfies Record<string, ToneName>;
+export { CATEGORY_TONES } from '@preflight/core/verdict';
 
 export const VERDICT_TONES = {
   GO: 'green',

@@ -31,6 +31,20 @@ const pirepRecordSchema = z.object({
   urgent: z.boolean().optional(),
 });
 
+const reportSchema = z.object({ raw: z.string(), at: isoTime });
+
+/** A station's latest METAR, and along a route its TAF too. */
+const stationRecordSchema = z.object({
+  stationIcao: z.string(),
+  name: z.string(),
+  lat: z.number(),
+  lon: z.number(),
+  elevationFt: z.number().optional(),
+  metar: reportSchema,
+  taf: reportSchema.optional(),
+});
+
+export const stationsReplySchema = replyOf(z.array(stationRecordSchema));
 export const advisoryReplySchema = replyOf(z.array(advisoryRecordSchema));
 export const pirepReplySchema = replyOf(z.array(pirepRecordSchema));
 
@@ -44,8 +58,10 @@ export const areaReplySchema = z.object({
   cwa: areaPartOf(advisoryRecordSchema),
   gairmet: areaPartOf(advisoryRecordSchema),
   pirep: areaPartOf(pirepRecordSchema),
+  neighbours: areaPartOf(stationRecordSchema),
 });
 
 export type AdvisoryRecord = z.infer<typeof advisoryRecordSchema>;
 export type PirepRecord = z.infer<typeof pirepRecordSchema>;
+export type StationRecord = z.infer<typeof stationRecordSchema>;
 export type AreaReply = z.infer<typeof areaReplySchema>;

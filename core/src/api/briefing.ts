@@ -16,6 +16,7 @@ export const sourceNameSchema = z.enum([
   'cwa',
   'gairmet',
   'pirep',
+  'neighbours',
   'airspace',
   'winds',
   'terrain',

@@ -11,6 +11,7 @@ import {
 } from '../verdict';
 import { reasonsSection, sourceLines } from './parts';
 import { notamSection, tfrSection } from './notices';
+import { neighboursSection } from './stations';
 import type { DocumentBody, DocumentSection } from './types';
 import { conditionsSection, forecastSection } from './weather';
 
@@ -47,6 +48,7 @@ export function airportBody({ briefing, verdict, request, wording }: AirportResu
       minimumsSection(verdict.margins, here),
       conditionsSection(here),
       { ...forecast, lines: [...forecast.lines, ...(outlook ? [{ text: outlook.text }] : [])] },
+      neighboursSection(here),
       tfrSection(briefing.tfrs, airport.id, emptyText(briefing, 'tfr'), wording, now),
       notamSection(here),
       {

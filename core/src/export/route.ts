@@ -8,6 +8,7 @@ import { airspaceSection } from './airspace';
 import { altitudesSection, navLogSection, terrainSection } from './flight';
 import { notamSection, tfrSection } from './notices';
 import { reasonsSection, sourceLines } from './parts';
+import { stationsSection } from './stations';
 import type { DocumentBody, DocumentSection } from './types';
 import { conditionsSection, forecastSection } from './weather';
 
@@ -43,6 +44,7 @@ export function routeBody({ snapshot, briefing, request, wording }: RouteResult)
   ];
   const sections: DocumentSection[] = [
     reasonsSection(verdict),
+    stationsSection({ snapshot, briefing, request, wording }),
     navLogSection(snapshot, briefing, request),
     terrainSection(briefing, snapshot.route.altitudeFt, units),
     altitudesSection(briefing, units),

@@ -21,6 +21,7 @@ type SectionTopic =
   | 'minimums'
   | 'conditions'
   | 'forecast'
+  | 'stations'
   | 'tfrs'
   | 'airspace'
   | 'notams'

@@ -1,12 +1,10 @@
 import { coverageOf, sourceStates, type SourceState } from '../sources';
 import type { Tfr } from '../tfrs';
 import {
-  decodeSnapshot,
   failedSources,
   firstOfEach,
   problemReason,
   warningOf,
-  waypointReasons,
   weighReasons,
   type BriefingRequest,
   type Verdict,
@@ -20,6 +18,7 @@ import { compareAltitudes, type AltitudeComparison } from './optimizer';
 import type { TerrainProfile } from './profile';
 import { ROUTE_RULES } from './rules';
 import type { RouteSnapshot } from './snapshot';
+import { stationsOnTheWay, type StationOnTheWay } from './stations';
 import { judgeVisits, reasonsAt, type RouteEnd } from './visits';
 
 export interface RouteBriefing {
@@ -40,6 +39,8 @@ export interface RouteBriefing {
   tfrs: Tfr[];
   crossings: Crossing[];
   airspace: ListedAirspace[];
+  /** Those still ahead, in order. */
+  stations: StationOnTheWay[];
   altitudes: AltitudeComparison;
 }
 
@@ -51,13 +52,6 @@ export function briefRoute(snapshot: RouteSnapshot, request: BriefingRequest): R
   const navLog = flight.log;
   const visits = judgeVisits(flight);
   const ahead = visits.filter(({ behind }) => !behind);
-  const overflown = navLog.legs.slice(0, -1).flatMap(({ to, endAt, stop, startNm, distanceNm }) => {
-    const airport = snapshot.airports.find((one) => one.airport.id === to.id);
-    if (stop || to.kind !== 'airport' || !airport || !flight.over(startNm + distanceNm)) return [];
-    return waypointReasons(decodeSnapshot(airport), { ...request, at: endAt }).map((reason) =>
-      reason.namesPlace ? reason : { ...reason, text: `${to.id}: ${reason.text}` }
-    );
-  });
 
   const sources = sourceStates(snapshot);
   const failures = failedSources(sources, now);
@@ -67,11 +61,10 @@ export function briefRoute(snapshot: RouteSnapshot, request: BriefingRequest): R
         ...ROUTE_RULES.flatMap((rule) => rule(flight)),
         ...ahead.flatMap(reasonsAt),
         ...failures.map(problemReason).map((reason) => ({ ...reason, key: `route:${reason.key}` })),
-        ...overflown,
       ],
       ({ level, text, origin }) => `${level} ${text} ${origin}`
     ),
-    'Within your minimums at each airport, and clear of terrain and of the TFRs listed.'
+    'Within your minimums at each airport and on the way, and clear of terrain and of the TFRs listed.'
   );
   const warnings = [
     ...ahead.flatMap(({ verdict }) => verdict.warnings),
@@ -95,6 +88,7 @@ export function briefRoute(snapshot: RouteSnapshot, request: BriefingRequest): R
     tfrs,
     crossings,
     airspace: listAirspace(flight),
+    stations: stationsOnTheWay(flight),
     altitudes: compareAltitudes(flight),
   };
 }

@@ -17,5 +17,6 @@ export * from './points';
 export * from './profile';
 export * from './route';
 export * from './snapshot';
+export * from './stations';
 export type { RouteEnd } from './visits';
 export * from './winds';

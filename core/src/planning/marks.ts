@@ -1,5 +1,6 @@
 import { barsFlight } from '../airspace';
 import type { Point, Shape, Stretch } from '../geo';
+import { CATEGORY_TONES } from '../verdict';
 import type { ListedAirspace } from './airspace';
 import type { RouteBriefing } from './briefing';
 import { closedDuringFlight } from './crossings';
@@ -54,8 +55,19 @@ const airspaceMarks = ({ airspace }: RouteBriefing): AreaMark[] =>
     bands: listed.crossings.filter(({ layer }) => layer === listed.area.layers[0]),
   }));
 
+/** On the profile, a station is drawn at its ceiling. */
+const stationMarks = ({ stations }: RouteBriefing): DotMark[] =>
+  stations.map(({ stationIcao, lat, lon, atNm, category, cloudBaseFt }) => ({
+    key: `station-${stationIcao}`,
+    lat,
+    lon,
+    atNm,
+    tone: CATEGORY_TONES[category],
+    ft: cloudBaseFt,
+  }));
+
 /** Later ones are drawn on top. */
 export const routeMarks = (briefing: RouteBriefing): { areas: AreaMark[]; dots: DotMark[] } => ({
   areas: [...airspaceMarks(briefing), ...tfrMarks(briefing)],
-  dots: [],
+  dots: stationMarks(briefing),
 });

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { cwa, gairmet, pirep, sigmet } from './advisories';
 import { airspace } from './airspace';
 import { metar } from './metar';
+import { neighbours } from './neighbours';
 import { notam } from './notam';
 import type { Reply, Scope, Source } from './source';
 import { taf } from './taf';
@@ -19,6 +20,7 @@ const SOURCES = [
   cwa,
   gairmet,
   pirep,
+  neighbours,
   airspace,
   winds,
   terrain,

@@ -39,6 +39,8 @@ export interface Use<Query> {
 
 export interface Source {
   name: SourceName;
+  /** The upstream source that its reasons name, if it is a view of another. */
+  readFrom?: SourceName;
   /** Follows "Not checked:" for a snapshot that lacks it. */
   unchecked: string;
   reply: z.ZodType<Reply>;

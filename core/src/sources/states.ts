@@ -5,6 +5,7 @@ import { sourcesFor, type Replies } from './list';
 /** How one source stands in a snapshot. */
 export interface SourceState {
   name: SourceName;
+  readFrom?: SourceName;
   title: string;
   whenFailed: string;
   unchecked: string;
@@ -21,7 +22,7 @@ export function sourceStates(
   const { airport } = snapshot;
   const scope = airport ? 'airport' : 'route';
   return sourcesFor(scope).map((source) => {
-    const { name, unchecked } = source;
+    const { name, readFrom, unchecked } = source;
     const { title, whenFailed } = source[scope];
     const covered = airport
       ? source.airport.covers?.(airport)
@@ -29,6 +30,7 @@ export function sourceStates(
     const reply = snapshot[name];
     return {
       name,
+      readFrom,
       title,
       whenFailed,
       unchecked,

@@ -11,6 +11,7 @@ import {
 } from '../sources';
 import { tfrFromRecord, type Tfr, type TfrArea } from '../tfrs';
 import { fromIso, type Instant } from '../time';
+import { neighboursOf, type Neighbour } from './neighbours';
 
 /** Another station's report, for an airport that has none of its own. */
 export interface Borrowed<Report> {
@@ -43,6 +44,8 @@ export interface AirportBriefing {
   /** Nearest first, after any whose outline is unknown. */
   tfrs: LocatedTfr[];
   advisories: Advisories;
+  /** Nearest first. */
+  neighbours: Neighbour[];
 }
 
 function locate(tfr: Tfr, airport: Airport): LocatedTfr {
@@ -69,6 +72,7 @@ function decode(snapshot: AirportSnapshot): AirportBriefing {
     takenAt,
     sources: sourceStates(snapshot),
     advisories: advisoriesIn(snapshot),
+    neighbours: neighboursOf(snapshot.neighbours?.data ?? [], airport),
     metar: observations[0],
     observations,
     nearestMetar: otherMetar && {

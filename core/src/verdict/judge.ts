@@ -15,7 +15,6 @@ import type {
   AirportRequest,
   AirportVerdict,
   BriefingRequest,
-  Reason,
   Situation,
   VerdictCategory,
 } from './types';
@@ -80,18 +79,4 @@ export function judge(briefing: AirportBriefing, request: BriefingRequest): Airp
     margins: marginsOf(situation.readings, situation),
     coverage: { ...coverageOf(briefing.sources), nowOnly: isNowOnly(situation) },
   };
-}
-
-/**
- * What the weather at an airport that is only flown over adds to a route: cloud, visibility and
- * hazards, as cautions. Nothing missing there is a gap.
- */
-export function waypointReasons(briefing: AirportBriefing, request: BriefingRequest): Reason[] {
-  return judge(briefing, request)
-    .reasons.filter(
-      ({ topic, level }) =>
-        ['ceiling', 'visibility', 'hazard'].includes(topic) &&
-        (level === 'NO_GO' || level === 'CAUTION')
-    )
-    .map((reason) => ({ ...reason, level: 'CAUTION' }));
 }

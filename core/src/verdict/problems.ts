@@ -36,14 +36,14 @@ export interface DataProblem extends DataWarning {
 }
 
 export const failedSources = (sources: SourceState[], now: Instant): DataProblem[] =>
-  sources.flatMap(({ name, title, whenFailed, status }) => {
+  sources.flatMap(({ name, readFrom = name, title, whenFailed, status }) => {
     if (!status || status.ok) return [];
     const { errorMessage, fetchedAt } = status;
     const cause = errorMessage ? asSentence(errorMessage) : 'The source did not answer.';
     const age = fetchedAt ? ` Last read ${formatAge(fromIso(fetchedAt), now)}.` : '';
     return {
       about: name,
-      source: name,
+      source: readFrom,
       title: `${title} unavailable`,
       sourceTitle: title,
       detail: cause + age,

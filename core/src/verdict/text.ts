@@ -11,6 +11,15 @@ export const VERDICT_NAMES: Record<GoNoGo, string> = {
   GO: 'GO',
 };
 
+/** The colours that pilots know. */
+export const CATEGORY_TONES = {
+  VFR: 'green',
+  MVFR: 'blue',
+  IFR: 'red',
+  LIFR: 'magenta',
+  UNKNOWN: 'grey',
+} as const satisfies Record<VerdictCategory['category'], string>;
+
 export const STANDING_NAMES: Record<Standing, string> = {
   breach: 'Outside',
   near: 'Close',

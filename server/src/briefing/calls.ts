@@ -15,6 +15,7 @@ import type { Sources } from '../sources';
 import { advisoryParts } from './advisories';
 import { airspaceReplies } from './airspace';
 import { areaReplies } from './area';
+import { neighbourPart } from './neighbours';
 import { notamReplies } from './notams';
 import { createPlaces } from './places';
 import {
@@ -52,7 +53,10 @@ export function briefingCalls(sources: Sources, clock: Clock): Record<string, Ca
   const weather = weatherReplies(sources, places, clock);
   const notams = notamReplies(sources, clock);
   const tfrs = tfrReplies(sources, clock);
-  const area = areaReplies(advisoryParts(sources, clock), places);
+  const area = areaReplies(
+    { ...advisoryParts(sources, clock), neighbours: neighbourPart(sources, places, clock) },
+    places
+  );
   const airspace = airspaceReplies(sources, clock);
 
   /** Asks upstream for any history that these airports lack. */
@@ -92,10 +96,10 @@ export function briefingCalls(sources: Sources, clock: Clock): Record<string, Ca
       answer: ({ route }) => tfrs(route),
     }),
     '/area': call({
-      summary: 'Advisories and pilot reports around airports, or along a route',
+      summary: 'Advisories, pilot reports and other stations around airports, or along a route',
       query: areaQuerySchema,
       reply: areaReplySchema,
-      needs: ['sigmet', 'cwa', 'gairmet', 'pirep', 'stations'],
+      needs: ['sigmet', 'cwa', 'gairmet', 'pirep', 'metar', 'taf', 'stations'],
       answer: area,
     }),
     '/nearby': call({

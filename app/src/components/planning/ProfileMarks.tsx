@@ -31,7 +31,8 @@ export const ProfileDots = ({ briefing, x, y }: Props) => {
   const { tones } = useTheme();
   return routeMarks(briefing).dots.map(
     ({ key, tone, atNm, ft }, index) =>
-      ft !== undefined && (
+      ft !== undefined &&
+      y(ft) > 0 && (
         <Line
           key={index}
           testID={`profile-${key}`}

@@ -6,6 +6,7 @@ import { EndsPanel } from './EndsPanel';
 import { MapPanel } from './MapPanel';
 import { NavLogPanel } from './NavLogPanel';
 import { RouteAirspace } from './RouteAirspace';
+import { RouteStations } from './RouteStations';
 import { RouteTfrs } from './RouteTfrs';
 import { RouteVerdict } from './RouteVerdict';
 import { TerrainPanel } from './TerrainPanel';
@@ -33,6 +34,7 @@ export const RouteBody = ({ onAltitude, children, result }: Props) => {
         <>
           <MapPanel key={deferred.snapshot.route.id} result={deferred} live={live} />
           <TerrainPanel result={deferred} />
+          <RouteStations result={deferred} />
           <AltitudesPanel result={result} onChoose={onAltitude} />
           <NavLogPanel result={deferred} />
           <RouteTfrs result={deferred} />

@@ -8,13 +8,13 @@ import {
   isCloudy,
   mergeSigns,
   requestAt,
-  samplesOf,
   type Encounter,
   type Reason,
   type Way,
 } from '../../verdict';
 import type { Course, RouteFlight } from '../flight';
 import { groundUnder } from '../profile';
+import { stationsOnTheWay } from '../stations';
 
 const decoded = new WeakMap<Course, Advisories>();
 const judged = new WeakMap<RouteFlight, Encounter[]>();
@@ -42,10 +42,8 @@ function wayOf(flight: RouteFlight): Way {
       };
     },
     mayBeInCloud: () =>
-      airportsOf(flight).some((here) =>
-        samplesOf(here).some(({ conditions }) =>
-          isCloudy(conditions, altitudeFt - here.briefing.airport.elevationFt)
-        )
+      stationsOnTheWay(flight).some(({ samples, elevationFt = 0 }) =>
+        samples.some(({ conditions }) => isCloudy(conditions, altitudeFt - elevationFt))
       ),
     minimums: request.minimums,
     wording,

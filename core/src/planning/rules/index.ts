@@ -6,6 +6,7 @@ import { barrierSkips } from './barriers';
 import { ceilingReasons, climbSkips } from './climb';
 import { alternateNotes, timingNotes } from './extent';
 import { fuelReasons } from './fuel';
+import { longStretches, stationReasons } from './stations';
 import { terrainGaps, terrainReasons, terrainSkips } from './terrain';
 import { tfrReasons } from './tfrs';
 import { windReasons, windSkips } from './winds';
@@ -16,12 +17,14 @@ export const ROUTE_RULES: ((flight: RouteFlight) => Reason[])[] = [
   airspaceReasons,
   advisoryReasons,
   terrainReasons,
+  stationReasons,
   ceilingReasons,
   windReasons,
   fuelReasons,
   terrainGaps,
   timingNotes,
   alternateNotes,
+  longStretches,
 ];
 
 /** Why the altitude table does not rank the flight's altitude, in a few words each. */

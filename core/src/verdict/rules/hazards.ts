@@ -3,6 +3,8 @@ import { citing, prevails, timingOf, type Sample } from '../samples';
 import type { Reason, Rule, Situation } from '../types';
 
 interface Hazard {
+  /** Lightning is of the kind "thunderstorm". */
+  kind: string;
   name: string;
   /** Observed at the field, it is NO_GO. */
   severe: boolean;
@@ -44,7 +46,11 @@ const REMARK_HAZARDS: Partial<Record<RemarkHazard['kind'], [name: string, severe
   windShear: ['Wind shear', false],
 };
 
-export function hazardsOf({ conditions, report, period }: Sample): Hazard[] {
+export function hazardsOf({
+  conditions,
+  report,
+  period,
+}: Pick<Sample, 'conditions' | 'report' | 'period'>): Hazard[] {
   const { weather = [], windShear = [] } = conditions;
   const remarks = report.kind === 'metar' && !period ? report.remarkHazards : [];
   return [
@@ -63,7 +69,10 @@ export function hazardsOf({ conditions, report, period }: Sample): Hazard[] {
         const [name, severe = false] = REMARK_HAZARDS[kind] ?? [];
         return name ? { name, severe, nearby: place === 'nearby', span } : [];
       }),
-  ];
+  ].map((one) => ({
+    ...one,
+    kind: one.name === 'Lightning' ? 'thunderstorm' : one.name.toLowerCase(),
+  }));
 }
 
 function reasonOf(hazard: Hazard, sample: Sample, situation: Situation): Reason {
@@ -75,7 +84,7 @@ function reasonOf(hazard: Hazard, sample: Sample, situation: Situation): Reason 
   // For prevailing weather that has begun, the timing is "in the forecast" already.
   const forecast = period && (isLater || !prevails(period)) ? 'forecast' : undefined;
   return {
-    key: `hazard:${hazard.name === 'Lightning' ? 'thunderstorm' : hazard.name.toLowerCase()}`,
+    key: `hazard:${hazard.kind}`,
     level: hazard.severe && observedHere && decides ? 'NO_GO' : 'CAUTION',
     topic: 'hazard',
     ...citing(sample, situation, hazard.span),

@@ -9,6 +9,7 @@ import { implausibleMinimums } from './implausibleMinimums';
 import { limitReasons } from './limits';
 import { lowestValues } from './lowestValues';
 import { missingReports, noTafIssued } from './missingReports';
+import { fogNextDoor, hazardsNextDoor } from './neighbours';
 import { nightNotes } from './night';
 import { runwayLength } from './runwayLength';
 import { tfrReasons } from './tfrs';
@@ -28,6 +29,8 @@ export const RULES: Rule[] = [
   advisoryReasons,
   runwayLength,
   densityAltitude,
+  hazardsNextDoor,
+  fogNextDoor,
   warningSigns,
   otherUnreadGroups,
   nightNotes,

@@ -1,8 +1,9 @@
 import { temperatureSpreadC, type Metar, type RemarkHazard, type Span } from '../../reports';
 import { formatZulu, HOUR } from '../../time';
 import { formatHeight, formatTemperature, formatVisibility, formatWindSpeed } from '../../units';
+import { minimumsAt } from '../minimums';
 import { citing, currentObservation } from '../samples';
-import type { Reason, Situation } from '../types';
+import type { LimitName, Reason, Situation } from '../types';
 
 // What the field's own METAR reports beside its five figures. Nothing here is a forecast.
 
@@ -15,8 +16,10 @@ interface Sign extends Pick<Reason, 'text' | 'value' | 'limit'> {
 
 type Finder = (metar: Metar, situation: Situation) => Sign[];
 
-/** Within this of its dew point, air needs little cooling to turn to fog or low cloud. */
-export const SMALL_SPREAD_C = 2;
+/** Still air cools to fog from a small spread. Wind mixes it, so it must then be saturated already. */
+const STILL_AIR_KT = 3;
+const STILL_SPREAD_C = 2;
+const SATURATED_SPREAD_C = 0;
 /** The most that a U.S. station reports. Anything less is haze or mist that has formed already. */
 const FULL_VISIBILITY_SM = 10;
 const LOW_CLOUD_FT = 1000;
@@ -47,30 +50,48 @@ const sightings: Finder = ({ remarkHazards, conditions }) => [
   }),
 ];
 
-export const hasSmallSpread = (metar: Metar): boolean =>
-  (temperatureSpreadC(metar) ?? Infinity) <= SMALL_SPREAD_C;
+/** A sign of what is a breach already would only repeat it. */
+const isObservedBreach = ({ readings, briefing }: Situation, ...names: LimitName[]) =>
+  readings.some(
+    ({ name, sample, standing }) =>
+      standing === 'breach' &&
+      names.includes(name) &&
+      sample.conditions === briefing.metar?.conditions
+  );
 
-const mist: Finder = (metar, { briefing, units }) => {
-  const { visibility } = metar.conditions;
-  if (!visibility || visibility.bound === 'more' || !hasSmallSpread(metar)) return [];
+export const isBelowMinimums = (situation: Situation): boolean =>
+  isObservedBreach(situation, 'ceiling', 'visibility');
+
+const mist: Finder = (metar, situation) => {
+  const { briefing, units } = situation;
+  const { visibility, wind } = metar.conditions;
+  if (!visibility || visibility.bound === 'more' || isBelowMinimums(situation)) return [];
+  const widestC = (wind?.speedKt ?? 0) <= STILL_AIR_KT ? STILL_SPREAD_C : SATURATED_SPREAD_C;
+  if ((temperatureSpreadC(metar) ?? Infinity) > widestC) return [];
   const before = briefing.observations[1]?.conditions.visibility?.sm ?? Infinity;
   if (visibility.sm >= FULL_VISIBILITY_SM || visibility.sm > before) return [];
   const text = `Visibility is down to ${formatVisibility(visibility.sm, units)} in nearly saturated air, where fog forms.`;
   return [{ hazard: 'ifr', text, span: visibility.span, value: visibility.sm }];
 };
 
-const lowCloud: Finder = ({ conditions }, { minimums, units }) =>
-  (conditions.sky?.layers ?? []).flatMap(({ cover, baseFt = Infinity, span }) => {
-    const limit = minimums.minCeilingFt;
-    if ((cover !== 'FEW' && cover !== 'SCT') || baseFt > LOW_CLOUD_FT || baseFt >= limit) return [];
-    const where = baseFt > 0 ? formatHeight(baseFt, units) : 'the surface';
-    const text = `${cover === 'FEW' ? 'A few clouds' : 'Scattered cloud'} at ${where}. A little more would be a ceiling below your ${formatHeight(limit, units)} minimum.`;
-    return { hazard: 'ifr', text, span, value: baseFt, limit };
-  });
+const lowCloud: Finder = ({ conditions: { sky } }, situation) =>
+  (!sky || isBelowMinimums(situation) ? [] : sky.layers).flatMap(
+    ({ cover, baseFt = Infinity, span }) => {
+      const { minimums, night, units } = situation;
+      const limit = minimumsAt(minimums, night.length > 0).minCeilingFt;
+      if ((cover !== 'FEW' && cover !== 'SCT') || baseFt > LOW_CLOUD_FT || baseFt >= limit)
+        return [];
+      const where = baseFt > 0 ? formatHeight(baseFt, units) : 'the surface';
+      const text = `${cover === 'FEW' ? 'A few clouds' : 'Scattered cloud'} at ${where}. A little more would be a ceiling below your ${formatHeight(limit, units)} minimum.`;
+      return { hazard: 'ifr', text, span, value: baseFt, limit };
+    }
+  );
 
-const peakWind: Finder = ({ peakWind: peak }, { minimums: { maxGustKt }, units, now }) => {
-  if (!peak || peak.speedKt <= maxGustKt || now - peak.at > HOUR) return [];
-  const [value, limit] = [peak.speedKt, maxGustKt];
+const peakWind: Finder = ({ peakWind: peak }, situation) => {
+  const { minimums, units, now } = situation;
+  if (!peak || now - peak.at > HOUR || isObservedBreach(situation, 'gust')) return [];
+  const [value, limit] = [peak.speedKt, minimums.maxGustKt];
+  if (value <= limit) return [];
   const text = `Peak wind ${formatWindSpeed(value, units)} at ${formatZulu(peak.at, now)}, over your ${formatWindSpeed(limit, units)} gust limit.`;
   return [{ hazard: 'peak wind', text, span: peak.span, value, limit }];
 };
@@ -110,31 +131,18 @@ const icingWeather: Finder = ({ temperatureC, conditions: { weather = [], sky } 
   ];
 };
 
-/** A sign of what is a breach already would only repeat it. */
-const FINDERS: [Finder, toldBy: string[]][] = [
-  [sightings, []],
-  [recentIce, []],
-  [icingWeather, []],
-  [mist, ['ceiling', 'visibility']],
-  [lowCloud, ['ceiling', 'visibility']],
-  [peakWind, ['gust']],
-];
+const FINDERS = [sightings, recentIce, icingWeather, mist, lowCloud, peakWind];
 
 export function warningSigns(situation: Situation): Reason[] {
   const metar = currentObservation(situation);
   if (!metar) return [];
-  const breached = situation.readings
-    .filter(
-      ({ sample, standing }) => standing === 'breach' && sample.conditions === metar.conditions
-    )
-    .map(({ name }): string => name);
-  return FINDERS.filter(([, toldBy]) => !toldBy.some((name) => breached.includes(name)))
-    .flatMap(([find]) => find(metar, situation))
-    .map(({ hazard, span, isNote, ...sign }) => ({
+  return FINDERS.flatMap((find) => find(metar, situation)).map(
+    ({ hazard, span, isNote, ...sign }) => ({
       ...sign,
       key: `hazard:${hazard}`,
       level: isNote ? 'NOTE' : 'CAUTION',
       topic: 'hazard',
       ...citing({ report: metar }, situation, span),
-    }));
+    })
+  );
 }

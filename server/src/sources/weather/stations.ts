@@ -1,5 +1,6 @@
 import type { Point } from '@preflight/core/geo';
 import { DAY, MINUTE } from '@preflight/core/time';
+import { METRES_PER_FOOT } from '@preflight/core/units';
 import { z } from 'zod';
 import type { MirrorContext, Source } from '../mirror';
 import { fetchUpstream, parseRows, WEATHER_SERVICE, weatherUrl } from '../upstream';
@@ -10,6 +11,7 @@ export interface Station {
   faa?: string;
   /** Some rows have none, or an impossible one. */
   position?: Point;
+  elevationFt?: number;
   issuesMetar: boolean;
   issuesTaf: boolean;
 }
@@ -24,6 +26,8 @@ const rowSchema = z.object({
   site: z.string().nullish(),
   lat: z.number().nullish(),
   lon: z.number().nullish(),
+  /** Metres. */
+  elev: z.number().nullish(),
   siteType: z.array(z.string()).nullish(),
 });
 
@@ -35,7 +39,9 @@ function stationOf(row: z.infer<typeof rowSchema>): Station[] {
   const [lat, lon] = [row.lat ?? NaN, row.lon ?? NaN];
   const position = Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? { lat, lon } : undefined;
   const name = row.site?.trim() || id;
-  return [{ id, name, faa: row.faaId ?? undefined, position, issuesMetar, issuesTaf }];
+  const elevationFt =
+    typeof row.elev === 'number' ? Math.round(row.elev / METRES_PER_FOOT) : undefined;
+  return [{ id, name, faa: row.faaId ?? undefined, position, elevationFt, issuesMetar, issuesTaf }];
 }
 
 export const stationSource = ({ env }: MirrorContext): Source<Station> => ({

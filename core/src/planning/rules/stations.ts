@@ -1,0 +1,175 @@
+import type { Span } from '../../reports';
+import { isNight } from '../../sun';
+import { formatZulu } from '../../time';
+import { formatDistance, formatHeight, midSentence } from '../../units';
+import {
+  byLevel,
+  firstOfEach,
+  hazardsOf,
+  lowWeather,
+  minimumsAt,
+  originOf,
+  prevails,
+  type Reason,
+  type Sample,
+} from '../../verdict';
+import type { RouteFlight } from '../flight';
+import { stationsOnTheWay, type StationOnTheWay } from '../stations';
+import { routeReason } from './reason';
+
+/** The least distance below cloud for visual flight in controlled airspace. */
+const BELOW_CLOUD_FT = 500;
+/** Fog or a line of storms can lie unseen between stations that are further apart. */
+const LONG_STRETCH_NM = 60;
+
+interface Finding extends Pick<Reason, 'level' | 'topic' | 'value' | 'limit'> {
+  /** Findings of one kind are told as one reason. */
+  kind: string;
+  station: StationOnTheWay;
+  sample: Sample;
+  span: Span;
+  subject: string;
+  verdict?: string;
+}
+
+type Finder = (stations: StationOnTheWay[], flight: RouteFlight) => Finding[];
+
+/** Observed lately, or forecast to hold: not a passing or a possible state. */
+const isExpected = ({ period, decides }: Sample) => (period ? prevails(period) : decides);
+
+const overflown = (stations: StationOnTheWay[]) => stations.filter(({ isVisited }) => !isVisited);
+
+/** Wind shear is of the runway, and does not reach a flight overhead. */
+const hazards: Finder = (stations) =>
+  overflown(stations).flatMap((station) =>
+    station.samples.flatMap((sample) =>
+      hazardsOf(sample)
+        .filter(({ kind }) => kind !== 'wind shear')
+        .map(({ kind, name, severe, nearby, span }) => ({
+          kind,
+          level: severe && !nearby && !sample.period && sample.decides ? 'NO_GO' : 'CAUTION',
+          topic: 'hazard',
+          station,
+          sample,
+          span,
+          subject: nearby ? `${name} nearby` : name,
+        }))
+    )
+  );
+
+/** One station in fog may be a pocket to fly around. Two in a row are a stretch of it. */
+const belowMinimums: Finder = (stations, { request: { minimums, units } }) => {
+  const lows = stations
+    .filter(({ samples }) => samples.length > 0)
+    .map((station) => {
+      const limits = minimumsAt(minimums, !!minimums.night && isNight(station, station.at));
+      const found = station.samples.flatMap((sample) => {
+        const low = lowWeather(sample.conditions, limits, units);
+        return low ? { ...low, station, sample, isGrave: low.isIfr && isExpected(sample) } : [];
+      });
+      return found.find(({ isGrave }) => isGrave) ?? found.find(({ isIfr }) => isIfr) ?? found[0];
+    });
+  return lows
+    .flatMap((low, index) => {
+      if (!low || low.station.isVisited) return [];
+      const isRun = low.isGrave && (lows[index - 1]?.isGrave || lows[index + 1]?.isGrave);
+      return { ...low, kind: 'low', topic: low.name, level: isRun ? 'NO_GO' : 'CAUTION' } as const;
+    })
+    .sort((a, b) => Number(b.isIfr) - Number(a.isIfr));
+};
+
+const cloudAtCruise: Finder = (stations, { altitudeFt, request: { minimums, units } }) =>
+  stations.flatMap((station) => {
+    const { elevationFt, samples } = station;
+    if (minimums.instrument || elevationFt === undefined) return [];
+    const limit = altitudeFt + BELOW_CLOUD_FT;
+    return samples.flatMap((sample) => {
+      const { sky } = sample.conditions;
+      const value = elevationFt + (sky?.ceilingFt ?? Infinity);
+      if (!sky || value >= limit) return [];
+      const height = (ft: number) => formatHeight(ft, units);
+      const relation =
+        value > altitudeFt ? `less than ${height(BELOW_CLOUD_FT)} above` : 'at or below';
+      return {
+        kind: 'cloud',
+        level: 'CAUTION',
+        topic: 'ceiling',
+        station,
+        sample,
+        span: sky.span,
+        subject: `Ceiling ${height(Math.floor(value / 100) * 100)} above sea level`,
+        verdict: `${relation} your ${height(altitudeFt)} cruise`,
+        value,
+        limit,
+      } as const;
+    });
+  });
+
+const NAMED = 3;
+
+function othersText(ids: string[]): string {
+  if (ids.length === 0) return '';
+  const more = ids.length > NAMED ? ` and ${ids.length - NAMED} more` : '';
+  return ` Also at ${ids.slice(0, NAMED).join(', ')}${more}.`;
+}
+
+/** One reason for a kind of finding: the gravest, and where else it is. */
+function reasonOf(alike: Finding[], { wording, request: { now } }: RouteFlight): Reason {
+  const [first, ...rest] = firstOfEach(alike.sort(byLevel), ({ station }) => station.stationIcao);
+  const { kind, level, topic, value, limit, station, sample, span, subject, verdict } = first!;
+  const { report, period } = sample;
+  const chance = period?.probability ? `(${period.probability}% chance) ` : 'at times ';
+  const when = period
+    ? `forecast ${prevails(period) ? '' : chance}for ${formatZulu(station.at, now)}`
+    : 'now';
+  const place = `${station.stationIcao}, ${formatDistance(station.atNm)} along the route`;
+  const text = `${place}: ${midSentence(subject)} ${when}${verdict ? `, ${verdict}` : ''}.`;
+  return routeReason(
+    `stations:${kind}`,
+    level,
+    text + othersText(rest.map((one) => one.station.stationIcao)),
+    {
+      topic,
+      value,
+      limit,
+      source: report.kind,
+      origin: `${station.stationIcao} ${originOf(sample, wording, now)}`,
+      evidence: { kind: 'report', report, span },
+    }
+  );
+}
+
+export function stationReasons(flight: RouteFlight): Reason[] {
+  const stations = stationsOnTheWay(flight);
+  const low = belowMinimums(stations, flight);
+  const cloud = cloudAtCruise(stations, flight).filter(
+    ({ station }) => !low.some((one) => one.station === station)
+  );
+  const findings = [...hazards(stations, flight), ...low, ...cloud];
+  return [...new Set(findings.map(({ kind }) => kind))].map((kind) =>
+    reasonOf(
+      findings.filter((one) => one.kind === kind),
+      flight
+    )
+  );
+}
+
+export function longStretches(flight: RouteFlight): Reason[] {
+  if (!flight.snapshot.neighbours?.status.ok) return [];
+  const known = stationsOnTheWay(flight).filter(({ samples }) => samples.length > 0);
+  const marks = [flight.ahead.fromNm, ...known.map(({ atNm }) => atNm), flight.ahead.toNm];
+  const [longest, ...others] = marks
+    .slice(1)
+    .map((toNm, index) => ({ fromNm: marks[index]!, lengthNm: toNm - marks[index]! }))
+    .filter(({ lengthNm }) => lengthNm > LONG_STRETCH_NM)
+    .sort((a, b) => b.lengthNm - a.lengthNm);
+  if (!longest) return [];
+  const start =
+    longest.fromNm < 1 ? 'the departure' : `${formatDistance(longest.fromNm)} along the route`;
+  const more =
+    others.length > 0
+      ? ` So it is on ${others.length} more of over ${formatDistance(LONG_STRETCH_NM)}.`
+      : '';
+  const text = `No station gives the weather for a stretch of ${formatDistance(longest.lengthNm)}, from ${start}.${more}`;
+  return [routeReason('stations:gap', 'NOTE', text, { source: 'metar', value: longest.lengthNm })];
+}

@@ -1,0 +1,70 @@
+import { temperatureSpreadC, type Span } from '../../reports';
+import { midSentence } from '../../units';
+import { minimumsAt } from '../minimums';
+import { lowWeather, whereText, type Neighbour } from '../neighbours';
+import { citing, currentObservation, isStale, MAX_OBSERVATION_AGE } from '../samples';
+import type { Reason, Situation } from '../types';
+import { hazardsOf } from './hazards';
+import { isBelowMinimums } from './warningSigns';
+
+/** The distance to keep from a thunderstorm, and half an hour of its travel. */
+const STORM_NM = 20;
+/** One station this near shares the field's air. Further off it takes two, which show it to be widespread. */
+const SAME_AIR_NM = 25;
+/** An hour or two of cooling, or of moist air moving in, closes a spread of this much. */
+const MOIST_SPREAD_C = 3;
+
+const current = ({ briefing, window, now }: Situation) =>
+  window.from - now > MAX_OBSERVATION_AGE
+    ? []
+    : briefing.neighbours.filter(({ metar }) => !isStale(metar, now));
+
+function caution(neighbour: Neighbour, span: Span, situation: Situation) {
+  const { metar: report, stationIcao, name: stationName, distanceNm } = neighbour;
+  const borrowed = { stationIcao, stationName, distanceNm, report };
+  return {
+    level: 'CAUTION',
+    topic: 'hazard',
+    ...citing({ report, borrowed }, situation, span),
+  } as const;
+}
+
+/** What would be NO-GO at the field, at another station. */
+export const hazardsNextDoor = (situation: Situation): Reason[] =>
+  current(situation)
+    .filter(({ distanceNm }) => distanceNm <= STORM_NM)
+    .flatMap((neighbour) => {
+      const { metar, stationIcao } = neighbour;
+      return hazardsOf({ report: metar, conditions: metar.conditions })
+        .filter(({ severe }) => severe)
+        .map(({ kind, name, nearby, span }) => ({
+          ...caution(neighbour, span, situation),
+          key: `hazard:${kind}`,
+          text: `${name} ${nearby ? 'near' : 'at'} ${stationIcao}, ${whereText(neighbour)}.`,
+          value: neighbour.distanceNm,
+        }));
+    });
+
+export function fogNextDoor(situation: Situation): Reason[] {
+  const { units, night } = situation;
+  const own = currentObservation(situation);
+  const spread = own && temperatureSpreadC(own);
+  if ((spread ?? Infinity) > MOIST_SPREAD_C || isBelowMinimums(situation)) return [];
+  const minimums = minimumsAt(situation.minimums, night.length > 0);
+  const [nearest, ...others] = current(situation).flatMap((neighbour) => {
+    const low = lowWeather(neighbour.metar.conditions, minimums, units);
+    return low?.isIfr ? { neighbour, low } : [];
+  });
+  if (!nearest || (nearest.neighbour.distanceNm > SAME_AIR_NM && others.length === 0)) return [];
+  const { neighbour, low } = nearest;
+  const more = others.length > 0 ? ` and ${others.length} more nearby are` : ' is';
+  return [
+    {
+      ...caution(neighbour, low.span, situation),
+      key: 'hazard:ifr',
+      text: `${neighbour.stationIcao} (${whereText(neighbour)}, ${midSentence(low.subject)})${more} IFR, and the air here is close to saturation.`,
+      value: low.value,
+      limit: low.limit,
+    },
+  ];
+}

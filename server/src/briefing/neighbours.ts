@@ -1,0 +1,102 @@
+import type { StationRecord } from '@preflight/core/api';
+import { distanceToLegNm, legsOf, pointsAlong, toRadians, type Point } from '@preflight/core/geo';
+import { CORRIDOR_STATIONS_NM } from '@preflight/core/planning';
+import { toIso } from '@preflight/core/time';
+import { MAX_OBSERVATION_AGE, NEIGHBOUR_NM } from '@preflight/core/verdict';
+import type { Clock } from '../context';
+import { directory } from '../directory';
+import type { Sources } from '../sources';
+import type { RawReport } from '../sources/weather/bulkFile';
+import { ALL_STATIONS } from '../sources/weather/stations';
+import { isInFile } from '../sources/weather/tafs';
+import type { AreaPart } from './area';
+import type { Places } from './places';
+import { statusOf } from './status';
+
+type Site = Omit<StationRecord, 'metar' | 'taf'>;
+
+const NM_PER_DEGREE = 59.5;
+const STEP_NM = 30;
+
+const cellKey = (lat: number, lon: number) => `${lat} ${(lon + 720) % 360}`;
+
+/** The one-degree cells that a circle may touch. */
+function cellsAround({ lat, lon }: Point, radiusNm: number): string[] {
+  const high = radiusNm / NM_PER_DEGREE;
+  const wide = Math.min(180, high / Math.cos(toRadians(Math.min(90, Math.abs(lat) + high))));
+  const cells: string[] = [];
+  for (let y = Math.floor(lat - high); y <= lat + high; y++) {
+    for (let x = Math.floor(lon - wide); x <= lon + wide; x++) cells.push(cellKey(y, x));
+  }
+  return cells;
+}
+
+const textOf = ([at, raw]: RawReport) => ({ raw, at: toIso(at) });
+
+/** The stations that report around an airport, or along a route with their forecasts too. */
+export function neighbourPart(
+  { mirrors }: Sources,
+  places: Places,
+  clock: Clock
+): AreaPart<StationRecord> {
+  const { metar, taf, stations } = mirrors;
+
+  /** The list lags behind the reports, so a station that it lacks is placed by its airport. */
+  function siteOf(stationIcao: string, listed: Map<string, Site>): Site | undefined {
+    const site = listed.get(stationIcao);
+    if (site?.elevationFt !== undefined) return site;
+    const airport = directory.find(stationIcao);
+    if (airport?.icao !== stationIcao) return site;
+    const { name, lat, lon, elevationFt } = airport;
+    return { stationIcao, name, lat, lon, elevationFt };
+  }
+
+  const index = stations.entries.derive(() => {
+    const listed = new Map(
+      stations.entries
+        .get(ALL_STATIONS)
+        .flatMap(({ id, name, position, elevationFt }) =>
+          position ? [[id, { stationIcao: id, name, ...position, elevationFt }] as const] : []
+        )
+    );
+    return metar.entries.derive(() => {
+      const cells = new Map<string, Site[]>();
+      for (const site of metar.entries.keys().flatMap((id) => siteOf(id, listed) ?? [])) {
+        const key = cellKey(Math.floor(site.lat), Math.floor(site.lon));
+        cells.set(key, [...(cells.get(key) ?? []), site]);
+      }
+      return cells;
+    });
+  });
+
+  function sitesNear(path: Point[], withinNm: number): Site[] {
+    const cells = index()();
+    const found = legsOf(path.length > 1 ? path : [...path, ...path]).flatMap((leg) => {
+      const reachNm = withinNm + (path.length > 1 ? STEP_NM / 2 : 0);
+      const keys = new Set(pointsAlong(leg, STEP_NM).flatMap((at) => cellsAround(at, reachNm)));
+      return [...keys]
+        .flatMap((key) => cells.get(key) ?? [])
+        .filter((site) => distanceToLegNm(site, leg) <= withinNm);
+    });
+    return [...new Set(found)];
+  }
+
+  return {
+    status: () => statusOf('neighbours', metar.status()),
+    near(path, id) {
+      const own = id && places.find(id).stationId;
+      return sitesNear(path, id ? NEIGHBOUR_NM : CORRIDOR_STATIONS_NM).flatMap((site) => {
+        const [report] = metar.entries.get(site.stationIcao);
+        const [forecast] = id ? [] : taf.entries.get(site.stationIcao);
+        const isSilent =
+          !report || (clock() - report[0] > MAX_OBSERVATION_AGE && !isInFile(forecast));
+        if (isSilent || site.stationIcao === own) return [];
+        return {
+          ...site,
+          metar: textOf(report),
+          taf: isInFile(forecast) ? textOf(forecast) : undefined,
+        };
+      });
+    },
+  };
+}
