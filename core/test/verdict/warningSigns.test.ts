@@ -36,6 +36,7 @@ test.each([
 test.each([
   [`${FINE} RMK CB DSIPTD`],
   ['10SM CLR 12/12 A3002'],
+  ['8SM CLR 12/10 A3002'],
   ['9999 NSC 12/12 Q1015'],
   ['7SM HZ CLR 25/12 A3002'],
   ['10SM SCT012 12/08 A3002'],

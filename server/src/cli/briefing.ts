@@ -23,9 +23,13 @@ const groupOf = (evidence?: Evidence) =>
     ? evidence.report.raw.slice(evidence.span.start, evidence.span.end)
     : undefined;
 
-/** `group` is the raw text that it rests on. */
+/**
+ * `group` is the raw text that it rests on. A reason that was read from no report is filed with the
+ * timing, under the winds, or else with the current weather.
+ */
 const reasonJson = ({ evidence, namesPlace, also, from, ...reason }: Reason, start: Instant) => ({
   ...reason,
+  source: reason.source ?? (reason.topic === 'night' ? 'winds' : 'metar'),
   from: toIso(from ?? start),
   group: groupOf(evidence),
 });

@@ -76,7 +76,7 @@ const sensorWatch = note({
   ...closing,
   kind: 'sensorWatch',
   starts: 'AL',
-  pattern: `(AUTOMATED SENSOR|LIMITED) METWATCH ${DD}${HH}Z? TIL ${DD}${HH}Z?`,
+  pattern: `(AUTOMATED SENSOR|LIMITED) METWATCH (?:FROM )?${DD}${HH}Z? TIL ${DD}${HH}Z?`,
   describe: ([, how, ...hours], wording) =>
     (how === 'LIMITED' ? 'only a limited watch is kept' : 'only automatic sensors keep watch') +
     whenText(hours, wording),

@@ -1,0 +1,63 @@
+import { expect, test } from 'vitest';
+import { brief } from '../../src/briefing';
+import { documentOf, documentText } from '../../src/export';
+import { destination } from '../../src/geo';
+import { HOUR, toIso } from '../../src/time';
+import { NOW, requestOf, snapshotOf, STRIP } from './cases';
+
+const STORM = '10SM TSRA BKN050CB';
+const FOG = '1/2SM FG OVC002';
+const [DRY, MOIST] = ['12/03', '12/10'];
+
+const station = (id, nm, weather, time = '101453Z') => ({
+  stationIcao: id,
+  name: `${id} Field`,
+  ...destination(STRIP, 315, nm),
+  metar: { raw: `${id} ${time} 27006KT ${weather} 11/11 A3002`, at: toIso(NOW) },
+});
+
+function resultOf(data, air = DRY, request = {}) {
+  const snapshot = snapshotOf({ metar: `KTST 101453Z 27006KT 10SM CLR ${air} A3002` });
+  const neighbours = { data, status: { source: 'neighbours', ok: true } };
+  return brief({ ...snapshot, neighbours }, requestOf(request));
+}
+
+test('a storm next door is a caution under its own name, on its own group', () => {
+  const { deciding } = resultOf([station('KAAA', 14, STORM)]).verdict;
+  expect(deciding).toMatchObject({
+    level: 'CAUTION',
+    source: 'metar',
+    text: 'Thunderstorm at KAAA, 14 nm northwest.',
+    origin: expect.stringMatching(/^KAAA METAR, 14 nm away/),
+  });
+  const { report, span } = deciding.evidence;
+  expect(report.raw.slice(span.start, span.end)).toBe('TSRA');
+});
+
+test.each([
+  ['a storm at 22 nm', 'GO', [station('KAAA', 22, STORM)]],
+  ['a storm in a stale report', 'GO', [station('KAAA', 9, STORM, '101253Z')]],
+  ['a storm now, for a flight in 4 hours', 'GO', [station('KAAA', 9, STORM)], DRY, { at: NOW + 4 * HOUR }],
+  ['freezing rain at 15 nm', 'CAUTION', [station('KAAA', 15, '5SM -FZRA OVC030')]],
+  ['fog at 20 nm with moist air here', 'CAUTION', [station('KAAA', 20, FOG)], MOIST],
+  ['fog at 20 nm with dry air here', 'GO', [station('KAAA', 20, FOG)]],
+  ['fog at one station 30 nm off', 'GO', [station('KAAA', 30, FOG)], MOIST],
+  ['fog at two that far off', 'CAUTION', [station('KAAA', 30, FOG), station('KBBB', 38, FOG)], MOIST],
+  ['marginal weather at 10 nm', 'GO', [station('KAAA', 10, '4SM BR OVC015')], MOIST],
+  [
+    "IFR that is inside the pilot's minimums",
+    'GO',
+    [station('KAAA', 10, '2SM BR OVC008')],
+    MOIST,
+    { minimums: { minCeilingFt: 500, minVisibilitySm: 1 } },
+  ],
+])('%s is %s', (_about, goNoGo, stations, air, request) => {
+  expect(resultOf(stations, air, request).verdict.goNoGo).toBe(goNoGo);
+});
+
+test('the page lists the neighbours nearest first, with category, distance, bearing and age', () => {
+  const result = resultOf([station('KBBB', 30, FOG), station('KAAA', 12, '10SM CLR')]);
+  expect(documentText(documentOf(result))).toMatch(
+    /Nearby stations\n {2}KAAA, 12 nm northwest: VFR.*\[7 min ago\]\n {2}KBBB, 30 nm northwest: LIFR/
+  );
+});
