@@ -37,12 +37,23 @@ test('a storm next door is a caution under its own name, on its own group', () =
 test.each([
   ['a storm at 22 nm', 'GO', [station('KAAA', 22, STORM)]],
   ['a storm in a stale report', 'GO', [station('KAAA', 9, STORM, '101253Z')]],
-  ['a storm now, for a flight in 4 hours', 'GO', [station('KAAA', 9, STORM)], DRY, { at: NOW + 4 * HOUR }],
+  [
+    'a storm now, for a flight in 4 hours',
+    'GO',
+    [station('KAAA', 9, STORM)],
+    DRY,
+    { at: NOW + 4 * HOUR },
+  ],
   ['freezing rain at 15 nm', 'CAUTION', [station('KAAA', 15, '5SM -FZRA OVC030')]],
   ['fog at 20 nm with moist air here', 'CAUTION', [station('KAAA', 20, FOG)], MOIST],
   ['fog at 20 nm with dry air here', 'GO', [station('KAAA', 20, FOG)]],
   ['fog at one station 30 nm off', 'GO', [station('KAAA', 30, FOG)], MOIST],
-  ['fog at two that far off', 'CAUTION', [station('KAAA', 30, FOG), station('KBBB', 38, FOG)], MOIST],
+  [
+    'fog at two that far off',
+    'CAUTION',
+    [station('KAAA', 30, FOG), station('KBBB', 38, FOG)],
+    MOIST,
+  ],
   ['marginal weather at 10 nm', 'GO', [station('KAAA', 10, '4SM BR OVC015')], MOIST],
   [
     "IFR that is inside the pilot's minimums",
