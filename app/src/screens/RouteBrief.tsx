@@ -6,6 +6,7 @@ import RouteIcon from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
 import { BriefingActions } from '@components/actions/BriefingActions';
 import { ProGate } from '@components/billing/ProGate';
+import { Button } from '@components/common/Button';
 import { EmptyState } from '@components/common/EmptyState';
 import { GlyphButton } from '@components/common/GlyphButton';
 import { Page } from '@components/common/Page';
@@ -13,8 +14,9 @@ import { useToast } from '@components/common/Toast';
 import { RouteBody } from '@components/planning/RouteBody';
 import { SaveRouteButton } from '@components/planning/SaveRouteButton';
 import { useMinute } from '@device/clock';
-import { useAppDispatch } from '@store/hooks';
-import { planAtAltitude } from '@store/planning/actions';
+import { useAppDispatch, useAppSelector } from '@store/hooks';
+import { selectShownRoute } from '@store/planning';
+import { changeRoute, putOnKneeboard } from '@store/planning/actions';
 import { useLiveRoute } from '@store/planning/hooks';
 
 const LastBriefing = () => {
@@ -22,7 +24,8 @@ const LastBriefing = () => {
   const dispatch = useAppDispatch();
   const toast = useToast();
   const now = useMinute();
-  const { snapshot, loading, reload } = useLiveRoute();
+  const { snapshot, loading, reload } = useLiveRoute('last');
+  const onKneeboard = useAppSelector((state) => selectShownRoute(state, 'kneeboard')?.route.id);
   const result = useBriefingResult(snapshot, now);
 
   if (!result) {
@@ -33,13 +36,18 @@ const LastBriefing = () => {
     );
   }
 
+  const { route } = result.snapshot;
+  const toKneeboard = () => {
+    dispatch(putOnKneeboard());
+    toast(t('briefing.onKneeboard'));
+  };
   const planAt = (altitudeFt: number) => {
-    dispatch(planAtAltitude(altitudeFt));
+    dispatch(changeRoute(route.id, { altitudeFt }));
     toast(t('altitudes.changed', { altitude: formatHeight(altitudeFt, result.wording.units) }));
   };
   return (
     <Page
-      title={routeTitle({ points: endsOf(result.snapshot.route.points) })}
+      title={routeTitle({ points: endsOf(route.points) })}
       actions={
         <>
           <GlyphButton
@@ -48,11 +56,14 @@ const LastBriefing = () => {
             disabled={loading}
             onPress={reload}
           />
-          <SaveRouteButton route={result.snapshot.route} now={now} />
+          <SaveRouteButton snapshot={result.snapshot} now={now} />
         </>
       }>
       <RouteBody result={result} onAltitude={planAt}>
         <BriefingActions result={result} />
+        {onKneeboard !== route.id && (
+          <Button kind="outlined" label={t('briefing.toKneeboard')} onPress={toKneeboard} />
+        )}
       </RouteBody>
     </Page>
   );

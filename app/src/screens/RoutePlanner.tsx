@@ -8,6 +8,7 @@ import { Panel } from '@components/common/Panel';
 import { Strip } from '@components/common/Strip';
 import { DepartureFields } from '@components/planning/DepartureFields';
 import { FlightFields } from '@components/planning/FlightFields';
+import { FuelFields } from '@components/planning/FuelFields';
 import { PointFields } from '@components/planning/PointFields';
 import { RouteRow } from '@components/planning/RouteRow';
 import { SavedRoutes } from '@components/planning/SavedRoutes';
@@ -16,13 +17,13 @@ import { useScreens } from '@navigators/routing';
 import { useIsPro } from '@store/billing/hooks';
 import { useAppSelector } from '@store/hooks';
 import { selectSavedRoutes } from '@store/planning';
-import { useLastRoute } from '@store/planning/hooks';
+import { useShownRoute } from '@store/planning/hooks';
 
 /** On its own, so that each change to the briefing does not redraw the form behind it. */
 const LastRoute = () => {
   const { t } = useTranslation('planning');
   const screens = useScreens();
-  const last = useLastRoute();
+  const last = useShownRoute('last');
   if (!last) return null;
   return (
     <Panel flush title={t('last')}>
@@ -37,19 +38,24 @@ const LastRoute = () => {
 
 const Planner = () => {
   const { t } = useTranslation('planning');
-  const { form, build, open } = useRouteForm();
+  const { form, build, open, opening } = useRouteForm();
   return (
     <Page
       title={t('title')}
       footer={
-        <Button label={t('form.build')} busy={form.formState.isSubmitting} onPress={build} />
+        <Button
+          label={t('form.build')}
+          busy={form.formState.isSubmitting || opening}
+          onPress={build}
+        />
       }>
       <LastRoute />
       <Panel title={t('form.title')}>
-        <PointFields control={form.control} />
+        <PointFields control={form.control} setValue={form.setValue} />
         <FlightFields control={form.control} setValue={form.setValue} />
         <DepartureFields control={form.control} />
       </Panel>
+      <FuelFields control={form.control} />
       <SavedRoutes onOpen={open} />
     </Page>
   );

@@ -4,11 +4,12 @@ import type { Instant } from '../time';
 import type { RouteFlight } from './flight';
 import { hopsOf, type NavLeg } from './navLog';
 
-/** The allowance for each taxi and climb, at the cruise burn, until the pilot gives one. */
-export const ALLOWANCE_MINUTES = 10;
 export const DEFAULT_RESERVE_MINUTES = 60;
 /** 14 CFR 91.151 and 91.167. */
 const LEAST_MINUTES = { day: 30, night: 45, instrument: 45 };
+
+/** For each taxi and climb, until the pilot gives a figure: ten minutes at the cruise burn. */
+export const allowanceOf = ({ fuelBurnGph }: { fuelBurnGph: number }): number => fuelBurnGph / 6;
 
 export interface Landing {
   airport: RoutePoint;
@@ -41,7 +42,7 @@ export function planFuel(flight: RouteFlight): FuelPlan | undefined {
   const { fuelBurnGph, fuelCapacityGal } = aircraft;
   const fullGal = fuelCapacityGal || route.fuelGal;
   if (!fuelBurnGph || fullGal === undefined) return undefined;
-  const allowanceGal = route.allowanceGal ?? (fuelBurnGph * ALLOWANCE_MINUTES) / 60;
+  const allowanceGal = route.allowanceGal ?? allowanceOf(aircraft);
 
   const landings: Landing[] = [];
   const land = (legs: NavLeg[], filling?: { fuelGal?: number }) => {

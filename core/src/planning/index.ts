@@ -1,4 +1,5 @@
 export * from './airspace';
+export * from './answers';
 export * from './briefing';
 export * from './bulletin';
 export * from './coordinates';

@@ -17,7 +17,7 @@ interface PointProblem {
 }
 
 const codeOf = (typed: string) => typed.trim().toUpperCase();
-const airportPoint = ({ id, name, lat, lon }: Airport): RoutePoint => ({
+export const airportPoint = ({ id, name, lat, lon }: Airport): RoutePoint => ({
   id,
   kind: 'airport',
   name,
@@ -54,11 +54,12 @@ function findWaypoint(code: string, candidates: RoutePoint[], direct?: Leg): Rou
   return `"${code}" could be ${choices.join(' or ')}. Type the position of the one you mean.`;
 }
 
-/** Turns what was typed, from departure to destination, into places. */
+/** Turns what was typed, from departure to destination, into places. Each stop is an airport. */
 export function resolvePoints(
   typed: string[],
   directory: AirportDirectory,
-  lookedUp: RoutePoint[]
+  lookedUp: RoutePoint[],
+  stops: { index: number }[] = []
 ): { points: RoutePoint[] } | { problems: PointProblem[] } {
   const codes = typed.map(codeOf);
   const airports = codes.map((code) => directory.find(code));
@@ -66,7 +67,7 @@ export function resolvePoints(
 
   const found = codes.map((code, index): RoutePoint | string => {
     const airport = airports[index];
-    if (index === 0 || index === codes.length - 1) {
+    if (index === 0 || index === codes.length - 1 || stops.some((stop) => stop.index === index)) {
       return airport ? airportPoint(airport) : `"${code}" is not a known airport code.`;
     }
     const position = readCoordinates(code);

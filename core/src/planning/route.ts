@@ -59,17 +59,20 @@ export function stopsOf({ route, points }: { route: Route; points: RoutePoint[] 
     .map(({ index }) => ({ index, groundMinutes: DEFAULT_STOP_MINUTES, refuel: false }));
 }
 
+/** Two routes over the same places, landing at the same ones, are briefed from the same data. */
+export const isSameWay = (a: Route, b: Route): boolean => wayText(a) === wayText(b);
+
+const wayText = ({ points, alternate, stops = [] }: Route) =>
+  JSON.stringify([points, alternate, stops.map(({ index }) => index)]);
+
 const planText = ({ stops = [], ...route }: Route) =>
   JSON.stringify([
-    [route.points, route.alternate, route.aircraftId, route.departAt, route.tasKt],
+    [route.aircraftId, route.departAt, route.tasKt],
     [route.fuelGal, route.allowanceGal, route.reserveMinutes],
-    stops.map(({ index, groundMinutes, refuel, fuelGal }) => [
-      index,
-      groundMinutes,
-      refuel,
-      fuelGal,
-    ]),
+    stops.map(({ groundMinutes, refuel, fuelGal }) => [groundMinutes, refuel, fuelGal]),
   ]);
 
 export const isSamePlan = (a: Route, b: Route): boolean =>
-  planText(a) === planText(b) && Math.abs(a.altitudeFt - b.altitudeFt) <= SAME_ALTITUDE_FT;
+  isSameWay(a, b) &&
+  planText(a) === planText(b) &&
+  Math.abs(a.altitudeFt - b.altitudeFt) <= SAME_ALTITUDE_FT;

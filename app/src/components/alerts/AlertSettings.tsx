@@ -13,14 +13,15 @@ import { Note } from '@components/common/Txt';
 import { useNow } from '@device/clock';
 import { pushService } from '@platform/push';
 import { selectAlerts } from '@store/alerts';
-import { turnAlertsOff, turnAlertsOn } from '@store/alerts/actions';
+import { selectLastCheck, turnAlertsOff, turnAlertsOn } from '@store/alerts/actions';
 import { useIsPro } from '@store/billing/hooks';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { selectChosenSet, selectHomeId } from '@store/settings';
 
 const AlertStatus = () => {
   const { t } = useTranslation('alerts');
-  const { permission, lastCheck, runsInBackground } = useAppSelector(selectAlerts);
+  const { permission, runsInBackground } = useAppSelector(selectAlerts);
+  const lastCheck = useAppSelector(selectLastCheck);
   const isPro = useIsPro();
   const now = useNow();
 

@@ -1,5 +1,6 @@
 import { brief, type Snapshot } from '@preflight/core/briefing';
 import type { Instant } from '@preflight/core/time';
+import type { BriefingRequest } from '@preflight/core/verdict';
 import { useEffect, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { selectBriefingRequest } from '@store/briefing';
@@ -10,12 +11,12 @@ import { readStoredLogbook } from '@store/logbook/actions';
 export function useBriefingResult<Given extends Snapshot>(
   snapshot: Given | undefined,
   now: Instant,
-  at?: Instant
+  { at, underWay }: Pick<BriefingRequest, 'at' | 'underWay'> = {}
 ) {
   const request = useAppSelector((state) => selectBriefingRequest(state, now), shallowEqual);
   const result = useMemo(
-    () => snapshot && brief(snapshot, { ...request, at }),
-    [snapshot, request, at]
+    () => snapshot && brief(snapshot, { ...request, at, underWay }),
+    [snapshot, request, at, underWay]
   );
 
   // The logbook is read only when it is needed, and night currency needs it.

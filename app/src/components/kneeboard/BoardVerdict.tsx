@@ -2,7 +2,6 @@ import type { BriefingResult } from '@preflight/core/briefing';
 import { fromIso, formatAge } from '@preflight/core/time';
 import { verdictText, warningsByCause } from '@preflight/core/verdict';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '@assets/tokens';
 import { DataWarnings, ReasonList } from '@components/briefing';
@@ -11,6 +10,7 @@ import { Glyph } from '@components/common/Glyph';
 import { Column, Row } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
 import { Txt } from '@components/common/Txt';
+import { i18n } from '@i18n';
 
 interface Props {
   result: BriefingResult;
@@ -19,10 +19,18 @@ interface Props {
   badge?: ReactNode;
 }
 
+/** With the data's age. After a failure the data is older than the attempt, and the banners give its age. */
+export const subjectText = ({ verdict, snapshot, request }: BriefingResult, subject: string) =>
+  verdict.warnings.length > 0
+    ? subject
+    : i18n.t('kneeboard:updated', {
+        subject,
+        age: formatAge(fromIso(snapshot.takenAt), request.now),
+      });
+
 /** A verdict laid out for a wide, low screen, with its age and its failed sources. */
 export const BoardVerdict = ({ result, subject, badge }: Props) => {
-  const { verdict, snapshot, request } = result;
-  const { t } = useTranslation('kneeboard');
+  const { verdict } = result;
   const { icon, tone } = LEVEL_LOOKS[verdict.goNoGo];
   return (
     <>
@@ -37,30 +45,26 @@ export const BoardVerdict = ({ result, subject, badge }: Props) => {
               {badge}
             </Row>
             <Txt weight="medium" testID="kneeboard-age">
-              {/* After a failure the data is older than the attempt, and the banners give its age. */}
-              {verdict.warnings.length > 0
-                ? subject
-                : t('updated', { subject, age: formatAge(fromIso(snapshot.takenAt), request.now) })}
+              {subjectText(result, subject)}
             </Txt>
           </Row>
-          {result.kind === 'AIRPORT' && <Txt>{verdict.summary}</Txt>}
+          <Txt>{verdict.summary}</Txt>
         </Column>
       </Panel>
-      {/* In the air every source fails at once, and a banner for each would fill the screen. */}
-      <DataWarnings warnings={warningsByCause(verdict.warnings)} />
+      <BoardWarnings result={result} />
     </>
   );
 };
 
-/** An airport's deciding reason is beside its verdict already. */
+/** In the air every source fails at once, and a banner for each would fill the screen. */
+export const BoardWarnings = ({ result }: { result: BriefingResult }) => (
+  <DataWarnings warnings={warningsByCause(result.verdict.warnings)} />
+);
+
+/** The deciding reason is beside the verdict already. */
 export const BoardReasons = ({ result }: { result: BriefingResult }) => {
-  const { deciding, otherReasons } = result.verdict;
-  const isListed = deciding && result.kind !== 'AIRPORT' && deciding.topic !== 'source';
   // A sheet would open upright over the turned screen.
-  const others = [...(isListed ? [deciding] : []), ...otherReasons].map((reason) => ({
-    ...reason,
-    evidence: undefined,
-  }));
+  const others = result.verdict.otherReasons.map((reason) => ({ ...reason, evidence: undefined }));
   if (others.length === 0) return null;
   return (
     <Panel flush>

@@ -1,43 +1,74 @@
 import type { RouteResult } from '@preflight/core/briefing';
 import { departureText, endsOf, routeTitle } from '@preflight/core/planning';
-import type { Instant } from '@preflight/core/time';
+import { formatZulu, toIso, type Instant } from '@preflight/core/time';
 import { formatHeight } from '@preflight/core/units';
+import { verdictText } from '@preflight/core/verdict';
 import RouteIcon from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { space } from '@assets/tokens';
 import { BriefingFooter, useBriefingResult } from '@components/briefing';
+import { LEVEL_LOOKS } from '@components/briefing/verdict/looks';
 import { Button } from '@components/common/Button';
 import { EmptyState } from '@components/common/EmptyState';
-import { NavLogPanel } from '@components/planning/NavLogPanel';
+import { Row } from '@components/common/Layout';
+import { Txt } from '@components/common/Txt';
+import { FuelPanel } from '@components/planning/FuelPanel';
 import { useScreens } from '@navigators/routing';
+import { useAppDispatch } from '@store/hooks';
+import { changeRoute } from '@store/planning/actions';
 import { useLiveRoute } from '@store/planning/hooks';
-import { BoardReasons, BoardVerdict } from './BoardVerdict';
+import { BoardLegs } from './BoardLegs';
+import { BoardReasons, BoardWarnings, subjectText } from './BoardVerdict';
 
+/** The legs come straight after the verdict and its reason, as they are what is read in flight. */
 const NavLog = ({ result }: { result: RouteResult }) => {
   const { t } = useTranslation('kneeboard');
-  const { snapshot, briefing, wording } = result;
+  const dispatch = useAppDispatch();
+  const { snapshot, briefing, verdict, wording } = result;
+  const { route } = snapshot;
   const { now } = result.request;
-  const { verdict, departure } = briefing;
-  const subject = t('navLog.subject', {
-    route: routeTitle({ points: endsOf(snapshot.route.points) }),
-    altitude: formatHeight(snapshot.route.altitudeFt, wording.units),
-    leaving: departureText(departure.at, undefined, now),
+  const { at } = briefing.departure;
+  const plan = t('navLog.subject', {
+    route: routeTitle({ points: endsOf(route.points) }),
+    altitude: formatHeight(route.altitudeFt, wording.units),
+    leaving:
+      briefing.underWay && at < now
+        ? t('navLog.left', { time: formatZulu(at, now) })
+        : departureText(at, undefined, now),
   });
   return (
     <>
-      <BoardVerdict result={result} subject={subject} />
-      <NavLogPanel result={result} />
+      <Txt variant="small" style={styles.words}>
+        <Txt weight="bold" ink={LEVEL_LOOKS[verdict.goNoGo].tone} testID="kneeboard-verdict">
+          {verdictText(verdict)}
+        </Txt>
+        {`  ${verdict.summary}`}
+      </Txt>
+      <BoardLegs result={result} />
+      <Row wrap spread style={styles.words}>
+        <Txt weight="medium" testID="kneeboard-age">
+          {subjectText(result, plan)}
+        </Txt>
+        <Button
+          kind="outlined"
+          label={t('navLog.takeOff')}
+          onPress={() => dispatch(changeRoute(route.id, { departAt: toIso(Date.now()) }))}
+        />
+      </Row>
+      <BoardWarnings result={result} />
+      <FuelPanel result={result} />
       <BoardReasons result={result} />
       <BriefingFooter verdict={verdict} />
     </>
   );
 };
 
-/** The last route built. */
 export const NavLogPage = ({ now }: { now: Instant }) => {
   const { t } = useTranslation('kneeboard');
   const screens = useScreens();
-  const { snapshot } = useLiveRoute();
-  const result = useBriefingResult(snapshot, now);
+  const { snapshot } = useLiveRoute('kneeboard');
+  const result = useBriefingResult(snapshot, now, { underWay: true });
   return result ? (
     <NavLog result={result} />
   ) : (
@@ -46,3 +77,5 @@ export const NavLogPage = ({ now }: { now: Instant }) => {
     </EmptyState>
   );
 };
+
+const styles = StyleSheet.create({ words: { paddingHorizontal: space.l } });

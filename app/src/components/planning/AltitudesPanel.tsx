@@ -1,13 +1,16 @@
 import type { RouteResult } from '@preflight/core/briefing';
-import { describeTimeAndFuel, RANKING_NOTE } from '@preflight/core/planning';
+import { describeTimeAndFuel, RANKING_NOTE, vfrText } from '@preflight/core/planning';
 import { formatHeight } from '@preflight/core/units';
 import { useTranslation } from 'react-i18next';
+import { themedStyles } from '@assets/theme';
+import { space } from '@assets/tokens';
 import { Badge } from '@components/common/Badge';
-import { Column } from '@components/common/Layout';
-import { ListRow } from '@components/common/ListRow';
+import { Button } from '@components/common/Button';
+import { Column, Row } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
 import { Strip } from '@components/common/Strip';
-import { Note } from '@components/common/Txt';
+import { Tap } from '@components/common/Tap';
+import { Note, Txt } from '@components/common/Txt';
 
 interface Props {
   result: RouteResult;
@@ -17,6 +20,7 @@ interface Props {
 export const AltitudesPanel = ({ result: { snapshot, briefing, wording }, onChoose }: Props) => {
   const { options, bestFt, caveats } = briefing.altitudes;
   const { t } = useTranslation('planning');
+  const styles = useStyles();
   return (
     <Panel flush title={t('altitudes.title')}>
       <Column padded>
@@ -28,7 +32,7 @@ export const AltitudesPanel = ({ result: { snapshot, briefing, wording }, onChoo
           {onChoose && ` ${t('altitudes.tap')}`}
         </Note>
       </Column>
-      {options.map(({ altitudeFt, rank, total, skipped }) => {
+      {options.map(({ altitudeFt, rank, total, skipped, oxygen, vfr }) => {
         const { time, fuel } = describeTimeAndFuel(total);
         const isBest = altitudeFt === bestFt;
         const standing = isBest
@@ -36,25 +40,57 @@ export const AltitudesPanel = ({ result: { snapshot, briefing, wording }, onChoo
           : rank
             ? t('altitudes.rank', { rank })
             : t('altitudes.skipped');
-        const planned =
-          altitudeFt === snapshot.route.altitudeFt ? ` · ${t('altitudes.planned')}` : '';
+        const marked = (ft: number, text: string) =>
+          ft === snapshot.route.altitudeFt ? `${text} · ${t('altitudes.planned')}` : text;
+        const Body = rank && onChoose ? Tap : Column;
         return (
-          <ListRow
-            key={altitudeFt}
-            testID={`altitude-${altitudeFt}`}
-            title={formatHeight(altitudeFt, wording.units) + planned}
-            detail={rank ? `${time} · ${fuel}` : `${skipped.join('. ')}.`}
-            aside={
-              <Badge
-                label={standing}
-                quiet={!isBest}
-                tone={isBest ? 'green' : rank ? 'blue' : 'grey'}
-              />
-            }
-            onPress={rank && onChoose ? () => onChoose(altitudeFt) : undefined}
-          />
+          <Row key={altitudeFt} wrap spread testID={`altitude-${altitudeFt}`} style={styles.row}>
+            <Body
+              style={styles.body}
+              {...(rank && onChoose && { onPress: () => onChoose(altitudeFt) })}>
+              <Row wrap>
+                <Txt weight="medium">
+                  {marked(altitudeFt, formatHeight(altitudeFt, wording.units))}
+                </Txt>
+                <Badge
+                  label={standing}
+                  quiet={!isBest}
+                  tone={isBest ? 'green' : rank ? 'blue' : 'grey'}
+                />
+              </Row>
+              <Note>
+                {rank ? [time, fuel, oxygen].filter(Boolean).join(' · ') : `${skipped.join('. ')}.`}
+              </Note>
+            </Body>
+            <Column gap="none">
+              {vfr.map((offer) => {
+                const label = marked(offer.altitudeFt, vfrText(offer, wording.units));
+                return onChoose ? (
+                  <Button
+                    key={label}
+                    kind="link"
+                    label={label}
+                    onPress={() => onChoose(offer.altitudeFt)}
+                  />
+                ) : (
+                  <Note key={label}>{label}</Note>
+                );
+              })}
+            </Column>
+          </Row>
         );
       })}
     </Panel>
   );
 };
+
+const useStyles = themedStyles(({ colors, scale }) => ({
+  row: {
+    rowGap: 0,
+    paddingLeft: space.l,
+    paddingRight: space.s,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  body: { flexGrow: 1, flexBasis: 160 * scale, maxWidth: '100%', gap: 0, paddingVertical: space.m },
+}));

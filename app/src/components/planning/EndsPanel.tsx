@@ -23,13 +23,14 @@ export const EndsPanel = ({ result, live }: { result: RouteResult; live: boolean
   const screens = useScreens();
   const openBriefing = useOpenBriefing();
 
-  const row = (
-    { briefing: { airport }, at, verdict }: RouteEnd,
-    verb: 'departs' | 'arrives' | 'arrivesStillAir'
-  ) => (
+  const row = ({ role, briefing: { airport }, at, verdict }: RouteEnd, index: number) => (
     <ListRow
+      key={index}
       title={`${airport.id} · ${airport.name}`}
-      detail={t(`briefing.${verb}`, { time: formatZuluAndLocal(at, airport.timeZone, now) })}
+      detail={t(`briefing.${role}`, {
+        time: formatZuluAndLocal(at, airport.timeZone, now),
+        context: briefing.navLog.total ? undefined : 'stillAir',
+      })}
       aside={
         <Row wrap>
           <CategoryBadge category={verdict.category.category} />
@@ -43,8 +44,7 @@ export const EndsPanel = ({ result, live }: { result: RouteResult; live: boolean
 
   return (
     <Panel flush title={t('briefing.airports')}>
-      {row(briefing.departure, 'departs')}
-      {row(briefing.destination, briefing.navLog.total ? 'arrives' : 'arrivesStillAir')}
+      {briefing.visits.map(row)}
       {live && defaults && (
         <Row wrap spread gap="none" style={styles.defaults}>
           <Note>{t('briefing.defaults')}</Note>

@@ -1,11 +1,6 @@
 import type { RouteResult } from '@preflight/core/briefing';
-import {
-  cruiseText,
-  describeLeg,
-  describeTimeAndFuel,
-  type NavLeg,
-} from '@preflight/core/planning';
-import { formatDistance, type Units } from '@preflight/core/units';
+import { cruiseText, describeLeg, describeTotal, type NavLeg } from '@preflight/core/planning';
+import type { Units } from '@preflight/core/units';
 import { memo, Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { themedStyles } from '@assets/theme';
@@ -22,6 +17,7 @@ const LEG_FIGURES = [
   'distance',
   'time',
   'fuel',
+  'eta',
 ] as const;
 type Figure = (typeof LEG_FIGURES)[number];
 
@@ -44,7 +40,7 @@ const Figures = ({ values }: { values: Partial<Record<Figure, string>> }) => {
 
 const LegLine = ({ leg, units }: { leg: NavLeg; units: Units }) => {
   const { t } = useTranslation('planning');
-  const { problem, windSource, ...figures } = describeLeg(leg, units);
+  const { problem, windSource, stop, ...figures } = describeLeg(leg, units);
   return (
     <Column gap="s" testID="nav-leg">
       <Column gap="none">
@@ -53,13 +49,14 @@ const LegLine = ({ leg, units }: { leg: NavLeg; units: Units }) => {
         </Txt>
         {!!leg.to.name && <Note>{leg.to.name}</Note>}
       </Column>
-      <Figures values={{ ...figures, distance: formatDistance(leg.distanceNm) }} />
+      <Figures values={figures} />
       {!!problem && (
         <Txt variant="small" weight="medium" ink="amber">
           {problem}
         </Txt>
       )}
       {!!windSource && <Note>{windSource}</Note>}
+      {!!stop && <Txt weight="medium">{stop}</Txt>}
     </Column>
   );
 };
@@ -79,12 +76,7 @@ export const NavLogPanel = memo(({ result }: { result: RouteResult }) => {
         <Txt weight="bold" ink="title">
           {t('log.total')}
         </Txt>
-        <Figures
-          values={{
-            distance: formatDistance(navLog.distanceNm),
-            ...describeTimeAndFuel(navLog.total),
-          }}
-        />
+        <Figures values={describeTotal(navLog)} />
       </Column>
       <Note>{cruiseText(result.snapshot)}</Note>
     </Panel>

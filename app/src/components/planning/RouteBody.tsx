@@ -3,6 +3,7 @@ import { useDeferredValue, type ReactNode } from 'react';
 import { BriefingFooter } from '@components/briefing';
 import { AltitudesPanel } from './AltitudesPanel';
 import { EndsPanel } from './EndsPanel';
+import { FuelPanel } from './FuelPanel';
 import { MapPanel } from './MapPanel';
 import { NavLogPanel } from './NavLogPanel';
 import { RouteAirspace } from './RouteAirspace';
@@ -30,6 +31,7 @@ export const RouteBody = ({ onAltitude, children, result }: Props) => {
       <RouteVerdict result={result} live={live} />
       {children}
       <EndsPanel result={result} live={live} />
+      <FuelPanel result={result} />
       {deferred && (
         <>
           <MapPanel key={deferred.snapshot.route.id} result={deferred} live={live} />

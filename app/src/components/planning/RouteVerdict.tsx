@@ -1,7 +1,7 @@
 import type { RouteResult } from '@preflight/core/briefing';
-import { departureText, describeTimeAndFuel } from '@preflight/core/planning';
+import { departureText, flightText } from '@preflight/core/planning';
 import { formatAge, fromIso } from '@preflight/core/time';
-import { formatDistance, formatHeight } from '@preflight/core/units';
+import { formatHeight } from '@preflight/core/units';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '@assets/tokens';
@@ -22,11 +22,6 @@ export const RouteVerdict = ({ result, live }: { result: RouteResult; live: bool
     leaving: departureText(departure.at, departure.briefing.airport.timeZone, live ? now : 0),
     altitude: formatHeight(snapshot.route.altitudeFt, wording.units),
   });
-  const flight = [
-    snapshot.aircraft.tail,
-    formatDistance(navLog.distanceNm),
-    ...(navLog.total ? Object.values(describeTimeAndFuel(navLog.total)) : []),
-  ];
 
   return (
     <>
@@ -35,7 +30,7 @@ export const RouteVerdict = ({ result, live }: { result: RouteResult; live: bool
         <ReasonList reasons={verdict.otherReasons} result={result} />
         <Column accessible gap="none" testID="route-flight" style={styles.flight}>
           <Txt variant="small" weight="medium">
-            {flight.join(' · ')}
+            {`${snapshot.aircraft.tail} · ${flightText(navLog)}`}
           </Txt>
           {/* After a failure the data is older than the attempt, and the banners give its age. */}
           {live && verdict.warnings.length === 0 && (

@@ -1,4 +1,10 @@
-import { endsOf, isSamePlan, leavesNow, type Route } from '@preflight/core/planning';
+import {
+  endsOf,
+  isSamePlan,
+  leavesNow,
+  type Route,
+  type RouteSnapshot,
+} from '@preflight/core/planning';
 import { fromIso, type Instant } from '@preflight/core/time';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useState } from 'react';
@@ -10,14 +16,18 @@ import { Panel } from '@components/common/Panel';
 import { Sheet } from '@components/common/Sheet';
 import { useToast } from '@components/common/Toast';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
-import { routeDeleted, routeSaved, selectSavedRoutes } from '@store/planning';
+import { selectSavedRoutes } from '@store/planning';
+import { saveRoute } from '@store/planning/actions';
 import { RouteRow } from './RouteRow';
+import { useDeleteRoute } from './useDeleteRoute';
 
 /** A plan that is close to a saved one may be an edit of it, so the pilot is asked which. */
-export const SaveRouteButton = ({ route, now }: { route: Route; now: Instant }) => {
+export const SaveRouteButton = ({ snapshot, now }: { snapshot: RouteSnapshot; now: Instant }) => {
+  const { route } = snapshot;
   const { t } = useTranslation('planning');
   const dispatch = useAppDispatch();
   const toast = useToast();
+  const remove = useDeleteRoute();
   const [asking, setAsking] = useState(false);
   const ends = ({ points }: Route) => endsOf(points).join();
   // A departure time in the past is taken as now.
@@ -27,12 +37,12 @@ export const SaveRouteButton = ({ route, now }: { route: Route; now: Instant }) 
   const saved = alike.find((one) => isSamePlan(asFlown(one), asFlown(route)));
 
   const saveAs = (id: string = uuid.v4()) => {
-    dispatch(routeSaved({ ...route, id }));
+    dispatch(saveRoute(snapshot, id));
     setAsking(false);
     toast(t('saved.done'));
   };
   const press = () => {
-    if (saved) dispatch(routeDeleted(saved.id));
+    if (saved) void remove(saved);
     else if (alike.length > 0) setAsking(true);
     else saveAs();
   };

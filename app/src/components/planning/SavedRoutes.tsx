@@ -1,24 +1,18 @@
 import { routeTitle, type Route } from '@preflight/core/planning';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '@components/common/Confirm';
 import { GlyphButton } from '@components/common/GlyphButton';
 import { Panel } from '@components/common/Panel';
 import { Txt } from '@components/common/Txt';
-import { useAppDispatch, useAppSelector } from '@store/hooks';
-import { routeDeleted, selectSavedRoutes } from '@store/planning';
+import { useAppSelector } from '@store/hooks';
+import { selectSavedRoutes } from '@store/planning';
 import { RouteRow } from './RouteRow';
+import { useDeleteRoute } from './useDeleteRoute';
 
 export const SavedRoutes = ({ onOpen }: { onOpen: (route: Route) => void }) => {
-  const { t } = useTranslation(['planning', 'common']);
-  const dispatch = useAppDispatch();
-  const confirm = useConfirm();
+  const { t } = useTranslation('planning');
   const routes = useAppSelector(selectSavedRoutes);
-
-  const remove = async (route: Route) => {
-    const title = t('saved.question', { name: routeTitle(route) });
-    if (await confirm({ title, action: t('common:delete') })) dispatch(routeDeleted(route.id));
-  };
+  const remove = useDeleteRoute();
 
   return (
     <Panel title={t('saved.title')} flush={routes.length > 0}>

@@ -1,18 +1,22 @@
 import type { RouteResult } from '@preflight/core/briefing';
 import { clearanceText, CORRIDOR_NM, type TerrainProfile } from '@preflight/core/planning';
-import { formatDistance, formatHeight } from '@preflight/core/units';
+import { formatDistance, formatHeight, fromBaseUnit, toBaseUnit } from '@preflight/core/units';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
 import { useTheme } from '@assets/theme';
+import { chartAxis } from '@components/aircraft/chartAxis';
 import { Column, Row } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
 import { Strip } from '@components/common/Strip';
-import { Note, Txt } from '@components/common/Txt';
+import { Caption, Note, Txt } from '@components/common/Txt';
 import { ProfileAreas, ProfileDots } from './ProfileMarks';
 
 const [WIDTH, HEIGHT] = [1000, 150];
 const HEADROOM = 1.15;
+/** A height's label stands on its line, and must fit under the top. */
+const LABEL_ROOM = 1.1;
 
 /** Each unbroken run of known ground is a shape of its own. */
 const groundPath = (
@@ -32,7 +36,8 @@ const groundPath = (
 const ProfileChart = ({ result }: { result: RouteResult }) => {
   const { profile, navLog } = result.briefing;
   const { altitudeFt } = result.snapshot.route;
-  const { colors } = useTheme();
+  const { units } = result.wording;
+  const { colors, scale } = useTheme();
   const topFt = HEADROOM * Math.max(altitudeFt, profile.peak?.ft ?? 0);
   const { distanceNm } = navLog;
   const { x, y, ground } = useMemo(() => {
@@ -41,35 +46,77 @@ const ProfileChart = ({ result }: { result: RouteResult }) => {
     return { x: across, y: down, ground: groundPath(profile, across, down) };
   }, [profile, distanceNm, topFt]);
 
+  const marks = chartAxis([0, fromBaseUnit(topFt, units.height)], 5)
+    .ticks.map((tick) => toBaseUnit(tick, units.height))
+    .filter((ft) => ft >= 0 && ft < topFt / LABEL_ROOM);
+  const widest = formatHeight(marks[marks.length - 1]!, units);
+
   return (
-    <Svg
-      testID="terrain-profile"
-      width="100%"
-      height={HEIGHT}
-      viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
-      preserveAspectRatio="none">
-      {navLog.legs.slice(1).map(({ startNm }) => (
-        <Line
-          key={startNm}
-          x1={x(startNm)}
-          x2={x(startNm)}
-          y2={HEIGHT}
-          stroke={colors.border}
-          strokeWidth={2}
-        />
-      ))}
-      <ProfileAreas briefing={result.briefing} x={x} y={y} />
-      <Path d={ground} fill={colors.border} />
-      <Line
-        x2={WIDTH}
-        y1={y(altitudeFt)}
-        y2={y(altitudeFt)}
-        stroke={colors.accent}
-        strokeWidth={2}
-        strokeDasharray="24 12"
-      />
-      <ProfileDots briefing={result.briefing} x={x} y={y} />
-    </Svg>
+    <Column gap="xs">
+      <Row gap="xs" style={styles.chart}>
+        <View aria-hidden testID="terrain-scale">
+          {/* The widest label sets the column's width. */}
+          <Caption style={styles.spacer}>{widest}</Caption>
+          {marks.map((ft) => (
+            <Caption
+              key={ft}
+              numberOfLines={1}
+              style={[styles.mark, { bottom: `${(100 * ft) / topFt}%` }]}>
+              {formatHeight(ft, units)}
+            </Caption>
+          ))}
+        </View>
+        <Column fill>
+          <Svg
+            testID="terrain-profile"
+            width="100%"
+            height={HEIGHT * Math.max(1, scale)}
+            viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+            preserveAspectRatio="none">
+            {navLog.legs.slice(1).map(({ startNm }) => (
+              <Line
+                key={startNm}
+                x1={x(startNm)}
+                x2={x(startNm)}
+                y2={HEIGHT}
+                stroke={colors.border}
+                strokeWidth={2}
+              />
+            ))}
+            <ProfileAreas briefing={result.briefing} x={x} y={y} />
+            <Path d={ground} fill={colors.border} />
+            <Line
+              x2={WIDTH}
+              y1={y(altitudeFt)}
+              y2={y(altitudeFt)}
+              stroke={colors.accent}
+              strokeWidth={2}
+              strokeDasharray="24 12"
+            />
+            <ProfileDots briefing={result.briefing} x={x} y={y} />
+            {marks.map((ft) => (
+              <Line
+                key={ft}
+                x2={WIDTH}
+                y1={y(ft)}
+                y2={y(ft)}
+                stroke={colors.secondary}
+                opacity={0.25}
+              />
+            ))}
+          </Svg>
+        </Column>
+      </Row>
+      <Row spread>
+        <Row gap="xs">
+          <Caption aria-hidden style={styles.spacer}>
+            {widest}
+          </Caption>
+          <Caption>{navLog.legs[0]!.from.id}</Caption>
+        </Row>
+        <Caption>{navLog.legs[navLog.legs.length - 1]!.to.id}</Caption>
+      </Row>
+    </Column>
   );
 };
 
@@ -89,19 +136,16 @@ export const TerrainPanel = memo(({ result }: { result: RouteResult }) => {
             })}
             {` ${clearanceText(briefing.profile, snapshot.route.altitudeFt, wording.units)}`}
           </Txt>
-          <Column gap="xs">
-            <ProfileChart result={result} />
-            <Row spread>
-              {[briefing.departure, briefing.destination].map((end, index) => (
-                <Txt key={index} variant="caption" ink="secondary">
-                  {end.briefing.airport.id}
-                </Txt>
-              ))}
-            </Row>
-          </Column>
+          <ProfileChart result={result} />
           <Note>{t('terrain.about', { corridor: CORRIDOR_NM })}</Note>
         </>
       )}
     </Panel>
   );
+});
+
+const styles = StyleSheet.create({
+  chart: { alignItems: 'stretch' },
+  spacer: { opacity: 0 },
+  mark: { position: 'absolute', right: 0 },
 });

@@ -1,16 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
   namesToLookUp,
-  readDeparture,
-  resolvePoints,
+  planFromAnswers,
   routeFormSchema,
+  typedPoints,
   type Route,
   type RouteAnswers,
   type RouteTexts,
 } from '@preflight/core/planning';
-import { fromIso, toIso } from '@preflight/core/time';
-import { fromBaseUnit, type Units } from '@preflight/core/units';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm, useWatch, type FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
@@ -20,33 +18,11 @@ import { useScreens } from '@navigators/routing';
 import { lookUpWaypoints } from '@network/planning';
 import { selectAircraftList } from '@store/aircraft';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
+import { selectShownRoute } from '@store/planning';
 import { buildRoute } from '@store/planning/actions';
+import { openSavedRoute } from '@store/planning/savedRoute';
 import { selectHomeId, selectUnits } from '@store/settings';
-
-function textsOf(
-  { points, aircraftId, tasKt, altitudeFt, departAt }: Route,
-  units: Units
-): RouteTexts {
-  const zulu = fromIso(departAt) > Date.now() ? toIso(fromIso(departAt)) : undefined;
-  return {
-    departure: points[0] ?? '',
-    waypoints: points.slice(1, -1).map((text) => ({ text })),
-    destination: points[points.length - 1] ?? '',
-    aircraftId,
-    tasKt: String(tasKt),
-    altitudeFt: String(Math.round(fromBaseUnit(altitudeFt, units.height))),
-    date: zulu?.slice(0, 10) ?? '',
-    time: zulu ? `${zulu.slice(11, 16)}Z` : '',
-  };
-}
-
-/** Each point typed, with its field. Empty waypoints are skipped. */
-const stopsOf = ({ departure, waypoints, destination }: RouteAnswers) =>
-  [
-    { field: 'departure', text: departure },
-    ...waypoints.map(({ text }, index) => ({ field: `waypoints.${index}.text`, text })),
-    { field: 'destination', text: destination },
-  ].filter(({ text }) => text !== '') as { field: FieldPath<RouteTexts>; text: string }[];
+import { altitudeText, EMPTY_FORM, textsOf } from './routeTexts';
 
 /** The route form's state, and its submit action. */
 export function useRouteForm() {
@@ -58,16 +34,7 @@ export function useRouteForm() {
   const units = useAppSelector(selectUnits);
   const departure = useAppSelector(selectHomeId) ?? '';
   const form = useForm({
-    defaultValues: {
-      departure,
-      waypoints: [],
-      destination: '',
-      aircraftId: '',
-      tasKt: '',
-      altitudeFt: '',
-      date: '',
-      time: '',
-    },
+    defaultValues: { ...EMPTY_FORM, departure },
     resolver: zodResolver(routeFormSchema(units)),
   });
   const { control, setError, setValue, handleSubmit, reset } = form;
@@ -83,62 +50,63 @@ export function useRouteForm() {
   // The typed number would otherwise change its meaning with the unit beside it.
   useEffect(() => setValue('altitudeFt', ''), [units.height, setValue]);
 
-  const showFaults = () => toast(t('common:record.checkFields'));
+  // An altitude chosen in the table goes back into the form that the briefing came from.
+  const isBriefed = useRef(false);
+  const chosenFt = useAppSelector((state) => selectShownRoute(state, 'last')?.route.altitudeFt);
+  const onAltitude = useEffectEvent((altitudeFt: number) => {
+    if (isBriefed.current) setValue('altitudeFt', altitudeText(altitudeFt, units.height));
+  });
+  useEffect(() => void (chosenFt && onAltitude(chosenFt)), [chosenFt]);
 
-  async function findPoints(stops: ReturnType<typeof stopsOf>) {
-    const typed = stops.map(({ text }) => text);
-    const names = namesToLookUp(typed);
-    try {
-      const found = resolvePoints(typed, await loadDirectory(), await lookUpWaypoints(names));
-      if ('points' in found) return found.points;
-      for (const { index, message } of found.problems) setError(stops[index]!.field, { message });
-    } catch (error) {
-      for (const { field, text } of stops.slice(1, -1)) {
-        const message = t('form.lookupFailed', { name: text, cause: (error as Error).message });
-        if (names.includes(text.toUpperCase())) setError(field, { message });
-      }
-    }
-    return undefined;
+  const showFaults = () => toast(t('common:record.checkFields'));
+  const refuse = (problems: { field: string; message: string }[]) => {
+    for (const { field, message } of problems)
+      setError(field as FieldPath<RouteTexts>, { message });
+    showFaults();
+  };
+  const showBriefing = () => {
+    isBriefed.current = true;
+    screens.navigate('RouteBrief');
+  };
+
+  async function lookUp(answers: RouteAnswers) {
+    const typed = typedPoints(answers);
+    const names = namesToLookUp(typed.map(({ text }) => text));
+    return lookUpWaypoints(names).catch(({ message: cause }: Error) =>
+      refuse(
+        typed
+          .slice(1, -1)
+          .filter(({ text }) => names.includes(text.toUpperCase()))
+          .map(({ field, text: name }) => ({
+            field,
+            message: t('form.lookupFailed', { name, cause }),
+          }))
+      )
+    );
   }
 
   const build = handleSubmit(async (answers) => {
-    const { tasKt, altitudeFt } = answers;
     const aircraft = fleet.find(({ id }) => id === answers.aircraftId);
-    const timeZone = (await loadDirectory()).find(answers.departure)?.timeZone;
-    const points = await findPoints(stopsOf(answers));
-    const leaving = readDeparture(answers, timeZone, Date.now());
-    if (!aircraft) setError('aircraftId', { message: t('form.aircraftGone') });
-    if (points && 'field' in leaving) setError(leaving.field, { message: leaving.message });
-    if (!aircraft || !points || 'field' in leaving) return showFaults();
-
-    const route = {
-      id: uuid.v4(),
-      points: points.map(({ id }) => id),
-      aircraftId: aircraft.id,
-      departAt: toIso(leaving.at),
-      altitudeFt,
-      tasKt,
-    };
-    await dispatch(
-      buildRoute({
-        route,
-        points,
-        aircraft: {
-          tail: aircraft.tail,
-          fuelBurnGph: aircraft.fuelBurnGph,
-          fuelCapacityGal: aircraft.fuelCapacityGal,
-        },
-      })
-    );
-    screens.navigate('RouteBrief');
+    if (!aircraft) return refuse([{ field: 'aircraftId', message: t('form.aircraftGone') }]);
+    const [directory, lookedUp] = await Promise.all([loadDirectory(), lookUp(answers)]);
+    if (!lookedUp) return;
+    const known = { id: uuid.v4(), aircraft, directory, lookedUp, now: Date.now() };
+    const read = planFromAnswers(answers, known);
+    if ('problems' in read) return refuse(read.problems);
+    await dispatch(buildRoute(read.plan, { planned: true }));
+    showBriefing();
   }, showFaults);
 
-  const open = (route: Route) => {
+  const [opening, setOpening] = useState(false);
+  const open = async (route: Route) => {
     reset(textsOf(route, units));
-    return build();
+    setOpening(true);
+    const opened = await dispatch(openSavedRoute(route)).finally(() => setOpening(false));
+    // The form says what is wrong with a route that cannot be briefed.
+    return opened ? showBriefing() : build();
   };
 
-  return { form, build, open };
+  return { form, build, open, opening };
 }
 
 export type RouteForm = ReturnType<typeof useRouteForm>['form'];

@@ -5,14 +5,20 @@ import { i18n } from '@i18n';
 import { pushService } from '@platform/push';
 import type { Push } from '@platform/pushService';
 import { selectIsPro } from '@store/billing';
-import { selectDemo } from '@store/connection';
+import { selectDemo, selectOnline } from '@store/connection';
 import { withDemoLabel } from '@store/connection/actions';
 import type { AppThunk, RootState } from '@store/index';
 import { alertsSwitched, checkFinished, ledgerChanged, permissionRead, selectAlerts } from '.';
-import { briefWatched } from './briefWatched';
+import { briefWatched, watchesOf } from './briefWatched';
 
 export const selectWatching = (state: RootState) =>
   selectAlerts(state).alertsOn && selectIsPro(state);
+
+/** The last check, unless something has come to be watched that it left out. */
+export function selectLastCheck(state: RootState) {
+  const { lastCheck } = selectAlerts(state);
+  return watchesOf(state).every((watch) => lastCheck?.watched?.includes(watch)) ? lastCheck : null;
+}
 
 export const readPermission =
   (options?: { ask: boolean }): AppThunk<Promise<boolean>> =>
@@ -35,6 +41,7 @@ const withdraw = (stations: string[]) =>
 const check = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   const startedAt = Date.now();
   const demo = selectDemo(getState());
+  const wasOnline = selectOnline(getState());
   if (!(await dispatch(readPermission()))) return;
   const { failures, ...found } = await dispatch(briefWatched());
   // While the replies were on their way, Pro may have ended or the pilot switched off.
@@ -51,7 +58,9 @@ const check = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
       failures.push(i18n.t('alerts:undelivered', { station: alert.station }));
     }
   }
-  dispatch(checkFinished({ at: toIso(startedAt), troubles: failures }));
+  const offline = failures.length > 0 && !(wasOnline && selectOnline(getState()));
+  const { watched } = found;
+  dispatch(checkFinished({ at: toIso(startedAt), troubles: failures, watched, offline }));
 };
 
 const checking = new Mutex();
@@ -61,8 +70,10 @@ export const checkIfDue =
   (early = 0): AppThunk<Promise<void>> =>
   (dispatch, getState) =>
     checking.runExclusive(async () => {
-      const { lastCheck } = selectAlerts(getState());
-      const due = isCheckDue(lastCheck ? fromIso(lastCheck.at) : undefined, Date.now(), early);
+      const last = selectLastCheck(getState());
+      const due =
+        (last?.offline && selectOnline(getState())) ||
+        isCheckDue(last ? fromIso(last.at) : undefined, Date.now(), early);
       if (due && selectWatching(getState())) await dispatch(check());
     });
 

@@ -10,12 +10,12 @@ import { brief } from '@preflight/core/briefing';
 import { routeTitle, type Route } from '@preflight/core/planning';
 import { i18n } from '@i18n';
 import { selectBriefingRequest } from '@store/briefing';
-import type { AppThunk } from '@store/index';
+import type { AppThunk, RootState } from '@store/index';
 import { selectSavedRoutes } from '@store/planning';
-import { fetchRouteSnapshot } from '@store/planning/actions';
+import { fetchRoute } from '@store/planning/actions';
+import { planOf } from '@store/planning/savedRoute';
 import { selectHomeId } from '@store/settings';
 import { loadHome } from './home';
-import { planOf } from './savedRoute';
 
 /** The checks of one watch, or why it has none. */
 type Outcome = StationCheck[] | string;
@@ -30,10 +30,10 @@ const briefHome =
 
 const briefSavedRoute =
   (route: Route): AppThunk<Promise<Outcome>> =>
-  async (_dispatch, getState) => {
-    const plan = await planOf(route, getState());
+  async (dispatch, getState) => {
+    const plan = await dispatch(planOf(route));
     if (!plan) return i18n.t('alerts:routeUnchecked', { route: routeTitle(route) });
-    const snapshot = await fetchRouteSnapshot(plan);
+    const snapshot = await dispatch(fetchRoute(plan));
     return routeChecks(brief(snapshot, selectBriefingRequest(getState(), Date.now())));
   };
 
@@ -43,10 +43,20 @@ interface WatchResults {
   failures: string[];
 }
 
+const upcomingRoutes = (state: RootState) =>
+  selectSavedRoutes(state).filter((route) => isUpcoming(route, Date.now()));
+
+/** The names of all that a check would now brief. */
+export const watchesOf = (state: RootState): string[] => [
+  homeWatch(selectHomeId(state)),
+  ...upcomingRoutes(state).map(routeWatch),
+];
+
 /** Briefs the home airport and each saved upcoming route. */
 export const briefWatched = (): AppThunk<Promise<WatchResults>> => async (dispatch, getState) => {
   const home = selectHomeId(getState());
-  const routes = selectSavedRoutes(getState()).filter((route) => isUpcoming(route, Date.now()));
+  const routes = upcomingRoutes(getState());
+  const watched = watchesOf(getState());
   const outcomes = await Promise.all([
     dispatch(briefHome(home)),
     ...routes.map((route) => dispatch(briefSavedRoute(route))),
@@ -59,6 +69,5 @@ export const briefWatched = (): AppThunk<Promise<WatchResults>> => async (dispat
     ),
     ...outcomes.filter((outcome) => typeof outcome === 'string'),
   ];
-  const watched = [homeWatch(home), ...routes.map(routeWatch)];
   return { watched, checks, failures: [...new Set(failures)] };
 };

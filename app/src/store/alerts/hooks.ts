@@ -10,15 +10,17 @@ import { useRefresh } from '@store/useRefresh';
 import { backgroundAnswered } from '.';
 import { checkIfDue, readPermission, selectWatching } from './actions';
 import { workInBackground } from './backgroundWork';
+import { watchesOf } from './briefWatched';
 import { updateWidget, refreshHome, selectHomeSnapshot } from './home';
 import { openAlert } from './openAlert';
 
 /** Runs the alert checks while the app is open. */
 export function useAlertChecks(): void {
   const dispatch = useAppDispatch();
-  const watching = useAppSelector(selectWatching);
+  const enabled = useAppSelector(selectWatching);
+  const key = useAppSelector((state) => watchesOf(state).join());
 
-  useRefresh(() => dispatch(checkIfDue()), { enabled: watching, everyMs: config.clockTickMs });
+  useRefresh(() => dispatch(checkIfDue()), { enabled, key, everyMs: config.clockTickMs });
   useRefresh(() => dispatch(readPermission()));
   useEffect(() => pushService.onOpened((target) => dispatch(openAlert(target))), [dispatch]);
   useEffect(() => {

@@ -9,6 +9,8 @@ const lastCheckSchema = z.object({
   at: z.iso.datetime(),
   /** What it could not check or deliver. */
   troubles: z.array(z.string()),
+  watched: z.array(z.string()).optional(),
+  offline: z.boolean().optional(),
 });
 
 const keptSchema = z.object({

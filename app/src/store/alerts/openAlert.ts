@@ -4,8 +4,7 @@ import { selectIsPro } from '@store/billing';
 import type { AppThunk } from '@store/index';
 import { airportBriefed } from '@store/places';
 import { selectSavedRoutes } from '@store/planning';
-import { buildRoute } from '@store/planning/actions';
-import { planOf } from './savedRoute';
+import { openSavedRoute } from '@store/planning/savedRoute';
 
 /** Opens the briefing that an alert is about. For a route that cannot be built, its station. */
 export const openAlert =
@@ -13,9 +12,7 @@ export const openAlert =
   async (dispatch, getState) => {
     const state = getState();
     const route = selectSavedRoutes(state).find(({ id }) => id === routeId);
-    const plan = route && selectIsPro(state) ? await planOf(route, state) : undefined;
-    if (plan) {
-      await dispatch(buildRoute(plan));
+    if (route && selectIsPro(state) && (await dispatch(openSavedRoute(route)))) {
       navigationRef.navigate('RouteTab', { screen: 'RouteBrief', initial: false, pop: true });
     } else {
       dispatch(airportBriefed(station));

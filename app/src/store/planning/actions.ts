@@ -1,67 +1,133 @@
 import {
   collectRouteSnapshot,
+  isSameWay,
   routeSnapshotSchema,
   withCachedRoute,
+  type Route,
   type RoutePlan,
   type RouteSnapshot,
 } from '@preflight/core/planning';
+import { sourceStates } from '@preflight/core/sources';
+import { fromIso, toIso } from '@preflight/core/time';
 import { loadDirectory } from '@content/directory';
 import { callAsInstall } from '@network/install';
 import { refreshEntitlement } from '@store/billing/actions';
 import { readCache, writeCache } from '@store/connection/actions';
 import type { AppThunk } from '@store/index';
-import { lastRouteChanged, selectLastRoute } from '.';
+import { files } from '@store/storage';
+import {
+  routeDeleted,
+  routeSaved,
+  routeShown,
+  selectSavedRoutes,
+  selectShownRoute,
+  type RouteSlot,
+} from '.';
 
-const FILE = 'last-route';
+const SLOTS: RouteSlot[] = ['last', 'kneeboard'];
+const slotFile = (slot: RouteSlot) => `${slot}-route`;
+const savedFile = (id: string) => `saved-route-${id}`;
 
-const setLastRoute =
-  (snapshot: RouteSnapshot): AppThunk =>
+const show =
+  (slot: RouteSlot, snapshot: RouteSnapshot): AppThunk =>
   (dispatch) => {
-    dispatch(lastRouteChanged(snapshot));
-    void dispatch(writeCache(FILE, snapshot));
+    dispatch(routeShown({ slot, snapshot }));
+    void dispatch(writeCache(slotFile(slot), snapshot));
   };
 
-/** The last route briefing built, read back from its file if need be. */
-export const restoreLastRoute =
-  (): AppThunk<Promise<RouteSnapshot | undefined>> => async (dispatch, getState) => {
-    if (!selectLastRoute(getState())) {
-      const cached = await dispatch(readCache(FILE, routeSnapshotSchema));
-      if (cached && !selectLastRoute(getState())) dispatch(lastRouteChanged(cached));
+/** Changes a briefing wherever it is on show. */
+const update =
+  (id: string, change: (shown: RouteSnapshot) => RouteSnapshot): AppThunk =>
+  (dispatch, getState) => {
+    for (const slot of SLOTS) {
+      const shown = getState().planning[slot];
+      if (shown?.route.id === id) dispatch(show(slot, change(shown)));
     }
-    return selectLastRoute(getState());
   };
 
-/** Never rejects: whatever fails is a failed source in the snapshot. */
-export const fetchRouteSnapshot = async (plan: RoutePlan): Promise<RouteSnapshot> =>
-  collectRouteSnapshot(
-    plan,
-    await loadDirectory(),
-    (path, query, reply) => callAsInstall({ path, query, reply }),
-    Date.now
-  );
-
-export const buildRoute =
-  (plan: RoutePlan): AppThunk<Promise<void>> =>
-  async (dispatch) => {
-    const fresh = await fetchRouteSnapshot(plan);
-    // Both Pro sources failing is how a lapsed subscription shows.
-    if (!fresh.winds.status.ok && !fresh.terrain.status.ok) void dispatch(refreshEntitlement());
-    dispatch(setLastRoute(withCachedRoute(fresh, await dispatch(restoreLastRoute()))));
-  };
-
-export const refreshLastRoute = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
-  const before = selectLastRoute(getState());
-  if (!before) return;
-  const fresh = await fetchRouteSnapshot(before);
-  // Meanwhile the pilot may have chosen another altitude, or built another route.
-  const current = selectLastRoute(getState());
-  if (current && current.route.id !== before.route.id) return;
-  dispatch(setLastRoute(withCachedRoute({ ...fresh, route: (current ?? before).route }, current)));
+/** Reads the briefings on show back from their files, if need be. An empty kneeboard takes the last. */
+export const restoreRoutes = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  const isEmpty = (slot: RouteSlot) => !getState().planning[slot];
+  for (const slot of SLOTS.filter(isEmpty)) {
+    const snapshot = await dispatch(readCache(slotFile(slot), routeSnapshotSchema));
+    if (snapshot && isEmpty(slot)) dispatch(routeShown({ slot, snapshot }));
+  }
+  const { last } = getState().planning;
+  if (last && isEmpty('kneeboard')) dispatch(show('kneeboard', last));
 };
 
-export const planAtAltitude =
-  (altitudeFt: number): AppThunk =>
-  (dispatch, getState) => {
-    const last = selectLastRoute(getState());
-    if (last) dispatch(setLastRoute({ ...last, route: { ...last.route, altitudeFt } }));
+/** The last briefing of a saved route. */
+export const readSavedBriefing = ({ id }: Route) => readCache(savedFile(id), routeSnapshotSchema);
+
+/**
+ * Never rejects: whatever fails is a failed source, with the newest copy of its data that the phone
+ * has. Saved routes that go the same way keep the result.
+ */
+export const fetchRoute =
+  (plan: RoutePlan): AppThunk<Promise<RouteSnapshot>> =>
+  async (dispatch, getState) => {
+    const fresh = await collectRouteSnapshot(
+      plan,
+      await loadDirectory(),
+      (path, query, reply) => callAsInstall({ path, query, reply }),
+      Date.now
+    );
+    await dispatch(restoreRoutes());
+    const alike = selectSavedRoutes(getState()).filter((route) => isSameWay(route, plan.route));
+    const copies = [
+      ...SLOTS.map((slot) => getState().planning[slot]),
+      ...(await Promise.all(alike.map((route) => dispatch(readSavedBriefing(route))))),
+    ];
+    const snapshot = copies.reduce<RouteSnapshot>(withCachedRoute, fresh);
+    await Promise.all(alike.map(({ id }) => dispatch(writeCache(savedFile(id), snapshot))));
+    return snapshot;
+  };
+
+/** A time of departure that has passed is not kept, or the flight would count as under way. */
+export const putOnKneeboard = (): AppThunk => (dispatch, getState) => {
+  const { last } = getState().planning;
+  if (!last) return;
+  const departAt = toIso(Math.max(fromIso(last.route.departAt), Date.now()));
+  dispatch(show('kneeboard', { ...last, route: { ...last.route, departAt } }));
+};
+
+/** Briefs a route for the Route tab. A `planned` one is for the kneeboard too, if anything was read. */
+export const buildRoute =
+  (plan: RoutePlan, { planned = false } = {}): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const snapshot = await dispatch(fetchRoute(plan));
+    // Both Pro sources failing is how a lapsed subscription shows.
+    if (!snapshot.winds.status.ok && !snapshot.terrain.status.ok) {
+      void dispatch(refreshEntitlement());
+    }
+    dispatch(show('last', snapshot));
+    const wasRead = sourceStates(snapshot).some(({ status }) => status?.ok);
+    if ((planned && wasRead) || !getState().planning.kneeboard) dispatch(putOnKneeboard());
+  };
+
+export const refreshRoute =
+  (slot: RouteSlot): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const before = selectShownRoute(getState(), slot);
+    if (!before) return;
+    const fresh = await dispatch(fetchRoute(before));
+    // Meanwhile the pilot may have chosen another altitude, or built another route.
+    dispatch(update(before.route.id, ({ route }) => ({ ...fresh, route })));
+  };
+
+export const changeRoute = (id: string, changes: Partial<Pick<Route, 'altitudeFt' | 'departAt'>>) =>
+  update(id, (shown) => ({ ...shown, route: { ...shown.route, ...changes } }));
+
+export const saveRoute =
+  (snapshot: RouteSnapshot, id: string): AppThunk =>
+  (dispatch) => {
+    dispatch(routeSaved({ ...snapshot.route, id }));
+    void dispatch(writeCache(savedFile(id), snapshot));
+  };
+
+export const deleteRoute =
+  (id: string): AppThunk =>
+  (dispatch) => {
+    dispatch(routeDeleted(id));
+    void files.trySave(savedFile(id), undefined);
   };

@@ -1,4 +1,4 @@
-import { endsOf, type RouteSnapshot } from '@preflight/core/planning';
+import { airportsUsed, type RouteSnapshot } from '@preflight/core/planning';
 import { sourceStates } from '@preflight/core/sources';
 import { fromIso, MINUTE } from '@preflight/core/time';
 import { useIsFocused } from '@react-navigation/native';
@@ -7,21 +7,21 @@ import { config } from '@config';
 import { selectOnline } from '@store/connection';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { useRefresh } from '@store/useRefresh';
-import { selectLastRoute } from '.';
-import { refreshLastRoute, restoreLastRoute } from './actions';
+import { selectShownRoute, type RouteSlot } from '.';
+import { refreshRoute, restoreRoutes } from './actions';
 
-/** The last route briefing built, as it was last fetched. */
-export function useLastRoute(): RouteSnapshot | undefined {
+/** A route briefing, as it was last fetched. */
+export function useShownRoute(slot: RouteSlot): RouteSnapshot | undefined {
   const dispatch = useAppDispatch();
-  useEffect(() => void dispatch(restoreLastRoute()), [dispatch]);
-  return useAppSelector(selectLastRoute);
+  useEffect(() => void dispatch(restoreRoutes()), [dispatch]);
+  return useAppSelector((state) => selectShownRoute(state, slot));
 }
 
 /** Terrain is left out, as a server without it stays so, and so is what a waypoint is never asked. */
 function hasFailure(snapshot: RouteSnapshot): boolean {
-  const ends = endsOf(snapshot.route.points);
+  const used = airportsUsed(snapshot);
   const atAirports = snapshot.airports.flatMap((one) =>
-    sourceStates(one).filter(({ whenOverflown }) => whenOverflown || ends.includes(one.airport.id))
+    sourceStates(one).filter(({ whenOverflown }) => whenOverflown || used.includes(one.airport.id))
   );
   return [...sourceStates(snapshot), ...atAirports].some(
     ({ name, status }) => name !== 'terrain' && status?.ok === false
@@ -29,12 +29,12 @@ function hasFailure(snapshot: RouteSnapshot): boolean {
 }
 
 /** The same, renewed at intervals while the screen is in view. */
-export function useLiveRoute() {
+export function useLiveRoute(slot: RouteSlot) {
   const dispatch = useAppDispatch();
-  const snapshot = useLastRoute();
+  const snapshot = useShownRoute(slot);
   const online = useAppSelector(selectOnline);
   const focused = useIsFocused();
-  const { refresh, refreshing } = useRefresh(() => dispatch(refreshLastRoute()), {
+  const { refresh, refreshing } = useRefresh(() => dispatch(refreshRoute(slot)), {
     enabled: !!snapshot && focused && online,
     everyMs: snapshot && hasFailure(snapshot) ? MINUTE : config.reloadAfterMs,
     askedAt: snapshot && fromIso(snapshot.takenAt),

@@ -1,0 +1,53 @@
+import type { Route, RouteTexts } from '@preflight/core/planning';
+import { fromIso, toIso } from '@preflight/core/time';
+import { fromBaseUnit, type Units } from '@preflight/core/units';
+
+export const EMPTY_WAYPOINT = { text: '', use: 'over', groundMinutes: '', fuelGal: '' } as const;
+
+export const EMPTY_FORM: RouteTexts = {
+  departure: '',
+  waypoints: [],
+  destination: '',
+  alternate: '',
+  aircraftId: '',
+  tasKt: '',
+  altitudeFt: '',
+  fuelGal: '',
+  allowanceGal: '',
+  reserveMinutes: '',
+  date: '',
+  time: '',
+};
+
+const asText = (value?: number) => String(value ?? '');
+
+export const altitudeText = (altitudeFt: number, height: Units['height']) =>
+  asText(Math.round(fromBaseUnit(altitudeFt, height)));
+
+/** A saved route, as the form shows it. */
+export function textsOf(route: Route, units: Units): RouteTexts {
+  const { points, stops, departAt } = route;
+  const zulu = fromIso(departAt) > Date.now() ? toIso(fromIso(departAt)) : undefined;
+  return {
+    departure: points[0] ?? '',
+    waypoints: points.slice(1, -1).map((text, index) => {
+      const stop = stops?.find((one) => one.index === index + 1);
+      return {
+        text,
+        use: stop ? (stop.refuel ? 'refuel' : 'stop') : 'over',
+        groundMinutes: asText(stop?.groundMinutes),
+        fuelGal: asText(stop?.fuelGal),
+      };
+    }),
+    destination: points[points.length - 1] ?? '',
+    alternate: route.alternate ?? '',
+    aircraftId: route.aircraftId,
+    tasKt: asText(route.tasKt),
+    altitudeFt: altitudeText(route.altitudeFt, units.height),
+    fuelGal: asText(route.fuelGal),
+    allowanceGal: asText(route.allowanceGal),
+    reserveMinutes: asText(route.reserveMinutes),
+    date: zulu?.slice(0, 10) ?? '',
+    time: zulu ? `${zulu.slice(11, 16)}Z` : '',
+  };
+}
