@@ -48,17 +48,22 @@ export const homeCheck = ({
   ...breachesIn(verdict.reasons),
 });
 
-/** Each end at its own time. A TFR along the way counts against the departure. */
+/** Each end and stop at its own time. What is met on the way counts against the departure. */
 export function routeChecks({
   snapshot: { route },
   briefing,
   request,
 }: RouteResult): StationCheck[] {
-  const { verdict, departure, destination } = briefing;
+  const { verdict, visits } = briefing;
   const subject = `${routeTitle(route)}, departing ${formatZulu(fromIso(route.departAt), request.now)}`;
-  const enRoute = verdict.reasons.filter(({ place, source }) => !place && source === 'tfr');
-  const atEnds = [departure, destination].flatMap((end) => end.verdict.reasons);
-  const stations = new Set([departure, destination].map((end) => end.briefing.airport.id));
+  // The terrain stays where it was.
+  const enRoute = verdict.reasons.filter(
+    ({ place, source }) =>
+      source !== 'terrain' && !visits.some((visit) => visit.briefing.airport.id === place)
+  );
+  const ends = visits.filter(({ role }) => role !== 'alternate');
+  const atEnds = ends.flatMap((end) => end.verdict.reasons);
+  const stations = new Set(ends.map((end) => end.briefing.airport.id));
 
   return [...stations].map((station, index) => {
     const atStation = atEnds

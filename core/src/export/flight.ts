@@ -5,15 +5,20 @@ import {
   departureText,
   describeLeg,
   describeTimeAndFuel,
+  describeTotal,
+  flightText,
+  fuelFromText,
+  fuelLeftText,
+  fuelPlanText,
   groundUnder,
   heightOver,
   MISSING,
   RANKING_NOTE,
+  vfrText,
   type NavLeg,
   type RouteBriefing,
   type RouteSnapshot,
 } from '../planning';
-import { formatZulu } from '../time';
 import { formatDistance, formatHeight, type Units } from '../units';
 import type { BriefingRequest } from '../verdict';
 import { saying } from './parts';
@@ -27,20 +32,18 @@ export function navLogSection(
   { units, now }: BriefingRequest
 ): DocumentSection {
   const legs = navLog.legs.flatMap((leg): DocumentLine[] => {
-    const { trueCourse, magneticCourse, heading, wind, groundSpeed, time, fuel, problem } =
-      describeLeg(leg, units);
-    const [name, distance] = [legName(leg), formatDistance(leg.distanceNm)];
+    const { problem, stop, ...words } = describeLeg(leg, units);
+    const { trueCourse, magneticCourse, heading, wind, groundSpeed, distance, time, fuel } = words;
+    const name = legName(leg);
     const text =
       `${name}: true course ${trueCourse}, magnetic heading ${heading}, wind aloft ${wind}, ` +
       `ground speed ${groundSpeed}, ${distance}, ${time}, ${fuel}.`;
     const courses = [trueCourse, magneticCourse, heading];
-    const eta = navLog.total ? formatZulu(leg.endAt) : MISSING;
-    const cells = [name, ...courses, wind, groundSpeed, distance, time, fuel, eta];
-    return [{ text, cells }, ...(problem ? [{ text: problem }] : [])];
+    const cells = [name, ...courses, wind, groundSpeed, distance, time, fuel, words.eta];
+    return [{ text, cells }, ...[problem, stop].flatMap((note) => (note ? { text: note } : []))];
   });
-  const { time, fuel } = describeTimeAndFuel(navLog.total);
-  const distance = formatDistance(navLog.distanceNm);
-  const flight = `The route is ${distance} at ${formatHeight(snapshot.route.altitudeFt, units)}`;
+  const { distance, time, fuel } = describeTotal(navLog);
+  const altitude = formatHeight(snapshot.route.altitudeFt, units);
   return {
     topic: 'navLog',
     title: 'Nav log',
@@ -55,11 +58,26 @@ export function navLogSection(
     ],
     overview: [
       `${departureText(departure.at, undefined, now)}.`,
-      navLog.total
-        ? `${flight}, and takes ${time} and ${fuel} in cruise, without taxi, climb or reserve.`
-        : `${flight}. Its time and fuel could not be worked out.`,
+      `In cruise at ${altitude}, the route is ${flightText(navLog, ', ')}.`,
     ],
   };
+}
+
+/** None when fuel was not checked, which the reasons say. */
+export function fuelSections(snapshot: RouteSnapshot, { fuel }: RouteBriefing): DocumentSection[] {
+  if (!fuel) return [];
+  const left = fuel.landings.map((landing) => `${landing.airport.id}: ${fuelLeftText(landing)}`);
+  const lines = fuel.landings.map((landing, index) => ({
+    text: `${left[index]}. ${fuelFromText(landing, snapshot)}.`,
+  }));
+  return [
+    {
+      topic: 'fuel',
+      title: 'Fuel on landing',
+      lines: [...lines, { text: fuelPlanText(fuel) }],
+      overview: [`Fuel on landing at ${left.join('; at ')}.`],
+    },
+  ];
 }
 
 export function terrainSection(
@@ -93,13 +111,18 @@ export function terrainSection(
 }
 
 export function altitudesSection({ altitudes }: RouteBriefing, units: Units): DocumentSection {
-  const options = altitudes.options.map(({ altitudeFt, rank, total, skipped }) => {
+  const options = altitudes.options.map(({ altitudeFt, rank, total, skipped, oxygen, vfr }) => {
     const { time, fuel } = describeTimeAndFuel(total);
     const altitude = formatHeight(altitudeFt, units);
     const ranking = altitudeFt === altitudes.bestFt ? 'Best' : `No. ${rank}`;
     const standing = rank ? ranking : `Skipped: ${skipped.join('; ')}`;
-    const text = `${altitude}: ${rank ? `${time}, ${fuel}. ` : ''}${standing}.`;
-    return { text, cells: [altitude, time, fuel, standing] };
+    const notes = [
+      ...vfr.map((offer) => vfrText(offer, units)),
+      ...(rank && oxygen ? [oxygen] : []),
+    ];
+    const sentences = [...(rank ? [`${time}, ${fuel}`] : []), standing, ...notes];
+    const text = `${altitude}: ${sentences.join('. ')}.`;
+    return { text, cells: [altitude, time, fuel, [standing, ...notes].join('. ')] };
   });
   return {
     topic: 'altitudes',

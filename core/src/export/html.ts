@@ -21,10 +21,12 @@ function paginate(rows: PageRow[], room: number): PageRow[][] {
   rows.forEach((row, index) => {
     held.push(row);
     const needed = heightOf(held);
+    if (rows[index + 1]?.continues) return;
     if (row.keepWithNext && needed < room / 3 && index < rows.length - 1) return;
     if (used + needed > room) {
-      pages.push([]);
-      used = 0;
+      const { headings = [] } = held[0]!;
+      pages.push([...headings]);
+      used = heightOf(headings);
     }
     pages[pages.length - 1]!.push(...held);
     used += needed;

@@ -30,6 +30,10 @@ export interface PageRow {
   above: number;
   /** It must not be the last on its page. */
   keepWithNext: boolean;
+  /** It is the rest of a table's row, which no page break may part from the row above. */
+  continues?: boolean;
+  /** Its table's headings, for when it opens a page. */
+  headings?: PageRow[];
 }
 
 function block(style: RowStyle, cells: PageRow['cells']): PageRow[] {
@@ -83,7 +87,9 @@ function sectionRows(section: DocumentSection): PageRow[] {
     block(
       style,
       cells.map((text, column) => ({ text, width: widths[column] }))
-    );
+    ).map((row, index) => ({ ...row, continues: index > 0 }));
+  const headings = section.columns ? kept(tableRow('small', section.columns)) : [];
+  const lastInTable = section.lines.map(({ cells }) => !!cells).lastIndexOf(true);
   const lineRows = ({ level, ...line }: DocumentLine) => {
     if (line.cells) return tableRow('body', line.cells);
     // A heading's aside is an age, which would be wrong by the time the page is read.
@@ -94,12 +100,14 @@ function sectionRows(section: DocumentSection): PageRow[] {
   };
   return [
     ...paragraph('section', section.title),
-    ...(section.columns ? kept(tableRow('small', section.columns)) : []),
+    ...headings,
     ...section.lines.flatMap((line, index) => {
       const [before, after] = [section.lines[index - 1], section.lines[index + 1]];
       const rows = lineRows(line);
       if (before?.style === 'raw') rows[0]!.above = AFTER_RAW;
       // A table stays in one piece, and a notice with its raw text, where they are short.
+      const isInTable = index <= lastInTable;
+      if (isInTable) rows[0]!.headings = headings;
       return after?.cells || after?.style === 'raw' ? kept(rows) : rows;
     }),
   ];

@@ -1,11 +1,11 @@
 import type { RouteResult } from '../briefing';
-import { noTfrsText, type RouteEnd } from '../planning';
+import { describeTotal, noTfrsText, type RouteEnd } from '../planning';
 import { formatZulu, formatZuluAndLocal } from '../time';
-import { formatDistance, formatHeight } from '../units';
+import { formatHeight, withCapital } from '../units';
 import { requestAt, type BriefingRequest } from '../verdict';
 import { minimumsSection } from './airport';
 import { airspaceSection } from './airspace';
-import { altitudesSection, navLogSection, terrainSection } from './flight';
+import { altitudesSection, fuelSections, navLogSection, terrainSection } from './flight';
 import { notamSection, tfrSection } from './notices';
 import { reasonsSection, sourceLines } from './parts';
 import { stationsSection } from './stations';
@@ -13,8 +13,7 @@ import type { DocumentBody, DocumentSection } from './types';
 import { conditionsSection, forecastSection } from './weather';
 
 function endSections(
-  { briefing, at, verdict }: RouteEnd,
-  role: string,
+  { role, briefing, at, verdict }: RouteEnd,
   request: BriefingRequest
 ): DocumentSection[] {
   const { id, timeZone } = briefing.airport;
@@ -29,15 +28,15 @@ function endSections(
     conditionsSection(here),
     forecastSection(here),
     notamSection(here),
-  ].map((section) => ({ ...section, title: `${role} ${id}: ${section.title}` }));
+  ].map((section) => ({ ...section, title: `${withCapital(role)} ${id}: ${section.title}` }));
 }
 
 export function routeBody({ snapshot, briefing, request, wording }: RouteResult): DocumentBody {
   const { units, now } = request;
-  const { verdict, departure, destination, navLog } = briefing;
+  const { verdict, departure, visits, navLog } = briefing;
   const tfrs = briefing.tfrs.map((tfr) => ({ tfr, areas: tfr.areas.map((area) => ({ area })) }));
   const sources = [
-    ...[...new Set([departure.briefing, destination.briefing])].flatMap((end) =>
+    ...[...new Set(visits.map((visit) => visit.briefing))].flatMap((end) =>
       sourceLines(end.sources, now, `${end.airport.id} `)
     ),
     ...sourceLines(briefing.sources, now),
@@ -46,12 +45,12 @@ export function routeBody({ snapshot, briefing, request, wording }: RouteResult)
     reasonsSection(verdict),
     stationsSection({ snapshot, briefing, request, wording }),
     navLogSection(snapshot, briefing, request),
+    ...fuelSections(snapshot, briefing),
     terrainSection(briefing, snapshot.route.altitudeFt, units),
     altitudesSection(briefing, units),
     tfrSection(tfrs, 'the route', noTfrsText(snapshot), wording, now),
     airspaceSection({ snapshot, briefing, wording }),
-    ...endSections(departure, 'Departure', request),
-    ...endSections(destination, 'Destination', request),
+    ...visits.flatMap((visit) => endSections(visit, request)),
     { topic: 'sources', title: 'Sources', lines: sources, overview: [] },
   ];
   const leaving = formatZuluAndLocal(departure.at, departure.briefing.airport.timeZone, now);
@@ -60,7 +59,7 @@ export function routeBody({ snapshot, briefing, request, wording }: RouteResult)
     subtitle: [
       snapshot.aircraft.tail,
       formatHeight(snapshot.route.altitudeFt, units),
-      formatDistance(navLog.distanceNm),
+      describeTotal(navLog).distance,
     ]
       .filter(Boolean)
       .join(' · '),

@@ -60,7 +60,7 @@ export function cardOf(document: BriefingDocument): BriefingDocument {
         ...(more > 0 ? [{ text: `And ${more} more in the full briefing.` }] : []),
       ],
     },
-    { topic: 'navLog', title: 'Flight', lines: overviewOf('navLog', 'terrain') },
+    { topic: 'navLog', title: 'Flight', lines: overviewOf('navLog', 'fuel', 'terrain') },
     { topic: 'conditions', title: 'Reports', lines: reports },
     { topic: 'notams', title: 'Notices', lines: overviewOf('tfrs', 'airspace', 'notams') },
     ...about('sources'),

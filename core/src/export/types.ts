@@ -26,6 +26,7 @@ type SectionTopic =
   | 'airspace'
   | 'notams'
   | 'navLog'
+  | 'fuel'
   | 'terrain'
   | 'altitudes'
   | 'sources';

@@ -47,10 +47,10 @@ export const describeTotal = ({ distanceNm, total }: NavLog) => ({
 });
 
 /** "63 nm · 31 min · 4.7 gal". Without a wind for every leg, it says that they are for still air. */
-export function flightText(log: NavLog): string {
+export function flightText(log: NavLog, between = ' · '): string {
   const { time, fuel } = describeTimeAndFuel(addUp(...log.legs.map(({ used }) => used)));
   const figures = [describeTotal(log).distance, time, fuel].filter((text) => text !== MISSING);
-  return figures.join(' · ') + (log.total ? '' : ' in still air');
+  return figures.join(between) + (log.total ? '' : ' in still air');
 }
 
 /** "52 min (7.8 gal)" or "3.0 gal short". What is left is rounded down. */

@@ -1,4 +1,4 @@
-import { narrationRequestOf, summaryOf } from '@preflight/core/narration';
+import { narrationRequestOf, summaryOf, withReasons } from '@preflight/core/narration';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BackendError } from '@network/backend';
@@ -24,7 +24,9 @@ export function useNarrative(getDocument: GetDocument, onFailure: (message: stri
     if (!written) return undefined;
     const { document, basis } = getDocument();
     if (written.text === null) return { text: summaryOf(document), byModel: false };
-    return written.basis === basis ? { text: written.text, byModel: true } : undefined;
+    return written.basis === basis
+      ? { text: withReasons(document, written.text), byModel: true }
+      : undefined;
   }
 
   async function write() {

@@ -1,3 +1,4 @@
+import { numberText } from '@preflight/core/input';
 import type { Route, RouteTexts } from '@preflight/core/planning';
 import { fromIso, toIso } from '@preflight/core/time';
 import { fromBaseUnit, type Units } from '@preflight/core/units';
@@ -19,7 +20,7 @@ export const EMPTY_FORM: RouteTexts = {
   time: '',
 };
 
-const asText = (value?: number) => String(value ?? '');
+const asText = (value?: number) => (value === undefined ? '' : numberText(value));
 
 export const altitudeText = (altitudeFt: number, height: Units['height']) =>
   asText(Math.round(fromBaseUnit(altitudeFt, height)));

@@ -26,6 +26,7 @@ const RANGES = {
   altitudeFt: { min: 500, max: 39_000 },
   tasKt: { min: 20, max: 700 },
   fuelBurnGph: { min: 0.1, max: 1000 },
+  fuelGal: { min: 0, max: 100_000 },
 };
 const within = ({ min, max }: { min: number; max: number }) => z.number().min(min).max(max);
 
@@ -39,6 +40,7 @@ const requestSchema = z.strictObject({
   altitudeFt: within(RANGES.altitudeFt).optional(),
   tasKt: within(RANGES.tasKt).optional(),
   fuelBurnGph: within(RANGES.fuelBurnGph).optional(),
+  fuelGal: within(RANGES.fuelGal).optional(),
   at: isoTime.nullish(),
   minimums: givenMinimums.nullish(),
 });
@@ -51,6 +53,7 @@ interface Options extends Origin, Partial<Record<LimitName, number>> {
   altitude?: number;
   tas?: number;
   burn?: number;
+  fuel?: number;
   json?: boolean;
   jsonl?: boolean;
 }
@@ -64,9 +67,9 @@ async function findPoints(typed: string[], { fetcher }: Backend) {
 }
 
 async function snapshotOf(request: Request, backend: Backend) {
-  const { airport, route: typed, altitudeFt, tasKt, fuelBurnGph, at } = request;
+  const { airport, route: typed, altitudeFt, tasKt, fuelBurnGph, fuelGal, at } = request;
   const { fetcher, clock } = backend;
-  if (airport !== undefined && !(typed ?? altitudeFt ?? tasKt ?? fuelBurnGph)) {
+  if (airport !== undefined && !(typed ?? altitudeFt ?? tasKt ?? fuelBurnGph ?? fuelGal)) {
     return collectSnapshot(findAirport(airport), fetcher, clock);
   }
   if (airport !== undefined || !typed || !altitudeFt || !tasKt) {
@@ -80,6 +83,7 @@ async function snapshotOf(request: Request, backend: Backend) {
     departAt: toIso(at ?? clock()),
     altitudeFt,
     tasKt,
+    fuelGal,
   };
   const aircraft = { tail: '', fuelBurnGph: fuelBurnGph ?? 0 };
   return collectRouteSnapshot({ route, points, aircraft }, directory, fetcher, clock);
@@ -103,6 +107,7 @@ function requestOf(places: string[], options: Options): Request {
     altitudeFt: options.altitude,
     tasKt: options.tas,
     fuelBurnGph: options.burn,
+    fuelGal: options.fuel,
     at: options.at,
     minimums: Object.fromEntries(limits),
   };
@@ -161,12 +166,13 @@ export function register(program: Command): void {
     .option('--altitude <ft>', "a route's cruising altitude", number('altitudeFt'))
     .option('--tas <kt>', "a route's true airspeed", number('tasKt'))
     .option('--burn <gph>', "a route's fuel burn", number('fuelBurnGph'))
+    .option('--fuel <gal>', 'the fuel on board, to check the reserve', number('fuelGal'))
     .option('--json', 'answer in JSON')
     .addOption(
       new Option(
         '--jsonl',
         'read {airport} or {route, altitudeFt, tasKt} a line, and answer one a line'
-      ).conflicts(['altitude', 'tas', 'burn'])
+      ).conflicts(['altitude', 'tas', 'burn', 'fuel'])
     )
     .action(run);
   for (const [flag, { minimum: name }] of Object.entries(LIMITS)) {
