@@ -42,8 +42,9 @@ test.each(SAMPLES)('%s opens whole', async (name) => {
   for (const id of cachedIds)
     expect(await dispatch(restoreSnapshot(id))).toMatchObject(fileNamed(`briefing-${id}`).snapshot);
 
-  const { restoreLastRoute } = require('@store/planning/actions');
-  expect(await dispatch(restoreLastRoute())).toMatchObject(fileNamed('last-route').snapshot);
+  await dispatch(require('@store/planning/actions').restoreRoutes());
+  const { snapshot } = fileNamed('last-route');
+  expect(getState().planning).toMatchObject({ last: snapshot, kneeboard: snapshot });
 
   const { openCatalog, readBriefing } = require('@store/history/files');
   const catalog = await dispatch(openCatalog());

@@ -25,7 +25,7 @@ export const Brief = () => {
   const { snapshot, loading, unknown, reload } = useLiveSnapshot(id);
   const now = useMinute();
   const { at, choose } = useChosenTime(id, now);
-  const result = useBriefingResult(snapshot, now, at);
+  const result = useBriefingResult(snapshot, now, { at });
   const name = snapshot?.airport.name ?? '';
   const search = () => screens.navigate('Search', { opens: 'briefing' });
 

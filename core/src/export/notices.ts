@@ -12,7 +12,7 @@ import {
 } from '../tfrs';
 import type { Instant } from '../time';
 import { withPilotUnits, type Wording } from '../units';
-import { emptyText, NOTAM_TYPE_NAMES, type AirportRequest } from '../verdict';
+import { concernsPilots, emptyText, NOTAM_TYPE_NAMES, type AirportRequest } from '../verdict';
 import { counted, saying } from './parts';
 import type { DocumentLine, DocumentSection } from './types';
 
@@ -42,7 +42,7 @@ function tfrLines({ tfr, areas }: ListedTfr, wording: Wording, now: Instant): Do
   ];
 }
 
-/** `none` is what to say when no TFR with an area of its own is listed. */
+/** `none` is what to say when no TFR that concerns a pilot is listed. */
 export function tfrSection(
   listed: ListedTfr[],
   near: string,
@@ -50,19 +50,17 @@ export function tfrSection(
   wording: Wording,
   now: Instant
 ): DocumentSection {
-  const isGeneral = ({ tfr }: ListedTfr) => tfr.extent === 'general';
-  const general = listed.filter(isGeneral).length;
-  const local = listed.length - general;
-  const lines = [...listed]
-    .sort((a, b) => Number(isGeneral(a)) - Number(isGeneral(b)))
-    .flatMap((one) => tfrLines(one, wording, now));
+  const main = listed.filter(({ tfr }) => concernsPilots(tfr));
+  const others = listed.filter(({ tfr }) => !concernsPilots(tfr));
+  const lines = [...main, ...others].flatMap((one) => tfrLines(one, wording, now));
+  const also = `It also lists ${counted(others.length, 'notice')} for drones or with no area.`;
   return {
     topic: 'tfrs',
     title: 'TFRs',
-    lines: local > 0 ? lines : [{ text: none }, ...lines],
+    lines: main.length > 0 ? lines : [{ text: none }, ...lines],
     overview: [
-      local > 0 ? `The briefing lists ${counted(local, 'TFR')} near ${near}.` : none,
-      ...(general > 0 ? [`It also lists ${counted(general, 'general airspace notice')}.`] : []),
+      main.length > 0 ? `The briefing lists ${counted(main.length, 'TFR')} near ${near}.` : none,
+      ...(others.length > 0 ? [also] : []),
     ],
   };
 }

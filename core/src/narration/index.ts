@@ -1,3 +1,3 @@
 export { basisOf, DETAILS_HEADING, factsOf, summaryOf } from './facts';
-export { narrationRequestOf } from './request';
+export { narrationRequestOf, withReasons } from './request';
 export { speechOf } from './speech';

@@ -1,78 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import {
-  briefRoute,
-  describeLeg,
-  resolvePoints,
-  routeSnapshotSchema,
-  withCachedRoute,
-} from '../../src/planning';
-import { snapshotFromTexts } from '../../src/sources';
-import { decodeTfr, tfrToRecord } from '../../src/tfrs';
-import { HOUR, toIso } from '../../src/time';
+import { briefRoute, describeLeg, withCachedRoute } from '../../src/planning';
+import { HOUR } from '../../src/time';
 import { BASE_UNITS } from '../../src/units';
-import { DEFAULT_MINIMUMS } from '../../src/verdict';
-import { directory, NOW, windsRecord } from './fixtures';
-
-// Wichita to Salina: 69 nm, almost due north, with a tailwind that is best at 9,000 ft.
-const WINDS = 'AAA 1810 1820+04 1830-03 1820-09 3620-25';
-const FAIR = '35005KT P6SM SKC';
-const ok = (source, data) => ({ data, status: { source, ok: true, fetchedAt: toIso(NOW) } });
-const failed = (source) => ({ data: [], status: { source, ok: false, errorMessage: 'Down.' } });
-const ground = (step) => ok('terrain', [Array.from({ length: 69 }, (_, index) => step(index))]);
-
-const tfr = (
-  heights,
-  { at = '381300N0973200W', who = 'ACFT', times = '2701060000-2701070000' } = {}
-) =>
-  ok('tfr', [
-    tfrToRecord(
-      decodeTfr(
-        `!FDC 7/0300 ZKC KS..AIRSPACE MIDWAY, KS..${who} OPS ARE PROHIBITED WI AN AREA DEFINED AS 5NM RADIUS OF ${at} ${heights}. ${times}`,
-        NOW
-      )
-    ),
-  ]);
-
-function snapshotOf({
-  altitudeFt = 9000,
-  tasKt = 120,
-  departAt = NOW,
-  ends = ['KICT', 'KSLN'],
-  via = [],
-  forecasts = {},
-  ...sources
-} = {}) {
-  const ids = [ends[0], ...via, ends[1]];
-  const weather = (id) => ({
-    metar: `${id} 061453Z 35005KT 10SM CLR 05/M05 A3001`,
-    taf:
-      forecasts[id] === null ? undefined : `TAF ${id} 061120Z 0612/0712 ${forecasts[id] ?? FAIR}`,
-  });
-  return routeSnapshotSchema.parse({
-    version: 1,
-    takenAt: toIso(NOW),
-    route: { id: 'r', points: ids, aircraftId: 'a', departAt: toIso(departAt), altitudeFt, tasKt },
-    points: resolvePoints(ids, directory, []).points,
-    aircraft: { tail: 'N100PF', fuelBurnGph: 9, climbFpm: 1500 },
-    airports: ids.map((id) => snapshotFromTexts(directory.find(id), weather(id), NOW)),
-    tfr: ok('tfr', []),
-    winds: ok('winds', [windsRecord([WINDS])]),
-    terrain: ok(
-      'terrain',
-      ids.slice(1).map(() => [[1200, 1500]])
-    ),
-    ...sources,
-  });
-}
-
-const options = { minimums: DEFAULT_MINIMUMS, units: BASE_UNITS, now: NOW };
-const brief = (changes?) => briefRoute(snapshotOf(changes), options);
-const skipped = ({ altitudes }) =>
-  Object.fromEntries(
-    altitudes.options
-      .filter(({ rank }) => !rank)
-      .map((option) => [option.altitudeFt, option.skipped.join()])
-  );
+import { NOW, windsRecord } from './fixtures';
+import { brief, failed, FAIR, ground, ok, options, skipped, snapshotOf, tfr } from './routes';
 
 describe('a route in fair weather', () => {
   it('is GO, with the quickest altitude first', () => {

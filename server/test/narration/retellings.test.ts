@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { airportDocument, routeDocument } from '../../../core/test/export/briefings';
 import { metar, notam } from '../../../core/test/verdict/cases';
 import { objectionTo } from '../../src/narration/guard';
+import { omitsReason } from '../../src/narration/omissions';
 
 const airport = airportDocument({
   metar: metar('20014G23KT 2 1/2SM -RA BR BKN009 OVC020'),
@@ -115,4 +116,25 @@ describe.each(Object.entries(CASES))('%s', (_name, replies) => {
   test.each(replies.false)('rejects: %s', (reply) =>
     expect(objectionTo(reply, request)).toBeDefined()
   );
+});
+
+test.each([
+  ['27006KT 2SM BR OVC008', 'Skies are clear and there are no hazards.', true],
+  ['27006KT 2SM BR OVC008', 'The ceiling is 800 ft, and the wind is light.', true],
+  ['27006KT 2SM BR OVC008', 'Cloud is at eight hundred feet, with two miles in mist.', false],
+  ['27006KT 10SM TS SCT050CB', 'It is a quiet day at the field.', true],
+  ['27006KT 10SM TS SCT050CB', 'There are thunderstorms at KTST.', false],
+  ['27006KT 10SM CLR', 'Skies are clear.', false],
+])('for %s, "%s" leaves out a deciding reason: %s', (weather, reply, omits) => {
+  const request = narrationRequestOf(airportDocument({ metar: metar(weather) }));
+  expect(omitsReason(reply, request)).toBe(omits);
+});
+
+test.each([
+  [{ failed: ['notam'] }, 'NOTAMs could not be checked.', 'The wind is light.'],
+  [{ notams: [notam('AD AP CLSD')] }, 'The airport is closed.', 'KTST reports a light wind.'],
+  [{ notams: [notam('RWY 09/27 CLSD')] }, CASES.airport.faithful[3], 'The runway is dry.'],
+])('for %o, a reason with no figure is told by its words', (given, told, untold) => {
+  const request = narrationRequestOf(airportDocument(given));
+  expect([omitsReason(told, request), omitsReason(untold, request)]).toEqual([false, true]);
 });

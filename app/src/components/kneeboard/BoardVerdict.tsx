@@ -1,6 +1,6 @@
 import type { BriefingResult } from '@preflight/core/briefing';
 import { fromIso, formatAge } from '@preflight/core/time';
-import { verdictText, warningsByCause } from '@preflight/core/verdict';
+import { minimumsTitle, verdictText, warningsByCause } from '@preflight/core/verdict';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '@assets/tokens';
@@ -9,7 +9,7 @@ import { LEVEL_LOOKS } from '@components/briefing/verdict/looks';
 import { Glyph } from '@components/common/Glyph';
 import { Column, Row } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
-import { Txt } from '@components/common/Txt';
+import { Note, Txt } from '@components/common/Txt';
 import { i18n } from '@i18n';
 
 interface Props {
@@ -49,6 +49,7 @@ export const BoardVerdict = ({ result, subject, badge }: Props) => {
             </Txt>
           </Row>
           <Txt>{verdict.summary}</Txt>
+          <Note>{minimumsTitle(result.request)}</Note>
         </Column>
       </Panel>
       <BoardWarnings result={result} />

@@ -2,7 +2,7 @@ import type { RouteResult } from '@preflight/core/briefing';
 import { departureText, endsOf, routeTitle } from '@preflight/core/planning';
 import { formatZulu, toIso, type Instant } from '@preflight/core/time';
 import { formatHeight } from '@preflight/core/units';
-import { verdictText } from '@preflight/core/verdict';
+import { minimumsTitle, verdictText } from '@preflight/core/verdict';
 import RouteIcon from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,7 +12,7 @@ import { LEVEL_LOOKS } from '@components/briefing/verdict/looks';
 import { Button } from '@components/common/Button';
 import { EmptyState } from '@components/common/EmptyState';
 import { Row } from '@components/common/Layout';
-import { Txt } from '@components/common/Txt';
+import { Note, Txt } from '@components/common/Txt';
 import { FuelPanel } from '@components/planning/FuelPanel';
 import { useScreens } from '@navigators/routing';
 import { useAppDispatch } from '@store/hooks';
@@ -56,6 +56,7 @@ const NavLog = ({ result }: { result: RouteResult }) => {
           onPress={() => dispatch(changeRoute(route.id, { departAt: toIso(Date.now()) }))}
         />
       </Row>
+      <Note style={styles.words}>{minimumsTitle(result.request)}</Note>
       <BoardWarnings result={result} />
       <FuelPanel result={result} />
       <BoardReasons result={result} />

@@ -2,6 +2,7 @@ import type { RouteResult } from '@preflight/core/briefing';
 import { departureText, flightText } from '@preflight/core/planning';
 import { formatAge, fromIso } from '@preflight/core/time';
 import { formatHeight } from '@preflight/core/units';
+import { minimumsTitle } from '@preflight/core/verdict';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '@assets/tokens';
@@ -32,6 +33,7 @@ export const RouteVerdict = ({ result, live }: { result: RouteResult; live: bool
           <Txt variant="small" weight="medium">
             {`${snapshot.aircraft.tail} · ${flightText(navLog)}`}
           </Txt>
+          <Caption>{minimumsTitle(result.request)}</Caption>
           {/* After a failure the data is older than the attempt, and the banners give its age. */}
           {live && verdict.warnings.length === 0 && (
             <Caption>

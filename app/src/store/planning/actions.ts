@@ -53,7 +53,7 @@ export const restoreRoutes = (): AppThunk<Promise<void>> => async (dispatch, get
     if (snapshot && isEmpty(slot)) dispatch(routeShown({ slot, snapshot }));
   }
   const { last } = getState().planning;
-  if (last && isEmpty('kneeboard')) dispatch(show('kneeboard', last));
+  if (last && isEmpty('kneeboard')) dispatch(routeShown({ slot: 'kneeboard', snapshot: last }));
 };
 
 /** The last briefing of a saved route. */
@@ -102,7 +102,9 @@ export const buildRoute =
     }
     dispatch(show('last', snapshot));
     const wasRead = sourceStates(snapshot).some(({ status }) => status?.ok);
-    if ((planned && wasRead) || !getState().planning.kneeboard) dispatch(putOnKneeboard());
+    const kept = planned && wasRead ? undefined : getState().planning.kneeboard;
+    // One that was taken from the last briefing has no file of its own yet.
+    dispatch(kept ? show('kneeboard', kept) : putOnKneeboard());
   };
 
 export const refreshRoute =

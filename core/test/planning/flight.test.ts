@@ -1,0 +1,136 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { describeLeg, describeTotal, vfrText } from '../../src/planning';
+import { HOUR, MINUTE } from '../../src/time';
+import { BASE_UNITS } from '../../src/units';
+import { NOW } from './fixtures';
+import { brief, FAIR, skipped, tfr } from './routes';
+
+const fogFrom = (at) => `${FAIR} FM${at} 00000KT 1/2SM FG OVC001`;
+const THERE_AND_BACK = { ends: ['KICT', 'KICT'], via: ['KSLN'] };
+
+describe('a stop', () => {
+  const notams = { KSLN: ['!SLN 01/001 SLN AD AP CLSD 2701060000-2701070000'] };
+
+  it('is judged as an airport, and a round trip has one unasked', () => {
+    expect(brief({ ...THERE_AND_BACK, notams }).verdict).toMatchObject({
+      goNoGo: 'NO_GO',
+      summary: expect.stringMatching(/KSLN.* closed/),
+    });
+    expect(brief({ ends: ['KICT', 'KHUT'], via: ['KSLN'], notams }).verdict.goNoGo).toBe('GO');
+  });
+
+  it('delays the rest of the flight, and is judged again on leaving if it is long', () => {
+    const staying = (groundMinutes) =>
+      brief({
+        ...THERE_AND_BACK,
+        route: { stops: [{ index: 1, groundMinutes, refuel: false }] },
+        forecasts: { KSLN: fogFrom('061930') },
+      });
+    expect(staying(20).destination.at).toBe(NOW + (28 + 20 + 46) * MINUTE);
+    expect([staying(20).verdict.goNoGo, staying(240).verdict.goNoGo]).toEqual(['GO', 'NO_GO']);
+  });
+});
+
+it('is CAUTION when the alternate is below minimums', () => {
+  const { verdict } = brief({
+    route: { alternate: 'KHUT' },
+    forecasts: { KHUT: fogFrom('061600') },
+  });
+  expect(verdict).toMatchObject({
+    goNoGo: 'CAUTION',
+    summary: expect.stringMatching(/^Alternate KHUT: /),
+  });
+});
+
+describe('a flight under way', () => {
+  // At 60 kt it is due at 15:46Z.
+  const after = (minutes, changes, underWay = true) =>
+    brief({ tasKt: 60, ...changes }, { now: NOW + minutes * MINUTE, underWay });
+  const isStopped = ({ verdict }) => verdict.goNoGo === 'NO_GO';
+
+  it('keeps its times', () => {
+    const forecasts = { KSLN: `00000KT 1SM BR OVC003 FM061600 ${FAIR}` };
+    expect(after(20, { forecasts }).destination.at).toBe(NOW + 46 * MINUTE);
+    expect([true, false].map((flying) => isStopped(after(20, { forecasts }, flying)))).toEqual([
+      true,
+      false,
+    ]);
+  });
+
+  it('leaves out what it passed more than 15 minutes ago', () => {
+    const fog = { forecasts: { KICT: fogFrom('061530') } };
+    expect([10, 20].map((minutes) => isStopped(after(minutes, fog)))).toEqual([true, false]);
+    const closed = { tfr: tfr('SFC-FL180') };
+    expect([30, 45].map((minutes) => isStopped(after(minutes, closed)))).toEqual([true, false]);
+  });
+
+  it('is a plan for leaving now again, an hour after it was due', () => {
+    expect(after(120, {}).departure.at).toBe(NOW + 2 * HOUR);
+  });
+});
+
+describe('altitudes', () => {
+  const aircraft = { tail: 'N100PF', fuelBurnGph: 9 };
+  const offers = ({ altitudes }, ft) =>
+    altitudes.options
+      .find(({ altitudeFt }) => altitudeFt === ft)
+      .vfr.map((offer) => vfrText(offer, BASE_UNITS));
+
+  it('are not ranked when out of reach by halfway, or above the ceiling', () => {
+    // 14 minutes at 500 ft a minute, from 1,333 ft.
+    expect(brief({ aircraft }).altitudes.bestFt).toBe(7000);
+    expect(skipped(brief({ aircraft }))[9000]).toBe('Not reached by halfway at 500 ft a minute');
+    const low = brief({ aircraft: { ...aircraft, climbFpm: 1500, serviceCeilingFt: 8000 } });
+    expect(skipped(low)[9000]).toBe("Above the aircraft's ceiling (8,000 ft)");
+    expect(low.verdict.goNoGo).toBe('NO_GO');
+  });
+
+  it('have the VFR altitude of the course beside them, if it can be flown', () => {
+    expect(offers(brief(), 9000)).toEqual(['VFR 8,500 ft']);
+    expect(offers(brief({ ends: ['KSLN', 'KICT'] }), 9000)).toEqual(['VFR 9,500 ft']);
+    expect(offers(brief(THERE_AND_BACK), 5000)).toEqual([
+      'VFR 4,500 ft westbound',
+      'VFR 5,500 ft eastbound',
+    ]);
+    const barred = brief({ tfr: tfr('SFC-8700FT MSL') });
+    expect([offers(barred, 9000), offers(barred, 7000)]).toEqual([['VFR 10,500 ft'], []]);
+  });
+
+  it('mark oxygen above 12,500 ft', () => {
+    const marked = brief().altitudes.options.filter(({ oxygen }) => oxygen);
+    expect(Object.fromEntries(marked.map((one) => [one.altitudeFt, one.oxygen]))).toEqual({
+      13_000: 'Oxygen needed after 30 min',
+      15_000: 'Oxygen needed',
+      17_000: 'Oxygen needed',
+    });
+  });
+
+  it('do not pass over a TFR that begins 2 nm from the departure', () => {
+    const { verdict, altitudes } = brief({ tfr: tfr('SFC-5000FT MSL', { at: '374600N0972720W' }) });
+    expect(verdict.reasons).toContainEqual(
+      expect.objectContaining({ level: 'NO_GO', text: expect.stringMatching(/^The climb/) })
+    );
+    expect(altitudes.bestFt).toBeUndefined();
+  });
+});
+
+it('shows legs that add up to the total, and to the time of arrival', () => {
+  const tenths = (text) => Math.round(parseFloat(text) * 10);
+  const minutes = (text) =>
+    60 * Number(/(\d+) h/.exec(text)?.[1] ?? 0) + Number(/(\d+) min/.exec(text)?.[1] ?? 0);
+  const via = ['KHUT', 'KEWK', 'KMPR', 'KEQA'];
+  fc.assert(
+    fc.property(fc.integer({ min: 60, max: 200 }), fc.nat(MINUTE), (tasKt, delay) => {
+      const { navLog, departure, destination } = brief({ via, tasKt, departAt: NOW + delay });
+      const legs = navLog.legs.map((leg) => describeLeg(leg, BASE_UNITS));
+      const total = describeTotal(navLog);
+      const sum = (name, read) => legs.reduce((all, leg) => all + read(leg[name]), 0);
+      expect(sum('distance', tenths)).toBe(tenths(total.distance));
+      expect(sum('fuel', tenths)).toBe(tenths(total.fuel));
+      expect(sum('time', minutes)).toBe(minutes(total.time));
+      expect(destination.at - departure.at).toBe(minutes(total.time) * MINUTE);
+    }),
+    { seed: 17, numRuns: 20 }
+  );
+});
