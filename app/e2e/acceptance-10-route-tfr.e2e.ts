@@ -1,4 +1,5 @@
 import { expect, test } from './support';
+import { TRAINER } from './support/records';
 import { buildRoute, proPilot } from './support/route';
 
 // The demo has made-up terrain.
@@ -10,7 +11,9 @@ test('a TFR on the route is drawn, and its altitudes are not ranked', async ({
 }) => {
   stack.standin.tfrs.set({ lat: 39.33, lon: -104.69, radiusNm: 5, ceilingFt: 13_000 });
   await stack.refresh();
-  const phone = await install({ stored: await proPilot(stack) });
+  // It climbs fast enough to be above the TFR when it gets there.
+  const aircraft = { list: [{ ...TRAINER, climbFpm: 1500 }] };
+  const phone = await install({ stored: { ...(await proPilot(stack)), aircraft } });
   await phone.open();
   await phone.tab('Route').click();
   await buildRoute(phone);
@@ -21,12 +24,12 @@ test('a TFR on the route is drawn, and its altitudes are not ranked', async ({
     'At 13,000 ft the route enters an active TFR'
   );
   for (const feet of [3000, 5000, 7000, 9000, 11_000, 13_000]) {
-    await expect(phone.id(`altitude-${feet}`)).toContainText(/Inside TFR.*Skipped/);
+    await expect(phone.id(`altitude-${feet}`)).toContainText(/Skipped.*Inside TFR/);
   }
   await expect(phone.id(/^altitude-1[57]000/).filter({ hasText: 'gal' })).toHaveCount(2);
   await expect(phone.id(/^altitude-/).first()).toContainText('Best');
 
-  await phone.id('altitude-15000').getByRole('button').click();
+  await phone.id('altitude-15000').getByRole('button').first().click();
   await expect(phone.id('verdict')).toHaveText('CAUTION');
   await expect(phone.id('disclaimer')).toBeVisible();
 });

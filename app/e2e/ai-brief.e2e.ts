@@ -1,6 +1,7 @@
 import { describe } from 'vitest';
 import { dayTime } from '../../server/test/support';
 import { expect, test } from './support';
+import { setWeather } from './support/alerts';
 import { watchOutputs } from './support/actions';
 import { proInstall, redeem } from './support/billing';
 
@@ -85,6 +86,23 @@ test('a model that fails or invents gives a toast, and the decoded view remains'
   await phone.button('Read aloud').click();
   await expect(phone.id('toast')).toContainText('Could not read aloud');
   await expect(phone.button('Read aloud')).toBeVisible();
+});
+
+test('a brief opens with our own reasons, and is refused if it leaves them out', async ({
+  stack,
+  install,
+}) => {
+  await setWeather(stack, 'KDEN', '18005KT 2SM BR OVC008');
+  const phone = await install({ stored: await proInstall(stack) });
+  await phone.open();
+  stack.standin.model.writes(() => 'Skies are clear and there are no hazards.');
+  await phone.button('AI brief').click();
+  await expect(phone.id('toast')).toContainText('left out a reason for the verdict');
+
+  stack.standin.model.writes(() => 'Cloud is at 800 ft, with 2 sm in mist.');
+  await phone.button('AI brief').click();
+  await expect(phone.id('verdict-band')).toContainText('Ceiling 800 ft');
+  await expect(phone.id('narrative')).toHaveText(/^Visibility 2 sm.*Cloud is at 800 ft/);
 });
 
 describe('with no model set up', () => {

@@ -92,6 +92,28 @@ test('a saved route is judged at its own time, and its alert opens it', async ({
   await expect(phone.id('nav-total')).toBeVisible();
 });
 
+test('a new home airport is checked at once, and a check that failed offline on reconnecting', async ({
+  stack,
+  install,
+}) => {
+  await setWeather(stack, 'KCOS', LOW);
+  const phone = await install({ stored: await proInstall(stack) });
+  const tray = await fitTray(phone, 'granted');
+  await phone.open();
+  await phone.openFromMore('Settings');
+  await toggle(phone).click();
+  await checked(phone);
+
+  await phone.setOffline(true);
+  await phone.button('Home airport').click();
+  await phone.field('Search airports').fill('KCOS');
+  await phone.field('Search airports').press('Enter');
+  await expect(phone.id('alerts-failed')).toBeVisible();
+  await phone.setOffline(false);
+  await expect.poll(() => tray.posted).toMatchObject([{ title: 'KCOS: NO-GO' }]);
+  await expect(phone.id('alerts-failed')).toHaveCount(0);
+});
+
 test('alerts need Pro, and stay off when permission is refused', async ({ stack, install }) => {
   await setWeather(stack, 'KDEN', LOW);
   const phone = await install();

@@ -25,11 +25,12 @@ test('the departure is read back in both zones, and an edit replaces its saved r
   await buildRoute(phone, { 'Departure time': '', Date: '' });
   await phone.button('Save route').click();
   await phone.id('replace-route').getByRole('button').click();
-  await phone.id('altitude-15000').getByRole('button').click();
+  await phone.button('VFR 11,500 ft').click();
   await phone.button('Save route').click();
   await phone.button('Save as a new route').click();
   await back();
-  await expect(phone.id('saved-route')).toHaveText([/now · 13,000 ft/, /now · 15,000 ft/]);
+  await expect(phone.id('saved-route')).toHaveText([/now · 13,000 ft/, /now · 11,500 ft/]);
+  await expect(phone.field('Cruise altitude')).toHaveValue('11500');
 
   await phone.id('saved-route').getByRole('button').first().click();
   await expect(phone.button('Remove from saved routes')).toBeVisible();
@@ -53,7 +54,7 @@ test('a route left on screen stops being GO, and never calls old data fresh', as
   await phone.page.route('**/*', (route) =>
     route.request().resourceType() === 'xhr' ? undefined : route.fallback()
   );
-  await phone.page.clock.fastForward(90 * MINUTE);
+  await phone.page.clock.fastForward(110 * MINUTE);
   await expect(phone.id('verdict')).toHaveText('INCOMPLETE');
   await expect(phone.id(/^warning-/).last()).toContainText(/1 h \d+ min ago/);
 

@@ -41,7 +41,7 @@ describe('the text of a card', () => {
 
   test('counts no TFR that is for drones alone', () => {
     const tfrs = [
-      '!FDC 7/0300 ZDV CO..AIRSPACE TEST, CO..UAS OPS ARE PROHIBITED WI AN AREA DEFINED AS 5NM RADIUS OF 394000N1045000W SFC-400FT AGL. 2703100000-2703110000',
+      '!FDC 7/0300 ZDV CO..AIRSPACE TEST, CO..UAS OPS ARE PROHIBITED WI AN AREA DEFINED AS 5NM RADIUS OF 380000N0980000W SFC-400FT AGL. 2703100000-2703110000',
     ];
     const text = shareText(airportDocument({ tfrs }));
     expect(text).toContain('1 notice for drones');

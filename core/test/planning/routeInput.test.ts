@@ -78,8 +78,18 @@ describe('a departure, typed at 08:00 in Denver', () => {
     ['6am', '', '2027-01-07T13:00Z'],
     ['0900', 'tomorrow', '2027-01-07T16:00Z'],
     ['0100 Z', '1/9/27', '2027-01-09T01:00Z'],
+    ['0900', 'Jan 7', '2027-01-07T16:00Z'],
+    ['0900', 'Thu 7th January', '2027-01-07T16:00Z'],
+    ['0900', '1/13', '2027-01-13T16:00Z'],
+    ['0900', '13.1.', '2027-01-13T16:00Z'],
   ])('reads "%s" "%s"', (time, date, iso) => {
     expect(read(time, date)).toEqual({ at: Date.parse(iso) });
+  });
+
+  it('takes a date with no year as the next one, and asks if it could be two', () => {
+    const at = (date, now) => readDeparture({ time: '1400Z', date }, 'UTC', Date.parse(now));
+    expect(at('Jan 2', '2026-12-28')).toEqual({ at: Date.parse('2027-01-02T14:00Z') });
+    expect(at('6/7', '2027-06-07T14:30Z')).toMatchObject({ field: 'date' });
   });
 
   it("takes today and tomorrow as the pilot's own days, also with a Zulu time", () => {
