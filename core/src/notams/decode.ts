@@ -1,12 +1,8 @@
 import type { Instant, TimeSpan } from '../time';
 import { formatNumber } from '../units';
 import { readNotamFields } from './fields';
-import { classify, isProcedure } from './meaning/classify';
-import { readClosures, unreadClosure } from './meaning/closures';
-import { readObstacle } from './meaning/obstacle';
-import { readOutage } from './meaning/outage';
-import { readRunwayConditions } from './meaning/runwayConditions';
-import { saysClosed } from './meaning/screening';
+import { unreadClosure } from './meaning/closures';
+import { meaningOf, noMeaning } from './meaning/read';
 import { readSchedule } from './schedule/read';
 import type { KnownFields, Notam, Schedule } from './types';
 
@@ -14,24 +10,6 @@ import type { KnownFields, Notam, Schedule } from './types';
 export const MAX_NOTAM_LENGTH = 100_000;
 const TOO_LONG = `The notice is longer than ${formatNumber(MAX_NOTAM_LENGTH)} characters, and was not decoded.`;
 const HEADING_LENGTH = 400;
-
-type Meaning = Pick<Notam, 'type' | 'closures' | 'runwayConditions' | 'outage' | 'obstacle'>;
-const noMeaning = (): Meaning => ({ type: 'OTHER', closures: [], runwayConditions: [] });
-
-function meaningOf(body: string, format: Notam['format'], qCode?: string): Meaning {
-  if (isProcedure(body) && !qCode?.endsWith('LC')) return noMeaning();
-  if (body.startsWith('OBST ') && !saysClosed(body)) {
-    return { type: 'OBSTACLE', closures: [], runwayConditions: [], obstacle: readObstacle(body) };
-  }
-  const closures = readClosures(body, qCode);
-  const runwayConditions = readRunwayConditions(body);
-  const classified = classify(body, closures, { usesKeywords: format !== 'icao', qCode });
-  const type = runwayConditions.length > 0 && classified !== 'CLOSURE' ? 'RUNWAY' : classified;
-  if (type === 'OBSTACLE')
-    return { type, closures, runwayConditions, obstacle: readObstacle(body) };
-  const outage = type === 'CLOSURE' || type === 'RESTRICTION' ? undefined : readOutage(body);
-  return { type, closures, runwayConditions, outage };
-}
 
 /**
  * The FAA's field has two spellings in one ("Daily:SS-SR~DLY SS-SR"), and can lack the hours that
@@ -50,14 +28,15 @@ function scheduleOf(field = '', inText = '', validity: TimeSpan): Schedule | und
 /** Decodes one notice in any format. Never throws. */
 export function decodeNotam(raw: string, now: Instant, known: KnownFields = {}): Notam {
   const isTooLong = raw.length > MAX_NOTAM_LENGTH;
-  const fields = readNotamFields(isTooLong ? raw.slice(0, HEADING_LENGTH) : raw);
+  const fields = readNotamFields(isTooLong ? raw.slice(0, HEADING_LENGTH) : raw, now);
   const { body, format, qCode, cancellation } = fields;
-  const meaning = cancellation || isTooLong ? noMeaning() : meaningOf(body, format, qCode);
   const start = known.start ?? fields.start;
   const end = known.end === undefined ? fields.end : (known.end ?? undefined);
   // An end before the start is a typo, and must not hide the notice.
   const effectiveTo = start !== undefined && end !== undefined && end < start ? undefined : end;
   const effectiveFrom = start ?? now;
+  const validity = { from: effectiveFrom, to: effectiveTo ?? Infinity };
+  const meaning = cancellation || isTooLong ? noMeaning() : meaningOf(fields, validity);
   // Spelt out field by field: spreading the parts took a third of the time of decoding.
   return {
     id: known.id ?? fields.id,
@@ -71,10 +50,7 @@ export function decodeNotam(raw: string, now: Instant, known: KnownFields = {}):
     effectiveTo,
     estimatedEnd: effectiveTo !== undefined && (known.estimated ?? fields.estimated),
     undated: start === undefined || undefined,
-    schedule: scheduleOf(known.schedule, fields.scheduleText, {
-      from: effectiveFrom,
-      to: effectiveTo ?? Infinity,
-    }),
+    schedule: scheduleOf(known.schedule, fields.scheduleText, validity),
     cancellation,
     supersedes: fields.supersedes,
     parts: fields.parts,
@@ -84,6 +60,8 @@ export function decodeNotam(raw: string, now: Instant, known: KnownFields = {}):
     closures: isTooLong ? [unreadClosure()] : meaning.closures,
     runwayConditions: meaning.runwayConditions,
     outage: meaning.outage,
+    unlit: meaning.unlit,
+    toRead: meaning.toRead,
     obstacle: meaning.obstacle,
     refused: isTooLong ? TOO_LONG : undefined,
   };

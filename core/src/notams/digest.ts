@@ -83,9 +83,17 @@ export function digest(notams: Notam[], now: Instant): Notam[] {
       withdrawn.add(numberKey(notam, notam.supersedes));
     } else if (notam.cancellation && notam.id) withdrawn.add(numberKey(notam, notam.id));
   }
+  const snowtams = all.filter(({ format }) => format === 'snowtam');
+  const hasSuccessor = (old: Notam) =>
+    old.format === 'snowtam' &&
+    snowtams.some(
+      ({ location, effectiveFrom }) =>
+        location === old.location && effectiveFrom > old.effectiveFrom && effectiveFrom <= now
+    );
   const isCurrent = (notam: Notam) =>
     !notam.cancellation &&
     !hasExpired(notam, now) &&
+    !hasSuccessor(notam) &&
     (withdrawn.size === 0 || !withdrawn.has(numberKey(notam, notam.id)));
   return withoutDuplicates(all.filter(isCurrent)).sort(inDigestOrder);
 }

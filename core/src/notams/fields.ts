@@ -1,7 +1,9 @@
+import type { Instant } from '../time';
 import { hasParts, joinParts } from './parts';
 import { readPosition } from './position';
 import { matchesIn } from './regex';
 import { splitTrailingSchedule } from './schedule/trailing';
+import { isSnowtam, readSnowtam } from './snowtam';
 import { readTimestamp } from './timestamp';
 import { oneLine, normalizeNotam } from './normalize';
 import type { NotamFields, Notam } from './types';
@@ -127,8 +129,9 @@ function readOne(text: string): NotamFields {
 }
 
 /** Reads the heading, times and schedule of a notice in any format, and joins its parts. */
-export function readNotamFields(raw: string): NotamFields {
+export function readNotamFields(raw: string, now: Instant): NotamFields {
   const text = normalizeNotam(raw);
+  if (isSnowtam(text)) return readSnowtam(oneLine(text), now);
   const fields = hasParts(text) ? joinParts(text, readOne) : readOne(text);
   if (fields.body.endsWith('ED') && REPEATED_AND_CANCELLED.test(fields.body)) {
     fields.cancellation = true;

@@ -1,5 +1,6 @@
 import { formatOf } from './fields';
 import { oneLine, normalizeNotam } from './normalize';
+import { isSnowtam, SNOWTAM_HEADING } from './snowtam';
 import { isWebListing, LISTING_HEADING } from './webListing';
 
 const HEADING = new RegExp(
@@ -8,6 +9,7 @@ const HEADING = new RegExp(
     String.raw`\(?\b([A-Z]\d{1,5}/\d\d|\d\d/\d{3})\s{1,4}NOTAM[NRC]\b`,
     String.raw`^(?!RWY|RSC|TWY)[A-Z]\w{2,3} (\d\d/\d{3}) \w{3,4} (?=[A-Z])`,
     `^${LISTING_HEADING}`,
+    `^${SNOWTAM_HEADING}`,
   ].join('|'),
   'gim'
 );
@@ -16,7 +18,12 @@ const BARE_MESSAGE = /^(?:\w{3,4} )?(?:RWY \d|TWY [A-Z]|APRON |AD AP |OBST |(?:A
 /** Whether the text opens as a notice does, with or without its heading. */
 export function looksLikeNotam(text: string): boolean {
   const opening = oneLine(normalizeNotam(text.slice(0, 400)));
-  return formatOf(opening) !== 'bare' || isWebListing(opening) || BARE_MESSAGE.test(opening);
+  return (
+    formatOf(opening) !== 'bare' ||
+    isWebListing(opening) ||
+    isSnowtam(opening) ||
+    BARE_MESSAGE.test(opening)
+  );
 }
 
 /** Cuts pasted text into notices. The parts of one notice stay together, and no text is lost. */

@@ -27,14 +27,24 @@ export interface KnownFields {
 /** What a closure means to the pilot of a light aircraft who wants to take off or land. */
 export type Applicability = 'closed' | 'mayApply' | 'doesNotApply';
 
-export interface Closure {
+/** The runways that a notice names. With no ends and not all, it says "the runway" and no more. */
+export interface RunwayScope {
+  /** As `runwayEndKey` spells them: `['08', '26']`. */
+  runwayEnds: string[];
+  /** "ALL RWY": `runwayEnds` is empty. */
+  allRunways?: boolean;
+  /** "GRASS RWY 08/26" is not the paved runway of that number. */
+  surface?: 'paved' | 'unpaved';
+}
+
+export interface Closure extends RunwayScope {
   /** `unknown`: the notice closes something, and what could not be read. It always may apply. */
   subject: 'airport' | 'runway' | 'taxiway' | 'apron' | 'facility' | 'unknown';
   applies: Applicability;
-  /** The runway ends that are closed, as `runwayEndKey` spells them: `['08', '26']`. */
-  runwayEnds: string[];
-  /** "ALL RWY CLSD": `runwayEnds` is empty. */
-  allRunways?: boolean;
+  /** It binds only flights at night, or only those under instrument rules. */
+  onlyFor?: 'night' | 'instrument';
+  /** It binds only outside these opening hours. */
+  openHours?: Schedule;
   /** What is closed, as written: "TWY K BTN RWY 13/31 AND TWY B". */
   what: string;
   /** The part that is closed, as written: "W 1000FT". */
@@ -49,16 +59,20 @@ export interface Closure {
   limitation?: string;
 }
 
-export interface RunwayCondition {
-  /** As `runwayEndKey` spells them. A report made from one end holds for the whole runway. */
-  runwayEnds: string[];
+export type CoverKind = 'ice' | 'slush' | 'water' | 'snow' | 'mud' | 'soft' | 'slippery';
+
+/** A report made from one end holds for the whole runway, and names both. */
+export interface RunwayCondition extends RunwayScope {
   /** A code for each third, from 0 (closed) to 6 (dry). Empty when the report gives none. */
   codes: number[];
-  /** The lowest code, or the one that the reported braking action stands for if that is lower.
-   * With neither, the one that the reported ice, slush or snow stands for. */
+  /** The lowest code that is reported, or that the braking, friction or cover stands for. */
   worstCode?: number;
   /** "GOOD", "MEDIUM TO POOR", "NIL". */
   brakingAction?: string;
+  /** The lowest coefficient, such as 0.25. */
+  friction?: number;
+  /** The worst of what covers over a quarter of it, where no codes are given. */
+  cover?: CoverKind;
 }
 
 /** Equipment or a service that is out. */
@@ -121,7 +135,7 @@ export interface Notam {
   text: string;
   /** The message alone, on one line, without the heading, schedule and times. */
   body: string;
-  format: 'domestic' | 'fdc' | 'icao' | 'bare';
+  format: 'domestic' | 'fdc' | 'icao' | 'snowtam' | 'bare';
   /** The time of decoding when `undated`. */
   effectiveFrom: Instant;
   /** Absent when permanent or not stated. */
@@ -145,6 +159,10 @@ export interface Notam {
   closures: Closure[];
   runwayConditions: RunwayCondition[];
   outage?: Outage;
+  /** The runways whose edge lights are out. */
+  unlit?: RunwayScope;
+  /** It is about the airport or a runway, and is not known to be routine. */
+  toRead?: boolean;
   obstacle?: Obstacle;
   /** Why the notice was not decoded, as a sentence for the pilot. */
   refused?: string;

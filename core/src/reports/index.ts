@@ -1,8 +1,11 @@
 export type * from './types';
 export { flightCategory, worstCategory } from './category';
 export { clockNear, timeNear } from './dates';
+export { colourStatesOf, type ColourState } from './colourStates';
 export { densityAltitudeFt, relativeHumidity, temperatureSpreadC } from './derived';
 export { hourlyCategories, periodCategory, possibleConditions } from './forecast';
+export { DEPOSITS, runwayStatesOf } from './groups/runway';
+export { colourText } from './groups/supplementary';
 export { decodeMetar } from './metar';
 export { weatherText } from './plain/elements';
 export { describeMetar } from './plain/metar';

@@ -196,6 +196,17 @@ export interface RunwayVisualRange {
   span: Span;
 }
 
+/** A METAR's runway state group, in its code figures. Each is absent when it is not reported. */
+export interface RunwayState {
+  /** "24L", or "ALL". */
+  runway?: string;
+  deposit?: number;
+  extent?: number;
+  depth?: number;
+  friction?: number;
+  span: Span;
+}
+
 export interface Measurement {
   value: number;
   span: Span;

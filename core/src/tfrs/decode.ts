@@ -37,8 +37,8 @@ function areasInText(body: string, validity: TimeSpan, schedule?: string): TextA
 }
 
 /** The file's structured fields win over its text. */
-function assemble(text: string, file?: XmlNotice): Tfr {
-  const fields = readNotamFields(text);
+function assemble(text: string, now: Instant, file?: XmlNotice): Tfr {
+  const fields = readNotamFields(text, now);
   const body = fields.body.toUpperCase();
   const stated: TimeSpan = {
     from: file?.dateEffective ?? fields.start ?? -Infinity,
@@ -81,7 +81,7 @@ function assemble(text: string, file?: XmlNotice): Tfr {
   };
 }
 
-function decodeXml(xml: string): Tfr | TfrDecodeError {
+function decodeXml(xml: string, now: Instant): Tfr | TfrDecodeError {
   if (xml.length > MAX_TFR_XML_LENGTH) return tooLarge(MAX_TFR_XML_LENGTH);
   if (/<!(?:DOCTYPE|ENTITY)/i.test(xml)) {
     return { refused: 'entities', message: 'XML with a document type or entities is not read.' };
@@ -89,22 +89,19 @@ function decodeXml(xml: string): Tfr | TfrDecodeError {
   const file = parseNotice(xml);
   if (!file) return { refused: 'unreadable', message: 'This is not a whole FAA TFR file.' };
   const text = file.txtDescrUSNS ?? file.txtDescrTraditional ?? '';
-  return text.length > MAX_NOTAM_LENGTH ? tooLarge(MAX_NOTAM_LENGTH) : assemble(text, file);
+  return text.length > MAX_NOTAM_LENGTH ? tooLarge(MAX_NOTAM_LENGTH) : assemble(text, now, file);
 }
 
-function decodeText(text: string): Tfr | TfrDecodeError {
+function decodeText(text: string, now: Instant): Tfr | TfrDecodeError {
   if (text.length > MAX_NOTAM_LENGTH) return tooLarge(MAX_NOTAM_LENGTH);
-  const tfr = assemble(text);
+  const tfr = assemble(text, now);
   return RESTRICTS.test(tfr.text) || INSTRUCTS.test(tfr.text)
     ? tfr
     : { refused: 'unreadable', message: 'This text does not describe a flight restriction.' };
 }
 
-/**
- * Reads the FAA's XML file for a TFR, or its NOTAM text alone. It is called like every other
- * decoder, but a TFR's times carry their year, so the result is the same at any time.
- */
-export function decodeTfr(raw: string, _now: Instant): Tfr | TfrDecodeError {
+/** Reads the FAA's XML file for a TFR, or its NOTAM text alone. */
+export function decodeTfr(raw: string, now: Instant): Tfr | TfrDecodeError {
   const text = raw.trim();
-  return /^<(?!pre>)/i.test(text) ? decodeXml(text) : decodeText(text);
+  return /^<(?!pre>)/i.test(text) ? decodeXml(text, now) : decodeText(text, now);
 }

@@ -2,13 +2,18 @@ import type { Airport, Runway, RunwayEnd } from '../airports/types';
 import { toRadians, wrapDegrees } from '../geo';
 import {
   activeSpans,
-  closesRunwayEnd,
+  namesRunwayEnd,
   notamStatus,
-  runwayEndKey,
+  scheduleSpans,
+  surfaceIn,
+  WORST_USABLE_CODE,
   type Closure,
   type Notam,
+  type RunwayCondition,
+  type RunwayScope,
 } from '../notams';
-import type { Wind } from '../reports';
+import type { Note, Report, Wind } from '../reports';
+import { nightSpans } from '../sun';
 import { spanContains, type Instant, type TimeSpan } from '../time';
 import type { AirportBriefing } from './briefing';
 import { firstOfEach } from './levels';
@@ -46,56 +51,111 @@ export interface RunwayWind extends EndState {
   /** Absent when the wind's direction or the runway's heading is unknown. */
   components?: WindComponents;
   best: boolean;
+  /** By a notice, or by snow in the METAR. */
+  closed: boolean;
 }
 
-export const WORST_USABLE_CODE = 3;
+const isGliderOrUltralight = ({ ident }: Runway) => /\d[GU]\b/.test(ident);
 
-export const landRunways = (airport: Airport): Runway[] =>
-  airport.runways.filter((runway) => !runway.notForLandplanes);
+/** Glider and ultralight strips count only at a field that has nothing else. */
+export function landRunways(airport: Airport): Runway[] {
+  const runways = airport.runways.filter((runway) => !runway.notForLandplanes);
+  return runways.every(isGliderOrUltralight)
+    ? runways
+    : runways.filter((one) => !isGliderOrUltralight(one));
+}
 
 export const isOpen = (state: EndState): boolean => state.closedBy.length === 0;
 
 export const hasNoOpenEnd = ({ ends }: Phase): boolean => ends.length > 0 && !ends.some(isOpen);
 
-/** The lowest condition code that a notice reports for a runway. */
-export function conditionCode(notam: Notam, runway: Runway): number {
-  const keys = runway.ends.map((end) => runwayEndKey(end.ident));
-  return notam.runwayConditions
-    .filter(({ runwayEnds }) => runwayEnds.some((key) => keys.includes(key)))
-    .reduce((lowest, { worstCode = Infinity }) => Math.min(lowest, worstCode), Infinity);
-}
-
-function stateOf(runway: Runway, end: RunwayEnd, notams: Notam[], inDoubt: Notam[]): EndState {
-  const closes = (notam: Notam) =>
-    conditionCode(notam, runway) === 0 ||
-    notam.closures.some(
-      (closure) => closure.applies === 'closed' && closesRunwayEnd(closure, end.ident)
-    );
-  const touches = (notam: Notam) =>
-    conditionCode(notam, runway) <= WORST_USABLE_CODE ||
-    notam.closures.some(
-      (closure) =>
-        closure.applies !== 'doesNotApply' &&
-        runway.ends.some(({ ident }) => closesRunwayEnd(closure, ident))
-    );
-  const closedBy = notams.filter((notam) => !inDoubt.includes(notam) && closes(notam));
-  const limitedBy = notams.filter((notam) => !closedBy.includes(notam) && touches(notam));
-  return { runway, end, closedBy, limitedBy };
-}
+export const isSlippery = ({ worstCode = Infinity }: RunwayCondition): boolean =>
+  worstCode <= WORST_USABLE_CODE;
 
 export const mayMatter = ({ subject, applies }: Closure): boolean =>
   applies !== 'doesNotApply' && ['airport', 'runway', 'unknown'].includes(subject);
 
+export const snowClosureIn = ({ notes, remarks }: Report): Note | undefined =>
+  [...notes, ...remarks].find(({ kind }) => kind === 'closedBySnow');
+
+const isUnnamed = (scope: RunwayScope) => scope.runwayEnds.length === 0 && !scope.allRunways;
+
+/** How surely a notice means this runway. "RWY CLSD" is sure only where there is one. */
+export function reachOf(
+  scope: RunwayScope,
+  runway: Runway,
+  airport: Airport
+): 'sure' | 'maybe' | undefined {
+  const isNamed = isUnnamed(scope) || runway.ends.some(({ ident }) => namesRunwayEnd(scope, ident));
+  if (!isNamed) return undefined;
+  const surface = scope.surface && surfaceIn(runway.surface ?? '');
+  if (scope.surface === 'unpaved' && surface === 'paved') return undefined;
+  const isOneOfSeveral = isUnnamed(scope) && landRunways(airport).length > 1;
+  return surface !== scope.surface || isOneOfSeveral ? 'maybe' : 'sure';
+}
+
+type Place = Pick<EndState, 'runway' | 'end'>;
+
+function closes({ closures, runwayConditions }: Notam, { runway, end }: Place, airport: Airport) {
+  const isMeant = (scope: RunwayScope) => reachOf(scope, runway, airport) === 'sure';
+  return (
+    runwayConditions.some((one) => one.worstCode === 0 && isMeant(one)) ||
+    closures.some(
+      (one) =>
+        one.applies === 'closed' &&
+        (one.subject === 'airport' ||
+          (one.subject === 'runway' &&
+            isMeant(one) &&
+            (isUnnamed(one) || namesRunwayEnd(one, end.ident))))
+    )
+  );
+}
+
+const limits = ({ closures, runwayConditions }: Notam, { runway }: Place, airport: Airport) =>
+  [...runwayConditions.filter(isSlippery), ...closures.filter(mayMatter)].some((scope) =>
+    reachOf(scope, runway, airport)
+  );
+
+/** Every notice that closes this end, whenever it is in force. */
+export const closersOf = (place: Place, { notams, airport }: AirportBriefing): Notam[] =>
+  notams.filter((notam) => closes(notam, place, airport));
+
+function stateOf(place: Place, notams: Notam[], inDoubt: Notam[], airport: Airport): EndState {
+  const closedBy = notams.filter((one) => !inDoubt.includes(one) && closes(one, place, airport));
+  const limitedBy = notams.filter((one) => !closedBy.includes(one) && limits(one, place, airport));
+  return { ...place, closedBy, limitedBy };
+}
+
 const concernsLanding = (notam: Notam) =>
-  notam.runwayConditions.some(({ worstCode = Infinity }) => worstCode <= WORST_USABLE_CODE) ||
-  notam.closures.some(mayMatter);
+  notam.runwayConditions.some(isSlippery) || notam.closures.some(mayMatter);
+
+/** The parts of `span` in which a closure binds: at night, outside the opening hours, or throughout. */
+function bindingSpans(
+  { onlyFor, openHours }: Closure,
+  span: TimeSpan,
+  airport: Airport
+): TimeSpan[] {
+  if (onlyFor === 'night') return nightSpans(airport, span);
+  if (!openHours || openHours.problem) return [span];
+  const open = scheduleSpans(openHours, span, airport);
+  return [...open, { from: span.to }]
+    .map(({ from }, at) => ({ from: open[at - 1]?.to ?? span.from, to: from }))
+    .filter(({ from, to }) => from < to);
+}
+
+const spansOf = (notam: Notam, span: TimeSpan, airport: Airport) =>
+  activeSpans(notam, span, airport).flatMap((active) =>
+    notam.runwayConditions.some(isSlippery)
+      ? active
+      : notam.closures.filter(mayMatter).flatMap((one) => bindingSpans(one, active, airport))
+  );
 
 export function phasesOver({ airport, notams }: AirportBriefing, span: TimeSpan): Phase[] {
   const runways = landRunways(airport);
   const hasUnnamed = runways.some(({ ends }) => ends.length === 0);
   const timed = notams
     .filter(concernsLanding)
-    .map((notam) => ({ notam, spans: activeSpans(notam, span, airport) }));
+    .map((notam) => ({ notam, spans: spansOf(notam, span, airport) }));
   const edges = timed.flatMap(({ spans }) => spans.flatMap(({ from, to }) => [from, to]));
   const cuts = [...new Set([span.from, span.to, ...edges])].sort((a, b) => a - b);
 
@@ -108,7 +168,7 @@ export function phasesOver({ airport, notams }: AirportBriefing, span: TimeSpan)
       (notam) => notamStatus(notam, from, airport).state === 'possiblyInForce'
     );
     const ends = runways.flatMap((runway) =>
-      runway.ends.map((end) => stateOf(runway, end, inForce, inDoubt))
+      runway.ends.map((end) => stateOf({ runway, end }, inForce, inDoubt, airport))
     );
     return { from, to, notams: inForce, inDoubt, ends, hasUnnamed };
   });
@@ -178,5 +238,10 @@ export function runwayWinds(briefing: AirportBriefing, at: Instant, wind?: Wind)
   // A calm or variable wind favours no runway.
   const best = ranked[0]?.components.headwindKt === undefined ? undefined : ranked[0];
   const each = firstOfEach([...ranked, ...others], ({ runway }) => runway);
-  return each.map((state) => ({ ...state, best: state === best }));
+  const isSnowedIn = briefing.metar !== undefined && snowClosureIn(briefing.metar) !== undefined;
+  return each.map((state) => ({
+    ...state,
+    best: state === best && !isSnowedIn,
+    closed: isSnowedIn || !isOpen(state),
+  }));
 }

@@ -29,6 +29,8 @@ type ReasonTopic =
   | 'minimums'
   | 'closure'
   | 'runwayCondition'
+  /** Lights, fuel, approaches, or a notice that is left for the pilot to read. */
+  | 'notice'
   | 'tfr'
   /** A SIGMET, a CWA, a G-AIRMET or a pilot report. */
   | 'advisory'

@@ -66,8 +66,6 @@ test.each([
 ])('"%s" closes the airport', (message) => expect(effects(icao(message))).toBe('airport closed'));
 
 test.each([
-  ['AD NOT AVBL AS ALTN', 'QFAAU'],
-  ['AD NOT AVBL FOR DIVERSIONS', 'QFALT'],
   ['FIREFIGHTING U/S', 'QFAAS'],
   ['ATIS EXETER AIRPORT U/S', 'QXXXX'],
   ['TKOF NOT PERMITTED FM TWY A', 'QFAXX'],
@@ -82,18 +80,22 @@ test.each([
 ])('"%s" closes neither', (message, code) => expect(effects(icao(message, { code }))).toBe(''));
 
 test.each([
-  ['AD NOT AVBL FOR AEROBATICS', 'QXXXX', 'airport mayApply'],
   ['AD CLSD. CLOSURE TIMES: DAILY 1800-2000', 'QXXXX', 'airport mayApply'],
   ['RWY LGT U/S. AD NOT AVBL AT NIGHT', 'QLRAS', 'airport mayApply'],
   ['TWY A CLSD AS WELL AS RWY 08/26', 'QXXXX', '08,26 mayApply'],
   ['RWY 08/26 CLSD, TAX CANCELLED', 'QXXXX', '08,26 mayApply'],
-  ['RWY 08/26 OUT OF ACTION', 'QMRAU', 'unknown mayApply'],
+  ['RWY 08/26 OUT OF ACTION', 'QMRAU', '08,26 mayApply'],
 ])('"%s" may close something', (message, code, expected) =>
   expect(effects(icao(message, { code }))).toBe(expected)
 );
 
+test('a closure to other kinds of flying does not apply', () =>
+  expect(effects(icao('AD NOT AVBL FOR AEROBATICS'))).toBe('airport doesNotApply'));
+
 describe('limits on use', () => {
   test.each([
+    ['AD NOT AVBL AS ALTN', 'airport doesNotApply'],
+    ['AD NOT AVBL FOR DIVERSIONS', 'airport doesNotApply'],
     ['AD AP PPR', 'airport mayApply'],
     ['AD AP OFFICIAL BUSINESS ONLY', 'airport mayApply'],
     ['AD RESERVED FOR BASED ACFT', 'airport mayApply'],

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { closesRunwayEnd } from '../../src/notams';
+import { namesRunwayEnd } from '../../src/notams';
 import { domestic, effects, icao } from './notices';
 
 describe('U.S. notices', () => {
@@ -82,8 +82,8 @@ describe('free text', () => {
     ['AD CLSD FOR VFR FLT', 'airport mayApply'],
     ['AD CLSD AT NIGHT', 'airport mayApply'],
     ['AD CLSD FOR AN AIR DISPLAY 1400Z-1600Z', 'airport mayApply'],
-    ['DUE TO APRON WORKS AD CLSD', 'airport mayApply'],
-    ['DUE TO STAFF SHORTAGE AT TWR AD CLSD', 'airport mayApply'],
+    ['DUE TO APRON WORKS AD CLSD', 'airport closed'],
+    ['DUE TO STAFF SHORTAGE AT TWR AD CLSD', 'airport closed'],
     ['ALL LDG AND TKOF PROHIBITED', 'airport closed'],
     ['LDG RWY 08 NOT PERMITTED', '08 mayApply'],
     ['RWY 08/26 (FUEL SPILL) CLSD', '08,26 mayApply'],
@@ -105,9 +105,9 @@ describe('free text', () => {
     ['RWY 08/26 AVBL FOR TAX ONLY', '08,26 closed'],
     ['RWY 08/26 BLOCKED BY DISABLED ACFT', '08,26 mayApply'],
     ['RWY 08/26 CLSD EXC TAX DLY 0400-1000 CONST', '08,26 mayApply'],
-    ['ALL FLT OPS SUSPENDED', 'airport mayApply'],
+    ['ALL FLT OPS SUSPENDED', 'airport closed'],
     ['SNOCLO', 'airport closed'],
-    ['GRASS RWY 08/26 CLSD', '08,26 mayApply'],
+    ['GRASS RWY 08/26 CLSD', '08,26 closed'],
     ['CLSD RWY 08/26', '08,26 closed'],
     ['CLOSURE OF RWY 08/26 FOR MAINT', '08,26 mayApply'],
     ['THE FLW ARE CLSD: TWY A, RWY 08/26', '08,26 closed'],
@@ -116,7 +116,7 @@ describe('free text', () => {
     ['TWY A CLSD BTN TWY B AND RWY 13, RWY 08/26 CLSD', '08,26 closed'],
     ['TWY A BTN TWY B AND TWY C AND RWY 08/26 CLSD', '08,26 closed'],
     ['TWY A CLSD BTN TWY B AND TWY C RWY 08/26 CLSD', '08,26 closed'],
-    ['DUE TO WIP ON TWY A RWY 08/26 CLSD', '08,26 mayApply'],
+    ['DUE TO WIP ON TWY A RWY 08/26 CLSD', '08,26 closed'],
     ['RWY 08/26 CLSD TWY A CLSD', '08,26 closed'],
     ['RWY 13/31 OPN, RWY 08/26 CLSD', '08,26 closed'],
     ['RWY 08/26 NOT AVBL, TWY A CLSD', '08,26 closed'],
@@ -130,7 +130,7 @@ describe('free text', () => {
 
   test('a Q-code that says closed is believed when the text cannot be read', () => {
     expect(effects(icao('AERODROME FERME', { code: 'QFALC' }))).toBe('airport mayApply');
-    expect(effects(icao('PISTE 08/26 FERMEE', { code: 'QMRLC' }))).toBe('unknown mayApply');
+    expect(effects(icao('BANE 08/26 STENGT', { code: 'QMRLC' }))).toBe('unknown mayApply');
   });
 
   test('a cancellation that repeats the closure closes nothing', () => {
@@ -141,9 +141,9 @@ describe('free text', () => {
 
 test("a notice's runways compare with the directory's", () => {
   const [closure] = domestic('RWY 8L/26R CLSD').closures;
-  const closes = ['08L', '8l', '26R', '08R', '08'].map((end) => closesRunwayEnd(closure, end));
+  const closes = ['08L', '8l', '26R', '08R', '08'].map((end) => namesRunwayEnd(closure, end));
   expect(closes).toEqual([true, true, true, false, false]);
-  expect(closesRunwayEnd(domestic('RWY ALL CLSD').closures[0], '17')).toBe(true);
+  expect(namesRunwayEnd(domestic('RWY ALL CLSD').closures[0], '17')).toBe(true);
 });
 
 describe('runway conditions', () => {

@@ -55,7 +55,7 @@ test.each([
 );
 
 test('a headline does not state a doubtful closure as a fact', () => {
-  expect(headline(icao('FERME', { code: 'QFALC' }), wording, NOW)).toBe(
+  expect(headline(icao('STENGT', { code: 'QFALC' }), wording, NOW)).toBe(
     'Airport may be closed: read the notice'
   );
 });

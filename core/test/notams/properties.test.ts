@@ -44,7 +44,7 @@ test('no words after "CLSD" hide a runway closure, unless they name a size', () 
       wordsOf('EXC TO FOR DUE TAX PPR ACFT TWY A RWY 17 BTN AND WHEN CLSD TFC NOT , .'),
       (terms) => {
         const { closures } = domestic(`RWY 08/26 CLSD ${terms}`);
-        const closure = closures.find((one) => notams.closesRunwayEnd(one, '8'));
+        const closure = closures.find((one) => notams.namesRunwayEnd(one, '8'));
         expect(['closed', 'mayApply']).toContain(closure?.applies);
       }
     ),

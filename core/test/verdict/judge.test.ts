@@ -98,7 +98,9 @@ describe('reasons', () => {
     expect(summaryOf('3/3/3 100 PCT DRY SN')).toBe(
       'Runway 09/27 is reported slippery, with condition code 3 of 6.'
     );
-    expect(summaryOf('ICE BA POOR')).toBe('Runway 09/27 is reported slippery.');
+    expect(summaryOf('ICE BA POOR')).toBe(
+      'Runway 09/27 is reported slippery, with ice and braking action poor.'
+    );
   });
 
   test('note a crosswind that is over the limit only as the wind swings', () => {

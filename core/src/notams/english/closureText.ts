@@ -2,6 +2,7 @@ import { TIME_WORDS } from '../meaning/terms';
 import type { Closure } from '../types';
 import { withCapital } from '../../units';
 import { expandContractions, expandPhrase } from './expand';
+import { shortened } from './shortened';
 
 /** Longer terms are free text, which does not fit in a headline. */
 const LONGEST_TERM = 60;
@@ -13,7 +14,9 @@ const bracketed = (text: string) => `(${expandPhrase(text).replace(/^\(([^()]*)\
 export function closureTextWithTime(closure: Closure, when: string): string {
   const { subject, applies, what, part, to, except, proviso, limitation } = closure;
   if (limitation)
-    return expandContractions(limitation.replace(/^AD AP (?=PPR|NOW|OFF|ALL)/, 'AIRPORT: '));
+    return shortened(
+      expandContractions(limitation.replace(/^AD AP (?=PPR|NOW|OFF|ALL)/, 'AIRPORT: '))
+    ).replace(/[.:]$/, '');
   if (subject === 'unknown') return 'Possible closure: read the notice';
   const isMinor = subject !== 'airport' && subject !== 'runway';
   const name = what.replace(/^APRON (?=.*(?:APN|RAMP|TXL|PAD))/, '');

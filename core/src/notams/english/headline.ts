@@ -7,8 +7,8 @@ import type { Notam, Obstacle, RunwayCondition } from '../types';
 import { closureText, closureTextWithTime } from './closureText';
 import { expandContractions, expandPhrase } from './expand';
 import { messageOf } from './plainText';
+import { LONGEST_HEADLINE, shortened } from './shortened';
 
-const LONGEST_HEADLINE = 110;
 const PROCEDURE_KINDS: Record<string, string> = {
   IAP: 'Instrument approach',
   SID: 'Instrument departure',
@@ -18,13 +18,6 @@ const PROCEDURE_KINDS: Record<string, string> = {
   VFP: 'Visual flight procedure',
   SPECIAL: 'Special instrument procedure',
 };
-
-function shortened(text: string): string {
-  // The verb of a notice comes last, so a sentence that only just overruns is kept whole.
-  if (text.length <= LONGEST_HEADLINE * 1.5) return text;
-  const cut = text.lastIndexOf(' ', LONGEST_HEADLINE - 1);
-  return `${text.slice(0, cut > 0 ? cut : LONGEST_HEADLINE).replace(/[,:;(-]$/, '')}…`;
-}
 
 function timing(notam: Notam, { timeZone }: Wording, now: Instant, place?: Point): string {
   const status = notamStatus(notam, now, place);
@@ -59,7 +52,7 @@ function conditionHeadline(conditions: RunwayCondition[]): string | undefined {
     worst.codes.length > 0 && `condition codes ${worst.codes.join('/')}`,
     worst.brakingAction && `braking action ${worst.brakingAction.toLowerCase()}`,
   ].filter(Boolean);
-  return `Runway ${worst.runwayEnds[0]} ${facts.join(', ')}${conditions.length > 1 ? ' (the worst reported)' : ''}`;
+  return `${worst.allRunways ? 'All runways' : `Runway ${worst.runwayEnds[0] ?? ''}`.trim()} ${facts.join(', ')}${conditions.length > 1 ? ' (the worst reported)' : ''}`;
 }
 
 function procedureHeadline({ body, location }: Notam): string {

@@ -1,49 +1,48 @@
-import { splitOn } from '../regex';
 import type { Applicability, Closure } from '../types';
-import { namesAllLight, namesOnlyLarge } from './sizes';
-import { TIME_WORDS } from './terms';
+import { alternativesIn, isSpecialCase, namesEveryone, namesOnlyOthers } from './audience';
+import { namesAllLight } from './sizes';
+import { TIME_WORDS, type Terms } from './terms';
 
-const ALTERNATIVES =
-  /,(?!\d| [C-F]\b)| (?:AND|OR|&) (?![C-F]\b|GREATER|MORE|OVER|ABV|ABOVE|LARGER|HIGHER|LESS|BLW|BELOW|SMALLER|LOWER)|(?<=[A-Z]{3})\/(?=[A-Z]{3})/g;
-const EVERYONE =
-  /^(?:(?:ALL|ANY|FIXED[ -]WING|ACFT|AIRCRAFTS?|AIR|TFC|TRAFFIC|OPS|OPERATIONS|FLTS?|FLIGHTS?|USE|USERS|TYPES OF|MOVEMENTS?|VEHICLES?|AND)(?: |$))+$/;
-const LANDING = '(?:LDGS?|LANDINGS?|ARR|ARRIVALS?)';
-const TAKEOFF = '(?:TKOFS?|TAKE[- ]?OFFS?|DEP|DEPARTURES?)';
-const AND = '(?: AND | OR | & | ?/ ?|, )';
-export const MOVEMENTS = `(?:${LANDING}|${TAKEOFF})(?:${AND}(?:${LANDING}|${TAKEOFF}))?`;
-const TAKEOFF_AND_LANDING = new RegExp(
-  `^(?:ALL |FIXED[ -]WING )?(?:${LANDING}${AND}${TAKEOFF}|${TAKEOFF}${AND}${LANDING})(?: OPS)?$`
-);
-/** Exceptions that do not let a visiting light aeroplane take off or land. */
-const UNUSABLE_EXCEPTION = new RegExp(
-  String.raw`^(?:(?:FOR|TO|ACFT|AIRCRAFT|\d+ ?(?:MIN|HR) PPR FOR) )*(?:${[
-    'TAX|TAXI|TAXIING|XNG|CROSSINGS?|TOW|TOWING',
-    'AIR ?SHOW|PARTICIPATING|SKED|AIR CARRIERS?|ACR|AG|AGRICULTURAL',
-    'EMERG|EMERGENCY|EMERGENCIES|MEDEVAC|MEDIVAC|LIFEGUARD|(?:AIR )?AMBULANCE|HOSP|HEMS|SAR|RELIEF',
-    'MIL|MILITARY|STATE|POLICE|COAST GUARD|FIRE ?FIGHTING|LAW ENFORCEMENT',
-    'HEL|HELICOPTERS?|ROTORCRAFT|ROTARY WING|GLD|GLIDERS?|UAS',
-  ].join('|')})\b`
-);
+/** Exceptions that let in any light airplane. */
+const OPEN_TO_ALL =
+  /^(?:DAY(?:TIME|LIGHT)? )?(?:VFR|VMC|VFR\/VMC)(?: (?:OPS|FLTS?|FLIGHTS?|TFC))?$|\bRADIO[ -]EQUIPPED\b|\bGENERAL AVIATION(?: FLT)?$/;
+const BY_DAY = /^(?:DURING |BY |IN )?(?:VFR )?(?:DAY(?:TIME|LIGHT)?|HJ)\b(?!.*\bPPR)/;
+const AT_NIGHT = /\b(?:NIGHT(?:TIME)?|NGT|HN|DARKNESS|AFTER DARK)\b/;
 
-const alternativesIn = (text: string) =>
-  splitOn(text.replace(/\b((?:BTN|BETWEEN) [^,]{1,40}?) AND /g, '$1 - '), ALTERNATIVES)
-    .map((one) => one.trim())
-    .filter(Boolean);
-
-/** A closure may apply unless it is clearly for everyone, or for large aircraft only. */
-export function applicabilityOf({ to, except, part, proviso }: Partial<Closure>): Applicability {
-  const usableExceptions = except
-    ? alternativesIn(except).filter((who) => !UNUSABLE_EXCEPTION.test(who))
-    : [];
-  if (to && alternativesIn(to).every(namesOnlyLarge)) return 'doesNotApply';
-  if (usableExceptions.length > 0) {
+function appliesOf({ to, except, part, proviso }: Terms): Applicability {
+  const usable = except ? alternativesIn(except).filter((who) => !isSpecialCase(who)) : [];
+  if (to && namesOnlyOthers(to)) return 'doesNotApply';
+  if (usable.length > 0) {
     // After "EXC TAX", a size may be that of the aircraft that may taxi.
     const isOpenToLight =
-      usableExceptions.every(namesAllLight) && !/\b(?:TAX|XNG)/.test(except ?? '');
+      usable.every((who) => namesAllLight(who) || (OPEN_TO_ALL.test(who) && !BY_DAY.test(who))) &&
+      !/\b(?:TAX|XNG)/.test(except ?? '');
     return isOpenToLight ? 'doesNotApply' : 'mayApply';
   }
-  if (part || proviso) return 'mayApply';
-  if (to && !EVERYONE.test(to) && !TAKEOFF_AND_LANDING.test(to)) return 'mayApply';
+  if (part || proviso || (to && !namesEveryone(to))) return 'mayApply';
   // Hours inside the exception may be those of the whole closure.
   return except && TIME_WORDS.test(except) ? 'mayApply' : 'closed';
+}
+
+function onlyForOf({ to = '', except = '', proviso = '' }: Terms): Closure['onlyFor'] {
+  const limited = alternativesIn(`${to} ${proviso}`);
+  const isNight =
+    limited.length > 0 && limited.every((one) => AT_NIGHT.test(one) && !/\d{4}/.test(one));
+  if (isNight || (!to && BY_DAY.test(except))) return 'night';
+  const barsIfr = limited.some(
+    (one) => /^(?:ALL )?IFR(?: \w+)?$/.test(one) && !/TR[AG]/.test(one.slice(4))
+  );
+  return barsIfr || /^V(?:FR|MC)\b/.test(except) ? 'instrument' : undefined;
+}
+
+/** A closure may apply unless it is clearly for everyone, or clearly for others. */
+export function applicabilityOf(terms: Terms): Pick<Closure, 'applies' | 'onlyFor'> {
+  const applies = appliesOf(terms);
+  if (applies === 'closed') return { applies };
+  const onlyFor = onlyForOf(terms);
+  // A bar on IFR and on private flights alike is not only for instrument flight.
+  return {
+    applies,
+    onlyFor: onlyFor === 'instrument' && applies === 'mayApply' ? undefined : onlyFor,
+  };
 }

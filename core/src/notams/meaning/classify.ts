@@ -1,5 +1,5 @@
 import { textBefore } from '../regex';
-import type { Closure, NotamType } from '../types';
+import type { Closure, Notam, NotamType } from '../types';
 import { OBSTACLE_KIND } from './obstacle';
 import { NAVAID } from './outage';
 import { CLOSED } from './statements';
@@ -49,6 +49,28 @@ function typeOfFreeText(opening: string): NotamType {
   if (NAVAID.test(opening)) return 'NAVAID';
   if (AIRSPACE_ACTIVITY.test(opening)) return 'AIRSPACE';
   return /\b(?:RWY|RUNWAY|RSC)/.test(opening) ? 'RUNWAY' : 'OTHER';
+}
+
+/** `field` is the airport or a runway. `equipment` is a navaid, a radio or a procedure. */
+export type Topic = 'field' | 'equipment' | 'other';
+
+const OPENS_ELSEWHERE =
+  /^(?:\S+ ){0,3}?(?:TWYS?|TAXIWAYS?|TAXI ?LANES?|TXL|APRONS?|APN|RAMPS?|STANDS?|PARKING|PRKG|GATES?)\b/;
+
+/** By the issuer's Q code, then the U.S. keyword. A notice that shows no other topic is about the field. */
+export function topicOf(body: string, format: Notam['format'], qCode: string): Topic {
+  if (/^Q(?:FA|MR)/.test(qCode)) return 'field';
+  const keyword = keywordOf(body);
+  if (/^Q[INP]/.test(qCode) || /^(?:NAV|COM)$/.test(keyword)) return 'equipment';
+  if (format === 'fdc' || (qCode && !qCode.startsWith('QXX'))) return 'other';
+  if (keyword) return keyword === 'AD' || keyword === 'RWY' ? 'field' : 'other';
+  const opening = textBefore(body.slice(0, 200), /\.(?: |$)|\b(?:DUE|EXC)\b/);
+  const type = typeOfFreeText(opening);
+  if (type === 'NAVAID') return 'equipment';
+  const isElsewhere = OPENS_ELSEWHERE.test(textBefore(opening, /\b(?:RWY|AD|PPR|NO)\b/));
+  return isElsewhere || type === 'OBSTACLE' || type === 'AIRSPACE' || RESTRICTS_FLIGHT.test(opening)
+    ? 'other'
+    : 'field';
 }
 
 export function classify(

@@ -1,20 +1,21 @@
 import { textBefore, splitOn } from '../regex';
 import type { Closure } from '../types';
 import { applicabilityOf } from './applicability';
-import { readLimitations } from './limitations';
+import { isForSpecialCases, mentionsOthers } from './audience';
+import { readBans } from './bans';
+import type { Topic } from './classify';
 import { readOutage } from './outage';
-import { AS_ALTERNATE, rewriteAsClosure } from './rewording';
-import { mayCloseOrLimit, saysClosed } from './screening';
-import { CLOSED, MAX_CLAUSE_LENGTH, statementsIn, type Statement } from './statements';
+import { rewriteAsClosure } from './rewording';
+import { CLOSED, MAX_CLAUSE_LENGTH, saysClosed, statementsIn, type Statement } from './statements';
 import { isTaxiwayOrApron, nounsIn, subjectsOf, type Subject } from './subjects';
 import { termsOf, TIME_WORDS, EXCEPTION_WORDS, type Terms } from './terms';
+import { isRoutine, namesOtherThing } from './topics';
 
 /** The period in "N. SIDE" does not end a sentence; the one in "U/S." or "TWY E." does. */
 const SENTENCE_END =
   /\.(?!(?<=[ .][NSEW]\.) (?:SIDE|END|OF|RAMP|APRON|APN|HALF|\d))(?: |$)|\.{2,}|; ?/g;
-const ABOUT_EQUIPMENT = /^Q[INOP]/;
 /** Such an outage may be followed by its effect: "RWY LGT U/S. AD NOT AVBL AT NIGHT". */
-const ABOUT_LIGHTS_OR_SERVICES = /^Q(?:[CLS]|F[^A])/;
+const OPENS_WITH_OUTAGE = /^Q(?:[CLOS]|F[^A])/;
 const Q_SUBJECTS: Record<string, Closure['subject']> = {
   FA: 'airport',
   MR: 'runway',
@@ -28,9 +29,8 @@ const Q_SUBJECTS: Record<string, Closure['subject']> = {
 const HOURS_ONLY =
   /^(?!.*\b(?:CTC|TEL|PHONE|CALL|OFFICE|REF)\b).{0,60}(?<![\d-])[0-2]\d[0-5]\dZ? ?- ?[0-2]\d[0-5]\d/;
 
-/** The airport or a runway is withdrawn, not available, unserviceable, closed, or barred to some. */
-const CODED_CLOSED = /^Q(?:FA|MR)(?:A[CSUW]|L[BCINPV])$/;
-const NO_ALTERNATE = new RegExp(`(?:AVBL|AVAILABLE)${AS_ALTERNATE}`);
+/** The airport or a runway is withdrawn, not available, closed, barred to some, on request or limited. */
+const CODED_LIMIT = /^Q(?:FA|MR)(?:A[CMPRSUW]|L[BCINPTV])$/;
 
 const codedSubject = (qCode: string) => Q_SUBJECTS[qCode.slice(1, 3)];
 
@@ -55,13 +55,25 @@ function impliedSubject(opening: string, before: string, qCode: string): Subject
 }
 
 function closureOf(found: Subject, terms: Terms): Closure {
-  const { subject, runwayEnds, allRunways, what, uncertain } = found;
+  const { subject, runwayEnds, allRunways, surface, what, uncertain } = found;
   const { to, except, proviso } = terms;
   const part =
     found.part && terms.part ? `${found.part} ${terms.part}` : (found.part ?? terms.part);
-  const stated = applicabilityOf({ to, except, part, proviso });
-  const applies = subject === 'unknown' || (uncertain && stated === 'closed') ? 'mayApply' : stated;
-  return { subject, applies, runwayEnds, allRunways, what, part, to, except, proviso };
+  const { applies: stated, onlyFor } = applicabilityOf({ to, except, part, proviso });
+  const applies = stated === 'closed' && (subject === 'unknown' || uncertain) ? 'mayApply' : stated;
+  return {
+    subject,
+    applies,
+    onlyFor,
+    runwayEnds,
+    allRunways,
+    surface,
+    what,
+    part,
+    to,
+    except,
+    proviso,
+  };
 }
 
 /** A placeholder for a closure whose wording could not be read. */
@@ -85,7 +97,7 @@ function applyQCode(found: Subject, before: string, coded: Closure['subject']): 
 
 function closuresOf(
   { before, after }: Statement,
-  { opening, qCode, laterProviso }: { opening: string; qCode: string; laterProviso?: string }
+  { opening, qCode }: { opening: string; qCode: string }
 ): Closure[] {
   let subjects = subjectsOf(before);
   const coded = codedSubject(qCode);
@@ -102,55 +114,104 @@ function closuresOf(
   const also = /^,? (?:AS WELL AS|TOGETHER WITH|INCL|INCLUDING|AND) (?=RWY|RUNWAY)/.exec(after);
   if (also)
     subjects.push(
-      ...subjectsOf(after.slice(also[0].length)).map((one) => ({ ...one, doubtful: true }))
+      ...subjectsOf(after.slice(also[0].length)).map((one) => ({ ...one, uncertain: true }))
     );
   const terms = isInverted ? {} : termsOf(after);
-  if (laterProviso) terms.proviso ??= laterProviso;
   // Hours before "CLSD", as in a list of opening times, make its timing uncertain.
   const hasHoursAhead = TIME_WORDS.test(before);
   return subjects.map((one) => closureOf(hasHoursAhead ? { ...one, uncertain: true } : one, terms));
 }
 
-/** The last sentence that gives earlier closures an exception (such as PPR) or hours. */
-const lastProvisoIn = (sentences: string[]) =>
-  sentences.findLastIndex(
-    (sentence, at) =>
-      at > 0 &&
-      (EXCEPTION_WORDS.test(sentence) ||
-        (HOURS_ONLY.test(sentence) && nounsIn(sentence).length === 0)) &&
-      !/\b(?:TAX\w*|XNG|CROSS\w*|FUEL|CLSD|CLOSED)\b/.test(sentence)
-  );
+const isOfTheField = ({ subject }: { subject: Closure['subject'] }) =>
+  subject === 'airport' || subject === 'runway' || subject === 'unknown';
 
-function readSentences(body: string, qCode: string): Closure[] {
-  const aboutEquipment = ABOUT_EQUIPMENT.test(qCode) || /^(?:OBST|NAV|COM|SVC) /.test(body);
-  if (!(aboutEquipment ? saysClosed(body) : mayCloseOrLimit(body))) return [];
+/** Whether a later sentence gives a closure hours, or an exception that a private flight may use. */
+function loosens(sentence: string, { subject, runwayEnds }: Closure): boolean {
+  if (HOURS_ONLY.test(sentence) && nounsIn(sentence).length === 0) return true;
+  if (!EXCEPTION_WORDS.test(sentence) || saysClosed(sentence)) return false;
+  if (isForSpecialCases(sentence) || /\b(?:FUEL|HANDLING|CUSTOMS)\b/.test(sentence)) return false;
+  const named = subjectsOf(sentence).flatMap((one) => one.runwayEnds);
+  return (
+    subject !== 'runway' || named.length === 0 || named.some((end) => runwayEnds.includes(end))
+  );
+}
+
+function withLaterTerms(closure: Closure, later: string[]): Closure {
+  const proviso = closure.applies === 'closed' && later.find((one) => loosens(one, closure));
+  return proviso ? { ...closure, applies: 'mayApply', proviso } : closure;
+}
+
+interface Context {
+  qCode: string;
+  topic: Topic;
+  /** The notice reports a runway's condition, which explains a Q code that says "limited". */
+  isReport: boolean;
+}
+
+/** What a ban that names nothing is about: the runways that the notice opens with, or the airport. */
+function impliedByNotice(opening: string, { qCode, topic }: Context): Subject[] {
+  if (topic !== 'field' && !/^Q(?:[CLS]|F)/.test(qCode)) return [];
+  const runways = subjectsOf(opening).filter(({ runwayEnds }) => runwayEnds.length > 0);
+  if (runways.length > 0) return runways;
+  return subjectsOf(qCode.startsWith('QMR') ? 'RWY' : 'AD');
+}
+
+const MAX_SENTENCES = 200;
+
+function readSentences(body: string, context: Context): Closure[] {
+  const { qCode, topic } = context;
+  const onlyIfClosed = topic === 'equipment' || /^(?:OBST|SVC) |^TRIGGER/.test(body);
+  if (onlyIfClosed && !saysClosed(body)) return [];
   const sentences = body.includes('.') || body.includes(';') ? splitOn(body, SENTENCE_END) : [body];
   const opening = sentences[0]?.slice(0, MAX_CLAUSE_LENGTH) ?? '';
-  let provisoAt: number | undefined;
   const closures: Closure[] = [];
   for (const [at, sentence] of sentences.entries()) {
-    if (sentences.length > 1 && !mayCloseOrLimit(sentence)) continue;
-    const isReworded = !aboutEquipment && (at > 0 || !ABOUT_LIGHTS_OR_SERVICES.test(qCode));
+    const isReworded = !onlyIfClosed && (at > 0 || !OPENS_WITH_OUTAGE.test(qCode));
     const statements = statementsIn(isReworded ? rewriteAsClosure(sentence) : sentence);
-    if (isReworded && statements.length === 0) closures.push(...readLimitations(sentence));
-    for (const statement of statements.slice(0, MAX_CLOSURES + 1)) {
-      provisoAt ??= lastProvisoIn(sentences);
-      const laterProviso = provisoAt > at ? sentences[provisoAt] : undefined;
-      closures.push(...closuresOf(statement, { opening, qCode, laterProviso }));
+    const found = statements
+      .slice(0, MAX_CLOSURES + 1)
+      .flatMap((statement) => closuresOf(statement, { opening, qCode }));
+    if (!onlyIfClosed && !found.some(isOfTheField) && (topic === 'field' || found.length === 0)) {
+      const bans = readBans(sentence, () => ({
+        implied:
+          closures.some(isOfTheField) && EXCEPTION_WORDS.test(sentence)
+            ? []
+            : impliedByNotice(opening, context),
+        isAside:
+          topic !== 'field' ||
+          (at > 0 && (closures.length > 0 || namesOtherThing(opening) || mentionsOthers(opening))),
+      }));
+      found.push(...bans);
     }
+    const later = found.length > 0 ? sentences.slice(at + 1, at + MAX_SENTENCES) : [];
+    closures.push(...found.map((closure) => withLaterTerms(closure, later)));
     if (closures.length > MAX_CLOSURES) return [...closures, unreadClosure()];
   }
   return closures;
 }
 
-export function readClosures(body: string, qCode = ''): Closure[] {
-  const closures = readSentences(body, qCode);
-  const isCoded =
-    CODED_CLOSED.test(qCode) &&
-    (qCode.endsWith('LC') || !(NO_ALTERNATE.test(body) || readOutage(body)));
-  // Trust the Q-code when the text names no recognized airport, runway, taxiway or apron.
-  if (isCoded && closures.every(({ subject }) => subject === 'facility')) {
-    closures.push(unreadClosure(qCode === 'QFALC' ? 'airport' : 'unknown'));
+/** What the notice closes, or bars to some. The Q code is believed where the text is not understood. */
+export function readClosures(body: string, context: Context): Closure[] {
+  const { qCode, isReport } = context;
+  const closures = readSentences(body, context);
+  if (!CODED_LIMIT.test(qCode)) return closures;
+  if (qCode === 'QFALC') {
+    const agrees = closures.some(
+      (one) => isOfTheField(one) && one.applies !== 'doesNotApply' && !one.onlyFor
+    );
+    return agrees ? closures : [...closures, unreadClosure('airport')];
   }
-  return closures;
+  const opening = body.slice(0, MAX_CLAUSE_LENGTH);
+  const isUnderstood =
+    closures.length > 0 ||
+    (!qCode.endsWith('LC') &&
+      (isReport || isRoutine(opening) || mentionsOthers(opening) || readOutage(body)));
+  if (isUnderstood) return closures;
+  if (qCode.endsWith('LC') || /A[SUW]$/.test(qCode)) return [unreadClosure()];
+  return impliedByNotice(opening, context).map(({ subject, runwayEnds, what }) => ({
+    ...unreadClosure(subject),
+    runwayEnds,
+    what,
+    limitation: opening,
+  }));
 }

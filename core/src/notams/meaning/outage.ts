@@ -1,4 +1,5 @@
-import type { Outage } from '../types';
+import type { Notam, Outage, RunwayScope } from '../types';
+import { oppositeEnd, RUNWAY_LIST, runwayEndsIn } from './runways';
 
 const OUT =
   / (?<!MAY )(?:U\/S|OTS|OUT OF SERVICE|UNSERVICEABLE|INOP|INOPERATIVE|NOT AVBL|NOT AVAILABLE|UNAVBL|UNAVAILABLE|UNUSABLE|DECOMMISSIONED|CLSD|CLOSED)\b/;
@@ -10,6 +11,8 @@ const FUEL = /\b(?:FUEL|AVGAS|100LL|JET ?A1?|REFUELL?ING)\b/;
 
 /** What the first sentence says is out of service. */
 export function readOutage(body: string): Outage | undefined {
+  const none = /^(?:AD AP |AD )?NO (\w+(?: 100LL)?)/.exec(body)?.[1];
+  if (none && FUEL.test(none)) return { of: 'fuel', what: none };
   const out = OUT.exec(body.slice(0, 160));
   const what = body.slice(0, out?.index ?? 0);
   if (!what || /\. |\.\.|\b(?:WHEN|IF)\b/.test(what)) return undefined;
@@ -19,4 +22,39 @@ export function readOutage(body: string): Outage | undefined {
     of: LIGHTING.test(what) && !what.startsWith('NAV ') ? 'lighting' : isNavaid ? 'navaid' : other,
     what: what.replace(/^(?:AD AP|AD|AERODROME|NAV|SVC|COM) /, ''),
   };
+}
+
+const LIGHTS = '(?:LGTS?|LIGHTS|LIGHTING)(?: SYSTEMS?| FAC\\w*)?';
+const RUNWAYS = new RegExp(`\\b(?:RWYS?|RUNWAYS?)[ -]?(${RUNWAY_LIST})`, 'g');
+/** The lights that outline a runway, or the radio control that turns them on. */
+const EDGE_LIGHTS = new RegExp(
+  `\\b(?:REDL|[HML]IRL|PCL|ARCAL|PAL(?= ${LIGHTS})|PILOT (?:CONTROLLED|ACTIVATED) ${LIGHTS}|(?:EDGE|RWYS?|RUNWAYS?|AD|AP|AERODROME|AIRFIELD|AIRPORT|ALL|LANDING AREA)(?: AND TWY)? ${LIGHTS}(?! FOR| AT| ON TWY))\\b`
+);
+const DARK = new RegExp(`${OUT.source}|\\b(?:UNLIT|UNLIGHTED|NOT LGTD|OFF|FAILURE)\\b`);
+const STILL_LIT =
+  /\b(?:TWY|TAXIWAY|APRON|APN|RAMP|SIGNS?|OBST|HELIPAD|WDI|WINDCONE|INTST|INTENSITY|STEP|CONS|CONTINUOUS\w*|PARTLY|SOME|ONE|TWO|SECONDARY|STANDBY)\b/;
+
+/** The runways whose edge lights are out. Approach, centreline and slope lights leave them usable. */
+export function readUnlitRunways(body: string, qCode: string): RunwayScope | undefined {
+  const isCoded = /^QL[ER]A[SUW]$/.test(qCode);
+  if (!isCoded && !/LGT|LIGHT|[EI]RL|REDL|PCL|ARCAL|UNLIT/.test(body)) return undefined;
+  const dark = body.split('. ', 20).find((sentence) => {
+    const bare = sentence.replace(RUNWAYS, 'RWY').replace(/ AND (?:ALL )?TWYS?\b/, '');
+    if (STILL_LIT.test(bare.replace(/\bPCL .*?(?= U\/S)/, 'PCL'))) return false;
+    if (
+      /^(?:RWY (?:UNLIT|UNLIGHTED|NOT LGTD)|NO (?:RWY|RUNWAY) (?:EDGE )?(?:LGT|LIGHT))/.test(bare)
+    )
+      return true;
+    return DARK.test(bare) && (EDGE_LIGHTS.test(bare) || (isCoded && !LIGHTING.test(bare)));
+  });
+  if (dark === undefined) return undefined;
+  const named = (dark.match(RUNWAYS) ?? []).flatMap(runwayEndsIn);
+  return { runwayEnds: [...named, ...named.map(oppositeEnd)], allRunways: named.length === 0 };
+}
+
+/** An approach that is not available, or a navaid that approaches may need. */
+export function withdrawsApproach({ outage, qCode = '', body }: Notam): boolean {
+  if (/^Q(?:PI|I[CGLNSTUW])A[SUW]$/.test(qCode)) return true;
+  if (outage?.of === 'navaid') return !/\b(?:VOT|TACAN|MARKER|BEYOND|BYD)\b/.test(body);
+  return /^IAP .*\bPROCEDURE (?:NA|NOT AUTHORIZED)\b/.test(body);
 }

@@ -1,80 +1,138 @@
-import { textBefore, matchesIn } from '../regex';
-import type { RunwayCondition } from '../types';
-import { oppositeEnd, RUNWAY_LIST, runwayEndsIn } from './runways';
+import { matchesIn, splitOn, textBefore } from '../regex';
+import type { CoverKind, RunwayCondition, RunwayScope } from '../types';
+import { oppositeEnd, RUNWAY_LIST, runwayEndsIn, SURFACE, surfaceIn } from './runways';
+import { assessSurface, CODE_FOR_BRAKING, type Cover } from './surface';
+import { namesOtherThing } from './topics';
+
+const COVERS: Record<CoverKind, string> = {
+  ice: 'IC[EY]|ICED|GLAZED?|FROZEN RUTS',
+  slush: 'SLUSHY?',
+  water: 'WATER|FLOODED|FLOODING|PONDING',
+  snow: 'SN|SNOWY?|SNOW ?DRIFTS?|DRIFTS',
+  mud: 'MUD|MUDDY',
+  soft: 'SOFT|SOAKED|WATERLOGG\\w+|BOGGY',
+  slippery: 'SLIPPERY|SLICK|CONTAMINATED|(?:LOW|POOR|REDUCED) (?:FRICTION|BRAKING)',
+};
+const KINDS = Object.keys(COVERS) as CoverKind[];
+const ANY_COVER = Object.values(COVERS).join('|');
+const KIND_PATTERNS = KINDS.map((kind) => new RegExp(`^(?:${COVERS[kind]})$`));
 
 const CODES = String.raw`[0-6X](?: ?[/,] ?[0-6X]){2}(?![\d/])`;
-/** A U.S. FICON, a Canadian RSC, an ICAO SNOWTAM line, or a runway with codes or braking action. */
-const REPORT = new RegExp(
-  String.raw`\b(?:RSC |RWY ?|RUNWAY |\d{8} )(${RUNWAY_LIST})(?=(?<=RSC [\dLRC/]{2,7})|[^.]{0,40}?\b(?:FICON|RWYCC|BA|BRAKING|SFC COND)\b|(?: IS)? (?:SLIPPERY|COVERED|CONTAMINATED)| ${CODES})`,
+const MEASURES = 'FICON|RSC|RWYCC|CRFI|MU|BA|BRAKING|BREAKING ?ACTION|FRICTION|SFC COND';
+const TELLS_OF_SURFACE = new RegExp(`\\b(?:${MEASURES}|${ANY_COVER})\\b| ${CODES}`);
+const CODE_GROUP = new RegExp(`(?:^| )(${CODES})|\\bRWYCC ([0-6])\\b`);
+const BRAKING = new RegExp(
+  `\\b(?:BA|BRAKING|BR(?:A|EA)KING ?ACTION)(?: IS| REPORTED| ESTIMATED| AS| VERY)*:? (${Object.keys(CODE_FOR_BRAKING).join('|')})\\b|\\b(NIL) BRAKING`,
   'g'
 );
-const REPORT_WORDS = 'FICON,RSC ,RWYCC, BA ,BRAKING,SFC COND,SLIPPERY,COVERED,CONTAMINATED'.split(
-  ','
+const FRICTION =
+  /\b(?:CRFI|MU|FRICTION(?: COEFFICIENTS?| COEF| INDEX| VALUES?)?)(?: IS| OF|:)?(?: -?\d+C)? ((?:0?\.)?\d\d(?:\/(?:0?\.)?\d\d){2}|0?\.\d\d?|(?<=MU )\d\d)\b/g;
+const COVER = new RegExp(
+  String.raw`(?:(\d+) ?(?:PCT|PERCENT|%) |(PATCHY ))?((?:1/8 ?IN|0?[1-3] ?MM|TRACE|THIN) )?(?:\d[\d/. ]{0,5}(?:IN|INS|MM|CM) )?(?:DRY |WET |(COMPACTED )|STANDING |LOOSE )?\b(${ANY_COVER})\b(?: (?:OVER|ON TOP OF) (?:COMPACTED )?(ICE|SN|SNOW))?`,
+  'g'
 );
-const BRAKING =
-  /\b(?:BA|BRAKING ACTION|BRAKING)(?: IS| REPORTED)?:? (GOOD TO MEDIUM|MEDIUM TO POOR|GOOD|MEDIUM|FAIR|POOR|NIL)\b/;
-/** The runway condition assessment matrix. */
-const CODE_FOR_BRAKING: Record<string, number> = {
-  GOOD: 5,
-  'GOOD TO MEDIUM': 4,
-  MEDIUM: 3,
-  FAIR: 3,
-  'MEDIUM TO POOR': 2,
-  POOR: 1,
-  NIL: 0,
-};
-/** The same matrix, by contaminant. Wet ice is 1: only a reported code or NIL braking closes. */
-const CODE_FOR_SURFACE: Record<string, number> = {
-  ICE: 1,
-  SLUSH: 2,
-  WATER: 2,
-  SN: 3,
-  SNOW: 3,
-  SLIPPERY: 3,
-};
-const CONTAMINANT =
-  /(?:(\d+) ?(?:PCT|PERCENT) |(PATCHY ))?((?:1\/8 ?IN|TRACE|THIN) )?(?:\d[\d/ ]{0,5}(?:IN|MM) )?(?:DRY |WET |COMPACTED |STANDING |LOOSE )?\b(ICE|SLUSH|WATER|SN|SNOW|SLIPPERY)\b(?: (?:OVER|ON TOP OF) (?:COMPACTED )?(ICE|SN|SNOW))?/g;
-const OFF_THE_CLEARED_WIDTH =
-  /\b(?:REMAINDER|REMAINING|(?:SN|SNOW) ?(?:BANKS?|DRIFTS?|REMOVAL)|WINDROWS?|BERMS?|DRIFTS?|NOT|NO)\b/;
-/** The matrix gives no code to a runway with this much of it covered, or less. */
-const SPARSE_PERCENT = 25;
+/** The FAA's "patchy" is a quarter or less, so two patchy covers may be more. */
+const PATCHY_PERCENT = 15;
+/** Snow and ice that are absent, beside the runway, or only the name of a job. */
+const NOT_ON_IT = new RegExp(
+  String.raw`\b(?:NO|NOT|FREE OF|CLEAR(?:ED)? OF|POTABLE|REMOVAL OF|DE-|ANTI-) ?(?:STANDING |ANY )?(?:${ANY_COVER})(?: (?:AND|OR) (?:${ANY_COVER}))?\b` +
+    String.raw`|\b(?:${ANY_COVER})(?: AND ICE)?[ -](?:REMOVAL|REMOVED|CLEAR\w+|CONTROL|PLOUGH\w*|PLOWS?|PLAN|BANKS?|BERMS?|PILES?|SHEDDING|SKATING|FREE|TOWER|SUPPLY|RWY \d+W|LANE|AERODROME)\b`,
+  'g'
+);
+const BESIDE_IT = /\b(?:REMAINDER|REMAINING|WINDROWS?|ALONG|OUTSIDE)\b/;
 
-/** Unpaved runways and small fields report what lies on the runway, and no code. */
-function codeForSurface(report: string): number {
-  const cleared = textBefore(report, OFF_THE_CLEARED_WIDTH);
-  let worst = Infinity;
-  for (const [, percent = 100, patchy, thin, top = '', beneath] of matchesIn(
-    cleared,
-    CONTAMINANT
-  )) {
-    if (patchy || Number(percent) <= SPARSE_PERCENT || (thin && !beneath && top !== 'ICE'))
-      continue;
-    worst = Math.min(worst, CODE_FOR_SURFACE[beneath ?? top] ?? Infinity);
-  }
-  return worst;
+const HEAD = new RegExp(
+  String.raw`\b(?:(?:RSC|CRFI|\d{8}) (${RUNWAY_LIST})|(ALL |BOTH )?(?:(${SURFACE}) )?(?:RWY|RUNWAY)(S)?(?:[ -]?(${RUNWAY_LIST})|( ALL)\b|\b)|((?:MOV|MOVEMENT|MANOEUVRING) AREAS?|ALL (?:SFC|SURFACES)))`,
+  'g'
+);
+/** Ends a sentence, or stands ahead of the next runway's report. */
+const PIECE_END = new RegExp(
+  String.raw`\.(?: |$)|; |,? (?=(?:RSC|\d{8}) \d\d|RMK\b)|(?<=\b(?:${ANY_COVER}|DRY|WET|GOOD|MEDIUM|POOR|NIL|\d/\d/\d))(?:,| AND)? (?=(?:RWY ?\d|TWY|APRON|APN))`,
+  'g'
+);
+const MAX_PIECES = 200;
+
+function coversIn(part: string): Cover[] {
+  return matchesIn(part, COVER).map(([, percent, patchy, thin, compacted, top = '', beneath]) => ({
+    kind: KINDS[KIND_PATTERNS.findIndex((kind) => kind.test(beneath ?? top))]!,
+    percent: percent ? Number(percent) : patchy ? PATCHY_PERCENT : 100,
+    thin: Boolean(thin && !beneath && !compacted),
+  }));
 }
 
-const CODE_GROUP = new RegExp(`(?:^| )(${CODES})`);
-
-export function readRunwayConditions(body: string): RunwayCondition[] {
-  const mayHoldOne =
-    REPORT_WORDS.some((word) => body.includes(word)) || /\/[0-6]\/[0-6]\b/.test(body);
-  // A taxiway's report may name a runway as a landmark.
-  if (!mayHoldOne || /^(?:TWY|APRON)\b/.test(body)) return [];
-  const starts = matchesIn(body, REPORT);
-  return starts.map((start, at) => {
-    const rest = body.slice(start.index + start[0].length, starts[at + 1]?.index);
-    const report = textBefore(rest, /\b(?:RMK|ADDN)\b|\. (?:TWY|APRON|APN)\b/);
-    const codes = (CODE_GROUP.exec(report)?.[1]?.match(/\d/g) ?? []).map(Number);
-    const brakingAction = BRAKING.exec(report)?.[1];
-    const reported = Math.min(...codes, CODE_FOR_BRAKING[brakingAction ?? ''] ?? Infinity);
-    const worst = Number.isFinite(reported) ? reported : codeForSurface(report);
-    const named = runwayEndsIn(start[1] ?? '');
-    return {
-      runwayEnds: [...new Set([...named, ...named.map(oppositeEnd)])],
-      codes,
-      worstCode: Number.isFinite(worst) ? worst : undefined,
-      brakingAction,
-    };
+function assess(pieces: string[]) {
+  const report = pieces.join('. ');
+  const coded = CODE_GROUP.exec(report);
+  const frictions = matchesIn(report, FRICTION)
+    .flatMap(([, figures = '']) => figures.split('/'))
+    .map((figure) => (figure.includes('.') ? Number(figure) : Number(figure) / 100));
+  const [brakingAction] = matchesIn(report, BRAKING)
+    .map(([, action, nil]) => action ?? nil ?? '')
+    .sort((a, b) => CODE_FOR_BRAKING[a]! - CODE_FOR_BRAKING[b]!);
+  // Three parts are the runway's thirds. Two add up.
+  const parts = pieces.flatMap((piece) => {
+    const cleared = textBefore(piece, BESIDE_IT).replace(NOT_ON_IT, '');
+    return cleared.split(', ').length >= 3 ? cleared.split(', ') : cleared;
   });
+  return assessSurface({
+    codes: ((coded?.[1] ?? coded?.[2])?.match(/\d/g) ?? []).map(Number),
+    brakingAction,
+    friction: frictions.length > 0 ? Math.min(...frictions) : undefined,
+    parts: parts.map(coversIn),
+  });
+}
+
+function scopeOf(heads: RegExpExecArray[]): RunwayScope {
+  const named = heads.flatMap((head) => runwayEndsIn(head[1] ?? head[5] ?? ''));
+  const isAll = heads.some((head) => head[2] ?? head[4] ?? head[6] ?? head[7]);
+  return {
+    runwayEnds: [...new Set([...named, ...named.map(oppositeEnd)])],
+    allRunways: (named.length === 0 && isAll) || undefined,
+    surface: heads.length === 1 ? surfaceIn(heads[0]?.[3] ?? '') : undefined,
+  };
+}
+
+/** Whether the words ahead of the report name a taxiway, a light or the like, and not the runway. */
+function isElsewhere(piece: string, hasHead: boolean): boolean {
+  const lead = textBefore(piece, TELLS_OF_SURFACE);
+  // "RWY 09 AND ALL TWY COVERED WITH ICE".
+  const listed = hasHead
+    ? lead.replace(/(?:,| AND) (?:ALL )?(?:TWY|TAXIWAY|APRON|APN)S?\b/g, '')
+    : lead;
+  const isListed =
+    /(?:,| AND) (?:ALL )?(?:RWY|RUNWAY)/.test(lead) && !/\b(?:BTN|BETWEEN)\b/.test(lead);
+  if (hasHead)
+    return !isListed && (namesOtherThing(listed) || /\b(?:ADJ|STRIP|EDGES?)\b/.test(lead));
+  return namesOtherThing(piece);
+}
+
+/**
+ * A U.S. FICON, a Canadian RSC or CRFI, a SNOWTAM's lines, or prose. A sentence that names nothing
+ * goes on about the last runway; `ofTheField` lets the first one be about the runways too.
+ */
+export function readRunwayConditions(body: string, ofTheField: boolean): RunwayCondition[] {
+  if (!TELLS_OF_SURFACE.test(body)) return [];
+  const reports = new Map<string, { scope: RunwayScope; pieces: string[] }>();
+  let scope: RunwayScope | undefined = ofTheField ? { runwayEnds: [] } : undefined;
+  for (const piece of splitOn(body, PIECE_END).slice(0, MAX_PIECES)) {
+    const heads = matchesIn(piece, HEAD);
+    if (isElsewhere(piece, heads.length > 0)) scope = undefined;
+    else if (heads.length > 0) {
+      const named = scopeOf(heads);
+      // "RWY 09 NARROWED. RWY COVERED WITH SNOW".
+      scope = named.runwayEnds.length > 0 || named.allRunways ? named : (scope ?? named);
+    }
+    // The weather as the reason for something else is no report.
+    const report = piece.replace(
+      /\b(?:DUE|BECAUSE|IN CASE|IF|AFTER)\b(?!.*\bON (?:THE )?(?:RWY|RUNWAY)).*/,
+      ''
+    );
+    if (!scope || !TELLS_OF_SURFACE.test(report.replace(NOT_ON_IT, ''))) continue;
+    const key = [...scope.runwayEnds].sort().join();
+    if (!reports.has(key)) reports.set(key, { scope, pieces: [] });
+    reports
+      .get(key)!
+      .pieces.push(report.replace(/^(.*CRFI) \d\d[LRC]?(?:\/\d\d[LRC]?)?(?= )/, '$1'));
+  }
+  return [...reports.values()].map(({ scope, pieces }) => ({ ...scope, ...assess(pieces) }));
 }

@@ -1,4 +1,4 @@
-import type { Closure } from '../types';
+import type { RunwayScope } from '../types';
 
 const END = String.raw`(?:3[0-6]|[0-2]?\d)(?:[LRCWGUT]| (?:LEFT|RIGHT|CENTER|CENTRE|[LRC](?=\/| CL|$)))?(?![\dA-Z]|\.\d)`;
 const STRIP = String.raw`${END}(?: ?[/-] ?${END})?`;
@@ -23,7 +23,19 @@ export function oppositeEnd(key: string): string {
   return runwayEndKey(`${number}${OTHER_SIDE[side] ?? side}`);
 }
 
-/** Whether the closure names this end, given as the directory spells it. */
-export const closesRunwayEnd = (closure: Closure, ident: string): boolean =>
-  closure.subject === 'runway' &&
-  (closure.allRunways === true || closure.runwayEnds.includes(runwayEndKey(ident)));
+const UNPAVED = 'GRASS|TURF|GRAVEL|DIRT|UNSEALED|UNPAVED';
+const PAVED = 'SEALED|PAVED|ASPH|ASPHALT|CONC|CONCRETE';
+export const SURFACE = `(?:${UNPAVED}|${PAVED}|MAIN)`;
+const [IS_UNPAVED, IS_PAVED] = [UNPAVED, PAVED].map(
+  (words) => new RegExp(`\\b(?:${words})\\b`, 'i')
+);
+
+/** The kind of surface that a notice or the directory names. Nothing for neither, or both. */
+export function surfaceIn(text: string): RunwayScope['surface'] {
+  const [unpaved, paved] = [IS_UNPAVED!.test(text), IS_PAVED!.test(text)];
+  return unpaved === paved ? undefined : paved ? 'paved' : 'unpaved';
+}
+
+/** Whether it names this end, given as the directory spells it. */
+export const namesRunwayEnd = (scope: RunwayScope, ident: string): boolean =>
+  scope.allRunways === true || scope.runwayEnds.includes(runwayEndKey(ident));

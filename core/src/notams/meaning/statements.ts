@@ -1,5 +1,4 @@
 import { splitOn } from '../regex';
-import { saysClosed } from './screening';
 import { itemsOf, LOCATION_WORD, nounsIn } from './subjects';
 
 /** The words on each side of one "CLSD". */
@@ -10,6 +9,9 @@ export interface Statement {
 
 export const CLOSED = /\b(?:CLSD|CLOSED)\b/;
 export const CLOSED_GLOBAL = new RegExp(CLOSED, 'g');
+export const saysClosed = (text: string): boolean =>
+  text.includes('CLSD') || text.includes('CLOSED');
+
 const CONDITION_WORD = /\b(?:WHEN|WHENEVER|WHILE|IF|UNLESS|AFTER|DURING(?: HOURS)?|DRG)/;
 const CONDITION = new RegExp(`${CONDITION_WORD.source}(?: THE)?(?: CONTROL| CTL)? $`);
 const USED_AS_ADJECTIVE = /^ (?:TRAFFIC|TFC|PATTERNS?|CIRCUITS?|FIELD|AIRSPACE|LOOP)\b/;

@@ -4,7 +4,7 @@ import type { Closure } from '../types';
 export const TIME_WORDS =
   /\d{4} ?(?:Z|L|UTC)\b|(?<![\d-])\d{4} ?- ?\d{4}\b|\b(?:DLY|DAILY|NIGHT\w*|NGT|WHEN|IF|DURING|DRG|WEEKENDS?|HOL|(?<!FOR |FOR THE )HOLIDAYS?|S[RS]|H[JN]|INTERMITTENT\w*|AT TIMES|(?:MON|TUES?|WED|THU|FRI|SAT|SUN)(?:DAYS?)?)\b/;
 /** What can follow "closed to" or "closed for", where "FOR" may also bring in a reason. */
-const USERS = String.raw`(?:ALL|LDG|LANDINGS?|TKOF|TAKE|ARR|ARRIVALS?|DEP|DEPARTURES?|IFR|VFR|TRANSIENT|NON|TRAINING|TRG|GA|GENERAL|CIV|CIVIL|CODE|HEL|HELICOPTERS?|JETS?|TGL|TOUCH|PRIVATE|FIXED|TAX|TAXI|GLD|GLIDERS?|CIRCUITS?|PRACTICE|(?!DISABLED)(?:\S+ ){0,2}(?:ACFT|AIRCRAFT|TFC|TRAFFIC|FLTS?|FLIGHTS))\b`;
+const USERS = String.raw`(?:ALL|LDG|LANDINGS?|TKOF|TAKE|ARR|ARRIVALS?|DEP|DEPARTURES?|IFR|VFR|TRANSIENT|NON|TRAINING|TRG|GA|GENERAL|CIV|CIVIL|CODE|HEL|HELICOPTERS?|JETS?|TGL|TOUCH|PRIVATE|FIXED|FIX|A(?:IR|ERO)PLANES|OPERATIONS|OPS|VISITORS|NIGHT|TAX|TAXI|GLD|GLIDERS?|CIRCUITS?|PRACTICE|(?!DISABLED)(?:\S+ ){0,2}(?:ACFT|AIRCRAFT|TFC|TRAFFIC|FLTS?|FLIGHTS))\b`;
 const NAMES_USERS = new RegExp(`^ ${USERS}`);
 const CLAUSE_START = new RegExp(
   String.raw`\b(?:(EXC|EXCEPT|EXCLUDING)|(DUE(?: TO)?|BECAUSE|OWING TO|IN OBSERVANCE|WIP|TO (?:ALLOW|ACCOMMODATE|FACILITATE|PERMIT)|USE(?! ONLY)|SEE|REF|DECLARED DIST|FOR(?! ${USERS}))|(TO|FOR)|(BTN|BTWN|BETWEEN|(?:NORTH|SOUTH|EAST|WEST|[NSEW]{1,2}) OF))\b`,
@@ -12,9 +12,15 @@ const CLAUSE_START = new RegExp(
 );
 const IGNORED_WORDS =
   /\b(?:UFN|UNTILL? FURTHER NOTICE|PERM|PERMANENTLY|TEMPO|TEMPORARILY|INDEFINITELY|(?:LGTD|MARKED) AND BARRICADED|(?:MARKED (?:WITH|BY) )?(?:LGTD|LIGHTED) X|CONST|CONSTRUCTION|MAINT|MAINTENANCE|(?:SN|SNOW|RUBBER) REMOVAL|MOWING|SWEEPING|PAINTING|REPAIRS?|(?:OPS )?IN PROGRESS|DISABLED (?:ACFT|AIRCRAFT)|NOT AVBL AS ALTN|SNOCLO|AND)\b|[-,:()"]/g;
+export const PERMISSION =
+  'PPR|PRR|PNR?|PPO|O/R|(?:ON|UPON|BY) (?:PRIOR )?(?:REQUEST|ARRANGEMENT)|(?:PRIOR|ADVANCED?|PREVIOUS)(?: \\w+){0,2} (?:PERMISSION|NOTICE|APPROVAL|APV|AUTH\\w*|AGREEMENT|CO-?ORD\\w*|CONTACT|CONSENT|BOOKING)|(?:PERMISSION|APPROVAL|AUTHORI[SZ]ATION)(?: \\w+){0,4} (?:REQUIRED|RQRD|NEEDED|MANDATORY)|SUBJECT TO(?: \\w+){0,3} (?:PERMISSION|APPROVAL|AUTH\\w*)';
 /** In a later sentence, an exception to the closure, such as prior permission. */
-export const EXCEPTION_WORDS =
-  /\b(?<!NO )(?:PPR|PN|PRIOR (?:PERMISSION|NOTICE|APPROVAL)|O\/R|ON REQUEST)\b|(?:^|\/)EXC(?:EPT)?\b/;
+export const EXCEPTION_WORDS = new RegExp(
+  String.raw`\b(?<!NO )(?:${PERMISSION}|EXEMPT(?:ED)?|EXCLUDED|EXCEPTED|NOT AFFECTED|UNAFFECTED|NOT APPL\w+|(?<!NOT )(?:AVBL|AVAILABLE|OPN|OPEN) (?:ONLY )?(?:FOR|TO))\b|(?:^|/)(?:EXC|EXCEPT|EXCEPTIONS?|EXPT)\b|^ONLY .* (?:PERMITTED|ALLOWED)`
+);
+/** What makes a remark after "CLSD," or in brackets a limit on the closure, and no mere reason. */
+const NARROWS =
+  /\d|\b(?:ONLY|PART\w*|PORTION|HALF|END|SIDE|NORTH\w*|SOUTH\w*|EAST\w*|WEST\w*|BTN|UNLESS|UNTIL|OUTSIDE|AFTER|BEFORE|MAY|POSSIBL\w+|CANCELL?ED|GRASS|IFR|VFR|ACFT|TFC|FLT|HEL|JETS?|TRANSIENT|LDG|TKOF)\b/;
 
 export type Terms = Pick<Closure, 'to' | 'except' | 'part' | 'proviso'>;
 
@@ -31,6 +37,8 @@ export function termsOf(text: string): Terms {
     const limitsTime = TIME_WORDS.test(words) || EXCEPTION_WORDS.test(words);
     if (clause === 'reason' && !limitsTime) return;
     if (clause === 'proviso' && words.replace(IGNORED_WORDS, '').trim() === '') return;
+    const isRemark = /^ ?(?:[-,:(]|AND )/.test(text.slice(from)) && !NARROWS.test(words);
+    if (clause === 'proviso' && isRemark && !limitsTime) return;
     const key = clause === 'reason' ? 'proviso' : clause;
     if (words) terms[key] = terms[key] ? `${terms[key]} AND ${words}` : words;
   };

@@ -1,6 +1,6 @@
 import { listed } from '../plain/sentences';
 import { DIGITS, group, note, phrases, type MetarDraft } from '../scan/reader';
-import type { RunwayVisualRange } from '../types';
+import type { Metar, RunwayState, RunwayVisualRange } from '../types';
 import { boundOf } from './visibility';
 
 /** R24/0550N, R06L/2400V4000FT/D, R09/P2000, R27/////. */
@@ -22,7 +22,8 @@ export const runwayVisualRange = group<MetarDraft>(
   }
 );
 
-const DEPOSITS = [
+/** By their number in a METAR, and in a SNOWTAM's former layout. */
+export const DEPOSITS = [
   'clear and dry',
   'damp',
   'wet or with puddles',
@@ -63,11 +64,13 @@ const frictionText = (code = '') =>
   BRAKING[code] ?? (Number(code) <= 90 ? `friction coefficient 0.${code}` : undefined);
 
 /** In the eight-digit form, 50 is added to the number of a right-hand runway. */
+const designatorOf = (code: string) =>
+  Number(code) > 50 ? `${code.replace(/\d/, (tens) => `${Number(tens) - 5}`)}R` : code;
+
 function runwayName(code = ''): string {
   if (code === '88') return 'All runways';
   if (code === '99') return 'As last reported';
-  if (code === '//') return 'Runway not given';
-  return `Runway ${Number(code) > 50 ? `${code.replace(/\d/, (tens) => `${Number(tens) - 5}`)}R` : code}`;
+  return code === '//' ? 'Runway not given' : `Runway ${designatorOf(code)}`;
 }
 
 const STATE = '(?:(CLRD)|([\\d/])([\\d/])(\\d\\d|//))(\\d\\d|//)';
@@ -92,6 +95,25 @@ const runwayState = note({
     return `${runwayName(named ?? numbered ?? cleanedRunway)}: ${state || 'state not reported'}`;
   },
 });
+
+const figure = (code = '') => (/^\d+$/.test(code) ? Number(code) : undefined);
+
+export function runwayStatesOf({ notes, remarks }: Metar): RunwayState[] {
+  return [...notes, ...remarks]
+    .filter(({ kind }) => kind === 'runwayState')
+    .map(({ parts: [, named, numbered, , deposit, extent, depth, friction, ...cleaned], span }) => {
+      const runway = named ?? numbered ?? cleaned[0] ?? '//';
+      return {
+        runway:
+          runway === '88' ? 'ALL' : /^(?:99|\/\/)/.test(runway) ? undefined : designatorOf(runway),
+        deposit: figure(deposit),
+        extent: figure(extent),
+        depth: figure(depth),
+        friction: figure(friction ?? cleaned[1]),
+        span,
+      };
+    });
+}
 
 const SNOW_CLOSED = 'The airport is closed by snow';
 

@@ -32,17 +32,17 @@ const seaState = note({
     ]) || 'not reported',
 });
 
-/** The least cloud base and visibility of each military colour state. */
-const COLOURS: Record<string, [name: string, baseFt?: number, metres?: number]> = {
-  'BLU+': ['blue plus'],
-  BLU: ['blue'],
-  WHT: ['white'],
-  GRN: ['green'],
+/** The least cloud base and visibility of each military colour state, as most of NATO sets them. */
+export const COLOURS: Record<string, [name: string, baseFt: number, metres: number]> = {
+  'BLU+': ['blue plus', 20_000, 8000],
+  BLU: ['blue', 2500, 8000],
+  WHT: ['white', 1500, 5000],
+  GRN: ['green', 700, 3700],
   YLO: ['yellow', 300, 1600],
   YLO1: ['yellow 1', 500, 2500],
   YLO2: ['yellow 2', 300, 1600],
   AMB: ['amber', 200, 800],
-  RED: ['red, the worst state: very low cloud or visibility'],
+  RED: ['red, the worst state: very low cloud or visibility', 0, 0],
 };
 
 /** Nations set different limits for blue, white and green, so those are only ranked. */
@@ -53,9 +53,9 @@ const RANKS: Record<string, string> = {
   GRN: 'the third best of the six states',
 };
 
-function colourText(code: string, units: Units): string {
+export function colourText(code: string, units: Units): string {
   const [name = code, baseFt, metres] = COLOURS[code] ?? [];
-  if (baseFt === undefined || metres === undefined) return listed([name, RANKS[code]]);
+  if (!baseFt || !metres || RANKS[code]) return listed([name, RANKS[code]]);
   return `${name}, cloud as low as ${formatHeight(baseFt, units)} or visibility as low as ${metresText(metres, units)}`;
 }
 

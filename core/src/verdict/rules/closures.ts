@@ -1,160 +1,167 @@
-import type { Runway } from '../../airports/types';
-import { closureText, notamStatus, runwayEndKey, type Closure, type Notam } from '../../notams';
-import { formatZulu, spansOverlap } from '../../time';
+import { closureText, notamStatus, scheduleText, type Closure, type Notam } from '../../notams';
+import { formatZulu, MINUTE, spansOverlap, type Instant } from '../../time';
+import { bestEndsAffected, mayBeBest } from '../bestRunway';
+import { firstOfEach } from '../levels';
 import {
-  conditionCode,
+  closersOf,
   hasNoOpenEnd,
   isOpen,
+  isSlippery,
   landRunways,
   mayMatter,
-  rankOpenEnds,
-  WORST_USABLE_CODE,
+  reachOf,
+  snowClosureIn,
   type EndState,
   type Phase,
 } from '../runways';
-import { firstOfEach } from '../levels';
-import { citing, type Sample } from '../samples';
+import { citing } from '../samples';
 import type { Level, Reason, Situation } from '../types';
+import { noticeReason } from './noticeReason';
+import { surfaceText } from './runwayStates';
 
-/** Runways whose crosswinds differ by no more than this are equally good. */
-const EQUAL_CROSSWIND_KT = 0.5;
+const shutsAirport = ({ subject, applies, allRunways, surface }: Closure) =>
+  applies === 'closed' && (subject === 'airport' || (allRunways === true && !surface));
 
-const shutsAirport = ({ subject, applies, allRunways }: Closure) =>
-  applies === 'closed' && (subject === 'airport' || allRunways === true);
+const reasonOf = (level: Level, text: string, notams: Notam[], phase?: Phase) =>
+  noticeReason({ level, topic: 'closure', text }, notams, phase?.from);
 
-function reasonOf(level: Level, text: string, notams: Notam[], phase?: Phase): Reason {
-  const ids = notams.map(({ id }) => id).filter(Boolean);
-  return {
-    key: `notam:${ids[0] ?? text}`,
-    level,
-    topic: 'closure',
-    source: 'notam',
-    text,
-    origin: `NOTAM ${ids.join(', ')}`.trim(),
-    from: phase?.from,
-    evidence: { kind: 'notams', notams },
-  };
+/** When the last of some notices that overlap or follow one another ends. */
+function joinedEnd(notams: Notam[], from: Instant, { briefing }: Situation): Instant {
+  let end = from;
+  for (let step = 0; step <= notams.length && end < Infinity; step++) {
+    // One that ends at 23:59 is followed by one that starts at 00:00.
+    const at = step === 0 ? end : end + MINUTE;
+    const ends = notams.map((notam) => {
+      const status = notamStatus(notam, at, briefing.airport);
+      if (status.state === 'possiblyInForce' && step === 0) return Infinity;
+      return status.state === 'inForce' ? (status.until ?? Infinity) : end;
+    });
+    if (Math.max(...ends) <= end) return end;
+    end = Math.max(...ends);
+  }
+  // Schedules that keep taking over from each other.
+  return Infinity;
 }
 
-/** " from 14:00Z" or " until 20:00Z". */
-function timingOf(notams: Notam[], phase: Phase, { briefing, window, now }: Situation): string {
+/** " from 14:00Z", or " until 20:00Z" when the first of the groups of notices runs out. */
+function timingOf(groups: Notam[][], phase: Phase, situation: Situation): string {
+  const { window, now } = situation;
   if (phase.from > window.from) return ` from ${formatZulu(phase.from, now)}`;
-  const ends = notams.map((notam) => {
-    const status = notamStatus(notam, phase.from, briefing.airport);
-    return (status.state === 'inForce' && status.until) || Infinity;
-  });
-  const end = Math.min(...ends);
+  const end = Math.min(...groups.map((notams) => joinedEnd(notams, phase.from, situation)));
   return end === Infinity ? '' : ` until ${formatZulu(end, now)}`;
 }
+
+const closedTiming = (ends: EndState[], phase: Phase, situation: Situation) =>
+  timingOf(
+    ends.map((end) => closersOf(end, situation.briefing)),
+    phase,
+    situation
+  );
 
 const stateOf = (notams: Notam[]) =>
   notams.some(({ closures }) => closures.length > 0) ? 'closed' : 'unusable (nil braking)';
 
 function shutdownIn(phase: Phase, situation: Situation): Reason | undefined {
-  const whole = phase.notams.find(
+  const { airport, notams: all } = situation.briefing;
+  const whole = phase.notams.filter(
     (notam) => !phase.inDoubt.includes(notam) && notam.closures.some(shutsAirport)
   );
-  if (!whole && !hasNoOpenEnd(phase)) return undefined;
+  if (whole.length === 0 && !hasNoOpenEnd(phase)) return undefined;
 
-  const notams = whole ? [whole] : [...new Set(phase.ends.flatMap((end) => end.closedBy))];
-  const isCertain = whole !== undefined || !phase.hasUnnamed;
-  const [only, another] = landRunways(situation.briefing.airport);
+  const notams = whole.length > 0 ? whole : [...new Set(phase.ends.flatMap((end) => end.closedBy))];
+  const isCertain = whole.length > 0 || !phase.hasUnnamed;
+  const [only, another] = landRunways(airport);
   let subject = isCertain ? 'Every runway' : 'Every numbered runway';
   if (only && !another) subject = `The only runway, ${only.ident},`;
-  if (whole?.closures.some((one) => shutsAirport(one) && !one.allRunways)) subject = 'The airport';
-  const text = `${subject} is ${stateOf(notams)}${timingOf(notams, phase, situation)}.`;
+  const closures = whole.flatMap((notam) => notam.closures);
+  if (closures.some((one) => shutsAirport(one) && !one.allRunways)) subject = 'The airport';
+  const timing =
+    phase.ends.length > 0
+      ? closedTiming(phase.ends, phase, situation)
+      : timingOf([all.filter((notam) => notam.closures.some(shutsAirport))], phase, situation);
   const level = isCertain && phase.from === situation.window.from ? 'NO_GO' : 'CAUTION';
+  const text = `${subject} is ${stateOf(notams)}${timing}.`;
   return { ...reasonOf(level, text, notams, phase), key: 'closed' };
 }
 
-/** For each wind in a phase, the runway ends that it favours. With no wind known, all open ones. */
-function favouredEnds(phase: Phase, samples: Sample[]): EndState[][] {
-  const favoured = samples
-    .filter((sample) => sample.decides && spansOverlap(sample, phase))
-    .map(({ conditions: { wind } }) => (wind ? rankOpenEnds(phase.ends, wind) : []))
-    .filter((ranked) => ranked.length > 0)
-    .map((ranked) => {
-      const most = ranked[0]!.components.crosswindKt + EQUAL_CROSSWIND_KT;
-      return ranked.filter(({ components }) => components.crosswindKt <= most);
-    });
-  return favoured.length > 0 ? favoured : [phase.ends.filter(isOpen)];
+function limitText(closure: Closure, notam: Notam, phase: Phase, situation: Situation): string {
+  const { openHours, onlyFor } = closure;
+  const isLater = phase.from > situation.window.from;
+  const from = isLater ? ` from ${formatZulu(phase.from, situation.now)}` : '';
+  if (openHours?.problem) return 'The airport has changed opening hours: read the notice.';
+  if (openHours)
+    return `Outside the airport's published hours${from}. Open ${scheduleText(openHours)}.`;
+  const told = closureText(closure);
+  if (notam.schedule?.problem) return `${told}, at times that could not be read.`;
+  if (phase.inDoubt.includes(notam)) return `${told}, if the notice is still in force.`;
+  const timing = onlyFor ? from : timingOf([[notam]], phase, situation);
+  return `${told}${timing && `,${timing}`}.`;
 }
 
-/** Whether a runway that the directory does not list may be a favoured one under a new number. */
-function mayBeFavoured(keys: string[], runways: Runway[], favoured: EndState[]): boolean {
-  const listed = runways.flatMap(({ ends }) => ends.map(({ ident }) => runwayEndKey(ident)));
-  if (keys.some((key) => listed.includes(key))) return false;
-  if (keys.length === 0 || runways.length === 0) return true;
-  if (runways.some(({ ends }) => ends.length === 0)) return true;
-  return keys.some((key) =>
-    favoured.some(({ end }) => {
-      const apart = Math.abs(parseInt(key, 10) - parseInt(end.ident, 10)) % 18;
-      return Number.isNaN(apart) || apart <= 1 || apart === 17;
-    })
-  );
-}
+const isGeneral = ({ subject }: Closure) => subject !== 'runway';
 
-/** A code may stand for a braking action or for bare ice, and is named only when it was reported. */
-function slipperyText({ runwayConditions }: Notam, runway: string, code: number): string {
-  const isReported = runwayConditions.some(({ codes }) => codes.includes(code));
-  return `Runway ${runway} is reported slippery${isReported ? `, with condition code ${code} of 6` : ''}`;
-}
-
+/** What may keep this pilot off the airport or its best runway, or makes that runway slippery. */
 function limitsIn(phase: Phase, situation: Situation): Reason[] {
-  const { runways } = situation.briefing.airport;
-  const favoured = favouredEnds(phase, situation.samples);
-  // A parallel runway with nothing against it is as good, so all that are favoured must be limited.
-  const limited = favoured.filter((ends) => ends.every((end) => end.limitedBy.length > 0)).flat();
+  const { airport } = situation.briefing;
+  const ofRunways = phase.notams.filter(
+    ({ closures }) => !closures.some((one) => mayMatter(one) && isGeneral(one))
+  );
+  const best = bestEndsAffected(phase, situation, ({ limitedBy }) =>
+    limitedBy.some((notam) => ofRunways.includes(notam))
+  );
+  const bestNamedBy = (scope: Parameters<typeof reachOf>[0]) =>
+    best.find(({ runway }) => reachOf(scope, runway, airport));
 
   return phase.notams.flatMap((notam): Reason[] => {
-    const caution = (text: string) => reasonOf('CAUTION', text, [notam], phase);
-    const timing = phase.inDoubt.includes(notam)
-      ? ' if the notice is still in force'
-      : timingOf([notam], phase, situation);
-    const closures = notam.closures.filter(mayMatter);
-    if (closures[0] && notam.schedule?.problem) {
-      return [caution(`${closureText(closures[0])}, at times that could not be read.`)];
-    }
+    const closure = notam.closures
+      .filter(mayMatter)
+      .find(
+        (one) =>
+          isGeneral(one) ||
+          notam.schedule?.problem ||
+          bestNamedBy(one) ||
+          mayBeBest(one, phase, situation)
+      );
+    if (closure)
+      return [reasonOf('CAUTION', limitText(closure, notam, phase, situation), [notam], phase)];
 
-    const hit = limited.find((end) => end.limitedBy.includes(notam));
-    const hitKeys = hit?.runway.ends.map(({ ident }) => runwayEndKey(ident)) ?? [];
-    const closure = closures.find(
-      ({ subject, allRunways, runwayEnds }) =>
-        subject !== 'runway' ||
-        allRunways ||
-        runwayEnds.some((key) => hitKeys.includes(key)) ||
-        mayBeFavoured(runwayEnds, runways, favoured.flat())
-    );
-    if (closure) return [caution(`${closureText(closure)}${timing && `,${timing}`}.`)];
-
-    const unlisted = notam.runwayConditions.find(
-      ({ runwayEnds, worstCode = Infinity }) =>
-        worstCode <= WORST_USABLE_CODE && mayBeFavoured(runwayEnds, runways, favoured.flat())
-    );
-    const slippery = hit
-      ? slipperyText(notam, hit.runway.ident, conditionCode(notam, hit.runway))
-      : unlisted && slipperyText(notam, unlisted.runwayEnds.join('/'), unlisted.worstCode ?? 0);
-    return slippery ? [{ ...caution(`${slippery}.`), topic: 'runwayCondition' }] : [];
+    const condition = notam.runwayConditions
+      .filter(isSlippery)
+      .find((one) => bestNamedBy(one) ?? mayBeBest(one, phase, situation));
+    if (!condition) return [];
+    const name = bestNamedBy(condition)?.runway.ident ?? condition.runwayEnds.join('/');
+    const text = surfaceText(condition, name);
+    return [
+      noticeReason({ level: 'CAUTION', topic: 'runwayCondition', text }, [notam], phase.from),
+    ];
   });
 }
 
-/** Runways that are closed now while others are left. They change no verdict by themselves. */
-function closedRunways([phase]: Phase[], situation: Situation): Reason[] {
-  if (!phase || shutdownIn(phase, situation)) return [];
-  const closed = landRunways(situation.briefing.airport).flatMap((runway) => {
-    const ends = phase.ends.filter((end) => end.runway === runway);
-    return ends.length > 0 && !ends.some(isOpen) ? ends : [];
+/** Runways that are closed, or close in the window, while others are left. They change no verdict. */
+function closedRunways(situation: Situation): Reason[] {
+  const { phases, briefing, window } = situation;
+  const told = new Set<string>();
+  return phases.flatMap((phase) => {
+    const closed = landRunways(briefing.airport).flatMap((runway) => {
+      const ends = phase.ends.filter((end) => end.runway === runway);
+      return ends.length > 0 && !ends.some(isOpen) && !told.has(runway.ident) ? ends : [];
+    });
+    const names = [...new Set(closed.map(({ runway }) => runway.ident))];
+    if (names.length === 0 || hasNoOpenEnd(phase)) return [];
+    for (const name of names) told.add(name);
+    const notams = [...new Set(closed.flatMap(({ closedBy }) => closedBy))];
+    const isNow = phase.from === window.from;
+    const timing = names.length > 1 && isNow ? '' : closedTiming(closed, phase, situation);
+    const subject = names.length > 1 ? `Runways ${names.join(', ')} are` : `Runway ${names[0]} is`;
+    const text = `${subject} ${stateOf(notams)}${timing}.`;
+    return {
+      ...reasonOf('NOTE', text, notams, phase),
+      key: `closed:runways${isNow ? '' : `:${names}`}`,
+    };
   });
-  const names = [...new Set(closed.map(({ runway }) => runway.ident))];
-  if (names.length === 0) return [];
-  const notams = [...new Set(closed.flatMap(({ closedBy }) => closedBy))];
-  const until = names.length > 1 ? '' : timingOf(notams, phase, situation);
-  const subject = names.length > 1 ? `Runways ${names.join(', ')} are` : `Runway ${names[0]} is`;
-  const text = `${subject} ${stateOf(notams)}${until}.`;
-  return [{ ...reasonOf('NOTE', text, notams, phase), key: 'closed:runways' }];
 }
 
-function unreadNotices({ briefing, window }: Situation): Reason[] {
+function refusedNotices({ briefing, window }: Situation): Reason[] {
   return briefing.notams
     .filter(
       (notam) =>
@@ -170,7 +177,7 @@ function unreadNotices({ briefing, window }: Situation): Reason[] {
 function snowClosures(situation: Situation): Reason[] {
   return situation.samples.flatMap((sample) => {
     const { report, period, borrowed, decides } = sample;
-    const note = [...report.notes, ...report.remarks].find(({ kind }) => kind === 'closedBySnow');
+    const note = snowClosureIn(report);
     if (!note || period || borrowed) return [];
     return {
       key: 'closed:snow',
@@ -187,9 +194,9 @@ export function closureReasons(situation: Situation): Reason[] {
   const { phases, window } = situation;
   const found = [
     ...phases.flatMap((phase) => shutdownIn(phase, situation) ?? limitsIn(phase, situation)),
-    ...closedRunways(phases, situation),
+    ...closedRunways(situation),
     ...snowClosures(situation),
-    ...unreadNotices(situation),
+    ...refusedNotices(situation),
   ];
   return firstOfEach(found, ({ key }) => key).map((reason) =>
     reason.from === window.from ? { ...reason, from: undefined } : reason

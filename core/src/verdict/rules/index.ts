@@ -2,7 +2,7 @@ import { advisoryReasons } from '../advisories';
 import { problemReason } from '../problems';
 import type { Rule } from '../types';
 import { alternateNeeded } from './alternate';
-import { closureReasons } from './closures';
+import { colourStateReasons } from './colourStates';
 import { densityAltitude } from './densityAltitude';
 import { hazardReasons } from './hazards';
 import { implausibleMinimums } from './implausibleMinimums';
@@ -12,6 +12,8 @@ import { missingReports, noTafIssued } from './missingReports';
 import { fogNextDoor, hazardsNextDoor } from './neighbours';
 import { nightNotes } from './night';
 import { runwayLength } from './runwayLength';
+import { noticeReasons } from './notices';
+import { runwayStateReasons } from './runwayStates';
 import { tfrReasons } from './tfrs';
 import { otherUnreadGroups, unreadWeather } from './unreadGroups';
 import { warningSigns } from './warningSigns';
@@ -23,7 +25,9 @@ export const RULES: Rule[] = [
   missingReports,
   unreadWeather,
   tfrReasons,
-  closureReasons,
+  noticeReasons,
+  runwayStateReasons,
+  colourStateReasons,
   hazardReasons,
   limitReasons,
   advisoryReasons,

@@ -1,0 +1,194 @@
+// Limits on use that do not say "closed": a ban, a reservation for some, or prior permission.
+import { matchesIn, splitOn, textBefore } from '../regex';
+import type { Closure } from '../types';
+import { applicabilityOf } from './applicability';
+import { ABOUT_FLYING, alternativesIn, mentionsOthers } from './audience';
+import { AIRPORT, RUNWAY, UNUSABLE } from './rewording';
+import { subjectsOf, type Subject } from './subjects';
+import { PERMISSION, type Terms } from './terms';
+import { namesOtherThing } from './topics';
+
+const ALLOWED = '(?:PERMITTED|ALLOWED|AUTH|AUTHORI[SZ]ED|APPROVED|ACCEPTED|ACCOMM?ODATED|POSSIBLE)';
+const OPEN = `(?:AVBL|AVAILABLE|OPN|OPEN|USE?ABLE|(?:TO BE |BE )?USED|${ALLOWED})`;
+
+/** The ways to limit use. The first that fits at the earliest place in a clause is its verb. */
+const VERBS = {
+  closed: 'CLSD|CLOSED',
+  barred: `PROHIBITED|FORBIDDEN|SUSPENDED|BANNED|BARRED|DENIED|REFUSED|CEASED|EMBARGOED|OFF LIMITS|(?:NOT|NO LONGER|CAN ?NOT)(?: BE)? ${ALLOWED}|(?:CAN ?|MUST |SHALL |MAY )NOT BE USED`,
+  permission: `${PERMISSION}|NOW PRIVATE|PRIVATE USE ONLY|OFFICIAL BUSINESS ONLY|OBO`,
+  reserved: `(?:ONLY )?(?:RESTRICTED|RSTD|LTD|LIMITED|RESERVED)(?: ONLY| EXCLUSIVELY)? (?:TO|FOR)|ONLY ${OPEN}(?: TO| FOR| AS| BY)?|${OPEN} (?:ONLY|EXCLUSIVELY)(?: TO| FOR| AS| BY)?(?= .)`,
+  only: 'ONLY',
+  none: `NO(?! LONGER)|(?:DO|MUST|SHALL|MAY) NOT(?= USE| LAND| TAKE| DEP| OPERATE)|(?:UNABLE TO|CAN ?NOT) ACCEPT|NOT ACCEPTING`,
+  out: UNUSABLE,
+  // Restrictive, but too loose to judge. Other languages' words for closed are among them.
+  vague: `NOT(?! STD| STANDARD| LGTD| LIGHTED| AFFECTED| GROOVED| MARKED| VISIBLE| REPORTED| MNT| MONITORED)|CAN ?NOT|NO LONGER(?! CL)|OUT OF \\w+|UNSUITABLE|UNSAFE|DANGEROUS|HAZARDOUS|AVOID|IMPASSABLE|INACCESSIBLE|OCCUPIED|STOPPED|HALTED|AT OWN RISK|(?:RESTRICT|LIMIT)(?:ED|IONS?|ATIONS?)(?! ?:)|LTD|EMBARGO|BAN|RESERV[EA]\\w+|INTERDI\\w+|FERMEE?|CHIUS[AO]|CERRAD[AO]|GESPERRT`,
+} as const;
+type Verb = keyof typeof VERBS;
+const VERB_KINDS = Object.keys(VERBS) as Verb[];
+const ANY_VERB = new RegExp(`\\b(?:${Object.values(VERBS).join('|')})\\b`);
+const VERB = new RegExp(`\\b(?:${VERB_KINDS.map((kind) => `(${VERBS[kind]})`).join('|')})\\b`);
+
+const FIELD = new RegExp(
+  `\\b(?:(?:ON|AT|FM|FROM|OF|TO) )?(?:THE |THIS )?(${RUNWAY}|${AIRPORT})(?![A-Z])`,
+  'g'
+);
+const CLAUSE_END = /, | -(?= ?[A-Z]{2})| (?:AND|BUT) (?=NO |ONLY |AD |RWY )/g;
+/** Reasons, references and whom to call say nothing of whom a limit binds. */
+const ASIDE =
+  /\((?!EXC)[^()]*\)|^(?:DUE|OWING|BECAUSE)\b(?:[^,]*,|.*?(?= (?:NO|ALL|AD|RWY|PPR|\d+ ?H\w*)\b))|(?<=.)\b(?:DUE|OWING|BECAUSE)\b.*?(?= EXC|$)|(?<=.)\b(?:CTC|TEL|PHONE|E-?MAIL|REF|SEE|VIA)\b.*| \d{3}-\d{3}-\d{4}/g;
+const FILLER = new RegExp(
+  `\\b(?:IS|ARE|WILL|SHALL|MUST|BE|NOW|THE|TEMPO|TEMPORARILY|STRICTLY|CURRENTLY|UFN|UNTIL FURTHER NOTICE|CAUTION|RMK|MANDATORY|REQUIRED?S?|RQRD|SUBJECT TO|ONLY|(?:USE )?RESTRICTIONS ?:|\\d+ ?(?:MIN|H|HRS?|HOURS?|DAYS?)|${OPEN})(?![A-Z])|[:']|^[- ]+`,
+  'g'
+);
+const EXCEPT = /\b(?:EXC|EXCEPT|EXCLUDING|UNLESS|OTHER THAN|WITHOUT(?= PPR| PRIOR))\b/;
+const MAX_SENTENCE_LENGTH = 400;
+
+/** The words that are left once the airport, runways and grammar are taken out. */
+const bare = (text: string) =>
+  text
+    .replace(FIELD, ' ')
+    .replace(FILLER, ' ')
+    .replace(/ +/g, ' ')
+    .replace(
+      /^(?:[ ,/-]|(?:AND|OR|TO|FOR|AS|WITH|ON|BY|UPON)\b)+|(?:[ ,-]|\b(?:AND|OR|TO|FOR|WITH|ON|BY|UPON))+$/g,
+      ''
+    );
+
+/** One clause for each verb. Pieces with none are lists, and join the clause that they are in. */
+function clausesOf(sentence: string): string[] {
+  const links = matchesIn(sentence, CLAUSE_END);
+  const clauses = [''];
+  const pieces = splitOn(sentence, CLAUSE_END);
+  pieces.forEach((piece, at) => {
+    const open = clauses.at(-1)!;
+    const startsAnother = ANY_VERB.test(open) && ANY_VERB.test(piece);
+    if (startsAnother) clauses.push(piece);
+    else clauses[clauses.length - 1] += (links[at - 1]?.[0] ?? '') + piece;
+  });
+  return clauses;
+}
+
+/** "PARKING", but not "LANDING AND PARKING". */
+function isAboutOtherThing(words: string): boolean {
+  const rest = alternativesIn(words).filter((one) => !namesOtherThing(one));
+  return (
+    namesOtherThing(words) &&
+    !rest.some((one) => ABOUT_FLYING.test(one) && one.split(' ').length < 4)
+  );
+}
+
+/** The clause as the terms of a closure. Nothing when it limits something else. */
+function termsFor(verb: Verb, before: string, after: string): Terms | undefined {
+  const [stated = '', excepted] = after.split(EXCEPT);
+  const [left, right] = [bare(before), bare(stated)];
+  const except = excepted === undefined ? undefined : bare(excepted);
+  const both = `${left} ${right}`.trim();
+  switch (verb) {
+    case 'closed':
+      return undefined;
+    case 'barred':
+      return { to: both, except };
+    case 'permission': {
+      const whom = bare(/\b(?:FOR|ON|OUTSIDE)\b.*/.exec(stated)?.[0] ?? '');
+      const isAboutTheForm =
+        /^ (?:NOT|NO|NUMBERS?|RULES|REQUESTS?|IS GRANTED)\b/.test(after) ||
+        /\b(?:NO|FOR|ADDN)\b[^,]{0,6}$/.test(before);
+      return isAboutTheForm ? undefined : { to: `${left} ${whom}`.trim(), except: 'PPR' };
+    }
+    case 'reserved':
+      return {
+        to: left,
+        except: `${/^(?:\d|CODE)/.test(right) ? 'MAX ' : ''}${bare(after) || 'SOME'}`,
+      };
+    case 'only': {
+      const allowed = `${left} ${bare(after)}`.trim();
+      const isTaxiing = /^(?:A )?(?:TAX|TWY)\w*(?: OPS)?$/.test(allowed);
+      if (!isTaxiing && namesOtherThing(allowed)) return undefined;
+      return isTaxiing ||
+        ABOUT_FLYING.test(allowed) ||
+        mentionsOthers(allowed) ||
+        /\bDAY/.test(allowed)
+        ? { except: allowed }
+        : undefined;
+    }
+    case 'none': {
+      const isBan =
+        right === ''
+          ? !/^ ?$/.test(stated) && /USE|ACCEPT/.test(stated)
+          : ABOUT_FLYING.test(right.split(' ', 3).join(' ')) ||
+            mentionsOthers(right.split(' ', 2).join(' '));
+      return isBan &&
+        !namesOtherThing(left) &&
+        !/^(?:IMPACT|EFFECT|CHANGE|RESTRICTIONS?|DELAYS?|LIMIT)/.test(right)
+        ? { to: right, except, proviso: left && !ABOUT_FLYING.test(left) ? left : undefined }
+        : undefined;
+    }
+    case 'out':
+      return left !== '' && alternativesIn(left).every(isFlying) ? { to: both, except } : undefined;
+    case 'vague': {
+      const isOfTheField =
+        left === ''
+          ? /\w/.test(before) || right === ''
+          : isFlying(left) || /^(?:PISTE|PISTA|AERODROM\w*)\b/.test(left);
+      return isOfTheField ? { to: both, proviso: 'UNCLEAR' } : undefined;
+    }
+  }
+}
+
+/** A few words that name flights, such as "LDG" or "NIGHT VFR". */
+const isFlying = (words: string) =>
+  words.split(' ').length <= 4 && ABOUT_FLYING.test(words.split(' ').at(-1) ?? '');
+
+interface BanContext {
+  /** What a clause that names neither the airport nor a runway is about, if anything. */
+  implied: Subject[];
+  /** The notice is about something else, or has already said what it limits. */
+  isAside: boolean;
+}
+
+function banIn(clause: string, { implied, isAside }: BanContext): Closure[] {
+  const text = clause.replace(ASIDE, '').trim();
+  const found = VERB.exec(text);
+  if (!found) return [];
+  const verb = VERB_KINDS.find((_, at) => found[at + 1] !== undefined)!;
+  const [before, after] = [text.slice(0, found.index), text.slice(found.index + found[0].length)];
+  const terms = termsFor(verb, before, after);
+  if (!terms || isAboutOtherThing(terms.to ?? '')) return [];
+
+  // After "RESERVED FOR", an airport is only where the favoured aircraft are based.
+  const naming =
+    verb === 'reserved' || verb === 'permission'
+      ? `${before} ${/\bRWY.*/.exec(after)?.[0] ?? ''}`
+      : textBefore(text, EXCEPT);
+  const named = matchesIn(naming, FIELD).flatMap((match) => subjectsOf(match[1] ?? ''));
+  const runways = named.filter(({ subject }) => subject === 'runway');
+  const { to = '' } = terms;
+  const namesFlights =
+    ABOUT_FLYING.test(to) || (verb === 'only' && ABOUT_FLYING.test(terms.except ?? ''));
+  const isOfTheField = named.length > 0 && (to === '' || namesFlights);
+  if (isAside && !isOfTheField && !(namesFlights && implied.length > 0)) return [];
+
+  const { applies, onlyFor } = applicabilityOf(terms);
+  const isGuess = named.length === 0 && (isAside || (to === '' && verb === 'barred'));
+  const isPlain =
+    applies === 'closed' && !isGuess && (!terms.except || /^(?:A )?(?:TAX|TWY)/.test(terms.except));
+  const subjects = runways.length > 0 ? runways : named.length > 0 ? named.slice(0, 1) : implied;
+  return subjects.map(({ subject, runwayEnds, allRunways, surface, what }) => ({
+    subject,
+    runwayEnds,
+    allRunways,
+    surface,
+    what,
+    applies: applies === 'closed' && isGuess ? 'mayApply' : applies,
+    onlyFor,
+    // A ban on everyone is told as a closure, and any other in its own words.
+    except: isPlain && terms.except ? 'TAX' : undefined,
+    limitation: isPlain ? undefined : clause.replace(/^[- ]+|[, ]+$/g, ''),
+  }));
+}
+
+export function readBans(sentence: string, contextOf: () => BanContext): Closure[] {
+  if (!ANY_VERB.test(sentence)) return [];
+  const context = contextOf();
+  return clausesOf(sentence.slice(0, MAX_SENTENCE_LENGTH)).flatMap((one) => banIn(one, context));
+}

@@ -1,0 +1,63 @@
+import type { TimeSpan } from '../../time';
+import type { Notam, NotamFields } from '../types';
+import { classify, isProcedure, topicOf } from './classify';
+import { readClosures } from './closures';
+import { readHours } from './hours';
+import { readObstacle } from './obstacle';
+import { readOutage, readUnlitRunways } from './outage';
+import { readRunwayConditions } from './runwayConditions';
+import { saysClosed } from './statements';
+import { isRoutine } from './topics';
+
+export type Meaning = Pick<
+  Notam,
+  'type' | 'closures' | 'runwayConditions' | 'outage' | 'obstacle' | 'unlit' | 'toRead'
+>;
+export const noMeaning = (): Meaning => ({ type: 'OTHER', closures: [], runwayConditions: [] });
+
+/** The issuer says that use of the airport or a runway is limited, on request, or withdrawn. */
+const CODED_LIMIT = /^Q(?:FA|MR)(?:L.|A[MPRU])$/;
+const OPENING_LENGTH = 200;
+
+/** The English message, without the mark of an unverified report or a common misspelling. */
+function messageIn(body: string): string {
+  const english = body.lastIndexOf('ENGLISH TEXT:');
+  const message = english < 0 ? body : body.slice(english + 'ENGLISH TEXT:'.length).trim();
+  return message.replace(/^\(U\) /, '').replace(/ C(?:SLD|LOSD|LSED)\b/, ' CLSD');
+}
+
+/** A notice about the airport or a runway is judged, known to be routine, or left `toRead`. */
+export function meaningOf(fields: NotamFields, validity: TimeSpan): Meaning {
+  const { format, qCode = '' } = fields;
+  if (isProcedure(fields.body) && !qCode.endsWith('LC')) return noMeaning();
+  if (fields.body.startsWith('OBST ') && !saysClosed(fields.body)) {
+    return { ...noMeaning(), type: 'OBSTACLE', obstacle: readObstacle(fields.body) };
+  }
+  const body = messageIn(fields.body);
+  const topic = topicOf(body, format, qCode);
+  const ofTheField = topic === 'field';
+  const runwayConditions = topic === 'equipment' ? [] : readRunwayConditions(body, ofTheField);
+  const hours = ofTheField ? readHours(body, validity) : undefined;
+  const closures = hours
+    ? [hours]
+    : readClosures(body, { qCode, topic, isReport: runwayConditions.length > 0 });
+  const classified = classify(body, closures, { usesKeywords: format !== 'icao', qCode });
+  const limitsUse =
+    classified === 'CLOSURE' || (classified === 'RESTRICTION' && closures.length > 0);
+  const type = runwayConditions.length > 0 && !limitsUse ? 'RUNWAY' : classified;
+  const isJudged =
+    runwayConditions.some(({ worstCode }) => worstCode !== undefined) ||
+    /\b(?:FICON|RSC)\b/.test(body);
+  return {
+    type,
+    closures,
+    runwayConditions,
+    obstacle: type === 'OBSTACLE' ? readObstacle(body) : undefined,
+    outage: limitsUse || type === 'OBSTACLE' ? undefined : readOutage(body),
+    unlit: readUnlitRunways(body, qCode),
+    toRead:
+      CODED_LIMIT.test(qCode) ||
+      (ofTheField && !isJudged && !isRoutine(body.slice(0, OPENING_LENGTH))) ||
+      undefined,
+  };
+}

@@ -1,0 +1,54 @@
+import { runwayEndKey, surfaceIn, type RunwayScope } from '../notams';
+import { spansOverlap } from '../time';
+import { isOpen, rankOpenEnds, type EndState, type Phase } from './runways';
+import type { Situation } from './types';
+
+/** Runways whose crosswinds differ by no more than this are equally good. */
+const EQUAL_CROSSWIND_KT = 0.5;
+
+const isUnpaved = ({ runway }: EndState) => surfaceIn(runway.surface ?? '') === 'unpaved';
+
+/** For each wind in a phase, the runway ends that it favours. With no wind known, all open ones. */
+function favouredEnds(phase: Phase, { samples }: Situation): EndState[][] {
+  const byWind = samples
+    .filter((sample) => sample.decides && spansOverlap(sample, phase))
+    .map(({ conditions: { wind } }) => (wind ? rankOpenEnds(phase.ends, wind) : []))
+    .filter((ranked) => ranked.length > 0)
+    .map((ranked): EndState[] => {
+      const most = ranked[0]!.components.crosswindKt + EQUAL_CROSSWIND_KT;
+      return ranked.filter(({ components }) => components.crosswindKt <= most);
+    });
+  // A grass strip does not stand in for the paved runway beside it.
+  return (byWind.length > 0 ? byWind : [phase.ends.filter(isOpen)]).map((ends) =>
+    ends.every(isUnpaved) ? ends : ends.filter((end) => !isUnpaved(end))
+  );
+}
+
+/** The best runway's ends, if they and every runway that is as good are affected. */
+export const bestEndsAffected = (
+  phase: Phase,
+  situation: Situation,
+  isAffected: (end: EndState) => boolean
+): EndState[] =>
+  favouredEnds(phase, situation)
+    .filter((ends) => ends.every(isAffected))
+    .flat();
+
+/** Whether a runway that the directory does not list may be the best one under a new number. */
+export function mayBeBest(scope: RunwayScope, phase: Phase, situation: Situation): boolean {
+  const { runways } = situation.briefing.airport;
+  const listed = runways.flatMap(({ ends }) => ends.map(({ ident }) => runwayEndKey(ident)));
+  if (scope.runwayEnds.some((key) => listed.includes(key))) return false;
+  if (phase.ends.length === 0 || phase.hasUnnamed) return true;
+  const best = favouredEnds(phase, situation)
+    .flat()
+    .filter(
+      (end) => scope.surface !== 'unpaved' || surfaceIn(end.runway.surface ?? '') !== 'paved'
+    );
+  return scope.runwayEnds.some((key) =>
+    best.some(({ end }) => {
+      const apart = Math.abs(parseInt(key, 10) - parseInt(end.ident, 10)) % 18;
+      return Number.isNaN(apart) || apart <= 1 || apart === 17;
+    })
+  );
+}

@@ -1,0 +1,124 @@
+import { activeSpans, closureText, headline, withdrawsApproach, type Notam } from '../../notams';
+import { flightCategory } from '../../reports';
+import { formatZulu, spansOverlap, type TimeSpan } from '../../time';
+import { bestEndsAffected, mayBeBest } from '../bestRunway';
+import { isSlippery, reachOf } from '../runways';
+import type { Reason, Situation } from '../types';
+import { closureReasons } from './closures';
+import { noticeReason } from './noticeReason';
+
+/** With more notices to read than this, the rest share one line. */
+const MOST_NAMED = 3;
+
+const inForce = (notams: Notam[], span: TimeSpan, { briefing }: Situation) =>
+  notams.filter((notam) => activeSpans(notam, span, briefing.airport).length > 0);
+
+function unlitRunways(situation: Situation): Reason[] {
+  const { briefing, night, phases, window, now } = situation;
+  const unlit = briefing.notams.filter((notam) => notam.unlit);
+  if (unlit.length === 0) return [];
+  for (const dark of night) {
+    for (const phase of phases.filter((one) => spansOverlap(one, dark))) {
+      const span = { from: Math.max(dark.from, phase.from), to: Math.min(dark.to, phase.to) };
+      const out = inForce(unlit, span, situation);
+      const darkening = ({ runway }: (typeof phase.ends)[number]) =>
+        out.filter((notam) => reachOf(notam.unlit!, runway, briefing.airport));
+      const [best] = bestEndsAffected(phase, situation, (end) => darkening(end).length > 0);
+      const notams = best
+        ? darkening(best)
+        : out.filter((one) => mayBeBest(one.unlit!, phase, situation));
+      if (notams.length === 0) continue;
+      const from = dark.from > window.from ? dark.from : undefined;
+      const lights = best ? `Runway ${best.runway.ident}'s lights` : 'The runway lights';
+      const text = `${lights} are out, and it is night${from ? ` from ${formatZulu(from, now)}` : ''}.`;
+      return [
+        {
+          ...noticeReason({ level: 'CAUTION', topic: 'notice', text }, notams, from),
+          key: 'unlit',
+        },
+      ];
+    }
+  }
+  return [];
+}
+
+const headlineOf = (notam: Notam, { wording, window, briefing }: Situation) =>
+  headline(notam, { ...wording, timeZone: undefined }, window.from, briefing.airport).replace(
+    /(?<![.…])$/,
+    '.'
+  );
+
+const noteOf = (text: string, notams: Notam[]) =>
+  noticeReason({ level: 'NOTE', topic: 'notice', text }, notams);
+
+/** One notice by its headline, or several by their number. */
+function summary(notams: Notam[], about: string, situation: Situation): Reason[] {
+  const [first, second] = notams;
+  if (!first) return [];
+  return [noteOf(second ? `${notams.length} ${about}.` : headlineOf(first, situation), notams)];
+}
+
+/** Jet fuel alone is of no use to a light airplane. */
+const leavesNoFuel = ({ outage }: Notam) =>
+  outage?.of === 'fuel' &&
+  (/AVGAS|100 ?LL/.test(outage.what) || !/\bJET|\bJP-?\d|\bF-?34/.test(outage.what));
+
+/** Lost approaches, and bars on IFR flight, matter in IFR weather or under instrument minimums. */
+function instrumentReasons(situation: Situation): Reason[] {
+  const { briefing, minimums, samples, window } = situation;
+  const isIfr = samples.some(({ conditions, borrowed, decides }) => {
+    const { category, noBetterThan = category } = flightCategory(conditions);
+    return (decides || borrowed) && (noBetterThan === 'IFR' || noBetterThan === 'LIFR');
+  });
+  if (!isIfr && !minimums.instrument) return [];
+  const notams = inForce(briefing.notams, window, situation);
+  const bars = notams.flatMap((notam) => {
+    const bar = notam.closures.find(({ onlyFor }) => onlyFor === 'instrument');
+    const text = bar && `${closureText(bar)}.`;
+    return text ? noticeReason({ level: 'CAUTION', topic: 'closure', text }, [notam]) : [];
+  });
+  const lost = notams.filter(withdrawsApproach);
+  return [
+    ...bars,
+    ...summary(
+      lost,
+      'notices take an instrument approach, or an aid to one, out of use',
+      situation
+    ),
+  ];
+}
+
+const limitsTheField = ({ toRead, closures, runwayConditions }: Notam) =>
+  toRead ||
+  closures.some(({ subject }) => ['airport', 'runway', 'unknown'].includes(subject)) ||
+  runwayConditions.some(isSlippery);
+
+/** Every notice that is judged, and then those about the airport or a runway that are left to read. */
+export function noticeReasons(situation: Situation): Reason[] {
+  const { briefing, window } = situation;
+  const fuel = inForce(briefing.notams.filter(leavesNoFuel), window, situation);
+  const judged = [
+    ...closureReasons(situation),
+    ...unlitRunways(situation),
+    ...instrumentReasons(situation),
+    ...summary(fuel, 'notices say that fuel is not available', situation),
+  ];
+  const cited = new Set(
+    judged.flatMap(({ evidence }) => (evidence?.kind === 'notams' ? evidence.notams : []))
+  );
+  const left = inForce(
+    briefing.notams.filter((notam) => limitsTheField(notam) && !cited.has(notam)),
+    window,
+    situation
+  );
+  const named = left.slice(0, left.length > MOST_NAMED ? MOST_NAMED - 1 : MOST_NAMED);
+  return [
+    ...judged,
+    ...named.map((notam) => noteOf(headlineOf(notam, situation), [notam])),
+    ...summary(
+      left.slice(named.length),
+      'more notices about the airport or its runways to read',
+      situation
+    ),
+  ];
+}

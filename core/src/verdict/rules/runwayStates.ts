@@ -1,0 +1,64 @@
+import { conditionOfState, type RunwayCondition } from '../../notams';
+import { runwayStatesOf } from '../../reports';
+import { bestEndsAffected, mayBeBest } from '../bestRunway';
+import { isSlippery, landRunways, reachOf } from '../runways';
+import { citing } from '../samples';
+import type { Reason, Situation } from '../types';
+
+/** A code may stand for a braking action or for bare ice, and is named only when it was reported. */
+export function surfaceText(condition: RunwayCondition, runway: string): string {
+  const { codes, worstCode = 0, brakingAction, friction, cover } = condition;
+  const subject = runway ? `Runway ${runway}` : 'A runway';
+  if (cover === 'soft' || cover === 'mud')
+    return `${subject} is reported ${cover === 'mud' ? 'muddy' : 'soft'}.`;
+  const facts = codes.includes(worstCode)
+    ? [`condition code ${worstCode} of 6`]
+    : [
+        cover !== 'slippery' && cover,
+        brakingAction && `braking action ${brakingAction.toLowerCase()}`,
+        friction !== undefined && `friction ${friction.toFixed(2)}`,
+      ].filter(Boolean);
+  return `${subject} is reported slippery${facts.length > 0 ? `, with ${facts.join(' and ')}` : ''}.`;
+}
+
+/** The state of the best runway, where the airport's own METAR gives it. */
+export function runwayStateReasons(situation: Situation): Reason[] {
+  const { samples, phases, briefing } = situation;
+  const { airport } = briefing;
+  const sample = samples.find(({ period, borrowed }) => !period && !borrowed);
+  const [phase] = phases;
+  if (sample?.report.kind !== 'metar' || !phase) return [];
+  const states = runwayStatesOf(sample.report)
+    .map((state) => ({ ...conditionOfState(state), span: state.span }))
+    .filter(isSlippery)
+    .sort((a, b) => (a.worstCode ?? 0) - (b.worstCode ?? 0));
+  if (states.length === 0) return [];
+  const [best] = bestEndsAffected(phase, situation, ({ runway }) =>
+    states.some((state) => reachOf(state, runway, airport))
+  );
+  const state = states.find((one) =>
+    best ? reachOf(one, best.runway, airport) : mayBeBest(one, phase, situation)
+  );
+  const told = state ?? states[0]!;
+  const name = (state && best?.runway.ident) ?? told.runwayEnds.join('/');
+  const runways = landRunways(airport);
+  const isShut =
+    sample.decides &&
+    runways.length > 0 &&
+    runways.every((runway) =>
+      states.some((one) => one.worstCode === 0 && reachOf(one, runway, airport) === 'sure')
+    );
+  const unusable = isShut && runways.length > 1 ? 'Every runway' : `Runway ${name}`;
+  return [
+    {
+      key: 'runwayState',
+      level: isShut ? 'NO_GO' : state ? 'CAUTION' : 'NOTE',
+      topic: 'runwayCondition',
+      text:
+        told.worstCode === 0
+          ? `${unusable.trim()} is reported out of use.`
+          : surfaceText(told, name),
+      ...citing(sample, situation, told.span),
+    },
+  ];
+}
