@@ -4,15 +4,10 @@ import { BASE_UNITS } from '@preflight/core/units';
 import { DEFAULT_MINIMUMS } from '@preflight/core/verdict';
 import * as disk from '@dr.pogodin/react-native-fs';
 import { accountChanged } from '@store/account';
+import { releaseAccount } from '@store/account/followSession';
 import { selectEntries } from '@store/history';
-import {
-  deleteBriefing,
-  noteSignedIn,
-  openBriefing,
-  releaseHistory,
-  saveBriefing,
-} from '@store/history/actions';
-import { openCatalog } from '@store/history/files';
+import { deleteBriefing, noteSignedIn, openBriefing, saveBriefing } from '@store/history/actions';
+import { changeCatalog, openCatalog } from '@store/history/files';
 import { openStore } from '@store/index';
 import { retryFailedSaves } from '@store/storage';
 
@@ -85,7 +80,19 @@ test("an account's briefings are readable after sign-out, hidden from the next, 
   expect(listed()).toEqual([]);
 
   await signIn('first');
-  await dispatch(releaseHistory());
+  await dispatch(releaseAccount('first', true));
   await signIn('third');
   expect(listed()).toMatchObject([{ userId: undefined, synced: false }]);
+});
+
+test("signed out, a deletion removes only this phone's copy, which the account fetches again", async () => {
+  const { dispatch, listed } = await launch();
+  dispatch(accountChanged({ id: 'first', email: 'first@example.com' }));
+  await dispatch(noteSignedIn('first'));
+  await dispatch(saveBriefing(briefing));
+  await dispatch(changeCatalog((catalog) => ({ ...catalog, revisions: { first: 7 } })));
+  dispatch(accountChanged(null));
+  await dispatch(deleteBriefing(listed()[0].id));
+  const { entries, deletions, revisions } = await dispatch(openCatalog());
+  expect([entries, deletions, revisions]).toEqual([[], [], {}]);
 });

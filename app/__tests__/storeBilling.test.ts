@@ -134,7 +134,7 @@ it('calls no charged purchase a failure, and finishes it once the backend has it
   expect(iap.finishTransaction).toHaveBeenCalledWith({ purchase: bought });
   expect(backend.calls).toContainEqual({
     url: '/billing/store-purchase',
-    data: { store: 'app_store', token: 'proof' },
+    data: { store: 'app_store', token: 'proof', unasked: true },
     bearer: 'Bearer install',
   });
 });
@@ -261,7 +261,12 @@ describe('the code field in a release build', () => {
       message: 'Finish in the App Store.',
     };
     const { backend, Linking, store, refresh, view } = await redeem('ios', answer);
-    expect(backend.calls.at(-1).data).toEqual({ code: 'FLY2027', store: 'app_store' });
+    expect(backend.calls.at(-1).data).toEqual({
+      code: 'FLY2027',
+      store: 'app_store',
+      userId: null,
+      timeZone: expect.any(String),
+    });
     expect(Linking.openURL).toHaveBeenCalledWith(
       'https://apps.apple.com/redeem?ctx=offercodes&id=42&code=FLY2O27'
     );

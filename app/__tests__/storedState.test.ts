@@ -60,3 +60,19 @@ test.each(SAMPLES)('%s opens whole', async (name) => {
   expect(Object.keys(sample.files)).toHaveLength(cachedIds.length + catalog.entries.length + 2);
   expect((await everythingStored()).files).toEqual(sample.files);
 });
+
+test("a code that release 1.0 left pending is its account's, and waits for it", async () => {
+  jest.resetModules();
+  const sample = JSON.parse(JSON.stringify(require('./samples/phone-1.0.json')));
+  const { billing, account } = sample.databases.preflight;
+  billing.pending = [{ code: 'FLY2027', shown: 'FLY-2027', trouble: 'No connection.' }];
+  await require('./storedState').putOnPhone(sample);
+  const { store } = await require('@store/index').openStore();
+  const pendingFor = (who) => {
+    store.dispatch(require('@store/account').accountChanged(who));
+    return store.getState().billing.pending;
+  };
+  expect(pendingFor(null)).toEqual([]);
+  expect(pendingFor({ id: 'another', email: 'another@example.com' })).toEqual([]);
+  expect(pendingFor(account.account)).toEqual(billing.pending);
+});

@@ -1,16 +1,10 @@
 import { startStack } from '../../server/test/support';
 import { PASSWORD } from '../../server/test/support/callers';
 import { expect, test } from './support';
+import { fill } from './support/accounts';
 import { proAccount, proInstall, redeem } from './support/billing';
 
 const EMAIL = 'pilot@example.com';
-
-async function fill(phone, fields, action) {
-  for (const [label, text] of Object.entries(fields)) {
-    await phone.page.getByLabel(label, { exact: true }).last().fill(text);
-  }
-  await phone.button(new RegExp(`^${action}$`)).click();
-}
 
 test('an account made at setup carries Pro to a second phone, and can be recovered and deleted', async ({
   install,
@@ -48,6 +42,7 @@ test('an account made at setup carries Pro to a second phone, and can be recover
 
   await first.restart();
   await expect(first.id('tab-lock')).toBeVisible();
+  await expect(first.id('session-ended')).toContainText(`signed out of ${EMAIL}`);
   await first.openFromMore('Account');
   await fill(first, { 'Email address': EMAIL, Password: 'another long one' }, 'Sign in');
   await expect(first.id('tab-lock')).toBeHidden();
@@ -103,7 +98,7 @@ test('signing in from Subscribe leads on, and a lost reply to deleting costs no 
   await fill(phone, { Password: PASSWORD }, 'Delete for good');
   await expect(phone.text('could not be reached')).toBeVisible();
   await phone.button('Delete for good').click();
-  await expect(phone.id('toast')).toContainText('had been signed out');
+  await expect(phone.id('toast')).toContainText('Your account is deleted');
   await expect(phone.button('Forgot your password?')).toBeVisible();
   await expect(phone.id('tab-lock')).toBeHidden();
 });

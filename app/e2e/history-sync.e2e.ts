@@ -1,7 +1,8 @@
 import { dayTime, startStack } from '../../server/test/support';
-import { PASSWORD, proToken, signUp } from '../../server/test/support/callers';
+import { proToken, signUp } from '../../server/test/support/callers';
 import { copiesOf, historyOf, savedBriefing } from '../../server/test/support/history';
 import { expect, test } from './support';
+import { saveAndList, signInAs, signOut } from './support/accounts';
 import { proAccount } from './support/billing';
 import { answerFrom, writeFile } from './support/circumstances';
 import { TRAINER } from './support/records';
@@ -10,20 +11,6 @@ import { buildRoute } from './support/route';
 const DAY = 86_400_000;
 const rows = (phone) => phone.id('saved-briefing');
 const remoteOf = (stack, stored) => historyOf(stack, stored.session.live.signedIn);
-
-async function saveAndList(phone) {
-  await phone.button(/^Save to history/).click();
-  await phone.openFromMore('History');
-}
-
-async function changeAccount(phone, email?: string) {
-  await phone.openFromMore(/Account|Sign in/);
-  if (!email) return phone.button('Sign out').click();
-  await phone.field('Email address').fill(email);
-  await phone.page.getByLabel('Password', { exact: true }).fill(PASSWORD);
-  await phone.button(/^Sign in$/).click();
-  await expect(phone.text(`Signed in as ${email}`)).toBeVisible();
-}
 
 test('two phones share briefings and deletions, through a failure and a lapse', async ({
   stack,
@@ -84,8 +71,8 @@ test('two phones share briefings and deletions, through a failure and a lapse', 
   await expect(rows(phone)).toHaveCount(1);
 
   await stack.context.db
-    .updateTable('granted_time')
-    .set({ until: new Date(Date.now() - DAY) })
+    .updateTable('grants')
+    .set({ runs_from: new Date(Date.now() - 40 * DAY) })
     .where('owner_id', '=', id)
     .execute();
   await phone.button('Sync now').click();
@@ -97,6 +84,12 @@ test('two phones share briefings and deletions, through a failure and a lapse', 
   await saveAndList(phone);
   await expect(rows(phone)).toHaveCount(2);
   await expect(rows(phone).first()).toContainText('Not synced');
+
+  await rows(phone).last().click();
+  await phone.button('Delete briefing').click();
+  await phone.id('confirm').click();
+  const stillStored = stack.context.db.selectFrom('briefings').select('id').where('size', '>', 0);
+  await expect.poll(() => stillStored.execute()).toEqual([]);
 });
 
 test('on one phone, each account sees only its own, and demo data stays off a live backend', async ({
@@ -124,15 +117,16 @@ test('on one phone, each account sees only its own, and demo data stays off a li
   await saveAndList(phone);
   await expect(phone.text(/Saved on this phone only/)).toBeVisible();
 
-  await changeAccount(phone, first.account.email);
+  await signInAs(phone, first.account.email);
+  await phone.button('Move to my account').click();
   await phone.openFromMore('History');
   await expect(phone.text(`Synced with ${first.account.email}`)).toBeVisible();
   await expect(rows(phone)).toHaveText([/KDEN/, /Demo data/]);
   await rows(phone).last().click();
   await expect(phone.id('not-current')).toContainText('Demo data, not for flight');
 
-  await changeAccount(phone);
-  await changeAccount(phone, second.account.email);
+  await signOut(phone);
+  await signInAs(phone, second.account.email);
   await phone.openFromMore('History');
   await expect(rows(phone)).toHaveText([/Demo data/, /KCOS/]);
   for (const session of [first, second]) {

@@ -1,8 +1,9 @@
 import './edge';
 import { cleanup, render } from '@testing-library/react-native/pure';
+import { join } from 'node:path';
 import { format } from 'node:util';
 import Config from 'react-native-config';
-import { startDemo } from './demoBackend';
+import { startBackend } from '../backendProcess';
 import { faults } from './pilot';
 
 // Importing this runs a new install of the app for the file's tests. Any warning fails a test.
@@ -14,7 +15,7 @@ jest.setTimeout(240_000);
 let backend;
 
 beforeAll(async () => {
-  backend = await startDemo();
+  backend = await startBackend(join(__dirname, 'demoServer.mts'));
   Config.BACKEND_URL = backend.url;
   for (const level of ['error', 'warn'])
     jest.spyOn(console, level).mockImplementation((...words) => faults.add(format(...words)));

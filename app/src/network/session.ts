@@ -8,6 +8,8 @@ const sessionSchema = z.object({
   /** Kept while signed in, so that signing out needs no connection. */
   installToken: z.string(),
   signedIn: z.object({ token: z.string(), account: accountSchema }).optional(),
+  /** The account whose session the backend ended. */
+  endedId: z.string().optional(),
 });
 
 // A demo backend does not know the live session, which is therefore kept apart and not replaced.
@@ -50,7 +52,7 @@ export const sessionToken = (): Promise<string | undefined> =>
 export const setSignedIn = (signedIn: Session['signedIn']) =>
   withKeychain((sessions) => ({
     ...sessions,
-    [sessions.using]: { ...sessions[sessions.using], signedIn },
+    [sessions.using]: { ...sessions[sessions.using], signedIn, endedId: undefined },
   }));
 
 /** Replaces a token that the backend refused: with the install's own, or else with a new one. */
@@ -63,5 +65,6 @@ export const replaceToken = (
     const known = sessions[using];
     if (known && tokenOf(known) !== refused) return { ...sessions, using };
     const installToken = known?.signedIn ? known.installToken : fresh.token;
-    return { ...sessions, using, [using]: { installToken } };
+    const endedId = known?.signedIn?.account.id ?? known?.endedId;
+    return { ...sessions, using, [using]: { installToken, endedId } };
   });

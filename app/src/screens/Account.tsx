@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MoveQuestion } from '@components/account/MoveQuestion';
 import { SignedIn } from '@components/account/SignedIn';
 import { SignInForm } from '@components/account/SignInForm';
 import { Button } from '@components/common/Button';
@@ -26,7 +27,10 @@ export const Account = () => {
         </Panel>
       )}
       {account && !recoveryCode && (
-        <SignedIn email={account.email} onRecoveryCode={setRecoveryCode} />
+        <>
+          <MoveQuestion email={account.email} />
+          <SignedIn email={account.email} onRecoveryCode={setRecoveryCode} />
+        </>
       )}
     </Page>
   );

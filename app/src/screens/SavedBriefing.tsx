@@ -14,7 +14,7 @@ import { NotCurrent } from '@components/history/NotCurrent';
 import { SavedBody } from '@components/history/SavedBody';
 import { useParams } from '@navigators/routing';
 import { useBackWhenGone } from '@navigators/useBackWhenGone';
-import { selectEntries } from '@store/history';
+import { selectEntries, selectUserId } from '@store/history';
 import { deleteBriefing, openBriefing } from '@store/history/actions';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 
@@ -29,6 +29,7 @@ export const SavedBriefing = () => {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const entry = useAppSelector((state) => selectEntries(state)?.find((one) => one.id === id));
+  const userId = useAppSelector(selectUserId);
   const [opened, setOpened] = useState<Opened>();
   useBackWhenGone(entry);
   useEffect(() => {
@@ -39,7 +40,8 @@ export const SavedBriefing = () => {
   if (!entry) return null;
 
   const remove = async () => {
-    const message = t(entry.userId ? 'delete.everywhere' : 'delete.local');
+    const fromAccount = userId && entry.userId === userId;
+    const message = t(`delete.${fromAccount ? 'everywhere' : entry.synced ? 'copy' : 'local'}`);
     if (await confirm({ title: t('delete.title'), message, action: t('common:delete') }))
       await dispatch(deleteBriefing(id));
   };

@@ -11,7 +11,7 @@ import { space } from '@assets/tokens';
 import { SetupExtras } from '@components/billing/SetupExtras';
 import { Button } from '@components/common/Button';
 import { Column, Row } from '@components/common/Layout';
-import { pageStyles } from '@components/common/Page';
+import { Footer, pageStyles } from '@components/common/Page';
 import { Strip } from '@components/common/Strip';
 import { Txt } from '@components/common/Txt';
 import { HomeAndAuthority } from '@components/settings/HomeAndAuthority';
@@ -20,6 +20,7 @@ import { StepCard } from '@components/setup/StepCard';
 import { useContentTop } from '@components/shell/AppFrame';
 import { useSystemBack } from '@device/useSystemBack';
 import { askForLocation } from '@platform/position';
+import { selectHasUnsentCode } from '@store/billing';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { selectHomeId, settingsChanged } from '@store/settings';
 
@@ -28,6 +29,7 @@ export const Setup = () => {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const homeId = useAppSelector(selectHomeId);
+  const hasUnsentCode = useAppSelector(selectHasUnsentCode);
   const [step, setStep] = useState(0);
   const [homeWanted, setHomeWanted] = useState(false);
   const advance = () => setStep(step + 1);
@@ -57,7 +59,6 @@ export const Setup = () => {
     </StepCard>,
     <StepCard key="extras" icon={Ticket} title={t('extras.title')} text={t('extras.text')}>
       <SetupExtras />
-      <Button label={t('finish')} onPress={() => dispatch(settingsChanged({ setupDone: true }))} />
     </StepCard>,
   ];
 
@@ -95,6 +96,16 @@ export const Setup = () => {
           )}
         </View>
       </ScrollView>
+      {/* Outside the scroll, so that no answer to a code pushes it off the screen. */}
+      {step === cards.length - 1 && (
+        <Footer>
+          <Button
+            kind={hasUnsentCode ? 'outlined' : 'filled'}
+            label={t('finish')}
+            onPress={() => dispatch(settingsChanged({ setupDone: true }))}
+          />
+        </Footer>
+      )}
     </KeyboardAvoidingView>
   );
 };

@@ -5,10 +5,10 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
-import { reducer as account } from './account';
+import { reducer as account, selectAccount } from './account';
 import { reducer as aircraft } from './aircraft';
 import { reducer as alerts } from './alerts';
-import { reducer as billing } from './billing';
+import { ownerKnown, reducer as billing } from './billing';
 import { reducer as briefing } from './briefing';
 import { reducer as checklists } from './checklists';
 import { reducer as connection } from './connection';
@@ -43,6 +43,7 @@ export async function openStore() {
   const persistor = await new Promise<ReturnType<typeof persistStore>>((resolve) => {
     const opening = persistStore(store, null, () => resolve(opening));
   });
+  store.dispatch(ownerKnown(selectAccount(store.getState())));
   return { store, flush: () => persistor.flush() };
 }
 

@@ -1,4 +1,4 @@
-import moment from 'moment';
+import moment from 'moment-timezone';
 import type { Benefit, PlanId } from '../api/billing';
 import type { Instant } from '../time';
 
@@ -12,9 +12,14 @@ export const PLAN_BENEFITS: Record<PlanId, Benefit> = {
 export const planOf = ({ unit }: Benefit): PlanId =>
   (({ days: 'trial', months: 'monthly', years: 'annual' }) as const)[unit];
 
-/** By the calendar: a month from 31 January ends on the last day of February. */
-export const benefitEnd = (start: Instant, { count, unit }: Benefit): Instant =>
-  moment.utc(start).add(count, unit).valueOf();
+/**
+ * Months go by the pilot's own calendar, or by UTC's if the zone is unknown: a month from
+ * 31 January ends on the last day of February. A day is 24 hours.
+ */
+export function benefitEnd(start: Instant, { count, unit }: Benefit, timeZone = ''): Instant {
+  const isLocal = unit !== 'days' && moment.tz.zone(timeZone);
+  return (isLocal ? moment.tz(start, timeZone) : moment.utc(start)).add(count, unit).valueOf();
+}
 
 /** "7 days" or "1 year". */
 export const describeBenefit = ({ count, unit }: Benefit): string =>

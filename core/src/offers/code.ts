@@ -1,6 +1,8 @@
 import { possibleCodes } from './pastedMessage';
 
 const MAX_CODE_LENGTH = 64;
+/** Each is a guess at a code, and counts as one against the limits. */
+const MOST_CANDIDATES = 5;
 
 const DASHES = /[_\u058a\u05be\u1806\u2010-\u2015\u2043\u2212\u2e3a\u2e3b\u2e40\u301c\u30fc]/g;
 /** Accents, and the invisible marks that mail and chat apps leave in pasted text. */
@@ -8,20 +10,20 @@ const MARKS = /[\u0300-\u036f]|[\u00ad\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2
 const QUOTES = /["'`*()<>[\]\u00ab\u00bb\u2018-\u201f]/g;
 const PUNCTUATION = /[.,:;!?]/g;
 const LINKS = /\S*:\/\/\S*/g;
-const CODE_IN_LINK = /(?:[?&#](?:amp;)?code=|\/redeem\/(?![?#]))([^&#?/\s]*)/i;
+const CODE_IN_LINK = /(?:[?&#](?:amp;)?code=|\/redeem\/(?![?#]))([^&#?/\s,;|]*)/i;
 
 /** Cyrillic and Greek capitals that are drawn as these Latin ones. */
 const FOREIGN_LOOKALIKES = 'АВСЕНІКМОРТХУΑΒΕΖΗΙΚΜΝΟΡΤΥΧ';
 const LATIN_LOOKALIKES = 'ABCEHIKMOPTXYABEZHIKMNOPTYX';
 
-type ReadCode =
-  | {
-      /** Its capitals and digits. */
-      code: string;
-      /** The same in the groups that it was written in, for people to read. */
-      shown: string;
-    }
-  | { problem: string };
+export interface WrittenCode {
+  /** Its capitals and digits. */
+  code: string;
+  /** The same in the groups that it was written in, for people to read. */
+  shown: string;
+}
+
+type Problem = { problem: string };
 
 function unescaped(text: string): string {
   try {
@@ -37,6 +39,9 @@ export function codeInLink(text: string): string | undefined {
   return written ? unescaped(written) : undefined;
 }
 
+const toLatin = (letter: string): string =>
+  LATIN_LOOKALIKES[FOREIGN_LOOKALIKES.indexOf(letter.toUpperCase())] ?? letter;
+
 const normalize = (text: string): string =>
   text
     .normalize('NFKD')
@@ -44,27 +49,21 @@ const normalize = (text: string): string =>
     .replace(QUOTES, '')
     .replace(DASHES, '-')
     .replace(/\s+/g, ' ')
+    .replace(/[^ -~]/g, toLatin)
     .trim();
 
-const hyphenate = (written: string): string =>
-  written
+/** A text that is one code, or a link to one. Gives the code, or what is wrong with it. */
+export function readCode(text: string): WrittenCode | Problem {
+  const linked = codeInLink(text);
+  if (linked === undefined && text.includes('://')) {
+    return { problem: 'That link has no offer code in it. Enter the code itself.' };
+  }
+  const shown = normalize(linked ?? text)
     .toUpperCase()
-    .replace(/[^ -~]/g, (letter) => LATIN_LOOKALIKES[FOREIGN_LOOKALIKES.indexOf(letter)] ?? letter)
     .replace(PUNCTUATION, '')
     .split(/[ -]+/)
     .filter(Boolean)
     .join('-');
-
-/** The code in what was typed or pasted, or what is wrong with it. */
-export function readCode(text: string): ReadCode {
-  const linked = codeInLink(text);
-  const words = normalize(linked ?? text.replace(LINKS, ' '));
-  const [written = '', other] = linked === undefined ? possibleCodes(words) : [words];
-  if (linked === undefined && written === words && text.includes('://')) {
-    return { problem: 'That link has no offer code in it. Enter the code itself.' };
-  }
-  if (other) return { problem: 'That text may hold more than one code. Enter only the code.' };
-  const shown = hyphenate(written);
   const code = shown.replace(/-/g, '');
   if (code === '') return { problem: 'Enter your offer code.' };
   if (/[^A-Z0-9]/.test(code)) {
@@ -74,6 +73,20 @@ export function readCode(text: string): ReadCode {
     return { problem: 'That is too long for a code. Enter only the code or its link.' };
   }
   return { code, shown };
+}
+
+/**
+ * What a pilot typed or pasted: the likeliest code in it, and the few `candidates` that it may be.
+ * Only the backend knows which of them is a code.
+ */
+export function findCodes(text: string): (WrittenCode & { candidates: WrittenCode[] }) | Problem {
+  const parts = codeInLink(text) ? [text] : possibleCodes(normalize(text.replace(LINKS, ' ')));
+  const read = parts.map(readCode).filter((one) => 'code' in one);
+  const candidates = read
+    .filter((one, index) => read.findIndex(({ code }) => code === one.code) === index)
+    .slice(0, MOST_CANDIDATES);
+  const likeliest = candidates[0] ?? readCode(text);
+  return 'problem' in likeliest ? likeliest : { ...likeliest, candidates };
 }
 
 /** What a code from `readCode` is looked up by: O reads as 0, and I and L as 1. */

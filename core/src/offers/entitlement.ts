@@ -1,73 +1,13 @@
-import type { Entitlement, PlanId, Store } from '../api/billing';
+import type { Entitlement, Store } from '../api/billing';
 import { DAY, fromIso, toIso, type Instant } from '../time';
-
-/**
- * Pro time from codes and local purchases. It waits behind any store subscription, so the two
- * never run at once and none of it is lost.
- */
-export interface GrantedTime {
-  until: Instant;
-  plan: PlanId;
-  source: 'code' | 'local';
-}
-
-export interface Subscription {
-  until: Instant;
-  plan: PlanId;
-  store: Store;
-  renews: boolean;
-}
-
-/** Everything that gives Pro to one install or account. */
-export interface ProTime {
-  granted?: GrantedTime;
-  subscriptions: Subscription[];
-}
-
-const paidUntil = (subscriptions: Subscription[], now: Instant): Instant =>
-  Math.max(now, ...subscriptions.map(({ until }) => until));
-
-/** When time that is added now begins. */
-export const nextGrantStart = ({ granted, subscriptions }: ProTime, now: Instant): Instant =>
-  Math.max(granted?.until ?? now, paidUntil(subscriptions, now));
-
-/** The granted time still unused at `at`, in milliseconds. */
-const unusedAt = (sources: ProTime, at: Instant): number =>
-  nextGrantStart(sources, at) - paidUntil(sources.subscriptions, at);
-
-/** Moves the time unused at `changedAt` behind subscriptions that were bought, renewed or refunded. */
-export function deferGrantedTime(
-  before: ProTime,
-  subscriptions: Subscription[],
-  changedAt: Instant
-): GrantedTime | undefined {
-  const unused = unusedAt(before, changedAt);
-  if (!before.granted || unused === 0) return before.granted;
-  return { ...before.granted, until: paidUntil(subscriptions, changedAt) + unused };
-}
-
-/**
- * The granted time of two owners who turn out to be one person. It adds up, less `takenTwiceMs`
- * for offers that both redeemed, and is never less than either had alone.
- */
-export function mergeGrantedTime(
-  a: ProTime,
-  b: ProTime,
-  duplicateMs: number,
-  now: Instant
-): GrantedTime | undefined {
-  const latest = (a.granted?.until ?? 0) > (b.granted?.until ?? 0) ? a.granted : b.granted;
-  const [unusedA, unusedB] = [unusedAt(a, now), unusedAt(b, now)];
-  const unused = Math.max(unusedA, unusedB, unusedA + unusedB - duplicateMs);
-  if (!latest || unused === 0) return latest;
-  return { ...latest, until: paidUntil([...a.subscriptions, ...b.subscriptions], now) + unused };
-}
+import { schedule, type ProTime } from './grants';
 
 export function entitlementOf(
-  { granted, subscriptions }: ProTime,
-  newSubscriber: boolean,
+  { grants, subscriptions, newSubscriber }: ProTime,
   now: Instant
 ): Entitlement {
+  const lastPiece = schedule(grants).at(-1);
+  const granted = lastPiece && { ...lastPiece.grant, until: lastPiece.to };
   const paid = [...subscriptions].sort((a, b) => b.until - a.until);
   const lastPaid = paid[0] && { ...paid[0], source: paid[0].store };
   const last = lastPaid && lastPaid.until >= (granted?.until ?? 0) ? lastPaid : granted;

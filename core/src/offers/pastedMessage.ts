@@ -1,34 +1,73 @@
 // People paste the whole message that a code came in, such as "Your code is FLY-2027. Enjoy!"
 
-/** Without one of these, text with spaces is a code that was typed in groups. */
-const SENTENCE_MARKERS = /(?:^|\s)(?:code|coupon|voucher|use|enter|redeem)\s|[a-z]\s?:/i;
-const INTRODUCTION = /\b(?:code|coupon|voucher)(?: is\b ?:?| ?:)? */i;
-const LABELLED_CODE = /(?:\bcode is\b ?:?|:) *([a-z0-9][a-z0-9 -]*)/i;
-/** "30-day", "3 months", "1st": numbers that describe the offer. */
-const AMOUNTS = /\b\d+(?:[ -](?:day|week|month|year)s?|st|nd|rd|th)\b/gi;
-const MIN_CODE_LENGTH = 4;
+export const SHORTEST_CODE = 4;
 
-/** Words that look like a code: capitals and digits, whole or in groups. */
-function codeLikeWords(text: string): string[] {
-  const isAllCaps = text === text.toUpperCase();
-  const looksLikeCode = (word: string) =>
-    /\d/.test(word) || (isAllCaps ? /\w-\w/ : /^[A-Z][A-Z-]+$/).test(word);
-  const marked = text.replace(AMOUNTS, '|').replace(/[\w-]+/g, (word) => {
-    if (!looksLikeCode(word)) return '|';
-    return word.includes('-') ? `|${word}|` : word;
+/** Words of such messages. One of them shows that a text is a sentence, and not a code in groups. */
+const COMMON =
+  /^(?:a|an|and|at|by|code|coupon|enjoy|enter|for|free|from|get|here|hello|hi|in|is|it|now|of|offer|on|or|please|preflight|pro|promo|redeem|thanks|the|this|to|today|trial|try|until|use|voucher|with|you|your)$/i;
+/** "30-day", "3 months", "1st": numbers that describe the offer. */
+const AMOUNTS = /(^|\s)\d+(?:[ -](?:day|week|month|year)s?|st|nd|rd|th)(?![\w-])/gi;
+const ADDRESSES = /\S+@\S+/g;
+const NAMES_THE_CODE = /\b(?:(?:promo )?code|coupon|promo|voucher)(?: is\b ?:?| ?:| ) */i;
+/** A word with its dashes, or a mark that ends a run of words. */
+const TOKENS = /[a-z0-9]+(?:-[a-z0-9]+)*|[^a-z0-9 -]/gi;
+
+const isWord = (token: string) => /^[a-z0-9]/i.test(token) && !COMMON.test(token);
+const hasLetter = (text: string) => /[a-z]/i.test(text);
+const hasDigit = (text: string) => /\d/.test(text);
+const inCapitals = (text: string) => text === text.toUpperCase();
+const isLongEnough = (text: string) => text.replace(/[ -]/g, '').length >= SHORTEST_CODE;
+
+/** Words side by side that may be one code in groups, such as "K7MD XF3A 9RWC" or "fly 2027". */
+function runsOf(tokens: string[]): string[] {
+  const marked = tokens.map((token, index) => {
+    if (token.includes('-')) return `|${token}|`;
+    const isGroup = hasDigit(token) || inCapitals(token) || /^\d+$/.test(tokens[index + 1] ?? '');
+    return isWord(token) && isGroup ? token : '|';
   });
-  return (marked.match(/[\w-]+(?: [\w-]+)*/g) ?? []).filter(
-    (run) => run.length >= MIN_CODE_LENGTH && /[a-z]/i.test(run)
-  );
+  return marked
+    .join(' ')
+    .split('|')
+    .map((run) => run.trim())
+    .filter((run) => hasLetter(run) && isLongEnough(run));
 }
 
-/** What may be the code in a text: the text itself, unless it is a sentence that mentions some. */
+/** Capitals, digits and dashes each make a run more like a code. */
+const likeness = (run: string) =>
+  Number(inCapitals(run)) + Number(hasDigit(run)) + Number(run.includes('-'));
+
+/** The ways to read what follows "your code is": its first word, or the words up to a stop. */
+function leadingWords(tokens: string[]): string[] {
+  const upTo = (stops: (token: string) => boolean) => {
+    const end = tokens.findIndex(stops);
+    return (end < 0 ? tokens : tokens.slice(0, end)).join(' ');
+  };
+  const [first = ''] = tokens;
+  if (first.includes('-')) return [first];
+  const words = upTo((token) => !isWord(token));
+  return words ? [words, first, upTo((token) => !/^\w/.test(token))] : [];
+}
+
+/** The parts of a text that may be its code, likeliest first. The whole text is always one. */
 export function possibleCodes(text: string): string[] {
-  if (!SENTENCE_MARKERS.test(text)) return [text];
-  const found = [...new Set(codeLikeWords(text))];
-  const introduced = text.split(INTRODUCTION).slice(1);
-  const named = found.filter((run) => introduced.some((rest) => rest.startsWith(run)));
-  if (found.length > 0) return named.length > 0 ? named : found;
-  const hyphenated = introduced.at(-1)?.match(/^[a-z]+(?:-[a-z]+)+/i)?.[0];
-  return [LABELLED_CODE.exec(text)?.[1] ?? hyphenated ?? text];
+  const prose = text.replace(ADDRESSES, ',').replace(AMOUNTS, '$1,');
+  const tokensOf = (part: string) => part.match(TOKENS) ?? [];
+  const tokens = tokensOf(prose);
+  const runs = runsOf(tokens).sort((a, b) => likeness(b) - likeness(a));
+  if (tokens.every(isWord) && !runs.some((run) => run.includes('-'))) {
+    // A group of a generated code is no guess of its own.
+    const mixed = tokens.filter((word) => word.length > 4 && hasLetter(word) && hasDigit(word));
+    return [text, ...runs.filter(hasDigit), ...mixed];
+  }
+
+  const named = text
+    .split(NAMES_THE_CODE)
+    .slice(1)
+    .flatMap((rest) => leadingWords(tokensOf(rest)))
+    .filter(isLongEnough);
+  const namedRuns = runs.filter((run) => named.some((words) => words.startsWith(run)));
+  const likely = namedRuns.length > 0 ? namedRuns : runs;
+  const alone = likely.flatMap((run) => run.split(' ')).filter(hasLetter);
+  const rest = likely.some((run) => likeness(run) > 1) ? [] : tokens.filter(isWord).reverse();
+  return [...[...likely, ...named, ...alone, ...rest].filter(isLongEnough), text];
 }

@@ -18,6 +18,7 @@ interface OfferTerms {
 
 interface Redeemer {
   newSubscriber: boolean;
+  signedIn: boolean;
   /** The store that a release build came from. */
   store?: Store;
 }
@@ -28,6 +29,8 @@ export const STORE_NAMES: Record<Store, string> = {
 };
 const PHONES: Record<Store, string> = { app_store: 'an iPhone', play: 'an Android phone' };
 const ASK_FOR_ANOTHER = 'Ask whoever gave it to you for a new one.';
+export const ON_A_SHARED_PHONE =
+  'If others use it too, sign in to your own account first, or create one.';
 
 export const refusal = (reason: RefusalReason, message: string): RefusedRedemption => ({
   outcome: 'refused',
@@ -69,10 +72,10 @@ export function checkRedemption(
     );
   }
   if (offer.newSubscribersOnly && !who.newSubscriber) {
-    return refusal(
-      'not_eligible',
-      'This code is for new subscribers only, and you have had Pro before. Choose a plan or use another code.'
-    );
+    const why = who.signedIn
+      ? 'you have had Pro before. Choose a plan or use another code.'
+      : `this phone has had Pro before. ${ON_A_SHARED_PHONE}`;
+    return refusal('not_eligible', `This code is for new subscribers only, and ${why}`);
   }
   if (offer.store !== null && offer.store !== who.store) {
     return refusal(

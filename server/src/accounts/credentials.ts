@@ -1,10 +1,11 @@
-import { readCode, tryAgainIn } from '@preflight/core/offers';
+import { findCodes, tryAgainIn } from '@preflight/core/offers';
+import { Semaphore } from 'async-mutex';
 import type { Selectable } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Tables } from '../db';
 import { HttpError } from '../http';
 import { fingerprint, passwordMatches, readableSecret } from './secrets';
-import { countTry, tryLimit, uncountTry } from './tries';
+import { countTry, tryLimit, waitBeforeTry } from './tries';
 
 export type AccountRow = Selectable<Tables['accounts']>;
 
@@ -16,11 +17,11 @@ interface Proof {
   /** Each kind has its own limit, so wrong passwords do not block recovery. */
   kind: 'password' | 'recovery';
   fits(account?: AccountRow): boolean | Promise<boolean>;
-  ifWrong: string;
+  ifWrong: HttpError;
 }
 
-function recoveryHash(typed: string): string {
-  const read = readCode(typed);
+export function recoveryHash(typed: string): string {
+  const read = findCodes(typed);
   return fingerprint('code' in read ? read.code : '');
 }
 
@@ -29,38 +30,49 @@ export function newRecoveryCode() {
   return { recoveryCode, recovery_hash: recoveryHash(recoveryCode) };
 }
 
-export const byPassword = (password: string, ifWrong: string): Proof => ({
+export const wrongCredentials = (message: string) =>
+  new HttpError(401, 'wrong_credentials', message);
+
+export const byPassword = (password: string, ifWrong: HttpError): Proof => ({
   kind: 'password',
   fits: (account) => passwordMatches(password, account?.password_hash),
   ifWrong,
 });
 
-export const byRecoveryCode = (typed: string): Proof => ({
+/** `spentHash` is of the code that this install has just used, if the reply did not reach it. */
+export const byRecoveryCode = (typed: string, spentHash?: string): Proof => ({
   kind: 'recovery',
-  fits: (account) => account?.recovery_hash === recoveryHash(typed),
-  ifWrong: 'That email address and recovery code do not match.',
+  fits: (account) => [account?.recovery_hash, spentHash].includes(recoveryHash(typed)),
+  ifWrong: wrongCredentials('That email address and recovery code do not match.'),
 });
 
-/** The account with this email address, if the proof fits it and the tries are not used up. */
-export async function provenAccount(
+/** As many as Node hashes at once. The rest of a flood then meets the limit before it costs a hash. */
+const checking = new Semaphore(4);
+
+function refuseDuring(wait: number): void {
+  if (wait > 0) throw new HttpError(429, 'too_many_tries', `Too many tries. ${tryAgainIn(wait)}`);
+}
+
+/** The account with this email address, if the proof fits it and the wrong tries are not used up. */
+export const provenAccount = (
   { db, clock }: ServerContext,
   { email, address }: { email: string; address: string },
   proof: Proof
-): Promise<AccountRow> {
-  const limits = [
-    tryLimit(proof.kind, email, MOST_PER_ACCOUNT),
-    tryLimit('sign-in address', address, MOST_PER_ADDRESS),
-  ];
-  const wait = await countTry(db, limits, clock());
-  if (wait > 0) throw new HttpError(429, 'too_many_tries', `Too many tries. ${tryAgainIn(wait)}`);
-  const account = await db
-    .selectFrom('accounts')
-    .selectAll()
-    .where('email', '=', email)
-    .executeTakeFirst();
-  if (!(await proof.fits(account)) || !account) {
-    throw new HttpError(401, 'wrong_credentials', proof.ifWrong);
-  }
-  await uncountTry(db, limits);
-  return account;
-}
+): Promise<AccountRow> =>
+  checking.runExclusive(async () => {
+    const limits = [
+      tryLimit(proof.kind, email, MOST_PER_ACCOUNT),
+      tryLimit('sign-in address', address, MOST_PER_ADDRESS),
+    ];
+    refuseDuring(await waitBeforeTry(db, limits, clock()));
+    const account = await db
+      .selectFrom('accounts')
+      .selectAll()
+      .where('email', '=', email)
+      .executeTakeFirst();
+    const fits = (await proof.fits(account)) && account;
+    // Tries sent together may have reached the limit meanwhile. Past it, right and wrong look alike.
+    refuseDuring(await (fits ? waitBeforeTry : countTry)(db, limits, clock()));
+    if (!fits) throw proof.ifWrong;
+    return account;
+  });

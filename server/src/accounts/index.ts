@@ -1,2 +1,2 @@
 export { registerAccounts } from './routes';
-export { requireAccount, type Caller } from './sessions';
+export { otherAccount, requireAccount, type Caller } from './sessions';

@@ -1,32 +1,40 @@
-import type { Account, Credentials, SignedInReply } from '@preflight/core/api';
-import { transferPro } from '../billing/transferPro';
-import { lockOwners, readEntitlement } from '../billing/entitlements';
+import type { Account, Credentials, Recovery, SignedInReply } from '@preflight/core/api';
+import { readEntitlement } from '../billing/entitlements';
+import { lockOwners } from '../billing/holdings';
+import { movePro } from '../billing/movePro';
 import { recheckDue } from '../billing/subscriptions';
 import type { ServerContext } from '../context';
-import type { Database } from '../db';
 import { HttpError } from '../http';
-import { newRecoveryCode, type AccountRow } from './credentials';
+import { newRecoveryCode, recoveryHash, wrongCredentials, type AccountRow } from './credentials';
 import { hashPassword } from './secrets';
-import { callerOf, createOwner, openSession, type Caller } from './sessions';
+import { callerOf, createOwner, openSession, SIGN_UP, type Caller } from './sessions';
 
-/** Signs an install in. Its own token stays good, for use after signing out. */
+interface Entry {
+  account: Account;
+  from?: Caller;
+  /** What the account gets of the install's Pro. */
+  takes?: 'whole' | 'eligible' | false;
+  openedBy?: string;
+}
+
+/** Signs an install in, in a transaction. Its own token stays good, for use after signing out. */
 async function enter(
   context: ServerContext,
-  trx: Database,
-  { id, email }: Account,
-  from: Caller | undefined
+  { account: { id, email }, from, takes, openedBy }: Entry
 ): Promise<SignedInReply> {
+  const { db: trx } = context;
   const caller = callerOf(from?.installId ?? (await createOwner(trx, context.clock())), id);
-  await transferPro(trx, { from: caller.installId, to: id }, context.clock());
+  await lockOwners(trx, [caller.installId, id]);
+  if (takes) await movePro(context, { from: caller.installId, to: id, whole: takes === 'whole' });
   await trx
     .deleteFrom('sessions')
     .where('install_id', '=', caller.installId)
     .where('account_id', 'is not', null)
     .execute();
   return {
-    token: await openSession(trx, caller),
+    token: await openSession(trx, caller, openedBy),
     account: { id, email },
-    entitlement: await readEntitlement({ ...context, db: trx }, caller),
+    entitlement: await readEntitlement(context, caller),
   };
 }
 
@@ -34,48 +42,55 @@ async function enter(
 async function movingPro<Result>(
   context: ServerContext,
   ownerIds: (string | undefined)[],
-  work: (trx: Database) => Promise<Result>
+  work: (inTransaction: ServerContext) => Promise<Result>
 ): Promise<Result> {
   await Promise.all(ownerIds.map((id) => id && recheckDue(context, id)));
-  return context.db.transaction().execute(work);
+  return context.db.transaction().execute((db) => work({ ...context, db }));
 }
 
-export const signIn = (context: ServerContext, account: Account, from?: Caller) =>
-  movingPro(context, [account.id, from?.installId], (trx) => enter(context, trx, account, from));
+export const signIn = (context: ServerContext, entry: Entry) =>
+  movingPro(context, [entry.account.id, entry.from?.installId], (inside) => enter(inside, entry));
 
+export const emailTaken = () =>
+  new HttpError(409, 'email_taken', 'That email address has an account. Sign in instead.');
+
+/** A new account takes over all that its install owns. */
 export async function signUp(context: ServerContext, credentials: Credentials, from?: Caller) {
   const { email } = credentials;
   const password_hash = await hashPassword(credentials.password);
   const { recoveryCode, recovery_hash } = newRecoveryCode();
-  return movingPro(context, [from?.installId], async (trx) => {
-    const id = await createOwner(trx, context.clock());
-    const created = await trx
+  return movingPro(context, [from?.installId], async (inside) => {
+    const id = await createOwner(inside.db, context.clock());
+    const created = await inside.db
       .insertInto('accounts')
       .values({ id, email, password_hash, recovery_hash })
       .onConflict((conflict) => conflict.column('email').doNothing())
       .returning('id')
       .executeTakeFirst();
-    if (!created) {
-      throw new HttpError(
-        409,
-        'email_taken',
-        'That email address has an account. Sign in instead.'
-      );
-    }
-    return { ...(await enter(context, trx, { id, email }, from)), recoveryCode };
+    if (!created) throw emailTaken();
+    const entry = { account: { id, email }, from, takes: 'whole', openedBy: SIGN_UP } as const;
+    return { ...(await enter(inside, entry)), recoveryCode };
   });
+}
+
+/** For a sign-up whose reply was lost, and the only copy of its recovery code with it. */
+export async function finishSignUp(context: ServerContext, account: Account, from?: Caller) {
+  const { recoveryCode } = await replaceRecoveryCode(context, account.id);
+  const reply = await signIn(context, { account, from, takes: 'whole', openedBy: SIGN_UP });
+  return { ...reply, recoveryCode };
 }
 
 /** Spends the recovery code on a new password, and ends every session of the account. */
 export async function resetPassword(
   context: ServerContext,
   account: AccountRow,
-  password: string,
+  recovery: Recovery,
   from?: Caller
 ) {
-  const password_hash = await hashPassword(password);
+  const password_hash = await hashPassword(recovery.password);
   const { recoveryCode, recovery_hash } = newRecoveryCode();
-  return movingPro(context, [account.id, from?.installId], async (trx) => {
+  return movingPro(context, [account.id, from?.installId], async (inside) => {
+    const { db: trx } = inside;
     await lockOwners(trx, [account.id, from?.installId ?? account.id]);
     const changed = await trx
       .updateTable('accounts')
@@ -84,22 +99,42 @@ export async function resetPassword(
       .where('recovery_hash', '=', account.recovery_hash)
       .returning('id')
       .executeTakeFirst();
-    if (!changed)
-      throw new HttpError(401, 'wrong_credentials', 'That recovery code was just used.');
+    if (!changed) throw wrongCredentials('That recovery code was just used.');
     await trx.deleteFrom('sessions').where('account_id', '=', account.id).execute();
-    return { ...(await enter(context, trx, account, from)), recoveryCode };
+    const takes = recovery.movePro && 'eligible';
+    const openedBy = recoveryHash(recovery.recoveryCode);
+    return { ...(await enter(inside, { account, from, takes, openedBy })), recoveryCode };
   });
 }
 
 export async function replaceRecoveryCode({ db }: ServerContext, accountId: string) {
   const { recoveryCode, recovery_hash } = newRecoveryCode();
+  await db
+    .updateTable('sessions')
+    .set({ opened_by: null })
+    .where('account_id', '=', accountId)
+    .where('opened_by', '!=', SIGN_UP)
+    .execute();
   await db.updateTable('accounts').set({ recovery_hash }).where('id', '=', accountId).execute();
   return { recoveryCode };
 }
 
+/** Gives the account what it is eligible for of its install's Pro. */
+export const takeInstallPro = (context: ServerContext, caller: Caller) =>
+  movingPro(context, [caller.ownerId, caller.installId], async (inside) => {
+    await movePro(inside, { from: caller.installId, to: caller.ownerId });
+    return readEntitlement(inside, caller);
+  });
+
 /** Deletes the account and all that refers to it. Its Pro stays on the install that asked. */
 export const deleteAccount = (context: ServerContext, accountId: string, installId: string) =>
-  movingPro(context, [accountId, installId], async (trx) => {
-    await transferPro(trx, { from: accountId, to: installId }, context.clock());
-    await trx.deleteFrom('owners').where('id', '=', accountId).execute();
+  movingPro(context, [accountId, installId], async (inside) => {
+    await movePro(inside, { from: accountId, to: installId, whole: true });
+    await inside.db.deleteFrom('owners').where('id', '=', accountId).execute();
   });
+
+export async function goneAccounts({ db }: ServerContext, ids: string[]): Promise<string[]> {
+  if (ids.length === 0) return [];
+  const living = await db.selectFrom('accounts').select('id').where('id', 'in', ids).execute();
+  return ids.filter((id) => !living.some((account) => account.id === id.toLowerCase()));
+}

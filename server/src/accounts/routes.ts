@@ -1,4 +1,6 @@
 import {
+  accountIdsSchema,
+  entitlementSchema,
   installReplySchema,
   passwordCheckSchema,
   recoveryCodeReplySchema,
@@ -11,8 +13,18 @@ import { tryAgainIn } from '@preflight/core/offers';
 import type { FastifyRequest } from 'fastify';
 import type { ServerContext } from '../context';
 import { HttpError, security, type App } from '../http';
-import { byPassword, byRecoveryCode, provenAccount } from './credentials';
-import { deleteAccount, replaceRecoveryCode, resetPassword, signIn, signUp } from './lifecycle';
+import { byPassword, byRecoveryCode, provenAccount, wrongCredentials } from './credentials';
+import {
+  deleteAccount,
+  emailTaken,
+  finishSignUp,
+  goneAccounts,
+  replaceRecoveryCode,
+  resetPassword,
+  signIn,
+  signUp,
+  takeInstallPro,
+} from './lifecycle';
 import {
   callerOf,
   closeSession,
@@ -20,6 +32,9 @@ import {
   findCaller,
   openSession,
   requireAccount,
+  requireCaller,
+  SIGN_UP,
+  unansweredEntry,
 } from './sessions';
 import { addressOf, countTry, forgetOldTries, TRY_WINDOW_MS, tryLimit } from './tries';
 
@@ -34,7 +49,7 @@ export async function registerAccounts(app: App, context: ServerContext): Promis
   const sweeper = setInterval(sweep, TRY_WINDOW_MS).unref();
   app.addHook('onClose', async () => clearInterval(sweeper));
 
-  // Two of these calls take no body, and many clients label even an empty one as JSON.
+  // Some of these calls take no body, and many clients label even an empty one as JSON.
   app.addHook('onRequest', async ({ headers }) => {
     const isEmpty = !headers['transfer-encoding'] && !Number(headers['content-length']);
     if (isEmpty) delete headers['content-type'];
@@ -47,7 +62,7 @@ export async function registerAccounts(app: App, context: ServerContext): Promis
       .select('email')
       .where('id', '=', caller.accountId)
       .executeTakeFirstOrThrow();
-    const proof = byPassword(password, 'That is not your password.');
+    const proof = byPassword(password, wrongCredentials('That is not your password.'));
     await provenAccount(context, { email, address: addressOf(request) }, proof);
     return caller;
   }
@@ -58,27 +73,52 @@ export async function registerAccounts(app: App, context: ServerContext): Promis
   }));
 
   app.post('/auth/sign-up', { schema: { body: signUpSchema, response } }, async (request) => {
+    const { email, password } = request.body;
+    const from = await findCaller(db, request);
+    if ((await unansweredEntry(db, email, from)) === SIGN_UP) {
+      const proof = byPassword(password, emailTaken());
+      const account = await provenAccount(context, { email, address: addressOf(request) }, proof);
+      return finishSignUp(context, account, from);
+    }
     const limit = tryLimit('sign-up', addressOf(request), MOST_SIGN_UPS_PER_ADDRESS);
     const wait = await countTry(db, [limit], clock());
     if (wait > 0) {
       throw new HttpError(429, 'too_many_tries', `Too many new accounts. ${tryAgainIn(wait)}`);
     }
-    return signUp(context, request.body, await findCaller(db, request));
+    return signUp(context, request.body, from);
   });
 
   app.post('/auth/sign-in', { schema: { body: signInSchema, response } }, async (request) => {
-    const { email, password } = request.body;
-    const proof = byPassword(password, 'That email address and password do not match.');
+    const { email, password, movePro } = request.body;
+    const ifWrong = wrongCredentials('That email address and password do not match.');
+    const proof = byPassword(password, ifWrong);
     const account = await provenAccount(context, { email, address: addressOf(request) }, proof);
-    return signIn(context, account, await findCaller(db, request));
+    const from = await findCaller(db, request);
+    return signIn(context, { account, from, takes: movePro && 'eligible' });
   });
 
   app.post('/auth/recover', { schema: { body: recoverySchema, response } }, async (request) => {
-    const { email, recoveryCode, password } = request.body;
-    const proof = byRecoveryCode(recoveryCode);
+    const { email, recoveryCode } = request.body;
+    const from = await findCaller(db, request);
+    const proof = byRecoveryCode(recoveryCode, await unansweredEntry(db, email, from));
     const account = await provenAccount(context, { email, address: addressOf(request) }, proof);
-    return resetPassword(context, account, password, await findCaller(db, request));
+    return resetPassword(context, account, request.body, from);
   });
+
+  app.post(
+    '/auth/move-pro',
+    { schema: { security, response: { 200: entitlementSchema } } },
+    async (request) => takeInstallPro(context, await requireAccount(context, request))
+  );
+
+  app.post(
+    '/auth/gone',
+    { schema: { security, body: accountIdsSchema, response: { 200: accountIdsSchema } } },
+    async (request) => {
+      await requireCaller(context, request);
+      return { ids: await goneAccounts(context, request.body.ids) };
+    }
+  );
 
   app.post('/auth/sign-out', { schema: { security } }, async (request) => {
     await closeSession(db, request);

@@ -27,7 +27,13 @@ export async function createOwner(db: Database, now: Instant): Promise<string> {
   return owner.id;
 }
 
-export async function openSession(db: Database, caller: Caller): Promise<string> {
+export const SIGN_UP = 'sign-up';
+
+export async function openSession(
+  db: Database,
+  caller: Caller,
+  openedBy?: string
+): Promise<string> {
   const token = newToken();
   await db
     .insertInto('sessions')
@@ -35,6 +41,7 @@ export async function openSession(db: Database, caller: Caller): Promise<string>
       token_hash: fingerprint(token),
       install_id: caller.installId,
       account_id: caller.accountId,
+      opened_by: openedBy,
     })
     .execute();
   return token;
@@ -48,13 +55,37 @@ export async function closeSession(db: Database, request: FastifyRequest): Promi
 }
 
 export async function findCaller(db: Database, request: FastifyRequest) {
+  const hash = presentedHash(request);
   const session = await db
     .selectFrom('sessions')
-    .select(['install_id', 'account_id'])
-    .where('token_hash', '=', presentedHash(request))
+    .select(['install_id', 'account_id', 'opened_by'])
+    .where('token_hash', '=', hash)
     .executeTakeFirst();
+  if (session?.opened_by) {
+    await db
+      .updateTable('sessions')
+      .set({ opened_by: null })
+      .where('token_hash', '=', hash)
+      .execute();
+  }
   return session && callerOf(session.install_id, session.account_id);
 }
+
+/** What opened this install's session of that account, if its token never arrived to be used. */
+export async function unansweredEntry(db: Database, email: string, from?: Caller) {
+  if (!from) return undefined;
+  const session = await db
+    .selectFrom('sessions')
+    .innerJoin('accounts', 'accounts.id', 'account_id')
+    .select('opened_by')
+    .where('install_id', '=', from.installId)
+    .where('email', '=', email)
+    .executeTakeFirst();
+  return session?.opened_by ?? undefined;
+}
+
+export const otherAccount = () =>
+  new HttpError(409, 'other_account', 'This phone is no longer signed in as it was.');
 
 export const sessionEnded = () =>
   new HttpError(401, 'no_session', 'This session is missing or has ended.');

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { normalizeIP } from '@fastify/rate-limit';
 import { MINUTE, type Instant } from '@preflight/core/time';
 import type { FastifyRequest } from 'fastify';
@@ -9,7 +10,7 @@ import { fingerprint } from './secrets';
 
 export const TRY_WINDOW_MS = 15 * MINUTE;
 
-interface TryLimit {
+export interface TryLimit {
   key: string;
   most: number;
 }
@@ -24,55 +25,58 @@ export const addressOf = (request: FastifyRequest): string => normalizeIP(reques
 
 const keysOf = (limits: TryLimit[]) => limits.map(({ key }) => key);
 
-type Tally = { key: string; count: number; resets_at: Date };
-
-const waitFor = (tallies: Tally[], limits: TryLimit[], now: Instant): number =>
-  Math.max(
-    0,
-    ...tallies
-      .filter(({ key, count }) => limits.some((limit) => limit.key === key && count >= limit.most))
-      .map(({ resets_at }) => resets_at.getTime() - now)
-  );
-
 /** Milliseconds until another try is allowed, or 0. */
 export async function waitBeforeTry(db: Database, limits: TryLimit[], now: Instant) {
-  const tallies = await db
-    .selectFrom('failed_tries')
-    .selectAll()
+  const tries = await db
+    .selectFrom('tries')
+    .select(['key', 'expires_at'])
     .where('key', 'in', keysOf(limits))
+    .where('expires_at', '>', new Date(now))
+    .orderBy('expires_at', 'desc')
     .execute();
-  return waitFor(tallies, limits, now);
+  const waitOf = ({ key, most }: TryLimit) =>
+    Number(tries.filter((one) => one.key === key)[most - 1]?.expires_at ?? now) - now;
+  return Math.max(...limits.map(waitOf));
 }
 
-/** Counts a try and returns the wait that applied, in one step, so parallel tries all count. */
-export async function countTry(db: Database, limits: TryLimit[], now: Instant) {
-  const resets_at = new Date(now + TRY_WINDOW_MS);
-  const open = sql`failed_tries.resets_at > ${new Date(now)}`;
-  const tallies = await db
-    .insertInto('failed_tries')
-    .values(limits.map(({ key }) => ({ key, count: 1, resets_at })))
+/** Counts each guess once, however often it is made. `trx` must hold the limits. */
+export async function countGuesses(
+  trx: Database,
+  limits: TryLimit[],
+  guesses: string[],
+  now: Instant
+): Promise<void> {
+  if (guesses.length === 0) return;
+  const expires_at = new Date(now + TRY_WINDOW_MS);
+  const hashes = [...new Set(guesses)].map(fingerprint);
+  await trx
+    .insertInto('tries')
+    .values(limits.flatMap(({ key }) => hashes.map((guess) => ({ key, guess, expires_at }))))
     .onConflict((conflict) =>
-      conflict.column('key').doUpdateSet({
-        count: sql`case when ${open} then failed_tries.count + 1 else 1 end`,
-        resets_at: sql`case when ${open} then failed_tries.resets_at else excluded.resets_at end`,
-      })
+      conflict
+        .columns(['key', 'guess'])
+        .doUpdateSet({ expires_at })
+        .where('tries.expires_at', '<=', new Date(now))
     )
-    .returning(['key', 'resets_at', sql<number>`count - 1`.as('count')])
     .execute();
-  return waitFor(tallies, limits, now);
 }
 
-/** Uncounts a try that succeeded. */
-export async function uncountTry(db: Database, limits: TryLimit[]): Promise<void> {
-  for (const key of keysOf(limits)) {
-    await db
-      .updateTable('failed_tries')
-      .set({ count: sql`greatest(count - 1, 0)` })
-      .where('key', '=', key)
-      .execute();
-  }
+/** As `waitBeforeTry`, and no other try under these limits is judged until `trx` ends. */
+export async function holdLimits(trx: Database, limits: TryLimit[], now: Instant) {
+  for (const key of keysOf(limits).sort())
+    await sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(trx);
+  return waitBeforeTry(trx, limits, now);
 }
+
+/** Counts a try, unless the limits refuse it. Gives the wait that applied. */
+export const countTry = (db: Database, limits: TryLimit[], now: Instant) =>
+  db.transaction().execute(async (trx) => {
+    const wait = await holdLimits(trx, limits, now);
+    // Not even a hash of a wrong password is kept.
+    if (wait === 0) await countGuesses(trx, limits, [randomUUID()], now);
+    return wait;
+  });
 
 export async function forgetOldTries(db: Database, now: Instant): Promise<void> {
-  await db.deleteFrom('failed_tries').where('resets_at', '<', new Date(now)).execute();
+  await db.deleteFrom('tries').where('expires_at', '<', new Date(now)).execute();
 }

@@ -4,7 +4,7 @@ import {
   redeemReplySchema,
   redeemRequestSchema,
   storePurchaseSchema,
-  type PlanId,
+  type LocalPurchase,
 } from '@preflight/core/api';
 import { PLAN_BENEFITS } from '@preflight/core/offers';
 import { MINUTE } from '@preflight/core/time';
@@ -12,26 +12,34 @@ import { requireCaller, type Caller } from '../accounts/sessions';
 import { addressOf } from '../accounts/tries';
 import type { ServerContext } from '../context';
 import { HttpError, security, type App } from '../http';
-import { currentEntitlement } from './guard';
-import { addTime, lockOwners, readEntitlement } from './entitlements';
+import { addTime, readEntitlement } from './entitlements';
+import { lockOwners, readHolding } from './holdings';
 import { redeem } from './offers/redeem';
 import { addTestCodes } from './offers/testCodes';
 import { connectStores } from './stores';
-import { claimPurchase } from './subscriptions';
+import { claimPurchase, recheckDue } from './subscriptions';
 
 const response = { 200: entitlementSchema };
 
-async function purchaseLocally(context: ServerContext, caller: Caller, planId: PlanId) {
+async function purchaseLocally(
+  context: ServerContext,
+  caller: Caller,
+  { planId, timeZone }: LocalPurchase
+) {
   if (!context.testBilling) {
     throw new HttpError(403, 'no_test_billing', 'This server does not take test purchases.');
   }
   return context.db.transaction().execute(async (db) => {
-    const { newSubscriber } = await lockOwners(db, [caller.installId, caller.ownerId]);
-    if (planId === 'trial' && !newSubscriber) {
+    const inside = { ...context, db };
+    await lockOwners(db, [caller.ownerId]);
+    const held = await readHolding(inside, caller.ownerId);
+    const newSubscribersOnly = planId === 'trial';
+    if (newSubscribersOnly && !held.newSubscriber) {
       throw new HttpError(409, 'not_eligible', 'The trial is for new subscribers only.');
     }
-    const gift = { benefit: PLAN_BENEFITS[planId], source: 'local', isTest: true } as const;
-    return (await addTime({ ...context, db }, caller, gift, context.clock())).entitlement;
+    const gift = { benefit: PLAN_BENEFITS[planId], timeZone, isTest: true, newSubscribersOnly };
+    await addTime(inside, caller, held, gift, context.clock());
+    return readEntitlement(inside, caller);
   });
 }
 
@@ -39,9 +47,11 @@ export async function registerBilling(app: App, context: ServerContext): Promise
   await connectStores(context);
   if (context.testBilling) await addTestCodes(context.db);
 
-  app.get('/billing/entitlement', { schema: { security, response } }, async (request) =>
-    currentEntitlement(context, await requireCaller(context, request))
-  );
+  app.get('/billing/entitlement', { schema: { security, response } }, async (request) => {
+    const caller = await requireCaller(context, request);
+    await recheckDue(context, caller.ownerId);
+    return readEntitlement(context, caller);
+  });
 
   app.post(
     '/offers/redeem',
@@ -55,8 +65,7 @@ export async function registerBilling(app: App, context: ServerContext): Promise
   app.post(
     '/billing/local-purchase',
     { schema: { security, body: localPurchaseSchema, response } },
-    async (request) =>
-      purchaseLocally(context, await requireCaller(context, request), request.body.planId)
+    async (request) => purchaseLocally(context, await requireCaller(context, request), request.body)
   );
 
   app.post(

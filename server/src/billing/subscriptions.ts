@@ -1,5 +1,5 @@
 import type { StorePurchase } from '@preflight/core/api';
-import { deferGrantedTime, STORE_NAMES } from '@preflight/core/offers';
+import { paidUntil, STORE_NAMES, unspent } from '@preflight/core/offers';
 import { DAY, HOUR, MINUTE, type Instant } from '@preflight/core/time';
 import type { Caller } from '../accounts/sessions';
 import type { ServerContext } from '../context';
@@ -9,11 +9,12 @@ import { HttpError } from '../http';
 import {
   lockOwners,
   markHadPro,
-  readLedgers,
+  readHolding,
   toSubscription,
-  writeGranted,
+  writeGrants,
+  type Holding,
   type SubscriptionRow,
-} from './entitlements';
+} from './holdings';
 import { storeApi } from './stores';
 import { InvalidPurchase, type StoreStatus } from './stores/api';
 
@@ -40,13 +41,28 @@ const forget = (trx: Database, owner_id: string, purchase_id: string) =>
     .where((is) => is.and({ owner_id, purchase_id }))
     .execute();
 
-const record = ({ db, clock }: ServerContext, ownerId: string, status: StoreStatus) =>
-  db.transaction().execute(async (trx) => {
-    const now = clock();
+/** Puts the code time that was unspent at `at` behind the purchases as they now are. */
+async function requeue(
+  trx: Database,
+  ownerId: string,
+  before: Holding,
+  purchases: SubscriptionRow[],
+  at: Instant
+) {
+  const resumeAt = paidUntil(purchases.map(toSubscription), at);
+  if (resumeAt === paidUntil(before.subscriptions, at)) return;
+  await writeGrants(trx, ownerId, unspent(before, at, resumeAt));
+}
+
+const record = (context: ServerContext, ownerId: string, status: StoreStatus) =>
+  context.db.transaction().execute(async (trx) => {
+    const now = context.clock();
     const { store, purchaseId, plan, renews } = status;
     await lockOwners(trx, [ownerId]);
-    const ledgers = await readLedgers(trx, ownerId);
-    const known = ledgers.rows.find((row) => row.store === store && row.purchase_id === purchaseId);
+    const held = await readHolding({ ...context, db: trx }, ownerId);
+    const known = held.purchases.find(
+      (row) => row.store === store && row.purchase_id === purchaseId
+    );
     const state = { plan, renews, until: new Date(status.until), check_at: nextCheck(status, now) };
     const row = { owner_id: ownerId, store, purchase_id: purchaseId, ...state };
     await trx
@@ -57,24 +73,21 @@ const record = ({ db, clock }: ServerContext, ownerId: string, status: StoreStat
       )
       .execute();
     if (status.replaces) await forget(trx, ownerId, status.replaces);
-    const others = ledgers.rows.filter((it) => it !== known && it.purchase_id !== status.replaces);
-    const subscriptions = [...others, row].map(toSubscription);
-    await writeGranted(trx, ownerId, (ledger) =>
-      deferGrantedTime(ledgers[ledger], subscriptions, changedAt(known, status, now))
+    const others = held.purchases.filter(
+      (it) => it !== known && it.purchase_id !== status.replaces
     );
-    await markHadPro(trx, [ownerId]);
+    await requeue(trx, ownerId, held, [...others, row], changedAt(known, status, now));
+    await markHadPro(trx, ownerId);
   });
 
 /** Removes an owner's purchase, and moves up the code time that was queued after it. */
-const release = ({ db, clock }: ServerContext, ownerId: string, purchaseId: string) =>
-  db.transaction().execute(async (trx) => {
+const release = (context: ServerContext, ownerId: string, purchaseId: string) =>
+  context.db.transaction().execute(async (trx) => {
     await lockOwners(trx, [ownerId]);
-    const ledgers = await readLedgers(trx, ownerId);
+    const held = await readHolding({ ...context, db: trx }, ownerId);
     await forget(trx, ownerId, purchaseId);
-    const others = ledgers.rows.filter((row) => row.purchase_id !== purchaseId).map(toSubscription);
-    await writeGranted(trx, ownerId, (ledger) =>
-      deferGrantedTime(ledgers[ledger], others, clock())
-    );
+    const others = held.purchases.filter((row) => row.purchase_id !== purchaseId);
+    await requeue(trx, ownerId, held, others, context.clock());
   });
 
 /** The newest installs keep a purchase. One that lost it gets it back by presenting it again. */
@@ -114,11 +127,22 @@ async function accept(context: ServerContext, ownerId: string, status: StoreStat
     .catch((error) => retryLater(context, ownerId, status.purchaseId, error));
 }
 
+/** Whether it runs for other owners and not for this one, as on a borrowed phone. */
+async function isAnothers({ db, clock }: ServerContext, { ownerId }: Caller, purchaseId: string) {
+  const holders = await db
+    .selectFrom('subscriptions')
+    .select(['owner_id', 'until', 'renews'])
+    .where('purchase_id', '=', purchaseId)
+    .execute();
+  if (holders.some(({ owner_id }) => owner_id === ownerId)) return false;
+  return holders.some(({ until, renews }) => renews || +until > clock());
+}
+
 /** Verifies a purchase that the app reports, and gives it to the caller. */
 export async function claimPurchase(
   context: ServerContext,
   caller: Caller,
-  { store, token }: StorePurchase
+  { store, token, unasked }: StorePurchase
 ): Promise<void> {
   const name = STORE_NAMES[store];
   const status = await storeApi(context, store)
@@ -131,8 +155,8 @@ export async function claimPurchase(
       const message = `The purchase could not be checked with ${name} just now. It will be checked again.`;
       throw new HttpError(503, 'store_unavailable', message);
     });
+  if (unasked && caller.accountId && (await isAnothers(context, caller, status.purchaseId))) return;
   await accept(context, caller.ownerId, status);
-  await markHadPro(context.db, [caller.installId]);
   await limitSharing(context, caller, status.purchaseId);
 }
 

@@ -4,12 +4,14 @@ import * as sources from './migrations/001-sources';
 import * as accounts from './migrations/002-accounts';
 import * as billing from './migrations/003-billing';
 import * as history from './migrations/004-history';
+import * as ownership from './migrations/005-ownership';
 
 const MIGRATIONS = {
   '001-sources': sources,
   '002-accounts': accounts,
   '003-billing': billing,
   '004-history': history,
+  '005-ownership': ownership,
 };
 
 /** Runs in one transaction under an advisory lock, so instances may start together. */

@@ -1,5 +1,5 @@
 import type { Benefit, PlanId, Store } from '@preflight/core/api';
-import type { GrantedTime } from '@preflight/core/offers';
+import type { Grant } from '@preflight/core/offers';
 import type { Generated, Kysely } from 'kysely';
 
 export interface Tables {
@@ -24,19 +24,32 @@ export interface Tables {
   /** Whatever can hold Pro: an install or an account. */
   owners: { id: Generated<string>; had_pro: Generated<boolean>; created_at: Date };
   accounts: { id: string; email: string; password_hash: string; recovery_hash: string };
-  sessions: { token_hash: string; install_id: string; account_id: string | null };
-  failed_tries: { key: string; count: number; resets_at: Date };
+  sessions: {
+    token_hash: string;
+    install_id: string;
+    account_id: string | null;
+    /** Until its token is first used: `sign-up`, or the hash of the recovery code that opened it. */
+    opened_by: string | null;
+  };
+  /** A row for each try that counts against a limit. */
+  tries: { key: string; guess: string; expires_at: Date };
 
-  /**
-   * Kept twice for each owner, with and without test grants, so that a database once used with
-   * test billing gives nobody Pro in production.
-   */
-  granted_time: {
+  /** Each piece of Pro time that no store sold, with its one owner. Spent ones stay, as the record. */
+  grants: {
+    id: Generated<number>;
     owner_id: string;
-    with_tests: boolean;
-    until: Date;
     plan: PlanId;
-    source: GrantedTime['source'];
+    source: Grant['source'];
+    runs_from: Date;
+    length_ms: number;
+    new_subscribers_only: boolean;
+    /** Counts only under test billing, so a database once used with it gives nobody Pro later. */
+    is_test: boolean;
+    granted_at: Date;
+    /** For a code: which, and where it was entered. */
+    campaign: string | null;
+    code_key: string | null;
+    install_id: string | null;
   };
   subscriptions: {
     owner_id: string;
@@ -67,16 +80,9 @@ export interface Tables {
     campaign: string;
     max_uses: number | null;
     uses: Generated<number>;
+    /** The operator's own note, such as whom it was given to. */
+    label: string | null;
     withdrawn: Generated<boolean>;
-  };
-  redemptions: {
-    install_id: string;
-    campaign: string;
-    owner_id: string;
-    code_key: string;
-    redeemed_at: Date;
-    starts_at: Date;
-    ends_at: Date;
   };
 
   /** An account's last revision, and the totals that its limits apply to. */

@@ -9,7 +9,7 @@ import {
   historyUploadSchema,
 } from '@preflight/core/api';
 import type { FastifyRequest } from 'fastify';
-import { requireAccount } from '../accounts';
+import { otherAccount, requireAccount } from '../accounts';
 import { requirePro } from '../billing';
 import type { ServerContext } from '../context';
 import { HttpError, security, type App } from '../http';
@@ -17,6 +17,7 @@ import { changesAfter, deleteBriefings, readBodies, storeBriefings } from './bri
 
 /** A character of JSON takes up to three bytes. */
 const UPLOAD_BYTES = 3 * (HISTORY_LIMITS.batchSize + HISTORY_LIMITS.briefingSize);
+const DELETE_PATH = '/history/delete';
 
 export async function registerHistory(app: App, context: ServerContext): Promise<void> {
   const { db, demo } = context;
@@ -24,13 +25,14 @@ export async function registerHistory(app: App, context: ServerContext): Promise
   // Before the body is read, so that a caller without Pro costs next to nothing.
   app.decorateRequest('accountId', '');
   app.addHook('onRequest', async (request) => {
-    await requirePro(context, request);
+    // What an account stored is its own to delete, with or without Pro.
+    if (request.routeOptions.url !== DELETE_PATH) await requirePro(context, request);
     request.setDecorator('accountId', (await requireAccount(context, request)).accountId);
   });
 
   function accountOf(request: FastifyRequest, { userId }: { userId: string }): string {
     if (userId === request.getDecorator('accountId')) return userId;
-    throw new HttpError(409, 'other_account', 'This phone is signed in to another account.');
+    throw otherAccount();
   }
 
   app.post(
@@ -55,7 +57,7 @@ export async function registerHistory(app: App, context: ServerContext): Promise
   );
 
   app.post(
-    '/history/delete',
+    DELETE_PATH,
     { schema: { summary: 'Deletes briefings for good', security, body: historyDeletionSchema } },
     async (request) => {
       await deleteBriefings(context, accountOf(request, request.body), request.body.ids);

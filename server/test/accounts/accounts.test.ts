@@ -8,7 +8,7 @@ let stack;
 let now = Date.UTC(2027, 2, 1);
 
 beforeAll(async () => {
-  stack = await startStack({ clock: () => now });
+  stack = await startStack({ clock: () => now, env: { TRUSTED_PROXIES: '127.0.0.1' } });
 });
 afterAll(() => stack.close());
 
@@ -58,6 +58,41 @@ it('answers a wrong password and an unknown address alike, ten times at most', a
   expect((await signIn(stack, email)).account.email).toBe(email);
 });
 
+it('counts only wrong tries against an address, and none that it refused', async () => {
+  const [careless, { account }] = [(await signUp(stack)).account, await signUp(stack)];
+  const headers = { 'x-forwarded-for': '192.0.2.7' };
+  const sixty = (email, password) =>
+    Promise.all(
+      Array.from({ length: 60 }, () =>
+        stack.call('POST', '/auth/sign-in', { headers, body: { email, password } })
+      )
+    ).then((replies) => replies.map(({ status }) => status));
+  expect((await sixty(careless.email, 'wrong')).filter((status) => status === 401)).toHaveLength(
+    10
+  );
+  expect(new Set(await sixty(account.email, PASSWORD))).toEqual(new Set([200]));
+});
+
+it('finishes a sign-up or a recovery whose reply was lost, on that install alone', async () => {
+  const phone = await proToken(stack);
+  const { email } = (await signUp(stack, phone)).account;
+  const again = (password, token) => auth('sign-up', { email, password }, token);
+  expect((await again(PASSWORD, await installToken(stack))).body.code).toBe('email_taken');
+  expect((await again('not the same one', phone)).body.code).toBe('email_taken');
+  const { body: first } = await again(PASSWORD, phone);
+  expect(first.entitlement.active).toBe(true);
+
+  const recovery = { email, password: 'a new long password', recoveryCode: first.recoveryCode };
+  await auth('recover', recovery, phone);
+  expect((await auth('recover', recovery, await installToken(stack))).status).toBe(401);
+  const { body: second } = await auth('recover', recovery, phone);
+  expect((await entitlement(second.token)).body.active).toBe(true);
+  expect((await auth('recover', recovery, phone)).status).toBe(401);
+  expect((await auth('recover', { ...recovery, recoveryCode: second.recoveryCode })).status).toBe(
+    200
+  );
+});
+
 it('lets the newest recovery code set a password once, and signs other phones out', async () => {
   const { account, token, recoveryCode: first } = await signUp(stack);
   const { recoveryCode } = (await auth('recovery-code', { password: PASSWORD }, token)).body;
@@ -82,6 +117,8 @@ it('deletes an account with its password, and leaves its Pro on that phone', asy
   expect((await entitlement(token)).status).toBe(401);
   expect((await signIn(stack, account.email)).code).toBe('wrong_credentials');
   expect((await entitlement(phone)).body.active).toBe(true);
+  const ids = [account.id, (await signUp(stack)).account.id];
+  expect((await auth('gone', { ids }, phone)).body.ids).toEqual([account.id]);
 });
 
 it('gives a token to a call that is labelled JSON and has no body', async () => {

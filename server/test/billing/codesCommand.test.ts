@@ -2,6 +2,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Command } from 'commander';
+import Papa from 'papaparse';
 import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 import { register } from '../../src/cli/verbs/codes';
 import { startStack } from '../support';
@@ -49,7 +50,7 @@ it('creates, exports, withdraws and reports a batch while the server runs', asyn
   expect(await codes('create School --months 3 --batch 5,002')).toMatch('5,002 codes');
   const [heading, ...rows] = await exported('school');
   const batch = rows.map((row) => row.split(',')[0]);
-  expect(heading).toBe('code,link,uses,cap,withdrawn');
+  expect(heading).toBe('code,link,uses,cap,withdrawn,label,redeemed');
   expect(new Set(batch).size).toBe(5002);
   expect(batch.join('')).toMatch(/^([^O0I1LS5Z2B8-]{4}-\w{4}-\w{4})+$/);
 
@@ -104,6 +105,42 @@ it.each([
   expect(await redeem(code, 'play')).toBe('store');
 });
 
+const csv = async (name, text) => {
+  await writeFile(join(folder, name), text);
+  return join(folder, name);
+};
+const labelsOf = async (name) =>
+  Papa.parse((await exported(name)).join('\n'), { header: true }).data.sort((a, b) =>
+    a.label.localeCompare(b.label)
+  );
+
+it('gives each member a labelled code, and exports the day that it was redeemed', async () => {
+  const members =
+    '\ufeffMembers\r\nNo.;First name;Last name\r\n1; Ann ;Lee\r\n\r\n2;Zoë;"O;Neil"\r\n3;=1+1;\r\n';
+  await codes('create club --year --labels', await csv('club.csv', members));
+  expect(await codes('add club --labels', await csv('more.csv', 'Ann Lee\nBo,Chen\n'))).toMatch(
+    /Added 1 code.*\nLeft out 1/
+  );
+  const [, ann] = await labelsOf('club');
+  expect(await redeem(Object.values(ann).join(','))).toBe('granted');
+  expect(await labelsOf('club')).toMatchObject([
+    { label: "'=1+1", redeemed: '' },
+    { label: 'Ann Lee', redeemed: new Date().toISOString().slice(0, 10) },
+    { label: 'Bo Chen', redeemed: '' },
+    { label: 'Zoë O;Neil', redeemed: '' },
+  ]);
+});
+
+it('labels codes from an edited export, or from two bare columns', async () => {
+  await codes('create later --year --batch 2');
+  const [heading, first, second] = await exported('later');
+  const edited = [heading, first.replace(/,,$/, ',Ann,'), second].join('\n');
+  expect(await codes('label later', await csv('edited.csv', edited))).toMatch('Labelled 1 code');
+  const bare = `${second.split(',')[0].toLowerCase()},Bo\nNOSUCH,Cy\n`;
+  expect(await codes('label later', await csv('bare.csv', bare))).toMatch(/1 code.*\nLeft out 1/);
+  expect((await labelsOf('later')).map(({ label }) => label)).toEqual(['Ann', 'Bo']);
+});
+
 it('finds a campaign however its name is spaced', async () => {
   await codes('create --year --batch 1', ' Air  Show ');
   expect(await codes('report', 'AIR SHOW')).toMatch(/^air show +open/m);
@@ -119,7 +156,7 @@ it('says which codes of a file it left out', async () => {
 
 it('exports no cell that a spreadsheet would run', async () => {
   expect(await codes('create sheet --year --code=-a1-b2')).toMatch('the code A1-B2');
-  expect((await exported('sheet'))[1]).toBe('A1-B2,preflight://redeem?code=A1-B2,0,,false');
+  expect((await exported('sheet'))[1]).toBe('A1-B2,preflight://redeem?code=A1-B2,0,,false,,');
 });
 
 it.each([

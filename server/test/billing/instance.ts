@@ -10,7 +10,7 @@ if (DIE === 'before commit') {
   let lastWrite;
   stack.context.db = stack.context.db.withPlugin({
     transformQuery({ node, queryId }) {
-      if (node.into?.table.identifier.name === 'redemptions') lastWrite = queryId;
+      if (node.into?.table.identifier.name === 'grants') lastWrite = queryId;
       return node;
     },
     transformResult: async ({ result, queryId }) => (queryId === lastWrite ? die() : result),

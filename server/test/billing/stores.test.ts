@@ -117,6 +117,16 @@ describe('the App Store', () => {
     return session;
   }
 
+  it("gives a borrowed phone's purchase to an account only when it is restored", async () => {
+    const phone = await installToken(stack);
+    const body = { store: 'app_store', token: await apple('90') };
+    await claim(phone, body.store, body.token);
+    const { token } = await signIn(stack, (await signUp(stack)).account.email, phone);
+    const found = { token, body: { ...body, unasked: true } };
+    expect((await stack.call('POST', '/billing/store-purchase', found)).body.active).toBe(false);
+    expect((await claim(token, body.store, body.token)).body.active).toBe(true);
+  });
+
   it('learns of a renewal before it signs a new phone in', async () => {
     const { account } = await renewedUnseen('10');
     const { entitlement } = await signIn(stack, account.email);

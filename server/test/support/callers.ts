@@ -21,7 +21,7 @@ export async function signUp(stack: Stack, token?: string) {
 }
 
 /** The same account on another install. */
-export async function signIn(stack: Stack, email: string, token?: string) {
-  const body = { email, password: PASSWORD };
+export async function signIn(stack: Stack, email: string, token?: string, movePro?: boolean) {
+  const body = { email, password: PASSWORD, movePro };
   return (await stack.call('POST', '/auth/sign-in', { token, body })).body;
 }

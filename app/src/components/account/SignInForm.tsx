@@ -32,9 +32,8 @@ export const SignInForm = ({ onEntered }: { onEntered: (recoveryCode?: string) =
   const submit = handleSubmit((fields) =>
     dispatch(authenticate(way, fields)).then(onEntered, (error: Error) => {
       const aboutFields = error instanceof BackendError && (error.refusal?.status ?? 500) < 500;
-      setError('root', {
-        message: aboutFields ? error.message : `${error.message} ${t('localMode')}`,
-      });
+      const advice = t(way === 'sign-in' ? 'localMode' : 'unfinished');
+      setError('root', { message: aboutFields ? error.message : `${error.message} ${advice}` });
     })
   );
 

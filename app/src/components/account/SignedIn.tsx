@@ -29,7 +29,7 @@ export const SignedIn = ({ email, onRecoveryCode }: Props) => {
     renew: (password: string) => fetchNewRecoveryCode(password).then(onRecoveryCode),
     delete: (password: string) =>
       dispatch(deleteAccount(password)).then((deleted) =>
-        toast(t(deleted ? 'delete.done' : 'delete.unsure'))
+        toast(t(deleted ? 'delete.done' : 'delete.notDone'))
       ),
   };
 

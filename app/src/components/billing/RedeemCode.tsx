@@ -6,9 +6,16 @@ import { AccessibilityInfo, Keyboard, Platform } from 'react-native';
 import { Button } from '@components/common/Button';
 import { Field } from '@components/common/Field';
 import { Column } from '@components/common/Layout';
+import { Note } from '@components/common/Txt';
 import type { StoreRoute } from '@network/billing/service';
 import { billingService } from '@platform/billing';
-import { answersSeen, draftChanged, fieldShownChanged, selectBilling } from '@store/billing';
+import {
+  answersSeen,
+  draftChanged,
+  fieldShownChanged,
+  selectBilling,
+  selectShowsPro,
+} from '@store/billing';
 import { sendPendingCodes, redeemDraft } from '@store/billing/actions';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { CodeAnswer } from './CodeAnswer';
@@ -30,7 +37,9 @@ interface Props {
 export const RedeemCode = ({ filled, onAnswered }: Props) => {
   const { t } = useTranslation('billing');
   const dispatch = useAppDispatch();
-  const { draft, pending, sending, answers } = useAppSelector(selectBilling);
+  const { draft, pending, sending, answers, parked } = useAppSelector(selectBilling);
+  const done = useAppSelector(selectShowsPro) && !draft;
+  const othersWaiting = Object.values(parked).flatMap((hand) => hand.pending).length;
   const focused = useIsFocused();
   const [problem, setProblem] = useState<string>();
   const [busy, setBusy] = useState(false);
@@ -105,12 +114,15 @@ export const RedeemCode = ({ filled, onAnswered }: Props) => {
             onRetry={() => dispatch(sendPendingCodes())}
           />
         ))}
-      <Button
-        kind={filled ? 'filled' : 'outlined'}
-        label={t('code.redeem')}
-        busy={busy}
-        onPress={submit}
-      />
+      {!done && (
+        <Button
+          kind={filled ? 'filled' : 'outlined'}
+          label={t('code.redeem')}
+          busy={busy}
+          onPress={submit}
+        />
+      )}
+      {othersWaiting > 0 && <Note>{t('code.othersWaiting', { count: othersWaiting })}</Note>}
     </Column>
   );
 };

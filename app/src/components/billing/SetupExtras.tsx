@@ -8,7 +8,7 @@ import { Strip } from '@components/common/Strip';
 import { useToast } from '@components/common/Toast';
 import { useScreens } from '@navigators/routing';
 import { selectAccount } from '@store/account';
-import { selectEntitlement, selectShowsPro } from '@store/billing';
+import { selectEntitlement, selectHasUnsentCode, selectShowsPro } from '@store/billing';
 import { useIsPro } from '@store/billing/hooks';
 import { useAppSelector } from '@store/hooks';
 import type { RootState } from '@store/index';
@@ -24,13 +24,15 @@ export const SetupExtras = () => {
   const isPro = useIsPro();
   const entitlement = useAppSelector(selectEntitlement);
   const answerShowsPro = useAppSelector(selectShowsPro);
+  const hasUnsentCode = useAppSelector(selectHasUnsentCode);
 
   // A code that is still in the field when setup ends must not pass for redeemed.
   useEffect(
     () => () => {
-      const { settings, billing } = store.getState();
-      if (!settings.setupDone || !billing.draft.trim()) return;
-      toast(t(billing.pending.length > 0 ? 'code.pendingText' : 'code.leftInSetup'));
+      const state = store.getState();
+      if (!state.settings.setupDone) return;
+      if (selectHasUnsentCode(state)) toast(t('code.leftInSetup'));
+      else if (state.billing.pending.length > 0) toast(t('code.pendingText'));
     },
     [store, t, toast]
   );
@@ -40,7 +42,7 @@ export const SetupExtras = () => {
       {isPro && entitlement && !answerShowsPro && (
         <Strip tone="green" title={t('status.on')} text={renewalText(entitlement)} />
       )}
-      <RedeemCode />
+      <RedeemCode filled={hasUnsentCode} />
       <Divider />
       <Button
         kind="link"

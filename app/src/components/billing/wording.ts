@@ -4,6 +4,7 @@ import { describeBenefit, STORE_NAMES } from '@preflight/core/offers';
 import { fromIso } from '@preflight/core/time';
 import { i18n } from '@i18n';
 import type { Plan } from '@network/billing/service';
+import { billingService } from '@platform/billing';
 import type { Answer } from '@store/billing';
 
 const t = i18n.getFixedT(null, 'billing');
@@ -58,6 +59,7 @@ export function planTerms({ id, price, trial }: Plan): string {
   const free = trial && describeBenefit(trial);
   if (!price || id === 'trial') return t(`plans.local.${id}`, { free });
   const charge = t(`plans.price.${id}`, { price });
+  if (!billingService().storefront) return t('plans.testPrice', { charge });
   return free ? t('plans.afterTrial', { free, charge }) : charge;
 }
 

@@ -13,6 +13,15 @@ interface Props extends TopBarProps {
   children: ReactNode;
 }
 
+export const Footer = ({ children }: { children: ReactNode }) => {
+  const styles = useStyles();
+  return (
+    <View style={styles.footer}>
+      <View style={[pageStyles.column, styles.footerColumn]}>{children}</View>
+    </View>
+  );
+};
+
 /** A screen: the top bar over one scrolling column that keeps clear of the keyboard. */
 export const Page = ({ list, footer, children, ...bar }: Props) => {
   const styles = useStyles();
@@ -32,11 +41,7 @@ export const Page = ({ list, footer, children, ...bar }: Props) => {
           {children}
         </ScrollView>
       )}
-      {footer && (
-        <View style={styles.footer}>
-          <View style={[pageStyles.column, styles.footerColumn]}>{footer}</View>
-        </View>
-      )}
+      {footer && <Footer>{footer}</Footer>}
     </KeyboardAvoidingView>
   );
 };

@@ -6,17 +6,21 @@ import { VERDICT_TONES } from '@assets/palettes';
 import { Badge } from '@components/common/Badge';
 import { ListRow } from '@components/common/ListRow';
 import { useScreens } from '@navigators/routing';
+import { selectUserId } from '@store/history';
 import type { Entry } from '@store/history/catalog';
+import { useAppSelector } from '@store/hooks';
 import { savedTime } from './savedTime';
 
 export const BriefingRow = memo(function BriefingRow({ entry }: { entry: Entry }) {
   const { t } = useTranslation('history');
   const screens = useScreens();
+  const signedIn = !!useAppSelector(selectUserId);
   const { id, airports, goNoGo } = entry;
   const notes = [
     savedTime(entry),
     entry.incomplete && goNoGo !== 'INCOMPLETE' && t('row.incomplete'),
     entry.demo && t('row.demo'),
+    signedIn && !entry.userId && !entry.demo && t('row.phoneOnly'),
     entry.userId && !entry.synced && t(entry.tooLarge ? 'row.tooLarge' : 'row.unsynced'),
   ];
   return (

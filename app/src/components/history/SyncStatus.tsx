@@ -9,7 +9,7 @@ import { useScreens } from '@navigators/routing';
 import { selectAccount } from '@store/account';
 import { useIsPro } from '@store/billing/hooks';
 import { selectOnline } from '@store/connection';
-import { selectEntries, selectSync } from '@store/history';
+import { selectEntries, selectSync, selectUnclaimedCount } from '@store/history';
 import { syncHistory } from '@store/history/sync';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 
@@ -23,6 +23,7 @@ export const SyncStatus = () => {
   const online = useAppSelector(selectOnline);
   const sync = useAppSelector(selectSync);
   const hasSynced = useAppSelector((state) => selectEntries(state)?.some(({ synced }) => synced));
+  const unclaimed = useAppSelector(selectUnclaimedCount);
   const signIn = (
     <Button kind="outlined" label={t('sync.signIn')} onPress={() => screens.navigate('Account')} />
   );
@@ -53,5 +54,17 @@ export const SyncStatus = () => {
   if (sync.is === 'full')
     return <Strip tone="amber" title={t('sync.full')} text={t('sync.fullDetail')} />;
   if (sync.is === 'running') return <Strip tone="grey" icon={RefreshCw} text={t('sync.running')} />;
+  if (unclaimed > 0) {
+    const text = t('sync.unclaimed', { count: unclaimed });
+    return (
+      <Strip tone="notice" icon={CloudCheck} title={t('sync.done', account)} text={text}>
+        <Button
+          kind="outlined"
+          label={t('sync.claim')}
+          onPress={() => screens.navigate('Account')}
+        />
+      </Strip>
+    );
+  }
   return <Strip tone="green" icon={CloudCheck} text={t('sync.done', account)} />;
 };

@@ -2,6 +2,7 @@ import { createContext, useContext, useState, type ReactNode } from 'react';
 import { StatusBar, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { themedStyles, useTheme } from '@assets/theme';
+import { SessionEnded } from '@components/account/SessionEnded';
 import { DemoLabel } from './DemoLabel';
 import { StorageNotices } from './StorageNotices';
 
@@ -20,6 +21,7 @@ export const AppFrame = ({ children }: { children: ReactNode }) => {
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
       <DemoLabel />
       <StorageNotices />
+      <SessionEnded />
       <View
         style={styles.frame}
         onLayout={({ nativeEvent }) => setContentTop(nativeEvent.layout.y)}>

@@ -2,7 +2,7 @@ import type { Benefit, Entitlement, PlanId, RedeemReply, Store } from '@prefligh
 
 export interface Plan {
   id: PlanId;
-  /** In the store's own words. A local plan is never charged for, and has none. */
+  /** In the store's own words. A local plan's is made up, and never charged. */
   price?: string;
   /** The same as a number, for comparing plans. */
   amount?: number;
@@ -34,7 +34,8 @@ export interface BillingService {
   getPlans(): Promise<Plan[]>;
   purchase(planId: PlanId): Promise<PurchaseResult>;
   restore(): Promise<Entitlement>;
-  redeemCode(code: string): Promise<RedeemResult>;
+  /** `userId` is the code's owner: an account, or null for the install. Nobody else can spend it. */
+  redeemCode(code: string, userId?: string | null): Promise<RedeemResult>;
   entitlement(): Promise<Entitlement>;
   storefront?: Storefront;
 }

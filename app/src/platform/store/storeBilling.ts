@@ -46,10 +46,10 @@ async function inStore<Result>(work: () => Promise<Result>): Promise<Result> {
 }
 
 /** Finishes a purchase only once the backend has it, so that the store repeats one it missed. */
-async function deliver(purchase: Purchase): Promise<Entitlement | undefined> {
+async function deliver(purchase: Purchase, unasked?: true): Promise<Entitlement | undefined> {
   const { purchaseToken: token, purchaseState, productId } = purchase;
   if (!token || purchaseState !== 'purchased' || !planOfProduct(productId)) return undefined;
-  const entitlement = await postStorePurchase({ store, token });
+  const entitlement = await postStorePurchase({ store, token, unasked });
   // Play refunds what nobody acknowledges, so the app does too, in case the backend could not.
   const acknowledged = 'isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid;
   if (!acknowledged) await finishTransaction({ purchase }).catch(() => undefined);
@@ -60,10 +60,11 @@ const heldSubscription = async (): Promise<Purchase | undefined> =>
   (await inStore(() => getAvailablePurchases())).find(({ productId }) => planOfProduct(productId));
 
 /** Gives the backend every purchase that the store holds, also those made outside the app. */
-async function reconcile(): Promise<void> {
+async function reconcile(unasked?: true): Promise<void> {
   const purchases = await inStore(() => getAvailablePurchases());
   const failures: unknown[] = [];
-  for (const purchase of purchases) await deliver(purchase).catch((error) => failures.push(error));
+  for (const purchase of purchases)
+    await deliver(purchase, unasked).catch((error) => failures.push(error));
   if (failures.length > 0) throw failures[0];
 }
 
@@ -136,9 +137,9 @@ export const storeBilling: BillingService = {
     await reconcile();
     return fetchEntitlement();
   },
-  redeemCode: (code) => postCode({ code, store }),
+  redeemCode: (code, userId) => postCode({ code, userId, store }),
   // Pro from a code or an account does not depend on the store answering.
-  entitlement: () => reconcile().then(fetchEntitlement, fetchEntitlement),
+  entitlement: () => reconcile(true).then(fetchEntitlement, fetchEntitlement),
   storefront: {
     store,
     continueWithCode,
@@ -150,7 +151,7 @@ export const storeBilling: BillingService = {
     },
     onPurchase(listener) {
       const updates = purchaseUpdatedListener(
-        (update) => void deliver(update).then(listener, listener)
+        (update) => void deliver(update, true).then(listener, listener)
       );
       return () => updates.remove();
     },

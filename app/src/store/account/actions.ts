@@ -7,16 +7,18 @@ import {
 import { z } from 'zod';
 import { BackendError, callBackend } from '@network/backend';
 import { callAsInstall } from '@network/install';
+import { postMovePro } from '@network/billing/calls';
 import { currentSession, setSignedIn } from '@network/session';
-import { entitlementReceived } from '@store/billing';
-import { refreshEntitlement } from '@store/billing/actions';
-import { releaseHistory } from '@store/history/actions';
+import { codesMoved, entitlementReceived, INSTALL, selectEntitlement } from '@store/billing';
+import { refreshEntitlement, sendPendingCodes } from '@store/billing/actions';
+import { claimHistory } from '@store/history/actions';
 import type { AppThunk } from '@store/index';
-import { accountChanged } from '.';
+import { accountChanged, selectAccount } from '.';
+import { followSession, goneAccounts, releaseAccount } from './followSession';
 
 export type AuthMethod = 'sign-in' | 'sign-up' | 'recover';
 
-/** Gives the new recovery code, where the method makes one. */
+/** Gives the new recovery code, where the method makes one. Only a new account takes anything. */
 export const authenticate =
   (method: AuthMethod, body: Credentials | Recovery): AppThunk<Promise<string | undefined>> =>
   async (dispatch) => {
@@ -27,10 +29,23 @@ export const authenticate =
       reply: signedInReplySchema,
     });
     await setSignedIn({ token, account });
+    if (method === 'sign-up') await dispatch(claimHistory(account.id, false));
     dispatch(accountChanged(account));
     dispatch(entitlementReceived(entitlement));
+    if (method === 'sign-up') dispatch(codesMoved({ from: INSTALL, to: account.id }));
     return recoveryCode;
   };
+
+/** The pilot says that what the install owns is theirs. */
+export const moveToAccount = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  const userId = selectAccount(getState())?.id;
+  const entitlement = selectEntitlement(getState())?.onInstall && (await postMovePro());
+  if (!userId || userId !== selectAccount(getState())?.id) return;
+  if (entitlement) dispatch(entitlementReceived(entitlement));
+  dispatch(codesMoved({ from: INSTALL, to: userId }));
+  await dispatch(claimHistory(userId, true));
+  void dispatch(sendPendingCodes());
+};
 
 const leaveAccount = (): AppThunk<Promise<void>> => async (dispatch) => {
   await setSignedIn(undefined);
@@ -46,27 +61,30 @@ export const signOut = (): AppThunk<Promise<void>> => async (dispatch) => {
   await dispatch(leaveAccount());
 };
 
-/** False if the session had ended: an earlier try may have done it, with only the reply lost. */
+/**
+ * Gives whether the account is deleted. With the session ended, it is only if an earlier try or
+ * another phone did it.
+ */
 export const deleteAccount =
   (password: string): AppThunk<Promise<boolean>> =>
-  async (dispatch) => {
+  async (dispatch, getState) => {
+    const userId = selectAccount(getState())?.id;
+    if (!userId) return false;
     const path = '/auth/delete-account';
-    const deleted = await callAsInstall({
-      method: 'POST',
-      path,
-      body: { password },
-      reply: z.unknown(),
-    }).then(
-      () => true,
-      (error) => {
-        if (error instanceof BackendError && error.refusal?.code === 'sign_in_required')
-          return false;
-        throw error;
+    try {
+      await callAsInstall({ method: 'POST', path, body: { password }, reply: z.unknown() });
+    } catch (error) {
+      const signedOut = error instanceof BackendError && error.refusal?.code === 'sign_in_required';
+      if (!signedOut) throw error;
+      if ((await goneAccounts([userId])).length === 0) {
+        await dispatch(followSession());
+        return false;
       }
-    );
-    await dispatch(releaseHistory());
+    }
     await dispatch(leaveAccount());
-    return deleted;
+    await dispatch(releaseAccount(userId, true));
+    void dispatch(sendPendingCodes());
+    return true;
   };
 
 export const fetchNewRecoveryCode = (password: string): Promise<string> =>

@@ -1,11 +1,18 @@
 import { accountSchema, type Account } from '@preflight/core/api';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
+import { backendChanged } from '@store/connection';
 import type { RootState } from '@store/index';
 import { persisted } from '@store/storage/persisted';
 
-// A copy, for screens, of who the session in the keychain is signed in as.
-const initialState: { account: Account | null } = { account: null };
+const schema = z.object({
+  /** A copy, for screens, of who the session in the keychain is signed in as. */
+  account: accountSchema.nullable(),
+  /** The account that the backend signed this phone out of, until the pilot has read why. */
+  ended: accountSchema.extend({ deleted: z.boolean() }).nullable().default(null),
+});
+
+const initialState: z.infer<typeof schema> = { account: null, ended: null };
 
 const slice = createSlice({
   name: 'account',
@@ -13,15 +20,27 @@ const slice = createSlice({
   reducers: {
     accountChanged(state, { payload }: PayloadAction<Account | null>) {
       state.account = payload;
+      state.ended = null;
+    },
+    sessionEnded(state, { payload }: PayloadAction<Account>) {
+      state.ended = { ...payload, deleted: false };
+    },
+    accountGone(state, { payload: id }: PayloadAction<string>) {
+      if (state.ended?.id === id) state.ended.deleted = true;
+    },
+    endSeen(state) {
+      state.ended = null;
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(backendChanged, (state) => {
+      state.ended = null;
+    }),
 });
 
-export const { accountChanged } = slice.actions;
+export const { accountChanged, sessionEnded, accountGone, endSeen } = slice.actions;
 
-export const reducer = persisted(slice.reducer, {
-  name: 'account',
-  schema: z.object({ account: accountSchema.nullable() }),
-});
+export const reducer = persisted(slice.reducer, { name: 'account', schema });
 
 export const selectAccount = (state: RootState) => state.account.account;
+export const selectEnded = (state: RootState) => state.account.ended;

@@ -33,6 +33,7 @@ export function useBillingRefresh(): void {
   const toast = useToast();
   const now = useNow();
   const online = useAppSelector(selectOnline);
+  const owner = useAppSelector((state) => selectBilling(state).owner);
   const expiryPassed = useAppSelector((state) => selectExpiryPassed(state, now));
   const lapsed = useAppSelector((state) => expiryPassed && !selectIsPro(state));
   const unsettled = useAppSelector(
@@ -48,7 +49,7 @@ export function useBillingRefresh(): void {
 
   useRefresh(catchUp, {
     enabled: online,
-    key: expiryPassed,
+    key: `${owner} ${expiryPassed}`,
     everyMs: unsettled ? RETRY_MS : undefined,
   });
   useEffect(

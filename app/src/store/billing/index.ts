@@ -1,40 +1,61 @@
-import { entitlementSchema, redeemReplySchema, type Entitlement } from '@preflight/core/api';
-import { isProAt, readCode, storeOf } from '@preflight/core/offers';
+import {
+  entitlementSchema,
+  redeemReplySchema,
+  type Account,
+  type Entitlement,
+} from '@preflight/core/api';
+import { findCodes, isProAt, storeOf } from '@preflight/core/offers';
 import { fromIso, type Instant } from '@preflight/core/time';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { accountChanged } from '@store/account';
 import { backendChanged } from '@store/connection';
 import type { RootState } from '@store/index';
 import { persisted } from '@store/storage/persisted';
 
-/** A code as `readCode` gives it, and as the pilot would recognize it. */
+/** A code as `findCodes` gives it, and as the pilot would recognize it. */
 const enteredSchema = z.object({ code: z.string(), shown: z.string() });
-/** `trouble` is why the last try got no answer. */
-const pendingSchema = enteredSchema.extend({ trouble: z.string().optional() });
+const pendingSchema = enteredSchema.extend({
+  /** All that was pasted, where it may hold another code than the likeliest. */
+  text: z.string().optional(),
+  /** Why the last try settled nothing. */
+  trouble: z.string().optional(),
+});
 /** `bought` is Pro that a store gave after this answer, which it replaces on screen. */
 const answerSchema = enteredSchema.extend({
   reply: redeemReplySchema,
   bought: entitlementSchema.optional(),
 });
 
-const schema = z.object({
+/** The codes that one owner has in hand. */
+const handSchema = z.object({
+  /** The text in the code field. */
+  draft: z.string().default(''),
+  /** From before a code is sent until it is answered, so that no crash or outage loses it. */
+  pending: z.array(pendingSchema).default([]),
+});
+
+/** The owner while no account is signed in. */
+export const INSTALL = 'install';
+
+const schema = handSchema.extend({
+  /** Whose hand that is. Release 1.0 did not say, so `openStore` does. */
+  owner: z.string().optional(),
+  /** Every other owner's, until that owner is back. */
+  parked: z.record(z.string(), handSchema).default({}),
   entitlement: entitlementSchema.nullable(),
   /** How far the backend's clock is ahead of the phone's. Pro runs by the backend's. */
   clockOffsetMs: z.number().default(0),
-  /** From before a code is sent until it is answered, so that no crash or outage loses it. */
-  pending: z.array(pendingSchema).default([]),
   /** Until the pilot has seen them. */
   answers: z.array(answerSchema).default([]),
 });
 
-export type EnteredCode = z.infer<typeof enteredSchema>;
+type Hand = z.infer<typeof handSchema>;
+type EnteredCode = z.infer<typeof enteredSchema>;
 export type PendingCode = z.infer<typeof pendingSchema>;
 export type Answer = z.infer<typeof answerSchema>;
 
 interface BillingState extends z.infer<typeof schema> {
-  /** The text in the code field. */
-  draft: string;
   sending: string[];
   /** Whether a code field is on screen, to show an answer as it comes. */
   fieldShown: boolean;
@@ -46,6 +67,7 @@ const initialState: BillingState = {
   pending: [],
   answers: [],
   draft: '',
+  parked: {},
   sending: [],
   fieldShown: false,
 };
@@ -53,9 +75,35 @@ const initialState: BillingState = {
 const without = <Item extends EnteredCode>(items: Item[], code: string) =>
   items.filter((item) => item.code !== code);
 
-function clearDraftOf(state: BillingState, code: string) {
-  const typed = readCode(state.draft);
-  if ('code' in typed && typed.code === code) state.draft = '';
+const emptyHand = (): Hand => ({ draft: '', pending: [] });
+
+export const isPending = ({ pending }: Hand, code?: string) =>
+  pending.some((item) => item.code === code);
+
+function draftCode({ draft }: Hand) {
+  const typed = findCodes(draft);
+  return 'code' in typed ? typed.code : undefined;
+}
+
+const unsentDraft = (hand: Hand) => (isPending(hand, draftCode(hand)) ? '' : hand.draft.trim());
+
+function clearDraftOf(hand: Hand, code: string) {
+  if (draftCode(hand) === code) hand.draft = '';
+}
+
+/** Parks the codes of the owner who leaves, and takes up those of the one who comes. */
+function changeOwner(state: BillingState, account: Account | null) {
+  const next = account?.id ?? INSTALL;
+  const { owner = next, draft, pending } = state;
+  state.owner = next;
+  if (owner === next) return;
+  const hand = state.parked[next] ?? emptyHand();
+  // A pilot may type a code and then sign in to redeem it. Only a tap spends it.
+  state.draft = hand.draft || (owner === INSTALL ? unsentDraft(state) : '');
+  state.pending = hand.pending;
+  state.answers = [];
+  delete state.parked[next];
+  if (draft || pending.length > 0) state.parked[owner] = { draft, pending };
 }
 
 const grantsPro = ({ reply, bought }: Answer) => reply.outcome === 'granted' || Boolean(bought);
@@ -93,11 +141,22 @@ const slice = createSlice({
     draftChanged(state, { payload }: PayloadAction<string>) {
       state.draft = payload;
     },
-    codeSent(state, { payload }: PayloadAction<EnteredCode>) {
-      if (!state.pending.some(({ code }) => code === payload.code)) state.pending.push(payload);
+    ownerKnown(state, { payload }: PayloadAction<Account | null>) {
+      changeOwner(state, payload);
+    },
+    codesMoved(state, { payload: { from, to } }: PayloadAction<{ from: string; to: string }>) {
+      const giver = state.parked[from];
+      if (!giver) return;
+      const taker = to === state.owner ? state : (state.parked[to] ??= emptyHand());
+      taker.pending.push(...giver.pending.filter(({ code }) => !isPending(taker, code)));
+      taker.draft ||= giver.draft;
+      delete state.parked[from];
+    },
+    codeSent(state, { payload }: PayloadAction<PendingCode>) {
+      if (!isPending(state, payload.code)) state.pending.push(payload);
       state.sending.push(payload.code);
     },
-    codeUnanswered(state, { payload }: PayloadAction<Required<PendingCode>>) {
+    codeUnanswered(state, { payload }: PayloadAction<PendingCode>) {
       state.sending = state.sending.filter((code) => code !== payload.code);
       state.pending = state.pending.map((item) => (item.code === payload.code ? payload : item));
     },
@@ -105,7 +164,8 @@ const slice = createSlice({
       state.sending = state.sending.filter((code) => code !== payload.code);
       state.pending = without(state.pending, payload.code);
       state.answers = [...without(state.answers, payload.code), payload];
-      if (payload.reply.outcome === 'granted') clearDraftOf(state, payload.code);
+      if (payload.reply.outcome !== 'granted') return;
+      for (const hand of [state, ...Object.values(state.parked)]) clearDraftOf(hand, payload.code);
     },
     codeDiscarded(state, { payload: code }: PayloadAction<string>) {
       state.pending = without(state.pending, code);
@@ -120,12 +180,12 @@ const slice = createSlice({
   },
   extraReducers(builder) {
     // Pro belongs to whoever the backend knew this phone as.
-    for (const change of [accountChanged, backendChanged]) {
-      builder.addCase(change, (state) => {
+    builder
+      .addCase(accountChanged, (state, { payload }) => changeOwner(state, payload))
+      .addMatcher(isAnyOf(accountChanged, backendChanged), (state) => {
         state.entitlement = null;
         forgetGrants(state);
       });
-    }
   },
 });
 
@@ -133,6 +193,8 @@ export const {
   entitlementReceived,
   proLapsed,
   draftChanged,
+  ownerKnown,
+  codesMoved,
   codeSent,
   codeUnanswered,
   codeAnswered,
@@ -147,6 +209,7 @@ export const selectEntitlement = (state: RootState) => state.billing.entitlement
 export const selectIsPro = (state: RootState) =>
   isProAt(selectEntitlement(state), Date.now() + state.billing.clockOffsetMs);
 export const selectBilling = (state: RootState) => state.billing;
+export const selectHasUnsentCode = (state: RootState) => unsentDraft(state.billing) !== '';
 export const selectShowsPro = (state: RootState) => state.billing.answers.some(grantsPro);
 
 /** Pro was running when the backend last answered, and has since lapsed or been renewed. */

@@ -5,9 +5,9 @@ import uuid from 'react-native-uuid';
 import { remoteHistory } from '@network/history';
 import { selectDemo } from '@store/connection';
 import type { AppThunk } from '@store/index';
-import { selectUserId } from '.';
-import { adding, deleting, releasing } from './catalog';
-import { changeCatalog, openCatalog, readBriefing, removeBriefing, writeBriefing } from './files';
+import { selectEntries, selectUserId } from '.';
+import { adding, claiming, deleting } from './catalog';
+import { changeCatalog, openCatalog, readBriefing, removeUnlisted, writeBriefing } from './files';
 import { selectSyncingUser, syncHistory } from './sync';
 
 /** Saves it as it reads now, and resolves to whether it is stored. Sync follows by itself. */
@@ -41,8 +41,11 @@ export const openBriefing =
 
 export const deleteBriefing =
   (id: string): AppThunk<Promise<void>> =>
-  async (dispatch) => {
-    if (await dispatch(changeCatalog(deleting(id)))) await removeBriefing(id);
+  async (dispatch, getState) => {
+    const entry = selectEntries(getState())?.find((one) => one.id === id);
+    if (!entry) return;
+    if (await dispatch(changeCatalog(deleting(entry, selectUserId(getState())))))
+      await removeUnlisted([id], await dispatch(openCatalog()));
     void dispatch(syncHistory());
   };
 
@@ -53,8 +56,9 @@ export const noteSignedIn =
     await dispatch(changeCatalog((catalog) => ({ ...catalog, lastUserId: userId })));
   };
 
-/** For when the account that is signed in has been deleted. */
-export const releaseHistory = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
-  const userId = selectUserId(getState());
-  if (userId) await dispatch(changeCatalog(releasing(userId)));
-};
+export const claimHistory =
+  (userId: string, asked: boolean): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    await dispatch(changeCatalog(claiming(userId, selectDemo(getState()), asked)));
+    void dispatch(syncHistory());
+  };

@@ -2,8 +2,10 @@ import { briefingSummarySchema, type HistoryRefusal } from '@preflight/core/api'
 import { z } from 'zod';
 
 const entrySchema = briefingSummarySchema.extend({
-  /** Absent until it belongs to an account. */
+  /** The account that owns it, or else the install does. Two accounts may each have one id. */
   userId: z.string().optional(),
+  /** Left by an account that was deleted elsewhere, so no new account takes it unasked. */
+  askFirst: z.boolean().optional(),
   synced: z.boolean(),
   tooLarge: z.boolean().optional(),
 });
@@ -33,46 +35,76 @@ export const EMPTY_CATALOG: Catalog = {
   revisions: {},
 };
 
+/** An install's copy gives way to an account's: the pilot has moved it there on another phone. */
+function withoutCopies(entries: Entry[]): Entry[] {
+  const keyOf = ({ id, userId }: Entry) => `${id} ${userId}`;
+  const owned = new Set(entries.flatMap(({ id, userId }) => (userId ? id : [])));
+  const kept = entries.filter(({ id, userId }) => userId || !owned.has(id));
+  return [...new Map(kept.map((entry) => [keyOf(entry), entry])).values()];
+}
+
 const editing =
   (edit: (entry: Entry) => Entry): Change =>
-  (catalog) => ({ ...catalog, entries: catalog.entries.map(edit) });
+  (catalog) => ({ ...catalog, entries: withoutCopies(catalog.entries.map(edit)) });
+
+/** The account's next sync goes through all its changes again. */
+function rewound(catalog: Catalog, userId: string): Catalog {
+  const { [userId]: _reached, ...revisions } = catalog.revisions;
+  return { ...catalog, revisions };
+}
 
 export const adding =
   (entry: Entry): Change =>
   (catalog) => ({ ...catalog, entries: [...catalog.entries, entry] });
 
-/** The backend is told even of an unsynced one, whose upload may have arrived unanswered. */
+/**
+ * Only the account deletes from the account. It is told even of an unsynced one, whose upload may
+ * have arrived unanswered. Anyone else removes this phone's copy, which the account fetches again.
+ */
 export const deleting =
-  (id: string): Change =>
+  ({ id, userId }: Entry, signedInId?: string): Change =>
   (catalog) => {
-    const userId = catalog.entries.find((entry) => entry.id === id)?.userId;
-    return {
-      ...catalog,
-      entries: catalog.entries.filter((entry) => entry.id !== id),
-      deletions: userId ? [...catalog.deletions, { id, userId }] : catalog.deletions,
-    };
+    const entries = catalog.entries.filter((entry) => entry.id !== id || entry.userId !== userId);
+    if (!userId) return { ...catalog, entries };
+    if (userId !== signedInId) return rewound({ ...catalog, entries }, userId);
+    return { ...catalog, entries, deletions: [...catalog.deletions, { id, userId }] };
   };
 
 export const isUnclaimed = (entry: Entry, demo: boolean) => !entry.userId && entry.demo === demo;
 
-export const claiming = (userId: string, demo: boolean): Change =>
-  editing((entry) => (isUnclaimed(entry, demo) ? { ...entry, userId } : entry));
+/** The install's briefings become the account's. */
+export const claiming =
+  (userId: string, demo: boolean, asked: boolean): Change =>
+  (catalog) =>
+    editing((entry) =>
+      isUnclaimed(entry, demo) && (asked || !entry.askFirst)
+        ? { ...entry, userId, askFirst: undefined }
+        : entry
+    )(rewound(catalog, userId));
 
-/** The briefings of a deleted account stay on the phone, as if saved without one. */
-export const releasing = (userId: string): Change =>
-  editing((entry) =>
-    entry.userId === userId ? { ...entry, userId: undefined, synced: false } : entry
-  );
+/** The briefings of a deleted account stay on the phone, as the install's. */
+export const releasing =
+  (userId: string, askFirst: boolean): Change =>
+  (catalog) =>
+    editing((entry) =>
+      entry.userId === userId ? { ...entry, userId: undefined, synced: false, askFirst } : entry
+    )({
+      ...rewound(catalog, userId),
+      deletions: catalog.deletions.filter((one) => one.userId !== userId),
+    });
 
 export const deletionsSent =
-  (ids: Set<string>): Change =>
-  (catalog) => ({ ...catalog, deletions: catalog.deletions.filter(({ id }) => !ids.has(id)) });
+  (userId: string, ids: Set<string>): Change =>
+  (catalog) => ({
+    ...catalog,
+    deletions: catalog.deletions.filter((one) => one.userId !== userId || !ids.has(one.id)),
+  });
 
 export type Outcome = 'stored' | HistoryRefusal['reason'];
 
-export const uploaded = (outcomes: Map<string, Outcome>): Change =>
+export const uploaded = (userId: string, outcomes: Map<string, Outcome>): Change =>
   editing((entry) => {
-    const outcome = outcomes.get(entry.id);
+    const outcome = entry.userId === userId && outcomes.get(entry.id);
     if (outcome === 'stored') return { ...entry, synced: true };
     return outcome === 'too_large' ? { ...entry, tooLarge: true } : entry;
   });
@@ -82,6 +114,9 @@ export const received =
   (userId: string, added: Entry[], deleted: Set<string>, revision: number): Change =>
   (catalog) => ({
     ...catalog,
-    entries: [...catalog.entries.filter(({ id }) => !deleted.has(id)), ...added],
+    entries: withoutCopies([
+      ...catalog.entries.filter((entry) => entry.userId !== userId || !deleted.has(entry.id)),
+      ...added,
+    ]),
     revisions: { ...catalog.revisions, [userId]: revision },
   });

@@ -46,4 +46,8 @@ export const readBriefing = (id: string) =>
     size: JSON.stringify(stored).length,
   }));
 
-export const removeBriefing = (id: string) => files.trySave(fileOf(id), undefined);
+/** Removes the files of those that no owner on this phone lists any more. */
+export async function removeUnlisted(ids: string[], { entries }: Catalog): Promise<void> {
+  const listed = new Set(entries.map(({ id }) => id));
+  for (const id of ids) if (!listed.has(id)) await files.trySave(fileOf(id), undefined);
+}

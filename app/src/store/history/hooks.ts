@@ -18,7 +18,7 @@ export function useHistorySync(): void {
   }, [dispatch, userId]);
 
   useRefresh(() => dispatch(syncHistory()), {
-    key: syncingUser,
+    key: `${userId} ${syncingUser}`,
     everyMs: failed ? MINUTE : undefined,
   });
 }

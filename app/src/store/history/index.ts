@@ -2,7 +2,7 @@ import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolki
 import { accountChanged, selectAccount } from '@store/account';
 import { selectDemo } from '@store/connection';
 import type { RootState } from '@store/index';
-import type { Catalog } from './catalog';
+import { isUnclaimed, type Catalog } from './catalog';
 
 export type SyncState = { is: 'idle' | 'running' | 'full' } | { is: 'failed'; message: string };
 
@@ -41,11 +41,17 @@ export const selectUserId = (state: RootState) => selectAccount(state)?.id;
 const selectVisibleUserId = (state: RootState) =>
   selectUserId(state) ?? selectCatalog(state)?.lastUserId;
 
-/** Newest first: the account's own, and those of no account. A demo's accounts end with it. */
+/** How many of the install's briefings an account could take. */
+export const selectUnclaimedCount = createSelector(
+  [(state: RootState) => selectCatalog(state)?.entries, selectDemo],
+  (entries, demo) => entries?.filter((entry) => isUnclaimed(entry, demo)).length ?? 0
+);
+
+/** Newest first: the account's own, and the install's. */
 export const selectEntries = createSelector(
-  [(state: RootState) => selectCatalog(state)?.entries, selectVisibleUserId, selectDemo],
-  (entries, userId, demo) =>
+  [(state: RootState) => selectCatalog(state)?.entries, selectVisibleUserId],
+  (entries, userId) =>
     entries
-      ?.filter((entry) => !entry.userId || entry.userId === userId || (entry.demo && !demo))
+      ?.filter((entry) => !entry.userId || entry.userId === userId)
       .sort((one, other) => (one.createdAt < other.createdAt ? 1 : -1))
 );

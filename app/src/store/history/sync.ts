@@ -7,7 +7,6 @@ import { refreshEntitlement } from '@store/billing/actions';
 import { selectDemo, selectOnline } from '@store/connection';
 import type { AppThunk, RootState } from '@store/index';
 import { selectCatalog, selectUserId, syncChanged, type SyncState } from '.';
-import { claiming, isUnclaimed } from './catalog';
 import { changeCatalog, openCatalog } from './files';
 import { receiveChanges, sendBriefings, sendDeletions, type SyncContext } from './transfers';
 
@@ -31,18 +30,17 @@ const exchange =
       },
     };
     await sendDeletions(context);
+    if (!selectIsPro(getState())) return { is: 'idle' };
     while (await receiveChanges(context));
-    // Only now is it known that the backend takes this account, and whether it is a demo.
+    // Only now is it known whether the backend is a demo.
     const demo = selectDemo(getState());
-    if (context.catalog().entries.some((entry) => isUnclaimed(entry, demo))) {
-      await context.commit(claiming(userId, demo));
-    }
     return { is: (await sendBriefings(context, demo)) ? 'idle' : 'full' };
   };
 
 const syncOnce = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
-  const userId = selectSyncingUser(getState());
-  if (!userId) return;
+  // Without Pro, only deletions are sent.
+  const userId = selectUserId(getState());
+  if (!userId || !selectOnline(getState())) return;
   dispatch(syncChanged({ is: 'running' }));
   const outcome = await dispatch(exchange(userId)).catch(
     async (error: Error): Promise<SyncState> => {

@@ -10,7 +10,7 @@ import {
   type Entry,
   type Outcome,
 } from './catalog';
-import { readBriefing, removeBriefing, writeBriefing } from './files';
+import { readBriefing, removeUnlisted, writeBriefing } from './files';
 
 /** One sync of one account. Each step can be cut off anywhere and simply be run again. */
 export interface SyncContext {
@@ -50,7 +50,7 @@ export async function sendDeletions({
   for (let start = 0; start < ids.length; start += changes) {
     const part = ids.slice(start, start + changes);
     await remote.remove(part);
-    await commit(deletionsSent(new Set(part)));
+    await commit(deletionsSent(userId, new Set(part)));
   }
 }
 
@@ -81,7 +81,7 @@ export async function sendBriefings(
     await uploads.flush();
     return !full;
   } finally {
-    if (outcomes.size > 0) await commit(uploaded(outcomes));
+    if (outcomes.size > 0) await commit(uploaded(userId, outcomes));
   }
 }
 
@@ -97,9 +97,10 @@ export async function receiveChanges({
   if (revision === after) return false;
 
   const { entries, deletions } = catalog();
-  const known = new Set([...entries, ...deletions].map(({ id }) => id));
-  const own = new Set(entries.flatMap((entry) => (entry.userId === userId ? entry.id : [])));
-  const gone = deleted.filter((id) => own.has(id));
+  const known = new Set(
+    [...entries, ...deletions].flatMap((one) => (one.userId === userId ? one.id : []))
+  );
+  const gone = deleted.filter((id) => known.has(id));
   const added: Entry[] = [];
   const downloads = batcher<string>(async (ids) => {
     for (const briefing of (await remote.download(ids)).briefings) {
@@ -114,7 +115,7 @@ export async function receiveChanges({
     reached = revision;
   } finally {
     await commit(received(userId, added, new Set(gone), reached));
-    for (const id of gone) await removeBriefing(id);
+    await removeUnlisted(gone, catalog());
   }
   return more;
 }

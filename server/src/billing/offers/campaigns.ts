@@ -1,5 +1,5 @@
 import type { Benefit, Store } from '@preflight/core/api';
-import { codeKey, readCode } from '@preflight/core/offers';
+import { codeKey, readCode, SHORTEST_CODE } from '@preflight/core/offers';
 import type { Instant } from '@preflight/core/time';
 import { sql } from 'kysely';
 import { readableSecret } from '../../accounts/secrets';
@@ -7,12 +7,20 @@ import type { Database } from '../../db';
 
 /** Ten times a quarter's one-time codes on Play. A million at once would stall a running server. */
 export const MOST_CODES_AT_ONCE = 100_000;
-const SHORTEST_CODE = 4;
 /** Small enough that a running server's requests get their turn between two chunks. */
 const CHUNK_SIZE = 2000;
 
+export interface LabelledCode {
+  code: string;
+  label?: string;
+}
+
 /** One code for many people, single-use codes to generate, or single-use codes that a store made. */
-export type NewCodes = { shared: string; cap?: number } | { batch: number } | { listed: string[] };
+export type NewCodes =
+  | { shared: string; cap?: number }
+  | { batch: number }
+  | { labels: string[] }
+  | { listed: LabelledCode[] };
 
 interface NewCampaign {
   name: string;
@@ -24,9 +32,8 @@ interface NewCampaign {
   codes: NewCodes;
 }
 
-interface CodeRow {
+interface CodeRow extends LabelledCode {
   key: string;
-  code: string;
 }
 
 /** Lower case, so that a campaign is found however it is typed and never clashes with a test one. */
@@ -52,32 +59,59 @@ export function codeRow(typed: string): CodeRow {
   return { key: codeKey(read.code), code: read.shown };
 }
 
+const listedRow = ({ code, label }: LabelledCode): CodeRow => ({ ...codeRow(code), label });
+
 /** 52 bits: with a million codes out, one guess in seven billion hits. */
-function generatedRow(): CodeRow {
+function generatedRow(label?: string): CodeRow {
   const code = readableSecret(3);
-  return { key: code.replaceAll('-', ''), code };
+  return { key: code.replaceAll('-', ''), code, label };
 }
 
+const asTable = (rows: CodeRow[]) =>
+  sql`json_to_recordset(${JSON.stringify(rows)}::text::json) as given (key text, code text, label text)`;
+
 /** Gives the number added. A code that exists already is left as it is. */
-async function insertCodes(db: Database, campaign: string, rows: CodeRow[], cap: number | null) {
-  const column = (name: keyof CodeRow) =>
-    sql`string_to_array(${rows.map((row) => row[name]).join()}, ',')`;
+async function insertCodes(
+  db: Database,
+  campaign: string,
+  rows: CodeRow[],
+  cap: number | null = 1
+) {
   const { numAffectedRows } = await sql`
-    insert into offer_codes (key, code, campaign, max_uses)
-    select key, code, ${campaign}::text, ${cap}::integer
-    from unnest(${column('key')}, ${column('code')}) as given (key, code)
+    insert into offer_codes (key, code, label, campaign, max_uses)
+    select key, code, label, ${campaign}::text, ${cap}::integer from ${asTable(rows)}
     on conflict do nothing`.execute(db);
   return Number(numAffectedRows);
 }
 
-async function insertInChunks(db: Database, campaign: string, rows: CodeRow[]): Promise<number> {
+/** Gives the sum of what `write` gives. */
+async function inChunks(rows: CodeRow[], write: (chunk: CodeRow[]) => Promise<number>) {
   // In key order, each chunk touches few index pages.
   rows.sort((a, b) => (a.key < b.key ? -1 : 1));
-  let added = 0;
+  let written = 0;
   for (let start = 0; start < rows.length; start += CHUNK_SIZE) {
-    added += await insertCodes(db, campaign, rows.slice(start, start + CHUNK_SIZE), 1);
+    written += await write(rows.slice(start, start + CHUNK_SIZE));
   }
-  return added;
+  return written;
+}
+
+const insertInChunks = (db: Database, campaign: string, rows: CodeRow[]) =>
+  inChunks(rows, (chunk) => insertCodes(db, campaign, chunk));
+
+/** The labels that have no code yet. One that is given twice needs two. */
+async function labelsWithoutCode(db: Database, campaign: string, labels: string[]) {
+  const rows = await db
+    .selectFrom('offer_codes')
+    .select(['label', sql<number>`count(*)::integer`.as('count')])
+    .where('campaign', '=', campaign)
+    .groupBy('label')
+    .execute();
+  const spare = new Map(rows.map(({ label, count }) => [label, count]));
+  return labels.filter((label) => {
+    const count = spare.get(label) ?? 0;
+    spare.set(label, count - 1);
+    return count <= 0;
+  });
 }
 
 /** Checks the codes before anything is written, and gives the step that writes them. */
@@ -90,19 +124,36 @@ function prepareCodes(codes: NewCodes, store: Store | null | undefined) {
     };
   }
   if ('listed' in codes) {
-    if (!store) throw new Error('A file of codes is for codes that a store made: add --store.');
-    const rows = codes.listed.map(codeRow);
+    if (!store)
+      throw new Error(
+        'A file of codes is for codes that a store made: add --store. For a list of people, use --labels.'
+      );
+    const rows = codes.listed.map(listedRow);
     return (db: Database, campaign: string) => insertInChunks(db, campaign, rows);
   }
   if (store) throw new Error('A store makes its own codes: give them with --code or --file.');
   return async (db: Database, campaign: string) => {
+    const stillWanted = async (added: number) =>
+      'labels' in codes
+        ? labelsWithoutCode(db, campaign, codes.labels)
+        : Array.from<undefined>({ length: codes.batch - added });
     let added = 0;
-    while (added < codes.batch) {
-      const rows = Array.from({ length: codes.batch - added }, generatedRow);
-      added += await insertInChunks(db, campaign, rows);
+    for (let wanted; (wanted = await stillWanted(added)).length > 0;) {
+      added += await insertInChunks(db, campaign, wanted.map(generatedRow));
     }
     return added;
   };
+}
+
+/** Labels codes that the campaign has, and gives how many. */
+export async function labelCodes(db: Database, typedName: string, codes: LabelledCode[]) {
+  const { name } = await findCampaign(db, typedName);
+  return inChunks(codes.map(listedRow), async (chunk) => {
+    const { numAffectedRows } = await sql`
+      update offer_codes set label = given.label from ${asTable(chunk)}
+      where offer_codes.key = given.key and campaign = ${name}`.execute(db);
+    return Number(numAffectedRows);
+  });
 }
 
 /** Gives the number of codes added. */

@@ -1,24 +1,27 @@
-import type { Benefit, Entitlement, RedeemReply, RedeemRequest } from '@preflight/core/api';
+import type { RedeemReply, RedeemRequest } from '@preflight/core/api';
 import {
+  checkRedemption,
   codeKey,
   describeBenefit,
-  readCode,
+  entitlementOf,
+  findCodes,
+  ON_A_SHARED_PHONE,
   refusal,
-  checkRedemption,
+  schedule,
   STORE_NAMES,
   tooManyTries,
   unknownCode,
-  type RefusedRedemption,
 } from '@preflight/core/offers';
 import { formatZulu, toIso, type Instant, type TimeSpan } from '@preflight/core/time';
-import type { Caller } from '../../accounts/sessions';
-import { countTry, tryLimit, waitBeforeTry } from '../../accounts/tries';
+import { otherAccount, type Caller } from '../../accounts/sessions';
+import { countGuesses, holdLimits, tryLimit } from '../../accounts/tries';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db';
-import { addTime, lockOwners, readEntitlement } from '../entitlements';
+import { addTime, readEntitlement } from '../entitlements';
+import { lockOwners, readHolding, type Holding } from '../holdings';
 import { recheckDue } from '../subscriptions';
 
-const MOST_REFUSALS_PER_INSTALL = 10;
+const MOST_REFUSED_PER_OWNER = 10;
 /** Counts only unknown codes, so many people on one network can all try a used-up one. */
 const MOST_UNKNOWN_PER_ADDRESS = 100;
 
@@ -27,141 +30,153 @@ interface Attempt extends RedeemRequest {
   address: string;
 }
 
-type Offer = NonNullable<Awaited<ReturnType<typeof lockOffer>>>;
+type Offer = Awaited<ReturnType<typeof lockOffers>>[number];
 
-/** Locks the code, so simultaneous redemptions each see the true count of uses. */
-async function lockOffer(trx: Database, key: string, takesTests: boolean) {
-  const row = await trx
+/** Locks the codes, so simultaneous redemptions each see the true count of uses. */
+async function lockOffers(trx: Database, keys: string[], takesTests: boolean) {
+  const rows = await trx
     .selectFrom('offer_codes as code')
     .innerJoin('campaigns as campaign', 'campaign.name', 'code.campaign')
     .selectAll('campaign')
-    .select(['code.code', 'code.max_uses', 'code.uses', 'code.withdrawn as code_withdrawn'])
-    .where('code.key', '=', key)
+    .select(['key', 'code.code', 'max_uses', 'uses', 'code.withdrawn as code_withdrawn'])
+    .where('key', 'in', keys)
+    .orderBy('key')
     .forNoKeyUpdate('code')
-    .executeTakeFirst();
-  if (!row || (row.is_test && !takesTests)) return undefined;
-  return {
-    key,
-    code: row.code.replaceAll('-', ''),
-    campaign: row.name,
-    benefit: { unit: row.benefit_unit, count: row.benefit_count },
-    isTest: row.is_test,
-    startsAt: row.starts_at && row.starts_at.getTime(),
-    endsAt: row.ends_at && row.ends_at.getTime(),
-    withdrawn: row.withdrawn || row.code_withdrawn,
-    maxUses: row.max_uses,
-    uses: row.uses,
-    newSubscribersOnly: row.new_subscribers_only,
-    store: row.store,
-  };
+    .execute();
+  return rows
+    .filter(({ is_test }) => takesTests || !is_test)
+    .map((row) => ({
+      key: row.key,
+      printed: row.code,
+      campaign: row.name,
+      benefit: { unit: row.benefit_unit, count: row.benefit_count },
+      isTest: row.is_test,
+      startsAt: row.starts_at && row.starts_at.getTime(),
+      endsAt: row.ends_at && row.ends_at.getTime(),
+      withdrawn: row.withdrawn || row.code_withdrawn,
+      maxUses: row.max_uses,
+      uses: row.uses,
+      newSubscribersOnly: row.new_subscribers_only,
+      store: row.store,
+    }));
 }
 
-function granted(
-  benefit: Benefit,
+/** One attempt at one code, inside its transaction. */
+interface Redemption extends Attempt {
+  context: ServerContext;
+  held: Holding;
+  offer: Offer;
+  now: Instant;
+}
+
+async function granted(
+  { context, caller, offer: { benefit, printed } }: Redemption,
   span: TimeSpan,
-  entitlement: Entitlement,
   repeated: boolean
-): RedeemReply {
+): Promise<RedeemReply> {
   const time = `${describeBenefit(benefit)} of Pro`;
   return {
     outcome: 'granted',
     message: repeated ? `This code has already given you ${time}.` : `You have been given ${time}.`,
+    code: printed,
     grant: { benefit, startsAt: toIso(span.from), endsAt: toIso(span.to) },
     repeated,
-    entitlement,
+    entitlement: await readEntitlement(context, caller),
   };
 }
 
-/** One use of a campaign per person. Its owner gets the same grant back while Pro runs. */
-async function earlierUse(context: ServerContext, caller: Caller, offer: Offer, now: Instant) {
+/** An owner gets one code of a campaign, and the same grant back while its Pro runs. */
+async function earlierUse(redemption: Redemption): Promise<RedeemReply | undefined> {
+  const { context, caller, held, offer, now } = redemption;
   const uses = await context.db
-    .selectFrom('redemptions')
-    .selectAll()
-    .where('campaign', '=', offer.campaign)
-    .where((is) => is('owner_id', '=', caller.ownerId).or('install_id', '=', caller.installId))
+    .selectFrom('grants')
+    .select(['id', 'owner_id', 'granted_at'])
+    .where('code_key', '=', offer.key)
+    // Signed out, an install cannot take again the code that it passed to an account.
+    .where((is) => is('owner_id', '=', caller.ownerId).or('install_id', '=', caller.ownerId))
     .execute();
-  if (uses.length === 0) return undefined;
-  const owned = uses.filter((use) => use.owner_id === caller.ownerId);
-  const same = owned.find((use) => use.code_key === offer.key);
-  if (!same) {
-    return refusal(
-      'already_redeemed',
-      owned.length > 0
-        ? 'You have already used a code from this offer, and each person gets one.'
-        : 'This offer was already used on this phone, and its Pro went to an account. Sign in to that account to use it.'
+  const own = uses.find(({ owner_id }) => owner_id === caller.ownerId);
+  const span = schedule(held.grants).find(({ grant }) => grant.id === own?.id);
+  if (span && entitlementOf(held, now).active) return granted(redemption, span, true);
+
+  const already = (message: string) => refusal('already_redeemed', message);
+  if (own) {
+    const when = formatZulu(own.granted_at.getTime(), now);
+    return already(
+      `You used this code at ${when}, and its time has run out. Choose a plan or use another code.`
     );
   }
-  const entitlement = await readEntitlement(context, caller);
-  const span = { from: same.starts_at.getTime(), to: same.ends_at.getTime() };
-  if (entitlement.active) return granted(offer.benefit, span, entitlement, true);
-  const when = formatZulu(same.redeemed_at.getTime(), now);
-  return refusal(
-    'already_redeemed',
-    `You used this code at ${when}, and its time has run out. Choose a plan or use another code.`
+  if (held.grants.some(({ campaign }) => campaign === offer.campaign)) {
+    return already(
+      caller.accountId
+        ? 'You have already used a code from this offer, and each person gets one.'
+        : `This phone has already used a code from this offer. ${ON_A_SHARED_PHONE}`
+    );
+  }
+  if (uses.length === 0) return undefined;
+  return already(
+    `This code was already used on this phone, and its time is on an account. ${ON_A_SHARED_PHONE}`
   );
 }
 
-async function grant(context: ServerContext, caller: Caller, offer: Offer, now: Instant) {
-  const { key, benefit, isTest } = offer;
-  const gift = { benefit, source: 'code', isTest } as const;
-  const { span, entitlement } = await addTime(context, caller, gift, now);
+async function useCode(redemption: Redemption): Promise<RedeemReply> {
+  const { context, caller, held, offer, store, timeZone, now } = redemption;
+  const who = { newSubscriber: held.newSubscriber, signedIn: !!caller.accountId, store };
+  const refused = checkRedemption(offer, who, now);
+  if (refused) return refused;
+  if (offer.store) {
+    return {
+      outcome: 'store',
+      message: `This code is for ${describeBenefit(offer.benefit)} of Pro. Finish in ${STORE_NAMES[offer.store]}.`,
+      via: offer.store === 'play' && offer.maxUses !== 1 ? 'purchase_sheet' : 'link',
+      code: offer.printed.replaceAll('-', ''),
+    };
+  }
   await context.db
     .updateTable('offer_codes')
     .set((column) => ({ uses: column('uses', '+', 1) }))
-    .where('key', '=', key)
+    .where('key', '=', offer.key)
     .execute();
-  await context.db
-    .insertInto('redemptions')
-    .values({
-      install_id: caller.installId,
-      owner_id: caller.ownerId,
-      campaign: offer.campaign,
-      code_key: key,
-      redeemed_at: new Date(now),
-      starts_at: new Date(span.from),
-      ends_at: new Date(span.to),
-    })
-    .execute();
-  return granted(benefit, span, entitlement, false);
+  const span = await addTime(context, caller, held, { ...offer, timeZone, code: offer }, now);
+  return granted(redemption, span, false);
 }
 
-async function decide(context: ServerContext, attempt: Attempt, key: string): Promise<RedeemReply> {
+async function decide(context: ServerContext, attempt: Attempt, keys: string[]) {
   const { db: trx } = context;
   const { caller, store } = attempt;
-  const perInstall = tryLimit('code', caller.installId, MOST_REFUSALS_PER_INSTALL);
-  const perAddress = tryLimit('code address', attempt.address, MOST_UNKNOWN_PER_ADDRESS);
-
-  const { newSubscriber } = await lockOwners(trx, [caller.installId, caller.ownerId]);
-  const offer = await lockOffer(trx, key, context.testBilling && !store);
+  await lockOwners(trx, [caller.ownerId]);
+  const found = await lockOffers(trx, keys, context.testBilling && !store);
   const now = context.clock();
-  const refuse = async (reply: RefusedRedemption) => {
-    await countTry(trx, reply.reason === 'unknown' ? [perInstall, perAddress] : [perInstall], now);
-    return reply;
-  };
+  // "SPRING 27 VIP" is that code, even if SPRING27 is one too.
+  const offer = found.find(({ key }) => found.every((other) => key.includes(other.key)));
+  const held = await readHolding(context, caller.ownerId);
+  const redemption = offer && { ...attempt, context, held, offer, now };
+  const earlier = redemption && (await earlierUse(redemption));
 
-  // A repeat comes before every other rule: its first reply may have been lost.
-  const earlier = offer && (await earlierUse(context, caller, offer, now));
-  if (earlier?.outcome === 'granted') return earlier;
-  const wait = await waitBeforeTry(trx, [perInstall, perAddress], now);
+  const perOwner = tryLimit('code', caller.ownerId, MOST_REFUSED_PER_OWNER);
+  const limits = [perOwner, tryLimit('code address', attempt.address, MOST_UNKNOWN_PER_ADDRESS)];
+  // A code with the words around it is no guess at another code.
+  const unknown = keys.filter((key) => !found.some((known) => key.includes(known.key)));
+  // A repeat comes before the limits, since its first reply may have been lost.
+  if (earlier?.outcome === 'granted' && unknown.length === 0) return earlier;
+  const wait = await holdLimits(trx, limits, now);
   if (wait > 0) return tooManyTries(wait);
-  if (!offer) return refuse(unknownCode(store));
-  const refused = earlier ?? checkRedemption(offer, { newSubscriber, store }, now);
-  if (refused) return refused.outcome === 'refused' ? refuse(refused) : refused;
-  if (!offer.store) return grant(context, caller, offer, now);
-  return {
-    outcome: 'store',
-    message: `This code is for ${describeBenefit(offer.benefit)} of Pro. Finish in ${STORE_NAMES[offer.store]}.`,
-    via: offer.store === 'play' && offer.maxUses !== 1 ? 'purchase_sheet' : 'link',
-    code: offer.code,
-  };
+  await countGuesses(trx, limits, unknown, now);
+
+  if (found.length === 0) return unknownCode(store);
+  if (!redemption) return refusal('unknown', 'That text holds more than one code. Enter only one.');
+  const reply = earlier ?? (await useCode(redemption));
+  if (reply.outcome === 'refused') await countGuesses(trx, [perOwner], [offer.key], now);
+  return reply;
 }
 
-/** One transaction: the time, the count and the record are all written, or none is. */
+/** One transaction: the time and the count are both written, or neither is. */
 export async function redeem(context: ServerContext, attempt: Attempt): Promise<RedeemReply> {
-  const read = readCode(attempt.code);
+  const { caller, userId = caller.accountId } = attempt;
+  if (userId !== caller.accountId) throw otherAccount();
+  const read = findCodes(attempt.code);
   if ('problem' in read) return refusal('unknown', read.problem);
-  await recheckDue(context, attempt.caller.ownerId);
-  return context.db
-    .transaction()
-    .execute((db) => decide({ ...context, db }, attempt, codeKey(read.code)));
+  await recheckDue(context, caller.ownerId);
+  const keys = read.candidates.map(({ code }) => codeKey(code));
+  return context.db.transaction().execute((db) => decide({ ...context, db }, attempt, keys));
 }

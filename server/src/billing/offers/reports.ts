@@ -5,6 +5,7 @@ import type { Database, Tables } from '../../db';
 import { findCampaign } from './campaigns';
 
 const PAGE_SIZE = 5000;
+const GRANTED_DAY = sql<string>`to_char(granted_at at time zone 'UTC', 'YYYY-MM-DD')`;
 
 function statusOf(campaign: Selectable<Tables['campaigns']>, left: number | null, now: Instant) {
   if (campaign.withdrawn) return 'withdrawn';
@@ -52,11 +53,8 @@ export type CampaignSummary = Awaited<ReturnType<typeof listCampaigns>>[number];
 export async function reportUse(db: Database, typedName: string, now: Instant) {
   const { name } = await findCampaign(db, typedName);
   const days = await db
-    .selectFrom('redemptions')
-    .select([
-      sql<string>`to_char(redeemed_at at time zone 'UTC', 'YYYY-MM-DD')`.as('day'),
-      sql<number>`count(*)::integer`.as('uses'),
-    ])
+    .selectFrom('grants')
+    .select([GRANTED_DAY.as('day'), sql<number>`count(*)::integer`.as('uses')])
     .where('campaign', '=', name)
     .groupBy('day')
     .orderBy('day')
@@ -69,9 +67,14 @@ export async function reportUse(db: Database, typedName: string, now: Instant) {
 export async function* exportCodes(db: Database, typedName: string, unusedOnly = false) {
   const campaign = await findCampaign(db, typedName);
   for (let after: string | undefined = ''; after !== undefined;) {
-    const page: Selectable<Tables['offer_codes']>[] = await db
+    const page: (Selectable<Tables['offer_codes']> & { redeemed: string | null })[] = await db
       .selectFrom('offer_codes')
       .selectAll()
+      .select(
+        sql<string | null>`(select min(${GRANTED_DAY}) from grants where code_key = key)`.as(
+          'redeemed'
+        )
+      )
       .where('campaign', '=', campaign.name)
       .where('key', '>', after)
       .orderBy('key')
@@ -79,12 +82,14 @@ export async function* exportCodes(db: Database, typedName: string, unusedOnly =
       .execute();
     after = page[PAGE_SIZE - 1]?.key;
     yield page
-      .map(({ code, uses, max_uses, withdrawn }) => ({
+      .map(({ code, uses, max_uses, withdrawn, label, redeemed }) => ({
         code,
         link: codeLink(code),
         uses,
         cap: max_uses,
         withdrawn: withdrawn || campaign.withdrawn,
+        label,
+        redeemed,
       }))
       .filter(({ uses, withdrawn }) => !unusedOnly || (uses === 0 && !withdrawn));
   }

@@ -1,21 +1,19 @@
-import { readFile } from 'node:fs/promises';
 import type { Benefit, Store } from '@preflight/core/api';
 import { possibleDates, readDate } from '@preflight/core/logbook';
-import { readCode } from '@preflight/core/offers';
 import { DAY, fromIso, type Instant } from '@preflight/core/time';
 import { numberField } from '@preflight/core/input';
-import { formatNumber } from '@preflight/core/units';
 import { InvalidArgumentError, Option, type Command } from 'commander';
-import Papa from 'papaparse';
 import { z } from 'zod';
 import { MOST_CODES_AT_ONCE, type NewCodes } from '../../billing/offers/campaigns';
 import { parserOf } from '../parserOf';
+import { codesInFile, labelsInFile } from './files';
 
 export interface CodeOptions {
   code?: string;
   cap?: number;
   batch?: number;
   file?: string;
+  labels?: string;
 }
 
 export interface TermOptions {
@@ -51,18 +49,26 @@ function storeNamed(typed: string): Store {
   throw new InvalidArgumentError('Write app_store or play.');
 }
 
+const SINGLE_USE = ['batch', 'labels', 'file'];
+
 export const addCodeOptions = (command: Command) =>
   command
-    .addOption(new Option('--code <code>', 'one shared code').conflicts(['batch', 'file']))
+    .addOption(new Option('--code <code>', 'one shared code').conflicts(SINGLE_USE))
     .addOption(
       new Option('--cap <uses>', 'the most uses of the shared code (default: no cap)')
         .argParser(countUpTo(1_000_000_000))
-        .conflicts(['batch', 'file'])
+        .conflicts(SINGLE_USE)
     )
     .addOption(
       new Option('--batch <count>', 'generate this many single-use codes')
         .argParser(countUpTo(MOST_CODES_AT_ONCE))
-        .conflicts('file')
+        .conflicts(['file', 'labels'])
+    )
+    .addOption(
+      new Option(
+        '--labels <path>',
+        'generate a single-use code for each row of a CSV file'
+      ).conflicts('file')
     )
     .option('--file <path>', "a store's CSV file of one-time codes");
 
@@ -93,27 +99,16 @@ export function benefitOf({ trial, months, year }: TermOptions): Benefit {
   throw new Error('Say what the codes grant: --trial DAYS, --months COUNT or --year.');
 }
 
-/** "Promotion code", "promo_code" or "2027 codes", but not the code "CODE-1234" or a link. */
-const isHeading = (cell: string) => /^[^\d=]*codes?$|\scodes?\b|^codes?\s\D/i.test(cell.trim());
-
-/** The first column, or the one headed "code". Anything above that heading is a title. */
-async function codesInFile(path: string): Promise<string[]> {
-  const { data } = Papa.parse<string[]>(await readFile(path, 'utf8'), { skipEmptyLines: 'greedy' });
-  const headingRow = data.slice(0, 5).findLastIndex((row) => row.some(isHeading));
-  const column = data[headingRow]?.findIndex(isHeading) ?? 0;
-  const codes = data.slice(headingRow + 1).map((row) => row[column] ?? '');
-  if (codes.length === 0) throw new Error(`${path} has no codes in it.`);
-  if (codes.length > MOST_CODES_AT_ONCE) {
-    throw new Error(`${path} has over ${formatNumber(MOST_CODES_AT_ONCE, 0)} codes. Split it.`);
-  }
-  const bad = codes.findIndex((code) => 'problem' in readCode(code));
-  if (bad >= 0) throw new Error(`${path}: "${codes[bad]}", entry ${bad + 1}, is not a code.`);
-  return codes;
-}
-
-export async function newCodesOf({ code, cap, batch, file }: CodeOptions): Promise<NewCodes> {
+export async function newCodesOf({
+  code,
+  cap,
+  batch,
+  labels,
+  file,
+}: CodeOptions): Promise<NewCodes> {
   if (code !== undefined) return { shared: code, cap };
   if (batch) return { batch };
+  if (labels) return { labels: await labelsInFile(labels) };
   if (file) return { listed: await codesInFile(file) };
-  throw new Error('Say which codes: --code CODE, --batch COUNT or --file PATH.');
+  throw new Error('Say which codes: --code CODE, --batch COUNT, --labels PATH or --file PATH.');
 }

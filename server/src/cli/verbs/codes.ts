@@ -7,11 +7,13 @@ import {
   campaignName,
   codeRow,
   createCampaign,
+  labelCodes,
   type NewCodes,
 } from '../../billing/offers/campaigns';
 import { exportCodes, listCampaigns, reportUse } from '../../billing/offers/reports';
 import { withdrawCampaign, withdrawCode } from '../../billing/offers/withdrawal';
 import { openDatabase, type Database } from '../../db';
+import { codesInFile } from '../codes/files';
 import {
   addCodeOptions,
   addTermOptions,
@@ -27,14 +29,18 @@ async function withDatabase<Result>(work: (db: Database) => Promise<Result>): Pr
   return work(db).finally(() => db.destroy());
 }
 
+const countOf = (count: number) => `${formatNumber(count, 0)} ${count === 1 ? 'code' : 'codes'}`;
+
+function printLeftOut(count: number, why: string): void {
+  if (count > 0) console.log(`Left out ${formatNumber(count, 0)}: ${why}.`);
+}
+
 function printAdded(count: number, name: string, codes: NewCodes): void {
-  const counted = `${formatNumber(count, 0)} ${count === 1 ? 'code' : 'codes'}`;
-  const added = 'shared' in codes ? `the code ${codeRow(codes.shared).code}` : counted;
+  const added = 'shared' in codes ? `the code ${codeRow(codes.shared).code}` : countOf(count);
   console.log(`Added ${added} to "${campaignName(name)}".`);
-  const skipped = 'listed' in codes ? codes.listed.length - count : 0;
-  if (skipped > 0) {
-    console.log(`Left out ${formatNumber(skipped, 0)}: repeated, or already in a campaign.`);
-  }
+  if ('listed' in codes)
+    printLeftOut(codes.listed.length - count, 'repeated, or already in a campaign');
+  if ('labels' in codes) printLeftOut(codes.labels.length - count, 'they have a code already');
 }
 
 async function create(name: string, options: CodeOptions & TermOptions): Promise<void> {
@@ -50,10 +56,12 @@ async function create(name: string, options: CodeOptions & TermOptions): Promise
 }
 
 async function printCsv(db: Database, name: string, unusedOnly?: boolean): Promise<void> {
-  let heading = 'code,link,uses,cap,withdrawn\n';
+  let heading = 'code,link,uses,cap,withdrawn,label,redeemed\n';
   for await (const codes of exportCodes(db, name, unusedOnly)) {
     const rows =
-      codes.length > 0 ? `${Papa.unparse(codes, { header: false, newline: '\n' })}\n` : '';
+      codes.length > 0
+        ? `${Papa.unparse(codes, { header: false, newline: '\n', escapeFormulae: true })}\n`
+        : '';
     if (!process.stdout.write(heading + rows)) await once(process.stdout, 'drain');
     heading = '';
   }
@@ -74,6 +82,18 @@ export function register(program: Command): void {
     });
 
   codes
+    .command('label <campaign> <path>')
+    .description("label a campaign's codes from a CSV file of codes and labels")
+    .action(async (name: string, path: string) => {
+      const labelled = (await codesInFile(path, true)).filter(({ label }) => label);
+      if (labelled.length === 0)
+        throw new Error(`${path} has no labels. Head their column "label".`);
+      const count = await withDatabase((db) => labelCodes(db, name, labelled));
+      console.log(`Labelled ${countOf(count)} of "${campaignName(name)}".`);
+      printLeftOut(labelled.length - count, 'repeated, or not in this campaign');
+    });
+
+  codes
     .command('list')
     .description('list the campaigns')
     .option('--json', 'print JSON')
@@ -85,7 +105,7 @@ export function register(program: Command): void {
 
   codes
     .command('export <campaign>')
-    .description("print a campaign's codes and links as CSV")
+    .description("print a campaign's codes, links and labels as CSV")
     .option('--unused', 'only codes that are neither used nor withdrawn')
     .action((name: string, { unused }: { unused?: boolean }) =>
       withDatabase((db) => printCsv(db, name, unused))

@@ -1,0 +1,54 @@
+import { accountIdsSchema, MOST_ACCOUNTS_ASKED } from '@preflight/core/api';
+import { callAsInstall } from '@network/install';
+import { currentSession } from '@network/session';
+import { codesMoved, INSTALL, selectBilling } from '@store/billing';
+import { selectDemo } from '@store/connection';
+import { releasing } from '@store/history/catalog';
+import { changeCatalog, openCatalog } from '@store/history/files';
+import type { AppThunk } from '@store/index';
+import { accountChanged, accountGone, selectAccount, selectEnded, sessionEnded } from '.';
+
+/** The backend may have ended the session, and a keychain can outlive or lose the app's data. */
+export const followSession = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  const session = await currentSession();
+  const [was, is] = [selectAccount(getState()), session?.signedIn?.account ?? null];
+  if (is?.id === was?.id) return;
+  dispatch(accountChanged(is));
+  if (was && was.id === session?.endedId) dispatch(sessionEnded(was));
+};
+
+/** What a deleted account had on this phone passes to the install. */
+export const releaseAccount =
+  (userId: string, deletedHere: boolean): AppThunk<Promise<void>> =>
+  async (dispatch) => {
+    dispatch(accountGone(userId));
+    dispatch(codesMoved({ from: userId, to: INSTALL }));
+    await dispatch(changeCatalog(releasing(userId, !deletedHere)));
+  };
+
+export async function goneAccounts(ids: string[]): Promise<string[]> {
+  if (ids.length === 0) return [];
+  const body = { ids: ids.slice(0, MOST_ACCOUNTS_ASKED) };
+  const path = '/auth/gone';
+  return (await callAsInstall({ method: 'POST', path, body, reply: accountIdsSchema })).ids;
+}
+
+/** Finds the accounts that own something here and were deleted elsewhere, and releases it. */
+export const releaseGoneAccounts = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  const { entries } = await dispatch(openCatalog());
+  const state = getState();
+  const ended = selectEnded(state);
+  // A demo backend knows no live account, and that does not make one gone.
+  const live = !selectDemo(state);
+  const owners = new Set([
+    ended?.deleted ? undefined : ended?.id,
+    ...entries.map(({ userId, demo }) => (live || demo ? userId : undefined)),
+    ...(live ? Object.keys(selectBilling(state).parked) : []),
+  ]);
+  const others = [...owners].flatMap((id) =>
+    id && id !== INSTALL && id !== selectAccount(state)?.id ? id : []
+  );
+  const gone = await goneAccounts(others);
+  if (live === selectDemo(getState())) return;
+  for (const userId of gone) await dispatch(releaseAccount(userId, false));
+};

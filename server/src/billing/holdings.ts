@@ -1,0 +1,78 @@
+import type { Grant, ProTime, Subscription } from '@preflight/core/offers';
+import type { Selectable } from 'kysely';
+import { sessionEnded } from '../accounts/sessions';
+import type { ServerContext } from '../context';
+import type { Database, Tables } from '../db';
+
+export type SubscriptionRow = Selectable<Tables['subscriptions']>;
+
+/** All the Pro that one install or account owns. */
+export interface Holding extends ProTime {
+  purchases: SubscriptionRow[];
+}
+
+export const toSubscription = ({ store, plan, until, renews }: SubscriptionRow): Subscription => ({
+  store,
+  plan,
+  renews,
+  until: until.getTime(),
+});
+
+const toGrant = (row: Selectable<Tables['grants']>): Grant => ({
+  id: row.id,
+  plan: row.plan,
+  source: row.source,
+  runsFrom: row.runs_from.getTime(),
+  lengthMs: row.length_ms,
+  campaign: row.campaign,
+  newSubscribersOnly: row.new_subscribers_only,
+});
+
+/** Every change to Pro starts here, so an owner's run one at a time. Sorted against deadlock. */
+export async function lockOwners(trx: Database, ids: string[]): Promise<void> {
+  const owners = await trx
+    .selectFrom('owners')
+    .select('id')
+    .where('id', 'in', ids)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  if (owners.length < new Set(ids).size) throw sessionEnded();
+}
+
+export async function markHadPro(trx: Database, ownerId: string): Promise<void> {
+  await trx.updateTable('owners').set({ had_pro: true }).where('id', '=', ownerId).execute();
+}
+
+export async function readHolding(
+  { db, testBilling }: ServerContext,
+  ownerId: string
+): Promise<Holding> {
+  const owner = await db
+    .selectFrom('owners')
+    .select('had_pro')
+    .where('id', '=', ownerId)
+    .executeTakeFirst();
+  if (!owner?.had_pro) return { newSubscriber: true, grants: [], subscriptions: [], purchases: [] };
+  const [grants, purchases] = [
+    await db.selectFrom('grants').selectAll().where('owner_id', '=', ownerId).execute(),
+    await db.selectFrom('subscriptions').selectAll().where('owner_id', '=', ownerId).execute(),
+  ];
+  return {
+    newSubscriber: false,
+    grants: grants.filter(({ is_test }) => testBilling || !is_test).map(toGrant),
+    subscriptions: purchases.map(toSubscription),
+    purchases,
+  };
+}
+
+/** Stores these pieces as this owner's. */
+export async function writeGrants(trx: Database, ownerId: string, grants: Grant[]): Promise<void> {
+  for (const { id, runsFrom, lengthMs } of grants) {
+    await trx
+      .updateTable('grants')
+      .set({ owner_id: ownerId, runs_from: new Date(runsFrom), length_ms: lengthMs })
+      .where('id', '=', id)
+      .execute();
+  }
+}

@@ -1,0 +1,81 @@
+import type { Entitlement } from '@preflight/core/api';
+import { nextGrantStart, paidUntil, takeable, unspent } from '@preflight/core/offers';
+import { toIso, type Instant } from '@preflight/core/time';
+import type { ServerContext } from '../context';
+import type { Database } from '../db';
+import {
+  lockOwners,
+  markHadPro,
+  readHolding,
+  writeGrants,
+  type Holding,
+  type SubscriptionRow,
+} from './holdings';
+
+interface Move {
+  from: string;
+  to: string;
+  /** Also what `to` could not have been given itself. For a new account, and a deleted one. */
+  whole?: boolean;
+}
+
+/** The install's running Pro, and how much of it the account may take. */
+export function proToMove(
+  install: Holding,
+  account: Holding,
+  now: Instant
+): Entitlement['onInstall'] {
+  const pieces = unspent(install, now, now);
+  const left = pieces.filter(({ lengthMs }) => lengthMs > 0);
+  const taken = takeable(left, account).length;
+  const shared = new Set(account.purchases.map(({ purchase_id }) => purchase_id));
+  const paid = install.purchases.some((row) => +row.until > now && !shared.has(row.purchase_id));
+  if (left.length === 0 && !paid) return undefined;
+  return {
+    expiresAt: toIso(nextGrantStart(install, now)),
+    movable: taken === left.length ? 'all' : taken > 0 || paid ? 'part' : 'none',
+  };
+}
+
+async function movePurchases(trx: Database, rows: SubscriptionRow[], { from, to }: Move) {
+  if (rows.length === 0) return;
+  await trx
+    .insertInto('subscriptions')
+    .values(rows.map((row) => ({ ...row, owner_id: to })))
+    .onConflict((conflict) =>
+      conflict
+        .columns(['owner_id', 'store', 'purchase_id'])
+        .doUpdateSet(({ ref }) => ({
+          plan: ref('excluded.plan'),
+          until: ref('excluded.until'),
+          renews: ref('excluded.renews'),
+          check_at: ref('excluded.check_at'),
+        }))
+        .whereRef('excluded.until', '>', 'subscriptions.until')
+    )
+    .execute();
+  await trx.deleteFrom('subscriptions').where('owner_id', '=', from).execute();
+}
+
+/**
+ * The one way that Pro changes its owner. Each piece either moves or stays, with all the time that
+ * is left of it. `context.db` is a transaction.
+ */
+export async function movePro(context: ServerContext, move: Move): Promise<void> {
+  const { db: trx } = context;
+  const { from, to, whole } = move;
+  await lockOwners(trx, [from, to]);
+  const now = context.clock();
+  const [giver, taker] = [await readHolding(context, from), await readHolding(context, to)];
+  // Of two pieces from one campaign, the one with more time left is taken.
+  const pieces = unspent(giver, now, now).sort((a, b) => b.lengthMs - a.lengthMs);
+  const moving = whole ? pieces : takeable(pieces, taker);
+  if (moving.length === 0 && giver.purchases.length === 0) return;
+
+  const resumeAt = paidUntil([...giver.subscriptions, ...taker.subscriptions], now);
+  const moved = unspent(giver, now, resumeAt).filter(({ id }) => moving.some((it) => it.id === id));
+  await writeGrants(trx, from, pieces);
+  await writeGrants(trx, to, [...unspent(taker, now, resumeAt), ...moved]);
+  await movePurchases(trx, giver.purchases, move);
+  await markHadPro(trx, to);
+}
