@@ -62,11 +62,11 @@ export function fuelLeftText({ leftGal, leftMinutes, stillAir }: Landing): strin
   return left + (stillAir ? ' in still air' : '');
 }
 
-/** "VFR 8,500 ft", or "VFR 8,500 ft westbound". */
+/** "VFR 8,500 ft", or "VFR 8,500 ft west". */
 export const vfrText = (
   { altitudeFt, only }: AltitudeOption['vfr'][number],
   units: Units
-): string => `VFR ${formatHeight(altitudeFt, units)}${only ? ` ${only}bound` : ''}`;
+): string => `VFR ${formatHeight(altitudeFt, units)}${only ? ` ${only}` : ''}`;
 
 /** A line of the nav log, as it reads on any screen or page. */
 export function describeLeg(leg: NavLeg, units: Units) {

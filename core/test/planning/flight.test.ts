@@ -89,10 +89,7 @@ describe('altitudes', () => {
   it('have the VFR altitude of the course beside them, if it can be flown', () => {
     expect(offers(brief(), 9000)).toEqual(['VFR 8,500 ft']);
     expect(offers(brief({ ends: ['KSLN', 'KICT'] }), 9000)).toEqual(['VFR 9,500 ft']);
-    expect(offers(brief(THERE_AND_BACK), 5000)).toEqual([
-      'VFR 4,500 ft westbound',
-      'VFR 5,500 ft eastbound',
-    ]);
+    expect(offers(brief(THERE_AND_BACK), 5000)).toEqual(['VFR 4,500 ft west', 'VFR 5,500 ft east']);
     const barred = brief({ tfr: tfr('SFC-8700FT MSL') });
     expect([offers(barred, 9000), offers(barred, 7000)]).toEqual([['VFR 10,500 ft'], []]);
   });

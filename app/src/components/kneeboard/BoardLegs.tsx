@@ -3,15 +3,22 @@ import { describeLeg, describeTotal } from '@preflight/core/planning';
 import { useTranslation } from 'react-i18next';
 import { themedStyles } from '@assets/theme';
 import { space } from '@assets/tokens';
-import { Column, Row } from '@components/common/Layout';
+import { Column } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
 import { Txt } from '@components/common/Txt';
 
+const NO_BREAK_SPACE = '\u00a0';
 const FIGURES = ['heading', 'distance', 'time', 'eta', 'groundSpeed', 'fuel'] as const;
 const LESSER = ['magneticCourse', 'wind'] as const;
 
+interface Props {
+  result: RouteResult;
+  /** A size smaller. */
+  dense: boolean;
+}
+
 /** The nav log in a line or two for each leg, so that whole legs fit a low screen. */
-export const BoardLegs = ({ result: { briefing, wording } }: { result: RouteResult }) => {
+export const BoardLegs = ({ result: { briefing, wording }, dense }: Props) => {
   const { t } = useTranslation(['kneeboard', 'planning']);
   const styles = useStyles();
   const { navLog } = briefing;
@@ -19,25 +26,23 @@ export const BoardLegs = ({ result: { briefing, wording } }: { result: RouteResu
     <Panel flush>
       {navLog.legs.map((leg, index) => {
         const words = describeLeg(leg, wording.units);
-        const figure = (name: (typeof FIGURES | typeof LESSER)[number]) =>
-          t(`navLog.figures.${name}`, { value: words[name] });
+        // A line breaks between figures, never inside one.
+        const figures = (names: typeof FIGURES | typeof LESSER) =>
+          names
+            .map((name) => t(`navLog.figures.${name}`, { value: words[name] }))
+            .map((figure) => ` · ${figure.replace(/ /g, NO_BREAK_SPACE)}`)
+            .join('');
         return (
           <Column key={index} accessible gap="none" testID="nav-leg" style={styles.leg}>
-            <Row wrap style={styles.figures}>
-              <Txt weight="bold" ink="accent">
+            <Txt variant={dense ? 'small' : 'body'} weight="bold">
+              <Txt variant={dense ? 'small' : 'body'} weight="bold" ink="accent">
                 {t('planning:log.leg', { from: leg.from.id, to: leg.to.id })}
               </Txt>
-              {FIGURES.map((name) => (
-                <Txt key={name} weight="bold">
-                  {figure(name)}
-                </Txt>
-              ))}
-              {LESSER.map((name) => (
-                <Txt key={name} variant="small" ink="secondary">
-                  {figure(name)}
-                </Txt>
-              ))}
-            </Row>
+              {figures(FIGURES)}
+              <Txt variant={dense ? 'caption' : 'small'} weight="regular" ink="secondary">
+                {figures(LESSER)}
+              </Txt>
+            </Txt>
             {!!words.problem && (
               <Txt variant="small" ink="amber">
                 {words.problem}
@@ -61,5 +66,4 @@ const useStyles = themedStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  figures: { rowGap: 0, columnGap: space.xl },
 }));

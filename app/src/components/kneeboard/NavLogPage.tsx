@@ -6,6 +6,7 @@ import { minimumsTitle, verdictText } from '@preflight/core/verdict';
 import RouteIcon from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTheme } from '@assets/theme';
 import { space } from '@assets/tokens';
 import { BriefingFooter, useBriefingResult } from '@components/briefing';
 import { LEVEL_LOOKS } from '@components/briefing/verdict/looks';
@@ -21,10 +22,13 @@ import { useLiveRoute } from '@store/planning/hooks';
 import { BoardLegs } from './BoardLegs';
 import { BoardReasons, BoardWarnings, subjectText } from './BoardVerdict';
 
-/** The legs come straight after the verdict and its reason, as they are what is read in flight. */
+/** With text larger than this, only the verdict and its reason fit above a whole leg. */
+const ROOMY_SCALE = 1.6;
+
 const NavLog = ({ result }: { result: RouteResult }) => {
   const { t } = useTranslation('kneeboard');
   const dispatch = useAppDispatch();
+  const dense = useTheme().scale > ROOMY_SCALE;
   const { snapshot, briefing, verdict, wording } = result;
   const { route } = snapshot;
   const { now } = result.request;
@@ -37,15 +41,20 @@ const NavLog = ({ result }: { result: RouteResult }) => {
         ? t('navLog.left', { time: formatZulu(at, now) })
         : departureText(at, undefined, now),
   });
+  const legs = <BoardLegs result={result} dense={dense} />;
   return (
     <>
-      <Txt variant="small" style={styles.words}>
-        <Txt weight="bold" ink={LEVEL_LOOKS[verdict.goNoGo].tone} testID="kneeboard-verdict">
+      <Txt variant={dense ? 'caption' : 'small'} weight="regular" style={styles.words}>
+        <Txt
+          variant={dense ? 'small' : 'title'}
+          weight="bold"
+          ink={LEVEL_LOOKS[verdict.goNoGo].tone}
+          testID="kneeboard-verdict">
           {verdictText(verdict)}
         </Txt>
         {`  ${verdict.summary}`}
       </Txt>
-      <BoardLegs result={result} />
+      {dense && legs}
       <Row wrap spread style={styles.words}>
         <Txt weight="medium" testID="kneeboard-age">
           {subjectText(result, plan)}
@@ -56,6 +65,7 @@ const NavLog = ({ result }: { result: RouteResult }) => {
           onPress={() => dispatch(changeRoute(route.id, { departAt: toIso(Date.now()) }))}
         />
       </Row>
+      {!dense && legs}
       <Note style={styles.words}>{minimumsTitle(result.request)}</Note>
       <BoardWarnings result={result} />
       <FuelPanel result={result} />

@@ -44,7 +44,13 @@ export const AltitudesPanel = ({ result: { snapshot, briefing, wording }, onChoo
           ft === snapshot.route.altitudeFt ? `${text} · ${t('altitudes.planned')}` : text;
         const Body = rank && onChoose ? Tap : Column;
         return (
-          <Row key={altitudeFt} wrap spread testID={`altitude-${altitudeFt}`} style={styles.row}>
+          <Row
+            key={altitudeFt}
+            wrap
+            spread
+            gap="none"
+            testID={`altitude-${altitudeFt}`}
+            style={styles.row}>
             <Body
               style={styles.body}
               {...(rank && onChoose && { onPress: () => onChoose(altitudeFt) })}>
@@ -62,7 +68,7 @@ export const AltitudesPanel = ({ result: { snapshot, briefing, wording }, onChoo
                 {rank ? [time, fuel, oxygen].filter(Boolean).join(' · ') : `${skipped.join('. ')}.`}
               </Note>
             </Body>
-            <Column gap="none">
+            <Row wrap gap="none" style={styles.offers}>
               {vfr.map((offer) => {
                 const label = marked(offer.altitudeFt, vfrText(offer, wording.units));
                 return onChoose ? (
@@ -73,10 +79,12 @@ export const AltitudesPanel = ({ result: { snapshot, briefing, wording }, onChoo
                     onPress={() => onChoose(offer.altitudeFt)}
                   />
                 ) : (
-                  <Note key={label}>{label}</Note>
+                  <Note key={label} style={styles.offer}>
+                    {label}
+                  </Note>
                 );
               })}
-            </Column>
+            </Row>
           </Row>
         );
       })}
@@ -86,11 +94,12 @@ export const AltitudesPanel = ({ result: { snapshot, briefing, wording }, onChoo
 
 const useStyles = themedStyles(({ colors, scale }) => ({
   row: {
-    rowGap: 0,
     paddingLeft: space.l,
     paddingRight: space.s,
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
+  offers: { maxWidth: '100%' },
+  offer: { padding: space.s },
   body: { flexGrow: 1, flexBasis: 160 * scale, maxWidth: '100%', gap: 0, paddingVertical: space.m },
 }));
