@@ -34,5 +34,5 @@ export const airspaceTitle = ({ kind, name }: Airspace): string =>
 /** "Active by NOTAM". */
 export const describeStatus = ({ activity, basis }: AirspaceStatus): string =>
   activity === 'inactive'
-    ? 'Not scheduled, and no NOTAM activates it then'
+    ? 'Not active there and then, by its hours and the NOTAMs'
     : ACTIVITY_NAMES[activity] + BASIS_TEXTS[basis];

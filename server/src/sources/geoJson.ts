@@ -1,10 +1,16 @@
 import type { Ring, Shape } from '@preflight/core/geo';
 import { z } from 'zod';
 
-const position = z.tuple([z.number().min(-180).max(180), z.number().min(-90).max(90)], z.number());
+const isWithin = (degrees: unknown, limit: number) =>
+  typeof degrees === 'number' && Math.abs(degrees) <= limit;
+const isPosition = (value: unknown) =>
+  Array.isArray(value) && isWithin(value[0], 180) && isWithin(value[1], 90);
+
+// A schema for each of some 50,000 corners would cost several times as much.
 const ring = z
-  .array(position)
-  .min(3)
+  .custom<[lon: number, lat: number][]>(
+    (value) => Array.isArray(value) && value.length >= 3 && value.every(isPosition)
+  )
   .transform((corners): Ring => corners.map(([lon, lat]) => [lat, lon]));
 const rings = z
   .tuple([ring], ring)

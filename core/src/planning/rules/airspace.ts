@@ -9,9 +9,12 @@ import { describeHeights } from '../../tfrs';
 import { formatDistance, midSentence } from '../../units';
 import { byLevel, firstOfEach, type Level, type Reason } from '../../verdict';
 import { withTimingMargin, type AirspaceCrossing } from '../crossings';
-import type { RouteFlight } from '../flight';
+import { meetsHeights, type RouteFlight } from '../flight';
 import { enteringText, isEntered } from './barriers';
 import { routeReason } from './reason';
+
+/** Passing this close over or under a closed area is worth a note. */
+const NEAR_FT = 2000;
 
 /** For an area that the flight enters. All else is a note. */
 const LEVELS: Partial<Record<AirspaceKind, Partial<Record<Activity, Level>>>> = {
@@ -26,7 +29,8 @@ function crossingReasons(area: Airspace, crossing: AirspaceCrossing, flight: Rou
   const status = crossing.layer.statusDuring(withTimingMargin(passage));
   const inUse = status.activity !== 'inactive';
   const entered = isEntered(crossing, flight);
-  if (!entered && !(crossing.barsFlight && inUse)) return [];
+  const widened = { floorFt: crossing.floorFt - NEAR_FT, ceilingFt: crossing.ceilingFt + NEAR_FT };
+  if (!entered && !(crossing.barsFlight && inUse && meetsHeights(passage, widened))) return [];
 
   const side = flight.altitudeFt > crossing.ceilingFt ? 'over' : 'under';
   const meets = entered ? enteringText(crossing, flight) : `The route passes ${side}`;
