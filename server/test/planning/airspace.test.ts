@@ -1,5 +1,6 @@
 import { airspaceReplySchema } from '@preflight/core/api';
 import { brief } from '@preflight/core/briefing';
+import { documentOf, documentText } from '@preflight/core/export';
 import { collectRouteSnapshot, noAirspaceText, resolvePoints } from '@preflight/core/planning';
 import { DAY, HOUR, toIso } from '@preflight/core/time';
 import { BASE_UNITS } from '@preflight/core/units';
@@ -62,12 +63,13 @@ async function fly({ ids = ['KICT', 'KSLN'], altitudeFt = 7000, inHours = 0, gro
       : (await stack.call('GET', `${path}?${new URLSearchParams(query)}`, { token })).body;
   const snapshot = await collectRouteSnapshot(plan, directory, fetcher, clock);
   const request = { now: clock(), minimums: DEFAULT_MINIMUMS, units: BASE_UNITS };
-  const { verdict, briefing } = brief(snapshot, request);
+  const result = brief(snapshot, request);
+  const { verdict, briefing } = result;
   const reasons = verdict.reasons.filter(({ source }) => source === 'airspace');
   const skipped = briefing.altitudes.options
     .filter((option) => option.skipped.some((why) => /nside/.test(why)))
     .map((option) => option.altitudeFt);
-  return { snapshot, verdict, briefing, reasons, skipped, levels: reasons.map((one) => one.level) };
+  return { ...result, reasons, skipped, levels: reasons.map((one) => one.level) };
 }
 
 describe('the verdict', () => {
@@ -141,6 +143,14 @@ describe("a centre's NOTAM", () => {
     await publish(BY_NOTAM);
     expect((await fly()).levels).toEqual(['NOTE']);
     expect((await fly({ inHours: 3 })).levels).toEqual(['NO_GO']);
+  });
+
+  test('is printed under its area', async () => {
+    activate('R9950 ACT SFC-9000FT');
+    await publish(BY_NOTAM);
+    expect(documentText(documentOf(await fly()))).toMatch(
+      /Restricted area R-9950\s+On the route.*Active by NOTAM.*\s+!SUAC 01\/900 ZKC/
+    );
   });
 
   test('may still be issued for a later flight', async () => {

@@ -39,8 +39,12 @@ export function barrierSkips(flight: RouteFlight): string[] {
     .filter((crossing) => blocks(crossing, flight))
     .map((crossing) => ({ ...crossing, sure: activityOnPassing(crossing, flight) === 'active' }))
     .sort((a, b) => Number(b.sure) - Number(a.sure));
-  return firstOfEach(met, ({ name }) => name).map(
-    ({ name, groundUnknown, sure }) =>
-      `${groundUnknown ? 'May be inside' : 'Inside'} ${name}${sure ? '' : ' (may be active)'}`
+  return firstOfEach(met, ({ name }) => name).map(({ name, groundUnknown, sure, ceilingFt }) =>
+    [
+      groundUnknown ? 'May be inside' : 'Inside',
+      name,
+      ...(sure ? [] : ['(may be active)']),
+      ...(flight.altitudeFt > ceilingFt ? ['in the climb or descent'] : []),
+    ].join(' ')
   );
 }
