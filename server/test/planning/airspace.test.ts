@@ -1,6 +1,6 @@
 import { airspaceReplySchema } from '@preflight/core/api';
 import { brief } from '@preflight/core/briefing';
-import { documentOf, documentText } from '@preflight/core/export';
+import { documentOf } from '@preflight/core/export';
 import { collectRouteSnapshot, noAirspaceText, resolvePoints } from '@preflight/core/planning';
 import { DAY, HOUR, toIso } from '@preflight/core/time';
 import { BASE_UNITS } from '@preflight/core/units';
@@ -148,9 +148,12 @@ describe("a centre's NOTAM", () => {
   test('is printed under its area', async () => {
     activate('R9950 ACT SFC-9000FT');
     await publish(BY_NOTAM);
-    expect(documentText(documentOf(await fly()))).toMatch(
-      /Restricted area R-9950\s+On the route.*Active by NOTAM.*\s+!SUAC 01\/900 ZKC/
-    );
+    const { sections } = documentOf(await fly());
+    expect(sections.find(({ topic }) => topic === 'airspace').lines).toEqual([
+      { style: 'heading', text: 'Restricted area R-9950' },
+      { text: expect.stringMatching(/^On the route.*Active by NOTAM/) },
+      { style: 'raw', text: expect.stringMatching(/^!SUAC 01\/900 ZKC/) },
+    ]);
   });
 
   test('may still be issued for a later flight', async () => {
