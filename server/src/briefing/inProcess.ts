@@ -30,8 +30,9 @@ export async function withFetcher<Result>(
         ? await (await import('../standin')).startStandin({ replay, clock })
         : undefined;
     if (standin) closers.push(standin.close);
-    const db = await (standin ? openDatabase({}, 'memory') : openDatabase(env));
-    closers.push(() => db.destroy());
+    // A database takes seconds to start, and the stand-in has no limits to share.
+    const db = standin ? undefined : await openDatabase(env);
+    if (db) closers.push(() => db.destroy());
     // Each failure is in the status of a reply, so nothing is logged.
     const log = { warn() {} };
     const terrain = replay && { TERRAIN_DIR: terrainFolder(env) };

@@ -1,5 +1,5 @@
 import type { StationRecord } from '@preflight/core/api';
-import { distanceToLegNm, legsOf, pointsAlong, toRadians, type Point } from '@preflight/core/geo';
+import { distanceToLegNm, legsOf, pointsAlong, type Point } from '@preflight/core/geo';
 import { CORRIDOR_STATIONS_NM } from '@preflight/core/planning';
 import { toIso } from '@preflight/core/time';
 import { MAX_OBSERVATION_AGE, NEIGHBOUR_NM } from '@preflight/core/verdict';
@@ -10,26 +10,13 @@ import type { RawReport } from '../sources/weather/bulkFile';
 import { ALL_STATIONS } from '../sources/weather/stations';
 import { isInFile } from '../sources/weather/tafs';
 import type { AreaPart } from './area';
+import { indexPlaces } from './placeIndex';
 import type { Places } from './places';
 import { statusOf } from './status';
 
 type Site = Omit<StationRecord, 'metar' | 'taf'>;
 
-const NM_PER_DEGREE = 59.5;
 const STEP_NM = 30;
-
-const cellKey = (lat: number, lon: number) => `${lat} ${(lon + 720) % 360}`;
-
-/** The one-degree cells that a circle may touch. */
-function cellsAround({ lat, lon }: Point, radiusNm: number): string[] {
-  const high = radiusNm / NM_PER_DEGREE;
-  const wide = Math.min(180, high / Math.cos(toRadians(Math.min(90, Math.abs(lat) + high))));
-  const cells: string[] = [];
-  for (let y = Math.floor(lat - high); y <= lat + high; y++) {
-    for (let x = Math.floor(lon - wide); x <= lon + wide; x++) cells.push(cellKey(y, x));
-  }
-  return cells;
-}
 
 const textOf = ([at, raw]: RawReport) => ({ raw, at: toIso(at) });
 
@@ -60,23 +47,18 @@ export function neighbourPart(
         )
     );
     return metar.entries.derive(() => {
-      const cells = new Map<string, Site[]>();
-      for (const site of metar.entries.keys().flatMap((id) => siteOf(id, listed) ?? [])) {
-        const key = cellKey(Math.floor(site.lat), Math.floor(site.lon));
-        cells.set(key, [...(cells.get(key) ?? []), site]);
-      }
-      return cells;
+      const sites = metar.entries.keys().flatMap((id) => siteOf(id, listed) ?? []);
+      return indexPlaces(sites, (site) => site);
     });
   });
 
   function sitesNear(path: Point[], withinNm: number): Site[] {
-    const cells = index()();
+    const around = index()();
     const found = legsOf(path.length > 1 ? path : [...path, ...path]).flatMap((leg) => {
-      const reachNm = withinNm + (path.length > 1 ? STEP_NM / 2 : 0);
-      const keys = new Set(pointsAlong(leg, STEP_NM).flatMap((at) => cellsAround(at, reachNm)));
-      return [...keys]
-        .flatMap((key) => cells.get(key) ?? [])
-        .filter((site) => distanceToLegNm(site, leg) <= withinNm);
+      const [points, reachNm] =
+        path.length > 1 ? [pointsAlong(leg, STEP_NM), withinNm + STEP_NM / 2] : [path, withinNm];
+      const candidates = new Set(points.flatMap((point) => around(point, reachNm)));
+      return [...candidates].filter((site) => distanceToLegNm(site, leg) <= withinNm);
     });
     return [...new Set(found)];
   }

@@ -1,19 +1,13 @@
 import { isUnderFaa, type Airport } from '@preflight/core/airports';
-import {
-  bearingDeg,
-  distanceNm,
-  toRadians,
-  unwrapLongitude,
-  type Point,
-} from '@preflight/core/geo';
+import { bearingDeg, distanceNm, type Point } from '@preflight/core/geo';
 import { directory } from '../directory';
 import { HttpError } from '../http';
 import type { Sources } from '../sources';
 import { ALL_STATIONS, type Station } from '../sources/weather/stations';
+import { indexPlaces } from './placeIndex';
 
 /** Identifiers get reused, so a station with an airport's local one must also be at it. */
 const SAME_FIELD_NM = 5;
-const NM_PER_DEGREE = 60;
 
 const unknownAirport = (id: string) =>
   new HttpError(404, 'unknown_airport', `No airport or station has the identifier ${id}.`);
@@ -43,21 +37,13 @@ export interface NearStation {
   airportId?: string;
 }
 
-/** A quick test that passes everything within the radius, and a little more. */
-function isInBox(point: Point, centre: Point, radiusNm: number): boolean {
-  const reach = radiusNm / NM_PER_DEGREE;
-  if (Math.abs(point.lat - centre.lat) > reach) return false;
-  const narrowing = Math.cos(toRadians(Math.min(90, Math.abs(centre.lat) + reach)));
-  return Math.abs(unwrapLongitude(point.lon, centre.lon) - centre.lon) * narrowing <= reach;
-}
-
 /** Joins the airport directory to the weather service's stations. */
 export function createPlaces({ mirrors }: Sources) {
   const stations = mirrors.stations.entries.derive(() => {
     const all = mirrors.stations.entries.get(ALL_STATIONS);
     const byId = new Map(all.map((station) => [station.id, station]));
     const byFaa = new Map(all.filter(({ faa }) => faa).map((station) => [station.faa, station]));
-    return { all, byId, byFaa };
+    return { all, byId, byFaa, around: indexPlaces(all, ({ position }) => position) };
   });
   const reports = (id: string) => mirrors.metar.entries.has(id) || mirrors.taf.entries.has(id);
 
@@ -94,8 +80,8 @@ export function createPlaces({ mirrors }: Sources) {
       if (!id || (near.has(id) && airport.id !== id)) continue;
       near.set(id, { id, name: airport.name, airportId: airport.id, ...position });
     }
-    for (const { id, name, position } of stations().all) {
-      if (!position || !isInBox(position, centre, radiusNm) || near.has(id)) continue;
+    for (const { id, name, position } of stations().around(centre, radiusNm)) {
+      if (!position || near.has(id)) continue;
       const nm = distanceNm(centre, position);
       if (nm <= radiusNm)
         near.set(id, { id, name, distanceNm: nm, bearingDeg: bearingDeg(centre, position) });

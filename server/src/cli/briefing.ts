@@ -34,12 +34,11 @@ const reasonJson = ({ evidence, namesPlace, also, from, ...reason }: Reason, sta
   group: groupOf(evidence),
 });
 
-const airportJson = ({ briefing, request, verdict }: AirportResult) => ({
+const airportJson = ({ briefing, verdict }: AirportResult) => ({
   airport: briefing.airport.id,
   ...verdict.category,
   window: { from: toIso(verdict.window.from), to: toIso(verdict.window.to) },
   margins: verdict.margins.map(({ evidence, ratio, ...margin }) => margin),
-  outlook: verdict.goNoGo === 'GO' ? undefined : outlookOf(briefing, request)?.text,
 });
 
 /** The verdict as `brief` and `judge` print it. */
@@ -65,3 +64,12 @@ export function verdictJson(result: BriefingResult) {
     disclaimer: DISCLAIMER,
   };
 }
+
+/** With when the forecast next meets the minimums, which costs as much again as the verdict. */
+export const verdictAndOutlookJson = (result: BriefingResult) => ({
+  ...verdictJson(result),
+  ...(result.kind === 'AIRPORT' &&
+    result.verdict.goNoGo !== 'GO' && {
+      outlook: outlookOf(result.briefing, result.request)?.text,
+    }),
+});

@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '@preflight/core/time';
 import { sql } from 'kysely';
-import type { ServerContext } from '../context';
+import type { MirrorContext } from '../sources/mirror';
 import { LONGEST_PAUSE, UpstreamError } from '../sources/upstream';
 
 const ROW = 'weather-look-ups';
@@ -10,9 +10,10 @@ const BURST = 10;
 
 /** Runs a call that a pilot's typing caused, within a rate limit that all instances share. */
 export async function withinLookupLimit<Result>(
-  { db, clock }: Pick<ServerContext, 'db' | 'clock'>,
+  { db, clock }: Pick<MirrorContext, 'db' | 'clock'>,
   call: () => Promise<Result>
 ): Promise<Result> {
+  if (!db) return call();
   // A leaky bucket: each call moves the row's time on, and too far ahead of now means full.
   const now = clock();
   // A later time than any pause sets came from a clock that has since been corrected.

@@ -17,7 +17,7 @@ import { z } from 'zod';
 import { directory } from '../../directory';
 import { baseUrlSchema } from '../../settings';
 import { withBackend, type Backend, type Origin } from '../backend';
-import { findAirport, verdictJson } from '../briefing';
+import { findAirport, verdictAndOutlookJson, verdictJson } from '../briefing';
 import { givenMinimums, isoTime, minimumsOf } from '../fields';
 import { answerJsonLines } from '../jsonLines';
 import { parserOf } from '../parserOf';
@@ -142,7 +142,11 @@ async function run(places: string[], options: Options): Promise<void> {
     const demo = backend.isDemo();
     console.log(
       options.json
-        ? JSON.stringify({ ...verdictJson(result), demo, snapshot: result.snapshot }, null, 2)
+        ? JSON.stringify(
+            { ...verdictAndOutlookJson(result), demo, snapshot: result.snapshot },
+            null,
+            2
+          )
         : documentText(documentOf(result, { demo }))
     );
   });

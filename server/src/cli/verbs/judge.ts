@@ -6,7 +6,7 @@ import { BASE_UNITS } from '@preflight/core/units';
 import type { Command } from 'commander';
 import { z } from 'zod';
 import { describeIssues, messageOf } from '../../errors';
-import { findAirport, verdictJson } from '../briefing';
+import { findAirport, verdictAndOutlookJson } from '../briefing';
 import { givenMinimums, isoTime, minimumsOf } from '../fields';
 import { answerJsonLines } from '../jsonLines';
 
@@ -70,11 +70,13 @@ Fields: airport, and any of now, at, minimums, metar, taf, notams, tfrs, failed.
     )
     .action(async (options: { json?: boolean; jsonl?: boolean }) => {
       if (options.jsonl)
-        return answerJsonLines(requestSchema, (request) => verdictJson(resultOf(request)));
+        return answerJsonLines(requestSchema, (request) =>
+          verdictAndOutlookJson(resultOf(request))
+        );
       const result = resultOf(await readRequest());
       console.log(
         options.json
-          ? JSON.stringify(verdictJson(result), null, 2)
+          ? JSON.stringify(verdictAndOutlookJson(result), null, 2)
           : documentText(documentOf(result))
       );
     });

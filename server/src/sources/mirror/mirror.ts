@@ -8,10 +8,13 @@ import { LONGEST_PAUSE, UpstreamError } from '../upstream';
 import { Copy } from './copy';
 import type { Changes, Entries } from './entries';
 import { floorSetting, judgeSize, sizeFor, type SeenSize } from './listSize';
+import { memoryStore } from './memoryStore';
 import type { Poll, Source } from './source';
 import { sourceStore } from './store';
 
-export interface MirrorContext extends Pick<ServerContext, 'db' | 'env' | 'clock' | 'demo'> {
+export interface MirrorContext extends Pick<ServerContext, 'env' | 'clock' | 'demo'> {
+  /** Absent in a process that runs alone on the stand-in. */
+  db?: ServerContext['db'];
   log: { warn(fields: object, message: string): void };
 }
 export type MirrorStatus = Omit<SourceStatus, 'source'>;
@@ -52,8 +55,9 @@ export class Mirror<Item, Memo = object> {
     private readonly context: MirrorContext
   ) {
     this.size = sizeFor(source.name, source.size, context.env);
-    this.copy = new Copy(sourceStore(context.db, source.name), (error) =>
-      this.logFailure('database', error)
+    this.copy = new Copy(
+      context.db ? sourceStore(context.db, source.name) : memoryStore(source.name),
+      (error) => this.logFailure('database', error)
     );
     this.entries = this.copy.entries;
     this.settled = new Promise((resolve) => (this.settle = resolve));
