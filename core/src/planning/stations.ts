@@ -26,6 +26,7 @@ import { passesOf } from './course';
 import { withTimingMargin } from './crossings';
 import type { Course, RouteFlight } from './flight';
 import type { RouteSnapshot } from './snapshot';
+import { visitsAhead } from './visits';
 
 /** Stations this near to the course are on the way. */
 export const CORRIDOR_STATIONS_NM = 10;
@@ -104,15 +105,8 @@ function samplesAt({ metar, taf }: Station, at: Instant, now: Instant): Sample[]
 }
 
 function listStations(flight: RouteFlight): StationOnTheWay[] {
-  const { snapshot, log, request } = flight;
-  const stationAt = (id: string) =>
-    snapshot.airports.find(({ airport }) => airport.id === id)?.metar.data[0]?.stationIcao;
-  const visits = [
-    { id: log.legs[0]!.from.id, nm: 0 },
-    ...log.legs
-      .filter(({ stop }, index) => stop || index === log.legs.length - 1)
-      .map(({ to, startNm, distanceNm }) => ({ id: to.id, nm: startNm + distanceNm })),
-  ];
+  const { request } = flight;
+  const visits = visitsAhead(flight);
   return passesOn(flight).flatMap((pass) => {
     const at = flight.over(pass.atNm)?.from;
     if (at === undefined) return [];
@@ -127,8 +121,8 @@ function listStations(flight: RouteFlight): StationOnTheWay[] {
       samples,
       cloudBaseFt: Number.isFinite(cloudBaseFt) ? cloudBaseFt : undefined,
       isVisited: visits.some(
-        ({ id, nm }) =>
-          stationAt(id) === pass.stationIcao && Math.abs(nm - pass.atNm) < SAME_PASS_NM
+        ({ briefing, atNm }) =>
+          briefing.metar?.station === pass.stationIcao && Math.abs(atNm - pass.atNm) < SAME_PASS_NM
       ),
     };
   });

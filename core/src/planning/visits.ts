@@ -12,23 +12,26 @@ import type { RouteFlight } from './flight';
 /** After a longer stop, the weather on leaving is judged by itself. */
 const SHORT_STOP = HOUR;
 
-/** An airport that the flight uses, judged for the time that the flight is there. */
-export interface RouteEnd {
+/** An airport that the flight uses, at the time that the flight is there. */
+interface Visit {
   role: 'departure' | 'stop' | 'destination' | 'alternate';
   briefing: AirportBriefing;
   at: Instant;
-  verdict: AirportVerdict;
+  /** From the departure. The alternate has the destination's. */
+  atNm: number;
   /** A flight under way has left it, so it no longer counts. */
   behind: boolean;
 }
 
+export interface RouteEnd extends Visit {
+  verdict: AirportVerdict;
+}
+
 /** In the order of the flight, with the alternate last. */
-export function judgeVisits(flight: RouteFlight): RouteEnd[] {
-  const { snapshot, request, log, toAlternate } = flight;
-  const visit = (role: RouteEnd['role'], { id }: RoutePoint, at: Instant, nm: number): RouteEnd => {
+function visitsOf({ snapshot, log, toAlternate, over }: RouteFlight): Visit[] {
+  const visit = (role: Visit['role'], { id }: RoutePoint, at: Instant, atNm: number): Visit => {
     const briefing = decodeSnapshot(snapshot.airports.find(({ airport }) => airport.id === id)!);
-    const verdict = judge(briefing, { ...request, at });
-    return { role, briefing, at, verdict, behind: !flight.over(nm) };
+    return { role, briefing, at, atNm, behind: !over(atNm) };
   };
   const onTheWay = log.legs.flatMap((leg, index) => {
     const before = log.legs[index - 1];
@@ -42,6 +45,16 @@ export function judgeVisits(flight: RouteFlight): RouteEnd[] {
   if (!toAlternate) return onTheWay;
   return [...onTheWay, visit('alternate', toAlternate.to, toAlternate.endAt, log.distanceNm)];
 }
+
+export const judgeVisits = (flight: RouteFlight): RouteEnd[] =>
+  visitsOf(flight).map((visit) => ({
+    ...visit,
+    verdict: judge(visit.briefing, { ...flight.request, at: visit.at }),
+  }));
+
+/** Those on the route itself that are still ahead. Each tells its own reasons in full. */
+export const visitsAhead = (flight: RouteFlight): Visit[] =>
+  visitsOf(flight).filter(({ role, behind }) => role !== 'alternate' && !behind);
 
 /**
  * With the airport's code before each, except a failed source, which is the same at all. What rules

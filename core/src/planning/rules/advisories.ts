@@ -1,6 +1,5 @@
 import { advisoriesIn, type Advisories } from '../../advisories';
 import {
-  decodeSnapshot,
   encounterReasons,
   encountersAt,
   encountersOn,
@@ -15,16 +14,10 @@ import {
 import type { Course, RouteFlight } from '../flight';
 import { groundUnder } from '../profile';
 import { stationsOnTheWay } from '../stations';
+import { visitsAhead } from '../visits';
 
 const decoded = new WeakMap<Course, Advisories>();
 const judged = new WeakMap<RouteFlight, Encounter[]>();
-
-/** Each airport on the route, at the time that the flight is there. */
-const airportsOf = ({ snapshot, request, log }: RouteFlight) =>
-  [{ to: log.legs[0]!.from, endAt: log.legs[0]!.startAt }, ...log.legs].flatMap(({ to, endAt }) => {
-    const one = snapshot.airports.find(({ airport }) => airport.id === to.id);
-    return one ? requestAt(decodeSnapshot(one), { ...request, at: endAt }) : [];
-  });
 
 function wayOf(flight: RouteFlight): Way {
   const { course, request, wording, altitudeFt } = flight;
@@ -62,7 +55,9 @@ export function routeEncounters(flight: RouteFlight): Encounter[] {
 /** Leaves out what an airport that the flight lands at already tells as gravely. */
 export function advisoryReasons(flight: RouteFlight): Reason[] {
   const found = routeEncounters(flight);
-  const told = found.length > 0 ? airportsOf(flight).flatMap(encountersAt) : [];
+  const told = (found.length > 0 ? visitsAhead(flight) : []).flatMap(({ briefing, at }) =>
+    encountersAt(requestAt(briefing, { ...flight.request, at }))
+  );
   const fresh = found.filter(
     (one) =>
       !told.some(
