@@ -82,6 +82,9 @@ test('a what-if is a copy of the loading, shown beside it', async ({ install, st
   await fillIn(phone, { 'Front seats': '340', 'Rear seats': '300', Fuel: '53' });
   await phone.button('Duplicate as what-if').click();
 
+  await fillIn(phone, { Name: 'W' });
+  await phone.field('Name').press('Backspace');
+  await expect(phone.page.getByRole('heading', { name: 'What-if 1' })).toBeVisible();
   await fillIn(phone, { Name: 'Less fuel', Fuel: '35' });
   await expect(phone.id('side-by-side')).toContainText('Weight2,658 lb2,550 lb');
   await expect(phone.id('side-by-side')).toContainText('Out of limitsWithin limits');
@@ -116,4 +119,56 @@ test('without Pro a saved what-if stays readable, and a new one opens Subscribe'
   await phone.button('Back').click();
   await phone.button('Duplicate as what-if').click();
   await expect(phone.field('Offer code')).toBeVisible();
+});
+
+test('stations share a limit, the landing shows beside takeoff, and kilograms change nothing stored', async ({
+  install,
+}) => {
+  const phone = await install({
+    stored: { aircraft: { list: [TRAINER, { ...TRAINER, id: 'other', tail: 'N2' }] } },
+  });
+  await phone.open();
+  await phone.tab('Aircraft').click();
+  await phone.button('N100PF').click();
+  await phone.button('Edit aircraft').click();
+  await fillIn(phone, { 'Tail number': 'n2', 'Empty weight': '1400' });
+  await expect(phone.text('Another of your aircraft has this tail number.')).toBeVisible();
+  await expect(phone.text('does not reach down to the empty weight')).toBeVisible();
+  await fillIn(phone, { 'Tail number': 'N100PF', 'Empty weight': '1700' });
+  await phone.button('Add shared limit').click();
+  for (const name of ['Rear seats', 'Baggage'])
+    await phone.page.getByRole('switch', { name }).click();
+  await fillIn(phone, { 'Limit together': '200' });
+  await phone.button('Save').click();
+
+  await fillIn(phone, {
+    'Front seats': '340',
+    'Rear seats': '150',
+    Baggage: '60',
+    Fuel: '40',
+    'Fuel to be burned': '30',
+  });
+  await expect(
+    phone.text('Rear seats and Baggage together are 10 lb over the 200 lb maximum.')
+  ).toBeVisible();
+  await expect(phone.id('balance-figures')).toContainText('Weight2,490 lb2,310 lb');
+
+  await phone.openFromMore('Settings');
+  for (const unit of ['kg', 'L'])
+    await phone.page.getByRole('radio', { name: unit, exact: true }).click();
+  await phone.tab('Aircraft').click();
+  await expect(phone.field('Front seats')).toHaveValue('154.22');
+  await expect(phone.id('balance-figures')).toContainText('Weight1,129.45 kg1,047.8 kg');
+});
+
+test('a double tap removes one station', async ({ install }) => {
+  const phone = await install({ stored: { aircraft: { list: [TRAINER] } } });
+  await phone.open();
+  await phone.tab('Aircraft').click();
+  await phone.button('N100PF').click();
+  await phone.button('Edit aircraft').click();
+  await phone.button('Remove Station 1').dblclick({ delay: 60 });
+  await phone.button('Save').click();
+  await expect(phone.field('Rear seats')).toBeVisible();
+  await expect(phone.field('Front seats')).toHaveCount(0);
 });

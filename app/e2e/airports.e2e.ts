@@ -47,6 +47,17 @@ test('Nearby lists stations by distance with their category, and names a failed 
   await expect(phone.text('METAR source unavailable')).toBeVisible();
 });
 
+test('offline, Nearby lists stations from the directory, without categories', async ({
+  install,
+}) => {
+  const phone = await install({ position: { latitude: 39.91, longitude: -105.12 } });
+  await phone.open();
+  await phone.setOffline(true);
+  await phone.openFromMore('Nearby');
+  await expect(phone.id(/^station-/).first()).toContainText('KBJC');
+  await expect(phone.id(/^station-/).filter({ hasText: /VFR|UNKNOWN/ })).toHaveCount(0);
+});
+
 test('without location, Nearby asks for an airport', async ({ install }) => {
   const phone = await install();
   await phone.open();

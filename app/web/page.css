@@ -28,3 +28,8 @@ body,
 #root {
   display: flex;
 }
+
+/* A phone's multi-line input grows with its text. */
+textarea {
+  field-sizing: content;
+}

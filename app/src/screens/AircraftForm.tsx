@@ -1,30 +1,43 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { aircraftFields, aircraftForm } from '@preflight/core/loading';
+import { aircraftFields, aircraftForm, isSameTail } from '@preflight/core/loading';
+import type { Units } from '@preflight/core/units';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
-import { EnvelopeFields, figureFields, StationFields } from '@components/aircraft/AircraftFields';
+import {
+  EnvelopeFields,
+  figureFields,
+  SharedLimitFields,
+  StationFields,
+} from '@components/aircraft/AircraftFields';
 import { FormField } from '@components/common/FormField';
 import { Row } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
 import { RecordForm } from '@components/common/RecordForm';
+import { Strip } from '@components/common/Strip';
 import { useParams } from '@navigators/routing';
-import { aircraftDeleted, aircraftSaved, selectAircraft } from '@store/aircraft';
+import {
+  aircraftDeleted,
+  aircraftSaved,
+  selectAircraft,
+  selectAircraftList,
+} from '@store/aircraft';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { selectSavedRoutes } from '@store/planning';
+import { selectUnits } from '@store/settings';
 
-const UNITS = {
-  emptyWeightLb: 'lb',
+const unitsOfFields = ({ weight, fuel }: Units) => ({
+  emptyWeightLb: weight,
   emptyArmIn: 'in',
-  maxGrossLb: 'lb',
+  maxGrossLb: weight,
   tasKt: 'kt',
   serviceCeilingFt: 'ft',
   climbFpm: 'ft/min',
-  fuelCapacityGal: 'gal',
+  fuelCapacityGal: fuel,
   fuelArmIn: 'in',
-  fuelBurnGph: 'gal/h',
-};
+  fuelBurnGph: `${fuel}/h`,
+});
 
 export const AircraftForm = () => {
   const { t } = useTranslation('aircraft');
@@ -33,15 +46,20 @@ export const AircraftForm = () => {
   const [aircraft] = useState(useAppSelector((state) => selectAircraft(state, params?.id)));
   const [id] = useState(() => aircraft?.id ?? uuid.v4());
   const routes = useAppSelector(selectSavedRoutes).filter((one) => one.aircraftId === id).length;
-  const form = useForm({
-    defaultValues: aircraftFields(aircraft),
-    resolver: zodResolver(aircraftForm),
-  });
+  // An open form keeps the units that its text is in.
+  const [units] = useState(useAppSelector(selectUnits));
+  const [resolver] = useState(() => zodResolver(aircraftForm(units, aircraft)));
+  const form = useForm({ defaultValues: aircraftFields(aircraft, units), resolver });
   const { control } = form;
+  const tail = useWatch({ control, name: 'tail' });
+  const isRepeated = useAppSelector(selectAircraftList).some(
+    (other) => other.id !== id && isSameTail(other.tail, tail)
+  );
+  const unitOf = unitsOfFields(units);
 
-  const figures = (...names: (keyof typeof UNITS)[]) => (
+  const figures = (...names: (keyof typeof unitOf)[]) => (
     <Row wrap gap="m">
-      {names.map((name) => figureFields(control)(name, t(`form.${name}`), UNITS[name]))}
+      {names.map((name) => figureFields(control)(name, t(`form.${name}`), unitOf[name]))}
     </Row>
   );
 
@@ -69,14 +87,16 @@ export const AircraftForm = () => {
           autoCapitalize="characters"
           autoCorrect={false}
         />
+        {isRepeated && <Strip tone="amber" text={t('form.repeatedTail')} />}
         {figures('emptyWeightLb', 'emptyArmIn', 'maxGrossLb')}
       </Panel>
       <Panel title={t('form.performance')}>
         {figures('tasKt', 'serviceCeilingFt', 'climbFpm')}
       </Panel>
       <Panel title={t('form.fuel')}>{figures('fuelCapacityGal', 'fuelArmIn', 'fuelBurnGph')}</Panel>
-      <StationFields control={control} />
-      <EnvelopeFields control={control} />
+      <StationFields control={control} weight={units.weight} />
+      <SharedLimitFields control={control} weight={units.weight} />
+      <EnvelopeFields control={control} weight={units.weight} />
     </RecordForm>
   );
 };

@@ -1,4 +1,4 @@
-import { formatNumber } from '@preflight/core/units';
+import { formatFuel, formatWeight } from '@preflight/core/units';
 import Plane from 'lucide-react-native/icons/plane';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
@@ -10,11 +10,13 @@ import { Panel } from '@components/common/Panel';
 import { useScreens } from '@navigators/routing';
 import { selectAircraftList } from '@store/aircraft';
 import { useAppSelector } from '@store/hooks';
+import { selectUnits } from '@store/settings';
 
 export const AircraftList = () => {
   const { t } = useTranslation('aircraft');
   const { navigate } = useScreens();
   const fleet = useAppSelector(selectAircraftList);
+  const units = useAppSelector(selectUnits);
   return (
     <Page
       title={t('title')}
@@ -28,9 +30,9 @@ export const AircraftList = () => {
               key={id}
               title={tail}
               detail={t('summary', {
-                gross: formatNumber(maxGrossLb, 1),
+                gross: formatWeight(maxGrossLb, units, 1),
                 tas: tasKt,
-                burn: formatNumber(fuelBurnGph, 1),
+                burn: formatFuel(fuelBurnGph, units),
               })}
               onPress={() => navigate('LoadSheet', { id })}
             />

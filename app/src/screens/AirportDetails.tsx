@@ -98,6 +98,7 @@ export const AirportDetails = () => {
         {frequencies.map(({ use, mhz }, index) => (
           <Fact key={index} name={use} value={mhz.toFixed(3).replace(/0{1,2}$/, '')} />
         ))}
+        {frequencies.length > 0 && airport.country !== 'US' && <Note>{t('details.partial')}</Note>}
       </Panel>
       <Note>{t('details.source', { version: directory.version })}</Note>
     </Page>

@@ -28,6 +28,7 @@ import {
 } from '@store/aircraft';
 import { useIsPro } from '@store/billing/hooks';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
+import { selectUnits } from '@store/settings';
 
 const Comparison = ({ aircraft, whatIf }: { aircraft: Aircraft; whatIf: LoadingScenario }) => {
   const { t } = useTranslation(['aircraft', 'common']);
@@ -36,6 +37,8 @@ const Comparison = ({ aircraft, whatIf }: { aircraft: Aircraft; whatIf: LoadingS
   const confirm = useConfirm();
   const isPro = useIsPro();
   const editor = useLoadEditor(aircraft, whatIf);
+  const units = useAppSelector(selectUnits);
+  const [nameAtFirst] = useState(whatIf.name);
   const [typedName, setTypedName] = useState(whatIf.name);
   const base = useAppSelector((state) => selectCurrentLoading(state, aircraft.id));
 
@@ -44,14 +47,14 @@ const Comparison = ({ aircraft, whatIf }: { aircraft: Aircraft; whatIf: LoadingS
   const current = {
     name: t('whatIf.current'),
     load: baseLoad,
-    balance: baseLoad && weightAndBalance(aircraft, baseLoad),
+    balance: baseLoad && weightAndBalance(aircraft, baseLoad, units),
   };
   const load = isPro ? editor.load : loadOf(aircraft, whatIf);
-  const balance = load && weightAndBalance(aircraft, load);
+  const balance = load && weightAndBalance(aircraft, load, units);
 
   const rename = (text: string) => {
     setTypedName(text);
-    if (text.trim() !== '') dispatch(scenarioSaved({ ...whatIf, name: text.trim() }));
+    dispatch(scenarioSaved({ ...whatIf, name: text.trim() || nameAtFirst }));
   };
   const remove = async () => {
     const question = { title: t('whatIf.deleteQuestion', { name }), action: t('common:delete') };

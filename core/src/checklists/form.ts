@@ -7,7 +7,12 @@ const MAX_ITEMS = 300;
 const phase = z.object({
   name: textField(60, 'Name the phase.'),
   items: z
-    .array(z.object({ id: z.string(), text: textField(200) }))
+    .array(
+      z.object({
+        id: z.string(),
+        text: textField(200).overwrite((text) => text.replace(/\s*\n\s*/g, ' ')),
+      })
+    )
     .transform((items) => items.filter(({ text }) => text !== ''))
     .refine((items) => items.length > 0, 'Add an item, or remove this phase.'),
 });
@@ -21,7 +26,16 @@ export const checklistForm = z
       .refine(
         (phases) => phases.flatMap(({ items }) => items).length <= MAX_ITEMS,
         `A checklist holds up to ${MAX_ITEMS} items.`
-      ),
+      )
+      .superRefine((phases, context) => {
+        // Items are stored under their phase's name, so two of one name would become one.
+        const names = phases.map(({ name }) => name.toLowerCase());
+        names.forEach((name, index) => {
+          const message = 'Another phase has this name.';
+          if (name && names.indexOf(name) < index)
+            context.addIssue({ code: 'custom', path: [index, 'name'], message });
+        });
+      }),
   })
   .transform(({ name, phases }): Omit<Checklist, 'id'> => ({
     name,

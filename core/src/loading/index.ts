@@ -1,3 +1,5 @@
+export * from './aircraftForm';
 export * from './balance';
-export * from './forms';
+export * from './loadForm';
+export * from './measures';
 export * from './types';

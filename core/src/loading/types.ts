@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { UNIT_CHOICES } from '../units';
 
 export const aircraftSchema = z.object({
   id: z.string(),
@@ -16,6 +17,10 @@ export const aircraftSchema = z.object({
   stations: z.array(
     z.object({ id: z.string(), name: z.string(), armIn: z.number(), maxLb: z.number().optional() })
   ),
+  /** What several stations may hold together, such as two baggage areas. */
+  sharedLimits: z
+    .array(z.object({ stationIds: z.array(z.string()), maxLb: z.number() }))
+    .optional(),
   /** The corners as arm and weight, in order around the edge. */
   envelope: z.array(z.tuple([z.number(), z.number()])),
 });
@@ -27,9 +32,19 @@ export const scenarioSchema = z.object({
   /** Pounds by station id. A station that is left out is empty. */
   weights: z.record(z.string(), z.number()),
   fuelGal: z.number(),
+  /** To be burned before landing. */
+  burnGal: z.number().optional(),
   /** What is typed, while a field is wrong. The figures above are then out of date. */
   unfinished: z
-    .object({ weights: z.record(z.string(), z.string()), fuelGal: z.string() })
+    .object({
+      weights: z.record(z.string(), z.string()),
+      fuelGal: z.string(),
+      burnGal: z.string().optional(),
+    })
+    .optional(),
+  /** The units that it was typed in, if not pounds and gallons. */
+  unfinishedIn: z
+    .object({ weight: z.enum(UNIT_CHOICES.weight), fuel: z.enum(UNIT_CHOICES.fuel) })
     .optional(),
 });
 
@@ -37,6 +52,6 @@ export type Aircraft = z.infer<typeof aircraftSchema>;
 export type Station = Aircraft['stations'][number];
 export type EnvelopePoint = Aircraft['envelope'][number];
 export type LoadingScenario = z.infer<typeof scenarioSchema>;
-export type Load = Pick<LoadingScenario, 'weights' | 'fuelGal'>;
+export type Load = Pick<LoadingScenario, 'weights' | 'fuelGal' | 'burnGal'>;
 /** A load as it is typed. */
 export type LoadFields = NonNullable<LoadingScenario['unfinished']>;

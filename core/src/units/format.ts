@@ -35,6 +35,12 @@ export const formatWindSpeed = (knots: number, { wind }: Units, decimals = 0): s
 export const formatTemperature = (celsius: number, { temperature }: Units, decimals = 0): string =>
   `${formatNumber(fromBaseUnit(celsius, temperature), decimals)} ${temperature}`;
 
+export const formatWeight = (pounds: number, { weight }: Units, decimals = 2): string =>
+  `${formatNumber(fromBaseUnit(pounds, weight), decimals)} ${weight}`;
+
+export const formatFuel = (gallons: number, { fuel }: Units, decimals = 1): string =>
+  `${formatNumber(fromBaseUnit(gallons, fuel), decimals)} ${fuel}`;
+
 export const formatPressure = (inHg: number, { pressure }: Units): string =>
   pressure === 'hPa'
     ? `${Math.round(fromBaseUnit(inHg, pressure))} hPa`

@@ -2,6 +2,8 @@ export const METRES_PER_FOOT = 0.3048;
 export const METRES_PER_STATUTE_MILE = 1609.344;
 export const METRES_PER_NAUTICAL_MILE = 1852;
 export const HPA_PER_INHG = 33.8639;
+export const POUNDS_PER_KILOGRAM = 2.20462262;
+export const GALLONS_PER_LITRE = 0.264172052;
 
 export const UNIT_CHOICES = {
   /** Up and down: cloud, altitudes, elevations. */
@@ -12,6 +14,8 @@ export const UNIT_CHOICES = {
   wind: ['kt', 'mph', 'km/h'],
   temperature: ['°C', '°F'],
   pressure: ['inHg', 'hPa'],
+  weight: ['lb', 'kg'],
+  fuel: ['gal', 'L'],
 } as const;
 
 export type Quantity = keyof typeof UNIT_CHOICES;
@@ -25,6 +29,8 @@ export const BASE_UNITS: Units = {
   wind: 'kt',
   temperature: '°C',
   pressure: 'inHg',
+  weight: 'lb',
+  fuel: 'gal',
 };
 
 /** How values are written for the pilot. */
@@ -48,6 +54,10 @@ const PER_BASE_UNIT: Record<Units[Quantity], number> = {
   '°F': 1.8,
   inHg: 1,
   hPa: HPA_PER_INHG,
+  lb: 1,
+  kg: 1 / POUNDS_PER_KILOGRAM,
+  gal: 1,
+  L: 1 / GALLONS_PER_LITRE,
 };
 
 const zeroOf = (unit: Units[Quantity]) => (unit === '°F' ? 32 : 0);

@@ -35,3 +35,14 @@ it('keeps the check on a moved item, but not on a reworded or removed one', () =
   };
   expect(checksAfterEdit(checklist, edited, ['fuel', 'oil', 'flaps'])).toEqual(['oil']);
 });
+
+it('refuses two phases of one name, which would become one', () => {
+  const phase = (name) => ({ name, items: [{ id: name, text: 'Brakes' }] });
+  const { error } = checklistForm.safeParse({
+    name: 'Normal',
+    phases: ['Taxi', 'Run-up', 'taxi '].map(phase),
+  });
+  expect(error.issues).toMatchObject([
+    { path: ['phases', 2, 'name'], message: 'Another phase has this name.' },
+  ]);
+});

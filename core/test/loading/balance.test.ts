@@ -160,10 +160,10 @@ describe('forms', () => {
   const problems = (result) =>
     result.error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
   const withEnvelope = (envelope) =>
-    aircraftForm.safeParse(aircraftFields({ ...TRAINER, envelope }));
+    aircraftForm().safeParse(aircraftFields({ ...TRAINER, envelope }));
 
   it('gives back the aircraft that it was filled from', () => {
-    expect({ id: TRAINER.id, ...aircraftForm.parse(aircraftFields(TRAINER)) }).toEqual(TRAINER);
+    expect({ id: TRAINER.id, ...aircraftForm().parse(aircraftFields(TRAINER)) }).toEqual(TRAINER);
   });
 
   it('reads numbers as people type them', () => {
@@ -173,7 +173,7 @@ describe('forms', () => {
       emptyWeightLb: '1,250',
       fuelBurnGph: '8,5',
     };
-    expect(aircraftForm.parse(typed)).toMatchObject({
+    expect(aircraftForm().parse(typed)).toMatchObject({
       tail: 'N1',
       emptyWeightLb: 1250,
       fuelBurnGph: 8.5,
@@ -181,7 +181,7 @@ describe('forms', () => {
   });
 
   it('names each blank field of a new aircraft', () => {
-    expect(problems(aircraftForm.safeParse(aircraftFields()))).toHaveLength(16);
+    expect(problems(aircraftForm().safeParse(aircraftFields()))).toHaveLength(16);
   });
 
   it('accepts an outline that is closed by repeating its first corner', () => {

@@ -3,7 +3,11 @@ import { loadFields, loadForm, loadOf, applyLoadFields } from '../../src/loading
 import { TRAINER } from './trainer';
 
 const empty = { id: 'a', aircraftId: TRAINER.id, name: '', weights: {}, fuelGal: 0 };
-const typed = (bags, fuelGal = '') => ({ weights: { front: '340', rear: '', bags }, fuelGal });
+const typed = (bags, fuelGal = '') => ({
+  weights: { front: '340', rear: '', bags },
+  fuelGal,
+  burnGal: '',
+});
 const afterTyping = (...steps) =>
   steps.reduce((saved, bags) => applyLoadFields(TRAINER, saved, typed(bags)), empty);
 

@@ -1,11 +1,20 @@
 import {
   MAX_CORNERS,
+  MAX_SHARED_LIMITS,
   MAX_STATIONS,
+  startsAboveEmptyWeight,
   type Aircraft,
   type AircraftFields,
 } from '@preflight/core/loading';
 import Plus from 'lucide-react-native/icons/plus';
-import { useFieldArray, useFormState, type Control, type FieldPath } from 'react-hook-form';
+import {
+  Controller,
+  useFieldArray,
+  useFormState,
+  useWatch,
+  type Control,
+  type FieldPath,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import uuid from 'react-native-uuid';
@@ -14,10 +23,14 @@ import { FieldGroup, ListError } from '@components/common/FieldGroup';
 import { FormField } from '@components/common/FormField';
 import { Column } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
+import { Strip } from '@components/common/Strip';
+import { ToggleRow } from '@components/common/ToggleRow';
 import { Note } from '@components/common/Txt';
 
 interface Props {
   control: Control<AircraftFields, unknown, Omit<Aircraft, 'id'>>;
+  /** The unit. */
+  weight: string;
 }
 
 /** An arm ahead of the datum needs a minus sign. */
@@ -34,7 +47,7 @@ export const figureFields =
     />
   );
 
-export const StationFields = ({ control }: Props) => {
+export const StationFields = ({ control, weight }: Props) => {
   const { t } = useTranslation('aircraft', { keyPrefix: 'form' });
   const figure = figureFields(control);
   const list = useFieldArray({ control, name: 'stations' });
@@ -47,7 +60,7 @@ export const StationFields = ({ control }: Props) => {
             <FormField control={control} name={`stations.${index}.name`} label={t('name')} />
           </Column>
           {figure(`stations.${index}.armIn`, t('arm'), 'in')}
-          {figure(`stations.${index}.maxLb`, t('maxLb'), 'lb')}
+          {figure(`stations.${index}.maxLb`, t('maxLb'), weight)}
         </FieldGroup>
       ))}
       <Button
@@ -61,21 +74,75 @@ export const StationFields = ({ control }: Props) => {
   );
 };
 
-export const EnvelopeFields = ({ control }: Props) => {
+export const SharedLimitFields = ({ control, weight }: Props) => {
+  const { t } = useTranslation('aircraft', { keyPrefix: 'form' });
+  const list = useFieldArray({ control, name: 'sharedLimits' });
+  const stations = useWatch({ control, name: 'stations' });
+  if (stations.length < 2 && list.fields.length === 0) return null;
+  return (
+    <Panel title={t('sharedLimits')}>
+      <Note>{t('sharedLimitsHint')}</Note>
+      {list.fields.map(({ id }, index) => (
+        <FieldGroup
+          key={id}
+          name={t('sharedLimit', { number: index + 1 })}
+          index={index}
+          list={list}>
+          <Controller
+            control={control}
+            name={`sharedLimits.${index}.stationIds`}
+            render={({ field: { value, onChange } }) => (
+              <Column gap="none" style={styles.wholeLine}>
+                {stations.map((station, place) => (
+                  <ToggleRow
+                    key={station.id}
+                    title={station.name || t('station', { number: place + 1 })}
+                    value={value.includes(station.id)}
+                    onChange={(isIn) =>
+                      onChange(
+                        isIn
+                          ? [...value, station.id]
+                          : value.filter((other) => other !== station.id)
+                      )
+                    }
+                  />
+                ))}
+              </Column>
+            )}
+          />
+          {figureFields(control)(`sharedLimits.${index}.maxLb`, t('together'), weight)}
+        </FieldGroup>
+      ))}
+      <Button
+        kind="outlined"
+        icon={Plus}
+        label={t('addSharedLimit')}
+        disabled={list.fields.length >= MAX_SHARED_LIMITS}
+        onPress={() => list.append({ stationIds: [], maxLb: '' }, { shouldFocus: false })}
+      />
+    </Panel>
+  );
+};
+
+export const EnvelopeFields = ({ control, weight }: Props) => {
   const { t } = useTranslation('aircraft', { keyPrefix: 'form' });
   const figure = figureFields(control);
   const list = useFieldArray({ control, name: 'envelope' });
   const { errors } = useFormState({ control, name: 'envelope' });
+  const [corners, emptyWeight] = useWatch({ control, name: ['envelope', 'emptyWeightLb'] });
   return (
     <Panel title={t('envelope')}>
       <Note>{t('envelopeHint')}</Note>
       {list.fields.map(({ id }, index) => (
         <FieldGroup key={id} name={t('corner', { number: index + 1 })} index={index} list={list}>
           {figure(`envelope.${index}.armIn`, t('arm'), 'in')}
-          {figure(`envelope.${index}.weightLb`, t('weight'), 'lb')}
+          {figure(`envelope.${index}.weightLb`, t('weight'), weight)}
         </FieldGroup>
       ))}
       <ListError error={errors.envelope} />
+      {startsAboveEmptyWeight(corners, emptyWeight) && (
+        <Strip tone="amber" text={t('envelopeTooHigh')} />
+      )}
       <Button
         kind="outlined"
         icon={Plus}

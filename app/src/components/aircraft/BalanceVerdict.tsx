@@ -1,17 +1,20 @@
-import type { Balance } from '@preflight/core/loading';
-import { formatNumber } from '@preflight/core/units';
+import type { Balance, BalancePoint } from '@preflight/core/loading';
+import { formatNumber, formatWeight } from '@preflight/core/units';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@components/common/Badge';
 import { Row } from '@components/common/Layout';
 import { Strip } from '@components/common/Strip';
 import { Txt } from '@components/common/Txt';
+import { useAppSelector } from '@store/hooks';
+import { selectUnits } from '@store/settings';
 
 export function useBalanceText() {
   const { t } = useTranslation('aircraft');
+  const units = useAppSelector(selectUnits);
   return {
     verdictOf: ({ withinLimits }: Balance) => t(withinLimits ? 'within' : 'out'),
-    pointOf: ({ weightLb, cgIn }: Balance) =>
-      t('point', { weight: formatNumber(weightLb, 2), cg: formatNumber(cgIn, 2) }),
+    pointOf: ({ weightLb, cgIn }: BalancePoint) =>
+      t('point', { weight: formatWeight(weightLb, units), cg: formatNumber(cgIn, 2) }),
   };
 }
 

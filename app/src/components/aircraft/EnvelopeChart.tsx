@@ -1,6 +1,14 @@
-import type { Aircraft, Balance } from '@preflight/core/loading';
-import { formatNumber } from '@preflight/core/units';
-import { Canvas, Circle, DashPathEffect, Line, Path } from '@shopify/react-native-skia';
+import type { Aircraft, Balance, BalancePoint } from '@preflight/core/loading';
+import { formatNumber, fromBaseUnit, toBaseUnit } from '@preflight/core/units';
+import {
+  Canvas,
+  Circle,
+  DashPathEffect,
+  Group,
+  Line,
+  Path,
+  Rect,
+} from '@shopify/react-native-skia';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +16,8 @@ import { themedStyles, useTheme } from '@assets/theme';
 import { space, textVariants } from '@assets/tokens';
 import { Column, Row } from '@components/common/Layout';
 import { Txt } from '@components/common/Txt';
+import { useAppSelector } from '@store/hooks';
+import { selectUnits } from '@store/settings';
 import { toneOf, useBalanceText } from './BalanceVerdict';
 import { chartAxis } from './chartAxis';
 
@@ -29,24 +39,30 @@ export const EnvelopeChart = ({ aircraft: { envelope, maxGrossLb }, balance, wha
   const { colors, tones, scale } = useTheme();
   const { verdictOf, pointOf } = useBalanceText();
   const styles = useStyles();
+  const unit = useAppSelector(selectUnits).weight;
   const [width, setWidth] = useState(0);
 
   const plotted = [balance, whatIf].filter((point) => point !== undefined);
+  const points = plotted.flatMap((point) => [point, point.landing ?? point]);
   const arms = chartAxis(
-    [...envelope.map(([arm]) => arm), ...plotted.map(({ cgIn }) => cgIn)],
+    [...envelope.map(([arm]) => arm), ...points.map(({ cgIn }) => cgIn)],
     Math.max(4, Math.floor(8 / scale))
   );
   const weights = chartAxis(
-    [maxGrossLb, ...envelope.map(([, lb]) => lb), ...plotted.map(({ weightLb }) => weightLb)],
+    [maxGrossLb, ...envelope.map(([, lb]) => lb), ...points.map(({ weightLb }) => weightLb)].map(
+      (lb) => fromBaseUnit(lb, unit)
+    ),
     7
   );
   const x = (arm: number) => arms.shareOf(arm) * width;
-  const y = (weight: number) => (1 - weights.shareOf(weight)) * HEIGHT;
+  const y = (weight: number) => (1 - weights.shareOf(fromBaseUnit(weight, unit))) * HEIGHT;
   const across = (weight: number) => ({
     p1: { x: 0, y: y(weight) },
     p2: { x: width, y: y(weight) },
   });
   const upright = (arm: number) => ({ p1: { x: x(arm), y: 0 }, p2: { x: x(arm), y: HEIGHT } });
+  const gridWeights = weights.ticks.map((tick) => toBaseUnit(tick, unit));
+  const at = ({ cgIn, weightLb }: BalancePoint) => ({ x: x(cgIn), y: y(weightLb) });
   const mark = (point: Balance) => ({
     cx: x(point.cgIn),
     cy: y(point.weightLb),
@@ -66,7 +82,7 @@ export const EnvelopeChart = ({ aircraft: { envelope, maxGrossLb }, balance, wha
               variant="caption"
               ink="secondary"
               numberOfLines={1}
-              style={[styles.weight, { top: y(tick) }]}>
+              style={[styles.weight, { top: y(toBaseUnit(tick, unit)) }]}>
               {formatNumber(tick, 1)}
             </Txt>
           ))}
@@ -78,13 +94,22 @@ export const EnvelopeChart = ({ aircraft: { envelope, maxGrossLb }, balance, wha
             {width > 0 && (
               <Canvas style={{ width, height: HEIGHT }}>
                 <Path path={outline} color={colors.selected} />
-                {[...weights.ticks.map(across), ...arms.ticks.map(upright)].map((ends, index) => (
+                {[...gridWeights.map(across), ...arms.ticks.map(upright)].map((ends, index) => (
                   <Line key={index} {...ends} color={colors.chartGrid} strokeWidth={1} />
                 ))}
                 <Line {...across(maxGrossLb)} color={colors.secondary} strokeWidth={1}>
                   <DashPathEffect intervals={[5, 4]} />
                 </Line>
                 <Path path={outline} color={colors.chartLine} style="stroke" strokeWidth={2} />
+                {plotted.map(
+                  ({ landing, ...takeoff }, index) =>
+                    landing && (
+                      <Group key={index} color={mark(takeoff).color}>
+                        <Line p1={at(takeoff)} p2={at(landing)} strokeWidth={2} />
+                        <Rect x={at(landing).x - 4} y={at(landing).y - 4} width={8} height={8} />
+                      </Group>
+                    )
+                )}
                 {balance && <Circle {...mark(balance)} r={6} />}
                 {whatIf && <Circle {...mark(whatIf)} r={9} style="stroke" strokeWidth={3} />}
               </Canvas>
@@ -103,7 +128,8 @@ export const EnvelopeChart = ({ aircraft: { envelope, maxGrossLb }, balance, wha
         </View>
       </Row>
       <Txt variant="caption" ink="secondary" centred>
-        {t('chart.axes')}
+        {t('chart.axes', { unit })}
+        {plotted.some(({ landing }) => landing) && ` ${t('chart.landing')}`}
       </Txt>
     </Column>
   );

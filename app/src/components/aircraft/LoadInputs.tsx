@@ -1,14 +1,17 @@
-import { FUEL_LB_PER_GAL, type Aircraft } from '@preflight/core/loading';
-import { formatNumber } from '@preflight/core/units';
+import { FUEL_LB_PER_GAL, shownIn, type Aircraft } from '@preflight/core/loading';
+import { formatNumber, formatWeight, toBaseUnit } from '@preflight/core/units';
 import { useTranslation } from 'react-i18next';
 import { Field } from '@components/common/Field';
 import { Row } from '@components/common/Layout';
+import { useAppSelector } from '@store/hooks';
+import { selectUnits } from '@store/settings';
 import type { LoadEditor } from './useLoadEditor';
 
 const AMOUNT = { half: true, keyboardType: 'decimal-pad', placeholder: '0' } as const;
 
 export const LoadInputs = ({ aircraft, editor }: { aircraft: Aircraft; editor: LoadEditor }) => {
   const { t } = useTranslation('aircraft');
+  const units = useAppSelector(selectUnits);
   return (
     <Row wrap gap="m">
       {aircraft.stations.map(({ id, name, maxLb }) => (
@@ -16,8 +19,12 @@ export const LoadInputs = ({ aircraft, editor }: { aircraft: Aircraft; editor: L
           key={id}
           {...AMOUNT}
           label={name}
-          unit="lb"
-          hint={maxLb === undefined ? undefined : t('upTo', { limit: formatNumber(maxLb, 2) })}
+          unit={units.weight}
+          hint={
+            maxLb === undefined
+              ? undefined
+              : t('upTo', { limit: formatNumber(shownIn(units.weight, maxLb), 2) })
+          }
           value={editor.fields.weights[id]}
           error={editor.errorOf(id)}
           onChangeText={(text) => editor.setWeight(id, text)}
@@ -26,14 +33,23 @@ export const LoadInputs = ({ aircraft, editor }: { aircraft: Aircraft; editor: L
       <Field
         {...AMOUNT}
         label={t('fuel')}
-        unit="gal"
+        unit={units.fuel}
         hint={t('fuelHint', {
-          limit: formatNumber(aircraft.fuelCapacityGal, 2),
-          density: FUEL_LB_PER_GAL,
+          limit: formatNumber(shownIn(units.fuel, aircraft.fuelCapacityGal), 2),
+          density: formatWeight(FUEL_LB_PER_GAL * toBaseUnit(1, units.fuel), units),
         })}
         value={editor.fields.fuelGal}
         error={editor.errorOf('fuelGal')}
-        onChangeText={editor.setFuel}
+        onChangeText={(fuelGal) => editor.change({ fuelGal })}
+      />
+      <Field
+        {...AMOUNT}
+        label={t('burn')}
+        unit={units.fuel}
+        hint={t('burnHint')}
+        value={editor.fields.burnGal}
+        error={editor.errorOf('burnGal')}
+        onChangeText={(burnGal) => editor.change({ burnGal })}
       />
     </Row>
   );

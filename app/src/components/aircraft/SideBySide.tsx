@@ -1,10 +1,11 @@
-import type { Aircraft, Balance, Load } from '@preflight/core/loading';
-import { formatNumber } from '@preflight/core/units';
+import type { Aircraft, Balance, Load, LoadUnit } from '@preflight/core/loading';
+import { formatNumber, fromBaseUnit } from '@preflight/core/units';
 import { useTranslation } from 'react-i18next';
-import { themedStyles, type Ink } from '@assets/theme';
-import { Column, Divider, Row } from '@components/common/Layout';
-import { Note, Txt } from '@components/common/Txt';
+import { Column, Divider } from '@components/common/Layout';
+import { useAppSelector } from '@store/hooks';
+import { selectUnits } from '@store/settings';
 import { toneOf, useBalanceText } from './BalanceVerdict';
+import { FigureLine, type Cell } from './FigureLine';
 
 interface Side {
   name: string;
@@ -13,42 +14,18 @@ interface Side {
   balance?: Balance;
 }
 
-interface Cell {
-  text: string;
-  ink?: Ink;
-  bold?: boolean;
-}
-
-const Line = ({ name, cells }: { name: string; cells: Cell[] }) => {
-  const styles = useStyles();
-  return (
-    <Row wrap accessible style={styles.line}>
-      <Note style={styles.name}>{name}</Note>
-      <Row top style={styles.cells}>
-        {cells.map(({ text, ink, bold }, index) => (
-          <Txt
-            key={index}
-            fill
-            variant="small"
-            ink={ink}
-            weight={bold ? 'bold' : 'regular'}
-            style={styles.cell}>
-            {text}
-          </Txt>
-        ))}
-      </Row>
-    </Row>
-  );
-};
-
 /** Two loadings in two columns. What differs in the second is bold. */
 export const SideBySide = ({ aircraft, sides }: { aircraft: Aircraft; sides: [Side, Side] }) => {
   const { t } = useTranslation(['aircraft', 'common']);
   const { verdictOf } = useBalanceText();
+  const { weight, fuel } = useAppSelector(selectUnits);
 
-  const amounts = (unit: string, amountOf: (side: Side) => number | undefined): Cell[] =>
+  const amounts = (unit: LoadUnit | 'in', amountOf: (side: Side) => number | undefined): Cell[] =>
     sides.map(amountOf).map((amount, _index, [first]) => ({
-      text: amount === undefined ? t('common:missing') : `${formatNumber(amount, 2)} ${unit}`,
+      text:
+        amount === undefined
+          ? t('common:missing')
+          : `${formatNumber(unit === 'in' ? amount : fromBaseUnit(amount, unit), 2)} ${unit}`,
       bold: amount !== first,
     }));
   const headings = sides.map(({ name }, index): Cell => ({
@@ -64,27 +41,32 @@ export const SideBySide = ({ aircraft, sides }: { aircraft: Aircraft; sides: [Si
 
   return (
     <Column gap="s" testID="side-by-side">
-      <Line name="" cells={headings} />
+      <FigureLine name="" cells={headings} />
       <Divider />
       {aircraft.stations.map(({ id, name }) => (
-        <Line
+        <FigureLine
           key={id}
           name={name}
-          cells={amounts('lb', ({ load }) => load && (load.weights[id] ?? 0))}
+          cells={amounts(weight, ({ load }) => load && (load.weights[id] ?? 0))}
         />
       ))}
-      <Line name={t('fuel')} cells={amounts('gal', ({ load }) => load?.fuelGal)} />
+      <FigureLine name={t('fuel')} cells={amounts(fuel, ({ load }) => load?.fuelGal)} />
       <Divider />
-      <Line name={t('weight')} cells={amounts('lb', ({ balance }) => balance?.weightLb)} />
-      <Line name={t('cg')} cells={amounts('in', ({ balance }) => balance?.cgIn)} />
-      <Line name="" cells={verdicts} />
+      <FigureLine name={t('weight')} cells={amounts(weight, ({ balance }) => balance?.weightLb)} />
+      <FigureLine name={t('cg')} cells={amounts('in', ({ balance }) => balance?.cgIn)} />
+      {sides.some(({ balance }) => balance?.landing) && (
+        <>
+          <FigureLine
+            name={t('landingWeight')}
+            cells={amounts(weight, ({ balance }) => balance?.landing?.weightLb)}
+          />
+          <FigureLine
+            name={t('landingCg')}
+            cells={amounts('in', ({ balance }) => balance?.landing?.cgIn)}
+          />
+        </>
+      )}
+      <FigureLine name="" cells={verdicts} />
     </Column>
   );
 };
-
-const useStyles = themedStyles(({ scale }) => ({
-  line: { rowGap: 0 },
-  name: { flexGrow: 1, flexBasis: 70 * scale },
-  cells: { flexGrow: 2, flexShrink: 1, flexBasis: 180 * scale },
-  cell: { textAlign: 'right' },
-}));

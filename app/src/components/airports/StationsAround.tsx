@@ -13,6 +13,7 @@ import { callBackend } from '@network/backend';
 import { useAppSelector } from '@store/hooks';
 import { selectUnits } from '@store/settings';
 import { useFetch } from '@store/useRefresh';
+import { DirectoryStations } from './DirectoryStations';
 import { StationRow } from './StationRow';
 
 /** The stations around one point. Give it a new `key` for another point. */
@@ -49,6 +50,7 @@ export const StationsAround = ({
       {!failed && stations?.length === 0 && (
         <EmptyState icon={RadioTower} title={t('nearby.none')} text={t('nearby.noneHint')} />
       )}
+      {failed && !stations?.length && <DirectoryStations title={title} centre={{ lat, lon }} />}
       {!!stations?.length && (
         <Panel flush title={title}>
           {stations.map((station) => (

@@ -51,7 +51,7 @@ export const PhaseFields = ({ control, index, phases }: Props) => {
                 label={label}
                 placeholder={label}
                 returnKeyType="next"
-                submitBehavior="submit"
+                wraps
                 onSubmitEditing={() => addItemAt(place + 1)}
               />
             </Column>

@@ -18,8 +18,13 @@ export interface FieldProps extends Omit<TextInputProps, 'style'> {
   after?: ReactNode;
   /** Shares a wrapping `Row` with other fields, and takes a whole line when text is large. */
   half?: boolean;
+  /** One line of text that wraps, and grows the box. Return submits it. */
+  wraps?: boolean;
   ref?: Ref<TextInput>;
 }
+
+// A phone goes by `submitBehavior`; the browser preview knows only `blurOnSubmit`.
+const WRAPPING = { multiline: true, submitBehavior: 'submit', blurOnSubmit: true } as const;
 
 export const Field = ({
   label,
@@ -30,6 +35,7 @@ export const Field = ({
   before,
   after,
   half,
+  wraps,
   onFocus,
   onBlur,
   ...input
@@ -57,6 +63,7 @@ export const Field = ({
               setFocused(false);
               onBlur?.(event);
             }}
+            {...(wraps && WRAPPING)}
             {...input}
           />
           {!!unit && (

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { themedStyles } from '@assets/theme';
+import { themedStyles, useTheme } from '@assets/theme';
 import { space, TOUCH_TARGET } from '@assets/tokens';
 import { Glyph } from './Glyph';
 import { Column, Row } from './Layout';
@@ -23,11 +23,13 @@ interface Props {
 
 export const ListRow = ({ title, detail, icon, aside, action, onPress, testID }: Props) => {
   const styles = useStyles();
+  // Large text needs the room, or a long word breaks in the middle.
+  const hasRoom = useTheme().scale < 1.5;
   const Body = onPress ? Tap : View;
   return (
     <Row gap="none" style={styles.row} testID={testID}>
       <Body style={styles.body} {...(onPress && { onPress })}>
-        {icon && <Glyph icon={icon} />}
+        {icon && hasRoom && <Glyph icon={icon} />}
         <Row fill wrap spread>
           <Column gap="none" style={styles.words}>
             <Txt weight="medium">{title}</Txt>

@@ -32,6 +32,8 @@ const settingsSchema = z.object({
     wind: z.enum(UNIT_CHOICES.wind),
     temperature: z.enum(UNIT_CHOICES.temperature),
     pressure: z.enum(UNIT_CHOICES.pressure),
+    weight: z.enum(UNIT_CHOICES.weight).default(BASE_UNITS.weight),
+    fuel: z.enum(UNIT_CHOICES.fuel).default(BASE_UNITS.fuel),
   }),
   /** Empty until the pilot sets their own. */
   minimumSets: z.array(minimumSetSchema),
