@@ -20,7 +20,7 @@ const STATE_AND_RESCUE = [
 ].join('|');
 const OTHER_CRAFT = [
   'HEL|HELIS?|HELICOPTERS?|ROTORCRAFT|ROTARY|GLD|GLIDERS?|SAILPLANES?|BALLOONS?|UAS|UAV|DRONES?|UNMANNED',
-  'ULM|ULTRA ?LIGHTS?|MICROLIGHTS?|JETS?|TURBOJETS?|FIGHTERS?',
+  'ULM|ULTRA ?LIGHTS?|MICROLIGHTS?|JETS?|TURBOJETS?|FIGHTERS?|VTOL|STOVL|V-?22|C-?1(?:7|30)|A3[0-8]0|A400M|B7[0-8]7|DASH 8|HEAVY',
   'SKED|SCHEDULED|COMMERCIAL|AIR CARRIERS?|ACR|AIRLINES?|CARGO|AG|AGRICULTURAL|AIR ?SHOW|PARTICIPA\\w+',
 ].join('|');
 const ON_THE_GROUND = 'TAX|TAX[IY]|TAX[IY]I?NG|XNG|CROSS(?:INGS?)?|TOW|TOWING|TWY|TAXIWAY';
@@ -37,11 +37,12 @@ const SPECIAL = unnegated(
   `${STATE_AND_RESCUE}|${OTHER_CRAFT}|${ON_THE_GROUND}|LOW APPROACH|MISSED`
 );
 const OTHERS = unnegated(`${STATE_AND_RESCUE}|${OTHER_CRAFT}|${OTHER_FLYING}|IFR|INSTRUMENT`);
+const KIND_OF_FLYING = anyWord(OTHER_FLYING);
 const OURS = anyWord(VISITORS, 'OTHERS?|OTHERWISE');
 export const ABOUT_FLYING = anyWord(LANDING, TAKEOFF, AIRPLANES, FLYING, VISITORS, 'LAND');
 
 const ALTERNATIVES =
-  /,(?!\d| [C-F]\b)| - | (?:AND\/OR|AND|OR|&) (?![C-F]\b|GO|RESCUE|GREATER|MORE|OVER|ABV|ABOVE|LARGER|HIGHER|LESS|BLW|BELOW|SMALLER|LOWER)|(?<=[A-Z]{3})\/(?=[A-Z]{3})/g;
+  /,(?!\d| [C-F]\b)| - | \(?EXC | (?:AND\/OR|AND|OR|&) (?![C-F]\b|GO|RESCUE|GREATER|MORE|OVER|ABV|ABOVE|LARGER|HIGHER|LESS|BLW|BELOW|SMALLER|LOWER)|(?<=[A-Z]{3})\/(?=[A-Z]{3})/g;
 const EITHER_RULES =
   /\b(?:IFR(?:\/|, | AND | OR )VFR|VFR(?:\/|, | AND | OR )IFR)\b(?: AND VFR\/N)?/g;
 
@@ -77,9 +78,9 @@ export const mentionsOthers = (text: string): boolean => OTHERS.test(text);
 export function namesOnlyOthers(who: string): boolean {
   const all = alternativesIn(who);
   const isOther = (one: string) => OTHERS.test(one) || namesOnlyLarge(one);
-  // "TRAINING APCH AND LDG": a bare movement after the first shares its kind.
+  // "REPEATED TKOF AND LDG": what follows a kind of flying is of that kind too.
   const sharesKind = (one: string) =>
-    /^\w+$/.test(one) && !OURS.test(one) && /\bTR|PRACT|FORMATION|REPEATED/.test(all[0] ?? '');
+    KIND_OF_FLYING.test(all[0] ?? '') && !OURS.test(one) && !/^ALL\b|\d/.test(one);
   return all.length > 0 && all.every((one, at) => isOther(one) || (at > 0 && sharesKind(one)));
 }
 

@@ -6,7 +6,7 @@ import { ABOUT_FLYING, alternativesIn, mentionsOthers } from './audience';
 import { AIRPORT, RUNWAY, UNUSABLE } from './rewording';
 import { subjectsOf, type Subject } from './subjects';
 import { PERMISSION, type Terms } from './terms';
-import { namesOtherThing } from './topics';
+import { isRoutine, namesOtherThing } from './topics';
 
 const ALLOWED = '(?:PERMITTED|ALLOWED|AUTH|AUTHORI[SZ]ED|APPROVED|ACCEPTED|ACCOMM?ODATED|POSSIBLE)';
 const OPEN = `(?:AVBL|AVAILABLE|OPN|OPEN|USE?ABLE|(?:TO BE |BE )?USED|${ALLOWED})`;
@@ -15,7 +15,8 @@ const OPEN = `(?:AVBL|AVAILABLE|OPN|OPEN|USE?ABLE|(?:TO BE |BE )?USED|${ALLOWED}
 const VERBS = {
   closed: 'CLSD|CLOSED',
   barred: `PROHIBITED|FORBIDDEN|SUSPENDED|BANNED|BARRED|DENIED|REFUSED|CEASED|EMBARGOED|OFF LIMITS|(?:NOT|NO LONGER|CAN ?NOT)(?: BE)? ${ALLOWED}|(?:CAN ?|MUST |SHALL |MAY )NOT BE USED`,
-  permission: `${PERMISSION}|NOW PRIVATE|PRIVATE USE ONLY|OFFICIAL BUSINESS ONLY|OBO`,
+  permission: PERMISSION,
+  private: 'NOW PRIVATE|PRIVATE USE ONLY|OFFICIAL BUSINESS ONLY|OBO',
   reserved: `(?:ONLY )?(?:RESTRICTED|RSTD|LTD|LIMITED|RESERVED)(?: ONLY| EXCLUSIVELY)? (?:TO|FOR)|ONLY ${OPEN}(?: TO| FOR| AS| BY)?|${OPEN} (?:ONLY|EXCLUSIVELY)(?: TO| FOR| AS| BY)?(?= .)`,
   only: 'ONLY',
   none: `NO(?! LONGER)|(?:DO|MUST|SHALL|MAY) NOT(?= USE| LAND| TAKE| DEP| OPERATE)|(?:UNABLE TO|CAN ?NOT) ACCEPT|NOT ACCEPTING`,
@@ -41,6 +42,8 @@ const FILLER = new RegExp(
   'g'
 );
 const EXCEPT = /\b(?:EXC|EXCEPT|EXCLUDING|UNLESS|OTHER THAN|WITHOUT(?= PPR| PRIOR))\b/;
+const OPEN_TO = new RegExp(`\\b${OPEN} (?:TO|FOR) `);
+const NO_TROUBLE = /^(?:IMPACT|EFFECT|CHANGE|RESTRICTIONS?|DELAYS?|LIMIT|FEES?)/;
 const MAX_SENTENCE_LENGTH = 400;
 
 /** The words that are left once the airport, runways and grammar are taken out. */
@@ -68,13 +71,14 @@ function clausesOf(sentence: string): string[] {
   return clauses;
 }
 
-/** "PARKING", but not "LANDING AND PARKING". */
+const wordCount = (text: string) => (text === '' ? 0 : text.split(' ').length);
+
+/** "PARKING" and "ENGINE RUNS FOR ALL ACFT", but not "LANDING AND PARKING". */
 function isAboutOtherThing(words: string): boolean {
-  const rest = alternativesIn(words).filter((one) => !namesOtherThing(one));
-  return (
-    namesOtherThing(words) &&
-    !rest.some((one) => ABOUT_FLYING.test(one) && one.split(' ').length < 4)
-  );
+  const [first = '', ...rest] = alternativesIn(words);
+  const isFlights = (one: string) => isFlying(one) && !namesOtherThing(one);
+  if (isFlights(first) || (wordCount(words) <= 6 && rest.some(isFlights))) return false;
+  return namesOtherThing(words) || isRoutine(first.split(' ', 4).join(' '));
 }
 
 /** The clause as the terms of a closure. Nothing when it limits something else. */
@@ -86,6 +90,8 @@ function termsFor(verb: Verb, before: string, after: string): Terms | undefined 
   switch (verb) {
     case 'closed':
       return undefined;
+    case 'private':
+      return { except: 'PPR' };
     case 'barred':
       return { to: both, except };
     case 'permission': {
@@ -96,31 +102,26 @@ function termsFor(verb: Verb, before: string, after: string): Terms | undefined 
       return isAboutTheForm ? undefined : { to: `${left} ${whom}`.trim(), except: 'PPR' };
     }
     case 'reserved':
+      if (/\bFULL STOP|REFUEL/.test(after)) return undefined;
       return {
         to: left,
         except: `${/^(?:\d|CODE)/.test(right) ? 'MAX ' : ''}${bare(after) || 'SOME'}`,
       };
     case 'only': {
-      const allowed = `${left} ${bare(after)}`.trim();
+      const [to, allowed] = right === '' ? ['', left] : [left, bare(after)];
       const isTaxiing = /^(?:A )?(?:TAX|TWY)\w*(?: OPS)?$/.test(allowed);
-      if (!isTaxiing && namesOtherThing(allowed)) return undefined;
-      return isTaxiing ||
-        ABOUT_FLYING.test(allowed) ||
-        mentionsOthers(allowed) ||
-        /\bDAY/.test(allowed)
-        ? { except: allowed }
+      const namesWho = ABOUT_FLYING.test(allowed) || mentionsOthers(allowed) || /\bDAY/.test(allowed);
+      const isLimit = OPEN_TO.test(before) || (namesWho && wordCount(left) <= 6);
+      return isTaxiing || (isLimit && !namesOtherThing(allowed) && !/\bFULL STOP/.test(allowed))
+        ? { to, except: allowed }
         : undefined;
     }
     case 'none': {
-      const isBan =
-        right === ''
-          ? !/^ ?$/.test(stated) && /USE|ACCEPT/.test(stated)
-          : ABOUT_FLYING.test(right.split(' ', 3).join(' ')) ||
-            mentionsOthers(right.split(' ', 2).join(' '));
-      return isBan &&
-        !namesOtherThing(left) &&
-        !/^(?:IMPACT|EFFECT|CHANGE|RESTRICTIONS?|DELAYS?|LIMIT)/.test(right)
-        ? { to: right, except, proviso: left && !ABOUT_FLYING.test(left) ? left : undefined }
+      const head = right.split(' ', 3).join(' ');
+      const namesWho = ABOUT_FLYING.test(head) || mentionsOthers(head);
+      const isBan = right === '' ? /USE|ACCEPT/.test(stated) : namesWho && !NO_TROUBLE.test(head);
+      return isBan && wordCount(left) <= 2 && !namesOtherThing(left)
+        ? { to: right, except, proviso: left || undefined }
         : undefined;
     }
     case 'out':
@@ -130,7 +131,7 @@ function termsFor(verb: Verb, before: string, after: string): Terms | undefined 
         left === ''
           ? /\w/.test(before) || right === ''
           : isFlying(left) || /^(?:PISTE|PISTA|AERODROM\w*)\b/.test(left);
-      return isOfTheField ? { to: both, proviso: 'UNCLEAR' } : undefined;
+      return isOfTheField ? { to: left, proviso: 'UNCLEAR' } : undefined;
     }
   }
 }
@@ -163,8 +164,7 @@ function banIn(clause: string, { implied, isAside }: BanContext): Closure[] {
   const named = matchesIn(naming, FIELD).flatMap((match) => subjectsOf(match[1] ?? ''));
   const runways = named.filter(({ subject }) => subject === 'runway');
   const { to = '' } = terms;
-  const namesFlights =
-    ABOUT_FLYING.test(to) || (verb === 'only' && ABOUT_FLYING.test(terms.except ?? ''));
+  const namesFlights = isFlying(to) || (verb === 'only' && isFlying(terms.except ?? ''));
   const isOfTheField = named.length > 0 && (to === '' || namesFlights);
   if (isAside && !isOfTheField && !(namesFlights && implied.length > 0)) return [];
 

@@ -9,7 +9,7 @@ import { rewriteAsClosure } from './rewording';
 import { CLOSED, MAX_CLAUSE_LENGTH, saysClosed, statementsIn, type Statement } from './statements';
 import { isTaxiwayOrApron, nounsIn, subjectsOf, type Subject } from './subjects';
 import { termsOf, TIME_WORDS, EXCEPTION_WORDS, type Terms } from './terms';
-import { isRoutine, namesOtherThing } from './topics';
+import { isRoutine } from './topics';
 
 /** The period in "N. SIDE" does not end a sentence; the one in "U/S." or "TWY E." does. */
 const SENTENCE_END =
@@ -160,7 +160,7 @@ const MAX_SENTENCES = 200;
 
 function readSentences(body: string, context: Context): Closure[] {
   const { qCode, topic } = context;
-  const onlyIfClosed = topic === 'equipment' || /^(?:OBST|SVC) |^TRIGGER/.test(body);
+  const onlyIfClosed = topic === 'equipment' || /^(?:OBST|SVC) |^TRIGGER|^.{0,120} AIP SUP .{0,12}SUBJECT/.test(body);
   if (onlyIfClosed && !saysClosed(body)) return [];
   const sentences = body.includes('.') || body.includes(';') ? splitOn(body, SENTENCE_END) : [body];
   const opening = sentences[0]?.slice(0, MAX_CLAUSE_LENGTH) ?? '';
@@ -179,7 +179,7 @@ function readSentences(body: string, context: Context): Closure[] {
             : impliedByNotice(opening, context),
         isAside:
           topic !== 'field' ||
-          (at > 0 && (closures.length > 0 || namesOtherThing(opening) || mentionsOthers(opening))),
+          (at > 0 && (closures.length > 0 || isRoutine(opening) || mentionsOthers(opening))),
       }));
       found.push(...bans);
     }
@@ -202,12 +202,12 @@ export function readClosures(body: string, context: Context): Closure[] {
     return agrees ? closures : [...closures, unreadClosure('airport')];
   }
   const opening = body.slice(0, MAX_CLAUSE_LENGTH);
-  const isUnderstood =
-    closures.length > 0 ||
-    (!qCode.endsWith('LC') &&
-      (isReport || isRoutine(opening) || mentionsOthers(opening) || readOutage(body)));
+  const subject = textBefore(opening, /\bEXC/);
+  const isUnderstood = qCode.endsWith('LC')
+    ? closures.some((one) => one.subject !== 'facility' || /STRIP|RWY/.test(one.what))
+    : closures.length > 0 || isReport || isRoutine(subject) || mentionsOthers(subject) || readOutage(body);
   if (isUnderstood) return closures;
-  if (qCode.endsWith('LC') || /A[SUW]$/.test(qCode)) return [unreadClosure()];
+  if (qCode.endsWith('LC') || /A[SUW]$/.test(qCode)) return [...closures, unreadClosure()];
   return impliedByNotice(opening, context).map(({ subject, runwayEnds, what }) => ({
     ...unreadClosure(subject),
     runwayEnds,

@@ -4,10 +4,10 @@ import { readSchedule } from '../schedule/read';
 import type { Closure } from '../types';
 
 const OPERATING = '(?:OPR|OPS|OPN|OPERAT(?:ING|IONAL|IONS?)|OPENING|SER|SVC|SERVICE|WORKING)';
-const HOURS = '(?:HRS?|HOURS)';
+const HOURS = '(?:HRS?|HOURS|SKED)';
 /** "AD OPR HR", "AERODROME HOURS OF SERVICE", "OPENING HOURS AD", "AD OPN". */
 const HEADING = new RegExp(
-  `\\b(?:AD AP|AD|AP|AERODROME|AIRPORT|AIRFIELD)(?:/(?:CONTROL )?TOWER| AND ATCT?)?(?: MODIFIED)?(?:(?: ${OPERATING})? ${HOURS}\\b|(?: IS)? (?:OPN|OPEN)(?= (?:ONLY )?(?:\\d{4}|DLY|DAILY|MON|TUE|WED|THU|FRI|SAT|SUN)))` +
+  `\\b(?:AD AP|AD|AP|AERODROME|AIRPORT|AIRFIELD)(?:/(?:CONTROL )?TOWER| AND ATCT?)?(?: MODIFIED| OPERATOR| ADMINISTRATION)?(?:(?: ${OPERATING})? ${HOURS}\\b|(?: IS)? (?:OPN|OPEN)(?= (?:ONLY )?(?:\\d{4}|DLY|DAILY|MON|TUE|WED|THU|FRI|SAT|SUN)))` +
     `|^(?:REVISED |NEW |CHANGE (?:IN|TO|OF) )?(?:${OPERATING} ${HOURS}|${HOURS} OF ${OPERATING})(?=:? (?:OF |1\\. )?AD\\b|:? (?:\\d{4}|DLY|DAILY|MON))`
 );
 const DAY = `(?:${WEEKDAYS.map((day) => day.slice(0, 3)).join('|')})[A-Z]*`;
@@ -20,7 +20,7 @@ const TIMETABLE = new RegExp(
   String.raw`\b(?:(?:${DAYS}|${WINDOW.source}|CLSD|CLOSED)[-,.: ]*){1,80}`,
   'g'
 );
-const SHUT_DAYS = new RegExp(`${DAYS}{1,8}(?:CLSD|CLOSED)`, 'g');
+const SHUT_DAYS = new RegExp(`\\b${DAYS}{1,8}(?:CLSD|CLOSED)`, 'g');
 /** Summer times in brackets, the old hours, and the dates between which the new ones hold. */
 const ASIDE =
   /\([^()]*\)|\bFROM \d{4}-\d{4} TO\b|\b(?:FROM|FM) [\d/]{4,10} (?:TILL?|-) [\d/]{4,10}|\bIN [A-Z]{3}:|,? HOL\b/g;

@@ -40,6 +40,7 @@ export function readUnlitRunways(body: string, qCode: string): RunwayScope | und
   if (!isCoded && !/LGT|LIGHT|[EI]RL|REDL|PCL|ARCAL|UNLIT/.test(body)) return undefined;
   const dark = body.split('. ', 20).find((sentence) => {
     const bare = sentence.replace(RUNWAYS, 'RWY').replace(/ AND (?:ALL )?TWYS?\b/, '');
+    if (/\bPCL .*\b(?:PAPI|VASI|REIL|ALS|MALSR)\b/.test(bare) && !/REDL|IRL/.test(bare)) return false;
     if (STILL_LIT.test(bare.replace(/\bPCL .*?(?= U\/S)/, 'PCL'))) return false;
     if (
       /^(?:RWY (?:UNLIT|UNLIGHTED|NOT LGTD)|NO (?:RWY|RUNWAY) (?:EDGE )?(?:LGT|LIGHT))/.test(bare)
