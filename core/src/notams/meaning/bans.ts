@@ -22,7 +22,7 @@ const VERBS = {
   none: `NO(?! LONGER)|(?:DO|MUST|SHALL|MAY) NOT(?= USE| LAND| TAKE| DEP| OPERATE)|(?:UNABLE TO|CAN ?NOT) ACCEPT|NOT ACCEPTING`,
   out: UNUSABLE,
   // Restrictive, but too loose to judge. Other languages' words for closed are among them.
-  vague: `NOT(?! STD| STANDARD| LGTD| LIGHTED| AFFECTED| GROOVED| MARKED| VISIBLE| REPORTED| MNT| MONITORED)|CAN ?NOT|NO LONGER(?! CL)|OUT OF \\w+|UNSUITABLE|UNSAFE|DANGEROUS|HAZARDOUS|AVOID|IMPASSABLE|INACCESSIBLE|OCCUPIED|STOPPED|HALTED|AT OWN RISK|(?:RESTRICT|LIMIT)(?:ED|IONS?|ATIONS?)(?! ?:)|LTD|EMBARGO|BAN|RESERV[EA]\\w+|INTERDI\\w+|FERMEE?|CHIUS[AO]|CERRAD[AO]|GESPERRT`,
+  vague: `NOT(?! STD| STANDARD| LGTD| LIGHTED| AFFECTED| GROOVED| MARKED| VISIBLE| REPORTED| MNT| MONITORED)|CAN ?NOT|NO LONGER(?! CL)|OUT OF \\w+|UNSUITABLE|UNSAFE|DANGEROUS|HAZARDOUS|AVOID|IMPASSABLE|INACCESSIBLE|OCCUPIED|STOPPED|HALTED|AT OWN RISK|(?:RESTRICTED|LIMITED|LTD)(?= ?$|[,:]| (?:NO|BTN|FROM|FM|UNTIL|DURING|WHEN|AT|BY|USE|OPS|ACCESS|AVAILABILITY|\\d))|(?:RESTRICTIONS?|LIMITATIONS?)(?! ?:)|EMBARGO|BAN|RESERV[EA]\\w+|INTERDI\\w+|FERMEE?|CHIUS[AO]|CERRAD[AO]|GESPERRT`,
 } as const;
 type Verb = keyof typeof VERBS;
 const VERB_KINDS = Object.keys(VERBS) as Verb[];
@@ -91,13 +91,15 @@ function termsFor(verb: Verb, before: string, after: string): Terms | undefined 
     case 'closed':
       return undefined;
     case 'private':
-      return { except: 'PPR' };
+      return { to: namesOtherThing(left) ? left : '', except: 'PPR' };
     case 'barred':
       return { to: both, except };
     case 'permission': {
-      const whom = bare(/\b(?:FOR|ON|OUTSIDE)\b.*/.exec(stated)?.[0] ?? '');
+      const whom = mentionsOthers(right.split(' ', 1).join())
+        ? right
+        : bare(/\b(?:FOR|ON|OUTSIDE)\b.*/.exec(stated)?.[0] ?? '');
       const isAboutTheForm =
-        /^ (?:NOT|NO|NUMBERS?|RULES|REQUESTS?|IS GRANTED)\b/.test(after) ||
+        /^ (?:NOT|NO|NUMBERS?|RULES|INFO\w*|REQUESTS?|IS GRANTED)\b/.test(after) ||
         /\b(?:NO|FOR|ADDN)\b[^,]{0,6}$/.test(before);
       return isAboutTheForm ? undefined : { to: `${left} ${whom}`.trim(), except: 'PPR' };
     }
@@ -131,7 +133,7 @@ function termsFor(verb: Verb, before: string, after: string): Terms | undefined 
         left === ''
           ? /\w/.test(before) || right === ''
           : isFlying(left) || /^(?:PISTE|PISTA|AERODROM\w*)\b/.test(left);
-      return isOfTheField ? { to: left, proviso: 'UNCLEAR' } : undefined;
+      return isOfTheField ? { to: mentionsOthers(right) ? right : left, proviso: 'UNCLEAR' } : undefined;
     }
   }
 }

@@ -19,11 +19,11 @@ export const noMeaning = (): Meaning => ({ type: 'OTHER', closures: [], runwayCo
 const CODED_LIMIT = /^Q(?:FA|MR)(?:L.|A[MPRU])$/;
 const OPENING_LENGTH = 200;
 
-/** The English message, without the mark of an unverified report or a common misspelling. */
+/** The English message, without references, the mark of an unverified report, or a common misspelling. */
 function messageIn(body: string): string {
   const english = body.lastIndexOf('ENGLISH TEXT:');
   const message = english < 0 ? body : body.slice(english + 'ENGLISH TEXT:'.length).trim();
-  return message.replace(/^\(U\) /, '').replace(/ C(?:SLD|LOSD|LSED)\b/, ' CLSD');
+  return message.replace(/^\(U\) | REF:? (?:MIL ?)?AIP\b.*?(?=\. |$)/g, '').replace(/ C(?:SLD|LOSD|LSED)\b/, ' CLSD');
 }
 
 /** A notice about the airport or a runway is judged, known to be routine, or left `toRead`. */
