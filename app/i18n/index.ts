@@ -5,6 +5,7 @@ import actions from './en/actions.json';
 import aircraft from './en/aircraft.json';
 import airports from './en/airports.json';
 import alerts from './en/alerts.json';
+import area from './en/area.json';
 import billing from './en/billing.json';
 import briefing from './en/briefing.json';
 import checklists from './en/checklists.json';
@@ -24,6 +25,7 @@ const en = {
   aircraft,
   airports,
   alerts,
+  area,
   billing,
   briefing,
   checklists,

@@ -7,3 +7,4 @@ export * from './records';
 export { decodeAdvisory, looksLikeAdvisory } from './sigmet';
 export { MAX_ADVISORY_CHARS } from './text';
 export * from './plain';
+export * from './split';

@@ -2,6 +2,7 @@ import type { AirportResult } from '../briefing';
 import { formatZulu, formatZuluAndLocal } from '../time';
 import {
   emptyText,
+  encountersAt,
   isLater,
   outlookOf,
   requestAt,
@@ -9,6 +10,7 @@ import {
   type AirportRequest,
   type Margin,
 } from '../verdict';
+import { advisorySection } from './advisories';
 import { reasonsSection, sourceLines } from './parts';
 import { notamSection, tfrSection } from './notices';
 import { neighboursSection } from './stations';
@@ -48,6 +50,7 @@ export function airportBody({ briefing, verdict, request, wording }: AirportResu
       minimumsSection(verdict.margins, here),
       conditionsSection(here),
       { ...forecast, lines: [...forecast.lines, ...(outlook ? [{ text: outlook.text }] : [])] },
+      advisorySection(encountersAt(here), briefing.sources),
       neighboursSection(here),
       tfrSection(briefing.tfrs, airport.id, emptyText(briefing, 'tfr'), wording, now),
       notamSection(here),

@@ -3,6 +3,7 @@ import { describeTotal, noTfrsText, type RouteEnd } from '../planning';
 import { formatZulu, formatZuluAndLocal } from '../time';
 import { formatHeight, withCapital } from '../units';
 import { requestAt, type BriefingRequest } from '../verdict';
+import { advisorySection } from './advisories';
 import { minimumsSection } from './airport';
 import { airspaceSection } from './airspace';
 import { altitudesSection, fuelSections, navLogSection, terrainSection } from './flight';
@@ -48,6 +49,7 @@ export function routeBody({ snapshot, briefing, request, wording }: RouteResult)
     ...fuelSections(snapshot, briefing),
     terrainSection(briefing, snapshot.route.altitudeFt, units),
     altitudesSection(briefing, units),
+    advisorySection(briefing.advisories, briefing.sources),
     tfrSection(tfrs, 'the route', noTfrsText(snapshot), wording, now),
     airspaceSection({ snapshot, briefing, wording }),
     ...visits.flatMap((visit) => endSections(visit, request)),

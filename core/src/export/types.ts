@@ -21,6 +21,7 @@ type SectionTopic =
   | 'minimums'
   | 'conditions'
   | 'forecast'
+  | 'advisories'
   | 'stations'
   | 'tfrs'
   | 'airspace'

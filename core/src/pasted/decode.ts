@@ -1,3 +1,4 @@
+import { decodeAdvisory, decodePirep, type Advisory, type Pirep } from '../advisories';
 import { decodeNotam, type Notam } from '../notams';
 import { decodeMetar, decodeTaf, type Metar, type Taf } from '../reports';
 import { decodeTfr, MAX_TFR_XML_LENGTH, type Tfr } from '../tfrs';
@@ -10,9 +11,10 @@ export type PastedItem =
   | { kind: 'taf'; taf: Taf }
   | { kind: 'notam'; notam: Notam }
   | { kind: 'tfr'; tfr: Tfr }
+  | { kind: 'sigmet' | 'cwa' | 'pirep'; report: Advisory | Pirep }
   | { kind: 'unread'; raw: string; message: string };
 
-const NOT_RECOGNISED = 'This is not a METAR, TAF, NOTAM or TFR.';
+export const NOT_RECOGNISED = 'This is not a METAR, TAF, NOTAM, TFR, SIGMET, CWA or pilot report.';
 
 function decodePiece({ kind, raw }: Piece, now: Instant): PastedItem {
   const unread = (message: string): PastedItem => ({ kind: 'unread', raw, message });
@@ -33,6 +35,11 @@ function decodePiece({ kind, raw }: Piece, now: Instant): PastedItem {
       const tfr = decodeTfr(raw, now);
       return 'refused' in tfr ? unread(tfr.message) : { kind, tfr };
     }
+    case 'sigmet':
+    case 'cwa':
+      return { kind, report: decodeAdvisory(raw, now) };
+    case 'pirep':
+      return { kind, report: decodePirep(raw, now) };
     default:
       return unread(NOT_RECOGNISED);
   }

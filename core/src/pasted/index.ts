@@ -1,2 +1,2 @@
-export { decodePasted, type PastedItem } from './decode';
+export { decodePasted, NOT_RECOGNISED, type PastedItem } from './decode';
 export { splitPasted, type PastedKind } from './split';

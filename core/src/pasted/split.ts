@@ -1,7 +1,8 @@
+import { advisoryKind, opensAdvisory, splitAdvisories } from '../advisories';
 import { looksLikeNotam, splitNotams } from '../notams';
 import { reportKind, splitReports } from '../reports';
 
-export type PastedKind = 'metar' | 'taf' | 'notam' | 'tfr';
+export type PastedKind = 'metar' | 'taf' | 'notam' | 'tfr' | 'sigmet' | 'cwa' | 'pirep';
 
 export interface Piece {
   /** Absent when the text is none of these. */
@@ -30,19 +31,28 @@ function piecesOfNotices(text: string): Piece[] {
 const piecesOfReports = (text: string): Piece[] =>
   splitReports(text).map((raw) => ({ kind: reportKind(raw), raw }));
 
-/** Lines stay with what came before until one opens the other family: reports, or notices. */
+/** Lines stay with what came before until one opens another family: reports, notices or advisories. */
 function splitText(text: string): Piece[] {
-  const runs: { family?: 'reports' | 'notices'; lines: string[] }[] = [{ lines: [] }];
+  const runs: { family?: 'reports' | 'notices' | 'advisories'; lines: string[] }[] = [
+    { lines: [] },
+  ];
   for (const line of text.split(/\r\n?|\n/)) {
     const run = runs[runs.length - 1]!;
     const opensNotice = !NOTICE_GOES_ON.test(line) && (looksLikeNotam(line) || isTfrNotice(line));
-    const family = REPORT_START.test(line) ? 'reports' : opensNotice ? 'notices' : run.family;
+    const opened = opensAdvisory(line)
+      ? 'advisories'
+      : REPORT_START.test(line)
+        ? 'reports'
+        : undefined;
+    const family = opened ?? (opensNotice ? 'notices' : run.family);
     if (family === run.family) run.lines.push(line);
     else runs.push({ family, lines: [line] });
   }
   return runs.flatMap(({ family, lines }) => {
     const raw = lines.join('\n').trim();
     if (raw === '') return [];
+    if (family === 'advisories')
+      return splitAdvisories(raw).map((one) => ({ kind: advisoryKind(one), raw: one }));
     const isReports = family ? family === 'reports' : reportKind(raw) !== undefined;
     return isReports ? piecesOfReports(raw) : piecesOfNotices(raw);
   });

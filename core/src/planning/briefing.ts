@@ -7,6 +7,7 @@ import {
   warningOf,
   weighReasons,
   type BriefingRequest,
+  type Encounter,
   type Verdict,
 } from '../verdict';
 import { listAirspace, type ListedAirspace } from './airspace';
@@ -17,6 +18,7 @@ import type { NavLog } from './navLog';
 import { compareAltitudes, type AltitudeComparison } from './optimizer';
 import type { TerrainProfile } from './profile';
 import { ROUTE_RULES } from './rules';
+import { routeEncounters } from './rules/advisories';
 import type { RouteSnapshot } from './snapshot';
 import { stationsOnTheWay, type StationOnTheWay } from './stations';
 import { judgeVisits, reasonsAt, type RouteEnd } from './visits';
@@ -39,6 +41,8 @@ export interface RouteBriefing {
   tfrs: Tfr[];
   crossings: Crossing[];
   airspace: ListedAirspace[];
+  /** With the pilot reports, the gravest first. */
+  advisories: Encounter[];
   /** Those still ahead, in order. */
   stations: StationOnTheWay[];
   altitudes: AltitudeComparison;
@@ -88,6 +92,7 @@ export function briefRoute(snapshot: RouteSnapshot, request: BriefingRequest): R
     tfrs,
     crossings,
     airspace: listAirspace(flight),
+    advisories: routeEncounters(flight),
     stations: stationsOnTheWay(flight),
     altitudes: compareAltitudes(flight),
   };

@@ -1,6 +1,7 @@
+import { isConvective } from '../advisories';
 import { barsFlight } from '../airspace';
 import type { Point, Shape, Stretch } from '../geo';
-import { CATEGORY_TONES } from '../verdict';
+import { CATEGORY_TONES, type Encounter } from '../verdict';
 import type { ListedAirspace } from './airspace';
 import type { RouteBriefing } from './briefing';
 import { closedDuringFlight } from './crossings';
@@ -66,8 +67,52 @@ const stationMarks = ({ stations }: RouteBriefing): DotMark[] =>
     ft: cloudBaseFt,
   }));
 
+/** A storm area is red wherever it lies. */
+export function encounterTone({ report, level }: Encounter): MarkTone {
+  if (level === 'NO_GO' || (report.kind !== 'pirep' && isConvective(report.hazard))) return 'red';
+  return level === 'CAUTION' ? 'amber' : 'grey';
+}
+
+/** The outlines to draw. The freezing level's lines are left out, as they bound nothing. */
+export const encounterShapes = ({ report }: Encounter): Shape[] =>
+  report.kind === 'pirep' || report.hazard === 'freezingLevel' ? [] : report.shapes;
+
+const advisoryMarks = ({ advisories }: RouteBriefing): AreaMark[] =>
+  advisories.flatMap((encounter) => {
+    const { report, stretches } = encounter;
+    if (report.kind === 'pirep') return [];
+    const { name, hazard, baseFt = 0, topFt, topAbove } = report;
+    const tone = encounterTone(encounter);
+    const ceilingFt = topFt === undefined || topAbove ? Infinity : topFt;
+    // Low cloud and wind near the ground have no top that could be drawn.
+    const hasHeights = isConvective(hazard) || topFt !== undefined;
+    const bands = hasHeights
+      ? stretches.map((one) => ({ ...one, floorFt: baseFt, ceilingFt }))
+      : [];
+    return encounterShapes(encounter).map((shape, index) => ({
+      key: `advisory-${name}-${hazard}`,
+      shape,
+      tone,
+      solid: tone !== 'grey',
+      bands: index === 0 ? bands : [],
+    }));
+  });
+
+const pirepMarks = ({ advisories }: RouteBriefing): DotMark[] =>
+  advisories.flatMap(({ report, level, stretches: [abeam] }) =>
+    report.kind === 'pirep' && report.position && abeam && level === 'CAUTION'
+      ? {
+          ...report.position,
+          key: `pirep-${report.raw}`,
+          tone: 'amber',
+          atNm: abeam.fromNm,
+          ft: report.altitudeFt,
+        }
+      : []
+  );
+
 /** Later ones are drawn on top. */
 export const routeMarks = (briefing: RouteBriefing): { areas: AreaMark[]; dots: DotMark[] } => ({
-  areas: [...airspaceMarks(briefing), ...tfrMarks(briefing)],
-  dots: stationMarks(briefing),
+  areas: [...advisoryMarks(briefing), ...airspaceMarks(briefing), ...tfrMarks(briefing)],
+  dots: [...stationMarks(briefing), ...pirepMarks(briefing)],
 });

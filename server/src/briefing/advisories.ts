@@ -22,13 +22,22 @@ import { ALL } from '../sources/advisories/rows';
 import { statusOf } from './status';
 
 /** Storm areas this near are sent, to be drawn even where they change no verdict. */
-const STORMS_SHOWN_NM = 40;
+const STORMS_SHOWN_NM = 50;
 /** An advisory with no outline may lie this far from a place that its text names. */
 const UNDRAWN_NM = 200;
 const REGION_SAMPLE_NM = 50;
 const NM_PER_DEGREE = 60;
 
 const legsAlong = (path: Point[]): Leg[] => legsOf(path.length === 1 ? [...path, ...path] : path);
+
+/** A quick test for an airport, which rules out most records by their latitudes alone. */
+function latitudeTest(latitudes: number[], marginNm: number) {
+  // The extra degree is for a long edge, which bows towards the pole.
+  const reach = marginNm / NM_PER_DEGREE + 1;
+  const [south, north] = [Math.min(...latitudes) - reach, Math.max(...latitudes) + reach];
+  return (path: Point[]) =>
+    path.length > 1 || latitudes.length === 0 || (south <= path[0]!.lat && path[0]!.lat <= north);
+}
 
 function marginOf(advisory: Advisory): number {
   const { hazard, reachNm } = advisory;
@@ -60,7 +69,12 @@ export function advisoryParts({ mirrors }: Sources, clock: Clock) {
     const listed = mirror.entries.derive(() =>
       mirror.entries.get(ALL).map((record) => {
         const advisory = advisoryFromRecord(kind, record);
-        return { record, advisory, marginNm: marginOf(advisory), until: bearsUntil(advisory) };
+        const marginNm = marginOf(advisory);
+        const mayReach = latitudeTest(
+          record.outlines.flat().map(([lat]) => lat),
+          marginNm
+        );
+        return { record, advisory, marginNm, mayReach, until: bearsUntil(advisory) };
       })
     );
     return {
@@ -74,17 +88,18 @@ export function advisoryParts({ mirrors }: Sources, clock: Clock) {
                 legs.some((leg) => passesWithin(shape, leg, marginNm))
               );
         return listed()
-          .filter(({ advisory, marginNm, until }) => until > now && concerns(advisory, marginNm))
+          .filter(({ until, mayReach }) => until > now && mayReach(path))
+          .filter(({ advisory, marginNm }) => concerns(advisory, marginNm))
           .map(({ record }) => record);
       },
     };
   }
 
-  const pireps = mirrors.pirep.entries.derive(() => mirrors.pirep.entries.get(ALL));
-  const isNear = (report: Point, leg: Leg) =>
-    (leg.from !== leg.to ||
-      Math.abs(report.lat - leg.from.lat) * NM_PER_DEGREE <= PIREP_RADIUS_NM) &&
-    distanceToLegNm(report, leg) <= PIREP_RADIUS_NM;
+  const pireps = mirrors.pirep.entries.derive(() =>
+    mirrors.pirep.entries
+      .get(ALL)
+      .map((record) => ({ record, mayReach: latitudeTest([record.lat], PIREP_RADIUS_NM) }))
+  );
 
   return {
     sigmet: areasOf('sigmet'),
@@ -94,7 +109,10 @@ export function advisoryParts({ mirrors }: Sources, clock: Clock) {
       status: () => statusOf('pirep', mirrors.pirep.status()),
       near(path: Point[]) {
         const legs = legsAlong(path);
-        return pireps().filter((report) => legs.some((leg) => isNear(report, leg)));
+        return pireps()
+          .filter(({ mayReach }) => mayReach(path))
+          .map(({ record }) => record)
+          .filter((record) => legs.some((leg) => distanceToLegNm(record, leg) <= PIREP_RADIUS_NM));
       },
     },
   };

@@ -6,6 +6,7 @@ import { COLUMN_WIDTH, space } from '@assets/tokens';
 import { Column, Row } from '@components/common/Layout';
 import { pageStyles } from '@components/common/Page';
 import { useWide } from '@device/useWide';
+import { AreaPanel } from './area/AreaPanel';
 import { BriefingFooter } from './BriefingFooter';
 import { DigestRowView, useDigestRows, type DigestRow } from './notices/NotamRows';
 import { TfrPanel } from './notices/TfrPanel';
@@ -62,6 +63,7 @@ export const BriefingBody = ({
   const forecast = whole && (
     <ForecastPeriods view={view} onChooseTime={onChooseTime && chooseAndShow} />
   );
+  const area = whole && <AreaPanel view={view} />;
   const tfrs = whole && <TfrPanel view={view} />;
   const header = wide ? (
     <Row top gap="m">
@@ -72,6 +74,7 @@ export const BriefingBody = ({
       <Column fill>
         {conditions}
         {runways}
+        {area}
         {tfrs}
       </Column>
     </Row>
@@ -81,6 +84,7 @@ export const BriefingBody = ({
       {conditions}
       {runways}
       {forecast}
+      {area}
       {tfrs}
     </Column>
   );

@@ -1,3 +1,4 @@
+import { advisoryTitle } from '@preflight/core/advisories';
 import type { PastedItem } from '@preflight/core/pasted';
 import { flightCategory } from '@preflight/core/reports';
 import { tfrTitle } from '@preflight/core/tfrs';
@@ -13,6 +14,7 @@ import { Strip } from '@components/common/Strip';
 import { Txt } from '@components/common/Txt';
 import { NotamDetails } from './notices/NotamDetails';
 import { TfrDetails } from './notices/TfrDetails';
+import { AdvisoryDetails } from './reports/AdvisoryDetails';
 import { RawText } from './reports/RawText';
 import { ReportDetails } from './reports/ReportDetails';
 
@@ -28,7 +30,8 @@ const LONGEST_ECHO = 500;
 export const PastedPanel = memo(({ item, wording, now }: Props) => {
   const { t } = useTranslation('briefing');
   const report = item.kind === 'metar' ? item.metar : item.kind === 'taf' ? item.taf : undefined;
-  const title = item.kind === 'unread' ? t('decode.unread') : item.kind.toUpperCase();
+  const name = 'report' in item ? advisoryTitle(item.report) : item.kind.toUpperCase();
+  const title = item.kind === 'unread' ? t('decode.unread') : name;
   return (
     <Panel
       testID={`pasted-${item.kind}`}
@@ -42,6 +45,7 @@ export const PastedPanel = memo(({ item, wording, now }: Props) => {
         </Row>
       }>
       {report && <ReportDetails report={report} wording={wording} now={now} />}
+      {'report' in item && <AdvisoryDetails report={item.report} wording={wording} now={now} />}
       {item.kind === 'notam' && <NotamDetails notam={item.notam} wording={wording} now={now} />}
       {item.kind === 'tfr' && (
         <>

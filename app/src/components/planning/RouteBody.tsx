@@ -6,6 +6,7 @@ import { EndsPanel } from './EndsPanel';
 import { FuelPanel } from './FuelPanel';
 import { MapPanel } from './MapPanel';
 import { NavLogPanel } from './NavLogPanel';
+import { RouteAdvisories } from './RouteAdvisories';
 import { RouteAirspace } from './RouteAirspace';
 import { RouteStations } from './RouteStations';
 import { RouteTfrs } from './RouteTfrs';
@@ -36,6 +37,7 @@ export const RouteBody = ({ onAltitude, children, result }: Props) => {
         <>
           <MapPanel key={deferred.snapshot.route.id} result={deferred} live={live} />
           <TerrainPanel result={deferred} />
+          <RouteAdvisories result={deferred} />
           <RouteStations result={deferred} />
           <AltitudesPanel result={result} onChoose={onAltitude} />
           <NavLogPanel result={deferred} />

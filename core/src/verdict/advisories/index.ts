@@ -6,7 +6,8 @@ import { areaEncounter } from './areas';
 import { pirepEncounter } from './pireps';
 import { airportWay, startOf, type Encounter, type Way } from './way';
 
-export { airportWay, isCloudy, type Encounter, type Way } from './way';
+export { advisoriesNote } from './coverage';
+export { isCloudy, type Encounter, type Way } from './way';
 
 const ORDER: (Level | undefined)[] = ['NO_GO', 'INCOMPLETE', 'CAUTION', 'NOTE', undefined];
 export const gravityOf = ({ level }: Pick<Encounter, 'level'>): number => ORDER.indexOf(level);

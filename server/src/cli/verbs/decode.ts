@@ -1,11 +1,12 @@
 import { text as readAll } from 'node:stream/consumers';
-import { splitPasted, type PastedKind } from '@preflight/core/pasted';
+import { NOT_RECOGNISED, splitPasted, type PastedKind } from '@preflight/core/pasted';
 import { MAX_TFR_XML_LENGTH } from '@preflight/core/tfrs';
 import { fromIso, type Instant } from '@preflight/core/time';
 import { BASE_UNITS, formatNumber, type Wording } from '@preflight/core/units';
 import type { Command } from 'commander';
 import { z } from 'zod';
 import { messageOf } from '../../errors';
+import * as advisory from '../decode/advisory';
 import * as metar from '../decode/metar';
 import * as notam from '../decode/notam';
 import * as taf from '../decode/taf';
@@ -17,7 +18,15 @@ interface Decoder {
   toText(raw: string, wording: Wording, now: Instant): string;
 }
 
-const DECODERS: Record<PastedKind, Decoder> = { metar, taf, notam, tfr };
+const DECODERS: Record<PastedKind, Decoder> = {
+  metar,
+  taf,
+  notam,
+  tfr,
+  sigmet: advisory,
+  cwa: advisory,
+  pirep: advisory,
+};
 
 const isoTime = z.iso.datetime({ offset: true });
 
@@ -47,7 +56,7 @@ async function textOf(words: string[]): Promise<string> {
 function printDecoded(text: string, now: Instant, asJson: boolean): void {
   const answers = splitPasted(text).map(({ kind, raw }) => {
     try {
-      if (!kind) throw new Error('This is not a METAR, TAF, NOTAM or TFR.');
+      if (!kind) throw new Error(NOT_RECOGNISED);
       const { toJson, toText } = DECODERS[kind];
       return asJson ? { kind, ...toJson(raw, now) } : toText(raw, { units: BASE_UNITS }, now);
     } catch (error) {
@@ -61,7 +70,9 @@ function printDecoded(text: string, now: Instant, asJson: boolean): void {
 export function register(program: Command): void {
   program
     .command('decode')
-    .description('put METARs, TAFs, NOTAMs and TFRs into plain language')
+    .description(
+      'put METARs, TAFs, NOTAMs, TFRs, SIGMETs, CWAs and pilot reports into plain language'
+    )
     .argument('[text...]', 'one or more reports; without it, standard input is read')
     .option('--json', 'print a JSON array, with an object for each report')
     .option('--jsonl', 'read {kind, raw, now} a line from standard input, and answer one a line')

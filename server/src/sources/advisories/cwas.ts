@@ -20,8 +20,12 @@ export const cwaSource = ({ env }: MirrorContext): Source<AdvisoryRecord> => ({
     const sent = parseJson(body, z.array(rowSchema), WEATHER_SERVICE).map((row) =>
       recordOf(row, row.rawText ?? '', now)
     );
-    // The list may truly be empty, so a short one is no failure. But it ends no advisory early.
+    // The list may truly be empty, so a short or older one is no failure. But it ends nothing early.
     const held = inForce(entries.get(ALL), now);
-    await saveAll([[ALL, standing(sent.length * 2 < held.length ? [...held, ...sent] : sent)]]);
+    const isShort = sent.length * 2 < held.length;
+    const kept = held.filter(
+      (one) => isShort || sent.every(({ validFrom }) => validFrom < one.validFrom)
+    );
+    await saveAll([[ALL, standing([...kept, ...sent])]]);
   },
 });

@@ -1,0 +1,60 @@
+import { advisoryTitle } from '@preflight/core/advisories';
+import { encounterTone } from '@preflight/core/planning';
+import type { Instant } from '@preflight/core/time';
+import type { Wording } from '@preflight/core/units';
+import { VERDICT_NAMES, type Encounter } from '@preflight/core/verdict';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '@components/common/Badge';
+import { Row } from '@components/common/Layout';
+import { Note, Txt } from '@components/common/Txt';
+import { Entry } from '../Entry';
+import { Sentence } from '../Sentence';
+import { Unfold } from '../Unfold';
+import { useEvidence } from '../useEvidence';
+
+const SHOWN_AT_FIRST = 3;
+
+interface Props {
+  encounters: Encounter[];
+  /** That there are none, or which sources are lacking. */
+  note?: string;
+  wording: Wording;
+  now: Instant;
+}
+
+/** Rows for a flush panel: advisories and pilot reports, each of which opens its raw text. */
+export const EncounterRows = ({ encounters, note, wording, now }: Props) => {
+  const { t } = useTranslation('area');
+  const { open, sheet } = useEvidence(wording, now);
+  const rows = encounters.map((encounter, index) => {
+    const { report, level, text } = encounter;
+    const counts = level !== undefined && level !== 'NOTE';
+    const tone = level === 'CAUTION' ? 'amber' : encounterTone(encounter);
+    return (
+      <Entry key={index} testID="advisory" onPress={() => open({ kind: 'advisory', report }, text)}>
+        <Row wrap>
+          <Txt weight="medium">{advisoryTitle(report)}</Txt>
+          {counts && <Badge quiet tone={tone} label={VERDICT_NAMES[level]} />}
+        </Row>
+        <Sentence variant="small" ink="secondary">
+          {text}
+        </Sentence>
+      </Entry>
+    );
+  });
+  const folded = rows.length > SHOWN_AT_FIRST + 1 ? rows.splice(SHOWN_AT_FIRST) : [];
+  return (
+    <>
+      {!!note && (
+        <Entry testID="advisories-note">
+          <Note>{note}</Note>
+        </Entry>
+      )}
+      {rows}
+      {folded.length > 0 && (
+        <Unfold label={t('moreAdvisories', { count: folded.length })}>{folded}</Unfold>
+      )}
+      {sheet}
+    </>
+  );
+};
