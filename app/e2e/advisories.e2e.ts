@@ -2,6 +2,9 @@ import { expect, test } from './support';
 import { briefAirport } from './support/briefing';
 import { buildRoute, proPilot } from './support/route';
 
+// The demo has made-up terrain.
+test.override({ stackOptions: { mode: 'demo' } });
+
 test('a storm advisory is drawn and listed, and opens in plain English and raw', async ({
   install,
 }) => {
@@ -14,7 +17,7 @@ test('a storm advisory is drawn and listed, and opens in plain English and raw',
 
   await briefAirport(phone, 'KPUB');
   const row = phone.id('advisory').first();
-  await expect(row).toContainText(/Convective SIGMET 14W.*NO-GO.*thunderstorms over the airport/);
+  await expect(row).toContainText(/thunderstorms over the airport.*NO-GO.*SIGMET 14W/);
   await expect(phone.page.getByTestId('area-red')).toHaveCount(1);
   await row.click();
   await expect(phone.text('Moving east-southeast at 10 kt')).toBeVisible();
@@ -44,6 +47,6 @@ test('a route through storms is NO-GO, with the area on its profile', async ({
   await phone.open();
   await phone.tab('Route').click();
   await buildRoute(phone, { To: 'KTAD', 'Cruise altitude': '15500' });
-  await expect(phone.id('route-advisories')).toContainText(/NO-GO.*thunderstorms on the route/);
+  await expect(phone.id('route-advisories')).toContainText(/thunderstorms on the route.*NO-GO/);
   await expect(phone.page.getByTestId(/^profile-advisory-Convective/)).toHaveCount(1);
 });

@@ -98,7 +98,11 @@ export function qualified(before: string, noun: string): string {
     .filter((word) => word !== 'TO');
   const known: string[] = [];
   while (QUALIFIERS.has(words.at(-1)!)) known.unshift(QUALIFIERS.get(words.pop()!)!);
-  return [...known, noun].join(' ').replace(/moderate (?=severe|heavy)/, 'moderate to ');
+  return [...known, noun]
+    .join(' ')
+    .replace(/moderate (?=severe|heavy)/, 'moderate to ')
+    .replace(/moderate (?=isolated|occasional)/, 'moderate and ')
+    .replace('rime mixed', 'rime or mixed');
 }
 
 /** The hazard that a text names, in plain words, and where the text names it. */

@@ -41,6 +41,15 @@ describe('SIGMETs and CWAs', () => {
     });
   });
 
+  test.each([
+    ['MARSEILLE', 'Marseille'],
+    ['AIX-EN-PROVENCE', 'Aix-En-Provence'],
+    ['CAPE TOWN', 'Cape Town'],
+  ])('the region %s keeps its whole name', (name, plain) => {
+    const raw = abroad('SEV TURB').replace('MARSEILLE', name);
+    expect(linesOf(decodeAdvisory(raw, NOW)).Where).toBe(`${plain} flight information region`);
+  });
+
   test('a CWA is read from its own words', () => {
     const cwa = decodeAdvisory(CWA, NOW);
     expect(cwa).toMatchObject({

@@ -27,7 +27,7 @@ it('answers JSON lines in order', async () => {
   const requests = [
     { kind: 'taf', raw: TAF, now: NOW },
     { kind: 'metar', raw: 'x'.repeat(5000), now: NOW },
-    { kind: 'pirep', raw: '' },
+    { kind: 'synop', raw: '' },
   ];
   expect(await askJsonLines(['decode'], requests)).toMatchObject([
     { validTo: '2027-01-06T14:00:00.000Z', hours: [{ category: 'VFR' }, { category: 'IFR' }] },

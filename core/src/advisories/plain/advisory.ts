@@ -10,7 +10,7 @@ const FIX = String.raw`(?:\d{1,3} ?[NSEW]{1,3} )?[A-Z]{3}\b`;
 const OUTLINE = new RegExp(
   String.raw`\bFROM ${FIX}(?:(?: ?- ?| TO )${FIX})*|\b\d{1,3}[NSEW]{1,3} [A-Z]{3}\b`
 );
-const REGION = /([A-Z][A-Z ]{2,40}?) (?:FIR\/UIR|FIR|UIR)\b/;
+const REGION = /(?<![A-Z-])(?![A-Z]{4} ?- )([A-Z][A-Z -]{2,40}?) (?:FIR\/UIR|FIR|UIR)\b/;
 const NAMED = /\bVA (?:ERUPTION )?(?:MT )?([A-Z][A-Z -]{1,30}?) PSN\b|\b[FU]IR TC ([A-Z-]+)/;
 
 const titled = (name: string) => name.toLowerCase().replace(/\b[a-z]/g, withCapital);

@@ -22,6 +22,7 @@ ACFT=aircraft; MULT=multiple; RPTD=reported; RPRTD=reported; EST=estimated; DEV=
 CONDS=conditions; CONTG=continuing; IMPR,IMPRG,IMPVG=improving; EXP,EXPD=expected; POSS,PSBL=possible; ASSOCD=associated
 MOV,MOVG=moving; LTL=little; STNR=stationary; FCST=forecast; OBS=observed; ADDN=addition; CSTL=coastal; WTRS=waters
 NTH=north; STH=south; HV=have; UPDT,UPDTS=updates; AFT=after; PTCHY=patchy; DIAM=diameter
+WV=wave; ACT=activity; ENDG=ending; SPRDG=spreading; MNLY=mainly; INVOF=near; FM=from; LCL=local; FPM=ft a minute
 `;
 const WORDS = new Map(
   TABLE.trim()
@@ -54,6 +55,8 @@ export function plainWords(text: string, units: Units): string {
       WORDS.has(word) || SHORT_WORDS.has(word) ? `${word} ${level}` : all
     )
     .replace(/\b(RWY|RY|FV)(?=\d)/g, '$1 ')
+    .replace(/(?<=\d)FPM\b/g, ' FPM')
+    .replace(/\bD(\d{1,3})\b/g, '$1NM ACROSS')
     .replace(/\b(\d{3}|SFC) ?[-/] ?(?=(?:\d{3}|SFC)\b)/g, '$1 TO ')
     .replace(/\b(TRACE|LGT|LT|MOD)[-/ ](?=LGT|MOD|SEV)/g, '$1 TO ')
     .replace(

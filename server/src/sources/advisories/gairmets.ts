@@ -56,7 +56,8 @@ export const gairmetSource = ({ env }: MirrorContext): Source<AdvisoryRecord> =>
   retryMs: 30 * SECOND,
   maxAgeMs: 30 * MINUTE,
   size: { floor: 10, keeps: 0.4 },
-  issuedAt: ({ validFrom }) => fromIso(validFrom),
+  // A set is dated by its last snapshot, which lies this far ahead of its issue.
+  issuedAt: ({ validFrom }) => fromIso(validFrom) + SNAPSHOT_STEP - FORECAST_HOURS.at(-1)! * HOUR,
 
   async poll({ now, signal, requireWhole, saveAll }) {
     const sent: AdvisoryRecord[] = [];
@@ -71,10 +72,11 @@ export const gairmetSource = ({ env }: MirrorContext): Source<AdvisoryRecord> =>
     // Some part of the country always has one, if only for the freezing level.
     const covers = (at: Instant) =>
       sent.some(({ validFrom, validTo }) => fromIso(validFrom) <= at && at <= fromIso(validTo));
-    if (!covers(now) || !covers(now + SNAPSHOT_STEP)) {
-      throw new UpstreamError(`${WEATHER_SERVICE} has no current G-AIRMETs.`);
-    }
+    if (!covers(now)) throw new UpstreamError(`${WEATHER_SERVICE} has no current G-AIRMETs.`);
     requireWhole(new Set(sent.map((record) => JSON.stringify(record))));
     await saveAll([[ALL, sent]]);
+    if (!covers(now + SNAPSHOT_STEP)) {
+      throw new UpstreamError(`${WEATHER_SERVICE} has no G-AIRMETs for the next 3 hours.`);
+    }
   },
 });

@@ -1,16 +1,15 @@
-import { advisoryTitle } from '@preflight/core/advisories';
-import { encounterTone } from '@preflight/core/planning';
 import type { Instant } from '@preflight/core/time';
 import type { Wording } from '@preflight/core/units';
 import { VERDICT_NAMES, type Encounter } from '@preflight/core/verdict';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@components/common/Badge';
 import { Row } from '@components/common/Layout';
-import { Note, Txt } from '@components/common/Txt';
+import { Note } from '@components/common/Txt';
 import { Entry } from '../Entry';
 import { Sentence } from '../Sentence';
 import { Unfold } from '../Unfold';
 import { useEvidence } from '../useEvidence';
+import { LEVEL_LOOKS } from '../verdict/looks';
 
 const SHOWN_AT_FIRST = 3;
 
@@ -29,16 +28,13 @@ export const EncounterRows = ({ encounters, note, wording, now }: Props) => {
   const rows = encounters.map((encounter, index) => {
     const { report, level, text } = encounter;
     const counts = level !== undefined && level !== 'NOTE';
-    const tone = level === 'CAUTION' ? 'amber' : encounterTone(encounter);
     return (
       <Entry key={index} testID="advisory" onPress={() => open({ kind: 'advisory', report }, text)}>
+        <Sentence>{text}</Sentence>
         <Row wrap>
-          <Txt weight="medium">{advisoryTitle(report)}</Txt>
-          {counts && <Badge quiet tone={tone} label={VERDICT_NAMES[level]} />}
+          {counts && <Badge quiet tone={LEVEL_LOOKS[level].tone} label={VERDICT_NAMES[level]} />}
+          {report.kind !== 'pirep' && <Note>{report.name}</Note>}
         </Row>
-        <Sentence variant="small" ink="secondary">
-          {text}
-        </Sentence>
       </Entry>
     );
   });
