@@ -4,17 +4,12 @@ import { CORRIDOR_STATIONS_NM } from '@preflight/core/planning';
 import { toIso } from '@preflight/core/time';
 import { MAX_OBSERVATION_AGE, NEIGHBOUR_NM } from '@preflight/core/verdict';
 import type { Clock } from '../context';
-import { directory } from '../directory';
 import type { Sources } from '../sources';
 import type { RawReport } from '../sources/weather/bulkFile';
-import { ALL_STATIONS } from '../sources/weather/stations';
 import { isInFile } from '../sources/weather/tafs';
 import type { AreaPart } from './area';
-import { indexPlaces } from './placeIndex';
-import type { Places } from './places';
+import type { Places, Site } from './places';
 import { statusOf } from './status';
-
-type Site = Omit<StationRecord, 'metar' | 'taf'>;
 
 const STEP_NM = 30;
 
@@ -26,38 +21,15 @@ export function neighbourPart(
   places: Places,
   clock: Clock
 ): AreaPart<StationRecord> {
-  const { metar, taf, stations } = mirrors;
-
-  /** The list lags behind the reports, so a station that it lacks is placed by its airport. */
-  function siteOf(stationIcao: string, listed: Map<string, Site>): Site | undefined {
-    const site = listed.get(stationIcao);
-    if (site?.elevationFt !== undefined) return site;
-    const airport = directory.find(stationIcao);
-    if (airport?.icao !== stationIcao) return site;
-    const { name, lat, lon, elevationFt } = airport;
-    return { stationIcao, name, lat, lon, elevationFt };
-  }
-
-  const index = stations.entries.derive(() => {
-    const listed = new Map(
-      stations.entries
-        .get(ALL_STATIONS)
-        .flatMap(({ id, name, position, elevationFt }) =>
-          position ? [[id, { stationIcao: id, name, ...position, elevationFt }] as const] : []
-        )
-    );
-    return metar.entries.derive(() => {
-      const sites = metar.entries.keys().flatMap((id) => siteOf(id, listed) ?? []);
-      return indexPlaces(sites, (site) => site);
-    });
-  });
+  const { metar, taf } = mirrors;
 
   function sitesNear(path: Point[], withinNm: number): Site[] {
-    const around = index()();
     const found = legsOf(path.length > 1 ? path : [...path, ...path]).flatMap((leg) => {
       const [points, reachNm] =
         path.length > 1 ? [pointsAlong(leg, STEP_NM), withinNm + STEP_NM / 2] : [path, withinNm];
-      const candidates = new Set(points.flatMap((point) => around(point, reachNm)));
+      const candidates = new Set(
+        points.flatMap((point) => places.sitesAround.metar(point, reachNm))
+      );
       return [...candidates].filter((site) => distanceToLegNm(site, leg) <= withinNm);
     });
     return [...new Set(found)];

@@ -1,4 +1,5 @@
 import { isUnderFaa, type Airport } from '@preflight/core/airports';
+import type { StationRecord } from '@preflight/core/api';
 import { bearingDeg, distanceNm, type Point } from '@preflight/core/geo';
 import { directory } from '../directory';
 import { HttpError } from '../http';
@@ -29,13 +30,16 @@ export interface Place {
   station?: Station;
 }
 
-export interface NearStation {
+interface NearStation {
   id: string;
   name: string;
   distanceNm: number;
   bearingDeg: number;
   airportId?: string;
 }
+
+/** Where a station that reports is. */
+export type Site = Omit<StationRecord, 'metar' | 'taf'>;
 
 /** Joins the airport directory to the weather service's stations. */
 export function createPlaces({ mirrors }: Sources) {
@@ -89,8 +93,28 @@ export function createPlaces({ mirrors }: Sources) {
     return [...near.values()].sort((a, b) => a.distanceNm - b.distanceNm);
   }
 
+  /** A station that the list lacks is placed by its airport. */
+  function siteOf(stationIcao: string): Site | undefined {
+    const { name = stationIcao, position, elevationFt } = stations().byId.get(stationIcao) ?? {};
+    const listed = position && { stationIcao, name, ...position, elevationFt };
+    const airport = listed?.elevationFt === undefined ? directory.find(stationIcao) : undefined;
+    if (airport?.icao !== stationIcao) return listed;
+    const { lat, lon } = airport;
+    return { stationIcao, name: airport.name, lat, lon, elevationFt: airport.elevationFt };
+  }
+
+  /** The sites with such a report within a radius, and a few more. */
+  function sitesWith({ entries }: typeof mirrors.metar | typeof mirrors.taf) {
+    const sites = () => entries.keys().flatMap((id) => siteOf(id) ?? []);
+    const index = mirrors.stations.entries.derive(() =>
+      entries.derive(() => indexPlaces(sites(), (site) => site))
+    );
+    return (centre: Point, radiusNm: number) => index()()(centre, radiusNm);
+  }
+
   return {
     find,
+    sitesAround: { metar: sitesWith(mirrors.metar), taf: sitesWith(mirrors.taf) },
     stationsWithin,
     hasStationList: () => stations().all.length > 0,
     isListedForMetar: (id: string) => stations().byId.get(id)?.issuesMetar ?? false,

@@ -1,5 +1,5 @@
 import type { MetarRecord, MetarReply, NearbyReply, TafReply } from '@preflight/core/api';
-import type { Point } from '@preflight/core/geo';
+import { distanceNm, type Point } from '@preflight/core/geo';
 import { decodeMetar, decodeTaf, metarToRecord, tafToRecords } from '@preflight/core/reports';
 import { fromIso, HOUR, toIso } from '@preflight/core/time';
 import { MAX_OBSERVATION_AGE } from '@preflight/core/verdict';
@@ -7,7 +7,7 @@ import type { Clock } from '../context';
 import type { Sources } from '../sources';
 import type { RawReport } from '../sources/weather/bulkFile';
 import { isInFile } from '../sources/weather/tafs';
-import type { NearStation, Place, Places } from './places';
+import type { Place, Places, Site } from './places';
 import { statusOf } from './status';
 
 /** A station that has been quiet for longer has no conditions to show in a list. */
@@ -23,9 +23,11 @@ const metarRecord = (stationIcao: string, [at, raw]: RawReport): MetarRecord => 
   return { ...record, stationIcao, observedAt: record.observedAt ?? toIso(at) };
 };
 
-const substitute = <Report>(place: Place, near: NearStation, report: Report) => ({
+type Near = Site & { distanceNm: number };
+
+const substitute = <Report>(place: Place, near: Near, report: Report) => ({
   forAirport: place.id,
-  stationIcao: near.id,
+  stationIcao: near.stationIcao,
   stationName: near.name,
   distanceNm: tenths(near.distanceNm),
   report,
@@ -50,19 +52,28 @@ export function weatherReplies({ mirrors, history }: Sources, places: Places, cl
     return periods.map((period) => ({ ...period, stationIcao }));
   }
 
+  /** Nearest first. */
+  function reportingNear({ position }: Place, kind: 'metar' | 'taf', radiusNm: number): Near[] {
+    if (!position) return [];
+    return places.sitesAround[kind](position, radiusNm)
+      .map((site) => ({ ...site, distanceNm: distanceNm(position, site) }))
+      .filter((near) => near.distanceNm <= radiusNm)
+      .sort((a, b) => a.distanceNm - b.distanceNm);
+  }
+
   function nearestMetar(place: Place) {
-    for (const near of places.stationsWithin(place.position, NEARBY_NM)) {
-      const report = latestMetar(near.id);
+    for (const near of reportingNear(place, 'metar', NEARBY_NM)) {
+      const report = latestMetar(near.stationIcao);
       if (report && isWithin(MAX_OBSERVATION_AGE, report)) {
-        return [substitute(place, near, metarRecord(near.id, report))];
+        return [substitute(place, near, metarRecord(near.stationIcao, report))];
       }
     }
     return [];
   }
 
   function nearestTaf(place: Place) {
-    for (const near of places.stationsWithin(place.position, SUBSTITUTE_TAF_NM)) {
-      const periods = tafOf(near.id);
+    for (const near of reportingNear(place, 'taf', SUBSTITUTE_TAF_NM)) {
+      const periods = tafOf(near.stationIcao);
       if (periods.some(({ to }) => fromIso(to) > clock()))
         return [substitute(place, near, periods)];
     }
