@@ -11,6 +11,7 @@ const HEADING = new RegExp(
   `^(?:[A-Z]{2} [A-Z0-9 ]{8,120}? )?${SNOWTAM_HEADING} (?:A\\) ?)?([A-Z]{4}) `
 );
 const VALIDITY = 8 * HOUR;
+const MAX_RUNWAYS = 30;
 const RUNWAY_LINE = /(?:B\) ?)?\b(\d{8}) ?(?:C\) ?)?(\d\d[LRC]?)\b/g;
 const ITEM = /([D-T])\) ?([^)]*?)(?= [A-T]\)|\)|$)/g;
 const THIRDS = String.raw`((?:\d+|NR|XX)/(?:\d+|NR|XX)/(?:\d+|NR|XX))`;
@@ -29,7 +30,7 @@ const isFigure = (text = '') => /^\d+$/.test(text);
 function thirdText(percent: string | undefined, depth: string | undefined, cover = ''): string {
   if (cover === '' || cover === 'NR') return 'NOT REPORTED';
   const extent = isFigure(percent) ? `${Number(percent)} PCT ` : '';
-  if (isFigure(depth)) return `${extent}${Number(depth)}MM ${cover}`;
+  if (isFigure(depth)) return `${extent}${Number(depth)} MM ${cover}`;
   return `${extent}${cover}${/^(?:DRY|WET)$|ICE$|COMPACTED|FROST/.test(cover) ? '' : ' (DEPTH NOT REPORTED)'}`;
 }
 
@@ -78,7 +79,7 @@ function timeOf(stamp: string, now: Instant): Instant {
 export function readSnowtam(line: string, now: Instant): NotamFields {
   const heading = HEADING.exec(line)!;
   const text = line.slice(heading[0].length).replace(/ ?(?<!\b[A-T])\)[ =]*(?:NNNN)?$/, '');
-  const runways = matchesIn(text, RUNWAY_LINE);
+  const runways = matchesIn(text, RUNWAY_LINE).slice(0, MAX_RUNWAYS);
   const reports = runways.map((runway, at) => {
     const items = text.slice(runway.index + runway[0].length, runways[at + 1]?.index);
     const report = currentText(items) ?? (items.includes('F)') ? formerText(items) : items);

@@ -6,7 +6,17 @@ import type { Situation } from './types';
 /** Runways whose crosswinds differ by no more than this are equally good. */
 const EQUAL_CROSSWIND_KT = 0.5;
 
+const SHORT_RUNWAY_FT = 3000;
+
 const isUnpaved = ({ runway }: EndState) => surfaceIn(runway.surface ?? '') === 'unpaved';
+
+/** A grass or short strip does not stand in for the main runway beside it. */
+function withoutStrips(ends: EndState[]): EndState[] {
+  const main = ends.every(isUnpaved) ? ends : ends.filter((end) => !isUnpaved(end));
+  const longest = Math.max(...main.map(({ runway }) => runway.lengthFt ?? 0));
+  const enough = Math.min(SHORT_RUNWAY_FT, longest / 2);
+  return main.filter(({ runway }) => (runway.lengthFt ?? Infinity) >= enough);
+}
 
 /** For each wind in a phase, the runway ends that it favours. With no wind known, all open ones. */
 function favouredEnds(phase: Phase, { samples }: Situation): EndState[][] {
@@ -18,10 +28,7 @@ function favouredEnds(phase: Phase, { samples }: Situation): EndState[][] {
       const most = ranked[0]!.components.crosswindKt + EQUAL_CROSSWIND_KT;
       return ranked.filter(({ components }) => components.crosswindKt <= most);
     });
-  // A grass strip does not stand in for the paved runway beside it.
-  return (byWind.length > 0 ? byWind : [phase.ends.filter(isOpen)]).map((ends) =>
-    ends.every(isUnpaved) ? ends : ends.filter((end) => !isUnpaved(end))
-  );
+  return (byWind.length > 0 ? byWind : [phase.ends.filter(isOpen)]).map(withoutStrips);
 }
 
 /** The best runway's ends, if they and every runway that is as good are affected. */

@@ -82,14 +82,12 @@ function isAboutOtherThing(words: string): boolean {
 }
 
 /** The clause as the terms of a closure. Nothing when it limits something else. */
-function termsFor(verb: Verb, before: string, after: string): Terms | undefined {
+function termsFor(verb: Exclude<Verb, 'closed'>, before: string, after: string): Terms | undefined {
   const [stated = '', excepted] = after.split(EXCEPT);
   const [left, right] = [bare(before), bare(stated)];
   const except = excepted === undefined ? undefined : bare(excepted);
   const both = `${left} ${right}`.trim();
   switch (verb) {
-    case 'closed':
-      return undefined;
     case 'private':
       return { to: namesOtherThing(left) ? left : '', except: 'PPR' };
     case 'barred':
@@ -112,7 +110,8 @@ function termsFor(verb: Verb, before: string, after: string): Terms | undefined 
     case 'only': {
       const [to, allowed] = right === '' ? ['', left] : [left, bare(after)];
       const isTaxiing = /^(?:A )?(?:TAX|TWY)\w*(?: OPS)?$/.test(allowed);
-      const namesWho = ABOUT_FLYING.test(allowed) || mentionsOthers(allowed) || /\bDAY/.test(allowed);
+      const namesWho =
+        ABOUT_FLYING.test(allowed) || mentionsOthers(allowed) || /\bDAY/.test(allowed);
       const isLimit = OPEN_TO.test(before) || (namesWho && wordCount(left) <= 6);
       return isTaxiing || (isLimit && !namesOtherThing(allowed) && !/\bFULL STOP/.test(allowed))
         ? { to, except: allowed }
@@ -133,7 +132,9 @@ function termsFor(verb: Verb, before: string, after: string): Terms | undefined 
         left === ''
           ? /\w/.test(before) || right === ''
           : isFlying(left) || /^(?:PISTE|PISTA|AERODROM\w*)\b/.test(left);
-      return isOfTheField ? { to: mentionsOthers(right) ? right : left, proviso: 'UNCLEAR' } : undefined;
+      return isOfTheField
+        ? { to: mentionsOthers(right) ? right : left, proviso: 'UNCLEAR' }
+        : undefined;
     }
   }
 }
@@ -155,6 +156,8 @@ function banIn(clause: string, { implied, isAside }: BanContext): Closure[] {
   if (!found) return [];
   const verb = VERB_KINDS.find((_, at) => found[at + 1] !== undefined)!;
   const [before, after] = [text.slice(0, found.index), text.slice(found.index + found[0].length)];
+  // A light or a service that is out is the commonest notice, and bars no one.
+  if (verb === 'closed' || (verb === 'out' && namesOtherThing(before))) return [];
   const terms = termsFor(verb, before, after);
   if (!terms || isAboutOtherThing(terms.to ?? '')) return [];
 
@@ -192,5 +195,6 @@ function banIn(clause: string, { implied, isAside }: BanContext): Closure[] {
 export function readBans(sentence: string, contextOf: () => BanContext): Closure[] {
   if (!ANY_VERB.test(sentence)) return [];
   const context = contextOf();
+  if (context.implied.length === 0 && matchesIn(sentence, FIELD).length === 0) return [];
   return clausesOf(sentence.slice(0, MAX_SENTENCE_LENGTH)).flatMap((one) => banIn(one, context));
 }

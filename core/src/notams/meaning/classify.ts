@@ -51,26 +51,29 @@ function typeOfFreeText(opening: string): NotamType {
   return /\b(?:RWY|RUNWAY|RSC)/.test(opening) ? 'RUNWAY' : 'OTHER';
 }
 
-/** `field` is the airport or a runway. `equipment` is a navaid, a radio or a procedure. */
-export type Topic = 'field' | 'equipment' | 'other';
+/**
+ * `field` is the airport or a runway. `ground` is a taxiway, a light or a service, whose notice may
+ * go on to say what follows for the field. `air` is airspace, an obstacle, a navaid or a procedure.
+ */
+export type Topic = 'field' | 'ground' | 'air';
 
 const OPENS_ELSEWHERE =
   /^(?:\S+ ){0,3}?(?:TWYS?|TAXIWAYS?|TAXI ?LANES?|TXL|APRONS?|APN|RAMPS?|STANDS?|PARKING|PRKG|GATES?)\b/;
 
 /** By the issuer's Q code, then the U.S. keyword. A notice that shows no other topic is about the field. */
 export function topicOf(body: string, format: Notam['format'], qCode: string): Topic {
-  if (/^Q(?:FA|MR)/.test(qCode)) return 'field';
+  if (qCode && !qCode.startsWith('QXX')) {
+    if (/^Q(?:FA|MR)/.test(qCode)) return 'field';
+    return /^Q[CFLMS]/.test(qCode) ? 'ground' : 'air';
+  }
+  if (format === 'fdc') return 'air';
   const keyword = keywordOf(body);
-  if (/^Q[INP]/.test(qCode) || /^(?:NAV|COM)$/.test(keyword)) return 'equipment';
-  if (format === 'fdc' || (qCode && !qCode.startsWith('QXX'))) return 'other';
-  if (keyword) return keyword === 'AD' || keyword === 'RWY' ? 'field' : 'other';
+  if (keyword === 'AD' || keyword === 'RWY') return 'field';
+  if (keyword) return keyword === 'TWY' || keyword === 'APRON' ? 'ground' : 'air';
   const opening = textBefore(body.slice(0, 200), /\.(?: |$)|\b(?:DUE|EXC)\b/);
   const type = typeOfFreeText(opening);
-  if (type === 'NAVAID') return 'equipment';
-  const isElsewhere = OPENS_ELSEWHERE.test(textBefore(opening, /\b(?:RWY|AD|PPR|NO)\b/));
-  return isElsewhere || type === 'OBSTACLE' || type === 'AIRSPACE' || RESTRICTS_FLIGHT.test(opening)
-    ? 'other'
-    : 'field';
+  if ((type !== 'RUNWAY' && type !== 'OTHER') || RESTRICTS_FLIGHT.test(opening)) return 'air';
+  return OPENS_ELSEWHERE.test(textBefore(opening, /\b(?:RWY|AD|PPR|NO)\b/)) ? 'ground' : 'field';
 }
 
 export function classify(

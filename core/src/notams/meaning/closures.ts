@@ -9,13 +9,13 @@ import { rewriteAsClosure } from './rewording';
 import { CLOSED, MAX_CLAUSE_LENGTH, saysClosed, statementsIn, type Statement } from './statements';
 import { isTaxiwayOrApron, nounsIn, subjectsOf, type Subject } from './subjects';
 import { termsOf, TIME_WORDS, EXCEPTION_WORDS, type Terms } from './terms';
-import { isRoutine } from './topics';
+import { gistOf, isRoutine } from './topics';
 
 /** The period in "N. SIDE" does not end a sentence; the one in "U/S." or "TWY E." does. */
 const SENTENCE_END =
   /\.(?!(?<=[ .][NSEW]\.) (?:SIDE|END|OF|RAMP|APRON|APN|HALF|\d))(?: |$)|\.{2,}|; ?/g;
 /** Such an outage may be followed by its effect: "RWY LGT U/S. AD NOT AVBL AT NIGHT". */
-const OPENS_WITH_OUTAGE = /^Q(?:[CLOS]|F[^A])/;
+const OPENS_WITH_OUTAGE = /^Q(?:[CLS]|F[^A])/;
 const Q_SUBJECTS: Record<string, Closure['subject']> = {
   FA: 'airport',
   MR: 'runway',
@@ -156,17 +156,22 @@ function impliedByNotice(opening: string, { qCode, topic }: Context): Subject[] 
   return subjectsOf(qCode.startsWith('QMR') ? 'RWY' : 'AD');
 }
 
+const GOES_ON_TO_FIELD = /[.,] (?:RWY [\d/LRC]+|AD|AERODROME) (?:NOT|UN|PPR|RESERVED|ONLY)/;
+/** It only points to a supplement to the AIP. */
+const ANNOUNCEMENT = /^TRIGGER|^.{0,120} AIP SUP .{0,12}SUBJECT/;
 const MAX_SENTENCES = 200;
 
 function readSentences(body: string, context: Context): Closure[] {
   const { qCode, topic } = context;
-  const onlyIfClosed = topic === 'equipment' || /^(?:OBST|SVC) |^TRIGGER|^.{0,120} AIP SUP .{0,12}SUBJECT/.test(body);
+  // "ILS RWY 08 U/S" closes nothing, but "CRANE ERECTED. RWY 08 NOT AVBL" does.
+  const onlyIfClosed = topic === 'air' ? !GOES_ON_TO_FIELD.test(body) : ANNOUNCEMENT.test(body);
   if (onlyIfClosed && !saysClosed(body)) return [];
   const sentences = body.includes('.') || body.includes(';') ? splitOn(body, SENTENCE_END) : [body];
   const opening = sentences[0]?.slice(0, MAX_CLAUSE_LENGTH) ?? '';
   const closures: Closure[] = [];
   for (const [at, sentence] of sentences.entries()) {
-    const isReworded = !onlyIfClosed && (at > 0 || !OPENS_WITH_OUTAGE.test(qCode));
+    const isReworded =
+      !onlyIfClosed && (at > 0 || (topic !== 'air' && !OPENS_WITH_OUTAGE.test(qCode)));
     const statements = statementsIn(isReworded ? rewriteAsClosure(sentence) : sentence);
     const found = statements
       .slice(0, MAX_CLOSURES + 1)
@@ -202,10 +207,14 @@ export function readClosures(body: string, context: Context): Closure[] {
     return agrees ? closures : [...closures, unreadClosure('airport')];
   }
   const opening = body.slice(0, MAX_CLAUSE_LENGTH);
-  const subject = textBefore(opening, /\bEXC/);
+  const subject = gistOf(body);
   const isUnderstood = qCode.endsWith('LC')
     ? closures.some((one) => one.subject !== 'facility' || /STRIP|RWY/.test(one.what))
-    : closures.length > 0 || isReport || isRoutine(subject) || mentionsOthers(subject) || readOutage(body);
+    : closures.length > 0 ||
+      isReport ||
+      isRoutine(subject) ||
+      mentionsOthers(subject) ||
+      readOutage(body);
   if (isUnderstood) return closures;
   if (qCode.endsWith('LC') || /A[SUW]$/.test(qCode)) return [...closures, unreadClosure()];
   return impliedByNotice(opening, context).map(({ subject, runwayEnds, what }) => ({

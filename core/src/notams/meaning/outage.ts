@@ -38,16 +38,20 @@ const STILL_LIT =
 export function readUnlitRunways(body: string, qCode: string): RunwayScope | undefined {
   const isCoded = /^QL[ER]A[SUW]$/.test(qCode);
   if (!isCoded && !/LGT|LIGHT|[EI]RL|REDL|PCL|ARCAL|UNLIT/.test(body)) return undefined;
-  const dark = body.split('. ', 20).find((sentence) => {
-    const bare = sentence.replace(RUNWAYS, 'RWY').replace(/ AND (?:ALL )?TWYS?\b/, '');
-    if (/\bPCL .*\b(?:PAPI|VASI|REIL|ALS|MALSR)\b/.test(bare) && !/REDL|IRL/.test(bare)) return false;
-    if (STILL_LIT.test(bare.replace(/\bPCL .*?(?= U\/S)/, 'PCL'))) return false;
-    if (
-      /^(?:RWY (?:UNLIT|UNLIGHTED|NOT LGTD)|NO (?:RWY|RUNWAY) (?:EDGE )?(?:LGT|LIGHT))/.test(bare)
-    )
-      return true;
-    return DARK.test(bare) && (EDGE_LIGHTS.test(bare) || (isCoded && !LIGHTING.test(bare)));
-  });
+  const dark = body
+    .slice(0, 2000)
+    .split('. ')
+    .find((sentence) => {
+      const bare = sentence.replace(RUNWAYS, 'RWY').replace(/ AND (?:ALL )?TWYS?\b/, '');
+      if (/\bPCL .*\b(?:PAPI|VASI|REIL|ALS|MALSR)\b/.test(bare) && !/REDL|IRL/.test(bare))
+        return false;
+      if (STILL_LIT.test(bare.replace(/\bPCL .*?(?= U\/S)/, 'PCL'))) return false;
+      if (
+        /^(?:RWY (?:UNLIT|UNLIGHTED|NOT LGTD)|NO (?:RWY|RUNWAY) (?:EDGE )?(?:LGT|LIGHT))/.test(bare)
+      )
+        return true;
+      return DARK.test(bare) && (EDGE_LIGHTS.test(bare) || (isCoded && !LIGHTING.test(bare)));
+    });
   if (dark === undefined) return undefined;
   const named = (dark.match(RUNWAYS) ?? []).flatMap(runwayEndsIn);
   return { runwayEnds: [...named, ...named.map(oppositeEnd)], allRunways: named.length === 0 };

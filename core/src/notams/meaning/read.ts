@@ -7,7 +7,7 @@ import { readObstacle } from './obstacle';
 import { readOutage, readUnlitRunways } from './outage';
 import { readRunwayConditions } from './runwayConditions';
 import { saysClosed } from './statements';
-import { isRoutine } from './topics';
+import { isRoutineThroughout } from './topics';
 
 export type Meaning = Pick<
   Notam,
@@ -17,13 +17,12 @@ export const noMeaning = (): Meaning => ({ type: 'OTHER', closures: [], runwayCo
 
 /** The issuer says that use of the airport or a runway is limited, on request, or withdrawn. */
 const CODED_LIMIT = /^Q(?:FA|MR)(?:L.|A[MPRU])$/;
-const OPENING_LENGTH = 200;
 
 /** The English message, without references, the mark of an unverified report, or a common misspelling. */
 function messageIn(body: string): string {
-  const english = body.lastIndexOf('ENGLISH TEXT:');
-  const message = english < 0 ? body : body.slice(english + 'ENGLISH TEXT:'.length).trim();
-  return message.replace(/^\(U\) | REF:? (?:MIL ?)?AIP\b.*?(?=\. |$)/g, '').replace(/ C(?:SLD|LOSD|LSED)\b/, ' CLSD');
+  return body
+    .replace(/^\(U\) |^.*ENGLISH TEXT: ?| REF:? (?:MIL ?)?AIP\b.*?(?=\. |$)/g, '')
+    .replace(/ C(?:SLD|LOSD|LSED)\b/, ' CLSD');
 }
 
 /** A notice about the airport or a runway is judged, known to be routine, or left `toRead`. */
@@ -36,7 +35,7 @@ export function meaningOf(fields: NotamFields, validity: TimeSpan): Meaning {
   const body = messageIn(fields.body);
   const topic = topicOf(body, format, qCode);
   const ofTheField = topic === 'field';
-  const runwayConditions = topic === 'equipment' ? [] : readRunwayConditions(body, ofTheField);
+  const runwayConditions = topic === 'air' ? [] : readRunwayConditions(body, ofTheField);
   const hours = ofTheField ? readHours(body, validity) : undefined;
   const closures = hours
     ? [hours]
@@ -45,19 +44,17 @@ export function meaningOf(fields: NotamFields, validity: TimeSpan): Meaning {
   const limitsUse =
     classified === 'CLOSURE' || (classified === 'RESTRICTION' && closures.length > 0);
   const type = runwayConditions.length > 0 && !limitsUse ? 'RUNWAY' : classified;
-  const isJudged =
-    runwayConditions.some(({ worstCode }) => worstCode !== undefined) ||
-    /\b(?:FICON|RSC)\b/.test(body);
+  const isJudged = runwayConditions.some(({ worstCode }) => worstCode !== undefined);
   return {
     type,
     closures,
     runwayConditions,
     obstacle: type === 'OBSTACLE' ? readObstacle(body) : undefined,
     outage: limitsUse || type === 'OBSTACLE' ? undefined : readOutage(body),
-    unlit: readUnlitRunways(body, qCode),
+    unlit: topic === 'air' && !body.startsWith('SVC') ? undefined : readUnlitRunways(body, qCode),
     toRead:
       CODED_LIMIT.test(qCode) ||
-      (ofTheField && !isJudged && !isRoutine(body.slice(0, OPENING_LENGTH))) ||
+      (ofTheField && !isJudged && !isRoutineThroughout(body)) ||
       undefined,
   };
 }

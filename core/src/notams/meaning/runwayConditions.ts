@@ -1,6 +1,7 @@
 import { matchesIn, splitOn, textBefore } from '../regex';
 import type { CoverKind, RunwayCondition, RunwayScope } from '../types';
 import { oppositeEnd, RUNWAY_LIST, runwayEndsIn, SURFACE, surfaceIn } from './runways';
+import { MAX_CLAUSE_LENGTH } from './statements';
 import { assessSurface, CODE_FOR_BRAKING, type Cover } from './surface';
 import { namesOtherThing } from './topics';
 
@@ -114,7 +115,8 @@ export function readRunwayConditions(body: string, ofTheField: boolean): RunwayC
   if (!TELLS_OF_SURFACE.test(body)) return [];
   const reports = new Map<string, { scope: RunwayScope; pieces: string[] }>();
   let scope: RunwayScope | undefined = ofTheField ? { runwayEnds: [] } : undefined;
-  for (const piece of splitOn(body, PIECE_END).slice(0, MAX_PIECES)) {
+  for (const whole of splitOn(body, PIECE_END).slice(0, MAX_PIECES)) {
+    const piece = whole.slice(0, MAX_CLAUSE_LENGTH);
     const heads = matchesIn(piece, HEAD);
     if (isElsewhere(piece, heads.length > 0)) scope = undefined;
     else if (heads.length > 0) {

@@ -1,5 +1,6 @@
 // What a notice, or one clause of it, is about. These lists say what is understood to be harmless:
 // a word missing from them shows a notice to the pilot, and never hides one.
+import { matchesIn, textBefore } from '../regex';
 import { anyWord } from './audience';
 import { LIGHTING, NAVAID } from './outage';
 
@@ -20,7 +21,7 @@ export const namesOtherThing = (text: string): boolean =>
 const ROUTINE = anyWord(
   'BIRDS?|SEABIRDS|BASH|FLOCKS?|WATERFOWL|WILDLIFE|ANIMALS?|DEER|MIGRAT\\w+|UAS|UAV|DRONES?|UNMANNED',
   'TRIGGER NOTAM|AIP SUP\\w*|AMDT|ELEV|ELEVATION|TO READ|PHONE NUMBERS?|E-MAIL ADDRESS',
-  'DELAYS?|DLA|IS (?:WET|DRY)|OPERATED BY|MOWING|GRASS CUTTING|ADJ|ADJACENT|TWR|TOWER|ATC|ATS|AFIS'
+  'FICON|RSC|SFC COND|DELAYS?|DLA|IS (?:WET|DRY)|OPERATED BY|MOWING|GRASS CUTTING|ADJ|ADJACENT|TWR|TOWER|ATC|ATS|AFIS'
 );
 
 /** Works on the runway itself, and changes to its size, are worth reading whatever else is named. */
@@ -28,3 +29,14 @@ const CHANGES_RUNWAY = /\b(?:DISPLACED|DECLARED DIST\w*|NARROWED|SHORTENED)\b/;
 
 export const isRoutine = (opening: string): boolean =>
   !CHANGES_RUNWAY.test(opening) && (namesOtherThing(opening) || ROUTINE.test(opening));
+
+/** The first sentence, up to its reason, its exceptions or whom to call. */
+export const gistOf = (text: string): string =>
+  textBefore(text.slice(0, 200), /(?<=\w\w)\. |(?<!^) (?:DUE|EXC|EXCEPT|CTC|CONTACT|CALL)\b/);
+
+/** Whether the notice opens with a routine matter, and no later sentence turns to the field itself. */
+export const isRoutineThroughout = (body: string): boolean =>
+  isRoutine(gistOf(body)) &&
+  matchesIn(body, /\. (?=RWY|RUNWAY|AD [A-Z]|AERODROME)/g).every(({ index }) =>
+    isRoutine(gistOf(body.slice(index + 2, index + 202)))
+  );

@@ -1,3 +1,4 @@
+import type { Airport } from '../../airports/types';
 import { closureText, notamStatus, scheduleText, type Closure, type Notam } from '../../notams';
 import { formatZulu, MINUTE, spansOverlap, type Instant } from '../../time';
 import { bestEndsAffected, mayBeBest } from '../bestRunway';
@@ -19,8 +20,14 @@ import type { Level, Reason, Situation } from '../types';
 import { noticeReason } from './noticeReason';
 import { surfaceText } from './runwayStates';
 
-const shutsAirport = ({ subject, applies, allRunways, surface }: Closure) =>
-  applies === 'closed' && (subject === 'airport' || (allRunways === true && !surface));
+/** The airport, all its runways, or "the runway" where the directory knows of no second one. */
+const shutsAirport = (closure: Closure, airport: Airport) =>
+  closure.applies === 'closed' &&
+  (closure.subject === 'airport' ||
+    (closure.subject === 'runway' &&
+      closure.runwayEnds.length === 0 &&
+      !closure.surface &&
+      (closure.allRunways === true || landRunways(airport).length <= 1)));
 
 const reasonOf = (level: Level, text: string, notams: Notam[], phase?: Phase) =>
   noticeReason({ level, topic: 'closure', text }, notams, phase?.from);
@@ -63,22 +70,22 @@ const stateOf = (notams: Notam[]) =>
 
 function shutdownIn(phase: Phase, situation: Situation): Reason | undefined {
   const { airport, notams: all } = situation.briefing;
-  const whole = phase.notams.filter(
-    (notam) => !phase.inDoubt.includes(notam) && notam.closures.some(shutsAirport)
-  );
+  const shuts = ({ closures }: Notam) => closures.some((one) => shutsAirport(one, airport));
+  const whole = phase.notams.filter((notam) => !phase.inDoubt.includes(notam) && shuts(notam));
   if (whole.length === 0 && !hasNoOpenEnd(phase)) return undefined;
 
   const notams = whole.length > 0 ? whole : [...new Set(phase.ends.flatMap((end) => end.closedBy))];
   const isCertain = whole.length > 0 || !phase.hasUnnamed;
   const [only, another] = landRunways(airport);
   let subject = isCertain ? 'Every runway' : 'Every numbered runway';
-  if (only && !another) subject = `The only runway, ${only.ident},`;
+  if (only?.ident && !another) subject = `The only runway, ${only.ident},`;
   const closures = whole.flatMap((notam) => notam.closures);
-  if (closures.some((one) => shutsAirport(one) && !one.allRunways)) subject = 'The airport';
+  if (closures.some((one) => one.applies === 'closed' && one.subject === 'airport'))
+    subject = 'The airport';
   const timing =
     phase.ends.length > 0
       ? closedTiming(phase.ends, phase, situation)
-      : timingOf([all.filter((notam) => notam.closures.some(shutsAirport))], phase, situation);
+      : timingOf([all.filter(shuts)], phase, situation);
   const level = isCertain && phase.from === situation.window.from ? 'NO_GO' : 'CAUTION';
   const text = `${subject} is ${stateOf(notams)}${timing}.`;
   return { ...reasonOf(level, text, notams, phase), key: 'closed' };

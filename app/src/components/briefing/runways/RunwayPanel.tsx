@@ -1,7 +1,7 @@
 import { summarizeConditions } from '@preflight/core/reports';
 import { formatZulu } from '@preflight/core/time';
 import { formatLength, formatWindSpeed } from '@preflight/core/units';
-import { isOpen, isStale, requestAt, runwaysThen } from '@preflight/core/verdict';
+import { isStale, requestAt, runwaysThen } from '@preflight/core/verdict';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -28,7 +28,7 @@ type RunwayState = ReturnType<typeof runwaysThen>['runways'][number];
 const RunwayLine = ({ state, view }: { state: RunwayState; view: BriefingView }) => {
   const { t } = useTranslation(['briefing', 'common', 'timeline']);
   const styles = useStyles();
-  const { runway, end, components, best, closedBy, limitedBy } = state;
+  const { runway, end, components, best, closed, closedBy, limitedBy } = state;
   const { units } = view.wording;
   const speed = (knots?: number) =>
     knots === undefined ? t('common:missing') : formatWindSpeed(Math.abs(knots), units);
@@ -61,8 +61,8 @@ const RunwayLine = ({ state, view }: { state: RunwayState; view: BriefingView })
           </Txt>
           {best && <Badge quiet tone="green" label={t('runways.best')} />}
           {state.tooShort && <Badge quiet tone="grey" label={t('timeline:tooShort')} />}
-          {!isOpen(state) && <Badge tone="red" label={t('runways.closed')} />}
-          {isOpen(state) && notams.length > 0 && (
+          {closed && <Badge tone="red" label={t('runways.closed')} />}
+          {!closed && notams.length > 0 && (
             <Badge quiet tone="amber" label={t('runways.limited')} />
           )}
         </Row>

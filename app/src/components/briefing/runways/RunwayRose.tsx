@@ -1,6 +1,6 @@
 import { toRadians } from '@preflight/core/geo';
 import type { Wind } from '@preflight/core/reports';
-import { isOpen, type RunwayWind } from '@preflight/core/verdict';
+import type { RunwayWind } from '@preflight/core/verdict';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, G, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
@@ -72,7 +72,7 @@ export const RunwayRose = ({ runways, wind }: { runways: RunwayWind[]; wind?: Wi
           </SvgText>
         )}
         {strips.map(({ state, heading, aside, reach }, index) => {
-          const open = isOpen(state);
+          const open = !state.closed;
           const fill = !open ? tones.red.tint : state.best ? tones.green.fill : colors.border;
           return (
             <G key={index} transform={`rotate(${heading}) translate(${aside} 0)`}>
