@@ -17,12 +17,13 @@ export const noMeaning = (): Meaning => ({ type: 'OTHER', closures: [], runwayCo
 
 /** The issuer says that use of the airport or a runway is limited, on request, or withdrawn. */
 const CODED_LIMIT = /^Q(?:FA|MR)(?:L.|A[MPRU])$/;
+const REFERENCE = / REF:? (?:MIL ?)?AIP\b.*?(?=\. |$)/g;
 
 /** The English message, without references, the mark of an unverified report, or a common misspelling. */
 function messageIn(body: string): string {
-  return body
-    .replace(/^\(U\) |^.*ENGLISH TEXT: ?| REF:? (?:MIL ?)?AIP\b.*?(?=\. |$)/g, '')
-    .replace(/ C(?:SLD|LOSD|LSED)\b/, ' CLSD');
+  const english = body.startsWith('TESTO ') ? body.replace(/^.*ENGLISH TEXT: ?/, '') : body;
+  const message = english.includes(' REF') ? english.replace(REFERENCE, '') : english;
+  return (message.startsWith('(U) ') ? message.slice(4) : message).replace(' CSLD', ' CLSD');
 }
 
 /** A notice about the airport or a runway is judged, known to be routine, or left `toRead`. */
