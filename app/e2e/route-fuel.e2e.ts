@@ -51,7 +51,7 @@ test('fuel is planned with a stop and an alternate, and follows the aircraft', a
   await back(phone);
   await phone.choice('Refuel').click();
   await phone.button('Build briefing').click();
-  await expect(phone.id('fuel-landing').nth(1)).toHaveText(/^KDEN: 5 h.*full tanks, 53.0 gal$/);
+  await expect(phone.id('fuel-landing').nth(1)).toHaveText(/^KDEN: 5 h.*full tanks, 53 gal$/);
 
   // A second tap must not take the route away again.
   await phone.button('Save route').dblclick();
@@ -124,17 +124,20 @@ test('the kneeboard keeps the times of a flight under way, with a leg in view at
   await expect(phone.id('kneeboard-verdict')).not.toHaveText(/^NO-GO/);
 });
 
-test('a route saved by the first release opens as saved, in metres too', async ({
+test('a route saved by the first release opens as saved, in metres and litres too', async ({
   stack,
   install,
 }) => {
   const { routes, aircraft, settings } = release.databases.preflight;
   const phone = await openRouteTab(
     { stack, install },
-    { stored: { routes, aircraft }, settings: { units: { ...settings.units, height: 'm' } } }
+    {
+      stored: { routes, aircraft },
+      settings: { units: { ...settings.units, height: 'm', fuel: 'L' } },
+    }
   );
   await openSaved(phone, 'KCOS');
-  await expect(phone.id('fuel-landing')).toContainText(/KCOS: .*full tanks/);
+  await expect(phone.id('fuel-landing')).toContainText(/KCOS: .* L\).*full tanks/);
   await expect(phone.button('Remove from saved routes')).toBeVisible();
   await back(phone);
   await phone.button('Build briefing').click();

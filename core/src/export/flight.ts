@@ -42,7 +42,7 @@ export function navLogSection(
     const cells = [name, ...courses, wind, groundSpeed, distance, time, fuel, words.eta];
     return [{ text, cells }, ...[problem, stop].flatMap((note) => (note ? { text: note } : []))];
   });
-  const { distance, time, fuel } = describeTotal(navLog);
+  const { distance, time, fuel } = describeTotal(navLog, units);
   const altitude = formatHeight(snapshot.route.altitudeFt, units);
   return {
     topic: 'navLog',
@@ -54,27 +54,33 @@ export function navLogSection(
         text: `Total: ${distance}, ${time}, ${fuel}.`,
         cells: ['Total', '', '', '', '', '', distance, time, fuel, ''],
       },
-      { text: cruiseText(snapshot) },
+      { text: cruiseText(snapshot, units) },
     ],
     overview: [
       `${departureText(departure.at, undefined, now)}.`,
-      `In cruise at ${altitude}, the route is ${flightText(navLog, ', ')}.`,
+      `In cruise at ${altitude}, the route is ${flightText(navLog, units, ', ')}.`,
     ],
   };
 }
 
 /** None when fuel was not checked, which the reasons say. */
-export function fuelSections(snapshot: RouteSnapshot, { fuel }: RouteBriefing): DocumentSection[] {
+export function fuelSections(
+  snapshot: RouteSnapshot,
+  { fuel }: RouteBriefing,
+  units: Units
+): DocumentSection[] {
   if (!fuel) return [];
-  const left = fuel.landings.map((landing) => `${landing.airport.id}: ${fuelLeftText(landing)}`);
+  const left = fuel.landings.map(
+    (landing) => `${landing.airport.id}: ${fuelLeftText(landing, units)}`
+  );
   const lines = fuel.landings.map((landing, index) => ({
-    text: `${left[index]}. ${fuelFromText(landing, snapshot)}.`,
+    text: `${left[index]}. ${fuelFromText(landing, snapshot, units)}.`,
   }));
   return [
     {
       topic: 'fuel',
       title: 'Fuel on landing',
-      lines: [...lines, { text: fuelPlanText(fuel) }],
+      lines: [...lines, { text: fuelPlanText(fuel, units) }],
       overview: [`Fuel on landing at ${left.join('; at ')}.`],
     },
   ];
@@ -112,7 +118,7 @@ export function terrainSection(
 
 export function altitudesSection({ altitudes }: RouteBriefing, units: Units): DocumentSection {
   const options = altitudes.options.map(({ altitudeFt, rank, total, skipped, oxygen, vfr }) => {
-    const { time, fuel } = describeTimeAndFuel(total);
+    const { time, fuel } = describeTimeAndFuel(total, units);
     const altitude = formatHeight(altitudeFt, units);
     const ranking = altitudeFt === altitudes.bestFt ? 'Best' : `No. ${rank}`;
     const standing = rank ? ranking : `Skipped: ${skipped.join('; ')}`;

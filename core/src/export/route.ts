@@ -46,7 +46,7 @@ export function routeBody({ snapshot, briefing, request, wording }: RouteResult)
     reasonsSection(verdict),
     stationsSection({ snapshot, briefing, request, wording }),
     navLogSection(snapshot, briefing, request),
-    ...fuelSections(snapshot, briefing),
+    ...fuelSections(snapshot, briefing, units),
     terrainSection(briefing, snapshot.route.altitudeFt, units),
     altitudesSection(briefing, units),
     advisorySection(briefing.advisories, briefing.sources),
@@ -61,7 +61,7 @@ export function routeBody({ snapshot, briefing, request, wording }: RouteResult)
     subtitle: [
       snapshot.aircraft.tail,
       formatHeight(snapshot.route.altitudeFt, units),
-      describeTotal(navLog).distance,
+      describeTotal(navLog, units).distance,
     ]
       .filter(Boolean)
       .join(' · '),

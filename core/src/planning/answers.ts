@@ -1,7 +1,7 @@
 import type { AirportDirectory } from '../airports';
 import type { RoutePoint } from '../api';
 import { toIso, type Instant } from '../time';
-import { formatNumber } from '../units';
+import { formatFuel, type Units } from '../units';
 import { readDeparture } from './departure';
 import type { RouteAnswers } from './form';
 import { airportPoint, resolvePoints } from './points';
@@ -19,6 +19,7 @@ interface Known {
   aircraft: RoutePlan['aircraft'];
   directory: AirportDirectory;
   lookedUp: RoutePoint[];
+  units: Units;
   now: Instant;
 }
 
@@ -33,7 +34,7 @@ export const typedPoints = ({ departure, waypoints, destination }: RouteAnswers)
 /** The plan that a filled form describes, or what is wrong with its fields. */
 export function planFromAnswers(
   answers: RouteAnswers,
-  { id, aircraft, directory, lookedUp, now }: Known
+  { id, aircraft, directory, lookedUp, units, now }: Known
 ): { plan: RoutePlan } | { problems: FieldProblem[] } {
   const typed = typedPoints(answers);
   const waypoints = answers.waypoints
@@ -43,7 +44,7 @@ export function planFromAnswers(
   const refuse = (field: string, message: string) => problems.push({ field, message });
   const checkFuel = (field: string, gallons = 0) => {
     const full = aircraft.fuelCapacityGal;
-    if (full && gallons > full) refuse(field, `The tanks hold ${formatNumber(full, 1)} gal.`);
+    if (full && gallons > full) refuse(field, `The tanks hold ${formatFuel(full, units)}.`);
   };
 
   const stops = waypoints.flatMap(({ use, groundMinutes, fuelGal, path }, row): Stop[] => {

@@ -1,5 +1,12 @@
 import { formatDuration, formatZulu, MINUTE } from '../time';
-import { formatDegrees, formatHeight, formatNumber, formatWindSpeed, type Units } from '../units';
+import {
+  formatDegrees,
+  formatHeight,
+  formatNumber,
+  formatWindSpeed,
+  fromBaseUnit,
+  type Units,
+} from '../units';
 import type { Wind } from './bulletin';
 import type { Landing } from './fuel';
 import { addUp, wholeMinutes, type NavLeg, type NavLog, type TimeAndFuel } from './navLog';
@@ -25,40 +32,48 @@ function publishedText({ published }: ForecastWind, units: Units): string {
   return sites.map((site) => `${site}: ${levelsAt(site).join(', ')}`).join('. ');
 }
 
-export const gallonsText = (gallons: number): string => `${gallons.toFixed(1)} gal`;
+const tenthsOf = (gallons: number, { fuel }: Units) => fromBaseUnit(gallons, fuel) * 10;
+const tenthsText = (tenths: number, { fuel }: Units) => `${(tenths / 10).toFixed(1)} ${fuel}`;
 
 /** Each figure is the step between two rounded totals, so that the legs add up on the page. */
-export function describeTimeAndFuel(amounts?: TimeAndFuel, before = addUp()) {
+export function describeTimeAndFuel(
+  amounts: TimeAndFuel | undefined,
+  units: Units,
+  before = addUp()
+) {
   if (!amounts) return { time: MISSING, fuel: MISSING };
   const after = addUp(before, amounts);
-  const tenths = Math.round(after.fuelGal * 10) - Math.round(before.fuelGal * 10);
+  const tenths =
+    Math.round(tenthsOf(after.fuelGal, units)) - Math.round(tenthsOf(before.fuelGal, units));
   return {
     time: formatDuration((wholeMinutes(after) - wholeMinutes(before)) * MINUTE),
-    fuel: amounts.fuelGal > 0 ? gallonsText(tenths / 10) : MISSING,
+    fuel: amounts.fuelGal > 0 ? tenthsText(tenths, units) : MISSING,
   };
 }
 
 const milesText = (fromNm: number, toNm: number) =>
   `${formatNumber(Math.round(toNm) - Math.round(fromNm))} nm`;
 
-export const describeTotal = ({ distanceNm, total }: NavLog) => ({
+export const describeTotal = ({ distanceNm, total }: NavLog, units: Units) => ({
   distance: milesText(0, distanceNm),
-  ...describeTimeAndFuel(total),
+  ...describeTimeAndFuel(total, units),
 });
 
 /** "63 nm · 31 min · 4.7 gal". Without a wind for every leg, it says that they are for still air. */
-export function flightText(log: NavLog, between = ' · '): string {
-  const { time, fuel } = describeTimeAndFuel(addUp(...log.legs.map(({ used }) => used)));
-  const figures = [describeTotal(log).distance, time, fuel].filter((text) => text !== MISSING);
+export function flightText(log: NavLog, units: Units, between = ' · '): string {
+  const { time, fuel } = describeTimeAndFuel(addUp(...log.legs.map(({ used }) => used)), units);
+  const figures = [describeTotal(log, units).distance, time, fuel].filter(
+    (text) => text !== MISSING
+  );
   return figures.join(between) + (log.total ? '' : ' in still air');
 }
 
 /** "52 min (7.8 gal)" or "3.0 gal short". What is left is rounded down. */
-export function fuelLeftText({ leftGal, leftMinutes, stillAir }: Landing): string {
+export function fuelLeftText({ leftGal, leftMinutes, stillAir }: Landing, units: Units): string {
   const down = (value: number) => Math.floor(value + 1e-9);
-  const gallons = gallonsText(Math.abs(down(leftGal * 10)) / 10);
+  const amount = tenthsText(Math.abs(down(tenthsOf(leftGal, units))), units);
   const left =
-    leftGal < 0 ? `${gallons} short` : `${formatDuration(down(leftMinutes) * MINUTE)} (${gallons})`;
+    leftGal < 0 ? `${amount} short` : `${formatDuration(down(leftMinutes) * MINUTE)} (${amount})`;
   return left + (stillAir ? ' in still air' : '');
 }
 
@@ -78,7 +93,7 @@ export function describeLeg(leg: NavLeg, units: Units) {
     heading: flown ? formatDegrees(flown.magneticHeadingDeg) : MISSING,
     groundSpeed: flown ? `${formatNumber(flown.groundSpeedKt)} kt` : MISSING,
     distance: milesText(leg.startNm, leg.startNm + leg.distanceNm),
-    ...describeTimeAndFuel(flown, leg.usedBefore),
+    ...describeTimeAndFuel(flown, units, leg.usedBefore),
     eta: flown ? formatZulu(leg.endAt) : MISSING,
     stop:
       stop &&

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { numberField, textField } from '../input';
+import { measureIn } from '../loading';
 import { fromBaseUnit, toBaseUnit, type Units } from '../units';
 import { MAX_WAYPOINTS } from './points';
 
@@ -8,36 +9,40 @@ const ALTITUDE_FT = { min: 500, max: 39_000 };
 
 export const WAYPOINT_USES = ['over', 'stop', 'refuel'] as const;
 
-const optional = (rules: Parameters<typeof numberField>[0]) =>
+const optional = (field: z.ZodType<number, string>) =>
   z
     .string()
     .transform((typed) => typed.trim() || undefined)
-    .pipe(numberField(rules).optional());
-const gallons = optional({ min: 0, max: 100_000 });
-
-const waypoint = z.object({
-  text: textField(LONGEST_POINT),
-  use: z.enum(WAYPOINT_USES),
-  groundMinutes: optional({ min: 0, max: 24 * 60, whole: true }),
-  fuelGal: gallons,
-});
+    .pipe(field.optional());
+const minutes = (max: number) => optional(numberField({ min: 0, max, whole: true }));
+const fuelIn = ({ fuel }: Units, tanksGal: number[]) =>
+  optional(measureIn(fuel, { min: 0, max: 100_000 }, tanksGal));
 
 /** What the route form asks. Its places and its time are read later, with the airports at hand. */
-export const routeFormSchema = ({ height }: Units) =>
+export const routeFormSchema = (units: Units, tanksGal: number[] = []) =>
   z.object({
     departure: textField(LONGEST_POINT, 'Enter the departure airport.'),
-    waypoints: z.array(waypoint).max(MAX_WAYPOINTS),
+    waypoints: z
+      .array(
+        z.object({
+          text: textField(LONGEST_POINT),
+          use: z.enum(WAYPOINT_USES),
+          groundMinutes: minutes(24 * 60),
+          fuelGal: fuelIn(units, tanksGal),
+        })
+      )
+      .max(MAX_WAYPOINTS),
     destination: textField(LONGEST_POINT, 'Enter the destination airport.'),
     alternate: textField(LONGEST_POINT),
     aircraftId: z.string().min(1, 'Choose an aircraft.'),
     tasKt: numberField({ min: 20, max: 700 }),
     altitudeFt: numberField({
-      min: Math.round(fromBaseUnit(ALTITUDE_FT.min, height)),
-      max: Math.round(fromBaseUnit(ALTITUDE_FT.max, height)),
-    }).transform((typed) => Math.round(toBaseUnit(typed, height))),
-    fuelGal: gallons,
-    allowanceGal: gallons,
-    reserveMinutes: optional({ min: 0, max: 600, whole: true }),
+      min: Math.round(fromBaseUnit(ALTITUDE_FT.min, units.height)),
+      max: Math.round(fromBaseUnit(ALTITUDE_FT.max, units.height)),
+    }).transform((typed) => Math.round(toBaseUnit(typed, units.height))),
+    fuelGal: fuelIn(units, tanksGal),
+    allowanceGal: fuelIn(units, tanksGal),
+    reserveMinutes: minutes(600),
     date: textField(40),
     time: textField(20),
   });

@@ -56,7 +56,9 @@ function legWind(leg: RouteLeg, winds: WindForecast, flight: Flight, startAt: In
     at += (leg.distanceNm / leg.windSites.length / (speedKt ?? flight.tasKt)) * HOUR;
   }
   const published = new Map(
-    parts.flatMap((part) => part.published).map((wind) => [JSON.stringify(wind), wind])
+    parts
+      .flatMap((part) => part.published)
+      .map((wind) => [`${wind.site} ${wind.levelFt} ${wind.fromDeg} ${wind.kt}`, wind])
   );
   return {
     ...blendWinds(parts.map((part) => [part, 1 / parts.length])),

@@ -1,6 +1,5 @@
 import { formatZuluAndLocal, MINUTE, type Instant } from '../time';
-import { formatHeight, type Units } from '../units';
-import { gallonsText } from './describe';
+import { formatFuel, formatHeight, type Units } from '../units';
 import type { FuelPlan, Landing } from './fuel';
 import type { TerrainProfile } from './profile';
 import type { RouteSnapshot } from './snapshot';
@@ -13,18 +12,22 @@ export const leavesNow = (at: Instant, now: Instant): boolean => at - now < MINU
 export const departureText = (at: Instant, timeZone: string | undefined, now: Instant): string =>
   leavesNow(at, now) ? 'Leaving now' : `Leaving ${formatZuluAndLocal(at, timeZone, now)}`;
 
-export const cruiseText = ({ route, aircraft }: RouteSnapshot): string =>
-  `Cruise only, at ${route.tasKt} kt${aircraft.fuelBurnGph ? ` and ${aircraft.fuelBurnGph} gal an hour` : ''}.`;
+export const cruiseText = ({ route, aircraft }: RouteSnapshot, units: Units): string =>
+  `Cruise only, at ${route.tasKt} kt${aircraft.fuelBurnGph ? ` and ${formatFuel(aircraft.fuelBurnGph, units)} an hour` : ''}.`;
 
-export const fuelPlanText = ({ allowanceGal, reserveMinutes }: FuelPlan): string =>
-  `Left after cruise and ${gallonsText(allowanceGal)} for each taxi and climb. The reserve is ${reserveMinutes} min.`;
+export const fuelPlanText = ({ allowanceGal, reserveMinutes }: FuelPlan, units: Units): string =>
+  `Left after cruise and ${formatFuel(allowanceGal, units)} for each taxi and climb. The reserve is ${reserveMinutes} min.`;
 
 /** What a landing's fuel starts from. */
-export function fuelFromText({ filledGal, isAlternate }: Landing, { aircraft }: RouteSnapshot) {
+export function fuelFromText(
+  { filledGal, isAlternate }: Landing,
+  { aircraft }: RouteSnapshot,
+  units: Units
+) {
   if (isAlternate) return 'Alternate, from over the destination';
   if (filledGal === undefined) return 'With no refuelling before it';
   const full = filledGal === aircraft.fuelCapacityGal ? 'full tanks, ' : '';
-  return `From ${full}${gallonsText(filledGal)}`;
+  return `From ${full}${formatFuel(filledGal, units)}`;
 }
 
 export const RANKING_NOTE =

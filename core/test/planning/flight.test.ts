@@ -121,7 +121,7 @@ it('shows legs that add up to the total, and to the time of arrival', () => {
     fc.property(fc.integer({ min: 60, max: 200 }), fc.nat(MINUTE), (tasKt, delay) => {
       const { navLog, departure, destination } = brief({ via, tasKt, departAt: NOW + delay });
       const legs = navLog.legs.map((leg) => describeLeg(leg, BASE_UNITS));
-      const total = describeTotal(navLog);
+      const total = describeTotal(navLog, BASE_UNITS);
       const sum = (name, read) => legs.reduce((all, leg) => all + read(leg[name]), 0);
       expect(sum('distance', tenths)).toBe(tenths(total.distance));
       expect(sum('fuel', tenths)).toBe(tenths(total.fuel));

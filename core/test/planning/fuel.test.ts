@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { HOUR } from '../../src/time';
+import { BASE_UNITS } from '../../src/units';
 import { DEFAULT_MINIMUMS } from '../../src/verdict';
 import { NOW } from './fixtures';
 import { brief, failed } from './routes';
@@ -78,6 +79,11 @@ it('checks in still air where no wind is forecast, and names the wind', () => {
     goNoGo: 'NO_GO',
     incomplete: true,
   });
+});
+
+it('tells fuel in litres to a pilot who uses them', () => {
+  const units = { ...BASE_UNITS, fuel: 'L' };
+  expect(withFuel({ fuelGal: 12 }, {}, { units }).verdict.summary).toContain('42 min (23.9 L)');
 });
 
 it('counts no more than the tanks hold', () => {

@@ -81,6 +81,6 @@ export const inDigits = (text: string): string =>
       (_, whole = 0, top, bottom) => String(Number(whole) + top / bottom)
     )
     .replace(
-      /(?<!(?:miles?|met(?:er|re)s?|gal(?:lons?)?) )\b(?:an?|a single) (?=(?:(?:statute|nautical) )?(?:mile|knot|foot|hour|minute|degree|gallon|kilomet(?:er|re))\b)/g,
+      /(?<!(?:miles?|met(?:er|re)s?|gal(?:lons?)?|l|lit(?:er|re)s?) )\b(?:an?|a single) (?=(?:(?:statute|nautical) )?(?:mile|knot|foot|hour|minute|degree|gallon|kilomet(?:er|re))\b)/g,
       '1 '
     );

@@ -20,6 +20,7 @@ const UNITS = Object.entries({
   mph: 'mph|miles? (?:per|an) hour',
   'km/h': 'km/h|kph|kilomet(?:er|re)s? (?:per|an) hour',
   gph: 'gph|gal(?:lon)?s? (?:per|an) hour',
+  lph: 'lph|(?:l|lit(?:er|re)s?) (?:per|an) hour',
   'm/s': 'm/s|mps|met(?:er|re)s? (?:per|a) second',
   kt: 'kts?|knots?',
   ft: "ft|feet|foot|'",
@@ -35,6 +36,7 @@ const UNITS = Object.entries({
   '°': '°|degrees?',
   '%': '%|per ?cent',
   gal: 'gal(?:lon)?s?',
+  litres: 'l|lit(?:er|re)s?',
   Z: 'z|zulu|utc',
   local: 'local',
   am: 'am|a\\.m',
@@ -46,7 +48,7 @@ const UNITS = Object.entries({
   TFRs: '(?:active )?tfrs?',
   closures: 'closures?',
   thousand: 'k',
-  other: 'yards?|yd|cm|mm|lit(?:er|re)s?|lbs?|pounds?|kg|seconds?|weeks?',
+  other: 'yards?|yd|cm|mm|lbs?|pounds?|kg|seconds?|weeks?',
 }).map(([unit, spellings]) => ({ unit, pattern: new RegExp(`^[ -]?(?:${spellings})(?![a-z])`) }));
 
 const END = '\\d{1,2}(?!\\d)(?: ?(?:left|right|center|centre|[lrc])\\b)?';

@@ -53,7 +53,9 @@ export const BoardLegs = ({ result: { briefing, wording }, dense }: Props) => {
         );
       })}
       <Txt weight="bold" testID="nav-total" style={styles.leg}>
-        {[t('planning:log.total'), ...Object.values(describeTotal(navLog))].join(' · ')}
+        {[t('planning:log.total'), ...Object.values(describeTotal(navLog, wording.units))].join(
+          ' · '
+        )}
       </Txt>
     </Panel>
   );

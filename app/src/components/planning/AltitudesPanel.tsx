@@ -33,7 +33,7 @@ export const AltitudesPanel = ({ result: { snapshot, briefing, wording }, onChoo
         </Note>
       </Column>
       {options.map(({ altitudeFt, rank, total, skipped, oxygen, vfr }) => {
-        const { time, fuel } = describeTimeAndFuel(total);
+        const { time, fuel } = describeTimeAndFuel(total, wording.units);
         const isBest = altitudeFt === bestFt;
         const standing = isBest
           ? t('altitudes.best')

@@ -10,8 +10,10 @@ import { Panel } from '@components/common/Panel';
 import { Note } from '@components/common/Txt';
 
 /** Left out when fuel cannot be checked, which the verdict says. */
-export const FuelPanel = ({ result: { briefing, snapshot } }: { result: RouteResult }) => {
+export const FuelPanel = ({ result }: { result: RouteResult }) => {
   const { t } = useTranslation('planning');
+  const { briefing, snapshot } = result;
+  const { units } = result.wording;
   const { fuel } = briefing;
   if (!fuel) return null;
   return (
@@ -22,8 +24,8 @@ export const FuelPanel = ({ result: { briefing, snapshot } }: { result: RouteRes
           <ListRow
             key={index}
             testID="fuel-landing"
-            title={`${landing.airport.id}: ${fuelLeftText(landing)}`}
-            detail={fuelFromText(landing, snapshot)}
+            title={`${landing.airport.id}: ${fuelLeftText(landing, units)}`}
+            detail={fuelFromText(landing, snapshot, units)}
             aside={
               level && <Badge quiet label={VERDICT_NAMES[level]} tone={VERDICT_TONES[level]} />
             }
@@ -31,7 +33,7 @@ export const FuelPanel = ({ result: { briefing, snapshot } }: { result: RouteRes
         );
       })}
       <Column padded>
-        <Note>{fuelPlanText(fuel)}</Note>
+        <Note>{fuelPlanText(fuel, units)}</Note>
       </Column>
     </Panel>
   );

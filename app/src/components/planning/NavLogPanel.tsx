@@ -76,9 +76,9 @@ export const NavLogPanel = memo(({ result }: { result: RouteResult }) => {
         <Txt weight="bold" ink="title">
           {t('log.total')}
         </Txt>
-        <Figures values={describeTotal(navLog)} />
+        <Figures values={describeTotal(navLog, result.wording.units)} />
       </Column>
-      <Note>{cruiseText(result.snapshot)}</Note>
+      <Note>{cruiseText(result.snapshot, result.wording.units)}</Note>
     </Panel>
   );
 });

@@ -9,6 +9,8 @@ import { FormField } from '@components/common/FormField';
 import { Column } from '@components/common/Layout';
 import { Pills } from '@components/common/Pills';
 import { useDirectory } from '@content/directory';
+import { useAppSelector } from '@store/hooks';
+import { selectUnits } from '@store/settings';
 import { EMPTY_WAYPOINT } from './routeTexts';
 import type { RouteForm } from './useRouteForm';
 
@@ -35,6 +37,7 @@ const AirportField = ({ control, name }: Pick<Props, 'control'> & { name: Airpor
 /** Whether the flight lands at a waypoint, and what it does there. */
 const StopFields = ({ control, setValue, index }: Props & { index: number }) => {
   const { t } = useTranslation('planning');
+  const { fuel } = useAppSelector(selectUnits);
   const path = `waypoints.${index}` as const;
   const use = useWatch({ control, name: `${path}.use` });
   const choose = (chosen: typeof use) => {
@@ -71,7 +74,7 @@ const StopFields = ({ control, setValue, index }: Props & { index: number }) => 
           control={control}
           name={`${path}.fuelGal`}
           label={t('fuel.leaving')}
-          unit="gal"
+          unit={fuel}
           placeholder={t('fuel.full')}
           keyboardType="decimal-pad"
         />

@@ -31,7 +31,7 @@ export const RouteVerdict = ({ result, live }: { result: RouteResult; live: bool
         <ReasonList reasons={verdict.otherReasons} result={result} />
         <Column accessible gap="none" testID="route-flight" style={styles.flight}>
           <Txt variant="small" weight="medium">
-            {`${snapshot.aircraft.tail} · ${flightText(navLog)}`}
+            {`${snapshot.aircraft.tail} · ${flightText(navLog, wording.units)}`}
           </Txt>
           <Caption>{minimumsTitle(result.request)}</Caption>
           {/* After a failure the data is older than the attempt, and the banners give its age. */}

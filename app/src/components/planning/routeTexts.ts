@@ -1,4 +1,5 @@
-import { numberText } from '@preflight/core/input';
+import { numberText, parseNumber } from '@preflight/core/input';
+import { storedFrom, textIn } from '@preflight/core/loading';
 import type { Route, RouteTexts } from '@preflight/core/planning';
 import { fromIso, toIso } from '@preflight/core/time';
 import { fromBaseUnit, type Units } from '@preflight/core/units';
@@ -37,7 +38,7 @@ export function textsOf(route: Route, units: Units): RouteTexts {
         text,
         use: stop ? (stop.refuel ? 'refuel' : 'stop') : 'over',
         groundMinutes: asText(stop?.groundMinutes),
-        fuelGal: asText(stop?.fuelGal),
+        fuelGal: textIn(units.fuel, stop?.fuelGal),
       };
     }),
     destination: points[points.length - 1] ?? '',
@@ -45,10 +46,24 @@ export function textsOf(route: Route, units: Units): RouteTexts {
     aircraftId: route.aircraftId,
     tasKt: asText(route.tasKt),
     altitudeFt: altitudeText(route.altitudeFt, units.height),
-    fuelGal: asText(route.fuelGal),
-    allowanceGal: asText(route.allowanceGal),
+    fuelGal: textIn(units.fuel, route.fuelGal),
+    allowanceGal: textIn(units.fuel, route.allowanceGal),
     reserveMinutes: asText(route.reserveMinutes),
     date: zulu?.slice(0, 10) ?? '',
     time: zulu ? `${zulu.slice(11, 16)}Z` : '',
+  };
+}
+
+/** The same amounts of fuel in another unit. An empty field would mean full tanks. */
+export function withFuelIn(texts: RouteTexts, was: Units['fuel'], unit: Units['fuel']): RouteTexts {
+  const convert = (typed: string) => {
+    const read = parseNumber(typed);
+    return 'value' in read ? textIn(unit, storedFrom(was, read.value)) : typed;
+  };
+  return {
+    ...texts,
+    waypoints: texts.waypoints.map((one) => ({ ...one, fuelGal: convert(one.fuelGal) })),
+    fuelGal: convert(texts.fuelGal),
+    allowanceGal: convert(texts.allowanceGal),
   };
 }

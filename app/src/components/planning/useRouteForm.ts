@@ -22,7 +22,7 @@ import { selectShownRoute } from '@store/planning';
 import { buildRoute } from '@store/planning/actions';
 import { openSavedRoute } from '@store/planning/savedRoute';
 import { selectHomeId, selectUnits } from '@store/settings';
-import { altitudeText, EMPTY_FORM, textsOf } from './routeTexts';
+import { altitudeText, EMPTY_FORM, textsOf, withFuelIn } from './routeTexts';
 
 /** The route form's state, and its submit action. */
 export function useRouteForm() {
@@ -35,9 +35,14 @@ export function useRouteForm() {
   const departure = useAppSelector(selectHomeId) ?? '';
   const form = useForm({
     defaultValues: { ...EMPTY_FORM, departure },
-    resolver: zodResolver(routeFormSchema(units)),
+    resolver: zodResolver(
+      routeFormSchema(
+        units,
+        fleet.map(({ fuelCapacityGal }) => fuelCapacityGal)
+      )
+    ),
   });
-  const { control, setError, setValue, handleSubmit, reset } = form;
+  const { control, setError, setValue, getValues, handleSubmit, reset } = form;
 
   const aircraftId = useWatch({ control, name: 'aircraftId' });
   const [first] = fleet;
@@ -49,6 +54,13 @@ export function useRouteForm() {
 
   // The typed number would otherwise change its meaning with the unit beside it.
   useEffect(() => setValue('altitudeFt', ''), [units.height, setValue]);
+
+  const fuelUnit = useRef(units.fuel);
+  useEffect(() => {
+    if (fuelUnit.current !== units.fuel)
+      reset(withFuelIn(getValues(), fuelUnit.current, units.fuel));
+    fuelUnit.current = units.fuel;
+  }, [units.fuel, getValues, reset]);
 
   // An altitude chosen in the table goes back into the form that the briefing came from.
   const isBriefed = useRef(false);
@@ -90,7 +102,7 @@ export function useRouteForm() {
     if (!aircraft) return refuse([{ field: 'aircraftId', message: t('form.aircraftGone') }]);
     const [directory, lookedUp] = await Promise.all([loadDirectory(), lookUp(answers)]);
     if (!lookedUp) return;
-    const known = { id: uuid.v4(), aircraft, directory, lookedUp, now: Date.now() };
+    const known = { id: uuid.v4(), aircraft, directory, lookedUp, units, now: Date.now() };
     const read = planFromAnswers(answers, known);
     if ('problems' in read) return refuse(read.problems);
     await dispatch(buildRoute(read.plan, { planned: true }));

@@ -26,8 +26,8 @@ export function fuelReasons(flight: RouteFlight): Reason[] {
         : `${whose} reserve of ${limit} min`;
     const text =
       leftGal < 0
-        ? `Fuel runs out before ${place}: ${fuelLeftText(landing)}.`
-        : `Fuel on landing at ${place}: ${fuelLeftText(landing)}, under ${reserve}.`;
+        ? `Fuel runs out before ${place}: ${fuelLeftText(landing, flight.wording.units)}.`
+        : `Fuel on landing at ${place}: ${fuelLeftText(landing, flight.wording.units)}, under ${reserve}.`;
     return routeReason(`fuel:${index}`, level, text, { ...READ_FROM, value: leftMinutes, limit });
   });
 }

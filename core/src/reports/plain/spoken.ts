@@ -22,6 +22,7 @@ const UNIT_WORDS: Record<string, [one: string, several: string]> = {
   '°F': ['degree Fahrenheit', 'degrees Fahrenheit'],
   hPa: ['hectopascal', 'hectopascals'],
   gal: ['gallon', 'gallons'],
+  L: ['litre', 'litres'],
   h: ['hour', 'hours'],
   min: ['minute', 'minutes'],
   mmHg: ['millimetre of mercury', 'millimetres of mercury'],

@@ -11,6 +11,16 @@ const POLAR_LATITUDE = 88;
 
 const wrapped = (west: number) => ((west + 540) % 360) - 180;
 
+function widen(range: Record<keyof Square, number>, square: Square, from: number, to: number) {
+  let { lowest, highest } = range;
+  for (let at = from; at < to; at++) {
+    lowest = Math.min(lowest, square.lowest[at]!);
+    highest = Math.max(highest, square.highest[at]!);
+  }
+  range.lowest = lowest;
+  range.highest = highest;
+}
+
 /** The lowest and highest of all the cells that a circle touches. Null if any has no data. */
 async function groundAround(centre: Point, radiusNm: number, read: SquareReader): Promise<Ground> {
   if (Math.abs(centre.lat) > POLAR_LATITUDE) return null;
@@ -18,7 +28,7 @@ async function groundAround(centre: Point, radiusNm: number, read: SquareReader)
   const [y, x] = [centre.lat * CELLS_PER_DEGREE, centre.lon * CELLS_PER_DEGREE];
   const reach = radiusNm / CELL_NM;
   const columnsPerRow = 1 / Math.cos(toRadians(centre.lat));
-  let [lowest, highest] = [Infinity, -Infinity];
+  const range = { lowest: Infinity, highest: -Infinity };
   let held: { south: number; west: number; square: Square } | undefined;
 
   for (let row = Math.floor(y - reach); row <= y + reach; row++) {
@@ -26,16 +36,20 @@ async function groundAround(centre: Point, radiusNm: number, read: SquareReader)
     const halfWidth = Math.sqrt(Math.max(0, reach ** 2 - rowsOff ** 2)) * columnsPerRow;
     const south = Math.floor(row / CELLS_PER_DEGREE);
     const rowStart = ((south + 1) * CELLS_PER_DEGREE - 1 - row) * CELLS_PER_DEGREE;
-    for (let column = Math.floor(x - halfWidth); column <= x + halfWidth; column++) {
+    const last = Math.floor(x + halfWidth);
+    // A square at a time, as a row seldom leaves one.
+    for (let column = Math.floor(x - halfWidth); column <= last;) {
       const west = Math.floor(column / CELLS_PER_DEGREE);
       if (held?.south !== south || held.west !== west) {
         held = { south, west, square: await read(south, wrapped(west)) };
       }
-      const at = rowStart + column - west * CELLS_PER_DEGREE;
-      lowest = Math.min(lowest, held.square.lowest[at]!);
-      highest = Math.max(highest, held.square.highest[at]!);
+      const next = Math.min(last + 1, (west + 1) * CELLS_PER_DEGREE);
+      const origin = rowStart - west * CELLS_PER_DEGREE;
+      widen(range, held.square, origin + column, origin + next);
+      column = next;
     }
   }
+  const { lowest, highest } = range;
   if (Number.isNaN(highest)) return null;
   return [Math.floor(lowest / METRES_PER_FOOT), Math.ceil(highest / METRES_PER_FOOT)];
 }
