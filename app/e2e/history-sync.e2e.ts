@@ -57,7 +57,7 @@ test('two phones share briefings and deletions, through a failure and a lapse', 
   await expect(tablet.id('verdict')).toContainText('NO-GO');
   await expect(tablet.id('verdict-summary')).toContainText('3,000 ft');
   await expect(tablet.id('raw-metar')).toContainText(raw);
-  await expect(tablet.id(/^warning-/)).toHaveCount(0);
+  await expect(tablet.id(/^warning-/)).toHaveText([]);
 
   await tablet.setOffline(true);
   await tablet.button('Delete briefing').click();

@@ -110,7 +110,7 @@ async function earlierUse(redemption: Redemption): Promise<RedeemReply | undefin
     return already(
       caller.accountId
         ? 'You have already used a code from this offer, and each person gets one.'
-        : `This phone has already used a code from this offer. ${ON_A_SHARED_PHONE}`
+        : "This phone holds a code from this offer, and each person gets one. If it is someone else's, let them move it to an account, or sign in to your own first."
     );
   }
   if (uses.length === 0) return undefined;
