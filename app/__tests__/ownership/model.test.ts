@@ -157,7 +157,7 @@ const STEP = {
     world.spentMs += sum(world.seen.left.map((left) => Math.min(left, ms)));
     await backend.ask('wait', ms);
   },
-  offline: (_world, phone, pick) => void phone.setOnline(pick % 3 > 0 && !phone.online),
+  offline: (_world, phone, pick) => void phone.setOnline(pick % 4 > 0),
   restart: (_world, phone) => phone.restart(),
 };
 
@@ -178,8 +178,8 @@ const anyStep = fc.noBias(
 function faultsOf(world, seen, allowedMove) {
   const living = new Set([...seen.accounts, ...world.phones].map(({ id }) => id));
   // A deleted account's pending codes pass to the install that holds them.
-  for (const { id } of world.seen.accounts.filter((account) => !living.has(account.id)))
-    for (const phone of world.phones) handOverCodes(world, id, phone.id);
+  for (const [owner] of [...world.entered].map((pair) => pair.split(' ')))
+    if (!living.has(owner)) for (const phone of world.phones) handOverCodes(world, owner, phone.id);
 
   const faults = [];
   const excess = sum(seen.left) + world.spentMs - seen.uses * GRANT_DAYS * DAY;

@@ -57,6 +57,7 @@ describe.each(hasPostgres() ? ['PGlite', 'PostgreSQL'] : ['PGlite'])('on %s', (k
     const reply = await redeem(stack.url, token, name);
     expect(reply).toMatchObject({ outcome: 'granted', repeated });
     expect(Math.round((Date.parse(reply.entitlement.expiresAt) - Date.now()) / DAY)).toBe(10);
+    if (!repeated) expect(reply.grant.startsAt).toBe(reply.entitlement.asOf);
     await expectUses(name, 1);
   }
 

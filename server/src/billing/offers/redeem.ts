@@ -12,7 +12,7 @@ import {
   tooManyTries,
   unknownCode,
 } from '@preflight/core/offers';
-import { formatZulu, toIso, type Instant, type TimeSpan } from '@preflight/core/time';
+import { formatZulu, toIso, type TimeSpan } from '@preflight/core/time';
 import { otherAccount, type Caller } from '../../accounts/sessions';
 import { countGuesses, holdLimits, tryLimit } from '../../accounts/tries';
 import type { ServerContext } from '../../context';
@@ -61,12 +61,11 @@ async function lockOffers(trx: Database, keys: string[], takesTests: boolean) {
     }));
 }
 
-/** One attempt at one code, inside its transaction. */
+/** One attempt at one code, inside its transaction and at one moment. */
 interface Redemption extends Attempt {
   context: ServerContext;
   held: Holding;
   offer: Offer;
-  now: Instant;
 }
 
 async function granted(
@@ -87,7 +86,8 @@ async function granted(
 
 /** An owner gets one code of a campaign, and the same grant back while its Pro runs. */
 async function earlierUse(redemption: Redemption): Promise<RedeemReply | undefined> {
-  const { context, caller, held, offer, now } = redemption;
+  const { context, caller, held, offer } = redemption;
+  const now = context.clock();
   const uses = await context.db
     .selectFrom('grants')
     .select(['id', 'owner_id', 'granted_at'])
@@ -120,7 +120,8 @@ async function earlierUse(redemption: Redemption): Promise<RedeemReply | undefin
 }
 
 async function useCode(redemption: Redemption): Promise<RedeemReply> {
-  const { context, caller, held, offer, store, timeZone, now } = redemption;
+  const { context, caller, held, offer, store, timeZone } = redemption;
+  const now = context.clock();
   const who = { newSubscriber: held.newSubscriber, signedIn: !!caller.accountId, store };
   const refused = checkRedemption(offer, who, now);
   if (refused) return refused;
@@ -150,7 +151,12 @@ async function decide(context: ServerContext, attempt: Attempt, keys: string[]) 
   // "SPRING 27 VIP" is that code, even if SPRING27 is one too.
   const offer = found.find(({ key }) => found.every((other) => key.includes(other.key)));
   const held = await readHolding(context, caller.ownerId);
-  const redemption = offer && { ...attempt, context, held, offer, now };
+  const redemption = offer && {
+    ...attempt,
+    context: { ...context, clock: () => now },
+    held,
+    offer,
+  };
   const earlier = redemption && (await earlierUse(redemption));
 
   const perOwner = tryLimit('code', caller.ownerId, MOST_REFUSED_PER_OWNER);
