@@ -4,8 +4,8 @@ import { join } from 'node:path';
 // Each sample is all that one release kept on a phone. Mend the app to open it, never the sample.
 const SAMPLES = readdirSync(join(__dirname, 'samples'));
 
-/** The first release's minimums become the first set. */
-const fieldsOf = ({ _persist, minimums, ...fields }) => ({
+/** The first release's minimums become the first set, and Brief opens on the home airport. */
+const fieldsOf = ({ _persist, minimums, briefed, ...fields }) => ({
   ...fields,
   ...(minimums && { minimumSets: [{ name: 'Personal', minimums }] }),
 });
@@ -37,10 +37,12 @@ test.each(SAMPLES)('%s opens whole', async (name) => {
     Object.values(sample.databases['preflight-logbook']).flatMap(({ entries }) => entries)
   );
 
-  const { restoreSnapshot } = require('@store/briefing/actions');
+  const { restoreSnapshots } = require('@store/briefing/actions');
   const { cachedIds } = getState().briefing;
   for (const id of cachedIds)
-    expect(await dispatch(restoreSnapshot(id))).toMatchObject(fileNamed(`briefing-${id}`).snapshot);
+    expect(await dispatch(restoreSnapshots([id]))).toMatchObject([
+      fileNamed(`briefing-${id}`).snapshot,
+    ]);
 
   await dispatch(require('@store/planning/actions').restoreRoutes());
   const { snapshot } = fileNamed('last-route');

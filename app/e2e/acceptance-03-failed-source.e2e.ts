@@ -41,9 +41,10 @@ describe('no upstream service answers', () => {
   test('the app opens and names each failed source', async ({ install }) => {
     const phone = await install();
     await phone.open();
-    await expect(phone.id(/^warning-/)).toContainText(
-      ['METAR', 'TAF', 'NOTAM', 'TFR'].map((source) => `${source} unavailable`)
-    );
+    for (const source of ['METAR', 'TAF', 'NOTAM', 'TFR']) {
+      const naming = new RegExp(`^[^.]*\\b${source}\\b[^.]* unavailable`);
+      await expect(phone.id(/^warning-/).filter({ hasText: naming })).toHaveCount(1);
+    }
     await expect(phone.id('verdict')).toHaveText('INCOMPLETE');
     await expect(phone.id('category')).toHaveText('UNKNOWN');
     await expect(phone.id('margin-ceiling')).toContainText('—');

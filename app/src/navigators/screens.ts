@@ -10,6 +10,7 @@ import { ChecklistList } from '@screens/ChecklistList';
 import { Credits } from '@screens/Credits';
 import { DecodeText } from '@screens/DecodeText';
 import { Endorsements } from '@screens/Endorsements';
+import { Favourites } from '@screens/Favourites';
 import { FlightForm } from '@screens/FlightForm';
 import { History } from '@screens/History';
 import { Kneeboard } from '@screens/Kneeboard';
@@ -41,6 +42,7 @@ export const SCREENS: Record<keyof ScreenParams, () => ComponentType> = {
   Credits: () => Credits,
   DecodeText: () => DecodeText,
   Endorsements: () => Endorsements,
+  Favourites: () => Favourites,
   FlightForm: () => FlightForm,
   History: () => History,
   Kneeboard: () => Kneeboard,
@@ -73,6 +75,7 @@ export type ScreenParams = {
   Credits: undefined;
   DecodeText: undefined;
   Endorsements: undefined;
+  Favourites: undefined;
   History: undefined;
   Kneeboard: undefined;
   Logbook: undefined;

@@ -1,15 +1,19 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import History from 'lucide-react-native/icons/history';
 import Search from 'lucide-react-native/icons/search';
+import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BriefingActions } from '@components/actions/BriefingActions';
 import { BriefingBody, useBriefingResult } from '@components/briefing';
 import { BriefingSkeleton } from '@components/briefing/BriefingSkeleton';
 import { useChosenTime } from '@components/briefing/time/useChosenTime';
+import { NewNotams, useChanges } from '@components/briefing/useChanges';
 import { Button } from '@components/common/Button';
 import { EmptyState } from '@components/common/EmptyState';
 import { GlyphButton } from '@components/common/GlyphButton';
 import { Page, pageStyles } from '@components/common/Page';
+import { Strip } from '@components/common/Strip';
 import { Tap } from '@components/common/Tap';
 import { Caption, Txt } from '@components/common/Txt';
 import { useMinute } from '@device/clock';
@@ -17,6 +21,8 @@ import { useScreens } from '@navigators/routing';
 import { useLiveSnapshot } from '@store/briefing/hooks';
 import { useAppSelector } from '@store/hooks';
 import { selectBriefedId } from '@store/places';
+
+const NONE: string[] = [];
 
 export const Brief = () => {
   const { t } = useTranslation('briefing');
@@ -26,6 +32,7 @@ export const Brief = () => {
   const now = useMinute();
   const { at, choose } = useChosenTime(id, now);
   const result = useBriefingResult(snapshot, now, { at });
+  const changes = useChanges(id, result);
   const name = snapshot?.airport.name ?? '';
   const search = () => screens.navigate('Search', { opens: 'briefing' });
 
@@ -50,16 +57,30 @@ export const Brief = () => {
           onPress={() => screens.navigate('Nearby')}
         />
       }
-      actions={<GlyphButton icon={Search} label={t('search')} onPress={search} />}>
+      actions={
+        <>
+          <GlyphButton
+            icon={Star}
+            label={t('favourites')}
+            onPress={() => screens.navigate('Favourites')}
+          />
+          <GlyphButton icon={Search} label={t('search')} onPress={search} />
+        </>
+      }>
       {result ? (
-        <BriefingBody
-          key={id}
-          result={result}
-          onEditMinimums={() => screens.navigate('Minimums')}
-          onChooseTime={choose}
-          refresh={{ loading, reload }}
-          actions={<BriefingActions result={result} />}
-        />
+        <NewNotams value={changes?.newNotams ?? NONE}>
+          <BriefingBody
+            key={id}
+            result={result}
+            onEditMinimums={() => screens.navigate('Minimums')}
+            onChooseTime={choose}
+            refresh={{ loading, reload }}
+            actions={<BriefingActions result={result} />}
+            changes={
+              changes && <Strip tone="notice" icon={History} text={changes.text} testID="changes" />
+            }
+          />
+        </NewNotams>
       ) : (
         <View style={pageStyles.column}>
           {unknown ? (

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { replyOf } from './briefing';
 
 /** The most airports that one call may ask about. */
-export const MAX_IDS = 20;
+export const MAX_IDS = 25;
 
 const isoTime = z.iso.datetime({ offset: true });
 

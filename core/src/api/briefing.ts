@@ -29,6 +29,8 @@ export const sourceStatusSchema = z.object({
   /** The last good read of the upstream service. */
   fetchedAt: isoTime.nullish(),
   errorMessage: z.string().nullish(),
+  /** The source works, and the failure concerns only the place that was asked about. */
+  hereOnly: z.boolean().optional(),
 });
 
 const conditions = {
@@ -117,6 +119,17 @@ export const tfrReplySchema = replyOf(z.array(tfrRecordSchema)).extend({
   /** The airports asked for that are outside the U.S. If they all are, the status is not `ok`. */
   notCovered: z.array(z.string()).optional(),
 });
+
+/** `GET /airports?ids=KDEN,KAPA`: each airport's four replies, as if it had been asked for alone. */
+export const airportsReplySchema = z.record(
+  z.string(),
+  z.object({
+    metar: metarReplySchema,
+    taf: tafReplySchema,
+    notam: notamReplySchema,
+    tfr: tfrReplySchema,
+  })
+);
 
 /** `GET /nearby?lat=39.86&lon=-104.67`: reporting stations within 50 nm, nearest first. */
 export const nearbyReplySchema = replyOf(

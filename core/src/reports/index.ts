@@ -7,7 +7,7 @@ export { hourlyCategories, periodCategory, possibleConditions } from './forecast
 export { DEPOSITS, runwayStatesOf } from './groups/runway';
 export { colourText } from './groups/supplementary';
 export { decodeMetar } from './metar';
-export { weatherText } from './plain/elements';
+export { weatherText, windText } from './plain/elements';
 export { describeMetar } from './plain/metar';
 export { GROUP_KIND_WORDS } from './plain/lines';
 export { describePeriod, periodHeading, periodTitle, summarizeConditions } from './plain/period';

@@ -1,4 +1,5 @@
-import { MAX_IDS, type SourceName } from '../api';
+import type { SourceName } from '../api';
+import { idsWith } from './groups';
 import type { AirportQuery, RouteQuery } from './source';
 
 type Body = Record<string, unknown>;
@@ -8,11 +9,7 @@ interface Part {
 
 /** The call and the `pick` of a source that is a part of `/area`. A group of airports shares the call. */
 export const areaAtAirport = (name: SourceName) => ({
-  call({ airport, group }: AirportQuery) {
-    const first = Math.floor(group.indexOf(airport) / MAX_IDS) * MAX_IDS;
-    const ids = group.slice(first, first + MAX_IDS).map(({ id }) => id);
-    return { path: '/area', query: { ids: ids.join() } };
-  },
+  call: (query: AirportQuery) => ({ path: '/area', query: { ids: idsWith(query) } }),
   pick(body: Body, { airport }: AirportQuery) {
     const part = body[name] as Part | undefined;
     return { ...part, data: part?.data?.filter(({ near }) => near?.includes(airport.id) ?? true) };

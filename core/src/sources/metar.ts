@@ -1,4 +1,5 @@
 import { metarReplySchema } from '../api';
+import { aloneOrInGroup } from './groups';
 import type { Source } from './source';
 
 export const metar = {
@@ -9,9 +10,6 @@ export const metar = {
     title: 'METAR',
     whenFailed: 'The METAR source is unavailable, so the current weather is not confirmed.',
     whenOverflown: true,
-    call: ({ airport, overflown }) => ({
-      path: '/metar',
-      query: { ids: airport.id, ...(!overflown && { hours: '24' }) },
-    }),
+    ...aloneOrInGroup('metar', (ids) => ({ path: '/metar', query: { ids, hours: '24' } })),
   },
 } as const satisfies Source;

@@ -1,4 +1,5 @@
 import { notamReplySchema } from '../api';
+import { aloneOrInGroup } from './groups';
 import type { Source } from './source';
 
 export const notam = {
@@ -8,6 +9,6 @@ export const notam = {
   airport: {
     title: 'NOTAM',
     whenFailed: 'The NOTAM source is unavailable, so closures could not be checked.',
-    call: ({ airport }) => ({ path: '/notams', query: { loc: airport.id } }),
+    ...aloneOrInGroup('notam', (loc) => ({ path: '/notams', query: { loc } })),
   },
 } as const satisfies Source;

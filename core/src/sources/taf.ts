@@ -1,4 +1,5 @@
 import { tafReplySchema } from '../api';
+import { aloneOrInGroup } from './groups';
 import type { Source } from './source';
 
 export const taf = {
@@ -9,6 +10,6 @@ export const taf = {
     title: 'TAF',
     whenFailed: 'The TAF source is unavailable, so the forecast is not confirmed.',
     whenOverflown: true,
-    call: ({ airport }) => ({ path: '/taf', query: { ids: airport.id } }),
+    ...aloneOrInGroup('taf', (ids) => ({ path: '/taf', query: { ids } })),
   },
 } as const satisfies Source;

@@ -1,4 +1,5 @@
 import { tfrReplySchema } from '../api';
+import { aloneOrInGroup } from './groups';
 import type { Source } from './source';
 
 export const tfr = {
@@ -9,7 +10,7 @@ export const tfr = {
     title: 'TFR',
     whenFailed: 'The TFR source is unavailable, so flight restrictions could not be checked.',
     covers: ({ country }) => country === 'US',
-    call: ({ airport }) => ({ path: '/tfrs', query: { route: airport.id } }),
+    ...aloneOrInGroup('tfr', (route) => ({ path: '/tfrs', query: { route } })),
   },
   route: {
     title: 'TFRs on the route',

@@ -46,12 +46,35 @@ export const failedSources = (sources: SourceState[], now: Instant): DataProblem
       source: readFrom,
       title: `${title} unavailable`,
       sourceTitle: title,
+      cause,
       detail: cause + age,
       text: whenFailed,
     };
   });
 
 const allFailed = ({ sources }: AirportBriefing) => sources.every(({ status }) => !status?.ok);
+
+/** When every source fails for one cause, the trouble is the way to them and none is to blame. */
+function asOneOutage(
+  failed: DataProblem[],
+  briefing: AirportBriefing,
+  now: Instant
+): DataProblem[] {
+  const cause = failed[0]?.cause;
+  if (!allFailed(briefing) || briefing.sources.some(({ lacking }) => lacking)) return failed;
+  if (!cause || failed.some((other) => other.cause !== cause)) return failed;
+  const reads = readTimes(briefing, false);
+  const age =
+    reads.length > 0 ? ` Showing cached data from ${formatAge(Math.min(...reads), now)}.` : '';
+  return [
+    {
+      about: 'backend',
+      title: 'No source reached',
+      detail: cause + age,
+      text: `Nothing could be checked. ${cause}`,
+    },
+  ];
+}
 
 function offlineProblem(briefing: AirportBriefing, now: Instant): DataProblem {
   const reads = readTimes(briefing, false);
@@ -72,7 +95,7 @@ export function dataProblems(
   now: Instant,
   offline?: boolean
 ): DataProblem[] {
-  const found = failedSources(briefing.sources, now);
+  const found = asOneOutage(failedSources(briefing.sources, now), briefing, now);
   const age = now - briefing.takenAt;
   if (offline) {
     const offlineNow = offlineProblem(briefing, now);
@@ -109,13 +132,11 @@ export const problemReason = ({ about, source, text }: DataProblem): Reason => (
   text,
 });
 
-/** One warning for all the sources that failed for the same cause. */
+/** One warning for all the sources that failed for the same cause. It gives the first one's age. */
 export const warningsByCause = (warnings: DataWarning[]): DataWarning[] =>
   warnings.flatMap((warning) => {
-    if (!warning.sourceTitle) return warning;
-    const alike = warnings.filter(
-      ({ sourceTitle, detail }) => sourceTitle && detail === warning.detail
-    );
+    if (!warning.cause) return warning;
+    const alike = warnings.filter(({ cause }) => cause === warning.cause);
     const titles = alike.map(({ sourceTitle }) => sourceTitle).join(', ');
     return warning === alike[0] ? { ...warning, title: `${titles} unavailable` } : [];
   });

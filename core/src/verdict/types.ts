@@ -2,7 +2,7 @@ import type { Advisory, Pirep } from '../advisories';
 import type { SourceName } from '../api/briefing';
 import type { Notam } from '../notams';
 import type { CategoryReading, Metar, Span, Taf } from '../reports';
-import type { Coverage } from '../sources';
+import type { Coverage, KnownFailures } from '../sources';
 import type { Tfr } from '../tfrs';
 import type { Instant, TimeSpan } from '../time';
 import type { Units, Wording } from '../units';
@@ -78,10 +78,12 @@ export type ReasonDraft = Pick<Reason, 'level' | 'text' | 'from'>;
 
 /** A standing notice above the briefing. */
 export interface DataWarning {
-  about: SourceName | 'offline' | 'age' | 'clock';
+  about: SourceName | 'backend' | 'offline' | 'age' | 'clock';
   title: string;
   /** Of a source that failed: "METAR". */
   sourceTitle?: string;
+  /** Why it failed, without the age of its data. */
+  cause?: string;
   detail: string;
 }
 
@@ -146,6 +148,8 @@ export interface BriefingRequest {
   defaults?: boolean;
   units: Units;
   offline?: boolean;
+  /** They hold for a snapshot that was taken before them. */
+  failures?: KnownFailures;
   /** A route whose departure time has passed left on time. Otherwise it leaves now. */
   underWay?: boolean;
 }

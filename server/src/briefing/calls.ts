@@ -1,4 +1,5 @@
 import {
+  airportsReplySchema,
   airspaceReplySchema,
   areaReplySchema,
   metarReplySchema,
@@ -11,7 +12,9 @@ import {
 } from '@preflight/core/api';
 import type { z } from 'zod';
 import type { Clock } from '../context';
+import { directory } from '../directory';
 import type { Sources } from '../sources';
+import { HISTORY_HOURS } from '../sources/weather/metars';
 import { advisoryParts } from './advisories';
 import { airspaceReplies } from './airspace';
 import { areaReplies } from './area';
@@ -65,6 +68,15 @@ export function briefingCalls(sources: Sources, clock: Clock): Record<string, Ca
     return sources.history.fillGaps(stations.filter((id) => sources.mirrors.metar.entries.has(id)));
   }
 
+  // An airport that a newer directory has dropped is left out, and fails no other.
+  const isAirport = (id: string) => directory.find(id) !== undefined;
+  const repliesAt = (id: string) => ({
+    metar: weather.metar([id], HISTORY_HOURS),
+    taf: weather.taf([id]),
+    notam: notams(id),
+    tfr: tfrs([id]),
+  });
+
   return {
     '/metar': call({
       summary: 'The latest METAR of each airport, or those of the last hours',
@@ -94,6 +106,15 @@ export function briefingCalls(sources: Sources, clock: Clock): Record<string, Ca
       reply: tfrReplySchema,
       needs: ['tfr'],
       answer: ({ route }) => tfrs(route),
+    }),
+    '/airports': call({
+      summary: 'The METARs of the last day, TAF, NOTAMs and TFRs of each of several airports',
+      query: tafQuerySchema,
+      reply: airportsReplySchema,
+      needs: ['metar', 'taf', 'stations', 'notam', 'tfr'],
+      prepare: ({ ids }) => fillHistory(ids.filter(isAirport)),
+      answer: ({ ids }) =>
+        Object.fromEntries(ids.filter(isAirport).map((id) => [id, repliesAt(id)])),
     }),
     '/area': call({
       summary: 'Advisories, pilot reports and other stations around airports, or along a route',

@@ -4,5 +4,6 @@ import type { MirrorStatus } from '../sources/mirror';
 /** `gap` says why a working source cannot answer this particular question in full. */
 export function statusOf(source: SourceName, mirror: MirrorStatus, gap?: string): SourceStatus {
   const errorMessage = mirror.errorMessage ?? gap ?? null;
-  return { source, ok: !errorMessage, fetchedAt: mirror.fetchedAt, errorMessage };
+  const hereOnly = errorMessage === gap ? { hereOnly: true } : {};
+  return { source, ok: !errorMessage, fetchedAt: mirror.fetchedAt, errorMessage, ...hereOnly };
 }

@@ -251,7 +251,7 @@ test.each([
   ['/metar?ids=,', 400, 'identifier'],
   ['/metar?ids=<b>', 400, 'identifier'],
   ['/metar?ids=KDEN&hours=25', 400, 'hours'],
-  [`/taf?ids=${Array.from({ length: 21 }, (_, n) => `K${n}X`)}`, 400, 'at most 20'],
+  [`/taf?ids=${Array.from({ length: 26 }, (_, n) => `K${n}X`)}`, 400, 'at most 25'],
   ['/taf?ids=QQQQ', 404, 'QQQQ'],
   ['/notams?loc=QQQQ', 404, 'QQQQ'],
   ['/tfrs?route=91,0', 400, 'lat'],

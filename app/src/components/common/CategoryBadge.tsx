@@ -5,6 +5,7 @@ import { Badge } from './Badge';
 interface Props {
   category: keyof typeof CATEGORY_TONES;
   large?: boolean;
+  quiet?: boolean;
   testID?: string;
 }
 

@@ -1,6 +1,6 @@
 import type { BriefingResult } from '@preflight/core/briefing';
 import { fromIso, formatAge } from '@preflight/core/time';
-import { minimumsTitle, verdictText, warningsByCause } from '@preflight/core/verdict';
+import { minimumsTitle, verdictText } from '@preflight/core/verdict';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '@assets/tokens';
@@ -59,7 +59,7 @@ export const BoardVerdict = ({ result, subject, badge }: Props) => {
 
 /** In the air every source fails at once, and a banner for each would fill the screen. */
 export const BoardWarnings = ({ result }: { result: BriefingResult }) => (
-  <DataWarnings warnings={warningsByCause(result.verdict.warnings)} />
+  <DataWarnings warnings={result.verdict.warnings} />
 );
 
 /** The deciding reason is beside the verdict already. */

@@ -6,7 +6,7 @@ import { config } from '@config';
 import { loadDirectory } from '@content/directory';
 import { showOnWidget } from '@platform/homeWidget';
 import { selectSnapshot } from '@store/briefing';
-import { loadSnapshot, restoreSnapshot } from '@store/briefing/actions';
+import { loadSnapshots, restoreSnapshots } from '@store/briefing/actions';
 import { withDemoLabel } from '@store/connection/actions';
 import type { AppThunk, RootState } from '@store/index';
 import { selectHomeId, selectUnits } from '@store/settings';
@@ -15,7 +15,7 @@ export const selectHomeSnapshot = (state: RootState) => selectSnapshot(state, se
 
 const restoreHome = (): AppThunk<Promise<unknown>> => async (dispatch, getState) => {
   const id = selectHomeId(getState());
-  return id && dispatch(restoreSnapshot(id));
+  return id && dispatch(restoreSnapshots([id]));
 };
 
 /** Undefined before Setup, and for an airport that the directory has dropped. */
@@ -23,7 +23,7 @@ export const loadHome =
   (): AppThunk<Promise<AirportSnapshot | undefined>> => async (dispatch, getState) => {
     const id = selectHomeId(getState());
     const airport = id ? (await loadDirectory()).find(id) : undefined;
-    return airport && dispatch(loadSnapshot(airport));
+    return airport && (await dispatch(loadSnapshots([airport])))[0];
   };
 
 /** Loads the home airport, unless its METAR was read in the last few minutes. */

@@ -1,46 +1,59 @@
-import { SECOND } from '@preflight/core/time';
-import { decodeSnapshot } from '@preflight/core/verdict';
+import { sourceStates } from '@preflight/core/sources';
+import { fromIso, SECOND } from '@preflight/core/time';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
+import { shallowEqual } from 'react-redux';
 import { config } from '@config';
 import { loadDirectory } from '@content/directory';
 import { selectOnline } from '@store/connection';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
-import { airportBriefed } from '@store/places';
+import { airportRenamed } from '@store/settings';
 import { useRefresh } from '@store/useRefresh';
 import { selectIsLoading, selectSnapshot } from '.';
-import { loadSnapshot, restoreSnapshot } from './actions';
+import { loadSnapshots, restoreSnapshots } from './actions';
 
 const RETRY_AFTER = 30 * SECOND;
 
-/** An airport's snapshot: the cached one at once, then fresh ones while the screen is in view. */
-export function useLiveSnapshot(id: string) {
+/** These airports' snapshots: the cached ones at once, then fresh ones while the screen is in view. */
+export function useLiveSnapshots(ids: string[]) {
   const dispatch = useAppDispatch();
-  const snapshot = useAppSelector((state) => selectSnapshot(state, id));
-  const loading = useAppSelector((state) => selectIsLoading(state, id));
+  const snapshots = useAppSelector(
+    (state) => ids.map((id) => selectSnapshot(state, id)),
+    shallowEqual
+  );
+  const loading = useAppSelector((state) => ids.some((id) => selectIsLoading(state, id)));
   const online = useAppSelector(selectOnline);
   const focused = useIsFocused();
-  const [unknownId, setUnknownId] = useState<string>();
+  const [unknownIds, setUnknownIds] = useState<string[]>([]);
 
   async function load() {
     // The cache first, so that it is drawn without waiting for the directory.
-    const cached = await dispatch(restoreSnapshot(id));
-    const airport = (await loadDirectory()).find(id) ?? cached?.airport;
-    if (!airport) setUnknownId(id);
-    // A newer directory may know the airport by another code.
-    else if (airport.id !== id) dispatch(airportBriefed(airport.id));
-    else await dispatch(loadSnapshot(airport));
+    const cached = await dispatch(restoreSnapshots(ids));
+    const directory = await loadDirectory();
+    const found = ids.map((id, index) => directory.find(id) ?? cached[index]?.airport);
+    if (found.includes(undefined)) setUnknownIds(ids.filter((_, index) => !found[index]));
+    // A newer directory may know an airport by another code.
+    ids.forEach((from, index) => {
+      const to = found[index]?.id ?? from;
+      if (to !== from) dispatch(airportRenamed({ from, to }));
+    });
+    await dispatch(loadSnapshots(found.filter((airport) => airport !== undefined)));
   }
 
-  const decoded = snapshot && decodeSnapshot(snapshot);
-  const failed = decoded?.sources.some(({ status }) => status?.ok === false);
+  const present = snapshots.filter((snapshot) => snapshot !== undefined);
+  const failed = present.flatMap(sourceStates).some(({ status }) => status?.ok === false);
   const wait = failed ? RETRY_AFTER : config.reloadAfterMs;
   const { refresh } = useRefresh(load, {
     enabled: focused,
-    key: id,
-    everyMs: snapshot && online && !loading ? wait : undefined,
-    askedAt: decoded?.takenAt,
+    key: ids.join(),
+    everyMs: present[0] && online && !loading ? wait : undefined,
+    askedAt: present[0] && fromIso(present[0].takenAt),
   });
 
-  return { snapshot, loading, unknown: unknownId === id, reload: refresh };
+  return { snapshots, loading, unknownIds, reload: refresh };
+}
+
+export function useLiveSnapshot(id: string) {
+  const { snapshots, unknownIds, ...rest } = useLiveSnapshots([id]);
+  return { ...rest, snapshot: snapshots[0], unknown: unknownIds.includes(id) };
 }

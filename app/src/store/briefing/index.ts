@@ -1,8 +1,10 @@
-import type { AirportSnapshot } from '@preflight/core/sources';
-import type { Instant } from '@preflight/core/time';
+import { seenSchema, type Seen } from '@preflight/core/briefing';
+import { failuresIn, knownFailuresSchema, type AirportSnapshot } from '@preflight/core/sources';
+import { fromIso, type Instant } from '@preflight/core/time';
 import type { BriefingRequest } from '@preflight/core/verdict';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
+import { config } from '@config';
 import { backendChanged, selectOnline } from '@store/connection';
 import type { RootState } from '@store/index';
 import { selectNightCurrencyEnds } from '@store/logbook/nightCurrency';
@@ -20,6 +22,10 @@ const keptSchema = z.object({
   /** The airports whose snapshot is in a file, the last used first. */
   cachedIds: z.array(z.string()),
   trendView: z.enum(TREND_VIEWS),
+  /** From the latest load. They hold for every briefing that was cached before it. */
+  failures: knownFailuresSchema.optional(),
+  /** What the pilot last saw of each cached airport. */
+  seen: z.record(z.string(), seenSchema),
 });
 
 interface BriefingState extends z.infer<typeof keptSchema> {
@@ -31,6 +37,7 @@ interface BriefingState extends z.infer<typeof keptSchema> {
 const initialState: BriefingState = {
   cachedIds: [],
   trendView: 'chart',
+  seen: {},
   snapshots: {},
   loading: {},
 };
@@ -39,19 +46,33 @@ const slice = createSlice({
   name: 'briefing',
   initialState,
   reducers: {
-    snapshotRestored(state, { payload }: PayloadAction<AirportSnapshot>) {
-      state.snapshots[payload.airport.id] ??= payload;
+    snapshotsRestored(state, { payload }: PayloadAction<AirportSnapshot[]>) {
+      for (const snapshot of payload) state.snapshots[snapshot.airport.id] ??= snapshot;
     },
-    snapshotRequested(state, { payload: id }: PayloadAction<string>) {
-      state.loading[id] = true;
+    snapshotsRequested(state, { payload: ids }: PayloadAction<string[]>) {
+      for (const id of ids) state.loading[id] = true;
     },
-    snapshotReceived(state, { payload }: PayloadAction<AirportSnapshot>) {
-      state.snapshots[payload.airport.id] = payload;
-      delete state.loading[payload.airport.id];
+    snapshotsReceived(state, { payload }: PayloadAction<AirportSnapshot[]>) {
+      for (const snapshot of payload) {
+        state.snapshots[snapshot.airport.id] = snapshot;
+        delete state.loading[snapshot.airport.id];
+      }
+      // A slow reply from before a failure does not clear it. One from a clock since set back does.
+      const [first] = payload;
+      const lead =
+        state.failures && first ? fromIso(state.failures.takenAt) - fromIso(first.takenAt) : 0;
+      if (first && (lead <= 0 || lead > config.requestTimeoutMs))
+        state.failures = failuresIn(first);
     },
     cacheChanged(state, { payload: ids }: PayloadAction<string[]>) {
-      for (const id of state.cachedIds) if (!ids.includes(id)) delete state.snapshots[id];
+      for (const id of state.cachedIds.filter((other) => !ids.includes(other))) {
+        delete state.snapshots[id];
+        delete state.seen[id];
+      }
       state.cachedIds = ids;
+    },
+    briefingSeen(state, { payload }: PayloadAction<{ id: string; seen: Seen }>) {
+      state.seen[payload.id] = payload.seen;
     },
     trendViewChosen(state, { payload }: PayloadAction<BriefingState['trendView']>) {
       state.trendView = payload;
@@ -59,14 +80,15 @@ const slice = createSlice({
   },
   extraReducers: (builder) =>
     builder.addCase(backendChanged, (state) => {
-      state.snapshots = {};
+      Object.assign(state, { snapshots: {}, seen: {}, failures: undefined });
     }),
 });
 
 export const {
-  snapshotRestored,
-  snapshotRequested,
-  snapshotReceived,
+  snapshotsRestored,
+  snapshotsRequested,
+  snapshotsReceived,
+  briefingSeen,
   cacheChanged,
   trendViewChosen,
 } = slice.actions;
@@ -75,6 +97,8 @@ export const reducer = persisted(slice.reducer, { name: 'briefing', schema: kept
 export const selectSnapshot = (state: RootState, id: string) => state.briefing.snapshots[id];
 export const selectIsLoading = (state: RootState, id: string) =>
   state.briefing.loading[id] ?? false;
+export const selectSeen = (state: RootState, id: string): Seen | undefined =>
+  state.briefing.seen[id];
 export const selectTrendView = (state: RootState) => state.briefing.trendView;
 
 /** What the pilot asks of every live briefing: on a screen, in an export or for an alert. */
@@ -86,4 +110,5 @@ export const selectBriefingRequest = (state: RootState, now: Instant): BriefingR
   defaults: selectMinimumsAreDefault(state),
   units: selectUnits(state),
   offline: !selectOnline(state),
+  failures: state.briefing.failures,
 });

@@ -2,16 +2,20 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { config } from '@config';
 import type { RootState } from '@store/index';
+import { airportRenamed, settingsChanged } from '@store/settings';
 import { persisted } from '@store/storage/persisted';
 
 const placesSchema = z.object({
-  /** The airport on Brief. Null means the home airport. */
-  briefed: z.string().nullable(),
   recents: z.array(z.string()),
   favourites: z.array(z.string()),
 });
 
-const initialState: z.infer<typeof placesSchema> = { briefed: null, recents: [], favourites: [] };
+interface Places extends z.infer<typeof placesSchema> {
+  /** The airport on Brief. Null means the home airport, as after a restart. */
+  briefed: string | null;
+}
+
+const initialState: Places = { briefed: null, recents: [], favourites: [] };
 
 const without = (ids: string[], id: string) => ids.filter((other) => other !== id);
 
@@ -28,6 +32,15 @@ const slice = createSlice({
       state.favourites = favourites.includes(id) ? without(favourites, id) : [...favourites, id];
     },
   },
+  extraReducers: (builder) =>
+    builder
+      .addCase(settingsChanged, (state, { payload }) => {
+        if (payload.homeIcao) state.briefed = null;
+      })
+      .addCase(airportRenamed, (state, { payload: { from, to } }) => {
+        state.favourites = [...new Set(state.favourites.map((id) => (id === from ? to : id)))];
+        if (state.briefed === from) state.briefed = to;
+      }),
 });
 
 export const { airportBriefed, favouriteToggled } = slice.actions;

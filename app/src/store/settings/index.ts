@@ -63,6 +63,10 @@ const slice = createSlice({
       ...state,
       ...payload,
     }),
+    /** A newer directory knows an airport by another code. */
+    airportRenamed(state, { payload }: PayloadAction<{ from: string; to: string }>) {
+      if (state.homeIcao === payload.from) state.homeIcao = payload.to;
+    },
     minimumSetSaved(state, { payload }: PayloadAction<MinimumSet>) {
       if (!state.minimumSets.some(({ id }) => id === payload.id)) state.chosenSetId = payload.id;
       putById(state.minimumSets, payload);
@@ -83,7 +87,8 @@ function toNamedSets({ minimums, units, ...rest }: Record<string, unknown>) {
   };
 }
 
-export const { settingsChanged, minimumSetSaved, minimumSetDeleted } = slice.actions;
+export const { settingsChanged, airportRenamed, minimumSetSaved, minimumSetDeleted } =
+  slice.actions;
 export const reducer = persisted(slice.reducer, {
   name: 'settings',
   schema: settingsSchema.partial(),

@@ -3,13 +3,14 @@ import { withPilotUnits } from '@preflight/core/units';
 import { NOTAM_TYPE_NAMES } from '@preflight/core/verdict';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { memo, useCallback, useMemo, useState } from 'react';
+import { memo, useCallback, useContext, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { themedStyles } from '@assets/theme';
 import { radius, space } from '@assets/tokens';
 import { Badge } from '@components/common/Badge';
 import { Glyph } from '@components/common/Glyph';
+import { Row } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
 import { Tap } from '@components/common/Tap';
 import { Note, Txt } from '@components/common/Txt';
@@ -17,6 +18,7 @@ import { Entry } from '../Entry';
 import { NothingListed } from '../NothingListed';
 import { Sentence } from '../Sentence';
 import type { BriefingView } from '../useBriefingView';
+import { NewNotams } from '../useChanges';
 import { NotamStanding } from './NotamStanding';
 
 const OPEN_AT_FIRST: NotamType[] = ['CLOSURE', 'RESTRICTION'];
@@ -25,7 +27,7 @@ const OPEN_AT_FIRST: NotamType[] = ['CLOSURE', 'RESTRICTION'];
 export type DigestRow = { key: string; last?: boolean } & (
   | { kind: 'title'; count: number }
   | { kind: 'group'; type: NotamType; count: number; open: boolean }
-  | { kind: 'notam'; notam: Notam }
+  | { kind: 'notam'; notam: Notam; isNew: boolean }
 );
 
 export function useDigestRows({ briefing, at }: BriefingView) {
@@ -38,19 +40,21 @@ export function useDigestRows({ briefing, at }: BriefingView) {
     []
   );
   const notams = useMemo(() => digest(briefing.notams, at), [briefing, at]);
+  const newIds = useContext(NewNotams);
   const rows = useMemo(() => {
     const all: DigestRow[] = [{ key: 'title', kind: 'title', count: notams.length }];
     for (const { type, notams: members } of groupByType(notams)) {
       const open = openTypes.includes(type);
       all.push({ key: type, kind: 'group', type, count: members.length, open });
-      if (open)
-        members.forEach((notam, index) =>
-          all.push({ key: `${type} ${index}`, kind: 'notam', notam })
-        );
+      members.forEach((notam, index) => {
+        // A new notice shows though its group is folded.
+        const isNew = newIds.includes(notam.id);
+        if (open || isNew) all.push({ key: `${type} ${index}`, kind: 'notam', notam, isNew });
+      });
     }
     all[all.length - 1]!.last = true;
     return all;
-  }, [notams, openTypes]);
+  }, [notams, openTypes, newIds]);
   return { rows, toggle };
 }
 
@@ -100,6 +104,11 @@ export const DigestRowView = memo(({ row, view, onToggle }: Props) => {
         </Tap>
       ) : (
         <Entry testID="notam" onPress={() => openEvidence({ kind: 'notams', notams: [row.notam] })}>
+          {row.isNew && (
+            <Row>
+              <Badge tone="notice" label={t('notams.new')} />
+            </Row>
+          )}
           <Sentence>
             {withPilotUnits(headline(row.notam, wording, at, briefing.airport), wording.units)}
           </Sentence>

@@ -1,4 +1,4 @@
-import { LIMITS, trendOf, type TrendName } from '@preflight/core/verdict';
+import { LIMITS, sourceIn, trendOf, type TrendName } from '@preflight/core/verdict';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -23,9 +23,10 @@ export const TrendPanel = memo(({ view }: { view: BriefingView }) => {
   const { minimums } = view.request;
   const trend = trendOf(briefing, now);
   if (trend.points.length === 0) {
+    const wasRead = sourceIn(briefing, 'metar').status?.ok;
     return (
       <Panel title={t('trend.title')} testID="trend">
-        <Txt ink="secondary">{`${t('common:missing')} ${t('trend.empty')}`}</Txt>
+        <Txt ink="secondary">{`${t('common:missing')} ${t(wasRead ? 'trend.empty' : 'trend.notReached')}`}</Txt>
       </Panel>
     );
   }

@@ -3,11 +3,13 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTheme } from '@assets/theme';
 import { space } from '@assets/tokens';
 import { GlyphButton } from '@components/common/GlyphButton';
 import { Column, Row } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
 import { Caption } from '@components/common/Txt';
+import { LARGE_TEXT } from '../largeText';
 import { LegendButton } from '../LegendButton';
 import { Sentence } from '../Sentence';
 import { TimeRow } from '../time/TimeRow';
@@ -27,6 +29,8 @@ export interface VerdictControls {
   refresh?: { loading: boolean; reload: () => Promise<void> };
   /** Under the verdict: what can be done with this briefing. */
   actions?: ReactNode;
+  /** Above the verdict: what is new since the pilot last looked. */
+  changes?: ReactNode;
 }
 
 const Ages = ({ view, refresh }: { view: BriefingView } & Pick<VerdictControls, 'refresh'>) => {
@@ -71,7 +75,8 @@ const Ages = ({ view, refresh }: { view: BriefingView } & Pick<VerdictControls, 
 
 /** The top of a briefing: banners, the verdict with its margins, and the other reasons. */
 export const VerdictSection = memo((props: VerdictControls & { view: BriefingView }) => {
-  const { view, onEditMinimums, onChooseTime, refresh, actions } = props;
+  const { view, onEditMinimums, onChooseTime, refresh, actions, changes } = props;
+  const hasRoom = useTheme().scale < LARGE_TEXT;
   const { verdict, planned, openEvidence } = view;
   const { t } = useTranslation(['briefing', 'timeline']);
   const { otherReasons: others, margins } = verdict;
@@ -82,8 +87,9 @@ export const VerdictSection = memo((props: VerdictControls & { view: BriefingVie
 
   return (
     <Column>
-      {/* Reversed, so that the banners are on top and a screen reader still meets the verdict first. */}
-      <Column style={styles.reversed}>
+      {/* Reversed, so that the banners are on top and a screen reader still meets the verdict first.
+          At large text they would push it off the screen, so they follow it. */}
+      <Column style={hasRoom && styles.reversed}>
         <VerdictHero verdict={verdict} caption={caption} onEvidence={openEvidence}>
           {verdict.goNoGo === 'NO_GO' && (
             <OutlookLine view={view} onChoose={onChooseTime} testID="outlook" />
@@ -95,6 +101,7 @@ export const VerdictSection = memo((props: VerdictControls & { view: BriefingVie
           </Column>
           <Ages view={view} refresh={refresh} />
         </VerdictHero>
+        {changes}
         <DataWarnings warnings={verdict.warnings} />
       </Column>
       {others.length > 0 && (

@@ -1,0 +1,41 @@
+import { expect, test } from 'vitest';
+import { brief, changesSince, seenIn } from '../../src/briefing';
+import { failuresIn } from '../../src/sources';
+import { HOUR } from '../../src/time';
+import { metar, notam, NOW, requestOf, snapshotOf, taf } from '../verdict/cases';
+
+const resultOf = (given, options) => brief(snapshotOf(given), requestOf(options));
+const since = (before, ...now) => changesSince(seenIn(before), resultOf(...now))?.text;
+const crane = notam('OBST CRANE 395000N1044000W 5600FT (200FT AGL)');
+
+test('says what changed, and nothing of a routine report', () => {
+  const before = resultOf();
+  expect(since(before, { metar: metar('28007KT 10SM FEW200', '101458Z') })).toBeUndefined();
+  expect(since(before, { metar: metar('27006KT 2SM BR OVC006'), notams: [crane] })).toBe(
+    'Since 15:00Z: now NO-GO, VFR to IFR, 1 new NOTAM'
+  );
+});
+
+test('other minimums or a chosen time are no change in the weather', () => {
+  const given = { taf: taf('FM102000 27006KT 1SM BR OVC004') };
+  expect(since(resultOf(given), given, { minimums: { maxWindKt: 5 } })).toBeUndefined();
+  expect(since(resultOf(given), given, { at: NOW + 6 * HOUR })).toBeUndefined();
+});
+
+test('notices are not new for having been missing while their source failed', () => {
+  const seen = seenIn(resultOf({ failed: ['notam'] }), seenIn(resultOf({ notams: [crane] })));
+  expect(changesSince(seen, resultOf({ notams: [crane] }))).toBeUndefined();
+});
+
+test("a later failure holds for a cached snapshot, unless it was another place's own", () => {
+  const failed = {
+    ...snapshotOf({ failed: ['notam'] }),
+    takenAt: new Date(NOW + 1000).toISOString(),
+  };
+  const verdictAfter = (other) =>
+    brief(snapshotOf(), { ...requestOf(), failures: failuresIn(other) }).verdict.goNoGo;
+  expect(verdictAfter(failed)).toBe('INCOMPLETE');
+  expect(verdictAfter({ ...failed, takenAt: new Date(NOW - 1000).toISOString() })).toBe('GO');
+  const status = { ...failed.notam.status, hereOnly: true };
+  expect(verdictAfter({ ...failed, notam: { data: [], status } })).toBe('GO');
+});
