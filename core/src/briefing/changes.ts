@@ -32,11 +32,12 @@ export function seenIn({ briefing, verdict, request }: AirportResult, before?: S
     ...before,
     at: briefing.takenAt,
     // A chosen time's verdict is not the one that a later visit opens on, and a gap in the data is no change.
-    ...(!isLater(request) && verdict.goNoGo !== 'INCOMPLETE' && {
-      goNoGo: verdict.goNoGo,
-      minimums: JSON.stringify(request.minimums),
-      category: stale || category === 'UNKNOWN' ? before?.category : category,
-    }),
+    ...(!isLater(request) &&
+      verdict.goNoGo !== 'INCOMPLETE' && {
+        goNoGo: verdict.goNoGo,
+        minimums: JSON.stringify(request.minimums),
+        category: stale || category === 'UNKNOWN' ? before?.category : category,
+      }),
     tafIssuedAt: briefing.taf?.issuedAt ?? before?.tafIssuedAt,
     ...(wasRead('notam') && { notams: briefing.notams.map(({ id }) => id) }),
     ...(wasRead('tfr') && { tfrs: briefing.tfrs.map(({ tfr }) => tfr.id) }),

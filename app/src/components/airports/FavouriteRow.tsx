@@ -44,7 +44,8 @@ export const FavouriteRow = memo(({ id, snapshot, unknown, now }: Props) => {
   const wind = metar?.conditions.wind;
   const report = [
     wind ? t('favourites.wind', { wind: windText(wind, wording.units) }) : t('favourites.noWind'),
-    metar?.observedAt !== undefined && t('favourites.observed', { age: formatAge(metar.observedAt, now) }),
+    metar?.observedAt !== undefined &&
+      t('favourites.observed', { age: formatAge(metar.observedAt, now) }),
   ];
   return (
     <ListRow
