@@ -11,10 +11,12 @@ import {
   type Advisory,
 } from '../../advisories';
 import { destination, passesWithin, proximityTo, stretchesInside, type Stretch } from '../../geo';
+import { nightSpans } from '../../sun';
 import { formatZulu, spansOverlap } from '../../time';
 import { formatDistance, formatHeight } from '../../units';
 import { byLevel } from '../levels';
 import type { Level } from '../types';
+import { minimumsAt } from '../minimums';
 import { startOf, stepsOf, type Encounter, type Passing, type Way } from './way';
 
 /** Low-level wind shear and surface wind are forecast for this far above the ground. */
@@ -61,8 +63,9 @@ function reachesFlight(advisory: Advisory, passing: Passing): boolean {
   return onGround || reaches(advisory, passing.lowestFt, passing.highestFt);
 }
 
-function gairmetWarns({ hazard, body }: Advisory, way: Way): boolean {
-  const { minCeilingFt, minVisibilitySm, instrument } = way.minimums;
+function gairmetWarns({ hazard, body }: Advisory, passing: Passing, way: Way): boolean {
+  const atNight = !!way.minimums.night && nightSpans(way.legs[0]!.from, passing).length > 0;
+  const { minCeilingFt, minVisibilitySm, instrument } = minimumsAt(way.minimums, atNight);
   switch (hazard) {
     case 'icing':
       return instrument === true || way.mayBeInCloud();
@@ -83,7 +86,7 @@ function gairmetWarns({ hazard, body }: Advisory, way: Way): boolean {
 function levelInside(advisory: Advisory, passing: Passing, way: Way): Level {
   const { kind, hazard, valid } = advisory;
   if (!reachesFlight(advisory, passing) || passing.from >= bearsUntil(advisory)) return 'NOTE';
-  if (kind === 'gairmet') return gairmetWarns(advisory, way) ? 'CAUTION' : 'NOTE';
+  if (kind === 'gairmet') return gairmetWarns(advisory, passing, way) ? 'CAUTION' : 'NOTE';
   const inForce = passing.from < valid.to && (way.isRoute || valid.from <= passing.from);
   return inForce && (kind === 'sigmet' || isConvective(hazard)) ? 'NO_GO' : 'CAUTION';
 }
