@@ -43,7 +43,10 @@ export async function applyChanges(client: NmsClient, poll: NotamPoll): Promise<
   // The pulls overlap, so a reply with no change in it is never true.
   const dated = events.flatMap(({ notice }) => notice.changedAt ?? []);
   const times = dated.length > 0 ? dated : events.map(() => now);
-  const newest = times.reduce((latest, at) => (at <= now ? Math.max(latest, at) : latest), 0);
+  // A change made while the request was on its way is stamped after `now`.
+  const newest = times
+    .filter((at) => at <= now + MINUTE)
+    .reduce((latest, at) => Math.max(latest, Math.min(at, now)), 0);
   const isFresh = now - newest <= FEED_STALE_AFTER;
   await save({ changes, memo: isFresh ? { completeTo: now, newestChangeAt: newest } : {} });
   if (!isFresh) throw new UpstreamError(`${NOTAM_SERVICE} has stopped listing new notices.`);
