@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 import compress from '@fastify/compress';
 import fastifyStatic from '@fastify/static';
 import { registerAccounts } from './accounts';
+import { findCaller } from './accounts/sessions';
 import { registerBilling } from './billing';
 import { registerBriefing } from './briefing/routes';
 import { registerContent } from './content';
@@ -48,7 +49,11 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   const { env, mode, clock = Date.now, previewDir } = options;
   const settings = readSettings(httpSettingsSchema, env);
   const { demo, testBilling, defaultLogLevel } = MODES[mode];
-  const app = await createApp({ LOG_LEVEL: defaultLogLevel, ...settings }, demo);
+  const app = await createApp(
+    { LOG_LEVEL: defaultLogLevel, ...settings },
+    demo,
+    async (request) => (await findCaller(db, request))?.installId
+  );
   const db = await openDatabase(env, options.database);
   const context: ServerContext = { db, env, clock, demo, testBilling, log: app.log };
   let sources: Sources | undefined;

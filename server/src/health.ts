@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { fromIso, SECOND } from '@preflight/core/time';
 import { sql } from 'kysely';
 import { z } from 'zod';
@@ -5,10 +6,14 @@ import type { ServerContext } from './context';
 import type { App } from './http';
 import type { Sources } from './sources';
 
+const DATABASE_WAIT = 2 * SECOND;
+
 const healthSchema = z.object({
-  /** The database answers and every source is current. */
+  /** The database answers and takes writes, and every source is current. */
   ok: z.boolean(),
   database: z.boolean(),
+  /** False while a source is kept only in memory, because the database would not take it. */
+  saving: z.boolean(),
   sources: z.record(
     z.string(),
     z.object({
@@ -26,17 +31,26 @@ export async function registerHealth(app: App, { db, clock }: ServerContext, { m
     summary: 'The state of the database and the age of each source',
     response: { 200: healthSchema, 503: healthSchema },
   };
-  app.get('/health', { schema }, async (_request, reply) => {
-    const database = await sql`select 1`.execute(db).then(Boolean, () => false);
+  // Checks share one query, so that any number of them cannot crowd the database.
+  let probe: Promise<boolean> | undefined;
+  const answers = () =>
+    (probe ??= sql`select 1`
+      .execute(db)
+      .then(Boolean, () => false)
+      .finally(() => (probe = undefined)));
+
+  app.get('/health', { schema, config: { rateLimit: false } }, async (_request, reply) => {
+    const database = await Promise.race([answers(), sleep(DATABASE_WAIT, false, { ref: false })]);
+    const saving = Object.values(mirrors).every(({ isSaved }) => isSaved);
     const statuses = Object.entries(mirrors).map(([name, mirror]) => {
       const status = mirror.status();
       const { fetchedAt } = status;
       const ageSeconds = fetchedAt ? Math.round((clock() - fromIso(fetchedAt)) / SECOND) : null;
       return [name, { ...status, ageSeconds }] as const;
     });
-    const ok = database && statuses.every(([, status]) => status.ok);
+    const ok = database && saving && statuses.every(([, status]) => status.ok);
     return reply
       .code(database ? 200 : 503)
-      .send({ ok, database, sources: Object.fromEntries(statuses) });
+      .send({ ok, database, saving, sources: Object.fromEntries(statuses) });
   });
 }

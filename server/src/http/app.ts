@@ -11,6 +11,7 @@ import {
 } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { HttpError, replyWithError } from './httpError';
+import { rateLimitKey, type InstallFinder } from './rateLimitKey';
 
 export const httpSettingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
@@ -35,7 +36,8 @@ const BODY_LIMIT_BYTES = 64 * 1024;
 /** A Fastify app with the limits, error shape and OpenAPI description that every feature shares. */
 export async function createApp(
   settings: z.infer<typeof httpSettingsSchema>,
-  demo: boolean
+  demo: boolean,
+  findInstall?: InstallFinder
 ): Promise<App> {
   const app = Fastify({
     logger: { level: settings.LOG_LEVEL },
@@ -67,6 +69,7 @@ export async function createApp(
   await app.register(rateLimit, {
     max: settings.RATE_LIMIT_PER_MINUTE,
     timeWindow: MINUTE,
+    keyGenerator: rateLimitKey(findInstall),
     errorResponseBuilder: (_request, { after }) =>
       new HttpError(429, 'too_many_requests', `Too many requests. Try again in ${after}.`),
   });

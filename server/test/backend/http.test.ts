@@ -7,6 +7,7 @@ import { text } from 'node:stream/consumers';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createApp } from '../../src/http/app';
 import { startStack, type Stack } from '../support';
+import { installToken } from '../support/callers';
 
 let previewDir: string;
 let stack: Stack;
@@ -65,6 +66,21 @@ test('limits each address, and no other', async () => {
   expect(refused).toMatchObject([{ status: 429, body: { code: 'too_many_requests' } }]);
   expect(refused[0].headers.get('retry-after')).toMatch(/^\d+$/);
   expect((await from('192.0.2.2')).status).toBe(200);
+});
+
+test('installs that share an address each have a limit, and the health check has none', async () => {
+  const from = (path, token) =>
+    stack.call('GET', path, { token, headers: { 'x-forwarded-for': '192.0.2.3' } });
+  const refusals = async (path, tokenOf) => {
+    let count = 0;
+    for (let call = 0; call < 21; call++) count += (await from(path, tokenOf(call))).status === 429;
+    return count;
+  };
+  const [first, second] = [await installToken(stack), await installToken(stack)];
+  expect(await refusals('/taf?ids=KDEN', (call) => `made-up-${call}`)).toBe(1);
+  expect(await refusals('/taf?ids=KDEN', () => first)).toBe(1);
+  expect(await refusals('/taf?ids=KDEN', () => second)).toBe(1);
+  expect(await refusals('/health', () => undefined)).toBe(0);
 });
 
 test('a shutdown is not held up by a connection that a proxy keeps alive', async () => {

@@ -1,6 +1,8 @@
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
 import { MINUTE } from '@preflight/core/time';
 import { sql } from 'kysely';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import {
   startStandin,
   createPostgresDatabase,
@@ -8,6 +10,28 @@ import {
   startStack,
   stoppedClock,
 } from '../support';
+
+/** A relay to the database whose connections can go silent without closing, as in a failover. */
+async function relayTo(databaseUrl) {
+  const { hostname, port } = new URL(databaseUrl);
+  const sockets = [];
+  let isSilent = false;
+  const server = createServer((client) => {
+    sockets.push(client.on('error', () => {}));
+    if (isSilent) return;
+    const database = connect(Number(port || 5432), hostname).on('error', () => {});
+    sockets.push(database);
+    client.pipe(database).pipe(client);
+  }).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const dropAll = () => sockets.splice(0).forEach((socket) => socket.destroy());
+  onTestFinished(() => (dropAll(), void server.close()));
+  return {
+    url: Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${server.address().port}` }).href,
+    goSilent: () => ((isSilent = true), sockets.forEach((socket) => socket.unpipe())),
+    takeNewConnections: () => (isSilent = false),
+  };
+}
 
 describe.runIf(hasPostgres())('two instances on one PostgreSQL server', () => {
   const clock = stoppedClock();
@@ -54,6 +78,34 @@ describe.runIf(hasPostgres())('two instances on one PostgreSQL server', () => {
     for (const stack of stacks) {
       expect((await stack.get('/notams?loc=KDEN')).data).toMatchObject([{ type: 'CLOSURE' }]);
     }
+  });
+
+  test('one whose connections go silent still answers and polls, and rejoins', async () => {
+    const relay = await relayTo(database.url);
+    const env = { DATABASE_URL: relay.url, DATABASE_TIMEOUT_MS: '1500', LOG_LEVEL: 'silent' };
+    const cutOff = await startStack({ clock, standin, env });
+    onTestFinished(cutOff.close);
+    relay.goSilent();
+    expect(await cutOff.call('GET', '/health')).toMatchObject({
+      status: 503,
+      body: { database: false },
+    });
+    standin.notams.set('KCOS', 'AD AP CLSD');
+    clock.advance(16 * MINUTE);
+    await cutOff.sources.tick();
+    const closed = { data: [{ type: 'CLOSURE' }], status: { ok: true } };
+    expect(await cutOff.get('/notams?loc=KCOS')).toMatchObject(closed);
+
+    relay.takeNewConnections();
+    const health = async () => (
+      clock.advance(5 * MINUTE),
+      await cutOff.sources.tick(),
+      cutOff.get('/health')
+    );
+    await expect.poll(health, { timeout: 30_000 }).toMatchObject({ ok: true });
+    await tickAll();
+    for (const stack of [cutOff, ...stacks])
+      expect(await stack.get('/notams?loc=KCOS')).toMatchObject(closed);
   });
 
   test('one carries on when the other stops and its own connections are cut', async () => {
