@@ -6,6 +6,7 @@ type Verb = () => Promise<{ register(program: Command): void }>;
 const VERBS: Record<string, Verb> = {
   serve: () => import('./verbs/serve'),
   demo: () => import('./verbs/demo'),
+  check: () => import('./verbs/check'),
   brief: () => import('./verbs/brief'),
   decode: () => import('./verbs/decode'),
   judge: () => import('./verbs/judge'),

@@ -101,7 +101,9 @@ export async function* streamUpstream(
     if (cause instanceof UpstreamError) throw cause;
     if (exchange.signal.aborted) throw new UpstreamError(`${service} did not answer in time.`);
     if (answered) throw unreadable(service, cause);
-    throw new UpstreamError(`${service} could not be reached.`, { cause });
+    throw new UpstreamError(`${service} could not be reached.`, {
+      cause: (cause as Error).cause ?? cause,
+    });
   } finally {
     clearTimeout(timer);
     request.signal?.removeEventListener('abort', abort);

@@ -196,7 +196,8 @@ export class Mirror<Item, Memo = object> {
         const { whole, seen } = judgeSize(this.size, this.memo().seenSize, count, now);
         marks.seenSize = seen;
         if (whole) return;
-        const cause = `It had ${count} records. The last whole one had ${seen?.count ?? 'not been read'}, and ${floorSetting(source.name)} is ${this.size.floor}.`;
+        const usual = seen ? `, and the last whole one had ${seen.count}` : '';
+        const cause = `It had ${count}${usual}. ${floorSetting(source.name)} is ${this.size.floor}.`;
         throw new UpstreamError(`${source.service} sent a list with entries missing.`, { cause });
       },
     };
