@@ -79,3 +79,15 @@ test('the app has a scene, without which it does not launch on iOS 27', () => {
     `class ${name}: UIResponder, UIWindowSceneDelegate`
   );
 });
+
+test('the app gives a reason for each protected API that a library links, or Apple refuses the upload', () => {
+  for (const api of ['PhotoLibrary', 'PhotoLibraryAdd', 'LocationAlwaysAndWhenInUse']) {
+    expect(info[`NS${api}UsageDescription`]).toMatch(/^Preflight .+\.$/);
+  }
+});
+
+test('static frameworks go with a React core that is built from source', () => {
+  const [branch] = captures(read('ios/Podfile'), /^if .*GoogleService-Info.*\n([^]*?)^end/gm);
+  expect(branch).toContain('use_frameworks!');
+  expect(branch).toContain("ENV['RCT_USE_PREBUILT_RNCORE'] = '0'");
+});

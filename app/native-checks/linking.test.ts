@@ -3,7 +3,7 @@ import { existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { appFolder, read } from './files';
+import { appFolder, captures, read } from './files';
 
 const reactNative = (...words) =>
   execFileSync('npx', ['react-native', ...words], { cwd: appFolder, encoding: 'utf8' });
@@ -29,4 +29,13 @@ test('codegen writes the specs that the widget modules implement', () => {
   const written = readdirSync(folder, { recursive: true }).join('\n');
   expect(written).toContain('NativeHomeWidgetSpec.java');
   expect(written).toContain('PreflightSpecs/PreflightSpecs.h');
+});
+
+test("Android's autolinking runs again when a file that decides it changes", () => {
+  const [list] = captures(read('android/settings.gradle'), /lockFiles = appFolder\.files\((.*)\)/g);
+  const watched = captures(list, /"(.*?)"/g);
+  const [firebaseFile] = captures(read('react-native.config.js'), /'android', '(.*?)'/g);
+  expect(watched).toEqual(expect.arrayContaining([firebaseFile, 'react-native.config.js']));
+  const absent = watched.filter((path) => !existsSync(join(appFolder, path)));
+  expect(absent.filter((path) => path !== firebaseFile)).toEqual([]);
 });

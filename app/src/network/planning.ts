@@ -4,7 +4,7 @@ import {
   type ImageryLayer,
   type RoutePoint,
 } from '@preflight/core/api';
-import { wrapTile, type Tile } from '@preflight/core/geo';
+import { wrapTile, type Point, type Tile } from '@preflight/core/geo';
 import { fromIso, type Instant } from '@preflight/core/time';
 import { z } from 'zod';
 import { BackendError } from './backend';
@@ -33,16 +33,26 @@ const asDataUri = (image: Blob) =>
  * The newest frame, whole or not at all: a missing tile would look like clear sky. The map's own
  * tile layer can neither send the token nor report a failure, so the tiles are fetched here.
  */
-export async function fetchFrame(layer: ImageryLayer, tiles: Tile[]): Promise<Frame> {
+export async function fetchFrame(
+  layer: ImageryLayer,
+  route: Point[],
+  tiles: Tile[]
+): Promise<Frame> {
   const { data, status } = await callAsInstall({
     path: `/imagery/${layer}`,
+    query: { route: route.map(({ lat, lon }) => `${lat.toFixed(2)},${lon.toFixed(2)}`).join(';') },
     reply: imageryReplySchema,
   });
   if (!data || !status.ok) throw new Error(status.errorMessage ?? undefined);
   const fetchTile = async (tile: Tile) => {
     const { z: zoom, x, y } = wrapTile(tile);
     const path = `/imagery/${layer}/${data.frameAt}/${zoom}/${x}/${y}`;
-    const image = await callAsInstall({ path, responseType: 'blob', reply: z.instanceof(Blob) });
+    const image = await callAsInstall({
+      path,
+      query: { region: data.region },
+      responseType: 'blob',
+      reply: z.instanceof(Blob),
+    });
     return { tile, uri: await asDataUri(image) };
   };
   return { at: fromIso(data.frameAt), tiles: await Promise.all(tiles.map(fetchTile)) };

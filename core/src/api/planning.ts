@@ -35,8 +35,10 @@ export const waypointsReplySchema = z.object({ points: z.array(routePointSchema)
 
 export const imageryLayerSchema = z.enum(['radar', 'satellite']);
 
-/** `GET /imagery/radar`: the newest frame. Its tiles are at `/imagery/radar/{frameAt}/{z}/{x}/{y}`. */
-export const imageryReplySchema = replyOf(z.object({ frameAt: z.iso.datetime() }).nullable());
+/** `GET /imagery/radar?route=…`: the newest frame, at `/imagery/radar/{frameAt}/{z}/{x}/{y}?region=…`. */
+export const imageryReplySchema = replyOf(
+  z.object({ frameAt: z.iso.datetime(), region: z.string().optional() }).nullable()
+);
 
 export type WindsRecord = z.infer<typeof windsRecordSchema>;
 export type WindsReply = z.infer<typeof windsReplySchema>;

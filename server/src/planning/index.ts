@@ -3,6 +3,7 @@ import { MAX_TILE_ZOOM } from '@preflight/core/geo';
 import { MAX_WAYPOINTS } from '@preflight/core/planning';
 import { z } from 'zod';
 import { requirePro } from '../billing';
+import { courseQuerySchema } from '../briefing/queries';
 import type { ServerContext } from '../context';
 import { HttpError, security, type App } from '../http';
 import type { Sources } from '../sources';
@@ -30,6 +31,7 @@ const index = z.coerce.number().int().min(0);
 const tileParams = layerParams
   .extend({ frameAt: z.iso.datetime(), z: index.max(MAX_TILE_ZOOM), x: index, y: index })
   .refine(({ z: zoom, x, y }) => Math.max(x, y) < 2 ** zoom, 'There is no such tile');
+const tileQuery = z.object({ region: z.string().max(100).optional() });
 
 function refuseUpstream(error: unknown): never {
   throw error instanceof UpstreamError
@@ -63,18 +65,24 @@ export async function registerPlanning(app: App, context: ServerContext, sources
       schema: {
         ...about('The newest radar or satellite frame'),
         params: layerParams,
+        querystring: courseQuerySchema.partial(),
         response: { 200: imageryReplySchema },
       },
     },
-    ({ params }) => imagery.newestFrame(params.layer)
+    ({ params, query }) => imagery.newestFrame(params.layer, query.route)
   );
 
   app.get(
     '/imagery/:layer/:frameAt/:z/:x/:y',
-    { schema: { ...about('One tile of a frame, as a PNG'), params: tileParams } },
-    async ({ params: { layer, frameAt, ...tile } }, reply) => {
-      const image = await imagery.tile(layer, frameAt, tile).catch(refuseUpstream);
-      if (!image) throw new HttpError(404, 'not_found', 'That frame is no longer kept.');
+    {
+      schema: {
+        ...about('One tile of a frame, as a PNG'),
+        params: tileParams,
+        querystring: tileQuery,
+      },
+    },
+    async ({ params: { layer, frameAt, ...tile }, query }, reply) => {
+      const image = await imagery.tile(layer, frameAt, tile, query.region).catch(refuseUpstream);
       return reply.type('image/png').header('cache-control', 'private, max-age=600').send(image);
     }
   );

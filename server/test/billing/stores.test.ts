@@ -244,3 +244,24 @@ it('takes test purchases only where the operator allows them', async () => {
   await review.close();
   expect(replies.map(({ body }) => body.active)).toEqual([true, true]);
 });
+
+it('asks the sandbox while production refuses an unreleased app, and ends nothing on its word', async () => {
+  const review = await startStack({
+    standin,
+    clock,
+    env: { ...env, STORE_TEST_PURCHASES: 'true' },
+  });
+  const [sandbox, live] = [await apple('19', { environment: 'Sandbox' }), await apple('20', {})];
+  const buyer = await installToken(review);
+  await claim(buyer, 'app_store', live, review);
+  standin.stores.appStore.setReleased(false);
+  const tester = await installToken(review);
+  await claim(tester, 'app_store', sandbox, review);
+  now += 40 * DAY;
+  await apple('19', { environment: 'Sandbox' });
+  const renewed = await review.call('GET', '/billing/entitlement', { token: tester });
+  const again = await claim(buyer, 'app_store', live, review);
+  standin.stores.appStore.setReleased(true);
+  await review.close();
+  expect([renewed.body.active, again.body.code]).toEqual([true, 'store_unavailable']);
+});

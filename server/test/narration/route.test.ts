@@ -7,6 +7,7 @@ import { BASE_UNITS } from '@preflight/core/units';
 import { DEFAULT_MINIMUMS } from '@preflight/core/verdict';
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import { directory } from '../../src/directory';
+import { openModel } from '../../src/narration/model';
 import { startStack } from '../support';
 import { installToken, proToken } from '../support/callers';
 
@@ -115,4 +116,18 @@ test('says so when no model is set up', async () => {
   });
   await bare.close();
   expect(reply.body).toEqual({ text: null });
+});
+
+test("the operator's settings can leave out what reasoning models refuse", async () => {
+  const sentWith = async (env) => {
+    await openModel({ ...stack.standin.env, ...env })('Facts.', new AbortController().signal);
+    const { temperature, max_tokens } = stack.standin.model.lastRequest().body;
+    return [temperature, max_tokens];
+  };
+  expect(await sentWith({})).toEqual([0.2, 700]);
+  expect(await sentWith({ MODEL_TEMPERATURE: '0', MODEL_MAX_TOKENS: '4000' })).toEqual([0, 4000]);
+  expect(await sentWith({ MODEL_TEMPERATURE: 'none', MODEL_MAX_TOKENS: 'none' })).toEqual([
+    undefined,
+    undefined,
+  ]);
 });

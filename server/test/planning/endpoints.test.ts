@@ -138,6 +138,36 @@ describe('imagery', () => {
       expect((await tile(layer, '2020-01-01T00:00:00.000Z')).status).toBe(404);
     }
   );
+
+  it.each([
+    ['61.2,-150;64.8,-147.9', 'alaska'],
+    ['21.3,-157.9;20.9,-156.4', 'hawaii'],
+    ['18.4,-66;18.3,-65', 'caribbean'],
+    ['13.5,144.8;15.1,145.7', 'guam'],
+    ['47.4,-122.3;45.6,-122.6', 'conus'],
+  ])('takes the radar for %s from the region %s, at its own times', async (route, name) => {
+    const { data, status } = await get(`/imagery/radar?route=${route}`);
+    expect([status.ok, data.region]).toEqual([true, `${name}_base_reflectivity_mosaic`]);
+    const path = `/imagery/radar/${data.frameAt}/5/2/9?region=${data.region}`;
+    const reply = await fetch(stack.url + path, { headers: { authorization: `Bearer ${token}` } });
+    expect(reply.status).toBe(200);
+  });
+
+  it('says that there is no coverage, and gives no blank tile', async () => {
+    for (const path of [
+      'satellite?route=47.4,-122.3;55.4,-131.7',
+      'radar?route=51.5,-0.5;49,2.5',
+    ]) {
+      expect(await get(`/imagery/${path}`)).toMatchObject({
+        data: null,
+        status: { ok: false, errorMessage: expect.stringContaining('No coverage') },
+      });
+    }
+    const { frameAt } = (await get('/imagery/satellite')).data;
+    expect(await (await tile('satellite', frameAt, 20)).json()).toMatchObject({
+      code: 'no_coverage',
+    });
+  });
 });
 
 describe('terrain', () => {

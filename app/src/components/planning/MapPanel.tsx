@@ -44,7 +44,7 @@ export const MapPanel = memo(({ result: { snapshot, briefing, request }, live }:
       ),
     };
   }, [points]);
-  const imagery = useFrame(layer === 'none' ? undefined : layer, box, takenAt);
+  const imagery = useFrame(layer === 'none' ? undefined : layer, points, box, takenAt);
   const frame = imagery?.frame;
   const name = t(`map.layer.${layer}`);
 

@@ -1,13 +1,18 @@
 import type { ImageryLayer } from '@preflight/core/api';
-import { tilesOver, type MapBox } from '@preflight/core/geo';
+import { tilesOver, type MapBox, type Point } from '@preflight/core/geo';
 import { fetchFrame, type Frame } from '@network/planning';
 import { useFetch } from '@store/useRefresh';
 
 /** The newest imagery over a box, fetched again whenever `asOf` changes. Empty while loading. */
-export function useFrame(layer: ImageryLayer | undefined, box: MapBox, asOf: string) {
+export function useFrame(
+  layer: ImageryLayer | undefined,
+  route: Point[],
+  box: MapBox,
+  asOf: string
+) {
   const { data } = useFetch<{ layer?: ImageryLayer; frame?: Frame; failure?: string }>(
     () =>
-      fetchFrame(layer!, tilesOver(box)).then(
+      fetchFrame(layer!, route, tilesOver(box)).then(
         (frame) => ({ layer, frame }),
         ({ message }: Error) => ({ layer, failure: message })
       ),

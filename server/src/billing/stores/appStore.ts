@@ -15,6 +15,9 @@ import type { Clock } from '../../context';
 import { InvalidPurchase, STORE_TIMEOUT_MS, type StoreApi, type StoreStatus } from './api';
 import type { AppStoreSettings } from './settings';
 
+/** A wrong key, or production before the app's first release. */
+class KeyRefused extends Error {}
+
 /** Apple's client, with an address that is a setting and a time limit, neither of which it has. */
 function clientFor(settings: AppStoreSettings, environment: Environment, url: string) {
   type Send = AppStoreServerAPIClient['makeFetchRequest'];
@@ -54,6 +57,7 @@ function environmentApi(
     const { data = [] } = await client.getAllSubscriptionStatuses(purchaseId).catch((error) => {
       if (!(error instanceof APIException)) throw error;
       if (error.apiError === APIError.TRANSACTION_ID_NOT_FOUND) throw new InvalidPurchase();
+      if (error.httpStatusCode === 401) throw new KeyRefused('The App Store answered 401.');
       throw new Error(`The App Store answered ${error.httpStatusCode}.`);
     });
     const last = data
@@ -115,7 +119,9 @@ export function appStoreApi(settings: AppStoreSettings, clock: Clock): StoreApi 
   const inEither = (call: keyof StoreApi) => (argument: string) =>
     live[call](argument).catch((error) => {
       if (error instanceof InvalidPurchase) return sandbox[call](argument);
-      throw error;
+      if (!(error instanceof KeyRefused)) throw error;
+      // Production may yet know it, so the sandbox's "not found" must not end a subscription.
+      return sandbox[call](argument).catch(() => Promise.reject(error));
     });
   return { verify: inEither('verify'), status: inEither('status') };
 }
