@@ -58,7 +58,7 @@ export async function startStack(options: StackOptions = {}) {
     return { status: reply.status, headers: reply.headers, body: text && JSON.parse(text) };
   }
 
-  /** Polls every source now. A station whose reports the test set loses its earlier ones. */
+  /** Polls every source now. Reports and advisories that the test set replace the earlier ones. */
   async function refresh() {
     const { context, sources } = backend;
     await sources.tick();
@@ -71,7 +71,10 @@ export async function startStack(options: StackOptions = {}) {
       update source_entries set items = '[]', revision = states.revision from states
       where states.source = source_entries.source
         and (states.source like 'metar%' and key = any(${metars})
-          or states.source = 'taf' and key = any(${tafs}))`.execute(context.db);
+          or states.source = 'taf' and key = any(${tafs})
+          or states.source in ('sigmet', 'cwa', 'gairmet') and ${standin.advisories.takeChanged()})`.execute(
+      context.db
+    );
     await sources.tick();
   }
 

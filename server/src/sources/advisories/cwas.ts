@@ -3,7 +3,7 @@ import { MINUTE, SECOND } from '@preflight/core/time';
 import { z } from 'zod';
 import type { MirrorContext, Source } from '../mirror';
 import { fetchUpstream, parseJson, WEATHER_SERVICE, weatherUrl } from '../upstream';
-import { ALL, inForce, maybe, recordOf, standing, textRowSchema } from './rows';
+import { ALL, maybe, outlasting, recordOf, standing, textRowSchema } from './rows';
 
 const rowSchema = textRowSchema.extend({ rawText: maybe(z.string()) });
 
@@ -20,12 +20,6 @@ export const cwaSource = ({ env }: MirrorContext): Source<AdvisoryRecord> => ({
     const sent = parseJson(body, z.array(rowSchema), WEATHER_SERVICE).map((row) =>
       recordOf(row, row.rawText ?? '', now)
     );
-    // The list may truly be empty, so a short or older one is no failure. But it ends nothing early.
-    const held = inForce(entries.get(ALL), now);
-    const isShort = sent.length * 2 < held.length;
-    const kept = held.filter(
-      (one) => isShort || sent.every(({ validFrom }) => validFrom < one.validFrom)
-    );
-    await saveAll([[ALL, standing([...kept, ...sent])]]);
+    await saveAll([[ALL, standing([...outlasting(entries.get(ALL), sent, now), ...sent])]]);
   },
 });

@@ -3,7 +3,7 @@ import { fromIso, HOUR, MINUTE, SECOND, toIso, type Instant } from '@preflight/c
 import { z } from 'zod';
 import type { MirrorContext, Source } from '../mirror';
 import { fetchUpstream, parseJson, UpstreamError, WEATHER_SERVICE, weatherUrl } from '../upstream';
-import { ALL, maybe, outlines, time } from './rows';
+import { ALL, lastIssue, LEAST_SHARE, maybe, outlines, time } from './rows';
 
 const FORECAST_HOURS = [0, 3, 6, 9, 12];
 /** A time between two snapshots is covered by both. */
@@ -59,7 +59,7 @@ export const gairmetSource = ({ env }: MirrorContext): Source<AdvisoryRecord> =>
   // A set is dated by its last snapshot, which lies this far ahead of its issue.
   issuedAt: ({ validFrom }) => fromIso(validFrom) + SNAPSHOT_STEP - FORECAST_HOURS.at(-1)! * HOUR,
 
-  async poll({ now, signal, requireWhole, saveAll }) {
+  async poll({ now, signal, entries, requireWhole, saveAll }) {
     const sent: AdvisoryRecord[] = [];
     for (const hour of FORECAST_HOURS) {
       const url = `${weatherUrl(env)}/api/data/gairmet?format=json&fore=${hour}`;
@@ -74,7 +74,11 @@ export const gairmetSource = ({ env }: MirrorContext): Source<AdvisoryRecord> =>
       sent.some(({ validFrom, validTo }) => fromIso(validFrom) <= at && at <= fromIso(validTo));
     if (!covers(now)) throw new UpstreamError(`${WEATHER_SERVICE} has no current G-AIRMETs.`);
     requireWhole(new Set(sent.map((record) => JSON.stringify(record))));
-    await saveAll([[ALL, sent]]);
+    // A new forecast may be much shorter than the last, but an amended one is not.
+    const held = entries.get(ALL);
+    const isSameForecast = lastIssue(held, Infinity) === lastIssue(sent, Infinity);
+    const lacksSome = isSameForecast && sent.length < held.length * LEAST_SHARE;
+    await saveAll([[ALL, lacksSome ? [...held, ...sent] : sent]]);
     if (!covers(now + SNAPSHOT_STEP)) {
       throw new UpstreamError(`${WEATHER_SERVICE} has no G-AIRMETs for the next 3 hours.`);
     }

@@ -8,6 +8,8 @@ import { unreadable, WEATHER_SERVICE } from '../upstream';
 /** The one key that each source's list is kept under. */
 export const ALL = 'all';
 const LONGEST_VALIDITY = 6 * HOUR;
+/** From one poll to the next, a true list keeps this share of its length. */
+export const LEAST_SHARE = 0.75;
 
 /** A field that is of the wrong type counts as absent, so that it does not cost the row. */
 export const maybe = <Type extends z.ZodType>(type: Type) => type.optional().catch(undefined);
@@ -65,6 +67,21 @@ export function recordOf(
 
 export const inForce = (list: AdvisoryRecord[], now: Instant) =>
   list.filter(({ validTo }) => fromIso(validTo) > now);
+
+export const lastIssue = (list: AdvisoryRecord[], now: Instant) =>
+  Math.max(0, ...list.map(({ validFrom }) => fromIso(validFrom)).filter((at) => at <= now));
+
+/** The advisories in force that `sent` cannot have ended: it is too short, or older than they are. */
+export function outlasting(held: AdvisoryRecord[], sent: AdvisoryRecord[], now: Instant) {
+  const listed = new Set(sent.map(({ raw }) => raw));
+  const current = inForce(held, now);
+  const isShort = listed.size < new Set(current.map(({ raw }) => raw)).size * LEAST_SHARE;
+  const madeAt = lastIssue(sent, now);
+  return current.filter(
+    ({ raw, validFrom }) =>
+      !listed.has(raw) && (isShort || (madeAt < fromIso(validFrom) && fromIso(validFrom) <= now))
+  );
+}
 
 /** Drops each cancellation, and the earlier advisory that it names. */
 export function standing(records: AdvisoryRecord[]): AdvisoryRecord[] {

@@ -3,7 +3,16 @@ import { fromIso, MINUTE, SECOND, type Instant } from '@preflight/core/time';
 import { z } from 'zod';
 import type { MirrorContext, Source } from '../mirror';
 import { fetchUpstream, parseJson, UpstreamError, WEATHER_SERVICE, weatherUrl } from '../upstream';
-import { ALL, inForce, maybe, recordOf, standing, textRowSchema } from './rows';
+import {
+  ALL,
+  inForce,
+  lastIssue,
+  maybe,
+  outlasting,
+  recordOf,
+  standing,
+  textRowSchema,
+} from './rows';
 
 /** Convective SIGMETs are issued together, once an hour. */
 const SUPERSEDED_AFTER = 55 * MINUTE;
@@ -15,14 +24,13 @@ const convectiveOf = (list: AdvisoryRecord[]) =>
 
 /** The service sometimes sends an earlier hour's list, which would read as "no SIGMETs". */
 function isOld(sent: AdvisoryRecord[], held: AdvisoryRecord[], now: Instant): boolean {
-  const lastIssue = (list: AdvisoryRecord[]) =>
-    Math.max(0, ...list.map(({ validFrom }) => fromIso(validFrom)).filter((at) => at <= now));
   const convective = convectiveOf(sent);
-  const heldIssue = lastIssue(inForce(convectiveOf(held), now));
+  const heldIssue = lastIssue(inForce(convectiveOf(held), now), now);
   if (inForce(sent, now).length === 0) return true;
   if (convective.length === 0) return now - heldIssue < SUPERSEDED_AFTER;
   return (
-    inForce(convective, now).length === 0 || heldIssue - lastIssue(convective) >= SUPERSEDED_AFTER
+    inForce(convective, now).length === 0 ||
+    heldIssue - lastIssue(convective, now) >= SUPERSEDED_AFTER
   );
 }
 
@@ -46,6 +54,6 @@ export const sigmetSource = ({ env }: MirrorContext): Source<AdvisoryRecord> => 
       throw new UpstreamError(`${WEATHER_SERVICE} is sending an old or empty list of SIGMETs.`);
     }
     requireWhole(new Set(sent.map((record) => JSON.stringify(record))));
-    await saveAll([[ALL, standing(sent)]]);
+    await saveAll([[ALL, standing([...outlasting(held, sent, now), ...sent])]]);
   },
 });
