@@ -1,6 +1,6 @@
 import { gzipSync } from 'node:zlib';
-import { HOUR, MINUTE, SECOND, toIso } from '@preflight/core/time';
-import { afterAll, afterEach, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { HOUR, MINUTE, SECOND } from '@preflight/core/time';
+import { expect, onTestFinished, test } from 'vitest';
 import { bulkFile, bulkMessage } from '../../src/standin/notams/aixm';
 import { madeUpNotices } from '../../src/standin/notams/madeUp';
 import { startStack, startStandin, stoppedClock } from '../support';

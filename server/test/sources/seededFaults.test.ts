@@ -4,7 +4,7 @@ import { DAY, HOUR, MINUTE, SECOND } from '@preflight/core/time';
 import { BASE_UNITS } from '@preflight/core/units';
 import { DEFAULT_MINIMUMS } from '@preflight/core/verdict';
 import fc from 'fast-check';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { briefingCalls } from '../../src/briefing/calls';
 import { openDatabase } from '../../src/db';
 import { directory } from '../../src/directory';
@@ -181,6 +181,10 @@ beforeAll(async () => {
     openDatabase({}, await blankDatabase()),
   ]);
   start();
+});
+afterEach(() => {
+  standin.recover();
+  skewMs = 0;
 });
 afterAll(async () => {
   await sources.stop();

@@ -1,5 +1,5 @@
 import type { AdvisoryRecord } from '@preflight/core/api';
-import { fromIso, MINUTE, SECOND, type Instant } from '@preflight/core/time';
+import { MINUTE, SECOND, type Instant } from '@preflight/core/time';
 import { z } from 'zod';
 import type { MirrorContext, Source } from '../mirror';
 import { fetchUpstream, parseJson, UpstreamError, WEATHER_SERVICE, weatherUrl } from '../upstream';

@@ -21,6 +21,7 @@ export type MirrorStatus = Omit<SourceStatus, 'source'>;
 
 /** What the mirror keeps beside a source's own memo fields. */
 interface Marks {
+  polledAt?: Instant;
   seenSize?: SeenSize;
   unread?: string[];
 }
@@ -128,9 +129,8 @@ export class Mirror<Item, Memo = object> {
   }
 
   private isDue(now: Instant): boolean {
-    const { next_poll_at, fetched_at } = this.copy.state;
-    const wait = next_poll_at.getTime() - now;
-    const setBack = (this.lastTickAt ?? Number(fetched_at)) - now > CLOCK_SLACK;
+    const wait = this.copy.state.next_poll_at.getTime() - now;
+    const setBack = (this.lastTickAt ?? this.memo().polledAt ?? now) - now > CLOCK_SLACK;
     const longerThanAnyPollSets = wait > this.source.intervalMs + LONGEST_PAUSE + this.retryMs();
     return wait <= 0 || setBack || longerThanAnyPollSets;
   }
@@ -169,7 +169,7 @@ export class Mirror<Item, Memo = object> {
   private async poll(now: Instant): Promise<void> {
     const { source, entries, context, copy } = this;
     const { signal } = this.stopping;
-    const marks: Marks = {};
+    const marks: Marks = { polledAt: now };
     const memoWith = (fields?: object) => JSON.stringify({ ...this.memo(), ...fields, ...marks });
     const finish = (waitMs: number, outcome?: { fetched_at?: Date; error: string | null }) =>
       copy.write({
