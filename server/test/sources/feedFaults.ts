@@ -35,7 +35,7 @@ export const FEED_FAULTS = {
     editRecords((all) => all.filter((one) => !has(one, mark)).slice(0, 1)),
   'short by two fifths': ({ mark }) =>
     editRecords((all) =>
-      all.filter((one) => !has(one, mark)).slice(0, Math.ceil(all.length * 0.6))
+      all.filter((one) => !has(one, mark)).slice(0, Math.floor(all.length * 0.6))
     ),
   doubled: () => editRecords((all) => [...all, ...all]),
   'partly bad': ({ mark }) =>

@@ -73,14 +73,14 @@ const squareAt = ({ lat, lon }) =>
   ].map(([north, east]) => ({ lat: lat + north / 9, lon: lon + east / 9 }));
 const FAR = Array.from({ length: 20 }, (_, index) => ({ lat: 44, lon: -120 + index, radiusNm: 3 }));
 
-/** The hazards come and go. Real lists are long, so each has others far away. */
+/** Hazards of one kind merge, so each source has another. Real lists are long, so each has others far away. */
 function setScene(hazardous) {
   const now = clock();
   const [stamp, valid] = [`${dayTime(now)}Z`, `${dayHour(now)}/${dayHour(now + DAY)}`];
   const ifHazardous = (row) => (hazardous ? [row] : []);
   const from = { validTimeFrom: now / SECOND, validTimeTo: (now + 2 * HOUR) / SECOND };
   const here = { ...from, coords: squareAt(FIELD) };
-  const [[sigmet, oceanic], [cwa]] = [madeUpSigmets(now), madeUpCwas(now)];
+  const [[, oceanic], [cwa]] = [madeUpSigmets(now), madeUpCwas(now)];
   const turbulence = {
     product: 'TANGO',
     hazard: 'TURB-LO',
@@ -112,14 +112,20 @@ function setScene(hazardous) {
         ...oceanic,
         rawSigmet: oceanic.rawSigmet.replace(' 02 ', ` ${10 + index} `),
       })),
-      ...ifHazardous({ ...sigmet, ...here, rawSigmet: sigmet.rawSigmet.replace('14W', '77W') }),
+      ...ifHazardous({
+        ...here,
+        hazard: 'ICE',
+        base: 0,
+        top: 16000,
+        rawSigmet: 'KZDV SIGMET 77W SEV ICE FCST SFC/FL160',
+      }),
     ],
     cwas: ifHazardous({ ...cwa, ...here, rawText: cwa.rawText.replace('CWA 101', 'CWA 777') }),
     gairmets: [{ ...turbulence, tag: '77W', geom: 'AREA', coords: here.coords }],
     reports: [
       ...madeUpReports(now),
       ...ifHazardous({
-        raw: `COS UUA /OV COS/TM ${stamp.slice(2, 6)}/FL080/TP C172/TB SEV`,
+        raw: `COS UUA /OV COS/TM ${stamp.slice(2, 6)}/FL070/TP C172/RM LLWS -20KT`,
         at: now,
         lat: FIELD.lat,
         lon: FIELD.lon,
@@ -209,7 +215,7 @@ const rounds = fc.sample(
 const NEEDS_KNOWN_HAZARD = ['old', 'short by two fifths', 'cut to one record', 'empty'];
 
 test.each(rounds.map((round, index) => ({ ...round, index })))(
-  'round $index of faults gives no GO, and every source is back within two polls',
+  'round %# of faults gives no GO, and every source is back within two polls',
   async ({ index, polls, restarts }) => {
     const faults = NAMES.map((name, at) => [name, FAULTS[(offsets[at] + index) % FAULTS.length]]);
     const story = faults.map((pair) => pair.join(': ')).join(', ');
