@@ -50,15 +50,17 @@ export const stationSource = ({ env }: MirrorContext): Source<Station> => ({
   intervalMs: DAY,
   retryMs: MINUTE,
   maxAgeMs: 30 * DAY,
-  // Counted by the stations that issue TAFs: a missing one would read as "issues none".
-  size: { floor: 1500, keeps: 0.8 },
+  size: { floor: 6000, keeps: 0.9 },
 
   async poll({ signal, entries, requireWhole, saveAll }) {
     const url = `${weatherUrl(env)}/data/cache/stations.cache.json.gz`;
     const body = await fetchUpstream(url, { signal, gzipped: true });
     const { rows, unread } = parseRows(body, rowSchema, WEATHER_SERVICE);
     const listed = rows.flatMap(stationOf);
-    requireWhole(new Set(listed.filter(({ issuesTaf }) => issuesTaf).map(({ id }) => id)));
+    // One that issues TAFs counts twice, since without that mark it would read as "issues none".
+    requireWhole(
+      new Set(listed.flatMap(({ id, issuesTaf }) => (issuesTaf ? [id, `${id} TAF`] : id)))
+    );
     const damaged = JSON.stringify(unread);
     const kept = entries.get(ALL_STATIONS).filter(({ id }) => damaged.includes(`"${id}"`));
     const byId = new Map([...kept, ...listed].map((station) => [station.id, station]));
