@@ -60,7 +60,7 @@ export function pirepEncounter(pirep: Pirep, way: Way): Encounter | undefined {
     : nm < 1
       ? 'over the airport'
       : offset;
-  const height = altitudeFt !== undefined && `from ${formatHeight(altitudeFt, wording.units)}`;
+  const height = altitudeFt !== undefined && `flying at ${formatHeight(altitudeFt, wording.units)}`;
   const circumstances = [height, where, formatAge(observedAt, now)].filter(Boolean).join(', ');
   const title = urgent ? 'Urgent pilot report' : 'Pilot report';
   return {
