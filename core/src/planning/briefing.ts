@@ -1,6 +1,7 @@
 import { coverageOf, sourceStates, type SourceState } from '../sources';
 import type { Tfr } from '../tfrs';
 import {
+  byLevel,
   failedSources,
   firstOfEach,
   problemReason,
@@ -8,6 +9,7 @@ import {
   weighReasons,
   type BriefingRequest,
   type Encounter,
+  type Reason,
   type Verdict,
 } from '../verdict';
 import { listAirspace, type ListedAirspace } from './airspace';
@@ -48,6 +50,13 @@ export interface RouteBriefing {
   altitudes: AltitudeComparison;
 }
 
+/** A storm that lies on the way and next to an airport is told once. */
+function subjectOf({ level, topic, text, origin, evidence }: Reason): string {
+  return topic === 'hazard' && evidence?.kind === 'report' && evidence.span
+    ? `${evidence.span.start} ${evidence.report.raw}`
+    : `${level} ${text} ${origin}`;
+}
+
 /** The whole route briefing. */
 export function briefRoute(snapshot: RouteSnapshot, request: BriefingRequest): RouteBriefing {
   const { now, offline } = request;
@@ -65,8 +74,8 @@ export function briefRoute(snapshot: RouteSnapshot, request: BriefingRequest): R
         ...ROUTE_RULES.flatMap((rule) => rule(flight)),
         ...ahead.flatMap(reasonsAt),
         ...failures.map(problemReason).map((reason) => ({ ...reason, key: `route:${reason.key}` })),
-      ],
-      ({ level, text, origin }) => `${level} ${text} ${origin}`
+      ].sort(byLevel),
+      subjectOf
     ),
     'Within your minimums at each airport and on the way, and clear of terrain and of the TFRs listed.'
   );

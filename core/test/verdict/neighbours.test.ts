@@ -54,6 +54,7 @@ test.each([
     [station('KAAA', 30, FOG), station('KBBB', 38, FOG)],
     MOIST,
   ],
+  ['ground fog under an open sky at one', 'GO', [station('KAAA', 9, '1SM BR CLR')], MOIST],
   ['marginal weather at 10 nm', 'GO', [station('KAAA', 10, '4SM BR OVC015')], MOIST],
   [
     "IFR that is inside the pilot's minimums",

@@ -107,7 +107,7 @@ export const BriefingBody = ({
           whole ? (
             <Column>
               <TrendPanel view={view} />
-              <BriefingFooter verdict={result.verdict} />
+              <BriefingFooter />
             </Column>
           ) : null
         }

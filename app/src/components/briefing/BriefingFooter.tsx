@@ -5,10 +5,10 @@ import { Column } from '@components/common/Layout';
 import { Strip } from '@components/common/Strip';
 import { Note } from '@components/common/Txt';
 
-/** Ends every briefing: what it did not check, and the disclaimer. */
-export const BriefingFooter = ({ verdict }: { verdict: Verdict }) => (
+/** Ends every briefing. One with no verdict card gives its verdict, to say here what was not checked. */
+export const BriefingFooter = ({ verdict }: { verdict?: Verdict }) => (
   <Column>
-    <Strip tone="notice" text={notCheckedText(verdict.coverage)} />
+    {verdict && <Strip tone="notice" text={notCheckedText(verdict.coverage)} />}
     <Note centred testID="disclaimer" style={styles.disclaimer}>
       {DISCLAIMER}
     </Note>

@@ -2,6 +2,8 @@ import { routeMarks, type RouteBriefing } from '@preflight/core/planning';
 import { Line, Rect } from 'react-native-svg';
 import { useTheme } from '@assets/theme';
 
+const DOT_WIDTH = 8;
+
 interface Props {
   briefing: RouteBriefing;
   x: (nm: number) => number;
@@ -32,7 +34,7 @@ export const ProfileDots = ({ briefing, x, y }: Props) => {
   return routeMarks(briefing).dots.map(
     ({ key, tone, atNm, ft }, index) =>
       ft !== undefined &&
-      y(ft) > 0 && (
+      y(ft) > DOT_WIDTH / 2 && (
         <Line
           key={index}
           testID={`profile-${key}`}
@@ -41,7 +43,7 @@ export const ProfileDots = ({ briefing, x, y }: Props) => {
           y1={y(ft)}
           y2={y(ft)}
           stroke={tones[tone].fill}
-          strokeWidth={8}
+          strokeWidth={DOT_WIDTH}
           strokeLinecap="round"
           vectorEffect="non-scaling-stroke"
         />

@@ -43,7 +43,7 @@ export const RouteBody = ({ onAltitude, children, result }: Props) => {
           <NavLogPanel result={deferred} />
           <RouteTfrs result={deferred} />
           <RouteAirspace result={deferred} />
-          <BriefingFooter verdict={deferred.verdict} />
+          <BriefingFooter />
         </>
       )}
     </>

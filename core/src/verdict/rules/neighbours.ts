@@ -1,4 +1,4 @@
-import { temperatureSpreadC, type Span } from '../../reports';
+import { temperatureSpreadC, type Metar, type Span } from '../../reports';
 import { midSentence } from '../../units';
 import { minimumsAt } from '../minimums';
 import { lowWeather, whereText, type Neighbour } from '../neighbours';
@@ -9,15 +9,22 @@ import { isBelowMinimums } from './warningSigns';
 
 /** The distance to keep from a thunderstorm, and half an hour of its travel. */
 const STORM_NM = 20;
-/** One station this near shares the field's air. Further off it takes two, which show it to be widespread. */
+/**
+ * A low layer spreads, so one station this near is enough. Ground fog under an open sky is patchy,
+ * and like anything further off it takes two stations, which show it to be widespread.
+ */
 const SAME_AIR_NM = 25;
 /** An hour or two of cooling, or of moist air moving in, closes a spread of this much. */
 const MOIST_SPREAD_C = 3;
+const IFR_CEILING_FT = 1000;
 
 const current = ({ briefing, window, now }: Situation) =>
   window.from - now > MAX_OBSERVATION_AGE
     ? []
     : briefing.neighbours.filter(({ metar }) => !isStale(metar, now));
+
+const hasOpenSky = ({ conditions: { sky } }: Metar) =>
+  sky?.ceiling === 'none' || (sky?.ceilingFt ?? 0) >= IFR_CEILING_FT;
 
 function caution(neighbour: Neighbour, span: Span, situation: Situation) {
   const { metar: report, stationIcao, name: stationName, distanceNm } = neighbour;
@@ -51,13 +58,17 @@ export function fogNextDoor(situation: Situation): Reason[] {
   const spread = own && temperatureSpreadC(own);
   if ((spread ?? Infinity) > MOIST_SPREAD_C || isBelowMinimums(situation)) return [];
   const minimums = minimumsAt(situation.minimums, night.length > 0);
-  const [nearest, ...others] = current(situation).flatMap((neighbour) => {
+  const found = current(situation).flatMap((neighbour) => {
     const low = lowWeather(neighbour.metar.conditions, minimums, units);
     return low?.isIfr ? { neighbour, low } : [];
   });
-  if (!nearest || (nearest.neighbour.distanceNm > SAME_AIR_NM && others.length === 0)) return [];
+  const [nearest] = found.filter(
+    ({ neighbour: { distanceNm, metar } }) =>
+      found.length > 1 || (distanceNm <= SAME_AIR_NM && !hasOpenSky(metar))
+  );
+  if (!nearest) return [];
   const { neighbour, low } = nearest;
-  const more = others.length > 0 ? ` and ${others.length} more nearby are` : ' is';
+  const more = found.length > 1 ? ` and ${found.length - 1} more nearby are` : ' is';
   return [
     {
       ...caution(neighbour, low.span, situation),

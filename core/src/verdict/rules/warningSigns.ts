@@ -16,13 +16,16 @@ interface Sign extends Pick<Reason, 'text' | 'value' | 'limit'> {
 
 type Finder = (metar: Metar, situation: Situation) => Sign[];
 
-/** Still air cools to fog from a small spread. Wind mixes it, so it must then be saturated already. */
+/** With the dew point this close, air is all but saturated. */
+const SATURATED_SPREAD_C = 1;
+/** Still air cools to fog. Wind mixes it, so only a clear fall of visibility counts then. */
 const STILL_AIR_KT = 3;
-const STILL_SPREAD_C = 2;
-const SATURATED_SPREAD_C = 0;
+const CLEAR_FALL_SM = 7;
 /** The most that a U.S. station reports. Anything less is haze or mist that has formed already. */
 const FULL_VISIBILITY_SM = 10;
 const LOW_CLOUD_FT = 1000;
+/** Over moist air a layer fills in and comes down, so it counts from higher up. */
+const MOIST = { spreadC: 2, cloudFt: 2000 };
 /** Air cools about 2 °C in 1,000 ft, so from here the circuit is at or near freezing. */
 const ICING_C = 3;
 
@@ -66,26 +69,33 @@ const mist: Finder = (metar, situation) => {
   const { briefing, units } = situation;
   const { visibility, wind } = metar.conditions;
   if (!visibility || visibility.bound === 'more' || isBelowMinimums(situation)) return [];
-  const widestC = (wind?.speedKt ?? 0) <= STILL_AIR_KT ? STILL_SPREAD_C : SATURATED_SPREAD_C;
-  if ((temperatureSpreadC(metar) ?? Infinity) > widestC) return [];
+  const spread = temperatureSpreadC(metar);
   const before = briefing.observations[1]?.conditions.visibility?.sm ?? Infinity;
-  if (visibility.sm >= FULL_VISIBILITY_SM || visibility.sm > before) return [];
-  const text = `Visibility is down to ${formatVisibility(visibility.sm, units)} in nearly saturated air, where fog forms.`;
+  const isStill = spread !== undefined && (wind?.speedKt ?? 0) <= STILL_AIR_KT;
+  const isDown = isStill ? visibility.sm < FULL_VISIBILITY_SM : visibility.sm <= CLEAR_FALL_SM;
+  if (!isDown || visibility.sm > before || (spread ?? 0) > SATURATED_SPREAD_C) return [];
+  const air =
+    spread === undefined
+      ? ', with no dew point to rule out fog'
+      : ' in nearly saturated air, where fog forms';
+  const text = `Visibility is down to ${formatVisibility(visibility.sm, units)}${air}.`;
   return [{ hazard: 'ifr', text, span: visibility.span, value: visibility.sm }];
 };
 
-const lowCloud: Finder = ({ conditions: { sky } }, situation) =>
-  (!sky || isBelowMinimums(situation) ? [] : sky.layers).flatMap(
-    ({ cover, baseFt = Infinity, span }) => {
-      const { minimums, night, units } = situation;
-      const limit = minimumsAt(minimums, night.length > 0).minCeilingFt;
-      if ((cover !== 'FEW' && cover !== 'SCT') || baseFt > LOW_CLOUD_FT || baseFt >= limit)
-        return [];
-      const where = baseFt > 0 ? formatHeight(baseFt, units) : 'the surface';
-      const text = `${cover === 'FEW' ? 'A few clouds' : 'Scattered cloud'} at ${where}. A little more would be a ceiling below your ${formatHeight(limit, units)} minimum.`;
-      return { hazard: 'ifr', text, span, value: baseFt, limit };
-    }
-  );
+const lowCloud: Finder = (metar, situation) => {
+  if (isBelowMinimums(situation)) return [];
+  const { minimums, night, units } = situation;
+  const limit = minimumsAt(minimums, night.length > 0).minCeilingFt;
+  const isMoist = (temperatureSpreadC(metar) ?? Infinity) <= MOIST.spreadC;
+  const highestFt = isMoist ? MOIST.cloudFt : LOW_CLOUD_FT;
+  return (metar.conditions.sky?.layers ?? []).flatMap(({ cover, baseFt = Infinity, span }) => {
+    if ((cover !== 'FEW' && cover !== 'SCT') || baseFt > highestFt || baseFt >= limit) return [];
+    const what = cover === 'FEW' ? 'A few clouds' : 'Scattered cloud';
+    const where = baseFt > 0 ? formatHeight(baseFt, units) : 'the surface';
+    const text = `${what} at ${where}. More would be a ceiling below your ${formatHeight(limit, units)} minimum.`;
+    return { hazard: 'ifr', text, span, value: baseFt, limit };
+  });
+};
 
 const peakWind: Finder = ({ peakWind: peak }, situation) => {
   const { minimums, units, now } = situation;
