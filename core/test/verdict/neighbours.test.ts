@@ -67,6 +67,18 @@ test.each([
   expect(resultOf(stations, air, request).verdict.goNoGo).toBe(goNoGo);
 });
 
+test('mist at two other stations is a caution in still, saturated air', () => {
+  const misty = [station('KAAA', 15, '7SM CLR'), station('KBBB', 35, '6SM BR CLR')];
+  const verdictOf = (wind, data) => {
+    const snapshot = snapshotOf({ metar: `KTST 101453Z ${wind} 10SM CLR 12/12 A3002` });
+    const neighbours = { data, status: { source: 'neighbours', ok: true } };
+    return brief({ ...snapshot, neighbours }, requestOf()).verdict;
+  };
+  expect(verdictOf('00000KT', misty).summary).toMatch(/^KAAA \(15 nm northwest\) and 1 more/);
+  expect(verdictOf('27008KT', misty).goNoGo).toBe('GO');
+  expect(verdictOf('00000KT', [misty[0], station('KBBB', 35, '9999 NSC')]).goNoGo).toBe('GO');
+});
+
 test('the page lists the neighbours nearest first, with category, distance, bearing and age', () => {
   const result = resultOf([station('KBBB', 30, FOG), station('KAAA', 12, '10SM CLR')]);
   expect(documentText(documentOf(result))).toMatch(

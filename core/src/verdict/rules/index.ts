@@ -9,7 +9,7 @@ import { implausibleMinimums } from './implausibleMinimums';
 import { limitReasons } from './limits';
 import { lowestValues } from './lowestValues';
 import { missingReports, noTafIssued } from './missingReports';
-import { fogNextDoor, hazardsNextDoor } from './neighbours';
+import { fogNextDoor, hazardsNextDoor, mistAround } from './neighbours';
 import { nightNotes } from './night';
 import { runwayLength } from './runwayLength';
 import { noticeReasons } from './notices';
@@ -36,6 +36,7 @@ export const RULES: Rule[] = [
   hazardsNextDoor,
   fogNextDoor,
   warningSigns,
+  mistAround,
   otherUnreadGroups,
   nightNotes,
   noTafIssued,

@@ -5,7 +5,7 @@ import { lowWeather, whereText, type Neighbour } from '../neighbours';
 import { citing, currentObservation, isStale, MAX_OBSERVATION_AGE } from '../samples';
 import type { Reason, Situation } from '../types';
 import { hazardsOf } from './hazards';
-import { isBelowMinimums } from './warningSigns';
+import { isBelowMinimums, isMisty, isStillAndSaturated } from './warningSigns';
 
 /** The distance to keep from a thunderstorm, and half an hour of its travel. */
 const STORM_NM = 20;
@@ -76,6 +76,23 @@ export function fogNextDoor(situation: Situation): Reason[] {
       text: `${neighbour.stationIcao} (${whereText(neighbour)}, ${midSentence(low.subject)})${more} IFR, and the air here is close to saturation.`,
       value: low.value,
       limit: low.limit,
+    },
+  ];
+}
+
+/** Mist at two other stations shows that air like the field's has begun to condense. */
+export function mistAround(situation: Situation): Reason[] {
+  const own = currentObservation(situation);
+  if (!own || !isStillAndSaturated(own) || isBelowMinimums(situation)) return [];
+  const [nearest, ...others] = current(situation).filter(({ metar }) => isMisty(metar));
+  if (!nearest || others.length === 0) return [];
+  const { sm, span } = nearest.metar.conditions.visibility!;
+  return [
+    {
+      ...caution(nearest, span, situation),
+      key: 'hazard:ifr',
+      text: `${nearest.stationIcao} (${whereText(nearest)}) and ${others.length} more nearby have lowered visibility in saturated air. The air here is still and saturated too.`,
+      value: sm,
     },
   ];
 }

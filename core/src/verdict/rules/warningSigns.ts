@@ -65,15 +65,28 @@ const isObservedBreach = ({ readings, briefing }: Situation, ...names: LimitName
 export const isBelowMinimums = (situation: Situation): boolean =>
   isObservedBreach(situation, 'ceiling', 'visibility');
 
+const isSaturated = (metar: Metar) => (temperatureSpreadC(metar) ?? Infinity) <= SATURATED_SPREAD_C;
+
+export const isStillAndSaturated = (metar: Metar): boolean =>
+  isSaturated(metar) && (metar.conditions.wind?.speedKt ?? 0) <= STILL_AIR_KT;
+
+/** Its visibility has clearly fallen, and not for haze or smoke. */
+export function isMisty(metar: Metar): boolean {
+  const { sm = Infinity, bound } = metar.conditions.visibility ?? {};
+  return isSaturated(metar) && bound !== 'more' && sm <= CLEAR_FALL_SM;
+}
+
 const mist: Finder = (metar, situation) => {
   const { briefing, units } = situation;
-  const { visibility, wind } = metar.conditions;
+  const { visibility } = metar.conditions;
   if (!visibility || visibility.bound === 'more' || isBelowMinimums(situation)) return [];
   const spread = temperatureSpreadC(metar);
   const before = briefing.observations[1]?.conditions.visibility?.sm ?? Infinity;
-  const isStill = spread !== undefined && (wind?.speedKt ?? 0) <= STILL_AIR_KT;
-  const isDown = isStill ? visibility.sm < FULL_VISIBILITY_SM : visibility.sm <= CLEAR_FALL_SM;
-  if (!isDown || visibility.sm > before || (spread ?? 0) > SATURATED_SPREAD_C) return [];
+  const isDown =
+    isMisty(metar) ||
+    (isStillAndSaturated(metar) && visibility.sm < FULL_VISIBILITY_SM) ||
+    (spread === undefined && visibility.sm <= CLEAR_FALL_SM);
+  if (!isDown || visibility.sm > before) return [];
   const air =
     spread === undefined
       ? ', with no dew point to rule out fog'
