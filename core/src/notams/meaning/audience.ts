@@ -1,8 +1,7 @@
 // Whom a notice bars or lets in, seen from an ordinary private flight in a light airplane.
 import { splitOn } from '../regex';
 import { namesOnlyLarge } from './sizes';
-
-export const anyWord = (...lists: string[]): RegExp => new RegExp(`\\b(?:${lists.join('|')})\\b`);
+import { anyWord } from './wordPattern';
 
 const LANDING = '(?:LDGS?|LANDINGS?|ARR|ARRIVALS?)';
 const TAKEOFF = '(?:TKOFS?|TAKE[- ]?OFFS?|DEPS?|DEPARTURES?)';

@@ -7,6 +7,7 @@ import { AIRPORT, RUNWAY, UNUSABLE } from './rewording';
 import { subjectsOf, type Subject } from './subjects';
 import { PERMISSION, type Terms } from './terms';
 import { isRoutine, namesOtherThing } from './topics';
+import { anyWord, oneOf } from './wordPattern';
 
 const ALLOWED = '(?:PERMITTED|ALLOWED|AUTH|AUTHORI[SZ]ED|APPROVED|ACCEPTED|ACCOMM?ODATED|POSSIBLE)';
 const OPEN = `(?:AVBL|AVAILABLE|OPN|OPEN|USE?ABLE|(?:TO BE |BE )?USED|${ALLOWED})`;
@@ -26,28 +27,29 @@ const VERBS = {
 } as const;
 type Verb = keyof typeof VERBS;
 const VERB_KINDS = Object.keys(VERBS) as Verb[];
-const ANY_VERB = new RegExp(`\\b(?:${Object.values(VERBS).join('|')})\\b`);
-const VERB = new RegExp(`\\b(?:${VERB_KINDS.map((kind) => `(${VERBS[kind]})`).join('|')})\\b`);
+const ANY_VERB = anyWord(...Object.values(VERBS));
+const VERB = new RegExp(`(?:${VERB_KINDS.map((kind) => `(${VERBS[kind]})`).join('|')})\\b`, 'y');
 
 const FIELD = new RegExp(
-  `\\b(?:(?:ON|AT|FM|FROM|OF|TO) )?(?:THE |THIS )?(${RUNWAY}|${AIRPORT})(?![A-Z])`,
+  `\\b(?=\\w)(?:(?:ON|AT|FM|FROM|OF|TO) )?(?:THE |THIS )?(${RUNWAY}|${AIRPORT})(?![A-Z])`,
   'g'
 );
 const CLAUSE_END = /, | -(?= ?[A-Z]{2})| (?:AND|BUT) (?=NO |ONLY |AD |RWY )/g;
 /** Reasons, references and whom to call say nothing of whom a limit binds. */
 const ASIDE =
   /\((?!EXC)[^()]*\)|^(?:DUE|OWING|BECAUSE)\b(?:[^,]*,|.*?(?= (?:NO|ALL|AD|RWY|PPR|\d+ ?H\w*)\b))|(?<=.)\b(?:DUE|OWING|BECAUSE)\b.*?(?= EXC|$)|(?<=.)\b(?:CTC|TEL|PHONE|E-?MAIL|REF|SEE|VIA)\b.*| \d{3}-\d{3}-\d{4}/g;
-const FILLER = new RegExp(
-  `\\b(?:IS|ARE|WILL|SHALL|MUST|BE|NOW|THE|TEMPO|TEMPORARILY|STRICTLY|CURRENTLY|UFN|UNTIL FURTHER NOTICE|CAUTION|RMK|MANDATORY|REQUIRED?S?|RQRD|SUBJECT TO|ONLY|(?:USE )?RESTRICTIONS ?:|\\d+ ?(?:MIN|H|HRS?|HOURS?|DAYS?)|${OPEN})(?![A-Z])|[:']|^[- ]+`,
-  'g'
-);
+const FILLER_WORDS = `IS|ARE|WILL|SHALL|MUST|BE|NOW|THE|TEMPO|TEMPORARILY|STRICTLY|CURRENTLY|UFN|UNTIL FURTHER NOTICE|CAUTION|RMK|MANDATORY|REQUIRED?S?|RQRD|SUBJECT TO|ONLY|(?:USE )?RESTRICTIONS ?:|\\d+ ?(?:MIN|H|HRS?|HOURS?|DAYS?)|${OPEN}`;
+const FILLER = new RegExp(`${oneOf(FILLER_WORDS)}(?![A-Z])|[:']|^[- ]+`, 'g');
 const EXCEPT = /\b(?:EXC|EXCEPT|EXCLUDING|UNLESS|OTHER THAN|WITHOUT(?= PPR| PRIOR))\b/;
 const OPEN_TO = new RegExp(`\\b${OPEN} (?:TO|FOR) `);
 const NO_TROUBLE = /^(?:IMPACT|EFFECT|CHANGE|RESTRICTIONS?|DELAYS?|LIMIT|FEES?)/;
 const MAX_SENTENCE_LENGTH = 400;
+/** In an aside only a few plain words can limit the field, so its verb comes early. */
+const MAX_ASIDE_LENGTH = 100;
 
 /** The words that are left once the airport, runways and grammar are taken out. */
 const bare = (text: string) =>
+  text &&
   text
     .replace(FIELD, ' ')
     .replace(FILLER, ' ')
@@ -60,6 +62,7 @@ const bare = (text: string) =>
 /** One clause for each verb. Pieces with none are lists, and join the clause that they are in. */
 function clausesOf(sentence: string): string[] {
   const links = matchesIn(sentence, CLAUSE_END);
+  if (links.length === 0) return [sentence];
   const clauses = [''];
   const pieces = splitOn(sentence, CLAUSE_END);
   pieces.forEach((piece, at) => {
@@ -152,6 +155,7 @@ interface BanContext {
 
 function banIn(clause: string, { implied, isAside }: BanContext): Closure[] {
   const text = clause.replace(ASIDE, '').trim();
+  VERB.lastIndex = ANY_VERB.exec(text)?.index ?? text.length;
   const found = VERB.exec(text);
   if (!found) return [];
   const verb = VERB_KINDS.find((_, at) => found[at + 1] !== undefined)!;
@@ -192,9 +196,11 @@ function banIn(clause: string, { implied, isAside }: BanContext): Closure[] {
   }));
 }
 
-export function readBans(sentence: string, contextOf: () => BanContext): Closure[] {
-  if (!ANY_VERB.test(sentence)) return [];
-  const context = contextOf();
-  if (context.implied.length === 0 && matchesIn(sentence, FIELD).length === 0) return [];
-  return clausesOf(sentence.slice(0, MAX_SENTENCE_LENGTH)).flatMap((one) => banIn(one, context));
+/** `impliedBy` is asked only when the sentence limits something. */
+export function readBans(whole: string, isAside: boolean, impliedBy: () => Subject[]): Closure[] {
+  if (!ANY_VERB.test(whole.slice(0, isAside ? MAX_ASIDE_LENGTH : MAX_SENTENCE_LENGTH))) return [];
+  const sentence = whole.slice(0, MAX_SENTENCE_LENGTH);
+  const implied = impliedBy();
+  if (implied.length === 0 && matchesIn(sentence, FIELD).length === 0) return [];
+  return clausesOf(sentence).flatMap((clause) => banIn(clause, { implied, isAside }));
 }

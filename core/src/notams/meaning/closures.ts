@@ -169,6 +169,7 @@ function readSentences(body: string, context: Context): Closure[] {
   const sentences = body.includes('.') || body.includes(';') ? splitOn(body, SENTENCE_END) : [body];
   const opening = sentences[0]?.slice(0, MAX_CLAUSE_LENGTH) ?? '';
   const closures: Closure[] = [];
+  let opensAside: boolean | undefined;
   for (const [at, sentence] of sentences.entries()) {
     const isReworded =
       !onlyIfClosed && (at > 0 || (topic !== 'air' && !OPENS_WITH_OUTAGE.test(qCode)));
@@ -177,15 +178,13 @@ function readSentences(body: string, context: Context): Closure[] {
       .slice(0, MAX_CLOSURES + 1)
       .flatMap((statement) => closuresOf(statement, { opening, qCode }));
     if (!onlyIfClosed && !found.some(isOfTheField) && (topic === 'field' || found.length === 0)) {
-      const bans = readBans(sentence, () => ({
-        implied:
-          closures.some(isOfTheField) && EXCEPTION_WORDS.test(sentence)
-            ? []
-            : impliedByNotice(opening, context),
-        isAside:
-          topic !== 'field' ||
-          (at > 0 && (closures.length > 0 || isRoutine(opening) || mentionsOthers(opening))),
-      }));
+      if (at > 0) opensAside ??= isRoutine(opening) || mentionsOthers(opening);
+      const isAside = topic !== 'field' || (at > 0 && (closures.length > 0 || opensAside === true));
+      const bans = readBans(sentence, isAside, () =>
+        closures.some(isOfTheField) && EXCEPTION_WORDS.test(sentence)
+          ? []
+          : impliedByNotice(opening, context)
+      );
       found.push(...bans);
     }
     const later = found.length > 0 ? sentences.slice(at + 1, at + MAX_SENTENCES) : [];

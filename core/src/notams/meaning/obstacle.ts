@@ -3,7 +3,7 @@ import { readPosition } from '../position';
 import type { Obstacle } from '../types';
 
 export const OBSTACLE_KIND =
-  /\b(?:WIND TURBINE FARM|WIND TURBINE|WIND FARM|WATER TOWER|POWER LINE|TOWER CRANE|MOORED BALLOON|CRANE|TOWER|ANTENNA|MAST|CHIMNEY|STACK|BLDG|BUILDING|RIG|TREE|POLE|CABLE|BRIDGE|SILO|TANK|BOOM|KITE|SHIP|VESSEL)S?\b/;
+  /\b(?=[A-W][A-Z]{2})(?:WIND TURBINE FARM|WIND TURBINE|WIND FARM|WATER TOWER|POWER LINE|TOWER CRANE|MOORED BALLOON|CRANE|TOWER|ANTENNA|MAST|CHIMNEY|STACK|BLDG|BUILDING|RIG|TREE|POLE|CABLE|BRIDGE|SILO|TANK|BOOM|KITE|SHIP|VESSEL)S?\b/;
 
 function feetOf(match: RegExpExecArray | null): number | undefined {
   if (!match) return undefined;
@@ -19,6 +19,9 @@ export function readObstacle(body: string): Obstacle {
       /\b(\d{1,5}(?:\.\d\d?)?) ?(FT|M)(?: A?MSL\b| \([\d.]{1,8}FT AGL| \(UNKNOWN)/.exec(body)
     ),
     heightFtAgl: feetOf(/\b(\d{1,5}(?:\.\d\d?)?) ?(FT|M) AGL\b/.exec(body)),
-    unlit: /\b(?:NOT LGTD|NOT LIGHTED|UNLIT|UNLGTD|UNLIGHTED|U\/S|OTS|OUT OF SERVICE)\b/.test(body),
+    unlit:
+      /\b(?=[NOU])(?:NOT LGTD|NOT LIGHTED|UNLIT|UNLGTD|UNLIGHTED|U\/S|OTS|OUT OF SERVICE)\b/.test(
+        body
+      ),
   };
 }

@@ -1,12 +1,15 @@
 import type { Notam, Outage, RunwayScope } from '../types';
 import { oppositeEnd, RUNWAY_LIST, runwayEndsIn } from './runways';
+import { anyWord } from './wordPattern';
 
 const OUT =
   / (?<!MAY )(?:U\/S|OTS|OUT OF SERVICE|UNSERVICEABLE|INOP|INOPERATIVE|NOT AVBL|NOT AVAILABLE|UNAVBL|UNAVAILABLE|UNUSABLE|DECOMMISSIONED|CLSD|CLOSED)\b/;
-export const LIGHTING =
-  /\b(?:LGTS?|LIGHTS?|LIGHTING|PAPI|VASI|ALS|ALSF|MALSR?|MALSF|REIL|REDL|RENL|RTHL|RCLL|RTZL|RLLS|ABN|BEACON|PCL|[HML]IRL)\b/;
-export const NAVAID =
-  /\b(?:ILS|LOC|LLZ|GP|GLIDE ?(?:SLOPE|PATH)|D?VOR|VORTAC|VOT|TACAN|DME|NDB|LOM|GPS|GNSS|WAAS|GBAS|NAVAID|(?:OUTER|MIDDLE|INNER) MARKER)\b/;
+export const LIGHT_WORDS =
+  'LGTS?|LIGHTS?|LIGHTING|PAPI|VASI|ALS|ALSF|MALSR?|MALSF|REIL|REDL|RENL|RTHL|RCLL|RTZL|RLLS|ABN|BEACON|PCL|[HML]IRL';
+export const LIGHTING = anyWord(LIGHT_WORDS);
+export const NAVAID_WORDS =
+  'ILS|LOC|LLZ|GP|GLIDE ?(?:SLOPE|PATH)|D?VOR|VORTAC|VOT|TACAN|DME|NDB|LOM|GPS|GNSS|WAAS|GBAS|NAVAID|(?:OUTER|MIDDLE|INNER) MARKER';
+export const NAVAID = anyWord(NAVAID_WORDS);
 const FUEL = /\b(?:FUEL|AVGAS|100LL|JET ?A1?|REFUELL?ING)\b/;
 
 /** What the first sentence says is out of service. */
@@ -30,6 +33,7 @@ const RUNWAYS = new RegExp(`\\b(?:RWYS?|RUNWAYS?)[ -]?(${RUNWAY_LIST})`, 'g');
 const EDGE_LIGHTS = new RegExp(
   `\\b(?:REDL|[HML]IRL|PCL|ARCAL|PAL(?= ${LIGHTS})|PILOT (?:CONTROLLED|ACTIVATED) ${LIGHTS}|(?:EDGE|RWYS?|RUNWAYS?|AD|AP|AERODROME|AIRFIELD|AIRPORT|ALL|LANDING AREA)(?: AND TWY)? ${LIGHTS}(?! FOR| AT| ON TWY))\\b`
 );
+const MAY_NAME_LIGHTS = ['LGT', 'LIGHT', 'IRL', 'REDL', 'PCL', 'ARCAL', 'UNLIT'];
 const DARK = new RegExp(`${OUT.source}|\\b(?:UNLIT|UNLIGHTED|NOT LGTD|OFF|FAILURE)\\b`);
 const STILL_LIT =
   /\b(?:TWY|TAXIWAY|APRON|APN|RAMP|SIGNS?|OBST|HELIPAD|WDI|WINDCONE|INTST|INTENSITY|STEP|CONS|CONTINUOUS\w*|PARTLY|SOME|ONE|TWO|SECONDARY|STANDBY)\b/;
@@ -37,7 +41,7 @@ const STILL_LIT =
 /** The runways whose edge lights are out. Approach, centreline and slope lights leave them usable. */
 export function readUnlitRunways(body: string, qCode: string): RunwayScope | undefined {
   const isCoded = /^QL[ER]A[SUW]$/.test(qCode);
-  if (!isCoded && !/LGT|LIGHT|[EI]RL|REDL|PCL|ARCAL|UNLIT/.test(body)) return undefined;
+  if (!isCoded && !MAY_NAME_LIGHTS.some((word) => body.includes(word))) return undefined;
   const dark = body
     .slice(0, 2000)
     .split('. ')

@@ -4,6 +4,7 @@ import { oppositeEnd, RUNWAY_LIST, runwayEndsIn, SURFACE, surfaceIn } from './ru
 import { MAX_CLAUSE_LENGTH } from './statements';
 import { assessSurface, CODE_FOR_BRAKING, type Cover } from './surface';
 import { namesOtherThing } from './topics';
+import { anyWord } from './wordPattern';
 
 const COVERS: Record<CoverKind, string> = {
   ice: 'IC[EY]|ICED|GLAZED?|FROZEN RUTS',
@@ -20,7 +21,7 @@ const KIND_PATTERNS = KINDS.map((kind) => new RegExp(`^(?:${COVERS[kind]})$`));
 
 const CODES = String.raw`[0-6X](?: ?[/,] ?[0-6X]){2}(?![\d/])`;
 const MEASURES = 'FICON|RSC|RWYCC|CRFI|MU|BA|BRAKING|BREAKING ?ACTION|FRICTION|SFC COND';
-const TELLS_OF_SURFACE = new RegExp(`\\b(?:${MEASURES}|${ANY_COVER})\\b| ${CODES}`);
+const TELLS_OF_SURFACE = anyWord(MEASURES, ANY_COVER, CODES);
 const CODE_GROUP = new RegExp(`(?:^| )(${CODES})|\\bRWYCC ([0-6])\\b`);
 const BRAKING = new RegExp(
   `\\b(?:BA|BRAKING|BR(?:A|EA)KING ?ACTION)(?: IS| REPORTED| ESTIMATED| AS| VERY)*:? (${Object.keys(CODE_FOR_BRAKING).join('|')})\\b|\\b(NIL) BRAKING`,

@@ -1,8 +1,8 @@
 // What a notice, or one clause of it, is about. These lists say what is understood to be harmless:
 // a word missing from them shows a notice to the pilot, and never hides one.
 import { matchesIn, textBefore } from '../regex';
-import { anyWord } from './audience';
-import { LIGHTING, NAVAID } from './outage';
+import { LIGHT_WORDS, NAVAID_WORDS } from './outage';
+import { anyWord } from './wordPattern';
 
 const GROUND =
   'TWYS?|TXY|TAXIWAYS?|TAXI ?LANES?|TXL|APRONS?|APN|RAMPS?|STANDS?|GATES?|PARKING|PRKG|HANGARS?|SHELTERS?|PADS?|HELIPADS?|FATO|A?LZ|HOLDING|HLDG|BACKTRACK|U-TURN|TURNS?|PUSH ?BACK|RUN[- ]?UPS?|ENGINES?|STAY|OVERNIGHT|ON (?:GND|GROUND)|VEHIC\\w+|ENTRY|EXITS?';
@@ -12,11 +12,10 @@ const SERVICES =
   'FUEL\\w*|REFUEL\\w*|AVGAS|100LL|OIL|OXYGEN|HANDLING|SERVICING|MARSHALL\\w*|CUSTOMS|IMMIGRATION|DE-?IC\\w+|GPU|START[- ](?:UP )?(?:UNIT|PROC)|TRUCK|FBO|FIXED BASED? OPR|TERMINAL|RESTAURANT|SANITATION|OFFICE|ADO|ARO|AIS|RFFS?|ARFF|FIRE(?! ?FIGHTING (?:FLT|ACFT))|FEES?|SELF SERV\\w+|ATIS|AWOS|ASOS|METAR|TAF|MET|FREQ|FREQUENCY|[UV]HF|RADAR|DATA ?LINK|A-CDM';
 const AIRSPACE =
   'AIRSPACE|M?TMA|CTR|CTA|ZRT|ROZ|DZ|R-?\\d{4}[A-Z]?|(?:RESTRICTED|DANGER\\w*|PROHIBITED|WI(?:THIN)?(?: AN)?) AREAS?|RADIUS|OVERFL\\w+|FLYING OVER|NOISE ABATEMENT|PATTERNS?|IAP|SID|STAR|RNAV|RNP|MSA|PROCEDURES?';
-const OTHER_THING = anyWord(GROUND, FITTINGS, SERVICES, AIRSPACE);
+const OTHER_THING = anyWord(GROUND, FITTINGS, SERVICES, AIRSPACE, LIGHT_WORDS, NAVAID_WORDS);
 
 /** Something at or near the airport other than the airport itself and its runways. */
-export const namesOtherThing = (text: string): boolean =>
-  OTHER_THING.test(text) || LIGHTING.test(text) || NAVAID.test(text);
+export const namesOtherThing = (text: string): boolean => OTHER_THING.test(text);
 
 const ROUTINE = anyWord(
   'BIRDS?|SEABIRDS|BASH|FLOCKS?|WATERFOWL|WILDLIFE|ANIMALS?|DEER|MIGRAT\\w+|UAS|UAV|DRONES?|UNMANNED',
@@ -32,7 +31,7 @@ export const isRoutine = (opening: string): boolean =>
 
 /** The first sentence, up to its reason, its exceptions or whom to call. */
 export const gistOf = (text: string): string =>
-  textBefore(text.slice(0, 200), /(?<=\w\w)\. |(?<!^) (?:DUE|EXC|EXCEPT|CTC|CONTACT|CALL)\b/);
+  textBefore(text.slice(0, 200), /\.(?<=\w\w.) | (?:DUE|EXC|EXCEPT|CTC|CONTACT|CALL)\b/);
 
 /** Whether the notice opens with a routine matter, and no later sentence turns to the field itself. */
 export const isRoutineThroughout = (body: string): boolean =>
