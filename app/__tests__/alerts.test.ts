@@ -1,4 +1,4 @@
-import { snapshotFromTexts } from '@preflight/core/sources';
+import { snapshotFromTexts, sourcesFor } from '@preflight/core/sources';
 import { MINUTE, toIso } from '@preflight/core/time';
 import { STRIP } from '../../core/test/verdict/cases';
 
@@ -31,6 +31,10 @@ let world;
 function answer({ url }) {
   if (url === '/auth/anonymous') return { token: 'install', demo: false };
   if (url === '/billing/entitlement') return world.entitlement;
+  if (url === '/area') {
+    const none = { data: [], status: { ok: true, fetchedAt: toIso(Date.now()) } };
+    return Object.fromEntries(sourcesFor('airport').map(({ name }) => [name, none]));
+  }
   const time = toIso(Date.now()).slice(8, 16).replace(/\D/g, '');
   const metar = `KDEN ${time}Z ${world.weather} 12/03 A3002`;
   return snapshotFromTexts(mockAirport, { metar }, Date.now())[SOURCES[url]];

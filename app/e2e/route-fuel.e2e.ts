@@ -115,8 +115,7 @@ test('the kneeboard keeps the times of a flight under way, with a leg in view at
   await expect(phone.id('verdict')).not.toHaveText(/^NO-GO/);
 
   const board = await openNavLog(phone);
-  // Only the phone's clock has moved on, so the data may be too old as well.
-  await expect(phone.id('kneeboard-verdict')).toHaveText(/^NO-GO/);
+  await expect(phone.id('kneeboard-verdict')).toHaveText('NO-GO');
   await expect(board.getByText(/KCOS: Ceiling 300 ft/)).toBeInViewport({ ratio: 1 });
   await expect(board.getByTestId('nav-leg')).toBeInViewport({ ratio: 1 });
   await expect(phone.id('kneeboard-age')).toContainText(/Left 16:1\dZ/);
