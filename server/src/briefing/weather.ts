@@ -96,7 +96,7 @@ export function weatherReplies({ mirrors, history }: Sources, places: Places, cl
       );
       return {
         data,
-        status: statusOf('metar', mirrors.metar.status([...stationIds])),
+        status: statusOf('metar', mirrors.metar.status(), mirrors.metar.gapFor([...stationIds])),
         stationIds: stationIdsOf(asked),
         substitutes: lacking.flatMap(nearestMetar),
       };
@@ -111,10 +111,10 @@ export function weatherReplies({ mirrors, history }: Sources, places: Places, cl
       const gap =
         lacking.length > 0 && !listKnown
           ? `No TAF was found for ${lacking[0]?.id}, and the station list that says whether it issues one could not be read.`
-          : undefined;
+          : mirrors.taf.gapFor(asked.map(({ stationId }) => stationId));
       return {
         data: [...new Set(asked.map(({ stationId }) => stationId))].flatMap((id) => tafOf(id)),
-        status: statusOf('taf', mirrors.taf.status(asked.map(({ stationId }) => stationId)), gap),
+        status: statusOf('taf', mirrors.taf.status(), gap),
         stationIds: stationIdsOf(asked),
         notIssued: lacking
           .filter(

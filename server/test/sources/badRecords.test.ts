@@ -47,6 +47,7 @@ test.each([
     stack.standin.rewrite(name, FEED_FAULTS['partly bad']({ mark }));
     await later();
     expect([await isOk('KCOS'), await isOk('KSEA')]).toEqual([false, true]);
+    expect((await stack.get(`${path}KCOS`)).status.hereOnly).toBe(true);
     stack.standin.recover();
     await later();
     expect(await isOk('KCOS')).toBe(true);

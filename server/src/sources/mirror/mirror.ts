@@ -80,17 +80,20 @@ export class Mirror<Item, Memo = object> {
     return this.parsed.memo;
   }
 
-  /** It also fails if a record that could not be read may concern one of `subjects`. */
-  status(subjects: (string | undefined)[] = []): MirrorStatus {
+  /** Says so if a record that could not be read may concern one of `subjects`. */
+  gapFor(subjects: (string | undefined)[]): string | undefined {
+    const unread = this.memo().unread?.find((subject) => subjects.includes(subject));
+    return unread && `${this.source.service} sent a record for ${unread} that could not be read.`;
+  }
+
+  status(): MirrorStatus {
     const { service, maxAgeMs, unavailable } = this.source;
     const { fetched_at: fetched, error } = this.copy.state;
     const current = fetched && Math.abs(this.context.clock() - fetched.getTime()) <= maxAgeMs;
     const notCurrent = fetched
       ? `${service} has not been read lately, so this copy has fallen behind.`
       : `${service} is still being read for the first time. Try again shortly.`;
-    const unread = this.memo().unread?.find((subject) => subjects.includes(subject));
-    const partly = unread ? `${service} sent a record for ${unread} that could not be read.` : null;
-    const errorMessage = current ? (error ?? partly) : (unavailable ?? error ?? notCurrent);
+    const errorMessage = current ? error : (unavailable ?? error ?? notCurrent);
     return { ok: !errorMessage, fetchedAt: fetched?.toISOString() ?? null, errorMessage };
   }
 

@@ -13,7 +13,7 @@ export interface Poll<Item, Memo> {
   requireWhole(records: { size: number }): void;
   /**
    * Stores changes and memo fields together. They stay even if the poll then fails. `unread` names
-   * what the records that could not be read may concern: `status` fails for those alone.
+   * what the records that could not be read may concern: `gapFor` then reports those alone.
    */
   save(update: { changes?: Changes; memo?: Partial<Memo>; unread?: string[] }): Promise<void>;
   /** Replaces the whole copy: a key that is not given is removed. A repeated item is kept once. */
