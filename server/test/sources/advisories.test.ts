@@ -43,7 +43,7 @@ test('one call serves several airports, and each record travels once', async () 
   expect(raws(pirep).join()).toContain('ASE UA');
 });
 
-test('airports are collected twenty to a call, and each keeps its own part', async () => {
+test('airports are collected 25 to a call, and each keeps its own part', async () => {
   const group = ['KPUB', 'KSEA'].flatMap((id) =>
     directory
       .within(directory.find(id), 150)
@@ -58,7 +58,7 @@ test('airports are collected twenty to a call, and each keeps its own part', asy
       : Promise.reject(new Error('Not asked.'));
   };
   const snapshots = await collectSnapshots(group, fetcher, clock);
-  expect(paths.filter((path) => path === '/area')).toHaveLength(3);
+  expect(paths.filter((path) => path === '/area')).toHaveLength(2);
   expect(snapshots.every(({ sigmet }) => sigmet.status.ok)).toBe(true);
   expect([snapshots[0], snapshots[44]].map(({ sigmet }) => sigmet.data.length)).toEqual([1, 0]);
 });
