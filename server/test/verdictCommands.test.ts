@@ -72,7 +72,7 @@ test('brief --jsonl replays airports and routes at a past moment, and makes noth
   const flight = { route: ['KAPA', 'KPUB'], altitudeFt: 9500, tasKt: 120 };
 
   const [airport, lenient, route, ...refused] = await askJsonLines(
-    ['brief', '--now', '2026-05-02T10:00:00Z', '--replay', folder],
+    ['brief', '--now', '2026-05-02T10:00Z', '--replay', folder],
     [
       { airport: 'APA' },
       { airport: 'APA', minimums: { minCeilingFt: 300, minVisibilitySm: 1 } },

@@ -4,8 +4,11 @@ import { z } from 'zod';
 
 // What several verbs are given. A misspelt field must not pass as absent, so objects are strict.
 
-export const isoTime = z.iso
-  .datetime({ offset: true, error: 'Write a time like 2027-01-06T12:00:00Z.' })
+export const isoTime = z
+  .union(
+    [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })],
+    'Write a time like 2027-01-06T12:00:00Z.'
+  )
   .transform(fromIso);
 
 export const givenMinimums = z.strictObject({
