@@ -47,11 +47,13 @@ export function mayBeBest(scope: RunwayScope, phase: Phase, situation: Situation
   const listed = runways.flatMap(({ ends }) => ends.map(({ ident }) => runwayEndKey(ident)));
   if (scope.runwayEnds.some((key) => listed.includes(key))) return false;
   if (phase.ends.length === 0 || phase.hasUnnamed) return true;
+  // "UNPAVED RWY 06R" lies beside the listed runway 06, and is no new number for it.
+  const isParallel = scope.runwayEnds.some((key) => /[LR]$/.test(key));
+  const isOtherKind = (end: EndState) =>
+    isParallel ? !isUnpaved(end) : surfaceIn(end.runway.surface ?? '') === 'paved';
   const best = favouredEnds(phase, situation)
     .flat()
-    .filter(
-      (end) => scope.surface !== 'unpaved' || surfaceIn(end.runway.surface ?? '') !== 'paved'
-    );
+    .filter((end) => scope.surface !== 'unpaved' || !isOtherKind(end));
   return scope.runwayEnds.some((key) =>
     best.some(({ end }) => {
       const apart = Math.abs(parseInt(key, 10) - parseInt(end.ident, 10)) % 18;

@@ -136,7 +136,7 @@ function termsFor(verb: Exclude<Verb, 'closed'>, before: string, after: string):
           ? /\w/.test(before) || right === ''
           : isFlying(left) || /^(?:PISTE|PISTA|AERODROM\w*)\b/.test(left);
       return isOfTheField
-        ? { to: mentionsOthers(right) ? right : left, proviso: 'UNCLEAR' }
+        ? { to: mentionsOthers(right) || namesOtherThing(right) ? right : left, proviso: 'UNCLEAR' }
         : undefined;
     }
   }
@@ -202,5 +202,7 @@ export function readBans(whole: string, isAside: boolean, impliedBy: () => Subje
   const sentence = whole.slice(0, MAX_SENTENCE_LENGTH);
   const implied = impliedBy();
   if (implied.length === 0 && matchesIn(sentence, FIELD).length === 0) return [];
-  return clausesOf(sentence).flatMap((clause) => banIn(clause, { implied, isAside }));
+  return clausesOf(sentence).flatMap((clause, at, [first = '']) =>
+    banIn(clause, { implied, isAside: isAside || (at > 0 && namesOtherThing(first)) })
+  );
 }
