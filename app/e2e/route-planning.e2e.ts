@@ -58,8 +58,8 @@ test('a route left on screen stops being GO, and never calls old data fresh', as
   await expect(phone.id('verdict')).toHaveText('INCOMPLETE');
   await expect(phone.id(/^warning-/).last()).toContainText(/1 h \d+ min ago/);
 
-  await expect(phone.id('warning-winds')).toBeVisible();
-  await expect(phone.id('warning-terrain')).toContainText('Last read 1 h');
+  await expect(phone.id('warning-metar')).toContainText(/Winds aloft, Terrain unavailable/);
+  await expect(phone.id('warning-metar')).toContainText('Last read 1 h');
   await expect(phone.id('route-flight')).not.toContainText(/just now|ago/);
   await expect(phone.id('route-flight')).toContainText('gal');
 

@@ -52,15 +52,10 @@ export const BoardVerdict = ({ result, subject, badge }: Props) => {
           <Note>{minimumsTitle(result.request)}</Note>
         </Column>
       </Panel>
-      <BoardWarnings result={result} />
+      <DataWarnings warnings={verdict.warnings} />
     </>
   );
 };
-
-/** In the air every source fails at once, and a banner for each would fill the screen. */
-export const BoardWarnings = ({ result }: { result: BriefingResult }) => (
-  <DataWarnings warnings={result.verdict.warnings} />
-);
 
 /** The deciding reason is beside the verdict already. */
 export const BoardReasons = ({ result }: { result: BriefingResult }) => {

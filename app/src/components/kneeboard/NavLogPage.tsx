@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '@assets/theme';
 import { space } from '@assets/tokens';
-import { BriefingFooter, useBriefingResult } from '@components/briefing';
+import { BriefingFooter, DataWarnings, useBriefingResult } from '@components/briefing';
 import { LEVEL_LOOKS } from '@components/briefing/verdict/looks';
 import { Button } from '@components/common/Button';
 import { EmptyState } from '@components/common/EmptyState';
@@ -20,7 +20,7 @@ import { useAppDispatch } from '@store/hooks';
 import { changeRoute } from '@store/planning/actions';
 import { useLiveRoute } from '@store/planning/hooks';
 import { BoardLegs } from './BoardLegs';
-import { BoardReasons, BoardWarnings, subjectText } from './BoardVerdict';
+import { BoardReasons, subjectText } from './BoardVerdict';
 
 /** With text larger than this, only the verdict and its reason fit above a whole leg. */
 const ROOMY_SCALE = 1.6;
@@ -67,7 +67,7 @@ const NavLog = ({ result }: { result: RouteResult }) => {
       </Row>
       {!dense && legs}
       <Note style={styles.words}>{minimumsTitle(result.request)}</Note>
-      <BoardWarnings result={result} />
+      <DataWarnings warnings={verdict.warnings} />
       <FuelPanel result={result} />
       <BoardReasons result={result} />
       <BriefingFooter verdict={verdict} />
