@@ -8,7 +8,7 @@ export const DISCLAIMER =
 /** It goes wherever a verdict goes. */
 export function notCheckedText({ notChecked, nowOnly }: Coverage): string {
   const list = [...notChecked.slice(0, -1), `and ${notChecked[notChecked.length - 1]}`].join(', ');
-  const reach = nowOnly ? 'Now only: there is no forecast for this field. ' : '';
+  const reach = nowOnly ? 'Now only, with no forecast checked for this field. ' : '';
   return `${reach}Not checked: ${list}${list.endsWith('.') ? '' : '.'}`;
 }
 
