@@ -78,6 +78,8 @@ export const notamRecordSchema = z.object({
   estimatedEnd: z.boolean().nullish(),
   /** The FAA's schedule field, where it has one. */
   schedule: z.string().nullish(),
+  /** The notice gives no start that can be read, and `effectiveFrom` is when it was decoded. */
+  undated: z.boolean().nullish(),
 });
 
 /** A nearby station's report, offered for an airport that has none of its own. */
@@ -112,7 +114,10 @@ export const tafReplySchema = replyOf(z.array(tafPeriodRecordSchema)).extend({
 });
 
 /** `GET /notams?loc=KDEN`: current and upcoming notices, in digest order. */
-export const notamReplySchema = replyOf(z.array(notamRecordSchema));
+export const notamReplySchema = replyOf(z.array(notamRecordSchema)).extend({
+  /** It also holds the centres' notices whose areas reach the airport. */
+  centresRead: z.boolean().optional(),
+});
 
 /** `GET /tfrs?route=KDEN` or `?route=KDEN;39.1,-104.5;KCOS`. */
 export const tfrReplySchema = replyOf(z.array(tfrRecordSchema)).extend({

@@ -50,6 +50,10 @@ export function decodeNotam(raw: string, now: Instant, known: KnownFields = {}):
     effectiveTo,
     estimatedEnd: effectiveTo !== undefined && (known.estimated ?? fields.estimated),
     undated: start === undefined || undefined,
+    datesUnread:
+      effectiveTo !== end ||
+      (fields.datesUnread && (start === undefined || (end === undefined && known.end !== null))) ||
+      undefined,
     schedule: scheduleOf(known.schedule, fields.scheduleText, validity),
     cancellation,
     supersedes: fields.supersedes,

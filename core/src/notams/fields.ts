@@ -1,4 +1,5 @@
 import type { Instant } from '../time';
+import { unlisted, withoutPrintedPeriod } from './listing';
 import { hasParts, joinParts } from './parts';
 import { readPosition } from './position';
 import { matchesIn } from './regex';
@@ -7,10 +8,9 @@ import { isSnowtam, readSnowtam } from './snowtam';
 import { readTimestamp } from './timestamp';
 import { oneLine, normalizeNotam } from './normalize';
 import type { NotamFields, Notam } from './types';
-import { fromWebListing } from './webListing';
 
 const US_HEADING =
-  /^(?:! ?(\w{2,8})|([A-Z]\w{2,3})(?<!RWY|RSC|TWY)(?= \d\d?\/\d{3,4} )) (\d\d?\/\d{3,5}) (?:(?!(?:RWY|TWY|OBST) )(\w{3,4})(?: |$))?(?:\([A-Z]{4} [A-Z]\d{4}\/\d\d\) )?/;
+  /^(?:! ?(\w{2,8})|([A-Z]\w{2,3})(?<!RWY|RSC|TWY)(?= \d\d?\/\d{3,4} )) (\d\d?\/\d{3,5}|[A-Z]\d{4}\/\d\d) (?:(?!(?:RWY|TWY|OBST) )(\w{3,4})(?: |$))?(?:\([A-Z]{4} [A-Z]\d{4}\/\d\d\) )?/;
 const US_TIMES = /(?:WEF )?\b(\d{10}|\d{12}|WIE)Z? ?- ?(\d{12}|\d{10}|PERM|UFN)Z? ?(EST)?\b/g;
 /** The older way to give a start, an end or both. */
 const OPEN_ENDED = /(?= [WT])(?: WEF (\d{10}))?(?: TIL (\d{10}))?$/;
@@ -31,7 +31,7 @@ export function formatOf(line: string): Notam['format'] {
   const heading = US_HEADING.exec(line);
   if (heading) return (heading[1] ?? heading[2]) === 'FDC' ? 'fdc' : 'domestic';
   const isIcao =
-    /(?:^|[ (])(?:Q\) ?\w{3,4} ?\/|A\) ?\w{3,4}\b.{0,80} B\) ?\d{10}|B\) ?\d{10} ?C\))/.test(
+    /(?:^|[ (])(?:Q\) ?\w{3,4} ?\/|A\) ?\w{3,4}\b.{0,80} B\) ?\d{10}|A\) ?[A-Z]{4} [BDE]\)|B\) ?\d{10} ?C\))/.test(
       line
     ) || ICAO_HEADING.test(line.slice(0, 80));
   return isIcao ? 'icao' : 'bare';
@@ -41,6 +41,10 @@ export function formatOf(line: string): Notam['format'] {
 function lastTimesIn(body: string): RegExpExecArray | undefined {
   return matchesIn(body, US_TIMES, body.length - 40).pop() ?? matchesIn(body, US_TIMES).pop();
 }
+
+/** A start or end that is neither a time nor a word that stands for one. */
+const isMistyped = (item = '') =>
+  !/^(?:$|WIE|PERM|UFN)/.test(item) && readTimestamp(/^\d{10,12}/.exec(item)?.[0]) === undefined;
 
 function readUs(line: string, format: Notam['format']): NotamFields {
   const heading = format === 'bare' ? null : US_HEADING.exec(line);
@@ -64,19 +68,25 @@ function readUs(line: string, format: Notam['format']): NotamFields {
     ),
     end: readTimestamp(times ? times[2] : openEnded?.[2]),
     estimated: times?.[3] !== undefined,
+    datesUnread: times && (isMistyped(times[1]) || isMistyped(times[2])),
     cancellation: cancels !== null,
     supersedes: (cancels ??
       (format === 'fdc' && body.includes('REPLACES') ? US_REPLACEMENT.exec(body) : null))?.[1],
   };
 }
 
-/** Items come in order and end at E, whose free text may hold look-alikes such as "POINT C)". */
+/** Items other than Q come in order and end at E, whose free text may hold look-alikes such as "POINT C)". */
 function icaoItems(line: string): Record<string, string | undefined> {
   const items: Record<string, string> = {};
   let [name, from] = ['heading', 0];
   for (const marker of matchesIn(line, ICAO_ITEM)) {
     const next = marker[1] ?? '';
-    if ('QABCDE'.indexOf(next) <= 'QABCDE'.indexOf(name)) continue;
+    if (
+      next in items ||
+      next === name ||
+      (next !== 'Q' && name !== 'Q' && name !== 'heading' && next < name)
+    )
+      continue;
     items[name] = line.slice(from, marker.index).trim();
     [name, from] = [next, marker.index + marker[0].length];
     if (name === 'E') break;
@@ -100,6 +110,7 @@ function readIcao(line: string): NotamFields {
   if (/^[KP]/.test(location) && body.startsWith(`${location.slice(1)} `)) body = body.slice(4);
   if (location.startsWith('P')) body = body.replace(PACIFIC_IDENTIFIER, '');
   const stampIn = (item: string) => readTimestamp(/^\d{10,12}/.exec(item)?.[0]);
+  const [start, end] = [stampIn(B), stampIn(C)];
   return {
     id: numbers?.[1] ?? /\b[A-Z]\d{4}\/\d\d\b/.exec(heading)?.[0] ?? '',
     location,
@@ -108,9 +119,10 @@ function readIcao(line: string): NotamFields {
     body: body.includes('|')
       ? body.replace(FAA_TEMPLATE_BUG, (_, more?: string) => (more ? 'CLSD TO ' : 'CLSD'))
       : body,
-    start: stampIn(B),
-    end: stampIn(C),
+    start,
+    end,
     estimated: /\d ?EST\b/.test(C),
+    datesUnread: (start === undefined && isMistyped(B)) || (end === undefined && isMistyped(C)),
     scheduleText: D || undefined,
     cancellation: numbers?.[2] === 'C',
     supersedes: numbers?.[3],
@@ -120,19 +132,27 @@ function readIcao(line: string): NotamFields {
   };
 }
 
-function readOne(text: string): NotamFields {
-  const { id, line } = fromWebListing(oneLine(text));
+function readPublished(line: string): NotamFields {
   const format = formatOf(line);
-  const fields = format === 'icao' ? readIcao(line) : readUs(line, format);
-  if (id) fields.id = id;
-  return fields;
+  return format === 'icao' ? readIcao(line) : readUs(line, format);
+}
+
+function readOne(text: string, now: Instant): NotamFields {
+  const listed = unlisted(oneLine(text));
+  const fields = Object.assign(readPublished(listed.line), listed.fields);
+  if (fields.start !== undefined || fields.end !== undefined) return fields;
+  const printed = withoutPrintedPeriod(listed.line, fields.id, now);
+  if (printed.line === listed.line) return Object.assign(fields, printed.fields);
+  return Object.assign(readPublished(printed.line), listed.fields, printed.fields);
 }
 
 /** Reads the heading, times and schedule of a notice in any format, and joins its parts. */
 export function readNotamFields(raw: string, now: Instant): NotamFields {
   const text = normalizeNotam(raw);
   if (isSnowtam(text)) return readSnowtam(oneLine(text), now);
-  const fields = hasParts(text) ? joinParts(text, readOne) : readOne(text);
+  const fields = hasParts(text)
+    ? joinParts(text, (part) => readOne(part, now))
+    : readOne(text, now);
   if (fields.body.endsWith('ED') && REPEATED_AND_CANCELLED.test(fields.body)) {
     fields.cancellation = true;
   }

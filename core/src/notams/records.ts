@@ -13,6 +13,7 @@ export const notamToRecord = (notam: Notam): NotamRecord => ({
   effectiveTo: notam.effectiveTo === undefined ? undefined : toIso(notam.effectiveTo),
   estimatedEnd: notam.estimatedEnd || undefined,
   schedule: notam.schedule?.text,
+  undated: notam.undated,
 });
 
 /** Decodes the text again. The record's fields win, except that a closure is never demoted. */
@@ -20,7 +21,7 @@ export function notamFromRecord(record: NotamRecord, now: Instant): Notam {
   const notam = decodeNotam(record.text, now, {
     id: record.id,
     location: record.location,
-    start: fromIso(record.effectiveFrom),
+    start: record.undated ? undefined : fromIso(record.effectiveFrom),
     end: record.effectiveTo ? fromIso(record.effectiveTo) : null,
     estimated: record.estimatedEnd ?? undefined,
     schedule: record.schedule ?? undefined,

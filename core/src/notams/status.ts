@@ -28,6 +28,7 @@ export function activeSpans(notam: Notam, span: TimeSpan, place?: Point): TimeSp
 function uncertaintyOf(notam: Notam, at: Instant, place?: Point): string | undefined {
   const { schedule, effectiveTo = Infinity, refused } = notam;
   if (refused ?? schedule?.problem) return refused ?? schedule?.problem;
+  if (notam.datesUnread) return 'Its dates could not be read.';
   if (schedule && usesSunTimes(schedule) && !placeOf(notam, place)) {
     return 'Its hours follow sunrise and sunset, and the place is not known.';
   }

@@ -143,6 +143,8 @@ export interface Notam {
   estimatedEnd: boolean;
   /** No start is stated, so the notice is taken to be in force. */
   undated?: boolean;
+  /** Its start or end is stated, and could not be read. */
+  datesUnread?: boolean;
   schedule?: Schedule;
   /** This only withdraws a notice. It closes nothing, though it may repeat the old text. */
   cancellation: boolean;
@@ -189,6 +191,7 @@ export interface NotamFields extends Pick<
   | 'alsoAt'
   | 'format'
   | 'body'
+  | 'datesUnread'
   | 'cancellation'
   | 'supersedes'
   | 'parts'

@@ -1,6 +1,7 @@
 import { advisoryKind, opensAdvisory, splitAdvisories } from '../advisories';
-import { looksLikeNotam, splitNotams } from '../notams';
-import { reportKind, splitReports } from '../reports';
+import { holdsOnlyHeadings, looksLikeNotam, placeNamedBy, splitNotams } from '../notams';
+import { reportKind, splitReports, withoutInvisible } from '../reports';
+import { isTfrNotice } from '../tfrs';
 
 export type PastedKind = 'metar' | 'taf' | 'notam' | 'tfr' | 'sigmet' | 'cwa' | 'pirep';
 
@@ -10,16 +11,15 @@ export interface Piece {
   raw: string;
 }
 
-const TFR_FILE = /((?:<\?xml[^<>]*>\s*)?<XNOTAM-Update\b[^]*?(?:<\/XNOTAM-Update>|$))/i;
-const TFR_WORDS =
-  /\b(?:TEMPORARY|TEMPO)\s+(?:FLIGHT|FLT)\s+RESTRICTION|\b(?:91\.1(?:3[789]|4[135])|99\.7|93\.33\d)\b|\bSPECIAL\s+SECURITY\s+(?:INSTRUCTIONS|NOTICE)/i;
+/** The FAA's file, or its web page up to whatever is pasted next. Either holds one whole TFR. */
+const WHOLE_TFR = new RegExp(
+  String.raw`((?:<\?xml[^<>]*>\s*)?<XNOTAM-Update\b[^]*?(?:</XNOTAM-Update>|$)|NOTAM\s+Number\s*:\s*FDC\s[^]*?(?=NOTAM\s+Number\s*:|\n(?:!|METAR |TAF |\w{4} \d{6}Z)|$))`,
+  'i'
+);
 const REPORT_START =
-  /^\s*(?:(?:METAR|SPECI|TAF)\b(?!\s+(?:NOT|U\/S))|[A-Z][A-Z0-9]{2,3}\s+\d{6}Z\b|[A-Z]{4}\s+\d{4}\/\d{4}\s)/i;
+  /^\s*(?:20\d{10}\s+|[SF][APCT]\s+[\d/]{10} [\d:]{5} ?->\s*)?(?:AUTO\s+)?(?:(?:METAR|SPECI|TAF)\b(?!\s+(?:NOT|U\/S))|[A-Z][A-Z0-9]{2,3}\s+\d{6}Z\b|[A-Z]{4}\s+\d{4}\/\d{4}\s)/i;
 /** An item of an ICAO notice, or a later part of a long one, which opens no notice of its own. */
 const NOTICE_GOES_ON = /^\s*[A-G]\)/i;
-
-/** Whether a notice is a flight restriction, rather than one that only mentions an area. */
-export const isTfrNotice = (text: string): boolean => TFR_WORDS.test(text);
 
 function piecesOfNotices(text: string): Piece[] {
   return splitNotams(text).map((raw) => {
@@ -38,7 +38,9 @@ function splitText(text: string): Piece[] {
   ];
   for (const line of text.split(/\r\n?|\n/)) {
     const run = runs[runs.length - 1]!;
-    const opensNotice = !NOTICE_GOES_ON.test(line) && (looksLikeNotam(line) || isTfrNotice(line));
+    const opensNotice =
+      !NOTICE_GOES_ON.test(line) &&
+      (looksLikeNotam(line) || isTfrNotice(line) || placeNamedBy(line));
     const opened = opensAdvisory(line)
       ? 'advisories'
       : REPORT_START.test(line)
@@ -50,7 +52,8 @@ function splitText(text: string): Piece[] {
   }
   return runs.flatMap(({ family, lines }) => {
     const raw = lines.join('\n').trim();
-    if (raw === '') return [];
+    const isTitle = holdsOnlyHeadings(raw) || lines.every((line) => /^\s*(?:#|$)/.test(line));
+    if (raw === '' || (isTitle && runs.some((run) => run.family && run.lines !== lines))) return [];
     if (family === 'advisories')
       return splitAdvisories(raw).map((one) => ({ kind: advisoryKind(one), raw: one }));
     const isReports = family ? family === 'reports' : reportKind(raw) !== undefined;
@@ -60,8 +63,8 @@ function splitText(text: string): Piece[] {
 
 /** Cuts pasted text into its reports and notices, in order, and tells the kind of each. */
 export const splitPasted = (text: string): Piece[] =>
-  text
-    .split(TFR_FILE)
+  withoutInvisible(text)
+    .split(WHOLE_TFR)
     .flatMap((part, index): Piece[] =>
       index % 2 === 1 ? [{ kind: 'tfr', raw: part }] : splitText(part)
     );

@@ -66,3 +66,14 @@ export function remarkTime(reportAt: Instant, digits: Digits): Instant {
   const sameHour = Math.floor(reportAt / HOUR) * HOUR + parseDigits(digits) * MINUTE;
   return sameHour > reportAt ? sameHour - HOUR : sameHour;
 }
+
+/** An archive's full date in front of a report: Ogimet's 202701061051, or 2027/01/06 10:51. */
+export const ARCHIVE_STAMP = '(?:20\\d{10}|\\d{4}/\\d\\d/\\d\\d \\d\\d:\\d\\d) ';
+
+/** The time that gives a report its month and year: Ogimet's stamp, or else `now`. */
+export function referenceTime(report: string, now: Instant): Instant {
+  const stamp = report[0] === '2' ? /^(\d{4})(\d\d)(\d\d)(\d\d)\d\d /.exec(report) : null;
+  if (!stamp) return now;
+  const [year = 0, month = 1, day, hour] = stamp.slice(1).map(Number);
+  return Date.UTC(year, month - 1, day, hour);
+}

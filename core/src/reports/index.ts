@@ -19,3 +19,4 @@ export { metarFromRecord, metarToRecord, tafFromRecords, tafToRecords } from './
 export { reportKind, splitReports } from './split';
 export { decodeTaf } from './taf';
 export { MAX_REPORT_CHARS } from './text';
+export { withoutInvisible } from './text';

@@ -1,5 +1,5 @@
 import type { Instant } from '../time';
-import { DD, HH, MM, pastTime } from './dates';
+import { ARCHIVE_STAMP, DD, HH, MM, pastTime, referenceTime } from './dates';
 import { PRESSURE_READERS, temperatures } from './groups/air';
 import { anotherReport, ellipsis, remarksStart } from './groups/boundaries';
 import { CONDITION_READERS } from './groups/conditions';
@@ -9,7 +9,7 @@ import {
   noChange,
   TREND_LENGTH,
   TREND_READERS,
-  trendInRemarks,
+  TRENDS_IN_REMARKS,
   unmarkedTrend,
 } from './groups/trends';
 import { minimumVisibility } from './groups/visibility';
@@ -24,7 +24,7 @@ import type { Metar } from './types';
 
 /** Every part is optional, so that it always matches. A three-letter station needs its time. */
 const HEADER = new RegExp(
-  '(?:\\d{4}/\\d\\d/\\d\\d \\d\\d:\\d\\d )?(?:(?:METAR|(SPECI)|TTF|LWIS):? ){0,2}(COR )?' +
+  `(?:${ARCHIVE_STAMP})?(?:(?:METAR|(SPECI)|TTF|LWIS):? ){0,2}(COR )?(?:AUTO )?` +
     '(?:(?!AUTO)([A-Z][A-Z\\d]{3}|[A-Z\\d]{3}(?= \\d{6}Z))(?: |$))?(?:METAR |SPECI )?(COR )?' +
     `(?:${DD}${HH}${MM}(?: ?Z ?| |$))?`,
   'y'
@@ -70,7 +70,7 @@ const SECTIONS = {
     ...SUPPLEMENTARY_NOTES,
     ...RUNWAY_NOTES,
     noChange,
-    trendInRemarks,
+    ...TRENDS_IN_REMARKS,
     remarksStart,
     ellipsis,
     anotherReport,
@@ -123,9 +123,13 @@ export function decodeMetarAt(text: string, now: Instant, observedAt?: Instant):
   const header = HEADER.exec(metar.raw)!;
   metar.special = header[1] !== undefined;
   metar.corrected = (header[2] ?? header[4]) !== undefined;
+  metar.automated = header[0].includes('AUTO ');
   metar.station = header[3];
   metar.observedAt =
-    observedAt ?? (header[5] ? pastTime(now, header[5], header[6], header[7]) : undefined);
+    observedAt ??
+    (header[5]
+      ? pastTime(referenceTime(metar.raw, now), header[5], header[6], header[7])
+      : undefined);
 
   const draft: MetarDraft = {
     report: metar,

@@ -5,13 +5,13 @@ const STATION = '(?!NEXT|FCST|TILL|LAST|SKED|WIND|TEMP|BECM|BCMG|PROB|TEMO)[A-Z]
 
 /** A station counts as a start when a label, or an issue time, goes with it. */
 const REPORT_START = new RegExp(
-  `(?:^| )(?:${LABEL} ${STATION}(?= |$)|${STATION} (?:${LABEL}(?= \\d)|\\d{6}Z))`,
+  `(?:^| )(?:20\\d{10} )?(?:${LABEL} (?:AUTO )?${STATION}(?= |$)|(?:AUTO )?${STATION} (?:${LABEL}(?= \\d)|\\d{6}Z))`,
   'g'
 );
 
 /** Lines that feeds and bulletins put above a report. */
 const HEADING =
-  /^[ \t]*(?:\d{4}\/\d\d\/\d\d \d\d:\d\d|[A-Z]{4}\d\d [A-Z]{4} \d{6}(?: [A-Z]{3})?)[ \t]*$/gim;
+  /^[ \t]*(?:\d{4}\/\d\d\/\d\d \d\d:\d\d|[A-Z]{4}\d\d [A-Z]{4} \d{6}(?: [A-Z]{3})?|#[# ].*)[ \t]*$|^[ \t]*(?:S[AP]|F[CT])\s+\d\d\/\d\d\/\d{4} \d\d:\d\d ?->/gim;
 
 /** The reports in pasted text, each tidied. Text that starts none stays, so nothing is dropped. */
 export function splitReports(text: string): string[] {
@@ -32,7 +32,8 @@ const HEAD_CHARS = 200;
 
 /** Whether one report is a METAR or a TAF, by its start. Undefined when it is neither. */
 export function reportKind(text: string): 'metar' | 'taf' | undefined {
-  const head = normalizeReport(text.trimStart().slice(0, HEAD_CHARS).replace(HEADING, ''));
+  const opening = normalizeReport(text.replace(HEADING, '').trimStart().slice(0, HEAD_CHARS));
+  const head = opening.replace(/^(?:20\d{10} )?(?:AUTO )?/, '');
   if (/^(?:TTF )?(?:METAR|SPECI|LWIS):? \S/.test(head)) return 'metar';
   if (/^TAF:? \S|^[A-Z\d]{4} TAF /.test(head)) return 'taf';
   if (

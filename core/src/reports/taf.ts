@@ -1,11 +1,11 @@
 import { DAY, type Instant, type TimeSpan } from '../time';
-import { DD, HH, MM, pastTime, timeNear } from './dates';
+import { ARCHIVE_STAMP, DD, HH, MM, pastTime, referenceTime, timeNear } from './dates';
 import { anotherReport, ellipsis, remarksStart } from './groups/boundaries';
 import { CHANGE_READERS, CHANGES_AFTER_REMARKS } from './groups/changes';
 import { CONDITION_READERS } from './groups/conditions';
 import { CLOSING_NOTES } from './groups/closingNotes';
 import { FAULTY_CHANGE_READERS } from './groups/faultyChanges';
-import { PERIOD_NOTES, timedTurbulence } from './groups/periodNotes';
+import { PERIOD_NOTES, timedTurbulence, windAloft } from './groups/periodNotes';
 import { addUnreadChange, resolveUnreadTimes } from './scan/unreadChanges';
 import { blankConditions, setPrevailingEnds, closePeriod, openPeriod } from './scan/periods';
 import { group, indexReaders, type Parts, type TafDraft } from './scan/reader';
@@ -19,7 +19,7 @@ const LABELS = '((?:(?:TAF|AMD|COR|RTD|CC[A-Z]|AA[A-Z]):? ){0,4})';
 
 /** The military put the station before the word TAF, and often leave out the issue time. */
 const HEADER = new RegExp(
-  `(?:\\d{4}/\\d\\d/\\d\\d \\d\\d:\\d\\d )?${LABELS}(?:([A-Z][A-Z\\d]{3}|[A-Z\\d]{3}(?= \\d{6}Z))(?: |$))?${LABELS}` +
+  `(?:${ARCHIVE_STAMP})?${LABELS}(?:([A-Z][A-Z\\d]{3}|[A-Z\\d]{3}(?= \\d{6}Z))(?: |$))?${LABELS}` +
     `(?:${DD}${HH}${MM}(?: ?Z ?| |$)|\\S{3,7}Z )?${LABELS}` +
     `(?:${DD}${HH} ?[-/] ?${DD}${HH}Z?(?: |$))?`,
   'y'
@@ -47,6 +47,7 @@ const SECTIONS = {
   remarks: indexReaders<TafDraft>([
     ...CLOSING_NOTES,
     timedTurbulence,
+    windAloft,
     ...CHANGES_AFTER_REMARKS,
     anotherReport,
   ]),
@@ -112,8 +113,9 @@ export function decodeTaf(text: string, now: Instant): Taf {
     taf.corrected = /COR|CC/.test(labels);
   }
   taf.station = header[2];
-  if (header[4]) taf.issuedAt = pastTime(now, header[4], header[5], header[6]);
-  taf.validity = validityOf(header, now, taf.issuedAt);
+  const reference = referenceTime(taf.raw, now);
+  if (header[4]) taf.issuedAt = pastTime(reference, header[4], header[5], header[6]);
+  taf.validity = validityOf(header, reference, taf.issuedAt);
 
   readBody(taf, now, HEADER.lastIndex);
   if (taf.missing || taf.cancelled) taf.periods = [];

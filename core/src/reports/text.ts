@@ -18,13 +18,16 @@ const FRACTIONS: Record<string, string> = { '¼': '1/4', '½': '1/2', '¾': '3/4
 
 const NORMAL_CHARACTERS = /^[#-<>-Z][ #-<>-Z]*$/;
 
+/** Zero-width characters, soft hyphens and direction marks, which web pages leave inside words. */
+export const withoutInvisible = (text: string): string =>
+  text.replace(/[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, '');
+
 /** Capitals, plain dashes and single spaces, without the closing "=" or pasted quotation marks. */
 export function normalizeReport(text: string): string {
   if (NORMAL_CHARACTERS.test(text) && !text.endsWith(' ') && !text.includes('  ')) return text;
-  return text
+  return withoutInvisible(text)
     .replace(/(\d?)([¼½¾])/g, (_, whole, part) => `${whole && `${whole} `}${FRACTIONS[part]}`)
     .toUpperCase()
-    .replace(/[\u00ad\u200b-\u200f\u2060\ufeff]/g, '')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/[\u2044\u2215]/g, '/')
     .replace(/\u2026/g, '...')

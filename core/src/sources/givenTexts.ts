@@ -1,6 +1,5 @@
 import type { Airport } from '../airports/types';
 import { decodeNotam, notamToRecord, splitNotams } from '../notams';
-import { isTfrNotice } from '../pasted/split';
 import {
   decodeMetar,
   decodeTaf,
@@ -10,7 +9,16 @@ import {
   type Metar,
   type Taf,
 } from '../reports';
-import { decodeTfr, tfrsNear, tfrToRecord } from '../tfrs';
+import {
+  areasOfNotice,
+  decodeTfr,
+  isTfrNotice,
+  isWebPage,
+  reachesField,
+  tfrsAmong,
+  tfrsNear,
+  tfrToRecord,
+} from '../tfrs';
 import { toIso, type Instant } from '../time';
 import { AIRPORT_SNAPSHOT_VERSION, type AirportSnapshot } from './airportSnapshot';
 import { failedReply } from './collect';
@@ -59,18 +67,25 @@ function reportsIn<Report extends Metar | Taf>(
 }
 
 /** The FAA's list leaves out a cancelled TFR. Given texts may hold both it and its cancellation. */
-function standingTfrs(given: string[], noticeTexts: string[], now: Instant) {
-  const isXml = (text: string) => text.trimStart().startsWith('<');
-  const texts = given.flatMap((text) => (isXml(text) ? text : splitNotams(text)));
-  const cancelledBy = (text: string) => {
-    const notice = isXml(text) ? undefined : decodeNotam(text, now);
-    return notice?.cancellation ? notice.supersedes : undefined;
+function standingNotices(given: GivenTexts, now: Instant) {
+  const isWhole = (text: string) => text.trimStart().startsWith('<') || isWebPage(text);
+  const read = (texts: string[]) =>
+    texts.flatMap(splitNotams).map((text) => decodeNotam(text, now));
+  const notices = read(given.notams ?? []);
+  const tfrs = read(given.tfrs?.filter((text) => !isWhole(text)) ?? []);
+  const cancelled = new Set(
+    [...tfrs, ...notices].map((one) => (one.cancellation ? one.supersedes : undefined))
+  );
+  const tfrTexts = [
+    ...(given.tfrs?.filter(isWhole) ?? []),
+    ...tfrs.filter((one) => !(one.cancellation && one.supersedes)).map(({ text }) => text),
+  ];
+  return {
+    tfrResults: tfrTexts
+      .map((text) => decodeTfr(text, now))
+      .filter((result) => 'refused' in result || !cancelled.has(result.id)),
+    notices: notices.filter(({ id, body }) => !(cancelled.has(id) && isTfrNotice(body))),
   };
-  const cancelled = new Set([...texts, ...noticeTexts].map(cancelledBy));
-  return [...texts, ...noticeTexts.filter(isTfrNotice)]
-    .filter((text) => !cancelledBy(text))
-    .map((text) => decodeTfr(text, now))
-    .filter((result) => 'refused' in result || !cancelled.has(result.id));
 }
 
 /** The snapshot that the backend would have given, had the sources held these texts at `now`. */
@@ -92,11 +107,13 @@ export function snapshotFromTexts(
   const metars = reportsIn(given.metar, (raw) => decodeMetar(raw, now), isHere);
   const [taf] = reportsIn(given.taf, (raw) => decodeTaf(raw, now), isHere);
   const [metarProblem, tafProblem] = [elsewhere(metars[0]?.station), elsewhere(taf?.station)];
-  const noticeTexts = (given.notams ?? []).flatMap(splitNotams);
-  const notams = noticeTexts
-    .map((text) => decodeNotam(text, now))
-    .filter(({ location, alsoAt = [] }) => [location, ...alsoAt].some(isHere));
-  const tfrResults = standingTfrs(given.tfrs ?? [], noticeTexts, now);
+  const { tfrResults, notices } = standingNotices(given, now);
+  const notams = notices.filter(
+    (notam) =>
+      [notam.location, ...(notam.alsoAt ?? [])].some(isHere) ||
+      tfrsNear(tfrsAmong([notam]), [airport], TFR_RADIUS_NM).length > 0 ||
+      areasOfNotice(notam).some((area) => reachesField(area, airport))
+  );
   const tfrs = tfrResults.flatMap((result) => ('refused' in result ? [] : [result]));
   const [tfrProblem] = tfrResults.flatMap((result) =>
     'refused' in result ? [result.message] : []

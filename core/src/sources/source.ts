@@ -5,6 +5,7 @@ import type { SourceName, SourceStatus } from '../api';
 export interface Reply {
   data: unknown[];
   status: SourceStatus;
+  centresRead?: boolean;
 }
 
 /** A GET of the backend. Equal calls are made once, so sources and airports can share one. */

@@ -1,6 +1,7 @@
 import type { Airport } from '../airports';
 import type { SourceName, SourceStatus } from '../api';
 import { sourcesFor, type Replies } from './list';
+import type { Scope } from './source';
 
 /** How one source stands in a snapshot. */
 export interface SourceState {
@@ -14,6 +15,9 @@ export interface SourceState {
   lacking: boolean;
   /** Absent when it is lacking, or does not cover the place. */
   status?: SourceStatus;
+  scope: Scope;
+  /** Its reply holds the centres' notices that reach the airport. */
+  centresRead?: boolean;
 }
 
 export function sourceStates(
@@ -36,9 +40,21 @@ export function sourceStates(
       unchecked,
       whenOverflown: source.airport?.whenOverflown,
       lacking: !reply,
+      scope,
+      centresRead: reply?.centresRead,
       status: covered === false ? undefined : reply?.status,
     };
   });
+}
+
+const AREA_NOTAMS = 'area-wide NOTAMs';
+
+/** A centre's notice reaches an airport by its outline. Between airports, none is looked for. */
+function areaNotamsLeft(states: SourceState[]): string {
+  const notams = states.filter(({ name }) => name === 'notam');
+  if (notams.length === 0 || !notams.every(({ centresRead }) => centresRead)) return AREA_NOTAMS;
+  const isRoute = states.some(({ scope }) => scope === 'route');
+  return `${AREA_NOTAMS} ${isRoute ? 'on the way or ' : ''}with no outline`;
 }
 
 /** Each is named unless the briefing has a source whose `unchecked` is the same, and it covers every place. */
@@ -48,7 +64,7 @@ const KNOWN_GAPS = [
   'pilot reports',
   'special-use airspace',
   'stadium restrictions',
-  'area-wide NOTAMs',
+  AREA_NOTAMS,
   'airspace outside the U.S.',
 ];
 
@@ -73,7 +89,9 @@ export function coverageOf(states: SourceState[]): Coverage {
     notChecked: [
       ...new Set([
         ...states.filter(({ lacking }) => lacking).map(({ unchecked }) => unchecked),
-        ...KNOWN_GAPS.filter((gap) => !isAskedThroughout(gap)),
+        ...KNOWN_GAPS.filter((gap) => !isAskedThroughout(gap)).map((gap) =>
+          gap === AREA_NOTAMS ? areaNotamsLeft(states) : gap
+        ),
       ]),
     ],
   };

@@ -1,4 +1,4 @@
-import { MAX_NOTAM_LENGTH, readNotamFields } from '../notams';
+import { MAX_NOTAM_LENGTH, readNotamFields, type Notam, type NotamFields } from '../notams';
 import type { Instant, TimeSpan } from '../time';
 import { formatNumber } from '../units';
 import { readBarred } from './barred';
@@ -7,6 +7,7 @@ import { dcAreaText } from './text/dcAreas';
 import { inTitleCase, readPlace } from './text/place';
 import { readKind, readReason } from './text/purpose';
 import { positionsIn } from './text/tokens';
+import { isWebPage, readWebPage } from './text/webPage';
 import type { Tfr, TfrExtent, TfrDecodeError } from './types';
 import { parseNotice, type XmlNotice } from './xml';
 import { readXmlAreas } from './xmlAreas';
@@ -30,15 +31,19 @@ function extentOf({ areas, complete }: TextAreas, body: string, nationwide: bool
   return nationwide || (complete && !RESTRICTS.test(body) && body !== '') ? 'general' : 'undrawn';
 }
 
-function areasInText(body: string, validity: TimeSpan, schedule?: string): TextAreas {
+export function areasInText(body: string, validity: TimeSpan, schedule?: string): TextAreas {
   const own = readTextAreas(body, validity, schedule);
   const dcArea = own.areas.length === 0 ? dcAreaText(body) : undefined;
   return dcArea ? readTextAreas(dcArea, validity, schedule) : own;
 }
 
+type Fields = Pick<
+  NotamFields,
+  'id' | 'location' | 'body' | 'start' | 'end' | 'scheduleText' | 'cancellation' | 'parts'
+>;
+
 /** The file's structured fields win over its text. */
-function assemble(text: string, now: Instant, file?: XmlNotice): Tfr {
-  const fields = readNotamFields(text, now);
+function assemble(fields: Fields, file?: XmlNotice): Tfr {
   const body = fields.body.toUpperCase();
   const stated: TimeSpan = {
     from: file?.dateEffective ?? fields.start ?? -Infinity,
@@ -89,18 +94,43 @@ function decodeXml(xml: string, now: Instant): Tfr | TfrDecodeError {
   const file = parseNotice(xml);
   if (!file) return { refused: 'unreadable', message: 'This is not a whole FAA TFR file.' };
   const text = file.txtDescrUSNS ?? file.txtDescrTraditional ?? '';
-  return text.length > MAX_NOTAM_LENGTH ? tooLarge(MAX_NOTAM_LENGTH) : assemble(text, now, file);
+  return text.length > MAX_NOTAM_LENGTH
+    ? tooLarge(MAX_NOTAM_LENGTH)
+    : assemble(readNotamFields(text, now), file);
 }
+
+function decodeWebPage(copied: string): Tfr {
+  const page = readWebPage(copied);
+  const tfr = assemble({ ...page, location: '', body: page.areaText, cancellation: false });
+  return {
+    ...tfr,
+    name: page.name ? page.name.replace(/\b[A-Z][A-Z ']{3,}/g, inTitleCase) : tfr.name,
+    kind: readKind(page.text),
+    reason: page.reason,
+    ...readBarred(page.rules, tfr.areas),
+    text: page.text,
+  };
+}
+
+/** A notice that has been decoded already, read as a flight restriction. */
+export const tfrOfNotam = (notam: Notam): Tfr =>
+  assemble({
+    ...notam,
+    start: notam.undated ? undefined : notam.effectiveFrom,
+    end: notam.effectiveTo,
+    scheduleText: notam.schedule?.text,
+  });
 
 function decodeText(text: string, now: Instant): Tfr | TfrDecodeError {
   if (text.length > MAX_NOTAM_LENGTH) return tooLarge(MAX_NOTAM_LENGTH);
-  const tfr = assemble(text, now);
+  if (isWebPage(text)) return decodeWebPage(text);
+  const tfr = assemble(readNotamFields(text, now));
   return RESTRICTS.test(tfr.text) || INSTRUCTS.test(tfr.text)
     ? tfr
     : { refused: 'unreadable', message: 'This text does not describe a flight restriction.' };
 }
 
-/** Reads the FAA's XML file for a TFR, or its NOTAM text alone. */
+/** Reads the FAA's XML file for a TFR, its NOTAM text alone, or the text of its web page. */
 export function decodeTfr(raw: string, now: Instant): Tfr | TfrDecodeError {
   const text = raw.trim();
   return /^<(?!pre>)/i.test(text) ? decodeXml(text, now) : decodeText(text, now);

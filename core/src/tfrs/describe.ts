@@ -64,6 +64,9 @@ function spanText({ from, to }: TimeSpan, { timeZone }: Wording, now: Instant): 
   return from <= now ? `In effect until ${end}` : `From ${at(from)} until ${end}`;
 }
 
+const lastEndOf = ({ periods }: TfrArea) =>
+  periods.reduce((last, { to }) => Math.max(last, to), -Infinity);
+
 function comingSpans(area: TfrArea, now: Instant): TimeSpan[] {
   if (!area.schedule || scheduleUnread(area)) return activeSpans(area, { from: now, to: Infinity });
   const from = area.periods
@@ -71,19 +74,22 @@ function comingSpans(area: TfrArea, now: Instant): TimeSpan[] {
     .reduce((first, period) => Math.min(first, Math.max(now, period.from)), Infinity);
   if (from === Infinity) return [];
   const horizon = from + LOOK_AHEAD;
-  const lastEnd = area.periods.reduce((last, { to }) => Math.max(last, to), -Infinity);
   return activeSpans(area, { from, to: horizon }).map((span) =>
-    span.to === horizon ? { ...span, to: lastEnd } : span
+    span.to === horizon ? { ...span, to: lastEndOf(area) } : span
   );
 }
 
-/** "In effect until 21:00Z (14:00 local), and again later". */
+/** "In effect until 21:00Z (14:00 local), and again at times until 28 Feb 21:00Z". */
 export function describeTimes(area: TfrArea, wording: Wording, now: Instant): string {
   const [next, later] = comingSpans(area, now);
   if (!next) return 'No longer in effect';
   const text = spanText(next, wording, now);
   if (scheduleUnread(area)) return `${text}, at hours that could not be read (${area.schedule})`;
-  return later ? `${text}, and again later` : text;
+  const end = lastEndOf(area);
+  const last = Number.isFinite(end)
+    ? formatZuluAndLocal(end, wording.timeZone, now)
+    : 'further notice';
+  return later ? `${text}, and again at times until ${last}` : text;
 }
 
 /** The times of a notice as a whole, for one with no area. */

@@ -13,3 +13,13 @@ export {
 export { tfrsNear } from './near';
 export { heightFromRecord, tfrFromRecord, tfrToRecord } from './record';
 export type { Barred, Height, Tfr, TfrArea, TfrDecodeError, Volume } from './types';
+export {
+  areasOfNotice,
+  FIELD_REACH_NM,
+  isGpsInterference,
+  isTfrNotice,
+  reachesField,
+  tfrsAmong,
+} from './areaNotices';
+export { describeExtent } from './extent';
+export { isWebPage } from './text/webPage';

@@ -9,7 +9,7 @@ import {
   type AirportSourceName,
   type SourceState,
 } from '../sources';
-import { tfrFromRecord, type Tfr, type TfrArea } from '../tfrs';
+import { tfrFromRecord, tfrsAmong, tfrsNear, type Tfr, type TfrArea } from '../tfrs';
 import { fromIso, type Instant } from '../time';
 import { neighboursOf, type Neighbour } from './neighbours';
 
@@ -48,6 +48,8 @@ export interface AirportBriefing {
   neighbours: Neighbour[];
 }
 
+const LISTED_TFR_NM = 30;
+
 function locate(tfr: Tfr, airport: Airport): LocatedTfr {
   const areas = tfr.areas.map((area) => ({ area, proximity: proximityTo(area, airport) }));
   return { tfr, areas: areas.sort((a, b) => a.proximity.distanceNm - b.proximity.distanceNm) };
@@ -66,6 +68,15 @@ function decode(snapshot: AirportSnapshot): AirportBriefing {
   const [otherMetar] = metar.substitutes ?? [];
   const [otherTaf] = taf.substitutes ?? [];
   const otherForecast = !ownTaf && otherTaf && tafFromRecords(otherTaf.report, takenAt);
+  const notams = digest(
+    notam.data.map((record) => notamFromRecord(record, takenAt)),
+    takenAt
+  );
+  const listed = tfr.data.map(tfrFromRecord);
+  // A TFR can reach the NOTAMs before it reaches the FAA's list.
+  const unlisted = tfrsAmong(notams).filter(
+    ({ id }) => !id || !listed.some((one) => one.id === id)
+  );
 
   return {
     airport,
@@ -82,12 +93,9 @@ function decode(snapshot: AirportSnapshot): AirportBriefing {
     taf: ownTaf,
     issuesTaf: ownTaf !== undefined || !taf.notIssued?.length,
     nearestTaf: otherForecast ? { ...otherTaf, report: otherForecast } : undefined,
-    notams: digest(
-      notam.data.map((record) => notamFromRecord(record, takenAt)),
-      takenAt
-    ),
-    tfrs: tfr.data
-      .map((record) => locate(tfrFromRecord(record), airport))
+    notams,
+    tfrs: [...listed, ...tfrsNear(unlisted, [airport], LISTED_TFR_NM)]
+      .map((one) => locate(one, airport))
       .sort((a, b) => remoteness(a) - remoteness(b)),
   };
 }

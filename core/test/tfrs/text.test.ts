@@ -136,7 +136,7 @@ describe('times', () => {
       ['08T00:00/08T01:00'],
     ]);
     expect(describeTimes(areas[0], wording, NOW)).toBe(
-      'In effect until 14:00Z (07:00 local), and again later'
+      'In effect until 14:00Z (07:00 local), and again at times until 7 Jan 11:00Z (7 Jan 04:00 local)'
     );
   });
 

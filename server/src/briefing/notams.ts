@@ -1,11 +1,12 @@
 import { isUnderFaa, type Airport } from '@preflight/core/airports';
 import type { NotamReply } from '@preflight/core/api';
-import { decodeNotam, digest, notamToRecord, type Notam } from '@preflight/core/notams';
-import type { Instant } from '@preflight/core/time';
+import { digest, notamToRecord, type Notam } from '@preflight/core/notams';
 import { LRUCache } from 'lru-cache';
 import type { Clock } from '../context';
 import type { Sources } from '../sources';
-import { isOver, noticesAt, type Notice } from '../sources/notams/notices';
+import { isOver, noticesAt } from '../sources/notams/notices';
+import { centreNoticesOver } from './centres';
+import { decodeNotice } from './decodeNotice';
 import { findAirport } from './places';
 import { statusOf } from './status';
 
@@ -16,13 +17,6 @@ function codesOf(airport: Airport): (string | undefined)[] {
   const { id, icao, faa } = airport;
   if (isUnderFaa(airport)) return [id, icao, faa, faa && !icao ? `K${faa}` : undefined];
   return [icao, airport.country === 'CA' && /^C\w{3}$/.test(id) ? id : undefined];
-}
-
-export function decodeNotice(key: string, notice: Notice, now: Instant): Notam {
-  const { text, number, cancels, start, end, estimated, schedule } = notice;
-  const known = { start, end, estimated, schedule };
-  const one = decodeNotam(text, now, { ...known, id: number, location: key.split(' ')[0] });
-  return cancels ? { ...one, cancellation: true } : one;
 }
 
 export function notamReplies({ mirrors: { notam } }: Sources, clock: Clock) {
@@ -45,6 +39,8 @@ export function notamReplies({ mirrors: { notam } }: Sources, clock: Clock) {
       })
   );
 
+  const overField = centreNoticesOver(notam.entries, clock);
+
   const unreadAt = (key: string) =>
     notam.entries.json(key).includes('"unread":true')
       ? notam.entries.get(key).filter(({ unread }) => unread)
@@ -53,16 +49,19 @@ export function notamReplies({ mirrors: { notam } }: Sources, clock: Clock) {
   return (id: string): NotamReply => {
     const airport = findAirport(id);
     const keys = new Set(codesOf(airport).flatMap((code) => keysByCode().get(code) ?? []));
-    const notams = digest(
-      [...keys].flatMap((key) => decoded().memo(key)),
-      clock()
-    );
+    const own = [...keys].flatMap((key) => decoded().memo(key));
+    const centresRead = isUnderFaa(airport);
+    const notams = digest(centresRead ? [...own, ...overField(airport)] : own, clock());
     const hasUnread = [...keys].some((key) => unreadAt(key).some((one) => !isOver(one, clock())));
     const gap = hasUnread
       ? `A NOTAM for ${airport.id} could not be read. Look it up with the FAA.`
       : notams.length === 0 && !isUnderFaa(airport)
         ? `The FAA holds no NOTAMs for ${airport.id}, but it does not receive all those from outside the U.S. Check with the country's own service.`
         : undefined;
-    return { data: notams.map(notamToRecord), status: statusOf('notam', notam.status(), gap) };
+    return {
+      data: notams.map(notamToRecord),
+      status: statusOf('notam', notam.status(), gap),
+      centresRead,
+    };
   };
 }

@@ -140,7 +140,8 @@ const RULES: [RegExp, string | Replacer][] = [
     (_, kind, codes) =>
       `${kind === 'RWYCC' ? 'runway condition' : kind} codes ${codes} (6 is dry, 1 is poor, 0 is closed),`,
   ],
-  [/\bNR\/NR\/NR\b/g, 'not reported'],
+  // A number follows NR where it means "number".
+  [/\bNR\/NR\/NR\b|(?<=\/)NR\b|\bNR(?=[/,)]|\.?$| \(|\. [A-Z]{3})/g, 'not reported'],
   [/\b(EXC|TAX|XNG) (?=\d+ ?(?:MIN|HR) (?:PPR|PN)\b)/g, '$1 WITH '],
   [
     /\b(\d+) ?(MIN|HR) (PPR|PN)\b(?: (\d[\d./-]{3,40}\d))?/g,

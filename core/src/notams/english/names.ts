@@ -84,6 +84,10 @@ const RULES: Rule[] = [
           : `${trailingName(`${run}${town} `).trimEnd()}, ${protect(state)}`
   ),
   rule(
+    String.raw`(?<=\b(?:VORTAC|VOR|DME|TACAN|NDB|INT|FIX|WP), ?)(?!OR\b)(?:${US_STATES})\b`,
+    protect
+  ),
+  rule(
     String.raw`${WORD_RUN}(?=\([A-Z]{3}\) (?:VOR|NDB|TACAN)|/[A-Z]{3}/|(?:MOA|APP (?:OPN|CLSD|FOR)|ARTCC|TRACON|FIR|TMA|AFB|AAF|TRANSITION|REMOTE COM|${COUNT} (?:RNAV |\(RNAV\) )?(?:DEPARTURE|ARRIVAL))\b)`,
     trailingName
   ),

@@ -34,6 +34,18 @@ const threeHourly = note({
   },
 });
 
+/** New Zealand's "QNH MNM 1008 MAX 1017". */
+const pressureRange = note({
+  kind: 'pressureRange',
+  topic: 'pressure',
+  label: 'Altimeter',
+  starts: 'Q',
+  pattern: /QNH:? MNM (\d{3,4}) MAX (\d{3,4})/,
+  wholeReport: true,
+  describe: ([, ...range], { units }) =>
+    `from ${range.map((hpa) => formatPressure(Number(hpa) / HPA_PER_INHG, units)).join(' to ')}`,
+});
+
 const ELEMENTS: Record<string, string> = {
   CLD: 'cloud',
   VIS: 'visibility',
@@ -134,6 +146,7 @@ const conditionsOfUse = phrases(
 export const CLOSING_NOTES = [
   temperature,
   threeHourly,
+  pressureRange,
   amendmentLimits,
   lastForecast,
   sensorWatch,

@@ -149,7 +149,37 @@ export const timedTurbulence = note({
     ]),
 });
 
+const WIND_CHANGE = `(BECMG|TEMPO) ${DAY_HOURS}|FM${DD}${HH}${MM}`;
+const ONLY_WIND = '(?= (?:BECMG|TEMPO|FM\\d|PROB|QNH|RMK|T[XN])|$)';
+
+/** New Zealand's "2000FT WIND 34020KT BECMG 0612/0614 35045KT". Its changes are not the surface's. */
+export const windAloft = note({
+  kind: 'windAloft',
+  topic: 'wind',
+  label: 'Wind aloft',
+  starts: '2',
+  pattern: `2000 ?FT WIND:? ${PLAIN_WIND}((?: (?:${WIND_CHANGE}) ${PLAIN_WIND}${ONLY_WIND}){0,8})`,
+  wholeReport: true,
+  describe: (parts, wording) => {
+    const said = (wind: Parts) => windText(plainWind(wind, NO_TEXT), wording.units);
+    const changes = [
+      ...(parts[5] ?? '').matchAll(new RegExp(`(?:${WIND_CHANGE}) ${PLAIN_WIND}`, 'g')),
+    ];
+    const later = changes.map(([, word, ...rest]) => {
+      const [day, hour, minute, ...wind] = rest.slice(4);
+      if (!word) return `${said(wind)} from ${dayTimeText(wording, day, hour, minute)}`;
+      const manner = word === 'BECMG' ? 'becoming' : 'temporarily';
+      return `${manner} ${said(wind)}${whenText(rest.slice(0, 4), wording)}`;
+    });
+    return listed(
+      [`at ${formatHeight(2000, wording.units)}, ${said(parts.slice(1))}`, ...later],
+      '; '
+    );
+  },
+});
+
 export const PERIOD_NOTES = [
+  windAloft,
   mountainStorms,
   lowestAltimeter,
   icing,

@@ -23,12 +23,6 @@ const trendStart = (starts: string, pattern: RegExp) =>
 
 const trend = trendStart('TBIP', /(?:PROB([34]0))?(?: ?(TEMPO|BECMG|INTER))?/);
 
-/** Some military stations put the trend after RMK. There it must be followed by weather. */
-export const trendInRemarks = trendStart(
-  'TB',
-  /()(TEMPO|BECMG)(?= (?:\d{4}|VRB\d|(?:FEW|SCT|BKN|OVC)\d|CAVOK|[-+]?(?:TS|SH)))/
-);
-
 /** A trend's own times count only within hours of the observation. */
 function trendTime(draft: MetarDraft, hour: string | undefined, minute: string | undefined) {
   const time = clockNear(draft.at, hour, minute);
@@ -70,6 +64,14 @@ export const unmarkedTrend = group<MetarDraft>('0123V', PLAIN_WIND, (parts, draf
   openTrend(draft, 'BECMG', span).stated.wind = plainWind(parts.slice(1), span);
   return true;
 });
+
+const WEATHER_NEXT = String.raw`(?= (?:(?:FM|TL|AT)?\d{4}|VRB\d|(?:FEW|SCT|BKN|OVC|VV)\d|CAVOK|[-+]?(?:TS|SH|FZ)))`;
+
+/** Military and Australian stations put the trend after RMK. There weather must follow it. */
+export const TRENDS_IN_REMARKS = [
+  trendStart('TBIP', new RegExp(`(?:PROB([34]0) )?(TEMPO|BECMG|INTER)${WEATHER_NEXT}`)),
+  group<MetarDraft>('F', `(FM) ?${HH}${MM}Z?${WEATHER_NEXT}`, trendLimit.read),
+];
 
 export const noChange = phrases(
   { kind: 'noChange', topic: 'trend', label: 'Next two hours', wholeReport: true },

@@ -54,10 +54,13 @@ export const periodTitle = (period: ForecastPeriod, wording: Wording, now: Insta
   withLocal(periodHeading(period, wording, now));
 
 function skySummary(sky: Sky, { units }: Wording): string {
-  const storm = sky.layers.find(({ cloudType }) => cloudType === 'CB');
-  const base = storm?.baseFt === undefined ? '' : ` at ${formatHeight(storm.baseFt, units)}`;
+  const heaped = (type: 'CB' | 'TCU', name: string) => {
+    const layer = sky.layers.find(({ cloudType }) => cloudType === type);
+    const base = layer?.baseFt === undefined ? '' : ` at ${formatHeight(layer.baseFt, units)}`;
+    return layer && `${name}${base}`;
+  };
   const ceiling = sky.ceiling === 'none' ? 'no ceiling' : `ceiling ${ceilingText(sky, units)}`;
-  return listed([ceiling, storm && `cumulonimbus${base}`]);
+  return listed([ceiling, heaped('CB', 'cumulonimbus'), heaped('TCU', 'towering cumulus')]);
 }
 
 /** One line, of only the elements that are there. */

@@ -1,4 +1,5 @@
 import { WEATHER_CODES } from '../groups/weather';
+import { codedWeather, SPELLED_WEATHER } from './spelledWeather';
 
 type Rewrite = string | ((typo: string, ...parts: string[]) => string);
 
@@ -19,6 +20,10 @@ const TYPOS: [slip: string, rewrite: Rewrite][] = [
   [`(\\d{4}|P?\\d\\d?SM)(${WEATHER}|${COVER}\\d{3}(?:CB|TCU)?)`, '$1 $2'],
   [`(${COVER}\\d{3}(?:CB|TCU)?)((?:${COVER}|FM|BECMG|TEMPO|PROB|T[XN])\\S{0,12})`, '$1 $2'],
   [`(${WEATHER})(${COVER}\\d{3}(?:CB|TCU)?)`, '$1 $2'],
+  [
+    `${WEATHER}(?:[-+](?:VC)?(?:${WEATHER_CODES}){1,4}){1,3}`,
+    (typo) => typo.replace(/\b[-+]/g, ' $&'),
+  ],
   [`(${CHANGE} ${DAY_HOURS})(${WEATHER}|${WIND}KT)`, '$1 $2'],
   [`(${COVER}\\d{3})(M?\\d\\d/M?\\d\\d)`, '$1 $2'],
   ['(M?\\d\\d/M?\\d\\d)([QA]\\d{4})', '$1 $2'],
@@ -37,6 +42,11 @@ const TYPOS: [slip: string, rewrite: Rewrite][] = [
   ['FM \\d{6}|PROB [34]0|PROB[34] 0|[QA] \\d{4}|T[XN] ?M?\\d\\d ?/ ?\\d{4}Z', withoutSpaces],
   ['B ?E ?C ?M ?G|T ?E ?M ?P ?O|(?:B ?K ?N|O ?V ?C)\\d{3}(?:CB|TCU)?', withoutSpaces],
   [`(${CHANGE}) ?(\\d) ?(\\d) ?(\\d) ?(\\d) ?[-/] ?(\\d{4})Z?`, '$1 $2$3$4$5/$6'],
+
+  // Spelled out.
+  [SPELLED_WEATHER, codedWeather],
+  ['NO SIG(?:NIFICANT)? (?:WX|WEATHER)', 'NSW'],
+  ['NO SIG(?:NIFICANT)? (?:CLD|CLOUD)', 'NSC'],
 
   // Wrong letters.
   [
@@ -57,7 +67,6 @@ const TYPOS: [slip: string, rewrite: Rewrite][] = [
   ['(FM\\d{6})Z', '$1'],
   ['(\\S{1,5}SM)SM', '$1'],
   ['Q[NH]?(\\d{4})INS|QNH(\\d{4})[A-Z]NS', 'QNH$1$2INS'],
-  ['HAZE', 'HZ'],
   ['CC?AA?VV? ?OO?KK?', 'CAVOK'],
 
   // Written another way.

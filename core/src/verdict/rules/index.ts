@@ -4,6 +4,7 @@ import type { Rule } from '../types';
 import { alternateNeeded } from './alternate';
 import { colourStateReasons } from './colourStates';
 import { densityAltitude } from './densityAltitude';
+import { gpsInterference } from './gpsInterference';
 import { hazardReasons } from './hazards';
 import { implausibleMinimums } from './implausibleMinimums';
 import { limitReasons } from './limits';
@@ -38,6 +39,7 @@ export const RULES: Rule[] = [
   warningSigns,
   mistAround,
   otherUnreadGroups,
+  gpsInterference,
   nightNotes,
   noTafIssued,
   alternateNeeded,
