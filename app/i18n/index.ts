@@ -17,6 +17,7 @@ import logbook from './en/logbook.json';
 import planning from './en/planning.json';
 import settings from './en/settings.json';
 import setup from './en/setup.json';
+import notices from './en/notices.json';
 import timeline from './en/timeline.json';
 
 const en = {
@@ -37,6 +38,7 @@ const en = {
   planning,
   settings,
   setup,
+  notices,
   timeline,
 };
 

@@ -52,7 +52,7 @@ export function decodeNotam(raw: string, now: Instant, known: KnownFields = {}):
     undated: start === undefined || undefined,
     datesUnread:
       effectiveTo !== end ||
-      (fields.datesUnread && (start === undefined || (end === undefined && known.end !== null))) ||
+      (fields.datesUnread && (start === undefined || end === undefined)) ||
       undefined,
     schedule: scheduleOf(known.schedule, fields.scheduleText, validity),
     cancellation,

@@ -17,4 +17,4 @@ export { readSchedule } from './schedule/read';
 export { mergeSpans, scheduleSpans } from './schedule/spans';
 export { looksLikeNotam, splitNotams } from './split';
 export { readTimestamp } from './timestamp';
-export { activeSpans, notamStatus } from './status';
+export { activeSpans, notamStatus, standingOf, type Standing } from './status';

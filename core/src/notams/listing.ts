@@ -1,6 +1,7 @@
 // What briefing sites put around a notice, and how they print its number and its period.
 import type { Instant } from '../time';
 import { PRINTED_DAY, PRINTED_TIME, readPrintedPeriod } from './printedPeriod';
+import { textBefore } from './regex';
 import type { NotamFields } from './types';
 
 /** The FAA's "01/010 (A0101/27) - " or "M0203/27 - ". */
@@ -80,7 +81,11 @@ export function withoutPrintedPeriod(
   now: Instant
 ): { line: string; fields: Partial<NotamFields> } {
   const own = ownPeriod(line);
-  if (!own) return { line, fields: PRINTED_DAY.test(line) ? { datesUnread: true } : {} };
+  if (!own)
+    return {
+      line,
+      fields: PRINTED_DAY.test(textBefore(line, MESSAGE_ITEM)) ? { datesUnread: true } : {},
+    };
   const [, opener, from = '', to, estimated] = own.found;
   const year = /^[A-Z]\d+\/(\d\d)$/.exec(id)?.[1];
   const hints = { dayFirst: opener === 'DU', issueYear: year ? 2000 + Number(year) : undefined };

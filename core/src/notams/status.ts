@@ -28,7 +28,7 @@ export function activeSpans(notam: Notam, span: TimeSpan, place?: Point): TimeSp
 function uncertaintyOf(notam: Notam, at: Instant, place?: Point): string | undefined {
   const { schedule, effectiveTo = Infinity, refused } = notam;
   if (refused ?? schedule?.problem) return refused ?? schedule?.problem;
-  if (notam.datesUnread) return 'Its dates could not be read.';
+  if (notam.datesUnread && notam.undated) return 'Its dates could not be read.';
   if (schedule && usesSunTimes(schedule) && !placeOf(notam, place)) {
     return 'Its hours follow sunrise and sunset, and the place is not known.';
   }
@@ -58,4 +58,13 @@ export function notamStatus(notam: Notam, at: Instant, place?: Point): NotamStat
   const until = Number.isFinite(end) ? end : undefined;
   if (active.from > at) return { state: 'upcoming', from: active.from, until };
   return reason ? { state: 'possiblyInForce', reason } : { state: 'inForce', until };
+}
+
+export type Standing = 'inForce' | 'upcoming';
+
+/** For counting and filtering. A notice that may be in force counts as in force. */
+export function standingOf(notam: Notam, at: Instant, place?: Point): Standing | undefined {
+  const { state } = notamStatus(notam, at, place);
+  if (state === 'possiblyInForce') return 'inForce';
+  return state === 'inForce' || state === 'upcoming' ? state : undefined;
 }

@@ -14,6 +14,8 @@ const BAN_OF =
 const BARS_PILOTS =
   /\bONLY (?:RELIEF|PARTICIPATING) (?:ACFT|AIRCRAFT)\b|\bNO (?:PILOTS?|PERSON) MAY OPERATE AN (?:ACFT|AIRCRAFT)\b|\b91\.1(?:3[78]|4[13])\b/;
 const TITLED_FOR_DRONES = /^.{0,200}INSTRUCTIONS (?:\(SSI\) )?FOR (?:UNMANNED|UAS)\b/;
+/** How the FAA's web page opens its rules. */
+const PAGE_BARS_DRONES = /^.{0,60}\bNO UAS OPERATIONS ARE AUTHORIZED\b/;
 const MAX_SUBJECT_LENGTH = 200;
 
 const DC_RULES = /\b93\.33[579]\b|\bRESTRICTED TO AN INDICATED AIRSPEED\b/;
@@ -30,7 +32,7 @@ function namesOnlyDrones(subject: string): boolean {
 
 /** Only when every ban is addressed to drones alone. A notice that does not say bars everyone. */
 function barsOnlyDrones(body: string, drawn: boolean): boolean {
-  if (!drawn && TITLED_FOR_DRONES.test(body)) return true;
+  if (PAGE_BARS_DRONES.test(body) || (!drawn && TITLED_FOR_DRONES.test(body))) return true;
   const before = (index: number) => body.slice(Math.max(0, index - MAX_SUBJECT_LENGTH), index);
   const subjects = [
     ...[...body.matchAll(BAN)].map(({ index }) =>

@@ -101,7 +101,12 @@ function decodeXml(xml: string, now: Instant): Tfr | TfrDecodeError {
 
 function decodeWebPage(copied: string): Tfr {
   const page = readWebPage(copied);
-  const tfr = assemble({ ...page, location: '', body: page.areaText, cancellation: false });
+  const tfr = assemble({
+    ...page,
+    location: '',
+    body: page.areaText || page.rules,
+    cancellation: false,
+  });
   return {
     ...tfr,
     name: page.name ? page.name.replace(/\b[A-Z][A-Z ']{3,}/g, inTitleCase) : tfr.name,

@@ -22,7 +22,7 @@ function placeText(point: Point, { text }: Tfr): string {
   if (!navaid) return position;
   return Number(miles) === 0
     ? `${position}, at ${navaid}`
-    : `${position}, ${formatDistance(Number(miles))} from ${navaid} on its ${radial}° radial`;
+    : `${position}, ${Number(miles)} nm from ${navaid} on its ${radial}° radial`;
 }
 
 /** An area's size and place: "30 nm radius of 39°45′N 105°15′W". */

@@ -2,8 +2,9 @@ import { advisoryTitle } from '@preflight/core/advisories';
 import type { PastedItem } from '@preflight/core/pasted';
 import { flightCategory } from '@preflight/core/reports';
 import { tfrTitle } from '@preflight/core/tfrs';
-import type { Instant } from '@preflight/core/time';
+import { formatAge, type Instant } from '@preflight/core/time';
 import type { Wording } from '@preflight/core/units';
+import { isStale } from '@preflight/core/verdict';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@components/common/Badge';
@@ -28,22 +29,39 @@ const LONGEST_ECHO = 500;
 
 /** One pasted report or notice, decoded as a briefing would show it. */
 export const PastedPanel = memo(({ item, wording, now }: Props) => {
-  const { t } = useTranslation('briefing');
+  const { t } = useTranslation(['briefing', 'notices']);
   const report = item.kind === 'metar' ? item.metar : item.kind === 'taf' ? item.taf : undefined;
   const name = 'report' in item ? advisoryTitle(item.report) : item.kind.toUpperCase();
   const title = item.kind === 'unread' ? t('decode.unread') : name;
+  const stale = item.kind === 'metar' && isStale(item.metar, now) ? item.metar : undefined;
+  const endsAt = (item.kind === 'taf' ? item.taf.validity?.to : undefined) ?? Infinity;
   return (
     <Panel
       testID={`pasted-${item.kind}`}
       title={`${report?.station ?? ''} ${title}`.trim()}
       aside={
         <Row>
-          {item.kind === 'metar' && (
+          {stale && <Badge tone="grey" label={t('stale')} />}
+          {endsAt <= now && <Badge tone="grey" label={t('notices:ended')} />}
+          {item.kind === 'metar' && !stale && (
             <CategoryBadge category={flightCategory(item.metar.conditions).category} />
           )}
           <Badge quiet tone="notice" label={t('decode.pasted')} />
         </Row>
       }>
+      {stale && (
+        <Strip
+          tone="amber"
+          text={
+            stale.observedAt === undefined
+              ? t('notices:undatedMetar')
+              : t('notices:staleMetar', { age: formatAge(stale.observedAt, now) })
+          }
+        />
+      )}
+      {endsAt <= now && (
+        <Strip tone="amber" text={t('notices:endedTaf', { age: formatAge(endsAt, now) })} />
+      )}
       {report && <ReportDetails report={report} wording={wording} now={now} />}
       {'report' in item && <AdvisoryDetails report={item.report} wording={wording} now={now} />}
       {item.kind === 'notam' && <NotamDetails notam={item.notam} wording={wording} now={now} />}

@@ -12,12 +12,7 @@ export function useBriefingView(result: AirportResult, saved: boolean) {
   const { t } = useTranslation('briefing');
   const { now } = result.request;
   const at = result.verdict.window.from;
-  const { open: openEvidence, sheet } = useEvidence(
-    result.wording,
-    now,
-    result.briefing.airport,
-    at
-  );
+  const { open: openEvidence, sheet } = useEvidence(result.wording, now, result);
   const view = useMemo(
     () => ({
       ...result,

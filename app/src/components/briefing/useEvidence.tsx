@@ -1,5 +1,5 @@
 import { advisoryTitle } from '@preflight/core/advisories';
-import type { Point } from '@preflight/core/geo';
+import { newerReport, type BriefingResult } from '@preflight/core/briefing';
 import { tfrTitle } from '@preflight/core/tfrs';
 import type { Instant } from '@preflight/core/time';
 import type { Wording } from '@preflight/core/units';
@@ -7,6 +7,7 @@ import type { Evidence } from '@preflight/core/verdict';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '@components/common/Sheet';
+import { Strip } from '@components/common/Strip';
 import { NotamDetails } from './notices/NotamDetails';
 import { TfrDetails } from './notices/TfrDetails';
 import { AdvisoryDetails } from './reports/AdvisoryDetails';
@@ -21,14 +22,22 @@ interface Opened {
 
 export type OpenEvidence = (evidence: Evidence, claim?: string) => void;
 
-/** A sheet that traces a statement back to its raw text. Render `sheet`, and call `open`. */
-export function useEvidence(wording: Wording, now: Instant, place?: Point, at = now) {
-  const { t } = useTranslation('briefing');
+/**
+ * A sheet that traces a statement back to its raw text. Render `sheet`, and call `open`.
+ * Given the result, an open report gives way to the one that replaces it.
+ */
+export function useEvidence(wording: Wording, now: Instant, result?: BriefingResult) {
+  const { t } = useTranslation(['briefing', 'notices']);
   const [opened, setOpened] = useState<Opened>();
   const open: OpenEvidence = useCallback((evidence, claim) => setOpened({ evidence, claim }), []);
   if (!opened) return { open, sheet: null };
 
-  const { evidence, claim } = opened;
+  const newer =
+    result && opened.evidence.kind === 'report' && newerReport(result, opened.evidence.report);
+  const { evidence, claim }: Opened = newer
+    ? { evidence: { kind: 'report', report: newer } }
+    : opened;
+  const atAirport = result?.kind === 'AIRPORT' ? result : undefined;
   const title =
     evidence.kind === 'report'
       ? `${evidence.report.station ?? ''} ${evidence.report.kind.toUpperCase()}`.trim()
@@ -39,6 +48,7 @@ export function useEvidence(wording: Wording, now: Instant, place?: Point, at = 
           : t('notams.sheet');
   const sheet = (
     <Sheet title={title} onClose={() => setOpened(undefined)}>
+      {newer && <Strip tone="notice" text={t('notices:newerReport')} />}
       {!!claim && <Sentence weight="medium">{claim}</Sentence>}
       {evidence.kind === 'report' && (
         <ReportDetails report={evidence.report} span={evidence.span} wording={wording} now={now} />
@@ -54,8 +64,8 @@ export function useEvidence(wording: Wording, now: Instant, place?: Point, at = 
             notam={notam}
             wording={wording}
             now={now}
-            at={at}
-            place={place}
+            at={atAirport?.verdict.window.from}
+            place={atAirport?.briefing.airport}
           />
         ))}
     </Sheet>

@@ -17,7 +17,7 @@ const SHOWN_AT_FIRST = 6;
 export const RouteStations = memo(({ result }: { result: RouteResult }) => {
   const { briefing, wording, request, snapshot } = result;
   const { t } = useTranslation(['planning', 'briefing']);
-  const { open, sheet } = useEvidence(wording, request.now);
+  const { open, sheet } = useEvidence(wording, request.now, result);
   const rows = briefing.stations.map((station, index) => {
     const { title, where, weather, origin, report, span } = describeStation(
       station,

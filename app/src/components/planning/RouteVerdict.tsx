@@ -16,7 +16,7 @@ export const RouteVerdict = ({ result, live }: { result: RouteResult; live: bool
   const { snapshot, briefing, wording } = result;
   const { now } = result.request;
   const { t } = useTranslation(['planning', 'briefing']);
-  const { open, sheet } = useEvidence(wording, now);
+  const { open, sheet } = useEvidence(wording, now, result);
   const { verdict, navLog, departure } = briefing;
   const caption = t('plan', {
     // A saved briefing names its time, as "now" would mislead there.

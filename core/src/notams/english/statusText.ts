@@ -20,6 +20,7 @@ export function statusText(
       ? `until ${time(at)}${notam.estimatedEnd && at === notam.effectiveTo ? ', estimated' : ''}`
       : 'until further notice';
   const until = (at?: Instant) => {
+    if (at === undefined && notam.datesUnread) return 'until a time that could not be read';
     if (at === undefined) return notam.undated ? 'with no times given' : 'until further notice';
     const { schedule, effectiveTo = Infinity } = notam;
     const rest = { from: at, to: Math.min(effectiveTo, at + SCHEDULE_HORIZON) };
@@ -30,7 +31,6 @@ export function statusText(
     case 'inForce':
       return `In force ${judgedAt > now ? 'then' : 'now'}, ${until(status.until)}`;
     case 'upcoming':
-      if (notam.datesUnread) return `From ${time(status.from)}. Its end could not be read.`;
       return notam.schedule?.problem
         ? `Possibly in force from ${time(status.from)}. ${notam.schedule.problem}`
         : `From ${time(status.from)} ${until(status.until)}`;

@@ -1,6 +1,6 @@
 // A TFR as copied from its page at tfr.faa.gov, put into the words of its notice.
 import { PRINTED_TIME, readPrintedTime } from '../../notams';
-import { DAY, type Instant } from '../../time';
+import type { Instant } from '../../time';
 
 const OPENING = /NOTAM\s+Number\s*:\s*FDC\s+(\d\/\d{4})/i;
 const LABELS =
@@ -33,7 +33,7 @@ const stampOf = (at?: Instant) =>
   at === undefined ? undefined : new Date(at).toISOString().replace(/\D/g, '').slice(2, 12);
 const stampIn = (printed?: string) => stampOf(printed ? readPrintedTime(printed) : undefined);
 
-/** With daily hours the page gives days alone, and the last day's hours may run into the next. */
+/** With daily hours the page gives the first and last days alone. */
 function timeIn(field = '', dayClock: string): Instant | undefined {
   const day = /^[A-Z]+ \d\d?, \d{4}/.exec(field)?.[0];
   return day ? readPrintedTime(`${day} ${/ AT (\d{4})/.exec(field)?.[1] ?? dayClock}`) : undefined;
@@ -58,6 +58,9 @@ function noticeWords(block: string, validity: string): string {
     )
     .replace(/REGION BOUNDED BY:(?: LATITUDE:| LONGITUDE:| FRD:)*/g, 'AREA DEFINED AS')
     .replace(/(?<=[EW]) [A-Z]{3}\d{6}(?:\.\d)?/g, '')
+    .replace(/FL ?\((\d+)\)/g, 'FL$1')
+    // A ceiling of 0 is one that the page does not know.
+    .replace(/UP TO AND INCLUDING 0 FEET/g, '')
     .replace(/ALTITUDE: FROM (?:THE|AND INCLUDING)/g, '')
     .replace(/:/g, '');
   return [figures, ...periods, ...hours.map((daily) => `${validity} ${daily}`)].join('. ');
@@ -73,8 +76,7 @@ export function readWebPage(copied: string): WebPage {
   const beginning = field('BEGINNING DATE AND TIME')?.toUpperCase();
   const [, opens = '0000', closes = '2400'] = /UTC (\d{4})-(\d{4})/.exec(beginning ?? '') ?? [];
   const start = timeIn(beginning, opens);
-  const lastClose = timeIn(field('ENDING DATE AND TIME')?.toUpperCase(), closes);
-  const end = lastClose && lastClose + (closes < opens ? DAY : 0);
+  const end = timeIn(field('ENDING DATE AND TIME')?.toUpperCase(), closes);
   const validity = `${stampOf(start) ?? 'IMMEDIATELY'} UNTIL ${stampOf(end) ?? 'FURTHER NOTICE'}`;
 
   const areasAt = Math.max(0, text.indexOf('AIRSPACE DEFINITION'));

@@ -1,76 +1,42 @@
-import { digest, groupByType, headline, type Notam, type NotamType } from '@preflight/core/notams';
+import { headline, type NotamType } from '@preflight/core/notams';
 import { withPilotUnits } from '@preflight/core/units';
 import { NOTAM_TYPE_NAMES } from '@preflight/core/verdict';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { memo, useCallback, useContext, useMemo, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { themedStyles } from '@assets/theme';
 import { radius, space } from '@assets/tokens';
 import { Badge } from '@components/common/Badge';
 import { Glyph } from '@components/common/Glyph';
-import { Row } from '@components/common/Layout';
+import { Column, Row } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
+import { Pills } from '@components/common/Pills';
 import { Tap } from '@components/common/Tap';
 import { Note, Txt } from '@components/common/Txt';
 import { Entry } from '../Entry';
 import { NothingListed } from '../NothingListed';
 import { Sentence } from '../Sentence';
 import type { BriefingView } from '../useBriefingView';
-import { NewNotams } from '../useChanges';
 import { NotamStanding } from './NotamStanding';
-
-const OPEN_AT_FIRST: NotamType[] = ['CLOSURE', 'RESTRICTION'];
-
-/** The digest is cut into rows, so that the briefing's list draws only those in view. */
-export type DigestRow = { key: string; last?: boolean } & (
-  | { kind: 'title'; count: number }
-  | { kind: 'group'; type: NotamType; count: number; open: boolean }
-  | { kind: 'notam'; notam: Notam; isNew: boolean }
-);
-
-export function useDigestRows({ briefing, at }: BriefingView) {
-  const [openTypes, setOpenTypes] = useState(OPEN_AT_FIRST);
-  const toggle = useCallback(
-    (type: NotamType) =>
-      setOpenTypes((types) =>
-        types.includes(type) ? types.filter((one) => one !== type) : [...types, type]
-      ),
-    []
-  );
-  const notams = useMemo(() => digest(briefing.notams, at), [briefing, at]);
-  const newIds = useContext(NewNotams);
-  const rows = useMemo(() => {
-    const all: DigestRow[] = [{ key: 'title', kind: 'title', count: notams.length }];
-    for (const { type, notams: members } of groupByType(notams)) {
-      const open = openTypes.includes(type);
-      all.push({ key: type, kind: 'group', type, count: members.length, open });
-      members.forEach((notam, index) => {
-        // A new notice shows though its group is folded.
-        const isNew = newIds.includes(notam.id);
-        if (open || isNew) all.push({ key: `${type} ${index}`, kind: 'notam', notam, isNew });
-      });
-    }
-    all[all.length - 1]!.last = true;
-    return all;
-  }, [notams, openTypes, newIds]);
-  return { rows, toggle };
-}
+import { FILTERS, type DigestFilter, type DigestRow } from './useDigestRows';
 
 interface Props {
   row: DigestRow;
   view: BriefingView;
   onToggle: (type: NotamType) => void;
+  onFilter: (filter: DigestFilter) => void;
 }
 
-export const DigestRowView = memo(({ row, view, onToggle }: Props) => {
-  const { t } = useTranslation('briefing');
+export const DigestRowView = memo(({ row, view, onToggle, onFilter }: Props) => {
+  const { t } = useTranslation(['briefing', 'notices']);
   const styles = useStyles();
   const { briefing, wording, at, openEvidence } = view;
 
   if (row.kind === 'title') {
-    const count = row.count > 0 && <Note>{row.count}</Note>;
+    const { counts, filter } = row;
+    const count = counts.all > 0 && <Note>{counts.all}</Note>;
     return (
       <Panel
         flush
@@ -78,7 +44,18 @@ export const DigestRowView = memo(({ row, view, onToggle }: Props) => {
         aside={count}
         style={!row.last && styles.top}
         testID="notams">
-        {row.last && <NothingListed briefing={briefing} source="notam" />}
+        {counts.all === 0 && <NothingListed briefing={briefing} source="notam" />}
+        {counts.upcoming > 0 && (
+          <Column padded>
+            <Pills
+              label={t('notices:show')}
+              choices={FILTERS}
+              value={filter}
+              onChange={onFilter}
+              nameOf={(choice) => t(`notices:filter.${choice}`, { count: counts[choice] })}
+            />
+          </Column>
+        )}
       </Panel>
     );
   }

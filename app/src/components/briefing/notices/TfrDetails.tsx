@@ -1,6 +1,7 @@
 import {
   barredFrom,
   describeBarred,
+  describeExtent,
   describeHeights,
   describeReason,
   describeTimes,
@@ -28,7 +29,7 @@ export const TfrDetails = ({ tfr, wording, now }: Props) => {
   const reason = describeReason(tfr);
   return (
     <Column>
-      <TfrSketch tfr={tfr} tone="red" />
+      <TfrSketch tfr={tfr} tone="red" large />
       {!!reason && <Txt>{reason}</Txt>}
       {tfr.extent === 'undrawn' && <Strip tone="amber" text={t('tfrs.undrawn')} />}
       {tfr.areas.length === 0 && (
@@ -36,7 +37,8 @@ export const TfrDetails = ({ tfr, wording, now }: Props) => {
       )}
       {tfr.areas.map((area, index) => (
         <Column key={index} gap="none" accessible>
-          <Txt weight="medium">{describeHeights(area, wording)}</Txt>
+          <Sentence weight="medium">{describeExtent(area, tfr)}</Sentence>
+          <Txt>{describeHeights(area, wording)}</Txt>
           <Sentence variant="small" ink="secondary">
             {`${describeBarred({ ...tfr, barred: barredFrom(tfr, area) })}. ${describeTimes(area, wording, now)}.`}
           </Sentence>

@@ -1,25 +1,32 @@
 import { cornersOf, toRadians, unwrapLongitude, type Point, type Ring } from '@preflight/core/geo';
 import type { Tfr } from '@preflight/core/tfrs';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import type { ToneName } from '@assets/palettes';
 import { useTheme } from '@assets/theme';
 import { radius } from '@assets/tokens';
+import { Row } from '@components/common/Layout';
+import { Caption } from '@components/common/Txt';
 
-const SIZE = 72;
+const SIZES = { small: 72, large: 168 };
 const MARGIN = 8;
+const NM_PER_DEGREE = 60;
+const SCALE_STEPS_NM = [500, 200, 100, 50, 20, 10, 5, 2, 1, 0.5, 0.2, 0.1];
 
 interface Props {
   tfr: Tfr;
   /** Drawn as a dot. */
   airport?: Point;
   tone: ToneName;
+  /** Large, it has a scale bar. */
+  large?: boolean;
 }
 
 /** A TFR's outline and where the airport lies from it, north up. */
-export const TfrSketch = memo(({ tfr, airport, tone }: Props) => {
+export const TfrSketch = memo(({ tfr, airport, tone, large }: Props) => {
   const { colors, tones } = useTheme();
+  const size = large ? SIZES.large : SIZES.small;
   const corners = tfr.areas.flatMap((area) => cornersOf(area.polygon));
   const [first] = corners;
   if (!first) return null;
@@ -35,10 +42,10 @@ export const TfrSketch = memo(({ tfr, airport, tone }: Props) => {
     return { middle: (low + high) / 2, size: high - low };
   };
   const [across, down] = [extent('x'), extent('y')];
-  const zoom = (SIZE - 2 * MARGIN) / (Math.max(across.size, down.size) || 1);
+  const zoom = (size - 2 * MARGIN) / (Math.max(across.size, down.size) || 1);
   const placed = (point: Point) => {
     const { x, y } = flat(point);
-    return { x: SIZE / 2 + (x - across.middle) * zoom, y: SIZE / 2 + (y - down.middle) * zoom };
+    return { x: size / 2 + (x - across.middle) * zoom, y: size / 2 + (y - down.middle) * zoom };
   };
   const outline = (ring: Ring) =>
     `M${cornersOf(ring)
@@ -46,11 +53,13 @@ export const TfrSketch = memo(({ tfr, airport, tone }: Props) => {
       .map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`)
       .join('L')}Z`;
   const dot = airport && placed(airport);
+  const lengthOf = (nm: number) => (nm / NM_PER_DEGREE) * zoom;
+  const scaleNm = large && SCALE_STEPS_NM.find((nm) => lengthOf(nm) <= size / 2);
 
   return (
     <View aria-hidden>
-      <Svg width={SIZE} height={SIZE}>
-        <Rect width={SIZE} height={SIZE} rx={radius.field} fill={colors.ground} />
+      <Svg width={size} height={size}>
+        <Rect width={size} height={size} rx={radius.field} fill={colors.ground} />
         {tfr.areas.map(({ polygon, holes = [] }, index) => (
           <Path
             key={index}
@@ -73,6 +82,14 @@ export const TfrSketch = memo(({ tfr, airport, tone }: Props) => {
           />
         )}
       </Svg>
+      {!!scaleNm && (
+        <Row>
+          <View style={[styles.scale, { width: lengthOf(scaleNm), borderColor: colors.title }]} />
+          <Caption>{`${scaleNm} nm`}</Caption>
+        </Row>
+      )}
     </View>
   );
 });
+
+const styles = StyleSheet.create({ scale: { height: 6, borderWidth: 1.5, borderTopWidth: 0 } });

@@ -6,8 +6,10 @@ import {
 } from '@preflight/core/reports';
 import type { Instant } from '@preflight/core/time';
 import type { Wording } from '@preflight/core/units';
+import { useTranslation } from 'react-i18next';
 import { themedStyles } from '@assets/theme';
 import { space } from '@assets/tokens';
+import { Badge } from '@components/common/Badge';
 import { CategoryBadge } from '@components/common/CategoryBadge';
 import { Column, Row } from '@components/common/Layout';
 import { Sentence } from '../Sentence';
@@ -21,6 +23,7 @@ interface Props {
 
 /** A period's Zulu times over its local ones, and its category. */
 export const PeriodHeading = ({ taf, period, wording, now }: Props) => {
+  const { t } = useTranslation('notices');
   const styles = useStyles();
   const { zulu, local } = periodHeading(period, wording, now);
   return (
@@ -35,7 +38,11 @@ export const PeriodHeading = ({ taf, period, wording, now }: Props) => {
           </Sentence>
         )}
       </Column>
-      <CategoryBadge category={periodCategory(taf, period).category} />
+      {period.to <= now ? (
+        <Badge quiet tone="grey" label={t('ended')} />
+      ) : (
+        <CategoryBadge category={periodCategory(taf, period).category} />
+      )}
     </Row>
   );
 };

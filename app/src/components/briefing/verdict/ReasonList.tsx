@@ -16,9 +16,7 @@ const SHOWN_AT_FIRST = 4;
 /** Rows for a flush panel. Each opens its report with the group highlighted. */
 export const ReasonList = ({ reasons, result }: { reasons: Reason[]; result: BriefingResult }) => {
   const { t } = useTranslation('briefing');
-  // The airport is for notices whose hours follow the sun.
-  const place = result.kind === 'AIRPORT' ? result.briefing.airport : undefined;
-  const { open, sheet } = useEvidence(result.wording, result.request.now, place);
+  const { open, sheet } = useEvidence(result.wording, result.request.now, result);
   const roomForIcon = useTheme().scale < LARGE_TEXT;
   const rows = reasons.map(({ level, text, origin, evidence }, index) => {
     const { icon, tone } = LEVEL_LOOKS[level];
