@@ -1,4 +1,5 @@
-import { denverMetar, expect, test } from './support';
+import { expect, test } from './support';
+import { denverMetar } from './support/briefing';
 
 test('the verdict leads to the closures in force, and the digest filters them', async ({
   install,
@@ -61,7 +62,7 @@ test('pasted reports that are out of date say so, and a TFR gives its sizes', as
   await expect(phone.id(/^pasted-/)).toContainText([
     /Stale.*does not show the weather now/,
     /Ended.*This forecast ended/,
-    /20 nm.*30 nm radius of 38°00′N 98°00′W.*10 nm radius/,
+    /20\snm.*30\snm radius of 38°00′N 98°00′W.*10\snm radius/,
   ]);
   await expect(phone.id(/^pasted-/).getByText('VFR', { exact: true })).toHaveCount(0);
 });

@@ -45,14 +45,18 @@ export function splitHeadings(piece: string, next = ''): { notice: string; headi
     const named = new RegExp(String.raw`(?:A\) ?|^! ?|/\d{3} )(?:${code}|${code.slice(1)})\b`, 'i');
     return named.test(next.slice(0, 200));
   };
-  const isHeading = (line: string) => isSection(line) || (next !== '' && codeIn(line));
+  // Any four-letter word looks like a code, so something more must say that it is one.
+  const isPlace = (line: string) =>
+    placeNamedBy(line) ??
+    (leadsOn(line) || (codeIn(line) && /^(?:K|\w{4} ?[-/(])/.test(bare(line))));
+  const isHeading = (line: string) => isSection(line) || (next !== '' && isPlace(line));
   let from = lines.length;
   while (from > 0 && isHeading(lines[from - 1]!)) from--;
   const opens = (at: number) =>
     at === 0 ||
     ENDS_NOTICE.test(lines[at - 1]!.trim().slice(-60).toUpperCase()) ||
     RULE.test(lines[at]!.trim()) ||
-    /\bNOTAMS\b/i.test(lines[at]!) ||
+    /\bNOTAM(?:S| INFORMATION)\b/i.test(lines[at]!) ||
     placeNamedBy(lines[at]!) !== undefined ||
     leadsOn(lines[at]!);
   while (from < lines.length && !opens(from)) from++;

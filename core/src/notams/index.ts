@@ -6,7 +6,7 @@ export { closureText } from './english/closureText';
 export { headline } from './english/headline';
 export { plainText, scheduleText } from './english/plainText';
 export { statusText } from './english/statusText';
-export { holdsOnlyHeadings, placeNamedBy } from './headings';
+export { placeNamedBy, splitHeadings } from './headings';
 export { PRINTED_TIME, readPrintedTime } from './printedPeriod';
 export { readNotamFields } from './fields';
 export { withdrawsApproach } from './meaning/outage';

@@ -1,5 +1,5 @@
 import { advisoryKind, opensAdvisory, splitAdvisories } from '../advisories';
-import { holdsOnlyHeadings, looksLikeNotam, placeNamedBy, splitNotams } from '../notams';
+import { looksLikeNotam, placeNamedBy, splitHeadings, splitNotams } from '../notams';
 import { reportKind, splitReports, withoutInvisible } from '../reports';
 import { isTfrNotice } from '../tfrs';
 
@@ -18,6 +18,8 @@ const WHOLE_TFR = new RegExp(
 );
 const REPORT_START =
   /^\s*(?:20\d{10}\s+|[SF][APCT]\s+[\d/]{10} [\d:]{5} ?->\s*)?(?:AUTO\s+)?(?:(?:METAR|SPECI|TAF)\b(?!\s+(?:NOT|U\/S))|[A-Z][A-Z0-9]{2,3}\s+\d{6}Z\b|[A-Z]{4}\s+\d{4}\/\d{4}\s)/i;
+/** Ogimet's notes around its reports. */
+const COMMENT = /^#[# ]/;
 /** An item of an ICAO notice, or a later part of a long one, which opens no notice of its own. */
 const NOTICE_GOES_ON = /^\s*[A-G]\)/i;
 
@@ -50,10 +52,16 @@ function splitText(text: string): Piece[] {
     if (family === run.family) run.lines.push(line);
     else runs.push({ family, lines: [line] });
   }
-  return runs.flatMap(({ family, lines }) => {
-    const raw = lines.join('\n').trim();
-    const isTitle = holdsOnlyHeadings(raw) || lines.every((line) => /^\s*(?:#|$)/.test(line));
-    if (raw === '' || (isTitle && runs.some((run) => run.family && run.lines !== lines))) return [];
+  const texts = runs.map(({ lines }) =>
+    lines
+      .filter((line) => !COMMENT.test(line))
+      .join('\n')
+      .trim()
+  );
+  return runs.flatMap(({ family }, at) => {
+    const next = texts[at + 1];
+    const raw = next ? splitHeadings(texts[at]!, next).notice : texts[at]!;
+    if (raw === '') return [];
     if (family === 'advisories')
       return splitAdvisories(raw).map((one) => ({ kind: advisoryKind(one), raw: one }));
     const isReports = family ? family === 'reports' : reportKind(raw) !== undefined;

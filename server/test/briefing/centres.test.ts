@@ -38,7 +38,8 @@ function verdictWith(id, texts, notam) {
 const served = async (id) => verdictWith(id, [], await stack.get(`/notams?loc=${id}`));
 
 test('GPS interference reaches the airports under its low rings, once', async () => {
-  await file({ ZDV: [GPS], ZAB: [GPS] });
+  const filedFor = (id, number) => [`!GPS 03/${number} ${id} ${GPS} 2703100000-2703120000`];
+  await file({ ZDV: filedFor('ZDV', '011'), ZAB: filedFor('ZAB', '012') });
   expect((await stack.get('/notams?loc=KDEN')).data).toHaveLength(1);
   expect((await stack.get('/notams?loc=KGJT')).data).toEqual([]);
   const { goNoGo, reasons, coverage } = await served('KDEN');

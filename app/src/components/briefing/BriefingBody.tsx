@@ -1,6 +1,6 @@
 import type { AirportResult } from '@preflight/core/briefing';
 import { useCallback, useDeferredValue, useRef, useState } from 'react';
-import { FlatList, RefreshControl, StyleSheet } from 'react-native';
+import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 import { useTheme } from '@assets/theme';
 import { COLUMN_WIDTH, space } from '@assets/tokens';
 import { Column, Row } from '@components/common/Layout';
@@ -8,8 +8,10 @@ import { pageStyles } from '@components/common/Page';
 import { useWide } from '@device/useWide';
 import { AreaPanel } from './area/AreaPanel';
 import { BriefingFooter } from './BriefingFooter';
-import { DigestRowView, useDigestRows, type DigestRow } from './notices/NotamRows';
+import { ClosuresLink } from './notices/ClosuresLink';
+import { DigestRowView } from './notices/NotamRows';
 import { TfrPanel } from './notices/TfrPanel';
+import { useDigestRows, type DigestRow } from './notices/useDigestRows';
 import { ConditionsPanel } from './reports/ConditionsPanel';
 import { ForecastPeriods } from './reports/ForecastPeriods';
 import { RunwayPanel } from './runways/RunwayPanel';
@@ -30,7 +32,8 @@ export const BriefingBody = ({
   // The verdict answers a tap at once, and the panels under it follow.
   const view = useDeferredValue(latest);
   const list = useRef<FlatList<DigestRow>>(null);
-  const { rows, toggle } = useDigestRows(view);
+  const headerHeight = useRef(0);
+  const { rows, closures, toggle, setFilter, showClosures } = useDigestRows(view);
   const { colors } = useTheme();
   const wide = useWide();
   const [pulled, setPulled] = useState(false);
@@ -52,12 +55,24 @@ export const BriefingBody = ({
     [onChooseTime]
   );
 
+  const jumpToClosures = () => {
+    showClosures();
+    list.current?.scrollToOffset({ offset: headerHeight.current + space.m, animated: false });
+  };
+
   const renderRow = useCallback(
-    ({ item }: { item: DigestRow }) => <DigestRowView row={item} view={view} onToggle={toggle} />,
-    [view, toggle]
+    ({ item }: { item: DigestRow }) => (
+      <DigestRowView row={item} view={view} onToggle={toggle} onFilter={setFilter} />
+    ),
+    [view, toggle, setFilter]
   );
 
-  const verdict = <VerdictSection view={latest} {...controls} />;
+  const verdict = (
+    <>
+      <VerdictSection view={latest} {...controls} />
+      <ClosuresLink counts={closures} onPress={jumpToClosures} />
+    </>
+  );
   const conditions = stage > 0 && <ConditionsPanel view={view} />;
   const runways = whole && <RunwayPanel view={view} />;
   const forecast = whole && (
@@ -101,7 +116,11 @@ export const BriefingBody = ({
         renderItem={renderRow}
         initialNumToRender={20}
         windowSize={7}
-        ListHeaderComponent={header}
+        ListHeaderComponent={
+          <View onLayout={({ nativeEvent }) => (headerHeight.current = nativeEvent.layout.height)}>
+            {header}
+          </View>
+        }
         ListHeaderComponentStyle={styles.header}
         ListFooterComponent={
           whole ? (

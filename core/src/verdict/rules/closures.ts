@@ -99,7 +99,8 @@ function limitText(closure: Closure, notam: Notam, phase: Phase, situation: Situ
   if (openHours)
     return `Outside the airport's published hours${from}. Open ${scheduleText(openHours)}.`;
   const told = closureText(closure);
-  if (notam.schedule?.problem) return `${told}, at times that could not be read.`;
+  if (notam.schedule?.problem || (notam.undated && notam.datesUnread))
+    return `${told}, at times that could not be read.`;
   if (phase.inDoubt.includes(notam)) return `${told}, if the notice is still in force.`;
   const timing = onlyFor ? from : timingOf([[notam]], phase, situation);
   return `${told}${timing && `,${timing}`}.`;
