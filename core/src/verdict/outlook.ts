@@ -9,27 +9,37 @@ import {
   type Instant,
   type TimeSpan,
 } from '../time';
+import { areaEncounter } from './advisories/areas';
+import { airportWay } from './advisories/way';
 import type { AirportBriefing } from './briefing';
-import { requestAt, situationOf } from './judge';
+import { judge, requestAt, situationOf } from './judge';
 import { readingsOf } from './readings';
 import { closureReasons } from './rules/closures';
 import { hazardsOf } from './rules/hazards';
 import { runwayLength } from './rules/runwayLength';
 import { tfrReasons } from './rules/tfrs';
-import { forecastSamples, hasContent, WINDOW_LENGTH } from './samples';
+import { forecastSamples, hasContent, samplesOf, WINDOW_LENGTH } from './samples';
 import type { AirportRequest, BriefingRequest, Situation } from './types';
 
 /** A time this close needs no date, even across midnight. */
 const UNDATED_WITHIN = 12 * HOUR;
 
-/** What stands against flying: the weather and the limits, a closure, or a TFR. */
-export type Obstacle = 'minimums' | 'closure' | 'tfr';
+/** What stands against flying. `minimums` is the forecast, and `observed` a METAR that still counts. */
+export type Obstacle = 'minimums' | 'observed' | 'closure' | 'tfr' | 'advisory';
 type Spell = TimeSpan & { obstacle: Obstacle };
+
+const BARS: Partial<Record<Obstacle, string>> = {
+  closure: 'closure or TFR',
+  tfr: 'closure or TFR',
+  advisory: 'advisory over the airport',
+};
 
 export interface OutlookHour extends HourlyCategory {
   /** Some of this hour would be NO_GO, or its forecast is not known. */
   outside: boolean;
   obstacle?: Obstacle;
+  /** A whole window from this hour is forecast, and has no obstacle. */
+  clear: boolean;
   /** Some of this hour is night. */
   night: boolean;
   sun: SunEvent[];
@@ -44,10 +54,21 @@ export interface Outlook {
   text: string;
 }
 
+const hourFrom = (from: Instant): TimeSpan => ({ from, to: from + HOUR });
+const isNoGo = ({ level }: { level?: string }) => level === 'NO_GO';
+
+/** The METAR rules out a flight that starts at this time. */
+function isObservedAgainst(request: AirportRequest, at: Instant): boolean {
+  const then = requestAt(request.briefing, { ...request, at });
+  return (
+    samplesOf(then).some(({ report }) => report.kind === 'metar') &&
+    judge(then.briefing, then).reasons.some((reason) => isNoGo(reason) && reason.source === 'metar')
+  );
+}
+
 /** In a stretch of time in which nothing starts or ends. */
 function obstacleIn(steady: Situation): Obstacle | undefined {
   const { samples, phases, minimums, night } = steady;
-  const isNoGo = ({ level }: { level: string }) => level === 'NO_GO';
   if (tfrReasons(steady).some(isNoGo)) return 'tfr';
   if (closureReasons(steady).some(isNoGo)) return 'closure';
   const isOutside =
@@ -59,8 +80,15 @@ function obstacleIn(steady: Situation): Obstacle | undefined {
           ({ standing }) => standing === 'breach' || standing === 'unknown'
         )
     );
-  return isOutside ? 'minimums' : undefined;
+  if (isOutside) return 'minimums';
+  return isObservedAgainst(steady, steady.window.from) ? 'observed' : undefined;
 }
+
+const advisorySpells = (request: AirportRequest): Spell[] =>
+  request.briefing.advisories.areas.flatMap((area) => {
+    const encounter = areaEncounter(area, airportWay({ ...request, window: area.valid }));
+    return encounter && isNoGo(encounter) ? { ...area.valid, obstacle: 'advisory' } : [];
+  });
 
 function spellsOutside(taf: Taf, ahead: TimeSpan, request: AirportRequest): Spell[] {
   const whole = situationOf({ ...request, window: ahead });
@@ -68,7 +96,12 @@ function spellsOutside(taf: Taf, ahead: TimeSpan, request: AirportRequest): Spel
   const tfrSpans = request.briefing.tfrs.flatMap(({ areas }) =>
     areas.flatMap(({ area, proximity }) => (proximity.inside ? activeSpans(area, ahead) : []))
   );
-  const edges = [...samples, ...whole.phases, ...whole.night, ...tfrSpans]
+  const advised = advisorySpells(request).filter((spell) => spansOverlap(spell, ahead));
+  // A METAR counts for a time that moves with the clock, so it is judged by whole hours.
+  const observed = [0, 1, 2, 3].map((count) =>
+    hourFrom((Math.floor(ahead.from / HOUR) + count) * HOUR)
+  );
+  const edges = [...samples, ...whole.phases, ...whole.night, ...tfrSpans, ...advised, ...observed]
     .flatMap(({ from, to }) => [from, to])
     .filter((at) => spanContains(ahead, at));
   const cuts = [...new Set([...edges, ahead.to])].sort((a, b) => a - b);
@@ -89,7 +122,7 @@ function spellsOutside(taf: Taf, ahead: TimeSpan, request: AirportRequest): Spel
   const unread = taf.unread
     .filter(({ mayBe, inRemarks }) => mayBe && !inRemarks)
     .map(({ during = ahead }): Spell => ({ ...during, obstacle: 'minimums' }));
-  return [...judged, ...unread].sort((a, b) => a.from - b.from);
+  return [...advised, ...judged, ...unread].sort((a, b) => a.from - b.from);
 }
 
 function firstGap(spells: TimeSpan[], ahead: TimeSpan): TimeSpan | undefined {
@@ -106,11 +139,10 @@ function sentenceOf(spells: Spell[], ahead: TimeSpan, here: AirportRequest, next
   const time = (at: Instant) =>
     formatZuluAndLocal(at, wording.timeZone, at - now < UNDATED_WITHIN ? at : now);
   const forecast = briefing.taf ? 'forecast' : `${briefing.nearestTaf?.stationIcao} forecast`;
-  const isBarred = spells.some(
-    (spell) =>
-      spell.obstacle !== 'minimums' && spansOverlap(spell, { ...ahead, to: next?.from ?? ahead.to })
-  );
-  const clear = isBarred ? ' with no closure or TFR' : '';
+  const bars = spells
+    .filter((spell) => spansOverlap(spell, { ...ahead, to: next?.from ?? ahead.to }))
+    .flatMap(({ obstacle }) => BARS[obstacle] ?? []);
+  const clear = bars.length > 0 ? ` with no ${[...new Set(bars)].join(' and no ')}` : '';
   if (!next)
     return `The ${forecast} has no 3-hour stretch within your minimums${clear} before it ends at ${time(ahead.to)}.`;
   if (next.from === ahead.from)
@@ -124,7 +156,7 @@ function sentenceOf(spells: Spell[], ahead: TimeSpan, here: AirportRequest, next
 }
 
 /**
- * The rest of the airport's TAF, or the nearest one, against the minimums, closures and TFRs.
+ * The rest of the airport's TAF, or the nearest one, against all that would be NO_GO.
  * Absent with no TAF in force.
  */
 export function outlookOf(
@@ -144,18 +176,26 @@ export function outlookOf(
   const hours = hourlyCategories(taf)
     .filter(({ from }) => from + HOUR > now)
     .map((hour): OutlookHour => {
-      const span = { from: hour.from, to: hour.from + HOUR };
+      const span = hourFrom(hour.from);
+      const from = Math.max(hour.from, now);
+      const flight = { from, to: from + WINDOW_LENGTH };
       const obstacle = spells.find((spell) => spansOverlap(spell, span))?.obstacle;
       return {
         ...hour,
         outside: obstacle !== undefined,
         obstacle,
+        clear: flight.to <= validity.to && !spells.some((spell) => spansOverlap(spell, flight)),
         night: night.some((dark) => spansOverlap(dark, span)),
         sun: events.filter(({ at }) => spanContains(span, at)),
       };
     });
   const ahead = rest(window.from);
-  const nextWithin = firstGap(spells, ahead);
+  // Where only the METAR is against the flight, the forecast is wrong, and names no better time.
+  const unobserved = firstGap(
+    spells.filter(({ obstacle }) => obstacle !== 'observed'),
+    ahead
+  );
+  const nextWithin = unobserved?.from === ahead.from ? unobserved : firstGap(spells, ahead);
   return {
     hours,
     endsAt: validity.to,

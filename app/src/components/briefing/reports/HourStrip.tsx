@@ -9,6 +9,7 @@ import {
 import { categoryText, SUN_EVENT_NAMES, type OutlookHour } from '@preflight/core/verdict';
 import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Moon from 'lucide-react-native/icons/moon';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
@@ -26,8 +27,18 @@ import { Caption, Txt } from '@components/common/Txt';
 import type { ChooseTime } from '../time/useChosenTime';
 
 const HOUR_WIDTH = 49;
-const MARKS = { minimums: X, closure: Ban, tfr: Ban };
+const MARKS = {
+  clear: { icon: Check, ink: 'green' },
+  fleeting: { icon: Hourglass, ink: 'amber' },
+  outside: { icon: X, ink: 'red' },
+  barred: { icon: Ban, ink: 'red' },
+} as const;
 const SUN_ICONS = { dawn: Moon, sunrise: Sunrise, sunset: Sunset, dusk: Moon };
+
+function markOf({ obstacle, clear }: OutlookHour): keyof typeof MARKS {
+  if (!obstacle) return clear ? 'clear' : 'fleeting';
+  return obstacle === 'minimums' || obstacle === 'observed' ? 'outside' : 'barred';
+}
 
 interface Props {
   hours: OutlookHour[];
@@ -46,11 +57,12 @@ const Hour = ({
   const { t } = useTranslation(['briefing', 'timeline']);
   const styles = useStyles();
   const { from, category, obstacle, night, sun } = hour;
+  const mark = markOf(hour);
   const { fill, onFill } = useTheme().tones[CATEGORY_TONES[category]];
   const inWindow = spansOverlap({ from, to: from + HOUR }, window);
   const spoken = [
     `${formatZuluAndLocal(from, timeZone)}: ${categoryText(hour)}`,
-    obstacle ? t(`timeline:obstacles.${obstacle}`) : t('forecast.within'),
+    obstacle ? t(`timeline:obstacles.${obstacle}`) : t(`timeline:marks.${mark}`),
     night && t('timeline:night'),
     ...sun.map(({ kind, at }) => `${SUN_EVENT_NAMES[kind]} ${formatZuluAndLocal(at, timeZone)}`),
   ];
@@ -74,7 +86,7 @@ const Hour = ({
           {category === 'UNKNOWN' ? t('forecast.unknownShort') : category}
         </Txt>
       </View>
-      <Glyph icon={obstacle ? MARKS[obstacle] : Check} ink={obstacle ? 'red' : 'green'} size={16} />
+      <Glyph {...MARKS[mark]} size={16} />
       <View style={styles.light}>
         {sun.map(({ kind, at }) => (
           <Row key={kind} gap="none">
@@ -100,17 +112,15 @@ export const HourStrip = ({ hours, ...shared }: Props) => {
     [x]
   );
   useEffect(showWindow, [showWindow]);
-  const isBarred = hours.some(({ obstacle }) => obstacle && obstacle !== 'minimums');
+  const marks = hours.map(markOf);
   const keys = [
-    { icon: X, ink: 'red', label: t('timeline:obstacles.minimums'), shown: true },
-    { icon: Ban, ink: 'red', label: t('timeline:barred'), shown: isBarred },
-    {
-      icon: Moon,
-      ink: 'secondary',
-      label: t('timeline:night'),
-      shown: hours.some(({ night }) => night),
-    },
-  ] as const;
+    ...(['outside', 'barred', 'fleeting'] as const)
+      .filter((mark) => marks.includes(mark))
+      .map((mark) => ({ ...MARKS[mark], label: t(`timeline:marks.${mark}`) })),
+    ...(hours.some(({ night }) => night)
+      ? [{ icon: Moon, ink: 'secondary', label: t('timeline:night') } as const]
+      : []),
+  ];
   return (
     <View style={styles.strip} testID="forecast-hours">
       <ScrollView
@@ -128,15 +138,12 @@ export const HourStrip = ({ hours, ...shared }: Props) => {
           <View style={[styles.swatch, styles.inWindow]} />
           <Caption>{t('forecast.inWindow')}</Caption>
         </Row>
-        {keys.map(
-          ({ icon, ink, label, shown }) =>
-            shown && (
-              <Row key={label} gap="xs" style={styles.keyItem}>
-                <Glyph icon={icon} ink={ink} size={14} />
-                <Caption>{label}</Caption>
-              </Row>
-            )
-        )}
+        {keys.map(({ icon, ink, label }) => (
+          <Row key={label} gap="xs" style={styles.keyItem}>
+            <Glyph icon={icon} ink={ink} size={14} />
+            <Caption>{label}</Caption>
+          </Row>
+        ))}
         {shared.onChoose && <Caption ink="accent">{t('timeline:tapAnHour')}</Caption>}
       </Row>
     </View>
