@@ -69,6 +69,9 @@ test('a mistyped minimum gives no GO until it is corrected, and 3.000 is read as
   await phone.field('Lowest ceiling').fill('3,50');
   await phone.button('Save').click();
   await expect(phone.text('This reads as 3.5. Must be 100 or more.')).toBeVisible();
+  await fillIn(phone, { 'Strongest steady wind': '100' });
+  await expect(phone.text('Must be 60 or less.')).toBeVisible();
+  await phone.field('Strongest steady wind').fill('25');
   await fillIn(phone, { 'Lowest ceiling': '3.000', 'Night ceiling': '2.000' });
   await expect(phone.text('cannot be lower than by day')).toBeVisible();
   await phone.field('Night ceiling').fill('');

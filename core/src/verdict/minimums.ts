@@ -15,6 +15,8 @@ interface Range {
   max: number;
   /** No pilot means a limit between 0 and this. It is a slip, such as "3.000" read as 3. */
   least?: number;
+  /** Nor one above this, such as 100 for 10. Up to `max`, one that is stored still opens. */
+  most?: number;
   quantity: Quantity;
 }
 
@@ -22,9 +24,9 @@ export const MINIMUM_RANGES: Record<MinimumName, Range> = {
   minCeilingFt: { min: 0, least: 100, max: 12000, quantity: 'height' },
   // Reports stop at 10 sm, so a higher minimum could never be checked.
   minVisibilitySm: { min: 0, least: 0.1, max: 10, quantity: 'visibility' },
-  maxWindKt: { min: 0, max: 100, quantity: 'wind' },
-  maxGustKt: { min: 0, max: 100, quantity: 'wind' },
-  maxCrosswindKt: { min: 0, max: 100, quantity: 'wind' },
+  maxWindKt: { min: 0, most: 60, max: 100, quantity: 'wind' },
+  maxGustKt: { min: 0, most: 70, max: 100, quantity: 'wind' },
+  maxCrosswindKt: { min: 0, most: 50, max: 100, quantity: 'wind' },
   maxDensityAltitudeFt: { min: 0, least: 100, max: 20000, quantity: 'height' },
   minRunwayFt: { min: 0, least: 100, max: 20000, quantity: 'length' },
 };
@@ -82,17 +84,20 @@ export function minimumsAt(minimums: PersonalMinimums, isNight: boolean): Person
 
 /** The limits that cannot have been meant, as phrases: "ceiling minimum of 3 ft". */
 export function implausibleLimits(minimums: PersonalMinimums, units: Units): string[] {
-  const floors = [
-    ['ceiling', 'minCeilingFt', minimums.minCeilingFt],
-    ['visibility', 'minVisibilitySm', minimums.minVisibilitySm],
-    ['night ceiling', 'minCeilingFt', minimums.night?.minCeilingFt],
-    ['night visibility', 'minVisibilitySm', minimums.night?.minVisibilitySm],
-    ['runway', 'minRunwayFt', minimums.minRunwayFt],
+  const limits = [
+    ['ceiling minimum', 'minCeilingFt', minimums.minCeilingFt],
+    ['visibility minimum', 'minVisibilitySm', minimums.minVisibilitySm],
+    ['wind limit', 'maxWindKt', minimums.maxWindKt],
+    ['gust limit', 'maxGustKt', minimums.maxGustKt],
+    ['crosswind limit', 'maxCrosswindKt', minimums.maxCrosswindKt],
+    ['night ceiling minimum', 'minCeilingFt', minimums.night?.minCeilingFt],
+    ['night visibility minimum', 'minVisibilitySm', minimums.night?.minVisibilitySm],
+    ['runway minimum', 'minRunwayFt', minimums.minRunwayFt],
   ] as const;
-  return floors.flatMap(([label, name, value]) => {
-    const { least = 0, quantity } = MINIMUM_RANGES[name];
-    if (!value || value >= least) return [];
+  return limits.flatMap(([label, name, value]) => {
+    const { least = 0, most = Infinity, quantity } = MINIMUM_RANGES[name];
+    if (!value || (value >= least && value <= most)) return [];
     const unit = units[quantity];
-    return `${label} minimum of ${formatNumber(fromBaseUnit(value, unit), 3)} ${unit}`;
+    return `${label} of ${formatNumber(fromBaseUnit(value, unit), value < least ? 3 : 0)} ${unit}`;
   });
 }

@@ -1,9 +1,10 @@
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { brief } from '../../src/briefing';
 import { documentOf, shareText } from '../../src/export';
 import { readSaved, toSaved } from '../../src/history';
 import { speechOf } from '../../src/narration';
-import { HOUR } from '../../src/time';
+import { HOUR, MINUTE } from '../../src/time';
 import { BASE_UNITS } from '../../src/units';
 import {
   daylightText,
@@ -13,6 +14,7 @@ import {
   requestAt,
   runwaysThen,
 } from '../../src/verdict';
+import { area, repliesOf, square } from '../advisories/cases';
 import {
   HUB,
   judgeSnapshot,
@@ -135,6 +137,76 @@ describe('the timeline', () => {
     );
   });
 
+  const marks = ({ hours }) =>
+    hours.slice(0, 6).map(({ obstacle, clear }) => obstacle ?? (clear ? 'clear' : 'fleeting'));
+  const withStorms = (snapshot, times) => ({
+    ...snapshot,
+    ...repliesOf(
+      { sigmet: [area('CONVECTIVE SIGMET 1C AREA TS', square(STRIP), NOW, times)] },
+      NOW
+    ),
+  });
+
+  test('marks a SIGMET, and the next time is after it', () => {
+    const found = outlookOf(decodeSnapshot(withStorms(snapshotOf(), { to: 115 })), requestOf());
+    expect(marks(found).slice(0, 3)).toEqual(['advisory', 'advisory', 'clear']);
+    expect(found.text).toContain('with no advisory over the airport at 16:55Z');
+  });
+
+  test('marks a METAR for as long as it counts, and the hours just before a breach', () => {
+    const found = outlook({
+      metar: metar('27006KT 10SM OVC005'),
+      taf: taf('FM102000 27006KT P6SM OVC005'),
+    });
+    expect(marks(found).join(' ')).toBe('observed observed clear fleeting fleeting minimums');
+    expect(found.text).toMatch(/^The forecast alone meets your minimums until 20:00Z/);
+  });
+
+  test('never offers a time that is NO-GO when chosen', () => {
+    const weather = fc.constantFrom(
+      '27006KT 10SM CLR',
+      '27006KT 10SM BKN040',
+      '27006KT 2SM BR OVC005',
+      '18020KT 10SM CLR',
+      '27006KT 10SM TSRA BKN060CB'
+    );
+    const hour = fc.integer({ min: 15, max: 22 });
+    const flight = fc.record({
+      weather: fc.tuple(weather, weather, weather),
+      hours: fc.tuple(hour, hour, hour),
+      stormMinutes: fc.integer({ min: -200, max: 300 }),
+      minutesOn: fc.integer({ min: 0, max: 19 }),
+      // At 15° east, night falls within the first hours.
+      lon: fc.constantFrom(STRIP.lon, 15),
+      maxDensityAltitudeFt: fc.constantFrom(undefined, 1000),
+    });
+    const offersNoNoGo = (drawn) => {
+      const [observed, first, second] = drawn.weather;
+      const [changes, closes, barred] = drawn.hours;
+      const snapshot = withStorms(
+        snapshotOf({
+          airport: { ...STRIP, lon: drawn.lon },
+          metar: metar(observed),
+          taf: taf(`FM10${changes}30 ${second}`, first),
+          notams: closes % 2 ? [notam('AD AP CLSD', `270310${closes}00-270310${closes}40`)] : [],
+          tfrs: barred % 2 ? [tfr({ times: `270310${barred}00-270310${barred}20` })] : [],
+        }),
+        { from: drawn.stormMinutes, to: drawn.stormMinutes + 55 }
+      );
+      const { maxDensityAltitudeFt, minutesOn } = drawn;
+      const options = {
+        now: NOW + minutesOn * MINUTE,
+        minimums: { maxDensityAltitudeFt, night: { minCeilingFt: 5000 } },
+      };
+      const { hours, nextWithin } = outlookOf(decodeSnapshot(snapshot), requestOf(options));
+      const offered = hours.filter(({ clear }) => clear).map(({ from }) => from);
+      if (nextWithin?.from > options.now) offered.push(nextWithin.from);
+      const isNoGo = (at) => judgeSnapshot(snapshot, { ...options, at }).goNoGo === 'NO_GO';
+      expect(offered.filter(isNoGo)).toEqual([]);
+    };
+    fc.assert(fc.property(flight, offersNoNoGo), { seed: 16, numRuns: 150 });
+  });
+
   test('keeps its earlier hours when a later one is chosen, and holds the night to its minimums', () => {
     const { hours, nextWithin } = outlook(
       { taf: taf('', '27006KT P6SM BKN040', '1012/1118') },
@@ -211,6 +283,15 @@ describe('minimums', () => {
       goNoGo: 'INCOMPLETE',
       summary: expect.stringContaining('ceiling minimum of 3 ft looks mistyped'),
     });
+  });
+
+  test.each([
+    [{ maxWindKt: 100, maxGustKt: 60 }, 'wind limit of 100 kt looks mistyped'],
+    [{ maxGustKt: 99 }, 'gust limit of 99 kt looks mistyped'],
+    [{ maxCrosswindKt: 51 }, 'crosswind limit of 51 kt looks mistyped'],
+    [{ maxWindKt: 60, maxGustKt: 70, maxCrosswindKt: 50 }, 'Within your minimums'],
+  ])('with %o the summary has "%s"', (minimums, words) => {
+    expect(verdictOf({}, { minimums }).summary).toContain(words);
   });
 
   test.each([9, 10])('10SM is not close to %d sm', (minVisibilitySm) => {

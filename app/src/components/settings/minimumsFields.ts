@@ -40,13 +40,13 @@ export function minimumsFields({ name, minimums }: NamedMinimums, units: Units, 
     saved[field] === undefined ? '' : formatNumber(shown(field, saved[field]), 2);
 
   const required = (field: LimitField) => {
-    const { min, max, least = 0 } = rangeOf(field);
-    const range = { min: shown(field, min), max: shown(field, max), least: shown(field, least) };
+    const { min, max, least = 0, most = max } = rangeOf(field);
+    const range = { min: shown(field, min), max: shown(field, most), least: shown(field, least) };
     return numberField(range).transform((typed) => {
       const before = saved[field] ?? 0;
       // A limit left as it was must not drift through the rounding of another unit.
       const value = typed === shown(field, before) ? before : toBaseUnit(typed, unitOf(field));
-      return typed === 0 ? 0 : Math.min(max, Math.max(least, value));
+      return typed === 0 ? 0 : Math.min(most, Math.max(least, value));
     });
   };
   const optional = (field: LimitField) =>
