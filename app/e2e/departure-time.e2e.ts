@@ -56,6 +56,7 @@ test('the screen, card, PDF, voice and saved briefing agree on a chosen time', a
   await phone.button(/^Save/).click();
   await expect(phone.id('toast')).toBeVisible();
   await phone.openFromMore('History');
+  await expect(phone.id('saved-briefing')).toContainText('Planned for 19:00Z');
   await phone.id('saved-briefing').click();
   await expect(phone.id('verdict-hero')).toContainText('3 hours from 19:00Z');
   agrees(await phone.id('briefing').innerText());
@@ -116,7 +117,7 @@ test('a time after dark says so, and notes night currency once the logbook is in
   await lowSpell(stack);
   const phone = await install({ settings: { minimums: MINIMUMS } });
   await phone.open();
-  await expect(phone.id('daylight')).toContainText(/^Sunset .*, twilight ends /);
+  await expect(phone.id('daylight')).toContainText(/^Sunset .*,\stwilight ends /);
   await phone.id('hour-06:00Z').click();
   await expect(phone.id('verdict-summary')).toContainText('at night');
   await expect(phone.text('not current to carry passengers')).toBeHidden();

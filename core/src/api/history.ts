@@ -14,6 +14,8 @@ export const HISTORY_LIMITS = {
 export const briefingSummarySchema = z.object({
   id: z.uuid().toLowerCase(),
   createdAt: z.iso.datetime(),
+  /** The time that the pilot chose, if it was not the time of saving. */
+  at: z.iso.datetime().optional(),
   kind: z.enum(['AIRPORT', 'ROUTE']),
   airports: z.array(z.string().max(20)).min(1).max(20),
   goNoGo: z.enum(['GO', 'CAUTION', 'NO_GO', 'INCOMPLETE']),
@@ -29,8 +31,6 @@ export const savedBriefingSchema = briefingSummarySchema
     snapshot: z.record(z.string(), z.unknown()),
     minimums: z.record(z.string(), z.unknown()),
     offline: z.boolean().optional(),
-    /** The time that the pilot chose, if it was not the time of saving. */
-    at: z.iso.datetime().optional(),
     aiText: z.string().optional(),
   })
   .loose();

@@ -47,6 +47,7 @@ export function toSaved(result: BriefingResult, now: Instant) {
   const { goNoGo, incomplete } = brief(snapshot, { ...request, now: startOfMinute(now) }).verdict;
   const summary: Omit<BriefingSummary, 'id' | 'demo'> = {
     createdAt: toIso(now),
+    at: at === undefined ? undefined : toIso(at),
     kind,
     airports: airportsOf(result),
     goNoGo,
@@ -59,7 +60,6 @@ export function toSaved(result: BriefingResult, now: Instant) {
     defaults,
     nightCurrencyEnds,
     offline,
-    at: at === undefined ? undefined : toIso(at),
   };
   return { summary, content };
 }

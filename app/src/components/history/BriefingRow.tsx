@@ -1,4 +1,5 @@
 import { routeTitle } from '@preflight/core/planning';
+import { formatZulu, fromIso } from '@preflight/core/time';
 import { VERDICT_NAMES } from '@preflight/core/verdict';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +19,7 @@ export const BriefingRow = memo(function BriefingRow({ entry }: { entry: Entry }
   const { id, airports, goNoGo } = entry;
   const notes = [
     savedTime(entry),
+    entry.at && t('row.planned', { time: formatZulu(fromIso(entry.at), fromIso(entry.createdAt)) }),
     entry.incomplete && goNoGo !== 'INCOMPLETE' && t('row.incomplete'),
     entry.demo && t('row.demo'),
     signedIn && !entry.userId && !entry.demo && t('row.phoneOnly'),
