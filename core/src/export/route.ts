@@ -44,11 +44,11 @@ export function routeBody({ snapshot, briefing, request, wording }: RouteResult)
   ];
   const sections: DocumentSection[] = [
     reasonsSection(verdict),
-    stationsSection({ snapshot, briefing, request, wording }),
     navLogSection(snapshot, briefing, request),
     ...fuelSections(snapshot, briefing, units),
     terrainSection(briefing, snapshot.route.altitudeFt, units),
     altitudesSection(briefing, units),
+    stationsSection({ snapshot, briefing, request, wording }),
     advisorySection(briefing.advisories, briefing.sources),
     tfrSection(tfrs, 'the route', noTfrsText(snapshot), wording, now),
     airspaceSection({ snapshot, briefing, wording }),
