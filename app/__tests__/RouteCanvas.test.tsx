@@ -29,7 +29,8 @@ test('the phone map gets the route, the TFRs and each tile by its north-east and
       box={{ left: 0.2, right: 0.22, top: 0.37, bottom: 0.39 }}
       path={stops}
       stops={stops}
-      tfrs={[{ id: '7/1', shape: { polygon }, closed: true }]}
+      areas={[{ key: '7/1', shape: { polygon }, tone: 'red', solid: true }]}
+      dots={[]}
       frame={{ at: 0, tiles: [{ tile: { z: 2, x: 0, y: 1 }, uri: 'data:image/png;base64,' }] }}
     />
   );

@@ -53,6 +53,12 @@ test('a briefing is shared, narrated, printed and saved', async () => {
   await find(() => expect(Share.open).toHaveBeenCalledTimes(2));
   await press('Save to history');
   await see('Saved');
+  await press('Choose a time');
+  await press(/^\d\d:00Z.*Night/);
+  await seeId('chosen-time');
+  await press('Save to history');
+  await see('Saved');
+  await press('Back to now');
 });
 
 test('other airports are found and briefed', async () => {
@@ -68,6 +74,9 @@ test('other airports are found and briefed', async () => {
   await press('Close');
   await press(/Airport details$/);
   await see(/Elevation/);
+  await back();
+  await press('Favourites');
+  await seeId('favourite-KEGE');
   await back();
 });
 
@@ -137,6 +146,14 @@ test('minimums, a checklist and alerts are set', async () => {
   await fillIn({ 'Strongest steady wind': '1' });
   await back();
   await press('Keep editing');
+  await press('Save');
+  await press(/Personal minimums/);
+  await press('Add a set');
+  await fillIn({
+    'Name of this set': 'Night',
+    'Night ceiling': '5.000',
+    'Shortest runway': '2500',
+  });
   await press('Save');
   await press('Checklists');
   await press('Add checklist');
