@@ -57,16 +57,15 @@ export const Brief = () => {
           onPress={() => screens.navigate('Nearby')}
         />
       }
-      actions={
-        <>
-          <GlyphButton
-            icon={Star}
-            label={t('favourites')}
-            onPress={() => screens.navigate('Favourites')}
-          />
-          <GlyphButton icon={Search} label={t('search')} onPress={search} />
-        </>
-      }>
+      actions={[
+        <GlyphButton
+          key="favourites"
+          icon={Star}
+          label={t('favourites')}
+          onPress={() => screens.navigate('Favourites')}
+        />,
+        <GlyphButton key="search" icon={Search} label={t('search')} onPress={search} />,
+      ]}>
       {result ? (
         <NewNotams value={changes?.newNotams ?? NONE}>
           <BriefingBody

@@ -48,17 +48,16 @@ const LastBriefing = () => {
   return (
     <Page
       title={routeTitle({ points: endsOf(route.points) })}
-      actions={
-        <>
-          <GlyphButton
-            icon={RefreshCw}
-            label={t('briefing.refresh')}
-            disabled={loading}
-            onPress={reload}
-          />
-          <SaveRouteButton snapshot={result.snapshot} now={now} />
-        </>
-      }>
+      actions={[
+        <GlyphButton
+          key="refresh"
+          icon={RefreshCw}
+          label={t('briefing.refresh')}
+          disabled={loading}
+          onPress={reload}
+        />,
+        <SaveRouteButton key="save" snapshot={result.snapshot} now={now} />,
+      ]}>
       <RouteBody result={result} onAltitude={planAt}>
         <BriefingActions result={result} />
         {onKneeboard !== route.id && (

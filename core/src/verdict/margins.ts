@@ -1,7 +1,7 @@
 import { withCapital } from '../units';
 import { figuresOf, LIMIT_NAMES, LIMITS, worseFirst } from './limits';
 import { isProjected, minimumsFor, passingPeak, type Reading } from './readings';
-import { timingOf } from './samples';
+import { isLater, prevails, timingOf } from './samples';
 import type { LimitName, Margin, Situation } from './types';
 
 const TROUBLE = { breach: 0, unknown: 0, near: 1, clear: 2 };
@@ -56,6 +56,11 @@ function marginOf(name: LimitName, readings: Reading[], situation: Situation): M
     valueText: isNone ? 'None' : figure,
     limitText: limitText(figures.limit) + (worst.atNight ? ' at night' : ''),
     note: withCapital(peakText + timingOf(sample, situation, from)),
+    plain:
+      !peak &&
+      !sample.borrowed &&
+      from <= situation.window.from &&
+      (sample.period ? prevails(sample.period) && isLater(situation) : !isLater(situation)),
     ratio: ratioOf(worst, limits[minimum]),
     evidence: { kind: 'report', report: sample.report, span },
   };

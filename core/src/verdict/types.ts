@@ -100,6 +100,8 @@ export interface Margin {
   limitText: string;
   /** When the value holds, or which source lacks it. */
   note: string;
+  /** The note says only that the value holds at the time judged. */
+  plain?: boolean;
   /** The value over the limit; Infinity for no ceiling or a "more than". Absent with no value. */
   ratio?: number;
   evidence?: Evidence;

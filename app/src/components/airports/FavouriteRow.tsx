@@ -4,11 +4,14 @@ import { formatAge, type Instant } from '@preflight/core/time';
 import { VERDICT_NAMES } from '@preflight/core/verdict';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { VERDICT_TONES } from '@assets/palettes';
+import { useTheme } from '@assets/theme';
+import { LARGE_TEXT } from '@components/briefing/largeText';
 import { useBriefingResult } from '@components/briefing/useBriefingResult';
 import { Badge } from '@components/common/Badge';
 import { CategoryBadge } from '@components/common/CategoryBadge';
-import { Row } from '@components/common/Layout';
+import { Column, Row } from '@components/common/Layout';
 import { ListRow } from '@components/common/ListRow';
 import { useOpenBriefing } from '@navigators/useOpenBriefing';
 
@@ -26,6 +29,8 @@ export const FavouriteRow = memo(({ id, snapshot, unknown, now }: Props) => {
   const { t } = useTranslation('airports');
   const openBriefing = useOpenBriefing();
   const result = useBriefingResult(snapshot, now);
+  // At large text the badges have a line of their own.
+  const Badges = useTheme().scale < LARGE_TEXT ? Column : Row;
   const row = { testID: `favourite-${id}`, onPress: () => openBriefing(id) };
   if (!result)
     return (
@@ -53,7 +58,7 @@ export const FavouriteRow = memo(({ id, snapshot, unknown, now }: Props) => {
       title={`${id} · ${airport.name}`}
       detail={metar ? report.filter(Boolean).join('\n') : t('favourites.noReport')}
       aside={
-        <Row wrap gap="xs">
+        <Badges gap="xs" style={styles.badges}>
           <Badge
             label={VERDICT_NAMES[goNoGo]}
             tone={VERDICT_TONES[goNoGo]}
@@ -64,8 +69,10 @@ export const FavouriteRow = memo(({ id, snapshot, unknown, now }: Props) => {
           ) : (
             <CategoryBadge quiet category={category.category} />
           )}
-        </Row>
+        </Badges>
       }
     />
   );
 });
+
+const styles = StyleSheet.create({ badges: { alignItems: 'flex-end' } });

@@ -50,7 +50,7 @@ const useStyles = themedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     maxWidth: '100%',
-    paddingHorizontal: space.l,
+    paddingHorizontal: space.m,
     paddingVertical: space.xs,
     borderRadius: radius.pill,
     borderWidth: 1.5,

@@ -1,6 +1,6 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { themedStyles } from '@assets/theme';
@@ -14,6 +14,7 @@ export interface TopBarProps {
   title: ReactNode;
   /** At the left of a tab's first screen. Every other screen has Back there. */
   leading?: ReactNode;
+  /** One button, or an array of two. */
   actions?: ReactNode;
 }
 
@@ -23,6 +24,7 @@ export const TopBar = ({ title, leading, actions }: TopBarProps) => {
   const navigation = useNavigation();
   const { key } = useRoute();
   const isFirst = useNavigationState((state) => state.routes[0]?.key === key);
+  const isLopsided = Children.count(actions) > 1;
   return (
     <Row gap="xs" style={styles.bar}>
       <View style={styles.side}>
@@ -32,7 +34,8 @@ export const TopBar = ({ title, leading, actions }: TopBarProps) => {
           <GlyphButton icon={ArrowLeft} label={t('back')} repeatable onPress={navigation.goBack} />
         )}
       </View>
-      <View style={styles.middle}>
+      {isLopsided && <View style={styles.counterweight} />}
+      <View style={isLopsided ? styles.balanced : styles.middle}>
         {typeof title === 'string' ? (
           <Txt variant="title" weight="medium" ink="title" role="heading" centred numberOfLines={2}>
             {title}
@@ -58,4 +61,7 @@ const useStyles = themedStyles(({ colors, scale }) => ({
   // Large text needs the width more than it needs to be centred.
   side: { flexDirection: 'row', alignItems: 'center', minWidth: scale > 1.4 ? 0 : TOUCH_TARGET },
   middle: { flex: 1 },
+  // It centres the title against a second action, with whatever room the title leaves.
+  counterweight: { flexGrow: 1000, maxWidth: TOUCH_TARGET - space.xs },
+  balanced: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -1,6 +1,5 @@
 import { daylightText } from '@preflight/core/verdict';
 import { isNight } from '@preflight/core/sun';
-import Clock from 'lucide-react-native/icons/clock';
 import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
 import { useState } from 'react';
@@ -27,16 +26,15 @@ export const TimeRow = ({ view, onChoose }: { view: BriefingView; onChoose?: Cho
       <Row style={styles.light}>
         <Glyph icon={isNight(briefing.airport, at) ? Moon : Sun} ink="secondary" size={18} />
         <Sentence fill variant="caption" weight="regular" ink="secondary" testID="daylight">
-          {daylightText(briefing.airport, at)}
+          {daylightText(briefing.airport, at).replace(', ', ',\n')}
         </Sentence>
       </Row>
       {onChoose && (
         <Tap
-          row
+          centred
           aria-label={t('chooseLabel')}
           onPress={() => setChoosing(true)}
           style={styles.choose}>
-          <Glyph icon={Clock} ink="accent" size={18} />
           <Txt variant="small" weight="bold" ink="accent">
             {t(planned ? 'change' : 'later')}
           </Txt>
@@ -58,5 +56,5 @@ const useStyles = themedStyles(({ colors, scale }) => ({
     paddingLeft: space.l,
     paddingVertical: space.xs,
   },
-  choose: { gap: space.xs, paddingHorizontal: space.l },
+  choose: { paddingHorizontal: space.l },
 }));

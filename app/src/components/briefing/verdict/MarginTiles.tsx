@@ -14,7 +14,7 @@ import { STANDING_LOOKS } from './looks';
 const LIMIT_AT = { floor: 30, top: 75 };
 
 const Tile = ({ margin, onOpen }: { margin: Margin; onOpen: OpenEvidence }) => {
-  const { name, label, standing, valueText, limitText, note, ratio = 0, evidence } = margin;
+  const { name, label, standing, valueText, limitText, note, plain, ratio = 0, evidence } = margin;
   const styles = useStyles();
   const { icon, tone: toneName } = STANDING_LOOKS[standing];
   const tone = useTheme().tones[toneName];
@@ -51,9 +51,11 @@ const Tile = ({ margin, onOpen }: { margin: Margin; onOpen: OpenEvidence }) => {
       <Txt variant="caption" ink={ink}>
         {limitText}
       </Txt>
-      <Txt variant="caption" weight="regular" ink={ink}>
-        {note}
-      </Txt>
+      {!plain && (
+        <Txt variant="caption" weight="regular" ink={ink}>
+          {note}
+        </Txt>
+      )}
     </Body>
   );
 };
