@@ -58,16 +58,16 @@ test('a route left on screen stops being GO, and never calls old data fresh', as
   await expect(phone.id('verdict')).toHaveText('INCOMPLETE');
   await expect(phone.id(/^warning-/).last()).toContainText(/1 h \d+ min ago/);
 
-  await expect(phone.id('warning-metar')).toContainText(/Winds aloft, Terrain unavailable/);
-  await expect(phone.id('warning-metar')).toContainText('Last read 1 h');
+  await expect(phone.id('warning-tfr')).toContainText(/Winds aloft, Terrain unavailable/);
+  await expect(phone.id('warning-tfr')).toContainText('Last read 1 h');
   await expect(phone.id('route-flight')).not.toContainText(/just now|ago/);
   await expect(phone.id('route-flight')).toContainText('gal');
 
   await phone.openFromMore('Kneeboard');
   await phone.choice('Nav log').click();
   await expect(phone.id('kneeboard-verdict')).toHaveText('INCOMPLETE');
-  await expect(phone.page.getByTestId('kneeboard').getByTestId('warning-metar')).toContainText(
-    /METAR, TAF, .*unavailable/
+  await expect(phone.page.getByTestId('kneeboard').getByTestId('warning-backend')).toContainText(
+    'No source reached'
   );
   await expect(phone.id('kneeboard-age')).toHaveText('KDEN – KCOS at 13,000 ft · Leaving now');
 });
