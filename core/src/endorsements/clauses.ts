@@ -11,8 +11,9 @@ export interface Clause {
 }
 
 const OWNER = 'his|her|their|my|our';
-const PERSON = 'i|im|ive|ill|we|weve|well|s?he|s?hes|s?hell|they|theyre|theyve';
-const VERB = 'is|are|was|were|has|have|had|hasnt|will|just|also|recently|already|[a-z]+(?:s|ed)';
+const PERSON = 'i|id|im|ive|ill|we|weve|well|s?he|s?hes|s?hell|they|theyre|theyve';
+const VERB =
+  'is|are|was|were|has|have|had|hasnt|not|will|just|also|already|took|got|flew|did|went|bought|[a-z]+(?:s|ed)';
 const LINK =
   'but|so|then|now|because|although|though|while|whereas|who|whose|which|before|until|once|when';
 const NEW_STATEMENT = `and(?= (?:${PERSON}|${OWNER}|it|is|has|hasnt|will|wants?|needs?|ready|(?:\\w+ ){1,3}(?:is|was|has))\\b)`;

@@ -4,6 +4,9 @@ import { PATTERNS, REQUESTS, type Topic } from './phrases';
 /** How the scenario speaks of a topic. `lacking` is "has never flown a tailwheel". */
 type Stance = 'wanted' | 'denied' | 'done' | 'lacking';
 
+/** How plainly a topic is asked for. The plainest are the request, and the rest are asides. */
+export const WEIGHT = { unrelated: 0, remark: 1, finished: 2, asked: 3 };
+
 export interface Mention {
   topic: Topic;
   words: string;
@@ -17,8 +20,7 @@ export interface Mention {
   before: string;
   after: string;
   stance: Stance;
-  /** A `side` remark counts only if nothing else is asked for. An `unrelated` one never does. */
-  aside?: 'side' | 'unrelated';
+  weight: number;
 }
 
 const FILLER =
@@ -52,8 +54,8 @@ const THEN_ABSENT =
 /** The nearest of these before a topic, in its clause, says how the topic stands. */
 const VERBS = {
   wanted:
-    'wants?|needs?|needing|ready|due|like to|going|about to|s?hell|will|planning|next|send\\w*|let|take|taking',
-  past: '(?<!hasnt |not |never )(?:finished|completed|logged|passed|did|done|flew|flown|took|met)|built|practi[cs]ed|went|after|dual|\\d+(?: %| percent)? on',
+    'wants?|needs?|needing|ready|due|like to|(?:id|would) like|going|about to|s?hell|will|planning|next|send\\w*|let|take|taking',
+  past: '(?<!hasnt |not |never )(?:finished|completed|logged|passed|did|done|flew|flown|took|met)|been(?= flying| doing| solo)|built|practi[cs]ed|went|after|dual|\\d+(?: %| percent)? on',
   side: 'hop(?:es?|ing)|(?:start|begin)\\w*|work\\w* (?:on|towards?)|towards?|(?:study|prep|train)\\w* for|(?:requirements?|hours) for|ahead of|prior to|before|until|once|when',
   unrelated:
     'liv(?:es?|ing)|works?(?! \\w*(?:on|towards?)\\b)|driv(?:es?|ing)|grew|become|be an?|(?:think|dream)\\w* of|(?<!is |its |at )about(?! to| \\d)|considering|interested in|forward to|afraid|lov(?:es?|ed)|enjoys',
@@ -74,7 +76,7 @@ const LONG_AGO = new RegExp(
   `\\b(?:(?:last|back in) (?:month|year|${MONTH})|(?:week|month|year) ago|in (?:19|20)\\d\\d|(?:was|had|did|got|\\w+ed) .*\\bin (?:${MONTH}))`
 );
 const FAR_OFF = new RegExp(
-  `\\b(?:(?:next|in|for|until|this) (?:the )?(?:${MONTH})|next (?:month|year)|in (?:\\w+ ){1,2}month|month (?:away|out|off)\\b|after .*\\b(?:will|well|s?hell)\\b)`
+  `\\b(?:(?:next|in|for|until|this) (?:the )?(?:${MONTH})|next (?:month|year)|in (?:\\w+ ){1,3}month|month (?:away|out|off)\\b|after .*\\b(?:will|well|s?hell)\\b)`
 );
 const SOME_DAY =
   /\b(?:eventually|some ?day|one day|later|after that|afterwards?|future|down the (?:road|line)|long term|dream|career|goal)\b/;
@@ -86,7 +88,6 @@ const HOLDABLE =
 const STEPS =
   /^(solo|firstSolo|crossCountry|knowledge|practical|fundamentals|night|classB|towered|distance|otherAirport|repeated)$/;
 const RATINGS = /^(sport|recreational|private|commercial|instrument|atp)$|nstructor$/;
-const FLIGHT_REVIEW_DAYS = 2 * 365;
 
 export const isRating = ({ topic }: Mention): boolean => RATINGS.test(topic);
 
@@ -111,18 +112,39 @@ function clauseStance({ topic, clause, lead, rest, after }: Mention): Partial<Me
   const { text, subject } = clause;
   const verb = verbBefore(lead);
   const isRequest = REQUESTS.includes(topic);
-  if (verb === 'unrelated' || SOME_DAY.test(text)) return { aside: 'unrelated' };
+  if (verb === 'unrelated' || SOME_DAY.test(text)) return { weight: WEIGHT.unrelated };
   if (subject === 'other' || verb === 'side' || (isRequest && /\bmy (?:own )?$/.test(lead)))
-    return { aside: 'side' };
+    return { weight: WEIGHT.remark };
 
   const isLogged = STEPS.test(topic) && topic !== 'firstSolo' && HOURS.test(`${lead}_${rest}`);
   const isPast = verb === 'past' || LONG_AGO.test(text) || LATELY.test(text) || isLogged;
   if (!isPast || verb === 'wanted' || SOON.test(after))
-    return isRequest && FAR_OFF.test(text) ? { aside: 'side' } : {};
+    return isRequest && FAR_OFF.test(text) ? { weight: WEIGHT.remark } : {};
   if (STEPS.test(topic) || (HOLDABLE.test(topic) && LONG_AGO.test(text))) return { stance: 'done' };
   if (!isRequest || topic === 'failed' || /\b(?:today|morning|just)\b/.test(text)) return {};
-  const days = topic === 'flightReview' && LONG_AGO.test(text) && daysIn(text);
-  return days ? { stance: days < FLIGHT_REVIEW_DAYS ? 'done' : 'lacking' } : { aside: 'side' };
+  if (!LONG_AGO.test(text)) return { weight: WEIGHT.finished };
+  const days = topic === 'flightReview' && daysIn(text);
+  return days ? { stance: days < 2 * 365 ? 'done' : 'lacking' } : { weight: WEIGHT.remark };
+}
+
+const ASKS = new RegExp(
+  `(?<!(?:hasnt|not|never) (?:yet |been )?)\\b(?:${VERBS.wanted}|(?:to|mon|tues|wednes|thurs|fri|satur|sun)days?|tomorrow|this \\w+|endorse\\w*|sign\\w*|checkout|recommend\\w*|scheduled|booked|ask\\w*|can|gave|checked|reviewed)\\b`
+);
+const DESCRIBES = /\b(?:has|have|holds?|flies|owns|got|(?:pilot|student|captain|guy) with)\b/;
+const OUTCOME = /^(failed|retest|discontinued|lapsed)$/;
+
+/** A statement that names a sign-off and asks for nothing: "he learned in a taildragger". */
+function isOnlyTold({ topic, clause, lead, rest }: Mention, beside: Mention[]): boolean {
+  const isStatement = clause.subject !== 'none' || DESCRIBES.test(lead) || /^ (is|was) /.test(rest);
+  const hasOutcome = beside.some((one) => OUTCOME.test(one.topic) && one.stance === 'wanted');
+  const asks = ASKS.test(DESCRIBES.test(lead) ? lead.split(DESCRIBES).pop() + rest : clause.text);
+  return (
+    REQUESTS.includes(topic) &&
+    !/Solo|Period|Model/.test(topic) &&
+    isStatement &&
+    !hasOutcome &&
+    !asks
+  );
 }
 
 const BUT_NOT = /^(?: endorsement| already| ,)* but (?:not|no)(?: an?| the| his| her)? $/;
@@ -178,14 +200,17 @@ export function findMentions(text: string): { found: Mention[]; clauses: Clause[
     const [lead, rest] = [text.slice(clause.start, span.start), text.slice(span.end, clause.end)];
     const before = text.slice(spans[at - 1]?.end ?? 0, span.start);
     const after = text.slice(span.end, spans[at + 1]?.start);
-    return { ...span, clause, lead, rest, before, after, stance: 'wanted' };
+    return { ...span, clause, lead, rest, before, after, stance: 'wanted', weight: 0 };
   });
   found.forEach((mention, at) => {
     const previous = found[at - 1];
     const listed = previous && listStance(mention, previous, found[at + 1]);
-    const { stance = listed ?? 'wanted', aside } = clauseStance(mention);
+    const { stance = listed ?? 'wanted', weight } = clauseStance(mention);
     const own = listed === 'lacking' ? listed : adjacentStance(mention, listEnding(found, at));
-    Object.assign(mention, { stance: own ?? stance, aside });
+    mention.stance = own ?? stance;
+    const isTold =
+      mention.stance === 'wanted' && isOnlyTold(mention, found.slice(at && at - 1, at + 2));
+    mention.weight = weight ?? (isTold ? WEIGHT.remark : WEIGHT.asked);
   });
   return { found, clauses };
 }

@@ -11,7 +11,7 @@ const FAILING_SCORE =
  * "night vision" is never night and "pre-solo written" is never the knowledge test.
  */
 const PHRASES = {
-  unrelated: `(?:im|i am|as|another|other|his|her|their|my|with|by|from|different|previous|chief)(?: an?| the)? ${A_RATING}(?! (?:student|applicant|candidate|checkride|written|initial|rating|ride))|${A_RATING} here|private (?:strip|airport|field|owner)|commercial airport|delta (?:air ?lines|pilot)|last night|night (?:shifts?|school|class\\w*)|vis(?:ibility)? (?:\\w+ ){0,3}nm|\\d+ nm (?:of )?vis\\w*|(?:engine|gear|radio|electrical|vacuum|system|gyro) fail\\w*|fixed wing|(?<=nm (?:\\w+ )?(?:from|of) (?:\\w+ ){0,2})class [bcd]`,
+  unrelated: `(?:im|i am|as|another|other|his|her|their|my|with|by|from|different|previous|chief)(?: an?| the)? ${A_RATING}(?! (?:student|applicant|candidate|checkride|written|initial|rating|ride))|${A_RATING} here|private (?:strip|airport|field|owner)|commercial airport|last night|night (?:shifts?|school)|bust\\w* (?:\\w+ )?(?:class [bcd]|tfr|airspace)|vis(?:ibility)? (?:\\w+ ){0,3}nm|\\d+ nm (?:of )?vis\\w*|(?:engine|gear|radio|electrical|vacuum|system|gyro) fail\\w*|(?<=nm (?:\\w+ )?(?:from|of) (?:\\w+ ){0,2})class [bcd]`,
   paperwork:
     'medical|basic ?med|insurance|annual|membership|badge|(?:stage|progress) check|(?:mock|practice|driving|drug|colou?r vision) (?:checkride|oral|written|test|exam)s?',
   preSoloTest: 'pre solo (?:aeronautical )?(?:written|test|quiz|exam)',
@@ -31,7 +31,7 @@ const PHRASES = {
   typeRating: 'type (?:rating|ride|checkride)',
   groundInstructor: 'ground instructor|agi|igi|bgi',
   basicInstruments: 'basic instruments?|(?:reference to|teach(?:ing)?) instruments?|hood',
-  sportInstructor: `sport(?: pilot)? ${A_RATING}|cfi ?s(?:p|port)?|instructor with a sport`,
+  sportInstructor: `sport(?: pilot)? ${A_RATING}|cfi ?s(?:p|port)?`,
   instrumentInstructor: 'cfii|instrument (?:flight )?instructor|cfi instrument',
   addedInstructor: 'mei|multi (?:instructor|cfi)',
   instructor: 'cfi[agh]?|(?:flight )?instructor',
@@ -47,14 +47,14 @@ const PHRASES = {
   knowledge: 'written',
   practical: 'checkride|(?<!(?:a|first|intro|dual) )ride|dpe|examiner|oral',
   homeStudy:
-    '(?:home|self) ?(?:stud(?:y|ied|ent)|taught)|stud(?:ied|ying|y) (?:at home|solo|online)|online (?:ground|course)|king (?:schools?|course|videos?)|(?:course|videos?|ground school) (?:at home|online)|sportys|gleim|sheppard',
+    '(?:home|self) ?(?:stud(?:y|ied|ent)|taught)|stud(?:ied|ying|y) (?:at home|solo|online)|online (?:ground|course)|king (?:schools?|course|videos?)|(?:course|videos?|school) (?:at home|online)|sportys|gleim|sheppard',
   perfectScore:
     '100 ?(?:%|percent)|(?:scored|got|made)(?: a)? 100|100 on|perfect(?: score)?|aced|no (?:missed|wrong)|missed (?:none|nothing|no)|not miss',
   missedQuestions:
     'missed (?:\\w+ ){0,3}(?:questions?|items?|codes?|subjects?|areas?)|deficien(?:t|cy|cies)',
   discontinued:
     'discontinu\\w+|lod|weathered out|(?:stopped|called off|cut short|ended)(?= (?:the|his|her|it|for|due|because|early|half\\w*)\\b)',
-  failed: `fail(?:ed|s|ure)?|bust(?:ed)?|flunked|bombed|washed out|unsat(?:isfactory)?|disapprov\\w+|pink slip(?:ped)?|pinked|${FELL_SHORT}|${FAILING_SCORE}`,
+  failed: `fail(?:ed|s|ure)?|bust(?:ed)?|flunked|bombed|washed out|unsat(?:isfactory)?|disapprov\\w+|pink slip(?:ped)?|${FELL_SHORT}|${FAILING_SCORE}`,
   retest:
     're ?(?:test(?:ing)?|tak(?:e|ing)|check|sit)|(?:second|third|another) (?:attempt|try|shot)',
   layoff:
@@ -68,14 +68,14 @@ const PHRASES = {
   citizenship: 'citizen(?:ship)?|tsa|passport|birth certificate',
   soloed: 'soloed',
   solo: 'solo',
-  crossCountry: 'xc',
+  crossCountry: 'xc|(?:flight|his|her|their|the) planning|nav ?log',
   night: 'night',
   classB: 'class b',
   uncontrolled: '(?:non|un) ?(?:towered|controlled)',
   towered:
     'class [cd]|class (?:charlie|delta)|charlie|delta|tower(?:ed)?|controlled (?:airspace|airport|field)|atc',
   repeated:
-    'repeat(?:ed|edly|ing|s)?|recurring|regular(?:ly)?|back and forth|same(?=(?: xc| solo| \\d+ nm)* (?:route|trip))|as often as|whenever|at will|(?:each|every) time|again and again|commut\\w+|(?:every|each|(?:times|twice) an?) (?:week(?:end)?|day)|weekly|(?:multiple|several|many|few) (?:times|trips|flights)|over and over',
+    'repeat(?:ed|edly|ing|s)?|recurring|regular(?:ly)?|back and forth|same(?=(?: xc| solo| \\d+ nm)* (?:route|trip))|as often as|whenever|(?:each|every) time|commut\\w+|(?:every|each|(?:times|twice) an?) (?:week(?:end)?|day)|weekly|(?:multiple|several|many|few) (?:times|trips|flights)',
   otherAirport:
     '(?:another|other|nearby|neighbou?ring|different|satellite|second|outlying)(?: \\w+)? (?:airport|field|strip)|(?:airport|field) (?:nearby|next door|close by)',
   newModel:
@@ -97,15 +97,15 @@ const PHRASES = {
   spins: 'spins?',
   autorotations: '(?:touch ?down|full down) auto\\w*|autorotations?|full downs?',
   ultralight: 'ultra ?lights?|part 103',
-  fixedGear: 'fixed (?:landing |tricycle )?gear|gear (?:is )?fixed|down and welded',
+  fixedGear: 'fixed (?:landing |tricycle )?gear|gear (?:is )?fixed',
   complex: 'complex',
   highPerformance: 'high performance|(?<!\\d )hp',
   power: '\\d+ hp',
   highAltitude: 'pressurized|high alt(?:itude)?',
   tailwheel: 'tailwheel',
-  retractableGear: 'retract(?:able|s)?|rg|folding gear|gear (?:that )?(?:goes|comes|folds) up',
+  retractableGear: 'retract(?:able|s)?|rg|gear (?:that )?(?:goes|comes|folds) up',
   controllableProp:
-    '(?:constant speed|controllable|variable|adjustable)(?: pitch)?(?: prop\\w*)?|cs prop|blue (?:knob|lever)|prop (?:lever|control)',
+    '(?:constant speed|controllable|variable|adjustable)(?: pitch)?(?: prop\\w*)?|blue (?:knob|lever)|prop (?:lever|control)',
 };
 
 /** Common types, with the endorsements that every version of them calls for. */

@@ -103,5 +103,5 @@ export function readAircraft(scenario: Scenario): void {
     /(?<!no |not |not the )\bflight (?:training|part|portion|only)|\band flight\b/
   );
   learn(ground ? 'groundPartOnly' : 'flightPartOnly', ground !== flight);
-  learn('supplementary', says(/\bsupplement\w*|\btouchdown and rollout/));
+  learn('supplementary', says(/\bsupplement/));
 }

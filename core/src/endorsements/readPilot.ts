@@ -12,7 +12,7 @@ const STARTING =
 /** "A private pilot", "has her commercial", as against "private student" or "private checkride". */
 export const isHeld = (rating: Mention): boolean =>
   !IN_TRAINING.test(rating.rest) &&
-  !SOUGHT.test(rating.before) &&
+  (!SOUGHT.test(rating.before) || /^ pilot(?! cert| licen)/.test(rating.rest)) &&
   (rating.stance === 'done' || A_HOLDER.test(rating.rest));
 
 /** Who the scenario is about: a student or a certificated pilot, and under which rules. */

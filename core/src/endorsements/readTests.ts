@@ -24,15 +24,8 @@ const SHARES_A_TEST = /^ (?:and|\/) \w+ (?:written|checkride)/;
 const A_SCORE = /\b[7-9]\d (?:%|percent|on)|\b(?:scored|got|was)(?: an?)? [7-9]\d\b/;
 
 /** Learns of failures that still stand. Those tests, and ones passed since, are no longer ahead. */
-export function readFailures({
-  text,
-  facts,
-  about,
-  having,
-  wantsBesides,
-  says,
-  learn,
-}: Scenario): void {
+export function readFailures(scenario: Scenario): void {
+  const { text, facts, about, having, wantsBesides, says, learn } = scenario;
   const tests = about(...(Object.keys(FAILURES) as Topic[]), 'paperwork');
   const isRetest = about('retest').length > 0 || says(/\bagain\b/);
   for (const word of having('wanted', 'failed', 'retest')) {

@@ -15,7 +15,7 @@ const TO_A_PLACE = new RegExp(
 const STAYS_HOME = /\b(?:practice area|stay\w* (?:within|in the pattern))\b/;
 const NOT_THE_FIRST =
   /\b(?:second|third|fourth|another|next|subsequent)(?: (?:solo|long|short))* xc|\bnot(?: his| her| the| their)? first\b|\b(?:covering|filling in)\b/;
-const PASSING = /\b(?:through|transit\w*|cross(?:es|ing)?|overfl\w+|corridor|airspace only)\b/;
+const PASSING = /\b(?:through|transit\w*|cross(?:es|ing)?|overfl\w+|corridor)\b/;
 const LANDS_THERE =
   /\b(?:airport|field|land\w*|based|tower\w*|primary|pattern|(?:to|at|into|from|out of)(?: (?:an?|the|our))?(?: \w+)? (?:class \w+|charlie|delta)(?! airspace))\b/;
 const LANDS_AFTER =
@@ -27,15 +27,8 @@ const nauticalMiles = ({ words, before }: Mention): number =>
   Number(/\b(?:over|beyond|past|(?<!no |not )(?:more|farther|further) than) $/.test(before));
 
 /** How far from home the flight goes, how often, and whether by night. */
-export function readTrip({
-  flightText,
-  having,
-  wants,
-  denies,
-  says,
-  knows,
-  learn,
-}: Scenario): void {
+export function readTrip(scenario: Scenario): void {
+  const { flightText, having, wants, denies, says, knows, learn } = scenario;
   // "Hasn't been on a solo XC yet" asks for one, unless something else is asked for.
   const isAskedFor = (step: 'night' | 'crossCountry') =>
     wants(step) ||

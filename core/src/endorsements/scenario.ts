@@ -1,6 +1,6 @@
 import type { Clause } from './clauses';
 import type { Fact } from './facts';
-import { findMentions, isRating, type Mention } from './mentions';
+import { findMentions, isRating, WEIGHT, type Mention } from './mentions';
 import { REQUESTS, type Topic } from './phrases';
 import { plainWords } from './shorthand';
 
@@ -8,20 +8,25 @@ const FLYING =
   /\b(?:wants?|needs?|fly|flying|land\w*|go|going|depart\w*|return\w*|stop\w*|stay\w*|based|operate|out of|it (?:is|will))\b/;
 const OF_THE_PILOT =
   /^(student|certificated|foreignStudent|homeStudy|perfectScore|lapsed|paperwork)$/;
+/** What a sport or recreational pilot has to ask for. */
+const LIMITS = /^(night|classB|towered)$/;
 
 /**
  * Finds what is asked for. Only the clauses about that flight or test may then qualify it; the
  * others tell at most who the pilot is and what is behind them.
  */
 function withoutAsides(all: Mention[]) {
+  const isLimited = all.some(({ topic }) => topic === 'sport' || topic === 'recreational');
   const requests = all.filter(
-    ({ topic, stance, aside }) =>
-      REQUESTS.includes(topic) && /wanted|lacking/.test(stance) && aside !== 'unrelated'
+    ({ topic, stance }) =>
+      (REQUESTS.includes(topic) || (isLimited && LIMITS.test(topic))) &&
+      /wanted|lacking/.test(stance)
   );
-  const isDirect = requests.some(({ aside, stance }) => !aside && stance === 'wanted');
-  const asking = requests.filter(({ aside }) => !isDirect || !aside).map(({ clause }) => clause);
-  const isAside = ({ aside, clause }: Mention) =>
-    aside === 'unrelated' || (aside === 'side' && (isDirect || !asking.includes(clause)));
+  const wanted = requests.filter(({ stance }) => stance === 'wanted');
+  const plainest = Math.max(WEIGHT.remark, ...wanted.map(({ weight }) => weight));
+  const asking = requests.filter(({ weight }) => weight >= plainest).map(({ clause }) => clause);
+  const isAside = ({ weight, clause }: Mention) =>
+    weight < plainest || (weight < WEIGHT.asked && !asking.includes(clause));
   const isOnTopic = (clause: Clause) =>
     asking.includes(clause) ||
     (clause.subject !== 'other' && !all.some((one) => one.clause === clause && isAside(one)));

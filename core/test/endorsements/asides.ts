@@ -191,4 +191,68 @@ export const WITH_ASIDES = [
   ],
   ['Pilot just completed a flight review in a 172. He is considering an instrument rating.', '69'],
   ["I gave an IPC today. The pilot's flight review isn't due until August.", '71'],
+  [
+    "Student already did one solo cross-country, now I've reviewed his planning for the long one.",
+    '10',
+  ],
+  [
+    'Recommending my student for the instrument checkride. He owns a complex Mooney and already has his high performance endorsement.',
+    '43 44',
+  ],
+  ['Tailwheel checkout for an airline captain who has a 737 type rating.', '75'],
+  [
+    'Sport pilot wants to fly into towered airports. He got his certificate in a taildragger.',
+    '23',
+  ],
+  ['Flight review for a guy who flies aerobatics in a taildragger', '69'],
+  ['Student ready to solo. She watches tailwheel videos all day.', '3 4 6'],
+  ['Private checkride next week. He learned in a taildragger.', '1 2 37'],
+  ['IPC for a corporate pilot with a Citation type rating', '71'],
+  ["Instrument written endorsement. He's a tow pilot at the glider club.", '42'],
+  [
+    'Tailwheel signoff today, he teaches at a university and holds a ground instructor certificate',
+    '75',
+  ],
+  ['Commercial checkride Monday. He participates in the WINGS program.', '1 2 39'],
+  ["Student's first solo. Our school also has a complex airplane.", '3 4 6'],
+  [
+    'Ready for the commercial written. He busted a Class B once and had to do remedial training.',
+    '38',
+  ],
+  ["Private pilot wants a complex endorsement. He's never failed a checkride.", '72'],
+  ["I checked her nav log and weather for today's solo trip, she has flown solo xc before", '10'],
+  [
+    'CFI applicant needs the spin endorsement, he has a commercial with an instrument rating and a flight review from May',
+    '49',
+  ],
+  [
+    'Pilot finished high performance training today. He needed two attempts at his private checkride.',
+    '73',
+  ],
+  [
+    'Student ready for instrument checkride, we used a high performance airplane for all of the training',
+    '43 44',
+  ],
+  ['Ready for first solo, she has 200 hours in ultralights', '3 4 6'],
+  ['Flight review and he also wants a tailwheel endorsement', '69 75'],
+  ['Gave a flight review today. He also completed his tailwheel training this morning.', '69 75'],
+  ['His 90 days ran out. He has a solo cross country on Saturday.', '7 9 10'],
+  ['Multi-engine checkride for a private pilot, he already holds complex', '1 78'],
+  ['Student is ready for first solo. Checkride is still a long way off.', '3 4 6'],
+  [
+    'First solo this afternoon if the wind dies down. Her sister took her instrument checkride here last week.',
+    '3 4 6',
+  ],
+  [
+    "I'd like my student to be able to shoot landings alone at Erie, 14 nm from here. His checkride is not until summer.",
+    '8',
+  ],
+  [
+    'My student is taking the private pilot written on Friday. She has been flying solo since October.',
+    '36',
+  ],
+  [
+    "My student needs to practice solo landings at a field 20 nm away. She hasn't scheduled her written.",
+    '8',
+  ],
 ];
