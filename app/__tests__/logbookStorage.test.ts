@@ -17,6 +17,7 @@ beforeEach(() => {
     getAllKeys: async () => [...mockRows.keys()].reverse(),
     getItem: jest.fn(async (key) => mockRows.get(key) ?? null),
     setItem: jest.fn(async (key, text) => void mockRows.set(key, text)),
+    setMany: jest.fn(async (rows) => Object.entries(rows).forEach((one) => mockRows.set(...one))),
     removeItem: async (key) => void mockRows.delete(key),
   };
 });
@@ -35,7 +36,6 @@ async function launch() {
     entries: () => selectEntries(store.getState()),
     status: () => selectLogStatus(store.getState()),
     problems: require('@store/storage/problems').storageProblems,
-    retry: require('@store/storage').retryFailedSaves,
   };
 }
 
@@ -51,11 +51,11 @@ test('a long logbook is read back whole and in order, from rows far below 2 MB',
 test('adding, editing or deleting a flight writes one page', async () => {
   const { save, remove } = await launch();
   await save(flights(300));
-  mockDatabase.setItem.mockClear();
+  mockDatabase.setMany.mockClear();
   await save(flights(1, 300));
   await save(flights(1, 100, 'edited'));
   await remove('0');
-  expect(mockDatabase.setItem.mock.calls).toEqual([
+  expect(mockDatabase.setMany.mock.calls.flatMap(([rows]) => Object.entries(rows))).toEqual([
     ['3', row(flights(1, 300))],
     ['1', row([...flights(1, 100, 'edited'), ...flights(99, 101)])],
     ['0', row(flights(99, 1))],
@@ -95,12 +95,18 @@ test('a row that the phone failed to read can be read again, and then written', 
   expect((await launch()).entries()).toEqual(flights(4, 1));
 });
 
-test('a failed save is reported until it succeeds', async () => {
+test('an import is stored in one transaction, and a failed one changes nothing', async () => {
   const log = await launch();
-  mockDatabase.setItem.mockRejectedValueOnce(new Error('ENOSPC'));
-  await expect(log.save(flights(1))).rejects.toThrow();
-  expect(log.problems()).toEqual({ 'logbook page 0': 'unsaved' });
-  await log.retry();
-  expect(log.problems()).toEqual({});
-  expect((await launch()).entries()).toEqual(flights(1));
+  await log.save(flights(5));
+  mockDatabase.setMany.mockClear().mockRejectedValueOnce(new Error('ENOSPC'));
+  await expect(log.save(flights(300, 5))).rejects.toThrow();
+  expect(mockDatabase.setMany).toHaveBeenCalledTimes(1);
+  expect(log.entries()).toEqual(flights(5));
+  expect((await launch()).entries()).toEqual(flights(5));
+});
+
+test('two saves at once both last', async () => {
+  const log = await launch();
+  await Promise.all([log.save(flights(1)), log.save(flights(1, 1))]);
+  expect((await launch()).entries()).toEqual(flights(2));
 });

@@ -1,13 +1,15 @@
 import type { LogEntry } from '@preflight/core/logbook';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { Mutex } from 'async-mutex';
 import type { AppThunk } from '@store/index';
 import { jsonStorage } from '@store/storage';
 import { logbookRead, pagesChanged, selectLogIsOpen, selectLogStatus } from '.';
-import { pagesAfterDeleting, pagesAfterSaving, parsePage, toRow, type Pages } from './pages';
+import { pagesAfterDeleting, pagesAfterSaving, parsePage, toRows, type Pages } from './pages';
 
 // redux-persist would rewrite the whole logbook for each flight, and read it before the first screen.
 const database = createAsyncStorage('preflight-logbook');
 const storage = jsonStorage(database, 'logbook page ');
+const changes = new Mutex();
 
 /** A row that cannot be read costs its own page only, and new flights go past it. */
 export const readStoredLogbook = (): AppThunk<Promise<unknown>> => async (dispatch, getState) => {
@@ -29,16 +31,16 @@ export const readStoredLogbook = (): AppThunk<Promise<unknown>> => async (dispat
   return dispatch(logbookRead({ status: missing.length > 0 ? 'partial' : 'whole', pages }));
 };
 
-/** Rejects if a page is not stored. The change stays in memory, and the banner can save it later. */
+/** Stores every page in one transaction and shows them afterwards, or rejects with nothing changed. */
 const changePages =
   (change: (pages: Pages) => Pages): AppThunk<Promise<void>> =>
-  async (dispatch, getState) => {
-    if (!selectLogIsOpen(getState())) throw new Error('The logbook has not been read');
-    const changed = change(getState().logbook.pages);
-    dispatch(pagesChanged(changed));
-    const saves = Object.entries(changed).map(([key, page]) => storage.save(key, toRow(page)));
-    if ((await Promise.all(saves)).includes(false)) throw new Error('The logbook was not saved');
-  };
+  (dispatch, getState) =>
+    changes.runExclusive(async () => {
+      if (!selectLogIsOpen(getState())) throw new Error('The logbook has not been read');
+      const changed = change(getState().logbook.pages);
+      await database.setMany(toRows(changed));
+      dispatch(pagesChanged(changed));
+    });
 
 export const saveEntries = (entries: LogEntry[]) =>
   changePages((pages) => pagesAfterSaving(pages, entries));

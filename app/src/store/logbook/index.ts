@@ -17,7 +17,7 @@ const slice = createSlice({
   reducers: {
     logbookRead(state, { payload }: PayloadAction<LogbookState>) {
       state.status = payload.status;
-      // A page in memory may hold flights whose save has failed.
+      // A page in memory may have been saved since the read began.
       state.pages = { ...payload.pages, ...state.pages };
     },
     pagesChanged(state, { payload }: PayloadAction<Pages>) {

@@ -44,4 +44,10 @@ const rowSchema = z.object({ entries: z.array(logEntrySchema) });
 export const parsePage = (row: unknown): LogEntry[] =>
   rowSchema.parse(checkVersion(row, FORMAT_VERSION)).entries;
 
-export const toRow = (entries: LogEntry[]) => ({ version: FORMAT_VERSION, entries });
+export const toRows = (pages: Pages): Record<string, string> =>
+  Object.fromEntries(
+    numbered(pages).map(({ number, entries }) => [
+      number,
+      JSON.stringify({ version: FORMAT_VERSION, entries }),
+    ])
+  );
