@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import moment from 'moment';
 import { expect, test } from './support';
 import { chooseCsv, fillIn, logFlight } from './support/records';
 
@@ -61,6 +62,23 @@ test("another app's export shows its totals, asks about night landings, and list
   await phone.button('Import 1 flight').click();
   await expect(phone.id('flight')).toContainText(['KBJC – KFNL']);
   await expect(phone.id('currency-night')).not.toContainText('Not current');
+});
+
+test('full stops are counted flight by flight, where they can still give currency', async ({
+  install,
+}) => {
+  const phone = await openLog(install);
+  const flight = (daysAgo, tail, landings) =>
+    `${new Date(Date.now() - daysAgo * 86_400_000).toISOString().slice(0, 10)},${tail},1.0,${landings}`;
+  const rows = [flight(120, 'N1ZZ', 4), flight(60, 'N2ZZ', 2), flight(10, 'N3ZZ', 3)];
+  await chooseCsv(phone, ['Date,Aircraft ID,Total Duration,Night Landings', ...rows].join('\n'));
+  const question = (name) => phone.page.getByRole('radiogroup', { name });
+  await question('N2ZZ').getByRole('radio', { name: '2' }).click();
+  await question('N3ZZ').getByRole('radio', { name: '1' }).click();
+  await expect(question('N1ZZ')).toBeHidden();
+  await phone.button('Import 3 flights').click();
+  const due = moment.utc().add(30, 'days').format('D MMM YYYY');
+  await expect(phone.id('currency-night')).toContainText(`Due ${due}`);
 });
 
 test('a flight is edited and deleted, and a failed save loses nothing', async ({ install }) => {

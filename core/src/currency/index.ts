@@ -1,1 +1,2 @@
 export * from './currency';
+export { FULL_STOP_DAYS } from './rules';

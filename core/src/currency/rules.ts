@@ -30,6 +30,8 @@ type Landing = Pick<Recency, 'noun' | 'countIn'>;
 const ANY: Landing = { noun: 'landing', countIn: landingsOf };
 const BY_DAY: Landing = { noun: 'day landing', countIn: ({ dayLandings }) => dayLandings };
 const BY_NIGHT: Landing = { noun: 'night landing', countIn: nightLandingsOf };
+/** For how long a full stop by night counts with the FAA. */
+export const FULL_STOP_DAYS = 90;
 const FULL_STOP_BY_NIGHT: Landing = {
   noun: 'full-stop night landing',
   countIn: ({ nightLandings }) => nightLandings,
@@ -53,7 +55,7 @@ export const RULEBOOKS: Record<Authority, Rulebook> = {
   FAA: {
     rules: {
       day: landings('14 CFR 61.57(a)', 3, ANY, 90, 'days'),
-      night: landings('14 CFR 61.57(b)', 3, FULL_STOP_BY_NIGHT, 90, 'days'),
+      night: landings('14 CFR 61.57(b)', 3, FULL_STOP_BY_NIGHT, FULL_STOP_DAYS, 'days'),
       ifr: {
         citation: '14 CFR 61.57(c)',
         requirement: '6 approaches and a hold, or a check, in 6 calendar months',

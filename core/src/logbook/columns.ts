@@ -89,7 +89,8 @@ const LOGTEN: Headings = {
   allLandings: 'flight_totalLandings',
   fullStops: 'flight_fullStops',
   touchAndGoes: 'flight_touchAndGoes',
-  instrumentHr: 'flight_actualInstrument + flight_simulatedInstrument | Actual Inst + Sim Inst',
+  instrumentHr:
+    'flight_actualInstrument + flight_simulatedInstrument | Actual Inst + Sim Inst + Hood',
   approaches: 'flight_selectedApproach# | flight_totalApproaches',
   holds: 'flight_holds',
   instrumentCheck: 'flight_instrumentProficiencyCheck',
@@ -123,11 +124,11 @@ const SPREADSHEET: Headings = {
   remarks: 'Notes',
 };
 
-// MyFlightbook comes before ForeFlight, since its own "Aircraft ID" is a number and not the tail.
 const TABLES = [OWN, MYFLIGHTBOOK, FOREFLIGHT, LOGTEN, GARMIN_PILOT, SPREADSHEET];
 
 /** A file may log these in two ways, and fill either on a row. They are never added together. */
 const FILLED_EITHER_WAY: Meaning[] = [
+  'aircraftTail',
   'dayFullStops',
   'nightLandings',
   'approaches',
@@ -171,6 +172,8 @@ export function columnsOf(headings: string[]): Columns {
     ways.remarks = [ways.remarks[0]!.slice(0, 1)];
     delete ways.quotedRemarks;
   }
+  // Beside MyFlightbook's "Tail Number", "Aircraft ID" is a number of its own.
+  if (present.includes('tailnumber')) ways.aircraftTail = [[present.indexOf('tailnumber')]];
   if (ways.from ?? ways.to) delete ways.route;
   return ways;
 }

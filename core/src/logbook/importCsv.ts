@@ -89,12 +89,8 @@ export function readLogbook(text: string, today: CalendarDate, answer?: DateOrde
   return { kind: 'read', flights, badRows, notFlights, ignoredColumns: table.ignoredColumns };
 }
 
-/** The row, once the pilot has said that its unsorted night landings were full stops. */
-export const withFullStops = ({
-  flight,
-  unsortedNightLandings: stops,
-  ...row
-}: FileFlight): FileFlight => ({
+/** The row, once the pilot has said how many of its unsorted night landings were full stops. */
+export const withFullStops = ({ flight, ...row }: FileFlight, stops: number): FileFlight => ({
   ...row,
   flight: {
     ...flight,

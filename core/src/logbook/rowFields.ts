@@ -76,7 +76,7 @@ const isFilled = (cells: string[] = []) => cells.some((cell) => !/^[0.,:]*$/.tes
 
 /** A row as the text of the flight form's fields, with only those that the file has columns for. */
 export function fieldsOf(cells: Cells) {
-  const airports = cells.route && (cells.route[0]?.split(/[\s,>–-]+/).filter(Boolean) ?? []);
+  const airports = cells.route && (cells.route[0]?.split(/[\s,/>–-]+/).filter(Boolean) ?? []);
   const text = (meaning: Meaning) => cells[meaning] && sum(cells[meaning]);
   const landings = landingsOf(cells);
   const fields = {
@@ -96,11 +96,13 @@ export function fieldsOf(cells: Cells) {
   };
 
   const hasSessions = cells.simulatorHr ?? cells.groundHr;
+  const isNowhere = !fields.aircraftTail && !fields.from && !fields.to;
   const isOnGround =
-    hasSessions && !isFilled(cells.totalHr)
+    hasSessions && (!isFilled(cells.totalHr) || isNowhere)
       ? isFilled(cells.simulatorHr) || isFilled(cells.groundHr) || !fields.aircraftTail
       : isFilled(cells.simulatorHr) && fields.totalHr === text('simulatorHr');
-  if (!isOnGround) return { fields, unsorted: landings.unsorted };
+  // With no date it is a stray line, which the form reports.
+  if (!isOnGround || !/\d/.test(fields.date ?? '')) return { fields, unsorted: landings.unsorted };
   // Of a simulator session, only the instrument tasks count, and it is no flight time.
   const { date, aircraftTail, approaches, holds, instrumentCheck, remarks } = fields;
   const tasks = { approaches, holds, instrumentCheck, remarks };

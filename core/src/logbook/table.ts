@@ -21,6 +21,7 @@ const SEPARATORS = [',', ';', '\t', '|'];
 const LINES_ABOVE_HEADINGS = 5000;
 const MOST_CANDIDATES = 30;
 const LONGEST_HEADINGS = 50_000;
+const NOTHING = /^(0|false|)$/i;
 const DITTO = /^["”″〃]$/;
 
 /** The line that names the most columns, which also tells the separator. */
@@ -116,17 +117,18 @@ export function readTable(file: string): Table {
   for (const [at, raw] of data.entries()) {
     const line = raw.map((cell, column) => {
       const value = cell.trim();
-      if (value) filled.add(column);
+      if (!value) return value;
+      filled.add(column);
       return column !== remarksColumn && DITTO.test(value) ? (above[column] ?? value) : value;
     });
     if (line.every((cell) => !cell) || line[dateColumn] === headings[dateColumn]?.trim()) continue;
     above = line;
     const cells: TableRow['cells'] = {};
     for (const [meaning, ways] of meanings) {
-      const texts = ways.map((way) => way.flatMap((column) => line[column] || []));
-      const given =
-        texts.find((way) => way.some((cell) => !/^(0|false)$/i.test(cell))) ?? texts[0]!;
-      cells[meaning] = given.map(unescapeCell);
+      const given = ways.find((way) => way.some((column) => !NOTHING.test(line[column] ?? '')));
+      cells[meaning] = (given ?? ways[0]!)
+        .filter((column) => line[column])
+        .map((column) => unescapeCell(line[column]!));
     }
     const problem =
       (line.some(holdsARow) &&

@@ -129,13 +129,21 @@ describe.each(Object.entries(FILES))("%s's export", (app, text) => {
 describe('night landings that a file does not sort', () => {
   const { flights } = read(FILES['Garmin Pilot']);
 
+  const allStops = flights.map((row) => withFullStops(row, row.unsortedNightLandings));
+
   it('count as full stops once the pilot says so', () => {
     expect(flights.map((row) => row.unsortedNightLandings)).toEqual([0, 2, 2]);
-    expect(dueDates(flights.map(withFullStops)).night).toBe('2027-02-13');
+    expect(dueDates(allStops).night).toBe('2027-02-13');
+  });
+
+  it('are sorted flight by flight', () => {
+    const sorted = flights.map((row, at) => withFullStops(row, [0, 2, 1][at]));
+    expect(sorted[2].flight).toMatchObject({ nightLandings: 1, nightTouchAndGoes: 1 });
+    expect(dueDates(sorted)).toEqual(dueDates(read(FILES.ForeFlight).flights));
   });
 
   it("do not undo the pilot's corrections", () => {
-    const corrected = planImport([], flights.map(withFullStops), randomUUID).added;
+    const corrected = planImport([], allStops, randomUUID).added;
     expect(planImport(corrected, flights, randomUUID)).toMatchObject({ added: [], changed: [] });
   });
 });
@@ -153,4 +161,30 @@ it('keeps the approaches of a simulator session, and none of its time or landing
     { aircraftTail: 'SIMULATOR', totalHr: 0, dayLandings: 0, approaches: 3, holds: true },
   ]);
   expect([file.notFlights, file.badRows]).toEqual([1, []]);
+});
+
+describe('a LogTen file', () => {
+  const logTen = (...rows) =>
+    read(
+      lines(
+        'flight_flightDate\t flight_selectedAircraftID\t aircraft_aircraftID\t flight_totalTime\t flight_simulator\t flight_totalApproaches\t flight_remarks',
+        ...rows
+      )
+    );
+
+  it('may have the tail in either column', () => {
+    const { flights } = logTen('2026-12-13\tN5ZZ\t\t1:00', '2026-12-14\t\tN6ZZ\t1:00');
+    expect(flights.map(({ flight }) => flight.aircraftTail)).toEqual(['N5ZZ', 'N6ZZ']);
+  });
+
+  it('marks a simulator session only by having no tail and no route', () => {
+    expect(logTen('2026-12-14\t\t\t2:00\t\t3').flights).toMatchObject([
+      { flight: { aircraftTail: 'SIMULATOR', totalHr: 0, approaches: 3 } },
+    ]);
+  });
+
+  it('has the rest of a broken remark reported, and not taken for a ground lesson', () => {
+    const file = logTen('2026-12-13\tN5ZZ\t\t1:00\t\t\tGusty', 'and cold');
+    expect(file).toMatchObject({ notFlights: 0, badRows: [{ row: 3 }] });
+  });
 });

@@ -15,12 +15,12 @@ import { Fact } from '@components/common/Fact';
 import { Panel } from '@components/common/Panel';
 import { Strip } from '@components/common/Strip';
 import { useToast } from '@components/common/Toast';
-import { ToggleRow } from '@components/common/ToggleRow';
 import { useScreens } from '@navigators/routing';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { selectEntries } from '@store/logbook';
 import { saveEntries } from '@store/logbook/actions';
 import { ChangedFlights, type Choice } from './ChangedFlights';
+import { NightLandings, type FullStops } from './NightLandings';
 import { TotalsPanel } from './TotalsPanel';
 
 const BAD_ROWS_SHOWN = 50;
@@ -47,16 +47,17 @@ export const ImportContents = ({
   const toast = useToast();
   const [logged] = useState(useAppSelector(selectEntries));
   const [choice, setChoice] = useState<Choice>('keep');
-  const [fullStops, setFullStops] = useState(false);
+  const [fullStops, setFullStops] = useState<FullStops>(new Map());
   const [saving, setSaving] = useState<'busy' | 'failed'>();
-  const { plan, totals, unsorted } = useMemo(
-    () => ({
-      plan: planImport(logged, fullStops ? flights.map(withFullStops) : flights, () => uuid.v4()),
-      totals: logTotals(flights.map(({ flight }) => flight)),
-      unsorted: flights.reduce((sum, row) => sum + row.unsortedNightLandings, 0),
-    }),
-    [logged, flights, fullStops]
-  );
+  const totals = useMemo(() => logTotals(flights.map(({ flight }) => flight)), [flights]);
+  const unsorted = useMemo(() => flights.filter((row) => row.unsortedNightLandings > 0), [flights]);
+  const plan = useMemo(() => {
+    const answered = flights.map((row) => {
+      const stops = fullStops === 'all' ? row.unsortedNightLandings : fullStops.get(row);
+      return stops === undefined ? row : withFullStops(row, stops);
+    });
+    return planImport(logged, answered, () => uuid.v4());
+  }, [logged, flights, fullStops]);
 
   const added = [
     ...plan.added,
@@ -91,15 +92,8 @@ export const ImportContents = ({
         )}
         {badRows.length > 0 && <BadRows rows={badRows} />}
       </Panel>
-      {unsorted > 0 && (
-        <Panel flush>
-          <ToggleRow
-            title={t('csv.fullStops', { count: unsorted })}
-            detail={t('csv.fullStopsHint')}
-            value={fullStops}
-            onChange={setFullStops}
-          />
-        </Panel>
+      {unsorted.length > 0 && (
+        <NightLandings rows={unsorted} value={fullStops} onChange={setFullStops} />
       )}
       {plan.changed.length > 0 && (
         <ChangedFlights changed={plan.changed} choice={choice} onChoose={setChoice} />
