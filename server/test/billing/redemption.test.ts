@@ -153,6 +153,16 @@ describe('a classroom behind one address', () => {
     );
   });
 
+  it('is not locked out by the other words in the messages that its codes came in', async () => {
+    const { db } = stack.context;
+    await createCampaign(db, { name: 'messages', benefit: tenDays, codes: { batch: 40 } });
+    const { value: codes } = await exportCodes(db, 'messages').next();
+    for (const [at, { code }] of codes.entries()) {
+      const text = `Hi N${at}1AB, N${at}2AB and N${at}3AB: here you go ${code}`;
+      expect((await redeem(await install(), text, school)).outcome).toBe('granted');
+    }
+  });
+
   it('gets no more guesses by pasting several at once, or beside a real code', async () => {
     const token = await install();
     const reasons = [];
@@ -266,6 +276,19 @@ describe('signing in', () => {
     expect((await redeem(token, codes[2].code)).outcome).toBe('granted');
     expect((await redeem(token, 'TEST-NEW')).reason).toBe('not_eligible');
     expect((await redeem((await signUp(stack, tablet)).token, 'TEST-NEW')).outcome).toBe('granted');
+  });
+
+  it('gives a shared code to each student on a tablet, but not to a new account once it has run out', async () => {
+    await shared('ENCORE');
+    const [tablet, classmate] = [await install(), await signUp(stack)];
+    const asNewAccount = async () => redeem((await signUp(stack, tablet)).token, 'ENCORE');
+    expect((await asNewAccount()).outcome).toBe('granted');
+    expect((await redeem(tablet, 'ENCORE')).reason).toBe('already_redeemed');
+    expect((await asNewAccount()).outcome).toBe('granted');
+    now += 10 * DAY;
+    expect((await asNewAccount()).reason).toBe('already_redeemed');
+    const { token } = await signIn(stack, classmate.account.email, tablet);
+    expect((await redeem(token, 'ENCORE')).outcome).toBe('granted');
   });
 
   it("does not spend one owner's code for another", async () => {

@@ -1,5 +1,6 @@
 import type { RedeemReply, RedeemRequest } from '@preflight/core/api';
 import {
+  benefitEnd,
   checkRedemption,
   codeKey,
   describeBenefit,
@@ -84,6 +85,24 @@ async function granted(
   };
 }
 
+/**
+ * Students on one tablet may share a code. An account that is made only once the code's time on
+ * this install has run out is the same person, coming back for more.
+ */
+async function comesBackForMore({ context: { db }, caller, offer }: Redemption) {
+  if (!caller.accountId || offer.maxUses === 1) return false;
+  const first = await db
+    .selectFrom('grants')
+    .innerJoin('owners as account', (join) => join.on('account.id', '=', caller.accountId))
+    .select(['granted_at', 'account.created_at'])
+    .where('install_id', '=', caller.installId)
+    .where('code_key', '=', offer.key)
+    .orderBy('granted_at')
+    .limit(1)
+    .executeTakeFirst();
+  return !!first && benefitEnd(+first.granted_at, offer.benefit) <= +first.created_at;
+}
+
 /** An owner gets one code of a campaign, and the same grant back while its Pro runs. */
 async function earlierUse(redemption: Redemption): Promise<RedeemReply | undefined> {
   const { context, caller, held, offer } = redemption;
@@ -111,6 +130,11 @@ async function earlierUse(redemption: Redemption): Promise<RedeemReply | undefin
       caller.accountId
         ? 'You have already used a code from this offer, and each person gets one.'
         : "This phone holds a code from this offer, and each person gets one. If it is someone else's, let them move it to an account, or sign in to your own first."
+    );
+  }
+  if (await comesBackForMore(redemption)) {
+    return already(
+      'This code was used on this phone before, and each person gets it once. If that was someone else, sign in on your own phone and redeem it there.'
     );
   }
   if (uses.length === 0) return undefined;
@@ -167,11 +191,14 @@ async function decide(context: ServerContext, attempt: Attempt, keys: string[]) 
   if (earlier?.outcome === 'granted' && unknown.length === 0) return earlier;
   const wait = await holdLimits(trx, limits, now);
   if (wait > 0) return tooManyTries(wait);
-  await countGuesses(trx, limits, unknown, now);
 
+  const reply = redemption && (earlier ?? (await useCode(redemption)));
+  // Each student's message has names of its own. Nobody guesses at the cost of a single-use code.
+  const spent = !earlier && reply?.outcome === 'granted' && offer?.maxUses === 1;
+  if (!spent) await countGuesses(trx, limits, unknown, now);
   if (found.length === 0) return unknownCode(store);
-  if (!redemption) return refusal('unknown', 'That text holds more than one code. Enter only one.');
-  const reply = earlier ?? (await useCode(redemption));
+  if (!offer || !reply)
+    return refusal('unknown', 'That text holds more than one code. Enter only one.');
   if (reply.outcome === 'refused') await countGuesses(trx, [perOwner], [offer.key], now);
   return reply;
 }
