@@ -48,7 +48,7 @@ function leadingWords(tokens: string[]): string[] {
   return words ? [words, first, upTo((token) => !/^\w/.test(token))] : [];
 }
 
-/** The parts of a text that may be its code, likeliest first. The whole text is always one. */
+/** The parts of a text that may be its code, likeliest first. The whole text is among them. */
 export function possibleCodes(text: string): string[] {
   const prose = text.replace(ADDRESSES, ',').replace(AMOUNTS, '$1,');
   const tokensOf = (part: string) => part.match(TOKENS) ?? [];
@@ -66,8 +66,11 @@ export function possibleCodes(text: string): string[] {
     .flatMap((rest) => leadingWords(tokensOf(rest)))
     .filter(isLongEnough);
   const namedRuns = runs.filter((run) => named.some((words) => words.startsWith(run)));
-  const likely = namedRuns.length > 0 ? namedRuns : runs;
+  // What follows "promo" may be the offer's name, so it only rules out what is less like a code.
+  const bar = Math.max(0, ...namedRuns.map(likeness));
+  const likely = [...new Set([...namedRuns, ...runs.filter((run) => likeness(run) >= bar)])];
   const alone = likely.flatMap((run) => run.split(' ')).filter(hasLetter);
-  const rest = likely.some((run) => likeness(run) > 1) ? [] : tokens.filter(isWord).reverse();
+  const isClear = namedRuns.some(inCapitals) || likely.some((run) => likeness(run) > 1);
+  const rest = isClear ? [] : tokens.filter(isWord).reverse();
   return [...[...likely, ...named, ...alone, ...rest].filter(isLongEnough), text];
 }

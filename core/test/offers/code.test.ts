@@ -65,6 +65,8 @@ describe('findCodes', () => {
     ['your code is k7md xfha 9rwc', 'K7MDXFHA9RWC'],
     ['Tu código es VUELA-2027, ¡disfruta!', 'VUELA2027'],
     ['N123AB SPRING27', 'SPRING27'],
+    ['Promo Spring 2027: use FLY-2027', 'FLY2027'],
+    ['Gate code 4471, wifi code HANGAR-5, Preflight FLY-2027', 'FLY2027'],
     ['Your code is 30-DAYS', '30DAYS'],
     ['Promo 30-DAYS-FREE', '30DAYSFREE'],
     ['Your code is 202707', '202707'],
@@ -80,6 +82,11 @@ describe('findCodes', () => {
       expect(findCodes(text).candidates).toEqual([readCode(text)]);
     }
   );
+
+  it('makes no guess of a name in a message that says what the code is', () => {
+    const { candidates } = findCodes('Dear Anna Smith, your code is SKYHIGH. Regards, John');
+    expect(candidates.map(({ code }) => code).slice(0, -1)).toEqual(['SKYHIGH']);
+  });
 
   it.each([
     [' - ', /Enter your offer code/],

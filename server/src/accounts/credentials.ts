@@ -1,4 +1,4 @@
-import { findCodes, tryAgainIn } from '@preflight/core/offers';
+import { findCodes, readCode, tryAgainIn } from '@preflight/core/offers';
 import { Semaphore } from 'async-mutex';
 import type { Selectable } from 'kysely';
 import type { ServerContext } from '../context';
@@ -20,13 +20,18 @@ interface Proof {
   ifWrong: HttpError;
 }
 
+const RECOVERY_GROUPS = 5;
+
+/** Of the whole text, or of the part of it that is as long as a recovery code. */
 export function recoveryHash(typed: string): string {
-  const read = findCodes(typed);
-  return fingerprint('code' in read ? read.code : '');
+  const found = findCodes(typed);
+  const readings = [readCode(typed), ...('candidates' in found ? found.candidates : [])];
+  const codes = readings.flatMap((read) => ('code' in read ? read.code : []));
+  return fingerprint(codes.find((code) => code.length === 4 * RECOVERY_GROUPS) ?? '');
 }
 
 export function newRecoveryCode() {
-  const recoveryCode = readableSecret(5);
+  const recoveryCode = readableSecret(RECOVERY_GROUPS);
   return { recoveryCode, recovery_hash: recoveryHash(recoveryCode) };
 }
 

@@ -108,6 +108,15 @@ it('lets the newest recovery code set a password once, and signs other phones ou
   expect((await auth('sign-in', next)).status).toBe(200);
 });
 
+it.each([
+  ['with dashes and spaces mixed', (code) => code.replace('-', ' ').replace(/-(\w+)$/, '\n$1')],
+  ['from a note', (code) => `Preflight N123AB, recovery code: ${code}`],
+])('takes a recovery code %s', async (_how, written) => {
+  const { account, recoveryCode } = await signUp(stack);
+  const body = { email: account.email, password: PASSWORD, recoveryCode: written(recoveryCode) };
+  expect((await auth('recover', body)).status).toBe(200);
+});
+
 it('deletes an account with its password, and leaves its Pro on that phone', async () => {
   const { account } = await signUp(stack, await proToken(stack));
   const phone = await installToken(stack);
