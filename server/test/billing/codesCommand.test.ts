@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { Command } from 'commander';
 import Papa from 'papaparse';
 import { afterAll, beforeAll, expect, it, vi } from 'vitest';
+import { codesInFile, labelsInFile } from '../../src/cli/codes/files';
 import { register } from '../../src/cli/verbs/codes';
 import { startStack } from '../support';
 import { installToken } from '../support/callers';
@@ -139,6 +140,22 @@ it('labels codes from an edited export, or from two bare columns', async () => {
   const bare = `${second.split(',')[0].toLowerCase()},Bo\nNOSUCH,Cy\n`;
   expect(await codes('label later', await csv('bare.csv', bare))).toMatch(/1 code.*\nLeft out 1/);
   expect((await labelsOf('later')).map(({ label }) => label)).toEqual(['Ann', 'Bo']);
+});
+
+it.each([
+  'Member\r\nLee Ann\nChen Bo\r\n',
+  'Name\nLee, Ann\nChen, Bo\n',
+  'Name of student,Course\nLee Ann,PPL\nChen Bo,IR\n',
+  'Surname,Forename\nLee,Ann\nChen,Bo\n',
+])('reads both members of %j', async (text) => {
+  expect(await labelsInFile(await csv('two.csv', text))).toEqual(['Lee Ann', 'Chen Bo']);
+});
+
+it('takes no zip code for a code, and no list for one label', async () => {
+  const members = await csv('zip.csv', 'Name,Zip code,Offer code\nAnn,80301,AAAA-2222\n');
+  expect(await codesInFile(members)).toEqual([{ code: 'AAAA-2222', label: 'Ann' }]);
+  const unclosed = await csv('quote.csv', 'Name\n"Ann\nBo\n');
+  await expect(labelsInFile(unclosed)).rejects.toThrow('row 2 has a quote');
 });
 
 it('finds a campaign however its name is spaced', async () => {

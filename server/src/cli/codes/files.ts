@@ -6,23 +6,28 @@ import { MOST_CODES_AT_ONCE, type LabelledCode } from '../../billing/offers/camp
 
 const LONGEST_LABEL = 200;
 const TITLE_ROWS = 5;
+const PART_OF_ADDRESS = /^(?:zip|post|postal|area|country)[ _-]?code/i;
 
 /** "Promotion code", "promo_code" or "2027 codes", but not the code "CODE-1234" or a link. */
-const isCodeHeading = (cell: string) => /^[^\d=]*codes?$|\scodes?\b|^codes?\s\D/i.test(cell);
+const isCodeHeading = (cell: string) =>
+  /^[^\d=]*codes?$|\scodes?\b|^codes?\s\D/i.test(cell) && !PART_OF_ADDRESS.test(cell);
 const isLabelHeading = (cell: string) => /^labels?$/i.test(cell);
-/** "Member", "First name", "student_id" or "E-mail address", but not "Member 12". */
+/** "Member", "Name of student", "student_id" or "E-mail address", but not "Member 12". */
 const isPersonHeading = (cell: string) =>
-  /^(?:(?:first|last|full|given|family|sur|given to|member|student|pilot|name|e-?mail)s?(?:[ _-]?(?:id|no\.?|number|address))?[ _-]?)+$/i.test(
+  /\bnames?\b|^(?:(?:first|last|full|given|family|sur|fore|given to|member|student|pilot|name|e-?mail)s?(?:[ _-]?(?:id|no\.?|number|address))?[ _-]?)+$/i.test(
     cell
   );
 const namesLabel = (cell: string) => isLabelHeading(cell) || isPersonHeading(cell);
 
 /** The rows under the heading, if there is one. Anything above that heading is a title. */
 async function readTable(path: string, isHeading: (cell: string) => boolean) {
-  const { data } = Papa.parse<string[]>(await readFile(path, 'utf8'), {
+  const text = (await readFile(path, 'utf8')).replace(/\r\n?/g, '\n');
+  const { data, errors } = Papa.parse<string[]>(text, {
     skipEmptyLines: 'greedy',
     transform: (cell) => cell.replace(/[\s\p{Cc}]+/gu, ' ').trim(),
   });
+  const unclosed = errors.find(({ code }) => code === 'MissingQuotes');
+  if (unclosed) throw new Error(`${path}: row ${unclosed.row! + 1} has a quote that never closes.`);
   const top = data.slice(0, TITLE_ROWS);
   const scores = top.map((row) => row.filter(isHeading).length);
   const headingRow = scores.lastIndexOf(Math.max(1, ...scores));
@@ -43,7 +48,9 @@ function labelReader(
   const headed = (test: (cell: string) => boolean) =>
     heading?.flatMap((cell, at) => (test(cell) ? at : [])) ?? [];
   return (row: string[], index: number): string => {
-    const cellsUnder = (test: (cell: string) => boolean) => headed(test).map((at) => row[at]);
+    // The last column takes all that is left, such as both halves of an unquoted "Lee, Ann".
+    const cellsUnder = (test: (cell: string) => boolean) =>
+      headed(test).flatMap((at) => row.slice(at, at + 1 === heading?.length ? undefined : at + 1));
     const choices = heading
       ? [cellsUnder(isLabelHeading), cellsUnder(isPersonHeading)]
       : [row.filter((_, at) => isLabel(at))];
