@@ -32,3 +32,17 @@ test('a double tap buys once, and a stepper counts every tap', async ({ install 
   await phone.button('Smaller text').dblclick();
   await expect(phone.text('80%')).toBeVisible();
 });
+
+test('a quick tap on the next choice counts', async ({ install }) => {
+  const phone = await install();
+  await phone.open();
+  await phone.openFromMore('Subscription');
+  const [monthly, annual] = ['Monthly plan', 'Annual plan'].map((name) =>
+    phone.page.getByRole('radio', { name })
+  );
+  await annual.click({ trial: true });
+  const [upper, lower] = [await monthly.boundingBox(), await annual.boundingBox()];
+  await phone.page.mouse.click(upper.x + 60, upper.y + upper.height - 3);
+  await phone.page.mouse.click(lower.x + 60, lower.y + 3);
+  await expect(annual).toBeChecked();
+});

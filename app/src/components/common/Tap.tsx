@@ -12,25 +12,30 @@ export interface TapProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
   row?: boolean;
   centred?: boolean;
-  /** Each of several quick taps counts, as on a stepper. Checkboxes and tabs are so by default. */
+  /** Each of several quick taps counts, as on a stepper. So by default for choices and folds. */
   repeatable?: boolean;
 }
+
+/** A choice or a fold commits nothing, and a scroll or another tap often follows at once. */
+const commitsNothing = ({ role, 'aria-expanded': open }: PressableProps) =>
+  role === 'checkbox' || role === 'radio' || role === 'tab' || open !== undefined;
 
 /** Anything that can be pressed: large enough for a thumb, dimmed while held, once for a double tap. */
 export const Tap = ({
   style,
   row,
   centred,
-  role = 'button',
-  repeatable = role === 'checkbox' || role === 'tab',
+  repeatable,
   disabled,
   onPress,
   ...pressable
 }: TapProps) => (
   <Pressable
-    role={role}
+    role="button"
     disabled={disabled}
-    onPress={(event) => (takePress(event, repeatable) ? onPress?.(event) : undefined)}
+    onPress={(event) =>
+      takePress(event, repeatable ?? commitsNothing(pressable)) ? onPress?.(event) : undefined
+    }
     style={({ pressed }) => [
       styles.target,
       row && styles.row,

@@ -1,9 +1,11 @@
 import { useSyncExternalStore } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { TOUCH_TARGET } from '@assets/tokens';
 
 // The second half of a double tap comes soon and close by, on whatever is there by then.
 const DOUBLE_TAP_MS = 500;
-const REACH = 32;
+/** Never as far as the middle of the next control. */
+const REACH = TOUCH_TARGET / 2;
 
 let spot: { x: number; y: number } | undefined;
 let lifting: ReturnType<typeof setTimeout> | undefined;
@@ -25,7 +27,7 @@ function subscribe(listener: () => void) {
  */
 export function takePress(event: GestureResponderEvent | undefined, repeatable: boolean): boolean {
   const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
-  // A press from a keyboard or a screen reader has no place.
+  // A press from a keyboard or TalkBack has no place. VoiceOver's are too far apart in time.
   if (!x || !y) return true;
   if (spot && Math.abs(x - spot.x) < REACH && Math.abs(y - spot.y) < REACH) return false;
   if (!repeatable) {
