@@ -1,4 +1,5 @@
 import { MINUTE } from '@preflight/core/time';
+import { dayTime } from '../../server/src/standin/stamps';
 import { expect, test } from './support';
 import { briefAirport, denverMetar } from './support/briefing';
 
@@ -92,7 +93,7 @@ test('pasted text is decoded offline, and marked as pasted', async ({ install })
     .fill(
       [
         'from the FBO',
-        'kict 101453z 19012g20kt 2sm -ra ovc007 14/12 a2998',
+        `kict ${dayTime(Date.now())}z 19012g20kt 2sm -ra ovc007 14/12 a2998`,
         'TAF KICT 101130Z 1012/1112 19010KT P6SM SCT050 FM101900 21014KT 5SM -SHRA BKN025',
         '!ICT 03/041 ICT RWY 14/32 CLSD 2703100000-PERM',
         '!FDC 7/4321 ZKC KS..AIRSPACE SAMPLE, KS..TEMPORARY FLIGHT RESTRICTIONS WI AN AREA DEFINED AS 3NM RADIUS OF 380000N0980000W SFC-8000FT MSL. 2703100000-PERM',
