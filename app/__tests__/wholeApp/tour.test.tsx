@@ -186,7 +186,8 @@ test('the rest of More opens', async () => {
   await back();
   await press(/Decode text/);
   await fillIn({ 'METAR, TAF, NOTAM or TFR': 'KDEN 121653Z 18010KT 4SM BKN008 10/08 A3001' });
-  await see('IFR');
+  await see('Stale');
+  await see('Broken clouds at 800 ft');
   await back();
   await press('Endorsements');
   await fillIn({ Scenario: 'student first solo cross-country' });

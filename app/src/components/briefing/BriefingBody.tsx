@@ -116,6 +116,7 @@ export const BriefingBody = ({
         renderItem={renderRow}
         initialNumToRender={20}
         windowSize={7}
+        keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
           <View onLayout={({ nativeEvent }) => (headerHeight.current = nativeEvent.layout.height)}>
             {header}
