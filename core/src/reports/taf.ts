@@ -5,7 +5,10 @@ import { CHANGE_READERS, CHANGES_AFTER_REMARKS } from './groups/changes';
 import { CONDITION_READERS } from './groups/conditions';
 import { CLOSING_NOTES } from './groups/closingNotes';
 import { FAULTY_CHANGE_READERS } from './groups/faultyChanges';
-import { PERIOD_NOTES, timedTurbulence, windAloft } from './groups/periodNotes';
+import { mountainStorms, PERIOD_NOTES, timedTurbulence, windAloft } from './groups/periodNotes';
+import { layer } from './groups/sky';
+import { prevailingVisibility } from './groups/visibility';
+import { wind } from './groups/wind';
 import { addUnreadChange, resolveUnreadTimes } from './scan/unreadChanges';
 import { blankConditions, setPrevailingEnds, closePeriod, openPeriod } from './scan/periods';
 import { group, indexReaders, type Parts, type TafDraft } from './scan/reader';
@@ -34,9 +37,15 @@ const withdrawn = group<TafDraft>('NC', /(NIL)|CNL|CANCELL?ED/, (parts, { report
 
 const SECTIONS = {
   period: indexReaders<TafDraft>([
+    // The commonest first, and the two notes that start as a weather group does before that group.
+    wind,
+    layer,
+    windAloft,
+    prevailingVisibility,
     ...CHANGE_READERS,
-    ...PERIOD_NOTES,
+    mountainStorms,
     ...CONDITION_READERS,
+    ...PERIOD_NOTES,
     ...FAULTY_CHANGE_READERS,
     remarksStart,
     ...CLOSING_NOTES,

@@ -114,7 +114,7 @@ const laterWind = note({
 });
 
 /** "TS OMTNS NE AFT 2119": storms over the mountains, which are near the field and not at it. */
-const mountainStorms = note({
+export const mountainStorms = note({
   kind: 'mountainStorms',
   topic: 'hazard',
   label: 'Thunderstorms',

@@ -57,7 +57,7 @@ function addLayer(conditions: Conditions, layer: CloudLayer): void {
 }
 
 /** BKN008, FEW030CB, VV002, and each with slashes for what was not measured. */
-const layer = group(
+export const layer = group(
   'FSBOV/',
   `(?:(FEW|SCT|BKN|OVC|VV)|///)(?:(\\d{3})|///)(?:///|(${CLOUD_TYPE_CODES}))?`,
   (parts, { conditions }, span) =>

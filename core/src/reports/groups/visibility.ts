@@ -58,16 +58,20 @@ export function setVisibility({ conditions, report }: Draft, visibility: Visibil
 
 const TOWARD = '(?:([NS][EW]?|[EW])|NDV|M)?';
 
-/** 10SM, 1 3/4SM, M1/4SM, P6SM. */
-const statuteMiles = group(`${DIGITS}PM`, `([PM])?(${MILES})SM`, (parts, draft, span) =>
-  setVisibility(draft, inMiles(toMiles(parts[2]), boundOf(parts[1]), span))
-);
-
 /** 0800, 9999NDV, 3000NW, 7000/4000. Reported steps are 50 m at the finest. */
 const METRES = '(9999|\\d\\d[05]0|0[0-4][27]5)';
 
-const metres = group(`${DIGITS}PM`, `([PM])?${METRES}${TOWARD}`, (parts, draft, span) =>
-  setVisibility(draft, inMetres(parseDigits(parts[2]), span, parts[3], boundOf(parts[1])))
+/** Those, or 10SM, 1 3/4SM, M1/4SM, P6SM. */
+export const prevailingVisibility = group(
+  `${DIGITS}PM`,
+  `([PM])?(?:${METRES}${TOWARD}|(${MILES})SM)`,
+  (parts, draft, span) =>
+    setVisibility(
+      draft,
+      parts[2] === undefined
+        ? inMiles(toMiles(parts[4]), boundOf(parts[1]), span)
+        : inMetres(parseDigits(parts[2]), span, parts[3], boundOf(parts[1]))
+    )
 );
 
 const metresEitherOr = group(DIGITS, /(9999|\d[05]00)\/(\d[05]00)/, (parts, draft, span) =>
@@ -97,5 +101,4 @@ export const minimumVisibility = group<MetarDraft>(
   }
 );
 
-export const COMMON_VISIBILITY_READERS = [metres, statuteMiles];
 export const RARE_VISIBILITY_READERS = [metresEitherOr, kilometres, visibilityNotMeasured];

@@ -17,7 +17,7 @@ export const isPrevailing = ({ change }: ForecastPeriod): boolean =>
 /** Ends the open period just before `next`, the position of whatever follows it. */
 export function closePeriod(draft: Draft, next: number): void {
   const { period, unreadChange, report } = draft;
-  if (period) period.span.end = Math.max(period.span.end, next - 1);
+  if (period && period.span.end < next) period.span.end = next - 1;
   if (unreadChange)
     unreadChange.text = report.raw.slice(unreadChange.span.start, unreadChange.span.end);
   draft.period = undefined;
@@ -83,9 +83,13 @@ const timeOrder = (a: ForecastPeriod, b: ForecastPeriod) =>
   a.span.start - b.span.start;
 
 export function prevailingInOrder(periods: ForecastPeriod[]): ForecastPeriod[] {
-  const prevailing = periods.filter(isPrevailing);
-  const asWritten = prevailing.every(
-    (period, i) => i === 0 || timeOrder(prevailing[i - 1]!, period) < 0
-  );
+  const prevailing: ForecastPeriod[] = [];
+  let asWritten = true;
+  for (let i = 0, last; i < periods.length; i++) {
+    const period = periods[i]!;
+    if (!isPrevailing(period)) continue;
+    if (last && last.from >= period.from) asWritten = false;
+    prevailing[prevailing.length] = last = period;
+  }
   return asWritten ? prevailing : prevailing.sort(timeOrder);
 }

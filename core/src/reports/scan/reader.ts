@@ -62,7 +62,7 @@ export function group<D = Draft>(
 
 export function indexReaders<D>(readers: GroupReader<D>[]): ReaderIndex<D> {
   const index: ReaderIndex<D> = Array.from({ length: 128 }, () => undefined);
-  for (const reader of readers) {
+  for (const reader of new Set(readers)) {
     for (const character of reader.starts) (index[character.charCodeAt(0)] ??= []).push(reader);
   }
   return index;
