@@ -1,4 +1,4 @@
-import { errorReplySchema } from '@preflight/core/api';
+import { conditionalCaller, errorReplySchema } from '@preflight/core/api';
 import axios, { isAxiosError, type AxiosResponse } from 'axios';
 import type { z } from 'zod';
 import { config } from '@config';
@@ -42,21 +42,27 @@ function failureOf(error: unknown): BackendError {
   return new BackendError('refused', { status, ...errorReplySchema.safeParse(data).data });
 }
 
+const callUnlessUnchanged = conditionalCaller();
+
 async function send(call: Call<unknown>): Promise<AxiosResponse<unknown>> {
   const { method, path, query, body, timeoutMs, responseType } = call;
   if (!config.backendUrl) throw new BackendError('unreachable');
   const token = await sessionToken();
-  return axios.request({
-    baseURL: config.backendUrl,
-    url: path,
-    method,
-    params: query,
-    data: body,
-    responseType,
-    headers: token ? { Authorization: `Bearer ${token}` } : {},
-    timeout: timeoutMs ?? config.requestTimeoutMs,
-    transitional: { clarifyTimeoutError: true },
-  });
+  return callUnlessUnchanged(JSON.stringify([path, query]), (headers) =>
+    axios.request({
+      baseURL: config.backendUrl,
+      url: path,
+      method,
+      params: query,
+      data: body,
+      responseType,
+      // The backend has one form of each reply, so `Accept` would only cost bytes.
+      headers: { ...headers, Accept: false, ...(token && { Authorization: `Bearer ${token}` }) },
+      validateStatus: (status) => (status >= 200 && status < 300) || status === 304,
+      timeout: timeoutMs ?? config.requestTimeoutMs,
+      transitional: { clarifyTimeoutError: true },
+    })
+  );
 }
 
 /** Calls the backend and checks its reply. Rejects only with a `BackendError`. */

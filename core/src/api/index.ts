@@ -8,3 +8,4 @@ export * from './history';
 export * from './content';
 export * from './narration';
 export * from './area';
+export * from './unchanged';

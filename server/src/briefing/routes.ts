@@ -1,20 +1,19 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { errorReplySchema } from '@preflight/core/api';
-import { SECOND } from '@preflight/core/time';
-import type { FastifyRequest } from 'fastify';
+import { MINUTE, SECOND } from '@preflight/core/time';
+import type { FastifyRequest, preValidationHookHandler } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import { requirePro } from '../billing';
 import type { ServerContext } from '../context';
 import { security, type App } from '../http';
 import type { Sources } from '../sources';
 import { briefingCalls, type Call } from './calls';
+import { ReadyReply } from './readyReply';
 
 /** Both together stay inside the app's ten-second timeout. */
 const FIRST_LOAD_WAIT = 6 * SECOND;
 const HISTORY_WAIT = 1.5 * SECOND;
-/** A reply is reused until a source changes, and for no longer than this. */
-const REUSE_MS = 5 * SECOND;
-const CACHE_CHARACTERS = 16_000_000;
+const CACHE_CHARACTERS = 32_000_000;
 
 const atMost = (ms: number, work: Promise<unknown>) =>
   Promise.race([work, sleep(ms, undefined, { ref: false })]);
@@ -23,16 +22,28 @@ export async function registerBriefing(app: App, context: ServerContext, sources
   const { clock } = context;
   const proOnly = async (request: FastifyRequest) => void (await requirePro(context, request));
   const calls = briefingCalls(sources, clock);
-  const cache = new LRUCache<string, { stamp: string; json: string }>({
+  const cache = new LRUCache<string, { stamp: string; ready: ReadyReply }>({
     maxSize: CACHE_CHARACTERS,
-    sizeCalculation: ({ json }, key) => json.length + key.length,
+    sizeCalculation: ({ ready }, key) => ready.json.length + key.length,
   });
 
   function serve(path: string, call: Call): void {
     const mirrors = call.needs.map((name) => sources.mirrors[name]);
     let loading: Promise<unknown> | undefined = Promise.all(mirrors.map(({ settled }) => settled));
     void loading.then(() => (loading = undefined));
-    const stampNow = () => `${sources.revision()} ${Math.floor(clock() / REUSE_MS)}`;
+    const isLoading = () => loading && !mirrors.every((mirror) => mirror.status().ok);
+    const read = call.prepare ? [...mirrors, sources.history.mirror] : mirrors;
+    // Reports and notices begin and end on the minute, so only then does time alone change a reply.
+    function stampNow(): string {
+      const now = clock();
+      return read.reduce((all, one) => `${all} ${one.stamp(now)}`, `${Math.floor(now / MINUTE)}`);
+    }
+    // An address that has been answered is a valid one.
+    const reuse: preValidationHookHandler = (request, reply, done) => {
+      const cached = cache.get(request.url);
+      if (cached?.stamp === stampNow() && !isLoading()) cached.ready.send(request, reply);
+      else done();
+    };
     const schema = {
       summary: call.summary,
       tags: ['briefing'],
@@ -40,22 +51,17 @@ export async function registerBriefing(app: App, context: ServerContext, sources
       querystring: call.query,
       response: { 200: call.reply, '4xx': errorReplySchema },
     };
-    const preValidation = call.pro ? proOnly : [];
+    const preValidation = call.pro ? [proOnly, reuse] : reuse;
 
-    app.get(path, { schema, preValidation }, async (request, reply) => {
-      const { query } = request;
-      if (mirrors.length === 0) return call.answer(query);
-      if (loading && !mirrors.every((mirror) => mirror.status().ok)) {
-        await atMost(FIRST_LOAD_WAIT, loading);
-      }
-      let cached = cache.get(request.url);
-      if (cached?.stamp !== stampNow()) {
-        const preparing = call.prepare?.(query);
-        if (preparing) await atMost(HISTORY_WAIT, preparing);
-        cached = { stamp: stampNow(), json: JSON.stringify(call.answer(query)) };
-        cache.set(request.url, cached);
-      }
-      return reply.type('application/json').header('cache-control', 'no-store').send(cached.json);
+    app.get(path, { schema, preValidation, compress: false }, async (request, reply) => {
+      const { query, url } = request;
+      if (isLoading()) await atMost(FIRST_LOAD_WAIT, loading!);
+      const preparing = call.prepare?.(query);
+      if (preparing) await atMost(HISTORY_WAIT, preparing);
+      const stamp = stampNow();
+      const ready = new ReadyReply(await call.answer(query));
+      if (mirrors.length > 0) cache.set(url, { stamp, ready });
+      return ready.send(request, reply);
     });
   }
 

@@ -46,8 +46,6 @@ export function startSources(context: MirrorContext) {
     winds,
     imagery,
     terrainAlong,
-    /** Changes whenever any copy does. */
-    revision: () => all.reduce((sum, mirror) => sum + mirror.revision, 0),
     tick: () => Promise.all(all.map((mirror) => mirror.tick())),
     stop: () => Promise.all(all.map((mirror) => mirror.stop())),
   };

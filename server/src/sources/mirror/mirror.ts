@@ -64,9 +64,9 @@ export class Mirror<Item, Memo = object> {
     this.settled = new Promise((resolve) => (this.settle = resolve));
   }
 
-  /** Changes whenever the entries or the outcome of the last poll do. */
-  get revision(): number {
-    return this.copy.version;
+  /** Changes whenever the entries or the status do. */
+  stamp(now: Instant): number {
+    return this.isCurrent(now) ? this.copy.version : -this.copy.version;
   }
 
   /** False while this copy holds what the database would not take. */
@@ -87,9 +87,9 @@ export class Mirror<Item, Memo = object> {
   }
 
   status(): MirrorStatus {
-    const { service, maxAgeMs, unavailable } = this.source;
+    const { service, unavailable } = this.source;
     const { fetched_at: fetched, error } = this.copy.state;
-    const current = fetched && Math.abs(this.context.clock() - fetched.getTime()) <= maxAgeMs;
+    const current = this.isCurrent(this.context.clock());
     const notCurrent = fetched
       ? `${service} has not been read lately, so this copy has fallen behind.`
       : `${service} is still being read for the first time. Try again shortly.`;
@@ -124,6 +124,11 @@ export class Mirror<Item, Memo = object> {
       await this.tick();
       await sleep(TICK_MS, undefined, { signal }).catch(() => {});
     }
+  }
+
+  private isCurrent(now: Instant): boolean {
+    const { fetched_at: fetched } = this.copy.state;
+    return fetched !== null && Math.abs(now - fetched.getTime()) <= this.source.maxAgeMs;
   }
 
   private retryMs(): number {

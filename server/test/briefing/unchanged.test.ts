@@ -1,0 +1,73 @@
+import { conditionalCaller } from '@preflight/core/api';
+import { MINUTE, SECOND } from '@preflight/core/time';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { startStack, stoppedClock } from '../support';
+
+const PATHS = [
+  '/metar?ids=KDEN&hours=24',
+  '/taf?ids=KDEN',
+  '/notams?loc=KDEN',
+  '/tfrs?route=KDEN',
+  '/area?ids=KDEN',
+  '/airports?ids=KDEN,KCOS',
+];
+const clock = stoppedClock('2027-03-10T15:10:20Z');
+const unlessUnchanged = conditionalCaller();
+let stack;
+
+/** The HTTP status of a refresh, whose body must be what a plain caller gets. */
+async function refresh(path) {
+  const { status, data } = await unlessUnchanged(path, async (headers) => {
+    const reply = await stack.call('GET', path, { headers });
+    return { status: reply.status, headers: Object.fromEntries(reply.headers), data: reply.body };
+  });
+  expect(data, path).toEqual(await stack.get(path));
+  return status;
+}
+const after = (ms) => (clock.advance(ms), stack.sources.tick());
+
+beforeAll(async () => {
+  stack = await startStack({ clock, env: { LOG_LEVEL: 'silent' } });
+});
+afterAll(() => stack.close());
+
+test('a refresh after polls with no news gets no body, and the new times', async () => {
+  for (const path of PATHS) expect(await refresh(path)).toBe(200);
+  await after(5 * MINUTE);
+  for (const path of PATHS) expect(await refresh(path), path).toBe(304);
+  expect((await stack.get('/tfrs?route=KDEN')).status.fetchedAt).toBe('2027-03-10T15:15:20.000Z');
+});
+
+test('a new notice, a failure and its end each bring a whole reply', async () => {
+  const { standin } = stack;
+  for (const change of [
+    () => standin.notams.set('KDEN', 'AD AP CLSD'),
+    () => standin.fail('notam'),
+    () => standin.recover(),
+  ]) {
+    change();
+    await after(3 * MINUTE);
+    expect([await refresh(PATHS[2]), await refresh(PATHS[5])]).toEqual([200, 200]);
+  }
+});
+
+test('a reply that is reused stops being ok in the second that its copy falls behind', async () => {
+  await stack.sources.mirrors.metar.stop();
+  clock.advance(10 * MINUTE);
+  await refresh(PATHS[0]);
+  expect((await stack.get(PATHS[0])).status.ok).toBe(true);
+  clock.advance(SECOND);
+  expect(await refresh(PATHS[0])).toBe(200);
+  expect((await stack.get(PATHS[0])).status.ok).toBe(false);
+});
+
+test.each([
+  ['br, gzip;q=0.5', 'gzip'],
+  ['gzip;q=0', null],
+  ['identity', null],
+])('a caller that accepts %s gets %s', async (accepted, encoding) => {
+  const { headers } = await stack.call('GET', PATHS[5], {
+    headers: { 'accept-encoding': accepted },
+  });
+  expect(headers.get('content-encoding')).toBe(encoding);
+});
