@@ -37,7 +37,7 @@ test('check names each fault and the setting to look at', async () => {
   expect(code).toBe(1);
   expect(stdout.split('\n').filter((line) => line.startsWith('FAILED'))).toEqual(
     [
-      /metar .*entries missing.*FLOOR_METAR is 2500/,
+      /metar .*entries missing.*FLOOR_METAR setting asks for at least 2500/,
       /notam .*refused this server's credentials.*NMS_CLIENT_SECRET/,
       /tfr .*503.*TFR_URL/,
       /radar .*IMAGERY_URL/,

@@ -20,7 +20,17 @@ test("with the real floors, none of the stand-in's short lists passes as a first
   const sized = ['metar', 'taf', 'stations', 'notam', 'tfr', 'sigmet', 'airspace'];
   const env = Object.fromEntries(sized.map((name) => [`FLOOR_${name.toUpperCase()}`, '']));
   const { sources } = await (await coldStart(() => {}, env)).stack.get('/health');
-  for (const name of sized) expect(sources[name].errorMessage, name).toContain('entries missing');
+  for (const name of sized) {
+    expect(sources[name].errorMessage).toMatch(
+      new RegExp(`entries missing: it had \\d+, .* FLOOR_${name.toUpperCase()} setting asks for`)
+    );
+  }
+});
+
+test('the wait for the next NOTAM file still names the floor that refused the last', async () => {
+  const { after, notams } = await coldStart(() => {}, { FLOOR_NOTAM: '' });
+  await after(10 * MINUTE);
+  expect((await notams()).status.errorMessage).toMatch(/next try at .* FLOOR_NOTAM .* 15000/);
 });
 
 test('a first bulk file of one notice is refused, and a whole one is taken while its link lasts', async () => {

@@ -1,7 +1,7 @@
-import { DAY, MINUTE } from '@preflight/core/time';
+import { DAY, MINUTE, type Instant } from '@preflight/core/time';
 import { z } from 'zod';
 import { baseUrlSchema, readSettings } from '../../settings';
-import type { MirrorContext, Source } from '../mirror';
+import { isMassLoss, MASS_LOSS_STAY, type MirrorContext, type Source } from '../mirror';
 import { fetchUpstream, MEGABYTE, parseJson, UpstreamError } from '../upstream';
 import { areasOf, type PublishedArea } from './features';
 
@@ -40,7 +40,9 @@ async function readFeatures(baseUrl: string, signal: AbortSignal): Promise<unkno
 }
 
 /** Every special-use area, by name. */
-export function airspaceSource({ env }: MirrorContext): Source<PublishedArea> {
+export function airspaceSource({
+  env,
+}: MirrorContext): Source<PublishedArea, { lackedSince: Instant | null }> {
   const { AIRSPACE_URL } = readSettings(settingsSchema, env);
   return {
     name: 'airspace',
@@ -50,14 +52,19 @@ export function airspaceSource({ env }: MirrorContext): Source<PublishedArea> {
     maxAgeMs: CHART_CYCLE,
     size: { floor: 800, keeps: 0.9 },
 
-    async poll({ signal, requireWhole, saveAll }) {
+    async poll({ now, signal, entries, memo, requireWhole, save, saveAll }) {
       const byName = new Map<string, PublishedArea[]>();
       for (const area of (await readFeatures(AIRSPACE_URL, signal)).flatMap(areasOf)) {
         byName.set(area.name, [...(byName.get(area.name) ?? []), area]);
       }
       const drawn = [...byName.values()].filter((areas) => areas.some((one) => 'polygon' in one));
       requireWhole(new Set(drawn));
+      const lacked = entries.keys().filter((name) => !byName.has(name));
+      const since = Math.min(memo().lackedSince ?? now, now);
+      const stay = isMassLoss(lacked.length) && now - since < MASS_LOSS_STAY;
+      if (stay) for (const name of lacked) byName.set(name, entries.get(name));
       await saveAll([...byName]);
+      await save({ memo: { lackedSince: stay ? since : null } });
     },
   };
 }

@@ -24,13 +24,26 @@ const ORDINARY_LOSS = 5;
 const BELIEVED_AFTER = 2 * HOUR;
 const FORGOTTEN_AFTER = 3 * DAY;
 
-export const floorSetting = (source: string) => `FLOOR_${source.toUpperCase().replace(/\W/g, '_')}`;
+/**
+ * Whether too many records that were still in force have left a list at once. They are then kept,
+ * even if the list is long enough or has stayed short until it was believed.
+ */
+export const isMassLoss = (lost: number): boolean => lost > ORDINARY_LOSS;
+export const MASS_LOSS_STAY = 7 * DAY;
+
+const floorSetting = (source: string) => `FLOOR_${source.toUpperCase().replace(/\W/g, '_')}`;
 
 export function sizeFor(source: string, size: ListSize | undefined, env: Env): Required<ListSize> {
   const name = floorSetting(source);
   const schema = z.object({ [name]: z.coerce.number().int().min(0).optional() });
   return { floor: readSettings(schema, env)[name] ?? size?.floor ?? 0, keeps: size?.keeps ?? 0 };
 }
+
+/** Why a list was refused. An operator whose own upstream is small must learn what to set. */
+export const shortfall = (source: string, floor: number, count: number, last?: SeenSize): string =>
+  count < floor
+    ? `it had ${count}, and this server's ${floorSetting(source)} setting asks for at least ${floor}`
+    : `it had ${count}, and the last whole one had ${last?.count}`;
 
 /** Whether a list of `count` records is whole, and what to remember for the next. */
 export function judgeSize(
@@ -40,7 +53,7 @@ export function judgeSize(
   now: Instant
 ): { whole: boolean; seen?: SeenSize } {
   if (count < floor) return { whole: false, seen: last };
-  if (last && Math.abs(now - last.at) < FORGOTTEN_AFTER) {
+  if (last && now - last.at < FORGOTTEN_AFTER) {
     const shrunk = count < last.count * keeps && last.count - count > ORDINARY_LOSS;
     const shortSince = Math.min(last.shortSince ?? now, now);
     if (shrunk && now - shortSince < BELIEVED_AFTER) {

@@ -7,7 +7,7 @@ import { messageOf } from '../../errors';
 import { LONGEST_PAUSE, UpstreamError } from '../upstream';
 import { Copy } from './copy';
 import type { Changes, Entries } from './entries';
-import { floorSetting, judgeSize, sizeFor, type SeenSize } from './listSize';
+import { judgeSize, shortfall, sizeFor, type SeenSize } from './listSize';
 import { memoryStore } from './memoryStore';
 import type { Poll, Source } from './source';
 import { sourceStore } from './store';
@@ -204,9 +204,8 @@ export class Mirror<Item, Memo = object> {
         const { whole, seen } = judgeSize(this.size, this.memo().seenSize, count, now);
         marks.seenSize = seen;
         if (whole) return;
-        const usual = seen ? `, and the last whole one had ${seen.count}` : '';
-        const cause = `It had ${count}${usual}. ${floorSetting(source.name)} is ${this.size.floor}.`;
-        throw new UpstreamError(`${source.service} sent a list with entries missing.`, { cause });
+        const why = shortfall(source.name, this.size.floor, count, seen);
+        throw new UpstreamError(`${source.service} sent a list with entries missing: ${why}.`);
       },
     };
 

@@ -1,6 +1,6 @@
 import { setImmediate as letRequestsRun } from 'node:timers/promises';
 import { DAY, HOUR, MINUTE, type Instant } from '@preflight/core/time';
-import type { Changes } from '../mirror';
+import { isMassLoss, type Changes } from '../mirror';
 import { UpstreamError } from '../upstream';
 import { NOTAM_SERVICE, readAixm } from './aixm';
 import type { NmsClient } from './client';
@@ -10,16 +10,24 @@ import { isOver, mergeNotices, type Notice } from './notices';
 const LINK_LIFE = 5 * MINUTE;
 /** How old a bulk file is taken to be if it does not say. */
 const ASSUMED_AGE = 6 * HOUR;
+/** The changes tell of each withdrawal, so a true file lacks next to none that are in force. */
+const LACKED_AT_MOST = 0.03;
 
 export const liveLink = ({ bulkLink, bulkGrantedAt = 0 }: Partial<NotamMemo>, now: Instant) =>
   Math.abs(now - bulkGrantedAt) < LINK_LIFE ? bulkLink : undefined;
 
-/** What stays of the notices that a file lacks. One file may lack some in error, so it takes two. */
-function outlasting(lacked: Notice[], madeAt: Instant): Notice[] {
+const belongsInFile = ({ text, cancels, changedAt = 0, end }: Notice, madeAt: Instant) =>
+  Boolean(text) && !cancels && changedAt <= madeAt && (end ?? Infinity) >= madeAt;
+
+/**
+ * What stays of the notices that a file lacks. One file may lack some in error, so it takes two,
+ * and a file that lacks many does not count.
+ */
+function outlasting(lacked: Notice[], madeAt: Instant, lacksMany: boolean): Notice[] {
   return lacked.flatMap((notice) => {
     const age = madeAt - (notice.changedAt ?? 0);
     if (notice.withdrawn) return age < DAY ? notice : [];
-    if (age < 0) return notice;
+    if (age < 0 || (lacksMany && belongsInFile(notice, madeAt))) return notice;
     return notice.missed || isOver(notice, madeAt) ? [] : { ...notice, missed: true };
   });
 }
@@ -47,6 +55,7 @@ export async function loadBulkFile(client: NmsClient, poll: NotamPoll): Promise<
       else byKey.set(Buffer.from(key).toString(), [json]);
     })) ?? now - ASSUMED_AGE;
   poll.requireWhole(distinct);
+  const sentCount = distinct.size;
   distinct.clear();
   const { completeTo = 0, newestChangeAt = madeAt, fileMadeAt = 0 } = poll.memo();
   if (madeAt < Math.max(completeTo - LOOK_BACK, fileMadeAt <= now ? fileMadeAt : 0)) {
@@ -56,20 +65,30 @@ export async function loadBulkFile(client: NmsClient, poll: NotamPoll): Promise<
   // After a longer gap, what was withdrawn in it is known only by its absence from the file.
   const hasGap = madeAt - completeTo > LOOK_BACK;
   const lists: Changes = new Map();
+  const lackedAt = new Map<string, Notice[]>();
   for (const key of new Set([...byKey.keys(), ...entries.keys()])) {
     const sent: Notice[] = JSON.parse(`[${byKey.get(key)?.join() ?? ''}]`);
     const ids = new Set(sent.map(({ nmsId }) => nmsId));
     const held = hasGap ? [] : entries.get(key);
     const listed = held.filter(({ nmsId }) => ids.has(nmsId));
     const lacked = held.filter(({ nmsId }) => !ids.has(nmsId));
-    lists.set(key, JSON.stringify([...mergeNotices(listed, sent), ...outlasting(lacked, madeAt)]));
+    lists.set(key, JSON.stringify(mergeNotices(listed, sent)));
+    if (lacked.length > 0) lackedAt.set(key, lacked);
     byKey.delete(key);
     if (lists.size % 200 === 0) await letRequestsRun();
+  }
+  const lost = [...lackedAt.values()].flat().filter((one) => belongsInFile(one, madeAt)).length;
+  const lacksMany = isMassLoss(lost) && lost > sentCount * LACKED_AT_MOST;
+  for (const [index, [key, lacked]] of [...lackedAt].entries()) {
+    const kept = outlasting(lacked, madeAt, lacksMany);
+    lists.set(key, JSON.stringify([...JSON.parse(lists.get(key)!), ...kept]));
+    if (index % 200 === 0) await letRequestsRun();
   }
   await save({
     changes: entries.replacedBy(lists),
     memo: {
       bulkLink: null,
+      bulkFailure: null,
       fileMadeAt: madeAt,
       completeTo: Math.max(completeTo, madeAt),
       newestChangeAt: hasGap ? madeAt : Math.min(newestChangeAt, madeAt),

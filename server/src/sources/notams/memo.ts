@@ -17,6 +17,8 @@ export interface NotamMemo {
   bulkGrantedAt: Instant;
   /** The link of a granted pull that has not been loaded yet. */
   bulkLink: string | null;
+  /** Why the last one failed, for the status until the next is allowed. */
+  bulkFailure: string | null;
 }
 
 export type NotamPoll = Poll<Notice, NotamMemo>;

@@ -45,11 +45,12 @@ export function notamSource({ env, clock, log }: MirrorContext): Source<Notice, 
       if (!mayAsk && !liveLink(poll.memo(), now)) {
         if (!needsBulk) return applyChanges(client, poll);
         const when = toIso(nextBulkAt).slice(0, 16).replace('T', ' ');
-        throw new UpstreamError(
-          `The full NOTAM list did not load, and the FAA allows the next try at ${when}Z.`
-        );
+        const wait = `The full NOTAM list did not load, and the FAA allows the next try at ${when}Z.`;
+        throw new UpstreamError(`${wait} ${poll.memo().bulkFailure ?? ''}`.trim());
       }
-      await loadBulkFile(client, poll).catch((error) => {
+      await loadBulkFile(client, poll).catch(async (error) => {
+        if (error instanceof UpstreamError)
+          await poll.save({ memo: { bulkFailure: error.message } });
         if (needsBulk || poll.signal.aborted) throw error;
         // The mirror is whole without this load, and the changes go on.
         log.warn({ source: 'notam' }, messageOf(error));

@@ -4,7 +4,7 @@ import { decodeTfr } from '@preflight/core/tfrs';
 import { HOUR, MINUTE, SECOND, type Instant } from '@preflight/core/time';
 import { z } from 'zod';
 import { baseUrlSchema, readSettings, spacingMsSchema } from '../../settings';
-import type { MirrorContext, Source } from '../mirror';
+import { isMassLoss, MASS_LOSS_STAY, type MirrorContext, type Source } from '../mirror';
 import {
   fetchUpstream,
   MEGABYTE,
@@ -25,8 +25,8 @@ export interface ListedTfr {
   detail?: { xml: string; modified: string };
   /** Where a TFR without a detail is, if the FAA's map shows it. */
   outlines?: Ring[];
-  /** When it left the list. */
-  unlistedAt?: Instant;
+  /** When it left the list, and for how long it stays if its detail is still published. */
+  unlisted?: { at: Instant; stayMs: number };
 }
 
 /** `getTfrList` gives the time of each TFR's last change, which `exportTfrList` lacks. */
@@ -50,6 +50,11 @@ const INTERVAL = 5 * MINUTE;
 const DETAILS_TIME = 2 * MINUTE;
 /** A list may lack a TFR in error, so one whose detail is still published stays for this long. */
 const UNLISTED_STAY = 30 * MINUTE;
+
+function isInForce({ detail }: ListedTfr, now: Instant): boolean {
+  const tfr = detail && decodeTfr(detail.xml, now);
+  return tfr !== undefined && !('refused' in tfr) && (tfr.activeTo ?? Infinity) > now;
+}
 
 export function tfrSource({ env }: MirrorContext): Source<ListedTfr> {
   const { TFR_URL, TFR_SPACING_MS } = readSettings(settingsSchema, env);
@@ -102,14 +107,17 @@ export function tfrSource({ env }: MirrorContext): Source<ListedTfr> {
         listed.push({ id, state, description, detail });
       }
 
-      for (const id of entries.keys().filter((key) => !rows.has(key))) {
-        const { unlistedAt = now, ...held } = entries.get(id)[0]!;
-        if (!held.detail || Math.abs(now - unlistedAt) >= UNLISTED_STAY) continue;
-        const isGone = await readDetail(id, now, signal).then(
+      const lacked = entries.keys().flatMap((id) => (rows.has(id) ? [] : entries.get(id)));
+      const justLost = lacked.filter((tfr) => !tfr.unlisted && isInForce(tfr, now));
+      const stayMs = isMassLoss(justLost.length) ? MASS_LOSS_STAY : UNLISTED_STAY;
+      for (const { unlisted = { at: now, stayMs }, ...held } of lacked) {
+        if (!held.detail || Math.abs(now - unlisted.at) >= unlisted.stayMs) continue;
+        const reading = performance.now() < giveUpAt ? readDetail(held.id, now, signal) : undefined;
+        const isGone = await reading?.then(
           (xml) => !xml,
           (error) => statusOf(error) === 404
         );
-        if (!isGone) listed.push({ ...held, unlistedAt });
+        if (!isGone) listed.push({ ...held, unlisted });
       }
 
       const unread = listed.filter(({ detail }) => !detail);
