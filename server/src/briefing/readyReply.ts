@@ -31,6 +31,8 @@ export class ReadyReply {
     reply.header('etag', this.etag).header(FETCH_TIMES_HEADER, this.fetchTimes);
     if (headers['if-none-match'] === this.etag) {
       for (const name of NEEDLESS_WITHOUT_BODY) reply.removeHeader(name);
+      // HTTP/1.1 keeps the connection without being told.
+      reply.raw.removeHeader('connection');
       return reply.code(304).send();
     }
     reply.type('application/json; charset=utf-8').header('cache-control', 'no-store');

@@ -32,11 +32,13 @@ export async function registerBriefing(app: App, context: ServerContext, sources
     let loading: Promise<unknown> | undefined = Promise.all(mirrors.map(({ settled }) => settled));
     void loading.then(() => (loading = undefined));
     const isLoading = () => loading && !mirrors.every((mirror) => mirror.status().ok);
-    const read = call.prepare ? [...mirrors, sources.history.mirror] : mirrors;
     // Reports and notices begin and end on the minute, so only then does time alone change a reply.
     function stampNow(): string {
       const now = clock();
-      return read.reduce((all, one) => `${all} ${one.stamp(now)}`, `${Math.floor(now / MINUTE)}`);
+      return mirrors.reduce(
+        (all, one) => `${all} ${one.stamp(now)}`,
+        `${Math.floor(now / MINUTE)}`
+      );
     }
     // An address that has been answered is a valid one.
     const reuse: preValidationHookHandler = (request, reply, done) => {
@@ -60,7 +62,8 @@ export async function registerBriefing(app: App, context: ServerContext, sources
       if (preparing) await atMost(HISTORY_WAIT, preparing);
       const stamp = stampNow();
       const ready = new ReadyReply(await call.answer(query));
-      if (mirrors.length > 0) cache.set(url, { stamp, ready });
+      // One that had to wait for history may still lack it.
+      if (mirrors.length > 0 && !preparing) cache.set(url, { stamp, ready });
       return ready.send(request, reply);
     });
   }

@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { Agent, get } from 'node:http';
+import { text } from 'node:stream/consumers';
 import { conditionalCaller } from '@preflight/core/api';
 import { MINUTE, SECOND } from '@preflight/core/time';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -36,6 +39,21 @@ test('a refresh after polls with no news gets no body, and the new times', async
   await after(5 * MINUTE);
   for (const path of PATHS) expect(await refresh(path), path).toBe(304);
   expect((await stack.get('/tfrs?route=KDEN')).status.fetchedAt).toBe('2027-03-10T15:15:20.000Z');
+});
+
+test('a reply with no body has few headers, and keeps its connection', async () => {
+  const etag = (await stack.call('GET', PATHS[1])).headers.get('etag');
+  const agent = new Agent({ keepAlive: true });
+  const sockets = new Set();
+  for (let call = 0; call < 3; call++) {
+    const request = get(stack.url + PATHS[1], { agent, headers: { 'if-none-match': etag } });
+    const [reply] = await once(request, 'response');
+    sockets.add(reply.socket);
+    await text(reply);
+    expect(Object.keys(reply.headers).sort()).toEqual(['date', 'etag', 'x-fetched']);
+  }
+  agent.destroy();
+  expect(sockets.size).toBe(1);
 });
 
 test('a new notice, a failure and its end each bring a whole reply', async () => {
