@@ -44,9 +44,20 @@ test.each(SAMPLES)('%s opens whole', async (name) => {
       fileNamed(`briefing-${id}`).snapshot,
     ]);
 
-  await dispatch(require('@store/planning/actions').restoreRoutes());
+  const { readSavedBriefing, restoreRoutes } = require('@store/planning/actions');
+  await dispatch(restoreRoutes());
   const { snapshot } = fileNamed('last-route');
-  expect(getState().planning).toMatchObject({ last: snapshot, kneeboard: snapshot });
+  expect(getState().planning).toMatchObject({
+    last: snapshot,
+    kneeboard: fileNamed('kneeboard-route')?.snapshot ?? snapshot,
+  });
+  const routeIds = Object.keys(sample.files).flatMap(
+    (path) => /saved-route-(.+)\.json/.exec(path)?.[1] ?? []
+  );
+  for (const id of routeIds)
+    expect(await dispatch(readSavedBriefing({ id }))).toMatchObject(
+      fileNamed(`saved-route-${id}`).snapshot
+    );
 
   const { openCatalog, readBriefing } = require('@store/history/files');
   const catalog = await dispatch(openCatalog());
@@ -59,7 +70,12 @@ test.each(SAMPLES)('%s opens whole', async (name) => {
 
   await flush();
   expect(require('@store/storage/problems').storageProblems()).toEqual({});
-  expect(Object.keys(sample.files)).toHaveLength(cachedIds.length + catalog.entries.length + 2);
+  expect(Object.keys(sample.files)).toHaveLength(
+    cachedIds.length +
+      catalog.entries.length +
+      routeIds.length +
+      (fileNamed('kneeboard-route') ? 3 : 2)
+  );
   expect((await everythingStored()).files).toEqual(sample.files);
 });
 
