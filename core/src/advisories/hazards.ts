@@ -7,7 +7,7 @@ const NAMED: [AdvisoryHazard, RegExp][] = [
   ['radioactive', /\bRDOACT\b/],
   [
     'thunderstorm',
-    /(?<!\b(?:NO|NON|NOT \w{1,12} WITH)[ -])\b(?:(?:VC)?TS(?:RA|GR|GS|SN){0,2}|TSTMS?|THUNDERSTORMS?|CB)\b/,
+    /(?<!\b(?:NO|NON|NOT \w{1,12} WITH|SIGMETS?(?: \w{2,4})? FOR)[ -])\b(?:(?:VC)?TS(?:RA|GR|GS|SN){0,2}|TSTMS?|THUNDERSTORMS?|CB|TORNADO(?:ES)?)\b(?! (?:ARE |IS )?NOT\b)/,
   ],
   ['icing', /\b(?:ICE|ICG\w*|ICING|FZRA|FZDZ)\b/],
   ['turbulence', /\b(?:TURB|TURBC|TURBULENCE)\b/],
@@ -67,6 +67,10 @@ export const HAZARD_WORDS: Record<AdvisoryHazard, string> = {
 const QUALIFIERS = new Map(
   Object.entries({
     ISOL: 'isolated',
+    ISOLD: 'isolated',
+    ISO: 'isolated',
+    LCL: 'local',
+    PATCHY: 'patchy',
     SCT: 'scattered',
     OCNL: 'occasional',
     FRQ: 'frequent',
@@ -101,7 +105,7 @@ export function qualified(before: string, noun: string): string {
   return [...known, noun]
     .join(' ')
     .replace(/moderate (?=severe|heavy)/, 'moderate to ')
-    .replace(/moderate (?=isolated|occasional)/, 'moderate and ')
+    .replace(/moderate (?=isolated|occasional|local)/, 'moderate and ')
     .replace('rime mixed', 'rime or mixed');
 }
 

@@ -7,11 +7,18 @@ const LOWEST_TOP_FT = 500;
 const STATED = String.raw`FL ?\d{2,3}|\d{3,5} ?(?:FT|M)`;
 const LEVEL = String.raw`(?:${STATED}|\d{3})\b(?! ?(?:NM|KM|KT|SM)| [NSEW]{1,3} [A-Z]{3}\b)`;
 const BASE = `SFC|FRZLVL|FZLVL|${LEVEL}`;
+const BELOW = 'BL[WO]|BELOW|AOB';
+const ABOVE = 'ABV|ABOVE|AOA';
+/** "FL180 AND BLW" is "BLW FL180". */
+const OPEN_ENDED = new RegExp(
+  String.raw`\b(${LEVEL}) (?:AND|OR|&) (${BELOW}|${ABOVE})\b(?! ?(?:FL|\d))`,
+  'g'
+);
 const HEIGHTS = new RegExp(
   [
     String.raw`\b(?<base>${BASE}|\d{4}(?=/\d{4,5}(?:FT|M)))(?: ?[/-] ?| AND | TO )(?<top>SFC|${LEVEL})`,
-    String.raw`\b(?:TOPS? (?:TO |EST |BLW )*(?<above>ABV )?|BL[WO] )(?<under>${LEVEL})`,
-    String.raw`\bABV (?<over>${LEVEL})`,
+    String.raw`\b(?:TOPS? (?:(?:TO|EST|${BELOW}) )*(?<above>(?:${ABOVE}) )?|(?:${BELOW}|UP TO|(?:TO|THRU)(?= FL)) )(?<under>${LEVEL})`,
+    String.raw`\b(?:${ABOVE}) (?<over>${LEVEL})`,
     String.raw`\b(?<only>FL ?\d{3})\b`,
   ].join('|'),
   'g'
@@ -37,13 +44,16 @@ function bandOf({ base, top, above, under, over, only }: Record<string, string>)
 
 /** One band that holds every band named in a text. */
 export function readHeights(text: string): Heights {
-  const bands = [...text.matchAll(HEIGHTS)].map(({ groups }) => bandOf(groups!));
+  const bands = [...text.replace(OPEN_ENDED, '$2 $1').matchAll(HEIGHTS)].map(({ groups }) =>
+    bandOf(groups!)
+  );
   const [bases, tops] = [bands.map(({ baseFt }) => baseFt), bands.map(({ topFt }) => topFt)];
   const widest = (limits: (number | undefined)[], pick: typeof Math.min) =>
     limits.length === 0 || limits.includes(undefined) ? undefined : pick(...(limits as number[]));
   const topFt = widest(tops, Math.max);
   return {
     ...Object.assign({}, ...bands),
+    ...(bands.length > 0 && /(?:\d|FT) ?AGL\b/.test(text) && { aboveGround: true }),
     baseFt: widest(bases, Math.min),
     topFt: topFt !== undefined && topFt >= LOWEST_TOP_FT ? topFt : undefined,
   };
@@ -51,7 +61,10 @@ export function readHeights(text: string): Heights {
 
 /** Whether some heights meet a band. A limit that is not known is taken at its worst. */
 export const reaches = (
-  { baseFt = 0, topFt = Infinity, topAbove }: Heights,
+  { baseFt = 0, topFt = Infinity, topAbove, aboveGround }: Heights,
   floorFt: number,
-  ceilingFt: number
-): boolean => baseFt <= Math.max(ceilingFt, 0) && (topAbove === true || topFt >= floorFt);
+  ceilingFt: number,
+  groundFt: number
+): boolean =>
+  baseFt <= Math.max(ceilingFt, 0) &&
+  (topAbove === true || topFt + (aboveGround ? groundFt : 0) >= floorFt);

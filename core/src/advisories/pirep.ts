@@ -22,6 +22,9 @@ const WIND_SHEAR =
   /\b(?:LLWS|WS|WIND ?SHEAR|MICROBURST)\b|(?:^|[ /])[-+] ?\d{1,2} ?K(?:TS?|NOTS)\b/;
 const TURBULENCE = /\b(?:TURB\w*|TB|CHOP|CAT)\b/;
 const ICING = /\b(?:ICE|ICING|ICG|RIME)\b/;
+/** An intensity with the word that it belongs to, as in "HVY RA" or "LGT-MOD CHOP". */
+const RATED =
+  /\b(?:(?:LGT|LIGHT|MOD|MODERATE|HVY|HEAVY|SEV|SEVERE|TRACE)(?:[ /-]| TO ))+(RA|RAIN|SN|SNOW|SHRA|PCPN|PRECIP\w*|TURB\w*|CHOP|ICE|ICING|RIME)\b/g;
 
 export const looksLikePirep = (raw: string): boolean =>
   [PIREP_START, AIREP_START].some((start) => start.test(oneLine(raw)));
@@ -66,7 +69,8 @@ const layerOf = (text: string): Encountered => ({
 /** The layers of its own field, and any that the remarks give an intensity for. */
 function layersOf(field: string | undefined, remarks: string, named: RegExp): Encountered[] {
   const own = field?.split(/\/(?= ?[A-Z]{3,})(?!Z[A-Z]{2}\b)/).map(layerOf) ?? [];
-  const intensity = named.test(remarks) ? intensityOf(remarks) : undefined;
+  const about = remarks.replace(RATED, (rated, noun) => (named.test(noun) ? rated : ''));
+  const intensity = named.test(about) ? intensityOf(about) : undefined;
   return intensity ? [...own, { intensity }] : own;
 }
 

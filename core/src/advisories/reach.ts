@@ -4,8 +4,8 @@ import type { Advisory } from './types';
 
 // The backend sends what lies within these, and the rules judge within them.
 
-/** Hail and gust fronts reach beyond a storm area's edge. */
-export const NEAR_STORM_NM = 5;
+/** Lightning, hail and gust fronts reach this far beyond a storm area's edge. */
+export const NEAR_STORM_NM = 10;
 /** Storms outlast their advisory, which is renewed each hour. */
 export const STORM_LINGERS = HOUR;
 export const PIREP_RADIUS_NM = 25;

@@ -12,10 +12,10 @@ const USUAL_REACH_NM = 10;
 
 const SERIES = String.raw`[A-Z]{3,8} \d{1,3}|[A-Z]{0,2} ?\d{1,3}[A-Z]?`;
 const HEADING = new RegExp(
-  String.raw`(?:\b(?<issuer>(?!SIG[CEW]\b)[A-Z]{3,4})\d? )?\b(?<convective>CONVECTIVE )?(?<product>SIGMET|CWA) (?<series>${SERIES}) (?:COR )?VALID:? ?(?:UNTIL )?(?<first>\d{6}|\d{4})Z?(?: ?/ ?(?<last>\d{6})Z?)?`
+  String.raw`(?:\b(?<issuer>(?!SIG[CEW]\b)[A-Z]{3,4})\d? )?\b(?<convective>CONVECTIVE )?U?(?<product>SIGMET|CWA) (?<series>${SERIES}) (?:COR )?VALID:? ?(?:UNTIL )?(?<first>\d{6}|\d{4})Z?(?: ?/ ?(?<last>\d{6})Z?)?`
 );
 const CANCELLATION = new RegExp(
-  String.raw`\b(?:CNCL|CNL|CANCEL(?:L?ED)?)\b(?:(?: [A-Z]{3,4}\d?)? (?:SIGMET|CWA) (${SERIES})\b)?`
+  String.raw`\b(?:CWA (\d{3}) (?:IS |HAS BEEN )?)?(?:CNCL|CNL|CANCEL(?:L?ED)?)\b(?:(?: [A-Z]{3,4}\d?)? (?:SIGMET|CWA|CWSU) (${SERIES})\b)?`
 );
 
 const dated = (stamp: string, near: Instant) =>
@@ -35,7 +35,7 @@ function readValidity(first: string, last: string | undefined, before: string, n
 
 /** "MOV FROM 21025KT" is where it comes from, and "MOV E 30KT" is where it goes. */
 function readMovement(body: string): Movement | undefined {
-  const from = /\bMOV(?:G|ING)? (?:FROM|FM) (\d{3})\/? ?(\d{2,3}) ?KT/.exec(body);
+  const from = /\bMOV(?:G|ING)? ?(?:(?:FROM|FM) |(?=\d{5}))(\d{3})\/? ?(\d{2,3}) ?KT/.exec(body);
   if (from) return { towardDeg: wrapDegrees(Number(from[1]) + 180), speedKt: Number(from[2]) };
   const [, point = '', speed, unit] =
     /\bMOV(?:G|ING)? ([NSEW]{1,3})(?![A-Z])(?: ?(?:AT )?(\d{1,3}) ?(KT|KM))?/.exec(body) ?? [];
@@ -93,7 +93,7 @@ export function decodeAdvisory(raw: string, now: Instant): Advisory {
       topAbove: heights.topAbove ?? (heights.topFt === undefined && heights.baseFt !== undefined),
     }),
     movement: readMovement(body),
-    cancels: cancels ? { series: cancellation[1] } : undefined,
+    cancels: cancels ? { series: cancellation[1] ?? cancellation[2] } : undefined,
     shapes: [],
     reachNm: 0,
   };

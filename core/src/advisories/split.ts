@@ -3,7 +3,7 @@ import { decodeAdvisory, looksLikeAdvisory } from './sigmet';
 
 /** A bulletin's heading, or the line that names a SIGMET or a CWA. */
 const OPENING =
-  /^\s*(?:(?:W[SCV][A-Z]{2}\d\d|FA(?:US|AK)2\d)\s+[A-Z]{4}\s+\d{6}|SIG[CEW]\s*$|CONVECTIVE\s+SIGMET\s+\d{1,3}[CEW]\s*(?:$|VALID)|Z[A-Z]{2}\d\s+CWA\s+\d{6}|(?:\w{3,6}\s+){0,4}(?:SIGMET|CWA)\s+(?:\w{1,8}\s+){1,3}VALID)/i;
+  /^\s*(?:(?:W[SCV][A-Z]{2}\d\d|FA(?:US|AK)2\d)\s+[A-Z]{4}\s+\d{6}|SIG[CEW]\s*$|CONVECTIVE\s+SIGMET\s+\d{1,3}[CEW]\s*(?:$|VALID)|Z[A-Z]{2}\d\s+U?CWA\s+\d{6}|(?:\w{3,6}\s+){0,4}(?:SIGMET|CWA)\s+(?:\w{1,8}\s+){1,3}VALID)/i;
 
 export const opensAdvisory = (line: string): boolean => OPENING.test(line) || looksLikePirep(line);
 

@@ -24,6 +24,8 @@ export interface Heights {
   topFt?: number;
   /** The top is higher than `topFt`, by an amount that is not given. */
   topAbove?: boolean;
+  /** The text counts from the ground, so the top is that much higher. */
+  aboveGround?: boolean;
   /** The base is the freezing level, which is no lower than `baseFt`. */
   fromFreezingLevel?: boolean;
 }

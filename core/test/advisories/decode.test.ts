@@ -42,6 +42,18 @@ describe('SIGMETs and CWAs', () => {
   });
 
   test.each([
+    ['AREA MOD TO ISOLD SEV TURB SFC-090', { Hazard: 'Moderate and isolated severe turbulence' }],
+    ['AREA SEV TURB AOB FL410', { Heights: 'Up to 41,000 ft' }],
+    ['AREA SEV TURB BLW 020 AGL', { Heights: 'Up to 2,000 ft above the ground' }],
+    ['AREA TS MOVFROM 27015KT', { Movement: 'Moving east at 15 kt' }],
+    ['CWA 101 IS CANCELLED. SEE SIGMET 3W.', { Cancels: '101' }],
+    ['CNCL ZDV CWSU 101.', { Cancels: '101' }],
+  ])("a centre's own wording is read: %s", (body, lines) => {
+    const raw = `ZDV CWA 102 VALID UNTIL 101630 ${body}`;
+    expect(linesOf(decodeAdvisory(raw, NOW))).toMatchObject(lines);
+  });
+
+  test.each([
     ['MARSEILLE', 'Marseille'],
     ['AIX-EN-PROVENCE', 'Aix-En-Provence'],
     ['CAPE TOWN', 'Cape Town'],

@@ -5,7 +5,7 @@ import { isConvective } from '../hazards';
 import type { Advisory } from '../types';
 import { heightsText, movementText, plainWords, type PlainLine } from './words';
 
-const FIX = String.raw`(?:\d{1,3} ?[NSEW]{1,3} )?[A-Z]{3}\b`;
+const FIX = String.raw`(?:(?:\d{1,3} ?[NSEW]{1,3} )?[A-Z]{3}|[NS]\d{4} [EW]\d{5})\b`;
 /** A U.S. outline: "FROM 40WNW ICT-60E ICT-END", or a lone "30N DEN". */
 const OUTLINE = new RegExp(
   String.raw`\bFROM ${FIX}(?:(?: ?- ?| TO )${FIX})*|\b\d{1,3}[NSEW]{1,3} [A-Z]{3}\b`

@@ -4,24 +4,25 @@ import { COMPASS_POINTS } from '../text';
 import type { Heights, Movement } from '../types';
 
 const TABLE = `
-ABV=above; BLO,BLW=below; BTN,BTWN=between; SFC=surface; AGL=above the ground; MSL=above sea level
+ABV=above; AOA=at or above; AOB=at or below; BLO,BLW=below; BTN,BTWN=between; SFC=surface; AGL=above the ground; MSL=above sea level
 LGT,LT=light; MOD,MDT=moderate; SEV,SVR=severe; EXTRM=extreme; HVY=heavy; TRC=trace; NEG,NIL=none; SMTH=smooth
-OCNL,OCNLY=occasional; CONS,CONT,CON=continuous; INTMT=intermittent; FRQ=frequent; ISOL=isolated; NMRS=numerous
+OCNL,OCNLY=occasional; CONS,CONT,CON=continuous; INTMT=intermittent; FRQ=frequent; ISOL,ISOLD,ISO=isolated; NMRS=numerous
 EMBD=embedded; WDSPRD=widespread; DMSHG=diminishing; DVLPG=developing; INTSF,INTSFYG=intensifying; WKN,WKNG=weakening
 TURB,TB=turbulence; CAT=clear-air turbulence; MTW=mountain wave; LLWS=low-level wind shear; WS,WNDSHR=wind shear
 ICG,ICGIC=icing; ICGICIP=icing in cloud and precipitation; MX,MXD=mixed; CLR=clear; SKC=sky clear
 FRZLVL,FZLVL,FZL=freezing level; JTST=jet stream; UDDFS=updrafts and downdrafts; STG=strong; LVL=level
 TS,TSTM,TSTMS=thunderstorms; TSRA=thunderstorms with rain; CB=cumulonimbus; TCU=towering cumulus; LTG=lightning
 RA=rain; SN=snow; DZ=drizzle; SH,SHRA=showers; SHSN=snow showers; FZRA=freezing rain; FZDZ=freezing drizzle; GR=hail
-FG=fog; FZFG=freezing fog; BR=mist; HZ=haze; FU=smoke; BLDU=blowing dust; BLSN=blowing snow; PCPN=precipitation
+FG=fog; FZFG=freezing fog; BR=mist; HZ=haze; DU=dust; FU=smoke; BLDU=blowing dust; BLSN=blowing snow; PCPN=precipitation
 CIG,CIGS=ceiling; VIS=visibility; FV=flight visibility; CLD,CLDS=cloud; LYR,LYRS=layer; WX=weather; WND,WNDS=wind
 FEW=few; SCT=scattered; BKN=broken; OVC=overcast; IMC=in cloud or low visibility; VMC=visual conditions; UNKN=unknown
 MTN=mountain; MTNS=mountains; OBSC=obscured; VC,VCNTY=nearby; OVR=over; ARND=around; THRU=through; BYD=beyond
 DURC,DURGC=during climb; DURD,DURGD=during descent; DEP=departure; APCH=approach; RWY,RY=runway; FLT=flight
-ACFT=aircraft; MULT=multiple; RPTD=reported; RPRTD=reported; EST=estimated; DEV=deviated; FIS=field in sight; MINS=minimums
-CONDS=conditions; CONTG=continuing; IMPR,IMPRG,IMPVG=improving; EXP,EXPD=expected; POSS,PSBL=possible; ASSOCD=associated
+ACFT=aircraft; MULT=multiple; RPTD,RPRT,RPRTD=reported; EST=estimated; DEV=deviated; FIS=field in sight; MINS=minimums
+CONDS=conditions; CONTG=continuing; IMPR,IMPRG,IMPRV,IMPVG=improving; EXP,EXPD=expected; POSS,PSBL=possible; ASSOCD=associated
 MOV,MOVG=moving; LTL=little; STNR=stationary; FCST=forecast; OBS=observed; ADDN=addition; CSTL=coastal; WTRS=waters
 NTH=north; STH=south; HV=have; UPDT,UPDTS=updates; AFT=after; PTCHY=patchy; DIAM=diameter
+IMPRD=improved; LTLCG=little change; PD=period; DSIPTG=dissipating; CNVTV=convective; INFO=information
 WV=wave; ACT=activity; ENDG=ending; SPRDG=spreading; MNLY=mainly; INVOF=near; FM=from; LCL=local; FPM=ft a minute
 `;
 const WORDS = new Map(
@@ -35,7 +36,7 @@ const WORDS = new Map(
 /** Any other word of up to four letters may be a place's code, and keeps its capitals. */
 const SHORT_WORDS = new Set(
   `A AND AT BY DUE FOR FROM IN IS NO NOT OF OFF ON OR THE TO UP WITH AS BUT AIR ICE LOW TOP TOPS BASE AREA LINE WIDE THIS
-   CHOP RIME RAIN SNOW HAIL WIND WAVE RIDE LOST LOSS GAIN DOWN MILE NEAR SEE WILL END FOG GOOD SOME VERY OUT`.split(
+   CHOP RIME RAIN SNOW HAIL WIND WAVE RIDE LOST LOSS GAIN DOWN MILE NEAR SEE WILL END FOG GOOD SOME VERY OUT BE HAVE`.split(
     /\s+/
   )
 );
@@ -43,11 +44,14 @@ const SHORT_WORDS = new Set(
 /** Products, and the offices that sign a report. */
 const CODES = /^(?:SIGMET|AIRMET|[A-Z]{2}FSS|Z[A-Z]{2}(?:WC|FDC?))$/;
 
-const LEVEL = /\bFL ?(\d{3})\b|(?<![A-Z\d.])(?<!(?:RWY|RY) ?)(\d{3})\b(?! ?(?:FT|KT|NM|SM))/g;
+const LEVEL = /\bFL ?(\d{3})\b|(?<![A-Z\d.])(?<!(?:RWY|RY|CWA) ?)(\d{3})\b(?! ?(?:FT|KT|NM|SM))/g;
 
 /** Weather shorthand in plain words. Three digits on their own are hundreds of feet. */
 export function plainWords(text: string, units: Units): string {
   return text
+    .replace(/ ?\bAWC-WEB\S*/, '')
+    .replace(/\bTO (CONT|IMPRV?)\b/g, (_, verb) => (verb === 'CONT' ? 'TO CONTINUE' : 'TO IMPROVE'))
+    .replace(/\bEXP(?= CONDS)/g, 'EXPECT')
     .replace(/\b(\d{3})(\d{2,3})KTS?\b/g, (_, from, speed) => `${from}° at ${speed}KT`)
     .replace(/\b(?:NEG|NIL) (?=LLWS|CHOP|TURB|TB|ICE|ICG|ICING|WX|WS)/g, 'NO ')
     .replace(/\b(FL|F)(\d{3})\b/g, '$2')
@@ -74,7 +78,7 @@ export function plainWords(text: string, units: Units): string {
       const isPlain = SHORT_WORDS.has(word) || (word.length > 4 && !CODES.test(word));
       return WORDS.get(word) ?? (isPlain ? word.toLowerCase() : word);
     })
-    .replace(/\.{2,}/g, ', ')
+    .replace(/(\. )?\.{2,} ?/g, (_, stop) => stop ?? ', ')
     .replace(/(?<=\. )[a-z]/g, (letter) => letter.toUpperCase());
 }
 
@@ -84,9 +88,11 @@ export const directionText = (degrees: number, points = 8): string =>
 
 /** "surface to 8,000 ft", "up to 38,000 ft". Undefined when neither limit is known. */
 export function heightsText(heights: Heights, units: Units): string | undefined {
-  const { baseFt, topFt, topAbove, fromFreezingLevel } = heights;
+  const { baseFt, topFt, topAbove, aboveGround, fromFreezingLevel } = heights;
   const height = (ft: number) => formatHeight(ft, units);
-  const top = topFt === undefined ? undefined : `${topAbove ? 'above ' : ''}${height(topFt)}`;
+  const datum = aboveGround ? ' above the ground' : '';
+  const top =
+    topFt === undefined ? undefined : `${topAbove ? 'above ' : ''}${height(topFt)}${datum}`;
   if (fromFreezingLevel) return `freezing level${top ? ` to ${top}` : ' and above'}`;
   if (baseFt === undefined) return top && `up to ${top}`;
   const base = baseFt === 0 ? 'surface' : height(baseFt);

@@ -60,7 +60,7 @@ function reachesFlight(advisory: Advisory, passing: Passing): boolean {
   if (hazard === 'windShear' || hazard === 'surfaceWind') return isNearGround(passing);
   // An area that starts at the surface lies on the ground, whatever the top that it gives.
   const onGround = advisory.baseFt === 0 && passing.lowestFt <= passing.groundFt;
-  return onGround || reaches(advisory, passing.lowestFt, passing.highestFt);
+  return onGround || reaches(advisory, passing.lowestFt, passing.highestFt, passing.groundFt);
 }
 
 function gairmetWarns({ hazard, body }: Advisory, passing: Passing, way: Way): boolean {

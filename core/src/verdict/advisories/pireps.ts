@@ -25,7 +25,8 @@ function warningOf(pirep: Pirep, passing: Passing): string | undefined {
     reaches(
       (heights.baseFt ?? heights.topFt) === undefined ? own : heights,
       passing.lowestFt - LAYER_FT,
-      passing.highestFt + LAYER_FT
+      passing.highestFt + LAYER_FT,
+      passing.groundFt
     );
   const isBad = (layer: Encountered) =>
     (layer.intensity === 'moderate' || layer.intensity === 'severe') && isHere(layer);
