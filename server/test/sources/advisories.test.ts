@@ -3,9 +3,10 @@ import { writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { collectSnapshots } from '@preflight/core/sources';
-import { HOUR, MINUTE, SECOND } from '@preflight/core/time';
+import { HOUR, MINUTE, SECOND, toIso } from '@preflight/core/time';
 import { afterAll, afterEach, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { directory } from '../../src/directory';
+import { isOld } from '../../src/sources/advisories/sigmets';
 import { madeUpSigmets } from '../../src/standin/advisories/madeUp';
 import { startStack, stoppedClock, type Stack } from '../support';
 
@@ -98,6 +99,25 @@ test('a list of rings, longitudes past 180 and a row with no outline each reach 
     'EGTT ': ['EGLL'],
     CONVE: ['KSEA'],
   });
+});
+
+test('an empty row in a list fails nothing, but a row that has lost its text does', async () => {
+  const { sigmet, cwa } = await areaWith({ sigmets: [{}], cwas: [{}] }, 'ids=KPUB');
+  expect([sigmet.status.ok, cwa.status.ok, sigmet.data.length]).toEqual([true, true, 1]);
+  const damaged = await areaWith({ sigmets: [{ hazard: 'TS' }] }, 'ids=KPUB');
+  expect(damaged.sigmet.status.ok).toBe(false);
+});
+
+test("the next hour's storm list is not taken for an old one before it starts", () => {
+  const listFrom = (minutes) => [
+    {
+      hazard: 'CONV',
+      validFrom: toIso(clock() + minutes * MINUTE),
+      validTo: toIso(clock() + (minutes + 120) * MINUTE),
+    },
+  ];
+  expect(isOld(listFrom(5), listFrom(-55), clock())).toBe(false);
+  expect(isOld(listFrom(-115), listFrom(-55), clock())).toBe(true);
 });
 
 test('a cancellation removes its CWA, and is not one itself', async () => {

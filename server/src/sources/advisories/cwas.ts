@@ -2,8 +2,8 @@ import type { AdvisoryRecord } from '@preflight/core/api';
 import { MINUTE, SECOND } from '@preflight/core/time';
 import { z } from 'zod';
 import type { MirrorContext, Source } from '../mirror';
-import { fetchUpstream, parseJson, WEATHER_SERVICE, weatherUrl } from '../upstream';
-import { ALL, maybe, outlasting, recordOf, standing, textRowSchema } from './rows';
+import { fetchUpstream, WEATHER_SERVICE, weatherUrl } from '../upstream';
+import { ALL, maybe, outlasting, recordOf, rowsIn, standing, textRowSchema } from './rows';
 
 const rowSchema = textRowSchema.extend({ rawText: maybe(z.string()) });
 
@@ -17,9 +17,7 @@ export const cwaSource = ({ env }: MirrorContext): Source<AdvisoryRecord> => ({
   async poll({ now, signal, entries, saveAll }) {
     const url = `${weatherUrl(env)}/api/data/cwa?format=json`;
     const body = await fetchUpstream(url, { signal, whenNone: '[]' });
-    const sent = parseJson(body, z.array(rowSchema), WEATHER_SERVICE).map((row) =>
-      recordOf(row, row.rawText ?? '', now)
-    );
+    const sent = rowsIn(body, rowSchema).map((row) => recordOf(row, row.rawText ?? '', now));
     await saveAll([[ALL, standing([...outlasting(entries.get(ALL), sent, now), ...sent])]]);
   },
 });

@@ -2,8 +2,8 @@ import type { AdvisoryRecord } from '@preflight/core/api';
 import { fromIso, HOUR, MINUTE, SECOND, toIso, type Instant } from '@preflight/core/time';
 import { z } from 'zod';
 import type { MirrorContext, Source } from '../mirror';
-import { fetchUpstream, parseJson, UpstreamError, WEATHER_SERVICE, weatherUrl } from '../upstream';
-import { ALL, lastIssue, LEAST_SHARE, maybe, outlines, time } from './rows';
+import { fetchUpstream, UpstreamError, WEATHER_SERVICE, weatherUrl } from '../upstream';
+import { ALL, lastIssue, LEAST_SHARE, maybe, outlines, rowsIn, time } from './rows';
 
 const FORECAST_HOURS = [0, 3, 6, 9, 12];
 /** A time between two snapshots is covered by both. */
@@ -64,7 +64,7 @@ export const gairmetSource = ({ env }: MirrorContext): Source<AdvisoryRecord> =>
     for (const hour of FORECAST_HOURS) {
       const url = `${weatherUrl(env)}/api/data/gairmet?format=json&fore=${hour}`;
       const body = await fetchUpstream(url, { signal, whenNone: '[]' });
-      const rows = parseJson(body, z.array(rowSchema), WEATHER_SERVICE);
+      const rows = rowsIn(body, rowSchema);
       // The rows of a snapshot share its time.
       const snapshotAt = rows.find(({ validTime }) => validTime)?.validTime ?? 0;
       sent.push(...rows.map((row) => recordOf(row, row.validTime ?? snapshotAt)));

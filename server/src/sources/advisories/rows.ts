@@ -3,7 +3,7 @@ import type { AdvisoryRecord } from '@preflight/core/api';
 import { unwrapLongitude, type Ring } from '@preflight/core/geo';
 import { fromIso, HOUR, SECOND, toIso, type Instant } from '@preflight/core/time';
 import { z } from 'zod';
-import { unreadable, WEATHER_SERVICE } from '../upstream';
+import { parseJson, unreadable, WEATHER_SERVICE } from '../upstream';
 
 /** The one key that each source's list is kept under. */
 export const ALL = 'all';
@@ -32,6 +32,14 @@ const ring = z
 
 /** `coords` is one ring, a list of rings, or absent. */
 export const outlines = z.union([ring.transform((one) => [one]), z.array(ring)]).catch([]);
+
+/** The service puts an empty `{}` into some of its lists, which stands for no advisory. */
+export function rowsIn<Row>(body: Buffer, schema: z.ZodType<Row>): Row[] {
+  const blank = z.strictObject({}).transform(() => undefined);
+  const rows = parseJson(body, z.array(z.union([blank, schema])), WEATHER_SERVICE);
+  if (rows.length > 0 && !rows.some(Boolean)) throw unreadable(WEATHER_SERVICE);
+  return rows.filter((row) => row !== undefined);
+}
 
 export const textRowSchema = z.object({
   hazard: maybe(z.string()),

@@ -2,7 +2,7 @@ import type { AdvisoryRecord } from '@preflight/core/api';
 import { MINUTE, SECOND, type Instant } from '@preflight/core/time';
 import { z } from 'zod';
 import type { MirrorContext, Source } from '../mirror';
-import { fetchUpstream, parseJson, UpstreamError, WEATHER_SERVICE, weatherUrl } from '../upstream';
+import { fetchUpstream, UpstreamError, WEATHER_SERVICE, weatherUrl } from '../upstream';
 import {
   ALL,
   inForce,
@@ -10,6 +10,7 @@ import {
   maybe,
   outlasting,
   recordOf,
+  rowsIn,
   standing,
   textRowSchema,
 } from './rows';
@@ -23,14 +24,15 @@ const convectiveOf = (list: AdvisoryRecord[]) =>
   list.filter(({ hazard }) => hazard?.startsWith('CONV'));
 
 /** The service sometimes sends an earlier hour's list, which would read as "no SIGMETs". */
-function isOld(sent: AdvisoryRecord[], held: AdvisoryRecord[], now: Instant): boolean {
+export function isOld(sent: AdvisoryRecord[], held: AdvisoryRecord[], now: Instant): boolean {
   const convective = convectiveOf(sent);
   const heldIssue = lastIssue(inForce(convectiveOf(held), now), now);
   if (inForce(sent, now).length === 0) return true;
   if (convective.length === 0) return now - heldIssue < SUPERSEDED_AFTER;
+  // The next hour's come out some minutes before they start.
   return (
     inForce(convective, now).length === 0 ||
-    heldIssue - lastIssue(convective, now) >= SUPERSEDED_AFTER
+    heldIssue - lastIssue(convective, Infinity) >= SUPERSEDED_AFTER
   );
 }
 
@@ -46,9 +48,7 @@ export const sigmetSource = ({ env }: MirrorContext): Source<AdvisoryRecord> => 
   async poll({ now, signal, entries, requireWhole, saveAll }) {
     const url = `${weatherUrl(env)}/data/cache/sigmets.cache.json.gz`;
     const body = await fetchUpstream(url, { signal, gzipped: true });
-    const sent = parseJson(body, z.array(rowSchema), WEATHER_SERVICE).map((row) =>
-      recordOf(row, row.rawSigmet ?? '', now)
-    );
+    const sent = rowsIn(body, rowSchema).map((row) => recordOf(row, row.rawSigmet ?? '', now));
     const held = entries.get(ALL);
     if (isOld(sent, held, now)) {
       throw new UpstreamError(`${WEATHER_SERVICE} is sending an old or empty list of SIGMETs.`);
