@@ -16,6 +16,8 @@ const station = (id, nm, weather, time = '101453Z') => ({
   metar: { raw: `${id} ${time} 27006KT ${weather} 11/11 A3002`, at: toIso(NOW) },
 });
 
+const deckAt = (sky) => [station('KAAA', 22, `10SM ${sky}`), station('KBBB', 35, `10SM ${sky}`)];
+
 function resultOf(data, air = DRY, request = {}) {
   const snapshot = snapshotOf({ metar: `KTST 101453Z 27006KT 10SM CLR ${air} A3002` });
   const neighbours = { data, status: { source: 'neighbours', ok: true } };
@@ -56,6 +58,9 @@ test.each([
   ],
   ['ground fog under an open sky at one', 'GO', [station('KAAA', 9, '1SM BR CLR')], MOIST],
   ['marginal weather at 10 nm', 'GO', [station('KAAA', 10, '4SM BR OVC015')], MOIST],
+  ['stratus at two with moist air here', 'CAUTION', deckAt('OVC016'), MOIST],
+  ['stratus at two with dry air here', 'GO', deckAt('OVC016')],
+  ['a higher deck at two', 'GO', deckAt('OVC025'), MOIST],
   [
     "IFR that is inside the pilot's minimums",
     'GO',

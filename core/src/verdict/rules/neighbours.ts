@@ -17,6 +17,8 @@ const SAME_AIR_NM = 25;
 /** An hour or two of cooling, or of moist air moving in, closes a spread of this much. */
 const MOIST_SPREAD_C = 3;
 const IFR_CEILING_FT = 1000;
+/** A deck this low at two stations is stratus, which spreads and lowers over moist air. */
+const STRATUS_FT = 2000;
 
 const current = ({ briefing, window, now }: Situation) =>
   window.from - now > MAX_OBSERVATION_AGE
@@ -60,20 +62,22 @@ export function fogNextDoor(situation: Situation): Reason[] {
   const minimums = minimumsAt(situation.minimums, night.length > 0);
   const found = current(situation).flatMap((neighbour) => {
     const low = lowWeather(neighbour.metar.conditions, minimums, units);
-    return low?.isIfr ? { neighbour, low } : [];
+    const counts = low && (low.isIfr || (low.name === 'ceiling' && low.value <= STRATUS_FT));
+    return counts ? { neighbour, low } : [];
   });
   const [nearest] = found.filter(
-    ({ neighbour: { distanceNm, metar } }) =>
-      found.length > 1 || (distanceNm <= SAME_AIR_NM && !hasOpenSky(metar))
+    ({ neighbour: { distanceNm, metar }, low }) =>
+      found.length > 1 || (low.isIfr && distanceNm <= SAME_AIR_NM && !hasOpenSky(metar))
   );
   if (!nearest) return [];
   const { neighbour, low } = nearest;
   const more = found.length > 1 ? ` and ${found.length - 1} more nearby are` : ' is';
+  const state = found.every((one) => one.low.isIfr) ? 'IFR' : 'below your minimums';
   return [
     {
       ...caution(neighbour, low.span, situation),
       key: 'hazard:ifr',
-      text: `${neighbour.stationIcao} (${whereText(neighbour)}, ${midSentence(low.subject)})${more} IFR, and the air here is close to saturation.`,
+      text: `${neighbour.stationIcao} (${whereText(neighbour)}, ${midSentence(low.subject)})${more} ${state}, and the air here is close to saturation.`,
       value: low.value,
       limit: low.limit,
     },

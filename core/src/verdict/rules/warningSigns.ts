@@ -28,6 +28,11 @@ const LOW_CLOUD_FT = 1000;
 const MOIST = { spreadC: 2, cloudFt: 2000 };
 /** Air cools about 2 °C in 1,000 ft, so from here the circuit is at or near freezing. */
 const ICING_C = 3;
+const MAY_BE_LIQUID: Partial<Record<string, string>> = {
+  RA: 'Rain',
+  DZ: 'Drizzle',
+  UP: 'Precipitation of unknown type',
+};
 
 const REMARK_SIGNS: Partial<Record<RemarkHazard['kind'], Omit<Sign, 'span'>>> = {
   thunderstorm: { hazard: 'thunderstorm', text: 'Thunderstorm in the distance.' },
@@ -95,12 +100,21 @@ const mist: Finder = (metar, situation) => {
   return [{ hazard: 'ifr', text, span: visibility.span, value: visibility.sm }];
 };
 
+const isMoist = (metar: Metar) => (temperatureSpreadC(metar) ?? Infinity) <= MOIST.spreadC;
+
+/** Shallow, patchy or nearby fog leaves the reported visibility as it is. */
+const fogInSight: Finder = (metar, situation) => {
+  const fog = metar.conditions.weather?.find(({ codes }) => codes.includes('FG'));
+  if (!fog || !isMoist(metar) || isBelowMinimums(situation)) return [];
+  const text = `Fog has formed ${fog.vicinity ? 'near' : 'at'} the field, and the air is close to saturation.`;
+  return [{ hazard: 'ifr', text, span: fog.span }];
+};
+
 const lowCloud: Finder = (metar, situation) => {
   if (isBelowMinimums(situation)) return [];
   const { minimums, night, units } = situation;
   const limit = minimumsAt(minimums, night.length > 0).minCeilingFt;
-  const isMoist = (temperatureSpreadC(metar) ?? Infinity) <= MOIST.spreadC;
-  const highestFt = isMoist ? MOIST.cloudFt : LOW_CLOUD_FT;
+  const highestFt = isMoist(metar) ? MOIST.cloudFt : LOW_CLOUD_FT;
   return (metar.conditions.sky?.layers ?? []).flatMap(({ cover, baseFt = Infinity, span }) => {
     if ((cover !== 'FEW' && cover !== 'SCT') || baseFt > highestFt || baseFt >= limit) return [];
     const what = cover === 'FEW' ? 'A few clouds' : 'Scattered cloud';
@@ -145,16 +159,17 @@ const icingWeather: Finder = ({ temperatureC, conditions: { weather = [], sky } 
   });
   const { ceilingFt = Infinity } = sky ?? {};
   return [
-    ...weather
-      .filter(({ codes }) => (codes.includes('RA') || codes.includes('DZ')) && codes[0] !== 'FZ')
-      .map(({ codes, span }) => sign(codes.includes('RA') ? 'Rain' : 'Drizzle', span)),
+    ...weather.flatMap(({ codes, span }) => {
+      const what = codes.map((code) => MAY_BE_LIQUID[code]).find(Boolean);
+      return what && codes[0] !== 'FZ' ? sign(what, span) : [];
+    }),
     ...(sky && ceilingFt <= LOW_CLOUD_FT
       ? [sign(`A ${formatHeight(ceilingFt, units)} ceiling`, sky.span)]
       : []),
   ];
 };
 
-const FINDERS = [sightings, recentIce, icingWeather, mist, lowCloud, peakWind];
+const FINDERS = [sightings, recentIce, icingWeather, mist, fogInSight, lowCloud, peakWind];
 
 export function warningSigns(situation: Situation): Reason[] {
   const metar = currentObservation(situation);
