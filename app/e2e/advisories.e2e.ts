@@ -1,4 +1,7 @@
+import { SECOND } from '@preflight/core/time';
 import { expect, test } from './support';
+import { watchOutputs } from './support/actions';
+import { fitTray, setWeather } from './support/alerts';
 import { briefAirport } from './support/briefing';
 import { buildRoute, proPilot } from './support/route';
 
@@ -49,4 +52,76 @@ test('a route through storms is NO-GO, with the area on its profile', async ({
   await buildRoute(phone, { To: 'KTAD', 'Cruise altitude': '15500' });
   await expect(phone.id('route-advisories')).toContainText(/thunderstorms on the route.*NO-GO/);
   await expect(phone.page.getByTestId(/^profile-advisory-Convective/)).toHaveCount(1);
+});
+
+test('a SIGMET and a storm next door reach every way of telling the briefing', async ({
+  stack,
+  install,
+}) => {
+  const [lat, lon] = [39.86, -104.67];
+  const now = Math.floor(Date.now() / SECOND);
+  const icing = {
+    validTimeFrom: now - 600,
+    validTimeTo: now + 7200,
+    coords: [-1, 1, 1, -1].map((north, at) => ({ lat: lat + north, lon: lon + (at < 2 ? -1 : 1) })),
+    rawSigmet: 'SIGMET OSCAR 2 VALID UNTIL 101800\nFROM CYS TO AKO TO PUB\nOCNL SEV ICE BLW FL120.',
+  };
+  stack.standin.advisories.set({ sigmets: [icing] });
+  await setWeather(stack, 'KDEN', '18005KT 10SM SCT080');
+  await setWeather(stack, 'KAPA', '18005KT 10SM TSRA BKN050CB');
+  const SIGMET = /SIGMET for occasional severe icing \(up to 12,000\sft\) over the airport/;
+  const STORM = /Thunderstorm at KAPA, 19\snm southwest/;
+  async function tellsBoth(read) {
+    await expect.poll(read).toMatch(SIGMET);
+    await expect.poll(read).toMatch(STORM);
+  }
+
+  const stored = await proPilot(stack);
+  const phone = await install({
+    stored: { ...stored, session: { demo: stored.session.live }, connection: { demo: true } },
+  });
+  const outputs = await watchOutputs(phone);
+  const tray = await fitTray(phone, 'granted');
+  await phone.open();
+  await expect(phone.id('verdict')).toHaveText('NO-GO');
+
+  await phone.button('PDF').click();
+  const printed = await outputs.printed();
+  await tellsBoth(() => printed);
+  expect(printed).toContain('OCNL SEV ICE BLW FL120');
+
+  await phone.button('Read aloud').click();
+  await outputs.untilSpeaking(true);
+  const said = await outputs.takeSpeech();
+  expect(said).toMatch(/no-go\. SIGMET for occasional severe icing.*Thunderstorm at Kilo Al/is);
+
+  await phone.button(/^Share$/).click();
+  await tellsBoth(() => phone.id('share-card').innerText());
+  await phone.button(/^Close$/).click();
+
+  const asked = phone.page.waitForRequest((request) =>
+    request.postData()?.includes('Briefing for')
+  );
+  await phone.button('AI brief').click();
+  const facts = (await asked).postData();
+  await tellsBoth(() => facts);
+  await phone.button(/^Close$/).click();
+  await phone.button('Save to history').click();
+  await expect(phone.button('Saved to history')).toBeDisabled();
+
+  await phone.openFromMore('Settings');
+  await phone.page.getByRole('switch', { name: 'Minimums alerts' }).click();
+  await expect.poll(() => tray.posted[0]?.body).toMatch(SIGMET);
+
+  await phone.restart();
+  await phone.openFromMore('Kneeboard');
+  await tellsBoth(() => phone.page.getByTestId('kneeboard').innerText());
+
+  // The saved briefing keeps both after the weather has cleared.
+  await setWeather(stack, 'KAPA', '18005KT 10SM CLR');
+  await phone.restart();
+  await phone.openFromMore(/history/i);
+  await phone.id('saved-briefing').click();
+  await expect(phone.text(STORM).first()).toBeVisible();
+  await expect(phone.text(SIGMET).first()).toBeVisible();
 });

@@ -37,7 +37,8 @@ export function speechOf(document: BriefingDocument, narrative?: string): string
   const stations = sections.flatMap(({ lines }) =>
     lines.flatMap(({ report }) => report?.station ?? [])
   );
-  const codes = new Set([...places, ...stations]);
+  const others = result.kind === 'AIRPORT' ? result.briefing.neighbours : result.briefing.stations;
+  const codes = new Set([...places, ...stations, ...others.map(({ stationIcao }) => stationIcao)]);
   // A name of five letters is a fix, which is made to be pronounced.
   const forVoice = (text: string) =>
     spoken(text).replace(/\b[A-Z0-9]{3,4}\b/g, (word) => (codes.has(word) ? spelled(word) : word));
