@@ -12,6 +12,8 @@ const NM_PER_DEGREE = 59.5;
 export function openDirectory(data: AirportData): AirportDirectory {
   const { version, attribution, size, pages, index } = data;
   const parsed = new Map<number, Airport>();
+  // Each source of a briefing looks up the same code.
+  let last: { code: string; row?: number } | undefined;
 
   function airportAt(row: number): Airport {
     let airport = parsed.get(row);
@@ -31,8 +33,8 @@ export function openDirectory(data: AirportData): AirportDirectory {
     all: () => pages.flatMap((page) => page.split('\n').map(readRow)),
 
     find(code) {
-      const [row] = withCode(code);
-      return row === undefined ? undefined : airportAt(row);
+      if (code !== last?.code) last = { code, row: withCode(code)[0] };
+      return last.row === undefined ? undefined : airportAt(last.row);
     },
 
     search(query, limit = 20) {

@@ -16,26 +16,32 @@ export const failedReply = (source: SourceName, errorMessage: string) => ({
   status: { source, ok: false, errorMessage },
 });
 
-const bodySchema = z.looseObject({});
+type Body = Record<string, unknown>;
+
+const isBody = (value: unknown): value is Body =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
+
+/** Each source checks its own part. */
+const bodySchema = z.custom<Body>(isBody);
 
 /** A reply need not name its source, and a lone record need not come in a list. */
-const plainReplySchema = z.looseObject({
-  data: z.union([z.array(z.unknown()), bodySchema.transform((one) => [one])]),
-  status: bodySchema,
-});
+function completed(reply: unknown, source: SourceName) {
+  if (!isBody(reply) || !isBody(reply.status)) return undefined;
+  const data = isBody(reply.data) ? [reply.data] : reply.data;
+  return { ...reply, data, status: { ...reply.status, source } };
+}
 
 /** Gives a function that reads one source. Whatever goes wrong becomes that source's failure. */
 export function sourceReader(fetcher: Fetcher) {
-  const calls = new Map<string, Promise<Record<string, unknown>>>();
+  const calls = new Map<string, Promise<Body>>();
   return async <Query>({ name, reply }: Source, use: Use<Query>, query: Query): Promise<Reply> => {
     try {
       const call = use.call(query);
       const key = JSON.stringify(call);
       if (!calls.has(key)) calls.set(key, fetcher(call.path, call.query, bodySchema));
       const body = await calls.get(key)!;
-      const plain = plainReplySchema.safeParse(use.pick ? use.pick(body, query) : body).data;
       return (
-        reply.safeParse(plain && { ...plain, status: { ...plain.status, source: name } }).data ??
+        reply.safeParse(completed(use.pick ? use.pick(body, query) : body, name)).data ??
         failedReply(name, 'The Preflight service sent a reply that could not be read.')
       );
     } catch (error) {

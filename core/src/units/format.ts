@@ -2,7 +2,8 @@ import { fromBaseUnit, type Units } from './units';
 
 /** "12,500" or "1.86": thousands grouped, at most `decimals` places, no trailing zeros. */
 export function formatNumber(value: number, decimals = 0): string {
-  const rounded = Number(value.toFixed(decimals));
+  const rounded = Number.isInteger(value) ? value : Number(value.toFixed(decimals));
+  if (Math.abs(rounded) < 1000) return String(rounded);
   const [whole = '', fraction] = String(Math.abs(rounded)).split('.');
   const grouped = whole.replace(/\B(?=(\d{3})+$)/g, ',');
   return `${rounded < 0 ? '-' : ''}${grouped}${fraction ? `.${fraction}` : ''}`;

@@ -37,15 +37,17 @@ export const bestEndsAffected = (
   situation: Situation,
   isAffected: (end: EndState) => boolean
 ): EndState[] =>
-  favouredEnds(phase, situation)
+  (phase.ends.some(isAffected) ? favouredEnds(phase, situation) : [])
     .filter((ends) => ends.every(isAffected))
     .flat();
 
 /** Whether a runway that the directory does not list may be the best one under a new number. */
 export function mayBeBest(scope: RunwayScope, phase: Phase, situation: Situation): boolean {
   const { runways } = situation.briefing.airport;
-  const listed = runways.flatMap(({ ends }) => ends.map(({ ident }) => runwayEndKey(ident)));
-  if (scope.runwayEnds.some((key) => listed.includes(key))) return false;
+  const isListed = runways.some(({ ends }) =>
+    ends.some(({ ident }) => scope.runwayEnds.includes(runwayEndKey(ident)))
+  );
+  if (isListed) return false;
   if (phase.ends.length === 0 || phase.hasUnnamed) return true;
   // "UNPAVED RWY 06R" lies beside the listed runway 06, and is no new number for it.
   const isParallel = scope.runwayEnds.some((key) => /[LR]$/.test(key));

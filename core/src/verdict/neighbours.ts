@@ -28,11 +28,15 @@ export const neighboursOf = (records: StationRecord[], airport: Point): Neighbou
   records
     .map((record) => {
       const { stationIcao, name, lat, lon } = record;
-      const way = {
+      return {
+        stationIcao,
+        name,
+        lat,
+        lon,
         distanceNm: distanceNm(airport, record),
         bearingDeg: bearingDeg(airport, record),
+        metar: metarAt(record),
       };
-      return { stationIcao, name, lat, lon, ...way, metar: metarAt(record) };
     })
     .sort((a, b) => a.distanceNm - b.distanceNm);
 

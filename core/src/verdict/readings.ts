@@ -63,7 +63,7 @@ export function readingsOf(
   const add = (found: Found, from = sample.from) => {
     const standing = standingOf(found, minimums);
     const isUnknown = found.blank || (found.atMost && standing === 'breach');
-    const reading: Reading = { ...found, sample, from, standing: isUnknown ? 'unknown' : standing };
+    const reading: Reading = { sample, from, standing: isUnknown ? 'unknown' : standing, ...found };
     const { minimum } = LIMITS[found.name];
     if (dark && nightMinimums[minimum] > minimums[minimum] && !isUnknown && standing !== 'breach') {
       reading.atNight = true;
@@ -124,7 +124,8 @@ const PEAKS = {
 
 /** The crosswind in the gusts, or at the edge of the wind's swing, if that is over the limit. */
 export function passingPeak(steady: Reading, peak: keyof typeof PEAKS, minimums: PersonalMinimums) {
-  const reading: Reading = { ...steady, value: steady[peak] ?? 0, standing: 'breach' };
-  const isOver = standingOf({ name: 'crosswind', value: reading.value }, minimums) === 'breach';
-  return isOver ? { passing: PEAKS[peak], reading } : undefined;
+  const value = steady[peak] ?? 0;
+  if (standingOf({ name: 'crosswind', value }, minimums) !== 'breach') return undefined;
+  const reading: Reading = { ...steady, value, standing: 'breach' };
+  return { passing: PEAKS[peak], reading };
 }

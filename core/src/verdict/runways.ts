@@ -116,14 +116,33 @@ const limits = ({ closures, runwayConditions }: Notam, { runway }: Place, airpor
     reachOf(scope, runway, airport)
   );
 
-/** Every notice that closes this end, whenever it is in force. */
-export const closersOf = (place: Place, { notams, airport }: AirportBriefing): Notam[] =>
-  notams.filter((notam) => closes(notam, place, airport));
+const endsOfBriefing = new WeakMap<AirportBriefing, EndState[]>();
 
-function stateOf(place: Place, notams: Notam[], inDoubt: Notam[], airport: Airport): EndState {
-  const closedBy = notams.filter((one) => !inDoubt.includes(one) && closes(one, place, airport));
-  const limitedBy = notams.filter((one) => !closedBy.includes(one) && limits(one, place, airport));
-  return { ...place, closedBy, limitedBy };
+/** Each land runway's ends, with every notice that closes or limits them at any time. */
+function endsOf(briefing: AirportBriefing): EndState[] {
+  const { airport, notams } = briefing;
+  const ends =
+    endsOfBriefing.get(briefing) ??
+    landRunways(airport).flatMap((runway) =>
+      runway.ends.map((end) => ({
+        runway,
+        end,
+        closedBy: notams.filter((one) => closes(one, { runway, end }, airport)),
+        limitedBy: notams.filter((one) => limits(one, { runway, end }, airport)),
+      }))
+    );
+  endsOfBriefing.set(briefing, ends);
+  return ends;
+}
+
+/** Every notice that closes this end, whenever it is in force. */
+export const closersOf = ({ end }: Place, briefing: AirportBriefing): Notam[] =>
+  endsOf(briefing).find((one) => one.end === end)?.closedBy ?? [];
+
+function stateOf(ever: EndState, notams: Notam[], inDoubt: Notam[]): EndState {
+  const closedBy = ever.closedBy.filter((one) => notams.includes(one) && !inDoubt.includes(one));
+  const limitedBy = ever.limitedBy.filter((one) => notams.includes(one) && !closedBy.includes(one));
+  return { runway: ever.runway, end: ever.end, closedBy, limitedBy };
 }
 
 const concernsLanding = (notam: Notam) =>
@@ -150,7 +169,8 @@ const spansOf = (notam: Notam, span: TimeSpan, airport: Airport) =>
       : notam.closures.filter(mayMatter).flatMap((one) => bindingSpans(one, active, airport))
   );
 
-export function phasesOver({ airport, notams }: AirportBriefing, span: TimeSpan): Phase[] {
+export function phasesOver(briefing: AirportBriefing, span: TimeSpan): Phase[] {
+  const { airport, notams } = briefing;
   const runways = landRunways(airport);
   const hasUnnamed = runways.some(({ ends }) => ends.length === 0);
   const timed = notams
@@ -167,9 +187,7 @@ export function phasesOver({ airport, notams }: AirportBriefing, span: TimeSpan)
     const inDoubt = inForce.filter(
       (notam) => notamStatus(notam, from, airport).state === 'possiblyInForce'
     );
-    const ends = runways.flatMap((runway) =>
-      runway.ends.map((end) => stateOf({ runway, end }, inForce, inDoubt, airport))
-    );
+    const ends = endsOf(briefing).map((ever) => stateOf(ever, inForce, inDoubt));
     return { from, to, notams: inForce, inDoubt, ends, hasUnnamed };
   });
 }
@@ -205,9 +223,9 @@ const hasTailwind = ({ components }: Measured) => (components.headwindKt ?? 0) <
 
 /** The open runway ends whose crosswind is known, best first. */
 export function rankOpenEnds(ends: EndState[], wind: Wind): Measured[] {
-  const measured = ends.filter(isOpen).flatMap((state) => {
-    const components = componentsOf(wind, state.end.headingDeg);
-    return components ? [{ ...state, components }] : [];
+  const measured = ends.filter(isOpen).flatMap(({ runway, end, closedBy, limitedBy }) => {
+    const components = componentsOf(wind, end.headingDeg);
+    return components ? { runway, end, closedBy, limitedBy, components } : [];
   });
   // The two ends of a runway may be published a degree off reciprocal; the one into wind counts.
   const intoWind = measured.filter(

@@ -23,6 +23,17 @@ const metarRecord = (stationIcao: string, [at, raw]: RawReport): MetarRecord => 
   return { ...record, stationIcao, observedAt: record.observedAt ?? toIso(at) };
 };
 
+const periodsOfReport = new WeakMap<RawReport, TafReply['data']>();
+
+/** One TAF stands in for every small field around it, so it is decoded once. */
+function tafRecords(stationIcao: string, report: RawReport): TafReply['data'] {
+  const periods =
+    periodsOfReport.get(report) ??
+    tafToRecords(decodeTaf(report[1], report[0])).map((period) => ({ ...period, stationIcao }));
+  periodsOfReport.set(report, periods);
+  return periods;
+}
+
 type Near = Site & { distanceNm: number };
 
 const substitute = <Report>(place: Place, near: Near, report: Report) => ({
@@ -48,8 +59,7 @@ export function weatherReplies({ mirrors, history }: Sources, places: Places, cl
 
   function tafOf(stationIcao = '') {
     const [report] = mirrors.taf.entries.get(stationIcao);
-    const periods = isInFile(report) ? tafToRecords(decodeTaf(report[1], report[0])) : [];
-    return periods.map((period) => ({ ...period, stationIcao }));
+    return isInFile(report) ? tafRecords(stationIcao, report) : [];
   }
 
   /** Nearest first. */

@@ -8,6 +8,7 @@ export const RUNWAY_LIST = String.raw`${STRIP}(?:(?:, ?|,? AND | & |/| (?=\d\d[L
 
 /** One spelling for a runway end, so that a notice's "8" equals the directory's "08". */
 export function runwayEndKey(ident: string): string {
+  if (/^\d\d[A-Z]?$/.test(ident)) return ident;
   const match = /^(\d\d?) ?([A-Z]?)/.exec(ident.trim().toUpperCase());
   return match ? `${match[1]?.padStart(2, '0')}${match[2]}` : ident.trim().toUpperCase();
 }

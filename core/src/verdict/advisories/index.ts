@@ -27,8 +27,9 @@ const HAZARDS: Partial<Record<string, string>> = {
 
 function remoteness({ report, stretches }: Encounter, way: Way): number {
   if (report.kind === 'pirep') return -(report.observedAt ?? 0);
+  if (stretches[0]) return stretches[0].fromNm;
   const distances = report.shapes.map((shape) => proximityTo(shape, startOf(way)).distanceNm);
-  return stretches[0]?.fromNm ?? Math.min(...distances, Number.MAX_VALUE);
+  return Math.min(...distances, Number.MAX_VALUE);
 }
 
 /** A G-AIRMET comes as a snapshot for every third hour, and is one thing to a pilot. */

@@ -80,17 +80,18 @@ export function airportWay(request: AirportRequest): Way {
   const { airport } = briefing;
   const groundFt = airport.elevationFt;
   const heights = { groundFt, lowestFt: groundFt, highestFt: groundFt + AIRPORT_BAND_FT };
+  let mayBeInCloud: boolean | undefined;
   return {
     isRoute: false,
     legs: [{ from: airport, to: airport, startNm: 0, distanceNm: 0 }],
     over: (stretch) => ({ fromNm: stretch.fromNm, toNm: stretch.toNm, ...window, ...heights }),
     mayBeInCloud: () =>
-      samplesOf(request).some(
+      (mayBeInCloud ??= samplesOf(request).some(
         ({ conditions, report, period }) =>
           // A trend states only what changes.
           (conditions.sky || report.kind === 'taf' || !period) &&
           isCloudy(conditions, AIRPORT_BAND_FT)
-      ),
+      )),
     minimums,
     wording,
     now,
