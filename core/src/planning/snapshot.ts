@@ -41,7 +41,7 @@ export const { version: ROUTE_SNAPSHOT_VERSION, schema: routeSnapshotSchema } = 
     .extend({
       version: z.number(),
       takenAt: z.iso.datetime({ offset: true }),
-      /** Of each airport among the points, and the alternate, once. */
+      /** Of each airport that the flight uses, once. Version 1.0 also stored those flown over. */
       airports: z.array(airportSnapshotSchema),
       ...replyFields('route'),
     })
@@ -59,7 +59,7 @@ export const routeAircraftOf = (aircraft: RoutePlan['aircraft']): RoutePlan['air
   routePlanSchema.shape.aircraft.parse(aircraft);
 
 /** The ids of the airports that the flight leaves from or may land at. */
-export const airportsUsed = (plan: RoutePlan): string[] => [
+const airportsUsed = (plan: RoutePlan): string[] => [
   ...endsOf(plan.points.map(({ id }) => id)),
   ...stopsOf(plan).map(({ index }) => plan.points[index]!.id),
   ...(plan.alternate ? [plan.alternate.id] : []),
@@ -74,14 +74,11 @@ export async function collectRouteSnapshot(
 ): Promise<RouteSnapshot> {
   const { route, points, alternate, aircraft } = plan;
   const takenAt = toIso(clock());
-  const used = airportsUsed(plan);
-  const ids = points.filter(({ kind }) => kind === 'airport').map(({ id }) => id);
-  const group = [...new Set([...ids, ...used])].flatMap((id) => directory.find(id) ?? []);
-  const overflown = group.filter(({ id }) => !used.includes(id));
+  const group = [...new Set(airportsUsed(plan))].flatMap((id) => directory.find(id) ?? []);
   const read = sourceReader(fetcher);
   const [replies, airports] = await Promise.all([
     collectReplies('route', (source) => read(source, source.route, { path: pathOf(plan) })),
-    collectSnapshots(group, fetcher, clock, overflown),
+    collectSnapshots(group, fetcher, clock),
   ]);
   const version = ROUTE_SNAPSHOT_VERSION;
   return {

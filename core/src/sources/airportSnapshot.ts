@@ -1,13 +1,7 @@
 import { z } from 'zod';
 import type { Airport } from '../airports';
 import { toIso, type Instant } from '../time';
-import {
-  collectReplies,
-  failedReply,
-  sourceReader,
-  withCachedReplies,
-  type Fetcher,
-} from './collect';
+import { collectReplies, sourceReader, withCachedReplies, type Fetcher } from './collect';
 import { replyFields } from './list';
 import { versioned, type Upgrade } from './versioned';
 
@@ -63,23 +57,19 @@ export const { version: AIRPORT_SNAPSHOT_VERSION, schema: airportSnapshotSchema 
 
 export type AirportSnapshot = z.infer<typeof airportSnapshotSchema>;
 
-/** Reads every source for each airport, and never rejects. A route only flies over the `overflown`. */
+/** Reads every source for each airport, and never rejects. */
 export function collectSnapshots(
   group: Airport[],
   fetcher: Fetcher,
-  clock: () => Instant,
-  overflown: Airport[] = []
+  clock: () => Instant
 ): Promise<AirportSnapshot[]> {
   // Read first: a phone may sleep with the calls under way, and the replies are then that old.
   const takenAt = toIso(clock());
   const read = sourceReader(fetcher);
   return Promise.all(
     group.map(async (airport) => {
-      const query = { airport, group, overflown: overflown.includes(airport) };
       const replies = await collectReplies('airport', (source) =>
-        query.overflown && !source.airport.whenOverflown
-          ? failedReply(source.name, 'Not checked at a waypoint.')
-          : read(source, source.airport, query)
+        read(source, source.airport, { airport, group })
       );
       return { version: AIRPORT_SNAPSHOT_VERSION, airport, takenAt, ...replies } as AirportSnapshot;
     })

@@ -9,7 +9,6 @@ export const metar = {
   airport: {
     title: 'METAR',
     whenFailed: 'The METAR source is unavailable, so the current weather is not confirmed.',
-    whenOverflown: true,
     ...aloneOrInGroup('metar', (ids) => ({ path: '/metar', query: { ids, hours: '24' } })),
   },
 } as const satisfies Source;

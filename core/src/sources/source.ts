@@ -18,8 +18,6 @@ export interface AirportQuery {
   airport: Airport;
   /** All the airports being collected, this one among them. */
   group: Airport[];
-  /** A route only flies over it. */
-  overflown?: boolean;
 }
 
 export interface RouteQuery {
@@ -48,8 +46,6 @@ export interface Source {
   airport?: Use<AirportQuery> & {
     /** Everywhere, unless given. Elsewhere its failure does not count. */
     covers?(airport: Airport): boolean;
-    /** It is also read for an airport that a route only flies over. */
-    whenOverflown?: boolean;
   };
   route?: Use<RouteQuery> & {
     /** As for an airport, going by the route's airports. */

@@ -10,7 +10,6 @@ export interface SourceState {
   title: string;
   whenFailed: string;
   unchecked: string;
-  whenOverflown?: boolean;
   /** The snapshot has no reply of it. */
   lacking: boolean;
   /** Absent when it is lacking, or does not cover the place. */
@@ -38,7 +37,6 @@ export function sourceStates(
       title,
       whenFailed,
       unchecked,
-      whenOverflown: source.airport?.whenOverflown,
       lacking: !reply,
       scope,
       centresRead: reply?.centresRead,

@@ -9,7 +9,6 @@ export const taf = {
   airport: {
     title: 'TAF',
     whenFailed: 'The TAF source is unavailable, so the forecast is not confirmed.',
-    whenOverflown: true,
     ...aloneOrInGroup('taf', (ids) => ({ path: '/taf', query: { ids } })),
   },
 } as const satisfies Source;

@@ -1,4 +1,4 @@
-import { airportsUsed, type RouteSnapshot } from '@preflight/core/planning';
+import type { RouteSnapshot } from '@preflight/core/planning';
 import { sourceStates } from '@preflight/core/sources';
 import { fromIso, MINUTE } from '@preflight/core/time';
 import { useIsFocused } from '@react-navigation/native';
@@ -17,16 +17,11 @@ export function useShownRoute(slot: RouteSlot): RouteSnapshot | undefined {
   return useAppSelector((state) => selectShownRoute(state, slot));
 }
 
-/** Terrain is left out, as a server without it stays so, and so is what a waypoint is never asked. */
-function hasFailure(snapshot: RouteSnapshot): boolean {
-  const used = airportsUsed(snapshot);
-  const atAirports = snapshot.airports.flatMap((one) =>
-    sourceStates(one).filter(({ whenOverflown }) => whenOverflown || used.includes(one.airport.id))
-  );
-  return [...sourceStates(snapshot), ...atAirports].some(
-    ({ name, status }) => name !== 'terrain' && status?.ok === false
-  );
-}
+/** Terrain is left out, as a server without it stays so. */
+const hasFailure = (snapshot: RouteSnapshot): boolean =>
+  [snapshot, ...snapshot.airports]
+    .flatMap(sourceStates)
+    .some(({ name, status }) => name !== 'terrain' && status?.ok === false);
 
 /** The same, renewed at intervals while the screen is in view. */
 export function useLiveRoute(slot: RouteSlot) {
