@@ -24,7 +24,7 @@ export interface AirspaceLayer extends Volume {
 
 /** One outline of a special-use area. */
 export interface Airspace
-  extends Volume, Pick<AirspaceRecord, 'name' | 'kind' | 'hours' | 'agency'> {
+  extends Volume, Pick<AirspaceRecord, 'name' | 'place' | 'kind' | 'hours' | 'agency'> {
   activations: Notam[];
   /** The whole of it as published, then the part that each activation covers. */
   layers: AirspaceLayer[];
@@ -64,7 +64,7 @@ export function readAirspace(reply: AirspaceReply | undefined, takenAt: Instant)
   // A reply that failed may hold a cached copy, whose activations are old.
   const notamsAt = reply?.status.ok && reply.activationsRead ? takenAt : undefined;
   return (reply?.data ?? []).map((record) => {
-    const { name, kind, agency, polygon, holes } = record;
+    const { name, place, kind, agency, polygon, holes } = record;
     const [floor, ceiling] = [record.floor, record.ceiling].map(heightFromRecord);
     const volume = { polygon, holes, floor, ceiling };
     const hours = readHours(record.hours);
@@ -77,7 +77,7 @@ export function readAirspace(reply: AirspaceReply | undefined, takenAt: Instant)
         statusDuring: (span: TimeSpan) => activatedStatus(notam, span, placeOf(record)),
       })),
     ];
-    return { ...volume, name, kind, agency, hours: record.hours, activations, layers };
+    return { ...volume, name, place, kind, agency, hours: record.hours, activations, layers };
   });
 }
 

@@ -27,9 +27,9 @@ const BASIS_TEXTS: Record<Basis, string> = {
   notamMayCome: ': a NOTAM can still be issued',
 };
 
-/** "Restricted area R-2601A". */
-export const airspaceTitle = ({ kind, name }: Airspace): string =>
-  `${KIND_NAMES[kind]} ${kind === 'moa' ? name.replace(/ MOA\b.*/, '') : name}`;
+/** "Restricted area R-2601A, FORT CARSON". A MOA's name says where it is. */
+export const airspaceTitle = ({ kind, name, place }: Airspace): string =>
+  `${KIND_NAMES[kind]} ${kind === 'moa' ? name.replace(/ MOA\b.*/, '') : [name, place].filter(Boolean).join(', ')}`;
 
 /** "Active by NOTAM". */
 export const describeStatus = ({ activity, basis }: AirspaceStatus): string =>

@@ -16,6 +16,8 @@ export const AIRSPACE_KINDS = [
 export const airspaceRecordSchema = z.object({
   /** "R-2601A", "LA VETA LOW MOA". */
   name: z.string(),
+  /** The place that it is charted under: "WHITE SANDS MISSILE RANGE". */
+  place: z.string().optional(),
   kind: z.enum(AIRSPACE_KINDS),
   polygon: ringSchema.min(3),
   holes: z.array(ringSchema).optional(),

@@ -101,6 +101,11 @@ describe('the verdict', () => {
     expect((await fly({ altitudeFt: 9000 })).levels).toEqual(['NOTE']);
   });
 
+  test('names the place that the feed gives', async () => {
+    await publish({ CITY: 'PRAIRIE MISSILE RANGE' });
+    expect((await fly()).reasons[0].origin).toBe('Restricted area R-9950, PRAIRIE MISSILE RANGE');
+  });
+
   test('says nothing of an area far overhead', async () => {
     await publish({ LOWER_VAL: '24000', LOWER_CODE: 'MSL', UPPER_VAL: '-9998' });
     const { levels, briefing } = await fly();

@@ -54,6 +54,7 @@ export function areasOf(feature: unknown): PublishedArea[] {
   if (!polygons) return [{ name, state: fields.STATE }];
   const area = {
     name,
+    place: fields.CITY,
     kind: KINDS[TYPE_CODE] ?? KINDS[/^[A-Z](?=-\d)|\bMOA\b/.exec(name)?.[0] ?? ''] ?? 'other',
     floor: heightOf(fields, 'LOWER'),
     ceiling: heightOf(fields, 'UPPER'),
