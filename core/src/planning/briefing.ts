@@ -1,4 +1,4 @@
-import { coverageOf, sourceStates, type SourceState } from '../sources';
+import { coverageOf, sourceStates, type Coverage, type SourceState } from '../sources';
 import type { Tfr } from '../tfrs';
 import {
   byLevel,
@@ -57,9 +57,17 @@ function subjectOf({ level, topic, text, origin, evidence }: Reason): string {
     : `${level} ${text} ${origin}`;
 }
 
+/** Where Brief says "Now only", a route names each airport that issues no TAF. */
+function routeCoverage(visits: RouteEnd[], sources: SourceState[]): Coverage {
+  const all = coverageOf([...visits.flatMap(({ briefing }) => briefing.sources), ...sources]);
+  const forecasts = visits
+    .filter(({ briefing }) => !briefing.issuesTaf)
+    .map(({ briefing }) => `the forecast at ${briefing.airport.id}`);
+  return { ...all, notChecked: [...new Set(forecasts), ...all.notChecked] };
+}
+
 /** The whole route briefing. */
 export function briefRoute(snapshot: RouteSnapshot, request: BriefingRequest): RouteBriefing {
-  const { now, offline } = request;
   const flight = planFlight(snapshot, request);
   const { profile, tfrs, crossings } = flight.course;
   const navLog = flight.log;
@@ -67,7 +75,12 @@ export function briefRoute(snapshot: RouteSnapshot, request: BriefingRequest): R
   const ahead = visits.filter(({ behind }) => !behind);
 
   const sources = sourceStates(snapshot);
-  const failures = failedSources(sources, now);
+  const atAirports = ahead.flatMap(({ verdict }) => verdict.warnings);
+  // When nothing answered, the airports have already said why.
+  const isCutOff =
+    atAirports.some(({ about }) => about === 'backend' || about === 'offline') &&
+    sources.every(({ status }) => !status?.ok);
+  const failures = isCutOff ? [] : failedSources(sources, request.now);
   const weighed = weighReasons(
     firstOfEach(
       [
@@ -79,16 +92,12 @@ export function briefRoute(snapshot: RouteSnapshot, request: BriefingRequest): R
     ),
     'Within your minimums at each airport and on the way, and clear of terrain and of the TFRs listed.'
   );
-  const warnings = [
-    ...ahead.flatMap(({ verdict }) => verdict.warnings),
-    ...(offline ? [] : failures.map(warningOf)),
-  ];
 
   return {
     verdict: {
       ...weighed,
-      warnings: firstOfEach(warnings, ({ about }) => about),
-      coverage: coverageOf([...ahead.flatMap(({ briefing }) => briefing.sources), ...sources]),
+      warnings: firstOfEach([...atAirports, ...failures.map(warningOf)], ({ about }) => about),
+      coverage: routeCoverage(ahead, sources),
     },
     sources,
     departure: visits[0]!,

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { briefRoute, describeLeg, withCachedRoute } from '../../src/planning';
+import { briefRoute, collectRouteSnapshot, describeLeg, withCachedRoute } from '../../src/planning';
 import { HOUR } from '../../src/time';
 import { BASE_UNITS } from '../../src/units';
-import { NOW, windsRecord } from './fixtures';
+import { directory, NOW, windsRecord } from './fixtures';
 import { brief, failed, FAIR, ground, ok, options, skipped, snapshotOf, tfr } from './routes';
 
 describe('a route in fair weather', () => {
@@ -27,6 +27,12 @@ describe('a route in fair weather', () => {
       goNoGo: 'NO_GO',
       summary: expect.stringMatching(/^KSLN: /),
     });
+  });
+
+  it('says which airport has no forecast', () => {
+    const unforecast = (forecasts) =>
+      brief({ forecasts }).verdict.coverage.notChecked.filter((gap) => /forecast/.test(gap));
+    expect([{}, { KSLN: null }].map(unforecast)).toEqual([[], ['the forecast at KSLN']]);
   });
 
   it('is INCOMPLETE past the end of the TAF', () => {
@@ -130,3 +136,14 @@ it.each(['tfr', 'winds', 'terrain'])(
     expect(briefRoute(cached, options).verdict.goNoGo).toBe('INCOMPLETE');
   }
 );
+
+it.each([
+  [false, 'backend'],
+  [true, 'offline'],
+])('tells once that nothing answered (offline: %s)', async (offline, about) => {
+  const refuse = () => Promise.reject(new Error('No answer.'));
+  const snapshot = await collectRouteSnapshot(snapshotOf(), directory, refuse, () => NOW);
+  const { verdict } = briefRoute(snapshot, { ...options, offline });
+  expect(verdict).toMatchObject({ goNoGo: 'INCOMPLETE', warnings: [{ about }] });
+  expect(verdict.reasons.filter(({ topic }) => topic === 'source')).toHaveLength(1);
+});

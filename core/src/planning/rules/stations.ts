@@ -166,10 +166,9 @@ export function longStretches(flight: RouteFlight): Reason[] {
   if (!longest) return [];
   const start =
     longest.fromNm < 1 ? 'the departure' : `${formatDistance(longest.fromNm)} along the route`;
+  const gaps = others.length === 1 ? 'is another gap' : `are ${others.length} more gaps`;
   const more =
-    others.length > 0
-      ? ` So it is on ${others.length} more of over ${formatDistance(LONG_STRETCH_NM)}.`
-      : '';
+    others.length > 0 ? ` There ${gaps} of over ${formatDistance(LONG_STRETCH_NM)}.` : '';
   const text = `No station gives the weather for a stretch of ${formatDistance(longest.lengthNm)}, from ${start}.${more}`;
   return [routeReason('stations:gap', 'NOTE', text, { source: 'metar', value: longest.lengthNm })];
 }
