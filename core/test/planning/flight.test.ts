@@ -3,10 +3,13 @@ import { describe, expect, it } from 'vitest';
 import { describeLeg, describeTotal, vfrText } from '../../src/planning';
 import { HOUR, MINUTE } from '../../src/time';
 import { BASE_UNITS } from '../../src/units';
+import { area, repliesOf, square } from '../advisories/cases';
 import { NOW } from './fixtures';
-import { brief, FAIR, skipped, tfr } from './routes';
+import { brief, FAIR, skipped, snapshotOf, tfr } from './routes';
 
 const fogFrom = (at) => `${FAIR} FM${at} 00000KT 1/2SM FG OVC001`;
+const MIDWAY = { lat: 38.22, lon: -97.54 };
+const sigmet = (raw, place) => repliesOf({ sigmet: [area(raw, square(place), NOW)] }, NOW);
 const THERE_AND_BACK = { ends: ['KICT', 'KICT'], via: ['KSLN'] };
 
 describe('a stop', () => {
@@ -65,6 +68,17 @@ describe('a flight under way', () => {
     expect([30, 45].map((minutes) => isStopped(after(minutes, closed)))).toEqual([true, false]);
   });
 
+  it('tells of storms ahead that also lie over the airport that it has left', () => {
+    // They cover the departure, and the first 18 nm.
+    const storms = sigmet('CONVECTIVE SIGMET 1C KS AREA TS', { lat: 37.79, lon: -97.45 });
+    const airports = snapshotOf().airports.map((one) => ({ ...one, ...storms }));
+    const placesTold = (minutes) =>
+      after(minutes, { ...storms, airports })
+        .verdict.reasons.filter(({ level }) => level === 'NO_GO')
+        .map(({ place }) => place ?? 'route');
+    expect([5, 20, 40].map(placesTold)).toEqual([['KICT'], ['route'], []]);
+  });
+
   it('is a plan for leaving now again, an hour after it was due', () => {
     expect(after(120, {}).departure.at).toBe(NOW + 2 * HOUR);
   });
@@ -84,6 +98,25 @@ describe('altitudes', () => {
     const low = brief({ aircraft: { ...aircraft, climbFpm: 1500, serviceCeilingFt: 8000 } });
     expect(skipped(low)[9000]).toBe("Above the aircraft's ceiling (8,000 ft)");
     expect(low.verdict.goNoGo).toBe('NO_GO');
+  });
+
+  it('have no best that is NO-GO for what another avoids', () => {
+    const icing = brief(sigmet('SEV ICE FL080/120', MIDWAY));
+    expect(icing.altitudes.bestFt).toBe(7000);
+    expect(skipped(icing)[9000]).toMatch(/^NO-GO: SIGMET/);
+    expect(offers(icing, 9000)).toEqual([]);
+
+    // At 60 kt only the best tailwind arrives before the fog has lifted.
+    const forecasts = { KSLN: `00000KT 1SM BR OVC003 FM061548 ${FAIR}` };
+    const early = brief({ tasKt: 60, forecasts });
+    expect(skipped(early)[9000]).toMatch(/^NO-GO: KSLN: Ceiling/);
+    const best = brief({ tasKt: 60, forecasts, altitudeFt: early.altitudes.bestFt });
+    expect(best.verdict.goNoGo).not.toBe('NO_GO');
+  });
+
+  it('are all ranked when what is NO-GO is so at each', () => {
+    const { verdict, altitudes } = brief({ forecasts: { KSLN: fogFrom('061500') } });
+    expect([verdict.goNoGo, skipped({ altitudes })]).toEqual(['NO_GO', {}]);
   });
 
   it('have the VFR altitude of the course beside them, if it can be flown', () => {

@@ -26,15 +26,19 @@ export function ceilingReasons(flight: RouteFlight): Reason[] {
   return [routeReason('aircraft-ceiling', 'NO_GO', text, { source: 'winds', origin: 'Aircraft' })];
 }
 
-/** With stops, an altitude counts if one flight between them reaches it. */
-export function climbSkips(flight: RouteFlight): string[] {
-  const { snapshot, log, altitudeFt, climbFpm, wording } = flight;
-  const ceilingFt = ceilingBelow(flight);
-  if (ceilingFt)
-    return [`Above the aircraft's ceiling (${formatHeight(ceilingFt, wording.units)})`];
-  const isReached = hopsOf(log).some((legs) => {
+/** By halfway. With stops, an altitude counts if one flight between them reaches it. */
+export const isReached = ({ snapshot, log, altitudeFt, climbFpm }: RouteFlight): boolean =>
+  hopsOf(log).some((legs) => {
     const minutes = addUp(...legs.map(({ used }) => used)).hours * 60;
     return altitudeFt <= elevationOf(snapshot, legs[0]!.from) + (climbFpm * minutes) / 2;
   });
-  return isReached ? [] : [`Not reached by halfway at ${formatNumber(climbFpm)} ft a minute`];
+
+export function climbSkips(flight: RouteFlight): string[] {
+  const { climbFpm, wording } = flight;
+  const ceilingFt = ceilingBelow(flight);
+  if (ceilingFt)
+    return [`Above the aircraft's ceiling (${formatHeight(ceilingFt, wording.units)})`];
+  return isReached(flight)
+    ? []
+    : [`Not reached by halfway at ${formatNumber(climbFpm)} ft a minute`];
 }
