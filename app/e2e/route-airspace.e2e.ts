@@ -14,7 +14,7 @@ test('special-use airspace is judged, drawn, listed and skipped', async ({ stack
   await expect(phone.id('verdict-summary')).toContainText('At 9,000 ft the route enters R-9901');
   await expect(phone.id('map-airspace-R-9901')).toBeVisible();
   await expect(phone.id('profile-airspace-R-9901')).toBeVisible();
-  await expect(phone.id('altitude-9000')).toContainText(/Inside R-9901.*Skipped/);
+  await expect(phone.id('altitude-9000')).toContainText(/Skipped.*Inside R-9901/);
   await expect(phone.id('airspace')).toHaveText([
     /Restricted area R-9901.*Active at all times/,
     /Military operations area JUNCO.*Active by its published hours/,
