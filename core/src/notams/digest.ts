@@ -1,5 +1,6 @@
 import type { Instant } from '../time';
 import { decodeNotam } from './decode';
+import { flatMap } from './regex';
 import { hasExpired } from './status';
 import { NOTAM_TYPES, type Notam, type NotamGroup } from './types';
 
@@ -42,19 +43,21 @@ function messageKey({ body, limits }: Notam): string {
     .join('');
 }
 
-/** Drops the ICAO copy of a domestic notice. Grouping by place and time keeps it fast. */
+/** Drops the ICAO copy of a domestic notice. Grouping by the sum of their times keeps it fast. */
 function withoutDuplicates(notams: Notam[]): Notam[] {
-  const byPeriod = new Map<string, Notam[]>();
+  const byPeriod = new Map<number, Notam[]>();
   for (const notam of notams) {
-    const key = `${placeKey(notam)} ${notam.effectiveFrom} ${notam.effectiveTo}`;
+    const key = notam.effectiveFrom + (notam.effectiveTo ?? 0);
     if (!byPeriod.get(key)?.push(notam)) byPeriod.set(key, [notam]);
   }
-  return [...byPeriod.values()].flatMap((group) => {
+  return flatMap([...byPeriod.values()], (group) => {
     if (group.length === 1) return group;
     const kept = new Map<string, Notam>();
     for (const notam of group) {
       const { format, schedule, refused } = notam;
       const key = [
+        placeKey(notam),
+        notam.effectiveFrom,
         messageKey(notam),
         schedule?.text.replace('DAILY', 'DLY'),
         format === 'bare' || refused ? notam.id : '',

@@ -18,7 +18,6 @@ const US_CANCELLATION = /^(?:CANCEL(?:L?ED)?|CNL|NOTAMC) (?:FDC |NOTAM )?(\d\d?\
 const US_REPLACEMENT = /\bTHIS NOTAM REPLACES (?:FDC |NOTAM )+(\d\/\d{4})\b/;
 const REPEATED_AND_CANCELLED = /^[^.]{1,300}\b(?:CLSD|U\/S|(?<!, )(?:TAX|XNG)) CANCELL?ED$/;
 const ICAO_HEADING = /([A-Z]?\d{1,5}\/\d{2,4}) ?NOTAM([NRC])\b(?: ([A-Z]?\d{1,5}\/\d{2,4}))?/;
-const ICAO_ITEM = /(?:^|[ (])([QA-E])\)/g;
 const ICAO_LIMITS = / F\) ?((?:SFC|GND|FL|\d)[^)]{0,24}?) G\) ?((?:UNL|FL|\d)[^)]{0,24}?)\)?$/;
 /** In Alaska and the Pacific, the domestic identifier is no part of the ICAO one. */
 const PACIFIC_IDENTIFIER =
@@ -42,9 +41,10 @@ function lastTimesIn(body: string): RegExpExecArray | undefined {
   return matchesIn(body, US_TIMES, body.length - 40).pop() ?? matchesIn(body, US_TIMES).pop();
 }
 
+const stampIn = (item: string) => readTimestamp(/^\d{10,12}/.exec(item)?.[0]);
+
 /** A start or end that is neither a time nor a word that stands for one. */
-const isMistyped = (item = '') =>
-  !/^(?:$|WIE|PERM|UFN)/.test(item) && readTimestamp(/^\d{10,12}/.exec(item)?.[0]) === undefined;
+const isMistyped = (item = '') => !/^(?:$|WIE|PERM|UFN)/.test(item) && stampIn(item) === undefined;
 
 function readUs(line: string, format: Notam['format']): NotamFields {
   const heading = format === 'bare' ? null : US_HEADING.exec(line);
@@ -79,16 +79,19 @@ function readUs(line: string, format: Notam['format']): NotamFields {
 function icaoItems(line: string): Record<string, string | undefined> {
   const items: Record<string, string> = {};
   let [name, from] = ['heading', 0];
-  for (const marker of matchesIn(line, ICAO_ITEM)) {
-    const next = marker[1] ?? '';
+  for (let at = line.indexOf(')', 1); at > 0; at = line.indexOf(')', at + 1)) {
+    const next = line.charAt(at - 1);
     if (
+      !'QABCDE'.includes(next) ||
+      !' ('.includes(line.charAt(at - 2)) ||
       next in items ||
       next === name ||
       (next !== 'Q' && name !== 'Q' && name !== 'heading' && next < name)
     )
       continue;
-    items[name] = line.slice(from, marker.index).trim();
-    [name, from] = [next, marker.index + marker[0].length];
+    items[name] = line.slice(from, Math.max(0, at - 2)).trim();
+    name = next;
+    from = at + 1;
     if (name === 'E') break;
   }
   items[name] = line.slice(from).trim();
@@ -109,12 +112,11 @@ function readIcao(line: string): NotamFields {
   // The FAA opens its ICAO rendering with the domestic identifier.
   if (/^[KP]/.test(location) && body.startsWith(`${location.slice(1)} `)) body = body.slice(4);
   if (location.startsWith('P')) body = body.replace(PACIFIC_IDENTIFIER, '');
-  const stampIn = (item: string) => readTimestamp(/^\d{10,12}/.exec(item)?.[0]);
   const [start, end] = [stampIn(B), stampIn(C)];
   return {
     id: numbers?.[1] ?? /\b[A-Z]\d{4}\/\d\d\b/.exec(heading)?.[0] ?? '',
     location,
-    alsoAt: A.slice(location.length).match(/\b[A-Z]{4}\b/g) ?? undefined,
+    alsoAt: (A !== location && A.slice(location.length).match(/\b[A-Z]{4}\b/g)) || undefined,
     format: 'icao',
     body: body.includes('|')
       ? body.replace(FAA_TEMPLATE_BUG, (_, more?: string) => (more ? 'CLSD TO ' : 'CLSD'))

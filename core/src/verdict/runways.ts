@@ -162,6 +162,10 @@ function bindingSpans(
     .filter(({ from, to }) => from < to);
 }
 
+/** A notice's closures that bind at some time in `span`. One may be for the night and another not. */
+export const closuresIn = ({ closures }: Notam, span: TimeSpan, airport: Airport): Closure[] =>
+  closures.filter((one) => mayMatter(one) && bindingSpans(one, span, airport).length > 0);
+
 const spansOf = (notam: Notam, span: TimeSpan, airport: Airport) =>
   activeSpans(notam, span, airport).flatMap((active) =>
     notam.runwayConditions.some(isSlippery)

@@ -43,6 +43,11 @@ const WORDINGS = {
     'AD CLSD. SAR AND HOSP FLT 30MIN PN',
     'RWY 09/27 CLSD DUE WIP EXC HOME BASED HEL',
     'RWY ALL FICON ICE BA NIL',
+    'RWY 09 RWYCC 1/0/1',
+    'RWY 09/27 BRAKING ACTION LESS THAN POOR',
+    'R/W 09/27 CLSD',
+    'CLOSURE OF RWY 09/27 DUE TO RUBBER REMOVAL',
+    'AD OPR HR DLY 0600-2300. RWY 09/27 CLSD DUE SNOW',
   ],
   CAUTION: [
     'PPR 48 HRS',
@@ -91,6 +96,24 @@ const WORDINGS = {
     'RWY 27 FICON 8IN SNOWDRIFTS',
     'AD AP ALL SFC FICON 2IN DRY SN',
     'RWY ALL FICON 2/2/2 100 PCT 1/2IN SLUSH',
+    'RWY 09 RWYCC 5/5/1',
+    'RSC 09 5/5/5 100 PCT WET. RSC 27 5/5/2 100 PCT SLUSH',
+    'RWY 09/27 BRAKING ACTION GOOD/MEDIUM/POOR',
+    'RWY 09/27 BA GOOD ON FIRST HALF, POOR ON SECOND HALF',
+    'RWY 09/27 BRAKING ACTION UNRELIABLE',
+    'AFTER HEAVY RAIN RWY 09/27 IS WATERLOGGED',
+    'LIGHT ACFT ARE NOT PERMITTED TO LAND',
+    'SINGLE ENGINE ACFT PROHIBITED',
+    'DUE TO APRON CONGESTION GA FLT NOT ACCEPTED',
+    'EMBARGO ON ALL FIXED WING MOVEMENTS',
+    'LANDING PERMIT REQUIRED FOR PRIVATE ACFT',
+    'DISABLED ACFT ON RWY 09/27',
+    'RWY 09/27 USED AS PARKING AREA',
+    'RWY 09/27 DAMAGED BY EARTHQUAKE, UNUSABLE',
+    'VEHICLES PARKED ON RWY 09/27, LANDING IMPOSSIBLE',
+    'AD DEACTIVATED',
+    'CLOSURE OF RWY 09/27 EASTERN END',
+    'AD OPR HR DLY 0600-2300 PPR',
   ],
   NOTE: [
     'RWY 09/27 RESURFACED WITH A NOVEL COMPOUND',
@@ -205,6 +228,42 @@ describe('the times of closures', () => {
     expect(textsOf({ airport: HUB, notams })).toContain('Runway 09R/27L is closed from 17:00Z.');
   });
 
+  test.each([
+    [
+      'FROM 01/03/2027 TIL 09/03/2027 DLY 0600-0900 FROM 10/03/2027 TIL 31/03/2027 DLY 0600-2200',
+      'GO',
+    ],
+    [
+      'FROM 01/03/2027 TIL 10/03/2027 DLY 0600-0900 FROM 11/03/2027 TIL 31/03/2027 DLY 0600-2200',
+      'CAUTION',
+    ],
+    ['01 MAR - 11 MAR MON-FRI 0600-2200. 12 MAR - 31 MAR DAILY 0600-0900', 'GO'],
+    ['FROM 01/03 TIL 31/03 DLY 0600-2200 NOTES: THU 11/03 0600-0900', 'GO'],
+    ['FROM 01/03 TIL 31/03 DLY 0600-2200 NOTES: WED 10/03 0600-0900', 'CAUTION'],
+    ['FROM 01/03 TIL 31/03 DLY 0600-2200 NOTES: 11/03 0600-0900 10/03 CLSD', 'CAUTION'],
+    ['DLY 0600-2200, WED CLSD', 'CAUTION'],
+    ['DLY 0600-2200, THU CLSD', 'GO'],
+    ['DLY 0600-2200. 10 MAR CLSD', 'CAUTION'],
+    ['DLY 0600-2200. OUTSIDE THESE HR PPR', 'GO'],
+  ])('opening hours %s are %s', (hours, goNoGo) =>
+    expect(verdictOf({ notams: [coded('QFAAH', `AD OPR HR ${hours}`)] }).goNoGo).toBe(goNoGo)
+  );
+
+  test('opening hours do not bind within them, whatever else the notice closes', () =>
+    expect(
+      levelOf(coded('QFAAH', 'AD OPR HR DLY 0600-2200. RWY 09R/27L CLSD'), { airport: HUB })
+    ).toBe('NOTE'));
+
+  test.each([
+    ['RWY 05/23 CLSD', 1, 'NO_GO'],
+    ['RWY 05/23 CLSD', 2, 'CAUTION'],
+    ['RWY 05L/23R CLSD', 1, 'CAUTION'],
+    ['GRASS RWY 05/23 CLSD', 1, 'CAUTION'],
+  ])('%s among %i runways with no numbers is %s', (message, count, level) => {
+    const runways = Array(count).fill({ ident: '', ends: [], surface: 'Asphalt' });
+    expect(levelOf(notam(message), { airport: { ...STRIP, runways } })).toBe(level);
+  });
+
   test('opening hours that end in the window say when', () =>
     expect(textsOf({ notams: [coded('QFAAH', 'AD OPR HR 0800-1600')] })[0]).toBe(
       "Outside the airport's published hours from 16:00Z. Open 08:00–16:00Z."
@@ -278,6 +337,8 @@ describe('a SNOWTAM', () => {
     ['F) 48/48/48 G) 02/02/02 H) 3/3/2', 'CAUTION'],
     ['F) 2/2/2 G) XX/XX/XX H) 22/25/31', 'CAUTION'],
     ['F) 1/1/1 G) XX/XX/XX H) 5/5/5', 'silent'],
+    ['5/5/1 100/100/100 NR/NR/NR WET/WET/ICE 35', 'CAUTION'],
+    ['1/0/1 100/100/100 NR/NR/NR ICE/WET ICE/ICE', 'NO_GO'],
     ['F) NIL/NIL/NIL G) XX/XX/XX H) 5/5/5', 'silent'],
   ])('%s is %s', (items, level) => expect(levelOf(snowtam('03101400', items))).toBe(level));
 

@@ -38,7 +38,7 @@ function onlyForOf({ to = '', except = '', proviso = '' }: Terms): Closure['only
 /** A closure may apply unless it is clearly for everyone, or clearly for others. */
 export function applicabilityOf(terms: Terms): Pick<Closure, 'applies' | 'onlyFor'> {
   const applies = appliesOf(terms);
-  if (applies === 'closed') return { applies };
+  if (applies === 'closed' || !(terms.to || terms.except || terms.proviso)) return { applies };
   const onlyFor = onlyForOf(terms);
   // A bar on IFR and on private flights alike is not only for instrument flight.
   return {

@@ -1,5 +1,5 @@
 // Limits on use that do not say "closed": a ban, a reservation for some, or prior permission.
-import { matchesIn, splitOn, textBefore } from '../regex';
+import { flatMap, matchesIn, splitOn, textBefore } from '../regex';
 import type { Closure } from '../types';
 import { applicabilityOf } from './applicability';
 import { ABOUT_FLYING, alternativesIn, mentionsOthers } from './audience';
@@ -20,10 +20,10 @@ const VERBS = {
   private: 'NOW PRIVATE|PRIVATE USE ONLY|OFFICIAL BUSINESS ONLY|OBO',
   reserved: `(?:ONLY )?(?:RESTRICTED|RSTD|LTD|LIMITED|RESERVED)(?: ONLY| EXCLUSIVELY)? (?:TO|FOR)|ONLY ${OPEN}(?: TO| FOR| AS| BY)?|${OPEN} (?:ONLY|EXCLUSIVELY)(?: TO| FOR| AS| BY)?(?= .)`,
   only: 'ONLY',
-  none: `NO(?! LONGER)|(?:DO|MUST|SHALL|MAY) NOT(?= USE| LAND| TAKE| DEP| OPERATE)|(?:UNABLE TO|CAN ?NOT) ACCEPT|NOT ACCEPTING`,
+  none: `NO(?! LONGER)|NIL|(?:DO|MUST|SHALL|MAY) NOT(?= USE| LAND| TAKE| DEP| OPERATE)|(?:UNABLE TO|CAN ?NOT) ACCEPT|NOT ACCEPTING`,
   out: UNUSABLE,
   // Restrictive, but too loose to judge. Other languages' words for closed are among them.
-  vague: `NOT(?! STD| STANDARD| LGTD| LIGHTED| AFFECTED| GROOVED| MARKED| VISIBLE| REPORTED| MNT| MONITORED)|CAN ?NOT|NO LONGER(?! CL)|OUT OF \\w+|UNSUITABLE|UNSAFE|DANGEROUS|HAZARDOUS|AVOID|IMPASSABLE|INACCESSIBLE|OCCUPIED|STOPPED|HALTED|AT OWN RISK|(?:RESTRICTED|LIMITED|LTD)(?= ?$|[,:]| (?:NO|BTN|FROM|FM|UNTIL|DURING|WHEN|AT|BY|USE|OPS|ACCESS|AVAILABILITY|\\d))|(?:RESTRICTIONS?|LIMITATIONS?)(?! ?:)|EMBARGO|BAN|RESERV[EA]\\w+|INTERDI\\w+|FERMEE?|CHIUS[AO]|CERRAD[AO]|GESPERRT`,
+  vague: `NOT(?! STD| STANDARD| LGTD| LIGHTED| AFFECTED| GROOVED| MARKED| VISIBLE| REPORTED| MNT| MONITORED)|CAN ?NOT|NO LONGER(?! CL)|OUT OF \\w+|UNSUITABLE|UNSAFE|DANGEROUS|HAZARDOUS|AVOID|IMPASSABLE|INACCESSIBLE|OCCUPIED|STOPPED|HALTED|INTERRUPTED|DISCONTINUED|CANCELL?ED|IMPOSSIBLE|INACTIVE|DEACTIVATED|REVOKED|AT OWN RISK|(?:RESTRICTED|LIMITED|LTD)(?= ?$|[,:]| (?:NO|BTN|FROM|FM|UNTIL|DURING|WHEN|AT|BY|USE|OPS|ACCESS|AVAILABILITY|\\d))|(?:RESTRICTIONS?|LIMITATIONS?)(?! ?:)|EMBARGO|CURFEW|BAN|RESERV[EA]\\w+|INTERDI\\w+|FERMEE?|CHIUS[AO]|CERRAD[AO]|GESPERRT`,
 } as const;
 type Verb = keyof typeof VERBS;
 const VERB_KINDS = Object.keys(VERBS) as Verb[];
@@ -37,7 +37,7 @@ const FIELD = new RegExp(
 const CLAUSE_END = /, | -(?= ?[A-Z]{2})| (?:AND|BUT) (?=NO |ONLY |AD |RWY )/g;
 /** Reasons, references and whom to call say nothing of whom a limit binds. */
 const ASIDE =
-  /\((?!EXC)[^()]*\)|^(?:DUE|OWING|BECAUSE)\b(?:[^,]*,|.*?(?= (?:NO|ALL|AD|RWY|PPR|\d+ ?H\w*)\b))|(?<=.)\b(?:DUE|OWING|BECAUSE)\b.*?(?= EXC|$)|(?<=.)\b(?:CTC|TEL|PHONE|E-?MAIL|REF|SEE|VIA)\b.*| \d{3}-\d{3}-\d{4}/g;
+  /\((?!EXC)[^()]*\)|^(?:DUE|OWING|BECAUSE)\b(?:[^,]*,|.*?(?= (?:NO|ALL|AD|RWY|PPR|GA|GENERAL AVIATION|VFR|PRIVATE|VISITING|TRANSIENT|LDG|LANDINGS|\d+ ?H\w*)\b))|(?<=.)\b(?:DUE|OWING|BECAUSE)\b.*?(?= EXC|$)|(?<=.)\b(?:CTC|TEL|PHONE|E-?MAIL|REF|SEE|VIA)\b.*| \d{3}-\d{3}-\d{4}/g;
 const FILLER_WORDS = `IS|ARE|WILL|SHALL|MUST|BE|NOW|THE|TEMPO|TEMPORARILY|STRICTLY|CURRENTLY|UFN|UNTIL FURTHER NOTICE|CAUTION|RMK|MANDATORY|REQUIRED?S?|RQRD|SUBJECT TO|ONLY|(?:USE )?RESTRICTIONS ?:|\\d+ ?(?:MIN|H|HRS?|HOURS?|DAYS?)|${OPEN}`;
 const FILLER = new RegExp(`${oneOf(FILLER_WORDS)}(?![A-Z])|[:']|^[- ]+`, 'g');
 const EXCEPT = /\b(?:EXC|EXCEPT|EXCLUDING|UNLESS|OTHER THAN|WITHOUT(?= PPR| PRIOR))\b/;
@@ -133,8 +133,10 @@ function termsFor(verb: Exclude<Verb, 'closed'>, before: string, after: string):
     case 'vague': {
       const isOfTheField =
         left === ''
-          ? /\w/.test(before) || right === ''
-          : isFlying(left) || /^(?:PISTE|PISTA|AERODROM\w*)\b/.test(left);
+          ? /\w/.test(before) ||
+            right === '' ||
+            isFlying(right.replace(/^IN (?:FORCE|EFFECT) /, ''))
+          : isFlying(left) || /^(?:PISTE|PISTA|AERODROM\w*|LICEN[CS]E$)\b/.test(left);
       return isOfTheField
         ? { to: mentionsOthers(right) || namesOtherThing(right) ? right : left, proviso: 'UNCLEAR' }
         : undefined;
@@ -144,44 +146,77 @@ function termsFor(verb: Exclude<Verb, 'closed'>, before: string, after: string):
 
 /** A few words that name flights, such as "LDG" or "NIGHT VFR". */
 const isFlying = (words: string) =>
-  words.split(' ').length <= 4 && ABOUT_FLYING.test(words.split(' ').at(-1) ?? '');
+  ABOUT_FLYING.test(words.slice(words.lastIndexOf(' ') + 1)) && wordCount(words) <= 4;
+
+interface Limit {
+  verb: Verb;
+  before: string;
+  after: string;
+  terms: Terms;
+}
+
+/** "RWY 09 DAMAGED, UNUSABLE" and "CARS ON RWY 09, LDG IMPOSSIBLE" give a cause, then its effect. */
+function termsOfEffect(before: string, after: string): Terms | undefined {
+  const [, cause = '', subject = ''] = /^(.*)(?:,| AND(?= $)) (.*)$/.exec(before) ?? [];
+  if (cause.search(FIELD) < 0) return undefined;
+  if (subject !== '') return termsFor('vague', subject, after);
+  return namesOtherThing(cause) ? undefined : termsFor('vague', 'RWY', after);
+}
+
+/** The clause's verb with its terms, unless it limits something other than flights. */
+function limitIn(text: string, from = 0): Limit | undefined {
+  const at = ANY_VERB.exec(text.slice(from))?.index;
+  VERB.lastIndex = from + (at ?? text.length);
+  const found = VERB.exec(text);
+  if (!found) return undefined;
+  const verb = VERB_KINDS.find((_, kind) => found[kind + 1] !== undefined)!;
+  if (verb === 'closed') return undefined;
+  const [before, after] = [text.slice(0, found.index), text.slice(found.index + found[0].length)];
+  // A light or a service that is out is the commonest notice, and bars no one.
+  const isOutage = verb === 'out' && namesOtherThing(before);
+  const mayBeEffect = (verb === 'out' || verb === 'vague') && found[0] !== 'NOT';
+  const terms =
+    (isOutage ? undefined : termsFor(verb, before, after)) ??
+    (mayBeEffect ? termsOfEffect(before, after) : undefined);
+  // A loose word that limits nothing must not hide a later one that does.
+  if (!terms) return verb === 'vague' ? limitIn(text, text.length - after.length) : undefined;
+  const barsFlight = /^ TO (?:LAND|TAKE|DEPART)/.test(after) && !namesOtherThing(after);
+  return barsFlight || !isAboutOtherThing(terms.to ?? '')
+    ? { verb, before, after, terms }
+    : undefined;
+}
 
 interface BanContext {
-  /** What a clause that names neither the airport nor a runway is about, if anything. */
-  implied: Subject[];
+  /** Finds what a clause that names neither the airport nor a runway is about, if it can be one. */
+  implied?: () => Subject[];
   /** The notice is about something else, or has already said what it limits. */
   isAside: boolean;
 }
 
 function banIn(clause: string, { implied, isAside }: BanContext): Closure[] {
   const text = clause.replace(ASIDE, '').trim();
-  VERB.lastIndex = ANY_VERB.exec(text)?.index ?? text.length;
-  const found = VERB.exec(text);
-  if (!found) return [];
-  const verb = VERB_KINDS.find((_, at) => found[at + 1] !== undefined)!;
-  const [before, after] = [text.slice(0, found.index), text.slice(found.index + found[0].length)];
-  // A light or a service that is out is the commonest notice, and bars no one.
-  if (verb === 'closed' || (verb === 'out' && namesOtherThing(before))) return [];
-  const terms = termsFor(verb, before, after);
-  if (!terms || isAboutOtherThing(terms.to ?? '')) return [];
+  const limit = limitIn(text);
+  if (!limit) return [];
+  const { verb, before, after, terms } = limit;
 
   // After "RESERVED FOR", an airport is only where the favoured aircraft are based.
   const naming =
     verb === 'reserved' || verb === 'permission'
       ? `${before} ${/\bRWY.*/.exec(after)?.[0] ?? ''}`
       : textBefore(text, EXCEPT);
-  const named = matchesIn(naming, FIELD).flatMap((match) => subjectsOf(match[1] ?? ''));
+  const named = flatMap(matchesIn(naming, FIELD), (match) => subjectsOf(match[1] ?? ''));
   const runways = named.filter(({ subject }) => subject === 'runway');
   const { to = '' } = terms;
   const namesFlights = isFlying(to) || (verb === 'only' && isFlying(terms.except ?? ''));
   const isOfTheField = named.length > 0 && (to === '' || namesFlights);
-  if (isAside && !isOfTheField && !(namesFlights && implied.length > 0)) return [];
+  if (isAside && !isOfTheField && !(namesFlights && implied)) return [];
 
   const { applies, onlyFor } = applicabilityOf(terms);
   const isGuess = named.length === 0 && (isAside || (to === '' && verb === 'barred'));
   const isPlain =
     applies === 'closed' && !isGuess && (!terms.except || /^(?:A )?(?:TAX|TWY)/.test(terms.except));
-  const subjects = runways.length > 0 ? runways : named.length > 0 ? named.slice(0, 1) : implied;
+  const subjects =
+    runways.length > 0 ? runways : named.length > 0 ? named.slice(0, 1) : (implied?.() ?? []);
   return subjects.map(({ subject, runwayEnds, allRunways, surface, what }) => ({
     subject,
     runwayEnds,
@@ -196,13 +231,14 @@ function banIn(clause: string, { implied, isAside }: BanContext): Closure[] {
   }));
 }
 
-/** `impliedBy` is asked only when the sentence limits something. */
-export function readBans(whole: string, isAside: boolean, impliedBy: () => Subject[]): Closure[] {
-  if (!ANY_VERB.test(whole.slice(0, isAside ? MAX_ASIDE_LENGTH : MAX_SENTENCE_LENGTH))) return [];
+export function readBans(whole: string, { implied, isAside }: BanContext): Closure[] {
   const sentence = whole.slice(0, MAX_SENTENCE_LENGTH);
-  const implied = impliedBy();
-  if (implied.length === 0 && matchesIn(sentence, FIELD).length === 0) return [];
-  return clausesOf(sentence).flatMap((clause, at, [first = '']) =>
-    banIn(clause, { implied, isAside: isAside || (at > 0 && namesOtherThing(first)) })
-  );
+  if (!implied && sentence.search(FIELD) < 0) return [];
+  if (!ANY_VERB.test(isAside ? sentence.slice(0, MAX_ASIDE_LENGTH) : sentence)) return [];
+  const clauses = clausesOf(sentence);
+  const later = {
+    implied,
+    isAside: isAside || (clauses.length > 1 && namesOtherThing(clauses[0]!)),
+  };
+  return flatMap(clauses, (clause, at) => banIn(clause, at > 0 ? later : { implied, isAside }));
 }

@@ -84,12 +84,12 @@ export function classify(
   closures: Closure[],
   { usesKeywords, qCode = '' }: { usesKeywords: boolean; qCode?: string }
 ): NotamType {
-  const keyword = keywordOf(body);
-  const opening = body.slice(0, 200);
   const surfaces = closures.filter(({ subject }) => subject !== 'facility');
   if (surfaces.length > 0) {
     return surfaces.every(({ limitation }) => limitation) ? 'RESTRICTION' : 'CLOSURE';
   }
+  const keyword = keywordOf(body);
+  const opening = body.slice(0, 200);
   if (keyword === 'OBST') return 'OBSTACLE';
   if (keyword === 'SECURITY' || RESTRICTS_FLIGHT.test(opening)) return 'RESTRICTION';
   const limitsField = keyword === 'AD' || keyword === 'RWY' || /^Q(?:FA|MR)/.test(qCode);

@@ -1,4 +1,4 @@
-import { textBefore, splitOn } from '../regex';
+import { flatMap, textBefore, splitOn } from '../regex';
 import type { Closure } from '../types';
 import { applicabilityOf } from './applicability';
 import { isForSpecialCases, mentionsOthers } from './audience';
@@ -102,7 +102,7 @@ function closuresOf(
   let subjects = subjectsOf(before);
   const coded = codedSubject(qCode);
   if (coded && isTaxiwayOrApron(coded))
-    subjects = subjects.flatMap((one) => applyQCode(one, before, coded));
+    subjects = flatMap(subjects, (one) => applyQCode(one, before, coded));
   // "CLSD RWY 09/27" and "THE FLW ARE CLSD: TWY A, RWY 09/27" put the subject last.
   const isInverted =
     /^(?::| ?-| RWY| RUNWAY)/.test(after) &&
@@ -149,8 +149,7 @@ interface Context {
 }
 
 /** What a ban that names nothing is about: the runways that the notice opens with, or the airport. */
-function impliedByNotice(opening: string, { qCode, topic }: Context): Subject[] {
-  if (topic !== 'field' && !/^Q(?:[CLS]|F)/.test(qCode)) return [];
+function impliedByNotice(opening: string, qCode: string): Subject[] {
   const runways = subjectsOf(opening).filter(({ runwayEnds }) => runwayEnds.length > 0);
   if (runways.length > 0) return runways;
   return subjectsOf(qCode.startsWith('QMR') ? 'RWY' : 'AD');
@@ -169,25 +168,24 @@ function readSentences(body: string, context: Context): Closure[] {
   const sentences = body.includes('.') || body.includes(';') ? splitOn(body, SENTENCE_END) : [body];
   const opening = sentences[0]?.slice(0, MAX_CLAUSE_LENGTH) ?? '';
   const closures: Closure[] = [];
+  const mayImply = topic === 'field' || /^Q[CFLS]/.test(qCode);
+  const implied = mayImply ? () => impliedByNotice(opening, qCode) : undefined;
   let opensAside: boolean | undefined;
   for (const [at, sentence] of sentences.entries()) {
     const isReworded =
       !onlyIfClosed && (at > 0 || (topic !== 'air' && !OPENS_WITH_OUTAGE.test(qCode)));
     const statements = statementsIn(isReworded ? rewriteAsClosure(sentence) : sentence);
-    const found = statements
-      .slice(0, MAX_CLOSURES + 1)
-      .flatMap((statement) => closuresOf(statement, { opening, qCode }));
+    const found = flatMap(statements.slice(0, MAX_CLOSURES + 1), (statement) =>
+      closuresOf(statement, { opening, qCode })
+    );
     if (!onlyIfClosed && !found.some(isOfTheField) && (topic === 'field' || found.length === 0)) {
-      if (at > 0) opensAside ??= isRoutine(opening) || mentionsOthers(opening);
+      if (at > 0 && topic === 'field') opensAside ??= isRoutine(opening) || mentionsOthers(opening);
       const isAside = topic !== 'field' || (at > 0 && (closures.length > 0 || opensAside === true));
-      const bans = readBans(sentence, isAside, () =>
-        closures.some(isOfTheField) && EXCEPTION_WORDS.test(sentence)
-          ? []
-          : impliedByNotice(opening, context)
-      );
-      found.push(...bans);
+      const isException = closures.some(isOfTheField) && EXCEPTION_WORDS.test(sentence);
+      found.push(...readBans(sentence, { isAside, implied: isException ? undefined : implied }));
     }
-    const later = found.length > 0 ? sentences.slice(at + 1, at + MAX_SENTENCES) : [];
+    if (found.length === 0) continue;
+    const later = sentences.slice(at + 1, at + MAX_SENTENCES);
     closures.push(...found.map((closure) => withLaterTerms(closure, later)));
     if (closures.length > MAX_CLOSURES) return [...closures, unreadClosure()];
   }
@@ -216,7 +214,7 @@ export function readClosures(body: string, context: Context): Closure[] {
       readOutage(body);
   if (isUnderstood) return closures;
   if (qCode.endsWith('LC') || /A[SUW]$/.test(qCode)) return [...closures, unreadClosure()];
-  return impliedByNotice(opening, context).map(({ subject, runwayEnds, what }) => ({
+  return impliedByNotice(opening, qCode).map(({ subject, runwayEnds, what }) => ({
     ...unreadClosure(subject),
     runwayEnds,
     what,

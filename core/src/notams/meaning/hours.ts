@@ -1,7 +1,8 @@
-import type { TimeSpan } from '../../time';
+import { DAY as ONE_DAY, type TimeSpan } from '../../time';
+import { matchesIn, splitOn } from '../regex';
 import { MONTHS, WEEKDAYS } from '../schedule/calendar';
 import { readSchedule } from '../schedule/read';
-import type { Closure } from '../types';
+import type { Closure, DayRange, Schedule, ScheduleRule } from '../types';
 
 const OPERATING = '(?:OPR|OPS|OPN|OPERAT(?:ING|IONAL|IONS?)|OPENING|SER|SVC|SERVICE|WORKING)';
 const HOURS = '(?:HRS?|HOURS|SKED)';
@@ -21,26 +22,94 @@ const TIMETABLE = new RegExp(
   'g'
 );
 const SHUT_DAYS = new RegExp(`\\b${DAYS}{1,8}(?:CLSD|CLOSED)`, 'g');
-/** Summer times in brackets, the old hours, and the dates between which the new ones hold. */
-const ASIDE =
-  /\([^()]*\)|\bFROM \d{4}-\d{4} TO\b|\b(?:FROM|FM) [\d/]{4,10} (?:TILL?|-) [\d/]{4,10}|\bIN [A-Z]{3}:|,? HOL\b/g;
+/** Summer times in brackets, and the old hours. */
+const ASIDE = /\([^()]*\)|\bFROM \d{4}-\d{4} TO\b|\bIN [A-Z]{3}:|,? HOL\b/g;
 const MAX_LENGTH = 1500;
 
-/** The hours as a schedule's text. Nothing if more times follow, which may be exceptions. */
-function timetableIn(text: string): string | undefined {
+/** One table of hours. Nothing if more times follow, which may be exceptions. */
+function timetableIn(text: string, validity: TimeSpan): Schedule | undefined {
   const plain = text.replace(ASIDE, ' ').replace(/ +/g, ' ');
   const [table, ...others] = (plain.match(TIMETABLE) ?? []).filter((run) => WINDOW.test(run));
-  const periods = text.match(/\b(?:FROM|FM) \d\d?\//g) ?? [];
   const hasExceptions =
     others.length > 0 && !/\b(?:OUTSIDE|OTHER TIMES|TRAFFIC BTN|ATTENDED)\b/.test(plain);
-  if (!table || hasExceptions || periods.length > 1) return undefined;
+  if (!table || hasExceptions) return undefined;
+  const hours = readSchedule(asSchedule(table.replace(SHUT_DAYS, ' ')), validity);
+  for (const shut of table.match(SHUT_DAYS) ?? []) {
+    const [closed] = readSchedule(asSchedule(shut.replace(/(?:AND )?CL\w+$/, '')), validity).rules;
+    if (!closed) return undefined;
+    for (const rule of hours.rules) rule.except.push(...closed.days);
+  }
+  return hours;
+}
+
+function asSchedule(table: string): string {
   return table
-    .replace(SHUT_DAYS, ' ')
     .replace(/([A-Z])\/(?=[A-Z])/g, '$1-')
     .replace(/([A-Z]{3}) ?[-:] (?=\d{4})/g, '$1 ')
     .replace(/(\d{4})[-,. ]+(?=[A-Z]{3}\b)/g, '$1 ')
     .replace(/^[-,.: ]+|[-,.: ]+$/g, '')
     .replace(/ +/g, ' ');
+}
+
+const DATE = String.raw`(?:\d\d ?${MONTH}|${MONTH} \d\d)\b`;
+/** Day first, as every country that writes hours so has it. "0930/1415" is no date. */
+const NUMERIC_DATE = new RegExp(
+  String.raw`(?:\b${DAY} )?\b(\d\d?)/(\d\d?)(?:/(?:20)?\d\d)?\b(?!:)`,
+  'g'
+);
+/** The dates between which the hours that follow hold, or the start of a list of days that differ. */
+const SECTION = new RegExp(
+  String.raw`(?:\b\d[.)]+[- ]*)?\b(?:(?:FROM|FM) (${DATE}) (?:TILL?|TO|-) |(${DATE}) ?- ?)(${DATE})(?=[-:, ]*(?:${DAY}|DLY|DAILY))|\bNOTES?\b(?=[: ]+(?:ON )?${DATE})`,
+  'g'
+);
+
+const withNamedMonths = (text: string) =>
+  text.replace(
+    NUMERIC_DATE,
+    (all, day: string, month: string) =>
+      MONTHS[Number(month) - 1]?.slice(0, 3).concat(' ', day.padStart(2, '0')) ?? all
+  );
+
+/** Weekly hours for one period after another, and single days whose hours replace them. */
+function readPeriods(text: string, validity: TimeSpan): Schedule | undefined {
+  const dated = text.includes('/') ? withNamedMonths(text) : text;
+  const sections = matchesIn(dated, SECTION);
+  if (sections.length === 0) return timetableIn(text, validity);
+  const [opening = '', ...tables] = splitOn(dated, SECTION);
+  const weekly = timetableIn(opening, validity)?.rules ?? [];
+  const single: ScheduleRule[] = [];
+  if (weekly.length === 0 && WINDOW.test(opening)) return undefined;
+  for (const [at, [, from, orFrom, to]] of sections.entries()) {
+    const rules = timetableIn(tables[at]!.replace(/\bON /g, ''), validity)?.rules ?? [];
+    const period = to && readSchedule(`${from ?? orFrom}-${to}`, validity).rules[0]?.days[0];
+    if (rules.length === 0 || (to && !period)) return undefined;
+    if (period) {
+      // A range that ends before it starts holds every other day.
+      const outside: DayRange = {
+        by: 'date',
+        first: period.last + ONE_DAY,
+        last: period.first - ONE_DAY,
+      };
+      weekly.push(...rules.map((rule) => ({ ...rule, except: [...rule.except, outside] })));
+    } else single.push(...rules);
+  }
+  for (const rule of weekly)
+    rule.except.push(...single.flatMap(({ days, except }) => [...days, ...except]));
+  return { text: '', rules: [...weekly, ...single] };
+}
+
+const OF_OTHER_HOURS = /\b(?:OUTSIDE|OUT OF|OTHER\w*|BEYOND|AFTER|BEFORE|EXTEN\w+|EXTD|TH[EO]SE)\b/;
+
+/** What a notice of opening hours goes on to say, but for its terms at other hours. */
+export function afterHours(body: string): string {
+  const table = matchesIn(body, TIMETABLE)
+    .filter(([run]) => WINDOW.test(run))
+    .pop();
+  const sentences = body.slice(table ? table.index + table[0].length : body.length).split('. ');
+  const other = sentences.findIndex((one) => OF_OTHER_HOURS.test(one));
+  return sentences
+    .filter((one, at) => other < 0 || at < other || /^(?:RWY|RUNWAY)/.test(one))
+    .join('. ');
 }
 
 /** A notice that gives the airport's opening hours limits its use outside them. */
@@ -51,8 +120,7 @@ export function readHours(body: string, validity: TimeSpan): Closure | undefined
     return undefined;
   const text = body.slice(heading.index + heading[0].length, MAX_LENGTH);
   if (!WINDOW.test(text) || /^[^.:]{0,30}\b(?:EXTENDED|EXTD)\b/.test(text)) return undefined;
-  const table = timetableIn(text);
-  const hours = table ? readSchedule(table, validity) : undefined;
+  const hours = readPeriods(text, validity);
   return {
     subject: 'airport',
     applies: 'mayApply',

@@ -2,7 +2,7 @@ import type { TimeSpan } from '../../time';
 import type { Notam, NotamFields } from '../types';
 import { classify, isProcedure, topicOf } from './classify';
 import { readClosures } from './closures';
-import { readHours } from './hours';
+import { afterHours, readHours } from './hours';
 import { readObstacle } from './obstacle';
 import { readOutage, readUnlitRunways } from './outage';
 import { readRunwayConditions } from './runwayConditions';
@@ -19,11 +19,12 @@ export const noMeaning = (): Meaning => ({ type: 'OTHER', closures: [], runwayCo
 const CODED_LIMIT = /^Q(?:FA|MR)(?:L.|A[MPRU])$/;
 const REFERENCE = / REF:? (?:MIL ?)?AIP\b.*?(?=\. |$)/g;
 
-/** The English message, without references, the mark of an unverified report, or a common misspelling. */
+/** The English message, without references, the mark of an unverified report, or common misspellings. */
 function messageIn(body: string): string {
   const english = body.startsWith('TESTO ') ? body.replace(/^.*ENGLISH TEXT: ?/, '') : body;
   const message = english.includes(' REF') ? english.replace(REFERENCE, '') : english;
-  return (message.startsWith('(U) ') ? message.slice(4) : message).replace(' CSLD', ' CLSD');
+  const spelt = message.includes('R/W') ? message.replace(/\bR\/WY?(?= ?\d)/g, 'RWY') : message;
+  return (spelt.startsWith('(U) ') ? spelt.slice(4) : spelt).replace(' CSLD', ' CLSD');
 }
 
 /** A notice about the airport or a runway is judged, known to be routine, or left `toRead`. */
@@ -39,7 +40,7 @@ export function meaningOf(fields: NotamFields, validity: TimeSpan): Meaning {
   const runwayConditions = topic === 'air' ? [] : readRunwayConditions(body, ofTheField);
   const hours = ofTheField ? readHours(body, validity) : undefined;
   const closures = hours
-    ? [hours]
+    ? [...readClosures(afterHours(body), { qCode: '', topic, isReport: false }), hours]
     : readClosures(body, { qCode, topic, isReport: runwayConditions.length > 0 });
   const classified = classify(body, closures, { usesKeywords: format !== 'icao', qCode });
   const limitsUse =

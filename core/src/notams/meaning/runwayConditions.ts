@@ -10,10 +10,11 @@ const COVERS: Record<CoverKind, string> = {
   ice: 'IC[EY]|ICED|GLAZED?|FROZEN RUTS',
   slush: 'SLUSHY?',
   water: 'WATER|FLOODED|FLOODING|PONDING',
-  snow: 'SN|SNOWY?|SNOW ?DRIFTS?|DRIFTS',
+  snow: 'SN|SNOWY?|SNOW ?DRIFTS?|SNOW(?:COVERED|BOUND)|DRIFTS',
   mud: 'MUD|MUDDY',
   soft: 'SOFT|SOAKED|WATERLOGG\\w+|BOGGY',
-  slippery: 'SLIPPERY|SLICK|CONTAMINATED|(?:LOW|POOR|REDUCED) (?:FRICTION|BRAKING)',
+  slippery:
+    'SLIPPERY|SLICK|CONTAMINATED|(?:LOW|POOR|REDUCED) (?:FRICTION|BRAKING)|(?:FRICTION|BRAKING ACTION|BA)(?: IS)? (?:LOW|REDUCED|DEGRADED|UNRELIABLE)',
 };
 const KINDS = Object.keys(COVERS) as CoverKind[];
 const ANY_COVER = Object.values(COVERS).join('|');
@@ -22,11 +23,14 @@ const KIND_PATTERNS = KINDS.map((kind) => new RegExp(`^(?:${COVERS[kind]})$`));
 const CODES = String.raw`[0-6X](?: ?[/,] ?[0-6X]){2}(?![\d/])`;
 const MEASURES = 'FICON|RSC|RWYCC|CRFI|MU|BA|BRAKING|BREAKING ?ACTION|FRICTION|SFC COND';
 const TELLS_OF_SURFACE = anyWord(MEASURES, ANY_COVER, CODES);
-const CODE_GROUP = new RegExp(`(?:^| )(${CODES})|\\bRWYCC ([0-6])\\b`);
+const CODE_GROUP = new RegExp(`(?<=^|[ :(])${CODES}|(?<=\\bRWYCC:? )[0-6]\\b`, 'g');
+const GRADES = Object.keys(CODE_FOR_BRAKING).join('|');
 const BRAKING = new RegExp(
-  `\\b(?:BA|BRAKING|BR(?:A|EA)KING ?ACTION)(?: IS| REPORTED| ESTIMATED| AS| VERY)*:? (${Object.keys(CODE_FOR_BRAKING).join('|')})\\b|\\b(NIL) BRAKING`,
+  `\\b(?:BA|BRAKING|BR(?:A|EA)KING ?ACTION)(?: IS| REPORTED| ESTIMATED| AS| VERY)*:? (${GRADES})\\b(?=([^.]{0,60}))|\\b(NIL) BRAKING`,
   'g'
 );
+/** The grades of a runway's other parts. Outside a list, "NIL" may be said of anything. */
+const FURTHER_GRADE = new RegExp(`(?:(?<=/)|\\b(?!NIL|ZERO))(?:${GRADES})\\b`, 'g');
 const FRICTION =
   /\b(?:CRFI|MU|FRICTION(?: COEFFICIENTS?| COEF| INDEX| VALUES?)?)(?: IS| OF|:)?(?: -?\d+C)? ((?:0?\.)?\d\d(?:\/(?:0?\.)?\d\d){2}|0?\.\d\d?|(?<=MU )\d\d)\b/g;
 const COVER = new RegExp(
@@ -52,6 +56,9 @@ const PIECE_END = new RegExp(
   String.raw`\.(?: |$)|; |,? (?=(?:RSC|\d{8}) \d\d|RMK\b)|(?<=\b(?:${ANY_COVER}|DRY|WET|GOOD|MEDIUM|POOR|NIL|\d/\d/\d))(?:,| AND)? (?=(?:RWY ?\d|TWY|APRON|APN))`,
   'g'
 );
+/** "AFTER HEAVY RAIN", ahead of the runway that the sentence is about. */
+const OPENING_REASON =
+  /^(?:DUE|OWING|BECAUSE|AFTER)\b.*?(?<!\b(?:ON|OF|TO|THE|AT|ALONG)) (?=(?:RWY|RUNWAY) ?\d)/;
 const MAX_PIECES = 200;
 
 function coversIn(part: string): Cover[] {
@@ -62,14 +69,19 @@ function coversIn(part: string): Cover[] {
   }));
 }
 
+/** A runway may be reported once for each direction. */
+const worstCodesIn = (report: string): number[] =>
+  matchesIn(report, CODE_GROUP)
+    .map(([group]) => (group.match(/\d/g) ?? []).map(Number))
+    .sort((a, b) => Math.min(7, ...a) - Math.min(7, ...b))[0] ?? [];
+
 function assess(pieces: string[]) {
   const report = pieces.join('. ');
-  const coded = CODE_GROUP.exec(report);
   const frictions = matchesIn(report, FRICTION)
     .flatMap(([, figures = '']) => figures.split('/'))
     .map((figure) => (figure.includes('.') ? Number(figure) : Number(figure) / 100));
   const [brakingAction] = matchesIn(report, BRAKING)
-    .map(([, action, nil]) => action ?? nil ?? '')
+    .flatMap(([, action, rest = '', nil]) => [action ?? nil!, ...(rest.match(FURTHER_GRADE) ?? [])])
     .sort((a, b) => CODE_FOR_BRAKING[a]! - CODE_FOR_BRAKING[b]!);
   // Three parts are the runway's thirds. Two add up.
   const parts = pieces.flatMap((piece) => {
@@ -77,7 +89,7 @@ function assess(pieces: string[]) {
     return cleared.split(', ').length >= 3 ? cleared.split(', ') : cleared;
   });
   return assessSurface({
-    codes: ((coded?.[1] ?? coded?.[2])?.match(/\d/g) ?? []).map(Number),
+    codes: worstCodesIn(report),
     brakingAction,
     friction: frictions.length > 0 ? Math.min(...frictions) : undefined,
     parts: parts.map(coversIn),
@@ -117,7 +129,7 @@ export function readRunwayConditions(body: string, ofTheField: boolean): RunwayC
   const reports = new Map<string, { scope: RunwayScope; pieces: string[] }>();
   let scope: RunwayScope | undefined = ofTheField ? { runwayEnds: [] } : undefined;
   for (const whole of splitOn(body, PIECE_END).slice(0, MAX_PIECES)) {
-    const piece = whole.slice(0, MAX_CLAUSE_LENGTH);
+    const piece = whole.slice(0, MAX_CLAUSE_LENGTH).replace(OPENING_REASON, '');
     const heads = matchesIn(piece, HEAD);
     if (isElsewhere(piece, heads.length > 0)) scope = undefined;
     else if (heads.length > 0) {

@@ -120,6 +120,7 @@ function runOnSubject(item: string, nouns: Noun[]): Subject | undefined {
 
 function subjectsOfItem(item: string): Subject[] {
   const nouns = nounsIn(item);
+  if (nouns.length === 0) return [];
   const runOn = runOnSubject(item, nouns);
   if (runOn) return [runOn];
   const linked = (from: number, noun: Noun) => LOCATION_WORD.test(item.slice(from, noun.from));

@@ -15,6 +15,8 @@ export const CODE_FOR_BRAKING: Record<string, number> = {
   MEDIUM: 3,
   FAIR: 3,
   POOR: 1,
+  'LESS THAN POOR': 0,
+  ZERO: 0,
   NIL: 0,
 };
 

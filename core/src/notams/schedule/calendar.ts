@@ -4,8 +4,13 @@ export const MONTHS =
     ' '
   );
 
+const SPELLINGS = new Map<string, string>();
+for (const name of [...WEEKDAYS, ...MONTHS]) {
+  for (let end = 3; end <= name.length + 1; end++) SPELLINGS.set(`${name}S`.slice(0, end), name);
+}
+
 /** The place of "TUE", "TUES", "TUESDAY" or "TUESDAYS" among the names, or -1. */
-export const indexOfName = (names: string[], word: string): number =>
-  word.length < 3
-    ? -1
-    : names.findIndex((name) => name[0] === word[0] && `${name}S`.startsWith(word));
+export function indexOfName(names: string[], word: string): number {
+  const name = SPELLINGS.get(word);
+  return name ? names.indexOf(name) : -1;
+}

@@ -23,15 +23,19 @@ const TIMESTAMP_RANGE = /\b(\d{10}) ?(?:-|TO|TIL) ?(\d{10})\b/g;
 const expandTimestamp = (stamp: string) =>
   `20${stamp.slice(0, 2)} ${MONTHS[Number(stamp.slice(2, 4)) - 1] ?? stamp} ${stamp.slice(4, 6)} ${stamp.slice(6)}`;
 
+const SHORT_FORMS: Record<string, string> = {
+  H24: '0000-2400',
+  HJ: 'SR-SS',
+  HN: 'SS-SR',
+  SUNRISE: 'SR',
+  SUNSET: 'SS',
+  WEEKDAYS: 'MON-FRI',
+  WEEKEND: 'SAT-SUN',
+  WEEKENDS: 'SAT-SUN',
+};
+const SHORT_FORM = new RegExp(`\\b(?:${Object.keys(SHORT_FORMS).join('|')})\\b`, 'g');
 const SYNONYMS: [RegExp, string][] = [
   [/\b(\d\d):(\d\d)/g, '$1$2'],
-  [/\bH24\b/g, '0000-2400'],
-  [/\bHJ\b/g, 'SR-SS'],
-  [/\bHN\b/g, 'SS-SR'],
-  [/\bSUNRISE\b/g, 'SR'],
-  [/\bSUNSET\b/g, 'SS'],
-  [/\bWEEKDAYS\b/g, 'MON-FRI'],
-  [/\bWEEKENDS?\b/g, 'SAT-SUN'],
   [/\b(S[RS]) ?\+ ?(?=\d)/g, '$1 PLUS'],
   [/\b(S[RS])-(?=\d\d?(?:MIN)?(?:-| ?,|$))/g, '$1 MINUS'],
   [/(\d{4})\/(?=\d{4})/g, '$1-'],
@@ -89,10 +93,12 @@ function whyUnknown(word: string): string {
 export function tokensOf(text: string): Token[] {
   const normalized = SYNONYMS.reduce(
     (result, [from, to]) => result.replace(from, to),
-    text.replace(
-      TIMESTAMP_RANGE,
-      (_, from, to) => `${expandTimestamp(from)} TO ${expandTimestamp(to)}`
-    )
+    text
+      .replace(SHORT_FORM, (word) => SHORT_FORMS[word]!)
+      .replace(
+        TIMESTAMP_RANGE,
+        (_, from, to) => `${expandTimestamp(from)} TO ${expandTimestamp(to)}`
+      )
   );
   const words = (normalized.match(WORD) ?? []).filter((word) => !FILLER.has(word));
   const dayComesFirst = words.some((word, at) => monthOf(word) >= 0 && !isDayNumber(words[at + 1]));
@@ -114,8 +120,9 @@ export function tokensOf(text: string): Token[] {
       awaitingMonth.push(date);
       return void tokens.push(date);
     }
-    const [weekday, month] = [indexOfName(WEEKDAYS, word), monthOf(word)];
+    const weekday = indexOfName(WEEKDAYS, word);
     if (weekday >= 0) return void tokens.push({ kind: 'weekday', day: weekday });
+    const month = monthOf(word);
     if (month < 0) throw new ScheduleError(whyUnknown(word));
     if (!dayComesFirst) return void (named = { ...named, month });
     if (awaitingMonth.length === 0) throw new ScheduleError(`${word} comes with no day`);

@@ -33,6 +33,7 @@ export function splitTrailingSchedule(
   ) {
     return undefined;
   }
+  if (isFreeText && message.includes('. ')) return undefined;
   const words = message.replace(/\.$/, '').split(' ');
   const wordAt = (at: number) => (words[at] ?? '').replace(/,$/, '');
   let start = words.length;
@@ -52,6 +53,6 @@ export function splitTrailingSchedule(
     return undefined;
   // In "EXC TAX AND DLY 1800-2300" the hours are one more exception.
   if (wordAt(start) === 'AND' || /\b(?:AND|OR)$/.test(body)) return undefined;
-  if (isFreeText && (!CONDITION.test(body) || body.includes('. '))) return undefined;
+  if (isFreeText && !CONDITION.test(body)) return undefined;
   return { body, scheduleText };
 }

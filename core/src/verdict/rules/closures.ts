@@ -1,15 +1,22 @@
 import type { Airport } from '../../airports/types';
-import { closureText, notamStatus, scheduleText, type Closure, type Notam } from '../../notams';
+import {
+  closureText,
+  notamStatus,
+  scheduleText,
+  surfaceIn,
+  type Closure,
+  type Notam,
+} from '../../notams';
 import { formatZulu, MINUTE, spansOverlap, type Instant } from '../../time';
 import { bestEndsAffected, mayBeBest } from '../bestRunway';
 import { firstOfEach } from '../levels';
 import {
   closersOf,
+  closuresIn,
   hasNoOpenEnd,
   isOpen,
   isSlippery,
   landRunways,
-  mayMatter,
   reachOf,
   snowClosureIn,
   type EndState,
@@ -20,14 +27,23 @@ import type { Level, Reason, Situation } from '../types';
 import { noticeReason } from './noticeReason';
 import { surfaceText } from './runwayStates';
 
-/** The airport, all its runways, or "the runway" where the directory knows of no second one. */
+/** "The runway" where the directory knows of no second one, or by number where it lists one with none. */
+function isTheOnlyRunway({ runwayEnds, surface }: Closure, airport: Airport): boolean {
+  const [only, another] = landRunways(airport);
+  if (another) return false;
+  if (runwayEnds.length === 0) return !surface;
+  // A left or right runway has a neighbour that the directory lacks.
+  const isWhole = runwayEnds.length > 1 && !runwayEnds.some((end) => /\D/.test(end));
+  return (
+    only?.ends.length === 0 && isWhole && (!surface || surface === surfaceIn(only.surface ?? ''))
+  );
+}
+
 const shutsAirport = (closure: Closure, airport: Airport) =>
   closure.applies === 'closed' &&
   (closure.subject === 'airport' ||
     (closure.subject === 'runway' &&
-      closure.runwayEnds.length === 0 &&
-      !closure.surface &&
-      (closure.allRunways === true || landRunways(airport).length <= 1)));
+      (closure.allRunways ? !closure.surface : isTheOnlyRunway(closure, airport))));
 
 const reasonOf = (level: Level, text: string, notams: Notam[], phase?: Phase) =>
   noticeReason({ level, topic: 'closure', text }, notams, phase?.from);
@@ -78,7 +94,7 @@ function shutdownIn(phase: Phase, situation: Situation): Reason | undefined {
   const isCertain = whole.length > 0 || !phase.hasUnnamed;
   const [only, another] = landRunways(airport);
   let subject = isCertain ? 'Every runway' : 'Every numbered runway';
-  if (only?.ident && !another) subject = `The only runway, ${only.ident},`;
+  if (only && !another) subject = `The only runway${only.ident && `, ${only.ident},`}`;
   const closures = whole.flatMap((notam) => notam.closures);
   if (closures.some((one) => one.applies === 'closed' && one.subject === 'airport'))
     subject = 'The airport';
@@ -96,8 +112,10 @@ function limitText(closure: Closure, notam: Notam, phase: Phase, situation: Situ
   const isLater = phase.from > situation.window.from;
   const from = isLater ? ` from ${formatZulu(phase.from, situation.now)}` : '';
   if (openHours?.problem) return 'The airport has changed opening hours: read the notice.';
-  if (openHours)
-    return `Outside the airport's published hours${from}. Open ${scheduleText(openHours)}.`;
+  if (openHours) {
+    const hours = openHours.text ? `Open ${scheduleText(openHours)}` : 'They vary by date';
+    return `Outside the airport's published hours${from}. ${hours}.`;
+  }
   const told = closureText(closure);
   if (notam.schedule?.problem || (notam.undated && notam.datesUnread))
     return `${told}, at times that could not be read.`;
@@ -112,7 +130,7 @@ const isGeneral = ({ subject }: Closure) => subject !== 'runway';
 function limitsIn(phase: Phase, situation: Situation): Reason[] {
   const { airport } = situation.briefing;
   const ofRunways = phase.notams.filter(
-    ({ closures }) => !closures.some((one) => mayMatter(one) && isGeneral(one))
+    (notam) => !closuresIn(notam, phase, airport).some(isGeneral)
   );
   const best = bestEndsAffected(phase, situation, ({ limitedBy }) =>
     limitedBy.some((notam) => ofRunways.includes(notam))
@@ -121,15 +139,13 @@ function limitsIn(phase: Phase, situation: Situation): Reason[] {
     best.find(({ runway }) => reachOf(scope, runway, airport));
 
   return phase.notams.flatMap((notam): Reason[] => {
-    const closure = notam.closures
-      .filter(mayMatter)
-      .find(
-        (one) =>
-          isGeneral(one) ||
-          notam.schedule?.problem ||
-          bestNamedBy(one) ||
-          mayBeBest(one, phase, situation)
-      );
+    const closure = closuresIn(notam, phase, airport).find(
+      (one) =>
+        isGeneral(one) ||
+        notam.schedule?.problem ||
+        bestNamedBy(one) ||
+        mayBeBest(one, phase, situation)
+    );
     if (closure)
       return [reasonOf('CAUTION', limitText(closure, notam, phase, situation), [notam], phase)];
 
