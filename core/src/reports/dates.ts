@@ -1,5 +1,5 @@
 import { DAY, HOUR, MINUTE, type Instant } from '../time';
-import { parseDigits } from './digits';
+import { digitsAt, parseDigits } from './digits';
 
 // Reports give the day of the month and no more. These patterns each capture their two digits.
 export const DD = '(0[1-9]|[12]\\d|3[01])';
@@ -43,14 +43,24 @@ export function pastTime(now: Instant, day: Digits, hour: Digits, minute?: Digit
   return latestDate(parseDigits(day), now + DAY / 2 - clock) + clock;
 }
 
-/** A time within two weeks of `near`, either way. */
-export function timeNear(near: Instant, day: Digits, hour: Digits, minute?: Digits): Instant {
+/** Midnight on a date within two weeks of `near`, either way. */
+function dateNear(near: Instant, dayOfMonth: number): Instant {
   const midnight = midnightBefore(near);
-  const dayOfMonth = parseDigits(day);
   const daysAhead = dayOfMonth - dayOfMonthAt(midnight);
   const sameMonth = daysAhead <= 0 ? daysAhead > -7 : daysAhead < 7 && dayOfMonth <= SHORTEST_MONTH;
-  const date = sameMonth ? midnight + daysAhead * DAY : latestDate(dayOfMonth, near + 14 * DAY);
-  return date + sinceMidnight(hour, minute);
+  return sameMonth ? midnight + daysAhead * DAY : latestDate(dayOfMonth, near + 14 * DAY);
+}
+
+/** A time within two weeks of `near`, either way. */
+export const timeNear = (near: Instant, day: Digits, hour: Digits, minute?: Digits): Instant =>
+  dateNear(near, parseDigits(day)) + sinceMidnight(hour, minute);
+
+/** The same for the day and hour at `start`, if they are that. */
+export function dayHourAt(text: string, start: number, near: Instant): Instant | undefined {
+  const digits = digitsAt(text, start, 4);
+  const hour = digits % 100;
+  const day = (digits - hour) / 100;
+  return day >= 1 && day <= 31 && hour <= 24 ? dateNear(near, day) + hour * HOUR : undefined;
 }
 
 /** A time of day within twelve hours of `near`, either way. */

@@ -1,12 +1,12 @@
 import { DAY, type Instant, type TimeSpan } from '../time';
 import { ARCHIVE_STAMP, DD, HH, MM, pastTime, referenceTime, timeNear } from './dates';
 import { anotherReport, ellipsis, remarksStart } from './groups/boundaries';
-import { CHANGE_READERS, CHANGES_AFTER_REMARKS } from './groups/changes';
+import { CHANGE_READERS } from './groups/changes';
 import { CONDITION_READERS } from './groups/conditions';
 import { CLOSING_NOTES } from './groups/closingNotes';
 import { FAULTY_CHANGE_READERS } from './groups/faultyChanges';
 import { mountainStorms, PERIOD_NOTES, timedTurbulence, windAloft } from './groups/periodNotes';
-import { layer } from './groups/sky';
+import { LAYER_READERS } from './groups/sky';
 import { prevailingVisibility } from './groups/visibility';
 import { wind } from './groups/wind';
 import { addUnreadChange, resolveUnreadTimes } from './scan/unreadChanges';
@@ -39,7 +39,7 @@ const SECTIONS = {
   period: indexReaders<TafDraft>([
     // The commonest first, and the two notes that start as a weather group does before that group.
     wind,
-    layer,
+    ...LAYER_READERS,
     windAloft,
     prevailingVisibility,
     ...CHANGE_READERS,
@@ -57,7 +57,7 @@ const SECTIONS = {
     ...CLOSING_NOTES,
     timedTurbulence,
     windAloft,
-    ...CHANGES_AFTER_REMARKS,
+    ...CHANGE_READERS,
     anotherReport,
   ]),
 };
@@ -116,7 +116,7 @@ export function decodeTaf(text: string, now: Instant): Taf {
   const taf = blankTaf(normalizeReport(text));
   HEADER.lastIndex = 0;
   const header = HEADER.exec(taf.raw)!;
-  const labels = `${header[1]}${header[3]}${header[7]}`;
+  const labels = header[1]! + header[3]! + header[7]!;
   if (labels !== 'TAF ') {
     taf.amended = /AMD|AA/.test(labels);
     taf.corrected = /COR|CC/.test(labels);

@@ -16,7 +16,8 @@ export const notAReport = (name: string): DecodeError => ({
 
 const FRACTIONS: Record<string, string> = { '¼': '1/4', '½': '1/2', '¾': '3/4' };
 
-const NORMAL_CHARACTERS = /^[#-<>-Z][ #-<>-Z]*$/;
+/** Written to fail on normal text, since on Hermes a match costs more than a miss. */
+const ODD_CHARACTERS = /^(?![#-<>-Z][ #-<>-Z]*$)/;
 
 /** Zero-width characters, soft hyphens and direction marks, which web pages leave inside words. */
 export const withoutInvisible = (text: string): string =>
@@ -24,7 +25,7 @@ export const withoutInvisible = (text: string): string =>
 
 /** Capitals, plain dashes and single spaces, without the closing "=" or pasted quotation marks. */
 export function normalizeReport(text: string): string {
-  if (NORMAL_CHARACTERS.test(text) && !text.endsWith(' ') && !text.includes('  ')) return text;
+  if (!ODD_CHARACTERS.test(text) && !text.endsWith(' ') && !text.includes('  ')) return text;
   return withoutInvisible(text)
     .replace(/(\d?)([¼½¾])/g, (_, whole, part) => `${whole && `${whole} `}${FRACTIONS[part]}`)
     .toUpperCase()

@@ -1,7 +1,9 @@
-import type { Instant } from '../../time';
-import { DD, HH, MM, timeNear } from '../dates';
+import { MINUTE, type Instant } from '../../time';
+import { dayHourAt, DD, HH } from '../dates';
+import { digitsAt } from '../digits';
+import { endGroup, type Cursor } from '../scan/cursor';
 import { openPeriod } from '../scan/periods';
-import { group, type GroupReader, type TafDraft } from '../scan/reader';
+import { startingWith, type TafDraft } from '../scan/reader';
 import type { ChangeType, Span } from '../types';
 
 /** 0612/0712. Captures both days and hours. */
@@ -15,13 +17,18 @@ interface Change {
   until: Instant;
 }
 
-/** Returns false, having changed nothing, when the times are impossible. */
+const WEATHER_NEXT =
+  /^ (?:(?:VRB|\d{3})\d|[PM]?[\d /]{1,5}SM|(?:FEW|SCT|BKN|OVC|VV)\d|CAVOK|[-+]|TS|FZ)/;
+
+/** Returns false, having changed nothing, when the times are impossible or it is only a remark. */
 export function openChange(
   draft: TafDraft,
   { change, probability, from, until }: Change,
   span: Span
 ): boolean {
-  const { validity, periods } = draft.report;
+  const { raw, validity, periods } = draft.report;
+  // A remark in mid-forecast must not hide the periods after it. There, weather must follow.
+  if (draft.inRemarks && !WEATHER_NEXT.test(raw.slice(span.end))) return false;
   const mistimed = !validity || until < from || until < validity.from || from > validity.to;
   const temporary = change !== 'FM' && change !== 'BECMG';
   if (mistimed || (temporary && until === from)) return false;
@@ -30,38 +37,53 @@ export function openChange(
   const period = openPeriod(draft, change, start, temporary ? end : validity.to, span);
   period.probability = probability;
   if (change === 'BECMG') period.settledAt = end;
-  periods.push(period);
+  periods[periods.length] = period;
   return true;
 }
 
+const TURBULENCE_NEXT = / \S{3,7} TURB/y;
+
 /** FM061430. */
-const from = group<TafDraft>('F', `FM${DD}${HH}${MM}(?! \\S{3,7} TURB)`, (parts, draft, span) => {
-  const time = timeNear(draft.at, parts[1], parts[2], parts[3]);
-  return openChange(draft, { change: 'FM', from: time, until: time }, span);
+const from = startingWith<TafDraft>('FM', (cursor, at, draft) => {
+  const { text } = cursor;
+  const hour = dayHourAt(text, at, draft.at);
+  const minutes = digitsAt(text, at + 4, 2);
+  TURBULENCE_NEXT.lastIndex = at + 6;
+  if (hour === undefined || !(minutes < 60) || TURBULENCE_NEXT.test(text)) return false;
+  const time = hour + minutes * MINUTE;
+  const span = endGroup(cursor, at + 6);
+  return !!span && openChange(draft, { change: 'FM', from: time, until: time }, span);
 });
 
-/** TEMPO 0612/0615, BECMG 0612/0614, PROB30 0612/0615, PROB40 TEMPO 0612/0615. */
-const timedChange = group<TafDraft>(
-  'TBIP',
-  `(?:BECMG()|(?:PROB([1-5]0) )?(TEMPO|INTER)|PROB([1-5]0)) ${DAY_HOURS}`,
-  (parts, draft, span) => {
-    const percent = parts[2] ?? parts[4];
-    const change = parts[1] === '' ? 'BECMG' : ((parts[3] ?? 'PROB') as ChangeType);
-    const probability = percent === undefined ? undefined : Number(percent);
-    const from = timeNear(draft.at, parts[5], parts[6]);
-    const until = timeNear(draft.at, parts[7], parts[8]);
-    return openChange(draft, { change, probability, from, until }, span);
-  }
+/** Reads the 0612/0615 that ends a change group. */
+function readHours(
+  cursor: Cursor,
+  at: number,
+  draft: TafDraft,
+  change: ChangeType,
+  probability?: number
+): boolean {
+  const { text } = cursor;
+  const from = dayHourAt(text, at, draft.at);
+  const until = dayHourAt(text, at + 5, draft.at);
+  if (from === undefined || text[at + 4] !== '/' || until === undefined) return false;
+  const span = endGroup(cursor, at + 9);
+  return !!span && openChange(draft, { change, probability, from, until }, span);
+}
+
+/** TEMPO 0612/0615, BECMG 0612/0614. */
+const timedChanges = (['TEMPO', 'BECMG', 'INTER'] as const).map((change) =>
+  startingWith<TafDraft>(`${change} `, (cursor, at, draft) => readHours(cursor, at, draft, change))
 );
 
-export const CHANGE_READERS = [from, timedChange];
+/** PROB30 0612/0615, PROB40 TEMPO 0612/0615. */
+const probable = startingWith<TafDraft>('PROB', (cursor, at, draft) => {
+  const { text } = cursor;
+  const tens = digitsAt(text, at, 1);
+  if (!(tens >= 1 && tens <= 5) || !text.startsWith('0 ', at + 1)) return false;
+  const next = text.slice(at + 3, at + 9);
+  const change = next === 'TEMPO ' ? 'TEMPO' : next === 'INTER ' ? 'INTER' : 'PROB';
+  return readHours(cursor, at + (change === 'PROB' ? 3 : 9), draft, change, tens * 10);
+});
 
-const WEATHER_NEXT =
-  /^ (?:(?:VRB|\d{3})\d|[PM]?[\d /]{1,5}SM|(?:FEW|SCT|BKN|OVC|VV)\d|CAVOK|[-+]|TS|FZ)/;
-
-/** A remark in mid-forecast must not hide the periods after it. There, weather must follow. */
-export const CHANGES_AFTER_REMARKS = CHANGE_READERS.map((reader): GroupReader<TafDraft> => ({
-  ...reader,
-  read: (parts, draft, span) =>
-    WEATHER_NEXT.test(draft.report.raw.slice(span.end)) && reader.read(parts, draft, span),
-}));
+export const CHANGE_READERS = [from, ...timedChanges, probable];

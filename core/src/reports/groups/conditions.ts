@@ -1,5 +1,5 @@
 import { SKY_READERS } from './sky';
-import { prevailingVisibility, RARE_VISIBILITY_READERS } from './visibility';
+import { fractionalMiles, prevailingVisibility, RARE_VISIBILITY_READERS } from './visibility';
 import { WEATHER_READERS } from './weather';
 import { RARE_WIND_READERS, wind } from './wind';
 
@@ -7,6 +7,7 @@ import { RARE_WIND_READERS, wind } from './wind';
 export const CONDITION_READERS = [
   wind,
   prevailingVisibility,
+  fractionalMiles,
   ...SKY_READERS,
   ...WEATHER_READERS,
   ...RARE_WIND_READERS,

@@ -1,5 +1,5 @@
 import { DAY, spansOverlap, type Instant, type TimeSpan } from '../../time';
-import { DD, HH, MM, timeNear } from '../dates';
+import { dayHourAt, MM } from '../dates';
 import { ALL_TIME, addUnreadChange } from '../scan/unreadChanges';
 import { group, type TafDraft } from '../scan/reader';
 import { follows } from '../span';
@@ -8,12 +8,8 @@ import { DAY_HOURS, openChange } from './changes';
 import { WEATHER_KIND } from './weather';
 import { PLAIN_WIND } from './wind';
 
-const DAY_HOUR = new RegExp(`^${DD}${HH}$`);
-
-function timeOf(digits: string | undefined, { at }: TafDraft): Instant | undefined {
-  const parts = DAY_HOUR.exec(digits ?? '');
-  return parts ? timeNear(at, parts[1], parts[2]) : undefined;
-}
+const timeOf = (digits: string | undefined, { at }: TafDraft): Instant | undefined =>
+  digits?.length === 4 ? dayHourAt(digits, 0, at) : undefined;
 
 /** The times in the validity that a day and hour can mean, allowing for one digit too many. */
 function possibleTimes(digits: string | undefined = '', draft: TafDraft): Instant[] {

@@ -1,6 +1,7 @@
-import { parseDigits } from '../digits';
+import { digitsAt, parseDigits } from '../digits';
 import { CLOUD_TYPE_CODES } from '../plain/vocabulary';
-import { group } from '../scan/reader';
+import { endGroup, ending } from '../scan/cursor';
+import { group, startingWith } from '../scan/reader';
 import { follows } from '../span';
 import type { CloudLayer, Conditions, Cover, Sky, Span } from '../types';
 import { inMetres, setVisibility } from './visibility';
@@ -43,30 +44,35 @@ export const formsCeiling = ({ cover }: CloudLayer): boolean =>
 function addLayer(conditions: Conditions, layer: CloudLayer): void {
   const sky = extendSky(conditions, layer.span);
   const { cover, baseFt } = layer;
-  if (formsCeiling(layer) && baseFt !== undefined) {
-    sky.ceilingFt = Math.min(sky.ceilingFt ?? Infinity, baseFt);
+  const isCeiling = formsCeiling(layer);
+  if (isCeiling && baseFt !== undefined) {
+    if (sky.ceilingFt === undefined || baseFt < sky.ceilingFt) sky.ceilingFt = baseFt;
     if (sky.ceiling === 'none') sky.ceiling = 'known';
-  } else if (formsCeiling(layer) || cover === undefined) {
+  } else if (isCeiling || cover === undefined) {
     // Layers are listed upward, so one with no height lies above any ceiling before it.
     const aboveCeiling = sky.ceiling === 'known' && (baseFt ?? Infinity) >= (sky.ceilingFt ?? 0);
     // "///CB" after measured layers is convective cloud detected by radar, not another layer.
     const typeOnly = !cover && baseFt === undefined && layer.cloudType && sky.layers.length > 0;
     if (!aboveCeiling && !typeOnly) markCeilingUnknown(sky);
   }
-  sky.layers.push(layer);
+  const { layers } = sky;
+  if (layers.length === 0) sky.layers = [layer];
+  else layers[layers.length] = layer;
 }
 
+const NOT_MEASURED = '///';
+const CLOUD_TYPE = ending(`(?:${NOT_MEASURED}|(${CLOUD_TYPE_CODES}))?`);
+
 /** BKN008, FEW030CB, VV002, and each with slashes for what was not measured. */
-export const layer = group(
-  'FSBOV/',
-  `(?:(FEW|SCT|BKN|OVC|VV)|///)(?:(\\d{3})|///)(?:///|(${CLOUD_TYPE_CODES}))?`,
-  (parts, { conditions }, span) =>
-    addLayer(conditions, {
-      cover: parts[1] as Cover | undefined,
-      baseFt: parts[2] === undefined ? undefined : parseDigits(parts[2]) * 100,
-      cloudType: parts[3],
-      span,
-    })
+export const LAYER_READERS = (['FEW', 'SCT', 'BKN', 'OVC', 'VV', undefined] as const).map((cover) =>
+  startingWith(cover ?? NOT_MEASURED, (cursor, at, { conditions }) => {
+    const hundreds = digitsAt(cursor.text, at, 3);
+    const baseFt = hundreds >= 0 ? hundreds * 100 : undefined;
+    if (baseFt === undefined && !cursor.text.startsWith(NOT_MEASURED, at)) return false;
+    const span = endGroup(cursor, at + 3, CLOUD_TYPE);
+    if (span) addLayer(conditions, { cover, baseFt, cloudType: cursor.suffix, span });
+    return !!span;
+  })
 );
 
 /** ///CB. */
@@ -87,21 +93,26 @@ const obscuredSky = group('S', /SKY OBS(?:C|CURED)?/, (_, { conditions }, span) 
   addLayer(conditions, { cover: 'VV', baseFt: undefined, cloudType: undefined, span })
 );
 
-const clearSky = group('CSN', /(CLR|SKC|NSC|NCD)/, (parts, { conditions }, span) => {
-  extendSky(conditions, span).clear = parts[1] as Sky['clear'];
-});
+const clearSkies = (['CLR', 'SKC', 'NSC', 'NCD'] as const).map((word) =>
+  startingWith(word, (cursor, at, { conditions }) => {
+    const span = endGroup(cursor, at);
+    if (span) extendSky(conditions, span).clear = word;
+    return !!span;
+  })
+);
 
 /** 10 km or more, no significant weather, and no cloud below 5,000 ft. */
-const cavok = group('C', /CAVOK/, (_, draft, span) => {
-  if (!setVisibility(draft, inMetres(9999, span))) return false;
+const cavok = startingWith('CAVOK', (cursor, at, draft) => {
+  const span = endGroup(cursor, at);
+  if (!span || !setVisibility(draft, inMetres(9999, span))) return false;
   extendSky(draft.conditions, span).clear = 'CAVOK';
   draft.conditions.weather ??= [];
   return true;
 });
 
 export const SKY_READERS = [
-  layer,
-  clearSky,
+  ...LAYER_READERS,
+  ...clearSkies,
   cavok,
   convectiveCloud,
   detachedCloudType,

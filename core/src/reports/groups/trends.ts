@@ -1,7 +1,7 @@
 import { HOUR } from '../../time';
 import { clockNear, HH, MM } from '../dates';
 import { openPeriod } from '../scan/periods';
-import { group, phrases, type MetarDraft } from '../scan/reader';
+import { group, phrases, type MetarDraft, type ReadParts } from '../scan/reader';
 import { follows } from '../span';
 import type { ChangeType, ForecastPeriod, Span } from '../types';
 import { PLAIN_WIND, plainWind } from './wind';
@@ -30,7 +30,7 @@ function trendTime(draft: MetarDraft, hour: string | undefined, minute: string |
 }
 
 /** FM1200, TL1330, AT1300. In Australia an FM with no word before it starts a trend itself. */
-const trendLimit = group<MetarDraft>('FTA', `(FM|TL|AT) ?${HH}${MM}Z?`, (parts, draft, span) => {
+const readTrendLimit: ReadParts<MetarDraft> = (parts, draft, span) => {
   const time = trendTime(draft, parts[2], parts[3]);
   const limit = parts[1];
   if (time === undefined) return false;
@@ -43,7 +43,9 @@ const trendLimit = group<MetarDraft>('FTA', `(FM|TL|AT) ?${HH}${MM}Z?`, (parts, 
   if (trend.change !== 'BECMG') trend.to = limit === 'TL' ? time : trend.to;
   else trend.settledAt = limit === 'FM' && heading ? trend.to : time;
   return true;
-});
+};
+
+const trendLimit = group('FTA', `(FM|TL|AT) ?${HH}${MM}Z?`, readTrendLimit);
 
 /** The 0730/0830 of "INTER 0730/0830". */
 const trendHours = group<MetarDraft>('012', `${HH}${MM}/${HH}${MM}`, (parts, draft, span) => {
@@ -70,7 +72,7 @@ const WEATHER_NEXT = String.raw`(?= (?:(?:FM|TL|AT)?\d{4}|VRB\d|(?:FEW|SCT|BKN|O
 /** Military and Australian stations put the trend after RMK. There weather must follow it. */
 export const TRENDS_IN_REMARKS = [
   trendStart('TBIP', new RegExp(`(?:PROB([34]0) )?(TEMPO|BECMG|INTER)${WEATHER_NEXT}`)),
-  group<MetarDraft>('F', `(FM) ?${HH}${MM}Z?${WEATHER_NEXT}`, trendLimit.read),
+  group<MetarDraft>('F', `(FM) ?${HH}${MM}Z?${WEATHER_NEXT}`, readTrendLimit),
 ];
 
 export const noChange = phrases(

@@ -1,14 +1,15 @@
 import { METRES_PER_STATUTE_MILE } from '../../units';
-import { parseDigits } from '../digits';
+import { digitsAt, parseDigits } from '../digits';
+import { endGroup, ending, type Cursor } from '../scan/cursor';
 import { markUnknown } from '../scan/periods';
-import { DIGITS, group, type Draft, type MetarDraft } from '../scan/reader';
+import { DIGITS, group, reader, type Draft, type MetarDraft } from '../scan/reader';
 import { follows } from '../span';
 import type { Bound, Span, Visibility } from '../types';
 
-const FRACTION = '(?:1/2|[1-3]/4|[1-7]/8|(?:1[0-5]|[1-9])/16)';
+const FRACTION = '(?:\\d )?(?:1/2|[1-3]/4|[1-7]/8|(?:1[0-5]|[1-9])/16)';
 
 /** "10", "3/4" or "1 3/4". */
-export const MILES = `(?:(?:\\d )?${FRACTION}|\\d{1,3})`;
+export const MILES = `(?:${FRACTION}|\\d{1,3})`;
 
 export function toMiles(text = ''): number {
   const slash = text.indexOf('/');
@@ -56,24 +57,42 @@ export function setVisibility({ conditions, report }: Draft, visibility: Visibil
   return true;
 }
 
-const TOWARD = '(?:([NS][EW]?|[EW])|NDV|M)?';
+const TOWARD = ending('(?:([NS][EW]?|[EW])|NDV|M)?');
 
-/** 0800, 9999NDV, 3000NW, 7000/4000. Reported steps are 50 m at the finest. */
-const METRES = '(9999|\\d\\d[05]0|0[0-4][27]5)';
+/** 0800, 9999NDV, 3000NW. The finest steps are 50 m, and 25 m below 500 m. */
+function metresAt(cursor: Cursor, at: number, bound?: Bound): Visibility | undefined {
+  const coded = digitsAt(cursor.text, at, 4);
+  if (coded !== 9999 && coded % (coded < 500 ? 25 : 50) !== 0) return undefined;
+  const span = endGroup(cursor, at + 4, TOWARD);
+  return span && inMetres(coded, span, cursor.suffix, bound);
+}
 
-/** Those, or 10SM, 1 3/4SM, M1/4SM, P6SM. */
-export const prevailingVisibility = group(
+/** 6SM, 10SM. */
+function wholeMilesAt(cursor: Cursor, at: number, bound?: Bound): Visibility | undefined {
+  const { text } = cursor;
+  const count = text[at + 1] === 'S' ? 1 : text[at + 2] === 'S' ? 2 : text[at + 3] === 'S' ? 3 : 0;
+  if (count === 0 || text[at + count + 1] !== 'M') return undefined;
+  const miles = digitsAt(text, at, count);
+  const span = miles >= 0 ? endGroup(cursor, at + count + 2) : undefined;
+  return span && inMiles(miles, bound, span);
+}
+
+/** Either of those, or with a bound, as in P6SM. */
+export const prevailingVisibility = reader(`${DIGITS}PM`, (cursor, start, draft) => {
+  const bound = boundOf(cursor.text[start]);
+  const at = bound ? start + 1 : start;
+  const visibility = wholeMilesAt(cursor, at, bound) ?? metresAt(cursor, at, bound);
+  return !!visibility && setVisibility(draft, visibility);
+});
+
+/** 1 3/4SM, M1/4SM. */
+export const fractionalMiles = group(
   `${DIGITS}PM`,
-  `([PM])?(?:${METRES}${TOWARD}|(${MILES})SM)`,
-  (parts, draft, span) =>
-    setVisibility(
-      draft,
-      parts[2] === undefined
-        ? inMiles(toMiles(parts[4]), boundOf(parts[1]), span)
-        : inMetres(parseDigits(parts[2]), span, parts[3], boundOf(parts[1]))
-    )
+  `([PM])?(${FRACTION})SM`,
+  (parts, draft, span) => setVisibility(draft, inMiles(toMiles(parts[2]), boundOf(parts[1]), span))
 );
 
+/** 7000/4000. */
 const metresEitherOr = group(DIGITS, /(9999|\d[05]00)\/(\d[05]00)/, (parts, draft, span) =>
   setVisibility(draft, inMetres(Math.min(parseDigits(parts[1]), parseDigits(parts[2])), span))
 );
@@ -88,13 +107,12 @@ const visibilityNotMeasured = group('/', /\/{4}(?:SM|NDV)?/, (_, draft) =>
 );
 
 /** The 1500N of "9999 1500N": the lowest in any direction, beside the prevailing visibility. */
-export const minimumVisibility = group<MetarDraft>(
+export const minimumVisibility = reader<MetarDraft>(
   DIGITS,
-  `${METRES}${TOWARD}`,
-  (parts, { conditions, report }, span) => {
+  (cursor, at, { conditions, report }) => {
     const prevailing = conditions.visibility;
-    if (!prevailing || !follows(prevailing.span, span)) return false;
-    const visibility = inMetres(parseDigits(parts[1]), span, parts[2]);
+    const visibility = prevailing && metresAt(cursor, at);
+    if (!visibility || !follows(prevailing.span, visibility.span)) return false;
     // The older form gives the lowest first and then the highest, which decides nothing.
     if (visibility.sm < prevailing.sm) report.minimumVisibility = visibility;
     return true;

@@ -1,4 +1,5 @@
-import { group, type MetarDraft } from '../scan/reader';
+import { endGroup } from '../scan/cursor';
+import { group, reader, type MetarDraft } from '../scan/reader';
 import type { Span, Weather, WeatherCode } from '../types';
 
 const QUALIFIERS = 'MI|PR|BC|DR|BL|FZ';
@@ -6,13 +7,23 @@ const PHENOMENA = 'SH|TS|DZ|RA|SN|SG|IC|PL|GR|GS|UP|BR|FG|FU|VA|DU|SA|HZ|PY|PO|S
 
 export const WEATHER_CODES = `${QUALIFIERS}|${PHENOMENA}`;
 
-/** One to five codes. A qualifier such as FZ means nothing at the end. */
-export const WEATHER_KIND = `(?:${WEATHER_CODES}){0,4}(?:${PHENOMENA})`;
+const MAX_CODES = 5;
+
+/** A qualifier such as FZ means nothing at the end. */
+export const WEATHER_KIND = `(?:${WEATHER_CODES}){0,${MAX_CODES - 1}}(?:${PHENOMENA})`;
 export const WEATHER_STARTS = '-+BDFGHIMPRSTUV';
 
-export function codesOf(letters = ''): WeatherCode[] {
+const CODES = new Set(WEATHER_CODES.split('|'));
+const LAST_CODES = new Set<string | undefined>(PHENOMENA.split('|'));
+
+/** The codes that follow one another from `start` on. */
+export function codesOf(text = '', start = 0): WeatherCode[] {
   const codes: WeatherCode[] = [];
-  for (let i = 0; i < letters.length; i += 2) codes.push(letters.slice(i, i + 2) as WeatherCode);
+  for (let at = start; at < text.length && text[at] !== ' '; at += 2) {
+    const code = text.slice(at, at + 2);
+    if (!CODES.has(code)) break;
+    codes[codes.length] = code as WeatherCode;
+  }
   return codes;
 }
 
@@ -27,21 +38,27 @@ const weatherOf = (
 ): Weather => ({ intensity, vicinity, codes, span });
 
 /** -RA, +TSRAGR, FZFG, VCSH. */
-const weather = group(
-  WEATHER_STARTS,
-  `([-+])?(VC)?(${WEATHER_KIND})`,
-  (parts, { conditions }, span) => {
-    const list = (conditions.weather ??= []);
-    const codes = codesOf(parts[3]);
-    let vicinity = parts[2] !== undefined;
-    // Automatic stations write -VCTSRA for a storm nearby and light rain at the field.
-    if (vicinity && codes[0] === 'TS' && codes.length > 1) {
-      list.push(weatherOf(undefined, true, codes.splice(0, 1), span));
-      vicinity = false;
-    }
-    list.push(weatherOf(intensityOf(parts[1]), vicinity, codes, span));
+const weather = reader(WEATHER_STARTS, (cursor, start, { conditions }) => {
+  const { text } = cursor;
+  const intensity = intensityOf(text[start]);
+  const afterSign = intensity ? start + 1 : start;
+  let vicinity = text[afterSign] === 'V' && text[afterSign + 1] === 'C';
+  const at = vicinity ? afterSign + 2 : afterSign;
+  const codes = codesOf(text, at);
+  const count = codes.length;
+  if (count === 0 || count > MAX_CODES || !LAST_CODES.has(codes[count - 1])) return false;
+  const span = endGroup(cursor, at + 2 * count);
+  if (!span) return false;
+
+  const list = (conditions.weather ??= []);
+  // Automatic stations write -VCTSRA for a storm nearby and light rain at the field.
+  if (vicinity && codes[0] === 'TS' && count > 1) {
+    list.push(weatherOf(undefined, true, codes.splice(0, 1), span));
+    vicinity = false;
   }
-);
+  list[list.length] = weatherOf(intensity, vicinity, codes, span);
+  return true;
+});
 
 const noSignificantWeather = group('N', /NSW/, (_, { conditions }) => {
   conditions.weather ??= [];

@@ -1,55 +1,86 @@
 import { METRES_PER_NAUTICAL_MILE } from '../../units';
-import { parseDigits } from '../digits';
+import { digitsAt, parseDigits } from '../digits';
+import { endGroup } from '../scan/cursor';
 import { markUnknown } from '../scan/periods';
-import { group, type Parts } from '../scan/reader';
+import { group, reader, type Parts } from '../scan/reader';
 import type { Span, Wind } from '../types';
 
 export const DEGREES = '(?:[0-2]\\d\\d|3[0-5]\\d|360)';
 
 const SPEED = '(?:[12]\\d\\d|0?\\d\\d)';
+const MAX_SPEED = 299;
 
-const KNOTS_PER: Record<string, number> = {
-  MPS: 3600 / METRES_PER_NAUTICAL_MILE,
-  KMH: 1000 / METRES_PER_NAUTICAL_MILE,
-};
+/** NaN where no unit stands. */
+function knotsPerUnitAt(text: string, start: number): number {
+  if (text.startsWith('KT', start)) return 1;
+  if (text.startsWith('MPS', start)) return 3600 / METRES_PER_NAUTICAL_MILE;
+  return text.startsWith('KMH', start) ? 1000 / METRES_PER_NAUTICAL_MILE : NaN;
+}
 
 const toKnots = (speed: string | undefined, unit = 'KT'): number =>
-  unit === 'KT' ? parseDigits(speed) : parseDigits(speed) * (KNOTS_PER[unit] ?? NaN);
+  parseDigits(speed) * knotsPerUnitAt(unit, 0);
 
 /** Captures direction, speed, gust and unit. */
 export const PLAIN_WIND = `(${DEGREES}|VRB)(${SPEED})(?:G(${SPEED}))?(KT|MPS|KMH)`;
 
 /** 000 is for calm. With a speed, the weather service reads it as no steady direction. */
-function directionOf(digits: string | undefined, speed: string | undefined): Wind['directionDeg'] {
-  if (digits === undefined || digits === 'VRB') return digits;
-  return parseDigits(digits) || (parseDigits(speed) > 0 ? 'VRB' : 0);
-}
+const directionOf = (degrees: number, speed: number): Wind['directionDeg'] =>
+  degrees || (speed > 0 ? 'VRB' : 0);
 
 export const plainWind = ([direction, speed, gust, unit]: Parts, span: Span): Wind => ({
-  directionDeg: directionOf(direction, speed),
+  directionDeg:
+    direction === 'VRB' ? 'VRB' : directionOf(parseDigits(direction), parseDigits(speed)),
   speedKt: toKnots(speed, unit),
   gustKt: gust === undefined ? undefined : toKnots(gust, unit),
   span,
 });
 
+/** A speed has two digits, or three if no gust or unit follows those. */
+function speedLength(text: string, start: number): number {
+  const third = text[start + 2];
+  return third === 'K' || third === 'G' || third === 'M' ? 2 : 3;
+}
+
 /** 27015G25KT, VRB02MPS, ///05KT, 240P99KT, and E27010KT for an estimate. */
-export const wind = group(
-  '0123VE/',
-  `E?(?:(${DEGREES}|VRB)|///)(P)?(${SPEED})(?:G(P)?(${SPEED}))?(KT|MPS|KMH)`,
-  (parts, { conditions }, span) => {
-    if (conditions.wind) return false;
-    const unit = parts[6];
-    conditions.wind = {
-      directionDeg: directionOf(parts[1], parts[3]),
-      speedKt: toKnots(parts[3], unit),
-      gustKt: parts[5] === undefined ? undefined : toKnots(parts[5], unit),
-      bound: parts[2] || parts[4] ? 'more' : undefined,
-      variesDeg: undefined,
-      span,
-    };
-    return true;
+export const wind = reader('0123VE/', (cursor, start, { conditions }) => {
+  if (conditions.wind) return false;
+  const { text } = cursor;
+  let at = text[start] === 'E' ? start + 1 : start;
+  const degrees = digitsAt(text, at, 3);
+  const steady = degrees <= 360;
+  const variable = !steady && text.startsWith('VRB', at);
+  if (!steady && !variable && !text.startsWith('///', at)) return false;
+
+  let aboveRange = text[at + 3] === 'P';
+  at += aboveRange ? 4 : 3;
+  let length = speedLength(text, at);
+  const speed = digitsAt(text, at, length);
+  at += length;
+
+  let gust: number | undefined;
+  if (text[at] === 'G') {
+    const gustAboveRange = text[at + 1] === 'P';
+    aboveRange ||= gustAboveRange;
+    at += gustAboveRange ? 2 : 1;
+    length = speedLength(text, at);
+    gust = digitsAt(text, at, length);
+    at += length;
   }
-);
+
+  const knots = knotsPerUnitAt(text, at);
+  const valid = speed <= MAX_SPEED && (gust ?? 0) <= MAX_SPEED && knots > 0;
+  const span = valid && endGroup(cursor, at + (knots === 1 ? 'KT' : 'MPS').length);
+  if (!span) return false;
+  conditions.wind = {
+    directionDeg: steady ? directionOf(degrees, speed) : variable ? 'VRB' : undefined,
+    speedKt: speed * knots,
+    gustKt: gust === undefined ? undefined : gust * knots,
+    bound: aboveRange ? 'more' : undefined,
+    variesDeg: undefined,
+    span,
+  };
+  return true;
+});
 
 /** 240V300. */
 const windVariation = group('0123', `(${DEGREES})V(${DEGREES})`, (parts, draft, span) => {

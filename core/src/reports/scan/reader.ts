@@ -12,6 +12,7 @@ import type {
   Topic,
   UnreadGroup,
 } from '../types';
+import { ending, type Cursor } from './cursor';
 
 /** Parser state: the report so far, and where the next group belongs. */
 export interface Draft<R extends Report = Report> {
@@ -37,10 +38,14 @@ export type Parts = Note['parts'];
 export interface GroupReader<D = Draft> {
   /** Every character that the group can start with. Only those readers are tried. */
   starts: string;
-  pattern: RegExp;
-  /** Returns false, having set no value, when the group makes no sense where it stands. */
-  read: (parts: Parts, draft: D, span: Span) => boolean | void;
+  /** What the group must start with, if anything. `read` goes on from `at`, just after it. */
+  prefix: string;
+  /** Returns false, having set no value, for another group or one that is out of place. */
+  read: (cursor: Cursor, at: number, draft: D) => boolean;
 }
+
+/** Returns false, having set no value, when the group makes no sense where it stands. */
+export type ReadParts<D> = (parts: Parts, draft: D, span: Span) => boolean | void;
 
 /** Readers by the code of a group's first character, in the order that they are tried. */
 export type ReaderIndex<D> = (GroupReader<D>[] | undefined)[];
@@ -48,22 +53,49 @@ export type ReaderIndex<D> = (GroupReader<D>[] | undefined)[];
 export const DIGITS = '0123456789';
 export const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
-const END_OF_GROUP = '[.,;]{0,3}(?![^ ])';
+/**
+ * A reader that looks at the characters itself. The commonest groups are read so, because on
+ * Hermes a pattern's match costs more than the rest of their work. All others are a `group`.
+ */
+export const reader = <D = Draft>(
+  starts: string,
+  read: GroupReader<D>['read']
+): GroupReader<D> => ({
+  starts,
+  prefix: '',
+  read,
+});
+
+/** The same, for a group with a fixed start such as BKN. */
+export const startingWith = <D = Draft>(
+  prefix: string,
+  read: GroupReader<D>['read']
+): GroupReader<D> => ({
+  starts: prefix.charAt(0),
+  prefix,
+  read,
+});
 
 /** `pattern` must match whole words. It may span several. */
 export function group<D = Draft>(
   starts: string,
   pattern: RegExp | string,
-  read: GroupReader<D>['read']
+  read: ReadParts<D>
 ): GroupReader<D> {
-  const source = typeof pattern === 'string' ? pattern : pattern.source;
-  return { starts, pattern: new RegExp(`(?:${source})${END_OF_GROUP}`, 'y'), read };
+  const sticky = ending(typeof pattern === 'string' ? pattern : pattern.source);
+  return reader(starts, (cursor, at, draft) => {
+    sticky.lastIndex = at;
+    const parts = sticky.exec(cursor.text);
+    if (parts === null) return false;
+    const end = (cursor.end = sticky.lastIndex);
+    return read(parts, draft, cursor.written ?? { start: at, end }) !== false;
+  });
 }
 
 export function indexReaders<D>(readers: GroupReader<D>[]): ReaderIndex<D> {
   const index: ReaderIndex<D> = Array.from({ length: 128 }, () => undefined);
-  for (const reader of new Set(readers)) {
-    for (const character of reader.starts) (index[character.charCodeAt(0)] ??= []).push(reader);
+  for (const each of new Set(readers)) {
+    for (const character of each.starts) (index[character.charCodeAt(0)] ??= []).push(each);
   }
   return index;
 }
@@ -84,7 +116,7 @@ export interface NoteDefinition<D> {
   /** Called only when the note is shown. */
   describe: (parts: Parts, wording: NoteWording) => string;
   /** For a note that also carries a value that the verdict needs. */
-  read?: GroupReader<D>['read'];
+  read?: ReadParts<D>;
   /** It speaks of the whole report, even when it stands inside a forecast period. */
   wholeReport?: boolean;
 }
@@ -95,13 +127,13 @@ export type NoteReader<D = Draft> = GroupReader<D> &
 /** A reader for a group that is kept as it is and put into words on demand. */
 export function note<D extends Draft = Draft>(definition: NoteDefinition<D>): NoteReader<D> {
   const { kind, topic, label, speech, starts, pattern, describe, read, wholeReport } = definition;
-  const reader = group<D>(starts, pattern, (parts, draft, span) => {
+  const noteGroup = group<D>(starts, pattern, (parts, draft, span) => {
     if (read?.(parts, draft, span) === false) return false;
     const notes = wholeReport && !draft.inRemarks ? draft.report.notes : draft.notes;
     notes.push({ kind, parts, span });
     return true;
   });
-  return { ...reader, kind, topic, label, speech, describe };
+  return { ...noteGroup, kind, topic, label, speech, describe };
 }
 
 /** A note for each of a set of fixed phrases. */

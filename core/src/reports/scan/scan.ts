@@ -1,4 +1,4 @@
-import type { Span } from '../types';
+import { cursorOn, type Cursor } from './cursor';
 import type { Draft, ReaderIndex } from './reader';
 import { repairsAt } from './repairs';
 import { addUnread, unreadEnd } from './unread';
@@ -8,17 +8,17 @@ const NOT_READ = -1;
 /** Enough text after a repaired word for the longest group that it can start. */
 const LOOK_AHEAD_CHARS = 40;
 
-/** Reads the group at `start` and returns its end. A repaired group keeps the `written` span. */
-function readGroup(text: string, start: number, draft: Draft, written?: Span): number {
+/** Reads the group at `start` and returns its end. */
+function readGroup(cursor: Cursor, start: number, draft: Draft): number {
+  const { text } = cursor;
   const readers = (draft.readers as ReaderIndex<Draft>)[text.charCodeAt(start)];
   if (readers === undefined) return NOT_READ;
+  cursor.start = start;
   for (let i = 0; i < readers.length; i++) {
-    const { pattern, read } = readers[i]!;
-    pattern.lastIndex = start;
-    const parts = pattern.exec(text);
-    if (parts === null) continue;
-    const end = pattern.lastIndex;
-    if (read(parts, draft, written ?? { start, end }) !== false) return end;
+    const { prefix, read } = readers[i]!;
+    const { length } = prefix;
+    if (length > 0 && !text.startsWith(prefix, start)) continue;
+    if (read(cursor, start + length, draft)) return cursor.end;
   }
   return NOT_READ;
 }
@@ -28,10 +28,11 @@ function readRepaired(start: number, draft: Draft): number {
   for (const { readAs, end } of repairsAt(raw, start)) {
     const text = readAs + raw.slice(end, end + LOOK_AHEAD_CHARS);
     const span = { start, end };
-    let reached = readGroup(text, 0, draft, span);
+    const cursor = cursorOn(text, span);
+    let reached = readGroup(cursor, 0, draft);
     if (reached === NOT_READ) continue;
     while (reached !== NOT_READ && reached < readAs.length) {
-      reached = readGroup(text, reached + 1, draft, span);
+      reached = readGroup(cursor, reached + 1, draft);
     }
     // Half of a word was read. The word as a whole is still reported as unread.
     if (reached === NOT_READ) return NOT_READ;
@@ -45,8 +46,9 @@ function readRepaired(start: number, draft: Draft): number {
 /** Reads every group from `start` on. Each word ends up read, repaired or listed as unread. */
 export function scan(draft: Draft, start: number): void {
   const { raw } = draft.report;
+  const cursor = cursorOn(raw);
   while (start < raw.length) {
-    let end = readGroup(raw, start, draft);
+    let end = readGroup(cursor, start, draft);
     if (end === NOT_READ && !draft.inRemarks) end = readRepaired(start, draft);
     if (end === NOT_READ) {
       end = unreadEnd(draft, start);

@@ -60,7 +60,8 @@ export function resolveUnreadTimes(
   periods: ForecastPeriod[],
   within: TimeSpan
 ): void {
-  for (const group of unread) {
+  for (let i = 0; i < unread.length; i++) {
+    const group = unread[i]!;
     const { during, forecast } = group;
     if (!during) continue;
     const to = Math.min(during.to, within.to, replacedAt(forecast, periods));
