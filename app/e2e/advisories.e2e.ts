@@ -124,4 +124,5 @@ test('a SIGMET and a storm next door reach every way of telling the briefing', a
   await phone.id('saved-briefing').click();
   await expect(phone.text(STORM).first()).toBeVisible();
   await expect(phone.text(SIGMET).first()).toBeVisible();
+  await expect(phone.id('neighbour').filter({ hasText: 'KAPA' })).toContainText('Thunderstorm');
 });

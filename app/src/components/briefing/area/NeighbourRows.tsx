@@ -1,5 +1,5 @@
 import { flightCategory } from '@preflight/core/reports';
-import { isStale, whereText } from '@preflight/core/verdict';
+import { hazardsOf, isStale, whereText } from '@preflight/core/verdict';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@components/common/Badge';
 import { CategoryBadge } from '@components/common/CategoryBadge';
@@ -16,12 +16,14 @@ export const NeighbourRows = ({ view }: { view: BriefingView }) => {
   const rows = briefing.neighbours.map((neighbour) => {
     const { stationIcao, name, metar } = neighbour;
     const age = metar.observedAt !== undefined && ageOf(metar.observedAt);
+    // A category alone would show a station under a storm as plain VFR.
+    const [hazard] = hazardsOf({ report: metar, conditions: metar.conditions });
     return (
       <ListRow
         key={stationIcao}
         testID="neighbour"
         title={stationIcao}
-        detail={[whereText(neighbour), age].filter(Boolean).join(' · ')}
+        detail={[hazard?.name, whereText(neighbour), age].filter(Boolean).join(' · ')}
         aside={
           isStale(metar, now) ? (
             <Badge quiet tone="grey" label={t('briefing:stale')} />
