@@ -30,7 +30,13 @@ export async function answerJsonLines<Request>(
   for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
     const text = line.trim();
     if (text === '') continue;
-    const flushed = process.stdout.write(`${JSON.stringify(await answerLine(text))}\n`);
+    const reply = `${JSON.stringify(await answerLine(text))}\n`;
+    // Answers that are ready together go out in one write.
+    if (!process.stdout.writableCorked) {
+      process.stdout.cork();
+      setImmediate(() => process.stdout.uncork());
+    }
+    const flushed = process.stdout.write(reply);
     if (!flushed) await once(process.stdout, 'drain');
   }
 }
