@@ -3,6 +3,7 @@ import { PASSWORD } from '../../server/test/support/callers';
 import { expect, test } from './support';
 import { fill } from './support/accounts';
 import { proAccount, proInstall, redeem } from './support/billing';
+import { answerFrom } from './support/circumstances';
 
 const EMAIL = 'pilot@example.com';
 
@@ -61,10 +62,7 @@ test('an account made at setup carries Pro to a second phone, and can be recover
 test('a spell on the demo backend does not cost an install its Pro', async ({ stack, install }) => {
   const demo = await startStack({ mode: 'demo', standin: stack.standin });
   const phone = await install({ stored: await proInstall(stack) });
-  await phone.page.route(/\/(auth|billing|metar|taf|notams|tfrs|content)\b/, async (route) => {
-    const url = route.request().url().replace(stack.url, demo.url);
-    await route.fulfill({ response: await route.fetch({ url }) });
-  });
+  await answerFrom(phone, demo);
   await phone.open();
   await expect(phone.text('Demo data, not for flight').first()).toBeVisible();
   await phone.openFromMore('Subscription');
