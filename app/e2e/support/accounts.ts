@@ -36,5 +36,6 @@ export async function deleteAccount(phone, password = PASSWORD) {
 
 export async function saveAndList(phone) {
   await phone.button(/^Save to history/).click();
+  await expect(phone.text('Saved to history')).toBeVisible();
   await phone.openFromMore('History');
 }

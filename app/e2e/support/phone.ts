@@ -119,6 +119,7 @@ export async function newPhone(
       // A second press goes back to the tab's first screen.
       if (await button(/^Back$/).isVisible()) await selected.click();
       await button(/^Back$/).waitFor({ state: 'hidden' });
+      await page.getByRole('heading', { name: 'More', exact: true }).waitFor();
       await button(name).click();
     },
     /** Goes through Setup as far as its last card, which has the offer code and sign-in. */
