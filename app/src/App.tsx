@@ -11,8 +11,10 @@ import { AppFrame } from '@components/shell/AppFrame';
 import { CrashGuard } from '@components/shell/CrashGuard';
 import { ThemeHost } from '@components/shell/ThemeHost';
 import { RootStack } from '@navigators/RootStack';
+import { restoreSnapshots } from '@store/briefing/actions';
 import type { AppStore } from '@store/index';
 import { launchStore } from '@store/launch';
+import { selectBriefedId } from '@store/places';
 
 // The provider draws nothing until it has a size, and a launch in the background is never measured.
 const UNMEASURED = {
@@ -20,10 +22,17 @@ const UNMEASURED = {
   insets: { top: 0, right: 0, bottom: 0, left: 0 },
 };
 
+/** With the cached briefing already read, the first thing drawn is its verdict. */
+async function openForFirstScreen(): Promise<AppStore> {
+  const { store } = await launchStore();
+  await store.dispatch(restoreSnapshots([selectBriefedId(store.getState())]));
+  return store;
+}
+
 export const App = () => {
   const [store, setStore] = useState<AppStore>();
   useEffect(() => {
-    launchStore().then((opened) => setStore(opened.store));
+    openForFirstScreen().then(setStore);
   }, []);
   if (!store) return null;
 

@@ -1,14 +1,15 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { startTransition, useMemo, useState } from 'react';
 import { useTheme } from '@assets/theme';
-import { BackgroundTasks } from '@components/shell/BackgroundTasks';
+import { later } from '@platform/later';
 import { useAppSelector } from '@store/hooks';
 import { navigationRef, type TabParams } from './routing';
 import { ScreenStack } from './ScreenStack';
 import { TABS } from './tabs';
 import { TabStrip } from './TabStrip';
 
+const BackgroundTasks = later('BackgroundTasks');
 const Tab = createBottomTabNavigator<TabParams>();
 
 const Tabs = () => (
@@ -34,7 +35,8 @@ export const RootStack = () => {
       ref={navigationRef}
       theme={theme}
       documentTitle={{ enabled: false }}
-      onReady={() => setReady(true)}>
+      // Background work waits until the first screen is drawn.
+      onReady={() => startTransition(() => setReady(true))}>
       {setupDone ? <Tabs /> : <ScreenStack first="Setup" />}
       {ready && <BackgroundTasks />}
     </NavigationContainer>

@@ -15,7 +15,7 @@ export const ScreenStack = ({ first }: { first: keyof ScreenParams }) => (
     screenOptions={options}
     screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}>
     {names.map((name) => (
-      <Stack.Screen key={name} name={name} getComponent={SCREENS[name]} />
+      <Stack.Screen key={name} name={name} component={SCREENS[name]} />
     ))}
   </Stack.Navigator>
 );

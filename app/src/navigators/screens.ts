@@ -1,66 +1,38 @@
 import type { ComponentType } from 'react';
 import type { ProFeature } from '@components/billing/proFeatures';
-import { Account } from '@screens/Account';
-import { AircraftForm } from '@screens/AircraftForm';
-import { AircraftList } from '@screens/AircraftList';
-import { AirportDetails } from '@screens/AirportDetails';
+import { later } from '@platform/later';
 import { Brief } from '@screens/Brief';
-import { ChecklistForm } from '@screens/ChecklistForm';
-import { ChecklistList } from '@screens/ChecklistList';
-import { Credits } from '@screens/Credits';
-import { DecodeText } from '@screens/DecodeText';
-import { Endorsements } from '@screens/Endorsements';
-import { Favourites } from '@screens/Favourites';
-import { FlightForm } from '@screens/FlightForm';
-import { History } from '@screens/History';
-import { Kneeboard } from '@screens/Kneeboard';
-import { LoadSheet } from '@screens/LoadSheet';
-import { Logbook } from '@screens/Logbook';
-import { LogbookFiles } from '@screens/LogbookFiles';
-import { Minimums } from '@screens/Minimums';
-import { More } from '@screens/More';
-import { Nearby } from '@screens/Nearby';
-import { RouteBrief } from '@screens/RouteBrief';
-import { RoutePlanner } from '@screens/RoutePlanner';
-import { RunningChecklist } from '@screens/RunningChecklist';
-import { SavedBriefing } from '@screens/SavedBriefing';
-import { Search } from '@screens/Search';
-import { Settings } from '@screens/Settings';
-import { Setup } from '@screens/Setup';
-import { Subscribe } from '@screens/Subscribe';
-import { WhatIf } from '@screens/WhatIf';
 
-/** Each is a function, so that a screen's code loads when it is first opened. */
-export const SCREENS: Record<keyof ScreenParams, () => ComponentType> = {
-  Account: () => Account,
-  AircraftForm: () => AircraftForm,
-  AircraftList: () => AircraftList,
-  AirportDetails: () => AirportDetails,
-  Brief: () => Brief,
-  ChecklistForm: () => ChecklistForm,
-  ChecklistList: () => ChecklistList,
-  Credits: () => Credits,
-  DecodeText: () => DecodeText,
-  Endorsements: () => Endorsements,
-  Favourites: () => Favourites,
-  FlightForm: () => FlightForm,
-  History: () => History,
-  Kneeboard: () => Kneeboard,
-  LoadSheet: () => LoadSheet,
-  Logbook: () => Logbook,
-  LogbookFiles: () => LogbookFiles,
-  Minimums: () => Minimums,
-  More: () => More,
-  Nearby: () => Nearby,
-  RouteBrief: () => RouteBrief,
-  RoutePlanner: () => RoutePlanner,
-  RunningChecklist: () => RunningChecklist,
-  SavedBriefing: () => SavedBriefing,
-  Search: () => Search,
-  Settings: () => Settings,
-  Setup: () => Setup,
-  Subscribe: () => Subscribe,
-  WhatIf: () => WhatIf,
+export const SCREENS: Record<keyof ScreenParams, ComponentType> = {
+  Account: later('Account'),
+  AircraftForm: later('AircraftForm'),
+  AircraftList: later('AircraftList'),
+  AirportDetails: later('AirportDetails'),
+  Brief,
+  ChecklistForm: later('ChecklistForm'),
+  ChecklistList: later('ChecklistList'),
+  Credits: later('Credits'),
+  DecodeText: later('DecodeText'),
+  Endorsements: later('Endorsements'),
+  Favourites: later('Favourites'),
+  FlightForm: later('FlightForm'),
+  History: later('History'),
+  Kneeboard: later('Kneeboard'),
+  LoadSheet: later('LoadSheet'),
+  Logbook: later('Logbook'),
+  LogbookFiles: later('LogbookFiles'),
+  Minimums: later('Minimums'),
+  More: later('More'),
+  Nearby: later('Nearby'),
+  RouteBrief: later('RouteBrief'),
+  RoutePlanner: later('RoutePlanner'),
+  RunningChecklist: later('RunningChecklist'),
+  SavedBriefing: later('SavedBriefing'),
+  Search: later('Search'),
+  Settings: later('Settings'),
+  Setup: later('Setup'),
+  Subscribe: later('Subscribe'),
+  WhatIf: later('WhatIf'),
 };
 
 /** A form without an id adds a record. */

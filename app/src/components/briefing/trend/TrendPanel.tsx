@@ -6,12 +6,13 @@ import { space } from '@assets/tokens';
 import { Panel } from '@components/common/Panel';
 import { Pills } from '@components/common/Pills';
 import { Caption, Txt } from '@components/common/Txt';
+import { later } from '@platform/later';
 import { selectTrendView, TREND_VIEWS, trendViewChosen } from '@store/briefing';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import type { BriefingView } from '../useBriefingView';
-import { TrendChart } from './TrendChart';
 import { TrendTable } from './TrendTable';
 
+const TrendChart = later('TrendChart');
 const NAMES: TrendName[] = ['ceiling', 'visibility', 'wind'];
 
 export const TrendPanel = memo(({ view }: { view: BriefingView }) => {
