@@ -16,8 +16,11 @@ export interface Theme extends Palette {
   scale: number;
 }
 
-/** A text colour, or the text colour of a tone. */
-export type Ink = 'text' | 'secondary' | 'title' | 'accent' | 'onPrimary' | ToneName;
+const PLAIN_INKS = ['text', 'secondary', 'title', 'accent', 'onPrimary'] as const;
+
+/** The text colours, and the text colour of each tone. */
+export const INKS = [...PLAIN_INKS, ...(Object.keys(palettes.light.tones) as ToneName[])];
+export type Ink = (typeof INKS)[number];
 
 export function buildTheme(dark: boolean, highContrast: boolean, scale: number): Theme {
   const name = `${dark ? 'dark' : 'light'}${highContrast ? 'HighContrast' : ''}` as const;

@@ -2,6 +2,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import History from 'lucide-react-native/icons/history';
 import Search from 'lucide-react-native/icons/search';
 import Star from 'lucide-react-native/icons/star';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BriefingActions } from '@components/actions/BriefingActions';
@@ -33,6 +34,7 @@ export const Brief = () => {
   const { at, choose } = useChosenTime(id, now);
   const result = useBriefingResult(snapshot, now, { at });
   const changes = useChanges(id, result);
+  const actions = useMemo(() => result && <BriefingActions result={result} />, [result]);
   const name = snapshot?.airport.name ?? '';
   const search = () => screens.navigate('Search', { opens: 'briefing' });
 
@@ -74,7 +76,7 @@ export const Brief = () => {
             onEditMinimums={() => screens.navigate('Minimums')}
             onChooseTime={choose}
             refresh={{ loading, reload }}
-            actions={<BriefingActions result={result} />}
+            actions={actions}
             changes={
               changes && <Strip tone="notice" icon={History} text={changes.text} testID="changes" />
             }

@@ -27,7 +27,7 @@ export const BriefingBody = ({
   result,
   ...controls
 }: { result: AirportResult } & VerdictControls) => {
-  const { refresh, onChooseTime } = controls;
+  const { refresh, onChooseTime, actions } = controls;
   const { view: latest, sheet } = useBriefingView(result, !refresh);
   // The verdict answers a tap at once, and the panels under it follow.
   const view = useDeferredValue(latest);
@@ -37,7 +37,7 @@ export const BriefingBody = ({
   const { colors } = useTheme();
   const wide = useWide();
   const [pulled, setPulled] = useState(false);
-  // The verdict, then the conditions that fill the screen, then all that is below the fold.
+  // The verdict, then the actions and conditions that fill the screen, then all that is below the fold.
   const stage = useStagedDrawing(2);
   const whole = stage === 2;
 
@@ -69,8 +69,8 @@ export const BriefingBody = ({
 
   const verdict = (
     <>
-      <VerdictSection view={latest} {...controls} />
-      <ClosuresLink counts={closures} onPress={jumpToClosures} />
+      <VerdictSection view={latest} {...controls} actions={stage > 0 && actions} />
+      {stage > 0 && <ClosuresLink counts={closures} onPress={jumpToClosures} />}
     </>
   );
   const conditions = stage > 0 && <ConditionsPanel view={view} />;

@@ -1,7 +1,7 @@
 import { formatHeight, formatVisibility } from '@preflight/core/units';
 import { VERDICT_NAMES } from '@preflight/core/verdict';
 import Info from 'lucide-react-native/icons/info';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { VERDICT_TONES } from '@assets/palettes';
 import { Badge } from '@components/common/Badge';
@@ -24,7 +24,7 @@ const Meaning = ({ text, children }: { text: string; children: ReactNode }) => (
 );
 
 /** Opens the meaning of each verdict and flight category. */
-export const LegendButton = () => {
+export const LegendButton = memo(() => {
   const { t } = useTranslation('briefing');
   const [open, setOpen] = useState(false);
   const units = useAppSelector(selectUnits);
@@ -55,4 +55,4 @@ export const LegendButton = () => {
       )}
     </>
   );
-};
+});

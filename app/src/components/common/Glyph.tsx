@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { inkColor, useTheme, type Ink } from '@assets/theme';
 import { ICON_SIZE } from '@assets/tokens';
@@ -13,12 +14,14 @@ interface Props {
 }
 
 /** An icon that grows with the text, though more slowly, and that screen readers pass over. */
-export const Glyph = ({ icon: Icon, ink = 'title', color, size = ICON_SIZE, filled }: Props) => {
-  const theme = useTheme();
-  const stroke = color ?? inkColor(theme, ink);
-  return (
-    <View aria-hidden>
-      <Icon size={size * Math.sqrt(theme.scale)} color={stroke} fill={filled ? stroke : 'none'} />
-    </View>
-  );
-};
+export const Glyph = memo(
+  ({ icon: Icon, ink = 'title', color, size = ICON_SIZE, filled }: Props) => {
+    const theme = useTheme();
+    const stroke = color ?? inkColor(theme, ink);
+    return (
+      <View aria-hidden>
+        <Icon size={size * Math.sqrt(theme.scale)} color={stroke} fill={filled ? stroke : 'none'} />
+      </View>
+    );
+  }
+);

@@ -1,6 +1,6 @@
 // eslint-disable-next-line no-restricted-imports -- this is the one wrapper
-import { Text, type TextProps } from 'react-native';
-import { inkColor, textStyle, themedStyles, useTheme, type Ink } from '@assets/theme';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { inkColor, INKS, textStyle, themedStyles, type Ink } from '@assets/theme';
 import { fontWeights, textVariants, type FontWeight, type TextVariant } from '@assets/tokens';
 
 export interface TxtProps extends TextProps {
@@ -22,14 +22,13 @@ export const Txt = ({
   style,
   ...text
 }: TxtProps) => {
-  const theme = useTheme();
   const styles = useStyles();
-  const look = { color: inkColor(theme, ink), ...(weight && { fontWeight: fontWeights[weight] }) };
+  const look = [styles[variant], useInks()[ink], weight && weights[weight]];
   return (
     <Text
       // The theme's scale already includes the system's.
       allowFontScaling={false}
-      style={[styles[variant], look, centred && styles.centred, fill && styles.fill, style]}
+      style={[look, centred && styles.centred, fill && styles.fill, style]}
       {...text}
     />
   );
@@ -43,13 +42,23 @@ export const Caption = (text: TxtProps) => (
   <Txt variant="caption" weight="regular" ink="secondary" {...text} />
 );
 
+// Styles that are made once are not worked out again for each piece of text.
+const styleEach = <Name extends string>(names: Name[], styleOf: (name: Name) => TextStyle) =>
+  Object.fromEntries(names.map((name) => [name, styleOf(name)])) as Record<Name, TextStyle>;
+
+const weights = StyleSheet.create(
+  styleEach(Object.keys(fontWeights) as FontWeight[], (name) => ({ fontWeight: fontWeights[name] }))
+);
+
+const useInks = themedStyles((theme) =>
+  styleEach(INKS, (ink) => ({ color: inkColor(theme, ink) }))
+);
+
 const useStyles = themedStyles((theme) => ({
-  ...(Object.fromEntries(
-    (Object.keys(textVariants) as TextVariant[]).map((variant) => [
-      variant,
-      { ...textStyle(theme, variant), flexShrink: 1 },
-    ])
-  ) as Record<TextVariant, ReturnType<typeof textStyle>>),
+  ...styleEach(Object.keys(textVariants) as TextVariant[], (variant) => ({
+    ...textStyle(theme, variant),
+    flexShrink: 1,
+  })),
   centred: { textAlign: 'center' },
   fill: { flex: 1 },
 }));

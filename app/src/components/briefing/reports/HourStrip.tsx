@@ -7,6 +7,7 @@ import {
   type TimeSpan,
 } from '@preflight/core/time';
 import { categoryText, SUN_EVENT_NAMES, type OutlookHour } from '@preflight/core/verdict';
+import type { TFunction } from 'i18next';
 import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -48,13 +49,13 @@ interface Props {
   onChoose?: ChooseTime;
 }
 
-const Hour = ({
-  hour,
-  window,
-  timeZone,
-  onChoose,
-}: Omit<Props, 'hours'> & { hour: OutlookHour }) => {
-  const { t } = useTranslation(['briefing', 'timeline']);
+interface HourProps extends Omit<Props, 'hours'> {
+  hour: OutlookHour;
+  /** The strip's own: `useTranslation` is slow to mount in each of 24 hours. */
+  t: TFunction<['briefing', 'timeline']>;
+}
+
+const Hour = ({ hour, window, timeZone, onChoose, t }: HourProps) => {
   const styles = useStyles();
   const { from, category, obstacle, night, sun } = hour;
   const mark = markOf(hour);
@@ -130,7 +131,7 @@ export const HourStrip = ({ hours, ...shared }: Props) => {
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled">
         {hours.map((hour) => (
-          <Hour key={hour.from} hour={hour} {...shared} />
+          <Hour key={hour.from} hour={hour} t={t} {...shared} />
         ))}
       </ScrollView>
       <Row wrap aria-hidden style={styles.key}>

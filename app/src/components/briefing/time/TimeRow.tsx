@@ -2,7 +2,7 @@ import { daylightText } from '@preflight/core/verdict';
 import { isNight } from '@preflight/core/sun';
 import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { themedStyles } from '@assets/theme';
 import { space, TOUCH_TARGET } from '@assets/tokens';
@@ -16,7 +16,7 @@ import { TimeSheet } from './TimeSheet';
 import type { ChooseTime } from './useChosenTime';
 
 /** The light at the time judged, and the way to another time. */
-export const TimeRow = ({ view, onChoose }: { view: BriefingView; onChoose?: ChooseTime }) => {
+export const TimeRow = memo(({ view, onChoose }: { view: BriefingView; onChoose?: ChooseTime }) => {
   const { t } = useTranslation('timeline');
   const styles = useStyles();
   const [choosing, setChoosing] = useState(false);
@@ -45,7 +45,7 @@ export const TimeRow = ({ view, onChoose }: { view: BriefingView; onChoose?: Cho
       )}
     </Row>
   );
-};
+});
 
 const useStyles = themedStyles(({ colors, scale }) => ({
   row: { minHeight: TOUCH_TARGET, borderBottomWidth: 1, borderBottomColor: colors.divider },

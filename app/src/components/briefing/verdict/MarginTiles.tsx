@@ -1,5 +1,6 @@
 import { spoken } from '@preflight/core/reports';
 import { LIMITS, STANDING_NAMES, type Margin } from '@preflight/core/verdict';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { themedStyles, useTheme } from '@assets/theme';
 import { radius, space } from '@assets/tokens';
@@ -61,16 +62,18 @@ const Tile = ({ margin, onOpen }: { margin: Margin; onOpen: OpenEvidence }) => {
 };
 
 /** Each minimum as a gauge: the sky on one line, the wind on the next. */
-export const MarginTiles = ({ margins, onOpen }: { margins: Margin[]; onOpen: OpenEvidence }) => (
-  <Column gap="s">
-    {[margins.slice(0, 2), margins.slice(2)].map((line, index) => (
-      <Row key={index} wrap top>
-        {line.map((margin) => (
-          <Tile key={margin.name} margin={margin} onOpen={onOpen} />
-        ))}
-      </Row>
-    ))}
-  </Column>
+export const MarginTiles = memo(
+  ({ margins, onOpen }: { margins: Margin[]; onOpen: OpenEvidence }) => (
+    <Column gap="s">
+      {[margins.slice(0, 2), margins.slice(2)].map((line, index) => (
+        <Row key={index} wrap top>
+          {line.map((margin) => (
+            <Tile key={margin.name} margin={margin} onOpen={onOpen} />
+          ))}
+        </Row>
+      ))}
+    </Column>
+  )
 );
 
 const useStyles = themedStyles(({ colors, scale, highContrast }) => ({

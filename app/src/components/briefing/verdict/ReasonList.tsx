@@ -1,5 +1,6 @@
 import type { BriefingResult } from '@preflight/core/briefing';
 import { VERDICT_NAMES, type Reason } from '@preflight/core/verdict';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from '@assets/theme';
 import { Glyph } from '@components/common/Glyph';
@@ -14,36 +15,38 @@ import { LEVEL_LOOKS } from './looks';
 const SHOWN_AT_FIRST = 4;
 
 /** Rows for a flush panel. Each opens its report with the group highlighted. */
-export const ReasonList = ({ reasons, result }: { reasons: Reason[]; result: BriefingResult }) => {
-  const { t } = useTranslation('briefing');
-  const { open, sheet } = useEvidence(result.wording, result.request.now, result);
-  const roomForIcon = useTheme().scale < LARGE_TEXT;
-  const rows = reasons.map(({ level, text, origin, evidence }, index) => {
-    const { icon, tone } = LEVEL_LOOKS[level];
-    return (
-      <Entry
-        key={index}
-        testID="reason"
-        leading={roomForIcon && <Glyph icon={icon} ink={tone} size={22} />}
-        onPress={evidence && (() => open(evidence, text))}>
-        <Sentence>{text}</Sentence>
-        <Txt variant="small" ink="secondary">
-          <Txt variant="small" weight="bold" ink={tone}>
-            {level === 'NOTE' ? t('reasons.note') : VERDICT_NAMES[level]}
+export const ReasonList = memo(
+  ({ reasons, result }: { reasons: Reason[]; result: BriefingResult }) => {
+    const { t } = useTranslation('briefing');
+    const { open, sheet } = useEvidence(result.wording, result.request.now, result);
+    const roomForIcon = useTheme().scale < LARGE_TEXT;
+    const rows = reasons.map(({ level, text, origin, evidence }, index) => {
+      const { icon, tone } = LEVEL_LOOKS[level];
+      return (
+        <Entry
+          key={index}
+          testID="reason"
+          leading={roomForIcon && <Glyph icon={icon} ink={tone} size={22} />}
+          onPress={evidence && (() => open(evidence, text))}>
+          <Sentence>{text}</Sentence>
+          <Txt variant="small" ink="secondary">
+            <Txt variant="small" weight="bold" ink={tone}>
+              {level === 'NOTE' ? t('reasons.note') : VERDICT_NAMES[level]}
+            </Txt>
+            {!!origin && <Sentence variant="small" ink="secondary">{` · ${origin}`}</Sentence>}
           </Txt>
-          {!!origin && <Sentence variant="small" ink="secondary">{` · ${origin}`}</Sentence>}
-        </Txt>
-      </Entry>
+        </Entry>
+      );
+    });
+    const folded = rows.length > SHOWN_AT_FIRST + 1 ? rows.splice(SHOWN_AT_FIRST) : [];
+    return (
+      <>
+        {rows}
+        {folded.length > 0 && (
+          <Unfold label={t('showMore', { count: folded.length })}>{folded}</Unfold>
+        )}
+        {sheet}
+      </>
     );
-  });
-  const folded = rows.length > SHOWN_AT_FIRST + 1 ? rows.splice(SHOWN_AT_FIRST) : [];
-  return (
-    <>
-      {rows}
-      {folded.length > 0 && (
-        <Unfold label={t('showMore', { count: folded.length })}>{folded}</Unfold>
-      )}
-      {sheet}
-    </>
-  );
-};
+  }
+);
