@@ -1,6 +1,6 @@
 import type { AirportResult } from '@preflight/core/briefing';
 import { formatAge, formatDuration, type Instant } from '@preflight/core/time';
-import { outlookOf, plannedTime } from '@preflight/core/verdict';
+import { outlookOf, plannedTime, type Outlook } from '@preflight/core/verdict';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEvidence } from './useEvidence';
@@ -13,22 +13,25 @@ export function useBriefingView(result: AirportResult, saved: boolean) {
   const { now } = result.request;
   const at = result.verdict.window.from;
   const { open: openEvidence, sheet } = useEvidence(result.wording, now, result);
-  const view = useMemo(
-    () => ({
+  const view = useMemo(() => {
+    let outlook: Outlook | undefined;
+    return {
       ...result,
       now,
       /** The time judged: now, or the one that the pilot chose. */
       at,
       planned: plannedTime(result.request, result.wording),
-      outlook: outlookOf(result.briefing, result.request),
+      /** Worked out on first use, since only a NO-GO's card has to wait for it. */
+      get outlook() {
+        return (outlook ??= outlookOf(result.briefing, result.request));
+      },
       openEvidence,
       /** "Ago" would pass a saved briefing's reports off as current. */
       ageOf: (time: Instant) =>
         saved
           ? t('beforeSaving', { duration: formatDuration(Math.max(0, now - time)) })
           : formatAge(time, now),
-    }),
-    [result, now, at, openEvidence, saved, t]
-  );
+    };
+  }, [result, now, at, openEvidence, saved, t]);
   return { view, sheet };
 }
