@@ -19,6 +19,7 @@ import { ChosenTimeBar } from './time/ChosenTimeBar';
 import type { ChooseTime } from './time/useChosenTime';
 import { TrendPanel } from './trend/TrendPanel';
 import { useBriefingView } from './useBriefingView';
+import { useJumpPastHeader } from './useJumpPastHeader';
 import { useStagedDrawing } from './useStagedDrawing';
 import { VerdictSection, type VerdictControls } from './verdict/VerdictSection';
 
@@ -32,7 +33,7 @@ export const BriefingBody = ({
   // The verdict answers a tap at once, and the panels under it follow.
   const view = useDeferredValue(latest);
   const list = useRef<FlatList<DigestRow>>(null);
-  const headerHeight = useRef(0);
+  const { jump, follow, stopFollowing, onHeaderLayout } = useJumpPastHeader(list);
   const { rows, closures, toggle, setFilter, showClosures } = useDigestRows(view);
   const { colors } = useTheme();
   const wide = useWide();
@@ -50,14 +51,15 @@ export const BriefingBody = ({
   const chooseAndShow: ChooseTime = useCallback(
     (at) => {
       onChooseTime?.(at);
+      stopFollowing();
       list.current?.scrollToOffset({ offset: 0, animated: false });
     },
-    [onChooseTime]
+    [onChooseTime, stopFollowing]
   );
 
   const jumpToClosures = () => {
     showClosures();
-    list.current?.scrollToOffset({ offset: headerHeight.current + space.m, animated: false });
+    jump();
   };
 
   const renderRow = useCallback(
@@ -116,12 +118,10 @@ export const BriefingBody = ({
         renderItem={renderRow}
         initialNumToRender={20}
         windowSize={7}
+        onContentSizeChange={follow}
+        onScrollBeginDrag={stopFollowing}
         keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={
-          <View onLayout={({ nativeEvent }) => (headerHeight.current = nativeEvent.layout.height)}>
-            {header}
-          </View>
-        }
+        ListHeaderComponent={<View onLayout={onHeaderLayout}>{header}</View>}
         ListHeaderComponentStyle={styles.header}
         ListFooterComponent={
           whole ? (
