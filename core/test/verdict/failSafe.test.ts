@@ -112,6 +112,8 @@ const WORDINGS = {
     'RWY 09/27 DAMAGED BY EARTHQUAKE, UNUSABLE',
     'VEHICLES PARKED ON RWY 09/27, LANDING IMPOSSIBLE',
     'AD DEACTIVATED',
+    'ACFT WITH MTOW UNDER 2T MAY NOT USE THE AD',
+    'APRON FULL. NO FURTHER ARRIVALS ACCEPTED',
     'CLOSURE OF RWY 09/27 EASTERN END',
     'AD OPR HR DLY 0600-2300 PPR',
   ],
@@ -243,6 +245,7 @@ describe('the times of closures', () => {
     ['FROM 01/03 TIL 31/03 DLY 0600-2200 NOTES: 11/03 0600-0900 10/03 CLSD', 'CAUTION'],
     ['DLY 0600-2200, WED CLSD', 'CAUTION'],
     ['DLY 0600-2200, THU CLSD', 'GO'],
+    ['DLY 0600-2200. TRAFFIC BTN 2200-2300 PPR', 'GO'],
     ['DLY 0600-2200. 10 MAR CLSD', 'CAUTION'],
     ['DLY 0600-2200. OUTSIDE THESE HR PPR', 'GO'],
   ])('opening hours %s are %s', (hours, goNoGo) =>
@@ -263,6 +266,11 @@ describe('the times of closures', () => {
     const runways = Array(count).fill({ ident: '', ends: [], surface: 'Asphalt' });
     expect(levelOf(notam(message), { airport: { ...STRIP, runways } })).toBe(level);
   });
+
+  test('opening hours are put in plain words', () =>
+    expect(plainText(decodeNotam('AD OPR HR AS FLW: DLY 0800-1600 LOCAL', NOW))).toMatch(
+      /^Airport operating hours as follows/
+    ));
 
   test('opening hours that end in the window say when', () =>
     expect(textsOf({ notams: [coded('QFAAH', 'AD OPR HR 0800-1600')] })[0]).toBe(

@@ -162,6 +162,7 @@ TEMP CRANE,TEMPO CRANE=temporary crane; TEMPO OBST=temporary obstacle; TEMPO RES
 TEMPO DANGER AREA=temporary danger area; TEMPO SEGREGATED AREA=temporary segregated area
 PRIOR COORD=prior coordination; COORD WITH=coordinate with; WILL OPR=will operate; NOT OPR=not operating
 OPR HR,OPR HRS,HR OF OPS,HR OF OPR=operating hours; ACFT OPR=aircraft operating; TO OPR=to operate
+AD OPR HR,AD OPR HRS=airport operating hours; AS FLW=as follows
 HR OF SER=hours of service; AD OPR=airport operator; SAT PHONE=satellite phone; ON REQ=on request
 FD OR AP=flight director or autopilot; OPR UNDER=operating under; OPR WI=operating within; OPR IN=operating in
 REF AIC,SEE AIC=see aeronautical information circular; UAS DRONE=drone; ROZ=restricted operations zone

@@ -121,6 +121,9 @@ function termsFor(verb: Exclude<Verb, 'closed'>, before: string, after: string):
         : undefined;
     }
     case 'none': {
+      // "ACFT UNDER 2T MAY NOT LAND" names whom it bars first.
+      if (/^(?:USE|LAND|OPERATE)$/.test(right) && ABOUT_FLYING.test(left))
+        return { to: left, except };
       const head = right.split(' ', 3).join(' ');
       const namesWho = ABOUT_FLYING.test(head) || mentionsOthers(head);
       const isBan = right === '' ? /USE|ACCEPT/.test(stated) : namesWho && !NO_TROUBLE.test(head);

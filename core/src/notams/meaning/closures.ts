@@ -156,6 +156,8 @@ function impliedByNotice(opening: string, qCode: string): Subject[] {
 }
 
 const GOES_ON_TO_FIELD = /[.,] (?:RWY [\d/LRC]+|AD|AERODROME) (?:NOT|UN|PPR|RESERVED|ONLY)/;
+/** What a full apron or a blocked taxiway may lead to. */
+const STOPS_ARRIVALS = /\b(?:ARRIVALS|LANDINGS|FLYING|VISITING)\b/;
 /** It only points to a supplement to the AIP. */
 const ANNOUNCEMENT = /^TRIGGER|^.{0,120} AIP SUP .{0,12}SUBJECT/;
 const MAX_SENTENCES = 200;
@@ -169,7 +171,7 @@ function readSentences(body: string, context: Context): Closure[] {
   const opening = sentences[0]?.slice(0, MAX_CLAUSE_LENGTH) ?? '';
   const closures: Closure[] = [];
   const mayImply = topic === 'field' || /^Q[CFLS]/.test(qCode);
-  const implied = mayImply ? () => impliedByNotice(opening, qCode) : undefined;
+  const implied = () => impliedByNotice(opening, qCode);
   let opensAside: boolean | undefined;
   for (const [at, sentence] of sentences.entries()) {
     const isReworded =
@@ -182,7 +184,8 @@ function readSentences(body: string, context: Context): Closure[] {
       if (at > 0 && topic === 'field') opensAside ??= isRoutine(opening) || mentionsOthers(opening);
       const isAside = topic !== 'field' || (at > 0 && (closures.length > 0 || opensAside === true));
       const isException = closures.some(isOfTheField) && EXCEPTION_WORDS.test(sentence);
-      found.push(...readBans(sentence, { isAside, implied: isException ? undefined : implied }));
+      const isOfFlights = !isException && (mayImply || (at > 0 && STOPS_ARRIVALS.test(sentence)));
+      found.push(...readBans(sentence, { isAside, implied: isOfFlights ? implied : undefined }));
     }
     if (found.length === 0) continue;
     const later = sentences.slice(at + 1, at + MAX_SENTENCES);

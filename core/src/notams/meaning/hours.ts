@@ -98,15 +98,20 @@ function readPeriods(text: string, validity: TimeSpan): Schedule | undefined {
   return { text: '', rules: [...weekly, ...single] };
 }
 
-const OF_OTHER_HOURS = /\b(?:OUTSIDE|OUT OF|OTHER\w*|BEYOND|AFTER|BEFORE|EXTEN\w+|EXTD|TH[EO]SE)\b/;
+const OF_OTHER_HOURS =
+  /\b(?:OUTSIDE|OUT OF|OTHER\w*|BEYOND|AFTER|BEFORE|EXTEN\w+|EXTD|TH[EO]SE|TRAFFIC BTN)\b/;
 
 /** What a notice of opening hours goes on to say, but for its terms at other hours. */
 export function afterHours(body: string): string {
   const table = matchesIn(body, TIMETABLE)
     .filter(([run]) => WINDOW.test(run))
     .pop();
-  const sentences = body.slice(table ? table.index + table[0].length : body.length).split('. ');
-  const other = sentences.findIndex((one) => OF_OTHER_HOURS.test(one));
+  if (!table) return '';
+  const lead = body.slice(0, table.index).split('. ').pop()!;
+  const sentences = body.slice(table.index + table[0].length).split('. ');
+  const other = OF_OTHER_HOURS.test(lead)
+    ? 0
+    : sentences.findIndex((one) => OF_OTHER_HOURS.test(one));
   return sentences
     .filter((one, at) => other < 0 || at < other || /^(?:RWY|RUNWAY)/.test(one))
     .join('. ');

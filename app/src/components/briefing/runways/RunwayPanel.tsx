@@ -145,6 +145,6 @@ const useStyles = themedStyles(({ colors, scale }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 90 * scale },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 120 * scale },
   figures: { flexShrink: 1, flexBasis: 164 * scale },
 }));

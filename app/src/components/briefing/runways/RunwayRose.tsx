@@ -73,7 +73,13 @@ export const RunwayRose = ({ runways, wind }: { runways: RunwayWind[]; wind?: Wi
         )}
         {strips.map(({ state, heading, aside, reach }, index) => {
           const open = !state.closed;
-          const fill = !open ? tones.red.tint : state.best ? tones.green.fill : colors.border;
+          const hasNotice = state.limitedBy.length > 0;
+          const usable = hasNotice
+            ? tones.amber.fill
+            : state.best
+              ? tones.green.fill
+              : colors.border;
+          const fill = open ? usable : tones.red.tint;
           return (
             <G key={index} transform={`rotate(${heading}) translate(${aside} 0)`}>
               <Rect
