@@ -1,12 +1,7 @@
 import type { Authority } from '../authorities';
 import { isFact, labelled, QUESTIONS, withImplied, type LabelledFact } from './facts';
-import {
-  groupByStage,
-  type Endorsement,
-  type EndorsementLibrary,
-  type Rule,
-  type Stage,
-} from './library';
+import { groupByStage } from './library';
+import type { Endorsement, EndorsementLibrary, Rule, Stage } from './library';
 import { PLAIN_REQUESTS } from './phrases';
 import { readAircraft } from './readAircraft';
 import { readPilot } from './readPilot';
@@ -16,6 +11,7 @@ import { openScenario } from './scenario';
 import { searchLibrary } from './search';
 
 const SCENARIO_LENGTH = { least: 10, most: 1000 };
+const ALSO_NAMED = 'Is this part of what you are signing for?';
 export const NO_MATCH = 'No endorsements matched; browse the library';
 
 type Need = 'sign' | 'hold' | 'onlyIf';
@@ -45,7 +41,7 @@ export interface Advice {
   facts: LabelledFact[];
   /** Their labels. */
   understood: string[];
-  /** Each answer is a fact to add. Until then, what depends on it is marked "Only if". */
+  /** Each answer is a fact to add. Until then, nothing that depends on it is to be signed. */
   questions: { text: string; answers: LabelledFact[] }[];
   /** What the scenario ruled out, as in "no night". */
   ruledOut: string[];
@@ -113,6 +109,21 @@ function correct(read: Iterable<string>, corrections: Corrections): Set<string> 
   return facts;
 }
 
+function readScenario(text: string, isLenient = false) {
+  const scenario = openScenario(text, isLenient);
+  const { learn, needs, wants, wantsBesides } = scenario;
+  for (const topic of PLAIN_REQUESTS)
+    if (isFact(topic)) learn(topic, needs(topic) && (wants(topic) || !wantsBesides()));
+  for (const read of [readPilot, readFailures, readSolo, readTests, readReviews, readAircraft])
+    read(scenario);
+  return scenario;
+}
+
+function applying(rules: Rule[], facts: Set<string>): Rule[] {
+  const isKnown = (fact: string) => facts.has(fact);
+  return rules.filter(({ when, unless }) => when.every(isKnown) && !unless?.some(isKnown));
+}
+
 /** Throws for a text that has a `scenarioProblem`. */
 export function advise(
   library: EndorsementLibrary,
@@ -123,17 +134,12 @@ export function advise(
   const problem = scenarioProblem(text);
   if (problem) throw new RangeError(problem);
 
-  const scenario = openScenario(text);
-  for (const topic of PLAIN_REQUESTS)
-    if (isFact(topic)) scenario.learn(topic, scenario.needs(topic));
-  for (const read of [readPilot, readFailures, readSolo, readTests, readReviews, readAircraft])
-    read(scenario);
+  const scenario = readScenario(text);
   const stated = correct(scenario.facts, corrections);
   const facts = withImplied(stated);
   const isKnown = (fact: string) => facts.has(fact);
-  const rules = rulesOf(library, authority).filter(
-    ({ when, unless }) => when.every(isKnown) && !unless?.some(isKnown)
-  );
+  const allRules = rulesOf(library, authority);
+  const rules = applying(allRules, facts);
 
   const cited = citedIn(text, library, authority).filter(({ code }) => corrections[code] !== false);
   const needs = needsOf([...rules, { sign: cited.map(({ code }) => code) }]);
@@ -145,18 +151,22 @@ export function advise(
   const denied = scenario.mentions.flatMap(({ stance, topic }) =>
     stance === 'denied' && !isKnown(topic) ? topic : []
   );
-  const citations = [...new Set(cited)].map(({ code, regulation }) => ({
-    id: code,
-    label: regulation,
-  }));
+  const citations = [...new Set(cited)].map((one) => ({ id: one.code, label: one.regulation }));
   const shown = [...labelled(stated), ...citations];
-  const canDecide = (id: string) =>
-    rulesOf(library, authority).some(({ when }) => when.some((fact) => fact === id));
+  const canDecide = (id: string) => allRules.some(({ when }) => when.some((fact) => fact === id));
   const open = QUESTIONS.filter(([fact, , [first = '']]) => isKnown(fact) && canDecide(first));
+  const signsMore = (id: string) =>
+    applying(allRules, withImplied([...stated, id])).some(({ sign }) =>
+      sign?.some((code) => needs.get(code)?.need !== 'sign')
+    );
+  const named = scenario.asides[0] ? [...readScenario(text, true).facts] : [];
+  const doubted = named.filter((id) => !(id in corrections) && signsMore(id));
+  const questions = open.map(([, asks, ids]) => ({ text: asks, answers: labelled(ids) }));
+  if (doubted[0]) questions.push({ text: ALSO_NAMED, answers: labelled(doubted) });
   return {
     facts: shown,
     understood: shown.map(({ label }) => label),
-    questions: open.map(([, question, ids]) => ({ text: question, answers: labelled(ids) })),
+    questions,
     ruledOut: labelled(new Set(denied)).map(({ label }) => label),
     groups: groupByStage(
       [...required, ...items.filter(({ need }) => need === 'onlyIf')],

@@ -27,6 +27,7 @@ const SHOWN = {
   failedPreSolo: 'Failed pre-solo test',
   firstSolo: 'First solo',
   soloRenewal: 'Solo period running out',
+  soloUnknown: 'First solo or not, not given',
   newModel: 'New make and model',
   newCategory: 'Category or class not held',
   night: 'Night',
@@ -147,6 +148,7 @@ const testsOf = (kind: string) =>
 
 /** Where two readings remain: the fact that leaves them open, the question, and its answers. */
 export const QUESTIONS: [open: Fact, text: string, answers: string[]][] = [
+  ['soloUnknown', 'Which solo endorsement is it?', ['firstSolo', 'soloRenewal']],
   ['distanceUnknown', 'How far away is the other airport?', ['nearbyAirport', 'crossCountry']],
   [
     'landingUnknown',

@@ -1,25 +1,25 @@
 const STEP = '(?:xc|night|at night|to|into|through|over to|in (?:the )?class)\\b';
 const A_RATING = '(?:cfi|cfii|(?:flight )?instructor)';
 const FELL_SHORT =
-  '(?:not|hasnt) (?:pass|make it|get through|go well|meet|(?:up )?to standards?|satisfactory|good enough)|went (?:badly|poorly)|below standards?|not sign(?:ing)?(?= (?:\\w+ ){0,2}(?:off|flight review|ipc))';
+  '(?:not|hasnt) (?:pass|make it|get through|go well|meet|(?:up )?to standards?|satisfactory|good enough)|below standards?|not sign(?:ing)?(?= (?:\\w+ ){0,2}(?:off|flight review|ipc))';
 /** The pass mark is 70. */
 const FAILING_SCORE =
-  '(?<=(?:scored|got|made)(?: an?)? )[3-6]\\d(?! (?:nm|km|hours?|hrs?|day|hp|landings|questions?|wrong|min\\w*|tt)\\b)|[3-6]\\d(?= (?:%|percent)(?! (?:power|done|complete|of)))';
+  '(?<=(?:scored|got|made)(?: an?)? )[3-6]\\d(?! (?:nm|km|hours|day|hp|landings|questions?|wrong|min\\w*|tt)\\b)|[3-6]\\d(?= (?:%|percent)(?! (?:power|done|complete|of)))';
 
 /**
  * What each topic sounds like after `plainWords`. Where two overlap the earlier one wins, so
  * "night vision" is never night and "pre-solo written" is never the knowledge test.
  */
 const PHRASES = {
-  unrelated: `(?:im|i am|as|another|other|his|her|their|my|with|by|from|different|previous|chief)(?: an?| the)? ${A_RATING}(?! (?:student|applicant|candidate|checkride|written|initial|rating|ride))|${A_RATING} here|private (?:strip|airport|field|owner)|commercial airport|last night|night (?:shifts?|school)|bust\\w* (?:\\w+ )?(?:class [bcd]|tfr|airspace)|vis(?:ibility)? (?:\\w+ ){0,3}nm|\\d+ nm (?:of )?vis\\w*|(?:engine|gear|radio|electrical|vacuum|system|gyro) fail\\w*|(?<=nm (?:\\w+ )?(?:from|of) (?:\\w+ ){0,2})class [bcd]`,
+  unrelated: `(?:im|i am|as|another|other|his|my|with|by|from|different|previous|chief)(?: an?| the)? ${A_RATING}(?! (?:student|applicant|candidate|checkride|written|initial|rating|ride))|(?:private|commercial) (?:strip|airport|field|owner)|last night|night shifts?|vis(?:ibility)? (?:\\w+ ){0,3}nm|\\d+ nm (?:of )?vis\\w*|(?<=nm (?:\\w+ )?(?:from|of) (?:\\w+ ){0,2})class [bcd]`,
   paperwork:
-    'medical|basic ?med|insurance|annual|membership|badge|(?:stage|progress) check|(?:mock|practice|driving|drug|colou?r vision) (?:checkride|oral|written|test|exam)s?',
+    'medical|basic ?med|insurance|annual|membership|(?:stage|progress) check|(?:mock|practice|driving|drug) (?:checkride|oral|written|test|exam)s?',
   preSoloTest: 'pre solo (?:aeronautical )?(?:written|test|quiz|exam)',
   firstSolo: `pre solo|(?:first|initial)(?: ever| time| supervised)? solo(?! (?:flight |trip )?${STEP})|solo for the first time`,
   nightVision: 'night vision(?: goggles?)?|nvgs?|goggles',
   enhancedVision: 'efvs|enhanced (?:flight )?vision',
   simplifiedControls: 'simplified(?: flight)? controls?',
-  flightReview: 'flight review|(?:24 month|(?:2|two) year) (?:review|check)',
+  flightReview: 'flight review|(?:24 month|(?:2|two) year) (?:review|check)|(?<=his )2 year$',
   instrumentCheck: 'ipc|instrument proficiency',
   instrumentCurrency:
     'instrument (?:currency|current)|out of instrument|(?:hasnt|not|no)(?: \\w+){0,2} (?:approaches|(?:approach|instruments?)(?= (?:in|since|for) ))|current (?:on|for) instruments?',
@@ -43,49 +43,43 @@ const PHRASES = {
   sport: 'sport',
   student: 'student|pre solo|kid',
   certificated:
-    'certificated|licen[sc]ed(?= (?:\\w+ )?pilot| in| [,;]|$)|rated|already a pilot|(?:airplane|power|military|corporate|charter) pilot|airline (?:pilot|guy|captain|fo)|first officer',
+    'certificated|licen[sc]ed(?= (?:\\w+ )?pilot| in| [,;]|$)|rated|(?:airplane|power|military|corporate) pilot|airline (?:pilot|guy|captain)',
   knowledge: 'written',
   practical: 'checkride|(?<!(?:a|first|intro|dual) )ride|dpe|examiner|oral',
   homeStudy:
-    '(?:home|self) ?(?:stud(?:y|ied|ent)|taught)|stud(?:ied|ying|y) (?:at home|solo|online)|online (?:ground|course)|king (?:schools?|course|videos?)|(?:course|videos?|school) (?:at home|online)|sportys|gleim|sheppard',
+    '(?:home|self) ?(?:stud(?:y|ied|ent)|taught)|stud(?:ied|ying|y) (?:at home|solo|online)|online (?:ground|course)|king schools?|(?:course|videos?|school) (?:at home|online)|sportys|gleim',
   perfectScore:
-    '100 ?(?:%|percent)|(?:scored|got|made)(?: a)? 100|100 on|perfect(?: score)?|aced|no (?:missed|wrong)|missed (?:none|nothing|no)|not miss',
-  missedQuestions:
-    'missed (?:\\w+ ){0,3}(?:questions?|items?|codes?|subjects?|areas?)|deficien(?:t|cy|cies)',
-  discontinued:
-    'discontinu\\w+|lod|weathered out|(?:stopped|called off|cut short|ended)(?= (?:the|his|her|it|for|due|because|early|half\\w*)\\b)',
-  failed: `fail(?:ed|s|ure)?|bust(?:ed)?|flunked|bombed|washed out|unsat(?:isfactory)?|disapprov\\w+|pink slip(?:ped)?|${FELL_SHORT}|${FAILING_SCORE}`,
-  retest:
-    're ?(?:test(?:ing)?|tak(?:e|ing)|check|sit)|(?:second|third|another) (?:attempt|try|shot)',
+    '100 ?(?:%|percent)|(?:scored|got|made)(?: a)? 100|100 on|perfect(?: score)?|aced|missed (?:none|nothing|no)|not miss',
+  missedQuestions: 'missed (?:\\w+ ){0,3}(?:question|item|code|subject|area)s?|deficien\\w+',
+  discontinued: 'discontinu\\w+|lod|weathered out|(?:stopped|cut short)(?= (?:the|for|due)\\b)',
+  failed: `fail(?:ed|s)?|bust(?:ed)?|flunked|bombed|unsat(?:isfactory)?|disapprov\\w+|pink slip(?:ped)?|${FELL_SHORT}|${FAILING_SCORE}`,
+  retest: 're ?(?:test(?:ing)?|tak(?:e|ing)|check|sit)|(?:second|third|another) (?:attempt|try)',
   layoff:
-    'rusty|180 day|last flew|(?:(?:hasnt|not) (?:flown|been pic)|no (?:pic|flying)(?: time)?)(?= (?:in|for|since) )|year (?:off|away)|(?:out of|away from) (?:flying|aviation|the cockpit)',
+    'rusty|180 day|last flew|(?:(?:hasnt|not) (?:flown|been pic)|no (?:pic|flying)(?: time)?)(?= (?:in|for|since) )|year (?:off|away)|(?:out of|away from) flying',
   lapsed:
     'expir\\w+|lapsed?|r[au]n\\w* out|renew(?:s|al|ing)?|(?<!(?:was|been|just|i|we) )renewed|(?:is|are|almost|about) up(?! to| for)|out of (?:date|currency)|overdue|(?:no longer|not) (?:valid|good|current)|exten(?:d|sion)|re ?(?:endorse|sign|up)\\w*',
-  soloPeriod: '(?<!(?:in|last|past|within) )90 day(?! ago| since)|(?<=(?:another|his|her) )90',
+  soloPeriod: '(?<!(?:in|last|past|within) )90 day(?! ago| since)|(?<=(?:another|his) )90',
   distance: '\\d+(?:\\.\\d+)? (?:nm|km)',
   checkout: 'checkout',
   foreignStudent: '(?:non|not an?)(?: us)? citizen|foreign|visa|green card|alien',
   citizenship: 'citizen(?:ship)?|tsa|passport|birth certificate',
   soloed: 'soloed',
   solo: 'solo',
-  crossCountry: 'xc|(?:flight|his|her|their|the) planning|nav ?log',
+  crossCountry: 'xc|(?:flight|his|the) planning|nav ?log',
   night: 'night',
   classB: 'class b',
   uncontrolled: '(?:non|un) ?(?:towered|controlled)',
-  towered:
-    'class [cd]|class (?:charlie|delta)|charlie|delta|tower(?:ed)?|controlled (?:airspace|airport|field)|atc',
+  towered: 'class [cd]|charlie|delta|tower(?:ed)?|controlled (?:airspace|airport|field)',
   repeated:
-    'repeat(?:ed|edly|ing|s)?|recurring|regular(?:ly)?|back and forth|same(?=(?: xc| solo| \\d+ nm)* (?:route|trip))|as often as|whenever|(?:each|every) time|commut\\w+|(?:every|each|(?:times|twice) an?) (?:week(?:end)?|day)|weekly|(?:multiple|several|many|few) (?:times|trips|flights)',
+    'repeat(?:ed|edly|ing|s)?|regular(?:ly)?|back and forth|same(?=(?: xc| solo| \\d+ nm)* (?:route|trip))|as often as|(?:each|every) time|(?:every|each|(?:times|twice) an?) (?:week(?:end)?|day)|weekly|(?:multiple|several) (?:times|trips|flights)',
   otherAirport:
-    '(?:another|other|nearby|neighbou?ring|different|satellite|second|outlying)(?: \\w+)? (?:airport|field|strip)|(?:airport|field) (?:nearby|next door|close by)',
+    '(?:another|other|nearby|neighbou?ring|different|satellite)(?: \\w+)? (?:airport|field|strip)|(?:airport|field) nearby',
   newModel:
-    '(?:new|different|another|second|other) (?:make|model|type|airplane|aircraft|plane)|(?:switch|chang|mov|transition)\\w*(?= (?:over |up )?(?:from|to|into|planes|aircraft|airplanes))',
+    '(?:new|different|another|second|other) (?:make|model|type|airplane|aircraft|plane)|(?:switch|chang|mov|transition)\\w*(?= (?:over |up )?(?:from|to|into|\\w*planes))',
   addOn:
     'add ?on|add(?:ing|ed|s)?|additional (?:category|class|rating)|(?:new|another|different) (?:category|class)(?! [bcd]\\b)',
-  towing:
-    'tow(?:ing)? (?:pilot|plane|endorsement|gliders?|a glider|ultralights?)|towpilot|glider towing|tug|(?:start|begin|learn\\w*|for) (?:to )?towing',
-  gliderLaunch:
-    'aero ?tows?|winch|(?:ground|self|auto|car) (?:launch\\w*|tows?)|launch (?:method|endorsement)|motor ?glider',
+  towing: 'tow(?:ing)? ?(?:pilot|plane|endorsement|(?:a )?glider)|glider towing|tug',
+  gliderLaunch: 'aero ?tows?|winch|(?:ground|self|auto) (?:launch\\w*|tows?)|motor ?glider',
   glider: 'glider',
   rotorcraft: 'helicopter',
   otherClass:
@@ -104,8 +98,7 @@ const PHRASES = {
   highAltitude: 'pressurized|high alt(?:itude)?',
   tailwheel: 'tailwheel',
   retractableGear: 'retract(?:able|s)?|rg|gear (?:that )?(?:goes|comes|folds) up',
-  controllableProp:
-    '(?:constant speed|controllable|variable|adjustable)(?: pitch)?(?: prop\\w*)?|blue (?:knob|lever)|prop (?:lever|control)',
+  controllableProp: '(?:constant speed|controllable|variable)(?: pitch)?(?: prop\\w*)?',
 };
 
 /** Common types, with the endorsements that every version of them calls for. */
@@ -148,5 +141,5 @@ const compile = (phrases: Record<string, string>, ending: string) =>
 export const PATTERNS = [
   ...compile(PHRASES, '(?![a-z0-9])'),
   // "182 hours" is no Cessna.
-  ...compile(AIRCRAFT, '\\b(?! (?:nm|km|hp|hours?|hrs?|day|knots|tt)\\b)'),
+  ...compile(AIRCRAFT, '\\b(?! (?:nm|km|hp|hours|day|knots|tt)\\b)'),
 ];

@@ -14,12 +14,10 @@ const PRIVILEGES: [Fact & Topic, ifNotHeld: Fact, types: RegExp][] = [
   ['tailwheel', 'maybeTailwheel', /^tailwheel.*Type$/],
   ['highAltitude', 'maybeHighAltitude', /^$/],
 ];
-const NEW_TO_IT =
-  /\b(?:checkout|transition\w*|bought|buying|purchas\w+|new to|first time|(?:step|mov)\w* up|upgrad\w+|wants to (?:fly|rent)|never flown)\b/;
 const FLOWN_SO_FAR =
-  /(?:\bfrom|(?<!(?:before|when|until) \w+ )\bflies|(?<!never |hasnt )\bflown|(?<!first |no |zero |needs? )\b(?:time|hours|hrs|trained) in|\bused to \w+|\bowns|\bsold)(?: (?:an?|the|his|her|their))?(?: (?!to )\w+)? $/;
+  /(?:\bfrom|(?<!(?:before|when|until) \w+ )\bflies|(?<!never |hasnt )\bflown|(?<!first |no |needs? )\b(?:time|hours|trained) in|\bused to \w+|\bowns|\bsold)(?: (?:an?|the|his))?(?: (?!to )\w+)? $/;
 const TEACHING =
-  /\b(?:cadre|teach|teaching|instruct|instructing|(?:cfi|instructor) (?:endorsement|authori\w+))\b/;
+  /\b(?:cadre|(?:teach|instruct)(?:ing)?|(?:cfi|instructor) (?:endorsement|authori\w+))\b/;
 
 /** The aircraft that the scenario is about, as against one that the pilot comes from. */
 const isAhead = ({ before, after, stance }: Mention): boolean =>
@@ -33,9 +31,8 @@ function readPrivileges(scenario: Scenario): void {
     .filter((one) => isAhead(one) && !/\b(?:never|hasnt|nothing)\b[^,;]*$/.test(one.before))
     .map(({ words, before }) => parseInt(words, 10) + Number(/(?:over|than|above) $/.test(before)));
   const isPowerful = powers.some((hp) => hp > HIGH_PERFORMANCE_HP);
-  const isHigh = [...flightText.matchAll(/\bfl ?(\d{3})\b|\b(\d\d) k\b|\b(\d{5})\b/g)].some(
-    ([, level, k, feet]) =>
-      (Number(level) * 100 || Number(k) * 1000 || Number(feet)) > HIGH_ALTITUDE_FT
+  const isHigh = [...flightText.matchAll(/\bfl ?(\d{3})\b|\b(\d{5})\b/g)].some(
+    ([, level, feet]) => (Number(level) * 100 || Number(feet)) > HIGH_ALTITUDE_FT
   );
   learn('modestPower', powers.length > 0 && !isPowerful);
   learn('fixedGear', names('fixedGear'));
@@ -46,21 +43,14 @@ function readPrivileges(scenario: Scenario): void {
       knows('retractableGear') && !knows('sport') && !names('glider') && !says(/fixed pitch/),
   };
   const excluded: Partial<Record<Fact, boolean>> = {
-    tailwheel: says(/\bon floats\b/) && !wants('tailwheel'),
+    tailwheel: names('otherClass') && !wants('tailwheel'),
     highPerformance: knows('modestPower') || names('rotorcraft', 'r22', 'r44'),
-    complex:
-      knows('fixedGear') &&
-      !knows('retractableGear') &&
-      !names('complexType', 'complexPowerfulType'),
+    complex: knows('fixedGear') && !knows('retractableGear'),
   };
-  // A pilot who asks for something else in an airplane has usually been signed off for it before.
-  const isOtherRequest = wantsBesides(
-    'firstSolo',
-    'solo',
-    'newModel',
-    ...PRIVILEGES.map(([one]) => one)
-  );
-  const isIncidental = !says(NEW_TO_IT) && (names('addOn') || isOtherRequest);
+  // A pilot who asks for something else in an airplane may have been signed off for it before.
+  const isIncidental =
+    !wants('checkout') &&
+    (names('addOn') || wantsBesides('firstSolo', 'solo', 'newModel', 'failed'));
 
   for (const [privilege, ifNotHeld, types] of PRIVILEGES) {
     if (excluded[privilege] || scenario.denies(privilege)) continue;
@@ -84,24 +74,20 @@ export function readAircraft(scenario: Scenario): void {
   const [, comparison = '', knots] =
     /((?:\w+ ){0,2})(\d+)(?= knots|(?<=\bvh (?:[a-z]+ )*\d+)\b)/.exec(text) ?? [];
   const vh = Number(knots) + Number(/over|above|faster|greater|more/.test(comparison));
-  learn(
-    vh > SPORT_VH_KNOTS ? 'fastAircraft' : 'slowAircraft',
-    vh > 0 && knows('sport') && !says(/wind|gust/)
-  );
+  if (vh > 0 && knows('sport') && !says(/wind|gust/))
+    learn(vh > SPORT_VH_KNOTS ? 'fastAircraft' : 'slowAircraft');
 
   const robinsons = about('r22', 'r44');
   const ahead = robinsons.filter((one) => one.stance !== 'done' && isAhead(one));
   for (const { topic } of ahead[0] ? ahead : robinsons) learn(topic === 'r22' ? 'r22' : 'r44');
   learn('robinson', names('robinson') && !robinsons[0]);
-  learn('rotorcraft', names('rotorcraft') || says(/\bcfi ?h\b/));
+  learn('rotorcraft', names('rotorcraft'));
   learn('glider', names('glider'));
 
   if (!knows('r22', 'r44', 'nightVision', 'enhancedVision', 'simplifiedControls')) return;
   learn('teaching', says(TEACHING) && !names('student'));
   const ground = says(/\b(?:ground|classroom)\b/);
-  const flight = says(
-    /(?<!no |not |not the )\bflight (?:training|part|portion|only)|\band flight\b/
-  );
+  const flight = says(/(?<!no |not )\bflight (?:training|part|portion|only)|\band flight\b/);
   learn(ground ? 'groundPartOnly' : 'flightPartOnly', ground !== flight);
   learn('supplementary', says(/\bsupplement/));
 }

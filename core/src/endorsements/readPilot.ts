@@ -3,7 +3,7 @@ import type { Scenario } from './scenario';
 
 const IN_TRAINING =
   /^(?: pilot)?(?: (?!multi|glider|helicopter|seaplane|instrument|commercial|cfi)\w+)? (?:student|applicant|candidate|checkride|written|ride)\b/;
-const SOUGHT = /\b(?:for|towards?|on|getting)(?: (?:an?|the|his|her|their))? $/;
+const SOUGHT = /\b(?:for|towards?|on|getting)(?: (?:an?|the|his))? $/;
 const A_HOLDER =
   /^(?: \w+)? (?:pilot|holder|rated|guy|gal|friend|customer|client|owner)\b|^(?: asel| airplane)? (?:wants|with|(?!rating|training)\w+ing)\b/;
 const STARTING =

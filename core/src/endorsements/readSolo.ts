@@ -12,7 +12,7 @@ const SOLOED_WHEN =
 const STILL_CURRENT =
   /\b(?:current|valid|(?:still|is) good|good (?:till|until)|(?:was|been|just|i|we) renewed)\b/;
 const TRAINERS =
-  /(?:1[57][02]|162|182|warrior|archer|cherokee|tomahawk|cub|citabria|champ|(?:da|sr|r) ?[24][024])\b(?! (?:nm|km|hp|day|hours?|hrs?)\b)/g;
+  /(?:1[57][02]|162|182|warrior|archer|cherokee|tomahawk|cub|citabria|champ|(?:da|sr|r) ?[24][024])\b(?! (?:nm|km|hp|day|hours)\b)/g;
 
 function soloHasRunOut({ lapses, text, says }: Scenario, goesFurther: boolean): boolean {
   const [when = ''] = SOLOED_WHEN.exec(text) ?? [];
@@ -70,6 +70,9 @@ export function readSolo(scenario: Scenario): void {
   const isLocal = !goesFurther && (!knows('towered') || says(/\b(?:first time|ready)\b/));
   const isFirst = neverSoloed || (isLocal && !hasSoloed && !newModel);
   learn('student');
-  learn(renewal ? 'soloRenewal' : isFirst ? 'firstSolo' : 'solo');
+  // Leaving out a doubtful night or trip must not turn a later solo into the first.
+  const isGuess = !neverSoloed && scenario.asides.length > 0 && !says(/\b(?:first|ready)\b/);
+  learn(renewal ? 'soloRenewal' : isFirst && !isGuess ? 'firstSolo' : 'solo');
+  learn('soloUnknown', !renewal && isFirst && isGuess);
   learn('newModel', newModel);
 }

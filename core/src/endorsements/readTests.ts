@@ -16,18 +16,19 @@ const FAILURES: Partial<Record<Topic, Fact>> = {
   instrumentCheck: 'failedReview',
 };
 const PASSED_SINCE =
-  /(?<!not |hasnt )\b(?:passed|aced)\b(?! (?:the |his |her )?(?:oral|written|foi))/;
-const STILL_TO_TAKE =
-  /\b(?:needs?|take|taking|ready for|still|both)\b(?:(?!checkride|ride).)*\bwritten|\bwritten (?:and|\/|first|next|tomorrow)|\b(?:and|\/) written(?! (?:was|is|score))/;
+  /(?<!not |hasnt )\bpassed(?: the| his)?(?: it| re ?\w+| second| on| ?[,;]| ?$)/;
+/** A failure that needs no test named: "he busted", as against "busted a tire". */
+const OF_A_CHECKRIDE = /^(?:re|disapprov|pink)|^(?:fail|bust|flunk)\w*(?: it\b| on |$)/;
 // "Instrument and commercial writtens" are two tests.
 const SHARES_A_TEST = /^ (?:and|\/) \w+ (?:written|checkride)/;
 const A_SCORE = /\b[7-9]\d (?:%|percent|on)|\b(?:scored|got|was)(?: an?)? [7-9]\d\b/;
 
 /** Learns of failures that still stand. Those tests, and ones passed since, are no longer ahead. */
 export function readFailures(scenario: Scenario): void {
-  const { text, facts, about, having, wantsBesides, says, learn } = scenario;
+  const { text, facts, ratings, about, having, wantsBesides, says, learn } = scenario;
   const tests = about(...(Object.keys(FAILURES) as Topic[]), 'paperwork');
   const isRetest = about('retest').length > 0 || says(/\bagain\b/);
+  const goals = new Set(tests.flatMap((test) => saidOf(test, ratings)?.topic ?? []));
   for (const word of having('wanted', 'failed', 'retest')) {
     const test = saidOf(word, tests);
     const { topic } = test ?? tests[0] ?? { topic: 'practical' };
@@ -35,9 +36,8 @@ export function readFailures(scenario: Scenario): void {
     const isBehind =
       PASSED_SINCE.test(text.slice(text.indexOf(word.clause.text))) ||
       (daysIn(word.clause.text) ?? 0) >= YEAR ||
-      (!isRetest && topic !== 'preSoloTest' && wantsBesides(topic, 'failed'));
-    // Only a word like "busted" stands for a checkride by itself.
-    const isVague = !test && /^(?:not|hasnt|went|below|second|third|another|\d)/.test(word.words);
+      (!isRetest && topic !== 'preSoloTest' && (goals.size > 1 || wantsBesides(topic, 'failed')));
+    const isVague = !test && !OF_A_CHECKRIDE.test(word.words + word.rest);
     const failure = FAILURES[topic];
     if (!failure || isBehind || isVague) continue;
     learn(failure);
@@ -64,17 +64,11 @@ function goalOf(test: Mention, { ratings, names, wants, says, knows }: Scenario)
 /** "Private written and checkride", or "finishing her commercial", where no test is named. */
 function testsAhead(scenario: Scenario): Mention[] {
   const { ratings, about, having, names, wants, has, wantsBesides, says } = scenario;
-  // Beside a checkride or a score, a written test is taken to be behind the applicant.
-  const isWrittenBehind =
-    wants('practical') ||
-    has('knowledge') ||
-    names('perfectScore', 'missedQuestions') ||
-    says(A_SCORE);
+  // A written test with a score is behind the applicant.
+  const isScored = has('knowledge') || names('perfectScore', 'missedQuestions') || says(A_SCORE);
   const named = [
     ...having('wanted', 'practical'),
-    ...having('wanted', 'knowledge').filter(
-      ({ clause }) => !isWrittenBehind || STILL_TO_TAKE.test(clause.text)
-    ),
+    ...having('wanted', 'knowledge').filter(({ lead }) => !isScored || /need|tak|ready/.test(lead)),
     ...(wantsBesides('knowledge', 'practical') ? [] : having('lacking', 'knowledge', 'practical')),
   ];
   // Spins and autorotations are on the way to an instructor's test once the written is behind.
@@ -109,13 +103,9 @@ export function readTests(scenario: Scenario): void {
       learn(`${kind}:${rating.topic as Goal}`, rating.clause === test.clause);
     for (const fact of ['homeStudy', 'perfectScore'] as const) learn(fact, names(fact));
   }
+  const asksMore = knows('towered', 'classB', 'night');
   const isPassed = sportRules && says(/\bpassed\b/);
-  if (
-    isPassed &&
-    has('practical') &&
-    !knows('towered', 'classB', 'night') &&
-    !wantsBesides('simplifiedControls')
-  )
+  if (isPassed && has('practical') && !asksMore && !wantsBesides('simplifiedControls'))
     learn(knows('sportInstructor') ? 'passed:sportInstructor' : 'passed:sport');
   learn(
     isPassed ? 'passedProficiencyCheck' : 'proficiencyCheck',

@@ -8,18 +8,16 @@ const KM_PER_NM = 1.852;
 const CODE = '(?!keep|kick|kid|kin|know|knew)k[a-z]{3}';
 const THERE_AND_BACK = new RegExp(`\\b(?:${CODE} (?:to )?${CODE}|round (?:trip|robin))\\b`);
 const NOT_A_PLACE =
-  'an?|the|his|her|their|my|our|class|be|do|get|go|keep|make|build|practi[cs]e|work|finish|stay|see|solo|fly|start|meet|prep\\w*|night|\\d+';
+  'an?|the|his|my|our|class|be|do|get|go|keep|make|build|practi[cs]e|work|finish|solo|fly|start|meet|prep\\w*|night|\\d+';
 const TO_A_PLACE = new RegExp(
   `\\b(?:to ${CODE}|(?:solo|fly|flying|trip|hop) (?:(?:over|up|down|out) )?to (?!(?:${NOT_A_PLACE})\\b)\\w+)\\b`
 );
 const STAYS_HOME = /\b(?:practice area|stay\w* (?:within|in the pattern))\b/;
 const NOT_THE_FIRST =
-  /\b(?:second|third|fourth|another|next|subsequent)(?: (?:solo|long|short))* xc|\bnot(?: his| her| the| their)? first\b|\b(?:covering|filling in)\b/;
+  /\b(?:second|third|fourth|another|next|subsequent)(?: (?:solo|long|short))* xc|\bnot(?: his| the)? first\b|\b(?:covering|another instructors)\b/;
 const PASSING = /\b(?:through|transit\w*|cross(?:es|ing)?|overfl\w+|corridor)\b/;
 const LANDS_THERE =
   /\b(?:airport|field|land\w*|based|tower\w*|primary|pattern|(?:to|at|into|from|out of)(?: (?:an?|the|our))?(?: \w+)? (?:class \w+|charlie|delta)(?! airspace))\b/;
-const LANDS_AFTER =
-  /\b(?:and|then) land\w* (?:there|at (?:the )?(?:primary|class))|class b airport/;
 
 /** "Over 50 nm" is a little more than 50. */
 const nauticalMiles = ({ words, before }: Mention): number =>
@@ -73,7 +71,7 @@ export function readAirspace({ flightText, having, wants, denies, knows, learn }
     /\b(?:no|not|without) land/.test(flightText) ||
     airspace.every(({ clause }) => PASSING.test(clause.text)) ||
     (wants('classB') && /\bclass [cd] (?:airport|field)/.test(flightText));
-  if ((passing ? LANDS_AFTER : LANDS_THERE).test(flightText)) learn('controlledAirport');
-  else if (passing) learn('passingThrough');
+  if (passing && !/land there|class b airport/.test(flightText)) learn('passingThrough');
+  else if (LANDS_THERE.test(flightText)) learn('controlledAirport');
   else learn('landingUnknown', wants('classB') && knows('student'));
 }

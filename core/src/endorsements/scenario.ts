@@ -4,54 +4,79 @@ import { findMentions, isRating, WEIGHT, type Mention } from './mentions';
 import { REQUESTS, type Topic } from './phrases';
 import { plainWords } from './shorthand';
 
-const FLYING =
-  /\b(?:wants?|needs?|fly|flying|land\w*|go|going|depart\w*|return\w*|stop\w*|stay\w*|based|operate|out of|it (?:is|will))\b/;
-const OF_THE_PILOT =
-  /^(student|certificated|foreignStudent|homeStudy|perfectScore|lapsed|paperwork)$/;
 /** What a sport or recreational pilot has to ask for. */
 const LIMITS = /^(night|classB|towered)$/;
+const OUTCOME = /^(failed|retest|discontinued)$/;
+const OF_THE_PILOT =
+  /^(student|certificated|foreignStudent|homeStudy|perfectScore|lapsed|paperwork)$/;
+const A_FLIGHT = /^solo|Solo|^(crossCountry|newModel|checkout|night|classB|towered)$/;
+/** Requests that can also describe a flight: "solo in a taildragger". */
+const OF_A_FLIGHT = new RegExp(`${A_FLIGHT.source}|^(complex|high|tailwheel|gliderLaunch)`);
+const JOINS = /^(?: (?:,|\/|and|plus|then|also|an?|the|his|first|endorsement|training))* $/;
+const FLYING =
+  /\b(?:solo|land\w*|(?:go|going|fly|flying) (?:to|into|through|there)|depart\w*|return\w*|stop\w*|based|out of|it (?:is|will))\b/;
+
+/** What is asked for: each plain request, or else the likeliest one, and those listed with them. */
+function askedFor(all: Mention[], requests: Mention[]): Set<Mention> {
+  const outcomes = requests.filter((one) => OUTCOME.test(one.topic) && one.weight > WEIGHT.remark);
+  const tests = requests.filter(({ topic }) => !OUTCOME.test(topic));
+  const ended = outcomes.flatMap((word) => [word, saidOf(word, tests) ?? word]);
+  const open = requests.filter((one) => !ended.includes(one));
+  const most = Math.max(ended[0] ? WEIGHT.named : WEIGHT.remark, ...open.map((one) => one.weight));
+  const plainest = open.filter(({ weight }) => weight === most);
+  const asked = new Set([...ended, ...plainest.slice(0, most === WEIGHT.asked ? undefined : 1)]);
+  const listed = new Set(asked);
+  const join = (one: Mention, from: Mention | undefined, gap: string) => {
+    const isOwnStatement = one.clause !== from?.clause && one.clause.subject !== 'none';
+    const isWeaker = one.weight < Math.min(most, WEIGHT.named);
+    if (!from || !listed.has(from) || !JOINS.test(gap) || isOwnStatement || isWeaker) return;
+    listed.add(one);
+    if (requests.includes(one)) asked.add(one);
+  };
+  all.forEach((one, at) => join(one, all[at - 1], one.before));
+  [...all].reverse().forEach((one, at, back) => join(one, back[at - 1], one.after));
+  return asked;
+}
 
 /**
- * Finds what is asked for. Only the clauses about that flight or test may then qualify it; the
- * others tell at most who the pilot is and what is behind them.
+ * A topic counts only where it is tied to what is asked for. The rest tells at most who the pilot
+ * is and what is behind them. `isLenient` also keeps what is merely named, to ask about it.
  */
-function withoutAsides(all: Mention[]) {
+function withoutAsides(all: Mention[], isLenient: boolean) {
   const isLimited = all.some(({ topic }) => topic === 'sport' || topic === 'recreational');
   const requests = all.filter(
     ({ topic, stance }) =>
-      (REQUESTS.includes(topic) || (isLimited && LIMITS.test(topic))) &&
-      /wanted|lacking/.test(stance)
+      stance === 'wanted' && (REQUESTS.includes(topic) || (isLimited && LIMITS.test(topic)))
   );
-  const wanted = requests.filter(({ stance }) => stance === 'wanted');
-  const plainest = Math.max(WEIGHT.remark, ...wanted.map(({ weight }) => weight));
-  const asking = requests.filter(({ weight }) => weight >= plainest).map(({ clause }) => clause);
-  const isAside = ({ weight, clause }: Mention) =>
-    weight < plainest || (weight < WEIGHT.asked && !asking.includes(clause));
+  const asked = [...askedFor(all, requests)];
+  const isAsking = (clause: Clause) => asked.some((one) => one.clause === clause);
+  const isFlight = asked.some(({ topic }) => A_FLIGHT.test(topic));
+  // A checkout is of whatever aircraft is named.
+  const isOpen = asked.every(({ topic }) => /^(checkout|newModel)$/.test(topic));
+  const least = Math.min(WEIGHT.named, ...asked.map(({ weight }) => weight));
+  const isRemark = (one: Mention) => one.weight < (isAsking(one.clause) ? least : WEIGHT.named);
   const isOnTopic = (clause: Clause) =>
-    asking.includes(clause) ||
-    (clause.subject !== 'other' && !all.some((one) => one.clause === clause && isAside(one)));
+    isAsking(clause) ||
+    (clause.subject !== 'other' && !all.some((one) => one.clause === clause && isRemark(one)));
   const isOfFlight = (clause: Clause) =>
-    asking.includes(clause) ||
-    (isOnTopic(clause) && (clause.subject !== 'pilot' || !asking[0] || FLYING.test(clause.text)));
+    isAsking(clause) ||
+    (isOnTopic(clause) && (clause.subject !== 'pilot' || isOpen || FLYING.test(clause.text)));
+  const isTied = (one: Mention) => {
+    const { topic, clause, stance } = one;
+    if (requests.includes(one) && !(isFlight && OF_A_FLIGHT.test(topic))) return false;
+    if (isRating(one) || OF_THE_PILOT.test(topic)) return true;
+    return (stance !== 'wanted' && !topic.endsWith('Type')) || isOfFlight(clause);
+  };
   const counts = (one: Mention) =>
-    isOfFlight(one.clause) ||
-    one.stance !== 'wanted' ||
-    isRating(one) ||
-    OF_THE_PILOT.test(one.topic);
-  return { mentions: all.filter((one) => !isAside(one) && counts(one)), isOnTopic, isOfFlight };
+    asked.includes(one) || (!isRemark(one) && (isLenient || isTied(one)));
+  return { mentions: all.filter(counts), isOnTopic, isOfFlight };
 }
 
 /** What a word such as "expired" or "failed" is said of: the nearest candidate in its statement. */
-export function saidOf(
-  word: Mention,
-  candidates: Mention[],
-  clause = word.clause
-): Mention | undefined {
+export function saidOf(word: Mention, among: Mention[], clause = word.clause): Mention | undefined {
   const gap = ({ start, end }: Mention) => Math.max(start - word.end, word.start - end);
-  const [nearest] = candidates
-    .filter((one) => one.clause === clause)
-    .sort((a, b) => gap(a) - gap(b));
-  return nearest ?? (clause.continues && saidOf(word, candidates, clause.continues));
+  const [nearest] = among.filter((one) => one.clause === clause).sort((a, b) => gap(a) - gap(b));
+  return nearest ?? (clause.continues && saidOf(word, among, clause.continues));
 }
 
 const EXPIRES = /^solo|Solo$|^paperwork|^night$|^instrument(Currency)?$|^flightReview|^knowledge/;
@@ -59,9 +84,9 @@ const EXPIRES = /^solo|Solo$|^paperwork|^night$|^instrument(Currency)?$|^flightR
 export type Scenario = ReturnType<typeof openScenario>;
 
 /** A scenario being read: questions to put to its words, and the facts learned from them so far. */
-export function openScenario(typed: string) {
+export function openScenario(typed: string, isLenient = false) {
   const { found, clauses } = findMentions(plainWords(typed));
-  const { mentions, isOnTopic, isOfFlight } = withoutAsides(found);
+  const { mentions, isOnTopic, isOfFlight } = withoutAsides(found, isLenient);
   const textOf = (some: Clause[]) => some.map((clause) => clause.text).join('');
   const text = textOf(clauses.filter(isOnTopic));
   const facts = new Set<Fact>();
@@ -69,14 +94,15 @@ export function openScenario(typed: string) {
     mentions.filter((one) => one.stance === stance && topics.includes(one.topic));
   const any =
     (stance: Mention['stance']) =>
-    (...topics: Topic[]) =>
-      having(stance, ...topics).length > 0;
+    (...of: Topic[]) =>
+      !!having(stance, ...of)[0];
   const [wants, lacks, has, denies] = [any('wanted'), any('lacking'), any('done'), any('denied')];
   const stated = mentions.filter(({ stance }) => stance !== 'denied');
   const about = (...topics: Topic[]) => stated.filter(({ topic }) => topics.includes(topic));
   const expiring = stated.filter(({ topic }) => EXPIRES.test(topic));
   return {
     mentions,
+    asides: found.filter((one) => !mentions.includes(one) && one.weight >= WEIGHT.named),
     facts,
     text,
     having,

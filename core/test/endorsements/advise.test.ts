@@ -101,6 +101,8 @@ describe('where two readings remain', () => {
     ['student solo to Boulder', '', { nearbyAirport: '8', crossCountry: '9 10' }],
     ['student solo, class B airspace', '12', { controlledAirport: '12 13', passingThrough: '12' }],
     ['needs the knowledge test signoff', '', { 'knowledge:instrument': '42' }],
+    ['Flight review in a taildragger', '69', { tailwheel: '69 75' }],
+    ['First solo Saturday. She loves night flying.', '3 4 6', { night: '3 4 5 6' }],
     ['checkride on Friday', '1 2', { 'practical:commercial': '1 2 39' }],
   ])('asks, and signs only what every reading needs: %s', (text, sign, answered) => {
     const advice = faa(text);
@@ -111,6 +113,18 @@ describe('where two readings remain', () => {
       const after = faa(text, { [id]: true });
       expect([numbers(after, 'sign'), after.questions]).toEqual([signed, []]);
     }
+  });
+
+  it('does not take a solo for the first when it has left a doubtful night out', () => {
+    const text = 'Student wants to solo Friday. He likes it at night.';
+    const offered = faa(text).questions.map(({ answers }) => answers.map(({ id }) => id));
+    expect(offered).toEqual([['firstSolo', 'soloRenewal'], ['night']]);
+    expect(numbers(faa(text, { night: true }), 'sign')).toBe('5');
+    expect(numbers(faa(text, { soloRenewal: true }), 'sign')).toBe('7');
+  });
+
+  it('marks what a type adds to the sign-off asked for "Only if"', () => {
+    expect(numbers(faa('Tailwheel endorsement in a Cessna 185'), 'onlyIf')).toBe('73');
   });
 
   it('offers both kinds of endorsement for a trip with no distance', () => {
