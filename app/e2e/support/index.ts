@@ -41,7 +41,7 @@ export const test = base.extend<Fixtures>({
     await use(stack);
     await stack.close();
   },
-  async install({ browser, stack }, use) {
+  async install({ browser, stack, task }, use) {
     const phones: Phone[] = [];
     await use(async (options) => {
       const phone = await newPhone(
@@ -52,6 +52,8 @@ export const test = base.extend<Fixtures>({
       phones.push(phone);
       return phone;
     });
+    if (task.result?.state === 'fail')
+      for (const { page } of phones) console.error(await page.locator('body').innerText());
     await Promise.all(phones.map((phone) => phone.close()));
     expect(phones.flatMap((phone) => phone.errors)).toEqual([]);
   },
