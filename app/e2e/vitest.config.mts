@@ -9,6 +9,8 @@ export default defineConfig({
     root: import.meta.dirname,
     include: ['*.e2e.ts'],
     globalSetup: 'support/globalSetup.ts',
+    // A file's `test.override` would otherwise reach the next file in its worker.
+    isolate: true,
     // Each worker runs a browser, a backend and its database.
     maxWorkers: Math.max(1, Math.floor(availableParallelism() * 0.75)),
     testTimeout: 180_000,
