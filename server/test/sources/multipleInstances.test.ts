@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
-import { MINUTE } from '@preflight/core/time';
+import { DAY, MINUTE } from '@preflight/core/time';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import {
@@ -40,6 +40,16 @@ describe.runIf(hasPostgres())('two instances on one PostgreSQL server', () => {
   const tickAll = () => Promise.all(stacks.map((stack) => stack.sources.tick()));
   const calls = () =>
     ['metar', 'taf', 'stations', 'notam-bulk', 'notam', 'tfr'].map(standin.requests);
+
+  /** A minute passes between checks, since a copy that lost the database tries it that often. */
+  function untilHealthy(stack) {
+    const health = async () => {
+      clock.advance(MINUTE);
+      await stack.sources.tick();
+      return stack.get('/health');
+    };
+    return expect.poll(health, { timeout: 30_000 }).toMatchObject({ ok: true });
+  }
 
   beforeAll(async () => {
     [database, standin] = await Promise.all([createPostgresDatabase(), startStandin({ clock })]);
@@ -97,12 +107,7 @@ describe.runIf(hasPostgres())('two instances on one PostgreSQL server', () => {
     expect(await cutOff.get('/notams?loc=KCOS')).toMatchObject(closed);
 
     relay.takeNewConnections();
-    const health = async () => (
-      clock.advance(5 * MINUTE),
-      await cutOff.sources.tick(),
-      cutOff.get('/health')
-    );
-    await expect.poll(health, { timeout: 30_000 }).toMatchObject({ ok: true });
+    await untilHealthy(cutOff);
     await tickAll();
     for (const stack of [cutOff, ...stacks])
       expect(await stack.get('/notams?loc=KCOS')).toMatchObject(closed);
@@ -113,8 +118,22 @@ describe.runIf(hasPostgres())('two instances on one PostgreSQL server', () => {
     await sql`select pg_terminate_backend(pid) from pg_stat_activity
       where datname = current_database() and pid <> pg_backend_pid()`.execute(stacks[0].context.db);
     clock.advance(30 * MINUTE);
-    await expect
-      .poll(async () => (await stacks[0].get('/health')).ok, { timeout: 30_000 })
-      .toBe(true);
+    await untilHealthy(stacks[0]);
+  });
+
+  test('one that was refused a write saves again long before its next poll', async () => {
+    const [stack] = stacks;
+    const change = (statement) => sql.raw(statement).execute(stack.context.db);
+    await change('alter table source_states add constraint refuse check (false) not valid');
+    clock.advance(DAY);
+    await stack.sources.tick();
+    expect(await stack.get('/health')).toMatchObject({ ok: false, saving: false });
+
+    await change('alter table source_states drop constraint refuse');
+    const stationCalls = standin.requests('stations');
+    clock.advance(MINUTE);
+    await stack.sources.tick();
+    expect(await stack.get('/health')).toMatchObject({ ok: true, saving: true });
+    expect(standin.requests('stations')).toBe(stationCalls);
   });
 });

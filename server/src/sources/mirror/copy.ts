@@ -1,8 +1,11 @@
-import type { Instant } from '@preflight/core/time';
+import { MINUTE, type Instant } from '@preflight/core/time';
 import { Entries, type Changes } from './entries';
 import type { SourceState, SourceStore } from './store';
 
 type Fields = Omit<SourceState, 'source' | 'revision'>;
+
+/** Rejoining can be a large write, so it is not tried at every tick. */
+const REJOIN_EVERY = MINUTE;
 
 /**
  * A source's entries and state, in memory and in step with the database. While the database fails,
@@ -17,6 +20,7 @@ export class Copy<Item> {
   private revision = -1;
   /** The keys changed since the database failed. Undefined while the two are in step. */
   private unsaved?: Set<string>;
+  private rejoinTriedAt = -Infinity;
 
   constructor(
     private readonly store: SourceStore,
@@ -27,13 +31,17 @@ export class Copy<Item> {
     return !this.unsaved;
   }
 
-  /** Takes what other instances have saved. */
-  async catchUp(): Promise<void> {
-    if (this.unsaved) return;
+  /** Takes what other instances have saved, or tries to rejoin them. */
+  async catchUp(now: Instant): Promise<void> {
     try {
-      const stored = await this.store.readState();
-      if (stored.revision === this.revision) this.state = stored;
-      else this.adopt(stored, await this.store.readChangesAfter(this.revision));
+      if (!this.unsaved) {
+        const stored = await this.store.readState();
+        if (stored.revision === this.revision) this.state = stored;
+        else this.adopt(stored, await this.store.readChangesAfter(this.revision));
+      } else if (Math.abs(now - this.rejoinTriedAt) >= REJOIN_EVERY) {
+        this.rejoinTriedAt = now;
+        await this.rejoin(this.unsaved);
+      }
     } catch (error) {
       this.onFailure(error);
     }

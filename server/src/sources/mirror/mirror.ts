@@ -146,7 +146,7 @@ export class Mirror<Item, Memo = object> {
   private async catchUpAndPoll(): Promise<void> {
     if (this.stopping.signal.aborted) return;
     const { source, copy } = this;
-    await copy.catchUp();
+    await copy.catchUp(this.context.clock());
     const now = this.context.clock();
     const wanted =
       !source.unavailable && (source.wanted?.(this.requestedTick !== undefined) ?? true);
