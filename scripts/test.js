@@ -28,9 +28,9 @@ async function runStep(command) {
   for (const stream of [child.stdout, child.stderr])
     stream.on('data', (chunk) => output.push(chunk));
   const [status] = await once(child, 'close');
-  if (status !== 0) failed.push(command);
   const seconds = Math.round((Date.now() - startedAt) / 1000);
-  process.stdout.write(Buffer.concat(output));
+  if (status === 0) process.stdout.write(Buffer.concat(output));
+  else failed.push({ command, output });
   console.log(`${status === 0 ? 'Passed' : 'Failed'} in ${seconds} s: ${command}`);
 }
 
@@ -41,5 +41,7 @@ await Promise.all(
 );
 
 if (!hasChromium) console.error(NO_CHROMIUM);
-for (const command of failed) console.error(`Failed: ${command}`);
+// Last, since a long log may be read only from its end.
+for (const { output } of failed) process.stdout.write(Buffer.concat(output));
+for (const { command } of failed) console.log(`Failed: ${command}`);
 if (failed.length > 0 || (!hasChromium && process.env.CI)) process.exitCode = 1;
