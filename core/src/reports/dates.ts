@@ -1,10 +1,16 @@
 import { DAY, HOUR, MINUTE, type Instant } from '../time';
-import { digitsAt, parseDigits } from './digits';
+import { parseDigits } from './digits';
 
-// Reports give the day of the month and no more. These patterns each capture their two digits.
-export const DD = '(0[1-9]|[12]\\d|3[01])';
-export const HH = '([01]\\d|2[0-4])';
-export const MM = '([0-5]\\d)';
+const DAYS = '0[1-9]|[12]\\d|3[01]';
+const HOURS = '[01]\\d|2[0-4]';
+const MINUTES = '[0-5]\\d';
+
+// Reports give the day of the month and no more. Each of these patterns makes one capture.
+export const DD = `(${DAYS})`;
+export const HH = `(${HOURS})`;
+export const MM = `(${MINUTES})`;
+export const DDHH = `((?:${DAYS})(?:${HOURS}))`;
+export const DDHHMM = `((?:${DAYS})(?:${HOURS})${MINUTES})`;
 
 const SHORTEST_MONTH = 28;
 
@@ -37,10 +43,13 @@ function latestDate(dayOfMonth: number, limit: Instant): Instant {
   }
 }
 
-/** The latest such time that is no more than half a day ahead, which allows for a wrong clock. */
-export function pastTime(now: Instant, day: Digits, hour: Digits, minute?: Digits): Instant {
-  const clock = sinceMidnight(hour, minute);
-  return latestDate(parseDigits(day), now + DAY / 2 - clock) + clock;
+/** The latest DDHHMM that is no more than half a day ahead, which allows for a wrong clock. */
+export function pastTime(now: Instant, stamp: string): Instant {
+  const digits = parseDigits(stamp);
+  const hhmm = digits % 10_000;
+  const minute = digits % 100;
+  const clock = ((hhmm - minute) / 100) * HOUR + minute * MINUTE;
+  return latestDate((digits - hhmm) / 10_000, now + DAY / 2 - clock) + clock;
 }
 
 /** Midnight on a date within two weeks of `near`, either way. */
@@ -55,9 +64,8 @@ function dateNear(near: Instant, dayOfMonth: number): Instant {
 export const timeNear = (near: Instant, day: Digits, hour: Digits, minute?: Digits): Instant =>
   dateNear(near, parseDigits(day)) + sinceMidnight(hour, minute);
 
-/** The same for the day and hour at `start`, if they are that. */
-export function dayHourAt(text: string, start: number, near: Instant): Instant | undefined {
-  const digits = digitsAt(text, start, 4);
+/** The same for the value of a DDHH, if it is one. */
+export function dayHourNear(near: Instant, digits: number): Instant | undefined {
   const hour = digits % 100;
   const day = (digits - hour) / 100;
   return day >= 1 && day <= 31 && hour <= 24 ? dateNear(near, day) + hour * HOUR : undefined;

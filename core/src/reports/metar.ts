@@ -1,5 +1,5 @@
 import type { Instant } from '../time';
-import { ARCHIVE_STAMP, DD, HH, MM, pastTime, referenceTime } from './dates';
+import { ARCHIVE_STAMP, DDHHMM, pastTime, referenceTime } from './dates';
 import { PRESSURE_READERS, temperatures } from './groups/air';
 import { anotherReport, ellipsis, remarksStart } from './groups/boundaries';
 import { CONDITION_READERS } from './groups/conditions';
@@ -26,7 +26,7 @@ import type { Metar } from './types';
 const HEADER = new RegExp(
   `(?:${ARCHIVE_STAMP})?(?:(?:METAR|(SPECI)|TTF|LWIS):? ){0,2}(COR )?(?:AUTO )?` +
     '(?:(?!AUTO)([A-Z][A-Z\\d]{3}|[A-Z\\d]{3}(?= \\d{6}Z))(?: |$))?(?:METAR |SPECI )?(COR )?' +
-    `(?:${DD}${HH}${MM}(?: ?Z ?| |$))?`,
+    `(?:${DDHHMM}(?: ?Z ?| |$))?`,
   'y'
 );
 
@@ -126,10 +126,7 @@ export function decodeMetarAt(text: string, now: Instant, observedAt?: Instant):
   metar.automated = header[0].includes('AUTO ');
   metar.station = header[3];
   metar.observedAt =
-    observedAt ??
-    (header[5]
-      ? pastTime(referenceTime(metar.raw, now), header[5], header[6], header[7])
-      : undefined);
+    observedAt ?? (header[5] ? pastTime(referenceTime(metar.raw, now), header[5]) : undefined);
 
   const draft: MetarDraft = {
     report: metar,

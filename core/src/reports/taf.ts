@@ -1,5 +1,6 @@
 import { DAY, type Instant, type TimeSpan } from '../time';
-import { ARCHIVE_STAMP, DD, HH, MM, pastTime, referenceTime, timeNear } from './dates';
+import { ARCHIVE_STAMP, dayHourNear, DDHH, DDHHMM, pastTime, referenceTime } from './dates';
+import { parseDigits } from './digits';
 import { anotherReport, ellipsis, remarksStart } from './groups/boundaries';
 import { CHANGE_READERS } from './groups/changes';
 import { CONDITION_READERS } from './groups/conditions';
@@ -23,8 +24,8 @@ const LABELS = '((?:(?:TAF|AMD|COR|RTD|CC[A-Z]|AA[A-Z]):? ){0,4})';
 /** The military put the station before the word TAF, and often leave out the issue time. */
 const HEADER = new RegExp(
   `(?:${ARCHIVE_STAMP})?${LABELS}(?:([A-Z][A-Z\\d]{3}|[A-Z\\d]{3}(?= \\d{6}Z))(?: |$))?${LABELS}` +
-    `(?:${DD}${HH}${MM}(?: ?Z ?| |$)|\\S{3,7}Z )?${LABELS}` +
-    `(?:${DD}${HH} ?[-/] ?${DD}${HH}Z?(?: |$))?`,
+    `(?:${DDHHMM}(?: ?Z ?| |$)|\\S{3,7}Z )?${LABELS}` +
+    `(?:${DDHH} ?[-/] ?${DDHH}Z?(?: |$))?`,
   'y'
 );
 
@@ -81,12 +82,13 @@ export const blankTaf = (raw: string): Taf => ({
 });
 
 function validityOf(header: Parts, now: Instant, issuedAt?: Instant): TimeSpan | undefined {
-  if (header[8] === undefined) return undefined;
+  const start = header[6];
+  if (start === undefined) return undefined;
   const from =
     issuedAt === undefined
-      ? pastTime(now, header[8], header[9])
-      : timeNear(issuedAt, header[8], header[9]);
-  const to = timeNear(from, header[10], header[11]);
+      ? pastTime(now, `${start}00`)
+      : dayHourNear(issuedAt, parseDigits(start))!;
+  const to = dayHourNear(from, parseDigits(header[7]))!;
   return to > from && to - from <= LONGEST_VALIDITY ? { from, to } : undefined;
 }
 
@@ -104,7 +106,7 @@ function readBody(taf: Taf, now: Instant, start: number): void {
     unreadChange: undefined,
   };
   const opening = { start, end: start };
-  if (validity) taf.periods.push(openPeriod(draft, 'BASE', validity.from, validity.to, opening));
+  if (validity) taf.periods = [openPeriod(draft, 'BASE', validity.from, validity.to, opening)];
   else if (start < taf.raw.length) addUnreadChange(draft, opening);
   scan(draft, start);
   closePeriod(draft, taf.raw.length + 1);
@@ -116,14 +118,14 @@ export function decodeTaf(text: string, now: Instant): Taf {
   const taf = blankTaf(normalizeReport(text));
   HEADER.lastIndex = 0;
   const header = HEADER.exec(taf.raw)!;
-  const labels = header[1]! + header[3]! + header[7]!;
+  const labels = header[1]! + header[3]! + header[5]!;
   if (labels !== 'TAF ') {
     taf.amended = /AMD|AA/.test(labels);
     taf.corrected = /COR|CC/.test(labels);
   }
   taf.station = header[2];
   const reference = referenceTime(taf.raw, now);
-  if (header[4]) taf.issuedAt = pastTime(reference, header[4], header[5], header[6]);
+  if (header[4]) taf.issuedAt = pastTime(reference, header[4]);
   taf.validity = validityOf(header, reference, taf.issuedAt);
 
   readBody(taf, now, HEADER.lastIndex);

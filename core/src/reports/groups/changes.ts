@@ -1,5 +1,5 @@
 import { MINUTE, type Instant } from '../../time';
-import { dayHourAt, DD, HH } from '../dates';
+import { dayHourNear, DD, HH } from '../dates';
 import { digitsAt } from '../digits';
 import { endGroup, type Cursor } from '../scan/cursor';
 import { openPeriod } from '../scan/periods';
@@ -9,22 +9,20 @@ import type { ChangeType, Span } from '../types';
 /** 0612/0712. Captures both days and hours. */
 export const DAY_HOURS = `${DD}${HH}/${DD}${HH}`;
 
-interface Change {
-  change: ChangeType;
-  probability?: number;
-  from: Instant;
-  /** The end of a temporary period, or of a BECMG's window. */
-  until: Instant;
-}
-
 const WEATHER_NEXT =
   /^ (?:(?:VRB|\d{3})\d|[PM]?[\d /]{1,5}SM|(?:FEW|SCT|BKN|OVC|VV)\d|CAVOK|[-+]|TS|FZ)/;
 
-/** Returns false, having changed nothing, when the times are impossible or it is only a remark. */
+/**
+ * `until` is the end of a temporary period, or of a BECMG's window. Returns false, having changed
+ * nothing, when the times are impossible or it is only a remark.
+ */
 export function openChange(
   draft: TafDraft,
-  { change, probability, from, until }: Change,
-  span: Span
+  span: Span,
+  change: ChangeType,
+  from: Instant,
+  until: Instant,
+  probability?: number
 ): boolean {
   const { raw, validity, periods } = draft.report;
   // A remark in mid-forecast must not hide the periods after it. There, weather must follow.
@@ -46,13 +44,13 @@ const TURBULENCE_NEXT = / \S{3,7} TURB/y;
 /** FM061430. */
 const from = startingWith<TafDraft>('FM', (cursor, at, draft) => {
   const { text } = cursor;
-  const hour = dayHourAt(text, at, draft.at);
+  const hour = dayHourNear(draft.at, digitsAt(text, at, 4));
   const minutes = digitsAt(text, at + 4, 2);
   TURBULENCE_NEXT.lastIndex = at + 6;
   if (hour === undefined || !(minutes < 60) || TURBULENCE_NEXT.test(text)) return false;
   const time = hour + minutes * MINUTE;
   const span = endGroup(cursor, at + 6);
-  return !!span && openChange(draft, { change: 'FM', from: time, until: time }, span);
+  return !!span && openChange(draft, span, 'FM', time, time);
 });
 
 /** Reads the 0612/0615 that ends a change group. */
@@ -64,11 +62,11 @@ function readHours(
   probability?: number
 ): boolean {
   const { text } = cursor;
-  const from = dayHourAt(text, at, draft.at);
-  const until = dayHourAt(text, at + 5, draft.at);
+  const from = dayHourNear(draft.at, digitsAt(text, at, 4));
+  const until = dayHourNear(draft.at, digitsAt(text, at + 5, 4));
   if (from === undefined || text[at + 4] !== '/' || until === undefined) return false;
   const span = endGroup(cursor, at + 9);
-  return !!span && openChange(draft, { change, probability, from, until }, span);
+  return !!span && openChange(draft, span, change, from, until, probability);
 }
 
 /** TEMPO 0612/0615, BECMG 0612/0614. */

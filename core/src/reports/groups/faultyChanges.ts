@@ -1,5 +1,6 @@
 import { DAY, spansOverlap, type Instant, type TimeSpan } from '../../time';
-import { dayHourAt, MM } from '../dates';
+import { dayHourNear, MM } from '../dates';
+import { parseDigits } from '../digits';
 import { ALL_TIME, addUnreadChange } from '../scan/unreadChanges';
 import { group, type TafDraft } from '../scan/reader';
 import { follows } from '../span';
@@ -9,7 +10,7 @@ import { WEATHER_KIND } from './weather';
 import { PLAIN_WIND } from './wind';
 
 const timeOf = (digits: string | undefined, { at }: TafDraft): Instant | undefined =>
-  digits?.length === 4 ? dayHourAt(digits, 0, at) : undefined;
+  digits?.length === 4 ? dayHourNear(at, parseDigits(digits)) : undefined;
 
 /** The times in the validity that a day and hour can mean, allowing for one digit too many. */
 function possibleTimes(digits: string | undefined = '', draft: TafDraft): Instant[] {
@@ -74,7 +75,7 @@ const bareHours = group<TafDraft>('0123', /(\d{4})\/(\d{4})/, ([, start, end], d
   const [from, until] = [timeOf(start, draft), timeOf(end, draft)];
   if (!from || !until) return false;
   const continuesProb = change === 'PROB' && !follows(draft.report.unread.at(-1)?.span, span);
-  if (continuesProb && openChange(draft, { change, probability, from, until }, span)) {
+  if (continuesProb && openChange(draft, span, change, from, until, probability)) {
     return addRepair(draft, span, (text) => `PROB${probability} ${text}`);
   }
   return addUnreadLastingChange(draft, span, start, end);
@@ -94,8 +95,7 @@ const probabilityInTempo = group<TafDraft>(
       new RegExp(DAY_HOURS).exec(report.raw.slice(period.span.start, span.start)) ?? [];
     if (!hours) return false;
     const change = tempo ? 'TEMPO' : 'PROB';
-    const [probability, from, until] = [Number(percent), period.from, period.to];
-    if (!openChange(draft, { change, probability, from, until }, span)) return false;
+    if (!openChange(draft, span, change, period.from, period.to, Number(percent))) return false;
     return addRepair(draft, span, (text) => `${text} ${hours}`);
   }
 );

@@ -25,8 +25,6 @@ export const boundOf = (prefix: string | undefined): Bound | undefined =>
 export const inMiles = (sm: number, bound: Bound | undefined, span: Span): Visibility => ({
   sm,
   bound,
-  metres: undefined,
-  toward: undefined,
   span,
 });
 

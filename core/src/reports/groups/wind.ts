@@ -76,7 +76,6 @@ export const wind = reader('0123VE/', (cursor, start, { conditions }) => {
     speedKt: speed * knots,
     gustKt: gust === undefined ? undefined : gust * knots,
     bound: aboveRange ? 'more' : undefined,
-    variesDeg: undefined,
     span,
   };
   return true;

@@ -40,8 +40,6 @@ export function openPeriod(
     probability: undefined,
     settledAt: undefined,
     stated: blankConditions(change === 'BASE' || change === 'FM'),
-    unknown: undefined,
-    laterWinds: undefined,
     notes: [],
     span: { start: heading.start, end: heading.end },
   };

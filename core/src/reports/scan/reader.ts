@@ -48,7 +48,12 @@ export interface GroupReader<D = Draft> {
 export type ReadParts<D> = (parts: Parts, draft: D, span: Span) => boolean | void;
 
 /** Readers by the code of a group's first character, in the order that they are tried. */
-export type ReaderIndex<D> = (GroupReader<D>[] | undefined)[];
+export type ReaderIndex<D> = (ReaderChain<D> | undefined)[];
+
+/** A chain, since on Hermes a link is followed faster than an array is indexed. */
+interface ReaderChain<D> extends Pick<GroupReader<D>, 'prefix' | 'read'> {
+  next: ReaderChain<D> | undefined;
+}
 
 export const DIGITS = '0123456789';
 export const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
@@ -94,8 +99,11 @@ export function group<D = Draft>(
 
 export function indexReaders<D>(readers: GroupReader<D>[]): ReaderIndex<D> {
   const index: ReaderIndex<D> = Array.from({ length: 128 }, () => undefined);
-  for (const each of new Set(readers)) {
-    for (const character of each.starts) (index[character.charCodeAt(0)] ??= []).push(each);
+  for (const { starts, prefix, read } of [...new Set(readers)].reverse()) {
+    for (const character of starts) {
+      const code = character.charCodeAt(0);
+      index[code] = { prefix, read, next: index[code] };
+    }
   }
   return index;
 }

@@ -11,14 +11,12 @@ const LOOK_AHEAD_CHARS = 40;
 /** Reads the group at `start` and returns its end. */
 function readGroup(cursor: Cursor, start: number, draft: Draft): number {
   const { text } = cursor;
-  const readers = (draft.readers as ReaderIndex<Draft>)[text.charCodeAt(start)];
-  if (readers === undefined) return NOT_READ;
+  let reader = (draft.readers as ReaderIndex<Draft>)[text.charCodeAt(start)];
   cursor.start = start;
-  for (let i = 0; i < readers.length; i++) {
-    const { prefix, read } = readers[i]!;
-    const { length } = prefix;
-    if (length > 0 && !text.startsWith(prefix, start)) continue;
-    if (read(cursor, start + length, draft)) return cursor.end;
+  for (; reader; reader = reader.next) {
+    const { prefix, read } = reader;
+    if (prefix && !text.startsWith(prefix, start)) continue;
+    if (read(cursor, prefix ? start + prefix.length : start, draft)) return cursor.end;
   }
   return NOT_READ;
 }
