@@ -1,3 +1,4 @@
+import { restoreSnapshots } from '@store/briefing/actions';
 import { useAppDispatch } from '@store/hooks';
 import { airportBriefed } from '@store/places';
 import { useScreens } from './routing';
@@ -7,6 +8,8 @@ export function useOpenBriefing(): (airportId: string) => void {
   const dispatch = useAppDispatch();
   const screens = useScreens();
   return (airportId) => {
+    // The file is read while the screens change.
+    dispatch(restoreSnapshots([airportId]));
     dispatch(airportBriefed(airportId));
     screens.navigate('BriefTab', { screen: 'Brief', pop: true });
   };

@@ -18,10 +18,14 @@ import { RunwayPanel } from './runways/RunwayPanel';
 import { ChosenTimeBar } from './time/ChosenTimeBar';
 import type { ChooseTime } from './time/useChosenTime';
 import { TrendPanel } from './trend/TrendPanel';
+import { useAfterFirstFrame } from './useAfterFirstFrame';
 import { useBriefingView } from './useBriefingView';
-import { useJumpPastHeader } from './useJumpPastHeader';
-import { useStagedDrawing } from './useStagedDrawing';
+import { useJumpPastPanels } from './useJumpPastPanels';
 import { VerdictSection, type VerdictControls } from './verdict/VerdictSection';
+
+/** A row and not a header, whose height the list would leave out when it guesses what is in view. */
+const PANELS = { key: 'panels', kind: 'panels' } as const;
+type PageRow = typeof PANELS | DigestRow;
 
 /** A whole airport briefing, live or saved, for a `Page` that is a list. */
 export const BriefingBody = ({
@@ -32,15 +36,13 @@ export const BriefingBody = ({
   const { view: latest, sheet } = useBriefingView(result, !refresh);
   // The verdict answers a tap at once, and the panels under it follow.
   const view = useDeferredValue(latest);
-  const list = useRef<FlatList<DigestRow>>(null);
-  const { jump, follow, stopFollowing, onHeaderLayout } = useJumpPastHeader(list);
+  const list = useRef<FlatList<PageRow>>(null);
+  const { jump, follow, stopFollowing, onPanelsLayout } = useJumpPastPanels(list);
   const { rows, closures, toggle, setFilter, showClosures } = useDigestRows(view);
   const { colors } = useTheme();
   const wide = useWide();
   const [pulled, setPulled] = useState(false);
-  // The verdict, then the actions and conditions that fill the screen, then all that is below the fold.
-  const stage = useStagedDrawing(2);
-  const whole = stage === 2;
+  const whole = useAfterFirstFrame();
 
   const pull = async () => {
     setPulled(true);
@@ -62,27 +64,20 @@ export const BriefingBody = ({
     jump();
   };
 
-  const renderRow = useCallback(
-    ({ item }: { item: DigestRow }) => (
-      <DigestRowView row={item} view={view} onToggle={toggle} onFilter={setFilter} />
-    ),
-    [view, toggle, setFilter]
-  );
-
   const verdict = (
     <>
-      <VerdictSection view={latest} {...controls} actions={stage > 0 && actions} />
-      {stage > 0 && <ClosuresLink counts={closures} onPress={jumpToClosures} />}
+      <VerdictSection view={latest} {...controls} actions={whole && actions} />
+      {whole && <ClosuresLink counts={closures} onPress={jumpToClosures} />}
     </>
   );
-  const conditions = stage > 0 && <ConditionsPanel view={view} />;
+  const conditions = whole && <ConditionsPanel view={view} />;
   const runways = whole && <RunwayPanel view={view} />;
   const forecast = whole && (
     <ForecastPeriods view={view} onChooseTime={onChooseTime && chooseAndShow} />
   );
   const area = whole && <AreaPanel view={view} />;
   const tfrs = whole && <TfrPanel view={view} />;
-  const header = wide ? (
+  const panels = wide ? (
     <Row top gap="m">
       <Column fill>
         {verdict}
@@ -106,6 +101,15 @@ export const BriefingBody = ({
     </Column>
   );
 
+  const renderRow = ({ item }: { item: PageRow }) =>
+    item.kind === 'panels' ? (
+      <View onLayout={onPanelsLayout} style={styles.panels}>
+        {panels}
+      </View>
+    ) : (
+      <DigestRowView row={item} view={view} onToggle={toggle} onFilter={setFilter} />
+    );
+
   return (
     <>
       {!!latest.planned && onChooseTime && (
@@ -114,15 +118,13 @@ export const BriefingBody = ({
       <FlatList
         ref={list}
         testID="briefing"
-        data={whole ? rows : []}
+        data={whole ? [PANELS, ...rows] : [PANELS]}
         renderItem={renderRow}
-        initialNumToRender={20}
+        initialNumToRender={8}
         windowSize={7}
         onContentSizeChange={follow}
         onScrollBeginDrag={stopFollowing}
         keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={<View onLayout={onHeaderLayout}>{header}</View>}
-        ListHeaderComponentStyle={styles.header}
         ListFooterComponent={
           whole ? (
             <Column>
@@ -145,7 +147,7 @@ export const BriefingBody = ({
 };
 
 const styles = StyleSheet.create({
-  header: { marginBottom: space.m },
+  panels: { marginBottom: space.m },
   footer: { marginTop: space.m, marginBottom: space.l },
   wide: { maxWidth: 2 * COLUMN_WIDTH },
 });

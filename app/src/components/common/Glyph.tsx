@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { inkColor, useTheme, type Ink } from '@assets/theme';
 import { ICON_SIZE } from '@assets/tokens';
 
@@ -19,9 +19,15 @@ export const Glyph = memo(
     const theme = useTheme();
     const stroke = color ?? inkColor(theme, ink);
     return (
-      <View aria-hidden>
-        <Icon size={size * Math.sqrt(theme.scale)} color={stroke} fill={filled ? stroke : 'none'} />
-      </View>
+      <Icon
+        aria-hidden
+        size={size * Math.sqrt(theme.scale)}
+        color={stroke}
+        fill={filled ? stroke : 'none'}
+        style={styles.icon}
+      />
     );
   }
 );
+
+const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

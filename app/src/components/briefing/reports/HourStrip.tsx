@@ -17,9 +17,9 @@ import Sunset from 'lucide-react-native/icons/sunset';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { CATEGORY_TONES } from '@assets/palettes';
-import { themedStyles, useTheme } from '@assets/theme';
+import { textStyle, themedStyles, useTheme } from '@assets/theme';
 import { space } from '@assets/tokens';
 import { Glyph } from '@components/common/Glyph';
 import { Row } from '@components/common/Layout';
@@ -51,11 +51,13 @@ interface Props {
 
 interface HourProps extends Omit<Props, 'hours'> {
   hour: OutlookHour;
-  /** The strip's own: `useTranslation` is slow to mount in each of 24 hours. */
+  /** The same in every hour, so that the strip keeps its height as more of it is drawn. */
+  lightHeight: number;
+  /** The strip's own: `useTranslation` is slow to mount in each hour. */
   t: TFunction<['briefing', 'timeline']>;
 }
 
-const Hour = ({ hour, window, timeZone, onChoose, t }: HourProps) => {
+const Hour = ({ hour, lightHeight, window, timeZone, onChoose, t }: HourProps) => {
   const styles = useStyles();
   const { from, category, obstacle, night, sun } = hour;
   const mark = markOf(hour);
@@ -82,13 +84,15 @@ const Hour = ({ hour, window, timeZone, onChoose, t }: HourProps) => {
         {formatZulu(from).replace(':00', '')}
       </Txt>
       <Caption>{localClock(from, timeZone)}</Caption>
-      <View style={[styles.category, { backgroundColor: fill }]}>
-        <Txt variant="caption" weight="bold" style={{ color: onFill }}>
-          {category === 'UNKNOWN' ? t('forecast.unknownShort') : category}
-        </Txt>
-      </View>
+      <Txt
+        centred
+        variant="caption"
+        weight="bold"
+        style={[styles.category, { backgroundColor: fill, color: onFill }]}>
+        {category === 'UNKNOWN' ? t('forecast.unknownShort') : category}
+      </Txt>
       <Glyph {...MARKS[mark]} size={16} />
-      <View style={styles.light}>
+      <View style={[styles.light, { minHeight: lightHeight }]}>
         {sun.map(({ kind, at }) => (
           <Row key={kind} gap="none">
             <Glyph icon={SUN_ICONS[kind]} ink="secondary" size={12} />
@@ -105,11 +109,15 @@ const Hour = ({ hour, window, timeZone, onChoose, t }: HourProps) => {
 export const HourStrip = ({ hours, ...shared }: Props) => {
   const { t } = useTranslation(['briefing', 'timeline']);
   const styles = useStyles();
-  const scroller = useRef<ScrollView>(null);
+  const list = useRef<FlatList<OutlookHour>>(null);
+  const theme = useTheme();
+  const width = HOUR_WIDTH * theme.scale;
+  const lightLines = Math.max(0, ...hours.map(({ sun, night }) => sun.length || Number(night)));
+  const lightHeight = lightLines * (textStyle(theme, 'caption').lineHeight ?? 0);
   const first = hours.findIndex(({ from }) => from + HOUR > shared.window.from);
-  const x = Math.max(0, first - 1) * HOUR_WIDTH * useTheme().scale;
+  const x = Math.max(0, first - 1) * width;
   const showWindow = useCallback(
-    () => void scroller.current?.scrollTo({ x, animated: false }),
+    () => void list.current?.scrollToOffset({ offset: x, animated: false }),
     [x]
   );
   useEffect(showWindow, [showWindow]);
@@ -124,16 +132,19 @@ export const HourStrip = ({ hours, ...shared }: Props) => {
   ];
   return (
     <View style={styles.strip} testID="forecast-hours">
-      <ScrollView
-        ref={scroller}
+      <FlatList
+        ref={list}
         horizontal
+        data={hours}
+        keyExtractor={({ from }) => String(from)}
+        renderItem={({ item }) => <Hour hour={item} lightHeight={lightHeight} t={t} {...shared} />}
+        getItemLayout={(_, index) => ({ index, length: width, offset: index * width })}
+        initialNumToRender={8}
+        windowSize={3}
         onContentSizeChange={showWindow}
         showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled">
-        {hours.map((hour) => (
-          <Hour key={hour.from} hour={hour} t={t} {...shared} />
-        ))}
-      </ScrollView>
+        keyboardShouldPersistTaps="handled"
+      />
       <Row wrap aria-hidden style={styles.key}>
         <Row gap="xs">
           <View style={[styles.swatch, styles.inWindow]} />
@@ -163,13 +174,13 @@ const useStyles = themedStyles(({ colors, scale }) => ({
   inWindow: { backgroundColor: colors.selected, borderTopColor: colors.accent },
   category: {
     alignSelf: 'stretch',
-    alignItems: 'center',
+    overflow: 'hidden',
     marginHorizontal: 1,
     marginVertical: 6,
     paddingVertical: space.s,
     borderRadius: 3,
   },
-  light: { alignItems: 'center', paddingTop: space.xs },
+  light: { alignItems: 'center', marginTop: space.xs },
   keyItem: { flexShrink: 1 },
   key: { columnGap: space.l, rowGap: 0, paddingHorizontal: space.l, paddingVertical: space.s },
   swatch: { width: 14, height: 12, borderTopWidth: 3 },

@@ -6,14 +6,14 @@ import { space } from '@assets/tokens';
 /** A screen reader or a mouse wheel scrolls without a drag, so a jump also ends by itself. */
 const FOLLOW_FOR = 3 * SECOND;
 
-/** Scrolls a list to its first row, and follows that row while the page is still being drawn. */
-export function useJumpPastHeader<Row>(list: RefObject<FlatList<Row> | null>) {
-  const headerHeight = useRef(0);
+/** Scrolls a briefing to its notices, and follows them while the page is still being drawn. */
+export function useJumpPastPanels<Row>(list: RefObject<FlatList<Row> | null>) {
+  const panelsHeight = useRef(0);
   const followUntil = useRef(0);
 
   function follow() {
     if (Date.now() < followUntil.current)
-      list.current?.scrollToOffset({ offset: headerHeight.current + space.m, animated: false });
+      list.current?.scrollToOffset({ offset: panelsHeight.current + space.m, animated: false });
   }
 
   return {
@@ -23,8 +23,8 @@ export function useJumpPastHeader<Row>(list: RefObject<FlatList<Row> | null>) {
       followUntil.current = Date.now() + FOLLOW_FOR;
       follow();
     },
-    onHeaderLayout({ nativeEvent }: LayoutChangeEvent) {
-      headerHeight.current = nativeEvent.layout.height;
+    onPanelsLayout({ nativeEvent }: LayoutChangeEvent) {
+      panelsHeight.current = nativeEvent.layout.height;
       follow();
     },
   };
