@@ -6,7 +6,7 @@ import Papa from 'papaparse';
 import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 import { codesInFile, labelsInFile } from '../../src/cli/codes/files';
 import { register } from '../../src/cli/verbs/codes';
-import { startStack } from '../support';
+import { startStack, stoppedClock } from '../support';
 import { installToken } from '../support/callers';
 import { runCommand } from '../support/command';
 
@@ -15,7 +15,11 @@ let folder, stack;
 beforeAll(async () => {
   folder = await mkdtemp(join(tmpdir(), 'preflight-'));
   vi.stubEnv('DATA_DIR', folder).stubEnv('DATABASE_URL', '');
-  stack = await startStack({ database: 'exclusive', env: { DATA_DIR: folder } });
+  stack = await startStack({
+    clock: stoppedClock(),
+    database: 'exclusive',
+    env: { DATA_DIR: folder },
+  });
 });
 afterAll(async () => {
   vi.unstubAllEnvs();
@@ -126,7 +130,7 @@ it('gives each member a labelled code, and exports the day that it was redeemed'
   expect(await redeem(Object.values(ann).join(','))).toBe('granted');
   expect(await labelsOf('club')).toMatchObject([
     { label: "'=1+1", redeemed: '' },
-    { label: 'Ann Lee', redeemed: new Date().toISOString().slice(0, 10) },
+    { label: 'Ann Lee', redeemed: '2027-03-10' },
     { label: 'Bo Chen', redeemed: '' },
     { label: 'Zoë O;Neil', redeemed: '' },
   ]);

@@ -31,7 +31,9 @@ async function open(engine) {
     return sessionDialect(await openPgliteInMemory((await blankDatabase()).image));
   const { url, drop } = await createPostgresDatabase();
   onTestFinished(drop);
-  return new PostgresDialect({ pool: new pg.Pool({ connectionString: url }) });
+  // The pool ends before its connections have closed, and dropping the database then cuts them.
+  const pool = new pg.Pool({ connectionString: url }).on('error', () => {});
+  return new PostgresDialect({ pool });
 }
 
 test.each(hasPostgres() ? ['PGlite', 'PostgreSQL'] : ['PGlite'])(

@@ -31,6 +31,8 @@ const after = (ms) => (clock.advance(ms), stack.sources.tick());
 
 beforeAll(async () => {
   stack = await startStack({ clock, env: { LOG_LEVEL: 'silent' } });
+  // A request waits only briefly for history, so the first reply could differ from the next.
+  await stack.sources.history.fillGaps(['KDEN']);
 });
 afterAll(() => stack.close());
 

@@ -2,7 +2,7 @@ import { rmSync } from 'node:fs';
 import { airportDataSchema } from '@preflight/core/airports';
 import data from '@preflight/core/data/airports.json' with { type: 'json' };
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
-import { startStack } from '../support';
+import { startStack, stoppedClock } from '../support';
 import { contentFolder, directoryWith, laterBy, libraryWith } from '../support/content';
 
 const folder = contentFolder();
@@ -12,7 +12,9 @@ beforeAll(async () => {
     'endorsements',
     `\uFEFF${JSON.stringify(libraryWith('Reworded', laterBy(1)), null, 2)}`
   );
-  stack = await startStack({ env: { CONTENT_DIR: folder.path } });
+  // A version may be only so far ahead of the clock.
+  const clock = stoppedClock(laterBy(0));
+  stack = await startStack({ clock, env: { CONTENT_DIR: folder.path } });
 });
 afterAll(async () => {
   await stack.close();

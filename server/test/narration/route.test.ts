@@ -8,15 +8,16 @@ import { DEFAULT_MINIMUMS } from '@preflight/core/verdict';
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import { directory } from '../../src/directory';
 import { openModel } from '../../src/narration/model';
-import { startStack } from '../support';
+import { startStack, stoppedClock } from '../support';
 import { installToken, proToken } from '../support/callers';
 
 const REQUEST = { facts: 'Ceiling 800 ft now. Wind from 180° at 12 kt.', goNoGo: 'NO_GO' };
+const clock = stoppedClock();
 let stack, token;
 const ask = (body = REQUEST, as = token) => stack.call('POST', '/narration', { token: as, body });
 
 beforeAll(async () => {
-  stack = await startStack({ env: { MODEL_NAME: 'small', MODEL_KEY: 'key' } });
+  stack = await startStack({ clock, env: { MODEL_NAME: 'small', MODEL_KEY: 'key' } });
 });
 afterAll(() => stack.close());
 beforeEach(async () => {
@@ -47,9 +48,9 @@ test('gives the model its instructions and the facts alone', async () => {
 test('passes a faithful retelling of every kind of briefing', async () => {
   const get = (path, query) => stack.get(`${path}?${new URLSearchParams(query)}`);
   for (const id of ['KDEN', 'KGXY', 'KASE', 'KPUB', 'KTEX', 'KAPA', 'KEGE', '18V', 'KGJT']) {
-    const snapshot = await collectSnapshot(directory.find(id), get, Date.now);
+    const snapshot = await collectSnapshot(directory.find(id), get, clock);
     const document = documentOf(
-      brief(snapshot, { now: Date.now(), minimums: DEFAULT_MINIMUMS, units: BASE_UNITS })
+      brief(snapshot, { now: clock(), minimums: DEFAULT_MINIMUMS, units: BASE_UNITS })
     );
     const request = narrationRequestOf(document);
     for (const sent of [request, { facts: request.facts, goNoGo: request.goNoGo }]) {

@@ -64,6 +64,8 @@ describe.runIf(hasPostgres())('two instances on one PostgreSQL server', () => {
 
   test('start together, call each upstream once, and give the same replies', async () => {
     expect(calls()).toEqual([1, 1, 1, 1, 0, 1]);
+    // A request waits only briefly for history, so the first reply could differ from the next.
+    await stacks[0].sources.history.fillGaps(['KDEN']);
     for (const path of [
       '/metar?ids=KDEN&hours=24',
       '/taf?ids=KBDU',
