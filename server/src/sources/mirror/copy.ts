@@ -51,8 +51,9 @@ export class Copy<Item> {
   async claimTurn(until: Instant): Promise<boolean> {
     const { next_poll_at } = this.state;
     try {
-      if (this.unsaved && !(await this.rejoin(this.unsaved))) return false;
-      if (!(await this.store.claimTurn(this.revision, next_poll_at, until))) return false;
+      if (this.unsaved) await this.rejoin(this.unsaved);
+      if (!this.unsaved && !(await this.store.claimTurn(this.revision, next_poll_at, until)))
+        return false;
     } catch (error) {
       this.goAlone(error);
     }
@@ -88,24 +89,23 @@ export class Copy<Item> {
     this.onFailure(error);
   }
 
-  /** The copy that was read later wins. True if that is this one. */
-  private async rejoin(unsaved: Set<string>): Promise<boolean> {
-    const { store } = this;
+  /** The copy that was read later wins. Until one is, neither gives way: it may be amid a load. */
+  private async rejoin(unsaved: Set<string>): Promise<void> {
+    const { store, state } = this;
     const stored = await store.readState();
-    if (
-      stored.revision !== this.revision &&
-      Number(stored.fetched_at) > Number(this.state.fetched_at)
-    ) {
+    // A write whose reply was lost may have been saved all the same.
+    const isOurOwn = stored.revision === this.revision || stored.memo === state.memo;
+    const lead = Number(state.fetched_at) - Number(stored.fetched_at);
+    if (isOurOwn || lead > 0) {
+      const keys = [...unsaved, ...(await store.readChangesAfter(this.revision)).keys()];
+      const ours = new Map(keys.map((key) => [key, this.entries.json(key)]));
+      const saved = await store.save(stored.revision, state, ours);
+      if (!saved) return;
+      this.adopt(saved);
+      this.unsaved = undefined;
+    } else if (lead < 0) {
       this.adopt(stored, this.entries.replacedBy(await store.readChangesAfter(-1)));
       this.unsaved = undefined;
-      return false;
     }
-    const keys = [...unsaved, ...(await store.readChangesAfter(this.revision)).keys()];
-    const ours = new Map(keys.map((key) => [key, this.entries.json(key)]));
-    const saved = await store.save(stored.revision, this.state, ours);
-    if (!saved) return false;
-    this.adopt(saved);
-    this.unsaved = undefined;
-    return true;
   }
 }
