@@ -140,6 +140,11 @@ describe('change groups', () => {
 });
 
 describe('faulty text', () => {
+  it('does not stretch a layer over the hours of a change that is run into it', () => {
+    const report = taf('18005KT P6SM BKN040TEMPO 0614/0616 3SM BR');
+    expect(textAt(report, report.periods[0].stated.sky.span)).toBe('BKN040TEMPO');
+  });
+
   it.each(['TEMPO0613/0615', 'TEMO 0613/0615', 'TEMPO 0613-0615', 'PROB 30 0613/0615'])(
     'repairs %s',
     (text) => {

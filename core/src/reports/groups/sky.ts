@@ -8,15 +8,15 @@ import { inMetres, setVisibility } from './visibility';
 
 /** The conditions' sky, created if need be, with its span extended over this group. */
 function extendSky(conditions: Conditions, span: Span): Sky {
-  const { sky } = conditions;
-  if (sky) sky.span = { start: sky.span.start, end: span.end };
-  return (conditions.sky ??= {
+  const sky = (conditions.sky ??= {
     ceiling: 'none',
     ceilingFt: undefined,
     layers: [],
     clear: undefined,
-    span,
+    span: { start: span.start, end: span.end },
   });
+  sky.span.end = span.end;
+  return sky;
 }
 
 function markCeilingUnknown(sky: Sky, lowestFt = 0): void {
