@@ -3,8 +3,8 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 
 /** Runs a script that starts a backend on a free loopback port, and sends its address. */
-export async function startBackend(script) {
-  const child = fork(script, {
+export async function startBackend(script, ...args) {
+  const child = fork(script, args, {
     cwd: join(__dirname, '../..'),
     execArgv: ['--liftoff-only', '--import', 'tsx'],
     env: {},

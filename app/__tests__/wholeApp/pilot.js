@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native/pure';
+import { ScrollView } from 'react-native';
 import { navigationRef } from '@navigators/routing';
 import { nativeFaults } from './nativeFaults';
 
@@ -48,6 +49,19 @@ export const seeId = (testID) => find(() => screen.getAllByTestId(testID));
 /** A sheet is drawn last, so the last match is the one in front. */
 export async function press(name, role = 'button') {
   fireEvent.press(await find(() => screen.getAllByRole(role, { name, disabled: false }).at(-1)));
+}
+
+/** A list draws only what is near its offset, once it knows its size. */
+export async function swipe(testID, x) {
+  const [list] = await find(() =>
+    within(screen.getAllByTestId(testID).at(-1)).UNSAFE_getAllByType(ScrollView)
+  );
+  const { layout } = LAYOUT.nativeEvent;
+  const contentSize = { width: x + 2 * layout.width, height: layout.height };
+  fireEvent(list, 'contentSizeChange', contentSize.width, contentSize.height);
+  fireEvent.scroll(list, {
+    nativeEvent: { contentOffset: { x, y: 0 }, contentSize, layoutMeasurement: layout },
+  });
 }
 
 export async function flip(name) {

@@ -3,6 +3,7 @@ import { cleanup, render } from '@testing-library/react-native/pure';
 import { join } from 'node:path';
 import { format } from 'node:util';
 import Config from 'react-native-config';
+import { clockShift, pinTimeOfDay } from '../../e2e/support/clock';
 import { startBackend } from '../backendProcess';
 import { faults } from './pilot';
 
@@ -15,7 +16,8 @@ jest.setTimeout(240_000);
 let backend;
 
 beforeAll(async () => {
-  backend = await startBackend(join(__dirname, 'demoServer.mts'));
+  pinTimeOfDay();
+  backend = await startBackend(join(__dirname, 'demoServer.mts'), String(clockShift));
   Config.BACKEND_URL = backend.url;
   for (const level of ['error', 'warn'])
     jest.spyOn(console, level).mockImplementation((...words) => faults.add(format(...words)));

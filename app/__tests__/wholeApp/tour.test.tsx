@@ -7,7 +7,7 @@ import Share from 'react-native-share';
 import { navigationRef } from '@navigators/routing';
 import NativeHomeWidget from '@platform/specs/NativeHomeWidget';
 import { everythingStored } from '../storedState';
-import { back, fillIn, flip, find, openTab, press, see, seeId, visited } from './pilot';
+import { back, fillIn, flip, find, openTab, press, see, seeId, swipe, visited } from './pilot';
 
 // One pilot's first hour, on React Native's own components, the real store and the real backend.
 // Jest's phone has its system text at 200%. Each test goes on from where the one before it stopped.
@@ -54,6 +54,7 @@ test('a briefing is shared, narrated, printed and saved', async () => {
   await press('Save to history');
   await see('Saved');
   await press('Choose a time');
+  await swipe('forecast-hours', 800);
   await press(/^\d\d:00Z.*Night/);
   await seeId('chosen-time');
   await press('Save to history');
