@@ -5,8 +5,9 @@ import { readTimestamp } from './timestamp';
 
 const MONTH = '(?:JAN|FEB|MAR|APR|MAY|JUN|JUL|AUG|SEP|OCT|NOV|DEC)[A-Z]{0,6}';
 const CLOCK = String.raw`\d\d[:H]?\d\d(?::\d\d)?`;
-const DAY_SPELLINGS = [
+export const PRINTED_DATE = [
   String.raw`\d{4}[-/.]\d\d?[-/.]\d\d?`,
+  String.raw`20\d\d[- ]${MONTH}[- ]\d\d?`,
   String.raw`\d\d?[-/. ]\d\d?[-/. ]\d{4}`,
   String.raw`\d\d[-/.]\d\d[-/.]\d\d`,
   String.raw`\d\d?[- ]?${MONTH}[- ]?(?:\d{4}|\d\d)`,
@@ -16,8 +17,8 @@ const DAY_SPELLINGS = [
 const YEARLESS = String.raw`\d\d \d{6}`;
 
 /** One date with its time. It captures nothing. */
-export const PRINTED_TIME = String.raw`(?:(?:${DAY_SPELLINGS})(?:,? (?:AT )?|T)${CLOCK}|\d\d? ${MONTH} \d\d:\d\d \d{4}|${YEARLESS}|\d{12}|\d{10})(?!\d)(?: ?(?:UTC|Z)\b)?`;
-export const PRINTED_DAY = new RegExp(String.raw`\b(?:${DAY_SPELLINGS}|${YEARLESS})\b`);
+export const PRINTED_TIME = String.raw`(?:(?:${PRINTED_DATE})(?:,? (?:AT )?|T)${CLOCK}|\d\d? ${MONTH} \d\d:\d\d \d{4}|${YEARLESS}|\d{12}|\d{10})(?!\d)(?: ?(?:UTC|Z)\b)?`;
+export const PRINTED_DAY = new RegExp(String.raw`\b(?:${PRINTED_DATE}|${YEARLESS})\b`);
 
 /** The places of the year, month and day among a date's three parts. */
 type Order = [year: number, month: number, day: number];

@@ -1,7 +1,8 @@
 // Whom a notice bars or lets in, seen from an ordinary private flight in a light airplane.
 import { splitOn } from '../regex';
 import { namesOnlyLarge } from './sizes';
-import { anyWord } from './wordPattern';
+import { PERMISSION } from './terms';
+import { anyWord, oneOf } from './wordPattern';
 
 const LANDING = '(?:LDGS?|LANDINGS?|ARR|ARRIVALS?)';
 const TAKEOFF = '(?:TKOFS?|TAKE[- ]?OFFS?|DEPS?|DEPARTURES?)';
@@ -22,7 +23,8 @@ const OTHER_CRAFT = [
   'ULM|ULTRA ?LIGHTS?|MICROLIGHTS?|JETS?|TURBOJETS?|FIGHTERS?|VTOL|STOVL|V-?22|C-?1(?:7|30)|A3[0-8]0|A400M|B7[0-8]7|DASH 8|HEAVY',
   'SKED|SCHEDULED|COMMERCIAL|AIR CARRIERS?|ACR|AIRLINES?|CARGO|AG|AGRICULTURAL|AIR ?SHOW|PARTICIPA\\w+',
 ].join('|');
-const ON_THE_GROUND = 'TAX|TAX[IY]|TAX[IY]I?NG|XNG|CROSS(?:INGS?)?|TOW|TOWING|TWY|TAXIWAY';
+const ON_THE_GROUND =
+  'TAX|TAX[IY]|TAX[IY]I?NG|XNG|CROSS(?:INGS?)?|TOW|TOWING|TWY|TAXIWAY|(?:REMOVAL|CLEARING|MAINT\\w*|WORKS?) (?:EQPT|EQUIPMENT|VEHICLES?)';
 /** Things that a flight from one airport to another can do without. */
 const OTHER_FLYING = [
   'TGL|TOUCH|STOP AND GO|LOW (?:APCH|APPROACH(?:ES)?|PASS\\w*)|MISSED|CIRCUITS?|PATTERN WORK|REPEATED|MULTIPLE',
@@ -39,6 +41,15 @@ const OTHERS = unnegated(`${STATE_AND_RESCUE}|${OTHER_CRAFT}|${OTHER_FLYING}|IFR
 const KIND_OF_FLYING = anyWord(OTHER_FLYING);
 const OURS = anyWord(VISITORS, 'OTHERS?|OTHERWISE');
 export const ABOUT_FLYING = anyWord(LANDING, TAKEOFF, AIRPLANES, FLYING, VISITORS, 'LAND');
+
+const LACKING =
+  'WITHOUT|WO|WITH NO|LACKING|UNABLE TO|NOT (?:EQUIPPED|FITTED|HOLDING|HAVING|IN POSSESSION)|(?:THAT|WHICH|WHO) (?:HAVE|HAS|DO|DOES|ARE|IS) NOT?';
+const PREREQUISITE = new RegExp(
+  `(${oneOf(LANDING, TAKEOFF, FLYING, 'LAND|OPERATORS|VISITORS|PERMITTED|ALLOWED|ACCEPTED|PROHIBITED|FORBIDDEN')}) (?:${LACKING}) (?!(?:${PERMISSION})\\b)[^,]{1,80}?(?=$| (?:ARE|IS|WILL|SHALL|MAY|MUST|CAN|CANNOT|NOT|PROHIBITED|FORBIDDEN)\\b)`
+);
+
+/** "ACFT WITHOUT A STAND MAY NOT LAND" is about flights, and not about what they lack. */
+export const withoutPrerequisite = (text: string): string => text.replace(PREREQUISITE, '$1');
 
 const ALTERNATIVES =
   /,(?!\d| [C-F]\b)| - | \(?EXC | (?:AND\/OR|AND|OR|&) (?![C-F]\b|GO|RESCUE|GREATER|MORE|OVER|ABV|ABOVE|LARGER|HIGHER|LESS|BLW|BELOW|SMALLER|LOWER)|(?<=[A-Z]{3})\/(?=[A-Z]{3})/g;
@@ -75,7 +86,7 @@ export const mentionsOthers = (text: string): boolean => OTHERS.test(text);
 
 /** "HEL", "IFR TRAINING FLT", "ACFT OVER 12500LB". */
 export function namesOnlyOthers(who: string): boolean {
-  const all = alternativesIn(who);
+  const all = alternativesIn(withoutPrerequisite(who));
   const isOther = (one: string) => OTHERS.test(one) || namesOnlyLarge(one);
   // "REPEATED TKOF AND LDG": what follows a kind of flying is of that kind too.
   const sharesKind = (one: string) =>

@@ -2,7 +2,7 @@
 import { flatMap, matchesIn, splitOn, textBefore } from '../regex';
 import type { Closure } from '../types';
 import { applicabilityOf } from './applicability';
-import { ABOUT_FLYING, alternativesIn, mentionsOthers } from './audience';
+import { ABOUT_FLYING, alternativesIn, mentionsOthers, withoutPrerequisite } from './audience';
 import { AIRPORT, RUNWAY, UNUSABLE } from './rewording';
 import { subjectsOf, type Subject } from './subjects';
 import { PERMISSION, type Terms } from './terms';
@@ -11,19 +11,23 @@ import { anyWord, oneOf } from './wordPattern';
 
 const ALLOWED = '(?:PERMITTED|ALLOWED|AUTH|AUTHORI[SZ]ED|APPROVED|ACCEPTED|ACCOMM?ODATED|POSSIBLE)';
 const OPEN = `(?:AVBL|AVAILABLE|OPN|OPEN|USE?ABLE|(?:TO BE |BE )?USED|${ALLOWED})`;
+const SNOW_CLEARING =
+  '(?:WINTER (?:MAINT\\w*|SERVICES?|SER)|(?:SNOW|SN) ?(?:REMOVAL|CLEAR(?:ING|ANCE)|PLOUGHING|PLOWING))';
 
 /** The ways to limit use. The first that fits at the earliest place in a clause is its verb. */
 const VERBS = {
   closed: 'CLSD|CLOSED',
+  // Whatever has fallen may still lie there, and no one will report it.
+  uncleared: `(?:NO|NOT|NIL|LIMITED|LTD|REDUCED|IRREGULAR)(?: REGULAR)? ${SNOW_CLEARING}|${SNOW_CLEARING}(?: SERVICES?)?(?=(?: (?:ON|OF|AT)(?: \\S+){1,3})?(?: IS| WILL)? (?:NOT(?! REQUIRED| NEEDED)|SUSPENDED|UNAVBL|UNAVAILABLE|LIMITED|LTD|IRREGULAR)\\b)|NOT (?:PLOWED|PLOUGHED)`,
   barred: `PROHIBITED|FORBIDDEN|SUSPENDED|BANNED|BARRED|DENIED|REFUSED|CEASED|EMBARGOED|OFF LIMITS|(?:NOT|NO LONGER|CAN ?NOT)(?: BE)? ${ALLOWED}|(?:CAN ?|MUST |SHALL |MAY )NOT BE USED`,
-  permission: PERMISSION,
+  permission: `${PERMISSION}|MUST (?:HAVE|HOLD)(?= [^,]{1,60} (?:TO LAND|BEFORE LANDING)\\b)`,
   private: 'NOW PRIVATE|PRIVATE USE ONLY|OFFICIAL BUSINESS ONLY|OBO',
   reserved: `(?:ONLY )?(?:RESTRICTED|RSTD|LTD|LIMITED|RESERVED)(?: ONLY| EXCLUSIVELY)? (?:TO|FOR)|ONLY ${OPEN}(?: TO| FOR| AS| BY)?|${OPEN} (?:ONLY|EXCLUSIVELY)(?: TO| FOR| AS| BY)?(?= .)`,
   only: 'ONLY',
   none: `NO(?! LONGER)|NIL|(?:DO|MUST|SHALL|MAY) NOT(?= USE| LAND| TAKE| DEP| OPERATE)|(?:UNABLE TO|CAN ?NOT) ACCEPT|NOT ACCEPTING`,
   out: UNUSABLE,
   // Restrictive, but too loose to judge. Other languages' words for closed are among them.
-  vague: `NOT(?! STD| STANDARD| LGTD| LIGHTED| AFFECTED| GROOVED| MARKED| VISIBLE| REPORTED| MNT| MONITORED)|CAN ?NOT|NO LONGER(?! CL)|OUT OF \\w+|UNSUITABLE|UNSAFE|DANGEROUS|HAZARDOUS|AVOID|IMPASSABLE|INACCESSIBLE|OCCUPIED|STOPPED|HALTED|INTERRUPTED|DISCONTINUED|CANCELL?ED|IMPOSSIBLE|INACTIVE|DEACTIVATED|REVOKED|AT OWN RISK|(?:RESTRICTED|LIMITED|LTD)(?= ?$|[,:]| (?:NO|BTN|FROM|FM|UNTIL|DURING|WHEN|AT|BY|USE|OPS|ACCESS|AVAILABILITY|\\d))|(?:RESTRICTIONS?|LIMITATIONS?)(?! ?:)|EMBARGO|CURFEW|BAN|RESERV[EA]\\w+|INTERDI\\w+|FERMEE?|CHIUS[AO]|CERRAD[AO]|GESPERRT`,
+  vague: `NOT (?:RECOMMENDED|SUITABLE|SAFE|FIT)|PART(?:IAL)?LY (?:RE-?OPENED|${OPEN})|NOT(?! STD| STANDARD| LGTD| LIGHTED| AFFECTED| GROOVED| MARKED| VISIBLE| REPORTED| MNT| MONITORED)|CAN ?NOT|NO LONGER(?! CL)|OUT OF \\w+|UNSUITABLE|UNSAFE|DANGEROUS|HAZARDOUS|AVOID|IMPASSABLE|INACCESSIBLE|OCCUPIED|STOPPED|HALTED|INTERRUPTED|DISCONTINUED|CANCELL?ED|IMPOSSIBLE|INACTIVE|DEACTIVATED|REVOKED|AT (?:[A-Z']+ ){0,2}OWN RISK|(?:RESTRICTED|LIMITED|LTD)(?= ?$|[,:]| (?:NO|BTN|FROM|FM|UNTIL|DURING|WHEN|AT|BY|USE|OPS|ACCESS|AVAILABILITY|\\d))|(?:RESTRICTIONS?|LIMITATIONS?)(?! ?:)|EMBARGO|CURFEW|BAN|RESERV[EA]\\w+|INTERDI\\w+|FERMEE?|CHIUS[AO]|CERRAD[AO]|GESPERRT`,
 } as const;
 type Verb = keyof typeof VERBS;
 const VERB_KINDS = Object.keys(VERBS) as Verb[];
@@ -43,9 +47,23 @@ const FILLER = new RegExp(`${oneOf(FILLER_WORDS)}(?![A-Z])|[:']|^[- ]+`, 'g');
 const EXCEPT = /\b(?:EXC|EXCEPT|EXCLUDING|UNLESS|OTHER THAN|WITHOUT(?= PPR| PRIOR))\b/;
 const OPEN_TO = new RegExp(`\\b${OPEN} (?:TO|FOR) `);
 const NO_TROUBLE = /^(?:IMPACT|EFFECT|CHANGE|RESTRICTIONS?|DELAYS?|LIMIT|FEES?)/;
+const LAND_OR_LEAVE = '(?:LAND|LANDING|LDG|TAKE[- ]?OFF|DEPART)';
+const BARS_FLIGHT = anyWord(
+  `(?:(?:${VERBS.barred})(?: PERMISSION)? (?:TO|FROM)|REFUSED|DENIED|(?:CAN ?|MUST |SHALL |MAY )NOT) ${LAND_OR_LEAVE}`,
+  `${LAND_OR_LEAVE} (?:WILL|MAY) BE (?:${VERBS.barred})`,
+  `(?<=\\bONLY [^,]{1,80})(?:${ALLOWED} TO|MAY|CAN) ${LAND_OR_LEAVE}`
+);
 const MAX_SENTENCE_LENGTH = 400;
 /** In an aside only a few plain words can limit the field, so its verb comes early. */
 const MAX_ASIDE_LENGTH = 100;
+
+/** A bar on landing or taking off limits the field, whatever is named ahead of it. */
+export function barsFlight(text: string): boolean {
+  const at = /\b(?:LAND|LDG|TAKE|DEPART)/.test(text) ? BARS_FLIGHT.exec(text)?.index : undefined;
+  return (
+    at !== undefined && !namesOtherThing(textBefore(withoutPrerequisite(text.slice(at)), EXCEPT))
+  );
+}
 
 /** The words that are left once the airport, runways and grammar are taken out. */
 const bare = (text: string) =>
@@ -93,6 +111,11 @@ function termsFor(verb: Exclude<Verb, 'closed'>, before: string, after: string):
   switch (verb) {
     case 'private':
       return { to: namesOtherThing(left) ? left : '', except: 'PPR' };
+    case 'uncleared': {
+      const places = subjectsOf(before + after).map(({ subject }) => subject);
+      const isElsewhere = namesOtherThing(both) && !places.includes('runway');
+      return isElsewhere ? undefined : { proviso: 'UNCLEARED' };
+    }
     case 'barred':
       return { to: both, except };
     case 'permission': {
@@ -116,14 +139,20 @@ function termsFor(verb: Exclude<Verb, 'closed'>, before: string, after: string):
       const namesWho =
         ABOUT_FLYING.test(allowed) || mentionsOthers(allowed) || /\bDAY/.test(allowed);
       const isLimit = OPEN_TO.test(before) || (namesWho && wordCount(left) <= 6);
-      return isTaxiing || (isLimit && !namesOtherThing(allowed) && !/\bFULL STOP/.test(allowed))
+      return isTaxiing ||
+        barsFlight(`ONLY${after}`) ||
+        (isLimit && !namesOtherThing(allowed) && !/\bFULL STOP/.test(allowed))
         ? { to, except: allowed }
         : undefined;
     }
     case 'none': {
       // "ACFT UNDER 2T MAY NOT LAND" names whom it bars first.
-      if (/^(?:USE|LAND|OPERATE)$/.test(right) && ABOUT_FLYING.test(left))
-        return { to: left, except };
+      if (
+        /^(?:USE$|LAND\b|OPERATE$)/.test(right) &&
+        (ABOUT_FLYING.test(left) || mentionsOthers(left)) &&
+        !namesOtherThing(right)
+      )
+        return { to: left, except, proviso: right.includes(' ') ? right : undefined };
       const head = right.split(' ', 3).join(' ');
       const namesWho = ABOUT_FLYING.test(head) || mentionsOthers(head);
       const isBan = right === '' ? /USE|ACCEPT/.test(stated) : namesWho && !NO_TROUBLE.test(head);
@@ -183,8 +212,7 @@ function limitIn(text: string, from = 0): Limit | undefined {
     (mayBeEffect ? termsOfEffect(before, after) : undefined);
   // A loose word that limits nothing must not hide a later one that does.
   if (!terms) return verb === 'vague' ? limitIn(text, text.length - after.length) : undefined;
-  const barsFlight = /^ TO (?:LAND|TAKE|DEPART)/.test(after) && !namesOtherThing(after);
-  return barsFlight || !isAboutOtherThing(terms.to ?? '')
+  return barsFlight(text) || !isAboutOtherThing(terms.to ?? '')
     ? { verb, before, after, terms }
     : undefined;
 }
@@ -197,10 +225,12 @@ interface BanContext {
 }
 
 function banIn(clause: string, { implied, isAside }: BanContext): Closure[] {
-  const text = clause.replace(ASIDE, '').trim();
+  const stated = clause.replace(ASIDE, '').trim();
+  const text = withoutPrerequisite(stated);
   const limit = limitIn(text);
   if (!limit) return [];
-  const { verb, before, after, terms } = limit;
+  const { verb, before, after } = limit;
+  const terms = text === stated ? limit.terms : { ...limit.terms, proviso: 'UNMET' };
 
   // After "RESERVED FOR", an airport is only where the favoured aircraft are based.
   const naming =
@@ -210,7 +240,8 @@ function banIn(clause: string, { implied, isAside }: BanContext): Closure[] {
   const named = flatMap(matchesIn(naming, FIELD), (match) => subjectsOf(match[1] ?? ''));
   const runways = named.filter(({ subject }) => subject === 'runway');
   const { to = '' } = terms;
-  const namesFlights = isFlying(to) || (verb === 'only' && isFlying(terms.except ?? ''));
+  const namesFlights =
+    isFlying(to) || barsFlight(text) || (verb === 'only' && isFlying(terms.except ?? ''));
   const isOfTheField = named.length > 0 && (to === '' || namesFlights);
   if (isAside && !isOfTheField && !(namesFlights && implied)) return [];
 

@@ -1,5 +1,6 @@
 import { textBefore } from '../regex';
 import type { Closure, Notam, NotamType } from '../types';
+import { withoutPrerequisite } from './audience';
 import { OBSTACLE_KIND } from './obstacle';
 import { NAVAID } from './outage';
 import { CLOSED } from './statements';
@@ -73,7 +74,7 @@ export function topicOf(body: string, format: Notam['format'], qCode: string): T
   const keyword = keywordOf(body);
   if (keyword === 'AD' || keyword === 'RWY') return 'field';
   if (keyword) return keyword === 'TWY' || keyword === 'APRON' ? 'ground' : 'air';
-  const opening = textBefore(body.slice(0, 200), /\.(?: |$)|\b(?:DUE|EXC)\b/);
+  const opening = withoutPrerequisite(textBefore(body.slice(0, 200), /\.(?: |$)|\b(?:DUE|EXC)\b/));
   const type = typeOfFreeText(opening);
   if ((type !== 'RUNWAY' && type !== 'OTHER') || RESTRICTS_FLIGHT.test(opening)) return 'air';
   return OPENS_ELSEWHERE.test(textBefore(opening, /\b(?:RWY|AD|PPR|NO)\b/)) ? 'ground' : 'field';

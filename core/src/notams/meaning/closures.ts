@@ -2,7 +2,7 @@ import { flatMap, textBefore, splitOn } from '../regex';
 import type { Closure } from '../types';
 import { applicabilityOf } from './applicability';
 import { isForSpecialCases, mentionsOthers } from './audience';
-import { readBans } from './bans';
+import { barsFlight, readBans } from './bans';
 import type { Topic } from './classify';
 import { readOutage } from './outage';
 import { rewriteAsClosure } from './rewording';
@@ -180,11 +180,14 @@ function readSentences(body: string, context: Context): Closure[] {
     const found = flatMap(statements.slice(0, MAX_CLOSURES + 1), (statement) =>
       closuresOf(statement, { opening, qCode })
     );
-    if (!onlyIfClosed && !found.some(isOfTheField) && (topic === 'field' || found.length === 0)) {
+    const bars = !onlyIfClosed && barsFlight(sentence);
+    const mayBan = !onlyIfClosed && (topic === 'field' || found.length === 0 || bars);
+    if (mayBan && !found.some(isOfTheField)) {
       if (at > 0 && topic === 'field') opensAside ??= isRoutine(opening) || mentionsOthers(opening);
       const isAside = topic !== 'field' || (at > 0 && (closures.length > 0 || opensAside === true));
       const isException = closures.some(isOfTheField) && EXCEPTION_WORDS.test(sentence);
-      const isOfFlights = !isException && (mayImply || (at > 0 && STOPS_ARRIVALS.test(sentence)));
+      const isOfFlights =
+        !isException && (mayImply || bars || (at > 0 && STOPS_ARRIVALS.test(sentence)));
       found.push(...readBans(sentence, { isAside, implied: isOfFlights ? implied : undefined }));
     }
     if (found.length === 0) continue;

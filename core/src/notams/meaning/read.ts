@@ -3,8 +3,10 @@ import type { Notam, NotamFields } from '../types';
 import { classify, isProcedure, topicOf } from './classify';
 import { readClosures } from './closures';
 import { afterHours, readHours } from './hours';
+import { withoutLifted } from './lifted';
 import { readObstacle } from './obstacle';
 import { readOutage, readUnlitRunways } from './outage';
+import { withoutRestatedPeriod } from './restated';
 import { readRunwayConditions } from './runwayConditions';
 import { saysClosed } from './statements';
 import { isRoutineThroughout } from './topics';
@@ -39,9 +41,12 @@ export function meaningOf(fields: NotamFields, validity: TimeSpan): Meaning {
   const ofTheField = topic === 'field';
   const runwayConditions = topic === 'air' ? [] : readRunwayConditions(body, ofTheField);
   const hours = ofTheField ? readHours(body, validity) : undefined;
+  const limits = topic === 'air' ? body : withoutRestatedPeriod(withoutLifted(body), validity);
+  // A notice that only lifts a limit may keep that limit's Q code.
+  const limitCode = limits === '' && body !== '' ? '' : qCode;
   const closures = hours
-    ? [...readClosures(afterHours(body), { qCode: '', topic, isReport: false }), hours]
-    : readClosures(body, { qCode, topic, isReport: runwayConditions.length > 0 });
+    ? [...readClosures(afterHours(limits), { qCode: '', topic, isReport: false }), hours]
+    : readClosures(limits, { qCode: limitCode, topic, isReport: runwayConditions.length > 0 });
   const classified = classify(body, closures, { usesKeywords: format !== 'icao', qCode });
   const limitsUse =
     classified === 'CLOSURE' || (classified === 'RESTRICTION' && closures.length > 0);

@@ -32,7 +32,7 @@ const NEUTRAL_WORD = [
 ].join('|');
 /** Qualifiers that only narrow the aircraft affected, so the size limit still holds. */
 const QUALIFIERS =
-  /\b(?:TRANSIENT|MIL|JET|DW|DTW|SIWL|LDG|ARR|DEP|TKOF|TAX) | (?:CTC )?\d{3}-\d{3}-\d{4}| [A-Z]{4,5}BOUND(?: ONLY)?/g;
+  /\b(?:TRANSIENT|MIL|JET|DW|DTW|SIWL|LDG|ARR|DEP|TKOF|TAX) | (?:CTC )?\d{3}-\d{3}-\d{4}| [A-Z]{4,5}BOUND(?: ONLY)?| LAND$/g;
 const NEUTRAL_WORDS = new RegExp(`(?:^| )(?:${NEUTRAL_WORD}),?(?= |$)`, 'g');
 const isNeutral = (who: string) => who.replace(NEUTRAL_WORDS, '') === '';
 
