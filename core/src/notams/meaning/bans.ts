@@ -20,7 +20,7 @@ const VERBS = {
   // Whatever has fallen may still lie there, and no one will report it.
   uncleared: `(?:NO|NOT|NIL|LIMITED|LTD|REDUCED|IRREGULAR)(?: REGULAR)? ${SNOW_CLEARING}|${SNOW_CLEARING}(?: SERVICES?)?(?=(?: (?:ON|OF|AT)(?: \\S+){1,3})?(?: IS| WILL)? (?:NOT(?! REQUIRED| NEEDED)|SUSPENDED|UNAVBL|UNAVAILABLE|LIMITED|LTD|IRREGULAR)\\b)|NOT (?:PLOWED|PLOUGHED)`,
   barred: `PROHIBITED|FORBIDDEN|SUSPENDED|BANNED|BARRED|DENIED|REFUSED|CEASED|EMBARGOED|OFF LIMITS|(?:NOT|NO LONGER|CAN ?NOT)(?: BE)? ${ALLOWED}|(?:CAN ?|MUST |SHALL |MAY )NOT BE USED`,
-  permission: `${PERMISSION}|MUST (?:HAVE|HOLD)(?= [^,]{1,60} (?:TO LAND|BEFORE LANDING)\\b)`,
+  permission: `${PERMISSION}|(?:MUST|SHALL|REQUIRES?|NEEDS?|(?<=^(?:LANDINGS?|LDG|ARRIVALS?) )ONLY)(?! NOT)(?= (?:\\w+ ){0,5}(?:PERMISSION|APPROVAL|AGREEMENT|CONSENT|CO-?ORDINATION)\\b)|MUST (?:HAVE|HOLD)(?= [^,]{1,60} (?:TO LAND|BEFORE LANDING)\\b)`,
   private: 'NOW PRIVATE|PRIVATE USE ONLY|OFFICIAL BUSINESS ONLY|OBO',
   reserved: `(?:ONLY )?(?:RESTRICTED|RSTD|LTD|LIMITED|RESERVED)(?: ONLY| EXCLUSIVELY)? (?:TO|FOR)|ONLY ${OPEN}(?: TO| FOR| AS| BY)?|${OPEN} (?:ONLY|EXCLUSIVELY)(?: TO| FOR| AS| BY)?(?= .)`,
   only: 'ONLY',
@@ -41,11 +41,12 @@ const FIELD = new RegExp(
 const CLAUSE_END = /, | -(?= ?[A-Z]{2})| (?:AND|BUT) (?=NO |ONLY |AD |RWY )/g;
 /** Reasons, references and whom to call say nothing of whom a limit binds. */
 const ASIDE =
-  /\((?!EXC)[^()]*\)|^(?:DUE|OWING|BECAUSE)\b(?:[^,]*,|.*?(?= (?:NO|ALL|AD|RWY|PPR|GA|GENERAL AVIATION|VFR|PRIVATE|VISITING|TRANSIENT|LDG|LANDINGS|\d+ ?H\w*)\b))|(?<=.)\b(?:DUE|OWING|BECAUSE)\b.*?(?= EXC|$)|(?<=.)\b(?:CTC|TEL|PHONE|E-?MAIL|REF|SEE|VIA)\b.*| \d{3}-\d{3}-\d{4}/g;
+  /\((?!EXC)[^()]*\)|^(?:DUE|OWING|BECAUSE)\b(?:[^,]*,|.*?(?= (?:NO|ALL|AD|RWY|PPR|GA|GENERAL AVIATION|VFR|PRIVATE|VISITING|TRANSIENT|LDG|LANDINGS|\d+ ?H\w*)\b))|(?<=.)\b(?:DUE|OWING|BECAUSE)\b.*?(?= EXC|$)|(?<=.)\b(?<!MUST |SHALL )(?:CTC|TEL|PHONE|E-?MAIL|REF|SEE|VIA)\b.*| \d{3}-\d{3}-\d{4}/g;
 const FILLER_WORDS = `IS|ARE|WILL|SHALL|MUST|BE|NOW|THE|TEMPO|TEMPORARILY|STRICTLY|CURRENTLY|UFN|UNTIL FURTHER NOTICE|CAUTION|RMK|MANDATORY|REQUIRED?S?|RQRD|SUBJECT TO|ONLY|(?:USE )?RESTRICTIONS ?:|\\d+ ?(?:MIN|H|HRS?|HOURS?|DAYS?)|${OPEN}`;
 const FILLER = new RegExp(`${oneOf(FILLER_WORDS)}(?![A-Z])|[:']|^[- ]+`, 'g');
 const EXCEPT = /\b(?:EXC|EXCEPT|EXCLUDING|UNLESS|OTHER THAN|WITHOUT(?= PPR| PRIOR))\b/;
 const OPEN_TO = new RegExp(`\\b${OPEN} (?:TO|FOR) `);
+const ASKS_FIRST = anyWord(PERMISSION);
 const NO_TROUBLE = /^(?:IMPACT|EFFECT|CHANGE|RESTRICTIONS?|DELAYS?|LIMIT|FEES?)/;
 const LAND_OR_LEAVE = '(?:LAND|LANDING|LDG|TAKE[- ]?OFF|DEPART)';
 const BARS_FLIGHT = anyWord(
@@ -134,6 +135,9 @@ function termsFor(verb: Exclude<Verb, 'closed'>, before: string, after: string):
         except: `${/^(?:\d|CODE)/.test(right) ? 'MAX ' : ''}${bare(after) || 'SOME'}`,
       };
     case 'only': {
+      // "AVBL FOR HEL ONLY WITH PPR" may bind helicopters, or bar everyone else.
+      if (OPEN_TO.test(before) && right !== '' && !namesOtherThing(left) && ASKS_FIRST.test(after))
+        return { except: 'PPR' };
       const [to, allowed] = right === '' ? ['', left] : [left, bare(after)];
       const isTaxiing = /^(?:A )?(?:TAX|TWY)\w*(?: OPS)?$/.test(allowed);
       const namesWho =
@@ -148,7 +152,7 @@ function termsFor(verb: Exclude<Verb, 'closed'>, before: string, after: string):
     case 'none': {
       // "ACFT UNDER 2T MAY NOT LAND" names whom it bars first.
       if (
-        /^(?:USE$|LAND\b|OPERATE$)/.test(right) &&
+        /^(?:USE$|OPERATE$|(?:LAND|DEPART|TAKE)\b)/.test(right) &&
         (ABOUT_FLYING.test(left) || mentionsOthers(left)) &&
         !namesOtherThing(right)
       )
