@@ -9,9 +9,10 @@ const IS = '(?: (?:IS|ARE|HAS|HAVE|BEEN|NOW))*';
 const ENDED =
   '(?:CANCELL?ED|CNL|LIFTED|WITHDRAWN|REMOVED|REVOKED|RESCINDED|ENDED|TERMINATED|POSTPONED|CALLED OFF|(?:WILL|DOES) NOT TAKE PLACE|NO LONGER (?:APPL\\w+|REQUIRED|VALID|IN (?:FORCE|EFFECT)))';
 const ANNOUNCED = String.raw`(?:ANNOUNCED|NOTIFIED|PUBLISHED|PLANNED|SCHEDULED) (?:(?:BY|IN) NOTAM \S+|(?:FOR|ON) \d\d? [A-Z]{3,9})`;
-/** Only at the end of a clause: "LIFTED FOR HEL" and "POSTPONED TO 1500" leave a limit standing. */
+const AWAITED = '(?:UNTIL|TILL?|UNLESS|WHEN|ONCE|IF|AFTER)(?: THE| ALL)? ';
+/** Only as a fact that ends a clause: "LIFTED FOR HEL" and "UNTIL THE BAN IS LIFTED" leave a limit standing. */
 const LIFTED = new RegExp(
-  String.raw`\b(?=[ABCELNPRST])(?:${LIMIT}(?: (?:OF|ON) ${FIELD}| ON(?: (?!AND)[A-Z]+){1,2})?(?: ${ANNOUNCED})?${IS} ${ENDED}|${FIELD}${IS} (?:NO LONGER (?:CLSD|CLOSED)|RE-?OPENED))(?= ?$|[.,]| DUE\b)`,
+  String.raw`\b(?=[ABCELNPRST])(?<!${AWAITED})(?:${LIMIT}(?: (?:OF|ON) ${FIELD}| ON(?: (?!AND)[A-Z]+){1,2})?(?: ${ANNOUNCED})?${IS} ${ENDED}|${FIELD}${IS} (?:NO LONGER (?:CLSD|CLOSED)|RE-?OPENED))(?= ?$|[.,]| DUE\b)`,
   'g'
 );
 const NAMES_ONLY_THE_FIELD = new RegExp(
