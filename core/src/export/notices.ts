@@ -29,15 +29,16 @@ function tfrLines({ tfr, areas }: ListedTfr, wording: Wording, now: Instant): Do
       proximity && describeProximity(proximity),
       describeHeights(area, wording),
       describeTimes(area, wording, now),
+      describeBarred(tfr, area),
     ]
       .filter(Boolean)
       .join('. ')
   );
+  if (areas.length === 0)
+    details.push(`${describeValidity(tfr, wording, now)}. ${describeBarred(tfr)}`);
   return [
-    { style: 'heading', text: `${tfrTitle(tfr)}. ${describeBarred(tfr)}.` },
-    ...(details.length > 0 ? details : [describeValidity(tfr, wording, now)]).map((text) => ({
-      text: `${text}.`,
-    })),
+    { style: 'heading', text: tfrTitle(tfr) },
+    ...details.map((text) => ({ text: `${text}.` })),
     ...(tfr.text ? [{ style: 'raw' as const, text: tfr.text }] : []),
   ];
 }

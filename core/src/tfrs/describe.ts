@@ -3,6 +3,7 @@ import { expandContractions } from '../notams';
 import { DAY, formatZuluAndLocal, type Instant, type TimeSpan } from '../time';
 import { formatDistance, formatHeight, type Wording } from '../units';
 import { activeSpans, scheduleUnread, tfrSpan } from './activity';
+import { barredFrom } from './barred';
 import { inTitleCase } from './text/place';
 import type { Barred, Height, Tfr, TfrArea, TfrKind, Volume } from './types';
 
@@ -38,10 +39,11 @@ export function describeReason({ kind, reason }: Tfr): string | undefined {
   return expandContractions(reason.replace(/\bACT$/, 'ACTIVITY'));
 }
 
-export const describeBarred = ({ barred, extent }: Pick<Tfr, 'barred' | 'extent'>): string =>
-  extent === 'general' && barred === 'everyone'
+/** Whom it bars from this area, or as a whole if it has none. */
+export const describeBarred = (tfr: Tfr, area?: TfrArea): string =>
+  tfr.extent === 'general' && tfr.barred === 'everyone'
     ? 'Has no area of its own: read it to see whether it applies'
-    : BARRED_TEXTS[barred];
+    : BARRED_TEXTS[area ? barredFrom(tfr, area) : tfr.barred];
 
 function heightText({ ft, datum }: Height, { units }: Wording): string {
   if (datum === 'FL') return `FL${String(Math.round(ft / 100)).padStart(3, '0')}`;

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { tfrRecordSchema } from '../../src/api/tfr';
+import { tfrSection } from '../../src/export/notices';
 import { destination } from '../../src/geo';
 import {
   barredFrom,
@@ -8,6 +9,7 @@ import {
   tfrFromRecord,
   tfrToRecord,
 } from '../../src/tfrs';
+import { BASE_UNITS } from '../../src/units';
 import { CENTRE, notice, NOW, read, xmlArea, xmlFile } from './notices';
 
 const ring = (centre, nm) =>
@@ -56,6 +58,11 @@ describe("the FAA's file", () => {
     expect(read(xmlFile(around(14), rules('DC FRZ, IN THE SFRA'))).barred).toBe('everyone');
     const both = read(xmlFile(around(30) + around(14), rules('DC SFRA AND FRZ')));
     expect(both.areas.map((area) => barredFrom(both, area))).toEqual(['procedure', 'everyone']);
+    const areas = both.areas.map((area) => ({ area }));
+    const { lines } = tfrSection([{ tfr: both, areas }], 'KIAD', '', { units: BASE_UNITS }, NOW);
+    expect(
+      lines.slice(0, 3).map(({ text }) => /Special proc|Closed to all/.exec(text)?.[0])
+    ).toEqual([undefined, 'Special proc', 'Closed to all']);
   });
 
   it.each([

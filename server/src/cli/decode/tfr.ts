@@ -49,12 +49,11 @@ export function toText(raw: string, wording: Wording, now: Instant): string {
   return [
     tfrTitle(tfr),
     describeReason(tfr),
-    describeBarred(tfr),
     ...tfr.areas.map(
       (area) =>
-        `  ${outlineText(area)}. ${describeHeights(area, wording)}. ${describeTimes(area, wording, now)}.`
+        `  ${outlineText(area)}. ${describeHeights(area, wording)}. ${describeTimes(area, wording, now)}. ${describeBarred(tfr, area)}.`
     ),
-    tfr.areas.length === 0 && describeValidity(tfr, wording, now),
+    tfr.areas.length === 0 && `${describeBarred(tfr)}. ${describeValidity(tfr, wording, now)}.`,
     tfr.extent === 'undrawn' && 'It covers an area that could not be drawn: read the notice.',
   ]
     .filter(Boolean)

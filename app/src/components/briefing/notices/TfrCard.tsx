@@ -1,6 +1,5 @@
 import type { Point, Proximity } from '@preflight/core/geo';
 import {
-  barredFrom,
   describeBarred,
   describeHeights,
   describeProximity,
@@ -47,7 +46,7 @@ export const TfrCard = ({ located: { tfr, areas }, wording, now, at = now, airpo
     ? [
         describeHeights(nearest.area, wording),
         describeTimes(nearest.area, wording, now),
-        describeBarred({ ...tfr, barred: barredFrom(tfr, nearest.area) }),
+        describeBarred(tfr, nearest.area),
       ]
     : [describeValidity(tfr, wording, now), describeBarred(tfr)];
   if (areas.length > 1) facts.push(t('tfrs.moreAreas', { count: areas.length - 1 }));

@@ -1,5 +1,4 @@
 import {
-  barredFrom,
   describeBarred,
   describeExtent,
   describeHeights,
@@ -40,7 +39,7 @@ export const TfrDetails = ({ tfr, wording, now }: Props) => {
           <Sentence weight="medium">{describeExtent(area, tfr)}</Sentence>
           <Txt>{describeHeights(area, wording)}</Txt>
           <Sentence variant="small" ink="secondary">
-            {`${describeBarred({ ...tfr, barred: barredFrom(tfr, area) })}. ${describeTimes(area, wording, now)}.`}
+            {`${describeBarred(tfr, area)}. ${describeTimes(area, wording, now)}.`}
           </Sentence>
         </Column>
       ))}
