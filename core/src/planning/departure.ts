@@ -1,12 +1,13 @@
 import moment from 'moment-timezone';
 import { possibleDates, readDate } from '../logbook';
-import { DAY, HOUR, type Instant } from '../time';
+import { DAY, HOUR, MINUTE, type Instant } from '../time';
 
 const FURTHEST_DAYS = 30;
-/** A time that has only just passed means today, not tomorrow. */
+/** A date and time that have only just passed are still taken. */
 const GRACE = HOUR;
 const CLOCK = /^(\d{1,2})(?:[:.h ]?(\d\d))? ?(?:([ap])\.?m?\.?)? ?(z|zulu|utc|l|local)?$/;
 const NAMED_DAYS = ['today', 'tomorrow'];
+const DAY_IN_TIME = /,? ?(today|tomorrow)(?:,? ?at\b)?,? ?/;
 
 export type Departure = { at: Instant } | { field: 'date' | 'time'; message: string };
 
@@ -19,16 +20,18 @@ function readClock(text: string) {
 
 /**
  * A typed date and time, local to `timeZone` unless it ends in Z. No time means now, and no date
- * the next time that the clock shows it.
+ * the next time that the clock shows it. "Today" or "tomorrow" may stand beside the time.
  */
 export function readDeparture(
   typed: { date: string; time: string },
   timeZone: string | undefined,
   now: Instant
 ): Departure {
-  const [date = '', time = ''] = [typed.date, typed.time].map((text) =>
+  const [typedDate = '', typedTime = ''] = [typed.date, typed.time].map((text) =>
     text.trim().toLowerCase().replace(/\s+/g, ' ')
   );
+  const date = typedDate || (DAY_IN_TIME.exec(typedTime)?.[1] ?? '');
+  const time = typedDate ? typedTime : typedTime.replace(DAY_IN_TIME, '');
   if (time === '' || time === 'now') {
     return date === '' || date === 'today'
       ? { at: now }
@@ -58,10 +61,11 @@ export function readDeparture(
     named < 0 || moment.tz(now, home).add(named, 'days').isSame(instant, 'day');
   if (days.length === 0) return { field: 'date', message: `Type a date like ${dayAhead(1)}.` };
 
+  const earliest = now - (date === '' ? MINUTE : GRACE);
   const [at, other] = days
     .map((day) => moment.tz(`${day} ${clock.time}`, zone).valueOf())
     .filter(isOnNamedDay)
-    .filter((instant) => instant > now - GRACE && instant <= now + FURTHEST_DAYS * DAY);
+    .filter((instant) => instant > earliest && instant <= now + FURTHEST_DAYS * DAY);
   if (at === undefined) {
     return { field: 'date', message: `Depart between now and ${FURTHEST_DAYS} days from now.` };
   }

@@ -60,7 +60,7 @@ export const TimeSheet = ({ view, onChoose, onClose }: Props) => {
           hint={'at' in read && read.at > now ? textOf(read.at) : t('timeHint')}
           error={error}
           autoCorrect={false}
-          keyboardType="numbers-and-punctuation"
+          autoCapitalize="none"
         />
         <Button label={t('judge')} disabled={time.trim() === ''} onPress={submit} />
       </Column>
