@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { compare } from '../briefing';
 import { fromIso, HOUR, toIso, type Instant } from '../time';
 import { verdictText, type Reason } from '../verdict';
 import type { StationCheck } from './watches';
@@ -48,29 +49,15 @@ function entriesOf(
   return sources.map((source) => ({ watch, station, key: reason.key, source }));
 }
 
-const isOf = (check: StationCheck) => (entry: SentBreach) =>
-  entry.watch === check.watch && entry.station === check.station;
+const troubleOf = ({ watch, station, key }: Omit<SentBreach, 'source'>) =>
+  `${watch} ${station} ${key}`;
 
-const wasSent = (told: SentBreach[], check: StationCheck, { key }: Reason) =>
-  told.some((entry) => isOf(check)(entry) && entry.key === key);
+const breachesOf = (checks: StationCheck[]): SentBreach[] =>
+  checks.flatMap((check) => check.breaches.flatMap((reason) => entriesOf(check, reason)));
 
 const distinct = (told: SentBreach[]): SentBreach[] => [
-  ...new Map(told.map((entry) => [JSON.stringify(Object.values(entry)), entry])).values(),
+  ...new Map(told.map((entry) => [`${troubleOf(entry)} ${entry.source}`, entry])).values(),
 ];
-
-/** The breaches already told that are still there, or that this check could not rule out. */
-function stillStanding(told: SentBreach[], checks: StationCheck[]): SentBreach[] {
-  const unsettled = told.filter((entry) => {
-    const check = checks.find((one) => isOf(one)(entry));
-    return !check || check.uncertainSources.some((source) => source === entry.source);
-  });
-  const seen = checks.flatMap((check) =>
-    check.breaches
-      .filter((reason) => wasSent(told, check, reason))
-      .flatMap((reason) => entriesOf(check, reason))
-  );
-  return distinct([...unsettled, ...seen]);
-}
 
 /** One alert for all that is new at a station. It is named after, and opens, the first of them. */
 function alertFor(first: StationCheck, news: StationCheck[]): Alert {
@@ -83,7 +70,7 @@ function alertFor(first: StationCheck, news: StationCheck[]): Alert {
     title: `${first.subject}: ${verdictText(first.verdict)}`,
     body: [...lines, `${first.judgedBy} apply.`].join('\n'),
     routeId: first.routeId,
-    breaches: news.flatMap((check) => check.breaches.flatMap((one) => entriesOf(check, one))),
+    breaches: breachesOf(news),
   };
 }
 
@@ -100,7 +87,13 @@ export function review(
 ): { ledger: Ledger; alerts: Alert[]; over: string[] } {
   const lapsed = before.reviewedAt && now - fromIso(before.reviewedAt) > FORGET_AFTER;
   const known = lapsed ? [] : before.told.filter(({ watch }) => watched.includes(watch));
-  const told = stillStanding(known, checks);
+  const isUnsure = ({ watch, station, source }: SentBreach) =>
+    checks
+      .find((check) => check.watch === watch && check.station === station)
+      ?.uncertainSources.some((uncertain) => uncertain === source) ?? true;
+  const { added, kept } = compare(known, breachesOf(checks), isUnsure, troubleOf);
+  const told = distinct(kept);
+  const untold = new Set(added.map(troubleOf));
   const pushedAt = Object.fromEntries(
     Object.entries(before.pushedAt)
       // A clock that was set back would otherwise keep a station quiet for longer.
@@ -112,7 +105,7 @@ export function review(
   const news = checks
     .map((check) => ({
       ...check,
-      breaches: check.breaches.filter((reason) => !wasSent(told, check, reason)),
+      breaches: check.breaches.filter(({ key }) => untold.has(troubleOf({ ...check, key }))),
     }))
     .filter(({ station, breaches }) => breaches.length > 0 && !pushedAt[station]);
   const alerts = news.flatMap((check) => {

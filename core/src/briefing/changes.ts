@@ -24,10 +24,40 @@ export interface Changes {
   newNotams: string[];
 }
 
+/** One look against the one before. What it is unsure of is neither new nor over, and so is kept. */
+export function compare<Mark>(
+  before: Mark[],
+  found: Mark[],
+  isUnsure: (mark: Mark) => boolean,
+  keyOf: (mark: Mark) => unknown = (mark) => mark
+) {
+  const unsettled = before.filter(isUnsure);
+  const known = new Set(before.map(keyOf));
+  const left = new Set([...unsettled, ...found].map(keyOf));
+  return {
+    added: found.filter((mark) => !known.has(keyOf(mark))),
+    kept: [...unsettled, ...found.filter((mark) => known.has(keyOf(mark)))],
+    ended: before.filter((mark) => !left.has(keyOf(mark))),
+  };
+}
+
+function listsIn({ briefing }: AirportResult, before?: Seen) {
+  function list(source: 'notam' | 'tfr', seen: string[] | undefined, found: string[]) {
+    const isUnsure = !sourceIn(briefing, source).status?.ok;
+    const { added, kept, ended } = compare(seen ?? found, found, () => isUnsure);
+    return { added, ended, all: isUnsure && !seen ? undefined : [...new Set([...kept, ...added])] };
+  }
+  const [notams, tfrs] = [briefing.notams, briefing.tfrs.map(({ tfr }) => tfr)].map((notices) =>
+    notices.map(({ id }) => id)
+  );
+  return { notams: list('notam', before?.notams, notams!), tfrs: list('tfr', before?.tfrs, tfrs!) };
+}
+
 /** What this briefing does not show, such as a failed source's notices, stays as it was `before`. */
-export function seenIn({ briefing, verdict, request }: AirportResult, before?: Seen): Seen {
-  const wasRead = (source: 'notam' | 'tfr') => sourceIn(briefing, source).status?.ok;
+export function seenIn(result: AirportResult, before?: Seen): Seen {
+  const { briefing, verdict, request } = result;
   const { category, stale } = verdict.category;
+  const { notams, tfrs } = listsIn(result, before);
   return {
     ...before,
     at: briefing.takenAt,
@@ -39,14 +69,9 @@ export function seenIn({ briefing, verdict, request }: AirportResult, before?: S
         category: stale || category === 'UNKNOWN' ? before?.category : category,
       }),
     tafIssuedAt: briefing.taf?.issuedAt ?? before?.tafIssuedAt,
-    ...(wasRead('notam') && { notams: briefing.notams.map(({ id }) => id) }),
-    ...(wasRead('tfr') && { tfrs: briefing.tfrs.map(({ tfr }) => tfr.id) }),
+    notams: notams.all,
+    tfrs: tfrs.all,
   };
-}
-
-function added(before: string[] | undefined, now: string[] = []): string[] {
-  const known = new Set(before ?? now);
-  return now.filter((id) => !known.has(id));
 }
 
 const counted = (count: number, noun: string, state: string) =>
@@ -55,7 +80,8 @@ const counted = (count: number, noun: string, state: string) =>
 /** Absent when nothing that matters has changed. A routine new METAR in the same category is no change. */
 export function changesSince(before: Seen, result: AirportResult): Changes | undefined {
   const now = seenIn(result, before);
-  const newNotams = added(before.notams, now.notams);
+  const { notams, tfrs } = listsIn(result, before);
+  const newNotams = notams.added;
   const parts = [
     now.goNoGo &&
       now.minimums === before.minimums &&
@@ -66,7 +92,7 @@ export function changesSince(before: Seen, result: AirportResult): Changes | und
       now.tafIssuedAt !== before.tafIssuedAt &&
       (result.briefing.taf?.amended ? 'TAF amended' : 'new TAF'),
     counted(newNotams.length, 'NOTAM', 'new'),
-    counted(added(before.tfrs, now.tfrs).length, 'TFR', 'new'),
+    counted(tfrs.added.length, 'TFR', 'new'),
   ].filter(Boolean);
   const since = formatZulu(before.at, result.request.now);
   return parts.length > 0 ? { text: `Since ${since}: ${parts.join(', ')}`, newNotams } : undefined;
