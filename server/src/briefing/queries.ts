@@ -1,16 +1,12 @@
 import { MAX_IDS } from '@preflight/core/api';
-import {
-  MAX_ROUTE_NM,
-  MAX_WAYPOINTS,
-  readCoordinates,
-  routeLengthNm,
-} from '@preflight/core/planning';
+import { MAX_ROUTE_NM, readCoordinates, routeLengthNm } from '@preflight/core/planning';
 import { z } from 'zod';
 import { HISTORY_HOURS } from '../sources/weather/metars';
 import type { RoutePoint } from './tfrs';
 
 const MAX_ROUTE_POINTS = 50;
 const ID = /^[A-Z0-9][A-Z0-9_-]{1,11}$/;
+const TOO_MANY_POINTS = `A route may have at most ${MAX_ROUTE_POINTS} points`;
 const NOT_AN_ID = 'Expected an airport identifier such as KDEN';
 
 const upperCase = z.string().max(2000).trim().toUpperCase();
@@ -40,7 +36,7 @@ const route = upperCase
     z
       .array(z.union([id, positionSchema], `${NOT_AN_ID}, or a position such as 39.1,-104.5`))
       .min(1, NOT_AN_ID)
-      .max(MAX_ROUTE_POINTS, `A route may have at most ${MAX_ROUTE_POINTS} points`)
+      .max(MAX_ROUTE_POINTS, TOO_MANY_POINTS)
   ) satisfies z.ZodType<RoutePoint[]>;
 
 export const metarQuerySchema = z.object({
@@ -56,15 +52,10 @@ const point = z.object({ lat: z.number(), lon: z.number() }, 'Give each point as
 export const courseQuerySchema = z.object({
   route: z
     .string()
-    .max(1000)
-    .describe('Two to ten points: 39.86,-104.67;38.81,-104.7')
+    .max(2000, TOO_MANY_POINTS)
+    .describe(`2 to ${MAX_ROUTE_POINTS} points: 39.86,-104.67;38.81,-104.7`)
     .transform((text): unknown => text.split(';').map(readCoordinates))
-    .pipe(
-      z
-        .array(point)
-        .min(2)
-        .max(MAX_WAYPOINTS + 2)
-    )
+    .pipe(z.array(point).min(2, 'A route needs two points').max(MAX_ROUTE_POINTS, TOO_MANY_POINTS))
     // The points travel rounded, hence the extra mile.
     .refine(
       (points) => routeLengthNm(points) <= MAX_ROUTE_NM + 1,

@@ -71,6 +71,13 @@ test('a route gets what lies between its points, and a call needs one kind of pl
   }
 });
 
+test('a route may have 50 points, and one more is refused in plain words', async () => {
+  const along = (count) => Array.from({ length: count }, (_, at) => `38.2,${-106 + at / 10}`);
+  expect((await stack.get(`/area?route=${along(50).join(';')}`)).sigmet.data).toHaveLength(1);
+  const refusal = await stack.get(`/area?route=${along(51).join(';')}`);
+  expect(refusal.message).toContain('A route may have at most 50 points');
+});
+
 test('a list of rings, longitudes past 180 and a row with no outline each reach their own airports', async () => {
   const [seattle, nadi] = ['KSEA', 'NFFN'].map((id) => directory.find(id));
   const { sigmet } = await areaWith(
