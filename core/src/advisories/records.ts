@@ -52,6 +52,7 @@ export function advisoryFromRecord(kind: Advisory['kind'], record: AdvisoryRecor
     ...read,
     kind,
     valid: { from: fromIso(record.validFrom), to: fromIso(record.validTo) },
+    holdsUntil: record.holdsUntil ? fromIso(record.holdsUntil) : undefined,
     shapes: shapesOf(record),
     reachNm: isArea ? 0 : reachOf(read.body),
   };

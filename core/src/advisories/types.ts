@@ -53,6 +53,8 @@ export interface Advisory extends Heights {
   body: string;
   /** An end that is not known is an infinity. */
   valid: TimeSpan;
+  /** When it stops being in force, if the feed shows that this is not its stated end. */
+  holdsUntil?: Instant;
   movement?: Movement;
   /** It is a cancellation, of this series if it names one. */
   cancels?: { series?: string };

@@ -14,6 +14,8 @@ const advisoryRecordSchema = z.object({
   hazard: z.string().optional(),
   validFrom: isoTime,
   validTo: isoTime,
+  /** When a storm advisory stops being in force, if it left the feed early or its successor is late. */
+  holdsUntil: isoTime.optional(),
   /** Above sea level. A base of 0 is the surface. */
   baseFt: z.number().optional(),
   topFt: z.number().optional(),
@@ -50,7 +52,10 @@ export const pirepReplySchema = replyOf(z.array(pirepRecordSchema));
 
 /** A record travels once, and `near` lists the airports asked for that it concerns. */
 const areaPartOf = <Shape extends z.ZodRawShape>(record: z.ZodObject<Shape>) =>
-  replyOf(z.array(record.extend({ near: z.array(z.string()).optional() })));
+  replyOf(z.array(record.extend({ near: z.array(z.string()).optional() }))).extend({
+    /** The airports asked for that a failure with `hereOnly` does not concern. */
+    unaffected: z.array(z.string()).optional(),
+  });
 
 /** `GET /area?ids=KDEN,KAPA` or `?route=39.86,-104.67;38.81,-104.7`: a part for each source. */
 export const areaReplySchema = z.object({

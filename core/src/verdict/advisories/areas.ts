@@ -84,14 +84,16 @@ function gairmetWarns({ hazard, body }: Advisory, passing: Passing, way: Way): b
 }
 
 function levelInside(advisory: Advisory, passing: Passing, way: Way): Level {
-  const { kind, hazard, valid } = advisory;
+  const { kind, hazard, valid, holdsUntil = valid.to } = advisory;
   if (!reachesFlight(advisory, passing) || passing.from >= bearsUntil(advisory)) return 'NOTE';
   if (kind === 'gairmet') return gairmetWarns(advisory, passing, way) ? 'CAUTION' : 'NOTE';
-  const inForce = passing.from < valid.to && (way.isRoute || valid.from <= passing.from);
+  const inForce = passing.from < holdsUntil && (way.isRoute || valid.from <= passing.from);
   return inForce && (kind === 'sigmet' || isConvective(hazard)) ? 'NO_GO' : 'CAUTION';
 }
 
-function timingText({ kind, valid }: Advisory, passing: Passing, { now }: Way): string {
+function timingText(advisory: Advisory, passing: Passing, { now }: Way): string {
+  const { kind, valid, holdsUntil = valid.to } = advisory;
+  if (holdsUntil < valid.to) return `no longer listed since ${formatZulu(holdsUntil, now)}`;
   if (valid.from > passing.from) return `from ${formatZulu(valid.from, now)}`;
   if (kind === 'gairmet') return '';
   const until = `until ${formatZulu(valid.to, now)}`;
