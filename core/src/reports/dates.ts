@@ -11,6 +11,8 @@ export const HH = `(${HOURS})`;
 export const MM = `(${MINUTES})`;
 export const DDHH = `((?:${DAYS})(?:${HOURS}))`;
 export const DDHHMM = `((?:${DAYS})(?:${HOURS})${MINUTES})`;
+/** A remark's minutes, with or without their hour. It makes no capture. */
+export const REMARK_TIME = `(?:[01]\\d|2[0-3])?${MINUTES}`;
 
 const SHORTEST_MONTH = 28;
 

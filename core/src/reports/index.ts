@@ -1,6 +1,6 @@
 export type * from './types';
 export { flightCategory, worstCategory } from './category';
-export { clockNear, timeNear } from './dates';
+export { clockNear, pastTime, timeNear } from './dates';
 export { colourStatesOf, type ColourState } from './colourStates';
 export { densityAltitudeFt, relativeHumidity, temperatureSpreadC } from './derived';
 export { hourlyCategories, periodCategory, possibleConditions } from './forecast';
@@ -11,6 +11,7 @@ export { weatherText, windText } from './plain/elements';
 export { describeMetar } from './plain/metar';
 export { GROUP_KIND_WORDS } from './plain/lines';
 export { describePeriod, periodHeading, periodTitle, summarizeConditions } from './plain/period';
+export { listed, listedWithAnd } from './plain/sentences';
 export { speakMetar, speakTaf } from './plain/speech';
 export { spelled, spoken } from './plain/spoken';
 export { describeTaf } from './plain/taf';

@@ -93,7 +93,7 @@ describe('speech', () => {
     const shown = document.sections.flatMap(({ lines }) => lines.map(({ text }) => text));
     expect(shown.join(' ')).toMatch(/0.5 sm \(800 m\).*600 m \(1,969 ft\)/);
     expect(speechOf(document).join(' ')).toContain(
-      'Visibility: one half of a statute mile. Runway visual range: runway two seven: six hundred metres.'
+      'Visibility: one half of a statute mile. Runway visual range: runway two seven: six hundred meters.'
     );
   });
 

@@ -8,7 +8,7 @@ import {
   relativeHumidity,
   temperatureSpreadC,
 } from '../../src/reports';
-import { at, metar, NOW, textAt, unreadTexts } from './support';
+import { abroad, at, metar, NOW, textAt, unreadTexts } from './support';
 
 describe('header', () => {
   it('reads the kind, station, time and flags', () => {
@@ -74,7 +74,7 @@ describe('groups', () => {
     ['25KM', 15.534, undefined],
     ['7000/4000', 2.485, undefined],
   ])('visibility %s', (group, sm, bound) => {
-    const report = metar(`18005KT ${group}`);
+    const report = abroad(`18005KT ${group}`);
     expect(report.conditions.visibility).toMatchObject({ sm: expect.closeTo(sm), bound });
     expect(textAt(report, report.conditions.visibility.span)).toBe(group);
   });
@@ -156,7 +156,7 @@ describe('category', () => {
     ['2SM', 'UNKNOWN', 'IFR'],
     ['10SM BKN/// OVC020', 'UNKNOWN', 'MVFR'],
   ])('%s is %s', (groups, category, noBetterThan = undefined) => {
-    expect(flightCategory(metar(groups).conditions)).toEqual({ category, noBetterThan });
+    expect(flightCategory(abroad(groups).conditions)).toEqual({ category, noBetterThan });
   });
 });
 

@@ -31,7 +31,7 @@ describe('a METAR in plain language', () => {
     ['00000KT', 'Calm'],
     ['27015G25KT', 'From 270° at 15 kt, gusting to 25 kt'],
     ['M1/4SM', 'Less than 0.25 sm'],
-    ['9999', '6.21 sm (10 km) or more'],
+    ['9999', '7 sm (10 km) or more'],
     ['R24/P2000U', 'Runway 24: more than 2,000 m (6,562 ft), improving'],
     ['+TSRAGR', 'Thunderstorm with heavy rain and hail'],
     ['-SHRASN', 'Light showers of rain and snow'],

@@ -8,6 +8,8 @@ export const WORDING = { units: BASE_UNITS };
 export const at = (day, hour, minute = 0) => Date.UTC(2027, 0, day, hour, minute);
 
 export const metar = (groups) => decodeMetar(`KDEN 061153Z ${groups}`, NOW);
+/** Where meters are meters. */
+export const abroad = (groups) => decodeMetar(`EGLL 061150Z ${groups}`, NOW);
 export const taf = (groups) => decodeTaf(`TAF KDEN 061120Z 0612/0618 ${groups}`, NOW);
 
 export const hours = (report) => hourlyCategories(report).map(({ category }) => category);

@@ -67,7 +67,7 @@ const COLOUR_STATE = `(BLACK ?)?${COLOUR}(?:(?:BLACK)?${COLOUR})?`;
 const colourState = note({
   kind: 'colourState',
   topic: 'remark',
-  label: 'Military colour state',
+  label: 'Military color state',
   starts: 'ABGRWY',
   pattern: COLOUR_STATE,
   describe: ([, black, colour = '', forecast], { units }) =>

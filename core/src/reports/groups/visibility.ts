@@ -4,7 +4,7 @@ import { endGroup, ending, type Cursor } from '../scan/cursor';
 import { markUnknown } from '../scan/periods';
 import { DIGITS, group, reader, type Draft, type MetarDraft } from '../scan/reader';
 import { follows } from '../span';
-import type { Bound, Span, Visibility } from '../types';
+import type { Bound, Report, Span, Visibility } from '../types';
 
 const FRACTION = '(?:\\d )?(?:1/2|[1-3]/4|[1-7]/8|(?:1[0-5]|[1-9])/16)';
 
@@ -40,6 +40,18 @@ export function inMetres(coded: number, span: Span, toward?: string, bound?: Bou
   };
 }
 
+/** The states, and the territories in the Pacific and the Caribbean. */
+const US_STATION = /^(?:K|P[AFOPHGJMW]|T[IJ]|NSTU)/;
+const LONGER_MILES: Partial<Record<number, number>> = { 6000: 4, 8000: 5, 9000: 6, 10_000: 7 };
+
+/** At a U.S. station, metres are the military's code for miles (AFMAN 15-111): 4800 is 3 sm. */
+export function asMeantAt({ station = '' }: Report, visibility: Visibility): Visibility {
+  const { metres, sm } = visibility;
+  if (metres === undefined || !US_STATION.test(station)) return visibility;
+  const inQuarters = metres <= 4800 && metres % 400 === 0;
+  return { ...visibility, sm: inQuarters ? metres / 1600 : (LONGER_MILES[metres] ?? sm) };
+}
+
 /** Of two visibilities side by side the lower counts. One that stands apart is unread. */
 export function setVisibility({ conditions, report }: Draft, visibility: Visibility): boolean {
   // After a stray figure it may be half of a broken group, as 12SM is in "1 12SM".
@@ -58,11 +70,11 @@ export function setVisibility({ conditions, report }: Draft, visibility: Visibil
 const TOWARD = ending('(?:([NS][EW]?|[EW])|NDV|M)?');
 
 /** 0800, 9999NDV, 3000NW. The finest steps are 50 m, and 25 m below 500 m. */
-function metresAt(cursor: Cursor, at: number, bound?: Bound): Visibility | undefined {
+function metresAt(cursor: Cursor, at: number, report: Report, bound?: Bound) {
   const coded = digitsAt(cursor.text, at, 4);
   if (coded !== 9999 && coded % (coded < 500 ? 25 : 50) !== 0) return undefined;
   const span = endGroup(cursor, at + 4, TOWARD);
-  return span && inMetres(coded, span, cursor.suffix, bound);
+  return span && asMeantAt(report, inMetres(coded, span, cursor.suffix, bound));
 }
 
 /** 6SM, 10SM. */
@@ -79,7 +91,7 @@ function wholeMilesAt(cursor: Cursor, at: number, bound?: Bound): Visibility | u
 export const prevailingVisibility = reader(`${DIGITS}PM`, (cursor, start, draft) => {
   const bound = boundOf(cursor.text[start]);
   const at = bound ? start + 1 : start;
-  const visibility = wholeMilesAt(cursor, at, bound) ?? metresAt(cursor, at, bound);
+  const visibility = wholeMilesAt(cursor, at, bound) ?? metresAt(cursor, at, draft.report, bound);
   return !!visibility && setVisibility(draft, visibility);
 });
 
@@ -91,9 +103,10 @@ export const fractionalMiles = group(
 );
 
 /** 7000/4000. */
-const metresEitherOr = group(DIGITS, /(9999|\d[05]00)\/(\d[05]00)/, (parts, draft, span) =>
-  setVisibility(draft, inMetres(Math.min(parseDigits(parts[1]), parseDigits(parts[2])), span))
-);
+const metresEitherOr = group(DIGITS, /(9999|\d[05]00)\/(\d[05]00)/, (parts, draft, span) => {
+  const lower = Math.min(parseDigits(parts[1]), parseDigits(parts[2]));
+  return setVisibility(draft, asMeantAt(draft.report, inMetres(lower, span)));
+});
 
 /** 25KM. */
 const kilometres = group(DIGITS, /(\d\d?)KM/, (parts, draft, span) =>
@@ -109,7 +122,7 @@ export const minimumVisibility = reader<MetarDraft>(
   DIGITS,
   (cursor, at, { conditions, report }) => {
     const prevailing = conditions.visibility;
-    const visibility = prevailing && metresAt(cursor, at);
+    const visibility = prevailing && metresAt(cursor, at, report);
     if (!visibility || !follows(prevailing.span, visibility.span)) return false;
     // The older form gives the lowest first and then the highest, which decides nothing.
     if (visibility.sm < prevailing.sm) report.minimumVisibility = visibility;

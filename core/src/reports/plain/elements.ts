@@ -20,7 +20,7 @@ import type {
   Wind,
   WindShear,
 } from '../types';
-import { listed, listedWithAnd } from './sentences';
+import { listed, listedWithAnd, metresText } from './sentences';
 import { CLOUD_TYPE_WORDS, compassText, COVER_WORDS, WEATHER_WORDS } from './vocabulary';
 
 // Each returns a phrase in lower case, so that it can stand inside a sentence.
@@ -48,9 +48,9 @@ export function visibilityText(
   units: Units,
   oneUnit = false
 ): string {
-  const converted = !oneUnit && metres !== undefined && units.visibility === 'sm';
-  const asReported = converted ? ` (${formatVisibility(sm, { ...units, visibility: 'km' })})` : '';
-  const distance = formatVisibility(sm, units) + asReported;
+  const metric = metres && metresText(metres, { ...units, visibility: 'km' });
+  const inUnits = (units.visibility === 'km' && metric) || formatVisibility(sm, units);
+  const distance = !metric || oneUnit || metric === inUnits ? inUnits : `${inUnits} (${metric})`;
   const text = metres && bound === 'more' ? `${distance} or more` : bounded(bound, distance);
   return toward ? `${text} to the ${compassText(toward)}` : text;
 }

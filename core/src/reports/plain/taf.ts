@@ -11,7 +11,7 @@ function validityLine(
   now: Instant
 ): Line {
   if (missing) return line('report', 'Missing', 'no forecast was issued');
-  if (cancelled) return line('report', 'Cancelled', 'this forecast has been withdrawn');
+  if (cancelled) return line('report', 'Canceled', 'this forecast has been withdrawn');
   if (!validity) return line('report', 'Valid', 'the times could not be read');
   const found = /\d{4} ?[-/] ?\d{4}/.exec(raw);
   const span = found ? { start: found.index, end: found.index + found[0].length } : undefined;

@@ -1,5 +1,5 @@
 import { formatNumber } from '../../units';
-import { remarkTime } from '../dates';
+import { REMARK_TIME, remarkTime } from '../dates';
 import { toMiles } from '../groups/visibility';
 import { codesOf, intensityOf, WEATHER_KIND, WEATHER_STARTS } from '../groups/weather';
 import { weatherText } from '../plain/elements';
@@ -147,7 +147,7 @@ const sighting = note<MetarDraft>({
   },
 });
 
-const EVENTS = '(?:[BE](?:(?:[01]\\d|2[0-3])?[0-5]\\d|MM)){1,12}';
+const EVENTS = `(?:[BE](?:${REMARK_TIME}|MM)){1,12}`;
 const WEATHER_EVENTS = new RegExp(`(${WEATHER_KIND})(${EVENTS})(?!\\d)`, 'g');
 
 /** RAB05E30SNB20, TSB0159E30. */

@@ -1,4 +1,4 @@
-import { boundOf, inMetres, inMiles, MILES, toMiles } from '../groups/visibility';
+import { asMeantAt, boundOf, inMetres, inMiles, MILES, toMiles } from '../groups/visibility';
 import { visibilityText } from '../plain/elements';
 import { note, type MetarDraft } from '../scan/reader';
 import { NO_TEXT } from '../span';
@@ -16,7 +16,7 @@ function distanceOf(text = '', span = NO_TEXT): Visibility {
 }
 
 function keepLowest({ report }: MetarDraft, text: string | undefined, span: Span): void {
-  const visibility = distanceOf(text, span);
+  const visibility = asMeantAt(report, distanceOf(text, span));
   if (visibility.sm < (report.remarkVisibility?.sm ?? Infinity))
     report.remarkVisibility = visibility;
 }

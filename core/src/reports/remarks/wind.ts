@@ -1,12 +1,10 @@
 import { formatDegrees, formatHeight, formatWindSpeed } from '../../units';
-import { remarkTime } from '../dates';
+import { REMARK_TIME, remarkTime } from '../dates';
 import { DEGREES, PLAIN_WIND, plainWind } from '../groups/wind';
 import { windText } from '../plain/elements';
 import { listed, remarkTimeText } from '../plain/sentences';
 import { note, type MetarDraft } from '../scan/reader';
 import { NO_TEXT } from '../span';
-
-const TIME = '((?:[01]\\d|2[0-3])?[0-5]\\d)';
 
 /** PK WND 28045/1955. */
 const peakWind = note<MetarDraft>({
@@ -14,7 +12,7 @@ const peakWind = note<MetarDraft>({
   topic: 'wind',
   label: 'Peak wind',
   starts: 'P',
-  pattern: `PK ?WND (${DEGREES})(\\d{2,3})(?:/${TIME})?`,
+  pattern: `PK ?WND (${DEGREES})(\\d{2,3})(?:/(${REMARK_TIME}))?`,
   read: ([, direction, speed, time], draft, span) => {
     const at = remarkTime(draft.at, time);
     draft.report.peakWind = { directionDeg: Number(direction), speedKt: Number(speed), at, span };
@@ -30,7 +28,7 @@ const windShift = note({
   topic: 'wind',
   label: 'Wind shift',
   starts: 'W',
-  pattern: `WSHFT ${TIME}( FROPA)?`,
+  pattern: `WSHFT (${REMARK_TIME})( FROPA)?`,
   describe: ([, time = '', front], wording) =>
     listed([`at ${remarkTimeText(time, wording)}`, front && 'as a front passed']),
 });
