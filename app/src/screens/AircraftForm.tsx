@@ -6,6 +6,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
 import {
+  ChoiceField,
   EnvelopeFields,
   figureFields,
   SharedLimitFields,
@@ -16,6 +17,7 @@ import { Row } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
 import { RecordForm } from '@components/common/RecordForm';
 import { Strip } from '@components/common/Strip';
+import { Note } from '@components/common/Txt';
 import { useParams } from '@navigators/routing';
 import {
   aircraftDeleted,
@@ -27,15 +29,15 @@ import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { selectSavedRoutes } from '@store/planning';
 import { selectUnits } from '@store/settings';
 
-const unitsOfFields = ({ weight, fuel }: Units) => ({
+const unitsOfFields = ({ weight, fuel }: Units, arm: string) => ({
   emptyWeightLb: weight,
-  emptyArmIn: 'in',
+  emptyArmIn: arm,
   maxGrossLb: weight,
   tasKt: 'kt',
   serviceCeilingFt: 'ft',
   climbFpm: 'ft/min',
   fuelCapacityGal: fuel,
-  fuelArmIn: 'in',
+  fuelArmIn: arm,
   fuelBurnGph: `${fuel}/h`,
 });
 
@@ -51,11 +53,12 @@ export const AircraftForm = () => {
   const [resolver] = useState(() => zodResolver(aircraftForm(units, aircraft)));
   const form = useForm({ defaultValues: aircraftFields(aircraft, units), resolver });
   const { control } = form;
-  const tail = useWatch({ control, name: 'tail' });
+  const [tail, arm = 'in'] = useWatch({ control, name: ['tail', 'armUnit'] });
   const isRepeated = useAppSelector(selectAircraftList).some(
     (other) => other.id !== id && isSameTail(other.tail, tail)
   );
-  const unitOf = unitsOfFields(units);
+  const unitOf = unitsOfFields(units, arm);
+  const lists = { control, weight: units.weight, arm };
 
   const figures = (...names: (keyof typeof unitOf)[]) => (
     <Row wrap gap="m">
@@ -79,7 +82,7 @@ export const AircraftForm = () => {
           onDelete: () => dispatch(aircraftDeleted(id)),
         }
       }>
-      <Panel title={t('form.airframe')}>
+      <Panel>
         <FormField
           control={control}
           name="tail"
@@ -88,15 +91,17 @@ export const AircraftForm = () => {
           autoCorrect={false}
         />
         {isRepeated && <Strip tone="amber" text={t('form.repeatedTail')} />}
-        {figures('emptyWeightLb', 'emptyArmIn', 'maxGrossLb')}
+        {figures('tasKt', 'fuelBurnGph', 'fuelCapacityGal', 'serviceCeilingFt', 'climbFpm')}
       </Panel>
-      <Panel title={t('form.performance')}>
-        {figures('tasKt', 'serviceCeilingFt', 'climbFpm')}
+      <Panel title={t('result')}>
+        <Note>{t('form.weightsHint')}</Note>
+        <ChoiceField control={control} name="fuelType" />
+        <ChoiceField control={control} name="armUnit" />
+        {figures('emptyWeightLb', 'emptyArmIn', 'maxGrossLb', 'fuelArmIn')}
       </Panel>
-      <Panel title={t('form.fuel')}>{figures('fuelCapacityGal', 'fuelArmIn', 'fuelBurnGph')}</Panel>
-      <StationFields control={control} weight={units.weight} />
-      <SharedLimitFields control={control} weight={units.weight} />
-      <EnvelopeFields control={control} weight={units.weight} />
+      <StationFields {...lists} />
+      <SharedLimitFields {...lists} />
+      <EnvelopeFields {...lists} />
     </RecordForm>
   );
 };

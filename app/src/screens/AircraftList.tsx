@@ -29,8 +29,8 @@ export const AircraftList = () => {
             <ListRow
               key={id}
               title={tail}
-              detail={t('summary', {
-                gross: formatWeight(maxGrossLb, units, 1),
+              detail={t(maxGrossLb ? 'summary' : 'unweighed.summary', {
+                gross: maxGrossLb && formatWeight(maxGrossLb, units, 1),
                 tas: tasKt,
                 burn: formatFuel(fuelBurnGph, units),
               })}

@@ -1,7 +1,8 @@
 import {
+  isWeighed,
   loadOf,
   weightAndBalance,
-  type Aircraft,
+  type WeighedAircraft,
   type LoadingScenario,
 } from '@preflight/core/loading';
 import Lock from 'lucide-react-native/icons/lock';
@@ -30,7 +31,13 @@ import { useIsPro } from '@store/billing/hooks';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { selectUnits } from '@store/settings';
 
-const Comparison = ({ aircraft, whatIf }: { aircraft: Aircraft; whatIf: LoadingScenario }) => {
+const Comparison = ({
+  aircraft,
+  whatIf,
+}: {
+  aircraft: WeighedAircraft;
+  whatIf: LoadingScenario;
+}) => {
   const { t } = useTranslation(['aircraft', 'common']);
   const { navigate } = useScreens();
   const dispatch = useAppDispatch();
@@ -92,5 +99,7 @@ export const WhatIf = () => {
   const whatIf = useAppSelector((state) => selectScenario(state, id));
   const aircraft = useAppSelector((state) => selectAircraft(state, whatIf?.aircraftId));
   useBackWhenGone(aircraft);
-  return aircraft && whatIf ? <Comparison aircraft={aircraft} whatIf={whatIf} /> : null;
+  return aircraft && isWeighed(aircraft) && whatIf ? (
+    <Comparison aircraft={aircraft} whatIf={whatIf} />
+  ) : null;
 };

@@ -2,39 +2,52 @@ import { z } from 'zod';
 import { numberText, parseNumber, textField } from '../input';
 import { BASE_UNITS, type Units } from '../units';
 import { envelopeProblem } from './envelope';
-import { figureIn, measureIn, textIn } from './measures';
-import type { Aircraft, EnvelopePoint } from './types';
+import { figureIn, inUnit, measureIn, textIn } from './measures';
+import { ARM_UNITS, FUEL_TYPES, type Aircraft, type ArmUnit, type EnvelopePoint } from './types';
 
 export const MAX_STATIONS = 30;
 export const MAX_CORNERS = 30;
 export const MAX_SHARED_LIMITS = 10;
 export const MAX_WEIGHT_LB = 1_000_000;
+const MAX_ARM_IN = 2000;
 
 /** For a figure that is at least 1, and may be left out. */
 const unlessEmpty = (value: number) => value || undefined;
 
-const arm = figureIn('in', { min: -2000, max: 2000 });
-
 export const tailNumber = textField(20, 'Enter the tail number.').toUpperCase();
 
-const weightsOf = ({
-  emptyWeightLb,
-  maxGrossLb,
-  stations,
-  sharedLimits = [],
-  envelope,
-}: Aircraft) => [
-  emptyWeightLb,
-  maxGrossLb,
-  ...[...stations, ...sharedLimits].flatMap(({ maxLb }) => maxLb ?? []),
-  ...envelope.map(([, weightLb]) => weightLb),
-];
+const figuresOf = (...lists: (number | undefined)[][]) =>
+  lists.flat().filter((one) => one !== undefined);
 
-/** The form in the pilot's units, for a new aircraft or for changing `stored`. */
-export function aircraftForm(units: Units = BASE_UNITS, stored?: Aircraft) {
-  const known = stored ? weightsOf(stored) : [];
-  const weight = measureIn(units.weight, { min: 1, max: MAX_WEIGHT_LB }, known);
+/** All that a route needs. */
+function performanceForm(units: Units, stored?: Aircraft) {
   const fuel = (max: number, value = 0) => measureIn(units.fuel, { min: 0, max }, [value]);
+  return z.object({
+    tail: tailNumber,
+    tasKt: figureIn('kt', { min: 20, max: 700, whole: true }),
+    fuelBurnGph: fuel(5000, stored?.fuelBurnGph),
+    fuelCapacityGal: fuel(100_000, stored?.fuelCapacityGal),
+    serviceCeilingFt: figureIn('ft', { min: 1000, max: 60_000, ifEmpty: 0 }).transform(unlessEmpty),
+    climbFpm: figureIn('ft/min', { min: 100, max: 10_000, ifEmpty: 0 }).transform(unlessEmpty),
+    fuelType: z.enum(FUEL_TYPES).optional(),
+    armUnit: z.enum(ARM_UNITS).optional(),
+  });
+}
+
+function wholeForm(units: Units, armUnit: ArmUnit, stored?: Aircraft) {
+  const { stations = [], sharedLimits = [], envelope = [] } = stored ?? {};
+  const known = figuresOf(
+    [stored?.emptyWeightLb, stored?.maxGrossLb],
+    [...stations, ...sharedLimits].map(({ maxLb }) => maxLb),
+    envelope.map(([, weightLb]) => weightLb)
+  );
+  const knownArms = figuresOf(
+    [stored?.emptyArmIn, stored?.fuelArmIn],
+    stations.map(({ armIn }) => armIn),
+    envelope.map(([armIn]) => armIn)
+  );
+  const weight = measureIn(units.weight, { min: 1, max: MAX_WEIGHT_LB }, known);
+  const arm = measureIn(armUnit, { min: -inUnit(armUnit, MAX_ARM_IN), max: MAX_ARM_IN }, knownArms);
   const station = z
     .object({
       id: z.string(),
@@ -47,20 +60,12 @@ export function aircraftForm(units: Units = BASE_UNITS, stored?: Aircraft) {
     .object({ armIn: arm, weightLb: weight })
     .transform(({ armIn, weightLb }): EnvelopePoint => [armIn, weightLb]);
 
-  return z
-    .object({
-      tail: tailNumber,
+  return performanceForm(units, stored)
+    .extend({
       emptyWeightLb: weight,
       emptyArmIn: arm,
       maxGrossLb: weight,
       fuelArmIn: arm,
-      fuelCapacityGal: fuel(100_000, stored?.fuelCapacityGal),
-      fuelBurnGph: fuel(5000, stored?.fuelBurnGph),
-      tasKt: figureIn('kt', { min: 20, max: 700, whole: true }),
-      serviceCeilingFt: figureIn('ft', { min: 1000, max: 60_000, ifEmpty: 0 }).transform(
-        unlessEmpty
-      ),
-      climbFpm: figureIn('ft/min', { min: 100, max: 10_000, ifEmpty: 0 }).transform(unlessEmpty),
       stations: z.array(station).max(MAX_STATIONS),
       sharedLimits: z
         .array(z.object({ stationIds: z.array(z.string()), maxLb: weight }))
@@ -84,40 +89,69 @@ export function aircraftForm(units: Units = BASE_UNITS, stored?: Aircraft) {
     );
 }
 
-export type AircraftFields = z.input<ReturnType<typeof aircraftForm>>;
+export type AircraftFields = z.input<ReturnType<typeof wholeForm>>;
+
+const hasWeights = (typed: AircraftFields) =>
+  [typed.emptyWeightLb, typed.emptyArmIn, typed.maxGrossLb, typed.fuelArmIn]
+    .concat(typed.stations.flatMap(({ name, armIn, maxLb }) => [name, armIn, maxLb]))
+    .concat(typed.envelope.flatMap(({ armIn, weightLb }) => [armIn, weightLb]))
+    .some((text) => text.trim() !== '');
+
+/**
+ * The form in the pilot's units, for a new aircraft or for changing `stored`. Weight and balance is
+ * asked for whole once any of it is typed.
+ */
+export const aircraftForm = (units: Units = BASE_UNITS, stored?: Aircraft) =>
+  z.custom<AircraftFields>().transform((typed, context): Omit<Aircraft, 'id'> => {
+    const form = hasWeights(typed)
+      ? wholeForm(units, typed.armUnit ?? 'in', stored)
+      : performanceForm(units, stored);
+    const { data, error } = form.safeParse(typed);
+    error?.issues.forEach(({ path, message }) =>
+      context.addIssue({ code: 'custom', path, message })
+    );
+    return data ? { stations: [], envelope: [], ...data } : z.NEVER;
+  });
 
 const asText = (value: number | undefined) => (value === undefined ? '' : numberText(value));
 
-/** What the form starts with. Without an aircraft: blanks, and the four corners of a box. */
+/** What the form starts with. Where there is nothing yet: blanks, and the four corners of a box. */
 export const aircraftFields = (
   aircraft?: Aircraft,
   { weight, fuel }: Units = BASE_UNITS
-): AircraftFields => ({
-  tail: aircraft?.tail ?? '',
-  emptyWeightLb: textIn(weight, aircraft?.emptyWeightLb),
-  emptyArmIn: asText(aircraft?.emptyArmIn),
-  maxGrossLb: textIn(weight, aircraft?.maxGrossLb),
-  fuelArmIn: asText(aircraft?.fuelArmIn),
-  fuelCapacityGal: textIn(fuel, aircraft?.fuelCapacityGal),
-  fuelBurnGph: textIn(fuel, aircraft?.fuelBurnGph),
-  tasKt: asText(aircraft?.tasKt),
-  serviceCeilingFt: asText(aircraft?.serviceCeilingFt),
-  climbFpm: asText(aircraft?.climbFpm),
-  stations: (aircraft?.stations ?? []).map(({ id, name, armIn, maxLb }) => ({
-    id,
-    name,
-    armIn: asText(armIn),
-    maxLb: textIn(weight, maxLb),
-  })),
-  sharedLimits: (aircraft?.sharedLimits ?? []).map(({ stationIds, maxLb }) => ({
-    stationIds,
-    maxLb: textIn(weight, maxLb),
-  })),
-  envelope: (aircraft?.envelope ?? [[], [], [], []]).map(([armIn, weightLb]) => ({
-    armIn: asText(armIn),
-    weightLb: textIn(weight, weightLb),
-  })),
-});
+): AircraftFields => {
+  const arm = (armIn?: number) => textIn(aircraft?.armUnit ?? 'in', armIn);
+  return {
+    tail: aircraft?.tail ?? '',
+    fuelType: aircraft?.fuelType,
+    armUnit: aircraft?.armUnit,
+    emptyWeightLb: textIn(weight, aircraft?.emptyWeightLb),
+    emptyArmIn: arm(aircraft?.emptyArmIn),
+    maxGrossLb: textIn(weight, aircraft?.maxGrossLb),
+    fuelArmIn: arm(aircraft?.fuelArmIn),
+    fuelCapacityGal: textIn(fuel, aircraft?.fuelCapacityGal),
+    fuelBurnGph: textIn(fuel, aircraft?.fuelBurnGph),
+    tasKt: asText(aircraft?.tasKt),
+    serviceCeilingFt: asText(aircraft?.serviceCeilingFt),
+    climbFpm: asText(aircraft?.climbFpm),
+    stations: (aircraft?.stations ?? []).map(({ id, name, armIn, maxLb }) => ({
+      id,
+      name,
+      armIn: arm(armIn),
+      maxLb: textIn(weight, maxLb),
+    })),
+    sharedLimits: (aircraft?.sharedLimits ?? []).map(({ stationIds, maxLb }) => ({
+      stationIds,
+      maxLb: textIn(weight, maxLb),
+    })),
+    envelope: (aircraft?.envelope[0] ? aircraft.envelope : [[], [], [], []]).map(
+      ([armIn, weightLb]) => ({
+        armIn: arm(armIn),
+        weightLb: textIn(weight, weightLb),
+      })
+    ),
+  };
+};
 
 function valueOf(text: string): number {
   const read = parseNumber(text.replace(/[a-z#.\s]*$/i, ''));

@@ -1,10 +1,11 @@
-import { BASE_UNITS, formatNumber, fromBaseUnit, type Units } from '../units';
+import { BASE_UNITS, formatNumber, type Units } from '../units';
 import { cgLimitsAt, isInEnvelope, type CgLimits } from './envelope';
 import { Exact } from './exact';
-import { shownIn, type LoadUnit } from './measures';
-import type { Aircraft, Load } from './types';
+import { decimalsOf, formatMeasure, inUnit, type LoadUnit } from './measures';
+import type { Aircraft, ArmUnit, Load, WeighedAircraft } from './types';
 
-export const FUEL_LB_PER_GAL = 6;
+export const fuelLbPerGal = ({ fuelType = 'avgas' }: Aircraft) =>
+  ({ avgas: 6, jetA: 6.7 })[fuelType];
 
 export interface BalancePoint {
   weightLb: number;
@@ -20,33 +21,38 @@ export interface Balance extends BalancePoint {
   landing?: BalancePoint;
   /** At takeoff and at landing. */
   withinLimits: boolean;
+  outOnlyAtLanding: boolean;
+  /** The unit that the aircraft's arms are shown in. */
+  armUnit: ArmUnit;
   /** One sentence for each limit that is broken. */
   breaches: string[];
 }
 
 /** Rounded up, so that a breach never reads as zero. */
-const roundedUp = (excess: Exact) =>
-  formatNumber(excess.abs().toDecimalPlaces(2, Exact.ROUND_UP).toNumber(), 2);
-
-function overLimit(what: string, value: Exact, limit: number | undefined, unit: LoadUnit) {
-  if (limit === undefined || value.lte(limit)) return [];
-  const excess = roundedUp(value.minus(limit).times(fromBaseUnit(1, unit)).toSignificantDigits(12));
-  return `${what} ${excess} ${unit} over the ${formatNumber(shownIn(unit, limit), 2)} ${unit} maximum.`;
+function excessOver(limit: number, value: Exact, unit: LoadUnit) {
+  const excess = value.minus(limit).abs().times(inUnit(unit, 1)).toSignificantDigits(12);
+  const places = decimalsOf(unit);
+  return `${formatNumber(excess.toDecimalPlaces(places, Exact.ROUND_UP).toNumber(), places)} ${unit}`;
 }
 
-function envelopeBreach(cg: Exact, limits: CgLimits | undefined): string {
+const overLimit = (what: string, value: Exact, limit: number | undefined, unit: LoadUnit) =>
+  limit === undefined || value.lte(limit)
+    ? []
+    : `${what} ${excessOver(limit, value, unit)} over the ${formatMeasure(unit, limit)} maximum.`;
+
+function envelopeBreach(cg: Exact, limits: CgLimits | undefined, unit: ArmUnit = 'in'): string {
   if (!limits) return 'The envelope does not cover this weight.';
   const beyond = (side: string, limit: number) =>
-    `CG is ${roundedUp(cg.minus(limit))} in ${side} of the ${formatNumber(limit, 2)} in limit.`;
+    `CG is ${excessOver(limit, cg, unit)} ${side} of the ${formatMeasure(unit, limit)} limit.`;
   if (cg.lt(limits.forwardIn)) return beyond('forward', limits.forwardIn);
   if (cg.gt(limits.aftIn)) return beyond('aft', limits.aftIn);
   return 'CG is outside the envelope.';
 }
 
-function weigh(aircraft: Aircraft, weights: Load['weights'], fuelGal: Exact) {
+function weigh(aircraft: WeighedAircraft, weights: Load['weights'], fuelGal: Exact) {
   const items = [
     { lb: new Exact(aircraft.emptyWeightLb), armIn: aircraft.emptyArmIn },
-    { lb: fuelGal.times(FUEL_LB_PER_GAL), armIn: aircraft.fuelArmIn },
+    { lb: fuelGal.times(fuelLbPerGal(aircraft)), armIn: aircraft.fuelArmIn },
     ...aircraft.stations.map(({ id, armIn }) => ({ lb: new Exact(weights[id] ?? 0), armIn })),
   ];
   const weight = Exact.sum(...items.map(({ lb }) => lb));
@@ -66,16 +72,16 @@ function weigh(aircraft: Aircraft, weights: Load['weights'], fuelGal: Exact) {
     outside:
       isExplained || isInEnvelope(aircraft.envelope, weight, moment)
         ? []
-        : [envelopeBreach(cg, cgLimits)],
+        : [envelopeBreach(cg, cgLimits, aircraft.armUnit)],
   };
 }
 
 export function weightAndBalance(
-  aircraft: Aircraft,
+  aircraft: WeighedAircraft,
   { weights, fuelGal, burnGal }: Load,
   units: Units = BASE_UNITS
 ): Balance {
-  const { stations, sharedLimits = [] } = aircraft;
+  const { stations, sharedLimits = [], armUnit = 'in' } = aircraft;
   const takeoff = weigh(aircraft, weights, new Exact(fuelGal));
   const landing = burnGal ? weigh(aircraft, weights, Exact.sub(fuelGal, burnGal)) : undefined;
   // The aircraft's limits may have been lowered since the loading was saved.
@@ -83,7 +89,7 @@ export function weightAndBalance(
     ...stations.map(({ id, maxLb }) => ({ stationIds: [id], maxLb })),
     ...sharedLimits,
   ];
-  const breaches = [
+  const atTakeoff = [
     overLimit('Gross weight is', takeoff.weight, aircraft.maxGrossLb, units.weight),
     takeoff.outside,
     ...limits.map(({ stationIds, maxLb }) => {
@@ -98,12 +104,15 @@ export function weightAndBalance(
       );
     }),
     overLimit('Fuel is', new Exact(fuelGal), aircraft.fuelCapacityGal, units.fuel),
-    landing?.outside.map((breach) => `At landing: ${breach}`) ?? [],
   ].flat();
+  const atLanding = landing?.outside.map((breach) => `At landing: ${breach}`) ?? [];
+  const breaches = [...atTakeoff, ...atLanding];
   return {
     ...takeoff.point,
     landing: landing?.point,
     withinLimits: breaches.length === 0,
+    outOnlyAtLanding: atTakeoff.length === 0 && atLanding.length > 0,
+    armUnit,
     breaches,
   };
 }

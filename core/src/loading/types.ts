@@ -1,13 +1,21 @@
 import { z } from 'zod';
 import { UNIT_CHOICES } from '../units';
 
+export const ARM_UNITS = ['in', 'm', 'mm'] as const;
+export const FUEL_TYPES = ['avgas', 'jetA'] as const;
+
+/** The weights and arms are all there or, for an aircraft that only plans routes, all left out. */
 export const aircraftSchema = z.object({
   id: z.string(),
   tail: z.string(),
-  emptyWeightLb: z.number(),
-  emptyArmIn: z.number(),
-  maxGrossLb: z.number(),
-  fuelArmIn: z.number(),
+  emptyWeightLb: z.number().optional(),
+  emptyArmIn: z.number().optional(),
+  maxGrossLb: z.number().optional(),
+  fuelArmIn: z.number().optional(),
+  /** The handbook's unit, for typing and showing arms. Inches if left out. */
+  armUnit: z.enum(ARM_UNITS).optional(),
+  /** Avgas if left out. */
+  fuelType: z.enum(FUEL_TYPES).optional(),
   fuelCapacityGal: z.number(),
   fuelBurnGph: z.number(),
   tasKt: z.number(),
@@ -49,9 +57,14 @@ export const scenarioSchema = z.object({
 });
 
 export type Aircraft = z.infer<typeof aircraftSchema>;
-export type Station = Aircraft['stations'][number];
+export type WeighedAircraft = Aircraft &
+  Record<'emptyWeightLb' | 'emptyArmIn' | 'maxGrossLb' | 'fuelArmIn', number>;
+export type ArmUnit = (typeof ARM_UNITS)[number];
 export type EnvelopePoint = Aircraft['envelope'][number];
 export type LoadingScenario = z.infer<typeof scenarioSchema>;
 export type Load = Pick<LoadingScenario, 'weights' | 'fuelGal' | 'burnGal'>;
 /** A load as it is typed. */
 export type LoadFields = NonNullable<LoadingScenario['unfinished']>;
+
+export const isWeighed = (aircraft: Aircraft): aircraft is WeighedAircraft =>
+  aircraft.emptyWeightLb !== undefined;

@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { aircraftFields, aircraftForm, loadForm, weightAndBalance } from '../../src/loading';
+import {
+  aircraftFields,
+  aircraftForm,
+  isWeighed,
+  loadForm,
+  weightAndBalance,
+} from '../../src/loading';
 import { TRAINER } from './trainer';
 
 const ENVELOPE = TRAINER.envelope;
@@ -160,7 +166,10 @@ describe('forms', () => {
   const problems = (result) =>
     result.error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
   const withEnvelope = (envelope) =>
-    aircraftForm().safeParse(aircraftFields({ ...TRAINER, envelope }));
+    aircraftForm().safeParse({
+      ...aircraftFields(TRAINER),
+      envelope: envelope.map(([arm, weight]) => ({ armIn: `${arm}`, weightLb: `${weight}` })),
+    });
 
   it('gives back the aircraft that it was filled from', () => {
     expect({ id: TRAINER.id, ...aircraftForm().parse(aircraftFields(TRAINER)) }).toEqual(TRAINER);
@@ -181,7 +190,16 @@ describe('forms', () => {
   });
 
   it('names each blank field of a new aircraft', () => {
-    expect(problems(aircraftForm().safeParse(aircraftFields()))).toHaveLength(16);
+    expect(problems(aircraftForm().safeParse(aircraftFields()))).toHaveLength(4);
+  });
+
+  it('needs no weights for a route, and all of them once one is typed', () => {
+    const route = { tail: 'N1', tasKt: '110', fuelBurnGph: '8', fuelCapacityGal: '40' };
+    const aircraft = aircraftForm().parse({ ...aircraftFields(), ...route });
+    expect(aircraft).toMatchObject({ tasKt: 110, fuelCapacityGal: 40, stations: [], envelope: [] });
+    expect(isWeighed(aircraft)).toBe(false);
+    const begun = { ...aircraftFields(aircraft), emptyWeightLb: '1500' };
+    expect(problems(aircraftForm().safeParse(begun))).toHaveLength(11);
   });
 
   it('accepts an outline that is closed by repeating its first corner', () => {

@@ -56,6 +56,7 @@ describe('the landing', () => {
     expect(weightAndBalance(noseTank, load).withinLimits).toBe(true);
     expect(weightAndBalance(noseTank, { ...load, burnGal: 30 })).toMatchObject({
       withinLimits: false,
+      outOnlyAtLanding: true,
       breaches: ['At landing: CG is 0.24 in aft of the 47.3 in limit.'],
     });
   });
@@ -103,6 +104,64 @@ describe('kilograms and litres', () => {
       fuelGal: '37.85',
     });
     expect(loadOf(TRAINER, saved)).toBeUndefined();
+  });
+});
+
+it('shows a load typed in kilograms to hundredths of a pound, and keeps it', () => {
+  const typed = { weights: { front: '200', rear: '', bags: '' }, fuelGal: '100' };
+  const saved = applyLoadFields(TRAINER, { weights: {}, fuelGal: 0 }, typed, METRIC);
+  const fields = loadFields(TRAINER, saved);
+  expect(fields).toMatchObject({ weights: { front: '440.92' }, fuelGal: '26.42' });
+  expect(applyLoadFields(TRAINER, saved, fields).weights).toEqual(saved.weights);
+});
+
+it('weighs Jet A at 6.7 lb a gallon', () => {
+  const load = { weights: { front: 340, rear: 200 }, fuelGal: 50 };
+  expect(weightAndBalance(TRAINER, load).withinLimits).toBe(true);
+  expect(weightAndBalance({ ...TRAINER, fuelType: 'jetA' }, load).breaches).toEqual([
+    'Gross weight is 25 lb over the 2,550 lb maximum.',
+  ]);
+});
+
+describe('arms', () => {
+  const handbook = (armUnit, empty, forward, aft) => ({
+    ...aircraftFields(TRAINER),
+    armUnit,
+    emptyArmIn: empty,
+    fuelArmIn: empty,
+    stations: [],
+    envelope: [
+      { armIn: forward, weightLb: '1500' },
+      { armIn: forward, weightLb: '2550' },
+      { armIn: aft, weightLb: '2550' },
+      { armIn: aft, weightLb: '1500' },
+    ],
+  });
+  const breaches = (typed) =>
+    weightAndBalance(aircraftForm().parse(typed), { weights: {}, fuelGal: 10 }).breaches;
+
+  it.each([
+    ['m', '1,120'],
+    ['m', '1.120 m'],
+    ['mm', '1,120'],
+    ['mm', '1120mm'],
+  ])('in %s read "%s" as 44.09 in, and come back unchanged', (unit, arm) => {
+    const aircraft = aircraftForm().parse(handbook(unit, arm, '1', '2'));
+    expect(aircraft.emptyArmIn).toBeCloseTo(44.094, 3);
+    expect(aircraftForm(BASE_UNITS, aircraft).parse(aircraftFields(aircraft))).toEqual(aircraft);
+  });
+
+  it('in inches ask about "1,120"', () => {
+    expect(
+      aircraftForm().safeParse(handbook('in', '1,120', '1', '2')).error.issues[0]
+    ).toMatchObject({ path: ['emptyArmIn'], message: 'Is that 1120 or 1.12? Type 1120 or 1.12.' });
+  });
+
+  it('in meters are within limits on the edge, and name a breach in meters', () => {
+    expect(breaches(handbook('m', '2,53', '2,4', '2,53'))).toEqual([]);
+    expect(breaches(handbook('m', '2,534', '2,4', '2,53'))).toEqual([
+      'CG is 0.004 m aft of the 2.53 m limit.',
+    ]);
   });
 });
 

@@ -1,4 +1,6 @@
 import {
+  ARM_UNITS,
+  FUEL_TYPES,
   MAX_CORNERS,
   MAX_SHARED_LIMITS,
   MAX_STATIONS,
@@ -9,6 +11,7 @@ import {
 import Plus from 'lucide-react-native/icons/plus';
 import {
   Controller,
+  useController,
   useFieldArray,
   useFormState,
   useWatch,
@@ -21,16 +24,19 @@ import uuid from 'react-native-uuid';
 import { Button } from '@components/common/Button';
 import { FieldGroup, ListError } from '@components/common/FieldGroup';
 import { FormField } from '@components/common/FormField';
+import { Labelled } from '@components/common/Labelled';
 import { Column } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
+import { Pills } from '@components/common/Pills';
 import { Strip } from '@components/common/Strip';
 import { ToggleRow } from '@components/common/ToggleRow';
 import { Note } from '@components/common/Txt';
 
 interface Props {
   control: Control<AircraftFields, unknown, Omit<Aircraft, 'id'>>;
-  /** The unit. */
+  /** The units. */
   weight: string;
+  arm: string;
 }
 
 /** An arm ahead of the datum needs a minus sign. */
@@ -42,12 +48,37 @@ export const figureFields =
     <FormField
       key={name}
       half
-      keyboardType={unit === 'in' ? SIGNED_KEYPAD : 'decimal-pad'}
+      keyboardType={/arm/i.test(name) ? SIGNED_KEYPAD : 'decimal-pad'}
       {...{ control, name, label, unit }}
     />
   );
 
-export const StationFields = ({ control, weight }: Props) => {
+const CHOICES = { fuelType: FUEL_TYPES, armUnit: ARM_UNITS };
+
+export const ChoiceField = ({
+  control,
+  name,
+}: {
+  control: Props['control'];
+  name: keyof typeof CHOICES;
+}) => {
+  const { t } = useTranslation('aircraft');
+  const { field } = useController({ control, name });
+  const label = t(`form.${name}`);
+  return (
+    <Labelled label={label}>
+      <Pills
+        label={label}
+        choices={CHOICES[name]}
+        value={field.value ?? CHOICES[name][0]}
+        onChange={field.onChange}
+        nameOf={(choice) => t(`choices.${choice}`)}
+      />
+    </Labelled>
+  );
+};
+
+export const StationFields = ({ control, weight, arm }: Props) => {
   const { t } = useTranslation('aircraft', { keyPrefix: 'form' });
   const figure = figureFields(control);
   const list = useFieldArray({ control, name: 'stations' });
@@ -59,7 +90,7 @@ export const StationFields = ({ control, weight }: Props) => {
           <Column style={styles.wholeLine}>
             <FormField control={control} name={`stations.${index}.name`} label={t('name')} />
           </Column>
-          {figure(`stations.${index}.armIn`, t('arm'), 'in')}
+          {figure(`stations.${index}.armIn`, t('arm'), arm)}
           {figure(`stations.${index}.maxLb`, t('maxLb'), weight)}
         </FieldGroup>
       ))}
@@ -124,7 +155,7 @@ export const SharedLimitFields = ({ control, weight }: Props) => {
   );
 };
 
-export const EnvelopeFields = ({ control, weight }: Props) => {
+export const EnvelopeFields = ({ control, weight, arm }: Props) => {
   const { t } = useTranslation('aircraft', { keyPrefix: 'form' });
   const figure = figureFields(control);
   const list = useFieldArray({ control, name: 'envelope' });
@@ -135,7 +166,7 @@ export const EnvelopeFields = ({ control, weight }: Props) => {
       <Note>{t('envelopeHint')}</Note>
       {list.fields.map(({ id }, index) => (
         <FieldGroup key={id} name={t('corner', { number: index + 1 })} index={index} list={list}>
-          {figure(`envelope.${index}.armIn`, t('arm'), 'in')}
+          {figure(`envelope.${index}.armIn`, t('arm'), arm)}
           {figure(`envelope.${index}.weightLb`, t('weight'), weight)}
         </FieldGroup>
       ))}

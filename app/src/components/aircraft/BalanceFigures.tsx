@@ -1,5 +1,11 @@
-import type { Balance, BalancePoint } from '@preflight/core/loading';
-import { formatNumber, formatWeight } from '@preflight/core/units';
+import {
+  formatFigure,
+  formatMeasure,
+  inUnit,
+  type Balance,
+  type BalancePoint,
+} from '@preflight/core/loading';
+import { formatWeight } from '@preflight/core/units';
 import { useTranslation } from 'react-i18next';
 import { Column } from '@components/common/Layout';
 import { useAppSelector } from '@store/hooks';
@@ -10,6 +16,7 @@ import { FigureLine } from './FigureLine';
 export const BalanceFigures = ({ balance }: { balance: Balance | undefined }) => {
   const { t } = useTranslation(['aircraft', 'common']);
   const units = useAppSelector(selectUnits);
+  const armUnit = balance?.armUnit ?? 'in';
   const cells = (textOf: (point: BalancePoint) => string | undefined) =>
     [balance, balance?.landing].map((point) => ({
       text: (point && textOf(point)) ?? t('common:missing'),
@@ -17,8 +24,8 @@ export const BalanceFigures = ({ balance }: { balance: Balance | undefined }) =>
   const rangeOf = ({ cgLimits }: BalancePoint) =>
     cgLimits &&
     t('range', {
-      forward: formatNumber(cgLimits.forwardIn, 2),
-      aft: formatNumber(cgLimits.aftIn, 2),
+      forward: formatFigure(armUnit, cgLimits.forwardIn),
+      aft: formatMeasure(armUnit, cgLimits.aftIn),
     });
   const headings = [t('takeoff'), t('landing')].map((text) => ({
     text,
@@ -34,9 +41,11 @@ export const BalanceFigures = ({ balance }: { balance: Balance | undefined }) =>
       />
       <FigureLine
         name={t('moment')}
-        cells={cells(({ momentLbIn }) => `${formatWeight(momentLbIn, units)}·in`)}
+        cells={cells(
+          ({ momentLbIn }) => `${formatWeight(inUnit(armUnit, momentLbIn), units)}·${armUnit}`
+        )}
       />
-      <FigureLine name={t('cg')} cells={cells(({ cgIn }) => `${formatNumber(cgIn, 2)} in`)} />
+      <FigureLine name={t('cg')} cells={cells(({ cgIn }) => formatMeasure(armUnit, cgIn))} />
       <FigureLine name={t('cgLimits')} cells={cells(rangeOf)} />
     </Column>
   );

@@ -1,5 +1,10 @@
-import type { Balance, BalancePoint } from '@preflight/core/loading';
-import { formatNumber, formatWeight } from '@preflight/core/units';
+import {
+  formatMeasure,
+  type ArmUnit,
+  type Balance,
+  type BalancePoint,
+} from '@preflight/core/loading';
+import { formatWeight } from '@preflight/core/units';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@components/common/Badge';
 import { Row } from '@components/common/Layout';
@@ -12,9 +17,10 @@ export function useBalanceText() {
   const { t } = useTranslation('aircraft');
   const units = useAppSelector(selectUnits);
   return {
-    verdictOf: ({ withinLimits }: Balance) => t(withinLimits ? 'within' : 'out'),
-    pointOf: ({ weightLb, cgIn }: BalancePoint) =>
-      t('point', { weight: formatWeight(weightLb, units), cg: formatNumber(cgIn, 2) }),
+    verdictOf: ({ withinLimits, outOnlyAtLanding }: Balance) =>
+      t(withinLimits ? 'within' : outOnlyAtLanding ? 'outAtLanding' : 'out'),
+    pointOf: ({ weightLb, cgIn }: BalancePoint, armUnit: ArmUnit) =>
+      t('point', { weight: formatWeight(weightLb, units), cg: formatMeasure(armUnit, cgIn) }),
   };
 }
 
@@ -41,7 +47,12 @@ export const BalanceVerdict = ({ balance }: { balance: Balance | undefined }) =>
             {verdictOf(balance)}
           </Txt>
           <Txt variant="small" weight="medium">
-            {pointOf(balance)}
+            {balance.outOnlyAtLanding && balance.landing
+              ? t('bothPoints', {
+                  takeoff: pointOf(balance, balance.armUnit),
+                  landing: pointOf(balance.landing, balance.armUnit),
+                })
+              : pointOf(balance, balance.armUnit)}
           </Txt>
         </>
       ) : (

@@ -1,4 +1,9 @@
-import type { Aircraft, Balance, BalancePoint } from '@preflight/core/loading';
+import {
+  inUnit,
+  type Balance,
+  type BalancePoint,
+  type WeighedAircraft,
+} from '@preflight/core/loading';
 import { formatNumber, fromBaseUnit, toBaseUnit } from '@preflight/core/units';
 import {
   Canvas,
@@ -27,14 +32,15 @@ const LABEL_WIDTH = 44;
 const LABEL_HEIGHT = textVariants.caption.size * textVariants.caption.leading;
 
 interface Props {
-  aircraft: Aircraft;
+  aircraft: WeighedAircraft;
   /** Drawn as a dot. */
   balance?: Balance;
   /** Drawn as a ring. */
   whatIf?: Balance;
 }
 
-export const EnvelopeChart = ({ aircraft: { envelope, maxGrossLb }, balance, whatIf }: Props) => {
+export const EnvelopeChart = ({ aircraft, balance, whatIf }: Props) => {
+  const { envelope, maxGrossLb, armUnit = 'in' } = aircraft;
   const { t } = useTranslation('aircraft');
   const { colors, tones, scale } = useTheme();
   const { verdictOf, pointOf } = useBalanceText();
@@ -45,7 +51,9 @@ export const EnvelopeChart = ({ aircraft: { envelope, maxGrossLb }, balance, wha
   const plotted = [balance, whatIf].filter((point) => point !== undefined);
   const points = plotted.flatMap((point) => [point, point.landing ?? point]);
   const arms = chartAxis(
-    [...envelope.map(([arm]) => arm), ...points.map(({ cgIn }) => cgIn)],
+    [...envelope.map(([arm]) => arm), ...points.map(({ cgIn }) => cgIn)].map((arm) =>
+      inUnit(armUnit, arm)
+    ),
     Math.max(4, Math.floor(8 / scale))
   );
   const weights = chartAxis(
@@ -54,13 +62,17 @@ export const EnvelopeChart = ({ aircraft: { envelope, maxGrossLb }, balance, wha
     ),
     7
   );
-  const x = (arm: number) => arms.shareOf(arm) * width;
+  const x = (arm: number) => arms.shareOf(inUnit(armUnit, arm)) * width;
   const y = (weight: number) => (1 - weights.shareOf(fromBaseUnit(weight, unit))) * HEIGHT;
   const across = (weight: number) => ({
     p1: { x: 0, y: y(weight) },
     p2: { x: width, y: y(weight) },
   });
-  const upright = (arm: number) => ({ p1: { x: x(arm), y: 0 }, p2: { x: x(arm), y: HEIGHT } });
+  const tickX = (tick: number) => arms.shareOf(tick) * width;
+  const upright = (tick: number) => ({
+    p1: { x: tickX(tick), y: 0 },
+    p2: { x: tickX(tick), y: HEIGHT },
+  });
   const gridWeights = weights.ticks.map((tick) => toBaseUnit(tick, unit));
   const at = ({ cgIn, weightLb }: BalancePoint) => ({ x: x(cgIn), y: y(weightLb) });
   const mark = (point: Balance) => ({
@@ -69,7 +81,7 @@ export const EnvelopeChart = ({ aircraft: { envelope, maxGrossLb }, balance, wha
     color: tones[toneOf(point)].text,
   });
   const outline = `M${envelope.map(([arm, weight]) => `${x(arm)} ${y(weight)}`).join('L')}Z`;
-  const spoken = plotted.map((point) => `${pointOf(point)}: ${verdictOf(point)}.`);
+  const spoken = plotted.map((point) => `${pointOf(point, armUnit)}: ${verdictOf(point)}.`);
 
   return (
     <Column gap="xs" accessible role="img" aria-label={[t('chart.name'), ...spoken].join(' ')}>
@@ -121,14 +133,14 @@ export const EnvelopeChart = ({ aircraft: { envelope, maxGrossLb }, balance, wha
               variant="caption"
               ink="secondary"
               centred
-              style={[styles.arm, { left: x(tick) }]}>
-              {formatNumber(tick, 2)}
+              style={[styles.arm, { left: tickX(tick) }]}>
+              {formatNumber(tick, 3)}
             </Txt>
           ))}
         </View>
       </Row>
       <Txt variant="caption" ink="secondary" centred>
-        {t('chart.axes', { unit })}
+        {t('chart.axes', { unit, armUnit: t(`choices.${armUnit}`).toLowerCase() })}
         {plotted.some(({ landing }) => landing) && ` ${t('chart.landing')}`}
       </Txt>
     </Column>

@@ -1,5 +1,5 @@
-import { FUEL_LB_PER_GAL, shownIn, type Aircraft } from '@preflight/core/loading';
-import { formatNumber, formatWeight, toBaseUnit } from '@preflight/core/units';
+import { formatFigure, fuelLbPerGal, type Aircraft } from '@preflight/core/loading';
+import { formatWeight, toBaseUnit } from '@preflight/core/units';
 import { useTranslation } from 'react-i18next';
 import { Field } from '@components/common/Field';
 import { Row } from '@components/common/Layout';
@@ -23,7 +23,7 @@ export const LoadInputs = ({ aircraft, editor }: { aircraft: Aircraft; editor: L
           hint={
             maxLb === undefined
               ? undefined
-              : t('upTo', { limit: formatNumber(shownIn(units.weight, maxLb), 2) })
+              : t('upTo', { limit: formatFigure(units.weight, maxLb) })
           }
           value={editor.fields.weights[id]}
           error={editor.errorOf(id)}
@@ -35,8 +35,9 @@ export const LoadInputs = ({ aircraft, editor }: { aircraft: Aircraft; editor: L
         label={t('fuel')}
         unit={units.fuel}
         hint={t('fuelHint', {
-          limit: formatNumber(shownIn(units.fuel, aircraft.fuelCapacityGal), 2),
-          density: formatWeight(FUEL_LB_PER_GAL * toBaseUnit(1, units.fuel), units),
+          limit: formatFigure(units.fuel, aircraft.fuelCapacityGal),
+          fuel: t(`choices.${aircraft.fuelType ?? 'avgas'}`),
+          density: formatWeight(fuelLbPerGal(aircraft) * toBaseUnit(1, units.fuel), units),
         })}
         value={editor.fields.fuelGal}
         error={editor.errorOf('fuelGal')}

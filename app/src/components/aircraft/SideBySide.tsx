@@ -1,5 +1,10 @@
-import type { Aircraft, Balance, Load, LoadUnit } from '@preflight/core/loading';
-import { formatNumber, fromBaseUnit } from '@preflight/core/units';
+import {
+  formatMeasure,
+  type Aircraft,
+  type Balance,
+  type Load,
+  type LoadUnit,
+} from '@preflight/core/loading';
 import { useTranslation } from 'react-i18next';
 import { Column, Divider } from '@components/common/Layout';
 import { useAppSelector } from '@store/hooks';
@@ -19,13 +24,11 @@ export const SideBySide = ({ aircraft, sides }: { aircraft: Aircraft; sides: [Si
   const { t } = useTranslation(['aircraft', 'common']);
   const { verdictOf } = useBalanceText();
   const { weight, fuel } = useAppSelector(selectUnits);
+  const { armUnit = 'in' } = aircraft;
 
-  const amounts = (unit: LoadUnit | 'in', amountOf: (side: Side) => number | undefined): Cell[] =>
+  const amounts = (unit: LoadUnit, amountOf: (side: Side) => number | undefined): Cell[] =>
     sides.map(amountOf).map((amount, _index, [first]) => ({
-      text:
-        amount === undefined
-          ? t('common:missing')
-          : `${formatNumber(unit === 'in' ? amount : fromBaseUnit(amount, unit), 2)} ${unit}`,
+      text: amount === undefined ? t('common:missing') : formatMeasure(unit, amount),
       bold: amount !== first,
     }));
   const headings = sides.map(({ name }, index): Cell => ({
@@ -53,7 +56,7 @@ export const SideBySide = ({ aircraft, sides }: { aircraft: Aircraft; sides: [Si
       <FigureLine name={t('fuel')} cells={amounts(fuel, ({ load }) => load?.fuelGal)} />
       <Divider />
       <FigureLine name={t('weight')} cells={amounts(weight, ({ balance }) => balance?.weightLb)} />
-      <FigureLine name={t('cg')} cells={amounts('in', ({ balance }) => balance?.cgIn)} />
+      <FigureLine name={t('cg')} cells={amounts(armUnit, ({ balance }) => balance?.cgIn)} />
       {sides.some(({ balance }) => balance?.landing) && (
         <>
           <FigureLine
@@ -62,7 +65,7 @@ export const SideBySide = ({ aircraft, sides }: { aircraft: Aircraft; sides: [Si
           />
           <FigureLine
             name={t('landingCg')}
-            cells={amounts('in', ({ balance }) => balance?.landing?.cgIn)}
+            cells={amounts(armUnit, ({ balance }) => balance?.landing?.cgIn)}
           />
         </>
       )}

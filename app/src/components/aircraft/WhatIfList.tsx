@@ -1,4 +1,4 @@
-import { loadOf, weightAndBalance, type Aircraft, type Load } from '@preflight/core/loading';
+import { loadOf, weightAndBalance, type WeighedAircraft, type Load } from '@preflight/core/loading';
 import Copy from 'lucide-react-native/icons/copy';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +15,13 @@ import { useIsPro } from '@store/billing/hooks';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { LimitsBadge, useBalanceText } from './BalanceVerdict';
 
-export const WhatIfList = ({ aircraft, load }: { aircraft: Aircraft; load: Load | undefined }) => {
+export const WhatIfList = ({
+  aircraft,
+  load,
+}: {
+  aircraft: WeighedAircraft;
+  load: Load | undefined;
+}) => {
   const { t } = useTranslation('aircraft', { keyPrefix: 'whatIf' });
   const { pointOf } = useBalanceText();
   const { navigate } = useScreens();
@@ -43,7 +49,7 @@ export const WhatIfList = ({ aircraft, load }: { aircraft: Aircraft; load: Load 
           <ListRow
             key={whatIf.id}
             title={whatIf.name}
-            detail={balance ? pointOf(balance) : t('unfinished')}
+            detail={balance ? pointOf(balance, balance.armUnit) : t('unfinished')}
             aside={balance && <LimitsBadge balance={balance} />}
             onPress={() => navigate('WhatIf', { id: whatIf.id })}
           />

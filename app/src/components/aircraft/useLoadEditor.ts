@@ -3,7 +3,7 @@ import {
   loadForm,
   weightAndBalance,
   applyLoadFields,
-  type Aircraft,
+  type WeighedAircraft,
   type LoadFields,
   type LoadingScenario,
 } from '@preflight/core/loading';
@@ -15,7 +15,7 @@ import { selectUnits } from '@store/settings';
 export type LoadEditor = ReturnType<typeof useLoadEditor>;
 
 /** Weighs a loading and saves it as it is typed. */
-export function useLoadEditor(aircraft: Aircraft, scenario: LoadingScenario) {
+export function useLoadEditor(aircraft: WeighedAircraft, scenario: LoadingScenario) {
   const dispatch = useAppDispatch();
   const units = useAppSelector(selectUnits);
   const [draft, setDraft] = useState({ units, typed: {} as Partial<LoadFields> });
