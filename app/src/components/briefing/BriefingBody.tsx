@@ -1,6 +1,6 @@
 import type { AirportResult } from '@preflight/core/briefing';
 import { useCallback, useDeferredValue, useRef, useState } from 'react';
-import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 import { useTheme } from '@assets/theme';
 import { COLUMN_WIDTH, space } from '@assets/tokens';
 import { Column, Row } from '@components/common/Layout';
@@ -18,31 +18,29 @@ import { RunwayPanel } from './runways/RunwayPanel';
 import { ChosenTimeBar } from './time/ChosenTimeBar';
 import type { ChooseTime } from './time/useChosenTime';
 import { TrendPanel } from './trend/TrendPanel';
-import { useAfterFirstFrame } from './useAfterFirstFrame';
 import { useBriefingView } from './useBriefingView';
-import { useJumpPastPanels } from './useJumpPastPanels';
 import { VerdictSection, type VerdictControls } from './verdict/VerdictSection';
 
-/** A row and not a header, whose height the list would leave out when it guesses what is in view. */
-const PANELS = { key: 'panels', kind: 'panels' } as const;
-type PageRow = typeof PANELS | DigestRow;
+/** Rows and not a header, whose height the list would leave out when it guesses what is in view. */
+const VERDICT = { key: 'verdict', kind: 'verdict' } as const;
+const WEATHER = { key: 'weather', kind: 'weather' } as const;
+type PageRow = typeof VERDICT | typeof WEATHER | DigestRow;
 
 /** A whole airport briefing, live or saved, for a `Page` that is a list. */
 export const BriefingBody = ({
   result,
   ...controls
 }: { result: AirportResult } & VerdictControls) => {
-  const { refresh, onChooseTime, actions } = controls;
+  const { refresh, onChooseTime } = controls;
   const { view: latest, sheet } = useBriefingView(result, !refresh);
   // The verdict answers a tap at once, and the panels under it follow.
   const view = useDeferredValue(latest);
   const list = useRef<FlatList<PageRow>>(null);
-  const { jump, follow, stopFollowing, onPanelsLayout } = useJumpPastPanels(list);
   const { rows, closures, toggle, setFilter, showClosures } = useDigestRows(view);
   const { colors } = useTheme();
   const wide = useWide();
   const [pulled, setPulled] = useState(false);
-  const whole = useAfterFirstFrame();
+  const Columns = wide ? Row : Column;
 
   const pull = async () => {
     setPulled(true);
@@ -53,59 +51,34 @@ export const BriefingBody = ({
   const chooseAndShow: ChooseTime = useCallback(
     (at) => {
       onChooseTime?.(at);
-      stopFollowing();
       list.current?.scrollToOffset({ offset: 0, animated: false });
     },
-    [onChooseTime, stopFollowing]
+    [onChooseTime]
   );
 
   const jumpToClosures = () => {
     showClosures();
-    jump();
+    list.current?.scrollToIndex({ index: 2, animated: false });
   };
 
-  const verdict = (
-    <>
-      <VerdictSection view={latest} {...controls} actions={whole && actions} />
-      {whole && <ClosuresLink counts={closures} onPress={jumpToClosures} />}
-    </>
-  );
-  const conditions = whole && <ConditionsPanel view={view} />;
-  const runways = whole && <RunwayPanel view={view} />;
-  const forecast = whole && (
-    <ForecastPeriods view={view} onChooseTime={onChooseTime && chooseAndShow} />
-  );
-  const area = whole && <AreaPanel view={view} />;
-  const tfrs = whole && <TfrPanel view={view} />;
-  const panels = wide ? (
-    <Row top gap="m">
-      <Column fill>
-        {verdict}
-        {forecast}
-      </Column>
-      <Column fill>
-        {conditions}
-        {runways}
-        {area}
-        {tfrs}
-      </Column>
-    </Row>
-  ) : (
-    <Column>
-      {verdict}
-      {conditions}
-      {runways}
-      {forecast}
-      {area}
-      {tfrs}
-    </Column>
-  );
-
   const renderRow = ({ item }: { item: PageRow }) =>
-    item.kind === 'panels' ? (
-      <View onLayout={onPanelsLayout} style={styles.panels}>
-        {panels}
-      </View>
+    item.kind === 'verdict' ? (
+      <Column style={styles.panels}>
+        <VerdictSection view={latest} {...controls} />
+        <ClosuresLink counts={closures} onPress={jumpToClosures} />
+      </Column>
+    ) : item.kind === 'weather' ? (
+      <Columns top gap="m" style={styles.panels}>
+        <Column fill={wide}>
+          <ConditionsPanel view={view} />
+          <RunwayPanel view={view} />
+        </Column>
+        <Column fill={wide}>
+          <ForecastPeriods view={view} onChooseTime={onChooseTime && chooseAndShow} />
+          <AreaPanel view={view} />
+          <TfrPanel view={view} />
+        </Column>
+      </Columns>
     ) : (
       <DigestRowView row={item} view={view} onToggle={toggle} onFilter={setFilter} />
     );
@@ -118,20 +91,17 @@ export const BriefingBody = ({
       <FlatList
         ref={list}
         testID="briefing"
-        data={whole ? [PANELS, ...rows] : [PANELS]}
+        data={[VERDICT, WEATHER, ...rows]}
         renderItem={renderRow}
         initialNumToRender={8}
         windowSize={7}
-        onContentSizeChange={follow}
-        onScrollBeginDrag={stopFollowing}
+        onScrollToIndexFailed={() => list.current?.scrollToEnd({ animated: false })}
         keyboardShouldPersistTaps="handled"
         ListFooterComponent={
-          whole ? (
-            <Column>
-              <TrendPanel view={view} />
-              <BriefingFooter />
-            </Column>
-          ) : null
+          <Column>
+            <TrendPanel view={view} />
+            <BriefingFooter />
+          </Column>
         }
         ListFooterComponentStyle={styles.footer}
         contentContainerStyle={[pageStyles.column, wide && styles.wide]}
