@@ -19,6 +19,7 @@ import type { Clock } from '../context';
 import { directory } from '../directory';
 import type { Sources } from '../sources';
 import { ALL } from '../sources/advisories/rows';
+import { WEATHER_SERVICE } from '../sources/upstream';
 import { statusOf } from './status';
 
 /** Storm areas this near are sent, to be drawn even where they change no verdict. */
@@ -44,6 +45,13 @@ function marginOf(advisory: Advisory): number {
   if (isConvective(hazard)) return reachNm + Math.max(STORMS_SHOWN_NM, driftNm(advisory, Infinity));
   return hazard === 'freezingLevel' && reachNm > 0 ? FREEZING_LINE_NM : reachNm;
 }
+
+/** Convective SIGMETs are issued for these states. */
+const reachesLower48 = (path: Point[]) =>
+  legsAlong(path)
+    .flatMap((leg) => pointsAlong(leg, REGION_SAMPLE_NM))
+    .map((point) => directory.within(point, REGION_SAMPLE_NM)[0]?.airport)
+    .some((at) => at?.country === 'US' && at.region !== 'AK' && at.region !== 'HI');
 
 /** Goes by the U.S. navaids in its outline's text, or else by the country that issued it. */
 function mayConcern({ kind, body, issuer = '', raw }: Advisory, legs: Leg[]): boolean {
@@ -102,7 +110,13 @@ export function advisoryParts({ mirrors }: Sources, clock: Clock) {
   );
 
   return {
-    sigmet: areasOf('sigmet'),
+    sigmet: {
+      ...areasOf('sigmet'),
+      gap: (path: Point[]) =>
+        mirrors.sigmet.memo().isOverdue && reachesLower48(path)
+          ? `${WEATHER_SERVICE} has not sent this hour's convective SIGMETs.`
+          : undefined,
+    },
     cwa: areasOf('cwa'),
     gairmet: areasOf('gairmet'),
     pirep: {

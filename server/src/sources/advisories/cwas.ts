@@ -3,7 +3,7 @@ import { MINUTE, SECOND } from '@preflight/core/time';
 import { z } from 'zod';
 import type { MirrorContext, Source } from '../mirror';
 import { fetchUpstream, WEATHER_SERVICE, weatherUrl } from '../upstream';
-import { ALL, maybe, outlasting, recordOf, rowsIn, standing, textRowSchema } from './rows';
+import { ALL, maybe, merged, recordOf, rowsIn, textRowSchema } from './rows';
 
 const rowSchema = textRowSchema.extend({ rawText: maybe(z.string()) });
 
@@ -18,6 +18,6 @@ export const cwaSource = ({ env }: MirrorContext): Source<AdvisoryRecord> => ({
     const url = `${weatherUrl(env)}/api/data/cwa?format=json`;
     const body = await fetchUpstream(url, { signal, whenNone: '[]' });
     const sent = rowsIn(body, rowSchema).map((row) => recordOf(row, row.rawText ?? '', now));
-    await saveAll([[ALL, standing([...outlasting(entries.get(ALL), sent, now), ...sent])]]);
+    await saveAll([[ALL, merged(entries.get(ALL), sent, now)]]);
   },
 });

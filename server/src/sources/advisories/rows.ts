@@ -1,4 +1,9 @@
-import { decodeAdvisory } from '@preflight/core/advisories';
+import {
+  advisoryFromRecord,
+  bearsUntil,
+  decodeAdvisory,
+  isConvective,
+} from '@preflight/core/advisories';
 import type { AdvisoryRecord } from '@preflight/core/api';
 import { unwrapLongitude, type Ring } from '@preflight/core/geo';
 import { fromIso, HOUR, SECOND, toIso, type Instant } from '@preflight/core/time';
@@ -74,25 +79,35 @@ export function recordOf(
 }
 
 export const inForce = (list: AdvisoryRecord[], now: Instant) =>
-  list.filter(({ validTo }) => fromIso(validTo) > now);
+  list.filter(({ validTo, holdsUntil = validTo }) => fromIso(holdsUntil) > now);
 
 export const lastIssue = (list: AdvisoryRecord[], now: Instant) =>
   Math.max(0, ...list.map(({ validFrom }) => fromIso(validFrom)).filter((at) => at <= now));
 
-/** The advisories in force that `sent` cannot have ended: it is too short, or older than they are. */
-export function outlasting(held: AdvisoryRecord[], sent: AdvisoryRecord[], now: Instant) {
+/**
+ * The list to hold once `sent` has come. An advisory that it lacks stays in force if the list is too
+ * short, or older than the advisory. A storm's is kept anyway, for as long as it bears on a flight.
+ */
+export function merged(held: AdvisoryRecord[], sent: AdvisoryRecord[], now: Instant) {
   const listed = new Set(sent.map(({ raw }) => raw));
-  const current = inForce(held, now);
-  const isShort = listed.size < new Set(current.map(({ raw }) => raw)).size * LEAST_SHARE;
+  const current = new Set(inForce(held, now).map(({ raw }) => raw));
+  const isShort = listed.size < current.size * LEAST_SHARE;
   const madeAt = lastIssue(sent, now);
-  return current.filter(
-    ({ raw, validFrom }) =>
-      !listed.has(raw) && (isShort || (madeAt < fromIso(validFrom) && fromIso(validFrom) <= now))
-  );
+  const kept = held.flatMap((record) => {
+    if (listed.has(record.raw)) return [];
+    const advisory = advisoryFromRecord('sigmet', record);
+    const { from, to } = advisory.valid;
+    const outlasts = isShort || (madeAt < from && from <= now);
+    if (!isConvective(advisory.hazard)) return outlasts && to > now ? record : [];
+    if (bearsUntil(advisory) <= now) return [];
+    const isWithdrawn = !outlasts && to > now && current.has(record.raw);
+    return isWithdrawn ? { ...record, holdsUntil: toIso(now) } : record;
+  });
+  return standing([...kept, ...sent]);
 }
 
 /** Drops each cancellation, and the earlier advisory that it names. */
-export function standing(records: AdvisoryRecord[]): AdvisoryRecord[] {
+function standing(records: AdvisoryRecord[]): AdvisoryRecord[] {
   const read = records.map((record) => ({
     record,
     ...decodeAdvisory(record.raw, fromIso(record.validFrom)),

@@ -1,43 +1,51 @@
 import type { AdvisoryRecord } from '@preflight/core/api';
-import { MINUTE, SECOND, type Instant } from '@preflight/core/time';
+import { fromIso, MINUTE, SECOND, toIso, type Instant } from '@preflight/core/time';
 import { z } from 'zod';
-import type { MirrorContext, Source } from '../mirror';
+import { isMassLoss, type MirrorContext, type Source } from '../mirror';
 import { fetchUpstream, UpstreamError, WEATHER_SERVICE, weatherUrl } from '../upstream';
-import {
-  ALL,
-  inForce,
-  lastIssue,
-  maybe,
-  outlasting,
-  recordOf,
-  rowsIn,
-  standing,
-  textRowSchema,
-} from './rows';
+import { ALL, inForce, maybe, merged, recordOf, rowsIn, textRowSchema } from './rows';
 
-/** Convective SIGMETs are issued together, once an hour. */
-const SUPERSEDED_AFTER = 55 * MINUTE;
+/** Convective SIGMETs last an hour, and the next set comes up to 6 minutes after they end. */
+const SET_HOLDS = 10 * MINUTE;
+/** An advisory leaves a live list within minutes of its end. */
+const LONG_ENDED = 30 * MINUTE;
+
+interface SigmetMemo {
+  /** The last time that the list was not an old one. */
+  goodAt: Instant;
+  /** Storms were last listed, and the set that follows them has not come. */
+  isOverdue: boolean;
+}
 
 const rowSchema = textRowSchema.extend({ rawSigmet: maybe(z.string()) });
 
-const convectiveOf = (list: AdvisoryRecord[]) =>
-  list.filter(({ hazard }) => hazard?.startsWith('CONV'));
+const isOfSet = ({ hazard }: AdvisoryRecord) => hazard?.startsWith('CONV');
+const endOf = ({ validTo }: AdvisoryRecord) => fromIso(validTo);
+/** The east, the center and the west each have a bulletin of their own. */
+const regionOf = ({ raw }: AdvisoryRecord) => /SIGMET\s+\d+([ECW])/.exec(raw)?.[1];
 
-/** The service sometimes sends an earlier hour's list, which would read as "no SIGMETs". */
-export function isOld(sent: AdvisoryRecord[], held: AdvisoryRecord[], now: Instant): boolean {
-  const convective = convectiveOf(sent);
-  const heldIssue = lastIssue(inForce(convectiveOf(held), now), now);
-  if (inForce(sent, now).length === 0) return true;
-  if (convective.length === 0) return now - heldIssue < SUPERSEDED_AFTER;
-  // The next hour's come out some minutes before they start.
-  return (
-    inForce(convective, now).length === 0 ||
-    heldIssue - lastIssue(convective, Infinity) >= SUPERSEDED_AFTER
-  );
+const isOld = (sent: AdvisoryRecord[], now: Instant) =>
+  inForce(sent, now).length === 0 ||
+  isMassLoss(sent.filter((one) => !isOfSet(one) && endOf(one) < now - LONG_ENDED).length);
+
+/** A region's latest set holds until the next, whether the list has it, an earlier one or none. */
+function holdingLatest(list: AdvisoryRecord[], now: Instant): AdvisoryRecord[] {
+  const sets = list.filter(isOfSet);
+  return list.map((record) => {
+    if (!isOfSet(record)) return record;
+    const { holdsUntil = record.validTo, ...stated } = record;
+    const end = endOf(record);
+    if (sets.some((other) => endOf(other) > end && regionOf(other) === regionOf(record)))
+      return fromIso(holdsUntil) > end ? stated : record;
+    // It is marked ahead of its end, since a phone judges by the last reply that it got.
+    return Math.abs(now - end) < SET_HOLDS
+      ? { ...stated, holdsUntil: toIso(end + SET_HOLDS) }
+      : stated;
+  });
 }
 
 /** The bulk file, since the API's own reply stops at 400 rows. */
-export const sigmetSource = ({ env }: MirrorContext): Source<AdvisoryRecord> => ({
+export const sigmetSource = ({ env }: MirrorContext): Source<AdvisoryRecord, SigmetMemo> => ({
   name: 'sigmet',
   service: WEATHER_SERVICE,
   intervalMs: MINUTE,
@@ -45,15 +53,21 @@ export const sigmetSource = ({ env }: MirrorContext): Source<AdvisoryRecord> => 
   maxAgeMs: 10 * MINUTE,
   size: { floor: 15, keeps: 0.5 },
 
-  async poll({ now, signal, entries, requireWhole, saveAll }) {
+  async poll({ now, signal, entries, memo, requireWhole, save, saveAll }) {
     const url = `${weatherUrl(env)}/data/cache/sigmets.cache.json.gz`;
     const body = await fetchUpstream(url, { signal, gzipped: true });
     const sent = rowsIn(body, rowSchema).map((row) => recordOf(row, row.rawSigmet ?? '', now));
-    const held = entries.get(ALL);
-    if (isOld(sent, held, now)) {
-      throw new UpstreamError(`${WEATHER_SERVICE} is sending an old or empty list of SIGMETs.`);
-    }
     requireWhole(new Set(sent.map((record) => JSON.stringify(record))));
-    await saveAll([[ALL, standing([...outlasting(held, sent, now), ...sent])]]);
+    if (isOld(sent, now)) {
+      // The service sometimes sends an earlier list between two right ones.
+      const { goodAt = 0 } = memo();
+      if (now - goodAt <= this.maxAgeMs) return goodAt;
+      throw new UpstreamError(`${WEATHER_SERVICE} is sending an old list of SIGMETs.`);
+    }
+    const list = holdingLatest(merged(entries.get(ALL), sent, now), now);
+    // A list with no convective SIGMET at all is how the service says that there are none.
+    const isOverdue = sent.some(isOfSet) && !inForce(list, now).some(isOfSet);
+    await saveAll([[ALL, list]]);
+    await save({ memo: { goodAt: now, isOverdue } });
   },
 });
