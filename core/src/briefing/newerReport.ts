@@ -1,26 +1,15 @@
-import type { Metar, Taf } from '../reports';
-import type { AirportBriefing } from '../verdict';
+import type { Forecast, Metar } from '../reports';
 import type { BriefingResult } from './brief';
 
-type Report = Metar | Taf;
-
-const reportsAt = ({ metar, taf, nearestMetar, nearestTaf, neighbours }: AirportBriefing) => [
-  metar,
-  taf,
-  nearestMetar?.report,
-  nearestTaf?.report,
-  ...neighbours.map((one) => one.metar),
-];
+type Report = Metar | Forecast;
 
 /** The report that has replaced one from an earlier result, if its station has issued another. */
 export function newerReport({ kind, briefing }: BriefingResult, shown: Report): Report | undefined {
-  const reports =
-    kind === 'AIRPORT'
-      ? reportsAt(briefing)
-      : [
-          ...briefing.visits.flatMap((visit) => reportsAt(visit.briefing)),
-          ...briefing.stations.flatMap(({ metar, taf }) => [metar, taf]),
-        ];
+  const airports = kind === 'AIRPORT' ? [briefing] : briefing.visits.map((one) => one.briefing);
+  const reports = [
+    ...airports.flatMap((airport) => [airport, ...airport.neighbours]),
+    ...(kind === 'ROUTE' ? briefing.stations : []),
+  ].flatMap(({ metar, forecasts }) => [metar, ...forecasts]);
   const its = reports.filter((one) => one?.kind === shown.kind && one.station === shown.station);
   return its.some((one) => one?.raw === shown.raw) ? undefined : its[0];
 }

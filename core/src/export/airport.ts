@@ -2,9 +2,7 @@ import type { AirportResult } from '../briefing';
 import { formatZulu, formatZuluAndLocal } from '../time';
 import {
   emptyText,
-  encountersAt,
   isLater,
-  outlookOf,
   requestAt,
   STANDING_NAMES,
   type AirportRequest,
@@ -36,8 +34,8 @@ export function airportBody({ briefing, verdict, request, wording }: AirportResu
   const { now } = request;
   const { from, to } = verdict.window;
   const here = requestAt(briefing, request);
-  const forecast = forecastSection(here);
-  const outlook = verdict.goNoGo === 'GO' ? undefined : outlookOf(briefing, request);
+  const forecast = forecastSection(verdict, here);
+  const outlook = verdict.goNoGo === 'GO' ? undefined : verdict.outlook?.nextWithin();
   const until = verdict.coverage.nowOnly ? ', now only' : ` to ${formatZulu(to, from)}`;
   const covered = `${formatZuluAndLocal(from, wording.timeZone, 0)}${until}`;
   return {
@@ -48,9 +46,9 @@ export function airportBody({ briefing, verdict, request, wording }: AirportResu
     sections: [
       reasonsSection(verdict),
       minimumsSection(verdict.margins, here),
-      conditionsSection(here),
+      conditionsSection(verdict, here),
       { ...forecast, lines: [...forecast.lines, ...(outlook ? [{ text: outlook.text }] : [])] },
-      advisorySection(encountersAt(here), briefing.sources),
+      advisorySection(verdict.encounters, briefing.sources),
       neighboursSection(here),
       tfrSection(briefing.tfrs, airport.id, emptyText(briefing, 'tfr'), wording, now),
       notamSection(here),

@@ -26,8 +26,8 @@ function endSections(
   };
   return [
     { ...minimums, lines: [...minimums.lines, judged] },
-    conditionsSection(here),
-    forecastSection(here),
+    conditionsSection(verdict, here),
+    forecastSection(verdict, here),
     notamSection(here),
   ].map((section) => ({ ...section, title: `${withCapital(role)} ${id}: ${section.title}` }));
 }

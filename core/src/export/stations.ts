@@ -13,8 +13,9 @@ const tally = (categories: string[]) =>
     .join(', ');
 
 export function neighboursSection({ briefing, wording, now }: AirportRequest): DocumentSection {
-  const rows = briefing.neighbours.map((neighbour) => {
+  const rows = briefing.neighbours.flatMap((neighbour) => {
     const { stationIcao, metar } = neighbour;
+    if (!metar) return [];
     const reading = { ...flightCategory(metar.conditions), stale: isStale(metar, now) };
     const [where, weather] = [whereText(neighbour), summarizeConditions(metar.conditions, wording)];
     const category = categoryText(reading);

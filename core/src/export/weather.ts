@@ -1,7 +1,15 @@
-import { describeMetar, periodTitle, summarizeConditions, type Metar, type Taf } from '../reports';
+import { describeMetar, periodTitle, summarizeConditions } from '../reports';
 import { formatAge, formatZulu, spansOverlap } from '../time';
 import { formatDistance, midSentence } from '../units';
-import { emptyText, isStale, originOf, type AirportRequest, type Borrowed } from '../verdict';
+import {
+  emptyText,
+  originOf,
+  type AirportRequest,
+  type AirportVerdict,
+  type Neighbour,
+  type ShownForecast,
+  type ShownObservation,
+} from '../verdict';
 import { saying } from './parts';
 import type { DocumentSection } from './types';
 
@@ -9,20 +17,19 @@ type Part = Pick<DocumentSection, 'lines' | 'overview'>;
 
 const ELEMENTS = ['wind', 'visibility', 'sky'] as const;
 
-const joined = (own: Part, nearest?: Part): Part => ({
-  lines: [...own.lines, ...(nearest?.lines ?? [])],
-  overview: [...own.overview, ...(nearest?.overview ?? [])],
-});
+const stationText = ({ briefing: { airport } }: AirportRequest, neighbour?: Neighbour) =>
+  neighbour
+    ? `${neighbour.stationIcao}, ${formatDistance(neighbour.distanceNm)} away,`
+    : airport.id;
 
-const stationText = ({ briefing: { airport } }: AirportRequest, borrowed?: Borrowed<unknown>) =>
-  borrowed ? `${borrowed.stationIcao}, ${formatDistance(borrowed.distanceNm)} away,` : airport.id;
-
-function metarPart(metar: Metar, here: AirportRequest, borrowed?: Borrowed<Metar>): Part {
+function metarPart(
+  { report: metar, neighbour, stale }: ShownObservation,
+  here: AirportRequest
+): Part {
   const { briefing, wording, now } = here;
   const { observedAt } = metar;
-  const stale = isStale(metar, now);
   const when = observedAt === undefined ? '' : ` at ${formatZulu(observedAt, now)}`;
-  const elevationFt = borrowed ? undefined : briefing.airport.elevationFt;
+  const elevationFt = neighbour ? undefined : briefing.airport.elevationFt;
   const { conditions } = metar;
   const absent = ELEMENTS.filter((element) => !conditions[element]);
   const isBlank = absent.length === ELEMENTS.length && !conditions.weather?.length;
@@ -33,7 +40,7 @@ function metarPart(metar: Metar, here: AirportRequest, borrowed?: Borrowed<Metar
     lines: [
       {
         style: 'heading',
-        text: originOf({ report: metar, borrowed }, wording, now) + (stale ? ' (stale)' : ''),
+        text: originOf({ report: metar, neighbour }, wording, now) + (stale ? ' (stale)' : ''),
         aside: observedAt === undefined ? undefined : formatAge(observedAt, now),
       },
       { style: 'raw', text: metar.raw, report: metar },
@@ -42,26 +49,30 @@ function metarPart(metar: Metar, here: AirportRequest, borrowed?: Borrowed<Metar
         .map(({ label, text }) => ({ text: `${label}: ${text}` })),
     ],
     overview: [
-      `${stationText(here, borrowed)} reported${when}: ${weather}.`,
+      `${stationText(here, neighbour)} reported${when}: ${weather}.`,
       ...(absent.length > 0 ? [`Not reported: ${absent.join(', ')}.`] : []),
       ...(stale ? ['That report is stale.'] : []),
     ],
   };
 }
 
-function tafPart(taf: Taf, here: AirportRequest, borrowed?: Borrowed<Taf>): Part {
+function forecastPart(
+  { report: taf, neighbour, ...shown }: ShownForecast,
+  here: AirportRequest
+): Part {
   const { wording, now, window } = here;
   const inZulu = { ...wording, timeZone: undefined };
-  const periods = taf.periods
-    .filter((period) => !taf.cancelled && period.to > now)
-    .map((period) => ({ period, weather: summarizeConditions(period.stated, wording) }));
+  const periods = shown.periods.map((period) => ({
+    period,
+    weather: summarizeConditions(period.stated, wording),
+  }));
   const due = periods
     .filter(({ period }) => spansOverlap(period, window))
     .map(({ period, weather }) => `${periodTitle(period, inZulu, now)}: ${midSentence(weather)}.`);
-  const station = stationText(here, borrowed);
+  const station = stationText(here, neighbour);
   return {
     lines: [
-      { style: 'heading', text: originOf({ report: taf, borrowed }, wording, now) },
+      { style: 'heading', text: originOf({ report: taf, neighbour }, wording, now) },
       { style: 'raw', text: taf.raw, report: taf },
       ...periods.map(({ period, weather }) => ({
         text: `${periodTitle(period, wording, now)}: ${weather}`,
@@ -74,27 +85,36 @@ function tafPart(taf: Taf, here: AirportRequest, borrowed?: Borrowed<Taf>): Part
   };
 }
 
-export function conditionsSection(here: AirportRequest): DocumentSection {
-  const { metar, nearestMetar: nearest } = here.briefing;
+/** A part for each report, after a word on why the field has none of its own. */
+function partsOf<Shown>(
+  reports: Shown[],
+  partOf: (shown: Shown, here: AirportRequest) => Part,
+  source: 'metar' | 'taf',
+  here: AirportRequest
+): Part {
+  const parts = reports.map((shown) => partOf(shown, here));
+  if (!here.briefing[source]) parts.unshift(saying(emptyText(here.briefing, source)));
   return {
-    topic: 'conditions',
-    title: 'Conditions',
-    ...joined(
-      metar ? metarPart(metar, here) : saying(emptyText(here.briefing, 'metar')),
-      nearest && metarPart(nearest.report, here, nearest)
-    ),
+    lines: parts.flatMap(({ lines }) => lines),
+    overview: parts.flatMap(({ overview }) => overview),
   };
 }
 
+export const conditionsSection = (
+  verdict: AirportVerdict,
+  here: AirportRequest
+): DocumentSection => ({
+  topic: 'conditions',
+  title: 'Conditions',
+  ...partsOf(verdict.observations, metarPart, 'metar', here),
+});
+
 /** Its overview is of the periods that touch the window. */
-export function forecastSection(here: AirportRequest): DocumentSection {
-  const { taf, nearestTaf: nearest } = here.briefing;
-  return {
-    topic: 'forecast',
-    title: 'Forecast',
-    ...joined(
-      taf ? tafPart(taf, here) : saying(emptyText(here.briefing, 'taf')),
-      nearest && tafPart(nearest.report, here, nearest)
-    ),
-  };
-}
+export const forecastSection = (
+  verdict: AirportVerdict,
+  here: AirportRequest
+): DocumentSection => ({
+  topic: 'forecast',
+  title: 'Forecast',
+  ...partsOf(verdict.forecasts, forecastPart, 'taf', here),
+});

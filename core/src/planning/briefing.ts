@@ -20,10 +20,10 @@ import type { NavLog } from './navLog';
 import { compareAltitudes, type AltitudeComparison } from './optimizer';
 import type { TerrainProfile } from './profile';
 import { ROUTE_RULES } from './rules';
-import { routeEncounters } from './rules/advisories';
+import { routeSituation } from './situation';
 import type { RouteSnapshot } from './snapshot';
-import { stationsOnTheWay, type StationOnTheWay } from './stations';
-import { judgeVisits, reasonsAt, type RouteEnd } from './visits';
+import type { StationOnTheWay } from './stations';
+import { reasonsAt, type RouteEnd } from './visits';
 
 export interface RouteBriefing {
   verdict: Verdict;
@@ -68,10 +68,9 @@ function routeCoverage(visits: RouteEnd[], sources: SourceState[]): Coverage {
 
 /** The whole route briefing. */
 export function briefRoute(snapshot: RouteSnapshot, request: BriefingRequest): RouteBriefing {
-  const flight = planFlight(snapshot, request);
+  const flight = routeSituation(planFlight(snapshot, request));
   const { profile, tfrs, crossings } = flight.course;
-  const navLog = flight.log;
-  const visits = judgeVisits(flight);
+  const { log: navLog, visits } = flight;
   const ahead = visits.filter(({ behind }) => !behind);
 
   const sources = sourceStates(snapshot);
@@ -110,8 +109,8 @@ export function briefRoute(snapshot: RouteSnapshot, request: BriefingRequest): R
     tfrs,
     crossings,
     airspace: listAirspace(flight),
-    advisories: routeEncounters(flight),
-    stations: stationsOnTheWay(flight),
+    advisories: flight.encounters,
+    stations: flight.stations,
     altitudes: compareAltitudes(flight),
   };
 }

@@ -1,15 +1,17 @@
+import { advisoriesIn, type Advisories } from '../advisories';
 import { readAirspace } from '../airspace';
 import type { Stretch } from '../geo';
 import { tfrFromRecord, type Tfr } from '../tfrs';
 import { fromIso, HOUR, MINUTE, type Instant, type TimeSpan } from '../time';
 import type { Wording } from '../units';
-import type { BriefingRequest } from '../verdict';
+import { stepsOf, type BriefingRequest, type Way } from '../verdict';
 import { crossAirspace, findCrossings, type CrossedAirspace, type Crossing } from './crossings';
 import { measureLegs, type RouteLeg } from './legs';
 import { distanceAt, flyLeg, flyRoute, hoursTo, timeAt, type NavLeg, type NavLog } from './navLog';
 import { readProfile, type TerrainProfile } from './profile';
 import { stopsOf } from './route';
 import type { RouteSnapshot } from './snapshot';
+import { stationPasses, type StationPass } from './stations';
 import { readWinds, type WindForecast } from './winds';
 
 /** Until the pilot gives a rate. The descent is taken to be as steep as the climb. */
@@ -19,7 +21,7 @@ export const LATE = 15 * MINUTE;
 /** So long after it was due, a flight is no longer under way. */
 const OVER_AFTER = HOUR;
 
-/** What follows from a snapshot alone. It stays the same object while the clock and altitude change. */
+/** What follows from a snapshot alone. Every altitude that is tried shares it. */
 export interface Course {
   legs: RouteLeg[];
   toAlternate?: RouteLeg;
@@ -29,6 +31,9 @@ export interface Course {
   tfrs: Tfr[];
   crossings: Crossing[];
   airspace: CrossedAirspace[];
+  advisories: Advisories;
+  steps: Way['steps'];
+  stations: StationPass[];
 }
 
 /** The flight over a stretch of its route. */
@@ -38,7 +43,7 @@ export interface Passage extends Stretch, TimeSpan {
   highestFt: number;
 }
 
-/** What every rule for a route is given. */
+/** A route, flown at one altitude from one time. */
 export interface RouteFlight {
   snapshot: RouteSnapshot;
   request: BriefingRequest;
@@ -80,16 +85,10 @@ function measure(snapshot: RouteSnapshot): Course {
     airspace,
     tfrs,
     crossings: findCrossings(tfrs, legs, profile),
+    advisories: advisoriesIn(snapshot),
+    steps: stepsOf(legs),
+    stations: stationPasses(snapshot, legs),
   };
-}
-
-/** Keyed on a part of the snapshot that a change of altitude leaves alone. */
-const courses = new WeakMap<RouteSnapshot['airports'], Course>();
-
-export function courseOf(snapshot: RouteSnapshot): Course {
-  const course = courses.get(snapshot.airports) ?? measure(snapshot);
-  courses.set(snapshot.airports, course);
-  return course;
 }
 
 export const elevationOf = ({ airports }: RouteSnapshot, { id }: { id: string }): number =>
@@ -99,12 +98,12 @@ export const elevationOf = ({ airports }: RouteSnapshot, { id }: { id: string })
 export function planFlight(
   snapshot: RouteSnapshot,
   request: BriefingRequest,
-  altitudeFt = snapshot.route.altitudeFt
+  altitudeFt = snapshot.route.altitudeFt,
+  course = measure(snapshot)
 ): RouteFlight {
   const { route, aircraft } = snapshot;
   const { now } = request;
   const { fuelBurnGph, climbFpm = DEFAULT_CLIMB_FPM } = aircraft;
-  const course = courseOf(snapshot);
   const plannedAt = fromIso(route.departAt);
   const stops = stopsOf(snapshot);
   const cruise = { departAt: plannedAt, altitudeFt, tasKt: route.tasKt, fuelBurnGph, stops };

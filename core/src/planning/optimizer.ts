@@ -4,7 +4,8 @@ import type { TimeAndFuel } from './navLog';
 import { ALTITUDE_RULES, ROUTE_RULES } from './rules';
 import { isReached, oxygenText } from './rules/climb';
 import { isUnplaced } from './rules/tfrs';
-import { judgeVisits, reasonsAt } from './visits';
+import { routeSituation } from './situation';
+import { reasonsAt } from './visits';
 
 const ALTITUDES_FT = [3000, 5000, 7000, 9000, 11_000, 13_000, 15_000, 17_000];
 const CLASS_A_FT = 18_000;
@@ -33,8 +34,9 @@ export interface AltitudeComparison {
   caveats: string[];
 }
 
-function noGoReasons(flight: RouteFlight): Reason[] {
-  const atAirports = judgeVisits(flight)
+function noGoReasons(planned: RouteFlight): Reason[] {
+  const flight = routeSituation(planned);
+  const atAirports = flight.visits
     .filter(({ behind }) => !behind)
     .flatMap((visit) =>
       reasonsAt(visit).map((reason) => ({ ...reason, key: `${visit.atNm} ${reason.key}` }))
@@ -73,7 +75,7 @@ const noneLeftText = ({ snapshot }: RouteFlight, flights: RouteFlight[]): string
 export function compareAltitudes(planned: RouteFlight): AltitudeComparison {
   const { snapshot, request, course } = planned;
   const tryAt = (altitudeFt: number) => {
-    const flight = planFlight(snapshot, request, altitudeFt);
+    const flight = planFlight(snapshot, request, altitudeFt, course);
     return { flight, skipped: [...new Set(ALTITUDE_RULES.flatMap((rule) => rule(flight)))] };
   };
   const directions = new Set(

@@ -1,122 +1,89 @@
-import type { StationRecord } from '../api';
 import type { Point } from '../geo';
-import {
-  decodeTaf,
-  summarizeConditions,
-  worstCategory,
-  type CategoryReading,
-  type Metar,
-  type Taf,
-} from '../reports';
-import { formatZulu, fromIso, type Instant } from '../time';
+import { summarizeConditions, type CategoryReading } from '../reports';
+import { formatZulu, type Instant } from '../time';
 import { formatDistance, type Wording } from '../units';
 import {
   decodeSnapshot,
   firstOfEach,
-  forecastSamples,
-  hasContent,
-  isStale,
   MAX_OBSERVATION_AGE,
-  metarAt,
   originOf,
-  WINDOW_LENGTH,
-  type Sample,
+  stationOf,
+  weatherDuring,
+  worstCategoryOf,
+  type Station,
+  type Weighed,
 } from '../verdict';
 import { passesOf } from './course';
 import { withTimingMargin } from './crossings';
-import type { Course, RouteFlight } from './flight';
+import type { RouteFlight } from './flight';
+import type { RouteLeg } from './legs';
 import type { RouteSnapshot } from './snapshot';
-import { visitsAhead } from './visits';
+import type { RouteEnd } from './visits';
 
 /** Stations this near to the course are on the way. */
 export const CORRIDOR_STATIONS_NM = 10;
 /** Legs that meet near a station pass it once, unless the passes are this far apart. */
 const SAME_PASS_NM = 2 * CORRIDOR_STATIONS_NM;
 
-interface Station extends Point {
-  stationIcao: string;
-  name: string;
-  elevationFt?: number;
-  metar?: Metar;
-  taf?: Taf;
-}
-
-interface Pass extends Station {
+export interface StationPass extends Station, Point {
   atNm: number;
   offNm: number;
 }
 
-export interface StationOnTheWay extends Pass, CategoryReading {
+export interface StationOnTheWay extends StationPass, CategoryReading {
   /** When the flight passes it. */
   at: Instant;
   /** The flight leaves from it or lands at it, so it is judged as an airport. */
   isVisited: boolean;
   /** Its weather then, observed first. Empty when no report reaches that time. */
-  samples: Sample[];
+  samples: Weighed[];
   /** The lowest ceiling then, above sea level. */
   cloudBaseFt?: number;
 }
 
-const stationOf = (record: StationRecord): Station => ({
-  ...record,
-  metar: metarAt(record),
-  taf: record.taf && decodeTaf(record.taf.raw, fromIso(record.taf.at)),
-});
-
 /** The route's own airports count too: a snapshot of the first release has no others. */
-function stationsIn({ neighbours, airports }: RouteSnapshot): Station[] {
-  const own = airports.map(decodeSnapshot).flatMap(({ airport, metar, taf }) => {
+function stationsIn({ neighbours, airports }: RouteSnapshot): (Station & Point)[] {
+  const own = airports.map(decodeSnapshot).flatMap(({ airport, metar, forecasts, ahead }) => {
     const { name, lat, lon, elevationFt } = airport;
-    const stationIcao = (metar ?? taf)?.station;
-    return stationIcao ? { stationIcao, name, lat, lon, elevationFt, metar, taf } : [];
+    const stationIcao = (metar ?? forecasts[0])?.station;
+    return stationIcao ? { stationIcao, name, lat, lon, elevationFt, metar, forecasts, ahead } : [];
   });
   const all = [...own, ...(neighbours?.data.map(stationOf) ?? [])];
   return firstOfEach(all, ({ stationIcao }) => stationIcao);
 }
 
-const passes = new WeakMap<Course, Pass[]>();
+export const stationPasses = (snapshot: RouteSnapshot, legs: RouteLeg[]): StationPass[] =>
+  stationsIn(snapshot)
+    .flatMap((station) =>
+      passesOf(station, legs, CORRIDOR_STATIONS_NM)
+        .sort((a, b) => a.offNm - b.offNm)
+        .filter(
+          ({ atNm }, index, all) =>
+            all.findIndex((other) => Math.abs(other.atNm - atNm) < SAME_PASS_NM) === index
+        )
+        .map((pass) => ({ ...station, ...pass }))
+    )
+    .sort((a, b) => a.atNm - b.atNm);
 
-function passesOn({ snapshot, course }: RouteFlight): Pass[] {
-  const found =
-    passes.get(course) ??
-    stationsIn(snapshot)
-      .flatMap((station) =>
-        passesOf(station, course.legs, CORRIDOR_STATIONS_NM)
-          .sort((a, b) => a.offNm - b.offNm)
-          .filter(
-            ({ atNm }, index, all) =>
-              all.findIndex((other) => Math.abs(other.atNm - atNm) < SAME_PASS_NM) === index
-          )
-          .map((pass) => ({ ...station, ...pass }))
-      )
-      .sort((a, b) => a.atNm - b.atNm);
-  passes.set(course, found);
-  return found;
+function weatherOnPassing(station: Station, at: Instant, now: Instant): Weighed[] {
+  const { from, to } = withTimingMargin({ from: at, to: at });
+  return weatherDuring(station, { from: Math.max(from, now), to }, now, at)
+    .filter(({ conclusive }) => conclusive)
+    .map((one) => ({ ...one, conclusive: !!one.period || at - now <= MAX_OBSERVATION_AGE }));
 }
 
-/** As at an airport, an observation counts for longer where there is no forecast. */
-function samplesAt({ metar, taf }: Station, at: Instant, now: Instant): Sample[] {
-  const span = withTimingMargin({ from: at, to: at });
-  const forecast = taf ? forecastSamples(taf, { ...span, from: Math.max(span.from, now) }) : [];
-  const reach = forecast.length > 0 ? MAX_OBSERVATION_AGE : WINDOW_LENGTH;
-  if (!metar || !hasContent(metar) || isStale(metar, now) || at - now > reach) return forecast;
-  const decides = at - now <= MAX_OBSERVATION_AGE;
-  return [{ ...span, report: metar, conditions: metar.conditions, decides }, ...forecast];
-}
-
-function listStations(flight: RouteFlight): StationOnTheWay[] {
-  const { request } = flight;
-  const visits = visitsAhead(flight);
-  return passesOn(flight).flatMap((pass) => {
+/** The stations still ahead, in order, each with its weather at the time of passing. */
+export const stationsOnTheWay = (flight: RouteFlight, visits: RouteEnd[]): StationOnTheWay[] =>
+  flight.course.stations.flatMap((pass) => {
+    const { now } = flight.request;
     const at = flight.over(pass.atNm)?.from;
     if (at === undefined) return [];
-    const samples = samplesAt(pass, Math.max(at, request.now), request.now);
-    const states = samples.map(({ conditions }) => conditions);
-    const lowestFt = Math.min(...states.map(({ sky }) => sky?.ceilingFt ?? Infinity));
-    const cloudBaseFt = lowestFt + (pass.elevationFt ?? NaN);
+    const samples = weatherOnPassing(pass, Math.max(at, now), now);
+    const ceilings = samples.map(({ conditions: { sky } }) => sky?.ceilingFt ?? Infinity);
+    const cloudBaseFt = Math.min(...ceilings) + (pass.elevationFt ?? NaN);
     return {
       ...pass,
-      ...worstCategory(states),
+      ...worstCategoryOf(samples),
       at,
       samples,
       cloudBaseFt: Number.isFinite(cloudBaseFt) ? cloudBaseFt : undefined,
@@ -126,23 +93,13 @@ function listStations(flight: RouteFlight): StationOnTheWay[] {
       ),
     };
   });
-}
-
-const listed = new WeakMap<RouteFlight, StationOnTheWay[]>();
-
-/** The stations still ahead, in order, each with its weather at the time of passing. */
-export function stationsOnTheWay(flight: RouteFlight): StationOnTheWay[] {
-  const stations = listed.get(flight) ?? listStations(flight);
-  listed.set(flight, stations);
-  return stations;
-}
 
 /** A row of the list, as it reads on any screen or page. It tells the sample with the worst category. */
 export function describeStation(station: StationOnTheWay, wording: Wording, now: Instant) {
   const { stationIcao, name, atNm, offNm, at, samples, category, noBetterThan } = station;
   const sample =
-    samples.find(({ conditions }) => {
-      const own = worstCategory([conditions]);
+    samples.find((one) => {
+      const own = worstCategoryOf([one]);
       return own.category === category && own.noBetterThan === noBetterThan;
     }) ?? samples[0];
   const off = offNm < 1 ? '' : `, ${formatDistance(offNm)} off course`;

@@ -52,10 +52,6 @@ export const judgeVisits = (flight: RouteFlight): RouteEnd[] =>
     verdict: judge(visit.briefing, { ...flight.request, at: visit.at }),
   }));
 
-/** Those on the route itself that are still ahead. Each tells its own reasons in full. */
-export const visitsAhead = (flight: RouteFlight): Visit[] =>
-  visitsOf(flight).filter(({ role, behind }) => role !== 'alternate' && !behind);
-
 /**
  * With the airport's code before each, except a failed source, which is the same at all. What rules
  * out the alternate does not rule out the flight.

@@ -268,6 +268,9 @@ export interface Taf extends Report {
   periods: ForecastPeriod[];
 }
 
+/** Any kind of forecast for a station. */
+export type Forecast = Taf;
+
 export interface HourlyCategory extends CategoryReading {
   from: Instant;
 }

@@ -1,6 +1,6 @@
 import { runwayEndKey, surfaceIn, type RunwayScope } from '../notams';
 import { spansOverlap } from '../time';
-import { isOpen, rankOpenEnds, type EndState, type Phase } from './runways';
+import { isOpen, rankOpenEnds, type EndState, type RunwayPeriod } from './runways';
 import type { Situation } from './types';
 
 /** Runways whose crosswinds differ by no more than this are equally good. */
@@ -18,42 +18,42 @@ function withoutStrips(ends: EndState[]): EndState[] {
   return main.filter(({ runway }) => (runway.lengthFt ?? Infinity) >= enough);
 }
 
-/** For each wind in a phase, the runway ends that it favours. With no wind known, all open ones. */
-function favouredEnds(phase: Phase, { samples }: Situation): EndState[][] {
+/** For each wind in a period, the runway ends that it favours. With no wind known, all open ones. */
+function favouredEnds(period: RunwayPeriod, { samples }: Situation): EndState[][] {
   const byWind = samples
-    .filter((sample) => sample.decides && spansOverlap(sample, phase))
-    .map(({ conditions: { wind } }) => (wind ? rankOpenEnds(phase.ends, wind) : []))
+    .filter((sample) => sample.conclusive && spansOverlap(sample, period))
+    .map(({ conditions: { wind } }) => (wind ? rankOpenEnds(period.ends, wind) : []))
     .filter((ranked) => ranked.length > 0)
     .map((ranked): EndState[] => {
       const most = ranked[0]!.components.crosswindKt + EQUAL_CROSSWIND_KT;
       return ranked.filter(({ components }) => components.crosswindKt <= most);
     });
-  return (byWind.length > 0 ? byWind : [phase.ends.filter(isOpen)]).map(withoutStrips);
+  return (byWind.length > 0 ? byWind : [period.ends.filter(isOpen)]).map(withoutStrips);
 }
 
 /** The best runway's ends, if they and every runway that is as good are affected. */
 export const bestEndsAffected = (
-  phase: Phase,
+  period: RunwayPeriod,
   situation: Situation,
   isAffected: (end: EndState) => boolean
 ): EndState[] =>
-  (phase.ends.some(isAffected) ? favouredEnds(phase, situation) : [])
+  (period.ends.some(isAffected) ? favouredEnds(period, situation) : [])
     .filter((ends) => ends.every(isAffected))
     .flat();
 
 /** Whether a runway that the directory does not list may be the best one under a new number. */
-export function mayBeBest(scope: RunwayScope, phase: Phase, situation: Situation): boolean {
+export function mayBeBest(scope: RunwayScope, period: RunwayPeriod, situation: Situation): boolean {
   const { runways } = situation.briefing.airport;
   const isListed = runways.some(({ ends }) =>
     ends.some(({ ident }) => scope.runwayEnds.includes(runwayEndKey(ident)))
   );
   if (isListed) return false;
-  if (phase.ends.length === 0 || phase.hasUnnamed) return true;
+  if (period.ends.length === 0 || period.hasUnnamed) return true;
   // "UNPAVED RWY 06R" lies beside the listed runway 06, and is no new number for it.
   const isParallel = scope.runwayEnds.some((key) => /[LR]$/.test(key));
   const isOtherKind = (end: EndState) =>
     isParallel ? !isUnpaved(end) : surfaceIn(end.runway.surface ?? '') === 'paved';
-  const best = favouredEnds(phase, situation)
+  const best = favouredEnds(period, situation)
     .flat()
     .filter((end) => scope.surface !== 'unpaved' || !isOtherKind(end));
   return scope.runwayEnds.some((key) =>

@@ -12,14 +12,7 @@ import {
 import { tfrFromRecord, tfrsAmong, tfrsNear, type Tfr, type TfrArea } from '../tfrs';
 import { fromIso, type Instant } from '../time';
 import { neighboursOf, type Neighbour } from './neighbours';
-
-/** Another station's report, for an airport that has none of its own. */
-export interface Borrowed<Report> {
-  stationIcao: string;
-  stationName: string;
-  distanceNm: number;
-  report: Report;
-}
+import { timelineOf, type Timeline } from './timeline';
 
 export interface LocatedTfr {
   tfr: Tfr;
@@ -28,17 +21,14 @@ export interface LocatedTfr {
 }
 
 /** A snapshot, decoded. Nothing in it depends on the clock or on the pilot's minimums. */
-export interface AirportBriefing {
+export interface AirportBriefing extends Timeline {
   airport: Airport;
   takenAt: Instant;
   sources: SourceState[];
-  metar?: Metar;
   /** Newest first. */
   observations: Metar[];
-  nearestMetar?: Borrowed<Metar>;
   taf?: Taf;
   issuesTaf: boolean;
-  nearestTaf?: Borrowed<Taf>;
   /** In digest order. */
   notams: Notam[];
   /** Nearest first, after any whose outline is unknown. */
@@ -65,9 +55,6 @@ function decode(snapshot: AirportSnapshot): AirportBriefing {
     .map((record) => metarFromRecord(record, takenAt))
     .sort((a, b) => (b.observedAt ?? takenAt) - (a.observedAt ?? takenAt));
   const ownTaf = tafFromRecords(taf.data, takenAt);
-  const [otherMetar] = metar.substitutes ?? [];
-  const [otherTaf] = taf.substitutes ?? [];
-  const otherForecast = !ownTaf && otherTaf && tafFromRecords(otherTaf.report, takenAt);
   const notams = digest(
     notam.data.map((record) => notamFromRecord(record, takenAt)),
     takenAt
@@ -83,16 +70,11 @@ function decode(snapshot: AirportSnapshot): AirportBriefing {
     takenAt,
     sources: sourceStates(snapshot),
     advisories: advisoriesIn(snapshot),
-    neighbours: neighboursOf(snapshot.neighbours?.data ?? [], airport),
-    metar: observations[0],
+    neighbours: neighboursOf(snapshot, takenAt),
+    ...timelineOf(observations[0], [ownTaf]),
     observations,
-    nearestMetar: otherMetar && {
-      ...otherMetar,
-      report: metarFromRecord(otherMetar.report, takenAt),
-    },
     taf: ownTaf,
     issuesTaf: ownTaf !== undefined || !taf.notIssued?.length,
-    nearestTaf: otherForecast ? { ...otherTaf, report: otherForecast } : undefined,
     notams,
     tfrs: [...listed, ...tfrsNear(unlisted, [airport], LISTED_TFR_NM)]
       .map((one) => locate(one, airport))

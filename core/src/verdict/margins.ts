@@ -1,7 +1,9 @@
 import { withCapital } from '../units';
+import { REPORT_NAMES, timingOf } from './citing';
 import { figuresOf, LIMIT_NAMES, LIMITS, worseFirst } from './limits';
 import { isProjected, minimumsFor, passingPeak, type Reading } from './readings';
-import { isLater, prevails, timingOf } from './samples';
+import { isLater } from './samples';
+import { prevails } from './timeline';
 import type { LimitName, Margin, Situation } from './types';
 
 const TROUBLE = { breach: 0, unknown: 0, near: 1, clear: 2 };
@@ -32,7 +34,7 @@ function marginOf(name: LimitName, readings: Reading[], situation: Situation): M
       standing: 'unknown',
       valueText: '—',
       limitText: limitText(format(minimums[minimum], wording.units)),
-      note: blank ? `Not in the ${blank.sample.report.kind.toUpperCase()}` : 'No current METAR',
+      note: blank ? `Not in the ${REPORT_NAMES[blank.sample.report.kind]}` : 'No current METAR',
       evidence: blank && { kind: 'report', report: blank.sample.report, span: blank.span },
     };
   }
@@ -58,7 +60,7 @@ function marginOf(name: LimitName, readings: Reading[], situation: Situation): M
     note: withCapital(peakText + timingOf(sample, situation, from)),
     plain:
       !peak &&
-      !sample.borrowed &&
+      !sample.neighbour &&
       from <= situation.window.from &&
       (sample.period ? prevails(sample.period) && isLater(situation) : !isLater(situation)),
     ratio: ratioOf(worst, limits[minimum]),
@@ -66,11 +68,11 @@ function marginOf(name: LimitName, readings: Reading[], situation: Situation): M
   };
 }
 
-/** Each minimum against the worst value in the window. The nearest METAR stands in for a missing one. */
+/** Each minimum against the worst value in the window. The nearest METAR serves for a missing one. */
 export function marginsOf(readings: Reading[], situation: Situation): Margin[] {
   const counted = readings.filter((reading) => {
-    const { decides, borrowed, report } = reading.sample;
-    return !isProjected(reading) && (decides || (borrowed && report.kind === 'metar'));
+    const { conclusive, neighbour, report } = reading.sample;
+    return !isProjected(reading) && (conclusive || (neighbour && report.kind === 'metar'));
   });
   const hasWind = counted.some(({ name }) => name === 'wind');
   return LIMIT_NAMES.map((name) => {

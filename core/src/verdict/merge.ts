@@ -17,7 +17,7 @@ const sourcesOf = (reasons: Reason[]): SourceName[] => [
 
 /** Several signs of one hazard are one reason: the gravest, which names the other sources. */
 export function mergeSigns(reasons: Reason[]): Reason[] {
-  const signs = reasons.filter(({ topic, level }) => topic === 'hazard' && level !== 'INCOMPLETE');
+  const signs = reasons.filter(({ hazard, level }) => hazard && level !== 'INCOMPLETE');
   return reasons.flatMap((reason) => {
     if (!signs.includes(reason)) return reason;
     const [gravest, ...rest] = signs.filter(({ key }) => key === reason.key).sort(byGravity);

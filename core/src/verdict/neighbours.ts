@@ -1,48 +1,76 @@
-import type { StationRecord } from '../api';
 import { directionText } from '../advisories';
+import type { StationRecord } from '../api';
 import { bearingDeg, distanceNm, type Point } from '../geo';
-import { decodeMetar, flightCategory, type Conditions, type Metar, type Span } from '../reports';
-import { fromIso } from '../time';
+import {
+  decodeMetar,
+  decodeTaf,
+  flightCategory,
+  metarFromRecord,
+  tafFromRecords,
+  type Conditions,
+  type Span,
+} from '../reports';
+import type { AirportSnapshot } from '../sources';
+import { fromIso, type Instant } from '../time';
 import { formatDistance, type Units } from '../units';
 import { figuresOf, LIMITS, standingOf, type Amount } from './limits';
 import type { PersonalMinimums } from './minimums';
+import { timelineOf, type Timeline } from './timeline';
 
 /** Stations this near to an airport are in its briefing. */
 export const NEIGHBOUR_NM = 40;
 
-export interface Neighbour extends Point {
+export interface Station extends Timeline {
   stationIcao: string;
   name: string;
+  elevationFt?: number;
+}
+
+export interface Neighbour extends Station {
   distanceNm: number;
-  /** True, from the airport. */
-  bearingDeg: number;
-  metar: Metar;
+  /** With the true bearing from the airport. A reply's `substitutes` give neither. */
+  position?: Point & { bearingDeg: number };
 }
 
 /** A report names only a day of the month, so it is decoded against the feed's full date. */
-export const metarAt = ({ metar: { raw, at } }: StationRecord): Metar =>
-  decodeMetar(raw, fromIso(at));
+export function stationOf({ metar, taf, ...site }: StationRecord): Station & Point {
+  const forecasts = [taf && decodeTaf(taf.raw, fromIso(taf.at))];
+  return { ...site, ...timelineOf(decodeMetar(metar.raw, fromIso(metar.at)), forecasts) };
+}
 
-/** Nearest first. */
-export const neighboursOf = (records: StationRecord[], airport: Point): Neighbour[] =>
-  records
-    .map((record) => {
-      const { stationIcao, name, lat, lon } = record;
-      return {
-        stationIcao,
-        name,
-        lat,
-        lon,
-        distanceNm: distanceNm(airport, record),
-        bearingDeg: bearingDeg(airport, record),
-        metar: metarAt(record),
-      };
-    })
-    .sort((a, b) => a.distanceNm - b.distanceNm);
+/** Every other station that a snapshot holds a report of, nearest first. */
+export function neighboursOf(snapshot: AirportSnapshot, takenAt: Instant): Neighbour[] {
+  const { airport, neighbours, metar, taf } = snapshot;
+  const found = new Map<string, Neighbour>();
+  for (const record of neighbours?.data ?? []) {
+    const { lat, lon, ...station } = stationOf(record);
+    const position = { lat, lon, bearingDeg: bearingDeg(airport, record) };
+    found.set(record.stationIcao, {
+      ...station,
+      position,
+      distanceNm: distanceNm(airport, record),
+    });
+  }
+  for (const one of [...(metar.substitutes ?? []), ...(taf.substitutes ?? [])]) {
+    const { stationIcao, stationName: name, report } = one;
+    const known = found.get(stationIcao);
+    const timeline = Array.isArray(report)
+      ? timelineOf(known?.metar, [tafFromRecords(report, takenAt)])
+      : timelineOf(metarFromRecord(report, takenAt), known?.forecasts ?? []);
+    found.set(stationIcao, {
+      stationIcao,
+      name,
+      distanceNm: one.distanceNm,
+      ...known,
+      ...timeline,
+    });
+  }
+  return [...found.values()].sort((a, b) => a.distanceNm - b.distanceNm);
+}
 
 /** "14 nm northwest". */
-export const whereText = (neighbour: Neighbour): string =>
-  `${formatDistance(neighbour.distanceNm)} ${directionText(neighbour.bearingDeg)}`;
+export const whereText = ({ distanceNm: nm, position }: Neighbour): string =>
+  `${formatDistance(nm)} ${position ? directionText(position.bearingDeg) : 'away'}`;
 
 export interface LowWeather {
   name: 'ceiling' | 'visibility';

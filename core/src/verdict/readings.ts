@@ -3,8 +3,9 @@ import { spansOverlap, type Instant, type TimeSpan } from '../time';
 import { LIMITS, standingOf, type Amount } from './limits';
 import { minimumsAt, type PersonalMinimums } from './minimums';
 import { longEnoughIn } from './runwayLength';
-import { hasNoOpenEnd, isOpen, rankOpenEnds, type Phase } from './runways';
+import { hasNoOpenEnd, isOpen, rankOpenEnds, type RunwayPeriod } from './runways';
 import type { Sample } from './samples';
+import { isTrend } from './timeline';
 import type { LimitName, Standing } from './types';
 
 /** What one sample says about one limit. No ceiling is Infinity, and no gust is 0. */
@@ -27,21 +28,21 @@ export interface Reading extends Amount {
 
 type Found = Omit<Reading, 'sample' | 'standing' | 'from'>;
 
-function crosswindIn(phase: Phase, wind: Wind): Found | undefined {
-  if (hasNoOpenEnd(phase) && !phase.hasUnnamed) return undefined;
+function crosswindIn(period: RunwayPeriod, wind: Wind): Found | undefined {
+  if (hasNoOpenEnd(period) && !period.hasUnnamed) return undefined;
   const { speedKt, gustKt, directionDeg, span } = wind;
   const whole = { name: 'crosswind' as const, span, value: speedKt, gustCrosswindKt: gustKt };
   if (speedKt === 0) return whole;
   if (directionDeg === 'VRB') return { ...whole, on: 'from a variable wind' };
 
-  const [best] = rankOpenEnds(phase.ends, wind);
+  const [best] = rankOpenEnds(period.ends, wind);
   if (!best) {
     const lacking = directionDeg === undefined ? 'wind direction' : 'runway heading';
     return { ...whole, atMost: true, on: `with no ${lacking} known` };
   }
   const { crosswindKt, gustCrosswindKt, swingCrosswindKt } = best.components;
   const estimate = best.end.headingEstimated ? ' (heading estimated)' : '';
-  const others = phase.ends.every(isOpen) ? '' : 'the best open ';
+  const others = period.ends.every(isOpen) ? '' : 'the best open ';
   const on = `on ${others}runway ${best.end.ident}${estimate}`;
   return { ...whole, value: crosswindKt, gustCrosswindKt, swingCrosswindKt, on };
 }
@@ -52,7 +53,7 @@ function crosswindIn(phase: Phase, wind: Wind): Found | undefined {
  */
 export function readingsOf(
   sample: Sample,
-  phases: Phase[],
+  runwayPeriods: RunwayPeriod[],
   minimums: PersonalMinimums,
   night: TimeSpan[] = []
 ): Reading[] {
@@ -73,8 +74,8 @@ export function readingsOf(
     readings.push(reading);
   };
   const addBlank = (name: LimitName, span?: Span) => add({ name, span, value: 0, blank: true });
-  const isTrend = sample.report.kind === 'metar' && sample.period !== undefined;
-  const addAbsent = (...names: LimitName[]) => isTrend || names.forEach((name) => addBlank(name));
+  const addAbsent = (...names: LimitName[]) =>
+    isTrend(sample) || names.forEach((name) => addBlank(name));
 
   if (!sky) addAbsent('ceiling');
   else {
@@ -101,9 +102,9 @@ export function readingsOf(
     if (gustKt) add({ name: 'gust', value: gustKt, bound, span });
     else
       readings.push({ name: 'gust', value: 0, span, sample, from: sample.from, standing: 'clear' });
-    for (const phase of phases.filter((one) => spansOverlap(one, sample))) {
-      const crosswind = crosswindIn(longEnoughIn(phase, minimums), wind);
-      if (crosswind) add(crosswind, Math.max(phase.from, sample.from));
+    for (const period of runwayPeriods.filter((one) => spansOverlap(one, sample))) {
+      const crosswind = crosswindIn(longEnoughIn(period, minimums), wind);
+      if (crosswind) add(crosswind, Math.max(period.from, sample.from));
     }
   }
   return readings;

@@ -1,5 +1,5 @@
 import type { PersonalMinimums } from './minimums';
-import { isOpen, type EndState, type Phase } from './runways';
+import { isOpen, type EndState, type RunwayPeriod } from './runways';
 
 export const isTooShort = (
   { runway }: Pick<EndState, 'runway'>,
@@ -7,8 +7,8 @@ export const isTooShort = (
 ): boolean => runway.lengthFt !== undefined && Math.round(minRunwayFt) > runway.lengthFt;
 
 /** Without the runways that are too short, unless no other is open. */
-export function longEnoughIn(phase: Phase, minimums: PersonalMinimums): Phase {
-  if (!minimums.minRunwayFt) return phase;
-  const ends = phase.ends.filter((end) => !isTooShort(end, minimums));
-  return ends.some(isOpen) ? { ...phase, ends } : phase;
+export function longEnoughIn(period: RunwayPeriod, minimums: PersonalMinimums): RunwayPeriod {
+  if (!minimums.minRunwayFt) return period;
+  const ends = period.ends.filter((end) => !isTooShort(end, minimums));
+  return ends.some(isOpen) ? { ...period, ends } : period;
 }

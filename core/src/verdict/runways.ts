@@ -14,7 +14,7 @@ import {
 } from '../notams';
 import type { Note, Report, Wind } from '../reports';
 import { nightSpans } from '../sun';
-import { spanContains, type Instant, type TimeSpan } from '../time';
+import { spanContains, type TimeSpan } from '../time';
 import type { AirportBriefing } from './briefing';
 import { firstOfEach } from './levels';
 
@@ -27,7 +27,7 @@ export interface EndState {
 }
 
 /** A stretch of time in which no runway notice starts or ends. */
-export interface Phase extends TimeSpan {
+export interface RunwayPeriod extends TimeSpan {
   /** The notices in force that close something or report a runway's condition. */
   notams: Notam[];
   /** Those of them that only may be in force. They close nothing for certain. */
@@ -67,7 +67,8 @@ export function landRunways(airport: Airport): Runway[] {
 
 export const isOpen = (state: EndState): boolean => state.closedBy.length === 0;
 
-export const hasNoOpenEnd = ({ ends }: Phase): boolean => ends.length > 0 && !ends.some(isOpen);
+export const hasNoOpenEnd = ({ ends }: RunwayPeriod): boolean =>
+  ends.length > 0 && !ends.some(isOpen);
 
 export const isSlippery = ({ worstCode = Infinity }: RunwayCondition): boolean =>
   worstCode <= WORST_USABLE_CODE;
@@ -173,7 +174,7 @@ const spansOf = (notam: Notam, span: TimeSpan, airport: Airport) =>
       : notam.closures.filter(mayMatter).flatMap((one) => bindingSpans(one, active, airport))
   );
 
-export function phasesOver(briefing: AirportBriefing, span: TimeSpan): Phase[] {
+export function runwayPeriodsOver(briefing: AirportBriefing, span: TimeSpan): RunwayPeriod[] {
   const { airport, notams } = briefing;
   const runways = landRunways(airport);
   const hasUnnamed = runways.some(({ ends }) => ends.length === 0);
@@ -246,9 +247,12 @@ export function rankOpenEnds(ends: EndState[], wind: Wind): Measured[] {
   );
 }
 
-/** Each land runway at one moment, by the end that a pilot would use. The best comes first. */
-export function runwayWinds(briefing: AirportBriefing, at: Instant, wind?: Wind): RunwayWind[] {
-  const { ends } = phasesOver(briefing, { from: at, to: at + 1 })[0]!;
+/** Each land runway, by the end that a pilot would use. The best comes first. */
+export function runwayWinds(
+  briefing: AirportBriefing,
+  { ends }: RunwayPeriod,
+  wind?: Wind
+): RunwayWind[] {
   const ranked = wind ? rankOpenEnds(ends, wind) : [];
   const others = ends
     .map((state) => ({ ...state, components: wind && componentsOf(wind, state.end.headingDeg) }))

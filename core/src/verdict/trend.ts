@@ -1,7 +1,7 @@
 import { flightCategory, type FlightCategory, type Metar } from '../reports';
 import { DAY, type Instant, type TimeSpan } from '../time';
 import type { AirportBriefing } from './briefing';
-import { hasContent, MAX_OBSERVATION_AGE } from './samples';
+import { hasContent, MAX_OBSERVATION_AGE } from './timeline';
 
 export type TrendName = 'ceiling' | 'visibility' | 'wind';
 

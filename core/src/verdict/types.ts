@@ -1,17 +1,22 @@
 import type { Advisory, Pirep } from '../advisories';
 import type { SourceName } from '../api/briefing';
 import type { Notam } from '../notams';
-import type { CategoryReading, Metar, Span, Taf } from '../reports';
+import type { CategoryReading, Forecast, Metar, Span } from '../reports';
 import type { Coverage, KnownFailures } from '../sources';
 import type { Tfr } from '../tfrs';
 import type { Instant, TimeSpan } from '../time';
 import type { Units, Wording } from '../units';
+import type { Encounter } from './advisories';
 import type { AirportBriefing } from './briefing';
+import type { Hazard } from './hazards';
 import type { PersonalMinimums } from './minimums';
+import type { Outlook } from './outlook';
 import type { DataProblem } from './problems';
 import type { Reading } from './readings';
-import type { Phase } from './runways';
-import type { Sample } from './samples';
+import type { RunwayPeriod } from './runways';
+import type { RunwaysInWind } from './runwaysInWind';
+import type { Sample, Substitutes } from './samples';
+import type { ShownForecast, ShownObservation } from './shownReports';
 
 export type GoNoGo = 'NO_GO' | 'INCOMPLETE' | 'CAUTION' | 'GO';
 
@@ -44,7 +49,7 @@ type ReasonTopic =
 
 /** What a reason was read from. */
 export type Evidence =
-  | { kind: 'report'; report: Metar | Taf; span?: Span }
+  | { kind: 'report'; report: Metar | Forecast; span?: Span }
   | { kind: 'advisory'; report: Advisory | Pirep }
   | { kind: 'notams'; notams: Notam[] }
   | { kind: 'tfr'; tfr: Tfr };
@@ -54,6 +59,7 @@ export interface Reason {
   key: string;
   level: Level;
   topic: ReasonTopic;
+  hazard?: Hazard;
   /** Where it was read. Absent when it concerns all the data. */
   source?: SourceName;
   /** The airport that it is about. Absent for the way between airports. */
@@ -133,6 +139,13 @@ export interface AirportVerdict extends Verdict {
   category: VerdictCategory;
   window: TimeSpan;
   margins: Margin[];
+  /** The field's own, then those of the stations that speak for it. */
+  observations: ShownObservation[];
+  forecasts: ShownForecast[];
+  /** The advisories and pilot reports that bear on the window, the gravest first. */
+  encounters: Encounter[];
+  runways: RunwaysInWind;
+  outlook?: Outlook;
 }
 
 /** What a briefing depends on besides its snapshot, which holds the places. */
@@ -165,12 +178,14 @@ export interface AirportRequest extends BriefingRequest {
 
 /** What every rule is given. */
 export interface Situation extends AirportRequest {
+  substitutes: Substitutes;
   /** The weather in the window. */
   samples: Sample[];
   /** The states of the runways in the window. */
-  phases: Phase[];
+  runwayPeriods: RunwayPeriod[];
   /** Each sample against each limit. */
   readings: Reading[];
+  encounters: Encounter[];
   problems: DataProblem[];
   /** The parts of the window that are night. Empty by day. */
   night: TimeSpan[];

@@ -21,9 +21,9 @@ test('a chosen time reaches the verdict, the document and the saved briefing', (
   const stored = JSON.stringify({ id: crypto.randomUUID(), demo: false, ...summary, ...content });
   const saved = readSaved(savedBriefingSchema.parse(JSON.parse(stored)));
   expect(summary.goNoGo).toBe('NO_GO');
-  expect(brief(saved.snapshot, { ...saved.request, units: result.request.units }).verdict).toEqual(
-    result.verdict
-  );
+  const reopened = brief(saved.snapshot, { ...saved.request, units: result.request.units });
+  const whole = ({ verdict }) => ({ ...verdict, outlook: verdict.outlook.nextWithin() });
+  expect(whole(reopened)).toEqual(whole(result));
 });
 
 test('the result names its deciding reason, and leaves failed sources to their banners', () => {

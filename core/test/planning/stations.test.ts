@@ -49,6 +49,20 @@ function resultOf(stations, { minimums, departAt = NOW, ceiling = 'CLR', ...sour
 }
 const verdictOf = (...given) => resultOf(...given).verdict;
 
+test("a METAR's trend counts on the way, and leaves the rest of the observation as it is", () => {
+  const trending = (trend) => {
+    const one = station('KAAA', 0.3);
+    one.metar.raw += ` ${trend}`;
+    return resultOf([one]);
+  };
+  expect(trending('TEMPO TSRA').verdict).toMatchObject({
+    goNoGo: 'CAUTION',
+    deciding: { hazard: 'thunderstorm', source: 'metar' },
+  });
+  expect(trending('BECMG OVC004').briefing.stations[1].category).toBe('LIFR');
+  expect(trending('BECMG 27010KT').briefing.stations[1].category).toBe('VFR');
+});
+
 test('lists the stations in the order of passing, on the screen, the map and the page', () => {
   const result = resultOf([
     station('KBBB', 0.6, '10SM BKN060', { offNm: 8 }),

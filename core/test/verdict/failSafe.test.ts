@@ -1,7 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { decodeNotam, plainText } from '../../src/notams';
-import { decodeSnapshot, runwayWinds } from '../../src/verdict';
-import { HUB, metar, notam, NOW, realAirport, snapshotOf, STRIP, verdictOf } from './cases';
+import { HUB, metar, notam, NOW, realAirport, STRIP, verdictOf } from './cases';
 
 const coded = (code, message) =>
   `A0101/27 NOTAMN\nQ) KZKC/${code}/IV/NBO/A/000/999/\nA) KTST B) 2703100000 C) 2703130000\nE) ${message}`;
@@ -286,8 +285,7 @@ test.each([
     { closed: false, limitedBy: [{ type: 'CLOSURE' }] },
   ],
 ])("the airport's closure is each runway's too: %j", (given, state) => {
-  const briefing = decodeSnapshot(snapshotOf(given));
-  expect(runwayWinds(briefing, NOW, briefing.metar.conditions.wind)).toMatchObject([state]);
+  expect(verdictOf(given).runways.runways).toMatchObject([state]);
 });
 
 describe('at night', () => {

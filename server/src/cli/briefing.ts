@@ -1,13 +1,7 @@
 import type { Airport } from '@preflight/core/airports';
 import type { AirportResult, BriefingResult } from '@preflight/core/briefing';
 import { toIso, type Instant } from '@preflight/core/time';
-import {
-  DISCLAIMER,
-  notCheckedText,
-  outlookOf,
-  type Evidence,
-  type Reason,
-} from '@preflight/core/verdict';
+import { DISCLAIMER, notCheckedText, type Evidence, type Reason } from '@preflight/core/verdict';
 import { directory } from '../directory';
 
 export function findAirport(code: string): Airport {
@@ -65,11 +59,11 @@ export function verdictJson(result: BriefingResult) {
   };
 }
 
-/** With when the forecast next meets the minimums, which costs as much again as the verdict. */
+/** With when the forecast next meets the minimums, which takes a verdict for each hour until then. */
 export const verdictAndOutlookJson = (result: BriefingResult) => ({
   ...verdictJson(result),
   ...(result.kind === 'AIRPORT' &&
     result.verdict.goNoGo !== 'GO' && {
-      outlook: outlookOf(result.briefing, result.request)?.text,
+      outlook: result.verdict.outlook?.nextWithin().text,
     }),
 });

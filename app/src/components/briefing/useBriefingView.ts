@@ -1,6 +1,6 @@
 import type { AirportResult } from '@preflight/core/briefing';
 import { formatAge, formatDuration, type Instant } from '@preflight/core/time';
-import { outlookOf, plannedTime, type Outlook } from '@preflight/core/verdict';
+import { plannedTime } from '@preflight/core/verdict';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEvidence } from './useEvidence';
@@ -14,17 +14,12 @@ export function useBriefingView(result: AirportResult, saved: boolean) {
   const at = result.verdict.window.from;
   const { open: openEvidence, sheet } = useEvidence(result.wording, now, result);
   const view = useMemo(() => {
-    let outlook: Outlook | undefined;
     return {
       ...result,
       now,
       /** The time judged: now, or the one that the pilot chose. */
       at,
       planned: plannedTime(result.request, result.wording),
-      /** Worked out on first use, since only a NO-GO's card has to wait for it. */
-      get outlook() {
-        return (outlook ??= outlookOf(result.briefing, result.request));
-      },
       openEvidence,
       /** "Ago" would pass a saved briefing's reports off as current. */
       ageOf: (time: Instant) =>

@@ -9,18 +9,16 @@ import { Panel } from '@components/common/Panel';
 import { Txt } from '@components/common/Txt';
 
 /** The periods that are not over, of the airport's TAF or else the nearest. */
-export const Forecast = ({ view: { briefing, wording, now } }: { view: BriefingView }) => {
+export const Forecast = ({ view: { briefing, verdict, wording, now } }: { view: BriefingView }) => {
   const { t } = useTranslation('briefing');
-  const { nearestTaf } = briefing;
-  const taf = briefing.taf ?? nearestTaf?.report;
-  const periods = taf?.cancelled ? [] : taf?.periods.filter(({ to }) => to > now);
+  const { report: taf, neighbour, periods } = verdict.forecasts[0] ?? {};
   // A cancelled or expired TAF is among the reasons.
   if (periods?.length === 0) return null;
   return (
     <Panel flush title={t('forecast.title')} testID="kneeboard-forecast">
-      {nearestTaf && (
+      {neighbour && (
         <Entry>
-          <BorrowedNote from={nearestTaf} airportId={briefing.airport.id} />
+          <BorrowedNote from={neighbour} airportId={briefing.airport.id} />
         </Entry>
       )}
       {taf ? (

@@ -1,5 +1,6 @@
 import type { Reason } from '../../verdict';
 import type { RouteFlight } from '../flight';
+import type { RouteSituation } from '../situation';
 import { advisoryReasons } from './advisories';
 import { airspaceReasons } from './airspace';
 import { barrierSkips } from './barriers';
@@ -12,7 +13,7 @@ import { tfrReasons } from './tfrs';
 import { windReasons, windSkips } from './winds';
 
 /** Every rule for the way between airports. Of two equal reasons, the earlier rule's leads. */
-export const ROUTE_RULES: ((flight: RouteFlight) => Reason[])[] = [
+export const ROUTE_RULES: ((flight: RouteSituation) => Reason[])[] = [
   tfrReasons,
   airspaceReasons,
   advisoryReasons,

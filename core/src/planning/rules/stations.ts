@@ -11,10 +11,10 @@ import {
   originOf,
   prevails,
   type Reason,
-  type Sample,
+  type Weighed,
 } from '../../verdict';
-import type { RouteFlight } from '../flight';
-import { stationsOnTheWay, type StationOnTheWay } from '../stations';
+import type { RouteSituation } from '../situation';
+import type { StationOnTheWay } from '../stations';
 import { routeReason } from './reason';
 
 /** The least distance below cloud for visual flight in controlled airspace. */
@@ -22,20 +22,20 @@ const BELOW_CLOUD_FT = 500;
 /** Fog or a line of storms can lie unseen between stations that are further apart. */
 const LONG_STRETCH_NM = 60;
 
-interface Finding extends Pick<Reason, 'level' | 'topic' | 'value' | 'limit'> {
+interface Finding extends Pick<Reason, 'level' | 'topic' | 'hazard' | 'value' | 'limit'> {
   /** Findings of one kind are told as one reason. */
   kind: string;
   station: StationOnTheWay;
-  sample: Sample;
+  sample: Weighed;
   span: Span;
   subject: string;
   verdict?: string;
 }
 
-type Finder = (stations: StationOnTheWay[], flight: RouteFlight) => Finding[];
+type Finder = (stations: StationOnTheWay[], flight: RouteSituation) => Finding[];
 
 /** Observed lately, or forecast to hold: not a passing or a possible state. */
-const isExpected = ({ period, decides }: Sample) => (period ? prevails(period) : decides);
+const isExpected = ({ period, conclusive }: Weighed) => (period ? prevails(period) : conclusive);
 
 const overflown = (stations: StationOnTheWay[]) => stations.filter(({ isVisited }) => !isVisited);
 
@@ -44,10 +44,11 @@ const hazards: Finder = (stations) =>
   overflown(stations).flatMap((station) =>
     station.samples.flatMap((sample) =>
       hazardsOf(sample)
-        .filter(({ kind }) => kind !== 'wind shear')
-        .map(({ kind, name, severe, nearby, span }) => ({
-          kind,
-          level: severe && !nearby && !sample.period && sample.decides ? 'NO_GO' : 'CAUTION',
+        .filter(({ hazard }) => hazard !== 'windShear')
+        .map(({ hazard, name, severe, nearby, span }) => ({
+          kind: hazard,
+          hazard,
+          level: severe && !nearby && !sample.period && sample.conclusive ? 'NO_GO' : 'CAUTION',
           topic: 'hazard',
           station,
           sample,
@@ -114,9 +115,10 @@ function othersText(ids: string[]): string {
 }
 
 /** One reason for a kind of finding: the gravest, and where else it is. */
-function reasonOf(alike: Finding[], { wording, request: { now } }: RouteFlight): Reason {
+function reasonOf(alike: Finding[], { wording, request: { now } }: RouteSituation): Reason {
   const [first, ...rest] = firstOfEach(alike.sort(byLevel), ({ station }) => station.stationIcao);
-  const { kind, level, topic, value, limit, station, sample, span, subject, verdict } = first!;
+  const { kind, level, topic, hazard, value, limit, station, sample, span, subject, verdict } =
+    first!;
   const { report, period } = sample;
   const chance = period?.probability ? `(${period.probability}% chance) ` : 'at times ';
   const when = period
@@ -130,6 +132,7 @@ function reasonOf(alike: Finding[], { wording, request: { now } }: RouteFlight):
     text + othersText(rest.map((one) => one.station.stationIcao)),
     {
       topic,
+      hazard,
       value,
       limit,
       source: report.kind,
@@ -139,8 +142,8 @@ function reasonOf(alike: Finding[], { wording, request: { now } }: RouteFlight):
   );
 }
 
-export function stationReasons(flight: RouteFlight): Reason[] {
-  const stations = stationsOnTheWay(flight);
+export function stationReasons(flight: RouteSituation): Reason[] {
+  const { stations } = flight;
   const low = belowMinimums(stations, flight);
   const cloud = cloudAtCruise(stations, flight).filter(
     ({ station }) => !low.some((one) => one.station === station)
@@ -154,9 +157,9 @@ export function stationReasons(flight: RouteFlight): Reason[] {
   );
 }
 
-export function longStretches(flight: RouteFlight): Reason[] {
+export function longStretches(flight: RouteSituation): Reason[] {
   if (!flight.snapshot.neighbours?.status.ok) return [];
-  const known = stationsOnTheWay(flight).filter(({ samples }) => samples.length > 0);
+  const known = flight.stations.filter(({ samples }) => samples.length > 0);
   const marks = [flight.ahead.fromNm, ...known.map(({ atNm }) => atNm), flight.ahead.toNm];
   const [longest, ...others] = marks
     .slice(1)

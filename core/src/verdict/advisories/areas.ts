@@ -17,7 +17,7 @@ import { formatDistance, formatHeight } from '../../units';
 import { byLevel } from '../levels';
 import type { Level } from '../types';
 import { minimumsAt } from '../minimums';
-import { startOf, stepsOf, type Encounter, type Passing, type Way } from './way';
+import { startOf, type Encounter, type Passing, type Way } from './way';
 
 /** Low-level wind shear and surface wind are forecast for this far above the ground. */
 const LOW_LEVEL_FT = 2000;
@@ -33,7 +33,7 @@ function stretchesWithin({ shapes, reachNm }: Advisory, way: Way, marginNm = 0):
   const nm = reachNm + marginNm;
   if (nm > 0) {
     const near = shapes.filter((shape) => way.legs.some((leg) => passesWithin(shape, leg, nm)));
-    return stepsOf(way).filter((step) => near.some((shape) => passesWithin(shape, step, nm)));
+    return way.steps.filter((step) => near.some((shape) => passesWithin(shape, step, nm)));
   }
   return way.legs.flatMap((leg) =>
     shapes
@@ -47,7 +47,7 @@ function stretchesInPath(advisory: Advisory, way: Way): Stretch[] {
   const { shapes, reachNm, movement } = advisory;
   const towardDeg = movement?.towardDeg;
   if (towardDeg === undefined) return [];
-  return stepsOf(way).filter((step) => {
+  return way.steps.filter((step) => {
     const nm = driftNm(advisory, way.over(step)?.to ?? 0);
     const upwind = { from: step.from, to: destination(step.from, towardDeg + 180, nm) };
     return shapes.some((shape) => passesWithin(shape, upwind, reachNm));
@@ -112,7 +112,7 @@ function offsetText({ shapes }: Advisory, way: Way): string {
 export function areaEncounter(advisory: Advisory, way: Way): Encounter | undefined {
   const { kind, hazard, phenomenon, valid, movement, shapes } = advisory;
   const { isRoute, wording } = way;
-  const whole = way.over({ fromNm: 0, toNm: stepsOf(way).at(-1)!.toNm });
+  const whole = way.over({ fromNm: 0, toNm: way.steps.at(-1)!.toNm });
   const bears = { from: valid.from, to: bearsUntil(advisory) };
   if (!whole || !spansOverlap(bears, whole)) return undefined;
 

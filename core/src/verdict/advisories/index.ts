@@ -1,28 +1,22 @@
 import { advisoryTitle, MAX_PIREP_AGE, type Advisories } from '../../advisories';
 import { proximityTo } from '../../geo';
+import { aboutHazard, type Hazard } from '../hazards';
 import { firstOfEach } from '../levels';
-import type { AirportRequest, Level, Reason } from '../types';
+import type { Level, Reason, Situation } from '../types';
 import { areaEncounter } from './areas';
 import { pirepEncounter } from './pireps';
-import { airportWay, startOf, type Encounter, type Way } from './way';
+import { startOf, type Encounter, type Way } from './way';
 
 export { advisoriesNote } from './coverage';
-export { isCloudy, type Encounter, type Way } from './way';
+export { airportWay, isCloudy, stepsOf, type Encounter, type Way } from './way';
 
 const ORDER: (Level | undefined)[] = ['NO_GO', 'INCOMPLETE', 'CAUTION', 'NOTE', undefined];
 export const gravityOf = ({ level }: Pick<Encounter, 'level'>): number => ORDER.indexOf(level);
 
-/** The names under which the signs of one hazard merge, whatever their source. */
-const HAZARDS: Partial<Record<string, string>> = {
-  thunderstorm: 'thunderstorm',
+/** Signs of these merge with those of the broader hazard. */
+const KIND_OF: Partial<Record<Hazard, Hazard>> = {
   cyclone: 'thunderstorm',
-  ash: 'volcanic ash',
-  ifr: 'ifr',
-  icing: 'icing',
-  turbulence: 'turbulence',
   mountainWave: 'turbulence',
-  windShear: 'wind shear',
-  mountains: 'mountains obscured',
 };
 
 function remoteness({ report, stretches }: Encounter, way: Way): number {
@@ -58,11 +52,13 @@ export function encountersOn({ areas, pireps }: Advisories, way: Way): Encounter
 function reasonOf({ report, level, subject, text, from }: Encounter): Reason[] {
   if (!level) return [];
   const isWarning = level === 'NO_GO' || level === 'CAUTION';
+  const hazard = isWarning && subject !== 'undrawn' && subject !== 'pirep' && subject;
   return [
     {
-      key: isWarning ? `hazard:${HAZARDS[subject] ?? subject}` : `${report.kind}:${subject}`,
+      key: `${report.kind}:${subject}`,
+      topic: 'advisory',
+      ...(hazard && aboutHazard(KIND_OF[hazard] ?? hazard)),
       level,
-      topic: isWarning ? 'hazard' : 'advisory',
       source: report.kind,
       text,
       origin: advisoryTitle(report),
@@ -76,12 +72,8 @@ function reasonOf({ report, level, subject, text, from }: Encounter): Reason[] {
 export const encounterReasons = (encounters: Encounter[]): Reason[] =>
   firstOfEach(encounters, ({ report, subject }) => `${report.kind} ${subject}`).flatMap(reasonOf);
 
-export const encountersAt = (request: AirportRequest): Encounter[] =>
-  encountersOn(request.briefing.advisories, airportWay(request));
-
-export function advisoryReasons(request: AirportRequest): Reason[] {
-  const { window, now, briefing } = request;
-  const reasons = encounterReasons(encountersAt(request));
+export function advisoryReasons({ encounters, window, now, briefing }: Situation): Reason[] {
+  const reasons = encounterReasons(encounters);
   const wasRead = briefing.sources.some(({ name, status }) => name === 'sigmet' && status?.ok);
   if (!wasRead || window.from - now <= MAX_PIREP_AGE) return reasons;
   const text =

@@ -11,14 +11,15 @@ import {
 import { bearingDeg, distanceNm, distanceToLegNm } from '../../geo';
 import { formatAge } from '../../time';
 import { formatDistance, formatHeight } from '../../units';
+import type { Hazard } from '../hazards';
 import { isNearGround } from './areas';
-import { startOf, stepsOf, type Encounter, type Passing, type Way } from './way';
+import { startOf, type Encounter, type Passing, type Way } from './way';
 
 /** A report from one height speaks for this far above and below it. */
 const LAYER_FT = 1000;
 
 /** What a report warns of at the flight's heights, if anything. One with no height may be at any. */
-function warningOf(pirep: Pirep, passing: Passing): string | undefined {
+function warningOf(pirep: Pirep, passing: Passing): Hazard | undefined {
   const { altitudeFt, icing, turbulence } = pirep;
   const own: Heights = { baseFt: altitudeFt, topFt: altitudeFt };
   const isHere = (heights: Heights) =>
@@ -43,7 +44,7 @@ export function pirepEncounter(pirep: Pirep, way: Way): Encounter | undefined {
   const { position, observedAt = 0, altitudeFt, urgent } = pirep;
   const { now, wording, isRoute } = way;
   if (!position || now - observedAt > MAX_PIREP_AGE) return undefined;
-  const near = stepsOf(way)
+  const near = way.steps
     .map((step) => ({ step, offNm: distanceToLegNm(position, step) }))
     .filter(({ offNm }) => offNm <= PIREP_RADIUS_NM)
     .sort((a, b) => a.offNm - b.offNm)

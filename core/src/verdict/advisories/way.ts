@@ -1,10 +1,10 @@
 import type { Advisory, Pirep } from '../../advisories';
 import { pointAlong, type Leg, type Point, type Stretch } from '../../geo';
-import type { Conditions } from '../../reports';
 import type { Instant, TimeSpan } from '../../time';
 import type { Wording } from '../../units';
+import type { Hazard } from '../hazards';
 import type { PersonalMinimums } from '../minimums';
-import { samplesOf } from '../samples';
+import { isTrend, type TimelineEntry } from '../timeline';
 import type { AirportRequest, Level } from '../types';
 
 /** At an airport, the flight's heights are the surface to this far above it. */
@@ -23,6 +23,8 @@ export interface Passing extends Stretch, TimeSpan {
 export interface Way {
   isRoute: boolean;
   legs: (Leg & { startNm: number; distanceNm: number })[];
+  /** The way in pieces that are short enough to have one time and height each. */
+  steps: Step[];
   /** Undefined for a stretch that is already behind. */
   over(stretch: Stretch): Passing | undefined;
   /** Cloud or precipitation at the flight's heights is reported or forecast, or not ruled out. */
@@ -38,7 +40,7 @@ export interface Encounter {
   /** Absent when it is only worth listing. */
   level?: Level;
   /** What it is about. Of those with one subject, the gravest is the reason. */
-  subject: string;
+  subject: Hazard | 'undrawn' | 'pirep';
   text: string;
   /** When it starts, if that is after the flight gets there. */
   from?: Instant;
@@ -48,50 +50,38 @@ export interface Encounter {
 
 export interface Step extends Leg, Stretch {}
 
-const stepsOfWay = new WeakMap<Way['legs'], Step[]>();
-
-/** The way in pieces that are short enough to have one time and height each. */
-export function stepsOf({ legs }: Way): Step[] {
-  const steps =
-    stepsOfWay.get(legs) ??
-    legs.flatMap((leg) => {
-      const count = Math.max(1, Math.ceil(leg.distanceNm / STEP_NM));
-      return Array.from({ length: count }, (_, step) => ({
-        from: pointAlong(leg, step / count),
-        to: pointAlong(leg, (step + 1) / count),
-        fromNm: leg.startNm + (leg.distanceNm * step) / count,
-        toNm: leg.startNm + (leg.distanceNm * (step + 1)) / count,
-      }));
-    });
-  stepsOfWay.set(legs, steps);
-  return steps;
-}
+export const stepsOf = (legs: Way['legs']): Step[] =>
+  legs.flatMap((leg) => {
+    const count = Math.max(1, Math.ceil(leg.distanceNm / STEP_NM));
+    return Array.from({ length: count }, (_, step) => ({
+      from: pointAlong(leg, step / count),
+      to: pointAlong(leg, (step + 1) / count),
+      fromNm: leg.startNm + (leg.distanceNm * step) / count,
+      toNm: leg.startNm + (leg.distanceNm * (step + 1)) / count,
+    }));
+  });
 
 export const startOf = ({ legs }: Way): Point => legs[0]!.from;
 
 /** Whether a report leaves room for cloud or precipitation within so many feet of its field. */
-export const isCloudy = ({ sky, weather = [] }: Conditions, withinFt: number): boolean =>
-  !sky ||
-  sky.layers.some(({ cover, baseFt = 0 }) => cover !== 'FEW' && baseFt <= withinFt) ||
-  weather.some(({ codes }) => codes.some((code) => PRECIPITATION.test(code)));
+export function isCloudy(entry: TimelineEntry, withinFt: number): boolean {
+  const { sky, weather = [] } = entry.conditions;
+  if (weather.some(({ codes }) => codes.some((code) => PRECIPITATION.test(code)))) return true;
+  if (!sky) return !isTrend(entry);
+  return sky.layers.some(({ cover, baseFt = 0 }) => cover !== 'FEW' && baseFt <= withinFt);
+}
 
-export function airportWay(request: AirportRequest): Way {
+export function airportWay(request: AirportRequest, weather: TimelineEntry[]): Way {
   const { briefing, window, minimums, wording, now } = request;
   const { airport } = briefing;
   const groundFt = airport.elevationFt;
   const heights = { groundFt, lowestFt: groundFt, highestFt: groundFt + AIRPORT_BAND_FT };
-  let mayBeInCloud: boolean | undefined;
   return {
     isRoute: false,
     legs: [{ from: airport, to: airport, startNm: 0, distanceNm: 0 }],
+    steps: [{ from: airport, to: airport, fromNm: 0, toNm: 0 }],
     over: (stretch) => ({ fromNm: stretch.fromNm, toNm: stretch.toNm, ...window, ...heights }),
-    mayBeInCloud: () =>
-      (mayBeInCloud ??= samplesOf(request).some(
-        ({ conditions, report, period }) =>
-          // A trend states only what changes.
-          (conditions.sky || report.kind === 'taf' || !period) &&
-          isCloudy(conditions, AIRPORT_BAND_FT)
-      )),
+    mayBeInCloud: () => weather.some((entry) => isCloudy(entry, AIRPORT_BAND_FT)),
     minimums,
     wording,
     now,

@@ -1,6 +1,7 @@
 import { formatZulu, HOUR } from '../../time';
 import { formatHeight, formatVisibility } from '../../units';
-import { citing, forecastSamples, type Sample } from '../samples';
+import { citing } from '../citing';
+import { weatherDuring, type TimelineEntry } from '../timeline';
 import type { Rule } from '../types';
 
 /** 14 CFR 91.169(b), for airplanes: at least these, from an hour before arrival to an hour after. */
@@ -9,12 +10,11 @@ const VISIBILITY_SM = 3;
 
 /** When the forecast calls for an alternate, for a set that is for instrument flight. */
 export const alternateNeeded: Rule = (situation) => {
-  const { briefing, minimums, window, units, now } = situation;
-  const { nearestTaf } = briefing;
-  const taf = briefing.taf ?? nearestTaf?.report;
-  if (!minimums.instrument || !taf) return [];
+  const { briefing, substitutes, minimums, window, units, now } = situation;
+  if (!minimums.instrument) return [];
+  const [neighbour] = substitutes.forecasters;
 
-  function shortOf({ conditions: { sky, visibility } }: Sample) {
+  function shortOf({ conditions: { sky, visibility } }: TimelineEntry) {
     if (sky?.ceilingFt !== undefined && sky.ceilingFt < CEILING_FT)
       return { what: `a ceiling below ${formatHeight(CEILING_FT, units)}`, span: sky.span };
     if (visibility && visibility.sm < VISIBILITY_SM)
@@ -25,15 +25,15 @@ export const alternateNeeded: Rule = (situation) => {
     return undefined;
   }
   const around = { from: window.from - HOUR, to: window.to + HOUR };
-  const [sample] = forecastSamples(taf, around, nearestTaf)
-    .filter(shortOf)
+  const [sample] = weatherDuring(neighbour ?? briefing, around, now)
+    .filter((entry) => entry.report.kind === 'taf' && shortOf(entry))
     .sort((a, b) => a.from - b.from);
   if (!sample) return [];
 
   const { what, span } = shortOf(sample)!;
   const from = sample.from - HOUR > window.from ? sample.from - HOUR : undefined;
   const arrival = from ? `from ${formatZulu(from, now)}` : `at ${formatZulu(window.from, now)}`;
-  const place = nearestTaf ? ` at ${nearestTaf.stationIcao}` : '';
+  const place = neighbour ? ` at ${neighbour.stationIcao}` : '';
   return [
     {
       key: 'alternate',
@@ -41,7 +41,7 @@ export const alternateNeeded: Rule = (situation) => {
       topic: 'minimums',
       text: `An IFR arrival ${arrival} needs an alternate under the FAA's rule: ${what} is forecast${place} within an hour of it.`,
       from,
-      ...citing(sample, situation, span),
+      ...citing({ ...sample, neighbour }, situation, span),
     },
   ];
 };

@@ -20,9 +20,9 @@ import {
   reachOf,
   snowClosureIn,
   type EndState,
-  type Phase,
+  type RunwayPeriod,
 } from '../runways';
-import { citing } from '../samples';
+import { citing } from '../citing';
 import type { Level, Reason, Situation } from '../types';
 import { noticeReason } from './noticeReason';
 import { surfaceText } from './runwayStates';
@@ -45,8 +45,8 @@ const shutsAirport = (closure: Closure, airport: Airport) =>
     (closure.subject === 'runway' &&
       (closure.allRunways ? !closure.surface : isTheOnlyRunway(closure, airport))));
 
-const reasonOf = (level: Level, text: string, notams: Notam[], phase?: Phase) =>
-  noticeReason({ level, topic: 'closure', text }, notams, phase?.from);
+const reasonOf = (level: Level, text: string, notams: Notam[], period?: RunwayPeriod) =>
+  noticeReason({ level, topic: 'closure', text }, notams, period?.from);
 
 /** When the last of some notices that overlap or follow one another ends. */
 function joinedEnd(notams: Notam[], from: Instant, { briefing }: Situation): Instant {
@@ -67,31 +67,32 @@ function joinedEnd(notams: Notam[], from: Instant, { briefing }: Situation): Ins
 }
 
 /** " from 14:00Z", or " until 20:00Z" when the first of the groups of notices runs out. */
-function timingOf(groups: Notam[][], phase: Phase, situation: Situation): string {
+function timingOf(groups: Notam[][], period: RunwayPeriod, situation: Situation): string {
   const { window, now } = situation;
-  if (phase.from > window.from) return ` from ${formatZulu(phase.from, now)}`;
-  const end = Math.min(...groups.map((notams) => joinedEnd(notams, phase.from, situation)));
+  if (period.from > window.from) return ` from ${formatZulu(period.from, now)}`;
+  const end = Math.min(...groups.map((notams) => joinedEnd(notams, period.from, situation)));
   return end === Infinity ? '' : ` until ${formatZulu(end, now)}`;
 }
 
-const closedTiming = (ends: EndState[], phase: Phase, situation: Situation) =>
+const closedTiming = (ends: EndState[], period: RunwayPeriod, situation: Situation) =>
   timingOf(
     ends.map((end) => closersOf(end, situation.briefing)),
-    phase,
+    period,
     situation
   );
 
 const stateOf = (notams: Notam[]) =>
   notams.some(({ closures }) => closures.length > 0) ? 'closed' : 'unusable (nil braking)';
 
-function shutdownIn(phase: Phase, situation: Situation): Reason | undefined {
+function shutdownIn(period: RunwayPeriod, situation: Situation): Reason | undefined {
   const { airport, notams: all } = situation.briefing;
   const shuts = ({ closures }: Notam) => closures.some((one) => shutsAirport(one, airport));
-  const whole = phase.notams.filter((notam) => !phase.inDoubt.includes(notam) && shuts(notam));
-  if (whole.length === 0 && !hasNoOpenEnd(phase)) return undefined;
+  const whole = period.notams.filter((notam) => !period.inDoubt.includes(notam) && shuts(notam));
+  if (whole.length === 0 && !hasNoOpenEnd(period)) return undefined;
 
-  const notams = whole.length > 0 ? whole : [...new Set(phase.ends.flatMap((end) => end.closedBy))];
-  const isCertain = whole.length > 0 || !phase.hasUnnamed;
+  const notams =
+    whole.length > 0 ? whole : [...new Set(period.ends.flatMap((end) => end.closedBy))];
+  const isCertain = whole.length > 0 || !period.hasUnnamed;
   const [only, another] = landRunways(airport);
   let subject = isCertain ? 'Every runway' : 'Every numbered runway';
   if (only && !another) subject = `The only runway${only.ident && `, ${only.ident},`}`;
@@ -99,18 +100,23 @@ function shutdownIn(phase: Phase, situation: Situation): Reason | undefined {
   if (closures.some((one) => one.applies === 'closed' && one.subject === 'airport'))
     subject = 'The airport';
   const timing =
-    phase.ends.length > 0
-      ? closedTiming(phase.ends, phase, situation)
-      : timingOf([all.filter(shuts)], phase, situation);
-  const level = isCertain && phase.from === situation.window.from ? 'NO_GO' : 'CAUTION';
+    period.ends.length > 0
+      ? closedTiming(period.ends, period, situation)
+      : timingOf([all.filter(shuts)], period, situation);
+  const level = isCertain && period.from === situation.window.from ? 'NO_GO' : 'CAUTION';
   const text = `${subject} is ${stateOf(notams)}${timing}.`;
-  return { ...reasonOf(level, text, notams, phase), key: 'closed' };
+  return { ...reasonOf(level, text, notams, period), key: 'closed' };
 }
 
-function limitText(closure: Closure, notam: Notam, phase: Phase, situation: Situation): string {
+function limitText(
+  closure: Closure,
+  notam: Notam,
+  period: RunwayPeriod,
+  situation: Situation
+): string {
   const { openHours, onlyFor } = closure;
-  const isLater = phase.from > situation.window.from;
-  const from = isLater ? ` from ${formatZulu(phase.from, situation.now)}` : '';
+  const isLater = period.from > situation.window.from;
+  const from = isLater ? ` from ${formatZulu(period.from, situation.now)}` : '';
   if (openHours?.problem) return 'The airport has changed opening hours: read the notice.';
   if (openHours) {
     const hours = openHours.text ? `Open ${scheduleText(openHours)}` : 'They vary by date';
@@ -119,67 +125,67 @@ function limitText(closure: Closure, notam: Notam, phase: Phase, situation: Situ
   const told = closureText(closure);
   if (notam.schedule?.problem || (notam.undated && notam.datesUnread))
     return `${told}, at times that could not be read.`;
-  if (phase.inDoubt.includes(notam)) return `${told}, if the notice is still in force.`;
-  const timing = onlyFor ? from : timingOf([[notam]], phase, situation);
+  if (period.inDoubt.includes(notam)) return `${told}, if the notice is still in force.`;
+  const timing = onlyFor ? from : timingOf([[notam]], period, situation);
   return `${told}${timing && `,${timing}`}.`;
 }
 
 const isGeneral = ({ subject }: Closure) => subject !== 'runway';
 
 /** What may keep this pilot off the airport or its best runway, or makes that runway slippery. */
-function limitsIn(phase: Phase, situation: Situation): Reason[] {
+function limitsIn(period: RunwayPeriod, situation: Situation): Reason[] {
   const { airport } = situation.briefing;
-  const ofRunways = phase.notams.filter(
-    (notam) => !closuresIn(notam, phase, airport).some(isGeneral)
+  const ofRunways = period.notams.filter(
+    (notam) => !closuresIn(notam, period, airport).some(isGeneral)
   );
-  const best = bestEndsAffected(phase, situation, ({ limitedBy }) =>
+  const best = bestEndsAffected(period, situation, ({ limitedBy }) =>
     limitedBy.some((notam) => ofRunways.includes(notam))
   );
   const bestNamedBy = (scope: Parameters<typeof reachOf>[0]) =>
     best.find(({ runway }) => reachOf(scope, runway, airport));
 
-  return phase.notams.flatMap((notam): Reason[] => {
-    const closure = closuresIn(notam, phase, airport).find(
+  return period.notams.flatMap((notam): Reason[] => {
+    const closure = closuresIn(notam, period, airport).find(
       (one) =>
         isGeneral(one) ||
         notam.schedule?.problem ||
         bestNamedBy(one) ||
-        mayBeBest(one, phase, situation)
+        mayBeBest(one, period, situation)
     );
     if (closure)
-      return [reasonOf('CAUTION', limitText(closure, notam, phase, situation), [notam], phase)];
+      return [reasonOf('CAUTION', limitText(closure, notam, period, situation), [notam], period)];
 
     const condition = notam.runwayConditions
       .filter(isSlippery)
-      .find((one) => bestNamedBy(one) ?? mayBeBest(one, phase, situation));
+      .find((one) => bestNamedBy(one) ?? mayBeBest(one, period, situation));
     if (!condition) return [];
     const name = bestNamedBy(condition)?.runway.ident ?? condition.runwayEnds.join('/');
     const text = surfaceText(condition, name);
     return [
-      noticeReason({ level: 'CAUTION', topic: 'runwayCondition', text }, [notam], phase.from),
+      noticeReason({ level: 'CAUTION', topic: 'runwayCondition', text }, [notam], period.from),
     ];
   });
 }
 
 /** Runways that are closed, or close in the window, while others are left. They change no verdict. */
 function closedRunways(situation: Situation): Reason[] {
-  const { phases, briefing, window } = situation;
+  const { runwayPeriods, briefing, window } = situation;
   const told = new Set<string>();
-  return phases.flatMap((phase) => {
+  return runwayPeriods.flatMap((period) => {
     const closed = landRunways(briefing.airport).flatMap((runway) => {
-      const ends = phase.ends.filter((end) => end.runway === runway);
+      const ends = period.ends.filter((end) => end.runway === runway);
       return ends.length > 0 && !ends.some(isOpen) && !told.has(runway.ident) ? ends : [];
     });
     const names = [...new Set(closed.map(({ runway }) => runway.ident))];
-    if (names.length === 0 || hasNoOpenEnd(phase)) return [];
+    if (names.length === 0 || hasNoOpenEnd(period)) return [];
     for (const name of names) told.add(name);
     const notams = [...new Set(closed.flatMap(({ closedBy }) => closedBy))];
-    const isNow = phase.from === window.from;
-    const timing = names.length > 1 && isNow ? '' : closedTiming(closed, phase, situation);
+    const isNow = period.from === window.from;
+    const timing = names.length > 1 && isNow ? '' : closedTiming(closed, period, situation);
     const subject = names.length > 1 ? `Runways ${names.join(', ')} are` : `Runway ${names[0]} is`;
     const text = `${subject} ${stateOf(notams)}${timing}.`;
     return {
-      ...reasonOf('NOTE', text, notams, phase),
+      ...reasonOf('NOTE', text, notams, period),
       key: `closed:runways${isNow ? '' : `:${names}`}`,
     };
   });
@@ -200,14 +206,14 @@ function refusedNotices({ briefing, window }: Situation): Reason[] {
 /** SNOCLO, which only the METAR carries. */
 function snowClosures(situation: Situation): Reason[] {
   return situation.samples.flatMap((sample) => {
-    const { report, period, borrowed, decides } = sample;
+    const { report, period, neighbour, conclusive } = sample;
     const note = snowClosureIn(report);
-    if (!note || period || borrowed) return [];
+    if (!note || period || neighbour) return [];
     return {
       key: 'closed:snow',
-      level: decides ? 'NO_GO' : 'CAUTION',
+      level: conclusive ? 'NO_GO' : 'CAUTION',
       topic: 'closure',
-      text: `The airport is closed by snow${decides ? '' : ' in an old report'}.`,
+      text: `The airport is closed by snow${conclusive ? '' : ' in an old report'}.`,
       ...citing(sample, situation, note.span),
     };
   });
@@ -215,9 +221,11 @@ function snowClosures(situation: Situation): Reason[] {
 
 /** Closures and runway conditions in the window, each told once, from when it first applies. */
 export function closureReasons(situation: Situation): Reason[] {
-  const { phases, window } = situation;
+  const { runwayPeriods, window } = situation;
   const found = [
-    ...phases.flatMap((phase) => shutdownIn(phase, situation) ?? limitsIn(phase, situation)),
+    ...runwayPeriods.flatMap(
+      (period) => shutdownIn(period, situation) ?? limitsIn(period, situation)
+    ),
     ...closedRunways(situation),
     ...snowClosures(situation),
     ...refusedNotices(situation),

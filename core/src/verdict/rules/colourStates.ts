@@ -1,7 +1,9 @@
 import { colourStatesOf, colourText, type ColourState } from '../../reports';
 import { METRES_PER_STATUTE_MILE } from '../../units';
 import { minimumsAt } from '../minimums';
-import { citing, hasContent, observationApplies } from '../samples';
+import { citing } from '../citing';
+import { observationApplies } from '../samples';
+import { hasContent } from '../timeline';
 import type { Reason, Situation } from '../types';
 
 /** A military field that is unusable, or whose forecast colour allows weather below the minimums. */

@@ -1,6 +1,7 @@
 import { densityAltitudeFt } from '../../reports';
 import { formatHeight } from '../../units';
-import { citing, currentObservation, isLater } from '../samples';
+import { citing } from '../citing';
+import { currentObservation, isLater } from '../samples';
 import type { Reason, Rule } from '../types';
 
 /** With no limit set. An engine with no turbocharger has lost a quarter of its power here. */

@@ -2,7 +2,7 @@ import { formatZulu } from '../../time';
 import { figuresOf, LIMIT_NAMES, LIMITS, worseFirst } from '../limits';
 import { byLevel } from '../levels';
 import { isProjected, minimumsFor, passingPeak, type Reading } from '../readings';
-import { citing, timingOf } from '../samples';
+import { citing, REPORT_NAMES, timingOf } from '../citing';
 import type { Level, Reason, Situation } from '../types';
 
 /** A reading that is worth a reason. */
@@ -15,9 +15,9 @@ interface Concern {
 
 function concernsOf(reading: Reading, { minimums }: Situation): Concern[] {
   const { standing, sample } = reading;
-  const decides = sample.decides && !isProjected(reading);
-  if (standing === 'breach') return [{ level: decides ? 'NO_GO' : 'CAUTION', reading }];
-  if (!decides) return [];
+  const conclusive = sample.conclusive && !isProjected(reading);
+  if (standing === 'breach') return [{ level: conclusive ? 'NO_GO' : 'CAUTION', reading }];
+  if (!conclusive) return [];
   if (standing === 'unknown') return [{ level: 'INCOMPLETE', reading }];
 
   const gusts = passingPeak(reading, 'gustCrosswindKt', minimums);
@@ -35,7 +35,7 @@ function sentenceOf({ reading, passing }: Concern, situation: Situation): string
     ? `if this wind holds at ${formatZulu(reading.from, now)}`
     : timingOf(reading.sample, situation, reading.from);
   if (reading.blank) {
-    const report = reading.sample.report.kind.toUpperCase();
+    const report = REPORT_NAMES[reading.sample.report.kind];
     const when = reading.sample.period && reading.from > situation.window.from ? ` ${timing}` : '';
     return `The ${report} gives no usable ${label.toLowerCase()}${when}, so it could not be checked.`;
   }

@@ -1,5 +1,6 @@
 import { LIMITS, standingOf, type Amount } from '../limits';
-import { citing, currentObservation } from '../samples';
+import { citing } from '../citing';
+import { currentObservation } from '../samples';
 import type { Reason, Situation } from '../types';
 
 /** A lower figure that the METAR gives beside its main one, where only that one is a breach. */

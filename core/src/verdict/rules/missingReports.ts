@@ -1,20 +1,23 @@
 import type { Taf } from '../../reports';
 import { formatDuration, formatZulu } from '../../time';
 import { formatDistance } from '../../units';
-import { sourceIn, type Borrowed } from '../briefing';
-import { citing, isStale, MAX_OBSERVATION_AGE, observationApplies, standInTaf } from '../samples';
+import { sourceIn } from '../briefing';
+import { citing } from '../citing';
+import type { Neighbour } from '../neighbours';
+import { needsSubstituteTaf, observationApplies } from '../samples';
+import { isStale, MAX_OBSERVATION_AGE } from '../timeline';
 import type { Level, Reason, Rule, Situation } from '../types';
 
-const nearest = (borrowed?: Borrowed<unknown>) =>
-  borrowed
-    ? ` The nearest one is from ${borrowed.stationIcao}, ${formatDistance(borrowed.distanceNm)} away.`
+const nearest = ([neighbour]: Neighbour[]) =>
+  neighbour
+    ? ` The nearest one is from ${neighbour.stationIcao}, ${formatDistance(neighbour.distanceNm)} away.`
     : '';
 
 type Gap = Pick<Reason, 'text' | 'namesPlace'>;
 
-function metarGap({ briefing, now }: Situation): Gap | undefined {
-  const { airport, metar, nearestMetar } = briefing;
-  const other = nearest(nearestMetar);
+function metarGap({ briefing, substitutes, now }: Situation): Gap | undefined {
+  const { airport, metar } = briefing;
+  const other = nearest(substitutes.observers);
   if (!metar) {
     const text = `${airport.id} has no METAR.${other}`;
     return sourceIn(briefing, 'metar').status?.ok ? { text, namesPlace: true } : undefined;
@@ -53,8 +56,8 @@ function tafGap(situation: Situation): Gap | undefined {
     return sourceIn(briefing, 'taf').status?.ok ? { text, namesPlace: true } : undefined;
   }
   if (observationApplies(situation)) return undefined;
-  const standIn = standInTaf(situation);
-  if (standIn) return shortfall(standIn.report, `The ${standIn.stationIcao} TAF`, situation);
+  const [other] = situation.substitutes.forecasters;
+  if (other) return shortfall(other.forecasts[0]!, `The ${other.stationIcao} TAF`, situation);
   const text = `${airport.id} issues no TAF, so its weather at ${formatZulu(window.from, now)} is unknown.`;
   return { text, namesPlace: true };
 }
@@ -79,15 +82,18 @@ export const missingReports: Rule = (situation) =>
   });
 
 export const noTafIssued: Rule = (situation) => {
-  const { airport, issuesTaf, nearestTaf } = situation.briefing;
-  const standIn = standInTaf(situation);
-  if (standIn) {
-    const { stationIcao, distanceNm, report } = standIn;
+  const { airport, issuesTaf } = situation.briefing;
+  const { forecasters } = situation.substitutes;
+  const [neighbour] = forecasters;
+  if (neighbour && needsSubstituteTaf(situation)) {
+    const { stationIcao, distanceNm, forecasts } = neighbour;
     const text = `${airport.id} issues no TAF, so this time is judged by ${stationIcao}'s, ${formatDistance(distanceNm)} away.`;
     const reason = reasonOf('taf', 'CAUTION', { text, namesPlace: true }, situation);
-    return [{ ...reason, key: 'standIn', ...citing({ report, borrowed: standIn }, situation) }];
+    return [
+      { ...reason, key: 'substitute', ...citing({ report: forecasts[0]!, neighbour }, situation) },
+    ];
   }
   if (issuesTaf || !observationApplies(situation)) return [];
-  const text = `${airport.id} issues no TAF.${nearest(nearestTaf)}`;
+  const text = `${airport.id} issues no TAF.${nearest(forecasters)}`;
   return [reasonOf('taf', 'NOTE', { text, namesPlace: true }, situation)];
 };

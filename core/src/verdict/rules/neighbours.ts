@@ -1,10 +1,12 @@
 import { temperatureSpreadC, type Metar, type Span } from '../../reports';
 import { midSentence } from '../../units';
+import { citing } from '../citing';
+import { aboutHazard, hazardsOf, type Hazard } from '../hazards';
 import { minimumsAt } from '../minimums';
 import { lowWeather, whereText, type Neighbour } from '../neighbours';
-import { citing, currentObservation, isStale, MAX_OBSERVATION_AGE } from '../samples';
+import { currentObservation } from '../samples';
+import { isStale, MAX_OBSERVATION_AGE } from '../timeline';
 import type { Reason, Situation } from '../types';
-import { hazardsOf } from './hazards';
 import { isBelowMinimums, isMisty, isStillAndSaturated } from './warningSigns';
 
 /** The distance to keep from a thunderstorm, and half an hour of its travel. */
@@ -20,23 +22,23 @@ const IFR_CEILING_FT = 1000;
 /** A deck this low at two stations is stratus, which spreads and lowers over moist air. */
 const STRATUS_FT = 2000;
 
+type Observing = Neighbour & { metar: Metar };
+
 const current = ({ briefing, window, now }: Situation) =>
   window.from - now > MAX_OBSERVATION_AGE
     ? []
-    : briefing.neighbours.filter(({ metar }) => !isStale(metar, now));
+    : briefing.neighbours.filter(
+        (one): one is Observing => !!one.metar && !isStale(one.metar, now)
+      );
 
 const hasOpenSky = ({ conditions: { sky } }: Metar) =>
   sky?.ceiling === 'none' || (sky?.ceilingFt ?? 0) >= IFR_CEILING_FT;
 
-function caution(neighbour: Neighbour, span: Span, situation: Situation) {
-  const { metar: report, stationIcao, name: stationName, distanceNm } = neighbour;
-  const borrowed = { stationIcao, stationName, distanceNm, report };
-  return {
-    level: 'CAUTION',
-    topic: 'hazard',
-    ...citing({ report, borrowed }, situation, span),
-  } as const;
-}
+const caution = (hazard: Hazard, neighbour: Observing, span: Span, situation: Situation) => ({
+  ...aboutHazard(hazard),
+  level: 'CAUTION' as const,
+  ...citing({ report: neighbour.metar, neighbour }, situation, span),
+});
 
 /** What would be NO-GO at the field, at another station. */
 export const hazardsNextDoor = (situation: Situation): Reason[] =>
@@ -46,9 +48,8 @@ export const hazardsNextDoor = (situation: Situation): Reason[] =>
       const { metar, stationIcao } = neighbour;
       return hazardsOf({ report: metar, conditions: metar.conditions })
         .filter(({ severe }) => severe)
-        .map(({ kind, name, nearby, span }) => ({
-          ...caution(neighbour, span, situation),
-          key: `hazard:${kind}`,
+        .map(({ hazard, name, nearby, span }) => ({
+          ...caution(hazard, neighbour, span, situation),
           text: `${name} ${nearby ? 'near' : 'at'} ${stationIcao}, ${whereText(neighbour)}.`,
           value: neighbour.distanceNm,
         }));
@@ -75,8 +76,7 @@ export function fogNextDoor(situation: Situation): Reason[] {
   const state = found.every((one) => one.low.isIfr) ? 'IFR' : 'below your minimums';
   return [
     {
-      ...caution(neighbour, low.span, situation),
-      key: 'hazard:ifr',
+      ...caution('ifr', neighbour, low.span, situation),
       text: `${neighbour.stationIcao} (${whereText(neighbour)}, ${midSentence(low.subject)})${more} ${state}, and the air here is close to saturation.`,
       value: low.value,
       limit: low.limit,
@@ -93,8 +93,7 @@ export function mistAround(situation: Situation): Reason[] {
   const { sm, span } = nearest.metar.conditions.visibility!;
   return [
     {
-      ...caution(nearest, span, situation),
-      key: 'hazard:ifr',
+      ...caution('ifr', nearest, span, situation),
       text: `${nearest.stationIcao} (${whereText(nearest)}) and ${others.length} more nearby have lowered visibility in saturated air. The air here is still and saturated too.`,
       value: sm,
     },

@@ -14,19 +14,19 @@ const inForce = (notams: Notam[], span: TimeSpan, { briefing }: Situation) =>
   notams.filter((notam) => activeSpans(notam, span, briefing.airport).length > 0);
 
 function unlitRunways(situation: Situation): Reason[] {
-  const { briefing, night, phases, window, now } = situation;
+  const { briefing, night, runwayPeriods, window, now } = situation;
   const unlit = briefing.notams.filter((notam) => notam.unlit);
   if (unlit.length === 0) return [];
   for (const dark of night) {
-    for (const phase of phases.filter((one) => spansOverlap(one, dark))) {
-      const span = { from: Math.max(dark.from, phase.from), to: Math.min(dark.to, phase.to) };
+    for (const period of runwayPeriods.filter((one) => spansOverlap(one, dark))) {
+      const span = { from: Math.max(dark.from, period.from), to: Math.min(dark.to, period.to) };
       const out = inForce(unlit, span, situation);
-      const darkening = ({ runway }: (typeof phase.ends)[number]) =>
+      const darkening = ({ runway }: (typeof period.ends)[number]) =>
         out.filter((notam) => reachOf(notam.unlit!, runway, briefing.airport));
-      const [best] = bestEndsAffected(phase, situation, (end) => darkening(end).length > 0);
+      const [best] = bestEndsAffected(period, situation, (end) => darkening(end).length > 0);
       const notams = best
         ? darkening(best)
-        : out.filter((one) => mayBeBest(one.unlit!, phase, situation));
+        : out.filter((one) => mayBeBest(one.unlit!, period, situation));
       if (notams.length === 0) continue;
       const from = dark.from > window.from ? dark.from : undefined;
       const lights = best ? `Runway ${best.runway.ident}'s lights` : 'The runway lights';
@@ -66,9 +66,9 @@ const leavesNoFuel = ({ outage }: Notam) =>
 /** Lost approaches, and bars on IFR flight, matter in IFR weather or under instrument minimums. */
 function instrumentReasons(situation: Situation): Reason[] {
   const { briefing, minimums, samples, window } = situation;
-  const isIfr = samples.some(({ conditions, borrowed, decides }) => {
+  const isIfr = samples.some(({ conditions, neighbour, conclusive }) => {
     const { category, noBetterThan = category } = flightCategory(conditions);
-    return (decides || borrowed) && (noBetterThan === 'IFR' || noBetterThan === 'LIFR');
+    return (conclusive || neighbour) && (noBetterThan === 'IFR' || noBetterThan === 'LIFR');
   });
   if (!isIfr && !minimums.instrument) return [];
   const notams = inForce(briefing.notams, window, situation);

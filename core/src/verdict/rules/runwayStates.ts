@@ -2,7 +2,7 @@ import { conditionOfState, type RunwayCondition } from '../../notams';
 import { runwayStatesOf } from '../../reports';
 import { bestEndsAffected, mayBeBest } from '../bestRunway';
 import { isSlippery, landRunways, reachOf } from '../runways';
-import { citing } from '../samples';
+import { citing } from '../citing';
 import type { Reason, Situation } from '../types';
 
 /** A code may stand for a braking action or for bare ice, and is named only when it was reported. */
@@ -23,27 +23,27 @@ export function surfaceText(condition: RunwayCondition, runway: string): string 
 
 /** The state of the best runway, where the airport's own METAR gives it. */
 export function runwayStateReasons(situation: Situation): Reason[] {
-  const { samples, phases, briefing } = situation;
+  const { samples, runwayPeriods, briefing } = situation;
   const { airport } = briefing;
-  const sample = samples.find(({ period, borrowed }) => !period && !borrowed);
-  const [phase] = phases;
-  if (sample?.report.kind !== 'metar' || !phase) return [];
+  const sample = samples.find(({ period, neighbour }) => !period && !neighbour);
+  const [period] = runwayPeriods;
+  if (sample?.report.kind !== 'metar' || !period) return [];
   const states = runwayStatesOf(sample.report)
     .map((state) => ({ ...conditionOfState(state), span: state.span }))
     .filter(isSlippery)
     .sort((a, b) => (a.worstCode ?? 0) - (b.worstCode ?? 0));
   if (states.length === 0) return [];
-  const [best] = bestEndsAffected(phase, situation, ({ runway }) =>
+  const [best] = bestEndsAffected(period, situation, ({ runway }) =>
     states.some((state) => reachOf(state, runway, airport))
   );
   const state = states.find((one) =>
-    best ? reachOf(one, best.runway, airport) : mayBeBest(one, phase, situation)
+    best ? reachOf(one, best.runway, airport) : mayBeBest(one, period, situation)
   );
   const told = state ?? states[0]!;
   const name = (state && best?.runway.ident) ?? told.runwayEnds.join('/');
   const runways = landRunways(airport);
   const isShut =
-    sample.decides &&
+    sample.conclusive &&
     runways.length > 0 &&
     runways.every((runway) =>
       states.some((one) => one.worstCode === 0 && reachOf(one, runway, airport) === 'sure')

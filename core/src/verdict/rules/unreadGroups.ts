@@ -1,13 +1,16 @@
 import { GROUP_KIND_WORDS, type UnreadGroup } from '../../reports';
 import { spansOverlap } from '../../time';
-import { citing, hasContent, observationApplies, standInTaf } from '../samples';
+import { citing, REPORT_NAMES } from '../citing';
+import { observationApplies } from '../samples';
+import { hasContent } from '../timeline';
 import type { Reason, Situation } from '../types';
 
 function unreadReasons(level: 'INCOMPLETE' | 'CAUTION', situation: Situation): Reason[] {
-  const { briefing, window } = situation;
-  return [briefing.metar, briefing.taf ?? standInTaf(situation)?.report].flatMap((report) => {
+  const { briefing, samples, window } = situation;
+  const relied = samples.filter(({ conclusive }) => conclusive).map(({ report }) => report);
+  return [...new Set([briefing.metar, ...briefing.forecasts, ...relied])].flatMap((report) => {
     if (!report || !hasContent(report)) return [];
-    const applies = report.kind === 'taf' || observationApplies(situation);
+    const applies = report.kind !== 'metar' || observationApplies(situation);
     const mayHideWeather = ({ mayBe, during }: UnreadGroup) =>
       mayBe !== undefined && (during ? spansOverlap(during, window) : applies);
     const [group, ...more] = report.unread.filter(
@@ -21,7 +24,7 @@ function unreadReasons(level: 'INCOMPLETE' | 'CAUTION', situation: Situation): R
       key: `unread:${report.kind}`,
       level,
       topic: 'unread',
-      text: `${subject} in the ${report.kind.toUpperCase()} could not be read${doubt}.`,
+      text: `${subject} in the ${REPORT_NAMES[report.kind]} could not be read${doubt}.`,
       ...citing({ report }, situation, group.span),
     };
   });

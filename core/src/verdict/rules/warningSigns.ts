@@ -2,14 +2,15 @@ import { temperatureSpreadC, type Metar, type RemarkHazard, type Span } from '..
 import { formatZulu, HOUR } from '../../time';
 import { formatHeight, formatTemperature, formatVisibility, formatWindSpeed } from '../../units';
 import { minimumsAt } from '../minimums';
-import { citing, currentObservation } from '../samples';
+import { citing } from '../citing';
+import { aboutHazard, type Hazard } from '../hazards';
+import { currentObservation } from '../samples';
 import type { LimitName, Reason, Situation } from '../types';
 
 // What the field's own METAR reports beside its five figures. Nothing here is a forecast.
 
 interface Sign extends Pick<Reason, 'text' | 'value' | 'limit'> {
-  /** Signs of one hazard are told as one reason. */
-  hazard: string;
+  hazard: Hazard;
   span: Span;
   isNote?: boolean;
 }
@@ -37,10 +38,10 @@ const MAY_BE_LIQUID: Partial<Record<string, string>> = {
 const REMARK_SIGNS: Partial<Record<RemarkHazard['kind'], Omit<Sign, 'span'>>> = {
   thunderstorm: { hazard: 'thunderstorm', text: 'Thunderstorm in the distance.' },
   lightning: { hazard: 'thunderstorm', text: 'Lightning in the distance, from a thunderstorm.' },
-  funnelCloud: { hazard: 'funnel cloud', text: 'Funnel cloud in the distance.' },
+  funnelCloud: { hazard: 'funnelCloud', text: 'Funnel cloud in the distance.' },
   cumulonimbus: { hazard: 'thunderstorm', text: 'Cumulonimbus in sight: thunderstorm cloud.' },
   rotor: { hazard: 'turbulence', text: 'Rotor cloud in sight: severe turbulence near the ground.' },
-  mountainsObscured: { hazard: 'mountains obscured', text: 'Mountains are hidden by cloud.' },
+  mountainsObscured: { hazard: 'mountains', text: 'Mountains are hidden by cloud.' },
   lenticular: {
     hazard: 'turbulence',
     text: 'Lenticular cloud in sight: a sign of mountain waves.',
@@ -130,11 +131,11 @@ const peakWind: Finder = ({ peakWind: peak }, situation) => {
   const [value, limit] = [peak.speedKt, minimums.maxGustKt];
   if (value <= limit) return [];
   const text = `Peak wind ${formatWindSpeed(value, units)} at ${formatZulu(peak.at, now)}, over your ${formatWindSpeed(limit, units)} gust limit.`;
-  return [{ hazard: 'peak wind', text, span: peak.span, value, limit }];
+  return [{ hazard: 'peakWind', text, span: peak.span, value, limit }];
 };
 
 const recentIce: Finder = ({ freezingEnded, recentWeather }, { now }) => {
-  const sign = (when: string, span: Span) => ({
+  const sign = (when: string, span: Span): Sign => ({
     hazard: 'icing',
     text: `Freezing precipitation ended ${when}. Expect ice on the ground and aloft.`,
     span,
@@ -151,7 +152,7 @@ const recentIce: Finder = ({ freezingEnded, recentWeather }, { now }) => {
 
 const icingWeather: Finder = ({ temperatureC, conditions: { weather = [], sky } }, { units }) => {
   if (!temperatureC || Math.round(temperatureC.value) > ICING_C) return [];
-  const sign = (what: string, span: Span) => ({
+  const sign = (what: string, span: Span): Sign => ({
     hazard: 'icing',
     text: `${what} at ${formatTemperature(temperatureC.value, units)}: airframe icing weather.`,
     span,
@@ -177,9 +178,8 @@ export function warningSigns(situation: Situation): Reason[] {
   return FINDERS.flatMap((find) => find(metar, situation)).map(
     ({ hazard, span, isNote, ...sign }) => ({
       ...sign,
-      key: `hazard:${hazard}`,
+      ...aboutHazard(hazard),
       level: isNote ? 'NOTE' : 'CAUTION',
-      topic: 'hazard',
       ...citing({ report: metar }, situation, span),
     })
   );

@@ -1,13 +1,7 @@
 import { flightCategory } from '@preflight/core/reports';
 import { formatDistance } from '@preflight/core/units';
-import {
-  advisoriesNote,
-  encountersAt,
-  isStale,
-  NEIGHBOUR_NM,
-  requestAt,
-} from '@preflight/core/verdict';
-import { memo, useMemo } from 'react';
+import { advisoriesNote, isStale, NEIGHBOUR_NM } from '@preflight/core/verdict';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { themedStyles } from '@assets/theme';
 import { space } from '@assets/tokens';
@@ -23,15 +17,18 @@ import { NeighbourRows } from './NeighbourRows';
 export const AreaPanel = memo(({ view }: { view: BriefingView }) => {
   const { t } = useTranslation('area');
   const styles = useStyles();
-  const { briefing, request, wording, now } = view;
-  const encounters = useMemo(() => encountersAt(requestAt(briefing, request)), [briefing, request]);
-  const stations = briefing.neighbours.map((station) => ({
-    ...station,
+  const {
+    briefing,
+    verdict: { encounters },
+    wording,
+    now,
+  } = view;
+  const stations = briefing.neighbours.flatMap(({ position, metar }) => {
+    if (!position || !metar) return [];
     // On a drawing, an old category would pass for a current one.
-    category: isStale(station.metar, now)
-      ? ('UNKNOWN' as const)
-      : flightCategory(station.metar.conditions).category,
-  }));
+    const { category } = flightCategory(isStale(metar, now) ? {} : metar.conditions);
+    return { ...position, category };
+  });
   const hasAreas = encounters.some(({ report }) => report.kind !== 'pirep');
   const hasPireps = encounters.some(({ report }) => report.kind === 'pirep');
 

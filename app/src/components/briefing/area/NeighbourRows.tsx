@@ -13,8 +13,9 @@ const SHOWN_AT_FIRST = 3;
 export const NeighbourRows = ({ view }: { view: BriefingView }) => {
   const { t } = useTranslation(['area', 'briefing']);
   const { briefing, now, ageOf, openEvidence } = view;
-  const rows = briefing.neighbours.map((neighbour) => {
+  const rows = briefing.neighbours.flatMap((neighbour) => {
     const { stationIcao, name, metar } = neighbour;
+    if (!metar) return [];
     const age = metar.observedAt !== undefined && ageOf(metar.observedAt);
     // A category alone would show a station under a storm as plain VFR.
     const [hazard] = hazardsOf({ report: metar, conditions: metar.conditions });

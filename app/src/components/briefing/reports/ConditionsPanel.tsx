@@ -1,5 +1,5 @@
-import { describeMetar, flightCategory, type Metar } from '@preflight/core/reports';
-import { isStale, type Borrowed } from '@preflight/core/verdict';
+import { describeMetar, flightCategory } from '@preflight/core/reports';
+import type { ShownObservation } from '@preflight/core/verdict';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CategoryBadge } from '@components/common/CategoryBadge';
@@ -15,32 +15,31 @@ import { RawText } from './RawText';
 
 interface Props {
   view: BriefingView;
-  metar: Metar;
-  borrowed?: Borrowed<Metar>;
+  shown: ShownObservation;
 }
 
-const Observation = ({ view: { briefing, wording, now, ageOf }, metar, borrowed }: Props) => {
+const Observation = ({ view: { briefing, wording, now, ageOf }, shown }: Props) => {
+  const { report: metar, neighbour, stale } = shown;
   const { t } = useTranslation('briefing');
   const { id, elevationFt } = briefing.airport;
-  const lines = describeMetar(metar, wording, now, borrowed ? undefined : elevationFt);
+  const lines = describeMetar(metar, wording, now, neighbour ? undefined : elevationFt);
   const remarks = lines.filter(({ topic }) => topic === 'remark');
-  const stale = isStale(metar, now);
   const age = metar.observedAt === undefined ? [] : [ageOf(metar.observedAt)];
   return (
     <Panel
-      testID={borrowed ? 'nearest-conditions' : 'conditions'}
+      testID={neighbour ? 'nearest-conditions' : 'conditions'}
       title={
-        borrowed ? t('conditions.nearest', { id: borrowed.stationIcao }) : t('conditions.title')
+        neighbour ? t('conditions.nearest', { id: neighbour.stationIcao }) : t('conditions.title')
       }
       aside={
         <Row>
           <Txt variant="small" ink={stale ? 'red' : 'secondary'}>
             {[...(stale ? [t('stale')] : []), ...age].join(' · ')}
           </Txt>
-          {borrowed && <CategoryBadge category={flightCategory(metar.conditions).category} />}
+          {neighbour && <CategoryBadge category={flightCategory(metar.conditions).category} />}
         </Row>
       }>
-      {borrowed && <BorrowedNote from={borrowed} airportId={id} />}
+      {neighbour && <BorrowedNote from={neighbour} airportId={id} />}
       <RawText text={metar.raw} testID="raw-metar" />
       <Column gap="none">
         <DecodedLines report={metar} lines={lines.filter((line) => !remarks.includes(line))} />
@@ -56,14 +55,13 @@ const Observation = ({ view: { briefing, wording, now, ageOf }, metar, borrowed 
 
 export const ConditionsPanel = memo(({ view }: { view: BriefingView }) => {
   const { t } = useTranslation('briefing');
-  const { metar, nearestMetar } = view.briefing;
+  const { observations } = view.verdict;
   return (
     <>
-      {metar && <Observation view={view} metar={metar} />}
-      {nearestMetar && (
-        <Observation view={view} metar={nearestMetar.report} borrowed={nearestMetar} />
-      )}
-      {!metar && !nearestMetar && (
+      {observations.map((shown, index) => (
+        <Observation key={index} view={view} shown={shown} />
+      ))}
+      {observations.length === 0 && (
         <Panel flush title={t('conditions.title')} testID="conditions">
           <NothingListed briefing={view.briefing} source="metar" />
         </Panel>

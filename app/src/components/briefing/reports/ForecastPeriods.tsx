@@ -27,12 +27,14 @@ interface Props {
 
 /** The TAF: its hours, its periods and its text. */
 export const ForecastPeriods = memo(({ view, onChooseTime }: Props) => {
-  const { briefing, verdict, outlook, wording, now, openEvidence } = view;
+  const { briefing, verdict, wording, now, openEvidence } = view;
   const { t } = useTranslation('briefing');
   const styles = useStyles();
-  const { nearestTaf } = briefing;
-  const taf = briefing.taf ?? nearestTaf?.report;
-  if (!taf) {
+  const {
+    forecasts: [forecast],
+    outlook,
+  } = verdict;
+  if (!forecast) {
     return (
       <Panel flush title={t('forecast.title')} testID="forecast">
         <NothingListed briefing={briefing} source="taf" />
@@ -40,44 +42,41 @@ export const ForecastPeriods = memo(({ view, onChooseTime }: Props) => {
     );
   }
 
+  const { report: taf, neighbour, periods } = forecast;
   return (
     <Panel
       flush
       testID="forecast"
-      title={
-        nearestTaf ? t('forecast.nearest', { id: nearestTaf.stationIcao }) : t('forecast.title')
-      }
+      title={neighbour ? t('forecast.nearest', { id: neighbour.stationIcao }) : t('forecast.title')}
       aside={
         taf.issuedAt !== undefined && (
           <Note>{t('forecast.issued', { age: view.ageOf(taf.issuedAt) })}</Note>
         )
       }>
-      {nearestTaf && (
+      {neighbour && (
         <Column padded>
-          <BorrowedNote from={nearestTaf} airportId={briefing.airport.id} />
+          <BorrowedNote from={neighbour} airportId={briefing.airport.id} />
         </Column>
       )}
       {outlook && (
         <HourStrip
-          hours={outlook.hours}
+          hours={outlook.hours()}
           window={verdict.window}
           timeZone={wording.timeZone}
           onChoose={onChooseTime}
         />
       )}
       {verdict.goNoGo !== 'GO' && <OutlookLine view={view} onChoose={onChooseTime} />}
-      {taf.periods
-        .filter((period) => period.to > now)
-        .map((period, index) => (
-          <Entry
-            key={index}
-            testID="forecast-period"
-            style={spansOverlap(period, verdict.window) && styles.inWindow}
-            onPress={() => openEvidence({ kind: 'report', report: taf, span: period.span })}>
-            <PeriodHeading taf={taf} period={period} wording={wording} now={now} />
-            <Sentence variant="small">{summarizeConditions(period.stated, wording)}</Sentence>
-          </Entry>
-        ))}
+      {periods.map((period, index) => (
+        <Entry
+          key={index}
+          testID="forecast-period"
+          style={spansOverlap(period, verdict.window) && styles.inWindow}
+          onPress={() => openEvidence({ kind: 'report', report: taf, span: period.span })}>
+          <PeriodHeading taf={taf} period={period} wording={wording} now={now} />
+          <Sentence variant="small">{summarizeConditions(period.stated, wording)}</Sentence>
+        </Entry>
+      ))}
       <Column gap="xs" padded>
         <RawText text={taf.raw} breaks={periodStarts(taf)} testID="raw-taf" />
         <DecodedLines report={taf} lines={describeTaf(taf, wording, now)} />

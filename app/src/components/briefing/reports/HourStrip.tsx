@@ -8,12 +8,13 @@ import {
 } from '@preflight/core/time';
 import { categoryText, SUN_EVENT_NAMES, type OutlookHour } from '@preflight/core/verdict';
 import type { TFunction } from 'i18next';
-import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Moon from 'lucide-react-native/icons/moon';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,17 +30,13 @@ import type { ChooseTime } from '../time/useChosenTime';
 
 const HOUR_WIDTH = 49;
 const MARKS = {
-  clear: { icon: Check, ink: 'green' },
-  fleeting: { icon: Hourglass, ink: 'amber' },
-  outside: { icon: X, ink: 'red' },
-  barred: { icon: Ban, ink: 'red' },
+  GO: { icon: Check, ink: 'green' },
+  CAUTION: { icon: TriangleAlert, ink: 'amber' },
+  INCOMPLETE: { icon: CircleQuestionMark, ink: 'secondary' },
+  soon: { icon: Hourglass, ink: 'red' },
+  NO_GO: { icon: X, ink: 'red' },
 } as const;
 const SUN_ICONS = { dawn: Moon, sunrise: Sunrise, sunset: Sunset, dusk: Moon };
-
-function markOf({ obstacle, clear }: OutlookHour): keyof typeof MARKS {
-  if (!obstacle) return clear ? 'clear' : 'fleeting';
-  return obstacle === 'minimums' || obstacle === 'observed' ? 'outside' : 'barred';
-}
 
 interface Props {
   hours: OutlookHour[];
@@ -59,13 +56,14 @@ interface HourProps extends Omit<Props, 'hours'> {
 
 const Hour = ({ hour, lightHeight, window, timeZone, onChoose, t }: HourProps) => {
   const styles = useStyles();
-  const { from, category, obstacle, night, sun } = hour;
-  const mark = markOf(hour);
+  const { from, category, night, sun } = hour;
+  const { mark, reason } = hour.judged();
   const { fill, onFill } = useTheme().tones[CATEGORY_TONES[category]];
   const inWindow = spansOverlap({ from, to: from + HOUR }, window);
   const spoken = [
     `${formatZuluAndLocal(from, timeZone)}: ${categoryText(hour)}`,
-    obstacle ? t(`timeline:obstacles.${obstacle}`) : t(`timeline:marks.${mark}`),
+    t(`timeline:marks.${mark}`),
+    reason?.text.replace(/\.$/, ''),
     night && t('timeline:night'),
     ...sun.map(({ kind, at }) => `${SUN_EVENT_NAMES[kind]} ${formatZuluAndLocal(at, timeZone)}`),
   ];
@@ -121,11 +119,11 @@ export const HourStrip = ({ hours, ...shared }: Props) => {
     [x]
   );
   useEffect(showWindow, [showWindow]);
-  const marks = hours.map(markOf);
   const keys = [
-    ...(['outside', 'barred', 'fleeting'] as const)
-      .filter((mark) => marks.includes(mark))
-      .map((mark) => ({ ...MARKS[mark], label: t(`timeline:marks.${mark}`) })),
+    ...(['NO_GO', 'soon'] as const).map((mark) => ({
+      ...MARKS[mark],
+      label: t(`timeline:marks.${mark}`),
+    })),
     ...(hours.some(({ night }) => night)
       ? [{ icon: Moon, ink: 'secondary', label: t('timeline:night') } as const]
       : []),

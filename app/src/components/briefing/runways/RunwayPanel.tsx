@@ -1,7 +1,7 @@
 import { summarizeConditions } from '@preflight/core/reports';
 import { formatZulu } from '@preflight/core/time';
 import { formatLength, formatWindSpeed } from '@preflight/core/units';
-import { isStale, requestAt, runwaysThen } from '@preflight/core/verdict';
+import type { RunwaysInWind } from '@preflight/core/verdict';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -23,7 +23,7 @@ const Figure = ({ label, value, note }: { label: string; value: string; note?: s
   </Column>
 );
 
-type RunwayState = ReturnType<typeof runwaysThen>['runways'][number];
+type RunwayState = RunwaysInWind['runways'][number];
 
 const RunwayLine = ({ state, view }: { state: RunwayState; view: BriefingView }) => {
   const { t } = useTranslation(['briefing', 'common', 'timeline']);
@@ -87,14 +87,8 @@ const RunwayLine = ({ state, view }: { state: RunwayState; view: BriefingView })
 export const RunwayPanel = memo(({ view }: { view: BriefingView }) => {
   const { t } = useTranslation(['briefing', 'timeline']);
   const styles = useStyles();
-  const { briefing, request, wording, now, at } = view;
-  const metar = briefing.metar ?? briefing.nearestMetar?.report;
-  const {
-    wind,
-    forecast,
-    stationIcao: source,
-    runways,
-  } = runwaysThen(requestAt(briefing, request));
+  const { briefing, verdict, wording, now, at } = view;
+  const { wind, forecast, stale, stationIcao: source, runways } = verdict.runways;
   const windText = wind
     ? summarizeConditions({ wind }, wording)
     : t(forecast ? 'timeline:noForecastWind' : 'runways.noWind');
@@ -107,8 +101,7 @@ export const RunwayPanel = memo(({ view }: { view: BriefingView }) => {
         forecast ? (
           <Note>{t('timeline:forecastWind', { time: formatZulu(at, now) })}</Note>
         ) : (
-          metar &&
-          isStale(metar, now) && (
+          stale && (
             <Txt variant="small" ink="red">
               {t('stale')}
             </Txt>

@@ -19,7 +19,8 @@ interface Props {
 
 /** Picks an hour of the forecast, or takes a typed time. */
 export const TimeSheet = ({ view, onChoose, onClose }: Props) => {
-  const { outlook, verdict, wording, now } = view;
+  const { verdict, wording, now } = view;
+  const { outlook } = verdict;
   const { t } = useTranslation('timeline');
   const [time, setTime] = useState('');
   const [error, setError] = useState<string>();
@@ -41,7 +42,7 @@ export const TimeSheet = ({ view, onChoose, onClose }: Props) => {
     <Sheet flush title={t('sheet')} onClose={onClose}>
       {outlook && (
         <HourStrip
-          hours={outlook.hours}
+          hours={outlook.hours()}
           window={verdict.window}
           timeZone={wording.timeZone}
           onChoose={choose}

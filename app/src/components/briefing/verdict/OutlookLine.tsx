@@ -16,11 +16,11 @@ interface Props {
 }
 
 /** When the forecast next meets the minimums. A tap briefs that time. */
-export const OutlookLine = ({ view: { outlook, at }, onChoose, testID }: Props) => {
+export const OutlookLine = ({ view: { verdict, at }, onChoose, testID }: Props) => {
   const { t } = useTranslation('timeline');
   const styles = useStyles();
-  if (!outlook) return null;
-  const next = outlook.nextWithin?.from ?? at;
+  if (!verdict.outlook) return null;
+  const { from: next = at, text } = verdict.outlook.nextWithin();
   const onPress = onChoose && next > at ? () => onChoose(next) : undefined;
   const Body = onPress ? Tap : View;
   return (
@@ -29,7 +29,7 @@ export const OutlookLine = ({ view: { outlook, at }, onChoose, testID }: Props) 
       style={styles.line}
       {...(onPress && { onPress, accessibilityHint: t('chooseHint') })}>
       <Sentence fill variant="small" weight="medium" ink="title">
-        {outlook.text}
+        {text}
       </Sentence>
       {onPress && <Glyph icon={ChevronRight} size={18} />}
     </Body>
