@@ -10,7 +10,7 @@ test('the directory finds an airport, shows its details and remembers a favourit
   await expect(phone.text('No airport matches')).toBeVisible();
 
   await phone.field('Search airports').fill('  palo ALTO ');
-  await phone.button('Add KPAO to favourites').click();
+  await phone.button('Add KPAO to favorites').click();
   await phone.button(/^KPAO/).click();
   await expect(phone.text('Runway 13/31')).toBeVisible();
   await expect(phone.text('142° / 322°')).toBeVisible();
@@ -22,7 +22,7 @@ test('the directory finds an airport, shows its details and remembers a favourit
 
   await phone.restart();
   await phone.openFromMore('Airport directory');
-  await expect(phone.button('Remove KPAO from favourites')).toHaveCount(2);
+  await expect(phone.button('Remove KPAO from favorites')).toHaveCount(2);
 });
 
 test('Nearby lists stations by distance with their category, and names a failed source', async ({

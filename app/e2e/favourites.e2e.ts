@@ -23,7 +23,7 @@ test('twenty favourites take no more calls than one briefing, and show offline',
   await phone.open();
   await expect(phone.id('verdict')).toHaveText('GO');
   const calls = countCalls(phone);
-  await phone.button('Favourites').click();
+  await phone.button('Favorites').click();
   await expect(phone.id('glance-verdict')).toHaveCount(21);
   expect(calls).toHaveLength(2);
   await expect(phone.id('favourite-KDEN')).toContainText(/kt.*min agoGOVFR$/s);
@@ -32,7 +32,7 @@ test('twenty favourites take no more calls than one briefing, and show offline',
 
   await phone.setOffline(true);
   await phone.restart();
-  await phone.button('Favourites').click();
+  await phone.button('Favorites').click();
   await expect(phone.id('favourite-KDEN')).toContainText(/INCOMPLETEVFR$/);
   await expect(phone.id('glance-verdict').filter({ hasText: /^GO$/ })).toHaveCount(0);
   await phone.id('favourite-KFNL').getByRole('button').click();

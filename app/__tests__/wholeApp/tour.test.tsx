@@ -68,7 +68,7 @@ test('other airports are found and briefed', async () => {
   await back();
   await press('Search airports');
   await fillIn({ 'Search airports': 'KEGE' });
-  await press('Add KEGE to favourites');
+  await press('Add KEGE to favorites');
   await press(/^KEGE/);
   await see('NO-GO');
   await press(/inside/i);
@@ -76,7 +76,7 @@ test('other airports are found and briefed', async () => {
   await press(/Airport details$/);
   await see(/Elevation/);
   await back();
-  await press('Favourites');
+  await press('Favorites');
   await seeId('favourite-KEGE');
   await back();
 });

@@ -1,5 +1,7 @@
 import { fromBaseUnit, type Units } from './units';
 
+const MM_PER_INCH = 25.4;
+
 /** "12,500" or "1.86": thousands grouped, at most `decimals` places, no trailing zeros. */
 export function formatNumber(value: number, decimals = 0): string {
   const rounded = Number.isInteger(value) ? value : Number(value.toFixed(decimals));
@@ -47,11 +49,25 @@ export const formatPressure = (inHg: number, { pressure }: Units): string =>
     ? `${Math.round(fromBaseUnit(inHg, pressure))} hPa`
     : `${inHg.toFixed(2)} inHg`;
 
+/** "1/8" or "2 1/2", as reports give it. Absent for a figure that is no such fraction. */
+function inSixteenths(value: number): string | undefined {
+  const over = [2, 4, 8, 16].find((parts) => Number.isInteger(value * parts));
+  if (!over || Number.isInteger(value)) return undefined;
+  return `${Math.floor(value) || ''} ${(value % 1) * over}/${over}`.trim();
+}
+
 export function formatVisibility(statuteMiles: number, { visibility }: Units): string {
   const value = fromBaseUnit(statuteMiles, visibility);
   if (visibility === 'km' && value < 4.9995) return `${formatNumber(value * 1000)} m`;
-  return `${formatNumber(value, visibility === 'km' ? 1 : 2)} ${visibility}`;
+  if (visibility === 'km') return `${formatNumber(value, 1)} km`;
+  return `${inSixteenths(value) ?? formatNumber(value, 2)} sm`;
 }
+
+/** Snow, rain or hail. Pilots who take heights in metres take these in millimetres. */
+export const formatDepth = (inches: number, { height }: Units): string =>
+  height === 'm'
+    ? `${formatNumber(inches * MM_PER_INCH, 1)} mm`
+    : `${formatNumber(inches, 2)} ${inches === 1 ? 'inch' : 'inches'}`;
 
 export const formatDistance = (nauticalMiles: number): string =>
   `${formatNumber(nauticalMiles, nauticalMiles < 10 ? 1 : 0)} nm`;

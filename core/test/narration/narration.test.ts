@@ -91,7 +91,7 @@ describe('speech', () => {
   test('gives each figure in one unit', () => {
     const document = airportDocument({ metar: metar('27006KT 0800 R27/0600 FG OVC002') });
     const shown = document.sections.flatMap(({ lines }) => lines.map(({ text }) => text));
-    expect(shown.join(' ')).toMatch(/0.5 sm \(800 m\).*600 m \(1,969 ft\)/);
+    expect(shown.join(' ')).toMatch(/1\/2 sm \(800 m\).*600 m \(1,969 ft\)/);
     expect(speechOf(document).join(' ')).toContain(
       'Visibility: one half of a statute mile. Runway visual range: runway two seven: six hundred meters.'
     );

@@ -41,7 +41,7 @@ test("values show in the pilot's units", () => {
     formatTemperature(-5, units),
     formatPressure(29.9, units),
   ];
-  expect(shown(BASE_UNITS)).toEqual(['12,500 ft', '0.5 sm', '10 sm', '-5 °C', '29.90 inHg']);
+  expect(shown(BASE_UNITS)).toEqual(['12,500 ft', '1/2 sm', '10 sm', '-5 °C', '29.90 inHg']);
   expect(shown(other)).toEqual(['3,810 m', '805 m', '16.1 km', '23 °F', '1013 hPa']);
   expect([0, 9.6, 359.7, -10].map(formatDegrees)).toEqual(['360°', '010°', '360°', '350°']);
 });

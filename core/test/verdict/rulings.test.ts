@@ -303,7 +303,7 @@ describe('bounded values', () => {
     const verdict = verdictOf(seen('27006KT M1/4SM FG CLR'), {
       minimums: { minVisibilitySm: 0.25 },
     });
-    expect(verdict.summary).toBe('Visibility under 0.25 sm now, below your 0.25 sm minimum.');
+    expect(verdict.summary).toBe('Visibility under 1/4 sm now, below your 1/4 sm minimum.');
   });
 
   test('no gust group is no gust, whatever the wind', () => {

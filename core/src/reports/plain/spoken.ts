@@ -28,11 +28,7 @@ const UNIT_WORDS: Record<string, [one: string, several: string]> = {
   mmHg: ['millimeter of mercury', 'millimeters of mercury'],
 };
 
-const FRACTIONS: Record<string, string> = {
-  25: 'one quarter',
-  5: 'one half',
-  75: 'three quarters',
-};
+const PARTS: Record<string, string> = { 2: 'half', 4: 'quarter', 8: 'eighth', 16: 'sixteenth' };
 const SIDES: Record<string, string> = { L: ' left', C: ' center', R: ' right' };
 
 const digits = (figure: string) =>
@@ -49,18 +45,16 @@ function hundreds(value: number): string {
   return words.filter(Boolean).join(' ');
 }
 
-function miles(figure: string): string {
-  const [whole = '', decimals = ''] = figure.split('.');
-  const fraction = FRACTIONS[decimals];
-  if (!fraction) return digits(figure);
-  return whole === '0' ? `${fraction} of a` : `${digits(whole)} and ${fraction}`;
+function miles(_: string, whole: string | undefined, count: string, over: string): string {
+  const fraction = `${DIGIT_WORDS[Number(count)] ?? count} ${PARTS[over]}${count === '1' ? '' : 's'}`;
+  return whole ? `${digits(whole)} and ${fraction} statute miles` : `${fraction} of a statute mile`;
 }
 
 function quantity(_: string, minus: string | undefined, figure: string, unit: string): string {
   const value = Number(figure.replace(/,/g, ''));
   const height = unit === 'ft' || unit === 'm';
-  const amount = height ? hundreds(value) : unit === 'sm' ? miles(figure) : digits(figure);
-  const name = UNIT_WORDS[unit]?.[value === 1 || amount.endsWith(' a') ? 0 : 1];
+  const amount = height ? hundreds(value) : digits(figure);
+  const name = UNIT_WORDS[unit]?.[value === 1 ? 0 : 1];
   return `${minus ? 'minus ' : ''}${amount} ${name}`;
 }
 
@@ -88,6 +82,7 @@ export function spoken(text: string): string {
       /\b(\d\d)\.(\d\d) inHg/g,
       (_, whole, part) => `${digits(whole + part)} inches of mercury`
     )
+    .replace(/\b(?:(\d) )?(\d\d?)\/(2|4|8|16) sm\b/g, miles)
     .replace(QUANTITY, quantity)
     .replace(/\b(\d{3})°/g, (_, bearing) => `${digits(bearing)} degrees`)
     .replace(

@@ -1,16 +1,12 @@
 import { HOUR } from '../../time';
-import { formatNumber, type Units } from '../../units';
+import { formatDepth, type Units } from '../../units';
 import { note } from '../scan/reader';
 
-const MM_PER_INCH = 25.4;
-
-/** Pilots who take heights in metres take depths in millimetres. All zeros is code for a trace. */
-function depthText(digits: string | undefined, perInch: number, { height }: Units): string {
+/** All zeros is code for a trace. */
+function depthText(digits: string | undefined, perInch: number, units: Units): string {
   if (digits === undefined) return 'an unmeasured amount';
   const inches = Number(digits) / perInch;
-  if (inches === 0) return 'a trace';
-  if (height === 'm') return `${formatNumber(inches * MM_PER_INCH, 1)} mm`;
-  return `${formatNumber(inches, 2)} ${inches === 1 ? 'inch' : 'inches'}`;
+  return inches === 0 ? 'a trace' : formatDepth(inches, units);
 }
 
 /** The 6 group covers six hours in reports for 00, 06, 12 and 18Z, and three in those between. */

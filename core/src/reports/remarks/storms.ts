@@ -1,4 +1,4 @@
-import { formatNumber } from '../../units';
+import { formatDepth } from '../../units';
 import { REMARK_TIME, remarkTime } from '../dates';
 import { toMiles } from '../groups/visibility';
 import { codesOf, intensityOf, WEATHER_KIND, WEATHER_STARTS } from '../groups/weather';
@@ -186,8 +186,8 @@ const hailSize = note<MetarDraft>({
   starts: 'G',
   pattern: /GR (M|LESS THAN )?((?:\d )?[13]\/[24]|\d)/,
   read: (_, draft, span) => addHazard(draft, 'hail', 'atField', span),
-  describe: ([, less, inches]) =>
-    `largest stones ${less ? 'less than ' : ''}${formatNumber(toMiles(inches), 2)} ${toMiles(inches) > 1 ? 'inches' : 'inch'} across`,
+  describe: ([, less, inches], { units }) =>
+    `largest stones ${less ? 'less than ' : ''}${formatDepth(toMiles(inches), units)} across`,
 });
 
 /** MTNS OBSC ALQDS, MT TOPS OBSCD W. */
