@@ -81,7 +81,9 @@ test('a mistyped minimum gives no GO until it is corrected, and 3.000 is read as
   );
 });
 
-test('cloud stays in feet while runways are in metres', async ({ install }) => {
+test('a first set is added beside the defaults, with cloud in feet and runways in metres', async ({
+  install,
+}) => {
   const phone = await install();
   await phone.open();
   await phone.openFromMore('Settings');
@@ -91,11 +93,14 @@ test('cloud stays in feet while runways are in metres', async ({ install }) => {
     .click();
   await phone.tab('Brief').click();
   await phone.button('Edit minimums').click();
-  await phone.field('Shortest runway').fill('5.000');
+  await phone.button('Add a set').click();
+  await fillIn(phone, { 'Name of this set': 'Student solo', 'Shortest runway': '5.000' });
   await phone.button('Save').click();
   await expect(phone.id('verdict-summary')).toHaveText(
     'The longest runway is 4,877 m, below your 5,000 m minimum.'
   );
   await expect(phone.id('margin-ceiling')).toContainText('min 3,000 ft');
   await expect(phone.id('runways')).toContainText('Too short');
+  await phone.choice('Default').click();
+  await expect(phone.id('verdict')).toHaveText('GO');
 });

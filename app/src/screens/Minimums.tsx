@@ -24,12 +24,12 @@ import {
   minimumSetDeleted,
   minimumSetSaved,
   selectChosenSet,
-  selectMinimums,
+  selectDefaultMinimums,
   selectMinimumSets,
   selectUnits,
 } from '@store/settings';
 
-/** Edits the set in use, or the one that `id` names. A new id adds a set, from the one in use. */
+/** Edits the set in use, or the one that `id` names. A new id adds a set, from the defaults. */
 export const Minimums = () => {
   const { t } = useTranslation('settings');
   const dispatch = useAppDispatch();
@@ -38,12 +38,16 @@ export const Minimums = () => {
   const units = useAppSelector(selectUnits);
   const sets = useAppSelector(selectMinimumSets);
   const chosen = useAppSelector(selectChosenSet);
-  const inUse = useAppSelector(selectMinimums);
+  const defaults = useAppSelector(selectDefaultMinimums);
   const params = useParams<'Minimums'>();
   const [id] = useState(params?.id ?? chosen?.id ?? uuid.v4());
   const stored = sets.find((set) => set.id === id);
-  const others = sets.filter((set) => set !== stored);
-  const edited = stored ?? { name: others.length > 0 ? '' : FIRST_SET_NAME, minimums: inUse };
+  const isNew = !stored && params?.id !== undefined;
+  // Adding a first set keeps the defaults beside it, to go back to.
+  const kept = isNew &&
+    !chosen && { id: 'defaults', name: t('minimums.keptName'), minimums: defaults };
+  const others = kept ? [kept] : sets.filter((set) => set !== stored);
+  const edited = stored ?? { name: isNew ? '' : FIRST_SET_NAME, minimums: defaults };
 
   const { texts, schema, unitOf } = minimumsFields(
     edited,
@@ -69,11 +73,12 @@ export const Minimums = () => {
 
   return (
     <RecordForm
-      title={t(stored || isLast ? 'minimums.title' : 'minimums.newTitle')}
+      title={t(isNew ? 'minimums.newTitle' : 'minimums.title')}
       form={form}
       onSave={(set) => {
+        if (kept) dispatch(minimumSetSaved(kept));
         dispatch(minimumSetSaved({ id, ...set }));
-        toast(stored || isLast ? t('minimums.saved') : t('minimums.added', { name: set.name }));
+        toast(isNew ? t('minimums.added', { name: set.name }) : t('minimums.saved'));
       }}
       removal={
         stored && {
@@ -86,7 +91,7 @@ export const Minimums = () => {
         }
       }>
       {sets.length === 0 && <Strip tone="amber" text={t('minimums.defaultsNote')} />}
-      {stored && (
+      {!isNew && (
         <Column gap="xs">
           {!isLast && (
             <SetPills
