@@ -23,6 +23,8 @@ export interface XmlReader {
 export interface RecordReader extends XmlReader {
   /** The name of the element that the document lists. */
   record: string;
+  /** Changes a record's text before it is parsed. */
+  mend?(xml: string): string;
   /** Called in place of the `close` of a record that is not well formed. */
   unread(xml: string): void;
 }
@@ -76,7 +78,8 @@ export function recordParser(service: string, reader: RecordReader): (xml: strin
   return (xml) => {
     closed = false;
     try {
-      parser.write(xml.replace(BARE_AMPERSAND, (_, kept) => kept ?? '&amp;')).close();
+      const mended = reader.mend?.(xml) ?? xml;
+      parser.write(mended.replace(BARE_AMPERSAND, (_, kept) => kept ?? '&amp;')).close();
     } catch {
       [parser, closed] = [fresh(), false];
     }

@@ -48,6 +48,30 @@ test("never falls back on a domestic notice's ICAO rendering", async () => {
   expect(foreign.text).toBe(CLOSURE.formattedText);
 });
 
+const HTML =
+  '<B>A) </B>EGLL<BR><b>E) </b>RWY 09L/27R<br />CLSD <span class="x">DUE</span>&nbsp;WIP';
+const escaped = (html) => html.replace(/&/g, '&amp;').replace(/</g, '&lt;');
+
+test.each([
+  ['escaped', escaped(`<pre>${HTML}</pre>`)],
+  ['in CDATA', `<![CDATA[${HTML}]]>`],
+  ['as elements', HTML],
+  [
+    'as XHTML',
+    `<html:div>${HTML.replace('<BR>', '<BR/>').replace(/<(\/?)/g, '<$1html:')}</html:div>`,
+  ],
+])('an ICAO text is read whole when its markup comes %s', async (_, markup) => {
+  const file = fileOf({ ...CLOSURE, simpleText: undefined, classification: 'INTL' });
+  const [{ notice }] = await read(file.replace(/<html:div>[^]*<\/html:div>/, markup));
+  expect(notice.text).toBe('A) EGLL\nE) RWY 09L/27R\nCLSD DUE WIP');
+});
+
+test('angle brackets that are words of an ICAO text stay', async () => {
+  const formattedText = 'E) RWY CLSD TO ACFT <B737> OR WT <5700KG, SPAN >24M <SEE AIP>';
+  const notice = await noticeOf({ simpleText: undefined, classification: 'INTL', formattedText });
+  expect(notice.text).toBe(formattedText);
+});
+
 test('reads permanent, estimated and unreadable ends, and cancellations', async () => {
   expect((await noticeOf({ effectiveEnd: 'PERM' })).end).toBeNull();
   expect((await noticeOf({ effectiveEnd: '202713991800' })).end).toBeUndefined();

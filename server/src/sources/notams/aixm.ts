@@ -15,16 +15,35 @@ type Fields = Record<string, string | undefined>;
 
 const FIELD_PARENTS = new Set(['NOTAM', 'EventExtension']);
 
+const ICAO_TEXT =
+  /(<(?:\w+:)?formattedText(?:\s[^<>]*)?(?<!\/)>)([^]*?)(?=<\/(?:\w+:)?formattedText>)/g;
+/** Only HTML's own names are markup. Anything else in angle brackets is the notice's words. */
+const TAG =
+  /<\/?(?:\w+:)?(?:(br|p|div|pre)|b|i|u|em|strong|span|font)(?:\s+[\w:-]+=[^<>]*)?\s*\/?>/gi;
+
+/** The ICAO text is HTML, sent escaped or as elements, and a `<BR>` is not well-formed XML. */
+const withHtmlEscaped = (xml: string) =>
+  xml.replace(
+    ICAO_TEXT,
+    (_, start, html) => start + html.replace(/<!\[CDATA\[|\]\]>/g, '').replaceAll('<', '&lt;')
+  );
+
+const plainText = (html: string) =>
+  html
+    .replace(TAG, (_, breaksLine) => (breaksLine ? '\n' : ''))
+    .replaceAll('&nbsp;', ' ')
+    .trim();
+
 function instantOf(digits = ''): Instant | undefined {
   const iso = digits.replace(/^(\d{4})(\d\d)(\d\d)(\d\d)(\d\d).*/, '$1-$2-$3T$4:$5:00Z');
   return (iso.endsWith('Z') && fromIso(iso)) || undefined;
 }
 
 /** The ICAO rendering of a U.S. domestic notice can be out of date, so it is never used. */
-function publishedText({ simpleText, div, formattedText, classification }: Fields) {
+function publishedText({ simpleText, formattedText = '', classification }: Fields) {
   if (simpleText && simpleText !== 'NOT AVAILABLE') return simpleText;
   if (classification === 'DOM' || classification === 'FDC') return undefined;
-  return (div ?? formattedText)?.replace(/<\/?pre>/g, '').trim() || undefined;
+  return plainText(formattedText) || undefined;
 }
 
 function eventOf(id: string, fields: Fields): NoticeEvent {
@@ -68,13 +87,14 @@ function noticeReader(onEvent: (event: NoticeEvent) => void) {
   let fields: Fields = {};
   const reader: RecordReader & { madeAt?: Instant } = {
     record: 'AIXMBasicMessage',
+    mend: withHtmlEscaped,
     open(name, attributes) {
       if (name === 'FeatureCollection')
         reader.madeAt = fromIso(attributes.timeStamp ?? '') || undefined;
       if (name === reader.record) [id, fields] = [attributes['gml:id'] ?? '', {}];
     },
     close(name, text, parent = '') {
-      const isText = name === 'simpleText' || name === 'formattedText' || name === 'div';
+      const isText = name === 'simpleText' || name === 'formattedText';
       if (isText || FIELD_PARENTS.has(parent)) fields[name] ||= text.trim() || undefined;
       if (name === reader.record) onEvent(eventOf(id, fields));
     },
