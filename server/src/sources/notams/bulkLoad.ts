@@ -4,6 +4,7 @@ import { isMassLoss, type Changes } from '../mirror';
 import { UpstreamError } from '../upstream';
 import { NOTAM_SERVICE, readAixm } from './aixm';
 import type { NmsClient } from './client';
+import { HUBS } from './hubs';
 import { LOOK_BACK, type NotamMemo, type NotamPoll } from './memo';
 import { isOver, mergeNotices, type Notice } from './notices';
 
@@ -12,6 +13,7 @@ const LINK_LIFE = 5 * MINUTE;
 const ASSUMED_AGE = 6 * HOUR;
 /** The changes tell of each withdrawal, so a true file lacks next to none that are in force. */
 const LACKED_AT_MOST = 0.03;
+const HUBS_LACKED_AT_MOST = 1;
 
 export const liveLink = ({ bulkLink, bulkGrantedAt = 0 }: Partial<NotamMemo>, now: Instant) =>
   Math.abs(now - bulkGrantedAt) < LINK_LIFE ? bulkLink : undefined;
@@ -32,8 +34,18 @@ function outlasting(lacked: Notice[], madeAt: Instant, lacksMany: boolean): Noti
   });
 }
 
+/** With no earlier copy to compare, a file that lacks airports shows it at the busiest. */
+function requireHubs(keys: string[]): void {
+  const codes = new Set(keys.flatMap((key) => key.split(' ')));
+  const lacked = HUBS.filter((icao) => !codes.has(icao) && !codes.has(icao.slice(1)));
+  if (lacked.length <= HUBS_LACKED_AT_MOST) return;
+  throw new UpstreamError(
+    `${NOTAM_SERVICE} sent a list with entries missing: it had none for ${lacked.length} of the ${HUBS.length} busiest airports, which is believed only with FLOOR_NOTAM at 1.`
+  );
+}
+
 /** Reads every notice that the FAA holds, and merges them with the mirror's. */
-export async function loadBulkFile(client: NmsClient, poll: NotamPoll): Promise<void> {
+export async function loadBulkFile(client: NmsClient, poll: NotamPoll, isNational: boolean) {
   const { now, signal, entries, save } = poll;
   await save({ memo: { bulkAskedAt: now } });
   let link = liveLink(poll.memo(), now);
@@ -64,6 +76,7 @@ export async function loadBulkFile(client: NmsClient, poll: NotamPoll): Promise<
 
   // After a longer gap, what was withdrawn in it is known only by its absence from the file.
   const hasGap = madeAt - completeTo > LOOK_BACK;
+  if (hasGap && isNational) requireHubs([...byKey.keys()]);
   const lists: Changes = new Map();
   const lackedAt = new Map<string, Notice[]>();
   for (const key of new Set([...byKey.keys(), ...entries.keys()])) {

@@ -1,7 +1,7 @@
 import { HOUR, MINUTE, SECOND, toIso } from '@preflight/core/time';
 import { messageOf } from '../../errors';
 import { readSettings } from '../../settings';
-import type { MirrorContext, Source } from '../mirror';
+import { sizeFor, type MirrorContext, type Source } from '../mirror';
 import { UpstreamError } from '../upstream';
 import { NOTAM_SERVICE } from './aixm';
 import { liveLink, loadBulkFile } from './bulkLoad';
@@ -15,12 +15,15 @@ const PULL_INTERVAL = 3 * MINUTE;
 /** Fetching a granted file again is no new pull, and its link soon lapses. */
 const DOWNLOAD_RETRY = 30 * SECOND;
 const MAX_AGE = 15 * MINUTE;
+const SIZE = { floor: 15_000, keeps: 0.8 };
 
 /** Every NOTAM that the FAA holds: a bulk load each day, and the changes in between. */
 export function notamSource({ env, clock, log }: MirrorContext): Source<Notice, NotamMemo> {
   const settings = readSettings(nmsSettingsSchema, env);
   const client = createNmsClient(settings, clock);
   const hasCredentials = settings.NMS_CLIENT_ID && settings.NMS_CLIENT_SECRET;
+  // A floor of 1 is how an operator says that the upstream is a small one of their own.
+  const isNational = sizeFor('notam', SIZE, env).floor > 1;
 
   return {
     name: 'notam',
@@ -28,7 +31,7 @@ export function notamSource({ env, clock, log }: MirrorContext): Source<Notice, 
     intervalMs: PULL_INTERVAL,
     retryMs: (memo, now) => (liveLink(memo, now + DOWNLOAD_RETRY) ? DOWNLOAD_RETRY : PULL_INTERVAL),
     maxAgeMs: MAX_AGE,
-    size: { floor: 15_000, keeps: 0.8 },
+    size: SIZE,
     unavailable: hasCredentials
       ? undefined
       : 'This server has no FAA credentials (NMS_CLIENT_ID and NMS_CLIENT_SECRET), so it cannot read NOTAMs.',
@@ -48,7 +51,7 @@ export function notamSource({ env, clock, log }: MirrorContext): Source<Notice, 
         const wait = `The full NOTAM list did not load, and the FAA allows the next try at ${when}Z.`;
         throw new UpstreamError(`${wait} ${poll.memo().bulkFailure ?? ''}`.trim());
       }
-      await loadBulkFile(client, poll).catch(async (error) => {
+      await loadBulkFile(client, poll, isNational).catch(async (error) => {
         if (error instanceof UpstreamError)
           await poll.save({ memo: { bulkFailure: error.message } });
         if (needsBulk || poll.signal.aborted) throw error;

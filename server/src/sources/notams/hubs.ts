@@ -1,0 +1,3 @@
+/** The FAA's Core 30 airports, each of which always has notices. */
+export const HUBS = `KATL KBOS KBWI KCLT KDCA KDEN KDFW KDTW KEWR KFLL PHNL KIAD KIAH KJFK KLAS
+  KLAX KLGA KMCO KMDW KMEM KMIA KMSP KORD KPHL KPHX KSAN KSEA KSFO KSLC KTPA`.split(/\s+/);
