@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fromIso, SECOND } from '@preflight/core/time';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { ServerContext } from './context';
 import type { App } from './http';
@@ -12,7 +12,7 @@ const healthSchema = z.object({
   /** The database answers and takes writes, and every source is current. */
   ok: z.boolean(),
   database: z.boolean(),
-  /** False while a source is kept only in memory, because the database would not take it. */
+  /** False while the database refuses writes, and until what it refused has been saved. */
   saving: z.boolean(),
   sources: z.record(
     z.string(),
@@ -31,17 +31,20 @@ export async function registerHealth(app: App, { db, clock }: ServerContext, { m
     summary: 'The state of the database and the age of each source',
     response: { 200: healthSchema, 503: healthSchema },
   };
-  // Checks share one query, so that any number of them cannot crowd the database.
-  let probe: Promise<boolean> | undefined;
-  const answers = () =>
-    (probe ??= sql`select 1`
-      .execute(db)
-      .then(Boolean, () => false)
-      .finally(() => (probe = undefined)));
+  const passes = (query: RawBuilder<unknown>) => query.execute(db).then(Boolean, () => false);
+  // A full disk or a read-only server refuses even a write that changes no row.
+  const ask = async () => ({
+    database: await passes(sql`select 1`),
+    writable: await passes(sql`update source_states set error = null where false`),
+  });
+  // Checks share one probe, so that any number of them cannot crowd the database.
+  let probe: ReturnType<typeof ask> | undefined;
+  const answers = () => (probe ??= ask().finally(() => (probe = undefined)));
 
   app.get('/health', { schema, config: { rateLimit: false } }, async (_request, reply) => {
-    const database = await Promise.race([answers(), sleep(DATABASE_WAIT, false, { ref: false })]);
-    const saving = Object.values(mirrors).every(({ isSaved }) => isSaved);
+    const silence = sleep(DATABASE_WAIT, { database: false, writable: false }, { ref: false });
+    const { database, writable } = await Promise.race([answers(), silence]);
+    const saving = writable && Object.values(mirrors).every(({ isSaved }) => isSaved);
     const statuses = Object.entries(mirrors).map(([name, mirror]) => {
       const status = mirror.status();
       const { fetchedAt } = status;

@@ -72,3 +72,26 @@ test.each([
     .where('key', '=', 'DEN KDEN');
   expect((await row.executeTakeFirst()).items).toContain('AD AP CLSD');
 });
+
+test('a disk that fills shows in the health check at once, and a restart on it serves briefings', async () => {
+  const folder = await mkdtemp(join(tmpdir(), 'preflight-'));
+  const clock = stoppedClock();
+  const options = { clock, database: 'exclusive', env: { DATA_DIR: folder, LOG_LEVEL: 'silent' } };
+  let stack = await startStack(options);
+  onTestFinished(async () => {
+    statfsSync.mockReset();
+    await stack.close();
+    await rm(folder, { recursive: true });
+  });
+  expect(await stack.get('/health')).toMatchObject({ saving: true });
+  statfsSync.mockReturnValue({ bavail: 2560, bsize: 4096 });
+  expect(await stack.get('/health')).toMatchObject({ database: true, saving: false });
+
+  await stack.close();
+  clock.advance(30 * MINUTE);
+  stack = await startStack(options);
+  const { KTEX } = await stack.get('/airports?ids=KTEX');
+  expect(Object.values(KTEX).filter(({ status }) => !status.ok)).toEqual([]);
+  expect(KTEX.notam.data[0].type).toBe('CLOSURE');
+  expect(await stack.get('/health')).toMatchObject({ ok: false, database: true, saving: false });
+});

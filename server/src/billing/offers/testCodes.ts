@@ -36,6 +36,14 @@ export const addTestCodes = (db: Database) =>
       campaign: code,
       max_uses,
     }));
+    // A restart writes nothing, so that it works on a full disk.
+    const keys = codes.map(({ key }) => key);
+    const held = await trx
+      .selectFrom('offer_codes')
+      .select('key')
+      .where('key', 'in', keys)
+      .execute();
+    if (held.length === keys.length) return;
     await trx
       .insertInto('campaigns')
       .values(campaigns)
