@@ -50,7 +50,7 @@ export function schedule(grants: Grant[]): (TimeSpan & { grant: Grant })[] {
 export const nextGrantStart = ({ grants, subscriptions }: ProTime, now: Instant): Instant =>
   Math.max(schedule(grants).at(-1)?.to ?? now, paidUntil(subscriptions, now));
 
-/** Each piece cut down to what is left of it at `at`, to go on from `resumeAt`. */
+/** The grants with only the time that they have left at `at`, rescheduled from `resumeAt`. */
 export function unspent({ grants, subscriptions }: ProTime, at: Instant, resumeAt: Instant) {
   const spentTo = paidUntil(subscriptions, at);
   return schedule(grants).map(({ grant, from, to }): Grant => {
@@ -59,7 +59,7 @@ export function unspent({ grants, subscriptions }: ProTime, at: Instant, resumeA
   });
 }
 
-/** The pieces that `taker` could have been given itself. The others stay with their owner. */
+/** The grants that `taker` is eligible for: one of each campaign that it has not had. */
 export function takeable(grants: Grant[], taker: ProTime): Grant[] {
   const had = new Set(taker.grants.map(({ campaign }) => campaign));
   return grants.filter(({ campaign, newSubscribersOnly }) => {

@@ -22,7 +22,7 @@ interface Proof {
 
 const RECOVERY_GROUPS = 5;
 
-/** Of the whole text, or of the part of it that is as long as a recovery code. */
+/** The hash of the recovery code in a text, which may be a pasted note. */
 export function recoveryHash(typed: string): string {
   const found = findCodes(typed);
   const readings = [readCode(typed), ...('candidates' in found ? found.candidates : [])];
@@ -51,7 +51,7 @@ export const byRecoveryCode = (typed: string, spentHash?: string): Proof => ({
   ifWrong: wrongCredentials('That email address and recovery code do not match.'),
 });
 
-/** As many as Node hashes at once. The rest of a flood then meets the limit before it costs a hash. */
+/** Node hashes four at once. Further tries wait here, so the limit can refuse them unhashed. */
 const checking = new Semaphore(4);
 
 function refuseDuring(wait: number): void {

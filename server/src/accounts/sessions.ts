@@ -71,7 +71,7 @@ export async function findCaller(db: Database, request: FastifyRequest) {
   return session && callerOf(session.install_id, session.account_id);
 }
 
-/** What opened this install's session of that account, if its token never arrived to be used. */
+/** How this install's session of the account was opened, if its token has never been used. */
 export async function unansweredEntry(db: Database, email: string, from?: Caller) {
   if (!from) return undefined;
   const session = await db

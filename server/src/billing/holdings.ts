@@ -28,7 +28,7 @@ const toGrant = (row: Selectable<Tables['grants']>): Grant => ({
   newSubscribersOnly: row.new_subscribers_only,
 });
 
-/** Every change to Pro starts here, so an owner's run one at a time. Sorted against deadlock. */
+/** Locks owners, so that changes to their Pro run one at a time. Sorting avoids deadlocks. */
 export async function lockOwners(trx: Database, ids: string[]): Promise<void> {
   const owners = await trx
     .selectFrom('owners')
@@ -66,7 +66,7 @@ export async function readHolding(
   };
 }
 
-/** Stores these pieces as this owner's. */
+/** Saves the grants' times, and makes `ownerId` their owner. */
 export async function writeGrants(trx: Database, ownerId: string, grants: Grant[]): Promise<void> {
   for (const { id, runsFrom, lengthMs } of grants) {
     await trx

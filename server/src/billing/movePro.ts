@@ -15,7 +15,7 @@ import {
 interface Move {
   from: string;
   to: string;
-  /** Also what `to` could not have been given itself. For a new account, and a deleted one. */
+  /** Moves every grant, even one that `to` is not eligible for. For new and deleted accounts. */
   whole?: boolean;
 }
 
@@ -58,8 +58,8 @@ async function movePurchases(trx: Database, rows: SubscriptionRow[], { from, to 
 }
 
 /**
- * The one way that Pro changes its owner. Each piece either moves or stays, with all the time that
- * is left of it. `context.db` is a transaction.
+ * Moves subscriptions and grants from one owner to another. A grant moves with all its remaining
+ * time, or not at all. `context.db` is a transaction.
  */
 export async function movePro(context: ServerContext, move: Move): Promise<void> {
   const { db: trx } = context;
@@ -67,7 +67,7 @@ export async function movePro(context: ServerContext, move: Move): Promise<void>
   await lockOwners(trx, [from, to]);
   const now = context.clock();
   const [giver, taker] = [await readHolding(context, from), await readHolding(context, to)];
-  // Of two pieces from one campaign, the one with more time left is taken.
+  // Longest first, so that of two grants from one campaign the longer one moves.
   const pieces = unspent(giver, now, now).sort((a, b) => b.lengthMs - a.lengthMs);
   const moving = whole ? pieces : takeable(pieces, taker);
   if (moving.length === 0 && giver.purchases.length === 0) return;

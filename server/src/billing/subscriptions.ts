@@ -22,13 +22,19 @@ import { InvalidPurchase, type StoreStatus } from './stores/api';
 const MOST_OWNERS_PER_PURCHASE = 20;
 const RETRY_MS = 5 * MINUTE;
 
-/** Daily to notice a refund, at the end of the period, then hourly while a charge is retried. */
+/**
+ * When to ask the store again: daily, to notice a refund; at the end of the paid period; and after
+ * that for as long as the store is retrying the charge.
+ */
 function nextCheck({ until, renews }: StoreStatus, now: Instant): Date | null {
   if (until > now) return new Date(Math.min(until, now + DAY));
   return renews ? new Date(now + (now - until < HOUR ? MINUTE : HOUR)) : null;
 }
 
-/** When the paid time changed. A renewal may be noticed long after the store charged for it. */
+/**
+ * When the subscription's end date changed. A renewal that is noticed late is dated back, so that
+ * code time queued behind the subscription does not count as spent in between.
+ */
 function changedAt(known: SubscriptionRow | undefined, status: StoreStatus, now: Instant) {
   if (!known || status.until <= +known.until) return now;
   const seenEnded = known.check_at === null || +known.check_at > +known.until + RETRY_MS;
@@ -41,7 +47,7 @@ const forget = (trx: Database, owner_id: string, purchase_id: string) =>
     .where((is) => is.and({ owner_id, purchase_id }))
     .execute();
 
-/** Puts the code time that was unspent at `at` behind the purchases as they now are. */
+/** Reschedules the code time that was left at `at`, to start when `purchases` end. */
 async function requeue(
   trx: Database,
   ownerId: string,
@@ -90,7 +96,7 @@ const release = (context: ServerContext, ownerId: string, purchaseId: string) =>
     await requeue(trx, ownerId, held, others, context.clock());
   });
 
-/** The newest installs keep a purchase. One that lost it gets it back by presenting it again. */
+/** Takes a purchase from its oldest owners once it has too many. They can restore it again. */
 async function limitSharing(context: ServerContext, caller: Caller, purchaseId: string) {
   const oldest = await context.db
     .selectFrom('subscriptions')
@@ -119,7 +125,7 @@ async function retryLater(
     .execute();
 }
 
-/** Saves before acknowledging: Play refunds an unacknowledged purchase, so none is paid and lost. */
+/** Saves first: if saving fails, the purchase stays unacknowledged and Play refunds it. */
 async function accept(context: ServerContext, ownerId: string, status: StoreStatus) {
   await record(context, ownerId, status);
   await status
@@ -127,8 +133,12 @@ async function accept(context: ServerContext, ownerId: string, status: StoreStat
     .catch((error) => retryLater(context, ownerId, status.purchaseId, error));
 }
 
-/** Whether it runs for other owners and not for this one, as on a borrowed phone. */
-async function isAnothers({ db, clock }: ServerContext, { ownerId }: Caller, purchaseId: string) {
+/** Whether a running purchase belongs only to other owners, as on a borrowed phone. */
+async function belongsToOthers(
+  { db, clock }: ServerContext,
+  { ownerId }: Caller,
+  purchaseId: string
+) {
   const holders = await db
     .selectFrom('subscriptions')
     .select(['owner_id', 'until', 'renews'])
@@ -155,7 +165,8 @@ export async function claimPurchase(
       const message = `The purchase could not be checked with ${name} just now. It will be checked again.`;
       throw new HttpError(503, 'store_unavailable', message);
     });
-  if (unasked && caller.accountId && (await isAnothers(context, caller, status.purchaseId))) return;
+  if (unasked && caller.accountId && (await belongsToOthers(context, caller, status.purchaseId)))
+    return;
   await accept(context, caller.ownerId, status);
   await limitSharing(context, caller, status.purchaseId);
 }
@@ -175,7 +186,7 @@ async function recheck(
   }
 }
 
-/** Comes before Pro is read, added to or moved: a renewal may have happened unseen. */
+/** Asks the stores about subscriptions that are due. Call it before Pro is read or changed. */
 export async function recheckDue(context: ServerContext, ownerId: string): Promise<void> {
   const due = await context.db
     .selectFrom('subscriptions')

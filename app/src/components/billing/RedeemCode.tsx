@@ -39,7 +39,7 @@ export const RedeemCode = ({ filled, onAnswered }: Props) => {
   const dispatch = useAppDispatch();
   const { draft, pending, sending, answers, parked } = useAppSelector(selectBilling);
   const done = useAppSelector(selectShowsPro) && !draft;
-  const othersWaiting = Object.values(parked).flatMap((hand) => hand.pending).length;
+  const othersWaiting = Object.values(parked).flatMap((codes) => codes.pending).length;
   const focused = useIsFocused();
   const [problem, setProblem] = useState<string>();
   const [busy, setBusy] = useState(false);

@@ -28,13 +28,13 @@ export const SubscribePage = ({ feature, codeFirst, onUnlocked }: Props) => {
   const isPro = useIsPro();
   const focused = useIsFocused();
   const showsPro = useAppSelector(selectShowsPro);
-  const hasCodeInHand = useAppSelector(({ billing: { draft, pending, answers } }) =>
+  const hasCode = useAppSelector(({ billing: { draft, pending, answers } }) =>
     Boolean(draft || pending.length || answers.length)
   );
   // Decided on arrival, so that the field does not move while it is being typed in.
-  const [cameWithCode] = useState(hasCodeInHand);
+  const [cameWithCode] = useState(hasCode);
   const codeLeads = Boolean(codeFirst || cameWithCode);
-  const usingCode = codeLeads || hasCodeInHand;
+  const usingCode = codeLeads || hasCode;
 
   const unlock = useEffectEvent(() => onUnlocked?.());
   useEffect(() => {

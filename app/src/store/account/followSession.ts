@@ -8,7 +8,10 @@ import { changeCatalog, openCatalog } from '@store/history/files';
 import type { AppThunk } from '@store/index';
 import { accountChanged, accountGone, selectAccount, selectEnded, sessionEnded } from '.';
 
-/** The backend may have ended the session, and a keychain can outlive or lose the app's data. */
+/**
+ * Sets the account from the session in the keychain. They differ when the backend has ended the
+ * session, or when a reinstall or a restore has kept only one of the two.
+ */
 export const followSession = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   const session = await currentSession();
   const [was, is] = [selectAccount(getState()), session?.signedIn?.account ?? null];
@@ -38,7 +41,7 @@ export const releaseGoneAccounts = (): AppThunk<Promise<void>> => async (dispatc
   const { entries } = await dispatch(openCatalog());
   const state = getState();
   const ended = selectEnded(state);
-  // A demo backend knows no live account, and that does not make one gone.
+  // A demo backend reports every live account as gone, so it is asked only about its own.
   const live = !selectDemo(state);
   const owners = new Set([
     ended?.deleted ? undefined : ended?.id,

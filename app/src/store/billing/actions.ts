@@ -20,7 +20,7 @@ import {
 
 const MAX_PENDING = 5;
 
-/** Sends a code as its owner's. It stays pending until that owner has a lasting answer. */
+/** Sends a code for the current owner. It stays pending until that owner gets a final answer. */
 const send =
   (entered: PendingCode): AppThunk<Promise<RedeemResult>> =>
   async (dispatch, getState) => {

@@ -18,7 +18,7 @@ const enteredSchema = z.object({ code: z.string(), shown: z.string() });
 const pendingSchema = enteredSchema.extend({
   /** All that was pasted, where it may hold another code than the likeliest. */
   text: z.string().optional(),
-  /** Why the last try settled nothing. */
+  /** Why the last try got no final answer. */
   trouble: z.string().optional(),
 });
 /** `bought` is Pro that a store gave after this answer, which it replaces on screen. */
@@ -27,30 +27,30 @@ const answerSchema = enteredSchema.extend({
   bought: entitlementSchema.optional(),
 });
 
-/** The codes that one owner has in hand. */
-const handSchema = z.object({
+/** The codes that one owner, the install or an account, has entered on this phone. */
+const ownerCodesSchema = z.object({
   /** The text in the code field. */
   draft: z.string().default(''),
-  /** From before a code is sent until it is answered, so that no crash or outage loses it. */
+  /** Codes with no answer yet. Each is stored before it is sent, so no crash or outage loses it. */
   pending: z.array(pendingSchema).default([]),
 });
 
 /** The owner while no account is signed in. */
 export const INSTALL = 'install';
 
-const schema = handSchema.extend({
-  /** Whose hand that is. Release 1.0 did not say, so `openStore` does. */
+const schema = ownerCodesSchema.extend({
+  /** The owner of `draft` and `pending`. Release 1.0 did not store it, so `openStore` sets it. */
   owner: z.string().optional(),
-  /** Every other owner's, until that owner is back. */
-  parked: z.record(z.string(), handSchema).default({}),
+  /** The codes of the other owners, kept until they sign in again. */
+  parked: z.record(z.string(), ownerCodesSchema).default({}),
   entitlement: entitlementSchema.nullable(),
   /** How far the backend's clock is ahead of the phone's. Pro runs by the backend's. */
   clockOffsetMs: z.number().default(0),
-  /** Until the pilot has seen them. */
+  /** Answers to codes, kept until the pilot has seen them. */
   answers: z.array(answerSchema).default([]),
 });
 
-type Hand = z.infer<typeof handSchema>;
+type OwnerCodes = z.infer<typeof ownerCodesSchema>;
 type EnteredCode = z.infer<typeof enteredSchema>;
 export type PendingCode = z.infer<typeof pendingSchema>;
 export type Answer = z.infer<typeof answerSchema>;
@@ -75,32 +75,33 @@ const initialState: BillingState = {
 const without = <Item extends EnteredCode>(items: Item[], code: string) =>
   items.filter((item) => item.code !== code);
 
-const emptyHand = (): Hand => ({ draft: '', pending: [] });
+const noCodes = (): OwnerCodes => ({ draft: '', pending: [] });
 
-export const isPending = ({ pending }: Hand, code?: string) =>
+export const isPending = ({ pending }: OwnerCodes, code?: string) =>
   pending.some((item) => item.code === code);
 
-function draftCode({ draft }: Hand) {
+function draftCode({ draft }: OwnerCodes) {
   const typed = findCodes(draft);
   return 'code' in typed ? typed.code : undefined;
 }
 
-const unsentDraft = (hand: Hand) => (isPending(hand, draftCode(hand)) ? '' : hand.draft.trim());
+const unsentDraft = (codes: OwnerCodes) =>
+  isPending(codes, draftCode(codes)) ? '' : codes.draft.trim();
 
-function clearDraftOf(hand: Hand, code: string) {
-  if (draftCode(hand) === code) hand.draft = '';
+function clearDraftOf(codes: OwnerCodes, code: string) {
+  if (draftCode(codes) === code) codes.draft = '';
 }
 
-/** Parks the codes of the owner who leaves, and takes up those of the one who comes. */
+/** Puts the last owner's codes aside, and brings back the next owner's. */
 function changeOwner(state: BillingState, account: Account | null) {
   const next = account?.id ?? INSTALL;
   const { owner = next, draft, pending } = state;
   state.owner = next;
   if (owner === next) return;
-  const hand = state.parked[next] ?? emptyHand();
+  const codes = state.parked[next] ?? noCodes();
   // A pilot may type a code and then sign in to redeem it. Only a tap spends it.
-  state.draft = hand.draft || (owner === INSTALL ? unsentDraft(state) : '');
-  state.pending = hand.pending;
+  state.draft = codes.draft || (owner === INSTALL ? unsentDraft(state) : '');
+  state.pending = codes.pending;
   state.answers = [];
   delete state.parked[next];
   if (draft || pending.length > 0) state.parked[owner] = { draft, pending };
@@ -145,11 +146,11 @@ const slice = createSlice({
       changeOwner(state, payload);
     },
     codesMoved(state, { payload: { from, to } }: PayloadAction<{ from: string; to: string }>) {
-      const giver = state.parked[from];
-      if (!giver) return;
-      const taker = to === state.owner ? state : (state.parked[to] ??= emptyHand());
-      taker.pending.push(...giver.pending.filter(({ code }) => !isPending(taker, code)));
-      taker.draft ||= giver.draft;
+      const source = state.parked[from];
+      if (!source) return;
+      const target = to === state.owner ? state : (state.parked[to] ??= noCodes());
+      target.pending.push(...source.pending.filter(({ code }) => !isPending(target, code)));
+      target.draft ||= source.draft;
       delete state.parked[from];
     },
     codeSent(state, { payload }: PayloadAction<PendingCode>) {
@@ -165,7 +166,8 @@ const slice = createSlice({
       state.pending = without(state.pending, payload.code);
       state.answers = [...without(state.answers, payload.code), payload];
       if (payload.reply.outcome !== 'granted') return;
-      for (const hand of [state, ...Object.values(state.parked)]) clearDraftOf(hand, payload.code);
+      for (const codes of [state, ...Object.values(state.parked)])
+        clearDraftOf(codes, payload.code);
     },
     codeDiscarded(state, { payload: code }: PayloadAction<string>) {
       state.pending = without(state.pending, code);
@@ -179,7 +181,7 @@ const slice = createSlice({
     },
   },
   extraReducers(builder) {
-    // Pro belongs to whoever the backend knew this phone as.
+    // The cached entitlement was another owner's, or another backend's.
     builder
       .addCase(accountChanged, (state, { payload }) => changeOwner(state, payload))
       .addMatcher(isAnyOf(accountChanged, backendChanged), (state) => {

@@ -86,10 +86,10 @@ async function granted(
 }
 
 /**
- * Students on one tablet may share a code. An account that is made only once the code's time on
- * this install has run out is the same person, coming back for more.
+ * Students on one tablet may each use a shared code. But an account that was created after the
+ * code's time on this install ran out is treated as the same person, trying to use it twice.
  */
-async function comesBackForMore({ context: { db }, caller, offer }: Redemption) {
+async function isRepeatByNewAccount({ context: { db }, caller, offer }: Redemption) {
   if (!caller.accountId || offer.maxUses === 1) return false;
   const first = await db
     .selectFrom('grants')
@@ -132,7 +132,7 @@ async function earlierUse(redemption: Redemption): Promise<RedeemReply | undefin
         : "This phone holds a code from this offer, and each person gets one. If it is someone else's, let them move it to an account, or sign in to your own first."
     );
   }
-  if (await comesBackForMore(redemption)) {
+  if (await isRepeatByNewAccount(redemption)) {
     return already(
       'This code was used on this phone before, and each person gets it once. If that was someone else, sign in on your own phone and redeem it there.'
     );
@@ -185,7 +185,7 @@ async function decide(context: ServerContext, attempt: Attempt, keys: string[]) 
 
   const perOwner = tryLimit('code', caller.ownerId, MOST_REFUSED_PER_OWNER);
   const limits = [perOwner, tryLimit('code address', attempt.address, MOST_UNKNOWN_PER_ADDRESS)];
-  // A code with the words around it is no guess at another code.
+  // A candidate that contains a real code, such as the whole message, is not a wrong guess.
   const unknown = keys.filter((key) => !found.some((known) => key.includes(known.key)));
   // A repeat comes before the limits, since its first reply may have been lost.
   if (earlier?.outcome === 'granted' && unknown.length === 0) return earlier;
@@ -193,7 +193,8 @@ async function decide(context: ServerContext, attempt: Attempt, keys: string[]) 
   if (wait > 0) return tooManyTries(wait);
 
   const reply = redemption && (earlier ?? (await useCode(redemption)));
-  // Each student's message has names of its own. Nobody guesses at the cost of a single-use code.
+  // Names in a class's messages would use up its address's limit, so a message that spends a
+  // single-use code counts no guesses.
   const spent = !earlier && reply?.outcome === 'granted' && offer?.maxUses === 1;
   if (!spent) await countGuesses(trx, limits, unknown, now);
   if (found.length === 0) return unknownCode(store);
