@@ -9,8 +9,12 @@ const DASHES = /[_\u058a\u05be\u1806\u2010-\u2015\u2043\u2212\u2e3a\u2e3b\u2e40\
 const MARKS = /[\u0300-\u036f]|[\u00ad\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 const QUOTES = /["'`*()<>[\]\u00ab\u00bb\u2018-\u201f]/g;
 const PUNCTUATION = /[.,:;!?]/g;
-const LINKS = /\S*:\/\/\S*/g;
-const CODE_IN_LINK = /(?:[?&#](?:amp;)?code=|\/redeem\/(?![?#]))([^&#?/\s,;|]*)/i;
+/** Dashes that may join a code's groups, or set the code off from the next word. */
+const LONG_DASHES = /[\u2013-\u2015]|--/g;
+const LINKS = /(?:[a-z]+:\/\/|[\w.-]+\.[a-z]{2,}\/)\S*/gi;
+const CODE_IN_LINK = /(?:[?&#](?:amp;)?code=|\/(?:redeem|r)\/(?![?#]))([^&#?/\s,;|]*)/i;
+/** Ours or a store's. Any site may have a `?code=` of its own. */
+const OFFER_LINK = /\/(?:redeem\b|r\/)/i;
 
 /** Cyrillic and Greek capitals that are drawn as these Latin ones. */
 const FOREIGN_LOOKALIKES = 'АВСЕНІКМОРТХУΑΒΕΖΗΙΚΜΝΟΡΤΥΧ';
@@ -75,13 +79,28 @@ export function readCode(text: string): WrittenCode | Problem {
   return { code, shown };
 }
 
+/** The parts of a text without links that may be its code, likeliest first. */
+function partsOf(text: string, onlyLikely = false): string[] {
+  const [first = '', ...rest] = possibleCodes(normalize(text), onlyLikely);
+  const setOff = possibleCodes(normalize(text.replace(LONG_DASHES, ', ')), onlyLikely);
+  return [first, ...setOff.slice(0, 2), ...rest];
+}
+
+/** Chat apps take an emoji or a word that follows a link as part of it. */
+const partsOfLinks = (links: string[]) =>
+  links.flatMap((link) => codeInLink(link) ?? []).flatMap((code) => [code, ...partsOf(code)]);
+
 /**
  * What a pilot typed or pasted: the likeliest code in it, and the few `candidates` that it may be.
  * Only the backend knows which of them is a code.
  */
 export function findCodes(text: string): (WrittenCode & { candidates: WrittenCode[] }) | Problem {
-  const parts = codeInLink(text) ? [text] : possibleCodes(normalize(text.replace(LINKS, ' ')));
-  const read = parts.map(readCode).filter((one) => 'code' in one);
+  const links = text.match(LINKS) ?? [];
+  const offered = partsOfLinks(links.filter((link) => OFFER_LINK.test(link)));
+  const prose = partsOf(text.replace(LINKS, ' '), offered.length > 0);
+  const read = [...offered, ...prose, ...partsOfLinks(links)]
+    .map(readCode)
+    .filter((one) => 'code' in one);
   const candidates = read
     .filter((one, index) => read.findIndex(({ code }) => code === one.code) === index)
     .slice(0, MOST_CANDIDATES);
@@ -92,5 +111,6 @@ export function findCodes(text: string): (WrittenCode & { candidates: WrittenCod
 /** What a code from `readCode` is looked up by: O reads as 0, and I and L as 1. */
 export const codeKey = (code: string): string => code.replace(/O/g, '0').replace(/[IL]/g, '1');
 
-export const codeLink = (code: string): string =>
-  `preflight://redeem?code=${encodeURIComponent(code)}`;
+/** A code's web page, or without the backend's address, a link that only the app can open. */
+export const codeLink = (code: string, origin?: string): string =>
+  `${origin ? `${origin}/r/` : 'preflight://redeem?code='}${encodeURIComponent(code)}`;

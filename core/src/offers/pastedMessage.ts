@@ -48,13 +48,16 @@ function leadingWords(tokens: string[]): string[] {
   return words ? [words, first, upTo((token) => !/^\w/.test(token))] : [];
 }
 
-/** The parts of a text that may be its code, likeliest first. The whole text is among them. */
-export function possibleCodes(text: string): string[] {
+/**
+ * The parts of a text that may be its code, likeliest first. Unless `onlyLikely`, its plain words
+ * and the whole text are among them.
+ */
+export function possibleCodes(text: string, onlyLikely: boolean): string[] {
   const prose = text.replace(ADDRESSES, ',').replace(AMOUNTS, '$1,');
   const tokensOf = (part: string) => part.match(TOKENS) ?? [];
   const tokens = tokensOf(prose);
   const runs = runsOf(tokens).sort((a, b) => likeness(b) - likeness(a));
-  if (tokens.every(isWord) && !runs.some((run) => run.includes('-'))) {
+  if (!onlyLikely && tokens.every(isWord) && !runs.some((run) => run.includes('-'))) {
     // A group of a generated code is no guess of its own.
     const mixed = tokens.filter((word) => word.length > 4 && hasLetter(word) && hasDigit(word));
     return [text, ...runs.filter(hasDigit), ...mixed];
@@ -69,6 +72,7 @@ export function possibleCodes(text: string): string[] {
   // What follows "promo" may be the offer's name, so it only rules out what is less like a code.
   const bar = Math.max(0, ...namedRuns.map(likeness));
   const likely = [...new Set([...namedRuns, ...runs.filter((run) => likeness(run) >= bar)])];
+  if (onlyLikely) return [...likely, ...named];
   const alone = likely.flatMap((run) => run.split(' ')).filter(hasLetter);
   const isClear = namedRuns.some(inCapitals) || likely.some((run) => likeness(run) > 1);
   const rest = isClear ? [] : tokens.filter(isWord).reverse();

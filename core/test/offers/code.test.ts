@@ -21,6 +21,13 @@ describe('findCodes', () => {
     'https://apps.apple.com/redeem?ctx=offercodes&id=1&code=FLY2027',
     'https://apps.apple.com/redeem?ctx=offercodes&amp;code=FLY2027&amp;id=1',
     'play.google.com/redeem?code=fly2027#top',
+    'https://preflight.example/r/FLY-2027',
+    'preflight.example/r/fly-2027?utm_source=mail',
+    'Here you go, Ann: https://preflight.example/r/FLY-2027🎉',
+    'https://preflight.example/r/FLY-2027%F0%9F%8E%89',
+    'preflight://redeem?code=FLY-2027✈️ see you there',
+    'Sign up at https://club.example/join?code=4471 and then use FLY-2027',
+    'https://club.example/join?code=4471 preflight://redeem?code=FLY-2027',
   ])('reads %j', (text) => {
     expect(findCodes(text).code).toBe('FLY2027');
   });
@@ -70,6 +77,13 @@ describe('findCodes', () => {
     ['Your code is 30-DAYS', '30DAYS'],
     ['Promo 30-DAYS-FREE', '30DAYSFREE'],
     ['Your code is 202707', '202707'],
+    ['HHYX-PVTY-FNKH—enjoy!', 'HHYXPVTYFNKH'],
+    ['For you—HHYX-PVTY-FNKH–have fun', 'HHYXPVTYFNKH'],
+    ['SKYHIGH--see you Friday', 'SKYHIGH'],
+    ['https://preflight.example/r/HHYX-PVTY-FNKH—enjoy!', 'HHYXPVTYFNKH'],
+    ['Use FLY-2027, and see https://forum.example/r/flying', 'FLY2027'],
+    ['try skyhigh at https://club.example/?code=4471', 'SKYHIGH'],
+    ['http://localhost:8080/?code=skyhigh', 'SKYHIGH'],
   ])('leaves %j to the backend, with its code among a few', (text, code) => {
     const codes = findCodes(text).candidates.map((candidate) => candidate.code);
     expect(codes).toContain(code);
@@ -82,6 +96,11 @@ describe('findCodes', () => {
       expect(findCodes(text).candidates).toEqual([readCode(text)]);
     }
   );
+
+  it('makes no guess of the words around a link to a code', () => {
+    const { candidates } = findCodes('Welcome aboard, Anna https://preflight.example/r/FLY-2027');
+    expect(candidates).toEqual([readCode('FLY-2027')]);
+  });
 
   it('makes no guess of a name in a message that says what the code is', () => {
     const { candidates } = findCodes('Dear Anna Smith, your code is SKYHIGH. Regards, John');
