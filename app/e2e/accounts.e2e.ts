@@ -21,8 +21,11 @@ test('an account made at setup carries Pro to a second phone, and can be recover
   await expect(first.text('Use at least 10 characters.')).toBeVisible();
   await fill(first, { 'New password': 'a long password' }, 'Create account');
   const recoveryCode = await first.id('recovery-code').innerText();
+  await first.button(/^Back$/).click();
+  await first.button('Stay and save it').click();
   await first.button('I have saved it').click();
   await first.button(/^Back$/).click();
+  await first.button('Move to my account').click();
   await expect(first.button(`Signed in as ${EMAIL}`)).toBeVisible();
   await expect(first.text('Pro is on')).toBeVisible();
   await first.finishSetup();

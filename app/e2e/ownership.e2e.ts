@@ -32,14 +32,20 @@ test('a borrowed phone keeps its Pro and briefings, until its owner moves them',
   await phone.button('Leave on this phone').click();
   await phone.openFromMore('History');
   await expect(phone.text(/1 briefing is in no account/)).toBeVisible();
+  await phone.setOffline(true);
   await signOut(phone);
   await expect(phone.id('tab-lock')).toBeHidden();
+  await phone.setOffline(false);
   expect(await savedIn(stack, friend)).toEqual([]);
   expect((await entitlementOf(stack, friend)).expiresAt).toBe(friend.entitlement.expiresAt);
 
   await signInAs(phone, owner.account.email);
   await expect(phone.id('move-question')).toContainText(/Pro until.*1 saved briefing/);
   await expect(phone.id('tab-lock')).toBeVisible();
+  await enterCode(phone, 'TEST-MONTHLY');
+  await expect(phone.id('code-refused')).toContainText('This phone has Pro from this code');
+  await expect(phone.id('pro-status')).toContainText('This phone has Pro until');
+  await expect(phone.button('Start free trial')).toBeHidden();
   await phone.button('Move to my account').click();
   await expect(phone.id('move-question')).toBeHidden();
   await expect.poll(() => savedIn(stack, owner)).toHaveLength(1);
@@ -127,7 +133,10 @@ test('after a deletion and a new account, a second phone is told, and shows ever
   await signUpAs(phone, email);
   await expect(phone.text(/It may have gone through/)).toBeVisible();
   await phone.button('Create account').click();
-  await expect(phone.id('recovery-code')).toBeVisible();
+  await phone.button('I have saved it').click();
+  await expect(phone.id('move-question')).toContainText(/Pro until.*1 saved briefing/);
+  await expect(phone.id('tab-lock')).toBeVisible();
+  await phone.button('Move to my account').click();
   await expect(phone.id('tab-lock')).toBeHidden();
 
   await tablet.page.unroute('**/history/upload');

@@ -1,6 +1,6 @@
 import crypto from 'node:crypto';
 import { syncBuiltinESMExports } from 'node:module';
-import { entitlementOf } from '@preflight/core/offers';
+import { entitlementOf, unspent } from '@preflight/core/offers';
 import { findCaller } from '../../../server/src/accounts/sessions';
 import { readHolding } from '../../../server/src/billing/holdings';
 import { createCampaign } from '../../../server/src/billing/offers/campaigns';
@@ -35,7 +35,11 @@ const calls = {
       .select(['id', 'owner_id', 'campaign'])
       .where('campaign', 'like', `${tag}%`)
       .execute();
-    const owners = [...new Set(grants.map(({ owner_id }) => owner_id))];
+    const owners = [...new Set(grants.flatMap(({ owner_id }) => owner_id ?? []))];
+    for (const owner of owners) {
+      for (const { id, lengthMs } of unspent(await readHolding(context, owner), now, now))
+        grants.find((grant) => grant.id === id).leftMs = lengthMs;
+    }
     const codes = await rows('offer_codes', ['campaign', 'uses']);
     return {
       grants,

@@ -37,6 +37,7 @@ afterAll(() => backend.stop());
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 const accountOf = (phone) => phone.see(phone.app.selectAccount)?.id;
 const entriesOf = (phone) => phone.see(phone.app.selectCatalog).entries;
+const repeats = (values) => new Set(values).size < values.length;
 const attempt = (work) => work.catch(() => undefined);
 
 async function newWorld(tag) {
@@ -64,6 +65,8 @@ async function newWorld(tag) {
     emails: [0, 1, 2].map((index) => `${tag}${index}@example.com`),
     recoveryCodes: new Map(),
     spentMs: 0,
+    /** The grants that the deletion dialog said would end: the install has had their campaign. */
+    mayEnd: new Set(),
     /** "owner campaign" for each code that an owner entered, or was handed. */
     entered: new Set(),
     /** "account briefing" for each that its owner put in an account, and each that it deleted. */
@@ -74,11 +77,6 @@ async function newWorld(tag) {
 
 function handOverCodes({ entered, campaigns }, from, to) {
   for (const name of campaigns) if (entered.has(`${from} ${name}`)) entered.add(`${to} ${name}`);
-}
-
-function handOverBriefings({ chosen }, phone, ids, to) {
-  for (const id of ids) chosen.add(`${to} ${id}`);
-  phone.loose.clear();
 }
 
 /** Each gives the one change of owner, `[from, to]`, that it allows Pro time to make. */
@@ -100,13 +98,6 @@ const STEP = {
     if (method === 'sign-in') return undefined;
     phone.unfinished = isNew && !recoveryCode && email;
     world.recoveryCodes.set(email, recoveryCode);
-    const { accounts } = await backend.ask('look', 'none');
-    const id = accounts.find((account) => account.email === email)?.id;
-    if (recoveryCode) {
-      handOverCodes(world, phone.id, id);
-      handOverBriefings(world, phone, phone.loose, id);
-    }
-    return [phone.id, id];
   },
   async recover({ emails, recoveryCodes }, phone, pick) {
     const email = emails[pick % 3];
@@ -124,12 +115,20 @@ const STEP = {
       .flatMap(([owner, briefingId]) => (living.has(owner) ? [] : briefingId));
     const moved = await attempt(phone.do(phone.app.moveToAccount()).then(() => true));
     handOverCodes(world, phone.id, id);
-    if (moved) handOverBriefings(world, phone, [...phone.loose, ...orphans], id);
+    if (moved) {
+      for (const briefingId of [...phone.loose, ...orphans])
+        world.chosen.add(`${id} ${briefingId}`);
+      phone.loose.clear();
+    }
     return [phone.id, id];
   },
   signOut: (_world, phone) => phone.do(phone.app.signOut()),
-  async deleteAccount(_world, phone) {
+  async deleteAccount(world, phone) {
     const id = accountOf(phone);
+    const had = world.seen.grants.filter(({ owner_id }) => owner_id === phone.id);
+    for (const grant of world.seen.grants)
+      if (grant.owner_id === id && had.some(({ campaign }) => campaign === grant.campaign))
+        world.mayEnd.add(grant.id);
     const own = entriesOf(phone).filter(({ userId }) => id && userId === id);
     if (await attempt(phone.do(phone.app.deleteAccount(password))))
       own.forEach((entry) => phone.loose.add(entry.id));
@@ -161,7 +160,15 @@ const STEP = {
   restart: (_world, phone) => phone.restart(),
 };
 
-const WEIGHTS = { redeem: 5, signIn: 6, save: 3, move: 2, deleteBriefing: 2, offline: 2 };
+const WEIGHTS = {
+  redeem: 6,
+  signIn: 6,
+  deleteAccount: 2,
+  save: 3,
+  move: 3,
+  deleteBriefing: 2,
+  offline: 2,
+};
 const anyStep = fc.noBias(
   fc.record({
     name: fc.constantFrom(
@@ -182,9 +189,18 @@ function faultsOf(world, seen, allowedMove) {
     if (!living.has(owner)) for (const phone of world.phones) handOverCodes(world, owner, phone.id);
 
   const faults = [];
+  const ended = world.seen.grants.filter(
+    ({ id, owner_id }) => owner_id && !seen.grants.find((grant) => grant.id === id).owner_id
+  );
+  world.spentMs += sum(ended.map(({ leftMs }) => leftMs));
+  if (ended.some(({ id }) => !world.mayEnd.has(id))) faults.push('a grant ended unannounced');
+  const owned = seen.grants.filter(({ owner_id }) => owner_id);
+  if (repeats(owned.map(({ owner_id, campaign }) => `${owner_id} ${campaign}`)))
+    faults.push('an owner has two places in a campaign');
+
   const excess = sum(seen.left) + world.spentMs - seen.uses * GRANT_DAYS * DAY;
   if (excess !== 0) faults.push(`${excess / DAY} days were made from nothing`);
-  for (const { id, owner_id, campaign } of seen.grants) {
+  for (const { id, owner_id, campaign } of owned) {
     const before = world.seen.grants.find((grant) => grant.id === id)?.owner_id;
     const asked = before
       ? before === owner_id || `${[before, owner_id]}` === `${allowedMove}`

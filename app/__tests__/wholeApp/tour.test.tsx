@@ -32,6 +32,8 @@ test('Setup takes a home airport, a code and an account, and leads to Brief', as
   await fillIn({ 'Email address': 'pilot@example.com', 'New password': 'a long password' });
   await press('Create account');
   await press('I have saved it');
+  await press('Move to my account');
+  await see('Moved to pilot@example.com.');
   await back();
   await press('Open my briefing');
   await seeId('raw-metar');

@@ -7,6 +7,7 @@ import { Button } from '@components/common/Button';
 import { Page } from '@components/common/Page';
 import { Panel } from '@components/common/Panel';
 import { Txt } from '@components/common/Txt';
+import { useDiscardGuard } from '@components/common/useDiscardGuard';
 import { selectAccount } from '@store/account';
 import { useAppSelector } from '@store/hooks';
 
@@ -14,6 +15,12 @@ export const Account = () => {
   const { t } = useTranslation('account');
   const account = useAppSelector(selectAccount);
   const [recoveryCode, setRecoveryCode] = useState<string>();
+  useDiscardGuard(!!account && !!recoveryCode, {
+    title: t('recovery.unsaved.title'),
+    message: t('recovery.unsaved.message'),
+    action: t('recovery.unsaved.action'),
+    cancel: t('recovery.unsaved.cancel'),
+  });
   return (
     <Page title={t('title')}>
       {!account && <SignInForm onEntered={setRecoveryCode} />}
@@ -28,7 +35,7 @@ export const Account = () => {
       )}
       {account && !recoveryCode && (
         <>
-          <MoveQuestion email={account.email} />
+          <MoveQuestion />
           <SignedIn email={account.email} onRecoveryCode={setRecoveryCode} />
         </>
       )}

@@ -15,7 +15,7 @@ const newPassword = anyPassword.min(10, 'Use at least 10 characters.');
 const movePro = z.boolean().optional();
 
 /** `POST /auth/sign-up` */
-export const signUpSchema = z.object({ email, password: newPassword });
+export const signUpSchema = z.object({ email, password: newPassword, movePro });
 
 /** `POST /auth/sign-in` */
 export const signInSchema = z.object({ email, password: currentPassword, movePro });

@@ -5,8 +5,8 @@ const isoTime = z.iso.datetime({ offset: true });
 const planIdSchema = z.enum(['trial', 'monthly', 'annual']);
 const storeSchema = z.enum(['app_store', 'play']);
 
-/** `GET /billing/entitlement`, and the reply to a purchase. */
-export const entitlementSchema = z.object({
+/** The Pro of one owner: an install or an account. */
+const ownProSchema = z.object({
   /** When the backend answered. A cached copy is read with `isProAt`. */
   active: z.boolean(),
   /** The backend's time, given with running Pro, for a phone whose own clock is wrong. */
@@ -19,6 +19,12 @@ export const entitlementSchema = z.object({
   renewal: z.object({ store: storeSchema, at: isoTime }).optional(),
   /** Has never had Pro, and so may take a trial or an offer for new subscribers. */
   newSubscriber: z.boolean(),
+});
+
+/** `GET /billing/entitlement`, and the reply to a purchase. */
+export const entitlementSchema = ownProSchema.extend({
+  /** For an account: its install's own Pro, if that is running, so that signing out works offline. */
+  ifSignedOut: ownProSchema.optional(),
   /** For an account: running Pro that its install owns, and how much `move-pro` would bring over. */
   onInstall: z.object({ expiresAt: isoTime, movable: z.enum(['all', 'part', 'none']) }).optional(),
 });
@@ -53,6 +59,8 @@ export const redeemRequestSchema = z.object({
   store: storeSchema.optional(),
   /** Whose code it is: an account's, or with null the install's. Another's session gets 409. */
   userId: z.uuid().nullable().optional(),
+  /** The pilot has yet to say whether the install's Pro is theirs, so its codes are refused. */
+  undecided: z.boolean().optional(),
   timeZone,
 });
 

@@ -13,6 +13,7 @@ export interface Grant {
   runsFrom: Instant;
   lengthMs: number;
   campaign: string | null;
+  codeKey: string | null;
   newSubscribersOnly: boolean;
 }
 

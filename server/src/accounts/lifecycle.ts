@@ -12,20 +12,20 @@ import { callerOf, createOwner, openSession, SIGN_UP, type Caller } from './sess
 interface Entry {
   account: Account;
   from?: Caller;
-  /** What the account gets of the install's Pro. */
-  takes?: 'whole' | 'eligible' | false;
+  /** The pilot has said that the install's Pro is theirs. */
+  takesPro?: boolean;
   openedBy?: string;
 }
 
 /** Signs an install in, in a transaction. Its own token stays good, for use after signing out. */
 async function enter(
   context: ServerContext,
-  { account: { id, email }, from, takes, openedBy }: Entry
+  { account: { id, email }, from, takesPro, openedBy }: Entry
 ): Promise<SignedInReply> {
   const { db: trx } = context;
   const caller = callerOf(from?.installId ?? (await createOwner(trx, context.clock())), id);
   await lockOwners(trx, [caller.installId, id]);
-  if (takes) await movePro(context, { from: caller.installId, to: id, whole: takes === 'whole' });
+  if (takesPro) await movePro(context, { from: caller.installId, to: id });
   await trx
     .deleteFrom('sessions')
     .where('install_id', '=', caller.installId)
@@ -54,9 +54,8 @@ export const signIn = (context: ServerContext, entry: Entry) =>
 export const emailTaken = () =>
   new HttpError(409, 'email_taken', 'That email address has an account. Sign in instead.');
 
-/** A new account takes over all that its install owns. */
 export async function signUp(context: ServerContext, credentials: Credentials, from?: Caller) {
-  const { email } = credentials;
+  const { email, movePro: takesPro } = credentials;
   const password_hash = await hashPassword(credentials.password);
   const { recoveryCode, recovery_hash } = newRecoveryCode();
   return movingPro(context, [from?.installId], async (inside) => {
@@ -68,16 +67,15 @@ export async function signUp(context: ServerContext, credentials: Credentials, f
       .returning('id')
       .executeTakeFirst();
     if (!created) throw emailTaken();
-    const entry = { account: { id, email }, from, takes: 'whole', openedBy: SIGN_UP } as const;
+    const entry = { account: { id, email }, from, takesPro, openedBy: SIGN_UP };
     return { ...(await enter(inside, entry)), recoveryCode };
   });
 }
 
 /** For a sign-up whose reply was lost, and the only copy of its recovery code with it. */
-export async function finishSignUp(context: ServerContext, account: Account, from?: Caller) {
-  const { recoveryCode } = await replaceRecoveryCode(context, account.id);
-  const reply = await signIn(context, { account, from, takes: 'whole', openedBy: SIGN_UP });
-  return { ...reply, recoveryCode };
+export async function finishSignUp(context: ServerContext, entry: Entry) {
+  const { recoveryCode } = await replaceRecoveryCode(context, entry.account.id);
+  return { ...(await signIn(context, { ...entry, openedBy: SIGN_UP })), recoveryCode };
 }
 
 /** Spends the recovery code on a new password, and ends every session of the account. */
@@ -101,9 +99,9 @@ export async function resetPassword(
       .executeTakeFirst();
     if (!changed) throw wrongCredentials('That recovery code was just used.');
     await trx.deleteFrom('sessions').where('account_id', '=', account.id).execute();
-    const takes = recovery.movePro && 'eligible';
+    const takesPro = recovery.movePro;
     const openedBy = recoveryHash(recovery.recoveryCode);
-    return { ...(await enter(inside, { account, from, takes, openedBy })), recoveryCode };
+    return { ...(await enter(inside, { account, from, takesPro, openedBy })), recoveryCode };
   });
 }
 
@@ -126,10 +124,13 @@ export const takeInstallPro = (context: ServerContext, caller: Caller) =>
     return readEntitlement(inside, caller);
   });
 
-/** Deletes the account and all that refers to it. Its Pro stays on the install that asked. */
+/**
+ * Deletes the account and its history. Its Pro passes to the install that asked, except a grant of
+ * a campaign that the install has had.
+ */
 export const deleteAccount = (context: ServerContext, accountId: string, installId: string) =>
   movingPro(context, [accountId, installId], async (inside) => {
-    await movePro(inside, { from: accountId, to: installId, whole: true });
+    await movePro(inside, { from: accountId, to: installId, deleting: true });
     await inside.db.deleteFrom('owners').where('id', '=', accountId).execute();
   });
 

@@ -73,12 +73,12 @@ export async function registerAccounts(app: App, context: ServerContext): Promis
   }));
 
   app.post('/auth/sign-up', { schema: { body: signUpSchema, response } }, async (request) => {
-    const { email, password } = request.body;
+    const { email, password, movePro } = request.body;
     const from = await findCaller(db, request);
     if ((await unansweredEntry(db, email, from)) === SIGN_UP) {
       const proof = byPassword(password, emailTaken());
       const account = await provenAccount(context, { email, address: addressOf(request) }, proof);
-      return finishSignUp(context, account, from);
+      return finishSignUp(context, { account, from, takesPro: movePro });
     }
     const limit = tryLimit('sign-up', addressOf(request), MOST_SIGN_UPS_PER_ADDRESS);
     const wait = await countTry(db, [limit], clock());
@@ -94,7 +94,7 @@ export async function registerAccounts(app: App, context: ServerContext): Promis
     const proof = byPassword(password, ifWrong);
     const account = await provenAccount(context, { email, address: addressOf(request) }, proof);
     const from = await findCaller(db, request);
-    return signIn(context, { account, from, takes: movePro && 'eligible' });
+    return signIn(context, { account, from, takesPro: movePro });
   });
 
   app.post('/auth/recover', { schema: { body: recoverySchema, response } }, async (request) => {

@@ -19,9 +19,12 @@ export async function readEntitlement(
 ): Promise<Entitlement> {
   const now = context.clock();
   const held = await readHolding(context, ownerId);
-  const onInstall =
-    ownerId === installId ? undefined : proToMove(await readHolding(context, installId), held, now);
-  return { ...entitlementOf(held, now), ...(onInstall && { onInstall }) };
+  const own = entitlementOf(held, now);
+  if (ownerId === installId) return own;
+  const install = await readHolding(context, installId);
+  const ifSignedOut = entitlementOf(install, now);
+  if (!ifSignedOut.active) return own;
+  return { ...own, ifSignedOut, onInstall: proToMove(install, held, now) };
 }
 
 interface Gift {

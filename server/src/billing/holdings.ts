@@ -25,6 +25,7 @@ const toGrant = (row: Selectable<Tables['grants']>): Grant => ({
   runsFrom: row.runs_from.getTime(),
   lengthMs: row.length_ms,
   campaign: row.campaign,
+  codeKey: row.code_key,
   newSubscribersOnly: row.new_subscribers_only,
 });
 

@@ -15,8 +15,8 @@ import {
 interface Move {
   from: string;
   to: string;
-  /** Moves every grant, even one that `to` is not eligible for. For new and deleted accounts. */
-  whole?: boolean;
+  /** `from` is being deleted, so time for new subscribers moves even if `to` is not one. */
+  deleting?: boolean;
 }
 
 /** The install's running Pro, and how much of it the account may take. */
@@ -63,13 +63,13 @@ async function movePurchases(trx: Database, rows: SubscriptionRow[], { from, to 
  */
 export async function movePro(context: ServerContext, move: Move): Promise<void> {
   const { db: trx } = context;
-  const { from, to, whole } = move;
+  const { from, to, deleting } = move;
   await lockOwners(trx, [from, to]);
   const now = context.clock();
   const [giver, taker] = [await readHolding(context, from), await readHolding(context, to)];
   // Longest first, so that of two grants from one campaign the longer one moves.
   const pieces = unspent(giver, now, now).sort((a, b) => b.lengthMs - a.lengthMs);
-  const moving = whole ? pieces : takeable(pieces, taker);
+  const moving = takeable(pieces, { ...taker, newSubscriber: deleting || taker.newSubscriber });
   if (moving.length === 0 && giver.purchases.length === 0) return;
 
   const resumeAt = paidUntil([...giver.subscriptions, ...taker.subscriptions], now);

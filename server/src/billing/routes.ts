@@ -49,7 +49,7 @@ export async function registerBilling(app: App, context: ServerContext): Promise
 
   app.get('/billing/entitlement', { schema: { security, response } }, async (request) => {
     const caller = await requireCaller(context, request);
-    await recheckDue(context, caller.ownerId);
+    await recheckDue(context, caller.ownerId, caller.installId);
     return readEntitlement(context, caller);
   });
 

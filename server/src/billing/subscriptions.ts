@@ -187,11 +187,11 @@ async function recheck(
 }
 
 /** Asks the stores about subscriptions that are due. Call it before Pro is read or changed. */
-export async function recheckDue(context: ServerContext, ownerId: string): Promise<void> {
+export async function recheckDue(context: ServerContext, ...ownerIds: string[]): Promise<void> {
   const due = await context.db
     .selectFrom('subscriptions')
     .selectAll()
-    .where('owner_id', '=', ownerId)
+    .where('owner_id', 'in', ownerIds)
     .where('check_at', '<=', new Date(context.clock()))
     .execute();
   await Promise.all(due.map((row) => recheck(context, row)));

@@ -37,7 +37,8 @@ export interface Tables {
   /** Each piece of Pro time that no store sold, with its one owner. Spent ones stay, as the record. */
   grants: {
     id: Generated<number>;
-    owner_id: string;
+    /** Null if it ended with a deleted account. */
+    owner_id: string | null;
     plan: PlanId;
     source: Grant['source'];
     runs_from: Date;

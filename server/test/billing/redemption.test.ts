@@ -2,10 +2,10 @@ import { DAY, MINUTE, toIso } from '@preflight/core/time';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { requirePro } from '../../src/billing';
 import { createCampaign } from '../../src/billing/offers/campaigns';
-import { exportCodes } from '../../src/billing/offers/reports';
+import { exportCodes, reportUse } from '../../src/billing/offers/reports';
 import { withdrawCampaign } from '../../src/billing/offers/withdrawal';
 import { startStack } from '../support';
-import { installToken, signIn, signUp } from '../support/callers';
+import { installToken, PASSWORD, signIn, signUp } from '../support/callers';
 
 let stack;
 let now = Date.UTC(2027, 2, 1);
@@ -240,6 +240,7 @@ describe('signing in', () => {
     expect(friend.entitlement).toEqual({
       active: false,
       newSubscriber: true,
+      ifSignedOut: own,
       onInstall: { expiresAt: own.expiresAt, movable: 'all' },
     });
     expect(await entitlement(phone)).toEqual(own);
@@ -289,6 +290,41 @@ describe('signing in', () => {
     expect((await asNewAccount()).reason).toBe('already_redeemed');
     const { token } = await signIn(stack, classmate.account.email, tablet);
     expect((await redeem(token, 'ENCORE')).outcome).toBe('granted');
+  });
+
+  it("gives a new account nothing of the tablet's, and then its own code", async () => {
+    const { db } = stack.context;
+    await createCampaign(db, { name: 'pupils', benefit: tenDays, codes: { batch: 2 } });
+    const { value: codes } = await exportCodes(db, 'pupils').next();
+    const tablet = await install();
+    await redeem(tablet, codes[0].code);
+    const body = { email: 'second@example.com', password: PASSWORD };
+    const { body: student } = await stack.call('POST', '/auth/sign-up', { token: tablet, body });
+    expect(student.entitlement).toMatchObject({ active: false, onInstall: { movable: 'all' } });
+    expect((await redeem(student.token, codes[1].code, { undecided: true })).repeated).toBe(false);
+    expect((await entitlement(tablet)).expiresAt).toBe(toIso(now + 10 * DAY));
+  });
+
+  it("does not count the install's code again until the pilot says that it is another's", async () => {
+    await shared('TWICE');
+    const phone = await install();
+    await redeem(phone, 'TWICE');
+    const { token } = await signUp(stack, phone, false);
+    expect((await redeem(token, 'TWICE', { undecided: true })).message).toMatch(/move it/);
+    expect((await reportUse(stack.context.db, 'twice', now)).uses).toBe(1);
+    expect((await redeem(token, 'TWICE')).outcome).toBe('granted');
+  });
+
+  it('gathers no second grant of a campaign from deleted accounts, and keeps the rest', async () => {
+    await shared('GATHER');
+    await shared('FRESH', { newSubscribersOnly: true });
+    const tablet = await install();
+    await redeem(tablet, 'GATHER');
+    const { token } = await signUp(stack, tablet, false);
+    for (const code of ['FRESH', 'GATHER']) await redeem(token, code);
+    await stack.call('POST', '/auth/delete-account', { token, body: { password: PASSWORD } });
+    expect((await entitlement(tablet)).expiresAt).toBe(toIso(now + 20 * DAY));
+    expect((await reportUse(stack.context.db, 'gather', now)).days).toMatchObject([{ uses: 2 }]);
   });
 
   it("does not spend one owner's code for another", async () => {

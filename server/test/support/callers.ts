@@ -14,9 +14,9 @@ export async function proToken(stack: Stack): Promise<string> {
   return token;
 }
 
-/** A new account: `{token, account, entitlement, recoveryCode}`. It takes the install's Pro. */
-export async function signUp(stack: Stack, token?: string) {
-  const body = { email: `${randomUUID()}@example.com`, password: PASSWORD };
+/** A new account: `{token, account, entitlement, recoveryCode}`. By default it takes the install's Pro. */
+export async function signUp(stack: Stack, token?: string, movePro = true) {
+  const body = { email: `${randomUUID()}@example.com`, password: PASSWORD, movePro };
   return (await stack.call('POST', '/auth/sign-up', { token, body })).body;
 }
 

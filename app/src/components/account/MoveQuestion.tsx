@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBillingTask } from '@components/billing/useBillingTask';
 import { dayOf } from '@components/billing/wording';
@@ -9,6 +9,7 @@ import { Panel } from '@components/common/Panel';
 import { Strip } from '@components/common/Strip';
 import { useToast } from '@components/common/Toast';
 import { Note, Txt } from '@components/common/Txt';
+import { moveDeclinedChanged, selectAccount, selectMoveDeclined } from '@store/account';
 import { moveToAccount } from '@store/account/actions';
 import { INSTALL, selectBilling, selectEntitlement } from '@store/billing';
 import { selectUnclaimedCount } from '@store/history';
@@ -16,17 +17,20 @@ import { openCatalog } from '@store/history/files';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 
 /** Asks whether what the install owns is this account's. Nothing moves without a yes. */
-export const MoveQuestion = ({ email }: { email: string }) => {
+export const MoveQuestion = () => {
   const { t } = useTranslation('account');
   const dispatch = useAppDispatch();
   const toast = useToast();
   const { busy, notice, run } = useBillingTask();
-  const [declined, setDeclined] = useState(false);
+  const email = useAppSelector(selectAccount)?.email;
+  const declined = useAppSelector(selectMoveDeclined);
+  const setDeclined = (value: boolean) => dispatch(moveDeclinedChanged(value));
   const pro = useAppSelector((state) => selectEntitlement(state)?.onInstall);
   const codes = useAppSelector((state) => selectBilling(state).parked[INSTALL]?.pending.length);
   const briefings = useAppSelector(selectUnclaimedCount);
   useEffect(() => void dispatch(openCatalog()), [dispatch]);
 
+  if (!email) return null;
   const day = pro && dayOf(pro.expiresAt);
   const things = [
     pro && pro.movable !== 'none' && t('move.pro', { day }),

@@ -10,7 +10,8 @@ import { Strip } from '@components/common/Strip';
 import { useToast } from '@components/common/Toast';
 import { Txt } from '@components/common/Txt';
 import { deleteAccount, fetchNewRecoveryCode, signOut } from '@store/account/actions';
-import { useAppDispatch } from '@store/hooks';
+import { selectUnsentDeletions } from '@store/history';
+import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { PasswordSheet } from './PasswordSheet';
 
 interface Props {
@@ -23,6 +24,7 @@ export const SignedIn = ({ email, onRecoveryCode }: Props) => {
   const dispatch = useAppDispatch();
   const toast = useToast();
   const { busy, notice, run } = useBillingTask();
+  const undeleted = useAppSelector(selectUnsentDeletions);
   const [purpose, setPurpose] = useState<'delete' | 'renew'>();
 
   const confirmed = {
@@ -38,6 +40,7 @@ export const SignedIn = ({ email, onRecoveryCode }: Props) => {
       <Panel>
         <Txt weight="bold">{t('signedInAs', { email })}</Txt>
         <Txt ink="secondary">{t('signedInText')}</Txt>
+        {undeleted > 0 && <Strip tone="amber" text={t('undeleted', { count: undeleted })} />}
         {notice && <Strip {...notice} />}
         <Button
           kind="outlined"

@@ -6,7 +6,7 @@ import { Row } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
 import { Txt } from '@components/common/Txt';
 import { selectAccount } from '@store/account';
-import { selectEntitlement } from '@store/billing';
+import { selectEntitlement, selectUndecidedPro } from '@store/billing';
 import { useIsPro } from '@store/billing/hooks';
 import { useAppSelector } from '@store/hooks';
 import { PRO_FEATURE_ICONS, PRO_FEATURES, type ProFeature } from './proFeatures';
@@ -30,24 +30,30 @@ const FeatureTags = () => {
   );
 };
 
+const TONES = { on: 'green', onPhone: 'amber', off: 'grey' } as const;
+
 export const ProStatus = ({ feature }: { feature?: ProFeature }) => {
   const { t } = useTranslation('billing');
   const styles = useStyles();
   const isPro = useIsPro();
   const entitlement = useAppSelector(selectEntitlement);
   const account = useAppSelector(selectAccount);
+  const onPhone = useAppSelector(selectUndecidedPro);
   const { plan, source, expiresAt } = entitlement ?? {};
   const held = source === 'code' ? t('status.fromCode') : plan && t(`plans.name.${plan}`);
+  const status = isPro ? 'on' : onPhone ? 'onPhone' : 'off';
   return (
     <Panel testID="pro-status" style={styles.hero}>
       <Row wrap spread>
         <Txt variant="headline" ink="title" role="heading">
           {t('name')}
         </Txt>
-        <Badge tone={isPro ? 'green' : 'grey'} label={t(isPro ? 'status.on' : 'status.off')} />
+        <Badge tone={TONES[status]} label={t(`status.${status}`)} />
       </Row>
       {isPro && entitlement ? (
         <Txt>{`${held}. ${renewalText(entitlement)}`}</Txt>
+      ) : onPhone ? (
+        <Txt>{t('status.notMoved', { day: dayOf(onPhone.expiresAt) })}</Txt>
       ) : (
         <>
           <Txt weight="medium">{t(feature ? `features.${feature}.needed` : 'status.free')}</Txt>

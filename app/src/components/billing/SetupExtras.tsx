@@ -2,6 +2,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
+import { MoveQuestion } from '@components/account/MoveQuestion';
 import { Button } from '@components/common/Button';
 import { Divider } from '@components/common/Layout';
 import { Strip } from '@components/common/Strip';
@@ -42,6 +43,7 @@ export const SetupExtras = () => {
       {isPro && entitlement && !answerShowsPro && (
         <Strip tone="green" title={t('status.on')} text={renewalText(entitlement)} />
       )}
+      {entitlement?.onInstall && <MoveQuestion />}
       <RedeemCode filled={hasUnsentCode} />
       <Divider />
       <Button

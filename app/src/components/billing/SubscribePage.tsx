@@ -3,10 +3,11 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { space } from '@assets/tokens';
+import { MoveQuestion } from '@components/account/MoveQuestion';
 import { Button } from '@components/common/Button';
 import { Page, pageStyles } from '@components/common/Page';
 import { Panel } from '@components/common/Panel';
-import { answersSeen, selectShowsPro } from '@store/billing';
+import { answersSeen, selectEntitlement, selectShowsPro } from '@store/billing';
 import { useIsPro } from '@store/billing/hooks';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { ProBenefits } from './ProBenefits';
@@ -28,6 +29,7 @@ export const SubscribePage = ({ feature, codeFirst, onUnlocked }: Props) => {
   const isPro = useIsPro();
   const focused = useIsFocused();
   const showsPro = useAppSelector(selectShowsPro);
+  const proOnPhone = useAppSelector(selectEntitlement)?.onInstall;
   const hasCode = useAppSelector(({ billing: { draft, pending, answers } }) =>
     Boolean(draft || pending.length || answers.length)
   );
@@ -74,6 +76,7 @@ export const SubscribePage = ({ feature, codeFirst, onUnlocked }: Props) => {
       <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
         <View ref={column} collapsable={false} style={[pageStyles.column, pageStyles.spaced]}>
           <ProStatus feature={feature} />
+          {proOnPhone && <MoveQuestion />}
           {codeLeads ? panels.reverse() : panels}
           <ProBenefits />
         </View>

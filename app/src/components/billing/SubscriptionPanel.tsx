@@ -11,7 +11,7 @@ import { useScreens } from '@navigators/routing';
 import { billingService } from '@platform/billing';
 import { buildSettings } from '@platform/buildSettings';
 import { selectAccount } from '@store/account';
-import { entitlementReceived, selectEntitlement } from '@store/billing';
+import { entitlementReceived, selectEntitlement, selectUndecidedPro } from '@store/billing';
 import { useIsPro } from '@store/billing/hooks';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { Plans } from './Plans';
@@ -35,6 +35,7 @@ export const SubscriptionPanel = ({ filled, onUseCode }: Props) => {
   const toast = useToast();
   const isPro = useIsPro();
   const held = useAppSelector(selectEntitlement);
+  const undecided = useAppSelector(selectUndecidedPro);
   const account = useAppSelector(selectAccount);
   const { navigate } = useScreens();
   const { busy, notice, run } = useBillingTask();
@@ -55,6 +56,8 @@ export const SubscriptionPanel = ({ filled, onUseCode }: Props) => {
       aside={onUseCode && <Button kind="link" label={t('code.use')} onPress={onUseCode} />}>
       {soldBy ? (
         <Txt>{t('plans.managedIn', { store: STORE_NAMES[soldBy] })}</Txt>
+      ) : undecided ? (
+        <Txt>{t('plans.decideFirst')}</Txt>
       ) : (
         <Plans filled={filled} />
       )}

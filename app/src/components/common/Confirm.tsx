@@ -5,7 +5,7 @@ import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Txt } from './Txt';
 
-interface Question {
+export interface Question {
   title: string;
   message?: string;
   /** The button that goes ahead, such as "Delete". */

@@ -1,4 +1,11 @@
-import type { Benefit, Entitlement, PlanId, RedeemReply, Store } from '@preflight/core/api';
+import type {
+  Benefit,
+  Entitlement,
+  PlanId,
+  RedeemReply,
+  RedeemRequest,
+  Store,
+} from '@preflight/core/api';
 
 export interface Plan {
   id: PlanId;
@@ -34,8 +41,10 @@ export interface BillingService {
   getPlans(): Promise<Plan[]>;
   purchase(planId: PlanId): Promise<PurchaseResult>;
   restore(): Promise<Entitlement>;
-  /** `userId` is the code's owner: an account, or null for the install. Nobody else can spend it. */
-  redeemCode(code: string, userId?: string | null): Promise<RedeemResult>;
+  redeemCode(
+    code: string,
+    owner?: Pick<RedeemRequest, 'userId' | 'undecided'>
+  ): Promise<RedeemResult>;
   entitlement(): Promise<Entitlement>;
   storefront?: Storefront;
 }

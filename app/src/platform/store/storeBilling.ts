@@ -137,7 +137,7 @@ export const storeBilling: BillingService = {
     await reconcile();
     return fetchEntitlement();
   },
-  redeemCode: (code, userId) => postCode({ code, userId, store }),
+  redeemCode: (code, owner) => postCode({ code, ...owner, store }),
   // Pro from a code or an account does not depend on the store answering.
   entitlement: () => reconcile(true).then(fetchEntitlement, fetchEntitlement),
   storefront: {

@@ -18,7 +18,7 @@ import { followSession, goneAccounts, releaseAccount } from './followSession';
 
 export type AuthMethod = 'sign-in' | 'sign-up' | 'recover';
 
-/** Gives the new recovery code, where the method makes one. Only a new account takes anything. */
+/** Gives the new recovery code, where the method makes one. Nothing changes owner. */
 export const authenticate =
   (method: AuthMethod, body: Credentials | Recovery): AppThunk<Promise<string | undefined>> =>
   async (dispatch) => {
@@ -29,10 +29,8 @@ export const authenticate =
       reply: signedInReplySchema,
     });
     await setSignedIn({ token, account });
-    if (method === 'sign-up') await dispatch(claimHistory(account.id, false));
     dispatch(accountChanged(account));
     dispatch(entitlementReceived(entitlement));
-    if (method === 'sign-up') dispatch(codesMoved({ from: INSTALL, to: account.id }));
     return recoveryCode;
   };
 
@@ -43,7 +41,7 @@ export const moveToAccount = (): AppThunk<Promise<void>> => async (dispatch, get
   if (!userId || userId !== selectAccount(getState())?.id) return;
   if (entitlement) dispatch(entitlementReceived(entitlement));
   dispatch(codesMoved({ from: INSTALL, to: userId }));
-  await dispatch(claimHistory(userId, true));
+  await dispatch(claimHistory(userId));
   void dispatch(sendPendingCodes());
 };
 
@@ -82,7 +80,7 @@ export const deleteAccount =
       }
     }
     await dispatch(leaveAccount());
-    await dispatch(releaseAccount(userId, true));
+    await dispatch(releaseAccount(userId));
     void dispatch(sendPendingCodes());
     return true;
   };

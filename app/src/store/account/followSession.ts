@@ -22,11 +22,11 @@ export const followSession = (): AppThunk<Promise<void>> => async (dispatch, get
 
 /** What a deleted account had on this phone passes to the install. */
 export const releaseAccount =
-  (userId: string, deletedHere: boolean): AppThunk<Promise<void>> =>
+  (userId: string): AppThunk<Promise<void>> =>
   async (dispatch) => {
     dispatch(accountGone(userId));
     dispatch(codesMoved({ from: userId, to: INSTALL }));
-    await dispatch(changeCatalog(releasing(userId, !deletedHere)));
+    await dispatch(changeCatalog(releasing(userId)));
   };
 
 export async function goneAccounts(ids: string[]): Promise<string[]> {
@@ -53,5 +53,5 @@ export const releaseGoneAccounts = (): AppThunk<Promise<void>> => async (dispatc
   );
   const gone = await goneAccounts(others);
   if (live === selectDemo(getState())) return;
-  for (const userId of gone) await dispatch(releaseAccount(userId, false));
+  for (const userId of gone) await dispatch(releaseAccount(userId));
 };

@@ -10,9 +10,11 @@ const schema = z.object({
   account: accountSchema.nullable(),
   /** The account that the backend signed this phone out of, until the pilot has read why. */
   ended: accountSchema.extend({ deleted: z.boolean() }).nullable().default(null),
+  /** The pilot has chosen to leave what the install owns on the phone. */
+  moveDeclined: z.boolean().default(false),
 });
 
-const initialState: z.infer<typeof schema> = { account: null, ended: null };
+const initialState: z.infer<typeof schema> = { account: null, ended: null, moveDeclined: false };
 
 const slice = createSlice({
   name: 'account',
@@ -21,6 +23,10 @@ const slice = createSlice({
     accountChanged(state, { payload }: PayloadAction<Account | null>) {
       state.account = payload;
       state.ended = null;
+      state.moveDeclined = false;
+    },
+    moveDeclinedChanged(state, { payload }: PayloadAction<boolean>) {
+      state.moveDeclined = payload;
     },
     sessionEnded(state, { payload }: PayloadAction<Account>) {
       state.ended = { ...payload, deleted: false };
@@ -38,9 +44,11 @@ const slice = createSlice({
     }),
 });
 
-export const { accountChanged, sessionEnded, accountGone, endSeen } = slice.actions;
+export const { accountChanged, moveDeclinedChanged, sessionEnded, accountGone, endSeen } =
+  slice.actions;
 
 export const reducer = persisted(slice.reducer, { name: 'account', schema });
 
 export const selectAccount = (state: RootState) => state.account.account;
 export const selectEnded = (state: RootState) => state.account.ended;
+export const selectMoveDeclined = (state: RootState) => state.account.moveDeclined;

@@ -14,6 +14,7 @@ import {
   isPending,
   selectBilling,
   selectEntitlement,
+  selectUndecidedPro,
   type Answer,
   type PendingCode,
 } from '.';
@@ -28,7 +29,8 @@ const send =
     const userId = () => selectAccount(getState())?.id ?? null;
     const [owner, wasWaiting] = [userId(), isPending(selectBilling(getState()), code)];
     dispatch(codeSent(entered));
-    const reply = await billingService().redeemCode(text, owner);
+    const undecided = selectUndecidedPro(getState()) && true;
+    const reply = await billingService().redeemCode(text, { userId: owner, undecided });
     const tooSoon = reply.outcome === 'refused' && reply.reason === 'too_many_tries';
     if (reply.outcome === 'unreachable' || (tooSoon && wasWaiting) || owner !== userId()) {
       dispatch(codeUnanswered({ ...entered, trouble: reply.message }));

@@ -6,9 +6,9 @@ import {
 } from '@preflight/core/api';
 import { findCodes, isProAt, storeOf } from '@preflight/core/offers';
 import { fromIso, type Instant } from '@preflight/core/time';
-import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
-import { accountChanged } from '@store/account';
+import { accountChanged, selectMoveDeclined } from '@store/account';
 import { backendChanged } from '@store/connection';
 import type { RootState } from '@store/index';
 import { persisted } from '@store/storage/persisted';
@@ -113,6 +113,12 @@ function forgetGrants(state: BillingState) {
   state.answers = state.answers.filter((answer) => !grantsPro(answer));
 }
 
+/** For when the cached entitlement was another owner's, or another backend's. */
+function replaceEntitlement(state: BillingState, next?: Entitlement) {
+  state.entitlement = next ?? null;
+  forgetGrants(state);
+}
+
 /** An app store never reports a code's outcome, so a new subscription counts as its success. */
 function noteStorePurchase(state: BillingState, next: Entitlement) {
   const last = state.answers.at(-1);
@@ -181,13 +187,13 @@ const slice = createSlice({
     },
   },
   extraReducers(builder) {
-    // The cached entitlement was another owner's, or another backend's.
     builder
-      .addCase(accountChanged, (state, { payload }) => changeOwner(state, payload))
-      .addMatcher(isAnyOf(accountChanged, backendChanged), (state) => {
-        state.entitlement = null;
-        forgetGrants(state);
-      });
+      .addCase(accountChanged, (state, { payload }) => {
+        const signedOut = payload ? undefined : state.entitlement?.ifSignedOut;
+        changeOwner(state, payload);
+        replaceEntitlement(state, signedOut);
+      })
+      .addCase(backendChanged, (state) => replaceEntitlement(state));
   },
 });
 
@@ -213,6 +219,12 @@ export const selectIsPro = (state: RootState) =>
 export const selectBilling = (state: RootState) => state.billing;
 export const selectHasUnsentCode = (state: RootState) => unsentDraft(state.billing) !== '';
 export const selectShowsPro = (state: RootState) => state.billing.answers.some(grantsPro);
+
+/** The install's Pro, while the account could take it and the pilot has not said whose it is. */
+export function selectUndecidedPro(state: RootState) {
+  const pro = selectEntitlement(state)?.onInstall;
+  return pro?.movable === 'none' || selectMoveDeclined(state) ? undefined : pro;
+}
 
 /** Pro was running when the backend last answered, and has since lapsed or been renewed. */
 export function selectExpiryPassed({ billing }: RootState, now: Instant): boolean {

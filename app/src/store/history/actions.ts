@@ -57,8 +57,8 @@ export const noteSignedIn =
   };
 
 export const claimHistory =
-  (userId: string, asked: boolean): AppThunk<Promise<void>> =>
+  (userId: string): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
-    await dispatch(changeCatalog(claiming(userId, selectDemo(getState()), asked)));
+    await dispatch(changeCatalog(claiming(userId, selectDemo(getState()))));
     void dispatch(syncHistory());
   };

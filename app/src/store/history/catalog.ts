@@ -4,8 +4,6 @@ import { z } from 'zod';
 const entrySchema = briefingSummarySchema.extend({
   /** The account that owns it, or else the install does. Two accounts may each have one id. */
   userId: z.string().optional(),
-  /** Left by an account that was deleted elsewhere, so no new account takes it unasked. */
-  askFirst: z.boolean().optional(),
   synced: z.boolean(),
   tooLarge: z.boolean().optional(),
 });
@@ -74,20 +72,18 @@ export const isUnclaimed = (entry: Entry, demo: boolean) => !entry.userId && ent
 
 /** The install's briefings become the account's. */
 export const claiming =
-  (userId: string, demo: boolean, asked: boolean): Change =>
+  (userId: string, demo: boolean): Change =>
   (catalog) =>
-    editing((entry) =>
-      isUnclaimed(entry, demo) && (asked || !entry.askFirst)
-        ? { ...entry, userId, askFirst: undefined }
-        : entry
-    )(rewound(catalog, userId));
+    editing((entry) => (isUnclaimed(entry, demo) ? { ...entry, userId } : entry))(
+      rewound(catalog, userId)
+    );
 
 /** The briefings of a deleted account stay on the phone, as the install's. */
 export const releasing =
-  (userId: string, askFirst: boolean): Change =>
+  (userId: string): Change =>
   (catalog) =>
     editing((entry) =>
-      entry.userId === userId ? { ...entry, userId: undefined, synced: false, askFirst } : entry
+      entry.userId === userId ? { ...entry, userId: undefined, synced: false } : entry
     )({
       ...rewound(catalog, userId),
       deletions: catalog.deletions.filter((one) => one.userId !== userId),

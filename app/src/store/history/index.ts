@@ -55,3 +55,8 @@ export const selectEntries = createSelector(
       ?.filter((entry) => !entry.userId || entry.userId === userId)
       .sort((one, other) => (one.createdAt < other.createdAt ? 1 : -1))
 );
+
+/** How many briefings were deleted here, and are still in the signed-in account. */
+export const selectUnsentDeletions = (state: RootState) =>
+  selectCatalog(state)?.deletions.filter(({ userId }) => userId === selectUserId(state)).length ??
+  0;

@@ -12,6 +12,7 @@ import {
   STORE_NAMES,
   tooManyTries,
   unknownCode,
+  unspent,
 } from '@preflight/core/offers';
 import { formatZulu, toIso, type TimeSpan } from '@preflight/core/time';
 import { otherAccount, type Caller } from '../../accounts/sessions';
@@ -103,6 +104,14 @@ async function isRepeatByNewAccount({ context: { db }, caller, offer }: Redempti
   return !!first && benefitEnd(+first.granted_at, offer.benefit) <= +first.created_at;
 }
 
+/** Whether the install has time left from this code, and it may be this pilot's own. */
+async function awaitsDecision({ context, caller, offer, undecided }: Redemption) {
+  if (!undecided) return false;
+  const now = context.clock();
+  const left = unspent(await readHolding(context, caller.installId), now, now);
+  return left.some(({ codeKey, lengthMs }) => codeKey === offer.key && lengthMs > 0);
+}
+
 /** An owner gets one code of a campaign, and the same grant back while its Pro runs. */
 async function earlierUse(redemption: Redemption): Promise<RedeemReply | undefined> {
   const { context, caller, held, offer } = redemption;
@@ -130,6 +139,11 @@ async function earlierUse(redemption: Redemption): Promise<RedeemReply | undefin
       caller.accountId
         ? 'You have already used a code from this offer, and each person gets one.'
         : "This phone holds a code from this offer, and each person gets one. If it is someone else's, let them move it to an account, or sign in to your own first."
+    );
+  }
+  if (await awaitsDecision(redemption)) {
+    return already(
+      'This phone has Pro from this code already. If it is yours, move it to your account. If not, leave it on this phone and redeem the code again.'
     );
   }
   if (await isRepeatByNewAccount(redemption)) {
