@@ -20,3 +20,11 @@ export const spacingMsSchema = z.coerce.number().min(0);
 export const baseUrlSchema = z
   .url({ protocol: /^https?$/ })
   .transform((url) => url.replace(/\/$/, ''));
+
+/** The address of a service that an operator may switch off. It is then undefined. */
+export const optionalUrlSchema = (usual: string) =>
+  z
+    .string()
+    .default(usual)
+    .transform((url) => (url.toLowerCase() === 'off' ? undefined : url))
+    .pipe(baseUrlSchema.optional());

@@ -1,4 +1,4 @@
 export { activatedNames, namesOfArea } from './activations';
 export * from './areas';
 export * from './describe';
-export { readHours, type Activity } from './hours';
+export { ACTIVITIES, readHours, type Activity } from './hours';

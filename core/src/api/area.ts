@@ -1,8 +1,17 @@
 import { z } from 'zod';
+import { HOUR } from '../time';
+import { airspaceRecordSchema, airspaceReplySchema } from './airspace';
 import { replyOf } from './briefing';
+import { tfrRecordSchema } from './tfr';
 
 /** The most airports that one call may ask about. */
 export const MAX_IDS = 25;
+
+/** The rows of a station's LAMP guidance that are sent, under its heading. */
+export const GUIDANCE_ROWS =
+  'UTC TMP DPT WDR WSP WGS PPO LP1 LC1 POZ TYP CLD CIG CCG VIS CVS OBV'.split(' ');
+/** From the time of its run. */
+export const GUIDANCE_GOOD_FOR = 6 * HOUR;
 
 const isoTime = z.iso.datetime({ offset: true });
 
@@ -35,18 +44,27 @@ const pirepRecordSchema = z.object({
 
 const reportSchema = z.object({ raw: z.string(), at: isoTime });
 
-/** A station's latest METAR, and along a route its TAF too. */
-const stationRecordSchema = z.object({
+const siteSchema = z.object({
   stationIcao: z.string(),
   name: z.string(),
   lat: z.number(),
   lon: z.number(),
   elevationFt: z.number().optional(),
-  metar: reportSchema,
-  taf: reportSchema.optional(),
 });
 
+/** A station's latest METAR. It has its forecasts along a route, or where an airport needs them. */
+const stationRecordSchema = siteSchema.extend({
+  metar: reportSchema.optional(),
+  taf: reportSchema.optional(),
+  guidance: reportSchema.optional(),
+});
+
+/** An airport's own block of a LAMP bulletin, with the time of the run. */
+const guidanceRecordSchema = siteSchema.extend(reportSchema.shape);
+
 export const stationsReplySchema = replyOf(z.array(stationRecordSchema));
+export const guidanceReplySchema = replyOf(z.array(guidanceRecordSchema));
+export const stadiumReplySchema = replyOf(z.array(tfrRecordSchema));
 export const advisoryReplySchema = replyOf(z.array(advisoryRecordSchema));
 export const pirepReplySchema = replyOf(z.array(pirepRecordSchema));
 
@@ -64,9 +82,16 @@ export const areaReplySchema = z.object({
   gairmet: areaPartOf(advisoryRecordSchema),
   pirep: areaPartOf(pirepRecordSchema),
   neighbours: areaPartOf(stationRecordSchema),
+  stadium: areaPartOf(tfrRecordSchema),
+  // These two are for airports only.
+  guidance: areaPartOf(guidanceRecordSchema).optional(),
+  airspace: areaPartOf(airspaceRecordSchema)
+    .extend({ activationsRead: airspaceReplySchema.shape.activationsRead })
+    .optional(),
 });
 
 export type AdvisoryRecord = z.infer<typeof advisoryRecordSchema>;
 export type PirepRecord = z.infer<typeof pirepRecordSchema>;
 export type StationRecord = z.infer<typeof stationRecordSchema>;
+export type GuidanceRecord = z.infer<typeof guidanceRecordSchema>;
 export type AreaReply = z.infer<typeof areaReplySchema>;

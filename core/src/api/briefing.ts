@@ -17,6 +17,8 @@ export const sourceNameSchema = z.enum([
   'gairmet',
   'pirep',
   'neighbours',
+  'guidance',
+  'stadium',
   'airspace',
   'winds',
   'terrain',
@@ -31,6 +33,8 @@ export const sourceStatusSchema = z.object({
   errorMessage: z.string().nullish(),
   /** The source works, and the failure concerns only the place that was asked about. */
   hereOnly: z.boolean().optional(),
+  /** The operator has switched the source off, so it was not checked. */
+  off: z.boolean().optional(),
 });
 
 const conditions = {
@@ -101,6 +105,8 @@ const stationIds = z.record(z.string(), z.string()).optional();
 /** `GET /metar?ids=KDEN,KAPA&hours=24`: newest first. Without `hours`, each station's latest. */
 export const metarReplySchema = replyOf(z.array(metarRecordSchema)).extend({
   stationIds,
+  /** The airports asked for that have had no METAR in the last 24 hours. */
+  notIssued: z.array(z.string()).optional(),
   /** For an airport with no report, or only a stale one. */
   substitutes: z.array(substituteOf(metarRecordSchema)).optional(),
 });
@@ -108,7 +114,7 @@ export const metarReplySchema = replyOf(z.array(metarRecordSchema)).extend({
 /** `GET /taf?ids=KDEN`: the periods of each station's current TAF, in order. */
 export const tafReplySchema = replyOf(z.array(tafPeriodRecordSchema)).extend({
   stationIds,
-  /** The airports asked for that, by the station list, issue no TAF. */
+  /** The airports asked for that have had no TAF in the last 36 hours. */
   notIssued: z.array(z.string()).optional(),
   substitutes: z.array(substituteOf(z.array(tafPeriodRecordSchema))).optional(),
 });
@@ -123,6 +129,8 @@ export const notamReplySchema = replyOf(z.array(notamRecordSchema)).extend({
 export const tfrReplySchema = replyOf(z.array(tfrRecordSchema)).extend({
   /** The airports asked for that are outside the U.S. If they all are, the status is not `ok`. */
   notCovered: z.array(z.string()).optional(),
+  /** False when no other country is near the airport or the route. */
+  nearAbroad: z.boolean().optional(),
 });
 
 /** `GET /airports?ids=KDEN,KAPA`: each airport's four replies, as if it had been asked for alone. */

@@ -7,6 +7,7 @@ export const TFR_KINDS = [
   'space',
   'air-show',
   'gathering',
+  'stadium',
   'other',
 ] as const;
 
@@ -46,6 +47,7 @@ const areaRecordSchema = z.object({
   periods: z.array(z.object({ from: isoTime.optional(), to: isoTime.optional() })).min(1),
   schedule: z.string().optional(),
   barred: z.enum(BARRED).optional(),
+  estimatedEnd: z.boolean().optional(),
 });
 
 /** The first seven fields are enough: they make one area, in feet MSL, that bars everyone. */

@@ -61,6 +61,6 @@ export function noAirspaceText(snapshot: RouteSnapshot): string {
   if (lacking) return 'Special-use airspace was not checked for this briefing.';
   if (!status) return 'Special-use airspace outside the U.S. is not checked.';
   return status.ok
-    ? 'The FAA lists no special-use airspace near this route. Airspace outside the U.S. is not checked.'
+    ? 'The FAA lists no special-use airspace near this route.'
     : 'The special-use airspace source is unavailable, so nothing can be shown.';
 }

@@ -1,5 +1,5 @@
 import { barsFlight, type Activity, type Airspace, type AirspaceLayer } from '../airspace';
-import type { Stretch } from '../geo';
+import { distanceNm, type Point, type Stretch } from '../geo';
 import {
   activeSpans,
   barredFrom,
@@ -11,7 +11,7 @@ import {
 } from '../tfrs';
 import { MINUTE, type TimeSpan } from '../time';
 import { NEAR_TFR_NM } from '../verdict';
-import { stretchesOf } from './course';
+import { positionAt, stretchesOf } from './course';
 import type { RouteLeg } from './legs';
 import type { NavLog } from './navLog';
 import { groundUnder, type TerrainProfile } from './profile';
@@ -62,9 +62,18 @@ export const crossingsOf = (
     ...limitsOver(volume, stretch, profile),
   }));
 
-/** In the order that they are reached. */
-export const findCrossings = (tfrs: Tfr[], legs: RouteLeg[], profile: TerrainProfile): Crossing[] =>
-  tfrs
+/** In the order that they are reached. `fields` are the airports that the flight uses. */
+export function findCrossings(
+  tfrs: Tfr[],
+  legs: RouteLeg[],
+  profile: TerrainProfile,
+  fields: Point[]
+): Crossing[] {
+  // The stadium rule excepts arrivals and departures that ATC authorizes.
+  const isExcepted = ({ kind }: Tfr, { fromNm, toNm }: Stretch) =>
+    kind === 'stadium' &&
+    [fromNm, toNm].some((nm) => fields.some((at) => distanceNm(at, positionAt(legs, nm)) < 0.1));
+  return tfrs
     .flatMap((tfr) =>
       tfr.areas.flatMap((area) =>
         crossingsOf(area, legs, profile, NEAR_TFR_NM).map((crossing): Crossing => ({
@@ -73,12 +82,13 @@ export const findCrossings = (tfrs: Tfr[], legs: RouteLeg[], profile: TerrainPro
           area,
           barred: barredFrom(tfr, area),
           name: `TFR ${tfr.id}`,
-          barsFlight: barredFrom(tfr, area) === 'everyone',
+          barsFlight: barredFrom(tfr, area) === 'everyone' && !isExcepted(tfr, crossing),
           activityDuring: (span) => (activeSpans(area, span).length > 0 ? 'active' : 'inactive'),
         }))
       )
     )
     .sort((a, b) => a.fromNm - b.fromNm);
+}
 
 export const withTimingMargin = ({ from, to }: TimeSpan): TimeSpan => ({
   from: from - TIMING_MARGIN,

@@ -74,7 +74,7 @@ function measure(snapshot: RouteSnapshot): Course {
   const legs = measureLegs(points, winds, on);
   const [toAlternate] = alternate ? measureLegs([...points.slice(-1), alternate], winds, on) : [];
   const profile = readProfile(legs, snapshot.terrain.data);
-  const tfrs = snapshot.tfr.data.map(tfrFromRecord);
+  const tfrs = [...snapshot.tfr.data, ...(snapshot.stadium?.data ?? [])].map(tfrFromRecord);
   const areas = readAirspace(snapshot.airspace, fromIso(snapshot.takenAt));
   const airspace = crossAirspace(areas, legs, profile);
   return {
@@ -84,7 +84,12 @@ function measure(snapshot: RouteSnapshot): Course {
     profile,
     airspace,
     tfrs,
-    crossings: findCrossings(tfrs, legs, profile),
+    crossings: findCrossings(
+      tfrs,
+      legs,
+      profile,
+      snapshot.airports.map(({ airport }) => airport)
+    ),
     advisories: advisoriesIn(snapshot),
     steps: stepsOf(legs),
     stations: stationPasses(snapshot, legs),

@@ -35,7 +35,7 @@ export const RANKING_NOTE =
 
 export const noTfrsText = ({ tfr }: RouteSnapshot): string =>
   tfr.status.ok
-    ? 'The FAA lists no TFRs for manned aircraft near this route. Stadium restrictions are not checked.'
+    ? 'The FAA lists no TFRs for manned aircraft near this route.'
     : 'The TFR source is unavailable, so nothing can be shown.';
 
 /** "2,089 ft above", or "500 ft below". */

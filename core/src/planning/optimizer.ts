@@ -114,7 +114,10 @@ export function compareAltitudes(planned: RouteFlight): AltitudeComparison {
     })
     .sort((a, b) => (a.rank ?? rows.length) - (b.rank ?? rows.length));
 
-  const tfrsKnown = snapshot.tfr.status.ok && !course.tfrs.some((tfr) => isUnplaced(tfr, planned));
+  const tfrsKnown =
+    snapshot.tfr.status.ok &&
+    snapshot.stadium?.status.ok !== false &&
+    !course.tfrs.some((tfr) => isUnplaced(tfr, planned));
   const caveats = [
     !course.profile.complete &&
       'Terrain clearance cannot be checked, so no best altitude is named.',

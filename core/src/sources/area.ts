@@ -15,6 +15,7 @@ export const areaAtAirport = (name: SourceName) => ({
   pick(body: Body, { airport }: AirportQuery) {
     const part = body[name] as Part | undefined;
     return {
+      ...part,
       data: part?.data?.filter(({ near }) => near?.includes(airport.id) ?? true),
       status: part?.unaffected?.includes(airport.id)
         ? { ...part.status, ok: true, errorMessage: null, hereOnly: undefined }

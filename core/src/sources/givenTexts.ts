@@ -129,6 +129,9 @@ export function snapshotFromTexts(
       notIssued: taf || given.failed?.includes('taf') ? [] : [airport.id],
     },
     notam: reply('notam', notams.map(notamToRecord)),
-    tfr: reply('tfr', tfrsNear(tfrs, [airport], TFR_RADIUS_NM).map(tfrToRecord), tfrProblem),
+    tfr: {
+      ...reply('tfr', tfrsNear(tfrs, [airport], TFR_RADIUS_NM).map(tfrToRecord), tfrProblem),
+      nearAbroad: airport.country !== 'US',
+    },
   };
 }

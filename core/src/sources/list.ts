@@ -1,10 +1,12 @@
 import type { z } from 'zod';
 import { cwa, gairmet, pirep, sigmet } from './advisories';
 import { airspace } from './airspace';
+import { guidance } from './guidance';
 import { metar } from './metar';
 import { neighbours } from './neighbours';
 import { notam } from './notam';
 import type { Reply, Scope, Source } from './source';
+import { stadium } from './stadium';
 import { taf } from './taf';
 import { terrain } from './terrain';
 import { tfr } from './tfr';
@@ -21,7 +23,9 @@ const SOURCES = [
   gairmet,
   pirep,
   neighbours,
+  guidance,
   airspace,
+  stadium,
   winds,
   terrain,
 ] as const;

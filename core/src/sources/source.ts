@@ -6,6 +6,7 @@ export interface Reply {
   data: unknown[];
   status: SourceStatus;
   centresRead?: boolean;
+  nearAbroad?: boolean;
 }
 
 /** A GET of the backend. Equal calls are made once, so sources and airports can share one. */
@@ -42,6 +43,8 @@ export interface Source {
   readFrom?: SourceName;
   /** Follows "Not checked:" for a snapshot that lacks it. */
   unchecked: string;
+  /** A copy stays good for hours or days, so its age is not the briefing's. */
+  lasting?: boolean;
   reply: z.ZodType<Reply>;
   airport?: Use<AirportQuery> & {
     /** Everywhere, unless given. Elsewhere its failure does not count. */

@@ -10,13 +10,15 @@ export interface SourceState {
   title: string;
   whenFailed: string;
   unchecked: string;
-  /** The snapshot has no reply of it. */
+  lasting?: boolean;
+  /** It covers the place, but is switched off or the snapshot has no reply of it. */
   lacking: boolean;
   /** Absent when it is lacking, or does not cover the place. */
   status?: SourceStatus;
   scope: Scope;
   /** Its reply holds the centres' notices that reach the airport. */
   centresRead?: boolean;
+  nearAbroad?: boolean;
 }
 
 export function sourceStates(
@@ -25,21 +27,23 @@ export function sourceStates(
   const { airport } = snapshot;
   const scope = airport ? 'airport' : 'route';
   return sourcesFor(scope).map((source) => {
-    const { name, readFrom, unchecked } = source;
+    const { name, readFrom, unchecked, lasting } = source;
     const { title, whenFailed } = source[scope];
     const covered = airport
       ? source.airport.covers?.(airport)
       : source.route.covers?.(snapshot.airports?.map((one) => one.airport) ?? []);
-    const reply = snapshot[name];
+    const reply = snapshot[name]?.status.off ? undefined : snapshot[name];
     return {
       name,
       readFrom,
       title,
       whenFailed,
       unchecked,
-      lacking: !reply,
+      lasting,
+      lacking: !reply && covered !== false,
       scope,
       centresRead: reply?.centresRead,
+      nearAbroad: reply?.nearAbroad,
       status: covered === false ? undefined : reply?.status,
     };
   });
@@ -55,16 +59,8 @@ function areaNotamsLeft(states: SourceState[]): string {
   return `${AREA_NOTAMS} ${isRoute ? 'on the way or ' : ''}with no outline`;
 }
 
-/** Each is named unless the briefing has a source whose `unchecked` is the same, and it covers every place. */
-const KNOWN_GAPS = [
-  'SIGMETs',
-  'AIRMETs',
-  'pilot reports',
-  'special-use airspace',
-  'stadium restrictions',
-  AREA_NOTAMS,
-  'airspace outside the U.S.',
-];
+/** These also exist where our sources of them do not reach. */
+const ISSUED_EVERYWHERE: SourceName[] = ['gairmet', 'pirep'];
 
 export interface Coverage {
   /** The sources that were read whole. One that failed is in neither list: it has a banner. */
@@ -78,19 +74,18 @@ export function coverageOf(states: SourceState[]): Coverage {
   const asked = states.filter(({ status }) => status);
   const isWhole = (name: SourceName) =>
     states.every((one) => one.name !== name || (!one.lacking && one.status?.ok !== false));
-  const isAskedThroughout = (gap: string) => {
-    const own = states.filter(({ unchecked }) => unchecked === gap);
-    return own.length > 0 && own.every(({ status }) => status);
-  };
+  const unasked = states.filter(
+    ({ name, lacking, status }) => lacking || (!status && ISSUED_EVERYWHERE.includes(name))
+  );
+  const mayGoAbroad = states.some(
+    ({ name, status, nearAbroad = true }) => name === 'tfr' && (!status || nearAbroad)
+  );
   return {
     checked: [...new Set(asked.map(({ name }) => name))].filter(isWhole),
     notChecked: [
-      ...new Set([
-        ...states.filter(({ lacking }) => lacking).map(({ unchecked }) => unchecked),
-        ...KNOWN_GAPS.filter((gap) => !isAskedThroughout(gap)).map((gap) =>
-          gap === AREA_NOTAMS ? areaNotamsLeft(states) : gap
-        ),
-      ]),
+      ...new Set(unasked.map(({ unchecked }) => unchecked)),
+      areaNotamsLeft(states),
+      ...(mayGoAbroad ? ['airspace outside the U.S.'] : []),
     ],
   };
 }

@@ -52,7 +52,7 @@ export function areasOfNotice(notam: Notam): Volume[] {
 }
 
 /** Whether an area lies over or beside a field, at the heights of its flights. */
-export const reachesField = (area: Volume, airport: Airport): boolean =>
+export const reachesField = (area: Volume, airport: Airport, reachNm = FIELD_REACH_NM): boolean =>
   (!area.floor ||
     heightMsl(area.floor, airport.elevationFt) <= airport.elevationFt + FIELD_HEIGHT_FT) &&
-  proximityTo(area, airport).distanceNm <= FIELD_REACH_NM;
+  proximityTo(area, airport).distanceNm <= reachNm;

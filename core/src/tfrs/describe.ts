@@ -14,6 +14,7 @@ const KIND_NAMES: Record<TfrKind, string> = {
   space: 'Space operations',
   'air-show': 'Air show or sports',
   gathering: 'Public gathering',
+  stadium: 'Stadium',
   other: 'Special',
 };
 const BARRED_TEXTS: Record<Barred, string> = {
@@ -21,6 +22,8 @@ const BARRED_TEXTS: Record<Barred, string> = {
   drones: 'Applies to drones only',
   procedure: 'Special procedures apply',
 };
+const STADIUM_RULE =
+  'The standing stadium rule, from an hour before a game or race until an hour after it ends. Arrivals and departures that ATC authorizes are excepted.';
 const COMPASS = 'north northeast east southeast south southwest west northwest'.split(' ');
 /** A weekly schedule shows its next window well within this. */
 const LOOK_AHEAD = 15 * DAY;
@@ -29,10 +32,11 @@ const LOOK_AHEAD = 15 * DAY;
 export function tfrTitle({ kind, id, name, extent }: Tfr): string {
   const noun = extent === 'general' ? 'notice' : 'TFR';
   const what = kind === 'other' && noun === 'TFR' ? noun : `${KIND_NAMES[kind]} ${noun}`;
-  return `${id ? `${what} ${id}` : what}, ${name}`;
+  return `${id && id !== name ? `${what} ${id}` : what}, ${name}`;
 }
 
 export function describeReason({ kind, reason }: Tfr): string | undefined {
+  if (kind === 'stadium') return STADIUM_RULE;
   if (!reason) return undefined;
   // An event's name holds no shorthand: "Sun 'N Fun" is not about Sunday.
   if (kind === 'air-show') return inTitleCase(reason);
@@ -85,7 +89,8 @@ function comingSpans(area: TfrArea, now: Instant): TimeSpan[] {
 export function describeTimes(area: TfrArea, wording: Wording, now: Instant): string {
   const [next, later] = comingSpans(area, now);
   if (!next) return 'No longer in effect';
-  const text = spanText(next, wording, now);
+  const estimate = area.estimatedEnd ? ' by estimate, as an event can run over' : '';
+  const text = spanText(next, wording, now) + estimate;
   if (scheduleUnread(area)) return `${text}, at hours that could not be read (${area.schedule})`;
   const end = lastEndOf(area);
   const last = Number.isFinite(end)

@@ -35,6 +35,8 @@ export interface TfrArea extends Volume {
   schedule?: string;
   /** Present only where it differs from the notice's: read it through `barredFrom`. */
   barred?: Barred;
+  /** Each period's end is an estimate. */
+  estimatedEnd?: boolean;
 }
 
 export interface Tfr {

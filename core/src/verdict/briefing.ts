@@ -1,5 +1,6 @@
 import { advisoriesIn, type Advisories } from '../advisories';
 import type { Airport } from '../airports/types';
+import { readAirspace, type Airspace } from '../airspace';
 import { proximityTo, type Proximity } from '../geo';
 import { digest, notamFromRecord, type Notam } from '../notams';
 import { metarFromRecord, tafFromRecords, type Metar, type Taf } from '../reports';
@@ -33,6 +34,8 @@ export interface AirportBriefing extends Timeline {
   notams: Notam[];
   /** Nearest first, after any whose outline is unknown. */
   tfrs: LocatedTfr[];
+  /** The special-use areas over it. */
+  airspace: Airspace[];
   advisories: Advisories;
   /** Nearest first. */
   neighbours: Neighbour[];
@@ -51,7 +54,8 @@ const remoteness = ({ tfr, areas }: LocatedTfr) =>
 function decode(snapshot: AirportSnapshot): AirportBriefing {
   const { airport, metar, taf, notam, tfr } = snapshot;
   const takenAt = fromIso(snapshot.takenAt);
-  const observations = metar.data
+  // A station that has been silent for a day is no station.
+  const observations = (metar.notIssued?.length ? [] : metar.data)
     .map((record) => metarFromRecord(record, takenAt))
     .sort((a, b) => (b.observedAt ?? takenAt) - (a.observedAt ?? takenAt));
   const ownTaf = tafFromRecords(taf.data, takenAt);
@@ -59,7 +63,7 @@ function decode(snapshot: AirportSnapshot): AirportBriefing {
     notam.data.map((record) => notamFromRecord(record, takenAt)),
     takenAt
   );
-  const listed = tfr.data.map(tfrFromRecord);
+  const listed = [...tfr.data, ...(snapshot.stadium?.data ?? [])].map(tfrFromRecord);
   // A TFR can reach the NOTAMs before it reaches the FAA's list.
   const unlisted = tfrsAmong(notams).filter(
     ({ id }) => !id || !listed.some((one) => one.id === id)
@@ -69,6 +73,7 @@ function decode(snapshot: AirportSnapshot): AirportBriefing {
     airport,
     takenAt,
     sources: sourceStates(snapshot),
+    airspace: readAirspace(snapshot.airspace, takenAt),
     advisories: advisoriesIn(snapshot),
     neighbours: neighboursOf(snapshot, takenAt),
     ...timelineOf(observations[0], [ownTaf]),

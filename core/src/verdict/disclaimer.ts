@@ -7,7 +7,8 @@ export const DISCLAIMER =
 
 /** It goes wherever a verdict goes. */
 export function notCheckedText({ notChecked, nowOnly }: Coverage): string {
-  const list = [...notChecked.slice(0, -1), `and ${notChecked[notChecked.length - 1]}`].join(', ');
+  const [others, last] = [notChecked.slice(0, -1), notChecked[notChecked.length - 1] ?? ''];
+  const list = others.length > 0 ? `${others.join(', ')}, and ${last}` : last;
   const reach = nowOnly ? 'Now only, with no forecast checked for this field. ' : '';
   return `${reach}Not checked: ${list}${list.endsWith('.') ? '' : '.'}`;
 }
@@ -28,6 +29,6 @@ export function emptyText(
       ? `The weather service has no TAF for ${airport.id} just now.`
       : `${airport.id} issues no TAF.`,
     notam: `The FAA lists no NOTAMs for ${airport.id}.`,
-    tfr: `The FAA lists no TFRs for manned aircraft near ${airport.id}. Stadium restrictions and special-use airspace are not checked.`,
+    tfr: `The FAA lists no TFRs for manned aircraft near ${airport.id}.`,
   }[source];
 }

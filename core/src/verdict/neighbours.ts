@@ -33,9 +33,9 @@ export interface Neighbour extends Station {
 }
 
 /** A report names only a day of the month, so it is decoded against the feed's full date. */
-export function stationOf({ metar, taf, ...site }: StationRecord): Station & Point {
+export function stationOf({ metar, taf, guidance, ...site }: StationRecord): Station & Point {
   const forecasts = [taf && decodeTaf(taf.raw, fromIso(taf.at))];
-  return { ...site, ...timelineOf(decodeMetar(metar.raw, fromIso(metar.at)), forecasts) };
+  return { ...site, ...timelineOf(metar && decodeMetar(metar.raw, fromIso(metar.at)), forecasts) };
 }
 
 /** Every other station that a snapshot holds a report of, nearest first. */

@@ -13,8 +13,8 @@ const MAX_LEAD = 15 * MINUTE;
 const MAX_LAG = 60 * MINUTE;
 
 const readTimes = ({ sources }: AirportBriefing, onlyGood: boolean): Instant[] =>
-  sources.flatMap(({ status }) =>
-    status?.fetchedAt && (status.ok || !onlyGood) ? [fromIso(status.fetchedAt)] : []
+  sources.flatMap(({ status, lasting }) =>
+    status?.fetchedAt && !lasting && (status.ok || !onlyGood) ? [fromIso(status.fetchedAt)] : []
   );
 
 function clockDisagrees(briefing: AirportBriefing, now: Instant): boolean {

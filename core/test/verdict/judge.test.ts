@@ -268,10 +268,9 @@ describe('snapshots', () => {
 
   test('a call that throws becomes a failed source, and the others stand', async () => {
     const area = Object.fromEntries(
-      ['sigmet', 'cwa', 'gairmet', 'pirep', 'neighbours'].map((source) => [
-        source,
-        { data: [], status: { source, ok: true } },
-      ])
+      ['sigmet', 'cwa', 'gairmet', 'pirep', 'neighbours', 'guidance', 'airspace', 'stadium'].map(
+        (source) => [source, { data: [], status: { source, ok: true } }]
+      )
     );
     const good = { ...snapshotOf(), ...area };
     const ask = async (path) => {
@@ -353,7 +352,7 @@ test('the text of a briefing tells a failed source from an empty one, and what w
     FOG,
     'NOTAM source is unavailable',
     'lists no TFRs',
-    'Not checked: SIGMETs, CWAs, AIRMETs, pilot reports, other stations, special-use airspace, stadium restrictions, area-wide NOTAMs, and airspace outside the U.S.',
+    'Not checked: SIGMETs, CWAs, AIRMETs, pilot reports, other stations, model guidance, special-use airspace, stadium restrictions, and area-wide NOTAMs.',
     DISCLAIMER,
   ]) {
     expect(text).toContain(part);

@@ -1,14 +1,13 @@
 import { activatedNames, namesOfArea } from '@preflight/core/airspace';
 import type { AirspaceReply } from '@preflight/core/api';
-import { legsOf, passesWithin, type Point } from '@preflight/core/geo';
+import { passesWithin, type Point } from '@preflight/core/geo';
 import { digest, notamToRecord, type Notam } from '@preflight/core/notams';
-import { fromIso } from '@preflight/core/time';
 import type { Clock } from '../context';
 import type { Sources } from '../sources';
 import type { UndrawnArea } from '../sources/airspace/features';
 import { centreNotams } from './centres';
-import { statusOf } from './status';
-import { statesAlong } from './tfrs';
+import { lastingStatus, statusOf } from './status';
+import { legsAlong, statesAlong } from './tfrs';
 
 const NEAR_NM = 10;
 
@@ -36,25 +35,29 @@ export function airspaceReplies({ mirrors: { airspace, notam } }: Sources, clock
     return digest([...new Set(found)], clock()).map(notamToRecord);
   }
 
-  /** The data changes only with the charts, so a failed poll does not spoil a copy of this cycle. */
-  function copyStatus() {
-    const status = airspace.status();
-    const ageMs = status.fetchedAt ? Math.abs(clock() - fromIso(status.fetchedAt)) : Infinity;
-    return ageMs <= airspace.source.maxAgeMs ? { ...status, errorMessage: null } : status;
+  const status = () => statusOf('airspace', lastingStatus(airspace, clock()));
+  const fields = () => ({ activationsRead: notam.status().ok });
+
+  function within(path: Point[], nm: number) {
+    const legs = legsAlong(path);
+    return current()
+      .drawn.filter((area) => legs.some((leg) => passesWithin(area, leg, nm)))
+      .map((area) => ({ ...area, activations: activationsOf(area.name) }));
   }
 
-  return (route: Point[]): AirspaceReply => {
-    const legs = legsOf(route);
-    const { drawn, undrawn } = current();
-    const states = undrawn.length > 0 ? statesAlong(legs) : undefined;
+  function gap(path: Point[]) {
+    const { undrawn } = current();
+    const states = undrawn.length > 0 ? statesAlong(legsAlong(path)) : undefined;
     const missing = undrawn.find(({ state }) => !state || states?.has(state));
-    const gap = missing && `The outline of ${missing.name} could not be read, and may apply here.`;
-    return {
-      data: drawn
-        .filter((area) => legs.some((leg) => passesWithin(area, leg, NEAR_NM)))
-        .map((area) => ({ ...area, activations: activationsOf(area.name) })),
-      status: statusOf('airspace', copyStatus(), gap),
-      activationsRead: notam.status().ok,
-    };
+    return missing && `The outline of ${missing.name} could not be read, and may apply here.`;
+  }
+
+  return {
+    overAirports: { status, gap, fields, near: (at: Point[]) => within(at, 0), airportsOnly: true },
+    along: (route: Point[]): AirspaceReply => ({
+      data: within(route, NEAR_NM),
+      status: statusOf('airspace', status(), gap(route)),
+      ...fields(),
+    }),
   };
 }

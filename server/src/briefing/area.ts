@@ -1,4 +1,4 @@
-import type { AreaReply, SourceStatus } from '@preflight/core/api';
+import type { AreaReply, SourceName, SourceStatus } from '@preflight/core/api';
 import type { Point } from '@preflight/core/geo';
 import type { Places } from './places';
 import { statusOf } from './status';
@@ -7,14 +7,22 @@ import { statusOf } from './status';
 export interface AreaPart<Item = object> {
   status(): SourceStatus;
   /** Why a source that works cannot answer for this place. */
-  gap?(path: Point[]): string | undefined;
+  gap?(path: Point[], id?: string): string | undefined;
   /** An airport is a path of one point. A record that is the same object each time is sent once. */
   near(path: Point[], id?: string): Item[];
+  /** Further fields of its reply. */
+  fields?(): object;
+  airportsOnly?: boolean;
 }
 
 export type AreaParts = {
-  [Name in keyof AreaReply]: AreaPart<AreaReply[Name]['data'][number]>;
+  [Name in keyof AreaReply]-?: AreaPart<NonNullable<AreaReply[Name]>['data'][number]>;
 };
+
+export const switchedOff = (source: SourceName): AreaPart<never> => ({
+  status: () => ({ source, ok: true, off: true }),
+  near: () => [],
+});
 
 export function areaReplies(parts: AreaParts, places: Places) {
   function atAirports(part: AreaPart, ids: string[]) {
@@ -32,7 +40,7 @@ export function areaReplies(parts: AreaParts, places: Places) {
     const status = part.status();
     if (!status.ok || !part.gap) return { status };
     const paths = route ? [route] : ids.map((id) => [places.find(id).position ?? []].flat());
-    const gaps = paths.map(part.gap);
+    const gaps = paths.map((path, index) => (path[0] ? part.gap!(path, ids[index]) : undefined));
     const gap = gaps.find(Boolean);
     const unaffected = gap ? ids.filter((_, index) => !gaps[index]) : undefined;
     return { status: statusOf(status.source, status, gap), unaffected };
@@ -40,9 +48,11 @@ export function areaReplies(parts: AreaParts, places: Places) {
 
   return ({ ids = [], route }: { ids?: string[]; route?: Point[] }) =>
     Object.fromEntries(
-      Object.entries<AreaPart>(parts).map(([name, part]) => [
-        name,
-        { data: route ? part.near(route) : atAirports(part, ids), ...statusAt(part, ids, route) },
-      ])
+      Object.entries<AreaPart>(parts)
+        .filter(([, part]) => !(route && part.airportsOnly))
+        .map(([name, part]) => {
+          const data = route ? part.near(route) : atAirports(part, ids);
+          return [name, { data, ...statusAt(part, ids, route), ...part.fields?.() }];
+        })
     );
 }

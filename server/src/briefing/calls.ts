@@ -18,7 +18,7 @@ import { HISTORY_HOURS } from '../sources/weather/metars';
 import { advisoryParts } from './advisories';
 import { airspaceReplies } from './airspace';
 import { areaReplies } from './area';
-import { neighbourPart } from './neighbours';
+import { stationParts } from './neighbours';
 import { notamReplies } from './notams';
 import { createPlaces } from './places';
 import {
@@ -30,6 +30,7 @@ import {
   tafQuerySchema,
   tfrQuerySchema,
 } from './queries';
+import { stadiumPart } from './stadiums';
 import { tfrReplies } from './tfrs';
 import { weatherReplies } from './weather';
 
@@ -56,16 +57,24 @@ export function briefingCalls(sources: Sources, clock: Clock): Record<string, Ca
   const weather = weatherReplies(sources, places, clock);
   const notams = notamReplies(sources, clock);
   const tfrs = tfrReplies(sources, clock);
+  const airspace = airspaceReplies(sources, clock);
   const area = areaReplies(
-    { ...advisoryParts(sources, clock), neighbours: neighbourPart(sources, places, clock) },
+    {
+      ...advisoryParts(sources, clock),
+      ...stationParts(sources, places, clock),
+      stadium: stadiumPart(sources, clock),
+      airspace: airspace.overAirports,
+    },
     places
   );
-  const airspace = airspaceReplies(sources, clock);
 
   /** Asks upstream for any history that these airports lack. */
   function fillHistory(ids: string[]) {
     const stations = ids.flatMap((id) => places.find(id).stationId ?? []);
-    return sources.history.fillGaps(stations.filter((id) => sources.mirrors.metar.entries.has(id)));
+    // After a start, a station that fell silent some hours ago is in no bulk file.
+    const mayReport = (id: string) =>
+      sources.mirrors.metar.entries.has(id) || places.isListedForMetar(id);
+    return sources.history.fillGaps(stations.filter(mayReport));
   }
 
   // An airport that a newer directory has dropped is left out, and fails no other.
@@ -117,10 +126,10 @@ export function briefingCalls(sources: Sources, clock: Clock): Record<string, Ca
         Object.fromEntries(ids.filter(isAirport).map((id) => [id, repliesAt(id)])),
     }),
     '/area': call({
-      summary: 'Advisories, pilot reports and other stations around airports, or along a route',
+      summary: 'Advisories, other stations, guidance and restrictions around airports or a route',
       query: areaQuerySchema,
       reply: areaReplySchema,
-      needs: ['sigmet', 'cwa', 'gairmet', 'pirep', 'metar', 'taf', 'stations'],
+      needs: (Object.keys(sources.mirrors) as MirrorName[]).filter((name) => name !== 'tfr'),
       answer: area,
     }),
     '/nearby': call({
@@ -136,7 +145,7 @@ export function briefingCalls(sources: Sources, clock: Clock): Record<string, Ca
       reply: airspaceReplySchema,
       needs: ['airspace', 'notam'],
       pro: true,
-      answer: ({ route }) => airspace(route),
+      answer: ({ route }) => airspace.along(route),
     }),
     '/winds': call({
       summary: 'Winds aloft along a route',

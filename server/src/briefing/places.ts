@@ -4,7 +4,7 @@ import { bearingDeg, distanceNm, type Point } from '@preflight/core/geo';
 import { directory } from '../directory';
 import { HttpError } from '../http';
 import type { Sources } from '../sources';
-import { ALL_STATIONS, type Station } from '../sources/weather/stations';
+import { ALL_STATIONS } from '../sources/weather/stations';
 import { indexPlaces } from './placeIndex';
 
 /** Identifiers get reused, so a station with an airport's local one must also be at it. */
@@ -26,8 +26,7 @@ export interface Place {
   position?: Point;
   /** The weather service's identifier, if it may have one. */
   stationId?: string;
-  /** Its entry in the station list. */
-  station?: Station;
+  elevationFt?: number;
 }
 
 interface NearStation {
@@ -39,7 +38,7 @@ interface NearStation {
 }
 
 /** Where a station that reports is. */
-export type Site = Omit<StationRecord, 'metar' | 'taf'>;
+export type Site = Omit<StationRecord, 'metar' | 'taf' | 'guidance'>;
 
 /** Joins the airport directory to the weather service's stations. */
 export function createPlaces({ mirrors }: Sources) {
@@ -47,9 +46,10 @@ export function createPlaces({ mirrors }: Sources) {
     const all = mirrors.stations.entries.get(ALL_STATIONS);
     const byId = new Map(all.map((station) => [station.id, station]));
     const byFaa = new Map(all.filter(({ faa }) => faa).map((station) => [station.faa, station]));
-    return { all, byId, byFaa, around: indexPlaces(all, ({ position }) => position) };
+    return { byId, byFaa, around: indexPlaces(all, ({ position }) => position) };
   });
-  const reports = (id: string) => mirrors.metar.entries.has(id) || mirrors.taf.entries.has(id);
+  const reporting = [mirrors.metar, mirrors.taf, mirrors.guidance ?? []].flat();
+  const reports = (id: string) => reporting.some(({ entries }) => entries.has(id));
 
   /** The list lags behind the reports: new stations are often missing from it. */
   function stationIdOf(airport: Airport): string | undefined {
@@ -72,7 +72,8 @@ export function createPlaces({ mirrors }: Sources) {
     if (!airport && !isStation) throw unknownAirport(id);
     const stationId = airport && !isStation ? stationIdOf(airport) : id;
     const station = stationId ? byId.get(stationId) : undefined;
-    return { id, stationId, station, position: airport ?? station?.position };
+    const { elevationFt } = airport ?? station ?? {};
+    return { id, stationId, elevationFt, position: airport ?? station?.position };
   }
 
   /** Nearest first. */
@@ -103,20 +104,24 @@ export function createPlaces({ mirrors }: Sources) {
     return { stationIcao, name: airport.name, lat, lon, elevationFt: airport.elevationFt };
   }
 
-  /** The sites with such a report within a radius, and a few more. */
-  function sitesWith({ entries }: typeof mirrors.metar | typeof mirrors.taf) {
-    const sites = () => entries.keys().flatMap((id) => siteOf(id) ?? []);
-    const index = mirrors.stations.entries.derive(() =>
-      entries.derive(() => indexPlaces(sites(), (site) => site))
-    );
-    return (centre: Point, radiusNm: number) => index()()(centre, radiusNm);
+  let index = { stamp: '', around: indexPlaces<Site>([], (site) => site) };
+
+  /** The sites with a report of any kind within a radius, and a few more. */
+  function sitesAround(centre: Point, radiusNm: number): Site[] {
+    const stamp = [mirrors.stations, ...reporting].map(({ entries }) => entries.version).join();
+    if (stamp !== index.stamp) {
+      const ids = new Set(reporting.flatMap(({ entries }) => entries.keys()));
+      const sites = [...ids].flatMap((id) => siteOf(id) ?? []);
+      index = { stamp, around: indexPlaces(sites, (site) => site) };
+    }
+    return index.around(centre, radiusNm);
   }
 
   return {
     find,
-    sitesAround: { metar: sitesWith(mirrors.metar), taf: sitesWith(mirrors.taf) },
+    siteOf,
+    sitesAround,
     stationsWithin,
-    hasStationList: () => stations().all.length > 0,
     isListedForMetar: (id: string) => stations().byId.get(id)?.issuesMetar ?? false,
   };
 }

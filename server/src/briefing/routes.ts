@@ -28,7 +28,7 @@ export async function registerBriefing(app: App, context: ServerContext, sources
   });
 
   function serve(path: string, call: Call): void {
-    const mirrors = call.needs.map((name) => sources.mirrors[name]);
+    const mirrors = call.needs.flatMap((name) => sources.mirrors[name] ?? []);
     let loading: Promise<unknown> | undefined = Promise.all(mirrors.map(({ settled }) => settled));
     void loading.then(() => (loading = undefined));
     const isLoading = () => loading && !mirrors.every((mirror) => mirror.status().ok);

@@ -30,10 +30,24 @@ const isCovered = (point: RoutePoint): boolean =>
     ? isUnderFaa(findAirport(point))
     : directory.within(point, COVERED_NM).some(({ airport }) => isUnderFaa(airport));
 
+/** An airport is a leg of no length. */
+export const legsAlong = (path: Point[]): Leg[] =>
+  legsOf(path.length === 1 ? [...path, ...path] : path);
+
+const isTooLongToSample = (legs: Leg[]) =>
+  legs.reduce((sum, { from, to }) => sum + distanceNm(from, to), 0) > MAX_SAMPLED_NM;
+
+/** Goes by the airports around: some are foreign, or there are none. */
+const isNearAbroad = (legs: Leg[]): boolean =>
+  isTooLongToSample(legs) ||
+  legs
+    .flatMap((leg) => pointsAlong(leg, COVERED_NM))
+    .map((point) => directory.within(point, COVERED_NM))
+    .some((around) => around.length === 0 || around.some(({ airport }) => !isUnderFaa(airport)));
+
 /** The states that a path may touch, going by the airports along it. Any, for a very long path. */
 export function statesAlong(legs: Leg[]): Pick<Set<string>, 'has'> {
-  const lengthNm = legs.reduce((sum, { from, to }) => sum + distanceNm(from, to), 0);
-  if (lengthNm > MAX_SAMPLED_NM) return { has: () => true };
+  if (isTooLongToSample(legs)) return { has: () => true };
   const airports = legs
     .flatMap((leg) => pointsAlong(leg, STATE_SAMPLE_NM))
     .flatMap((point) => directory.within(point, NEAR_NM + STATE_SAMPLE_NM / 2))
@@ -44,7 +58,7 @@ export function statesAlong(legs: Leg[]): Pick<Set<string>, 'has'> {
 
 /** The TFRs with no readable detail that may lie near the path. */
 function unreadNear(unread: ListedTfr[], path: Point[]): ListedTfr[] {
-  const legs = legsOf(path.length === 1 ? [...path, ...path] : path);
+  const legs = legsAlong(path);
   let states: ReturnType<typeof statesAlong> | undefined;
   return unread.filter(({ outlines, state }) => {
     if (outlines) {
@@ -95,6 +109,7 @@ export function tfrReplies({ mirrors: { tfr: mirror } }: Sources, clock: Clock) 
       data: near.map(tfrToRecord),
       status: statusOf('tfr', mirror.status(), gap),
       notCovered,
+      nearAbroad: isNearAbroad(legsAlong(path)),
     };
   };
 }

@@ -1,19 +1,19 @@
 import type { MetarRecord, MetarReply, NearbyReply, TafReply } from '@preflight/core/api';
 import { distanceNm, type Point } from '@preflight/core/geo';
 import { decodeMetar, decodeTaf, metarToRecord, tafToRecords } from '@preflight/core/reports';
-import { fromIso, HOUR, toIso } from '@preflight/core/time';
+import { NEAREST_TAF_NM } from '@preflight/core/sources';
+import { DAY, fromIso, HOUR, toIso, type Instant } from '@preflight/core/time';
 import { MAX_OBSERVATION_AGE } from '@preflight/core/verdict';
 import type { Clock } from '../context';
 import type { Sources } from '../sources';
 import type { RawReport } from '../sources/weather/bulkFile';
-import { isInFile } from '../sources/weather/tafs';
+import { isInFile, ISSUES_TAFS_FOR } from '../sources/weather/tafs';
 import type { Place, Places, Site } from './places';
 import { statusOf } from './status';
 
 /** A station that has been quiet for longer has no conditions to show in a list. */
 const SILENT_AFTER = 3 * HOUR;
 const NEARBY_NM = 50;
-const SUBSTITUTE_TAF_NM = 25;
 
 const tenths = (value: number) => Math.round(value * 10) / 10;
 
@@ -54,7 +54,7 @@ function stationIdsOf(asked: Place[]) {
 export function weatherReplies({ mirrors, history }: Sources, places: Places, clock: Clock) {
   const latestMetar = (stationId?: string) =>
     stationId ? history.reportsOf(stationId)[0] : undefined;
-  const isWithin = (ms: number, report?: RawReport) =>
+  const isWithin = (ms: number, report?: [at: Instant, raw?: string]) =>
     report !== undefined && clock() - report[0] <= ms;
 
   function tafOf(stationIcao = '') {
@@ -63,16 +63,17 @@ export function weatherReplies({ mirrors, history }: Sources, places: Places, cl
   }
 
   /** Nearest first. */
-  function reportingNear({ position }: Place, kind: 'metar' | 'taf', radiusNm: number): Near[] {
+  function reportingNear({ position }: Place, radiusNm: number): Near[] {
     if (!position) return [];
-    return places.sitesAround[kind](position, radiusNm)
+    return places
+      .sitesAround(position, radiusNm)
       .map((site) => ({ ...site, distanceNm: distanceNm(position, site) }))
       .filter((near) => near.distanceNm <= radiusNm)
       .sort((a, b) => a.distanceNm - b.distanceNm);
   }
 
   function nearestMetar(place: Place) {
-    for (const near of reportingNear(place, 'metar', NEARBY_NM)) {
+    for (const near of reportingNear(place, NEARBY_NM)) {
       const report = latestMetar(near.stationIcao);
       if (report && isWithin(MAX_OBSERVATION_AGE, report)) {
         return [substitute(place, near, metarRecord(near.stationIcao, report))];
@@ -82,7 +83,7 @@ export function weatherReplies({ mirrors, history }: Sources, places: Places, cl
   }
 
   function nearestTaf(place: Place) {
-    for (const near of reportingNear(place, 'taf', SUBSTITUTE_TAF_NM)) {
+    for (const near of reportingNear(place, NEAREST_TAF_NM)) {
       const periods = tafOf(near.stationIcao);
       if (periods.some(({ to }) => fromIso(to) > clock()))
         return [substitute(place, near, periods)];
@@ -104,10 +105,17 @@ export function weatherReplies({ mirrors, history }: Sources, places: Places, cl
       const lacking = asked.filter(
         ({ stationId }) => !isWithin(MAX_OBSERVATION_AGE, latestMetar(stationId))
       );
+      const status = statusOf(
+        'metar',
+        mirrors.metar.status(),
+        mirrors.metar.gapFor([...stationIds])
+      );
+      const isSilent = ({ stationId }: Place) => !isWithin(DAY, latestMetar(stationId));
       return {
         data,
-        status: statusOf('metar', mirrors.metar.status(), mirrors.metar.gapFor([...stationIds])),
+        status,
         stationIds: stationIdsOf(asked),
+        notIssued: status.ok ? lacking.filter(isSilent).map(({ id }) => id) : [],
         substitutes: lacking.flatMap(nearestMetar),
       };
     },
@@ -117,22 +125,17 @@ export function weatherReplies({ mirrors, history }: Sources, places: Places, cl
       const lacking = asked.filter(
         ({ stationId = '' }) => !isInFile(mirrors.taf.entries.get(stationId)[0])
       );
-      const listKnown = places.hasStationList();
-      const gap =
-        lacking.length > 0 && !listKnown
-          ? `No TAF was found for ${lacking[0]?.id}, and the station list that says whether it issues one could not be read.`
-          : mirrors.taf.gapFor(asked.map(({ stationId }) => stationId));
+      const stationIds = asked.map(({ stationId }) => stationId);
+      const substitutes = lacking.flatMap(nearestTaf);
+      const status = mirrors.taf.status();
+      const isSilent = ({ stationId = '' }: Place) =>
+        !isWithin(ISSUES_TAFS_FOR, mirrors.taf.entries.get(stationId)[0]);
       return {
-        data: [...new Set(asked.map(({ stationId }) => stationId))].flatMap((id) => tafOf(id)),
-        status: statusOf('taf', mirrors.taf.status(), gap),
+        data: [...new Set(stationIds)].flatMap((id) => tafOf(id)),
+        status: statusOf('taf', status, mirrors.taf.gapFor(stationIds)),
         stationIds: stationIdsOf(asked),
-        notIssued: lacking
-          .filter(
-            ({ station, stationId = '' }) =>
-              listKnown && !station?.issuesTaf && !mirrors.taf.entries.has(stationId)
-          )
-          .map(({ id }) => id),
-        substitutes: lacking.flatMap(nearestTaf),
+        notIssued: status.fetchedAt ? lacking.filter(isSilent).map(({ id }) => id) : [],
+        substitutes,
       };
     },
 

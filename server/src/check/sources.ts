@@ -14,7 +14,9 @@ const ROUTE = [DENVER, { lat: 38.81, lon: -104.7 }];
 const TILE = { z: 5, x: 6, y: 12 };
 /** With fewer than this share read, the format has changed. */
 const LEAST_READ = 0.8;
-const ADDRESSES: Record<string, string> = { tfr: 'TFR_URL', airspace: 'AIRSPACE_URL' };
+const OPTIONAL = ['guidance', 'stadium'];
+const OWN_ADDRESS = ['tfr', 'airspace', ...OPTIONAL];
+const addressOf = (name: string) => `${name.toUpperCase()}_URL`;
 
 const reach = (setting = 'WEATHER_URL') => `Check ${setting}, and that this machine can reach it.`;
 const itemsOf = <Item>(entries: Entries<Item>) => entries.keys().flatMap((key) => entries.get(key));
@@ -80,10 +82,14 @@ export function checkSources(
   const polled = Object.entries(mirrors).map(([name, mirror]) =>
     name === 'notam'
       ? checkNotams(context)
-      : attempt(name, reach(ADDRESSES[name]), () => {
+      : attempt(name, reach(OWN_ADDRESS.includes(name) ? addressOf(name) : undefined), () => {
           requireOk(mirror.status(), causes.get(name));
           return decoded[name]?.() ?? `Read ${itemsOf<unknown>(mirror.entries).length} records.`;
         })
+  );
+
+  const switchedOff = OPTIONAL.filter((name) => !(name in mirrors)).map((name) =>
+    off(name, `${addressOf(name)} is off, so briefings say that it was not checked.`)
   );
 
   const history = attempt('history', reach(), async () => {
@@ -118,5 +124,5 @@ export function checkSources(
       ? attempt('terrain', '', () => 'Read the ground from Denver to Colorado Springs.')
       : off('terrain', `${text} Run "preflight terrain".`);
   });
-  return Promise.all([...polled, history, winds, waypoints, ...pictures, terrain]);
+  return Promise.all([...polled, ...switchedOff, history, winds, waypoints, ...pictures, terrain]);
 }

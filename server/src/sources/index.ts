@@ -9,7 +9,9 @@ import { sigmetSource } from './advisories/sigmets';
 import { airspaceSource } from './airspace/airspace';
 import { Mirror, type MirrorContext } from './mirror';
 import { notamSource } from './notams/notams';
+import { stadiumSource } from './stadiums';
 import { tfrSource } from './tfrs/tfrs';
+import { guidanceSource } from './weather/guidance';
 import { createHistory } from './weather/history';
 import { metarSource } from './weather/metars';
 import { stationSource } from './weather/stations';
@@ -19,6 +21,8 @@ export type Sources = ReturnType<typeof startSources>;
 
 /** Starts keeping a copy of each upstream. */
 export function startSources(context: MirrorContext) {
+  // The operator may have switched these off.
+  const [guidance, stadium] = [guidanceSource(context), stadiumSource(context)];
   const mirrors = {
     metar: new Mirror(metarSource(context), context),
     taf: new Mirror(tafSource(context), context),
@@ -30,6 +34,8 @@ export function startSources(context: MirrorContext) {
     gairmet: new Mirror(gairmetSource(context), context),
     pirep: new Mirror(pirepSource(context), context),
     airspace: new Mirror(airspaceSource(context), context),
+    ...(guidance && { guidance: new Mirror(guidance, context) }),
+    ...(stadium && { stadium: new Mirror(stadium, context) }),
   };
   const history = createHistory(mirrors.metar, context);
   const findWaypoints = createWaypointFinder(context);

@@ -1,4 +1,5 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { HOUR } from '@preflight/core/time';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { startStack, stoppedClock, type Stack } from '../support';
 
 const clock = stoppedClock('2027-03-10T15:00:00Z');
@@ -26,8 +27,43 @@ test('those along a route come with their elevations and forecasts', async () =>
     expect.objectContaining({
       stationIcao: 'KCOS',
       elevationFt: expect.closeTo(6187, -2),
+      guidance: expect.objectContaining({ raw: expect.stringContaining('KCOS   GFS LAMP') }),
       taf: expect.objectContaining({ raw: expect.stringContaining('TAF KCOS') }),
     })
   );
   expect(idsOf(stations)).not.toContain('KBDU');
+});
+
+test('the stations that can speak for a field come with their forecasts, and no others', async () => {
+  const forecasting = async (id) =>
+    (await stationsOf(`ids=${id}`))
+      .filter(({ taf, guidance }) => taf || guidance)
+      .map(({ stationIcao, taf, guidance }) => [stationIcao, !!taf, !!guidance])
+      .sort();
+  // Platte Valley has no station. Longmont has guidance, so it needs only the nearest TAF.
+  expect(await forecasting('18V')).toEqual([
+    ['KCFO', false, true],
+    ['KDEN', true, true],
+    ['KGXY', true, true],
+  ]);
+  expect(await forecasting('KLMO')).toEqual([['KBJC', true, false]]);
+  expect(await forecasting('KCOS')).toEqual([]);
+  // Granby lies 2,500 ft above the stations across the Divide.
+  expect(idsOf(await stationsOf('ids=KGNB'))).toContain('KBDU');
+  expect((await forecasting('KGNB')).flat()).not.toContain('KBDU');
+});
+
+test('a station issues TAFs for 36 hours after its last, whatever the station list says', async () => {
+  const time = stoppedClock('2027-03-10T15:00:00Z');
+  const own = await startStack({ clock: time });
+  onTestFinished(() => own.close());
+  const notIssuedAfter = async (hours) => {
+    time.advance(hours * HOUR);
+    await own.refresh();
+    return (await own.get('/taf?ids=KASE,KDEN')).notIssued;
+  };
+  expect(await notIssuedAfter(0)).toEqual([]);
+  own.standin.weather.setTaf('KASE', 'missing');
+  expect([await notIssuedAfter(1), await notIssuedAfter(31)]).toEqual([[], []]);
+  expect(await notIssuedAfter(5)).toEqual(['KASE']);
 });

@@ -131,7 +131,7 @@ describe('the verdict', () => {
   test('abroad says that it was not checked', async () => {
     const { snapshot, verdict, levels } = await fly({ ids: ['EGLL', 'EGCC'] });
     expect(levels).toEqual([]);
-    expect(verdict.coverage.notChecked).toContain('special-use airspace');
+    expect(verdict.coverage.notChecked).toContain('airspace outside the U.S.');
     expect(noAirspaceText(snapshot)).toMatch(/outside the U.S. is not checked/);
     expect((await fly()).verdict.coverage.checked).toContain('airspace');
   });

@@ -23,7 +23,17 @@ test('check finds every service working, and leaves the daily NOTAM download to 
     { name: 'database', outcome: 'off' },
   ]);
   expect(findings.map(({ name }) => name)).toEqual(
-    expect.arrayContaining(['metar', 'notam', 'tfr', 'sigmet', 'airspace', 'radar', 'google play'])
+    expect.arrayContaining([
+      'metar',
+      'notam',
+      'tfr',
+      'sigmet',
+      'airspace',
+      'guidance',
+      'stadium',
+      'radar',
+      'google play',
+    ])
   );
   expect(['metar', 'notam', 'notam-bulk'].map(standin.requests)).toEqual([1, 1, 0]);
 });
@@ -45,4 +55,14 @@ test('check names each fault and the setting to look at', async () => {
       /app store .*401.*first release/,
     ].map((pattern) => expect.stringMatching(pattern))
   );
+});
+
+test('check says what is wrong with games in another shape, and what is switched off', async () => {
+  standin.recover();
+  standin.stadiums.set(...Array(4).fill({ lat: 40, lon: -105, GAME_DATE: '2027-03-10T15:00:00Z' }));
+  const findings = await checkServices({ ...env, GUIDANCE_URL: 'off' }, Date.now);
+  expect(findings.filter(({ name }) => name === 'guidance' || name === 'stadium')).toMatchObject([
+    { outcome: 'FAILED', text: expect.stringMatching(/unexpected shape.*GAME_DATE.*STADIUM_URL/) },
+    { outcome: 'off' },
+  ]);
 });

@@ -206,10 +206,7 @@ test('a request just after start-up waits for a slow first load', async () => {
     ok: false,
     errorMessage: expect.stringContaining('no FAA credentials'),
   });
-  expect(withoutTaf).toMatchObject({
-    notIssued: [],
-    status: { ok: false, errorMessage: expect.stringContaining('station list') },
-  });
+  expect(withoutTaf).toMatchObject({ notIssued: ['KBDU'], status: { ok: true } });
 });
 
 test('a shutdown answers the request under way, and does not wait for a hung upstream', async () => {

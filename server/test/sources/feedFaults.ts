@@ -9,6 +9,8 @@ const editRecords = (edit) => (body) => {
       isFirst ? ((isFirst = false), edit(records).join('')) : ''
     );
   }
+  if (body.includes('GFS LAMP'))
+    return edit(body.split(/^(?= \w{4} +GFS LAMP)/m).slice(1)).join('');
   const reply = JSON.parse(body);
   if (Array.isArray(reply)) return JSON.stringify(edit(reply));
   if (reply.features) return JSON.stringify({ features: edit(reply.features) });
@@ -20,6 +22,7 @@ const has = (record, mark) =>
   mark.test(typeof record === 'string' ? record : JSON.stringify(record));
 
 function damage(record) {
+  if (/GFS LAMP/.test(record)) return record.replace(' CIG  ', ' CIG <?');
   if (typeof record === 'string') return record.replace(/(<(raw_text|event:text)>[^<]*)/, '$1 & <');
   if (record.properties) return { ...record, geometry: { type: 'Polygon', coordinates: 7 } };
   return { ...record, notam_id: 7, validTime: 'soon', validTimeTo: {}, lat: 'north' };

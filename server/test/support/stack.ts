@@ -62,16 +62,20 @@ export async function startStack(options: StackOptions = {}) {
   async function refresh() {
     const { context, sources } = backend;
     await sources.tick();
-    const [metars, tafs] = ['METAR', 'TAF'].map(standin.weather.takeChangedStations);
+    const [metars, tafs, guided] = ['METAR', 'TAF', 'LAMP'].map(
+      standin.weather.takeChangedStations
+    );
     await sql`
       with states as (
-        update source_states set next_poll_at = 'epoch', revision = revision + 1
+        update source_states set next_poll_at = 'epoch', revision = revision + 1,
+          memo = case source when 'guidance' then '{}' else memo end
         returning source, revision
       )
       update source_entries set items = '[]', revision = states.revision from states
       where states.source = source_entries.source
         and (states.source like 'metar%' and key = any(${metars})
           or states.source = 'taf' and key = any(${tafs})
+          or states.source = 'guidance' and key = any(${guided})
           or states.source in ('sigmet', 'cwa', 'gairmet') and ${standin.advisories.takeChanged()})`.execute(
       context.db
     );

@@ -11,9 +11,10 @@ const DELAY_ALLOWED = 3 * HOUR;
 
 function crossingReasons(crossing: Crossing, flight: RouteFlight): ReasonDraft[] {
   const { altitudeFt, wording, request } = flight;
-  const { area, barred, beside } = crossing;
+  const { tfr, area, barred, beside } = crossing;
   const passage = flight.over(crossing);
-  const caution = (text: string): ReasonDraft[] => [{ level: 'CAUTION', text }];
+  const estimate = area.estimatedEnd ? ' Its end is an estimate.' : '';
+  const caution = (text: string): ReasonDraft[] => [{ level: 'CAUTION', text: text + estimate }];
   const where = `${formatDistance(crossing.fromNm)} from departure`;
   const heights = midSentence(describeHeights(area, wording));
 
@@ -26,11 +27,15 @@ function crossingReasons(crossing: Crossing, flight: RouteFlight): ReasonDraft[]
       `A TFR on the route starts at ${formatZulu(later.from, request.now)}, after you pass.`
     );
   }
-  const what = barred === 'procedure' ? 'an area with special flight rules' : 'an active TFR';
+  const active = tfr.kind === 'stadium' ? 'an active stadium TFR' : 'an active TFR';
+  const what = barred === 'procedure' ? 'an area with special flight rules' : active;
   if (beside) return caution(`The route passes within ${NEAR_TFR_NM} nm of ${what}.`);
   if (barred === 'procedure') return caution(`The route enters ${what}, ${where}.`);
+  if (!crossing.barsFlight) {
+    return caution(`The flight takes off or lands inside ${what}, which ATC must authorize.`);
+  }
   if (blocks(crossing, flight)) {
-    const text = `${enteringText(crossing, flight)} ${what}, ${where} (${heights}).`;
+    const text = `${enteringText(crossing, flight)} ${what}, ${where} (${heights}).${estimate}`;
     return [{ level: 'NO_GO', text }];
   }
   const side = altitudeFt > crossing.ceilingFt ? 'over' : 'under';

@@ -1,6 +1,7 @@
 import { advisoryReasons } from '../advisories';
 import { problemReason } from '../problems';
 import type { Rule } from '../types';
+import { airspaceOverhead } from './airspace';
 import { alternateNeeded } from './alternate';
 import { colourStateReasons } from './colourStates';
 import { densityAltitude } from './densityAltitude';
@@ -26,6 +27,7 @@ export const RULES: Rule[] = [
   missingReports,
   unreadWeather,
   tfrReasons,
+  airspaceOverhead,
   noticeReasons,
   runwayStateReasons,
   colourStateReasons,

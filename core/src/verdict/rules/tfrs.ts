@@ -15,6 +15,7 @@ import { byGravity } from '../levels';
 import type { Reason, ReasonDraft, Situation } from '../types';
 
 export const NEAR_TFR_NM = 5;
+const ATC_EXCEPTION = 'Only flights that ATC authorizes may enter.';
 
 function areaReasons({ tfr, areas }: LocatedTfr, situation: Situation): ReasonDraft[] {
   const { briefing, window, wording, now } = situation;
@@ -29,6 +30,12 @@ function areaReasons({ tfr, areas }: LocatedTfr, situation: Situation): ReasonDr
     const what = isProcedure ? 'an area with special flight rules' : 'a TFR';
     const caution = (text: string): ReasonDraft[] => [{ level: 'CAUTION', text, from }];
 
+    if (tfr.kind === 'stadium') {
+      const where = proximity.inside ? 'inside' : `${formatDistance(proximity.distanceNm)} from`;
+      const { to } = area.periods.find((period) => spansOverlap(period, active))!;
+      const text = `The airport is ${where} a stadium TFR${start} until ${formatZulu(to, now)}, an estimated end. ${ATC_EXCEPTION}`;
+      return [{ level: proximity.inside ? 'CAUTION' : 'NOTE', text, from }];
+    }
     if (!proximity.inside) {
       return caution(
         `The airport is ${formatDistance(proximity.distanceNm)} from ${what}${timing}.`
@@ -66,7 +73,7 @@ export const gravestOf = (tfr: Tfr, drafts: ReasonDraft[]): Reason[] =>
       ...draft,
       key: `tfr:${tfr.id}`,
       topic: 'tfr',
-      source: 'tfr',
+      source: tfr.kind === 'stadium' ? 'stadium' : 'tfr',
       origin: tfrTitle(tfr),
       evidence: { kind: 'tfr', tfr },
     }));

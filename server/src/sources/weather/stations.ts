@@ -13,7 +13,6 @@ export interface Station {
   position?: Point;
   elevationFt?: number;
   issuesMetar: boolean;
-  issuesTaf: boolean;
 }
 
 /** The one key that the list is kept under. */
@@ -34,14 +33,13 @@ const rowSchema = z.object({
 function stationOf(row: z.infer<typeof rowSchema>): Station[] {
   const id = row.icaoId ?? row.id;
   const issuesMetar = row.siteType?.includes('METAR') ?? false;
-  const issuesTaf = row.siteType?.includes('TAF') ?? false;
-  if (!id || !(issuesMetar || issuesTaf)) return [];
+  if (!id || !(issuesMetar || row.siteType?.includes('TAF'))) return [];
   const [lat, lon] = [row.lat ?? NaN, row.lon ?? NaN];
   const position = Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? { lat, lon } : undefined;
   const name = row.site?.trim() || id;
   const elevationFt =
     typeof row.elev === 'number' ? Math.round(row.elev / METRES_PER_FOOT) : undefined;
-  return [{ id, name, faa: row.faaId ?? undefined, position, elevationFt, issuesMetar, issuesTaf }];
+  return [{ id, name, faa: row.faaId ?? undefined, position, elevationFt, issuesMetar }];
 }
 
 export const stationSource = ({ env }: MirrorContext): Source<Station> => ({
@@ -57,10 +55,7 @@ export const stationSource = ({ env }: MirrorContext): Source<Station> => ({
     const body = await fetchUpstream(url, { signal, gzipped: true });
     const { rows, unread } = parseRows(body, rowSchema, WEATHER_SERVICE);
     const listed = rows.flatMap(stationOf);
-    // One that issues TAFs counts twice, since without that mark it would read as "issues none".
-    requireWhole(
-      new Set(listed.flatMap(({ id, issuesTaf }) => (issuesTaf ? [id, `${id} TAF`] : id)))
-    );
+    requireWhole(new Set(listed.map(({ id }) => id)));
     const damaged = JSON.stringify(unread);
     const kept = entries.get(ALL_STATIONS).filter(({ id }) => damaged.includes(`"${id}"`));
     const byId = new Map([...kept, ...listed].map((station) => [station.id, station]));

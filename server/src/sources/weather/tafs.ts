@@ -1,15 +1,13 @@
-import { DAY, MINUTE, SECOND, type Instant } from '@preflight/core/time';
+import { HOUR, MINUTE, SECOND, type Instant } from '@preflight/core/time';
 import type { MirrorContext, Source } from '../mirror';
 import { WEATHER_SERVICE, weatherUrl } from '../upstream';
 import { readBulkFile, revises, type RawReport } from './bulkFile';
 
-/**
- * A station's last TAF. Once it has left the file only its time is kept, which shows that the
- * station issues them even if the station list does not say so yet.
- */
+/** A station's last TAF. Once it has left the file, its time shows that the station issues them. */
 type LastTaf = RawReport | [issuedAt: Instant];
 
-const REMEMBERED = 7 * DAY;
+/** The station list is no guide: it flags many stations that never issue one. */
+export const ISSUES_TAFS_FOR = 36 * HOUR;
 
 export const isInFile = (taf?: LastTaf): taf is RawReport => taf?.[1] !== undefined;
 
@@ -43,7 +41,7 @@ export const tafSource = ({ env }: MirrorContext): Source<LastTaf> => ({
     const madeAt = newestOf([...latest.values()], now);
     const isOlderCopy = madeAt < newestOf([...held.values()], now);
     for (const [station, taf] of held) {
-      if (latest.has(station) || now - taf[0] >= REMEMBERED) continue;
+      if (latest.has(station) || now - taf[0] >= ISSUES_TAFS_FOR) continue;
       latest.set(station, isOlderCopy && taf[0] > madeAt ? taf : [issuedAt(taf)]);
     }
     await saveAll(
