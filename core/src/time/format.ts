@@ -37,6 +37,12 @@ export function formatZuluAndLocal(at: Instant, timeZone?: string, now = at): st
   return local ? `${formatZulu(at, now)} (${local})` : formatZulu(at, now);
 }
 
+/** "07:00 local (14:00Z)", as a reason gives a time. Zulu alone when the zone is unknown. */
+export function formatLocalAndZulu(at: Instant, timeZone?: string, now = at): string {
+  const local = formatLocal(at, timeZone, now);
+  return local ? `${local} (${formatZulu(at)})` : formatZulu(at, now);
+}
+
 /** "12 min", "2 h 5 min" or "3 days", rounded down. */
 export function formatDuration(ms: number): string {
   if (ms >= 2 * DAY) return `${Math.floor(ms / DAY)} days`;

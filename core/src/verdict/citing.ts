@@ -1,5 +1,5 @@
 import { periodTitle, type ForecastPeriod, type Span } from '../reports';
-import { formatZulu, formatZuluAndLocal, type Instant } from '../time';
+import { formatLocalAndZulu, formatZuluAndLocal, HOUR, type Instant } from '../time';
 import { formatDistance, type Wording } from '../units';
 import type { Sample } from './samples';
 import { prevails } from './timeline';
@@ -7,15 +7,21 @@ import type { AirportRequest } from './types';
 
 export const REPORT_NAMES = { metar: 'METAR', taf: 'TAF' };
 
-function periodTiming(period: ForecastPeriod, from: Instant, { window, now }: AirportRequest) {
-  const zulu = (at: Instant) => formatZulu(at, now);
-  const start = from > window.from ? `from ${zulu(from)}` : undefined;
+/** A time this close needs no date, even across midnight. */
+const UNDATED_WITHIN = 12 * HOUR;
+
+/** A time in a reason: "07:00 local (14:00Z)". */
+export const timeText = (at: Instant, { wording, now }: Pick<AirportRequest, 'wording' | 'now'>) =>
+  formatLocalAndZulu(at, wording.timeZone, Math.abs(at - now) < UNDATED_WITHIN ? at : now);
+
+function periodTiming(period: ForecastPeriod, from: Instant, request: AirportRequest) {
+  const start = from > request.window.from ? `from ${timeText(from, request)}` : undefined;
   if (prevails(period)) return start ?? 'in the forecast';
-  const during = start ? `${start} to ${zulu(period.to)}` : `until ${zulu(period.to)}`;
+  const during = `${start ? `${start} to` : 'until'} ${timeText(period.to, request)}`;
   return period.probability ? `(${period.probability}% chance) ${during}` : `at times ${during}`;
 }
 
-/** "now", "from 14:00Z" or "at times until 16:00Z at KAPA": how a sentence says when and where. */
+/** "now", "at KAPA in the forecast" or "at times until…": how a sentence says when and where. */
 export function timingOf(sample: Sample, request: AirportRequest, from = sample.from): string {
   const { period, neighbour, conclusive } = sample;
   const place = neighbour && `at ${neighbour.stationIcao}`;

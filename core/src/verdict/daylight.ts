@@ -1,6 +1,6 @@
 import type { Airport } from '../airports/types';
 import { isNight, isSunUp, sunEvents, type SunEvent } from '../sun';
-import { DAY, formatZuluAndLocal, type Instant } from '../time';
+import { DAY, formatLocalAndZulu, type Instant } from '../time';
 import { withCapital } from '../units';
 
 export const SUN_EVENT_NAMES: Record<SunEvent['kind'], string> = {
@@ -17,7 +17,7 @@ export function daylightText(airport: Airport, at: Instant): string {
     .slice(0, 2)
     .map(
       ({ kind, at: time }) =>
-        `${SUN_EVENT_NAMES[kind]} ${formatZuluAndLocal(time, airport.timeZone)}`
+        `${SUN_EVENT_NAMES[kind]} ${formatLocalAndZulu(time, airport.timeZone)}`
     )
     .join(', ');
   if (events.some(({ kind }) => kind === 'sunrise' || kind === 'sunset')) return withCapital(next);

@@ -57,6 +57,7 @@ const IN_WEATHER: [Hazard, name: string, matches: (weather: Weather) => boolean]
   ['freezingRain', 'Freezing rain', has('FZ', 'RA')],
   ['freezingDrizzle', 'Freezing drizzle', has('FZ', 'DZ')],
   ['freezingPrecipitation', 'Freezing precipitation', has('FZ', 'UP')],
+  ['icing', 'Freezing fog (icing weather)', has('FZ', 'FG')],
   ['ash', 'Volcanic ash', has('VA')],
   ['hail', 'Hail', has('GR')],
   ['snowPellets', 'Small hail or snow pellets', has('GS')],

@@ -1,8 +1,10 @@
 import { flightCategory } from '../reports';
 import { coverageOf } from '../sources';
-import { formatZuluAndLocal } from '../time';
 import type { AirportBriefing } from './briefing';
+import { timeText } from './citing';
+import { harmOf, isHazardous } from './harm';
 import { weighReasons } from './levels';
+import { LIMITS } from './limits';
 import { marginsOf } from './margins';
 import { outlookOf } from './outlook';
 import { warningOf } from './problems';
@@ -11,7 +13,7 @@ import { isLater, observationApplies } from './samples';
 import { shownForecasts, shownObservations } from './shownReports';
 import { reasonsIn, situationOf } from './situation';
 import { isStale, worstCategoryOf } from './timeline';
-import type { AirportVerdict, BriefingRequest, Situation, VerdictCategory } from './types';
+import type { AirportVerdict, BriefingRequest, Reason, Situation, VerdictCategory } from './types';
 
 const decidingForecast = ({ samples }: Situation) =>
   samples.filter(({ report, conclusive }) => conclusive && report.kind !== 'metar');
@@ -26,13 +28,28 @@ function categoryOf(situation: Situation): VerdictCategory {
 }
 
 function goSummary(situation: Situation): string {
-  const { briefing, window, wording, night } = situation;
+  const { briefing, window, night } = situation;
   const allNight = night[0]?.from === window.from && night[0].to === window.to;
   const dark = night.length === 0 ? '' : `, ${allNight ? '' : 'partly '}at night`;
   if (briefing.issuesTaf)
-    return `Within your minimums through ${formatZuluAndLocal(window.to, wording.timeZone)}${dark}.`;
+    return `Within your minimums through ${timeText(window.to, situation)}${dark}.`;
   const basis = isLater(situation) ? 'if the present weather holds' : 'now';
   return `Within your minimums ${basis}${dark}. ${briefing.airport.id} issues no TAF.`;
+}
+
+/** For a shorter flight: when the first trouble starts, if there is none before. */
+function goodUntil(reasons: Reason[], situation: Situation): AirportVerdict['goodUntil'] {
+  // A standing caution about the field, such as prior permission, does not end the good spell.
+  const troubles = reasons.filter(
+    (one) =>
+      one.level === 'NO_GO' ||
+      one.level === 'INCOMPLETE' ||
+      (isHazardous(one) &&
+        (one.hazard || one.topic in LIMITS || (one.from && harmOf(one) === 'grave')))
+  );
+  if (troubles.length === 0 || troubles.some(({ from }) => from === undefined)) return undefined;
+  const at = Math.min(...troubles.map(({ from }) => from!));
+  return { at, text: `Within your minimums until ${timeText(at, situation)}.` };
 }
 
 /** The go/no-go picture of one airport for three hours, from now or from `request.at`. */
@@ -48,6 +65,7 @@ export function judge(briefing: AirportBriefing, request: BriefingRequest): Airp
   const nowOnly = !isLater(request) && decidingForecast(situation).length === 0;
   return {
     ...weighReasons(reasons, goSummary(situation)),
+    goodUntil: goodUntil(reasons, situation),
     category: categoryOf(situation),
     window: situation.window,
     warnings: situation.problems.map(warningOf),

@@ -1,3 +1,4 @@
+import { byHarm, byHazard, isHazardous, labelOf } from './harm';
 import type { Level, Reason, Verdict } from './types';
 
 const LEVELS: Level[] = ['NO_GO', 'INCOMPLETE', 'CAUTION', 'NOTE'];
@@ -5,9 +6,9 @@ const LEVELS: Level[] = ['NO_GO', 'INCOMPLETE', 'CAUTION', 'NOTE'];
 export const byLevel = (a: { level: Level }, b: { level: Level }): number =>
   LEVELS.indexOf(a.level) - LEVELS.indexOf(b.level);
 
-/** The gravest first, and of those the soonest. */
-export const byGravity = (a: Pick<Reason, 'level' | 'from'>, b: typeof a): number =>
-  byLevel(a, b) || (a.from ?? 0) - (b.from ?? 0);
+/** The one order of reasons: by level, then by harm, then the soonest. */
+export const byGravity = (a: Partial<Reason> & { level: Level }, b: typeof a): number =>
+  byLevel(a, b) || byHarm(a, b) || (a.from ?? 0) - (b.from ?? 0) || byHazard(a, b);
 
 /** The verdict that some reasons add up to. */
 export function weighReasons(
@@ -17,11 +18,14 @@ export function weighReasons(
   const reasons = [...found].sort(byGravity);
   const level = reasons[0]?.level ?? 'NOTE';
   const deciding = level === 'NOTE' ? undefined : reasons[0];
+  const hazards = new Set(reasons.filter(isHazardous).sort(byHarm).map(labelOf));
+  if (deciding && isHazardous(deciding)) hazards.delete(labelOf(deciding));
   return {
     goNoGo: level === 'NOTE' ? 'GO' : level,
     incomplete: reasons.some((reason) => reason.level === 'INCOMPLETE'),
     summary: deciding?.text ?? goSummary,
     deciding,
+    hazards: [...hazards],
     otherReasons: reasons.filter((reason) => reason !== deciding && reason.topic !== 'source'),
     reasons,
   };

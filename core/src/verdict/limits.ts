@@ -44,7 +44,7 @@ export interface Amount {
   bound?: Bound;
 }
 
-const NEAR_SHARE = 0.2;
+export const NEAR_SHARE = 0.2;
 // Only floating-point error: 30 × sin 30° must equal a limit of 15.
 const TOLERANCE = 1e-9;
 

@@ -1,8 +1,9 @@
 import type { SourceName } from '../api';
-import { byGravity } from './levels';
-import type { Reason } from './types';
+import { byGravity, firstOfEach } from './levels';
+import { LIMITS, NEAR_SHARE } from './limits';
+import type { LimitName, Reason } from './types';
 
-const SOURCE_WORDS: Record<string, string> = {
+const SOURCE_WORDS: Partial<Record<SourceName, string>> = {
   metar: 'METAR',
   taf: 'TAF',
   sigmet: 'SIGMET',
@@ -11,22 +12,38 @@ const SOURCE_WORDS: Record<string, string> = {
   pirep: 'pilot report',
 };
 
-const sourcesOf = (reasons: Reason[]): SourceName[] => [
-  ...new Set(reasons.flatMap(({ source }) => source ?? [])),
-];
+/** How far a value is beyond its limit. */
+const excess = ({ topic, value = 0, limit = 0 }: Reason) =>
+  LIMITS[topic as LimitName].floor ? limit - value : value - limit;
 
-/** Several signs of one hazard are one reason: the gravest, which names the other sources. */
+function merged([lead, ...rest]: Reason[]): Reason {
+  const also = firstOfEach(rest, ({ source }) => source).filter(
+    (one) => one.source !== lead!.source
+  );
+  if (also.length === 0) return lead!;
+  const words = also.map(({ source }) => SOURCE_WORDS[source!]);
+  return { ...lead!, also, origin: `${lead!.origin} · also ${words.join(', ')}` };
+}
+
+/** A value that is far worse than the leading one is news, and keeps a reason of its own. */
+function toldOnce(alike: Reason[]): Reason[] {
+  const [lead] = alike.sort(byGravity) as [Reason];
+  if (lead.hazard) return [merged(alike)];
+  const worse = alike.filter((one) => excess(one) - excess(lead) > NEAR_SHARE * one.limit!);
+  const same = alike.filter((one) => !worse.includes(one));
+  return [same, worse.sort((a, b) => excess(b) - excess(a))]
+    .filter((all) => all.length > 0)
+    .map(merged);
+}
+
+/** Several signs of one hazard or limit are one reason: the gravest, which names the other sources. */
 export function mergeSigns(reasons: Reason[]): Reason[] {
-  const signs = reasons.filter(({ hazard, level }) => hazard && level !== 'INCOMPLETE');
+  const signs = reasons.filter(
+    ({ hazard, key, level }) => (hazard || key in LIMITS) && level !== 'INCOMPLETE'
+  );
   return reasons.flatMap((reason) => {
     if (!signs.includes(reason)) return reason;
-    const [gravest, ...rest] = signs.filter(({ key }) => key === reason.key).sort(byGravity);
-    if (reason !== gravest) return [];
-    const also = sourcesOf(rest)
-      .filter((source) => source !== reason.source)
-      .map((source) => rest.find((sign) => sign.source === source)!);
-    if (also.length === 0) return reason;
-    const words = sourcesOf(also).map((source) => SOURCE_WORDS[source] ?? source);
-    return { ...reason, also, origin: `${reason.origin} · also ${words.join(', ')}` };
+    const alike = signs.filter(({ key }) => key === reason.key);
+    return reason === alike[0] ? toldOnce(alike) : [];
   });
 }

@@ -44,6 +44,8 @@ export const minimumsSchema = z.object({
   minRunwayFt: inRange('minRunwayFt').optional(),
   /** The set is for instrument flight. */
   instrument: z.boolean().optional(),
+  /** The aircraft is approved for flight in icing. */
+  knownIce: z.boolean().optional(),
   /** What is left out is the same as by day. */
   night: z
     .object({ minCeilingFt: inRange('minCeilingFt'), minVisibilitySm: inRange('minVisibilitySm') })

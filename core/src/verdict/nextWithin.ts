@@ -1,11 +1,9 @@
-import { formatZuluAndLocal, HOUR, MINUTE, type Instant } from '../time';
+import { HOUR, MINUTE, type Instant } from '../time';
+import { timeText } from './citing';
 import { isSevere } from './hazards';
 import type { ShownForecast } from './shownReports';
 import { WINDOW_LENGTH } from './timeline';
 import type { Reason, Situation } from './types';
-
-/** A time this close needs no date, even across midnight. */
-const UNDATED_WITHIN = 12 * HOUR;
 
 export type ReasonsAt = (at: Instant) => Reason[];
 
@@ -34,14 +32,14 @@ const standsAgainst = ({ level, topic, hazard, from }: Reason, reasonsAt: Reason
 
 /** When the forecast next meets the minimums, by asking the judge about later times. */
 export function nextWithin(
-  { window, wording, now }: Situation,
+  situation: Situation,
   { neighbour }: ShownForecast,
   endsAt: Instant,
   reasonsAt: ReasonsAt
 ): NextWithin {
   const against = (at: Instant) => reasonsAt(at).filter((one) => standsAgainst(one, reasonsAt));
-  const time = (at: Instant) =>
-    formatZuluAndLocal(at, wording.timeZone, at - now < UNDATED_WITHIN ? at : now);
+  const { window } = situation;
+  const time = (at: Instant) => timeText(at, situation);
   const forecast = neighbour ? `${neighbour.stationIcao} forecast` : 'forecast';
 
   function goodUntil(start: Instant): Instant {

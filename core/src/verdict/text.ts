@@ -1,5 +1,5 @@
 import type { NotamType } from '../notams';
-import { formatZuluAndLocal } from '../time';
+import { formatLocalAndZulu } from '../time';
 import type { Wording } from '../units';
 import { isLater } from './samples';
 import type { BriefingRequest, GoNoGo, Standing, Verdict, VerdictCategory } from './types';
@@ -60,6 +60,6 @@ export function minimumsTitle({
     : `${minimumsName} minimums`;
 }
 
-/** "7 Jan 16:00Z (7 Jan 09:00 local)". Absent for a briefing of now. */
+/** "7 Jan 09:00 local (16:00Z)". Absent for a briefing of now. */
 export const plannedTime = (request: BriefingRequest, { timeZone }: Wording): string | undefined =>
-  isLater(request) ? formatZuluAndLocal(request.at!, timeZone, request.now) : undefined;
+  isLater(request) ? formatLocalAndZulu(request.at!, timeZone, request.now) : undefined;

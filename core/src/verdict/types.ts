@@ -60,13 +60,17 @@ export interface Reason {
   level: Level;
   topic: ReasonTopic;
   hazard?: Hazard;
+  /** The value is within its limit, and only close to it. */
+  closeToLimit?: boolean;
+  /** Its name on the card, where its topic's would say too little: "Low fuel". */
+  label?: string;
   /** Where it was read. Absent when it concerns all the data. */
   source?: SourceName;
   /** The airport that it is about. Absent for the way between airports. */
   place?: string;
   /** Its text has that airport's code in it already. */
   namesPlace?: boolean;
-  /** "Ceiling 1,200 ft from 14:00Z, below your 1,500 ft minimum." */
+  /** "Ceiling 1,200 ft from 07:00 local (14:00Z), below your 1,500 ft minimum." */
   text: string;
   /** The report, and the period in it: "METAR 11:53Z (04:53 local)". */
   origin?: string;
@@ -76,7 +80,7 @@ export interface Reason {
   value?: number;
   limit?: number;
   evidence?: Evidence;
-  /** The gravest sign of the same hazard in each other source. */
+  /** The gravest sign of the same trouble in each other source. */
   also?: Reason[];
 }
 
@@ -125,8 +129,10 @@ export interface Verdict {
   incomplete: boolean;
   /** The deciding reason in a sentence, or why the answer is GO. */
   summary: string;
-  /** The gravest reason, and of those the soonest. Absent for GO. */
+  /** The first reason by level, then harm, then time. Absent for GO. */
   deciding?: Reason;
+  /** Every other hazard, in a word or two: "Thunderstorms", "TFR". */
+  hazards: string[];
   /** The rest, less those that a warning already tells. */
   otherReasons: Reason[];
   /** All of them, the deciding one first. */
@@ -136,6 +142,8 @@ export interface Verdict {
 }
 
 export interface AirportVerdict extends Verdict {
+  /** Present when all the trouble starts later in the window. */
+  goodUntil?: { at: Instant; text: string };
   category: VerdictCategory;
   window: TimeSpan;
   margins: Margin[];

@@ -79,7 +79,9 @@ describe('the alert rule', () => {
 
   test('a forecast breach is not new when it is observed', () => {
     const check = watcher();
-    expect(check(0, FINE, { taf: taf(`FM101730 ${LOW}`) })[0]).toContain('from 17:30Z');
+    expect(check(0, FINE, { taf: taf(`FM101730 ${LOW}`) })[0]).toContain(
+      'from 11:30 local (17:30Z)'
+    );
     expect(check(200, LOW)).toEqual([]);
     expect(check(230, LOW)).toEqual([]);
   });

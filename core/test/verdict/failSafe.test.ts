@@ -217,16 +217,18 @@ describe('the times of closures', () => {
     ['follow one another', '2703100000-2703101559', '2703101600-2703101900'],
   ])('two that %s end with the later', (_, ...periods) => {
     expect(textsOf({ notams: closed('AD AP', ...periods) })[0]).toBe(
-      'The airport is closed until 19:00Z.'
+      'The airport is closed until 13:00 local (19:00Z).'
     );
     expect(textsOf({ airport: HUB, notams: closed('RWY 18/36', ...periods) })).toContain(
-      'Runway 18/36 is closed until 19:00Z.'
+      'Runway 18/36 is closed until 13:00 local (19:00Z).'
     );
   });
 
   test('a second runway that closes in the window is told too', () => {
     const notams = [notam('RWY 09L/27R CLSD'), ...closed('RWY 09R/27L', '2703101700-2703110000')];
-    expect(textsOf({ airport: HUB, notams })).toContain('Runway 09R/27L is closed from 17:00Z.');
+    expect(textsOf({ airport: HUB, notams })).toContain(
+      'Runway 09R/27L is closed from 11:00 local (17:00Z).'
+    );
   });
 
   test.each([
@@ -273,7 +275,7 @@ describe('the times of closures', () => {
 
   test('opening hours that end in the window say when', () =>
     expect(textsOf({ notams: [coded('QFAAH', 'AD OPR HR 0800-1600')] })[0]).toBe(
-      "Outside the airport's published hours from 16:00Z. Open 08:00–16:00Z."
+      "Outside the airport's published hours from 10:00 local (16:00Z). Open 08:00–16:00Z."
     ));
 });
 

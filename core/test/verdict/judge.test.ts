@@ -31,7 +31,7 @@ describe('reasons', () => {
   test('name the source, value, limit and time, and point at the group', () => {
     const [reason] = verdictOf({ taf: taf('FM101700 27006KT P6SM FEW005 OVC012') }).reasons;
     expect(reason).toMatchObject({
-      text: 'Ceiling 1,200 ft from 17:00Z, below your 2,000 ft minimum.',
+      text: 'Ceiling 1,200 ft from 11:00 local (17:00Z), below your 2,000 ft minimum.',
       source: 'taf',
       value: 1200,
       limit: 2000,
@@ -60,7 +60,7 @@ describe('reasons', () => {
       taf: taf('FM101600 27006KT P6SM OVC015 TEMPO 1017/1019 OVC006 FM101730 27006KT P6SM OVC022'),
     });
     expect(reasons.map(({ text }) => text)).toEqual([
-      'Ceiling 600 ft at times from 17:00Z to 19:00Z, below your 2,000 ft minimum. Also outside it from 16:00Z.',
+      'Ceiling 600 ft at times from 11:00 local (17:00Z) to 13:00 local (19:00Z), below your 2,000 ft minimum. Also outside it from 10:00 local (16:00Z).',
     ]);
   });
 
@@ -72,7 +72,7 @@ describe('reasons', () => {
       failed: ['tfr'],
     });
     expect(verdict).toMatchObject({ goNoGo: 'NO_GO', incomplete: true });
-    expect(verdict.summary).toBe('The airport is closed until 12 Mar 00:00Z.');
+    expect(verdict.summary).toBe('The airport is closed until 11 Mar 18:00 local (00:00Z).');
     expect(verdict.reasons.map(({ topic }) => topic)).toEqual([
       'closure',
       'visibility',
@@ -105,7 +105,7 @@ describe('reasons', () => {
     const verdict = verdictOf({ airport: HUB, notams: [notam('RWY 09L/27R CLSD')] });
     expect(verdict.goNoGo).toBe('GO');
     expect(verdict.reasons).toMatchObject([
-      { level: 'NOTE', text: 'Runway 09L/27R is closed until 12 Mar 00:00Z.' },
+      { level: 'NOTE', text: 'Runway 09L/27R is closed until 11 Mar 18:00 local (00:00Z).' },
     ]);
   });
 
@@ -128,11 +128,11 @@ describe('margins', () => {
   test('hold the worst value in the window', () => {
     const { margins } = verdictOf({ taf: taf('FM101600 30020G28KT P6SM BKN022') });
     expect(margins.map(({ valueText, standing, note }) => [valueText, standing, note])).toEqual([
-      ['2,200 ft', 'near', 'From 16:00Z'],
+      ['2,200 ft', 'near', 'From 10:00 local (16:00Z)'],
       ['10 sm', 'clear', 'Now'],
-      ['20 kt', 'near', 'From 16:00Z'],
-      ['28 kt', 'near', 'From 16:00Z'],
-      ['10 kt', 'clear', 'From 16:00Z'],
+      ['20 kt', 'near', 'From 10:00 local (16:00Z)'],
+      ['28 kt', 'near', 'From 10:00 local (16:00Z)'],
+      ['10 kt', 'clear', 'From 10:00 local (16:00Z)'],
     ]);
   });
 
@@ -208,7 +208,7 @@ describe('the outlook', () => {
       'FM101700 27006KT P6SM SKC TEMPO 1017/1019 BKN008 PROB30 1019/1020 TSRA FM110300 36022KT P6SM SKC'
     );
     expect(found.nextWithin().text).toBe(
-      'The forecast next meets your minimums with no storm or other hazard at 20:00Z (14:00 local), until 11 Mar 03:00Z (21:00 local).'
+      'The forecast next meets your minimums with no storm or other hazard at 14:00 local (20:00Z), until 21:00 local (03:00Z).'
     );
     expect(
       found

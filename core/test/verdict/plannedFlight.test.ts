@@ -23,7 +23,7 @@ import {
   verdictOf,
 } from './cases';
 
-// At the strip the clock is 15:00Z, twilight ends at 01:01Z and begins again at 12:24Z.
+// At the strip the clock is 15:00Z, twilight ends at 19:01 local (01:01Z) and begins again at 06:24 local (12:24Z).
 const hoursOn = (hours) => NOW + hours * HOUR;
 const keyed = ({ reasons }, key) => reasons.find((reason) => reason.key === `KTST:${key}`);
 
@@ -38,15 +38,15 @@ describe('night', () => {
       goNoGo: 'GO',
       summary: expect.stringMatching(/, partly at night\.$/),
     });
-    expect(keyed(dusk, 'night').text).toMatch(/^Night from 01:0\dZ \(19:0\d local\)\.$/);
-    expect(verdictOf({}, { at: hoursOn(15) }).summary).toMatch(/local\), at night\.$/);
+    expect(keyed(dusk, 'night').text).toMatch(/^Night from 19:0\d local \(01:0\dZ\)\.$/);
+    expect(verdictOf({}, { at: hoursOn(15) }).summary).toMatch(/Z\), at night\.$/);
   });
 
   test('its minimums count from the end of twilight, and not by day', () => {
     expect(verdictOf(cloudy, { minimums, at: hoursOn(7) }).goNoGo).toBe('GO');
     const verdict = verdictOf(cloudy, { minimums, at: hoursOn(9) });
     expect(verdict.summary).toMatch(
-      /^Ceiling 4,000 ft from 11 Mar 01:0\dZ, below your 5,000 ft night minimum\.$/
+      /^Ceiling 4,000 ft from 19:0\d local \(01:0\dZ\), below your 5,000 ft night minimum\.$/
     );
     expect(verdict.deciding).toMatchObject({ level: 'NO_GO', limit: 5000 });
     expect(verdict.margins[0]).toMatchObject({
@@ -124,7 +124,7 @@ describe('the timeline', () => {
     });
     expect(marks(found)).toBe('NO_GO NO_GO CAUTION NO_GO NO_GO GO');
     expect(found.nextWithin().text).toBe(
-      'The forecast next meets your minimums with no closure or TFR at 20:00Z (14:00 local).'
+      'The forecast next meets your minimums with no closure or TFR at 14:00 local (20:00Z).'
     );
   });
 
@@ -139,7 +139,9 @@ describe('the timeline', () => {
   test('marks a SIGMET, and the next time is after it', () => {
     const found = judgeSnapshot(withStorms(snapshotOf(), { to: 115 })).outlook;
     expect(marks(found)).toBe('NO_GO NO_GO CAUTION GO GO GO');
-    expect(found.nextWithin().text).toContain('with no storm or other hazard at 17:55Z');
+    expect(found.nextWithin().text).toContain(
+      'with no storm or other hazard at 11:55 local (17:55Z)'
+    );
   });
 
   test('marks a METAR for as long as it counts, and the hours just before a breach', () => {
@@ -148,7 +150,9 @@ describe('the timeline', () => {
       taf: taf('FM102000 27006KT P6SM OVC005'),
     });
     expect(marks(found)).toBe('NO_GO NO_GO GO soon soon NO_GO');
-    expect(found.nextWithin().text).toMatch(/^The forecast alone meets your minimums until 20:00Z/);
+    expect(found.nextWithin().text).toMatch(
+      /^The forecast alone meets your minimums until 14:00 local \(20:00Z\)/
+    );
   });
 
   test('marks each hour with its verdict, and never offers a time that is NO-GO', () => {
@@ -250,12 +254,12 @@ test.each([
   [
     'TEMPO 1017/1019 BKN019',
     true,
-    /^An IFR arrival from 16:00Z needs an alternate.*ceiling below 2,000 ft/,
+    /^An IFR arrival from 10:00 local \(16:00Z\) needs an alternate.*ceiling below 2,000 ft/,
   ],
   [
     'FM101530 27006KT 2SM BR SKC',
     true,
-    /^An IFR arrival at 15:00Z needs an alternate.*visibility below 3 sm/,
+    /^An IFR arrival at 09:00 local \(15:00Z\) needs an alternate.*visibility below 3 sm/,
   ],
   ['FM101600 27006KT 3SM BR OVC020', true, /^none/],
   ['FM101900 27006KT P6SM OVC010', true, /^none/],

@@ -1,6 +1,6 @@
-import { formatZulu, HOUR } from '../../time';
+import { HOUR } from '../../time';
 import { formatHeight, formatVisibility } from '../../units';
-import { citing } from '../citing';
+import { citing, timeText } from '../citing';
 import { weatherDuring, type TimelineEntry } from '../timeline';
 import type { Rule } from '../types';
 
@@ -32,7 +32,9 @@ export const alternateNeeded: Rule = (situation) => {
 
   const { what, span } = shortOf(sample)!;
   const from = sample.from - HOUR > window.from ? sample.from - HOUR : undefined;
-  const arrival = from ? `from ${formatZulu(from, now)}` : `at ${formatZulu(window.from, now)}`;
+  const arrival = from
+    ? `from ${timeText(from, situation)}`
+    : `at ${timeText(window.from, situation)}`;
   const place = neighbour ? ` at ${neighbour.stationIcao}` : '';
   return [
     {

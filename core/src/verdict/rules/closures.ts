@@ -7,7 +7,7 @@ import {
   type Closure,
   type Notam,
 } from '../../notams';
-import { formatZulu, MINUTE, spansOverlap, type Instant } from '../../time';
+import { MINUTE, spansOverlap, type Instant } from '../../time';
 import { bestEndsAffected, mayBeBest } from '../bestRunway';
 import { firstOfEach } from '../levels';
 import {
@@ -22,7 +22,7 @@ import {
   type EndState,
   type RunwayPeriod,
 } from '../runways';
-import { citing } from '../citing';
+import { citing, timeText } from '../citing';
 import type { Level, Reason, Situation } from '../types';
 import { noticeReason } from './noticeReason';
 import { surfaceText } from './runwayStates';
@@ -66,12 +66,12 @@ function joinedEnd(notams: Notam[], from: Instant, { briefing }: Situation): Ins
   return Infinity;
 }
 
-/** " from 14:00Z", or " until 20:00Z" when the first of the groups of notices runs out. */
+/** " from…", or " until…" when the first of the groups of notices runs out. */
 function timingOf(groups: Notam[][], period: RunwayPeriod, situation: Situation): string {
-  const { window, now } = situation;
-  if (period.from > window.from) return ` from ${formatZulu(period.from, now)}`;
+  const { window } = situation;
+  if (period.from > window.from) return ` from ${timeText(period.from, situation)}`;
   const end = Math.min(...groups.map((notams) => joinedEnd(notams, period.from, situation)));
-  return end === Infinity ? '' : ` until ${formatZulu(end, now)}`;
+  return end === Infinity ? '' : ` until ${timeText(end, situation)}`;
 }
 
 const closedTiming = (ends: EndState[], period: RunwayPeriod, situation: Situation) =>
@@ -116,7 +116,7 @@ function limitText(
 ): string {
   const { openHours, onlyFor } = closure;
   const isLater = period.from > situation.window.from;
-  const from = isLater ? ` from ${formatZulu(period.from, situation.now)}` : '';
+  const from = isLater ? ` from ${timeText(period.from, situation)}` : '';
   if (openHours?.problem) return 'The airport has changed opening hours: read the notice.';
   if (openHours) {
     const hours = openHours.text ? `Open ${scheduleText(openHours)}` : 'They vary by date';

@@ -28,7 +28,7 @@ export function colourStateReasons(situation: Situation): Reason[] {
 
   const black = states.find((state) => state.black);
   if (black) {
-    const text = `Colour state BLACK${black.forecast ? ' is forecast' : ''}: the airfield is unusable for a reason other than cloud or visibility.`;
+    const text = `Color state BLACK${black.forecast ? ' is forecast' : ''}: the airfield is unusable for a reason other than cloud or visibility.`;
     reasons.push(caution('colour:black', 'closure', text, black));
   }
 
@@ -44,7 +44,7 @@ export function colourStateReasons(situation: Situation): Reason[] {
     )
     .sort((a, b) => a.baseFt - b.baseFt);
   if (worst) {
-    const text = `The forecast colour state may be below your minimums: ${colourText(worst.code, units)}.`;
+    const text = `The forecast color state may be below your minimums: ${colourText(worst.code, units)}.`;
     reasons.push(caution('colour:trend', 'hazard', text, worst));
   }
   return reasons;

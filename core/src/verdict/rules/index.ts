@@ -7,6 +7,7 @@ import { colourStateReasons } from './colourStates';
 import { densityAltitude } from './densityAltitude';
 import { gpsInterference } from './gpsInterference';
 import { hazardReasons } from './hazards';
+import { icingInCloud } from './icingInCloud';
 import { implausibleMinimums } from './implausibleMinimums';
 import { limitReasons } from './limits';
 import { lowestValues } from './lowestValues';
@@ -20,7 +21,7 @@ import { tfrReasons } from './tfrs';
 import { otherUnreadGroups, unreadWeather } from './unreadGroups';
 import { warningSigns } from './warningSigns';
 
-/** Every rule for an airport. Of two reasons with the same level and time, the earlier rule's leads. */
+/** Every rule for an airport. Of two reasons with the same level, harm and time, the earlier rule's leads. */
 export const RULES: Rule[] = [
   ({ problems }) => problems.map(problemReason),
   implausibleMinimums,
@@ -39,6 +40,7 @@ export const RULES: Rule[] = [
   hazardsNextDoor,
   fogNextDoor,
   warningSigns,
+  icingInCloud,
   mistAround,
   otherUnreadGroups,
   gpsInterference,

@@ -1,8 +1,7 @@
-import { formatZulu } from '../../time';
 import { figuresOf, LIMIT_NAMES, LIMITS, worseFirst } from '../limits';
 import { byLevel } from '../levels';
 import { isProjected, minimumsFor, passingPeak, type Reading } from '../readings';
-import { citing, REPORT_NAMES, timingOf } from '../citing';
+import { citing, REPORT_NAMES, timingOf, timeText } from '../citing';
 import type { Level, Reason, Situation } from '../types';
 
 /** A reading that is worth a reason. */
@@ -29,10 +28,10 @@ function concernsOf(reading: Reading, { minimums }: Situation): Concern[] {
 }
 
 function sentenceOf({ reading, passing }: Concern, situation: Situation): string {
-  const { minimums, wording, now } = situation;
+  const { minimums, wording } = situation;
   const { label, floor } = LIMITS[reading.name];
   const timing = isProjected(reading)
-    ? `if this wind holds at ${formatZulu(reading.from, now)}`
+    ? `if this wind holds at ${timeText(reading.from, situation)}`
     : timingOf(reading.sample, situation, reading.from);
   if (reading.blank) {
     const report = REPORT_NAMES[reading.sample.report.kind];
@@ -52,7 +51,7 @@ function sentenceOf({ reading, passing }: Concern, situation: Situation): string
 
 /** One reason for all that a report says on a limit: its worst value, and when the trouble starts. */
 function merge(concerns: Concern[], situation: Situation): Reason {
-  const { minimums, window, now } = situation;
+  const { minimums, window } = situation;
   const [worst] = concerns.sort(
     (a, b) => byLevel(a, b) || worseFirst(a.reading, b.reading) || a.reading.from - b.reading.from
   ) as [Concern];
@@ -60,12 +59,13 @@ function merge(concerns: Concern[], situation: Situation): Reason {
   const { name, sample, span } = reading;
   const starts = concerns.filter((one) => one.level === level).map((one) => one.reading.from);
   const first = Math.max(window.from, Math.min(...starts));
-  const since = first > window.from ? `from ${formatZulu(first, now)}` : 'before then';
+  const since = first > window.from ? `from ${timeText(first, situation)}` : 'before then';
   const earlier = level === 'NO_GO' && first < reading.from ? ` Also outside it ${since}.` : '';
   return {
     key: name,
     level,
     topic: name,
+    closeToLimit: reading.standing === 'near',
     ...citing(sample, situation, span),
     text: sentenceOf(worst, situation) + earlier,
     from: first > window.from ? first : undefined,

@@ -1,8 +1,8 @@
 import type { Taf } from '../../reports';
-import { formatDuration, formatZulu } from '../../time';
+import { formatDuration } from '../../time';
 import { formatDistance } from '../../units';
 import { sourceIn } from '../briefing';
-import { citing } from '../citing';
+import { citing, timeText } from '../citing';
 import type { Neighbour } from '../neighbours';
 import { needsSubstituteTaf, observationApplies } from '../samples';
 import { isStale, MAX_OBSERVATION_AGE } from '../timeline';
@@ -33,22 +33,23 @@ function metarGap({ briefing, substitutes, now }: Situation): Gap | undefined {
 }
 
 /** Why a TAF does not cover the window. `name` is how a sentence starts with it. */
-function shortfall(taf: Taf, name: string, { window, now }: Situation): Gap | undefined {
-  const zulu = (at: number) => formatZulu(at, now);
+function shortfall(taf: Taf, name: string, situation: Situation): Gap | undefined {
+  const { window, now } = situation;
+  const time = (at: number) => timeText(at, situation);
   if (taf.missing) return { text: 'The station sent no forecast (NIL).' };
   if (taf.cancelled) return { text: `${name} has been cancelled.` };
   if (!taf.validity) return { text: `${name} could not be read.` };
   const { from, to } = taf.validity;
-  if (to <= now) return { text: `${name} expired at ${zulu(to)}.` };
+  if (to <= now) return { text: `${name} expired at ${time(to)}.` };
   if (to < window.to)
-    return { text: `${name} ends at ${zulu(to)}, so it does not reach ${zulu(window.to)}.` };
+    return { text: `${name} ends at ${time(to)}, so it does not reach ${time(window.to)}.` };
   // A TAF comes out before it starts; the observation bridges that wait.
   const startsLate = from > Math.max(window.from, now + MAX_OBSERVATION_AGE);
-  return startsLate ? { text: `${name} does not start until ${zulu(from)}.` } : undefined;
+  return startsLate ? { text: `${name} does not start until ${time(from)}.` } : undefined;
 }
 
 function tafGap(situation: Situation): Gap | undefined {
-  const { briefing, window, now } = situation;
+  const { briefing, window } = situation;
   const { airport, taf, issuesTaf } = briefing;
   if (taf) return shortfall(taf, 'The TAF', situation);
   if (issuesTaf) {
@@ -58,7 +59,7 @@ function tafGap(situation: Situation): Gap | undefined {
   if (observationApplies(situation)) return undefined;
   const [other] = situation.substitutes.forecasters;
   if (other) return shortfall(other.forecasts[0]!, `The ${other.stationIcao} TAF`, situation);
-  const text = `${airport.id} issues no TAF, so its weather at ${formatZulu(window.from, now)} is unknown.`;
+  const text = `${airport.id} issues no TAF, so its weather at ${timeText(window.from, situation)} is unknown.`;
   return { text, namesPlace: true };
 }
 

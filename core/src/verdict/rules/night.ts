@@ -1,11 +1,13 @@
-import { formatZuluAndLocal, type Instant } from '../../time';
+import type { Instant } from '../../time';
+import { timeText } from '../citing';
 import type { Reason, Rule } from '../types';
 
 /** Darkness in the window, and whether the logbook allows passengers in it. */
-export const nightNotes: Rule = ({ night, window, wording, nightCurrencyEnds = Infinity }) => {
+export const nightNotes: Rule = (situation) => {
+  const { night, window, nightCurrencyEnds = Infinity } = situation;
   const [dark] = night;
   if (!dark) return [];
-  const time = (at: Instant) => formatZuluAndLocal(at, wording.timeZone);
+  const time = (at: Instant) => timeText(at, situation);
   const from = dark.from > window.from ? dark.from : undefined;
   const edges = [from && `from ${time(from)}`, dark.to < window.to && `until ${time(dark.to)}`];
   const note = (key: string, text: string): Reason => ({

@@ -1,6 +1,7 @@
 import { activeSpans, closureText, headline, withdrawsApproach, type Notam } from '../../notams';
 import { flightCategory } from '../../reports';
-import { formatZulu, spansOverlap, type TimeSpan } from '../../time';
+import { spansOverlap, type TimeSpan } from '../../time';
+import { timeText } from '../citing';
 import { bestEndsAffected, mayBeBest } from '../bestRunway';
 import { isSlippery, reachOf } from '../runways';
 import type { Reason, Situation } from '../types';
@@ -14,7 +15,7 @@ const inForce = (notams: Notam[], span: TimeSpan, { briefing }: Situation) =>
   notams.filter((notam) => activeSpans(notam, span, briefing.airport).length > 0);
 
 function unlitRunways(situation: Situation): Reason[] {
-  const { briefing, night, runwayPeriods, window, now } = situation;
+  const { briefing, night, runwayPeriods, window } = situation;
   const unlit = briefing.notams.filter((notam) => notam.unlit);
   if (unlit.length === 0) return [];
   for (const dark of night) {
@@ -30,7 +31,7 @@ function unlitRunways(situation: Situation): Reason[] {
       if (notams.length === 0) continue;
       const from = dark.from > window.from ? dark.from : undefined;
       const lights = best ? `Runway ${best.runway.ident}'s lights` : 'The runway lights';
-      const text = `${lights} are out, and it is night${from ? ` from ${formatZulu(from, now)}` : ''}.`;
+      const text = `${lights} are out, and it is night${from ? ` from ${timeText(from, situation)}` : ''}.`;
       return [
         {
           ...noticeReason({ level: 'CAUTION', topic: 'notice', text }, notams, from),

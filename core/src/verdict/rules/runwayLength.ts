@@ -1,6 +1,6 @@
 import type { Runway } from '../../airports/types';
-import { formatZulu } from '../../time';
 import { formatLength } from '../../units';
+import { timeText } from '../citing';
 import { byGravity } from '../levels';
 import { isTooShort } from '../runwayLength';
 import { hasNoOpenEnd, landRunways, type RunwayPeriod } from '../runways';
@@ -9,10 +9,10 @@ import type { Reason, Rule, Situation } from '../types';
 type Finding = Omit<Reason, 'key' | 'topic'>;
 
 function findingIn(period: RunwayPeriod, situation: Situation): Finding | undefined {
-  const { briefing, minimums, window, wording, now } = situation;
+  const { briefing, minimums, window, wording } = situation;
   const limit = formatLength(minimums.minRunwayFt!, wording.units);
   const from = period.from > window.from ? period.from : undefined;
-  const since = from ? ` from ${formatZulu(from, now)}` : '';
+  const since = from ? ` from ${timeText(from, situation)}` : '';
   const isMeasured = ({ lengthFt }: Runway) => lengthFt !== undefined;
   // A runway with no number has no ends in the period, and no notice can close it.
   const unnamed = landRunways(briefing.airport)

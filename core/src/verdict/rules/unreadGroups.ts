@@ -1,9 +1,19 @@
 import { GROUP_KIND_WORDS, type UnreadGroup } from '../../reports';
 import { spansOverlap } from '../../time';
-import { citing, REPORT_NAMES } from '../citing';
+import { citing, REPORT_NAMES, timeText } from '../citing';
 import { observationApplies } from '../samples';
 import { hasContent } from '../timeline';
-import type { Reason, Situation } from '../types';
+import type { Level, Reason, Situation } from '../types';
+
+/** What the group may be, and so what the pilot should look for in it. */
+function doubtOf({ mayBe, during }: UnreadGroup, level: Level, situation: Situation): string {
+  if (!mayBe) return '. It does not look like wind, visibility or cloud: read it in the report.';
+  const guess = `, and may be ${GROUP_KIND_WORDS[mayBe]}`;
+  if (level === 'INCOMPLETE') return `${guess}.`;
+  return during && during.from >= situation.window.to
+    ? `${guess} from ${timeText(during.from, situation)}, after these 3 hours.`
+    : `${guess} before this time.`;
+}
 
 function unreadReasons(level: 'INCOMPLETE' | 'CAUTION', situation: Situation): Reason[] {
   const { briefing, samples, window } = situation;
@@ -18,13 +28,11 @@ function unreadReasons(level: 'INCOMPLETE' | 'CAUTION', situation: Situation): R
     );
     if (!group) return [];
     const subject = `"${group.text}"${more.length > 0 ? ` and ${more.length} more` : ''}`;
-    const doubt =
-      level === 'INCOMPLETE' && group.mayBe ? `, and may be ${GROUP_KIND_WORDS[group.mayBe]}` : '';
     return {
       key: `unread:${report.kind}`,
       level,
       topic: 'unread',
-      text: `${subject} in the ${REPORT_NAMES[report.kind]} could not be read${doubt}.`,
+      text: `${subject} in the ${REPORT_NAMES[report.kind]} could not be read${doubtOf(group, level, situation)}`,
       ...citing({ report }, situation, group.span),
     };
   });

@@ -1,0 +1,97 @@
+import type { SourceName } from '../api';
+import type { Hazard } from './hazards';
+import type { Reason } from './types';
+
+/** Within a level, reasons are told in this order. */
+const HARMS = ['grave', 'beyondLimit', 'notUnderstood', 'closeToLimit'] as const;
+export type Harm = (typeof HARMS)[number];
+
+/** Each with its name on the card. Of two that start together, the earlier one here leads. */
+const GRAVE_HAZARDS = {
+  funnelCloud: 'Funnel cloud',
+  cyclone: 'Tropical cyclone',
+  thunderstorm: 'Thunderstorms',
+  hail: 'Hail',
+  squalls: 'Squalls',
+  ash: 'Volcanic ash',
+  freezingRain: 'Freezing rain',
+  freezingDrizzle: 'Freezing drizzle',
+  freezingPrecipitation: 'Freezing precipitation',
+  icePellets: 'Ice pellets',
+  icing: 'Icing',
+};
+
+const HAZARD_LABELS: Record<Hazard, string> = {
+  ...GRAVE_HAZARDS,
+  snowPellets: 'Small hail or snow pellets',
+  precipitation: 'Heavy precipitation',
+  windShear: 'Wind shear',
+  turbulence: 'Turbulence',
+  mountainWave: 'Mountain waves',
+  surfaceWind: 'Strong surface wind',
+  peakWind: 'Peak wind',
+  ifr: 'Fog or low cloud',
+  mountains: 'Mountains obscured',
+  dust: 'Dust or sand',
+  radioactive: 'Radioactive cloud',
+  freezingLevel: 'Freezing level',
+  urgent: 'Urgent pilot report',
+  unknown: 'Weather advisory',
+};
+
+const TOPICS: Record<Reason['topic'], [Harm, label: string]> = {
+  closure: ['grave', 'Closure or restriction'],
+  runwayCondition: ['grave', 'Runway surface'],
+  tfr: ['grave', 'TFR'],
+  hazard: ['beyondLimit', 'Weather hazard'],
+  ceiling: ['beyondLimit', 'Low ceiling'],
+  visibility: ['beyondLimit', 'Low visibility'],
+  wind: ['beyondLimit', 'Strong wind'],
+  gust: ['beyondLimit', 'Gusts'],
+  crosswind: ['beyondLimit', 'Crosswind'],
+  densityAltitude: ['beyondLimit', 'Density altitude'],
+  minimums: ['beyondLimit', 'Runway length'],
+  route: ['beyondLimit', 'Route'],
+  notice: ['beyondLimit', 'NOTAM'],
+  night: ['beyondLimit', 'Night'],
+  advisory: ['notUnderstood', 'Weather advisory'],
+  coverage: ['notUnderstood', 'Missing report'],
+  unread: ['notUnderstood', 'Text not understood'],
+  source: ['notUnderstood', 'Source unavailable'],
+};
+
+const SOURCE_LABELS: Partial<Record<SourceName, string>> = {
+  airspace: 'Special-use airspace',
+  terrain: 'Terrain',
+};
+
+const GRAVE_ORDER = Object.keys(GRAVE_HAZARDS);
+
+type Harmful = Partial<Pick<Reason, 'level' | 'topic' | 'hazard' | 'closeToLimit'>>;
+
+export function harmOf({ level, topic = 'hazard', hazard, closeToLimit }: Harmful): Harm {
+  if (level === 'INCOMPLETE') return 'notUnderstood';
+  if (closeToLimit) return 'closeToLimit';
+  return hazard && hazard in GRAVE_HAZARDS ? 'grave' : TOPICS[topic][0];
+}
+
+export const byHarm = (a: Harmful, b: Harmful): number =>
+  HARMS.indexOf(harmOf(a)) - HARMS.indexOf(harmOf(b));
+
+/** Storms, then ice, then the rest. */
+export function byHazard(a: Harmful, b: Harmful): number {
+  const rank = ({ hazard = 'unknown' }: Harmful) =>
+    GRAVE_ORDER.includes(hazard) ? GRAVE_ORDER.indexOf(hazard) : GRAVE_ORDER.length;
+  return rank(a) - rank(b);
+}
+
+/** It speaks against the flight by itself, and is not a mere closeness or a gap in the data. */
+export const isHazardous = (reason: Reason): boolean =>
+  reason.level !== 'NOTE' && ['grave', 'beyondLimit'].includes(harmOf(reason));
+
+/** A reason in a word or two. */
+export const labelOf = ({ label, hazard, source, topic }: Reason): string =>
+  label ??
+  (hazard && HAZARD_LABELS[hazard]) ??
+  (source && SOURCE_LABELS[source]) ??
+  TOPICS[topic][1];
