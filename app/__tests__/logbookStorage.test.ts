@@ -26,12 +26,18 @@ async function launch() {
   jest.resetModules();
   const { store } = await require('@store/index').openStore();
   const { selectEntries, selectLogStatus } = require('@store/logbook');
-  const { deleteEntry, readStoredLogbook, saveEntries } = require('@store/logbook/actions');
+  const {
+    deleteEntry,
+    markRestored,
+    readStoredLogbook,
+    saveEntries,
+  } = require('@store/logbook/actions');
   const read = () => store.dispatch(readStoredLogbook());
   await read();
   return {
     read,
     save: (entries) => store.dispatch(saveEntries(entries)),
+    markRestored: () => store.dispatch(markRestored()),
     remove: (id) => store.dispatch(deleteEntry(id)),
     entries: () => selectEntries(store.getState()),
     status: () => selectLogStatus(store.getState()),
@@ -83,6 +89,26 @@ test.each([
     expect(restarted.entries()).toEqual(flights(155));
   }
 );
+
+test('a logbook is whole again once the pilot has restored a damaged row', async () => {
+  mockRows.set('0', '{"version":1,"entr');
+  const log = await launch();
+  await log.save(flights(5));
+  await log.markRestored();
+  const restarted = await launch();
+  expect([log.status(), restarted.status()]).toEqual(['whole', 'whole']);
+  expect(restarted.entries()).toEqual(flights(5));
+  expect([...mockRows.values()]).toContain('{"version":1,"entr');
+});
+
+test('flights whose remarks outgrow their row move to another', async () => {
+  const log = await launch();
+  await log.save(flights(10));
+  const edited = flights(10, 0, '\u0001'.repeat(50_000));
+  await log.save(edited);
+  expect(Math.max(...[...mockRows.values()].map((text) => text.length))).toBeLessThan(1_000_000);
+  expect((await launch()).entries()).toEqual(edited);
+});
 
 test('a row that the phone failed to read can be read again, and then written', async () => {
   mockRows.set('0', row(flights(5)));

@@ -29,7 +29,7 @@ import { deleteEntry, saveEntries } from '@store/logbook/actions';
 const CODE = { half: true, autoCapitalize: 'characters', autoCorrect: false } as const;
 const HOURS = { half: true, keyboardType: 'decimal-pad', unit: 'h' } as const;
 const COUNT = { half: true, keyboardType: 'number-pad' } as const;
-const TOGGLES = ['holds', 'instrumentCheck', 'flightReview'] as const;
+const TOGGLES = ['holds', 'instrumentCheck', 'flightReview', 'carriedForward'] as const;
 
 export const FlightForm = () => {
   const { t } = useTranslation('logbook');
@@ -101,7 +101,12 @@ export const FlightForm = () => {
             control={control}
             name={name}
             render={({ field: { value, onChange } }) => (
-              <ToggleRow title={t(`form.${name}`)} value={value} onChange={onChange} />
+              <ToggleRow
+                title={t(`form.${name}`)}
+                detail={name === 'carriedForward' ? t('form.carriedForwardHint') : undefined}
+                value={value}
+                onChange={onChange}
+              />
             )}
           />
         ))}

@@ -12,9 +12,9 @@ import { GlyphButton } from '@components/common/GlyphButton';
 import { Column } from '@components/common/Layout';
 import { LoadingBlock } from '@components/common/LoadingBlock';
 import { Page, pageStyles } from '@components/common/Page';
-import { Strip } from '@components/common/Strip';
 import { CurrencyPanel } from '@components/logbook/CurrencyPanel';
 import { FlightRow } from '@components/logbook/FlightRow';
+import { MissingFlights } from '@components/logbook/MissingFlights';
 import { TotalsPanel } from '@components/logbook/TotalsPanel';
 import { useScreens } from '@navigators/routing';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
@@ -29,7 +29,7 @@ import { readStoredLogbook } from '@store/logbook/actions';
 const renderFlight = ({ item }: { item: LogEntry }) => <FlightRow entry={item} />;
 
 export const Logbook = () => {
-  const { t } = useTranslation(['logbook', 'common']);
+  const { t } = useTranslation('logbook');
   const { navigate } = useScreens();
   const dispatch = useAppDispatch();
   const status = useAppSelector(selectLogStatus);
@@ -42,15 +42,7 @@ export const Logbook = () => {
   const header = (
     <Column style={styles.header}>
       {status === 'unread' && <LoadingBlock height={360} />}
-      {(status === 'failed' || status === 'partial') && (
-        <Strip tone="red" text={t(status)}>
-          <Button
-            kind="danger"
-            label={t('common:retry')}
-            onPress={() => dispatch(readStoredLogbook())}
-          />
-        </Strip>
-      )}
+      {(status === 'failed' || status === 'partial') && <MissingFlights status={status} />}
       {status === 'whole' && entries.length === 0 && (
         <EmptyState icon={BookOpen} title={t('empty.title')} text={t('empty.text')} />
       )}

@@ -23,7 +23,8 @@ export function currencyOf(
   today: CalendarDate
 ): Currency {
   const { rules, assumptions } = RULEBOOKS[authority];
-  const flights = newestFirst(log.filter(({ date }) => date <= today));
+  const flown = log.filter(({ carriedForward }) => !carriedForward);
+  const flights = newestFirst(flown.filter(({ date }) => date <= today));
   const statuses = CURRENCY_KINDS.map((kind): CurrencyStatus => {
     const rule = rules[kind];
     if (!rule) return { kind, state: 'notTracked' };
@@ -31,5 +32,5 @@ export function currencyOf(
     const state = result.through && result.through >= today ? 'current' : 'notCurrent';
     return { kind, state, rule: `${rule.citation}: ${rule.requirement}`, ...result };
   });
-  return { statuses, assumptions, notYetCounted: log.length - flights.length };
+  return { statuses, assumptions, notYetCounted: flown.length - flights.length };
 }

@@ -1,2 +1,3 @@
+export * from './chosenForm';
 export * from './number';
 export * from './text';

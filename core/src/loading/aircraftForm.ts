@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { numberText, parseNumber, textField } from '../input';
+import { chosenForm, numberText, parseNumber, textField } from '../input';
 import { BASE_UNITS, type Units } from '../units';
 import { envelopeProblem } from './envelope';
 import { figureIn, inUnit, measureIn, textIn } from './measures';
@@ -14,8 +14,6 @@ const MAX_ARM_IN = 2000;
 /** For a figure that is at least 1, and may be left out. */
 const unlessEmpty = (value: number) => value || undefined;
 
-export const tailNumber = textField(20, 'Enter the tail number.').toUpperCase();
-
 const figuresOf = (...lists: (number | undefined)[][]) =>
   lists.flat().filter((one) => one !== undefined);
 
@@ -23,7 +21,7 @@ const figuresOf = (...lists: (number | undefined)[][]) =>
 function performanceForm(units: Units, stored?: Aircraft) {
   const fuel = (max: number, value = 0) => measureIn(units.fuel, { min: 0, max }, [value]);
   return z.object({
-    tail: tailNumber,
+    tail: textField(20, 'Enter the tail number.').toUpperCase(),
     tasKt: figureIn('kt', { min: 20, max: 700, whole: true }),
     fuelBurnGph: fuel(5000, stored?.fuelBurnGph),
     fuelCapacityGal: fuel(100_000, stored?.fuelCapacityGal),
@@ -102,16 +100,15 @@ const hasWeights = (typed: AircraftFields) =>
  * asked for whole once any of it is typed.
  */
 export const aircraftForm = (units: Units = BASE_UNITS, stored?: Aircraft) =>
-  z.custom<AircraftFields>().transform((typed, context): Omit<Aircraft, 'id'> => {
-    const form = hasWeights(typed)
+  chosenForm<AircraftFields, Omit<Aircraft, 'id'>>((typed) =>
+    hasWeights(typed)
       ? wholeForm(units, typed.armUnit ?? 'in', stored)
-      : performanceForm(units, stored);
-    const { data, error } = form.safeParse(typed);
-    error?.issues.forEach(({ path, message }) =>
-      context.addIssue({ code: 'custom', path, message })
-    );
-    return data ? { stations: [], envelope: [], ...data } : z.NEVER;
-  });
+      : performanceForm(units, stored).transform((read) => ({
+          ...read,
+          stations: [],
+          envelope: [],
+        }))
+  );
 
 const asText = (value: number | undefined) => (value === undefined ? '' : numberText(value));
 

@@ -15,6 +15,8 @@ type OtherColumn =
   | 'touchAndGoes'
   /** Remarks inside a second pair of quotation marks. */
   | 'quotedRemarks'
+  /** Which, whose and whether it was passed are not said. */
+  | 'checkride'
   | 'simulatorHr'
   | 'groundHr';
 
@@ -41,6 +43,7 @@ const OWN: Record<Field, string> = {
   flightReview: 'Flight review',
   remarks: 'Remarks',
   id: 'ID',
+  carriedForward: 'Carried forward',
 };
 
 const MYFLIGHTBOOK: Headings = {
@@ -71,7 +74,8 @@ const FOREFLIGHT: Headings = {
   instrumentHr: 'ActualInstrument + SimulatedInstrument',
   approaches: 'Approach#',
   instrumentCheck: 'IPC (FAA) | IPC',
-  flightReview: 'Flight Review (FAA) | Checkride (FAA) | Checkride',
+  flightReview: 'Flight Review (FAA)',
+  checkride: 'Checkride (FAA) | Checkride',
   quotedRemarks: 'PilotComments',
   simulatorHr: 'SimulatedFlight',
   groundHr: 'GroundTraining + GroundTrainingGiven',

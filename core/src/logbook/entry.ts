@@ -20,6 +20,8 @@ export const logEntrySchema = z.object({
   instrumentCheck: z.boolean(),
   flightReview: z.boolean(),
   remarks: z.string(),
+  /** Not a flight, but the totals of an earlier logbook. They give no currency. */
+  carriedForward: z.boolean().optional(),
 });
 
 export type LogEntry = z.infer<typeof logEntrySchema>;
@@ -46,7 +48,7 @@ export function logTotals(flights: readonly Flight[]) {
   const sum = (pick: (flight: Flight) => number) =>
     toHundredths(flights.reduce((total, flight) => total + pick(flight), 0));
   return {
-    flights: flights.length,
+    flights: sum((flight) => Number(!flight.carriedForward)),
     totalHr: sum((flight) => flight.totalHr),
     nightHr: sum((flight) => flight.nightHr),
     instrumentHr: sum((flight) => flight.instrumentHr),

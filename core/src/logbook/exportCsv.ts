@@ -7,7 +7,7 @@ import { NEEDS_ESCAPE } from './escape';
 export const BYTE_ORDER_MARK = '\uFEFF';
 
 // Spreadsheets translate TRUE and FALSE, and leave these alone.
-const cellOf = (value: string | number | boolean) =>
+const cellOf = (value: string | number | boolean = false) =>
   typeof value === 'boolean' ? (value ? 'yes' : 'no') : value;
 
 /** The whole logbook, oldest flight first. */

@@ -1,31 +1,39 @@
 import { z } from 'zod';
-import { tailNumber } from '../loading';
-import { numberField, textField } from '../input';
-import { addTo, formatDate, type CalendarDate } from './calendar';
+import { chosenForm, numberField, textField } from '../input';
+import { formatDate, type CalendarDate } from './calendar';
 import { toHundredths, type Flight } from './entry';
-import { possibleDates, readDate } from './parseDate';
+import { latestDate, possibleDates, readDate } from './parseDate';
 
 const EARLIEST_DATE = '1930-01-01';
 const WITH_UNIT = /(\d) ?(?:h|hrs?|hours?)$/i;
-const HOURS_AND_MINUTES = /^(\d{1,2})[:+]([0-5]\d)(?::00)?$/;
+const CLOCK_TIME = /^(\d+)[:+]([0-5]\d)(?::([0-5]\d))?$/;
+const LONGEST_REMARKS = 50_000;
 
-export const hours = (ifEmpty?: number) =>
-  z
-    .string()
-    .transform((text) =>
-      text.trim().replace(WITH_UNIT, '$1').replace(HOURS_AND_MINUTES, '$1 $2/60')
-    )
-    .pipe(numberField({ min: 0, max: 24, ifEmpty }))
-    .transform(toHundredths);
+const asFraction = (_: string, hours: string, minutes: string, seconds = '0') =>
+  `${hours} ${Number(minutes) * 60 + Number(seconds)}/3600`;
 
-export const count = numberField({ min: 0, max: 99, whole: true, ifEmpty: 0 });
+function figuresUpTo(mostHours: number, mostCounted: number) {
+  const hours = (ifEmpty?: number) =>
+    z
+      .string()
+      .transform((text) => text.trim().replace(WITH_UNIT, '$1').replace(CLOCK_TIME, asFraction))
+      .pipe(numberField({ min: 0, max: mostHours, ifEmpty }))
+      .transform(toHundredths);
+  const count = numberField({ min: 0, max: mostCounted, whole: true, ifEmpty: 0 });
+  return { total: hours(), hours: hours(0), count };
+}
+
+export const OF_A_FLIGHT = figuresUpTo(24, 99);
+export const CARRIED_FORWARD = figuresUpTo(99_999, 99_999);
+export type Figures = typeof OF_A_FLIGHT;
+
+const yesOrNo = z.boolean('Write yes or no.');
 const place = textField(40).toUpperCase();
 
 type DateReader = (text: string) => CalendarDate[];
 
 function flightDate(today: CalendarDate, read: DateReader) {
-  // A flight logged by its Zulu date can be a day ahead of the phone.
-  const latest = addTo(today, 1, 'days');
+  const latest = latestDate(today);
   const problemWith = (text: string, candidates: CalendarDate[]) => {
     const [date] = candidates;
     if (text.trim() === '') return 'Enter the date.';
@@ -37,45 +45,55 @@ function flightDate(today: CalendarDate, read: DateReader) {
     return date < EARLIEST_DATE ? `${formatDate(date)} is too long ago.` : undefined;
   };
   return z.string().transform((text, context) => {
-    const candidates = read(text);
+    const readings = read(text);
+    const past = readings.filter((date) => date <= latest);
+    const candidates = past.length > 0 ? past : readings.slice(0, 1);
     const message = problemWith(text, candidates);
     if (message) context.addIssue({ code: 'custom', message });
     return candidates[0] ?? z.NEVER;
   });
 }
 
-/** The rules of a flight, for the form and for each row of a file. */
-export const flightForm = (
-  today: CalendarDate,
-  read: DateReader = (text) => possibleDates(readDate(text))
-) =>
+const entryForm = (date: ReturnType<typeof flightDate>, { total, hours, count }: Figures) =>
   z
     .object({
-      date: flightDate(today, read),
-      aircraftTail: tailNumber,
+      date,
+      aircraftTail: textField(20).toUpperCase(),
       from: place,
       to: place,
-      totalHr: hours(),
-      nightHr: hours(0),
+      totalHr: total,
+      nightHr: hours,
       dayLandings: count,
       nightLandings: count,
       nightTouchAndGoes: count,
-      instrumentHr: hours(0),
+      instrumentHr: hours,
       approaches: count,
-      holds: z.boolean('Write yes or no.'),
-      instrumentCheck: z.boolean('Write yes or no.'),
-      flightReview: z.boolean('Write yes or no.'),
-      remarks: textField(1000),
+      holds: yesOrNo,
+      instrumentCheck: yesOrNo,
+      flightReview: yesOrNo,
+      remarks: textField(LONGEST_REMARKS),
+      carriedForward: yesOrNo.transform((is) => is || undefined),
     })
     .superRefine((flight, context) => {
       for (const field of ['nightHr', 'instrumentHr'] as const) {
-        if (flight[field] <= flight.totalHr) continue;
+        // Other logbooks let a flight go without its total time.
+        if (flight[field] <= flight.totalHr || flight.totalHr === 0) continue;
         const message = 'Must not be more than the total time.';
         context.addIssue({ code: 'custom', path: [field], message });
       }
     });
 
-export type FlightFields = z.input<ReturnType<typeof flightForm>>;
+export type FlightFields = z.input<ReturnType<typeof entryForm>>;
+
+/** The rules of a flight, for the form and for each row of a file. */
+export function flightForm(
+  today: CalendarDate,
+  read: DateReader = (text) => possibleDates(readDate(text))
+) {
+  const date = flightDate(today, read);
+  const [flight, totals] = [entryForm(date, OF_A_FLIGHT), entryForm(date, CARRIED_FORWARD)];
+  return chosenForm<FlightFields, Flight>((typed) => (typed.carriedForward ? totals : flight));
+}
 
 const blankIfZero = (value: number | undefined) => (value ? String(value) : '');
 
@@ -95,4 +113,5 @@ export const flightFields = (flight: Partial<Flight>): FlightFields => ({
   instrumentCheck: flight.instrumentCheck ?? false,
   flightReview: flight.flightReview ?? false,
   remarks: flight.remarks ?? '',
+  carriedForward: flight.carriedForward ?? false,
 });

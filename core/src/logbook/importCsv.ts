@@ -23,6 +23,10 @@ export interface FileFlight {
   fields: Field[];
   /** Night landings that may have been full stops. `flight` has them as touch-and-goes. */
   unsortedNightLandings: number;
+  /** It gives no currency until the pilot says that it was passed. */
+  isCheckride: boolean;
+  /** `flight` has none of the session's hours or landings. */
+  isSimulated: boolean;
 }
 
 export interface BadRow {
@@ -37,7 +41,7 @@ export type LogbookFile =
       kind: 'read';
       flights: FileFlight[];
       badRows: BadRow[];
-      /** Ground lessons, and simulator sessions with no instrument task. */
+      /** Ground lessons, and simulator sessions that give no currency. */
       notFlights: number;
       /** Those that hold something. */
       ignoredColumns: string[];
@@ -57,15 +61,16 @@ export function readLogbook(text: string, today: CalendarDate, answer?: DateOrde
   if ('error' in table) return { kind: 'refused', reason: table.error };
 
   const dates = readDates(table.rows);
-  const order = answer ?? findDateOrder(dates);
+  const order = answer ?? findDateOrder(dates, today);
   if (typeof order !== 'string') return { kind: 'askDateOrder', ...order };
   const form = flightForm(today, (date) => possibleDates({ [order]: dates.get(date)?.[order] }));
 
   const flights: FileFlight[] = [];
   const badRows: BadRow[] = [];
   let notFlights = 0;
-  for (const { row, cells, problem } of table.rows) {
-    const read = fieldsOf(cells);
+  for (const tableRow of table.rows) {
+    const { row, cells, problem } = tableRow;
+    const read = fieldsOf(tableRow);
     if (problem) badRows.push({ row, problems: [problem] });
     else if (!read) notFlights++;
     else {
@@ -77,7 +82,15 @@ export function readLogbook(text: string, today: CalendarDate, answer?: DateOrde
       if (flight) {
         const id = UUID.exec(cells.id?.[0] ?? '')?.[0].toLowerCase();
         const fields = given.map(([field]) => field as Field);
-        flights.push({ id, flight, fields, unsortedNightLandings: read.unsorted });
+        const { unsorted, isCheckride, isSimulated } = read;
+        flights.push({
+          id,
+          flight,
+          fields,
+          unsortedNightLandings: unsorted,
+          isCheckride,
+          isSimulated,
+        });
       } else {
         const problems = error.issues.map(
           ({ path, message }) => `${headingOf(path[0] as Field)}: ${message}`
@@ -98,4 +111,19 @@ export const withFullStops = ({ flight, ...row }: FileFlight, stops: number): Fi
     nightTouchAndGoes: flight.nightTouchAndGoes - stops,
   },
   unsortedNightLandings: 0,
+});
+
+export const CHECKRIDE_RESULTS = ['none', 'passed', 'passedInstrument'] as const;
+export type CheckrideResult = (typeof CHECKRIDE_RESULTS)[number];
+
+/** A practical test that is passed stands for a flight review, and an instrument one for a check too. */
+export const withCheckride = (row: FileFlight, result: CheckrideResult): FileFlight => ({
+  ...row,
+  flight: {
+    ...row.flight,
+    flightReview: row.flight.flightReview || result !== 'none',
+    instrumentCheck: row.flight.instrumentCheck || result === 'passedInstrument',
+  },
+  fields: [...row.fields, 'flightReview', 'instrumentCheck'],
+  isCheckride: false,
 });

@@ -3,7 +3,7 @@ export { formatHours, landingsOf, logTotals, MAX_LOG_ENTRIES, newestFirst } from
 export { logEntrySchema, type Flight, type LogEntry } from './entry';
 export { headingOf } from './columns';
 export { exportLogbook } from './exportCsv';
-export * from './form';
+export { flightFields, flightForm } from './form';
 export * from './importCsv';
 export * from './merge';
 export { possibleDates, readDate, type DateOrder } from './parseDate';

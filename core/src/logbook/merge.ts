@@ -7,7 +7,7 @@ export interface ChangedFlight {
   /** The logged flight with the file's values, in the fields that the file has. */
   entry: LogEntry;
   fields: Field[];
-  /** For a match by date, aircraft and hours alone: the row as a new flight, should it be another. */
+  /** For a match without an ID: the row as a new flight, should it be another. */
   asNew?: LogEntry;
 }
 
@@ -20,12 +20,15 @@ interface ImportPlan {
 const FLIGHT_FIELDS = FIELDS.filter((field) => field !== 'id');
 /** Of the logged flights that a row may be, this many are compared with it. */
 const MOST_COMPARED = 20;
+/** A correction changes one of these. Another leg changes two. */
+const LEG = ['from', 'to', 'totalHr'] as const;
 
 const plain = (value: Flight[keyof Flight]) => String(value).replace(/\s+/g, ' ');
 const keyOf = (flight: Flight, fields: (keyof Flight)[]) =>
   plain(fields.map((field) => flight[field]).join('\0'));
 
-function changesTo(logged: LogEntry, { flight, fields, unsortedNightLandings }: FileFlight) {
+function changesTo(logged: LogEntry, row: FileFlight) {
+  const { flight, fields, unsortedNightLandings, isCheckride } = row;
   // A file that cannot tell full stops from touch-and-goes does not overrule a log that can.
   const keepsSorting =
     unsortedNightLandings > 0 && nightLandingsOf(logged) === nightLandingsOf(flight);
@@ -33,10 +36,18 @@ function changesTo(logged: LogEntry, { flight, fields, unsortedNightLandings }: 
     (field) =>
       fields.includes(field) &&
       !(keepsSorting && (field === 'nightLandings' || field === 'nightTouchAndGoes')) &&
+      !(
+        isCheckride &&
+        !flight[field] &&
+        (field === 'flightReview' || field === 'instrumentCheck')
+      ) &&
       logged[field] !== flight[field] &&
       plain(logged[field]) !== plain(flight[field])
   );
 }
+
+const legChanges = (logged: Flight, flight: Flight) =>
+  LEG.filter((field) => logged[field] && flight[field] && logged[field] !== flight[field]).length;
 
 /**
  * Pairs each row with at most one logged flight, so that nothing is added twice and yet two
@@ -51,7 +62,10 @@ export function planImport(
   const pairs = new Map<FileFlight, LogEntry>();
   const inFile = FLIGHT_FIELDS.filter((field) => rows.some(({ fields }) => fields.includes(field)));
 
-  function pairBy(key: (flight: Flight, id?: string) => string | undefined) {
+  function pairBy(
+    key: (flight: Flight, id?: string) => string | undefined,
+    mostLegChanges = Infinity
+  ) {
     const waiting = rows.filter((row) => !pairs.has(row));
     const groups = new Map<string | undefined, LogEntry[]>();
     for (const entry of waiting.length > 0 ? unpaired : []) {
@@ -60,17 +74,20 @@ export function planImport(
     }
     for (const row of groups.size > 0 ? waiting : []) {
       const group = groups.get(key(row.flight, row.id)) ?? [];
-      const costs = group
-        .slice(-MOST_COMPARED)
-        .map((entry) => (group[1] ? changesTo(entry, row).length : 0));
-      const [entry] = group.splice(costs.indexOf(Math.min(...costs)) - costs.length, 1);
+      const costs = group.slice(-MOST_COMPARED).map((entry) => {
+        if (legChanges(entry, row.flight) > mostLegChanges) return Infinity;
+        return group[1] ? changesTo(entry, row).length : 0;
+      });
+      const least = Math.min(...costs);
+      if (least === Infinity) continue;
+      const [entry] = group.splice(costs.indexOf(least) - costs.length, 1);
       if (entry && unpaired.delete(entry)) pairs.set(row, entry);
     }
   }
   pairBy((flight, id) => id && id + keyOf(flight, inFile));
   pairBy((flight) => keyOf(flight, inFile));
   pairBy((_, id) => id);
-  pairBy((flight) => keyOf(flight, ['date', 'aircraftTail', 'totalHr']));
+  for (const most of [0, 1]) pairBy((flight) => keyOf(flight, ['date', 'aircraftTail']), most);
 
   const usedIds = new Set(logged.map(({ id }) => id));
   function asNew({ id, flight }: FileFlight): LogEntry {

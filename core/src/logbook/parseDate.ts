@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { calendarDate, type CalendarDate } from './calendar';
+import { addTo, calendarDate, type CalendarDate } from './calendar';
 
 const DATE_ORDERS = ['MDY', 'DMY', 'YMD'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -57,6 +57,9 @@ export const possibleDates = (readings: DatesByOrder): CalendarDate[] => [
   ...new Set(DATE_ORDERS.flatMap((order) => readings[order] ?? [])),
 ];
 
+/** A flight logged by its Zulu date can be a day ahead of the phone. */
+export const latestDate = (today: CalendarDate) => addTo(today, 1, 'days');
+
 export interface DateOrderQuestion {
   /** A date from the file. */
   sample: string;
@@ -64,9 +67,16 @@ export interface DateOrderQuestion {
 }
 
 /** The one order in which a file's dates make sense, or else what to ask the pilot. */
-export function findDateOrder(dates: Map<string, DatesByOrder>): DateOrder | DateOrderQuestion {
+export function findDateOrder(
+  dates: Map<string, DatesByOrder>,
+  today: CalendarDate
+): DateOrder | DateOrderQuestion {
   const readable = [...dates].filter(([, readings]) => possibleDates(readings).length > 0);
+  const latest = latestDate(today);
+  const isPast = (date?: CalendarDate): date is CalendarDate => !!date && date <= latest;
   const readCount = (order: DateOrder) => readable.filter(([, readings]) => readings[order]).length;
+  const pastCount = (order: DateOrder) =>
+    readable.filter(([, readings]) => isPast(readings[order])).length;
   const fitting = DATE_ORDERS.filter((order) => readCount(order) === readable.length);
   // If the file mixes orders, ask the pilot. Rows that do not fit the answer are reported.
   const candidates = fitting.length > 0 ? fitting : DATE_ORDERS;
@@ -75,12 +85,12 @@ export function findDateOrder(dates: Map<string, DatesByOrder>): DateOrder | Dat
   for (const [sample, readings] of readable) {
     const choices = candidates.flatMap((order) => {
       const date = readings[order];
-      return date ? [{ order, date }] : [];
+      return isPast(date) ? [{ order, date }] : [];
     });
     const isAmbiguous = choices.some(({ date }) => date !== choices[0]?.date);
     if (isAmbiguous && choices.length > (question?.choices.length ?? 0)) {
       question = { sample, choices };
     }
   }
-  return question ?? candidates.reduce((a, b) => (readCount(b) > readCount(a) ? b : a));
+  return question ?? candidates.reduce((a, b) => (pastCount(b) > pastCount(a) ? b : a));
 }

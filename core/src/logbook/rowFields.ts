@@ -1,20 +1,20 @@
 import type { z } from 'zod';
 import type { Field, Meaning } from './columns';
 import { toHundredths } from './entry';
-import { count, hours } from './form';
+import { CARRIED_FORWARD, OF_A_FLIGHT, type Figures } from './form';
 import type { TableRow } from './table';
 
 type Cells = TableRow['cells'];
 
-const YES = /^(y|yes|t|true|x|✓|[1-9]\d?([.,]0+)?)$/i;
+const YES = /^(y|yes|t|true|x|✓|[1-9]\d*([.,]0+)?)$/i;
 const NO = /^(n|no|f|false|0([.,]0+)?|)$/i;
-const anyHours = hours(0);
+const SAYS_CARRIED = /\b(carried|brought) (forward|fwd)|\b(previous|prior|starting) totals/i;
 
 /** Anything else stays text, and so fails the form's validation. */
 const yesOrNo = ([cell = '']: string[]) => (YES.test(cell) ? true : NO.test(cell) ? false : cell);
 
 /** A cell that is no number is passed on whole, for the form to name. */
-function sum(cells: string[], schema: z.ZodType<number, string> = count): string {
+function sum(cells: string[], schema: z.ZodType<number, string>): string {
   if (cells.length < 2) return cells[0] ?? '';
   const values = cells.map((cell) => schema.safeParse(cell).data);
   const total = values.reduce<number>((all, value = 0) => all + value, 0);
@@ -33,7 +33,7 @@ function approachCounts(cell: string): string[] {
 }
 
 /** Sorts a row's landings into ours. `unsorted` of the touch-and-goes may have been full stops. */
-function landingsOf(cells: Cells) {
+function landingsOf(cells: Cells, { count }: Figures) {
   let unread: Partial<Record<Field, string>> | undefined;
   function read(field: Field, meaning: Meaning = field): number {
     const [cell] = cells[meaning] ?? [];
@@ -74,42 +74,86 @@ function landingsOf(cells: Cells) {
 
 const isFilled = (cells: string[] = []) => cells.some((cell) => !/^[0.,:]*$/.test(cell));
 
-/** A row as the text of the flight form's fields, with only those that the file has columns for. */
-export function fieldsOf(cells: Cells) {
+/** Unless the file says, a row is earlier totals if its remark says so or no flight could be so long. */
+function isCarriedForward({
+  carriedForward = [],
+  totalHr: [total = ''] = [],
+  remarks,
+  quotedRemarks,
+}: Cells) {
+  if (carriedForward[0]) return yesOrNo(carriedForward);
+  const fits = ({ hours }: Figures) => hours.safeParse(total).success;
+  return (
+    SAYS_CARRIED.test((remarks ?? quotedRemarks)?.[0] ?? '') ||
+    (!fits(OF_A_FLIGHT) && fits(CARRIED_FORWARD))
+  );
+}
+
+const NOT_FLOWN = {
+  totalHr: '0',
+  nightHr: '',
+  instrumentHr: '',
+  dayLandings: '',
+  nightLandings: '',
+  nightTouchAndGoes: '',
+};
+
+/**
+ * A row as the text of the flight form's fields, with only those that the file has columns for.
+ * Undefined for a row that gives neither flight time nor currency.
+ */
+export function fieldsOf({ cells, isDevice }: TableRow) {
+  const carriedForward = isCarriedForward(cells);
+  const figures = carriedForward ? CARRIED_FORWARD : OF_A_FLIGHT;
   const airports = cells.route && (cells.route[0]?.split(/[\s,/>–-]+/).filter(Boolean) ?? []);
-  const text = (meaning: Meaning) => cells[meaning] && sum(cells[meaning]);
-  const landings = landingsOf(cells);
+  const text = (meaning: Meaning) => cells[meaning] && (cells[meaning][0] ?? '');
+  const landings = landingsOf(cells, figures);
   const fields = {
     date: text('date'),
     aircraftTail: text('aircraftTail'),
     from: airports ? (airports[0] ?? '') : text('from'),
     to: airports ? (airports[airports.length - 1] ?? '') : text('to'),
-    totalHr: text('totalHr'),
+    totalHr: text('totalHr') || '0',
     nightHr: text('nightHr'),
-    instrumentHr: cells.instrumentHr && sum(cells.instrumentHr, anyHours),
-    approaches: cells.approaches && sum(cells.approaches.flatMap(approachCounts)),
+    instrumentHr: cells.instrumentHr && sum(cells.instrumentHr, figures.hours),
+    approaches: cells.approaches && sum(cells.approaches.flatMap(approachCounts), figures.count),
     holds: cells.holds && yesOrNo(cells.holds),
     instrumentCheck: cells.instrumentCheck && yesOrNo(cells.instrumentCheck),
     flightReview: cells.flightReview && yesOrNo(cells.flightReview),
     remarks: text('remarks') ?? text('quotedRemarks')?.replace(/^"([^]*)"$/, '$1'),
+    carriedForward: carriedForward || (cells.carriedForward && false),
     ...landings.fields,
   };
-
-  const hasSessions = cells.simulatorHr ?? cells.groundHr;
-  const isNowhere = !fields.aircraftTail && !fields.from && !fields.to;
-  const isOnGround =
-    hasSessions && (!isFilled(cells.totalHr) || isNowhere)
-      ? isFilled(cells.simulatorHr) || isFilled(cells.groundHr) || !fields.aircraftTail
-      : isFilled(cells.simulatorHr) && fields.totalHr === text('simulatorHr');
+  const isCheckride = yesOrNo(cells.checkride ?? []) !== false;
+  const read = {
+    fields,
+    isCheckride,
+    isSimulated: false,
+    unsorted: carriedForward ? 0 : landings.unsorted,
+  };
   // With no date it is a stray line, which the form reports.
-  if (!isOnGround || !/\d/.test(fields.date ?? '')) return { fields, unsorted: landings.unsorted };
-  // Of a simulator session, only the instrument tasks count, and it is no flight time.
-  const { date, aircraftTail, approaches, holds, instrumentCheck, remarks } = fields;
-  const tasks = { approaches, holds, instrumentCheck, remarks };
-  return isFilled([approaches ?? '']) || holds || instrumentCheck
-    ? {
-        fields: { date, aircraftTail: aircraftTail || 'Simulator', totalHr: '0', ...tasks },
-        unsorted: 0,
-      }
-    : undefined;
+  if (carriedForward || !/\d/.test(fields.date ?? '')) return read;
+
+  const hasTime = isFilled(cells.totalHr);
+  const isNowhere = !fields.aircraftTail && !fields.from && !fields.to;
+  const isSimulated =
+    isDevice ||
+    (isFilled(cells.simulatorHr) &&
+      (!hasTime || isNowhere || fields.totalHr === text('simulatorHr')));
+  const isOnlyDate = Object.values(cells).flat().length === 1;
+  const isOnGround =
+    (isFilled(cells.groundHr) || isOnlyDate) &&
+    !hasTime &&
+    !isFilled(Object.values(landings.fields));
+  if (!isSimulated && !isOnGround) return read;
+  const { approaches = '', holds, instrumentCheck, flightReview } = fields;
+  if (!isFilled([approaches]) && !holds && !instrumentCheck && !flightReview && !isCheckride)
+    return undefined;
+  const aircraftTail = fields.aircraftTail || (isOnGround ? '' : 'Simulator');
+  return {
+    fields: { ...fields, ...NOT_FLOWN, aircraftTail },
+    isCheckride,
+    isSimulated: !isOnGround,
+    unsorted: 0,
+  };
 }

@@ -10,6 +10,8 @@ export interface TableRow {
   row: number;
   /** The filled cells of each meaning that the file has a column for. */
   cells: Partial<Record<Meaning, string[]>>;
+  /** The file marks its aircraft as a simulator or training device. */
+  isDevice: boolean;
   /** Why its cells cannot be trusted to be in their columns. */
   problem?: string;
 }
@@ -19,16 +21,19 @@ type Table = { rows: TableRow[]; ignoredColumns: string[] } | { error: string };
 const SEPARATORS = [',', ';', '\t', '|'];
 /** ForeFlight lists the aircraft above the flights. */
 const LINES_ABOVE_HEADINGS = 5000;
+/** Above the million blank rows that a spreadsheet can save. */
+const MOST_LINES = 1_100_000;
 const MOST_CANDIDATES = 30;
 const LONGEST_HEADINGS = 50_000;
 const NOTHING = /^(0|false|)$/i;
 const DITTO = /^["”″〃]$/;
+const KIND_OF_AIRCRAFT = /^\s*(equip|category|(aircraft)?class)/i;
+const DEVICE = /^(.?atd|bitd|ftd|ffs|fnpt.*)$|simulator|device/i;
 
 /** The line that names the most columns, which also tells the separator. */
-function findHeadings(text: string) {
-  const lines = text.split('\n', LINES_ABOVE_HEADINGS);
-  return [...lines.entries()]
-    .filter(([, line]) => /date|aircraft|total/i.test(line))
+function findHeadings(lines: string[]) {
+  return [...lines.slice(0, LINES_ABOVE_HEADINGS).entries()]
+    .filter(([, line]) => /date\b|total/i.test(line))
     .slice(0, MOST_CANDIDATES)
     .flatMap(([index, line]) =>
       SEPARATORS.map((delimiter) => {
@@ -53,75 +58,97 @@ function headingProblem(headings: string[], columns: Columns = {}): string | und
   return repeated && `Two columns are both headed ${repeated}. Remove one.`;
 }
 
-/**
- * People and some apps write quotation marks unescaped. One that opens no whole quoted cell is text,
- * as in `"Bumpy" ride`, and so is a pair of ditto marks, which would quote the rows between them.
- */
-function escapeStrayQuotes(text: string, delimiter: string, width: number): string {
-  const edge = `[${delimiter}\\n]`;
-  const cell = new RegExp(
-    `(^|${edge})(?:"([^"]*(?:""[^"]*)*)" *(?=${edge}|$)|"[^${delimiter}\\n]*)`,
-    'g'
+/** The devices in ForeFlight's Aircraft Table, which stands above the flights. */
+function devicesIn(lines: string[], delimiter: string): Set<string> {
+  const { data } = Papa.parse<string[]>(lines.join('\n'), { delimiter, newline: '\n' });
+  const headings = data.find((row) => columnsOf(row.slice(0, 1)).aircraftTail) ?? [];
+  const kinds = headings.flatMap((heading, at) => (KIND_OF_AIRCRAFT.test(heading) ? at : []));
+  const devices = data.filter((row) =>
+    row.some((cell, at) => DEVICE.test(cell.trim()) && kinds.includes(at))
   );
-  const isBetweenDittos = new RegExp(`^${edge}(?:[^]*${edge})?$`);
-  // A remark such as "," looks the same, but its line is no row unless the marks quote.
-  const isOnARow = (at: number) => {
-    const lineEnd = text.indexOf('\n', at) + 1 || undefined;
-    const { length } = text.slice(text.lastIndexOf('\n', at) + 1, lineEnd).split(delimiter);
-    return length > width / 2 && length <= width;
-  };
-  let escaped = '';
-  let end = 0;
-  for (let match; (match = cell.exec(text));) {
-    const { 0: whole, 1: lead = '', 2: quoted, index } = match;
-    const marks = [index + lead.length, index + whole.length - 1];
-    if (quoted !== undefined && !(isBetweenDittos.test(quoted) && marks.every(isOnARow))) continue;
-    const literal = quoted === undefined ? whole.slice(lead.length) : '"';
-    escaped += `${text.slice(end, index)}${lead}"${literal.replaceAll('"', '""')}"`;
-    end = cell.lastIndex = index + lead.length + literal.length;
+  return new Set(devices.map(([tail = '']) => tail.trim().toUpperCase()));
+}
+
+/**
+ * Calls `onRow` with each row, until it returns false. Where quotation marks are stray, as in
+ * `"Bumpy" ride`, or are ditto marks that quote the cells between them, each line is a row.
+ */
+function eachRow(
+  text: string,
+  delimiter: string,
+  width: number,
+  onRow: (cells: string[]) => boolean
+) {
+  const options = { delimiter, newline: '\n' } as const;
+  const isEdge = (character?: string) => character === delimiter || character === '\n';
+  const isMisread = (cells: string[], errors: unknown[]) =>
+    errors.length > 0 ||
+    cells.some(
+      (cell) =>
+        isEdge(cell[0]) && isEdge(cell.at(-1)) && (cells.length < width || cell.includes('\n'))
+    );
+  function byItself(line: string): string[] {
+    const {
+      data: [cells = []],
+      errors,
+    } = Papa.parse<string[]>(line, options);
+    return isMisread(cells, errors) ? line.split(delimiter) : cells;
   }
-  return escaped + text.slice(end);
+  let start = 0;
+  Papa.parse<string[]>(text, {
+    ...options,
+    fastMode: false,
+    step({ data, errors, meta }, parser) {
+      const goesOn = isMisread(data, errors)
+        ? text
+            .slice(start, meta.cursor)
+            .replace(/\n$/, '')
+            .split('\n')
+            .every((line) => onRow(byItself(line)))
+        : onRow(data);
+      start = meta.cursor;
+      if (!goesOn) parser.abort();
+    },
+  });
 }
 
 export function readTable(file: string): Table {
   // Bytes that are not UTF-8 decode as U+FFFD. In a file marked as UTF-8, it was written so.
-  if (file.includes('\0') || (file.includes('\uFFFD') && !file.startsWith(BYTE_ORDER_MARK))) {
+  if (!file.startsWith(BYTE_ORDER_MARK) && (file.includes('\0') || file.includes('\uFFFD'))) {
     return { error: 'The file is not UTF-8 text. Save it as "CSV UTF-8" and try again.' };
   }
-  const text = file.replace(/\r\n?/g, '\n');
-  if (text.trim() === '') return { error: 'The file is empty.' };
-  const found = findHeadings(text);
+  const lines = file.split(/\r\n?|\n/, MOST_LINES + 1);
+  if (lines.length > MOST_LINES)
+    return { error: `The file has more than ${formatNumber(MOST_LINES)} lines.` };
+  if (file.trim() === '') return { error: 'The file is empty.' };
+  const found = findHeadings(lines);
   const error = headingProblem(found?.headings ?? [], found?.columns);
   if (error || !found) return { error: error! };
 
   const { delimiter, headings, columns, index } = found;
-  const body = text.slice(text.split('\n', index + 1).join('\n').length + 1);
-  const { data } = Papa.parse<string[]>(escapeStrayQuotes(body, delimiter, headings.length), {
-    delimiter,
-    newline: '\n',
-  });
+  const devices = devicesIn(lines.slice(0, index), delimiter);
+  // LogTen may mark a simulator session only by leaving out the tail and the route.
+  const isLogTen = headings.some((heading) => heading.includes('flight_'));
   const meanings = Object.entries(columns) as [Meaning, number[][]][];
   const [dateColumn = 0, remarksColumn] = [
     columns.date?.[0]?.[0],
     (columns.remarks ?? columns.quotedRemarks)?.[0]?.[0],
   ];
   const width = headings.map((heading) => heading.trim() !== '').lastIndexOf(true) + 1;
-  const holdsARow = (cell: string) =>
-    cell.includes('\n') &&
-    cell.split(delimiter).length >= width &&
-    /\n[^]*\d[-/.]\w+[-/.]\d/.test(cell);
 
   const rows: TableRow[] = [];
   const filled = new Set<number>();
   let above: string[] = [];
-  for (const [at, raw] of data.entries()) {
+  let row = index + 1;
+  eachRow(lines.slice(index + 1).join('\n'), delimiter, width, (raw) => {
+    row++;
     const line = raw.map((cell, column) => {
       const value = cell.trim();
-      if (!value) return value;
-      filled.add(column);
+      if (value && column < width) filled.add(column);
       return column !== remarksColumn && DITTO.test(value) ? (above[column] ?? value) : value;
     });
-    if (line.every((cell) => !cell) || line[dateColumn] === headings[dateColumn]?.trim()) continue;
+    if (line.every((cell) => !cell) || line[dateColumn] === headings[dateColumn]?.trim())
+      return true;
     above = line;
     const cells: TableRow['cells'] = {};
     for (const [meaning, ways] of meanings) {
@@ -130,15 +157,17 @@ export function readTable(file: string): Table {
         .filter((column) => line[column])
         .map((column) => unescapeCell(line[column]!));
     }
-    const problem =
-      (line.some(holdsARow) &&
-        'It has a quotation mark that is not closed, which takes in the rows below.') ||
-      (line.slice(width).some(Boolean) && 'It has more cells than there are headings.');
-    rows.push({ row: index + at + 2, cells, problem: problem || undefined });
-    if (rows.length > MAX_LOG_ENTRIES) {
-      return { error: `The file has more than ${formatNumber(MAX_LOG_ENTRIES)} flights.` };
-    }
-  }
+    const [tail] = cells.aircraftTail ?? [];
+    const isDevice = tail
+      ? devices.has(tail.toUpperCase())
+      : isLogTen && !cells.from?.[0] && !cells.to?.[0];
+    const problem = line.slice(width).some(Boolean)
+      ? 'It has more cells than there are headings.'
+      : undefined;
+    return rows.push({ row, cells, isDevice, problem }) <= MAX_LOG_ENTRIES;
+  });
+  if (rows.length > MAX_LOG_ENTRIES)
+    return { error: `The file has more than ${formatNumber(MAX_LOG_ENTRIES)} flights.` };
   const used = Object.values(columns).flat(2);
   const ignoredColumns = headings.flatMap(
     (name, at) => (filled.has(at) && !used.includes(at) && name.trim()) || []

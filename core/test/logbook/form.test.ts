@@ -25,6 +25,7 @@ it.each([
   ['1:30', 1.5],
   ['1+20', 1.33],
   ['0:45:00', 0.75],
+  ['01:31:40', 1.53],
   [' .8 ', 0.8],
 ])('reads %s as %d hours', (totalHr, hours) =>
   expect(submit({ totalHr }).data.totalHr).toBe(hours)
@@ -35,7 +36,7 @@ it.each([
   ['date', '2026-02-30', 'cannot be read as a date'],
   ['date', '2027-01-08', 'in the future'],
   ['date', '', 'Enter the date'],
-  ['aircraftTail', ' ', 'Enter the tail number'],
+  ['totalHr', '', 'Enter a number'],
   ['totalHr', '1,250', '24 or less'],
   ['totalHr', '1:75', 'not a number'],
   ['nightHr', '1.3', 'more than the total'],
@@ -44,6 +45,15 @@ it.each([
   expect(submit({ [field]: typed }).error.issues).toMatchObject([
     { path: [field], message: expect.stringContaining(message) },
   ]);
+});
+
+it('offers no date in the future as a reading', () => {
+  expect(submit({ date: '05.01.2027' }).data.date).toBe('2027-01-05');
+});
+
+it('takes totals carried forward', () => {
+  const typed = { totalHr: '1,250', dayLandings: '480', carriedForward: true };
+  expect(submit(typed).data).toMatchObject({ totalHr: 1250, dayLandings: 480 });
 });
 
 it('totals without rounding error', () => {

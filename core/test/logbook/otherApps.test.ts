@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { currencyOf } from '../../src/currency';
-import { logTotals, planImport, readLogbook, withFullStops } from '../../src/logbook';
+import {
+  logTotals,
+  planImport,
+  readLogbook,
+  withCheckride,
+  withFullStops,
+} from '../../src/logbook';
 
 const TODAY = '2027-01-06';
 const lines = (...rows) => rows.join('\r\n');
@@ -13,7 +19,7 @@ const FILES = {
     '\uFEFFForeFlight Logbook Import,,',
     'Aircraft Table,,',
     'AircraftID,TypeCode',
-    ...Array.from({ length: 80 }, (_, n) => `N${n}ZZ,P28A`),
+    ...Array.from({ length: 80 }, (_, n) => `N${n}ZZ,P28A,aircraft`),
     ',,',
     'Flights Table , ,',
     'Date,Text,Text,Text,Decimal',
@@ -161,6 +167,80 @@ it('keeps the approaches of a simulator session, and none of its time or landing
     { aircraftTail: 'SIMULATOR', totalHr: 0, dayLandings: 0, approaches: 3, holds: true },
   ]);
   expect([file.notFlights, file.badRows]).toEqual([1, []]);
+});
+
+describe('a ForeFlight file', () => {
+  const foreFlight = (...rows) =>
+    read(
+      lines(
+        'Aircraft Table',
+        'AircraftID,Model,equipType (FAA)',
+        'N7ZZ,Device,aircraft',
+        'Box1,172,aatd',
+        'Flights Table',
+        'Date,AircraftID,TotalTime,Night,AllLandings,SimulatedInstrument,Approach1,GroundTraining,Flight Review (FAA),Checkride (FAA),PilotComments',
+        ...rows
+      )
+    );
+
+  it('gives a device of its Aircraft Table no hours or landings', () => {
+    const { flights, notFlights } = foreFlight(
+      '2027-01-03,BOX1,1.5,1,3,1,2;ILS',
+      '2027-01-04,BOX1,1.5,,3',
+      '2026-01-04,N7ZZ,1,,1'
+    );
+    expect(logTotals(flightsOf(flights))).toEqual({
+      flights: 2,
+      totalHr: 1,
+      nightHr: 0,
+      instrumentHr: 0,
+      landings: 1,
+      approaches: 2,
+    });
+    expect([notFlights, flights[0].isSimulated, dueDates(flights).day]).toEqual([
+      1,
+      true,
+      undefined,
+    ]);
+  });
+
+  it('counts earlier totals in totals, and never in currency', () => {
+    const { flights } = foreFlight(
+      '2027-01-01,,312:24,21,540,42,90;;',
+      '2027-01-01,N7ZZ,12,,30,,,,,,Carried forward'
+    );
+    expect(logTotals(flightsOf(flights))).toMatchObject({
+      flights: 0,
+      totalHr: 324.4,
+      landings: 570,
+      approaches: 90,
+    });
+    expect(dueDates(flights)).toEqual({});
+  });
+
+  it('keeps a flight with a long remark, no aircraft or no total time', () => {
+    const { flights } = foreFlight(
+      `2027-01-01,N7ZZ,1,,1,,,,,,${'Long. '.repeat(900)}`,
+      '2027-01-02,,0.4,,1',
+      '2027-01-03,N7ZZ,,0.5,1'
+    );
+    expect(logTotals(flightsOf(flights))).toMatchObject({ flights: 3, totalHr: 1.4, landings: 3 });
+  });
+
+  it('keeps a flight review on a ground row', () => {
+    expect(dueDates(foreFlight('2026-03-02,,,,,,,1.0,TRUE').flights).review).toBe('2028-03-31');
+  });
+
+  it('gives currency for a checkride once the pilot says that it was passed', () => {
+    const [row] = foreFlight('2026-12-02,N7ZZ,1.5,,,,,,,TRUE').flights;
+    expect(dueDates([row])).toEqual({});
+    expect(dueDates([withCheckride(row, 'none')])).toEqual({});
+    expect(dueDates([withCheckride(row, 'passed')])).toEqual({ review: '2028-12-31' });
+    const passed = withCheckride(row, 'passedInstrument');
+    expect(dueDates([passed])).toEqual({ review: '2028-12-31', ifr: '2027-06-30' });
+    const { added } = planImport([], [passed], randomUUID);
+    expect(planImport(added, [row], randomUUID).alreadyLogged).toBe(1);
+  });
 });
 
 describe('a LogTen file', () => {

@@ -21,7 +21,7 @@ export const ChangedFlights = ({ changed, choice, onChoose }: Props) => {
   const choices: Choice[] = changed.some(({ asNew }) => asNew)
     ? ['keep', 'replace', 'add']
     : ['keep', 'replace'];
-  const shown = (value: string | number | boolean) =>
+  const shown = (value: string | number | boolean = false) =>
     typeof value === 'boolean' ? t(value ? 'yes' : 'no') : String(value) || t('blank');
   return (
     <Panel title={t('changed')} testID="import-changes">
@@ -36,7 +36,9 @@ export const ChangedFlights = ({ changed, choice, onChoose }: Props) => {
       {changed.slice(0, FLIGHTS_SHOWN).map(({ logged, entry, fields, asNew }) => (
         <Column key={logged.id} gap="xs" accessible>
           <Divider />
-          <Txt weight="bold">{`${formatDate(logged.date)} · ${logged.aircraftTail}`}</Txt>
+          <Txt weight="bold">
+            {[formatDate(logged.date), logged.aircraftTail].filter(Boolean).join(' · ')}
+          </Txt>
           {asNew && <Note>{t('possibleMatch')}</Note>}
           {fields.map((field) => (
             <Txt key={field} variant="small">

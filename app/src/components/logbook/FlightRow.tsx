@@ -11,6 +11,7 @@ export const FlightRow = memo(({ entry }: { entry: LogEntry }) => {
   const { id, date, from, to, aircraftTail, totalHr } = entry;
   const landings = landingsOf(entry);
   const details = [
+    entry.carriedForward && t('form.carriedForward'),
     [from, to].filter(Boolean).join(' – '),
     aircraftTail,
     landings > 0 && t('landings', { count: landings }),

@@ -1,9 +1,13 @@
 import {
+  formatHours,
   logTotals,
   MAX_LOG_ENTRIES,
   planImport,
+  withCheckride,
   withFullStops,
   type BadRow,
+  type CheckrideResult,
+  type FileFlight,
   type LogbookFile,
 } from '@preflight/core/logbook';
 import { formatNumber } from '@preflight/core/units';
@@ -20,6 +24,7 @@ import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { selectEntries } from '@store/logbook';
 import { saveEntries } from '@store/logbook/actions';
 import { ChangedFlights, type Choice } from './ChangedFlights';
+import { Checkrides } from './Checkrides';
 import { NightLandings, type FullStops } from './NightLandings';
 import { TotalsPanel } from './TotalsPanel';
 
@@ -48,16 +53,21 @@ export const ImportContents = ({
   const [logged] = useState(useAppSelector(selectEntries));
   const [choice, setChoice] = useState<Choice>('keep');
   const [fullStops, setFullStops] = useState<FullStops>(new Map());
+  const [results, setResults] = useState<ReadonlyMap<FileFlight, CheckrideResult>>(new Map());
   const [saving, setSaving] = useState<'busy' | 'failed'>();
   const totals = useMemo(() => logTotals(flights.map(({ flight }) => flight)), [flights]);
   const unsorted = useMemo(() => flights.filter((row) => row.unsortedNightLandings > 0), [flights]);
+  const checkrides = flights.filter((row) => row.isCheckride);
+  const carried = flights.flatMap(({ flight }) => (flight.carriedForward ? flight : []));
   const plan = useMemo(() => {
     const answered = flights.map((row) => {
       const stops = fullStops === 'all' ? row.unsortedNightLandings : fullStops.get(row);
-      return stops === undefined ? row : withFullStops(row, stops);
+      const sorted = stops === undefined ? row : withFullStops(row, stops);
+      const result = results.get(row);
+      return result ? withCheckride(sorted, result) : sorted;
     });
     return planImport(logged, answered, () => uuid.v4());
-  }, [logged, flights, fullStops]);
+  }, [logged, flights, fullStops, results]);
 
   const added = [
     ...plan.added,
@@ -87,6 +97,18 @@ export const ImportContents = ({
         <Fact name={t('csv.changed')} value={formatNumber(plan.changed.length)} />
         <Fact name={t('csv.bad')} value={formatNumber(badRows.length)} />
         {notFlights > 0 && <Fact name={t('csv.notFlights')} value={formatNumber(notFlights)} />}
+        {(notFlights > 0 || flights.some((row) => row.isSimulated)) && (
+          <Strip tone="notice" text={t('csv.simulated')} />
+        )}
+        {carried.length > 0 && (
+          <Strip
+            tone="notice"
+            text={t('csv.carried', {
+              count: carried.length,
+              hours: formatHours(logTotals(carried).totalHr),
+            })}
+          />
+        )}
         {ignoredColumns.length > 0 && (
           <Strip tone="notice" text={t('csv.ignored', { names: ignoredColumns.join(', ') })} />
         )}
@@ -94,6 +116,9 @@ export const ImportContents = ({
       </Panel>
       {unsorted.length > 0 && (
         <NightLandings rows={unsorted} value={fullStops} onChange={setFullStops} />
+      )}
+      {checkrides.length > 0 && (
+        <Checkrides rows={checkrides} value={results} onChange={setResults} />
       )}
       {plan.changed.length > 0 && (
         <ChangedFlights changed={plan.changed} choice={choice} onChoose={setChoice} />

@@ -10,6 +10,9 @@ import { pagesAfterDeleting, pagesAfterSaving, parsePage, toRows, type Pages } f
 const database = createAsyncStorage('preflight-logbook');
 const storage = jsonStorage(database, 'logbook page ');
 const changes = new Mutex();
+/** Goes before the name of a row that was set aside, to mark that its flights are back. */
+const RESTORED = 'restored.';
+const isSetAside = (key: string) => /^\d+\./.test(key);
 
 /** A row that cannot be read costs its own page only, and new flights go past it. */
 export const readStoredLogbook = (): AppThunk<Promise<unknown>> => async (dispatch, getState) => {
@@ -21,14 +24,23 @@ export const readStoredLogbook = (): AppThunk<Promise<unknown>> => async (dispat
   const pages: Pages = {};
   const missing: number[] = [];
   const read = async (key: string) => {
-    // A row that was set aside has a longer name, and its flights are still missing.
-    const entries = /^\d+$/.test(key) && (await storage.load(key, parsePage));
+    // The flights of a row that was set aside are still missing.
+    const entries = !isSetAside(key) && (await storage.load(key, parsePage));
     if (entries) pages[Number(key)] = entries;
     else missing.push(parseInt(key, 10));
   };
-  await Promise.all(keys.map(read));
+  await Promise.all(
+    keys.filter((key) => !key.startsWith(RESTORED) && !keys.includes(RESTORED + key)).map(read)
+  );
   pages[Math.max(-1, ...missing) + 1] ??= [];
   return dispatch(logbookRead({ status: missing.length > 0 ? 'partial' : 'whole', pages }));
+};
+
+/** Only the pilot can tell that a backup held all that was lost. The damaged rows are kept. */
+export const markRestored = (): AppThunk<Promise<unknown>> => async (dispatch) => {
+  const keys = (await database.getAllKeys()).filter(isSetAside);
+  await Promise.all(keys.map((key) => storage.save(RESTORED + key, true)));
+  return dispatch(readStoredLogbook());
 };
 
 /** Stores every page in one transaction and shows them afterwards, or rejects with nothing changed. */

@@ -15,7 +15,7 @@ export const selectNightCurrencyEnds = createSelector(
     (_: RootState, now: Instant) => calendarDateOf(now),
   ],
   (entries, status, authority, today): Instant | undefined => {
-    if (status !== 'whole' || entries.length === 0) return undefined;
+    if (status !== 'whole' || entries.every((entry) => entry.carriedForward)) return undefined;
     const night = currencyOf(entries, authority, today).statuses.find(
       ({ kind }) => kind === 'night'
     );

@@ -2,8 +2,9 @@ import { logEntrySchema, type LogEntry } from '@preflight/core/logbook';
 import { z } from 'zod';
 import { checkVersion } from '../storage/versions';
 
-/** Android cannot read a storage row over about 2 MB. A page of the longest entries is 0.7 MB. */
 const ENTRIES_PER_PAGE = 100;
+/** Android cannot read a storage row over about 2 MB, and a character can take 6 bytes. */
+const REMARKS_PER_PAGE = 150_000;
 const FORMAT_VERSION = 1;
 
 /** Entries in the order that they were logged, by page number. Each page is one storage row. */
@@ -12,7 +13,11 @@ export type Pages = Record<number, LogEntry[]>;
 const numbered = (pages: Pages) =>
   Object.entries(pages).map(([number, entries]) => ({ number: Number(number), entries }));
 
-/** The pages that change when entries are saved: in place if known, else at the end. */
+const fitsAPage = (entries: LogEntry[]) =>
+  entries.length <= ENTRIES_PER_PAGE &&
+  entries.reduce((sum, { remarks }) => sum + remarks.length, 0) <= REMARKS_PER_PAGE;
+
+/** The pages that change when entries are saved: in place if known and they fit, else at the end. */
 export function pagesAfterSaving(pages: Pages, saved: readonly LogEntry[]): Pages {
   const unplaced = new Map(saved.map((entry) => [entry.id, entry]));
   const changed: Pages = {};
@@ -20,16 +25,14 @@ export function pagesAfterSaving(pages: Pages, saved: readonly LogEntry[]): Page
   for (const { number, entries } of numbered(pages)) {
     last = number;
     if (!entries.some(({ id }) => unplaced.has(id))) continue;
-    changed[number] = entries.map((entry) => unplaced.get(entry.id) ?? entry);
-    entries.forEach(({ id }) => unplaced.delete(id));
+    const edited = entries.map((entry) => unplaced.get(entry.id) ?? entry);
+    changed[number] = fitsAPage(edited) ? edited : entries.filter(({ id }) => !unplaced.has(id));
+    changed[number].forEach(({ id }) => unplaced.delete(id));
   }
-  const added = [...unplaced.values()];
-  for (let placed = 0; placed < added.length; last++) {
-    const entries = changed[last] ?? pages[last] ?? [];
-    const room = ENTRIES_PER_PAGE - entries.length;
-    if (room <= 0) continue;
-    changed[last] = [...entries, ...added.slice(placed, placed + room)];
-    placed += room;
+  for (const entry of unplaced.values()) {
+    const longer = [...(changed[last] ?? pages[last] ?? []), entry];
+    if (fitsAPage(longer)) changed[last] = longer;
+    else changed[++last] = [entry];
   }
   return changed;
 }
