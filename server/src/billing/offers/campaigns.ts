@@ -98,12 +98,13 @@ async function inChunks(rows: CodeRow[], write: (chunk: CodeRow[]) => Promise<nu
 const insertInChunks = (db: Database, campaign: string, rows: CodeRow[]) =>
   inChunks(rows, (chunk) => insertCodes(db, campaign, chunk));
 
-/** The labels that have no code yet. One that is given twice needs two. */
+/** The labels that have no code, or only a withdrawn one. One that is given twice needs two. */
 async function labelsWithoutCode(db: Database, campaign: string, labels: string[]) {
   const rows = await db
     .selectFrom('offer_codes')
     .select(['label', sql<number>`count(*)::integer`.as('count')])
     .where('campaign', '=', campaign)
+    .where('withdrawn', '=', false)
     .groupBy('label')
     .execute();
   const spare = new Map(rows.map(({ label, count }) => [label, count]));

@@ -6,7 +6,8 @@ import { InvalidArgumentError, Option, type Command } from 'commander';
 import { z } from 'zod';
 import { MOST_CODES_AT_ONCE, type NewCodes } from '../../billing/offers/campaigns';
 import { parserOf } from '../parserOf';
-import { codesInFile, labelsInFile } from './files';
+import { codesInFile } from './files';
+import { labelsInFile } from './members';
 
 export interface CodeOptions {
   code?: string;
@@ -14,6 +15,7 @@ export interface CodeOptions {
   batch?: number;
   file?: string;
   labels?: string;
+  heading?: boolean;
 }
 
 export interface TermOptions {
@@ -70,6 +72,7 @@ export const addCodeOptions = (command: Command) =>
         'generate a single-use code for each row of a CSV file'
       ).conflicts('file')
     )
+    .option('--no-heading', 'every row of the --labels file is a person')
     .option('--file <path>', "a store's CSV file of one-time codes");
 
 export const addTermOptions = (command: Command) =>
@@ -104,11 +107,12 @@ export async function newCodesOf({
   cap,
   batch,
   labels,
+  heading,
   file,
 }: CodeOptions): Promise<NewCodes> {
   if (code !== undefined) return { shared: code, cap };
   if (batch) return { batch };
-  if (labels) return { labels: await labelsInFile(labels) };
+  if (labels) return { labels: await labelsInFile(labels, heading) };
   if (file) return { listed: await codesInFile(file) };
   throw new Error('Say which codes: --code CODE, --batch COUNT, --labels PATH or --file PATH.');
 }

@@ -40,7 +40,11 @@ function printAdded(count: number, name: string, codes: NewCodes): void {
   console.log(`Added ${added} to "${campaignName(name)}".`);
   if ('listed' in codes)
     printLeftOut(codes.listed.length - count, 'repeated, or already in a campaign');
-  if ('labels' in codes) printLeftOut(codes.labels.length - count, 'they have a code already');
+  if (!('labels' in codes)) return;
+  const { labels } = codes;
+  printLeftOut(labels.length - count, 'they have a code already');
+  const first = labels.slice(0, 3).map((label) => `"${label}"`);
+  console.log(`The list has ${formatNumber(labels.length, 0)}, starting with ${first.join(', ')}.`);
 }
 
 async function create(name: string, options: CodeOptions & TermOptions): Promise<void> {
