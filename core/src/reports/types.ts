@@ -224,6 +224,8 @@ export interface RemarkHazard {
     | 'cumulonimbus'
     | 'rotor'
     | 'lenticular'
+    | 'fog'
+    | 'freezingFog'
     | 'mountainsObscured';
   /** "nearby" is within 10 miles, or in a direction with no distance given. */
   place: 'atField' | 'nearby' | 'distant';

@@ -72,6 +72,7 @@ const IN_REMARKS: Partial<Record<RemarkHazard['kind'], [Hazard, name: string]>> 
   volcanicAsh: ['ash', 'Volcanic ash'],
   lightning: ['thunderstorm', 'Lightning'],
   hail: ['hail', 'Hail'],
+  freezingFog: ['icing', 'Freezing fog (icing weather)'],
   windShear: ['windShear', 'Wind shear'],
 };
 

@@ -40,8 +40,8 @@ export function inMetres(coded: number, span: Span, toward?: string, bound?: Bou
   };
 }
 
-/** The states, and the territories in the Pacific and the Caribbean. */
-const US_STATION = /^(?:K|P[AFOPHGJMW]|T[IJ]|NSTU)/;
+/** The states and the territories. KQ is for a unit that is deployed abroad. */
+const US_STATION = /^(?:K(?!Q)|P[AFOPHGJMW]|T[IJ]|NSTU)/;
 const LONGER_MILES: Partial<Record<number, number>> = { 6000: 4, 8000: 5, 9000: 6, 10_000: 7 };
 
 /** At a U.S. station, metres are the military's code for miles (AFMAN 15-111): 4800 is 3 sm. */

@@ -55,11 +55,14 @@ const SHARES: Record<string, string> = {
 };
 
 /** FG SCT000, FU BKN020: a layer in the sky group that is not cloud. */
-const obscuringLayer = note({
+const obscuringLayer = note<MetarDraft>({
   ...heading,
   kind: 'obscuringLayer',
   starts: WEATHER_STARTS,
   pattern: `(${WEATHER_KIND}) ${COVER}(\\d{3})`,
+  read: ([, code], { report }, span) => {
+    if (code?.endsWith('FG')) report.remarkHazards.push({ kind: 'fog', place: 'atField', span });
+  },
   describe: ([, code, cover = '', base], { units }) =>
     `${substanceText(code)} at ${Number(base) ? hundredsText(base, units) : 'the surface'} hides ${SHARES[cover]} of the sky`,
 });

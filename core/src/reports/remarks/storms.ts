@@ -87,8 +87,8 @@ const SIGHTINGS: Record<string, [words: string, hazard?: RemarkHazard['kind']]> 
   'ROTOR CLDS': ['rotor clouds', 'rotor'],
   'ROTOR CLOUD': ['rotor cloud', 'rotor'],
   'WALL CLD': ['wall cloud'],
-  'FG BANK': ['fog bank'],
-  'FG BNK': ['fog bank'],
+  'FG BANK': ['fog bank', 'fog'],
+  'FG BNK': ['fog bank', 'fog'],
   'CVCTV CLD': ['convective cloud'],
   SMOKE: ['smoke'],
   HZY: ['haze'],
@@ -100,6 +100,8 @@ const HAZARD_CODES: Record<string, RemarkHazard['kind']> = {
   FC: 'funnelCloud',
   VA: 'volcanicAsh',
   GR: 'hail',
+  FG: 'fog',
+  FZFG: 'freezingFog',
   CB: 'cumulonimbus',
   CBMAM: 'cumulonimbus',
   ACSL: 'lenticular',
@@ -125,11 +127,15 @@ const sighting = note<MetarDraft>({
     if (isNegated(draft, span)) return false;
     const kinds = [
       SIGHTINGS[sight]?.[1],
-      ...[cloud, ...codesOf(weather)].map((code) => HAZARD_CODES[code]),
+      ...[...new Set([cloud, weather ?? '', ...codesOf(weather)])].map(
+        (code) => HAZARD_CODES[code]
+      ),
     ];
     for (const kind of kinds) {
-      // With no position, only funnel cloud and wind shear are taken to be at the field.
-      const defaultPlace = kind === 'funnelCloud' || kind === 'windShear' ? 'atField' : 'nearby';
+      // With no position, only funnel cloud, wind shear and fog are taken to be at the field.
+      const defaultPlace = ['funnelCloud', 'windShear', 'fog'].includes(kind ?? '')
+        ? 'atField'
+        : 'nearby';
       if (kind)
         addHazard(draft, kind, hazardPlace(modifier + vicinity + where, defaultPlace), span);
     }

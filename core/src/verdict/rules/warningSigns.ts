@@ -1,8 +1,8 @@
 import { temperatureSpreadC, type Metar, type RemarkHazard, type Span } from '../../reports';
-import { formatZulu, HOUR } from '../../time';
+import { HOUR } from '../../time';
 import { formatHeight, formatTemperature, formatVisibility, formatWindSpeed } from '../../units';
 import { minimumsAt } from '../minimums';
-import { citing } from '../citing';
+import { citing, timeText } from '../citing';
 import { aboutHazard, type Hazard } from '../hazards';
 import { currentObservation } from '../samples';
 import type { LimitName, Reason, Situation } from '../types';
@@ -105,7 +105,10 @@ const isMoist = (metar: Metar) => (temperatureSpreadC(metar) ?? Infinity) <= MOI
 
 /** Shallow, patchy or nearby fog leaves the reported visibility as it is. */
 const fogInSight: Finder = (metar, situation) => {
-  const fog = metar.conditions.weather?.find(({ codes }) => codes.includes('FG'));
+  const { conditions, remarkHazards } = metar;
+  const inBody = conditions.weather?.find(({ codes }) => codes.includes('FG'));
+  const inRemarks = remarkHazards.find(({ kind, place }) => kind === 'fog' && place !== 'distant');
+  const fog = inBody ?? (inRemarks && { ...inRemarks, vicinity: inRemarks.place === 'nearby' });
   if (!fog || !isMoist(metar) || isBelowMinimums(situation)) return [];
   const text = `Fog has formed ${fog.vicinity ? 'near' : 'at'} the field, and the air is close to saturation.`;
   return [{ hazard: 'ifr', text, span: fog.span }];
@@ -130,19 +133,19 @@ const peakWind: Finder = ({ peakWind: peak }, situation) => {
   if (!peak || now - peak.at > HOUR || isObservedBreach(situation, 'gust')) return [];
   const [value, limit] = [peak.speedKt, minimums.maxGustKt];
   if (value <= limit) return [];
-  const text = `Peak wind ${formatWindSpeed(value, units)} at ${formatZulu(peak.at, now)}, over your ${formatWindSpeed(limit, units)} gust limit.`;
+  const text = `Peak wind ${formatWindSpeed(value, units)} at ${timeText(peak.at, situation)}, over your ${formatWindSpeed(limit, units)} gust limit.`;
   return [{ hazard: 'peakWind', text, span: peak.span, value, limit }];
 };
 
-const recentIce: Finder = ({ freezingEnded, recentWeather }, { now }) => {
+const recentIce: Finder = ({ freezingEnded, recentWeather }, situation) => {
   const sign = (when: string, span: Span): Sign => ({
     hazard: 'icing',
     text: `Freezing precipitation ended ${when}. Expect ice on the ground and aloft.`,
     span,
   });
   return [
-    ...(freezingEnded && now - freezingEnded.at <= HOUR
-      ? [sign(`at ${formatZulu(freezingEnded.at, now)}`, freezingEnded.span)]
+    ...(freezingEnded && situation.now - freezingEnded.at <= HOUR
+      ? [sign(`at ${timeText(freezingEnded.at, situation)}`, freezingEnded.span)]
       : []),
     ...recentWeather
       .filter(({ codes }) => codes.includes('FZ') && !codes.includes('FG'))
