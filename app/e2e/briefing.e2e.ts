@@ -100,7 +100,7 @@ test('pasted text is decoded offline, and marked as pasted', async ({ install })
       ].join('\n')
     );
   await expect(phone.id(/^pasted-/)).toContainText([
-    'This is not a METAR, TAF, NOTAM, TFR, SIGMET, CWA or pilot report',
+    'This is not a METAR, TAF, NOTAM, TFR, SIGMET, AIRMET, CWA or pilot report',
     /IFRPasted.*Light rain/,
     'Light rain showers',
     'Runway 14/32 closed',

@@ -1,23 +1,34 @@
-import type { AdvisoryHazard } from './types';
+import { hasHeights, readHeights } from './heights';
+import type { AdvisoryHazard, Heights, NamedHazard } from './types';
 
-/** The first that a text names is its hazard. "VA" alone is Virginia. */
+/** Gravest first. "VA" alone is Virginia. */
 const NAMED: [AdvisoryHazard, RegExp][] = [
-  ['ash', /\b[FU]IR VA\b|\bVA (?:CLD|ERUPTION)\b|\bVOLCANIC ASH\b/],
-  ['cyclone', /\b[FU]IR TC\b/],
-  ['radioactive', /\bRDOACT\b/],
+  ['ash', /\b(?:[FU]IR|AREA(?: OF)?) VA\b|\bVA (?:CLD|ERUPTION)\b|\bVOLCANIC ASH\b/g],
+  ['cyclone', /\b[FU]IR TC\b/g],
+  ['radioactive', /\bRDOACT\b/g],
   [
     'thunderstorm',
-    /(?<!\b(?:NO|NON|NOT \w{1,12} WITH|SIGMETS?(?: \w{2,4})? FOR)[ -])\b(?:(?:VC)?TS(?:RA|GR|GS|SN){0,2}|TSTMS?|THUNDERSTORMS?|CB|TORNADO(?:ES)?)\b(?! (?:ARE |IS )?NOT\b)/,
+    /\b(?:(?:VC)?TS(?:RA|GR|GS|SN){0,2}|TSTMS?|THUNDERSTORMS?|CB|TORNADO(?:ES)?)\b/g,
   ],
-  ['icing', /\b(?:ICE|ICG\w*|ICING|FZRA|FZDZ)\b/],
-  ['turbulence', /\b(?:TURB|TURBC|TURBULENCE)\b/],
-  ['mountainWave', /\b(?:MTW|MTN WAVE)\b/],
-  ['windShear', /\b(?:LLWS|WIND ?SHEAR)\b/],
-  ['dust', /\b(?:DS|SS|BLDU|BLSA|(?:DUST|SAND) ?STORMS?)\b/],
-  ['ifr', /\b(?:L?IFR|CIGS?|VIS|FG)\b/],
-  ['precipitation', /\b(?:PCPN|PRECIP\w*|SHRA|SHSN|RA|SN)\b/],
-  ['surfaceWind', /\bSFC (?:WNDS?|WINDS?)\b/],
+  ['icing', /\b(?:ICE|ICG\w*|ICING|FZRA|FZDZ)\b/g],
+  ['turbulence', /\b(?:TURB|TURBC|TURBULENCE)\b/g],
+  ['mountainWave', /\b(?:MTW|(?:MTN|MOUNTAIN) WAVES?)\b/g],
+  ['windShear', /\b(?:LLWS|WIND ?SHEAR)\b/g],
+  ['dust', /\b(?:DS|SS|BLDU|BLSA|(?:DUST|SAND) ?STORMS?)\b/g],
+  ['ifr', /\b(?:L?IFR|CIGS?|VIS|FG|(?:BKN|OVC) CLD)\b/g],
+  ['mountains', /\bMT(?:NS?|S)? (?:OCNL )?OBSC\w*/g],
+  ['surfaceWind', /\b(?:SFC|SURFACE) (?:WI?NDS?|WSPD)\b/g],
+  ['freezingLevel', /\bFRZLVL(?=\.\.\.)/g],
+  ['precipitation', /\b(?:PCPN|PRECIP\w*|SHRA|SHSN|RA|SN)\b/g],
 ];
+const RULED_OUT_BEFORE =
+  /\b(?:NO(?: SGFNT| SIGNIFICANT)?|NON|NOT \w{1,12} WITH|(?:SIG|AIR)METS?(?: \w{2,8})? FOR)[ -]$/;
+const RULED_OUT_AFTER = /^ (?:ARE |IS )?NOT\b/;
+/** Its heights count from the ground. */
+export const isLowLevel = (hazard: AdvisoryHazard): boolean =>
+  hazard === 'windShear' || hazard === 'surfaceWind';
+/** A ceiling's height is not the advisory's. */
+const HEIGHTLESS: AdvisoryHazard[] = ['ifr', 'mountains', 'freezingLevel'];
 
 const FEED_CODES = new Map<string, AdvisoryHazard>(
   Object.entries({
@@ -71,14 +82,20 @@ const QUALIFIERS = new Map(
     ISO: 'isolated',
     LCL: 'local',
     PATCHY: 'patchy',
+    PTCHY: 'patchy',
+    WDSPRD: 'widespread',
     SCT: 'scattered',
     OCNL: 'occasional',
     FRQ: 'frequent',
+    FQT: 'frequent',
+    CONS: 'continuous',
     NMRS: 'numerous',
     EMBD: 'embedded',
     OBSC: 'obscured',
     SQL: 'squall-line',
     HVY: 'heavy',
+    LGT: 'light',
+    LIGHT: 'light',
     MOD: 'moderate',
     SEV: 'severe',
     EXTRM: 'extreme',
@@ -104,23 +121,73 @@ export function qualified(before: string, noun: string): string {
   while (QUALIFIERS.has(words.at(-1)!)) known.unshift(QUALIFIERS.get(words.pop()!)!);
   return [...known, noun]
     .join(' ')
-    .replace(/moderate (?=severe|heavy)/, 'moderate to ')
-    .replace(/moderate (?=isolated|occasional|local)/, 'moderate and ')
+    .replace(/(light|moderate) (?=moderate|severe|heavy)/g, '$1 to ')
+    .replace(/(light|moderate) (?=isolated|occasional|local)/g, '$1 and ')
     .replace('rime mixed', 'rime or mixed');
 }
 
-/** The hazard that a text names, in plain words, and where the text names it. */
-export function readHazard(text: string) {
-  for (const [hazard, pattern] of NAMED) {
-    const found = pattern.exec(text);
-    if (!found) continue;
-    const noun =
-      hazard === 'ifr' && /\bLIFR\b/.test(text)
-        ? 'LIFR conditions'
-        : HAZARD_WORDS[hazard] +
-          (/^TS.*GR/.test(found[0]) ? ' with hail' : '') +
-          (hazard === 'icing' && /\bFZRA\b/.test(text) ? ' in freezing rain' : '');
-    return { hazard, phenomenon: qualified(text.slice(0, found.index), noun), at: found.index };
+interface Mention {
+  hazard: AdvisoryHazard;
+  word: string;
+  at: number;
+}
+
+/** Where a text names a hazard, gravest first. One that it rules out is not named. */
+export const mentionsIn = (text: string): Mention[] =>
+  NAMED.flatMap(([hazard, pattern]) =>
+    [...text.matchAll(pattern)].map(({ 0: word, index: at }) => ({ hazard, word, at }))
+  ).filter(
+    ({ word, at }) =>
+      !RULED_OUT_BEFORE.test(text.slice(Math.max(0, at - 30), at)) &&
+      !RULED_OUT_AFTER.test(text.slice(at + word.length, at + word.length + 10))
+  );
+
+function phenomenonOf({ hazard, word, at }: Mention, text: string): string {
+  const noun =
+    hazard === 'ifr' && /\bLIFR\b/.test(text)
+      ? `${word === 'IFR' ? 'IFR to ' : ''}LIFR conditions`
+      : HAZARD_WORDS[hazard] +
+        (/^TS.*GR/.test(word) ? ' with hail' : '') +
+        (hazard === 'icing' && /\bFZRA\b/.test(text) ? ' in freezing rain' : '');
+  return qualified(text.slice(0, at), noun);
+}
+
+/** From the words after the hazard's name. Failing that, from its sentence, or the whole text. */
+function heightsOf(hazard: AdvisoryHazard, clauses: (Mention & { text: string })[]): Heights {
+  if (HEIGHTLESS.includes(hazard)) return {};
+  const own = clauses.filter((clause) => clause.hazard === hazard);
+  const next = own[0]!.text.includes('.')
+    ? []
+    : clauses.slice(clauses.indexOf(own[0]!) + 1).slice(0, 1);
+  const aloft = clauses.filter((clause) => !isLowLevel(clause.hazard));
+  for (const choice of isLowLevel(hazard) ? [own] : [own, next, aloft]) {
+    const told = choice.filter((clause) => !HEIGHTLESS.includes(clause.hazard));
+    const heights = readHeights(told.map(({ text }) => text).join(' '));
+    if (hasHeights(heights))
+      return isLowLevel(told[0]!.hazard) ? { ...heights, aboveGround: true } : heights;
   }
-  return undefined;
+  return {};
+}
+
+/** The hazards of a text, gravest first. What causes one or falls from it is not another. */
+export function readHazards(text: string, onlyOne = false): NamedHazard[] {
+  const all = mentionsIn(text);
+  const mentions = all.filter(
+    ({ hazard, at }) =>
+      hazard === all[0]!.hazard ||
+      !(
+        onlyOne ||
+        hazard === 'precipitation' ||
+        /\bDUE TO [^.]*$/.test(text.slice(Math.max(0, at - 40), at))
+      )
+  );
+  const clauses = [...mentions]
+    .sort((a, b) => a.at - b.at)
+    .map((one, i, sorted) => ({ ...one, text: text.slice(i && one.at, sorted[i + 1]?.at) }));
+  return [...new Set(mentions.map(({ hazard }) => hazard))].map((hazard) => {
+    const own = mentions.filter((mention) => mention.hazard === hazard);
+    // An AIRMET's paragraph has a title first: "AIRMET TURB...".
+    const named = own.find(({ at, word }) => !text.startsWith('...', at + word.length)) ?? own[0]!;
+    return { hazard, phenomenon: phenomenonOf(named, text), ...heightsOf(hazard, clauses) };
+  });
 }

@@ -17,7 +17,7 @@ const OPEN_ENDED = new RegExp(
 const HEIGHTS = new RegExp(
   [
     String.raw`\b(?<base>${BASE}|\d{4}(?=/\d{4,5}(?:FT|M)))(?: ?[/-] ?| AND | TO )(?<top>SFC|${LEVEL})`,
-    String.raw`\b(?:TOPS? (?:(?:TO|EST|${BELOW}) )*(?<above>(?:${ABOVE}) )?|(?:${BELOW}|UP TO|(?:TO|THRU)(?= FL)) )(?<under>${LEVEL})`,
+    String.raw`\b(?:TOPS? (?:(?:TO|EST|${BELOW}) )*(?<above>(?:${ABOVE}) )?(?:(?:${LEVEL})(?: ?- ?| TO ))?|(?:${BELOW}|UP TO|(?:TO|THRU)(?= FL)) )(?<under>${LEVEL})`,
     String.raw`\b(?:${ABOVE}) (?<over>${LEVEL})`,
     String.raw`\b(?<only>FL ?\d{3})\b`,
   ].join('|'),
@@ -42,6 +42,11 @@ function bandOf({ base, top, above, under, over, only }: Record<string, string>)
   return over ? { baseFt: feetOf(over) } : { baseFt: feetOf(only!), topFt: feetOf(only!) };
 }
 
+/** Low-level wind shear and surface wind reach this far above the ground. */
+export const LOW_LEVEL_FT = 2000;
+
+export const hasHeights = ({ baseFt, topFt }: Heights): boolean => (baseFt ?? topFt) !== undefined;
+
 /** One band that holds every band named in a text. */
 export function readHeights(text: string): Heights {
   const bands = [...text.replace(OPEN_ENDED, '$2 $1').matchAll(HEIGHTS)].map(({ groups }) =>
@@ -51,11 +56,12 @@ export function readHeights(text: string): Heights {
   const widest = (limits: (number | undefined)[], pick: typeof Math.min) =>
     limits.length === 0 || limits.includes(undefined) ? undefined : pick(...(limits as number[]));
   const topFt = widest(tops, Math.max);
+  const aboveGround = bands.length > 0 && /(?:\d|FT) ?AGL\b/.test(text);
   return {
     ...Object.assign({}, ...bands),
-    ...(bands.length > 0 && /(?:\d|FT) ?AGL\b/.test(text) && { aboveGround: true }),
+    ...(aboveGround && { aboveGround }),
     baseFt: widest(bases, Math.min),
-    topFt: topFt !== undefined && topFt >= LOWEST_TOP_FT ? topFt : undefined,
+    topFt: (topFt ?? 0) < LOWEST_TOP_FT && /SFC\/\d+FT(?! AGL)/.test(text) ? undefined : topFt,
   };
 }
 

@@ -1,6 +1,6 @@
 export type * from './types';
-export { hazardOfCode, isConvective } from './hazards';
-export { reaches } from './heights';
+export { hazardOfCode, isConvective, isLowLevel } from './hazards';
+export { hasHeights, LOW_LEVEL_FT, reaches } from './heights';
 export { decodePirep, looksLikePirep } from './pirep';
 export * from './reach';
 export * from './records';

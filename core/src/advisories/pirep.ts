@@ -1,30 +1,38 @@
 import { clockNear } from '../reports';
-import type { Instant } from '../time';
-import { readHazard } from './hazards';
-import { readHeights } from './heights';
+import { HOUR, type Instant } from '../time';
+import { heightsIn, ICING, layersOf, SHEAR, stated, TURBULENCE, WAVE } from './encountered';
+import { heightsSeenFrom, withFeet } from './figures';
+import { mentionsIn } from './hazards';
+import { hasHeights, LOW_LEVEL_FT } from './heights';
 import { oneLine } from './text';
-import type { Encountered, Intensity, Pirep, PirepField } from './types';
+import type { Heights, Pirep, PirepField } from './types';
 
 const FIELD = /\/ ?(OV|TM|FL|TP|SK|WX|TA|WV|TB|IC|RM)(?=[ \d]|$|(?<=FL)(?:DUR|UNK|SFC))/;
-const PIREP_START = /^(?:[A-Z\d]{2,4} )?U?UA ?\/ ?OV/;
+/** FIS-B puts "PIREP APA 061448Z" in front. */
+const PIREP_START = /^(?:PIREP \S+ \d{6}Z? )?(?:[A-Z\d]{2,4} )?(U?UA) ?\/ ?OV/;
 const AIREP_START =
   /^(?:AR[PS] ([A-Z\d]+) |([A-Z]{2,3}[A-Z\d]{1,5}) (?=\d{4}[NS] ?\d{5}[EW] \d{4} F))(\d+[NS] ?\d+[EW]|\S+)/;
 
-/** Worst first. */
-const INTENSITIES: [Intensity, RegExp][] = [
-  ['severe', /\b(?:SEV(?:ERE)?|SVR|EXTRM|EXTREME|HVY|HEAVY)(?![A-Z])/],
-  ['moderate', /\b(?:MOD(?:ERATE)?|MDT)(?![A-Z])/],
-  ['light', /\b(?:LGT|LT|LIGHT|TRACE|TRC)(?![A-Z])|^-/],
-  ['none', /\b(?:NEG|NIL|NONE|SMOOTH|SMTH)\b/],
-];
-const DENIED = /\b(?:NO|NEG|NIL|NEGATIVE|WITHOUT) (?:[A-Z]+ (?:OR|AND) )?[A-Z]+(?: SHEAR)?/g;
-const WIND_SHEAR =
-  /\b(?:LLWS|WS|WIND ?SHEAR|MICROBURST)\b|(?:^|[ /])[-+] ?\d{1,2} ?K(?:TS?|NOTS)\b/;
-const TURBULENCE = /\b(?:TURB\w*|TB|CHOP|CAT)\b/;
-const ICING = /\b(?:ICE|ICING|ICG|RIME)\b/;
-/** An intensity with the word that it belongs to, as in "HVY RA" or "LGT-MOD CHOP". */
-const RATED =
-  /\b(?:(?:LGT|LIGHT|MOD|MODERATE|HVY|HEAVY|SEV|SEVERE|TRACE)(?:[ /-]| TO ))+(RA|RAIN|SN|SNOW|SHRA|PCPN|PRECIP\w*|TURB\w*|CHOP|ICE|ICING|RIME)\b/g;
+const KNOTS = String.raw`\d{1,2}(?:(?: ?- ?| TO )\d{1,2})? ?K(?:TS?|NOTS?)?\b`;
+const CHANGE = 'LOSS(?:ES)?|LOST|GAIN(?:S|ED)?|DROP|DECREASE|INCREASE|FLUCTUATIONS?';
+/** "+/- 10-15 KTS", "LOSS OF 20 KT", "15KT GAIN". */
+const SPEED_CHANGE = new RegExp(
+  String.raw`(?:(?:^|[ /])[-+]|±|\b(?:MINUS|PLUS)) ?${KNOTS}|\b(?:${CHANGE})(?: [A-Z/]+){0,3} ${KNOTS}|\b${KNOTS}(?: [A-Z/]+){0,2} (?:${CHANGE})\b`
+);
+const NEAR_GROUND =
+  /\b(?:LLWS|LOW[ -]LEVEL|FINAL|RWY|RY|RUNWAY|LDG|LANDING|TKOF|TAKEOFF|MICROBURST)(?![A-Z])/;
+const FREEZING_RAIN = /FZ ?(?:RA|DZ)|\b(?:FREEZING|FRZG?) ?(?:RA|RAIN|DZ|DRIZZLE|PRECIP\w*|PCPN)\b/;
+const FREEZING_LEVEL = /\b(?:FR?ZG? ?LVL|FREEZING (?:LEVEL|LVL)) (?:AT |IS )?(\d+)FT\b(?! AGL)/;
+const COVER = 'FEW|SCT|BKN|OVC';
+/** "TOPS 4000FT", "TOP OVC 3200FT-3700FT", and the higher figure of "OVC 2500FT-5300FT". */
+const TOPS = new RegExp(
+  String.raw`(?:(?<!ON )\bTO?PS?:? (?:(?:${COVER}|AT|TO) )?|\b(?:${COVER}) (?=\d+FT-\d))(\d+)FT(?:-(\d+)FT)?\b(?! AGL)`,
+  'g'
+);
+const BASES = new RegExp(
+  String.raw`(?<!TO?PS? )\b(?:${COVER}|BASES?:?(?: AT)?) (\d+)FT\b(?! AGL)`,
+  'g'
+);
 
 export const looksLikePirep = (raw: string): boolean =>
   [PIREP_START, AIREP_START].some((start) => start.test(oneLine(raw)));
@@ -58,40 +66,71 @@ function altitudeOf(level = ''): number | undefined {
   return digits ? Number(digits) * (digits.length > 3 ? 1 : 100) : undefined;
 }
 
-const intensityOf = (text: string) => INTENSITIES.find(([, words]) => words.test(text))?.[0];
-
-/** A lone level, as in "MOD 080", is a height too. */
-const layerOf = (text: string): Encountered => ({
-  intensity: intensityOf(text),
-  ...readHeights(text.replace(/(?<![\d/-]|[A-Z]{2}[WOV] |FL ?|TO |AND )(\d{3})$/, 'FL$1')),
-});
-
-/** The layers of its own field, and any that the remarks give an intensity for. */
-function layersOf(field: string | undefined, remarks: string, named: RegExp): Encountered[] {
-  const own = field?.split(/\/(?= ?[A-Z]{3,})(?!Z[A-Z]{2}\b)/).map(layerOf) ?? [];
-  const about = remarks.replace(RATED, (rated, noun) => (named.test(noun) ? rated : ''));
-  const intensity = named.test(about) ? intensityOf(about) : undefined;
-  return intensity ? [...own, { intensity }] : own;
+function cloudIn(text: string): Heights {
+  const extreme = (pattern: RegExp, pick: typeof Math.max) => {
+    const feet = [...text.matchAll(pattern)].flatMap(([, one, other = one]) => [
+      Number(one),
+      Number(other),
+    ]);
+    return feet.length > 0 ? pick(...feet) : undefined;
+  };
+  return { baseFt: extreme(BASES, Math.min), topFt: extreme(TOPS, Math.max) };
 }
+
+/** Shear on final, or at no stated height, was near the ground. */
+function shearHeightsIn(text: string, altitudeFt?: number): Heights | undefined {
+  if (NEAR_GROUND.test(text)) return { topFt: LOW_LEVEL_FT, aboveGround: true };
+  const heights = heightsIn(text);
+  if (hasHeights(heights)) return heights;
+  return altitudeFt === undefined ? { topFt: LOW_LEVEL_FT, aboveGround: true } : undefined;
+}
+
+/** A report gives no day. It is from the last 24 hours, with one to spare for a wrong clock. */
+const timeOf = (clock: string, now: Instant) => {
+  const [, hour, minute] = /^([01]\d|2[0-3]):?([0-5]\d)/.exec(clock) ?? [];
+  return hour ? clockNear(now - 11 * HOUR, hour, minute) : undefined;
+};
+
+/** "B120", and the older "005BKN030" for a base and a top. */
+export const skyInFeet = (sky: string, altitudeFt?: number): string =>
+  withFeet(
+    sky
+      .replace(/(?<![A-Z])([BT]) ?(?=\d{3})/g, (_, end) => (end === 'B' ? ' BASES ' : ' TOPS '))
+      .replace(/^(\d{3}) ?(FEW|SCT|BKN|OVC) ?(\d{3})\b/, '$2 $1-$3'),
+    heightsSeenFrom(altitudeFt)
+  );
 
 /** Reads a pilot report, or an airliner's position report. */
 export function decodePirep(raw: string, now: Instant): Pirep {
   const text = oneLine(raw);
   const fields = AIREP_START.test(text) ? airepFields(text) : pirepFields(text);
-  const { TM = '', FL, TB, IC, WX, RM } = fields;
-  const stated = (...parts: (string | undefined)[]) => parts.join(' ').replace(DENIED, '');
-  const remarks = stated(RM);
-  const [, hour, minute] = /^([01]\d|2[0-3]):?([0-5]\d)/.exec(TM) ?? [];
+  const { TM = '', FL, TB = '', IC = '', SK = '', WX = '', RM = '' } = fields;
+  const altitudeFt = altitudeOf(FL);
+  const inFeet = (words: string) => withFeet(words, heightsSeenFrom(altitudeFt));
+  const remarks = stated(inFeet(RM));
+  const told = [...[TB, IC, WX].map((field) => stated(inFeet(field))), remarks].join(', ');
+  const speedChanged = SPEED_CHANGE.test(told);
+  const mountainWave =
+    WAVE.test(told) && (speedChanged || /\b(?:MOD|SEV)\S* (?:MTW|MTN|MOUNTAIN)/.test(told));
+  const windShear = SHEAR.test(told) || (speedChanged && !mountainWave);
+  // These figures are shown, so in the remarks only sure heights count.
+  const shown = `${skyInFeet(SK, altitudeFt)}, ${withFeet(RM)}`;
+  const freezingLevel = FREEZING_LEVEL.exec(withFeet(RM))?.[1];
   return {
     kind: 'pirep',
     raw,
     fields,
-    urgent: /^(?:[A-Z\d]{2,4} )?UUA\b|^ARS /.test(text),
-    observedAt: hour ? clockNear(now, hour, minute) : undefined,
-    altitudeFt: altitudeOf(FL),
-    turbulence: layersOf(TB, remarks, TURBULENCE),
-    icing: layersOf(IC, remarks, ICING),
-    windShear: WIND_SHEAR.test(stated(TB, WX, RM)),
-    thunderstorm: readHazard(stated(WX))?.hazard === 'thunderstorm',
+    urgent: PIREP_START.exec(text)?.[1] === 'UUA' || text.startsWith('ARS '),
+    observedAt: timeOf(TM, now),
+    altitudeFt,
+    turbulence: layersOf(inFeet(TB), remarks, TURBULENCE),
+    icing: layersOf(inFeet(IC), remarks, ICING),
+    windShear,
+    shearHeights: windShear ? shearHeightsIn(told, altitudeFt) : undefined,
+    mountainWave,
+    freezingRain: FREEZING_RAIN.test(told),
+    thunderstorm: mentionsIn(stated(WX)).some(({ hazard }) => hazard === 'thunderstorm'),
+    cloud: cloudIn(shown),
+    freezingLevelFt: freezingLevel ? Number(freezingLevel) : undefined,
   };
 }

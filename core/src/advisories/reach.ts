@@ -1,6 +1,6 @@
 import { HOUR, MINUTE } from '../time';
 import { isConvective } from './hazards';
-import type { Advisory } from './types';
+import type { Advisory, AnyAdvisory, Pirep } from './types';
 
 // The backend sends what lies within these, and the rules judge within them.
 
@@ -12,6 +12,12 @@ export const PIREP_RADIUS_NM = 25;
 export const MAX_PIREP_AGE = 90 * MINUTE;
 /** The freezing level is drawn as lines, 4,000 ft apart. */
 export const FREEZING_LINE_NM = 100;
+
+/** When an advisory ends, or a pilot report becomes too old to count. */
+export const endOf = (report: AnyAdvisory | Pirep): number =>
+  report.kind === 'pirep'
+    ? (report.observedAt ?? Infinity) + MAX_PIREP_AGE
+    : Math.max(report.valid.to, report.holdsUntil ?? -Infinity);
 
 /** Until when an advisory bears on a flight. */
 export const bearsUntil = ({ hazard, valid }: Advisory) =>

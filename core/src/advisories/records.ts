@@ -2,6 +2,7 @@ import type { AdvisoryRecord, PirepRecord } from '../api';
 import type { Ring, Shape } from '../geo';
 import { fromIso } from '../time';
 import { HAZARD_WORDS, hazardOfCode, isConvective, qualified } from './hazards';
+import { hasHeights } from './heights';
 import { decodePirep } from './pirep';
 import { decodeAdvisory, reachOf } from './sigmet';
 import { oneLine } from './text';
@@ -23,6 +24,7 @@ function gairmetOf({ raw, hazard: code, baseFt, topFt }: AdvisoryRecord) {
     name: 'G-AIRMET',
     hazard,
     phenomenon: qualified(/\b(?:MOD|SEV)\b/.exec(body)?.[0] ?? '', noun),
+    further: [],
     baseFt,
     topFt,
     fromFreezingLevel: /\bFZL\b/.test(body),
@@ -33,12 +35,11 @@ function gairmetOf({ raw, hazard: code, baseFt, topFt }: AdvisoryRecord) {
 function textOf(record: AdvisoryRecord) {
   const read = decodeAdvisory(record.raw, fromIso(record.validFrom));
   const hazard = read.hazard === 'unknown' ? hazardOfCode(record.hazard) : read.hazard;
-  const hasHeights = (read.baseFt ?? read.topFt) !== undefined;
   return {
     ...read,
     hazard,
     phenomenon: hazard === read.hazard ? read.phenomenon : HAZARD_WORDS[hazard],
-    ...(!hasHeights && {
+    ...(!hasHeights(read) && {
       baseFt: isConvective(hazard) ? undefined : record.baseFt,
       topFt: record.topFt || undefined,
     }),

@@ -1,10 +1,10 @@
 import { wrapDegrees } from '../geo';
-import { clockNear, timeNear } from '../reports';
-import type { Instant, TimeSpan } from '../time';
-import { HAZARD_WORDS, isConvective, readHazard } from './hazards';
+import { clockNear, pastTime, timeNear } from '../reports';
+import { HOUR, type Instant, type TimeSpan } from '../time';
+import { HAZARD_WORDS, isConvective, mentionsIn, readHazards } from './hazards';
 import { readHeights } from './heights';
-import { COMPASS_POINTS, oneLine } from './text';
-import type { Advisory, Movement } from './types';
+import { COMPASS_POINTS, oneLine, OUTLINE } from './text';
+import type { Advisory, Movement, NamedHazard } from './types';
 
 const KMH_PER_KT = 1.852;
 /** For a line or a point that states no width. */
@@ -12,10 +12,10 @@ const USUAL_REACH_NM = 10;
 
 const SERIES = String.raw`[A-Z]{3,8} \d{1,3}|[A-Z]{0,2} ?\d{1,3}[A-Z]?`;
 const HEADING = new RegExp(
-  String.raw`(?:\b(?<issuer>(?!SIG[CEW]\b)[A-Z]{3,4})\d? )?\b(?<convective>CONVECTIVE )?U?(?<product>SIGMET|CWA) (?<series>${SERIES}) (?:COR )?VALID:? ?(?:UNTIL )?(?<first>\d{6}|\d{4})Z?(?: ?/ ?(?<last>\d{6})Z?)?`
+  String.raw`(?:\b(?<issuer>(?!SIG[CEW]\b|CNC?L\b)[A-Z]{3,4})\d? )?\b(?<convective>CONVECTIVE )?U?(?<product>SIGMET|CWA|AIRMET) (?<series>${SERIES}|SIERRA|TANGO|ZULU) (?:(?:COR|AMD|UPDT \d+) )*(?:FOR [A-Z ,./]{3,80}? )?VALID:? ?(?:UNTIL )?(?<first>\d{6}|\d{4})Z?(?: ?/ ?(?<last>\d{6})Z?)?`
 );
 const CANCELLATION = new RegExp(
-  String.raw`\b(?:CWA (\d{3}) (?:IS |HAS BEEN )?)?(?:CNCL|CNL|CANCEL(?:L?ED)?)\b(?:(?: [A-Z]{3,4}\d?)? (?:SIGMET|CWA|CWSU) (${SERIES})\b)?`
+  String.raw`\b(?:CWA (\d{3}) (?:IS |HAS BEEN )?)?(?:CNCL|CNL|CANCEL(?:L?ED)?)\b(?:(?: [A-Z]{3,4}\d?)? (?:SIGMET|AIRMET|CWA|CWSU) (${SERIES})\b)?`
 );
 
 const dated = (stamp: string, near: Instant) =>
@@ -27,10 +27,13 @@ const isTime = (stamp = '') => /^(?:0[1-9]|[12]\d|3[01])?(?:[01]\d|2[0-4])[0-5]\
 
 /** U.S. products give only their end, and start at the time in the bulletin's heading. */
 function readValidity(first: string, last: string | undefined, before: string, now: Instant) {
-  const start = last ? first : before.match(/\b\d{6}\b/g)?.at(-1);
-  const from = start && isTime(start) ? dated(start, now) : undefined;
+  const start = last ? first : /.*\b(\d{6})Z?\b/.exec(before)?.[1];
+  const from = start?.length === 6 && isTime(start) ? pastTime(now, start) : undefined;
   const end = last ?? first;
-  return { from: from ?? -Infinity, to: isTime(end) ? dated(end, from ?? now) : Infinity };
+  if (!isTime(end)) return { from: from ?? -Infinity, to: Infinity };
+  // With no start, an end is at most a few hours ahead, or else it is past.
+  const near = from ?? (end.length === 4 ? now - 9 * HOUR : pastTime(now, end));
+  return { from: from ?? -Infinity, to: dated(end, near) };
 }
 
 /** "MOV FROM 21025KT" is where it comes from, and "MOV E 30KT" is where it goes. */
@@ -43,55 +46,72 @@ function readMovement(body: string): Movement | undefined {
     const speedKt = speed ? Number(speed) / (unit === 'KM' ? KMH_PER_KT : 1) : undefined;
     return { towardDeg: COMPASS_POINTS.indexOf(point) * 22.5, speedKt };
   }
-  return /\bSTNR|\bMOVG? LTL\b|\bLTL MOV/.test(body) ? {} : undefined;
+  return /\b(?:STNR|STATIONARY)|\bMOV(?:G|ING)? (?:LTL|LITTLE)\b|\b(?:LTL|LITTLE) MOV/.test(body)
+    ? {}
+    : undefined;
+}
+
+/** A line's width or a cell's diameter, in nm. */
+export function sizeOf(body: string): number | undefined {
+  const size = /(\d{1,3}) ?NM WIDE?\b|\bD(?:IAM(?:ETER)? ?)?(\d{1,3})(?: ?NM)?\b/.exec(body);
+  return size ? Number(size[1] ?? size[2]) : undefined;
 }
 
 export function reachOf(body: string): number {
-  const across = /(\d{1,3}) ?NM WIDE?\b|\bD(?:IAM(?:ETER)? ?)?(\d{1,3})(?: ?NM)?\b/.exec(body);
-  const radius = /\bWI (\d{1,3}) ?NM OF\b/.exec(body);
-  if (across) return Number(across[1] ?? across[2]) / 2;
-  return radius ? Number(radius[1]) : USUAL_REACH_NM;
+  const radius = /\bWI (\d{1,3}) ?NM OF\b/.exec(body)?.[1];
+  return (sizeOf(body) ?? 2 * Number(radius ?? USUAL_REACH_NM)) / 2;
 }
 
-export const looksLikeAdvisory = (raw: string): boolean => HEADING.test(oneLine(raw));
+/** A cancellation may have no heading of its own. */
+const BARE_CANCELLATION = new RegExp(
+  String.raw`\b(?:CANCEL|CNC?L) (?:SIGMET|AIRMET|CWA) (?:${SERIES})\b`
+);
 
-/** Reads the text of a SIGMET or a CWA. Its outline comes from the feed. */
-export function decodeAdvisory(raw: string, now: Instant): Advisory {
+export const looksLikeAdvisory = (raw: string): boolean =>
+  [HEADING, BARE_CANCELLATION].some((pattern) => pattern.test(oneLine(raw)));
+
+/** A storm's only height is its top. */
+function asStorm({ baseFt, topFt, topAbove, ...storm }: NamedHazard): NamedHazard {
+  const isAbove = topFt === undefined && baseFt !== undefined;
+  return { ...storm, topFt: topFt ?? baseFt, topAbove: topAbove ?? isAbove };
+}
+
+/** Reads the text of a SIGMET, a CWA or an AIRMET. Its outline comes from the feed. */
+export function decodeAdvisory(raw: string, now: Instant): Advisory<'sigmet' | 'cwa' | 'airmet'> {
   const text = oneLine(raw);
-  const heading = HEADING.exec(text);
+  // The heading after "CANCEL" is that of the advisory which ends.
+  const heading = HEADING.exec(text.slice(0, BARE_CANCELLATION.exec(text)?.index));
   const { issuer, convective, product, series, first, last } = heading?.groups ?? {};
   const before = text.slice(0, heading?.index ?? 0);
   const body = text
     .slice(before.length + (heading?.[0].length ?? 0))
-    .replace(/\bOUTLOOK VALID\b.*/, '')
+    .replace(/\b(?:OUTLOOK|OTLK) VALID\b.*/, '')
     .trim();
-  const named = readHazard(body);
+  const title = product ?? /\b(?:CWA|AIRMET|SIGMET)\b/.exec(text)?.[0] ?? 'SIGMET';
+  const kind = title === 'CWA' ? 'cwa' : title === 'AIRMET' ? 'airmet' : 'sigmet';
+  // A navaid may be called VIS.
+  const words = body.replace(OUTLINE, '');
+  const [named, ...further] = readHazards(words, kind === 'sigmet');
   const hazard = convective ? 'thunderstorm' : (named?.hazard ?? 'unknown');
-  const cancellation = CANCELLATION.exec(body);
-  const cancels = cancellation && cancellation.index < (named?.at ?? Infinity);
-  // A ceiling's height is not the advisory's, and a storm's only height is its top.
-  const heights = hazard === 'ifr' ? {} : readHeights(body);
+  const gravest =
+    named?.hazard === hazard
+      ? named
+      : { hazard, phenomenon: HAZARD_WORDS[hazard], ...readHeights(words) };
+  const cancellation = CANCELLATION.exec(words);
+  const cancels = cancellation && mentionsIn(words.slice(0, cancellation.index)).length === 0;
   const valid: TimeSpan = first
     ? readValidity(first, last, before, now)
     : { from: -Infinity, to: Infinity };
-  const kind = (product ?? /\bCWA\b/.exec(text)?.[0]) === 'CWA' ? 'cwa' : 'sigmet';
-  const title = kind === 'cwa' ? 'CWA' : convective ? 'Convective SIGMET' : 'SIGMET';
   return {
     kind,
     raw,
-    name: [issuer, title, series].filter(Boolean).join(' '),
+    name: [issuer, convective && 'Convective', title, series].filter(Boolean).join(' '),
     issuer,
     series,
-    hazard,
-    phenomenon: named?.hazard === hazard ? named.phenomenon : HAZARD_WORDS[hazard],
+    ...(isConvective(hazard) ? asStorm(gravest) : gravest),
+    further,
     body,
     valid,
-    ...heights,
-    ...(isConvective(hazard) && {
-      baseFt: undefined,
-      topFt: heights.topFt ?? heights.baseFt,
-      topAbove: heights.topAbove ?? (heights.topFt === undefined && heights.baseFt !== undefined),
-    }),
     movement: readMovement(body),
     cancels: cancels ? { series: cancellation[1] ?? cancellation[2] } : undefined,
     shapes: [],

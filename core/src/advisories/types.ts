@@ -36,9 +36,16 @@ export interface Movement {
   speedKt?: number;
 }
 
-/** A SIGMET, a Center Weather Advisory, or one snapshot of a G-AIRMET. */
-export interface Advisory extends Heights {
-  kind: 'sigmet' | 'cwa' | 'gairmet';
+/** A hazard that an advisory names, at its own heights. */
+export interface NamedHazard extends Heights {
+  hazard: AdvisoryHazard;
+  /** "embedded thunderstorms". */
+  phenomenon: string;
+}
+
+/** A SIGMET, a Center Weather Advisory, or one snapshot of a G-AIRMET, by its gravest hazard. */
+export interface Advisory<Kind = 'sigmet' | 'cwa' | 'gairmet'> extends NamedHazard {
+  kind: Kind;
   raw: string;
   /** "Convective SIGMET 88C". */
   name: string;
@@ -46,9 +53,8 @@ export interface Advisory extends Heights {
   issuer?: string;
   /** "88C", "NOVEMBER 2", "101". */
   series?: string;
-  hazard: AdvisoryHazard;
-  /** "embedded thunderstorms". */
-  phenomenon: string;
+  /** The other hazards that it names. */
+  further: NamedHazard[];
   /** Its text from the validity on, on one line, without any outlook. */
   body: string;
   /** An end that is not known is an infinity. */
@@ -63,6 +69,9 @@ export interface Advisory extends Heights {
   /** How far it reaches to each side of an outline that is a line or a point. */
   reachNm: number;
 }
+
+/** A text AIRMET is only ever pasted: a briefing has G-AIRMETs. */
+export type AnyAdvisory = Advisory<Advisory['kind'] | 'airmet'>;
 
 export type Intensity = 'none' | 'light' | 'moderate' | 'severe';
 
@@ -87,5 +96,14 @@ export interface Pirep {
   turbulence: Encountered[];
   icing: Encountered[];
   windShear: boolean;
+  /** Where the shear was, if that may not be the report's own height. */
+  shearHeights?: Heights;
+  /** One that is moderate or worse, or that moved the airspeed. */
+  mountainWave: boolean;
+  /** Or freezing drizzle. */
+  freezingRain: boolean;
   thunderstorm: boolean;
+  /** The lowest base and the highest top that it gives. */
+  cloud: Heights;
+  freezingLevelFt?: number;
 }

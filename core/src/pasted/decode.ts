@@ -1,4 +1,4 @@
-import { decodeAdvisory, decodePirep, type Advisory, type Pirep } from '../advisories';
+import { decodeAdvisory, decodePirep, type AnyAdvisory, type Pirep } from '../advisories';
 import { decodeNotam, type Notam } from '../notams';
 import { decodeMetar, decodeTaf, type Metar, type Taf } from '../reports';
 import { decodeTfr, MAX_TFR_XML_LENGTH, type Tfr } from '../tfrs';
@@ -11,10 +11,11 @@ export type PastedItem =
   | { kind: 'taf'; taf: Taf }
   | { kind: 'notam'; notam: Notam }
   | { kind: 'tfr'; tfr: Tfr }
-  | { kind: 'sigmet' | 'cwa' | 'pirep'; report: Advisory | Pirep }
+  | { kind: 'sigmet' | 'cwa' | 'airmet' | 'pirep'; report: AnyAdvisory | Pirep }
   | { kind: 'unread'; raw: string; message: string };
 
-export const NOT_RECOGNISED = 'This is not a METAR, TAF, NOTAM, TFR, SIGMET, CWA or pilot report.';
+export const NOT_RECOGNISED =
+  'This is not a METAR, TAF, NOTAM, TFR, SIGMET, AIRMET, CWA or pilot report.';
 
 function decodePiece({ kind, raw }: Piece, now: Instant): PastedItem {
   const unread = (message: string): PastedItem => ({ kind: 'unread', raw, message });
@@ -37,6 +38,7 @@ function decodePiece({ kind, raw }: Piece, now: Instant): PastedItem {
     }
     case 'sigmet':
     case 'cwa':
+    case 'airmet':
       return { kind, report: decodeAdvisory(raw, now) };
     case 'pirep':
       return { kind, report: decodePirep(raw, now) };

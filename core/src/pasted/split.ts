@@ -1,9 +1,9 @@
 import { advisoryKind, opensAdvisory, splitAdvisories } from '../advisories';
 import { looksLikeNotam, placeNamedBy, splitHeadings, splitNotams } from '../notams';
 import { reportKind, splitReports, withoutInvisible } from '../reports';
-import { isTfrNotice } from '../tfrs';
+import { isTfrNotice, isWebPage } from '../tfrs';
 
-export type PastedKind = 'metar' | 'taf' | 'notam' | 'tfr' | 'sigmet' | 'cwa' | 'pirep';
+export type PastedKind = 'metar' | 'taf' | 'notam' | 'tfr' | 'sigmet' | 'cwa' | 'airmet' | 'pirep';
 
 export interface Piece {
   /** Absent when the text is none of these. */
@@ -11,17 +11,22 @@ export interface Piece {
   raw: string;
 }
 
-/** The FAA's file, or its web page up to whatever is pasted next. Either holds one whole TFR. */
-const WHOLE_TFR = new RegExp(
-  String.raw`((?:<\?xml[^<>]*>\s*)?<XNOTAM-Update\b[^]*?(?:</XNOTAM-Update>|$)|NOTAM\s+Number\s*:\s*FDC\s[^]*?(?=NOTAM\s+Number\s*:|\n(?:!|METAR |TAF |\w{4} \d{6}Z)|$))`,
-  'i'
-);
+/** The FAA's file, which holds one whole TFR. */
+const TFR_FILE = /((?:<\?xml[^<>]*>\s*)?<XNOTAM-Update\b[^]*?(?:<\/XNOTAM-Update>|$))/i;
 const REPORT_START =
-  /^\s*(?:20\d{10}\s+|[SF][APCT]\s+[\d/]{10} [\d:]{5} ?->\s*)?(?:AUTO\s+)?(?:(?:METAR|SPECI|TAF)\b(?!\s+(?:NOT|U\/S))|[A-Z][A-Z0-9]{2,3}\s+\d{6}Z\b|[A-Z]{4}\s+\d{4}\/\d{4}\s)/i;
+  /^\s*(?:20\d{10}\s+|[SF][APCT]\s+[\d/]{10} [\d:]{5} ?->\s*)?(?:AUTO\s+)?(?:(?:METAR|SPECI|TAF)\b|[A-Z][A-Z0-9]{2,3}\s+\d{6}Z\b|[A-Z]{4}\s+\d{4}\/\d{4}\s)/i;
+/** Prose may go on with "METAR AND TAF NOT AVBL" or "BYD 081548Z.", so a report after it must show more. */
+const SURE_REPORT_START =
+  /(?:METAR|SPECI|TAF)(?:\s+(?:TAF|AMD|COR|AUTO))*\s+[A-Z\d]{3,4}\s+(?:\d{4}|NIL)|(?:\d{6}Z|\d{4}\/\d{4})\s+(?:[\d/]|AUTO|COR|AMD|RTD|CC[A-Z]|NIL|CNL|VRB|CAVOK|RMK|[AQM]\d)/i;
+/** A line that ends before the report's first group: "TAF AMD", "KDEN 061153Z". */
+const REPORT_GOES_ON = /^\s*(?:METAR|SPECI|TAF)(?:\s+(?:AMD|COR))?\s*$|\dZ\s*$/i;
 /** Ogimet's notes around its reports. */
 const COMMENT = /^#[# ]/;
 /** An item of an ICAO notice, or a later part of a long one, which opens no notice of its own. */
 const NOTICE_GOES_ON = /^\s*[A-G]\)/i;
+const NOTICE_NUMBER = /^\W*[A-Z]\d{4}\/\d\d\b/i;
+
+type Family = 'reports' | 'notices' | 'advisories' | 'tfrPage';
 
 function piecesOfNotices(text: string): Piece[] {
   return splitNotams(text).map((raw) => {
@@ -33,35 +38,40 @@ function piecesOfNotices(text: string): Piece[] {
 const piecesOfReports = (text: string): Piece[] =>
   splitReports(text).map((raw) => ({ kind: reportKind(raw), raw }));
 
-/** Lines stay with what came before until one opens another family: reports, notices or advisories. */
+/** The family that a line opens, if any, after a line of `family`. */
+function openedBy(line: string, next: string, family?: Family): Family | undefined {
+  if (/NOTAM\s+Number/i.test(line) && isWebPage(`${line} ${next}`)) return 'tfrPage';
+  if (opensAdvisory(line)) return 'advisories';
+  const isProse = family !== undefined && family !== 'reports';
+  const opening = REPORT_GOES_ON.test(line) ? `${line} ${next}` : line;
+  if (REPORT_START.test(line) && (!isProse || SURE_REPORT_START.test(opening))) return 'reports';
+  if (NOTICE_GOES_ON.test(line)) return undefined;
+  // A TFR's page names places and restrictions of its own.
+  const isHinted =
+    family === 'tfrPage' ? NOTICE_NUMBER.test(line) : isTfrNotice(line) || placeNamedBy(line);
+  return isHinted || looksLikeNotam(line) ? 'notices' : undefined;
+}
+
+/** Lines stay with what came before until one opens another family, or another TFR's page. */
 function splitText(text: string): Piece[] {
-  const runs: { family?: 'reports' | 'notices' | 'advisories'; lines: string[] }[] = [
-    { lines: [] },
-  ];
-  for (const line of text.split(/\r\n?|\n/)) {
+  const runs: { family?: Family; lines: string[] }[] = [{ lines: [] }];
+  text.split(/\r\n?|\n/).forEach((line, at, lines) => {
     const run = runs[runs.length - 1]!;
-    const opensNotice =
-      !NOTICE_GOES_ON.test(line) &&
-      (looksLikeNotam(line) || isTfrNotice(line) || placeNamedBy(line));
-    const opened = opensAdvisory(line)
-      ? 'advisories'
-      : REPORT_START.test(line)
-        ? 'reports'
-        : undefined;
-    const family = opened ?? (opensNotice ? 'notices' : run.family);
-    if (family === run.family) run.lines.push(line);
+    const family = openedBy(line, lines[at + 1] ?? '', run.family);
+    if (!family || (family === run.family && family !== 'tfrPage')) run.lines.push(line);
     else runs.push({ family, lines: [line] });
-  }
+  });
   const texts = runs.map(({ lines }) =>
     lines
       .filter((line) => !COMMENT.test(line))
       .join('\n')
       .trim()
   );
-  return runs.flatMap(({ family }, at) => {
+  return runs.flatMap(({ family }, at): Piece | Piece[] => {
     const next = texts[at + 1];
     const raw = next ? splitHeadings(texts[at]!, next).notice : texts[at]!;
     if (raw === '') return [];
+    if (family === 'tfrPage') return { kind: 'tfr', raw };
     if (family === 'advisories')
       return splitAdvisories(raw).map((one) => ({ kind: advisoryKind(one), raw: one }));
     const isReports = family ? family === 'reports' : reportKind(raw) !== undefined;
@@ -72,7 +82,7 @@ function splitText(text: string): Piece[] {
 /** Cuts pasted text into its reports and notices, in order, and tells the kind of each. */
 export const splitPasted = (text: string): Piece[] =>
   withoutInvisible(text)
-    .split(WHOLE_TFR)
+    .split(TFR_FILE)
     .flatMap((part, index): Piece[] =>
       index % 2 === 1 ? [{ kind: 'tfr', raw: part }] : splitText(part)
     );

@@ -87,7 +87,20 @@ describe('at an airport 1,500 ft high', () => {
     ['an urgent report', pirep('FL030/RM BIRDS', { kind: 'UUA' }), 'CAUTION'],
     ['moderate icing', pirep('FL050/IC MOD RIME'), 'CAUTION'],
     ['light turbulence', pirep('FL050/TB LGT'), 'NOTE'],
-    ['severe turbulence high above', pirep('FL350/TB SEV', { kind: 'UUA' }), 'NOTE'],
+    ['severe turbulence high above', pirep('FL100/TB SEV', { kind: 'UUA' }), 'NOTE'],
+    ['severe turbulence far above', pirep('FL350/TB SEV', { kind: 'UUA' }), undefined],
+    ['low tops, seen from far above', pirep('FL200/SK TOP040'), 'NOTE'],
+    ['a band in feet', pirep('FL120/IC MOD RIME 3000-5000'), 'CAUTION'],
+    ['a top in feet', pirep('FL120/TB MOD BLO 4000'), 'CAUTION'],
+    ['heights in the remarks', pirep('FL150/RM DURC MOD TURB BLO 040'), 'CAUTION'],
+    ['a speed in the remarks', pirep('FL050/RM MOD TURB SLOWED TO 140'), 'CAUTION'],
+    ['light below and moderate above', pirep('FL110/TB MOD 100-110 LGT BLO 060'), 'NOTE'],
+    ['shear on final, told in the climb', pirep('FL100/RM LOSS OF 20 KT ON FINAL'), 'CAUTION'],
+    ['shear that is denied', pirep('FL020/RM LLWS NEG'), 'NOTE'],
+    ['freezing rain, which falls', pirep('FL090/WX FZRA'), 'CAUTION'],
+    ['a CWA whose top is under the field', cwa('AREA MOD TURB BLW 010'), 'CAUTION'],
+    ['a CWA with one hazard low', cwa('AREA SEV ICE FL150-200. LLWS.'), 'CAUTION'],
+    ['a CWA with a cause', cwa('AREA SEV TURB FL300-380 DUE TO WIND SHEAR'), 'NOTE'],
     ['moderate turbulence in the climb', pirep('FL190/TB MOD 040-060'), 'CAUTION'],
     ['wind shear with no height', pirep('FLDURD/RM LLWS -15KT'), 'CAUTION'],
     ['a report 26 nm away', pirep('FL050/TB SEV', { nm: 26 }), undefined],
@@ -102,13 +115,42 @@ describe('at an airport 1,500 ft high', () => {
     expect(levelIn(verdictWith(gairmet('IFR'), {}, { minimums }))).toBe('NOTE');
   });
 
+  test('each hazard of a CWA is a reason', () => {
+    const { reasons } = verdictWith(cwa('AREA MOD TURB AND LLWS BLW 010. SFC WNDS GTS 40KTS'));
+    expect(reasons.map(({ hazard }) => hazard).sort()).toEqual([
+      'surfaceWind',
+      'turbulence',
+      'windShear',
+    ]);
+  });
+
+  test.each([
+    ['FL040/IC TRACE RIME', { instrument: true }, 'CAUTION'],
+    ['FL040/RM PICKED UP RIME', { instrument: true }, 'CAUTION'],
+    ['FL040/IC TRACE RIME', { instrument: true, knownIce: true }, 'NOTE'],
+    ['FL040/IC MOD RIME', { instrument: true, knownIce: true }, 'CAUTION'],
+    ['FL040/IC TRACE RIME', {}, 'NOTE'],
+    ['FL040/IC NEG', { instrument: true }, 'NOTE'],
+    ['FL100/IC LGT RIME', { instrument: true }, 'NOTE'],
+  ])('%s, for the minimums %o, is %s', (report, minimums, level) =>
+    expect(levelIn(verdictWith(pirep(report), {}, { minimums }))).toBe(level)
+  );
+
+  test('tops get a note beside a later report of something else', () => {
+    const reports = [pirep('FL060/SK OVC020-TOP055/TB NEG', { age: 50 }), pirep('FL030/TB LGT')];
+    const { reasons } = verdictWith({ pirep: reports.flatMap((one) => one.pirep) });
+    expect(reasons.map(({ text }) => text).join()).toContain('tops 5,500 ft');
+  });
+
   test('a reason says where and until when, and several signs are one reason', () => {
     const verdict = verdictWith({ ...sigmet(STORMS, 13), ...cwa('AREA TS') });
     expect(verdict.reasons).toHaveLength(1);
     expect(verdict.summary).toBe(
-      'Center advisory for thunderstorms over the airport, until 16:55Z.'
+      'Center advisory for thunderstorms over the airport, until 10:55 local (16:55Z).'
     );
-    expect(verdict.deciding.also[0].text).toBe('SIGMET for thunderstorms 3 nm west, until 16:55Z.');
+    expect(verdict.deciding.also[0].text).toBe(
+      'SIGMET for thunderstorms 3 nm west, until 10:55 local (16:55Z).'
+    );
   });
 
   test('an area may lie across the 180th meridian', () => {

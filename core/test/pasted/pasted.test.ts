@@ -7,6 +7,13 @@ const SAMPLES = [
   ['metar', 'KICT 101453Z 19012KT 10SM FEW045 14/06 A2998'],
   ['metar', 'SPECI KHUT 101507Z 20015G22KT 3SM -RA BKN012 11/09 A2995'],
   ['taf', 'TAF KICT 101130Z 1012/1112 19010KT P6SM SCT050\n  FM101900 21014KT 5SM -SHRA BKN025'],
+  ['sigmet', 'LFMM SIGMET 2 VALID 101400/101800 LFPW-\nLFMM MARSEILLE FIR SEV ICE FL040/100='],
+  ['pirep', 'ICT UA /OV ICT/TM 1448/FL045/TP C172/TB LGT'],
+  [
+    'tfr',
+    'NOTAM Number :\tFDC 7/2468\nLocation :\tSAMPLE, Kansas near SAMPLE VORTAC (SMP)\nReason for NOTAM :\tTemporary flight restrictions\nAuthority:\tTitle 14 CFR section 99.7',
+  ],
+  ['taf', 'TAF\nKHUT 101130Z 1012/1112 19010KT P6SM SKC'],
   ['notam', '!ICT 03/041 ICT RWY 14/32 CLSD\n2703100000-2703120000'],
   [
     'notam',
@@ -36,7 +43,7 @@ test('any mix is told apart, in any case and with any line ends', () => {
 
 test('a TFR file stays whole among reports', () => {
   const file = '<?xml version="1.0"?>\n<XNOTAM-Update>\nKICT 101453Z\n</XNOTAM-Update>';
-  expect(splitPasted(`${SAMPLES[0][1]}\n${file}\n${SAMPLES[3][1]}`)).toMatchObject([
+  expect(splitPasted(`${SAMPLES[0][1]}\n${file}\n${SAMPLES[7][1]}`)).toMatchObject([
     { kind: 'metar' },
     { kind: 'tfr', raw: file },
     { kind: 'notam' },
@@ -49,12 +56,19 @@ test('a notice about an area, or about a TAF, is still a NOTAM', () => {
       '!ICT 03/050 ICT AIRSPACE UAS WI AN AREA DEFINED AS 1NM RADIUS OF 373900N0972600W SFC-400FT AGL 2703100000-2703120000'
     )
   ).toEqual(['notam']);
-  expect(
-    kindsOf(
-      'A0413/27 NOTAMN\nA) KICT B) 2703100000 C) 2703120000\nE) MET OFFICE MOVED.\nTAF NOT AVBL'
-    )
-  ).toEqual(['notam']);
 });
+
+test.each([
+  'TAF NOT AVBL',
+  'METAR AND TAF NOT AVBL',
+  'METAR SER U/S',
+  'SPECI REPORTS SUSPENDED',
+  'SIGMET AND AIRMET NOT VALID',
+])('a notice may go on with %s', (line) =>
+  expect(
+    kindsOf(`A0413/27 NOTAMN\nA) KICT B) 2703100000 C) 2703120000\nE) MET OFFICE MOVED.\n${line}`)
+  ).toEqual(['notam'])
+);
 
 test('other text is kept and called unread', () => {
   expect(decodePasted(`Weather for today\n${SAMPLES[0][1]}`, NOW)).toMatchObject([

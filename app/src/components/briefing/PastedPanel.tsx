@@ -1,10 +1,11 @@
-import { advisoryTitle } from '@preflight/core/advisories';
+import { advisoryTitle, lapseText } from '@preflight/core/advisories';
 import type { PastedItem } from '@preflight/core/pasted';
 import { flightCategory } from '@preflight/core/reports';
-import { tfrTitle } from '@preflight/core/tfrs';
+import { tfrSpan, tfrTitle } from '@preflight/core/tfrs';
 import { formatAge, type Instant } from '@preflight/core/time';
 import type { Wording } from '@preflight/core/units';
 import { isStale } from '@preflight/core/verdict';
+import type { TFunction } from 'i18next';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@components/common/Badge';
@@ -27,41 +28,42 @@ interface Props {
 
 const LONGEST_ECHO = 500;
 
+/** Why it is out of date, if it is. A NOTAM's details say so themselves. */
+function lapseOf(item: PastedItem, now: Instant, t: TFunction<['briefing', 'notices']>) {
+  if ('report' in item) return lapseText(item.report, now);
+  if (item.kind === 'metar' && isStale(item.metar, now)) {
+    const { observedAt } = item.metar;
+    if (observedAt === undefined) return t('notices:undatedMetar');
+    return t('notices:staleMetar', { age: formatAge(observedAt, now) });
+  }
+  const span = item.kind === 'tfr' ? tfrSpan(item.tfr) : item.kind === 'taf' && item.taf.validity;
+  if (!span || span.to > now) return undefined;
+  const age = formatAge(span.to, now);
+  return t(item.kind === 'tfr' ? 'notices:endedTfr' : 'notices:endedTaf', { age });
+}
+
 /** One pasted report or notice, decoded as a briefing would show it. */
 export const PastedPanel = memo(({ item, wording, now }: Props) => {
   const { t } = useTranslation(['briefing', 'notices']);
   const report = item.kind === 'metar' ? item.metar : item.kind === 'taf' ? item.taf : undefined;
   const name = 'report' in item ? advisoryTitle(item.report) : item.kind.toUpperCase();
   const title = item.kind === 'unread' ? t('decode.unread') : name;
-  const stale = item.kind === 'metar' && isStale(item.metar, now) ? item.metar : undefined;
-  const endsAt = (item.kind === 'taf' ? item.taf.validity?.to : undefined) ?? Infinity;
+  const lapse = lapseOf(item, now, t);
+  const isObserved = item.kind === 'metar' || item.kind === 'pirep';
   return (
     <Panel
       testID={`pasted-${item.kind}`}
       title={`${report?.station ?? ''} ${title}`.trim()}
       aside={
         <Row>
-          {stale && <Badge tone="grey" label={t('stale')} />}
-          {endsAt <= now && <Badge tone="grey" label={t('notices:ended')} />}
-          {item.kind === 'metar' && !stale && (
+          {lapse && <Badge tone="grey" label={t(isObserved ? 'stale' : 'notices:ended')} />}
+          {item.kind === 'metar' && !lapse && (
             <CategoryBadge category={flightCategory(item.metar.conditions).category} />
           )}
           <Badge quiet tone="notice" label={t('decode.pasted')} />
         </Row>
       }>
-      {stale && (
-        <Strip
-          tone="amber"
-          text={
-            stale.observedAt === undefined
-              ? t('notices:undatedMetar')
-              : t('notices:staleMetar', { age: formatAge(stale.observedAt, now) })
-          }
-        />
-      )}
-      {endsAt <= now && (
-        <Strip tone="amber" text={t('notices:endedTaf', { age: formatAge(endsAt, now) })} />
-      )}
+      {lapse && <Strip tone="amber" text={lapse} />}
       {report && <ReportDetails report={report} wording={wording} now={now} />}
       {'report' in item && <AdvisoryDetails report={item.report} wording={wording} now={now} />}
       {item.kind === 'notam' && <NotamDetails notam={item.notam} wording={wording} now={now} />}

@@ -1,4 +1,4 @@
-import { compassText } from '../../reports';
+import { compassText, listed } from '../../reports';
 import { formatZuluAndLocal, type Instant } from '../../time';
 import {
   formatDegrees,
@@ -9,8 +9,10 @@ import {
   type Units,
   type Wording,
 } from '../../units';
+import { heightsSeenFrom } from '../figures';
+import { skyInFeet } from '../pirep';
 import type { Encountered, Pirep } from '../types';
-import { plainWords, type PlainLine } from './words';
+import { heightsText, plainWords, type PlainLine } from './words';
 
 const placeText = (place: string) =>
   place
@@ -31,18 +33,12 @@ const placeText = (place: string) =>
     .replace(/ ?- ?/g, ' to ');
 
 /** "BKN014-TOP025", "B005 T014", "005BKN030": a cover, with a base and a top. */
-const skyText = (sky: string, units: Units) =>
+const skyText = ({ fields, altitudeFt }: Pirep, units: Units) =>
   plainWords(
-    sky
-      .replace(/\bB ?(\d{3})/g, 'BASES $1 ')
-      .replace(/\bT ?(\d{3})/g, 'TOPS $1')
-      .replace(/\b(\d{3}) ?(FEW|SCT|BKN|OVC) ?(\d{3})\b/g, '$2 $1-$3')
+    skyInFeet(fields.SK ?? '', altitudeFt)
       .replace(/\b(FEW|SCT|BKN|OVC)-(?=FEW|SCT|BKN|OVC)/g, '$1 TO ')
-      .replace(/(?<=\w)[ ,/-]+TOPS? ?(?=\w)/g, ', TOPS ')
-      .replace(/(?<=\d)[ /]+(?=FEW|SCT|BKN|OVC)/g, '; ')
-      .replace(/(?<=FEW|SCT|BKN|OVC|BASE)(?=UNKN)/g, ' ')
-      .replace(/ +/g, ' ')
-      .trim(),
+      .replace(/(?<=\w)(?<!\bON)[ ,/-]+TO?PS? (?=\w)/g, ', TOPS ')
+      .replace(/(?<=\dFT)[ /-]+(?=(?:FEW|SCT|BKN|OVC|BASES?) \d)/g, '; '),
     units
   );
 
@@ -63,10 +59,11 @@ export function describePirep(pirep: Pirep, wording: Wording, now: Instant): Pla
   const { units, timeZone } = wording;
   const { OV, TM, FL, TP, SK, WX, TA, WV, TB, IC, RM } = fields;
   const words = (text?: string) => text && plainWords(text, units);
+  const coded = (text?: string) => text && plainWords(text, units, heightsSeenFrom(altitudeFt));
   const lines = {
-    Turbulence: words(TB),
-    Icing: words(IC),
-    Sky: SK && skyText(SK, units),
+    Turbulence: coded(TB),
+    Icing: coded(IC),
+    Sky: SK && skyText(pirep, units),
     Weather: words(WX),
     Temperature: TA && temperatureText(TA, units),
     Wind: WV && windText(WV, units),
@@ -81,23 +78,40 @@ export function describePirep(pirep: Pirep, wording: Wording, now: Instant): Pla
   );
 }
 
-const worstOf = (layers: Encountered[], noun: string) => {
-  const worst = (['severe', 'moderate', 'light', 'none'] as const).find((level) =>
-    layers.some(({ intensity }) => intensity === level)
+/** "moderate icing", with the band that the pilot gave for it. */
+function worstText(layers: Encountered[], noun: string, units: Units) {
+  const met = layers.filter(({ intensity }) => intensity !== 'none');
+  const level = (['severe', 'moderate', 'light'] as const).find((one) =>
+    met.some(({ intensity }) => intensity === one)
   );
-  return layers.length > 0 && [worst === 'none' ? 'no' : worst, noun].filter(Boolean).join(' ');
-};
+  const bands = met.filter((one) => one.intensity === level && one.baseFt !== one.topFt);
+  const heights = listed(
+    bands.map((one) => heightsText(one, units)),
+    ' and '
+  );
+  return met.length > 0 && listed([level, noun, heights.replace(/^(?=\d|surface)/, 'from ')], ' ');
+}
 
-/** What a report is mainly about: "moderate turbulence, light icing". */
+const noneText = (layers: Encountered[], noun: string) =>
+  layers.length > 0 && layers.every(({ intensity }) => intensity === 'none') && `no ${noun}`;
+
+/** What a report is mainly about: "moderate turbulence, light icing, tops 6,000 ft". */
 export function pirepSubject(pirep: Pirep, units: Units): string {
-  const { turbulence, icing, windShear, thunderstorm, fields } = pirep;
-  const hazards = [
-    thunderstorm && 'thunderstorms',
-    windShear && 'wind shear',
-    worstOf(icing, 'icing'),
-    worstOf(turbulence, 'turbulence'),
-  ].filter(Boolean);
-  if (hazards.length > 0) return hazards.join(', ');
-  if (fields.SK) return `sky: ${skyText(fields.SK, units)}`;
-  return plainWords(fields.WX ?? fields.RM ?? '', units) || 'conditions aloft';
+  const { turbulence, icing, cloud, freezingLevelFt, fields } = pirep;
+  const hazards = listed([
+    pirep.thunderstorm && 'thunderstorms',
+    pirep.freezingRain && 'freezing precipitation',
+    pirep.windShear && 'wind shear',
+    pirep.mountainWave && 'mountain waves',
+    worstText(icing, 'icing', units),
+    worstText(turbulence, 'turbulence', units),
+    noneText(icing, 'icing'),
+    noneText(turbulence, 'turbulence'),
+  ]);
+  if (!hazards && fields.SK) return `sky: ${skyText(pirep, units)}`;
+  const at = (name: string, ft?: number) =>
+    ft !== undefined && `${name} ${formatHeight(ft, units)}`;
+  const measured = listed([at('tops', cloud.topFt), at('freezing level', freezingLevelFt)]);
+  if (hazards) return listed([hazards, measured]);
+  return plainWords(listed([fields.WX, fields.RM]), units) || 'conditions aloft';
 }

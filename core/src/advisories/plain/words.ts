@@ -1,16 +1,18 @@
 import { compassText } from '../../reports';
-import { formatHeight, formatNumber, formatWindSpeed, type Units } from '../../units';
+import { formatHeight, formatWindSpeed, type Units } from '../../units';
+import { withFeet } from '../figures';
+import { isConvective } from '../hazards';
 import { COMPASS_POINTS } from '../text';
-import type { Heights, Movement } from '../types';
+import type { Heights, Movement, NamedHazard } from '../types';
 
 const TABLE = `
 ABV=above; AOA=at or above; AOB=at or below; BLO,BLW=below; BTN,BTWN=between; SFC=surface; AGL=above the ground; MSL=above sea level
-LGT,LT=light; MOD,MDT=moderate; SEV,SVR=severe; EXTRM=extreme; HVY=heavy; TRC=trace; NEG,NIL=none; SMTH=smooth
-OCNL,OCNLY=occasional; CONS,CONT,CON=continuous; INTMT=intermittent; FRQ=frequent; ISOL,ISOLD,ISO=isolated; NMRS=numerous
+LGT,LGHT,LT=light; MOD,MDT=moderate; SEV,SVR=severe; EXTRM=extreme; HVY=heavy; TRC=trace; NEG,NIL=none; SMTH=smooth
+OCNL,OCNLY,ONCL=occasional; CONS,CONT,CON=continuous; INTMT=intermittent; FRQ,FQT=frequent; ISOL,ISOLD,ISO=isolated; NMRS=numerous
 EMBD=embedded; WDSPRD=widespread; DMSHG=diminishing; DVLPG=developing; INTSF,INTSFYG=intensifying; WKN,WKNG=weakening
 TURB,TB=turbulence; CAT=clear-air turbulence; MTW=mountain wave; LLWS=low-level wind shear; WS,WNDSHR=wind shear
-ICG,ICGIC=icing; ICGICIP=icing in cloud and precipitation; MX,MXD=mixed; CLR=clear; SKC=sky clear
-FRZLVL,FZLVL,FZL=freezing level; JTST=jet stream; UDDFS=updrafts and downdrafts; STG=strong; LVL=level
+ICG,ICGIC=icing; ICGICIP=icing in cloud and precipitation; MX,MXD,MIX=mixed; RME=rime; CLR=clear; SKC=sky clear
+FRZLVL,FZLVL,FZL=freezing level; JTST=jet stream; UDDF,UDDFS=updrafts and downdrafts; STG=strong; LVL=level
 TS,TSTM,TSTMS=thunderstorms; TSRA=thunderstorms with rain; CB=cumulonimbus; TCU=towering cumulus; LTG=lightning
 RA=rain; SN=snow; DZ=drizzle; SH,SHRA=showers; SHSN=snow showers; FZRA=freezing rain; FZDZ=freezing drizzle; GR=hail
 FG=fog; FZFG=freezing fog; BR=mist; HZ=haze; DU=dust; FU=smoke; BLDU=blowing dust; BLSN=blowing snow; PCPN=precipitation
@@ -19,11 +21,14 @@ FEW=few; SCT=scattered; BKN=broken; OVC=overcast; IMC=in cloud or low visibility
 MTN=mountain; MTNS=mountains; OBSC=obscured; VC,VCNTY=nearby; OVR=over; ARND=around; THRU=through; BYD=beyond
 DURC,DURGC=during climb; DURD,DURGD=during descent; DEP=departure; APCH=approach; RWY,RY=runway; FLT=flight
 ACFT=aircraft; MULT=multiple; RPTD,RPRT,RPRTD=reported; EST=estimated; DEV=deviated; FIS=field in sight; MINS=minimums
-CONDS=conditions; CONTG=continuing; IMPR,IMPRG,IMPRV,IMPVG=improving; EXP,EXPD=expected; POSS,PSBL=possible; ASSOCD=associated
-MOV,MOVG=moving; LTL=little; STNR=stationary; FCST=forecast; OBS=observed; ADDN=addition; CSTL=coastal; WTRS=waters
+CONDS=conditions; CONTG=continuing; IMPR,IMPRG,IMPRV,IMPVG=improving; EXP,EXPD,EXPCD=expected; POSS,PSBL=possible; ASSOCD=associated
+MOV,MOVG=moving; LTL=little; STNR=stationary; FCST=forecast; OBS=observed; ADDN=additional; CSTL=coastal; WTRS=waters
 NTH=north; STH=south; HV=have; UPDT,UPDTS=updates; AFT=after; PTCHY=patchy; DIAM=diameter
 IMPRD=improved; LTLCG=little change; PD=period; DSIPTG=dissipating; CNVTV=convective; INFO=information
-WV=wave; ACT=activity; ENDG=ending; SPRDG=spreading; MNLY=mainly; INVOF=near; FM=from; LCL=local; FPM=ft a minute
+WV=wave; ACT=activity; ENDG=ending; SPRDG=spreading; MNLY=mainly; INVOF,VCY=near; FM=from; LCL=local; FPM=ft a minute
+CHG=change; INCR=increase; INCRG=increasing; DCR=decrease; DCRG=decreasing; COVG=coverage; INTST=intensity; AVBL=available
+MSTLY=mostly; LOCLY=locally; WDLY=widely; VSBL=visible; ACRS=across; GST,GTS=gusts; SGFNT=significant; OBSCN=obscuration
+NEWD=northeastward; EWD=eastward; SEWD=southeastward; TPS=tops; BA=braking action; LDG=landing; OAT=outside air temperature
 `;
 const WORDS = new Map(
   TABLE.trim()
@@ -36,44 +41,34 @@ const WORDS = new Map(
 /** Any other word of up to four letters may be a place's code, and keeps its capitals. */
 const SHORT_WORDS = new Set(
   `A AND AT BY DUE FOR FROM IN IS NO NOT OF OFF ON OR THE TO UP WITH AS BUT AIR ICE LOW TOP TOPS BASE AREA LINE WIDE THIS
-   CHOP RIME RAIN SNOW HAIL WIND WAVE RIDE LOST LOSS GAIN DOWN MILE NEAR SEE WILL END FOG GOOD SOME VERY OUT BE HAVE`.split(
-    /\s+/
-  )
+   CHOP RIME RAIN SNOW HAIL WIND WAVE RIDE LOST LOSS GAIN DOWN MILE NEAR SEE WILL END FOG GOOD SOME VERY OUT BE HAVE
+   MAY THAN GUST CELL NICE INTO OVER FEET DRY`.split(/\s+/)
 );
 
 /** Products, and the offices that sign a report. */
 const CODES = /^(?:SIGMET|AIRMET|[A-Z]{2}FSS|Z[A-Z]{2}(?:WC|FDC?))$/;
 
-const LEVEL = /\bFL ?(\d{3})\b|(?<![A-Z\d.])(?<!(?:RWY|RY|CWA) ?)(\d{3})\b(?! ?(?:FT|KT|NM|SM))/g;
-
-/** Weather shorthand in plain words. Three digits on their own are hundreds of feet. */
-export function plainWords(text: string, units: Units): string {
-  return text
-    .replace(/ ?\bAWC-WEB\S*/, '')
+/** Weather shorthand in plain words. A figure that may not be a height stays as it was written. */
+export function plainWords(text: string, units: Units, expectedUpToFt = 0): string {
+  return withFeet(text.replace(/ ?\bAWC-WEB\S*/, ''), expectedUpToFt)
     .replace(/\bTO (CONT|IMPRV?)\b/g, (_, verb) => (verb === 'CONT' ? 'TO CONTINUE' : 'TO IMPROVE'))
-    .replace(/\bEXP(?= CONDS)/g, 'EXPECT')
+    .replace(/\b(CONDS|MAY) CONT\b/g, '$1 CONTINUE')
+    .replace(/(?<=^|\. )EXP\b/g, 'EXPECT')
     .replace(/\b(\d{3})(\d{2,3})KTS?\b/g, (_, from, speed) => `${from}° at ${speed}KT`)
-    .replace(/\b(?:NEG|NIL) (?=LLWS|CHOP|TURB|TB|ICE|ICG|ICING|WX|WS)/g, 'NO ')
-    .replace(/\b(FL|F)(\d{3})\b/g, '$2')
-    .replace(/\b(?!RWY|RY)([A-Z]{2,})(\d{3})\b/g, (all, word, level) =>
-      WORDS.has(word) || SHORT_WORDS.has(word) ? `${word} ${level}` : all
-    )
-    .replace(/\b(RWY|RY|FV)(?=\d)/g, '$1 ')
-    .replace(/(?<=\d)FPM\b/g, ' FPM')
-    .replace(/\bD(\d{1,3})\b/g, '$1NM ACROSS')
-    .replace(/\b(\d{3}|SFC) ?[-/] ?(?=(?:\d{3}|SFC)\b)/g, '$1 TO ')
-    .replace(/\b(TRACE|LGT|LT|MOD)[-/ ](?=LGT|MOD|SEV)/g, '$1 TO ')
+    .replace(/\bW\/S\b/g, 'WS')
+    .replace(/\b(?:NEG|NIL) (?=LLWS|CHOP|TURB|TB|ICE|ICG|ICING|WX|WS|BASES|TOPS)/g, 'NO ')
+    .replace(/\bNEG (?=\d+ ?K)/g, '-')
+    .replace(/(?<=\b(?:RWY|RY|FV))(?=\d)|(?<=\d)(?=FPM\b)/g, ' ')
+    .replace(/(?<![+-]\d+FT)(?<=\dFT|SFC) ?[-/] ?(?=\d+FT|SFC)/g, ' TO ')
+    .replace(/\b(TRACE|LGT|LT|LIGHT|MOD|MODERATE)(?: ?[-/] ?| )(?=LGT|MOD|SEV|HVY)/g, '$1 TO ')
     .replace(
       /(^| )([-+])(?=[A-Z]{2,4}\b)(?!Z)/g,
       (_, start, sign) => `${start}${sign === '-' ? 'LGT' : 'HVY'} `
     )
-    .replace(LEVEL, (all, a, b, at: number, whole: string) =>
-      whole[at + all.length] === '°' ? all : formatHeight(Number(a ?? b) * 100, units)
-    )
-    .replace(
-      /\b(\d+) ?(KT|NM|SM|FT)S?\b/g,
-      (_, figure, unit) => `${formatNumber(Number(figure))} ${unit.toLowerCase()}`
-    )
+    .replace(/(?<!\d[.,/-])\b([1-9]\d*|0)FT\b/g, (_, feet) => formatHeight(Number(feet), units))
+    .replace(/(?<![\d.,])0(?=\d(?:-\d+)? ?(?:KT|SM))/g, '')
+    .replace(/\b((?:BTN|BTWN|BETWEEN) [\d,]+ \w+) TO\b/g, '$1 AND')
+    .replace(/(?<=\d) ?(KT|NM|SM|FT)S?\b/g, (_, unit) => ` ${unit.toLowerCase()}`)
     .replace(/\b[A-Z]+\b/g, (word) => {
       const isPlain = SHORT_WORDS.has(word) || (word.length > 4 && !CODES.test(word));
       return WORDS.get(word) ?? (isPlain ? word.toLowerCase() : word);
@@ -98,6 +93,12 @@ export function heightsText(heights: Heights, units: Units): string | undefined 
   const base = baseFt === 0 ? 'surface' : height(baseFt);
   if (!top) return `${base} and above`;
   return baseFt === topFt ? `at ${top}` : `${base} to ${top}`;
+}
+
+/** "moderate icing (up to 8,000 ft)". A storm reaches every height. */
+export function hazardText(named: NamedHazard, units: Units): string {
+  const heights = !isConvective(named.hazard) && heightsText(named, units);
+  return heights ? `${named.phenomenon} (${heights})` : named.phenomenon;
 }
 
 export function movementText({ towardDeg, speedKt }: Movement, units: Units): string {

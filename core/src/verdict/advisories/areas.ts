@@ -3,31 +3,30 @@ import {
   directionText,
   driftNm,
   FREEZING_LINE_NM,
-  heightsText,
+  hazardText,
   isConvective,
+  isLowLevel,
+  LOW_LEVEL_FT,
   movementText,
   NEAR_STORM_NM,
   reaches,
   type Advisory,
+  type NamedHazard,
 } from '../../advisories';
 import { destination, passesWithin, proximityTo, stretchesInside, type Stretch } from '../../geo';
 import { nightSpans } from '../../sun';
-import { formatZulu, spansOverlap } from '../../time';
+import { spansOverlap } from '../../time';
 import { formatDistance, formatHeight } from '../../units';
+import { timeText } from '../citing';
 import { byLevel } from '../levels';
 import type { Level } from '../types';
 import { minimumsAt } from '../minimums';
 import { startOf, type Encounter, type Passing, type Way } from './way';
 
-/** Low-level wind shear and surface wind are forecast for this far above the ground. */
-const LOW_LEVEL_FT = 2000;
 /** An IFR G-AIRMET means a ceiling or a visibility below these. */
 const IFR = { ceilingFt: 1000, visibilitySm: 3 };
 
 const PRODUCTS = { sigmet: 'SIGMET', cwa: 'Center advisory', gairmet: 'AIRMET' };
-
-export const isNearGround = ({ lowestFt, groundFt }: Passing): boolean =>
-  lowestFt - groundFt <= LOW_LEVEL_FT;
 
 function stretchesWithin({ shapes, reachNm }: Advisory, way: Way, marginNm = 0): Stretch[] {
   const nm = reachNm + marginNm;
@@ -54,13 +53,13 @@ function stretchesInPath(advisory: Advisory, way: Way): Stretch[] {
   });
 }
 
-function reachesFlight(advisory: Advisory, passing: Passing): boolean {
-  const { hazard } = advisory;
+function reachesFlight(named: NamedHazard, { lowestFt, highestFt, groundFt }: Passing): boolean {
+  const { hazard, baseFt, fromFreezingLevel } = named;
   if (isConvective(hazard) || hazard === 'ifr' || hazard === 'mountains') return true;
-  if (hazard === 'windShear' || hazard === 'surfaceWind') return isNearGround(passing);
-  // An area that starts at the surface lies on the ground, whatever the top that it gives.
-  const onGround = advisory.baseFt === 0 && passing.lowestFt <= passing.groundFt;
-  return onGround || reaches(advisory, passing.lowestFt, passing.highestFt, passing.groundFt);
+  if (isLowLevel(hazard)) return lowestFt - groundFt <= Math.max(LOW_LEVEL_FT, named.topFt ?? 0);
+  // An area with no base lies on the ground, whatever the top that it gives.
+  const onGround = !baseFt && !fromFreezingLevel && lowestFt <= groundFt;
+  return onGround || reaches(named, lowestFt, highestFt, groundFt);
 }
 
 function gairmetWarns({ hazard, body }: Advisory, passing: Passing, way: Way): boolean {
@@ -83,20 +82,20 @@ function gairmetWarns({ hazard, body }: Advisory, passing: Passing, way: Way): b
   }
 }
 
-function levelInside(advisory: Advisory, passing: Passing, way: Way): Level {
-  const { kind, hazard, valid, holdsUntil = valid.to } = advisory;
-  if (!reachesFlight(advisory, passing) || passing.from >= bearsUntil(advisory)) return 'NOTE';
+function levelInside(advisory: Advisory, named: NamedHazard, passing: Passing, way: Way): Level {
+  const { kind, valid, holdsUntil = valid.to } = advisory;
+  if (!reachesFlight(named, passing) || passing.from >= bearsUntil(advisory)) return 'NOTE';
   if (kind === 'gairmet') return gairmetWarns(advisory, passing, way) ? 'CAUTION' : 'NOTE';
   const inForce = passing.from < holdsUntil && (way.isRoute || valid.from <= passing.from);
-  return inForce && (kind === 'sigmet' || isConvective(hazard)) ? 'NO_GO' : 'CAUTION';
+  return inForce && (kind === 'sigmet' || isConvective(named.hazard)) ? 'NO_GO' : 'CAUTION';
 }
 
-function timingText(advisory: Advisory, passing: Passing, { now }: Way): string {
+function timingText(advisory: Advisory, passing: Passing, way: Way): string {
   const { kind, valid, holdsUntil = valid.to } = advisory;
-  if (holdsUntil < valid.to) return `no longer listed since ${formatZulu(holdsUntil, now)}`;
-  if (valid.from > passing.from) return `from ${formatZulu(valid.from, now)}`;
+  if (holdsUntil < valid.to) return `no longer listed since ${timeText(holdsUntil, way)}`;
+  if (valid.from > passing.from) return `from ${timeText(valid.from, way)}`;
   if (kind === 'gairmet') return '';
-  const until = `until ${formatZulu(valid.to, now)}`;
+  const until = `until ${timeText(valid.to, way)}`;
   return valid.to > passing.from ? until : `${until}, and it may be renewed`;
 }
 
@@ -108,9 +107,14 @@ function offsetText({ shapes }: Advisory, way: Way): string {
   return `${formatDistance(nearest!.distanceNm)} ${directionText(nearest!.bearingDeg)}`;
 }
 
-/** How one area bears on a flight. Undefined when it is elsewhere, or at another time. */
-export function areaEncounter(advisory: Advisory, way: Way): Encounter | undefined {
-  const { kind, hazard, phenomenon, valid, movement, shapes } = advisory;
+/** How one hazard of an area bears on a flight. Undefined when it is elsewhere, or at another time. */
+export function areaEncounter(
+  advisory: Advisory,
+  named: NamedHazard,
+  way: Way
+): Encounter | undefined {
+  const { kind, valid, movement, shapes } = advisory;
+  const { hazard } = named;
   const { isRoute, wording } = way;
   const whole = way.over({ fromNm: 0, toNm: way.steps.at(-1)!.toNm });
   const bears = { from: valid.from, to: bearsUntil(advisory) };
@@ -122,8 +126,7 @@ export function areaEncounter(advisory: Advisory, way: Way): Encounter | undefin
     passings(stretches).filter((passing) => spansOverlap(bears, passing));
   const along = ({ fromNm }: Passing) =>
     fromNm < 1 ? 'from departure' : `${formatDistance(fromNm)} from departure`;
-  const heights = isConvective(hazard) ? undefined : heightsText(advisory, wording.units);
-  const title = `${PRODUCTS[kind]} for ${phenomenon}${heights ? ` (${heights})` : ''}`;
+  const title = `${PRODUCTS[kind]} for ${hazardText(named, wording.units)}`;
   const found = (
     level: Level | undefined,
     at: Passing,
@@ -140,7 +143,7 @@ export function areaEncounter(advisory: Advisory, way: Way): Encounter | undefin
 
   if (hazard === 'freezingLevel' && advisory.reachNm > 0) return freezingLine(advisory, way, whole);
   if (shapes.length === 0) {
-    const level = levelInside(advisory, whole, way) === 'NOTE' ? undefined : 'INCOMPLETE';
+    const level = levelInside(advisory, named, whole, way) === 'NOTE' ? undefined : 'INCOMPLETE';
     return { ...found(level, whole, 'with no outline, which may be here'), subject: 'undrawn' };
   }
 
@@ -150,7 +153,7 @@ export function areaEncounter(advisory: Advisory, way: Way): Encounter | undefin
     ? passings(inside).filter(({ to }) => to > valid.from)
     : timely(inside);
   const [gravest] = met
-    .map((passing) => ({ passing, level: levelInside(advisory, passing, way) }))
+    .map((passing) => ({ passing, level: levelInside(advisory, named, passing, way) }))
     .sort(byLevel);
   const within =
     gravest &&

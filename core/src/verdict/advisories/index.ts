@@ -1,4 +1,4 @@
-import { advisoryTitle, MAX_PIREP_AGE, type Advisories } from '../../advisories';
+import { advisoryTitle, MAX_PIREP_AGE, type Advisories, type Advisory } from '../../advisories';
 import { proximityTo } from '../../geo';
 import { aboutHazard, type Hazard } from '../hazards';
 import { firstOfEach } from '../levels';
@@ -8,10 +8,11 @@ import { pirepEncounter } from './pireps';
 import { startOf, type Encounter, type Way } from './way';
 
 export { advisoriesNote } from './coverage';
-export { airportWay, isCloudy, stepsOf, type Encounter, type Way } from './way';
+export { AIRPORT_BAND_FT, airportWay, isCloudy, stepsOf, type Encounter, type Way } from './way';
 
 const ORDER: (Level | undefined)[] = ['NO_GO', 'INCOMPLETE', 'CAUTION', 'NOTE', undefined];
 export const gravityOf = ({ level }: Pick<Encounter, 'level'>): number => ORDER.indexOf(level);
+const gravestFirst = (a: Encounter, b: Encounter) => gravityOf(a) - gravityOf(b);
 
 /** Signs of these merge with those of the broader hazard. */
 const KIND_OF: Partial<Record<Hazard, Hazard>> = {
@@ -32,6 +33,13 @@ const identityOf = ({ report, subject }: Encounter) => {
   return subject === 'freezingLevel' ? subject : report.body.replace(/ VALID \S+/, '');
 };
 
+function gravestIn(area: Advisory, way: Way): Encounter | undefined {
+  const [gravest, ...further] = [area, ...area.further]
+    .flatMap((named) => areaEncounter(area, named, way) ?? [])
+    .sort(gravestFirst);
+  return gravest && { ...gravest, further };
+}
+
 /** Each advisory and pilot report that bears on a flight: the gravest first, then the nearest. */
 export function encountersOn({ areas, pireps }: Advisories, way: Way): Encounter[] {
   const ranked = (found: (Encounter | undefined)[]) =>
@@ -40,19 +48,17 @@ export function encountersOn({ areas, pireps }: Advisories, way: Way): Encounter
       .sort((a, b) => (a.one.from ?? 0) - (b.one.from ?? 0) || a.away - b.away)
       .map(({ one }) => one);
   const all = [
-    ...ranked(areas.map((area) => areaEncounter(area, way))),
+    ...ranked(areas.map((area) => gravestIn(area, way))),
     ...ranked(pireps.map((pirep) => pirepEncounter(pirep, way))),
   ];
-  return firstOfEach(
-    all.sort((a, b) => gravityOf(a) - gravityOf(b)),
-    identityOf
-  );
+  return firstOfEach(all.sort(gravestFirst), identityOf);
 }
 
 function reasonOf({ report, level, subject, text, from }: Encounter): Reason[] {
   if (!level) return [];
   const isWarning = level === 'NO_GO' || level === 'CAUTION';
-  const hazard = isWarning && subject !== 'undrawn' && subject !== 'pirep' && subject;
+  const hazard =
+    isWarning && subject !== 'undrawn' && subject !== 'pirep' && subject !== 'tops' && subject;
   return [
     {
       key: `${report.kind}:${subject}`,
@@ -70,7 +76,10 @@ function reasonOf({ report, level, subject, text, from }: Encounter): Reason[] {
 
 /** One reason for each subject in each source. */
 export const encounterReasons = (encounters: Encounter[]): Reason[] =>
-  firstOfEach(encounters, ({ report, subject }) => `${report.kind} ${subject}`).flatMap(reasonOf);
+  firstOfEach(
+    encounters.flatMap((one) => [one, ...(one.further ?? [])]).sort(gravestFirst),
+    ({ report, subject }) => `${report.kind} ${subject}`
+  ).flatMap(reasonOf);
 
 export function advisoryReasons({ encounters, window, now, briefing }: Situation): Reason[] {
   const reasons = encounterReasons(encounters);

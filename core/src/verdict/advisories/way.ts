@@ -8,7 +8,7 @@ import { isTrend, type TimelineEntry } from '../timeline';
 import type { AirportRequest, Level } from '../types';
 
 /** At an airport, the flight's heights are the surface to this far above it. */
-const AIRPORT_BAND_FT = 5000;
+export const AIRPORT_BAND_FT = 5000;
 const STEP_NM = 5;
 const PRECIPITATION = /^(?:DZ|RA|SN|SG|PL|GR|GS|UP|FG)$/;
 
@@ -40,12 +40,14 @@ export interface Encounter {
   /** Absent when it is only worth listing. */
   level?: Level;
   /** What it is about. Of those with one subject, the gravest is the reason. */
-  subject: Hazard | 'undrawn' | 'pirep';
+  subject: Hazard | 'undrawn' | 'pirep' | 'tops';
   text: string;
   /** When it starts, if that is after the flight gets there. */
   from?: Instant;
   /** Where the way meets it. */
   stretches: Stretch[];
+  /** The other hazards of the same advisory. */
+  further?: Encounter[];
 }
 
 export interface Step extends Leg, Stretch {}

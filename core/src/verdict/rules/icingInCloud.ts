@@ -1,10 +1,10 @@
 import { formatHeight, formatTemperature } from '../../units';
+import { AIRPORT_BAND_FT } from '../advisories';
 import { citing, timingOf } from '../citing';
 import { aboutHazard } from '../hazards';
 import { isStale, MAX_OBSERVATION_AGE } from '../timeline';
 import type { Reason, Rule } from '../types';
 
-const AIRPORT_BAND_FT = 5000;
 const COOLING_C_PER_FT = 2 / 1000;
 /** Cloud is mostly supercooled water between these. An airframe runs a little colder than the air. */
 const ICING_C = { warmest: 2, coldest: -20 };

@@ -25,6 +25,7 @@ const DECODERS: Record<PastedKind, Decoder> = {
   tfr,
   sigmet: advisory,
   cwa: advisory,
+  airmet: advisory,
   pirep: advisory,
 };
 
@@ -71,7 +72,7 @@ export function register(program: Command): void {
   program
     .command('decode')
     .description(
-      'put METARs, TAFs, NOTAMs, TFRs, SIGMETs, CWAs and pilot reports into plain language'
+      'put METARs, TAFs, NOTAMs, TFRs, SIGMETs, AIRMETs, CWAs and pilot reports into plain language'
     )
     .argument('[text...]', 'one or more reports; without it, standard input is read')
     .option('--json', 'print a JSON array, with an object for each report')

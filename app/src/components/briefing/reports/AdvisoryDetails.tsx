@@ -1,11 +1,11 @@
-import { advisoryLines, type Advisory, type Pirep } from '@preflight/core/advisories';
+import { advisoryLines, type AnyAdvisory, type Pirep } from '@preflight/core/advisories';
 import type { Instant } from '@preflight/core/time';
 import type { Wording } from '@preflight/core/units';
 import { DecodedLines } from './DecodedLines';
 import { RawText } from './RawText';
 
 interface Props {
-  report: Advisory | Pirep;
+  report: AnyAdvisory | Pirep;
   wording: Wording;
   now: Instant;
 }

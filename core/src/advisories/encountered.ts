@@ -1,0 +1,93 @@
+// What a pilot met, from the words of a report. Heights are in feet already.
+import { hasHeights, readHeights } from './heights';
+import type { Encountered, Heights, Intensity } from './types';
+
+/** Worst first. */
+const INTENSITIES: [Intensity, string][] = [
+  ['severe', 'SEV(?:ERE)?|SVR|EXTRM|EXTREME|HVY|HEAVY'],
+  ['moderate', 'MOD(?:ERATE)?|MDT'],
+  ['light', 'LGH?T|LT|LIGHT|TRACE|TRC'],
+  ['none', 'NEG|NIL|NONE|SMOOTH|SMTH'],
+];
+const RATING = String.raw`\b(?:${INTENSITIES.slice(0, 3)
+  .map(([, words]) => words)
+  .join('|')})`;
+
+export const TURBULENCE = /\b(?:TURB\w*|TB|CHOP|CAT)\b/;
+export const ICING = /\b(?:ICE|ICING|ICG|RIME)\b/;
+export const SHEAR = /\b(?:LLWS|W\/?S|(?:LOW[ -]LEVEL )?(?:WI?ND ?)?SHEAR|WNDSHR|MICROBURST)\b/;
+export const WAVE = /\b(?:MTW|WAVES?)\b/;
+const WEATHER =
+  /\b(?:(?:FZ|SH)?(?:RA|SN|DZ)|(?:FREEZING )?(?:RAIN|DRIZZLE)|SNOW|PCPN|PRECIP\w*|TS)\b/;
+const CLOUD =
+  /\b(?:BASES?|TO?PS?|FEW|SCT|BKN|OVC|CIGS?|CEILING|FRZLVL|FZLVL|BROKE OUT|VIS|IMC|VMC)\b/;
+const SUBJECT = [TURBULENCE, ICING, SHEAR, WAVE, WEATHER].map(({ source }) => source).join('|');
+const ANY_SUBJECT = new RegExp(`${SUBJECT}|${CLOUD.source}`);
+
+const DENIAL = '(?:NO|NEG|NIL|NONE|NEGATIVE|WITHOUT)';
+const DENIED = new RegExp(
+  [
+    // In "MOD TURB NEG ABV", "LLWS NEG ICE" and "LLWS NEG 10KT", it is about what follows.
+    String.raw`(?<!(?:${RATING}) )(?:${SUBJECT})[ :-]+(?:${DENIAL}|NOT \w+)\b(?! ?\d+ ?K| (?:${SUBJECT})(?! ${DENIAL}))(?<! NO| WITHOUT)`,
+    String.raw`\b${DENIAL} (?:(?:${SUBJECT}|[A-Z]+)(?: OR | AND |/)){0,3}(?:${SUBJECT}|[A-Z]+)`,
+  ].join('|'),
+  'g'
+);
+const NEXT_CLAUSE = new RegExp(
+  String.raw`[,;]|\.(?!\d)|/(?= ?[A-Z]{3,})(?!SFC)(?<!${RATING}/)|(?<=(?:${RATING}|NEG|SMOOTH)[^.,;]{0,60}(?:\dFT|AGL|MSL|SFC)) (?=(?:\w+ )?${RATING})| (?=NEG|SMOOTH|LLWS|${CLOUD.source})`
+);
+/** An intensity with the word that it belongs to, as in "HVY RA" or "AND LGT-MOD CHOP". */
+const RATED = new RegExp(String.raw`(AND )?(?:${RATING}(?:[ /-]| TO )){1,3}(${SUBJECT})`, 'g');
+/** A lone height, unless it was lost or gained. */
+const LEVEL =
+  /(?<![+/-] ?|(?:LOST|LOSS|OF|GAIN|GAINED|DROPPED) )\b\d+FT\b(?! (?:LOSS|GAIN|OF)|\/)/g;
+
+/** Without what it says was not there: "NO ICE OR TURB", "LLWS NEG". */
+export const stated = (text: string): string => text.replace(DENIED, ',');
+
+const intensityOf = (text: string) =>
+  INTENSITIES.find(([, words]) =>
+    new RegExp(String.raw`\b(?:${words})(?:CHOP|TURB|RIME)?(?![A-Z])`).test(text)
+  )?.[0] ?? (text.startsWith('-') ? 'light' : undefined);
+
+export function heightsIn(text: string): Heights {
+  const band = readHeights(text);
+  return hasHeights(band) ? band : readHeights(text.replace(LEVEL, '$&-$&'));
+}
+
+const layerOf = (text: string): Encountered => ({
+  intensity: intensityOf(text),
+  ...heightsIn(text),
+});
+
+function layersInRemarks(remarks: string, named: RegExp): Encountered[] {
+  if (!named.test(remarks)) return [];
+  return remarks
+    .replace(RATED, (rated, and, noun) => (named.test(noun) ? rated : and ? '' : ','))
+    .split(NEXT_CLAUSE)
+    .flatMap((clause) => {
+      const layer = layerOf(clause);
+      // "ICE" with no intensity may be on the runway.
+      const isAbout = layer.intensity
+        ? layer.intensity !== 'none' && (named.test(clause) || !ANY_SUBJECT.test(clause))
+        : named.test(clause.replace(/\bICE\b/g, ''));
+      if (!isAbout) return [];
+      // A lone figure in free text may be a speed or a heading, so the report's own height counts too.
+      const isLone = hasHeights(layer) && layer.baseFt === layer.topFt;
+      return isLone ? [layer, { intensity: layer.intensity }] : layer;
+    });
+}
+
+/** The layers of a field, and those that the remarks tell of. */
+export function layersOf(field: string, remarks: string, named: RegExp): Encountered[] {
+  const own = field.split(NEXT_CLAUSE).map(layerOf);
+  const layers = own.filter(({ intensity }, at) => intensity ?? (at === 0 && field !== ''));
+  // Heights that belong to nothing in the remarks, as in "DURD 110-050", are the field's.
+  const passed = ANY_SUBJECT.test(remarks) ? {} : readHeights(remarks);
+  const placed = hasHeights(passed) ? layers.filter((layer) => !hasHeights(layer)) : [];
+  return [
+    ...layers,
+    ...placed.map((layer) => ({ ...layer, ...passed })),
+    ...layersInRemarks(remarks, named),
+  ];
+}
