@@ -9,7 +9,6 @@ import {
 } from '@preflight/core/advisories';
 import {
   distanceToLegNm,
-  legsOf,
   passesWithin,
   pointsAlong,
   type Leg,
@@ -20,6 +19,7 @@ import { directory } from '../directory';
 import type { Sources } from '../sources';
 import { ALL } from '../sources/advisories/rows';
 import { WEATHER_SERVICE } from '../sources/upstream';
+import { latitudeTest, legsAlong } from './placeIndex';
 import { statusOf } from './status';
 
 /** Storm areas this near are sent, to be drawn even where they change no verdict. */
@@ -27,18 +27,6 @@ const STORMS_SHOWN_NM = 50;
 /** An advisory with no outline may lie this far from a place that its text names. */
 const UNDRAWN_NM = 200;
 const REGION_SAMPLE_NM = 50;
-const NM_PER_DEGREE = 60;
-
-const legsAlong = (path: Point[]): Leg[] => legsOf(path.length === 1 ? [...path, ...path] : path);
-
-/** A quick test for an airport, which rules out most records by their latitudes alone. */
-function latitudeTest(latitudes: number[], marginNm: number) {
-  // The extra degree is for a long edge, which bows towards the pole.
-  const reach = marginNm / NM_PER_DEGREE + 1;
-  const [south, north] = [Math.min(...latitudes) - reach, Math.max(...latitudes) + reach];
-  return (path: Point[]) =>
-    path.length > 1 || latitudes.length === 0 || (south <= path[0]!.lat && path[0]!.lat <= north);
-}
 
 function marginOf(advisory: Advisory): number {
   const { hazard, reachNm } = advisory;

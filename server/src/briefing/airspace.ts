@@ -1,21 +1,31 @@
 import { activatedNames, namesOfArea } from '@preflight/core/airspace';
 import type { AirspaceReply } from '@preflight/core/api';
-import { passesWithin, type Point } from '@preflight/core/geo';
+import { destination, passesWithin, type Point, type Ring } from '@preflight/core/geo';
 import { digest, notamToRecord, type Notam } from '@preflight/core/notams';
 import type { Clock } from '../context';
 import type { Sources } from '../sources';
 import type { UndrawnArea } from '../sources/airspace/features';
 import { centreNotams } from './centres';
+import { latitudeTest, legsAlong } from './placeIndex';
 import { lastingStatus, statusOf } from './status';
-import { legsAlong, statesAlong } from './tfrs';
+import { statesAlong } from './tfrs';
 
 const NEAR_NM = 10;
+const PATCH_NM = 0.1;
 
 export function airspaceReplies({ mirrors: { airspace, notam } }: Sources, clock: Clock) {
   const current = airspace.entries.derive(() => {
     const all = airspace.entries.keys().flatMap((name) => airspace.entries.get(name));
     return {
-      drawn: all.filter((area) => 'polygon' in area),
+      drawn: all
+        .filter((area) => 'polygon' in area)
+        .map((area) => ({
+          area,
+          mayReach: latitudeTest(
+            area.polygon.map(([lat]) => lat),
+            0
+          ),
+        })),
       undrawn: all.filter((area): area is UndrawnArea => !('polygon' in area)),
     };
   });
@@ -41,8 +51,17 @@ export function airspaceReplies({ mirrors: { airspace, notam } }: Sources, clock
   function within(path: Point[], nm: number) {
     const legs = legsAlong(path);
     return current()
-      .drawn.filter((area) => legs.some((leg) => passesWithin(area, leg, nm)))
+      .drawn.filter(({ mayReach }) => mayReach(path))
+      .map(({ area }) => area)
+      .filter((area) => legs.some((leg) => passesWithin(area, leg, nm)))
       .map((area) => ({ ...area, activations: activationsOf(area.name) }));
+  }
+
+  /** An outline can run to thousands of corners, so only a patch around the airport is sent. */
+  function overhead(path: Point[]) {
+    const corners = [0, 120, 240].map((bearing) => destination(path[0]!, bearing, PATCH_NM));
+    const polygon: Ring = corners.map(({ lat, lon }) => [+lat.toFixed(4), +lon.toFixed(4)]);
+    return within(path, 0).map((area) => ({ ...area, polygon, holes: undefined }));
   }
 
   function gap(path: Point[]) {
@@ -53,7 +72,7 @@ export function airspaceReplies({ mirrors: { airspace, notam } }: Sources, clock
   }
 
   return {
-    overAirports: { status, gap, fields, near: (at: Point[]) => within(at, 0), airportsOnly: true },
+    overAirports: { status, gap, fields, near: overhead, airportsOnly: true },
     along: (route: Point[]): AirspaceReply => ({
       data: within(route, NEAR_NM),
       status: statusOf('airspace', status(), gap(route)),

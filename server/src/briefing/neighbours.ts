@@ -9,9 +9,9 @@ import type { Sources } from '../sources';
 import type { RawReport } from '../sources/weather/bulkFile';
 import { isInFile } from '../sources/weather/tafs';
 import { switchedOff, type AreaPart } from './area';
+import { legsAlong } from './placeIndex';
 import type { Places } from './places';
 import { lastingStatus, statusOf } from './status';
-import { legsAlong } from './tfrs';
 
 const STEP_NM = 30;
 

@@ -6,8 +6,8 @@ import type { Clock } from '../context';
 import type { Sources } from '../sources';
 import { isComing, type Game } from '../sources/stadiums';
 import { switchedOff, type AreaPart } from './area';
+import { legsAlong } from './placeIndex';
 import { statusOf } from './status';
-import { legsAlong } from './tfrs';
 
 const NEAR_NM = 20;
 

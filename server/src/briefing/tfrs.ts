@@ -1,18 +1,12 @@
 import { isUnderFaa } from '@preflight/core/airports';
 import type { TfrReply } from '@preflight/core/api';
-import {
-  distanceNm,
-  legsOf,
-  passesWithin,
-  pointsAlong,
-  type Leg,
-  type Point,
-} from '@preflight/core/geo';
+import { distanceNm, passesWithin, pointsAlong, type Leg, type Point } from '@preflight/core/geo';
 import { decodeTfr, tfrsNear, tfrToRecord, type Tfr } from '@preflight/core/tfrs';
 import type { Clock } from '../context';
 import { directory } from '../directory';
 import type { Sources } from '../sources';
 import type { ListedTfr } from '../sources/tfrs/tfrs';
+import { legsAlong } from './placeIndex';
 import { findAirport } from './places';
 import { statusOf } from './status';
 
@@ -29,10 +23,6 @@ const isCovered = (point: RoutePoint): boolean =>
   typeof point === 'string'
     ? isUnderFaa(findAirport(point))
     : directory.within(point, COVERED_NM).some(({ airport }) => isUnderFaa(airport));
-
-/** An airport is a leg of no length. */
-export const legsAlong = (path: Point[]): Leg[] =>
-  legsOf(path.length === 1 ? [...path, ...path] : path);
 
 const isTooLongToSample = (legs: Leg[]) =>
   legs.reduce((sum, { from, to }) => sum + distanceNm(from, to), 0) > MAX_SAMPLED_NM;
@@ -91,6 +81,14 @@ export function tfrReplies({ mirrors: { tfr: mirror } }: Sources, clock: Clock) 
     return { tfrs, unread };
   });
 
+  // An airport's surroundings do not change, and are slow to search.
+  const abroadByAirport = new Map<string, boolean>();
+  function nearAbroad([first, second]: RoutePoint[], path: Point[]): boolean {
+    if (second || typeof first !== 'string') return isNearAbroad(legsAlong(path));
+    if (!abroadByAirport.has(first)) abroadByAirport.set(first, isNearAbroad(legsAlong(path)));
+    return abroadByAirport.get(first)!;
+  }
+
   return (route: RoutePoint[]): TfrReply => {
     const path = route.map((point) => (typeof point === 'string' ? findAirport(point) : point));
     const notCovered = route.filter((id) => typeof id === 'string').filter((id) => !isCovered(id));
@@ -109,7 +107,7 @@ export function tfrReplies({ mirrors: { tfr: mirror } }: Sources, clock: Clock) 
       data: near.map(tfrToRecord),
       status: statusOf('tfr', mirror.status(), gap),
       notCovered,
-      nearAbroad: isNearAbroad(legsAlong(path)),
+      nearAbroad: nearAbroad(route, path),
     };
   };
 }
