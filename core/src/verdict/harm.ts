@@ -62,6 +62,7 @@ const TOPICS: Record<Reason['topic'], [Harm, label: string]> = {
 
 const SOURCE_LABELS: Partial<Record<SourceName, string>> = {
   airspace: 'Special-use airspace',
+  stadium: 'Stadium restriction',
   terrain: 'Terrain',
 };
 

@@ -8,9 +8,10 @@ import {
   tfrTitle,
   type Tfr,
 } from '../../tfrs';
-import { formatZulu, spansOverlap, type Instant } from '../../time';
+import { spansOverlap, type Instant } from '../../time';
 import { formatDistance } from '../../units';
 import type { LocatedTfr } from '../briefing';
+import { timeText } from '../citing';
 import { byGravity } from '../levels';
 import type { Reason, ReasonDraft, Situation } from '../types';
 
@@ -18,13 +19,13 @@ export const NEAR_TFR_NM = 5;
 const ATC_EXCEPTION = 'Only flights that ATC authorizes may enter.';
 
 function areaReasons({ tfr, areas }: LocatedTfr, situation: Situation): ReasonDraft[] {
-  const { briefing, window, wording, now } = situation;
+  const { briefing, window, wording } = situation;
   return areas.flatMap(({ area, proximity }): ReasonDraft[] => {
     const [active] = proximity.distanceNm <= NEAR_TFR_NM ? activeSpans(area, window) : [];
     if (!active) return [];
     const from = active.from > window.from ? active.from : undefined;
     const unsure = scheduleUnread(area);
-    const start = from ? ` from ${formatZulu(from, now)}` : '';
+    const start = from ? ` from ${timeText(from, situation)}` : '';
     const timing = unsure ? ', at times that could not be read' : start;
     const isProcedure = barredFrom(tfr, area) === 'procedure';
     const what = isProcedure ? 'an area with special flight rules' : 'a TFR';
@@ -33,7 +34,7 @@ function areaReasons({ tfr, areas }: LocatedTfr, situation: Situation): ReasonDr
     if (tfr.kind === 'stadium') {
       const where = proximity.inside ? 'inside' : `${formatDistance(proximity.distanceNm)} from`;
       const { to } = area.periods.find((period) => spansOverlap(period, active))!;
-      const text = `The airport is ${where} a stadium TFR${start} until ${formatZulu(to, now)}, an estimated end. ${ATC_EXCEPTION}`;
+      const text = `The airport is ${where} a stadium TFR${start} until ${timeText(to, situation)}, an estimated end. ${ATC_EXCEPTION}`;
       return [{ level: proximity.inside ? 'CAUTION' : 'NOTE', text, from }];
     }
     if (!proximity.inside) {
