@@ -22,7 +22,7 @@ const SURE_REPORT_START =
 const REPORT_GOES_ON = /^\s*(?:METAR|SPECI|TAF)(?:\s+(?:AMD|COR))?\s*$|\dZ\s*$/i;
 /** Ogimet's notes around its reports. */
 const COMMENT = /^#[# ]/;
-/** An item of an ICAO notice, or a later part of a long one, which opens no notice of its own. */
+/** An item of an ICAO notice, which belongs with any heading above it. */
 const NOTICE_GOES_ON = /^\s*[A-G]\)/i;
 const NOTICE_NUMBER = /^\W*[A-Z]\d{4}\/\d\d\b/i;
 
@@ -45,7 +45,7 @@ function openedBy(line: string, next: string, family?: Family): Family | undefin
   const isProse = family !== undefined && family !== 'reports';
   const opening = REPORT_GOES_ON.test(line) ? `${line} ${next}` : line;
   if (REPORT_START.test(line) && (!isProse || SURE_REPORT_START.test(opening))) return 'reports';
-  if (NOTICE_GOES_ON.test(line)) return undefined;
+  if (!family && NOTICE_GOES_ON.test(line)) return undefined;
   // A TFR's page names places and restrictions of its own.
   const isHinted =
     family === 'tfrPage' ? NOTICE_NUMBER.test(line) : isTfrNotice(line) || placeNamedBy(line);

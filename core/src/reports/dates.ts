@@ -1,8 +1,10 @@
 import { DAY, HOUR, MINUTE, type Instant } from '../time';
-import { parseDigits } from './digits';
+import { parseDigits, upTo } from './digits';
 
-const DAYS = '0[1-9]|[12]\\d|3[01]';
-const HOURS = '[01]\\d|2[0-4]';
+const LAST_DAY = 31;
+const LAST_HOUR = 24;
+const DAYS = `(?!00)(?:${upTo(LAST_DAY)})`;
+const HOURS = upTo(LAST_HOUR);
 const MINUTES = '[0-5]\\d';
 
 // Reports give the day of the month and no more. Each of these patterns makes one capture.
@@ -12,7 +14,7 @@ export const MM = `(${MINUTES})`;
 export const DDHH = `((?:${DAYS})(?:${HOURS}))`;
 export const DDHHMM = `((?:${DAYS})(?:${HOURS})${MINUTES})`;
 /** A remark's minutes, with or without their hour. It makes no capture. */
-export const REMARK_TIME = `(?:[01]\\d|2[0-3])?${MINUTES}`;
+export const REMARK_TIME = `(?:${upTo(23)})?${MINUTES}`;
 
 const SHORTEST_MONTH = 28;
 
@@ -70,7 +72,9 @@ export const timeNear = (near: Instant, day: Digits, hour: Digits, minute?: Digi
 export function dayHourNear(near: Instant, digits: number): Instant | undefined {
   const hour = digits % 100;
   const day = (digits - hour) / 100;
-  return day >= 1 && day <= 31 && hour <= 24 ? dateNear(near, day) + hour * HOUR : undefined;
+  return day >= 1 && day <= LAST_DAY && hour <= LAST_HOUR
+    ? dateNear(near, day) + hour * HOUR
+    : undefined;
 }
 
 /** A time of day within twelve hours of `near`, either way. */

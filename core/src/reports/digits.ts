@@ -13,3 +13,13 @@ export function digitsAt(text: string, start: number, count: number): number {
   }
   return value;
 }
+
+/** A pattern for the figures up to `most`, at its width, so that a range is stated only as a number. */
+export const upTo = (most: number): string =>
+  [...String(most)]
+    .flatMap((digit, at, { length }) => {
+      const highest = Number(digit) - (at < length - 1 ? 1 : 0);
+      const rest = '\\d'.repeat(length - at - 1);
+      return highest < 0 ? [] : `${String(most).slice(0, at)}[0-${highest}]${rest}`;
+    })
+    .join('|');

@@ -70,6 +70,12 @@ test.each([
   ).toEqual(['notam'])
 );
 
+test('a notice that starts at its item A ends what came before', () =>
+  expect(kindsOf(`${SAMPLES[5][1]}\nA) KICT B) 2703100000 C) 2703120000\nE) TWY A CLSD`)).toEqual([
+    'tfr',
+    'notam',
+  ]));
+
 test('other text is kept and called unread', () => {
   expect(decodePasted(`Weather for today\n${SAMPLES[0][1]}`, NOW)).toMatchObject([
     { kind: 'unread', raw: 'Weather for today' },

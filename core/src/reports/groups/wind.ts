@@ -1,14 +1,15 @@
 import { METRES_PER_NAUTICAL_MILE } from '../../units';
-import { digitsAt, parseDigits } from '../digits';
+import { digitsAt, parseDigits, upTo } from '../digits';
 import { endGroup } from '../scan/cursor';
 import { markUnknown } from '../scan/periods';
 import { group, reader, type Parts } from '../scan/reader';
 import type { Span, Wind } from '../types';
 
-export const DEGREES = '(?:[0-2]\\d\\d|3[0-5]\\d|360)';
-
-const SPEED = '(?:[12]\\d\\d|0?\\d\\d)';
+const MAX_DEGREES = 360;
 const MAX_SPEED = 299;
+
+export const DEGREES = `(?:${upTo(MAX_DEGREES)})`;
+const SPEED = `(?:${upTo(MAX_SPEED)}|\\d\\d)`;
 
 /** NaN where no unit stands. */
 function knotsPerUnitAt(text: string, start: number): number {
@@ -47,7 +48,7 @@ export const wind = reader('0123VE/', (cursor, start, { conditions }) => {
   const { text } = cursor;
   let at = text[start] === 'E' ? start + 1 : start;
   const degrees = digitsAt(text, at, 3);
-  const steady = degrees <= 360;
+  const steady = degrees <= MAX_DEGREES;
   const variable = !steady && text.startsWith('VRB', at);
   if (!steady && !variable && !text.startsWith('///', at)) return false;
 
