@@ -22,14 +22,14 @@ const WEATHER =
 const CLOUD =
   /\b(?:BASES?|TO?PS?|FEW|SCT|BKN|OVC|CIGS?|CEILING|FRZLVL|FZLVL|BROKE OUT|VIS|IMC|VMC)\b/;
 const SUBJECT = [TURBULENCE, ICING, SHEAR, WAVE, WEATHER].map(({ source }) => source).join('|');
-const ANY_SUBJECT = new RegExp(`${SUBJECT}|${CLOUD.source}`);
+const ANY_SUBJECT = new RegExp(`${SUBJECT}|${CLOUD.source}|\\b(?:CLR|CLEAR|SKC|CLOUDS?)\\b`);
 
 const DENIAL = '(?:NO|NEG|NIL|NONE|NEGATIVE|WITHOUT)';
 const DENIED = new RegExp(
   [
     // In "MOD TURB NEG ABV", "LLWS NEG ICE" and "LLWS NEG 10KT", it is about what follows.
     String.raw`(?<!(?:${RATING}) )(?:${SUBJECT})[ :-]+(?:${DENIAL}|NOT \w+)\b(?! ?\d+ ?K| (?:${SUBJECT})(?! ${DENIAL}))(?<! NO| WITHOUT)`,
-    String.raw`\b${DENIAL} (?:(?:${SUBJECT}|[A-Z]+)(?: OR | AND |/)){0,3}(?:${SUBJECT}|[A-Z]+)`,
+    String.raw`\b${DENIAL} (?:(?:SIG\w*|SGFNT|REPORTED|RPR?TD|NOTICEABLE) )?(?:(?:${SUBJECT}|[A-Z]+)(?: OR | AND |/)){0,3}(?:${SUBJECT}|[A-Z]+)`,
   ].join('|'),
   'g'
 );
@@ -40,7 +40,7 @@ const NEXT_CLAUSE = new RegExp(
 const RATED = new RegExp(String.raw`(AND )?(?:${RATING}(?:[ /-]| TO )){1,3}(${SUBJECT})`, 'g');
 /** A lone height, unless it was lost or gained. */
 const LEVEL =
-  /(?<![+/-] ?|(?:LOST|LOSS|OF|GAIN|GAINED|DROPPED) )\b\d+FT\b(?! (?:LOSS|GAIN|OF)|\/)/g;
+  /(?<![+/-] ?|(?:LOST|LOSS|OF|GAIN|GAINED|DROPPED) )\b\d+FT\b(?! (?:ALT\w* )?(?:LOSS|GAIN|DROP|CHANGE|OF)|\/)/g;
 
 /** Without what it says was not there: "NO ICE OR TURB", "LLWS NEG". */
 export const stated = (text: string): string => text.replace(DENIED, ',');
@@ -50,9 +50,12 @@ const intensityOf = (text: string) =>
     new RegExp(String.raw`\b(?:${words})(?:CHOP|TURB|RIME)?(?![A-Z])`).test(text)
   )?.[0] ?? (text.startsWith('-') ? 'light' : undefined);
 
+/** A figure that is not in feet by now is no height. */
+const bandIn = (text: string) => readHeights(text.replace(/\b\d+\b/g, '#'));
+
 export function heightsIn(text: string): Heights {
-  const band = readHeights(text);
-  return hasHeights(band) ? band : readHeights(text.replace(LEVEL, '$&-$&'));
+  const band = bandIn(text);
+  return hasHeights(band) ? band : bandIn(text.replace(LEVEL, '$&-$&'));
 }
 
 const layerOf = (text: string): Encountered => ({
@@ -82,12 +85,11 @@ function layersInRemarks(remarks: string, named: RegExp): Encountered[] {
 export function layersOf(field: string, remarks: string, named: RegExp): Encountered[] {
   const own = field.split(NEXT_CLAUSE).map(layerOf);
   const layers = own.filter(({ intensity }, at) => intensity ?? (at === 0 && field !== ''));
-  // Heights that belong to nothing in the remarks, as in "DURD 110-050", are the field's.
-  const passed = ANY_SUBJECT.test(remarks) ? {} : readHeights(remarks);
-  const placed = hasHeights(passed) ? layers.filter((layer) => !hasHeights(layer)) : [];
-  return [
-    ...layers,
-    ...placed.map((layer) => ({ ...layer, ...passed })),
-    ...layersInRemarks(remarks, named),
-  ];
+  // A band in remarks that name nothing else, as in "DURD 110-050", is the field's.
+  const isOwn = !ANY_SUBJECT.test(remarks.replace(named, '')) && intensityOf(remarks) !== 'none';
+  const band = isOwn ? bandIn(remarks) : {};
+  const placed = layers
+    .filter((layer) => hasHeights(band) && !hasHeights(layer) && layer.intensity !== 'none')
+    .map(({ intensity }) => ({ intensity: intensityOf(remarks) ?? intensity, ...band }));
+  return [...layers, ...placed, ...layersInRemarks(remarks, named)];
 }

@@ -17,7 +17,7 @@ const KNOTS = String.raw`\d{1,2}(?:(?: ?- ?| TO )\d{1,2})? ?K(?:TS?|NOTS?)?\b`;
 const CHANGE = 'LOSS(?:ES)?|LOST|GAIN(?:S|ED)?|DROP|DECREASE|INCREASE|FLUCTUATIONS?';
 /** "+/- 10-15 KTS", "LOSS OF 20 KT", "15KT GAIN". */
 const SPEED_CHANGE = new RegExp(
-  String.raw`(?:(?:^|[ /])[-+]|±|\b(?:MINUS|PLUS)) ?${KNOTS}|\b(?:${CHANGE})(?: [A-Z/]+){0,3} ${KNOTS}|\b${KNOTS}(?: [A-Z/]+){0,2} (?:${CHANGE})\b`
+  String.raw`\+/?- ?[1-9]\d\b(?! ?(?:FT|DEG|[°.]))|(?:(?:^|[ /])[-+]|±|\b(?:MINUS|PLUS)) ?${KNOTS}|\b(?:${CHANGE})(?: [A-Z/]+){0,3} ${KNOTS}|\b${KNOTS}(?: [A-Z/]+){0,2} (?:${CHANGE})\b`
 );
 const NEAR_GROUND =
   /\b(?:LLWS|LOW[ -]LEVEL|FINAL|RWY|RY|RUNWAY|LDG|LANDING|TKOF|TAKEOFF|MICROBURST)(?![A-Z])/;

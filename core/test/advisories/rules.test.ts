@@ -93,6 +93,7 @@ describe('at an airport 1,500 ft high', () => {
     ['a band in feet', pirep('FL120/IC MOD RIME 3000-5000'), 'CAUTION'],
     ['a top in feet', pirep('FL120/TB MOD BLO 4000'), 'CAUTION'],
     ['heights in the remarks', pirep('FL150/RM DURC MOD TURB BLO 040'), 'CAUTION'],
+    ['height that was lost', pirep('FL120/TB MOD 500FT ALT LOSS'), undefined],
     ['a speed in the remarks', pirep('FL050/RM MOD TURB SLOWED TO 140'), 'CAUTION'],
     ['light below and moderate above', pirep('FL110/TB MOD 100-110 LGT BLO 060'), 'NOTE'],
     ['shear on final, told in the climb', pirep('FL100/RM LOSS OF 20 KT ON FINAL'), 'CAUTION'],

@@ -85,10 +85,7 @@ function worstText(layers: Encountered[], noun: string, units: Units) {
     met.some(({ intensity }) => intensity === one)
   );
   const bands = met.filter((one) => one.intensity === level && one.baseFt !== one.topFt);
-  const heights = listed(
-    bands.map((one) => heightsText(one, units)),
-    ' and '
-  );
+  const heights = listed([...new Set(bands.map((one) => heightsText(one, units)))], ' and ');
   return met.length > 0 && listed([level, noun, heights.replace(/^(?=\d|surface)/, 'from ')], ' ');
 }
 
