@@ -7,10 +7,6 @@ const MAX_RECORD_LENGTH = 16 * MEGABYTE;
 const MAX_TAG_LENGTH = 8192;
 const BARE_AMPERSAND = /(<!\[CDATA\[[^]*?\]\]>)|&(?!(?:amp|lt|gt|quot|apos|#\d+|#x[\da-fA-F]+);)/g;
 
-const HANDLER_SLOTS = ['error', 'doctype', 'text', 'cdata', 'openTag', 'closeTag'].map(
-  (event) => `${event}Handler`
-);
-
 type Pieces = AsyncIterable<Uint8Array> | Uint8Array[];
 
 export interface XmlReader {
@@ -31,8 +27,6 @@ export interface RecordReader extends XmlReader {
 
 function parserFor(service: string, reader: XmlReader) {
   const parser = new SaxesParser({ position: false, xmlns: false });
-  // Left to `on`, these slots can turn the parser into a dictionary in V8, several times slower.
-  for (const slot of HANDLER_SLOTS) Object.defineProperty(parser, slot, { writable: true });
   const path: string[] = [];
   let text = '';
   const refuse = (cause: unknown) => {
