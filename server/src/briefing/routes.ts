@@ -8,12 +8,16 @@ import type { ServerContext } from '../context';
 import { security, type App } from '../http';
 import type { Sources } from '../sources';
 import { briefingCalls, type Call } from './calls';
-import { ReadyReply } from './readyReply';
+import { keepCompressedReplies, ReadyReply } from './readyReply';
 
 /** Both together stay inside the app's ten-second timeout. */
 const FIRST_LOAD_WAIT = 6 * SECOND;
 const HISTORY_WAIT = 1.5 * SECOND;
 const CACHE_CHARACTERS = 32_000_000;
+/** Compressed in one piece and not as a stream, a reply can be kept. */
+const compress = { threshold: 1024, syncThreshold: CACHE_CHARACTERS };
+
+const keyOf = ({ headers, url }: FastifyRequest) => `${url} ${headers['accept-encoding']}`;
 
 const atMost = (ms: number, work: Promise<unknown>) =>
   Promise.race([work, sleep(ms, undefined, { ref: false })]);
@@ -42,7 +46,7 @@ export async function registerBriefing(app: App, context: ServerContext, sources
     }
     // An address that has been answered is a valid one.
     const reuse: preValidationHookHandler = (request, reply, done) => {
-      const cached = cache.get(request.url);
+      const cached = cache.get(keyOf(request));
       if (cached?.stamp === stampNow() && !isLoading()) cached.ready.send(request, reply);
       else done();
     };
@@ -55,18 +59,19 @@ export async function registerBriefing(app: App, context: ServerContext, sources
     };
     const preValidation = call.pro ? [proOnly, reuse] : reuse;
 
-    app.get(path, { schema, preValidation, compress: false }, async (request, reply) => {
-      const { query, url } = request;
+    app.get(path, { schema, preValidation, compress }, async (request, reply) => {
+      const { query } = request;
       if (isLoading()) await atMost(FIRST_LOAD_WAIT, loading!);
       const preparing = call.prepare?.(query);
       if (preparing) await atMost(HISTORY_WAIT, preparing);
       const stamp = stampNow();
       const ready = new ReadyReply(await call.answer(query));
       // One that had to wait for history may still lack it.
-      if (mirrors.length > 0 && !preparing) cache.set(url, { stamp, ready });
+      if (mirrors.length > 0 && !preparing) cache.set(keyOf(request), { stamp, ready });
       return ready.send(request, reply);
     });
   }
 
+  keepCompressedReplies(app);
   for (const [path, call] of Object.entries(calls)) serve(path, call);
 }
