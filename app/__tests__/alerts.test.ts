@@ -101,6 +101,17 @@ async function wake(minutes) {
 
 const onWidget = () => JSON.parse(mockNative.widget.show.mock.lastCall[0]);
 
+test('a hazard that an earlier release told by its name is not told again', async () => {
+  const told = [
+    { watch: 'home KDEN', station: 'KDEN', key: 'KDEN:hazard:freezing rain', source: 'metar' },
+  ];
+  store('alerts', { alertsOn: true, ledger: { told, pushedAt: {} } });
+  world.weather = '27006KT 10SM FZRA OVC080';
+  expect(await wake(0)).toEqual([]);
+  world.weather = '27006KT 10SM TS OVC080';
+  expect(await wake(30)).toHaveLength(1);
+});
+
 test('the headless task posts a breach once, and holds the next for three hours', async () => {
   expect(await wake(0)).toMatchObject([
     {

@@ -56,8 +56,31 @@ const slice = createSlice({
     }),
 });
 
+const HAZARD_IDS: Record<string, string> = {
+  'tornado or waterspout': 'funnelCloud',
+  'funnel cloud': 'funnelCloud',
+  'freezing rain': 'freezingRain',
+  'freezing drizzle': 'freezingDrizzle',
+  'freezing precipitation': 'freezingPrecipitation',
+  'volcanic ash': 'ash',
+  'wind shear': 'windShear',
+  'mountains obscured': 'mountains',
+};
+
+/** Version 1 ended a hazard's key with its English name. Left so, its alert would be sent again. */
+function toHazardIds(stored: Record<string, unknown>) {
+  const ledger = ledgerSchema.default(EMPTY_LEDGER).parse(stored.ledger);
+  for (const told of ledger.told)
+    told.key = told.key.replace(/[^:]+$/, (name) => HAZARD_IDS[name] ?? name);
+  return { ...stored, ledger };
+}
+
 export const { alertsSwitched, permissionRead, backgroundAnswered, ledgerChanged, checkFinished } =
   slice.actions;
-export const reducer = persisted(slice.reducer, { name: 'alerts', schema: keptSchema.partial() });
+export const reducer = persisted(slice.reducer, {
+  name: 'alerts',
+  schema: keptSchema.partial(),
+  migrations: [toHazardIds],
+});
 
 export const selectAlerts = (state: RootState) => state.alerts;
