@@ -28,13 +28,14 @@ function marginOf(name: LimitName, readings: Reading[], situation: Situation): M
 
   // A value that is clear means nothing while another, in the same window, is missing.
   if (!worst || (blank && worst.standing === 'clear')) {
+    const lacking = isLater(situation) ? 'Not forecast for this time' : 'No current METAR';
     return {
       name,
       label,
       standing: 'unknown',
       valueText: '—',
       limitText: limitText(format(minimums[minimum], wording.units)),
-      note: blank ? `Not in the ${REPORT_NAMES[blank.sample.report.kind]}` : 'No current METAR',
+      note: blank ? `Not in the ${REPORT_NAMES[blank.sample.report.kind]}` : lacking,
       evidence: blank && { kind: 'report', report: blank.sample.report, span: blank.span },
     };
   }
@@ -42,28 +43,31 @@ function marginOf(name: LimitName, readings: Reading[], situation: Situation): M
   const isNone = worst.value === Infinity || (name === 'gust' && worst.value === 0);
   const limits = minimumsFor(worst, minimums);
   const figures = figuresOf({ ...worst, value: isNone ? 0 : worst.value }, limits, wording.units);
-  const figure = worst.atMost ? `up to ${figures.value}` : figures.value;
-  const isWithin = worst.standing === 'clear' || worst.standing === 'near';
-  const peak = isWithin
-    ? readings.map((one) => passingPeak(one, 'gustCrosswindKt', minimums)).find(Boolean)
-    : undefined;
-  const { sample, from, span } = peak?.reading ?? worst;
-  const peakText = peak
-    ? `${figuresOf(peak.reading, minimums, wording.units).value} ${peak.passing} `
-    : '';
+  const figure = ({ atMost }: Reading, text: string) => (atMost ? `up to ${text}` : text);
+  // A crosswind that is over the limit in the gusts is shown at that strength.
+  const [peak] = readings
+    .flatMap((one) => passingPeak(one, 'gustCrosswindKt', minimums) ?? [])
+    .filter(({ reading }) => reading.value > worst.value)
+    .sort((a, b) => worseFirst(a.reading, b.reading));
+  const shown = peak?.reading ?? worst;
+  const { sample, from, span } = shown;
+  const timing = timingOf(sample, situation, from);
+  const { value } = peak ? figuresOf(shown, minimums, wording.units) : figures;
   return {
     name,
     label,
-    standing: peak ? 'near' : worst.standing,
-    valueText: isNone ? 'None' : figure,
+    standing: peak && worst.standing === 'clear' ? 'near' : worst.standing,
+    valueText: isNone ? 'None' : figure(shown, value),
     limitText: limitText(figures.limit) + (worst.atNight ? ' at night' : ''),
-    note: withCapital(peakText + timingOf(sample, situation, from)),
+    note: withCapital(
+      peak ? `${peak.passing} ${timing}; steady ${figure(worst, figures.value)}` : timing
+    ),
     plain:
       !peak &&
       !sample.neighbour &&
       from <= situation.window.from &&
       (sample.period ? prevails(sample.period) && isLater(situation) : !isLater(situation)),
-    ratio: ratioOf(worst, limits[minimum]),
+    ratio: ratioOf(shown, limits[minimum]),
     evidence: { kind: 'report', report: sample.report, span },
   };
 }

@@ -138,9 +138,9 @@ describe('margins', () => {
 
   test('are not clear of a crosswind that only the gusts pass', () => {
     expect(verdictOf({ metar: metar('36008G16KT 10SM CLR') }).margins[4]).toMatchObject({
-      valueText: '8 kt',
+      valueText: '16 kt',
       standing: 'near',
-      note: '16 kt in gusts now',
+      note: 'In gusts now; steady 8 kt',
     });
   });
 
