@@ -84,7 +84,9 @@ test('a saved route is judged at its own time, and its alert opens it', async ({
     .toEqual([
       {
         title: expect.stringMatching(`^KDEN – KCOS, departing .*${departing}Z: NO-GO`),
-        body: expect.stringMatching(/^KCOS: Ceiling 600 ft[^\n]*\nDefault minimums apply\.$/),
+        body: expect.stringMatching(
+          /^KCOS: Ceiling 600 ft.*\nAlso: TFR\..*\nDefault minimums apply\.$/
+        ),
       },
     ]);
   await tray.tap('KCOS');
@@ -150,7 +152,9 @@ test('the widget follows the home airport and the units, for a free pilot', asyn
   await phone.field('Search airports').fill('18V');
   await phone.field('Search airports').press('Enter');
   await expect.poll(() => phone.page.evaluate(() => localStorage.briefing)).toContain('18V');
-  await expect.poll(() => widget(phone)).toBe(null);
+  await expect
+    .poll(() => widget(phone))
+    .toMatchObject({ station: 'KDEN', summary: expect.stringMatching(/^15 nm from 18V/) });
 });
 
 describe('on a demo backend', () => {

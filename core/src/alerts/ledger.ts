@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { compare } from '../briefing';
+import { alsoText, compare } from '../briefing';
 import { fromIso, HOUR, toIso, type Instant } from '../time';
-import { verdictText, type Reason } from '../verdict';
+import { isHazardous, labelOf, verdictText, type Reason } from '../verdict';
 import type { StationCheck } from './watches';
 
 const QUIET_FOR = 3 * HOUR;
@@ -45,7 +45,11 @@ function entriesOf(
 ): SentBreach[] {
   // A crosswind is worked out on the runways that the NOTAMs leave open.
   const onClosures = reason.topic === 'crosswind' && !uncertainSources.includes('notam');
-  const sources = [reason.source ?? 'metar', ...(onClosures ? ['notam'] : [])];
+  const signs = [reason, ...(reason.also ?? [])].filter(({ level }) => level === 'NO_GO');
+  const sources = [
+    ...signs.map(({ source = 'metar' }) => source),
+    ...(onClosures ? ['notam'] : []),
+  ];
   return sources.map((source) => ({ watch, station, key: reason.key, source }));
 }
 
@@ -65,10 +69,17 @@ function alertFor(first: StationCheck, news: StationCheck[]): Alert {
     const texts = [...new Set(check.breaches.map(({ text }) => text))].join(' ');
     return check === first ? texts : `${check.subject}. ${texts}`;
   });
+  const said = news.flatMap(({ breaches }) => breaches);
+  const otherReasons = first.verdict.reasons.filter(
+    ({ key, topic }) => topic !== 'source' && !said.some((one) => one.key === key)
+  );
+  const hazards = new Set(otherReasons.filter(isHazardous).map(labelOf));
+  for (const one of said) hazards.delete(labelOf(one));
+  const also = alsoText({ ...first.verdict, hazards: [...hazards], otherReasons });
   return {
     station: first.station,
     title: `${first.subject}: ${verdictText(first.verdict)}`,
-    body: [...lines, `${first.judgedBy} apply.`].join('\n'),
+    body: [...lines, also, `${first.judgedBy} apply.`].filter(Boolean).join('\n'),
     routeId: first.routeId,
     breaches: breachesOf(news),
   };

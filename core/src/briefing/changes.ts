@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { formatZulu } from '../time';
-import { isLater, sourceIn, VERDICT_NAMES } from '../verdict';
+import { formatLocalAndZulu } from '../time';
+import { midSentence } from '../units';
+import { isHazardous, isLater, labelOf, sourceIn, VERDICT_NAMES } from '../verdict';
 import type { AirportResult } from './brief';
 
 /** What a pilot saw of an airport. A part is absent if its source has never been read. */
@@ -13,12 +14,15 @@ export const seenSchema = z.object({
   tafIssuedAt: z.number().optional(),
   notams: z.array(z.string()).optional(),
   tfrs: z.array(z.string()).optional(),
+  /** The runways that were closed. */
+  closed: z.array(z.string()).optional(),
+  hazards: z.array(z.string()).optional(),
 });
 
 export type Seen = z.infer<typeof seenSchema>;
 
 export interface Changes {
-  /** "Since 14:10Z: now CAUTION, TAF amended, 1 new NOTAM". */
+  /** "Since 07:10 local (14:10Z): now CAUTION, runway 08/26 closed, 1 new NOTAM". */
   text: string;
   /** Their ids. */
   newNotams: string[];
@@ -41,23 +45,42 @@ export function compare<Mark>(
   };
 }
 
-function listsIn({ briefing }: AirportResult, before?: Seen) {
-  function list(source: 'notam' | 'tfr', seen: string[] | undefined, found: string[]) {
-    const isUnsure = !sourceIn(briefing, source).status?.ok;
-    const { added, kept, ended } = compare(seen ?? found, found, () => isUnsure);
-    return { added, ended, all: isUnsure && !seen ? undefined : [...new Set([...kept, ...added])] };
+function listsIn({ briefing, verdict, request }: AirportResult, before?: Seen) {
+  function list(name: 'notams' | 'tfrs' | 'closed' | 'hazards', found: string[], isSure = false) {
+    const seen = before?.[name];
+    const { added, kept, ended } = compare(seen ?? found, found, () => !isSure);
+    return { added, ended, all: isSure || seen ? [...new Set([...kept, ...added])] : undefined };
   }
-  const [notams, tfrs] = [briefing.notams, briefing.tfrs.map(({ tfr }) => tfr)].map((notices) =>
-    notices.map(({ id }) => id)
+  const wasRead = (source: 'notam' | 'tfr') => sourceIn(briefing, source).status?.ok;
+  // A chosen time's closures and hazards are not those that a later visit opens on.
+  const isNow = !isLater(request);
+  const closed = verdict.runways.runways.flatMap((one) =>
+    isNow && one.closed ? one.runway.ident : []
   );
-  return { notams: list('notam', before?.notams, notams!), tfrs: list('tfr', before?.tfrs, tfrs!) };
+  const hazards = verdict.reasons.flatMap((one) =>
+    isNow && one.hazard && isHazardous(one) ? labelOf(one) : []
+  );
+  return {
+    notams: list(
+      'notams',
+      briefing.notams.map(({ id }) => id),
+      wasRead('notam')
+    ),
+    tfrs: list(
+      'tfrs',
+      briefing.tfrs.map(({ tfr }) => tfr.id),
+      wasRead('tfr')
+    ),
+    closed: list('closed', [...new Set(closed)], isNow && wasRead('notam')),
+    hazards: list('hazards', [...new Set(hazards)], isNow && verdict.warnings.length === 0),
+  };
 }
 
 /** What this briefing does not show, such as a failed source's notices, stays as it was `before`. */
 export function seenIn(result: AirportResult, before?: Seen): Seen {
   const { briefing, verdict, request } = result;
   const { category, stale } = verdict.category;
-  const { notams, tfrs } = listsIn(result, before);
+  const { notams, tfrs, closed, hazards } = listsIn(result, before);
   return {
     ...before,
     at: briefing.takenAt,
@@ -71,29 +94,38 @@ export function seenIn(result: AirportResult, before?: Seen): Seen {
     tafIssuedAt: briefing.taf?.issuedAt ?? before?.tafIssuedAt,
     notams: notams.all,
     tfrs: tfrs.all,
+    closed: closed.all,
+    hazards: hazards.all,
   };
 }
 
 const counted = (count: number, noun: string, state: string) =>
   count > 0 && `${count} ${state} ${noun}${count > 1 ? 's' : ''}`;
 
+const runways = (idents: string[], state: string) =>
+  idents.length > 0 && `runway${idents.length > 1 ? 's' : ''} ${idents.join(' and ')} ${state}`;
+
 /** Absent when nothing that matters has changed. A routine new METAR in the same category is no change. */
 export function changesSince(before: Seen, result: AirportResult): Changes | undefined {
   const now = seenIn(result, before);
-  const { notams, tfrs } = listsIn(result, before);
+  const { notams, tfrs, closed, hazards } = listsIn(result, before);
   const newNotams = notams.added;
   const parts = [
     now.goNoGo &&
       now.minimums === before.minimums &&
       now.goNoGo !== before.goNoGo &&
       `now ${VERDICT_NAMES[now.goNoGo]}`,
+    ...hazards.added.map(midSentence),
+    runways(closed.added, 'closed'),
+    runways(closed.ended, 'reopened'),
     before.category && now.category !== before.category && `${before.category} to ${now.category}`,
     before.tafIssuedAt &&
       now.tafIssuedAt !== before.tafIssuedAt &&
       (result.briefing.taf?.amended ? 'TAF amended' : 'new TAF'),
     counted(newNotams.length, 'NOTAM', 'new'),
     counted(tfrs.added.length, 'TFR', 'new'),
+    counted(tfrs.ended.length, 'TFR', 'lifted'),
   ].filter(Boolean);
-  const since = formatZulu(before.at, result.request.now);
+  const since = formatLocalAndZulu(before.at, result.wording.timeZone, result.request.now);
   return parts.length > 0 ? { text: `Since ${since}: ${parts.join(', ')}`, newNotams } : undefined;
 }

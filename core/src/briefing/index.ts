@@ -1,3 +1,4 @@
 export * from './brief';
 export * from './changes';
 export * from './newerReport';
+export * from './glance';

@@ -1,4 +1,4 @@
-import type { BriefingResult } from '../briefing';
+import { alsoText, type BriefingResult } from '../briefing';
 import { endsOf, routeTitle } from '../planning';
 import { toIso } from '../time';
 import { minimumsTitle, notCheckedText } from '../verdict';
@@ -17,6 +17,7 @@ export function documentOf(result: BriefingResult, { demo = false } = {}): Brief
     goNoGo,
     incomplete,
     summary,
+    also: alsoText(result.verdict),
     warnings: warnings.map(({ title, detail }) => `${title}. ${detail}`),
     notChecked: notCheckedText(coverage),
     demoNotice: demo ? 'Demo data, not for flight' : undefined,

@@ -122,6 +122,7 @@ export function rowsOf(document: BriefingDocument): PageRow[] {
     ...paragraph('body', document.timing),
     ...paragraph('verdict', verdictLine(document), document.goNoGo),
     ...paragraph('summary', document.summary),
+    ...(document.also ? paragraph('summary', document.also) : []),
     ...document.warnings.flatMap((warning) => paragraph('warning', warning, 'NO_GO')),
     ...(first ? sectionRows(first) : []),
     // On the first page, since what was and was not read qualifies the verdict.

@@ -24,7 +24,7 @@ export function documentText(document: BriefingDocument): string {
     document.demoNotice ? [document.demoNotice] : [],
     [`${document.title} ${document.subtitle}`, document.timing],
     document.warnings.map((warning) => `! ${warning}`),
-    [verdictLine(document), document.summary],
+    [verdictLine(document), document.summary, document.also].filter(Boolean),
     ...document.sections.map(sectionBlock),
     [document.notChecked, DISCLAIMER],
   ]
@@ -54,7 +54,7 @@ export function cardOf(document: BriefingDocument): BriefingDocument {
   const sections: Omit<DocumentSection, 'overview'>[] = [
     {
       topic: 'reasons',
-      title: 'Also',
+      title: 'Other reasons',
       lines: [
         ...reasons.slice(0, REASONS_ON_CARD).map(({ level, text }) => ({ level, text })),
         ...(more > 0 ? [{ text: `And ${more} more in the full briefing.` }] : []),

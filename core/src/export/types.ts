@@ -58,6 +58,8 @@ export interface DocumentBody {
 export interface BriefingDocument
   extends DocumentBody, Pick<Verdict, 'goNoGo' | 'incomplete' | 'summary'> {
   result: BriefingResult;
+  /** After the summary: the other hazards, how many more reasons, and how long it stays good. */
+  also: string;
   /** "KDEN", or "KDEN – KCOS". */
   title: string;
   /** Present when the data is made up. */

@@ -47,6 +47,7 @@ export function speechOf(document: BriefingDocument, narrative?: string): string
     `Briefing for ${endsOf(places).join(' to ')}${planned ? `, planned for ${planned}` : ''}.`,
     `The verdict is ${verdictText(document).toLowerCase()}.`,
     summary,
+    document.also,
     ...warnings,
     `${minimumsTitle(result.request)} apply.`,
     category && `Flight category ${categoryText(category).replace('UNKNOWN', 'unknown')}.`,

@@ -53,19 +53,26 @@ describe('the alert rule', () => {
     for (let at = 60; at <= 14 * 60; at += 30) expect(check(at, '27006KT 10SM OVC005')).toEqual([]);
   });
 
+  test('names the hazards that are no breach', () => {
+    const [alert] = watcher()(0, '27006KT 10SM VCTS OVC008');
+    expect(alert).toMatch(
+      /^KTST: NO-GO\. Ceiling 800 ft.*\nAlso: thunderstorms\. 1 more reason\.\n/
+    );
+  });
+
   test('is silent on a caution and on a failed source', () => {
     const check = watcher();
     expect(check(0, '27006KT 10SM OVC022')).toEqual([]);
     expect(check(30, FINE, DOWN)).toEqual([]);
   });
 
-  test('holds a second breach back for three hours, and then tells only of that one', () => {
+  test('holds a second breach back for three hours, and then leads with that one', () => {
     const check = watcher();
     check(0, LOW);
     expect(check(30, LOW_AND_WINDY)).toEqual([]);
     expect(check(179, LOW_AND_WINDY)).toEqual([]);
     expect(check(180, LOW_AND_WINDY)).toEqual([
-      'KTST: NO-GO. Wind 35 kt now, over your 25 kt limit.\nYour minimums apply.',
+      'KTST: NO-GO. Wind 35 kt now, over your 25 kt limit.\nAlso: low ceiling. 1 more reason.\nYour minimums apply.',
     ]);
   });
 
@@ -177,12 +184,15 @@ describe('the report for the widget', () => {
     });
   });
 
-  test('is never a neighbour’s report, nor a NIL one', () => {
+  test('is the nearest station’s, under its name, when the field has none, and never a NIL one', () => {
     const snapshot = snapshotOf();
     const [report] = snapshot.metar.data;
     const substitutes = [{ stationIcao: 'KFAR', stationName: 'Far', distanceNm: 9, report }];
-    expect(widgetReport({ ...snapshot, metar: { ...snapshot.metar, data: [], substitutes } })).toBe(
-      undefined
+    expect(
+      widgetReport({ ...snapshot, metar: { ...snapshot.metar, data: [], substitutes } })
+    ).toMatchObject({ station: 'KFAR', summary: expect.stringMatching(/^9 nm from KTST\. Wind/) });
+    expect(widgetReport({ ...snapshot, metar: { ...snapshot.metar, substitutes } }).station).toBe(
+      'KTST'
     );
     expect(widgetReport(snapshotOf({ metar: 'KTST 101453Z NIL' }))).toBe(undefined);
   });

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { brief, changesSince, seenIn } from '../../src/briefing';
 import { failuresIn } from '../../src/sources';
 import { HOUR } from '../../src/time';
-import { metar, notam, NOW, requestOf, snapshotOf, taf } from '../verdict/cases';
+import { metar, notam, NOW, HUB, requestOf, snapshotOf, taf } from '../verdict/cases';
 
 const resultOf = (given, options) => brief(snapshotOf(given), requestOf(options));
 const since = (before, ...now) => changesSince(seenIn(before), resultOf(...now))?.text;
@@ -12,8 +12,21 @@ test('says what changed, and nothing of a routine report', () => {
   const before = resultOf();
   expect(since(before, { metar: metar('28007KT 10SM FEW200', '101458Z') })).toBeUndefined();
   expect(since(before, { metar: metar('27006KT 2SM BR OVC006'), notams: [crane] })).toBe(
-    'Since 15:00Z: now NO-GO, VFR to IFR, 1 new NOTAM'
+    'Since 09:00 local (15:00Z): now NO-GO, VFR to IFR, 1 new NOTAM'
   );
+});
+
+test('a runway that closes or reopens is a change, but not while the NOTAMs are down', () => {
+  const open = { airport: HUB };
+  const closed = { ...open, notams: [notam('RWY 18/36 CLSD')] };
+  expect(since(resultOf(open), closed)).toMatch(/: runway 18\/36 closed, 1 new NOTAM$/);
+  expect(since(resultOf(closed), open)).toMatch(/: runway 18\/36 reopened$/);
+  expect(since(resultOf(closed), { ...open, failed: ['notam'] })).toBeUndefined();
+});
+
+test('a new hazard is a change, though the verdict stays', () => {
+  const windy = resultOf({ metar: metar('27022KT 10SM FEW200') });
+  expect(since(windy, { metar: metar('27022KT 10SM VCTS FEW200') })).toMatch(/: thunderstorms$/);
 });
 
 test('other minimums or a chosen time are no change in the weather', () => {

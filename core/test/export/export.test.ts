@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { briefingHtml, fileNameOf, shareText } from '../../src/export';
 import { textWidth, wrap } from '../../src/export/wrap';
+import { speechOf } from '../../src/narration';
 import { DISCLAIMER } from '../../src/verdict';
 import { metar, notam, taf, verdictOf } from '../verdict/cases';
 import { airportDocument, routeDocument } from './briefings';
@@ -19,6 +20,12 @@ test('a document holds the verdict that the screen shows', () => {
     const { goNoGo, incomplete, summary, category } = verdictOf(given);
     expect(airportDocument(given)).toMatchObject({ goNoGo, incomplete, summary, category });
   }
+});
+
+test('the card, the PDF and the voice name the other hazards after the worst', () => {
+  const document = airportDocument({ metar: metar('27006KT 10SM VCTS OVC008'), failed: ['tfr'] });
+  const told = [shareText(document), wordsOf(pagesOf(document)[0]), speechOf(document).join(' ')];
+  for (const text of told) expect(text).toMatch(/minimum\.\sAlso: thunderstorms\. 1 more reason\./);
 });
 
 describe('the text of a card', () => {

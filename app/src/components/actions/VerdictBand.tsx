@@ -6,7 +6,7 @@ import { radius, space } from '@assets/tokens';
 import { Column } from '@components/common/Layout';
 import { Txt } from '@components/common/Txt';
 
-/** The verdict and its deciding reason, as core gives them. */
+/** The verdict, its deciding reason and the other hazards, as core gives them. */
 export const VerdictBand = ({ document }: { document: BriefingDocument }) => {
   const { dark, tones } = useTheme();
   const tone = tones[VERDICT_TONES[document.goNoGo]];
@@ -19,6 +19,11 @@ export const VerdictBand = ({ document }: { document: BriefingDocument }) => {
       <Txt weight="medium" style={{ color }}>
         {document.summary}
       </Txt>
+      {!!document.also && (
+        <Txt weight="bold" style={{ color }}>
+          {document.also}
+        </Txt>
+      )}
     </Column>
   );
 };
