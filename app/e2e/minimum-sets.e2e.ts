@@ -26,6 +26,7 @@ test("the first release's minimums become a set, and another is added, used and 
   await expect(phone.field('Name of this set')).toHaveValue('');
   await fillIn(phone, { 'Name of this set': 'personal', 'Lowest ceiling': '500' });
   await toggle(phone, 'For instrument flight').click();
+  await expect(toggle(phone, 'Approved for flight in icing')).not.toBeChecked();
   await phone.button('Save').click();
   await expect(phone.text('Another set has this name.')).toBeVisible();
   await phone.field('Name of this set').fill('IFR');

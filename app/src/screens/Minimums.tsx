@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { implausibleLimits } from '@preflight/core/verdict';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
 import { Button } from '@components/common/Button';
@@ -57,6 +57,7 @@ export const Minimums = () => {
   // `values` rewrites the fields if the units change while this form is open in another tab.
   const form = useForm({ values: texts, resolver: zodResolver(schema) });
   const { control } = form;
+  const isInstrument = useWatch({ control, name: 'instrument' });
 
   const field = (name: LimitField, placeholder?: string) => (
     <FormField
@@ -66,6 +67,20 @@ export const Minimums = () => {
       unit={unitOf(name)}
       placeholder={placeholder}
       keyboardType="decimal-pad"
+    />
+  );
+  const toggle = (name: 'instrument' | 'knownIce') => (
+    <Controller
+      control={control}
+      name={name}
+      render={({ field: { value, onChange } }) => (
+        <ToggleRow
+          title={t(`minimums.${name}`)}
+          detail={t(`minimums.${name}Detail`)}
+          value={value}
+          onChange={onChange}
+        />
+      )}
     />
   );
   const edit = (other: string) => screens.replace('Minimums', { id: other });
@@ -137,18 +152,8 @@ export const Minimums = () => {
         {field('minRunwayFt', t('minimums.noLimit'))}
       </Panel>
       <Panel flush>
-        <Controller
-          control={control}
-          name="instrument"
-          render={({ field: { value, onChange } }) => (
-            <ToggleRow
-              title={t('minimums.instrument')}
-              detail={t('minimums.instrumentDetail')}
-              value={value}
-              onChange={onChange}
-            />
-          )}
-        />
+        {toggle('instrument')}
+        {isInstrument && toggle('knownIce')}
       </Panel>
     </RecordForm>
   );

@@ -62,6 +62,7 @@ export function minimumsFields({ name, minimums }: NamedMinimums, units: Units, 
         i18n.t('settings:minimums.nameTaken')
       ),
       instrument: z.boolean(),
+      knownIce: z.boolean(),
       minCeilingFt: required('minCeilingFt'),
       minVisibilitySm: required('minVisibilitySm'),
       maxWindKt: required('maxWindKt'),
@@ -85,17 +86,30 @@ export function minimumsFields({ name, minimums }: NamedMinimums, units: Units, 
       }
     })
     .transform((typed): NamedMinimums => {
-      const { name: newName, instrument, nightCeilingFt, nightVisibilitySm, ...limits } = typed;
+      const {
+        name: newName,
+        instrument,
+        knownIce,
+        nightCeilingFt,
+        nightVisibilitySm,
+        ...limits
+      } = typed;
       const night = { minCeilingFt: nightCeilingFt, minVisibilitySm: nightVisibilitySm };
       const hasNight = (nightCeilingFt ?? nightVisibilitySm) !== undefined;
       return {
         name: newName,
-        minimums: { ...limits, ...(instrument && { instrument }), ...(hasNight && { night }) },
+        minimums: {
+          ...limits,
+          ...(instrument && { instrument }),
+          ...(instrument && knownIce && { knownIce }),
+          ...(hasNight && { night }),
+        },
       };
     });
 
   const numbers = Object.fromEntries(
     (Object.keys(FIELDS) as LimitField[]).map((field) => [field, textOf(field)])
   ) as Record<LimitField, string>;
-  return { unitOf, schema, texts: { ...numbers, name, instrument: minimums.instrument ?? false } };
+  const { instrument = false, knownIce = false } = minimums;
+  return { unitOf, schema, texts: { ...numbers, name, instrument, knownIce } };
 }
