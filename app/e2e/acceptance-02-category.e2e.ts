@@ -25,5 +25,6 @@ test('so does a reply with only the basic fields', async ({ install }) => {
   await phone.open();
   await expect(phone.id('category')).toHaveText('IFR');
   await expect(phone.id('verdict')).toHaveText('NO-GO');
+  await phone.button('Show it decoded in full').click();
   await expect(phone.id('conditions')).toContainText('Temperature— Not in the METAR');
 });

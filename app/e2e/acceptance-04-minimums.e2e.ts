@@ -1,7 +1,9 @@
-import { formatZulu, HOUR } from '@preflight/core/time';
+import { formatLocalAndZulu, formatZulu, HOUR } from '@preflight/core/time';
 import { dayTime } from '../../server/src/standin/stamps';
 import { expect, test } from './support';
 import { denverTaf, MINIMUMS } from './support/briefing';
+
+const denverTime = (at: number) => formatLocalAndZulu(at, 'America/Denver');
 
 test('a 1,200 ft period in 2 hours is NO-GO against 1,500 ft, and is named', async ({
   stack,
@@ -18,13 +20,13 @@ test('a 1,200 ft period in 2 hours is NO-GO against 1,500 ft, and is named', asy
 
   await expect(phone.id('verdict')).toHaveText('NO-GO');
   await expect(phone.id('verdict-summary')).toHaveText(
-    `Ceiling 1,200 ft from ${formatZulu(lowers, Date.now())}, below your 1,500 ft minimum.`
+    `Ceiling 1,200 ft from ${denverTime(lowers)}, below your 1,500 ft minimum.`
   );
   await expect(phone.id('verdict-hero')).toContainText(
     `TAF · From ${formatZulu(lowers, Date.now())}`
   );
   await expect(phone.id('outlook')).toContainText(
-    `next meets your minimums at ${formatZulu(lifts)}`
+    `next meets your minimums at ${denverTime(lifts)}`
   );
 
   await phone.id('verdict-hero').click();

@@ -16,7 +16,9 @@ test('a storm advisory is drawn and listed, and opens in plain English and raw',
   await expect(phone.id('advisories-note')).toHaveText(
     /^No SIGMETs, CWAs, AIRMETs or pilot reports/
   );
-  await expect(phone.id('neighbour').first()).toContainText(/K[A-Z]{3}.* nm .*VFR/);
+  await expect(phone.id('neighbour').first()).toContainText(
+    /K[A-Z]{3}.* nm .*VFRVisibility.*ceiling/
+  );
 
   await briefAirport(phone, 'KPUB');
   const row = phone.id('advisory').first();

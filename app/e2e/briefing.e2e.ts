@@ -73,7 +73,7 @@ test("a field with no weather shows its neighbour's, and a TFR over it decides",
     'KBDU has no METAR. The nearest one is from'
   );
   await expect(phone.id('category')).toHaveText('UNKNOWN');
-  await expect(phone.id('nearest-conditions')).toContainText('The weather at KBDU may differ');
+  await expect(phone.id('conditions')).toContainText('The weather at KBDU may differ');
 
   stack.standin.tfrs.set({ lat: 40.04, lon: -105.23, radiusNm: 3 });
   await stack.refresh();

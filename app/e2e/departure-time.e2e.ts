@@ -56,7 +56,7 @@ test('the screen, card, PDF, voice and saved briefing agree on a chosen time', a
   await phone.button(/^Save/).click();
   await expect(phone.id('toast')).toBeVisible();
   await phone.openFromMore('History');
-  await expect(phone.id('saved-briefing')).toContainText(/Planned for 1[23]:00.local \(19:00Z\)/);
+  await expect(phone.id('saved-briefing')).toContainText('Planned for 19:00Z');
   await phone.id('saved-briefing').click();
   await expect(phone.id('verdict-hero')).toContainText(/3 hours from 1[23]:00.local \(19:00Z\)/);
   agrees(await phone.id('briefing').innerText());

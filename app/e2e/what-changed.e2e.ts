@@ -23,12 +23,29 @@ test('one line says what changed since the last look, and a new notice is marked
   await stack.refresh();
   await phone.restart();
   await expect(phone.id('changes')).toHaveText(
-    /^Since 16:1\dZ: now CAUTION, TAF amended, 1 new NOTAM$/
+    /^Since 09:1\d local \(16:1\dZ\): now CAUTION, TAF amended, 1 new NOTAM$/
   );
   await phone.id('notam-group-OBSTACLE').scrollIntoViewIfNeeded();
   await expect(phone.id('notam')).toHaveText([/^New.*rane/]);
 
-  await phone.tab('More').click();
-  await phone.tab('Brief').click();
+  await phone.button('Edit minimums').click();
+  await phone.button(/^Back$/).click();
+  await expect(phone.id('changes')).toContainText('now CAUTION');
+  await briefAirport(phone, 'KCOS');
+  await expect(phone.id('raw-metar')).toContainText('KCOS');
+
+  // The list marks a change until that briefing is opened, and the briefing then says it too.
+  notams.set('KDEN', 'RWY 08/26 CLSD');
+  await stack.refresh();
+  await phone.button('Favorites').click();
+  await expect(phone.id('favourite-KDEN')).toContainText('CAUTION');
+  await phone.button('Refresh').click();
+  await expect(phone.id('favourite-changes')).toContainText('runway 08/26 closed');
+  await phone.id('favourite-KDEN').click();
+  await expect(phone.id('changes')).toContainText('runway 08/26 closed');
+
+  await briefAirport(phone, 'KCOS');
+  await briefAirport(phone, 'KDEN');
+  await expect(phone.id('raw-metar')).toContainText('KDEN');
   await expect(phone.id('changes')).toHaveCount(0);
 });

@@ -73,7 +73,7 @@ test('other airports are found and briefed', async () => {
   await press('Add KEGE to favorites');
   await press(/^KEGE/);
   await see('NO-GO');
-  await press(/inside/i);
+  await press(/^NO-GO.*inside/i);
   await press('Close');
   await press(/Airport details$/);
   await see(/Elevation/);

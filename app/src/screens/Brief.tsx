@@ -77,7 +77,7 @@ export const Brief = () => {
             onChooseTime={choose}
             refresh={{ loading, reload }}
             actions={actions}
-            changes={
+            notes={
               changes && <Strip tone="notice" icon={History} text={changes.text} testID="changes" />
             }
           />

@@ -1,19 +1,24 @@
+import { changesSince, glanceText, seenIn } from '@preflight/core/briefing';
 import { windText } from '@preflight/core/reports';
 import type { AirportSnapshot } from '@preflight/core/sources';
 import { formatAge, type Instant } from '@preflight/core/time';
 import { VERDICT_NAMES } from '@preflight/core/verdict';
-import { memo } from 'react';
+import { memo, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { VERDICT_TONES } from '@assets/palettes';
-import { useTheme } from '@assets/theme';
-import { LARGE_TEXT } from '@components/briefing/largeText';
+import { themedStyles } from '@assets/theme';
+import { Entry } from '@components/briefing/Entry';
+import { Sentence } from '@components/briefing/Sentence';
 import { useBriefingResult } from '@components/briefing/useBriefingResult';
+import { ifCurrent } from '@components/briefing/useChanges';
 import { Badge } from '@components/common/Badge';
 import { CategoryBadge } from '@components/common/CategoryBadge';
-import { Column, Row } from '@components/common/Layout';
+import { Row } from '@components/common/Layout';
 import { ListRow } from '@components/common/ListRow';
+import { Note, Txt } from '@components/common/Txt';
 import { useOpenBriefing } from '@navigators/useOpenBriefing';
+import { briefingSeen, selectSeen } from '@store/briefing';
+import { useAppDispatch, useAppSelector } from '@store/hooks';
 
 interface Props {
   id: string;
@@ -29,8 +34,15 @@ export const FavouriteRow = memo(({ id, snapshot, unknown, now }: Props) => {
   const { t } = useTranslation('airports');
   const openBriefing = useOpenBriefing();
   const result = useBriefingResult(snapshot, now);
-  // At large text the badges have a line of their own.
-  const Badges = useTheme().scale < LARGE_TEXT ? Column : Row;
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const seen = useAppSelector((state) => selectSeen(state, id));
+  const current = ifCurrent(result);
+  const changes = seen && current && changesSince(seen, current);
+  // A change stays marked until its briefing is opened. With none opened yet, it counts from here.
+  useEffect(() => {
+    if (current && !seen) dispatch(briefingSeen({ id, seen: seenIn(current) }));
+  }, [current, seen, id, dispatch]);
   const row = { testID: `favourite-${id}`, onPress: () => openBriefing(id) };
   if (!result)
     return (
@@ -41,24 +53,22 @@ export const FavouriteRow = memo(({ id, snapshot, unknown, now }: Props) => {
       />
     );
 
-  const {
-    briefing: { airport, metar },
-    verdict: { goNoGo, category },
-    wording,
-  } = result;
+  const { briefing, verdict, wording } = result;
+  const { goNoGo, category } = verdict;
+  const { metar } = briefing;
   const wind = metar?.conditions.wind;
   const report = [
     wind ? t('favourites.wind', { wind: windText(wind, wording.units) }) : t('favourites.noWind'),
-    metar?.observedAt !== undefined &&
-      t('favourites.observed', { age: formatAge(metar.observedAt, now) }),
+    metar?.observedAt !== undefined && formatAge(metar.observedAt, now),
   ];
   return (
-    <ListRow
-      {...row}
-      title={`${id} · ${airport.name}`}
-      detail={metar ? report.filter(Boolean).join('\n') : t('favourites.noReport')}
-      aside={
-        <Badges gap="xs" style={styles.badges}>
+    <Entry {...row}>
+      <Row wrap spread gap="xs">
+        <Txt
+          weight="medium"
+          numberOfLines={1}
+          style={styles.name}>{`${id} · ${briefing.airport.name}`}</Txt>
+        <Row wrap gap="xs" style={styles.badges}>
           <Badge
             label={VERDICT_NAMES[goNoGo]}
             tone={VERDICT_TONES[goNoGo]}
@@ -69,10 +79,20 @@ export const FavouriteRow = memo(({ id, snapshot, unknown, now }: Props) => {
           ) : (
             <CategoryBadge quiet category={category.category} />
           )}
-        </Badges>
-      }
-    />
+        </Row>
+      </Row>
+      {(goNoGo !== 'GO' || !metar) && <Sentence variant="small">{glanceText(verdict)}</Sentence>}
+      <Note>{metar ? report.filter(Boolean).join(' · ') : t('favourites.noReport')}</Note>
+      {changes && (
+        <Sentence variant="small" weight="bold" ink="notice" testID="favourite-changes">
+          {changes.text}
+        </Sentence>
+      )}
+    </Entry>
   );
 });
 
-const styles = StyleSheet.create({ badges: { alignItems: 'flex-end' } });
+const useStyles = themedStyles(({ scale }) => ({
+  name: { flexGrow: 1, flexBasis: 110 * scale, maxWidth: '100%' },
+  badges: { maxWidth: '100%' },
+}));

@@ -1,5 +1,5 @@
 import type { AirportResult } from '@preflight/core/briefing';
-import { useCallback, useDeferredValue, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useRef, useState, type ReactNode } from 'react';
 import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 import { useTheme } from '@assets/theme';
 import { COLUMN_WIDTH, space } from '@assets/tokens';
@@ -13,7 +13,7 @@ import { DigestRowView } from './notices/NotamRows';
 import { TfrPanel } from './notices/TfrPanel';
 import { useDigestRows, type DigestRow } from './notices/useDigestRows';
 import { ConditionsPanel } from './reports/ConditionsPanel';
-import { ForecastPeriods } from './reports/ForecastPeriods';
+import { ForecastPanel } from './reports/ForecastPanel';
 import { RunwayPanel } from './runways/RunwayPanel';
 import { ChosenTimeBar } from './time/ChosenTimeBar';
 import type { ChooseTime } from './time/useChosenTime';
@@ -21,16 +21,19 @@ import { TrendPanel } from './trend/TrendPanel';
 import { useBriefingView } from './useBriefingView';
 import { VerdictSection, type VerdictControls } from './verdict/VerdictSection';
 
-/** Rows and not a header, whose height the list would leave out when it guesses what is in view. */
-const VERDICT = { key: 'verdict', kind: 'verdict' } as const;
-const WEATHER = { key: 'weather', kind: 'weather' } as const;
-type PageRow = typeof VERDICT | typeof WEATHER | DigestRow;
+/** Rows, as the list leaves a header's height out of its guesses and draws a footer at once. */
+const TOP = { key: 'top', kind: 'top' } as const;
+const REST = { key: 'rest', kind: 'rest' } as const;
+type PageRow = typeof TOP | typeof REST | DigestRow;
+
+interface Props extends VerdictControls {
+  result: AirportResult;
+  /** Under the weather: what can be done with this briefing. */
+  actions?: ReactNode;
+}
 
 /** A whole airport briefing, live or saved, for a `Page` that is a list. */
-export const BriefingBody = ({
-  result,
-  ...controls
-}: { result: AirportResult } & VerdictControls) => {
+export const BriefingBody = ({ result, actions, ...controls }: Props) => {
   const { refresh, onChooseTime } = controls;
   const { view: latest, sheet } = useBriefingView(result, !refresh);
   // The verdict answers a tap at once, and the panels under it follow.
@@ -58,25 +61,31 @@ export const BriefingBody = ({
 
   const jumpToClosures = () => {
     showClosures();
-    list.current?.scrollToIndex({ index: 2, animated: false });
+    list.current?.scrollToIndex({ index: 1, animated: false });
   };
 
   const renderRow = ({ item }: { item: PageRow }) =>
-    item.kind === 'verdict' ? (
-      <Column style={styles.panels}>
-        <VerdictSection view={latest} {...controls} />
-        <ClosuresLink counts={closures} onPress={jumpToClosures} />
-      </Column>
-    ) : item.kind === 'weather' ? (
-      <Columns top gap="m" style={styles.panels}>
+    item.kind === 'top' ? (
+      <Columns top gap="m" style={styles.top}>
         <Column fill={wide}>
-          <ConditionsPanel view={view} />
-          <RunwayPanel view={view} />
+          <VerdictSection view={latest} {...controls} />
+          <ClosuresLink counts={closures} onPress={jumpToClosures} />
         </Column>
         <Column fill={wide}>
-          <ForecastPeriods view={view} onChooseTime={onChooseTime && chooseAndShow} />
-          <AreaPanel view={view} />
+          <ConditionsPanel view={view} />
+          <ForecastPanel view={view} onChooseTime={onChooseTime && chooseAndShow} />
+          {actions}
+        </Column>
+      </Columns>
+    ) : item.kind === 'rest' ? (
+      <Columns top gap="m" style={styles.rest}>
+        <Column fill={wide}>
           <TfrPanel view={view} />
+          <AreaPanel view={view} />
+        </Column>
+        <Column fill={wide}>
+          <RunwayPanel view={view} />
+          <TrendPanel view={view} />
         </Column>
       </Columns>
     ) : (
@@ -91,18 +100,13 @@ export const BriefingBody = ({
       <FlatList
         ref={list}
         testID="briefing"
-        data={[VERDICT, WEATHER, ...rows]}
+        data={[TOP, ...rows, REST]}
         renderItem={renderRow}
-        initialNumToRender={8}
-        windowSize={7}
+        initialNumToRender={2}
+        windowSize={13}
         onScrollToIndexFailed={() => list.current?.scrollToEnd({ animated: false })}
         keyboardShouldPersistTaps="handled"
-        ListFooterComponent={
-          <Column>
-            <TrendPanel view={view} />
-            <BriefingFooter />
-          </Column>
-        }
+        ListFooterComponent={<BriefingFooter />}
         ListFooterComponentStyle={styles.footer}
         contentContainerStyle={[pageStyles.column, wide && styles.wide]}
         refreshControl={
@@ -117,7 +121,8 @@ export const BriefingBody = ({
 };
 
 const styles = StyleSheet.create({
-  panels: { marginBottom: space.m },
+  top: { marginBottom: space.m },
+  rest: { marginTop: space.m },
   footer: { marginTop: space.m, marginBottom: space.l },
   wide: { maxWidth: 2 * COLUMN_WIDTH },
 });

@@ -25,4 +25,23 @@ export const Unfold = ({ label, children }: { label: string; children: ReactNode
   );
 };
 
+const SHOWN_AT_FIRST = 3;
+
+/** The first rows of a list, with the others folded. A single one is not worth a fold. */
+export const FirstFew = ({
+  rows,
+  label,
+}: {
+  rows: ReactNode[];
+  label: (count: number) => string;
+}) => {
+  const folded = rows.slice(SHOWN_AT_FIRST);
+  return (
+    <>
+      {rows.slice(0, SHOWN_AT_FIRST)}
+      {folded.length > 1 ? <Unfold label={label(folded.length)}>{folded}</Unfold> : folded}
+    </>
+  );
+};
+
 const styles = StyleSheet.create({ toggle: { gap: space.xs, paddingHorizontal: space.l } });

@@ -10,20 +10,21 @@ import type { RootState } from '@store/index';
 /** The ids of the notices that the pilot has not seen before. */
 export const NewNotams = createContext<readonly string[]>([]);
 
-/** What changed since the pilot's last look at this airport. A look lasts until they leave Brief or the app. */
+/** An old cached briefing is about to be replaced, and its age is no news. */
+export const ifCurrent = (result?: AirportResult) =>
+  result?.verdict.warnings.some(({ about }) => about === 'age') ? undefined : result;
+
+/** What changed since the last look at this airport. A look lasts until another airport, or another app. */
 export function useChanges(id: string, result: AirportResult | undefined) {
   const store = useStore<RootState>();
   const focused = useIsFocused();
   const [returns, setReturns] = useState(0);
   useOnForeground(() => setReturns((count) => count + 1));
-  const visit = `${id} ${focused} ${returns}`;
+  const visit = `${id} ${returns}`;
   const [look, setLook] = useState(() => ({ visit, before: selectSeen(store.getState(), id) }));
   if (look.visit !== visit) setLook({ visit, before: selectSeen(store.getState(), id) });
 
-  // An old cached briefing is about to be replaced, and its age is no news.
-  const current = result?.verdict.warnings.some(({ about }) => about === 'age')
-    ? undefined
-    : result;
+  const current = ifCurrent(result);
   useEffect(() => {
     if (!current || !focused || AppState.currentState === 'background') return;
     const earlier = selectSeen(store.getState(), id);

@@ -35,18 +35,22 @@ export const SavedBody = ({
       {result.verdict.goNoGo !== saved.goNoGo && (
         <Strip tone="amber" text={t('saved.changed', { verdict: VERDICT_NAMES[saved.goNoGo] })} />
       )}
-      {!!saved.aiText && (
-        <Panel title={t('actions:narrative.aiTitle')}>
-          <Txt>{saved.aiText}</Txt>
-          <Note>{t(saved.demo ? 'actions:narrative.demoNote' : 'actions:narrative.aiNote')}</Note>
-        </Panel>
-      )}
     </>
   );
-  if (result.kind === 'AIRPORT') return <BriefingBody result={result} actions={notes} />;
+  const narrative = !!saved.aiText && (
+    <Panel title={t('actions:narrative.aiTitle')}>
+      <Txt>{saved.aiText}</Txt>
+      <Note>{t(saved.demo ? 'actions:narrative.demoNote' : 'actions:narrative.aiNote')}</Note>
+    </Panel>
+  );
+  if (result.kind === 'AIRPORT')
+    return <BriefingBody result={result} notes={notes} actions={narrative} />;
   return (
     <ScrollView contentContainerStyle={[pageStyles.column, pageStyles.spaced]}>
-      <RouteBody result={result}>{notes}</RouteBody>
+      <RouteBody result={result}>
+        {notes}
+        {narrative}
+      </RouteBody>
     </ScrollView>
   );
 };

@@ -7,11 +7,9 @@ import { Row } from '@components/common/Layout';
 import { Note } from '@components/common/Txt';
 import { Entry } from '../Entry';
 import { Sentence } from '../Sentence';
-import { Unfold } from '../Unfold';
+import { FirstFew } from '../Unfold';
 import { useEvidence } from '../useEvidence';
 import { LEVEL_LOOKS } from '../verdict/looks';
-
-const SHOWN_AT_FIRST = 3;
 
 interface Props {
   encounters: Encounter[];
@@ -38,7 +36,6 @@ export const EncounterRows = ({ encounters, note, wording, now }: Props) => {
       </Entry>
     );
   });
-  const folded = rows.length > SHOWN_AT_FIRST + 1 ? rows.splice(SHOWN_AT_FIRST) : [];
   return (
     <>
       {!!note && (
@@ -46,10 +43,7 @@ export const EncounterRows = ({ encounters, note, wording, now }: Props) => {
           <Note>{note}</Note>
         </Entry>
       )}
-      {rows}
-      {folded.length > 0 && (
-        <Unfold label={t('moreAdvisories', { count: folded.length })}>{folded}</Unfold>
-      )}
+      <FirstFew rows={rows} label={(count) => t('moreAdvisories', { count })} />
       {sheet}
     </>
   );

@@ -3,7 +3,13 @@ import type { Neighbour } from '@preflight/core/verdict';
 import { useTranslation } from 'react-i18next';
 import { Strip } from '@components/common/Strip';
 
-export const BorrowedNote = ({ from, airportId }: { from: Neighbour; airportId: string }) => {
+interface Props {
+  from: Neighbour;
+  airportId: string;
+  edgeToEdge?: boolean;
+}
+
+export const BorrowedNote = ({ from, airportId, edgeToEdge }: Props) => {
   const { t } = useTranslation('briefing');
   const text = t('report.borrowed', {
     id: from.stationIcao,
@@ -11,5 +17,5 @@ export const BorrowedNote = ({ from, airportId }: { from: Neighbour; airportId: 
     distance: formatDistance(from.distanceNm),
     airport: airportId,
   });
-  return <Strip tone="notice" text={text} />;
+  return <Strip tone="notice" text={text} edgeToEdge={edgeToEdge} />;
 };

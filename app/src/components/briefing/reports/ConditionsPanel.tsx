@@ -1,71 +1,92 @@
-import { describeMetar, flightCategory } from '@preflight/core/reports';
-import type { ShownObservation } from '@preflight/core/verdict';
+import { describeMetar, summarizeConditions } from '@preflight/core/reports';
+import type { AirportVerdict, ShownObservation } from '@preflight/core/verdict';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CategoryBadge } from '@components/common/CategoryBadge';
-import { Column, Row } from '@components/common/Layout';
+import { StyleSheet } from 'react-native';
+import { Column } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
+import { Strip } from '@components/common/Strip';
 import { Txt } from '@components/common/Txt';
+import { NeighbourRow } from '../area/NeighbourRows';
+import { Entry } from '../Entry';
 import { NothingListed } from '../NothingListed';
+import { Sentence } from '../Sentence';
 import { Unfold } from '../Unfold';
 import type { BriefingView } from '../useBriefingView';
-import { BorrowedNote } from './BorrowedNote';
 import { DecodedLines } from './DecodedLines';
 import { RawText } from './RawText';
 
+/** The freezing level and the latest tops, which stand beside the METAR and not among the reasons. */
+export const conditionsAloft = ({ encounters }: AirportVerdict) =>
+  ['freezingLevel', 'tops'].flatMap(
+    (wanted) => encounters.find(({ subject }) => subject === wanted) ?? []
+  );
+
 interface Props {
   view: BriefingView;
-  shown: ShownObservation;
 }
 
-const Observation = ({ view: { briefing, wording, now, ageOf }, shown }: Props) => {
-  const { report: metar, neighbour, stale } = shown;
+const Decoded = ({ view: { briefing, wording, now }, report }: Props & ShownObservation) => (
+  <Column padded style={styles.decoded}>
+    <DecodedLines
+      report={report}
+      lines={describeMetar(report, wording, now, briefing.airport.elevationFt)}
+    />
+  </Column>
+);
+
+/** The field's own METAR, and those of the stations that speak for it. */
+export const ConditionsPanel = memo(({ view }: Props) => {
   const { t } = useTranslation('briefing');
-  const { id, elevationFt } = briefing.airport;
-  const lines = describeMetar(metar, wording, now, neighbour ? undefined : elevationFt);
-  const remarks = lines.filter(({ topic }) => topic === 'remark');
-  const age = metar.observedAt === undefined ? [] : [ageOf(metar.observedAt)];
+  const { briefing, verdict, wording, ageOf, openEvidence } = view;
+  const own = verdict.observations.find(({ neighbour }) => !neighbour);
+  const others = verdict.observations.flatMap(({ neighbour }) => neighbour ?? []);
+  const observedAt = own?.report.observedAt;
+  const age = [own?.stale && t('stale'), observedAt !== undefined && ageOf(observedAt)];
   return (
     <Panel
-      testID={neighbour ? 'nearest-conditions' : 'conditions'}
-      title={
-        neighbour ? t('conditions.nearest', { id: neighbour.stationIcao }) : t('conditions.title')
-      }
+      flush
+      testID="conditions"
+      title={t(own || others.length === 0 ? 'conditions.title' : 'conditions.nearby')}
       aside={
-        <Row>
-          <Txt variant="small" ink={stale ? 'red' : 'secondary'}>
-            {[...(stale ? [t('stale')] : []), ...age].join(' · ')}
-          </Txt>
-          {neighbour && <CategoryBadge category={flightCategory(metar.conditions).category} />}
-        </Row>
+        <Txt variant="small" ink={own?.stale ? 'red' : 'secondary'}>
+          {age.filter(Boolean).join(' · ')}
+        </Txt>
       }>
-      {neighbour && <BorrowedNote from={neighbour} airportId={id} />}
-      <RawText text={metar.raw} testID="raw-metar" />
-      <Column gap="none">
-        <DecodedLines report={metar} lines={lines.filter((line) => !remarks.includes(line))} />
-        {remarks.length > 0 && (
-          <Unfold label={t('report.remarks', { count: remarks.length })}>
-            <DecodedLines report={metar} lines={remarks} />
-          </Unfold>
-        )}
-      </Column>
+      {own && (
+        <Column padded gap="s" style={styles.own}>
+          <RawText text={own.report.raw} testID="raw-metar" />
+          <Sentence variant="small">{summarizeConditions(own.report.conditions, wording)}</Sentence>
+        </Column>
+      )}
+      {own && (
+        <Unfold label={t('conditions.decode')}>
+          <Decoded view={view} {...own} />
+        </Unfold>
+      )}
+      {verdict.observations.length === 0 && <NothingListed briefing={briefing} source="metar" />}
+      {others.length > 0 && (
+        <Strip
+          edgeToEdge
+          tone="notice"
+          text={t('conditions.borrowed', { id: briefing.airport.id })}
+        />
+      )}
+      {others.map((neighbour, index) => (
+        <NeighbourRow key={index} view={view} neighbour={neighbour} raw={index === 0} />
+      ))}
+      {conditionsAloft(verdict).map(({ subject, report, text }) => (
+        <Entry
+          key={subject}
+          testID="aloft"
+          onPress={() => openEvidence({ kind: 'advisory', report }, text)}>
+          <Sentence variant="small" weight="medium">
+            {text}
+          </Sentence>
+        </Entry>
+      ))}
     </Panel>
   );
-};
-
-export const ConditionsPanel = memo(({ view }: { view: BriefingView }) => {
-  const { t } = useTranslation('briefing');
-  const { observations } = view.verdict;
-  return (
-    <>
-      {observations.map((shown, index) => (
-        <Observation key={index} view={view} shown={shown} />
-      ))}
-      {observations.length === 0 && (
-        <Panel flush title={t('conditions.title')} testID="conditions">
-          <NothingListed briefing={view.briefing} source="metar" />
-        </Panel>
-      )}
-    </>
-  );
 });
+
+const styles = StyleSheet.create({ own: { paddingBottom: 0 }, decoded: { paddingVertical: 0 } });

@@ -60,6 +60,7 @@ const Hour = ({ hour, lightHeight, window, timeZone, onChoose, t }: HourProps) =
   const { mark, reason } = hour.judged();
   const { fill, onFill } = useTheme().tones[CATEGORY_TONES[category]];
   const inWindow = spansOverlap({ from, to: from + HOUR }, window);
+  const [local, zulu] = [localClock(from, timeZone), formatZulu(from).replace(':00', '')];
   const spoken = [
     `${formatZuluAndLocal(from, timeZone)}: ${categoryText(hour)}`,
     t(`timeline:marks.${mark}`),
@@ -79,9 +80,9 @@ const Hour = ({ hour, lightHeight, window, timeZone, onChoose, t }: HourProps) =
         accessibilityHint: t('timeline:chooseHint'),
       })}>
       <Txt variant="small" weight="bold" ink="title">
-        {formatZulu(from).replace(':00', '')}
+        {local ?? zulu}
       </Txt>
-      <Caption>{localClock(from, timeZone)}</Caption>
+      {!!local && <Caption>{zulu}</Caption>}
       <Txt
         centred
         variant="caption"

@@ -12,6 +12,7 @@ import { Column, Row } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
 import { Tap } from '@components/common/Tap';
 import { Caption, Note, Txt } from '@components/common/Txt';
+import { Unfold } from '../Unfold';
 import type { BriefingView } from '../useBriefingView';
 import { RunwayRose } from './RunwayRose';
 
@@ -92,6 +93,11 @@ export const RunwayPanel = memo(({ view }: { view: BriefingView }) => {
   const windText = wind
     ? summarizeConditions({ wind }, wording)
     : t(forecast ? 'timeline:noForecastWind' : 'runways.noWind');
+  const standsOut = ({ best, closed, limitedBy }: RunwayState, index: number) =>
+    index === 0 || best || closed || limitedBy.length > 0;
+  const line = (state: RunwayState, index: number) => (
+    <RunwayLine key={index} state={state} view={view} />
+  );
   return (
     <Panel
       flush
@@ -112,16 +118,20 @@ export const RunwayPanel = memo(({ view }: { view: BriefingView }) => {
         <Txt weight="medium" centred>
           {source && wind ? t('runways.windAt', { wind: windText, id: source }) : windText}
         </Txt>
-        {runways.length > 0 && <RunwayRose runways={runways} wind={wind} />}
-        <Caption centred>
-          {runways.length > 0
-            ? t('runways.schematic')
-            : t('runways.none', { id: briefing.airport.id })}
-        </Caption>
+        {runways.length === 0 && (
+          <Caption centred>{t('runways.none', { id: briefing.airport.id })}</Caption>
+        )}
       </Column>
-      {runways.map((state, index) => (
-        <RunwayLine key={index} state={state} view={view} />
-      ))}
+      {runways.filter(standsOut).map(line)}
+      {runways.length > 0 && (
+        <Unfold label={t(runways.every(standsOut) ? 'runways.drawing' : 'runways.all')}>
+          {runways.filter((state, index) => !standsOut(state, index)).map(line)}
+          <Column gap="none" style={styles.picture}>
+            <RunwayRose runways={runways} wind={wind} />
+            <Caption centred>{t('runways.schematic')}</Caption>
+          </Column>
+        </Unfold>
+      )}
     </Panel>
   );
 });

@@ -8,11 +8,9 @@ import { Txt } from '@components/common/Txt';
 import { Entry } from '../Entry';
 import { LARGE_TEXT } from '../largeText';
 import { Sentence } from '../Sentence';
-import { Unfold } from '../Unfold';
+import { FirstFew } from '../Unfold';
 import { useEvidence } from '../useEvidence';
 import { LEVEL_LOOKS } from './looks';
-
-const SHOWN_AT_FIRST = 4;
 
 /** Rows for a flush panel. Each opens its report with the group highlighted. */
 export const ReasonList = memo(
@@ -38,13 +36,9 @@ export const ReasonList = memo(
         </Entry>
       );
     });
-    const folded = rows.length > SHOWN_AT_FIRST + 1 ? rows.splice(SHOWN_AT_FIRST) : [];
     return (
       <>
-        {rows}
-        {folded.length > 0 && (
-          <Unfold label={t('showMore', { count: folded.length })}>{folded}</Unfold>
-        )}
+        <FirstFew rows={rows} label={(count) => t('showMore', { count })} />
         {sheet}
       </>
     );

@@ -1,3 +1,4 @@
+import { glanceText, hazardsText, moreReasonsText } from '@preflight/core/briefing';
 import {
   categoryText,
   notCheckedText,
@@ -60,6 +61,7 @@ export const VerdictHero = ({ verdict, caption, onEvidence, children }: Props) =
   const width = useWindowDimensions().width / (useWide() ? 2 : 1);
   const colors = colorsOf(theme, goNoGo);
   const ink = { color: colors.text };
+  const hazards = hazardsText(verdict);
   const word = VERDICT_NAMES[goNoGo];
   const fontSize = Math.min(
     textVariants.hero.size,
@@ -68,7 +70,7 @@ export const VerdictHero = ({ verdict, caption, onEvidence, children }: Props) =
   const Icon = LEVEL_LOOKS[goNoGo].icon;
 
   const spoken = [
-    t('hero.spoken', { verdict: verdictText(verdict), summary }),
+    t('hero.spoken', { verdict: verdictText(verdict), summary: glanceText(verdict) }),
     category && t('hero.spokenCategory', { category: categoryText(category) }),
     caption,
   ]
@@ -127,8 +129,14 @@ export const VerdictHero = ({ verdict, caption, onEvidence, children }: Props) =
                 testID="verdict-summary">
                 {summary}
               </Sentence>
+              {!!hazards && (
+                <Txt weight="bold" testID="verdict-hazards" style={styles.hazards}>
+                  {hazards}
+                </Txt>
+              )}
               {[
                 origin,
+                moreReasonsText(verdict),
                 category?.noBetterThan &&
                   t('hero.noBetterThan', { category: category.noBetterThan }),
               ].map(
@@ -156,6 +164,14 @@ const useStyles = themedStyles(({ colors, dark }) => ({
   field: { overflow: 'hidden' },
   words: { gap: space.xs, padding: space.l, paddingTop: space.m },
   gaps: { paddingHorizontal: space.l, paddingBottom: space.m },
+  hazards: {
+    alignSelf: 'flex-start',
+    overflow: 'hidden',
+    paddingHorizontal: space.s,
+    paddingVertical: space.xs,
+    borderRadius: radius.field,
+    backgroundColor: colors.panel,
+  },
   category: { flexShrink: 1 },
   ring: {
     maxWidth: '100%',

@@ -1,16 +1,18 @@
 import { isStale } from '@preflight/core/verdict';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useTheme } from '@assets/theme';
 import { space } from '@assets/tokens';
 import { GlyphButton } from '@components/common/GlyphButton';
 import { Column, Row } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
+import { Strip } from '@components/common/Strip';
 import { Caption } from '@components/common/Txt';
-import { LARGE_TEXT } from '../largeText';
 import { LegendButton } from '../LegendButton';
+import { conditionsAloft } from '../reports/ConditionsPanel';
 import { Sentence } from '../Sentence';
 import { TimeRow } from '../time/TimeRow';
 import type { ChooseTime } from '../time/useChosenTime';
@@ -22,15 +24,16 @@ import { OutlookLine } from './OutlookLine';
 import { ReasonList } from './ReasonList';
 import { VerdictHero } from './VerdictHero';
 
+/** The least height of a screen, in points at the pilot's text size. */
+const ROOM_FOR_BANNERS = 640;
+
 export interface VerdictControls {
   onEditMinimums?: () => void;
   onChooseTime?: ChooseTime;
   /** Absent for a saved briefing. */
   refresh?: { loading: boolean; reload: () => Promise<void> };
-  /** Under the verdict: what can be done with this briefing. */
-  actions?: ReactNode;
-  /** Above the verdict: what is new since the pilot last looked. */
-  changes?: ReactNode;
+  /** Above the verdict: what is new since the pilot last looked, or when it was saved. */
+  notes?: ReactNode;
 }
 
 const Ages = ({ view, refresh }: { view: BriefingView } & Pick<VerdictControls, 'refresh'>) => {
@@ -73,35 +76,42 @@ const Ages = ({ view, refresh }: { view: BriefingView } & Pick<VerdictControls, 
   );
 };
 
-/** The top of a briefing: banners, the verdict with its margins, and the other reasons. */
+/** The top of a briefing: banners, the verdict, the other reasons and the margins. */
 export const VerdictSection = memo((props: VerdictControls & { view: BriefingView }) => {
-  const { view, onEditMinimums, onChooseTime, refresh, actions, changes } = props;
-  const hasRoom = useTheme().scale < LARGE_TEXT;
+  const { view, onEditMinimums, onChooseTime, refresh, notes } = props;
+  const hasRoom = useWindowDimensions().height / useTheme().scale >= ROOM_FOR_BANNERS;
   const { verdict, planned, openEvidence } = view;
   const { t } = useTranslation(['briefing', 'timeline']);
-  const { otherReasons: others, margins } = verdict;
+  const aloft = conditionsAloft(verdict).map(({ text }) => text);
+  const others = verdict.otherReasons.filter(({ text }) => !aloft.includes(text));
   const reach = verdict.coverage.nowOnly ? 'now' : 'window';
   const caption = planned
     ? t('timeline:caption', { time: planned })
     : t(`hero.${refresh ? 'live' : 'saved'}.${reach}`);
+  const marginsFor = planned ? t('margins.later', { time: planned }) : t(`margins.${reach}`);
 
   return (
     <Column>
       {/* Reversed, so that the banners are on top and a screen reader still meets the verdict first.
-          At large text they would push it off the screen, so they follow it. */}
+          On a small screen or at large text they would push it out of view, so they follow it. */}
       <Column style={hasRoom && styles.reversed}>
         <VerdictHero verdict={verdict} caption={caption} onEvidence={openEvidence}>
+          {verdict.goodUntil && (
+            <Strip
+              edgeToEdge
+              tone="notice"
+              icon={Hourglass}
+              text={verdict.goodUntil.text}
+              testID="good-until"
+            />
+          )}
           {verdict.goNoGo === 'NO_GO' && (
             <OutlookLine view={view} onChoose={onChooseTime} testID="outlook" />
           )}
           <TimeRow view={view} onChoose={onChooseTime} />
-          <MinimumsHeading request={view.request} onEdit={onEditMinimums} />
-          <Column style={styles.tiles}>
-            <MarginTiles margins={margins} onOpen={openEvidence} />
-          </Column>
           <Ages view={view} refresh={refresh} />
         </VerdictHero>
-        {changes}
+        {notes}
         <DataWarnings warnings={verdict.warnings} />
       </Column>
       {others.length > 0 && (
@@ -109,13 +119,19 @@ export const VerdictSection = memo((props: VerdictControls & { view: BriefingVie
           <ReasonList reasons={others} result={view} />
         </Panel>
       )}
-      {actions}
+      <Panel flush>
+        <MinimumsHeading request={view.request} onEdit={onEditMinimums} />
+        <Column gap="s" style={styles.tiles}>
+          <MarginTiles margins={verdict.margins} onOpen={openEvidence} />
+          <Caption testID="margins-for">{marginsFor}</Caption>
+        </Column>
+      </Panel>
     </Column>
   );
 });
 
 const styles = StyleSheet.create({
   reversed: { flexDirection: 'column-reverse' },
-  tiles: { paddingHorizontal: space.m },
+  tiles: { padding: space.m, paddingTop: 0 },
   ages: { paddingLeft: space.l, paddingRight: space.xs, paddingVertical: space.xs },
 });
