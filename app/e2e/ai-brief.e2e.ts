@@ -27,7 +27,7 @@ test('a pilot unlocks the AI brief, hears it, and never sees it outlive its brie
   await phone.button(/^Continue/).click();
   await expect(phone.id('narrative')).toContainText('ceiling 800 ft');
   await expect(phone.id('verdict-band')).toContainText('NO-GO · IFR');
-  await expect(phone.text(/Written by a language model/)).toBeVisible();
+  await expect(phone.text(/retold by a language model/)).toBeVisible();
 
   const sheet = phone.page.getByRole('dialog');
   await sheet.getByRole('button', { name: 'Read aloud' }).click();
@@ -88,16 +88,16 @@ test('a model that fails or invents gives a toast, and the decoded view remains'
   await expect(phone.button('Read aloud')).toBeVisible();
 });
 
-test('a brief opens with our own reasons, and is refused if it leaves them out', async ({
+test('a brief opens with our own reasons, and is refused if it restates them', async ({
   stack,
   install,
 }) => {
   await setWeather(stack, 'KDEN', '18005KT 2SM BR OVC008');
   const phone = await install({ stored: await proInstall(stack) });
   await phone.open();
-  stack.standin.model.writes(() => 'Skies are clear and there are no hazards.');
+  stack.standin.model.writes(() => 'The flight stays clear of the active TFR.');
   await phone.button('AI brief').click();
-  await expect(phone.id('toast')).toContainText('left out a reason for the verdict');
+  await expect(phone.id('toast')).toContainText('something that is not in the briefing');
 
   stack.standin.model.writes(() => 'Cloud is at 800 ft, with 2 sm in mist.');
   await phone.button('AI brief').click();

@@ -6,37 +6,35 @@ import { categoryText, plannedTime } from '../verdict';
 export const DETAILS_HEADING = 'DETAILS';
 const CUT_SHORT = 'More is listed in the full briefing.';
 
-/** In the order that they are given room. */
+const WEATHER: DocumentSection['topic'][] = ['conditions', 'forecast', 'stations'];
+/** Those whose overview leaves out what a pilot would notice changing. */
 const DETAILED: DocumentSection['topic'][] = ['minimums', 'conditions', 'navLog', 'tfrs', 'notams'];
 
+/** A model retells only the weather. All that is judged stays in our own words. */
+export const isRetold = ({ topic }: DocumentSection): boolean => WEATHER.includes(topic);
+
 /** The briefing in a few paragraphs, written by rule. The verdict line is not among them. */
-export const summaryOf = ({ sections }: BriefingDocument): string =>
+export const summaryOf = ({ sections }: Pick<BriefingDocument, 'sections'>): string =>
   sections
     .map(({ overview }) => overview.join(' '))
     .filter(Boolean)
     .join('\n\n');
 
 function* factLines(document: BriefingDocument): Generator<string> {
-  const { title, category, goNoGo, summary, sections } = document;
+  const { title, category, sections } = document;
   yield `Briefing for ${title}.${category ? ` The flight category is ${categoryText(category)}.` : ''}`;
   const planned = plannedTime(document.result.request, document.result.wording);
   if (planned) yield `It is for a flight planned for ${planned}, not for now.`;
-  // The summary of a GO names the end of the window, which moves with the clock.
-  yield goNoGo === 'GO' ? "The weather is within the pilot's minimums." : summary;
-  yield* summaryOf(document).split('\n');
+  yield* summaryOf({ sections: sections.filter(isRetold) }).split('\n');
   yield DETAILS_HEADING;
-  for (const section of DETAILED.flatMap((name) =>
-    sections.filter(({ topic }) => topic === name)
-  )) {
+  for (const section of sections.filter(({ topic }) => topic === 'conditions')) {
     yield `${section.title}:`;
-    for (const { text, aside } of section.lines.filter(({ style }) => style !== 'raw')) {
-      yield `- ${text}${section.topic === 'notams' && aside ? ` (${aside})` : ''}`;
-    }
+    for (const { text, style } of section.lines) if (style !== 'raw') yield `- ${text}`;
   }
 }
 
 /**
- * All that a model is told. It has no verdict to restate, and no raw reports, whose groups would
+ * All that a model is told. It has no verdict or reason to restate, and no raw reports, whose groups would
  * be numbers without units.
  */
 export function factsOf(document: BriefingDocument): string {
@@ -59,6 +57,11 @@ export function basisOf(document: BriefingDocument): string {
     one.from,
     one.value,
   ]);
-  const sections = document.sections.filter(({ topic }) => topic !== 'reasons');
-  return JSON.stringify([reasons, factsOf({ ...document, summary: '', sections })]);
+  const sections = document.sections
+    .filter(({ topic }) => topic !== 'reasons')
+    .map(({ topic, overview, lines }) => [
+      overview,
+      DETAILED.includes(topic) && lines.map(({ text }) => text),
+    ]);
+  return JSON.stringify([reasons, factsOf(document), sections]);
 }

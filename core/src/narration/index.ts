@@ -1,3 +1,3 @@
 export { basisOf, DETAILS_HEADING, factsOf, summaryOf } from './facts';
-export { narrationRequestOf, withReasons } from './request';
+export { narrationRequestOf, withOwnWords } from './request';
 export { speechOf } from './speech';

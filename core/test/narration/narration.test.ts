@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { NARRATION_LIMITS } from '../../src/api';
-import { basisOf, factsOf, speechOf, summaryOf } from '../../src/narration';
+import { basisOf, factsOf, speechOf, summaryOf, withOwnWords } from '../../src/narration';
 import { MINUTE } from '../../src/time';
 import { DISCLAIMER } from '../../src/verdict';
 import { airportDocument, routeDocument } from '../export/briefings';
@@ -28,18 +28,30 @@ test('the summary never passes off a missing value as fair weather', () => {
 });
 
 describe('the facts', () => {
-  test('leave out the verdict and the raw reports', () => {
-    const facts = factsOf(airportDocument({ metar: LOW }));
-    expect(facts).toContain('Ceiling 800 ft');
-    expect(facts).not.toMatch(/NO-GO|BKN008/);
+  test('are the weather, with no verdict, reason, notice or raw report', () => {
+    const facts = factsOf(airportDocument({ metar: LOW, notams: [notam('RWY 09/27 CLSD')] }));
+    expect(facts).toContain('ceiling 800 ft');
+    expect(facts).not.toMatch(/NO-GO|BKN008|minimum|closed|TFR/);
+    expect(factsOf(routeDocument())).not.toMatch(/minimum|TFR|terrain|fuel/i);
   });
 
   test('keep to their limit, and say that they were cut', () => {
-    const notams = Array.from({ length: 300 }, (_, index) => notam(`TWY A${index} CLSD`));
-    const facts = factsOf(airportDocument({ notams }));
+    const long = { topic: 'forecast', lines: [], overview: ['Rain. '.repeat(1200)] };
+    const document = airportDocument();
+    const facts = factsOf({ ...document, sections: [...document.sections, long] });
     expect(facts.length).toBeLessThanOrEqual(NARRATION_LIMITS.factsLength);
-    expect(facts).toMatch(/KTST has 300 NOTAMs[^]*More is listed in the full briefing\.$/);
+    expect(facts).toMatch(/KTST reported[^]*More is listed in the full briefing\.$/);
   });
+});
+
+test("a model's words stand between our own reasons and notices", () => {
+  const document = airportDocument({
+    metar: metar('27006KT 2SM BR OVC008'),
+    notams: [notam('TWY A CLSD')],
+  });
+  expect(withOwnWords(document, 'Cloud is low.')).toMatch(
+    /^Visibility 2 sm[^]*\n\nCloud is low\.\n\n[^]*KTST has 1 NOTAM/
+  );
 });
 
 describe('the basis of a narrative', () => {

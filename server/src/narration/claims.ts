@@ -1,29 +1,15 @@
-import type { AllClear, NarrationRequest } from '@preflight/core/api';
+const HAZARDS = 'thunder snow fog hail freezing icing turbulen shear hazard';
+/** What the app judges, and words itself. */
+const JUDGED =
+  'tfr restrict(?:ion|ed.area) airspace notam clos(?:ed|ure) open\\b minimum limits?\\b terrain fuel sigmet airmet';
+const DENIED =
+  '\\b(?:no|not|nothing|without|(?:free|clear) of|outside|avoid\\w*|within|meets?|above)\\b[^.,;]{0,25}';
 
-const NOT_A_COUNT = '(?! (?:data|information|source|could|can)\\b)';
-/** How a model words each reassurance that has no number in it. */
-const ALL_CLEARS: Record<AllClear, RegExp> = {
-  noTfrs: new RegExp(`\\bno (?:[a-z]+ )?(?:tfrs?|flight restrictions?)\\b${NOT_A_COUNT}`),
-  noNotams: new RegExp(`\\bno (?:[a-z]+ )?notams?\\b${NOT_A_COUNT}`),
-  noClosures: /\bno (?:runway )?closures\b|\b(?:runways are|airport is|field is)(?: all)? open\b/,
-  withinMinimums:
-    /(?<!(?:wind|other|current|present) )\b(?:weather|conditions|everything)(?: (?:is|are|all|well|stays?|remains?))* (?:within|above|meets?)\b[^.]{0,25}(?:minimums|limits)|\bnothing\b[^.]{0,20}\b(?:limits|restricts)\b/,
-};
+const SUBJECTS = `${HAZARDS} ${JUDGED}`.split(' ');
+const CLAIMS = SUBJECTS.flatMap((subject) =>
+  ['', DENIED].map((lead) => new RegExp(`${lead}\\b${subject}`, 'i'))
+);
 
-const HAZARDS = ['thunder', 'snow', 'fog', 'hail', 'freezing', 'icing', 'turbulen', 'shear'];
-
-function misstatesHazard(text: string, facts: string, hazard: string): boolean {
-  const denial = new RegExp(`\\b(?:no|without|free of)\\b[^.,;]{0,25}\\b${hazard}`, 'g');
-  const named = new RegExp(`\\b${hazard}`, 'i');
-  return named.test(facts) ? denial.test(text) : named.test(text.replace(denial, ''));
-}
-
-/**
- * Whether a lower-case text says something with no number in it that the briefing does not. With
- * no `allClear`, it may only repeat a reassurance that the facts give.
- */
-export const hasUnfoundedClaim = (text: string, { facts, allClear }: NarrationRequest): boolean =>
-  Object.entries(ALL_CLEARS).some(
-    ([name, words]) =>
-      words.test(text) && !(allClear?.includes(name) ?? words.test(facts.toLowerCase()))
-  ) || HAZARDS.some((hazard) => misstatesHazard(text, facts, hazard));
+/** Whether a text names one of those subjects, or denies it, where the facts do not. */
+export const hasUnfoundedClaim = (text: string, facts: string): boolean =>
+  CLAIMS.some((claim) => claim.test(text) && !claim.test(facts));

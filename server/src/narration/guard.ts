@@ -80,6 +80,6 @@ export function objectionTo(reply: string, request: NarrationRequest): Objection
   const isBoth = goNoGo === 'NO_GO' && incomplete;
   if (namesAnotherVerdict(isBoth ? text.replace(/incomplete/g, '') : text, goNoGo))
     return 'verdict';
-  if (hasUnfoundedClaim(text, request)) return 'claim';
+  if (hasUnfoundedClaim(text, facts)) return 'claim';
   return ADVICE.some((pattern) => pattern.test(text)) ? 'advice' : undefined;
 }

@@ -10,7 +10,6 @@ import { HttpError, type App } from '../http';
 import { UpstreamError } from '../sources/upstream';
 import { objectionTo } from './guard';
 import { openModel } from './model';
-import { omitsReason } from './omissions';
 
 const BRIEFS_PER_HOUR = 30;
 const MOST_AT_ONCE = 8;
@@ -63,17 +62,12 @@ export async function registerNarration(app: App, context: ServerContext): Promi
         .finally(() => underWay--);
 
       const objection = objectionTo(text, request.body);
-      if (!objection && !omitsReason(text, request.body)) return { text };
-      request.log.warn(
-        { objection: objection ?? 'omission' },
-        'A reply of the language model was rejected.'
-      );
+      if (!objection) return { text };
+      request.log.warn({ objection }, 'A reply of the language model was rejected.');
       throw new HttpError(
         502,
         'reply_rejected',
-        objection
-          ? 'The language model wrote something that is not in the briefing.'
-          : 'The language model left out a reason for the verdict.'
+        'The language model wrote something that is not in the briefing.'
       );
     }
   );

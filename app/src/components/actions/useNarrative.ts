@@ -1,4 +1,4 @@
-import { narrationRequestOf, summaryOf, withReasons } from '@preflight/core/narration';
+import { narrationRequestOf, summaryOf, withOwnWords } from '@preflight/core/narration';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BackendError } from '@network/backend';
@@ -25,7 +25,7 @@ export function useNarrative(getDocument: GetDocument, onFailure: (message: stri
     const { document, basis } = getDocument();
     if (written.text === null) return { text: summaryOf(document), byModel: false };
     return written.basis === basis
-      ? { text: withReasons(document, written.text), byModel: true }
+      ? { text: withOwnWords(document, written.text), byModel: true }
       : undefined;
   }
 
