@@ -42,7 +42,8 @@ type FormParams = { id?: string } | undefined;
 export type ScreenParams = {
   Account: undefined;
   AircraftList: undefined;
-  Brief: undefined;
+  /** A later time to open at. */
+  Brief: { airportId: string; at: number; chosenAt: number } | undefined;
   ChecklistList: undefined;
   Credits: undefined;
   DecodeText: undefined;

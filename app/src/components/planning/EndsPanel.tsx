@@ -38,7 +38,7 @@ export const EndsPanel = ({ result, live }: { result: RouteResult; live: boolean
           <Badge quiet label={VERDICT_NAMES[verdict.goNoGo]} tone={VERDICT_TONES[verdict.goNoGo]} />
         </Row>
       }
-      onPress={live ? () => openBriefing(airport.id) : undefined}
+      onPress={live ? () => openBriefing(airport.id, at) : undefined}
     />
   );
 
