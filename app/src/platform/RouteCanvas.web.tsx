@@ -6,6 +6,8 @@ import { MAP_ASPECT, OVERLAY_OPACITY, SEE_THROUGH, type RouteScene } from './rou
 
 const WIDTH = 360;
 const LABEL_SIZE = 12;
+/** Of a bold capital, as a share of the font size. */
+const LETTER_WIDTH = 0.66;
 
 /** The same layers as on a phone, with no base map. */
 export const RouteCanvas = ({ label, box, path, stops, areas, dots, frame }: RouteScene) => {
@@ -21,6 +23,22 @@ export const RouteCanvas = ({ label, box, path, stops, areas, dots, frame }: Rou
       .map(place)
       .map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`)
       .join('L')}`;
+
+  const size = LABEL_SIZE * scale;
+  const labels: { id: string; left: number; right: number; y: number }[] = [];
+  // The ends are named first. A name that would cover another goes below its point, or is left out.
+  for (const stop of [...stops.slice(0, 1), ...stops.slice(-1), ...stops.slice(1, -1)]) {
+    const { x, y } = place(stop);
+    const width = stop.id.length * size * LETTER_WIDTH;
+    const left = x > WIDTH / 2 ? x - 9 - width : x + 9;
+    const free = [y - 7, y + size + 2].find((top) =>
+      labels.every(
+        (one) => Math.abs(one.y - top) > size || one.right < left || left + width < one.left
+      )
+    );
+    if (free !== undefined && !labels.some(({ id }) => id === stop.id))
+      labels.push({ id: stop.id, left, right: left + width, y: free });
+  }
 
   return (
     <View role="img" aria-label={label} style={useStyles().map}>
@@ -74,32 +92,26 @@ export const RouteCanvas = ({ label, box, path, stops, areas, dots, frame }: Rou
             stroke={colors.panel}
           />
         ))}
-        {stops.map((stop, index) => {
-          const { x, y } = place(stop);
-          const side = x > WIDTH / 2 ? -1 : 1;
-          const words = {
-            x: x + 9 * side,
-            y: y - 7,
-            textAnchor: side < 0 ? 'end' : 'start',
-            fontFamily: 'Roboto',
-            fontSize: LABEL_SIZE * scale,
-            fontWeight: '700',
-          } as const;
+        {stops.map(place).map(({ x, y }, index) => (
+          <Circle
+            key={index}
+            cx={x}
+            cy={y}
+            r={5}
+            fill={colors.panel}
+            stroke={colors.chartLine}
+            strokeWidth={2}
+          />
+        ))}
+        {labels.map(({ id, left, y }) => {
+          const words = { x: left, y, fontFamily: 'Roboto', fontSize: size, fontWeight: '700' };
           return (
-            <G key={index}>
-              <Circle
-                cx={x}
-                cy={y}
-                r={5}
-                fill={colors.panel}
-                stroke={colors.chartLine}
-                strokeWidth={2}
-              />
+            <G key={id}>
               <Text {...words} stroke={colors.panel} strokeWidth={3} strokeLinejoin="round">
-                {stop.id}
+                {id}
               </Text>
               <Text {...words} fill={colors.text}>
-                {stop.id}
+                {id}
               </Text>
             </G>
           );
