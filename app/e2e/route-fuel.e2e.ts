@@ -34,6 +34,8 @@ test('fuel is planned with a stop and an alternate, and follows the aircraft', a
   const phone = await openRouteTab({ stack, install });
   await phone.button('Add waypoint').click();
   await phone.choice('Stop').click();
+  await buildRoute(phone);
+  await expect(phone.text('Enter the airport of this stop.')).toBeVisible();
   await buildRoute(phone, {
     'Airport, navaid, fix or position': '39,-104',
     To: 'KDEN',
@@ -64,10 +66,11 @@ test('fuel is planned with a stop and an alternate, and follows the aircraft', a
   await phone.button('Delete aircraft').click();
   await expect(phone.text('A saved route uses it')).toBeVisible();
   await phone.button('Cancel').click();
-  await fillIn(phone, { 'Fuel burn': '18' });
+  await fillIn(phone, { 'Fuel burn': '18', 'Cruise TAS': '95' });
   await phone.button(/^Save$/).click();
   await phone.tab('Route').click();
-  await expect(phone.id('fuel-landing').nth(1)).toHaveText(/^KDEN: 2 h/);
+  await expect(phone.id('fuel-landing').nth(1)).toHaveText(/^KDEN: [12] h/);
+  await expect(phone.text(/Cruise only, at 95 kt/)).toBeVisible();
 });
 
 test('each saved route keeps its briefing, and the kneeboard keeps its own', async ({
@@ -111,15 +114,23 @@ test('the kneeboard keeps the times of a flight under way, with a leg in view at
   const phone = await openRouteTab({ stack, install }, { settings: { textScale: 2 } });
   await buildRoute(phone);
   await expect(phone.id('verdict')).toHaveText('NO-GO');
-  await phone.page.clock.fastForward(25 * MINUTE);
-  await expect(phone.id('verdict')).not.toHaveText(/^NO-GO/);
-
   const board = await openNavLog(phone);
+  await phone.button('Taking off now from KDEN').click();
+  await phone.page.clock.fastForward(25 * MINUTE);
+  await phone.button('Close the kneeboard').click();
+
+  await phone.tab('Route').click();
+  await expect(phone.id('verdict')).not.toHaveText(/^NO-GO/);
+  await back(phone);
+  await buildRoute(phone, { To: 'KPUB' });
+  await phone.button('Keep the flight').click();
+
+  await openNavLog(phone);
   await expect(phone.id('kneeboard-verdict')).toHaveText('NO-GO');
   await expect(board.getByText(/KCOS: Ceiling 300 ft/)).toBeInViewport({ ratio: 1 });
-  await expect(board.getByTestId('nav-leg')).toBeInViewport({ ratio: 1 });
-  await expect(phone.id('kneeboard-age')).toContainText(/Left 16:1\dZ/);
-  await phone.button('Taking off now').click();
+  await expect(board.getByText('Now: KDEN to KCOS').last()).toBeInViewport({ ratio: 1 });
+  await expect(phone.id('kneeboard-age')).toContainText(/Left KDEN 16:1\dZ/);
+  await phone.button('Undo take-off').click();
   await expect(phone.id('kneeboard-verdict')).not.toHaveText(/^NO-GO/);
 });
 

@@ -13,16 +13,18 @@ import { Page } from '@components/common/Page';
 import { useToast } from '@components/common/Toast';
 import { RouteBody } from '@components/planning/RouteBody';
 import { SaveRouteButton } from '@components/planning/SaveRouteButton';
+import { usePutOnKneeboard } from '@components/planning/usePutOnKneeboard';
 import { useMinute } from '@device/clock';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { selectShownRoute } from '@store/planning';
-import { changeRoute, putOnKneeboard } from '@store/planning/actions';
+import { changeAltitude } from '@store/planning/actions';
 import { useLiveRoute } from '@store/planning/hooks';
 
 const LastBriefing = () => {
   const { t } = useTranslation('planning');
   const dispatch = useAppDispatch();
   const toast = useToast();
+  const putOnKneeboard = usePutOnKneeboard();
   const now = useMinute();
   const { snapshot, loading, reload } = useLiveRoute('last');
   const onKneeboard = useAppSelector((state) => selectShownRoute(state, 'kneeboard')?.route.id);
@@ -37,12 +39,11 @@ const LastBriefing = () => {
   }
 
   const { route } = result.snapshot;
-  const toKneeboard = () => {
-    dispatch(putOnKneeboard());
-    toast(t('briefing.onKneeboard'));
+  const toKneeboard = async () => {
+    if (await putOnKneeboard()) toast(t('briefing.onKneeboard'));
   };
   const planAt = (altitudeFt: number) => {
-    dispatch(changeRoute(route.id, { altitudeFt }));
+    dispatch(changeAltitude(route.id, altitudeFt));
     toast(t('altitudes.changed', { altitude: formatHeight(altitudeFt, result.wording.units) }));
   };
   return (

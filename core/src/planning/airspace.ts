@@ -13,7 +13,7 @@ export interface ListedAirspace extends CrossedAirspace {
   status: AirspaceStatus;
 }
 
-/** Every area near the route, less those that a flight under way has left behind. */
+/** Every area near the route, less those before the last landing. */
 export const listAirspace = (flight: RouteFlight): ListedAirspace[] =>
   flight.course.airspace.flatMap(({ area, crossings }) => {
     const [first] = crossings;

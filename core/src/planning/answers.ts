@@ -6,7 +6,7 @@ import { readDeparture } from './departure';
 import type { RouteAnswers } from './form';
 import { airportPoint, resolvePoints } from './points';
 import { DEFAULT_STOP_MINUTES, type Stop } from './route';
-import { routeAircraftOf, type RoutePlan } from './snapshot';
+import { flownBy, type RouteAircraft, type RoutePlan } from './snapshot';
 
 interface FieldProblem {
   /** Its path in the form, such as "waypoints.0.text". */
@@ -16,7 +16,7 @@ interface FieldProblem {
 
 interface Known {
   id: string;
-  aircraft: RoutePlan['aircraft'];
+  aircraft: RouteAircraft;
   directory: AirportDirectory;
   lookedUp: RoutePoint[];
   units: Units;
@@ -47,6 +47,10 @@ export function planFromAnswers(
     if (full && gallons > full) refuse(field, `The tanks hold ${formatFuel(full, units)}.`);
   };
 
+  answers.waypoints.forEach(({ text, use }, row) => {
+    if (text === '' && use !== 'over')
+      refuse(`waypoints.${row}.text`, 'Enter the airport of this stop.');
+  });
   const stops = waypoints.flatMap(({ use, groundMinutes, fuelGal, path }, row): Stop[] => {
     if (use === 'over') return [];
     checkFuel(`${path}.fuelGal`, fuelGal);
@@ -77,17 +81,18 @@ export function planFromAnswers(
 
   const { aircraftId, altitudeFt, tasKt, fuelGal, allowanceGal, reserveMinutes } = answers;
   const route = {
-    ...{ id, aircraftId, altitudeFt, tasKt, stops, fuelGal, allowanceGal, reserveMinutes },
+    ...{ id, aircraftId, altitudeFt, stops, fuelGal, allowanceGal, reserveMinutes },
+    tasKt: tasKt ?? aircraft.tasKt,
+    aircraftSpeed: tasKt === undefined,
     points: found.points.map((point) => point.id),
     alternate: alternate?.id,
     departAt: toIso(leaving.at),
   };
   return {
     plan: {
-      route,
+      ...flownBy(route, aircraft),
       points: found.points,
       alternate: alternate && airportPoint(alternate),
-      aircraft: routeAircraftOf(aircraft),
     },
   };
 }

@@ -14,13 +14,14 @@ import {
 } from '../verdict';
 import { listAirspace, type ListedAirspace } from './airspace';
 import type { Crossing } from './crossings';
-import { planFlight } from './flight';
+import { planFlight, restByTheClock } from './flight';
 import { planFuel, type FuelPlan } from './fuel';
 import type { NavLog } from './navLog';
 import { compareAltitudes, type AltitudeComparison } from './optimizer';
 import type { TerrainProfile } from './profile';
+import type { Progress } from './progress';
 import { ROUTE_RULES } from './rules';
-import { routeSituation } from './situation';
+import { routeSituation, type RouteSituation } from './situation';
 import type { RouteSnapshot } from './snapshot';
 import type { StationOnTheWay } from './stations';
 import { reasonsAt, type RouteEnd } from './visits';
@@ -33,8 +34,7 @@ export interface RouteBriefing {
   destination: RouteEnd;
   /** Those two with the stops and the alternate, in order. */
   visits: RouteEnd[];
-  /** It has left, and keeps its planned times. */
-  underWay: boolean;
+  progress: Progress;
   navLog: NavLog;
   /** Absent when fuel cannot be checked. */
   fuel?: FuelPlan;
@@ -66,6 +66,21 @@ function routeCoverage(visits: RouteEnd[], sources: SourceState[]): Coverage {
   return { ...all, notChecked: [...new Set(forecasts), ...all.notChecked] };
 }
 
+/** The app has no position, so what a flight under way should have passed still counts, and says so. */
+function reasonsOnTheWay(flight: RouteSituation): Reason[] {
+  const reasonsOf = (one: RouteSituation) => ROUTE_RULES.flatMap((rule) => rule(one));
+  if (flight.progress.state !== 'underWay') return reasonsOf(flight);
+  const toCome = reasonsOf(routeSituation(restByTheClock(flight)));
+  const passed = reasonsOf(flight)
+    .filter((one) => !toCome.some((other) => other.key === one.key && byLevel(other, one) <= 0))
+    .map((one) => ({
+      ...one,
+      passed: true,
+      text: `${one.text} By the clock, you have passed this.`,
+    }));
+  return [...toCome, ...passed];
+}
+
 /** The whole route briefing. */
 export function briefRoute(snapshot: RouteSnapshot, request: BriefingRequest): RouteBriefing {
   const flight = routeSituation(planFlight(snapshot, request));
@@ -83,7 +98,7 @@ export function briefRoute(snapshot: RouteSnapshot, request: BriefingRequest): R
   const weighed = weighReasons(
     firstOfEach(
       [
-        ...ROUTE_RULES.flatMap((rule) => rule(flight)),
+        ...reasonsOnTheWay(flight),
         ...ahead.flatMap(reasonsAt),
         ...failures.map(problemReason).map((reason) => ({ ...reason, key: `route:${reason.key}` })),
       ].sort(byLevel),
@@ -102,7 +117,7 @@ export function briefRoute(snapshot: RouteSnapshot, request: BriefingRequest): R
     departure: visits[0]!,
     destination: visits.find(({ role }) => role === 'destination')!,
     visits,
-    underWay: flight.underWay,
+    progress: flight.progress,
     navLog,
     fuel: planFuel(flight),
     profile,

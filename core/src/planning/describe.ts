@@ -91,7 +91,7 @@ export function describeLeg(leg: NavLeg, units: Units) {
     magneticCourse: formatDegrees(leg.magneticCourseDeg),
     wind: wind ? windText(wind, units) : MISSING,
     heading: flown ? formatDegrees(flown.magneticHeadingDeg) : MISSING,
-    groundSpeed: flown ? `${formatNumber(flown.groundSpeedKt)} kt` : MISSING,
+    groundSpeed: flown ? formatWindSpeed(flown.groundSpeedKt, units) : MISSING,
     distance: milesText(leg.startNm, leg.startNm + leg.distanceNm),
     ...describeTimeAndFuel(flown, units, leg.usedBefore),
     eta: flown ? formatZulu(leg.endAt) : MISSING,

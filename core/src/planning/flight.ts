@@ -1,14 +1,16 @@
 import { advisoriesIn, type Advisories } from '../advisories';
 import { readAirspace } from '../airspace';
-import type { Stretch } from '../geo';
+import { distanceNm, type Stretch } from '../geo';
 import { tfrFromRecord, type Tfr } from '../tfrs';
-import { fromIso, HOUR, MINUTE, type Instant, type TimeSpan } from '../time';
+import { fromIso, MINUTE, type TimeSpan } from '../time';
 import type { Wording } from '../units';
 import { stepsOf, type BriefingRequest, type Way } from '../verdict';
+import { positionAt } from './course';
 import { crossAirspace, findCrossings, type CrossedAirspace, type Crossing } from './crossings';
 import { measureLegs, type RouteLeg } from './legs';
-import { distanceAt, flyLeg, flyRoute, hoursTo, timeAt, type NavLeg, type NavLog } from './navLog';
+import { flyLeg, flyRoute, hoursTo, timeAt, type NavLeg, type NavLog } from './navLog';
 import { readProfile, type TerrainProfile } from './profile';
+import { progressOf, type Progress } from './progress';
 import { stopsOf } from './route';
 import type { RouteSnapshot } from './snapshot';
 import { stationPasses, type StationPass } from './stations';
@@ -16,10 +18,10 @@ import { readWinds, type WindForecast } from './winds';
 
 /** Until the pilot gives a rate. The descent is taken to be as steep as the climb. */
 export const DEFAULT_CLIMB_FPM = 500;
-/** A flight may be this far behind its plan, so a place is behind it only that long after. */
+/** A flight may be this far behind its plan. */
 export const LATE = 15 * MINUTE;
-/** So long after it was due, a flight is no longer under way. */
-const OVER_AFTER = HOUR;
+/** So that the way on from a stop does not touch what ends there. */
+const PAST_STOP_NM = 0.01;
 
 /** What follows from a snapshot alone. Every altitude that is tried shares it. */
 export interface Course {
@@ -52,10 +54,9 @@ export interface RouteFlight {
   altitudeFt: number;
   log: NavLog;
   toAlternate?: NavLeg;
-  /** It has left, and keeps its planned times. */
-  underWay: boolean;
+  progress: Progress;
   climbFpm: number;
-  /** The whole route, or what is left of a flight under way. */
+  /** The whole route, or what is left after the last landing. */
   ahead: Stretch;
   /** For a stretch, or one distance from the departure. Undefined when it is all behind. */
   over: (where: Stretch | number) => Passage | undefined;
@@ -99,30 +100,19 @@ function measure(snapshot: RouteSnapshot): Course {
 export const elevationOf = ({ airports }: RouteSnapshot, { id }: { id: string }): number =>
   airports.find(({ airport }) => airport.id === id)?.airport.elevationFt ?? 0;
 
-/** A departure time that has passed is taken as now, unless the request says that the flight has left. */
-export function planFlight(
-  snapshot: RouteSnapshot,
-  request: BriefingRequest,
-  altitudeFt = snapshot.route.altitudeFt,
-  course = measure(snapshot)
-): RouteFlight {
-  const { route, aircraft } = snapshot;
-  const { now } = request;
-  const { fuelBurnGph, climbFpm = DEFAULT_CLIMB_FPM } = aircraft;
-  const plannedAt = fromIso(route.departAt);
-  const stops = stopsOf(snapshot);
-  const cruise = { departAt: plannedAt, altitudeFt, tasKt: route.tasKt, fuelBurnGph, stops };
-  const leavingAt = (departAt: Instant) =>
-    flyRoute(course.legs, course.winds, { ...cruise, departAt });
-  const kept = request.underWay && plannedAt < now ? leavingAt(plannedAt) : undefined;
-  const underWay = !!kept && now < timeAt(kept, kept.distanceNm) + OVER_AFTER;
-  const log = underWay ? kept : leavingAt(Math.max(plannedAt, now));
-  const lastLeg = log.legs[log.legs.length - 1]!;
-  const toAlternate =
-    course.toAlternate && flyLeg(course.toAlternate, course.winds, cruise, lastLeg);
-  const ahead = { fromNm: underWay ? distanceAt(log, now - LATE) : 0, toNm: log.distanceNm };
+/** For a time so many miles along: it is local to the nearest of the flight's airports. */
+export function clockAt({ snapshot, course, request: { units, now } }: RouteFlight, nm: number) {
+  const place = positionAt(course.legs, nm);
+  const [nearest] = snapshot.airports
+    .map(({ airport }) => airport)
+    .sort((a, b) => distanceNm(a, place) - distanceNm(b, place));
+  return { wording: { units, timeZone: nearest?.timeZone }, now };
+}
 
-  const landed = log.legs.filter((leg) => leg.stop || leg === lastLeg);
+/** The flight from so many miles along. What it has yet to pass, it passes now at the earliest. */
+function flightFrom(flight: Omit<RouteFlight, 'ahead' | 'over'>, startNm: number): RouteFlight {
+  const { snapshot, request, log, altitudeFt, climbFpm } = flight;
+  const landed = log.legs.filter((leg, index) => leg.stop || index === log.legs.length - 1);
   const fields = [
     { hours: 0, ft: elevationOf(snapshot, log.legs[0]!.from) },
     ...landed.map(({ to, usedBefore, used }) => ({
@@ -133,8 +123,8 @@ export function planFlight(
 
   const over: RouteFlight['over'] = (where) => {
     const stretch = typeof where === 'number' ? { fromNm: where, toNm: where } : where;
-    if (stretch.toNm < ahead.fromNm) return undefined;
-    const [fromNm, toNm] = [Math.max(stretch.fromNm, ahead.fromNm), stretch.toNm];
+    if (stretch.toNm < startNm) return undefined;
+    const [fromNm, toNm] = [Math.max(stretch.fromNm, startNm), stretch.toNm];
     const [start, end] = [hoursTo(log, fromNm), hoursTo(log, toNm)];
     const slopes = fields.map(
       ({ hours, ft }) => ft + climbFpm * 60 * Math.max(0, start - hours, hours - end)
@@ -142,24 +132,50 @@ export function planFlight(
     return {
       fromNm,
       toNm,
-      from: timeAt(log, fromNm),
-      to: timeAt(log, toNm),
+      from: Math.max(timeAt(log, fromNm), request.now),
+      to: Math.max(timeAt(log, toNm), request.now),
       lowestFt: Math.min(altitudeFt, ...slopes),
       highestFt: altitudeFt,
     };
   };
-  const wording = { units: request.units };
-  return {
-    snapshot,
-    request,
-    wording,
-    course,
-    altitudeFt,
-    log,
-    toAlternate,
-    underWay,
-    climbFpm,
-    ahead,
-    over,
-  };
+  return { ...flight, ahead: { fromNm: startNm, toNm: log.distanceNm }, over };
+}
+
+/** What is left of a flight under way if it keeps to its plan. It ends no sooner than the next landing. */
+export function restByTheClock(flight: RouteFlight): RouteFlight {
+  const { log, progress, request, ahead } = flight;
+  const at = request.now - LATE;
+  const {
+    startNm,
+    distanceNm: legNm,
+    startAt,
+    endAt,
+  } = log.legs.slice(progress.firstLeg).find((leg) => at < leg.endAt || leg.stop) ??
+  log.legs[log.legs.length - 1]!;
+  const share = at >= endAt ? 1 : Math.max(0, (at - startAt) / (endAt - startAt));
+  return flightFrom(flight, Math.max(ahead.fromNm, startNm + share * legNm));
+}
+
+export function planFlight(
+  snapshot: RouteSnapshot,
+  request: BriefingRequest,
+  altitudeFt = snapshot.route.altitudeFt,
+  course = measure(snapshot)
+): RouteFlight {
+  const { route, aircraft } = snapshot;
+  const { now, units, flightTimes: times = [] } = request;
+  const { fuelBurnGph, climbFpm = DEFAULT_CLIMB_FPM } = aircraft;
+  const departAt = fromIso(route.departAt);
+  const stops = stopsOf(snapshot);
+  const cruise = { departAt, altitudeFt, tasKt: route.tasKt, fuelBurnGph, stops, times, now };
+  const log = flyRoute(course.legs, course.winds, cruise);
+  const toAlternate =
+    course.toAlternate && flyLeg(course.toAlternate, course.winds, cruise, log.legs);
+  const progress = progressOf(log, times, now);
+  const { startNm } = log.legs[progress.firstLeg]!;
+  const wording = { units, timeZone: snapshot.airports[0]?.airport.timeZone };
+  return flightFrom(
+    { snapshot, request, wording, course, altitudeFt, log, toAlternate, progress, climbFpm },
+    startNm > 0 ? startNm + PAST_STOP_NM : 0
+  );
 }

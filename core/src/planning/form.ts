@@ -35,7 +35,7 @@ export const routeFormSchema = (units: Units, tanksGal: number[] = []) =>
     destination: textField(LONGEST_POINT, 'Enter the destination airport.'),
     alternate: textField(LONGEST_POINT),
     aircraftId: z.string().min(1, 'Choose an aircraft.'),
-    tasKt: numberField({ min: 20, max: 700 }),
+    tasKt: optional(numberField({ min: 20, max: 700 })),
     altitudeFt: numberField({
       min: Math.round(fromBaseUnit(ALTITUDE_FT.min, units.height)),
       max: Math.round(fromBaseUnit(ALTITUDE_FT.max, units.height)),

@@ -16,6 +16,7 @@ export * from './notes';
 export * from './optimizer';
 export * from './points';
 export * from './profile';
+export type { Progress } from './progress';
 export * from './route';
 export * from './snapshot';
 export * from './stations';

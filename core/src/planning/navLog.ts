@@ -12,6 +12,9 @@ interface Flight {
   tasKt: number;
   fuelBurnGph: number;
   stops?: Stop[];
+  /** Of each take-off and landing that the pilot has given, in turn. */
+  times?: Instant[];
+  now?: Instant;
 }
 
 export interface TimeAndFuel {
@@ -73,16 +76,25 @@ export const addUp = (...parts: TimeAndFuel[]): TimeAndFuel => ({
 
 export const wholeMinutes = ({ hours }: TimeAndFuel): number => Math.round(hours * 60);
 
-/** The leg that follows `before`, or the first. */
+/** A take-off that the pilot has not given is still to come, so it is never before now. */
+function takeOffAt({ departAt, times = [], now = departAt }: Flight, flown: NavLeg[]): Instant {
+  const given = 2 * flown.filter(({ stop }) => stop).length;
+  const before = flown[flown.length - 1];
+  const planned = before?.stop
+    ? (times[given - 1] ?? Math.max(before.endAt, now)) + before.stop.groundMinutes * MINUTE
+    : departAt;
+  return Math.floor((times[given] ?? Math.max(planned, now)) / MINUTE) * MINUTE;
+}
+
+/** The leg that follows those `flown`. */
 export function flyLeg(
   leg: RouteLeg,
   winds: WindForecast,
   flight: Flight,
-  before?: NavLeg
+  flown: NavLeg[]
 ): NavLeg {
-  const startAt = before
-    ? before.endAt + (before.stop?.groundMinutes ?? 0) * MINUTE
-    : Math.floor(flight.departAt / MINUTE) * MINUTE;
+  const before = flown[flown.length - 1];
+  const startAt = before && !before.stop ? before.endAt : takeOffAt(flight, flown);
   const wind = legWind(leg, winds, flight, startAt);
   const triangle = wind && solveTriangle(leg.trueCourseDeg, flight.tasKt, wind);
   const hours = leg.distanceNm / (triangle?.groundSpeedKt ?? flight.tasKt);
@@ -100,7 +112,7 @@ export function flyRoute(routeLegs: RouteLeg[], winds: WindForecast, flight: Fli
   const legs: NavLeg[] = [];
   for (const leg of routeLegs) {
     const stop = flight.stops?.find(({ index }) => index === legs.length + 1);
-    legs.push({ ...flyLeg(leg, winds, flight, legs[legs.length - 1]), stop });
+    legs.push({ ...flyLeg(leg, winds, flight, legs), stop });
   }
   return {
     legs,
@@ -117,14 +129,6 @@ export function hopsOf({ legs }: NavLog): NavLeg[][] {
     if (leg.stop) hops.push([]);
   }
   return hops;
-}
-
-/** How far the flight has come at a time. */
-export function distanceAt({ legs, distanceNm }: NavLog, at: Instant): number {
-  const leg = legs.find(({ endAt }) => at < endAt);
-  if (!leg) return distanceNm;
-  const share = at > leg.startAt ? (at - leg.startAt) / (leg.endAt - leg.startAt) : 0;
-  return leg.startNm + share * leg.distanceNm;
 }
 
 /** The hours in the air before the flight is so many miles from its departure. */

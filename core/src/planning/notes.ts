@@ -25,13 +25,13 @@ export function fuelFromText(
   units: Units
 ) {
   if (isAlternate) return 'Alternate, from over the destination';
-  if (filledGal === undefined) return 'With no refuelling before it';
+  if (filledGal === undefined) return 'With no refueling before it';
   const full = filledGal === aircraft.fuelCapacityGal ? 'full tanks, ' : '';
   return `From ${full}${formatFuel(filledGal, units)}`;
 }
 
 export const RANKING_NOTE =
-  'Ranked by time, then fuel, in cruise. Cloud and icing are not considered. VFR cruising altitudes apply above 3,000 ft over the ground.';
+  'Ranked by time, then fuel, in cruise. The best also allows for the climb. Cloud and icing are not considered. VFR cruising altitudes apply above 3,000 ft over the ground.';
 
 export const noTfrsText = ({ tfr }: RouteSnapshot): string =>
   tfr.status.ok

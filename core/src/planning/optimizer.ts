@@ -2,7 +2,7 @@ import type { Reason } from '../verdict';
 import { planFlight, type RouteFlight } from './flight';
 import type { TimeAndFuel } from './navLog';
 import { ALTITUDE_RULES, ROUTE_RULES } from './rules';
-import { isReached, oxygenText } from './rules/climb';
+import { hoursWithClimbs, isReached, oxygenText } from './rules/climb';
 import { isUnplaced } from './rules/tfrs';
 import { routeSituation } from './situation';
 import { reasonsAt } from './visits';
@@ -46,24 +46,24 @@ function noGoReasons(planned: RouteFlight): Reason[] {
 }
 
 /**
- * For each of the quickest flights, what makes it NO-GO that another of them avoids, such as a SIGMET's
- * layer or an earlier arrival. Judging is costly, so it stops at the first that has nothing: the best.
+ * The best flight, and for each that would beat it, what makes that one NO-GO and another avoids, such as
+ * a SIGMET's layer or an earlier arrival. Judging is costly, so the slower ones are left alone.
  */
-function avoidableNoGos(quickestFirst: RouteFlight[]): Map<number, string[]> {
+function chooseBest(flights: RouteFlight[]) {
   const judged: Reason[][] = [];
-  const reasonsOf = (index: number) => (judged[index] ??= noGoReasons(quickestFirst[index]!));
-  const isAvoided = ({ key }: Reason) =>
-    quickestFirst.some((_, index) => reasonsOf(index).every((other) => other.key !== key));
-  const found = new Map<number, string[]>();
-  for (const [index, { altitudeFt }] of quickestFirst.entries()) {
-    const avoided = reasonsOf(index).filter(isAvoided);
-    if (avoided.length === 0) break;
-    found.set(
-      altitudeFt,
-      avoided.map(({ text }) => `NO-GO: ${text.replace(/\.$/, '')}`)
-    );
-  }
-  return found;
+  const reasonsOf = (one: RouteFlight) => (judged[flights.indexOf(one)] ??= noGoReasons(one));
+  const avoidable = (one: RouteFlight) =>
+    reasonsOf(one)
+      .filter(({ key }) =>
+        flights.some((other) => reasonsOf(other).every((its) => its.key !== key))
+      )
+      .map(({ text }) => `NO-GO: ${text.replace(/\.$/, '')}`);
+  const byClimb = [...flights].sort((a, b) => hoursWithClimbs(a) - hoursWithClimbs(b));
+  const best = byClimb.find((one) => avoidable(one).length === 0);
+  const beatsBest = (one: RouteFlight) =>
+    !best || [flights, byClimb].some((order) => order.indexOf(one) < order.indexOf(best));
+  const noGos = flights.filter(beatsBest).map((one) => [one.altitudeFt, avoidable(one)] as const);
+  return { best, noGos: new Map(noGos.filter(([, texts]) => texts.length > 0)) };
 }
 
 const noneLeftText = ({ snapshot }: RouteFlight, flights: RouteFlight[]): string =>
@@ -98,7 +98,7 @@ export function compareAltitudes(planned: RouteFlight): AltitudeComparison {
   const flyable = rows
     .flatMap(({ flight, skipped }) => (skipped.length === 0 ? flight : []))
     .sort((a, b) => a.log.total!.hours - b.log.total!.hours);
-  const noGos = avoidableNoGos(flyable);
+  const { best, noGos } = chooseBest(flyable);
   const ranked = flyable.filter(({ altitudeFt }) => !noGos.has(altitudeFt));
   const options = rows
     .map(({ flight, skipped }): AltitudeOption => {
@@ -130,5 +130,5 @@ export function compareAltitudes(planned: RouteFlight): AltitudeComparison {
         rows.map(({ flight }) => flight)
       ),
   ].filter((caveat) => caveat !== false);
-  return { options, bestFt: caveats.length === 0 ? ranked[0]?.altitudeFt : undefined, caveats };
+  return { options, bestFt: caveats.length === 0 ? best?.altitudeFt : undefined, caveats };
 }

@@ -24,6 +24,8 @@ export const routeSchema = z.object({
   departAt: z.iso.datetime({ offset: true }),
   altitudeFt: z.number(),
   tasKt: z.number(),
+  /** The pilot typed no speed, so it is the aircraft's, also after that changes. */
+  aircraftSpeed: z.boolean().optional(),
   stops: z.array(stopSchema).optional(),
   /** An airport id. */
   alternate: z.string().optional(),
@@ -67,7 +69,7 @@ const wayText = ({ points, alternate, stops = [] }: Route) =>
 
 const planText = ({ stops = [], ...route }: Route) =>
   JSON.stringify([
-    [route.aircraftId, route.departAt, route.tasKt],
+    [route.aircraftId, route.departAt, route.aircraftSpeed || route.tasKt],
     [route.fuelGal, route.allowanceGal, route.reserveMinutes],
     stops.map(({ groundMinutes, refuel, fuelGal }) => [groundMinutes, refuel, fuelGal]),
   ]);

@@ -42,8 +42,9 @@ function wayOf(flight: RouteFlight, stations: StationOnTheWay[]): Way {
 
 export function routeSituation(flight: RouteFlight): RouteSituation {
   const visits = judgeVisits(flight);
-  const visitsAhead = visits.filter(({ role, behind }) => role !== 'alternate' && !behind);
-  const stations = stationsOnTheWay(flight, visitsAhead);
+  const onRoute = visits.filter(({ role }) => role !== 'alternate');
+  const visitsAhead = onRoute.filter(({ behind }) => !behind);
+  const stations = stationsOnTheWay(flight, onRoute);
   const encounters = encountersOn(flight.course.advisories, wayOf(flight, stations));
   return { ...flight, visits, visitsAhead, stations, encounters };
 }

@@ -15,7 +15,7 @@ import {
 } from '../sources';
 import { toIso, type Instant } from '../time';
 import { formatCoordinates } from './coordinates';
-import { endsOf, routeSchema, stopsOf } from './route';
+import { endsOf, routeSchema, stopsOf, type Route } from './route';
 
 const routePlanSchema = z.object({
   route: routeSchema,
@@ -54,9 +54,13 @@ export type RouteSnapshot = z.infer<typeof routeSnapshotSchema>;
 
 const pathOf = ({ points }: RoutePlan) => points.map(formatCoordinates).join(';');
 
-/** Only what a route needs of an aircraft, since a briefing is synced and shared. */
-export const routeAircraftOf = (aircraft: RoutePlan['aircraft']): RoutePlan['aircraft'] =>
-  routePlanSchema.shape.aircraft.parse(aircraft);
+export type RouteAircraft = RoutePlan['aircraft'] & { tasKt: number };
+
+/** A route with its aircraft as it is now, and no more of that than it needs: a briefing is shared. */
+export const flownBy = (route: Route, aircraft: RouteAircraft) => ({
+  route: route.aircraftSpeed ? { ...route, tasKt: aircraft.tasKt } : route,
+  aircraft: routePlanSchema.shape.aircraft.parse(aircraft),
+});
 
 /** The ids of the airports that the flight leaves from or may land at. */
 const airportsUsed = (plan: RoutePlan): string[] => [

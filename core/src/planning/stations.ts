@@ -78,7 +78,7 @@ export const stationsOnTheWay = (flight: RouteFlight, visits: RouteEnd[]): Stati
     const { now } = flight.request;
     const at = flight.over(pass.atNm)?.from;
     if (at === undefined) return [];
-    const samples = weatherOnPassing(pass, Math.max(at, now), now);
+    const samples = weatherOnPassing(pass, at, now);
     const ceilings = samples.map(({ conditions: { sky } }) => sky?.ceilingFt ?? Infinity);
     const cloudBaseFt = Math.min(...ceilings) + (pass.elevationFt ?? NaN);
     return {

@@ -19,7 +19,7 @@ interface Visit {
   at: Instant;
   /** From the departure. The alternate has the destination's. */
   atNm: number;
-  /** A flight under way has left it, so it no longer counts. */
+  /** The pilot has left it, so it no longer counts. */
   behind: boolean;
 }
 
@@ -28,18 +28,24 @@ export interface RouteEnd extends Visit {
 }
 
 /** In the order of the flight, with the alternate last. */
-function visitsOf({ snapshot, log, toAlternate, over }: RouteFlight): Visit[] {
-  const visit = (role: Visit['role'], { id }: RoutePoint, at: Instant, atNm: number): Visit => {
+function visitsOf({ snapshot, log, toAlternate, progress }: RouteFlight): Visit[] {
+  const visit = (role: Visit['role'], { id }: RoutePoint, at: Instant, atNm: number) => {
     const briefing = decodeSnapshot(snapshot.airports.find(({ airport }) => airport.id === id)!);
-    return { role, briefing, at, atNm, behind: !over(atNm) };
+    return { role, briefing, at, atNm, behind: false };
   };
-  const onTheWay = log.legs.flatMap((leg, index) => {
+  const { firstLeg, state } = progress;
+  const onTheWay = log.legs.flatMap((leg, index): Visit[] => {
     const before = log.legs[index - 1];
-    const leaves = !before || leg.startAt - before.endAt > SHORT_STOP;
+    const leaves = !before || index === firstLeg || leg.startAt - before.endAt > SHORT_STOP;
     const lands = index === log.legs.length - 1 ? 'destination' : leg.stop && 'stop';
+    const behind = index < firstLeg;
+    const hasLeft = behind || (index === firstLeg && state === 'underWay');
+    const endNm = leg.startNm + leg.distanceNm;
     return [
-      ...(leaves ? [visit('departure', leg.from, leg.startAt, leg.startNm)] : []),
-      ...(lands ? [visit(lands, leg.to, leg.endAt, leg.startNm + leg.distanceNm)] : []),
+      ...(leaves
+        ? [{ ...visit('departure', leg.from, leg.startAt, leg.startNm), behind: hasLeft }]
+        : []),
+      ...(lands ? [{ ...visit(lands, leg.to, leg.endAt, endNm), behind }] : []),
     ];
   });
   if (!toAlternate) return onTheWay;

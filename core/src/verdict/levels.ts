@@ -6,9 +6,13 @@ const LEVELS: Level[] = ['NO_GO', 'INCOMPLETE', 'CAUTION', 'NOTE'];
 export const byLevel = (a: { level: Level }, b: { level: Level }): number =>
   LEVELS.indexOf(a.level) - LEVELS.indexOf(b.level);
 
-/** The one order of reasons: by level, then by harm, then the soonest. */
+/** The one order of reasons: by level, what is still ahead, by harm, then the soonest. */
 export const byGravity = (a: Partial<Reason> & { level: Level }, b: typeof a): number =>
-  byLevel(a, b) || byHarm(a, b) || (a.from ?? 0) - (b.from ?? 0) || byHazard(a, b);
+  byLevel(a, b) ||
+  Number(!!a.passed) - Number(!!b.passed) ||
+  byHarm(a, b) ||
+  (a.from ?? 0) - (b.from ?? 0) ||
+  byHazard(a, b);
 
 /** The verdict that some reasons add up to. */
 export function weighReasons(

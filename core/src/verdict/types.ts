@@ -62,6 +62,8 @@ export interface Reason {
   hazard?: Hazard;
   /** The value is within its limit, and only close to it. */
   closeToLimit?: boolean;
+  /** By the clock, a flight under way has passed it. */
+  passed?: boolean;
   /** Its name on the card, where its topic's would say too little: "Low fuel". */
   label?: string;
   /** Where it was read. Absent when it concerns all the data. */
@@ -173,8 +175,8 @@ export interface BriefingRequest {
   offline?: boolean;
   /** They hold for a snapshot that was taken before them. */
   failures?: KnownFailures;
-  /** A route whose departure time has passed left on time. Otherwise it leaves now. */
-  underWay?: boolean;
+  /** Of each take-off and landing that the pilot has given on a route, in turn. */
+  flightTimes?: Instant[];
 }
 
 /** A request, applied to one airport. */

@@ -35,7 +35,12 @@ describe('a route in fair weather', () => {
     expect([{}, { KSLN: null }].map(unforecast)).toEqual([[], ['the forecast at KSLN']]);
   });
 
-  it('is INCOMPLETE past the end of the TAF', () => {
+  it('is INCOMPLETE past the end of the TAF, and says when it can be briefed', () => {
+    expect(brief({ departAt: NOW + 48 * HOUR }).verdict).toMatchObject({
+      goNoGo: 'INCOMPLETE',
+      summary:
+        'The forecasts do not cover this flight yet. Brief it again from 7 Jan 19:00 local (01:00Z).',
+    });
     expect(brief({ departAt: NOW + 22 * HOUR }).verdict.goNoGo).toBe('INCOMPLETE');
   });
 
@@ -91,6 +96,20 @@ describe('terrain', () => {
     expect(skipped(briefing)[9000]).toBe('Below terrain plus 1,000 ft (9,001 ft)');
     expect([briefing.verdict.goNoGo, briefing.altitudes.bestFt]).toEqual(['CAUTION', 11_000]);
     expect(brief({ terrain: ridge, altitudeFt: 8000 }).verdict.goNoGo).toBe('NO_GO');
+  });
+
+  it('counts in the climb and the descent, but not beside an airport', () => {
+    const aircraft = { tail: 'N100PF', fuelBurnGph: 9, climbFpm: 500 };
+    const hillAt = (nm, ft) =>
+      brief({ aircraft, terrain: ground((mile) => [1200, mile === nm ? ft : 1500]) }).verdict;
+    expect(hillAt(10, 4000)).toMatchObject({
+      goNoGo: 'CAUTION',
+      summary:
+        'Terrain of 4,000 ft, 11 nm from departure, where a climb at 500 ft a minute is at 3,400 ft. Climb before going on course.',
+    });
+    expect(hillAt(58, 4000).summary).toMatch(/a descent .* Stay high until you are past it/);
+    const clear = [hillAt(10, 3000), hillAt(3, 4000), hillAt(66, 4000), hillAt(34, 7000)];
+    expect(clear.map(({ goNoGo }) => goNoGo)).toEqual(['GO', 'GO', 'GO', 'GO']);
   });
 
   it('with a gap leaves the clearance unchecked', () => {

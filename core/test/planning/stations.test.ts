@@ -109,7 +109,9 @@ test('a station is judged at its time of passing', () => {
   expect(fogFrom('061630', 0.8).deciding).toMatchObject({
     level: 'CAUTION',
     source: 'taf',
-    text: expect.stringMatching(/^KAAA, 185 nm along the route: ceiling 200 ft forecast for 16:3/),
+    text: expect.stringMatching(
+      /^KAAA, 185 nm along the route: ceiling 200 ft forecast for 10:32 local \(16:32Z\)/
+    ),
   });
   const storm = [station('KAAA', 0.3, '10SM TSRA BKN060CB', { forecast: 'P6SM SKC' })];
   expect(verdictOf(storm, { departAt: NOW + 4 * HOUR }).goNoGo).toBe('GO');
@@ -143,4 +145,23 @@ test('a long stretch with no station is noted, and a failed source is never GO',
     level: 'INCOMPLETE',
     source: 'metar',
   });
+});
+
+test('a cold ceiling below the cruise is ice, for instrument minimums', () => {
+  const iceIn = (weather, temperatures, minimums) => {
+    const one = station('KAAA', 0.3, weather);
+    one.metar.raw = one.metar.raw.replace('15/10', temperatures);
+    const limits = { instrument: true, minCeilingFt: 500, ...minimums };
+    return verdictOf([one], { minimums: limits }).reasons.find(({ hazard }) => hazard === 'icing');
+  };
+  expect(iceIn('10SM OVC017', '01/M02')).toMatchObject({
+    level: 'CAUTION',
+    text: 'KAAA, 69 nm along the route: ceiling 1,700 ft now, where ice is likely, with 1 °C on the ground.',
+  });
+  expect(iceIn('10SM OVC017', '01/M02', { knownIce: true }).level).toBe('NOTE');
+  expect([
+    iceIn('10SM OVC017', '12/05'),
+    iceIn('10SM OVC060', '01/M02'),
+    iceIn('10SM OVC017', '01/M02', { instrument: false }),
+  ]).toEqual([undefined, undefined, undefined]);
 });

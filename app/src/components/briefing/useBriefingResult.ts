@@ -11,12 +11,12 @@ import { readStoredLogbook } from '@store/logbook/actions';
 export function useBriefingResult<Given extends Snapshot>(
   snapshot: Given | undefined,
   now: Instant,
-  { at, underWay }: Pick<BriefingRequest, 'at' | 'underWay'> = {}
+  { at, flightTimes }: Pick<BriefingRequest, 'at' | 'flightTimes'> = {}
 ) {
   const request = useAppSelector((state) => selectBriefingRequest(state, now), shallowEqual);
   const result = useMemo(
-    () => snapshot && brief(snapshot, { ...request, at, underWay }),
-    [snapshot, request, at, underWay]
+    () => snapshot && brief(snapshot, { ...request, at, flightTimes }),
+    [snapshot, request, at, flightTimes]
   );
 
   // The logbook is read only when it is needed, and night currency needs it.

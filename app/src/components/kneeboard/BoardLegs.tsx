@@ -3,6 +3,7 @@ import { describeLeg, describeTotal } from '@preflight/core/planning';
 import { useTranslation } from 'react-i18next';
 import { themedStyles } from '@assets/theme';
 import { space } from '@assets/tokens';
+import { Unfold } from '@components/briefing/Unfold';
 import { Column } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
 import { Txt } from '@components/common/Txt';
@@ -21,42 +22,53 @@ interface Props {
 export const BoardLegs = ({ result: { briefing, wording }, dense }: Props) => {
   const { t } = useTranslation(['kneeboard', 'planning']);
   const styles = useStyles();
-  const { navLog } = briefing;
+  const { navLog, progress } = briefing;
+  const rows = navLog.legs.map((leg, index) => {
+    const words = describeLeg(leg, wording.units);
+    const isCurrent = progress.state === 'underWay' && index === progress.currentLeg;
+    const name = t('planning:log.leg', { from: leg.from.id, to: leg.to.id });
+    // A line breaks between figures, never inside one.
+    const figures = (names: typeof FIGURES | typeof LESSER) =>
+      names
+        .map((figure) => t(`navLog.figures.${figure}`, { value: words[figure] }))
+        .map((figure) => ` · ${figure.replace(/ /g, NO_BREAK_SPACE)}`)
+        .join('');
+    return (
+      <Column
+        key={index}
+        accessible
+        gap="none"
+        testID="nav-leg"
+        style={[styles.leg, isCurrent && styles.current]}>
+        <Txt variant={dense ? 'small' : 'body'} weight="bold">
+          <Txt variant={dense ? 'small' : 'body'} weight="bold" ink="accent">
+            {isCurrent ? t('navLog.current', { leg: name }) : name}
+          </Txt>
+          {figures(FIGURES)}
+          <Txt variant={dense ? 'caption' : 'small'} weight="regular" ink="secondary">
+            {figures(LESSER)}
+          </Txt>
+        </Txt>
+        {!!words.problem && (
+          <Txt variant="small" ink="amber">
+            {words.problem}
+          </Txt>
+        )}
+        {!!words.stop && <Txt variant="small">{words.stop}</Txt>}
+      </Column>
+    );
+  });
+  // The current leg comes first, so that it is in view with no scrolling.
+  const earlier = rows.splice(0, progress.currentLeg);
   return (
     <Panel flush>
-      {navLog.legs.map((leg, index) => {
-        const words = describeLeg(leg, wording.units);
-        // A line breaks between figures, never inside one.
-        const figures = (names: typeof FIGURES | typeof LESSER) =>
-          names
-            .map((name) => t(`navLog.figures.${name}`, { value: words[name] }))
-            .map((figure) => ` · ${figure.replace(/ /g, NO_BREAK_SPACE)}`)
-            .join('');
-        return (
-          <Column key={index} accessible gap="none" testID="nav-leg" style={styles.leg}>
-            <Txt variant={dense ? 'small' : 'body'} weight="bold">
-              <Txt variant={dense ? 'small' : 'body'} weight="bold" ink="accent">
-                {t('planning:log.leg', { from: leg.from.id, to: leg.to.id })}
-              </Txt>
-              {figures(FIGURES)}
-              <Txt variant={dense ? 'caption' : 'small'} weight="regular" ink="secondary">
-                {figures(LESSER)}
-              </Txt>
-            </Txt>
-            {!!words.problem && (
-              <Txt variant="small" ink="amber">
-                {words.problem}
-              </Txt>
-            )}
-            {!!words.stop && <Txt variant="small">{words.stop}</Txt>}
-          </Column>
-        );
-      })}
+      {rows}
       <Txt weight="bold" testID="nav-total" style={styles.leg}>
         {[t('planning:log.total'), ...Object.values(describeTotal(navLog, wording.units))].join(
           ' · '
         )}
       </Txt>
+      {earlier.length > 0 && <Unfold label={t('navLog.earlier')}>{earlier}</Unfold>}
     </Panel>
   );
 };
@@ -68,4 +80,5 @@ const useStyles = themedStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
+  current: { backgroundColor: colors.selected },
 }));

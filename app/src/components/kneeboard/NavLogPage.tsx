@@ -1,6 +1,6 @@
 import type { RouteResult } from '@preflight/core/briefing';
 import { departureText, endsOf, routeTitle } from '@preflight/core/planning';
-import { formatZulu, toIso, type Instant } from '@preflight/core/time';
+import { formatZulu, type Instant } from '@preflight/core/time';
 import { formatHeight } from '@preflight/core/units';
 import { minimumsTitle, verdictText } from '@preflight/core/verdict';
 import RouteIcon from 'lucide-react-native/icons/route';
@@ -15,33 +15,45 @@ import { EmptyState } from '@components/common/EmptyState';
 import { Row } from '@components/common/Layout';
 import { Note, Txt } from '@components/common/Txt';
 import { FuelPanel } from '@components/planning/FuelPanel';
+import { i18n } from '@i18n';
 import { useScreens } from '@navigators/routing';
-import { useAppDispatch } from '@store/hooks';
-import { changeRoute } from '@store/planning/actions';
+import { useAppSelector } from '@store/hooks';
+import { selectFlightTimes } from '@store/planning';
 import { useLiveRoute } from '@store/planning/hooks';
 import { BoardLegs } from './BoardLegs';
 import { BoardReasons, subjectText } from './BoardVerdict';
+import { FlightButtons } from './FlightButtons';
 
 /** With text larger than this, only the verdict and its reason fit above a whole leg. */
 const ROOMY_SCALE = 1.6;
 
+function stateText({ briefing: { progress, departure }, request: { now } }: RouteResult): string {
+  const { state, last } = progress;
+  if (state === 'planned' || !last) return departureText(departure.at, undefined, now);
+  const time = formatZulu(last.at, now);
+  return i18n.t(`kneeboard:navLog.${state}`, { airport: last.airport.id, time });
+}
+
 const NavLog = ({ result }: { result: RouteResult }) => {
   const { t } = useTranslation('kneeboard');
-  const dispatch = useAppDispatch();
   const dense = useTheme().scale > ROOMY_SCALE;
-  const { snapshot, briefing, verdict, wording } = result;
+  const { snapshot, verdict, wording } = result;
   const { route } = snapshot;
-  const { now } = result.request;
-  const { at } = briefing.departure;
   const plan = t('navLog.subject', {
     route: routeTitle({ points: endsOf(route.points) }),
     altitude: formatHeight(route.altitudeFt, wording.units),
-    leaving:
-      briefing.underWay && at < now
-        ? t('navLog.left', { time: formatZulu(at, now) })
-        : departureText(at, undefined, now),
+    leaving: stateText(result),
   });
-  const legs = <BoardLegs result={result} dense={dense} />;
+  const state = (
+    <Row wrap style={styles.words}>
+      <Txt weight="medium" testID="kneeboard-age">
+        {subjectText(result, plan)}
+      </Txt>
+      <FlightButtons result={result} />
+    </Row>
+  );
+  // In the air, and in large type, the leg comes before the buttons.
+  const legsFirst = dense || result.briefing.progress.state === 'underWay';
   return (
     <>
       <Txt variant={dense ? 'caption' : 'small'} weight="regular" style={styles.words}>
@@ -54,18 +66,9 @@ const NavLog = ({ result }: { result: RouteResult }) => {
         </Txt>
         {`  ${verdict.summary}`}
       </Txt>
-      {dense && legs}
-      <Row wrap spread style={styles.words}>
-        <Txt weight="medium" testID="kneeboard-age">
-          {subjectText(result, plan)}
-        </Txt>
-        <Button
-          kind="outlined"
-          label={t('navLog.takeOff')}
-          onPress={() => dispatch(changeRoute(route.id, { departAt: toIso(Date.now()) }))}
-        />
-      </Row>
-      {!dense && legs}
+      {!legsFirst && state}
+      <BoardLegs result={result} dense={dense} />
+      {legsFirst && state}
       <Note style={styles.words}>{minimumsTitle(result.request)}</Note>
       <DataWarnings warnings={verdict.warnings} />
       <FuelPanel result={result} />
@@ -79,11 +82,15 @@ export const NavLogPage = ({ now }: { now: Instant }) => {
   const { t } = useTranslation('kneeboard');
   const screens = useScreens();
   const { snapshot } = useLiveRoute('kneeboard');
-  const result = useBriefingResult(snapshot, now, { underWay: true });
-  return result ? (
-    <NavLog result={result} />
-  ) : (
-    <EmptyState icon={RouteIcon} title={t('navLog.none')} text={t('navLog.noneHelp')}>
+  const flightTimes = useAppSelector(selectFlightTimes);
+  const result = useBriefingResult(snapshot, now, { flightTimes });
+  if (result && result.briefing.progress.state !== 'landed') return <NavLog result={result} />;
+  return (
+    <EmptyState
+      icon={RouteIcon}
+      title={result ? stateText(result) : t('navLog.none')}
+      text={t(result ? 'navLog.landedHelp' : 'navLog.noneHelp')}>
+      {result && <FlightButtons result={result} />}
       <Button label={t('navLog.plan')} onPress={() => screens.navigate('RoutePlanner')} />
     </EmptyState>
   );

@@ -22,7 +22,7 @@ export const FlightFields = ({ control, setValue }: Pick<RouteForm, 'control' | 
 
   const choose = (id: string) => {
     field.onChange(id);
-    setValue('tasKt', String(aircraftOf(id)?.tasKt ?? ''), { shouldValidate: true });
+    setValue('tasKt', '', { shouldValidate: true });
   };
 
   return (
@@ -54,6 +54,8 @@ export const FlightFields = ({ control, setValue }: Pick<RouteForm, 'control' | 
           name="tasKt"
           label={t('form.tas')}
           unit="kt"
+          placeholder={aircraftOf(field.value)?.tasKt.toString()}
+          hint={t('form.tasHint')}
           keyboardType="decimal-pad"
         />
         <FormField

@@ -44,7 +44,7 @@ export function textsOf(route: Route, units: Units): RouteTexts {
     destination: points[points.length - 1] ?? '',
     alternate: route.alternate ?? '',
     aircraftId: route.aircraftId,
-    tasKt: asText(route.tasKt),
+    tasKt: route.aircraftSpeed ? '' : asText(route.tasKt),
     altitudeFt: altitudeText(route.altitudeFt, units.height),
     fuelGal: textIn(units.fuel, route.fuelGal),
     allowanceGal: textIn(units.fuel, route.allowanceGal),

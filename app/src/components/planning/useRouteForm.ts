@@ -23,6 +23,7 @@ import { buildRoute } from '@store/planning/actions';
 import { openSavedRoute } from '@store/planning/savedRoute';
 import { selectHomeId, selectUnits } from '@store/settings';
 import { altitudeText, EMPTY_FORM, textsOf, withFuelIn } from './routeTexts';
+import { usePutOnKneeboard } from './usePutOnKneeboard';
 
 /** The route form's state, and its submit action. */
 export function useRouteForm() {
@@ -30,6 +31,7 @@ export function useRouteForm() {
   const dispatch = useAppDispatch();
   const screens = useScreens();
   const toast = useToast();
+  const putOnKneeboard = usePutOnKneeboard();
   const fleet = useAppSelector(selectAircraftList);
   const units = useAppSelector(selectUnits);
   const departure = useAppSelector(selectHomeId) ?? '';
@@ -47,9 +49,7 @@ export function useRouteForm() {
   const aircraftId = useWatch({ control, name: 'aircraftId' });
   const [first] = fleet;
   useEffect(() => {
-    if (aircraftId !== '' || !first) return;
-    setValue('aircraftId', first.id);
-    setValue('tasKt', String(first.tasKt));
+    if (aircraftId === '' && first) setValue('aircraftId', first.id);
   }, [aircraftId, first, setValue]);
 
   // The typed number would otherwise change its meaning with the unit beside it.
@@ -105,8 +105,9 @@ export function useRouteForm() {
     const known = { id: uuid.v4(), aircraft, directory, lookedUp, units, now: Date.now() };
     const read = planFromAnswers(answers, known);
     if ('problems' in read) return refuse(read.problems);
-    await dispatch(buildRoute(read.plan, { planned: true }));
+    const wasRead = await dispatch(buildRoute(read.plan));
     showBriefing();
+    if (wasRead) void putOnKneeboard();
   }, showFaults);
 
   const [opening, setOpening] = useState(false);

@@ -8,7 +8,6 @@ import {
   type RouteSnapshot,
 } from '@preflight/core/planning';
 import { sourceStates } from '@preflight/core/sources';
-import { fromIso, toIso } from '@preflight/core/time';
 import { loadDirectory } from '@content/directory';
 import { callAsInstall } from '@network/install';
 import { refreshEntitlement } from '@store/billing/actions';
@@ -16,6 +15,7 @@ import { readCache, writeCache } from '@store/connection/actions';
 import type { AppThunk } from '@store/index';
 import { files } from '@store/storage';
 import {
+  flightChanged,
   routeDeleted,
   routeSaved,
   routeShown,
@@ -83,17 +83,17 @@ export const fetchRoute =
     return snapshot;
   };
 
-/** A time of departure that has passed is not kept, or the flight would count as under way. */
+/** As a planned flight, in place of whatever was there. */
 export const putOnKneeboard = (): AppThunk => (dispatch, getState) => {
   const { last } = getState().planning;
   if (!last) return;
-  const departAt = toIso(Math.max(fromIso(last.route.departAt), Date.now()));
-  dispatch(show('kneeboard', { ...last, route: { ...last.route, departAt } }));
+  dispatch(flightChanged(undefined));
+  dispatch(show('kneeboard', last));
 };
 
-/** Briefs a route for the Route tab. A `planned` one is for the kneeboard too, if anything was read. */
+/** Briefs a route for the Route tab, and says whether any of its sources could be read. */
 export const buildRoute =
-  (plan: RoutePlan, { planned = false } = {}): AppThunk<Promise<void>> =>
+  (plan: RoutePlan): AppThunk<Promise<boolean>> =>
   async (dispatch, getState) => {
     const snapshot = await dispatch(fetchRoute(plan));
     // Both Pro sources failing is how a lapsed subscription shows.
@@ -101,10 +101,9 @@ export const buildRoute =
       void dispatch(refreshEntitlement());
     }
     dispatch(show('last', snapshot));
-    const wasRead = sourceStates(snapshot).some(({ status }) => status?.ok);
-    const kept = planned && wasRead ? undefined : getState().planning.kneeboard;
     // One that was taken from the last briefing has no file of its own yet.
-    dispatch(kept ? show('kneeboard', kept) : putOnKneeboard());
+    dispatch(show('kneeboard', getState().planning.kneeboard ?? snapshot));
+    return sourceStates(snapshot).some(({ status }) => status?.ok);
   };
 
 export const refreshRoute =
@@ -117,8 +116,8 @@ export const refreshRoute =
     dispatch(update(before.route.id, ({ route }) => ({ ...fresh, route })));
   };
 
-export const changeRoute = (id: string, changes: Partial<Pick<Route, 'altitudeFt' | 'departAt'>>) =>
-  update(id, (shown) => ({ ...shown, route: { ...shown.route, ...changes } }));
+export const changeAltitude = (id: string, altitudeFt: number) =>
+  update(id, (shown) => ({ ...shown, route: { ...shown.route, altitudeFt } }));
 
 export const saveRoute =
   (snapshot: RouteSnapshot, id: string): AppThunk =>

@@ -1,8 +1,8 @@
 import {
   airportPoint,
+  flownBy,
   namesToLookUp,
   resolvePoints,
-  routeAircraftOf,
   type Route,
   type RoutePlan,
 } from '@preflight/core/planning';
@@ -28,10 +28,9 @@ export const planOf =
       return undefined;
     }
     return {
-      route,
+      ...flownBy(route, aircraft),
       points: found.points,
       alternate: alternate && airportPoint(alternate),
-      aircraft: routeAircraftOf(aircraft),
     };
   };
 
@@ -41,6 +40,6 @@ export const openSavedRoute =
   async (dispatch) => {
     const plan = await dispatch(planOf(route));
     // Under an id of its own, so that an earlier briefing of it on the kneeboard is left alone.
-    if (plan) await dispatch(buildRoute({ ...plan, route: { ...route, id: uuid.v4() } }));
+    if (plan) await dispatch(buildRoute({ ...plan, route: { ...plan.route, id: uuid.v4() } }));
     return !!plan;
   };

@@ -38,7 +38,7 @@ function crossingReasons(area: Airspace, crossing: AirspaceCrossing, flight: Rou
   const heights = midSentence(describeHeights(crossing.layer, flight.wording));
   const text = `${meets} ${area.name}, ${where} (${heights}). ${describeStatus(status)}.`;
   const level = (entered && LEVELS[area.kind]?.[status.activity]) || 'NOTE';
-  const readFrom = { source: 'airspace', origin: airspaceTitle(area) } as const;
+  const readFrom = { topic: 'tfr', source: 'airspace', origin: airspaceTitle(area) } as const;
   return { inUse, reason: routeReason(`airspace:${area.name}`, level, text, readFrom) };
 }
 

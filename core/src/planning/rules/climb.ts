@@ -7,6 +7,9 @@ import { routeReason } from './reason';
 /** 14 CFR 91.211. */
 const OXYGEN = { afterHalfHourFt: 12_500, alwaysFt: 14_000 };
 
+/** A light aircraft climbs at about this share of its cruising speed. */
+const CLIMB_SPEED_SHARE = 2 / 3;
+
 const ceilingBelow = ({ snapshot, altitudeFt }: RouteFlight) => {
   const { serviceCeilingFt = Infinity } = snapshot.aircraft;
   return serviceCeilingFt < altitudeFt ? serviceCeilingFt : undefined;
@@ -23,7 +26,12 @@ export function ceilingReasons(flight: RouteFlight): Reason[] {
   if (!ceilingFt) return [];
   const height = (ft: number) => formatHeight(ft, flight.wording.units);
   const text = `${height(flight.altitudeFt)} is above the aircraft's ceiling of ${height(ceilingFt)}.`;
-  return [routeReason('aircraft-ceiling', 'NO_GO', text, { source: 'winds', origin: 'Aircraft' })];
+  const about = {
+    source: 'winds',
+    origin: 'Aircraft',
+    label: 'Above the service ceiling',
+  } as const;
+  return [routeReason('aircraft-ceiling', 'NO_GO', text, about)];
 }
 
 /** By halfway. With stops, an altitude counts if one flight between them reaches it. */
@@ -32,6 +40,15 @@ export const isReached = ({ snapshot, log, altitudeFt, climbFpm }: RouteFlight):
     const minutes = addUp(...legs.map(({ used }) => used)).hours * 60;
     return altitudeFt <= elevationOf(snapshot, legs[0]!.from) + (climbFpm * minutes) / 2;
   });
+
+/** The cruise, and what each climb adds to it. */
+export function hoursWithClimbs({ snapshot, log, altitudeFt, climbFpm }: RouteFlight): number {
+  const climbFt = hopsOf(log).reduce(
+    (sum, [first]) => sum + Math.max(0, altitudeFt - elevationOf(snapshot, first!.from)),
+    0
+  );
+  return log.total!.hours + (climbFt / climbFpm / 60) * (1 - CLIMB_SPEED_SHARE);
+}
 
 export function climbSkips(flight: RouteFlight): string[] {
   const { climbFpm, wording } = flight;

@@ -4,7 +4,7 @@ import type { RouteFlight } from '../flight';
 import { planFuel, shortageAt } from '../fuel';
 import { routeReason } from './reason';
 
-const READ_FROM = { source: 'winds', origin: 'Fuel plan' } as const;
+const READ_FROM = { source: 'winds', origin: 'Fuel plan', label: 'Low fuel' } as const;
 const RESERVE_NAMES = { day: 'by day', night: 'at night', instrument: 'on instruments' };
 
 export function fuelReasons(flight: RouteFlight): Reason[] {

@@ -5,10 +5,10 @@ import { advisoryReasons } from './advisories';
 import { airspaceReasons } from './airspace';
 import { barrierSkips } from './barriers';
 import { ceilingReasons, climbSkips } from './climb';
-import { alternateNotes, timingNotes } from './extent';
+import { alternateNotes, beyondForecasts, timingNotes } from './extent';
 import { fuelReasons } from './fuel';
 import { longStretches, stationReasons } from './stations';
-import { terrainGaps, terrainReasons, terrainSkips } from './terrain';
+import { slopeReasons, terrainGaps, terrainReasons, terrainSkips } from './terrain';
 import { tfrReasons } from './tfrs';
 import { windReasons, windSkips } from './winds';
 
@@ -18,10 +18,12 @@ export const ROUTE_RULES: ((flight: RouteSituation) => Reason[])[] = [
   airspaceReasons,
   advisoryReasons,
   terrainReasons,
+  slopeReasons,
   stationReasons,
   ceilingReasons,
   windReasons,
   fuelReasons,
+  beyondForecasts,
   terrainGaps,
   timingNotes,
   alternateNotes,

@@ -1,18 +1,22 @@
 import type { Span } from '../../reports';
 import { isNight } from '../../sun';
-import { formatZulu } from '../../time';
-import { formatDistance, formatHeight, midSentence } from '../../units';
+import { formatDistance, formatHeight, formatTemperature, midSentence } from '../../units';
 import {
   byLevel,
   firstOfEach,
   hazardsOf,
+  icesAt,
+  isStale,
   lowWeather,
+  MAX_OBSERVATION_AGE,
   minimumsAt,
   originOf,
   prevails,
+  timeText,
   type Reason,
   type Weighed,
 } from '../../verdict';
+import { clockAt } from '../flight';
 import type { RouteSituation } from '../situation';
 import type { StationOnTheWay } from '../stations';
 import { routeReason } from './reason';
@@ -106,6 +110,33 @@ const cloudAtCruise: Finder = (stations, { altitudeFt, request: { minimums, unit
     });
   });
 
+/** An instrument flight goes into the cloud that a visual one stays under. */
+const iceInCloud: Finder = (stations, { altitudeFt, request: { minimums, units, now } }) =>
+  (minimums.instrument ? stations : []).flatMap((station) => {
+    const { metar, elevationFt = 0, at } = station;
+    const isCurrent = metar && !isStale(metar, now) && at - now <= MAX_OBSERVATION_AGE;
+    const surfaceC = isCurrent ? metar.temperatureC?.value : undefined;
+    return station.samples.flatMap((sample): Finding | [] => {
+      const { sky } = sample.conditions;
+      if (sky?.ceilingFt === undefined || elevationFt + sky.ceilingFt > altitudeFt) return [];
+      if (surfaceC !== undefined && !icesAt(sky.ceilingFt, surfaceC)) return [];
+      return {
+        kind: 'icing',
+        hazard: 'icing',
+        level: surfaceC === undefined || minimums.knownIce ? 'NOTE' : 'CAUTION',
+        topic: 'hazard',
+        station,
+        sample,
+        span: sky.span,
+        subject: `Ceiling ${formatHeight(sky.ceilingFt, units)}`,
+        verdict:
+          surfaceC === undefined
+            ? 'with no temperature known to check it for ice'
+            : `where ice is likely, with ${formatTemperature(surfaceC, units)} on the ground`,
+      };
+    });
+  });
+
 const NAMED = 3;
 
 function othersText(ids: string[]): string {
@@ -115,28 +146,34 @@ function othersText(ids: string[]): string {
 }
 
 /** One reason for a kind of finding: the gravest, and where else it is. */
-function reasonOf(alike: Finding[], { wording, request: { now } }: RouteSituation): Reason {
+function reasonOf(alike: Finding[], flight: RouteSituation): Reason {
   const [first, ...rest] = firstOfEach(alike.sort(byLevel), ({ station }) => station.stationIcao);
   const { kind, level, topic, hazard, value, limit, station, sample, span, subject, verdict } =
     first!;
   const { report, period } = sample;
+  const clock = clockAt(flight, station.atNm);
   const chance = period?.probability ? `(${period.probability}% chance) ` : 'at times ';
   const when = period
-    ? `forecast ${prevails(period) ? '' : chance}for ${formatZulu(station.at, now)}`
+    ? `forecast ${prevails(period) ? '' : chance}for ${timeText(station.at, clock)}`
     : 'now';
   const place = `${station.stationIcao}, ${formatDistance(station.atNm)} along the route`;
   const text = `${place}: ${midSentence(subject)} ${when}${verdict ? `, ${verdict}` : ''}.`;
   return routeReason(
     `stations:${kind}`,
     level,
-    text + othersText(rest.map((one) => one.station.stationIcao)),
+    text +
+      othersText(
+        rest
+          .filter((one) => one.level !== 'NOTE' || level === 'NOTE')
+          .map((one) => one.station.stationIcao)
+      ),
     {
       topic,
       hazard,
       value,
       limit,
       source: report.kind,
-      origin: `${station.stationIcao} ${originOf(sample, wording, now)}`,
+      origin: `${station.stationIcao} ${originOf(sample, clock.wording, clock.now)}`,
       evidence: { kind: 'report', report, span },
     }
   );
@@ -148,7 +185,12 @@ export function stationReasons(flight: RouteSituation): Reason[] {
   const cloud = cloudAtCruise(stations, flight).filter(
     ({ station }) => !low.some((one) => one.station === station)
   );
-  const findings = [...hazards(stations, flight), ...low, ...cloud];
+  const findings = [
+    ...hazards(stations, flight),
+    ...iceInCloud(stations, flight),
+    ...low,
+    ...cloud,
+  ];
   return [...new Set(findings.map(({ kind }) => kind))].map((kind) =>
     reasonOf(
       findings.filter((one) => one.kind === kind),

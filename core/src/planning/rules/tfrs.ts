@@ -1,16 +1,16 @@
 import { activeSpans, describeHeights, tfrSpan, type Tfr } from '../../tfrs';
-import { formatZulu, HOUR, spansOverlap } from '../../time';
+import { HOUR, spansOverlap } from '../../time';
 import { formatDistance, midSentence } from '../../units';
-import { gravestOf, NEAR_TFR_NM, type Reason, type ReasonDraft } from '../../verdict';
+import { gravestOf, NEAR_TFR_NM, timeText, type Reason, type ReasonDraft } from '../../verdict';
 import { withTimingMargin, type Crossing } from '../crossings';
-import type { RouteFlight } from '../flight';
+import { clockAt, type RouteFlight } from '../flight';
 import { activityOnPassing, blocks, enteringText } from './barriers';
 
 /** A restriction that starts this soon after the flight has passed would catch a late departure. */
 const DELAY_ALLOWED = 3 * HOUR;
 
 function crossingReasons(crossing: Crossing, flight: RouteFlight): ReasonDraft[] {
-  const { altitudeFt, wording, request } = flight;
+  const { altitudeFt, wording } = flight;
   const { tfr, area, barred, beside } = crossing;
   const passage = flight.over(crossing);
   const estimate = area.estimatedEnd ? ' Its end is an estimate.' : '';
@@ -24,7 +24,7 @@ function crossingReasons(crossing: Crossing, flight: RouteFlight): ReasonDraft[]
     const [later] = beside ? [] : activeSpans(area, { from: to, to: to + DELAY_ALLOWED });
     if (!later) return [];
     return caution(
-      `A TFR on the route starts at ${formatZulu(later.from, request.now)}, after you pass.`
+      `A TFR on the route starts at ${timeText(later.from, clockAt(flight, crossing.fromNm))}, after you pass.`
     );
   }
   const active = tfr.kind === 'stadium' ? 'an active stadium TFR' : 'an active TFR';

@@ -11,7 +11,7 @@ export function windReasons({ altitudeFt, log, wording, over }: RouteFlight): Re
       .map(({ from, to }) => `${from.id} to ${to.id}`)
       .join(', ')
   );
-  const readFrom = { source: 'winds', origin: 'Winds aloft' } as const;
+  const readFrom = { source: 'winds', origin: 'Winds aloft', label: 'Strong wind aloft' } as const;
   const unflyable = `The wind at ${altitude} is too strong to fly ${tooStrong}.`;
   const stillAir = `No wind is forecast at ${altitude} for ${missing}, so time and fuel are worked out in still air.`;
   return [
