@@ -58,3 +58,10 @@ test.each([
 ])('the manifest declares %s', (entry) => {
   expect(manifest).toContain(entry);
 });
+
+test("a code's link is a verified app link, on the backend's host", () => {
+  const [filter] = captures(manifest, /<intent-filter android:autoVerify="true">([^]*?)<\/intent/g);
+  expect(filter).toMatch(/action.VIEW[^]*category.DEFAULT[^]*category.BROWSABLE/);
+  expect(filter).toContain('scheme="https" android:host="${linkHost}" android:pathPrefix="/r/"');
+  expect(read('android/app/build.gradle')).toMatch(/manifestPlaceholders.linkHost = .*BACKEND_URL/);
+});

@@ -91,3 +91,14 @@ test('static frameworks go with a React core that is built from source', () => {
   expect(branch).toContain('use_frameworks!');
   expect(branch).toContain("ENV['RCT_USE_PREBUILT_RNCORE'] = '0'");
 });
+
+test("a code's link is a universal link, whether or not the app is running", () => {
+  const entitlements = plist.parse(read('ios/Preflight/Preflight.entitlements'));
+  expect(entitlements['com.apple.developer.associated-domains']).toEqual(['applinks:$(LINK_HOST)']);
+  const { buildConfigurations } = objects[targetNamed('Preflight').buildConfigurationList];
+  for (const id of buildConfigurations)
+    expect(objects[id].buildSettings.LINK_HOST).toMatch(/\w\.\w/);
+  expect(read('ios/Preflight/SceneDelegate.swift')).toMatch(
+    /connectionOptions\.userActivities[^]*continue userActivity: NSUserActivity/
+  );
+});
