@@ -94,3 +94,17 @@ test("a code that release 1.0 left pending is its account's, and waits for it", 
   expect(pendingFor({ id: 'another', email: 'another@example.com' })).toEqual([]);
   expect(pendingFor(account.account)).toEqual(billing.pending);
 });
+
+test("release 1.1's Pro and pending codes stay with their owners", async () => {
+  jest.resetModules();
+  const sample = JSON.parse(JSON.stringify(require('./samples/phone-1.1.json')));
+  const { billing } = sample.databases.preflight;
+  billing.pending = [{ code: 'FLY2027', shown: 'FLY-2027', trouble: 'No connection.' }];
+  billing.parked.install = { draft: '', pending: [{ code: 'SKY2027', shown: 'SKY-2027' }] };
+  await require('./storedState').putOnPhone(sample);
+  const { store } = await require('@store/index').openStore();
+  const { entitlement, pending } = billing;
+  expect(store.getState().billing).toMatchObject({ entitlement, pending });
+  store.dispatch(require('@store/account').accountChanged(null));
+  expect(store.getState().billing.pending).toEqual(billing.parked.install.pending);
+});

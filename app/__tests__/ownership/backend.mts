@@ -3,7 +3,7 @@ import { syncBuiltinESMExports } from 'node:module';
 import { entitlementOf, unspent } from '@preflight/core/offers';
 import { findCaller } from '../../../server/src/accounts/sessions';
 import { readHolding } from '../../../server/src/billing/holdings';
-import { createCampaign } from '../../../server/src/billing/offers/campaigns';
+import { addCodes, createCampaign } from '../../../server/src/billing/offers/campaigns';
 import { startStack } from '../../../server/test/support';
 
 // The real backend, with a clock that moves only when told, and a view of who owns what.
@@ -26,13 +26,16 @@ async function timeLeft(id) {
 
 const calls = {
   wait: (ms) => void (now += ms),
-  campaign: (terms) => createCampaign(db, terms),
+  async campaign({ forIphones, ...terms }) {
+    await createCampaign(db, terms);
+    await addCodes(db, terms.name, { forIphones });
+  },
   installOf: async (token) =>
     (await findCaller(db, { headers: { authorization: `Bearer ${token}` } })).installId,
   async look(tag) {
     const grants = await db
       .selectFrom('grants')
-      .select(['id', 'owner_id', 'campaign'])
+      .select(['id', 'owner_id', 'campaign', 'store_code'])
       .where('campaign', 'like', `${tag}%`)
       .execute();
     const owners = [...new Set(grants.flatMap(({ owner_id }) => owner_id ?? []))];
@@ -45,6 +48,7 @@ const calls = {
       grants,
       left: await Promise.all(owners.map(timeLeft)),
       uses: codes.reduce((sum, { campaign, uses }) => sum + campaign.startsWith(tag) * uses, 0),
+      storeCodes: await rows('store_codes', ['code', 'campaign', 'taken']),
       accounts: await rows('accounts', ['id', 'email']),
       briefings: await rows('briefings', ['account_id', 'id', 'size']),
     };

@@ -8,7 +8,8 @@ import { join } from 'node:path';
 import { startBackend } from '../backendProcess';
 import { newPhone } from './phone';
 
-// Three installs and three accounts take random steps. The model knows only what people chose.
+// Three accounts and three installs, one an iPhone, take random steps. The model knows only what
+// people chose.
 
 const SEEDS = Number(process.env.OWNERSHIP_SEEDS ?? 3);
 const STEPS = 150;
@@ -42,8 +43,8 @@ const attempt = (work) => work.catch(() => undefined);
 
 async function newWorld(tag) {
   const phones = [];
-  for (let count = 0; count < 3; count++) {
-    const phone = await newPhone(backend.url);
+  for (const store of ['play', 'play', 'app_store']) {
+    const phone = await newPhone(backend.url, store);
     const { installToken } = await phone.app.currentSession();
     // `loose` is the briefings that were saved with no account, or whose account it deleted.
     const known = { id: await backend.ask('installOf', installToken), loose: new Set() };
@@ -56,6 +57,7 @@ async function newWorld(tag) {
       benefit: { unit: 'days', count: GRANT_DAYS },
       codes: { shared: name, cap: index === 1 ? 1 : undefined },
       newSubscribersOnly: index === 0,
+      forIphones: [1, 2].map((number) => ({ code: `apple${name}n${number}` })),
     });
   }
   return {
@@ -85,7 +87,10 @@ const STEP = {
     const name = campaigns[pick % CAMPAIGNS];
     entered.add(`${accountOf(phone) ?? phone.id} ${name}`);
     phone.do(phone.app.draftChanged(name));
-    await phone.do(phone.app.redeemDraft());
+    const reply = await phone.do(phone.app.redeemDraft());
+    if (reply?.outcome !== 'store') return;
+    const again = await phone.app.postCode({ code: name });
+    expect(again).toEqual(reply);
   },
   async signIn(world, phone, pick) {
     if (accountOf(phone)) return STEP.signOut(world, phone);
@@ -198,7 +203,15 @@ function faultsOf(world, seen, allowedMove) {
   if (repeats(owned.map(({ owner_id, campaign }) => `${owner_id} ${campaign}`)))
     faults.push('an owner has two places in a campaign');
 
-  const excess = sum(seen.left) + world.spentMs - seen.uses * GRANT_DAYS * DAY;
+  if (seen.uses !== seen.grants.length) faults.push('a place was used twice, or not counted');
+  const given = seen.grants.flatMap(({ store_code }) => store_code ?? []);
+  const taken = seen.storeCodes.filter(
+    (row) => row.taken && world.campaigns.includes(row.campaign)
+  );
+  if (`${given.sort()}` !== `${taken.map(({ code }) => code).sort()}`)
+    faults.push('an App Store code was given twice, or lost');
+
+  const excess = sum(seen.left) + world.spentMs - (seen.uses - given.length) * GRANT_DAYS * DAY;
   if (excess !== 0) faults.push(`${excess / DAY} days were made from nothing`);
   for (const { id, owner_id, campaign } of owned) {
     const before = world.seen.grants.find((grant) => grant.id === id)?.owner_id;
@@ -229,7 +242,10 @@ test.each(Array.from({ length: SEEDS }, (_, seed) => seed))(
     const world = await newWorld(tag);
     world.earlier = new Set(world.seen.briefings.map(({ id }) => id));
     const story = [];
-    for (const step of fc.sample(anyStep, { seed, numRuns: STEPS })) {
+    const reconnects = [0, 1, 2].map((on) => ({ name: 'offline', on, pick: 1, catchesUp: true }));
+    const steps = fc.sample(anyStep, { seed, numRuns: STEPS });
+    // No phone stays offline for a whole run.
+    for (const step of steps.flatMap((one, at) => (at % 50 === 49 ? [one, ...reconnects] : one))) {
       const phone = world.phones[step.on];
       story.push(`${step.name} on ${step.on}${step.losesReply ? ', reply lost' : ''}`);
       phone.losesReply = step.losesReply;
@@ -244,6 +260,7 @@ test.each(Array.from({ length: SEEDS }, (_, seed) => seed))(
       world.seen = seen;
     }
     expect(world.seen.uses).toBeGreaterThan(3);
+    expect(world.seen.grants.some(({ store_code }) => store_code)).toBe(true);
     expect(world.chosen.size).toBeGreaterThan(3);
   }
 );

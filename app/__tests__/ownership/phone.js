@@ -1,5 +1,8 @@
-/** One install: the app's own store and network code, with storage and a keychain of its own. */
-export async function newPhone(url) {
+/**
+ * One install: the app's own store and network code, with storage and a keychain of its own. It
+ * redeems codes as a release build from `store` does.
+ */
+export async function newPhone(url, store) {
   jest.resetModules();
   require('react-native-config').BACKEND_URL = url;
   jest.doMock('@platform/billing', () => require('@platform/billing.web'));
@@ -14,6 +17,7 @@ export async function newPhone(url) {
     ...require('@store/history/actions'),
     ...require('@store/history/files'),
     ...require('@store/history/sync'),
+    ...require('@network/billing/calls'),
     ...require('@network/session'),
   };
 
@@ -26,6 +30,7 @@ export async function newPhone(url) {
     calling++;
     const lost = phone.losesReply && call.method === 'POST';
     if (lost) phone.losesReply = false;
+    if (call.url === '/offers/redeem') call.data.store = store;
     const reply = await request(call).finally(() => calling--);
     if (lost) throw new Error('Lost');
     return reply;

@@ -9,7 +9,8 @@ type PrintInks = Record<'title' | 'text' | 'secondary' | 'rule' | GoNoGo, string
 const PAGE = { width: 816, height: 1030, top: 52, bottom: 22 };
 const FOOTER_GAP = 16;
 
-const escaped = (text: string) => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
+export const escapeHtml = (text: string) =>
+  text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
 
 const heightOf = (rows: PageRow[]) =>
   rows.reduce((sum, { style, above }) => sum + above + ROW_STYLES[style].height, 0);
@@ -38,7 +39,7 @@ function paginate(rows: PageRow[], room: number): PageRow[][] {
 function rowHtml({ style, cells, above }: PageRow): string {
   const spans = cells.map(
     ({ text, width, level }) =>
-      `<span${level ? ` class="${level}"` : ''}${width ? ` style="width:${width}px"` : ''}>${escaped(text)}</span>`
+      `<span${level ? ` class="${level}"` : ''}${width ? ` style="width:${width}px"` : ''}>${escapeHtml(text)}</span>`
   );
   return `<p class="${style}" style="margin-top:${above}px">${spans.join('')}</p>\n`;
 }
@@ -95,7 +96,7 @@ export function briefingHtml(document: BriefingDocument, inks: PrintInks): strin
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
 <meta name="viewport" content="width=${PAGE.width}">
 <meta name="format-detection" content="telephone=no">
-<title>${escaped(`Preflight briefing: ${title}`)}</title>
+<title>${escapeHtml(`Preflight briefing: ${title}`)}</title>
 <style>${styleSheet(inks)}</style></head>
 <body>${pages.join('')}</body></html>`;
 }

@@ -1,4 +1,4 @@
 export { documentOf, fileNameOf } from './document';
-export { briefingHtml } from './html';
+export { briefingHtml, escapeHtml } from './html';
 export { cardOf, documentText, levelName, shareText, verdictLine } from './text';
 export type { BriefingDocument, DocumentLine, DocumentSection } from './types';

@@ -24,3 +24,14 @@ export function benefitEnd(start: Instant, { count, unit }: Benefit, timeZone = 
 /** "7 days" or "1 year". */
 export const describeBenefit = ({ count, unit }: Benefit): string =>
   `${count} ${count === 1 ? unit.slice(0, -1) : unit}`;
+
+export const offerName = (benefit: Benefit): string =>
+  `${describeBenefit(benefit)} of Preflight Pro`;
+
+/** An offer's conditions, as its page and its cards give them. */
+export function offerTerms(offer: { newSubscribersOnly: boolean; endsAt: Instant | null }): string {
+  const lastDay = offer.endsAt !== null && moment.utc(offer.endsAt - 1).format('D MMM YYYY, HH:mm');
+  return [offer.newSubscribersOnly && 'For new subscribers.', lastDay && `Redeem by ${lastDay}Z.`]
+    .filter(Boolean)
+    .join(' ');
+}

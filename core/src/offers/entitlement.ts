@@ -6,7 +6,7 @@ export function entitlementOf(
   { grants, subscriptions, newSubscriber }: ProTime,
   now: Instant
 ): Entitlement {
-  const lastPiece = schedule(grants).at(-1);
+  const lastPiece = schedule(grants.filter(({ exchanged }) => !exchanged)).at(-1);
   const granted = lastPiece && { ...lastPiece.grant, until: lastPiece.to };
   const paid = [...subscriptions].sort((a, b) => b.until - a.until);
   const lastPaid = paid[0] && { ...paid[0], source: paid[0].store };

@@ -14,6 +14,8 @@ export interface Grant {
   lengthMs: number;
   campaign: string | null;
   codeKey: string | null;
+  /** The code was exchanged for an App Store code: it took a place, and gave no time here. */
+  exchanged: boolean;
   newSubscribersOnly: boolean;
 }
 

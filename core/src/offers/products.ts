@@ -1,4 +1,4 @@
-import type { PlanId } from '../api/billing';
+import type { PlanId, Store } from '../api/billing';
 
 type PaidPlanId = Exclude<PlanId, 'trial'>;
 
@@ -10,3 +10,9 @@ export const PRODUCT_IDS: Record<PaidPlanId, string> = {
 
 export const planOfProduct = (productId: string | undefined): PaidPlanId | undefined =>
   (['monthly', 'annual'] as const).find((plan) => PRODUCT_IDS[plan] === productId);
+
+/** Opens a store with one of its offer codes filled in. */
+export const storeRedeemLink = (store: Store, code: string, appleId = ''): string =>
+  store === 'play'
+    ? `https://play.google.com/redeem?code=${code}`
+    : `https://apps.apple.com/redeem?ctx=offercodes&id=${appleId}&code=${code}`;

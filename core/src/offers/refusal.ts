@@ -46,6 +46,15 @@ export const unknownCode = (store?: Store): RefusedRedemption =>
       : "We don't recognize this code. Check it for typing mistakes and try again."
   );
 
+/** App Review guideline 3.1.1 bars an app's own unlock codes, so an iPhone needs the store's. */
+export const noStoreCode = (ranOut: boolean): RefusedRedemption =>
+  refusal(
+    'wrong_store',
+    ranOut
+      ? 'The App Store codes for this offer have run out. Your code is not spent: ask whoever gave it to you to add more, then try again.'
+      : 'On iPhone, only App Store codes can be redeemed. Ask whoever gave you this one to add App Store codes to the offer.'
+  );
+
 export const tooManyTries = (waitMs: number): RefusedRedemption =>
   refusal('too_many_tries', `Too many codes were tried. ${tryAgainIn(waitMs)}`);
 
@@ -81,13 +90,6 @@ export function checkRedemption(
     return refusal(
       'wrong_store',
       `This code is from ${STORE_NAMES[offer.store]}. Redeem it in Preflight on ${PHONES[offer.store]}.`
-    );
-  }
-  // App Review guideline 3.1.1 bars an app's own unlock codes.
-  if (offer.store === null && who.store === 'app_store') {
-    return refusal(
-      'wrong_store',
-      'On iPhone, only App Store codes can be redeemed. Ask whoever gave you this one for an App Store code.'
     );
   }
   if (offer.startsAt !== null && now < offer.startsAt) {

@@ -1,3 +1,4 @@
+import type { Credentials } from '@preflight/core/api';
 import { findCodes, readCode, tryAgainIn } from '@preflight/core/offers';
 import { Semaphore } from 'async-mutex';
 import type { Selectable } from 'kysely';
@@ -81,3 +82,12 @@ export const provenAccount = (
     if (!fits) throw proof.ifWrong;
     return account;
   });
+
+export function accountByPassword(
+  context: ServerContext,
+  { email, password }: Credentials,
+  address: string
+) {
+  const ifWrong = wrongCredentials('That email address and password do not match.');
+  return provenAccount(context, { email, address }, byPassword(password, ifWrong));
+}

@@ -13,7 +13,14 @@ import { tryAgainIn } from '@preflight/core/offers';
 import type { FastifyRequest } from 'fastify';
 import type { ServerContext } from '../context';
 import { HttpError, security, type App } from '../http';
-import { byPassword, byRecoveryCode, provenAccount, wrongCredentials } from './credentials';
+import {
+  accountByPassword,
+  byPassword,
+  byRecoveryCode,
+  provenAccount,
+  wrongCredentials,
+} from './credentials';
+import { registerDeletionPage } from './deletionPage';
 import {
   deleteAccount,
   emailTaken,
@@ -55,6 +62,8 @@ export async function registerAccounts(app: App, context: ServerContext): Promis
     if (isEmpty) delete headers['content-type'];
   });
 
+  await app.register((scope: App) => registerDeletionPage(scope, context));
+
   async function confirmedCaller(request: FastifyRequest, password: string) {
     const caller = await requireAccount(context, request);
     const { email } = await db
@@ -89,12 +98,9 @@ export async function registerAccounts(app: App, context: ServerContext): Promis
   });
 
   app.post('/auth/sign-in', { schema: { body: signInSchema, response } }, async (request) => {
-    const { email, password, movePro } = request.body;
-    const ifWrong = wrongCredentials('That email address and password do not match.');
-    const proof = byPassword(password, ifWrong);
-    const account = await provenAccount(context, { email, address: addressOf(request) }, proof);
+    const account = await accountByPassword(context, request.body, addressOf(request));
     const from = await findCaller(db, request);
-    return signIn(context, { account, from, takesPro: movePro });
+    return signIn(context, { account, from, takesPro: request.body.movePro });
   });
 
   app.post('/auth/recover', { schema: { body: recoverySchema, response } }, async (request) => {

@@ -26,6 +26,7 @@ const toGrant = (row: Selectable<Tables['grants']>): Grant => ({
   lengthMs: row.length_ms,
   campaign: row.campaign,
   codeKey: row.code_key,
+  exchanged: row.store_code !== null,
   newSubscribersOnly: row.new_subscribers_only,
 });
 
@@ -54,13 +55,12 @@ export async function readHolding(
     .select('had_pro')
     .where('id', '=', ownerId)
     .executeTakeFirst();
-  if (!owner?.had_pro) return { newSubscriber: true, grants: [], subscriptions: [], purchases: [] };
   const [grants, purchases] = [
     await db.selectFrom('grants').selectAll().where('owner_id', '=', ownerId).execute(),
     await db.selectFrom('subscriptions').selectAll().where('owner_id', '=', ownerId).execute(),
   ];
   return {
-    newSubscriber: false,
+    newSubscriber: !owner?.had_pro,
     grants: grants.filter(({ is_test }) => testBilling || !is_test).map(toGrant),
     subscriptions: purchases.map(toSubscription),
     purchases,

@@ -77,5 +77,5 @@ export async function movePro(context: ServerContext, move: Move): Promise<void>
   await writeGrants(trx, from, pieces);
   await writeGrants(trx, to, [...unspent(taker, now, resumeAt), ...moved]);
   await movePurchases(trx, giver.purchases, move);
-  await markHadPro(trx, to);
+  if (!giver.newSubscriber) await markHadPro(trx, to);
 }

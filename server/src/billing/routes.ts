@@ -14,6 +14,7 @@ import type { ServerContext } from '../context';
 import { HttpError, security, type App } from '../http';
 import { addTime, readEntitlement } from './entitlements';
 import { lockOwners, readHolding } from './holdings';
+import { registerCodePage } from './offers/codePage';
 import { redeem } from './offers/redeem';
 import { addTestCodes } from './offers/testCodes';
 import { connectStores } from './stores';
@@ -46,6 +47,7 @@ async function purchaseLocally(
 export async function registerBilling(app: App, context: ServerContext): Promise<void> {
   await connectStores(context);
   if (context.testBilling) await addTestCodes(context.db);
+  await app.register((scope: App) => registerCodePage(scope, context));
 
   app.get('/billing/entitlement', { schema: { security, response } }, async (request) => {
     const caller = await requireCaller(context, request);

@@ -6,6 +6,7 @@ import * as billing from './migrations/003-billing';
 import * as history from './migrations/004-history';
 import * as ownership from './migrations/005-ownership';
 import * as deletedOwners from './migrations/006-deleted-owners';
+import * as storeCodes from './migrations/007-store-codes';
 
 const MIGRATIONS = {
   '001-sources': sources,
@@ -14,6 +15,7 @@ const MIGRATIONS = {
   '004-history': history,
   '005-ownership': ownership,
   '006-deleted-owners': deletedOwners,
+  '007-store-codes': storeCodes,
 };
 
 /** Runs in one transaction under an advisory lock, so instances may start together. */

@@ -37,7 +37,7 @@ export interface Tables {
   /** Each piece of Pro time that no store sold, with its one owner. Spent ones stay, as the record. */
   grants: {
     id: Generated<number>;
-    /** Null if it ended with a deleted account. */
+    /** Null if it ended with a deleted account, or if a web page gave out its `store_code`. */
     owner_id: string | null;
     plan: PlanId;
     source: Grant['source'];
@@ -51,7 +51,11 @@ export interface Tables {
     campaign: string | null;
     code_key: string | null;
     install_id: string | null;
+    /** The App Store code that was given in place of time. The grant's length is then 0. */
+    store_code: string | null;
   };
+  /** App Store offer codes, which iPhones get in exchange for a campaign's own. */
+  store_codes: { code: string; campaign: string; taken: Generated<boolean> };
   subscriptions: {
     owner_id: string;
     store: Store;
@@ -65,6 +69,8 @@ export interface Tables {
   };
   campaigns: {
     name: string;
+    /** What pilots see as the offer's name. */
+    title: string | null;
     benefit_unit: Benefit['unit'];
     benefit_count: number;
     starts_at: Date | null;

@@ -130,6 +130,23 @@ it('deletes an account with its password, and leaves its Pro on that phone', asy
   expect((await auth('gone', { ids }, phone)).body.ids).toEqual([account.id]);
 });
 
+it('deletes an account from its web page, with its password', async () => {
+  const phone = await proToken(stack);
+  const { account, token } = await signUp(stack, phone);
+  const submit = (fields) =>
+    fetch(`${stack.url}/delete-account`, { method: 'POST', body: new URLSearchParams(fields) });
+  const form = await (await fetch(`${stack.url}/delete-account`)).text();
+  expect(form).toContain('Pro time from offer codes ends with the account');
+  expect((await submit({ email: '"><b>', password: PASSWORD })).status).toBe(400);
+  const wrong = await submit({ email: account.email, password: 'wrong' });
+  expect(await wrong.text()).toMatch(new RegExp(`value="${account.email}"[^]*do not match`));
+  expect((await entitlement(token)).body.active).toBe(true);
+
+  const done = await submit({ email: account.email, password: PASSWORD });
+  expect(await done.text()).toContain('Your account is deleted');
+  expect((await auth('gone', { ids: [account.id] }, phone)).body.ids).toEqual([account.id]);
+});
+
 it('gives a token to a call that is labelled JSON and has no body', async () => {
   const headers = { 'content-type': 'application/json' };
   const reply = await fetch(`${stack.url}/auth/anonymous`, { method: 'POST', headers });

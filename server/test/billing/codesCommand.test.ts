@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Command } from 'commander';
 import Papa from 'papaparse';
-import { afterAll, beforeAll, expect, it, vi } from 'vitest';
+import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 import { register } from '../../src/cli/verbs/codes';
 import { startStack, stoppedClock } from '../support';
 import { installToken } from '../support/callers';
@@ -54,7 +54,7 @@ it('creates, exports, withdraws and reports a batch while the server runs', asyn
   expect(await codes('create School --months 3 --batch 5,002')).toMatch('5,002 codes');
   const [heading, ...rows] = await exported('school');
   const batch = rows.map((row) => row.split(',')[0]);
-  expect(heading).toBe('code,link,uses,cap,withdrawn,label,redeemed');
+  expect(heading).toBe('code,link,uses,cap,withdrawn,label,redeemed,via');
   expect(new Set(batch).size).toBe(5002);
   expect(batch.join('')).toMatch(/^([^O0I1LS5Z2B8-]{4}-\w{4}-\w{4})+$/);
 
@@ -129,7 +129,7 @@ it('gives each member a labelled code, and exports the day that it was redeemed'
   expect(await redeem(Object.values(ann).join(','))).toBe('granted');
   expect(await labelsOf('club')).toMatchObject([
     { label: "'=1+1", redeemed: '' },
-    { label: 'Ann Lee', redeemed: '2027-03-10' },
+    { label: 'Ann Lee', redeemed: '2027-03-10', via: 'app' },
     { label: 'Bo Chen', redeemed: '' },
     { label: 'Zoë O;Neil', redeemed: '' },
   ]);
@@ -138,7 +138,7 @@ it('gives each member a labelled code, and exports the day that it was redeemed'
 it('labels codes from an edited export, or from two bare columns', async () => {
   await codes('create later --year --batch 2');
   const [heading, first, second] = await exported('later');
-  const edited = [heading, first.replace(/,,$/, ',Ann,'), second].join('\n');
+  const edited = [heading, first.replace(/,,,$/, ',Ann,,'), second].join('\n');
   expect(await codes('label later', await csv('edited.csv', edited))).toMatch('Labelled 1 code');
   const bare = `${second.split(',')[0].toLowerCase()},Bo\nNOSUCH,Cy\n`;
   expect(await codes('label later', await csv('bare.csv', bare))).toMatch(/1 code.*\nLeft out 1/);
@@ -161,6 +161,28 @@ it('creates nothing from a list whose first row is unclear, until it is told', a
   expect(await codes('create unclear --year --no-heading --labels', list)).toMatch('Added 2');
 });
 
+it('pairs App Store codes with a campaign, and exports and prints https links', async () => {
+  const list = await csv('both.csv', 'Name\n<b>Ann</b> & co\nBo\nCy\n');
+  await codes('create both --year --labels', list, '--title', '<i>Skyline</i>');
+  const apple = await csv('paired.csv', 'PAIRED11,https://apps.apple.com/redeem?code=PAIRED11\n');
+  expect(await codes('add both --app-store-codes', apple)).toMatch('Added 1 code');
+  expect(await codes('add both --app-store-codes', apple)).toMatch('Left out 1');
+  await expect(codes('cards both')).rejects.toThrow('Set PUBLIC_URL');
+
+  vi.stubEnv('PUBLIC_URL', 'https://preflight.example/');
+  onTestFinished(() => void vi.stubEnv('PUBLIC_URL', ''));
+  const [ann, bo, cy] = await labelsOf('both');
+  expect(ann.link).toBe(`https://preflight.example/r/${ann.code}`);
+  expect([await redeem(bo.link, 'app_store'), await redeem(cy.link)]).toEqual(['store', 'granted']);
+  expect((await labelsOf('both')).map(({ via }) => via)).toEqual(['', 'app_store', 'app']);
+  expect(await codes('report both')).toMatch(/^both .* 3 +2 +1 +run out$/m);
+
+  const sheet = await codes('cards both');
+  expect(sheet.match(/<article>/g)).toHaveLength(1);
+  expect(sheet).toMatch(/&#60;b&#62;Ann[^]*1 year of Preflight Pro[^]*&#60;i&#62;Skyline/);
+  expect(sheet).not.toMatch(/<i>|<b>Ann/);
+});
+
 it('finds a campaign however its name is spaced', async () => {
   await codes('create --year --batch 1', ' Air  Show ');
   expect(await codes('report', 'AIR SHOW')).toMatch(/^air show +open/m);
@@ -176,7 +198,7 @@ it('says which codes of a file it left out', async () => {
 
 it('exports no cell that a spreadsheet would run', async () => {
   expect(await codes('create sheet --year --code=-a1-b2')).toMatch('the code A1-B2');
-  expect((await exported('sheet'))[1]).toBe('A1-B2,preflight://redeem?code=A1-B2,0,,false,,');
+  expect((await exported('sheet'))[1]).toBe('A1-B2,preflight://redeem?code=A1-B2,0,,false,,,');
 });
 
 it.each([

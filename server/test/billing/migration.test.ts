@@ -10,6 +10,7 @@ import { sessionDialect } from '../../src/db/sessionDialect';
 import * as accounts from '../../src/db/migrations/002-accounts';
 import * as billing from '../../src/db/migrations/003-billing';
 import * as ownership from '../../src/db/migrations/005-ownership';
+import * as storeCodes from '../../src/db/migrations/007-store-codes';
 import { createPostgresDatabase, hasPostgres } from '../support';
 import { blankDatabase } from '../support/blankDatabase';
 
@@ -70,6 +71,7 @@ test.each(hasPostgres() ? ['PGlite', 'PostgreSQL'] : ['PGlite'])(
     }
 
     await ownership.up(db);
+    await storeCodes.up(db);
     for (const { owner_id, ends, left } of owners) {
       const held = await Promise.all(
         [false, true].map((testBilling) => readHolding({ db, testBilling }, owner_id))

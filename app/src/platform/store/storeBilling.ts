@@ -1,5 +1,5 @@
 import type { Entitlement, PlanId, Store } from '@preflight/core/api';
-import { planOfProduct, PRODUCT_IDS, STORE_NAMES } from '@preflight/core/offers';
+import { planOfProduct, PRODUCT_IDS, STORE_NAMES, storeRedeemLink } from '@preflight/core/offers';
 import { MINUTE } from '@preflight/core/time';
 import { Linking, Platform } from 'react-native';
 import {
@@ -118,11 +118,8 @@ async function continueWithCode(code: string, via: StoreRoute): Promise<void> {
   const appleId = buildSettings.APP_STORE_APPLE_ID;
   // Apple's own sheet cannot be given the code, so the pilot types it there again.
   if (store === 'app_store' && !appleId) return void (await inStore(() => openRedeemOfferCode()));
-  const page =
-    store === 'play'
-      ? 'https://play.google.com/redeem?'
-      : `https://apps.apple.com/redeem?ctx=offercodes&id=${appleId}&`;
-  await Linking.openURL(`${page}code=${code}`).catch(() => Promise.reject(storeFailure()));
+  const link = storeRedeemLink(store, code, appleId);
+  await Linking.openURL(link).catch(() => Promise.reject(storeFailure()));
 }
 
 export const storeBilling: BillingService = {

@@ -15,15 +15,20 @@ export interface LabelledCode {
   label?: string;
 }
 
-/** One code for many people, single-use codes to generate, or single-use codes that a store made. */
+/**
+ * One code for many people, single-use codes to generate, single-use codes that a store made, or
+ * App Store codes for iPhones to get in exchange for the others.
+ */
 export type NewCodes =
   | { shared: string; cap?: number }
   | { batch: number }
   | { labels: string[] }
-  | { listed: LabelledCode[] };
+  | { listed: LabelledCode[] }
+  | { forIphones: LabelledCode[] };
 
 interface NewCampaign {
   name: string;
+  title?: string;
   benefit: Benefit;
   startsAt?: Instant;
   endsAt?: Instant;
@@ -84,6 +89,16 @@ async function insertCodes(
   return Number(numAffectedRows);
 }
 
+/** Gives the number added. One that any campaign has already is left out. */
+async function insertStoreCodes(db: Database, campaign: string, rows: CodeRow[]) {
+  const { numAffectedRows } = await sql`
+    insert into store_codes (code, campaign)
+    select replace(code, '-', ''), ${campaign}::text from ${asTable(rows)}
+    where not exists (select from offer_codes where offer_codes.key = given.key)
+    on conflict do nothing`.execute(db);
+  return Number(numAffectedRows);
+}
+
 /** Gives the sum of what `write` gives. */
 async function inChunks(rows: CodeRow[], write: (chunk: CodeRow[]) => Promise<number>) {
   // In key order, each chunk touches few index pages.
@@ -127,12 +142,17 @@ function prepareCodes(codes: NewCodes, store: Store | null | undefined) {
   if ('listed' in codes) {
     if (!store)
       throw new Error(
-        'A file of codes is for codes that a store made: add --store. For a list of people, use --labels.'
+        '--file is for a campaign made with --store. Use --labels for a list of people, or --app-store-codes to serve iPhones too.'
       );
     const rows = codes.listed.map(listedRow);
     return (db: Database, campaign: string) => insertInChunks(db, campaign, rows);
   }
   if (store) throw new Error('A store makes its own codes: give them with --code or --file.');
+  if ('forIphones' in codes) {
+    const rows = codes.forIphones.map(listedRow);
+    return (db: Database, campaign: string) =>
+      inChunks(rows, (chunk) => insertStoreCodes(db, campaign, chunk));
+  }
   return async (db: Database, campaign: string) => {
     const stillWanted = async (added: number) =>
       'labels' in codes
@@ -181,6 +201,7 @@ export async function createCampaign(db: Database, campaign: NewCampaign): Promi
       .insertInto('campaigns')
       .values({
         name,
+        title: campaign.title,
         benefit_unit: benefit.unit,
         benefit_count: benefit.count,
         starts_at: startsAt === undefined ? null : new Date(startsAt),

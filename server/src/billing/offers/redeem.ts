@@ -1,8 +1,7 @@
-import type { RedeemReply, RedeemRequest } from '@preflight/core/api';
+import type { RedeemReply, RedeemRequest, Store } from '@preflight/core/api';
 import {
   benefitEnd,
   checkRedemption,
-  codeKey,
   describeBenefit,
   entitlementOf,
   findCodes,
@@ -18,49 +17,19 @@ import { formatZulu, toIso, type TimeSpan } from '@preflight/core/time';
 import { otherAccount, type Caller } from '../../accounts/sessions';
 import { countGuesses, holdLimits, tryLimit } from '../../accounts/tries';
 import type { ServerContext } from '../../context';
-import type { Database } from '../../db';
 import { addTime, readEntitlement } from '../entitlements';
 import { lockOwners, readHolding, type Holding } from '../holdings';
 import { recheckDue } from '../subscriptions';
+import { addressLimit, countUse, lookUp, type Offer } from './lookup';
+import { givenStoreCode, takeStoreCode } from './storeCodes';
 
 const MOST_REFUSED_PER_OWNER = 10;
-/** Counts only unknown codes, so many people on one network can all try a used-up one. */
-const MOST_UNKNOWN_PER_ADDRESS = 100;
+const NOT_IN_DEMO =
+  "We don't recognize this code. The demo has only test codes, such as TEST-ANNUAL.";
 
 interface Attempt extends RedeemRequest {
   caller: Caller;
   address: string;
-}
-
-type Offer = Awaited<ReturnType<typeof lockOffers>>[number];
-
-/** Locks the codes, so simultaneous redemptions each see the true count of uses. */
-async function lockOffers(trx: Database, keys: string[], takesTests: boolean) {
-  const rows = await trx
-    .selectFrom('offer_codes as code')
-    .innerJoin('campaigns as campaign', 'campaign.name', 'code.campaign')
-    .selectAll('campaign')
-    .select(['key', 'code.code', 'max_uses', 'uses', 'code.withdrawn as code_withdrawn'])
-    .where('key', 'in', keys)
-    .orderBy('key')
-    .forNoKeyUpdate('code')
-    .execute();
-  return rows
-    .filter(({ is_test }) => takesTests || !is_test)
-    .map((row) => ({
-      key: row.key,
-      printed: row.code,
-      campaign: row.name,
-      benefit: { unit: row.benefit_unit, count: row.benefit_count },
-      isTest: row.is_test,
-      startsAt: row.starts_at && row.starts_at.getTime(),
-      endsAt: row.ends_at && row.ends_at.getTime(),
-      withdrawn: row.withdrawn || row.code_withdrawn,
-      maxUses: row.max_uses,
-      uses: row.uses,
-      newSubscribersOnly: row.new_subscribers_only,
-      store: row.store,
-    }));
 }
 
 /** One attempt at one code, inside its transaction and at one moment. */
@@ -85,6 +54,13 @@ async function granted(
     entitlement: await readEntitlement(context, caller),
   };
 }
+
+const toStore = (offer: Offer, store: Store, code: string): RedeemReply => ({
+  outcome: 'store',
+  message: `This code is for ${describeBenefit(offer.benefit)} of Pro. Finish in ${STORE_NAMES[store]}.`,
+  via: store === 'play' && offer.maxUses !== 1 ? 'purchase_sheet' : 'link',
+  code,
+});
 
 /**
  * Students on one tablet may each use a shared code. But an account that was created after the
@@ -114,8 +90,18 @@ async function awaitsDecision({ context, caller, offer, undecided }: Redemption)
 
 /** An owner gets one code of a campaign, and the same grant back while its Pro runs. */
 async function earlierUse(redemption: Redemption): Promise<RedeemReply | undefined> {
-  const { context, caller, held, offer } = redemption;
+  const { context, caller, held, offer, store } = redemption;
   const now = context.clock();
+  const already = (message: string) => refusal('already_redeemed', message);
+  const storeCode = await givenStoreCode(context.db, offer, caller);
+  if (storeCode && offer.withdrawn) return undefined;
+  if (storeCode && store === 'app_store') return toStore(offer, 'app_store', storeCode);
+  if (storeCode) {
+    return already(
+      'This code was exchanged for an App Store code on an iPhone. Finish there, and sign in on both phones to share Pro.'
+    );
+  }
+
   const uses = await context.db
     .selectFrom('grants')
     .select(['id', 'owner_id', 'granted_at'])
@@ -127,7 +113,6 @@ async function earlierUse(redemption: Redemption): Promise<RedeemReply | undefin
   const span = schedule(held.grants).find(({ grant }) => grant.id === own?.id);
   if (span && entitlementOf(held, now).active) return granted(redemption, span, true);
 
-  const already = (message: string) => refusal('already_redeemed', message);
   if (own) {
     const when = formatZulu(own.granted_at.getTime(), now);
     return already(
@@ -163,31 +148,22 @@ async function useCode(redemption: Redemption): Promise<RedeemReply> {
   const who = { newSubscriber: held.newSubscriber, signedIn: !!caller.accountId, store };
   const refused = checkRedemption(offer, who, now);
   if (refused) return refused;
-  if (offer.store) {
-    return {
-      outcome: 'store',
-      message: `This code is for ${describeBenefit(offer.benefit)} of Pro. Finish in ${STORE_NAMES[offer.store]}.`,
-      via: offer.store === 'play' && offer.maxUses !== 1 ? 'purchase_sheet' : 'link',
-      code: offer.printed.replaceAll('-', ''),
-    };
+  if (offer.store) return toStore(offer, offer.store, offer.printed.replaceAll('-', ''));
+  if (store === 'app_store') {
+    const taken = await takeStoreCode(context, offer, caller);
+    return typeof taken === 'string' ? toStore(offer, store, taken) : taken;
   }
-  await context.db
-    .updateTable('offer_codes')
-    .set((column) => ({ uses: column('uses', '+', 1) }))
-    .where('key', '=', offer.key)
-    .execute();
+  await countUse(context.db, offer);
   const span = await addTime(context, caller, held, { ...offer, timeZone, code: offer }, now);
   return granted(redemption, span, false);
 }
 
-async function decide(context: ServerContext, attempt: Attempt, keys: string[]) {
+async function decide(context: ServerContext, attempt: Attempt) {
   const { db: trx } = context;
   const { caller, store } = attempt;
   await lockOwners(trx, [caller.ownerId]);
-  const found = await lockOffers(trx, keys, context.testBilling && !store);
+  const { found, offer, unknown } = await lookUp(trx, attempt.code, context.testBilling && !store);
   const now = context.clock();
-  // "SPRING 27 VIP" is that code, even if SPRING27 is one too.
-  const offer = found.find(({ key }) => found.every((other) => key.includes(other.key)));
   const held = await readHolding(context, caller.ownerId);
   const redemption = offer && {
     ...attempt,
@@ -198,9 +174,7 @@ async function decide(context: ServerContext, attempt: Attempt, keys: string[]) 
   const earlier = redemption && (await earlierUse(redemption));
 
   const perOwner = tryLimit('code', caller.ownerId, MOST_REFUSED_PER_OWNER);
-  const limits = [perOwner, tryLimit('code address', attempt.address, MOST_UNKNOWN_PER_ADDRESS)];
-  // A candidate that contains a real code, such as the whole message, is not a wrong guess.
-  const unknown = keys.filter((key) => !found.some((known) => key.includes(known.key)));
+  const limits = [perOwner, addressLimit(attempt.address)];
   // A repeat comes before the limits, since its first reply may have been lost.
   if (earlier?.outcome === 'granted' && unknown.length === 0) return earlier;
   const wait = await holdLimits(trx, limits, now);
@@ -209,9 +183,10 @@ async function decide(context: ServerContext, attempt: Attempt, keys: string[]) 
   const reply = redemption && (earlier ?? (await useCode(redemption)));
   // Names in a class's messages would use up its address's limit, so a message that spends a
   // single-use code counts no guesses.
-  const spent = !earlier && reply?.outcome === 'granted' && offer?.maxUses === 1;
+  const spent = !earlier && reply?.outcome !== 'refused' && offer?.maxUses === 1 && !offer.store;
   if (!spent) await countGuesses(trx, limits, unknown, now);
-  if (found.length === 0) return unknownCode(store);
+  if (found.length === 0)
+    return context.demo ? refusal('unknown', NOT_IN_DEMO) : unknownCode(store);
   if (!offer || !reply)
     return refusal('unknown', 'That text holds more than one code. Enter only one.');
   if (reply.outcome === 'refused') await countGuesses(trx, [perOwner], [offer.key], now);
@@ -225,6 +200,5 @@ export async function redeem(context: ServerContext, attempt: Attempt): Promise<
   const read = findCodes(attempt.code);
   if ('problem' in read) return refusal('unknown', read.problem);
   await recheckDue(context, caller.ownerId);
-  const keys = read.candidates.map(({ code }) => codeKey(code));
-  return context.db.transaction().execute((db) => decide({ ...context, db }, attempt, keys));
+  return context.db.transaction().execute((db) => decide({ ...context, db }, attempt));
 }

@@ -1,11 +1,16 @@
 import { codeLink, describeBenefit } from '@preflight/core/offers';
 import { toIso, type Instant } from '@preflight/core/time';
-import { sql, type Selectable } from 'kysely';
+import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Database, Tables } from '../../db';
 import { findCampaign } from './campaigns';
 
 const PAGE_SIZE = 5000;
 const GRANTED_DAY = sql<string>`to_char(granted_at at time zone 'UTC', 'YYYY-MM-DD')`;
+const WAYS_TAKEN = sql`
+  string_agg(distinct case when store_code is null then 'app' else 'app_store' end, ' ')`;
+
+const ofGrants = (total: RawBuilder<unknown>) =>
+  sql<string | null>`(select ${total} from grants where code_key = key)`;
 
 function statusOf(campaign: Selectable<Tables['campaigns']>, left: number | null, now: Instant) {
   if (campaign.withdrawn) return 'withdrawn';
@@ -14,7 +19,7 @@ function statusOf(campaign: Selectable<Tables['campaigns']>, left: number | null
   return campaign.starts_at && +campaign.starts_at > now ? 'not started' : 'open';
 }
 
-/** Every campaign, or the one with this exact name. `left` is null where there is no cap. */
+/** Every campaign, or the one with this exact name. A count is null where it does not apply. */
 export async function listCampaigns(db: Database, now: Instant, only?: string) {
   const rows = await db
     .selectFrom('campaigns')
@@ -28,6 +33,10 @@ export async function listCampaigns(db: Database, now: Instant, only?: string) {
         else coalesce(sum(max_uses - uses) filter (where not code.withdrawn), 0)::float8 end`.as(
         'left'
       ),
+      sql<number | null>`
+        (select sum((not taken)::integer)::integer from store_codes where campaign = name)`.as(
+        'storeCodesLeft'
+      ),
     ])
     .where((is) => (only ? is('name', '=', only) : is('is_test', '=', false)))
     .groupBy('name')
@@ -35,6 +44,7 @@ export async function listCampaigns(db: Database, now: Instant, only?: string) {
     .execute();
   return rows.map((row) => ({
     name: row.name,
+    title: row.title,
     status: statusOf(row, row.left, now),
     grants: describeBenefit({ unit: row.benefit_unit, count: row.benefit_count }),
     store: row.store,
@@ -44,6 +54,7 @@ export async function listCampaigns(db: Database, now: Instant, only?: string) {
     codes: row.codes,
     uses: row.uses,
     left: row.left,
+    appStoreCodesLeft: row.storeCodesLeft,
   }));
 }
 
@@ -64,33 +75,29 @@ export async function reportUse(db: Database, typedName: string, now: Instant) {
 }
 
 /** A campaign's codes, a page at a time, so a running server is never kept waiting for long. */
-export async function* exportCodes(db: Database, typedName: string, unusedOnly = false) {
+export async function* exportCodes(db: Database, typedName: string, origin?: string) {
   const campaign = await findCampaign(db, typedName);
   for (let after: string | undefined = ''; after !== undefined;) {
-    const page: (Selectable<Tables['offer_codes']> & { redeemed: string | null })[] = await db
-      .selectFrom('offer_codes')
-      .selectAll()
-      .select(
-        sql<string | null>`(select min(${GRANTED_DAY}) from grants where code_key = key)`.as(
-          'redeemed'
-        )
-      )
-      .where('campaign', '=', campaign.name)
-      .where('key', '>', after)
-      .orderBy('key')
-      .limit(PAGE_SIZE)
-      .execute();
+    const page: (Selectable<Tables['offer_codes']> & Record<'redeemed' | 'via', string | null>)[] =
+      await db
+        .selectFrom('offer_codes')
+        .selectAll()
+        .select([ofGrants(sql`min(${GRANTED_DAY})`).as('redeemed'), ofGrants(WAYS_TAKEN).as('via')])
+        .where('campaign', '=', campaign.name)
+        .where('key', '>', after)
+        .orderBy('key')
+        .limit(PAGE_SIZE)
+        .execute();
     after = page[PAGE_SIZE - 1]?.key;
-    yield page
-      .map(({ code, uses, max_uses, withdrawn, label, redeemed }) => ({
-        code,
-        link: codeLink(code),
-        uses,
-        cap: max_uses,
-        withdrawn: withdrawn || campaign.withdrawn,
-        label,
-        redeemed,
-      }))
-      .filter(({ uses, withdrawn }) => !unusedOnly || (uses === 0 && !withdrawn));
+    yield page.map(({ code, uses, max_uses, withdrawn, label, redeemed, via }) => ({
+      code,
+      link: codeLink(code, origin),
+      uses,
+      cap: max_uses,
+      withdrawn: withdrawn || campaign.withdrawn,
+      label,
+      redeemed,
+      via,
+    }));
   }
 }

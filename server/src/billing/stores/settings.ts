@@ -4,8 +4,11 @@ import { baseUrlSchema } from '../../settings';
 /** A PEM text, whose line ends may be written `\n` to fit one variable. */
 const pem = z.string().transform((text) => text.replaceAll('\\n', '\n'));
 
+export const appIdSchema = z.string().default('app.preflight.briefing');
+export const appleIdSchema = z.coerce.number().int().positive();
+
 const shared = {
-  STORE_APP_ID: z.string().default('app.preflight.briefing'),
+  STORE_APP_ID: appIdSchema,
   /** Sandbox and licence-tester purchases cost nothing, so they count only when asked for. */
   STORE_TEST_PURCHASES: z.stringbool().default(false),
 };
@@ -15,7 +18,7 @@ export const appStoreSettingsSchema = z.object({
   APP_STORE_PRIVATE_KEY: pem,
   APP_STORE_KEY_ID: z.string(),
   APP_STORE_ISSUER_ID: z.string(),
-  APP_STORE_APPLE_ID: z.coerce.number().int().positive(),
+  APP_STORE_APPLE_ID: appleIdSchema,
   /** Apple's root certificates in base64, with commas. */
   APP_STORE_ROOT_CERTIFICATES: z
     .string()

@@ -16,9 +16,11 @@ export interface CodeOptions {
   file?: string;
   labels?: string;
   heading?: boolean;
+  appStoreCodes?: string;
 }
 
 export interface TermOptions {
+  title?: string;
   trial?: number;
   months?: number;
   year?: boolean;
@@ -27,6 +29,8 @@ export interface TermOptions {
   newOnly?: boolean;
   store?: Store;
 }
+
+const titleSchema = z.string().trim().min(1).max(80);
 
 const countUpTo = (max: number) => parserOf(numberField({ min: 1, max, whole: true }));
 
@@ -75,6 +79,12 @@ export const addCodeOptions = (command: Command) =>
     .option('--no-heading', 'every row of the --labels file is a person')
     .option('--file <path>', "a store's CSV file of one-time codes");
 
+export const appStoreCodesOption = () =>
+  new Option(
+    '--app-store-codes <path>',
+    "a CSV file of App Store offer codes, which iPhones get in exchange for the campaign's own"
+  ).conflicts(['code', ...SINGLE_USE]);
+
 export const addTermOptions = (command: Command) =>
   command
     .addOption(
@@ -88,6 +98,7 @@ export const addTermOptions = (command: Command) =>
     .option('--year', 'grant a year')
     .option('--starts <date>', 'the first day (UTC), or an ISO time', instantAt(0))
     .option('--ends <date>', 'the last day (UTC), or an ISO time', instantAt(DAY))
+    .option('--title <text>', "the offer's name on its pages and cards", parserOf(titleSchema))
     .option('--new-only', 'only for people who have never had Pro')
     .addOption(
       new Option('--store <store>', 'register codes that app_store or play issued').argParser(
@@ -108,8 +119,10 @@ export async function newCodesOf({
   batch,
   labels,
   heading,
+  appStoreCodes,
   file,
 }: CodeOptions): Promise<NewCodes> {
+  if (appStoreCodes) return { forIphones: await codesInFile(appStoreCodes) };
   if (code !== undefined) return { shared: code, cap };
   if (batch) return { batch };
   if (labels) return { labels: await labelsInFile(labels, heading) };

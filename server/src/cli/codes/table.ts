@@ -14,7 +14,18 @@ const minute = (iso: string | null) => (iso ? `${iso.slice(0, 16).replace('T', '
 /** A store counts the uses of its own codes, so none are shown for them. */
 export const campaignTable = (campaigns: CampaignSummary[]): string =>
   table([
-    ['Campaign', 'Status', 'Grants', 'For', 'Starts', 'Ends', 'Codes', 'Uses', 'Left'],
+    [
+      'Campaign',
+      'Status',
+      'Grants',
+      'For',
+      'Starts',
+      'Ends',
+      'Codes',
+      'Uses',
+      'Left',
+      'For iPhones',
+    ],
     ...campaigns.map((campaign) => [
       campaign.name,
       campaign.status,
@@ -24,5 +35,6 @@ export const campaignTable = (campaigns: CampaignSummary[]): string =>
       minute(campaign.endsAt),
       campaign.codes,
       ...(campaign.store ? ['-', '-'] : [campaign.uses, campaign.left ?? 'no cap']),
+      campaign.appStoreCodesLeft === 0 ? 'run out' : (campaign.appStoreCodesLeft ?? '-'),
     ]),
   ]);

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { formatNumber } from '@preflight/core/units';
 import type { Command } from 'commander';
 import Papa from 'papaparse';
+import { linkSettings } from '../../billing/offers/appLinks';
 import {
   addCodes,
   campaignName,
@@ -17,6 +18,7 @@ import { codesInFile } from '../codes/files';
 import {
   addCodeOptions,
   addTermOptions,
+  appStoreCodesOption,
   benefitOf,
   newCodesOf,
   type CodeOptions,
@@ -29,6 +31,8 @@ async function withDatabase<Result>(work: (db: Database) => Promise<Result>): Pr
   return work(db).finally(() => db.destroy());
 }
 
+const publicUrl = () => linkSettings(process.env).PUBLIC_URL;
+
 const countOf = (count: number) => `${formatNumber(count, 0)} ${count === 1 ? 'code' : 'codes'}`;
 
 function printLeftOut(count: number, why: string): void {
@@ -38,8 +42,8 @@ function printLeftOut(count: number, why: string): void {
 function printAdded(count: number, name: string, codes: NewCodes): void {
   const added = 'shared' in codes ? `the code ${codeRow(codes.shared).code}` : countOf(count);
   console.log(`Added ${added} to "${campaignName(name)}".`);
-  if ('listed' in codes)
-    printLeftOut(codes.listed.length - count, 'repeated, or already in a campaign');
+  const listed = 'listed' in codes ? codes.listed : 'forIphones' in codes ? codes.forIphones : [];
+  printLeftOut(listed.length - count, 'repeated, or already in a campaign');
   if (!('labels' in codes)) return;
   const { labels } = codes;
   printLeftOut(labels.length - count, 'they have a code already');
@@ -48,20 +52,21 @@ function printAdded(count: number, name: string, codes: NewCodes): void {
 }
 
 async function create(name: string, options: CodeOptions & TermOptions): Promise<void> {
-  const { starts: startsAt, ends: endsAt, newOnly: newSubscribersOnly, store } = options;
+  const { starts: startsAt, ends: endsAt, newOnly: newSubscribersOnly, store, title } = options;
   if (endsAt !== undefined && endsAt <= Date.now()) throw new Error('--ends is in the past.');
   const terms = { benefit: benefitOf(options), startsAt, endsAt, newSubscribersOnly, store };
   const codes = await newCodesOf(options);
   printAdded(
-    await withDatabase((db) => createCampaign(db, { name, ...terms, codes })),
+    await withDatabase((db) => createCampaign(db, { name, title, ...terms, codes })),
     name,
     codes
   );
 }
 
 async function printCsv(db: Database, name: string, unusedOnly?: boolean): Promise<void> {
-  let heading = 'code,link,uses,cap,withdrawn,label,redeemed\n';
-  for await (const codes of exportCodes(db, name, unusedOnly)) {
+  let heading = 'code,link,uses,cap,withdrawn,label,redeemed,via\n';
+  for await (const page of exportCodes(db, name, publicUrl())) {
+    const codes = page.filter(({ uses, withdrawn }) => !unusedOnly || (uses === 0 && !withdrawn));
     const rows =
       codes.length > 0
         ? `${Papa.unparse(codes, { header: false, newline: '\n', escapeFormulae: true })}\n`
@@ -79,6 +84,7 @@ export function register(program: Command): void {
     .action(create);
 
   addCodeOptions(codes.command('add <campaign>'))
+    .addOption(appStoreCodesOption())
     .description('add codes to a campaign')
     .action(async (name: string, options: CodeOptions) => {
       const more = await newCodesOf(options);
@@ -114,6 +120,14 @@ export function register(program: Command): void {
     .action((name: string, { unused }: { unused?: boolean }) =>
       withDatabase((db) => printCsv(db, name, unused))
     );
+
+  codes
+    .command('cards <campaign>')
+    .description('print an HTML sheet with a card for each code that can still be used')
+    .action(async (name: string) => {
+      const { cardSheet } = await import('../codes/cards');
+      console.log(await withDatabase((db) => cardSheet(db, name, publicUrl())));
+    });
 
   codes
     .command('withdraw <campaign>')
