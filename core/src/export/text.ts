@@ -35,7 +35,7 @@ export function documentText(document: BriefingDocument): string {
 
 const REASONS_ON_CARD = 6;
 
-/** The short form for sharing: the other reasons, the raw reports, counts of notices, the sources. */
+/** The short form for sharing: the other reasons, and the flight or the airport's reports and notices. */
 export function cardOf(document: BriefingDocument): BriefingDocument {
   const about = (...topics: DocumentSection['topic'][]) =>
     document.sections.filter(({ topic }) => topics.includes(topic));
@@ -51,7 +51,17 @@ export function cardOf(document: BriefingDocument): BriefingDocument {
     // With no report of its own, an airport's section opens with why.
     return lines[0]?.style ? published : [{ text: overview[0]! }, ...published];
   });
-  const sections: Omit<DocumentSection, 'overview'>[] = [
+  type Section = Omit<DocumentSection, 'overview'>;
+  const ofAirport: Section[] = [
+    { topic: 'conditions', title: 'Reports', lines: reports },
+    { topic: 'notams', title: 'Notices', lines: overviewOf('tfrs', 'airspace', 'notams') },
+    ...about('sources'),
+  ];
+  // With each airport's reports and notices, a route's card would be many screens tall.
+  const ofRoute: Section[] = [
+    { topic: 'navLog', title: 'Flight', lines: overviewOf('navLog', 'fuel', 'stations') },
+  ];
+  const sections: Section[] = [
     {
       topic: 'reasons',
       title: 'Other reasons',
@@ -60,10 +70,7 @@ export function cardOf(document: BriefingDocument): BriefingDocument {
         ...(more > 0 ? [{ text: `And ${more} more in the full briefing.` }] : []),
       ],
     },
-    { topic: 'navLog', title: 'Flight', lines: overviewOf('navLog', 'fuel', 'terrain') },
-    { topic: 'conditions', title: 'Reports', lines: reports },
-    { topic: 'notams', title: 'Notices', lines: overviewOf('tfrs', 'airspace', 'notams') },
-    ...about('sources'),
+    ...(document.result.kind === 'ROUTE' ? ofRoute : ofAirport),
   ];
   return {
     ...document,

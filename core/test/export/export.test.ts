@@ -55,12 +55,13 @@ describe('the text of a card', () => {
     expect(text).not.toContain('1 TFR');
   });
 
-  test('covers both ends of a route, and marks its time and fuel as for still air', () => {
+  test('keeps a route to its reasons and its flight, and marks its time and fuel as for still air', () => {
     const text = shareText(routeDocument({ demo: true }));
     expect(text).toMatch(/^Demo data, not for flight\n/);
-    expect(text).toMatch(/KICT 101453Z[^]*KSLN 101453Z/);
+    expect(text).toMatch(/KICT: Ceiling[^]*KSLN: Ceiling/);
+    expect(text).not.toContain('101453Z');
     expect(text).toContain('69 nm, 35 min, 5.2 gal in still air.');
-    expect(text).toContain('Winds aloft: unavailable');
+    expect(text).toContain('! Winds aloft unavailable');
   });
 });
 
