@@ -1,4 +1,4 @@
-import type { BriefingResult } from '@preflight/core/briefing';
+import { glanceText, type BriefingResult } from '@preflight/core/briefing';
 import { fromIso, formatAge } from '@preflight/core/time';
 import { minimumsTitle, verdictText } from '@preflight/core/verdict';
 import type { ReactNode } from 'react';
@@ -48,7 +48,7 @@ export const BoardVerdict = ({ result, subject, badge }: Props) => {
               {subjectText(result, subject)}
             </Txt>
           </Row>
-          <Txt>{verdict.summary}</Txt>
+          <Txt>{glanceText(verdict)}</Txt>
           <Note>{minimumsTitle(result.request)}</Note>
         </Column>
       </Panel>

@@ -1,4 +1,4 @@
-import type { RouteResult } from '@preflight/core/briefing';
+import { glanceText, type RouteResult } from '@preflight/core/briefing';
 import { departureText, endsOf, routeTitle } from '@preflight/core/planning';
 import { formatZulu, type Instant } from '@preflight/core/time';
 import { formatHeight } from '@preflight/core/units';
@@ -52,8 +52,6 @@ const NavLog = ({ result }: { result: RouteResult }) => {
       <FlightButtons result={result} />
     </Row>
   );
-  // In the air, and in large type, the leg comes before the buttons.
-  const legsFirst = dense || result.briefing.progress.state === 'underWay';
   return (
     <>
       <Txt variant={dense ? 'caption' : 'small'} weight="regular" style={styles.words}>
@@ -64,11 +62,11 @@ const NavLog = ({ result }: { result: RouteResult }) => {
           testID="kneeboard-verdict">
           {verdictText(verdict)}
         </Txt>
-        {`  ${verdict.summary}`}
+        {`  ${glanceText(verdict)}`}
       </Txt>
-      {!legsFirst && state}
+      {!dense && state}
       <BoardLegs result={result} dense={dense} />
-      {legsFirst && state}
+      {dense && state}
       <Note style={styles.words}>{minimumsTitle(result.request)}</Note>
       <DataWarnings warnings={verdict.warnings} />
       <FuelPanel result={result} />
