@@ -83,7 +83,7 @@ test('a saved route is judged at its own time, and its alert opens it', async ({
     .poll(() => tray.posted)
     .toEqual([
       {
-        title: expect.stringMatching(`^KDEN – KCOS, departing .*${departing}Z: NO-GO`),
+        title: expect.stringMatching(`^KDEN – KCOS, departing .*${departing}Z\\): NO-GO`),
         body: expect.stringMatching(
           /^KCOS: Ceiling 600 ft.*\nAlso: TFR\..*\nDefault minimums apply\.$/
         ),

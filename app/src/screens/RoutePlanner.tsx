@@ -1,5 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
+import { HeldAlerts } from '@components/alerts/HeldAlerts';
 import { ProGate } from '@components/billing/ProGate';
 import { useProAction } from '@components/billing/useProAction';
 import { Button } from '@components/common/Button';
@@ -49,6 +50,7 @@ const Planner = () => {
           onPress={build}
         />
       }>
+      <HeldAlerts />
       <LastRoute />
       <Panel title={t('form.title')}>
         <PointFields control={form.control} setValue={form.setValue} />

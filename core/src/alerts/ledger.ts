@@ -30,8 +30,7 @@ type SentBreach = z.infer<typeof sentBreachSchema>;
 
 export const EMPTY_LEDGER: Ledger = { told: [], pushedAt: {} };
 
-export interface Alert {
-  station: string;
+export interface Alert extends Pick<StationCheck, 'station' | 'airportId'> {
   title: string;
   body: string;
   /** The saved route that it is about. Absent for the home airport. */
@@ -78,6 +77,7 @@ function alertFor(first: StationCheck, news: StationCheck[]): Alert {
   const also = alsoText({ ...first.verdict, hazards: [...hazards], otherReasons });
   return {
     station: first.station,
+    airportId: first.airportId,
     title: `${first.subject}: ${verdictText(first.verdict)}`,
     body: [...lines, also, `${first.judgedBy} apply.`].filter(Boolean).join('\n'),
     routeId: first.routeId,
@@ -89,13 +89,13 @@ function alertFor(first: StationCheck, news: StationCheck[]): Alert {
  * The rule: a push only for a new breach, and at most one per station in three hours. A breach is
  * new until `noteSent` records it, so one that is held back, or not delivered, comes up again.
  * `watched` names every watch, also those that could not be checked this time. `over` are the stations
- * whose last alert no longer holds.
+ * whose last alert no longer holds, and `held` the alerts that the three hours keep back.
  */
 export function review(
   before: Ledger,
   { watched, checks }: { watched: string[]; checks: StationCheck[] },
   now: Instant
-): { ledger: Ledger; alerts: Alert[]; over: string[] } {
+): { ledger: Ledger; alerts: Alert[]; held: Alert[]; over: string[] } {
   const lapsed = before.reviewedAt && now - fromIso(before.reviewedAt) > FORGET_AFTER;
   const known = lapsed ? [] : before.told.filter(({ watch }) => watched.includes(watch));
   const isUnsure = ({ watch, station, source }: SentBreach) =>
@@ -118,15 +118,17 @@ export function review(
       ...check,
       breaches: check.breaches.filter(({ key }) => untold.has(troubleOf({ ...check, key }))),
     }))
-    .filter(({ station, breaches }) => breaches.length > 0 && !pushedAt[station]);
-  const alerts = news.flatMap((check) => {
+    .filter(({ breaches }) => breaches.length > 0);
+  const due = news.flatMap((check) => {
     const atStation = news.filter(({ station }) => station === check.station);
     return check === atStation[0] ? [alertFor(check, atStation)] : [];
   });
   const over = [...new Set(before.told.map(({ station }) => station))].filter(
     (station) => !told.some((entry) => entry.station === station)
   );
-  return { ledger: { reviewedAt: toIso(now), told, pushedAt }, alerts, over };
+  const held = due.filter(({ station }) => pushedAt[station]);
+  const alerts = due.filter((alert) => !held.includes(alert));
+  return { ledger: { reviewedAt: toIso(now), told, pushedAt }, alerts, held, over };
 }
 
 export const noteSent = (ledger: Ledger, { station, breaches }: Alert, now: Instant): Ledger => ({

@@ -1,16 +1,19 @@
 import type { SourceName } from '../api';
 import type { AirportResult, RouteResult } from '../briefing';
-import { routeTitle, type Route } from '../planning';
+import { reasonsAt, routeTitle, type Route } from '../planning';
 import { sourcesFor } from '../sources';
-import { formatZulu, fromIso } from '../time';
-import { minimumsTitle, type Reason, type Verdict } from '../verdict';
+import { fromIso } from '../time';
+import { minimumsTitle, timeText, type Reason, type Verdict } from '../verdict';
 
-/** What one check found at one station, for the home airport or for one saved route. */
+/** What one check found at the home airport, or at one station of a saved route, or on its way. */
 export interface StationCheck {
   watch: string;
+  /** For the way between a route's airports, the route's title. */
   station: string;
+  /** What a tap opens, unless it can open the route. */
+  airportId: string;
   routeId?: string;
-  /** "KDEN", or "KDEN – KCOS, departing 14:00Z". */
+  /** "KDEN", or "KDEN – KCOS, departing 07:00 local (14:00Z)". */
   subject: string;
   /** That of the briefing which a tap opens. */
   verdict: Verdict;
@@ -42,43 +45,40 @@ export const homeCheck = ({
 }: AirportResult): StationCheck => ({
   watch: homeWatch(airport.id),
   station: airport.id,
+  airportId: airport.id,
   subject: airport.id,
   judgedBy: minimumsTitle(request),
   verdict,
   ...breachesIn(verdict.reasons),
 });
 
-/** Each end and stop at its own time. What is met on the way counts against the departure. */
+/** Each end and stop at its own time, and the way between them as a station of its own. */
 export function routeChecks({
   snapshot: { route },
   briefing,
   request,
 }: RouteResult): StationCheck[] {
-  const { verdict, visits } = briefing;
-  const subject = `${routeTitle(route)}, departing ${formatZulu(fromIso(route.departAt), request.now)}`;
-  // The terrain stays where it was.
-  const enRoute = verdict.reasons.filter(
-    ({ place, source }) =>
-      source !== 'terrain' && !visits.some((visit) => visit.briefing.airport.id === place)
-  );
-  const ends = visits.filter(({ role }) => role !== 'alternate');
-  const atEnds = ends.flatMap((end) => end.verdict.reasons);
-  const stations = new Set(ends.map((end) => end.briefing.airport.id));
-
-  return [...stations].map((station, index) => {
-    const atStation = atEnds
-      .filter(({ place }) => place === station)
-      .map((reason) => ({ ...reason, text: `${station}: ${reason.text}` }));
-    const reasons = index === 0 ? [...atStation, ...enRoute] : atStation;
-    const watch = routeWatch(route);
-    return {
-      watch,
-      station,
-      routeId: route.id,
-      subject,
-      judgedBy: minimumsTitle(request),
-      verdict,
-      ...breachesIn(reasons),
-    };
+  const { verdict, visits, departure } = briefing;
+  const { id: start, timeZone } = departure.briefing.airport;
+  const clock = { wording: { units: request.units, timeZone }, now: request.now };
+  const check = (station: string, airportId: string, reasons: Reason[]): StationCheck => ({
+    watch: routeWatch(route),
+    station,
+    airportId,
+    routeId: route.id,
+    subject: `${routeTitle(route)}, departing ${timeText(fromIso(route.departAt), clock)}`,
+    judgedBy: minimumsTitle(request),
+    verdict,
+    ...breachesIn(reasons),
   });
+
+  const ends = visits.filter(({ role }) => role !== 'alternate');
+  const atEnds = [...new Set(ends.map((end) => end.briefing.airport.id))].map((id) =>
+    check(id, id, ends.filter((end) => end.briefing.airport.id === id).flatMap(reasonsAt))
+  );
+  // The terrain stays where it was. A failed source is told once, but concerns the way too.
+  const onTheWay = verdict.reasons.filter(
+    ({ place, source, topic }) => source !== 'terrain' && (!place || topic === 'source')
+  );
+  return [...atEnds, check(routeTitle(route), start, onTheWay)];
 }

@@ -20,5 +20,5 @@ export type { Progress } from './progress';
 export * from './route';
 export * from './snapshot';
 export * from './stations';
-export type { RouteEnd } from './visits';
+export { reasonsAt, type RouteEnd } from './visits';
 export * from './winds';

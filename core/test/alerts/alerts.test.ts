@@ -10,12 +10,14 @@ import {
   ledgerSchema,
   noteSent,
   review,
+  routeChecks,
 } from '../../src/alerts';
 import { brief } from '../../src/briefing';
 import { snapshotFromTexts } from '../../src/sources';
 import { HOUR, MINUTE, toIso } from '../../src/time';
 import { BASE_UNITS } from '../../src/units';
 import { decodeSnapshot } from '../../src/verdict';
+import * as routes from '../planning/routes';
 import { metar, notam, NOW, requestOf, snapshotOf, STRIP, taf } from '../verdict/cases';
 
 const FINE = '27006KT 10SM CLR';
@@ -159,6 +161,42 @@ describe('the alert rule', () => {
       }),
       { seed: 9, numRuns: 40 }
     );
+  });
+});
+
+describe('a saved route', () => {
+  const closed = routes.tfr('SFC-FL180');
+  const FOG = { forecasts: { KICT: '00000KT 1/2SM FG OVC002' } };
+  const { now } = routes.options;
+  const reviewed = (ledger, changes, minutes = 0) => {
+    const checks = routeChecks(brief(routes.snapshotOf(changes), routes.options));
+    return review(ledger, { watched: [checks[0].watch], checks }, now + minutes * MINUTE);
+  };
+  const afterSending = ({ ledger, alerts }) =>
+    alerts.reduce((all, one) => noteSent(all, one, now), ledger);
+
+  test('keeps what is met on the way apart from its first airport', () => {
+    const first = reviewed(EMPTY_LEDGER, { tfr: closed });
+    expect(first.alerts).toMatchObject([
+      {
+        station: 'KICT – KSLN',
+        airportId: 'KICT',
+        title: 'KICT – KSLN, departing 09:00 local (15:00Z): NO-GO',
+      },
+    ]);
+    expect(reviewed(afterSending(first), { tfr: closed, ...FOG }, 30)).toMatchObject({
+      alerts: [{ station: 'KICT', body: expect.stringContaining('Ceiling 200 ft') }],
+      held: [],
+    });
+  });
+
+  test('gives the alert that the three hours hold back', () => {
+    const ledger = afterSending(reviewed(EMPTY_LEDGER, FOG));
+    const notams = { KICT: ['!ICT 01/001 ICT AD AP CLSD 2701060000-2701070000'] };
+    expect(reviewed(ledger, { ...FOG, notams }, 30)).toMatchObject({
+      alerts: [],
+      held: [{ station: 'KICT', body: expect.stringContaining('closed') }],
+    });
   });
 });
 

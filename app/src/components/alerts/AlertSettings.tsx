@@ -17,6 +17,7 @@ import { selectLastCheck, turnAlertsOff, turnAlertsOn } from '@store/alerts/acti
 import { useIsPro } from '@store/billing/hooks';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { selectChosenSet, selectHomeId } from '@store/settings';
+import { HeldAlerts } from './HeldAlerts';
 
 const AlertStatus = () => {
   const { t } = useTranslation('alerts');
@@ -39,6 +40,7 @@ const AlertStatus = () => {
   return (
     <>
       <Fact name={t('lastCheck')} value={checked || t('checking')} />
+      <HeldAlerts />
       {!!lastCheck?.troubles.length && (
         <Strip
           tone="red"

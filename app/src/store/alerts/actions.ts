@@ -28,9 +28,9 @@ export const readPermission =
     return permission === 'granted';
   };
 
-const pushOf = ({ station, routeId, title, body }: Alert, state: RootState): Push => ({
+const pushOf = ({ station, airportId, routeId, title, body }: Alert, state: RootState): Push => ({
   id: station,
-  target: { station, routeId },
+  target: { station: airportId, routeId },
   title: selectDemo(state) ? i18n.t('alerts:demoTitle', { title }) : title,
   body: withDemoLabel(state, body),
 });
@@ -47,7 +47,7 @@ const check = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   // While the replies were on their way, Pro may have ended or the pilot switched off.
   if (!selectWatching(getState()) || demo !== selectDemo(getState())) return;
 
-  const { ledger, alerts, over } = review(selectAlerts(getState()).ledger, found, Date.now());
+  const { ledger, alerts, held, over } = review(selectAlerts(getState()).ledger, found, Date.now());
   dispatch(ledgerChanged(ledger));
   await withdraw(over);
   for (const alert of alerts) {
@@ -60,7 +60,10 @@ const check = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   }
   const offline = failures.length > 0 && !(wasOnline && selectOnline(getState()));
   const { watched } = found;
-  dispatch(checkFinished({ at: toIso(startedAt), troubles: failures, watched, offline }));
+  const kept = held.map(({ title, body, routeId }) => ({ title, body, routeId }));
+  dispatch(
+    checkFinished({ at: toIso(startedAt), troubles: failures, watched, offline, held: kept })
+  );
 };
 
 const checking = new Mutex();

@@ -11,6 +11,10 @@ const lastCheckSchema = z.object({
   troubles: z.array(z.string()),
   watched: z.array(z.string()).optional(),
   offline: z.boolean().optional(),
+  /** The alerts that it had to keep back. */
+  held: z
+    .array(z.object({ title: z.string(), body: z.string(), routeId: z.string().optional() }))
+    .optional(),
 });
 
 const keptSchema = z.object({
