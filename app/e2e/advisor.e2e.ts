@@ -7,7 +7,7 @@ test('the instructor answers a question, and removes and adds facts with a tap',
   await phone.open();
   await phone.openFromMore('Endorsements');
   const understood = phone.id('understood');
-  await phone.field('Scenario').fill('Student will solo to Boulder tomorrow night');
+  await phone.field('Scenario').fill('Student will solo to another airport tomorrow night');
   await phone.button('Find endorsements').click();
 
   await expect(understood).toContainText('How far away is the other airport?');
@@ -26,4 +26,11 @@ test('the instructor answers a question, and removes and adds facts with a tap',
   await phone.field('Scenario').fill('Student is ready for a night solo');
   await expect(phone.id('advised-A.5')).toContainText('Sign now');
   await expect(phone.id('advised-A.9')).toHaveCount(0);
+
+  await phone.field('Scenario').fill('Student is ready for a night solo if the wind drops');
+  await expect(phone.id('unplaced')).toContainText('if the wind drops');
+  await expect(phone.id('advised-A.5')).toContainText('Likely');
+  await expect(phone.text('Sign now')).toHaveCount(0);
+  await phone.button('The facts are right').click();
+  await expect(phone.id('advised-A.5')).toContainText('Sign now');
 });

@@ -1,23 +1,20 @@
 import type { Authority } from '../authorities';
-import { isFact, labelled, QUESTIONS, withImplied, type LabelledFact } from './facts';
-import { groupByStage } from './library';
+import { labelled, QUESTIONS, withImplied, type LabelledFact } from './facts';
+import { applying, groupByStage } from './library';
 import type { Endorsement, EndorsementLibrary, Rule, Stage } from './library';
-import { PLAIN_REQUESTS } from './phrases';
-import { readAircraft } from './readAircraft';
-import { readPilot } from './readPilot';
-import { readSolo } from './readSolo';
-import { readFailures, readReviews, readTests } from './readTests';
-import { openScenario } from './scenario';
+import { unplacedIn } from './mentions';
+import { readScenario } from './read';
 import { searchLibrary } from './search';
 
 const SCENARIO_LENGTH = { least: 10, most: 1000 };
-const ALSO_NAMED = 'Is this part of what you are signing for?';
 export const NO_MATCH = 'No endorsements matched; browse the library';
 
-type Need = 'sign' | 'hold' | 'onlyIf';
+/** `likely` stands for `sign` until the facts are confirmed. */
+type Need = 'sign' | 'likely' | 'hold' | 'onlyIf';
 
 export const NEED_NAMES: Record<Need, string> = {
   sign: 'Sign now',
+  likely: 'Likely',
   hold: 'Must already hold',
   onlyIf: 'Only if',
 };
@@ -33,7 +30,7 @@ export interface AdvisedEndorsement {
 
 export type { LabelledFact };
 
-/** The instructor's corrections to what was read: each fact's id, and whether it holds. */
+/** The instructor's corrections to what was read: each fact's id, and whether it holds. Any one confirms the rest. */
 export type Corrections = Record<string, boolean>;
 
 export interface Advice {
@@ -41,7 +38,11 @@ export interface Advice {
   facts: LabelledFact[];
   /** Their labels. */
   understood: string[];
-  /** Each answer is a fact to add. Until then, nothing that depends on it is to be signed. */
+  /** Words of the scenario that the facts do not account for. */
+  unplaced: string[];
+  /** Nothing is to be signed until the instructor confirms or corrects the facts. */
+  confirm: boolean;
+  /** Each answer is a fact to add. */
   questions: { text: string; answers: LabelledFact[] }[];
   /** What the scenario ruled out, as in "no night". */
   ruledOut: string[];
@@ -60,10 +61,10 @@ export function scenarioProblem(text: string): string | undefined {
 }
 
 /** Each code once, with its strongest need: signing, then holding, then a condition. */
-function needsOf(rules: Partial<Rule>[]): Map<string, Omit<AdvisedEndorsement, 'endorsement'>> {
+function needsOf(rules: Partial<Rule>[], signing: Need) {
   const needs = new Map<string, Omit<AdvisedEndorsement, 'endorsement'>>();
   const held = rules.flatMap((rule) => rule.hold ?? []);
-  for (const code of rules.flatMap((rule) => rule.sign ?? [])) needs.set(code, { need: 'sign' });
+  for (const code of rules.flatMap((rule) => rule.sign ?? [])) needs.set(code, { need: signing });
   for (const code of held) {
     if (typeof code === 'string' && !needs.has(code)) needs.set(code, { need: 'hold' });
   }
@@ -76,16 +77,6 @@ function needsOf(rules: Partial<Rule>[]): Map<string, Omit<AdvisedEndorsement, '
   }
   return needs;
 }
-
-const CITATION =
-  /(?<!\b(?:has|have|holds?|no|not|with)\s+(?:(?:an?|the|his|her)\s+)?)\b(?:61\.\d+(?:\(\w+\)|[a-z]\b)*|a\.\d\d?\b)/gi;
-
-/** Those asked for by number or by a paragraph that only one entry has: "A.9", "61.31(i)". */
-const citedIn = (text: string, library: EndorsementLibrary, authority: Authority): Endorsement[] =>
-  (text.match(CITATION) ?? []).flatMap((citation) => {
-    const found = searchLibrary(library, citation, authority);
-    return found.length === 1 ? found : [];
-  });
 
 const rulesOf = (library: EndorsementLibrary, authority: Authority) =>
   library.rules.filter((rule) => rule.authority === authority);
@@ -109,21 +100,6 @@ function correct(read: Iterable<string>, corrections: Corrections): Set<string> 
   return facts;
 }
 
-function readScenario(text: string, isLenient = false) {
-  const scenario = openScenario(text, isLenient);
-  const { learn, needs, wants, wantsBesides } = scenario;
-  for (const topic of PLAIN_REQUESTS)
-    if (isFact(topic)) learn(topic, needs(topic) && (wants(topic) || !wantsBesides()));
-  for (const read of [readPilot, readFailures, readSolo, readTests, readReviews, readAircraft])
-    read(scenario);
-  return scenario;
-}
-
-function applying(rules: Rule[], facts: Set<string>): Rule[] {
-  const isKnown = (fact: string) => facts.has(fact);
-  return rules.filter(({ when, unless }) => when.every(isKnown) && !unless?.some(isKnown));
-}
-
 /** Throws for a text that has a `scenarioProblem`. */
 export function advise(
   library: EndorsementLibrary,
@@ -134,39 +110,44 @@ export function advise(
   const problem = scenarioProblem(text);
   if (problem) throw new RangeError(problem);
 
-  const scenario = readScenario(text);
+  const scenario = readScenario(text, library.rules);
   const stated = correct(scenario.facts, corrections);
   const facts = withImplied(stated);
   const isKnown = (fact: string) => facts.has(fact);
   const allRules = rulesOf(library, authority);
   const rules = applying(allRules, facts);
 
-  const cited = citedIn(text, library, authority).filter(({ code }) => corrections[code] !== false);
-  const needs = needsOf([...rules, { sign: cited.map(({ code }) => code) }]);
+  // Asked for by number, or by a paragraph that only one entry has: "A.9", "61.31(i)".
+  const cited = scenario.wanted('citation').flatMap((citation) => {
+    const found = searchLibrary(library, citation.words, authority);
+    return found.length === 1 && scenario.take([citation])
+      ? found.filter(({ code }) => corrections[code] !== false)
+      : [];
+  });
+  const canDecide = (id: string) => allRules.some(({ when }) => when.some((fact) => fact === id));
+  const open = QUESTIONS.filter(([fact, , [first = '']]) => isKnown(fact) && canDecide(first));
+  const unplaced = Object.keys(corrections).length > 0 ? [] : unplacedIn(scenario.all);
+  const confirm = unplaced.length > 0 || open.length > 0;
+  const needs = needsOf(
+    [...rules, { sign: cited.map(({ code }) => code) }],
+    confirm ? 'likely' : 'sign'
+  );
   const items = library.endorsements.flatMap((endorsement) => {
     const need = endorsement.authority === authority && needs.get(endorsement.code);
     return need ? { endorsement, ...need } : [];
   });
   const required = items.filter(({ need }) => need !== 'onlyIf');
-  const denied = scenario.mentions.flatMap(({ stance, topic }) =>
-    stance === 'denied' && !isKnown(topic) ? topic : []
+  const denied = scenario.mentions.flatMap(({ stance, kind }) =>
+    kind && stance === 'denied' && !isKnown(kind) ? kind : []
   );
   const citations = [...new Set(cited)].map((one) => ({ id: one.code, label: one.regulation }));
   const shown = [...labelled(stated), ...citations];
-  const canDecide = (id: string) => allRules.some(({ when }) => when.some((fact) => fact === id));
-  const open = QUESTIONS.filter(([fact, , [first = '']]) => isKnown(fact) && canDecide(first));
-  const signsMore = (id: string) =>
-    applying(allRules, withImplied([...stated, id])).some(({ sign }) =>
-      sign?.some((code) => needs.get(code)?.need !== 'sign')
-    );
-  const named = scenario.asides[0] ? [...readScenario(text, true).facts] : [];
-  const doubted = named.filter((id) => !(id in corrections) && signsMore(id));
-  const questions = open.map(([, asks, ids]) => ({ text: asks, answers: labelled(ids) }));
-  if (doubted[0]) questions.push({ text: ALSO_NAMED, answers: labelled(doubted) });
   return {
     facts: shown,
     understood: shown.map(({ label }) => label),
-    questions,
+    unplaced,
+    confirm,
+    questions: open.map(([, asks, ids]) => ({ text: asks, answers: labelled(ids) })),
     ruledOut: labelled(new Set(denied)).map(({ label }) => label),
     groups: groupByStage(
       [...required, ...items.filter(({ need }) => need === 'onlyIf')],

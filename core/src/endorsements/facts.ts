@@ -41,7 +41,6 @@ const SHOWN = {
   noClassB: 'No Class B',
   controlledAirport: 'Lands in that airspace',
   passingThrough: 'Only passes through',
-  landingUnknown: 'Landing there or not, not given',
   citizenship: 'Citizenship check',
   foreignStudent: 'Not a U.S. citizen',
   slowAircraft: 'VH of 87 kt or less',
@@ -148,13 +147,8 @@ const testsOf = (kind: string) =>
 
 /** Where two readings remain: the fact that leaves them open, the question, and its answers. */
 export const QUESTIONS: [open: Fact, text: string, answers: string[]][] = [
-  ['soloUnknown', 'Which solo endorsement is it?', ['firstSolo', 'soloRenewal']],
+  ['soloUnknown', 'Which solo endorsement is it?', ['firstSolo', 'soloRenewal', 'newModel']],
   ['distanceUnknown', 'How far away is the other airport?', ['nearbyAirport', 'crossCountry']],
-  [
-    'landingUnknown',
-    'Will the student land in the Class B?',
-    ['controlledAirport', 'passingThrough'],
-  ],
   ['knowledge:unnamed', 'Which knowledge test is it?', testsOf('knowledge')],
   ['practical:unnamed', 'Which practical test is it?', testsOf('practical')],
 ];

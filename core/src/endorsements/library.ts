@@ -72,3 +72,9 @@ export function groupByStage<Item>(items: Item[], stageOf: (item: Item) => Stage
     items: items.filter((item) => stageOf(item) === stage),
   })).filter((group) => group.items.length > 0);
 }
+
+export const applying = (rules: Rule[], known: Set<string>): Rule[] =>
+  rules.filter(
+    ({ when, unless = [] }) =>
+      when.every((id) => known.has(id)) && !unless.some((id) => known.has(id))
+  );

@@ -1,145 +1,192 @@
-const STEP = '(?:xc|night|at night|to|into|through|over to|in (?:the )?class)\\b';
 const A_RATING = '(?:cfi|cfii|(?:flight )?instructor)';
-const FELL_SHORT =
-  '(?:not|hasnt) (?:pass|make it|get through|go well|meet|(?:up )?to standards?|satisfactory|good enough)|below standards?|not sign(?:ing)?(?= (?:\\w+ ){0,2}(?:off|flight review|ipc))';
-/** The pass mark is 70. */
-const FAILING_SCORE =
-  '(?<=(?:scored|got|made)(?: an?)? )[3-6]\\d(?! (?:nm|km|hours|day|hp|landings|questions?|wrong|min\\w*|tt)\\b)|[3-6]\\d(?= (?:%|percent)(?! (?:power|done|complete|of)))';
+const A_DAY = '(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|mon|tues?|wed|thu(?:rs)?|fri|sat)';
+const SCORED = '(?:scored|(?:after )?scoring|got|with|was)(?: an?)?';
+const OF_THE_WRITTEN = '(?: on (?:the|his) written)?';
+const MORE = '(?:(?:over|beyond|more than|about|only|within) )?';
+const PLACE = '(?: airspace|(?: primary)? airport)?';
+
+const rating = (names: string) =>
+  `(?:${names})(?: pilots?)?(?: airplane| asel| single engine(?: land)?)?(?: rated| rating| cert(?:ificate)?| licen[sc]e| ticket)?`;
 
 /**
- * What each topic sounds like after `plainWords`. Where two overlap the earlier one wins, so
- * "night vision" is never night and "pre-solo written" is never the knowledge test.
+ * The words that say how the topic beside them stands, as `plainWords` spells them. Where several
+ * stand together, the earliest kind here counts.
  */
-const PHRASES = {
-  unrelated: `(?:im|i am|as|another|other|his|my|with|by|from|different|previous|chief)(?: an?| the)? ${A_RATING}(?! (?:student|applicant|candidate|checkride|written|initial|rating|ride))|(?:private|commercial) (?:strip|airport|field|owner)|last night|night shifts?|vis(?:ibility)? (?:\\w+ ){0,3}nm|\\d+ nm (?:of )?vis\\w*|(?<=nm (?:\\w+ )?(?:from|of) (?:\\w+ ){0,2})class [bcd]`,
-  paperwork:
-    'medical|basic ?med|insurance|annual|membership|(?:stage|progress) check|(?:mock|practice|driving|drug) (?:checkride|oral|written|test|exam)s?',
-  preSoloTest: 'pre solo (?:aeronautical )?(?:written|test|quiz|exam)',
-  firstSolo: `pre solo|(?:first|initial)(?: ever| time| supervised)? solo(?! (?:flight |trip )?${STEP})|solo for the first time`,
-  nightVision: 'night vision(?: goggles?)?|nvgs?|goggles',
-  enhancedVision: 'efvs|enhanced (?:flight )?vision',
-  simplifiedControls: 'simplified(?: flight)? controls?',
-  flightReview: 'flight review|(?:24 month|(?:2|two) year) (?:review|check)|(?<=his )2 year$',
-  instrumentCheck: 'ipc|instrument proficiency',
-  instrumentCurrency:
-    'instrument (?:currency|current)|out of instrument|(?:hasnt|not|no)(?: \\w+){0,2} (?:approaches|(?:approach|instruments?)(?= (?:in|since|for) ))|current (?:on|for) instruments?',
-  wings: 'wings',
-  proficiencyCheck: '(?:proficiency|prof) check',
-  fundamentals: '(?:foi|fundamentals(?: of instruct(?:ing|ion))?)(?: written| test)?',
-  restrictedAtp: 'r ?atp|restricted atp',
-  atpCourse: '(?:atp )?ctp|atp (?:certification )?training program',
-  typeRating: 'type (?:rating|ride|checkride)',
-  groundInstructor: 'ground instructor|agi|igi|bgi',
-  basicInstruments: 'basic instruments?|(?:reference to|teach(?:ing)?) instruments?|hood',
-  sportInstructor: `sport(?: pilot)? ${A_RATING}|cfi ?s(?:p|port)?`,
-  instrumentInstructor: 'cfii|instrument (?:flight )?instructor|cfi instrument',
-  addedInstructor: 'mei|multi (?:instructor|cfi)',
-  instructor: 'cfi[agh]?|(?:flight )?instructor',
-  atp: 'atp|airline transport',
-  commercial: 'commercial|csel|cmel',
-  instrument: 'instruments?',
-  private: 'private',
-  recreational: 'recreational',
-  sport: 'sport',
-  student: 'student|pre solo|kid',
-  certificated:
-    'certificated|licen[sc]ed(?= (?:\\w+ )?pilot| in| [,;]|$)|rated|(?:airplane|power|military|corporate) pilot|airline (?:pilot|guy|captain)',
-  knowledge: 'written',
-  practical: 'checkride|(?<!(?:a|first|intro|dual) )ride|dpe|examiner|oral',
-  homeStudy:
-    '(?:home|self) ?(?:stud(?:y|ied|ent)|taught)|stud(?:ied|ying|y) (?:at home|solo|online)|online (?:ground|course)|king schools?|(?:course|videos?|school) (?:at home|online)|sportys|gleim',
-  perfectScore:
-    '100 ?(?:%|percent)|(?:scored|got|made)(?: a)? 100|100 on|perfect(?: score)?|aced|missed (?:none|nothing|no)|not miss',
-  missedQuestions: 'missed (?:\\w+ ){0,3}(?:question|item|code|subject|area)s?|deficien\\w+',
-  discontinued: 'discontinu\\w+|lod|weathered out|(?:stopped|cut short)(?= (?:the|for|due)\\b)',
-  failed: `fail(?:ed|s)?|bust(?:ed)?|flunked|bombed|unsat(?:isfactory)?|disapprov\\w+|pink slip(?:ped)?|${FELL_SHORT}|${FAILING_SCORE}`,
-  retest: 're ?(?:test(?:ing)?|tak(?:e|ing)|check|sit)|(?:second|third|another) (?:attempt|try)',
-  layoff:
-    'rusty|180 day|last flew|(?:(?:hasnt|not) (?:flown|been pic)|no (?:pic|flying)(?: time)?)(?= (?:in|for|since) )|year (?:off|away)|(?:out of|away from) flying',
+const CUES = {
+  failed: `(?:after )?failing|failed|bust(?:ed)?|flunked|not pass|unsat(?:isfactory)?|disapproved|${SCORED} [3-6]\\d(?: %| percent)?(?= on\\b| [,;]|$)`,
   lapsed:
-    'expir\\w+|lapsed?|r[au]n\\w* out|renew(?:s|al|ing)?|(?<!(?:was|been|just|i|we) )renewed|(?:is|are|almost|about) up(?! to| for)|out of (?:date|currency)|overdue|(?:no longer|not) (?:valid|good|current)|exten(?:d|sion)|re ?(?:endorse|sign|up)\\w*',
-  soloPeriod: '(?<!(?:in|last|past|within) )90 day(?! ago| since)|(?<=(?:another|his) )90',
-  distance: '\\d+(?:\\.\\d+)? (?:nm|km)',
-  checkout: 'checkout',
-  foreignStudent: '(?:non|not an?)(?: us)? citizen|foreign|visa|green card|alien',
-  citizenship: 'citizen(?:ship)?|tsa|passport|birth certificate',
-  soloed: 'soloed',
+    'expir(?:e[sd]?|ing)|lapsed|r[au]n(?:s|ning)? out|renew(?:al|ing|ed(?<=(?:needs?|wants?) .*))?|(?<=(?:is|are|almost) )up(?= [,;]| and|$)|overdue|(?:no longer|not) (?:valid|current)|exten(?:d|sion)|re ?(?:endorse|sign|up)',
+  ahead:
+    'work(?:s|ing) (?:on|towards?)|(?:studying|prep|preparing|training|requirements) (?:for|towards?)|pursuing|(?<!training |hours |time )(?:before|prior to)',
+  wanted:
+    'wants?|wanting|need(?:s|ed|ing)?|requires?|ready|due|(?:would|id) like|going|(?:about|has|have|time|plans?|planning) to|time for|will|next(?! week| month| \\w+day)|now|send(?:ing)?|sign(?:ing)?|endors(?:e|ing)|recommend(?:ing)?|scheduled|booked|coming up|getting|bought',
+  finished: `${SCORED} [7-9]\\d(?: %| percent)?(?= on\\b| [,;]|$)|after (?:passing|completing|finishing)|had(?! to)|taken|finished|completed?(?<!to \\w+)|passed|did(?! i\\b)|done|flew|flown|took|gave|logged|earned|been|was(?! ready| going| due| plan| about| sched)|yesterday|ago|last(?: night| week(?:end)?| month| ${A_DAY})?|got`,
+  soon: `today|tomorrow|tmrw|(?:this|next) (?:week(?:end)?|month|morning|afternoon|${A_DAY})|${A_DAY}`,
+  held: 'has|(?<!to )have|holds?|already|(?<!(?:needs?|wants?|for) an? )(?:current|valid)|signed|endorsed|(?<=(?:pilot|student) )with',
+  lacking: 'hasnt|never',
+  denied: 'no|not|without|unfit|unsafe|(?:stay\\w*|remain\\w*) (?:well )?(?:clear|out) of',
+};
+
+/** What each topic sounds like. Where two overlap the earlier wins: "night vision" is never night. */
+const TOPICS = {
+  writer: `(?:im|i am|as) (?:an?|the|his) ${A_RATING}(?! student| applicant| candidate)`,
+  citation: '61\\.\\d+(?: [a-z\\d]+\\b(?<!\\w{3}))?|a\\.\\d\\d?',
+  preSoloTest: 'pre solo (?:aeronautical )?(?:written|test|quiz|exam)',
+  student: '(?:pre solo |solo |new |primary )?student(?: pilots?)?',
+  preSolo: 'pre solo(?: flight)?(?: training| maneuvers| requirements)?',
+  firstSolo: '(?:first|initial)(?: ever| time| supervised)? solo|solo for the (?:very )?first time',
+  nightVision: 'night vision(?: goggles?)?|nvgs?',
+  groundPartOnly: '(?<=(?:efvs|nvg|goggles?|vision) )ground(?= training)',
+  flightPartOnly: '(?<=(?:efvs|nvg|goggles?|vision) )flight(?= training)',
+  teaching: '(?<=(?:r22|r44|nvg) )(?:instructor|cfi)|(?:teach|instruct)(?= in)',
+  enhancedVision: 'efvs|enhanced (?:flight )?vision(?: system)?',
+  simplifiedControls: 'simplified(?: flight)? controls?',
+  flightReview: 'flight review|(?:24 month|2 year) review',
+  instrumentCheck: 'ipc',
+  instrumentCurrency: 'instrument (?:pilot )?currency',
+  approaches: '(?:instrument )?approach(?:es)?(?= in| for)',
+  wings: 'wings(?: program)?(?: phase)?|phase of(?: the)?(?: faa)? wings(?: program)?',
+  proficiencyCheck: '(?<=sport.*)proficiency check',
+  fundamentals: '(?:foi|fundamentals of instruct(?:ing|ion))(?: written| test| exam)?',
+  restrictedAtp: 'r ?atp|restricted atp',
+  atpCourse: '(?:atp )?ctp(?: course)?|atp (?:certification )?training program',
+  typeRating: 'type rating(?: checkride)?',
+  groundInstructor: 'ground instructor (?:recency|currency)',
+  basicInstruments: 'teach basic instruments?',
+  sportInstructor: rating(`sport(?: pilot)? ${A_RATING}|cfi sp?`),
+  instrumentInstructor: rating('cfii|instrument (?:flight )?instructor|cfi instrument'),
+  addedInstructor: rating('mei|multi (?:instructor|cfi)'),
+  instructor: rating('cfi(?: a)?|(?:flight )?instructor'),
+  atp: rating('atp|airline transport'),
+  commercial: rating('commercial|csel'),
+  instrument: rating('instruments?'),
+  private: rating('private'),
+  recreational: rating('recreational'),
+  sport: rating('sport'),
+  certificated:
+    '(?:certificated|licen[sc]ed|rated|airplane|airline|glider|helicopter|seaplane) pilot(?! student| applicant| checkride)',
+  applicant: 'applicant|candidate',
+  layoff: 'rusty(?: pilot)?|hasnt flown(?= in | for )',
+  missedQuestions: `missed (?:\\d+|a few|some|several) questions?${OF_THE_WRITTEN}`,
+  perfectScore: `(?:${SCORED} )?(?:100(?: %|(?= on))|perfect score)${OF_THE_WRITTEN}|aced (?:the|his) written`,
+  knowledge: 'written',
+  practical: 'checkride|(?<=(?:private|instrument|commercial|cfii?|add on) )ride',
+  examiner: '(?:with (?:the|an?) )?(?:dpe|examiner)',
+  homeStudy: '(?:home|self) ?stud(?:y|ied)(?: course)?|studied at home|online ground school',
+  discontinued: '(?:letter of )?discontinu(?:ed|ance)(?: (?:for|due to) weather)?',
+  retest: 're ?(?:test|tak(?:e|ing)|check)(?: it)?',
+  soloPeriod: 'solo (?:endorsement )?renewal|(?<!(?:in|last|past|within|over|than) )90 day(?! ago)',
+  period: `${MORE}(?:\\d+|an?) (?:day|week|month|year)`,
+  distance: `${MORE}\\d+(?:\\.\\d+)? (?:nm|km)(?: away| from (?:(?:our|his) )?(?:home|base)(?: airport| base)?)?`,
+  power: `${MORE}\\d+ hp(?: engine)?`,
+  fastAircraft:
+    'vh (?:of |is )?(?:(?:over|above|greater than) 87|8[89]|9\\d|1\\d\\d)(?: knots| kts?)?',
+  slowAircraft: 'vh (?:of |is )?(?:[4-7]\\d|8[0-7])(?: knots| kts?)?(?: or less)?',
+  checkout: 'checkout|transition',
+  foreignStudent: '(?:non|not an?)(?: us)? citizen|foreign|international(?= student)',
+  citizenship: '(?:proof of )?(?:us )?citizen(?:ship)?(?: verification)?|tsa',
+  sameFlight: '(?<=(?:fly|do) )(?:it|1)(?= solo)',
   solo: 'solo',
-  crossCountry: 'xc|(?:flight|his|the) planning|nav ?log',
-  night: 'night',
-  classB: 'class b',
-  uncontrolled: '(?:non|un) ?(?:towered|controlled)',
-  towered: 'class [cd]|charlie|delta|tower(?:ed)?|controlled (?:airspace|airport|field)',
+  dual: 'dual|with me',
+  crossCountry: 'xc',
+  night: '(?<!last )night',
+  classB: `class b${PLACE}`,
+  uncontrolled: `(?:non|un) ?(?:towered|controlled)${PLACE}`,
+  towered: `(?:class (?:[cd]|charlie|delta)|towered|controlled(?= \\w))${PLACE}`,
+  through: 'through|thru|transit(?:ing)?',
+  landings: 'landings?|land',
   repeated:
-    'repeat(?:ed|edly|ing|s)?|regular(?:ly)?|back and forth|same(?=(?: xc| solo| \\d+ nm)* (?:route|trip))|as often as|(?:each|every) time|(?:every|each|(?:times|twice) an?) (?:week(?:end)?|day)|weekly|(?:multiple|several) (?:times|trips|flights)',
+    'repeat(?:ed|edly)?|regularly|back and forth|every week(?:end)?|(?:multiple|several) times',
   otherAirport:
-    '(?:another|other|nearby|neighbou?ring|different|satellite)(?: \\w+)? (?:airport|field|strip)|(?:airport|field) nearby',
-  newModel:
-    '(?:new|different|another|second|other) (?:make|model|type|airplane|aircraft|plane)|(?:switch|chang|mov|transition)\\w*(?= (?:over |up )?(?:from|to|into|\\w*planes))',
-  addOn:
-    'add ?on|add(?:ing|ed|s)?|additional (?:category|class|rating)|(?:new|another|different) (?:category|class)(?! [bcd]\\b)',
-  towing: 'tow(?:ing)? ?(?:pilot|plane|endorsement|(?:a )?glider)|glider towing|tug',
-  gliderLaunch: 'aero ?tows?|winch|(?:ground|self|auto) (?:launch\\w*|tows?)|motor ?glider',
+    '(?:another|nearby|neighbou?ring|different)(?: nearby)? airport|(?<=(?:to|at) (?:an?|the) )airport(?= \\d| that| which| within| about)|(?<=to (?:an?|the) )airport',
+  local: '(?:traffic )?pattern(?: work)?|circuits?|practice area|local(?:ly| area)?',
+  home: '(?:home|our) (?:airport|base)',
+  newModel: '(?:new|different|another|second) (?:make(?: and| /)? model|make|model|type)',
+  addOn: 'add ?on|add(?:ing)?|(?:additional|new) (?:category|class)(?: rating)?',
+  again:
+    'again|(?<=xc (?:flight )?)planning|(?<=(?:his|the) )next|another|additional(?! training)|second|third|long|keep|continue',
+  towing: '(?:glider )?tow pilot(?= endorsement)|tow glider|tow a glider|glider towing',
+  gliderLaunch: '(?:aero ?tow|winch|ground tow|self launch)(?: launch(?:es)?)?|ground launch',
   glider: 'glider',
   rotorcraft: 'helicopter',
-  otherClass:
-    'multi|sea ?plane|[am]?ses|floats?(?: ?plane)?|balloon|airship|weight shift|trike|powered parachute',
-  r22: 'r22',
-  r44: 'r44',
-  awareness: 'awareness(?= training| endorsement)|sfar(?: ?73)? (?:ground|awareness)',
-  robinson: 'robinson|sfar(?: ?73)?',
+  otherClass: 'multi|sea ?plane|ases|floats|float ?plane|balloon',
+  r22: '(?:robinson )?r22',
+  r44: '(?:robinson )?r44',
+  awareness: 'sfar ?73(?: awareness| ground)|awareness(?= training)',
   spins: 'spins?',
-  autorotations: '(?:touch ?down|full down) auto\\w*|autorotations?|full downs?',
-  ultralight: 'ultra ?lights?|part 103',
-  fixedGear: 'fixed (?:landing |tricycle )?gear|gear (?:is )?fixed',
+  autorotations: '(?:touch ?down|full down) auto(?:rotation)?s',
+  ultralight: 'ultra ?light (?:time|experience) credit(?:ed)?',
+  fixedGear: 'fixed (?:landing )?gear',
   complex: 'complex',
-  highPerformance: 'high performance|(?<!\\d )hp',
-  power: '\\d+ hp',
-  highAltitude: 'pressurized|high alt(?:itude)?',
+  highPerformance: 'high performance|hp',
+  highAltitude: 'high alt(?:itude)?|(?:ceiling )?(?:above|over) 25000(?: ft| feet)?',
+  pressurized: 'pressuri[sz]ed',
   tailwheel: 'tailwheel',
-  retractableGear: 'retract(?:able|s)?|rg|gear (?:that )?(?:goes|comes|folds) up',
-  controllableProp: '(?:constant speed|controllable|variable)(?: pitch)?(?: prop\\w*)?',
+  retractableGear: 'retract(?:able)?(?: landing)?(?: gear)?',
+  controllableProp: '(?:constant speed|controllable pitch|variable pitch) prop(?:eller)?',
+  pilot: 'pilot|guy|customer|client|renter|owner',
+  endorsement: 'endorsement|recommendation',
+  training:
+    '(?:received )?(?:additional )?(?:flight |ground )?training(?! for| towards?)|privileges|ground school|requirements(?! for)|(?:\\d+ )?(?:hours?|hrs)|experience|time',
 };
 
-/** Common types, with the endorsements that every version of them calls for. */
+/** Common types, by the endorsements that every version of them calls for. */
 const AIRCRAFT = {
-  pressurizedType:
-    'malibu|mirage|meridian|m ?[3567][05]0|tbm|pc ?12|king air|cheyenne|conquest|aerostar|58 p|p ?210|(?:c|cessna )(?:340|414|421)',
-  complexPowerfulType:
-    'bonanza|debonair|baron|be ?(?:3[356]|5[58])|[afgv] ?3[356]|(?:[ct]|cessna )?(?:182 rg|210|310)|t?r182|centurion|lance|aztec|navajo|matrix|pa ?(?:31|32 rt?|46)|ovation|acclaim',
-  complexType:
-    'arrow|mooney|m ?20|(?:c|cessna )?17[27] rg|cutlass|cardinal rg|seminole|duchess|be ?76|apache|seneca|comanche|pa ?(?:24|28 rt?|30|34|44)|da ?[46]2',
-  tailwheelPowerfulType:
-    '(?:c ?|cessna )(?:180|185|195)|skywagon|stearman|waco|beaver|pawnee|extra 3[03]0|t ?6',
+  pressurizedType: 'malibu|mirage|meridian|tbm|pc ?12|king air|p ?210|(?:c|cessna )(?:340|414|421)',
+  complexPowerfulType: 'bonanza|baron|[ct]?(?:182 rg|210|310)|centurion|lance|aztec|navajo',
+  complexType: 'arrow|mooney|c?17[27] rg|cutlass|seminole|duchess|comanche|da ?42',
+  tailwheelPowerfulType: '(?:c ?|cessna )(?:180|185|195)|skywagon|stearman|pawnee',
   tailwheelType:
-    '(?:super ?|carbon ?)?cub|j ?3|citabria|decathlon|champ|aeronca|stinson|scout|pacer|maule|pa ?18|husky|luscombe|taylorcraft|pitts|(?:c ?|cessna )(?:120|140|170)',
-  powerfulType:
-    '(?:[ct]|cessna )?(?:182|20[5678])|skylane|stationair|caravan|kodiak|sr ?22|pa ?32|cherokee (?:six|6)|dakota|saratoga',
+    '(?:super ?|j ?3 )?cub|j ?3|citabria|decathlon|champ|husky|luscombe|pitts|(?:c ?|cessna )(?:120|140|170)',
+  powerfulType: '[ct]?(?:182|206)|skylane|stationair|sr ?22(?: t)?|cherokee 6|dakota',
+  trainerType: 'c?(?:15[02]|162|172)|skyhawk|warrior|archer|cherokee|tomahawk|da ?[24]0|sr ?20',
 };
 
-export type Topic = keyof typeof PHRASES | keyof typeof AIRCRAFT;
+/** Words that change no answer. Any other word has to be a cue or a topic. */
+const FILLER = `an?|the|any|his|our|own|my(?=(?: \\w+){0,2} (?:student|applicant|candidate|customer|client))|s?he|hes|shes|him|they
+  i|im|we|is|are|am|be|it(?= is)|its|for|to|in|into|at|on|of|from|with|as|(?<=go |goes |going )up|(?<=sign.*)off|out(?= of (?:an?|the|our))|there|what|whats|do|does|doing|can|should
+  fly|flying|flights?|go|goes|take|takes|taking|get|make|give|giving|conduct|complete|finish|pass|sit|act|practi[cs]e|takeoffs?|trips?|route|pic|in command
+  first|initial|just|also|only|all|both|still|yet|required|successfully|satisfactorily|after(?= \\w+ failed)|have|rating|faa|logbook|please|airplanes?|aircraft|plane|flaps|cessna|piper|cirrus|beech(?:craft)?`;
 
-const topics = (names: string) => names.split(/\s+/) as Topic[];
+/** A name, where the text opens with one. */
+const NAME = '^(?!no|nei)[a-z]+(?= (?:is|has|needs|wants|will|just|failed|passed)\\b)';
 
-/** Sign-offs that need no more than being asked for. Each is the fact of the same name. */
-export const PLAIN_REQUESTS = topics(`fundamentals typeRating wings spins autorotations
+export type Cue = keyof typeof CUES;
+export type Topic = keyof typeof TOPICS | keyof typeof AIRCRAFT;
+export type Kind = Cue | Topic | 'link' | 'filler';
+
+export const CUE_ORDER = Object.keys(CUES) as Cue[];
+export const TYPES = Object.keys(AIRCRAFT) as Topic[];
+
+export const topics = (names: string) => names.split(/\s+/) as Topic[];
+
+export const PEOPLE = topics('student applicant pilot certificated');
+export const CLASSES = topics('glider rotorcraft otherClass');
+export const RATINGS = topics(`sport recreational private commercial instrument atp instructor
+  instrumentInstructor addedInstructor sportInstructor`);
+export const FLIGHTS = topics('solo firstSolo preSolo preSoloTest soloPeriod crossCountry');
+export const TESTS = topics('knowledge practical fundamentals');
+export const CONDITIONS = topics('night classB towered');
+export const PRIVILEGES = topics('complex highPerformance highAltitude tailwheel');
+
+/** Signed for once they are flown or taught. */
+export const SIGN_OFFS = topics(`flightReview instrumentCheck wings spins autorotations atpCourse
   basicInstruments restrictedAtp groundInstructor awareness gliderLaunch towing ultralight
-  nightVision enhancedVision simplifiedControls`);
+  nightVision enhancedVision simplifiedControls citizenship`);
 
-/** What can be asked for. Every other topic only qualifies one of these. */
-export const REQUESTS = topics(`preSoloTest firstSolo solo soloPeriod newModel crossCountry
-  citizenship knowledge practical failed retest discontinued proficiencyCheck flightReview
-  instrumentCheck instrumentCurrency checkout complex highPerformance highAltitude
-  tailwheel`).concat(PLAIN_REQUESTS);
+/** Topics that are the fact of the same name. One is accounted for if a rule then uses it. */
+export const PLAIN_FACTS =
+  topics(`preSoloTest fundamentals typeRating proficiencyCheck homeStudy perfectScore
+  foreignStudent layoff glider rotorcraft r22 r44 fastAircraft slowAircraft fixedGear retractableGear
+  controllableProp groundPartOnly flightPartOnly teaching`).concat(SIGN_OFFS, CONDITIONS);
 
-const compile = (phrases: Record<string, string>, ending: string) =>
-  Object.entries(phrases).map(([topic, phrase]) => ({
-    topic: topic as Topic,
-    pattern: new RegExp(`\\b(?:${phrase})${ending}`, 'g'),
-  }));
-
-export const PATTERNS = [
-  ...compile(PHRASES, '(?![a-z0-9])'),
-  // "182 hours" is no Cessna.
-  ...compile(AIRCRAFT, '\\b(?! (?:nm|km|hp|hours|day|knots|tt)\\b)'),
-];
+export const PATTERNS = Object.entries({
+  ...TOPICS,
+  ...AIRCRAFT,
+  ...CUES,
+  link: '[;,/]|and|or|but|so|plus|who|which|that',
+  filler: `${FILLER.replace(/\n +/g, '|')}|${NAME}`,
+}).map(([kind, phrase]) => ({
+  kind: kind as Kind,
+  pattern: new RegExp(`(?<![^ ])(?:${phrase})(?![^ ])`, 'g'),
+}));

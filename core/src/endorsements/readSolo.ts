@@ -1,78 +1,70 @@
-import { daysIn } from './clauses';
+import { doubt } from './mentions';
+import { CLASSES, CONDITIONS, FLIGHTS, TYPES, topics } from './phrases';
+import { flownNext } from './readAircraft';
 import { readAirspace, readTrip } from './readTrip';
 import type { Scenario } from './scenario';
 
 const SOLO_DAYS = 90;
+const SOLOS = topics('solo firstSolo preSolo');
+const FURTHER = topics('crossCountry night classB otherAirport');
 
-const SOLOED_BEFORE =
-  /\b(?:hasnt|not) soloed (?:since|in (?:\w+ ){1,2}(?:day|week|month|year|while))|\b(?:keep|continue|resume|back to|more|last) solo\b|\bsolo (?:\w+ )?again\b|\bsolo endorsement was\b/;
-// "Soloed in June (5 months ago)" is one statement.
-const SOLOED_WHEN =
-  /(?:solo|signed)[^,;]*(?:[,;] (?:\w+ ){2,4})?\b(?:ago|old|last (?:year|spring|summer|fall|winter))\b|[^,;]* since .*solo|soloed (?:in|for) [^,;]*/;
-const STILL_CURRENT =
-  /\b(?:current|valid|(?:still|is) good|good (?:till|until)|(?:was|been|just|i|we) renewed)\b/;
-const TRAINERS =
-  /(?:1[57][02]|162|182|warrior|archer|cherokee|tomahawk|cub|citabria|champ|(?:da|sr|r) ?[24][024])\b(?! (?:nm|km|hp|day|hours)\b)/g;
+/** A certificated pilot's solo is signed for only in a category or class that is not held. */
+function readPilotsSolo({ wanted, take, knows, learn }: Scenario): void {
+  if (!wanted(...SOLOS)[0]) return;
+  const classes = wanted(...CLASSES, 'r22', 'r44');
+  if (take(classes) && !knows('sport', 'recreational')) take(wanted(...SOLOS, 'addOn'));
+  learn(classes[0] ? 'newCategory' : 'solo');
+}
 
-function soloHasRunOut({ lapses, text, says }: Scenario, goesFurther: boolean): boolean {
-  const [when = ''] = SOLOED_WHEN.exec(text) ?? [];
-  const isOld = (daysIn(when) ?? (/ last /.test(when) ? SOLO_DAYS : 0)) >= SOLO_DAYS;
-  return (
-    lapses.some(
-      ({ topic, clause }) =>
-        /solo/i.test(topic) || (topic === 'lapsed' && /endorse/.test(clause.text))
-    ) ||
-    // A student who has gone on since the first solo has had it renewed on the way.
-    (isOld && !says(STILL_CURRENT) && (!goesFurther || /endorse|signed/.test(when)))
-  );
+/** Which of a student's solo endorsements the flight calls for. */
+function readStudentsSolo(scenario: Scenario): void {
+  const { named, having, wanted, behind, beside, daysBeside, take, knows, learn } = scenario;
+  const lapsed = [...having('lapsed', 'solo', 'soloPeriod'), ...wanted('soloPeriod')];
+  const [flown, unflown] = [behind('solo', 'firstSolo'), having('lacking', 'solo')];
+  // With no word of a solo, the flight may be a dual one.
+  if (!take(wanted(...SOLOS), lapsed, flown) && !named('endorsement')[0]) doubt(wanted(...FURTHER));
+  const goesFurther = knows('night', 'crossCountry', 'nearbyAirport', 'distanceUnknown', 'classB');
+  take(wanted('glider', 'rotorcraft'), beside(lapsed, 'again'), behind('preSolo'));
+  if (knows('night')) take(wanted('local'), beside(named('training', 'dual'), 'night'));
+  const days = daysBeside([...flown, ...unflown]);
+  const isOld = days !== undefined && days >= SOLO_DAYS;
+  const isChange = flownNext(scenario, ...TYPES).length === 1 && named(...TYPES).length > 1;
+  learn('newModel', take(wanted('newModel', 'checkout')) || isChange);
+  // "A 90-day endorsement" is the first one for a student who has never soloed.
+  learn(isOld || (lapsed[0] && !unflown[0]) ? 'soloRenewal' : 'solo');
+  learn('student');
+
+  const first = wanted('firstSolo', 'preSolo');
+  // "First solo cross-country" is no first solo, and an old solo may have been renewed on the way.
+  if (goesFurther)
+    return doubt([
+      ...first.filter((one) => !beside([one], ...FURTHER)[0]),
+      ...(isOld ? flown : []),
+    ]);
+  take(wanted('local'), isOld || days === undefined ? unflown : []);
+  if (knows('newModel') || (knows('towered') && knows('sport', 'recreational') && !first[0]))
+    return;
+  const isSoloing = named('student').some(({ words }) => words.startsWith('solo'));
+  if (take(wanted('again')) || flown[0] || isSoloing || knows('soloRenewal')) {
+    doubt(first);
+    return learn('soloUnknown', days === undefined && !knows('soloRenewal', 'towered'));
+  }
+  scenario.facts.delete('solo');
+  learn('firstSolo');
 }
 
 /** Where, when and how a pilot will fly alone. */
 export function readSolo(scenario: Scenario): void {
-  const { text, having, names, wants, lacks, has, denies, wantsBesides, says, knows, learn } =
-    scenario;
-  learn('preSoloTest', names('preSoloTest') && !knows('failedPreSolo'));
-  const asked =
-    wants('solo', 'firstSolo') || (lacks('solo', 'soloed', 'firstSolo') && !wantsBesides());
+  const { having, wanted, asks, asksBesides, take, knows, learn } = scenario;
+  learn('failedPreSolo', take(having('failed', 'preSoloTest')));
   // A test or a review has no night, airspace or distance of its own to sign for.
-  const isAFlight = asked || !wantsBesides('crossCountry', 'soloPeriod', 'checkout', 'newModel');
-  if (!isAFlight && !knows('sport', 'recreational')) return;
-  readAirspace(scenario);
-  readTrip(scenario);
-  if (knows('certificated')) {
-    const isNewKind = names('addOn', 'glider', 'rotorcraft', 'otherClass', 'r22', 'r44');
-    return learn(isNewKind || says(/(?:not|un) ?rated|category/) ? 'newCategory' : 'solo', asked);
+  const isAFlight = asks(...SOLOS, 'soloPeriod') || !asksBesides(...FLIGHTS, 'checkout');
+  if (!isAFlight || having('denied', 'solo')[0] || wanted('dual')[0])
+    return doubt(wanted(...CONDITIONS));
+  if (!knows('certificated') || knows('sport', 'recreational')) {
+    readAirspace(scenario);
+    readTrip(scenario);
   }
-
-  const goesFurther = knows('night', 'crossCountry', 'nearbyAirport', 'distanceUnknown', 'classB');
-  const hasSoloed = has('solo', 'soloed', 'firstSolo') || says(SOLOED_BEFORE);
-  // "Never soloed at night" is not "never soloed".
-  const neverSoloed =
-    scenario.needs('firstSolo') ||
-    (!hasSoloed &&
-      having('lacking', 'solo', 'soloed').some(
-        ({ clause }) => !/xc|night|class b/.test(clause.text)
-      ));
-  const isChanging = wants('newModel') || new Set(text.match(TRAINERS)).size > 1;
-  const newModel = !neverSoloed && isChanging && (asked || hasSoloed);
-  // With nothing else asked, "his 90-day" or one more solo can only mean the renewal.
-  const isOneMore =
-    wants('soloPeriod') || (hasSoloed && asked && !newModel && !says(STILL_CURRENT));
-  const renewal =
-    !neverSoloed &&
-    (knows('student') || names('soloPeriod')) &&
-    ((isOneMore && !goesFurther && !knows('towered')) || soloHasRunOut(scenario, goesFurther));
-  // A student's trip is only ever signed for when it is solo, so the word is often left out.
-  const isTrip = knows('student') ? goesFurther || knows('towered') : knows('crossCountry');
-  const implied = isTrip && !says(/\bwith me\b/) && !denies('solo', 'firstSolo');
-  if (!asked && !renewal && !newModel && !implied) return;
-
-  const isLocal = !goesFurther && (!knows('towered') || says(/\b(?:first time|ready)\b/));
-  const isFirst = neverSoloed || (isLocal && !hasSoloed && !newModel);
-  learn('student');
-  // Leaving out a doubtful night or trip must not turn a later solo into the first.
-  const isGuess = !neverSoloed && scenario.asides.length > 0 && !says(/\b(?:first|ready)\b/);
-  learn(renewal ? 'soloRenewal' : isFirst && !isGuess ? 'firstSolo' : 'solo');
-  learn('soloUnknown', !renewal && isFirst && isGuess);
-  learn('newModel', newModel);
+  if (knows('certificated')) readPilotsSolo(scenario);
+  else if (asks(...SOLOS, 'soloPeriod') || wanted(...FURTHER)[0]) readStudentsSolo(scenario);
 }

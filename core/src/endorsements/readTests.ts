@@ -1,139 +1,85 @@
-import { daysIn } from './clauses';
 import type { Fact, Goal } from './facts';
-import type { Mention } from './mentions';
-import type { Topic } from './phrases';
-import { isHeld } from './readPilot';
-import { saidOf, type Scenario } from './scenario';
+import { doubt, type Mention } from './mentions';
+import { CLASSES, RATINGS, SIGN_OFFS, topics, type Topic } from './phrases';
+import { describedBy, ratingsOf } from './readPilot';
+import type { Scenario } from './scenario';
 
-const YEAR = 365;
-const OTHER_CLASSES: Topic[] = ['otherClass', 'glider', 'rotorcraft'];
-const FAILURES: Partial<Record<Topic, Fact>> = {
-  preSoloTest: 'failedPreSolo',
-  knowledge: 'failedKnowledge',
-  fundamentals: 'failedKnowledge',
-  practical: 'failedPractical',
-  flightReview: 'failedReview',
-  instrumentCheck: 'failedReview',
-};
-const PASSED_SINCE =
-  /(?<!not |hasnt )\bpassed(?: the| his)?(?: it| re ?\w+| second| on| ?[,;]| ?$)/;
-/** A failure that needs no test named: "he busted", as against "busted a tire". */
-const OF_A_CHECKRIDE = /^(?:re|disapprov|pink)|^(?:fail|bust|flunk)\w*(?: it\b| on |$)/;
-// "Instrument and commercial writtens" are two tests.
-const SHARES_A_TEST = /^ (?:and|\/) \w+ (?:written|checkride)/;
-const A_SCORE = /\b[7-9]\d (?:%|percent|on)|\b(?:scored|got|was)(?: an?)? [7-9]\d\b/;
+const ADVANCED = topics(
+  'pilot fundamentals typeRating addOn complex complexType complexPowerfulType'
+);
+const FAILURES: [Topic, Fact][] = [
+  ['knowledge', 'failedKnowledge'],
+  ['fundamentals', 'failedKnowledge'],
+  ['practical', 'failedPractical'],
+  ['flightReview', 'failedReview'],
+  ['instrumentCheck', 'failedReview'],
+];
 
-/** Learns of failures that still stand. Those tests, and ones passed since, are no longer ahead. */
-export function readFailures(scenario: Scenario): void {
-  const { text, facts, ratings, about, having, wantsBesides, says, learn } = scenario;
-  const tests = about(...(Object.keys(FAILURES) as Topic[]), 'paperwork');
-  const isRetest = about('retest').length > 0 || says(/\bagain\b/);
-  const goals = new Set(tests.flatMap((test) => saidOf(test, ratings)?.topic ?? []));
-  for (const word of having('wanted', 'failed', 'retest')) {
-    const test = saidOf(word, tests);
-    const { topic } = test ?? tests[0] ?? { topic: 'practical' };
-    if (test && !/ready/.test(test.clause.text)) test.stance = 'done';
-    const isBehind =
-      PASSED_SINCE.test(text.slice(text.indexOf(word.clause.text))) ||
-      (daysIn(word.clause.text) ?? 0) >= YEAR ||
-      (!isRetest && topic !== 'preSoloTest' && (goals.size > 1 || wantsBesides(topic, 'failed')));
-    const isVague = !test && !OF_A_CHECKRIDE.test(word.words + word.rest);
-    const failure = FAILURES[topic];
-    if (!failure || isBehind || isVague) continue;
+/** A failure is accounted for when nothing but the same test is asked for. */
+function readFailures(scenario: Scenario): void {
+  const { named, having, wanted, behind, asksBesides, take, learn } = scenario;
+  for (const [test, failure] of FAILURES) {
+    const failed = having('failed', test);
+    if (!failed[0] || asksBesides(test) || behind(test)[0]) continue;
     learn(failure);
-    for (const same of about(topic)) same.stance = 'done';
-    facts.delete(topic as Fact);
+    take(failed, wanted(test, 'retest', 'again'), named(...CLASSES, 'addOn'));
+    const sought = ratingsOf(scenario, 'sought');
+    if (new Set(sought.map(({ kind }) => kind)).size === 1) take(sought);
   }
 }
 
-/** The certificate or rating that a test is for. */
-function goalOf(test: Mention, { ratings, names, wants, says, knows }: Scenario): Goal {
-  const sought = ratings.filter((rating) => !isHeld(rating));
-  const named = (saidOf(test, sought) ?? sought[0] ?? ratings[0])?.topic as Goal | undefined;
-  const goal = named ?? (knows('student') ? 'private' : 'unnamed');
-  if (test.topic === 'knowledge') return goal === 'addedInstructor' ? 'instructor' : goal;
+/** The certificate or rating that a test is for. A student's is private only if no other is named. */
+function goalOf(test: Mention, scenario: Scenario): Goal {
+  const { named, wanted, take, knows } = scenario;
+  const sought = ratingsOf(scenario, 'sought');
+  const own = sought.filter((rating) => describedBy(rating, scenario) === test);
+  const goal = (own[0] ?? sought[0])?.kind as Goal | undefined;
+  take(sought.filter(({ kind }) => kind === goal));
+  const namesOther = named(...RATINGS, ...CLASSES, ...SIGN_OFFS, ...ADVANCED)[0];
+  const unnamed = knows('student') && !namesOther ? 'private' : 'unnamed';
+  if (test.kind === 'knowledge') return goal === 'addedInstructor' ? 'unnamed' : (goal ?? unnamed);
 
-  const isOtherClass = !sought[0] && names(...OTHER_CLASSES);
-  if (goal === 'instructor' && wants('addOn') && sought[0] && !says(/initial/))
-    return 'addedInstructor';
-  if (/nstructor$|^instrument$|^atp$/.test(goal) && !isOtherClass) return goal;
-  const isRated = knows('certificated') || (!knows('student') && names('otherClass'));
-  return wants('addOn') || (isOtherClass && isRated) ? 'addOn' : goal;
-}
-
-/** "Private written and checkride", or "finishing her commercial", where no test is named. */
-function testsAhead(scenario: Scenario): Mention[] {
-  const { ratings, about, having, names, wants, has, wantsBesides, says } = scenario;
-  // A written test with a score is behind the applicant.
-  const isScored = has('knowledge') || names('perfectScore', 'missedQuestions') || says(A_SCORE);
-  const named = [
-    ...having('wanted', 'practical'),
-    ...having('wanted', 'knowledge').filter(({ lead }) => !isScored || /need|tak|ready/.test(lead)),
-    ...(wantsBesides('knowledge', 'practical') ? [] : having('lacking', 'knowledge', 'practical')),
-  ];
-  // Spins and autorotations are on the way to an instructor's test once the written is behind.
-  const onTheWay: Topic[] = names('knowledge') ? ['knowledge', 'spins', 'autorotations'] : [];
-  if (named[0] || has('practical') || wantsBesides(...onTheWay) || names('atpCourse')) return named;
-
-  const isFinishing =
-    wants('addOn') || says(/\b(?:ready|finish\w*|initial|test|exam|recommend\w*)\b/);
-  const subject =
-    ((wants('addOn') || says(/\brating\b/)) && about(...OTHER_CLASSES)[0]) ||
-    (isFinishing && ratings.find((rating) => rating.stance === 'wanted' && !isHeld(rating)));
-  const topic = names('homeStudy') && !names('knowledge') ? 'knowledge' : 'practical';
-  return subject ? [{ ...subject, topic }] : [];
+  const classes = wanted(...(knows('certificated') ? CLASSES : topics('otherClass')));
+  const isAdded =
+    (!knows('sport', 'sportInstructor') && take(wanted('addOn'))) || (!goal && !!classes[0]);
+  if (goal === 'instructor' || knows('student')) take(wanted('glider', 'rotorcraft'));
+  else if (!isAdded) doubt(wanted(...CLASSES));
+  if (!isAdded) return goal ?? unnamed;
+  take(wanted(...CLASSES));
+  // An instructor who adds a class may be adding it to either certificate.
+  if (!goal) doubt(named('instructor'));
+  if (goal === 'instructor') return 'addedInstructor';
+  return goal && /nstructor$|^instrument$|^atp$/.test(goal) ? goal : 'addOn';
 }
 
 /** Knowledge tests and checkrides that are ahead, and how earlier ones ended. */
 export function readTests(scenario: Scenario): void {
-  const { ratings, names, wants, has, wantsBesides, says, knows, learn } = scenario;
-  learn('discontinued', wants('discontinued') && !knows('failedPractical'));
-  learn('atp', knows('typeRating') && names('atp'));
-  learn('addOn', knows('typeRating') && names('addOn', ...OTHER_CLASSES));
-  const sportRules = knows('sport', 'sportInstructor');
-  for (const test of testsAhead(scenario)) {
-    const kind = test.topic === 'knowledge' ? 'knowledge' : 'practical';
-    if (kind === 'practical' && knows('discontinued', 'typeRating')) continue;
-    const goal = goalOf(test, scenario);
-    // A sport pilot adds anything but an airplane or helicopter by a check with a second instructor.
-    const isByCheck =
-      /^add/.test(goal) && sportRules && says(/glider|balloon|trike|weight shift|parachute/);
-    learn(isByCheck ? 'proficiencyCheck' : `${kind}:${goal}`);
-    for (const rating of ratings.filter(({ rest }) => SHARES_A_TEST.test(rest)))
-      learn(`${kind}:${rating.topic as Goal}`, rating.clause === test.clause);
-    for (const fact of ['homeStudy', 'perfectScore'] as const) learn(fact, names(fact));
+  const { named, having, wanted, behind, requests, asksBesides, take, knows, learn } = scenario;
+  readFailures(scenario);
+  if (knows('failedKnowledge', 'failedPractical')) return;
+  if (!asksBesides('practical') && take(named('discontinued'))) {
+    take(named('practical'), ratingsOf(scenario, 'sought'));
+    return learn('discontinued');
   }
-  const asksMore = knows('towered', 'classB', 'night');
-  const isPassed = sportRules && says(/\bpassed\b/);
-  if (isPassed && has('practical') && !asksMore && !wantsBesides('simplifiedControls'))
-    learn(knows('sportInstructor') ? 'passed:sportInstructor' : 'passed:sport');
-  learn(
-    isPassed ? 'passedProficiencyCheck' : 'proficiencyCheck',
-    sportRules && names('proficiencyCheck')
-  );
-  const isOnlyTest = !knows('failedKnowledge') && !wantsBesides('knowledge', 'practical');
-  learn('missedQuestions', wants('missedQuestions') && isOnlyTest);
-}
+  if (knows('typeRating')) learn('atp', take(named('atp')));
 
-/** Flight reviews and instrument checks, asked for or made necessary by time gone by. */
-export function readReviews({ lapses, about, names, needs, denies, knows, learn }: Scenario): void {
-  const lapse =
-    about('instrumentCurrency').find(({ stance }) => stance !== 'done') ??
-    lapses.find(
-      ({ topic, clause }) => /^(instrument|lapsed)$/.test(topic) && /curren/.test(clause.text)
+  // A knowledge test that has expired is taken afresh, with the first endorsement.
+  const expired = having('lapsed', 'knowledge');
+  if (expired[0]) take(wanted('retest', 'again'));
+  const tests = [...wanted('knowledge', 'practical'), ...expired];
+  // "Adding a multiengine rating" ends in a checkride.
+  if (!requests[0] && !knows('sport') && wanted(...CLASSES)[0]) tests.push(...wanted('addOn'));
+  for (const test of tests) {
+    take([test], named('examiner', 'perfectScore'));
+    learn(`${test.kind === 'knowledge' ? 'knowledge' : 'practical'}:${goalOf(test, scenario)}`);
+    if (behind(test.kind as Topic)[0] && !ratingsOf(scenario, 'sought')[0]) doubt([test]);
+  }
+  learn('missedQuestions', take(wanted('missedQuestions')) && !tests[0]);
+  if (knows('sport', 'sportInstructor') && !requests[0] && !knows('night', 'classB', 'towered')) {
+    learn('passedProficiencyCheck', take(having('finished', 'proficiencyCheck')));
+    learn(
+      knows('sport') ? 'passed:sport' : 'passed:sportInstructor',
+      take(having('finished', 'practical'))
     );
-  const isRated = names('instrument', 'instrumentCurrency') && !knows('sport', 'sportInstructor');
-  if (needs('instrumentCheck') || (isRated && names('proficiencyCheck'))) learn('instrumentCheck');
-  else if (lapse && isRated && !denies('instrumentCheck')) {
-    // Currency lasts six months from the last approach, and for six more it returns without a check.
-    const grace = /^(?:hasnt|not?) /.test(lapse.words) ? YEAR : YEAR / 2;
-    learn((daysIn(lapse.clause.text) ?? YEAR) < grace ? 'instrumentGrace' : 'instrumentCheck');
   }
-
-  const away = about('layoff')[0]?.clause.text ?? '';
-  const isReturning =
-    ((daysIn(away) ?? 0) >= 2 * YEAR || /\b(?:19|20)\d\d\b/.test(away)) &&
-    !knows('student', 'recreational') &&
-    !names('flightReview', 'instrumentCheck', 'practical');
-  learn('flightReview', (needs('flightReview') || isReturning) && !knows('wings'));
 }

@@ -8,7 +8,12 @@ const citation = (text: string) => text.toLowerCase().replace(/[^a-z0-9.]/g, '')
 const spaced = (text: string) => ` ${text.toLowerCase().replace(/[^a-z0-9]+/g, ' ')}`;
 
 /** The titles spell out what instructors shorten. */
-const SPELLED_OUT: Record<string, string> = { cfi: 'instructor', cfii: 'instrument instructor' };
+const SPELLED_OUT: Record<string, string> = {
+  cfi: 'instructor',
+  cfii: 'instrument instructor',
+  mei: 'flight instructor ready for the practical',
+  hp: 'high performance',
+};
 
 const prepared = new WeakMap<Endorsement, { title: string; whole: string }>();
 

@@ -6,9 +6,7 @@ const SPELLINGS: [string, string][] = [
   ['cax(?: test| written)?', 'commercial written'],
   ['fia(?: test| written)?', 'cfi written'],
   ['fii(?: test| written)?', 'cfii written'],
-  ['both (?:tests|exams)', 'both written and checkride'],
   ['sxc', 'solo xc'],
-  ['8710', 'checkride'],
   ['(?:check|chk|ck) ?rides?|(?:practical|skills?|flight) (?:test|exam)s?|practical', 'checkride'],
   ['(?:knowledge|written|theory) (?:test|exam\\w*)s?|writtens|knowledge|theory|akt', 'written'],
   [
@@ -16,7 +14,7 @@ const SPELLINGS: [string, string][] = [
     'flight review',
   ],
   ['(?:instrument|inst|ifr) (?:proficiency|prof|competency|comp) (?:check|chk)|icc', 'ipc'],
-  ['sign ?offs?|endorsements|endo?s?|endt', 'endorsement'],
+  ['sign ?offs?|endorsements|endos?|endt', 'endorsement'],
   ['tail ?(?:wheels?|draggers?)|tw|conventional gear|wheel landings?', 'tailwheel'],
   ['(?:high|hi) ?perf(?:ormance)?', 'high performance'],
   ['horse ?power|horses|bhp', 'hp'],
@@ -24,7 +22,7 @@ const SPELLINGS: [string, string][] = [
   ['stu|stud|students|learner|trainee', 'student'],
   ['ppl?|pvt|priv|ppc', 'private'],
   ['cpl|comm?l?', 'commercial'],
-  ['ir|ifr|inst|instr', 'instrument'],
+  ['ir|ifr|inst', 'instrument'],
   ['rec', 'recreational'],
   ['light sport|spl', 'sport'],
   ['cfi i|double i', 'cfii'],
@@ -34,65 +32,37 @@ const SPELLINGS: [string, string][] = [
   ['r (22|44)', 'r$1'],
   ['1 st', 'first'],
   ['2 nd', 'second'],
-  ['3 rd', 'third'],
   ['nite|nights|nighttime|(?:after|in the) dark|after (?:sunset|twilight)', 'night'],
   ['solos|soloing|alone|by (?:him|her|them)sel\\w+|on (?:his|her|their) own|without me', 'solo'],
-  ['(?:cut|turn|let)\\w*(?: \\w+){1,2} loose', 'solo'],
-  ['solod', 'soloed'],
+  ['(?:cut|turn)\\w* (?:him|her|them) loose', 'solo'],
+  ['soloe?d', 'flew solo'],
+  ['out of instrument currency', 'lapsed instrument currency'],
+  ['(?:switch|mov|transition)ing', 'wants checkout'],
   ['presolo', 'pre solo'],
-  ['arpt|apt|aerodrome|airfield|airports', 'airport'],
+  ['arpt|apt|aerodrome|airfield|airports|fields?', 'airport'],
   ['ldgs?|t ?& ?gs?|tngs?|touch (?:and|n) go(?:e?s)?', 'landings'],
   ['nautical miles?|nmi|miles?|mi', 'nm'],
-  ['kts?|kcas|kias', 'knots'],
   ['yrs?|years', 'year'],
   ['mos?|mths?|months', 'month'],
   ['wks?|weeks', 'week'],
   ['days', 'day'],
-  ['ninety', '90'],
-  ['thru', 'through'],
-  ['pressuri[sz](?:ed|ation)', 'pressurized'],
   ['check ?(?:(?:him|her|them) )?out|checked out|checking out', 'checkout'],
   ['(?:do|does|did|will|wo|is|are|was|were|could|would|ca|can) ?no?t', 'not'],
   ['(?:has|have|had) ?no?t', 'hasnt'],
   ['her|their', 'his'],
-  ['hrs?|hour', 'hours'],
 ];
+const COUNTS = 'one two three four five six seven eight nine ten'.split(' ');
 const REWRITES = SPELLINGS.map(
   ([written, meant]) => [new RegExp(`\\b(?:${written})\\b`, 'g'), meant] as const
 );
 
-/** Words that decide an answer and are long enough for a slip to be unmistakable. */
-const KEY_WORDS = `student private commercial instrument instructor recreational checkride practical
-  knowledge written country tailwheel taildragger complex performance pressurized retractable
-  proficiency review flight endorsement expired helicopter glider seaplane airport landings
-  discontinued citizenship repeated towered altitude solo night first bravo cross sport`.split(
-  /\s+/
-);
-/** Real words one slip away from a key word. */
-const OTHER_WORDS = new Set(
-  `county writer slight fright flights slider glide glides glided expires expire lowered powered
-   towed attitude latitude aptitude preview reviewed reviews landing repeater instruct instructors
-   instruments fight light alight plight`.split(/\s+/)
-);
-
-/** One letter added, dropped or changed, or two swapped. A short word may only have a swap. */
-function oneSlipApart(typed: string, word: string): boolean {
-  let at = 0;
-  while (at < word.length && typed[at] === word[at]) at++;
-  const restFits = (skipTyped: number, skipWord: number) =>
-    typed.slice(at + skipTyped) === word.slice(at + skipWord);
-  if (typed[at] === word[at + 1] && typed[at + 1] === word[at] && restFits(2, 2)) return true;
-  return word.length > 5 && (restFits(1, 1) || restFits(1, 0) || restFits(0, 1));
-}
-
-const corrected = (typed: string): string =>
-  OTHER_WORDS.has(typed) ? typed : (KEY_WORDS.find((word) => oneSlipApart(typed, word)) ?? typed);
-
-/** Lower-case words and clause marks, one space apart, with shorthand and slips put right. */
+/** Lower-case words and clause marks, one space apart, with shorthand spelled out. */
 export function plainWords(text: string): string {
   const spaced = text
     .toLowerCase()
-    .replace(/['’`]/g, '')
+    .replace(/\b(s?he|it|who|what)['’`]s\b/g, '$1 is')
+    .replace(/['’`](?:s\b)?/g, '')
+    .replace(/(?<=61\.\d+(?:\(\w+\))*)\((\w+)\)/g, '$1')
     .replace(/\bw\/o\b/g, ' without ')
     .replace(/\bw\//g, ' with ')
     .replace(/\b([xt])\/([cw])\b/g, '$1$2')
@@ -101,9 +71,11 @@ export function plainWords(text: string): string {
     .replace(/(\d)([a-z%])/g, '$1 $2')
     .replace(/\s[-–—]+\s|[;:!?()\n–—]|\.(?!\d)/g, ' ; ')
     .replace(/\s&\s|\+/g, ' and ')
-    .replace(/->|→/g, ' to ')
     .replace(/[,/]/g, ' $& ')
-    .replace(/[^a-z0-9.,;/&%]+/g, ' ')
-    .replace(/[a-z]{4,}/g, corrected);
-  return REWRITES.reduce((words, [written, meant]) => words.replace(written, meant), spaced).trim();
+    .replace(/[^a-z0-9.,;/&%\u00C0-\u1FFF\u2E80-\uD7FF]+/g, ' ');
+  const counted = spaced.replace(/[a-z]+/g, (word) => `${COUNTS.indexOf(word) + 1 || word}`);
+  return REWRITES.reduce(
+    (words, [written, meant]) => words.replace(written, meant),
+    counted
+  ).trim();
 }

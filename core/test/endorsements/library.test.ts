@@ -40,6 +40,8 @@ describe('searching', () => {
     [' A.9 ', 'A.9'],
     ['BFR', 'A.69'],
     ['ipc', 'A.71'],
+    ['HP', 'A.73'],
+    ['MEI', 'A.47'],
     ['tail dragger', 'A.75'],
     ['tailw', 'A.75'],
     ['high perf endorsement', 'A.73'],

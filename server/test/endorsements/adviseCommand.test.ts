@@ -20,6 +20,7 @@ it('refuses a scenario that is too short', async () => {
 it('answers JSON lines in order, bad ones too', async () => {
   const requests = [
     { text: 'private checkride', authority: 'faa' },
+    { text: 'tailwheel endorsement, maybe' },
     { text: 'first solo today', authority: 'Transport Canada' },
     { text: 'first solo today', authority: 'caa-nz' },
     { text: 'nothing to do with flying' },
@@ -27,7 +28,8 @@ it('answers JSON lines in order, bad ones too', async () => {
     { text: 'solo' },
   ];
   expect(await askJsonLines(['advise'], requests)).toMatchObject([
-    { codes: ['A.1', 'A.2', 'A.36', 'A.37'] },
+    { codes: ['A.1', 'A.2', 'A.36', 'A.37'], confirm: false },
+    { codes: ['A.75'], confirm: true, unplaced: ['maybe'] },
     { codes: ['CAR 401.19', 'CAR 401.69'] },
     { codes: ['CAR 61.105'] },
     { codes: [], message: 'No endorsements matched; browse the library' },

@@ -12,7 +12,7 @@ import { Panel } from '@components/common/Panel';
 import { Txt } from '@components/common/Txt';
 import { Explanation } from './Explanation';
 
-const NEED_TONES = { sign: 'notice', hold: 'grey', onlyIf: 'amber' } as const;
+const NEED_TONES = { sign: 'notice', likely: 'amber', hold: 'grey', onlyIf: 'amber' } as const;
 
 const AdvisedItem = ({ endorsement, need, condition, alternative }: AdvisedEndorsement) => {
   const { t } = useTranslation('endorsements');

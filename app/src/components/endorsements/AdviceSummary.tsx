@@ -1,5 +1,6 @@
 import { NEED_NAMES, type Advice, type LabelledFact } from '@preflight/core/endorsements';
 import { useTranslation } from 'react-i18next';
+import { Badge } from '@components/common/Badge';
 import { Button } from '@components/common/Button';
 import { Fact } from '@components/common/Fact';
 import { Column, Divider, Row } from '@components/common/Layout';
@@ -11,14 +12,15 @@ interface Props {
   advice: Advice;
   choices: LabelledFact[];
   onCorrect: (id: string, holds: boolean) => void;
+  onConfirm: () => void;
 }
 
 /** What the advisor read, so that a misreading shows, and its answer in a line or two. */
-export const AdviceSummary = ({ advice, choices, onCorrect }: Props) => {
+export const AdviceSummary = ({ advice, choices, onCorrect, onConfirm }: Props) => {
   const { t } = useTranslation('endorsements');
-  const { facts, questions, ruledOut, groups, codes } = advice;
+  const { facts, questions, unplaced, ruledOut, groups, codes } = advice;
   const items = groups.flatMap((group) => group.items);
-  const lineFor = (need: 'sign' | 'hold') => {
+  const lineFor = (need: keyof typeof NEED_NAMES) => {
     const named = items
       .filter((item) => item.need === need)
       .map(({ endorsement: { code }, alternative }) =>
@@ -31,6 +33,21 @@ export const AdviceSummary = ({ advice, choices, onCorrect }: Props) => {
     <Panel title={t('understood')} testID="understood">
       <FactChips facts={facts} choices={choices} onCorrect={onCorrect} />
       {ruledOut.length > 0 && <Note>{t('ruledOut', { topics: ruledOut.join(', ') })}</Note>}
+      {unplaced.length > 0 && (
+        <Column testID="unplaced">
+          <Divider />
+          <Txt weight="bold">{t('unplaced')}</Txt>
+          <Row wrap gap="xs">
+            {unplaced.map((words) => (
+              <Badge key={words} quiet tone="amber" label={words} />
+            ))}
+          </Row>
+          <Note>{t(facts[0] ? 'unplacedHint' : 'noFactsHint')}</Note>
+          {facts.length > 0 && questions.length === 0 && (
+            <Button label={t('confirm')} onPress={onConfirm} />
+          )}
+        </Column>
+      )}
       {questions.map(({ text, answers }) => (
         <Column key={text}>
           <Divider />
@@ -47,6 +64,7 @@ export const AdviceSummary = ({ advice, choices, onCorrect }: Props) => {
           <Divider />
           <Column gap="xs">
             {lineFor('sign')}
+            {lineFor('likely')}
             {lineFor('hold')}
           </Column>
         </>

@@ -69,7 +69,17 @@ export const Advisor = ({ library, authority, question, onChange, onBrowse }: Pr
       </Panel>
       {advice && (
         <>
-          <AdviceSummary advice={advice} choices={choices} onCorrect={correct} />
+          <AdviceSummary
+            advice={advice}
+            choices={choices}
+            onCorrect={correct}
+            onConfirm={() =>
+              onChange({
+                ...question,
+                corrections: Object.fromEntries(advice.facts.map(({ id }) => [id, true])),
+              })
+            }
+          />
           {advice.notes.map((note) => (
             <Strip key={note} tone="notice" text={note} />
           ))}

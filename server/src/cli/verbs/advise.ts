@@ -43,13 +43,18 @@ function itemLines({ endorsement, need, condition, alternative }: AdvisedEndorse
 }
 
 function toText(
-  { understood, ruledOut, questions, groups, notes }: Advice,
+  { understood, ruledOut, unplaced, questions, groups, notes }: Advice,
   source: string
 ): string {
   const listed = (name: string, labels: string[]) =>
     labels.length > 0 ? [`${name}: ${labels.join('; ')}`] : [];
   const paragraphs = [
-    [...listed('Understood', understood), ...listed('Ruled out', ruledOut)],
+    [
+      ...listed('Understood', understood),
+      ...listed('Ruled out', ruledOut),
+      ...listed('Not placed', unplaced),
+    ],
+    unplaced[0] && understood[0] ? ['Check what was understood before you sign.'] : [],
     questions.map(({ text }) => `${text} Say so in the scenario for an exact answer.`),
     ...groups.map(({ stage, items }) => [STAGE_NAMES[stage], ...items.flatMap(itemLines)]),
     groups.length === 0 ? [NO_MATCH] : [],
