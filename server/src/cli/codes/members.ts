@@ -11,7 +11,9 @@ const NAME_HEADING =
 const ROLES = 'member|student|pilot|customer|client|person|attendee|instructor|cfi|owner|staff';
 /** "Student" or "member_id". Such a word may head the column of people, or be one person's role. */
 const ROLE = new RegExp(`^(?:(?:${ROLES})s?[ _-]?)+(?:id|no\\.?|number)?$`, 'i');
-const LIST_WORD = new RegExp(`\\b(?:${ROLES}|name|list|roster|class|club|school|total)s?\\b`, 'i');
+const LIST_WORD = new RegExp(`\\b(?:${ROLES}|name|list|roster|class|club|school|report)s?\\b`, 'i');
+/** In a heading, it marks a column about someone else, as in "Instructor name". */
+const OTHERS = /instructor|cfi|owner|staff|parent|emergency|school|club|company|course|aircraft/i;
 const TOTAL = /^(?:grand |sub-?)?totals?\b/i;
 
 const isFullName = (cell: string) => /^\p{Lu}\D* \p{Lu}\D*$/u.test(cell) && !LIST_WORD.test(cell);
@@ -20,10 +22,14 @@ const column = (rows: Row[], at: number) => rows.map(({ cells }) => cells[at] ??
 const mostOf = <Item>(items: Item[], test: (item: Item) => boolean) =>
   items.filter(test).length > items.length / 2;
 const mostlyDiffer = (cells: string[]) => new Set(cells).size > cells.length / 2;
+const isNarrower = (row: Row, others: Row[]) =>
+  filled(row).length === 1 && mostOf(others, (other) => filled(other).length > 1);
 
 /** Whether a row is plainly one of a kind with those below it, and so no heading or title. */
 function isEntry(row: Row, below: Row[]): boolean {
-  if (mostOf(below, (other) => filled(other).length > 1) && filled(row).length === 1) return false;
+  const headsContacts = (cell: string, at: number) =>
+    cell && !isContact(cell) && mostOf(column(below, at), isContact);
+  if (isNarrower(row, below) || row.cells.some(headsContacts)) return false;
   return row.cells.some((cell, at) => {
     const others = column(below, at);
     const isLikeOthers = (test: (cell: string) => boolean) =>
@@ -45,7 +51,9 @@ export function labelColumns(row: Row, below: Row[]): number[][] {
       NAME_HEADING.test(cell) ||
       (ROLE.test(cell) && holdsPeople(column(below, at)) && !isEntry(row, below))
   );
-  return [headed((cell) => LABEL_HEADING.test(cell)), people].filter(({ length }) => length > 0);
+  const own = people.filter((at) => !OTHERS.test(row.cells[at]!));
+  const choices = [headed((cell) => LABEL_HEADING.test(cell)), own.length > 0 ? own : people];
+  return choices.filter(({ length }) => length > 0);
 }
 
 /** The first choice of columns that is filled in. The last column takes all that is left. */
@@ -62,25 +70,22 @@ function findHeading(path: string, rows: Row[]): Row | undefined {
   const below = (at: number) => rows.slice(at + 1, at + 1 + TOP_ROWS);
   const heads = rows.map((row, at) => labelColumns(row, below(at)).length > 0);
   // "Members" alone is a title if a fuller heading follows, or rows with more cells.
-  const isTitle = (row: Row, at: number) =>
-    filled(row).length === 1 &&
-    (heads.slice(at + 1, TOP_ROWS).includes(true) ||
-      (!NAME_HEADING.test(row.cells.join('')) && mostOf(below(at), (it) => filled(it).length > 1)));
-  const found = rows.findIndex((row, at) => heads[at] && !isTitle(row, at));
-  const [first] = rows;
-  const differ = mostlyDiffer(rows.map(({ cells }) => `${cells}`));
-  if (found < 0 && first && !(differ && isEntry(first, below(0)))) {
-    const fix = 'Head the column of people "Name", or if every row is a person, add --no-heading.';
-    throw rowProblem(path, first, `may be a heading or a person. ${fix}`);
-  }
-  const lost = rows.find((row, at) => at < found && (at >= TOP_ROWS || isEntry(row, below(found))));
-  if (!lost) return rows[found];
-  const fix = 'Make the heading the first row, or if every row is a person, add --no-heading.';
-  throw rowProblem(
-    path,
-    lost,
-    `is above row ${rows[found]!.number}, which may be a heading. ${fix}`
-  );
+  const givesWay = (row: Row, at: number) =>
+    (filled(row).length === 1 && heads.slice(at + 1, TOP_ROWS).includes(true)) ||
+    (isNarrower(row, below(at)) && !NAME_HEADING.test(row.cells.join('')));
+  const found = rows.findIndex((row, at) => heads[at] && !givesWay(row, at));
+  const heading = rows[found];
+  const isTitle = (row: Row) =>
+    isNarrower(row, [heading!]) ||
+    ((LIST_WORD.test(filled(row)[0]!) || /[\d:]/.test(`${row.cells}`)) &&
+      !isEntry(row, below(found)));
+  const unclear = heading
+    ? rows.slice(0, found).find((row, at) => at >= TOP_ROWS || !isTitle(row))
+    : rows.slice(0, 1).find((row) => !isEntry(row, below(0)));
+  if (!unclear) return heading;
+  const fix =
+    'Put the heading "Name" in the first row, or if every row is a person, add --no-heading.';
+  throw rowProblem(path, unclear, `may be a heading, a title or a person. ${fix}`);
 }
 
 /** A label for each person in a list. With no heading, it is their full name or the whole row. */
@@ -96,7 +101,8 @@ export async function labelsInFile(path: string, mayHaveHeading = true): Promise
   const width = heading?.cells.length ?? (names < 0 ? 1 : Infinity);
   return entries.map((row) => {
     const label = labelOf(path, row, choices, width);
-    if (label && !TOTAL.test(filled(row)[0]!)) return label;
+    const isNobody = TOTAL.test(filled(row)[0]!) || ROLE.test(label);
+    if (label && !(mayHaveHeading && isNobody)) return label;
     throw rowProblem(path, row, 'names no person. Fill it in or delete it.');
   });
 }
