@@ -5,8 +5,7 @@ import * as accounts from './migrations/002-accounts';
 import * as billing from './migrations/003-billing';
 import * as history from './migrations/004-history';
 import * as ownership from './migrations/005-ownership';
-import * as deletedOwners from './migrations/006-deleted-owners';
-import * as storeCodes from './migrations/007-store-codes';
+import * as storeCodes from './migrations/006-store-codes';
 
 const MIGRATIONS = {
   '001-sources': sources,
@@ -14,8 +13,7 @@ const MIGRATIONS = {
   '003-billing': billing,
   '004-history': history,
   '005-ownership': ownership,
-  '006-deleted-owners': deletedOwners,
-  '007-store-codes': storeCodes,
+  '006-store-codes': storeCodes,
 };
 
 /** Runs in one transaction under an advisory lock, so instances may start together. */

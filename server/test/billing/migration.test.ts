@@ -10,7 +10,7 @@ import { sessionDialect } from '../../src/db/sessionDialect';
 import * as accounts from '../../src/db/migrations/002-accounts';
 import * as billing from '../../src/db/migrations/003-billing';
 import * as ownership from '../../src/db/migrations/005-ownership';
-import * as storeCodes from '../../src/db/migrations/007-store-codes';
+import * as storeCodes from '../../src/db/migrations/006-store-codes';
 import { createPostgresDatabase, hasPostgres } from '../support';
 import { blankDatabase } from '../support/blankDatabase';
 
