@@ -1,3 +1,4 @@
+import { stadiumCaveat } from '../sources';
 import { formatZuluAndLocal, MINUTE, type Instant } from '../time';
 import { formatFuel, formatHeight, type Units } from '../units';
 import type { FuelPlan, Landing } from './fuel';
@@ -33,9 +34,9 @@ export function fuelFromText(
 export const RANKING_NOTE =
   'Ranked by time, then fuel, in cruise. The best also allows for the climb. Cloud and icing are not considered. VFR cruising altitudes apply above 3,000 ft over the ground.';
 
-export const noTfrsText = ({ tfr }: RouteSnapshot): string =>
+export const noTfrsText = ({ tfr, stadium }: RouteSnapshot): string =>
   tfr.status.ok
-    ? 'The FAA lists no TFRs for manned aircraft near this route.'
+    ? `The FAA lists no TFRs for manned aircraft near this route.${stadiumCaveat(stadium?.status)}`
     : 'The TFR source is unavailable, so nothing can be shown.';
 
 /** "2,089 ft above", or "500 ft below". */

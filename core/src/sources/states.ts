@@ -89,3 +89,7 @@ export function coverageOf(states: SourceState[]): Coverage {
     ],
   };
 }
+
+/** Follows "no TFRs", which would otherwise speak for stadiums too. */
+export const stadiumCaveat = (status?: SourceStatus): string =>
+  status?.ok && !status.off ? '' : ' Stadium restrictions were not checked.';

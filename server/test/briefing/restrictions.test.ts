@@ -1,5 +1,5 @@
 import { brief } from '@preflight/core/briefing';
-import { collectRouteSnapshot, resolvePoints } from '@preflight/core/planning';
+import { collectRouteSnapshot, noTfrsText, resolvePoints } from '@preflight/core/planning';
 import { collectSnapshots } from '@preflight/core/sources';
 import { describeTimes, tfrTitle } from '@preflight/core/tfrs';
 import { DAY, HOUR, MINUTE, toIso } from '@preflight/core/time';
@@ -118,6 +118,16 @@ describe('a stadium restriction', () => {
     expect(said(aspen, 'stadium')).toEqual([]);
   });
 
+  test('is not passed off as "none" when its source is down', async () => {
+    const noTfrs = async () => noTfrsText((await fly(6500)).snapshot);
+    await schedule();
+    expect(await noTfrs()).not.toMatch(/Stadium/);
+    stack.standin.fail('stadium');
+    await stack.refresh();
+    expect(await noTfrs()).toMatch(/Stadium restrictions were not checked/);
+    expect(await saidAt('KASE', 'stadium')).toEqual([expect.stringMatching(/^INCOMPLETE/)]);
+  });
+
   test('that drops out of the list stays for half an hour, or to its end if many do', async () => {
     const staysFor = async (count) => {
       await schedule(...Array(count).fill({ lat, lon }));
@@ -169,4 +179,10 @@ test('"not checked" names only what could bear on the place', async () => {
     ['airspace outside the U.S.'],
     ['AIRMETs', 'pilot reports', 'airspace outside the U.S.'],
   ]);
+});
+
+test("a field that leans on its neighbours' TAFs is incomplete while that source is down", async () => {
+  stack.standin.fail('taf');
+  await stack.refresh();
+  expect(await saidAt('18V', 'taf')).toContainEqual(expect.stringMatching(/^INCOMPLETE/));
 });
