@@ -14,8 +14,8 @@ import { keepCompressedReplies, ReadyReply } from './readyReply';
 const FIRST_LOAD_WAIT = 6 * SECOND;
 const HISTORY_WAIT = 1.5 * SECOND;
 const CACHE_CHARACTERS = 32_000_000;
-/** Compressed in one piece and not as a stream, a reply can be kept. */
-const compress = { threshold: 1024, syncThreshold: CACHE_CHARACTERS };
+/** Each reply is compressed, in one piece, so that it can be kept and sent again with no work. */
+const compress = { threshold: 0, syncThreshold: CACHE_CHARACTERS };
 
 const keyOf = ({ headers, url }: FastifyRequest) => `${url} ${headers['accept-encoding']}`;
 
