@@ -4,6 +4,7 @@ import { formatDistance, midSentence } from '../units';
 import {
   emptyText,
   originOf,
+  REPORT_NAMES,
   type AirportRequest,
   type AirportVerdict,
   type Neighbour,
@@ -62,26 +63,30 @@ function forecastPart(
 ): Part {
   const { wording, now, window } = here;
   const inZulu = { ...wording, timeZone: undefined };
-  const periods = shown.periods.map((period) => ({
-    period,
-    weather: summarizeConditions(period.stated, wording),
-  }));
+  // Guidance has a period for every hour, and its raw rows hold the rest.
+  const periods = shown.periods
+    .filter((period) => taf.kind === 'taf' || spansOverlap(period, window))
+    .map((period) => ({
+      period,
+      weather: summarizeConditions(period.stated, wording),
+    }));
   const due = periods
     .filter(({ period }) => spansOverlap(period, window))
     .map(({ period, weather }) => `${periodTitle(period, inZulu, now)}: ${midSentence(weather)}.`);
   const station = stationText(here, neighbour);
+  const by = taf.kind === 'taf' ? '' : `, by ${REPORT_NAMES[taf.kind]}`;
   return {
     lines: [
       { style: 'heading', text: originOf({ report: taf, neighbour }, wording, now) },
-      { style: 'raw', text: taf.raw, report: taf },
+      { style: 'raw', text: taf.raw, report: taf.kind === 'taf' ? taf : undefined },
       ...periods.map(({ period, weather }) => ({
         text: `${periodTitle(period, wording, now)}: ${weather}`,
       })),
     ],
     overview:
       due.length > 0
-        ? [`${station} is forecast as follows.`, ...due]
-        : [`The forecast for ${station} does not cover this time.`],
+        ? [`${station} is forecast as follows${by}.`, ...due]
+        : [`The forecast for ${station} does not cover this time${by}.`],
   };
 }
 

@@ -10,7 +10,7 @@ import type {
   Metar,
   PossibleConditions,
   GroupKind,
-  Taf,
+  Forecast,
 } from './types';
 
 type StatedWeather = Pick<ForecastPeriod, 'stated' | 'unknown'>;
@@ -23,6 +23,7 @@ function inherit({ stated, unknown }: StatedWeather, before: Conditions): Condit
     sky: stated.sky ?? kept('sky')?.sky,
     weather: stated.weather ?? before.weather,
     windShear: stated.windShear ?? before.windShear,
+    temperatureC: before.temperatureC,
   };
 }
 
@@ -70,29 +71,29 @@ function withLaterWinds(state: PossibleConditions): PossibleConditions[] {
 }
 
 /**
- * Every state of the weather that a TAF, or a METAR's trend, allows at a moment or during a span,
+ * Every state of the weather that a forecast, or a METAR's trend, allows at a moment or during a span,
  * with what each period inherits filled in. Inside a BECMG window both the old and the new are
  * possible. Prevailing states come first, in time order.
  */
 export function possibleConditions(
-  report: Taf | Metar,
+  report: Forecast | Metar,
   when: Instant | TimeSpan
 ): PossibleConditions[] {
   const span = typeof when === 'number' ? { from: when, to: when + 1 } : when;
   const states =
-    report.kind === 'taf'
+    report.kind !== 'metar'
       ? allStates(report.periods).flatMap(withLaterWinds)
       : allStates(report.trends, report.conditions);
   return states.filter((state) => state.from < state.to && spansOverlap(state, span));
 }
 
 /** The states that one period gives. One that was replaced at once has only what it states. */
-export function periodConditions(report: Taf | Metar, period: ForecastPeriod): Conditions[] {
+export function periodConditions(report: Forecast | Metar, period: ForecastPeriod): Conditions[] {
   const own = possibleConditions(report, ALL_TIME).filter((state) => state.period === period);
   return own.length > 0 ? own.map(({ conditions }) => conditions) : [period.stated];
 }
 
-export const periodCategory = (report: Taf | Metar, period: ForecastPeriod): CategoryReading =>
+export const periodCategory = (report: Forecast | Metar, period: ForecastPeriod): CategoryReading =>
   worstCategory(periodConditions(report, period));
 
 /** The category is UNKNOWN where an unread change group would make it worse. */
@@ -106,12 +107,12 @@ function categoryWithUnread(possible: Conditions[], unread: StatedWeather[]): Ca
 }
 
 /** The worst category in each hour of validity. */
-export function hourlyCategories(taf: Taf): HourlyCategory[] {
+export function hourlyCategories(taf: Forecast): HourlyCategory[] {
   const { validity } = taf;
   if (!validity || taf.periods.length === 0) return [];
   const states = possibleConditions(taf, validity);
   const hours: HourlyCategory[] = [];
-  for (let from = validity.from; from < validity.to; from += HOUR) {
+  for (let from = Math.floor(validity.from / HOUR) * HOUR; from < validity.to; from += HOUR) {
     const hour = { from, to: from + HOUR };
     const possible = states.filter((state) => spansOverlap(state, hour));
     const unread = taf.unread.flatMap(({ forecast, during }) =>

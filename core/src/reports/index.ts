@@ -6,8 +6,9 @@ export { densityAltitudeFt, relativeHumidity, temperatureSpreadC } from './deriv
 export { hourlyCategories, periodCategory, possibleConditions } from './forecast';
 export { DEPOSITS, runwayStatesOf } from './groups/runway';
 export { colourText } from './groups/supplementary';
+export { decodeGuidance } from './guidance';
 export { decodeMetar } from './metar';
-export { weatherText, windText } from './plain/elements';
+export { bandText, ceilingText, weatherText, windText } from './plain/elements';
 export { describeMetar } from './plain/metar';
 export { GROUP_KIND_WORDS } from './plain/lines';
 export { describePeriod, periodHeading, periodTitle, summarizeConditions } from './plain/period';

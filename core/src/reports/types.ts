@@ -18,6 +18,13 @@ export interface CategoryReading {
 /** The true value is more, or less, than the one given. */
 export type Bound = 'more' | 'less';
 
+/** Model guidance gives a range in place of a value. The value beside it is its bottom. */
+export interface Band {
+  top: number;
+  /** The top itself is not in it. */
+  under: boolean;
+}
+
 export interface Wind {
   /** Degrees true. Absent when not measured; 0 when calm. */
   directionDeg?: number | 'VRB';
@@ -35,6 +42,7 @@ export interface Visibility {
   sm: number;
   /** "more" for P6SM, 9999 and CAVOK; "less" for M1/4SM and 0000. */
   bound?: Bound;
+  band?: Band;
   /** The figure as reported, when it was metric. */
   metres?: number;
   /** The compass point that the figure applies to, such as "NW". */
@@ -64,6 +72,7 @@ export interface Sky {
   ceilingFt?: number;
   /** With an "unknown" ceiling, the lowest that it can be: 2,000 ft for a garbled BKN20. */
   mayBeFt?: number;
+  band?: Band;
   layers: CloudLayer[];
   /** The word that stood in place of layers. */
   clear?: 'SKC' | 'CLR' | 'NSC' | 'NCD' | 'CAVOK';
@@ -105,6 +114,12 @@ export interface Note {
   span: Span;
 }
 
+/** What model guidance gives a fair chance of. */
+export interface Chance {
+  of: 'lightning' | 'freezing precipitation' | 'fog';
+  span: Span;
+}
+
 /** The weather of an observation, a trend or a forecast period. What is absent is not known. */
 export interface Conditions {
   wind?: Wind;
@@ -113,6 +128,9 @@ export interface Conditions {
   /** Empty when there is none. In a period's `stated`, absent means "as before". */
   weather?: Weather[];
   windShear?: WindShear[];
+  /** These two are from model guidance only. */
+  chances?: Chance[];
+  temperatureC?: number;
 }
 
 /** What an unread group looks like. "change" is a change group or its time. */
@@ -146,6 +164,10 @@ export interface ForecastPeriod extends TimeSpan {
   probability?: number;
   /** BECMG: the end of the window in which the change happens. */
   settledAt?: Instant;
+  /** Model guidance: the hour that it is for. The period is the time nearest to that. */
+  at?: Instant;
+  /** Cells of model guidance that are missing, where absence would otherwise mean "none". */
+  lacks?: { gust: boolean; lightning: boolean };
   /** Only what the period itself says. `possibleConditions` adds what it inherits. */
   stated: Conditions;
   /** Elements that are present but unreadable. They are unknown, not inherited. */
@@ -270,8 +292,12 @@ export interface Taf extends Report {
   periods: ForecastPeriod[];
 }
 
-/** Any kind of forecast for a station. */
-export type Forecast = Taf;
+/** A station's hourly model guidance (LAMP). Its `raw` keeps its rows and columns. */
+export interface Guidance extends Omit<Taf, 'kind'> {
+  kind: 'guidance';
+}
+
+export type Forecast = Taf | Guidance;
 
 export interface HourlyCategory extends CategoryReading {
   from: Instant;

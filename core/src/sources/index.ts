@@ -3,6 +3,6 @@ export * from './collect';
 export * from './givenTexts';
 export * from './knownFailures';
 export * from './list';
-export { NEAREST_TAF_NM, speakersFor } from './neighbours';
+export { NEAREST_TAF_NM, SPEAKERS, speakersFor } from './neighbours';
 export * from './states';
 export * from './versioned';

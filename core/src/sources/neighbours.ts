@@ -4,7 +4,7 @@ import { areaAtAirport, areaOnRoute } from './area';
 import type { Source } from './source';
 
 /** How many stations speak for a field that lacks its own reports, and from how far. */
-const SPEAKERS = { count: 3, withinNm: 35, withinFt: 1000 };
+export const SPEAKERS = { count: 3, withinNm: 35, withinFt: 1000 };
 /** With too few of them, the nearest TAF this close is looked at. */
 export const NEAREST_TAF_NM = 25;
 

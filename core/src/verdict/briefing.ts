@@ -3,7 +3,7 @@ import type { Airport } from '../airports/types';
 import { readAirspace, type Airspace } from '../airspace';
 import { proximityTo, type Proximity } from '../geo';
 import { digest, notamFromRecord, type Notam } from '../notams';
-import { metarFromRecord, tafFromRecords, type Metar, type Taf } from '../reports';
+import { decodeGuidance, metarFromRecord, tafFromRecords, type Metar, type Taf } from '../reports';
 import {
   sourceStates,
   type AirportSnapshot,
@@ -29,6 +29,8 @@ export interface AirportBriefing extends Timeline {
   /** Newest first. */
   observations: Metar[];
   taf?: Taf;
+  /** It has sent one in the last 24 hours, or that is not known. */
+  issuesMetar: boolean;
   issuesTaf: boolean;
   /** In digest order. */
   notams: Notam[];
@@ -54,8 +56,9 @@ const remoteness = ({ tfr, areas }: LocatedTfr) =>
 function decode(snapshot: AirportSnapshot): AirportBriefing {
   const { airport, metar, taf, notam, tfr } = snapshot;
   const takenAt = fromIso(snapshot.takenAt);
-  // A station that has been silent for a day is no station.
-  const observations = (metar.notIssued?.length ? [] : metar.data)
+  const issuesMetar = !metar.notIssued?.length;
+  const guidance = snapshot.guidance?.data[0];
+  const observations = (issuesMetar ? metar.data : [])
     .map((record) => metarFromRecord(record, takenAt))
     .sort((a, b) => (b.observedAt ?? takenAt) - (a.observedAt ?? takenAt));
   const ownTaf = tafFromRecords(taf.data, takenAt);
@@ -76,9 +79,10 @@ function decode(snapshot: AirportSnapshot): AirportBriefing {
     airspace: readAirspace(snapshot.airspace, takenAt),
     advisories: advisoriesIn(snapshot),
     neighbours: neighboursOf(snapshot, takenAt),
-    ...timelineOf(observations[0], [ownTaf]),
+    ...timelineOf(observations[0], [ownTaf, guidance && decodeGuidance(guidance.raw)]),
     observations,
     taf: ownTaf,
+    issuesMetar,
     issuesTaf: ownTaf !== undefined || !taf.notIssued?.length,
     notams,
     tfrs: [...listed, ...tfrsNear(unlisted, [airport], LISTED_TFR_NM)]

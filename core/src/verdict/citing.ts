@@ -1,11 +1,15 @@
 import { periodTitle, type ForecastPeriod, type Span } from '../reports';
 import { formatLocalAndZulu, formatZuluAndLocal, HOUR, type Instant } from '../time';
-import { formatDistance, type Wording } from '../units';
+import { formatDistance, withCapital, type Wording } from '../units';
 import type { Sample } from './samples';
 import { prevails } from './timeline';
 import type { AirportRequest } from './types';
 
-export const REPORT_NAMES = { metar: 'METAR', taf: 'TAF' };
+export const REPORT_NAMES = { metar: 'METAR', taf: 'TAF', guidance: 'model guidance' };
+
+/** "TAF", or "KAPA TAF" for another station's. */
+export const reportName = ({ report, neighbour }: Pick<Sample, 'report' | 'neighbour'>): string =>
+  (neighbour ? `${neighbour.stationIcao} ` : '') + REPORT_NAMES[report.kind];
 
 /** A time this close needs no date, even across midnight. */
 const UNDATED_WITHIN = 12 * HOUR;
@@ -15,6 +19,10 @@ export const timeText = (at: Instant, { wording, now }: Pick<AirportRequest, 'wo
   formatLocalAndZulu(at, wording.timeZone, Math.abs(at - now) < UNDATED_WITHIN ? at : now);
 
 function periodTiming(period: ForecastPeriod, from: Instant, request: AirportRequest) {
+  if (period.at !== undefined) {
+    const wet = period.probability ? ` if it rains or snows (${period.probability}% chance)` : '';
+    return `around ${timeText(period.at, request)}${wet}, by ${REPORT_NAMES.guidance}`;
+  }
   const start = from > request.window.from ? `from ${timeText(from, request)}` : undefined;
   if (prevails(period)) return start ?? 'in the forecast';
   const during = `${start ? `${start} to` : 'until'} ${timeText(period.to, request)}`;
@@ -35,10 +43,9 @@ export function originOf(
   wording: Wording,
   now: Instant
 ): string {
-  const kind = REPORT_NAMES[report.kind] + (report.kind === 'metar' && period ? ' trend' : '');
-  const name = neighbour
-    ? `${neighbour.stationIcao} ${kind}, ${formatDistance(neighbour.distanceNm)} away`
-    : kind;
+  const trend = report.kind === 'metar' && period ? ' trend' : '';
+  const away = neighbour ? `, ${formatDistance(neighbour.distanceNm)} away` : '';
+  const name = withCapital(reportName({ report, neighbour })) + trend + away;
   if (period) return `${name} · ${periodTitle(period, wording, now)}`;
   const time = report.kind === 'metar' ? report.observedAt : report.issuedAt;
   if (time === undefined) return name;

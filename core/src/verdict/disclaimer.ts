@@ -9,7 +9,7 @@ export const DISCLAIMER =
 export function notCheckedText({ notChecked, nowOnly }: Coverage): string {
   const [others, last] = [notChecked.slice(0, -1), notChecked[notChecked.length - 1] ?? ''];
   const list = others.length > 0 ? `${others.join(', ')}, and ${last}` : last;
-  const reach = nowOnly ? 'Now only, with no forecast checked for this field. ' : '';
+  const reach = nowOnly ? 'Now only: this field has no forecast of its own. ' : '';
   return `${reach}Not checked: ${list}${list.endsWith('.') ? '' : '.'}`;
 }
 

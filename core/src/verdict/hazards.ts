@@ -1,5 +1,5 @@
 import type { AdvisoryHazard } from '../advisories';
-import type { RemarkHazard, Span, Weather, WeatherCode } from '../reports';
+import type { Chance, RemarkHazard, Span, Weather, WeatherCode } from '../reports';
 import type { TimelineEntry } from './timeline';
 
 /** Signs of one hazard are one reason, whatever their source. Stored alerts name it by this. */
@@ -76,8 +76,14 @@ const IN_REMARKS: Partial<Record<RemarkHazard['kind'], [Hazard, name: string]>> 
   windShear: ['windShear', 'Wind shear'],
 };
 
+const IN_CHANCES: Record<Chance['of'], Hazard> = {
+  lightning: 'thunderstorm',
+  'freezing precipitation': 'freezingPrecipitation',
+  fog: 'ifr',
+};
+
 export function hazardsOf({
-  conditions: { weather = [], windShear = [] },
+  conditions: { weather = [], windShear = [], chances = [] },
   report,
   period,
 }: Pick<TimelineEntry, 'conditions' | 'report' | 'period'>): ReportedHazard[] {
@@ -96,6 +102,7 @@ export function hazardsOf({
       )
     ),
     ...windShear.map(({ span }) => found('windShear', 'Wind shear', span)),
+    ...chances.map(({ of, span }) => found(IN_CHANCES[of], `A chance of ${of}`, span)),
     ...remarks.flatMap(({ kind, place, span }) => {
       const known = place !== 'distant' && IN_REMARKS[kind];
       return known ? found(...known, span, place === 'nearby', kind === 'lightning') : [];

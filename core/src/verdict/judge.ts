@@ -3,38 +3,42 @@ import { coverageOf } from '../sources';
 import type { AirportBriefing } from './briefing';
 import { timeText } from './citing';
 import { harmOf, isHazardous } from './harm';
+import { judgedBy } from './judgedBy';
 import { weighReasons } from './levels';
 import { LIMITS } from './limits';
 import { marginsOf } from './margins';
 import { outlookOf } from './outlook';
 import { warningOf } from './problems';
 import { runwaysInWind } from './runwaysInWind';
-import { isLater, observationApplies } from './samples';
+import { isLater, needsForecast, observationApplies } from './samples';
 import { shownForecasts, shownObservations } from './shownReports';
 import { reasonsIn, situationOf } from './situation';
 import { isStale, worstCategoryOf } from './timeline';
 import type { AirportVerdict, BriefingRequest, Reason, Situation, VerdictCategory } from './types';
 
-const decidingForecast = ({ samples }: Situation) =>
-  samples.filter(({ report, conclusive }) => conclusive && report.kind !== 'metar');
-
+/** From the field's own reports alone: its METAR, or at a later time its TAF. */
 function categoryOf(situation: Situation): VerdictCategory {
-  const { briefing, window, now } = situation;
+  const { briefing, samples, window, now } = situation;
   if (!observationApplies(situation))
-    return worstCategoryOf(decidingForecast(situation).filter(({ from }) => from <= window.from));
+    return worstCategoryOf(
+      samples.filter(({ report, from }) => report === briefing.taf && from <= window.from)
+    );
   return briefing.metar
     ? { ...flightCategory(briefing.metar.conditions), stale: isStale(briefing.metar, now) }
     : { category: 'UNKNOWN' };
 }
 
-function goSummary(situation: Situation): string {
-  const { briefing, window, night } = situation;
+const isNowOnly = (situation: Situation) =>
+  !needsForecast(situation) &&
+  !situation.samples.some(({ report, conclusive }) => conclusive && report.kind !== 'metar');
+
+function goSummary(situation: Situation, by?: string): string {
+  const { window, night } = situation;
   const allNight = night[0]?.from === window.from && night[0].to === window.to;
   const dark = night.length === 0 ? '' : `, ${allNight ? '' : 'partly '}at night`;
-  if (briefing.issuesTaf)
-    return `Within your minimums through ${timeText(window.to, situation)}${dark}.`;
-  const basis = isLater(situation) ? 'if the present weather holds' : 'now';
-  return `Within your minimums ${basis}${dark}. ${briefing.airport.id} issues no TAF.`;
+  const present = isLater(situation) ? 'if the present weather holds' : 'now';
+  const reach = isNowOnly(situation) ? present : `through ${timeText(window.to, situation)}`;
+  return `Within your minimums ${reach}${dark}${by ? `, by ${by}` : ''}.`;
 }
 
 /** For a shorter flight: when the first trouble starts, if there is none before. */
@@ -62,15 +66,16 @@ export function judge(briefing: AirportBriefing, request: BriefingRequest): Airp
     key: `${place}:${one.key}`,
   }));
   const forecasts = shownForecasts(situation);
-  const nowOnly = !isLater(request) && decidingForecast(situation).length === 0;
+  const by = judgedBy(situation);
   return {
-    ...weighReasons(reasons, goSummary(situation)),
+    ...weighReasons(reasons, goSummary(situation, by)),
+    judgedBy: by,
     goodUntil: goodUntil(reasons, situation),
     category: categoryOf(situation),
     window: situation.window,
     warnings: situation.problems.map(warningOf),
     margins: marginsOf(situation.readings, situation),
-    coverage: { ...coverageOf(briefing.sources), nowOnly },
+    coverage: { ...coverageOf(briefing.sources), nowOnly: isNowOnly(situation) },
     observations: shownObservations(situation),
     forecasts,
     encounters: situation.encounters,

@@ -1,4 +1,4 @@
-import type { Bound } from '../reports';
+import { bandText, type Band, type Bound } from '../reports';
 import {
   formatHeight,
   formatNumber,
@@ -42,6 +42,8 @@ export interface Amount {
   name: LimitName;
   value: number;
   bound?: Bound;
+  /** The value is then the bottom of this band. */
+  band?: Band;
 }
 
 export const NEAR_SHARE = 0.2;
@@ -49,7 +51,7 @@ export const NEAR_SHARE = 0.2;
 const TOLERANCE = 1e-9;
 
 export function standingOf(
-  { name, value, bound }: Amount,
+  { name, value, bound, band }: Amount,
   minimums: PersonalMinimums
 ): Exclude<Standing, 'unknown'> {
   const { floor, minimum } = LIMITS[name];
@@ -57,6 +59,10 @@ export function standingOf(
   // Automatic stations report no more than this, so it means "or more".
   if (name === 'visibility' && value >= MINIMUM_RANGES.minVisibilitySm.max) return 'clear';
   const limit = minimums[minimum];
+  if (band) {
+    if (band.top < limit || (band.under && band.top === limit)) return 'breach';
+    return value <= limit && limit > 0 ? 'near' : 'clear';
+  }
   const room = floor ? value - limit : limit - value;
   const beyondItsFigure = bound === (floor ? 'less' : 'more') && limit > 0;
   if (room < (beyondItsFigure ? TOLERANCE : -TOLERANCE)) return 'breach';
@@ -68,7 +74,9 @@ const BOUND_WORDS = { more: 'over ', less: 'under ' };
 /** A value and its limit as text. A breach gets another decimal rather than look equal. */
 export function figuresOf(amount: Amount, minimums: PersonalMinimums, units: Units) {
   const { floor, minimum, format } = LIMITS[amount.name];
-  const value = (amount.bound ? BOUND_WORDS[amount.bound] : '') + format(amount.value, units);
+  const value = amount.band
+    ? bandText(amount.value, amount.band, (one) => format(one, units))
+    : (amount.bound ? BOUND_WORDS[amount.bound] : '') + format(amount.value, units);
   const limit = format(minimums[minimum], units);
   if (value !== limit || standingOf(amount, minimums) !== 'breach') return { value, limit };
 

@@ -6,6 +6,7 @@ import type { LimitName, Reason } from './types';
 const SOURCE_WORDS: Partial<Record<SourceName, string>> = {
   metar: 'METAR',
   taf: 'TAF',
+  guidance: 'model guidance',
   sigmet: 'SIGMET',
   cwa: 'CWA',
   gairmet: 'G-AIRMET',

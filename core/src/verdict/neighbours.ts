@@ -2,6 +2,7 @@ import { directionText } from '../advisories';
 import type { StationRecord } from '../api';
 import { bearingDeg, distanceNm, type Point } from '../geo';
 import {
+  decodeGuidance,
   decodeMetar,
   decodeTaf,
   flightCategory,
@@ -34,7 +35,10 @@ export interface Neighbour extends Station {
 
 /** A report names only a day of the month, so it is decoded against the feed's full date. */
 export function stationOf({ metar, taf, guidance, ...site }: StationRecord): Station & Point {
-  const forecasts = [taf && decodeTaf(taf.raw, fromIso(taf.at))];
+  const forecasts = [
+    taf && decodeTaf(taf.raw, fromIso(taf.at)),
+    guidance && decodeGuidance(guidance.raw),
+  ];
   return { ...site, ...timelineOf(metar && decodeMetar(metar.raw, fromIso(metar.at)), forecasts) };
 }
 
@@ -54,8 +58,9 @@ export function neighboursOf(snapshot: AirportSnapshot, takenAt: Instant): Neigh
   for (const one of [...(metar.substitutes ?? []), ...(taf.substitutes ?? [])]) {
     const { stationIcao, stationName: name, report } = one;
     const known = found.get(stationIcao);
+    if (Array.isArray(report) ? known?.forecasts[0]?.kind === 'taf' : known?.metar) continue;
     const timeline = Array.isArray(report)
-      ? timelineOf(known?.metar, [tafFromRecords(report, takenAt)])
+      ? timelineOf(known?.metar, [tafFromRecords(report, takenAt), ...(known?.forecasts ?? [])])
       : timelineOf(metarFromRecord(report, takenAt), known?.forecasts ?? []);
     found.set(stationIcao, {
       stationIcao,
@@ -108,13 +113,14 @@ export function lowWeather(
   const found = [
     sky?.ceilingFt === undefined
       ? []
-      : low({ name: 'ceiling', value: sky.ceilingFt, span: sky.span }, { sky }),
+      : low({ name: 'ceiling', value: sky.ceilingFt, band: sky.band, span: sky.span }, { sky }),
     visibility
       ? low(
           {
             name: 'visibility',
             value: visibility.sm,
             bound: visibility.bound,
+            band: visibility.band,
             span: visibility.span,
           },
           { visibility }

@@ -1,12 +1,13 @@
 import type { Span, Wind } from '../reports';
-import { spansOverlap, type Instant, type TimeSpan } from '../time';
+import { spansOverlap, type Instant } from '../time';
 import { LIMITS, standingOf, type Amount } from './limits';
 import { minimumsAt, type PersonalMinimums } from './minimums';
 import { longEnoughIn } from './runwayLength';
 import { hasNoOpenEnd, isOpen, rankOpenEnds, type RunwayPeriod } from './runways';
 import type { Sample } from './samples';
+import { areEnough } from './substitutes';
 import { isTrend } from './timeline';
-import type { LimitName, Standing } from './types';
+import type { LimitName, Situation, Standing } from './types';
 
 /** What one sample says about one limit. No ceiling is Infinity, and no gust is 0. */
 export interface Reading extends Amount {
@@ -18,6 +19,8 @@ export interface Reading extends Amount {
   span?: Span;
   /** There is no figure at all, so `value` means nothing. */
   blank?: boolean;
+  /** For a neighbor's ceiling: how much higher the field lies. `value` is that much lower than reported. */
+  riseFt?: number;
   /** For a crosswind: the runway it is worked out on, or why it is not. */
   on?: string;
   /** A crosswind that is only the most it could be. */
@@ -26,6 +29,7 @@ export interface Reading extends Amount {
   swingCrosswindKt?: number;
 }
 
+type Setting = Pick<Situation, 'briefing' | 'runwayPeriods' | 'minimums' | 'night'>;
 type Found = Omit<Reading, 'sample' | 'standing' | 'from'>;
 
 function crosswindIn(period: RunwayPeriod, wind: Wind): Found | undefined {
@@ -51,11 +55,9 @@ function crosswindIn(period: RunwayPeriod, wind: Wind): Found | undefined {
  * Measures a sample against each limit. The crosswind is read once for each state of the runways.
  * A sample that reaches into `night` must meet the night minimums too.
  */
-export function readingsOf(
+function readSample(
   sample: Sample,
-  runwayPeriods: RunwayPeriod[],
-  minimums: PersonalMinimums,
-  night: TimeSpan[] = []
+  { briefing, runwayPeriods, minimums, night }: Setting
 ): Reading[] {
   const { sky, visibility, wind } = sample.conditions;
   const dark = night.find((span) => spansOverlap(span, sample));
@@ -85,14 +87,18 @@ export function readingsOf(
     if (sky.ceiling === 'unknown') addBlank('ceiling', sky.span);
     if (sky.ceiling === 'none') add({ name: 'ceiling', value: Infinity, span: sky.span });
     else if (sky.ceilingFt !== undefined) {
-      add({ name: 'ceiling', value: sky.ceilingFt, span: layer?.span ?? sky.span });
+      const stationFt = sample.neighbour?.elevationFt ?? Infinity;
+      const riseFt = Math.max(0, Math.round(briefing.airport.elevationFt - stationFt));
+      const band = sky.band && { ...sky.band, top: Math.max(0, sky.band.top - riseFt) };
+      const value = Math.max(0, sky.ceilingFt - riseFt);
+      add({ name: 'ceiling', value, band, riseFt, span: layer?.span ?? sky.span });
     }
   }
 
   if (!visibility) addAbsent('visibility');
   else {
-    const { sm, bound, span } = visibility;
-    add({ name: 'visibility', value: sm, bound, span });
+    const { sm, bound, band, span } = visibility;
+    add({ name: 'visibility', value: sm, bound, band, span });
   }
 
   if (!wind) addAbsent('wind', 'gust', 'crosswind');
@@ -100,6 +106,7 @@ export function readingsOf(
     const { speedKt, gustKt, bound, span } = wind;
     add({ name: 'wind', value: speedKt, bound: gustKt ? undefined : bound, span });
     if (gustKt) add({ name: 'gust', value: gustKt, bound, span });
+    else if (sample.period?.lacks?.gust) addBlank('gust');
     else
       readings.push({ name: 'gust', value: 0, span, sample, from: sample.from, standing: 'clear' });
     for (const period of runwayPeriods.filter((one) => spansOverlap(one, sample))) {
@@ -108,6 +115,22 @@ export function readingsOf(
     }
   }
   return readings;
+}
+
+/** A value that one neighbor lacks is not missed while enough of the others give it. */
+export function readingsOf(samples: Sample[], setting: Setting): Reading[] {
+  const all = samples.flatMap((sample) => readSample(sample, setting));
+  const unknown = all.filter(({ standing, sample }) => standing === 'unknown' && sample.conclusive);
+  return all.filter((reading) => {
+    const { peers } = reading.sample;
+    if (!peers || !unknown.includes(reading)) return true;
+    const lacking = unknown.filter(
+      (one) => one.name === reading.name && one.sample.peers === peers
+    );
+    return !areEnough(
+      peers.filter((peer) => lacking.every(({ sample }) => sample.neighbour !== peer))
+    );
+  });
 }
 
 /** The limits that a reading was held against. */

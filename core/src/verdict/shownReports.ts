@@ -1,6 +1,6 @@
 import type { Forecast, ForecastPeriod, Metar } from '../reports';
 import type { Neighbour } from './neighbours';
-import { isStale } from './timeline';
+import { forecastsInForce, isStale } from './timeline';
 import type { Situation } from './types';
 
 export interface ShownObservation {
@@ -23,16 +23,17 @@ const stationsOf = ({ briefing }: Situation, substitutes: Neighbour[]) => [
 ];
 
 export const shownObservations = (situation: Situation): ShownObservation[] =>
-  stationsOf(situation, situation.substitutes.observers).flatMap(
+  stationsOf(situation, situation.substitutes.observers.stations).flatMap(
     ({ timeline: { metar }, neighbour }) =>
       metar ? { report: metar, neighbour, stale: isStale(metar, situation.now) } : []
   );
 
 export const shownForecasts = (situation: Situation): ShownForecast[] =>
-  stationsOf(situation, situation.substitutes.forecasters).flatMap(({ timeline, neighbour }) =>
-    timeline.forecasts.map((report) => ({
-      report,
-      neighbour,
-      periods: report.cancelled ? [] : report.periods.filter(({ to }) => to > situation.now),
-    }))
+  stationsOf(situation, situation.substitutes.forecasters.stations).flatMap(
+    ({ timeline, neighbour }) =>
+      forecastsInForce(timeline, situation.now).map((report) => ({
+        report,
+        neighbour,
+        periods: report.cancelled ? [] : report.periods.filter(({ to }) => to > situation.now),
+      }))
   );

@@ -7,7 +7,8 @@ import { dataProblems } from './problems';
 import { readingsOf } from './readings';
 import { RULES } from './rules';
 import { runwayPeriodsOver } from './runways';
-import { samplesOf, substitutesFor } from './samples';
+import { samplesOf } from './samples';
+import { substitutesFor } from './substitutes';
 import { WINDOW_LENGTH } from './timeline';
 import type { AirportRequest, BriefingRequest, Reason, Situation } from './types';
 
@@ -31,7 +32,7 @@ export function situationOf(briefing: AirportBriefing, asked: BriefingRequest): 
     samples,
     runwayPeriods,
     night,
-    readings: samples.flatMap((sample) => readingsOf(sample, runwayPeriods, minimums, night)),
+    readings: readingsOf(samples, { briefing, runwayPeriods, minimums, night }),
     encounters: encountersOn(briefing.advisories, airportWay(request, samples)),
     problems: dataProblems(briefing, now, offline),
   };

@@ -1,3 +1,4 @@
+import { GUIDANCE_GOOD_FOR } from '../api';
 import {
   possibleConditions,
   worstCategory,
@@ -26,6 +27,7 @@ export interface TimelineEntry extends TimeSpan {
 export interface Timeline {
   /** The latest observation. */
   metar?: Metar;
+  /** By rank: each decides only where those before it do not reach. */
   forecasts: Forecast[];
   /** The METAR's trends, then each forecast's periods. */
   ahead: TimelineEntry[];
@@ -36,6 +38,26 @@ export const isStale = ({ observedAt }: Metar, now: Instant): boolean =>
 
 export const hasContent = (report: Metar | Forecast): boolean =>
   !report.missing && !report.refusal && (report.kind === 'metar' || !report.cancelled);
+
+export const currentMetar = ({ metar }: Timeline, now: Instant): Metar | undefined =>
+  metar && hasContent(metar) && !isStale(metar, now) ? metar : undefined;
+
+export const forecastsInForce = ({ forecasts }: Timeline, now: Instant): Forecast[] =>
+  forecasts.filter(
+    ({ kind, issuedAt = now }) => kind === 'taf' || now - issuedAt <= GUIDANCE_GOOD_FOR
+  );
+
+/** Whether some forecasts together cover a span. One that starts soon does from now, with the METAR. */
+function cover(forecasts: Forecast[], span: TimeSpan, now: Instant): boolean {
+  let reach = span.from;
+  const spans = forecasts.filter(hasContent).flatMap(({ validity }) => validity ?? []);
+  for (const { from, to } of spans.sort((a, b) => a.from - b.from))
+    if (from <= Math.max(reach, now + MAX_OBSERVATION_AGE)) reach = Math.max(reach, to);
+  return reach >= span.to;
+}
+
+export const forecastsReach = (timeline: Timeline, span: TimeSpan, now: Instant): boolean =>
+  cover(forecastsInForce(timeline, now), span, now);
 
 /** A trend states only what changes. The rest is the observation's, which has its own entry. */
 export const isTrend = ({ report, period }: TimelineEntry): boolean =>
@@ -62,7 +84,7 @@ export const observationReaches = ({ forecasts }: Timeline, at: Instant, now: In
 
 /** An entry as it bears on one flight. */
 export interface Weighed extends TimelineEntry {
-  /** It can rule the flight out. Otherwise it can only warn, as a stale report does. */
+  /** It can rule the flight out. Otherwise it can only warn, as a stale report or a second opinion does. */
   conclusive: boolean;
 }
 
@@ -74,9 +96,18 @@ export function weatherDuring(
   at = span.from
 ): Weighed[] {
   const { metar, ahead } = timeline;
-  const forecast = ahead
-    .filter((entry) => spansOverlap(entry, span))
-    .map((entry) => ({ ...entry, conclusive: true }));
+  const inForce = forecastsInForce(timeline, now);
+  const forecast = ahead.flatMap((entry): Weighed | [] => {
+    const { report, period, from, to } = entry;
+    if (!spansOverlap(entry, span)) return [];
+    if (report.kind === 'metar') return { ...entry, conclusive: true };
+    const rank = inForce.indexOf(report);
+    if (rank < 0) return [];
+    const during = { from: Math.max(from, span.from), to: Math.min(to, span.to) };
+    // A forecaster's TEMPO or PROB counts in full. A model's chance only warns.
+    const isFirm = report.kind === 'taf' || prevails(period!);
+    return { ...entry, conclusive: isFirm && !cover(inForce.slice(0, rank), during, now) };
+  });
   if (!metar || !hasContent(metar) || !observationReaches(timeline, at, now)) return forecast;
   const { conditions } = metar;
   return [{ ...span, report: metar, conditions, conclusive: !isStale(metar, now) }, ...forecast];

@@ -15,8 +15,9 @@ import type { DataProblem } from './problems';
 import type { Reading } from './readings';
 import type { RunwayPeriod } from './runways';
 import type { RunwaysInWind } from './runwaysInWind';
-import type { Sample, Substitutes } from './samples';
+import type { Sample } from './samples';
 import type { ShownForecast, ShownObservation } from './shownReports';
+import type { Substitutes } from './substitutes';
 
 export type GoNoGo = 'NO_GO' | 'INCOMPLETE' | 'CAUTION' | 'GO';
 
@@ -146,6 +147,8 @@ export interface Verdict {
 export interface AirportVerdict extends Verdict {
   /** Present when all the trouble starts later in the window. */
   goodUntil?: { at: Instant; text: string };
+  /** "model guidance" or "KICT (2.1 nm) and two more". Absent for the field's own METAR and TAF. */
+  judgedBy?: string;
   category: VerdictCategory;
   window: TimeSpan;
   margins: Margin[];

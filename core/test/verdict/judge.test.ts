@@ -194,9 +194,9 @@ describe('time', () => {
     expect([at(0), at(4)].map(({ category }) => category.category)).toEqual(['LIFR', 'VFR']);
   });
 
-  test('with no TAF, the METAR speaks for three hours and no longer', () => {
+  test('with no TAF, the METAR speaks for 90 minutes and no longer', () => {
     const at = (hours) => verdictOf({ taf: undefined }, { at: NOW + hours * HOUR }).goNoGo;
-    expect([at(3), at(4)]).toEqual(['GO', 'INCOMPLETE']);
+    expect([at(1.5), at(2)]).toEqual(['GO', 'INCOMPLETE']);
   });
 });
 

@@ -95,7 +95,7 @@ describe('a field with no TAF, at a later time', () => {
   };
 
   test.each([
-    ['fine', taf(), 6, 'CAUTION', "judged by KNBR's, 12 nm away"],
+    ['fine', taf(), 6, 'CAUTION', 'judged by KNBR (12 nm) alone'],
     ['low', taf('TEMPO 1021/1023 OVC005'), 6, 'NO_GO', 'Ceiling 500 ft at KNBR'],
     ['too short', taf(), 20, 'INCOMPLETE', 'The KNBR TAF ends at'],
     ['garbled', taf('FM102000 27006KT P6SM OVC0X5'), 6, 'INCOMPLETE', ''],

@@ -36,7 +36,7 @@ async function reasonsAtLongmont(forecast, departAt) {
 }
 
 test.each([
-  ['fine', 'SKC', '10T21', /^CAUTION KLMO issues no TAF, so this time is judged by KBJC's, \d+ nm/],
+  ['fine', 'SKC', '10T21', /^CAUTION KLMO issues no TAF, so it is judged by KBJC \(\d+ nm\) alone/],
   ['low', 'OVC005', '10T21', /^NO_GO KLMO: Ceiling 500 ft at KBJC/],
   ['low, while the METAR counts', 'OVC005', '10T15', /^CAUTION KLMO: Ceiling 500 ft at KBJC/],
   ['too short', 'SKC', '11T10', /^INCOMPLETE KLMO: The KBJC TAF ends at/],

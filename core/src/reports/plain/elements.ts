@@ -10,6 +10,7 @@ import {
   type Wording,
 } from '../../units';
 import type {
+  Band,
   Bound,
   CloudLayer,
   RunwayVisualRange,
@@ -28,6 +29,14 @@ import { CLOUD_TYPE_WORDS, compassText, COVER_WORDS, WEATHER_WORDS } from './voc
 const bounded = (bound: Bound | undefined, value: string): string =>
   bound ? `${bound} than ${value}` : value;
 
+/** "1,000 to 1,900 ft", "2 to under 3 sm" or "under 200 ft". */
+export function bandText(bottom: number, { top, under }: Band, format: (value: number) => string) {
+  const upper = `${under ? 'under ' : ''}${format(top)}`;
+  if (bottom === 0) return under ? upper : `at most ${upper}`;
+  const unit = upper.slice(upper.lastIndexOf(' '));
+  return `${format(bottom).replace(unit, '')} to ${upper}`;
+}
+
 export function windText(wind: Wind, units: Units): string {
   const { directionDeg, speedKt, gustKt, bound, variesDeg } = wind;
   if (speedKt === 0 && !gustKt) return 'calm';
@@ -44,10 +53,11 @@ export function windText(wind: Wind, units: Units): string {
 }
 
 export function visibilityText(
-  { sm, bound, metres, toward }: Visibility,
+  { sm, bound, band, metres, toward }: Visibility,
   units: Units,
   oneUnit = false
 ): string {
+  if (band) return bandText(sm, band, (miles) => formatVisibility(miles, units));
   const metric = metres && metresText(metres, { ...units, visibility: 'km' });
   const inUnits = (units.visibility === 'km' && metric) || formatVisibility(sm, units);
   const distance = !metric || oneUnit || metric === inUnits ? inUnits : `${inUnits} (${metric})`;
@@ -106,8 +116,9 @@ export function clearSkyText(clear: NonNullable<Sky['clear']>, units: Units): st
   return texts[clear];
 }
 
-export function ceilingText({ ceiling, ceilingFt }: Sky, units: Units): string {
+export function ceilingText({ ceiling, ceilingFt, band }: Sky, units: Units): string {
   if (ceiling === 'none') return 'none';
+  if (band) return bandText(ceilingFt!, band, (feet) => formatHeight(feet, units));
   const height = ceilingFt === undefined ? undefined : formatHeight(ceilingFt, units);
   if (ceiling === 'known' && height) return height;
   return listed(['unknown', height && `no higher than ${height}`]);

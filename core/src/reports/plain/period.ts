@@ -1,7 +1,7 @@
-import { formatZulu, HOUR, localClock, type Instant, type TimeSpan } from '../../time';
+import { formatLocal, formatZulu, HOUR, localClock, type Instant, type TimeSpan } from '../../time';
 import { withCapital, formatHeight, type Wording } from '../../units';
 import { periodConditions } from '../forecast';
-import type { Conditions, ForecastPeriod, Line, Metar, Sky, Taf } from '../types';
+import type { Conditions, Forecast, ForecastPeriod, Line, Metar, Sky } from '../types';
 import { ceilingText, visibilityText, weatherText, windText } from './elements';
 import { conditionLines, line, noteLines, selfEvident } from './lines';
 import { listed } from './sentences';
@@ -35,7 +35,14 @@ export const timeRangeText = (span: TimeSpan, wording: Wording, now: Instant): s
 
 /** "Temporarily, 14:00Z to 18:00Z", and the same times by the local clock. */
 export function periodHeading(period: ForecastPeriod, wording: Wording, now: Instant) {
-  const { change, probability, from, settledAt } = period;
+  const { change, probability, from, settledAt, at } = period;
+  if (at !== undefined) {
+    const wet = probability ? `, if it rains or snows (${probability}% chance)` : '';
+    return {
+      zulu: `Around ${formatZulu(at, now)}${wet}`,
+      local: formatLocal(at, wording.timeZone, now),
+    };
+  }
   if (change === 'BECMG' && settledAt !== undefined && settledAt > from) {
     const { zulu, local } = rangeTexts({ from, to: settledAt }, wording, now, 'and');
     return { zulu: `Becoming, between ${zulu}`, local };
@@ -65,7 +72,7 @@ function skySummary(sky: Sky, { units }: Wording): string {
 
 /** One line, of only the elements that are there. */
 export function summarizeConditions(conditions: Conditions, wording: Wording): string {
-  const { wind, visibility, weather = [], sky, windShear } = conditions;
+  const { wind, visibility, weather = [], sky, windShear, chances = [] } = conditions;
   const { units } = wording;
   const summary = listed(
     [
@@ -74,6 +81,7 @@ export function summarizeConditions(conditions: Conditions, wording: Wording): s
       listed(weather.map(weatherText)),
       sky && skySummary(sky, wording),
       windShear && 'wind shear',
+      ...chances.map(({ of }) => `chance of ${of}`),
     ],
     '; '
   );
@@ -83,7 +91,7 @@ export function summarizeConditions(conditions: Conditions, wording: Wording): s
 }
 
 /** What holds throughout a period: an element that it inherits from two others is left out. */
-function steadyConditions(report: Taf | Metar, period: ForecastPeriod): Conditions {
+function steadyConditions(report: Forecast | Metar, period: ForecastPeriod): Conditions {
   const states = periodConditions(report, period);
   const steady = <K extends keyof Conditions>(key: K) => {
     const first = states[0]?.[key];
@@ -101,7 +109,7 @@ function steadyConditions(report: Taf | Metar, period: ForecastPeriod): Conditio
 
 /** A period's weather. What it does not state itself is marked as unchanged. */
 export function describePeriod(
-  report: Taf | Metar,
+  report: Forecast | Metar,
   period: ForecastPeriod,
   wording: Wording,
   now: Instant

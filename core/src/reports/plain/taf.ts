@@ -1,12 +1,12 @@
 import { formatZuluAndLocal, type Instant } from '../../time';
 import type { Wording } from '../../units';
-import type { Line, Taf } from '../types';
+import type { Forecast, Line } from '../types';
 import { doubtLines, line, noteLines } from './lines';
 import { timeRangeText } from './period';
 import { listed } from './sentences';
 
 function validityLine(
-  { validity, missing, cancelled, raw }: Taf,
+  { validity, missing, cancelled, raw }: Forecast,
   wording: Wording,
   now: Instant
 ): Line {
@@ -19,7 +19,7 @@ function validityLine(
 }
 
 /** What a TAF says outside its periods: header, closing notes, and what could not be read. */
-export function describeTaf(taf: Taf, wording: Wording, now: Instant): Line[] {
+export function describeTaf(taf: Forecast, wording: Wording, now: Instant): Line[] {
   if (taf.refusal) return [line('unread', 'Not decoded', taf.refusal.message)];
   const { issuedAt, amended, corrected } = taf;
   const issued = listed([

@@ -70,6 +70,7 @@ export function isCloudy(entry: TimelineEntry, withinFt: number): boolean {
   const { sky, weather = [] } = entry.conditions;
   if (weather.some(({ codes }) => codes.some((code) => PRECIPITATION.test(code)))) return true;
   if (!sky) return !isTrend(entry);
+  if (sky.band) return sky.ceilingFt! <= withinFt;
   return sky.layers.some(({ cover, baseFt = 0 }) => cover !== 'FEW' && baseFt <= withinFt);
 }
 

@@ -1,6 +1,7 @@
 import { HOUR } from '../../time';
 import { formatHeight, formatVisibility } from '../../units';
 import { citing, timeText } from '../citing';
+import { nearestTaf } from '../substitutes';
 import { weatherDuring, type TimelineEntry } from '../timeline';
 import type { Rule } from '../types';
 
@@ -10,9 +11,10 @@ const VISIBILITY_SM = 3;
 
 /** When the forecast calls for an alternate, for a set that is for instrument flight. */
 export const alternateNeeded: Rule = (situation) => {
-  const { briefing, substitutes, minimums, window, units, now } = situation;
+  const { briefing, minimums, window, units, now } = situation;
   if (!minimums.instrument) return [];
-  const [neighbour] = substitutes.forecasters;
+  // Model guidance does not count for this rule.
+  const neighbour = nearestTaf(briefing);
 
   function shortOf({ conditions: { sky, visibility } }: TimelineEntry) {
     if (sky?.ceilingFt !== undefined && sky.ceilingFt < CEILING_FT)

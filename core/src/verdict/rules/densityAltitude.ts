@@ -1,6 +1,6 @@
 import { densityAltitudeFt } from '../../reports';
 import { formatHeight } from '../../units';
-import { citing } from '../citing';
+import { citing, reportName } from '../citing';
 import { currentObservation, isLater } from '../samples';
 import type { Reason, Rule } from '../types';
 
@@ -9,7 +9,7 @@ const HIGH_FT = 8000;
 
 export const densityAltitude: Rule = (situation) => {
   const { briefing, minimums, units } = situation;
-  const metar = currentObservation(situation);
+  const { report: metar, neighbour } = currentObservation(situation) ?? {};
   const limit = minimums.maxDensityAltitudeFt;
   const about = {
     key: 'densityAltitude',
@@ -28,17 +28,18 @@ export const densityAltitude: Rule = (situation) => {
       level,
       text,
       value,
-      ...citing({ report: metar }, situation, metar.temperatureC?.span),
+      ...citing({ report: metar, neighbour }, situation, metar.temperatureC?.span),
     },
   ];
 
   if (value === undefined) {
-    const text = 'The METAR lacks a temperature or pressure, so density altitude is unknown.';
+    const text = `The ${reportName({ report: metar, neighbour })} lacks a temperature or pressure, so density altitude is unknown.`;
     return limit === undefined ? [] : reason('INCOMPLETE', text);
   }
   if (value <= (limit ?? HIGH_FT)) return [];
+  const by = neighbour ? ` by the air at ${neighbour.stationIcao}` : '';
   // Rounded up, so that a breach never looks equal to its limit.
-  const subject = `Density altitude ${formatHeight(Math.ceil(value / 100) * 100, units)}`;
+  const subject = `Density altitude ${formatHeight(Math.ceil(value / 100) * 100, units)}${by}`;
   return limit === undefined
     ? reason('CAUTION', `${subject}: expect a long takeoff and a weak climb.`)
     : reason('NO_GO', `${subject}, over your ${formatHeight(limit, units)} limit.`);

@@ -1,20 +1,22 @@
 import { citing, timingOf } from '../citing';
 import { aboutHazard, hazardsOf, type ReportedHazard } from '../hazards';
 import type { Sample } from '../samples';
+import { ALONE_WITHIN_NM } from '../substitutes';
 import { prevails } from '../timeline';
 import type { Reason, Rule, Situation } from '../types';
 
 function reasonOf(found: ReportedHazard, sample: Sample, situation: Situation): Reason {
   const { period, conclusive, neighbour, from } = sample;
   const observedHere = !period && !found.nearby && !neighbour;
+  const speaksAlone = !period && !found.nearby && (neighbour?.distanceNm ?? 0) <= ALONE_WITHIN_NM;
   const place = found.nearby ? 'nearby' : observedHere ? 'at the field' : undefined;
   const timing = timingOf(sample, situation);
   const isLater = from > situation.window.from;
   // For prevailing weather that has begun, the timing is "in the forecast" already.
-  const forecast = period && (isLater || !prevails(period)) ? 'forecast' : undefined;
+  const forecast = period && !period.at && (isLater || !prevails(period)) ? 'forecast' : undefined;
   return {
     ...aboutHazard(found.hazard),
-    level: found.severe && observedHere && conclusive ? 'NO_GO' : 'CAUTION',
+    level: found.severe && speaksAlone && conclusive ? 'NO_GO' : 'CAUTION',
     ...citing(sample, situation, found.span),
     text: `${[found.name, forecast, place, timing].filter(Boolean).join(' ')}.`,
     from: isLater ? from : undefined,

@@ -1,9 +1,12 @@
-import { formatHeight, formatTemperature } from '../../units';
+import { ceilingText } from '../../reports';
+import { spansOverlap } from '../../time';
+import { formatTemperature } from '../../units';
 import { AIRPORT_BAND_FT } from '../advisories';
 import { citing, timingOf } from '../citing';
 import { aboutHazard } from '../hazards';
-import { isStale, MAX_OBSERVATION_AGE } from '../timeline';
-import type { Reason, Rule } from '../types';
+import { needsForecast, type Sample } from '../samples';
+import { currentMetar } from '../timeline';
+import type { Reason, Rule, Situation } from '../types';
 
 const COOLING_C_PER_FT = 2 / 1000;
 /** Cloud is mostly supercooled water between these. An airframe runs a little colder than the air. */
@@ -15,17 +18,27 @@ export function icesAt(ceilingFt: number, surfaceC: number): boolean {
   return aloftC <= ICING_C.warmest && aloftC >= ICING_C.coldest;
 }
 
+/** At that station: its current METAR's for the next hours, or else its guidance's for that time. */
+function temperatureAt(sample: Sample, situation: Situation): number | undefined {
+  const { briefing, samples, now } = situation;
+  const metar = needsForecast(situation)
+    ? undefined
+    : currentMetar(sample.neighbour ?? briefing, now);
+  const modeled = samples
+    .filter((one) => one.neighbour === sample.neighbour && spansOverlap(one, sample))
+    .flatMap(({ conditions }) => conditions.temperatureC ?? []);
+  return metar?.temperatureC?.value ?? (modeled.length > 0 ? Math.min(...modeled) : undefined);
+}
+
 /** An instrument flight goes into the cloud that a visual one stays under. */
 export const icingInCloud: Rule = (situation) => {
-  const { briefing, samples, minimums, units, window, now } = situation;
+  const { samples, minimums, units, window } = situation;
   if (!minimums.instrument) return [];
   return samples.flatMap((sample): Reason | [] => {
     const { sky } = sample.conditions;
     if (sky?.ceilingFt === undefined || sky.ceilingFt > AIRPORT_BAND_FT) return [];
-    const { metar } = sample.neighbour ?? briefing;
-    const isCurrent = metar && !isStale(metar, now) && window.from - now <= MAX_OBSERVATION_AGE;
-    const surfaceC = isCurrent ? metar.temperatureC?.value : undefined;
-    const ceiling = `${formatHeight(sky.ceilingFt, units)} ceiling ${timingOf(sample, situation)}`;
+    const surfaceC = temperatureAt(sample, situation);
+    const ceiling = `ceiling of ${ceilingText({ ...sky, ceiling: 'known' }, units)} ${timingOf(sample, situation)}`;
     const about = {
       ...aboutHazard('icing'),
       ...citing(sample, situation, sky.span),
@@ -35,7 +48,8 @@ export const icingInCloud: Rule = (situation) => {
       const text = `No temperature is known to check the ${ceiling} for ice.`;
       return { ...about, level: 'NOTE', text };
     }
-    if (!icesAt(sky.ceilingFt, surfaceC)) return [];
+    const highestFt = Math.min(sky.band?.top ?? sky.ceilingFt, AIRPORT_BAND_FT);
+    if (!icesAt(sky.ceilingFt, surfaceC) && !icesAt(highestFt, surfaceC)) return [];
     const text = `Ice is likely in the ${ceiling}, with ${formatTemperature(surfaceC, units)} on the ground.`;
     return { ...about, level: minimums.knownIce ? 'NOTE' : 'CAUTION', text, value: surfaceC };
   });

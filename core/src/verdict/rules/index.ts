@@ -11,7 +11,7 @@ import { icingInCloud } from './icingInCloud';
 import { implausibleMinimums } from './implausibleMinimums';
 import { limitReasons } from './limits';
 import { lowestValues } from './lowestValues';
-import { missingReports, noTafIssued } from './missingReports';
+import { lightningUnknown, missingReports, substituteReports } from './missingReports';
 import { fogNextDoor, hazardsNextDoor, mistAround } from './neighbours';
 import { nightNotes } from './night';
 import { runwayLength } from './runwayLength';
@@ -45,7 +45,8 @@ export const RULES: Rule[] = [
   otherUnreadGroups,
   gpsInterference,
   nightNotes,
-  noTafIssued,
+  substituteReports,
+  lightningUnknown,
   alternateNeeded,
   lowestValues,
 ];

@@ -1,7 +1,8 @@
 import { figuresOf, LIMIT_NAMES, LIMITS, worseFirst } from '../limits';
 import { byLevel } from '../levels';
 import { isProjected, minimumsFor, passingPeak, type Reading } from '../readings';
-import { citing, REPORT_NAMES, timingOf, timeText } from '../citing';
+import { citing, reportName, timingOf, timeText } from '../citing';
+import { ALONE_WITHIN_NM } from '../substitutes';
 import type { Level, Reason, Situation } from '../types';
 
 /** A reading that is worth a reason. */
@@ -12,11 +13,26 @@ interface Concern {
   passing?: string;
 }
 
-function concernsOf(reading: Reading, { minimums }: Situation): Concern[] {
-  const { standing, sample } = reading;
+/** Of stations that speak together, it takes one that is close by, or most of them. */
+function rulesOut({ sample: { neighbour, peers } }: Reading, { readings }: Situation): boolean {
+  if (!peers || neighbour!.distanceNm <= ALONE_WITHIN_NM) return true;
+  const breaching = peers.filter((peer) =>
+    readings.some(
+      ({ standing, sample }) =>
+        standing === 'breach' && sample.conclusive && sample.neighbour === peer
+    )
+  );
+  return breaching.length > peers.length / 2;
+}
+
+function concernsOf(reading: Reading, situation: Situation): Concern[] {
+  const { minimums } = situation;
+  const { standing, sample, band } = reading;
   const conclusive = sample.conclusive && !isProjected(reading);
-  if (standing === 'breach') return [{ level: conclusive ? 'NO_GO' : 'CAUTION', reading }];
-  if (!conclusive) return [];
+  if (standing === 'breach')
+    return [{ level: conclusive && rulesOut(reading, situation) ? 'NO_GO' : 'CAUTION', reading }];
+  // A band that holds the limit may be a breach, so it warns even as a second opinion.
+  if (!conclusive) return band && standing === 'near' ? [{ level: 'CAUTION', reading }] : [];
   if (standing === 'unknown') return [{ level: 'INCOMPLETE', reading }];
 
   const gusts = passingPeak(reading, 'gustCrosswindKt', minimums);
@@ -34,15 +50,33 @@ function sentenceOf({ reading, passing }: Concern, situation: Situation): string
     ? `if this wind holds at ${timeText(reading.from, situation)}`
     : timingOf(reading.sample, situation, reading.from);
   if (reading.blank) {
-    const report = REPORT_NAMES[reading.sample.report.kind];
-    const when = reading.sample.period && reading.from > situation.window.from ? ` ${timing}` : '';
+    const report = reportName(reading.sample);
+    const when =
+      reading.sample.period && reading.from > situation.window.from
+        ? ` from ${timeText(reading.from, situation)}`
+        : '';
     return `The ${report} gives no usable ${label.toLowerCase()}${when}, so it could not be checked.`;
   }
 
-  const { value, limit } = figuresOf(reading, minimumsFor(reading, minimums), wording.units);
-  const amount = `${reading.atMost ? 'up to ' : ''}${value}`;
-  const subject = [label, amount, passing, timing, reading.on].filter(Boolean).join(' ');
-  const closeness = value === limit ? 'at' : 'close to';
+  const { band, riseFt = 0 } = reading;
+  const figures = (amount: Reading) =>
+    figuresOf(amount, minimumsFor(reading, minimums), wording.units);
+  const { value, limit } = figures(reading);
+  const { ceilingFt, band: reportedBand } = reading.sample.conditions.sky ?? {};
+  const reported =
+    riseFt > 0 ? figures({ ...reading, value: ceilingFt!, band: reportedBand }).value : value;
+  const here = reported === value ? '' : `, so ${value} over this higher field`;
+  const amount = `${reading.atMost ? 'up to ' : ''}${reported}`;
+  const subject =
+    [
+      label,
+      amount,
+      passing,
+      ...(reading.sample.period?.at ? [reading.on, timing] : [timing, reading.on]),
+    ]
+      .filter(Boolean)
+      .join(' ') + here;
+  const closeness = band ? 'possibly at or below' : value === limit ? 'at' : 'close to';
   const beyond = floor ? 'below' : reading.atMost ? 'possibly over' : 'over';
   const relation = reading.standing === 'near' ? closeness : beyond;
   const kind = reading.atNight ? 'night minimum' : floor ? 'minimum' : 'limit';
@@ -65,7 +99,7 @@ function merge(concerns: Concern[], situation: Situation): Reason {
     key: name,
     level,
     topic: name,
-    closeToLimit: reading.standing === 'near',
+    closeToLimit: reading.standing === 'near' && !reading.band,
     ...citing(sample, situation, span),
     text: sentenceOf(worst, situation) + earlier,
     from: first > window.from ? first : undefined,
@@ -77,7 +111,9 @@ function merge(concerns: Concern[], situation: Situation): Reason {
 export function limitReasons(situation: Situation): Reason[] {
   const concerns = situation.readings
     // A missing wind is told once, not for its gust and crosswind as well.
-    .filter(({ blank, name }) => !blank || (name !== 'gust' && name !== 'crosswind'))
+    .filter(
+      ({ name, sample }) => sample.conditions.wind || (name !== 'gust' && name !== 'crosswind')
+    )
     .flatMap((reading) => concernsOf(reading, situation));
   const breached = new Set(
     concerns.filter(({ level }) => level === 'NO_GO').map(({ reading }) => reading.name)

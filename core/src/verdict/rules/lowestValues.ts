@@ -6,8 +6,8 @@ import type { Reason, Situation } from '../types';
 /** A lower figure that the METAR gives beside its main one, where only that one is a breach. */
 export function lowestValues(situation: Situation): Reason[] {
   const { minimums, wording } = situation;
-  const metar = currentObservation(situation);
-  if (!metar) return [];
+  const { report: metar, neighbour } = currentObservation(situation) ?? {};
+  if (!metar || neighbour) return [];
   const { conditions, minimumVisibility, remarkVisibility, remarkCeilingFt } = metar;
   const visibility = minimumVisibility ?? remarkVisibility;
   const pairs = [

@@ -1,100 +1,141 @@
-import type { Taf } from '../../reports';
-import { formatDuration } from '../../time';
-import { formatDistance } from '../../units';
+import type { Forecast } from '../../reports';
+import { SPEAKERS } from '../../sources';
+import { formatDuration, HOUR, type Instant } from '../../time';
+import { formatDistance, formatHeight } from '../../units';
 import { sourceIn } from '../briefing';
-import { citing, timeText } from '../citing';
-import type { Neighbour } from '../neighbours';
-import { needsSubstituteTaf, observationApplies } from '../samples';
-import { isStale, MAX_OBSERVATION_AGE } from '../timeline';
-import type { Level, Reason, Rule, Situation } from '../types';
+import { citing, reportName, timeText } from '../citing';
+import { judgedBy } from '../judgedBy';
+import { needsForecast } from '../samples';
+import type { Substitute } from '../substitutes';
+import { forecastsInForce, forecastsReach, isStale } from '../timeline';
+import type { Reason, Rule, Situation } from '../types';
 
-const nearest = ([neighbour]: Neighbour[]) =>
-  neighbour
-    ? ` The nearest one is from ${neighbour.stationIcao}, ${formatDistance(neighbour.distanceNm)} away.`
-    : '';
+type Gap = Pick<Reason, 'text' | 'namesPlace'> & Partial<ReturnType<typeof citing>>;
 
-type Gap = Pick<Reason, 'text' | 'namesPlace'>;
+/** A TAF comes every six hours, and guidance a little after each half hour. Both by then have. */
+const ISSUES = {
+  taf: { every: 6 * HOUR, reach: 24 * HOUR },
+  guidance: { every: HOUR, reach: 24 * HOUR },
+};
 
-function metarGap({ briefing, substitutes, now }: Situation): Gap | undefined {
-  const { airport, metar } = briefing;
-  const other = nearest(substitutes.observers);
+/** When a forecast of this kind will cover a flight that ends at a time. */
+export function forecastDue(kind: Forecast['kind'], flightEnds: Instant): Instant {
+  const { every, reach } = ISSUES[kind];
+  return Math.ceil((flightEnds - reach) / every) * every;
+}
+
+const nearest = ({ stations: [one] }: Substitute) =>
+  one ? ` The nearest one is from ${one.stationIcao}, ${formatDistance(one.distanceNm)} away.` : '';
+
+function metarGap(situation: Situation): Gap | undefined {
+  const { briefing, substitutes, now, units } = situation;
+  const { airport, metar, issuesMetar } = briefing;
+  const { observers, forecasters } = substitutes;
+  const other = nearest(observers);
   if (!metar) {
-    const text = `${airport.id} has no METAR.${other}`;
-    return sourceIn(briefing, 'metar').status?.ok ? { text, namesPlace: true } : undefined;
+    const isSpokenFor = observers.speak || (forecasters.speak && needsForecast(situation));
+    if ((isSpokenFor && !issuesMetar) || !sourceIn(briefing, 'metar').status?.ok) return undefined;
+    const tooFew = `, and too few stations within ${formatDistance(SPEAKERS.withinNm)} and ${formatHeight(SPEAKERS.withinFt, units)} of its elevation to speak for it`;
+    const text = `${airport.id} has no METAR${issuesMetar ? '' : tooFew}.${other}`;
+    return { text, namesPlace: true };
   }
-  if (metar.refusal) return { text: `The METAR could not be read.${other}` };
-  if (metar.missing) return { text: `The station sent no observation (NIL).${other}` };
+  const gap = (text: string) => ({ text, ...citing({ report: metar }, situation) });
+  if (metar.refusal) return gap(`The METAR could not be read.${other}`);
+  if (metar.missing) return gap(`The station sent no observation (NIL).${other}`);
   if (metar.observedAt === undefined)
-    return { text: 'The METAR has no readable time, so its age is unknown.' };
+    return gap('The METAR has no readable time, so its age is unknown.');
   if (!isStale(metar, now)) return undefined;
-  return {
-    text: `The METAR is stale: it is ${formatDuration(now - metar.observedAt)} old.${other}`,
-  };
+  return gap(`The METAR is stale: it is ${formatDuration(now - metar.observedAt)} old.${other}`);
 }
 
-/** Why a TAF does not cover the window. `name` is how a sentence starts with it. */
-function shortfall(taf: Taf, name: string, situation: Situation): Gap | undefined {
+/** Why a forecast does not cover the window. */
+function shortfall(
+  cited: Parameters<typeof citing>[0] & { report: Forecast },
+  situation: Situation
+): Gap {
   const { window, now } = situation;
-  const time = (at: number) => timeText(at, situation);
-  if (taf.missing) return { text: 'The station sent no forecast (NIL).' };
-  if (taf.cancelled) return { text: `${name} has been cancelled.` };
-  if (!taf.validity) return { text: `${name} could not be read.` };
-  const { from, to } = taf.validity;
-  if (to <= now) return { text: `${name} expired at ${time(to)}.` };
-  if (to < window.to)
-    return { text: `${name} ends at ${time(to)}, so it does not reach ${time(window.to)}.` };
-  // A TAF comes out before it starts; the observation bridges that wait.
-  const startsLate = from > Math.max(window.from, now + MAX_OBSERVATION_AGE);
-  return startsLate ? { text: `${name} does not start until ${time(from)}.` } : undefined;
+  const { kind, missing, cancelled, validity } = cited.report;
+  const time = (at: Instant) => timeText(at, situation);
+  const gap = (text: string) => ({
+    text: `The ${reportName(cited)} ${text}`,
+    ...citing(cited, situation),
+  });
+  if (missing) return gap('was sent empty (NIL).');
+  if (cancelled) return gap('has been canceled.');
+  if (!validity) return gap('could not be read.');
+  if (validity.to <= now) return gap(`expired at ${time(validity.to)}.`);
+  if (validity.to >= window.to) return gap(`does not start until ${time(validity.from)}.`);
+  const due = forecastDue(kind, window.to);
+  const retry = due > now ? ` One that does is due by ${time(due)}.` : '';
+  return gap(`ends at ${time(validity.to)}, so it does not reach ${time(window.to)}.${retry}`);
 }
 
-function tafGap(situation: Situation): Gap | undefined {
-  const { briefing, window } = situation;
-  const { airport, taf, issuesTaf } = briefing;
-  if (taf) return shortfall(taf, 'The TAF', situation);
+function forecastGap(situation: Situation): Gap | undefined {
+  const { briefing, substitutes, window, now } = situation;
+  const { airport, issuesTaf, neighbours } = briefing;
+  const { speak, stations } = substitutes.forecasters;
+  if (speak || forecastsReach(briefing, window, now)) return undefined;
+  const own = forecastsInForce(briefing, now).at(-1);
+  if (own) return shortfall({ report: own }, situation);
   if (issuesTaf) {
     const text = `The TAF for ${airport.id} is missing.`;
     return sourceIn(briefing, 'taf').status?.ok ? { text, namesPlace: true } : undefined;
   }
-  if (observationApplies(situation)) return undefined;
-  const [other] = situation.substitutes.forecasters;
-  if (other) return shortfall(other.forecasts[0]!, `The ${other.stationIcao} TAF`, situation);
-  const text = `${airport.id} issues no TAF, so its weather at ${timeText(window.from, situation)} is unknown.`;
-  return { text, namesPlace: true };
+  if (!needsForecast(situation) || stations.some((one) => forecastsReach(one, window, now)))
+    return undefined;
+  const neighbour = stations[0] ?? neighbours.find((one) => one.forecasts.length > 0);
+  const report = neighbour && forecastsInForce(neighbour, now).at(-1);
+  if (report && !forecastsReach(neighbour, window, now))
+    return shortfall({ report, neighbour }, situation);
+  const text = `No forecast covers ${airport.id}, so its weather at ${timeText(window.from, situation)} is unknown. It can be briefed up to 90 minutes ahead.`;
+  const source = sourceIn(briefing, 'guidance').status?.ok === false ? 'guidance' : 'taf';
+  return { text, namesPlace: true, source };
 }
 
-function reasonOf(source: 'metar' | 'taf', level: Level, gap: Gap, situation: Situation): Reason {
-  const report = situation.briefing[source];
-  return {
-    ...gap,
-    key: `coverage:${source}`,
-    level,
-    topic: 'coverage',
-    source,
-    ...(report && citing({ report }, situation)),
-  };
-}
-
-/** The airport's own METAR or TAF is missing, old or too short. */
+/** No METAR or no forecast speaks for the airport. */
 export const missingReports: Rule = (situation) =>
   (['metar', 'taf'] as const).flatMap((source) => {
-    const gap = (source === 'metar' ? metarGap : tafGap)(situation);
-    return gap ? reasonOf(source, 'INCOMPLETE', gap, situation) : [];
+    const gap = (source === 'metar' ? metarGap : forecastGap)(situation);
+    return gap
+      ? { key: `coverage:${source}`, level: 'INCOMPLETE', topic: 'coverage', source, ...gap }
+      : [];
   });
 
-export const noTafIssued: Rule = (situation) => {
-  const { airport, issuesTaf } = situation.briefing;
-  const { forecasters } = situation.substitutes;
-  const [neighbour] = forecasters;
-  if (neighbour && needsSubstituteTaf(situation)) {
-    const { stationIcao, distanceNm, forecasts } = neighbour;
-    const text = `${airport.id} issues no TAF, so this time is judged by ${stationIcao}'s, ${formatDistance(distanceNm)} away.`;
-    const reason = reasonOf('taf', 'CAUTION', { text, namesPlace: true }, situation);
-    return [
-      { ...reason, key: 'substitute', ...citing({ report: forecasts[0]!, neighbour }, situation) },
-    ];
-  }
-  if (issuesTaf || !observationApplies(situation)) return [];
-  const text = `${airport.id} issues no TAF.${nearest(forecasters)}`;
-  return [reasonOf('taf', 'NOTE', { text, namesPlace: true }, situation)];
+/** Says whose weather was judged, where the field lacks its own. */
+export const substituteReports: Rule = (situation) => {
+  const { briefing, substitutes, samples } = situation;
+  const { observers, forecasters } = substitutes;
+  const by = judgedBy(situation);
+  const substitute = samples.find(
+    ({ conclusive, neighbour, report }) => conclusive && (neighbour ?? report.kind === 'guidance')
+  );
+  if (!substitute && (briefing.issuesTaf || needsForecast(situation))) return [];
+  const lacks = observers.speak
+    ? 'has no weather station'
+    : briefing.issuesTaf
+      ? 'has no TAF for all of this time'
+      : 'issues no TAF';
+  const isAlone = substitute?.neighbour && !substitute.peers;
+  const text = by
+    ? `${briefing.airport.id} ${lacks}, so it is judged by ${by}${isAlone ? ' alone' : ''}.`
+    : `${briefing.airport.id} ${lacks}.${nearest(forecasters)}`;
+  const about = { key: 'substitute', topic: 'coverage', source: 'taf', namesPlace: true } as const;
+  const cited = substitute && citing({ ...substitute, period: undefined }, situation);
+  return [{ ...about, ...cited, level: isAlone ? 'CAUTION' : 'NOTE', text }];
+};
+
+/** Some stations' guidance has no lightning at all. That is not a forecast of none. */
+export const lightningUnknown: Rule = (situation) => {
+  const sample = situation.samples.find((one) => one.conclusive && one.period?.lacks?.lightning);
+  if (!sample) return [];
+  const text = `The ${reportName(sample)} gives no chance of lightning, so storms are not forecast either way.`;
+  return [
+    {
+      key: 'lightningUnknown',
+      level: 'NOTE',
+      topic: 'coverage',
+      text,
+      ...citing(sample, situation),
+    },
+  ];
 };

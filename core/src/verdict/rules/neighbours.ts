@@ -4,8 +4,8 @@ import { citing } from '../citing';
 import { aboutHazard, hazardsOf, type Hazard } from '../hazards';
 import { minimumsAt } from '../minimums';
 import { lowWeather, whereText, type Neighbour } from '../neighbours';
-import { currentObservation } from '../samples';
-import { isStale, MAX_OBSERVATION_AGE } from '../timeline';
+import { currentObservation, needsForecast } from '../samples';
+import { currentMetar } from '../timeline';
 import type { Reason, Situation } from '../types';
 import { isBelowMinimums, isMisty, isStillAndSaturated } from './warningSigns';
 
@@ -24,11 +24,11 @@ const STRATUS_FT = 2000;
 
 type Observing = Neighbour & { metar: Metar };
 
-const current = ({ briefing, window, now }: Situation) =>
-  window.from - now > MAX_OBSERVATION_AGE
+const current = (situation: Situation) =>
+  needsForecast(situation)
     ? []
-    : briefing.neighbours.filter(
-        (one): one is Observing => !!one.metar && !isStale(one.metar, now)
+    : situation.briefing.neighbours.filter(
+        (one): one is Observing => !!currentMetar(one, situation.now)
       );
 
 const hasOpenSky = ({ conditions: { sky } }: Metar) =>
@@ -57,7 +57,7 @@ export const hazardsNextDoor = (situation: Situation): Reason[] =>
 
 export function fogNextDoor(situation: Situation): Reason[] {
   const { units, night } = situation;
-  const own = currentObservation(situation);
+  const own = currentObservation(situation)?.report;
   const spread = own && temperatureSpreadC(own);
   if ((spread ?? Infinity) > MOIST_SPREAD_C || isBelowMinimums(situation)) return [];
   const minimums = minimumsAt(situation.minimums, night.length > 0);
@@ -86,7 +86,7 @@ export function fogNextDoor(situation: Situation): Reason[] {
 
 /** Mist at two other stations shows that air like the field's has begun to condense. */
 export function mistAround(situation: Situation): Reason[] {
-  const own = currentObservation(situation);
+  const own = currentObservation(situation)?.report;
   if (!own || !isStillAndSaturated(own) || isBelowMinimums(situation)) return [];
   const [nearest, ...others] = current(situation).filter(({ metar }) => isMisty(metar));
   if (!nearest || others.length === 0) return [];

@@ -1,6 +1,7 @@
 import { GROUP_KIND_WORDS, type UnreadGroup } from '../../reports';
 import { spansOverlap } from '../../time';
-import { citing, REPORT_NAMES, timeText } from '../citing';
+import { citing, reportName, timeText } from '../citing';
+import { firstOfEach } from '../levels';
 import { observationApplies } from '../samples';
 import { hasContent } from '../timeline';
 import type { Level, Reason, Situation } from '../types';
@@ -17,9 +18,14 @@ function doubtOf({ mayBe, during }: UnreadGroup, level: Level, situation: Situat
 
 function unreadReasons(level: 'INCOMPLETE' | 'CAUTION', situation: Situation): Reason[] {
   const { briefing, samples, window } = situation;
-  const relied = samples.filter(({ conclusive }) => conclusive).map(({ report }) => report);
-  return [...new Set([briefing.metar, ...briefing.forecasts, ...relied])].flatMap((report) => {
-    if (!report || !hasContent(report)) return [];
+  const own = [briefing.metar, ...briefing.forecasts].flatMap((report) =>
+    report ? { report } : []
+  );
+  // Of another station's report, only what may hide its weather concerns this field.
+  const relied = level === 'INCOMPLETE' ? samples.filter(({ conclusive }) => conclusive) : [];
+  return firstOfEach([...own, ...relied], ({ report }) => report).flatMap((cited) => {
+    const { report } = cited;
+    if (!hasContent(report)) return [];
     const applies = report.kind !== 'metar' || observationApplies(situation);
     const mayHideWeather = ({ mayBe, during }: UnreadGroup) =>
       mayBe !== undefined && (during ? spansOverlap(during, window) : applies);
@@ -32,8 +38,8 @@ function unreadReasons(level: 'INCOMPLETE' | 'CAUTION', situation: Situation): R
       key: `unread:${report.kind}`,
       level,
       topic: 'unread',
-      text: `${subject} in the ${REPORT_NAMES[report.kind]} could not be read${doubtOf(group, level, situation)}`,
-      ...citing({ report }, situation, group.span),
+      text: `${subject} in the ${reportName(cited)} could not be read${doubtOf(group, level, situation)}`,
+      ...citing({ ...cited, period: undefined }, situation, group.span),
     };
   });
 }

@@ -1,13 +1,20 @@
 import { temperatureSpreadC, type Metar, type RemarkHazard, type Span } from '../../reports';
 import { HOUR } from '../../time';
-import { formatHeight, formatTemperature, formatVisibility, formatWindSpeed } from '../../units';
+import {
+  formatHeight,
+  formatTemperature,
+  formatVisibility,
+  formatWindSpeed,
+  midSentence,
+} from '../../units';
 import { minimumsAt } from '../minimums';
 import { citing, timeText } from '../citing';
 import { aboutHazard, type Hazard } from '../hazards';
 import { currentObservation } from '../samples';
 import type { LimitName, Reason, Situation } from '../types';
 
-// What the field's own METAR reports beside its five figures. Nothing here is a forecast.
+// What the field's METAR, or the nearest that speaks for it, reports beside its five figures.
+// Nothing here is a forecast.
 
 interface Sign extends Pick<Reason, 'text' | 'value' | 'limit'> {
   hazard: Hazard;
@@ -60,12 +67,10 @@ const sightings: Finder = ({ remarkHazards, conditions }) => [
 ];
 
 /** A sign of what is a breach already would only repeat it. */
-const isObservedBreach = ({ readings, briefing }: Situation, ...names: LimitName[]) =>
+const isObservedBreach = ({ readings }: Situation, ...names: LimitName[]) =>
   readings.some(
     ({ name, sample, standing }) =>
-      standing === 'breach' &&
-      names.includes(name) &&
-      sample.conditions === briefing.metar?.conditions
+      standing === 'breach' && names.includes(name) && sample.conclusive && !sample.period
   );
 
 export const isBelowMinimums = (situation: Situation): boolean =>
@@ -176,14 +181,16 @@ const icingWeather: Finder = ({ temperatureC, conditions: { weather = [], sky } 
 const FINDERS = [sightings, recentIce, icingWeather, mist, fogInSight, lowCloud, peakWind];
 
 export function warningSigns(situation: Situation): Reason[] {
-  const metar = currentObservation(situation);
-  if (!metar) return [];
-  return FINDERS.flatMap((find) => find(metar, situation)).map(
+  const observed = currentObservation(situation);
+  if (!observed) return [];
+  const { report, neighbour } = observed;
+  return FINDERS.flatMap((find) => find(report, situation)).map(
     ({ hazard, span, isNote, ...sign }) => ({
       ...sign,
+      text: neighbour ? `At ${neighbour.stationIcao}: ${midSentence(sign.text)}` : sign.text,
       ...aboutHazard(hazard),
       level: isNote ? 'NOTE' : 'CAUTION',
-      ...citing({ report: metar }, situation, span),
+      ...citing(observed, situation, span),
     })
   );
 }

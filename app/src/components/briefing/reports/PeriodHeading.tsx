@@ -2,7 +2,7 @@ import {
   periodCategory,
   periodHeading,
   type ForecastPeriod,
-  type Taf,
+  type Forecast,
 } from '@preflight/core/reports';
 import type { Instant } from '@preflight/core/time';
 import type { Wording } from '@preflight/core/units';
@@ -15,7 +15,7 @@ import { Column, Row } from '@components/common/Layout';
 import { Sentence } from '../Sentence';
 
 interface Props {
-  taf: Taf;
+  taf: Forecast;
   period: ForecastPeriod;
   wording: Wording;
   now: Instant;

@@ -4,7 +4,7 @@ import {
   describeTaf,
   type Metar,
   type Span,
-  type Taf,
+  type Forecast,
 } from '@preflight/core/reports';
 import type { Instant } from '@preflight/core/time';
 import type { Wording } from '@preflight/core/units';
@@ -14,10 +14,11 @@ import { PeriodHeading } from './PeriodHeading';
 import { RawText } from './RawText';
 
 /** The first period follows the header on its line. */
-export const periodStarts = ({ periods }: Taf) => periods.slice(1).map(({ span }) => span.start);
+export const periodStarts = ({ periods }: Forecast) =>
+  periods.slice(1).map(({ span }) => span.start);
 
 interface Props {
-  report: Metar | Taf;
+  report: Metar | Forecast;
   /** The group to highlight. A TAF then shows only the period that holds it. */
   span?: Span;
   wording: Wording;
