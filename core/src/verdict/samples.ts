@@ -1,6 +1,6 @@
 import type { Metar } from '../reports';
 import type { Neighbour } from './neighbours';
-import type { Substitute, Substitutes } from './substitutes';
+import { ALONE_WITHIN_NM, type Substitute, type Substitutes } from './substitutes';
 import { MAX_OBSERVATION_AGE, observationReaches, weatherDuring, type Weighed } from './timeline';
 import type { AirportRequest, BriefingRequest, Situation } from './types';
 
@@ -14,6 +14,10 @@ export interface Sample extends Weighed {
 
 export type Observation = Sample & { report: Metar };
 
+/** What it only comes close to, and its wind shear, were seldom right for the field. */
+export const isDistantForecast = ({ period, neighbour }: Sample): boolean =>
+  period !== undefined && (neighbour?.distanceNm ?? 0) > ALONE_WITHIN_NM;
+
 /** The time judged is a chosen one, and not now. */
 export const isLater = ({ at, now }: BriefingRequest): boolean => at !== undefined && at > now;
 
@@ -24,9 +28,9 @@ export const needsForecast = ({ window, now }: AirportRequest): boolean =>
 export const observationApplies = ({ briefing, window, now }: AirportRequest): boolean =>
   observationReaches(briefing, window.from, now);
 
-/** The field's METAR while it is fresh and bears on the time judged, or the nearest that speaks for it. */
-export const currentObservation = ({ samples }: Situation): Observation | undefined =>
-  samples.find((sample): sample is Observation => sample.conclusive && !sample.period);
+/** The field's METAR while it is fresh and bears on the time judged, or those that speak for it. */
+export const currentObservations = ({ samples }: Situation): Observation[] =>
+  samples.filter((sample): sample is Observation => sample.conclusive && !sample.period);
 
 /** All the weather that falls in the window, the field's own first. */
 export function samplesOf(request: AirportRequest, substitutes: Substitutes): Sample[] {

@@ -1,7 +1,7 @@
 import { NEAREST_TAF_NM, speakersFor } from '../sources';
 import type { AirportBriefing } from './briefing';
 import type { Neighbour } from './neighbours';
-import { currentMetar, forecastsReach } from './timeline';
+import { currentMetar, forecastsReach, MAX_OBSERVATION_AGE } from './timeline';
 import type { AirportRequest } from './types';
 
 /** One station this near is enough to speak for a field, and to rule a flight out. */
@@ -46,7 +46,11 @@ export function substitutesFor({ briefing, window, now }: AirportRequest): Subst
     return choose(reporting, !issuesMetar, reporting[0]);
   }
   function forecasters() {
-    const reaching = neighbours.filter((one) => forecastsReach(one, window, now));
+    // While the field's own METAR speaks, a forecast from further off adds more alarms than warnings.
+    const isObserved = currentMetar(briefing, now) && window.from - now <= MAX_OBSERVATION_AGE;
+    const reaching = neighbours.filter(
+      (one) => (!isObserved || one.distanceNm <= NEAREST_TAF_NM) && forecastsReach(one, window, now)
+    );
     return choose(reaching, !issuesTaf, nearestTaf(briefing));
   }
   return {

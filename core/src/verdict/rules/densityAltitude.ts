@@ -1,7 +1,7 @@
 import { densityAltitudeFt } from '../../reports';
 import { formatHeight } from '../../units';
 import { citing, reportName } from '../citing';
-import { currentObservation, isLater } from '../samples';
+import { currentObservations, isLater } from '../samples';
 import type { Reason, Rule } from '../types';
 
 /** With no limit set. An engine with no turbocharger has lost a quarter of its power here. */
@@ -9,7 +9,7 @@ const HIGH_FT = 8000;
 
 export const densityAltitude: Rule = (situation) => {
   const { briefing, minimums, units } = situation;
-  const { report: metar, neighbour } = currentObservation(situation) ?? {};
+  const { report: metar, neighbour } = currentObservations(situation)[0] ?? {};
   const limit = minimums.maxDensityAltitudeFt;
   const about = {
     key: 'densityAltitude',

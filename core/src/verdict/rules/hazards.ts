@@ -1,6 +1,6 @@
 import { citing, timingOf } from '../citing';
 import { aboutHazard, hazardsOf, type ReportedHazard } from '../hazards';
-import type { Sample } from '../samples';
+import { isDistantForecast, type Sample } from '../samples';
 import { ALONE_WITHIN_NM } from '../substitutes';
 import { prevails } from '../timeline';
 import type { Reason, Rule, Situation } from '../types';
@@ -25,5 +25,5 @@ function reasonOf(found: ReportedHazard, sample: Sample, situation: Situation): 
 
 export const hazardReasons: Rule = (situation) =>
   situation.samples.flatMap((sample) =>
-    hazardsOf(sample).map((found) => reasonOf(found, sample, situation))
+    hazardsOf(sample).filter(({ hazard }) => hazard !== 'windShear' || !isDistantForecast(sample)).map((found) => reasonOf(found, sample, situation))
   );

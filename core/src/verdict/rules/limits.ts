@@ -2,6 +2,7 @@ import { figuresOf, LIMIT_NAMES, LIMITS, worseFirst } from '../limits';
 import { byLevel } from '../levels';
 import { isProjected, minimumsFor, passingPeak, type Reading } from '../readings';
 import { citing, reportName, timingOf, timeText } from '../citing';
+import { isDistantForecast } from '../samples';
 import { ALONE_WITHIN_NM } from '../substitutes';
 import type { Level, Reason, Situation } from '../types';
 
@@ -32,8 +33,10 @@ function concernsOf(reading: Reading, situation: Situation): Concern[] {
   if (standing === 'breach')
     return [{ level: conclusive && rulesOut(reading, situation) ? 'NO_GO' : 'CAUTION', reading }];
   // A band that holds the limit may be a breach, so it warns even as a second opinion.
-  if (!conclusive) return band && standing === 'near' ? [{ level: 'CAUTION', reading }] : [];
+  if (band && standing === 'near') return [{ level: 'CAUTION', reading }];
+  if (!conclusive) return [];
   if (standing === 'unknown') return [{ level: 'INCOMPLETE', reading }];
+  if (isDistantForecast(sample)) return [];
 
   const gusts = passingPeak(reading, 'gustCrosswindKt', minimums);
   if (gusts) return [{ level: 'CAUTION', ...gusts }];

@@ -1,12 +1,12 @@
 import { LIMITS, standingOf, type Amount } from '../limits';
 import { citing } from '../citing';
-import { currentObservation } from '../samples';
+import { currentObservations } from '../samples';
 import type { Reason, Situation } from '../types';
 
 /** A lower figure that the METAR gives beside its main one, where only that one is a breach. */
 export function lowestValues(situation: Situation): Reason[] {
   const { minimums, wording } = situation;
-  const { report: metar, neighbour } = currentObservation(situation) ?? {};
+  const { report: metar, neighbour } = currentObservations(situation)[0] ?? {};
   if (!metar || neighbour) return [];
   const { conditions, minimumVisibility, remarkVisibility, remarkCeilingFt } = metar;
   const visibility = minimumVisibility ?? remarkVisibility;

@@ -4,7 +4,7 @@ import { citing } from '../citing';
 import { aboutHazard, hazardsOf, type Hazard } from '../hazards';
 import { minimumsAt } from '../minimums';
 import { lowWeather, whereText, type Neighbour } from '../neighbours';
-import { currentObservation, needsForecast } from '../samples';
+import { currentObservations, needsForecast } from '../samples';
 import { currentMetar } from '../timeline';
 import type { Reason, Situation } from '../types';
 import { isBelowMinimums, isMisty, isStillAndSaturated } from './warningSigns';
@@ -57,7 +57,7 @@ export const hazardsNextDoor = (situation: Situation): Reason[] =>
 
 export function fogNextDoor(situation: Situation): Reason[] {
   const { units, night } = situation;
-  const own = currentObservation(situation)?.report;
+  const own = currentObservations(situation)[0]?.report;
   const spread = own && temperatureSpreadC(own);
   if ((spread ?? Infinity) > MOIST_SPREAD_C || isBelowMinimums(situation)) return [];
   const minimums = minimumsAt(situation.minimums, night.length > 0);
@@ -86,7 +86,7 @@ export function fogNextDoor(situation: Situation): Reason[] {
 
 /** Mist at two other stations shows that air like the field's has begun to condense. */
 export function mistAround(situation: Situation): Reason[] {
-  const own = currentObservation(situation)?.report;
+  const own = currentObservations(situation)[0]?.report;
   if (!own || !isStillAndSaturated(own) || isBelowMinimums(situation)) return [];
   const [nearest, ...others] = current(situation).filter(({ metar }) => isMisty(metar));
   if (!nearest || others.length === 0) return [];

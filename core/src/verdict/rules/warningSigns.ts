@@ -10,7 +10,7 @@ import {
 import { minimumsAt } from '../minimums';
 import { citing, timeText } from '../citing';
 import { aboutHazard, type Hazard } from '../hazards';
-import { currentObservation } from '../samples';
+import { currentObservations } from '../samples';
 import type { LimitName, Reason, Situation } from '../types';
 
 // What the field's METAR, or the nearest that speaks for it, reports beside its five figures.
@@ -181,8 +181,7 @@ const icingWeather: Finder = ({ temperatureC, conditions: { weather = [], sky } 
 const FINDERS = [sightings, recentIce, icingWeather, mist, fogInSight, lowCloud, peakWind];
 
 export function warningSigns(situation: Situation): Reason[] {
-  const observed = currentObservation(situation);
-  if (!observed) return [];
+  return currentObservations(situation).flatMap((observed) => {
   const { report, neighbour } = observed;
   return FINDERS.flatMap((find) => find(report, situation)).map(
     ({ hazard, span, isNote, ...sign }) => ({
@@ -192,5 +191,5 @@ export function warningSigns(situation: Situation): Reason[] {
       level: isNote ? 'NOTE' : 'CAUTION',
       ...citing(observed, situation, span),
     })
-  );
+  );});
 }
