@@ -40,6 +40,8 @@ const VISIBILITY_BANDS_SM = [
 const FAIR_CHANCE = { precipitation: 20, freezing: 5 };
 /** Still air this close to its dew point cools to fog. */
 const FOG_AIR = { spreadF: 1, windKt: 3 };
+/** Air this moist makes cloud at about 1,000 ft, well under a ceiling of 3,100 to 6,500. */
+const LOWERING = { band: 6, spreadF: 5 };
 
 interface Cell {
   text: string;
@@ -98,6 +100,10 @@ function chancesOf(cell: Column, next: Column): Chance[] {
     ['lightning', lightning],
     ['freezing precipitation', freezing >= FAIR_CHANCE.freezing && cell('POZ')],
     ['fog', /^(?:FG|BR)$/.test(cell('OBV').text) ? cell('OBV') : isFogAir && cell('DPT')],
+    [
+      'lower cloud',
+      cell('CIG').value === LOWERING.band && spreadF <= LOWERING.spreadF && cell('CIG'),
+    ],
   ];
   return found.flatMap(([of, from]) => (from ? { of, span: from.span } : []));
 }

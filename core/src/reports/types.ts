@@ -116,7 +116,7 @@ export interface Note {
 
 /** What model guidance gives a fair chance of. */
 export interface Chance {
-  of: 'lightning' | 'freezing precipitation' | 'fog';
+  of: 'lightning' | 'freezing precipitation' | 'fog' | 'lower cloud';
   span: Span;
 }
 

@@ -80,6 +80,7 @@ const IN_CHANCES: Record<Chance['of'], Hazard> = {
   lightning: 'thunderstorm',
   'freezing precipitation': 'freezingPrecipitation',
   fog: 'ifr',
+  'lower cloud': 'ifr',
 };
 
 export function hazardsOf({

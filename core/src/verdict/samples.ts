@@ -14,7 +14,7 @@ export interface Sample extends Weighed {
 
 export type Observation = Sample & { report: Metar };
 
-/** What it only comes close to, and its wind shear, were seldom right for the field. */
+/** What such a forecast only comes close to is seldom so at the field. */
 export const isDistantForecast = ({ period, neighbour }: Sample): boolean =>
   period !== undefined && (neighbour?.distanceNm ?? 0) > ALONE_WITHIN_NM;
 

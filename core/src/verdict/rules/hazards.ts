@@ -23,7 +23,15 @@ function reasonOf(found: ReportedHazard, sample: Sample, situation: Situation): 
   };
 }
 
+/** Wind shear and fog are local, and a forecaster has already weighed the model's fog. */
+function bearsOnField({ hazard }: ReportedHazard, sample: Sample): boolean {
+  if (hazard === 'ifr' && !sample.conclusive) return false;
+  return !isDistantForecast(sample) || (hazard !== 'windShear' && hazard !== 'ifr');
+}
+
 export const hazardReasons: Rule = (situation) =>
   situation.samples.flatMap((sample) =>
-    hazardsOf(sample).filter(({ hazard }) => hazard !== 'windShear' || !isDistantForecast(sample)).map((found) => reasonOf(found, sample, situation))
+    hazardsOf(sample).flatMap((found) =>
+      bearsOnField(found, sample) ? reasonOf(found, sample, situation) : []
+    )
   );

@@ -182,14 +182,15 @@ const FINDERS = [sightings, recentIce, icingWeather, mist, fogInSight, lowCloud,
 
 export function warningSigns(situation: Situation): Reason[] {
   return currentObservations(situation).flatMap((observed) => {
-  const { report, neighbour } = observed;
-  return FINDERS.flatMap((find) => find(report, situation)).map(
-    ({ hazard, span, isNote, ...sign }) => ({
-      ...sign,
-      text: neighbour ? `At ${neighbour.stationIcao}: ${midSentence(sign.text)}` : sign.text,
-      ...aboutHazard(hazard),
-      level: isNote ? 'NOTE' : 'CAUTION',
-      ...citing(observed, situation, span),
-    })
-  );});
+    const { report, neighbour } = observed;
+    return FINDERS.flatMap((find) => find(report, situation)).map(
+      ({ hazard, span, isNote, ...sign }) => ({
+        ...sign,
+        text: neighbour ? `At ${neighbour.stationIcao}: ${midSentence(sign.text)}` : sign.text,
+        ...aboutHazard(hazard),
+        level: isNote ? 'NOTE' : 'CAUTION',
+        ...citing(observed, situation, span),
+      })
+    );
+  });
 }
