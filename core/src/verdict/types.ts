@@ -52,7 +52,8 @@ type ReasonTopic =
 export type Evidence =
   | { kind: 'report'; report: Metar | Forecast; span?: Span }
   | { kind: 'advisory'; report: Advisory | Pirep }
-  | { kind: 'notams'; notams: Notam[] }
+  /** `markable`: the pilot may mark these notices as read, or has. */
+  | { kind: 'notams'; notams: Notam[]; markable?: boolean }
   | { kind: 'tfr'; tfr: Tfr };
 
 export interface Reason {
@@ -172,6 +173,8 @@ export interface BriefingRequest {
   minimumsName?: string;
   /** When night currency ends or ended; 0 if it was never held. Absent with no logbook in use. */
   nightCurrencyEnds?: Instant;
+  /** The notices that the pilot has marked as read, as `readMarkOf` gives them. */
+  readNotices?: string[];
   /** The pilot has not set minimums of their own. */
   defaults?: boolean;
   units: Units;

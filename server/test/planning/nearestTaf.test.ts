@@ -8,15 +8,17 @@ import { startStack, stoppedClock } from '../support';
 
 const clock = stoppedClock('2027-03-10T15:00:00Z');
 let stack;
-beforeAll(async () => void (stack = await startStack({ clock })));
+beforeAll(async () => void (stack = await startStack({ clock, env: { GUIDANCE_URL: 'off' } })));
 afterAll(() => stack.close());
 
 const fetcher = async (path, query, reply) =>
   reply.parse(await stack.get(`${path}?${new URLSearchParams(query)}`));
 
-/** Longmont issues no TAF, and Broomfield's is the nearest. */
+/** Longmont issues no TAF, and with guidance off Broomfield's is the only forecast near it. */
 async function reasonsAtLongmont(forecast, departAt) {
   stack.standin.weather.setTaf('KBJC', `TAF KBJC 101130Z 1012/1112 ${forecast}`);
+  for (const other of ['KFNL', 'KGXY', 'KDEN', 'KBKF'])
+    stack.standin.weather.setTaf(other, 'missing');
   await stack.refresh();
   const ids = ['KDEN', 'KLMO'];
   const plan = {
