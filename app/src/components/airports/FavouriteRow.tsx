@@ -1,4 +1,4 @@
-import { changesSince, glanceText, seenIn } from '@preflight/core/briefing';
+import { alsoText, changesSince, glanceText, seenIn } from '@preflight/core/briefing';
 import { windText } from '@preflight/core/reports';
 import type { AirportSnapshot } from '@preflight/core/sources';
 import { formatAge, type Instant } from '@preflight/core/time';
@@ -56,6 +56,9 @@ export const FavouriteRow = memo(({ id, snapshot, unknown, now }: Props) => {
   const { briefing, verdict, wording } = result;
   const { goNoGo, category } = verdict;
   const { metar } = briefing;
+  // A failed source has its banner, and a GO needs words only when it rests on other stations.
+  const isPlain = verdict.deciding ? verdict.deciding.topic === 'source' : metar !== undefined;
+  const why = isPlain ? alsoText(verdict) : glanceText(verdict);
   const wind = metar?.conditions.wind;
   const report = [
     wind ? t('favourites.wind', { wind: windText(wind, wording.units) }) : t('favourites.noWind'),
@@ -81,7 +84,7 @@ export const FavouriteRow = memo(({ id, snapshot, unknown, now }: Props) => {
           )}
         </Row>
       </Row>
-      {(goNoGo !== 'GO' || !metar) && <Sentence variant="small">{glanceText(verdict)}</Sentence>}
+      {!!why && <Sentence variant="small">{why}</Sentence>}
       <Note>{metar ? report.filter(Boolean).join(' · ') : t('favourites.noReport')}</Note>
       {changes && (
         <Sentence variant="small" weight="bold" ink="notice" testID="favourite-changes">

@@ -13,6 +13,7 @@ import { selectIsLoading, selectSnapshot } from '.';
 import { loadSnapshots, restoreSnapshots } from './actions';
 
 const RETRY_AFTER = 30 * SECOND;
+const FIRST_SCREEN = 6;
 
 /** These airports' snapshots: the cached ones at once, then fresh ones while the screen is in view. */
 export function useLiveSnapshots(ids: string[]) {
@@ -27,7 +28,8 @@ export function useLiveSnapshots(ids: string[]) {
   const [unknownIds, setUnknownIds] = useState<string[]>([]);
 
   async function load() {
-    // The cache first, so that it is drawn without waiting for the directory.
+    // The cache first, and of a long list its top, so that each is drawn without waiting for the rest.
+    await dispatch(restoreSnapshots(ids.slice(0, FIRST_SCREEN)));
     const cached = await dispatch(restoreSnapshots(ids));
     const directory = await loadDirectory();
     const found = ids.map((id, index) => directory.find(id) ?? cached[index]?.airport);
