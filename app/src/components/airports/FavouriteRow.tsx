@@ -96,6 +96,6 @@ export const FavouriteRow = memo(({ id, snapshot, unknown, now }: Props) => {
 });
 
 const useStyles = themedStyles(({ scale }) => ({
-  name: { flexGrow: 1, flexBasis: 110 * scale, maxWidth: '100%' },
+  name: { flexGrow: 1, flexShrink: 0, flexBasis: 110 * scale, maxWidth: '100%' },
   badges: { maxWidth: '100%' },
 }));
