@@ -38,7 +38,7 @@ interface NearStation {
 }
 
 /** Where a station that reports is. */
-export type Site = Omit<StationRecord, 'metar' | 'taf' | 'guidance'>;
+type Site = Omit<StationRecord, 'metar' | 'taf' | 'guidance'>;
 
 /** Joins the airport directory to the weather service's stations. */
 export function createPlaces({ mirrors }: Sources) {

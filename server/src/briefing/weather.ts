@@ -8,7 +8,7 @@ import type { Clock } from '../context';
 import type { Sources } from '../sources';
 import type { RawReport } from '../sources/weather/bulkFile';
 import { isInFile, ISSUES_TAFS_FOR } from '../sources/weather/tafs';
-import type { Place, Places, Site } from './places';
+import type { Place, Places } from './places';
 import { statusOf } from './status';
 
 /** A station that has been quiet for longer has no conditions to show in a list. */
@@ -22,27 +22,6 @@ const metarRecord = (stationIcao: string, [at, raw]: RawReport): MetarRecord => 
   const record = metarToRecord(decodeMetar(raw, at));
   return { ...record, stationIcao, observedAt: record.observedAt ?? toIso(at) };
 };
-
-const periodsOfReport = new WeakMap<RawReport, TafReply['data']>();
-
-/** One TAF stands in for every small field around it, so it is decoded once. */
-function tafRecords(stationIcao: string, report: RawReport): TafReply['data'] {
-  const periods =
-    periodsOfReport.get(report) ??
-    tafToRecords(decodeTaf(report[1], report[0])).map((period) => ({ ...period, stationIcao }));
-  periodsOfReport.set(report, periods);
-  return periods;
-}
-
-type Near = Site & { distanceNm: number };
-
-const substitute = <Report>(place: Place, near: Near, report: Report) => ({
-  forAirport: place.id,
-  stationIcao: near.stationIcao,
-  stationName: near.name,
-  distanceNm: tenths(near.distanceNm),
-  report,
-});
 
 function stationIdsOf(asked: Place[]) {
   const renamed = asked.flatMap(({ id, stationId = id }) =>
@@ -59,36 +38,35 @@ export function weatherReplies({ mirrors, history }: Sources, places: Places, cl
 
   function tafOf(stationIcao = '') {
     const [report] = mirrors.taf.entries.get(stationIcao);
-    return isInFile(report) ? tafRecords(stationIcao, report) : [];
+    const periods = isInFile(report) ? tafToRecords(decodeTaf(report[1], report[0])) : [];
+    return periods.map((period) => ({ ...period, stationIcao }));
   }
 
-  /** Nearest first. */
-  function reportingNear({ position }: Place, radiusNm: number): Near[] {
-    if (!position) return [];
-    return places
-      .sitesAround(position, radiusNm)
-      .map((site) => ({ ...site, distanceNm: distanceNm(position, site) }))
-      .filter((near) => near.distanceNm <= radiusNm)
-      .sort((a, b) => a.distanceNm - b.distanceNm);
-  }
-
-  function nearestMetar(place: Place) {
-    for (const near of reportingNear(place, NEARBY_NM)) {
-      const report = latestMetar(near.stationIcao);
-      if (report && isWithin(MAX_OBSERVATION_AGE, report)) {
-        return [substitute(place, near, metarRecord(near.stationIcao, report))];
-      }
+  /** The report of the nearest station that has one. */
+  function nearest<Report>(
+    { id: forAirport, position }: Place,
+    radiusNm: number,
+    reportOf: (stationIcao: string) => Report | undefined
+  ) {
+    const sites = (position ? places.sitesAround(position, radiusNm) : [])
+      .map((site) => ({ ...site, nm: distanceNm(position!, site) }))
+      .filter(({ nm }) => nm <= radiusNm)
+      .sort((a, b) => a.nm - b.nm);
+    for (const { stationIcao, name: stationName, nm } of sites) {
+      const report = reportOf(stationIcao);
+      if (report) return [{ forAirport, stationIcao, stationName, distanceNm: tenths(nm), report }];
     }
     return [];
   }
 
-  function nearestTaf(place: Place) {
-    for (const near of reportingNear(place, NEAREST_TAF_NM)) {
-      const periods = tafOf(near.stationIcao);
-      if (periods.some(({ to }) => fromIso(to) > clock()))
-        return [substitute(place, near, periods)];
-    }
-    return [];
+  function currentMetar(stationIcao: string) {
+    const report = latestMetar(stationIcao);
+    return isWithin(MAX_OBSERVATION_AGE, report) ? metarRecord(stationIcao, report!) : undefined;
+  }
+
+  function currentTaf(stationIcao: string) {
+    const periods = tafOf(stationIcao);
+    return periods.some(({ to }) => fromIso(to) > clock()) ? periods : undefined;
   }
 
   return {
@@ -116,7 +94,7 @@ export function weatherReplies({ mirrors, history }: Sources, places: Places, cl
         status,
         stationIds: stationIdsOf(asked),
         notIssued: status.ok ? lacking.filter(isSilent).map(({ id }) => id) : [],
-        substitutes: lacking.flatMap(nearestMetar),
+        substitutes: lacking.flatMap((place) => nearest(place, NEARBY_NM, currentMetar)),
       };
     },
 
@@ -126,7 +104,6 @@ export function weatherReplies({ mirrors, history }: Sources, places: Places, cl
         ({ stationId = '' }) => !isInFile(mirrors.taf.entries.get(stationId)[0])
       );
       const stationIds = asked.map(({ stationId }) => stationId);
-      const substitutes = lacking.flatMap(nearestTaf);
       const status = mirrors.taf.status();
       const isSilent = ({ stationId = '' }: Place) =>
         !isWithin(ISSUES_TAFS_FOR, mirrors.taf.entries.get(stationId)[0]);
@@ -135,7 +112,7 @@ export function weatherReplies({ mirrors, history }: Sources, places: Places, cl
         status: statusOf('taf', status, mirrors.taf.gapFor(stationIds)),
         stationIds: stationIdsOf(asked),
         notIssued: status.fetchedAt ? lacking.filter(isSilent).map(({ id }) => id) : [],
-        substitutes,
+        substitutes: lacking.flatMap((place) => nearest(place, NEAREST_TAF_NM, currentTaf)),
       };
     },
 
