@@ -2,7 +2,7 @@ import type { Instant, TimeSpan } from '../time';
 import { formatNumber } from '../units';
 import { readNotamFields } from './fields';
 import { unreadClosure } from './meaning/closures';
-import { meaningOf, noMeaning } from './meaning/read';
+import { emptyReading, readMessage } from './meaning/read';
 import { readSchedule } from './schedule/read';
 import type { KnownFields, Notam, Schedule } from './types';
 
@@ -36,7 +36,7 @@ export function decodeNotam(raw: string, now: Instant, known: KnownFields = {}):
   const effectiveTo = start !== undefined && end !== undefined && end < start ? undefined : end;
   const effectiveFrom = start ?? now;
   const validity = { from: effectiveFrom, to: effectiveTo ?? Infinity };
-  const meaning = cancellation || isTooLong ? noMeaning() : meaningOf(fields, validity);
+  const meaning = cancellation || isTooLong ? emptyReading() : readMessage(fields, validity);
   // Spelt out field by field: spreading the parts took a third of the time of decoding.
   return {
     id: known.id ?? fields.id,
@@ -65,8 +65,8 @@ export function decodeNotam(raw: string, now: Instant, known: KnownFields = {}):
     runwayConditions: meaning.runwayConditions,
     outage: meaning.outage,
     unlit: meaning.unlit,
-    toRead: meaning.toRead,
-    obstacle: meaning.obstacle,
+    unread: meaning.unread,
+    worthNoting: meaning.worthNoting,
     refused: isTooLong ? TOO_LONG : undefined,
   };
 }

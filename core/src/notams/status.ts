@@ -1,5 +1,6 @@
 import type { Point } from '../geo';
 import { DAY, type Instant, type TimeSpan } from '../time';
+import { obstacleOf } from './meaning/obstacle';
 import { usesSunTimes, SCHEDULE_HORIZON, scheduleSpans } from './schedule/spans';
 import type { Notam, NotamStatus } from './types';
 
@@ -15,7 +16,7 @@ const endOf = (notam: Notam): Instant =>
 export const hasExpired = (notam: Notam, now: Instant): boolean => endOf(notam) <= now;
 
 const placeOf = (notam: Notam, place?: Point) =>
-  place ?? notam.position ?? notam.obstacle?.position;
+  place ?? notam.position ?? obstacleOf(notam)?.position;
 
 /** The parts of `span` in which the notice is, or may be, in force. */
 export function activeSpans(notam: Notam, span: TimeSpan, place?: Point): TimeSpan[] {
@@ -32,7 +33,7 @@ function uncertaintyOf(notam: Notam, at: Instant, place?: Point): string | undef
   if (schedule && usesSunTimes(schedule) && !placeOf(notam, place)) {
     return 'Its hours follow sunrise and sunset, and the place is not known.';
   }
-  if (effectiveTo <= at) return 'Its estimated end has passed, and it has not been cancelled.';
+  if (effectiveTo <= at) return 'Its estimated end has passed, and it has not been canceled.';
   return undefined;
 }
 

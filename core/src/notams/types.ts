@@ -43,6 +43,8 @@ export interface Closure extends RunwayScope {
   applies: Applicability;
   /** It binds only flights at night, or only those under instrument rules. */
   onlyFor?: 'night' | 'instrument';
+  /** It asks for prior permission. */
+  permission?: boolean;
   /** It binds only outside these opening hours. */
   openHours?: Schedule;
   /** What is closed, as written: "TWY K BTN RWY 13/31 AND TWY B". */
@@ -80,6 +82,16 @@ export interface Outage {
   of: 'lighting' | 'navaid' | 'fuel' | 'service';
   /** As written: "RWY 07 VASI". */
   what: string;
+  /** The notice says no more than that it is out. */
+  isWholeMessage: boolean;
+}
+
+/** Words about the airport or a runway that fit no form, by their place in the notice's `body`. */
+export interface UnreadWords {
+  from: number;
+  to: number;
+  /** Absent when they are about the whole airport. */
+  runways?: RunwayScope;
 }
 
 export interface Obstacle {
@@ -163,9 +175,9 @@ export interface Notam {
   outage?: Outage;
   /** The runways whose edge lights are out. */
   unlit?: RunwayScope;
-  /** It is about the airport or a runway, and is not known to be routine. */
-  toRead?: boolean;
-  obstacle?: Obstacle;
+  unread: UnreadWords[];
+  /** It tells of works on a runway or a change in its length, or its Q code limits use. */
+  worthNoting?: boolean;
   /** Why the notice was not decoded, as a sentence for the pilot. */
   refused?: string;
 }

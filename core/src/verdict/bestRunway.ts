@@ -31,15 +31,16 @@ function favouredEnds(period: RunwayPeriod, { samples }: Situation): EndState[][
   return (byWind.length > 0 ? byWind : [period.ends.filter(isOpen)]).map(withoutStrips);
 }
 
-/** The best runway's ends, if they and every runway that is as good are affected. */
+/** The best runway's affected ends, unless another that is as good is known to be better. */
 export const bestEndsAffected = (
   period: RunwayPeriod,
   situation: Situation,
-  isAffected: (end: EndState) => boolean
+  isAffected: (end: EndState) => boolean,
+  isBetter = (end: EndState) => !isAffected(end)
 ): EndState[] =>
   (period.ends.some(isAffected) ? favouredEnds(period, situation) : [])
-    .filter((ends) => ends.every(isAffected))
-    .flat();
+    .filter((ends) => !ends.some(isBetter))
+    .flatMap((ends) => ends.filter(isAffected));
 
 /** Whether a runway that the directory does not list may be the best one under a new number. */
 export function mayBeBest(scope: RunwayScope, period: RunwayPeriod, situation: Situation): boolean {

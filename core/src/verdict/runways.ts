@@ -22,13 +22,13 @@ export interface EndState {
   runway: Runway;
   end: RunwayEnd;
   closedBy: Notam[];
-  /** Notices that close it in part or to some pilots, or report it slippery. */
+  /** Notices that close it in part or to some pilots, report it slippery, or are not understood. */
   limitedBy: Notam[];
 }
 
 /** A stretch of time in which no runway notice starts or ends. */
 export interface RunwayPeriod extends TimeSpan {
-  /** The notices in force that close something or report a runway's condition. */
+  /** The notices in force that close something, report a slippery runway or have unread words. */
   notams: Notam[];
   /** Those of them that only may be in force. They close nothing for certain. */
   inDoubt: Notam[];
@@ -112,10 +112,16 @@ function closes({ closures, runwayConditions }: Notam, { runway, end }: Place, a
   );
 }
 
-const limits = ({ closures, runwayConditions }: Notam, { runway }: Place, airport: Airport) =>
-  [...runwayConditions.filter(isSlippery), ...closures.filter(mayMatter)].some((scope) =>
-    reachOf(scope, runway, airport)
-  );
+const limitedRunwaysOf = ({ closures, runwayConditions, unread }: Notam): RunwayScope[] => [
+  ...runwayConditions.filter(isSlippery),
+  ...closures.filter(mayMatter),
+  ...unread.flatMap(({ runways }) => runways ?? []),
+];
+
+const holdsThroughout = ({ unread, runwayConditions }: Notam) =>
+  unread.length > 0 || runwayConditions.some(isSlippery);
+
+const concernsLanding = (notam: Notam) => holdsThroughout(notam) || notam.closures.some(mayMatter);
 
 const endsOfBriefing = new WeakMap<AirportBriefing, EndState[]>();
 
@@ -129,7 +135,11 @@ function endsOf(briefing: AirportBriefing): EndState[] {
         runway,
         end,
         closedBy: notams.filter((one) => closes(one, { runway, end }, airport)),
-        limitedBy: notams.filter((one) => limits(one, { runway, end }, airport)),
+        limitedBy: notams.filter(
+          (one) =>
+            concernsLanding(one) &&
+            limitedRunwaysOf(one).some((scope) => reachOf(scope, runway, airport))
+        ),
       }))
     );
   endsOfBriefing.set(briefing, ends);
@@ -145,9 +155,6 @@ function stateOf(ever: EndState, notams: Notam[], inDoubt: Notam[]): EndState {
   const limitedBy = ever.limitedBy.filter((one) => notams.includes(one) && !closedBy.includes(one));
   return { runway: ever.runway, end: ever.end, closedBy, limitedBy };
 }
-
-const concernsLanding = (notam: Notam) =>
-  notam.runwayConditions.some(isSlippery) || notam.closures.some(mayMatter);
 
 /** The parts of `span` in which a closure binds: at night, outside the opening hours, or throughout. */
 function bindingSpans(
@@ -169,7 +176,7 @@ export const closuresIn = ({ closures }: Notam, span: TimeSpan, airport: Airport
 
 const spansOf = (notam: Notam, span: TimeSpan, airport: Airport) =>
   activeSpans(notam, span, airport).flatMap((active) =>
-    notam.runwayConditions.some(isSlippery)
+    holdsThroughout(notam)
       ? active
       : notam.closures.filter(mayMatter).flatMap((one) => bindingSpans(one, active, airport))
   );

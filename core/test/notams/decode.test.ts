@@ -8,6 +8,7 @@ import {
   MAX_NOTAM_LENGTH,
   notamFromRecord,
   notamToRecord,
+  obstacleOf,
   splitNotams,
 } from '../../src/notams';
 import { at, domestic, icao, NOW } from './notices';
@@ -111,10 +112,10 @@ describe('meaning', () => {
   ])('%s is %s', (message, type) => expect(domestic(message).type).toBe(type));
 
   test('an obstacle has its height and position', () => {
-    const { obstacle } = domestic(
+    const notam = domestic(
       'OBST CRANE (ASN UNKNOWN) 395100N1043000W (1.1NM SE DEN) 5600FT (180FT AGL) NOT LGTD'
     );
-    expect(obstacle).toEqual({
+    expect(obstacleOf(notam)).toEqual({
       kind: 'CRANE',
       position: { lat: 39.85, lon: -104.5 },
       relativePosition: '1.1NM SE DEN',

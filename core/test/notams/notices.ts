@@ -26,10 +26,22 @@ export const icao = (
     NOW
   );
 
+const FIELD = ['airport', 'runway', 'unknown'];
+
 /** What can change a verdict, as "08,26 closed" or "airport mayApply". */
-export const effects = ({ closures }) =>
-  closures
-    .filter(({ subject }) => ['airport', 'runway', 'unknown'].includes(subject))
+export const effects = ({ closures, unread }) =>
+  (closures.some(({ subject }) => FIELD.includes(subject))
+    ? closures
+    : unread
+        .slice(0, 1)
+        .map(({ runways }) => ({
+          subject: 'airport',
+          runwayEnds: [],
+          ...runways,
+          applies: 'unread',
+        }))
+  )
+    .filter(({ subject }) => FIELD.includes(subject))
     .map(
       ({ subject, runwayEnds, allRunways, applies }) =>
         `${allRunways ? 'all' : runwayEnds.join() || subject} ${applies}`

@@ -38,11 +38,12 @@ test('any schedule gives ordered, separate spans inside the one asked for', () =
   );
 });
 
-test('no words after "CLSD" hide a runway closure, unless they name a size', () => {
+test('no words after "CLSD" hide a runway closure, unless they name a size or taxiing', () => {
   fc.assert(
     fc.property(
       wordsOf('EXC TO FOR DUE TAX PPR ACFT TWY A RWY 17 BTN AND WHEN CLSD TFC NOT , .'),
       (terms) => {
+        fc.pre(!/TO .*TAX/.test(terms));
         const { closures } = domestic(`RWY 08/26 CLSD ${terms}`);
         const closure = closures.find((one) => notams.namesRunwayEnd(one, '8'));
         expect(['closed', 'mayApply']).toContain(closure?.applies);

@@ -115,13 +115,13 @@ const WORDINGS = {
     'APRON FULL. NO FURTHER ARRIVALS ACCEPTED',
     'CLOSURE OF RWY 09/27 EASTERN END',
     'AD OPR HR DLY 0600-2300 PPR',
-  ],
-  NOTE: [
     'RWY 09/27 RESURFACED WITH A NOVEL COMPOUND',
-    'RWY 27 THR DISPLACED 300FT',
-    'UNPAVED RWY 09R/27L CLSD',
     'RWY 09/27 SUBSIDING. CTC TWR',
     'RWY 27 PAPI U/S. RWY 09/27 BUMPY',
+  ],
+  NOTE: [
+    'RWY 27 THR DISPLACED 300FT',
+    'UNPAVED RWY 09R/27L CLSD',
     'TOUCH AND GO LANDINGS PROHIBITED',
     'NO PRACTICE APCH',
     'VFR AND IFR TRAINING FLIGHTS NOT ALLOWED',
@@ -198,10 +198,14 @@ describe('which runway is meant', () => {
     [{ lengthFt: 4000 }, 'NOTE'],
     [{ lengthFt: 2000 }, 'CAUTION'],
     [{ surface: 'Grass' }, 'CAUTION'],
-  ])('ice beside a parallel runway with %j is %s', (parallel, level) => {
+  ])('ice beside a dry parallel runway with %j is %s', (parallel, level) => {
     const airport = { ...HUB, runways: [HUB.runways[0], { ...HUB.runways[1], ...parallel }] };
-    expect(levelOf(notam('RWY 09L FICON ICE'), { airport })).toBe(level);
+    const notams = [notam('RWY 09L FICON ICE'), notam('RWY 09R FICON DRY')];
+    expect(levelOf(notams, { airport })).toBe(level);
   });
+
+  test('a runway with no report is not known to be better than the icy one beside it', () =>
+    expect(levelOf(notam('RWY 09L FICON ICE'), { airport: HUB })).toBe('CAUTION'));
 
   test('a glider strip does not keep an airport open', () => {
     const notams = ['!BDU 03/001 BDU RWY 08/26 CLSD'];

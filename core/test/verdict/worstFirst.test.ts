@@ -25,7 +25,7 @@ describe('the order of reasons', () => {
     const given = { metar: metar('27021KT 10SM VCTS FEW060'), notams: [CLOSING], failed: ['tfr'] };
     expect(verdictOf(given)).toMatchObject({
       goNoGo: 'INCOMPLETE',
-      hazards: ['Thunderstorms', 'Closure or restriction'],
+      hazards: ['Thunderstorms', 'Airport closure'],
     });
   });
 

@@ -1,4 +1,3 @@
-import { TIME_WORDS } from '../meaning/terms';
 import type { Closure } from '../types';
 import { withCapital } from '../../units';
 import { expandContractions, expandPhrase } from './expand';
@@ -24,8 +23,7 @@ export function closureTextWithTime(closure: Closure, when: string): string {
   const terms = [part, to, except?.replace(CONTACT, ''), proviso].filter(
     (term) => term !== undefined
   );
-  const isUncertain =
-    applies === 'mayApply' && (terms.length === 0 || TIME_WORDS.test(except ?? ''));
+  const isUncertain = applies === 'mayApply' && terms.length === 0;
   if (isUncertain || terms.some((term) => term.length > LONGEST_TERM && term !== to)) {
     return `${thing} may be closed: read the notice`;
   }

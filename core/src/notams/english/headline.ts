@@ -2,6 +2,7 @@ import type { Point } from '../../geo';
 import { formatLocal, formatZulu, type Instant } from '../../time';
 import { withCapital, formatHeight, type Wording } from '../../units';
 import { isProcedure, keywordOf } from '../meaning/classify';
+import { obstacleOf } from '../meaning/obstacle';
 import { notamStatus } from '../status';
 import type { Notam, Obstacle, RunwayCondition } from '../types';
 import { closureText, closureTextWithTime } from './closureText';
@@ -126,13 +127,11 @@ export function headline(notam: Notam, wording: Wording, now: Instant, place?: P
     return [closureTextWithTime(closure, when()), rest].filter(Boolean).join('; ');
   }
   if (isProcedure(notam.body)) return procedureHeadline(notam);
+  const obstacle = obstacleOf(notam);
   const summary =
-    (notam.obstacle && obstacleHeadline(notam.obstacle, notam.body, wording)) ??
+    (obstacle && obstacleHeadline(obstacle, notam.body, wording)) ??
     conditionHeadline(notam.runwayConditions) ??
     summaryOf(notam);
-  const endsOnOutage =
-    notam.outage &&
-    summary.length < 2 * LONGEST_HEADLINE &&
-    /(?:out of service|unserviceable|inoperative|available|unusable|closed)$/.test(summary);
+  const endsOnOutage = notam.outage?.isWholeMessage && summary.length < 2 * LONGEST_HEADLINE;
   return (endsOnOutage ? summary + when() : shortened(summary)) || 'Notice with no text';
 }

@@ -1,24 +1,24 @@
 import { textBefore } from '../regex';
-import type { Closure, Notam, NotamType } from '../types';
-import { withoutPrerequisite } from './audience';
+import type { Closure, NotamFields, NotamType } from '../types';
 import { OBSTACLE_KIND } from './obstacle';
-import { NAVAID } from './outage';
-import { CLOSED } from './statements';
-import { anyWord } from './wordPattern';
 
 const US_KEYWORD =
   /^(?:[A-Z]{2} ?\.{2,3} ?){0,8}(RWY|TWY|APRON|AD|OBST|NAV|COM|SVC|AIRSPACE|ODP|SID|STAR|CHART|DATA|DVA|IAP|VFP|ROUTE|SPECIAL|SECURITY)\b/;
-const PROCEDURE_KEYWORD = /^(?:ODP|SID|STAR|CHART|DATA|DVA|IAP|VFP)$/;
+const PROCEDURE_KEYWORDS = ['ODP', 'SID', 'STAR', 'CHART', 'DATA', 'DVA', 'IAP', 'VFP'];
 const PROCEDURE_TITLE =
   /^\[US DOD PROCEDURAL|\b(?:AMDT ?\d+[A-Z]?|ORIG(?:-+[A-Z])?|DEPARTURE|ARRIVAL)(?: \(RNAV\))? ?\.\./;
+const PLAIN_KEYWORDS = ['RWY', 'TWY', 'APRON', 'NAV'];
 const RESTRICTS_FLIGHT =
   /\b(?=[AFPRST])(?:FLIGHT RESTRICTIONS?|FLT RESTRICTIONS?|TFR|SECURITY (?:INSTRUCTIONS|NOTICE)|PROHIBITION|(?:TEMPO|TEMPORARY) (?:RESTRICTED|PROHIBITED|DANGER) AREA|(?:RESTRICTED|PROHIBITED) AREA [^.]{0,60}\b(?:ACT|ACTIVE|ACTIVATED|ESTABLISHED)|(?:FIR|AIRSPACE) (?:IS |REMAINS )?(?:CLSD|CLOSED))\b|^AIRSPACE [RP]-?\d{2,4}[A-Z]{0,2} ACT\b/;
-const LIMITS_USE = anyWord(
-  'PPR|PRIOR PERMISSION|RESTRICTED TO|RSTD TO|LTD TO|LIMITED TO|PROHIBITED|OFFICIAL BUSINESS ONLY|NOW PRIVATE'
-);
-const AIRSPACE_ACTIVITY = anyWord(
-  'AIRSPACE|S?UAS|UAV|RPAS?|DRONES?|PJE|PARACHUTE|AEROBATICS?|FIRING|MOA|AWY|AIRWAY|FIREWORKS|LASER|AREA DEFINED AS'
-);
+/** Each choice of that pattern holds one of these, which are much faster to look for. */
+const RESTRICTION_STEMS = ['RESTRICT', 'TFR', 'SECURITY', 'PROHIBIT', 'DANGER', ' CL', ' ACT'];
+const AIRSPACE_ACTIVITY =
+  /\b(?:AIRSPACE|S?UAS|UAV|RPAS?|DRONES?|PJE|PARACHUTE|AEROBATICS?|FIRING|MOA|AWY|AIRWAY|FIREWORKS|LASER|AREA DEFINED AS)\b/;
+const NAVAID =
+  /\b(?:ILS|LOC|LLZ|GP|D?VOR|VORTAC|VOT|TACAN|DME|NDB|LOM|GPS|GNSS|WAAS|GBAS|NAVAID)\b/;
+/** It points to a publication, changes a military procedure, or is the FAA's set text on radio altimeters. */
+const ANNOUNCEMENT =
+  /^TRIGGER|^.{0,120} AIP SUP .{0,12}SUBJECT|^(?:AERODROME )?(?:STANDARD (?:INSTRUMENT|TERMINAL)|(?:RADAR )?INSTRUMENT APPROACH|OBSTACLE DEPARTURE|TAKE-?OFF MINIMUMS)|^(?:AD AP |AIRSPACE )?RDO ALTIMETER UNREL/;
 
 const TYPE_OF_KEYWORD: Record<string, NotamType> = {
   RWY: 'RUNWAY',
@@ -38,11 +38,14 @@ const TYPE_OF_Q_CODE: [RegExp, NotamType][] = [
 
 export const keywordOf = (body: string): string => US_KEYWORD.exec(body)?.[1] ?? '';
 
+export const saysClosed = (text: string): boolean =>
+  text.includes('CLSD') || text.includes('CLOSED');
+
 /** An amendment to an instrument procedure, whose notes name closures and cranes only in passing. */
-export const isProcedure = (body: string): boolean =>
-  PROCEDURE_KEYWORD.test(keywordOf(body)) ||
+export const isProcedure = (body: string, keyword = keywordOf(body)): boolean =>
+  PROCEDURE_KEYWORDS.includes(keyword) ||
   ((body.includes('..') || body.startsWith('[')) &&
-    PROCEDURE_TITLE.test(textBefore(body.slice(0, 200), CLOSED)));
+    PROCEDURE_TITLE.test(textBefore(body.slice(0, 200), /CLSD|CLOSED/)));
 
 function typeOfFreeText(opening: string): NotamType {
   const isTower = /\b(?:CONTROL|CTL|ATC) TOWER\b|\bTOWER\b(?!.*\b(?:AGL|MSL)\b)/.test(opening);
@@ -56,50 +59,49 @@ function typeOfFreeText(opening: string): NotamType {
 }
 
 /**
- * `field` is the airport or a runway. `ground` is a taxiway, a light or a service, whose notice may
- * go on to say what follows for the field. `air` is airspace, an obstacle, a navaid or a procedure.
+ * What the issuer files a notice under. `field` is the airport or a runway, `ground` a taxiway, a
+ * light or a service, and `air` airspace, an obstacle or a navaid. Any may turn to the field in its
+ * text, but a `publication` or a procedure only by closing it.
  */
-export type Topic = 'field' | 'ground' | 'air';
+export type Topic = 'field' | 'ground' | 'air' | 'publication';
 
-const OPENS_ELSEWHERE =
-  /^(?:\S+ ){0,3}?(?:TWYS?|TAXIWAYS?|TAXI ?LANES?|TXL|APRONS?|APN|RAMPS?|STANDS?|PARKING|PRKG|GATES?)\b/;
+const TOPIC_OF_KEYWORD: Record<string, Topic> = {
+  AD: 'field',
+  RWY: 'field',
+  TWY: 'ground',
+  APRON: 'ground',
+  SVC: 'ground',
+  COM: 'ground',
+};
 
-/** By the issuer's Q code, then the U.S. keyword. A notice that shows no other topic is about the field. */
-export function topicOf(body: string, format: Notam['format'], qCode: string): Topic {
-  if (qCode && !qCode.startsWith('QXX')) {
-    if (/^Q(?:FA|MR)/.test(qCode)) return 'field';
-    return /^Q[CFLMS]/.test(qCode) ? 'ground' : 'air';
-  }
-  if (format === 'fdc') return 'air';
-  const keyword = keywordOf(body);
-  if (keyword === 'AD' || keyword === 'RWY') return 'field';
-  if (keyword) return keyword === 'TWY' || keyword === 'APRON' ? 'ground' : 'air';
-  const opening = withoutPrerequisite(textBefore(body.slice(0, 200), /\.(?: |$)|\b(?:DUE|EXC)\b/));
-  const type = typeOfFreeText(opening);
-  if ((type !== 'RUNWAY' && type !== 'OTHER') || RESTRICTS_FLIGHT.test(opening)) return 'air';
-  return OPENS_ELSEWHERE.test(textBefore(opening, /\b(?:RWY|AD|PPR|NO)\b/)) ? 'ground' : 'field';
+/** By the Q code, then the U.S. keyword. A notice that shows no other topic is about the field. */
+export function topicOf({ body, format, qCode }: NotamFields, keyword: string): Topic {
+  const subject = qCode && !qCode.startsWith('QXX') ? qCode.slice(1, 3) : undefined;
+  if (format === 'fdc' || subject?.startsWith('P')) return 'publication';
+  if ((keyword === '' || body.includes('RDO ALT')) && ANNOUNCEMENT.test(body)) return 'publication';
+  if (!subject) return keyword ? (TOPIC_OF_KEYWORD[keyword] ?? 'air') : 'field';
+  if (subject === 'FA' || subject === 'MR') return 'field';
+  return 'CFLMS'.includes(subject.charAt(0)) ? 'ground' : 'air';
 }
 
 export function classify(
-  body: string,
-  closures: Closure[],
-  { usesKeywords, qCode = '' }: { usesKeywords: boolean; qCode?: string }
+  { body, format, qCode = '' }: NotamFields,
+  keyword: string,
+  closures: Closure[]
 ): NotamType {
   const surfaces = closures.filter(({ subject }) => subject !== 'facility');
   if (surfaces.length > 0) {
     return surfaces.every(({ limitation }) => limitation) ? 'RESTRICTION' : 'CLOSURE';
   }
-  const keyword = keywordOf(body);
-  const opening = body.slice(0, 200);
   if (keyword === 'OBST') return 'OBSTACLE';
-  if (keyword === 'SECURITY' || RESTRICTS_FLIGHT.test(opening)) return 'RESTRICTION';
-  const limitsField = keyword === 'AD' || keyword === 'RWY' || /^Q(?:FA|MR)/.test(qCode);
-  const limitsByCode = /^Q(?:FA|MR)(?:L[BHINPRTV]|A[PR])/.test(qCode);
-  if (limitsByCode || (limitsField && LIMITS_USE.test(opening) && !/\bFUEL\b/.test(opening))) {
+  const opening = body.slice(0, 200);
+  const mayRestrict =
+    !PLAIN_KEYWORDS.includes(keyword) && RESTRICTION_STEMS.some((stem) => opening.includes(stem));
+  if (keyword === 'SECURITY' || (mayRestrict && RESTRICTS_FLIGHT.test(opening)))
     return 'RESTRICTION';
-  }
-  if (usesKeywords && keyword) {
-    if (keyword === 'AD' && /\bAREA DEFINED AS\b/.test(opening)) return 'AIRSPACE';
+  if (qCode && /^Q(?:FA|MR)(?:L[BHINPRTV]|A[PR])/.test(qCode)) return 'RESTRICTION';
+  if (keyword && (format !== 'icao' || (qCode.startsWith('QXX') && keyword !== 'AD'))) {
+    if (keyword === 'AD' && opening.includes('AREA DEFINED AS')) return 'AIRSPACE';
     return TYPE_OF_KEYWORD[keyword] ?? 'OTHER';
   }
   return TYPE_OF_Q_CODE.find(([code]) => code.test(qCode))?.[1] ?? typeOfFreeText(opening);

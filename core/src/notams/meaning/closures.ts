@@ -1,79 +1,233 @@
-import { flatMap, textBefore, splitOn } from '../regex';
-import type { Closure } from '../types';
-import { applicabilityOf } from './applicability';
-import { isForSpecialCases, mentionsOthers } from './audience';
-import { barsFlight, readBans } from './bans';
-import type { Topic } from './classify';
-import { readOutage } from './outage';
-import { rewriteAsClosure } from './rewording';
-import { CLOSED, MAX_CLAUSE_LENGTH, saysClosed, statementsIn, type Statement } from './statements';
-import { isTaxiwayOrApron, nounsIn, subjectsOf, type Subject } from './subjects';
-import { termsOf, TIME_WORDS, EXCEPTION_WORDS, type Terms } from './terms';
-import { gistOf, isRoutine } from './topics';
+// A clause that limits use, as the closures that it states.
+import type { TimeSpan } from '../../time';
+import type { Applicability, Closure } from '../types';
+import {
+  alternativesIn,
+  isLarge,
+  isPlain,
+  isSpecialCase,
+  isUserWord,
+  namesAllLight,
+  namesEveryone,
+  namesJust,
+  namesOnlyOthers,
+} from './audience';
+import type { Meaning } from './forms';
+import { restatesPeriod } from './restated';
+import { runwayEndsIn } from './runways';
+import { isField, isListing, isSideThing, subjectsIn, type Subject } from './subjects';
+import { has, indexOf, splitAt, textOf, type Token } from './tokens';
+import { anyOf } from './vocabulary';
 
-/** The period in "N. SIDE" does not end a sentence; the one in "U/S." or "TWY E." does. */
-const SENTENCE_END =
-  /\.(?!(?<=[ .][NSEW]\.) (?:SIDE|END|OF|RAMP|APRON|APN|HALF|\d))(?: |$)|\.{2,}|; ?/g;
-/** Such an outage may be followed by its effect: "RWY LGT U/S. AD NOT AVBL AT NIGHT". */
-const OPENS_WITH_OUTAGE = /^Q(?:[CLS]|F[^A])/;
-const Q_SUBJECTS: Record<string, Closure['subject']> = {
-  FA: 'airport',
-  MR: 'runway',
-  MX: 'taxiway',
-  MY: 'taxiway',
-  MK: 'apron',
-  MN: 'apron',
-  MP: 'apron',
-};
-/** A sentence that only gives hours, which are then those of the closure before it. */
-const HOURS_ONLY =
-  /^(?!.*\b(?:CTC|TEL|PHONE|CALL|OFFICE|REF)\b).{0,60}(?<![\d-])[0-2]\d[0-5]\dZ? ?- ?[0-2]\d[0-5]\d/;
+/** To whom, except whom, which part, any other limit, and the reason or contact. */
+type Terms = Record<'to' | 'except' | 'part' | 'proviso' | 'free', Token[]>;
 
-/** The airport or a runway is withdrawn, not available, closed, barred to some, on request or limited. */
-const CODED_LIMIT = /^Q(?:FA|MR)(?:A[CMPRSUW]|L[BCINPTV])$/;
-
-const codedSubject = (qCode: string) => Q_SUBJECTS[qCode.slice(1, 3)];
-
-/** For a statement with no known subject: infers one from the notice's first sentence. */
-function impliedSubject(opening: string, before: string, qCode: string): Subject {
-  const what = before.trim();
-  const isElsewhere =
-    /^(?:SVC|COM|NAV|OBST|AIRSPACE|ROUTE)\b/.test(opening) ||
-    /^Q(?:[ACGILNOPRSW]|F[^A])/.test(qCode);
-  if (isElsewhere) return { subject: 'facility', runwayEnds: [], what };
-  const coded = codedSubject(qCode);
-  if (coded && isTaxiwayOrApron(coded)) return { subject: coded, runwayEnds: [], what };
-  const topic = subjectsOf(textBefore(opening, CLOSED)).map(({ subject }) => subject);
-  const isSecondary = topic.every((kind) => isTaxiwayOrApron(kind) || kind === 'facility');
-  // "CLOSED ON HOLIDAYS" continues the first sentence. An unknown name may be the airport.
-  const continuesOpening = what === '' || /^(?:TWY|APRON)\b/.test(opening);
-  return {
-    subject: (isSecondary && continuesOpening && topic[0]) || 'unknown',
-    runwayEnds: [],
-    what,
-  };
+export interface Source {
+  message: string;
+  validity: TimeSpan;
 }
 
-function closureOf(found: Subject, terms: Terms): Closure {
-  const { subject, runwayEnds, allRunways, surface, what, uncertain } = found;
-  const { to, except, proviso } = terms;
-  const part =
-    found.part && terms.part ? `${found.part} ${terms.part}` : (found.part ?? terms.part);
-  const { applies: stated, onlyFor } = applicabilityOf({ to, except, part, proviso });
-  const applies = stated === 'closed' && (subject === 'unknown' || uncertain) ? 'mayApply' : stated;
+const isTiming = anyOf('time when night day maybe outside');
+const opensFree = anyOf('due contact wip works length');
+const opensPart = anyOf('between place');
+const restricts = anyOf('closed closure barred reserved warning alarm no runway');
+const isOccasion = anyOf('time when night day number report of and comma');
+const narrows = anyOf(
+  'figure number only place paving some ifr vfr landing takeoff ended permission exempt special'
+);
+const isPart = anyOf('place figure between landmark near adjacent');
+const isFrame = anyOf('runway airport paving on open only must duration');
+const isWho = (token: Token) => !isFrame(token);
+const endsNaming = (token: Token) => opensFree(token) || token.kind === 'except';
+const [isIfr, isByDay] = [anyOf('ifr'), anyOf('day vfr')];
+const isClosing = (meaning: Meaning) => meaning === 'closure' || meaning === 'unnamedClosure';
+const LOOSE_ENDS = /^(?:FOR |TO |[-, ]+)|[-,( ]+$/g;
+const isCause = anyOf('special drones practice');
+export const isLimitVerb = anyOf('closed closure out barred no reserved only permission warning');
+
+/** "FOR" brings in those who are barred, or the reason: "FOR VFR FLT", "FOR MIL EXERCISE". */
+function namesUsers(rest: Token[]): boolean {
+  return isUserWord(rest[0]) && (!isCause(rest[0]) || isPlain(splitAt(rest, endsNaming)[0]!));
+}
+
+/** Sorts the words after the verb. They start in the slot `first`. */
+function termsOf(tokens: Token[], first: keyof Terms): Terms {
+  const terms: Terms = { to: [], except: [], part: [], proviso: [], free: [] };
+  let slot = first;
+  tokens.forEach((token, at) => {
+    const { kind } = token;
+    const isEmpty = terms[slot].length === 0;
+    if (kind === 'except') return (slot = 'except');
+    if (slot === 'except') slot = kind === 'due' || kind === 'contact' ? 'free' : slot;
+    else if (
+      (kind === 'to' || kind === 'for') &&
+      (slot === 'free' || (slot !== 'part' && isEmpty))
+    ) {
+      const isUsers = (kind === 'to' && slot !== 'free') || namesUsers(tokens.slice(at + 1));
+      if (isUsers) return (slot = 'to');
+      slot = 'free';
+    } else if (opensFree(token) || (token.text === 'USE' && slot === 'proviso')) slot = 'free';
+    else if (slot !== 'free' && (kind === 'time' || kind === 'when' || kind === 'lacking'))
+      slot = 'proviso';
+    else if (slot === 'proviso' && isEmpty && (kind === 'changed' || kind === 'and')) return;
+    else if (slot === 'proviso' && isEmpty && kind === 'comma' && !tokens.slice(at).some(narrows))
+      slot = 'free';
+    else if ((slot === 'to' || isEmpty) && opensPart(token)) slot = 'part';
+    return terms[slot].push(token);
+  });
+  // Hours or a permission among the reasons limit the closure too.
+  const { free } = terms;
+  const timing = free.length > 0 ? free.findIndex(isTiming) : -1;
+  if ((timing >= 0 && !has(free.slice(0, timing), 'contact')) || has(free, 'permission'))
+    terms.proviso.push(...free);
+  return terms;
+}
+
+/** A ban, a reservation and prior permission name their users on either side of the verb. */
+function termsOfClause(meaning: Meaning, before: Token[], verb: Token, after: Token[]): Terms {
+  if (isClosing(meaning) || meaning === 'warning') {
+    const terms = termsOf(after, 'proviso');
+    if (meaning === 'warning') terms.proviso.push(verb);
+    const from = meaning === 'closure' && before.length > 1 ? before.findIndex(isPart) : -1;
+    if (from >= 0) terms.part = before.slice(from, before.map(isPart).lastIndexOf(true) + 1);
+    else if (has(before, 'paving') && !has(before, 'runway')) terms.part = before.slice(-1);
+    return terms;
+  }
+  const ahead = before.filter(isWho);
+  if (meaning === 'reservation') {
+    const terms = termsOf([...ahead, ...after.filter(isWho)], 'except');
+    // "AVBL FOR HEL ONLY WITH PPR" may leave it open to everyone else.
+    return { ...terms, proviso: after.filter(({ kind }) => kind === 'permission') };
+  }
+  if (meaning === 'permission') {
+    const users = after.findIndex(
+      ({ kind }) => kind === 'for' || kind === 'to' || kind === 'except'
+    );
+    const terms = termsOf([...ahead, ...(users < 0 ? [] : after.slice(users).filter(isWho))], 'to');
+    return { ...terms, except: [verb] };
+  }
+  // Whatever they lack, a ban on others is only for them.
+  const who = ahead.slice(0, Math.max(0, indexOf(ahead, 'lacking')));
+  return termsOf(namesOnlyOthers(who) ? who : [...ahead, ...after.filter(isWho)], 'to');
+}
+
+function appliesOf(
+  { to, except, part, proviso, free }: Terms,
+  mayBeReason: boolean
+): Applicability {
+  const isClear = () =>
+    proviso.every(isOccasion) && !has(part, 'unknown') && !except.concat(free).some(restricts);
+  // "CLSD FOR HEL OPS" may be closed so that helicopters can use it.
+  if (namesOnlyOthers(to) && isClear() && (!mayBeReason || isLarge(to) || has(to, 'ifr')))
+    return 'doesNotApply';
+  const usable = alternativesIn(except).filter(
+    (who, at) =>
+      !isSpecialCase(who) &&
+      !(at > 0 && (has(who, 'landmark') || except[except.indexOf(who[0]!) - 1]!.text === '('))
+  );
+  if (usable.length > 0) {
+    // After "EXC TAX", a size may be that of the aircraft that may taxi.
+    const isOpen = usable.every(namesAllLight) && isClear() && !has(except, 'taxiing');
+    return isOpen ? 'doesNotApply' : 'mayApply';
+  }
+  const isNarrowed = part.length > 0 || proviso.length > 0 || (to.length > 0 && !namesEveryone(to));
+  // Hours inside the exception may be those of the whole closure.
+  return isNarrowed || has(except, 'time') || has(except, 'when') ? 'mayApply' : 'closed';
+}
+
+function onlyForOf({ to, except, proviso }: Terms, applies: Applicability): Closure['onlyFor'] {
+  if (applies === 'closed') return undefined;
+  const [limited, allowed] = [to.concat(proviso), except].map((tokens) =>
+    tokens.filter(({ text }) => text !== 'DURING')
+  ) as [Token[], Token[]];
+  const barred = alternativesIn(limited);
+  if (applies === 'doesNotApply')
+    return barred.some((who) => namesJust(who, isIfr)) || has(except, 'vfr')
+      ? 'instrument'
+      : undefined;
+  const isNight =
+    barred.length > 0
+      ? barred.every((who) => has(who, 'night') && isPlain(who))
+      : has(allowed, 'day') && namesJust(allowed, isByDay);
+  return isNight ? 'night' : undefined;
+}
+
+const wordsOf = (tokens: Token[], message: string) =>
+  tokens.length > 0 ? textOf(tokens, message).replace(LOOSE_ENDS, '') || undefined : undefined;
+
+function closureOf(
+  { subject, runwayEnds, allRunways, surface, what }: Subject,
+  applies: Applicability,
+  terms: Terms,
+  message: string
+): Closure {
   return {
     subject,
     applies,
-    onlyFor,
     runwayEnds,
     allRunways,
     surface,
     what,
-    part,
-    to,
-    except,
-    proviso,
+    part: wordsOf(terms.part, message),
+    to: wordsOf(terms.to, message),
+    except: wordsOf(terms.except, message),
+    proviso: wordsOf(terms.proviso, message),
   };
+}
+
+/** A taxiway, an apron or a service. It changes no verdict, so its terms are not weighed. */
+export function readSideClosure(
+  clause: Token[],
+  subject: Closure['subject'],
+  message: string
+): Closure {
+  const at = indexOf(clause, 'closed');
+  const what = at > 0 ? message.slice(clause[0]!.from, clause[at - 1]!.to) : '';
+  const terms = termsOf(clause.slice(at + 1), 'proviso');
+  const applies = at === clause.length - 1 ? 'closed' : 'mayApply';
+  return closureOf({ subject, runwayEnds: [], what }, applies, terms, message);
+}
+
+/** The closures of a clause, and the words in its terms that are not known. */
+export function readLimit(
+  meaning: Meaning,
+  clause: Token[],
+  implied: Subject[],
+  { message, validity }: Source
+): { closures: Closure[]; unread: Token[] } {
+  const at =
+    meaning === 'permission' ? indexOf(clause, 'permission') : clause.findIndex(isLimitVerb);
+  const verb = clause[at]!;
+  // "CLSD RWY 09/27" and "CLOSURE OF RWY 09/27" put the subject last.
+  const isInverted = meaning === 'closure' && at === 0;
+  const end = isInverted
+    ? clause.map(isField).lastIndexOf(true, verb.kind === 'closed' ? clause.length : 4)
+    : at;
+  const before = isInverted ? clause.slice(1, end + 1) : clause.slice(0, at);
+  const after = clause.slice(end + 1);
+  const terms = termsOfClause(meaning, before, verb, after);
+  if (terms.proviso.length > 0 && restatesPeriod(textOf(after, message), validity))
+    terms.proviso = terms.to = [];
+
+  const isFor = terms.to.length > 0 && after[after.indexOf(terms.to[0]!) - 1]?.kind === 'for';
+  const applies = appliesOf(terms, verb.kind === 'closed' && isFor);
+  const naming = isClosing(meaning) ? before : (splitAt(clause, endsNaming)[0] ?? []);
+  const named = meaning === 'unnamedClosure' ? [] : subjectsIn(naming, message);
+  // A ban on everyone is told as a closure, and any other in its own words.
+  const isTold =
+    verb.kind === 'closed' ||
+    verb.kind === 'closure' ||
+    (applies === 'closed' && (isClosing(meaning) || !has(terms.except, 'special')));
+  const told = isTold && isClosing(meaning) ? terms : termsOf(isTold ? terms.except : [], 'except');
+  const closures = (named.length > 0 ? named : implied).map((subject) => {
+    const closure = closureOf(subject, applies, told, message);
+    closure.onlyFor = onlyForOf(terms, applies);
+    closure.permission = has(terms.except, 'permission') || undefined;
+    closure.limitation = isTold ? undefined : wordsOf(clause, message);
+    return closure;
+  });
+  const unweighed = applies === 'closed' ? [] : terms.to.concat(terms.part, terms.proviso);
+  return { closures, unread: unweighed.filter(({ kind }) => kind === 'unknown') };
 }
 
 /** A placeholder for a closure whose wording could not be read. */
@@ -84,146 +238,31 @@ export const unreadClosure = (subject: Closure['subject'] = 'unknown'): Closure 
   what: '',
 });
 
-/** No real notice closes more things. */
-const MAX_CLOSURES = 60;
+const isOurs = anyOf('private some vfr small');
 
-/** Under a taxiway's Q-code, the runway of "RWY 09 EXIT A3 CLSD" only says where the taxiway is. */
-function applyQCode(found: Subject, before: string, coded: Closure['subject']): Subject[] {
-  if (found.subject !== 'runway') return [found];
-  if (found.uncertain) return [];
-  const namesTaxiwayOrApron = nounsIn(found.part ?? '').some(({ kind }) => isTaxiwayOrApron(kind));
-  return [namesTaxiwayOrApron ? { subject: coded, runwayEnds: [], what: before.trim() } : found];
-}
-
-function closuresOf(
-  { before, after }: Statement,
-  { opening, qCode }: { opening: string; qCode: string }
-): Closure[] {
-  let subjects = subjectsOf(before);
-  const coded = codedSubject(qCode);
-  if (coded && isTaxiwayOrApron(coded))
-    subjects = flatMap(subjects, (one) => applyQCode(one, before, coded));
-  // "CLSD RWY 09/27" and "THE FLW ARE CLSD: TWY A, RWY 09/27" put the subject last.
-  const isInverted =
-    /^(?::| ?-| RWY| RUNWAY)/.test(after) &&
-    (subjects.every(({ subject }) => subject === 'unknown') ||
-      /\b(?:FLW|FOLLOWING)\b/.test(before)) &&
-    nounsIn(after).length > 0;
-  if (isInverted) subjects = subjectsOf(after);
-  if (subjects.length === 0) subjects = [impliedSubject(opening, before, qCode)];
-  const also = /^,? (?:AS WELL AS|TOGETHER WITH|INCL|INCLUDING|AND) (?=RWY|RUNWAY)/.exec(after);
-  if (also)
-    subjects.push(
-      ...subjectsOf(after.slice(also[0].length)).map((one) => ({ ...one, uncertain: true }))
-    );
-  const terms = isInverted ? {} : termsOf(after);
-  // Hours before "CLSD", as in a list of opening times, make its timing uncertain.
-  const hasHoursAhead = TIME_WORDS.test(before);
-  return subjects.map((one) => closureOf(hasHoursAhead ? { ...one, uncertain: true } : one, terms));
-}
-
-const isOfTheField = ({ subject }: { subject: Closure['subject'] }) =>
-  subject === 'airport' || subject === 'runway' || subject === 'unknown';
-
-/** Whether a later sentence gives a closure hours, or an exception that a private flight may use. */
-function loosens(sentence: string, { subject, runwayEnds }: Closure): boolean {
-  if (HOURS_ONLY.test(sentence) && nounsIn(sentence).length === 0) return true;
-  if (!EXCEPTION_WORDS.test(sentence) || saysClosed(sentence)) return false;
-  if (isForSpecialCases(sentence) || /\b(?:FUEL|HANDLING|CUSTOMS)\b/.test(sentence)) return false;
-  const named = subjectsOf(sentence).flatMap((one) => one.runwayEnds);
-  return (
-    subject !== 'runway' || named.length === 0 || named.some((end) => runwayEnds.includes(end))
+/** Whether later words give a closure hours, or an exception that a private flight may use. */
+export function loosens(later: Token[], { subject, runwayEnds }: Closure): boolean {
+  if (later.some(isSideThing) || has(later, 'closed') || later[0]?.kind === 'no') return false;
+  const named = later.flatMap(({ kind, text }) => (kind === 'runway' ? runwayEndsIn(text) : []));
+  if (subject === 'runway' && named.length > 0 && !named.some((end) => runwayEnds.includes(end)))
+    return false;
+  if (
+    isSpecialCase(later) &&
+    !later.some((token, at) => isOurs(token) && later[at + 1]?.kind !== 'special')
+  )
+    return false;
+  const givesHours = later.some(
+    ({ kind, text }) => kind === 'time' && text.length > 8 && text.includes('-')
   );
-}
-
-function withLaterTerms(closure: Closure, later: string[]): Closure {
-  const proviso = closure.applies === 'closed' && later.find((one) => loosens(one, closure));
-  return proviso ? { ...closure, applies: 'mayApply', proviso } : closure;
-}
-
-interface Context {
-  qCode: string;
-  topic: Topic;
-  /** The notice reports a runway's condition, which explains a Q code that says "limited". */
-  isReport: boolean;
-}
-
-/** What a ban that names nothing is about: the runways that the notice opens with, or the airport. */
-function impliedByNotice(opening: string, qCode: string): Subject[] {
-  const runways = subjectsOf(opening).filter(({ runwayEnds }) => runwayEnds.length > 0);
-  if (runways.length > 0) return runways;
-  return subjectsOf(qCode.startsWith('QMR') ? 'RWY' : 'AD');
-}
-
-const GOES_ON_TO_FIELD = /[.,] (?:RWY [\d/LRC]+|AD|AERODROME) (?:NOT|UN|PPR|RESERVED|ONLY)/;
-/** What a full apron or a blocked taxiway may lead to. */
-const STOPS_ARRIVALS = /\b(?:ARRIVALS|LANDINGS|FLYING|VISITING)\b/;
-/** It only points to a supplement to the AIP. */
-const ANNOUNCEMENT = /^TRIGGER|^.{0,120} AIP SUP .{0,12}SUBJECT/;
-const MAX_SENTENCES = 200;
-
-function readSentences(body: string, context: Context): Closure[] {
-  const { qCode, topic } = context;
-  // "ILS RWY 08 U/S" closes nothing, but "CRANE ERECTED. RWY 08 NOT AVBL" does.
-  const onlyIfClosed = topic === 'air' ? !GOES_ON_TO_FIELD.test(body) : ANNOUNCEMENT.test(body);
-  if (onlyIfClosed && !saysClosed(body)) return [];
-  const sentences = body.includes('.') || body.includes(';') ? splitOn(body, SENTENCE_END) : [body];
-  const opening = sentences[0]?.slice(0, MAX_CLAUSE_LENGTH) ?? '';
-  const closures: Closure[] = [];
-  const mayImply = topic === 'field' || /^Q[CFLS]/.test(qCode);
-  const implied = () => impliedByNotice(opening, qCode);
-  let opensAside: boolean | undefined;
-  for (const [at, sentence] of sentences.entries()) {
-    const isReworded =
-      !onlyIfClosed && (at > 0 || (topic !== 'air' && !OPENS_WITH_OUTAGE.test(qCode)));
-    const statements = statementsIn(isReworded ? rewriteAsClosure(sentence) : sentence);
-    const found = flatMap(statements.slice(0, MAX_CLOSURES + 1), (statement) =>
-      closuresOf(statement, { opening, qCode })
-    );
-    const bars = !onlyIfClosed && barsFlight(sentence);
-    const mayBan = !onlyIfClosed && (topic === 'field' || found.length === 0 || bars);
-    if (mayBan && !found.some(isOfTheField)) {
-      if (at > 0 && topic === 'field') opensAside ??= isRoutine(opening) || mentionsOthers(opening);
-      const isAside = topic !== 'field' || (at > 0 && (closures.length > 0 || opensAside === true));
-      const isException = closures.some(isOfTheField) && EXCEPTION_WORDS.test(sentence);
-      const isOfFlights =
-        !isException && (mayImply || bars || (at > 0 && STOPS_ARRIVALS.test(sentence)));
-      found.push(...readBans(sentence, { isAside, implied: isOfFlights ? implied : undefined }));
-    }
-    if (found.length === 0) continue;
-    const later = sentences.slice(at + 1, at + MAX_SENTENCES);
-    closures.push(...found.map((closure) => withLaterTerms(closure, later)));
-    if (closures.length > MAX_CLOSURES) return [...closures, unreadClosure()];
-  }
-  return closures;
-}
-
-/** What the notice closes, or bars to some. The Q code is believed where the text is not understood. */
-export function readClosures(body: string, context: Context): Closure[] {
-  const { qCode, isReport } = context;
-  const closures = readSentences(body, context);
-  if (!CODED_LIMIT.test(qCode)) return closures;
-  if (qCode === 'QFALC') {
-    const agrees = closures.some(
-      (one) => isOfTheField(one) && one.applies !== 'doesNotApply' && !one.onlyFor
-    );
-    return agrees ? closures : [...closures, unreadClosure('airport')];
-  }
-  const opening = body.slice(0, MAX_CLAUSE_LENGTH);
-  const subject = gistOf(body);
-  const isUnderstood = qCode.endsWith('LC')
-    ? closures.some((one) => one.subject !== 'facility' || /STRIP|RWY/.test(one.what))
-    : closures.length > 0 ||
-      isReport ||
-      isRoutine(subject) ||
-      mentionsOthers(subject) ||
-      readOutage(body);
-  if (isUnderstood) return closures;
-  if (qCode.endsWith('LC') || /A[SUW]$/.test(qCode)) return [...closures, unreadClosure()];
-  return impliedByNotice(opening, qCode).map(({ subject, runwayEnds, what }) => ({
-    ...unreadClosure(subject),
-    runwayEnds,
-    what,
-    limitation: opening,
-  }));
+  return (
+    (givesHours && !has(later, 'contact')) ||
+    later.some(
+      ({ kind }, at) =>
+        kind === 'permission' ||
+        kind === 'exempt' ||
+        kind === 'except' ||
+        (kind === 'open' &&
+          (has(later, 'only') || (at < later.length - 1 && !isListing(later[at + 1]))))
+    )
+  );
 }

@@ -4,13 +4,6 @@ import { MONTHS, WEEKDAYS } from '../schedule/calendar';
 import { readSchedule } from '../schedule/read';
 import type { Closure, DayRange, Schedule, ScheduleRule } from '../types';
 
-const OPERATING = '(?:OPR|OPS|OPN|OPERAT(?:ING|IONAL|IONS?)|OPENING|SER|SVC|SERVICE|WORKING)';
-const HOURS = '(?:HRS?|HOURS|SKED)';
-/** "AD OPR HR", "AERODROME HOURS OF SERVICE", "OPENING HOURS AD", "AD OPN". */
-const HEADING = new RegExp(
-  `\\b(?:AD AP|AD|AP|AERODROME|AIRPORT|AIRFIELD)(?:/(?:CONTROL )?TOWER| AND ATCT?)?(?: MODIFIED| OPERATOR| ADMINISTRATION)?(?:(?: ${OPERATING})? ${HOURS}\\b|(?: IS)?(?: [A-Z]+ AND)? (?:OPN|OPEN)(?= (?:ONLY )?(?:\\d{4}|DLY|DAILY|MON|TUE|WED|THU|FRI|SAT|SUN)))` +
-    `|^(?:REVISED |NEW |CHANGE (?:IN|TO|OF) )?(?:${OPERATING} ${HOURS}|${HOURS} OF ${OPERATING})(?=:? (?:OF |1\\. )?AD\\b|:? (?:\\d{4}|DLY|DAILY|MON))`
-);
 const DAY = `(?:${WEEKDAYS.map((day) => day.slice(0, 3)).join('|')})[A-Z]*`;
 const MONTH = `(?:${MONTHS.map((month) => month.slice(0, 3)).join('|')})`;
 const TIME = String.raw`(?:\d\d:?\d\d(?!\d)Z?|S[RS](?: ?(?:PLUS|MINUS) ?\d+)?)`;
@@ -24,15 +17,12 @@ const TIMETABLE = new RegExp(
 const SHUT_DAYS = new RegExp(`\\b${DAYS}{1,8}(?:CLSD|CLOSED)`, 'g');
 /** Summer times in brackets, and the old hours. */
 const ASIDE = /\([^()]*\)|\bFROM \d{4}-\d{4} TO\b|\bIN [A-Z]{3}:|,? HOL\b/g;
-const MAX_LENGTH = 1500;
 
 /** One table of hours. Nothing if more times follow, which may be exceptions. */
 function timetableIn(text: string, validity: TimeSpan): Schedule | undefined {
   const plain = text.replace(ASIDE, ' ').replace(/ +/g, ' ');
   const [table, ...others] = (plain.match(TIMETABLE) ?? []).filter((run) => WINDOW.test(run));
-  const hasExceptions =
-    others.length > 0 && !/\b(?:OUTSIDE|OTHER TIMES|TRAFFIC BTN|ATTENDED)\b/.test(plain);
-  if (!table || hasExceptions) return undefined;
+  if (!table || others.length > 0) return undefined;
   const hours = readSchedule(asSchedule(table.replace(SHUT_DAYS, ' ')), validity);
   for (const shut of table.match(SHUT_DAYS) ?? []) {
     const [closed] = readSchedule(asSchedule(shut.replace(/(?:AND )?CL\w+$/, '')), validity).rules;
@@ -98,40 +88,15 @@ function readPeriods(text: string, validity: TimeSpan): Schedule | undefined {
   return { text: '', rules: [...weekly, ...single] };
 }
 
-const OF_OTHER_HOURS =
-  /\b(?:OUTSIDE|OUT OF|OTHER\w*|BEYOND|AFTER|BEFORE|EXTEN\w+|EXTD|TH[EO]SE|TRAFFIC BTN)\b/;
-
-/** What a notice of opening hours goes on to say, but for its terms at other hours. */
-export function afterHours(body: string): string {
-  const table = matchesIn(body, TIMETABLE)
-    .filter(([run]) => WINDOW.test(run))
-    .pop();
-  if (!table) return '';
-  const lead = body.slice(0, table.index).split('. ').pop()!;
-  const sentences = body.slice(table.index + table[0].length).split('. ');
-  const other = OF_OTHER_HOURS.test(lead)
-    ? 0
-    : sentences.findIndex((one) => OF_OTHER_HOURS.test(one));
-  return sentences
-    .filter((one, at) => other < 0 || at < other || /^(?:RWY|RUNWAY)/.test(one))
-    .join('. ');
-}
-
-/** A notice that gives the airport's opening hours limits its use outside them. */
-export function readHours(body: string, validity: TimeSpan): Closure | undefined {
-  const heading = HEADING.exec(body.slice(0, 120));
-  const ahead = body.slice(0, heading?.index);
-  if (!heading || /\b(?:OUTSIDE|DURING|DRG|AFTER|TRIGGER|CLSD|CLOSED|MIL|PPR|FUEL)\b/.test(ahead))
-    return undefined;
-  const text = body.slice(heading.index + heading[0].length, MAX_LENGTH);
-  if (!WINDOW.test(text) || /^[^.:]{0,30}\b(?:EXTENDED|EXTD)\b/.test(text)) return undefined;
-  const hours = readPeriods(text, validity);
+/** Opening hours limit the use of the airport outside them. */
+export function readHours(clause: string, validity: TimeSpan): Closure {
+  const hours = readPeriods(clause, validity);
   return {
     subject: 'airport',
     applies: 'mayApply',
     runwayEnds: [],
     what: 'AD',
-    limitation: body.slice(0, 200),
+    limitation: clause.slice(0, 200),
     openHours: hours ?? { text: '', rules: [], problem: 'The hours could not be read.' },
   };
 }

@@ -1,6 +1,6 @@
 import { METRES_PER_FOOT } from '../../units';
 import { readPosition } from '../position';
-import type { Obstacle } from '../types';
+import type { Notam, Obstacle } from '../types';
 
 export const OBSTACLE_KIND =
   /\b(?=[A-W][A-Z]{2})(?:WIND TURBINE FARM|WIND TURBINE|WIND FARM|WATER TOWER|POWER LINE|TOWER CRANE|MOORED BALLOON|CRANE|TOWER|ANTENNA|MAST|CHIMNEY|STACK|BLDG|BUILDING|RIG|TREE|POLE|CABLE|BRIDGE|SILO|TANK|BOOM|KITE|SHIP|VESSEL)S?\b/;
@@ -10,7 +10,9 @@ function feetOf(match: RegExpExecArray | null): number | undefined {
   return match[2] === 'M' ? Math.round(Number(match[1]) / METRES_PER_FOOT) : Number(match[1]);
 }
 
-export function readObstacle(body: string): Obstacle {
+/** Read on demand: only the headline needs it. */
+export function obstacleOf({ type, body }: Notam): Obstacle | undefined {
+  if (type !== 'OBSTACLE') return undefined;
   return {
     kind: OBSTACLE_KIND.exec(body)?.[0],
     position: readPosition(body),

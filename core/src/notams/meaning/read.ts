@@ -1,67 +1,116 @@
 import type { TimeSpan } from '../../time';
-import type { Notam, NotamFields } from '../types';
-import { classify, isProcedure, topicOf } from './classify';
-import { readClosures } from './closures';
-import { afterHours, readHours } from './hours';
-import { withoutLifted } from './lifted';
-import { readObstacle } from './obstacle';
+import type { Closure, Notam, NotamFields } from '../types';
+import { classify, isProcedure, keywordOf, saysClosed, topicOf, type Topic } from './classify';
+import { unreadClosure } from './closures';
+import type { Meaning } from './forms';
 import { readOutage, readUnlitRunways } from './outage';
-import { withoutRestatedPeriod } from './restated';
-import { readRunwayConditions } from './runwayConditions';
-import { saysClosed } from './statements';
-import { isRoutineThroughout } from './topics';
+import { readCondition } from './runwayConditions';
+import { readStatements, type Statements } from './statements';
+import { markLandmarks } from './subjects';
+import { tokenize, type Token } from './tokens';
+import { anyOf } from './vocabulary';
 
-export type Meaning = Pick<
+export type Reading = Pick<
   Notam,
-  'type' | 'closures' | 'runwayConditions' | 'outage' | 'obstacle' | 'unlit' | 'toRead'
+  'type' | 'closures' | 'runwayConditions' | 'outage' | 'unlit' | 'unread' | 'worthNoting'
 >;
-export const noMeaning = (): Meaning => ({ type: 'OTHER', closures: [], runwayConditions: [] });
+export const emptyReading = (type: Notam['type'] = 'OTHER'): Reading => ({
+  type,
+  closures: [],
+  runwayConditions: [],
+  unread: [],
+});
 
+/** In characters and in tokens. The longest real notices about an airport have a third of these. */
+const [MAX_READ_LENGTH, MAX_SENTENCE_LENGTH] = [15_000, 150];
+const NOTED: Meaning[] = ['works', 'length', 'duty'];
+const CLOSES_AFTERWARDS = /\. (?:RWY [\d/LRC]+|AD|AD AP|AIRPORT) (?:IS )?CL/;
+/** What the FAA's service gives, with no heading, in place of a text that it lacks. */
+const MISSING_TEXT = 'NOT AVAILABLE';
+const ENGLISH = 'ENGLISH TEXT';
+const NAMES_OF_THE_FIELD = 'RWY,RUNWAY, AD , AP ,AERODROME,AIRPORT,AIRFIELD,LDG,LANDING, ARR'.split(
+  ','
+);
 /** The issuer says that use of the airport or a runway is limited, on request, or withdrawn. */
 const CODED_LIMIT = /^Q(?:FA|MR)(?:L.|A[MPRU])$/;
-const REFERENCE = / REF:? (?:MIL ?)?AIP\b.*?(?=\. |$)/g;
 
-/** The English message, without references, the mark of an unverified report, or common misspellings. */
-function messageIn(body: string): string {
-  const english = body.startsWith('TESTO ') ? body.replace(/^.*ENGLISH TEXT: ?/, '') : body;
-  const message = english.includes(' REF') ? english.replace(REFERENCE, '') : english;
-  const spelt = message.includes('R/W') ? message.replace(/\bR\/WY?(?= ?\d)/g, 'RWY') : message;
-  return (spelt.startsWith('(U) ') ? spelt.slice(4) : spelt).replace(' CSLD', ' CLSD');
+const isFigureOfTime = anyOf('time number');
+const isOfTheField = ({ subject }: Closure) =>
+  subject === 'airport' || subject === 'runway' || subject === 'unknown';
+
+/** Obstacles, airspace and publications are most of all notices, and seldom name the field. */
+const needsOnlySubject = (body: string, keyword: string, topic: Topic) =>
+  !saysClosed(body) &&
+  (topic === 'publication' ||
+    ((keyword === 'OBST' || keyword === 'AIRSPACE') &&
+      !NAMES_OF_THE_FIELD.some((name) => body.includes(name))));
+
+function sentencesOf(tokens: Token[]): Token[][] {
+  const sentences: Token[][] = [];
+  let sentence: Token[] | undefined;
+  for (let at = 0; at < tokens.length; at++) {
+    if (tokens[at]!.kind !== 'stop') {
+      if (!sentence || sentence.length >= MAX_SENTENCE_LENGTH) sentences.push((sentence = []));
+      sentence.push(tokens[at]!);
+      // A table of hours runs on past its periods.
+    } else if (tokens[at - 1]?.kind !== 'time' || !isFigureOfTime(tokens[at + 1]))
+      sentence = undefined;
+  }
+  sentences.forEach(markLandmarks);
+  return sentences;
 }
 
-/** A notice about the airport or a runway is judged, known to be routine, or left `toRead`. */
-export function meaningOf(fields: NotamFields, validity: TimeSpan): Meaning {
-  const { format, qCode = '' } = fields;
-  if (isProcedure(fields.body) && !qCode.endsWith('LC')) return noMeaning();
-  if (fields.body.startsWith('OBST ') && !saysClosed(fields.body)) {
-    return { ...noMeaning(), type: 'OBSTACLE', obstacle: readObstacle(fields.body) };
-  }
-  const body = messageIn(fields.body);
-  const topic = topicOf(body, format, qCode);
-  const ofTheField = topic === 'field';
-  const runwayConditions = topic === 'air' ? [] : readRunwayConditions(body, ofTheField);
-  const hours = ofTheField ? readHours(body, validity) : undefined;
-  const limits = topic === 'air' ? body : withoutRestatedPeriod(withoutLifted(body), validity);
-  // A notice that only lifts a limit may keep that limit's Q code.
-  const limitCode = limits === '' && body !== '' ? '' : qCode;
-  const closures = hours
-    ? [...readClosures(afterHours(limits), { qCode: '', topic, isReport: false }), hours]
-    : readClosures(limits, { qCode: limitCode, topic, isReport: runwayConditions.length > 0 });
-  const classified = classify(body, closures, { usesKeywords: format !== 'icao', qCode });
+/** A Q code that says closed is believed where the text does not say so, or lift it. */
+function codedClosures(qCode: string, { closures, meanings, unread }: Statements): Closure[] {
+  if (qCode !== 'QFALC' && qCode !== 'QMRLC') return [];
+  if (meanings.includes('lifted') && unread.length === 0) return [];
+  if (qCode === 'QMRLC')
+    return closures.some(({ subject }) => subject !== 'facility') ? [] : [unreadClosure()];
+  const agrees = closures.some(
+    (one) => isOfTheField(one) && one.applies !== 'doesNotApply' && !one.onlyFor
+  );
+  return agrees ? [] : [unreadClosure('airport')];
+}
+
+export function readMessage(fields: NotamFields, validity: TimeSpan): Reading {
+  const { body, format, location, qCode = '' } = fields;
+  if (format === 'bare' && body === MISSING_TEXT) return { ...emptyReading(), worthNoting: true };
+  const keyword = keywordOf(body);
+  const isAmendment = isProcedure(body, keyword) && !qCode.endsWith('LC');
+  if (isAmendment && !(saysClosed(body) && CLOSES_AFTERWARDS.test(body))) return emptyReading();
+  const topic = topicOf(fields, keyword);
+  const isCodedLimit = qCode !== '' && CODED_LIMIT.test(qCode);
+  if (needsOnlySubject(body, keyword, topic) && !isCodedLimit)
+    return emptyReading(classify(fields, keyword, []));
+
+  const english = body.startsWith('TESTO ') ? body.indexOf(ENGLISH) : -1;
+  const end = Math.min(body.length, MAX_READ_LENGTH);
+  const tokens = tokenize(body, english < 0 ? 0 : english + ENGLISH.length, end, location);
+  const sentences = sentencesOf(tokens);
+  const statements = readStatements(sentences, { message: body, validity, topic, qCode });
+  const { conditions, meanings, unread } = statements;
+  const closures = isCodedLimit
+    ? statements.closures.concat(codedClosures(qCode, statements))
+    : statements.closures;
+  if (end < body.length && (topic === 'field' || saysClosed(body.slice(end))))
+    unread.push({ from: end, to: body.length });
+
+  const classified = classify(fields, keyword, closures);
   const limitsUse =
     classified === 'CLOSURE' || (classified === 'RESTRICTION' && closures.length > 0);
-  const type = runwayConditions.length > 0 && !limitsUse ? 'RUNWAY' : classified;
-  const isJudged = runwayConditions.some(({ worstCode }) => worstCode !== undefined);
+  const type =
+    (conditions.length > 0 || format === 'snowtam') && !limitsUse ? 'RUNWAY' : classified;
+  const opening = sentences[0];
+  let unlit: Reading['unlit'];
+  if (topic !== 'air')
+    sentences.forEach((sentence) => (unlit ??= readUnlitRunways(sentence, qCode)));
   return {
     type,
     closures,
-    runwayConditions,
-    obstacle: type === 'OBSTACLE' ? readObstacle(body) : undefined,
-    outage: limitsUse || type === 'OBSTACLE' ? undefined : readOutage(body),
-    unlit: topic === 'air' && !body.startsWith('SVC') ? undefined : readUnlitRunways(body, qCode),
-    toRead:
-      CODED_LIMIT.test(qCode) ||
-      (ofTheField && !isJudged && !isRoutineThroughout(body)) ||
-      undefined,
+    runwayConditions: conditions.map(({ scope, clauses }) => readCondition(scope, clauses)),
+    outage: opening && !limitsUse && type !== 'OBSTACLE' ? readOutage(opening, body) : undefined,
+    unlit,
+    unread,
+    worthNoting: meanings.some((one) => NOTED.includes(one)) || isCodedLimit || undefined,
   };
 }

@@ -21,12 +21,11 @@ const OTHER_SIDE: Record<string, string> = { L: 'R', R: 'L' };
 export function oppositeEnd(key: string): string {
   const side = key.slice(2);
   const number = ((Number(key.slice(0, 2)) + 17) % 36) + 1;
-  return runwayEndKey(`${number}${OTHER_SIDE[side] ?? side}`);
+  return `${number < 10 ? '0' : ''}${number}${OTHER_SIDE[side] ?? side}`;
 }
 
 const UNPAVED = 'GRASS|TURF|GRAVEL|DIRT|UNSEALED|UNPAVED';
 const PAVED = 'SEALED|PAVED|ASPH|ASPHALT|CONC|CONCRETE';
-export const SURFACE = `(?:${UNPAVED}|${PAVED}|MAIN)`;
 const [IS_UNPAVED, IS_PAVED] = [UNPAVED, PAVED].map(
   (words) => new RegExp(`\\b(?:${words})\\b`, 'i')
 );

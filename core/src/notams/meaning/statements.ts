@@ -1,61 +1,239 @@
-import { splitOn } from '../regex';
-import { itemsOf, LOCATION_WORD, nounsIn } from './subjects';
+// Reads a message sentence by sentence. Each word ends up in a statement, in a sentence whose
+// subject is something other than the airport and its runways, or among the unread words.
+import { METRES_PER_FOOT } from '../../units';
+import type { Closure, RunwayScope, UnreadWords } from '../types';
+import { isUserWord, namesOnlyOthers } from './audience';
+import { isLimitVerb, loosens, readLimit, readSideClosure, type Source } from './closures';
+import { longestForm, shapeOf, type Match, type Meaning } from './forms';
+import { readHours } from './hours';
+import {
+  AIRPORT,
+  isField,
+  isGround,
+  isListing,
+  subjectsIn,
+  wholeRunways,
+  type Subject,
+} from './subjects';
+import { has, indexOf, textOf, type Token } from './tokens';
+import { limitsTheField, mayTurn, sideSubjectOf, turnsAt, type Filing } from './turns';
+import { anyOf } from './vocabulary';
 
-/** The words on each side of one "CLSD". */
-export interface Statement {
-  before: string;
-  after: string;
+export interface Statements {
+  closures: Closure[];
+  conditions: { scope: RunwayScope; clauses: Token[][] }[];
+  unread: UnreadWords[];
+  meanings: Meaning[];
 }
 
-export const CLOSED = /\b(?:CLSD|CLOSED)\b/;
-export const CLOSED_GLOBAL = new RegExp(CLOSED, 'g');
-export const saysClosed = (text: string): boolean =>
-  text.includes('CLSD') || text.includes('CLOSED');
-
-const CONDITION_WORD = /\b(?:WHEN|WHENEVER|WHILE|IF|UNLESS|AFTER|DURING(?: HOURS)?|DRG)/;
-const CONDITION = new RegExp(`${CONDITION_WORD.source}(?: THE)?(?: CONTROL| CTL)? $`);
-const USED_AS_ADJECTIVE = /^ (?:TRAFFIC|TFC|PATTERNS?|CIRCUITS?|FIELD|AIRSPACE|LOOP)\b/;
-
-/** Where, between two "CLSD"s, the terms of the first end and the subject of the second begins. */
-function nextSubjectAt(between: string): number {
-  let from = 0;
-  for (const item of itemsOf(between)) {
-    const start = between.indexOf(item, from);
-    const noun = nounsIn(item)[0];
-    if (noun && !LOCATION_WORD.test(item.slice(0, noun.from))) {
-      return from === 0 ? start + item.slice(0, noun.from).replace(/ALL $/, '').length : start;
-    }
-    from = start + Math.max(1, item.length);
-  }
-  return nounsIn(between).at(-1)?.from ?? between.length;
+interface Reader extends Source, Filing, Statements {
+  /** What a clause that names nothing is about. */
+  about: Subject[];
+  /** The unread words just behind. */
+  run?: UnreadWords;
 }
 
-/** "NA WHEN TWR CLSD", "CLOSED TRAFFIC" and "NO LONGER CLSD" close nothing. */
-function closesNothing({ before, after }: Statement): boolean {
-  if (/\b(?:NOT|NO LONGER|PREVIOUSLY) $/.test(before)) return true;
-  if (!USED_AS_ADJECTIVE.test(after) && !CONDITION_WORD.test(before)) return false;
-  const last = nounsIn(before).at(-1);
-  if (USED_AS_ADJECTIVE.test(after) && (!last || before.length - last.to > 12)) return true;
-  return last !== undefined && CONDITION.test(before.slice(0, last.from));
+const LIMITS: Meaning[] = ['closure', 'ban', 'reservation', 'permission', 'warning'];
+const UNKNOWN: Subject = { subject: 'unknown', runwayEnds: [], what: '' };
+/** A light airplane may not fit in less, and may miss more. */
+const [SHORT_RUNWAY_FT, LONG_DISPLACEMENT_FT] = [2000, 1500];
+const DISPLACED = ['DISPLACED', 'DSPLCD', 'RELOCATED', 'DTHR'];
+
+const isTiming = anyOf('time when maybe');
+const mayBeOurs = anyOf('all some private airplanes');
+const isReport = anyOf('report codes cover braking friction');
+const mayOpenLimit = anyOf('runway airport paving no barred permission only closure');
+
+const subjectOf = (thing?: Token) =>
+  isGround(thing) ? (thing!.kind as 'taxiway' | 'apron') : 'facility';
+
+/** Unread words with no statement between them are one run. */
+function addUnread(reader: Reader, { from, to }: Token): void {
+  const { about, run } = reader;
+  const runways = about[0]!.subject === 'runway' ? wholeRunways(about) : undefined;
+  if (run && String(run.runways?.runwayEnds) === String(runways?.runwayEnds)) run.to = to;
+  else reader.unread.push((reader.run = { from, to, runways }));
 }
 
-/** In characters; longer than any real closure's wording. */
-export const MAX_CLAUSE_LENGTH = 600;
+function noteSubject(reader: Reader, tokens: Token[]): void {
+  const named = subjectsIn(tokens, reader.message);
+  // In "RWY 09 NARROWED. RWY ICY", the runway is the same.
+  const isVague =
+    named[0]?.subject === 'runway' && named[0].runwayEnds.length === 0 && !named[0].allRunways;
+  if (named.length > 0 && !(isVague && reader.about[0]!.subject === 'runway')) reader.about = named;
+}
 
-export function statementsIn(sentence: string): Statement[] {
-  if (!saysClosed(sentence)) return [];
-  const [first = '', ...pieces] = splitOn(sentence, CLOSED_GLOBAL);
-  const statements: Statement[] = [];
-  let before = first;
-  pieces.forEach((piece, at) => {
-    const cut = at === pieces.length - 1 ? piece.length : nextSubjectAt(piece);
-    const isCondition = cut < piece.length && CONDITION.test(piece.slice(0, cut));
-    const after = isCondition ? `${piece}CLSD` : piece.slice(0, cut);
-    statements.push({
-      before: before.slice(-MAX_CLAUSE_LENGTH),
-      after: after.slice(0, MAX_CLAUSE_LENGTH),
-    });
-    before = isCondition ? `WHEN ${piece.slice(cut)}` : piece.slice(cut);
+function addCondition(reader: Reader, clause: Token[]): void {
+  if (indexOf(clause, 'runway', 1) > 0) noteSubject(reader, clause);
+  const scope = wholeRunways(reader.about);
+  const keyOf = ({ runwayEnds }: RunwayScope) => [...runwayEnds].sort().join();
+  const same = reader.conditions.find((one) => keyOf(one.scope) === keyOf(scope));
+  if (same) same.clauses.push(clause);
+  else reader.conditions.push({ scope, clauses: [clause] });
+}
+
+function leavesLittleRunway(clause: Token[], message: string): boolean {
+  const isDisplaced = clause.some(({ text }) => DISPLACED.includes(text));
+  return clause.some(({ kind, text }, at) => {
+    if (kind !== 'figure' || clause[at - 1]?.kind === 'extent') return false;
+    const feet = parseFloat(text.replace(',', '')) / (text.endsWith('M') ? METRES_PER_FOOT : 1);
+    return isDisplaced && at === indexOf(clause, 'figure')
+      ? feet > LONG_DISPLACEMENT_FT && !message.includes('LDA')
+      : feet < SHORT_RUNWAY_FT;
   });
-  return statements.filter((statement) => !closesNothing(statement));
+}
+
+function addLimit(reader: Reader, meaning: Meaning, clause: Token[], ahead: Token[]): void {
+  const { closures, about } = reader;
+  const isImplied = meaning !== 'closure' && !clause.some(isField);
+  // After a closure, prior permission is an exception to it.
+  const last = closures[closures.length - 1];
+  const isClosed =
+    last?.subject === about[0]!.subject &&
+    last.applies !== 'doesNotApply' &&
+    !last.onlyFor &&
+    !last.openHours;
+  if (meaning === 'permission' && isImplied && isClosed && !ahead.some(isField)) return;
+  const isUnknown = meaning === 'unnamedClosure' && clause[0]!.text !== 'SNOCLO';
+  const implied = isUnknown && about[0]!.runwayEnds.length === 0 ? [UNKNOWN] : about;
+  // Words ahead of it may narrow it, as hours do in a list of opening times.
+  const isDoubtful =
+    isUnknown ||
+    ahead.some(isTiming) ||
+    ahead[ahead.length - 1]?.kind === 'of' ||
+    (reader.run !== undefined && !has(clause, 'closed')) ||
+    (isImplied && (reader.aside !== undefined || reader.meanings.includes('routine')));
+  const limit = readLimit(meaning, clause, implied, reader);
+  limit.closures.forEach((closure) => {
+    if (isDoubtful && closure.applies === 'closed') closure.applies = 'mayApply';
+    closures.push(closure);
+  });
+  limit.unread.forEach((token) => addUnread(reader, token));
+}
+
+function addStatement(reader: Reader, { meaning, to }: Match, sentence: Token[], from: number) {
+  const { message, closures } = reader;
+  const clause = sentence.slice(from, to);
+  if (meaning === 'condition') addCondition(reader, clause);
+  else if (meaning === 'hours') closures.push(readHours(textOf(clause, message), reader.validity));
+  else if (meaning === 'length' && leavesLittleRunway(clause, message)) {
+    const limitation = textOf(sentence, message);
+    reader.about.forEach((one) => closures.push({ ...one, applies: 'mayApply', limitation }));
+  } else if (meaning === 'sideClosure' && has(clause, 'closed'))
+    closures.push(readSideClosure(clause, subjectOf(clause.find(isGround)), message));
+  else if (meaning === 'unnamedClosure' || LIMITS.includes(meaning))
+    addLimit(reader, meaning, clause, sentence.slice(0, from));
+  reader.meanings.push(meaning);
+  reader.run = undefined;
+}
+
+/** The conditions on a form that the kinds of its words cannot tell. */
+function holds(reader: Reader, match: Match, sentence: Token[], from: number): boolean {
+  const { meaning, to } = match;
+  if (reader.aside)
+    return LIMITS.includes(meaning) && limitsTheField(reader, match, sentence, from);
+  if (meaning === 'condition')
+    return reader.conditions.length > 0 || sentence.slice(from, to).some(isReport);
+  if (meaning !== 'duty') return true;
+  const verb = indexOf(sentence, 'must', from);
+  return namesOnlyOthers(sentence.slice(from, verb)) && !sentence.slice(verb, to).some(mayBeOurs);
+}
+
+/** Closes the side subject, and gives the place at which the next one starts. */
+function addSideClosure(reader: Reader, sentence: Token[], from: number, at: number): number {
+  const again = indexOf(sentence, 'closed', at + 1);
+  let end = again < 0 ? sentence.length : at + 1;
+  while (end < again && !isGround(sentence[end])) end++;
+  const clause = sentence.slice(from, end);
+  const condition = indexOf(clause, 'when');
+  if (condition < 0 || condition > at - from)
+    reader.closures.push(readSideClosure(clause, reader.aside!, reader.message));
+  return end;
+}
+
+function readSentence(reader: Reader, sentence: Token[]): void {
+  const thing = sideSubjectOf(sentence, reader);
+  if (thing) {
+    if (!reader.aside || isGround(thing) || (thing === sentence[0] && reader.topic !== 'ground'))
+      reader.aside = subjectOf(thing);
+    reader.meanings.push('routine');
+  } else if (reader.topic === 'field' && isField(sentence[0])) reader.aside = undefined;
+  reader.run = undefined;
+
+  let shape = '';
+  let clauseFrom = 0;
+  let lastVerb = sentence.length - 1;
+  while (reader.aside && lastVerb >= 0 && !isLimitVerb(sentence[lastVerb])) lastVerb--;
+  const formAt = (from: number) =>
+    longestForm((shape ||= shapeOf(sentence)), from, (one) => holds(reader, one, sentence, from));
+  for (let at = 0; at < sentence.length;) {
+    const token = sentence[at]!;
+    let match: Match | undefined;
+    if (reader.aside) {
+      const mayBeLimit =
+        token.kind === 'closed'
+          ? indexOf(sentence, 'runway', at) > 0
+          : at <= lastVerb &&
+            (mayOpenLimit(token) || (isUserWord(token) && token.kind !== 'figure'));
+      if (mayBeLimit) match = formAt(at);
+      if (
+        !match &&
+        mayTurn(token) &&
+        token.from >= (thing?.from ?? 0) &&
+        turnsAt(reader, sentence, at)
+      )
+        reader.aside = undefined;
+      else if (!match && token.kind === 'closed')
+        clauseFrom = addSideClosure(reader, sentence, clauseFrom, at);
+    }
+    if (!reader.aside && !isListing(token)) {
+      if (isField(token) || token.kind === 'paving')
+        noteSubject(reader, sentence.slice(at, at + 2));
+      match = formAt(at);
+      if (!match) addUnread(reader, token);
+    }
+    if (match) addStatement(reader, match, sentence, at);
+    at = match?.to ?? at + 1;
+  }
+}
+
+const CODED_SUBJECTS: Record<string, Closure['subject']> = {
+  QMX: 'taxiway',
+  QMY: 'taxiway',
+  QMK: 'apron',
+  QMN: 'apron',
+  QMP: 'apron',
+};
+
+export function readStatements(
+  sentences: Token[][],
+  { message, validity, topic, qCode }: Source & Filing
+): Statements {
+  const reader: Reader = {
+    message,
+    validity,
+    topic,
+    qCode,
+    closures: [],
+    conditions: [],
+    unread: [],
+    meanings: [],
+    about: [qCode.startsWith('QMR') ? { subject: 'runway', runwayEnds: [], what: 'RWY' } : AIRPORT],
+    aside: topic === 'field' ? undefined : (CODED_SUBJECTS[qCode.slice(0, 3)] ?? 'facility'),
+    run: undefined,
+  };
+  sentences.forEach((sentence) => {
+    reader.closures.forEach((closure) => {
+      if (closure.applies === 'closed' && loosens(sentence, closure))
+        Object.assign(closure, { applies: 'mayApply', proviso: textOf(sentence, message) });
+    });
+    // The terms for other hours add nothing to a caution at those hours.
+    if (reader.meanings.includes('hours') && has(sentence, 'outside')) reader.aside = 'facility';
+    else readSentence(reader, sentence);
+  });
+  // A reason or a contact, with nothing that it belongs to, may be all that the notice has to say.
+  const isBare = topic === 'field' && reader.meanings.every((one) => one === 'remark');
+  if (isBare && reader.unread.length === 0)
+    sentences.flat().forEach((token) => addUnread(reader, token));
+  return reader;
 }

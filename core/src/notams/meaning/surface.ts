@@ -65,7 +65,7 @@ export function assessSurface(report: SurfaceReport): Omit<RunwayCondition, 'run
   const { codes = [], brakingAction, friction, parts = [] } = report;
   const cover = codes.length > 0 ? undefined : worstCover(parts);
   const worst = Math.min(
-    ...codes,
+    codes.reduce((least, code) => Math.min(least, code), Infinity),
     CODE_FOR_BRAKING[brakingAction ?? ''] ?? Infinity,
     friction === undefined ? Infinity : 1 + FRICTION_STEPS.filter((at) => friction >= at).length,
     cover ? CODE_FOR_COVER[cover] : Infinity

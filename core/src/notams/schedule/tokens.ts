@@ -40,6 +40,8 @@ const SYNONYMS: [RegExp, string][] = [
   [/\b(S[RS])-(?=\d\d?(?:MIN)?(?:-| ?,|$))/g, '$1 MINUS'],
   [/(\d{4})\/(?=\d{4})/g, '$1-'],
 ];
+/** Most schedules have none of these, and are spared the rewriting. */
+const MAY_BE_SHORT = /[:+/]|H[2JN]|SUN[RS]|WEEK|\d{10}|S[RS]-\d/;
 const WORD = /S[RS](?: ?(?:PLUS|MINUS|PS|MS) ?\d{1,3}(?: ?MIN\b)?|\b)|[A-Z]+|\d+|[^\s.:]/g;
 const FILLER = new Set('AND & EVERY EV FM FROM BTN ON UTC Z'.split(' '));
 const MARKS: Record<string, 'dash' | 'comma' | 'except' | 'daily' | undefined> = {
@@ -90,8 +92,9 @@ function whyUnknown(word: string): string {
   return `"${word}" is not a day or a time`;
 }
 
-export function tokensOf(text: string): Token[] {
-  const normalized = SYNONYMS.reduce(
+function spelledOut(text: string): string {
+  if (!MAY_BE_SHORT.test(text)) return text;
+  return SYNONYMS.reduce(
     (result, [from, to]) => result.replace(from, to),
     text
       .replace(SHORT_FORM, (word) => SHORT_FORMS[word]!)
@@ -100,7 +103,10 @@ export function tokensOf(text: string): Token[] {
         (_, from, to) => `${expandTimestamp(from)} TO ${expandTimestamp(to)}`
       )
   );
-  const words = (normalized.match(WORD) ?? []).filter((word) => !FILLER.has(word));
+}
+
+export function tokensOf(text: string): Token[] {
+  const words = (spelledOut(text).match(WORD) ?? []).filter((word) => !FILLER.has(word));
   const dayComesFirst = words.some((word, at) => monthOf(word) >= 0 && !isDayNumber(words[at + 1]));
   const tokens: Token[] = [];
   let named: Pick<DateToken, 'month' | 'year'> = {};

@@ -1,31 +1,19 @@
 import type { Airport } from '../../airports/types';
-import {
-  closureText,
-  notamStatus,
-  scheduleText,
-  surfaceIn,
-  type Closure,
-  type Notam,
-} from '../../notams';
-import { MINUTE, spansOverlap, type Instant } from '../../time';
-import { bestEndsAffected, mayBeBest } from '../bestRunway';
+import { surfaceIn, type Closure, type Notam } from '../../notams';
+import { citing } from '../citing';
 import { firstOfEach } from '../levels';
 import {
   closersOf,
-  closuresIn,
   hasNoOpenEnd,
   isOpen,
-  isSlippery,
   landRunways,
-  reachOf,
   snowClosureIn,
   type EndState,
   type RunwayPeriod,
 } from '../runways';
-import { citing, timeText } from '../citing';
-import type { Level, Reason, Situation } from '../types';
-import { noticeReason } from './noticeReason';
-import { surfaceText } from './runwayStates';
+import type { Reason, Situation } from '../types';
+import { limitsIn } from './noticeLimits';
+import { inForce, noticeReason, noticesOf, timingOf } from './noticeReason';
 
 /** "The runway" where the directory knows of no second one, or by number where it lists one with none. */
 function isTheOnlyRunway({ runwayEnds, surface }: Closure, airport: Airport): boolean {
@@ -44,35 +32,6 @@ const shutsAirport = (closure: Closure, airport: Airport) =>
   (closure.subject === 'airport' ||
     (closure.subject === 'runway' &&
       (closure.allRunways ? !closure.surface : isTheOnlyRunway(closure, airport))));
-
-const reasonOf = (level: Level, text: string, notams: Notam[], period?: RunwayPeriod) =>
-  noticeReason({ level, topic: 'closure', text }, notams, period?.from);
-
-/** When the last of some notices that overlap or follow one another ends. */
-function joinedEnd(notams: Notam[], from: Instant, { briefing }: Situation): Instant {
-  let end = from;
-  for (let step = 0; step <= notams.length && end < Infinity; step++) {
-    // One that ends at 23:59 is followed by one that starts at 00:00.
-    const at = step === 0 ? end : end + MINUTE;
-    const ends = notams.map((notam) => {
-      const status = notamStatus(notam, at, briefing.airport);
-      if (status.state === 'possiblyInForce' && step === 0) return Infinity;
-      return status.state === 'inForce' ? (status.until ?? Infinity) : end;
-    });
-    if (Math.max(...ends) <= end) return end;
-    end = Math.max(...ends);
-  }
-  // Schedules that keep taking over from each other.
-  return Infinity;
-}
-
-/** " from…", or " until…" when the first of the groups of notices runs out. */
-function timingOf(groups: Notam[][], period: RunwayPeriod, situation: Situation): string {
-  const { window } = situation;
-  if (period.from > window.from) return ` from ${timeText(period.from, situation)}`;
-  const end = Math.min(...groups.map((notams) => joinedEnd(notams, period.from, situation)));
-  return end === Infinity ? '' : ` until ${timeText(end, situation)}`;
-}
 
 const closedTiming = (ends: EndState[], period: RunwayPeriod, situation: Situation) =>
   timingOf(
@@ -105,66 +64,11 @@ function shutdownIn(period: RunwayPeriod, situation: Situation): Reason | undefi
       : timingOf([all.filter(shuts)], period, situation);
   const level = isCertain && period.from === situation.window.from ? 'NO_GO' : 'CAUTION';
   const text = `${subject} is ${stateOf(notams)}${timing}.`;
-  return { ...reasonOf(level, text, notams, period), key: 'closed' };
-}
-
-function limitText(
-  closure: Closure,
-  notam: Notam,
-  period: RunwayPeriod,
-  situation: Situation
-): string {
-  const { openHours, onlyFor } = closure;
-  const isLater = period.from > situation.window.from;
-  const from = isLater ? ` from ${timeText(period.from, situation)}` : '';
-  if (openHours?.problem) return 'The airport has changed opening hours: read the notice.';
-  if (openHours) {
-    const hours = openHours.text ? `Open ${scheduleText(openHours)}` : 'They vary by date';
-    return `Outside the airport's published hours${from}. ${hours}.`;
-  }
-  const told = closureText(closure);
-  if (notam.schedule?.problem || (notam.undated && notam.datesUnread))
-    return `${told}, at times that could not be read.`;
-  if (period.inDoubt.includes(notam)) return `${told}, if the notice is still in force.`;
-  const timing = onlyFor ? from : timingOf([[notam]], period, situation);
-  return `${told}${timing && `,${timing}`}.`;
-}
-
-const isGeneral = ({ subject }: Closure) => subject !== 'runway';
-
-/** What may keep this pilot off the airport or its best runway, or makes that runway slippery. */
-function limitsIn(period: RunwayPeriod, situation: Situation): Reason[] {
-  const { airport } = situation.briefing;
-  const ofRunways = period.notams.filter(
-    (notam) => !closuresIn(notam, period, airport).some(isGeneral)
+  return noticeReason(
+    { key: 'closed', level, topic: 'closure', label: 'Airport closure', text },
+    notams,
+    period.from
   );
-  const best = bestEndsAffected(period, situation, ({ limitedBy }) =>
-    limitedBy.some((notam) => ofRunways.includes(notam))
-  );
-  const bestNamedBy = (scope: Parameters<typeof reachOf>[0]) =>
-    best.find(({ runway }) => reachOf(scope, runway, airport));
-
-  return period.notams.flatMap((notam): Reason[] => {
-    const closure = closuresIn(notam, period, airport).find(
-      (one) =>
-        isGeneral(one) ||
-        notam.schedule?.problem ||
-        bestNamedBy(one) ||
-        mayBeBest(one, period, situation)
-    );
-    if (closure)
-      return [reasonOf('CAUTION', limitText(closure, notam, period, situation), [notam], period)];
-
-    const condition = notam.runwayConditions
-      .filter(isSlippery)
-      .find((one) => bestNamedBy(one) ?? mayBeBest(one, period, situation));
-    if (!condition) return [];
-    const name = bestNamedBy(condition)?.runway.ident ?? condition.runwayEnds.join('/');
-    const text = surfaceText(condition, name);
-    return [
-      noticeReason({ level: 'CAUTION', topic: 'runwayCondition', text }, [notam], period.from),
-    ];
-  });
 }
 
 /** Runways that are closed, or close in the window, while others are left. They change no verdict. */
@@ -179,28 +83,15 @@ function closedRunways(situation: Situation): Reason[] {
     const names = [...new Set(closed.map(({ runway }) => runway.ident))];
     if (names.length === 0 || hasNoOpenEnd(period)) return [];
     for (const name of names) told.add(name);
-    const notams = [...new Set(closed.flatMap(({ closedBy }) => closedBy))];
+    const closers = closed.flatMap((end) => closersOf(end, briefing));
+    const notams = inForce([...new Set(closers)], window, situation);
     const isNow = period.from === window.from;
     const timing = names.length > 1 && isNow ? '' : closedTiming(closed, period, situation);
     const subject = names.length > 1 ? `Runways ${names.join(', ')} are` : `Runway ${names[0]} is`;
     const text = `${subject} ${stateOf(notams)}${timing}.`;
-    return {
-      ...reasonOf('NOTE', text, notams, period),
-      key: `closed:runways${isNow ? '' : `:${names}`}`,
-    };
+    const key = `closed:runways${isNow ? '' : `:${names}`}`;
+    return noticeReason({ key, level: 'NOTE', topic: 'closure', text }, notams, period.from);
   });
-}
-
-function refusedNotices({ briefing, window }: Situation): Reason[] {
-  return briefing.notams
-    .filter(
-      (notam) =>
-        notam.refused &&
-        spansOverlap({ from: notam.effectiveFrom, to: notam.effectiveTo ?? Infinity }, window)
-    )
-    .map((notam) =>
-      reasonOf('CAUTION', 'A notice that may be a closure could not be read.', [notam])
-    );
 }
 
 /** SNOCLO, which only the METAR carries. */
@@ -213,13 +104,14 @@ function snowClosures(situation: Situation): Reason[] {
       key: 'closed:snow',
       level: conclusive ? 'NO_GO' : 'CAUTION',
       topic: 'closure',
+      label: 'Airport closure',
       text: `The airport is closed by snow${conclusive ? '' : ' in an old report'}.`,
       ...citing(sample, situation, note.span),
     };
   });
 }
 
-/** Closures and runway conditions in the window, each told once, from when it first applies. */
+/** Closures and runway conditions in the window, each told once with all its notices. */
 export function closureReasons(situation: Situation): Reason[] {
   const { runwayPeriods, window } = situation;
   const found = [
@@ -228,9 +120,11 @@ export function closureReasons(situation: Situation): Reason[] {
     ),
     ...closedRunways(situation),
     ...snowClosures(situation),
-    ...refusedNotices(situation),
   ];
-  return firstOfEach(found, ({ key }) => key).map((reason) =>
-    reason.from === window.from ? { ...reason, from: undefined } : reason
-  );
+  return firstOfEach(found, ({ key }) => key).map((first) => {
+    const from = first.from === window.from ? undefined : first.from;
+    if (first.evidence?.kind !== 'notams') return { ...first, from };
+    const notams = new Set(found.filter(({ key }) => key === first.key).flatMap(noticesOf));
+    return noticeReason({ ...first, markable: first.evidence.markable }, [...notams], from);
+  });
 }

@@ -1,18 +1,15 @@
-import { activeSpans, closureText, headline, withdrawsApproach, type Notam } from '../../notams';
+import { closureText, headline, withdrawsApproach, type Closure, type Notam } from '../../notams';
 import { flightCategory } from '../../reports';
-import { spansOverlap, type TimeSpan } from '../../time';
+import { spansOverlap } from '../../time';
 import { timeText } from '../citing';
 import { bestEndsAffected, mayBeBest } from '../bestRunway';
 import { isSlippery, reachOf } from '../runways';
 import type { Reason, Situation } from '../types';
 import { closureReasons } from './closures';
-import { noticeReason } from './noticeReason';
+import { inForce, noticeReason, noticesOf } from './noticeReason';
 
 /** With more notices to read than this, the rest share one line. */
 const MOST_NAMED = 3;
-
-const inForce = (notams: Notam[], span: TimeSpan, { briefing }: Situation) =>
-  notams.filter((notam) => activeSpans(notam, span, briefing.airport).length > 0);
 
 function unlitRunways(situation: Situation): Reason[] {
   const { briefing, night, runwayPeriods, window } = situation;
@@ -33,10 +30,11 @@ function unlitRunways(situation: Situation): Reason[] {
       const lights = best ? `Runway ${best.runway.ident}'s lights` : 'The runway lights';
       const text = `${lights} are out, and it is night${from ? ` from ${timeText(from, situation)}` : ''}.`;
       return [
-        {
-          ...noticeReason({ level: 'CAUTION', topic: 'notice', text }, notams, from),
-          key: 'unlit',
-        },
+        noticeReason(
+          { key: 'unlit', level: 'CAUTION', topic: 'notice', label: 'Runway lights', text },
+          notams,
+          from
+        ),
       ];
     }
   }
@@ -72,9 +70,14 @@ function instrumentReasons(situation: Situation): Reason[] {
     return (conclusive || neighbour) && (noBetterThan === 'IFR' || noBetterThan === 'LIFR');
   });
   if (!isIfr && !minimums.instrument) return [];
-  const notams = inForce(briefing.notams, window, situation);
+  const isBar = ({ onlyFor }: Closure) => onlyFor === 'instrument';
+  const notams = inForce(
+    briefing.notams.filter((one) => one.closures.some(isBar) || withdrawsApproach(one)),
+    window,
+    situation
+  );
   const bars = notams.flatMap((notam) => {
-    const bar = notam.closures.find(({ onlyFor }) => onlyFor === 'instrument');
+    const bar = notam.closures.find(isBar);
     const text = bar && `${closureText(bar)}.`;
     return text ? noticeReason({ level: 'CAUTION', topic: 'closure', text }, [notam]) : [];
   });
@@ -89,12 +92,13 @@ function instrumentReasons(situation: Situation): Reason[] {
   ];
 }
 
-const limitsTheField = ({ toRead, closures, runwayConditions }: Notam) =>
-  toRead ||
+const limitsTheField = ({ worthNoting, unread, closures, runwayConditions }: Notam) =>
+  worthNoting ||
+  unread.length > 0 ||
   closures.some(({ subject }) => ['airport', 'runway', 'unknown'].includes(subject)) ||
   runwayConditions.some(isSlippery);
 
-/** Every notice that is judged, and then those about the airport or a runway that are left to read. */
+/** Every notice that is judged, and then notes on the others that limit the airport or a runway. */
 export function noticeReasons(situation: Situation): Reason[] {
   const { briefing, window } = situation;
   const fuel = inForce(briefing.notams.filter(leavesNoFuel), window, situation);
@@ -104,9 +108,7 @@ export function noticeReasons(situation: Situation): Reason[] {
     ...instrumentReasons(situation),
     ...summary(fuel, 'notices say that fuel is not available', situation),
   ];
-  const cited = new Set(
-    judged.flatMap(({ evidence }) => (evidence?.kind === 'notams' ? evidence.notams : []))
-  );
+  const cited = new Set(judged.flatMap(noticesOf));
   const left = inForce(
     briefing.notams.filter((notam) => limitsTheField(notam) && !cited.has(notam)),
     window,

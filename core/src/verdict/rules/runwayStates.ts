@@ -1,7 +1,7 @@
 import { conditionOfState, type RunwayCondition } from '../../notams';
 import { runwayStatesOf } from '../../reports';
 import { bestEndsAffected, mayBeBest } from '../bestRunway';
-import { isSlippery, landRunways, reachOf } from '../runways';
+import { isSlippery, landRunways, reachOf, type EndState, type RunwayPeriod } from '../runways';
 import { citing } from '../citing';
 import type { Reason, Situation } from '../types';
 
@@ -21,6 +21,23 @@ export function surfaceText(condition: RunwayCondition, runway: string): string 
   return `${subject} is reported slippery${facts.length > 0 ? `, with ${facts.join(' and ')}` : ''}.`;
 }
 
+/** The best runway's slippery ends. A runway with no report is not known to be better. */
+export function slipperyBestEnds(
+  reports: RunwayCondition[],
+  period: RunwayPeriod,
+  situation: Situation
+): EndState[] {
+  const reportsOf = ({ runway }: EndState) =>
+    reports.filter((one) => reachOf(one, runway, situation.briefing.airport));
+  const isAffected = (end: EndState) => reportsOf(end).some(isSlippery);
+  return bestEndsAffected(
+    period,
+    situation,
+    isAffected,
+    (end) => reportsOf(end).length > 0 && !isAffected(end)
+  );
+}
+
 /** The state of the best runway, where the airport's own METAR gives it. */
 export function runwayStateReasons(situation: Situation): Reason[] {
   const { samples, runwayPeriods, briefing } = situation;
@@ -28,14 +45,15 @@ export function runwayStateReasons(situation: Situation): Reason[] {
   const sample = samples.find(({ period, neighbour }) => !period && !neighbour);
   const [period] = runwayPeriods;
   if (sample?.report.kind !== 'metar' || !period) return [];
-  const states = runwayStatesOf(sample.report)
-    .map((state) => ({ ...conditionOfState(state), span: state.span }))
+  const reported = runwayStatesOf(sample.report).map((state) => ({
+    ...conditionOfState(state),
+    span: state.span,
+  }));
+  const states = reported
     .filter(isSlippery)
     .sort((a, b) => (a.worstCode ?? 0) - (b.worstCode ?? 0));
   if (states.length === 0) return [];
-  const [best] = bestEndsAffected(period, situation, ({ runway }) =>
-    states.some((state) => reachOf(state, runway, airport))
-  );
+  const [best] = slipperyBestEnds(reported, period, situation);
   const state = states.find((one) =>
     best ? reachOf(one, best.runway, airport) : mayBeBest(one, period, situation)
   );

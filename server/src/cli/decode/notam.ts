@@ -3,6 +3,7 @@ import {
   headline,
   notamStatus,
   notamToRecord,
+  obstacleOf,
   plainText,
   statusText,
 } from '@preflight/core/notams';
@@ -25,7 +26,8 @@ export function toJson(raw: string, now: Instant): object {
     closures: notam.closures,
     runwayConditions: notam.runwayConditions,
     outage: notam.outage,
-    obstacle: notam.obstacle,
+    obstacle: obstacleOf(notam),
+    unread: notam.unread.map(({ from, to }) => notam.body.slice(from, to)),
   };
 }
 

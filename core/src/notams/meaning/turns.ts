@@ -1,0 +1,113 @@
+// A sentence about a taxiway, an obstacle or a service needs only its subject read, unless it turns
+// to the airport or a runway.
+import type { Closure } from '../types';
+import { isUserWord, namesEveryone } from './audience';
+import type { Topic } from './classify';
+import type { Match } from './forms';
+import { isDevice, isField, isGround, isListing, isSideThing, isVerb } from './subjects';
+import { has, splitAt, type Token } from './tokens';
+import { anyOf } from './vocabulary';
+
+export interface Filing {
+  topic: Topic;
+  qCode: string;
+  /** Set while the text is about something other than the airport and its runways. */
+  aside?: Closure['subject'];
+}
+
+const isAdjective = anyOf(
+  'unknown name number figure place detail dim all comma activity airplanes special paving dark faulty changed'
+);
+const leadsToNoun = anyOf('of on and no closure works wip');
+const MAX_LEAD = 8;
+
+/** The sentence's first noun, if it is not the airport or a runway, nor a part of them. */
+export function sideSubjectOf(sentence: Token[], { topic, qCode }: Filing): Token | undefined {
+  const first = sentence[0]!;
+  const isHeaded = topic === 'field' && isField(first);
+  if (isHeaded && (first.kind === 'runway' || first.text === 'AD AP')) return undefined;
+  if (first.kind === 'closure' && sentence[1]?.kind === 'due') return sentence.find(isGround);
+  let from = 0;
+  while (sentence[from]?.kind === 'airport') from++;
+  let at = from;
+  // An unknown word may be the subject itself, unless it only describes the noun that follows.
+  for (
+    let isNamed = false;
+    isAdjective(sentence[at]) || (!isNamed && leadsToNoun(sentence[at]));
+    at++
+  )
+    isNamed ||= sentence[at]!.kind === 'unknown';
+  const noun = sentence[at];
+  if (!isSideThing(noun) || at - from >= MAX_LEAD) return undefined;
+  if (isDevice(noun) && (isHeaded || qCode.startsWith('QMR'))) return undefined;
+  // The military head every notice with "AERODROME", whatever it is about.
+  const isOfAirport =
+    isHeaded && at > from && (first.text !== 'AERODROME' || sentence[from]!.kind === 'and');
+  return isOfAirport ? undefined : noun;
+}
+
+const opensRemark = anyOf('due contact');
+const endsClause = anyOf('and comma changed number figure time place wip works');
+const opensClause = (sentence: Token[], at: number) =>
+  at === 0 || isVerb(sentence[at - 1]) || endsClause(sentence[at - 1]);
+
+/** Whether a limit that is found in such a sentence is one on the airport or a runway. */
+export function limitsTheField(
+  { topic, qCode }: Filing,
+  { meaning, to }: Match,
+  sentence: Token[],
+  from: number
+): boolean {
+  const clause = sentence.slice(from, to);
+  if (meaning === 'closure' && has(clause, 'closed')) return true;
+  const isOwnClause = opensClause(sentence, from) || (topic === 'field' && isField(clause[0]));
+  if (topic === 'publication' || (!isOwnClause && meaning !== 'ban')) return false;
+  if (meaning === 'closure') return true;
+  if (clause.some(isGround) && !has(clause, 'lacking')) return false;
+  const who = splitAt(clause, opensRemark)[0]!.filter(isUserWord);
+  if (topic === 'air')
+    return isOwnClause && !has(clause, 'airspace') && (has(who, 'landing') || isField(clause[0]));
+  if (has(who, 'landing') || !isOwnClause) return has(who, 'landing');
+  // Without a word for landing, a ban under a taxiway's code is on that taxiway.
+  if (qCode.startsWith('QM')) return isField(clause[0]);
+  const isOfAll =
+    who.length > 0 && (namesEveryone(who) || has(who, 'some')) && !has(who, 'taxiing');
+  return isOfAll || has(who, 'takeoff') || clause.some(isField);
+}
+
+export const mayTurn = anyOf('runway airport landing all alarm');
+const isModifier = anyOf('place detail dim all comma name figure');
+const isDenial = anyOf('no barred');
+const isAddressed = anyOf('flights landing takeoff some must airport');
+
+/** Whether it turns to the airport or a runway at this token, for which `mayTurn` holds. */
+export function turnsAt({ topic, aside }: Filing, sentence: Token[], at: number): boolean {
+  const [previous, token, rest] = [sentence[at - 1], sentence[at]!, sentence.slice(at + 1)];
+  const [ofTheField, isOnGround] = [topic === 'field', topic !== 'air'];
+  if (topic === 'publication') return false;
+  if (token.kind === 'alarm')
+    return (
+      token.text.endsWith('RWY') ||
+      (ofTheField && aside === 'facility') ||
+      (isOnGround && isAddressed(previous))
+    );
+  const isTaxiing = has(sentence, 'taxiing');
+  if (!isField(token)) {
+    const isOfFlights =
+      token.kind === 'all'
+        ? isAddressed(rest[0]) &&
+          (opensClause(sentence, at) || (ofTheField && previous!.kind !== 'to'))
+        : opensClause(sentence, at) || sentence.some(isDenial);
+    return isOnGround && isOfFlights && !isTaxiing && !rest.some(isSideThing);
+  }
+  const next = rest.find((one) => !isModifier(one));
+  if (isSideThing(next) || next?.kind === 'hours') return false;
+  const isRunway = token.kind === 'runway';
+  // A reference names the airport's pages in a publication.
+  if (!isRunway && has(sentence.slice(0, at), 'contact')) return false;
+  if (ofTheField && (isRunway || !has(sentence, 'wildlife'))) return !isTaxiing;
+  if (previous?.kind === 'on') return isRunway && !isTaxiing && !sentence.some(isDevice);
+  if (!next) return isRunway && previous?.kind === 'and' && isVerb(sentence[at - 2]);
+  if (!previous || isVerb(previous)) return true;
+  return (isOnGround && isListing(previous)) || (isRunway && previous.kind === 'changed');
+}
