@@ -1,4 +1,5 @@
 import { hasHeights, readHeights } from './heights';
+import { WORDS } from './shorthand';
 import type { AdvisoryHazard, Heights, NamedHazard } from './types';
 
 /** Gravest first. "VA" alone is Virginia. */
@@ -75,35 +76,8 @@ export const HAZARD_WORDS: Record<AdvisoryHazard, string> = {
   unknown: 'a hazard that could not be read',
 };
 
-const QUALIFIERS = new Map(
-  Object.entries({
-    ISOL: 'isolated',
-    ISOLD: 'isolated',
-    ISO: 'isolated',
-    LCL: 'local',
-    PATCHY: 'patchy',
-    PTCHY: 'patchy',
-    WDSPRD: 'widespread',
-    SCT: 'scattered',
-    OCNL: 'occasional',
-    FRQ: 'frequent',
-    FQT: 'frequent',
-    CONS: 'continuous',
-    NMRS: 'numerous',
-    EMBD: 'embedded',
-    OBSC: 'obscured',
-    SQL: 'squall-line',
-    HVY: 'heavy',
-    LGT: 'light',
-    LIGHT: 'light',
-    MOD: 'moderate',
-    SEV: 'severe',
-    EXTRM: 'extreme',
-    RIME: 'rime',
-    MXD: 'mixed',
-    CLR: 'clear',
-  })
-);
+const QUALIFIER =
+  /^(?:ISO(?:LD?)?|LCL|PA?TCHY|WDSPRD|SCT|OCNL|FRQ|FQT|CONS|NMRS|EMBD|OBSC|SQL|HVY|LGT|LIGHT|MOD|SEV|EXTRM|RIME|MXD|CLR)$/;
 
 export const hazardOfCode = (code = ''): AdvisoryHazard =>
   FEED_CODES.get(code.toUpperCase().replace('-', '_')) ?? 'unknown';
@@ -118,8 +92,8 @@ export function qualified(before: string, noun: string): string {
     .split(/[ /-]+/)
     .filter((word) => word !== 'TO');
   const known: string[] = [];
-  while (QUALIFIERS.has(words.at(-1)!)) known.unshift(QUALIFIERS.get(words.pop()!)!);
-  return [...known, noun]
+  while (QUALIFIER.test(words.at(-1) ?? '')) known.unshift(words.pop()!);
+  return [...known.map((word) => WORDS.get(word) ?? word.toLowerCase()), noun]
     .join(' ')
     .replace(/(light|moderate) (?=moderate|severe|heavy)/g, '$1 to ')
     .replace(/(light|moderate) (?=isolated|occasional|local)/g, '$1 and ')

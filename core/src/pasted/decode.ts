@@ -1,6 +1,6 @@
 import { decodeAdvisory, decodePirep, type AnyAdvisory, type Pirep } from '../advisories';
 import { decodeNotam, type Notam } from '../notams';
-import { decodeMetar, decodeTaf, type Metar, type Taf } from '../reports';
+import { decodeGuidance, decodeMetar, decodeTaf, type Forecast, type Metar } from '../reports';
 import { decodeTfr, MAX_TFR_XML_LENGTH, type Tfr } from '../tfrs';
 import type { Instant } from '../time';
 import { formatNumber } from '../units';
@@ -8,7 +8,7 @@ import { splitPasted, type Piece } from './split';
 
 export type PastedItem =
   | { kind: 'metar'; metar: Metar }
-  | { kind: 'taf'; taf: Taf }
+  | { kind: 'taf' | 'guidance'; forecast: Forecast }
   | { kind: 'notam'; notam: Notam }
   | { kind: 'tfr'; tfr: Tfr }
   | { kind: 'sigmet' | 'cwa' | 'airmet' | 'pirep'; report: AnyAdvisory | Pirep }
@@ -24,9 +24,10 @@ function decodePiece({ kind, raw }: Piece, now: Instant): PastedItem {
       const metar = decodeMetar(raw, now);
       return metar.refusal ? unread(metar.refusal.message) : { kind, metar };
     }
-    case 'taf': {
-      const taf = decodeTaf(raw, now);
-      return taf.refusal ? unread(taf.refusal.message) : { kind, taf };
+    case 'taf':
+    case 'guidance': {
+      const forecast = kind === 'taf' ? decodeTaf(raw, now) : decodeGuidance(raw);
+      return forecast.refusal ? unread(forecast.refusal.message) : { kind, forecast };
     }
     case 'notam': {
       const notam = decodeNotam(raw, now);

@@ -3,7 +3,8 @@ import { looksLikeNotam, placeNamedBy, splitHeadings, splitNotams } from '../not
 import { reportKind, splitReports, withoutInvisible } from '../reports';
 import { isTfrNotice, isWebPage } from '../tfrs';
 
-export type PastedKind = 'metar' | 'taf' | 'notam' | 'tfr' | 'sigmet' | 'cwa' | 'airmet' | 'pirep';
+export type PastedKind =
+  'metar' | 'taf' | 'guidance' | 'notam' | 'tfr' | 'sigmet' | 'cwa' | 'airmet' | 'pirep';
 
 export interface Piece {
   /** Absent when the text is none of these. */
@@ -26,7 +27,11 @@ const COMMENT = /^#[# ]/;
 const NOTICE_GOES_ON = /^\s*[A-G]\)/i;
 const NOTICE_NUMBER = /^\W*[A-Z]\d{4}\/\d\d\b/i;
 
-type Family = 'reports' | 'notices' | 'advisories' | 'tfrPage';
+type Family = 'reports' | 'notices' | 'advisories' | Whole;
+/** Text that is one piece from its heading on: a TFR's web page, or one station's guidance. */
+type Whole = 'tfr' | 'guidance';
+
+const isWhole = (family?: Family): family is Whole => family === 'tfr' || family === 'guidance';
 
 function piecesOfNotices(text: string): Piece[] {
   return splitNotams(text).map((raw) => {
@@ -40,7 +45,8 @@ const piecesOfReports = (text: string): Piece[] =>
 
 /** The family that a line opens, if any, after a line of `family`. */
 function openedBy(line: string, next: string, family?: Family): Family | undefined {
-  if (/NOTAM\s+Number/i.test(line) && isWebPage(`${line} ${next}`)) return 'tfrPage';
+  if (/NOTAM\s+Number/i.test(line) && isWebPage(`${line} ${next}`)) return 'tfr';
+  if (/\bGFS LAMP GUIDANCE\b/i.test(line)) return 'guidance';
   if (opensAdvisory(line)) return 'advisories';
   const isProse = family !== undefined && family !== 'reports';
   const opening = REPORT_GOES_ON.test(line) ? `${line} ${next}` : line;
@@ -48,17 +54,17 @@ function openedBy(line: string, next: string, family?: Family): Family | undefin
   if (!family && NOTICE_GOES_ON.test(line)) return undefined;
   // A TFR's page names places and restrictions of its own.
   const isHinted =
-    family === 'tfrPage' ? NOTICE_NUMBER.test(line) : isTfrNotice(line) || placeNamedBy(line);
+    family === 'tfr' ? NOTICE_NUMBER.test(line) : isTfrNotice(line) || placeNamedBy(line);
   return isHinted || looksLikeNotam(line) ? 'notices' : undefined;
 }
 
-/** Lines stay with what came before until one opens another family, or another TFR's page. */
+/** Lines stay with what came before until one opens another family, or another whole piece. */
 function splitText(text: string): Piece[] {
   const runs: { family?: Family; lines: string[] }[] = [{ lines: [] }];
   text.split(/\r\n?|\n/).forEach((line, at, lines) => {
     const run = runs[runs.length - 1]!;
     const family = openedBy(line, lines[at + 1] ?? '', run.family);
-    if (!family || (family === run.family && family !== 'tfrPage')) run.lines.push(line);
+    if (!family || (family === run.family && !isWhole(family))) run.lines.push(line);
     else runs.push({ family, lines: [line] });
   });
   const texts = runs.map(({ lines }) =>
@@ -71,7 +77,7 @@ function splitText(text: string): Piece[] {
     const next = texts[at + 1];
     const raw = next ? splitHeadings(texts[at]!, next).notice : texts[at]!;
     if (raw === '') return [];
-    if (family === 'tfrPage') return { kind: 'tfr', raw };
+    if (isWhole(family)) return { kind: family, raw };
     if (family === 'advisories')
       return splitAdvisories(raw).map((one) => ({ kind: advisoryKind(one), raw: one }));
     const isReports = family ? family === 'reports' : reportKind(raw) !== undefined;

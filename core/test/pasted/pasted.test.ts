@@ -76,6 +76,18 @@ test('a notice that starts at its item A ends what came before', () =>
     'notam',
   ]));
 
+test("each station's guidance is one piece, with its columns", () => {
+  const block = (id) =>
+    ` ${id}   GFS LAMP GUIDANCE   3/10/2027  1430 UTC\n UTC  15 16\n CIG   8  3\n VIS   7  7\n`;
+  expect(decodePasted([block('KICT'), block('KHUT'), SAMPLES[0][1]].join('\n'), NOW)).toMatchObject(
+    [
+      { kind: 'guidance', forecast: { periods: [{}, { stated: { sky: { ceilingFt: 500 } } }] } },
+      { kind: 'guidance', forecast: { station: 'KHUT' } },
+      { kind: 'metar' },
+    ]
+  );
+});
+
 test('other text is kept and called unread', () => {
   expect(decodePasted(`Weather for today\n${SAMPLES[0][1]}`, NOW)).toMatchObject([
     { kind: 'unread', raw: 'Weather for today' },

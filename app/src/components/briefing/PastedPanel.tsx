@@ -36,7 +36,8 @@ function lapseOf(item: PastedItem, now: Instant, t: TFunction<['briefing', 'noti
     if (observedAt === undefined) return t('notices:undatedMetar');
     return t('notices:staleMetar', { age: formatAge(observedAt, now) });
   }
-  const span = item.kind === 'tfr' ? tfrSpan(item.tfr) : item.kind === 'taf' && item.taf.validity;
+  const span =
+    item.kind === 'tfr' ? tfrSpan(item.tfr) : 'forecast' in item && item.forecast.validity;
   if (!span || span.to > now) return undefined;
   const age = formatAge(span.to, now);
   return t(item.kind === 'tfr' ? 'notices:endedTfr' : 'notices:endedTaf', { age });
@@ -45,9 +46,11 @@ function lapseOf(item: PastedItem, now: Instant, t: TFunction<['briefing', 'noti
 /** One pasted report or notice, decoded as a briefing would show it. */
 export const PastedPanel = memo(({ item, wording, now }: Props) => {
   const { t } = useTranslation(['briefing', 'notices']);
-  const report = item.kind === 'metar' ? item.metar : item.kind === 'taf' ? item.taf : undefined;
+  const report =
+    item.kind === 'metar' ? item.metar : 'forecast' in item ? item.forecast : undefined;
   const name = 'report' in item ? advisoryTitle(item.report) : item.kind.toUpperCase();
-  const title = item.kind === 'unread' ? t('decode.unread') : name;
+  const title =
+    item.kind === 'unread' || item.kind === 'guidance' ? t(`decode.${item.kind}`) : name;
   const lapse = lapseOf(item, now, t);
   const isObserved = item.kind === 'metar' || item.kind === 'pirep';
   return (

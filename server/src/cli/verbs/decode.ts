@@ -7,6 +7,7 @@ import type { Command } from 'commander';
 import { z } from 'zod';
 import { messageOf } from '../../errors';
 import * as advisory from '../decode/advisory';
+import * as guidance from '../decode/guidance';
 import * as metar from '../decode/metar';
 import * as notam from '../decode/notam';
 import * as taf from '../decode/taf';
@@ -21,6 +22,7 @@ interface Decoder {
 const DECODERS: Record<PastedKind, Decoder> = {
   metar,
   taf,
+  guidance,
   notam,
   tfr,
   sigmet: advisory,
