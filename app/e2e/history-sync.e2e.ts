@@ -65,6 +65,8 @@ test('two phones share briefings and deletions, through a failure and a lapse', 
   await tablet.button('Delete briefing').click();
   await tablet.id('confirm').click();
   await expect(rows(tablet)).toHaveCount(1);
+  await tablet.openFromMore(/^Account/);
+  await expect(tablet.text(/1 briefing that you deleted is still in your account/)).toBeVisible();
   await tablet.restart();
   await Promise.all([tablet.page.waitForResponse('**/history/delete'), tablet.setOffline(false)]);
   await phone.button('Sync now').click();
