@@ -23,7 +23,8 @@ export class Copy<Item> {
   private rejoinTriedAt = -Infinity;
 
   constructor(
-    private readonly store: SourceStore,
+    /** Absent in a process that keeps nothing. */
+    private readonly store: SourceStore | undefined,
     private readonly onFailure: (error: unknown) => void
   ) {}
 
@@ -33,6 +34,7 @@ export class Copy<Item> {
 
   /** Takes what other instances have saved, or tries to rejoin them. */
   async catchUp(now: Instant): Promise<void> {
+    if (!this.store) return;
     try {
       if (!this.unsaved) {
         const stored = await this.store.readState();
@@ -40,7 +42,7 @@ export class Copy<Item> {
         else this.adopt(stored, await this.store.readChangesAfter(this.revision));
       } else if (Math.abs(now - this.rejoinTriedAt) >= REJOIN_EVERY) {
         this.rejoinTriedAt = now;
-        await this.rejoin(this.unsaved);
+        await this.rejoin(this.store, this.unsaved);
       }
     } catch (error) {
       this.onFailure(error);
@@ -49,10 +51,11 @@ export class Copy<Item> {
 
   /** False if another instance has the turn to poll. */
   async claimTurn(until: Instant): Promise<boolean> {
+    const { store } = this;
     const { next_poll_at } = this.state;
     try {
-      if (this.unsaved) await this.rejoin(this.unsaved);
-      if (!this.unsaved && !(await this.store.claimTurn(this.revision, next_poll_at, until)))
+      if (store && this.unsaved) await this.rejoin(store, this.unsaved);
+      if (store && !this.unsaved && !(await store.claimTurn(this.revision, next_poll_at, until)))
         return false;
     } catch (error) {
       this.goAlone(error);
@@ -62,18 +65,18 @@ export class Copy<Item> {
   }
 
   async extendTurn(until: Instant): Promise<void> {
-    if (!this.unsaved) await this.store.extendTurn(this.revision, until).catch(this.onFailure);
+    if (!this.unsaved) await this.store?.extendTurn(this.revision, until).catch(this.onFailure);
   }
 
   async write(fields: Partial<Fields>, changes: Changes = new Map()): Promise<void> {
-    if (!this.unsaved) {
+    if (this.store && !this.unsaved) {
       const saved = await this.store
         .save(this.revision, fields, changes)
         .catch((error) => this.goAlone(error));
       if (saved) return this.adopt(saved, changes);
+      if (!this.unsaved) throw new Error('Another instance took over this poll.');
     }
-    if (!this.unsaved) throw new Error('Another instance took over this poll.');
-    for (const key of changes.keys()) this.unsaved.add(key);
+    for (const key of changes.keys()) this.unsaved?.add(key);
     this.adopt({ ...this.state, ...fields, revision: this.revision }, changes);
   }
 
@@ -90,8 +93,8 @@ export class Copy<Item> {
   }
 
   /** The copy that was read later wins. Until one is, neither gives way: it may be amid a load. */
-  private async rejoin(unsaved: Set<string>): Promise<void> {
-    const { store, state } = this;
+  private async rejoin(store: SourceStore, unsaved: Set<string>): Promise<void> {
+    const { state } = this;
     const stored = await store.readState();
     // A write whose reply was lost may have been saved all the same.
     const isOurOwn = stored.revision === this.revision || stored.memo === state.memo;

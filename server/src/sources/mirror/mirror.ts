@@ -8,7 +8,6 @@ import { LONGEST_PAUSE, UpstreamError } from '../upstream';
 import { Copy } from './copy';
 import type { Changes, Entries } from './entries';
 import { judgeSize, shortfall, sizeFor, type SeenSize } from './listSize';
-import { memoryStore } from './memoryStore';
 import type { Poll, Source } from './source';
 import { sourceStore } from './store';
 
@@ -56,9 +55,8 @@ export class Mirror<Item, Memo = object> {
     private readonly context: MirrorContext
   ) {
     this.size = sizeFor(source.name, source.size, context.env);
-    this.copy = new Copy(
-      context.db ? sourceStore(context.db, source.name) : memoryStore(source.name),
-      (error) => this.logFailure('database', error)
+    this.copy = new Copy(context.db && sourceStore(context.db, source.name), (error) =>
+      this.logFailure('database', error)
     );
     this.entries = this.copy.entries;
     this.settled = new Promise((resolve) => (this.settle = resolve));
