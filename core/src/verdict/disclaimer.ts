@@ -1,4 +1,4 @@
-import type { Coverage } from '../sources';
+import { stadiumCaveat, type Coverage } from '../sources';
 import { sourceIn, type AirportBriefing } from './briefing';
 
 export const DISCLAIMER =
@@ -29,6 +29,6 @@ export function emptyText(
       ? `The weather service has no TAF for ${airport.id} just now.`
       : `${airport.id} issues no TAF.`,
     notam: `The FAA lists no NOTAMs for ${airport.id}.`,
-    tfr: `The FAA lists no TFRs for manned aircraft near ${airport.id}.`,
+    tfr: `The FAA lists no TFRs for manned aircraft near ${airport.id}.${stadiumCaveat(sourceIn(briefing, 'stadium').status)}`,
   }[source];
 }

@@ -1,6 +1,7 @@
 import type { SourceName } from '../api';
 import type { Hazard } from './hazards';
-import type { Reason } from './types';
+import { LIMITS } from './limits';
+import type { LimitName, Reason } from './types';
 
 /** Within a level, reasons are told in this order. */
 const HARMS = ['grave', 'beyondLimit', 'notUnderstood', 'closeToLimit'] as const;
@@ -84,6 +85,21 @@ export function byHazard(a: Harmful, b: Harmful): number {
   const rank = ({ hazard = 'unknown' }: Harmful) =>
     GRAVE_ORDER.includes(hazard) ? GRAVE_ORDER.indexOf(hazard) : GRAVE_ORDER.length;
   return rank(a) - rank(b);
+}
+
+/** How far one of the five values is beyond its limit, as a share of the limit. */
+export function excessOf({ topic, value = 0, limit }: Partial<Reason>): number | undefined {
+  if (!limit || !topic || !(topic in LIMITS)) return undefined;
+  return (LIMITS[topic as LimitName].floor ? limit - value : value - limit) / limit;
+}
+
+/** Of two values: the observed one, then the one further beyond its limit. */
+export function byExcess(a: Partial<Reason>, b: Partial<Reason>): number {
+  const rank = (one: Partial<Reason>) => {
+    const excess = excessOf(one);
+    return excess === undefined ? Infinity : (one.source === 'metar' ? 0 : 100) - excess;
+  };
+  return rank(a) === rank(b) ? 0 : rank(a) - rank(b);
 }
 
 /** It speaks against the flight by itself, and is not a mere closeness or a gap in the data. */

@@ -1,4 +1,4 @@
-import { byHarm, byHazard, isHazardous, labelOf } from './harm';
+import { byExcess, byHarm, byHazard, isHazardous, labelOf } from './harm';
 import type { Level, Reason, Verdict } from './types';
 
 const LEVELS: Level[] = ['NO_GO', 'INCOMPLETE', 'CAUTION', 'NOTE'];
@@ -12,7 +12,8 @@ export const byGravity = (a: Partial<Reason> & { level: Level }, b: typeof a): n
   Number(!!a.passed) - Number(!!b.passed) ||
   byHarm(a, b) ||
   (a.from ?? 0) - (b.from ?? 0) ||
-  byHazard(a, b);
+  byHazard(a, b) ||
+  byExcess(a, b);
 
 /** The verdict that some reasons add up to. */
 export function weighReasons(

@@ -1,7 +1,8 @@
 import type { SourceName } from '../api';
+import { excessOf } from './harm';
 import { byGravity, firstOfEach } from './levels';
 import { LIMITS, NEAR_SHARE } from './limits';
-import type { LimitName, Reason } from './types';
+import type { Reason } from './types';
 
 const SOURCE_WORDS: Partial<Record<SourceName, string>> = {
   metar: 'METAR',
@@ -13,9 +14,7 @@ const SOURCE_WORDS: Partial<Record<SourceName, string>> = {
   pirep: 'pilot report',
 };
 
-/** How far a value is beyond its limit. */
-const excess = ({ topic, value = 0, limit = 0 }: Reason) =>
-  LIMITS[topic as LimitName].floor ? limit - value : value - limit;
+const excess = (reason: Reason) => excessOf(reason) ?? 0;
 
 function merged([lead, ...rest]: Reason[]): Reason {
   const also = firstOfEach(rest, ({ source }) => source).filter(
@@ -30,7 +29,7 @@ function merged([lead, ...rest]: Reason[]): Reason {
 function toldOnce(alike: Reason[]): Reason[] {
   const [lead] = alike.sort(byGravity) as [Reason];
   if (lead.hazard) return [merged(alike)];
-  const worse = alike.filter((one) => excess(one) - excess(lead) > NEAR_SHARE * one.limit!);
+  const worse = alike.filter((one) => excess(one) - excess(lead) > NEAR_SHARE);
   const same = alike.filter((one) => !worse.includes(one));
   return [same, worse.sort((a, b) => excess(b) - excess(a))]
     .filter((all) => all.length > 0)

@@ -37,7 +37,10 @@ export function nextWithin(
   endsAt: Instant,
   reasonsAt: ReasonsAt
 ): NextWithin {
-  const against = (at: Instant) => reasonsAt(at).filter((one) => standsAgainst(one, reasonsAt));
+  const against = (at: Instant) =>
+    reasonsAt(at)
+      .flatMap((one) => [one, ...(one.also ?? [])])
+      .filter((one) => standsAgainst(one, reasonsAt));
   const { window } = situation;
   const time = (at: Instant) => timeText(at, situation);
   const forecast = neighbour ? `${neighbour.stationIcao} forecast` : 'forecast';

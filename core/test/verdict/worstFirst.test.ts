@@ -21,6 +21,19 @@ describe('the order of reasons', () => {
     expect(verdictOf(given).summary).toMatch(summary);
   });
 
+  test('leads with the value that is furthest beyond its limit', () => {
+    expect(verdictOf({ metar: metar('27006KT 1/2SM FG OVC019') })).toMatchObject({
+      summary: expect.stringMatching(/^Visibility 1\/2 sm/),
+      hazards: ['Low ceiling'],
+    });
+  });
+
+  test('does not call a stormy forecast fine because the METAR has the storm too', () => {
+    const stormy = '27006KT 10SM TSRA BKN060CB';
+    const { outlook } = verdictOf({ metar: metar(stormy), taf: taf('', stormy) });
+    expect(outlook.nextWithin().text).toContain('no 3-hour stretch');
+  });
+
   test('names the storm and the closure under INCOMPLETE', () => {
     const given = { metar: metar('27021KT 10SM VCTS FEW060'), notams: [CLOSING], failed: ['tfr'] };
     expect(verdictOf(given)).toMatchObject({

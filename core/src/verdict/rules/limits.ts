@@ -1,4 +1,4 @@
-import { figuresOf, LIMIT_NAMES, LIMITS, worseFirst } from '../limits';
+import { figuresOf, LIMIT_NAMES, LIMITS, standingOf, worseFirst } from '../limits';
 import { byLevel } from '../levels';
 import { isProjected, minimumsFor, passingPeak, type Reading } from '../readings';
 import { citing, reportName, timingOf, timeText } from '../citing';
@@ -61,22 +61,17 @@ function sentenceOf({ reading, passing }: Concern, situation: Situation): string
     return `The ${report} gives no usable ${label.toLowerCase()}${when}, so it could not be checked.`;
   }
 
-  const { band, riseFt = 0 } = reading;
-  const figures = (amount: Reading) =>
-    figuresOf(amount, minimumsFor(reading, minimums), wording.units);
-  const { value, limit } = figures(reading);
-  const { ceilingFt, band: reportedBand } = reading.sample.conditions.sky ?? {};
-  const reported =
-    riseFt > 0 ? figures({ ...reading, value: ceilingFt!, band: reportedBand }).value : value;
-  const here = reported === value ? '' : `, so ${value} over this higher field`;
+  const { band, riseFt, sample } = reading;
+  const limits = minimumsFor(reading, minimums);
+  const { value, limit } = figuresOf(reading, limits, wording.units);
+  const { sky } = sample.conditions;
+  const atStation = riseFt ? { ...reading, value: sky!.ceilingFt!, band: sky!.band } : reading;
+  const reported = figuresOf(atStation, limits, wording.units).value;
+  const riseMatters = riseFt && standingOf(atStation, limits) !== reading.standing;
+  const here = riseMatters ? `, so ${value} over this higher field` : '';
   const amount = `${reading.atMost ? 'up to ' : ''}${reported}`;
   const subject =
-    [
-      label,
-      amount,
-      passing,
-      ...(reading.sample.period?.at ? [reading.on, timing] : [timing, reading.on]),
-    ]
+    [label, amount, passing, ...(sample.period?.at ? [reading.on, timing] : [timing, reading.on])]
       .filter(Boolean)
       .join(' ') + here;
   const closeness = band ? 'possibly at or below' : value === limit ? 'at' : 'close to';
