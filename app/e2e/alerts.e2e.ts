@@ -44,6 +44,9 @@ test('a pilot turns alerts on, is told once, and taps through to the briefing', 
   await phone.restart();
   await phone.openFromMore('Settings');
   await checked(phone);
+  await setWeather(stack, 'KDEN', '27035KT 10SM OVC008');
+  await phone.page.clock.fastForward(31 * MINUTE);
+  await expect(phone.id('held-alert')).toContainText(/KDEN: NO-GO.*Wind 35 kt/s);
   stack.standin.fail('metar');
   await stack.refresh();
   await phone.page.clock.fastForward(31 * MINUTE);
