@@ -130,7 +130,7 @@ test('the kneeboard keeps the times of a flight under way, with a leg in view at
   await expect(board.getByText(/KCOS: Ceiling 300 ft/)).toBeInViewport({ ratio: 1 });
   await expect(board.getByText('Now: KDEN to KCOS').last()).toBeInViewport({ ratio: 1 });
   await expect(phone.id('kneeboard-age')).toContainText(/Left KDEN 16:1\dZ/);
-  await phone.button('Undo take-off').click();
+  await phone.button('Undo takeoff').click();
   await expect(phone.id('kneeboard-verdict')).not.toHaveText(/^NO-GO/);
 });
 

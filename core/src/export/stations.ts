@@ -1,8 +1,15 @@
 import type { RouteResult } from '../briefing';
-import { describeStation, noStationsText } from '../planning';
+import { describeStation, isModeled, noStationsText } from '../planning';
 import { flightCategory, summarizeConditions } from '../reports';
 import { formatAge } from '../time';
-import { categoryText, isStale, NEIGHBOUR_NM, whereText, type AirportRequest } from '../verdict';
+import {
+  categoryText,
+  isStale,
+  NEIGHBOUR_NM,
+  REPORT_NAMES,
+  whereText,
+  type AirportRequest,
+} from '../verdict';
 import { counted, saying } from './parts';
 import type { DocumentSection } from './types';
 
@@ -54,7 +61,7 @@ export function stationsSection(
       const [id, category, from] = [
         station.stationIcao,
         categoryText(station),
-        report?.kind.toUpperCase(),
+        report && REPORT_NAMES[report.kind],
       ];
       return {
         text: `${id}: ${category}. ${weather}${from ? ` (${from})` : ''}.`,
@@ -63,7 +70,7 @@ export function stationsSection(
       };
     }),
     overview: [
-      `The route passes ${counted(stations.length, 'station')}: ${tally(stations.map(({ category }) => category))}.`,
+      `The route passes ${counted(stations.length, 'station')}: ${tally(stations.map(({ category }) => category))}${stations.some(isModeled) ? `, partly by ${REPORT_NAMES.guidance}` : ''}.`,
     ],
   };
 }

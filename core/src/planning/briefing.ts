@@ -23,7 +23,7 @@ import type { Progress } from './progress';
 import { ROUTE_RULES } from './rules';
 import { routeSituation, type RouteSituation } from './situation';
 import type { RouteSnapshot } from './snapshot';
-import type { StationOnTheWay } from './stations';
+import { isModeled, type StationOnTheWay } from './stations';
 import { reasonsAt, type RouteEnd } from './visits';
 
 export interface RouteBriefing {
@@ -57,13 +57,26 @@ function subjectOf({ level, topic, text, origin, evidence }: Reason): string {
     : `${level} ${text} ${origin}`;
 }
 
-/** Where Brief says "Now only", a route names each airport that issues no TAF. */
+/** Where Brief says "Now only", a route names each airport that no forecast reaches. */
 function routeCoverage(visits: RouteEnd[], sources: SourceState[]): Coverage {
   const all = coverageOf([...visits.flatMap(({ briefing }) => briefing.sources), ...sources]);
   const forecasts = visits
-    .filter(({ briefing }) => !briefing.issuesTaf)
+    .filter(({ verdict }) => verdict.coverage.nowOnly)
     .map(({ briefing }) => `the forecast at ${briefing.airport.id}`);
   return { ...all, notChecked: [...new Set(forecasts), ...all.notChecked] };
+}
+
+/** With whose weather it rests on, where that is not a place's own METAR and TAF. */
+function goSummary(visits: RouteEnd[], stations: StationOnTheWay[]): string {
+  const judged = visits.flatMap(({ briefing, verdict: { judgedBy } }) =>
+    judgedBy ? `${briefing.airport.id} is judged by ${judgedBy}.` : []
+  );
+  const isGuided = stations.some((one) => !one.isVisited && isModeled(one));
+  return [
+    'Within your minimums at each airport and on the way, and clear of terrain and of the TFRs listed.',
+    ...new Set(judged),
+    ...(isGuided ? ['Part of the way is judged by model guidance.'] : []),
+  ].join(' ');
 }
 
 /** The app has no position, so what a flight under way should have passed still counts, and says so. */
@@ -104,7 +117,7 @@ export function briefRoute(snapshot: RouteSnapshot, request: BriefingRequest): R
       ].sort(byLevel),
       subjectOf
     ),
-    'Within your minimums at each airport and on the way, and clear of terrain and of the TFRs listed.'
+    goSummary(ahead, flight.stations)
   );
 
   return {

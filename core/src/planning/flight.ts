@@ -173,7 +173,7 @@ export function planFlight(
     course.toAlternate && flyLeg(course.toAlternate, course.winds, cruise, log.legs);
   const progress = progressOf(log, times, now);
   const { startNm } = log.legs[progress.firstLeg]!;
-  const wording = { units, timeZone: snapshot.airports[0]?.airport.timeZone };
+  const wording = { units };
   return flightFrom(
     { snapshot, request, wording, course, altitudeFt, log, toAlternate, progress, climbFpm },
     startNm > 0 ? startNm + PAST_STOP_NM : 0

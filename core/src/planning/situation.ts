@@ -1,5 +1,5 @@
 import { encountersOn, isCloudy, type Encounter, type Way } from '../verdict';
-import type { RouteFlight } from './flight';
+import { clockAt, type RouteFlight } from './flight';
 import { groundUnder } from './profile';
 import { stationsOnTheWay, type StationOnTheWay } from './stations';
 import { judgeVisits, type RouteEnd } from './visits';
@@ -37,6 +37,7 @@ function wayOf(flight: RouteFlight, stations: StationOnTheWay[]): Way {
     minimums: request.minimums,
     wording,
     now: request.now,
+    clockAt: (nm) => clockAt(flight, nm),
   };
 }
 

@@ -1,6 +1,6 @@
 import type { Point } from '../geo';
 import { summarizeConditions, type CategoryReading } from '../reports';
-import { formatZulu, type Instant } from '../time';
+import { formatZulu, MINUTE, type Instant } from '../time';
 import { formatDistance, type Wording } from '../units';
 import {
   decodeSnapshot,
@@ -39,6 +39,8 @@ export interface StationOnTheWay extends StationPass, CategoryReading {
   samples: Weighed[];
   /** The lowest ceiling then, above sea level. */
   cloudBaseFt?: number;
+  /** On the ground then: observed if that is recent enough, or else modeled. */
+  surfaceC?: number;
 }
 
 /** The route's own airports count too: a snapshot of the first release has no others. */
@@ -81,11 +83,18 @@ export const stationsOnTheWay = (flight: RouteFlight, visits: RouteEnd[]): Stati
     const samples = weatherOnPassing(pass, at, now);
     const ceilings = samples.map(({ conditions: { sky } }) => sky?.ceilingFt ?? Infinity);
     const cloudBaseFt = Math.min(...ceilings) + (pass.elevationFt ?? NaN);
+    const observed = samples.some(({ period, conclusive }) => !period && conclusive)
+      ? pass.metar?.temperatureC?.value
+      : undefined;
+    const modeled = weatherDuring(pass, { from: at, to: at + MINUTE }, now).flatMap(
+      ({ conditions }) => conditions.temperatureC ?? []
+    );
     return {
       ...pass,
       ...worstCategoryOf(samples),
       at,
       samples,
+      surfaceC: observed ?? modeled[0],
       cloudBaseFt: Number.isFinite(cloudBaseFt) ? cloudBaseFt : undefined,
       isVisited: visits.some(
         ({ briefing, atNm }) =>
@@ -93,6 +102,10 @@ export const stationsOnTheWay = (flight: RouteFlight, visits: RouteEnd[]): Stati
       ),
     };
   });
+
+/** Some of its weather then is model guidance. */
+export const isModeled = ({ samples }: StationOnTheWay): boolean =>
+  samples.some(({ report }) => report.kind === 'guidance');
 
 /** A row of the list, as it reads on any screen or page. It tells the sample with the worst category. */
 export function describeStation(station: StationOnTheWay, wording: Wording, now: Instant) {

@@ -46,6 +46,20 @@ it('is CAUTION when the alternate is below minimums', () => {
   });
 });
 
+it('gives a time in the zone of the nearest airport', () => {
+  const late = (at) => tfr('SFC-FL180', { at, times: '2701061900-2701070000' });
+  const startIn = (at) =>
+    brief({
+      ends: ['KGCK', 'KLAA'],
+      departAt: NOW + 60 * MINUTE,
+      tfr: late(at),
+    }).verdict.reasons.find(({ topic }) => topic === 'tfr').text;
+  expect(['375700N1010000W', '380300N1022500W'].map(startIn)).toEqual([
+    'A TFR on the route starts at 13:00 local (19:00Z), after you pass.',
+    'A TFR on the route starts at 12:00 local (19:00Z), after you pass.',
+  ]);
+});
+
 describe('altitudes', () => {
   const aircraft = { tail: 'N100PF', fuelBurnGph: 9 };
   const offers = ({ altitudes }, ft) =>

@@ -165,3 +165,39 @@ test('a cold ceiling below the cruise is ice, for instrument minimums', () => {
     iceIn('10SM OVC017', '01/M02', { instrument: false }),
   ]).toEqual([undefined, undefined, undefined]);
 });
+
+test('model guidance speaks for a station with no TAF, in its bands and under its name', () => {
+  const guided = (cells, given) => {
+    const hours = Array.from({ length: 25 }, (_, at) => String((15 + at) % 24).padStart(3));
+    const rows = Object.entries({ TMP: 54, DPT: 30, WSP: 6, CIG: 8, VIS: 7, ...cells }).map(
+      ([name, cell]) => ` ${name} ${String(cell).padStart(3).repeat(25)}`
+    );
+    const raw = [
+      ' KAAA   GFS LAMP GUIDANCE   1/06/2027  1430 UTC',
+      ` UTC ${hours.join('')}`,
+      ...rows,
+    ].join('\n');
+    const one = { ...station('KAAA', 0.3), guidance: { raw, at: toIso(NOW) } };
+    return resultOf([one], { departAt: NOW + 4 * HOUR, ...given });
+  };
+  const place = 'KAAA, 69 nm along the route:';
+  const when = 'around 13:34 local (19:34Z), by model guidance';
+  expect(
+    [{ CIG: 4 }, { CIG: 6 }, { LC1: 'M' }].map((cells) => guided(cells).verdict.summary)
+  ).toEqual([
+    `${place} ceiling 1,000 to 1,900 ft ${when}, below your 3,000 ft minimum.`,
+    `${place} ceiling 4,300 to 7,700 ft above sea level ${when}, possibly at or below your 5,500 ft cruise.`,
+    `${place} a chance of lightning ${when}.`,
+  ]);
+  const cold = guided({ CIG: 4, TMP: 34 }, { minimums: { instrument: true, minCeilingFt: 500 } });
+  expect(cold.verdict.summary).toMatch(/1,000 to 1,900 ft .* where ice is likely/);
+
+  const foggy = guided({ OBV: 'FG' });
+  expect(foggy.verdict).toMatchObject({
+    goNoGo: 'GO',
+    summary: expect.stringMatching(/by model guidance\.$/),
+  });
+  expect(documentText(documentOf(foggy))).toMatch(/KAAA: VFR.*\(model guidance\)/);
+  // The band holds the cruise, and the METAR shows a clear sky.
+  expect(guided({ CIG: 6 }, { departAt: NOW }).verdict.goNoGo).toBe('GO');
+});

@@ -27,10 +27,14 @@ import { FlightButtons } from './FlightButtons';
 /** With text larger than this, only the verdict and its reason fit above a whole leg. */
 const ROOMY_SCALE = 1.6;
 
-function stateText({ briefing: { progress, departure }, request: { now } }: RouteResult): string {
+function stateText({
+  briefing: { progress, departure, navLog },
+  request: { now },
+}: RouteResult): string {
   const { state, last } = progress;
   if (state === 'planned' || !last) return departureText(departure.at, undefined, now);
-  const time = formatZulu(last.at, now);
+  const at = state === 'atStop' ? navLog.legs[progress.firstLeg]!.startAt : last.at;
+  const time = formatZulu(at, now);
   return i18n.t(`kneeboard:navLog.${state}`, { airport: last.airport.id, time });
 }
 

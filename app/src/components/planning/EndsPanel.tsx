@@ -27,10 +27,12 @@ export const EndsPanel = ({ result, live }: { result: RouteResult; live: boolean
     <ListRow
       key={index}
       title={`${airport.id} · ${airport.name}`}
-      detail={t(`briefing.${role}`, {
-        time: formatZuluAndLocal(at, airport.timeZone, now),
-        context: briefing.navLog.total ? undefined : 'stillAir',
-      })}
+      detail={
+        t(`briefing.${role}`, {
+          time: formatZuluAndLocal(at, airport.timeZone, now),
+          context: briefing.navLog.total ? undefined : 'stillAir',
+        }) + (verdict.judgedBy ? t('briefing.judgedBy', { by: verdict.judgedBy }) : '')
+      }
       aside={
         <Row wrap>
           <CategoryBadge category={verdict.category.category} />

@@ -4,14 +4,12 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Entry } from '@components/briefing/Entry';
 import { Sentence } from '@components/briefing/Sentence';
-import { Unfold } from '@components/briefing/Unfold';
+import { FirstFew } from '@components/briefing/Unfold';
 import { useEvidence } from '@components/briefing/useEvidence';
 import { CategoryBadge } from '@components/common/CategoryBadge';
 import { Row } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
 import { Txt } from '@components/common/Txt';
-
-const SHOWN_AT_FIRST = 6;
 
 /** The stations along the course, in order, each with its weather at the time of passing. */
 export const RouteStations = memo(({ result }: { result: RouteResult }) => {
@@ -40,13 +38,9 @@ export const RouteStations = memo(({ result }: { result: RouteResult }) => {
       </Entry>
     );
   });
-  const folded = rows.length > SHOWN_AT_FIRST + 1 ? rows.splice(SHOWN_AT_FIRST) : [];
   return (
     <Panel flush title={t('stations.title')}>
-      {rows}
-      {folded.length > 0 && (
-        <Unfold label={t('briefing:showMore', { count: folded.length })}>{folded}</Unfold>
-      )}
+      <FirstFew rows={rows} label={(count) => t('briefing:showMore', { count })} />
       {(rows.length === 0 || !snapshot.neighbours?.status.ok) && (
         <Entry>
           <Txt ink="secondary">{noStationsText(snapshot)}</Txt>

@@ -1,4 +1,4 @@
-import type { Span } from '../../reports';
+import { ceilingText, type Sky, type Span } from '../../reports';
 import { isNight } from '../../sun';
 import { formatDistance, formatHeight, formatTemperature, midSentence } from '../../units';
 import {
@@ -6,12 +6,11 @@ import {
   firstOfEach,
   hazardsOf,
   icesAt,
-  isStale,
   lowWeather,
-  MAX_OBSERVATION_AGE,
   minimumsAt,
   originOf,
   prevails,
+  REPORT_NAMES,
   timeText,
   type Reason,
   type Weighed,
@@ -43,12 +42,12 @@ const isExpected = ({ period, conclusive }: Weighed) => (period ? prevails(perio
 
 const overflown = (stations: StationOnTheWay[]) => stations.filter(({ isVisited }) => !isVisited);
 
-/** Wind shear is of the runway, and does not reach a flight overhead. */
+/** Wind shear and a chance of fog are of the runway, and do not reach a flight overhead. */
 const hazards: Finder = (stations) =>
   overflown(stations).flatMap((station) =>
     station.samples.flatMap((sample) =>
       hazardsOf(sample)
-        .filter(({ hazard }) => hazard !== 'windShear')
+        .filter(({ hazard }) => hazard !== 'windShear' && hazard !== 'ifr')
         .map(({ hazard, name, severe, nearby, span }) => ({
           kind: hazard,
           hazard,
@@ -83,59 +82,58 @@ const belowMinimums: Finder = (stations, { request: { minimums, units } }) => {
     .sort((a, b) => Number(b.isIfr) - Number(a.isIfr));
 };
 
-const cloudAtCruise: Finder = (stations, { altitudeFt, request: { minimums, units } }) =>
-  stations.flatMap((station) => {
-    const { elevationFt, samples } = station;
-    if (minimums.instrument || elevationFt === undefined) return [];
-    const limit = altitudeFt + BELOW_CLOUD_FT;
-    return samples.flatMap((sample) => {
-      const { sky } = sample.conditions;
-      const value = elevationFt + (sky?.ceilingFt ?? Infinity);
-      if (!sky || value >= limit) return [];
-      const height = (ft: number) => formatHeight(ft, units);
-      const relation =
-        value > altitudeFt ? `less than ${height(BELOW_CLOUD_FT)} above` : 'at or below';
-      return {
-        kind: 'cloud',
-        level: 'CAUTION',
-        topic: 'ceiling',
-        station,
-        sample,
-        span: sky.span,
-        subject: `Ceiling ${height(Math.floor(value / 100) * 100)} above sea level`,
-        verdict: `${relation} your ${height(altitudeFt)} cruise`,
-        value,
-        limit,
-      } as const;
-    });
-  });
+type CloudRule = (
+  sky: Sky,
+  station: StationOnTheWay,
+  flight: RouteSituation
+) => Omit<Finding, 'station' | 'sample' | 'span'> | undefined;
 
-/** An instrument flight goes into the cloud that a visual one stays under. */
-const iceInCloud: Finder = (stations, { altitudeFt, request: { minimums, units, now } }) =>
-  (minimums.instrument ? stations : []).flatMap((station) => {
-    const { metar, elevationFt = 0, at } = station;
-    const isCurrent = metar && !isStale(metar, now) && at - now <= MAX_OBSERVATION_AGE;
-    const surfaceC = isCurrent ? metar.temperatureC?.value : undefined;
-    return station.samples.flatMap((sample): Finding | [] => {
+const cloudAtCruise: CloudRule = (sky, { elevationFt = NaN, samples }, { altitudeFt, wording }) => {
+  const limit = altitudeFt + BELOW_CLOUD_FT;
+  const value = elevationFt + sky.ceilingFt!;
+  const highestFt = elevationFt + (sky.band?.top ?? sky.ceilingFt!);
+  // Where a wide band only holds the cruise, an observation says more.
+  const isObserved = samples.some(({ period, conclusive }) => !period && conclusive);
+  if (!((isObserved ? highestFt : value) < limit)) return undefined;
+  const hundreds = (ft: number) => Math.floor(ft / 100) * 100;
+  const band = sky.band && { ...sky.band, top: hundreds(highestFt) };
+  const base = ceilingText(
+    { ...sky, ceiling: 'known', ceilingFt: hundreds(value), band },
+    wording.units
+  );
+  const height = (ft: number) => formatHeight(ft, wording.units);
+  const relation = value > altitudeFt ? `less than ${height(BELOW_CLOUD_FT)} above` : 'at or below';
+  const verdict = `${highestFt > Math.max(value, altitudeFt) ? 'possibly ' : ''}${relation} your ${height(altitudeFt)} cruise`;
+  const subject = `Ceiling ${base} above sea level`;
+  return { kind: 'cloud', level: 'CAUTION', topic: 'ceiling', subject, verdict, value, limit };
+};
+
+const iceInCloud: CloudRule = (sky, { elevationFt = 0, surfaceC }, { altitudeFt, request }) => {
+  const { minimums, units } = request;
+  const cruiseFt = altitudeFt - elevationFt;
+  const bases = [sky.ceilingFt!, Math.min(sky.band?.top ?? sky.ceilingFt!, cruiseFt)];
+  const isWarm = surfaceC !== undefined && !bases.some((ft) => icesAt(ft, surfaceC));
+  if (sky.ceilingFt! > cruiseFt || isWarm) return undefined;
+  const subject = `Ceiling ${ceilingText({ ...sky, ceiling: 'known' }, units)}`;
+  const verdict =
+    surfaceC === undefined
+      ? 'with no temperature known to check it for ice'
+      : `where ice is likely, with ${formatTemperature(surfaceC, units)} on the ground`;
+  const level = surfaceC === undefined || minimums.knownIce ? 'NOTE' : 'CAUTION';
+  return { kind: 'icing', hazard: 'icing', level, topic: 'hazard', subject, verdict };
+};
+
+/** A visual flight stays under the cloud that an instrument one goes into. */
+const clouds: Finder = (stations, flight) =>
+  stations.flatMap((station) =>
+    station.samples.flatMap((sample) => {
       const { sky } = sample.conditions;
-      if (sky?.ceilingFt === undefined || elevationFt + sky.ceilingFt > altitudeFt) return [];
-      if (surfaceC !== undefined && !icesAt(sky.ceilingFt, surfaceC)) return [];
-      return {
-        kind: 'icing',
-        hazard: 'icing',
-        level: surfaceC === undefined || minimums.knownIce ? 'NOTE' : 'CAUTION',
-        topic: 'hazard',
-        station,
-        sample,
-        span: sky.span,
-        subject: `Ceiling ${formatHeight(sky.ceilingFt, units)}`,
-        verdict:
-          surfaceC === undefined
-            ? 'with no temperature known to check it for ice'
-            : `where ice is likely, with ${formatTemperature(surfaceC, units)} on the ground`,
-      };
-    });
-  });
+      if (sky?.ceilingFt === undefined) return [];
+      const rule = flight.request.minimums.instrument ? iceInCloud : cloudAtCruise;
+      const found = rule(sky, station, flight);
+      return found ? { ...found, station, sample, span: sky.span } : [];
+    })
+  );
 
 const NAMED = 3;
 
@@ -153,9 +151,12 @@ function reasonOf(alike: Finding[], flight: RouteSituation): Reason {
   const { report, period } = sample;
   const clock = clockAt(flight, station.atNm);
   const chance = period?.probability ? `(${period.probability}% chance) ` : 'at times ';
-  const when = period
-    ? `forecast ${prevails(period) ? '' : chance}for ${timeText(station.at, clock)}`
-    : 'now';
+  const time = timeText(station.at, clock);
+  const forecast =
+    report.kind === 'guidance'
+      ? `around ${time}, by ${REPORT_NAMES.guidance}`
+      : `forecast ${period && prevails(period) ? '' : chance}for ${time}`;
+  const when = period ? forecast : 'now';
   const place = `${station.stationIcao}, ${formatDistance(station.atNm)} along the route`;
   const text = `${place}: ${midSentence(subject)} ${when}${verdict ? `, ${verdict}` : ''}.`;
   return routeReason(
@@ -182,15 +183,10 @@ function reasonOf(alike: Finding[], flight: RouteSituation): Reason {
 export function stationReasons(flight: RouteSituation): Reason[] {
   const { stations } = flight;
   const low = belowMinimums(stations, flight);
-  const cloud = cloudAtCruise(stations, flight).filter(
-    ({ station }) => !low.some((one) => one.station === station)
+  const cloud = clouds(stations, flight).filter(
+    ({ station, hazard }) => hazard || !low.some((one) => one.station === station)
   );
-  const findings = [
-    ...hazards(stations, flight),
-    ...iceInCloud(stations, flight),
-    ...low,
-    ...cloud,
-  ];
+  const findings = [...hazards(stations, flight), ...low, ...cloud];
   return [...new Set(findings.map(({ kind }) => kind))].map((kind) =>
     reasonOf(
       findings.filter((one) => one.kind === kind),

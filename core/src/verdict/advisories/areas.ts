@@ -92,10 +92,11 @@ function levelInside(advisory: Advisory, named: NamedHazard, passing: Passing, w
 
 function timingText(advisory: Advisory, passing: Passing, way: Way): string {
   const { kind, valid, holdsUntil = valid.to } = advisory;
-  if (holdsUntil < valid.to) return `no longer listed since ${timeText(holdsUntil, way)}`;
-  if (valid.from > passing.from) return `from ${timeText(valid.from, way)}`;
+  const clock = way.clockAt?.(passing.fromNm) ?? way;
+  if (holdsUntil < valid.to) return `no longer listed since ${timeText(holdsUntil, clock)}`;
+  if (valid.from > passing.from) return `from ${timeText(valid.from, clock)}`;
   if (kind === 'gairmet') return '';
-  const until = `until ${timeText(valid.to, way)}`;
+  const until = `until ${timeText(valid.to, clock)}`;
   return valid.to > passing.from ? until : `${until}, and it may be renewed`;
 }
 

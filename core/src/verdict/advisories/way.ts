@@ -32,6 +32,8 @@ export interface Way {
   minimums: PersonalMinimums;
   wording: Wording;
   now: Instant;
+  /** For a way through several time zones: how a time reads so many miles along. */
+  clockAt?(nm: number): Pick<Way, 'wording' | 'now'>;
 }
 
 /** An advisory or a pilot report, as it bears on one flight. */
