@@ -6,7 +6,7 @@ import {
   paidUntil,
   planOf,
 } from '@preflight/core/offers';
-import type { Instant, TimeSpan } from '@preflight/core/time';
+import type { Instant } from '@preflight/core/time';
 import type { Caller } from '../accounts/sessions';
 import type { ServerContext } from '../context';
 import { markHadPro, readHolding, type Holding } from './holdings';
@@ -32,36 +32,32 @@ interface Gift {
   timeZone?: string;
   isTest: boolean;
   newSubscribersOnly: boolean;
-  /** Left out for a local purchase. */
-  code?: { key: string; campaign: string };
+  /** The code's, and so left out for a local purchase. */
+  key?: string;
+  campaign?: string;
 }
 
+/** The columns of a new grant that do not depend on its time. */
+export const grantRow = (gift: Gift, now: Instant, caller?: Caller) => ({
+  owner_id: caller?.ownerId,
+  install_id: caller?.installId,
+  plan: planOf(gift.benefit),
+  source: gift.key ? ('code' as const) : ('local' as const),
+  new_subscribers_only: gift.newSubscribersOnly,
+  is_test: gift.isTest,
+  granted_at: new Date(now),
+  campaign: gift.campaign,
+  code_key: gift.key,
+});
+
 /** Adds time after all that the caller holds. `context.db` is a transaction that has locked them. */
-export async function addTime(
-  { db }: ServerContext,
-  caller: Caller,
-  held: Holding,
-  { benefit, timeZone, isTest, newSubscribersOnly, code }: Gift,
-  now: Instant
-): Promise<TimeSpan> {
+export async function addTime(context: ServerContext, caller: Caller, held: Holding, gift: Gift) {
+  const now = context.clock();
   const from = nextGrantStart(held, now);
-  const to = benefitEnd(from, benefit, timeZone);
-  await markHadPro(db, caller.ownerId);
-  await db
-    .insertInto('grants')
-    .values({
-      owner_id: caller.ownerId,
-      plan: planOf(benefit),
-      source: code ? 'code' : 'local',
-      runs_from: new Date(paidUntil(held.subscriptions, now)),
-      length_ms: to - from,
-      new_subscribers_only: newSubscribersOnly,
-      is_test: isTest,
-      granted_at: new Date(now),
-      campaign: code?.campaign,
-      code_key: code?.key,
-      install_id: caller.installId,
-    })
-    .execute();
+  const to = benefitEnd(from, gift.benefit, gift.timeZone);
+  const time = { runs_from: new Date(paidUntil(held.subscriptions, now)), length_ms: to - from };
+  const row = { ...grantRow(gift, now, caller), ...time };
+  await markHadPro(context.db, caller.ownerId);
+  await context.db.insertInto('grants').values(row).execute();
   return { from, to };
 }

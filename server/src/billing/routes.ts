@@ -39,7 +39,7 @@ async function purchaseLocally(
       throw new HttpError(409, 'not_eligible', 'The trial is for new subscribers only.');
     }
     const gift = { benefit: PLAN_BENEFITS[planId], timeZone, isTest: true, newSubscribersOnly };
-    await addTime(inside, caller, held, gift, context.clock());
+    await addTime(inside, caller, held, gift);
     return readEntitlement(inside, caller);
   });
 }

@@ -80,17 +80,9 @@ async function isRepeatByNewAccount({ context: { db }, caller, offer }: Redempti
   return !!first && benefitEnd(+first.granted_at, offer.benefit) <= +first.created_at;
 }
 
-/** Whether the install has time left from this code, and it may be this pilot's own. */
-async function awaitsDecision({ context, caller, offer, undecided }: Redemption) {
-  if (!undecided) return false;
-  const now = context.clock();
-  const left = unspent(await readHolding(context, caller.installId), now, now);
-  return left.some(({ codeKey, lengthMs }) => codeKey === offer.key && lengthMs > 0);
-}
-
 /** An owner gets one code of a campaign, and the same grant back while its Pro runs. */
 async function earlierUse(redemption: Redemption): Promise<RedeemReply | undefined> {
-  const { context, caller, held, offer, store } = redemption;
+  const { context, caller, held, offer, store, undecided } = redemption;
   const now = context.clock();
   const already = (message: string) => refusal('already_redeemed', message);
   const storeCode = await givenStoreCode(context.db, offer, caller);
@@ -126,7 +118,10 @@ async function earlierUse(redemption: Redemption): Promise<RedeemReply | undefin
         : "This phone holds a code from this offer, and each person gets one. If it is someone else's, let them move it to an account, or sign in to your own first."
     );
   }
-  if (await awaitsDecision(redemption)) {
+  const onInstall = undecided
+    ? unspent(await readHolding(context, caller.installId), now, now)
+    : [];
+  if (onInstall.some(({ codeKey, lengthMs }) => codeKey === offer.key && lengthMs > 0)) {
     return already(
       'This phone has Pro from this code already. If it is yours, move it to your account. If not, leave it on this phone and redeem the code again.'
     );
@@ -154,7 +149,7 @@ async function useCode(redemption: Redemption): Promise<RedeemReply> {
     return typeof taken === 'string' ? toStore(offer, store, taken) : taken;
   }
   await countUse(context.db, offer);
-  const span = await addTime(context, caller, held, { ...offer, timeZone, code: offer }, now);
+  const span = await addTime(context, caller, held, { ...offer, timeZone });
   return granted(redemption, span, false);
 }
 

@@ -1,7 +1,8 @@
-import { noStoreCode, planOf, type RefusedRedemption } from '@preflight/core/offers';
+import { noStoreCode, type RefusedRedemption } from '@preflight/core/offers';
 import type { Caller } from '../../accounts/sessions';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db';
+import { grantRow } from '../entitlements';
 import { countUse, type Offer } from './lookup';
 
 // An iPhone cannot redeem our codes, so it exchanges one for an App Store code of the same campaign.
@@ -41,22 +42,8 @@ export async function takeStoreCode(
   await trx.updateTable('store_codes').set({ taken: true }).where('code', '=', code).execute();
   await countUse(trx, offer);
   // A grant of no time holds the owner's one place in the campaign, and moves with their Pro.
-  await trx
-    .insertInto('grants')
-    .values({
-      owner_id: caller?.ownerId,
-      install_id: caller?.installId,
-      plan: planOf(offer.benefit),
-      source: 'code',
-      runs_from: new Date(clock()),
-      granted_at: new Date(clock()),
-      length_ms: 0,
-      new_subscribers_only: false,
-      is_test: offer.isTest,
-      campaign: offer.campaign,
-      code_key: offer.key,
-      store_code: code,
-    })
-    .execute();
+  const row = grantRow({ ...offer, newSubscribersOnly: false }, clock(), caller);
+  const exchange = { ...row, runs_from: row.granted_at, length_ms: 0, store_code: code };
+  await trx.insertInto('grants').values(exchange).execute();
   return code;
 }

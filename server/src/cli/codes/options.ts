@@ -113,15 +113,8 @@ export function benefitOf({ trial, months, year }: TermOptions): Benefit {
   throw new Error('Say what the codes grant: --trial DAYS, --months COUNT or --year.');
 }
 
-export async function newCodesOf({
-  code,
-  cap,
-  batch,
-  labels,
-  heading,
-  appStoreCodes,
-  file,
-}: CodeOptions): Promise<NewCodes> {
+export async function newCodesOf(options: CodeOptions): Promise<NewCodes> {
+  const { code, cap, batch, labels, heading, appStoreCodes, file } = options;
   if (appStoreCodes) return { forIphones: await codesInFile(appStoreCodes) };
   if (code !== undefined) return { shared: code, cap };
   if (batch) return { batch };

@@ -56,11 +56,8 @@ async function create(name: string, options: CodeOptions & TermOptions): Promise
   if (endsAt !== undefined && endsAt <= Date.now()) throw new Error('--ends is in the past.');
   const terms = { benefit: benefitOf(options), startsAt, endsAt, newSubscribersOnly, store };
   const codes = await newCodesOf(options);
-  printAdded(
-    await withDatabase((db) => createCampaign(db, { name, title, ...terms, codes })),
-    name,
-    codes
-  );
+  const count = await withDatabase((db) => createCampaign(db, { name, title, ...terms, codes }));
+  printAdded(count, name, codes);
 }
 
 async function printCsv(db: Database, name: string, unusedOnly?: boolean): Promise<void> {
