@@ -69,12 +69,12 @@ test("a field with no weather shows its neighbour's, and a TFR over it decides",
   await stack.refresh();
   const phone = await install({ settings: { homeIcao: 'KBDU' } });
   await phone.open();
-  await expect(phone.id('verdict-summary')).toContainText(
-    'KBDU has no METAR. The nearest one is from'
-  );
+  await expect(phone.id('verdict-hero')).toContainText(/by KBJC \(9\.3\snm\)/);
   await expect(phone.id('category')).toHaveText('UNKNOWN');
   await expect(phone.id('conditions')).toContainText('The weather at KBDU may differ');
 
+  const stale = denverMetar('18006KT 10SM CLR', 120).replace('KDEN', 'KBDU');
+  stack.standin.weather.setMetars('KBDU', stale);
   stack.standin.tfrs.set({ lat: 40.04, lon: -105.23, radiusNm: 3 });
   await stack.refresh();
   await phone.button('Refresh').click();
@@ -106,4 +106,22 @@ test('pasted text is decoded offline, and marked as pasted', async ({ install })
     'Runway 14/32 closed',
     'Surface to 8,000 ft MSL',
   ]);
+});
+
+test("model guidance and a neighbor's weather are named, and the raw rows are a tap away", async ({
+  install,
+}) => {
+  const phone = await install({ settings: { homeIcao: 'KBDU' } });
+  await phone.open();
+  await expect(phone.id('verdict-summary')).toContainText('by model guidance');
+  await expect(phone.id('hour-18:00Z')).toContainText('Model');
+  await phone.id('forecast-report').click();
+  await expect(phone.page.getByRole('dialog')).toContainText(/KBDU model guidance.*GFS LAMP/s);
+  await phone.button(/^Close$/).click();
+
+  await briefAirport(phone, '18V');
+  await expect(phone.id('judged-by')).toContainText(/KDEN \(15\snm\) and two more/);
+  await expect(phone.id('category')).toHaveText('UNKNOWN');
+  await expect(phone.id('conditions').getByTestId('neighbour')).toHaveCount(3);
+  await expect(phone.id('hour-18:00Z')).toContainText('KDEN');
 });

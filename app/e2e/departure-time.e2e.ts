@@ -83,8 +83,10 @@ test('the outlook line and a typed time choose too, and a chosen time does not l
     await phone.button('Brief this time').click();
   };
   await phone.button('Choose a time').click();
-  await type('1505Z');
-  await expect(phone.text('The forecast ends at')).toBeVisible();
+  await type('12:00 tomorrow');
+  await expect(phone.id('verdict')).toHaveText('INCOMPLETE');
+  await expect(phone.id('verdict-summary')).toContainText(/ends at .* One that does is due by/);
+  await phone.button('Choose a time').click();
   await type('2130z');
   await expect(phone.id('chosen-time')).toContainText('21:30Z');
 

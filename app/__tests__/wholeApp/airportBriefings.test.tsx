@@ -13,8 +13,8 @@ beforeAll(async () => {
 test.each([
   ['KTEX', 'a closure', 'NO-GO', /airport is closed/],
   ['KPUB', 'a thunderstorm', 'NO-GO', /Thunderstorm at the field/],
-  ['KBDU', 'no TAF', 'CAUTION', /KBDU issues no TAF/],
-  ['18V', 'no METAR', 'INCOMPLETE', /18V has no METAR/],
+  ['KBDU', 'no TAF', 'GO', /KBDU issues no TAF/],
+  ['18V', 'no METAR', 'CAUTION', /18V has no weather station/],
 ])('%s is briefed with %s', async (id, _, verdict, reason) => {
   await press('Search airports');
   await fillIn({ 'Search airports': id });

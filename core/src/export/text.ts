@@ -46,8 +46,10 @@ export function cardOf(document: BriefingDocument): BriefingDocument {
   const reasons = verdict.reasons.filter((reason) => reason !== verdict.deciding);
   const more = reasons.length - REASONS_ON_CARD;
   const reports = about('conditions', 'forecast').flatMap(({ lines, overview }) => {
-    // An age would be wrong by the time the card is read.
-    const published = lines.filter(({ style }) => style).map(({ aside, ...line }) => line);
+    // Guidance is too wide for a card, and an age would be wrong by the time it is read.
+    const published = lines
+      .filter(({ report }, index) => report ?? lines[index + 1]?.report)
+      .map(({ aside, ...line }) => line);
     // With no report of its own, an airport's section opens with why.
     return lines[0]?.style ? published : [{ text: overview[0]! }, ...published];
   });

@@ -2,6 +2,7 @@ import { HOUR, type Instant } from '../time';
 import type {
   Chance,
   Conditions,
+  Forecast,
   ForecastPeriod,
   Guidance,
   Sky,
@@ -165,4 +166,12 @@ export function decodeGuidance(text: string): Guidance {
   if (periods.length === 0) return refused('This guidance has no hours.');
   const validity = { from: periods[0]!.from, to: periods.at(-1)!.to };
   return { ...report, station, issuedAt, validity, periods };
+}
+
+/** The periods that a group belongs to. Those of guidance run down its columns. */
+export function periodsHolding({ kind, raw, periods }: Forecast, { end }: Span): ForecastPeriod[] {
+  const column = (at: number) => at - raw.lastIndexOf('\n', at - 1);
+  return periods.filter(({ span }) =>
+    kind === 'taf' ? span.start < end && end <= span.end : column(span.end) === column(end)
+  );
 }

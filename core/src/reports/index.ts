@@ -6,7 +6,7 @@ export { densityAltitudeFt, relativeHumidity, temperatureSpreadC } from './deriv
 export { hourlyCategories, periodCategory, possibleConditions } from './forecast';
 export { DEPOSITS, runwayStatesOf } from './groups/runway';
 export { colourText } from './groups/supplementary';
-export { decodeGuidance } from './guidance';
+export { decodeGuidance, periodsHolding } from './guidance';
 export { decodeMetar } from './metar';
 export { bandText, ceilingText, weatherText, windText } from './plain/elements';
 export { describeMetar } from './plain/metar';

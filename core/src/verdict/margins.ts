@@ -1,5 +1,5 @@
 import { withCapital } from '../units';
-import { REPORT_NAMES, timingOf } from './citing';
+import { REPORT_NAMES, reportName, timingOf } from './citing';
 import { figuresOf, LIMIT_NAMES, LIMITS, worseFirst } from './limits';
 import { isProjected, minimumsFor, passingPeak, type Reading } from './readings';
 import { isLater } from './samples';
@@ -51,7 +51,12 @@ function marginOf(name: LimitName, readings: Reading[], situation: Situation): M
     .sort((a, b) => worseFirst(a.reading, b.reading));
   const shown = peak?.reading ?? worst;
   const { sample, from, span } = shown;
-  const timing = timingOf(sample, situation, from);
+  const isBorrowed = sample.neighbour !== undefined || sample.report.kind === 'guidance';
+  // Whose value it is matters more than its hour, unless it is trouble.
+  const onlyWhose = isBorrowed && shown.standing === 'clear';
+  const timing =
+    (onlyWhose ? reportName(sample) : timingOf(sample, situation, from)) +
+    (shown.riseFt ? ', counted from this field' : '');
   const { value } = peak ? figuresOf(shown, minimums, wording.units) : figures;
   return {
     name,
@@ -64,7 +69,7 @@ function marginOf(name: LimitName, readings: Reading[], situation: Situation): M
     ),
     plain:
       !peak &&
-      !sample.neighbour &&
+      !isBorrowed &&
       from <= situation.window.from &&
       (sample.period ? prevails(sample.period) && isLater(situation) : !isLater(situation)),
     ratio: ratioOf(shown, limits[minimum]),

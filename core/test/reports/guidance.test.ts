@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { decodeGuidance, hourlyCategories, summarizeConditions } from '../../src/reports';
+import {
+  decodeGuidance,
+  hourlyCategories,
+  periodsHolding,
+  summarizeConditions,
+} from '../../src/reports';
 import { BASE_UNITS } from '../../src/units';
 
 const BLOCK = [
@@ -25,6 +30,12 @@ const hoursOf = (text) =>
   decodeGuidance(text).periods.map(({ stated }) =>
     summarizeConditions(stated, { units: BASE_UNITS })
   );
+
+test('a cell belongs to the hour of its column', () => {
+  const guidance = decodeGuidance(BLOCK);
+  for (const period of guidance.periods.slice(0, 3))
+    expect(periodsHolding(guidance, period.stated.sky.span)).toEqual([period]);
+});
 
 test('reads cells by position, gives bands as bands, and leaves a missing cell out', () => {
   expect(hoursOf(BLOCK)).toEqual([

@@ -3,7 +3,7 @@ import { newerReport, type BriefingResult } from '@preflight/core/briefing';
 import { tfrTitle } from '@preflight/core/tfrs';
 import type { Instant } from '@preflight/core/time';
 import type { Wording } from '@preflight/core/units';
-import type { Evidence } from '@preflight/core/verdict';
+import { REPORT_NAMES, type Evidence } from '@preflight/core/verdict';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '@components/common/Sheet';
@@ -40,7 +40,7 @@ export function useEvidence(wording: Wording, now: Instant, result?: BriefingRes
   const atAirport = result?.kind === 'AIRPORT' ? result : undefined;
   const title =
     evidence.kind === 'report'
-      ? `${evidence.report.station ?? ''} ${evidence.report.kind.toUpperCase()}`.trim()
+      ? `${evidence.report.station ?? ''} ${REPORT_NAMES[evidence.report.kind]}`.trim()
       : evidence.kind === 'tfr'
         ? tfrTitle(evidence.tfr)
         : evidence.kind === 'advisory'

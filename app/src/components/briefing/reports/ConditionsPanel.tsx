@@ -3,10 +3,10 @@ import type { AirportVerdict, ShownObservation } from '@preflight/core/verdict';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { space } from '@assets/tokens';
 import { Column } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
-import { Strip } from '@components/common/Strip';
-import { Txt } from '@components/common/Txt';
+import { Note, Txt } from '@components/common/Txt';
 import { NeighbourRow } from '../area/NeighbourRows';
 import { Entry } from '../Entry';
 import { NothingListed } from '../NothingListed';
@@ -66,11 +66,7 @@ export const ConditionsPanel = memo(({ view }: Props) => {
       )}
       {verdict.observations.length === 0 && <NothingListed briefing={briefing} source="metar" />}
       {others.length > 0 && (
-        <Strip
-          edgeToEdge
-          tone="notice"
-          text={t('conditions.borrowed', { id: briefing.airport.id })}
-        />
+        <Note style={styles.borrowed}>{t('conditions.borrowed', { id: briefing.airport.id })}</Note>
       )}
       {others.map((neighbour, index) => (
         <NeighbourRow key={index} view={view} neighbour={neighbour} raw={index === 0} />
@@ -89,4 +85,8 @@ export const ConditionsPanel = memo(({ view }: Props) => {
   );
 });
 
-const styles = StyleSheet.create({ own: { paddingBottom: 0 }, decoded: { paddingVertical: 0 } });
+const styles = StyleSheet.create({
+  borrowed: { paddingHorizontal: space.l, paddingTop: space.s },
+  own: { paddingBottom: 0 },
+  decoded: { paddingVertical: 0 },
+});

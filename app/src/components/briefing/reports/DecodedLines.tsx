@@ -1,4 +1,5 @@
 import { spoken, type Line, type Span } from '@preflight/core/reports';
+import { REPORT_NAMES } from '@preflight/core/verdict';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { themedStyles } from '@assets/theme';
@@ -25,7 +26,9 @@ export const DecodedLines = ({ report, lines, highlight }: Props) => {
       {lines.map(({ topic, label, text, span, missing }, index) => {
         const group = span && topic !== 'report' ? report.raw.slice(span.start, span.end) : '';
         const marked = span && span.start === highlight?.start && span.end === highlight.end;
-        const note = t('report.notIn', { source: report.kind.toUpperCase() });
+        const note = t('report.notIn', {
+          source: report.kind === 'guidance' ? REPORT_NAMES.guidance : report.kind.toUpperCase(),
+        });
         return (
           <Row
             key={index}

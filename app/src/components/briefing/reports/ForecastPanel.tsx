@@ -1,17 +1,19 @@
 import { describeTaf, summarizeConditions, type ForecastPeriod } from '@preflight/core/reports';
 import { HOUR, spansOverlap } from '@preflight/core/time';
+import { originOf } from '@preflight/core/verdict';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { themedStyles } from '@assets/theme';
 import { space } from '@assets/tokens';
 import { Column } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
+import { Strip } from '@components/common/Strip';
 import { Note } from '@components/common/Txt';
 import { Entry } from '../Entry';
 import { NothingListed } from '../NothingListed';
 import { Sentence } from '../Sentence';
 import type { ChooseTime } from '../time/useChosenTime';
-import { Unfold } from '../Unfold';
+import { FirstFew, Unfold } from '../Unfold';
 import type { BriefingView } from '../useBriefingView';
 import { OutlookLine } from '../verdict/OutlookLine';
 import { BorrowedNote } from './BorrowedNote';
@@ -43,13 +45,26 @@ export const ForecastPanel = memo(({ view, onChooseTime }: Props) => {
   }
 
   const { report, neighbour, periods } = shown;
-  const isDue = (period: ForecastPeriod) => spansOverlap(period, window);
-  const others = periods.filter((period) => !isDue(period));
+  const isModel = report.kind === 'guidance';
+  const isOwnTaf = !isModel && !neighbour;
+  const due = periods.filter((period) => spansOverlap(period, window));
+  const later = periods.filter((period) => !due.includes(period));
+  const links = forecasts
+    .filter((one) => !isOwnTaf || one !== shown)
+    .map((one, index) => (
+      <Entry
+        key={index}
+        testID="forecast-report"
+        style={styles.link}
+        onPress={() => openEvidence({ kind: 'report', report: one.report })}>
+        <Sentence variant="small">{originOf(one, wording, now)}</Sentence>
+      </Entry>
+    ));
   const row = (period: ForecastPeriod, index: number) => (
     <Entry
       key={index}
       testID="forecast-period"
-      style={isDue(period) && styles.inWindow}
+      style={due.includes(period) && styles.inWindow}
       onPress={() => openEvidence({ kind: 'report', report, span: period.span })}>
       <PeriodHeading taf={report} period={period} wording={wording} now={now} />
       <Sentence variant="small">{summarizeConditions(period.stated, wording)}</Sentence>
@@ -66,6 +81,7 @@ export const ForecastPanel = memo(({ view, onChooseTime }: Props) => {
         )
       }>
       {neighbour && <BorrowedNote edgeToEdge from={neighbour} airportId={briefing.airport.id} />}
+      {isModel && <Strip edgeToEdge tone="notice" text={t('forecast.guidance')} />}
       {outlook && (
         <HourStrip
           hours={hours}
@@ -77,18 +93,26 @@ export const ForecastPanel = memo(({ view, onChooseTime }: Props) => {
       {verdict.goNoGo !== 'GO' && verdict.goNoGo !== 'NO_GO' && (
         <OutlookLine view={view} onChoose={onChooseTime} />
       )}
-      {periods.filter(isDue).map(row)}
-      <Unfold label={t('forecast.rest', { count: others.length })}>
-        {others.map(row)}
-        <Column gap="xs" padded>
-          <RawText text={report.raw} breaks={periodStarts(report)} testID="raw-taf" />
-          <DecodedLines report={report} lines={describeTaf(report, wording, now)} />
-        </Column>
-      </Unfold>
+      {!isOwnTaf ? (
+        <Unfold label={t('forecast.inWords')}>{due.map(row)}</Unfold>
+      ) : (
+        <>
+          {due.map(row)}
+          <Unfold label={t('forecast.rest', { count: later.length })}>
+            {later.map(row)}
+            <Column gap="xs" padded>
+              <RawText text={report.raw} breaks={periodStarts(report)} testID="raw-taf" />
+              <DecodedLines report={report} lines={describeTaf(report, wording, now)} />
+            </Column>
+          </Unfold>
+        </>
+      )}
+      <FirstFew rows={links} label={(count) => t('forecast.moreReports', { count })} />
     </Panel>
   );
 });
 
 const useStyles = themedStyles(({ colors }) => ({
+  link: { borderBottomWidth: 0, borderTopWidth: 1, borderTopColor: colors.divider },
   inWindow: { paddingLeft: space.l - 3, borderLeftWidth: 3, borderLeftColor: colors.accent },
 }));

@@ -6,7 +6,13 @@ import {
   spansOverlap,
   type TimeSpan,
 } from '@preflight/core/time';
-import { categoryText, SUN_EVENT_NAMES, type OutlookHour } from '@preflight/core/verdict';
+import {
+  categoryText,
+  REPORT_NAMES,
+  reportName,
+  SUN_EVENT_NAMES,
+  type OutlookHour,
+} from '@preflight/core/verdict';
 import type { TFunction } from 'i18next';
 import Check from 'lucide-react-native/icons/check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
@@ -50,19 +56,22 @@ interface HourProps extends Omit<Props, 'hours'> {
   hour: OutlookHour;
   /** The same in every hour, so that the strip keeps its height as more of it is drawn. */
   lightHeight: number;
+  /** Some hour is not from the field's own TAF, so each says whose it is. */
+  named: boolean;
   /** The strip's own: `useTranslation` is slow to mount in each hour. */
   t: TFunction<['briefing', 'timeline']>;
 }
 
-const Hour = ({ hour, lightHeight, window, timeZone, onChoose, t }: HourProps) => {
+const Hour = ({ hour, lightHeight, named, window, timeZone, onChoose, t }: HourProps) => {
   const styles = useStyles();
-  const { from, category, night, sun } = hour;
+  const { from, category, night, sun, by } = hour;
+  const isModel = by.report.kind === 'guidance';
   const { mark, reason } = hour.judged();
-  const { fill, onFill } = useTheme().tones[CATEGORY_TONES[category]];
+  const { fill, onFill, tint, text } = useTheme().tones[CATEGORY_TONES[category]];
   const inWindow = spansOverlap({ from, to: from + HOUR }, window);
   const [local, zulu] = [localClock(from, timeZone), formatZulu(from).replace(':00', '')];
   const spoken = [
-    `${formatZuluAndLocal(from, timeZone)}: ${categoryText(hour)}`,
+    `${formatZuluAndLocal(from, timeZone)}: ${categoryText(hour)}, by ${reportName(by)}`,
     t(`timeline:marks.${mark}`),
     reason?.text.replace(/\.$/, ''),
     night && t('timeline:night'),
@@ -87,10 +96,17 @@ const Hour = ({ hour, lightHeight, window, timeZone, onChoose, t }: HourProps) =
         centred
         variant="caption"
         weight="bold"
-        style={[styles.category, { backgroundColor: fill, color: onFill }]}>
+        style={[
+          styles.category,
+          isModel
+            ? { backgroundColor: tint, color: text }
+            : { backgroundColor: fill, color: onFill },
+        ]}>
         {category === 'UNKNOWN' ? t('forecast.unknownShort') : category}
       </Txt>
       <Glyph {...MARKS[mark]} size={16} />
+      {named && by.neighbour && <Caption>{by.neighbour.stationIcao}</Caption>}
+      {named && <Caption>{isModel ? t('timeline:model') : REPORT_NAMES.taf}</Caption>}
       <View style={[styles.light, { minHeight: lightHeight }]}>
         {sun.map(({ kind, at }) => (
           <Row key={kind} gap="none">
@@ -113,6 +129,7 @@ export const HourStrip = ({ hours, ...shared }: Props) => {
   const width = HOUR_WIDTH * theme.scale;
   const lightLines = Math.max(0, ...hours.map(({ sun, night }) => sun.length || Number(night)));
   const lightHeight = lightLines * (textStyle(theme, 'caption').lineHeight ?? 0);
+  const named = hours.some(({ by }) => by.neighbour ?? by.report.kind !== 'taf');
   const first = hours.findIndex(({ from }) => from + HOUR > shared.window.from);
   const x = Math.max(0, first - 1) * width;
   const showWindow = useCallback(
@@ -136,7 +153,9 @@ export const HourStrip = ({ hours, ...shared }: Props) => {
         horizontal
         data={hours}
         keyExtractor={({ from }) => String(from)}
-        renderItem={({ item }) => <Hour hour={item} lightHeight={lightHeight} t={t} {...shared} />}
+        renderItem={({ item }) => (
+          <Hour hour={item} lightHeight={lightHeight} named={named} t={t} {...shared} />
+        )}
         getItemLayout={(_, index) => ({ index, length: width, offset: index * width })}
         initialNumToRender={8}
         windowSize={3}

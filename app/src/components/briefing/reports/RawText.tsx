@@ -1,5 +1,5 @@
 import type { Span } from '@preflight/core/reports';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { themedStyles } from '@assets/theme';
 import { radius, space } from '@assets/tokens';
 import { Txt } from '@components/common/Txt';
@@ -9,11 +9,13 @@ interface Props {
   highlight?: Span;
   /** Where new lines start, as with the periods of a TAF. */
   breaks?: number[];
+  /** It has columns, so it scrolls sideways and never wraps. */
+  table?: boolean;
   testID?: string;
 }
 
 /** A report or a notice as published. */
-export const RawText = ({ text, highlight, breaks = [], testID }: Props) => {
+export const RawText = ({ text, highlight, breaks = [], table, testID }: Props) => {
   const styles = useStyles();
   if (text === '') return null;
   // A break replaces the space before it, so every span still points at its group.
@@ -21,17 +23,20 @@ export const RawText = ({ text, highlight, breaks = [], testID }: Props) => {
     .filter((at) => text[at - 1] === ' ')
     .reduce((broken, at) => `${broken.slice(0, at - 1)}\n${broken.slice(at)}`, text);
   const { start, end } = highlight ?? { start: 0, end: 0 };
+  const words = (
+    <Txt variant="raw" selectable>
+      {shown.slice(0, start)}
+      {end > start && (
+        <Txt variant="raw" weight="bold" style={styles.mark} testID="highlight">
+          {shown.slice(start, end)}
+        </Txt>
+      )}
+      {shown.slice(end)}
+    </Txt>
+  );
   return (
     <View style={styles.box} testID={testID}>
-      <Txt variant="raw" selectable>
-        {shown.slice(0, start)}
-        {end > start && (
-          <Txt variant="raw" weight="bold" style={styles.mark} testID="highlight">
-            {shown.slice(start, end)}
-          </Txt>
-        )}
-        {shown.slice(end)}
-      </Txt>
+      {table ? <ScrollView horizontal>{words}</ScrollView> : words}
     </View>
   );
 };

@@ -2,6 +2,7 @@ import {
   describeMetar,
   describePeriod,
   describeTaf,
+  periodsHolding,
   type Metar,
   type Span,
   type Forecast,
@@ -14,8 +15,8 @@ import { PeriodHeading } from './PeriodHeading';
 import { RawText } from './RawText';
 
 /** The first period follows the header on its line. */
-export const periodStarts = ({ periods }: Forecast) =>
-  periods.slice(1).map(({ span }) => span.start);
+export const periodStarts = ({ kind, periods }: Forecast) =>
+  kind === 'taf' ? periods.slice(1).map(({ span }) => span.start) : [];
 
 interface Props {
   report: Metar | Forecast;
@@ -40,12 +41,15 @@ export const ReportDetails = ({ report, span, wording, now }: Props) => {
     );
   }
 
-  const holding = report.periods.filter(
-    (period) => span && period.span.start <= span.start && span.end <= period.span.end
-  );
+  const holding = span ? periodsHolding(report, span) : [];
   return (
     <>
-      <RawText text={report.raw} highlight={span} breaks={periodStarts(report)} />
+      <RawText
+        text={report.raw}
+        highlight={span}
+        breaks={periodStarts(report)}
+        table={report.kind === 'guidance'}
+      />
       {(holding.length > 0 ? holding : report.periods).map((period, index) => (
         <Column key={index} gap="xs">
           <PeriodHeading taf={report} period={period} wording={wording} now={now} />

@@ -1,12 +1,11 @@
 import { readDeparture } from '@preflight/core/planning';
-import { formatZuluAndLocal } from '@preflight/core/time';
+import { formatLocalAndZulu } from '@preflight/core/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@components/common/Button';
 import { Field } from '@components/common/Field';
 import { Column } from '@components/common/Layout';
 import { Sheet } from '@components/common/Sheet';
-import { Note } from '@components/common/Txt';
 import { HourStrip } from '../reports/HourStrip';
 import type { BriefingView } from '../useBriefingView';
 import type { ChooseTime } from './useChosenTime';
@@ -25,18 +24,12 @@ export const TimeSheet = ({ view, onChoose, onClose }: Props) => {
   const [time, setTime] = useState('');
   const [error, setError] = useState<string>();
   const read = readDeparture({ date: '', time }, wording.timeZone, now);
-  const textOf = (at: number) => formatZuluAndLocal(at, wording.timeZone, now);
 
   const choose: ChooseTime = (at) => {
     onChoose(at);
     onClose();
   };
-  const submit = () => {
-    if ('message' in read) setError(read.message);
-    else if (outlook && read.at >= outlook.endsAt)
-      setError(t('pastForecast', { time: textOf(outlook.endsAt) }));
-    else choose(read.at);
-  };
+  const submit = () => ('message' in read ? setError(read.message) : choose(read.at));
 
   return (
     <Sheet flush title={t('sheet')} onClose={onClose}>
@@ -49,7 +42,6 @@ export const TimeSheet = ({ view, onChoose, onClose }: Props) => {
         />
       )}
       <Column padded>
-        {!outlook && <Note>{t('noForecast')}</Note>}
         <Field
           label={t('time')}
           value={time}
@@ -58,7 +50,11 @@ export const TimeSheet = ({ view, onChoose, onClose }: Props) => {
             setError(undefined);
           }}
           onSubmitEditing={submit}
-          hint={'at' in read && read.at > now ? textOf(read.at) : t('timeHint')}
+          hint={
+            'at' in read && read.at > now
+              ? formatLocalAndZulu(read.at, wording.timeZone, now)
+              : t('timeHint')
+          }
           error={error}
           autoCorrect={false}
           autoCapitalize="none"

@@ -6,7 +6,7 @@ import {
   verdictText,
   type Verdict,
   type GoNoGo,
-  type VerdictCategory,
+  type AirportVerdict,
 } from '@preflight/core/verdict';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
@@ -34,7 +34,7 @@ const ICON_WIDTH = 1.1;
 const SIDE_MARGINS = 2 * (space.m + space.l);
 
 interface Props {
-  verdict: Verdict & { category?: VerdictCategory };
+  verdict: Verdict & Partial<Pick<AirportVerdict, 'category' | 'judgedBy'>>;
   /** Above the verdict: the time that it covers. */
   caption?: string;
   onEvidence: OpenEvidence;
@@ -52,7 +52,7 @@ function colorsOf({ tones, colors, dark, highContrast }: Theme, goNoGo: GoNoGo) 
 }
 
 export const VerdictHero = ({ verdict, caption, onEvidence, children }: Props) => {
-  const { goNoGo, incomplete, summary, category, deciding } = verdict;
+  const { goNoGo, incomplete, summary, category, deciding, judgedBy } = verdict;
   const { origin, evidence } = deciding ?? {};
   const onOpen = evidence && (() => onEvidence(evidence, summary));
   const { t } = useTranslation('briefing');
@@ -115,6 +115,12 @@ export const VerdictHero = ({ verdict, caption, onEvidence, children }: Props) =
               {word}
             </Txt>
           </Row>
+          {/* A GO's own sentence says it. */}
+          {!!judgedBy && deciding && (
+            <Sentence variant="small" weight="bold" style={ink} testID="judged-by">
+              {t('hero.judgedBy', { by: judgedBy })}
+            </Sentence>
+          )}
           {goNoGo === 'NO_GO' && incomplete && (
             <Row>
               <Badge quiet tone="grey" label={t('hero.incomplete')} testID="also-incomplete" />

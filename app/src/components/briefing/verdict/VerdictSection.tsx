@@ -123,7 +123,7 @@ export const VerdictSection = memo((props: VerdictControls & { view: BriefingVie
         <MinimumsHeading request={view.request} onEdit={onEditMinimums} />
         <Column gap="s" style={styles.tiles}>
           <MarginTiles margins={verdict.margins} onOpen={openEvidence} />
-          <Caption testID="margins-for">{marginsFor}</Caption>
+          <Caption testID="margins-for">{marginsFor} </Caption>
         </Column>
       </Panel>
     </Column>
