@@ -12,7 +12,13 @@ import {
 } from '../tfrs';
 import type { Instant } from '../time';
 import { withPilotUnits, type Wording } from '../units';
-import { concernsPilots, emptyText, NOTAM_TYPE_NAMES, type AirportRequest } from '../verdict';
+import {
+  concernsPilots,
+  emptyText,
+  isMarkedRead,
+  NOTAM_TYPE_NAMES,
+  type AirportRequest,
+} from '../verdict';
 import { counted, saying } from './parts';
 import type { DocumentLine, DocumentSection } from './types';
 
@@ -66,7 +72,8 @@ export function tfrSection(
   };
 }
 
-export function notamSection({ briefing, wording, now, window }: AirportRequest): DocumentSection {
+export function notamSection(request: AirportRequest): DocumentSection {
+  const { briefing, wording, now, window } = request;
   const { airport } = briefing;
   const notams = digest(briefing.notams, window.from);
   const section = { topic: 'notams', title: 'NOTAMs' } as const;
@@ -85,7 +92,8 @@ export function notamSection({ briefing, wording, now, window }: AirportRequest)
             return `${notam.id} ${withPilotUnits(plainText(notam), wording.units)}`.trim();
           },
           get aside() {
-            return statusText(notam, wording, now, airport, window.from);
+            const status = statusText(notam, wording, now, airport, window.from);
+            return isMarkedRead(notam, request) ? `${status} · Marked as read` : status;
           },
         },
         { style: 'raw', text: notam.text },

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import type { BriefingSummary, SavedBriefing } from '../api';
 import { brief, type BriefingResult, type Snapshot } from '../briefing';
+import { readMarkOf } from '../notams';
 import { routeSnapshotSchema } from '../planning';
 import { airportSnapshotSchema } from '../sources';
 import { fromIso, MINUTE, toIso, type Instant } from '../time';
-import { minimumsSchema, type BriefingRequest } from '../verdict';
+import { markableIn, minimumsSchema, type BriefingRequest } from '../verdict';
 
 /** The part of a request that is saved. `toSaved` writes it. */
 const savedRequestSchema = z.object({
@@ -12,6 +13,7 @@ const savedRequestSchema = z.object({
   minimumsName: z.string().optional(),
   defaults: z.boolean().optional(),
   nightCurrencyEnds: z.number().optional(),
+  readNotices: z.array(z.string()).optional(),
   offline: z.boolean().optional(),
   at: z.iso.datetime().transform(fromIso).optional(),
 });
@@ -31,7 +33,7 @@ export function readSaved(saved: SavedBriefing): ReopenedBriefing | undefined {
   const snapshot = schema.safeParse(saved.snapshot).data;
   const request = savedRequestSchema.safeParse(saved).data;
   const now = startOfMinute(fromIso(saved.createdAt));
-  return snapshot && request && { snapshot, request: { ...request, now } };
+  return snapshot && request && { snapshot, request: { ...request, now, saved: true } };
 }
 
 /** In the order flown. */
@@ -44,7 +46,9 @@ const airportsOf = ({ kind, snapshot }: BriefingResult): string[] =>
 export function toSaved(result: BriefingResult, now: Instant) {
   const { kind, snapshot, request } = result;
   const { minimums, minimumsName, defaults, nightCurrencyEnds, offline, at } = request;
-  const { goNoGo, incomplete } = brief(snapshot, { ...request, now: startOfMinute(now) }).verdict;
+  const { verdict } = brief(snapshot, { ...request, now: startOfMinute(now) });
+  const { goNoGo, incomplete } = verdict;
+  const marks = markableIn(verdict).map(readMarkOf);
   const summary: Omit<BriefingSummary, 'id' | 'demo'> = {
     createdAt: toIso(now),
     at: at === undefined ? undefined : toIso(at),
@@ -59,6 +63,7 @@ export function toSaved(result: BriefingResult, now: Instant) {
     minimumsName,
     defaults,
     nightCurrencyEnds,
+    readNotices: request.readNotices?.filter((mark) => marks.includes(mark)),
     offline,
   };
   return { summary, content };

@@ -1,5 +1,6 @@
 import type { Instant } from '../time';
 import { decodeNotam } from './decode';
+import { isOfTheField } from './meaning/subjects';
 import { flatMap } from './regex';
 import { hasExpired } from './status';
 import { NOTAM_TYPES, type Notam, type NotamGroup } from './types';
@@ -100,6 +101,10 @@ export function digest(notams: Notam[], now: Instant): Notam[] {
     (withdrawn.size === 0 || !withdrawn.has(numberKey(notam, notam.id)));
   return withoutDuplicates(all.filter(isCurrent)).sort(inDigestOrder);
 }
+
+/** It closes the airport or a runway, and not only a taxiway or an apron. */
+export const closesRunwayOrAirport = ({ type, closures }: Notam): boolean =>
+  type === 'CLOSURE' && closures.some(isOfTheField);
 
 /** The types that have notices, in digest order. */
 export const groupByType = (notams: Notam[]): NotamGroup[] =>

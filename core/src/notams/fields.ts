@@ -18,6 +18,8 @@ const US_CANCELLATION = /^(?:CANCEL(?:L?ED)?|CNL|NOTAMC) (?:FDC |NOTAM )?(\d\d?\
 const US_REPLACEMENT = /\bTHIS NOTAM REPLACES (?:FDC |NOTAM )+(\d\/\d{4})\b/;
 const REPEATED_AND_CANCELLED = /^[^.]{1,300}\b(?:CLSD|U\/S|(?<!, )(?:TAX|XNG)) CANCELL?ED$/;
 const ICAO_HEADING = /([A-Z]?\d{1,5}\/\d{2,4}) ?NOTAM([NRC])\b(?: ([A-Z]?\d{1,5}\/\d{2,4}))?/;
+const ICAO_ITEM =
+  /(?:^|[ (])(?:Q\) ?\w{3,4} ?\/|A\) ?\w{3,4}\b.{0,80} B\) ?\d{10}|A\) ?[A-Z]{4} [BDE]\)|B\) ?\d{10} ?C\))/;
 const ICAO_LIMITS = / F\) ?((?:SFC|GND|FL|\d)[^)]{0,24}?) G\) ?((?:UNL|FL|\d)[^)]{0,24}?)\)?$/;
 /** In Alaska and the Pacific, the domestic identifier is no part of the ICAO one. */
 const PACIFIC_IDENTIFIER =
@@ -26,28 +28,31 @@ const PACIFIC_IDENTIFIER =
 const FAA_TEMPLATE_BUG = /\bCLSD[^|]{0,60}?RSTRCTN>0\? TO\|( (?!EXC))?/g;
 
 /** Whether the text opens as a U.S. notice or holds the items of an ICAO one. */
-export function formatOf(line: string): Notam['format'] {
-  const heading = US_HEADING.exec(line);
+export function formatOf(line: string, heading = US_HEADING.exec(line)): Notam['format'] {
   if (heading) return (heading[1] ?? heading[2]) === 'FDC' ? 'fdc' : 'domestic';
-  const isIcao =
-    /(?:^|[ (])(?:Q\) ?\w{3,4} ?\/|A\) ?\w{3,4}\b.{0,80} B\) ?\d{10}|A\) ?[A-Z]{4} [BDE]\)|B\) ?\d{10} ?C\))/.test(
-      line
-    ) || ICAO_HEADING.test(line.slice(0, 80));
-  return isIcao ? 'icao' : 'bare';
+  return ICAO_HEADING.test(line.slice(0, 80)) || ICAO_ITEM.test(line) ? 'icao' : 'bare';
 }
 
 /** The times nearly always end the notice, so its end is searched first. */
 function lastTimesIn(body: string): RegExpExecArray | undefined {
-  return matchesIn(body, US_TIMES, body.length - 40).pop() ?? matchesIn(body, US_TIMES).pop();
+  US_TIMES.lastIndex = body.lastIndexOf(' ') + 1;
+  const last = body.includes('WEF') ? null : US_TIMES.exec(body);
+  return (
+    last ?? matchesIn(body, US_TIMES, body.length - 40).pop() ?? matchesIn(body, US_TIMES).pop()
+  );
 }
 
 const stampIn = (item: string) => readTimestamp(/^\d{10,12}/.exec(item)?.[0]);
 
 /** A start or end that is neither a time nor a word that stands for one. */
-const isMistyped = (item = '') => !/^(?:$|WIE|PERM|UFN)/.test(item) && stampIn(item) === undefined;
+const isMistyped = (time: Instant | undefined, item = '') =>
+  time === undefined && !/^(?:$|WIE|PERM|UFN)/.test(item);
 
-function readUs(line: string, format: Notam['format']): NotamFields {
-  const heading = format === 'bare' ? null : US_HEADING.exec(line);
+function readUs(
+  line: string,
+  format: Notam['format'],
+  heading: RegExpExecArray | null
+): NotamFields {
   let body = line.slice(heading?.[0].length ?? 0);
   const times = lastTimesIn(body);
   const after = times ? body.slice(times.index + times[0].length) : '';
@@ -58,17 +63,19 @@ function readUs(line: string, format: Notam['format']): NotamFields {
   const openEnded = times ? null : OPEN_ENDED.exec(body);
   if (openEnded) body = body.slice(0, openEnded.index);
   const cancels = US_CANCELLATION.exec(body);
+  const start = readTimestamp(
+    times?.[1] ?? openEnded?.[1] ?? /\b(?:WEF|EFFECTIVE) (\d{10})\b/.exec(body)?.[1]
+  );
+  const end = readTimestamp(times ? times[2] : openEnded?.[2]);
   return {
     id: heading?.[3] ?? '',
     location: heading?.[4] ?? heading?.[1] ?? '',
     format,
     body,
-    start: readTimestamp(
-      times?.[1] ?? openEnded?.[1] ?? /\b(?:WEF|EFFECTIVE) (\d{10})\b/.exec(body)?.[1]
-    ),
-    end: readTimestamp(times ? times[2] : openEnded?.[2]),
+    start,
+    end,
     estimated: times?.[3] !== undefined,
-    datesUnread: times && (isMistyped(times[1]) || isMistyped(times[2])),
+    datesUnread: times && (isMistyped(start, times[1]) || isMistyped(end, times[2])),
     cancellation: cancels !== null,
     supersedes: (cancels ??
       (format === 'fdc' && body.includes('REPLACES') ? US_REPLACEMENT.exec(body) : null))?.[1],
@@ -78,7 +85,8 @@ function readUs(line: string, format: Notam['format']): NotamFields {
 /** Items other than Q come in order and end at E, whose free text may hold look-alikes such as "POINT C)". */
 function icaoItems(line: string): Record<string, string | undefined> {
   const items: Record<string, string> = {};
-  let [name, from] = ['heading', 0];
+  let name = 'heading';
+  let from = 0;
   for (let at = line.indexOf(')', 1); at > 0; at = line.indexOf(')', at + 1)) {
     const next = line.charAt(at - 1);
     if (
@@ -112,7 +120,8 @@ function readIcao(line: string): NotamFields {
   // The FAA opens its ICAO rendering with the domestic identifier.
   if (/^[KP]/.test(location) && body.startsWith(`${location.slice(1)} `)) body = body.slice(4);
   if (location.startsWith('P')) body = body.replace(PACIFIC_IDENTIFIER, '');
-  const [start, end] = [stampIn(B), stampIn(C)];
+  const start = stampIn(B);
+  const end = stampIn(C);
   return {
     id: numbers?.[1] ?? /\b[A-Z]\d{4}\/\d\d\b/.exec(heading)?.[0] ?? '',
     location,
@@ -124,7 +133,7 @@ function readIcao(line: string): NotamFields {
     start,
     end,
     estimated: /\d ?EST\b/.test(C),
-    datesUnread: (start === undefined && isMistyped(B)) || (end === undefined && isMistyped(C)),
+    datesUnread: isMistyped(start, B) || isMistyped(end, C),
     scheduleText: D || undefined,
     cancellation: numbers?.[2] === 'C',
     supersedes: numbers?.[3],
@@ -135,8 +144,9 @@ function readIcao(line: string): NotamFields {
 }
 
 function readPublished(line: string): NotamFields {
-  const format = formatOf(line);
-  return format === 'icao' ? readIcao(line) : readUs(line, format);
+  const heading = US_HEADING.exec(line);
+  const format = formatOf(line, heading);
+  return format === 'icao' ? readIcao(line) : readUs(line, format, heading);
 }
 
 function readOne(text: string, now: Instant): NotamFields {
@@ -158,7 +168,8 @@ export function readNotamFields(raw: string, now: Instant): NotamFields {
   if (fields.body.endsWith('ED') && REPEATED_AND_CANCELLED.test(fields.body)) {
     fields.cancellation = true;
   }
-  const refersToText = /^(?:SEE|REF) (?:TEXT|ITEM E|E\b)/.test(fields.scheduleText ?? '');
+  const refersToText =
+    fields.scheduleText && /^(?:SEE|REF) (?:TEXT|ITEM E|E\b)/.test(fields.scheduleText);
   const isFreeText = fields.format === 'icao' && !refersToText;
   if (isFreeText && fields.scheduleText) return fields;
   const trailing = splitTrailingSchedule(fields.body, isFreeText);

@@ -1,6 +1,6 @@
 import type { Point } from '../geo';
 import { DAY, type Instant, type TimeSpan } from '../time';
-import { obstacleOf } from './meaning/obstacle';
+import { obstacleOf } from './obstacle';
 import { usesSunTimes, SCHEDULE_HORIZON, scheduleSpans } from './schedule/spans';
 import type { Notam, NotamStatus } from './types';
 

@@ -25,3 +25,4 @@ export * from './text';
 export * from './timeline';
 export * from './trend';
 export type * from './types';
+export { isMarkedRead, markableIn } from './rules/noticeReason';

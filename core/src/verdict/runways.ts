@@ -2,6 +2,7 @@ import type { Airport, Runway, RunwayEnd } from '../airports/types';
 import { toRadians, wrapDegrees } from '../geo';
 import {
   activeSpans,
+  isOfTheField,
   namesRunwayEnd,
   notamStatus,
   scheduleSpans,
@@ -73,8 +74,8 @@ export const hasNoOpenEnd = ({ ends }: RunwayPeriod): boolean =>
 export const isSlippery = ({ worstCode = Infinity }: RunwayCondition): boolean =>
   worstCode <= WORST_USABLE_CODE;
 
-export const mayMatter = ({ subject, applies }: Closure): boolean =>
-  applies !== 'doesNotApply' && ['airport', 'runway', 'unknown'].includes(subject);
+export const mayMatter = (closure: Closure): boolean =>
+  closure.applies !== 'doesNotApply' && isOfTheField(closure);
 
 export const snowClosureIn = ({ notes, remarks }: Report): Note | undefined =>
   [...notes, ...remarks].find(({ kind }) => kind === 'closedBySnow');

@@ -175,6 +175,8 @@ export interface BriefingRequest {
   nightCurrencyEnds?: Instant;
   /** The notices that the pilot has marked as read, as `readMarkOf` gives them. */
   readNotices?: string[];
+  /** It is a saved briefing's, and cannot be changed. */
+  saved?: boolean;
   /** The pilot has not set minimums of their own. */
   defaults?: boolean;
   units: Units;

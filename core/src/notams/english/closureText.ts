@@ -17,9 +17,7 @@ export function closureTextWithTime(closure: Closure, when: string): string {
       expandContractions(limitation.replace(/^AD AP (?=PPR|NOW|OFF|ALL)/, 'AIRPORT: '))
     ).replace(/[.:]$/, '');
   if (subject === 'unknown') return 'Possible closure: read the notice';
-  const isMinor = subject !== 'airport' && subject !== 'runway';
-  const name = what.replace(/^APRON (?=.*(?:APN|RAMP|TXL|PAD))/, '');
-  const thing = withCapital(subject === 'airport' ? 'airport' : expandPhrase(name));
+  const thing = withCapital(subject === 'airport' ? 'airport' : expandPhrase(what));
   const terms = [part, to, except?.replace(CONTACT, ''), proviso].filter(
     (term) => term !== undefined
   );
@@ -29,10 +27,9 @@ export function closureTextWithTime(closure: Closure, when: string): string {
   }
   return [
     thing,
-    part && isMinor && ` ${expandPhrase(part)}`,
-    part && !isMinor
+    part
       ? ` partly closed ${bracketed(part)}`
-      : proviso && applies === 'mayApply' && !isMinor
+      : proviso && applies === 'mayApply'
         ? ' may be closed'
         : ' closed',
     to && ` ${expandPhrase(`TO ${to}`)}`,

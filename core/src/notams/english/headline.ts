@@ -2,7 +2,8 @@ import type { Point } from '../../geo';
 import { formatLocal, formatZulu, type Instant } from '../../time';
 import { withCapital, formatHeight, type Wording } from '../../units';
 import { isProcedure, keywordOf } from '../meaning/classify';
-import { obstacleOf } from '../meaning/obstacle';
+import { obstacleOf } from '../obstacle';
+import { isOfTheField } from '../meaning/subjects';
 import { notamStatus } from '../status';
 import type { Notam, Obstacle, RunwayCondition } from '../types';
 import { closureText, closureTextWithTime } from './closureText';
@@ -79,7 +80,7 @@ function summaryOf(notam: Notam): string {
     message
   );
   if (restricted) {
-    const place = expandContractions(`${restricted[1]}.`).replace(/^Airspace:? |\.$/g, '');
+    const place = expandContractions(`${restricted[1]}.`).slice('Airspace '.length, -1).trim();
     return `Temporary flight restriction: ${place}`;
   }
   const brief = message
@@ -101,7 +102,7 @@ function summaryOf(notam: Notam): string {
   return first.length < 25 && second ? `${first}. ${second}` : first;
 }
 
-const GRAVITY = ['airport', 'runway', 'unknown', 'taxiway', 'apron', 'facility'];
+const GRAVITY = ['airport', 'runway', 'unknown'];
 
 /** One line for the digest: "Runway 08/26 closed until 14:00 local, except for taxiing". */
 export function headline(notam: Notam, wording: Wording, now: Instant, place?: Point): string {
@@ -110,7 +111,7 @@ export function headline(notam: Notam, wording: Wording, now: Instant, place?: P
     return `Cancels ${notam.supersedes ? `notice ${notam.supersedes}` : 'an earlier notice'}`;
   const when = () => timing(notam, wording, now, place);
   const [closure, ...more] = notam.closures
-    .filter(({ subject, limitation }) => subject !== 'facility' && !limitation)
+    .filter((one) => isOfTheField(one) && !one.limitation)
     .sort((a, b) => GRAVITY.indexOf(a.subject) - GRAVITY.indexOf(b.subject));
   if (closure?.subject === 'unknown' && notam.body)
     return shortened(`Possible closure: ${summaryOf(notam)}`);
@@ -132,6 +133,7 @@ export function headline(notam: Notam, wording: Wording, now: Instant, place?: P
     (obstacle && obstacleHeadline(obstacle, notam.body, wording)) ??
     conditionHeadline(notam.runwayConditions) ??
     summaryOf(notam);
-  const endsOnOutage = notam.outage?.isWholeMessage && summary.length < 2 * LONGEST_HEADLINE;
-  return (endsOnOutage ? summary + when() : shortened(summary)) || 'Notice with no text';
+  const isOneFact = notam.type === 'CLOSURE' || notam.outage?.isWholeMessage;
+  const isWhole = isOneFact && summary.length < 2 * LONGEST_HEADLINE;
+  return (isWhole ? summary + when() : shortened(summary)) || 'Notice with no text';
 }

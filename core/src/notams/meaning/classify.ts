@@ -1,6 +1,8 @@
+import { OBSTACLE_KIND } from '../obstacle';
 import { textBefore } from '../regex';
 import type { Closure, NotamFields, NotamType } from '../types';
-import { OBSTACLE_KIND } from './obstacle';
+import { isGround } from './subjects';
+import { has, tokenize } from './tokens';
 
 const US_KEYWORD =
   /^(?:[A-Z]{2} ?\.{2,3} ?){0,8}(RWY|TWY|APRON|AD|OBST|NAV|COM|SVC|AIRSPACE|ODP|SID|STAR|CHART|DATA|DVA|IAP|VFP|ROUTE|SPECIAL|SECURITY)\b/;
@@ -12,10 +14,6 @@ const RESTRICTS_FLIGHT =
   /\b(?=[AFPRST])(?:FLIGHT RESTRICTIONS?|FLT RESTRICTIONS?|TFR|SECURITY (?:INSTRUCTIONS|NOTICE)|PROHIBITION|(?:TEMPO|TEMPORARY) (?:RESTRICTED|PROHIBITED|DANGER) AREA|(?:RESTRICTED|PROHIBITED) AREA [^.]{0,60}\b(?:ACT|ACTIVE|ACTIVATED|ESTABLISHED)|(?:FIR|AIRSPACE) (?:IS |REMAINS )?(?:CLSD|CLOSED))\b|^AIRSPACE [RP]-?\d{2,4}[A-Z]{0,2} ACT\b/;
 /** Each choice of that pattern holds one of these, which are much faster to look for. */
 const RESTRICTION_STEMS = ['RESTRICT', 'TFR', 'SECURITY', 'PROHIBIT', 'DANGER', ' CL', ' ACT'];
-const AIRSPACE_ACTIVITY =
-  /\b(?:AIRSPACE|S?UAS|UAV|RPAS?|DRONES?|PJE|PARACHUTE|AEROBATICS?|FIRING|MOA|AWY|AIRWAY|FIREWORKS|LASER|AREA DEFINED AS)\b/;
-const NAVAID =
-  /\b(?:ILS|LOC|LLZ|GP|D?VOR|VORTAC|VOT|TACAN|DME|NDB|LOM|GPS|GNSS|WAAS|GBAS|NAVAID)\b/;
 /** It points to a publication, changes a military procedure, or is the FAA's set text on radio altimeters. */
 const ANNOUNCEMENT =
   /^TRIGGER|^.{0,120} AIP SUP .{0,12}SUBJECT|^(?:AERODROME )?(?:STANDARD (?:INSTRUMENT|TERMINAL)|(?:RADAR )?INSTRUMENT APPROACH|OBSTACLE DEPARTURE|TAKE-?OFF MINIMUMS)|^(?:AD AP |AIRSPACE )?RDO ALTIMETER UNREL/;
@@ -48,14 +46,13 @@ export const isProcedure = (body: string, keyword = keywordOf(body)): boolean =>
     PROCEDURE_TITLE.test(textBefore(body.slice(0, 200), /CLSD|CLOSED/)));
 
 function typeOfFreeText(opening: string): NotamType {
-  const isTower = /\b(?:CONTROL|CTL|ATC) TOWER\b|\bTOWER\b(?!.*\b(?:AGL|MSL)\b)/.test(opening);
-  const isTall =
-    OBSTACLE_KIND.test(opening) && !isTower && /\b(?:AGL|A?MSL|ERECTED)\b/.test(opening);
-  if (isTall || /\b(?:OBST|OBSTACLES?|OBSTRUCTIONS?|CRANES?)\b/.test(opening)) return 'OBSTACLE';
-  if (/^(?:TWY|TAXIWAY|APRON)\b/.test(opening)) return 'OTHER';
-  if (NAVAID.test(opening)) return 'NAVAID';
-  if (AIRSPACE_ACTIVITY.test(opening)) return 'AIRSPACE';
-  return /\b(?:RWY|RUNWAY|RSC)/.test(opening) ? 'RUNWAY' : 'OTHER';
+  const tokens = tokenize(opening, 0, opening.length, '');
+  const isTall = OBSTACLE_KIND.test(opening) && /\b(?:AGL|A?MSL|ERECTED)\b/.test(opening);
+  if (isTall || has(tokens, 'obstacle')) return 'OBSTACLE';
+  if (isGround(tokens[0])) return 'OTHER';
+  if (has(tokens, 'navaid')) return 'NAVAID';
+  if (has(tokens, 'airspace') || has(tokens, 'drones')) return 'AIRSPACE';
+  return has(tokens, 'runway') ? 'RUNWAY' : 'OTHER';
 }
 
 /**
@@ -65,23 +62,17 @@ function typeOfFreeText(opening: string): NotamType {
  */
 export type Topic = 'field' | 'ground' | 'air' | 'publication';
 
-const TOPIC_OF_KEYWORD: Record<string, Topic> = {
-  AD: 'field',
-  RWY: 'field',
-  TWY: 'ground',
-  APRON: 'ground',
-  SVC: 'ground',
-  COM: 'ground',
-};
+const GROUND_KEYWORDS = ['TWY', 'APRON', 'SVC', 'COM'];
 
 /** By the Q code, then the U.S. keyword. A notice that shows no other topic is about the field. */
 export function topicOf({ body, format, qCode }: NotamFields, keyword: string): Topic {
   const subject = qCode && !qCode.startsWith('QXX') ? qCode.slice(1, 3) : undefined;
   if (format === 'fdc' || subject?.startsWith('P')) return 'publication';
   if ((keyword === '' || body.includes('RDO ALT')) && ANNOUNCEMENT.test(body)) return 'publication';
-  if (!subject) return keyword ? (TOPIC_OF_KEYWORD[keyword] ?? 'air') : 'field';
-  if (subject === 'FA' || subject === 'MR') return 'field';
-  return 'CFLMS'.includes(subject.charAt(0)) ? 'ground' : 'air';
+  if (subject ? subject === 'FA' || subject === 'MR' : ['', 'AD', 'RWY'].includes(keyword))
+    return 'field';
+  const isOnGround = subject ? 'CFLMS'.includes(subject[0]!) : GROUND_KEYWORDS.includes(keyword);
+  return isOnGround ? 'ground' : 'air';
 }
 
 export function classify(
@@ -90,9 +81,8 @@ export function classify(
   closures: Closure[]
 ): NotamType {
   const surfaces = closures.filter(({ subject }) => subject !== 'facility');
-  if (surfaces.length > 0) {
+  if (surfaces.length > 0)
     return surfaces.every(({ limitation }) => limitation) ? 'RESTRICTION' : 'CLOSURE';
-  }
   if (keyword === 'OBST') return 'OBSTACLE';
   const opening = body.slice(0, 200);
   const mayRestrict =

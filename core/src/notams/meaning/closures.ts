@@ -15,7 +15,7 @@ import {
 import type { Meaning } from './forms';
 import { restatesPeriod } from './restated';
 import { runwayEndsIn } from './runways';
-import { isField, isListing, isSideThing, subjectsIn, type Subject } from './subjects';
+import { isField, isListing, isSideThing, subjectsIn, UNKNOWN, type Subject } from './subjects';
 import { has, indexOf, splitAt, textOf, type Token } from './tokens';
 import { anyOf } from './vocabulary';
 
@@ -36,6 +36,7 @@ const narrows = anyOf(
   'figure number only place paving some ifr vfr landing takeoff ended permission exempt special'
 );
 const isPart = anyOf('place figure between landmark near adjacent');
+const opensUsers = anyOf('for to except');
 const isFrame = anyOf('runway airport paving on open only must duration');
 const isWho = (token: Token) => !isFrame(token);
 const endsNaming = (token: Token) => opensFree(token) || token.kind === 'except';
@@ -46,9 +47,8 @@ const isCause = anyOf('special drones practice');
 export const isLimitVerb = anyOf('closed closure out barred no reserved only permission warning');
 
 /** "FOR" brings in those who are barred, or the reason: "FOR VFR FLT", "FOR MIL EXERCISE". */
-function namesUsers(rest: Token[]): boolean {
-  return isUserWord(rest[0]) && (!isCause(rest[0]) || isPlain(splitAt(rest, endsNaming)[0]!));
-}
+const namesUsers = (rest: Token[]) =>
+  isUserWord(rest[0]) && (!isCause(rest[0]) || isPlain(splitAt(rest, endsNaming)[0]!));
 
 /** Sorts the words after the verb. They start in the slot `first`. */
 function termsOf(tokens: Token[], first: keyof Terms): Terms {
@@ -100,9 +100,7 @@ function termsOfClause(meaning: Meaning, before: Token[], verb: Token, after: To
     return { ...terms, proviso: after.filter(({ kind }) => kind === 'permission') };
   }
   if (meaning === 'permission') {
-    const users = after.findIndex(
-      ({ kind }) => kind === 'for' || kind === 'to' || kind === 'except'
-    );
+    const users = after.findIndex(opensUsers);
     const terms = termsOf([...ahead, ...(users < 0 ? [] : after.slice(users).filter(isWho))], 'to');
     return { ...terms, except: [verb] };
   }
@@ -137,10 +135,8 @@ function appliesOf(
 
 function onlyForOf({ to, except, proviso }: Terms, applies: Applicability): Closure['onlyFor'] {
   if (applies === 'closed') return undefined;
-  const [limited, allowed] = [to.concat(proviso), except].map((tokens) =>
-    tokens.filter(({ text }) => text !== 'DURING')
-  ) as [Token[], Token[]];
-  const barred = alternativesIn(limited);
+  const barred = alternativesIn(to.concat(proviso).filter(({ text }) => text !== 'DURING'));
+  const allowed = except.filter(({ text }) => text !== 'DURING');
   if (applies === 'doesNotApply')
     return barred.some((who) => namesJust(who, isIfr)) || has(except, 'vfr')
       ? 'instrument'
@@ -154,39 +150,6 @@ function onlyForOf({ to, except, proviso }: Terms, applies: Applicability): Clos
 
 const wordsOf = (tokens: Token[], message: string) =>
   tokens.length > 0 ? textOf(tokens, message).replace(LOOSE_ENDS, '') || undefined : undefined;
-
-function closureOf(
-  { subject, runwayEnds, allRunways, surface, what }: Subject,
-  applies: Applicability,
-  terms: Terms,
-  message: string
-): Closure {
-  return {
-    subject,
-    applies,
-    runwayEnds,
-    allRunways,
-    surface,
-    what,
-    part: wordsOf(terms.part, message),
-    to: wordsOf(terms.to, message),
-    except: wordsOf(terms.except, message),
-    proviso: wordsOf(terms.proviso, message),
-  };
-}
-
-/** A taxiway, an apron or a service. It changes no verdict, so its terms are not weighed. */
-export function readSideClosure(
-  clause: Token[],
-  subject: Closure['subject'],
-  message: string
-): Closure {
-  const at = indexOf(clause, 'closed');
-  const what = at > 0 ? message.slice(clause[0]!.from, clause[at - 1]!.to) : '';
-  const terms = termsOf(clause.slice(at + 1), 'proviso');
-  const applies = at === clause.length - 1 ? 'closed' : 'mayApply';
-  return closureOf({ subject, runwayEnds: [], what }, applies, terms, message);
-}
 
 /** The closures of a clause, and the words in its terms that are not known. */
 export function readLimit(
@@ -219,25 +182,36 @@ export function readLimit(
     verb.kind === 'closure' ||
     (applies === 'closed' && (isClosing(meaning) || !has(terms.except, 'special')));
   const told = isTold && isClosing(meaning) ? terms : termsOf(isTold ? terms.except : [], 'except');
-  const closures = (named.length > 0 ? named : implied).map((subject) => {
-    const closure = closureOf(subject, applies, told, message);
-    closure.onlyFor = onlyForOf(terms, applies);
-    closure.permission = has(terms.except, 'permission') || undefined;
-    closure.limitation = isTold ? undefined : wordsOf(clause, message);
-    return closure;
-  });
-  const unweighed = applies === 'closed' ? [] : terms.to.concat(terms.part, terms.proviso);
+  const closures = (named.length > 0 ? named : implied).map((one): Closure => ({
+    subject: one.subject,
+    runwayEnds: one.runwayEnds,
+    allRunways: one.allRunways,
+    surface: one.surface,
+    what: one.what,
+    applies,
+    onlyFor: onlyForOf(terms, applies),
+    permission: has(terms.except, 'permission') || undefined,
+    part: wordsOf(told.part, message),
+    to: wordsOf(told.to, message),
+    except: wordsOf(told.except, message),
+    proviso: wordsOf(told.proviso, message),
+    limitation: isTold ? undefined : wordsOf(clause, message),
+  }));
+  const unweighed =
+    applies === 'closed'
+      ? []
+      : (isClosing(meaning) ? before : []).concat(terms.to, terms.part, terms.proviso);
   return { closures, unread: unweighed.filter(({ kind }) => kind === 'unknown') };
 }
 
 /** A placeholder for a closure whose wording could not be read. */
 export const unreadClosure = (subject: Closure['subject'] = 'unknown'): Closure => ({
+  ...UNKNOWN,
   subject,
   applies: 'mayApply',
-  runwayEnds: [],
-  what: '',
 });
 
+const isException = anyOf('permission exempt except');
 const isOurs = anyOf('private some vfr small');
 
 /** Whether later words give a closure hours, or an exception that a private flight may use. */
@@ -246,23 +220,11 @@ export function loosens(later: Token[], { subject, runwayEnds }: Closure): boole
   const named = later.flatMap(({ kind, text }) => (kind === 'runway' ? runwayEndsIn(text) : []));
   if (subject === 'runway' && named.length > 0 && !named.some((end) => runwayEnds.includes(end)))
     return false;
-  if (
-    isSpecialCase(later) &&
-    !later.some((token, at) => isOurs(token) && later[at + 1]?.kind !== 'special')
-  )
-    return false;
-  const givesHours = later.some(
-    ({ kind, text }) => kind === 'time' && text.length > 8 && text.includes('-')
-  );
-  return (
-    (givesHours && !has(later, 'contact')) ||
-    later.some(
-      ({ kind }, at) =>
-        kind === 'permission' ||
-        kind === 'exempt' ||
-        kind === 'except' ||
-        (kind === 'open' &&
-          (has(later, 'only') || (at < later.length - 1 && !isListing(later[at + 1]))))
-    )
-  );
+  const namesOurs = later.some((token, at) => isOurs(token) && later[at + 1]?.kind !== 'special');
+  if (isSpecialCase(later) && !namesOurs) return false;
+  const givesHours = later.some(({ kind, text }) => kind === 'time' && text.includes('-'));
+  const open = indexOf(later, 'open');
+  const opensToSome =
+    open >= 0 && (has(later, 'only') || (open < later.length - 1 && !isListing(later[open + 1])));
+  return (givesHours && !has(later, 'contact')) || opensToSome || later.some(isException);
 }

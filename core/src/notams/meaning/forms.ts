@@ -117,21 +117,11 @@ const LETTERS = Object.fromEntries(
   Object.keys(VOCABULARY).map((kind, index) => [kind, String.fromCharCode(0x100 + index)])
 ) as Record<Kind, string>;
 
-function sourceOf(form: string): string {
-  return (
-    form
-      .replace(/\((?!\?)/g, '(?:')
-      .replace(/[A-Za-z]+|\s+/g, (name) => {
-        if (name.trim() === '') return '';
-        return LETTERS[name as Kind] ?? `(?:${sourceOf(PARTS[name]!)})`;
-      })
-      // A choice of single kinds is much faster as a class.
-      .replace(
-        /(?<=\(\?:|\|)(?:(?:[\u0100-\u01ff]|\(\?:\[[\u0100-\u01ff]+\]\))(?:\||(?=\)))){2,}/g,
-        (run) => `[${run.replace(/[^\u0100-\u01ff]/g, '')}]${run.endsWith('|') ? '|' : ''}`
-      )
-  );
-}
+const sourceOf = (form: string): string =>
+  form.replace(/\((?!\?)/g, '(?:').replace(/[A-Za-z]+|\s+/g, (name) => {
+    if (name.trim() === '') return '';
+    return LETTERS[name as Kind] ?? `(?:${sourceOf(PARTS[name]!)})`;
+  });
 
 const PATTERNS = (Object.entries(FORMS) as [Meaning, string[]][]).flatMap(([meaning, forms]) =>
   forms.map((form) => ({ meaning, pattern: new RegExp(sourceOf(`(${form})`), 'y') }))

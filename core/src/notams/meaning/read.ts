@@ -2,11 +2,10 @@ import type { TimeSpan } from '../../time';
 import type { Closure, Notam, NotamFields } from '../types';
 import { classify, isProcedure, keywordOf, saysClosed, topicOf, type Topic } from './classify';
 import { unreadClosure } from './closures';
-import type { Meaning } from './forms';
 import { readOutage, readUnlitRunways } from './outage';
 import { readCondition } from './runwayConditions';
 import { readStatements, type Statements } from './statements';
-import { markLandmarks } from './subjects';
+import { isOfTheField, markLandmarks } from './subjects';
 import { tokenize, type Token } from './tokens';
 import { anyOf } from './vocabulary';
 
@@ -23,7 +22,7 @@ export const emptyReading = (type: Notam['type'] = 'OTHER'): Reading => ({
 
 /** In characters and in tokens. The longest real notices about an airport have a third of these. */
 const [MAX_READ_LENGTH, MAX_SENTENCE_LENGTH] = [15_000, 150];
-const NOTED: Meaning[] = ['works', 'length', 'duty'];
+const NOTED = ['works', 'length', 'duty'];
 const CLOSES_AFTERWARDS = /\. (?:RWY [\d/LRC]+|AD|AD AP|AIRPORT) (?:IS )?CL/;
 /** What the FAA's service gives, with no heading, in place of a text that it lacks. */
 const MISSING_TEXT = 'NOT AVAILABLE';
@@ -35,8 +34,6 @@ const NAMES_OF_THE_FIELD = 'RWY,RUNWAY, AD , AP ,AERODROME,AIRPORT,AIRFIELD,LDG,
 const CODED_LIMIT = /^Q(?:FA|MR)(?:L.|A[MPRU])$/;
 
 const isFigureOfTime = anyOf('time number');
-const isOfTheField = ({ subject }: Closure) =>
-  subject === 'airport' || subject === 'runway' || subject === 'unknown';
 
 /** Obstacles, airspace and publications are most of all notices, and seldom name the field. */
 const needsOnlySubject = (body: string, keyword: string, topic: Topic) =>

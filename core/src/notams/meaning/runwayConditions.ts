@@ -67,9 +67,7 @@ export function readCondition(scope: RunwayScope, clauses: Token[][]): RunwayCon
         const least = Math.min(...text.split('/').map((one) => parseInt(one, 10)));
         grades.push(Object.entries(READINGS).find(([, most]) => least <= most)?.[0] ?? 'GOOD');
       } else if (kind === 'number' && measure && measure !== 'RCR') {
-        frictions.push(
-          ...text.split('/').map((one) => Number(one) / (one.includes('.') ? 1 : 100))
-        );
+        frictions.push(Math.min(...text.split('/').map(Number)) / (text.includes('.') ? 1 : 100));
         measure = '';
       }
     });

@@ -3,15 +3,16 @@
 import { METRES_PER_FOOT } from '../../units';
 import type { Closure, RunwayScope, UnreadWords } from '../types';
 import { isUserWord, namesOnlyOthers } from './audience';
-import { isLimitVerb, loosens, readLimit, readSideClosure, type Source } from './closures';
+import { isLimitVerb, loosens, readLimit, type Source } from './closures';
 import { longestForm, shapeOf, type Match, type Meaning } from './forms';
-import { readHours } from './hours';
+import { readHours } from '../schedule/openingHours';
 import {
   AIRPORT,
   isField,
   isGround,
   isListing,
   subjectsIn,
+  UNKNOWN,
   wholeRunways,
   type Subject,
 } from './subjects';
@@ -23,7 +24,7 @@ export interface Statements {
   closures: Closure[];
   conditions: { scope: RunwayScope; clauses: Token[][] }[];
   unread: UnreadWords[];
-  meanings: Meaning[];
+  meanings: (Meaning | 'aside')[];
 }
 
 interface Reader extends Source, Filing, Statements {
@@ -34,7 +35,6 @@ interface Reader extends Source, Filing, Statements {
 }
 
 const LIMITS: Meaning[] = ['closure', 'ban', 'reservation', 'permission', 'warning'];
-const UNKNOWN: Subject = { subject: 'unknown', runwayEnds: [], what: '' };
 /** A light airplane may not fit in less, and may miss more. */
 const [SHORT_RUNWAY_FT, LONG_DISPLACEMENT_FT] = [2000, 1500];
 const DISPLACED = ['DISPLACED', 'DSPLCD', 'RELOCATED', 'DTHR'];
@@ -44,8 +44,12 @@ const mayBeOurs = anyOf('all some private airplanes');
 const isReport = anyOf('report codes cover braking friction');
 const mayOpenLimit = anyOf('runway airport paving no barred permission only closure');
 
+const isOfOtherThing = (meaning: string) => meaning === 'routine' || meaning === 'aside';
 const subjectOf = (thing?: Token) =>
   isGround(thing) ? (thing!.kind as 'taxiway' | 'apron') : 'facility';
+
+const codedSubjectOf = (qCode: string) =>
+  /^QM[XY]/.test(qCode) ? 'taxiway' : /^QM[KNP]/.test(qCode) ? 'apron' : 'facility';
 
 /** Unread words with no statement between them are one run. */
 function addUnread(reader: Reader, { from, to }: Token): void {
@@ -88,12 +92,8 @@ function addLimit(reader: Reader, meaning: Meaning, clause: Token[], ahead: Toke
   const isImplied = meaning !== 'closure' && !clause.some(isField);
   // After a closure, prior permission is an exception to it.
   const last = closures[closures.length - 1];
-  const isClosed =
-    last?.subject === about[0]!.subject &&
-    last.applies !== 'doesNotApply' &&
-    !last.onlyFor &&
-    !last.openHours;
-  if (meaning === 'permission' && isImplied && isClosed && !ahead.some(isField)) return;
+  const isClosed = last?.subject === about[0]!.subject && last.applies !== 'doesNotApply';
+  if (meaning === 'permission' && isImplied && isClosed && !last.onlyFor && !last.openHours) return;
   const isUnknown = meaning === 'unnamedClosure' && clause[0]!.text !== 'SNOCLO';
   const implied = isUnknown && about[0]!.runwayEnds.length === 0 ? [UNKNOWN] : about;
   // Words ahead of it may narrow it, as hours do in a list of opening times.
@@ -102,13 +102,22 @@ function addLimit(reader: Reader, meaning: Meaning, clause: Token[], ahead: Toke
     ahead.some(isTiming) ||
     ahead[ahead.length - 1]?.kind === 'of' ||
     (reader.run !== undefined && !has(clause, 'closed')) ||
-    (isImplied && (reader.aside !== undefined || reader.meanings.includes('routine')));
+    (isImplied && (reader.aside !== undefined || reader.meanings.some(isOfOtherThing)));
   const limit = readLimit(meaning, clause, implied, reader);
   limit.closures.forEach((closure) => {
     if (isDoubtful && closure.applies === 'closed') closure.applies = 'mayApply';
     closures.push(closure);
   });
   limit.unread.forEach((token) => addUnread(reader, token));
+}
+
+/** A taxiway, an apron or a service. It changes no verdict, so its terms are not weighed. */
+function addSideClosure(reader: Reader, clause: Token[], subject: Closure['subject']): void {
+  const ahead = clause.slice(0, indexOf(clause, 'closed'));
+  const what = textOf(ahead, reader.message);
+  if (has(ahead, 'when') || reader.closures.some((one) => one.what === what)) return;
+  const applies = ahead.length === clause.length - 1 ? 'closed' : 'mayApply';
+  reader.closures.push({ subject, applies, runwayEnds: [], what });
 }
 
 function addStatement(reader: Reader, { meaning, to }: Match, sentence: Token[], from: number) {
@@ -120,7 +129,7 @@ function addStatement(reader: Reader, { meaning, to }: Match, sentence: Token[],
     const limitation = textOf(sentence, message);
     reader.about.forEach((one) => closures.push({ ...one, applies: 'mayApply', limitation }));
   } else if (meaning === 'sideClosure' && has(clause, 'closed'))
-    closures.push(readSideClosure(clause, subjectOf(clause.find(isGround)), message));
+    addSideClosure(reader, clause, subjectOf(clause.find(isGround)));
   else if (meaning === 'unnamedClosure' || LIMITS.includes(meaning))
     addLimit(reader, meaning, clause, sentence.slice(0, from));
   reader.meanings.push(meaning);
@@ -139,29 +148,20 @@ function holds(reader: Reader, match: Match, sentence: Token[], from: number): b
   return namesOnlyOthers(sentence.slice(from, verb)) && !sentence.slice(verb, to).some(mayBeOurs);
 }
 
-/** Closes the side subject, and gives the place at which the next one starts. */
-function addSideClosure(reader: Reader, sentence: Token[], from: number, at: number): number {
-  const again = indexOf(sentence, 'closed', at + 1);
-  let end = again < 0 ? sentence.length : at + 1;
-  while (end < again && !isGround(sentence[end])) end++;
-  const clause = sentence.slice(from, end);
-  const condition = indexOf(clause, 'when');
-  if (condition < 0 || condition > at - from)
-    reader.closures.push(readSideClosure(clause, reader.aside!, reader.message));
-  return end;
-}
-
 function readSentence(reader: Reader, sentence: Token[]): void {
   const thing = sideSubjectOf(sentence, reader);
   if (thing) {
     if (!reader.aside || isGround(thing) || (thing === sentence[0] && reader.topic !== 'ground'))
       reader.aside = subjectOf(thing);
-    reader.meanings.push('routine');
-  } else if (reader.topic === 'field' && isField(sentence[0])) reader.aside = undefined;
+    reader.meanings.push('aside');
+  } else if (reader.topic === 'field') {
+    // A notice that opened with the field returns to it, though a taxiway's report may run on.
+    const returns = reader.aside === 'facility' && reader.meanings[0] !== 'aside';
+    if (returns || isField(sentence[0])) reader.aside = undefined;
+  }
   reader.run = undefined;
 
   let shape = '';
-  let clauseFrom = 0;
   let lastVerb = sentence.length - 1;
   while (reader.aside && lastVerb >= 0 && !isLimitVerb(sentence[lastVerb])) lastVerb--;
   const formAt = (from: number) =>
@@ -170,21 +170,13 @@ function readSentence(reader: Reader, sentence: Token[]): void {
     const token = sentence[at]!;
     let match: Match | undefined;
     if (reader.aside) {
-      const mayBeLimit =
-        token.kind === 'closed'
-          ? indexOf(sentence, 'runway', at) > 0
-          : at <= lastVerb &&
-            (mayOpenLimit(token) || (isUserWord(token) && token.kind !== 'figure'));
-      if (mayBeLimit) match = formAt(at);
-      if (
-        !match &&
-        mayTurn(token) &&
-        token.from >= (thing?.from ?? 0) &&
-        turnsAt(reader, sentence, at)
-      )
+      const mayOpen = at <= lastVerb && (mayOpenLimit(token) || isUserWord(token));
+      const isInverted = token.kind === 'closed' && indexOf(sentence, 'runway', at) > 0;
+      if ((mayOpen && token.kind !== 'figure') || isInverted) match = formAt(at);
+      const isPastSubject = !match && token.from >= (thing?.from ?? 0);
+      if (isPastSubject && mayTurn(token) && turnsAt(reader, sentence, at))
         reader.aside = undefined;
-      else if (!match && token.kind === 'closed')
-        clauseFrom = addSideClosure(reader, sentence, clauseFrom, at);
+      else if (!match && token.kind === 'closed') addSideClosure(reader, sentence, reader.aside);
     }
     if (!reader.aside && !isListing(token)) {
       if (isField(token) || token.kind === 'paving')
@@ -196,14 +188,6 @@ function readSentence(reader: Reader, sentence: Token[]): void {
     at = match?.to ?? at + 1;
   }
 }
-
-const CODED_SUBJECTS: Record<string, Closure['subject']> = {
-  QMX: 'taxiway',
-  QMY: 'taxiway',
-  QMK: 'apron',
-  QMN: 'apron',
-  QMP: 'apron',
-};
 
 export function readStatements(
   sentences: Token[][],
@@ -219,7 +203,7 @@ export function readStatements(
     unread: [],
     meanings: [],
     about: [qCode.startsWith('QMR') ? { subject: 'runway', runwayEnds: [], what: 'RWY' } : AIRPORT],
-    aside: topic === 'field' ? undefined : (CODED_SUBJECTS[qCode.slice(0, 3)] ?? 'facility'),
+    aside: topic === 'field' ? undefined : codedSubjectOf(qCode),
     run: undefined,
   };
   sentences.forEach((sentence) => {
@@ -228,8 +212,8 @@ export function readStatements(
         Object.assign(closure, { applies: 'mayApply', proviso: textOf(sentence, message) });
     });
     // The terms for other hours add nothing to a caution at those hours.
-    if (reader.meanings.includes('hours') && has(sentence, 'outside')) reader.aside = 'facility';
-    else readSentence(reader, sentence);
+    if (!reader.meanings.includes('hours') || !has(sentence, 'outside'))
+      readSentence(reader, sentence);
   });
   // A reason or a contact, with nothing that it belongs to, may be all that the notice has to say.
   const isBare = topic === 'field' && reader.meanings.every((one) => one === 'remark');

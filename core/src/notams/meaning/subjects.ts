@@ -9,6 +9,11 @@ export type Subject = Pick<Closure, keyof RunwayScope | 'subject' | 'what'>;
 
 export const AIRPORT: Subject = { subject: 'airport', runwayEnds: [], what: 'AD' };
 
+export const UNKNOWN: Subject = { subject: 'unknown', runwayEnds: [], what: '' };
+
+export const isOfTheField = ({ subject }: Closure): boolean =>
+  subject === 'airport' || subject === 'runway' || subject === 'unknown';
+
 export const isField = anyOf('runway airport');
 export const isGround = anyOf('taxiway apron');
 export const isDevice = anyOf('light edgeLight fitting marking verge navaid');

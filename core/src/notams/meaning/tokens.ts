@@ -47,17 +47,6 @@ const RESTRICTED_AREA = /^R\d{4}/;
 /** The period of "N. SIDE" ends no sentence. */
 const COMPASS_PERIOD = /\.(?= (?:SIDE|END|OF|RAMP|APRON|APN|HALF))/y;
 const INNER_HYPHEN = /([A-Z])-(?=[A-Z])/g;
-const MARKS: Record<string, Kind | undefined> = {
-  '.': 'stop',
-  ';': 'stop',
-  ',': 'comma',
-  '(': 'comma',
-  ')': 'comma',
-  '-': 'comma',
-  ':': 'filler',
-  "'": 'filler',
-  '"': 'filler',
-};
 const [SPACE, ZERO, NINE, A, Z] = [32, 48, 57, 65, 90];
 
 function matchAt(pattern: RegExp, text: string, at: number): RegExpExecArray | null {
@@ -105,13 +94,13 @@ function listedAt(text: string, from: number): Token | undefined {
     if (!entry) break;
     const { kind, phrase } = entry;
     const next = text.charCodeAt(to);
-    // "RWY08" and "PSR12" are two words, and "E7" is one.
+    // "RWY08" and "PSR12" are two words, but "E7" and ".18" are one.
     const isJoined =
       next >= ZERO &&
       next <= NINE &&
       kind !== 'runway' &&
       kind !== 'cover' &&
-      text.charCodeAt(to - 1) >= A;
+      (kind === 'stop' || text.charCodeAt(to - 1) >= A);
     if (kind && !isJoined) token = { kind, text: phrase, from, to };
     if (!entry.continues) break;
   }
@@ -122,7 +111,7 @@ function unlistedAt(text: string, from: number): Token {
   const isWord = text.charCodeAt(from) >= A && text.charAt(from) !== 'X';
   const found = matchAt(isWord ? NAME : NUMERAL, text, from);
   const word = found ? found[0] : text.slice(from, runEnd(text, from));
-  let kind = MARKS[word] ?? 'unknown';
+  let kind: Kind = word === ',' ? 'comma' : 'unknown';
   if (found && isWord) kind = RESTRICTED_AREA.test(word) ? 'airspace' : 'name';
   else if (found) kind = NUMERALS[found.indexOf(word, 1) - 1]!;
   return { kind, text: word, from, to: from + word.length };

@@ -2,6 +2,7 @@
 // is unread, so these lists can only make a notice quieter by being wrong, never by being short.
 // Plurals in S are implied, and a hyphen between letters counts as a space.
 import type { CoverKind } from '../types';
+import { CODE_FOR_BRAKING } from './surface';
 
 const THINGS = {
   runway: 'RWY, RUNWAY, AIRSTRIP, R/W, R/WY, ALL RWY, ALL RUNWAY, BOTH RWY, BOTH RUNWAY',
@@ -52,7 +53,7 @@ const THINGS = {
   airspace: `AIRSPACE, CTR, CTA, TMA, MTMA, ATZ, ZRT, ROZ, DZ, MOA, RESTRICTED AREA, DANGER AREA, WI AREA,
     WI AN AREA, WITHIN AREA, WITHIN AN AREA, IAP, SID, STAR, RNAV, RNP, MSA, CHART, IFR PROCEDURE,
     NOISE ABATEMENT, ACFT NOISE ABATEMENT, CLOSED TRAFFIC, FLIGHT RESTRICTION, MISSED APPROACH, MISSED APCH, PARACHUTING,
-    PARACHUTE`,
+    PARACHUTE, AWY, AIRWAY, AREA DEFINED AS`,
   datum: 'PATTERN, TFC PATTERN, TRAFFIC PATTERN, ELEV, ELEVATION, PCN, PCR, MAG VAR, QFU, ARP',
   wildlife: `BIRD, SEABIRD, BASH, FLOCK, WILDLIFE, ANIMAL, WATERFOWL, WATER FOWL, WATER FOUL, GEESE,
     SNOW GEESE, SNOW GOOSE, CANADA GEESE, GOOSE, DUCK, SWAN, GULL, SEAGULL, VULTURE, BLACK VULTURE,
@@ -201,14 +202,14 @@ const SURFACES = {
     CONTAMINANT, CLEARED`,
   beside: `REMAINDER, REMAINING, BERM, WINDROW, SNOWBANK, SNOW BANK, SN BANK, SNOW PILE, ALONG`,
   braking: 'BA, BRAKING, BRAKING ACTION, BREAKING ACTION',
-  grade: `GOOD, GOOD TO MEDIUM, MEDIUM TO GOOD, MEDIUM, FAIR, MEDIUM TO POOR, POOR TO MEDIUM, POOR,
-    LESS THAN POOR, NIL, ZERO`,
+  grade: Object.keys(CODE_FOR_BRAKING).join(','),
   friction: 'CRFI, C.R.F.I., MU, RCR, FRICTION, FRICTION COEFFICIENT',
 };
 
 const JOINTS = {
   and: 'AND, OR, AND/OR, &, /, AS WELL AS, INCLUDING, INCL',
-  comma: 'THEREFORE, OTHERWISE, BUT',
+  stop: '., ;',
+  comma: '(, ), -, THEREFORE, OTHERWISE, BUT',
   to: 'TO',
   for: 'FOR, AS',
   of: 'OF, AT, FM, FROM, IN, BY, WITH, WI, WITHIN',
@@ -238,7 +239,7 @@ const JOINTS = {
     WITH IMMEDIATE EFFECT, THROUGHOUT THE PERIOD, IN BOTH DIRECTIONS, WITHOUT EXCEPTION, CAUTION, CTN,
     USE CAUTION, EXERCISE CAUTION, EXER CTN, CAUTION ADVISED, CAUTION ADZ, RMK, NOTE, PLEASE, REVISED,
     AS FLW, AS FOLLOWS, FLW, FOLLOWING, NEW, MODIFIED, REPORTED, ESTIMATED, APRX, APPROX,
-    APPROXIMATELY, VERY, LOCATED, FURTHER`,
+    APPROXIMATELY, VERY, LOCATED, FURTHER, :, ', "`,
 };
 
 export const VOCABULARY = {
@@ -249,7 +250,6 @@ export const VOCABULARY = {
   ...SURFACES,
   ...JOINTS,
   // These are known by their spelling or their place, and not from a list.
-  stop: '',
   /** A runway, a taxiway or the airport that only says where something else is. */
   landmark: '',
   /** Also "A3" and "B". */

@@ -1,7 +1,6 @@
 // What may keep this pilot off the airport or its best runway, short of a plain closure.
 import {
   closureText,
-  readMarkOf,
   scheduleText,
   type Closure,
   type Notam,
@@ -12,13 +11,10 @@ import { bestEndsAffected, mayBeBest } from '../bestRunway';
 import { timeText } from '../citing';
 import { closuresIn, isSlippery, reachOf, type RunwayPeriod } from '../runways';
 import type { Reason, Situation } from '../types';
-import { inForce, noticeReason, timingOf } from './noticeReason';
+import { inForce, isMarkedRead, noticeReason, timingOf } from './noticeReason';
 import { slipperyBestEnds, surfaceText } from './runwayStates';
 
 const LONGEST_QUOTE = 60;
-
-const isMarked = (notam: Notam, { readNotices = [] }: Situation) =>
-  readNotices.length > 0 && readNotices.includes(readMarkOf(notam));
 
 /** Notices that state the same limit, so that one may take over from another. */
 const statingSame = ({ body }: Notam, { briefing }: Situation) =>
@@ -121,9 +117,9 @@ export function limitsIn(period: RunwayPeriod, situation: Situation): Reason[] {
           text: limitText(closure, notam, period, situation),
         } as const)
       : ({ topic: 'unread', label: 'Notice to read', text: unreadText(unread!, notam) } as const);
-    const isRead = isMarked(notam, situation);
+    const isRead = isMarkedRead(notam, situation);
     const first = statingSame(notam, situation)
-      .filter((one) => isMarked(one, situation) === isRead)
+      .filter((one) => isMarkedRead(one, situation) === isRead)
       .at(-1)!;
     const key = `notam:${first.id || notam.body}`;
     const text = isRead ? `You marked this as read: ${said.text}` : said.text;

@@ -1,14 +1,23 @@
-import { activeSpans, notamStatus, type Notam } from '../../notams';
+import { activeSpans, notamStatus, readMarkOf, type Notam } from '../../notams';
 import { MINUTE, type Instant, type TimeSpan } from '../../time';
 import { timeText } from '../citing';
 import type { RunwayPeriod } from '../runways';
-import type { Reason, Situation } from '../types';
+import type { BriefingRequest, Reason, Situation, Verdict } from '../types';
 
 export const inForce = (notams: Notam[], span: TimeSpan, { briefing }: Situation): Notam[] =>
   notams.filter((notam) => activeSpans(notam, span, briefing.airport).length > 0);
 
 export const noticesOf = ({ evidence }: Reason): Notam[] =>
   evidence?.kind === 'notams' ? evidence.notams : [];
+
+/** The notices that the pilot may mark as read, or has. */
+export const markableIn = ({ reasons }: Verdict): Notam[] =>
+  reasons.flatMap(({ evidence }) =>
+    evidence?.kind === 'notams' && evidence.markable ? evidence.notams : []
+  );
+
+export const isMarkedRead = (notam: Notam, { readNotices = [] }: BriefingRequest): boolean =>
+  readNotices.length > 0 && readNotices.includes(readMarkOf(notam));
 
 /** A reason that was read from notices. Unless it has a key, it is keyed by the first of them. */
 export function noticeReason(

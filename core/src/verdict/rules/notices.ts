@@ -1,4 +1,11 @@
-import { closureText, headline, withdrawsApproach, type Closure, type Notam } from '../../notams';
+import {
+  closureText,
+  headline,
+  isOfTheField,
+  withdrawsApproach,
+  type Closure,
+  type Notam,
+} from '../../notams';
 import { flightCategory } from '../../reports';
 import { spansOverlap } from '../../time';
 import { timeText } from '../citing';
@@ -95,7 +102,7 @@ function instrumentReasons(situation: Situation): Reason[] {
 const limitsTheField = ({ worthNoting, unread, closures, runwayConditions }: Notam) =>
   worthNoting ||
   unread.length > 0 ||
-  closures.some(({ subject }) => ['airport', 'runway', 'unknown'].includes(subject)) ||
+  closures.some(isOfTheField) ||
   runwayConditions.some(isSlippery);
 
 /** Every notice that is judged, and then notes on the others that limit the airport or a runway. */

@@ -1,7 +1,7 @@
 import { DAY as ONE_DAY, type TimeSpan } from '../../time';
 import { matchesIn, splitOn } from '../regex';
-import { MONTHS, WEEKDAYS } from '../schedule/calendar';
-import { readSchedule } from '../schedule/read';
+import { MONTHS, WEEKDAYS } from './calendar';
+import { readSchedule } from './read';
 import type { Closure, DayRange, Schedule, ScheduleRule } from '../types';
 
 const DAY = `(?:${WEEKDAYS.map((day) => day.slice(0, 3)).join('|')})[A-Z]*`;

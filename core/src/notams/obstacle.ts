@@ -1,6 +1,6 @@
-import { METRES_PER_FOOT } from '../../units';
-import { readPosition } from '../position';
-import type { Notam, Obstacle } from '../types';
+import { METRES_PER_FOOT } from '../units';
+import { readPosition } from './position';
+import type { Notam, Obstacle } from './types';
 
 export const OBSTACLE_KIND =
   /\b(?=[A-W][A-Z]{2})(?:WIND TURBINE FARM|WIND TURBINE|WIND FARM|WATER TOWER|POWER LINE|TOWER CRANE|MOORED BALLOON|CRANE|TOWER|ANTENNA|MAST|CHIMNEY|STACK|BLDG|BUILDING|RIG|TREE|POLE|CABLE|BRIDGE|SILO|TANK|BOOM|KITE|SHIP|VESSEL)S?\b/;
