@@ -82,7 +82,8 @@ export function readMessage(fields: NotamFields, validity: TimeSpan): Reading {
 
   const english = body.startsWith('TESTO ') ? body.indexOf(ENGLISH) : -1;
   const end = Math.min(body.length, MAX_READ_LENGTH);
-  const tokens = tokenize(body, english < 0 ? 0 : english + ENGLISH.length, end, location);
+  const name = topic === 'field' ? location : '';
+  const tokens = tokenize(body, english < 0 ? 0 : english + ENGLISH.length, end, name);
   const sentences = sentencesOf(tokens);
   const statements = readStatements(sentences, { message: body, validity, topic, qCode });
   const { conditions, meanings, unread } = statements;
