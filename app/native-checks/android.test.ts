@@ -65,3 +65,17 @@ test("a code's link is a verified app link, on the backend's host", () => {
   expect(filter).toContain('scheme="https" android:host="${linkHost}" android:pathPrefix="/r/"');
   expect(read('android/app/build.gradle')).toMatch(/manifestPlaceholders.linkHost = .*BACKEND_URL/);
 });
+
+test('the release is shrunk by R8, which keeps the class that holds the settings', () => {
+  const gradle = read('android/app/build.gradle');
+  expect(gradle).toMatch(/minifyEnabled true\s+proguardFiles .*optimize.*"proguard-rules.pro"/);
+  const rules = read('android/app/proguard-rules.pro');
+  expect(rules).toContain(`-keep class ${captures(gradle, /namespace "(.+)"/g)}.BuildConfig `);
+  expect(rules).not.toMatch(/^-dont(shrink|obfuscate|optimize)/m);
+});
+
+test("R8 keeps the package that Skia's classes are in", () => {
+  const [kept] = captures(read('android/app/proguard-rules.pro'), /-keep class (.*skia)\.\*\*/g);
+  const sources = '../node_modules/@shopify/react-native-skia/android/src/main/java';
+  expect(existsSync(join(appFolder, sources, ...kept.split('.')))).toBe(true);
+});
