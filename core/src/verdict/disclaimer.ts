@@ -3,6 +3,7 @@ import { sourceIn, type AirportBriefing } from './briefing';
 
 export const DISCLAIMER =
   'Preflight supports your decision. It does not replace an official briefing. ' +
+  'Its notices are obtained from FAA services, but it is not an official FAA product. ' +
   'As pilot in command, you are responsible for checking all available information before flight.';
 
 /** It goes wherever a verdict goes. */
@@ -28,7 +29,7 @@ export function emptyText(
     taf: issuesTaf
       ? `The weather service has no TAF for ${airport.id} just now.`
       : `${airport.id} issues no TAF.`,
-    notam: `The FAA lists no NOTAMs for ${airport.id}.`,
+    notam: `Preflight has received no NOTAMs for ${airport.id}.`,
     tfr: `The FAA lists no TFRs for manned aircraft near ${airport.id}.${stadiumCaveat(sourceIn(briefing, 'stadium').status)}`,
   }[source];
 }

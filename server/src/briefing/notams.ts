@@ -56,7 +56,7 @@ export function notamReplies({ mirrors: { notam } }: Sources, clock: Clock) {
     const gap = hasUnread
       ? `A NOTAM for ${airport.id} could not be read. Look it up with the FAA.`
       : notams.length === 0 && !isUnderFaa(airport)
-        ? `The FAA holds no NOTAMs for ${airport.id}, but it does not receive all those from outside the U.S. Check with the country's own service.`
+        ? `Preflight has no NOTAMs for ${airport.id}, but it does not receive all those from outside the U.S. Check with the country's own service.`
         : undefined;
     return {
       data: notams.map(notamToRecord),
