@@ -53,6 +53,7 @@ NativeModules.NotifeeApiModule = {
   ANDROID_API_LEVEL: 35,
   requestPermission: notificationsAllowed,
   getNotificationSettings: notificationsAllowed,
+  isBatteryOptimizationEnabled: async () => true,
   isChannelBlocked: async () => false,
   getInitialNotification: async () => null,
   createChannel: async () => undefined,

@@ -1,3 +1,4 @@
+import notifee from '@notifee/react-native';
 import { MINUTE } from '@preflight/core/time';
 import BackgroundFetch from 'react-native-background-fetch';
 import { reportCrash } from './crashReports';
@@ -26,6 +27,9 @@ export const repeatInBackground = (everyMs: number, work: Work): Promise<boolean
     (status) => status === BackgroundFetch.STATUS_AVAILABLE,
     () => false
   );
+
+/** Android agrees to wake the app even where its battery setting will prevent it. */
+export const isBatteryLimited = (): Promise<boolean> => notifee.isBatteryOptimizationEnabled();
 
 /** What Android runs, with no screen, once the app has been closed. */
 export function registerHeadless(work: Work): void {

@@ -11,12 +11,14 @@ import { Strip } from '@components/common/Strip';
 import { ToggleRow } from '@components/common/ToggleRow';
 import { Note } from '@components/common/Txt';
 import { useNow } from '@device/clock';
+import { isBatteryLimited } from '@platform/background';
 import { pushService } from '@platform/push';
 import { selectAlerts } from '@store/alerts';
 import { selectLastCheck, turnAlertsOff, turnAlertsOn } from '@store/alerts/actions';
 import { useIsPro } from '@store/billing/hooks';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { selectChosenSet, selectHomeId } from '@store/settings';
+import { useFetch } from '@store/useRefresh';
 import { HeldAlerts } from './HeldAlerts';
 
 const AlertStatus = () => {
@@ -25,6 +27,7 @@ const AlertStatus = () => {
   const lastCheck = useAppSelector(selectLastCheck);
   const isPro = useIsPro();
   const now = useNow();
+  const batteryLimited = useFetch(isBatteryLimited).data;
 
   if (!isPro) return <Strip tone="amber" text={t('lapsed')} />;
   if (permission === 'refused') {
@@ -50,6 +53,7 @@ const AlertStatus = () => {
         />
       )}
       {runsInBackground === false && <Strip tone="notice" text={t('noBackground')} />}
+      {batteryLimited && <Strip tone="notice" text={t('batteryLimited')} />}
       <Note>{t('caveat')}</Note>
     </>
   );
