@@ -102,3 +102,16 @@ test("a code's link is a universal link, whether or not the app is running", () 
     /connectionOptions\.userActivities[^]*continue userActivity: NSUserActivity/
   );
 });
+
+test('the privacy manifest declares what the backend keeps, and no tracking', () => {
+  const manifest = plist.parse(read('ios/Preflight/PrivacyInfo.xcprivacy'));
+  expect(manifest.NSPrivacyTracking).toBe(false);
+  expect(manifest.NSPrivacyCollectedDataTypes).toEqual(
+    ['EmailAddress', 'UserID', 'DeviceID', 'PurchaseHistory', 'OtherUserContent'].map((kind) => ({
+      NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${kind}`,
+      NSPrivacyCollectedDataTypeLinked: true,
+      NSPrivacyCollectedDataTypeTracking: false,
+      NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+    }))
+  );
+});

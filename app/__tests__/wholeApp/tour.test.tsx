@@ -2,7 +2,7 @@ import './runningApp';
 import NetInfo from '@react-native-community/netinfo';
 import { act } from '@testing-library/react-native/pure';
 import { writeFileSync } from 'node:fs';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 import Share from 'react-native-share';
 import { navigationRef } from '@navigators/routing';
 import NativeHomeWidget from '@platform/specs/NativeHomeWidget';
@@ -171,6 +171,9 @@ test('minimums, a checklist and alerts are set', async () => {
   await press('Larger text');
   await flip('High contrast');
   await flip('Minimums alerts');
+  await see(
+    Platform.OS === 'android' ? /battery use to Unrestricted/ : /No alert does not mean GO/
+  );
   await see('Last check');
   await back();
 });
@@ -204,6 +207,8 @@ test('the rest of More opens', async () => {
     await press(name);
     await back();
   }
+  await press('Privacy policy');
+  expect(Linking.openURL).toHaveBeenLastCalledWith(expect.stringMatching(/^http.+\d\/privacy$/));
 });
 
 test('offline, Brief keeps its data under a banner', async () => {

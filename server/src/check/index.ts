@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { linkSettings } from '../billing/offers/appLinks';
 import { storeApi } from '../billing/stores';
 import { InvalidPurchase } from '../billing/stores/api';
 import type { Clock } from '../context';
@@ -60,6 +61,12 @@ function optionalChecks(env: Env, clock: Clock) {
       setting: 'PLAY_PRIVATE_KEY',
       fix: "Check the PLAY_ settings, and the account's permissions in the Play Console.",
       work: askStore('play'),
+    },
+    {
+      name: 'privacy',
+      setting: 'PRIVACY_URL',
+      fix: 'Both stores require a privacy policy.',
+      work: () => `The app's link leads to ${linkSettings(env).PRIVACY_URL}`,
     },
   ].map(({ name, setting, fix, work }) =>
     env[setting]?.trim() ? attempt(name, fix, work) : off(name, `${setting} is not set.`)

@@ -16,6 +16,7 @@ let now = Date.UTC(2027, 2, 1);
 beforeAll(async () => {
   const env = {
     APP_STORE_APPLE_ID: '123',
+    PRIVACY_URL: 'https://preflight.example/privacy/',
     APPLE_TEAM_ID: 'ABCDE12345',
     ANDROID_CERT_FINGERPRINTS: FINGERPRINT.toLowerCase(),
   };
@@ -159,4 +160,18 @@ it('serves the two files that tie the links to the app', async () => {
   expect(await stack.get('/.well-known/assetlinks.json')).toMatchObject([
     { target: { package_name: 'app.preflight.briefing', sha256_cert_fingerprints: [FINGERPRINT] } },
   ]);
+});
+
+it("leads from /privacy to the operator's policy, or says that there is none", async () => {
+  const reply = await fetch(`${stack.url}/privacy`, { redirect: 'manual' });
+  expect(reply.status).toBe(302);
+  expect(reply.headers.get('location')).toBe('https://preflight.example/privacy/');
+
+  const unset = await startStack({ cold: true });
+  const missing = await fetch(`${unset.url}/privacy`);
+  expect([missing.status, await missing.text()]).toEqual([
+    404,
+    expect.stringMatching(/no privacy/),
+  ]);
+  await unset.close();
 });

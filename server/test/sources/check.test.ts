@@ -21,6 +21,7 @@ test('check finds every service working, and leaves the daily NOTAM download to 
   expect(notOk).toMatchObject([
     { name: 'terrain', outcome: 'off' },
     { name: 'database', outcome: 'off' },
+    { name: 'privacy', outcome: 'off', text: 'PRIVACY_URL is not set.' },
   ]);
   expect(findings.map(({ name }) => name)).toEqual(
     expect.arrayContaining([

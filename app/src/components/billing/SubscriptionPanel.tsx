@@ -7,6 +7,7 @@ import { Panel } from '@components/common/Panel';
 import { Strip } from '@components/common/Strip';
 import { useToast } from '@components/common/Toast';
 import { Txt } from '@components/common/Txt';
+import { config } from '@config';
 import { useScreens } from '@navigators/routing';
 import { billingService } from '@platform/billing';
 import { buildSettings } from '@platform/buildSettings';
@@ -20,7 +21,7 @@ import { renewalText } from './wording';
 
 const LEGAL_PAGES = [
   ['plans.termsOfUse', buildSettings.TERMS_URL],
-  ['plans.privacy', buildSettings.PRIVACY_URL],
+  ['plans.privacy', config.privacyUrl],
 ] as const;
 
 interface Props {

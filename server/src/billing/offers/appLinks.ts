@@ -11,6 +11,7 @@ const settingsSchema = z.object({
   PUBLIC_URL: baseUrlSchema
     .refine((url) => url.split('/').length === 3, 'Leave out the path')
     .optional(),
+  PRIVACY_URL: z.url({ protocol: /^https?$/, normalize: true }).optional(),
   STORE_APP_ID: appIdSchema,
   APP_STORE_APPLE_ID: appleIdSchema.transform(String).optional(),
   APPLE_TEAM_ID: z
@@ -28,11 +29,16 @@ export type LinkSettings = z.infer<typeof settingsSchema>;
 
 export const linkSettings = (env: Env): LinkSettings => readSettings(settingsSchema, env);
 
-/** The files by which iOS and Android learn that a code's link opens the app. */
+/** What the stores ask of a host: a privacy policy, and files that tie a code's link to the app. */
 export function registerAppLinks(app: App, settings: LinkSettings): void {
   const { STORE_APP_ID: appId, APPLE_TEAM_ID: team, ANDROID_CERT_FINGERPRINTS: prints } = settings;
   const serve = (name: string, body: object) =>
     app.get(`/.well-known/${name}`, { schema: { hide: true } }, async () => body);
+  app.get('/privacy', { schema: { hide: true } }, (_, reply) =>
+    settings.PRIVACY_URL
+      ? reply.redirect(settings.PRIVACY_URL)
+      : reply.code(404).send('The operator of this service has published no privacy policy.')
+  );
   if (team) {
     const details = [{ appIDs: [`${team}.${appId}`], components: [{ '/': '/r/*' }] }];
     serve('apple-app-site-association', { applinks: { details } });
