@@ -38,6 +38,9 @@ export function readBackground(scenario: Scenario): void {
         beside([one], ...FLIGHTS, ...SIGN_OFFS, ...PRIVILEGES, 'night')[0]
     )
   );
+  // A pilot who needs hours or ground school for a solo or a test is not ready for it.
+  const needed = having('wanted', 'training').filter(({ isCued }) => isCued);
+  doubt(beside(needed, ...FLIGHTS, ...TESTS).filter(({ before }) => /^for\b/.test(before)));
   if (!requests[0]) return;
 
   const passed = having('finished', ...TESTS);

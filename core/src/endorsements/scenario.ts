@@ -47,8 +47,9 @@ function doubtMixed(requests: Mention[]): void {
     [FLIGHTS, CHECKOUTS].find((all) => isOneOf(one, all)) ?? one.kind;
   for (const one of requests) {
     const others = requests.filter((other) => familyOf(other) !== familyOf(one));
-    if (others.some(({ clause, isCued }) => clause === one.clause || (isCued && !one.isCued)))
-      doubt([one]);
+    const rivals = isOneOf(one, PRIVILEGES) ? requests : others;
+    const isOnlyNamed = !one.isCued && rivals.some(({ isCued }) => isCued);
+    if (isOnlyNamed || others.some(({ clause }) => clause === one.clause)) doubt([one]);
   }
 }
 

@@ -41,8 +41,27 @@ describe('FAA scenarios', () => {
     }
   );
 
+  it.each(HURRIED)('names what is held, when it answers at once: %s', (text, _sign, hold) => {
+    const advice = faa(text);
+    expect(advice.confirm || numbers(advice, 'hold') === hold).toBe(true);
+  });
+
+  // A reader that always asked, and suggested nothing, would pass the two tests above.
+  it.each([
+    ['hurried sentences', HURRIED, 68, 129],
+    ['sentences with asides', WITH_ASIDES, 36, 177],
+  ])('keeps its share of %s answered at once, and right', (_name, cases, atOnce, right) => {
+    const answers = cases.map(([text, sign]) => ({ advice: faa(text), sign }));
+    const isRight = ({ advice, sign }) =>
+      numbers(advice, advice.confirm ? 'likely' : 'sign') === sign;
+    expect(answers.filter(({ advice }) => !advice.confirm).length).toBeGreaterThanOrEqual(atOnce);
+    expect(answers.filter(isRight).length).toBeGreaterThanOrEqual(right);
+  });
+
   it.each([
     ["Private student's first solo", '14'],
+    ['student solo, class B airspace', '13'],
+    ['Flight review in a taildragger', '75'],
     ["Student's first solo cross-country", '12 13'],
     ['First solo xc, no class B', ''],
     ['Student solo to a Class B airport', '8 9 10'],
