@@ -1,16 +1,16 @@
+import type { z } from 'zod';
 import type { CalendarDate } from './calendar';
 import { headingOf, type Field } from './columns';
 import type { Flight } from './entry';
 import { flightFields, flightForm } from './form';
 import { fieldsOf } from './rowFields';
-import { readTable, type TableRow } from './table';
+import { readTable } from './table';
 import {
   findDateOrder,
   possibleDates,
   readDate,
   type DateOrder,
   type DateOrderQuestion,
-  type DatesByOrder,
 } from './parseDate';
 
 export const MAX_CSV_BYTES = 30_000_000;
@@ -50,17 +50,16 @@ export type LogbookFile =
 const BLANK_FLIGHT = flightFields({});
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 
-function readDates(rows: TableRow[]): Map<string, DatesByOrder> {
-  const texts = new Set(rows.map(({ cells }) => cells.date?.[0] ?? ''));
-  return new Map([...texts].map((text) => [text, readDate(text)]));
-}
+const underHeading = ({ path, message }: z.core.$ZodIssue) =>
+  `${headingOf(path[0] as Field)}: ${message}`;
 
 /** Reads a CSV file, and stores nothing. After `askDateOrder`, call again with the answer. */
 export function readLogbook(text: string, today: CalendarDate, answer?: DateOrder): LogbookFile {
   const table = readTable(text);
   if ('error' in table) return { kind: 'refused', reason: table.error };
 
-  const dates = readDates(table.rows);
+  const texts = new Set(table.rows.map(({ cells }) => cells.date?.[0] ?? ''));
+  const dates = new Map([...texts].map((date) => [date, readDate(date)]));
   const order = answer ?? findDateOrder(dates, today);
   if (typeof order !== 'string') return { kind: 'askDateOrder', ...order };
   const form = flightForm(today, (date) => possibleDates({ [order]: dates.get(date)?.[order] }));
@@ -79,24 +78,10 @@ export function readLogbook(text: string, today: CalendarDate, answer?: DateOrde
         ...BLANK_FLIGHT,
         ...Object.fromEntries(given),
       });
-      if (flight) {
-        const id = UUID.exec(cells.id?.[0] ?? '')?.[0].toLowerCase();
-        const fields = given.map(([field]) => field as Field);
-        const { unsorted, isCheckride, isSimulated } = read;
-        flights.push({
-          id,
-          flight,
-          fields,
-          unsortedNightLandings: unsorted,
-          isCheckride,
-          isSimulated,
-        });
-      } else {
-        const problems = error.issues.map(
-          ({ path, message }) => `${headingOf(path[0] as Field)}: ${message}`
-        );
-        badRows.push({ row, problems });
-      }
+      const id = UUID.exec(cells.id?.[0] ?? '')?.[0].toLowerCase();
+      const fields = given.map(([field]) => field as Field);
+      if (flight) flights.push({ ...read, id, flight, fields });
+      else badRows.push({ row, problems: error.issues.map(underHeading) });
     }
   }
   return { kind: 'read', flights, badRows, notFlights, ignoredColumns: table.ignoredColumns };

@@ -22,6 +22,7 @@ const FLIGHT_FIELDS = FIELDS.filter((field) => field !== 'id');
 const MOST_COMPARED = 20;
 /** A correction changes one of these. Another leg changes two. */
 const LEG = ['from', 'to', 'totalHr'] as const;
+const CHECKS = ['flightReview', 'instrumentCheck'] as const;
 
 const plain = (value: Flight[keyof Flight]) => String(value).replace(/\s+/g, ' ');
 const keyOf = (flight: Flight, fields: (keyof Flight)[]) =>
@@ -32,15 +33,12 @@ function changesTo(logged: LogEntry, row: FileFlight) {
   // A file that cannot tell full stops from touch-and-goes does not overrule a log that can.
   const keepsSorting =
     unsortedNightLandings > 0 && nightLandingsOf(logged) === nightLandingsOf(flight);
+  const kept: Field[] = keepsSorting ? ['nightLandings', 'nightTouchAndGoes'] : [];
+  if (isCheckride) kept.push(...CHECKS.filter((check) => !flight[check]));
   return FLIGHT_FIELDS.filter(
     (field) =>
       fields.includes(field) &&
-      !(keepsSorting && (field === 'nightLandings' || field === 'nightTouchAndGoes')) &&
-      !(
-        isCheckride &&
-        !flight[field] &&
-        (field === 'flightReview' || field === 'instrumentCheck')
-      ) &&
+      !kept.includes(field) &&
       logged[field] !== flight[field] &&
       plain(logged[field]) !== plain(flight[field])
   );
@@ -102,16 +100,9 @@ export function planImport(
     if (!match) plan.added.push(asNew(row));
     else if (fields.length === 0) plan.alreadyLogged++;
     else {
-      const entry = {
-        ...match,
-        ...Object.fromEntries(fields.map((field) => [field, row.flight[field]])),
-      };
-      plan.changed.push({
-        logged: match,
-        entry,
-        fields,
-        asNew: row.id === match.id ? undefined : asNew(row),
-      });
+      const values = Object.fromEntries(fields.map((field) => [field, row.flight[field]]));
+      const other = row.id === match.id ? undefined : asNew(row);
+      plan.changed.push({ logged: match, entry: { ...match, ...values }, fields, asNew: other });
     }
   }
   return plan;

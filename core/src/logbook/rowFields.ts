@@ -74,19 +74,19 @@ function landingsOf(cells: Cells, { count }: Figures) {
 
 const isFilled = (cells: string[] = []) => cells.some((cell) => !/^[0.,:]*$/.test(cell));
 
-/** Unless the file says, a row is earlier totals if its remark says so or no flight could be so long. */
-function isCarriedForward({
-  carriedForward = [],
-  totalHr: [total = ''] = [],
-  remarks,
-  quotedRemarks,
-}: Cells) {
-  if (carriedForward[0]) return yesOrNo(carriedForward);
-  const fits = ({ hours }: Figures) => hours.safeParse(total).success;
-  return (
-    SAYS_CARRIED.test((remarks ?? quotedRemarks)?.[0] ?? '') ||
-    (!fits(OF_A_FLIGHT) && fits(CARRIED_FORWARD))
-  );
+/**
+ * Unless the file says, the signs of earlier totals are a remark that says so, more hours than a
+ * flight can have, and no route. It takes two: "90" may be minutes, and a lesson can be brought forward.
+ */
+function isCarriedForward(cells: Cells) {
+  if (cells.carriedForward?.[0]) return yesOrNo(cells.carriedForward);
+  const fits = ({ hours }: Figures) => hours.safeParse(cells.totalHr?.[0] ?? '').success;
+  const signs = [
+    SAYS_CARRIED.test((cells.remarks ?? cells.quotedRemarks)?.[0] ?? ''),
+    !fits(OF_A_FLIGHT) && fits(CARRIED_FORWARD),
+    ![cells.from, cells.to, cells.route].some((place) => place?.[0]),
+  ];
+  return signs.filter(Boolean).length >= 2;
 }
 
 const NOT_FLOWN = {
@@ -129,7 +129,7 @@ export function fieldsOf({ cells, isDevice }: TableRow) {
     fields,
     isCheckride,
     isSimulated: false,
-    unsorted: carriedForward ? 0 : landings.unsorted,
+    unsortedNightLandings: carriedForward ? 0 : landings.unsorted,
   };
   // With no date it is a stray line, which the form reports.
   if (carriedForward || !/\d/.test(fields.date ?? '')) return read;
@@ -150,10 +150,6 @@ export function fieldsOf({ cells, isDevice }: TableRow) {
   if (!isFilled([approaches]) && !holds && !instrumentCheck && !flightReview && !isCheckride)
     return undefined;
   const aircraftTail = fields.aircraftTail || (isOnGround ? '' : 'Simulator');
-  return {
-    fields: { ...fields, ...NOT_FLOWN, aircraftTail },
-    isCheckride,
-    isSimulated: !isOnGround,
-    unsorted: 0,
-  };
+  const kept = { ...fields, ...NOT_FLOWN, aircraftTail };
+  return { ...read, fields: kept, isSimulated: !isOnGround, unsortedNightLandings: 0 };
 }

@@ -218,6 +218,17 @@ describe('a ForeFlight file', () => {
     expect(dueDates(flights)).toEqual({});
   });
 
+  it('takes no flight for earlier totals by its hours or its remark alone', () => {
+    const { flights, badRows } = readLogbook(
+      `Date,Aircraft,From,To,Total hours,Remarks
+      2026-12-01,N7ZZ,KAPA,KBJC,90,
+      2026-12-02,N7ZZ,KAPA,KBJC,1.2,Lesson brought forward for weather`,
+      '2027-01-06'
+    );
+    expect(badRows).toEqual([{ row: 2, problems: ['Total hours: Must be 24 or less.'] }]);
+    expect(logTotals(flightsOf(flights))).toMatchObject({ flights: 1, totalHr: 1.2 });
+  });
+
   it('keeps a flight with a long remark, no aircraft or no total time', () => {
     const { flights } = foreFlight(
       `2027-01-01,N7ZZ,1,,1,,,,,,${'Long. '.repeat(900)}`,
