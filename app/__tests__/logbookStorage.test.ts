@@ -3,6 +3,7 @@ const flight = Object.values(require('./samples/phone-1.0.json').databases['pref
 const flights = (count, from = 0, remarks = '') =>
   Array.from({ length: count }, (_, index) => ({ ...flight, id: String(from + index), remarks }));
 const row = (entries, version = 1) => JSON.stringify({ version, entries });
+const ids = (entries) => JSON.stringify(entries.map(({ id }) => id));
 
 let mockRows;
 let mockDatabase;
@@ -63,8 +64,11 @@ test('adding, editing or deleting a flight writes one page', async () => {
   await remove('0');
   expect(mockDatabase.setMany.mock.calls.flatMap(([rows]) => Object.entries(rows))).toEqual([
     ['3', row(flights(1, 300))],
+    ['ids.3', ids(flights(1, 300))],
     ['1', row([...flights(1, 100, 'edited'), ...flights(99, 101)])],
+    ['ids.1', ids(flights(100, 100))],
     ['0', row(flights(99, 1))],
+    ['ids.0', ids(flights(99, 1))],
   ]);
 });
 
@@ -83,7 +87,7 @@ test.each([
 
     await log.save(flights(150, 5));
     expect([...mockRows].find(([, stored]) => stored === text)[0]).toMatch(keptAs);
-    expect([...mockRows.keys()].slice(-2)).toEqual(['2', '3']);
+    expect([...mockRows.keys()].slice(-4)).toEqual(['2', '3', 'ids.2', 'ids.3']);
     const restarted = await launch();
     expect(restarted.status()).toBe('partial');
     expect(restarted.entries()).toEqual(flights(155));
@@ -98,6 +102,22 @@ test('a logbook is whole again once the pilot has restored a damaged row', async
   const restarted = await launch();
   expect([log.status(), restarted.status()]).toEqual(['whole', 'whole']);
   expect(restarted.entries()).toEqual(flights(5));
+  expect([...mockRows.values()]).toContain('{"version":1,"entr');
+});
+
+test.each([
+  ['this release', async () => (await launch()).save(flights(5))],
+  ['1.1', () => mockRows.set('0', row(flights(5))) && launch()],
+])('a damaged row of %s counts as restored when its last flight is back', async (_name, store) => {
+  await store();
+  mockRows.set('0', '{"version":1,"entr');
+  const log = await launch();
+  await log.save([...flights(4), ...flights(3, 10)]);
+  expect([log.status(), (await launch()).status()]).toEqual(['partial', 'partial']);
+  await log.save(flights(1, 4));
+  expect(log.status()).toBe('whole');
+  await log.remove('2');
+  expect((await launch()).status()).toBe('whole');
   expect([...mockRows.values()]).toContain('{"version":1,"entr');
 });
 

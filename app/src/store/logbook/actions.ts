@@ -4,7 +4,16 @@ import { Mutex } from 'async-mutex';
 import type { AppThunk } from '@store/index';
 import { jsonStorage } from '@store/storage';
 import { logbookRead, pagesChanged, selectLogIsOpen, selectLogStatus } from '.';
-import { pagesAfterDeleting, pagesAfterSaving, parsePage, toRows, type Pages } from './pages';
+import {
+  idsKey,
+  idsOf,
+  parseIds,
+  pagesAfterDeleting,
+  pagesAfterSaving,
+  parsePage,
+  toRows,
+  type Pages,
+} from './pages';
 
 // redux-persist would rewrite the whole logbook for each flight, and read it before the first screen.
 const database = createAsyncStorage('preflight-logbook');
@@ -14,6 +23,13 @@ const changes = new Mutex();
 const RESTORED = 'restored.';
 const isSetAside = (key: string) => /^\d+\./.test(key);
 
+/** A row that was set aside is restored once every flight on its list is in the log again. */
+async function isRestored(key: string, pages: Pages) {
+  const lost = isSetAside(key) && (await storage.tryLoad(idsKey(parseInt(key, 10)), parseIds));
+  const logged = new Set(Object.values(pages).flatMap(idsOf));
+  return !!lost && lost.every((id) => logged.has(id));
+}
+
 /** A row that cannot be read costs its own page only, and new flights go past it. */
 export const readStoredLogbook = (): AppThunk<Promise<unknown>> => async (dispatch, getState) => {
   if (selectLogStatus(getState()) === 'whole') return;
@@ -22,21 +38,28 @@ export const readStoredLogbook = (): AppThunk<Promise<unknown>> => async (dispat
     return selectLogIsOpen(getState()) || dispatch(logbookRead({ status: 'failed', pages: {} }));
 
   const pages: Pages = {};
-  const missing: number[] = [];
+  const unread: string[] = [];
   const read = async (key: string) => {
-    // The flights of a row that was set aside are still missing.
     const entries = !isSetAside(key) && (await storage.load(key, parsePage));
-    if (entries) pages[Number(key)] = entries;
-    else missing.push(parseInt(key, 10));
+    if (!entries) return unread.push(key);
+    pages[Number(key)] = entries;
+    // 1.1 stored no lists.
+    const list = idsKey(Number(key));
+    if (!keys.includes(list)) await storage.trySave(list, idsOf(entries));
   };
-  await Promise.all(
-    keys.filter((key) => !key.startsWith(RESTORED) && !keys.includes(RESTORED + key)).map(read)
-  );
+  const rows = keys.filter((key) => /^\d/.test(key) && !keys.includes(RESTORED + key));
+  await changes.runExclusive(() => Promise.all(rows.map(read)));
+
+  const missing: number[] = [];
+  for (const key of unread) {
+    if (await isRestored(key, pages)) await storage.save(RESTORED + key, true);
+    else missing.push(parseInt(key, 10));
+  }
   pages[Math.max(-1, ...missing) + 1] ??= [];
   return dispatch(logbookRead({ status: missing.length > 0 ? 'partial' : 'whole', pages }));
 };
 
-/** Only the pilot can tell that a backup held all that was lost. The damaged rows are kept. */
+/** For flights that were typed again, or whose list was lost too. The damaged rows are kept. */
 export const markRestored = (): AppThunk<Promise<unknown>> => async (dispatch) => {
   const keys = (await database.getAllKeys()).filter(isSetAside);
   await Promise.all(keys.map((key) => storage.save(RESTORED + key, true)));
@@ -54,7 +77,12 @@ const changePages =
       dispatch(pagesChanged(changed));
     });
 
-export const saveEntries = (entries: LogEntry[]) =>
-  changePages((pages) => pagesAfterSaving(pages, entries));
+export const saveEntries =
+  (entries: LogEntry[]): AppThunk<Promise<void>> =>
+  async (dispatch) => {
+    await dispatch(changePages((pages) => pagesAfterSaving(pages, entries)));
+    // They may be the missing ones. A logbook that is whole is not read again.
+    await dispatch(readStoredLogbook());
+  };
 
 export const deleteEntry = (id: string) => changePages((pages) => pagesAfterDeleting(pages, id));

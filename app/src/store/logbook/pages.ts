@@ -47,10 +47,16 @@ const rowSchema = z.object({ entries: z.array(logEntrySchema) });
 export const parsePage = (row: unknown): LogEntry[] =>
   rowSchema.parse(checkVersion(row, FORMAT_VERSION)).entries;
 
+/** Beside each page is a list of its flights, which says what was lost if the page is damaged. */
+export const idsKey = (page: number) => `ids.${page}`;
+
 export const toRows = (pages: Pages): Record<string, string> =>
   Object.fromEntries(
-    numbered(pages).map(({ number, entries }) => [
-      number,
-      JSON.stringify({ version: FORMAT_VERSION, entries }),
+    numbered(pages).flatMap(({ number, entries }) => [
+      [number, JSON.stringify({ version: FORMAT_VERSION, entries })],
+      [idsKey(number), JSON.stringify(idsOf(entries))],
     ])
   );
+
+export const idsOf = (entries: LogEntry[]) => entries.map(({ id }) => id);
+export const parseIds = (row: unknown) => z.array(z.string()).parse(row);
