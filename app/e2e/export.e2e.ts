@@ -113,7 +113,7 @@ describe('on demo data', () => {
     for (const { footer } of pages) expect(footer).toContain('Demo data, not for flight');
 
     await phone.button(/^Share$/).click();
-    for (const part of ['Demo data, not for flight', summary, 'TAF KCOS']) {
+    for (const part of ['Demo data, not for flight', summary, 'Fuel on landing at KCOS']) {
       await expect(phone.id('share-card')).toContainText(part);
     }
   });
