@@ -29,7 +29,7 @@ const DENIED = new RegExp(
   [
     // In "MOD TURB NEG ABV", "LLWS NEG ICE" and "LLWS NEG 10KT", it is about what follows.
     String.raw`(?<!(?:${RATING}) )(?:${SUBJECT})[ :-]+(?:${DENIAL}|NOT \w+)\b(?! ?\d+ ?K| (?:${SUBJECT})(?! ${DENIAL}))(?<! NO| WITHOUT)`,
-    String.raw`\b${DENIAL} (?:(?:SIG\w*|SGFNT|REPORTED|RPR?TD|NOTICEABLE) )?(?:(?:${SUBJECT}|[A-Z]+)(?: OR | AND |/)){0,3}(?:${SUBJECT}|[A-Z]+)`,
+    String.raw`\b(?:${DENIAL}|NOT (?:ENCOUNTER|EXPERIENCE)) (?:(?:SIG\w*|SGFNT|REPORTED|RPR?TD|NOTICEABLE|ANY|(?:REPORTS?|SIGNS?) OF) )?(?:(?:${SUBJECT}|[A-Z]+)(?: OR | AND |/)){0,3}(?:${SUBJECT}|[A-Z]+)`,
   ].join('|'),
   'g'
 );
@@ -42,6 +42,10 @@ const RATED = new RegExp(String.raw`(AND )?(?:${RATING}(?:[ /-]| TO )){1,3}(${SU
 const LEVEL =
   /(?<![+/-] ?|(?:LOST|LOSS|OF|GAIN|GAINED|DROPPED) )\b\d+FT\b(?! (?:ALT\w* )?(?:LOSS|GAIN|DROP|CHANGE|OF)|\/)/g;
 
+/** "200FT-300FT ALT LOSS" is no band. */
+const AMOUNTS =
+  /(?<=(?:LOST|LOSS|LOSS OF|GAINED|DROPPED) )\d+FT-\d+FT|\d+FT-\d+FT(?= (?:ALT\w* )?(?:LOSS|GAIN|DROP|CHANGE|DEV))/g;
+
 /** Without what it says was not there: "NO ICE OR TURB", "LLWS NEG". */
 export const stated = (text: string): string => text.replace(DENIED, ',');
 
@@ -51,7 +55,7 @@ const intensityOf = (text: string) =>
   )?.[0] ?? (text.startsWith('-') ? 'light' : undefined);
 
 /** A figure that is not in feet by now is no height. */
-const bandIn = (text: string) => readHeights(text.replace(/\b\d+\b/g, '#'));
+const bandIn = (text: string) => readHeights(text.replace(AMOUNTS, '#').replace(/\b\d+\b/g, '#'));
 
 export function heightsIn(text: string): Heights {
   const band = bandIn(text);
@@ -85,11 +89,15 @@ function layersInRemarks(remarks: string, named: RegExp): Encountered[] {
 export function layersOf(field: string, remarks: string, named: RegExp): Encountered[] {
   const own = field.split(NEXT_CLAUSE).map(layerOf);
   const layers = own.filter(({ intensity }, at) => intensity ?? (at === 0 && field !== ''));
-  // A band in remarks that name nothing else, as in "DURD 110-050", is the field's.
-  const isOwn = !ANY_SUBJECT.test(remarks.replace(named, '')) && intensityOf(remarks) !== 'none';
-  const band = isOwn ? bandIn(remarks) : {};
+  // Until the remarks name something else, a band in them is the field's: "DURD 110-050".
+  const clauses = remarks.split(NEXT_CLAUSE);
+  const end = clauses.findIndex(
+    (clause) => ANY_SUBJECT.test(clause.replace(named, '')) || intensityOf(clause) === 'none'
+  );
+  const opening = clauses.slice(0, end < 0 ? undefined : end).join(', ');
+  const band = bandIn(opening);
   const placed = layers
     .filter((layer) => hasHeights(band) && !hasHeights(layer) && layer.intensity !== 'none')
-    .map(({ intensity }) => ({ intensity: intensityOf(remarks) ?? intensity, ...band }));
+    .map(({ intensity }) => ({ intensity: intensityOf(opening) ?? intensity, ...band }));
   return [...layers, ...placed, ...layersInRemarks(remarks, named)];
 }

@@ -7,7 +7,8 @@ import { hasHeights, LOW_LEVEL_FT } from './heights';
 import { oneLine } from './text';
 import type { Heights, Pirep, PirepField } from './types';
 
-const FIELD = /\/ ?(OV|TM|FL|TP|SK|WX|TA|WV|TB|IC|RM)(?=[ \d]|$|(?<=FL)(?:DUR|UNK|SFC))/;
+const FIELD =
+  /\/ ?(OV|TM|FL|TP|SK|WX|TA|WV|TB|IC|RM)(?=[ \d]|$|(?<=FL)(?:DUR|UNK|SFC)|(?<=TB|IC|RM)(?:LGT|MOD|SEV|NEG|OCNL|CONS|TRACE|LLWS))/;
 /** FIS-B puts "PIREP APA 061448Z" in front. */
 const PIREP_START = /^(?:PIREP \S+ \d{6}Z? )?(?:[A-Z\d]{2,4} )?(U?UA) ?\/ ?OV/;
 const AIREP_START =
@@ -15,9 +16,9 @@ const AIREP_START =
 
 const KNOTS = String.raw`\d{1,2}(?:(?: ?- ?| TO )\d{1,2})? ?K(?:TS?|NOTS?)?\b`;
 const CHANGE = 'LOSS(?:ES)?|LOST|GAIN(?:S|ED)?|DROP|DECREASE|INCREASE|FLUCTUATIONS?';
-/** "+/- 10-15 KTS", "LOSS OF 20 KT", "15KT GAIN". */
+/** "+/- 10-15 KTS", "+15/-10", "LOSS OF 20 KT", "15KT GAIN". Two digits with no unit are knots. */
 const SPEED_CHANGE = new RegExp(
-  String.raw`\+/?- ?[1-9]\d\b(?! ?(?:FT|DEG|[°.]))|(?:(?:^|[ /])[-+]|±|\b(?:MINUS|PLUS)) ?${KNOTS}|\b(?:${CHANGE})(?: [A-Z/]+){0,3} ${KNOTS}|\b${KNOTS}(?: [A-Z/]+){0,2} (?:${CHANGE})\b`
+  String.raw`(?:\+(?:\d\d? ?)?/? ?- ?|\b(?:LOSS|GAIN)(?: OF)? )[1-9]\d\b(?! ?(?:F|DEG|[°%]|\.\d))|(?:(?:^|[ /])[-+]|±|\b(?:MINUS|PLUS)) ?${KNOTS}|\b(?:${CHANGE})(?: [A-Z/]+){0,3} ${KNOTS}|\b${KNOTS}(?: [A-Z/]+){0,2} (?:${CHANGE})\b`
 );
 const NEAR_GROUND =
   /\b(?:LLWS|LOW[ -]LEVEL|FINAL|RWY|RY|RUNWAY|LDG|LANDING|TKOF|TAKEOFF|MICROBURST)(?![A-Z])/;
@@ -100,13 +101,20 @@ export const skyInFeet = (sky: string, altitudeFt?: number): string =>
     heightsSeenFrom(altitudeFt)
   );
 
+/** Spells out "BLO 4K", "BLO 60", and the second height of "NEG ABV 060 MOD BLO". */
+const spelledOut = (words: string) =>
+  words
+    .replace(/(?<=\b(?:BL[OW]|BELOW) )([1-9])K\b/g, '$1000')
+    .replace(/(?<=\b(?:BL[OW]|BELOW) )[2-9][05]\b(?! ?(?:K|F|DEG))/g, '0$&')
+    .replace(/\b(?:ABV|ABOVE) (\d+)\D{1,40}?\b(?:BL[OW]|BELOW)\b(?! ?(?:FL ?)?\d)/g, '$& $1');
+
 /** Reads a pilot report, or an airliner's position report. */
 export function decodePirep(raw: string, now: Instant): Pirep {
   const text = oneLine(raw);
   const fields = AIREP_START.test(text) ? airepFields(text) : pirepFields(text);
   const { TM = '', FL, TB = '', IC = '', SK = '', WX = '', RM = '' } = fields;
   const altitudeFt = altitudeOf(FL);
-  const inFeet = (words: string) => withFeet(words, heightsSeenFrom(altitudeFt));
+  const inFeet = (words: string) => withFeet(spelledOut(words), heightsSeenFrom(altitudeFt));
   const remarks = stated(inFeet(RM));
   const told = [...[TB, IC, WX].map((field) => stated(inFeet(field))), remarks].join(', ');
   const speedChanged = SPEED_CHANGE.test(told);

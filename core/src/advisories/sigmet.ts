@@ -2,7 +2,7 @@ import { wrapDegrees } from '../geo';
 import { clockNear, pastTime, timeNear } from '../reports';
 import { HOUR, type Instant, type TimeSpan } from '../time';
 import { HAZARD_WORDS, isConvective, mentionsIn, readHazards } from './hazards';
-import { readHeights } from './heights';
+import { hasHeights, readHeights } from './heights';
 import { COMPASS_POINTS, oneLine, OUTLINE } from './text';
 import type { Advisory, Movement, NamedHazard } from './types';
 
@@ -70,6 +70,13 @@ const BARE_CANCELLATION = new RegExp(
 export const looksLikeAdvisory = (raw: string): boolean =>
   [HEADING, BARE_CANCELLATION].some((pattern) => pattern.test(oneLine(raw)));
 
+/** A CWA that cancels another may go on to warn of a new area, with its outline or its heights. */
+function warnsAnew(body: string): boolean {
+  const rest = body.slice(body.search(CANCELLATION));
+  const words = rest.replace(OUTLINE, '');
+  return mentionsIn(words).length > 0 && (words !== rest || hasHeights(readHeights(words)));
+}
+
 /** A storm's only height is its top. */
 function asStorm({ baseFt, topFt, topAbove, ...storm }: NamedHazard): NamedHazard {
   const isAbove = topFt === undefined && baseFt !== undefined;
@@ -98,7 +105,10 @@ export function decodeAdvisory(raw: string, now: Instant): Advisory<'sigmet' | '
       ? named
       : { hazard, phenomenon: HAZARD_WORDS[hazard], ...readHeights(words) };
   const cancellation = CANCELLATION.exec(words);
-  const cancels = cancellation && mentionsIn(words.slice(0, cancellation.index)).length === 0;
+  const cancels =
+    cancellation &&
+    mentionsIn(words.slice(0, cancellation.index)).length === 0 &&
+    !(kind === 'cwa' && warnsAnew(body));
   const valid: TimeSpan = first
     ? readValidity(first, last, before, now)
     : { from: -Infinity, to: Infinity };
