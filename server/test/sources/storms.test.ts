@@ -123,6 +123,22 @@ test('a set that is over ten minutes late fails the lower 48 alone, until it com
   expect(await failed('15:06')).toEqual([]);
 });
 
+test('a list that has dropped many storms, and has no new set, fails the lower 48', async () => {
+  const { levelsAt, list } = await follow('sigmet');
+  const storms = (to, heading) =>
+    [...'123456'].map((n) => stormOver('KSEA', '13:55', to, heading.replace('#', n)));
+  const others = storms('17:00', 'KZAK SIGMET ALFA #').map((row) => ({
+    ...row,
+    coords: [{ lat: 30, lon: -150 }],
+  }));
+  list(...others, ...storms('14:55', 'CONVECTIVE SIGMET #W'));
+  await levelsAt('14:50');
+  list(...others);
+  expect(await levelsAt('15:04', 'KSEA', 'KDEN')).toEqual(['NO_GO', undefined]);
+  expect(await levelsAt('15:05', 'KDEN', 'EGLL')).toEqual(['INCOMPLETE', undefined]);
+  expect(await levelsAt('15:55', 'KDEN')).toEqual([undefined]);
+});
+
 test("the previous hour's set does not replace the current one", async () => {
   const { levelsAt, list } = await follow('sigmet');
   list(NEXT);

@@ -65,8 +65,9 @@ export const sigmetSource = ({ env }: MirrorContext): Source<AdvisoryRecord, Sig
       throw new UpstreamError(`${WEATHER_SERVICE} is sending an old list of SIGMETs.`);
     }
     const list = holdingLatest(merged(entries.get(ALL), sent, now), now);
-    // A list with no convective SIGMET at all is how the service says that there are none.
-    const isOverdue = sent.some(isOfSet) && !inForce(list, now).some(isOfSet);
+    // A list with none is how the service says that there are none, but many do not end at once.
+    const isDue = sent.some(isOfSet) || isMassLoss(list.filter(isOfSet).length);
+    const isOverdue = isDue && !inForce(list, now).some(isOfSet);
     await saveAll([[ALL, list]]);
     await save({ memo: { goodAt: now, isOverdue } });
   },
