@@ -52,16 +52,13 @@ export async function createApp(
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(replyWithError);
-  app.addHook('onRequest', (_request, reply, done) => {
-    reply.header('x-content-type-options', 'nosniff');
-    if (demo) reply.header('x-preflight-demo', '1');
-    done();
-  });
 
   // A connection that was busy when the shutdown began would otherwise be kept alive, and delay it.
   let closing = false;
   app.addHook('preClose', async () => void (closing = true));
-  app.addHook('onSend', (_request, reply, _payload, done) => {
+  app.addHook('onSend', (_request, reply, payload, done) => {
+    if (payload) reply.header('x-content-type-options', 'nosniff');
+    if (demo) reply.header('x-preflight-demo', '1');
     if (closing) reply.header('connection', 'close');
     done();
   });
@@ -69,6 +66,12 @@ export async function createApp(
   await app.register(rateLimit, {
     max: settings.RATE_LIMIT_PER_MINUTE,
     timeWindow: MINUTE,
+    // Only a refusal tells of the limit: most replies are a few bytes that say "unchanged".
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
     keyGenerator: rateLimitKey(findInstall),
     errorResponseBuilder: (_request, { after }) =>
       new HttpError(429, 'too_many_requests', `Too many requests. Try again in ${after}.`),

@@ -54,6 +54,7 @@ test('a reply with no body has the tag and the times, and keeps its connection',
     await text(reply);
     expect(reply.statusCode).toBe(304);
     expect(reply.headers).toMatchObject({ etag, 'x-fetched': expect.stringContaining('taf=') });
+    expect(Object.keys(reply.headers).join()).not.toMatch(/ratelimit|content-type/);
   }
   agent.destroy();
   expect(sockets.size).toBe(1);
