@@ -69,7 +69,7 @@ test("a field with no weather shows its neighbour's, and a TFR over it decides",
   await stack.refresh();
   const phone = await install({ settings: { homeIcao: 'KBDU' } });
   await phone.open();
-  await expect(phone.id('verdict-hero')).toContainText(/by KBJC \(9\.3\snm\)/);
+  await expect(phone.id('verdict-hero')).toContainText(/by KLMO \(8\snm\)/);
   await expect(phone.id('category')).toHaveText('UNKNOWN');
   await expect(phone.id('conditions')).toContainText('The weather at KBDU may differ');
 

@@ -64,6 +64,13 @@ export async function swipe(testID, x) {
   });
 }
 
+/** A page that is a list draws the rest of its rows once it knows its size. */
+export async function drawRest(testID) {
+  const list = (await seeId(testID)).at(-1);
+  fireEvent(list, 'layout', LAYOUT);
+  fireEvent(list, 'contentSizeChange', 360, 3000);
+}
+
 export async function flip(name) {
   fireEvent(await find(() => screen.getByLabelText(name)), 'valueChange', true);
 }

@@ -7,7 +7,19 @@ import Share from 'react-native-share';
 import { navigationRef } from '@navigators/routing';
 import NativeHomeWidget from '@platform/specs/NativeHomeWidget';
 import { everythingStored } from '../storedState';
-import { back, fillIn, flip, find, openTab, press, see, seeId, swipe, visited } from './pilot';
+import {
+  back,
+  drawRest,
+  fillIn,
+  flip,
+  find,
+  openTab,
+  press,
+  see,
+  seeId,
+  swipe,
+  visited,
+} from './pilot';
 
 // One pilot's first hour, on React Native's own components, the real store and the real backend.
 // Jest's phone has its system text at 200%. Each test goes on from where the one before it stopped.
@@ -36,7 +48,12 @@ test('Setup takes a home airport, a code and an account, and leads to Brief', as
   await see('Moved to pilot@example.com.');
   await back();
   await press('Open my briefing');
+  await press('Show it decoded in full');
+  await see('Altimeter');
   await seeId('raw-metar');
+  await drawRest('briefing');
+  await press(/^Show all runways/);
+  await seeId('trend');
   await seeId('disclaimer');
   await find(() =>
     expect(NativeHomeWidget.show).toHaveBeenCalledWith(expect.stringContaining('KDEN'))

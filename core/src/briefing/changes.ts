@@ -60,17 +60,11 @@ function listsIn({ briefing, verdict, request }: AirportResult, before?: Seen) {
   const hazards = verdict.reasons.flatMap((one) =>
     isNow && one.hazard && isHazardous(one) ? labelOf(one) : []
   );
+  const notams = briefing.notams.map(({ id }) => id);
+  const tfrs = briefing.tfrs.map(({ tfr }) => tfr.id);
   return {
-    notams: list(
-      'notams',
-      briefing.notams.map(({ id }) => id),
-      wasRead('notam')
-    ),
-    tfrs: list(
-      'tfrs',
-      briefing.tfrs.map(({ tfr }) => tfr.id),
-      wasRead('tfr')
-    ),
+    notams: list('notams', notams, wasRead('notam')),
+    tfrs: list('tfrs', tfrs, wasRead('tfr')),
     closed: list('closed', [...new Set(closed)], isNow && wasRead('notam')),
     hazards: list('hazards', [...new Set(hazards)], isNow && verdict.warnings.length === 0),
   };
@@ -110,12 +104,13 @@ export function changesSince(before: Seen, result: AirportResult): Changes | und
   const now = seenIn(result, before);
   const { notams, tfrs, closed, hazards } = listsIn(result, before);
   const newNotams = notams.added;
-  const parts = [
-    now.goNoGo &&
-      now.minimums === before.minimums &&
-      now.goNoGo !== before.goNoGo &&
-      `now ${VERDICT_NAMES[now.goNoGo]}`,
+  // These depend on the minimums, so another set makes them no news.
+  const judged = [
+    now.goNoGo && now.goNoGo !== before.goNoGo && `now ${VERDICT_NAMES[now.goNoGo]}`,
     ...hazards.added.map(midSentence),
+  ];
+  const parts = [
+    ...(now.minimums === before.minimums ? judged : []),
     runways(closed.added, 'closed'),
     runways(closed.ended, 'reopened'),
     before.category && now.category !== before.category && `${before.category} to ${now.category}`,

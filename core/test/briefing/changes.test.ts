@@ -32,6 +32,8 @@ test('a new hazard is a change, though the verdict stays', () => {
 test('other minimums or a chosen time are no change in the weather', () => {
   const given = { taf: taf('FM102000 27006KT 1SM BR OVC004') };
   expect(since(resultOf(given), given, { minimums: { maxWindKt: 5 } })).toBeUndefined();
+  const cold = { metar: metar('27006KT 10SM OVC030').replace('12/03', '01/M02') };
+  expect(since(resultOf(cold), cold, { minimums: { instrument: true } })).toBeUndefined();
   expect(since(resultOf(given), given, { at: NOW + 6 * HOUR })).toBeUndefined();
 });
 

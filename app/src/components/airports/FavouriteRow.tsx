@@ -77,11 +77,7 @@ export const FavouriteRow = memo(({ id, snapshot, unknown, now }: Props) => {
             tone={VERDICT_TONES[goNoGo]}
             testID="glance-verdict"
           />
-          {category.stale ? (
-            <Badge quiet tone="grey" label={t('nearby.stale')} />
-          ) : (
-            <CategoryBadge quiet category={category.category} />
-          )}
+          <CategoryBadge stale={category.stale} quiet category={category.category} />
         </Row>
       </Row>
       {!!why && <Sentence variant="small">{why}</Sentence>}

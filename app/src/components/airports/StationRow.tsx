@@ -4,7 +4,6 @@ import { formatAge, type Instant } from '@preflight/core/time';
 import { formatDegrees, formatDistance, type Wording } from '@preflight/core/units';
 import { isStale } from '@preflight/core/verdict';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '@components/common/Badge';
 import { CategoryBadge } from '@components/common/CategoryBadge';
 import { ListRow } from '@components/common/ListRow';
 import { useOpenBriefing } from '@navigators/useOpenBriefing';
@@ -32,11 +31,10 @@ export const StationRow = ({ station, wording, now }: Props) => {
       title={`${stationIcao} · ${name}`}
       detail={`${whereAndWhen.filter(Boolean).join(' · ')}\n${conditions}`}
       aside={
-        metar && isStale(metar, now) ? (
-          <Badge quiet tone="grey" label={t('nearby.stale')} />
-        ) : (
-          <CategoryBadge category={metar ? flightCategory(metar.conditions).category : 'UNKNOWN'} />
-        )
+        <CategoryBadge
+          stale={metar && isStale(metar, now)}
+          category={metar ? flightCategory(metar.conditions).category : 'UNKNOWN'}
+        />
       }
       onPress={airportId === undefined ? undefined : () => openBriefing(airportId)}
     />

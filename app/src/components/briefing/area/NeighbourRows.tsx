@@ -1,7 +1,6 @@
 import { flightCategory, summarizeConditions } from '@preflight/core/reports';
 import { hazardsOf, isStale, whereText, type Neighbour } from '@preflight/core/verdict';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '@components/common/Badge';
 import { CategoryBadge } from '@components/common/CategoryBadge';
 import { Row } from '@components/common/Layout';
 import { Note, Txt } from '@components/common/Txt';
@@ -19,7 +18,6 @@ interface Props {
 
 /** Another station's ceiling and visibility, under its name. It opens the METAR. */
 export const NeighbourRow = ({ view, neighbour, raw }: Props) => {
-  const { t } = useTranslation('briefing');
   const { wording, now, ageOf, openEvidence } = view;
   const { stationIcao, name, metar } = neighbour;
   if (!metar) return null;
@@ -35,11 +33,7 @@ export const NeighbourRow = ({ view, neighbour, raw }: Props) => {
         <Txt weight="bold" ink="title">
           {stationIcao} <Note>{where.filter(Boolean).join(' · ')}</Note>
         </Txt>
-        {isStale(metar, now) ? (
-          <Badge quiet tone="grey" label={t('stale')} />
-        ) : (
-          <CategoryBadge category={flightCategory(conditions).category} />
-        )}
+        <CategoryBadge stale={isStale(metar, now)} category={flightCategory(conditions).category} />
       </Row>
       <Sentence variant="small">{weather.filter(Boolean).join('. ')}</Sentence>
       {raw && <RawText text={metar.raw} testID="raw-metar" />}

@@ -1,5 +1,5 @@
 import { describeMetar, summarizeConditions } from '@preflight/core/reports';
-import type { AirportVerdict, ShownObservation } from '@preflight/core/verdict';
+import type { AirportVerdict } from '@preflight/core/verdict';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -22,23 +22,10 @@ export const conditionsAloft = ({ encounters }: AirportVerdict) =>
     (wanted) => encounters.find(({ subject }) => subject === wanted) ?? []
   );
 
-interface Props {
-  view: BriefingView;
-}
-
-const Decoded = ({ view: { briefing, wording, now }, report }: Props & ShownObservation) => (
-  <Column padded style={styles.decoded}>
-    <DecodedLines
-      report={report}
-      lines={describeMetar(report, wording, now, briefing.airport.elevationFt)}
-    />
-  </Column>
-);
-
 /** The field's own METAR, and those of the stations that speak for it. */
-export const ConditionsPanel = memo(({ view }: Props) => {
+export const ConditionsPanel = memo(({ view }: { view: BriefingView }) => {
   const { t } = useTranslation('briefing');
-  const { briefing, verdict, wording, ageOf, openEvidence } = view;
+  const { briefing, verdict, wording, now, ageOf, openEvidence } = view;
   const own = verdict.observations.find(({ neighbour }) => !neighbour);
   const others = verdict.observations.flatMap(({ neighbour }) => neighbour ?? []);
   const observedAt = own?.report.observedAt;
@@ -54,15 +41,16 @@ export const ConditionsPanel = memo(({ view }: Props) => {
         </Txt>
       }>
       {own && (
-        <Column padded gap="s" style={styles.own}>
+        <Column padded gap="xs" style={styles.own}>
           <RawText text={own.report.raw} testID="raw-metar" />
           <Sentence variant="small">{summarizeConditions(own.report.conditions, wording)}</Sentence>
+          <Unfold label={t('conditions.decode')}>
+            <DecodedLines
+              report={own.report}
+              lines={describeMetar(own.report, wording, now, briefing.airport.elevationFt)}
+            />
+          </Unfold>
         </Column>
-      )}
-      {own && (
-        <Unfold label={t('conditions.decode')}>
-          <Decoded view={view} {...own} />
-        </Unfold>
       )}
       {verdict.observations.length === 0 && <NothingListed briefing={briefing} source="metar" />}
       {others.length > 0 && (
@@ -88,5 +76,4 @@ export const ConditionsPanel = memo(({ view }: Props) => {
 const styles = StyleSheet.create({
   borrowed: { paddingHorizontal: space.l, paddingTop: space.s },
   own: { paddingBottom: 0 },
-  decoded: { paddingVertical: 0 },
 });

@@ -1,11 +1,10 @@
-import { describeTaf, summarizeConditions, type ForecastPeriod } from '@preflight/core/reports';
+import { summarizeConditions, type ForecastPeriod } from '@preflight/core/reports';
 import { HOUR, spansOverlap } from '@preflight/core/time';
 import { originOf } from '@preflight/core/verdict';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { themedStyles } from '@assets/theme';
 import { space } from '@assets/tokens';
-import { Column } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
 import { Strip } from '@components/common/Strip';
 import { Note } from '@components/common/Txt';
@@ -17,11 +16,8 @@ import { FirstFew, Unfold } from '../Unfold';
 import type { BriefingView } from '../useBriefingView';
 import { OutlookLine } from '../verdict/OutlookLine';
 import { BorrowedNote } from './BorrowedNote';
-import { DecodedLines } from './DecodedLines';
 import { HourStrip } from './HourStrip';
 import { PeriodHeading } from './PeriodHeading';
-import { RawText } from './RawText';
-import { periodStarts } from './ReportDetails';
 
 interface Props {
   view: BriefingView;
@@ -48,18 +44,18 @@ export const ForecastPanel = memo(({ view, onChooseTime }: Props) => {
   const isModel = report.kind === 'guidance';
   const isOwnTaf = !isModel && !neighbour;
   const due = periods.filter((period) => spansOverlap(period, window));
-  const later = periods.filter((period) => !due.includes(period));
-  const links = forecasts
-    .filter((one) => !isOwnTaf || one !== shown)
-    .map((one, index) => (
-      <Entry
-        key={index}
-        testID="forecast-report"
-        style={styles.link}
-        onPress={() => openEvidence({ kind: 'report', report: one.report })}>
-        <Sentence variant="small">{originOf(one, wording, now)}</Sentence>
-      </Entry>
-    ));
+  const [open, folded] = isOwnTaf ? [due, periods.filter((one) => !due.includes(one))] : [[], due];
+  const links = forecasts.map((one, index) => (
+    <Entry
+      key={index}
+      testID="forecast-report"
+      style={styles.link}
+      onPress={() => openEvidence({ kind: 'report', report: one.report })}>
+      <Sentence variant="small">
+        {t('forecast.raw', { origin: originOf(one, wording, now) })}
+      </Sentence>
+    </Entry>
+  ));
   const row = (period: ForecastPeriod, index: number) => (
     <Entry
       key={index}
@@ -93,19 +89,12 @@ export const ForecastPanel = memo(({ view, onChooseTime }: Props) => {
       {verdict.goNoGo !== 'GO' && verdict.goNoGo !== 'NO_GO' && (
         <OutlookLine view={view} onChoose={onChooseTime} />
       )}
-      {!isOwnTaf ? (
-        <Unfold label={t('forecast.inWords')}>{due.map(row)}</Unfold>
-      ) : (
-        <>
-          {due.map(row)}
-          <Unfold label={t('forecast.rest', { count: later.length })}>
-            {later.map(row)}
-            <Column gap="xs" padded>
-              <RawText text={report.raw} breaks={periodStarts(report)} testID="raw-taf" />
-              <DecodedLines report={report} lines={describeTaf(report, wording, now)} />
-            </Column>
-          </Unfold>
-        </>
+      {open.map(row)}
+      {folded.length > 0 && (
+        <Unfold
+          label={t(isOwnTaf ? 'forecast.rest' : 'forecast.inWords', { count: folded.length })}>
+          {folded.map(row)}
+        </Unfold>
       )}
       <FirstFew rows={links} label={(count) => t('forecast.moreReports', { count })} />
     </Panel>

@@ -15,7 +15,7 @@ import { PeriodHeading } from './PeriodHeading';
 import { RawText } from './RawText';
 
 /** The first period follows the header on its line. */
-export const periodStarts = ({ kind, periods }: Forecast) =>
+const periodStarts = ({ kind, periods }: Forecast) =>
   kind === 'taf' ? periods.slice(1).map(({ span }) => span.start) : [];
 
 interface Props {

@@ -1,10 +1,5 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { themedStyles } from '@assets/theme';
-import { space } from '@assets/tokens';
-import { Glyph } from '@components/common/Glyph';
-import { Tap } from '@components/common/Tap';
+import { useTheme } from '@assets/theme';
+import { Entry } from '../Entry';
 import { Sentence } from '../Sentence';
 import type { ChooseTime } from '../time/useChosenTime';
 import type { BriefingView } from '../useBriefingView';
@@ -17,32 +12,15 @@ interface Props {
 
 /** When the forecast next meets the minimums. A tap briefs that time. */
 export const OutlookLine = ({ view: { verdict, at }, onChoose, testID }: Props) => {
-  const { t } = useTranslation('timeline');
-  const styles = useStyles();
+  const ground = { backgroundColor: useTheme().colors.selected };
   if (!verdict.outlook) return null;
   const { from: next = at, text } = verdict.outlook.nextWithin();
   const onPress = onChoose && next > at ? () => onChoose(next) : undefined;
-  const Body = onPress ? Tap : View;
   return (
-    <Body
-      testID={testID}
-      style={styles.line}
-      {...(onPress && { onPress, accessibilityHint: t('chooseHint') })}>
-      <Sentence fill variant="small" weight="medium" ink="title">
+    <Entry testID={testID} style={ground} onPress={onPress}>
+      <Sentence variant="small" weight="medium" ink="title">
         {text}
       </Sentence>
-      {onPress && <Glyph icon={ChevronRight} size={18} />}
-    </Body>
+    </Entry>
   );
 };
-
-const useStyles = themedStyles(({ colors }) => ({
-  line: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.s,
-    paddingHorizontal: space.l,
-    paddingVertical: 10,
-    backgroundColor: colors.selected,
-  },
-}));
