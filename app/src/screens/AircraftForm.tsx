@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { aircraftFields, aircraftForm, isSameTail } from '@preflight/core/loading';
-import type { Units } from '@preflight/core/units';
+import type { AircraftFields } from '@preflight/core/loading';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -29,18 +29,6 @@ import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { selectSavedRoutes } from '@store/planning';
 import { selectUnits } from '@store/settings';
 
-const unitsOfFields = ({ weight, fuel }: Units, arm: string) => ({
-  emptyWeightLb: weight,
-  emptyArmIn: arm,
-  maxGrossLb: weight,
-  tasKt: 'kt',
-  serviceCeilingFt: 'ft',
-  climbFpm: 'ft/min',
-  fuelCapacityGal: fuel,
-  fuelArmIn: arm,
-  fuelBurnGph: `${fuel}/h`,
-});
-
 export const AircraftForm = () => {
   const { t } = useTranslation('aircraft');
   const dispatch = useAppDispatch();
@@ -57,14 +45,10 @@ export const AircraftForm = () => {
   const isRepeated = useAppSelector(selectAircraftList).some(
     (other) => other.id !== id && isSameTail(other.tail, tail)
   );
-  const unitOf = unitsOfFields(units, arm);
-  const lists = { control, weight: units.weight, arm };
-
-  const figures = (...names: (keyof typeof unitOf)[]) => (
-    <Row wrap gap="m">
-      {names.map((name) => figureFields(control)(name, t(`form.${name}`), unitOf[name]))}
-    </Row>
-  );
+  const { weight, fuel } = units;
+  const lists = { control, weight, arm };
+  const figure = (name: keyof AircraftFields, unit: string) =>
+    figureFields(control)(name, t(`form.${name}`), unit);
 
   return (
     <RecordForm
@@ -91,13 +75,24 @@ export const AircraftForm = () => {
           autoCorrect={false}
         />
         {isRepeated && <Strip tone="amber" text={t('form.repeatedTail')} />}
-        {figures('tasKt', 'fuelBurnGph', 'fuelCapacityGal', 'serviceCeilingFt', 'climbFpm')}
+        <Row wrap gap="m">
+          {figure('tasKt', 'kt')}
+          {figure('fuelBurnGph', `${fuel}/h`)}
+          {figure('fuelCapacityGal', fuel)}
+          {figure('serviceCeilingFt', 'ft')}
+          {figure('climbFpm', 'ft/min')}
+        </Row>
       </Panel>
       <Panel title={t('result')}>
         <Note>{t('form.weightsHint')}</Note>
         <ChoiceField control={control} name="fuelType" />
         <ChoiceField control={control} name="armUnit" />
-        {figures('emptyWeightLb', 'emptyArmIn', 'maxGrossLb', 'fuelArmIn')}
+        <Row wrap gap="m">
+          {figure('emptyWeightLb', weight)}
+          {figure('emptyArmIn', arm)}
+          {figure('maxGrossLb', weight)}
+          {figure('fuelArmIn', arm)}
+        </Row>
       </Panel>
       <StationFields {...lists} />
       <SharedLimitFields {...lists} />

@@ -14,12 +14,9 @@ const MAX_ARM_IN = 2000;
 /** For a figure that is at least 1, and may be left out. */
 const unlessEmpty = (value: number) => value || undefined;
 
-const figuresOf = (...lists: (number | undefined)[][]) =>
-  lists.flat().filter((one) => one !== undefined);
-
 /** All that a route needs. */
 function performanceForm(units: Units, stored?: Aircraft) {
-  const fuel = (max: number, value = 0) => measureIn(units.fuel, { min: 0, max }, [value]);
+  const fuel = (max: number, value?: number) => measureIn(units.fuel, { min: 0, max }, [value]);
   return z.object({
     tail: textField(20, 'Enter the tail number.').toUpperCase(),
     tasKt: figureIn('kt', { min: 20, max: 700, whole: true }),
@@ -34,16 +31,12 @@ function performanceForm(units: Units, stored?: Aircraft) {
 
 function wholeForm(units: Units, armUnit: ArmUnit, stored?: Aircraft) {
   const { stations = [], sharedLimits = [], envelope = [] } = stored ?? {};
-  const known = figuresOf(
-    [stored?.emptyWeightLb, stored?.maxGrossLb],
-    [...stations, ...sharedLimits].map(({ maxLb }) => maxLb),
-    envelope.map(([, weightLb]) => weightLb)
-  );
-  const knownArms = figuresOf(
-    [stored?.emptyArmIn, stored?.fuelArmIn],
-    stations.map(({ armIn }) => armIn),
-    envelope.map(([armIn]) => armIn)
-  );
+  const known = [stored?.emptyWeightLb, stored?.maxGrossLb]
+    .concat([...stations, ...sharedLimits].map(({ maxLb }) => maxLb))
+    .concat(envelope.map(([, weightLb]) => weightLb));
+  const knownArms = [stored?.emptyArmIn, stored?.fuelArmIn]
+    .concat(stations.map(({ armIn }) => armIn))
+    .concat(envelope.map(([armIn]) => armIn));
   const weight = measureIn(units.weight, { min: 1, max: MAX_WEIGHT_LB }, known);
   const arm = measureIn(armUnit, { min: -inUnit(armUnit, MAX_ARM_IN), max: MAX_ARM_IN }, knownArms);
   const station = z
@@ -118,6 +111,7 @@ export const aircraftFields = (
   { weight, fuel }: Units = BASE_UNITS
 ): AircraftFields => {
   const arm = (armIn?: number) => textIn(aircraft?.armUnit ?? 'in', armIn);
+  const corners = aircraft?.envelope[0] ? aircraft.envelope : [[], [], [], []];
   return {
     tail: aircraft?.tail ?? '',
     fuelType: aircraft?.fuelType,
@@ -141,12 +135,7 @@ export const aircraftFields = (
       stationIds,
       maxLb: textIn(weight, maxLb),
     })),
-    envelope: (aircraft?.envelope[0] ? aircraft.envelope : [[], [], [], []]).map(
-      ([armIn, weightLb]) => ({
-        armIn: arm(armIn),
-        weightLb: textIn(weight, weightLb),
-      })
-    ),
+    envelope: corners.map(([armIn, lb]) => ({ armIn: arm(armIn), weightLb: textIn(weight, lb) })),
   };
 };
 

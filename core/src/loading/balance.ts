@@ -11,6 +11,8 @@ export interface BalancePoint {
   weightLb: number;
   momentLbIn: number;
   cgIn: number;
+  /** The unit that the aircraft's arms are shown in. */
+  armUnit: ArmUnit;
   /** At this weight. Undefined when the envelope does not reach it. */
   cgLimits?: CgLimits;
 }
@@ -22,8 +24,6 @@ export interface Balance extends BalancePoint {
   /** At takeoff and at landing. */
   withinLimits: boolean;
   outOnlyAtLanding: boolean;
-  /** The unit that the aircraft's arms are shown in. */
-  armUnit: ArmUnit;
   /** One sentence for each limit that is broken. */
   breaches: string[];
 }
@@ -40,7 +40,7 @@ const overLimit = (what: string, value: Exact, limit: number | undefined, unit: 
     ? []
     : `${what} ${excessOver(limit, value, unit)} over the ${formatMeasure(unit, limit)} maximum.`;
 
-function envelopeBreach(cg: Exact, limits: CgLimits | undefined, unit: ArmUnit = 'in'): string {
+function envelopeBreach(cg: Exact, limits: CgLimits | undefined, unit: ArmUnit): string {
   if (!limits) return 'The envelope does not cover this weight.';
   const beyond = (side: string, limit: number) =>
     `CG is ${excessOver(limit, cg, unit)} ${side} of the ${formatMeasure(unit, limit)} limit.`;
@@ -50,6 +50,7 @@ function envelopeBreach(cg: Exact, limits: CgLimits | undefined, unit: ArmUnit =
 }
 
 function weigh(aircraft: WeighedAircraft, weights: Load['weights'], fuelGal: Exact) {
+  const { envelope, armUnit = 'in' } = aircraft;
   const items = [
     { lb: new Exact(aircraft.emptyWeightLb), armIn: aircraft.emptyArmIn },
     { lb: fuelGal.times(fuelLbPerGal(aircraft)), armIn: aircraft.fuelArmIn },
@@ -58,21 +59,15 @@ function weigh(aircraft: WeighedAircraft, weights: Load['weights'], fuelGal: Exa
   const weight = Exact.sum(...items.map(({ lb }) => lb));
   const moment = Exact.sum(...items.map(({ lb, armIn }) => lb.times(armIn)));
   const cg = moment.div(weight);
-  const cgLimits = cgLimitsAt(aircraft.envelope, weight);
+  const cgLimits = cgLimitsAt(envelope, weight);
   // Above the top of the envelope, only the excess weight is reported.
   const isExplained = weight.gt(aircraft.maxGrossLb) && !cgLimits;
+  const isInside = isExplained || isInEnvelope(envelope, weight, moment);
+  const [weightLb, momentLbIn, cgIn] = [weight.toNumber(), moment.toNumber(), cg.toNumber()];
   return {
     weight,
-    point: {
-      weightLb: weight.toNumber(),
-      momentLbIn: moment.toNumber(),
-      cgIn: cg.toNumber(),
-      cgLimits,
-    },
-    outside:
-      isExplained || isInEnvelope(aircraft.envelope, weight, moment)
-        ? []
-        : [envelopeBreach(cg, cgLimits, aircraft.armUnit)],
+    point: { weightLb, momentLbIn, cgIn, armUnit, cgLimits },
+    outside: isInside ? [] : [envelopeBreach(cg, cgLimits, armUnit)],
   };
 }
 
@@ -81,7 +76,7 @@ export function weightAndBalance(
   { weights, fuelGal, burnGal }: Load,
   units: Units = BASE_UNITS
 ): Balance {
-  const { stations, sharedLimits = [], armUnit = 'in' } = aircraft;
+  const { stations, sharedLimits = [] } = aircraft;
   const takeoff = weigh(aircraft, weights, new Exact(fuelGal));
   const landing = burnGal ? weigh(aircraft, weights, Exact.sub(fuelGal, burnGal)) : undefined;
   // The aircraft's limits may have been lowered since the loading was saved.
@@ -96,12 +91,8 @@ export function weightAndBalance(
       const limited = stations.filter(({ id }) => stationIds.includes(id));
       const names = limited.map(({ name }) => name).join(' and ');
       const total = Exact.sum(0, ...limited.map(({ id }) => weights[id] ?? 0));
-      return overLimit(
-        `${names} ${limited[1] ? 'together are' : 'is'}`,
-        total,
-        maxLb,
-        units.weight
-      );
+      const subject = `${names} ${limited[1] ? 'together are' : 'is'}`;
+      return overLimit(subject, total, maxLb, units.weight);
     }),
     overLimit('Fuel is', new Exact(fuelGal), aircraft.fuelCapacityGal, units.fuel),
   ].flat();
@@ -112,7 +103,6 @@ export function weightAndBalance(
     landing: landing?.point,
     withinLimits: breaches.length === 0,
     outOnlyAtLanding: atTakeoff.length === 0 && atLanding.length > 0,
-    armUnit,
     breaches,
   };
 }

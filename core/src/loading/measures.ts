@@ -6,6 +6,7 @@ import type { ArmUnit } from './types';
 
 export type LoadUnit = Units['weight' | 'fuel'] | ArmUnit;
 type Rules = Parameters<typeof numberField>[0];
+type Known = (number | undefined)[];
 
 const SPELLINGS = {
   lb: 'lbs?\\.?|pounds?|#',
@@ -67,8 +68,8 @@ export const storedFrom = (unit: LoadUnit, typed: number): number =>
  * A field typed in `unit` and stored in pounds, gallons or inches, as `max` is. Typing what one of the `known`
  * stored values shows as gives that value, so that rounding for display never changes one.
  */
-export const measureIn = (unit: LoadUnit, { max, ...rules }: Rules, known: number[]) =>
+export const measureIn = (unit: LoadUnit, { max, ...rules }: Rules, known: Known) =>
   figureIn(unit, { ...rules, max: shownIn(unit, max) }).transform(
     (typed) =>
-      [...known, max].find((stored) => shownIn(unit, stored) === typed) ?? storedFrom(unit, typed)
+      [...known, max].find((one = NaN) => shownIn(unit, one) === typed) ?? storedFrom(unit, typed)
   );

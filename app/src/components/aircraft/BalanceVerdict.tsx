@@ -1,12 +1,6 @@
-import {
-  formatMeasure,
-  type ArmUnit,
-  type Balance,
-  type BalancePoint,
-} from '@preflight/core/loading';
+import { formatMeasure, type Balance, type BalancePoint } from '@preflight/core/loading';
 import { formatWeight } from '@preflight/core/units';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '@components/common/Badge';
 import { Row } from '@components/common/Layout';
 import { Strip } from '@components/common/Strip';
 import { Txt } from '@components/common/Txt';
@@ -19,16 +13,12 @@ export function useBalanceText() {
   return {
     verdictOf: ({ withinLimits, outOnlyAtLanding }: Balance) =>
       t(withinLimits ? 'within' : outOnlyAtLanding ? 'outAtLanding' : 'out'),
-    pointOf: ({ weightLb, cgIn }: BalancePoint, armUnit: ArmUnit) =>
+    pointOf: ({ weightLb, cgIn, armUnit }: BalancePoint) =>
       t('point', { weight: formatWeight(weightLb, units), cg: formatMeasure(armUnit, cgIn) }),
   };
 }
 
 export const toneOf = ({ withinLimits }: Balance) => (withinLimits ? 'green' : 'red');
-
-export const LimitsBadge = ({ balance }: { balance: Balance }) => (
-  <Badge label={useBalanceText().verdictOf(balance)} tone={toneOf(balance)} />
-);
 
 export const Breaches = ({ balance, title }: { balance?: Balance; title?: string }) =>
   balance?.withinLimits === false && (
@@ -48,11 +38,8 @@ export const BalanceVerdict = ({ balance }: { balance: Balance | undefined }) =>
           </Txt>
           <Txt variant="small" weight="medium">
             {balance.outOnlyAtLanding && balance.landing
-              ? t('bothPoints', {
-                  takeoff: pointOf(balance, balance.armUnit),
-                  landing: pointOf(balance.landing, balance.armUnit),
-                })
-              : pointOf(balance, balance.armUnit)}
+              ? t('bothPoints', { takeoff: pointOf(balance), landing: pointOf(balance.landing) })
+              : pointOf(balance)}
           </Txt>
         </>
       ) : (

@@ -1,10 +1,5 @@
-import {
-  inUnit,
-  type Balance,
-  type BalancePoint,
-  type WeighedAircraft,
-} from '@preflight/core/loading';
-import { formatNumber, fromBaseUnit, toBaseUnit } from '@preflight/core/units';
+import { inUnit, type Balance, type WeighedAircraft } from '@preflight/core/loading';
+import { formatNumber } from '@preflight/core/units';
 import {
   Canvas,
   Circle,
@@ -20,7 +15,7 @@ import { View } from 'react-native';
 import { themedStyles, useTheme } from '@assets/theme';
 import { space, textVariants } from '@assets/tokens';
 import { Column, Row } from '@components/common/Layout';
-import { Txt } from '@components/common/Txt';
+import { Caption } from '@components/common/Txt';
 import { useAppSelector } from '@store/hooks';
 import { selectUnits } from '@store/settings';
 import { toneOf, useBalanceText } from './BalanceVerdict';
@@ -30,6 +25,7 @@ const HEIGHT = 230;
 const DIGIT_WIDTH = 7.5;
 const LABEL_WIDTH = 44;
 const LABEL_HEIGHT = textVariants.caption.size * textVariants.caption.leading;
+const HAIRLINE = { style: 'stroke', strokeWidth: 1 } as const;
 
 interface Props {
   aircraft: WeighedAircraft;
@@ -50,38 +46,23 @@ export const EnvelopeChart = ({ aircraft, balance, whatIf }: Props) => {
 
   const plotted = [balance, whatIf].filter((point) => point !== undefined);
   const points = plotted.flatMap((point) => [point, point.landing ?? point]);
-  const arms = chartAxis(
-    [...envelope.map(([arm]) => arm), ...points.map(({ cgIn }) => cgIn)].map((arm) =>
-      inUnit(armUnit, arm)
-    ),
-    Math.max(4, Math.floor(8 / scale))
-  );
-  const weights = chartAxis(
-    [maxGrossLb, ...envelope.map(([, lb]) => lb), ...points.map(({ weightLb }) => weightLb)].map(
-      (lb) => fromBaseUnit(lb, unit)
-    ),
-    7
-  );
-  const x = (arm: number) => arms.shareOf(inUnit(armUnit, arm)) * width;
-  const y = (weight: number) => (1 - weights.shareOf(fromBaseUnit(weight, unit))) * HEIGHT;
-  const across = (weight: number) => ({
-    p1: { x: 0, y: y(weight) },
-    p2: { x: width, y: y(weight) },
+  const corners = envelope.map(([cgIn, weightLb]) => ({ cgIn, weightLb }));
+  const shownArms = [...corners, ...points].map(({ cgIn }) => inUnit(armUnit, cgIn));
+  const shownWeights = [...corners, ...points].map(({ weightLb }) => inUnit(unit, weightLb));
+  const arms = chartAxis(shownArms, Math.max(4, Math.floor(8 / scale)));
+  const weights = chartAxis([inUnit(unit, maxGrossLb), ...shownWeights], 7);
+
+  const x = (shown: number) => arms.shareOf(shown) * width;
+  const y = (shown: number) => (1 - weights.shareOf(shown)) * HEIGHT;
+  const at = ({ cgIn, weightLb }: (typeof corners)[number]) => ({
+    x: x(inUnit(armUnit, cgIn)),
+    y: y(inUnit(unit, weightLb)),
   });
-  const tickX = (tick: number) => arms.shareOf(tick) * width;
-  const upright = (tick: number) => ({
-    p1: { x: tickX(tick), y: 0 },
-    p2: { x: tickX(tick), y: HEIGHT },
-  });
-  const gridWeights = weights.ticks.map((tick) => toBaseUnit(tick, unit));
-  const at = ({ cgIn, weightLb }: BalancePoint) => ({ x: x(cgIn), y: y(weightLb) });
-  const mark = (point: Balance) => ({
-    cx: x(point.cgIn),
-    cy: y(point.weightLb),
-    color: tones[toneOf(point)].text,
-  });
-  const outline = `M${envelope.map(([arm, weight]) => `${x(arm)} ${y(weight)}`).join('L')}Z`;
-  const spoken = plotted.map((point) => `${pointOf(point, armUnit)}: ${verdictOf(point)}.`);
+  const across = (weight: number) => `M0 ${y(weight)}H${width}`;
+  const grid = [...weights.ticks.map(across), ...arms.ticks.map((arm) => `M${x(arm)} 0V${HEIGHT}`)];
+  const mark = (point: Balance) => ({ c: at(point), color: tones[toneOf(point)].text });
+  const outline = `M${corners.map((corner) => `${at(corner).x} ${at(corner).y}`).join('L')}Z`;
+  const spoken = plotted.map((point) => `${pointOf(point)}: ${verdictOf(point)}.`);
 
   return (
     <Column gap="xs" accessible role="img" aria-label={[t('chart.name'), ...spoken].join(' ')}>
@@ -89,14 +70,9 @@ export const EnvelopeChart = ({ aircraft, balance, whatIf }: Props) => {
         <View
           style={{ width: formatNumber(weights.ticks.at(-1) ?? 0).length * DIGIT_WIDTH * scale }}>
           {weights.ticks.map((tick) => (
-            <Txt
-              key={tick}
-              variant="caption"
-              ink="secondary"
-              numberOfLines={1}
-              style={[styles.weight, { top: y(toBaseUnit(tick, unit)) }]}>
+            <Caption key={tick} numberOfLines={1} style={[styles.weight, { top: y(tick) }]}>
               {formatNumber(tick, 1)}
-            </Txt>
+            </Caption>
           ))}
         </View>
         <View
@@ -106,12 +82,13 @@ export const EnvelopeChart = ({ aircraft, balance, whatIf }: Props) => {
             {width > 0 && (
               <Canvas style={{ width, height: HEIGHT }}>
                 <Path path={outline} color={colors.selected} />
-                {[...gridWeights.map(across), ...arms.ticks.map(upright)].map((ends, index) => (
-                  <Line key={index} {...ends} color={colors.chartGrid} strokeWidth={1} />
-                ))}
-                <Line {...across(maxGrossLb)} color={colors.secondary} strokeWidth={1}>
+                <Path path={grid.join('')} color={colors.chartGrid} {...HAIRLINE} />
+                <Path
+                  path={across(inUnit(unit, maxGrossLb))}
+                  color={colors.secondary}
+                  {...HAIRLINE}>
                   <DashPathEffect intervals={[5, 4]} />
-                </Line>
+                </Path>
                 <Path path={outline} color={colors.chartLine} style="stroke" strokeWidth={2} />
                 {plotted.map(
                   ({ landing, ...takeoff }, index) =>
@@ -128,21 +105,16 @@ export const EnvelopeChart = ({ aircraft, balance, whatIf }: Props) => {
             )}
           </View>
           {arms.ticks.map((tick) => (
-            <Txt
-              key={tick}
-              variant="caption"
-              ink="secondary"
-              centred
-              style={[styles.arm, { left: tickX(tick) }]}>
+            <Caption key={tick} centred style={[styles.arm, { left: x(tick) }]}>
               {formatNumber(tick, 3)}
-            </Txt>
+            </Caption>
           ))}
         </View>
       </Row>
-      <Txt variant="caption" ink="secondary" centred>
+      <Caption centred>
         {t('chart.axes', { unit, armUnit: t(`choices.${armUnit}`).toLowerCase() })}
         {plotted.some(({ landing }) => landing) && ` ${t('chart.landing')}`}
-      </Txt>
+      </Caption>
     </Column>
   );
 };

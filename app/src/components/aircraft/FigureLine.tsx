@@ -8,6 +8,9 @@ export interface Cell {
   bold?: boolean;
 }
 
+export const headingCells = (...names: string[]) =>
+  names.map((text): Cell => ({ text, ink: 'title', bold: true }));
+
 /** A name, and its figures in columns. */
 export const FigureLine = ({ name, cells }: { name: string; cells: Cell[] }) => {
   const styles = useStyles();

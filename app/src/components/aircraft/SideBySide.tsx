@@ -10,7 +10,7 @@ import { Column, Divider } from '@components/common/Layout';
 import { useAppSelector } from '@store/hooks';
 import { selectUnits } from '@store/settings';
 import { toneOf, useBalanceText } from './BalanceVerdict';
-import { FigureLine, type Cell } from './FigureLine';
+import { FigureLine, headingCells, type Cell } from './FigureLine';
 
 interface Side {
   name: string;
@@ -19,6 +19,8 @@ interface Side {
   balance?: Balance;
 }
 
+type AmountOf = (side: Side) => number | undefined;
+
 /** Two loadings in two columns. What differs in the second is bold. */
 export const SideBySide = ({ aircraft, sides }: { aircraft: Aircraft; sides: [Side, Side] }) => {
   const { t } = useTranslation(['aircraft', 'common']);
@@ -26,16 +28,15 @@ export const SideBySide = ({ aircraft, sides }: { aircraft: Aircraft; sides: [Si
   const { weight, fuel } = useAppSelector(selectUnits);
   const { armUnit = 'in' } = aircraft;
 
-  const amounts = (unit: LoadUnit, amountOf: (side: Side) => number | undefined): Cell[] =>
-    sides.map(amountOf).map((amount, _index, [first]) => ({
+  const line = (name: string, unit: LoadUnit, amountOf: AmountOf, key = name) => {
+    const cells = sides.map(amountOf).map((amount, _index, [first]) => ({
       text: amount === undefined ? t('common:missing') : formatMeasure(unit, amount),
       bold: amount !== first,
     }));
-  const headings = sides.map(({ name }, index): Cell => ({
-    text: `${index ? '○' : '●'}\u00A0${name}`,
-    ink: 'title',
-    bold: true,
-  }));
+    return <FigureLine key={key} name={name} cells={cells} />;
+  };
+  const headings = headingCells(`●\u00A0${sides[0].name}`, `○\u00A0${sides[1].name}`);
+  const lands = sides.some(({ balance }) => balance?.landing);
   const verdicts = sides.map(({ balance }): Cell =>
     balance
       ? { text: verdictOf(balance), ink: toneOf(balance), bold: true }
@@ -46,29 +47,15 @@ export const SideBySide = ({ aircraft, sides }: { aircraft: Aircraft; sides: [Si
     <Column gap="s" testID="side-by-side">
       <FigureLine name="" cells={headings} />
       <Divider />
-      {aircraft.stations.map(({ id, name }) => (
-        <FigureLine
-          key={id}
-          name={name}
-          cells={amounts(weight, ({ load }) => load && (load.weights[id] ?? 0))}
-        />
-      ))}
-      <FigureLine name={t('fuel')} cells={amounts(fuel, ({ load }) => load?.fuelGal)} />
-      <Divider />
-      <FigureLine name={t('weight')} cells={amounts(weight, ({ balance }) => balance?.weightLb)} />
-      <FigureLine name={t('cg')} cells={amounts(armUnit, ({ balance }) => balance?.cgIn)} />
-      {sides.some(({ balance }) => balance?.landing) && (
-        <>
-          <FigureLine
-            name={t('landingWeight')}
-            cells={amounts(weight, ({ balance }) => balance?.landing?.weightLb)}
-          />
-          <FigureLine
-            name={t('landingCg')}
-            cells={amounts(armUnit, ({ balance }) => balance?.landing?.cgIn)}
-          />
-        </>
+      {aircraft.stations.map(({ id, name }) =>
+        line(name, weight, ({ load }) => load && (load.weights[id] ?? 0), id)
       )}
+      {line(t('fuel'), fuel, ({ load }) => load?.fuelGal)}
+      <Divider />
+      {line(t('weight'), weight, ({ balance }) => balance?.weightLb)}
+      {line(t('cg'), armUnit, ({ balance }) => balance?.cgIn)}
+      {lands && line(t('landingWeight'), weight, ({ balance }) => balance?.landing?.weightLb)}
+      {lands && line(t('landingCg'), armUnit, ({ balance }) => balance?.landing?.cgIn)}
       <FigureLine name="" cells={verdicts} />
     </Column>
   );

@@ -4,6 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
 import { useProAction } from '@components/billing/useProAction';
+import { Badge } from '@components/common/Badge';
 import { Button } from '@components/common/Button';
 import { Column } from '@components/common/Layout';
 import { ListRow } from '@components/common/ListRow';
@@ -13,17 +14,11 @@ import { useScreens } from '@navigators/routing';
 import { scenarioSaved, selectWhatIfs } from '@store/aircraft';
 import { useIsPro } from '@store/billing/hooks';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
-import { LimitsBadge, useBalanceText } from './BalanceVerdict';
+import { toneOf, useBalanceText } from './BalanceVerdict';
 
-export const WhatIfList = ({
-  aircraft,
-  load,
-}: {
-  aircraft: WeighedAircraft;
-  load: Load | undefined;
-}) => {
+export const WhatIfList = ({ aircraft, load }: { aircraft: WeighedAircraft; load?: Load }) => {
   const { t } = useTranslation('aircraft', { keyPrefix: 'whatIf' });
-  const { pointOf } = useBalanceText();
+  const { pointOf, verdictOf } = useBalanceText();
   const { navigate } = useScreens();
   const dispatch = useAppDispatch();
   const isPro = useIsPro();
@@ -49,8 +44,8 @@ export const WhatIfList = ({
           <ListRow
             key={whatIf.id}
             title={whatIf.name}
-            detail={balance ? pointOf(balance, balance.armUnit) : t('unfinished')}
-            aside={balance && <LimitsBadge balance={balance} />}
+            detail={balance ? pointOf(balance) : t('unfinished')}
+            aside={balance && <Badge label={verdictOf(balance)} tone={toneOf(balance)} />}
             onPress={() => navigate('WhatIf', { id: whatIf.id })}
           />
         );
