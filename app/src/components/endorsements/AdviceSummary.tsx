@@ -11,14 +11,14 @@ import { FactChips } from './FactChips';
 interface Props {
   advice: Advice;
   choices: LabelledFact[];
-  onCorrect: (id: string, holds: boolean) => void;
-  onConfirm: () => void;
+  onCorrect: (ids: string[], holds: boolean) => void;
 }
 
 /** What the advisor read, so that a misreading shows, and its answer in a line or two. */
-export const AdviceSummary = ({ advice, choices, onCorrect, onConfirm }: Props) => {
+export const AdviceSummary = ({ advice, choices, onCorrect }: Props) => {
   const { t } = useTranslation('endorsements');
   const { facts, questions, unplaced, ruledOut, groups, codes } = advice;
+  const ids = facts.map(({ id }) => id);
   const items = groups.flatMap((group) => group.items);
   const lineFor = (need: keyof typeof NEED_NAMES) => {
     const named = items
@@ -44,7 +44,7 @@ export const AdviceSummary = ({ advice, choices, onCorrect, onConfirm }: Props) 
           </Row>
           <Note>{t(facts[0] ? 'unplacedHint' : 'noFactsHint')}</Note>
           {facts.length > 0 && questions.length === 0 && (
-            <Button label={t('confirm')} onPress={onConfirm} />
+            <Button label={t('confirm')} onPress={() => onCorrect(ids, true)} />
           )}
         </Column>
       )}
@@ -54,7 +54,12 @@ export const AdviceSummary = ({ advice, choices, onCorrect, onConfirm }: Props) 
           <Txt weight="bold">{text}</Txt>
           <Row wrap>
             {answers.map(({ id, label }) => (
-              <Button key={id} kind="outlined" label={label} onPress={() => onCorrect(id, true)} />
+              <Button
+                key={id}
+                kind="outlined"
+                label={label}
+                onPress={() => onCorrect([id], true)}
+              />
             ))}
           </Row>
         </Column>

@@ -44,8 +44,10 @@ export const Advisor = ({ library, authority, question, onChange, onBrowse }: Pr
     [asked, problem, library, text, authority, corrections]
   );
   const choices = useMemo(() => factsFor(library, authority), [library, authority]);
-  const correct = (id: string, holds: boolean) =>
-    onChange({ ...question, corrections: { ...question.corrections, [id]: holds } });
+  const correct = (ids: string[], holds: boolean) => {
+    const added = Object.fromEntries(ids.map((id) => [id, holds]));
+    onChange({ ...question, corrections: { ...question.corrections, ...added } });
+  };
 
   const ask = () => {
     if (!scenarioProblem(question.text)) Keyboard.dismiss();
@@ -69,17 +71,7 @@ export const Advisor = ({ library, authority, question, onChange, onBrowse }: Pr
       </Panel>
       {advice && (
         <>
-          <AdviceSummary
-            advice={advice}
-            choices={choices}
-            onCorrect={correct}
-            onConfirm={() =>
-              onChange({
-                ...question,
-                corrections: Object.fromEntries(advice.facts.map(({ id }) => [id, true])),
-              })
-            }
-          />
+          <AdviceSummary advice={advice} choices={choices} onCorrect={correct} />
           {advice.notes.map((note) => (
             <Strip key={note} tone="notice" text={note} />
           ))}

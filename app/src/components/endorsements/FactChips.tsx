@@ -18,7 +18,7 @@ interface Props {
   facts: LabelledFact[];
   /** Every fact that can be added. */
   choices: LabelledFact[];
-  onCorrect: (id: string, holds: boolean) => void;
+  onCorrect: (ids: string[], holds: boolean) => void;
 }
 
 /** What the advisor understood. A tap removes a fact, and a sheet adds one. */
@@ -39,7 +39,7 @@ export const FactChips = ({ facts, choices, onCorrect }: Props) => {
           row
           aria-label={t('removeFact', { label })}
           style={styles.chip}
-          onPress={() => onCorrect(id, false)}>
+          onPress={() => onCorrect([id], false)}>
           <Txt variant="small" weight="bold" ink="title" style={styles.label}>
             {label}
           </Txt>
@@ -62,7 +62,7 @@ export const FactChips = ({ facts, choices, onCorrect }: Props) => {
               key={id}
               title={label}
               onPress={() => {
-                onCorrect(id, true);
+                onCorrect([id], true);
                 close();
               }}
             />

@@ -1,4 +1,5 @@
 import {
+  CHECKRIDE_RESULTS,
   formatHours,
   logTotals,
   MAX_LOG_ENTRIES,
@@ -24,7 +25,7 @@ import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { selectEntries } from '@store/logbook';
 import { saveEntries } from '@store/logbook/actions';
 import { ChangedFlights, type Choice } from './ChangedFlights';
-import { Checkrides } from './Checkrides';
+import { FlightQuestions } from './FlightQuestions';
 import { NightLandings, type FullStops } from './NightLandings';
 import { TotalsPanel } from './TotalsPanel';
 
@@ -40,12 +41,8 @@ const BadRows = ({ rows }: { rows: BadRow[] }) => {
   return <Strip tone="amber" title={t('badTitle')} text={text.join('\n\n')} />;
 };
 
-export const ImportContents = ({
-  flights,
-  badRows,
-  notFlights,
-  ignoredColumns,
-}: Extract<LogbookFile, { kind: 'read' }>) => {
+export const ImportContents = (file: Extract<LogbookFile, { kind: 'read' }>) => {
+  const { flights, badRows, notFlights, ignoredColumns } = file;
   const { t } = useTranslation(['logbook', 'common']);
   const { goBack } = useScreens();
   const dispatch = useAppDispatch();
@@ -57,7 +54,6 @@ export const ImportContents = ({
   const [saving, setSaving] = useState<'busy' | 'failed'>();
   const totals = useMemo(() => logTotals(flights.map(({ flight }) => flight)), [flights]);
   const unsorted = useMemo(() => flights.filter((row) => row.unsortedNightLandings > 0), [flights]);
-  const checkrides = flights.filter((row) => row.isCheckride);
   const carried = flights.flatMap(({ flight }) => (flight.carriedForward ? flight : []));
   const plan = useMemo(() => {
     const answered = flights.map((row) => {
@@ -77,6 +73,12 @@ export const ImportContents = ({
     choice === 'replace' ? [...added, ...plan.changed.map(({ entry }) => entry)] : added;
   const count = entries.length;
   const fits = added.length === 0 || logged.length + added.length <= MAX_LOG_ENTRIES;
+  const hours = formatHours(logTotals(carried).totalHr);
+  const notices = [
+    (notFlights > 0 || flights.some((row) => row.isSimulated)) && t('csv.simulated'),
+    carried.length > 0 && t('csv.carried', { count: carried.length, hours }),
+    ignoredColumns.length > 0 && t('csv.ignored', { names: ignoredColumns.join(', ') }),
+  ];
   const store = async () => {
     setSaving('busy');
     try {
@@ -97,29 +99,21 @@ export const ImportContents = ({
         <Fact name={t('csv.changed')} value={formatNumber(plan.changed.length)} />
         <Fact name={t('csv.bad')} value={formatNumber(badRows.length)} />
         {notFlights > 0 && <Fact name={t('csv.notFlights')} value={formatNumber(notFlights)} />}
-        {(notFlights > 0 || flights.some((row) => row.isSimulated)) && (
-          <Strip tone="notice" text={t('csv.simulated')} />
-        )}
-        {carried.length > 0 && (
-          <Strip
-            tone="notice"
-            text={t('csv.carried', {
-              count: carried.length,
-              hours: formatHours(logTotals(carried).totalHr),
-            })}
-          />
-        )}
-        {ignoredColumns.length > 0 && (
-          <Strip tone="notice" text={t('csv.ignored', { names: ignoredColumns.join(', ') })} />
-        )}
+        {notices.map((text) => text && <Strip key={text} tone="notice" text={text} />)}
         {badRows.length > 0 && <BadRows rows={badRows} />}
       </Panel>
       {unsorted.length > 0 && (
         <NightLandings rows={unsorted} value={fullStops} onChange={setFullStops} />
       )}
-      {checkrides.length > 0 && (
-        <Checkrides rows={checkrides} value={results} onChange={setResults} />
-      )}
+      <FlightQuestions
+        title={t('csv.checkrides.title')}
+        hint={t('csv.checkrides.hint')}
+        rows={flights.filter((row) => row.isCheckride)}
+        choicesFor={() => CHECKRIDE_RESULTS}
+        nameOf={(result) => t(`csv.checkrides.${result}`)}
+        value={results}
+        onChange={setResults}
+      />
       {plan.changed.length > 0 && (
         <ChangedFlights changed={plan.changed} choice={choice} onChoose={setChoice} />
       )}

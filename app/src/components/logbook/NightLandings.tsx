@@ -3,7 +3,6 @@ import { addTo, type FileFlight } from '@preflight/core/logbook';
 import { useTranslation } from 'react-i18next';
 import { Panel } from '@components/common/Panel';
 import { ToggleRow } from '@components/common/ToggleRow';
-import { Note } from '@components/common/Txt';
 import { FlightQuestions } from './FlightQuestions';
 import { useToday } from './useToday';
 
@@ -22,7 +21,6 @@ export const NightLandings = ({ rows, value, onChange }: Props) => {
   const { t } = useTranslation('logbook', { keyPrefix: 'csv' });
   const since = addTo(useToday(), -FULL_STOP_DAYS, 'days');
   const count = rows.reduce((sum, row) => sum + row.unsortedNightLandings, 0);
-  const recent = rows.filter(({ flight }) => flight.date >= since);
   return (
     <>
       <Panel flush>
@@ -33,19 +31,16 @@ export const NightLandings = ({ rows, value, onChange }: Props) => {
           onChange={(all) => onChange(all ? 'all' : new Map())}
         />
       </Panel>
-      {value !== 'all' && recent.length > 0 && (
-        <Panel title={t('howMany')}>
-          <Note>{t('howManyHint', { days: FULL_STOP_DAYS })}</Note>
-          <FlightQuestions
-            rows={recent}
-            choicesFor={(row) =>
-              Array.from({ length: row.unsortedNightLandings + 1 }, (_, more) => more)
-            }
-            nameOf={(more, { flight }) => String(flight.nightLandings + more)}
-            value={value}
-            onChange={onChange}
-          />
-        </Panel>
+      {value !== 'all' && (
+        <FlightQuestions
+          title={t('howMany')}
+          hint={t('howManyHint', { days: FULL_STOP_DAYS })}
+          rows={rows.filter(({ flight }) => flight.date >= since)}
+          choicesFor={(row) => [...Array(row.unsortedNightLandings + 1).keys()]}
+          nameOf={(more, { flight }) => String(flight.nightLandings + more)}
+          value={value}
+          onChange={onChange}
+        />
       )}
     </>
   );

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { space } from '@assets/tokens';
 import { Column, Row } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
-import { Txt } from '@components/common/Txt';
+import { Caption, Txt } from '@components/common/Txt';
 
 const TOTALS = ['totalHr', 'nightHr', 'instrumentHr', 'landings', 'approaches'] as const;
 
@@ -19,9 +19,7 @@ export const TotalsPanel = ({ totals }: { totals: ReturnType<typeof logTotals> }
             <Txt variant="title">
               {(name.endsWith('Hr') ? formatHours : formatNumber)(totals[name])}
             </Txt>
-            <Txt variant="caption" ink="secondary">
-              {t(`totals.${name}`)}
-            </Txt>
+            <Caption>{t(`totals.${name}`)}</Caption>
           </Column>
         ))}
       </Row>
