@@ -29,6 +29,9 @@ it.each([
   'Student,Instructor\nLee Ann,Jo March\nChen Bo,Sam Hill\n',
   'Instructor name,Student name\nJo March,Lee Ann\nJo March,Chen Bo\n',
   'Class list\nName\nLee Ann\nChen Bo\n',
+  'Trainee,Instructor,Course name\nLee Ann,Jo March,Private Pilot\nChen Bo,Sam Hill,Instrument\n',
+  'StudentName,Guardian name,Group name\nLee Ann,Lee Pat,A\nChen Bo,Chen Li,B\n',
+  'School name:,Skyline\nName,Phone\nLee Ann,555\nChen Bo,556\n',
   'Lee Ann\nChen Bo\n',
   'Lee Ann,Student\nChen Bo,Instructor\n',
   '1\tStudent\tLee Ann\n2\tStudent\tChen Bo\n',
@@ -49,12 +52,31 @@ it.each([
   ['Ann\nBo\nStudent\nCy\n', /row 1, "Ann", may be a heading/],
   ['Nombre Completo,Correo\nAnn Lee,ann@example.com\n', /row 1, .* may be a heading/],
   ['Name,Phone\nAnn Lee,555\nInstructors,\nJo March,556\n', /row 3, .* names no person/],
+  ['Name Okafor\nAnn Lee\n', /row 1, .* may be a heading/],
+  ['Skyline Aviation\nAnn Lee\n', /row 1, .* may be a heading/],
+  ['Account Holder,Status\nAnn Lee,Active\nBo Chen,Active\n', /row 1, .* may be a heading/],
+  ['Learner,Instructor name\nAnn Lee,Jo March\nBo Chen,Sam Hill\n', /row 1, .* may be a heading/],
+  ['Ann Lee, Bo Chen, Cy Diaz\n', /row 1, .* may be a heading/],
+  ['Name,Phone,Name,Phone\nAnn Lee,555,Bo Chen,556\n', /row 1, .* heads two lists/],
+  ['Name,Role\nLee, Ann,Student\n', /row 2, .* more cells than the heading/],
+  ['Name,Role\n"Ace" Lee,Student\nBo Chen,Student\n"Cy Diaz",Student\n', /row 2 has a quote/],
+  ['Name,Role\nAnn Lee,Student\nName,Phone\nBo Chen,555\n', /row 3, .* names no person/],
+  ['Name\nAnn Lee\nInstrument students\nBo Chen\n', /row 3, .* names no person/],
+  ['Name,Phone\nAnn Lee,555\nPage 1 of 1,\n', /row 3, .* names no person/],
+  ['Student Pilot,Ann Lee\nStudent Pilot,Bo Chen\nPrivate Pilot,Cy Diaz\n', /row 1, .* may be a/],
   ['Name\n', /no entries/],
   ['', /no entries/],
   [Buffer.from('Name\nZoë\n', 'latin1'), /Save it as "CSV UTF-8"/],
   [Buffer.from('\ufeffName\nAnn\n', 'utf16le'), /Save it as "CSV UTF-8"/],
 ])('refuses %j, and says why', async (content, message) => {
   await expect(labelsInFile(await csv(content))).rejects.toThrow(message);
+});
+
+it.each(['Name Okafor', 'Anna Name', 'Student Lee'])('loses no member called %s', async (name) => {
+  for (const text of [`Name\n${name}\nBo Chen\n`, `${name},Student\nBo Chen,Student\n`]) {
+    const labels = await labelsInFile(await csv(text));
+    expect(labels).toEqual([expect.stringContaining(name), expect.stringContaining('Bo Chen')]);
+  }
 });
 
 it('gives every member of a list, or refuses it', async () => {
@@ -83,4 +105,5 @@ it('takes no zip code, heading or role for what it is not', async () => {
   expect(await read('Name,Zip code,Offer code\nAnn,80301,AAAA-2222\n')).toEqual(codes);
   expect(await read('AAAA-2222,Ann\nCCCC-3333,Student\n')).toHaveLength(2);
   await expect(read('Voucher\nAAAA-2222\n')).rejects.toThrow('row 1, "Voucher", has no code');
+  await expect(read('Ann Lee,Student\n')).rejects.toThrow('has no code');
 });

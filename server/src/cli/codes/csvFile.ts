@@ -32,8 +32,8 @@ export async function readRows(path: string): Promise<Row[]> {
     delimiter: delimiter ?? ',',
     transform: (cell) => cell.replace(/[\s\p{Cc}]+/gu, ' ').trim(),
   });
-  const unclosed = errors.find(({ code }) => code === 'MissingQuotes');
-  if (unclosed) throw new Error(`${path}: row ${unclosed.row! + 1} has a quote that never closes.`);
+  // A stray quote would make one cell of the rows up to the next.
+  if (errors[0]) throw new Error(`${path}: row ${errors[0].row! + 1} has a quote out of place.`);
   return data
     .map((cells, at) => ({ number: at + 1, cells }))
     .filter(({ cells }) => /[\p{L}\p{N}]/u.test(`${cells}`));

@@ -20,8 +20,8 @@ export async function codesInFile(path: string, labelled = false): Promise<Label
   const choices = heading ? labelColumns(heading, entries) : labelled ? [[1]] : [];
   return entries.map((row) => {
     const code = row.cells[column] ?? '';
-    // Stores print their codes in capitals, so a plain word is a heading or a total.
-    if ('problem' in readCode(code) || /^[A-Z]?[a-z ]+$/.test(code))
+    // Stores print their codes in capitals, so plain words are a heading or a name.
+    if ('problem' in readCode(code) || /^(?=.*[a-z])[A-Za-z ]+$/.test(code))
       throw rowProblem(path, row, 'has no code. Delete it, or head the column of codes "Code".');
     return { code, label: labelOf(path, row, choices, heading?.cells.length ?? 2) || undefined };
   });

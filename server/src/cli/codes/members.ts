@@ -5,16 +5,30 @@ const LONGEST_LABEL = 200;
 export const TOP_ROWS = 10;
 
 export const LABEL_HEADING = /^labels?$/i;
-/** "Name of student", "first_name", "Surname" or "E-mail address". */
-const NAME_HEADING =
-  /^[^@\d]*(?:\b|_|first|last|full|sur|fore)names?\b\D*$|^(?:(?:member|student|pilot)[ _-]?)?(?:e-?mail(?:[ _-]?address)?|first|last|given to)$/i;
-const ROLES = 'member|student|pilot|customer|client|person|attendee|instructor|cfi|owner|staff';
+const PEOPLE = 'member|student|pilot|customer|client|person|attendee|trainee|participant';
+const WHOSE = `(?:(?:${PEOPLE})s?)`;
+const ROLES = `${PEOPLE}|instructor|cfi|owner|staff|guest`;
+
+/** Tests the whole of a cell, without its spaces and punctuation. */
+function isOnly(pattern: string) {
+  const whole = new RegExp(`^(?:${pattern})$`, 'i');
+  return (cell: string) => whole.test(cell.replace(/[^\p{L}\p{N}@]/gu, ''));
+}
+/** "Name of student" or "first_name". With any other word, it is a "Course name" or a person. */
+const isNameHeading = isOnly(
+  `${WHOSE}*(?:(?:first|last|full|given|family|middle|sur|fore|legal|display|and)*names?(?:(?:ofthe|of)${WHOSE}|last|first)*|email(?:address)?|first|last|givento)`
+);
 /** "Student" or "member_id". Such a word may head the column of people, or be one person's role. */
-const ROLE = new RegExp(`^(?:(?:${ROLES})s?[ _-]?)+(?:id|no\\.?|number)?$`, 'i');
-const LIST_WORD = new RegExp(`\\b(?:${ROLES}|name|list|roster|class|club|school|report)s?\\b`, 'i');
-/** In a heading, it marks a column about someone else, as in "Instructor name". */
-const OTHERS = /instructor|cfi|owner|staff|parent|emergency|school|club|company|course|aircraft/i;
-const TOTAL = /^(?:grand |sub-?)?totals?\b/i;
+const isPeopleHeading = isOnly(`${WHOSE}+(?:id|no|number)?`);
+const isRole = isOnly(`(?:(?:${ROLES})s?)+`);
+const LIST_WORD = new RegExp(
+  `\\b(?:${ROLES}|name|list|roster|class|club|school|report|aviation|flight|flying|academy)s?\\b`,
+  'i'
+);
+/** The first words of a total or a page's footer. */
+const TOTAL = /^(?:(?:grand |sub-?)?totals?|page \d+|generated|printed|exported)\b/i;
+/** "Instrument students" or "20 members". */
+const GROUP = new RegExp(`(?:^| )(?:${ROLES})s:?$`, 'i');
 
 const isFullName = (cell: string) => /^\p{Lu}\D* \p{Lu}\D*$/u.test(cell) && !LIST_WORD.test(cell);
 const isContact = (cell: string) => /^\S+@\S+$|^[^\p{L}]*\d[^\p{L}]*$/u.test(cell);
@@ -30,11 +44,13 @@ function isEntry(row: Row, below: Row[]): boolean {
   const headsContacts = (cell: string, at: number) =>
     cell && !isContact(cell) && mostOf(column(below, at), isContact);
   if (isNarrower(row, below) || row.cells.some(headsContacts)) return false;
+  // "Account Holder" looks like a name too, so in a table the other cells must show it.
+  const kinds = filled(row).length === 1 ? [isContact, isFullName] : [isContact, isRole];
   return row.cells.some((cell, at) => {
     const others = column(below, at);
     const isLikeOthers = (test: (cell: string) => boolean) =>
       test(cell) && (others.length === 0 || others.some(test));
-    return cell && (isLikeOthers(isFullName) || isLikeOthers(isContact) || others.includes(cell));
+    return cell && (kinds.some(isLikeOthers) || others.includes(cell));
   });
 }
 
@@ -44,15 +60,12 @@ export function labelColumns(row: Row, below: Row[]): number[][] {
     row.cells.flatMap((cell, at) => (test(cell, at) ? at : []));
   const holdsPeople = (cells: string[]) =>
     mostlyDiffer(cells) &&
-    !cells.some((cell) => ROLE.test(cell)) &&
+    !cells.some(isRole) &&
     (filled(row).length === 1 || mostOf(cells, (cell) => /[ @\d]/.test(cell)));
-  const people = headed(
-    (cell, at) =>
-      NAME_HEADING.test(cell) ||
-      (ROLE.test(cell) && holdsPeople(column(below, at)) && !isEntry(row, below))
-  );
-  const own = people.filter((at) => !OTHERS.test(row.cells[at]!));
-  const choices = [headed((cell) => LABEL_HEADING.test(cell)), own.length > 0 ? own : people];
+  const namesPeople = (cell: string, at: number) =>
+    isNameHeading(cell) ||
+    (isPeopleHeading(cell) && holdsPeople(column(below, at)) && !isEntry(row, below));
+  const choices = [headed((cell) => LABEL_HEADING.test(cell)), headed(namesPeople)];
   return choices.filter(({ length }) => length > 0);
 }
 
@@ -72,12 +85,12 @@ function findHeading(path: string, rows: Row[]): Row | undefined {
   // "Members" alone is a title if a fuller heading follows, or rows with more cells.
   const givesWay = (row: Row, at: number) =>
     (filled(row).length === 1 && heads.slice(at + 1, TOP_ROWS).includes(true)) ||
-    (isNarrower(row, below(at)) && !NAME_HEADING.test(row.cells.join('')));
+    (isNarrower(row, below(at)) && !row.cells.some(isNameHeading));
   const found = rows.findIndex((row, at) => heads[at] && !givesWay(row, at));
   const heading = rows[found];
   const isTitle = (row: Row) =>
     isNarrower(row, [heading!]) ||
-    ((LIST_WORD.test(filled(row)[0]!) || /[\d:]/.test(`${row.cells}`)) &&
+    ((filled(row).every((cell) => LIST_WORD.test(cell)) || /[\d:]/.test(`${row.cells}`)) &&
       !isEntry(row, below(found)));
   const unclear = heading
     ? rows.slice(0, found).find((row, at) => at >= TOP_ROWS || !isTitle(row))
@@ -93,15 +106,22 @@ export async function labelsInFile(path: string, mayHaveHeading = true): Promise
   const rows = await readRows(path);
   const heading = mayHaveHeading ? findHeading(path, rows) : undefined;
   const entries = entriesOf(path, rows, heading);
-  const names = entries[0]!.cells.findIndex((_, at) => {
+  const names = entries[0]!.cells.flatMap((_, at) => {
     const cells = column(entries, at);
-    return mostOf(cells, isFullName) && mostlyDiffer(cells);
+    return mostOf(cells, isFullName) && mostlyDiffer(cells) ? at : [];
   });
-  const choices = heading ? labelColumns(heading, entries) : [[Math.max(0, names)]];
-  const width = heading?.cells.length ?? (names < 0 ? 1 : Infinity);
+  const unheaded = names.length === 1 ? { at: names, width: Infinity } : { at: [0], width: 1 };
+  const choices = heading ? labelColumns(heading, entries) : [unheaded.at];
+  const width = heading?.cells.length ?? unheaded.width;
+  const named = choices.flat().map((at) => heading?.cells[at]);
+  if (heading && new Set(named).size < named.length)
+    throw rowProblem(path, heading, 'heads two lists. Put one below the other.');
   return entries.map((row) => {
+    if (width > 1 && row.cells.slice(width).some(Boolean))
+      throw rowProblem(path, row, 'has more cells than the heading. Put "Lee, Ann" in quotes.');
     const label = labelOf(path, row, choices, width);
-    const isNobody = TOTAL.test(filled(row)[0]!) || ROLE.test(label);
+    const isNobody =
+      TOTAL.test(filled(row)[0]!) || GROUP.test(label) || isRole(label) || isNameHeading(label);
     if (label && !(mayHaveHeading && isNobody)) return label;
     throw rowProblem(path, row, 'names no person. Fill it in or delete it.');
   });
