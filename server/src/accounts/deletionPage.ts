@@ -10,7 +10,7 @@ const SUBSCRIPTION =
   'A store subscription goes on until you cancel it in the App Store or Google Play.';
 
 function sendForm(reply: FastifyReply, problem?: string, email?: string) {
-  const content = markup`
+  const content = markup`${problem && warning(`Nothing was deleted. ${problem}`)}
     <p>Your account, its email address and its synced briefings are deleted at once, for good.
       Records on your phones stay there. ${SUBSCRIPTION}</p>
     <p>Pro time from offer codes ends with the account. To keep it on your phone, delete the account
@@ -20,7 +20,6 @@ function sendForm(reply: FastifyReply, problem?: string, email?: string) {
         <input name="email" type="email" autocomplete="username" required value="${email}"></label>
       <label>Password
         <input name="password" type="password" autocomplete="current-password" required></label>
-      ${problem && warning(problem)}
       <button class="filled">Delete for good</button>
     </form>
     <small>Forgot your password? Set a new one in the app, with your recovery code.</small>`;

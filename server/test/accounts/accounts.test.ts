@@ -139,12 +139,25 @@ it('deletes an account from its web page, with its password', async () => {
   expect(form).toContain('Pro time from offer codes ends with the account');
   expect((await submit({ email: '"><b>', password: PASSWORD })).status).toBe(400);
   const wrong = await submit({ email: account.email, password: 'wrong' });
-  expect(await wrong.text()).toMatch(new RegExp(`value="${account.email}"[^]*do not match`));
+  expect(await wrong.text()).toMatch(new RegExp(`do not match[^]*value="${account.email}"`));
   expect((await entitlement(token)).body.active).toBe(true);
 
   const done = await submit({ email: account.email, password: PASSWORD });
   expect(await done.text()).toContain('Your account is deleted');
   expect((await auth('gone', { ids: [account.id] }, phone)).body.ids).toEqual([account.id]);
+});
+
+it("counts a wrong password on that page against the account's limit", async () => {
+  const { email } = (await signUp(stack)).account;
+  const submit = (password) =>
+    fetch(`${stack.url}/delete-account`, {
+      method: 'POST',
+      body: new URLSearchParams({ email, password }),
+    });
+  await Promise.all(Array.from({ length: 10 }, () => submit('wrong')));
+  const refused = await submit(PASSWORD);
+  expect(refused.status).toBe(429);
+  expect(await refused.text()).toContain('Nothing was deleted. Too many tries.');
 });
 
 it('gives a token to a call that is labelled JSON and has no body', async () => {
