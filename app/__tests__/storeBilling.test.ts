@@ -253,6 +253,12 @@ describe('the code field in a release build', () => {
     return { ...launched, press, refresh, store, view };
   }
 
+  function spoken() {
+    const { announceForAccessibility: say, announceForAccessibilityWithOptions: queue } =
+      require('react-native').AccessibilityInfo;
+    return [...say.mock.calls, ...queue.mock.calls].map(([text]) => text);
+  }
+
   it('hands a registered code to the App Store, says so aloud, and shows the Pro that follows', async () => {
     const answer = {
       outcome: 'store',
@@ -270,9 +276,7 @@ describe('the code field in a release build', () => {
     expect(Linking.openURL).toHaveBeenCalledWith(
       'https://apps.apple.com/redeem?ctx=offercodes&id=42&code=FLY2O27'
     );
-    expect(require('react-native').AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-      expect.stringContaining('Finish in the App Store.')
-    );
+    expect(spoken()).toEqual([expect.stringContaining('Finish in the App Store.')]);
     expect(store.getState().billing).toMatchObject({ entitlement: null, pending: [] });
 
     require('react-native-iap').getAvailablePurchases.mockResolvedValue([bought]);
@@ -285,6 +289,7 @@ describe('the code field in a release build', () => {
   it("lets an iPhone try the App Store's twin of one of our codes", async () => {
     const answer = { outcome: 'refused', reason: 'wrong_store', message: 'Not on iPhone.' };
     const { Linking, press } = await redeem('ios', answer);
+    expect(spoken()).toEqual([expect.stringContaining('Not on iPhone.')]);
     await press('Try it in the App Store');
     expect(Linking.openURL).toHaveBeenCalledWith(expect.stringMatching(/code=FLY2027$/));
   });

@@ -5,6 +5,7 @@ import { Button } from '@components/common/Button';
 import { Column } from '@components/common/Layout';
 import { Strip } from '@components/common/Strip';
 import { Txt } from '@components/common/Txt';
+import { useAnnouncement } from '@device/useAnnouncement';
 import type { StoreRoute } from '@network/billing/service';
 import { billingService } from '@platform/billing';
 import type { Answer } from '@store/billing';
@@ -23,13 +24,16 @@ interface Props {
 export const CodeAnswer = ({ answer, onStore }: Props) => {
   const { t } = useTranslation('billing');
   const { code, shown, reply, bought } = answer;
-  if (bought) return <Strip tone="green" testID="code-bought" {...answerWording(answer)} />;
+  const wording = answerWording(answer);
+  // The strip says a grant or a refusal itself.
+  useAnnouncement(reply.outcome === 'store' && !bought ? wording.text : undefined);
+  if (bought) return <Strip tone="green" testID="code-bought" {...wording} />;
 
   const tone = TONES[reply.outcome];
   const store = billingService().storefront?.store;
   const worthTrying = reply.outcome === 'refused' && WORTH_TRYING_IN_STORE.includes(reply.reason);
   return (
-    <Strip tone={tone} testID={`code-${reply.outcome}`} {...answerWording(answer)}>
+    <Strip tone={tone} testID={`code-${reply.outcome}`} {...wording}>
       <Column gap="s">
         <Txt variant="raw" ink={tone} selectable>
           {reply.outcome === 'store' ? reply.code : shown}

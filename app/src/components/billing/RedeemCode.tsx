@@ -1,8 +1,8 @@
 import { MAX_TYPED_CODE_LENGTH } from '@preflight/core/api';
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard, Platform } from 'react-native';
+import { Keyboard } from 'react-native';
 import { Button } from '@components/common/Button';
 import { Field } from '@components/common/Field';
 import { Column } from '@components/common/Layout';
@@ -20,12 +20,6 @@ import { sendPendingCodes, redeemDraft } from '@store/billing/actions';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { CodeAnswer } from './CodeAnswer';
 import { WaitingCode } from './WaitingCode';
-import { answerWording, pendingWording, type Wording } from './wording';
-
-// Android and browsers read out the strip itself, which is a live region. iOS has no such thing.
-function announce({ title, text }: Wording) {
-  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(`${title}. ${text}`);
-}
 
 interface Props {
   filled?: boolean;
@@ -40,7 +34,6 @@ export const RedeemCode = ({ filled, onAnswered }: Props) => {
   const { draft, pending, sending, answers, parked } = useAppSelector(selectBilling);
   const done = useAppSelector(selectShowsPro) && !draft;
   const othersWaiting = Object.values(parked).flatMap((codes) => codes.pending).length;
-  const focused = useIsFocused();
   const [problem, setProblem] = useState<string>();
   const [busy, setBusy] = useState(false);
 
@@ -75,15 +68,9 @@ export const RedeemCode = ({ filled, onAnswered }: Props) => {
     Keyboard.dismiss();
     // Once the answer is drawn.
     if (onAnswered) requestAnimationFrame(onAnswered);
-    if (result.outcome === 'unreachable') announce(pendingWording(result.message));
     // Play's purchase sheet waits for a tap, since the pilot must first read where the code goes.
     if (result.outcome === 'store' && result.via === 'link') openStore(result.code, result.via);
   }
-
-  const latest = answers.at(-1);
-  useEffect(() => {
-    if (latest && focused) announce(answerWording(latest));
-  }, [latest, focused]);
 
   return (
     <Column>

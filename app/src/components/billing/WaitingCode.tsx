@@ -6,10 +6,10 @@ import { Button } from '@components/common/Button';
 import { Row } from '@components/common/Layout';
 import { Strip } from '@components/common/Strip';
 import { Txt } from '@components/common/Txt';
+import { useAnnouncement } from '@device/useAnnouncement';
 import { codeDiscarded, type PendingCode } from '@store/billing';
 import { refreshEntitlement } from '@store/billing/actions';
 import { useAppDispatch } from '@store/hooks';
-import { pendingWording } from './wording';
 
 interface Props {
   waiting: PendingCode;
@@ -17,20 +17,19 @@ interface Props {
   onRetry: () => void;
 }
 
-export const WaitingCode = ({
-  waiting: { code, shown, trouble = '' },
-  sending,
-  onRetry,
-}: Props) => {
+export const WaitingCode = ({ waiting, sending, onRetry }: Props) => {
+  const { code, shown, trouble = '' } = waiting;
   const { t } = useTranslation(['billing', 'common']);
   const dispatch = useAppDispatch();
+  const text = `${trouble} ${t('code.pendingText')}`.trim();
+  useAnnouncement(`${t('code.pending')}. ${text}`);
   const discard = () => {
     dispatch(codeDiscarded(code));
     // It may have been granted after all, with only the reply lost.
     dispatch(refreshEntitlement());
   };
   return (
-    <Strip tone="amber" icon={Clock} testID="code-pending" {...pendingWording(trouble)}>
+    <Strip tone="amber" icon={Clock} testID="code-pending" title={t('code.pending')} text={text}>
       <Txt variant="raw" ink="amber">
         {shown}
       </Txt>

@@ -19,23 +19,13 @@ export function renewalText({ expiresAt = '', renewal }: Entitlement): string {
   return renewal.at === expiresAt ? renews : `${renews} ${t('status.timeKept')}`;
 }
 
-function grantText({
-  message,
-  grant,
-  repeated,
-  entitlement,
-}: Extract<RedeemReply, { outcome: 'granted' }>) {
+function grantText(reply: Extract<RedeemReply, { outcome: 'granted' }>) {
+  const { message, grant, repeated, entitlement } = reply;
   const queued = !repeated && grant.startsAt !== entitlement.asOf;
   return [message, queued && t('code.added'), renewalText(entitlement)].filter(Boolean).join(' ');
 }
 
-/** What is shown for a code, and what a screen reader says. */
-export interface Wording {
-  title: string;
-  text: string;
-}
-
-export function answerWording({ reply, bought }: Answer): Wording {
+export function answerWording({ reply, bought }: Answer): { title: string; text: string } {
   if (bought) return { title: t('status.on'), text: renewalText(bought) };
   switch (reply.outcome) {
     case 'granted':
@@ -49,11 +39,6 @@ export function answerWording({ reply, bought }: Answer): Wording {
       return { title: t('code.store'), text: `${reply.message} ${t(`code.via.${reply.via}`)}` };
   }
 }
-
-export const pendingWording = (trouble: string): Wording => ({
-  title: t('code.pending'),
-  text: `${trouble} ${t('code.pendingText')}`.trim(),
-});
 
 export function planTerms({ id, price, trial }: Plan): string {
   const free = trial && describeBenefit(trial);
