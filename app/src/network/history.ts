@@ -6,18 +6,12 @@ import {
 } from '@preflight/core/api';
 import { MINUTE } from '@preflight/core/time';
 import { z } from 'zod';
-import { callAsInstall } from './install';
+import { callAsInstall, postAsInstall } from './install';
 
 /** The history that the backend holds for one account. */
 export function remoteHistory(userId: string) {
   const post = <Reply>(verb: string, body: object, reply: z.ZodType<Reply>, timeoutMs?: number) =>
-    callAsInstall({
-      method: 'POST',
-      path: `/history/${verb}`,
-      body: { userId, ...body },
-      reply,
-      timeoutMs,
-    });
+    postAsInstall(`/history/${verb}`, { userId, ...body }, reply, timeoutMs);
   return {
     changes: (after: number) =>
       callAsInstall({

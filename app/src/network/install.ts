@@ -1,4 +1,5 @@
 import { installReplySchema } from '@preflight/core/api';
+import type { z } from 'zod';
 import { BackendError, callBackend } from './backend';
 import { currentSession, replaceToken, tokenOf } from './session';
 
@@ -25,3 +26,10 @@ export const callAsInstall: typeof callBackend = async (call) => {
     }
   }
 };
+
+export const postAsInstall = <Reply>(
+  path: string,
+  body: object,
+  reply: z.ZodType<Reply>,
+  timeoutMs?: number
+) => callAsInstall({ method: 'POST', path, body, reply, timeoutMs });

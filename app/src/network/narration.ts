@@ -1,15 +1,9 @@
 import { NARRATION_LIMITS, narrationReplySchema, type NarrationRequest } from '@preflight/core/api';
 import { config } from '@config';
-import { callAsInstall } from './install';
+import { postAsInstall } from './install';
 
 /** The model's retelling of the facts, or null from a backend that has no model. */
 export async function requestNarration(body: NarrationRequest): Promise<string | null> {
-  const { text } = await callAsInstall({
-    method: 'POST',
-    path: '/narration',
-    body,
-    reply: narrationReplySchema,
-    timeoutMs: NARRATION_LIMITS.modelTimeoutMs + config.requestTimeoutMs,
-  });
-  return text;
+  const timeoutMs = NARRATION_LIMITS.modelTimeoutMs + config.requestTimeoutMs;
+  return (await postAsInstall('/narration', body, narrationReplySchema, timeoutMs)).text;
 }

@@ -5,30 +5,22 @@ import {
   type RedeemRequest,
   type StorePurchase,
 } from '@preflight/core/api';
-import { callAsInstall } from '../install';
+import { callAsInstall, postAsInstall } from '../install';
 import type { RedeemResult } from './service';
 
 const timeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
-
-const post = (path: string, body: object) =>
-  callAsInstall({ method: 'POST', path, body, reply: entitlementSchema });
 
 export const fetchEntitlement = () =>
   callAsInstall({ path: '/billing/entitlement', reply: entitlementSchema });
 
 export const postLocalPurchase = (planId: PlanId) =>
-  post('/billing/local-purchase', { planId, timeZone: timeZone() });
-
-export const postMovePro = () => post('/auth/move-pro', {});
+  postAsInstall('/billing/local-purchase', { planId, timeZone: timeZone() }, entitlementSchema);
 
 export const postStorePurchase = (purchase: StorePurchase) =>
-  post('/billing/store-purchase', purchase);
+  postAsInstall('/billing/store-purchase', purchase, entitlementSchema);
 
 /** Only the service's own answer settles a code. After anything else, sending it again is safe. */
 export const postCode = (body: RedeemRequest): Promise<RedeemResult> =>
-  callAsInstall({
-    method: 'POST',
-    path: '/offers/redeem',
-    body: { ...body, timeZone: timeZone() },
-    reply: redeemReplySchema,
-  }).catch(({ message }: Error) => ({ outcome: 'unreachable', message }));
+  postAsInstall('/offers/redeem', { ...body, timeZone: timeZone() }, redeemReplySchema).catch(
+    ({ message }: Error) => ({ outcome: 'unreachable', message })
+  );

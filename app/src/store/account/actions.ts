@@ -1,4 +1,5 @@
 import {
+  entitlementSchema,
   recoveryCodeReplySchema,
   signedInReplySchema,
   type Credentials,
@@ -6,8 +7,7 @@ import {
 } from '@preflight/core/api';
 import { z } from 'zod';
 import { BackendError, callBackend } from '@network/backend';
-import { callAsInstall } from '@network/install';
-import { postMovePro } from '@network/billing/calls';
+import { postAsInstall } from '@network/install';
 import { currentSession, setSignedIn } from '@network/session';
 import { codesMoved, entitlementReceived, INSTALL, selectEntitlement } from '@store/billing';
 import { refreshEntitlement, sendPendingCodes } from '@store/billing/actions';
@@ -22,12 +22,8 @@ export type AuthMethod = 'sign-in' | 'sign-up' | 'recover';
 export const authenticate =
   (method: AuthMethod, body: Credentials | Recovery): AppThunk<Promise<string | undefined>> =>
   async (dispatch) => {
-    const { token, account, entitlement, recoveryCode } = await callAsInstall({
-      method: 'POST',
-      path: `/auth/${method}`,
-      body,
-      reply: signedInReplySchema,
-    });
+    const reply = await postAsInstall(`/auth/${method}`, body, signedInReplySchema);
+    const { token, account, entitlement, recoveryCode } = reply;
     await setSignedIn({ token, account });
     dispatch(accountChanged(account));
     dispatch(entitlementReceived(entitlement));
@@ -37,7 +33,8 @@ export const authenticate =
 /** The pilot says that what the install owns is theirs. */
 export const moveToAccount = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   const userId = selectAccount(getState())?.id;
-  const entitlement = selectEntitlement(getState())?.onInstall && (await postMovePro());
+  const pro = selectEntitlement(getState())?.onInstall;
+  const entitlement = pro && (await postAsInstall('/auth/move-pro', {}, entitlementSchema));
   if (!userId || userId !== selectAccount(getState())?.id) return;
   if (entitlement) dispatch(entitlementReceived(entitlement));
   dispatch(codesMoved({ from: INSTALL, to: userId }));
@@ -68,9 +65,8 @@ export const deleteAccount =
   async (dispatch, getState) => {
     const userId = selectAccount(getState())?.id;
     if (!userId) return false;
-    const path = '/auth/delete-account';
     try {
-      await callAsInstall({ method: 'POST', path, body: { password }, reply: z.unknown() });
+      await postAsInstall('/auth/delete-account', { password }, z.unknown());
     } catch (error) {
       const signedOut = error instanceof BackendError && error.refusal?.code === 'sign_in_required';
       if (!signedOut) throw error;
@@ -85,10 +81,5 @@ export const deleteAccount =
     return true;
   };
 
-export const fetchNewRecoveryCode = (password: string): Promise<string> =>
-  callAsInstall({
-    method: 'POST',
-    path: '/auth/recovery-code',
-    body: { password },
-    reply: recoveryCodeReplySchema,
-  }).then(({ recoveryCode }) => recoveryCode);
+export const fetchNewRecoveryCode = async (password: string): Promise<string> =>
+  (await postAsInstall('/auth/recovery-code', { password }, recoveryCodeReplySchema)).recoveryCode;

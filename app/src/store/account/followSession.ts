@@ -1,5 +1,5 @@
 import { accountIdsSchema, MOST_ACCOUNTS_ASKED } from '@preflight/core/api';
-import { callAsInstall } from '@network/install';
+import { postAsInstall } from '@network/install';
 import { currentSession } from '@network/session';
 import { codesMoved, INSTALL, selectBilling } from '@store/billing';
 import { selectDemo } from '@store/connection';
@@ -32,8 +32,7 @@ export const releaseAccount =
 export async function goneAccounts(ids: string[]): Promise<string[]> {
   if (ids.length === 0) return [];
   const body = { ids: ids.slice(0, MOST_ACCOUNTS_ASKED) };
-  const path = '/auth/gone';
-  return (await callAsInstall({ method: 'POST', path, body, reply: accountIdsSchema })).ids;
+  return (await postAsInstall('/auth/gone', body, accountIdsSchema)).ids;
 }
 
 /** Finds the accounts that own something here and were deleted elsewhere, and releases it. */
