@@ -45,7 +45,8 @@ function isEntry(row: Row, below: Row[]): boolean {
     cell && !isContact(cell) && mostOf(column(below, at), isContact);
   if (isNarrower(row, below) || row.cells.some(headsContacts)) return false;
   // "Account Holder" looks like a name too, so in a table the other cells must show it.
-  const kinds = filled(row).length === 1 ? [isContact, isFullName] : [isContact, isRole];
+  const isTable = filled(row).length > 1 && row.cells.some(isFullName);
+  const kinds = [isContact, isTable ? isRole : isFullName];
   return row.cells.some((cell, at) => {
     const others = column(below, at);
     const isLikeOthers = (test: (cell: string) => boolean) =>
