@@ -25,3 +25,9 @@ export interface ServerContext {
   testBilling: boolean;
   log: FastifyBaseLogger;
 }
+
+/** Runs `work` with a context whose `db` is one transaction. */
+export const inTransaction = <Result>(
+  context: ServerContext,
+  work: (inside: ServerContext) => Promise<Result>
+) => context.db.transaction().execute((db) => work({ ...context, db }));

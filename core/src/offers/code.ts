@@ -20,7 +20,7 @@ const OFFER_LINK = /\/(?:redeem\b|r\/)/i;
 const FOREIGN_LOOKALIKES = 'АВСЕНІКМОРТХУΑΒΕΖΗΙΚΜΝΟΡΤΥΧ';
 const LATIN_LOOKALIKES = 'ABCEHIKMOPTXYABEZHIKMNOPTYX';
 
-export interface WrittenCode {
+interface WrittenCode {
   /** Its capitals and digits. */
   code: string;
   /** The same in the groups that it was written in, for people to read. */

@@ -1,12 +1,13 @@
-import type { Credentials } from '@preflight/core/api';
+import type { Credentials, Recovery } from '@preflight/core/api';
 import { findCodes, readCode, tryAgainIn } from '@preflight/core/offers';
 import { Semaphore } from 'async-mutex';
+import type { FastifyRequest } from 'fastify';
 import type { Selectable } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Tables } from '../db';
 import { HttpError } from '../http';
 import { fingerprint, passwordMatches, readableSecret } from './secrets';
-import { countTry, tryLimit, waitBeforeTry } from './tries';
+import { addressOf, countTry, tryLimit, waitBeforeTry } from './tries';
 
 export type AccountRow = Selectable<Tables['accounts']>;
 
@@ -39,36 +40,24 @@ export function newRecoveryCode() {
 export const wrongCredentials = (message: string) =>
   new HttpError(401, 'wrong_credentials', message);
 
-export const byPassword = (password: string, ifWrong: HttpError): Proof => ({
-  kind: 'password',
-  fits: (account) => passwordMatches(password, account?.password_hash),
-  ifWrong,
-});
-
-/** `spentHash` is of the code that this install has just used, if the reply did not reach it. */
-export const byRecoveryCode = (typed: string, spentHash?: string): Proof => ({
-  kind: 'recovery',
-  fits: (account) => [account?.recovery_hash, spentHash].includes(recoveryHash(typed)),
-  ifWrong: wrongCredentials('That email address and recovery code do not match.'),
-});
-
 /** Node hashes four at once. Further tries wait here, so the limit can refuse them unhashed. */
 const checking = new Semaphore(4);
 
-function refuseDuring(wait: number): void {
-  if (wait > 0) throw new HttpError(429, 'too_many_tries', `Too many tries. ${tryAgainIn(wait)}`);
+export function refuseDuring(wait: number, what = 'tries'): void {
+  if (wait > 0) throw new HttpError(429, 'too_many_tries', `Too many ${what}. ${tryAgainIn(wait)}`);
 }
 
 /** The account with this email address, if the proof fits it and the wrong tries are not used up. */
-export const provenAccount = (
+const provenAccount = (
   { db, clock }: ServerContext,
-  { email, address }: { email: string; address: string },
+  request: FastifyRequest,
+  email: string,
   proof: Proof
 ): Promise<AccountRow> =>
   checking.runExclusive(async () => {
     const limits = [
       tryLimit(proof.kind, email, MOST_PER_ACCOUNT),
-      tryLimit('sign-in address', address, MOST_PER_ADDRESS),
+      tryLimit('sign-in address', addressOf(request), MOST_PER_ADDRESS),
     ];
     refuseDuring(await waitBeforeTry(db, limits, clock()));
     const account = await db
@@ -83,11 +72,27 @@ export const provenAccount = (
     return account;
   });
 
-export function accountByPassword(
+export const accountByPassword = (
   context: ServerContext,
+  request: FastifyRequest,
   { email, password }: Credentials,
-  address: string
-) {
-  const ifWrong = wrongCredentials('That email address and password do not match.');
-  return provenAccount(context, { email, address }, byPassword(password, ifWrong));
-}
+  ifWrong = wrongCredentials('That email address and password do not match.')
+) =>
+  provenAccount(context, request, email, {
+    kind: 'password',
+    fits: (account) => passwordMatches(password, account?.password_hash),
+    ifWrong,
+  });
+
+/** `spentHash` is of the code that this install has just used, if the reply did not reach it. */
+export const accountByRecoveryCode = (
+  context: ServerContext,
+  request: FastifyRequest,
+  { email, recoveryCode }: Recovery,
+  spentHash?: string
+) =>
+  provenAccount(context, request, email, {
+    kind: 'recovery',
+    fits: (account) => [account?.recovery_hash, spentHash].includes(recoveryHash(recoveryCode)),
+    ifWrong: wrongCredentials('That email address and recovery code do not match.'),
+  });

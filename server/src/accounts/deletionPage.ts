@@ -4,7 +4,6 @@ import type { ServerContext } from '../context';
 import { HttpError, type App } from '../http';
 import { acceptForms, markup, sendPage, warning } from '../http/page';
 import { accountByPassword } from './credentials';
-import { addressOf } from './tries';
 
 const SUBSCRIPTION =
   'A store subscription goes on until you cancel it in the App Store or Google Play.';
@@ -35,7 +34,7 @@ export async function registerDeletionPage(app: App, context: ServerContext): Pr
     const { data } = signInSchema.safeParse(request.body);
     if (!data) return sendForm(reply.code(400), "Enter your account's email address and password.");
     try {
-      const { id } = await accountByPassword(context, data, addressOf(request));
+      const { id } = await accountByPassword(context, request, data);
       await context.db.deleteFrom('owners').where('id', '=', id).execute();
     } catch (error) {
       if (!(error instanceof HttpError)) throw error;

@@ -3,7 +3,7 @@ import { readEntitlement } from '../billing/entitlements';
 import { lockOwners } from '../billing/holdings';
 import { movePro } from '../billing/movePro';
 import { recheckDue } from '../billing/subscriptions';
-import type { ServerContext } from '../context';
+import { inTransaction, type ServerContext } from '../context';
 import { HttpError } from '../http';
 import { newRecoveryCode, recoveryHash, wrongCredentials, type AccountRow } from './credentials';
 import { hashPassword } from './secrets';
@@ -18,10 +18,9 @@ interface Entry {
 }
 
 /** Signs an install in, in a transaction. Its own token stays good, for use after signing out. */
-async function enter(
-  context: ServerContext,
-  { account: { id, email }, from, takesPro, openedBy }: Entry
-): Promise<SignedInReply> {
+async function enter(context: ServerContext, entry: Entry): Promise<SignedInReply> {
+  const { account, from, takesPro, openedBy } = entry;
+  const { id, email } = account;
   const { db: trx } = context;
   const caller = callerOf(from?.installId ?? (await createOwner(trx, context.clock())), id);
   await lockOwners(trx, [caller.installId, id]);
@@ -42,10 +41,10 @@ async function enter(
 async function movingPro<Result>(
   context: ServerContext,
   ownerIds: (string | undefined)[],
-  work: (inTransaction: ServerContext) => Promise<Result>
+  work: (inside: ServerContext) => Promise<Result>
 ): Promise<Result> {
   await Promise.all(ownerIds.map((id) => id && recheckDue(context, id)));
-  return context.db.transaction().execute((db) => work({ ...context, db }));
+  return inTransaction(context, work);
 }
 
 export const signIn = (context: ServerContext, entry: Entry) =>
@@ -70,12 +69,6 @@ export async function signUp(context: ServerContext, credentials: Credentials, f
     const entry = { account: { id, email }, from, takesPro, openedBy: SIGN_UP };
     return { ...(await enter(inside, entry)), recoveryCode };
   });
-}
-
-/** For a sign-up whose reply was lost, and the only copy of its recovery code with it. */
-export async function finishSignUp(context: ServerContext, entry: Entry) {
-  const { recoveryCode } = await replaceRecoveryCode(context, entry.account.id);
-  return { ...(await signIn(context, { ...entry, openedBy: SIGN_UP })), recoveryCode };
 }
 
 /** Spends the recovery code on a new password, and ends every session of the account. */

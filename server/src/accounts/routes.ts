@@ -9,22 +9,19 @@ import {
   signInSchema,
   signUpSchema,
 } from '@preflight/core/api';
-import { tryAgainIn } from '@preflight/core/offers';
 import type { FastifyRequest } from 'fastify';
 import type { ServerContext } from '../context';
-import { HttpError, security, type App } from '../http';
+import { security, type App } from '../http';
 import {
   accountByPassword,
-  byPassword,
-  byRecoveryCode,
-  provenAccount,
+  accountByRecoveryCode,
+  refuseDuring,
   wrongCredentials,
 } from './credentials';
 import { registerDeletionPage } from './deletionPage';
 import {
   deleteAccount,
   emailTaken,
-  finishSignUp,
   goneAccounts,
   replaceRecoveryCode,
   resetPassword,
@@ -71,8 +68,8 @@ export async function registerAccounts(app: App, context: ServerContext): Promis
       .select('email')
       .where('id', '=', caller.accountId)
       .executeTakeFirstOrThrow();
-    const proof = byPassword(password, wrongCredentials('That is not your password.'));
-    await provenAccount(context, { email, address: addressOf(request) }, proof);
+    const ifWrong = wrongCredentials('That is not your password.');
+    await accountByPassword(context, request, { email, password }, ifWrong);
     return caller;
   }
 
@@ -82,32 +79,30 @@ export async function registerAccounts(app: App, context: ServerContext): Promis
   }));
 
   app.post('/auth/sign-up', { schema: { body: signUpSchema, response } }, async (request) => {
-    const { email, password, movePro } = request.body;
+    const { email, movePro } = request.body;
     const from = await findCaller(db, request);
     if ((await unansweredEntry(db, email, from)) === SIGN_UP) {
-      const proof = byPassword(password, emailTaken());
-      const account = await provenAccount(context, { email, address: addressOf(request) }, proof);
-      return finishSignUp(context, { account, from, takesPro: movePro });
+      // The first reply was lost, and the only copy of its recovery code with it.
+      const account = await accountByPassword(context, request, request.body, emailTaken());
+      const { recoveryCode } = await replaceRecoveryCode(context, account.id);
+      const entry = { account, from, takesPro: movePro, openedBy: SIGN_UP };
+      return { ...(await signIn(context, entry)), recoveryCode };
     }
     const limit = tryLimit('sign-up', addressOf(request), MOST_SIGN_UPS_PER_ADDRESS);
-    const wait = await countTry(db, [limit], clock());
-    if (wait > 0) {
-      throw new HttpError(429, 'too_many_tries', `Too many new accounts. ${tryAgainIn(wait)}`);
-    }
+    refuseDuring(await countTry(db, [limit], clock()), 'new accounts');
     return signUp(context, request.body, from);
   });
 
   app.post('/auth/sign-in', { schema: { body: signInSchema, response } }, async (request) => {
-    const account = await accountByPassword(context, request.body, addressOf(request));
+    const account = await accountByPassword(context, request, request.body);
     const from = await findCaller(db, request);
     return signIn(context, { account, from, takesPro: request.body.movePro });
   });
 
   app.post('/auth/recover', { schema: { body: recoverySchema, response } }, async (request) => {
-    const { email, recoveryCode } = request.body;
     const from = await findCaller(db, request);
-    const proof = byRecoveryCode(recoveryCode, await unansweredEntry(db, email, from));
-    const account = await provenAccount(context, { email, address: addressOf(request) }, proof);
+    const spentHash = await unansweredEntry(db, request.body.email, from);
+    const account = await accountByRecoveryCode(context, request, request.body, spentHash);
     return resetPassword(context, account, request.body, from);
   });
 

@@ -29,11 +29,7 @@ export async function createOwner(db: Database, now: Instant): Promise<string> {
 
 export const SIGN_UP = 'sign-up';
 
-export async function openSession(
-  db: Database,
-  caller: Caller,
-  openedBy?: string
-): Promise<string> {
+export async function openSession(db: Database, caller: Caller, openedBy?: string) {
   const token = newToken();
   await db
     .insertInto('sessions')

@@ -10,7 +10,7 @@ import { fingerprint } from './secrets';
 
 export const TRY_WINDOW_MS = 15 * MINUTE;
 
-export interface TryLimit {
+interface TryLimit {
   key: string;
   most: number;
 }

@@ -1,7 +1,7 @@
-import type { Grant, ProTime, Subscription } from '@preflight/core/offers';
+import type { Grant, ProTime } from '@preflight/core/offers';
 import type { Selectable } from 'kysely';
 import { sessionEnded } from '../accounts/sessions';
-import type { ServerContext } from '../context';
+import { inTransaction, type ServerContext } from '../context';
 import type { Database, Tables } from '../db';
 
 export type SubscriptionRow = Selectable<Tables['subscriptions']>;
@@ -10,13 +10,6 @@ export type SubscriptionRow = Selectable<Tables['subscriptions']>;
 export interface Holding extends ProTime {
   purchases: SubscriptionRow[];
 }
-
-export const toSubscription = ({ store, plan, until, renews }: SubscriptionRow): Subscription => ({
-  store,
-  plan,
-  renews,
-  until: until.getTime(),
-});
 
 const toGrant = (row: Selectable<Tables['grants']>): Grant => ({
   id: row.id,
@@ -62,10 +55,33 @@ export async function readHolding(
   return {
     newSubscriber: !owner?.had_pro,
     grants: grants.filter(({ is_test }) => testBilling || !is_test).map(toGrant),
-    subscriptions: purchases.map(toSubscription),
+    subscriptions: purchases.map((row) => ({ ...row, until: row.until.getTime() })),
     purchases,
   };
 }
+
+/** A transaction in which nothing else changes this owner's Pro. */
+export const withHolding = <Result>(
+  context: ServerContext,
+  ownerId: string,
+  work: (inside: ServerContext, held: Holding) => Promise<Result>
+) =>
+  inTransaction(context, async (inside) => {
+    await lockOwners(inside.db, [ownerId]);
+    return work(inside, await readHolding(inside, ownerId));
+  });
+
+export const writePurchase = (trx: Database, row: SubscriptionRow) =>
+  trx
+    .insertInto('subscriptions')
+    .values(row)
+    .onConflict((conflict) =>
+      conflict.columns(['owner_id', 'store', 'purchase_id']).doUpdateSet(row)
+    )
+    .execute();
+
+export const purchaseIn = ({ purchases }: Holding, purchaseId: string) =>
+  purchases.find((row) => row.purchase_id === purchaseId);
 
 /** Saves the grants' times, and makes `ownerId` their owner. */
 export async function writeGrants(trx: Database, ownerId: string, grants: Grant[]): Promise<void> {

@@ -2,14 +2,14 @@ import type { Entitlement } from '@preflight/core/api';
 import { nextGrantStart, paidUntil, takeable, unspent } from '@preflight/core/offers';
 import { toIso, type Instant } from '@preflight/core/time';
 import type { ServerContext } from '../context';
-import type { Database } from '../db';
 import {
   lockOwners,
   markHadPro,
+  purchaseIn,
   readHolding,
   writeGrants,
+  writePurchase,
   type Holding,
-  type SubscriptionRow,
 } from './holdings';
 
 interface Move {
@@ -28,8 +28,9 @@ export function proToMove(
   const pieces = unspent(install, now, now);
   const left = pieces.filter(({ lengthMs }) => lengthMs > 0);
   const taken = takeable(left, account).length;
-  const shared = new Set(account.purchases.map(({ purchase_id }) => purchase_id));
-  const paid = install.purchases.some((row) => +row.until > now && !shared.has(row.purchase_id));
+  const paid = install.purchases.some(
+    (row) => +row.until > now && !purchaseIn(account, row.purchase_id)
+  );
   if (left.length === 0 && !paid) return undefined;
   return {
     expiresAt: toIso(nextGrantStart(install, now)),
@@ -37,33 +38,12 @@ export function proToMove(
   };
 }
 
-async function movePurchases(trx: Database, rows: SubscriptionRow[], { from, to }: Move) {
-  if (rows.length === 0) return;
-  await trx
-    .insertInto('subscriptions')
-    .values(rows.map((row) => ({ ...row, owner_id: to })))
-    .onConflict((conflict) =>
-      conflict
-        .columns(['owner_id', 'store', 'purchase_id'])
-        .doUpdateSet(({ ref }) => ({
-          plan: ref('excluded.plan'),
-          until: ref('excluded.until'),
-          renews: ref('excluded.renews'),
-          check_at: ref('excluded.check_at'),
-        }))
-        .whereRef('excluded.until', '>', 'subscriptions.until')
-    )
-    .execute();
-  await trx.deleteFrom('subscriptions').where('owner_id', '=', from).execute();
-}
-
 /**
  * Moves subscriptions and grants from one owner to another. A grant moves with all its remaining
  * time, or not at all. `context.db` is a transaction.
  */
-export async function movePro(context: ServerContext, move: Move): Promise<void> {
+export async function movePro(context: ServerContext, { from, to, deleting }: Move) {
   const { db: trx } = context;
-  const { from, to, deleting } = move;
   await lockOwners(trx, [from, to]);
   const now = context.clock();
   const [giver, taker] = [await readHolding(context, from), await readHolding(context, to)];
@@ -76,6 +56,10 @@ export async function movePro(context: ServerContext, move: Move): Promise<void>
   const moved = unspent(giver, now, resumeAt).filter(({ id }) => moving.some((it) => it.id === id));
   await writeGrants(trx, from, pieces);
   await writeGrants(trx, to, [...unspent(taker, now, resumeAt), ...moved]);
-  await movePurchases(trx, giver.purchases, move);
+  for (const row of giver.purchases) {
+    const known = purchaseIn(taker, row.purchase_id);
+    if (!known || row.until > known.until) await writePurchase(trx, { ...row, owner_id: to });
+  }
+  await trx.deleteFrom('subscriptions').where('owner_id', '=', from).execute();
   if (!giver.newSubscriber) await markHadPro(trx, to);
 }

@@ -13,7 +13,7 @@ import { addressOf } from '../accounts/tries';
 import type { ServerContext } from '../context';
 import { HttpError, security, type App } from '../http';
 import { addTime, readEntitlement } from './entitlements';
-import { lockOwners, readHolding } from './holdings';
+import { withHolding } from './holdings';
 import { registerCodePage } from './offers/codePage';
 import { redeem } from './offers/redeem';
 import { addTestCodes } from './offers/testCodes';
@@ -22,18 +22,12 @@ import { claimPurchase, recheckDue } from './subscriptions';
 
 const response = { 200: entitlementSchema };
 
-async function purchaseLocally(
-  context: ServerContext,
-  caller: Caller,
-  { planId, timeZone }: LocalPurchase
-) {
+function purchaseLocally(context: ServerContext, caller: Caller, purchase: LocalPurchase) {
+  const { planId, timeZone } = purchase;
   if (!context.testBilling) {
     throw new HttpError(403, 'no_test_billing', 'This server does not take test purchases.');
   }
-  return context.db.transaction().execute(async (db) => {
-    const inside = { ...context, db };
-    await lockOwners(db, [caller.ownerId]);
-    const held = await readHolding(inside, caller.ownerId);
+  return withHolding(context, caller.ownerId, async (inside, held) => {
     const newSubscribersOnly = planId === 'trial';
     if (newSubscribersOnly && !held.newSubscriber) {
       throw new HttpError(409, 'not_eligible', 'The trial is for new subscribers only.');

@@ -7,10 +7,11 @@ import type { Database } from '../db';
 import { messageOf } from '../errors';
 import { HttpError } from '../http';
 import {
-  lockOwners,
   markHadPro,
   readHolding,
-  toSubscription,
+  purchaseIn,
+  withHolding,
+  writePurchase,
   writeGrants,
   type Holding,
   type SubscriptionRow,
@@ -47,67 +48,41 @@ const forget = (trx: Database, owner_id: string, purchase_id: string) =>
     .where((is) => is.and({ owner_id, purchase_id }))
     .execute();
 
-/** Reschedules the code time that was left at `at`, to start when `purchases` end. */
-async function requeue(
-  trx: Database,
-  ownerId: string,
-  before: Holding,
-  purchases: SubscriptionRow[],
-  at: Instant
-) {
-  const resumeAt = paidUntil(purchases.map(toSubscription), at);
+/** Reschedules the code time that was left at `at`, to follow the subscriptions as they are now. */
+async function requeue(inside: ServerContext, ownerId: string, before: Holding, at: Instant) {
+  const resumeAt = paidUntil((await readHolding(inside, ownerId)).subscriptions, at);
   if (resumeAt === paidUntil(before.subscriptions, at)) return;
-  await writeGrants(trx, ownerId, unspent(before, at, resumeAt));
+  await writeGrants(inside.db, ownerId, unspent(before, at, resumeAt));
 }
 
 const record = (context: ServerContext, ownerId: string, status: StoreStatus) =>
-  context.db.transaction().execute(async (trx) => {
+  withHolding(context, ownerId, async (inside, held) => {
     const now = context.clock();
     const { store, purchaseId, plan, renews } = status;
-    await lockOwners(trx, [ownerId]);
-    const held = await readHolding({ ...context, db: trx }, ownerId);
-    const known = held.purchases.find(
-      (row) => row.store === store && row.purchase_id === purchaseId
-    );
     const state = { plan, renews, until: new Date(status.until), check_at: nextCheck(status, now) };
-    const row = { owner_id: ownerId, store, purchase_id: purchaseId, ...state };
-    await trx
-      .insertInto('subscriptions')
-      .values(row)
-      .onConflict((conflict) =>
-        conflict.columns(['owner_id', 'store', 'purchase_id']).doUpdateSet(state)
-      )
-      .execute();
-    if (status.replaces) await forget(trx, ownerId, status.replaces);
-    const others = held.purchases.filter(
-      (it) => it !== known && it.purchase_id !== status.replaces
-    );
-    await requeue(trx, ownerId, held, [...others, row], changedAt(known, status, now));
-    await markHadPro(trx, ownerId);
-  });
-
-/** Removes an owner's purchase, and moves up the code time that was queued after it. */
-const release = (context: ServerContext, ownerId: string, purchaseId: string) =>
-  context.db.transaction().execute(async (trx) => {
-    await lockOwners(trx, [ownerId]);
-    const held = await readHolding({ ...context, db: trx }, ownerId);
-    await forget(trx, ownerId, purchaseId);
-    const others = held.purchases.filter((row) => row.purchase_id !== purchaseId);
-    await requeue(trx, ownerId, held, others, context.clock());
+    await writePurchase(inside.db, { owner_id: ownerId, store, purchase_id: purchaseId, ...state });
+    if (status.replaces) await forget(inside.db, ownerId, status.replaces);
+    await requeue(inside, ownerId, held, changedAt(purchaseIn(held, purchaseId), status, now));
+    await markHadPro(inside.db, ownerId);
   });
 
 /** Takes a purchase from its oldest owners once it has too many. They can restore it again. */
-async function limitSharing(context: ServerContext, caller: Caller, purchaseId: string) {
+async function limitSharing(context: ServerContext, keeperId: string, purchaseId: string) {
   const oldest = await context.db
     .selectFrom('subscriptions')
     .innerJoin('owners', 'owners.id', 'owner_id')
     .select('owner_id')
     .where('purchase_id', '=', purchaseId)
-    .where('owner_id', '!=', caller.ownerId)
+    .where('owner_id', '!=', keeperId)
     .orderBy('created_at', 'desc')
     .offset(MOST_OWNERS_PER_PURCHASE - 1)
     .execute();
-  for (const { owner_id } of oldest) await release(context, owner_id, purchaseId);
+  for (const { owner_id } of oldest) {
+    await withHolding(context, owner_id, async (inside, held) => {
+      await forget(inside.db, owner_id, purchaseId);
+      await requeue(inside, owner_id, held, context.clock());
+    });
+  }
 }
 
 async function retryLater(
@@ -134,11 +109,7 @@ async function accept(context: ServerContext, ownerId: string, status: StoreStat
 }
 
 /** Whether a running purchase belongs only to other owners, as on a borrowed phone. */
-async function belongsToOthers(
-  { db, clock }: ServerContext,
-  { ownerId }: Caller,
-  purchaseId: string
-) {
+async function belongsToOthers({ db, clock }: ServerContext, ownerId: string, purchaseId: string) {
   const holders = await db
     .selectFrom('subscriptions')
     .select(['owner_id', 'until', 'renews'])
@@ -151,7 +122,7 @@ async function belongsToOthers(
 /** Verifies a purchase that the app reports, and gives it to the caller. */
 export async function claimPurchase(
   context: ServerContext,
-  caller: Caller,
+  { ownerId, accountId }: Caller,
   { store, token, unasked }: StorePurchase
 ): Promise<void> {
   const name = STORE_NAMES[store];
@@ -165,17 +136,14 @@ export async function claimPurchase(
       const message = `The purchase could not be checked with ${name} just now. It will be checked again.`;
       throw new HttpError(503, 'store_unavailable', message);
     });
-  if (unasked && caller.accountId && (await belongsToOthers(context, caller, status.purchaseId)))
-    return;
-  await accept(context, caller.ownerId, status);
-  await limitSharing(context, caller, status.purchaseId);
+  if (unasked && accountId && (await belongsToOthers(context, ownerId, status.purchaseId))) return;
+  await accept(context, ownerId, status);
+  await limitSharing(context, ownerId, status.purchaseId);
 }
 
 /** While a store cannot be reached, its last answer stands. */
-async function recheck(
-  context: ServerContext,
-  { owner_id: ownerId, store, purchase_id: purchaseId, plan, until }: SubscriptionRow
-): Promise<void> {
+async function recheck(context: ServerContext, row: SubscriptionRow): Promise<void> {
+  const { owner_id: ownerId, store, purchase_id: purchaseId, plan, until } = row;
   try {
     await accept(context, ownerId, await (await storeApi(context, store)).status(purchaseId));
   } catch (error) {

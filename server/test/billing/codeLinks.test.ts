@@ -1,8 +1,7 @@
 import { DAY, MINUTE } from '@preflight/core/time';
-import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
-import { addCodes, createCampaign } from '../../src/billing/offers/campaigns';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { addCodes, createCampaign, withdraw } from '../../src/billing/offers/campaigns';
 import { exportCodes, reportUse } from '../../src/billing/offers/reports';
-import { withdrawCode } from '../../src/billing/offers/withdrawal';
 import { startStack } from '../support';
 import { installToken, signIn, signUp } from '../support/callers';
 
@@ -66,7 +65,7 @@ describe('an iPhone', () => {
     expect((await redeem(await install(), second, 'play')).outcome).toBe('granted');
     expect((await redeem(await install(), second)).reason).toBe('used_up');
     expect(await report('same')).toMatchObject({ uses: 2, appStoreCodesLeft: 2 });
-    await withdrawCode(stack.context.db, 'same', first);
+    await withdraw(stack.context.db, 'same', first);
     expect((await redeem(token, first)).reason).toBe('withdrawn');
   });
 
@@ -149,6 +148,22 @@ describe("a code's page", () => {
     now += 15 * MINUTE;
     expect((await page('GUESSED')).status).toBe(200);
   });
+});
+
+it('spends nothing on a page that has no App Store id to hand over with', async () => {
+  const bare = await startStack({ mode: 'serve', cold: true });
+  onTestFinished(() => bare.close());
+  const { db } = bare.context;
+  const codes = { shared: 'ONCE', cap: 1 };
+  await createCampaign(db, { name: 'bare', benefit: { unit: 'days', count: 7 }, codes });
+  await addCodes(db, 'bare', { forIphones: [{ code: 'APPLE111' }] });
+  const reply = await fetch(`${bare.url}/r/ONCE`, {
+    method: 'POST',
+    headers: { 'user-agent': IPHONE },
+    redirect: 'manual',
+  });
+  expect(await reply.text()).toContain('search the App Store');
+  expect(await reportUse(db, 'bare', now)).toMatchObject({ uses: 0, appStoreCodesLeft: 1 });
 });
 
 it('serves the two files that tie the links to the app', async () => {

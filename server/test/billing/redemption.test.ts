@@ -1,9 +1,8 @@
 import { DAY, MINUTE, toIso } from '@preflight/core/time';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { requirePro } from '../../src/billing';
-import { createCampaign } from '../../src/billing/offers/campaigns';
+import { createCampaign, withdraw } from '../../src/billing/offers/campaigns';
 import { exportCodes, reportUse } from '../../src/billing/offers/reports';
-import { withdrawCampaign } from '../../src/billing/offers/withdrawal';
 import { startStack } from '../support';
 import { installToken, PASSWORD, signIn, signUp } from '../support/callers';
 
@@ -51,7 +50,7 @@ describe('a good code', () => {
     const token = await install();
     const first = await redeem(token, 'again');
     now += DAY;
-    await withdrawCampaign(stack.context.db, 'again');
+    await withdraw(stack.context.db, 'again');
     expect(await redeem(token, 'again')).toMatchObject({
       repeated: true,
       grant: first.grant,

@@ -1,7 +1,7 @@
 import type { Benefit, Store } from '@preflight/core/api';
 import { codeKey, readCode, SHORTEST_CODE } from '@preflight/core/offers';
 import type { Instant } from '@preflight/core/time';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { readableSecret } from '../../accounts/secrets';
 import type { Database } from '../../db';
 
@@ -36,6 +36,8 @@ interface NewCampaign {
   store?: Store;
   codes: NewCodes;
 }
+
+type Sql = RawBuilder<unknown>;
 
 interface CodeRow extends LabelledCode {
   key: string;
@@ -72,46 +74,31 @@ function generatedRow(label?: string): CodeRow {
   return { key: code.replaceAll('-', ''), code, label };
 }
 
-const asTable = (rows: CodeRow[]) =>
-  sql`json_to_recordset(${JSON.stringify(rows)}::text::json) as given (key text, code text, label text)`;
-
-/** Gives the number added. A code that exists already is left as it is. */
-async function insertCodes(
-  db: Database,
-  campaign: string,
-  rows: CodeRow[],
-  cap: number | null = 1
-) {
-  const { numAffectedRows } = await sql`
-    insert into offer_codes (key, code, label, campaign, max_uses)
-    select key, code, label, ${campaign}::text, ${cap}::integer from ${asTable(rows)}
-    on conflict do nothing`.execute(db);
-  return Number(numAffectedRows);
-}
-
-/** Gives the number added. One that any campaign has already is left out. */
-async function insertStoreCodes(db: Database, campaign: string, rows: CodeRow[]) {
-  const { numAffectedRows } = await sql`
-    insert into store_codes (code, campaign)
-    select replace(code, '-', ''), ${campaign}::text from ${asTable(rows)}
-    where not exists (select from offer_codes where offer_codes.key = given.key)
-    on conflict do nothing`.execute(db);
-  return Number(numAffectedRows);
-}
-
-/** Gives the sum of what `write` gives. */
-async function inChunks(rows: CodeRow[], write: (chunk: CodeRow[]) => Promise<number>) {
+/** Runs a statement on the rows, as the table `given`. Gives the number that it wrote. */
+async function writeRows(db: Database, rows: CodeRow[], statement: (given: Sql) => Sql) {
   // In key order, each chunk touches few index pages.
   rows.sort((a, b) => (a.key < b.key ? -1 : 1));
   let written = 0;
   for (let start = 0; start < rows.length; start += CHUNK_SIZE) {
-    written += await write(rows.slice(start, start + CHUNK_SIZE));
+    const chunk = JSON.stringify(rows.slice(start, start + CHUNK_SIZE));
+    const given = sql`json_to_recordset(${chunk}::text::json) as given (key text, code text, label text)`;
+    written += Number((await statement(given).execute(db)).numAffectedRows);
   }
   return written;
 }
 
-const insertInChunks = (db: Database, campaign: string, rows: CodeRow[]) =>
-  inChunks(rows, (chunk) => insertCodes(db, campaign, chunk));
+/** A code that exists already is left as it is. */
+const intoCodes = (campaign: string, cap: number | null) => (given: Sql) => sql`
+  insert into offer_codes (key, code, label, campaign, max_uses)
+  select key, code, label, ${campaign}::text, ${cap}::integer from ${given}
+  on conflict do nothing`;
+
+/** One that any campaign has already is left out. */
+const intoStoreCodes = (campaign: string) => (given: Sql) => sql`
+  insert into store_codes (code, campaign)
+  select replace(code, '-', ''), ${campaign}::text from ${given}
+  where not exists (select from offer_codes where offer_codes.key = given.key)
+  on conflict do nothing`;
 
 /** The labels that have no code, or only a withdrawn one. One that is given twice needs two. */
 async function labelsWithoutCode(db: Database, campaign: string, labels: string[]) {
@@ -135,7 +122,7 @@ function prepareCodes(codes: NewCodes, store: Store | null | undefined) {
   if ('shared' in codes) {
     const row = codeRow(codes.shared);
     return async (db: Database, campaign: string) => {
-      if (await insertCodes(db, campaign, [row], codes.cap ?? null)) return 1;
+      if (await writeRows(db, [row], intoCodes(campaign, codes.cap ?? null))) return 1;
       throw new Error(`The code ${row.code}, or one that reads the same, exists already.`);
     };
   }
@@ -145,13 +132,12 @@ function prepareCodes(codes: NewCodes, store: Store | null | undefined) {
         '--file is for a campaign made with --store. Use --labels for a list of people, or --app-store-codes to serve iPhones too.'
       );
     const rows = codes.listed.map(listedRow);
-    return (db: Database, campaign: string) => insertInChunks(db, campaign, rows);
+    return (db: Database, campaign: string) => writeRows(db, rows, intoCodes(campaign, 1));
   }
   if (store) throw new Error('A store makes its own codes: give them with --code or --file.');
   if ('forIphones' in codes) {
     const rows = codes.forIphones.map(listedRow);
-    return (db: Database, campaign: string) =>
-      inChunks(rows, (chunk) => insertStoreCodes(db, campaign, chunk));
+    return (db: Database, campaign: string) => writeRows(db, rows, intoStoreCodes(campaign));
   }
   return async (db: Database, campaign: string) => {
     const stillWanted = async (added: number) =>
@@ -160,7 +146,7 @@ function prepareCodes(codes: NewCodes, store: Store | null | undefined) {
         : Array.from<undefined>({ length: codes.batch - added });
     let added = 0;
     for (let wanted; (wanted = await stillWanted(added)).length > 0;) {
-      added += await insertInChunks(db, campaign, wanted.map(generatedRow));
+      added += await writeRows(db, wanted.map(generatedRow), intoCodes(campaign, 1));
     }
     return added;
   };
@@ -169,12 +155,21 @@ function prepareCodes(codes: NewCodes, store: Store | null | undefined) {
 /** Labels codes that the campaign has, and gives how many. */
 export async function labelCodes(db: Database, typedName: string, codes: LabelledCode[]) {
   const { name } = await findCampaign(db, typedName);
-  return inChunks(codes.map(listedRow), async (chunk) => {
-    const { numAffectedRows } = await sql`
-      update offer_codes set label = given.label from ${asTable(chunk)}
-      where offer_codes.key = given.key and campaign = ${name}`.execute(db);
-    return Number(numAffectedRows);
-  });
+  const labelling = (given: Sql) => sql`
+    update offer_codes set label = given.label from ${given}
+    where offer_codes.key = given.key and campaign = ${name}`;
+  return writeRows(db, codes.map(listedRow), labelling);
+}
+
+/** Stops further use of a campaign, or of one of its codes. Granted time stays with its owners. */
+export async function withdraw(db: Database, typedName: string, code?: string): Promise<void> {
+  const { name } = await findCampaign(db, typedName);
+  const rows =
+    code === undefined
+      ? sql`campaigns set withdrawn = true where name = ${name}`
+      : sql`offer_codes set withdrawn = true where campaign = ${name} and key = ${codeRow(code).key}`;
+  const { numAffectedRows } = await sql`update ${rows}`.execute(db);
+  if (!numAffectedRows) throw new Error(`The campaign "${name}" has no code ${code}.`);
 }
 
 /** Gives the number of codes added. */

@@ -18,7 +18,7 @@ import { otherAccount, type Caller } from '../../accounts/sessions';
 import { countGuesses, holdLimits, tryLimit } from '../../accounts/tries';
 import type { ServerContext } from '../../context';
 import { addTime, readEntitlement } from '../entitlements';
-import { lockOwners, readHolding, type Holding } from '../holdings';
+import { readHolding, withHolding, type Holding } from '../holdings';
 import { recheckDue } from '../subscriptions';
 import { addressLimit, countUse, lookUp, type Offer } from './lookup';
 import { givenStoreCode, takeStoreCode } from './storeCodes';
@@ -39,11 +39,8 @@ interface Redemption extends Attempt {
   offer: Offer;
 }
 
-async function granted(
-  { context, caller, offer: { benefit, printed } }: Redemption,
-  span: TimeSpan,
-  repeated: boolean
-): Promise<RedeemReply> {
+async function granted(use: Redemption, span: TimeSpan, repeated: boolean): Promise<RedeemReply> {
+  const { benefit, printed } = use.offer;
   const time = `${describeBenefit(benefit)} of Pro`;
   return {
     outcome: 'granted',
@@ -51,7 +48,7 @@ async function granted(
     code: printed,
     grant: { benefit, startsAt: toIso(span.from), endsAt: toIso(span.to) },
     repeated,
-    entitlement: await readEntitlement(context, caller),
+    entitlement: await readEntitlement(use.context, use.caller),
   };
 }
 
@@ -153,19 +150,13 @@ async function useCode(redemption: Redemption): Promise<RedeemReply> {
   return granted(redemption, span, false);
 }
 
-async function decide(context: ServerContext, attempt: Attempt) {
+async function decide(context: ServerContext, attempt: Attempt, held: Holding) {
   const { db: trx } = context;
   const { caller, store } = attempt;
-  await lockOwners(trx, [caller.ownerId]);
   const { found, offer, unknown } = await lookUp(trx, attempt.code, context.testBilling && !store);
   const now = context.clock();
-  const held = await readHolding(context, caller.ownerId);
-  const redemption = offer && {
-    ...attempt,
-    context: { ...context, clock: () => now },
-    held,
-    offer,
-  };
+  const atOneMoment = { ...context, clock: () => now };
+  const redemption = offer && { ...attempt, context: atOneMoment, held, offer };
   const earlier = redemption && (await earlierUse(redemption));
 
   const perOwner = tryLimit('code', caller.ownerId, MOST_REFUSED_PER_OWNER);
@@ -195,5 +186,5 @@ export async function redeem(context: ServerContext, attempt: Attempt): Promise<
   const read = findCodes(attempt.code);
   if ('problem' in read) return refusal('unknown', read.problem);
   await recheckDue(context, caller.ownerId);
-  return context.db.transaction().execute((db) => decide({ ...context, db }, attempt));
+  return withHolding(context, caller.ownerId, (inside, held) => decide(inside, attempt, held));
 }

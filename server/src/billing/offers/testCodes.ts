@@ -19,39 +19,26 @@ const TEST_CODES: Record<string, TestCode> = {
 };
 
 /** The fixed codes are ordinary campaigns, so they exercise the real rules. */
-export const addTestCodes = (db: Database) =>
-  db.transaction().execute(async (trx) => {
-    const entries = Object.entries(TEST_CODES);
-    const campaigns = entries.map(([name, { plan = 'monthly', max_uses, ...terms }]) => ({
-      name,
-      benefit_unit: PLAN_BENEFITS[plan].unit,
-      benefit_count: PLAN_BENEFITS[plan].count,
-      new_subscribers_only: false,
-      is_test: true,
-      ...terms,
-    }));
-    const codes = entries.map(([code, { max_uses }]) => ({
-      key: codeKey(code.replace('-', '')),
-      code,
-      campaign: code,
-      max_uses,
-    }));
+export async function addTestCodes(db: Database): Promise<void> {
+  const held = await db
+    .selectFrom('campaigns')
+    .select('name')
+    .where('is_test', '=', true)
+    .execute();
+  for (const [code, { plan = 'monthly', max_uses, ...terms }] of Object.entries(TEST_CODES)) {
     // A restart writes nothing, so that it works on a full disk.
-    const keys = codes.map(({ key }) => key);
-    const held = await trx
-      .selectFrom('offer_codes')
-      .select('key')
-      .where('key', 'in', keys)
-      .execute();
-    if (held.length === keys.length) return;
-    await trx
+    if (held.some(({ name }) => name === code)) continue;
+    const { unit: benefit_unit, count: benefit_count } = PLAN_BENEFITS[plan];
+    const campaign = { name: code, benefit_unit, benefit_count, new_subscribers_only: false };
+    const addCampaign = db
       .insertInto('campaigns')
-      .values(campaigns)
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-    await trx
+      .values({ ...campaign, is_test: true, ...terms })
+      .onConflict((conflict) => conflict.doNothing());
+    await db
+      .with('campaign', () => addCampaign.returning('name'))
       .insertInto('offer_codes')
-      .values(codes)
+      .values({ key: codeKey(code.replace('-', '')), code, campaign: code, max_uses })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
-  });
+  }
+}

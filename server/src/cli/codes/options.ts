@@ -32,8 +32,6 @@ export interface TermOptions {
 
 const titleSchema = z.string().trim().min(1).max(80);
 
-const countUpTo = (max: number) => parserOf(numberField({ min: 1, max, whole: true }));
-
 /** An ISO time with its offset, or a date, which stands for `intoDay` after its midnight UTC. */
 const instantAt = (intoDay: number) => (typed: string) => {
   const text = typed.trim().toUpperCase();
@@ -57,25 +55,17 @@ function storeNamed(typed: string): Store {
 
 const SINGLE_USE = ['batch', 'labels', 'file'];
 
+const count = (flags: string, help: string, max: number, conflicts: string[]) =>
+  new Option(flags, help)
+    .argParser(parserOf(numberField({ min: 1, max, whole: true })))
+    .conflicts(conflicts);
+
 export const addCodeOptions = (command: Command) =>
   command
     .addOption(new Option('--code <code>', 'one shared code').conflicts(SINGLE_USE))
-    .addOption(
-      new Option('--cap <uses>', 'the most uses of the shared code (default: no cap)')
-        .argParser(countUpTo(1_000_000_000))
-        .conflicts(SINGLE_USE)
-    )
-    .addOption(
-      new Option('--batch <count>', 'generate this many single-use codes')
-        .argParser(countUpTo(MOST_CODES_AT_ONCE))
-        .conflicts(['file', 'labels'])
-    )
-    .addOption(
-      new Option(
-        '--labels <path>',
-        'generate a single-use code for each row of a CSV file'
-      ).conflicts('file')
-    )
+    .addOption(count('--cap <uses>', 'its most uses (default: no cap)', 1e9, SINGLE_USE))
+    .addOption(count('--batch <count>', 'single-use codes', MOST_CODES_AT_ONCE, ['file', 'labels']))
+    .addOption(new Option('--labels <path>', 'one for each row of a CSV file').conflicts('file'))
     .option('--no-heading', 'every row of the --labels file is a person')
     .option('--file <path>', "a store's CSV file of one-time codes");
 
@@ -87,24 +77,14 @@ export const appStoreCodesOption = () =>
 
 export const addTermOptions = (command: Command) =>
   command
-    .addOption(
-      new Option('--trial <days>', 'grant a trial')
-        .argParser(countUpTo(365))
-        .conflicts(['months', 'year'])
-    )
-    .addOption(
-      new Option('--months <count>', 'grant months').argParser(countUpTo(120)).conflicts('year')
-    )
+    .addOption(count('--trial <days>', 'grant a trial', 365, ['months', 'year']))
+    .addOption(count('--months <count>', 'grant months', 120, ['year']))
     .option('--year', 'grant a year')
     .option('--starts <date>', 'the first day (UTC), or an ISO time', instantAt(0))
     .option('--ends <date>', 'the last day (UTC), or an ISO time', instantAt(DAY))
     .option('--title <text>', "the offer's name on its pages and cards", parserOf(titleSchema))
     .option('--new-only', 'only for people who have never had Pro')
-    .addOption(
-      new Option('--store <store>', 'register codes that app_store or play issued').argParser(
-        storeNamed
-      )
-    );
+    .option('--store <store>', 'register codes that app_store or play issued', storeNamed);
 
 export function benefitOf({ trial, months, year }: TermOptions): Benefit {
   if (trial) return { unit: 'days', count: trial };

@@ -1,40 +1,33 @@
 import { STORE_NAMES } from '@preflight/core/offers';
 import type { CampaignSummary } from '../../billing/offers/reports';
 
-export function table(rows: (string | number)[][]): string {
-  const cells = rows.map((row) => row.map(String));
-  const width = (column: number) => Math.max(...cells.map((row) => row[column]?.length ?? 0));
-  const widths = cells[0]?.map((_, column) => width(column)) ?? [];
-  const line = (row: string[]) => row.map((cell, column) => cell.padEnd(widths[column] ?? 0));
-  return cells.map((row) => line(row).join('  ').trimEnd()).join('\n');
+/** A column for each heading, as wide as its widest cell. */
+function table<Item>(items: Item[], cellsByHeading: Record<string, (item: Item) => unknown>) {
+  const columns = Object.entries(cellsByHeading).map(([heading, cellOf]) => {
+    const cells = [heading, ...items.map((item) => `${cellOf(item)}`)];
+    const width = Math.max(...cells.map(({ length }) => length));
+    return cells.map((cell) => cell.padEnd(width));
+  });
+  const line = (row: number) => columns.map((cells) => cells[row]).join('  ');
+  return columns[0]!.map((_, row) => line(row).trimEnd()).join('\n');
 }
 
 const minute = (iso: string | null) => (iso ? `${iso.slice(0, 16).replace('T', ' ')}Z` : '-');
 
 /** A store counts the uses of its own codes, so none are shown for them. */
 export const campaignTable = (campaigns: CampaignSummary[]): string =>
-  table([
-    [
-      'Campaign',
-      'Status',
-      'Grants',
-      'For',
-      'Starts',
-      'Ends',
-      'Codes',
-      'Uses',
-      'Left',
-      'For iPhones',
-    ],
-    ...campaigns.map((campaign) => [
-      campaign.name,
-      campaign.status,
-      campaign.store ? `${campaign.grants} in ${STORE_NAMES[campaign.store]}` : campaign.grants,
-      campaign.newSubscribersOnly ? 'new subscribers' : 'anyone',
-      minute(campaign.startsAt),
-      minute(campaign.endsAt),
-      campaign.codes,
-      ...(campaign.store ? ['-', '-'] : [campaign.uses, campaign.left ?? 'no cap']),
-      campaign.appStoreCodesLeft === 0 ? 'run out' : (campaign.appStoreCodesLeft ?? '-'),
-    ]),
-  ]);
+  table(campaigns, {
+    Campaign: ({ name }) => name,
+    Status: ({ status }) => status,
+    Grants: ({ grants, store }) => (store ? `${grants} in ${STORE_NAMES[store]}` : grants),
+    For: ({ newSubscribersOnly }) => (newSubscribersOnly ? 'new subscribers' : 'anyone'),
+    Starts: ({ startsAt }) => minute(startsAt),
+    Ends: ({ endsAt }) => minute(endsAt),
+    Codes: ({ codes }) => codes,
+    Uses: ({ store, uses }) => (store ? '-' : uses),
+    Left: ({ store, left }) => (store ? '-' : (left ?? 'no cap')),
+    'For iPhones': ({ appStoreCodesLeft: left }) => (left === 0 ? 'run out' : (left ?? '-')),
+  });
+
+export const dayTable = (days: { day: string; uses: number }[]): string =>
+  table(days, { 'Day (UTC)': ({ day }) => day, Uses: ({ uses }) => uses });

@@ -9,10 +9,10 @@ import {
   codeRow,
   createCampaign,
   labelCodes,
+  withdraw,
   type NewCodes,
 } from '../../billing/offers/campaigns';
 import { exportCodes, listCampaigns, reportUse } from '../../billing/offers/reports';
-import { withdrawCampaign, withdrawCode } from '../../billing/offers/withdrawal';
 import { openDatabase, type Database } from '../../db';
 import { codesInFile } from '../codes/files';
 import {
@@ -24,7 +24,7 @@ import {
   type CodeOptions,
   type TermOptions,
 } from '../codes/options';
-import { campaignTable, table } from '../codes/table';
+import { campaignTable, dayTable } from '../codes/table';
 
 async function withDatabase<Result>(work: (db: Database) => Promise<Result>): Promise<Result> {
   const db = await openDatabase(process.env);
@@ -64,11 +64,8 @@ async function printCsv(db: Database, name: string, unusedOnly?: boolean): Promi
   let heading = 'code,link,uses,cap,withdrawn,label,redeemed,via\n';
   for await (const page of exportCodes(db, name, publicUrl())) {
     const codes = page.filter(({ uses, withdrawn }) => !unusedOnly || (uses === 0 && !withdrawn));
-    const rows =
-      codes.length > 0
-        ? `${Papa.unparse(codes, { header: false, newline: '\n', escapeFormulae: true })}\n`
-        : '';
-    if (!process.stdout.write(heading + rows)) await once(process.stdout, 'drain');
+    const rows = Papa.unparse(codes, { header: false, newline: '\n', escapeFormulae: true });
+    if (!process.stdout.write(heading + (rows && `${rows}\n`))) await once(process.stdout, 'drain');
     heading = '';
   }
 }
@@ -131,12 +128,8 @@ export function register(program: Command): void {
     .description('stop a campaign, or one of its codes; time already granted stays')
     .option('--code <code>', 'only this code')
     .action(async (name: string, { code }: { code?: string }) => {
-      await withDatabase((db) =>
-        code === undefined ? withdrawCampaign(db, name) : withdrawCode(db, name, code)
-      );
-      console.log(
-        `Withdrew ${code === undefined ? 'all' : 'one code'} of "${campaignName(name)}".`
-      );
+      await withDatabase((db) => withdraw(db, name, code));
+      console.log(`Withdrew ${code ? 'one code' : 'all'} of "${campaignName(name)}".`);
     });
 
   codes
@@ -145,10 +138,7 @@ export function register(program: Command): void {
     .option('--json', 'print JSON')
     .action(async (name: string, { json }: { json?: boolean }) => {
       const report = await withDatabase((db) => reportUse(db, name, Date.now()));
-      const days = table([
-        ['Day (UTC)', 'Uses'],
-        ...report.days.map(({ day, uses }) => [day, uses]),
-      ]);
+      const days = dayTable(report.days);
       console.log(json ? JSON.stringify(report) : `${campaignTable([report])}\n\n${days}`);
     });
 }
