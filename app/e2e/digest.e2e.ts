@@ -66,3 +66,27 @@ test('pasted reports that are out of date say so, and a TFR gives its sizes', as
   ]);
   await expect(phone.id(/^pasted-/).getByText('VFR', { exact: true })).toHaveCount(0);
 });
+
+test('a notice that is not understood is marked as read, stays so, and is unmarked', async ({
+  stack,
+  install,
+}) => {
+  stack.standin.weather.setMetars('KDEN', denverMetar('18004KT 10SM CLR', 5));
+  stack.standin.notams.set('KDEN', 'AD AP ABN U/S AND GOATS LOOSE', 'TWY B CLSD', 'RWY 07/25 CLSD');
+  await stack.refresh();
+  const phone = await install();
+  await phone.open();
+  const summary = phone.id('verdict-summary');
+  await expect(summary).toContainText('not understood');
+  await summary.click();
+  await expect(phone.id('highlight')).toHaveText('GOATS LOOSE');
+  await phone.button('Mark as read').click();
+  await expect(summary).not.toContainText('not understood');
+
+  await phone.restart();
+  await phone.id('closures-link').click();
+  await phone.id('notam-group-OTHER').click();
+  await phone.id('notam').filter({ hasText: 'Marked as read' }).click();
+  await phone.button('Mark as unread').click();
+  await expect(summary).toContainText('not understood');
+});

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Sheet } from '@components/common/Sheet';
 import { Strip } from '@components/common/Strip';
 import { NotamDetails } from './notices/NotamDetails';
+import { ReadMark } from './notices/ReadMark';
 import { TfrDetails } from './notices/TfrDetails';
 import { AdvisoryDetails } from './reports/AdvisoryDetails';
 import { ReportDetails } from './reports/ReportDetails';
@@ -46,8 +47,9 @@ export function useEvidence(wording: Wording, now: Instant, result?: BriefingRes
         : evidence.kind === 'advisory'
           ? advisoryTitle(evidence.report)
           : t('notams.sheet');
+  const close = () => setOpened(undefined);
   const sheet = (
-    <Sheet title={title} onClose={() => setOpened(undefined)}>
+    <Sheet title={title} onClose={close}>
       {newer && <Strip tone="notice" text={t('notices:newerReport')} />}
       {!!claim && <Sentence weight="medium">{claim}</Sentence>}
       {evidence.kind === 'report' && (
@@ -65,8 +67,9 @@ export function useEvidence(wording: Wording, now: Instant, result?: BriefingRes
             wording={wording}
             now={now}
             at={atAirport?.verdict.window.from}
-            place={atAirport?.briefing.airport}
-          />
+            place={atAirport?.briefing.airport}>
+            {result && <ReadMark notam={notam} result={result} onDone={close} />}
+          </NotamDetails>
         ))}
     </Sheet>
   );

@@ -18,6 +18,8 @@ import { persisted } from '@store/storage/persisted';
 
 export const TREND_VIEWS = ['chart', 'list'] as const;
 
+const MOST_READ_MARKS = 200;
+
 const keptSchema = z.object({
   /** The airports whose snapshot is in a file, the last used first. */
   cachedIds: z.array(z.string()),
@@ -26,6 +28,8 @@ const keptSchema = z.object({
   failures: knownFailuresSchema.optional(),
   /** What the pilot last saw of each cached airport. */
   seen: z.record(z.string(), seenSchema),
+  /** The notices that the pilot has marked as read, the latest first. */
+  readNotices: z.array(z.string()),
 });
 
 interface BriefingState extends z.infer<typeof keptSchema> {
@@ -38,6 +42,7 @@ const initialState: BriefingState = {
   cachedIds: [],
   trendView: 'chart',
   seen: {},
+  readNotices: [],
   snapshots: {},
   loading: {},
 };
@@ -74,6 +79,11 @@ const slice = createSlice({
     briefingSeen(state, { payload }: PayloadAction<{ id: string; seen: Seen }>) {
       state.seen[payload.id] = payload.seen;
     },
+    readMarkToggled(state, { payload: mark }: PayloadAction<string>) {
+      const others = state.readNotices.filter((other) => other !== mark);
+      const wasMarked = others.length < state.readNotices.length;
+      state.readNotices = wasMarked ? others : [mark, ...others].slice(0, MOST_READ_MARKS);
+    },
     trendViewChosen(state, { payload }: PayloadAction<BriefingState['trendView']>) {
       state.trendView = payload;
     },
@@ -90,6 +100,7 @@ export const {
   snapshotsReceived,
   briefingSeen,
   cacheChanged,
+  readMarkToggled,
   trendViewChosen,
 } = slice.actions;
 export const reducer = persisted(slice.reducer, { name: 'briefing', schema: keptSchema.partial() });
@@ -111,4 +122,5 @@ export const selectBriefingRequest = (state: RootState, now: Instant): BriefingR
   units: selectUnits(state),
   offline: !selectOnline(state),
   failures: state.briefing.failures,
+  readNotices: state.briefing.readNotices,
 });

@@ -1,6 +1,6 @@
-import { headline, type NotamType } from '@preflight/core/notams';
+import { closesRunwayOrAirport, headline, type NotamType } from '@preflight/core/notams';
 import { withPilotUnits } from '@preflight/core/units';
-import { NOTAM_TYPE_NAMES } from '@preflight/core/verdict';
+import { isMarkedRead, NOTAM_TYPE_NAMES } from '@preflight/core/verdict';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { memo } from 'react';
@@ -86,10 +86,15 @@ export const DigestRowView = memo(({ row, view, onToggle, onFilter }: Props) => 
               <Badge tone="notice" label={t('notams.new')} />
             </Row>
           )}
-          <Sentence>
+          <Sentence weight={closesRunwayOrAirport(row.notam) ? 'bold' : undefined}>
             {withPilotUnits(headline(row.notam, wording, at, briefing.airport), wording.units)}
           </Sentence>
-          <NotamStanding notam={row.notam} now={at} place={briefing.airport} />
+          <NotamStanding
+            notam={row.notam}
+            now={at}
+            place={briefing.airport}
+            isRead={isMarkedRead(row.notam, view.request)}
+          />
         </Entry>
       )}
     </View>

@@ -6,7 +6,8 @@ import { Txt } from '@components/common/Txt';
 
 interface Props {
   text: string;
-  highlight?: Span;
+  /** In order, and apart from each other. */
+  highlights?: Span[];
   /** Where new lines start, as with the periods of a TAF. */
   breaks?: number[];
   /** It has columns, so it scrolls sideways and never wraps. */
@@ -15,23 +16,22 @@ interface Props {
 }
 
 /** A report or a notice as published. */
-export const RawText = ({ text, highlight, breaks = [], table, testID }: Props) => {
+export const RawText = ({ text, highlights = [], breaks = [], table, testID }: Props) => {
   const styles = useStyles();
   if (text === '') return null;
   // A break replaces the space before it, so every span still points at its group.
   const shown = breaks
     .filter((at) => text[at - 1] === ' ')
     .reduce((broken, at) => `${broken.slice(0, at - 1)}\n${broken.slice(at)}`, text);
-  const { start, end } = highlight ?? { start: 0, end: 0 };
   const words = (
     <Txt variant="raw" selectable>
-      {shown.slice(0, start)}
-      {end > start && (
-        <Txt variant="raw" weight="bold" style={styles.mark} testID="highlight">
+      {highlights.map(({ start, end }, index) => [
+        shown.slice(highlights[index - 1]?.end ?? 0, start),
+        <Txt key={start} variant="raw" weight="bold" style={styles.mark} testID="highlight">
           {shown.slice(start, end)}
-        </Txt>
-      )}
-      {shown.slice(end)}
+        </Txt>,
+      ])}
+      {shown.slice(highlights.at(-1)?.end ?? 0)}
     </Txt>
   );
   return (

@@ -31,7 +31,7 @@ export const ReportDetails = ({ report, span, wording, now }: Props) => {
   if (report.kind === 'metar') {
     return (
       <>
-        <RawText text={report.raw} highlight={span} />
+        <RawText text={report.raw} highlights={span && [span]} />
         <DecodedLines
           report={report}
           lines={describeMetar(report, wording, now)}
@@ -46,7 +46,7 @@ export const ReportDetails = ({ report, span, wording, now }: Props) => {
     <>
       <RawText
         text={report.raw}
-        highlight={span}
+        highlights={span && [span]}
         breaks={periodStarts(report)}
         table={report.kind === 'guidance'}
       />
