@@ -61,6 +61,9 @@ export interface Closure extends RunwayScope {
   limitation?: string;
 }
 
+/** What a closure, or any other statement, is about. */
+export type Subject = Pick<Closure, keyof RunwayScope | 'subject' | 'what'>;
+
 export type CoverKind = 'ice' | 'slush' | 'water' | 'snow' | 'mud' | 'soft' | 'slippery';
 
 /** A report made from one end holds for the whole runway, and names both. */

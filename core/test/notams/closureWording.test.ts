@@ -159,6 +159,7 @@ test.each([
   ['EGD125 ACTIVATED', 'Danger area EGD125 activated.'],
   ['KITE (5NM NEN 44M)', 'Kite (5 nm NEN of 44M).'],
   ['ACFT SHALL FLW PROC', 'Aircraft shall follow procedure.'],
+  ['CENTRELINE LGT CANCELLED', 'Centerline light canceled.'],
   ['CLIMB TO 1300', 'Climb to 1,300 ft.'],
   ['RPA (REMOTELY PILOTED AIRCRAFT) FLT', 'Remotely piloted aircraft flight.'],
   ['CRANE (2026-ANM-12-NRA)', 'Crane (FAA study 2026-ANM-12-NRA).'],

@@ -19,6 +19,8 @@ AAF=Army airfield; AAL=above airport level; ABM=abeam; ABN=airport beacon; ABT=a
 ACC=area control center; ACAS=collision avoidance system; ACFT=aircraft; ACR=air carrier; ACT=activity
 ACTV=active; ACTVT=activate; AD=airport; ADDN=additional; ADG=airplane design group; ADJ=adjacent
 ADZ=advised; ADZD=advised; AFB=Air Force Base; AFIS=airport flight information service; AFLD=airfield
+METRE=meter; METRES=meters; CENTRE=center; CENTRED=centered; CENTRELINE=centerline; COLOUR=color
+MANOEUVRING=maneuvering; AUTHORISED=authorized; CANCELLED=canceled; LITRES=liters; LICENCE=license
 AFT=after; AG=agricultural; AGN=aircraft group; GTR=greater; MTOM=maximum takeoff mass; RD=road
  AGL=above ground;  AIP=Aeronautical Information Publication
 AIRAC=scheduled; ALS=approach lights; ALSF=approach lights with sequenced flashers; ALT=altitude

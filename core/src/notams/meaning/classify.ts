@@ -48,7 +48,7 @@ export const isProcedure = (body: string, keyword = keywordOf(body)): boolean =>
 function typeOfFreeText(opening: string): NotamType {
   const tokens = tokenize(opening, 0, opening.length, '');
   const isTall = OBSTACLE_KIND.test(opening) && /\b(?:AGL|A?MSL|ERECTED)\b/.test(opening);
-  if (isTall || has(tokens, 'obstacle')) return 'OBSTACLE';
+  if (isTall || has(tokens, 'obstacle') || opening.includes('OBST')) return 'OBSTACLE';
   if (isGround(tokens[0])) return 'OTHER';
   if (has(tokens, 'navaid')) return 'NAVAID';
   if (has(tokens, 'airspace') || has(tokens, 'drones')) return 'AIRSPACE';

@@ -1,26 +1,12 @@
 // A clause that limits use, as the closures that it states.
 import type { TimeSpan } from '../../time';
-import type { Applicability, Closure } from '../types';
-import {
-  alternativesIn,
-  isLarge,
-  isPlain,
-  isSpecialCase,
-  isUserWord,
-  namesAllLight,
-  namesEveryone,
-  namesJust,
-  namesOnlyOthers,
-} from './audience';
+import type { Closure, Subject } from '../types';
+import { appliesOf, isPlain, isUserWord, namesOnlyOthers, onlyForOf, type Terms } from './audience';
 import type { Meaning } from './forms';
 import { restatesPeriod } from './restated';
-import { runwayEndsIn } from './runways';
-import { isField, isListing, isSideThing, subjectsIn, UNKNOWN, type Subject } from './subjects';
+import { isField, subjectsIn } from './subjects';
 import { has, indexOf, splitAt, textOf, type Token } from './tokens';
 import { anyOf } from './vocabulary';
-
-/** To whom, except whom, which part, any other limit, and the reason or contact. */
-type Terms = Record<'to' | 'except' | 'part' | 'proviso' | 'free', Token[]>;
 
 export interface Source {
   message: string;
@@ -30,8 +16,6 @@ export interface Source {
 const isTiming = anyOf('time when night day maybe outside');
 const opensFree = anyOf('due contact wip works length');
 const opensPart = anyOf('between place');
-const restricts = anyOf('closed closure barred reserved warning alarm no runway');
-const isOccasion = anyOf('time when night day number report of and comma');
 const narrows = anyOf(
   'figure number only place paving some ifr vfr landing takeoff ended permission exempt special'
 );
@@ -40,7 +24,6 @@ const opensUsers = anyOf('for to except');
 const isFrame = anyOf('runway airport paving on open only must duration');
 const isWho = (token: Token) => !isFrame(token);
 const endsNaming = (token: Token) => opensFree(token) || token.kind === 'except';
-const [isIfr, isByDay] = [anyOf('ifr'), anyOf('day vfr')];
 const isClosing = (meaning: Meaning) => meaning === 'closure' || meaning === 'unnamedClosure';
 const LOOSE_ENDS = /^(?:FOR |TO |[-, ]+)|[-,( ]+$/g;
 const isCause = anyOf('special drones practice');
@@ -86,7 +69,8 @@ function termsOf(tokens: Token[], first: keyof Terms): Terms {
 /** A ban, a reservation and prior permission name their users on either side of the verb. */
 function termsOfClause(meaning: Meaning, before: Token[], verb: Token, after: Token[]): Terms {
   if (isClosing(meaning) || meaning === 'warning') {
-    const terms = termsOf(after, 'proviso');
+    const isForSome = verb.kind !== 'closed' && after[0]?.kind === 'for' && isUserWord(after[1]);
+    const terms = isForSome ? termsOf(after.slice(1), 'to') : termsOf(after, 'proviso');
     if (meaning === 'warning') terms.proviso.push(verb);
     const from = meaning === 'closure' && before.length > 1 ? before.findIndex(isPart) : -1;
     if (from >= 0) terms.part = before.slice(from, before.map(isPart).lastIndexOf(true) + 1);
@@ -107,45 +91,6 @@ function termsOfClause(meaning: Meaning, before: Token[], verb: Token, after: To
   // Whatever they lack, a ban on others is only for them.
   const who = ahead.slice(0, Math.max(0, indexOf(ahead, 'lacking')));
   return termsOf(namesOnlyOthers(who) ? who : [...ahead, ...after.filter(isWho)], 'to');
-}
-
-function appliesOf(
-  { to, except, part, proviso, free }: Terms,
-  mayBeReason: boolean
-): Applicability {
-  const isClear = () =>
-    proviso.every(isOccasion) && !has(part, 'unknown') && !except.concat(free).some(restricts);
-  // "CLSD FOR HEL OPS" may be closed so that helicopters can use it.
-  if (namesOnlyOthers(to) && isClear() && (!mayBeReason || isLarge(to) || has(to, 'ifr')))
-    return 'doesNotApply';
-  const usable = alternativesIn(except).filter(
-    (who, at) =>
-      !isSpecialCase(who) &&
-      !(at > 0 && (has(who, 'landmark') || except[except.indexOf(who[0]!) - 1]!.text === '('))
-  );
-  if (usable.length > 0) {
-    // After "EXC TAX", a size may be that of the aircraft that may taxi.
-    const isOpen = usable.every(namesAllLight) && isClear() && !has(except, 'taxiing');
-    return isOpen ? 'doesNotApply' : 'mayApply';
-  }
-  const isNarrowed = part.length > 0 || proviso.length > 0 || (to.length > 0 && !namesEveryone(to));
-  // Hours inside the exception may be those of the whole closure.
-  return isNarrowed || has(except, 'time') || has(except, 'when') ? 'mayApply' : 'closed';
-}
-
-function onlyForOf({ to, except, proviso }: Terms, applies: Applicability): Closure['onlyFor'] {
-  if (applies === 'closed') return undefined;
-  const barred = alternativesIn(to.concat(proviso).filter(({ text }) => text !== 'DURING'));
-  const allowed = except.filter(({ text }) => text !== 'DURING');
-  if (applies === 'doesNotApply')
-    return barred.some((who) => namesJust(who, isIfr)) || has(except, 'vfr')
-      ? 'instrument'
-      : undefined;
-  const isNight =
-    barred.length > 0
-      ? barred.every((who) => has(who, 'night') && isPlain(who))
-      : has(allowed, 'day') && namesJust(allowed, isByDay);
-  return isNight ? 'night' : undefined;
 }
 
 const wordsOf = (tokens: Token[], message: string) =>
@@ -183,11 +128,7 @@ export function readLimit(
     (applies === 'closed' && (isClosing(meaning) || !has(terms.except, 'special')));
   const told = isTold && isClosing(meaning) ? terms : termsOf(isTold ? terms.except : [], 'except');
   const closures = (named.length > 0 ? named : implied).map((one): Closure => ({
-    subject: one.subject,
-    runwayEnds: one.runwayEnds,
-    allRunways: one.allRunways,
-    surface: one.surface,
-    what: one.what,
+    ...one,
     applies,
     onlyFor: onlyForOf(terms, applies),
     permission: has(terms.except, 'permission') || undefined,
@@ -206,25 +147,8 @@ export function readLimit(
 
 /** A placeholder for a closure whose wording could not be read. */
 export const unreadClosure = (subject: Closure['subject'] = 'unknown'): Closure => ({
-  ...UNKNOWN,
   subject,
   applies: 'mayApply',
+  runwayEnds: [],
+  what: '',
 });
-
-const isException = anyOf('permission exempt except');
-const isOurs = anyOf('private some vfr small');
-
-/** Whether later words give a closure hours, or an exception that a private flight may use. */
-export function loosens(later: Token[], { subject, runwayEnds }: Closure): boolean {
-  if (later.some(isSideThing) || has(later, 'closed') || later[0]?.kind === 'no') return false;
-  const named = later.flatMap(({ kind, text }) => (kind === 'runway' ? runwayEndsIn(text) : []));
-  if (subject === 'runway' && named.length > 0 && !named.some((end) => runwayEnds.includes(end)))
-    return false;
-  const namesOurs = later.some((token, at) => isOurs(token) && later[at + 1]?.kind !== 'special');
-  if (isSpecialCase(later) && !namesOurs) return false;
-  const givesHours = later.some(({ kind, text }) => kind === 'time' && text.includes('-'));
-  const open = indexOf(later, 'open');
-  const opensToSome =
-    open >= 0 && (has(later, 'only') || (open < later.length - 1 && !isListing(later[open + 1])));
-  return (givesHours && !has(later, 'contact')) || opensToSome || later.some(isException);
-}

@@ -10,11 +10,12 @@ const PARTS: Record<string, string> = {
   DEVICE: 'light | edgeLight | fitting | verge | navaid',
   SERVICE: 'fuel | service',
   GEAR: 'DEVICE | marking | SERVICE',
-  PLACE: 'place | figure | of | between | near | adjacent | (and | comma | to)? landmark',
+  PLACE: 'place | figure | of | between | near | adjacent | (and | comma | to)* landmark',
   DETAIL: 'PLACE | detail | dim (and dim)? | all | name | number | code | for | to | GROUND',
-  STATE: 'out | dark | faulty | changed | minor',
-  OUTAGE: `STATE ((dim | detail) only | (to | for | except for?) USERS | for works
-    | except (dim | fitting) | STATE | GEAR | DETAIL | and dim)*`,
+  STATE: 'out | dark | faulty | changed (?! to? (GROUND | landmark)) | minor',
+  MORE: 'place and place | GEAR | DETAIL | (and | comma) (DETAIL* GEAR | name | number | GROUND)',
+  OUTAGE: `maybe? STATE (comma? faulty | STATE)* ((dim | detail) only | place of runway | (to | for | except for?) USERS
+    | for works | except (dim | fitting) | GEAR DETAIL* STATE* | detail changed | DETAIL faulty?)*`,
   LISTED: '(and | comma) all? (FIELD | GROUND | GEAR | airspace) name?',
   SUBJECT: '(place | figure | of)* FIELD LISTED* (PLACE | and place | paving)*',
   WHO: `${USER_KINDS.join(' | ')} | figure | not`,
@@ -28,7 +29,7 @@ const PARTS: Record<string, string> = {
     | (?! cover on FIELD | airport+ (closed | out | barred | permission | open | cover | less))
       [^ closed closure out barred reserved permission restriction warning alarm only no not except
         runway landing takeoff comma]`,
-  SURFACE: `report | codes | no? cover | extent | beside (?! on) | grade (on place+)? | braking of? grade
+  SURFACE: `report | codes | no? cover | extent | beside (?! on | of place) | grade (on place+)? | braking of? grade
     | grade braking | friction (cover | more | comma | figure)* (number | report)`,
   AMOUNT: 'figure | number | time | and | comma | of | more | less | place | dark | works wip',
   END: '(?= $ | comma | due | contact)',
@@ -44,8 +45,8 @@ const FORMS = {
   ],
   routine: [
     // RWY 09 HLDG PSN SIGN AT TWY A LGT U/S
-    'FIELD? DETAIL* (DEVICE | marking) (GEAR | DETAIL | and | comma | on)* OUTAGE',
-    'airport* DETAIL* (SERVICE | GROUND) (GEAR | DETAIL | and | comma)* OUTAGE',
+    'FIELD? DETAIL* (DEVICE | marking) (MORE | on | comma (?= STATE | landmark))* OUTAGE',
+    'airport* DETAIL* (SERVICE | GROUND) MORE* OUTAGE',
     // RWY 09 PAPI OBSC BY SNOW
     'FIELD? DETAIL* DEVICE (DEVICE | DETAIL)* STATE (DETAIL | extent | cover | beside)+',
     // AD AP FUEL AVBL WITH 1HR PPR
@@ -56,26 +57,26 @@ const FORMS = {
     'FIELD? (activity | wildlife | of)* wildlife (unknown? wildlife | activity | PLACE | and | comma | airport)*',
     'FIELD? (place | detail)* datum (DETAIL | changed | activity | comma)*',
     // RWY 09/27 WIP CONST ADJ N SIDE
-    'FIELD? PLACE* (wip | works)+ (works | unknown | alarm | obstacle | and | GEAR | detail)* adjacent PLACE*',
-    'FIELD? PLACE* verge (works | wip (unknown | alarm)* | cover | extent | beside | PLACE | and)+',
+    'FIELD? PLACE* (wip | works)+ (works | unknown | alarm | obstacle | and | GEAR | detail)* adjacent PLACE* changed?',
+    'FIELD? PLACE* verge (works | wip (unknown | alarm)* | cover | extent | beside | PLACE | and works)+',
     // TKOF NOT PERMITTED FM TWY A
     `FIELD? USERS? (lacking (name | WHO | unknown)+)? (barred | warning | permission must?) USERS?
       ((on | of) GROUND | for? apron (on paving)? | for SERVICE) DETAIL*`,
     'FIELD? USERS? open END',
   ],
-  remark: ['due FREE*', 'contact (FREE | comma (?! FIELD | WHO))*', 'airport (?= FIELD)'],
+  remark: ['airport? due FREE*', 'contact (FREE | comma (?! FIELD | WHO))*', 'airport (?= FIELD)'],
   condition: [
     '(FIELD LISTED*)? AMOUNT* SURFACE (SURFACE | AMOUNT)* (on FIELD LISTED*)?',
     'cover FIELD',
   ],
   works: [
-    'FIELD? (PLACE | works | and)* (wip | minor) (works | wip | minor | changed | GEAR | detail | number | PLACE | and)*',
+    'FIELD? (PLACE | works | and)* (wip | minor) (works | wip | minor | GEAR | detail | number | PLACE | and)*',
     // The kind of work on all surfaces is a free slot of a few words.
     'airport+ wip (works | GEAR | detail | and)* unknown{1,3} (works | detail)* END',
     'works on FIELD wip',
   ],
   length: [
-    'FIELD? place* changed? length (length | figure | place | of | to | changed | and | comma | extent)*',
+    'FIELD? place* changed? length (length | to? figure | place | of | changed | and | comma | extent)*',
     'FIELD changed to? figure (paving | changed | dark)*',
   ],
   ban: [

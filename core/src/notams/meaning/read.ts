@@ -27,9 +27,8 @@ const CLOSES_AFTERWARDS = /\. (?:RWY [\d/LRC]+|AD|AD AP|AIRPORT) (?:IS )?CL/;
 /** What the FAA's service gives, with no heading, in place of a text that it lacks. */
 const MISSING_TEXT = 'NOT AVAILABLE';
 const ENGLISH = 'ENGLISH TEXT';
-const NAMES_OF_THE_FIELD = 'RWY,RUNWAY, AD , AP ,AERODROME,AIRPORT,AIRFIELD,LDG,LANDING, ARR'.split(
-  ','
-);
+const NAMES_OF_THE_FIELD =
+  'RWY,RUNWAY, AD , AP ,AERODROME,AIRPORT,AIRFIELD,LDG,LANDING, ARR, OPS'.split(',');
 /** The issuer says that use of the airport or a runway is limited, on request, or withdrawn. */
 const CODED_LIMIT = /^Q(?:FA|MR)(?:L.|A[MPRU])$/;
 

@@ -1,7 +1,7 @@
 // A U.S. FICON, a military RSC or RCR, a Canadian RSC or CRFI, a SNOWTAM's lines, or prose.
 import type { CoverKind, RunwayCondition, RunwayScope } from '../types';
 import { assessSurface, CODE_FOR_BRAKING, type Cover } from './surface';
-import { has, splitAt, type Token } from './tokens';
+import { splitAt, type Token } from './tokens';
 import { COVERS, phrasesIn } from './vocabulary';
 
 const COVER_OF = new Map(
@@ -60,10 +60,8 @@ export function readCondition(scope: RunwayScope, clauses: Token[][]): RunwayCon
         // A runway may be reported once for each direction.
         const group = (text.match(/\d/g) ?? []).map(Number);
         if (codes.length === 0 || Math.min(...group) < Math.min(...codes)) codes = group;
-      } else if (kind === 'grade') {
-        // Without "braking", "NIL" may be said of anything.
-        if (CODE_FOR_BRAKING[text] !== 0 || has(clause, 'braking')) grades.push(text);
-      } else if (kind === 'number' && TAKES_READING.includes(previous)) {
+      } else if (kind === 'grade') grades.push(text);
+      else if (kind === 'number' && TAKES_READING.includes(previous)) {
         const least = Math.min(...text.split('/').map((one) => parseInt(one, 10)));
         grades.push(Object.entries(READINGS).find(([, most]) => least <= most)?.[0] ?? 'GOOD');
       } else if (kind === 'number' && measure && measure !== 'RCR') {

@@ -1,21 +1,12 @@
 // Reads a message sentence by sentence. Each word ends up in a statement, in a sentence whose
 // subject is something other than the airport and its runways, or among the unread words.
 import { METRES_PER_FOOT } from '../../units';
-import type { Closure, RunwayScope, UnreadWords } from '../types';
-import { isUserWord, namesOnlyOthers } from './audience';
-import { isLimitVerb, loosens, readLimit, type Source } from './closures';
+import type { Closure, RunwayScope, Subject, UnreadWords } from '../types';
+import { isUserWord, loosens, namesOnlyOthers } from './audience';
+import { isLimitVerb, readLimit, unreadClosure, type Source } from './closures';
 import { longestForm, shapeOf, type Match, type Meaning } from './forms';
 import { readHours } from '../schedule/openingHours';
-import {
-  AIRPORT,
-  isField,
-  isGround,
-  isListing,
-  subjectsIn,
-  UNKNOWN,
-  wholeRunways,
-  type Subject,
-} from './subjects';
+import { AIRPORT, isField, isGround, isListing, subjectsIn, wholeRunways } from './subjects';
 import { has, indexOf, textOf, type Token } from './tokens';
 import { limitsTheField, mayTurn, sideSubjectOf, turnsAt, type Filing } from './turns';
 import { anyOf } from './vocabulary';
@@ -95,13 +86,13 @@ function addLimit(reader: Reader, meaning: Meaning, clause: Token[], ahead: Toke
   const isClosed = last?.subject === about[0]!.subject && last.applies !== 'doesNotApply';
   if (meaning === 'permission' && isImplied && isClosed && !last.onlyFor && !last.openHours) return;
   const isUnknown = meaning === 'unnamedClosure' && clause[0]!.text !== 'SNOCLO';
-  const implied = isUnknown && about[0]!.runwayEnds.length === 0 ? [UNKNOWN] : about;
+  const implied = isUnknown && about[0]!.runwayEnds.length === 0 ? [unreadClosure()] : about;
   // Words ahead of it may narrow it, as hours do in a list of opening times.
   const isDoubtful =
     isUnknown ||
     ahead.some(isTiming) ||
-    ahead[ahead.length - 1]?.kind === 'of' ||
-    (reader.run !== undefined && !has(clause, 'closed')) ||
+    ahead.at(-1)?.kind === 'of' ||
+    ((reader.run !== undefined || isUserWord(ahead.at(-1))) && !has(clause, 'closed')) ||
     (isImplied && (reader.aside !== undefined || reader.meanings.some(isOfOtherThing)));
   const limit = readLimit(meaning, clause, implied, reader);
   limit.closures.forEach((closure) => {
@@ -141,9 +132,12 @@ function holds(reader: Reader, match: Match, sentence: Token[], from: number): b
   const { meaning, to } = match;
   if (reader.aside)
     return LIMITS.includes(meaning) && limitsTheField(reader, match, sentence, from);
+  if (meaning !== 'duty' && meaning !== 'condition') return true;
+  const clause = sentence.slice(from, to);
+  // Without "braking", "NIL" may be said of anything.
+  const isVague = !has(clause, 'braking') && clause.some(({ text }) => text === 'NIL');
   if (meaning === 'condition')
-    return reader.conditions.length > 0 || sentence.slice(from, to).some(isReport);
-  if (meaning !== 'duty') return true;
+    return !isVague && (reader.conditions.length > 0 || clause.some(isReport));
   const verb = indexOf(sentence, 'must', from);
   return namesOnlyOthers(sentence.slice(from, verb)) && !sentence.slice(verb, to).some(mayBeOurs);
 }
@@ -204,7 +198,6 @@ export function readStatements(
     meanings: [],
     about: [qCode.startsWith('QMR') ? { subject: 'runway', runwayEnds: [], what: 'RWY' } : AIRPORT],
     aside: topic === 'field' ? undefined : codedSubjectOf(qCode),
-    run: undefined,
   };
   sentences.forEach((sentence) => {
     reader.closures.forEach((closure) => {

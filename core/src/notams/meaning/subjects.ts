@@ -1,15 +1,11 @@
 // What a sentence is about.
 import { flatMap } from '../regex';
-import type { Closure, RunwayScope } from '../types';
+import type { Closure, RunwayScope, Subject } from '../types';
 import { oppositeEnd, runwayEndsIn, surfaceIn } from './runways';
 import { has, type Token } from './tokens';
 import { anyOf } from './vocabulary';
 
-export type Subject = Pick<Closure, keyof RunwayScope | 'subject' | 'what'>;
-
 export const AIRPORT: Subject = { subject: 'airport', runwayEnds: [], what: 'AD' };
-
-export const UNKNOWN: Subject = { subject: 'unknown', runwayEnds: [], what: '' };
 
 export const isOfTheField = ({ subject }: Closure): boolean =>
   subject === 'airport' || subject === 'runway' || subject === 'unknown';
@@ -25,7 +21,7 @@ export const isVerb = anyOf('closed out barred faulty dark open warning');
 
 const isPlace = anyOf('runway airport taxiway apron');
 const isDetail = anyOf('detail marking');
-const isQualifier = anyOf('place paving figure');
+const isQualifier = anyOf('place paving figure code');
 const locates = anyOf('between near adjacent when');
 const relates = anyOf('of for to');
 const isFault = anyOf('out faulty dark');

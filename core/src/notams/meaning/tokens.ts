@@ -10,13 +10,6 @@ export interface Token {
   to: number;
 }
 
-/** The start of one phrase or more. With a kind, it is a phrase itself. */
-interface Entry {
-  kind?: Kind;
-  phrase: string;
-  continues: boolean;
-}
-
 const LETTER = String.raw`(?:[A-Z]{1,2}\d{0,3}|III)(?![A-Z\d/])`;
 const NOT_A_NAME = '(?!(?:TO|AT|ON|IN|OF|OR|NO|AD|AP|IS|BA|CL|FM|BY|AS|GA) |U/S)';
 /** What belongs to the word before it: "RWY 08/26", "TWY A, B AND C", "CODE E". */
@@ -66,18 +59,15 @@ function runEnd(text: string, from: number): number {
   return at;
 }
 
-const ENTRIES = new Map<string, Entry>();
+/** Every start of a phrase. One with a kind is a phrase itself. */
+const ENTRIES = new Map<string, { kind?: Kind; phrase: string; continues: boolean }>();
 for (const plural of ['', 'S']) {
   for (const [kind, list] of Object.entries(VOCABULARY) as [Kind, string][]) {
     for (const phrase of phrasesIn(list).filter((one) => !plural || one.length > 2)) {
       const spelling = phrase + plural;
       for (let end = 0; end < spelling.length;) {
         end = runEnd(spelling, end);
-        const entry = ENTRIES.get(spelling.slice(0, end)) ?? {
-          kind: undefined,
-          phrase,
-          continues: false,
-        };
+        const entry = ENTRIES.get(spelling.slice(0, end)) ?? { phrase, continues: false };
         if (end < spelling.length) entry.continues = true;
         else if (!entry.kind) Object.assign(entry, { kind, phrase });
         ENTRIES.set(spelling.slice(0, end), entry);

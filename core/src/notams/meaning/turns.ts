@@ -65,18 +65,23 @@ export function limitsTheField(
   if (meaning === 'closure') return true;
   if (clause.some(isGround) && !has(clause, 'lacking')) return false;
   const who = splitAt(clause, opensRemark)[0]!.filter(isUserWord);
-  if (topic === 'air')
+  if (topic === 'air' && sentence[0]!.kind !== 'obstacle')
     return isOwnClause && !has(clause, 'airspace') && (has(who, 'landing') || isField(clause[0]));
   if (has(who, 'landing') || !isOwnClause) return has(who, 'landing');
   // Without a word for landing, a ban under a taxiway's code is on that taxiway.
   if (qCode.startsWith('QM')) return isField(clause[0]);
   const isOfAll =
     who.length > 0 && (namesEveryone(who) || has(who, 'some')) && !has(who, 'taxiing');
-  return isOfAll || has(who, 'takeoff') || clause.some(isField);
+  const isAfterClosure =
+    meaning === 'permission' && sentence[from - 1]?.kind === 'closed' && !sentence.some(isGround);
+  return isOfAll || isAfterClosure || has(who, 'takeoff') || clause.some(isField);
 }
 
-export const mayTurn = anyOf('runway airport landing all alarm');
+export const mayTurn = anyOf(
+  'runway airport alarm landing takeoff all flights private some airplanes'
+);
 const isModifier = anyOf('place detail dim all comma name figure');
+const isReaching = anyOf('on more changed');
 const isDenial = anyOf('no barred');
 const isAddressed = anyOf('flights landing takeoff some must airport');
 
@@ -93,21 +98,23 @@ export function turnsAt({ topic, aside }: Filing, sentence: Token[], at: number)
     );
   const isTaxiing = has(sentence, 'taxiing');
   if (!isField(token)) {
-    const isOfFlights =
-      token.kind === 'all'
-        ? isAddressed(rest[0]) &&
-          (opensClause(sentence, at) || (ofTheField && previous!.kind !== 'to'))
-        : opensClause(sentence, at) || sentence.some(isDenial);
-    return isOnGround && isOfFlights && !isTaxiing && !rest.some(isSideThing);
+    if (isTaxiing || !isOnGround || rest.some(isSideThing)) return false;
+    if (token.kind === 'landing')
+      return ofTheField || opensClause(sentence, at) || sentence.some(isDenial);
+    const isToAll = token.kind === 'all' && isAddressed(rest[0]) && previous?.kind !== 'to';
+    if (!ofTheField) return isToAll && opensClause(sentence, at);
+    return isToAll || (token.kind !== 'all' && !sentence.some(isSideThing));
   }
   const next = rest.find((one) => !isModifier(one));
-  if (isSideThing(next) || next?.kind === 'hours') return false;
   const isRunway = token.kind === 'runway';
-  // A reference names the airport's pages in a publication.
-  if (!isRunway && has(sentence.slice(0, at), 'contact')) return false;
-  if (ofTheField && (isRunway || !has(sentence, 'wildlife'))) return !isTaxiing;
-  if (previous?.kind === 'on') return isRunway && !isTaxiing && !sentence.some(isDevice);
-  if (!next) return isRunway && previous?.kind === 'and' && isVerb(sentence[at - 2]);
-  if (!previous || isVerb(previous)) return true;
-  return (isOnGround && isListing(previous)) || (isRunway && previous.kind === 'changed');
+  const isOnIt =
+    isRunway && at === 0 && isOnGround && (next?.kind === 'apron' || next?.kind === 'obstacle');
+  if ((isSideThing(next) && !isOnIt) || next?.kind === 'hours') return false;
+  if (next && (!previous || isVerb(previous))) return true;
+  if (isTaxiing) return false;
+  const isUnplaced = previous?.kind !== 'of' && !sentence.slice(0, at).some(isDevice);
+  if (isRunway) return ofTheField || isReaching(previous) || (isOnGround && isUnplaced);
+  // A reference names the airport's pages in a publication, and birds are seen at the airport.
+  if (has(sentence.slice(0, at), 'contact') || has(sentence, 'wildlife')) return false;
+  return ofTheField || (isOnGround && next !== undefined && isListing(previous));
 }
