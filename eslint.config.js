@@ -22,6 +22,7 @@ const pureCore = {
 
 /** The folders of core/src. Each imports only those above it. */
 const CORE_LAYERS = [
+  'lists',
   'time',
   'geo',
   'sun',

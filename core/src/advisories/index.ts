@@ -5,6 +5,5 @@ export { decodePirep, looksLikePirep } from './pirep';
 export * from './reach';
 export * from './records';
 export { decodeAdvisory, looksLikeAdvisory } from './sigmet';
-export { MAX_ADVISORY_CHARS } from './text';
 export * from './plain';
 export * from './split';

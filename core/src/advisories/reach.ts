@@ -7,7 +7,7 @@ import type { Advisory, AnyAdvisory, Pirep } from './types';
 /** Lightning, hail and gust fronts reach this far beyond a storm area's edge. */
 export const NEAR_STORM_NM = 10;
 /** Storms outlast their advisory, which is renewed each hour. */
-export const STORM_LINGERS = HOUR;
+const STORM_LINGERS = HOUR;
 export const PIREP_RADIUS_NM = 25;
 export const MAX_PIREP_AGE = 90 * MINUTE;
 /** The freezing level is drawn as lines, 4,000 ft apart. */

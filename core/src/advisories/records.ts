@@ -59,7 +59,7 @@ export function advisoryFromRecord(kind: Advisory['kind'], record: AdvisoryRecor
   };
 }
 
-export function pirepFromRecord({ raw, observedAt, lat, lon, urgent }: PirepRecord): Pirep {
+function pirepFromRecord({ raw, observedAt, lat, lon, urgent }: PirepRecord): Pirep {
   const read = decodePirep(raw, fromIso(observedAt));
   return {
     ...read,

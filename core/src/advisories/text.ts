@@ -1,5 +1,5 @@
 /** Ten times the longest advisory seen. */
-export const MAX_ADVISORY_CHARS = 20_000;
+const MAX_ADVISORY_CHARS = 20_000;
 
 /** In capitals on one line, without teleprinter codes. */
 export const oneLine = (raw: string): string =>

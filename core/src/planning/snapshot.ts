@@ -7,11 +7,9 @@ import {
   collectSnapshots,
   replyFields,
   sourceReader,
-  versioned,
   withCachedData,
   withCachedReplies,
   type Fetcher,
-  type Upgrade,
 } from '../sources';
 import { toIso, type Instant } from '../time';
 import { formatCoordinates } from './coordinates';
@@ -32,22 +30,19 @@ const routePlanSchema = z.object({
   }),
 });
 
-const UPGRADES: Upgrade[] = [];
+export const ROUTE_SNAPSHOT_VERSION = 1;
 
 /** All that a route briefing is worked out from, as plain JSON. */
-export const { version: ROUTE_SNAPSHOT_VERSION, schema: routeSnapshotSchema } = versioned(
-  UPGRADES,
-  routePlanSchema
-    .extend({
-      version: z.number(),
-      takenAt: z.iso.datetime({ offset: true }),
-      /** Of each airport that the flight uses, once. Version 1.0 also stored those flown over. */
-      airports: z.array(airportSnapshotSchema),
-      ...replyFields('route'),
-    })
-    // Every release has stored these, so a snapshot without one is damaged.
-    .required({ tfr: true, winds: true, terrain: true })
-);
+export const routeSnapshotSchema = routePlanSchema
+  .extend({
+    version: z.int().min(1).max(ROUTE_SNAPSHOT_VERSION),
+    takenAt: z.iso.datetime({ offset: true }),
+    /** Of each airport that the flight uses, once. Version 1.0 also stored those flown over. */
+    airports: z.array(airportSnapshotSchema),
+    ...replyFields('route'),
+  })
+  // Every release has stored these, so a snapshot without one is damaged.
+  .required({ tfr: true, winds: true, terrain: true });
 
 export type RoutePlan = z.infer<typeof routePlanSchema>;
 export type RouteSnapshot = z.infer<typeof routeSnapshotSchema>;

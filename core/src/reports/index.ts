@@ -20,5 +20,4 @@ export { compassText } from './plain/vocabulary';
 export { metarFromRecord, metarToRecord, tafFromRecords, tafToRecords } from './records';
 export { reportKind, splitReports } from './split';
 export { decodeTaf } from './taf';
-export { MAX_REPORT_CHARS } from './text';
-export { withoutInvisible } from './text';
+export { MAX_REPORT_CHARS, withoutInvisible } from './text';

@@ -3,7 +3,6 @@ import type { Airport } from '../airports';
 import { toIso, type Instant } from '../time';
 import { collectReplies, sourceReader, withCachedReplies, type Fetcher } from './collect';
 import { replyFields } from './list';
-import { versioned, type Upgrade } from './versioned';
 
 const maybeText = z.string().optional();
 const maybeNumber = z.number().optional();
@@ -38,22 +37,19 @@ const airportSchema: z.ZodType<Airport> = z.object({
   frequencies: z.array(z.object({ use: z.string(), mhz: z.number() })),
 });
 
-const UPGRADES: Upgrade[] = [];
+export const AIRPORT_SNAPSHOT_VERSION = 1;
 
 /** All that a briefing is worked out from, as plain JSON. The cache and the history store this. */
-export const { version: AIRPORT_SNAPSHOT_VERSION, schema: airportSnapshotSchema } = versioned(
-  UPGRADES,
-  z
-    .object({
-      version: z.number(),
-      airport: airportSchema,
-      /** When the sources were last asked, by the clock of the device that asked. */
-      takenAt: z.iso.datetime({ offset: true }),
-      ...replyFields('airport'),
-    })
-    // Every release has stored these, so a snapshot without one is damaged.
-    .required({ metar: true, taf: true, notam: true, tfr: true })
-);
+export const airportSnapshotSchema = z
+  .object({
+    version: z.int().min(1).max(AIRPORT_SNAPSHOT_VERSION),
+    airport: airportSchema,
+    /** When the sources were last asked, by the clock of the device that asked. */
+    takenAt: z.iso.datetime({ offset: true }),
+    ...replyFields('airport'),
+  })
+  // Every release has stored these, so a snapshot without one is damaged.
+  .required({ metar: true, taf: true, notam: true, tfr: true });
 
 export type AirportSnapshot = z.infer<typeof airportSnapshotSchema>;
 

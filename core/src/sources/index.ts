@@ -5,4 +5,3 @@ export * from './knownFailures';
 export * from './list';
 export { NEAREST_TAF_NM, SPEAKERS, speakersFor } from './neighbours';
 export * from './states';
-export * from './versioned';

@@ -1,34 +1,162 @@
 import type { z } from 'zod';
-import { cwa, gairmet, pirep, sigmet } from './advisories';
-import { airspace } from './airspace';
+import { isUnderFaa, type Airport } from '../airports';
+import * as api from '../api';
+import { aloneOrInGroup, alongRoute, areaAtAirport, areaOnRoute } from './area';
 import { guidance } from './guidance';
-import { metar } from './metar';
 import { neighbours } from './neighbours';
-import { notam } from './notam';
 import type { Reply, Scope, Source } from './source';
-import { stadium } from './stadium';
-import { taf } from './taf';
-import { terrain } from './terrain';
-import { tfr } from './tfr';
-import { winds } from './winds';
+
+type Covers = (airport: Airport) => boolean;
+
+const inUnitedStates =
+  (...except: string[]): Covers =>
+  ({ country, region = '' }) =>
+    country === 'US' && !except.includes(region);
+
+/** A part of `/area`, with the same words and coverage at an airport and on a route. */
+function inArea(name: api.SourceName, title: string, whenFailed: string, covers?: Covers) {
+  const coversAny = covers && ((airports: Airport[]) => airports.some(covers));
+  return {
+    airport: { title, whenFailed, covers, ...areaAtAirport(name) },
+    route: { title, whenFailed, covers: coversAny, ...areaOnRoute(name) },
+  };
+}
+
+const advisory = (name: api.SourceName, title: string, lost: string, covers?: Covers) =>
+  inArea(
+    name,
+    title,
+    `The ${title} source is unavailable, so ${lost} could not be checked.`,
+    covers
+  );
+
+const specialUse = inArea(
+  'airspace',
+  'Special-use airspace',
+  'Special-use airspace unavailable, so prohibited and restricted areas could not be checked.',
+  isUnderFaa
+);
 
 /** Every source of a briefing, in the order of their banners. */
 const SOURCES = [
-  metar,
-  taf,
-  notam,
-  tfr,
-  sigmet,
-  cwa,
-  gairmet,
-  pirep,
+  {
+    name: 'metar',
+    unchecked: 'current weather',
+    reply: api.metarReplySchema,
+    airport: {
+      title: 'METAR',
+      whenFailed: 'The METAR source is unavailable, so the current weather is not confirmed.',
+      ...aloneOrInGroup('metar', (ids) => ({ path: '/metar', query: { ids, hours: '24' } })),
+    },
+  },
+  {
+    name: 'taf',
+    unchecked: 'forecasts',
+    reply: api.tafReplySchema,
+    airport: {
+      title: 'TAF',
+      whenFailed: 'The TAF source is unavailable, so the forecast is not confirmed.',
+      ...aloneOrInGroup('taf', (ids) => ({ path: '/taf', query: { ids } })),
+    },
+  },
+  {
+    name: 'notam',
+    unchecked: 'NOTAMs',
+    reply: api.notamReplySchema,
+    airport: {
+      title: 'NOTAM',
+      whenFailed: 'The NOTAM source is unavailable, so closures could not be checked.',
+      ...aloneOrInGroup('notam', (loc) => ({ path: '/notams', query: { loc } })),
+    },
+  },
+  {
+    name: 'tfr',
+    unchecked: 'TFRs',
+    reply: api.tfrReplySchema,
+    airport: {
+      title: 'TFR',
+      whenFailed: 'The TFR source is unavailable, so flight restrictions could not be checked.',
+      covers: inUnitedStates(),
+      ...aloneOrInGroup('tfr', (route) => ({ path: '/tfrs', query: { route } })),
+    },
+    route: {
+      title: 'TFRs on the route',
+      whenFailed:
+        'TFRs on the route unavailable, so flight restrictions along the route could not be checked.',
+      call: alongRoute('/tfrs'),
+    },
+  },
+  {
+    name: 'sigmet',
+    unchecked: 'SIGMETs',
+    reply: api.advisoryReplySchema,
+    ...advisory('sigmet', 'SIGMET', 'warnings of storms and other severe weather'),
+  },
+  {
+    name: 'cwa',
+    unchecked: 'CWAs',
+    reply: api.advisoryReplySchema,
+    ...advisory('cwa', 'CWA', 'center weather advisories', inUnitedStates('HI')),
+  },
+  {
+    name: 'gairmet',
+    unchecked: 'AIRMETs',
+    reply: api.advisoryReplySchema,
+    ...advisory(
+      'gairmet',
+      'G-AIRMET',
+      'forecasts of icing, turbulence and low cloud',
+      inUnitedStates('AK', 'HI')
+    ),
+  },
+  {
+    name: 'pirep',
+    unchecked: 'pilot reports',
+    reply: api.pirepReplySchema,
+    ...advisory('pirep', 'PIREP', 'pilot reports', inUnitedStates()),
+  },
   neighbours,
   guidance,
-  airspace,
-  stadium,
-  winds,
-  terrain,
-] as const;
+  {
+    name: 'airspace',
+    unchecked: 'special-use airspace',
+    lasting: true,
+    reply: api.airspaceReplySchema,
+    airport: specialUse.airport,
+    route: { ...specialUse.route, call: alongRoute('/airspace'), pick: undefined },
+  },
+  {
+    name: 'stadium',
+    unchecked: 'stadium restrictions',
+    reply: api.stadiumReplySchema,
+    ...inArea(
+      'stadium',
+      'Stadium times',
+      'Stadium times are unavailable, so restrictions over games could not be checked.',
+      isUnderFaa
+    ),
+  },
+  {
+    name: 'winds',
+    unchecked: 'winds aloft',
+    reply: api.windsReplySchema,
+    route: {
+      title: 'Winds aloft',
+      whenFailed: 'Winds aloft unavailable, so times and fuel could not be checked.',
+      call: alongRoute('/winds'),
+    },
+  },
+  {
+    name: 'terrain',
+    unchecked: 'terrain',
+    reply: api.terrainReplySchema,
+    route: {
+      title: 'Terrain',
+      whenFailed: 'Terrain unavailable, so terrain clearance could not be checked.',
+      call: alongRoute('/terrain'),
+    },
+  },
+] as const satisfies Source[];
 
 type Listed<S extends Scope> = Extract<(typeof SOURCES)[number], Record<S, unknown>>;
 export type AirportSourceName = Listed<'airport'>['name'];

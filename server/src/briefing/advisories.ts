@@ -7,19 +7,13 @@ import {
   PIREP_RADIUS_NM,
   type Advisory,
 } from '@preflight/core/advisories';
-import {
-  distanceToLegNm,
-  passesWithin,
-  pointsAlong,
-  type Leg,
-  type Point,
-} from '@preflight/core/geo';
+import { distanceToLegNm, passesWithin, type Leg, type Point } from '@preflight/core/geo';
 import type { Clock } from '../context';
 import { directory } from '../directory';
 import type { Sources } from '../sources';
 import { ALL } from '../sources/advisories/rows';
 import { WEATHER_SERVICE } from '../sources/upstream';
-import { latitudeTest, legsAlong } from './placeIndex';
+import { airportsAlong, latitudeTest, legsAlong } from './placeIndex';
 import { statusOf } from './status';
 
 /** Storm areas this near are sent, to be drawn even where they change no verdict. */
@@ -36,10 +30,9 @@ function marginOf(advisory: Advisory): number {
 
 /** Convective SIGMETs are issued for these states. */
 const reachesLower48 = (path: Point[]) =>
-  legsAlong(path)
-    .flatMap((leg) => pointsAlong(leg, REGION_SAMPLE_NM))
-    .map((point) => directory.within(point, REGION_SAMPLE_NM)[0]?.airport)
-    .some((at) => at?.country === 'US' && at.region !== 'AK' && at.region !== 'HI');
+  airportsAlong(legsAlong(path), REGION_SAMPLE_NM).some(
+    ([at]) => at?.country === 'US' && at.region !== 'AK' && at.region !== 'HI'
+  );
 
 /** Goes by the U.S. navaids in its outline's text, or else by the country that issued it. */
 function mayConcern({ kind, body, issuer = '', raw }: Advisory, legs: Leg[]): boolean {
@@ -52,10 +45,8 @@ function mayConcern({ kind, body, issuer = '', raw }: Advisory, legs: Leg[]): bo
     return named.some((place) => legs.some((leg) => distanceToLegNm(place, leg) <= UNDRAWN_NM));
   }
   const prefix = isDomestic ? (issuer === 'ZAN' ? 'PA' : 'K') : /^[CKY]|^../.exec(issuer)?.[0];
-  return legs
-    .flatMap((leg) => pointsAlong(leg, REGION_SAMPLE_NM))
-    .flatMap((point) => directory.within(point, REGION_SAMPLE_NM))
-    .some(({ airport }) => airport.icao?.startsWith(prefix ?? ''));
+  const airports = airportsAlong(legs, REGION_SAMPLE_NM).flat();
+  return airports.some(({ icao }) => icao?.startsWith(prefix ?? ''));
 }
 
 /** The parts of `/area` for the advisories and the pilot reports. */
@@ -66,10 +57,7 @@ export function advisoryParts({ mirrors }: Sources, clock: Clock) {
       mirror.entries.get(ALL).map((record) => {
         const advisory = advisoryFromRecord(kind, record);
         const marginNm = marginOf(advisory);
-        const mayReach = latitudeTest(
-          record.outlines.flat().map(([lat]) => lat),
-          marginNm
-        );
+        const mayReach = latitudeTest(record.outlines.flat(), marginNm);
         return { record, advisory, marginNm, mayReach, until: bearsUntil(advisory) };
       })
     );
@@ -94,7 +82,10 @@ export function advisoryParts({ mirrors }: Sources, clock: Clock) {
   const pireps = mirrors.pirep.entries.derive(() =>
     mirrors.pirep.entries
       .get(ALL)
-      .map((record) => ({ record, mayReach: latitudeTest([record.lat], PIREP_RADIUS_NM) }))
+      .map((record) => ({
+        record,
+        mayReach: latitudeTest([[record.lat, record.lon]], PIREP_RADIUS_NM),
+      }))
   );
 
   return {

@@ -1,7 +1,8 @@
 import { activatedNames, namesOfArea } from '@preflight/core/airspace';
 import type { AirspaceReply } from '@preflight/core/api';
 import { destination, passesWithin, type Point, type Ring } from '@preflight/core/geo';
-import { digest, notamToRecord, type Notam } from '@preflight/core/notams';
+import { grouped } from '@preflight/core/lists';
+import { digest, notamToRecord } from '@preflight/core/notams';
 import type { Clock } from '../context';
 import type { Sources } from '../sources';
 import type { UndrawnArea } from '../sources/airspace/features';
@@ -15,29 +16,20 @@ const PATCH_NM = 0.1;
 
 export function airspaceReplies({ mirrors: { airspace, notam } }: Sources, clock: Clock) {
   const current = airspace.entries.derive(() => {
-    const all = airspace.entries.keys().flatMap((name) => airspace.entries.get(name));
+    const all = airspace.entries.all();
     return {
       drawn: all
         .filter((area) => 'polygon' in area)
-        .map((area) => ({
-          area,
-          mayReach: latitudeTest(
-            area.polygon.map(([lat]) => lat),
-            0
-          ),
-        })),
+        .map((area) => ({ area, mayReach: latitudeTest(area.polygon, 0) })),
       undrawn: all.filter((area): area is UndrawnArea => !('polygon' in area)),
     };
   });
 
   const activationsByName = notam.entries.derive(() => {
-    const byName = new Map<string, Notam[]>();
-    for (const one of centreNotams(notam.entries, /\bACT/, clock())) {
-      for (const name of activatedNames(one.body)) {
-        byName.set(name, [...(byName.get(name) ?? []), one]);
-      }
-    }
-    return byName;
+    const notices = centreNotams(notam.entries, /\bACT/, clock());
+    return grouped(
+      notices.flatMap((one) => [...activatedNames(one.body)].map((name) => [name, one]))
+    );
   });
 
   function activationsOf(areaName: string) {

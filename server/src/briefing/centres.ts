@@ -1,11 +1,11 @@
 import type { Airport } from '@preflight/core/airports';
 import { digest, type Notam } from '@preflight/core/notams';
-import { areasOfNotice, FIELD_REACH_NM, reachesField, type Volume } from '@preflight/core/tfrs';
+import { areasOfNotice, FIELD_REACH_NM, reachesField } from '@preflight/core/tfrs';
 import type { Instant } from '@preflight/core/time';
 import type { Clock } from '../context';
 import type { Entries } from '../sources/mirror';
-import { noticesAt, type Notice } from '../sources/notams/notices';
-import { decodeNotice } from './decodeNotice';
+import { notamsAt, type Notice } from '../sources/notams/notices';
+import { latitudeTest } from './placeIndex';
 
 /** A U.S. centre's key, by either of its codes: "ZDV KZDV", "ZAN PAZA". */
 const CENTRE = /\b(?:K?Z[A-Z]{2}|PAZA|PHZH|PGZU|TJZS)\b/;
@@ -15,36 +15,26 @@ export const centreNotams = (entries: Entries<Notice>, wording: RegExp, now: Ins
   entries
     .keys()
     .filter((key) => CENTRE.test(key))
-    .flatMap((key) =>
-      noticesAt(entries, key)
-        .filter(({ text }) => wording.test(text))
-        .map((notice) => decodeNotice(key, notice, now))
-    );
+    .flatMap((key) => notamsAt(entries, key, now, wording));
 
 /** A position, a part of a notice whose other parts may hold one, or a cancellation. */
 const MAY_PLACE = /\d ?[NS][ /,]{0,3}\d{5}|\bPART\s+\d|\bCANCEL|\bCNL\b|NOTAMC/;
-const REACH_DEG = FIELD_REACH_NM / 60;
 
-interface Placed {
-  area: Volume;
-  south: number;
-  north: number;
-}
+const place = (notam: Notam) =>
+  areasOfNotice(notam).map((area) => ({
+    area,
+    mayReach: latitudeTest(area.polygon, FIELD_REACH_NM),
+  }));
 
-function place(notam: Notam): Placed[] {
-  return areasOfNotice(notam).map((area) => {
-    const lats = area.polygon.map(([lat]) => lat);
-    return { area, south: Math.min(...lats) - REACH_DEG, north: Math.max(...lats) + REACH_DEG };
-  });
-}
+type Placed = ReturnType<typeof place>;
 
 /** The centres' notices whose areas reach an airport. Each is placed once, when it arrives. */
 export function centreNoticesOver(entries: Entries<Notice>, clock: Clock) {
-  let placedByBody = new Map<string, Placed[]>();
+  let placedByBody = new Map<string, Placed>();
   const index = entries.derive(() => {
     const known = placedByBody;
     placedByBody = new Map();
-    const notices = new Map<string, { notam: Notam; placed: Placed[] }>();
+    const notices = new Map<string, { notam: Notam; placed: Placed }>();
     for (const notam of digest(centreNotams(entries, MAY_PLACE, clock()), clock())) {
       const { body, effectiveFrom, effectiveTo, schedule } = notam;
       const placed = known.get(body) ?? place(notam);
@@ -59,10 +49,7 @@ export function centreNoticesOver(entries: Entries<Notice>, clock: Clock) {
   return (airport: Airport): Notam[] =>
     index()
       .filter(({ placed }) =>
-        placed.some(
-          ({ area, south, north }) =>
-            south <= airport.lat && airport.lat <= north && reachesField(area, airport)
-        )
+        placed.some(({ area, mayReach }) => mayReach([airport]) && reachesField(area, airport))
       )
       .map(({ notam }) => notam);
 }

@@ -1,12 +1,12 @@
 import { isUnderFaa, type Airport } from '@preflight/core/airports';
 import type { NotamReply } from '@preflight/core/api';
+import { grouped } from '@preflight/core/lists';
 import { digest, notamToRecord, type Notam } from '@preflight/core/notams';
 import { LRUCache } from 'lru-cache';
 import type { Clock } from '../context';
 import type { Sources } from '../sources';
-import { isOver, noticesAt } from '../sources/notams/notices';
+import { isOver, notamsAt } from '../sources/notams/notices';
 import { centreNoticesOver } from './centres';
-import { decodeNotice } from './decodeNotice';
 import { findAirport } from './places';
 import { statusOf } from './status';
 
@@ -20,13 +20,9 @@ function codesOf(airport: Airport): (string | undefined)[] {
 }
 
 export function notamReplies({ mirrors: { notam } }: Sources, clock: Clock) {
-  const keysByCode = notam.entries.derive(() => {
-    const keys = new Map<string | undefined, string[]>();
-    for (const key of notam.entries.keys()) {
-      for (const code of key.split(' ')) keys.set(code, [...(keys.get(code) ?? []), key]);
-    }
-    return keys;
-  });
+  const keysByCode = notam.entries.derive(() =>
+    grouped(notam.entries.keys().flatMap((key) => key.split(' ').map((code) => [code, key])))
+  );
 
   // A busy airport is asked for often, and decoding is most of the work of its digest.
   const decoded = notam.entries.derive(
@@ -34,8 +30,7 @@ export function notamReplies({ mirrors: { notam } }: Sources, clock: Clock) {
       new LRUCache<string, Notam[]>({
         maxSize: DECODED_NOTICES_KEPT,
         sizeCalculation: (notams) => notams.length + 1,
-        memoMethod: (key) =>
-          noticesAt(notam.entries, key).map((notice) => decodeNotice(key, notice, clock())),
+        memoMethod: (key) => notamsAt(notam.entries, key, clock()),
       })
   );
 
@@ -48,7 +43,7 @@ export function notamReplies({ mirrors: { notam } }: Sources, clock: Clock) {
 
   return (id: string): NotamReply => {
     const airport = findAirport(id);
-    const keys = new Set(codesOf(airport).flatMap((code) => keysByCode().get(code) ?? []));
+    const keys = new Set(codesOf(airport).flatMap((code) => keysByCode().get(code ?? '') ?? []));
     const own = [...keys].flatMap((key) => decoded().memo(key));
     const centresRead = isUnderFaa(airport);
     const notams = digest(centresRead ? [...own, ...overField(airport)] : own, clock());

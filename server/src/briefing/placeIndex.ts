@@ -1,4 +1,14 @@
-import { legsOf, toRadians, unwrapLongitude, type Leg, type Point } from '@preflight/core/geo';
+import {
+  legsOf,
+  pointsAlong,
+  toRadians,
+  unwrapLongitude,
+  type Leg,
+  type Point,
+  type Ring,
+} from '@preflight/core/geo';
+import { grouped } from '@preflight/core/lists';
+import { directory } from '../directory';
 
 /** A degree of latitude is never shorter than this. */
 const NM_PER_DEGREE = 59.5;
@@ -7,8 +17,15 @@ const NM_PER_DEGREE = 59.5;
 export const legsAlong = (path: Point[]): Leg[] =>
   legsOf(path.length === 1 ? [...path, ...path] : path);
 
+/** The airports around each of the points that lie `stepNm` apart along the legs, nearest first. */
+export const airportsAlong = (legs: Leg[], stepNm: number, radiusNm = stepNm) =>
+  legs
+    .flatMap((leg) => pointsAlong(leg, stepNm))
+    .map((point) => directory.within(point, radiusNm).map(({ airport }) => airport));
+
 /** A quick test for an airport, which rules out most records by their latitudes alone. */
-export function latitudeTest(latitudes: number[], marginNm: number) {
+export function latitudeTest(corners: Ring, marginNm: number) {
+  const latitudes = corners.map(([lat]) => lat);
   // The extra degree is for a long edge, which bows towards the pole.
   const reach = marginNm / NM_PER_DEGREE + 1;
   const [south, north] = [Math.min(...latitudes) - reach, Math.max(...latitudes) + reach];
@@ -17,25 +34,16 @@ export function latitudeTest(latitudes: number[], marginNm: number) {
 }
 
 /** Gives a quick search that finds everything within a radius, and a little more. */
-export function indexPlaces<Item>(items: Item[], positionOf: (item: Item) => Point | undefined) {
-  const byLatitude = new Map<number, (Point & { item: Item })[]>();
-  for (const item of items) {
-    const position = positionOf(item);
-    if (!position) continue;
-    const { lat, lon } = position;
-    const band = byLatitude.get(Math.floor(lat)) ?? [];
-    byLatitude.set(Math.floor(lat), band);
-    band.push({ lat, lon, item });
-  }
-
+export function indexPlaces<Item extends Point>(items: Item[]) {
+  const byLatitude = grouped(items.map((item) => [Math.floor(item.lat), item]));
   return (centre: Point, radiusNm: number): Item[] => {
     const high = radiusNm / NM_PER_DEGREE;
     const wide = high / Math.cos(toRadians(Math.min(90, Math.abs(centre.lat) + high)));
     const found: Item[] = [];
     for (let band = Math.floor(centre.lat - high); band <= centre.lat + high; band++) {
-      for (const { lat, lon, item } of byLatitude.get(band) ?? []) {
-        if (Math.abs(lat - centre.lat) > high) continue;
-        if (Math.abs(unwrapLongitude(lon, centre.lon) - centre.lon) <= wide) found.push(item);
+      for (const item of byLatitude.get(band) ?? []) {
+        if (Math.abs(item.lat - centre.lat) > high) continue;
+        if (Math.abs(unwrapLongitude(item.lon, centre.lon) - centre.lon) <= wide) found.push(item);
       }
     }
     return found;

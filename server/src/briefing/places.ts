@@ -46,7 +46,10 @@ export function createPlaces({ mirrors }: Sources) {
     const all = mirrors.stations.entries.get(ALL_STATIONS);
     const byId = new Map(all.map((station) => [station.id, station]));
     const byFaa = new Map(all.filter(({ faa }) => faa).map((station) => [station.faa, station]));
-    return { byId, byFaa, around: indexPlaces(all, ({ position }) => position) };
+    const placed = all.flatMap(({ id, name, position }) =>
+      position ? { id, name, ...position } : []
+    );
+    return { byId, byFaa, around: indexPlaces(placed) };
   });
   const reporting = [mirrors.metar, mirrors.taf, mirrors.guidance ?? []].flat();
   const reports = (id: string) => reporting.some(({ entries }) => entries.has(id));
@@ -77,18 +80,16 @@ export function createPlaces({ mirrors }: Sources) {
   }
 
   /** Nearest first. */
-  function stationsWithin(centre: Point | undefined, radiusNm: number): NearStation[] {
-    if (!centre) return [];
+  function stationsWithin(centre: Point, radiusNm: number): NearStation[] {
     const near = new Map<string, NearStation>();
     for (const { airport, ...position } of directory.within(centre, radiusNm)) {
       const id = stationIdOf(airport);
       if (!id || (near.has(id) && airport.id !== id)) continue;
       near.set(id, { id, name: airport.name, airportId: airport.id, ...position });
     }
-    for (const { id, name, position } of stations().around(centre, radiusNm)) {
-      if (!position || near.has(id)) continue;
+    for (const { id, name, ...position } of stations().around(centre, radiusNm)) {
       const nm = distanceNm(centre, position);
-      if (nm <= radiusNm)
+      if (nm <= radiusNm && !near.has(id))
         near.set(id, { id, name, distanceNm: nm, bearingDeg: bearingDeg(centre, position) });
     }
     return [...near.values()].sort((a, b) => a.distanceNm - b.distanceNm);
@@ -104,7 +105,7 @@ export function createPlaces({ mirrors }: Sources) {
     return { stationIcao, name: airport.name, lat, lon, elevationFt: airport.elevationFt };
   }
 
-  let index = { stamp: '', around: indexPlaces<Site>([], (site) => site) };
+  let index = { stamp: '', around: indexPlaces<Site>([]) };
 
   /** The sites with a report of any kind within a radius, and a few more. */
   function sitesAround(centre: Point, radiusNm: number): Site[] {
@@ -112,7 +113,7 @@ export function createPlaces({ mirrors }: Sources) {
     if (stamp !== index.stamp) {
       const ids = new Set(reporting.flatMap(({ entries }) => entries.keys()));
       const sites = [...ids].flatMap((id) => siteOf(id) ?? []);
-      index = { stamp, around: indexPlaces(sites, (site) => site) };
+      index = { stamp, around: indexPlaces(sites) };
     }
     return index.around(centre, radiusNm);
   }

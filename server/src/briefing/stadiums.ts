@@ -44,8 +44,7 @@ function restrictionFor(games: TimedGame[]): Tfr {
 /** One TFR for each venue, with a period for each of its games. */
 export function stadiumPart({ mirrors: { stadium } }: Sources, clock: Clock): AreaPart<TfrRecord> {
   if (!stadium) return switchedOff('stadium');
-  const { entries } = stadium;
-  const listed = entries.derive(() => entries.keys().flatMap((key) => entries.get(key)));
+  const listed = stadium.entries.derive(() => stadium.entries.all());
 
   /** A game with no ring may be anywhere. */
   function gamesNear(path: Point[]): Game[] {

@@ -1,12 +1,12 @@
 import { isUnderFaa } from '@preflight/core/airports';
 import type { TfrReply } from '@preflight/core/api';
-import { distanceNm, passesWithin, pointsAlong, type Leg, type Point } from '@preflight/core/geo';
+import { distanceNm, passesWithin, type Leg, type Point } from '@preflight/core/geo';
 import { decodeTfr, tfrsNear, tfrToRecord, type Tfr } from '@preflight/core/tfrs';
 import type { Clock } from '../context';
 import { directory } from '../directory';
 import type { Sources } from '../sources';
 import type { ListedTfr } from '../sources/tfrs/tfrs';
-import { legsAlong } from './placeIndex';
+import { airportsAlong, legsAlong } from './placeIndex';
 import { findAirport } from './places';
 import { statusOf } from './status';
 
@@ -30,19 +30,15 @@ const isTooLongToSample = (legs: Leg[]) =>
 /** Goes by the airports around: some are foreign, or there are none. */
 const isNearAbroad = (legs: Leg[]): boolean =>
   isTooLongToSample(legs) ||
-  legs
-    .flatMap((leg) => pointsAlong(leg, COVERED_NM))
-    .map((point) => directory.within(point, COVERED_NM))
-    .some((around) => around.length === 0 || around.some(({ airport }) => !isUnderFaa(airport)));
+  airportsAlong(legs, COVERED_NM).some(
+    (around) => around.length === 0 || !around.every(isUnderFaa)
+  );
 
 /** The states that a path may touch, going by the airports along it. Any, for a very long path. */
 export function statesAlong(legs: Leg[]): Pick<Set<string>, 'has'> {
   if (isTooLongToSample(legs)) return { has: () => true };
-  const airports = legs
-    .flatMap((leg) => pointsAlong(leg, STATE_SAMPLE_NM))
-    .flatMap((point) => directory.within(point, NEAR_NM + STATE_SAMPLE_NM / 2))
-    .map(({ airport }) => airport)
-    .filter(isUnderFaa);
+  const around = airportsAlong(legs, STATE_SAMPLE_NM, NEAR_NM + STATE_SAMPLE_NM / 2);
+  const airports = around.flat().filter(isUnderFaa);
   return new Set(airports.flatMap(({ region, country }) => [region ?? country, country]));
 }
 
@@ -68,10 +64,7 @@ export function tfrReplies({ mirrors: { tfr: mirror } }: Sources, clock: Clock) 
     decodedByXml = new Map();
     const tfrs: Tfr[] = [];
     const unread: ListedTfr[] = [];
-    for (const listed of mirror.entries
-      .keys()
-      .sort()
-      .flatMap((id) => mirror.entries.get(id))) {
+    for (const listed of mirror.entries.all().sort((a, b) => (a.id < b.id ? -1 : 1))) {
       const { xml = '' } = listed.detail ?? {};
       const decoded = known.get(xml) ?? decodeTfr(xml, clock());
       decodedByXml.set(xml, decoded);

@@ -3,7 +3,7 @@ import { decodeMetar, decodeTaf } from '@preflight/core/reports';
 import { MINUTE } from '@preflight/core/time';
 import { readSettings } from '../settings';
 import type { Sources } from '../sources';
-import type { Entries, MirrorContext, MirrorStatus } from '../sources/mirror';
+import type { MirrorContext, MirrorStatus } from '../sources/mirror';
 import { readEvents } from '../sources/notams/changes';
 import { createNmsClient, nmsSettingsSchema } from '../sources/notams/client';
 import { isInFile } from '../sources/weather/tafs';
@@ -19,7 +19,6 @@ const OWN_ADDRESS = ['tfr', 'airspace', ...OPTIONAL];
 const addressOf = (name: string) => `${name.toUpperCase()}_URL`;
 
 const reach = (setting = 'WEATHER_URL') => `Check ${setting}, and that this machine can reach it.`;
-const itemsOf = <Item>(entries: Entries<Item>) => entries.keys().flatMap((key) => entries.get(key));
 
 function requireOk({ ok, errorMessage }: MirrorStatus, cause = ''): void {
   if (!ok) throw new Error(`${errorMessage} ${cause}`.trim());
@@ -66,25 +65,21 @@ export function checkSources(
   // The other mirrors decode their records as they read them.
   const decoded: Record<string, () => string> = {
     metar: () =>
-      tally(
-        itemsOf(metar.entries),
-        'METARs',
-        ([at, raw]) => decodeMetar(raw, at).unread.length === 0
-      ),
+      tally(metar.entries.all(), 'METARs', ([at, raw]) => decodeMetar(raw, at).unread.length === 0),
     taf: () =>
       tally(
-        itemsOf(taf.entries).filter(isInFile),
+        taf.entries.all().filter(isInFile),
         'TAFs',
         ([at, raw]) => decodeTaf(raw, at).unread.length === 0
       ),
-    tfr: () => tally(itemsOf(tfr.entries), 'TFRs', ({ detail }) => detail),
+    tfr: () => tally(tfr.entries.all(), 'TFRs', ({ detail }) => detail),
   };
   const polled = Object.entries(mirrors).map(([name, mirror]) =>
     name === 'notam'
       ? checkNotams(context)
       : attempt(name, reach(OWN_ADDRESS.includes(name) ? addressOf(name) : undefined), () => {
           requireOk(mirror.status(), causes.get(name));
-          return decoded[name]?.() ?? `Read ${itemsOf<unknown>(mirror.entries).length} records.`;
+          return decoded[name]?.() ?? `Read ${mirror.entries.all().length} records.`;
         })
   );
 

@@ -1,11 +1,11 @@
 import { listed } from '../../reports';
 import { formatZuluAndLocal, type Instant } from '../../time';
-import { formatWindSpeed, withCapital, type Wording } from '../../units';
+import { formatWindSpeed, type Wording } from '../../units';
 import { isConvective } from '../hazards';
 import { OUTLINE } from '../text';
 import type { AnyAdvisory } from '../types';
 import { isOutline, titled, whereText } from './where';
-import { hazardText, heightsText, movementText, plainWords, type PlainLine } from './words';
+import { hazardText, heightsText, movementText, plainWords } from './words';
 
 const NAMED = /\bVA (?:ERUPTION )?(?:MT )?([A-Z][A-Z -]{1,30}?) PSN\b|\b[FU]IR TC ([A-Z-]+)/;
 
@@ -46,18 +46,14 @@ function validText({ kind, valid }: AnyAdvisory, { timeZone }: Wording, now: Ins
 const trendOf = (body: string) =>
   /\b(?:INTSF|DVLPG)/.test(body) ? 'intensifying' : /\b(?:WKN|DMSHG)/.test(body) && 'weakening';
 
-export function describeAdvisory(
-  advisory: AnyAdvisory,
-  wording: Wording,
-  now: Instant
-): PlainLine[] {
+export function describeAdvisory(advisory: AnyAdvisory, wording: Wording, now: Instant) {
   const { phenomenon, hazard, further, body, movement, cancels } = advisory;
-  if (cancels) return [{ label: 'Cancels', text: cancels.series ?? 'An earlier advisory' }];
+  if (cancels) return { Cancels: cancels.series ?? 'an earlier advisory' };
   const [, volcano, cyclone] = NAMED.exec(body) ?? [];
   const named = volcano ? ` from ${titled(volcano)}` : cyclone ? ` ${titled(cyclone)}` : '';
   const basis = /(?<!BY )\bOBS\b/.test(body) ? 'observed' : /\bFCST\b/.test(body) && 'forecast';
   const heights = heightsText(advisory, wording.units);
-  const lines = {
+  return {
     Hazard:
       !/\bNO SGFNT\b/.test(body) || hazard !== 'unknown'
         ? listed([phenomenon + named, basis, trendOf(body)])
@@ -75,7 +71,4 @@ export function describeAdvisory(
     Where: whereText(advisory),
     Details: detailsText(advisory, wording),
   };
-  return Object.entries(lines).flatMap(([label, text]) =>
-    text ? { label, text: withCapital(text) } : []
-  );
 }

@@ -1,5 +1,5 @@
 import { formatAge, type Instant } from '../../time';
-import type { Wording } from '../../units';
+import { withCapital, type Wording } from '../../units';
 import { endOf } from '../reach';
 import type { AnyAdvisory, Pirep } from '../types';
 import { describeAdvisory } from './advisory';
@@ -21,6 +21,8 @@ export function lapseText(report: AnyAdvisory | Pirep, now: Instant): string | u
 
 /** An advisory or a pilot report in plain English, as labelled lines. */
 export const advisoryLines = (report: AnyAdvisory | Pirep, wording: Wording, now: Instant) =>
-  report.kind === 'pirep'
-    ? describePirep(report, wording, now)
-    : describeAdvisory(report, wording, now);
+  Object.entries<string | false | undefined>(
+    report.kind === 'pirep'
+      ? describePirep(report, wording, now)
+      : describeAdvisory(report, wording, now)
+  ).flatMap(([label, text]) => (text ? { label, text: withCapital(text) } : []));

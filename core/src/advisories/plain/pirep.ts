@@ -5,14 +5,13 @@ import {
   formatHeight,
   formatTemperature,
   formatWindSpeed,
-  withCapital,
   type Units,
   type Wording,
 } from '../../units';
 import { heightsSeenFrom } from '../figures';
 import { skyInFeet } from '../pirep';
 import type { Encountered, Pirep } from '../types';
-import { heightsText, plainWords, type PlainLine } from './words';
+import { heightsText, plainWords } from './words';
 
 const placeText = (place: string) =>
   place
@@ -54,13 +53,13 @@ function windText(text: string, units: Units): string {
   return `from ${formatDegrees(Number(from))} at ${formatWindSpeed(Number(speed), units)}`;
 }
 
-export function describePirep(pirep: Pirep, wording: Wording, now: Instant): PlainLine[] {
+export function describePirep(pirep: Pirep, wording: Wording, now: Instant) {
   const { fields, altitudeFt, observedAt } = pirep;
   const { units, timeZone } = wording;
   const { OV, TM, FL, TP, SK, WX, TA, WV, TB, IC, RM } = fields;
   const words = (text?: string) => text && plainWords(text, units);
   const coded = (text?: string) => text && plainWords(text, units, heightsSeenFrom(altitudeFt));
-  const lines = {
+  return {
     Turbulence: coded(TB),
     Icing: coded(IC),
     Sky: SK && skyText(pirep, units),
@@ -73,9 +72,6 @@ export function describePirep(pirep: Pirep, wording: Wording, now: Instant): Pla
     Time: observedAt === undefined ? TM : formatZuluAndLocal(observedAt, timeZone, now),
     Aircraft: TP === 'UNKN' ? 'unknown' : TP,
   };
-  return Object.entries(lines).flatMap(([label, text]) =>
-    text ? { label, text: withCapital(text) } : []
-  );
 }
 
 /** "moderate icing", with the band that the pilot gave for it. */

@@ -74,8 +74,3 @@ export function movementText({ towardDeg, speedKt }: Movement, units: Units): st
   const speed = speedKt === undefined ? '' : ` at ${formatWindSpeed(speedKt, units)}`;
   return `moving ${directionText(towardDeg, 16)}${speed}`;
 }
-
-export interface PlainLine {
-  label: string;
-  text: string;
-}

@@ -1,7 +1,6 @@
-import { remarkTime } from '../dates';
 import { formatZulu } from '../../time';
 import { formatVisibility, METRES_PER_STATUTE_MILE, type Units } from '../../units';
-import { timeNear } from '../dates';
+import { remarkTime, timeNear } from '../dates';
 import type { NoteWording } from '../scan/reader';
 
 /** Joins the phrases that are there. */

@@ -1,3 +1,4 @@
+import { grouped } from '../../lists';
 import type { TimeSpan } from '../../time';
 import { subtract } from '../outline';
 import type { Height, TfrArea } from '../types';
@@ -132,10 +133,7 @@ function areasOf(draft: Draft, validity: TimeSpan, schedule?: string): TfrArea[]
 export function groupBySchedule(
   timings: { span: TimeSpan; schedule?: string }[]
 ): Pick<TfrArea, 'periods' | 'schedule'>[] {
-  const groups = new Map<string | undefined, TimeSpan[]>();
-  for (const { span, schedule } of timings) {
-    if (!groups.get(schedule)?.push(span)) groups.set(schedule, [span]);
-  }
+  const groups = grouped(timings.map(({ span, schedule }) => [schedule, span]));
   if (groups.size > MAX_SCHEDULES) return [{ periods: timings.map(({ span }) => span) }];
   return [...groups].map(([schedule, periods]) => ({ periods, schedule }));
 }

@@ -28,20 +28,10 @@ const requestSchema = z.strictObject({
   failed: z.array(sourceName).nullish(),
 });
 
-function resultOf({
-  now = Date.now(),
-  at,
-  airport,
-  minimums,
-  ...texts
-}: z.infer<typeof requestSchema>) {
+function resultOf(request: z.infer<typeof requestSchema>) {
+  const { now = Date.now(), at, airport, minimums, ...texts } = request;
   const snapshot = snapshotFromTexts(findAirport(airport), { ...texts, code: airport }, now);
-  return brief(snapshot, {
-    now,
-    at,
-    ...minimumsOf(minimums),
-    units: BASE_UNITS,
-  });
+  return brief(snapshot, { now, at, ...minimumsOf(minimums), units: BASE_UNITS });
 }
 
 const HOW_TO_ASK = 'Pipe one JSON object to judge. Add --help for its fields.';

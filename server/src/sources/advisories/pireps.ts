@@ -1,11 +1,11 @@
 import { decodePirep, MAX_PIREP_AGE } from '@preflight/core/advisories';
 import type { PirepRecord } from '@preflight/core/api';
-import type { Point } from '@preflight/core/geo';
 import { fromIso, MINUTE, SECOND, toIso, type Instant } from '@preflight/core/time';
 import { directory } from '../../directory';
 import type { MirrorContext, Source } from '../mirror';
-import { MEGABYTE, streamUpstream, UpstreamError, WEATHER_SERVICE, weatherUrl } from '../upstream';
-import { readXmlRecords, salvage } from '../xmlRecords';
+import { UpstreamError, WEATHER_SERVICE, weatherUrl } from '../upstream';
+import { readCacheFile, type Fields } from '../weather/cacheFile';
+import { salvage } from '../xmlRecords';
 import { ALL } from './rows';
 
 /** Airliners report around the clock, so a file with nothing this new has stopped. */
@@ -13,15 +13,8 @@ const FILE_STALE_AFTER = 30 * MINUTE;
 const FUTURE_ALLOWANCE = 15 * MINUTE;
 const FIELDS = ['raw_text', 'report_type', 'observation_time', 'latitude', 'longitude'];
 
-type Fields = Partial<Record<string, string>>;
-
 /** Where the feed could not place a report, it is put at the airport that it is filed under. */
-function positionOf({
-  latitude,
-  longitude,
-  bad_location,
-  raw_text = '',
-}: Fields): Point | undefined {
+function positionOf({ latitude, longitude, bad_location, raw_text = '' }: Fields) {
   const [lat, lon] = [parseFloat(latitude ?? ''), parseFloat(longitude ?? '')];
   const given = Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? { lat, lon } : undefined;
   return given && !bad_location ? given : (directory.find(raw_text.split(' ')[0]!) ?? given);
@@ -37,6 +30,10 @@ function recordOf(fields: Fields, now: Instant): PirepRecord[] {
   return [{ raw: raw.trim(), observedAt: toIso(at), lat, lon, urgent }];
 }
 
+/** Most rows are airliners' routine position reports, from cruising levels. */
+const isRoutine = ({ report_type, raw_text }: Fields) =>
+  report_type === 'AIREP' && !raw_text?.startsWith('ARS');
+
 export const pirepSource = ({ env }: MirrorContext): Source<PirepRecord> => ({
   name: 'pirep',
   service: WEATHER_SERVICE,
@@ -46,27 +43,12 @@ export const pirepSource = ({ env }: MirrorContext): Source<PirepRecord> => ({
 
   async poll({ now, signal, entries, saveAll }) {
     const url = `${weatherUrl(env)}/data/cache/aircraftreports.cache.xml.gz`;
-    const body = streamUpstream(url, { signal, gzipped: true, maxBytes: 64 * MEGABYTE });
-    const sent: PirepRecord[] = [];
-    let fields: Fields = {};
-    let isRecent = false;
-    function take(report: Fields) {
-      const age = now - fromIso(report.observation_time ?? '');
-      isRecent ||= age >= 0 && age <= FILE_STALE_AFTER;
-      // Most rows are airliners' routine position reports, from cruising levels.
-      const isRoutine = report.report_type === 'AIREP' && !report.raw_text?.startsWith('ARS');
-      if (!isRoutine) sent.push(...recordOf(report, now));
-    }
-    await readXmlRecords(body, WEATHER_SERVICE, {
-      record: 'AircraftReport',
-      open: (name) => void (name === 'AircraftReport' && (fields = {})),
-      close(name, text, parent) {
-        if (parent === 'errors') throw new UpstreamError(`${WEATHER_SERVICE} reported an error.`);
-        fields[name] = text;
-        if (name === 'AircraftReport') take(fields);
-      },
-      unread: (xml) => take(Object.fromEntries(FIELDS.map((name) => [name, salvage(xml, name)]))),
-    });
+    const rows = await readCacheFile(url, 'AircraftReport', signal, (xml) =>
+      Object.fromEntries(FIELDS.map((name) => [name, salvage(xml, name)]))
+    );
+    const sent = rows.flatMap((row) => (isRoutine(row) ? [] : recordOf(row, now)));
+    const ages = rows.map(({ observation_time = '' }) => now - fromIso(observation_time));
+    const isRecent = ages.some((age) => age >= 0 && age <= FILE_STALE_AFTER);
     // A report stays until it is too old, so a short file loses none.
     const held = entries
       .get(ALL)

@@ -1,3 +1,4 @@
+import { grouped } from '@preflight/core/lists';
 import { DAY, MINUTE, type Instant } from '@preflight/core/time';
 import { z } from 'zod';
 import { baseUrlSchema, readSettings } from '../../settings';
@@ -27,10 +28,7 @@ export function airspaceSource({
 
     async poll({ now, signal, entries, memo, requireWhole, save, saveAll }) {
       const features = await readLayer(AIRSPACE_URL, 'Special_Use_Airspace', { service, signal });
-      const byName = new Map<string, PublishedArea[]>();
-      for (const area of features.flatMap(areasOf)) {
-        byName.set(area.name, [...(byName.get(area.name) ?? []), area]);
-      }
+      const byName = grouped(features.flatMap(areasOf).map((area) => [area.name, area]));
       const drawn = [...byName.values()].filter((areas) => areas.some((one) => 'polygon' in one));
       requireWhole(new Set(drawn));
       const lacked = entries.keys().filter((name) => !byName.has(name));

@@ -32,6 +32,10 @@ export class Entries<Item> {
     return JSON.parse(this.json(key));
   }
 
+  all(): Item[] {
+    return this.keys().flatMap((key) => this.get(key));
+  }
+
   holds(key: string, item: Item): boolean {
     return this.lists.get(key)?.includes(JSON.stringify(item)) ?? false;
   }

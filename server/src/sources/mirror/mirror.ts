@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { SourceStatus } from '@preflight/core/api';
+import { grouped } from '@preflight/core/lists';
 import { HOUR, MINUTE, SECOND, type Instant } from '@preflight/core/time';
 import { Mutex } from 'async-mutex';
 import type { ServerContext } from '../../context';
@@ -157,12 +158,11 @@ export class Mirror<Item, Memo = object> {
   /** Each key's list as JSON, with no item twice and none older than what is held. */
   private newest(lists: [string, Item[]][], now: Instant): Changes {
     const { source, entries } = this;
-    const byKey = new Map<string, Item[]>();
-    for (const [key, items] of lists) byKey.set(key, [...(byKey.get(key) ?? []), ...items]);
     const dateOf = (items: Item[]) =>
       Math.max(...items.map((item) => source.issuedAt?.(item) ?? 0));
     const changes: Changes = new Map();
-    for (const [key, items] of byKey) {
+    for (const [key, parts] of grouped(lists)) {
+      const items = parts.flat();
       const heldAt = source.issuedAt && items.length > 0 ? dateOf(entries.get(key)) : -Infinity;
       // One that was misdated into the future would hide every true one after it.
       const older = heldAt > dateOf(items) && heldAt <= now + HOUR;

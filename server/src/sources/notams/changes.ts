@@ -1,11 +1,12 @@
 import { setImmediate as letRequestsRun } from 'node:timers/promises';
+import { grouped } from '@preflight/core/lists';
 import { MINUTE } from '@preflight/core/time';
 import type { Changes } from '../mirror';
 import { unreadable, UpstreamError } from '../upstream';
 import { messageReader, NOTAM_SERVICE, type NoticeEvent } from './aixm';
 import type { NmsClient } from './client';
 import { LOOK_BACK, type NotamPoll } from './memo';
-import { mergeNotices, type Notice } from './notices';
+import { mergeNotices } from './notices';
 
 /** A change can be listed some minutes after the time that it bears. */
 const OVERLAP = 10 * MINUTE;
@@ -30,10 +31,7 @@ export async function applyChanges(client: NmsClient, poll: NotamPoll): Promise<
   const since = Math.max(Math.min(completeTo, newestChangeAt, now) - OVERLAP, now - LOOK_BACK);
   const events = await readEvents(await client.changesSince(since, signal));
 
-  const byKey = new Map<string, Notice[]>();
-  for (const { key, notice } of events) {
-    if (key) byKey.set(key, [...(byKey.get(key) ?? []), notice]);
-  }
+  const byKey = grouped(events.filter(({ key }) => key).map(({ key, notice }) => [key, notice]));
   const changes: Changes = new Map();
   for (const [key, sent] of byKey) {
     const list = JSON.stringify(mergeNotices(entries.get(key), sent));

@@ -1,3 +1,4 @@
+import { decodeNotam, type Notam } from '@preflight/core/notams';
 import type { Instant } from '@preflight/core/time';
 import type { Entries } from '../mirror';
 
@@ -26,9 +27,16 @@ export interface Notice {
   missed?: true;
 }
 
-/** The notices of one location that have a text to show. */
-export const noticesAt = (entries: Entries<Notice>, key: string): Notice[] =>
-  entries.get(key).filter(({ text }) => text);
+/** The notices of one location that have a text to show, or only those in this `wording`. */
+export const notamsAt = (entries: Entries<Notice>, key: string, now: Instant, wording = /./s) =>
+  entries
+    .get(key)
+    .filter(({ text }) => wording.test(text))
+    .map(({ text, number, cancels, start, end, estimated, schedule }): Notam => {
+      const known = { start, end, estimated, schedule, id: number, location: key.split(' ')[0] };
+      const one = decodeNotam(text, now, known);
+      return cancels ? { ...one, cancellation: true } : one;
+    });
 
 export const isOver = ({ end, estimated }: Notice, at: Instant): boolean =>
   !estimated && (end ?? Infinity) < at;

@@ -1,7 +1,9 @@
 import { decodeMetar, decodeTaf } from '@preflight/core/reports';
 import { fromIso, HOUR, MINUTE, type Instant } from '@preflight/core/time';
-import { MEGABYTE, statusOf, streamUpstream, UpstreamError, WEATHER_SERVICE } from '../upstream';
-import { readXmlRecords, salvage } from '../xmlRecords';
+import type { Poll } from '../mirror';
+import { statusOf, UpstreamError, WEATHER_SERVICE } from '../upstream';
+import { salvage } from '../xmlRecords';
+import { readCacheFile } from './cacheFile';
 
 /** A METAR with its observation time, or a TAF with its issue time. */
 export type RawReport = [at: Instant, raw: string];
@@ -34,39 +36,20 @@ const FILES = {
 
 type Kind = keyof typeof FILES;
 
-/** A record as the file has it. One that is damaged has no text. */
-interface Sent {
-  station?: string;
-  raw?: string;
-  at: Instant;
-}
-
 const stationIn = (raw = '') => /\b([A-Z][A-Z\d]{3}) \d{6}Z/.exec(raw)?.[1];
 
+/** A record that is damaged has no text. */
 async function readOnce(baseUrl: string, kind: Kind, signal: AbortSignal) {
   const { path, timeField } = FILES[kind];
-  const records: Sent[] = [];
-  let fields: Record<string, string | undefined> = {};
-  const body = streamUpstream(`${baseUrl}/data/cache/${path}`, {
-    signal,
-    gzipped: true,
-    maxBytes: 64 * MEGABYTE,
-  });
-  await readXmlRecords(body, WEATHER_SERVICE, {
-    record: kind,
-    open: (name) => void (name === kind && (fields = {})),
-    close(name, text, parent) {
-      if (parent === 'errors') throw new UpstreamError(`${WEATHER_SERVICE} reported an error.`);
-      if (parent === kind) fields[name] = text.trim() || undefined;
-      if (name !== kind) return;
-      const { station_id, raw_text: raw, [timeField]: time = '' } = fields;
-      records.push({ station: station_id ?? stationIn(raw), raw, at: fromIso(time) });
-    },
-    unread: (xml) =>
-      records.push({ station: salvage(xml, 'station_id') ?? stationIn(xml), at: NaN }),
-  });
+  const records = await readCacheFile(`${baseUrl}/data/cache/${path}`, kind, signal, (xml) => ({
+    station_id: salvage(xml, 'station_id') ?? stationIn(xml),
+  }));
   if (records.length === 0) throw new UpstreamError(`${WEATHER_SERVICE} sent no ${kind}s at all.`);
-  return records;
+  return records.map(({ station_id, raw_text: raw, [timeField]: time = '' }) => ({
+    station: station_id ?? stationIn(raw),
+    raw,
+    at: fromIso(time),
+  }));
 }
 
 /** Whether the report's own day and time are those of `at`. It saves decoding nearly all of them. */
@@ -76,11 +59,11 @@ function bearsTime(raw: string, at: Instant): boolean {
   return Number(/\b(\d{6})Z/.exec(raw)?.[1]) === stamp;
 }
 
-/** Every report in a bulk file. `held` names the stations that earlier files had. */
+/** Every report in a bulk file. */
 export async function readBulkFile(
   baseUrl: string,
   kind: Kind,
-  { now, signal, held }: { now: Instant; signal: AbortSignal; held: string[] }
+  { now, signal, entries }: Pick<Poll<unknown, object>, 'now' | 'signal' | 'entries'>
 ) {
   const { ownTime, currentFor, staleAfter } = FILES[kind];
   // The service's gateway drops about one call in sixty.
@@ -111,7 +94,7 @@ export async function readBulkFile(
     else unread.push(station);
   }
   const stations = new Set(reports.map(({ station }) => station));
-  const absent = () => held.filter((station) => !stations.has(station));
+  const absent = () => entries.keys().filter((station) => !stations.has(station));
   return {
     reports,
     stations,

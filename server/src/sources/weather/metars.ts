@@ -36,11 +36,7 @@ export const metarSource = ({ env }: MirrorContext): Source<RawReport, MetarMemo
   size: { floor: 2500, keeps: 0.8 },
 
   async poll({ now, signal, entries, memo, requireWhole, save }) {
-    const file = await readBulkFile(weatherUrl(env), 'METAR', {
-      now,
-      signal,
-      held: entries.keys(),
-    });
+    const file = await readBulkFile(weatherUrl(env), 'METAR', { now, signal, entries });
     const changes: Changes = new Map();
     for (const { station, report } of file.reports) {
       if (entries.holds(station, report)) continue;
@@ -53,11 +49,7 @@ export const metarSource = ({ env }: MirrorContext): Source<RawReport, MetarMemo
     file.requireFresh();
     requireWhole(file.stations);
     const { lastReadAt = 0, unbrokenSince } = memo();
-    await save({
-      memo: {
-        lastReadAt: now,
-        unbrokenSince: now - lastReadAt > MAX_AGE ? now : unbrokenSince,
-      },
-    });
+    const since = now - lastReadAt > MAX_AGE ? now : unbrokenSince;
+    await save({ memo: { lastReadAt: now, unbrokenSince: since } });
   },
 });

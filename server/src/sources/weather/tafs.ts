@@ -28,7 +28,7 @@ export const tafSource = ({ env }: MirrorContext): Source<LastTaf> => ({
   issuedAt,
 
   async poll({ now, signal, entries, requireWhole, saveAll }) {
-    const file = await readBulkFile(weatherUrl(env), 'TAF', { now, signal, held: entries.keys() });
+    const file = await readBulkFile(weatherUrl(env), 'TAF', { now, signal, entries });
     const held = new Map(entries.keys().map((station) => [station, entries.get(station)[0]!]));
     requireWhole(file.stations);
 
