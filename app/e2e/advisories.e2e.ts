@@ -9,6 +9,7 @@ import { buildRoute, proPilot } from './support/route';
 test.override({ stackOptions: { mode: 'demo' } });
 
 test('a storm advisory is drawn and listed, and opens in plain English and raw', async ({
+  stack,
   install,
 }) => {
   const phone = await install();
@@ -19,6 +20,12 @@ test('a storm advisory is drawn and listed, and opens in plain English and raw',
   await expect(phone.id('neighbour').first()).toContainText(
     /K[A-Z]{3}.* nm .*VFRVisibility.*ceiling/
   );
+
+  const raw = 'DEN UA /OV DEN/TM 1605/FL090/TP C172/SK OVC070-TOP085';
+  stack.standin.advisories.set({ reports: [{ raw, at: Date.now(), lat: 39.86, lon: -104.67 }] });
+  await stack.refresh();
+  await phone.button('Refresh').click();
+  await expect(phone.id('conditions').getByTestId('aloft')).toContainText(/tops 8,500\sft/);
 
   await briefAirport(phone, 'KPUB');
   const row = phone.id('advisory').first();

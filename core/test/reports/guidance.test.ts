@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
   decodeGuidance,
+  describePeriod,
   hourlyCategories,
   periodsHolding,
   summarizeConditions,
@@ -35,6 +36,17 @@ test('a cell belongs to the hour of its column', () => {
   const guidance = decodeGuidance(BLOCK);
   for (const period of guidance.periods.slice(0, 3))
     expect(periodsHolding(guidance, period.stated.sky.span)).toEqual([period]);
+});
+
+test('an hour in words inherits nothing, and gives its chances', () => {
+  const guidance = decodeGuidance(BLOCK);
+  const lines = describePeriod(guidance, guidance.periods[1], { units: BASE_UNITS }, 0);
+  expect(lines.map(({ label, text }) => `${label} ${text}`)).toEqual([
+    'Wind Calm',
+    'Visibility 3 to 5 sm',
+    'Ceiling 1,000 to 1,900 ft',
+    'Chance of Fog',
+  ]);
 });
 
 test('reads cells by position, gives bands as bands, and leaves a missing cell out', () => {

@@ -119,7 +119,10 @@ export function describePeriod(
     complete || period.unknown?.includes(element) ? 'not known' : undefined
   ).map((each) => {
     const { span } = each;
-    const inherited = span && (span.start < period.span.start || span.end > period.span.end);
+    const inherited =
+      report.kind !== 'guidance' &&
+      span &&
+      (span.start < period.span.start || span.end > period.span.end);
     return inherited ? { ...each, text: `${each.text} (unchanged)`, inherited } : each;
   });
   if (!complete && period.stated.weather?.length === 0) {
@@ -130,5 +133,8 @@ export function describePeriod(
       selfEvident(line('weather', 'Weather', 'no significant weather'))
     );
   }
-  return [...lines, ...noteLines(period.notes, wording, now, period.from)];
+  const chances = (period.stated.chances ?? []).map(({ of, span }) =>
+    line('weather', 'Chance of', of, span)
+  );
+  return [...lines, ...chances, ...noteLines(period.notes, wording, now, period.from)];
 }
