@@ -7,10 +7,13 @@ import {
   planOf,
 } from '@preflight/core/offers';
 import type { Instant } from '@preflight/core/time';
-import type { Caller } from '../accounts/sessions';
+import type { FastifyRequest } from 'fastify';
+import { requireCaller, type Caller } from '../accounts/sessions';
 import type { ServerContext } from '../context';
+import { HttpError } from '../http';
 import { markHadPro, readHolding, type Holding } from './holdings';
 import { proToMove } from './movePro';
+import { recheckDue } from './subscriptions';
 
 /** As the database has it, without asking a store. */
 export async function readEntitlement(
@@ -25,6 +28,15 @@ export async function readEntitlement(
   const ifSignedOut = entitlementOf(install, now);
   if (!ifSignedOut.active) return own;
   return { ...own, ifSignedOut, onInstall: proToMove(install, held, now) };
+}
+
+/** The guard for every Pro call. */
+export async function requirePro(context: ServerContext, request: FastifyRequest): Promise<Caller> {
+  const caller = await requireCaller(context, request);
+  await recheckDue(context, caller.ownerId);
+  const { active } = entitlementOf(await readHolding(context, caller.ownerId), context.clock());
+  if (!active) throw new HttpError(402, 'pro_required', 'This needs Preflight Pro.');
+  return caller;
 }
 
 interface Gift {

@@ -1,2 +1,2 @@
-export { requirePro } from './guard';
+export { requirePro } from './entitlements';
 export { registerBilling } from './routes';

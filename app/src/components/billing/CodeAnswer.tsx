@@ -32,24 +32,21 @@ export const CodeAnswer = ({ answer, onStore }: Props) => {
   const tone = TONES[reply.outcome];
   const store = billingService().storefront?.store;
   const worthTrying = reply.outcome === 'refused' && WORTH_TRYING_IN_STORE.includes(reply.reason);
+  const handover =
+    reply.outcome === 'store' ? reply : worthTrying && { code, via: 'link' as const };
   return (
     <Strip tone={tone} testID={`code-${reply.outcome}`} {...wording}>
       <Column gap="s">
         <Txt variant="raw" ink={tone} selectable>
           {reply.outcome === 'store' ? reply.code : shown}
         </Txt>
-        {store && reply.outcome === 'store' && (
+        {store && handover && (
           <Button
             kind="outlined"
-            label={t('code.openStore', { store: STORE_NAMES[store] })}
-            onPress={() => onStore(reply.code, reply.via)}
-          />
-        )}
-        {store && worthTrying && (
-          <Button
-            kind="outlined"
-            label={t('code.tryStore', { store: STORE_NAMES[store] })}
-            onPress={() => onStore(code, 'link')}
+            label={t(worthTrying ? 'code.tryStore' : 'code.openStore', {
+              store: STORE_NAMES[store],
+            })}
+            onPress={() => onStore(handover.code, handover.via)}
           />
         )}
         {store === 'play' && worthTrying && (

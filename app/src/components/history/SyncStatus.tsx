@@ -24,14 +24,14 @@ export const SyncStatus = () => {
   const sync = useAppSelector(selectSync);
   const hasSynced = useAppSelector((state) => selectEntries(state)?.some(({ synced }) => synced));
   const unclaimed = useAppSelector(selectUnclaimedCount);
-  const signIn = (
-    <Button kind="outlined" label={t('sync.signIn')} onPress={() => screens.navigate('Account')} />
+  const toAccount = (label: string) => (
+    <Button kind="outlined" label={label} onPress={() => screens.navigate('Account')} />
   );
 
   if (!account && (isPro || hasSynced)) {
     return (
       <Strip tone="notice" icon={CloudOff} text={t('sync.needsAccount')}>
-        {signIn}
+        {toAccount(t('sync.signIn'))}
       </Strip>
     );
   }
@@ -58,11 +58,7 @@ export const SyncStatus = () => {
     const text = t('sync.unclaimed', { count: unclaimed });
     return (
       <Strip tone="notice" icon={CloudCheck} title={t('sync.done', account)} text={text}>
-        <Button
-          kind="outlined"
-          label={t('sync.claim')}
-          onPress={() => screens.navigate('Account')}
-        />
+        {toAccount(t('sync.claim'))}
       </Strip>
     );
   }

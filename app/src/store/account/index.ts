@@ -16,14 +16,14 @@ const schema = z.object({
 
 const initialState: z.infer<typeof schema> = { account: null, ended: null, moveDeclined: false };
 
+const forgetEnded = (state: typeof initialState) => ({ ...state, ended: null });
+
 const slice = createSlice({
   name: 'account',
   initialState,
   reducers: {
-    accountChanged(state, { payload }: PayloadAction<Account | null>) {
-      state.account = payload;
-      state.ended = null;
-      state.moveDeclined = false;
+    accountChanged(_state, { payload }: PayloadAction<Account | null>) {
+      return { ...initialState, account: payload };
     },
     moveDeclinedChanged(state, { payload }: PayloadAction<boolean>) {
       state.moveDeclined = payload;
@@ -34,14 +34,9 @@ const slice = createSlice({
     accountGone(state, { payload: id }: PayloadAction<string>) {
       if (state.ended?.id === id) state.ended.deleted = true;
     },
-    endSeen(state) {
-      state.ended = null;
-    },
+    endSeen: forgetEnded,
   },
-  extraReducers: (builder) =>
-    builder.addCase(backendChanged, (state) => {
-      state.ended = null;
-    }),
+  extraReducers: (builder) => builder.addCase(backendChanged, forgetEnded),
 });
 
 export const { accountChanged, moveDeclinedChanged, sessionEnded, accountGone, endSeen } =

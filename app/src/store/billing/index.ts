@@ -62,12 +62,7 @@ interface BillingState extends z.infer<typeof schema> {
 }
 
 const initialState: BillingState = {
-  entitlement: null,
-  clockOffsetMs: 0,
-  pending: [],
-  answers: [],
-  draft: '',
-  parked: {},
+  ...schema.parse({ entitlement: null }),
   sending: [],
   fieldShown: false,
 };

@@ -8,6 +8,11 @@ const PAGE_SIZE = 5000;
 const GRANTED_DAY = sql<string>`to_char(granted_at at time zone 'UTC', 'YYYY-MM-DD')`;
 const WAYS_TAKEN = sql`
   string_agg(distinct case when store_code is null then 'app' else 'app_store' end, ' ')`;
+const USES_LEFT = sql<number | null>`
+  case when bool_or(key is not null and max_uses is null and not code.withdrawn) then null
+  else coalesce(sum(max_uses - uses) filter (where not code.withdrawn), 0)::float8 end`;
+const STORE_CODES_LEFT = sql<number | null>`
+  (select sum((not taken)::integer)::integer from store_codes where campaign = name)`;
 
 const ofGrants = (total: RawBuilder<unknown>) =>
   sql<string | null>`(select ${total} from grants where code_key = key)`;
@@ -28,15 +33,8 @@ export async function listCampaigns(db: Database, now: Instant, only?: string) {
     .select([
       sql<number>`count(key)::integer`.as('codes'),
       sql<number>`coalesce(sum(uses), 0)::integer`.as('uses'),
-      sql<number | null>`
-        case when bool_or(key is not null and max_uses is null and not code.withdrawn) then null
-        else coalesce(sum(max_uses - uses) filter (where not code.withdrawn), 0)::float8 end`.as(
-        'left'
-      ),
-      sql<number | null>`
-        (select sum((not taken)::integer)::integer from store_codes where campaign = name)`.as(
-        'storeCodesLeft'
-      ),
+      USES_LEFT.as('left'),
+      STORE_CODES_LEFT.as('storeCodesLeft'),
     ])
     .where((is) => (only ? is('name', '=', only) : is('is_test', '=', false)))
     .groupBy('name')
@@ -74,30 +72,29 @@ export async function reportUse(db: Database, typedName: string, now: Instant) {
   return { ...summary!, days };
 }
 
+const codesAfter = (db: Database, campaign: string, key = '') =>
+  db
+    .selectFrom('offer_codes')
+    .select(['key', 'code', 'uses', 'max_uses as cap', 'withdrawn', 'label'])
+    .select([ofGrants(sql`min(${GRANTED_DAY})`).as('redeemed'), ofGrants(WAYS_TAKEN).as('via')])
+    .where('campaign', '=', campaign)
+    .where('key', '>', key)
+    .orderBy('key')
+    .limit(PAGE_SIZE)
+    .execute();
+
 /** A campaign's codes, a page at a time, so a running server is never kept waiting for long. */
 export async function* exportCodes(db: Database, typedName: string, origin?: string) {
-  const campaign = await findCampaign(db, typedName);
-  for (let after: string | undefined = ''; after !== undefined;) {
-    const page: (Selectable<Tables['offer_codes']> & Record<'redeemed' | 'via', string | null>)[] =
-      await db
-        .selectFrom('offer_codes')
-        .selectAll()
-        .select([ofGrants(sql`min(${GRANTED_DAY})`).as('redeemed'), ofGrants(WAYS_TAKEN).as('via')])
-        .where('campaign', '=', campaign.name)
-        .where('key', '>', after)
-        .orderBy('key')
-        .limit(PAGE_SIZE)
-        .execute();
+  const { name, withdrawn } = await findCampaign(db, typedName);
+  let after: string | undefined;
+  do {
+    const page = await codesAfter(db, name, after);
     after = page[PAGE_SIZE - 1]?.key;
-    yield page.map(({ code, uses, max_uses, withdrawn, label, redeemed, via }) => ({
+    yield page.map(({ key: _key, code, ...row }) => ({
       code,
       link: codeLink(code, origin),
-      uses,
-      cap: max_uses,
-      withdrawn: withdrawn || campaign.withdrawn,
-      label,
-      redeemed,
-      via,
+      ...row,
+      withdrawn: withdrawn || row.withdrawn,
     }));
-  }
+  } while (after);
 }
