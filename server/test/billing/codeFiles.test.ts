@@ -79,6 +79,11 @@ it.each(['Name Okafor', 'Anna Name', 'Student Lee'])('loses no member called %s'
   }
 });
 
+it('finds the names in a list that is all in lower case', async () => {
+  const labels = await labelsInFile(await csv('ann lee,student\nbo chen,student\n'));
+  expect(labels).toEqual(['ann lee', 'bo chen']);
+});
+
 it('gives every member of a list, or refuses it', async () => {
   const names = fc.shuffledSubarray(['Ann Lee', 'Bo', 'cy diaz', "Dee O'Neil", 'Eve Stone'], {
     minLength: 1,

@@ -30,7 +30,9 @@ const TOTAL = /^(?:(?:grand |sub-?)?totals?|page \d+|generated|printed|exported)
 /** "Instrument students" or "20 members". */
 const GROUP = new RegExp(`(?:^| )(?:${ROLES})s:?$`, 'i');
 
-const isFullName = (cell: string) => /^\p{Lu}\D* \p{Lu}\D*$/u.test(cell) && !LIST_WORD.test(cell);
+const isFullName = (cell: string) =>
+  /^(?:\p{Lu}\D* \p{Lu}\D*|\p{Ll}[^\p{Lu}\d]* \p{Ll}[^\p{Lu}\d]*)$/u.test(cell) &&
+  !LIST_WORD.test(cell);
 const isContact = (cell: string) => /^\S+@\S+$|^[^\p{L}]*\d[^\p{L}]*$/u.test(cell);
 const column = (rows: Row[], at: number) => rows.map(({ cells }) => cells[at] ?? '');
 const mostOf = <Item>(items: Item[], test: (item: Item) => boolean) =>
