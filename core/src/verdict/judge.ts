@@ -7,6 +7,7 @@ import { judgedBy } from './judgedBy';
 import { weighReasons } from './levels';
 import { LIMITS } from './limits';
 import { marginsOf } from './margins';
+import { mergeSigns } from './merge';
 import { outlookOf } from './outlook';
 import { warningOf } from './problems';
 import { runwaysInWind } from './runwaysInWind';
@@ -51,8 +52,10 @@ function goodUntil(reasons: Reason[], situation: Situation): AirportVerdict['goo
       (isHazardous(one) &&
         (one.hazard || one.topic in LIMITS || (one.from && harmOf(one) === 'grave')))
   );
-  if (troubles.length === 0 || troubles.some(({ from }) => from === undefined)) return undefined;
-  const at = Math.min(...troubles.map(({ from }) => from!));
+  // A breach that only warns has no reason of its own beside a later one that rules out.
+  const breaches = situation.readings.filter(({ standing }) => standing === 'breach');
+  const at = Math.min(...[...troubles, ...breaches].map(({ from = 0 }) => from));
+  if (troubles.length === 0 || at <= situation.window.from) return undefined;
   return { at, text: `Within your minimums until ${timeText(at, situation)}.` };
 }
 
@@ -60,17 +63,14 @@ function goodUntil(reasons: Reason[], situation: Situation): AirportVerdict['goo
 export function judge(briefing: AirportBriefing, request: BriefingRequest): AirportVerdict {
   const situation = situationOf(briefing, request);
   const place = briefing.airport.id;
-  const reasons = reasonsIn(situation).map((one) => ({
-    ...one,
-    place,
-    key: `${place}:${one.key}`,
-  }));
+  const found = reasonsIn(situation);
+  const reasons = mergeSigns(found).map((one) => ({ ...one, place, key: `${place}:${one.key}` }));
   const forecasts = shownForecasts(situation);
   const by = judgedBy(situation);
   return {
     ...weighReasons(reasons, goSummary(situation, by)),
     judgedBy: by,
-    goodUntil: goodUntil(reasons, situation),
+    goodUntil: goodUntil(found, situation),
     category: categoryOf(situation),
     window: situation.window,
     warnings: situation.problems.map(warningOf),

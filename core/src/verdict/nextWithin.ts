@@ -1,11 +1,16 @@
 import { HOUR, MINUTE, type Instant } from '../time';
-import { timeText } from './citing';
+import { REPORT_NAMES, timeText } from './citing';
 import { isSevere } from './hazards';
+import { LIMITS } from './limits';
 import type { ShownForecast } from './shownReports';
 import { WINDOW_LENGTH } from './timeline';
 import type { Reason, Situation } from './types';
 
-export type ReasonsAt = (at: Instant) => Reason[];
+interface Ahead {
+  endsAt: Instant;
+  situationAt(at: Instant): Situation;
+  reasonsAt(at: Instant): Reason[];
+}
 
 export interface NextWithin {
   /** From the time judged on: the first that has a whole window with nothing against it. */
@@ -21,29 +26,35 @@ const BARS: Partial<Record<Reason['topic'], string>> = {
 
 const isObserved = ({ source }: Reason) => source === 'metar';
 
-/** It would be NO_GO when met, or the forecast does not say. */
-const standsAgainst = ({ level, topic, hazard, from }: Reason, reasonsAt: ReasonsAt): boolean =>
-  level === 'NO_GO' ||
-  (level === 'INCOMPLETE' && topic !== 'source' && topic !== 'coverage') ||
-  (level === 'CAUTION' &&
-    (isSevere(hazard) ||
-      (from !== undefined &&
-        reasonsAt(from).some((then) => then.level === 'NO_GO' && then.topic === topic))));
+/** A limit may be breached, the forecast does not say, or it will be NO_GO when met. */
+function standsAgainst(reason: Reason, at: Instant, { situationAt, reasonsAt }: Ahead): boolean {
+  const { level, topic, source, hazard, closeToLimit, from } = reason;
+  if (level === 'INCOMPLETE' && topic === 'coverage' && source !== 'metar')
+    return situationAt(at).samples.every(({ report }) => report.kind === 'metar');
+  if (level === 'INCOMPLETE') return topic !== 'source' && topic !== 'coverage';
+  if (level !== 'CAUTION') return level === 'NO_GO';
+  if (topic in LIMITS) return !closeToLimit;
+  const then = from === undefined ? [] : reasonsAt(from);
+  return isSevere(hazard) || then.some((one) => one.level === 'NO_GO' && one.topic === topic);
+}
+
+/** "forecast", "KAPA forecast" or "nearby stations' forecast with model guidance". */
+function nameOf(forecasts: ShownForecast[]): string {
+  const [station, ...others] = new Set(forecasts.map(({ neighbour }) => neighbour?.stationIcao));
+  const has = (kind: string) => forecasts.some(({ report }) => report.kind === kind);
+  const kinds = [has('taf') && 'forecast', has('guidance') && REPORT_NAMES.guidance];
+  const whose = others.length > 0 ? "nearby stations'" : station;
+  return [whose, kinds.filter(Boolean).join(' with ')].filter(Boolean).join(' ');
+}
 
 /** When the forecast next meets the minimums, by asking the judge about later times. */
-export function nextWithin(
-  situation: Situation,
-  { neighbour }: ShownForecast,
-  endsAt: Instant,
-  reasonsAt: ReasonsAt
-): NextWithin {
-  const against = (at: Instant) =>
-    reasonsAt(at)
-      .flatMap((one) => [one, ...(one.also ?? [])])
-      .filter((one) => standsAgainst(one, reasonsAt));
+export function nextWithin(situation: Situation, shown: ShownForecast[], ahead: Ahead): NextWithin {
   const { window } = situation;
+  const { endsAt, reasonsAt } = ahead;
+  const against = (at: Instant) => reasonsAt(at).filter((one) => standsAgainst(one, at, ahead));
   const time = (at: Instant) => timeText(at, situation);
-  const forecast = neighbour ? `${neighbour.stationIcao} forecast` : 'forecast';
+  const forecast = nameOf(shown);
+  if (window.from >= endsAt) return { text: `The ${forecast} ends at ${time(endsAt)}.` };
 
   function goodUntil(start: Instant): Instant {
     for (let at = start; at < endsAt; at += WINDOW_LENGTH) {

@@ -1,7 +1,7 @@
 import { hourlyCategories, type HourlyCategory } from '../reports';
 import { nightSpans, sunEvents, type SunEvent } from '../sun';
 import { HOUR, spanContains, spansOverlap, type Instant } from '../time';
-import { nextWithin, type NextWithin, type ReasonsAt } from './nextWithin';
+import { nextWithin, type NextWithin } from './nextWithin';
 import type { ShownForecast } from './shownReports';
 import { reasonsIn, situationOf } from './situation';
 import { hasContent } from './timeline';
@@ -46,9 +46,8 @@ export function outlookOf(situation: Situation, shown: ShownForecast[]): Outlook
   const forecasts = shown.filter(({ report }) => hasContent(report) && report.validity);
   const endsAt = Math.max(...forecasts.map(({ report }) => report.validity!.to));
   if (endsAt <= now) return undefined;
-  const reasonsAt: ReasonsAt = remembered((at) =>
-    reasonsIn(situationOf(briefing, { ...situation, at }))
-  );
+  const situationAt = remembered((at: Instant) => situationOf(briefing, { ...situation, at }));
+  const reasonsAt = remembered((at: Instant) => reasonsIn(situationAt(at)));
 
   function hours(): OutlookHour[] {
     const byHour = new Map<Instant, OutlookHour>();
@@ -73,7 +72,7 @@ export function outlookOf(situation: Situation, shown: ShownForecast[]): Outlook
     endsAt,
     hours: remembered<void, OutlookHour[]>(hours),
     nextWithin: remembered<void, NextWithin>(() =>
-      nextWithin(situation, forecasts[0]!, endsAt, reasonsAt)
+      nextWithin(situation, forecasts, { endsAt, situationAt, reasonsAt })
     ),
   };
 }

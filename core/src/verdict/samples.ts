@@ -14,9 +14,9 @@ export interface Sample extends Weighed {
 
 export type Observation = Sample & { report: Metar };
 
-/** What such a forecast only comes close to is seldom so at the field. */
-export const isDistantForecast = ({ period, neighbour }: Sample): boolean =>
-  period !== undefined && (neighbour?.distanceNm ?? 0) > ALONE_WITHIN_NM;
+/** From too far off to show what is local, such as mist or wind shear. */
+export const isDistant = ({ neighbour }: Sample): boolean =>
+  (neighbour?.distanceNm ?? 0) > ALONE_WITHIN_NM;
 
 /** The time judged is a chosen one, and not now. */
 export const isLater = ({ at, now }: BriefingRequest): boolean => at !== undefined && at > now;

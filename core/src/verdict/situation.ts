@@ -2,7 +2,6 @@ import { nightSpans } from '../sun';
 import { airportWay, encountersOn } from './advisories';
 import type { AirportBriefing } from './briefing';
 import { byGravity } from './levels';
-import { mergeSigns } from './merge';
 import { dataProblems } from './problems';
 import { readingsOf } from './readings';
 import { RULES } from './rules';
@@ -40,4 +39,4 @@ export function situationOf(briefing: AirportBriefing, asked: BriefingRequest): 
 
 /** What every rule finds, the gravest first. The verdict and each hour's mark come from here. */
 export const reasonsIn = (situation: Situation): Reason[] =>
-  mergeSigns(RULES.flatMap((rule) => rule(situation))).sort(byGravity);
+  RULES.flatMap((rule) => rule(situation)).sort(byGravity);

@@ -10,7 +10,7 @@ export const ALONE_WITHIN_NM = 10;
 /** Other stations, looked at for a report that the field lacks. Nearest first. */
 export interface Substitute {
   stations: Neighbour[];
-  /** They can speak for the field. Otherwise there is at most the nearest one, to warn. */
+  /** They can speak for the field. Otherwise they only warn. */
   speak: boolean;
 }
 
@@ -33,28 +33,28 @@ export const nearestTaf = ({ taf, neighbours }: AirportBriefing): Neighbour | un
 
 export function substitutesFor({ briefing, window, now }: AirportRequest): Substitutes {
   const { airport, neighbours, issuesMetar, issuesTaf } = briefing;
-  function choose(able: Neighbour[], maySpeak: boolean, nearest?: Neighbour): Substitute {
+  function choose(able: Neighbour[], maySpeak: boolean, toWarn: Neighbour[]): Substitute {
     const placed = able.flatMap((one) =>
       one.position ? { ...one.position, elevationFt: one.elevationFt, one } : []
     );
     const stations = maySpeak ? speakersFor(airport, placed).map(({ one }) => one) : [];
-    if (areEnough(stations)) return { stations, speak: true };
-    return nearest ? { stations: [nearest], speak: false } : NONE;
+    return areEnough(stations) ? { stations, speak: true } : { stations: toWarn, speak: false };
   }
-  function observers() {
-    const reporting = neighbours.filter((one) => currentMetar(one, now));
-    return choose(reporting, !issuesMetar, reporting[0]);
-  }
-  function forecasters() {
-    // While the field's own METAR speaks, a forecast from further off adds more alarms than warnings.
-    const isObserved = currentMetar(briefing, now) && window.from - now <= MAX_OBSERVATION_AGE;
-    const reaching = neighbours.filter(
-      (one) => (!isObserved || one.distanceNm <= NEAREST_TAF_NM) && forecastsReach(one, window, now)
-    );
-    return choose(reaching, !issuesTaf, nearestTaf(briefing));
-  }
-  return {
-    observers: currentMetar(briefing, now) ? NONE : observers(),
-    forecasters: forecastsReach(briefing, window, now) ? NONE : forecasters(),
-  };
+  const isObserved = currentMetar(briefing, now) !== undefined;
+  const reporting = isObserved ? [] : neighbours.filter((one) => currentMetar(one, now));
+  const observers = choose(reporting, !issuesMetar, reporting.slice(0, 1));
+  if (forecastsReach(briefing, window, now)) return { observers, forecasters: NONE };
+
+  const isSoon = window.from - now <= MAX_OBSERVATION_AGE;
+  // While the field's own METAR speaks, a forecast from further off adds more alarms than warnings.
+  const reachNm = isObserved && isSoon ? NEAREST_TAF_NM : Infinity;
+  const reaching = neighbours.filter(
+    (one) => one.distanceNm <= reachNm && forecastsReach(one, window, now)
+  );
+  const nearest = nearestTaf(briefing);
+  const speaking = isSoon && observers.speak ? observers.stations : [];
+  const toWarn = neighbours.filter(
+    (one) => one === nearest || (speaking.includes(one) && one.forecasts.length > 0)
+  );
+  return { observers, forecasters: choose(reaching, !issuesTaf, toWarn) };
 }

@@ -84,6 +84,16 @@ describe('a field with guidance and no TAF', () => {
     });
   });
 
+  test('names the guidance where it offers a better time, and offers none past its end', () => {
+    const text = (CIG, options) =>
+      judgeSnapshot(guided(guidance({ CIG })), options).outlook.nextWithin().text;
+    // The band of 2,000 to 3,000 ft may be below the minimum.
+    expect(text([2, 2, 5, 8])).toBe(
+      'The model guidance next meets your minimums at 11:30 local (17:30Z).'
+    );
+    expect(text(2, later(26))).toMatch(/^The model guidance ends at/);
+  });
+
   test('does not rely on a bulletin over six hours old', () => {
     const at = (runHour) => judgeSnapshot(guided(guidance({}, runHour)), later(4)).goNoGo;
     expect([at(9), at(8)]).toEqual(['GO', 'INCOMPLETE']);
@@ -113,6 +123,22 @@ describe('a field with a TAF and guidance', () => {
   test('takes the guidance as a second opinion', () => {
     const opinions = [{ CIG: 2 }, { CIG: 5 }, { WSP: 22 }, { CIG: '' }];
     expect(opinions.map((one) => goNoGo(one, taf()))).toEqual(['CAUTION', 'CAUTION', 'GO', 'GO']);
+  });
+
+  test('warns where the guidance is just at a limit', () => {
+    expect([24, 25].map((WSP) => goNoGo({ WSP }, taf()))).toEqual(['GO', 'CAUTION']);
+  });
+
+  test('lets neither make up for the other being unreadable', () => {
+    expect(goNoGo({ UTC: 3 }, taf())).toBe('INCOMPLETE');
+    expect(goNoGo({}, 'TAF KTST 101130Z 27006KT 1SM TSRA OVC005CB')).toBe('INCOMPLETE');
+  });
+
+  test('is not called good until a later breach while the guidance has an earlier one', () => {
+    const until = (CIG) =>
+      judgeSnapshot(guided(guidance({ CIG }), { taf: taf('FM101700 27006KT P6SM OVC005') }))
+        .goodUntil?.at;
+    expect([8, [8, 2], 2].map(until)).toEqual([NOW + 2 * HOUR, NOW + HOUR / 2, undefined]);
   });
 
   test('is judged by the guidance where the TAF ends', () => {
@@ -186,6 +212,43 @@ describe('a field with no station', () => {
     );
     expect(at(station(8, FINE, forecast('FM110600 27006KT P6SM OVC005')), modeled)).toBe('NO_GO');
     expect(at(station(12), station(20))).toBe('INCOMPLETE');
+  });
+
+  test('heeds the forecast of a station that speaks for it, though no other has one', () => {
+    const stations = [station(12), station(30, FINE, { guidance: guidance({ CIG: [8, 1] }) })];
+    expect(judged(stations)).toMatchObject({ goNoGo: 'CAUTION', deciding: { source: 'guidance' } });
+  });
+
+  test("warns of gusts across its runway in a distant station's forecast", () => {
+    const gusty = forecast('FM110000 18012G24KT P6SM SKC');
+    const stations = [station(12, FINE, gusty), station(20, FINE, forecast())];
+    expect(judged(stations, later(12)).summary).toMatch(/^Crosswind 24 kt in gusts at KN22/);
+  });
+
+  test('is offered no time at which a forecast is below the minimums, or has run out', () => {
+    const low = { guidance: guidance({ CIG: 2 }) };
+    const next = (...stations) => judged(stations).outlook.nextWithin();
+    expect(next(station(12, FOG, low), station(20, FOG, low))).toEqual({
+      text: expect.stringContaining("The nearby stations' model guidance has no 3-hour stretch"),
+    });
+    const overcast = { taf: { raw: taf('', '27006KT P6SM OVC005'), at: toIso(NOW) } };
+    expect(next(station(12), station(20, FINE, overcast)).from).toBeUndefined();
+  });
+
+  test("never calls a neighbor's air its own", () => {
+    const moist = station(5);
+    moist.metar.raw = 'KN15 101453Z 27006KT 10SM BCFG CLR 12/11 A3002';
+    expect(judged([moist]).summary).toContain('At KN15: fog has formed at that station');
+    moist.metar.raw = 'KN15 101453Z 27006KT 10SM CLR 12/11 A3002';
+    const { summary } = judged([moist, station(6), station(7), station(20, '27006KT 3SM OVC004')]);
+    expect(summary).toContain('the air at KN15 is close to saturation');
+  });
+
+  test('is judged tomorrow by its own guidance, when its station has fallen silent', () => {
+    const snapshot = guided(guidance(), { metar: undefined });
+    snapshot.metar.notIssued = ['KTST'];
+    const at = (hours) => judgeSnapshot(snapshot, later(hours)).goNoGo;
+    expect([at(0), at(18)]).toEqual(['INCOMPLETE', 'GO']);
   });
 
   test('is not what a field with a stale METAR is', () => {

@@ -82,8 +82,16 @@ export function stationParts({ mirrors }: Sources, places: Places, clock: Clock)
     });
   }
 
+  const speakerIds = (position: Point, id: string) =>
+    around(position, id).speakers.map(({ stationIcao }) => stationIcao);
+
   const neighbours: AreaPart<StationRecord> = {
     status: () => statusOf('neighbours', metar.status()),
+    gap([position], id) {
+      if (!id || ![metar, taf].some((mirror) => mirror.memo().unread?.length)) return undefined;
+      const speakers = speakerIds(position!, id);
+      return metar.gapFor(speakers) ?? taf.gapFor(speakers);
+    },
     near: (path, id) =>
       id
         ? neighboursOf(path[0]!, id)
@@ -103,8 +111,7 @@ export function stationParts({ mirrors }: Sources, places: Places, clock: Clock)
     },
     gap([position], id) {
       if (!guidance.memo().unread?.length) return undefined;
-      const speakers = around(position!, id!).speakers.map(({ stationIcao }) => stationIcao);
-      const needed = [places.find(id!).stationId ?? '', ...speakers];
+      const needed = [places.find(id!).stationId ?? '', ...speakerIds(position!, id!)];
       return guidance.gapFor(needed.filter((stationId) => !guidanceOf(stationId)));
     },
   };

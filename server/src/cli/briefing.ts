@@ -12,6 +12,8 @@ export function findAirport(code: string): Airport {
   throw new Error(`No airport has the code "${code.slice(0, 40)}".${hint}`);
 }
 
+const BANDED: Reason['topic'][] = ['ceiling', 'visibility'];
+
 const groupOf = (evidence?: Evidence) =>
   evidence?.kind === 'report' && evidence.span
     ? evidence.report.raw.slice(evidence.span.start, evidence.span.end)
@@ -24,6 +26,8 @@ const groupOf = (evidence?: Evidence) =>
 const reasonJson = ({ evidence, namesPlace, also, from, ...reason }: Reason, start: Instant) => ({
   ...reason,
   source: reason.source ?? (reason.topic === 'night' ? 'winds' : 'metar'),
+  // Guidance gives these as bands, which the text states.
+  ...(reason.source === 'guidance' && BANDED.includes(reason.topic) && { value: undefined }),
   from: toIso(from ?? start),
   group: groupOf(evidence),
 });

@@ -1,14 +1,13 @@
 import { citing, timingOf } from '../citing';
 import { aboutHazard, hazardsOf, type ReportedHazard } from '../hazards';
-import { isDistantForecast, type Sample } from '../samples';
-import { ALONE_WITHIN_NM } from '../substitutes';
+import { isDistant, type Sample } from '../samples';
 import { prevails } from '../timeline';
 import type { Reason, Rule, Situation } from '../types';
 
 function reasonOf(found: ReportedHazard, sample: Sample, situation: Situation): Reason {
   const { period, conclusive, neighbour, from } = sample;
   const observedHere = !period && !found.nearby && !neighbour;
-  const speaksAlone = !period && !found.nearby && (neighbour?.distanceNm ?? 0) <= ALONE_WITHIN_NM;
+  const speaksAlone = !period && !found.nearby && !isDistant(sample);
   const place = found.nearby ? 'nearby' : observedHere ? 'at the field' : undefined;
   const timing = timingOf(sample, situation);
   const isLater = from > situation.window.from;
@@ -26,7 +25,7 @@ function reasonOf(found: ReportedHazard, sample: Sample, situation: Situation): 
 /** Wind shear and fog are local, and a forecaster has already weighed the model's fog. */
 function bearsOnField({ hazard }: ReportedHazard, sample: Sample): boolean {
   if (hazard === 'ifr' && !sample.conclusive) return false;
-  return !isDistantForecast(sample) || (hazard !== 'windShear' && hazard !== 'ifr');
+  return !(sample.period && isDistant(sample)) || (hazard !== 'windShear' && hazard !== 'ifr');
 }
 
 export const hazardReasons: Rule = (situation) =>

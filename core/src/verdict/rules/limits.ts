@@ -2,8 +2,7 @@ import { figuresOf, LIMIT_NAMES, LIMITS, standingOf, worseFirst } from '../limit
 import { byLevel } from '../levels';
 import { isProjected, minimumsFor, passingPeak, type Reading } from '../readings';
 import { citing, reportName, timingOf, timeText } from '../citing';
-import { isDistantForecast } from '../samples';
-import { ALONE_WITHIN_NM } from '../substitutes';
+import { isDistant } from '../samples';
 import type { Level, Reason, Situation } from '../types';
 
 /** A reading that is worth a reason. */
@@ -15,8 +14,9 @@ interface Concern {
 }
 
 /** Of stations that speak together, it takes one that is close by, or most of them. */
-function rulesOut({ sample: { neighbour, peers } }: Reading, { readings }: Situation): boolean {
-  if (!peers || neighbour!.distanceNm <= ALONE_WITHIN_NM) return true;
+function rulesOut({ sample }: Reading, { readings }: Situation): boolean {
+  const { peers } = sample;
+  if (!peers || !isDistant(sample)) return true;
   const breaching = peers.filter((peer) =>
     readings.some(
       ({ standing, sample }) =>
@@ -32,15 +32,19 @@ function concernsOf(reading: Reading, situation: Situation): Concern[] {
   const conclusive = sample.conclusive && !isProjected(reading);
   if (standing === 'breach')
     return [{ level: conclusive && rulesOut(reading, situation) ? 'NO_GO' : 'CAUTION', reading }];
-  // A band that holds the limit may be a breach, so it warns even as a second opinion.
-  if (band && standing === 'near') return [{ level: 'CAUTION', reading }];
+  // Guidance that reaches a limit warns even as a second opinion. A band that holds it may be a breach.
+  const isAtLimit = band ?? reading.value === minimums[LIMITS[reading.name].minimum];
+  const isNear = standing === 'near';
+  if (isNear && isAtLimit && sample.report.kind === 'guidance')
+    return [{ level: 'CAUTION', reading }];
   if (!conclusive) return [];
   if (standing === 'unknown') return [{ level: 'INCOMPLETE', reading }];
-  if (isDistantForecast(sample)) return [];
 
   const gusts = passingPeak(reading, 'gustCrosswindKt', minimums);
   if (gusts) return [{ level: 'CAUTION', ...gusts }];
-  if (standing === 'near') return [{ level: 'CAUTION', reading }];
+  // What a distant forecast only comes close to is seldom so at the field.
+  if (sample.period && isDistant(sample)) return [];
+  if (isNear) return [{ level: 'CAUTION', reading }];
   // The limit is held against the mean direction, so the edge of a range is only pointed out.
   const swing = passingPeak(reading, 'swingCrosswindKt', minimums);
   return swing ? [{ level: 'NOTE', ...swing }] : [];

@@ -1,6 +1,6 @@
 import type { Forecast } from '../../reports';
 import { SPEAKERS } from '../../sources';
-import { formatDuration, HOUR, type Instant } from '../../time';
+import { DAY, formatDuration, HOUR, type Instant } from '../../time';
 import { formatDistance, formatHeight } from '../../units';
 import { sourceIn } from '../briefing';
 import { citing, reportName, timeText } from '../citing';
@@ -12,17 +12,12 @@ import type { Reason, Rule, Situation } from '../types';
 
 type Gap = Pick<Reason, 'text' | 'namesPlace'> & Partial<ReturnType<typeof citing>>;
 
-/** A TAF comes every six hours, and guidance a little after each half hour. Both by then have. */
-const ISSUES = {
-  taf: { every: 6 * HOUR, reach: 24 * HOUR },
-  guidance: { every: HOUR, reach: 24 * HOUR },
-};
+/** Each issue is out by the start of such an interval, and reaches at least a day from then. */
+const ISSUED_EVERY = { taf: 6 * HOUR, guidance: HOUR };
 
 /** When a forecast of this kind will cover a flight that ends at a time. */
-export function forecastDue(kind: Forecast['kind'], flightEnds: Instant): Instant {
-  const { every, reach } = ISSUES[kind];
-  return Math.ceil((flightEnds - reach) / every) * every;
-}
+export const forecastDue = (kind: Forecast['kind'], flightEnds: Instant): Instant =>
+  Math.ceil((flightEnds - DAY) / ISSUED_EVERY[kind]) * ISSUED_EVERY[kind];
 
 const nearest = ({ stations: [one] }: Substitute) =>
   one ? ` The nearest one is from ${one.stationIcao}, ${formatDistance(one.distanceNm)} away.` : '';
@@ -33,7 +28,8 @@ function metarGap(situation: Situation): Gap | undefined {
   const { observers, forecasters } = substitutes;
   const other = nearest(observers);
   if (!metar) {
-    const isSpokenFor = observers.speak || (forecasters.speak && needsForecast(situation));
+    const isForecast = forecasters.speak || forecastsReach(briefing, situation.window, now);
+    const isSpokenFor = observers.speak || (isForecast && needsForecast(situation));
     if ((isSpokenFor && !issuesMetar) || !sourceIn(briefing, 'metar').status?.ok) return undefined;
     const tooFew = `, and too few stations within ${formatDistance(SPEAKERS.withinNm)} and ${formatHeight(SPEAKERS.withinFt, units)} of its elevation to speak for it`;
     const text = `${airport.id} has no METAR${issuesMetar ? '' : tooFew}.${other}`;
@@ -74,6 +70,9 @@ function forecastGap(situation: Situation): Gap | undefined {
   const { briefing, substitutes, window, now } = situation;
   const { airport, issuesTaf, neighbours } = briefing;
   const { speak, stations } = substitutes.forecasters;
+  // One forecast does not make up for another that was sent and may hide the worse weather.
+  const unread = briefing.forecasts.find((one) => !one.validity && !one.missing && !one.cancelled);
+  if (unread) return shortfall({ report: unread }, situation);
   if (speak || forecastsReach(briefing, window, now)) return undefined;
   const own = forecastsInForce(briefing, now).at(-1);
   if (own) return shortfall({ report: own }, situation);
@@ -104,21 +103,21 @@ export const missingReports: Rule = (situation) =>
 /** Says whose weather was judged, where the field lacks its own. */
 export const substituteReports: Rule = (situation) => {
   const { briefing, substitutes, samples } = situation;
-  const { observers, forecasters } = substitutes;
   const by = judgedBy(situation);
   const substitute = samples.find(
     ({ conclusive, neighbour, report }) => conclusive && (neighbour ?? report.kind === 'guidance')
   );
   if (!substitute && (briefing.issuesTaf || needsForecast(situation))) return [];
-  const lacks = observers.speak
-    ? 'has no weather station'
-    : briefing.issuesTaf
-      ? 'has no TAF for all of this time'
-      : 'issues no TAF';
+  const lacks =
+    !briefing.issuesMetar && by
+      ? 'has no weather station'
+      : briefing.issuesTaf
+        ? 'has no TAF for all of this time'
+        : 'issues no TAF';
   const isAlone = substitute?.neighbour && !substitute.peers;
   const text = by
     ? `${briefing.airport.id} ${lacks}, so it is judged by ${by}${isAlone ? ' alone' : ''}.`
-    : `${briefing.airport.id} ${lacks}.${nearest(forecasters)}`;
+    : `${briefing.airport.id} ${lacks}.${nearest(substitutes.forecasters)}`;
   const about = { key: 'substitute', topic: 'coverage', source: 'taf', namesPlace: true } as const;
   const cited = substitute && citing({ ...substitute, period: undefined }, situation);
   return [{ ...about, ...cited, level: isAlone ? 'CAUTION' : 'NOTE', text }];
@@ -129,13 +128,6 @@ export const lightningUnknown: Rule = (situation) => {
   const sample = situation.samples.find((one) => one.conclusive && one.period?.lacks?.lightning);
   if (!sample) return [];
   const text = `The ${reportName(sample)} gives no chance of lightning, so storms are not forecast either way.`;
-  return [
-    {
-      key: 'lightningUnknown',
-      level: 'NOTE',
-      topic: 'coverage',
-      text,
-      ...citing(sample, situation),
-    },
-  ];
+  const cited = citing(sample, situation);
+  return [{ key: 'lightningUnknown', level: 'NOTE', topic: 'coverage', text, ...cited }];
 };

@@ -31,6 +31,13 @@ const current = (situation: Situation) =>
         (one): one is Observing => !!currentMetar(one, situation.now)
       );
 
+/** The METAR that speaks for the field's air, and whose it is. */
+function airOf(situation: Situation) {
+  const { report, neighbour } = currentObservations(situation)[0] ?? {};
+  const air = `air ${neighbour ? `at ${neighbour.stationIcao}` : 'here'}`;
+  return { own: isBelowMinimums(situation) ? undefined : report, air };
+}
+
 const hasOpenSky = ({ conditions: { sky } }: Metar) =>
   sky?.ceiling === 'none' || (sky?.ceilingFt ?? 0) >= IFR_CEILING_FT;
 
@@ -57,9 +64,9 @@ export const hazardsNextDoor = (situation: Situation): Reason[] =>
 
 export function fogNextDoor(situation: Situation): Reason[] {
   const { units, night } = situation;
-  const own = currentObservations(situation)[0]?.report;
+  const { own, air } = airOf(situation);
   const spread = own && temperatureSpreadC(own);
-  if ((spread ?? Infinity) > MOIST_SPREAD_C || isBelowMinimums(situation)) return [];
+  if ((spread ?? Infinity) > MOIST_SPREAD_C) return [];
   const minimums = minimumsAt(situation.minimums, night.length > 0);
   const found = current(situation).flatMap((neighbour) => {
     const low = lowWeather(neighbour.metar.conditions, minimums, units);
@@ -77,7 +84,7 @@ export function fogNextDoor(situation: Situation): Reason[] {
   return [
     {
       ...caution('ifr', neighbour, low.span, situation),
-      text: `${neighbour.stationIcao} (${whereText(neighbour)}, ${midSentence(low.subject)})${more} ${state}, and the air here is close to saturation.`,
+      text: `${neighbour.stationIcao} (${whereText(neighbour)}, ${midSentence(low.subject)})${more} ${state}, and the ${air} is close to saturation.`,
       value: low.value,
       limit: low.limit,
     },
@@ -86,15 +93,15 @@ export function fogNextDoor(situation: Situation): Reason[] {
 
 /** Mist at two other stations shows that air like the field's has begun to condense. */
 export function mistAround(situation: Situation): Reason[] {
-  const own = currentObservations(situation)[0]?.report;
-  if (!own || !isStillAndSaturated(own) || isBelowMinimums(situation)) return [];
+  const { own, air } = airOf(situation);
+  if (!own || !isStillAndSaturated(own)) return [];
   const [nearest, ...others] = current(situation).filter(({ metar }) => isMisty(metar));
   if (!nearest || others.length === 0) return [];
   const { sm, span } = nearest.metar.conditions.visibility!;
   return [
     {
       ...caution('ifr', nearest, span, situation),
-      text: `${nearest.stationIcao} (${whereText(nearest)}) and ${others.length} more nearby have lowered visibility in saturated air. The air here is still and saturated too.`,
+      text: `${nearest.stationIcao} (${whereText(nearest)}) and ${others.length} more nearby have lowered visibility in saturated air. The ${air} is still and saturated too.`,
       value: sm,
     },
   ];

@@ -10,7 +10,7 @@ import {
 import { minimumsAt } from '../minimums';
 import { citing, timeText } from '../citing';
 import { aboutHazard, type Hazard } from '../hazards';
-import { currentObservations } from '../samples';
+import { currentObservations, isDistant } from '../samples';
 import type { LimitName, Reason, Situation } from '../types';
 
 // What the field's METAR, or the nearest that speaks for it, reports beside its five figures.
@@ -66,7 +66,6 @@ const sightings: Finder = ({ remarkHazards, conditions }) => [
   }),
 ];
 
-/** A sign of what is a breach already would only repeat it. */
 const isObservedBreach = ({ readings }: Situation, ...names: LimitName[]) =>
   readings.some(
     ({ name, sample, standing }) =>
@@ -87,10 +86,9 @@ export function isMisty(metar: Metar): boolean {
   return isSaturated(metar) && bound !== 'more' && sm <= CLEAR_FALL_SM;
 }
 
-const mist: Finder = (metar, situation) => {
-  const { briefing, units } = situation;
+const mist: Finder = (metar, { briefing, units }) => {
   const { visibility } = metar.conditions;
-  if (!visibility || visibility.bound === 'more' || isBelowMinimums(situation)) return [];
+  if (!visibility || visibility.bound === 'more') return [];
   const spread = temperatureSpreadC(metar);
   const before = briefing.observations[1]?.conditions.visibility?.sm ?? Infinity;
   const isDown =
@@ -109,19 +107,18 @@ const mist: Finder = (metar, situation) => {
 const isMoist = (metar: Metar) => (temperatureSpreadC(metar) ?? Infinity) <= MOIST.spreadC;
 
 /** Shallow, patchy or nearby fog leaves the reported visibility as it is. */
-const fogInSight: Finder = (metar, situation) => {
+const fogInSight: Finder = (metar, { briefing }) => {
   const { conditions, remarkHazards } = metar;
   const inBody = conditions.weather?.find(({ codes }) => codes.includes('FG'));
   const inRemarks = remarkHazards.find(({ kind, place }) => kind === 'fog' && place !== 'distant');
   const fog = inBody ?? (inRemarks && { ...inRemarks, vicinity: inRemarks.place === 'nearby' });
-  if (!fog || !isMoist(metar) || isBelowMinimums(situation)) return [];
-  const text = `Fog has formed ${fog.vicinity ? 'near' : 'at'} the field, and the air is close to saturation.`;
+  if (!fog || !isMoist(metar)) return [];
+  const place = metar === briefing.metar ? 'the field' : 'that station';
+  const text = `Fog has formed ${fog.vicinity ? 'near' : 'at'} ${place}, and the air is close to saturation.`;
   return [{ hazard: 'ifr', text, span: fog.span }];
 };
 
-const lowCloud: Finder = (metar, situation) => {
-  if (isBelowMinimums(situation)) return [];
-  const { minimums, night, units } = situation;
+const lowCloud: Finder = (metar, { minimums, night, units }) => {
   const limit = minimumsAt(minimums, night.length > 0).minCeilingFt;
   const highestFt = isMoist(metar) ? MOIST.cloudFt : LOW_CLOUD_FT;
   return (metar.conditions.sky?.layers ?? []).flatMap(({ cover, baseFt = Infinity, span }) => {
@@ -178,19 +175,23 @@ const icingWeather: Finder = ({ temperatureC, conditions: { weather = [], sky } 
   ];
 };
 
-const FINDERS = [sightings, recentIce, icingWeather, mist, fogInSight, lowCloud, peakWind];
-
 export function warningSigns(situation: Situation): Reason[] {
+  const isLow = isBelowMinimums(situation);
   return currentObservations(situation).flatMap((observed) => {
     const { report, neighbour } = observed;
-    return FINDERS.flatMap((find) => find(report, situation)).map(
-      ({ hazard, span, isNote, ...sign }) => ({
+    // Signs of low weather would only repeat a breach. Mist is patchy, so it must be close by.
+    const ofLowWeather = isLow
+      ? []
+      : [...(isDistant(observed) ? [] : [mist]), fogInSight, lowCloud];
+    const finders = [sightings, recentIce, icingWeather, ...ofLowWeather, peakWind];
+    return finders
+      .flatMap((find) => find(report, situation))
+      .map(({ hazard, span, isNote, ...sign }) => ({
         ...sign,
         text: neighbour ? `At ${neighbour.stationIcao}: ${midSentence(sign.text)}` : sign.text,
         ...aboutHazard(hazard),
         level: isNote ? 'NOTE' : 'CAUTION',
         ...citing(observed, situation, span),
-      })
-    );
+      }));
   });
 }
