@@ -1,5 +1,6 @@
 import { HOUR } from '@preflight/core/time';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { FEED_FAULTS } from '../sources/feedFaults';
 import { startStack, stoppedClock, type Stack } from '../support';
 
 const clock = stoppedClock('2027-03-10T15:00:00Z');
@@ -52,6 +53,18 @@ test('the stations that can speak for a field come with their forecasts, and no 
   expect(idsOf(await stationsOf('ids=KGNB'))).toContain('KBDU');
   expect((await forecasting('KGNB')).flat()).not.toContain('KBDU');
 });
+
+test.each(['metar', 'taf'])(
+  'an unreadable %s fails the field that its station speaks for, and no other',
+  async (name) => {
+    const statusAt = async (id) => (await stack.get(`/area?ids=${id}`)).neighbours.status;
+    stack.standin.rewrite(name, FEED_FAULTS['partly bad']({ mark: /KGXY/ }));
+    onTestFinished(() => stack.standin.recover());
+    await stack.refresh();
+    expect((await statusAt('18V')).errorMessage).toContain('KGXY');
+    expect((await statusAt('KDEN')).ok).toBe(true);
+  }
+);
 
 test('a station issues TAFs for 36 hours after its last, whatever the station list says', async () => {
   const time = stoppedClock('2027-03-10T15:00:00Z');
