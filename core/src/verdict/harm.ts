@@ -5,7 +5,7 @@ import type { LimitName, Reason } from './types';
 
 /** Within a level, reasons are told in this order. */
 const HARMS = ['grave', 'beyondLimit', 'notUnderstood', 'closeToLimit'] as const;
-export type Harm = (typeof HARMS)[number];
+type Harm = (typeof HARMS)[number];
 
 /** Each with its name on the card. Of two that start together, the earlier one here leads. */
 const GRAVE_HAZARDS = {
@@ -69,23 +69,17 @@ const SOURCE_LABELS: Partial<Record<SourceName, string>> = {
 
 const GRAVE_ORDER = Object.keys(GRAVE_HAZARDS);
 
-type Harmful = Partial<Pick<Reason, 'level' | 'topic' | 'hazard' | 'closeToLimit'>>;
-
-export function harmOf({ level, topic = 'hazard', hazard, closeToLimit }: Harmful): Harm {
+export function harmOf({ level, topic = 'hazard', hazard, closeToLimit }: Partial<Reason>): Harm {
   if (level === 'INCOMPLETE') return 'notUnderstood';
   if (closeToLimit) return 'closeToLimit';
   return hazard && hazard in GRAVE_HAZARDS ? 'grave' : TOPICS[topic][0];
 }
 
-export const byHarm = (a: Harmful, b: Harmful): number =>
-  HARMS.indexOf(harmOf(a)) - HARMS.indexOf(harmOf(b));
+export const harmRank = (reason: Partial<Reason>): number => HARMS.indexOf(harmOf(reason));
 
 /** Storms, then ice, then the rest. */
-export function byHazard(a: Harmful, b: Harmful): number {
-  const rank = ({ hazard = 'unknown' }: Harmful) =>
-    GRAVE_ORDER.includes(hazard) ? GRAVE_ORDER.indexOf(hazard) : GRAVE_ORDER.length;
-  return rank(a) - rank(b);
-}
+export const hazardRank = ({ hazard = 'unknown' }: Partial<Reason>): number =>
+  hazard in GRAVE_HAZARDS ? GRAVE_ORDER.indexOf(hazard) : GRAVE_ORDER.length;
 
 /** How far one of the five values is beyond its limit, as a share of the limit. */
 export function excessOf({ topic, value = 0, limit }: Partial<Reason>): number | undefined {
@@ -93,13 +87,10 @@ export function excessOf({ topic, value = 0, limit }: Partial<Reason>): number |
   return (LIMITS[topic as LimitName].floor ? limit - value : value - limit) / limit;
 }
 
-/** Of two values: the observed one, then the one further beyond its limit. */
-export function byExcess(a: Partial<Reason>, b: Partial<Reason>): number {
-  const rank = (one: Partial<Reason>) => {
-    const excess = excessOf(one);
-    return excess === undefined ? Infinity : (one.source === 'metar' ? 0 : 100) - excess;
-  };
-  return rank(a) === rank(b) ? 0 : rank(a) - rank(b);
+/** Observed values, then forecast ones, each by how far beyond its limit; then all else. */
+export function excessRank(reason: Partial<Reason>): number {
+  const excess = excessOf(reason);
+  return excess === undefined ? 1000 : (reason.source === 'metar' ? 0 : 100) - excess;
 }
 
 /** It speaks against the flight by itself, and is not a mere closeness or a gap in the data. */

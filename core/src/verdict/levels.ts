@@ -1,4 +1,4 @@
-import { byExcess, byHarm, byHazard, isHazardous, labelOf } from './harm';
+import { excessRank, harmRank, hazardRank, isHazardous, labelOf } from './harm';
 import type { Level, Reason, Verdict } from './types';
 
 const LEVELS: Level[] = ['NO_GO', 'INCOMPLETE', 'CAUTION', 'NOTE'];
@@ -10,10 +10,10 @@ export const byLevel = (a: { level: Level }, b: { level: Level }): number =>
 export const byGravity = (a: Partial<Reason> & { level: Level }, b: typeof a): number =>
   byLevel(a, b) ||
   Number(!!a.passed) - Number(!!b.passed) ||
-  byHarm(a, b) ||
+  harmRank(a) - harmRank(b) ||
   (a.from ?? 0) - (b.from ?? 0) ||
-  byHazard(a, b) ||
-  byExcess(a, b);
+  hazardRank(a) - hazardRank(b) ||
+  excessRank(a) - excessRank(b);
 
 /** The verdict that some reasons add up to. */
 export function weighReasons(
@@ -23,7 +23,8 @@ export function weighReasons(
   const reasons = [...found].sort(byGravity);
   const level = reasons[0]?.level ?? 'NOTE';
   const deciding = level === 'NOTE' ? undefined : reasons[0];
-  const hazards = new Set(reasons.filter(isHazardous).sort(byHarm).map(labelOf));
+  const byHarm = reasons.filter(isHazardous).sort((a, b) => harmRank(a) - harmRank(b));
+  const hazards = new Set(byHarm.map(labelOf));
   if (deciding && isHazardous(deciding)) hazards.delete(labelOf(deciding));
   return {
     goNoGo: level === 'NOTE' ? 'GO' : level,

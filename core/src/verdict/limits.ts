@@ -90,11 +90,9 @@ export function figuresOf(amount: Amount, minimums: PersonalMinimums, units: Uni
   return { value: text(apart), limit: text(limitSteps) };
 }
 
-/** Orders the values of one limit: negative when `a` is the worse. */
-export const worseFirst = (a: Amount, b: Amount): number => {
-  const rank = ({ name, value, bound }: Amount) => {
-    if (!LIMITS[name].floor) return -value;
-    return Math.min(value, 1e6) + (bound === 'more' ? 1e3 : 0);
-  };
-  return rank(a) - rank(b);
-};
+/** Lower is worse. "More than" a figure is better than any figure, and no ceiling is best. */
+const rankOf = ({ name, value, bound }: Amount) =>
+  LIMITS[name].floor ? Math.min(value, 1e6) + (bound === 'more' ? 1e3 : 0) : -value;
+
+/** Orders the values of one limit. */
+export const worseFirst = (a: Amount, b: Amount): number => rankOf(a) - rankOf(b);

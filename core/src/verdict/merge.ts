@@ -1,13 +1,12 @@
 import type { SourceName } from '../api';
+import { REPORT_NAMES } from './citing';
 import { excessOf } from './harm';
 import { byGravity, firstOfEach } from './levels';
 import { LIMITS, NEAR_SHARE } from './limits';
 import type { Reason } from './types';
 
 const SOURCE_WORDS: Partial<Record<SourceName, string>> = {
-  metar: 'METAR',
-  taf: 'TAF',
-  guidance: 'model guidance',
+  ...REPORT_NAMES,
   sigmet: 'SIGMET',
   cwa: 'CWA',
   gairmet: 'G-AIRMET',
@@ -16,13 +15,11 @@ const SOURCE_WORDS: Partial<Record<SourceName, string>> = {
 
 const excess = (reason: Reason) => excessOf(reason) ?? 0;
 
-function merged([lead, ...rest]: Reason[]): Reason {
-  const also = firstOfEach(rest, ({ source }) => source).filter(
-    (one) => one.source !== lead!.source
-  );
-  if (also.length === 0) return lead!;
+function merged(alike: Reason[]): Reason {
+  const [lead, ...also] = firstOfEach(alike, ({ source }) => source) as [Reason, ...Reason[]];
+  if (also.length === 0) return lead;
   const words = also.map(({ source }) => SOURCE_WORDS[source!]);
-  return { ...lead!, also, origin: `${lead!.origin} · also ${words.join(', ')}` };
+  return { ...lead, also, origin: `${lead.origin} · also ${words.join(', ')}` };
 }
 
 /** A value that is far worse than the leading one is news, and keeps a reason of its own. */

@@ -49,26 +49,17 @@ export function neighboursOf(snapshot: AirportSnapshot, takenAt: Instant): Neigh
   for (const record of neighbours?.data ?? []) {
     const { lat, lon, ...station } = stationOf(record);
     const position = { lat, lon, bearingDeg: bearingDeg(airport, record) };
-    found.set(record.stationIcao, {
-      ...station,
-      position,
-      distanceNm: distanceNm(airport, record),
-    });
+    const nm = distanceNm(airport, record);
+    found.set(record.stationIcao, { ...station, position, distanceNm: nm });
   }
   for (const one of [...(metar.substitutes ?? []), ...(taf.substitutes ?? [])]) {
-    const { stationIcao, stationName: name, report } = one;
+    const { stationIcao, stationName: name, distanceNm: nm, report } = one;
     const known = found.get(stationIcao);
     if (Array.isArray(report) ? known?.forecasts[0]?.kind === 'taf' : known?.metar) continue;
     const timeline = Array.isArray(report)
       ? timelineOf(known?.metar, [tafFromRecords(report, takenAt), ...(known?.forecasts ?? [])])
       : timelineOf(metarFromRecord(report, takenAt), known?.forecasts ?? []);
-    found.set(stationIcao, {
-      stationIcao,
-      name,
-      distanceNm: one.distanceNm,
-      ...known,
-      ...timeline,
-    });
+    found.set(stationIcao, { stationIcao, name, distanceNm: nm, ...known, ...timeline });
   }
   return [...found.values()].sort((a, b) => a.distanceNm - b.distanceNm);
 }
@@ -77,54 +68,27 @@ export function neighboursOf(snapshot: AirportSnapshot, takenAt: Instant): Neigh
 export const whereText = ({ distanceNm: nm, position }: Neighbour): string =>
   `${formatDistance(nm)} ${position ? directionText(position.bearingDeg) : 'away'}`;
 
-export interface LowWeather {
-  name: 'ceiling' | 'visibility';
-  /** "Ceiling 400 ft". */
-  subject: string;
-  /** "below your 3,000 ft minimum". */
-  verdict: string;
-  value: number;
-  limit: number;
-  span: Span;
-  /** By itself it makes the weather IFR or worse. */
-  isIfr: boolean;
-}
-
 /** The ceiling or visibility that is below the pilot's minimums, and of two the one that is IFR. */
 export function lowWeather(
-  conditions: Conditions,
+  { sky, visibility }: Conditions,
   minimums: PersonalMinimums,
   units: Units
-): LowWeather | undefined {
-  const { sky, visibility } = conditions;
-  const low = (amount: Amount & Pick<LowWeather, 'name' | 'span'>, alone: Conditions) => {
+) {
+  const low = (amount: Amount & { span: Span }, alone: Conditions) => {
     if (standingOf(amount, minimums) !== 'breach') return [];
-    const { label, minimum } = LIMITS[amount.name];
+    const { name, value, span } = amount;
+    const { label, minimum } = LIMITS[name];
     const figures = figuresOf(amount, minimums, units);
     const { category, noBetterThan = category } = flightCategory(alone);
-    return {
-      ...amount,
-      subject: `${label} ${figures.value}`,
-      verdict: `below your ${figures.limit} minimum`,
-      limit: minimums[minimum],
-      isIfr: noBetterThan === 'IFR' || noBetterThan === 'LIFR',
-    };
+    const isIfr = noBetterThan === 'IFR' || noBetterThan === 'LIFR';
+    const subject = `${label} ${figures.value}`;
+    const verdict = `below your ${figures.limit} minimum`;
+    return { name, value, span, limit: minimums[minimum], isIfr, subject, verdict };
   };
   const found = [
-    sky?.ceilingFt === undefined
-      ? []
-      : low({ name: 'ceiling', value: sky.ceilingFt, band: sky.band, span: sky.span }, { sky }),
+    sky ? low({ ...sky, name: 'ceiling', value: sky.ceilingFt ?? Infinity }, { sky }) : [],
     visibility
-      ? low(
-          {
-            name: 'visibility',
-            value: visibility.sm,
-            bound: visibility.bound,
-            band: visibility.band,
-            span: visibility.span,
-          },
-          { visibility }
-        )
+      ? low({ ...visibility, name: 'visibility', value: visibility.sm }, { visibility })
       : [],
   ].flat();
   return found.find(({ isIfr }) => isIfr) ?? found[0];

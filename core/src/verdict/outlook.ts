@@ -8,7 +8,7 @@ import { hasContent } from './timeline';
 import type { GoNoGo, Reason, Situation } from './types';
 
 /** The verdict for a flight from that hour. `soon` is a NO_GO whose cause starts in a later hour. */
-export type HourMark = GoNoGo | 'soon';
+type HourMark = GoNoGo | 'soon';
 
 export interface OutlookHour extends HourlyCategory {
   /** The forecast that the category is from. */

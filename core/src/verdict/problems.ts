@@ -55,25 +55,16 @@ export const failedSources = (sources: SourceState[], now: Instant): DataProblem
 const allFailed = ({ sources }: AirportBriefing) => sources.every(({ status }) => !status?.ok);
 
 /** When every source fails for one cause, the trouble is the way to them and none is to blame. */
-function asOneOutage(
-  failed: DataProblem[],
-  briefing: AirportBriefing,
-  now: Instant
-): DataProblem[] {
+function sourceProblems(briefing: AirportBriefing, now: Instant): DataProblem[] {
+  const failed = failedSources(briefing.sources, now);
   const cause = failed[0]?.cause;
   if (!allFailed(briefing) || briefing.sources.some(({ lacking }) => lacking)) return failed;
   if (!cause || failed.some((other) => other.cause !== cause)) return failed;
   const reads = readTimes(briefing, false);
   const age =
     reads.length > 0 ? ` Showing cached data from ${formatAge(Math.min(...reads), now)}.` : '';
-  return [
-    {
-      about: 'backend',
-      title: 'No source reached',
-      detail: cause + age,
-      text: `Nothing could be checked. ${cause}`,
-    },
-  ];
+  const text = `Nothing could be checked. ${cause}`;
+  return [{ about: 'backend', title: 'No source reached', detail: cause + age, text }];
 }
 
 function offlineProblem(briefing: AirportBriefing, now: Instant): DataProblem {
@@ -95,13 +86,10 @@ export function dataProblems(
   now: Instant,
   offline?: boolean
 ): DataProblem[] {
-  const found = asOneOutage(failedSources(briefing.sources, now), briefing, now);
+  const found = sourceProblems(briefing, now);
   const age = now - briefing.takenAt;
-  if (offline) {
-    const offlineNow = offlineProblem(briefing, now);
-    // Being offline is the whole story when nothing answered.
-    return allFailed(briefing) ? [offlineNow] : [offlineNow, ...found];
-  }
+  // Being offline is the whole story when nothing answered.
+  if (offline) return [offlineProblem(briefing, now), ...(allFailed(briefing) ? [] : found)];
   if (age > MAX_SNAPSHOT_AGE) {
     found.push({
       about: 'age',

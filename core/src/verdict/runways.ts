@@ -17,7 +17,6 @@ import type { Note, Report, Wind } from '../reports';
 import { nightSpans } from '../sun';
 import { spanContains, type TimeSpan } from '../time';
 import type { AirportBriefing } from './briefing';
-import { firstOfEach } from './levels';
 
 export interface EndState {
   runway: Runway;
@@ -38,7 +37,7 @@ export interface RunwayPeriod extends TimeSpan {
   hasUnnamed: boolean;
 }
 
-interface WindComponents {
+export interface WindComponents {
   crosswindKt: number;
   gustCrosswindKt?: number;
   /** The most that a wind with a reported range of directions can give. */
@@ -46,14 +45,6 @@ interface WindComponents {
   /** Negative for a tailwind. Absent when the wind is variable. */
   headwindKt?: number;
   side?: 'left' | 'right';
-}
-
-export interface RunwayWind extends EndState {
-  /** Absent when the wind's direction or the runway's heading is unknown. */
-  components?: WindComponents;
-  best: boolean;
-  /** By a notice, or by snow in the METAR. */
-  closed: boolean;
 }
 
 const isGliderOrUltralight = ({ ident }: Runway) => /\d[GU]\b/.test(ident);
@@ -214,7 +205,10 @@ function widestAcross([from, to]: [number, number], headingDeg: number): number 
   return passesAbeam ? 1 : Math.max(across(from - headingDeg), across(to - headingDeg));
 }
 
-function componentsOf(wind: Wind, headingDeg: number | undefined): WindComponents | undefined {
+export function componentsOf(
+  wind: Wind,
+  headingDeg: number | undefined
+): WindComponents | undefined {
   const { directionDeg, speedKt, gustKt, variesDeg } = wind;
   if (directionDeg === 'VRB' || speedKt === 0) {
     return { crosswindKt: speedKt, gustCrosswindKt: gustKt };
@@ -253,29 +247,4 @@ export function rankOpenEnds(ends: EndState[], wind: Wind): Measured[] {
       a.limitedBy.length - b.limitedBy.length ||
       (b.runway.lengthFt ?? 0) - (a.runway.lengthFt ?? 0)
   );
-}
-
-/** Each land runway, by the end that a pilot would use. The best comes first. */
-export function runwayWinds(
-  briefing: AirportBriefing,
-  { ends }: RunwayPeriod,
-  wind?: Wind
-): RunwayWind[] {
-  const ranked = wind ? rankOpenEnds(ends, wind) : [];
-  const others = ends
-    .map((state) => ({ ...state, components: wind && componentsOf(wind, state.end.headingDeg) }))
-    .sort(
-      (a, b) =>
-        Number(isOpen(b)) - Number(isOpen(a)) ||
-        (b.components?.headwindKt ?? 0) - (a.components?.headwindKt ?? 0)
-    );
-  // A calm or variable wind favours no runway.
-  const best = ranked[0]?.components.headwindKt === undefined ? undefined : ranked[0];
-  const each = firstOfEach([...ranked, ...others], ({ runway }) => runway);
-  const isSnowedIn = briefing.metar !== undefined && snowClosureIn(briefing.metar) !== undefined;
-  return each.map((state) => ({
-    ...state,
-    best: state === best && !isSnowedIn,
-    closed: isSnowedIn || !isOpen(state),
-  }));
 }

@@ -1,20 +1,33 @@
 import type { Wind } from '../reports';
 import { spanContains } from '../time';
+import { firstOfEach } from './levels';
 import { isTooShort } from './runwayLength';
-import { isOpen, runwayWinds, type RunwayWind } from './runways';
+import { componentsOf, isOpen, rankOpenEnds, snowClosureIn } from './runways';
+import type { EndState, WindComponents } from './runways';
 import { isLater, type Sample } from './samples';
 import { isStale, prevails } from './timeline';
 import type { Situation } from './types';
+
+export interface RunwayWind extends EndState {
+  /** Absent when the wind's direction or the runway's heading is unknown. */
+  components?: WindComponents;
+  best: boolean;
+  /** By a notice, or by snow in the METAR. */
+  closed: boolean;
+  tooShort: boolean;
+}
 
 export interface RunwaysInWind {
   wind?: Wind;
   /** The wind is a forecast's prevailing one, and not the observed one. */
   forecast: boolean;
+  /** That forecast is model guidance. */
+  modeled: boolean;
   /** It is from an observation that is too old. */
   stale: boolean;
   /** The station that the wind is from, if it is another. */
   stationIcao?: string;
-  runways: (RunwayWind & { tooShort: boolean })[];
+  runways: RunwayWind[];
 }
 
 /** The observation, or at a chosen time the strongest wind that is forecast to prevail then. */
@@ -34,20 +47,35 @@ function windSample(situation: Situation): Sample | undefined {
   return strongest;
 }
 
-/** The runways at the time judged, in the wind of that time. A short one is never the best. */
+/** Each land runway by the end that a pilot would use, in the wind of the time judged. */
 export function runwaysInWind(situation: Situation): RunwaysInWind {
   const { briefing, runwayPeriods, minimums, now } = situation;
-  const { report, conditions, neighbour } = windSample(situation) ?? {};
-  const all = runwayWinds(briefing, runwayPeriods[0]!, conditions?.wind);
-  const isShort = (state: RunwayWind) => isTooShort(state, minimums);
-  const best =
-    all.some((state) => state.best) &&
-    all.find((state) => isOpen(state) && state.components && !isShort(state));
+  const { report, conditions: { wind } = {}, neighbour } = windSample(situation) ?? {};
+  const { ends } = runwayPeriods[0]!;
+  const ranked = wind ? rankOpenEnds(ends, wind) : [];
+  const others = ends
+    .map((state) => ({ ...state, components: wind && componentsOf(wind, state.end.headingDeg) }))
+    .sort(
+      (a, b) =>
+        Number(isOpen(b)) - Number(isOpen(a)) ||
+        (b.components?.headwindKt ?? 0) - (a.components?.headwindKt ?? 0)
+    );
+  const isSnowedIn = briefing.metar !== undefined && snowClosureIn(briefing.metar) !== undefined;
+  // A calm or variable wind favors no runway, and a short one is never the best.
+  const best = ranked.find(
+    (state) => state.components.headwindKt !== undefined && !isTooShort(state, minimums)
+  );
   return {
-    wind: conditions?.wind,
+    wind,
     forecast: report ? report.kind !== 'metar' : isLater(situation),
+    modeled: report?.kind === 'guidance',
     stale: report?.kind === 'metar' && isStale(report, now),
     stationIcao: neighbour?.stationIcao,
-    runways: all.map((state) => ({ ...state, best: state === best, tooShort: isShort(state) })),
+    runways: firstOfEach([...ranked, ...others], ({ runway }) => runway).map((state) => ({
+      ...state,
+      best: state === best && !isSnowedIn,
+      closed: isSnowedIn || !isOpen(state),
+      tooShort: isTooShort(state, minimums),
+    })),
   };
 }

@@ -1,6 +1,6 @@
 import type { Metar } from '../reports';
 import type { Neighbour } from './neighbours';
-import { ALONE_WITHIN_NM, type Substitute, type Substitutes } from './substitutes';
+import type { Substitute, Substitutes } from './substitutes';
 import { MAX_OBSERVATION_AGE, observationReaches, weatherDuring, type Weighed } from './timeline';
 import type { AirportRequest, BriefingRequest, Situation } from './types';
 
@@ -12,7 +12,10 @@ export interface Sample extends Weighed {
   peers?: Neighbour[];
 }
 
-export type Observation = Sample & { report: Metar };
+type Observation = Sample & { report: Metar };
+
+/** One station this near is enough to speak for a field, and to rule a flight out. */
+export const ALONE_WITHIN_NM = 10;
 
 /** From too far off to show what is local, such as mist or wind shear. */
 export const isDistant = ({ neighbour }: Sample): boolean =>

@@ -1,5 +1,6 @@
 import type { Forecast, ForecastPeriod, Metar } from '../reports';
 import type { Neighbour } from './neighbours';
+import type { Substitute } from './substitutes';
 import { forecastsInForce, isStale } from './timeline';
 import type { Situation } from './types';
 
@@ -17,23 +18,18 @@ export interface ShownForecast {
   periods: ForecastPeriod[];
 }
 
-const stationsOf = ({ briefing }: Situation, substitutes: Neighbour[]) => [
-  { timeline: briefing, neighbour: undefined },
-  ...substitutes.map((neighbour) => ({ timeline: neighbour, neighbour })),
-];
+const stationsOf = ({ stations }: Substitute) => [undefined, ...stations];
 
-export const shownObservations = (situation: Situation): ShownObservation[] =>
-  stationsOf(situation, situation.substitutes.observers.stations).flatMap(
-    ({ timeline: { metar }, neighbour }) =>
-      metar ? { report: metar, neighbour, stale: isStale(metar, situation.now) } : []
-  );
+export const shownObservations = ({ briefing, substitutes, now }: Situation): ShownObservation[] =>
+  stationsOf(substitutes.observers).flatMap((neighbour) => {
+    const { metar } = neighbour ?? briefing;
+    return metar ? { report: metar, neighbour, stale: isStale(metar, now) } : [];
+  });
 
-export const shownForecasts = (situation: Situation): ShownForecast[] =>
-  stationsOf(situation, situation.substitutes.forecasters.stations).flatMap(
-    ({ timeline, neighbour }) =>
-      forecastsInForce(timeline, situation.now).map((report) => ({
-        report,
-        neighbour,
-        periods: report.cancelled ? [] : report.periods.filter(({ to }) => to > situation.now),
-      }))
+export const shownForecasts = ({ briefing, substitutes, now }: Situation): ShownForecast[] =>
+  stationsOf(substitutes.forecasters).flatMap((neighbour) =>
+    forecastsInForce(neighbour ?? briefing, now).map((report) => {
+      const periods = report.cancelled ? [] : report.periods.filter(({ to }) => to > now);
+      return { report, neighbour, periods };
+    })
   );

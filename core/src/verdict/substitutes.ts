@@ -1,11 +1,9 @@
 import { NEAREST_TAF_NM, speakersFor } from '../sources';
 import type { AirportBriefing } from './briefing';
 import type { Neighbour } from './neighbours';
-import { currentMetar, forecastsReach, MAX_OBSERVATION_AGE } from './timeline';
+import { ALONE_WITHIN_NM, needsForecast } from './samples';
+import { currentMetar, forecastsReach } from './timeline';
 import type { AirportRequest } from './types';
-
-/** One station this near is enough to speak for a field, and to rule a flight out. */
-export const ALONE_WITHIN_NM = 10;
 
 /** Other stations, looked at for a report that the field lacks. Nearest first. */
 export interface Substitute {
@@ -19,8 +17,6 @@ export interface Substitutes {
   forecasters: Substitute;
 }
 
-const NONE: Substitute = { stations: [], speak: false };
-
 export const areEnough = (stations: Neighbour[]): boolean =>
   stations.length > 1 || stations.some(({ distanceNm }) => distanceNm <= ALONE_WITHIN_NM);
 
@@ -31,7 +27,8 @@ export const nearestTaf = ({ taf, neighbours }: AirportBriefing): Neighbour | un
       !taf && forecasts[0]?.kind === 'taf' && distanceNm <= NEAREST_TAF_NM
   );
 
-export function substitutesFor({ briefing, window, now }: AirportRequest): Substitutes {
+export function substitutesFor(request: AirportRequest): Substitutes {
+  const { briefing, window, now } = request;
   const { airport, neighbours, issuesMetar, issuesTaf } = briefing;
   function choose(able: Neighbour[], maySpeak: boolean, toWarn: Neighbour[]): Substitute {
     const placed = able.flatMap((one) =>
@@ -43,9 +40,10 @@ export function substitutesFor({ briefing, window, now }: AirportRequest): Subst
   const isObserved = currentMetar(briefing, now) !== undefined;
   const reporting = isObserved ? [] : neighbours.filter((one) => currentMetar(one, now));
   const observers = choose(reporting, !issuesMetar, reporting.slice(0, 1));
-  if (forecastsReach(briefing, window, now)) return { observers, forecasters: NONE };
+  if (forecastsReach(briefing, window, now))
+    return { observers, forecasters: { stations: [], speak: false } };
 
-  const isSoon = window.from - now <= MAX_OBSERVATION_AGE;
+  const isSoon = !needsForecast(request);
   // While the field's own METAR speaks, a forecast from further off adds more alarms than warnings.
   const reachNm = isObserved && isSoon ? NEAREST_TAF_NM : Infinity;
   const reaching = neighbours.filter(

@@ -9,6 +9,11 @@ import type { Rule } from '../types';
 const CEILING_FT = 2000;
 const VISIBILITY_SM = 3;
 
+const hasLowCeiling = ({ conditions }: TimelineEntry) =>
+  (conditions.sky?.ceilingFt ?? Infinity) < CEILING_FT;
+const hasLowVisibility = ({ conditions }: TimelineEntry) =>
+  (conditions.visibility?.sm ?? Infinity) < VISIBILITY_SM;
+
 /** When the forecast calls for an alternate, for a set that is for instrument flight. */
 export const alternateNeeded: Rule = (situation) => {
   const { briefing, minimums, window, units, now } = situation;
@@ -16,36 +21,19 @@ export const alternateNeeded: Rule = (situation) => {
   // Model guidance does not count for this rule.
   const neighbour = nearestTaf(briefing);
 
-  function shortOf({ conditions: { sky, visibility } }: TimelineEntry) {
-    if (sky?.ceilingFt !== undefined && sky.ceilingFt < CEILING_FT)
-      return { what: `a ceiling below ${formatHeight(CEILING_FT, units)}`, span: sky.span };
-    if (visibility && visibility.sm < VISIBILITY_SM)
-      return {
-        what: `visibility below ${formatVisibility(VISIBILITY_SM, units)}`,
-        span: visibility.span,
-      };
-    return undefined;
-  }
   const around = { from: window.from - HOUR, to: window.to + HOUR };
   const [sample] = weatherDuring(neighbour ?? briefing, around, now)
-    .filter((entry) => entry.report.kind === 'taf' && shortOf(entry))
+    .filter((one) => one.report.kind === 'taf' && (hasLowCeiling(one) || hasLowVisibility(one)))
     .sort((a, b) => a.from - b.from);
   if (!sample) return [];
 
-  const { what, span } = shortOf(sample)!;
+  const [what, group] = hasLowCeiling(sample)
+    ? [`a ceiling below ${formatHeight(CEILING_FT, units)}`, sample.conditions.sky]
+    : [`visibility below ${formatVisibility(VISIBILITY_SM, units)}`, sample.conditions.visibility];
   const from = sample.from - HOUR > window.from ? sample.from - HOUR : undefined;
-  const arrival = from
-    ? `from ${timeText(from, situation)}`
-    : `at ${timeText(window.from, situation)}`;
+  const arrival = `${from ? 'from' : 'at'} ${timeText(from ?? window.from, situation)}`;
   const place = neighbour ? ` at ${neighbour.stationIcao}` : '';
-  return [
-    {
-      key: 'alternate',
-      level: 'NOTE',
-      topic: 'minimums',
-      text: `An IFR arrival ${arrival} needs an alternate under the FAA's rule: ${what} is forecast${place} within an hour of it.`,
-      from,
-      ...citing({ ...sample, neighbour }, situation, span),
-    },
-  ];
+  const text = `An IFR arrival ${arrival} needs an alternate under the FAA's rule: ${what} is forecast${place} within an hour of it.`;
+  const cited = citing({ ...sample, neighbour }, situation, group?.span);
+  return [{ key: 'alternate', level: 'NOTE', topic: 'minimums', text, from, ...cited }];
 };

@@ -12,24 +12,14 @@ export function colourStateReasons(situation: Situation): Reason[] {
   const report = briefing.metar;
   if (!report || !hasContent(report) || !observationApplies(situation)) return [];
   const states = colourStatesOf(report);
-  const caution = (
-    key: string,
-    topic: Reason['topic'],
-    text: string,
-    { span }: ColourState
-  ): Reason => ({
-    key,
-    level: 'CAUTION',
-    topic,
-    text,
-    ...citing({ report }, situation, span),
-  });
+  const about = ({ span }: ColourState) =>
+    ({ level: 'CAUTION', ...citing({ report }, situation, span) }) as const;
   const reasons: Reason[] = [];
 
   const black = states.find((state) => state.black);
   if (black) {
     const text = `Color state BLACK${black.forecast ? ' is forecast' : ''}: the airfield is unusable for a reason other than cloud or visibility.`;
-    reasons.push(caution('colour:black', 'closure', text, black));
+    reasons.push({ ...about(black), key: 'colour:black', topic: 'closure', text });
   }
 
   // The present colour only sums up values that are judged themselves.
@@ -45,7 +35,7 @@ export function colourStateReasons(situation: Situation): Reason[] {
     .sort((a, b) => a.baseFt - b.baseFt);
   if (worst) {
     const text = `The forecast color state may be below your minimums: ${colourText(worst.code, units)}.`;
-    reasons.push(caution('colour:trend', 'hazard', text, worst));
+    reasons.push({ ...about(worst), key: 'colour:trend', topic: 'hazard', text });
   }
   return reasons;
 }

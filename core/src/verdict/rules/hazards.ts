@@ -6,16 +6,15 @@ import type { Reason, Rule, Situation } from '../types';
 
 function reasonOf(found: ReportedHazard, sample: Sample, situation: Situation): Reason {
   const { period, conclusive, neighbour, from } = sample;
-  const observedHere = !period && !found.nearby && !neighbour;
-  const speaksAlone = !period && !found.nearby && !isDistant(sample);
-  const place = found.nearby ? 'nearby' : observedHere ? 'at the field' : undefined;
+  const isObserved = !period && !found.nearby;
+  const place = found.nearby ? 'nearby' : isObserved && !neighbour ? 'at the field' : undefined;
   const timing = timingOf(sample, situation);
   const isLater = from > situation.window.from;
   // For prevailing weather that has begun, the timing is "in the forecast" already.
   const forecast = period && !period.at && (isLater || !prevails(period)) ? 'forecast' : undefined;
   return {
     ...aboutHazard(found.hazard),
-    level: found.severe && speaksAlone && conclusive ? 'NO_GO' : 'CAUTION',
+    level: found.severe && isObserved && conclusive && !isDistant(sample) ? 'NO_GO' : 'CAUTION',
     ...citing(sample, situation, found.span),
     text: `${[found.name, forecast, place, timing].filter(Boolean).join(' ')}.`,
     from: isLater ? from : undefined,

@@ -18,7 +18,7 @@ import { runwayLength } from './runwayLength';
 import { noticeReasons } from './notices';
 import { runwayStateReasons } from './runwayStates';
 import { tfrReasons } from './tfrs';
-import { otherUnreadGroups, unreadWeather } from './unreadGroups';
+import { unreadGroups } from './unreadGroups';
 import { warningSigns } from './warningSigns';
 
 /** Every rule for an airport. Of two reasons with the same level, harm and time, the earlier rule's leads. */
@@ -26,7 +26,7 @@ export const RULES: Rule[] = [
   ({ problems }) => problems.map(problemReason),
   implausibleMinimums,
   missingReports,
-  unreadWeather,
+  unreadGroups,
   tfrReasons,
   airspaceOverhead,
   noticeReasons,
@@ -42,7 +42,6 @@ export const RULES: Rule[] = [
   warningSigns,
   icingInCloud,
   mistAround,
-  otherUnreadGroups,
   gpsInterference,
   nightNotes,
   substituteReports,

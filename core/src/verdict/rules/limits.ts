@@ -28,16 +28,18 @@ function rulesOut({ sample }: Reading, { readings }: Situation): boolean {
 
 function concernsOf(reading: Reading, situation: Situation): Concern[] {
   const { minimums } = situation;
-  const { standing, sample, band } = reading;
+  const { name, standing, sample, band } = reading;
   const conclusive = sample.conclusive && !isProjected(reading);
   if (standing === 'breach')
     return [{ level: conclusive && rulesOut(reading, situation) ? 'NO_GO' : 'CAUTION', reading }];
   // Guidance that reaches a limit warns even as a second opinion. A band that holds it may be a breach.
-  const isAtLimit = band ?? reading.value === minimums[LIMITS[reading.name].minimum];
+  const isAtLimit = band ?? reading.value === minimums[LIMITS[name].minimum];
   const isNear = standing === 'near';
   if (isNear && isAtLimit && sample.report.kind === 'guidance')
     return [{ level: 'CAUTION', reading }];
   if (!conclusive) return [];
+  // A missing wind is told once, not for its gust and crosswind as well.
+  if (!sample.conditions.wind && (name === 'gust' || name === 'crosswind')) return [];
   if (standing === 'unknown') return [{ level: 'INCOMPLETE', reading }];
 
   const gusts = passingPeak(reading, 'gustCrosswindKt', minimums);
@@ -111,12 +113,7 @@ function merge(concerns: Concern[], situation: Situation): Reason {
 }
 
 export function limitReasons(situation: Situation): Reason[] {
-  const concerns = situation.readings
-    // A missing wind is told once, not for its gust and crosswind as well.
-    .filter(
-      ({ name, sample }) => sample.conditions.wind || (name !== 'gust' && name !== 'crosswind')
-    )
-    .flatMap((reading) => concernsOf(reading, situation));
+  const concerns = situation.readings.flatMap((reading) => concernsOf(reading, situation));
   const breached = new Set(
     concerns.filter(({ level }) => level === 'NO_GO').map(({ reading }) => reading.name)
   );

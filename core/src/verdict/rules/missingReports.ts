@@ -28,8 +28,7 @@ function metarGap(situation: Situation): Gap | undefined {
   const { observers, forecasters } = substitutes;
   const other = nearest(observers);
   if (!metar) {
-    const isForecast = forecasters.speak || forecastsReach(briefing, situation.window, now);
-    const isSpokenFor = observers.speak || (isForecast && needsForecast(situation));
+    const isSpokenFor = observers.speak || (forecasters.speak && needsForecast(situation));
     if ((isSpokenFor && !issuesMetar) || !sourceIn(briefing, 'metar').status?.ok) return undefined;
     const tooFew = `, and too few stations within ${formatDistance(SPEAKERS.withinNm)} and ${formatHeight(SPEAKERS.withinFt, units)} of its elevation to speak for it`;
     const text = `${airport.id} has no METAR${issuesMetar ? '' : tooFew}.${other}`;

@@ -1,6 +1,6 @@
 import type { Instant } from '../../time';
 import { timeText } from '../citing';
-import type { Reason, Rule } from '../types';
+import type { Rule } from '../types';
 
 /** Darkness in the window, and whether the logbook allows passengers in it. */
 export const nightNotes: Rule = (situation) => {
@@ -10,17 +10,10 @@ export const nightNotes: Rule = (situation) => {
   const time = (at: Instant) => timeText(at, situation);
   const from = dark.from > window.from ? dark.from : undefined;
   const edges = [from && `from ${time(from)}`, dark.to < window.to && `until ${time(dark.to)}`];
-  const note = (key: string, text: string): Reason => ({
-    key,
-    level: 'NOTE',
-    topic: 'night',
-    text,
-    from,
-  });
-  const notes = [note('night', `Night ${edges.filter(Boolean).join(' ') || 'for all 3 hours'}.`)];
-  if (nightCurrencyEnds < dark.to)
-    notes.push(
-      note('nightCurrency', 'By your logbook, you are not current to carry passengers at night.')
-    );
+  const about = { level: 'NOTE', topic: 'night', from } as const;
+  const text = `Night ${edges.filter(Boolean).join(' ') || 'for all 3 hours'}.`;
+  const notes = [{ ...about, key: 'night', text }];
+  const lapsed = 'By your logbook, you are not current to carry passengers at night.';
+  if (nightCurrencyEnds < dark.to) notes.push({ ...about, key: 'nightCurrency', text: lapsed });
   return notes;
 };

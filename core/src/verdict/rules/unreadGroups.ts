@@ -44,6 +44,6 @@ function unreadReasons(level: 'INCOMPLETE' | 'CAUTION', situation: Situation): R
   });
 }
 
-/** A group that may be the sky, visibility, wind or a change in the window. */
-export const unreadWeather = (situation: Situation) => unreadReasons('INCOMPLETE', situation);
-export const otherUnreadGroups = (situation: Situation) => unreadReasons('CAUTION', situation);
+/** INCOMPLETE for a group that may be the sky, visibility, wind or a change in the window. */
+export const unreadGroups = (situation: Situation): Reason[] =>
+  (['INCOMPLETE', 'CAUTION'] as const).flatMap((level) => unreadReasons(level, situation));

@@ -10,7 +10,7 @@ import {
 import { minimumsAt } from '../minimums';
 import { citing, timeText } from '../citing';
 import { aboutHazard, type Hazard } from '../hazards';
-import { currentObservations, isDistant } from '../samples';
+import { currentObservations, isDistant, type Sample } from '../samples';
 import type { LimitName, Reason, Situation } from '../types';
 
 // What the field's METAR, or the nearest that speaks for it, reports beside its five figures.
@@ -22,7 +22,7 @@ interface Sign extends Pick<Reason, 'text' | 'value' | 'limit'> {
   isNote?: boolean;
 }
 
-type Finder = (metar: Metar, situation: Situation) => Sign[];
+type Finder = (metar: Metar, situation: Situation, observed: Sample) => Sign[];
 
 /** With the dew point this close, air is all but saturated. */
 const SATURATED_SPREAD_C = 1;
@@ -66,7 +66,7 @@ const sightings: Finder = ({ remarkHazards, conditions }) => [
   }),
 ];
 
-const isObservedBreach = ({ readings }: Situation, ...names: LimitName[]) =>
+export const isObservedBreach = ({ readings }: Situation, ...names: LimitName[]) =>
   readings.some(
     ({ name, sample, standing }) =>
       standing === 'breach' && names.includes(name) && sample.conclusive && !sample.period
@@ -86,16 +86,16 @@ export function isMisty(metar: Metar): boolean {
   return isSaturated(metar) && bound !== 'more' && sm <= CLEAR_FALL_SM;
 }
 
-const mist: Finder = (metar, { briefing, units }) => {
+const mist: Finder = (metar, { briefing, units }, observed) => {
   const { visibility } = metar.conditions;
   if (!visibility || visibility.bound === 'more') return [];
   const spread = temperatureSpreadC(metar);
   const before = briefing.observations[1]?.conditions.visibility?.sm ?? Infinity;
-  const isDown =
-    isMisty(metar) ||
+  const isFaint =
     (isStillAndSaturated(metar) && visibility.sm < FULL_VISIBILITY_SM) ||
     (spread === undefined && visibility.sm <= CLEAR_FALL_SM);
-  if (!isDown || visibility.sm > before) return [];
+  // The first trace of mist is patchy, so it counts only close by.
+  if (!(isMisty(metar) || (isFaint && !isDistant(observed))) || visibility.sm > before) return [];
   const air =
     spread === undefined
       ? ', with no dew point to rule out fog'
@@ -107,13 +107,13 @@ const mist: Finder = (metar, { briefing, units }) => {
 const isMoist = (metar: Metar) => (temperatureSpreadC(metar) ?? Infinity) <= MOIST.spreadC;
 
 /** Shallow, patchy or nearby fog leaves the reported visibility as it is. */
-const fogInSight: Finder = (metar, { briefing }) => {
+const fogInSight: Finder = (metar, _, { neighbour }) => {
   const { conditions, remarkHazards } = metar;
   const inBody = conditions.weather?.find(({ codes }) => codes.includes('FG'));
   const inRemarks = remarkHazards.find(({ kind, place }) => kind === 'fog' && place !== 'distant');
   const fog = inBody ?? (inRemarks && { ...inRemarks, vicinity: inRemarks.place === 'nearby' });
   if (!fog || !isMoist(metar)) return [];
-  const place = metar === briefing.metar ? 'the field' : 'that station';
+  const place = neighbour ? 'that station' : 'the field';
   const text = `Fog has formed ${fog.vicinity ? 'near' : 'at'} ${place}, and the air is close to saturation.`;
   return [{ hazard: 'ifr', text, span: fog.span }];
 };
@@ -130,6 +130,29 @@ const lowCloud: Finder = (metar, { minimums, night, units }) => {
   });
 };
 
+const recentIce: Finder = ({ freezingEnded: ended, recentWeather }, situation) => {
+  const isTimed = ended && situation.now - ended.at <= HOUR;
+  const group = isTimed
+    ? ended
+    : recentWeather.find(({ codes }) => codes.includes('FZ') && !codes.includes('FG'));
+  const when = isTimed ? `at ${timeText(ended.at, situation)}` : 'since the last report';
+  const text = `Freezing precipitation ended ${when}. Expect ice on the ground and aloft.`;
+  return group ? [{ hazard: 'icing', text, span: group.span }] : [];
+};
+
+const icingWeather: Finder = ({ temperatureC, conditions: { weather = [], sky } }, { units }) => {
+  if (!temperatureC || Math.round(temperatureC.value) > ICING_C) return [];
+  const wet = weather.flatMap(({ codes, span }) => {
+    const what = codes.map((code) => MAY_BE_LIQUID[code]).find(Boolean);
+    return what && codes[0] !== 'FZ' ? { what, span } : [];
+  });
+  if (sky?.ceilingFt !== undefined && sky.ceilingFt <= LOW_CLOUD_FT)
+    wet.push({ what: `A ${formatHeight(sky.ceilingFt, units)} ceiling`, span: sky.span });
+  const { value } = temperatureC;
+  const cold = `at ${formatTemperature(value, units)}: airframe icing weather.`;
+  return wet.map(({ what, span }) => ({ hazard: 'icing', text: `${what} ${cold}`, span, value }));
+};
+
 const peakWind: Finder = ({ peakWind: peak }, situation) => {
   const { minimums, units, now } = situation;
   if (!peak || now - peak.at > HOUR || isObservedBreach(situation, 'gust')) return [];
@@ -139,59 +162,19 @@ const peakWind: Finder = ({ peakWind: peak }, situation) => {
   return [{ hazard: 'peakWind', text, span: peak.span, value, limit }];
 };
 
-const recentIce: Finder = ({ freezingEnded, recentWeather }, situation) => {
-  const sign = (when: string, span: Span): Sign => ({
-    hazard: 'icing',
-    text: `Freezing precipitation ended ${when}. Expect ice on the ground and aloft.`,
-    span,
-  });
-  return [
-    ...(freezingEnded && situation.now - freezingEnded.at <= HOUR
-      ? [sign(`at ${timeText(freezingEnded.at, situation)}`, freezingEnded.span)]
-      : []),
-    ...recentWeather
-      .filter(({ codes }) => codes.includes('FZ') && !codes.includes('FG'))
-      .map(({ span }) => sign('since the last report', span)),
-  ];
-};
-
-const icingWeather: Finder = ({ temperatureC, conditions: { weather = [], sky } }, { units }) => {
-  if (!temperatureC || Math.round(temperatureC.value) > ICING_C) return [];
-  const sign = (what: string, span: Span): Sign => ({
-    hazard: 'icing',
-    text: `${what} at ${formatTemperature(temperatureC.value, units)}: airframe icing weather.`,
-    span,
-    value: temperatureC.value,
-  });
-  const { ceilingFt = Infinity } = sky ?? {};
-  return [
-    ...weather.flatMap(({ codes, span }) => {
-      const what = codes.map((code) => MAY_BE_LIQUID[code]).find(Boolean);
-      return what && codes[0] !== 'FZ' ? sign(what, span) : [];
-    }),
-    ...(sky && ceilingFt <= LOW_CLOUD_FT
-      ? [sign(`A ${formatHeight(ceilingFt, units)} ceiling`, sky.span)]
-      : []),
-  ];
-};
-
 export function warningSigns(situation: Situation): Reason[] {
-  const isLow = isBelowMinimums(situation);
+  // Signs of low weather would only repeat a breach.
+  const ofLowWeather = isBelowMinimums(situation) ? [] : [mist, fogInSight, lowCloud];
+  const finders = [sightings, recentIce, icingWeather, ...ofLowWeather, peakWind];
   return currentObservations(situation).flatMap((observed) => {
     const { report, neighbour } = observed;
-    // Signs of low weather would only repeat a breach. Mist is patchy, so it must be close by.
-    const ofLowWeather = isLow
-      ? []
-      : [...(isDistant(observed) ? [] : [mist]), fogInSight, lowCloud];
-    const finders = [sightings, recentIce, icingWeather, ...ofLowWeather, peakWind];
-    return finders
-      .flatMap((find) => find(report, situation))
-      .map(({ hazard, span, isNote, ...sign }) => ({
-        ...sign,
-        text: neighbour ? `At ${neighbour.stationIcao}: ${midSentence(sign.text)}` : sign.text,
-        ...aboutHazard(hazard),
-        level: isNote ? 'NOTE' : 'CAUTION',
-        ...citing(observed, situation, span),
-      }));
+    const signs = finders.flatMap((find) => find(report, situation, observed));
+    return signs.map(({ hazard, span, isNote, ...sign }) => ({
+      ...sign,
+      text: neighbour ? `At ${neighbour.stationIcao}: ${midSentence(sign.text)}` : sign.text,
+      ...aboutHazard(hazard),
+      level: isNote ? 'NOTE' : 'CAUTION',
+      ...citing(observed, situation, span),
+    }));
   });
 }
