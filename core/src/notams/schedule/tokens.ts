@@ -64,7 +64,7 @@ const isDayNumber = (word = '') => /^\d\d?$/.test(word);
 const monthOf = (word = '') => indexOfName(MONTHS, word);
 
 function timeOf(word: string): TimeOfDay | undefined {
-  const sun = /^S([RS])(?: ?([PM])[A-Z]+ ?(\d+)(?: ?MIN)?)?$/.exec(word);
+  const sun = word.startsWith('S') && /^S([RS])(?: ?([PM])[A-Z]+ ?(\d+)(?: ?MIN)?)?$/.exec(word);
   if (sun) {
     const offset = Number(sun[3] ?? 0);
     return {
@@ -82,7 +82,7 @@ function timeOf(word: string): TimeOfDay | undefined {
 
 /** "2026 JAN" is a year, unless the number ends a window, as in "0800-2026 JAN 09". */
 function isYear(words: string[], at: number): boolean {
-  if (!/^20[2-9]\d$/.test(words[at] ?? '') || monthOf(words[at + 1]) < 0) return false;
+  if (monthOf(words[at + 1]) < 0 || !/^20[2-9]\d$/.test(words[at] ?? '')) return false;
   return words[at - 1] === '-' ? isDayNumber(words[at - 2]) : !isDayNumber(words[at - 1]);
 }
 

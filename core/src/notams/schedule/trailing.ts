@@ -7,14 +7,15 @@ const COMPLETE_HOURS = /(?:\d{4}Z?|S[RS]|S\d\d?) ?- ?(?:\d{4}|S[RS]|[A-Z]{3} \d{
 const CONDITION = /\b(?:CLSD|CLOSED|U\/S|NOT AVBL|LGTD|FLAGGED|AGL|TAX|XNG)$/;
 const MAX_WORDS = 60;
 
+const DAY_WORDS = ['DLY', 'DAILY', 'EVERY', 'HOL'];
+
 const isDay = (word: string) =>
-  /^(?:DLY|DAILY|EVERY|HOL)$/.test(word) ||
-  word.split('-').every((half) => indexOfName(WEEKDAYS, half) >= 0);
+  DAY_WORDS.includes(word) || word.split('-').every((half) => indexOfName(WEEKDAYS, half) >= 0);
 
 /** "MON 0400-FRI 1000" has a time and a day in one word. */
 const isScheduleWord = (word: string) =>
-  word.split('-').every((half) => half === '' || isDay(half) || HOURS.test(half)) ||
   HOURS.test(word) ||
+  word.split('-').every((half) => half === '' || isDay(half) || HOURS.test(half)) ||
   word === 'AND' ||
   word === 'EXC';
 
@@ -35,7 +36,8 @@ export function splitTrailingSchedule(
   }
   if (isFreeText && message.includes('. ')) return undefined;
   const words = message.replace(/\.$/, '').split(' ');
-  const wordAt = (at: number) => (words[at] ?? '').replace(/,$/, '');
+  const wordAt = (at: number) =>
+    words[at]?.endsWith(',') ? words[at].slice(0, -1) : (words[at] ?? '');
   let start = words.length;
   while (start > 1 && words.length - start < MAX_WORDS && isScheduleWord(wordAt(start - 1)))
     start--;
