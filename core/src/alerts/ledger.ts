@@ -52,8 +52,8 @@ function entriesOf(
   return sources.map((source) => ({ watch, station, key: reason.key, source }));
 }
 
-const troubleOf = ({ watch, station, key }: Omit<SentBreach, 'source'>) =>
-  `${watch} ${station} ${key}`;
+/** A key names its place, so a breach stays the same one whichever station it is filed under. */
+const troubleOf = ({ watch, key }: Pick<SentBreach, 'watch' | 'key'>) => `${watch} ${key}`;
 
 const breachesOf = (checks: StationCheck[]): SentBreach[] =>
   checks.flatMap((check) => check.breaches.flatMap((reason) => entriesOf(check, reason)));

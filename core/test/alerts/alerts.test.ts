@@ -190,6 +190,12 @@ describe('a saved route', () => {
     });
   });
 
+  test('does not send again what release 1.1 filed under its first airport', () => {
+    const { told } = afterSending(reviewed(EMPTY_LEDGER, { tfr: closed }));
+    const stored = { ...EMPTY_LEDGER, told: told.map((one) => ({ ...one, station: 'KICT' })) };
+    expect(reviewed(stored, { tfr: closed }, 30)).toMatchObject({ alerts: [], ledger: { told } });
+  });
+
   test('gives the alert that the three hours hold back', () => {
     const ledger = afterSending(reviewed(EMPTY_LEDGER, FOG));
     const notams = { KICT: ['!ICT 01/001 ICT AD AP CLSD 2701060000-2701070000'] };
