@@ -2,26 +2,39 @@ import { briefRoute } from '@preflight/core/planning';
 import { MINUTE } from '@preflight/core/time';
 import fc from 'fast-check';
 import { NOW } from '../../core/test/planning/fixtures';
-import { options, snapshotOf, tfr } from '../../core/test/planning/routes';
+import { failed, ok, options, snapshotOf, tfr } from '../../core/test/planning/routes';
 
 const FOG = '00000KT 1/2SM FG OVC001';
 const stops = [{ index: 1, groundMinutes: 30, refuel: true }];
 
+const LEVELS = ['GO', 'CAUTION', 'INCOMPLETE', 'NO_GO'];
+const PLAIN = [[1200, 1500]];
+const AIRCRAFT = { tail: 'N1', fuelBurnGph: 9, fuelCapacityGal: 50 };
+
 /** On a flight from Wichita by Salina to Hutchinson, with the take-offs and landings that put each behind. */
 const TROUBLES = [
-  [1, { notams: { KICT: ['!ICT 01/001 ICT AD AP CLSD 2701060000-2701080000'] } }],
-  [2, { tfr: tfr('SFC-FL180', { at: '375500N0973000W' }) }],
   [
-    2,
-    { route: { stops, fuelGal: 2 }, aircraft: { tail: 'N1', fuelBurnGph: 9, fuelCapacityGal: 50 } },
+    1,
+    'NO_GO',
+    /closed/,
+    { notams: { KICT: ['!ICT 01/001 ICT AD AP CLSD 2701060000-2701080000'] } },
   ],
-  [3, { forecasts: { KSLN: FOG } }],
-  [4, { tfr: tfr('SFC-FL180', { at: '381500N0975000W' }) }],
-  [4, { forecasts: { KHUT: FOG } }],
-].map(([behindAfter, changes]) => [
+  [2, 'NO_GO', /enters an active TFR/, { tfr: tfr('SFC-FL180', { at: '375500N0973000W' }) }],
+  [2, 'NO_GO', /Fuel runs out/, { route: { stops, fuelGal: 2 }, aircraft: AIRCRAFT }],
+  [3, 'NO_GO', /KSLN: Ceiling/, { forecasts: { KSLN: FOG } }],
+  [4, 'NO_GO', /enters an active TFR/, { tfr: tfr('SFC-FL180', { at: '381500N0975000W' }) }],
+  [4, 'NO_GO', /KHUT: Ceiling/, { forecasts: { KHUT: FOG } }],
+  [2, 'CAUTION', /passes over/, { tfr: tfr('SFC-3000FT MSL', { at: '381300N0973200W' }) }],
+  [3, 'CAUTION', /KSLN: Wind/, { forecasts: { KSLN: '35018KT P6SM SKC' } }],
+  [4, 'CAUTION', /above terrain/, { terrain: ok('terrain', [PLAIN, [[1200, 8500]]]) }],
+  [4, 'INCOMPLETE', /no terrain data/, { terrain: ok('terrain', [PLAIN, [null]]) }],
+  [4, 'INCOMPLETE', /winds/i, { winds: failed('winds') }],
+].map(([behindAfter, level, words, changes]) => ({
   behindAfter,
-  snapshotOf({ ends: ['KICT', 'KHUT'], via: ['KSLN'], route: { stops }, ...changes }),
-]);
+  level,
+  words,
+  snapshot: snapshotOf({ ends: ['KICT', 'KHUT'], via: ['KSLN'], route: { stops }, ...changes }),
+}));
 
 /** A new process, which has only what was stored. */
 async function start(stored) {
@@ -50,7 +63,7 @@ test('the kneeboard is never better than the Route tab for what the pilot has no
   let app = await start();
 
   for (const [index, flight] of flights.entries()) {
-    const [behindAfter, snapshot] = TROUBLES[index % TROUBLES.length];
+    const { behindAfter, level, words, snapshot } = TROUBLES[index % TROUBLES.length];
     app.dispatch(app.routeShown({ slot: 'last', snapshot }));
     app.dispatch(app.putOnKneeboard());
     let [now, given] = [NOW, 0];
@@ -65,17 +78,23 @@ test('the kneeboard is never better than the Route tab for what the pilot has no
         given = changed.length;
       }
       const state = app.getState();
-      const isNoGo = (shown, flightTimes) =>
-        briefRoute(shown, { ...options, now, flightTimes }).verdict.goNoGo === 'NO_GO';
-      expect({
-        routeTab: isNoGo(snapshot),
-        kneeboard: isNoGo(app.selectShownRoute(state, 'kneeboard'), app.selectFlightTimes(state)),
-        asksBeforeReplacing: app.selectIsFlying(state),
-      }).toEqual({
-        routeTab: true,
-        kneeboard: given < behindAfter,
-        asksBeforeReplacing: given > 0,
-      });
+      const verdictOf = (shown, flightTimes) =>
+        briefRoute(shown, { ...options, now, flightTimes }).verdict;
+      const routeTab = verdictOf(snapshot);
+      const kneeboard = verdictOf(
+        app.selectShownRoute(state, 'kneeboard'),
+        app.selectFlightTimes(state)
+      );
+      const tells = ({ goNoGo, reasons }) =>
+        LEVELS.indexOf(goNoGo) >= LEVELS.indexOf(level) &&
+        reasons.some((reason) => reason.level === level && words.test(reason.text));
+      expect([words, tells(routeTab), tells(kneeboard)]).toEqual([
+        words,
+        true,
+        given < behindAfter,
+      ]);
+      if (given === 0) expect(kneeboard).toEqual(routeTab);
+      expect(app.selectIsFlying(state)).toBe(given > 0);
     }
   }
 });
