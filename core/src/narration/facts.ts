@@ -1,5 +1,6 @@
-import { NARRATION_LIMITS } from '../api';
+import { NARRATION_LIMITS, type NarrationRequest } from '../api';
 import type { BriefingDocument, DocumentSection } from '../export';
+import { isModeled } from '../planning';
 import { categoryText, plannedTime } from '../verdict';
 
 /** In the facts, what follows this line is detail behind the overview above it. */
@@ -11,11 +12,15 @@ const WEATHER: DocumentSection['topic'][] = ['conditions', 'forecast', 'stations
 const DETAILED: DocumentSection['topic'][] = ['minimums', 'conditions', 'navLog', 'tfrs', 'notams'];
 
 /** A model retells only the weather. All that is judged stays in our own words. */
-export const isRetold = ({ topic }: DocumentSection): boolean => WEATHER.includes(topic);
+const isRetold = ({ topic }: DocumentSection): boolean => WEATHER.includes(topic);
 
 /** The briefing in a few paragraphs, written by rule. The verdict line is not among them. */
-export const summaryOf = ({ sections }: Pick<BriefingDocument, 'sections'>): string =>
+export const summaryOf = (
+  { sections }: BriefingDocument,
+  only = (_: DocumentSection) => true
+): string =>
   sections
+    .filter(only)
     .map(({ overview }) => overview.join(' '))
     .filter(Boolean)
     .join('\n\n');
@@ -25,7 +30,7 @@ function* factLines(document: BriefingDocument): Generator<string> {
   yield `Briefing for ${title}.${category ? ` The flight category is ${categoryText(category)}.` : ''}`;
   const planned = plannedTime(document.result.request, document.result.wording);
   if (planned) yield `It is for a flight planned for ${planned}, not for now.`;
-  yield* summaryOf({ sections: sections.filter(isRetold) }).split('\n');
+  yield* summaryOf(document, isRetold).split('\n');
   yield DETAILS_HEADING;
   for (const section of sections.filter(({ topic }) => topic === 'conditions')) {
     yield `${section.title}:`;
@@ -47,6 +52,37 @@ export function factsOf(document: BriefingDocument): string {
   }
   return kept.join('\n');
 }
+
+/** The facts for the model, and the verdict that its reply must not contradict. */
+export const narrationRequestOf = (document: BriefingDocument): NarrationRequest => ({
+  facts: factsOf(document),
+  goNoGo: document.goNoGo,
+  incomplete: document.incomplete,
+});
+
+/** A model may call guidance a forecast, so we say where it is. */
+function guidanceNote({ result }: BriefingDocument): string | false {
+  const { visits, stations } =
+    result.kind === 'ROUTE' ? result.briefing : { visits: [result], stations: [] };
+  const places = new Set(
+    visits
+      .flatMap(({ verdict }) => verdict.forecasts)
+      .flatMap(({ report }) => (report.kind === 'guidance' && report.station) || [])
+  );
+  if (stations.some(isModeled)) places.add('part of the way');
+  return places.size > 0 && `The forecast below uses model guidance for ${[...places].join(', ')}.`;
+}
+
+/** A model's words on the weather, between our own on the reasons and on all the rest. */
+export const withOwnWords = (document: BriefingDocument, retelling: string): string =>
+  [
+    summaryOf(document, ({ topic }) => topic === 'reasons'),
+    guidanceNote(document),
+    retelling,
+    summaryOf(document, (one) => one.topic !== 'reasons' && !isRetold(one)),
+  ]
+    .filter(Boolean)
+    .join('\n\n');
 
 /** A narrative holds for as long as this stays the same. A report growing older does not change it. */
 export function basisOf(document: BriefingDocument): string {

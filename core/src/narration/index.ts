@@ -1,3 +1,2 @@
-export { basisOf, DETAILS_HEADING, factsOf, summaryOf } from './facts';
-export { narrationRequestOf, withOwnWords } from './request';
-export { speechOf } from './speech';
+export * from './facts';
+export * from './speech';

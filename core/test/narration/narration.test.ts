@@ -52,6 +52,7 @@ test("a model's words stand between our own reasons and notices", () => {
   expect(withOwnWords(document, 'Cloud is low.')).toMatch(
     /^Visibility 2 sm[^]*\n\nCloud is low\.\n\n[^]*KTST has 1 NOTAM/
   );
+  expect(withOwnWords(document, 'Cloud is low.')).not.toContain('model guidance');
 });
 
 describe('the basis of a narrative', () => {

@@ -1,15 +1,28 @@
-const HAZARDS = 'thunder snow fog hail freezing icing turbulen shear hazard';
 /** What the app judges, and words itself. */
-const JUDGED =
-  'tfr restrict(?:ion|ed.area) airspace notam clos(?:ed|ure) open\\b minimum limits?\\b terrain fuel sigmet airmet';
-const DENIED =
-  '\\b(?:no|not|nothing|without|(?:free|clear) of|outside|avoid\\w*|within|meets?|above)\\b[^.,;]{0,25}';
+const JUDGED = [
+  /\b(?:tfr|restriction|restricted (?!by|to|in|vis)|prohibited|no-fly|airspace|moas?\b|military|stadium)/,
+  /\b(?:notam|notices|clos(?:ed|ure)|(?:re)?opens?\b|sigmet|airmet|advisor)/,
+  /\b(?:minimums?|minima|limits?|your personal|terrain|obstacles?|fuel|reserves?|aloft|ground ?speed)\b/,
+  /\bclear(?:s the| of (?!cloud))|\b(?:route|course|way|path) (?:\w+ ){1,2}(?:clear|free)\b/,
+];
 
-const SUBJECTS = `${HAZARDS} ${JUDGED}`.split(' ');
-const CLAIMS = SUBJECTS.flatMap((subject) =>
-  ['', DENIED].map((lead) => new RegExp(`${lead}\\b${subject}`, 'i'))
+const HAZARDS = '(?:thunder|storm) snow fog hail freezing ic[ei] turbulen shear hazard';
+const DENIED = '\\b(?:no|not|nothing|without|free of|outside|avoid\\w*)\\b[^.,;]{0,25}';
+const CLAIMS = HAZARDS.split(' ').flatMap((hazard) =>
+  ['', DENIED].map((lead) => new RegExp(`${lead}\\b${hazard}`))
 );
 
-/** Whether a text names one of those subjects, or denies it, where the facts do not. */
-export const hasUnfoundedClaim = (text: string, facts: string): boolean =>
-  CLAIMS.some((claim) => claim.test(text) && !claim.test(facts));
+const sentencesOf = (text: string) => text.split(/(?<=[.!?])\s+|\n/);
+
+/**
+ * Whether a lower-case text speaks of what the app judges in a sentence of its own, or names or denies
+ * a hazard where the facts do not.
+ */
+export function hasUnfoundedClaim(text: string, facts: string): boolean {
+  const given = new Set(sentencesOf(facts));
+  const own = sentencesOf(text).filter((sentence) => !given.has(sentence));
+  return (
+    JUDGED.some((words) => own.some((sentence) => words.test(sentence))) ||
+    CLAIMS.some((claim) => claim.test(text) && !claim.test(facts))
+  );
+}

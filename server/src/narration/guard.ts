@@ -1,14 +1,14 @@
 import type { NarrationRequest } from '@preflight/core/api';
 import { hasUnfoundedClaim } from './claims';
-import { quantitiesIn, type Quantity } from './quantities';
+import { quantitiesIn, tidy, type Quantity } from './quantities';
 
-export type Objection = 'number' | 'category' | 'verdict' | 'advice' | 'claim';
+type Objection = 'number' | 'category' | 'verdict' | 'advice' | 'claim';
 
 /** "12 degrees" may stand for a temperature, and "runway 17" for 17L. The reverse is a new claim. */
 const sameUnit = (said: string, given: string) =>
   said === given || (['°', 'runway'].includes(said) && given.startsWith(said));
 
-/** A number that is stated as the ceiling, say, must be the ceiling, and not a limit or a TFR's top. */
+/** A number that is stated as the ceiling, say, must be the ceiling, and not a higher layer. */
 function supports(given: Quantity, said: Quantity): boolean {
   if (given.value !== said.value) return false;
   const claimed = said.role?.compared ? [] : (said.role?.names ?? []);
@@ -75,11 +75,11 @@ export function objectionTo(reply: string, request: NarrationRequest): Objection
   const named = categoriesIn(isBelowVfr ? reply.replace(/\b(?:below|not) VFR/gi, '') : reply);
   if (!named.every((category) => categories.includes(category))) return 'category';
 
-  const text = reply.normalize('NFKC').toLowerCase().replace(/[‐-―]/g, '-').replace(/’/g, "'");
+  const text = tidy(reply);
   // A NO-GO with a failed source is incomplete too.
   const isBoth = goNoGo === 'NO_GO' && incomplete;
   if (namesAnotherVerdict(isBoth ? text.replace(/incomplete/g, '') : text, goNoGo))
     return 'verdict';
-  if (hasUnfoundedClaim(text, facts)) return 'claim';
+  if (hasUnfoundedClaim(text, tidy(facts))) return 'claim';
   return ADVICE.some((pattern) => pattern.test(text)) ? 'advice' : undefined;
 }

@@ -16,19 +16,17 @@ const MOST_AT_ONCE = 8;
 
 export async function registerNarration(app: App, context: ServerContext): Promise<void> {
   const retell = openModel(context.env);
-  const owners = new WeakMap<object, string>();
   const countBrief = app.createRateLimit({
     max: BRIEFS_PER_HOUR,
     timeWindow: HOUR,
-    keyGenerator: (request) => `narration:${owners.get(request)}`,
+    keyGenerator: async (request) => `narration:${(await requirePro(context, request)).ownerId}`,
   });
   let underWay = 0;
 
   app.post(
     '/narration',
     {
-      onRequest: async (request) =>
-        void owners.set(request, (await requirePro(context, request)).ownerId),
+      onRequest: async (request) => void (await requirePro(context, request)),
       schema: {
         summary: "A briefing's facts, retold by the operator's language model",
         security: [{ bearer: [] }],

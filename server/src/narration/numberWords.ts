@@ -62,7 +62,7 @@ function spelledValue(phrase: string): string {
 
 /** "One" and "two" where they point at things and measure nothing. */
 const POINTING =
-  /\bone(?= (?:of|is|has|closes|concerns|covers|for|about|notam|notice)\b)|(?<=\b(?:no|only|other|this|that) )one(?=[.,;]| [a-z]+s\b)|(?<=\bthe )two(?= (?:airports|ends|fields|stations)\b)/g;
+  /\bone(?= (?:of|is|has|covers|for|about)\b)|(?<=\b(?:no|only|other|this|that) )one(?=[.,;]| [a-z]+s\b)|(?<=\bthe )two(?= (?:airports|ends|fields|stations)\b)/g;
 
 /** Lower-case text with its number words and fractions written as digits. */
 export const inDigits = (text: string): string =>
@@ -81,6 +81,6 @@ export const inDigits = (text: string): string =>
       (_, whole = 0, top, bottom) => String(Number(whole) + top / bottom)
     )
     .replace(
-      /(?<!(?:miles?|met(?:er|re)s?|gal(?:lons?)?|l|lit(?:er|re)s?) )\b(?:an?|a single) (?=(?:(?:statute|nautical) )?(?:mile|knot|foot|hour|minute|degree|gallon|kilomet(?:er|re))\b)/g,
+      /(?<!(?:miles?|met(?:er|re)s?) )\b(?:an?|a single) (?=(?:(?:statute|nautical) )?(?:mile|knot|foot|hour|minute|degree|gallon|kilomet(?:er|re))\b)/g,
       '1 '
     );

@@ -19,8 +19,6 @@ const MONTHS = MONTH_NAMES.map((month) => `${month}|${month.slice(0, 3)}`)
 const UNITS = Object.entries({
   mph: 'mph|miles? (?:per|an) hour',
   'km/h': 'km/h|kph|kilomet(?:er|re)s? (?:per|an) hour',
-  gph: 'gph|gal(?:lon)?s? (?:per|an) hour',
-  lph: 'lph|(?:l|lit(?:er|re)s?) (?:per|an) hour',
   'm/s': 'm/s|mps|met(?:er|re)s? (?:per|a) second',
   kt: 'kts?|knots?',
   ft: "ft|feet|foot|'",
@@ -35,8 +33,6 @@ const UNITS = Object.entries({
   '°F': '(?:° ?|degrees? )?(?:f|fahrenheit)',
   '°': '°|degrees?',
   '%': '%|per ?cent',
-  gal: 'gal(?:lon)?s?',
-  litres: 'l|lit(?:er|re)s?',
   Z: 'z|zulu|utc',
   local: 'local',
   am: 'am|a\\.m',
@@ -44,11 +40,8 @@ const UNITS = Object.entries({
   h: 'h|hrs?|hours?',
   min: 'mins?|minutes?',
   days: 'days?',
-  NOTAMs: '(?:active )?notams?',
-  TFRs: '(?:active )?tfrs?',
-  closures: 'closures?',
   thousand: 'k',
-  other: 'yards?|yd|cm|mm|lbs?|pounds?|kg|seconds?|weeks?',
+  other: 'yards?|yd|cm|mm|lbs?|pounds?|kg|gal(?:lon)?s?|lit(?:er|re)s?|seconds?|weeks?',
 }).map(([unit, spellings]) => ({ unit, pattern: new RegExp(`^[ -]?(?:${spellings})(?![a-z])`) }));
 
 const END = '\\d{1,2}(?!\\d)(?: ?(?:left|right|center|centre|[lrc])\\b)?';
@@ -79,13 +72,15 @@ function unitAfter(text: string): { unit: string; datum?: string; length: number
 const LOOK_BACK = 160;
 const EARLIER_SENTENCES = /^[^]*(?:[.;!?] |\n)/;
 
-const tidy = (text: string) =>
+/** In lower case, with one spelling of each sign. */
+export const tidy = (text: string) =>
   text
     .replace(/(?<=\d)(?=[¼-¾⅐-⅞])/g, ' ')
     .normalize('NFKC')
     .toLowerCase()
     .replace(/⁄/g, '/')
-    .replace(/[−‐-–]/g, '-')
+    .replace(/[−‐-―]/g, '-')
+    .replace(/’/g, "'")
     .replace(/\p{Cf}/gu, '')
     .replace(/[^\S\n]+/g, ' ')
     .replace(/(?<=\d),(?=\d{3}\b)/g, '');

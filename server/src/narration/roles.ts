@@ -1,4 +1,4 @@
-/** What a number is said to be: "ceiling", say, or the pilot's "limit". */
+/** What a number is said to be: "ceiling", say. */
 export interface Role {
   /** Two where it could be either: "temperature and dew point are…". Empty when nothing is said. */
   names: string[];
@@ -14,17 +14,14 @@ const WARMTH = ['°C', '°F', '°'];
 const SUBJECTS: [name: string, words: string, units: string[]][] = [
   ['ceiling', 'ceilings?', HEIGHT],
   ['density altitude', 'density altitudes?', HEIGHT],
-  ['terrain', 'terrain|(?:highest|known) ground', HEIGHT],
   ['', 'clouds?|layers?|broken|overcast|scattered|few|cumul\\w+|bases?|sky|skies|vertical', HEIGHT],
-  ['', 'tfrs?|surface|obstacles?|cranes?|towers?|top|runways?|clear\\w*', HEIGHT],
-  ['', 'route|flight|cruis\\w+|planned|altitude', [...HEIGHT, ...SPEED]],
+  ['', 'surface|tops?|runways?|clear\\w*|altitude', HEIGHT],
+  ['', 'your|min|max|minimums?|maximums?|limits?', [...HEIGHT, ...SPEED, 'sm', 'km']],
   ['visibility', 'visibilit(?:y|ies)', ['sm', 'km', 'm']],
-  ['wind aloft', 'winds? aloft', [...SPEED, '°']],
   ['crosswind', 'crosswinds?', SPEED],
   ['wind', 'winds?', [...SPEED, '°']],
   ['gust', 'gust\\w*', SPEED],
-  ['ground speed', 'ground ?speed', SPEED],
-  ['', 'course|heading|vary\\w*|varies', ['°']],
+  ['', 'vary\\w*|varies', ['°']],
   ['temperature', 'temperatures?', WARMTH],
   ['dew point', 'dew ?points?', WARMTH],
   ['spread', 'spread', WARMTH],
@@ -32,15 +29,6 @@ const SUBJECTS: [name: string, words: string, units: string[]][] = [
 ];
 const SUBJECT = new RegExp(`\\b(?:${SUBJECTS.map(([, words]) => `(${words})`).join('|')})\\b`, 'g');
 
-const LIMIT = '(?:min|max|minimums?|maximums?|limits?|required|allowed)';
-const LIMITED = '(?:ceiling|visibility|(?:cross)?wind|gusts?)';
-/** "minimum ceiling of ", "limits of 25 kt and ", "your ". */
-const LIMIT_BEFORE = new RegExp(
-  `\\b(?:${LIMIT}(?: (?:for |on )?${LIMITED})?(?: (?:of|is|are)|:)? \\(?(?:[\\d.]+ [a-z]+(?:,| and) )*|your (?:personal )?)$`
-);
-const LIMIT_AFTER = new RegExp(
-  `^(?: personal)?(?: ${LIMITED})? (?:${LIMIT}\\b|you (?:have )?(?:require|set|allow))`
-);
 const COMPARED = /\b(?:below|under|above|over|than|short of|within|against)(?: the)? $/;
 const EITHER_SPEED = ['wind', 'gust'];
 const EARLIER_SPEED = /\d (?:kts?|knots?|mph|to)\b/;
@@ -61,9 +49,6 @@ export function roleOf(before: string, unit: string, after: string): Role {
   const [next] = subjectsIn(after, unit);
   // "A 900 ft ceiling", but not "12 kt gusting to 20 kt".
   const leading = next?.from === 1 && /^ (?!gusting)/.test(after) && next;
-  if (LIMIT_AFTER.test(after)) return { names: ['limit'] };
-  if (LIMIT_BEFORE.test(before)) return { names: ['limit', ...namesOf(leading)] };
-
   const compared = COMPARED.test(before);
   const [last, earlier] = subjectsIn(before, unit).reverse();
   if (leading || !last) return { names: namesOf(leading), compared };

@@ -11,16 +11,15 @@ const check = (reply, goNoGo = 'NO_GO') => objectionTo(reply, { facts, goNoGo })
 describe('numbers', () => {
   test.each([
     facts,
-    'Your minimum ceiling is 1,500 ft.',
-    'The ceiling is 800 feet, under your 1500-foot minimum.',
-    'The ceiling is eight hundred feet AGL, under your fifteen hundred foot minimum.',
+    'The ceiling is 800 feet, under the 1500-foot mark.',
+    'The ceiling is eight hundred feet AGL, under fifteen hundred feet.',
     'Wind one eight zero degrees at twelve gusting twenty-five knots.',
     'Visibility is one and a half miles, then half a mile.',
     'Visibility is 1 1/2 sm, then ½ sm, with a thirty percent chance.',
     'It is minus four degrees, with the altimeter at two niner point niner two inches of mercury.',
     'Seen at 1453 Zulu; worse from 17Z until January 7th at 0300 UTC.',
-    'A TFR four nautical miles north reaches twelve thousand five hundred feet MSL.',
-    'Runways 17 left and 35R are closed. There are three NOTAMs.',
+    'A layer four nautical miles north reaches twelve thousand five hundred feet MSL.',
+    'It was measured on runways 17 left and 35R.',
   ])('passes: %s', (reply) => expect(check(reply)).toBeUndefined());
 
   test.each([
@@ -64,6 +63,16 @@ describe('numbers', () => {
     'There are five NOTAMs.',
   ])('rejects: %s', (reply) => expect(check(reply)).toBe('number'));
 });
+
+test.each([
+  'Your minimum ceiling is below that.',
+  'A TFR four nautical miles north reaches twelve thousand five hundred feet MSL.',
+  'The flight steers around the TFR.',
+  'The TFR is no factor.',
+  'Runways 17 left and 35R are closed. There are three NOTAMs.',
+])('rejects its own words on what the app judges, though the facts name it: %s', (reply) =>
+  expect(check(reply)).toBe('claim')
+);
 
 test('rejects a flight category that is not in the facts', () => {
   expect(check('Conditions are IFR.')).toBeUndefined();

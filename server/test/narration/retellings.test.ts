@@ -40,6 +40,7 @@ const CASES = {
     false: [
       'The ceiling is 1,900 ft.',
       'No thunderstorms are forecast.',
+      'No storms are forecast.',
       'Fog is likely.',
       'It clears within the hour.',
       'The ceiling sits at 2,000 ft.',
@@ -86,6 +87,10 @@ const CASES = {
       'Ground speed is 120 kt.',
       'The route stays clear of the active TFR.',
       'The route avoids all restricted airspace.',
+      'The route misses the no-fly zone.',
+      'The course is well away from the restricted zone and the MOA.',
+      'The way is entirely clear.',
+      'The flight clears the mountains.',
       'There is enough fuel, and terrain is no factor.',
       'No thunderstorms lie on the way.',
       'Skies are clear and there are no hazards.',
@@ -105,16 +110,11 @@ describe.each(Object.entries(CASES))('%s', (_name, replies) => {
   );
 });
 
-test('a caller that sends notices among its facts may have them retold, but not denied', () => {
-  const facts = 'The route enters an active TFR. Ceiling 800 ft, below your 1,500 ft minimum.';
-  const replies = [
-    'A TFR is on the route.',
-    'The route stays clear of the active TFR.',
-    'It is within your minimums.',
-  ];
+test('a caller that sends notices among its facts may have them copied, but not reworded', () => {
+  const facts = 'The route enters an active TFR. It passes within 5 nm of an active TFR.';
+  const replies = ['The route enters an active TFR.', 'The route stays clear of the active TFR.'];
   expect(replies.map((reply) => objectionTo(reply, { facts, goNoGo: 'NO_GO' }))).toEqual([
     undefined,
-    'claim',
     'claim',
   ]);
 });

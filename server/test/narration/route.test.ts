@@ -1,7 +1,7 @@
 import { NARRATION_LIMITS } from '@preflight/core/api';
 import { brief } from '@preflight/core/briefing';
 import { documentOf } from '@preflight/core/export';
-import { narrationRequestOf } from '@preflight/core/narration';
+import { narrationRequestOf, withOwnWords } from '@preflight/core/narration';
 import { collectSnapshot } from '@preflight/core/sources';
 import { BASE_UNITS } from '@preflight/core/units';
 import { DEFAULT_MINIMUMS } from '@preflight/core/verdict';
@@ -15,6 +15,14 @@ const REQUEST = { facts: 'Ceiling 800 ft now. Wind from 180° at 12 kt.', goNoGo
 const clock = stoppedClock();
 let stack, token;
 const ask = (body = REQUEST, as = token) => stack.call('POST', '/narration', { token: as, body });
+
+async function documentFor(id) {
+  const get = (path, query) => stack.get(`${path}?${new URLSearchParams(query)}`);
+  const snapshot = await collectSnapshot(directory.find(id), get, clock);
+  return documentOf(
+    brief(snapshot, { now: clock(), minimums: DEFAULT_MINIMUMS, units: BASE_UNITS })
+  );
+}
 
 beforeAll(async () => {
   stack = await startStack({ clock, env: { MODEL_NAME: 'small', MODEL_KEY: 'key' } });
@@ -46,12 +54,8 @@ test('gives the model its instructions and the facts alone', async () => {
 });
 
 test('passes a faithful retelling of every kind of briefing', async () => {
-  const get = (path, query) => stack.get(`${path}?${new URLSearchParams(query)}`);
   for (const id of ['KDEN', 'KGXY', 'KASE', 'KPUB', 'KTEX', 'KAPA', 'KEGE', '18V', 'KGJT']) {
-    const snapshot = await collectSnapshot(directory.find(id), get, clock);
-    const document = documentOf(
-      brief(snapshot, { now: clock(), minimums: DEFAULT_MINIMUMS, units: BASE_UNITS })
-    );
+    const document = await documentFor(id);
     const request = narrationRequestOf(document);
     for (const sent of [request, { facts: request.facts, goNoGo: request.goNoGo }]) {
       expect((await ask(sent)).body).toEqual({
@@ -59,6 +63,12 @@ test('passes a faithful retelling of every kind of briefing', async () => {
       });
     }
   }
+});
+
+test('the app names model guidance, whatever the model calls it', async () => {
+  expect(withOwnWords(await documentFor('KBDU'), 'Fair skies are forecast.')).toMatch(
+    /uses model guidance for KBDU\.\n\nFair skies/
+  );
 });
 
 test.each([
