@@ -109,14 +109,11 @@ test('it names a failed source, reloads by itself, and ages when offline', async
   await expect(board).toContainText('No checklist yet');
 });
 
-test("a field with no TAF shows the nearest, under that station's name", async ({
-  stack,
-  install,
-}) => {
+test('a field with no TAF shows its model guidance, named as such', async ({ stack, install }) => {
   const phone = await install({ settings: { homeIcao: 'KBDU' }, stored: await proInstall(stack) });
   await phone.open();
   await phone.openFromMore('Kneeboard');
-  await expect(phone.id('kneeboard-forecast')).toContainText(/KBJC[^]*Wind/);
+  await expect(phone.id('kneeboard-forecast')).toContainText(/model guidance[^]*Wind/i);
 });
 
 test('a free pilot is shown Subscribe', async ({ install }) => {

@@ -1,12 +1,11 @@
 import { phasesOf, type Checklist, type ChecklistItem } from '@preflight/core/checklists';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { memo } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { themedStyles } from '@assets/theme';
 import { space } from '@assets/tokens';
 import { Button } from '@components/common/Button';
-import { useConfirm } from '@components/common/Confirm';
 import { Glyph } from '@components/common/Glyph';
 import { Column, Row } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
@@ -77,25 +76,41 @@ export function useRunProgress(checklist: Checklist) {
   return { done, complete, text: complete ? t('complete') : t('progress', { done, total }) };
 }
 
-/** How far the run has come, and its Reset. */
-export const RunStatus = ({ checklist }: { checklist: Checklist }) => {
-  const { t } = useTranslation('checklists');
+/** How far the run has come, and its Reset. That asks in place, as a sheet would open upright on the kneeboard. */
+export const RunStatus = ({
+  checklist,
+  children,
+}: {
+  checklist: Checklist;
+  children?: ReactNode;
+}) => {
+  const { t } = useTranslation(['checklists', 'common']);
   const dispatch = useAppDispatch();
-  const confirm = useConfirm();
   const { done, complete, text } = useRunProgress(checklist);
-
-  // A slip of the thumb in the middle of a run would lose the pilot's place.
-  const reset = async () => {
-    if (complete || (await confirm({ title: t('resetQuestion'), action: t('reset') }))) {
-      dispatch(runReset(checklist.id));
-    }
+  const [asking, setAsking] = useState(false);
+  const reset = () => {
+    dispatch(runReset(checklist.id));
+    setAsking(false);
   };
-  return (
-    <Row spread>
+  // A slip of the thumb in the middle of a run would lose the pilot's place.
+  const press = complete ? reset : () => setAsking(true);
+  return asking ? (
+    <Row wrap spread>
+      <Txt weight="bold" role="alert">
+        {t('resetQuestion')}
+      </Txt>
+      <Row>
+        <Button kind="danger" label={t('reset')} testID="confirm" onPress={reset} />
+        <Button kind="outlined" label={t('common:cancel')} onPress={() => setAsking(false)} />
+      </Row>
+    </Row>
+  ) : (
+    <Row wrap spread>
+      {children}
       <Txt weight="medium" ink={complete ? 'green' : 'text'} role="status">
         {text}
       </Txt>
-      <Button kind="outlined" label={t('reset')} disabled={done === 0} onPress={reset} />
+      <Button kind="outlined" label={t('reset')} disabled={done === 0} onPress={press} />
     </Row>
   );
 };

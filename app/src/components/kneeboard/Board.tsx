@@ -1,7 +1,9 @@
 import { formatZulu } from '@preflight/core/time';
 import X from 'lucide-react-native/icons/x';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { themedStyles } from '@assets/theme';
+import { ScrollView } from 'react-native';
+import { ThemeContext, themedStyles, useTheme } from '@assets/theme';
 import { space } from '@assets/tokens';
 import { GlyphButton } from '@components/common/GlyphButton';
 import { Column, Row } from '@components/common/Layout';
@@ -14,9 +16,10 @@ import { useKeepAwake } from '@platform/keepAwake';
 import { BriefingPage } from './BriefingPage';
 import { ChecklistPage } from './ChecklistPage';
 import { Landscape } from './Landscape';
-import { LargePage } from './LargePage';
 import { NavLogPage } from './NavLogPage';
 
+/** On top of the pilot's text scale, for reading at arm's length. */
+const ENLARGEMENT = 1.25;
 const PAGES = { briefing: BriefingPage, navLog: NavLogPage, checklist: ChecklistPage };
 
 export type PageName = keyof typeof PAGES;
@@ -33,6 +36,8 @@ export const Board = ({ page, onPage, onClose }: Props) => {
   const styles = useStyles();
   const now = useMinute();
   const Shown = PAGES[page];
+  const theme = useTheme();
+  const enlarged = useMemo(() => ({ ...theme, scale: theme.scale * ENLARGEMENT }), [theme]);
   useKeepAwake();
   return (
     <Landscape label={t('title')} onClose={onClose}>
@@ -51,14 +56,17 @@ export const Board = ({ page, onPage, onClose }: Props) => {
         </Column>
         <Txt variant="title">{formatZulu(now)}</Txt>
       </Row>
-      <LargePage key={page}>
-        <Shown now={now} />
-      </LargePage>
+      <ScrollView key={page} contentContainerStyle={styles.page}>
+        <ThemeContext value={enlarged}>
+          <Shown now={now} />
+        </ThemeContext>
+      </ScrollView>
     </Landscape>
   );
 };
 
 const useStyles = themedStyles(({ colors }) => ({
+  page: { gap: space.m, padding: space.m },
   bar: {
     padding: space.xs,
     paddingRight: space.l,

@@ -5,11 +5,8 @@ import { useAppDispatch } from '@store/hooks';
 import { flightChanged } from '@store/planning';
 
 /** The next take-off or landing, and a way to take back the last. */
-export const FlightButtons = ({
-  result: { snapshot, briefing, request },
-}: {
-  result: RouteResult;
-}) => {
+export const FlightButtons = ({ result }: { result: RouteResult }) => {
+  const { snapshot, briefing, request } = result;
   const { t } = useTranslation('kneeboard');
   const dispatch = useAppDispatch();
   const { state, next } = briefing.progress;

@@ -1,36 +1,29 @@
 import { summarizeConditions } from '@preflight/core/reports';
+import { originOf } from '@preflight/core/verdict';
 import { useTranslation } from 'react-i18next';
 import { Entry } from '@components/briefing/Entry';
 import { NothingListed } from '@components/briefing/NothingListed';
-import { BorrowedNote } from '@components/briefing/reports/BorrowedNote';
 import { PeriodHeading } from '@components/briefing/reports/PeriodHeading';
 import type { BriefingView } from '@components/briefing/useBriefingView';
 import { Panel } from '@components/common/Panel';
-import { Txt } from '@components/common/Txt';
+import { Note, Txt } from '@components/common/Txt';
 
-/** The periods that are not over, of the airport's TAF or else the nearest. */
+/** The periods that are not over, under the name of the report that gives them. */
 export const Forecast = ({ view: { briefing, verdict, wording, now } }: { view: BriefingView }) => {
   const { t } = useTranslation('briefing');
-  const { report: taf, neighbour, periods } = verdict.forecasts[0] ?? {};
+  const [shown] = verdict.forecasts;
   // A cancelled or expired TAF is among the reasons.
-  if (periods?.length === 0) return null;
+  if (shown?.periods.length === 0) return null;
+  const origin = shown && <Note>{originOf(shown, wording, now)}</Note>;
   return (
-    <Panel flush title={t('forecast.title')} testID="kneeboard-forecast">
-      {neighbour && (
-        <Entry>
-          <BorrowedNote from={neighbour} airportId={briefing.airport.id} />
+    <Panel flush title={t('forecast.title')} aside={origin} testID="kneeboard-forecast">
+      {!shown && <NothingListed briefing={briefing} source="taf" />}
+      {shown?.periods.map((period, index) => (
+        <Entry key={index}>
+          <PeriodHeading taf={shown.report} period={period} wording={wording} now={now} />
+          <Txt>{summarizeConditions(period.stated, wording)}</Txt>
         </Entry>
-      )}
-      {taf ? (
-        periods?.map((period, index) => (
-          <Entry key={index}>
-            <PeriodHeading taf={taf} period={period} wording={wording} now={now} />
-            <Txt>{summarizeConditions(period.stated, wording)}</Txt>
-          </Entry>
-        ))
-      ) : (
-        <NothingListed briefing={briefing} source="taf" />
-      )}
+      ))}
     </Panel>
   );
 };

@@ -21,16 +21,14 @@ import { useAppSelector } from '@store/hooks';
 import { selectFlightTimes } from '@store/planning';
 import { useLiveRoute } from '@store/planning/hooks';
 import { BoardLegs } from './BoardLegs';
-import { BoardReasons, subjectText } from './BoardVerdict';
+import { BoardReasons, BoardSubject } from './BoardParts';
 import { FlightButtons } from './FlightButtons';
 
 /** With text larger than this, only the verdict and its reason fit above a whole leg. */
 const ROOMY_SCALE = 1.6;
 
-function stateText({
-  briefing: { progress, departure, navLog },
-  request: { now },
-}: RouteResult): string {
+function stateText({ briefing, request: { now } }: RouteResult): string {
+  const { progress, departure, navLog } = briefing;
   const { state, last } = progress;
   if (state === 'planned' || !last) return departureText(departure.at, undefined, now);
   const at = state === 'atStop' ? navLog.legs[progress.firstLeg]!.startAt : last.at;
@@ -50,9 +48,7 @@ const NavLog = ({ result }: { result: RouteResult }) => {
   });
   const state = (
     <Row wrap style={styles.words}>
-      <Txt weight="medium" testID="kneeboard-age">
-        {subjectText(result, plan)}
-      </Txt>
+      <BoardSubject result={result} subject={plan} />
       <FlightButtons result={result} />
     </Row>
   );
