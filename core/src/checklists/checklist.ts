@@ -11,14 +11,9 @@ export const checklistSchema = z.object({
 export type Checklist = z.infer<typeof checklistSchema>;
 export type ChecklistItem = Checklist['items'][number];
 
-export interface Phase {
-  name: string;
-  items: ChecklistItem[];
-}
-
 /** The items in order, grouped by phase. */
-export function phasesOf({ items }: Checklist): Phase[] {
-  const phases: Phase[] = [];
+export function phasesOf({ items }: Checklist) {
+  const phases: { name: string; items: ChecklistItem[] }[] = [];
   for (const item of [...items].sort((a, b) => a.order - b.order)) {
     const last = phases[phases.length - 1];
     if (last?.name === item.phase) last.items.push(item);

@@ -1,5 +1,4 @@
 import { coverageOf, sourceStates, type Coverage, type SourceState } from '../sources';
-import type { Tfr } from '../tfrs';
 import {
   byLevel,
   failedSources,
@@ -8,47 +7,20 @@ import {
   warningOf,
   weighReasons,
   type BriefingRequest,
-  type Encounter,
   type Reason,
   type Verdict,
 } from '../verdict';
-import { listAirspace, type ListedAirspace } from './airspace';
-import type { Crossing } from './crossings';
+import { listAirspace } from './airspace';
 import { planFlight, restByTheClock } from './flight';
-import { planFuel, type FuelPlan } from './fuel';
-import type { NavLog } from './navLog';
-import { compareAltitudes, type AltitudeComparison } from './optimizer';
-import type { TerrainProfile } from './profile';
-import type { Progress } from './progress';
-import { ROUTE_RULES } from './rules';
+import { planFuel } from './fuel';
+import { compareAltitudes } from './optimizer';
+import { routeReasons } from './rules';
 import { routeSituation, type RouteSituation } from './situation';
 import type { RouteSnapshot } from './snapshot';
 import { isModeled, type StationOnTheWay } from './stations';
 import { reasonsAt, type RouteEnd } from './visits';
 
-export interface RouteBriefing {
-  verdict: Verdict;
-  /** The route's own. Each end has its airport's. */
-  sources: SourceState[];
-  departure: RouteEnd;
-  destination: RouteEnd;
-  /** Those two with the stops and the alternate, in order. */
-  visits: RouteEnd[];
-  progress: Progress;
-  navLog: NavLog;
-  /** Absent when fuel cannot be checked. */
-  fuel?: FuelPlan;
-  profile: TerrainProfile;
-  /** Those near the route, and the general notices. */
-  tfrs: Tfr[];
-  crossings: Crossing[];
-  airspace: ListedAirspace[];
-  /** With the pilot reports, the gravest first. */
-  advisories: Encounter[];
-  /** Those still ahead, in order. */
-  stations: StationOnTheWay[];
-  altitudes: AltitudeComparison;
-}
+export type RouteBriefing = ReturnType<typeof briefRoute>;
 
 /** A storm that lies on the way and next to an airport is told once. */
 function subjectOf({ level, topic, text, origin, evidence }: Reason): string {
@@ -81,10 +53,9 @@ function goSummary(visits: RouteEnd[], stations: StationOnTheWay[]): string {
 
 /** The app has no position, so what a flight under way should have passed still counts, and says so. */
 function reasonsOnTheWay(flight: RouteSituation): Reason[] {
-  const reasonsOf = (one: RouteSituation) => ROUTE_RULES.flatMap((rule) => rule(one));
-  if (flight.progress.state !== 'underWay') return reasonsOf(flight);
-  const toCome = reasonsOf(routeSituation(restByTheClock(flight)));
-  const passed = reasonsOf(flight)
+  if (flight.progress.state !== 'underWay') return routeReasons(flight);
+  const toCome = routeReasons(routeSituation(restByTheClock(flight)));
+  const passed = routeReasons(flight)
     .filter((one) => !toCome.some((other) => other.key === one.key && byLevel(other, one) <= 0))
     .map((one) => ({
       ...one,
@@ -95,7 +66,7 @@ function reasonsOnTheWay(flight: RouteSituation): Reason[] {
 }
 
 /** The whole route briefing. */
-export function briefRoute(snapshot: RouteSnapshot, request: BriefingRequest): RouteBriefing {
+export function briefRoute(snapshot: RouteSnapshot, request: BriefingRequest) {
   const flight = routeSituation(planFlight(snapshot, request));
   const { profile, tfrs, crossings } = flight.course;
   const { log: navLog, visits } = flight;
@@ -108,27 +79,25 @@ export function briefRoute(snapshot: RouteSnapshot, request: BriefingRequest): R
     atAirports.some(({ about }) => about === 'backend' || about === 'offline') &&
     sources.every(({ status }) => !status?.ok);
   const failures = isCutOff ? [] : failedSources(sources, request.now);
-  const weighed = weighReasons(
-    firstOfEach(
-      [
-        ...reasonsOnTheWay(flight),
-        ...ahead.flatMap(reasonsAt),
-        ...failures.map(problemReason).map((reason) => ({ ...reason, key: `route:${reason.key}` })),
-      ].sort(byLevel),
-      subjectOf
-    ),
-    goSummary(ahead, flight.stations)
-  );
+  const ofRoute = (reason: Reason) => ({ ...reason, key: `route:${reason.key}` });
+  const reasons = [
+    ...reasonsOnTheWay(flight).map(ofRoute),
+    ...ahead.flatMap(reasonsAt),
+    ...failures.map(problemReason).map(ofRoute),
+  ].sort(byLevel);
+  const verdict: Verdict = {
+    ...weighReasons(firstOfEach(reasons, subjectOf), goSummary(ahead, flight.stations)),
+    warnings: firstOfEach([...atAirports, ...failures.map(warningOf)], ({ about }) => about),
+    coverage: routeCoverage(ahead, sources),
+  };
 
   return {
-    verdict: {
-      ...weighed,
-      warnings: firstOfEach([...atAirports, ...failures.map(warningOf)], ({ about }) => about),
-      coverage: routeCoverage(ahead, sources),
-    },
+    verdict,
+    /** The route's own. Each end has its airport's. */
     sources,
     departure: visits[0]!,
     destination: visits.find(({ role }) => role === 'destination')!,
+    /** Those two with the stops and the alternate, in order. */
     visits,
     progress: flight.progress,
     navLog,

@@ -13,7 +13,6 @@ import { MINUTE, type TimeSpan } from '../time';
 import { NEAR_TFR_NM } from '../verdict';
 import { positionAt, stretchesOf } from './course';
 import type { RouteLeg } from './legs';
-import type { NavLog } from './navLog';
 import { groundUnder, type TerrainProfile } from './profile';
 
 /** No flight keeps its plan to the minute. */
@@ -42,25 +41,19 @@ export interface Crossing extends VolumeCrossing {
   barred: Barred;
 }
 
-function limitsOver({ floor, ceiling }: Volume, stretch: Stretch, profile: TerrainProfile) {
-  const ground = groundUnder(profile, stretch);
-  return {
-    floorFt: floor?.ft ? heightMsl(floor, ground?.lowestFt ?? 0) : 0,
-    ceilingFt: ceiling ? heightMsl(ceiling, ground?.highestFt ?? HIGHEST_GROUND_FT) : Infinity,
-    groundUnknown: !ground && [floor, ceiling].some((limit) => limit?.ft && limit.datum === 'AGL'),
-  };
+function crossingsOf(volume: Volume, legs: RouteLeg[], profile: TerrainProfile, marginNm = 0) {
+  const { floor, ceiling } = volume;
+  const isAboveGround = [floor, ceiling].some((limit) => limit?.ft && limit.datum === 'AGL');
+  return stretchesOf(volume, legs, marginNm).map((stretch) => {
+    const ground = groundUnder(profile, stretch);
+    return {
+      ...stretch,
+      floorFt: floor?.ft ? heightMsl(floor, ground?.lowestFt ?? 0) : 0,
+      ceilingFt: ceiling ? heightMsl(ceiling, ground?.highestFt ?? HIGHEST_GROUND_FT) : Infinity,
+      groundUnknown: !ground && isAboveGround,
+    };
+  });
 }
-
-export const crossingsOf = (
-  volume: Volume,
-  legs: RouteLeg[],
-  profile: TerrainProfile,
-  marginNm = 0
-) =>
-  stretchesOf(volume, legs, marginNm).map((stretch) => ({
-    ...stretch,
-    ...limitsOver(volume, stretch, profile),
-  }));
 
 /** In the order that they are reached. `fields` are the airports that the flight uses. */
 export function findCrossings(
@@ -94,14 +87,6 @@ export const withTimingMargin = ({ from, to }: TimeSpan): TimeSpan => ({
   from: from - TIMING_MARGIN,
   to: to + TIMING_MARGIN,
 });
-
-/** Whether an area bars all aircraft at any time in the flight, wherever the flight then is. */
-export const closedDuringFlight = (tfr: Tfr, area: TfrArea, log: NavLog): boolean =>
-  barredFrom(tfr, area) === 'everyone' &&
-  activeSpans(
-    area,
-    withTimingMargin({ from: log.legs[0]!.startAt, to: log.legs[log.legs.length - 1]!.endAt })
-  ).length > 0;
 
 export interface AirspaceCrossing extends VolumeCrossing {
   layer: AirspaceLayer;

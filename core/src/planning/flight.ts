@@ -1,45 +1,30 @@
-import { advisoriesIn, type Advisories } from '../advisories';
+import { advisoriesIn } from '../advisories';
 import { readAirspace } from '../airspace';
 import { distanceNm, type Stretch } from '../geo';
-import { tfrFromRecord, type Tfr } from '../tfrs';
+import { tfrFromRecord } from '../tfrs';
 import { fromIso, MINUTE, type TimeSpan } from '../time';
-import type { Wording } from '../units';
-import { stepsOf, type BriefingRequest, type Way } from '../verdict';
+import { formatHeight, type Wording } from '../units';
+import { stepsOf, type BriefingRequest } from '../verdict';
 import { positionAt } from './course';
-import { crossAirspace, findCrossings, type CrossedAirspace, type Crossing } from './crossings';
-import { measureLegs, type RouteLeg } from './legs';
+import { crossAirspace, findCrossings } from './crossings';
+import { measureLegs } from './legs';
 import { flyLeg, flyRoute, hoursTo, timeAt, type NavLeg, type NavLog } from './navLog';
-import { readProfile, type TerrainProfile } from './profile';
+import { readProfile } from './profile';
 import { progressOf, type Progress } from './progress';
 import { stopsOf } from './route';
 import type { RouteSnapshot } from './snapshot';
-import { stationPasses, type StationPass } from './stations';
-import { readWinds, type WindForecast } from './winds';
+import { stationPasses } from './stations';
+import { readWinds } from './winds';
 
 /** Until the pilot gives a rate. The descent is taken to be as steep as the climb. */
-export const DEFAULT_CLIMB_FPM = 500;
+const DEFAULT_CLIMB_FPM = 500;
 /** A flight may be this far behind its plan. */
 export const LATE = 15 * MINUTE;
 /** So that the way on from a stop does not touch what ends there. */
 const PAST_STOP_NM = 0.01;
 
-/** What follows from a snapshot alone. Every altitude that is tried shares it. */
-export interface Course {
-  legs: RouteLeg[];
-  toAlternate?: RouteLeg;
-  winds: WindForecast;
-  profile: TerrainProfile;
-  /** Those near the route, and the general notices. */
-  tfrs: Tfr[];
-  crossings: Crossing[];
-  airspace: CrossedAirspace[];
-  advisories: Advisories;
-  steps: Way['steps'];
-  stations: StationPass[];
-}
-
 /** The flight over a stretch of its route. */
-export interface Passage extends Stretch, TimeSpan {
+interface Passage extends Stretch, TimeSpan {
   /** Above sea level: the lowest that the climb or descent is there, and the cruise. */
   lowestFt: number;
   highestFt: number;
@@ -50,7 +35,9 @@ export interface RouteFlight {
   snapshot: RouteSnapshot;
   request: BriefingRequest;
   wording: Wording;
-  course: Course;
+  /** In the pilot's unit. */
+  height: (ft: number) => string;
+  course: ReturnType<typeof measure>;
   altitudeFt: number;
   log: NavLog;
   toAlternate?: NavLeg;
@@ -68,29 +55,24 @@ export const meetsHeights = (
   { floorFt, ceilingFt }: { floorFt: number; ceilingFt: number }
 ): boolean => floorFt <= highestFt && lowestFt <= ceilingFt;
 
-function measure(snapshot: RouteSnapshot): Course {
+/** What follows from a snapshot alone. Every altitude that is tried shares it. */
+function measure(snapshot: RouteSnapshot) {
   const winds = readWinds(snapshot.winds.data);
   const { points, alternate } = snapshot;
   const on = fromIso(snapshot.takenAt);
   const legs = measureLegs(points, winds, on);
-  const [toAlternate] = alternate ? measureLegs([...points.slice(-1), alternate], winds, on) : [];
+  const toAlternate = alternate && measureLegs([...points.slice(-1), alternate], winds, on)[0];
   const profile = readProfile(legs, snapshot.terrain.data);
   const tfrs = [...snapshot.tfr.data, ...(snapshot.stadium?.data ?? [])].map(tfrFromRecord);
-  const areas = readAirspace(snapshot.airspace, fromIso(snapshot.takenAt));
-  const airspace = crossAirspace(areas, legs, profile);
+  const fields = snapshot.airports.map(({ airport }) => airport);
   return {
     winds,
     legs,
     toAlternate,
     profile,
-    airspace,
+    airspace: crossAirspace(readAirspace(snapshot.airspace, on), legs, profile),
     tfrs,
-    crossings: findCrossings(
-      tfrs,
-      legs,
-      profile,
-      snapshot.airports.map(({ airport }) => airport)
-    ),
+    crossings: findCrossings(tfrs, legs, profile, fields),
     advisories: advisoriesIn(snapshot),
     steps: stepsOf(legs),
     stations: stationPasses(snapshot, legs),
@@ -145,13 +127,9 @@ function flightFrom(flight: Omit<RouteFlight, 'ahead' | 'over'>, startNm: number
 export function restByTheClock(flight: RouteFlight): RouteFlight {
   const { log, progress, request, ahead } = flight;
   const at = request.now - LATE;
-  const {
-    startNm,
-    distanceNm: legNm,
-    startAt,
-    endAt,
-  } = log.legs.slice(progress.firstLeg).find((leg) => at < leg.endAt || leg.stop) ??
-  log.legs[log.legs.length - 1]!;
+  const { legs } = log;
+  const leg = legs.slice(progress.firstLeg).find(({ endAt, stop }) => at < endAt || stop);
+  const { startNm, distanceNm: legNm, startAt, endAt } = leg ?? legs[legs.length - 1]!;
   const share = at >= endAt ? 1 : Math.max(0, (at - startAt) / (endAt - startAt));
   return flightFrom(flight, Math.max(ahead.fromNm, startNm + share * legNm));
 }
@@ -173,9 +151,7 @@ export function planFlight(
     course.toAlternate && flyLeg(course.toAlternate, course.winds, cruise, log.legs);
   const progress = progressOf(log, times, now);
   const { startNm } = log.legs[progress.firstLeg]!;
-  const wording = { units };
-  return flightFrom(
-    { snapshot, request, wording, course, altitudeFt, log, toAlternate, progress, climbFpm },
-    startNm > 0 ? startNm + PAST_STOP_NM : 0
-  );
+  const words = { wording: { units }, height: (ft: number) => formatHeight(ft, units) };
+  const flight = { snapshot, request, course, altitudeFt, log, toAlternate, progress, climbFpm };
+  return flightFrom({ ...flight, ...words }, startNm > 0 ? startNm + PAST_STOP_NM : 0);
 }

@@ -1,14 +1,15 @@
 import { isConvective } from '../advisories';
 import { barsFlight } from '../airspace';
 import type { Point, Shape, Stretch } from '../geo';
+import { activeSpans, barredFrom } from '../tfrs';
 import { CATEGORY_TONES, type Encounter } from '../verdict';
 import type { ListedAirspace } from './airspace';
 import type { RouteBriefing } from './briefing';
-import { closedDuringFlight } from './crossings';
+import { withTimingMargin } from './crossings';
 
 // What the map and the profile draw, besides the route and the ground.
 
-export type MarkTone = 'red' | 'amber' | 'magenta' | 'blue' | 'green' | 'grey';
+type MarkTone = 'red' | 'amber' | 'magenta' | 'blue' | 'green' | 'grey';
 
 export interface AreaMark {
   /** Its kind and name: "tfr-7/4101". */
@@ -29,10 +30,12 @@ export interface DotMark extends Point {
   ft?: number;
 }
 
-const tfrMarks = ({ tfrs, crossings, navLog }: RouteBriefing): AreaMark[] =>
+/** Solid if it bars all aircraft at any time in the flight, wherever the flight then is. */
+const tfrMarks = ({ tfrs, crossings, departure, destination }: RouteBriefing): AreaMark[] =>
   tfrs.flatMap((tfr) =>
     tfr.areas.map((area) => {
-      const solid = closedDuringFlight(tfr, area, navLog);
+      const during = withTimingMargin({ from: departure.at, to: destination.at });
+      const solid = barredFrom(tfr, area) === 'everyone' && activeSpans(area, during).length > 0;
       return {
         key: `tfr-${tfr.id}`,
         shape: area,

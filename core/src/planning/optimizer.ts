@@ -1,7 +1,7 @@
 import type { Reason } from '../verdict';
 import { planFlight, type RouteFlight } from './flight';
 import type { TimeAndFuel } from './navLog';
-import { ALTITUDE_RULES, ROUTE_RULES } from './rules';
+import { ALTITUDE_RULES, routeReasons } from './rules';
 import { hoursWithClimbs, isReached, oxygenText } from './rules/climb';
 import { isUnplaced } from './rules/tfrs';
 import { routeSituation } from './situation';
@@ -26,14 +26,6 @@ export interface AltitudeOption {
   vfr: { altitudeFt: number; only?: Direction }[];
 }
 
-export interface AltitudeComparison {
-  /** Ranked ones first, then the skipped ones from the lowest. */
-  options: AltitudeOption[];
-  bestFt?: number;
-  /** Why no best altitude is named. */
-  caveats: string[];
-}
-
 function noGoReasons(planned: RouteFlight): Reason[] {
   const flight = routeSituation(planned);
   const atAirports = flight.visits
@@ -41,8 +33,7 @@ function noGoReasons(planned: RouteFlight): Reason[] {
     .flatMap((visit) =>
       reasonsAt(visit).map((reason) => ({ ...reason, key: `${visit.atNm} ${reason.key}` }))
     );
-  const all = [...ROUTE_RULES.flatMap((rule) => rule(flight)), ...atAirports];
-  return all.filter(({ level }) => level === 'NO_GO');
+  return [...routeReasons(flight), ...atAirports].filter(({ level }) => level === 'NO_GO');
 }
 
 /**
@@ -66,13 +57,8 @@ function chooseBest(flights: RouteFlight[]) {
   return { best, noGos: new Map(noGos.filter(([, texts]) => texts.length > 0)) };
 }
 
-const noneLeftText = ({ snapshot }: RouteFlight, flights: RouteFlight[]): string =>
-  'No altitude in the table is left: each is skipped for the reason shown.' +
-  (snapshot.aircraft.climbFpm === undefined && !flights.every(isReached)
-    ? ' If the aircraft climbs faster, enter its rate of climb.'
-    : '');
-
-export function compareAltitudes(planned: RouteFlight): AltitudeComparison {
+/** The ranked altitudes, then the skipped ones from the lowest. `caveats` say why no best is named. */
+export function compareAltitudes(planned: RouteFlight) {
   const { snapshot, request, course } = planned;
   const tryAt = (altitudeFt: number) => {
     const flight = planFlight(snapshot, request, altitudeFt, course);
@@ -118,6 +104,10 @@ export function compareAltitudes(planned: RouteFlight): AltitudeComparison {
     snapshot.tfr.status.ok &&
     snapshot.stadium?.status.ok !== false &&
     !course.tfrs.some((tfr) => isUnplaced(tfr, planned));
+  const climbHint =
+    snapshot.aircraft.climbFpm === undefined && !rows.every(({ flight }) => isReached(flight))
+      ? ' If the aircraft climbs faster, enter its rate of climb.'
+      : '';
   const caveats = [
     !course.profile.complete &&
       'Terrain clearance cannot be checked, so no best altitude is named.',
@@ -125,10 +115,7 @@ export function compareAltitudes(planned: RouteFlight): AltitudeComparison {
     snapshot.airspace?.status.ok === false &&
       'Special-use airspace cannot be checked, so no best altitude is named.',
     ranked.length === 0 &&
-      noneLeftText(
-        planned,
-        rows.map(({ flight }) => flight)
-      ),
+      `No altitude in the table is left: each is skipped for the reason shown.${climbHint}`,
   ].filter((caveat) => caveat !== false);
   return { options, bestFt: caveats.length === 0 ? best?.altitudeFt : undefined, caveats };
 }

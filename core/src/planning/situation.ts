@@ -24,11 +24,8 @@ function wayOf(flight: RouteFlight, stations: StationOnTheWay[]): Way {
       const passage = flight.over(stretch);
       if (!passage) return undefined;
       // With no terrain data, only the climb and the descent are known to be near the ground.
-      const known = groundUnder(course.profile, passage)?.highestFt;
-      return {
-        ...passage,
-        groundFt: known ?? (passage.lowestFt < altitudeFt ? passage.lowestFt : 0),
-      };
+      const guessFt = passage.lowestFt < altitudeFt ? passage.lowestFt : 0;
+      return { ...passage, groundFt: groundUnder(course.profile, passage)?.highestFt ?? guessFt };
     },
     mayBeInCloud: () =>
       stations.some(({ samples, elevationFt = 0 }) =>

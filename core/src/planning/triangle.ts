@@ -2,8 +2,6 @@ import { toDegrees, toRadians, wrapDegrees } from '../geo';
 import type { Wind } from './bulletin';
 
 export interface WindTriangle {
-  /** Positive to the right. */
-  correctionDeg: number;
   trueHeadingDeg: number;
   groundSpeedKt: number;
 }
@@ -18,6 +16,5 @@ export function solveTriangle(
   const correction = Math.asin((wind.kt * Math.sin(offCourse)) / tasKt);
   const groundSpeedKt = tasKt * Math.cos(correction) - wind.kt * Math.cos(offCourse);
   if (!(groundSpeedKt > 0.001)) return undefined;
-  const correctionDeg = toDegrees(correction);
-  return { correctionDeg, trueHeadingDeg: wrapDegrees(courseDeg + correctionDeg), groundSpeedKt };
+  return { trueHeadingDeg: wrapDegrees(courseDeg + toDegrees(correction)), groundSpeedKt };
 }

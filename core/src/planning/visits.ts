@@ -12,10 +12,11 @@ import type { RouteFlight } from './flight';
 /** After a longer stop, the weather on leaving is judged by itself. */
 const SHORT_STOP = HOUR;
 
-/** An airport that the flight uses, at the time that the flight is there. */
-interface Visit {
+/** An airport that the flight uses, judged at the time that the flight is there. */
+export interface RouteEnd {
   role: 'departure' | 'stop' | 'destination' | 'alternate';
   briefing: AirportBriefing;
+  verdict: AirportVerdict;
   at: Instant;
   /** From the departure. The alternate has the destination's. */
   atNm: number;
@@ -23,18 +24,22 @@ interface Visit {
   behind: boolean;
 }
 
-export interface RouteEnd extends Visit {
-  verdict: AirportVerdict;
-}
-
 /** In the order of the flight, with the alternate last. */
-function visitsOf({ snapshot, log, toAlternate, progress }: RouteFlight): Visit[] {
-  const visit = (role: Visit['role'], { id }: RoutePoint, at: Instant, atNm: number) => {
+export function judgeVisits(flight: RouteFlight): RouteEnd[] {
+  const { snapshot, request, log, toAlternate, progress } = flight;
+  const visit = (role: RouteEnd['role'], { id }: RoutePoint, at: Instant, atNm: number) => {
     const briefing = decodeSnapshot(snapshot.airports.find(({ airport }) => airport.id === id)!);
-    return { role, briefing, at, atNm, behind: false };
+    return {
+      role,
+      briefing,
+      verdict: judge(briefing, { ...request, at }),
+      at,
+      atNm,
+      behind: false,
+    };
   };
   const { firstLeg, state } = progress;
-  const onTheWay = log.legs.flatMap((leg, index): Visit[] => {
+  const onTheWay = log.legs.flatMap((leg, index): RouteEnd[] => {
     const before = log.legs[index - 1];
     const leaves = !before || index === firstLeg || leg.startAt - before.endAt > SHORT_STOP;
     const lands = index === log.legs.length - 1 ? 'destination' : leg.stop && 'stop';
@@ -51,12 +56,6 @@ function visitsOf({ snapshot, log, toAlternate, progress }: RouteFlight): Visit[
   if (!toAlternate) return onTheWay;
   return [...onTheWay, visit('alternate', toAlternate.to, toAlternate.endAt, log.distanceNm)];
 }
-
-export const judgeVisits = (flight: RouteFlight): RouteEnd[] =>
-  visitsOf(flight).map((visit) => ({
-    ...visit,
-    verdict: judge(visit.briefing, { ...flight.request, at: visit.at }),
-  }));
 
 /**
  * With the airport's code before each, except a failed source, which is the same at all. What rules

@@ -10,8 +10,5 @@ export function advisoryReasons({ encounters, visitsAhead }: RouteSituation): Re
         (other) => other.report.raw === one.report.raw && gravityOf(other) <= gravityOf(one)
       )
   );
-  return mergeSigns(encounterReasons(fresh)).map((reason) => ({
-    ...reason,
-    key: `route:${reason.key}`,
-  }));
+  return mergeSigns(encounterReasons(fresh));
 }

@@ -1,5 +1,4 @@
 import type { Activity } from '../../airspace';
-import { formatHeight } from '../../units';
 import { firstOfEach } from '../../verdict';
 import { withTimingMargin, type VolumeCrossing } from '../crossings';
 import { meetsHeights, type RouteFlight } from '../flight';
@@ -25,11 +24,9 @@ export const blocks = (crossing: VolumeCrossing, flight: RouteFlight): boolean =
 
 /** "At 9,000 ft the route enters", or "The climb or descent may enter". */
 export function enteringText(crossing: VolumeCrossing, flight: RouteFlight): string {
-  const { altitudeFt, wording } = flight;
+  const { altitudeFt, height } = flight;
   const part =
-    altitudeFt > crossing.ceilingFt
-      ? 'The climb or descent'
-      : `At ${formatHeight(altitudeFt, wording.units)} the route`;
+    altitudeFt > crossing.ceilingFt ? 'The climb or descent' : `At ${height(altitudeFt)} the route`;
   return `${part} ${crossing.groundUnknown ? 'may enter' : 'enters'}`;
 }
 

@@ -1,4 +1,4 @@
-import { formatHeight, formatNumber } from '../../units';
+import { formatNumber } from '../../units';
 import type { Reason } from '../../verdict';
 import { elevationOf, type RouteFlight } from '../flight';
 import { addUp, hopsOf } from '../navLog';
@@ -10,10 +10,11 @@ const OXYGEN = { afterHalfHourFt: 12_500, alwaysFt: 14_000 };
 /** A light aircraft climbs at about this share of its cruising speed. */
 const CLIMB_SPEED_SHARE = 2 / 3;
 
-const ceilingBelow = ({ snapshot, altitudeFt }: RouteFlight) => {
-  const { serviceCeilingFt = Infinity } = snapshot.aircraft;
-  return serviceCeilingFt < altitudeFt ? serviceCeilingFt : undefined;
-};
+const READ_FROM = {
+  source: 'winds',
+  origin: 'Aircraft',
+  label: 'Above the service ceiling',
+} as const;
 
 /** What the crew needs in a cabin that is not pressurized. */
 export function oxygenText(altitudeFt: number): string | undefined {
@@ -21,17 +22,11 @@ export function oxygenText(altitudeFt: number): string | undefined {
   return altitudeFt > OXYGEN.afterHalfHourFt ? 'Oxygen needed after 30 min' : undefined;
 }
 
-export function ceilingReasons(flight: RouteFlight): Reason[] {
-  const ceilingFt = ceilingBelow(flight);
-  if (!ceilingFt) return [];
-  const height = (ft: number) => formatHeight(ft, flight.wording.units);
-  const text = `${height(flight.altitudeFt)} is above the aircraft's ceiling of ${height(ceilingFt)}.`;
-  const about = {
-    source: 'winds',
-    origin: 'Aircraft',
-    label: 'Above the service ceiling',
-  } as const;
-  return [routeReason('aircraft-ceiling', 'NO_GO', text, about)];
+export function ceilingReasons({ snapshot, altitudeFt, height }: RouteFlight): Reason[] {
+  const { serviceCeilingFt } = snapshot.aircraft;
+  if (!serviceCeilingFt || altitudeFt <= serviceCeilingFt) return [];
+  const text = `${height(altitudeFt)} is above the aircraft's ceiling of ${height(serviceCeilingFt)}.`;
+  return [routeReason('aircraft-ceiling', 'NO_GO', text, READ_FROM)];
 }
 
 /** By halfway. With stops, an altitude counts if one flight between them reaches it. */
@@ -51,10 +46,9 @@ export function hoursWithClimbs({ snapshot, log, altitudeFt, climbFpm }: RouteFl
 }
 
 export function climbSkips(flight: RouteFlight): string[] {
-  const { climbFpm, wording } = flight;
-  const ceilingFt = ceilingBelow(flight);
-  if (ceilingFt)
-    return [`Above the aircraft's ceiling (${formatHeight(ceilingFt, wording.units)})`];
+  const { climbFpm, height, snapshot } = flight;
+  if (ceilingReasons(flight).length > 0)
+    return [`Above the aircraft's ceiling (${height(snapshot.aircraft.serviceCeilingFt!)})`];
   return isReached(flight)
     ? []
     : [`Not reached by halfway at ${formatNumber(climbFpm)} ft a minute`];

@@ -13,7 +13,7 @@ import { tfrReasons } from './tfrs';
 import { windReasons, windSkips } from './winds';
 
 /** Every rule for the way between airports. Of two equal reasons, the earlier rule's leads. */
-export const ROUTE_RULES: ((flight: RouteSituation) => Reason[])[] = [
+const ROUTE_RULES: ((flight: RouteSituation) => Reason[])[] = [
   tfrReasons,
   airspaceReasons,
   advisoryReasons,
@@ -29,6 +29,9 @@ export const ROUTE_RULES: ((flight: RouteSituation) => Reason[])[] = [
   alternateNotes,
   longStretches,
 ];
+
+export const routeReasons = (flight: RouteSituation): Reason[] =>
+  ROUTE_RULES.flatMap((rule) => rule(flight));
 
 /** Why the altitude table does not rank the flight's altitude, in a few words each. */
 export const ALTITUDE_RULES: ((flight: RouteFlight) => string[])[] = [

@@ -1,8 +1,8 @@
 import type { Level, Reason } from '../../verdict';
 
 export const routeReason = (
-  name: string,
+  key: string,
   level: Level,
   text: string,
   more?: Partial<Reason>
-): Reason => ({ key: `route:${name}`, level, topic: 'route', text, ...more });
+): Reason => ({ key, level, topic: 'route', text, ...more });

@@ -1,6 +1,6 @@
 import { ceilingText, type Sky, type Span } from '../../reports';
 import { isNight } from '../../sun';
-import { formatDistance, formatHeight, formatTemperature, midSentence } from '../../units';
+import { formatDistance, formatTemperature, midSentence } from '../../units';
 import {
   byLevel,
   firstOfEach,
@@ -35,34 +35,28 @@ interface Finding extends Pick<Reason, 'level' | 'topic' | 'hazard' | 'value' | 
   verdict?: string;
 }
 
-type Finder = (stations: StationOnTheWay[], flight: RouteSituation) => Finding[];
-
 /** Observed lately, or forecast to hold: not a passing or a possible state. */
 const isExpected = ({ period, conclusive }: Weighed) => (period ? prevails(period) : conclusive);
 
-const overflown = (stations: StationOnTheWay[]) => stations.filter(({ isVisited }) => !isVisited);
-
 /** Wind shear and a chance of fog are of the runway, and do not reach a flight overhead. */
-const hazards: Finder = (stations) =>
-  overflown(stations).flatMap((station) =>
-    station.samples.flatMap((sample) =>
-      hazardsOf(sample)
-        .filter(({ hazard }) => hazard !== 'windShear' && hazard !== 'ifr')
-        .map(({ hazard, name, severe, nearby, span }) => ({
-          kind: hazard,
-          hazard,
-          level: severe && !nearby && !sample.period && sample.conclusive ? 'NO_GO' : 'CAUTION',
-          topic: 'hazard',
-          station,
-          sample,
-          span,
-          subject: nearby ? `${name} nearby` : name,
-        }))
-    )
-  );
+function hazardsAt(station: StationOnTheWay, sample: Weighed): Finding[] {
+  if (station.isVisited) return [];
+  return hazardsOf(sample)
+    .filter(({ hazard }) => hazard !== 'windShear' && hazard !== 'ifr')
+    .map(({ hazard, name, severe, nearby, span }) => ({
+      kind: hazard,
+      hazard,
+      level: severe && !nearby && !sample.period && sample.conclusive ? 'NO_GO' : 'CAUTION',
+      topic: 'hazard',
+      station,
+      sample,
+      span,
+      subject: nearby ? `${name} nearby` : name,
+    }));
+}
 
 /** One station in fog may be a pocket to fly around. Two in a row are a stretch of it. */
-const belowMinimums: Finder = (stations, { request: { minimums, units } }) => {
+function belowMinimums({ stations, request: { minimums, units } }: RouteSituation): Finding[] {
   const lows = stations
     .filter(({ samples }) => samples.length > 0)
     .map((station) => {
@@ -80,7 +74,7 @@ const belowMinimums: Finder = (stations, { request: { minimums, units } }) => {
       return { ...low, kind: 'low', topic: low.name, level: isRun ? 'NO_GO' : 'CAUTION' } as const;
     })
     .sort((a, b) => Number(b.isIfr) - Number(a.isIfr));
-};
+}
 
 type CloudRule = (
   sky: Sky,
@@ -88,7 +82,8 @@ type CloudRule = (
   flight: RouteSituation
 ) => Omit<Finding, 'station' | 'sample' | 'span'> | undefined;
 
-const cloudAtCruise: CloudRule = (sky, { elevationFt = NaN, samples }, { altitudeFt, wording }) => {
+const cloudAtCruise: CloudRule = (sky, { elevationFt = NaN, samples }, flight) => {
+  const { altitudeFt, wording, height } = flight;
   const limit = altitudeFt + BELOW_CLOUD_FT;
   const value = elevationFt + sky.ceilingFt!;
   const highestFt = elevationFt + (sky.band?.top ?? sky.ceilingFt!);
@@ -101,7 +96,6 @@ const cloudAtCruise: CloudRule = (sky, { elevationFt = NaN, samples }, { altitud
     { ...sky, ceiling: 'known', ceilingFt: hundreds(value), band },
     wording.units
   );
-  const height = (ft: number) => formatHeight(ft, wording.units);
   const relation = value > altitudeFt ? `less than ${height(BELOW_CLOUD_FT)} above` : 'at or below';
   const verdict = `${highestFt > Math.max(value, altitudeFt) ? 'possibly ' : ''}${relation} your ${height(altitudeFt)} cruise`;
   const subject = `Ceiling ${base} above sea level`;
@@ -124,16 +118,13 @@ const iceInCloud: CloudRule = (sky, { elevationFt = 0, surfaceC }, { altitudeFt,
 };
 
 /** A visual flight stays under the cloud that an instrument one goes into. */
-const clouds: Finder = (stations, flight) =>
-  stations.flatMap((station) =>
-    station.samples.flatMap((sample) => {
-      const { sky } = sample.conditions;
-      if (sky?.ceilingFt === undefined) return [];
-      const rule = flight.request.minimums.instrument ? iceInCloud : cloudAtCruise;
-      const found = rule(sky, station, flight);
-      return found ? { ...found, station, sample, span: sky.span } : [];
-    })
-  );
+function cloudAt(station: StationOnTheWay, sample: Weighed, flight: RouteSituation): Finding[] {
+  const { sky } = sample.conditions;
+  if (sky?.ceilingFt === undefined) return [];
+  const rule = flight.request.minimums.instrument ? iceInCloud : cloudAtCruise;
+  const found = rule(sky, station, flight);
+  return found ? [{ ...found, station, sample, span: sky.span }] : [];
+}
 
 const NAMED = 3;
 
@@ -146,8 +137,8 @@ function othersText(ids: string[]): string {
 /** One reason for a kind of finding: the gravest, and where else it is. */
 function reasonOf(alike: Finding[], flight: RouteSituation): Reason {
   const [first, ...rest] = firstOfEach(alike.sort(byLevel), ({ station }) => station.stationIcao);
-  const { kind, level, topic, hazard, value, limit, station, sample, span, subject, verdict } =
-    first!;
+  const { kind, level, station, sample, span, subject, verdict } = first!;
+  const { topic, hazard, value, limit } = first!;
   const { report, period } = sample;
   const clock = clockAt(flight, station.atNm);
   const chance = period?.probability ? `(${period.probability}% chance) ` : 'at times ';
@@ -159,40 +150,31 @@ function reasonOf(alike: Finding[], flight: RouteSituation): Reason {
   const when = period ? forecast : 'now';
   const place = `${station.stationIcao}, ${formatDistance(station.atNm)} along the route`;
   const text = `${place}: ${midSentence(subject)} ${when}${verdict ? `, ${verdict}` : ''}.`;
-  return routeReason(
-    `stations:${kind}`,
-    level,
-    text +
-      othersText(
-        rest
-          .filter((one) => one.level !== 'NOTE' || level === 'NOTE')
-          .map((one) => one.station.stationIcao)
-      ),
-    {
-      topic,
-      hazard,
-      value,
-      limit,
-      source: report.kind,
-      origin: `${station.stationIcao} ${originOf(sample, clock.wording, clock.now)}`,
-      evidence: { kind: 'report', report, span },
-    }
-  );
+  const others = rest
+    .filter((one) => one.level !== 'NOTE' || level === 'NOTE')
+    .map((one) => one.station.stationIcao);
+  return routeReason(`stations:${kind}`, level, text + othersText(others), {
+    topic,
+    hazard,
+    value,
+    limit,
+    source: report.kind,
+    origin: `${station.stationIcao} ${originOf(sample, clock.wording, clock.now)}`,
+    evidence: { kind: 'report', report, span },
+  });
 }
 
 export function stationReasons(flight: RouteSituation): Reason[] {
-  const { stations } = flight;
-  const low = belowMinimums(stations, flight);
-  const cloud = clouds(stations, flight).filter(
+  const findIn = (find: typeof cloudAt) =>
+    flight.stations.flatMap((one) => one.samples.flatMap((sample) => find(one, sample, flight)));
+  const low = belowMinimums(flight);
+  const cloud = findIn(cloudAt).filter(
     ({ station, hazard }) => hazard || !low.some((one) => one.station === station)
   );
-  const findings = [...hazards(stations, flight), ...low, ...cloud];
-  return [...new Set(findings.map(({ kind }) => kind))].map((kind) =>
-    reasonOf(
-      findings.filter((one) => one.kind === kind),
-      flight
-    )
-  );
+  const findings = [...findIn(hazardsAt), ...low, ...cloud];
+  return [...new Set(findings.map(({ kind }) => kind))]
+    .map((kind) => findings.filter((one) => one.kind === kind))
+    .map((alike) => reasonOf(alike, flight));
 }
 
 export function longStretches(flight: RouteSituation): Reason[] {

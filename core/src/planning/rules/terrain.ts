@@ -1,4 +1,4 @@
-import { formatDistance, formatHeight, formatNumber } from '../../units';
+import { formatDistance, formatNumber } from '../../units';
 import { firstOfEach, type Reason } from '../../verdict';
 import type { RouteFlight } from '../flight';
 import { hopsOf } from '../navLog';
@@ -25,10 +25,9 @@ export function terrainGaps(flight: RouteFlight): Reason[] {
 }
 
 export function terrainReasons(flight: RouteFlight): Reason[] {
-  const { altitudeFt, wording } = flight;
+  const { altitudeFt, height } = flight;
   const { peak } = terrainAhead(flight);
   if (!peak || altitudeFt >= peak.ft + CLEARANCE_FT) return [];
-  const height = (ft: number) => formatHeight(ft, wording.units);
   const isBelow = altitudeFt <= peak.ft;
   const clearance = isBelow ? 'does not clear' : `is less than ${height(CLEARANCE_FT)} above`;
   const text = `${height(altitudeFt)} ${clearance} terrain of ${height(peak.ft)}, ${formatDistance(peak.atNm)} from departure.`;
@@ -37,10 +36,8 @@ export function terrainReasons(flight: RouteFlight): Reason[] {
 
 /** Ground that the cruise clears, but a straight climb or descent does not. */
 export function slopeReasons(flight: RouteFlight): Reason[] {
-  const { altitudeFt, log, climbFpm, over, wording } = flight;
-  const fields = hopsOf(log)
-    .flatMap(([first]) => first!.startNm)
-    .concat(log.distanceNm);
+  const { altitudeFt, log, climbFpm, over, height } = flight;
+  const fields = [...hopsOf(log).map(([first]) => first!.startNm), log.distanceNm];
   const tooLow = terrainAhead(flight).steps.flatMap(({ ground, fromNm, toNm }) => {
     const atNm = (fromNm + toNm) / 2;
     if (!ground || fields.some((nm) => Math.abs(nm - atNm) < NEAR_FIELD_NM)) return [];
@@ -50,12 +47,8 @@ export function slopeReasons(flight: RouteFlight): Reason[] {
     const part = over(toNm)!.lowestFt > flownFt ? 'climb' : 'descent';
     return { part, atNm, flownFt, shortFt, groundFt: ground.highestFt } as const;
   });
-  const height = (ft: number) => formatHeight(ft, wording.units);
-  const worst = firstOfEach(
-    tooLow.sort((a, b) => b.shortFt - a.shortFt),
-    ({ part }) => part
-  );
-  return worst.map(({ part, atNm, flownFt, groundFt }) => {
+  tooLow.sort((a, b) => b.shortFt - a.shortFt);
+  return firstOfEach(tooLow, ({ part }) => part).map(({ part, atNm, flownFt, groundFt }) => {
     const text =
       `Terrain of ${height(groundFt)}, ${formatDistance(atNm)} from departure, where a ${part} at ` +
       `${formatNumber(climbFpm)} ft a minute is at ${height(Math.round(flownFt / 100) * 100)}. ` +
@@ -65,8 +58,9 @@ export function slopeReasons(flight: RouteFlight): Reason[] {
 }
 
 export function terrainSkips(flight: RouteFlight): string[] {
-  const { peak } = terrainAhead(flight);
-  if (!peak || flight.altitudeFt >= peak.ft + CLEARANCE_FT) return [];
-  const height = (ft: number) => formatHeight(ft, flight.wording.units);
-  return [`Below terrain plus ${height(CLEARANCE_FT)} (${height(peak.ft + CLEARANCE_FT)})`];
+  const { altitudeFt, height } = flight;
+  const leastFt = (terrainAhead(flight).peak?.ft ?? -Infinity) + CLEARANCE_FT;
+  return altitudeFt < leastFt
+    ? [`Below terrain plus ${height(CLEARANCE_FT)} (${height(leastFt)})`]
+    : [];
 }

@@ -61,5 +61,5 @@ export const tfrReasons = (flight: RouteFlight): Reason[] =>
       const text = 'The outline of a TFR could not be read, so it may lie on the route.';
       drafts.push({ level: 'INCOMPLETE', text });
     }
-    return gravestOf(tfr, drafts).map((reason) => ({ ...reason, key: `route:${reason.key}` }));
+    return gravestOf(tfr, drafts);
   });

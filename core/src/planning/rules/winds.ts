@@ -1,10 +1,9 @@
-import { formatHeight } from '../../units';
 import type { Reason } from '../../verdict';
 import type { RouteFlight } from '../flight';
 import { routeReason } from './reason';
 
-export function windReasons({ altitudeFt, log, wording, over }: RouteFlight): Reason[] {
-  const altitude = formatHeight(altitudeFt, wording.units);
+export function windReasons({ altitudeFt, log, height, over }: RouteFlight): Reason[] {
+  const altitude = height(altitudeFt);
   const [tooStrong, missing] = (['wind-too-strong', 'no-wind'] as const).map((problem) =>
     log.legs
       .filter((leg) => leg.problem === problem && over(leg.startNm + leg.distanceNm))
