@@ -1,22 +1,23 @@
+import type { ImageryLayer } from '@preflight/core/api';
 import type { RouteResult } from '@preflight/core/briefing';
-import { boxAround, legsOf, pointsAlong, project } from '@preflight/core/geo';
+import { boxAround, legsOf, pointsAlong, project, tilesOver } from '@preflight/core/geo';
 import { routeMarks, routeTitle } from '@preflight/core/planning';
 import { formatAge, formatZulu } from '@preflight/core/time';
 import Layers from 'lucide-react-native/icons/layers';
 import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { space } from '@assets/tokens';
 import { Button } from '@components/common/Button';
+import { Column } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
 import { Pills } from '@components/common/Pills';
 import { Sheet } from '@components/common/Sheet';
 import { Strip } from '@components/common/Strip';
 import { Note, Txt } from '@components/common/Txt';
+import { fetchFrame, type Frame } from '@network/planning';
 import { RouteCanvas } from '@platform/RouteCanvas';
 import { MAP_ASPECT } from '@platform/routeScene';
-import { useFrame } from './useFrame';
+import { useFetch } from '@store/useRefresh';
 
 const LAYERS = ['none', 'radar', 'satellite'] as const;
 const PATH_STEP_NM = 25;
@@ -36,15 +37,18 @@ export const MapPanel = memo(({ result: { snapshot, briefing, request }, live }:
   const { path, box } = useMemo(() => {
     const steps = legsOf(points).flatMap((leg) => pointsAlong(leg, PATH_STEP_NM));
     const meridian = steps[steps.length >> 1]?.lon ?? 0;
-    return {
-      path: steps,
-      box: boxAround(
-        steps.map((step) => project(step, meridian)),
-        MAP_ASPECT
-      ),
-    };
+    const projected = steps.map((step) => project(step, meridian));
+    return { path: steps, box: boxAround(projected, MAP_ASPECT) };
   }, [points]);
-  const imagery = useFrame(layer === 'none' ? undefined : layer, points, box, takenAt);
+  const { data } = useFetch<{ layer: string; frame?: Frame; failure?: string }>(
+    () =>
+      fetchFrame(layer as ImageryLayer, points, tilesOver(box)).then(
+        (frame) => ({ layer, frame }),
+        ({ message }: Error) => ({ layer, failure: message })
+      ),
+    { enabled: layer !== 'none', key: JSON.stringify([layer, box, takenAt]) }
+  );
+  const imagery = data?.layer === layer ? data : undefined;
   const frame = imagery?.frame;
   const name = t(`map.layer.${layer}`);
 
@@ -72,7 +76,7 @@ export const MapPanel = memo(({ result: { snapshot, briefing, request }, live }:
         frame={frame}
       />
       {layer !== 'none' && (
-        <View style={styles.note}>
+        <Column padded>
           {imagery && !frame ? (
             <Strip
               tone="amber"
@@ -90,7 +94,7 @@ export const MapPanel = memo(({ result: { snapshot, briefing, request }, live }:
                 : t('map.loading', { layer: name })}
             </Note>
           )}
-        </View>
+        </Column>
       )}
       {choosing && (
         <Sheet title={t('map.layers')} onClose={() => setChoosing(false)}>
@@ -108,5 +112,3 @@ export const MapPanel = memo(({ result: { snapshot, briefing, request }, live }:
     </Panel>
   );
 }, shallowEqual);
-
-const styles = StyleSheet.create({ note: { padding: space.m } });

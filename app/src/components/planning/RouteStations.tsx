@@ -13,15 +13,12 @@ import { Txt } from '@components/common/Txt';
 
 /** The stations along the course, in order, each with its weather at the time of passing. */
 export const RouteStations = memo(({ result }: { result: RouteResult }) => {
-  const { briefing, wording, request, snapshot } = result;
+  const { briefing, wording, snapshot } = result;
+  const { now } = result.request;
   const { t } = useTranslation(['planning', 'briefing']);
-  const { open, sheet } = useEvidence(wording, request.now, result);
+  const { open, sheet } = useEvidence(wording, now, result);
   const rows = briefing.stations.map((station, index) => {
-    const { title, where, weather, origin, report, span } = describeStation(
-      station,
-      wording,
-      request.now
-    );
+    const { title, where, weather, origin, report, span } = describeStation(station, wording, now);
     return (
       <Entry
         key={index}

@@ -1,50 +1,38 @@
 import type { RouteResult } from '@preflight/core/briefing';
-import { clearanceText, CORRIDOR_NM, type TerrainProfile } from '@preflight/core/planning';
+import { clearanceText, CORRIDOR_NM, routeMarks } from '@preflight/core/planning';
 import { formatDistance, formatHeight, fromBaseUnit, toBaseUnit } from '@preflight/core/units';
-import { memo, useMemo } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Line, Path } from 'react-native-svg';
+import Svg, { Line, Path, Rect } from 'react-native-svg';
 import { useTheme } from '@assets/theme';
 import { chartAxis } from '@components/aircraft/chartAxis';
 import { Column, Row } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
 import { Strip } from '@components/common/Strip';
 import { Caption, Note, Txt } from '@components/common/Txt';
-import { ProfileAreas, ProfileDots } from './ProfileMarks';
 
 const [WIDTH, HEIGHT] = [1000, 150];
+const DOT_WIDTH = 8;
 const HEADROOM = 1.15;
 /** A height's label stands on its line, and must fit under the top. */
 const LABEL_ROOM = 1.1;
-
-/** Each unbroken run of known ground is a shape of its own. */
-const groundPath = (
-  { steps }: TerrainProfile,
-  x: (nm: number) => number,
-  y: (ft: number) => number
-) =>
-  steps
-    .map(({ ground, fromNm, toNm }, index) => {
-      if (!ground) return '';
-      const start = steps[index - 1]?.ground ? '' : `M${x(fromNm)} ${HEIGHT}`;
-      const end = steps[index + 1]?.ground ? '' : `V${HEIGHT}Z`;
-      return `${start}V${y(ground.highestFt)}H${x(toNm)}${end}`;
-    })
-    .join('');
 
 const ProfileChart = ({ result }: { result: RouteResult }) => {
   const { profile, navLog } = result.briefing;
   const { altitudeFt } = result.snapshot.route;
   const { units } = result.wording;
-  const { colors, scale } = useTheme();
+  const { colors, tones, scale } = useTheme();
   const topFt = HEADROOM * Math.max(altitudeFt, profile.peak?.ft ?? 0);
-  const { distanceNm } = navLog;
-  const { x, y, ground } = useMemo(() => {
-    const across = (nm: number) => Math.round((WIDTH * nm) / distanceNm);
-    const down = (ft: number) => Math.round(HEIGHT * Math.max(0, 1 - ft / topFt));
-    return { x: across, y: down, ground: groundPath(profile, across, down) };
-  }, [profile, distanceNm, topFt]);
+  const { areas, dots } = routeMarks(result.briefing);
+  const x = (nm: number) => Math.round((WIDTH * nm) / navLog.distanceNm);
+  const y = (ft: number) => Math.round(HEIGHT * Math.max(0, 1 - ft / topFt));
+  // Each unbroken run of known ground is a shape of its own.
+  const outline = profile.steps.map(({ ground, fromNm, toNm }, index, steps) => {
+    const start = steps[index - 1]?.ground ? '' : `M${x(fromNm)} ${HEIGHT}`;
+    const end = steps[index + 1]?.ground ? '' : `V${HEIGHT}Z`;
+    return ground ? `${start}V${y(ground.highestFt)}H${x(toNm)}${end}` : '';
+  });
 
   const marks = chartAxis([0, fromBaseUnit(topFt, units.height)], 5)
     .ticks.map((tick) => toBaseUnit(tick, units.height))
@@ -83,8 +71,21 @@ const ProfileChart = ({ result }: { result: RouteResult }) => {
                 strokeWidth={2}
               />
             ))}
-            <ProfileAreas briefing={result.briefing} x={x} y={y} />
-            <Path d={ground} fill={colors.border} />
+            {areas.flatMap(({ key, tone, solid, bands }, area) =>
+              bands.map(({ fromNm, toNm, floorFt, ceilingFt }, band) => (
+                <Rect
+                  key={`${area}/${band}`}
+                  testID={`profile-${key}`}
+                  x={x(fromNm)}
+                  y={y(ceilingFt)}
+                  width={Math.max(4, x(toNm) - x(fromNm))}
+                  height={Math.max(0, y(floorFt) - y(ceilingFt))}
+                  fill={tones[tone].fill}
+                  opacity={solid ? 0.35 : 0.12}
+                />
+              ))
+            )}
+            <Path d={outline.join('')} fill={colors.border} />
             <Line
               x2={WIDTH}
               y1={y(altitudeFt)}
@@ -93,7 +94,25 @@ const ProfileChart = ({ result }: { result: RouteResult }) => {
               strokeWidth={2}
               strokeDasharray="24 12"
             />
-            <ProfileDots briefing={result.briefing} x={x} y={y} />
+            {/* The chart is stretched, so a dot is a round-capped line that keeps its own size. */}
+            {dots.map(
+              ({ key, tone, atNm, ft }, index) =>
+                ft !== undefined &&
+                y(ft) > DOT_WIDTH / 2 && (
+                  <Line
+                    key={index}
+                    testID={`profile-${key}`}
+                    x1={x(atNm)}
+                    x2={x(atNm) + 0.1}
+                    y1={y(ft)}
+                    y2={y(ft)}
+                    stroke={tones[tone].fill}
+                    strokeWidth={DOT_WIDTH}
+                    strokeLinecap="round"
+                    vectorEffect="non-scaling-stroke"
+                  />
+                )
+            )}
             {marks.map((ft) => (
               <Line
                 key={ft}

@@ -35,14 +35,10 @@ export function useRouteForm() {
   const fleet = useAppSelector(selectAircraftList);
   const units = useAppSelector(selectUnits);
   const departure = useAppSelector(selectHomeId) ?? '';
+  const tanksGal = fleet.map(({ fuelCapacityGal }) => fuelCapacityGal);
   const form = useForm({
     defaultValues: { ...EMPTY_FORM, departure },
-    resolver: zodResolver(
-      routeFormSchema(
-        units,
-        fleet.map(({ fuelCapacityGal }) => fuelCapacityGal)
-      )
-    ),
+    resolver: zodResolver(routeFormSchema(units, tanksGal)),
   });
   const { control, setError, setValue, getValues, handleSubmit, reset } = form;
 

@@ -6,15 +6,9 @@ const SLACK = 0.02;
 /** Below any land: one of the codes that files use for a void. */
 const LOWEST_LAND_METRES = -450;
 
-interface Run {
-  cell: number;
-  first: number;
-  end: number;
-}
-
 /** Along one axis, the file's cells under each cell of the square that the file covers whole. */
-function runsOf(offsetDeg: number, cellDeg: number, count: number): Run[] {
-  const runs: Run[] = [];
+function runsOf(offsetDeg: number, cellDeg: number, count: number) {
+  const runs: { cell: number; first: number; end: number }[] = [];
   for (let cell = 0; cell < CELLS_PER_DEGREE; cell++) {
     const first = Math.floor((offsetDeg + (cell + SLACK) / CELLS_PER_DEGREE) / cellDeg);
     const end = Math.ceil((offsetDeg + (cell + 1 - SLACK) / CELLS_PER_DEGREE) / cellDeg);

@@ -4,9 +4,6 @@ import { basename } from 'node:path';
 import { fromFile, type GeoTIFFImage } from 'geotiff';
 import { CELLS_PER_DEGREE } from './square';
 
-/** Columns and rows: the first is in, the last is not. */
-export type GridWindow = [left: number, top: number, right: number, bottom: number];
-
 /** An elevation file, in metres on a latitude and longitude grid. */
 export interface Grid {
   /** The outer edges of the north-west cell. */
@@ -17,7 +14,10 @@ export interface Grid {
   columns: number;
   rows: number;
   noData?: number;
-  read(window: GridWindow): Promise<ArrayLike<number>>;
+  /** Columns and rows: the first is in, the last is not. */
+  read(
+    window: [left: number, top: number, right: number, bottom: number]
+  ): Promise<ArrayLike<number>>;
 }
 
 export const isTerrainFile = (name: string): boolean => /\.(?:tiff?|hgt)$/i.test(name);

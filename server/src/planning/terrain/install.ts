@@ -8,7 +8,7 @@ import { MEGABYTE, streamUpstream } from '../../sources/upstream';
 import { isTerrainFile, openGrid } from './grid';
 
 /** A file to bring in, and how to write it. */
-export interface Incoming {
+interface Incoming {
   name: string;
   writeTo(path: string): Promise<void>;
 }
