@@ -18,7 +18,7 @@ const REPORT_START =
   /^\s*(?:20\d{10}\s+|[SF][APCT]\s+[\d/]{10} [\d:]{5} ?->\s*)?(?:AUTO\s+)?(?:(?:METAR|SPECI|TAF)\b|[A-Z][A-Z0-9]{2,3}\s+\d{6}Z\b|[A-Z]{4}\s+\d{4}\/\d{4}\s)/i;
 /** Prose may go on with "METAR AND TAF NOT AVBL" or "BYD 081548Z.", so a report after it must show more. */
 const SURE_REPORT_START =
-  /(?:METAR|SPECI|TAF)(?:\s+(?:TAF|AMD|COR|AUTO))*\s+[A-Z\d]{3,4}\s+(?:\d{4}|NIL)|(?:\d{6}Z|\d{4}\/\d{4})\s+(?:[\d/]|AUTO|COR|AMD|RTD|CC[A-Z]|NIL|CNL|VRB|CAVOK|RMK|[AQM]\d)/i;
+  /(?:METAR|SPECI|TAF)(?:\s+(?:TAF|AMD|COR|AUTO))*\s+[A-Z\d]{3,4}\s+(?:\d{4}|NIL)|(?:\d{6}Z|\d{4}\/\d{4})\s+(?:[\d/]|AUTO|COR|AMD|RTD|CC[A-Z]|NIL|CNL|VRB|CALM|CAVOK|RMK|[AQM]\d)/i;
 /** A line that ends before the report's first group: "TAF AMD", "KDEN 061153Z". */
 const REPORT_GOES_ON = /^\s*(?:METAR|SPECI|TAF)(?:\s+(?:AMD|COR))?\s*$|\dZ\s*$/i;
 /** Ogimet's notes around its reports. */

@@ -23,6 +23,7 @@ const SAMPLES = [
     'tfr',
     '!FDC 7/4321 ZKC KS..AIRSPACE SAMPLE, KS..TEMPORARY FLIGHT\nRESTRICTIONS WI AN AREA DEFINED AS 3NM RADIUS OF 380000N0980000W SFC-8000FT. 2703100000-2703120000',
   ],
+  ['metar', 'KEWK 101155Z CALM 10SM CLR'],
 ];
 const kindsOf = (text) => decodePasted(text, NOW).map(({ kind }) => kind);
 

@@ -72,6 +72,12 @@ test('angle brackets that are words of an ICAO text stay', async () => {
   expect(notice.text).toBe(formattedText);
 });
 
+test("an ICAO text's own HTML escapes are read", async () => {
+  const formattedText = '<tr><td>E) RWY 09L &amp; 27R CLSD TO ACFT &gt;5700KG</td></tr>';
+  const notice = await noticeOf({ simpleText: undefined, classification: 'INTL', formattedText });
+  expect(notice.text).toBe('E) RWY 09L & 27R CLSD TO ACFT >5700KG');
+});
+
 test('reads permanent, estimated and unreadable ends, and cancellations', async () => {
   expect((await noticeOf({ effectiveEnd: 'PERM' })).end).toBeNull();
   expect((await noticeOf({ effectiveEnd: '202713991800' })).end).toBeUndefined();

@@ -19,7 +19,7 @@ const ICAO_TEXT =
   /(<(?:\w+:)?formattedText(?:\s[^<>]*)?(?<!\/)>)([^]*?)(?=<\/(?:\w+:)?formattedText>)/g;
 /** Only HTML's own names are markup. Anything else in angle brackets is the notice's words. */
 const TAG =
-  /<\/?(?:\w+:)?(?:(br|p|div|pre)|b|i|u|em|strong|span|font)(?:\s+[\w:-]+=[^<>]*)?\s*\/?>/gi;
+  /<\/?(?:\w+:)?(?:(br|p|div|pre|table|tr)|td|b|i|u|em|strong|span|font)(?:\s+[\w:-]+=[^<>]*)?\s*\/?>/gi;
 
 /** The ICAO text is HTML, sent escaped or as elements, and a `<BR>` is not well-formed XML. */
 const withHtmlEscaped = (xml: string) =>
@@ -28,10 +28,12 @@ const withHtmlEscaped = (xml: string) =>
     (_, start, html) => start + html.replace(/<!\[CDATA\[|\]\]>/g, '').replaceAll('<', '&lt;')
   );
 
+const ENTITIES: Record<string, string> = { nbsp: ' ', amp: '&', lt: '<', gt: '>' };
+
 const plainText = (html: string) =>
   html
     .replace(TAG, (_, breaksLine) => (breaksLine ? '\n' : ''))
-    .replaceAll('&nbsp;', ' ')
+    .replace(/&(nbsp|amp|lt|gt);/g, (_, name) => ENTITIES[name]!)
     .trim();
 
 function instantOf(digits = ''): Instant | undefined {
