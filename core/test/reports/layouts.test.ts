@@ -60,7 +60,7 @@ test("an Ogimet listing is read, with each stamp's own month and year", () => {
   expect(items).toMatchObject([
     { metar: { observedAt: Date.parse('2027-03-10T14:53Z'), unread: [] } },
     { metar: { observedAt: Date.parse('2025-11-10T13:53Z'), unread: [] } },
-    { taf: { station: 'KTST', unread: [] } },
+    { forecast: { station: 'KTST', unread: [] } },
   ]);
 });
 
