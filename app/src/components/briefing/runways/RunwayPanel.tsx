@@ -89,7 +89,7 @@ export const RunwayPanel = memo(({ view }: { view: BriefingView }) => {
   const { t } = useTranslation(['briefing', 'timeline']);
   const styles = useStyles();
   const { briefing, verdict, wording, now, at } = view;
-  const { wind, forecast, stale, stationIcao: source, runways } = verdict.runways;
+  const { wind, forecast, modeled, stale, stationIcao: source, runways } = verdict.runways;
   const windText = wind
     ? summarizeConditions({ wind }, wording)
     : t(forecast ? 'timeline:noForecastWind' : 'runways.noWind');
@@ -105,7 +105,11 @@ export const RunwayPanel = memo(({ view }: { view: BriefingView }) => {
       title={t('runways.title')}
       aside={
         forecast ? (
-          <Note>{t('timeline:forecastWind', { time: formatZulu(at, now) })}</Note>
+          <Note>
+            {t(modeled ? 'timeline:modelWind' : 'timeline:forecastWind', {
+              time: formatZulu(at, now),
+            })}
+          </Note>
         ) : (
           stale && (
             <Txt variant="small" ink="red">
