@@ -2,6 +2,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
+import { guidanceBlock, rowsFor } from '../src/standin/weather/guidance';
 import { startStack } from './support';
 import { askJsonLines, runCommand } from './support/command';
 
@@ -69,6 +70,11 @@ test('brief --jsonl replays airports and routes at a past moment, and makes noth
   const obsTime = Date.parse('2026-05-02T09:53Z') / 1000;
   const rawOb = 'KAPA 020953Z 17004KT 2SM BR OVC006 08/07 A3020';
   await writeFile(join(folder, 'metar.json'), JSON.stringify([{ icaoId: 'KAPA', obsTime, rawOb }]));
+  const rows = rowsFor('17004KT 10SM OVC012');
+  await writeFile(
+    join(folder, 'lavtxt.ascii'),
+    guidanceBlock('KAPA', Date.parse('2026-05-02T09:30Z'), rows)
+  );
   const flight = { route: ['KAPA', 'KPUB'], altitudeFt: 9500, tasKt: 120 };
 
   const [airport, lenient, route, ...refused] = await askJsonLines(
@@ -85,6 +91,11 @@ test('brief --jsonl replays airports and routes at a past moment, and makes noth
   const failed = ({ reasons }) =>
     reasons.filter(({ topic }) => topic === 'source').map(({ source }) => source);
   expect(airport).toMatchObject({ airport: 'KAPA', goNoGo: 'NO_GO', category: 'IFR' });
+  const band = airport.reasons.find(({ source }) => source === 'guidance');
+  expect([band.text, band.value]).toEqual([
+    expect.stringContaining('1,000 to 1,900 ft'),
+    undefined,
+  ]);
   expect(lenient.goNoGo).toBe('INCOMPLETE');
   expect(route).toMatchObject({ route: flight.route, goNoGo: 'NO_GO' });
   expect(failed(route)).toEqual(

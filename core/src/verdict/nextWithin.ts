@@ -13,7 +13,7 @@ interface Ahead {
 }
 
 export interface NextWithin {
-  /** From the time judged on: the first that has a whole window with nothing against it. */
+  /** The first time, from the one judged, whose window has nothing against it. */
   from?: Instant;
   text: string;
 }

@@ -8,7 +8,7 @@ import type { AirportRequest, BriefingRequest, Situation } from './types';
 export interface Sample extends Weighed {
   /** Absent when it is the field's own. */
   neighbour?: Neighbour;
-  /** All the stations that speak for the field with it, itself among them. */
+  /** The stations that speak for the field together, this one among them. */
   peers?: Neighbour[];
 }
 

@@ -47,7 +47,7 @@ export const forecastsInForce = ({ forecasts }: Timeline, now: Instant): Forecas
     ({ kind, issuedAt = now }) => kind === 'taf' || now - issuedAt <= GUIDANCE_GOOD_FOR
   );
 
-/** Whether some forecasts together cover a span. One that starts soon does from now, with the METAR. */
+/** Whether forecasts together cover a span. The METAR bridges the time before one that starts soon. */
 function cover(forecasts: Forecast[], span: TimeSpan, now: Instant): boolean {
   let reach = span.from;
   const spans = forecasts.filter(hasContent).flatMap(({ validity }) => validity ?? []);

@@ -12,7 +12,7 @@ import type { Reason, Rule, Situation } from '../types';
 
 type Gap = Pick<Reason, 'text' | 'namesPlace'> & Partial<ReturnType<typeof citing>>;
 
-/** Each issue is out by the start of such an interval, and reaches at least a day from then. */
+/** A new one is out by each multiple of this, and reaches at least a day from then. */
 const ISSUED_EVERY = { taf: 6 * HOUR, guidance: HOUR };
 
 /** When a forecast of this kind will cover a flight that ends at a time. */
