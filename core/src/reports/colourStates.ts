@@ -22,15 +22,15 @@ export function colourStatesOf({ notes, remarks, trends, raw }: Metar): ColourSt
   return placed
     .filter(({ note }) => note.kind === 'colourState')
     .flatMap(({ note: { parts, span }, trend }, at) =>
-      [parts[2], parts[3]].flatMap((code, second) => {
-        const [, baseFt, metres] = COLOURS[code ?? ''] ?? [];
-        if (code === undefined || baseFt === undefined || metres === undefined) return [];
+      [parts[2] ?? 'BLACK', parts[3]].flatMap((code, second) => {
+        if (code === undefined) return [];
+        const [, baseFt = Infinity, metres = Infinity] = COLOURS[code] ?? [];
         const isBlack = second ? raw.slice(span.start + 1, span.end).includes('BLACK') : parts[1];
         return {
           code,
           baseFt,
           metres,
-          black: Boolean(isBlack),
+          black: Boolean(isBlack) || code === 'BLACK',
           forecast: trend !== undefined || at + second > 0,
           hasValues: Boolean(trend?.stated.sky ?? trend?.stated.visibility),
           span,

@@ -378,6 +378,8 @@ test.each([
   ['R27/710160', 'GO'],
   ['R88/CLRD70', 'GO'],
   ['BLACKWHT', 'CAUTION'],
+  ['RMK BLACK', 'CAUTION'],
+  ['RMK BLACK SMOKE DSNT W', 'GO'],
   ['BLU TEMPO YLO1', 'CAUTION'],
   ['BLU+GRN', 'CAUTION'],
   ['RMK BLU BECMG AMB', 'CAUTION'],

@@ -61,7 +61,8 @@ export function colourText(code: string, units: Units): string {
 
 const COLOUR = '(BLU\\+?|WHT|GRN|YLO[12]?|AMB|RED)';
 
-const COLOUR_STATE = `(BLACK ?)?${COLOUR}(?:(?:BLACK)?${COLOUR})?`;
+/** BLACK may stand without a colour, but "BLACK SMOKE" is no state. */
+const COLOUR_STATE = `(?:(BLACK ?)?${COLOUR}(?:(?:BLACK)?${COLOUR})?|BLACK(?! (?!TEMPO|BECMG|NOSIG|RMK)[A-Z]))`;
 
 /** BLU, BLACKGRN, and BLU+WHT for the state now and the one forecast. */
 const colourState = note({
@@ -73,8 +74,8 @@ const colourState = note({
   describe: ([, black, colour = '', forecast], { units }) =>
     listed(
       [
-        black && 'black: the airfield is unusable for a reason other than weather',
-        colourText(colour, units),
+        (black || !colour) && 'black: the airfield is unusable for a reason other than weather',
+        colour && colourText(colour, units),
         forecast && `forecast ${colourText(forecast, units)}`,
       ],
       '; '
