@@ -26,7 +26,7 @@ const PARTS: Record<string, string> = {
     | comma (GEAR | airport | restriction)) .)*`,
   /** A free slot ends at a word that restricts. */
   FREE: `(works | wip) on FIELD | runway (works | wip)
-    | (?! cover on FIELD | airport+ (closed | out | barred | permission | open | cover | less))
+    | (?! cover on FIELD | when flights | airport+ (closed | out | barred | permission | open | cover | less))
       [^ closed closure out barred reserved permission restriction warning alarm only no not except
         runway landing takeoff comma]`,
   SURFACE: `report | codes | no? cover | extent | beside (?! on | of place) | grade (on place+)? | braking of? grade

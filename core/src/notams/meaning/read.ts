@@ -23,12 +23,14 @@ export const emptyReading = (type: Notam['type'] = 'OTHER'): Reading => ({
 /** In characters and in tokens. The longest real notices about an airport have a third of these. */
 const [MAX_READ_LENGTH, MAX_SENTENCE_LENGTH] = [15_000, 150];
 const NOTED = ['works', 'length', 'duty'];
-const CLOSES_AFTERWARDS = /\. (?:RWY [\d/LRC]+|AD|AD AP|AIRPORT) (?:IS )?CL/;
+/** A sentence that tells the state of the airport or a runway. "RWY 09, CRANE…" is only a heading. */
+const TURNS_TO_FIELD =
+  /(?:^|\. )(?:AD|AP|AD AP|AIRPORT|AERODROME|RWY|RUNWAY)(?: [\d/LRC]+)? (?:IS |BEING )?(?:CL[SO]|NOT |UN[AUS]|U\/S|PPR|[A-Z]+ED\b)/;
 /** What the FAA's service gives, with no heading, in place of a text that it lacks. */
 const MISSING_TEXT = 'NOT AVAILABLE';
 const ENGLISH = 'ENGLISH TEXT';
 const NAMES_OF_THE_FIELD =
-  'RWY,RUNWAY, AD , AP ,AERODROME,AIRPORT,AIRFIELD,LDG,LANDING, ARR, OPS'.split(',');
+  'RWY,RUNWAY, AD , AP ,AERODROME,AIRPORT,FIELD,LDG,LANDING, ARR, OPS,TKOF, NO ,FLD'.split(',');
 /** The issuer says that use of the airport or a runway is limited, on request, or withdrawn. */
 const CODED_LIMIT = /^Q(?:FA|MR)(?:L.|A[MPRU])$/;
 
@@ -73,8 +75,10 @@ export function readMessage(fields: NotamFields, validity: TimeSpan): Reading {
   if (format === 'bare' && body === MISSING_TEXT) return { ...emptyReading(), worthNoting: true };
   const keyword = keywordOf(body);
   const isAmendment = isProcedure(body, keyword) && !qCode.endsWith('LC');
-  if (isAmendment && !(saysClosed(body) && CLOSES_AFTERWARDS.test(body))) return emptyReading();
-  const topic = topicOf(fields, keyword);
+  const filed = topicOf(fields, keyword);
+  const turn = isAmendment || filed === 'publication' ? TURNS_TO_FIELD.exec(body) : null;
+  if (isAmendment && !turn) return emptyReading();
+  const topic = turn ? 'air' : filed;
   const isCodedLimit = qCode !== '' && CODED_LIMIT.test(qCode);
   if (needsOnlySubject(body, keyword, topic) && !isCodedLimit)
     return emptyReading(classify(fields, keyword, []));
@@ -82,7 +86,12 @@ export function readMessage(fields: NotamFields, validity: TimeSpan): Reading {
   const english = body.startsWith('TESTO ') ? body.indexOf(ENGLISH) : -1;
   const end = Math.min(body.length, MAX_READ_LENGTH);
   const name = topic === 'field' ? location : '';
-  const tokens = tokenize(body, english < 0 ? 0 : english + ENGLISH.length, end, name);
+  const tokens = tokenize(
+    body,
+    english < 0 ? (turn?.index ?? 0) : english + ENGLISH.length,
+    end,
+    name
+  );
   const sentences = sentencesOf(tokens);
   const statements = readStatements(sentences, { message: body, validity, topic, qCode });
   const { conditions, meanings, unread } = statements;

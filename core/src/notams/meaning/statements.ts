@@ -8,7 +8,14 @@ import { longestForm, shapeOf, type Match, type Meaning } from './forms';
 import { readHours } from '../schedule/openingHours';
 import { AIRPORT, isField, isGround, isListing, subjectsIn, wholeRunways } from './subjects';
 import { has, indexOf, textOf, type Token } from './tokens';
-import { limitsTheField, mayTurn, sideSubjectOf, turnsAt, type Filing } from './turns';
+import {
+  limitsTheField,
+  mayTurn,
+  sideSubjectOf,
+  speaksToPilot,
+  turnsAt,
+  type Filing,
+} from './turns';
 import { anyOf } from './vocabulary';
 
 export interface Statements {
@@ -155,6 +162,7 @@ function readSentence(reader: Reader, sentence: Token[]): void {
   }
   reader.run = undefined;
 
+  const stated = reader.meanings.length;
   let shape = '';
   let lastVerb = sentence.length - 1;
   while (reader.aside && lastVerb >= 0 && !isLimitVerb(sentence[lastVerb])) lastVerb--;
@@ -181,6 +189,9 @@ function readSentence(reader: Reader, sentence: Token[]): void {
     if (match) addStatement(reader, match, sentence, at);
     at = match?.to ?? at + 1;
   }
+  const isPassedOver = reader.aside && reader.meanings.length === stated;
+  if (isPassedOver && speaksToPilot(reader, sentence))
+    sentence.forEach((token) => addUnread(reader, token));
 }
 
 export function readStatements(

@@ -39,7 +39,8 @@ export function sideSubjectOf(sentence: Token[], { topic, qCode }: Filing): Toke
     isNamed ||= sentence[at]!.kind === 'unknown';
   const noun = sentence[at];
   if (!isSideThing(noun) || at - from >= MAX_LEAD) return undefined;
-  if (isDevice(noun) && (isHeaded || qCode.startsWith('QMR'))) return undefined;
+  if (isDevice(noun) && isHeaded) return undefined;
+  if (qCode.startsWith('QMR') && (isDevice(noun) || noun!.kind === 'obstacle')) return undefined;
   // The military head every notice with "AERODROME", whatever it is about.
   const isOfAirport =
     isHeaded && at > from && (first.text !== 'AERODROME' || sentence[from]!.kind === 'and');
@@ -77,11 +78,32 @@ export function limitsTheField(
   return isOfAll || isAfterClosure || has(who, 'takeoff') || clause.some(isField);
 }
 
+const restricts = anyOf('barred permission alarm reserved warning exempt');
+const isOfOthers = anyOf('taxiing special drones practice ifr large code measure more');
+const isTraffic = anyOf('airport flights airplanes private small some vfr landing takeoff');
+
+const isOurs = anyOf('airplanes private small some vfr');
+
+/** Whether a sentence that names no side thing speaks to this pilot, whatever came before it. */
+export function speaksToPilot({ topic }: Filing, sentence: Token[]): boolean {
+  if (topic === 'publication' || sentence.some(isSideThing) || sentence.some(isOfOthers))
+    return false;
+  const isAddressed = isOurs(sentence[sentence[0]!.kind === 'all' ? 1 : 0]);
+  if (topic === 'air') return sentence.some(restricts) && (isAddressed || has(sentence, 'airport'));
+  // "DO NOT USE" and "OTHER TIMES PPR" are said of the thing before.
+  const isOfField = topic === 'field' && !has(sentence, 'outside');
+  const namesTraffic = sentence.some((token) => isTraffic(token) && token.text !== 'USE');
+  return isAddressed || (sentence.some(restricts) && (namesTraffic || isOfField));
+}
+
 export const mayTurn = anyOf(
   'runway airport alarm landing takeoff all flights private some airplanes'
 );
 const isModifier = anyOf('place detail dim all comma name figure');
 const isReaching = anyOf('on more changed');
+const isPlacing = anyOf('on of to and');
+/** A landmark too. */
+const namesRunway = (token?: Token) => token?.text.includes('RWY') === true;
 const isDenial = anyOf('no barred');
 const isAddressed = anyOf('flights landing takeoff some must airport');
 
@@ -92,7 +114,7 @@ export function turnsAt({ topic, aside }: Filing, sentence: Token[], at: number)
   if (topic === 'publication') return false;
   if (token.kind === 'alarm')
     return (
-      token.text.endsWith('RWY') ||
+      [previous, rest.find((one) => !isPlacing(one))].some(namesRunway) ||
       (ofTheField && aside === 'facility') ||
       (isOnGround && isAddressed(previous))
     );
