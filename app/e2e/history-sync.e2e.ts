@@ -115,8 +115,11 @@ test('on one phone, each account sees only its own, and demo data stays off a li
     await demo.close();
   }
   await phone.restart();
+  // Until the app has drawn, the label is missing too, and the demo's cached briefing comes first.
+  await expect(phone.button(/^Save to history/)).toBeVisible();
   await expect(phone.text('Demo data, not for flight')).toHaveCount(0);
   await saveAndList(phone);
+  await expect(rows(phone).filter({ hasText: 'Demo data' })).toHaveCount(1);
   await expect(phone.text(/Saved on this phone only/)).toBeVisible();
 
   await signInAs(phone, first.account.email);
