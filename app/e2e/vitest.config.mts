@@ -9,8 +9,7 @@ export default defineConfig({
     root: import.meta.dirname,
     include: ['*.e2e.ts'],
     globalSetup: 'support/globalSetup.ts',
-    // A file's `test.override` would otherwise reach the next file in its worker.
-    isolate: true,
+    setupFiles: 'support/eachFile.ts',
     // Each worker runs a browser, a backend and its database.
     maxWorkers: Math.max(1, Math.floor(availableParallelism() * 0.75)),
     testTimeout: 180_000,
