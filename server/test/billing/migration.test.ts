@@ -5,7 +5,6 @@ import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 import { readHolding } from '../../src/billing/holdings';
-import { openPgliteInMemory } from '../../src/db/pglite';
 import { sessionDialect } from '../../src/db/sessionDialect';
 import * as accounts from '../../src/db/migrations/002-accounts';
 import * as billing from '../../src/db/migrations/003-billing';
@@ -28,8 +27,7 @@ const OWNERS = {
 };
 
 async function open(engine) {
-  if (engine === 'PGlite')
-    return sessionDialect(await openPgliteInMemory((await blankDatabase()).image));
+  if (engine === 'PGlite') return sessionDialect(blankDatabase());
   const { url, drop } = await createPostgresDatabase();
   onTestFinished(drop);
   // The pool ends before its connections have closed, and dropping the database then cuts them.

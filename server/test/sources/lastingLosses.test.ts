@@ -31,7 +31,7 @@ async function restartAfter(ms) {
 beforeEach(async () => {
   clock = stoppedClock();
   standin = await startStandin({ clock });
-  db = await openDatabase({}, await blankDatabase());
+  db = await openDatabase({}, blankDatabase());
 });
 afterEach(async () => {
   await sources.stop();

@@ -8,7 +8,7 @@ import { blankDatabase } from '../support/blankDatabase';
 /** Two instances of one source. Each can be cut off from the database, and has its own `poll`. */
 async function twoInstances() {
   const clock = stoppedClock();
-  const database = await openDatabase({}, await blankDatabase());
+  const database = await openDatabase({}, blankDatabase());
   onTestFinished(() => database.destroy());
   const [first, second] = [1, 2].map(() => {
     const instance = { isCutOff: false, poll: async () => {} };

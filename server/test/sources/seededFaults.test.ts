@@ -206,10 +206,7 @@ async function expectRecovery(story) {
 }
 
 beforeAll(async () => {
-  [standin, db] = await Promise.all([
-    startStandin({ clock }),
-    openDatabase({}, await blankDatabase()),
-  ]);
+  [standin, db] = await Promise.all([startStandin({ clock }), openDatabase({}, blankDatabase())]);
   start();
 });
 afterEach(() => {

@@ -84,7 +84,7 @@ test("the stand-in's storm is NO_GO in every minute, though each hour's set is l
 });
 
 test('a storm that the next set lacks is CAUTION for an hour, also after a restart', async () => {
-  const db = await openDatabase({}, await blankDatabase());
+  const db = await openDatabase({}, blankDatabase());
   const { levelsAt, list, restart } = await follow('sigmet', db);
   list(FIRST);
   expect(await levelsAt('14:50', 'KSEA')).toEqual(['NO_GO']);

@@ -4,12 +4,14 @@ import { dirname, join } from 'node:path';
 import { randomUUID } from 'node:crypto';
 import { PGlite } from '@electric-sql/pglite';
 import manifest from '../../package.json' with { type: 'json' };
+import { openPgliteInMemory } from '../../src/db/pglite';
+import type { SessionPool } from '../../src/db/sessionDialect';
 
 const VERSION = manifest.dependencies['@electric-sql/pglite'];
 const FILE = join(import.meta.dirname, `../../../node_modules/.cache/pglite-${VERSION}-small.tar`);
 
 /** A database with no tables, kept between runs: setting one up is most of a backend's start. */
-export async function blankDatabase() {
+async function blankImage() {
   if (!existsSync(FILE)) {
     // The log's first file and the two templates would be four fifths of what each test unpacks.
     const pglite = await PGlite.create({ initDbStartParams: ['--wal-segsize=1'] });
@@ -25,14 +27,34 @@ export async function blankDatabase() {
     await writeFile(draft, Buffer.from(await dump.arrayBuffer()));
     await rename(draft, FILE);
   }
-  return { image: new Blob([await readFile(FILE)]) };
+  return new Blob([await readFile(FILE)]);
 }
 
-/** Puts that database in a data folder that has none yet. */
+/** Engines that earlier tests have finished with. Emptying one is much quicker than starting one. */
+const idle: SessionPool[] = [];
+
+/** A database in memory with no tables, which no other test has while this one does. */
+export function blankDatabase(): SessionPool {
+  let taken: Promise<SessionPool> | undefined;
+  const take = async () => idle.pop() ?? openPgliteInMemory(await blankImage());
+  return {
+    connect: async () => (await (taken ??= take())).connect(),
+    async end() {
+      const engine = await taken;
+      if (!engine) return;
+      const { query, release } = await engine.connect();
+      for (const sql of ['discard all', 'drop schema public cascade', 'create schema public'])
+        await query(sql, []);
+      release();
+      idle.push(engine);
+    },
+  };
+}
+
+/** Puts a blank database in a data folder that has none yet. */
 export async function seedDataFolder(folder: string) {
   const dataDir = join(folder, 'database/pg');
   if (existsSync(dataDir)) return;
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
-  const { image } = await blankDatabase();
-  await (await PGlite.create({ dataDir, loadDataDir: image })).close();
+  await (await PGlite.create({ dataDir, loadDataDir: await blankImage() })).close();
 }

@@ -28,7 +28,7 @@ export async function startStack(options: StackOptions = {}) {
   const closeStandin = () => (options.standin ? undefined : standin.close());
   const backend = await startBackend({
     mode: 'local',
-    database: options.database ?? (await blankDatabase()),
+    database: options.database ?? blankDatabase(),
     ...options,
     env: {
       PORT: '0',
