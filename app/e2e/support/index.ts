@@ -6,6 +6,16 @@ import { launchBrowser, newPhone, type Phone, type PhoneOptions } from './phone'
 
 export const expect = browserExpect.configure({ timeout: 30_000 });
 
+/** A flow's page is gone before optimizing its code, or collecting its garbage early, would pay. */
+const SHORT_LIVED_PAGES = [
+  '--max-opt=1',
+  '--liftoff-only',
+  '--single-threaded-gc',
+  '--min-semi-space-size=64',
+  '--max-semi-space-size=64',
+  '--initial-old-space-size=512',
+];
+
 interface Fixtures {
   browser: Browser;
   timeOfDay: void;
@@ -21,7 +31,7 @@ export const test = base.extend<Fixtures>({
   browser: [
     // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's needs from this pattern
     async ({}, use) => {
-      const browser = await launchBrowser();
+      const browser = await launchBrowser([`--js-flags=${SHORT_LIVED_PAGES.join(' ')}`]);
       await use(browser);
       await browser.close();
     },

@@ -1,5 +1,5 @@
 import fastifyStatic from '@fastify/static';
-import { chromium, type Browser } from '@playwright/test';
+import { chromium, type Browser, type Locator } from '@playwright/test';
 import Fastify from 'fastify';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
@@ -7,13 +7,13 @@ import { findChromium, NO_CHROMIUM } from '../../../scripts/chromium.js';
 import { clockShift, shiftClock } from './clock';
 import { untilSaved, watchSaving } from './saving';
 
-export function launchBrowser() {
+export function launchBrowser(flags: string[] = []) {
   const executablePath = findChromium();
   if (!executablePath) throw new Error(NO_CHROMIUM);
   return chromium.launch({
     executablePath,
     // Only Skia's canvas needs the emulated GPU, which is a slow way to draw everything else.
-    args: ['--disable-quic', '--enable-unsafe-swiftshader', '--disable-gpu-compositing'],
+    args: ['--disable-quic', '--enable-unsafe-swiftshader', '--disable-gpu-compositing', ...flags],
   });
 }
 
@@ -85,7 +85,10 @@ export async function newPhone(
   page.on('pageerror', (error) => errors.push(error));
 
   // Screens further back, and other tabs, stay in the page but are hidden from a screen reader.
-  const shown = page.locator(':not([aria-hidden="true"] *)').filter({ visible: true });
+  const shown = (matches: Locator) =>
+    matches
+      .locator('xpath=self::*[not(ancestor::*[@aria-hidden="true"])]')
+      .filter({ visible: true });
   const button = (name: string | RegExp) => page.getByRole('button', { name });
   const tab = (name: string) => page.getByRole('tab', { name });
 
@@ -97,8 +100,8 @@ export async function newPhone(
     button,
     tab,
     text: (text: string | RegExp, options?: { exact: boolean }) =>
-      page.getByText(text, options).and(shown),
-    id: (testID: string | RegExp) => page.getByTestId(testID).and(shown),
+      shown(page.getByText(text, options)),
+    id: (testID: string | RegExp) => shown(page.getByTestId(testID)),
     field: (label: string) => page.getByRole('textbox', { name: label, exact: true }),
     choice: (name: string) => page.getByRole('radio', { name, exact: true }),
     open: (path = '/') => page.goto(url + path),
