@@ -23,6 +23,14 @@ function reportOnline(value: boolean) {
   dispatchEvent(new Event(value ? 'online' : 'offline'));
 }
 
+/** Playwright's `storageState` would start a page of its own to do this. */
+function storeOnce({ url, rows }: { url: string; rows: Record<string, object> }) {
+  if (location.origin !== url || sessionStorage.installed) return;
+  sessionStorage.installed = true;
+  for (const [name, fields] of Object.entries(rows))
+    localStorage[name] = JSON.stringify({ _persist: { version: 1 }, ...fields });
+}
+
 export interface PhoneOptions {
   width?: number;
   height?: number;
@@ -48,17 +56,12 @@ export async function newPhone(
     ...(settings && { settings: { setupDone: true, homeIcao: 'KDEN', ...settings } }),
     ...stored,
   };
-  const localStorage = Object.entries(rows).map(([name, fields]) => ({
-    name,
-    value: JSON.stringify({ _persist: { version: 1 }, ...fields }),
-  }));
   const context = await browser.newContext({
     viewport: { width, height },
     deviceScaleFactor: scale,
     reducedMotion: 'reduce',
     geolocation: position,
     permissions: position ? ['geolocation'] : [],
-    storageState: { cookies: [], origins: [{ origin: url, localStorage }] },
   });
   context.setDefaultTimeout(30_000);
   await context.addInitScript(shiftClock, clockShift);
@@ -81,6 +84,7 @@ export async function newPhone(
   );
 
   const page = await context.newPage();
+  await page.addInitScript(storeOnce, { url, rows });
   const errors: Error[] = [];
   page.on('pageerror', (error) => errors.push(error));
 
