@@ -9,20 +9,22 @@ export const faults = new Set();
 export const visited = new Set();
 const laidOut = new WeakSet();
 
-/** Nothing measures views in Jest, and charts wait for their width. */
+/** Nothing measures views in Jest, and charts wait for their width. Says whether any did. */
 function layOut() {
   const waiting = screen.UNSAFE_root.findAll(
     (node) => node.type === 'View' && node.props.onLayout && !laidOut.has(node)
   );
   waiting.forEach((node) => laidOut.add(node));
   if (waiting.length > 0) act(() => waiting.forEach((node) => void node.props.onLayout(LAYOUT)));
+  return waiting.length > 0;
 }
 
 /** Waits for something to show, then checks all that is mounted. */
 export async function find(query) {
+  let grew;
   const found = await waitFor(
     () => {
-      layOut();
+      grew = layOut();
       return query();
     },
     {
@@ -30,7 +32,7 @@ export async function find(query) {
       onTimeout: (error) => new Error(`${error.message.split('\n')[0]}\nOn screen: ${onScreen()}`),
     }
   );
-  layOut();
+  if (grew) layOut();
   const name = navigationRef.getCurrentRoute()?.name;
   visited.add(name);
   nativeFaults(screen.toJSON()).forEach((fault) => faults.add(fault));
