@@ -27,5 +27,7 @@ const project = (platform, tests) => ({
 
 module.exports = {
   projects: [project('ios', '**/*'), project('android', 'wholeApp/*')],
+  // On a first run, each worker compiles React Native for itself.
+  maxWorkers: 2,
   testTimeout: 60_000,
 };
