@@ -14,6 +14,8 @@ const PATCHY_PERCENT = 15;
 /** On a narrower path, a light airplane's wings pass over what lies beside it. */
 const NARROW_FT = 40;
 const THIN = /^(?:1\/(?:8|10|16)(?:TH)? ?IN|0?[1-3] ?MM|TRACE|THIN)/;
+/** A drift this deep stops a light airplane, however little it covers. */
+const DEEP = /^(?:\d ?FT|\d\d ?IN)/;
 const PERCENT = /(?:PCT|PERCENT|%)$/;
 /** The highest runway condition reading of each braking action, as the military grade them. */
 const READINGS = { NIL: 5, POOR: 12, MEDIUM: 18, GOOD: 26 };
@@ -25,6 +27,7 @@ function coversIn(part: Token[]): Cover[] {
   part.forEach(({ kind, text }, at) => {
     if (kind === 'figure' && PERCENT.test(text)) [percent, thin] = [parseInt(text, 10), false];
     else if (text === 'PATCHY') percent = PATCHY_PERCENT;
+    else if (DEEP.test(text) && part[at + 1]?.kind !== 'beside') percent = 100;
     else if (kind === 'figure' || kind === 'extent') thin ||= THIN.test(text);
     else if (kind === 'and') [percent, thin] = [100, false];
     if (kind !== 'cover' || part[at - 1]?.kind === 'no') return;

@@ -132,7 +132,7 @@ export function turnsAt({ topic, aside }: Filing, sentence: Token[], at: number)
   const isOnIt =
     isRunway && at === 0 && isOnGround && (next?.kind === 'apron' || next?.kind === 'obstacle');
   if ((isSideThing(next) && !isOnIt) || next?.kind === 'hours') return false;
-  if (next && (!previous || isVerb(previous))) return true;
+  if (next && (!previous || isVerb(previous) || next.kind === 'closure')) return true;
   if (isTaxiing) return false;
   const isUnplaced = previous?.kind !== 'of' && !sentence.slice(0, at).some(isDevice);
   if (isRunway) return ofTheField || isReaching(previous) || (isOnGround && isUnplaced);

@@ -219,7 +219,7 @@ const SURFACES = {
 };
 
 const JOINTS = {
-  and: 'AND, OR, AND/OR, &, /, AS WELL AS, INCLUDING, INCL',
+  and: 'AND, OR, AND/OR, &, /, AS WELL AS, ALONG WITH, AND ADJ, AND ADJACENT, INCLUDING, INCL',
   stop: '., ;',
   comma: '(, ), -, THEREFORE, OTHERWISE, BUT',
   to: 'TO',
