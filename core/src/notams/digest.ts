@@ -1,6 +1,7 @@
 import type { Instant } from '../time';
 import { decodeNotam } from './decode';
 import { isOfTheField } from './meaning/subjects';
+import { knownFieldsOf, notamToRecord } from './records';
 import { flatMap } from './regex';
 import { hasExpired } from './status';
 import { NOTAM_TYPES, type Notam, type NotamGroup } from './types';
@@ -9,30 +10,23 @@ import { NOTAM_TYPES, type Notam, type NotamGroup } from './types';
 const placeKey = ({ location }: Notam) => location.replace(/^K(?=\w{3}$)|^P(?=[AH]\w\w$)/, '');
 const numberKey = (notam: Notam, id: string) => `${placeKey(notam)} ${id.replace(/^FDC /, '')}`;
 
-function joinParts(notams: Notam[], now: Instant): Notam[] {
-  const whole: Notam[] = [];
-  const pieces = new Map<string, Notam[]>();
+function groupsOf(notams: Notam[], keyOf: (notam: Notam) => string | number): Notam[][] {
+  const groups = new Map<string | number, Notam[]>();
   for (const notam of notams) {
-    const key = notam.parts && numberKey(notam, notam.id);
-    if (!key) whole.push(notam);
-    else if (!pieces.get(key)?.push(notam)) pieces.set(key, [notam]);
+    const key = keyOf(notam);
+    if (!groups.get(key)?.push(notam)) groups.set(key, [notam]);
   }
-  for (const group of pieces.values()) {
-    const [first] = group.sort((a, b) => (a.parts?.held[0] ?? 0) - (b.parts?.held[0] ?? 0));
-    if (!first) continue;
+  return [...groups.values()];
+}
+
+function joinParts(notams: Notam[], now: Instant): Notam[] {
+  const pieces = notams.filter(({ parts }) => parts);
+  const joined = groupsOf(pieces, (notam) => numberKey(notam, notam.id)).map((group) => {
+    group.sort((a, b) => (a.parts?.held[0] ?? 0) - (b.parts?.held[0] ?? 0));
     const text = group.map((part) => part.text).join('\n');
-    whole.push(
-      decodeNotam(text, now, {
-        id: first.id,
-        location: first.location,
-        start: first.undated ? undefined : first.effectiveFrom,
-        end: first.effectiveTo ?? null,
-        estimated: first.estimatedEnd,
-        schedule: first.schedule?.text,
-      })
-    );
-  }
-  return whole;
+    return decodeNotam(text, now, knownFieldsOf(notamToRecord(group[0]!)));
+  });
+  return notams.filter(({ parts }) => !parts).concat(joined);
 }
 
 /** Same for both formats: the ICAO copy has no keyword, other spacing, and heights in F and G. */
@@ -46,12 +40,8 @@ function messageKey({ body, limits }: Notam): string {
 
 /** Drops the ICAO copy of a domestic notice. Grouping by the sum of their times keeps it fast. */
 function withoutDuplicates(notams: Notam[]): Notam[] {
-  const byPeriod = new Map<number, Notam[]>();
-  for (const notam of notams) {
-    const key = notam.effectiveFrom + (notam.effectiveTo ?? 0);
-    if (!byPeriod.get(key)?.push(notam)) byPeriod.set(key, [notam]);
-  }
-  return flatMap([...byPeriod.values()], (group) => {
+  const byPeriod = groupsOf(notams, (notam) => notam.effectiveFrom + (notam.effectiveTo ?? 0));
+  return flatMap(byPeriod, (group) => {
     if (group.length === 1) return group;
     const kept = new Map<string, Notam>();
     for (const notam of group) {

@@ -28,7 +28,7 @@ const MONTH_FIRST: Order = [2, 0, 1];
 /** A notice is not published further ahead than this. */
 const LONGEST_LEAD = 120 * DAY;
 
-export interface Period {
+interface Period {
   start?: Instant;
   end?: Instant;
 }

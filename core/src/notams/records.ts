@@ -2,7 +2,7 @@ import type { NotamRecord } from '../api/briefing';
 import { fromIso, toIso, type Instant } from '../time';
 import { decodeNotam } from './decode';
 import { unreadClosure } from './meaning/closures';
-import type { Notam } from './types';
+import type { KnownFields, Notam } from './types';
 
 export const notamToRecord = (notam: Notam): NotamRecord => ({
   id: notam.id,
@@ -16,16 +16,18 @@ export const notamToRecord = (notam: Notam): NotamRecord => ({
   undated: notam.undated,
 });
 
+export const knownFieldsOf = (record: NotamRecord): KnownFields => ({
+  id: record.id,
+  location: record.location,
+  start: record.undated ? undefined : fromIso(record.effectiveFrom),
+  end: record.effectiveTo ? fromIso(record.effectiveTo) : null,
+  estimated: record.estimatedEnd ?? undefined,
+  schedule: record.schedule ?? undefined,
+});
+
 /** Decodes the text again. The record's fields win, except that a closure is never demoted. */
 export function notamFromRecord(record: NotamRecord, now: Instant): Notam {
-  const notam = decodeNotam(record.text, now, {
-    id: record.id,
-    location: record.location,
-    start: record.undated ? undefined : fromIso(record.effectiveFrom),
-    end: record.effectiveTo ? fromIso(record.effectiveTo) : null,
-    estimated: record.estimatedEnd ?? undefined,
-    schedule: record.schedule ?? undefined,
-  });
+  const notam = decodeNotam(record.text, now, knownFieldsOf(record));
   const isUnread = record.type === 'CLOSURE' && notam.closures.length === 0 && !notam.cancellation;
   const keepsClosureType = notam.type === 'CLOSURE' && notam.format !== 'bare';
   return {

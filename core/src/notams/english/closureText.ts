@@ -9,8 +9,8 @@ const CONTACT = / (?:\+?\d[\d-]{6,}\d|1[1-3]\d\.\d{1,3})(?:\/[\d.-]+)?$/;
 
 const bracketed = (text: string) => `(${expandPhrase(text).replace(/^\(([^()]*)\)$/, '$1')})`;
 
-/** `when` follows the word closed: " until 14:00 local". */
-export function closureTextWithTime(closure: Closure, when: string): string {
+/** "Runway 08/26 closed, except for taxiing". `when` follows "closed": " until 14:00 local". */
+export function closureText(closure: Closure, when = ''): string {
   const { subject, applies, what, part, to, except, proviso, limitation } = closure;
   if (limitation)
     return shortened(
@@ -18,9 +18,8 @@ export function closureTextWithTime(closure: Closure, when: string): string {
     ).replace(/[.:]$/, '');
   if (subject === 'unknown') return 'Possible closure: read the notice';
   const thing = withCapital(subject === 'airport' ? 'airport' : expandPhrase(what));
-  const terms = [part, to, except?.replace(CONTACT, ''), proviso].filter(
-    (term) => term !== undefined
-  );
+  const exception = except?.replace(CONTACT, '');
+  const terms = [part, to, exception, proviso].filter((term) => term !== undefined);
   const isUncertain = applies === 'mayApply' && terms.length === 0;
   if (isUncertain || terms.some((term) => term.length > LONGEST_TERM && term !== to)) {
     return `${thing} may be closed: read the notice`;
@@ -35,11 +34,8 @@ export function closureTextWithTime(closure: Closure, when: string): string {
     to && ` ${expandPhrase(`TO ${to}`)}`,
     // A proviso often holds times of its own.
     proviso ? ` ${bracketed(proviso)}` : when,
-    except && `, ${expandPhrase(`EXC ${except.replace(CONTACT, '')}`)}`,
+    except && `, ${expandPhrase(`EXC ${exception}`)}`,
   ]
     .filter(Boolean)
     .join('');
 }
-
-/** "Runway 08/26 closed, except for taxiing". */
-export const closureText = (closure: Closure): string => closureTextWithTime(closure, '');

@@ -6,7 +6,7 @@ import { obstacleOf } from '../obstacle';
 import { isOfTheField } from '../meaning/subjects';
 import { notamStatus } from '../status';
 import type { Notam, Obstacle, RunwayCondition } from '../types';
-import { closureText, closureTextWithTime } from './closureText';
+import { closureText } from './closureText';
 import { expandContractions, expandPhrase } from './expand';
 import { messageOf } from './plainText';
 import { LONGEST_HEADLINE, shortened } from './shortened';
@@ -116,16 +116,14 @@ export function headline(notam: Notam, wording: Wording, now: Instant, place?: P
   if (closure?.subject === 'unknown' && notam.body)
     return shortened(`Possible closure: ${summaryOf(notam)}`);
   if (closure) {
-    const others = [...new Set(more.map(closureText))].filter(
-      (text) => text !== closureText(closure)
-    );
+    const [, ...others] = new Set([closure, ...more].map((one) => closureText(one)));
     const [second = ''] = others;
     const rest =
       others.length > 1
         ? `${others.length} more closures`
         : second.replace(/^./, (c) => c.toLowerCase());
     // Never shortened: the exception at its end may be what matters.
-    return [closureTextWithTime(closure, when()), rest].filter(Boolean).join('; ');
+    return [closureText(closure, when()), rest].filter(Boolean).join('; ');
   }
   if (isProcedure(notam.body)) return procedureHeadline(notam);
   const obstacle = obstacleOf(notam);

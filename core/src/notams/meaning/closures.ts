@@ -138,10 +138,8 @@ export function readLimit(
     proviso: wordsOf(told.proviso, message),
     limitation: isTold ? undefined : wordsOf(clause, message),
   }));
-  const unweighed =
-    applies === 'closed'
-      ? []
-      : (isClosing(meaning) ? before : []).concat(terms.to, terms.part, terms.proviso);
+  if (applies === 'closed') return { closures, unread: [] };
+  const unweighed = (isClosing(meaning) ? before : []).concat(terms.to, terms.part, terms.proviso);
   return { closures, unread: unweighed.filter(({ kind }) => kind === 'unknown') };
 }
 

@@ -5,13 +5,11 @@ import { has, textOf, type Token } from './tokens';
 import { anyOf } from './vocabulary';
 
 const isOut = anyOf('out closed');
-const isOutOrNone = anyOf('out closed no');
 const isLight = anyOf('light edgeLight fitting');
 const KEYWORDS = ['AD AP', 'AD', 'AERODROME', 'NAV', 'SVC', 'COM'];
 
 /** What a sentence says is out of service. */
 export function readOutage(sentence: Token[], message: string): Outage | undefined {
-  if (!sentence.some(isOutOrNone)) return undefined;
   const tokens = KEYWORDS.includes(sentence[0]!.text) ? sentence.slice(1) : sentence;
   const isNone = tokens[0]?.kind === 'no' && tokens[1]?.kind === 'fuel';
   const what = isNone ? tokens.slice(1, 2) : tokens.slice(0, Math.max(0, tokens.findIndex(isOut)));
@@ -19,12 +17,9 @@ export function readOutage(sentence: Token[], message: string): Outage | undefin
   let of: Outage['of'] = has(what, 'fuel') ? 'fuel' : 'service';
   if (has(what, 'navaid')) of = 'navaid';
   if (what.some(isLight)) of = 'lighting';
+  if (sentence[0]!.text === 'NAV') of = 'navaid';
   const isWholeMessage = message.length - (tokens[what.length]?.to ?? 0) <= 1;
-  return {
-    of: sentence[0]!.text === 'NAV' ? 'navaid' : of,
-    what: textOf(what, message),
-    isWholeMessage,
-  };
+  return { of, what: textOf(what, message), isWholeMessage };
 }
 
 const isDark = anyOf('out dark no');
@@ -35,7 +30,7 @@ const leavesLight = anyOf('dim maybe');
 
 /** The runways whose edge lights are out or hidden. Other lights leave a runway usable. */
 export function readUnlitRunways(sentence: Token[], qCode: string): RunwayScope | undefined {
-  const isCoded = qCode.startsWith('QL') && /^QL[ER]A[SUW]$/.test(qCode) && !sentence.some(isLight);
+  const isCoded = /^QL[ER]A[SUW]$/.test(qCode) && !sentence.some(isLight);
   const isEdge = ({ kind, text }: Token, at: number) => {
     if (kind === 'edgeLight') return !RADIO_CONTROL.test(text) || !has(sentence, 'fitting');
     if (kind !== 'light' && !(kind === 'dark' && UNLIT.includes(text) && !sentence.some(isDevice)))
@@ -48,12 +43,9 @@ export function readUnlitRunways(sentence: Token[], qCode: string): RunwayScope 
   if (!isCoded && !sentence.some(isEdge)) return undefined;
   const isOfTaxiway = sentence.some((token, at) => isGround(token) && !isListing(sentence[at - 1]));
   if (isOfTaxiway || !sentence.some(isDark) || sentence.some(leavesLight)) return undefined;
-  const runways = sentence.filter(
-    ({ text }) => text.startsWith('RWY') || text.startsWith('RUNWAY')
-  );
-  return wholeRunways([
-    { ...AIRPORT, runwayEnds: runways.flatMap(({ text }) => runwayEndsIn(text)) },
-  ]);
+  const runways = sentence.filter(({ text }) => /^(?:RWY|RUNWAY)/.test(text));
+  const runwayEnds = runways.flatMap(({ text }) => runwayEndsIn(text));
+  return wholeRunways([{ ...AIRPORT, runwayEnds }]);
 }
 
 /** An approach that is not available, or a navaid that approaches may need. */

@@ -9,7 +9,7 @@ import { isOfTheField, markLandmarks } from './subjects';
 import { tokenize, type Token } from './tokens';
 import { anyOf } from './vocabulary';
 
-export type Reading = Pick<
+type Reading = Pick<
   Notam,
   'type' | 'closures' | 'runwayConditions' | 'outage' | 'unlit' | 'unread' | 'worthNoting'
 >;
@@ -79,7 +79,7 @@ export function readMessage(fields: NotamFields, validity: TimeSpan): Reading {
   const turn = isAmendment || filed === 'publication' ? TURNS_TO_FIELD.exec(body) : null;
   if (isAmendment && !turn) return emptyReading();
   const topic = turn ? 'air' : filed;
-  const isCodedLimit = qCode !== '' && CODED_LIMIT.test(qCode);
+  const isCodedLimit = CODED_LIMIT.test(qCode);
   if (needsOnlySubject(body, keyword, topic) && !isCodedLimit)
     return emptyReading(classify(fields, keyword, []));
 
@@ -95,9 +95,7 @@ export function readMessage(fields: NotamFields, validity: TimeSpan): Reading {
   const sentences = sentencesOf(tokens);
   const statements = readStatements(sentences, { message: body, validity, topic, qCode });
   const { conditions, meanings, unread } = statements;
-  const closures = isCodedLimit
-    ? statements.closures.concat(codedClosures(qCode, statements))
-    : statements.closures;
+  const closures = statements.closures.concat(codedClosures(qCode, statements));
   if (end < body.length && (topic === 'field' || saysClosed(body.slice(end))))
     unread.push({ from: end, to: body.length });
 

@@ -24,15 +24,12 @@ export function oppositeEnd(key: string): string {
   return `${number < 10 ? '0' : ''}${number}${OTHER_SIDE[side] ?? side}`;
 }
 
-const UNPAVED = 'GRASS|TURF|GRAVEL|DIRT|UNSEALED|UNPAVED';
-const PAVED = 'SEALED|PAVED|ASPH|ASPHALT|CONC|CONCRETE';
-const [IS_UNPAVED, IS_PAVED] = [UNPAVED, PAVED].map(
-  (words) => new RegExp(`\\b(?:${words})\\b`, 'i')
-);
+const UNPAVED = /\b(?:GRASS|TURF|GRAVEL|DIRT|UNSEALED|UNPAVED)\b/i;
+const PAVED = /\b(?:SEALED|PAVED|ASPH|ASPHALT|CONC|CONCRETE)\b/i;
 
 /** The kind of surface that a notice or the directory names. Nothing for neither, or both. */
 export function surfaceIn(text: string): RunwayScope['surface'] {
-  const [unpaved, paved] = [IS_UNPAVED!.test(text), IS_PAVED!.test(text)];
+  const [unpaved, paved] = [UNPAVED.test(text), PAVED.test(text)];
   return unpaved === paved ? undefined : paved ? 'paved' : 'unpaved';
 }
 

@@ -194,15 +194,10 @@ function readSentence(reader: Reader, sentence: Token[]): void {
     sentence.forEach((token) => addUnread(reader, token));
 }
 
-export function readStatements(
-  sentences: Token[][],
-  { message, validity, topic, qCode }: Source & Filing
-): Statements {
+export function readStatements(sentences: Token[][], notice: Source & Filing): Statements {
+  const { message, topic, qCode } = notice;
   const reader: Reader = {
-    message,
-    validity,
-    topic,
-    qCode,
+    ...notice,
     closures: [],
     conditions: [],
     unread: [],

@@ -109,9 +109,7 @@ export function wholeRunways(subjects: Subject[]): RunwayScope {
   const named = flatMap(subjects, ({ runwayEnds }) => runwayEnds);
   const isAll = subjects.some(({ subject, allRunways }) => allRunways ?? subject === 'airport');
   return {
-    runwayEnds: named
-      .concat(named.map(oppositeEnd))
-      .filter((end, at, all) => all.indexOf(end) === at),
+    runwayEnds: [...new Set([...named, ...named.map(oppositeEnd)])],
     allRunways: (named.length === 0 && isAll) || undefined,
     surface: subjects.length === 1 ? subjects[0]!.surface : undefined,
   };

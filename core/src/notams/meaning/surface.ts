@@ -44,10 +44,8 @@ const SPARSE_PERCENT = 25;
 /** The least friction coefficient of codes 2 to 5. */
 const FRICTION_STEPS = [0.26, 0.3, 0.36, 0.4];
 
-interface SurfaceReport {
+interface SurfaceReport extends Pick<RunwayCondition, 'brakingAction' | 'friction'> {
   codes?: number[];
-  brakingAction?: string;
-  friction?: number;
   /** What lies on each part of the runway that is reported by itself. */
   parts?: Cover[][];
 }
@@ -65,7 +63,7 @@ export function assessSurface(report: SurfaceReport): Omit<RunwayCondition, 'run
   const { codes = [], brakingAction, friction, parts = [] } = report;
   const cover = codes.length > 0 ? undefined : worstCover(parts);
   const worst = Math.min(
-    codes.reduce((least, code) => Math.min(least, code), Infinity),
+    ...codes,
     CODE_FOR_BRAKING[brakingAction ?? ''] ?? Infinity,
     friction === undefined ? Infinity : 1 + FRICTION_STEPS.filter((at) => friction >= at).length,
     cover ? CODE_FOR_COVER[cover] : Infinity

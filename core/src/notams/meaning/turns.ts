@@ -30,13 +30,10 @@ export function sideSubjectOf(sentence: Token[], { topic, qCode }: Filing): Toke
   let from = 0;
   while (sentence[from]?.kind === 'airport') from++;
   let at = from;
+  let isNamed = false;
   // An unknown word may be the subject itself, unless it only describes the noun that follows.
-  for (
-    let isNamed = false;
-    isAdjective(sentence[at]) || (!isNamed && leadsToNoun(sentence[at]));
-    at++
-  )
-    isNamed ||= sentence[at]!.kind === 'unknown';
+  while (isAdjective(sentence[at]) || (!isNamed && leadsToNoun(sentence[at])))
+    if (sentence[at++]!.kind === 'unknown') isNamed = true;
   const noun = sentence[at];
   if (!isSideThing(noun) || at - from >= MAX_LEAD) return undefined;
   if (isDevice(noun) && isHeaded) return undefined;
@@ -81,19 +78,19 @@ export function limitsTheField(
 const restricts = anyOf('barred permission alarm reserved warning exempt');
 const isOfOthers = anyOf('taxiing special drones practice ifr large code measure more');
 const isTraffic = anyOf('airport flights airplanes private small some vfr landing takeoff');
-
 const isOurs = anyOf('airplanes private small some vfr');
 
 /** Whether a sentence that names no side thing speaks to this pilot, whatever came before it. */
 export function speaksToPilot({ topic }: Filing, sentence: Token[]): boolean {
   if (topic === 'publication' || sentence.some(isSideThing) || sentence.some(isOfOthers))
     return false;
-  const isAddressed = isOurs(sentence[sentence[0]!.kind === 'all' ? 1 : 0]);
-  if (topic === 'air') return sentence.some(restricts) && (isAddressed || has(sentence, 'airport'));
+  const opensWithOurs = isOurs(sentence[sentence[0]!.kind === 'all' ? 1 : 0]);
+  if (topic === 'air')
+    return sentence.some(restricts) && (opensWithOurs || has(sentence, 'airport'));
   // "DO NOT USE" and "OTHER TIMES PPR" are said of the thing before.
   const isOfField = topic === 'field' && !has(sentence, 'outside');
   const namesTraffic = sentence.some((token) => isTraffic(token) && token.text !== 'USE');
-  return isAddressed || (sentence.some(restricts) && (namesTraffic || isOfField));
+  return opensWithOurs || (sentence.some(restricts) && (namesTraffic || isOfField));
 }
 
 export const mayTurn = anyOf(

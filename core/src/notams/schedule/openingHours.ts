@@ -1,8 +1,9 @@
 import { DAY as ONE_DAY, type TimeSpan } from '../../time';
+import { AIRPORT } from '../meaning/subjects';
 import { matchesIn, splitOn } from '../regex';
 import { MONTHS, WEEKDAYS } from './calendar';
 import { readSchedule } from './read';
-import type { Closure, DayRange, Schedule, ScheduleRule } from '../types';
+import type { Closure, Schedule, ScheduleRule } from '../types';
 
 const DAY = `(?:${WEEKDAYS.map((day) => day.slice(0, 3)).join('|')})[A-Z]*`;
 const MONTH = `(?:${MONTHS.map((month) => month.slice(0, 3)).join('|')})`;
@@ -75,11 +76,7 @@ function readPeriods(text: string, validity: TimeSpan): Schedule | undefined {
     if (rules.length === 0 || (to && !period)) return undefined;
     if (period) {
       // A range that ends before it starts holds every other day.
-      const outside: DayRange = {
-        by: 'date',
-        first: period.last + ONE_DAY,
-        last: period.first - ONE_DAY,
-      };
+      const outside = { ...period, first: period.last + ONE_DAY, last: period.first - ONE_DAY };
       weekly.push(...rules.map((rule) => ({ ...rule, except: [...rule.except, outside] })));
     } else single.push(...rules);
   }
@@ -92,10 +89,8 @@ function readPeriods(text: string, validity: TimeSpan): Schedule | undefined {
 export function readHours(clause: string, validity: TimeSpan): Closure {
   const hours = readPeriods(clause, validity);
   return {
-    subject: 'airport',
+    ...AIRPORT,
     applies: 'mayApply',
-    runwayEnds: [],
-    what: 'AD',
     limitation: clause.slice(0, 200),
     openHours: hours ?? { text: '', rules: [], problem: 'The hours could not be read.' },
   };
