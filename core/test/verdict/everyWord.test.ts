@@ -12,6 +12,9 @@ const verdictFor = (message, options) => verdictOf({ notams: [notam(message)] },
 
 const ROUTINE = [
   'RWY 09 PAPI U/S',
+  'RWY 09 PAPI UNUSABLE BEYOND 7DEG LEFT AND RIGHT OF CL',
+  'RWY 09 TOUCHDOWN ZONE LGT U/S',
+  'AD AP HYDRANT FUEL NOT AVBL',
   'RWY 09 HLDG PSN SIGN AT TWY B LEFT SIDE LGT U/S',
   'RWY 09/27 CL MARKINGS FADED',
   'RWY 09/27 SAFETY AREA NOT STD N EDGE',
@@ -124,13 +127,15 @@ test.each([
   'IAP TEST FIELD, TEST, KS. RNAV (GPS) RWY 27, AMDT 4... PROCEDURE NA. RWY 09/27 NOT AVBL',
 ])('"%s" is NO_GO', (message) => expect(verdictFor(message)).toBe('NO_GO'));
 
-test.each(['RWY 09/27 REDL OBSC BY SN', 'RWY 09/27 REDL MISSING', 'SVC PCL ALL U/S'])(
-  '"%s" matters only at night',
-  (message) => {
-    const night = { at: Date.parse('2027-03-11T04:00Z') };
-    expect([verdictFor(message), verdictFor(message, night)]).toEqual(['GO', 'CAUTION']);
-  }
-);
+test.each([
+  'RWY 09/27 REDL OBSC BY SN',
+  'RWY 09/27 REDL MISSING',
+  'SVC PCL ALL U/S',
+  'RWY 09/27 RWY LGT PCL U/S',
+])('"%s" matters only at night', (message) => {
+  const night = { at: Date.parse('2027-03-11T04:00Z') };
+  expect([verdictFor(message), verdictFor(message, night)]).toEqual(['GO', 'CAUTION']);
+});
 
 test('unread words about another runway than the best are a note', () => {
   const given = { airport: HUB, metar: metar('27010KT 10SM CLR') };

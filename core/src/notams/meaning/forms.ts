@@ -15,7 +15,7 @@ const PARTS: Record<string, string> = {
   STATE: 'out | dark | faulty | changed (?! to? (GROUND | landmark)) | minor',
   MORE: 'place and place | GEAR | DETAIL | (and | comma) (DETAIL* GEAR | name | number | GROUND)',
   OUTAGE: `maybe? STATE (comma? faulty | STATE)* ((dim | detail) only | place of runway | (to | for | except for?) USERS
-    | for works | except (dim | fitting) | GEAR DETAIL* STATE* | detail changed | DETAIL faulty?)*`,
+    | for works | except (dim | fitting) | GEAR DETAIL* STATE* | detail changed | place and place | DETAIL faulty?)*`,
   LISTED: '(and | comma) all? (FIELD | GROUND | GEAR | airspace) name?',
   SUBJECT: '(place | figure | of)* FIELD LISTED* (PLACE | and place | paving)*',
   WHO: `${USER_KINDS.join(' | ')} | figure | not`,
