@@ -10,6 +10,7 @@ const KEYWORDS = ['AD AP', 'AD', 'AERODROME', 'NAV', 'SVC', 'COM'];
 
 /** What a sentence says is out of service. */
 export function readOutage(sentence: Token[], message: string): Outage | undefined {
+  if (!sentence.some(isOut) && !has(sentence, 'fuel')) return undefined;
   const tokens = KEYWORDS.includes(sentence[0]!.text) ? sentence.slice(1) : sentence;
   const isNone = tokens[0]?.kind === 'no' && tokens[1]?.kind === 'fuel';
   const what = isNone ? tokens.slice(1, 2) : tokens.slice(0, Math.max(0, tokens.findIndex(isOut)));

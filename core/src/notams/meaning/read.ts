@@ -25,7 +25,7 @@ const [MAX_READ_LENGTH, MAX_SENTENCE_LENGTH] = [15_000, 150];
 const NOTED = ['works', 'length', 'duty'];
 /** A sentence that tells the state of the airport or a runway. "RWY 09, CRANE…" is only a heading. */
 const TURNS_TO_FIELD =
-  /(?:^|\. )(?:AD|AP|AD AP|AIRPORT|AERODROME|RWY|RUNWAY)(?: [\d/LRC]+)? (?:IS |BEING )?(?:CL[SO]|NOT |UN[AUS]|U\/S|PPR|[A-Z]+ED\b)/;
+  /^(?:AD|AP|AD AP|AIRPORT|AERODROME|RWY|RUNWAY)(?: [\d/LRC]+)? (?:IS |BEING )?(?:CL[SO]|NOT |UN[AUS]|U\/S|PPR|[A-Z]+ED\b)/;
 /** What the FAA's service gives, with no heading, in place of a text that it lacks. */
 const MISSING_TEXT = 'NOT AVAILABLE';
 const ENGLISH = 'ENGLISH TEXT';
@@ -35,6 +35,7 @@ const NAMES_OF_THE_FIELD =
 const CODED_LIMIT = /^Q(?:FA|MR)(?:L.|A[MPRU])$/;
 
 const isFigureOfTime = anyOf('time number');
+const turnsToField = (text: string) => 'AR'.includes(text.charAt(0)) && TURNS_TO_FIELD.test(text);
 
 /** Obstacles, airspace and publications are most of all notices, and seldom name the field. */
 const needsOnlySubject = (body: string, keyword: string, topic: Topic) =>
@@ -75,8 +76,8 @@ export function readMessage(fields: NotamFields, validity: TimeSpan): Reading {
   if (format === 'bare' && body === MISSING_TEXT) return { ...emptyReading(), worthNoting: true };
   const keyword = keywordOf(body);
   const isAmendment = isProcedure(body, keyword) && !qCode.endsWith('LC');
-  const filed = topicOf(fields, keyword);
-  const turn = isAmendment || filed === 'publication' ? TURNS_TO_FIELD.exec(body) : null;
+  const filed = isAmendment ? 'publication' : topicOf(fields, keyword);
+  const turn = filed === 'publication' && body.split('. ').find(turnsToField);
   if (isAmendment && !turn) return emptyReading();
   const topic = turn ? 'air' : filed;
   const isCodedLimit = CODED_LIMIT.test(qCode);
@@ -86,13 +87,8 @@ export function readMessage(fields: NotamFields, validity: TimeSpan): Reading {
   const english = body.startsWith('TESTO ') ? body.indexOf(ENGLISH) : -1;
   const end = Math.min(body.length, MAX_READ_LENGTH);
   const name = topic === 'field' ? location : '';
-  const tokens = tokenize(
-    body,
-    english < 0 ? (turn?.index ?? 0) : english + ENGLISH.length,
-    end,
-    name
-  );
-  const sentences = sentencesOf(tokens);
+  const start = english < 0 ? body.indexOf(turn || '') : english + ENGLISH.length;
+  const sentences = sentencesOf(tokenize(body, start, end, name));
   const statements = readStatements(sentences, { message: body, validity, topic, qCode });
   const { conditions, meanings, unread } = statements;
   const closures = statements.closures.concat(codedClosures(qCode, statements));

@@ -189,7 +189,7 @@ function readSentence(reader: Reader, sentence: Token[]): void {
     if (match) addStatement(reader, match, sentence, at);
     at = match?.to ?? at + 1;
   }
-  const isPassedOver = reader.aside && reader.meanings.length === stated;
+  const isPassedOver = !thing && reader.aside && reader.meanings.length === stated;
   if (isPassedOver && speaksToPilot(reader, sentence))
     sentence.forEach((token) => addUnread(reader, token));
 }

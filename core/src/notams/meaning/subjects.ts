@@ -109,7 +109,9 @@ export function wholeRunways(subjects: Subject[]): RunwayScope {
   const named = flatMap(subjects, ({ runwayEnds }) => runwayEnds);
   const isAll = subjects.some(({ subject, allRunways }) => allRunways ?? subject === 'airport');
   return {
-    runwayEnds: [...new Set([...named, ...named.map(oppositeEnd)])],
+    runwayEnds: named
+      .concat(named.map(oppositeEnd))
+      .filter((end, at, all) => all.indexOf(end) === at),
     allRunways: (named.length === 0 && isAll) || undefined,
     surface: subjects.length === 1 ? subjects[0]!.surface : undefined,
   };
