@@ -36,7 +36,7 @@ describe('the NOTAM service answers 503', () => {
 });
 
 describe('no upstream service answers', () => {
-  startWithFailed('metar', 'taf', 'stations', 'notam-token', 'tfr');
+  startWithFailed('metar', 'taf', 'guidance', 'stations', 'notam-token', 'tfr');
 
   test('the app opens and names each failed source', async ({ install }) => {
     const phone = await install();
