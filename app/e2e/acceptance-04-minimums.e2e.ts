@@ -1,4 +1,4 @@
-import { formatLocalAndZulu, formatZulu, HOUR } from '@preflight/core/time';
+import { formatLocalAndZulu, HOUR, localClock } from '@preflight/core/time';
 import { dayTime } from '../../server/src/standin/stamps';
 import { expect, test } from './support';
 import { denverTaf, MINIMUMS } from './support/briefing';
@@ -23,7 +23,7 @@ test('a 1,200 ft period in 2 hours is NO-GO against 1,500 ft, and is named', asy
     `Ceiling 1,200 ft from ${denverTime(lowers)}, below your 1,500 ft minimum.`
   );
   await expect(phone.id('verdict-hero')).toContainText(
-    `TAF · From ${formatZulu(lowers, Date.now())}`
+    `TAF · From ${localClock(lowers, 'America/Denver', Date.now())} to`
   );
   await expect(phone.id('outlook')).toContainText(
     `next meets your minimums at ${denverTime(lifts)}`

@@ -71,7 +71,7 @@ test("a field with no weather shows its neighbour's, and a TFR over it decides",
   await phone.open();
   await expect(phone.id('verdict-hero')).toContainText(/by KLMO \(8\snm\)/);
   await expect(phone.id('category')).toHaveText('UNKNOWN');
-  await expect(phone.id('conditions')).toContainText('The weather at KBDU may differ');
+  await expect(phone.id('conditions')).toContainText('Conditions nearbyKBDU may differ');
 
   const stale = denverMetar('18006KT 10SM CLR', 120).replace('KDEN', 'KBDU');
   stack.standin.weather.setMetars('KBDU', stale);

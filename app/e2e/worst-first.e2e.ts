@@ -46,3 +46,23 @@ test('a storm nearby is on the first screen, whatever else is wrong', async ({
   await expect(phone.id('category')).toHaveText('UNKNOWN');
   await showsStorm();
 });
+
+test('the weather is within two screens and NOTAMs within three, with many reasons or no station', async ({
+  install,
+}) => {
+  const phone = await install();
+  await phone.open();
+  for (const id of ['KFNL', '18V']) {
+    await briefAirport(phone, id);
+    await expect(phone.id('verdict-hero')).toContainText(/\d\d:\d\d\slocal \(\d\d:\d\dZ\)/);
+    await expect(phone.id('trend')).toHaveCount(id === 'KFNL' ? 1 : 0);
+    const page = await phone.id('briefing').boundingBox();
+    const screenOf = async (part) => {
+      const { y, height } = await part.first().boundingBox();
+      return Math.ceil((y + height - page.y) / page.height);
+    };
+    expect(await screenOf(phone.id('raw-metar'))).toBeLessThanOrEqual(2);
+    expect(await screenOf(phone.id(/^hour-/).getByText(/FR$/))).toBeLessThanOrEqual(2);
+    expect(await screenOf(phone.id('notams'))).toBeLessThanOrEqual(3);
+  }
+});

@@ -9,7 +9,7 @@ import { BriefingActions } from '@components/actions/BriefingActions';
 import { BriefingBody, useBriefingResult } from '@components/briefing';
 import { BriefingSkeleton } from '@components/briefing/BriefingSkeleton';
 import { useChosenTime } from '@components/briefing/time/useChosenTime';
-import { NewNotams, useChanges } from '@components/briefing/useChanges';
+import { useChanges } from '@components/briefing/useChanges';
 import { Button } from '@components/common/Button';
 import { EmptyState } from '@components/common/EmptyState';
 import { GlyphButton } from '@components/common/GlyphButton';
@@ -22,8 +22,6 @@ import { useScreens } from '@navigators/routing';
 import { useLiveSnapshot } from '@store/briefing/hooks';
 import { useAppSelector } from '@store/hooks';
 import { selectBriefedId } from '@store/places';
-
-const NONE: string[] = [];
 
 export const Brief = () => {
   const { t } = useTranslation('briefing');
@@ -69,19 +67,18 @@ export const Brief = () => {
         <GlyphButton key="search" icon={Search} label={t('search')} onPress={search} />,
       ]}>
       {result ? (
-        <NewNotams value={changes?.newNotams ?? NONE}>
-          <BriefingBody
-            key={id}
-            result={result}
-            onEditMinimums={() => screens.navigate('Minimums')}
-            onChooseTime={choose}
-            refresh={{ loading, reload }}
-            actions={actions}
-            notes={
-              changes && <Strip tone="notice" icon={History} text={changes.text} testID="changes" />
-            }
-          />
-        </NewNotams>
+        <BriefingBody
+          key={id}
+          result={result}
+          onEditMinimums={() => screens.navigate('Minimums')}
+          onChooseTime={choose}
+          refresh={{ loading, reload }}
+          actions={actions}
+          newNotams={changes?.newNotams}
+          notes={
+            changes && <Strip tone="notice" icon={History} text={changes.text} testID="changes" />
+          }
+        />
       ) : (
         <View style={pageStyles.column}>
           {unknown ? (

@@ -1,5 +1,5 @@
 import { periodTitle, type ForecastPeriod, type Span } from '../reports';
-import { formatLocalAndZulu, formatZuluAndLocal, HOUR, type Instant } from '../time';
+import { formatLocalAndZulu, HOUR, type Instant } from '../time';
 import { formatDistance, withCapital, type Wording } from '../units';
 import type { Sample } from './samples';
 import { prevails } from './timeline';
@@ -37,7 +37,7 @@ export function timingOf(sample: Sample, request: AirportRequest, from = sample.
   return place ?? (conclusive ? 'now' : 'in an old report');
 }
 
-/** "METAR 11:53Z (04:53 local)" or "TAF, From 14:00Z…": the report, and the period in it. */
+/** "METAR · 04:53 local (11:53Z)" or "TAF · From 07:00…": the report, and the period in it. */
 export function originOf(
   { report, period, neighbour }: Pick<Sample, 'report' | 'period' | 'neighbour'>,
   wording: Wording,
@@ -46,10 +46,10 @@ export function originOf(
   const trend = report.kind === 'metar' && period ? ' trend' : '';
   const away = neighbour ? `, ${formatDistance(neighbour.distanceNm)} away` : '';
   const name = withCapital(reportName({ report, neighbour })) + trend + away;
-  if (period) return `${name} · ${periodTitle(period, wording, now)}`;
+  if (period) return `${name} · ${periodTitle(period, wording, now, 'local')}`;
   const time = report.kind === 'metar' ? report.observedAt : report.issuedAt;
   if (time === undefined) return name;
-  return `${name} · ${formatZuluAndLocal(time, wording.timeZone, now)}`;
+  return `${name} · ${formatLocalAndZulu(time, wording.timeZone, now)}`;
 }
 
 /** Where a reason was read: the report, the period in it, and the group. */

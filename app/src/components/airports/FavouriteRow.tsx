@@ -14,7 +14,6 @@ import { ifCurrent } from '@components/briefing/useChanges';
 import { Badge } from '@components/common/Badge';
 import { CategoryBadge } from '@components/common/CategoryBadge';
 import { Row } from '@components/common/Layout';
-import { ListRow } from '@components/common/ListRow';
 import { Note, Txt } from '@components/common/Txt';
 import { useOpenBriefing } from '@navigators/useOpenBriefing';
 import { briefingSeen, selectSeen } from '@store/briefing';
@@ -46,11 +45,10 @@ export const FavouriteRow = memo(({ id, snapshot, unknown, now }: Props) => {
   const row = { testID: `favourite-${id}`, onPress: () => openBriefing(id) };
   if (!result)
     return (
-      <ListRow
-        {...row}
-        title={id}
-        detail={t(unknown ? 'details.unknown' : 'favourites.loading', { id })}
-      />
+      <Entry {...row}>
+        <Txt weight="medium">{id}</Txt>
+        <Note>{t(unknown ? 'details.unknown' : 'favourites.loading', { id })}</Note>
+      </Entry>
     );
 
   const { briefing, verdict, wording } = result;

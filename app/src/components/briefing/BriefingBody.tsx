@@ -19,27 +19,30 @@ import { ChosenTimeBar } from './time/ChosenTimeBar';
 import type { ChooseTime } from './time/useChosenTime';
 import { TrendPanel } from './trend/TrendPanel';
 import { useBriefingView } from './useBriefingView';
+import { ReasonsPanel } from './verdict/ReasonsPanel';
 import { VerdictSection, type VerdictControls } from './verdict/VerdictSection';
 
-/** Rows, as the list leaves a header's height out of its guesses and draws a footer at once. */
+/** A row, as the list leaves a header's height out of its guesses. */
 const TOP = { key: 'top', kind: 'top' } as const;
-const REST = { key: 'rest', kind: 'rest' } as const;
-type PageRow = typeof TOP | typeof REST | DigestRow;
+type PageRow = typeof TOP | DigestRow;
 
 interface Props extends VerdictControls {
   result: AirportResult;
   /** Under the weather: what can be done with this briefing. */
   actions?: ReactNode;
+  /** The ids of the notices that the pilot has not seen before. */
+  newNotams?: string[];
 }
 
 /** A whole airport briefing, live or saved, for a `Page` that is a list. */
-export const BriefingBody = ({ result, actions, ...controls }: Props) => {
+export const BriefingBody = ({ result, actions, newNotams, ...controls }: Props) => {
   const { refresh, onChooseTime } = controls;
   const { view: latest, sheet } = useBriefingView(result, !refresh);
   // The verdict answers a tap at once, and the panels under it follow.
   const view = useDeferredValue(latest);
+  const isWhole = useDeferredValue(true, false);
   const list = useRef<FlatList<PageRow>>(null);
-  const { rows, closures, toggle, setFilter, showClosures } = useDigestRows(view);
+  const { rows, closures, toggle, setFilter, showClosures } = useDigestRows(view, newNotams);
   const { colors } = useTheme();
   const wide = useWide();
   const [pulled, setPulled] = useState(false);
@@ -64,21 +67,27 @@ export const BriefingBody = ({ result, actions, ...controls }: Props) => {
     list.current?.scrollToIndex({ index: 1, animated: false });
   };
 
-  const renderRow = ({ item }: { item: PageRow }) =>
-    item.kind === 'top' ? (
-      <Columns top gap="m" style={styles.top}>
-        <Column fill={wide}>
-          <VerdictSection view={latest} {...controls} />
-          <ClosuresLink counts={closures} onPress={jumpToClosures} />
-        </Column>
-        <Column fill={wide}>
-          <ConditionsPanel view={view} />
-          <ForecastPanel view={view} onChooseTime={onChooseTime && chooseAndShow} />
-          {actions}
-        </Column>
-      </Columns>
-    ) : item.kind === 'rest' ? (
-      <Columns top gap="m" style={styles.rest}>
+  const top = (
+    <Columns top gap="m" style={styles.top}>
+      <Column fill={wide}>
+        <VerdictSection view={latest} {...controls} />
+        <ClosuresLink counts={closures} onPress={jumpToClosures} />
+      </Column>
+      <Column fill={wide}>
+        {isWhole && (
+          <>
+            <ConditionsPanel view={view} />
+            <ForecastPanel view={view} onChooseTime={onChooseTime && chooseAndShow} />
+            {latest.verdict.goNoGo !== 'GO' && <ReasonsPanel notes view={latest} />}
+            {actions}
+          </>
+        )}
+      </Column>
+    </Columns>
+  );
+  const rest = (
+    <Column style={styles.rest}>
+      <Columns top gap="m">
         <Column fill={wide}>
           <TfrPanel view={view} />
           <AreaPanel view={view} />
@@ -88,6 +97,12 @@ export const BriefingBody = ({ result, actions, ...controls }: Props) => {
           <TrendPanel view={view} />
         </Column>
       </Columns>
+      <BriefingFooter />
+    </Column>
+  );
+  const renderRow = ({ item }: { item: PageRow }) =>
+    item.kind === 'top' ? (
+      top
     ) : (
       <DigestRowView row={item} view={view} onToggle={toggle} onFilter={setFilter} />
     );
@@ -100,14 +115,13 @@ export const BriefingBody = ({ result, actions, ...controls }: Props) => {
       <FlatList
         ref={list}
         testID="briefing"
-        data={[TOP, ...rows, REST]}
+        data={isWhole ? [TOP, ...rows] : [TOP]}
         renderItem={renderRow}
         initialNumToRender={2}
-        windowSize={13}
+        windowSize={7}
         onScrollToIndexFailed={() => list.current?.scrollToEnd({ animated: false })}
         keyboardShouldPersistTaps="handled"
-        ListFooterComponent={<BriefingFooter />}
-        ListFooterComponentStyle={styles.footer}
+        ListFooterComponent={isWhole ? rest : null}
         contentContainerStyle={[pageStyles.column, wide && styles.wide]}
         refreshControl={
           refresh && (
@@ -122,7 +136,6 @@ export const BriefingBody = ({ result, actions, ...controls }: Props) => {
 
 const styles = StyleSheet.create({
   top: { marginBottom: space.m },
-  rest: { marginTop: space.m },
-  footer: { marginTop: space.m, marginBottom: space.l },
+  rest: { marginTop: space.m, marginBottom: space.l },
   wide: { maxWidth: 2 * COLUMN_WIDTH },
 });

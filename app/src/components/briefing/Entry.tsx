@@ -9,6 +9,8 @@ import { Tap } from '@components/common/Tap';
 
 interface Props {
   leading?: ReactNode;
+  /** Less padding, for a row that always has two lines. */
+  dense?: boolean;
   onPress?: () => void;
   style?: StyleProp<ViewStyle>;
   testID?: string;
@@ -16,13 +18,13 @@ interface Props {
 }
 
 /** A row of a panel that opens its source: a reason, a period or a notice. */
-export const Entry = ({ leading, onPress, style, testID, children }: Props) => {
+export const Entry = ({ leading, dense, onPress, style, testID, children }: Props) => {
   const styles = useStyles();
   const Body = onPress ? Tap : View;
   return (
     <Body
       testID={testID}
-      style={[styles.entry, style]}
+      style={[styles.entry, dense && styles.dense, style]}
       {...(onPress ? { onPress } : { accessible: true })}>
       {leading}
       <Column fill gap="xs">
@@ -48,5 +50,6 @@ const useStyles = themedStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
+  dense: { paddingVertical: space.s },
   chevron: { alignSelf: 'center', marginLeft: -space.s },
 }));

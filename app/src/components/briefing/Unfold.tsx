@@ -25,20 +25,18 @@ export const Unfold = ({ label, children }: { label: string; children: ReactNode
   );
 };
 
-const SHOWN_AT_FIRST = 3;
-
-/** The first rows of a list, with the others folded. A single one is not worth a fold. */
-export const FirstFew = ({
-  rows,
-  label,
-}: {
+interface FewProps {
   rows: ReactNode[];
   label: (count: number) => string;
-}) => {
-  const folded = rows.slice(SHOWN_AT_FIRST);
+  first?: number;
+}
+
+/** The first rows of a list, with the others folded. A single one is not worth a fold. */
+export const FirstFew = ({ rows, label, first = 3 }: FewProps) => {
+  const folded = rows.slice(first);
   return (
     <>
-      {rows.slice(0, SHOWN_AT_FIRST)}
+      {rows.slice(0, first)}
       {folded.length > 1 ? <Unfold label={label(folded.length)}>{folded}</Unfold> : folded}
     </>
   );

@@ -1,14 +1,11 @@
 import { changesSince, seenIn, type AirportResult } from '@preflight/core/briefing';
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'react-redux';
 import { useOnForeground } from '@device/foreground';
 import { briefingSeen, selectSeen } from '@store/briefing';
 import type { RootState } from '@store/index';
-
-/** The ids of the notices that the pilot has not seen before. */
-export const NewNotams = createContext<readonly string[]>([]);
 
 /** An old cached briefing is about to be replaced, and its age is no news. */
 export const ifCurrent = (result?: AirportResult) =>

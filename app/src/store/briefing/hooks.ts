@@ -29,8 +29,10 @@ export function useLiveSnapshots(ids: string[]) {
 
   async function load() {
     // The cache first, and of a long list its top, so that each is drawn without waiting for the rest.
-    await dispatch(restoreSnapshots(ids.slice(0, FIRST_SCREEN)));
-    const cached = await dispatch(restoreSnapshots(ids));
+    const parts = [ids.slice(0, FIRST_SCREEN), ids.slice(FIRST_SCREEN)];
+    const cached = (
+      await Promise.all(parts.map((part) => dispatch(restoreSnapshots(part))))
+    ).flat();
     const directory = await loadDirectory();
     const found = ids.map((id, index) => directory.find(id) ?? cached[index]?.airport);
     if (found.includes(undefined)) setUnknownIds(ids.filter((_, index) => !found[index]));

@@ -21,44 +21,49 @@ function rangeText(
   return start && `${start} ${link} ${clock(to, isDated ? from : to)}`;
 }
 
+/** A decoded report leads with Zulu, as the report does. A reason leads with local time. */
+type Clock = 'zulu' | 'local';
+
 function rangeTexts(span: TimeSpan, { timeZone }: Wording, now: Instant, link = 'to') {
   const local = rangeText(span, now, link, (at, today) => localClock(at, timeZone, today));
   return { zulu: rangeText(span, now, link, formatZulu)!, local: local && `${local} local` };
 }
 
-const withLocal = ({ zulu, local }: ReturnType<typeof rangeTexts>) =>
-  local ? `${zulu} (${local})` : zulu;
+const withAside = (text: string, aside?: string) => (aside ? `${text} (${aside})` : text);
 
 /** "14:00Z to 18:00Z (07:00 to 11:00 local)". */
-export const timeRangeText = (span: TimeSpan, wording: Wording, now: Instant): string =>
-  withLocal(rangeTexts(span, wording, now));
+export function timeRangeText(span: TimeSpan, wording: Wording, now: Instant): string {
+  const { zulu, local } = rangeTexts(span, wording, now);
+  return withAside(zulu, local);
+}
 
-/** "Temporarily, 14:00Z to 18:00Z", and the same times by the local clock. */
-export function periodHeading(period: ForecastPeriod, wording: Wording, now: Instant) {
+/** "Temporarily, 14:00Z to 18:00Z", and the same times by the other clock. */
+export function periodHeading(period: ForecastPeriod, wording: Wording, now: Instant, by: Clock) {
   const { change, probability, from, settledAt, at } = period;
+  const heading = (lead: string, { zulu, local }: ReturnType<typeof rangeTexts>, tail = '') =>
+    by === 'local' && local
+      ? { title: `${lead} ${local}${tail}`, aside: zulu }
+      : { title: `${lead} ${zulu}${tail}`, aside: local };
   if (at !== undefined) {
+    const times = { zulu: formatZulu(at, now), local: formatLocal(at, wording.timeZone, now) };
     const wet = probability ? `, if it rains or snows (${probability}% chance)` : '';
-    return {
-      zulu: `Around ${formatZulu(at, now)}${wet}`,
-      local: formatLocal(at, wording.timeZone, now),
-    };
+    return heading('Around', times, wet);
   }
-  if (change === 'BECMG' && settledAt !== undefined && settledAt > from) {
-    const { zulu, local } = rangeTexts({ from, to: settledAt }, wording, now, 'and');
-    return { zulu: `Becoming, between ${zulu}`, local };
-  }
-  const { zulu, local } = rangeTexts(period, wording, now);
+  if (change === 'BECMG' && settledAt !== undefined && settledAt > from)
+    return heading('Becoming, between', rangeTexts({ from, to: settledAt }, wording, now, 'and'));
   const manner = listed([
     probability !== undefined && `${probability}% chance`,
     change === 'PROB' && probability === undefined && 'possibly',
     change === 'TEMPO' && 'temporarily',
     change === 'INTER' && 'in short spells',
   ]);
-  return { zulu: manner ? withCapital(`${manner}, ${zulu}`) : `From ${zulu}`, local };
+  return heading(manner ? withCapital(`${manner},`) : 'From', rangeTexts(period, wording, now));
 }
 
-export const periodTitle = (period: ForecastPeriod, wording: Wording, now: Instant): string =>
-  withLocal(periodHeading(period, wording, now));
+export function periodTitle(period: ForecastPeriod, wording: Wording, now: Instant, by?: Clock) {
+  const { title, aside } = periodHeading(period, wording, now, by ?? 'zulu');
+  return withAside(title, aside);
+}
 
 function skySummary(sky: Sky, { units }: Wording): string {
   const heaped = (type: 'CB' | 'TCU', name: string) => {

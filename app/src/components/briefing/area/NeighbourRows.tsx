@@ -28,7 +28,10 @@ export const NeighbourRow = ({ view, neighbour, raw }: Props) => {
   const where = [whereText(neighbour), observedAt !== undefined && ageOf(observedAt)];
   const weather = [hazard?.name, summarizeConditions({ sky, visibility }, wording)];
   return (
-    <Entry testID="neighbour" onPress={() => openEvidence({ kind: 'report', report: metar }, name)}>
+    <Entry
+      dense
+      testID="neighbour"
+      onPress={() => openEvidence({ kind: 'report', report: metar }, name)}>
       <Row wrap spread>
         <Txt weight="bold" ink="title">
           {stationIcao} <Note>{where.filter(Boolean).join(' · ')}</Note>

@@ -6,9 +6,8 @@ import {
   type NotamType,
   type Standing,
 } from '@preflight/core/notams';
-import { useCallback, useContext, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import type { BriefingView } from '../useBriefingView';
-import { NewNotams } from '../useChanges';
 
 const OPEN_AT_FIRST: NotamType[] = ['CLOSURE', 'RESTRICTION'];
 
@@ -34,7 +33,7 @@ const countsOf = (listed: Listed): DigestCounts => ({
   upcoming: passing(listed, 'upcoming').length,
 });
 
-export function useDigestRows({ briefing, at }: BriefingView) {
+export function useDigestRows({ briefing, at }: BriefingView, newIds?: string[]) {
   const [openTypes, setOpenTypes] = useState(OPEN_AT_FIRST);
   const [chosen, setFilter] = useState<DigestFilter>('all');
   const toggle = useCallback(
@@ -56,7 +55,6 @@ export function useDigestRows({ briefing, at }: BriefingView) {
     () => countsOf(listed.filter(({ notam }) => notam.type === 'CLOSURE')),
     [listed]
   );
-  const newIds = useContext(NewNotams);
   const rows = useMemo(() => {
     const counts = countsOf(listed);
     // With nothing upcoming the filter is not shown, so it must hide nothing.
@@ -67,7 +65,7 @@ export function useDigestRows({ briefing, at }: BriefingView) {
       all.push({ key: type, kind: 'group', type, count: notams.length, open });
       notams.forEach((notam, index) => {
         // A new notice shows though its group is folded.
-        const isNew = newIds.includes(notam.id);
+        const isNew = !!newIds?.includes(notam.id);
         if (open || isNew) all.push({ key: `${type} ${index}`, kind: 'notam', notam, isNew });
       });
     }

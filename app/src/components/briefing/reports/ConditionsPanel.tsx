@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { space } from '@assets/tokens';
 import { Column } from '@components/common/Layout';
 import { Panel } from '@components/common/Panel';
-import { Note, Txt } from '@components/common/Txt';
+import { Txt } from '@components/common/Txt';
 import { NeighbourRow } from '../area/NeighbourRows';
 import { Entry } from '../Entry';
 import { NothingListed } from '../NothingListed';
@@ -28,16 +28,19 @@ export const ConditionsPanel = memo(({ view }: { view: BriefingView }) => {
   const { briefing, verdict, wording, now, ageOf, openEvidence } = view;
   const own = verdict.observations.find(({ neighbour }) => !neighbour);
   const others = verdict.observations.flatMap(({ neighbour }) => neighbour ?? []);
+  const isBorrowed = !own && others.length > 0;
   const observedAt = own?.report.observedAt;
   const age = [own?.stale && t('stale'), observedAt !== undefined && ageOf(observedAt)];
   return (
     <Panel
       flush
       testID="conditions"
-      title={t(own || others.length === 0 ? 'conditions.title' : 'conditions.nearby')}
+      title={t(isBorrowed ? 'conditions.nearby' : 'conditions.title')}
       aside={
         <Txt variant="small" ink={own?.stale ? 'red' : 'secondary'}>
-          {age.filter(Boolean).join(' · ')}
+          {isBorrowed
+            ? t('conditions.borrowed', { id: briefing.airport.id })
+            : age.filter(Boolean).join(' · ')}
         </Txt>
       }>
       {own && (
@@ -53,9 +56,6 @@ export const ConditionsPanel = memo(({ view }: { view: BriefingView }) => {
         </Column>
       )}
       {verdict.observations.length === 0 && <NothingListed briefing={briefing} source="metar" />}
-      {others.length > 0 && (
-        <Note style={styles.borrowed}>{t('conditions.borrowed', { id: briefing.airport.id })}</Note>
-      )}
       {others.map((neighbour, index) => (
         <NeighbourRow key={index} view={view} neighbour={neighbour} raw={index === 0} />
       ))}
@@ -73,7 +73,4 @@ export const ConditionsPanel = memo(({ view }: { view: BriefingView }) => {
   );
 });
 
-const styles = StyleSheet.create({
-  borrowed: { paddingHorizontal: space.l, paddingTop: space.s },
-  own: { paddingBottom: 0 },
-});
+const styles = StyleSheet.create({ own: { paddingTop: space.s, paddingBottom: 0 } });

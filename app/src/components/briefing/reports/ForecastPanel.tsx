@@ -1,5 +1,6 @@
 import { summarizeConditions, type ForecastPeriod } from '@preflight/core/reports';
 import { HOUR, spansOverlap } from '@preflight/core/time';
+import { formatDistance } from '@preflight/core/units';
 import { originOf } from '@preflight/core/verdict';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,6 @@ import type { ChooseTime } from '../time/useChosenTime';
 import { FirstFew, Unfold } from '../Unfold';
 import type { BriefingView } from '../useBriefingView';
 import { OutlookLine } from '../verdict/OutlookLine';
-import { BorrowedNote } from './BorrowedNote';
 import { HourStrip } from './HourStrip';
 import { PeriodHeading } from './PeriodHeading';
 
@@ -43,6 +43,14 @@ export const ForecastPanel = memo(({ view, onChooseTime }: Props) => {
   const { report, neighbour, periods } = shown;
   const isModel = report.kind === 'guidance';
   const isOwnTaf = !isModel && !neighbour;
+  const borrowed =
+    neighbour &&
+    t('report.borrowed', {
+      id: neighbour.stationIcao,
+      name: neighbour.name,
+      distance: formatDistance(neighbour.distanceNm),
+      airport: briefing.airport.id,
+    });
   const due = periods.filter((period) => spansOverlap(period, window));
   const [open, folded] = isOwnTaf ? [due, periods.filter((one) => !due.includes(one))] : [[], due];
   const links = forecasts.map((one, index) => (
@@ -76,8 +84,6 @@ export const ForecastPanel = memo(({ view, onChooseTime }: Props) => {
           <Note>{t('forecast.issued', { age: view.ageOf(report.issuedAt) })}</Note>
         )
       }>
-      {neighbour && <BorrowedNote edgeToEdge from={neighbour} airportId={briefing.airport.id} />}
-      {isModel && <Strip edgeToEdge tone="notice" text={t('forecast.guidance')} />}
       {outlook && (
         <HourStrip
           hours={hours}
@@ -86,6 +92,8 @@ export const ForecastPanel = memo(({ view, onChooseTime }: Props) => {
           onChoose={onChooseTime}
         />
       )}
+      {!!borrowed && <Strip edgeToEdge tone="notice" text={borrowed} />}
+      {isModel && <Strip edgeToEdge tone="notice" text={t('forecast.guidance')} />}
       {verdict.goNoGo !== 'GO' && verdict.goNoGo !== 'NO_GO' && (
         <OutlookLine view={view} onChoose={onChooseTime} />
       )}
@@ -96,7 +104,7 @@ export const ForecastPanel = memo(({ view, onChooseTime }: Props) => {
           {folded.map(row)}
         </Unfold>
       )}
-      <FirstFew rows={links} label={(count) => t('forecast.moreReports', { count })} />
+      <FirstFew first={1} rows={links} label={(count) => t('forecast.moreReports', { count })} />
     </Panel>
   );
 });

@@ -1,6 +1,6 @@
 import {
   formatZulu,
-  formatZuluAndLocal,
+  formatLocalAndZulu,
   HOUR,
   localClock,
   spansOverlap,
@@ -22,7 +22,7 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
-import { useCallback, useEffect, useRef } from 'react';
+import { useEffect, useRef, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { CATEGORY_TONES } from '@assets/palettes';
@@ -42,6 +42,7 @@ const MARKS = {
   soon: { icon: Hourglass, ink: 'red' },
   NO_GO: { icon: X, ink: 'red' },
 } as const;
+const KEYED = ['CAUTION', 'INCOMPLETE', 'NO_GO', 'soon'] as const;
 const SUN_ICONS = { dawn: Moon, sunrise: Sunrise, sunset: Sunset, dusk: Moon };
 
 interface Props {
@@ -71,11 +72,11 @@ const Hour = ({ hour, lightHeight, named, window, timeZone, onChoose, t }: HourP
   const inWindow = spansOverlap({ from, to: from + HOUR }, window);
   const [local, zulu] = [localClock(from, timeZone), formatZulu(from).replace(':00', '')];
   const spoken = [
-    `${formatZuluAndLocal(from, timeZone)}: ${categoryText(hour)}, by ${reportName(by)}`,
+    `${formatLocalAndZulu(from, timeZone)}: ${categoryText(hour)}, by ${reportName(by)}`,
     t(`timeline:marks.${mark}`),
     reason?.text.replace(/\.$/, ''),
     night && t('timeline:night'),
-    ...sun.map(({ kind, at }) => `${SUN_EVENT_NAMES[kind]} ${formatZuluAndLocal(at, timeZone)}`),
+    ...sun.map(({ kind, at }) => `${SUN_EVENT_NAMES[kind]} ${formatLocalAndZulu(at, timeZone)}`),
   ];
   const Body = onChoose ? Tap : View;
   return (
@@ -131,21 +132,15 @@ export const HourStrip = ({ hours, ...shared }: Props) => {
   const lightHeight = lightLines * (textStyle(theme, 'caption').lineHeight ?? 0);
   const named = hours.some(({ by }) => by.neighbour ?? by.report.kind !== 'taf');
   const first = hours.findIndex(({ from }) => from + HOUR > shared.window.from);
-  const x = Math.max(0, first - 1) * width;
-  const showWindow = useCallback(
-    () => void list.current?.scrollToOffset({ offset: x, animated: false }),
-    [x]
+  const offset = Math.max(0, first - 1) * width;
+  const showWindow = () => void list.current?.scrollToOffset({ offset, animated: false });
+  useEffect(showWindow, [offset]);
+  const keyOf = (look: ComponentProps<typeof Glyph>, label: string) => (
+    <Row key={label} gap="xs" style={styles.keyItem}>
+      <Glyph {...look} size={14} />
+      <Caption>{label}</Caption>
+    </Row>
   );
-  useEffect(showWindow, [showWindow]);
-  const keys = [
-    ...(['NO_GO', 'soon'] as const).map((mark) => ({
-      ...MARKS[mark],
-      label: t(`timeline:marks.${mark}`),
-    })),
-    ...(hours.some(({ night }) => night)
-      ? [{ icon: Moon, ink: 'secondary', label: t('timeline:night') } as const]
-      : []),
-  ];
   return (
     <View style={styles.strip} testID="forecast-hours">
       <FlatList
@@ -168,12 +163,9 @@ export const HourStrip = ({ hours, ...shared }: Props) => {
           <View style={[styles.swatch, styles.inWindow]} />
           <Caption>{t('forecast.inWindow')}</Caption>
         </Row>
-        {keys.map(({ icon, ink, label }) => (
-          <Row key={label} gap="xs" style={styles.keyItem}>
-            <Glyph icon={icon} ink={ink} size={14} />
-            <Caption>{label}</Caption>
-          </Row>
-        ))}
+        {KEYED.map((mark) => keyOf(MARKS[mark], t(`timeline:marks.${mark}`)))}
+        {hours.some(({ night }) => night) &&
+          keyOf({ icon: Moon, ink: 'secondary' }, t('timeline:night'))}
         {shared.onChoose && <Caption ink="accent">{t('timeline:tapAnHour')}</Caption>}
       </Row>
     </View>

@@ -21,20 +21,20 @@ interface Props {
   now: Instant;
 }
 
-/** A period's Zulu times over its local ones, and its category. */
+/** A period's local times over its Zulu ones, and its category. */
 export const PeriodHeading = ({ taf, period, wording, now }: Props) => {
   const { t } = useTranslation('notices');
   const styles = useStyles();
-  const { zulu, local } = periodHeading(period, wording, now);
+  const { title, aside } = periodHeading(period, wording, now, 'local');
   return (
     <Row wrap top style={styles.heading}>
       <Column gap="none" style={styles.times}>
         <Sentence weight="bold" ink="title">
-          {zulu}
+          {title}
         </Sentence>
-        {!!local && (
+        {!!aside && (
           <Sentence variant="caption" weight="regular" ink="secondary">
-            {local}
+            {aside}
           </Sentence>
         )}
       </Column>

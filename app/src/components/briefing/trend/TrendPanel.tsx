@@ -23,6 +23,7 @@ export const TrendPanel = memo(({ view }: { view: BriefingView }) => {
   const { briefing, wording, now } = view;
   const { minimums } = view.request;
   const trend = trendOf(briefing, now);
+  if (!briefing.issuesMetar) return null;
   if (trend.points.length === 0) {
     const wasRead = sourceIn(briefing, 'metar').status?.ok;
     return (

@@ -8,21 +8,17 @@ import { CategoryBadge } from '@components/common/CategoryBadge';
 import { Column } from '@components/common/Layout';
 import { Tap } from '@components/common/Tap';
 import { Caption, Txt } from '@components/common/Txt';
-import { Unfold } from '../Unfold';
+import { FirstFew } from '../Unfold';
 import type { BriefingView } from '../useBriefingView';
 
-const SHOWN_AT_FIRST = 8;
-
-/** The observations, newest first. Each opens its METAR. */
-export const TrendTable = ({
-  trend,
-  name,
-  view,
-}: {
+interface Props {
   trend: Trend;
   name: TrendName;
   view: BriefingView;
-}) => {
+}
+
+/** The observations, newest first. Each opens its METAR. */
+export const TrendTable = ({ trend, name, view }: Props) => {
   const { t } = useTranslation(['briefing', 'common']);
   const styles = useStyles();
   const { units, timeZone } = view.wording;
@@ -57,13 +53,9 @@ export const TrendTable = ({
       <CategoryBadge category={point.category} />
     </Tap>
   ));
-  const folded = rows.splice(SHOWN_AT_FIRST);
   return (
     <View>
-      {rows}
-      {folded.length > 0 && (
-        <Unfold label={t('showMore', { count: folded.length })}>{folded}</Unfold>
-      )}
+      <FirstFew first={8} rows={rows} label={(count) => t('showMore', { count })} />
     </View>
   );
 };

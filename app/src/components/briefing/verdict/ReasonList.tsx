@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from '@assets/theme';
 import { Glyph } from '@components/common/Glyph';
-import { Txt } from '@components/common/Txt';
+import { Caption, Txt } from '@components/common/Txt';
 import { Entry } from '../Entry';
 import { LARGE_TEXT } from '../largeText';
 import { Sentence } from '../Sentence';
@@ -23,16 +23,22 @@ export const ReasonList = memo(
       return (
         <Entry
           key={index}
+          dense
           testID="reason"
           leading={roomForIcon && <Glyph icon={icon} ink={tone} size={22} />}
           onPress={evidence && (() => open(evidence, text))}>
           <Sentence>{text}</Sentence>
-          <Txt variant="small" ink="secondary">
-            <Txt variant="small" weight="bold" ink={tone}>
+          <Caption>
+            <Txt variant="caption" weight="bold" ink={tone}>
               {level === 'NOTE' ? t('reasons.note') : VERDICT_NAMES[level]}
             </Txt>
-            {!!origin && <Sentence variant="small" ink="secondary">{` · ${origin}`}</Sentence>}
-          </Txt>
+            {!!origin && (
+              <Sentence
+                variant="caption"
+                weight="regular"
+                ink="secondary">{` · ${origin}`}</Sentence>
+            )}
+          </Caption>
         </Entry>
       );
     });

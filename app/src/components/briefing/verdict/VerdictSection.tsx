@@ -12,7 +12,6 @@ import { Panel } from '@components/common/Panel';
 import { Strip } from '@components/common/Strip';
 import { Caption } from '@components/common/Txt';
 import { LegendButton } from '../LegendButton';
-import { conditionsAloft } from '../reports/ConditionsPanel';
 import { Sentence } from '../Sentence';
 import { TimeRow } from '../time/TimeRow';
 import type { ChooseTime } from '../time/useChosenTime';
@@ -21,7 +20,7 @@ import { DataWarnings } from './DataWarnings';
 import { MarginTiles } from './MarginTiles';
 import { MinimumsHeading } from './MinimumsHeading';
 import { OutlookLine } from './OutlookLine';
-import { ReasonList } from './ReasonList';
+import { ReasonsPanel } from './ReasonsPanel';
 import { VerdictHero } from './VerdictHero';
 
 /** The least height of a screen, in points at the pilot's text size. */
@@ -82,8 +81,6 @@ export const VerdictSection = memo((props: VerdictControls & { view: BriefingVie
   const hasRoom = useWindowDimensions().height / useTheme().scale >= ROOM_FOR_BANNERS;
   const { verdict, planned, openEvidence } = view;
   const { t } = useTranslation(['briefing', 'timeline']);
-  const aloft = conditionsAloft(verdict).map(({ text }) => text);
-  const others = verdict.otherReasons.filter(({ text }) => !aloft.includes(text));
   const reach = verdict.coverage.nowOnly ? 'now' : 'window';
   const caption = planned
     ? t('timeline:caption', { time: planned })
@@ -114,16 +111,13 @@ export const VerdictSection = memo((props: VerdictControls & { view: BriefingVie
         {notes}
         <DataWarnings warnings={verdict.warnings} />
       </Column>
-      {others.length > 0 && (
-        <Panel flush title={t(others[0]?.level === 'NOTE' ? 'reasons.notes' : 'reasons.title')}>
-          <ReasonList reasons={others} result={view} />
-        </Panel>
-      )}
+      {/* Under a GO the notes are all that there is to say. Otherwise they follow the weather. */}
+      <ReasonsPanel view={view} notes={verdict.goNoGo === 'GO'} />
       <Panel flush>
         <MinimumsHeading request={view.request} onEdit={onEditMinimums} />
         <Column gap="s" style={styles.tiles}>
           <MarginTiles margins={verdict.margins} onOpen={openEvidence} />
-          <Caption testID="margins-for">{marginsFor} </Caption>
+          <Caption testID="margins-for">{marginsFor}</Caption>
         </Column>
       </Panel>
     </Column>
