@@ -90,8 +90,12 @@ function sectionRows(section: DocumentSection): PageRow[] {
     ).map((row, index) => ({ ...row, continues: index > 0 }));
   const headings = section.columns ? kept(tableRow('small', section.columns)) : [];
   const lastInTable = section.lines.map(({ cells }) => !!cells).lastIndexOf(true);
-  const lineRows = ({ level, ...line }: DocumentLine) => {
+  const lineRows = ({ level, ...line }: DocumentLine): PageRow[] => {
     if (line.cells) return tableRow('body', line.cells);
+    if (line.isTable)
+      return line.text
+        .split('\n')
+        .map((text) => ({ style: 'raw', cells: [{ text }], above: 0, keepWithNext: true }));
     // A heading's aside is an age, which would be wrong by the time the page is read.
     const text = line.style === 'heading' ? line.text : lineText(line);
     return level

@@ -78,9 +78,13 @@ function forecastPart(
   return {
     lines: [
       { style: 'heading', text: originOf({ report: taf, neighbour }, wording, now) },
-      { style: 'raw', text: taf.raw, report: taf.kind === 'taf' ? taf : undefined },
+      {
+        style: 'raw',
+        text: taf.raw,
+        ...(taf.kind === 'taf' ? { report: taf } : { isTable: true }),
+      },
       ...periods.map(({ period, weather }) => ({
-        text: `${periodTitle(period, wording, now)}: ${weather}`,
+        text: `${periodTitle(period, wording, now, 'local')}: ${weather}`,
       })),
     ],
     overview:

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { brief } from '../../src/briefing';
-import { documentOf, documentText } from '../../src/export';
+import { briefingHtml, documentOf, documentText } from '../../src/export';
 import { destination } from '../../src/geo';
 import { HOUR, toIso } from '../../src/time';
 import { judgeSnapshot, metar, NOW, requestOf, snapshotOf, STRIP, taf } from './cases';
@@ -39,6 +39,17 @@ const guided = (block, given) => ({
 const later = (hours) => ({ at: NOW + hours * HOUR });
 
 describe('a field with guidance and no TAF', () => {
+  test('the PDF keeps each row of the guidance, with its columns in place', () => {
+    const block = guidance({ CIG: [8, 6] });
+    const html = briefingHtml(documentOf(brief(guided(block), requestOf())), {});
+    for (const row of block.raw.trim().split('\n')) expect(html).toContain(`${row}</span></p>`);
+  });
+
+  test('a reason names its origin by local time first, as it does its own time', () => {
+    const { deciding } = judgeSnapshot(guided(guidance({ CIG: [8, 8, 4] })));
+    expect(deciding.origin).toBe('Model guidance · Around 11:00 local (17:00Z)');
+  });
+
   test.each([
     [{}, 'GO', 'Within your minimums through 12:00 local (18:00Z), by model guidance.'],
     [

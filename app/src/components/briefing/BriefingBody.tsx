@@ -1,5 +1,5 @@
 import type { AirportResult } from '@preflight/core/briefing';
-import { useCallback, useDeferredValue, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
 import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 import { useTheme } from '@assets/theme';
 import { COLUMN_WIDTH, space } from '@assets/tokens';
@@ -40,7 +40,12 @@ export const BriefingBody = ({ result, actions, newNotams, ...controls }: Props)
   const { view: latest, sheet } = useBriefingView(result, !refresh);
   // The verdict answers a tap at once, and the panels under it follow.
   const view = useDeferredValue(latest);
-  const isWhole = useDeferredValue(true, false);
+  // Not a transition, which each change of the store would start again.
+  const [isWhole, setWhole] = useState(false);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setWhole(true));
+    return () => cancelAnimationFrame(frame);
+  }, []);
   const list = useRef<FlatList<PageRow>>(null);
   const { rows, closures, toggle, setFilter, showClosures } = useDigestRows(view, newNotams);
   const { colors } = useTheme();

@@ -9,7 +9,7 @@ import { Tap } from '@components/common/Tap';
 
 interface Props {
   leading?: ReactNode;
-  /** Less padding, for a row that always has two lines. */
+  /** Less padding, for a row that has two lines or more. */
   dense?: boolean;
   onPress?: () => void;
   style?: StyleProp<ViewStyle>;

@@ -192,7 +192,7 @@ function freezingLine(advisory: Advisory, way: Way, whole: Passing): Encounter |
     way.legs.some((leg) => passesWithin(shape, leg, FREEZING_LINE_NM))
   );
   if (topFt === undefined || !isNear || valid.from > whole.from) return undefined;
-  const level = topFt === 0 ? 'the surface' : formatHeight(topFt, way.wording.units);
+  const level = topFt === 0 ? 'the surface' : `${formatHeight(topFt, way.wording.units)} MSL`;
   const where = way.isRoute ? 'near the route' : offsetText(advisory, way);
   const text = `Freezing level forecast at ${level} along a line ${where}.`;
   return { report: advisory, level: 'NOTE', subject: 'freezingLevel', text, stretches: [] };

@@ -192,6 +192,6 @@ const useStyles = themedStyles(({ colors, scale }) => ({
   },
   light: { alignItems: 'center', marginTop: space.xs },
   keyItem: { flexShrink: 1 },
-  key: { columnGap: space.l, rowGap: 0, paddingHorizontal: space.l, paddingVertical: space.s },
+  key: { columnGap: space.l, rowGap: 0, paddingHorizontal: space.l, paddingVertical: space.xs },
   swatch: { width: 14, height: 12, borderTopWidth: 3 },
 }));

@@ -17,7 +17,7 @@ export const OutlookLine = ({ view: { verdict, at }, onChoose, testID }: Props) 
   const { from: next = at, text } = verdict.outlook.nextWithin();
   const onPress = onChoose && next > at ? () => onChoose(next) : undefined;
   return (
-    <Entry testID={testID} style={ground} onPress={onPress}>
+    <Entry dense testID={testID} style={ground} onPress={onPress}>
       <Sentence variant="small" weight="medium" ink="title">
         {text}
       </Sentence>
