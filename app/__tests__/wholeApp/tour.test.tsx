@@ -74,7 +74,7 @@ test('a briefing is shared, narrated, printed and saved', async () => {
   await see('Saved');
   await press('Choose a time');
   await swipe('forecast-hours', 800);
-  await press(/^\d\d:00Z.*Night/);
+  await press(/^\d\d:00 local.*Night/);
   await seeId('chosen-time');
   await press('Save to history');
   await see('Saved');

@@ -4,16 +4,17 @@ import Search from 'lucide-react-native/icons/search';
 import Star from 'lucide-react-native/icons/star';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { BriefingActions } from '@components/actions/BriefingActions';
 import { BriefingBody, useBriefingResult } from '@components/briefing';
-import { BriefingSkeleton } from '@components/briefing/BriefingSkeleton';
 import { useChosenTime } from '@components/briefing/time/useChosenTime';
 import { useChanges } from '@components/briefing/useChanges';
 import { Button } from '@components/common/Button';
 import { EmptyState } from '@components/common/EmptyState';
 import { GlyphButton } from '@components/common/GlyphButton';
+import { Column } from '@components/common/Layout';
+import { LoadingBlock } from '@components/common/LoadingBlock';
 import { Page, pageStyles } from '@components/common/Page';
+import { Panel } from '@components/common/Panel';
 import { Strip } from '@components/common/Strip';
 import { Tap } from '@components/common/Tap';
 import { Caption, Txt } from '@components/common/Txt';
@@ -80,7 +81,7 @@ export const Brief = () => {
           }
         />
       ) : (
-        <View style={pageStyles.column}>
+        <Column style={pageStyles.column}>
           {unknown ? (
             <EmptyState
               icon={Search}
@@ -89,9 +90,15 @@ export const Brief = () => {
               <Button label={t('search')} onPress={search} />
             </EmptyState>
           ) : (
-            <BriefingSkeleton airportId={id} />
+            <Column accessible role="progressbar" aria-label={t('loading', { id })}>
+              {[260, 200, 120].map((height) => (
+                <Panel key={height}>
+                  <LoadingBlock height={height} />
+                </Panel>
+              ))}
+            </Column>
           )}
-        </View>
+        </Column>
       )}
     </Page>
   );

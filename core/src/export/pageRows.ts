@@ -92,7 +92,7 @@ function sectionRows(section: DocumentSection): PageRow[] {
   const lastInTable = section.lines.map(({ cells }) => !!cells).lastIndexOf(true);
   const lineRows = ({ level, ...line }: DocumentLine): PageRow[] => {
     if (line.cells) return tableRow('body', line.cells);
-    if (line.isTable)
+    if (line.table)
       return line.text
         .split('\n')
         .map((text) => ({ style: 'raw', cells: [{ text }], above: 0, keepWithNext: true }));

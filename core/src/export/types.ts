@@ -6,8 +6,8 @@ export interface DocumentLine {
   text: string;
   /** A heading within the section, or a report or notice exactly as it was published. */
   style?: 'heading' | 'raw';
-  /** Raw text in rows and columns, which must not be wrapped. */
-  isTable?: boolean;
+  /** For a raw table, which can be neither wrapped nor read out: its sense, in sentences. */
+  table?: string[];
   /** Of a reason. */
   level?: Level;
   /** An origin, an age or a status. What changes with the clock alone goes here. */

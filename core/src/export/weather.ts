@@ -75,22 +75,23 @@ function forecastPart(
     .map(({ period, weather }) => `${periodTitle(period, inZulu, now)}: ${midSentence(weather)}.`);
   const station = stationText(here, neighbour);
   const by = taf.kind === 'taf' ? '' : `, by ${REPORT_NAMES[taf.kind]}`;
+  const overview =
+    due.length > 0
+      ? [`${station} is forecast as follows${by}.`, ...due]
+      : [`The forecast for ${station} does not cover this time${by}.`];
   return {
     lines: [
       { style: 'heading', text: originOf({ report: taf, neighbour }, wording, now) },
       {
         style: 'raw',
         text: taf.raw,
-        ...(taf.kind === 'taf' ? { report: taf } : { isTable: true }),
+        ...(taf.kind === 'taf' ? { report: taf } : { table: overview }),
       },
       ...periods.map(({ period, weather }) => ({
         text: `${periodTitle(period, wording, now, 'local')}: ${weather}`,
       })),
     ],
-    overview:
-      due.length > 0
-        ? [`${station} is forecast as follows${by}.`, ...due]
-        : [`The forecast for ${station} does not cover this time${by}.`],
+    overview,
   };
 }
 

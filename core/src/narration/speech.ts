@@ -14,15 +14,15 @@ function sectionSpeech(
   { title, lines, overview }: DocumentSection,
   { wording, request: { now } }: BriefingResult
 ): string[] {
-  const reports = lines.flatMap(({ report }) => report ?? []);
-  if (reports.length === 0) return overview;
+  if (!lines.some(({ report }) => report)) return overview;
   return [
     `${title}.`,
     // With no report of its own, an airport's section opens with why.
     ...(lines[0]?.style ? [] : overview.slice(0, 1)),
-    ...reports.map((report) =>
-      report.kind === 'metar' ? speakMetar(report, wording, now) : speakTaf(report, wording, now)
-    ),
+    ...lines.flatMap(({ report, table = [] }) => {
+      if (report?.kind === 'metar') return speakMetar(report, wording, now);
+      return report ? speakTaf(report, wording, now) : table;
+    }),
   ];
 }
 

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { brief } from '../../src/briefing';
 import { briefingHtml, documentOf, documentText } from '../../src/export';
 import { destination } from '../../src/geo';
+import { speechOf } from '../../src/narration';
 import { HOUR, toIso } from '../../src/time';
 import { judgeSnapshot, metar, NOW, requestOf, snapshotOf, STRIP, taf } from './cases';
 
@@ -37,6 +38,13 @@ const guided = (block, given) => ({
   guidance: ok('guidance', [{ ...STRIP, stationIcao: 'KTST', ...block }]),
 });
 const later = (hours) => ({ at: NOW + hours * HOUR });
+
+test('guidance is read aloud beside a TAF', () => {
+  const snapshot = { ...snapshotOf({}), guidance: guided(guidance()).guidance };
+  const speech = speechOf(documentOf(brief(snapshot, requestOf()))).join(' ');
+  expect(snapshot.taf.data).toHaveLength(1);
+  expect(speech).toMatch(/is forecast as follows, by model guidance\. Around /);
+});
 
 describe('a field with guidance and no TAF', () => {
   test('the PDF keeps each row of the guidance, with its columns in place', () => {

@@ -19,7 +19,7 @@ import { ChosenTimeBar } from './time/ChosenTimeBar';
 import type { ChooseTime } from './time/useChosenTime';
 import { TrendPanel } from './trend/TrendPanel';
 import { useBriefingView } from './useBriefingView';
-import { ReasonsPanel } from './verdict/ReasonsPanel';
+import { ReasonsPanel } from './verdict/ReasonList';
 import { VerdictSection, type VerdictControls } from './verdict/VerdictSection';
 
 /** A row, as the list leaves a header's height out of its guesses. */

@@ -9,7 +9,7 @@ import { selectOnline } from '@store/connection';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { airportRenamed } from '@store/settings';
 import { useRefresh } from '@store/useRefresh';
-import { selectIsLoading, selectSnapshot } from '.';
+import { selectSnapshot } from '.';
 import { loadSnapshots, restoreSnapshots } from './actions';
 
 const RETRY_AFTER = 30 * SECOND;
@@ -22,7 +22,7 @@ export function useLiveSnapshots(ids: string[]) {
     (state) => ids.map((id) => selectSnapshot(state, id)),
     shallowEqual
   );
-  const loading = useAppSelector((state) => ids.some((id) => selectIsLoading(state, id)));
+  const loading = useAppSelector((state) => ids.some((id) => state.briefing.loading[id]));
   const online = useAppSelector(selectOnline);
   const focused = useIsFocused();
   const [unknownIds, setUnknownIds] = useState<string[]>([]);

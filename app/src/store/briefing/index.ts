@@ -106,11 +106,8 @@ export const {
 export const reducer = persisted(slice.reducer, { name: 'briefing', schema: keptSchema.partial() });
 
 export const selectSnapshot = (state: RootState, id: string) => state.briefing.snapshots[id];
-export const selectIsLoading = (state: RootState, id: string) =>
-  state.briefing.loading[id] ?? false;
 export const selectSeen = (state: RootState, id: string): Seen | undefined =>
   state.briefing.seen[id];
-export const selectTrendView = (state: RootState) => state.briefing.trendView;
 
 /** What the pilot asks of every live briefing: on a screen, in an export or for an alert. */
 export const selectBriefingRequest = (state: RootState, now: Instant): BriefingRequest => ({

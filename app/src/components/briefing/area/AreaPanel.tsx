@@ -17,12 +17,8 @@ import { NeighbourRows } from './NeighbourRows';
 export const AreaPanel = memo(({ view }: { view: BriefingView }) => {
   const { t } = useTranslation('area');
   const styles = useStyles();
-  const {
-    briefing,
-    verdict: { encounters },
-    wording,
-    now,
-  } = view;
+  const { briefing, verdict, wording, now } = view;
+  const { encounters } = verdict;
   const stations = briefing.neighbours.flatMap(({ position, metar }) => {
     if (!position || !metar) return [];
     // On a drawing, an old category would pass for a current one.

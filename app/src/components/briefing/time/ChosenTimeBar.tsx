@@ -2,10 +2,9 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useTranslation } from 'react-i18next';
 import { themedStyles } from '@assets/theme';
 import { space } from '@assets/tokens';
+import { Button } from '@components/common/Button';
 import { Glyph } from '@components/common/Glyph';
 import { Row } from '@components/common/Layout';
-import { Tap } from '@components/common/Tap';
-import { Txt } from '@components/common/Txt';
 import { Sentence } from '../Sentence';
 
 /** Stays above the briefing however far it is scrolled, so that no part is taken for now. */
@@ -18,17 +17,11 @@ export const ChosenTimeBar = ({ time, onNow }: { time: string; onNow: () => void
       <Sentence fill variant="small" weight="bold" ink="notice">
         {t('bar', { time })}
       </Sentence>
-      <Tap centred aria-label={t('backToNow')} onPress={onNow} style={styles.now}>
-        <Txt variant="small" weight="bold" ink="notice" style={styles.underlined}>
-          {t('now')}
-        </Txt>
-      </Tap>
+      <Button kind="link" label={t('now')} aria-label={t('backToNow')} onPress={onNow} />
     </Row>
   );
 };
 
 const useStyles = themedStyles(({ tones }) => ({
-  bar: { paddingLeft: space.l, backgroundColor: tones.notice.tint },
-  now: { paddingHorizontal: space.l },
-  underlined: { textDecorationLine: 'underline' },
+  bar: { paddingLeft: space.l, paddingRight: space.s, backgroundColor: tones.notice.tint },
 }));

@@ -6,10 +6,9 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { themedStyles } from '@assets/theme';
 import { space, TOUCH_TARGET } from '@assets/tokens';
+import { Button } from '@components/common/Button';
 import { Glyph } from '@components/common/Glyph';
 import { Row } from '@components/common/Layout';
-import { Tap } from '@components/common/Tap';
-import { Txt } from '@components/common/Txt';
 import { Sentence } from '../Sentence';
 import type { BriefingView } from '../useBriefingView';
 import { TimeSheet } from './TimeSheet';
@@ -30,15 +29,13 @@ export const TimeRow = memo(({ view, onChoose }: { view: BriefingView; onChoose?
         </Sentence>
       </Row>
       {onChoose && (
-        <Tap
-          centred
+        <Button
+          kind="link"
+          label={t(planned ? 'change' : 'later')}
           aria-label={t('chooseLabel')}
           onPress={() => setChoosing(true)}
-          style={styles.choose}>
-          <Txt variant="small" weight="bold" ink="accent">
-            {t(planned ? 'change' : 'later')}
-          </Txt>
-        </Tap>
+          style={styles.choose}
+        />
       )}
       {choosing && onChoose && (
         <TimeSheet view={view} onChoose={onChoose} onClose={() => setChoosing(false)} />

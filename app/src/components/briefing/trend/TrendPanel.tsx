@@ -7,7 +7,7 @@ import { Panel } from '@components/common/Panel';
 import { Pills } from '@components/common/Pills';
 import { Caption, Txt } from '@components/common/Txt';
 import { later } from '@platform/later';
-import { selectTrendView, TREND_VIEWS, trendViewChosen } from '@store/briefing';
+import { TREND_VIEWS, trendViewChosen } from '@store/briefing';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import type { BriefingView } from '../useBriefingView';
 import { TrendTable } from './TrendTable';
@@ -18,7 +18,7 @@ const NAMES: TrendName[] = ['ceiling', 'visibility', 'wind'];
 export const TrendPanel = memo(({ view }: { view: BriefingView }) => {
   const { t } = useTranslation(['briefing', 'common']);
   const dispatch = useAppDispatch();
-  const shownAs = useAppSelector(selectTrendView);
+  const shownAs = useAppSelector((state) => state.briefing.trendView);
   const [name, setName] = useState<TrendName>('ceiling');
   const { briefing, wording, now } = view;
   const { minimums } = view.request;

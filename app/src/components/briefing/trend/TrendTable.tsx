@@ -1,7 +1,6 @@
 import { formatLocal, formatZulu } from '@preflight/core/time';
 import { LIMITS, type Trend, type TrendName, type TrendPoint } from '@preflight/core/verdict';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { themedStyles } from '@assets/theme';
 import { space } from '@assets/tokens';
 import { CategoryBadge } from '@components/common/CategoryBadge';
@@ -54,9 +53,9 @@ export const TrendTable = ({ trend, name, view }: Props) => {
     </Tap>
   ));
   return (
-    <View>
+    <Column gap="none">
       <FirstFew first={8} rows={rows} label={(count) => t('showMore', { count })} />
-    </View>
+    </Column>
   );
 };
 

@@ -2,8 +2,8 @@ import { minimumsTitle, type BriefingRequest } from '@preflight/core/verdict';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space, TOUCH_TARGET } from '@assets/tokens';
+import { Button } from '@components/common/Button';
 import { Row } from '@components/common/Layout';
-import { Tap } from '@components/common/Tap';
 import { Txt } from '@components/common/Txt';
 import { SetPills } from '@components/settings/SetPills';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
@@ -21,6 +21,7 @@ export const MinimumsHeading = ({ request, onEdit }: Props) => {
   const dispatch = useAppDispatch();
   const sets = useAppSelector(selectMinimumSets);
   const chosen = useAppSelector(selectChosenSet);
+  const label = t(request.defaults ? 'margins.set' : 'margins.edit');
   return (
     <Row wrap spread gap="none" style={styles.heading} testID="minimums-in-use">
       {onEdit && sets.length > 1 ? (
@@ -37,11 +38,7 @@ export const MinimumsHeading = ({ request, onEdit }: Props) => {
         </Txt>
       )}
       {onEdit && (
-        <Tap centred aria-label={t('margins.editLabel')} onPress={onEdit} style={styles.edit}>
-          <Txt variant="small" weight="bold" ink="accent">
-            {t(request.defaults ? 'margins.set' : 'margins.edit')}
-          </Txt>
-        </Tap>
+        <Button kind="link" label={label} aria-label={t('margins.editLabel')} onPress={onEdit} />
       )}
     </Row>
   );
@@ -51,5 +48,4 @@ const styles = StyleSheet.create({
   heading: { minHeight: TOUCH_TARGET, alignContent: 'center', paddingHorizontal: space.s },
   sets: { flex: 1, paddingLeft: space.xs, paddingVertical: space.s },
   words: { padding: space.s },
-  edit: { paddingHorizontal: space.s },
 });

@@ -4,11 +4,14 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from '@assets/theme';
 import { Glyph } from '@components/common/Glyph';
+import { Panel } from '@components/common/Panel';
 import { Caption, Txt } from '@components/common/Txt';
 import { Entry } from '../Entry';
 import { LARGE_TEXT } from '../largeText';
+import { conditionsAloft } from '../reports/ConditionsPanel';
 import { Sentence } from '../Sentence';
 import { FirstFew } from '../Unfold';
+import type { BriefingView } from '../useBriefingView';
 import { useEvidence } from '../useEvidence';
 import { LEVEL_LOOKS } from './looks';
 
@@ -50,3 +53,18 @@ export const ReasonList = memo(
     );
   }
 );
+
+/** The reasons after the card's, or the notes. */
+export const ReasonsPanel = memo(({ view, notes }: { view: BriefingView; notes: boolean }) => {
+  const { t } = useTranslation('briefing');
+  const aloft = conditionsAloft(view.verdict).map(({ text }) => text);
+  const listed = view.verdict.otherReasons.filter(
+    ({ level, text }) => (level === 'NOTE') === notes && !aloft.includes(text)
+  );
+  if (listed.length === 0) return null;
+  return (
+    <Panel flush title={t(notes ? 'reasons.notes' : 'reasons.title')}>
+      <ReasonList reasons={listed} result={view} />
+    </Panel>
+  );
+});

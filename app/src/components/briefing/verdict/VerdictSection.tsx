@@ -20,7 +20,7 @@ import { DataWarnings } from './DataWarnings';
 import { MarginTiles } from './MarginTiles';
 import { MinimumsHeading } from './MinimumsHeading';
 import { OutlookLine } from './OutlookLine';
-import { ReasonsPanel } from './ReasonsPanel';
+import { ReasonsPanel } from './ReasonList';
 import { VerdictHero } from './VerdictHero';
 
 /** The least height of a screen, in points at the pilot's text size. */
