@@ -38,9 +38,9 @@ const isFigureOfTime = anyOf('time number');
 const turnsToField = (text: string) => 'AR'.includes(text.charAt(0)) && TURNS_TO_FIELD.test(text);
 
 /** Obstacles, airspace and publications are most of all notices, and seldom name the field. */
-const needsOnlySubject = (body: string, keyword: string, topic: Topic) =>
+const needsOnlySubject = ({ body, format }: NotamFields, keyword: string, topic: Topic) =>
   !saysClosed(body) &&
-  (topic === 'publication' ||
+  ((topic === 'publication' && (format === 'fdc' || !/\b(?:VFR|GA)\b/.test(body))) ||
     ((keyword === 'OBST' || keyword === 'AIRSPACE') &&
       !NAMES_OF_THE_FIELD.some((name) => body.includes(name))));
 
@@ -81,7 +81,7 @@ export function readMessage(fields: NotamFields, validity: TimeSpan): Reading {
   if (isAmendment && !turn) return emptyReading();
   const topic = turn ? 'air' : filed;
   const isCodedLimit = CODED_LIMIT.test(qCode);
-  if (needsOnlySubject(body, keyword, topic) && !isCodedLimit)
+  if (needsOnlySubject(fields, keyword, topic) && !isCodedLimit)
     return emptyReading(classify(fields, keyword, []));
 
   const english = body.startsWith('TESTO ') ? body.indexOf(ENGLISH) : -1;

@@ -189,8 +189,7 @@ function readSentence(reader: Reader, sentence: Token[]): void {
     if (match) addStatement(reader, match, sentence, at);
     at = match?.to ?? at + 1;
   }
-  const isPassedOver = !thing && reader.aside && reader.meanings.length === stated;
-  if (isPassedOver && speaksToPilot(reader, sentence))
+  if (reader.aside && reader.meanings.length === stated && speaksToPilot(reader, sentence, thing))
     sentence.forEach((token) => addUnread(reader, token));
 }
 

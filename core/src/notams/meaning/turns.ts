@@ -78,12 +78,17 @@ export function limitsTheField(
 const restricts = anyOf('barred permission alarm reserved warning exempt');
 const isOfOthers = anyOf('taxiing special drones practice ifr large code measure more');
 const isTraffic = anyOf('airport flights airplanes private small some vfr landing takeoff');
+const isElsewhere = anyOf('taxiway apron airspace obstacle fuel');
 const isOurs = anyOf('airplanes private small some vfr');
+const withholds = anyOf('barred permission alarm reserved no only');
 
-/** Whether a sentence that names no side thing speaks to this pilot, whatever came before it. */
-export function speaksToPilot({ topic }: Filing, sentence: Token[]): boolean {
-  if (topic === 'publication' || sentence.some(isSideThing) || sentence.some(isOfOthers))
-    return false;
+/** Whether a sentence that was passed over speaks to this pilot, whatever came before it. */
+export function speaksToPilot({ topic, aside }: Filing, sentence: Token[], thing?: Token): boolean {
+  if (sentence.some(isOfOthers)) return false;
+  // A service or a procedure may be the means by which our kind of flight is refused.
+  if (topic !== 'air' && aside === 'facility' && sentence.some(isOurs) && sentence.some(withholds))
+    return !sentence.some(isElsewhere);
+  if (thing || topic === 'publication' || sentence.some(isSideThing)) return false;
   const opensWithOurs = isOurs(sentence[sentence[0]!.kind === 'all' ? 1 : 0]);
   if (topic === 'air')
     return sentence.some(restricts) && (opensWithOurs || has(sentence, 'airport'));
