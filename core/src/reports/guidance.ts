@@ -39,6 +39,8 @@ const VISIBILITY_BANDS_SM = [
 
 /** In percent: of precipitation that would lower the weather, and of its being freezing. */
 const FAIR_CHANCE = { precipitation: 20, freezing: 5 };
+/** Warm stations have no rows for freezing precipitation, and in mild air need none. */
+const NO_FREEZING_ABOVE_F = 40;
 /** Still air this close to its dew point cools to fog. */
 const FOG_AIR = { spreadF: 1, windKt: 3 };
 /** Air this moist makes cloud at about 1,000 ft, well under a ceiling of 3,100 to 6,500. */
@@ -109,6 +111,17 @@ function chancesOf(cell: Column, next: Column): Chance[] {
   return found.flatMap(([of, from]) => (from ? { of, span: from.span } : []));
 }
 
+function unknownChances(cell: Column): Chance['of'][] {
+  const isRead = (row: string) => cell(row).value !== undefined;
+  const isMild = (cell('TMP').value ?? NaN) > NO_FREEZING_ABOVE_F;
+  const known: [Chance['of'], boolean][] = [
+    ['lightning', /^[NLMH]$/.test(cell('LC1').text)],
+    ['freezing precipitation', isMild || (isRead('PPO') && isRead('POZ'))],
+    ['fog', /^[A-Z]/.test(cell('OBV').text)],
+  ];
+  return known.flatMap(([of, isKnown]) => (isKnown ? [] : of));
+}
+
 /** The hour itself, and the worse weather that precipitation would bring if it is fairly likely. */
 function periodsOf(cell: Column, next: Column, at: Instant): ForecastPeriod[] {
   const hour = { from: at - HOUR / 2, to: at + HOUR / 2, at, notes: [], span: cell('UTC').span };
@@ -121,10 +134,8 @@ function periodsOf(cell: Column, next: Column, at: Instant): ForecastPeriod[] {
     temperatureC: fahrenheit === undefined ? undefined : (fahrenheit - 32) / 1.8,
   };
   const knowsGust = cell('WGS').text === 'NG' || cell('WGS').value !== undefined;
-  const knowsLightning = /^[NLMH]$/.test(cell('LC1').text);
-  const periods: ForecastPeriod[] = [
-    { ...hour, change: 'FM', stated, lacks: { gust: !knowsGust, lightning: !knowsLightning } },
-  ];
+  const lacks = { gust: !knowsGust, chances: unknownChances(cell) };
+  const periods: ForecastPeriod[] = [{ ...hour, change: 'FM', stated, lacks }];
   const isLower = (wet: string, dry: string) => (cell(wet).value ?? NaN) < (cell(dry).value ?? NaN);
   const sky = isLower('CCG', 'CIG') ? skyOf(cell('CCG')) : undefined;
   const visibility = isLower('CVS', 'VIS') ? visibilityOf(cell('CVS')) : undefined;

@@ -167,7 +167,7 @@ export interface ForecastPeriod extends TimeSpan {
   /** Model guidance: the hour that it is for. The period is the time nearest to that. */
   at?: Instant;
   /** Cells of model guidance that are missing, where absence would otherwise mean "none". */
-  lacks?: { gust: boolean; lightning: boolean };
+  lacks?: { gust: boolean; chances: Chance['of'][] };
   /** Only what the period itself says. `possibleConditions` adds what it inherits. */
   stated: Conditions;
   /** Elements that are present but unreadable. They are unknown, not inherited. */

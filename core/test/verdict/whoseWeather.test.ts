@@ -119,9 +119,15 @@ describe('a field with guidance and no TAF', () => {
     expect([at(9), at(8)]).toEqual(['GO', 'INCOMPLETE']);
   });
 
-  test('says so where lightning is not forecast at all', () => {
-    const { otherReasons } = judgeSnapshot(guided(guidance({ LC1: '' })));
-    expect(otherReasons.map(({ text }) => text).join()).toContain('no chance of lightning');
+  test.each([
+    [{ LC1: '' }, 'lightning'],
+    [{ POZ: 999, OBV: '', TMP: 33 }, 'freezing precipitation or fog'],
+    [{ POZ: 999 }, undefined],
+  ])('with %j missing, says what is not known', (changes, what) => {
+    const { reasons } = judgeSnapshot(guided(guidance(changes)));
+    expect(reasons.find(({ key }) => key === 'KTST:chancesUnknown')?.text).toBe(
+      what && `The model guidance does not say whether there may be ${what}.`
+    );
   });
 
   test('checks an instrument flight for ice by the temperature of that hour', () => {

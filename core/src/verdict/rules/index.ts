@@ -11,7 +11,7 @@ import { icingInCloud } from './icingInCloud';
 import { implausibleMinimums } from './implausibleMinimums';
 import { limitReasons } from './limits';
 import { lowestValues } from './lowestValues';
-import { lightningUnknown, missingReports, substituteReports } from './missingReports';
+import { chancesUnknown, missingReports, substituteReports } from './missingReports';
 import { fogNextDoor, hazardsNextDoor, mistAround } from './neighbours';
 import { nightNotes } from './night';
 import { runwayLength } from './runwayLength';
@@ -45,7 +45,7 @@ export const RULES: Rule[] = [
   gpsInterference,
   nightNotes,
   substituteReports,
-  lightningUnknown,
+  chancesUnknown,
   alternateNeeded,
   lowestValues,
 ];

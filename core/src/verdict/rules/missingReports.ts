@@ -122,11 +122,11 @@ export const substituteReports: Rule = (situation) => {
   return [{ ...about, ...cited, level: isAlone ? 'CAUTION' : 'NOTE', text }];
 };
 
-/** Some stations' guidance has no lightning at all. That is not a forecast of none. */
-export const lightningUnknown: Rule = (situation) => {
-  const sample = situation.samples.find((one) => one.conclusive && one.period?.lacks?.lightning);
+/** Some stations' guidance has no row for lightning. That is not a forecast of none. */
+export const chancesUnknown: Rule = (situation) => {
+  const sample = situation.samples.find((one) => one.conclusive && one.period?.lacks?.chances[0]);
   if (!sample) return [];
-  const text = `The ${reportName(sample)} gives no chance of lightning, so storms are not forecast either way.`;
+  const text = `The ${reportName(sample)} does not say whether there may be ${sample.period!.lacks!.chances.join(' or ')}.`;
   const cited = citing(sample, situation);
-  return [{ key: 'lightningUnknown', level: 'NOTE', topic: 'coverage', text, ...cited }];
+  return [{ key: 'chancesUnknown', level: 'NOTE', topic: 'coverage', text, ...cited }];
 };
