@@ -32,14 +32,12 @@ const FIELD = ['airport', 'runway', 'unknown'];
 export const effects = ({ closures, unread }) =>
   (closures.some(({ subject }) => FIELD.includes(subject))
     ? closures
-    : unread
-        .slice(0, 1)
-        .map(({ runways }) => ({
-          subject: 'airport',
-          runwayEnds: [],
-          ...runways,
-          applies: 'unread',
-        }))
+    : unread.slice(0, 1).map(({ runways }) => ({
+        subject: 'airport',
+        runwayEnds: [],
+        ...runways,
+        applies: 'unread',
+      }))
   )
     .filter(({ subject }) => FIELD.includes(subject))
     .map(

@@ -80,12 +80,10 @@ export function advisoryParts({ mirrors }: Sources, clock: Clock) {
   }
 
   const pireps = mirrors.pirep.entries.derive(() =>
-    mirrors.pirep.entries
-      .get(ALL)
-      .map((record) => ({
-        record,
-        mayReach: latitudeTest([[record.lat, record.lon]], PIREP_RADIUS_NM),
-      }))
+    mirrors.pirep.entries.get(ALL).map((record) => ({
+      record,
+      mayReach: latitudeTest([[record.lat, record.lon]], PIREP_RADIUS_NM),
+    }))
   );
 
   return {
