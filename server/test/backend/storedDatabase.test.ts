@@ -82,3 +82,15 @@ test('the database of release 1.1 keeps its Pro, codes and campaigns', async () 
     { label: 'Ann Lee', redeemed: '2027-03-10' },
   ]);
 }, 120_000);
+
+test('the database of release 1.2 keeps each App Store code with its member', async () => {
+  const stack = await startOn('database-1.2.sql', { mode: 'serve', cold: true });
+  const exchange = async (token, code) =>
+    (await stack.call('POST', '/offers/redeem', { token, body: { code, store: 'app_store' } }))
+      .body;
+
+  const iphone = 'uRmY4D93qPyM0yQmoqCB9YVanxIOLhWsI4l9Mcussng';
+  expect((await exchange(iphone, 'FK4TK4DFYEMV')).code).toBe('APPLE3333');
+  expect((await exchange(await installToken(stack), '4HDR9TX444RW')).code).toBe('APPLE4444');
+  expect((await signIn(stack, 'ann@example.com')).entitlement.active).toBe(true);
+}, 120_000);
