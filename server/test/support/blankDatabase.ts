@@ -31,12 +31,26 @@ async function blankImage() {
 }
 
 /** Engines that earlier tests have finished with. Emptying one is much quicker than starting one. */
-const idle: SessionPool[] = [];
+const idle = new Map<SessionPool, NodeJS.Timeout>();
+/** An open engine keeps its process alive, so one that nobody takes is closed. */
+const IDLE_MS = 5000;
+
+function keep(engine: SessionPool) {
+  const close = () => idle.delete(engine) && engine.end();
+  idle.set(engine, setTimeout(close, IDLE_MS));
+}
+
+async function take(): Promise<SessionPool> {
+  const [engine] = idle.keys();
+  if (!engine) return openPgliteInMemory(await blankImage());
+  clearTimeout(idle.get(engine));
+  idle.delete(engine);
+  return engine;
+}
 
 /** A database in memory with no tables, which no other test has while this one does. */
 export function blankDatabase(): SessionPool {
   let taken: Promise<SessionPool> | undefined;
-  const take = async () => idle.pop() ?? openPgliteInMemory(await blankImage());
   return {
     connect: async () => (await (taken ??= take())).connect(),
     async end() {
@@ -46,7 +60,7 @@ export function blankDatabase(): SessionPool {
       for (const sql of ['discard all', 'drop schema public cascade', 'create schema public'])
         await query(sql, []);
       release();
-      idle.push(engine);
+      keep(engine);
     },
   };
 }
