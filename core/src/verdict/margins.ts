@@ -56,7 +56,7 @@ function marginOf(name: LimitName, readings: Reading[], situation: Situation): M
   const onlyWhose = isBorrowed && shown.standing === 'clear';
   const timing =
     (onlyWhose ? reportName(sample) : timingOf(sample, situation, from)) +
-    (shown.riseFt ? ', counted from this field' : '');
+    (shown.reported ? ', counted from this field' : '');
   const { value } = peak ? figuresOf(shown, minimums, wording.units) : figures;
   return {
     name,

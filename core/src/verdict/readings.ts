@@ -19,8 +19,8 @@ export interface Reading extends Amount {
   span?: Span;
   /** There is no figure at all, so `value` means nothing. */
   blank?: boolean;
-  /** For a neighbor's ceiling: how much higher the field lies. `value` is that much lower than reported. */
-  riseFt?: number;
+  /** A neighbor's ceiling as it gave it, where counting from this higher field changes its standing. */
+  reported?: Amount;
   /** For a crosswind: the runway it is worked out on, or why it is not. */
   on?: string;
   /** A crosswind that is only the most it could be. */
@@ -31,6 +31,13 @@ export interface Reading extends Amount {
 
 type Setting = Pick<Situation, 'briefing' | 'runwayPeriods' | 'minimums' | 'night'>;
 type Found = Omit<Reading, 'sample' | 'standing' | 'from'>;
+
+const lowered = (ceiling: Found, byFt: number): Found => ({
+  ...ceiling,
+  value: Math.max(0, ceiling.value - byFt),
+  band: ceiling.band && { ...ceiling.band, top: Math.max(0, ceiling.band.top - byFt) },
+  reported: ceiling,
+});
 
 function crosswindIn(period: RunwayPeriod, wind: Wind): Found | undefined {
   if (hasNoOpenEnd(period) && !period.hasUnnamed) return undefined;
@@ -87,11 +94,13 @@ function readSample(
     if (sky.ceiling === 'unknown') addBlank('ceiling', sky.span);
     if (sky.ceiling === 'none') add({ name: 'ceiling', value: Infinity, span: sky.span });
     else if (sky.ceilingFt !== undefined) {
-      const stationFt = sample.neighbour?.elevationFt ?? Infinity;
-      const riseFt = Math.max(0, Math.round(briefing.airport.elevationFt - stationFt));
-      const band = sky.band && { ...sky.band, top: Math.max(0, sky.band.top - riseFt) };
-      const value = Math.max(0, sky.ceilingFt - riseFt);
-      add({ name: 'ceiling', value, band, riseFt, span: layer?.span ?? sky.span });
+      const span = layer?.span ?? sky.span;
+      const reported: Found = { name: 'ceiling', value: sky.ceilingFt, band: sky.band, span };
+      const riseFt = briefing.airport.elevationFt - (sample.neighbour?.elevationFt ?? Infinity);
+      const here = riseFt > 0 ? lowered(reported, riseFt) : reported;
+      const matters = (limits: PersonalMinimums) =>
+        standingOf(here, limits) !== standingOf(reported, limits);
+      add(here !== reported && [minimums, nightMinimums].some(matters) ? here : reported);
     }
   }
 

@@ -227,6 +227,8 @@ describe('a field with no station', () => {
     expect(under(700).summary).toBe(
       'Ceiling 2,600 ft at KN15, so 1,800 ft over this higher field, below your 2,000 ft minimum.'
     );
+    const { margins } = judged([station(5, FOG, { elevationFt: 700 })]);
+    expect(margins[0]).toMatchObject({ valueText: '200 ft', note: 'At KN15' });
   });
 
   test("takes a later time from its neighbors' forecasts", () => {

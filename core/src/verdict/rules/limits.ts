@@ -1,4 +1,4 @@
-import { figuresOf, LIMIT_NAMES, LIMITS, standingOf, worseFirst } from '../limits';
+import { figuresOf, LIMIT_NAMES, LIMITS, worseFirst } from '../limits';
 import { byLevel } from '../levels';
 import { isProjected, minimumsFor, passingPeak, type Reading } from '../readings';
 import { citing, reportName, timingOf, timeText } from '../citing';
@@ -67,14 +67,11 @@ function sentenceOf({ reading, passing }: Concern, situation: Situation): string
     return `The ${report} gives no usable ${label.toLowerCase()}${when}, so it could not be checked.`;
   }
 
-  const { band, riseFt, sample } = reading;
+  const { band, sample } = reading;
   const limits = minimumsFor(reading, minimums);
   const { value, limit } = figuresOf(reading, limits, wording.units);
-  const { sky } = sample.conditions;
-  const atStation = riseFt ? { ...reading, value: sky!.ceilingFt!, band: sky!.band } : reading;
-  const reported = figuresOf(atStation, limits, wording.units).value;
-  const riseMatters = riseFt && standingOf(atStation, limits) !== reading.standing;
-  const here = riseMatters ? `, so ${value} over this higher field` : '';
+  const reported = figuresOf(reading.reported ?? reading, limits, wording.units).value;
+  const here = reading.reported ? `, so ${value} over this higher field` : '';
   const amount = `${reading.atMost ? 'up to ' : ''}${reported}`;
   const subject =
     [label, amount, passing, ...(sample.period?.at ? [reading.on, timing] : [timing, reading.on])]
