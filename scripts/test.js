@@ -1,9 +1,10 @@
 import './install.js';
+import { availableParallelism } from 'node:os';
 import { findChromium, NO_CHROMIUM } from './chromium.js';
 import { runSteps } from './steps.js';
 
 /** The browser flows, Jest and the rest, which keep the cores busy while one of them waits. */
-const AT_ONCE = 3;
+const AT_ONCE = availableParallelism() > 2 ? 3 : 2;
 
 const hasChromium = Boolean(findChromium());
 // The longest start first, and the quick checks beside them.

@@ -53,16 +53,20 @@ async function start(stored) {
   return { ...store, ...planning, restart };
 }
 
-test('the kneeboard is never better than the Route tab for what the pilot has not left behind', async () => {
-  const step = fc.oneof(
-    fc.integer({ min: 1, max: 90 }),
-    fc.constantFrom('next', 'next', 'next', 'undo', 'restart')
-  );
-  const steps = fc.array(step, { minLength: 8, maxLength: 10 });
-  const flights = fc.sample(steps, { seed: 29, numRuns: 3 * TROUBLES.length });
-  let app = await start();
+const step = fc.oneof(
+  fc.integer({ min: 1, max: 90 }),
+  fc.constantFrom('next', 'next', 'next', 'undo', 'restart')
+);
+const steps = fc.array(step, { minLength: 8, maxLength: 10 });
+const flights = fc.sample(steps, { seed: 29, numRuns: 3 * TROUBLES.length });
 
-  for (const [index, flight] of flights.entries()) {
+// One phone flies them all, so each flight finds what the one before left.
+let app;
+beforeAll(async () => void (app = await start()));
+
+test.each([...flights.entries()])(
+  'the kneeboard is never better than the Route tab for what the pilot has not left behind: flight %i',
+  async (index, flight) => {
     const { behindAfter, level, words, snapshot } = TROUBLES[index % TROUBLES.length];
     app.dispatch(app.routeShown({ slot: 'last', snapshot }));
     app.dispatch(app.putOnKneeboard());
@@ -97,4 +101,4 @@ test('the kneeboard is never better than the Route tab for what the pilot has no
       expect(app.selectIsFlying(state)).toBe(given > 0);
     }
   }
-});
+);

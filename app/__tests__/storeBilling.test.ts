@@ -232,6 +232,9 @@ it("signs out without ending the install's session, once the account's has gone"
 });
 
 describe('the code field in a release build', () => {
+  // On a first run, compiling the components would otherwise fall to one test.
+  jest.isolateModules(() => require('../src/components/billing/RedeemCode'));
+
   async function redeem(os, answer) {
     const launched = launch(os, { APP_STORE_APPLE_ID: '42' });
     launched.backend.answer = answer;

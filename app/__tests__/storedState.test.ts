@@ -33,9 +33,11 @@ test.each(SAMPLES)('%s opens whole', async (name) => {
   const { readStoredLogbook } = require('@store/logbook/actions');
   await dispatch(readStoredLogbook());
   expect(selectLogStatus(getState())).toBe('whole');
-  expect(selectEntries(getState())).toMatchObject(
-    Object.values(sample.databases['preflight-logbook']).flatMap(({ entries }) => entries)
+  // Beside each page of flights there may be the list of its ids.
+  const pages = Object.values(sample.databases['preflight-logbook']).filter(
+    (row) => !Array.isArray(row)
   );
+  expect(selectEntries(getState())).toMatchObject(pages.flatMap(({ entries }) => entries));
 
   const { restoreSnapshots } = require('@store/briefing/actions');
   const { cachedIds } = getState().briefing;
