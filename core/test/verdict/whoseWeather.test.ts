@@ -100,7 +100,7 @@ describe('a field with guidance and no TAF', () => {
     });
     expect(judgeSnapshot(snapshot, later(26))).toMatchObject({
       goNoGo: 'INCOMPLETE',
-      summary: expect.stringContaining('One that does is due by 14:00 local (20:00Z).'),
+      summary: expect.stringContaining('One that does is due by 14:00 local (20:00Z), in 5 h.'),
     });
   });
 

@@ -61,7 +61,8 @@ function shortfall(
   if (validity.to <= now) return gap(`expired at ${time(validity.to)}.`);
   if (validity.to >= window.to) return gap(`does not start until ${time(validity.from)}.`);
   const due = forecastDue(kind, window.to);
-  const retry = due > now ? ` One that does is due by ${time(due)}.` : '';
+  const retry =
+    due > now ? ` One that does is due by ${time(due)}, in ${formatDuration(due - now)}.` : '';
   return gap(`ends at ${time(validity.to)}, so it does not reach ${time(window.to)}.${retry}`);
 }
 
