@@ -13,6 +13,8 @@ import { newPhone } from './phone';
 
 const SEEDS = Number(process.env.OWNERSHIP_SEEDS ?? 3);
 const STEPS = 150;
+/** A run is flown in legs of this many steps, so that no one test is long on a busy machine. */
+const LEG = 50;
 const GRANT_DAYS = 10;
 const CAMPAIGNS = 8;
 const password = 'cleared for takeoff';
@@ -235,32 +237,42 @@ function faultsOf(world, seen, allowedMove) {
   return faults;
 }
 
-test.each(Array.from({ length: SEEDS }, (_, seed) => seed))(
+describe.each(Array.from({ length: SEEDS }, (_, seed) => seed))(
   'time is neither lost nor doubled, and nothing changes owner unasked: seed %i',
-  async (seed) => {
+  (seed) => {
     const tag = `s${seed}x`;
-    const world = await newWorld(tag);
-    world.earlier = new Set(world.seen.briefings.map(({ id }) => id));
+    let world;
+    beforeAll(async () => {
+      world = await newWorld(tag);
+      world.earlier = new Set(world.seen.briefings.map(({ id }) => id));
+    });
     const story = [];
     const reconnects = [0, 1, 2].map((on) => ({ name: 'offline', on, pick: 1, catchesUp: true }));
     const steps = fc.sample(anyStep, { seed, numRuns: STEPS });
-    // No phone stays offline for a whole run.
-    for (const step of steps.flatMap((one, at) => (at % 50 === 49 ? [one, ...reconnects] : one))) {
-      const phone = world.phones[step.on];
-      story.push(`${step.name} on ${step.on}${step.losesReply ? ', reply lost' : ''}`);
-      phone.losesReply = step.losesReply;
-      const allowedMove = await STEP[step.name](world, phone, step.pick);
-      await phone.untilIdle();
-      phone.losesReply = false;
-      if (step.catchesUp) await phone.catchUp();
+    const starts = Array.from({ length: STEPS / LEG }, (_, leg) => leg * LEG);
 
-      const seen = await backend.ask('look', tag);
-      const faults = faultsOf(world, seen, allowedMove);
-      if (faults.length > 0) throw new Error(`${faults.join('; ')}, after:\n${story.join('\n')}`);
-      world.seen = seen;
-    }
-    expect(world.seen.uses).toBeGreaterThan(3);
-    expect(world.seen.grants.some(({ store_code }) => store_code)).toBe(true);
-    expect(world.chosen.size).toBeGreaterThan(3);
+    test.each(starts)('from step %i', async (start) => {
+      // No phone stays offline for a whole run.
+      for (const step of [...steps.slice(start, start + LEG), ...reconnects]) {
+        const phone = world.phones[step.on];
+        story.push(`${step.name} on ${step.on}${step.losesReply ? ', reply lost' : ''}`);
+        phone.losesReply = step.losesReply;
+        const allowedMove = await STEP[step.name](world, phone, step.pick);
+        await phone.untilIdle();
+        phone.losesReply = false;
+        if (step.catchesUp) await phone.catchUp();
+
+        const seen = await backend.ask('look', tag);
+        const faults = faultsOf(world, seen, allowedMove);
+        if (faults.length > 0) throw new Error(`${faults.join('; ')}, after:\n${story.join('\n')}`);
+        world.seen = seen;
+      }
+    });
+
+    test('the run used codes, an App Store code and briefings', () => {
+      expect(world.seen.uses).toBeGreaterThan(3);
+      expect(world.seen.grants.some(({ store_code }) => store_code)).toBe(true);
+      expect(world.chosen.size).toBeGreaterThan(3);
+    });
   }
 );
