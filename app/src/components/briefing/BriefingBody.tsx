@@ -13,7 +13,7 @@ import { DigestRowView } from './notices/NotamRows';
 import { TfrPanel } from './notices/TfrPanel';
 import { useDigestRows, type DigestRow } from './notices/useDigestRows';
 import { ConditionsPanel } from './reports/ConditionsPanel';
-import { ForecastPanel } from './reports/ForecastPanel';
+import { HoursAhead } from './reports/HoursAhead';
 import { RunwayPanel } from './runways/RunwayPanel';
 import { ChosenTimeBar } from './time/ChosenTimeBar';
 import type { ChooseTime } from './time/useChosenTime';
@@ -82,7 +82,7 @@ export const BriefingBody = ({ result, actions, newNotams, ...controls }: Props)
         {isWhole && (
           <>
             <ConditionsPanel view={view} />
-            <ForecastPanel view={view} onChooseTime={onChooseTime && chooseAndShow} />
+            <HoursAhead view={view} onChooseTime={onChooseTime && chooseAndShow} />
             {latest.verdict.goNoGo !== 'GO' && <ReasonsPanel notes view={latest} />}
             {actions}
           </>

@@ -25,7 +25,7 @@ interface Props {
 }
 
 /** The forecast's hours, and the periods that the verdict covers. Each report is a tap away. */
-export const ForecastPanel = memo(({ view, onChooseTime }: Props) => {
+export const HoursAhead = memo(({ view, onChooseTime }: Props) => {
   const { briefing, verdict, wording, now, at, openEvidence } = view;
   const { t } = useTranslation('briefing');
   const styles = useStyles();
