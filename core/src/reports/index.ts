@@ -18,6 +18,7 @@ export { spelled, spoken } from './plain/spoken';
 export { describeTaf } from './plain/taf';
 export { compassText } from './plain/vocabulary';
 export { metarFromRecord, metarToRecord, tafFromRecords, tafToRecords } from './records';
+export { ALL_TIME } from './scan/unreadChanges';
 export { reportKind, splitReports } from './split';
 export { decodeTaf } from './taf';
 export { MAX_REPORT_CHARS, withoutInvisible } from './text';

@@ -14,7 +14,6 @@ export * from './neighbours';
 export type * from './outlook';
 export * from './problems';
 export { icesAt } from './rules/icingInCloud';
-export { forecastDue } from './rules/missingReports';
 export * from './rules/tfrs';
 export * from './runways';
 export type * from './runwaysInWind';

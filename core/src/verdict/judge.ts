@@ -33,12 +33,12 @@ const isNowOnly = (situation: Situation) =>
   !needsForecast(situation) &&
   !situation.samples.some(({ report, conclusive }) => conclusive && report.kind !== 'metar');
 
-function goSummary(situation: Situation, by?: string): string {
+function goSummary(situation: Situation, nowOnly: boolean, by?: string): string {
   const { window, night } = situation;
   const allNight = night[0]?.from === window.from && night[0].to === window.to;
   const dark = night.length === 0 ? '' : `, ${allNight ? '' : 'partly '}at night`;
   const present = isLater(situation) ? 'if the present weather holds' : 'now';
-  const reach = isNowOnly(situation) ? present : `through ${timeText(window.to, situation)}`;
+  const reach = nowOnly ? present : `through ${timeText(window.to, situation)}`;
   return `Within your minimums ${reach}${dark}${by ? `, by ${by}` : ''}.`;
 }
 
@@ -67,15 +67,16 @@ export function judge(briefing: AirportBriefing, request: BriefingRequest): Airp
   const reasons = mergeSigns(found).map((one) => ({ ...one, place, key: `${place}:${one.key}` }));
   const forecasts = shownForecasts(situation);
   const by = judgedBy(situation);
+  const nowOnly = isNowOnly(situation);
   return {
-    ...weighReasons(reasons, goSummary(situation, by)),
+    ...weighReasons(reasons, goSummary(situation, nowOnly, by)),
     judgedBy: by,
     goodUntil: goodUntil(found, situation),
     category: categoryOf(situation),
     window: situation.window,
     warnings: situation.problems.map(warningOf),
     margins: marginsOf(situation.readings, situation),
-    coverage: { ...coverageOf(briefing.sources), nowOnly: isNowOnly(situation) },
+    coverage: { ...coverageOf(briefing.sources), nowOnly },
     observations: shownObservations(situation),
     forecasts,
     encounters: situation.encounters,

@@ -1,5 +1,6 @@
 import { GUIDANCE_GOOD_FOR } from '../api';
 import {
+  ALL_TIME,
   possibleConditions,
   worstCategory,
   type CategoryReading,
@@ -12,8 +13,6 @@ import { HOUR, MINUTE, spansOverlap, type Instant, type TimeSpan } from '../time
 
 export const WINDOW_LENGTH = 3 * HOUR;
 export const MAX_OBSERVATION_AGE = 90 * MINUTE;
-
-const EVER = { from: -Infinity, to: Infinity };
 
 /** One state of the weather at a station: an observation, or a forecast period. */
 export interface TimelineEntry extends TimeSpan {
@@ -74,7 +73,9 @@ export function timelineOf(metar: Metar | undefined, given: (Forecast | undefine
   });
   const periods = forecasts
     .filter(hasContent)
-    .flatMap((report) => possibleConditions(report, EVER).map((state) => ({ ...state, report })));
+    .flatMap((report) =>
+      possibleConditions(report, ALL_TIME).map((state) => ({ ...state, report }))
+    );
   return { metar, forecasts, ahead: [...trends, ...periods] };
 }
 

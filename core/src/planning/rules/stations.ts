@@ -105,8 +105,7 @@ const cloudAtCruise: CloudRule = (sky, { elevationFt = NaN, samples }, flight) =
 const iceInCloud: CloudRule = (sky, { elevationFt = 0, surfaceC }, { altitudeFt, request }) => {
   const { minimums, units } = request;
   const cruiseFt = altitudeFt - elevationFt;
-  const bases = [sky.ceilingFt!, Math.min(sky.band?.top ?? sky.ceilingFt!, cruiseFt)];
-  const isWarm = surfaceC !== undefined && !bases.some((ft) => icesAt(ft, surfaceC));
+  const isWarm = surfaceC !== undefined && !icesAt(sky, cruiseFt, surfaceC);
   if (sky.ceilingFt! > cruiseFt || isWarm) return undefined;
   const subject = `Ceiling ${ceilingText({ ...sky, ceiling: 'known' }, units)}`;
   const verdict =

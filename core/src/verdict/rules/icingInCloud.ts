@@ -1,4 +1,4 @@
-import { ceilingText } from '../../reports';
+import { ceilingText, type Sky } from '../../reports';
 import { spansOverlap } from '../../time';
 import { formatTemperature } from '../../units';
 import { AIRPORT_BAND_FT } from '../advisories';
@@ -12,11 +12,15 @@ const COOLING_C_PER_FT = 2 / 1000;
 /** Cloud is mostly supercooled water between these. An airframe runs a little colder than the air. */
 const ICING_C = { warmest: 2, coldest: -20 };
 
-/** Whether air that cools as usual with height is in the icing range at a ceiling. */
-export function icesAt(ceilingFt: number, surfaceC: number): boolean {
-  const aloftC = surfaceC - ceilingFt * COOLING_C_PER_FT;
-  return aloftC <= ICING_C.warmest && aloftC >= ICING_C.coldest;
-}
+/**
+ * Whether air that cools as usual with height is in the icing range at a ceiling. A band is tried
+ * at its bottom, and at its top or the flight's, whichever is lower.
+ */
+export const icesAt = ({ ceilingFt, band }: Sky, flightTopFt: number, surfaceC: number): boolean =>
+  [ceilingFt!, Math.min(band?.top ?? ceilingFt!, flightTopFt)].some((heightFt) => {
+    const aloftC = surfaceC - heightFt * COOLING_C_PER_FT;
+    return aloftC <= ICING_C.warmest && aloftC >= ICING_C.coldest;
+  });
 
 /** At that station: its current METAR's for the next hours, or else its guidance's for that time. */
 function temperatureAt(sample: Sample, situation: Situation): number | undefined {
@@ -48,8 +52,7 @@ export const icingInCloud: Rule = (situation) => {
       const text = `No temperature is known to check the ${ceiling} for ice.`;
       return { ...about, level: 'NOTE', text };
     }
-    const highestFt = Math.min(sky.band?.top ?? sky.ceilingFt, AIRPORT_BAND_FT);
-    if (!icesAt(sky.ceilingFt, surfaceC) && !icesAt(highestFt, surfaceC)) return [];
+    if (!icesAt(sky, AIRPORT_BAND_FT, surfaceC)) return [];
     const text = `Ice is likely in the ${ceiling}, with ${formatTemperature(surfaceC, units)} on the ground.`;
     return { ...about, level: minimums.knownIce ? 'NOTE' : 'CAUTION', text, value: surfaceC };
   });

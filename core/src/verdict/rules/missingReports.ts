@@ -16,7 +16,7 @@ type Gap = Pick<Reason, 'text' | 'namesPlace'> & Partial<ReturnType<typeof citin
 const ISSUED_EVERY = { taf: 6 * HOUR, guidance: HOUR };
 
 /** When a forecast of this kind will cover a flight that ends at a time. */
-export const forecastDue = (kind: Forecast['kind'], flightEnds: Instant): Instant =>
+const forecastDue = (kind: Forecast['kind'], flightEnds: Instant): Instant =>
   Math.ceil((flightEnds - DAY) / ISSUED_EVERY[kind]) * ISSUED_EVERY[kind];
 
 const nearest = ({ stations: [one] }: Substitute) =>
@@ -103,11 +103,11 @@ export const missingReports: Rule = (situation) =>
 /** Says whose weather was judged, where the field lacks its own. */
 export const substituteReports: Rule = (situation) => {
   const { briefing, substitutes, samples } = situation;
-  const by = judgedBy(situation);
   const substitute = samples.find(
     ({ conclusive, neighbour, report }) => conclusive && (neighbour ?? report.kind === 'guidance')
   );
   if (!substitute && (briefing.issuesTaf || needsForecast(situation))) return [];
+  const by = judgedBy(situation);
   const lacks =
     !briefing.issuesMetar && by
       ? 'has no weather station'
